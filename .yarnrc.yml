@@ -1,0 +1,3 @@
+defaultSemverRangePrefix: ''
+enableTelemetry: false
+nodeLinker: node-modules
