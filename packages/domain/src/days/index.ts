@@ -1,0 +1,38 @@
+import type { Day } from '../format';
+
+import { fromDayNumber, MS_PER_DAY, toDayNumber } from '../format';
+
+export type { Day };
+export { fromDayNumber, MS_PER_DAY, toDayNumber };
+
+export const INDIA_TIME_ZONE = 'Asia/Kolkata';
+
+// India has one zone and no summer time, so a fixed offset is exact and needs no zone data on the phone.
+const INDIA_OFFSET_MS = 5.5 * 3_600_000;
+
+function indiaTimestamp(instant: Date): string {
+  return new Date(instant.getTime() + INDIA_OFFSET_MS).toISOString();
+}
+
+/** The day it is in India at that instant, whatever zone this device is in. */
+export function dayInIndia(instant: Date): Day {
+  return indiaTimestamp(instant).slice(0, 10);
+}
+
+/** The time on India's clocks at that instant, as `HH:mm`. */
+export function timeInIndia(instant: Date): string {
+  return indiaTimestamp(instant).slice(11, 16);
+}
+
+export function startOfDay(day: Day): Date {
+  return new Date(toDayNumber(day) * MS_PER_DAY - INDIA_OFFSET_MS);
+}
+
+export function addDays(day: Day, count: number): Day {
+  return fromDayNumber(toDayNumber(day) + count);
+}
+
+/** Positive when `to` is the later day. */
+export function daysBetween(from: Day, to: Day): number {
+  return toDayNumber(to) - toDayNumber(from);
+}

@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './issues';
+export * from './paging';
+export * from './typedNumber';

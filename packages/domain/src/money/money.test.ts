@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { medianPaise, multiplyPaise, percentChange, percentOfPaise, toPaise, toRupees } from '.';
+
+test('10.01 quintals at ₹5,500.50 come to ₹55,060.01', () => {
+  expect(toRupees(multiplyPaise(toPaise(5500.5), 10.01))).toBe(55060.01);
+});
+
+test('a product equals integer arithmetic rounded half up', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 1e9 }), fc.integer({ min: 1, max: 1e9 }), (price, thousandths) => {
+      const exact = (BigInt(price) * BigInt(thousandths) + 500n) / 1000n;
+      expect(multiplyPaise(price, thousandths / 1000)).toBe(Number(exact));
+    }),
+    { seed: 3, numRuns: 2000 },
+  );
+});
+
+test('paise survive the trip through rupees in JSON', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -1e14, max: 1e14 }), (paise) => {
+      expect(toPaise(JSON.parse(JSON.stringify(toRupees(paise))))).toBe(paise);
+    }),
+    { seed: 4, numRuns: 2000 },
+  );
+});
+
+test('an amount too large to hold exactly is refused', () => {
+  expect(() => multiplyPaise(1e12, 1e6)).toThrow(/too large/);
+});
+
+test('medians', () => {
+  expect(medianPaise([])).toBeNull();
+  expect(medianPaise([1150000, 560000, 570000])).toBe(570000);
+  expect(medianPaise([900, 101, 100, 1])).toBe(101);
+});
+
+test('percentages', () => {
+  expect(percentOfPaise(toPaise(250 * 5800), 0.25)).toBe(toPaise(3625));
+  expect(percentChange(7365, 7145)).toBe(-2.99);
+});
