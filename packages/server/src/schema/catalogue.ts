@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm';
+import { boolean, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+
+import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
+import { UNITS } from '@tarazu/domain/units';
+import { idColumn } from './columns';
+
+export const commodities = pgTable(
+  'commodities',
+  {
+    id: idColumn(),
+    name: text().notNull(),
+    /** The English name again until someone gives a Hindi one. */
+    nameHi: text().notNull(),
+    otherNames: text().array().notNull().default([]),
+    category: text({ enum: COMMODITY_CATEGORIES }).notNull(),
+    unit: text({ enum: UNITS }).notNull(),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [uniqueIndex('commodities_name').on(sql`lower(${table.name})`)],
+);
+
+export const mandis = pgTable(
+  'mandis',
+  {
+    id: idColumn(),
+    name: text().notNull(),
+    nameHi: text(),
+    otherNames: text().array().notNull().default([]),
+    state: text().notNull(),
+    district: text().notNull(),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [uniqueIndex('mandis_place_name').on(table.state, table.district, sql`lower(${table.name})`)],
+);
