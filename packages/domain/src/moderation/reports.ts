@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+import { idField, noteField } from '../input';
+import { rule } from '../messages';
+
+export const REPORT_REASONS = ['fraud', 'false_price', 'not_delivered', 'not_paid', 'abuse', 'spam', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const REPORT_STATUSES = ['open', 'dismissed', 'upheld'] as const;
+export type ReportStatus = (typeof REPORT_STATUSES)[number];
+
+/** What an admin can do about a report that is right. */
+export const REPORT_REMEDIES = ['close_trade', 'strike_deal', 'suspend_user'] as const;
+export type ReportRemedy = (typeof REPORT_REMEDIES)[number];
+
+export const MAX_REPORTS_A_DAY = 20;
+export const MAX_BLOCKED_USERS = 1000;
+
+/** A report names a user, and the trade in which they did it if there is one. */
+export const reportInputSchema = z
+  .object({
+    userId: idField,
+    tradeId: idField.optional(),
+    reason: z.enum(REPORT_REASONS),
+    note: noteField.default(''),
+  })
+  .refine(({ reason, note }) => reason !== 'other' || note !== '', { ...rule('report_note_needed'), path: ['note'] });
+export type ReportInput = z.infer<typeof reportInputSchema>;
+
+/** With no remedy the report is dismissed. */
+export const reportDecisionSchema = z.object({
+  remedies: z.array(z.enum(REPORT_REMEDIES)).max(REPORT_REMEDIES.length),
+});
