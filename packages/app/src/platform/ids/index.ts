@@ -1,0 +1,2 @@
+/** Makes a random UUID. */
+export { newId } from './newId';

@@ -1,0 +1,6 @@
+// Hermes has no `crypto`.
+import 'react-native-get-random-values';
+
+import { v4 } from 'uuid';
+
+export const newId = (): string => v4();
