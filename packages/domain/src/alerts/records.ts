@@ -1,0 +1,37 @@
+import * as z from 'zod';
+
+import { idField, MAX_PAGE_SIZE, textField } from '../input';
+import { ALERT_TOPICS, OPTIONAL_ALERT_TOPICS } from './topics';
+
+export const ALERT_LIFETIME_DAYS = 90;
+
+export const alertSchema = z.object({
+  id: idField,
+  kind: z.string(),
+  topic: z.enum(ALERT_TOPICS),
+  title: z.string(),
+  body: z.string(),
+  link: z.string(),
+  createdAt: z.iso.datetime(),
+  read: z.boolean(),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const unreadAlertsSchema = z.object({ count: z.number().int() });
+export type UnreadAlerts = z.infer<typeof unreadAlertsSchema>;
+
+export const alertPreferencesSchema = z.record(z.enum(OPTIONAL_ALERT_TOPICS), z.boolean());
+export type AlertPreferences = z.infer<typeof alertPreferencesSchema>;
+
+export const alertPreferencesChangeSchema = z.partialRecord(z.enum(OPTIONAL_ALERT_TOPICS), z.boolean());
+
+export const pushDeviceSchema = z.object({ pushToken: textField(100) });
+export type PushDevice = z.infer<typeof pushDeviceSchema>;
+
+export const pushReceiptSchema = z.object({ alertIds: z.array(idField).min(1).max(MAX_PAGE_SIZE) });
+
+/** How a push arrives over a device's socket. */
+export interface AlertPushed {
+  type: 'alert.pushed';
+  alert: Alert;
+}
