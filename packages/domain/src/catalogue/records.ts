@@ -34,3 +34,8 @@ export type Mandi = z.infer<typeof mandiSchema>;
 export function localName(named: { name: string; nameHi: string | null }, language: Language): string {
   return (language === 'hi' && named.nameHi) || named.name;
 }
+
+/** Every name that a commodity or mandi is searched and imported by. */
+export function allNames(named: { name: string; nameHi: string | null; otherNames: string[] }): string[] {
+  return [named.name, ...(named.nameHi ? [named.nameHi] : []), ...named.otherNames];
+}

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+
+import { idField, MAX_NAME_LENGTH, nameField, pageQuerySchema, textField } from '../input';
+import { rule } from '../messages';
+import { districtField, stateField } from '../places';
+import { UNITS } from '../units';
+import { COMMODITY_CATEGORIES } from './records';
+
+export const MAX_OTHER_NAMES = 40;
+
+/** Names are matched by their letters and digits, so one without any could never be found. */
+export const catalogueNameField = nameField.refine(
+  (name) => name === '' || /[\p{L}\p{N}]/u.test(name),
+  rule('name_without_letters'),
+);
+const hindiNameField = textField(MAX_NAME_LENGTH).nullish();
+const otherNamesField = z.array(catalogueNameField).max(MAX_OTHER_NAMES).optional();
+
+export const commodityInputSchema = z.object({
+  name: catalogueNameField,
+  nameHi: hindiNameField,
+  otherNames: otherNamesField,
+  category: z.enum(COMMODITY_CATEGORIES),
+  unit: z.enum(UNITS),
+  active: z.boolean().optional(),
+});
+export type CommodityInput = z.infer<typeof commodityInputSchema>;
+
+export const mandiInputSchema = z.object({
+  name: catalogueNameField,
+  nameHi: hindiNameField,
+  otherNames: otherNamesField,
+  state: stateField,
+  district: districtField,
+  active: z.boolean().optional(),
+});
+export type MandiInput = z.infer<typeof mandiInputSchema>;
+
+export const mergeInputSchema = z.object({ intoId: idField });
+
+const listQuerySchema = pageQuerySchema.extend({
+  q: textField(MAX_NAME_LENGTH).optional(),
+  status: z.enum(['active', 'inactive', 'all']).default('active'),
+});
+
+export const commodityQuerySchema = listQuerySchema.extend({ category: z.enum(COMMODITY_CATEGORIES).optional() });
+export type CommodityQuery = z.infer<typeof commodityQuerySchema>;
+
+export const mandiQuerySchema = listQuerySchema.extend({
+  state: stateField.optional(),
+  district: districtField.optional(),
+  /** Only mandis that have a price for it. */
+  commodityId: idField.optional(),
+});
+export type MandiQuery = z.infer<typeof mandiQuerySchema>;

@@ -1,0 +1,67 @@
+import { distance } from 'fastest-levenshtein';
+
+import { nameWords } from './nameKey';
+import { soundKey } from './soundKey';
+
+interface Spelling {
+  key: string;
+  words: string[];
+  sound: string;
+}
+
+type Match = (name: Spelling, query: Spelling) => boolean;
+
+const MIN_INNER_LENGTH = 4;
+const MIN_SOUND_LENGTH = 3;
+const LETTERS_PER_SLIP = 4;
+
+/** Best first. */
+const SPELLED_MATCHES: Match[] = [
+  (name, query) => name.key === query.key,
+  (name, query) => name.key.startsWith(query.key),
+  (name, query) => query.words.every((typed) => name.words.some((word) => word.startsWith(typed))),
+  (name, query) => query.key.length >= MIN_INNER_LENGTH && name.key.includes(query.key),
+];
+
+/** Tried only when nothing is spelled as typed, since short names sound like many others. */
+const LOOSE_MATCHES: Match[] = [
+  (name, query) => name.sound === query.sound && isSlipAway(name.key, query.key),
+  (name, query) => name.sound === query.sound,
+  (name, query) => isSlipAway(name.key, query.key),
+  (name, query) => query.sound.length >= MIN_SOUND_LENGTH && name.sound.startsWith(query.sound),
+  (name, query) => isSlipAway(name.sound, query.sound),
+];
+
+function isSlipAway(name: string, typed: string): boolean {
+  const slips = Math.floor(typed.length / LETTERS_PER_SLIP);
+  return name[0] === typed[0] && Math.abs(name.length - typed.length) <= slips && distance(name, typed) <= slips;
+}
+
+function spell(name: string): Spelling {
+  const words = nameWords(name);
+  const key = words.join('');
+  return { key, words, sound: soundKey(key) };
+}
+
+/** Prepares a list for searching. Results come best match first, then in the list's order; no query gives them all. */
+export function createSearch<Item>(
+  items: readonly Item[],
+  namesOf: (item: Item) => readonly (string | null | undefined)[],
+): (query: string) => Item[] {
+  const entries = items.map((item) => ({ item, names: namesOf(item).flatMap((name) => (name ? [spell(name)] : [])) }));
+
+  function ranked(matches: Match[], query: Spelling): Item[] {
+    const ranks = matches.map((): Item[] => []);
+    for (const { item, names } of entries) {
+      ranks[matches.findIndex((match) => names.some((name) => match(name, query)))]?.push(item);
+    }
+    return ranks.flat();
+  }
+
+  return (text) => {
+    const query = spell(text);
+    if (!query.key) return text.trim() ? [] : [...items];
+    const spelled = ranked(SPELLED_MATCHES, query);
+    return spelled.length > 0 ? spelled : ranked(LOOSE_MATCHES, query);
+  };
+}

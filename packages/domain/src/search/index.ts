@@ -1,0 +1,3 @@
+export * from './createSearch';
+export * from './nameKey';
+export * from './soundKey';
