@@ -1,0 +1,95 @@
+import * as z from 'zod';
+
+import { dayField, idField, pageQuerySchema, priceField, quantityField, textField } from '../input';
+import { rule } from '../messages';
+import { stateField } from '../places';
+import { UNITS } from '../units';
+import { CROSSING_DIRECTIONS } from './crossing';
+import { isModalInRange } from './quotes';
+
+export const MAX_VARIETY_LENGTH = 80;
+export const MAX_PINS = 20;
+export const MAX_PRICE_ALERTS = 50;
+export const MAX_CHART_DAYS = 20_000;
+
+const MAX_SEARCH_LENGTH = 80;
+const MAX_SEASON_LENGTH = 40;
+const DEFAULT_CHART_DAYS = 365;
+
+const varietyField = textField(MAX_VARIETY_LENGTH);
+const searchField = textField(MAX_SEARCH_LENGTH);
+
+function numberOr(value: unknown, fallback: number): number {
+  return typeof value === 'number' ? value : fallback;
+}
+
+export const priceEntrySchema = z
+  .object({
+    commodityId: idField,
+    mandiId: idField,
+    date: dayField,
+    variety: varietyField.nullish(),
+    minPrice: priceField,
+    modalPrice: priceField,
+    maxPrice: priceField,
+    unit: z.enum(UNITS).optional().describe("What the prices are for. The commodity's own unit, if left out."),
+    arrivalsTonnes: quantityField.or(z.literal(0)).nullish(),
+    confirmed: z.boolean().optional().describe('Saves a price that was refused as price_implausible.'),
+  })
+  .refine(
+    ({ minPrice, modalPrice, maxPrice }) =>
+      isModalInRange({ minPrice: numberOr(minPrice, 0), modalPrice, maxPrice: numberOr(maxPrice, Infinity) }),
+    {
+      ...rule('modal_out_of_range'),
+      path: ['modalPrice'],
+      // Judged as soon as there is a modal, however much else is blank.
+      when: ({ value }) => priceField.safeParse((value as { modalPrice?: unknown } | null)?.modalPrice).success,
+    },
+  );
+export type PriceEntry = z.infer<typeof priceEntrySchema>;
+
+/** Narrows a commodity to a mandi, a variety or both. */
+export const priceSelectionQuerySchema = z.object({
+  mandiId: idField.optional(),
+  variety: varietyField.optional().describe('Leave out for all varieties. Empty means the series with no variety.'),
+});
+
+export const priceSelectionSchema = priceSelectionQuerySchema.extend({ commodityId: idField });
+export type PriceSelection = z.infer<typeof priceSelectionSchema>;
+
+export const latestPricesQuerySchema = pageQuerySchema.extend({
+  ...priceSelectionSchema.partial().shape,
+  state: stateField.optional(),
+  q: searchField.optional().describe('Words from the names of a commodity, variety, mandi or district.'),
+});
+export type LatestPricesQuery = z.infer<typeof latestPricesQuerySchema>;
+
+export const pricesQuerySchema = latestPricesQuerySchema.extend({ from: dayField.optional(), to: dayField.optional() });
+export type PricesQuery = z.infer<typeof pricesQuerySchema>;
+
+export const priceChartQuerySchema = priceSelectionQuerySchema.extend({
+  days: z.coerce.number<number | string>().int().min(1).max(MAX_CHART_DAYS).default(DEFAULT_CHART_DAYS),
+  to: dayField.optional().describe('The days end on the last priced day up to this one.'),
+});
+export type PriceChartQuery = z.infer<typeof priceChartQuerySchema>;
+
+export const priceHistoryQuerySchema = pageQuerySchema.extend(priceSelectionQuerySchema.shape);
+
+export const pricedMandisQuerySchema = latestPricesQuerySchema.omit({ commodityId: true, mandiId: true });
+export type PricedMandisQuery = z.infer<typeof pricedMandisQuerySchema>;
+
+export const priceAlertInputSchema = priceSelectionSchema.extend({
+  direction: z.enum(CROSSING_DIRECTIONS),
+  threshold: priceField,
+});
+export type PriceAlertInput = z.infer<typeof priceAlertInputSchema>;
+
+export const supportPriceInputSchema = z.object({
+  commodityId: idField,
+  season: textField(MAX_SEASON_LENGTH).min(1),
+  effectiveFrom: dayField,
+  price: priceField,
+});
+export type SupportPriceInput = z.infer<typeof supportPriceInputSchema>;
+
+export const freightField = priceField.or(z.literal(0));

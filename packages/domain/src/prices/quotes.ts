@@ -1,0 +1,115 @@
+import type { Day } from '../days';
+import type { Paise } from '../money';
+
+import { medianPaise } from '../money';
+
+/** Prices are for a quintal, or a litre, whatever unit they were entered in. */
+export interface PriceFigures {
+  minPrice: Paise;
+  modalPrice: Paise;
+  maxPrice: Paise;
+  arrivalsTonnes: number | null;
+}
+
+/** What a mandi reported for one grade. The grade is empty where none was given. */
+export interface Quote extends PriceFigures {
+  grade: string;
+}
+
+/** One line of a file, or one entry in the form. An empty variety is a series of its own. */
+export interface PriceRow extends Quote {
+  commodityId: string;
+  mandiId: string;
+  variety: string;
+  date: Day;
+}
+
+/** What one batch said about one series on one day. */
+export interface Revision {
+  batchId: number;
+  quotes: Quote[];
+}
+
+const IMPLAUSIBLE_FACTOR = 20;
+
+/** With fewer rows for a commodity and day, a file is judged against the stored level instead of itself. */
+export const MIN_ROWS_FOR_OWN_MEDIAN = 10;
+
+export function isImplausible(modalPrice: Paise, reference: Paise | null): boolean {
+  if (reference === null) return false;
+  return modalPrice * IMPLAUSIBLE_FACTOR < reference || modalPrice > reference * IMPLAUSIBLE_FACTOR;
+}
+
+export function isModalInRange({ minPrice, modalPrice, maxPrice }: Omit<PriceFigures, 'arrivalsTonnes'>): boolean {
+  return minPrice <= modalPrice && modalPrice <= maxPrice;
+}
+
+export function tidyLabel(label: string): string {
+  return label.normalize().trim().replace(/\s+/g, ' ');
+}
+
+/** Varieties, and grades, that differ only in letter case or spacing are the same. */
+export function labelKey(label: string): string {
+  return label.normalize().replace(/\s/g, '').toLowerCase();
+}
+
+export function sumArrivals(parts: readonly PriceFigures[]): number | null {
+  let kilograms: number | null = null;
+  for (const { arrivalsTonnes } of parts) {
+    if (arrivalsTonnes !== null) kilograms = (kilograms ?? 0) + Math.round(arrivalsTonnes * 1000);
+  }
+  return kilograms === null ? null : kilograms / 1000;
+}
+
+/** Grades become a point, and varieties a mandi's day, in the same way. Needs at least one part. */
+export function combineFigures(parts: readonly PriceFigures[]): PriceFigures {
+  if (parts.length === 1 && parts[0]) return parts[0];
+  return {
+    minPrice: parts.reduce((lowest, part) => Math.min(lowest, part.minPrice), Infinity),
+    modalPrice: medianPaise(parts.map((part) => part.modalPrice)) ?? NaN,
+    maxPrice: parts.reduce((highest, part) => Math.max(highest, part.maxPrice), 0),
+    arrivalsTonnes: sumArrivals(parts),
+  };
+}
+
+export function haveSameFigures(a: PriceFigures, b: PriceFigures): boolean {
+  return (
+    a.minPrice === b.minPrice &&
+    a.modalPrice === b.modalPrice &&
+    a.maxPrice === b.maxPrice &&
+    a.arrivalsTonnes === b.arrivalsTonnes
+  );
+}
+
+export function isSameQuote(a: Quote, b: Quote): boolean {
+  return haveSameFigures(a, b) && labelKey(a.grade) === labelKey(b.grade);
+}
+
+/**
+ * The quotes that stand after these revisions, oldest first. A grade replaces only itself, so a mended row sent later
+ * cannot wipe out its neighbours. A quote with no grade speaks for the whole point: it replaces all that other batches
+ * said, and any later batch replaces it.
+ */
+export function standingQuotes(revisions: readonly Revision[]): Quote[] {
+  const standing = new Map<string, { quote: Quote; batchId: number }>();
+  for (const { batchId, quotes } of revisions) {
+    for (const quote of quotes) {
+      const grade = labelKey(quote.grade);
+      for (const [otherGrade, other] of standing) {
+        if (other.batchId !== batchId && (grade === '' || otherGrade === '')) standing.delete(otherGrade);
+      }
+      standing.set(grade, { quote, batchId });
+    }
+  }
+  return [...standing].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, { quote }]) => quote);
+}
+
+export type QuoteEffect = 'new' | 'replaces' | 'same';
+
+/** What a quote from a new batch does to the quotes that stand. */
+export function effectOfQuote(quote: Quote, standing: readonly Quote[]): QuoteEffect {
+  if (standing.some((other) => isSameQuote(quote, other))) return 'same';
+  const grade = labelKey(quote.grade);
+  const isReplaced = (other: Quote): boolean => grade === '' || ['', grade].includes(labelKey(other.grade));
+  return standing.some(isReplaced) ? 'replaces' : 'new';
+}

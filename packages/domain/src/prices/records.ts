@@ -1,0 +1,133 @@
+import * as z from 'zod';
+
+import { commoditySchema, mandiSchema } from '../catalogue';
+import { CROSSING_DIRECTIONS } from './crossing';
+
+// What the API answers. Every price here is in rupees for one `unit`.
+
+const unit = z.enum(['quintal', 'litre']);
+const commodity = commoditySchema.pick({ id: true, name: true, nameHi: true });
+const mandi = mandiSchema.pick({ id: true, name: true, nameHi: true, state: true, district: true });
+
+const figures = {
+  minPrice: z.number(),
+  modalPrice: z.number(),
+  maxPrice: z.number(),
+  arrivalsTonnes: z.number().nullable(),
+};
+
+const change = z.number().nullable().describe('Since the previous price of the same series. Null for a first price.');
+const grades = z.array(z.object({ grade: z.string(), ...figures })).describe('The quotes behind a graded point.');
+
+function byPeriod<Figure extends z.ZodType>(
+  figure: Figure,
+): z.ZodObject<Record<'week' | 'month' | 'year', z.ZodNullable<Figure>>> {
+  return z.object({ week: figure.nullable(), month: figure.nullable(), year: figure.nullable() });
+}
+
+export const latestPriceSchema = z.object({
+  id: z.string(),
+  commodityId: z.string(),
+  commodityName: z.string(),
+  commodityNameHi: z.string(),
+  mandiId: z.string(),
+  mandiName: z.string(),
+  mandiNameHi: z.string().nullable(),
+  state: z.string(),
+  district: z.string(),
+  variety: z.string().nullable(),
+  unit,
+  date: z.string(),
+  ...figures,
+  change,
+});
+export type LatestPrice = z.infer<typeof latestPriceSchema>;
+
+export const pricePointSchema = latestPriceSchema.extend({
+  grades,
+  enteredBy: z.string().nullable(),
+  entryId: z.number().nullable().describe('Names a price typed in by hand, so that it can be undone.'),
+});
+export type PricePoint = z.infer<typeof pricePointSchema>;
+
+export const supportPriceSchema = z.object({
+  id: z.string(),
+  commodityId: z.string(),
+  season: z.string(),
+  effectiveFrom: z.string(),
+  price: z.number(),
+});
+export type SupportPrice = z.infer<typeof supportPriceSchema>;
+
+const subjectSchema = z.object({ commodity, mandi: mandi.nullable(), unit });
+/** The names behind a selection. */
+export type PriceSubject = z.infer<typeof subjectSchema>;
+
+export const priceSummarySchema = subjectSchema.extend({
+  varieties: z.array(z.string()),
+  spot: z
+    .object({
+      price: z.number(),
+      date: z.string(),
+      mandiCount: z.number(),
+      minPrice: z.number(),
+      maxPrice: z.number(),
+      change,
+    })
+    .nullable(),
+  level: z.object({ price: z.number(), mandiCount: z.number() }).nullable(),
+  performance: byPeriod(z.number()),
+  nearestPerformance: byPeriod(z.object({ percent: z.number(), date: z.string() })),
+  levelPerformance: byPeriod(z.number()),
+  yearRange: z.object({ low: z.number(), high: z.number() }).nullable(),
+  msp: supportPriceSchema.nullable(),
+});
+export type PriceSummary = z.infer<typeof priceSummarySchema>;
+
+/** Columns of equal length, oldest first, with an item for each priced day. */
+export const priceChartSchema = z.object({
+  days: z.array(z.number()).describe('Days since 1 January 1970.'),
+  min: z.array(z.number()),
+  modal: z.array(z.number()),
+  max: z.array(z.number()),
+  arrivals: z.array(z.number().nullable()),
+  level: z.array(z.number()),
+  mandiCount: z.array(z.number()),
+  earlier: z.string().nullable().describe('The last priced day before these. Pass it as `to` to read on.'),
+});
+export type PriceChart = z.infer<typeof priceChartSchema>;
+
+/** For a mandi, one point. Across mandis, one day, which has a level and no change. */
+export const historyRowSchema = z.object({
+  date: z.string(),
+  variety: z.string().nullable(),
+  ...figures,
+  change,
+  mandiCount: z.number(),
+  level: z.number().nullable(),
+  grades,
+});
+export type HistoryRow = z.infer<typeof historyRowSchema>;
+
+/** A mandi with its latest price for a commodity, and the varieties that made that price. */
+export const pricedMandiSchema = mandi.extend({ date: z.string(), price: z.number(), varieties: z.array(z.string()) });
+export type PricedMandi = z.infer<typeof pricedMandiSchema>;
+
+/** A selection that a user follows. Without a mandi, its price is the 7-day level. */
+const followedSchema = subjectSchema.extend({
+  id: z.string(),
+  variety: z.string().nullable().describe('Null for all varieties.'),
+  latest: z.object({ price: z.number(), date: z.string(), change }).nullable(),
+});
+
+export const pricePinSchema = followedSchema.extend({
+  trend: z.object({ days: z.array(z.number()), prices: z.array(z.number()) }),
+});
+export type PricePin = z.infer<typeof pricePinSchema>;
+
+export const priceAlertSchema = followedSchema.extend({
+  direction: z.enum(CROSSING_DIRECTIONS),
+  threshold: z.number(),
+  reached: z.boolean(),
+});
+export type PriceAlert = z.infer<typeof priceAlertSchema>;
