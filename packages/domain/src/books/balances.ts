@@ -1,0 +1,109 @@
+import type { Day } from '../days';
+import type { Paise } from '../money';
+import type { Entry, EntryType } from './entries';
+
+import { daysBetween } from '../days';
+import { toPaise } from '../money';
+
+/** How each type moves a party's balance, which is positive when the party owes the user. */
+export const BALANCE_SIGN: Record<EntryType, 1 | 0 | -1> = {
+  sale: 1,
+  payment_out: 1,
+  purchase: -1,
+  payment_in: -1,
+  brokerage: 0,
+  expense: 0,
+};
+
+export function balanceEffect({ type, amount, voided }: Entry): Paise {
+  return voided ? 0 : BALANCE_SIGN[type] * toPaise(amount);
+}
+
+export function balanceAfter(opening: Paise, entries: readonly Entry[]): Paise {
+  return entries.reduce((balance, entry) => balance + balanceEffect(entry), opening);
+}
+
+export function balanceTotals(balances: Iterable<Paise>): { toGet: Paise; toGive: Paise } {
+  const totals = { toGet: 0, toGive: 0 };
+  for (const balance of balances) totals[balance > 0 ? 'toGet' : 'toGive'] += Math.abs(balance);
+  return totals;
+}
+
+export function isBrokerageDue({ type, voided, receivedOn }: Entry): boolean {
+  return type === 'brokerage' && !voided && !receivedOn;
+}
+
+export function brokerageTotals(entries: readonly Entry[]): { due: Paise; received: Paise } {
+  const totals = { due: 0, received: 0 };
+  for (const { type, voided, receivedOn, amount } of entries) {
+    if (type === 'brokerage' && !voided) totals[receivedOn ? 'received' : 'due'] += toPaise(amount);
+  }
+  return totals;
+}
+
+/** Both ends count, and a missing end is open. */
+export interface DayRange {
+  from?: Day;
+  to?: Day;
+}
+
+export function isInRange(day: Day, { from, to }: DayRange): boolean {
+  return (!from || day >= from) && (!to || day <= to);
+}
+
+export interface Statement<Line extends Entry = Entry> {
+  broughtForward: Paise;
+  lines: { entry: Line; balance: Paise }[];
+  closing: Paise;
+}
+
+/** The entries of a range with the balance after each. Takes a party's whole ledger, in order. */
+export function statementOf<Line extends Entry>(
+  opening: Paise,
+  ledger: readonly Line[],
+  range: DayRange = {},
+): Statement<Line> {
+  const { from = '' } = range;
+  const broughtForward = balanceAfter(
+    opening,
+    ledger.filter(({ date }) => date < from),
+  );
+  let balance = broughtForward;
+  const lines = ledger
+    .filter(({ date }) => isInRange(date, range))
+    .map((entry) => ({ entry, balance: (balance += balanceEffect(entry)) }));
+  return { broughtForward, lines, closing: balance };
+}
+
+export interface Due<Line extends Entry = Entry> {
+  entry: Line;
+  dueDate: Day;
+  /** Positive when the user is to get it. */
+  unpaid: Paise;
+}
+
+/**
+ * The entries with a due date that are not yet settled, earliest due first. Payments settle the oldest bill first,
+ * so what a party still owes, or is owed, is made up of the newest ones.
+ */
+export function unsettledDues<Line extends Entry>(balance: Paise, ledger: readonly Line[]): Due<Line>[] {
+  const direction = Math.sign(balance);
+  const dues: Due<Line>[] = [];
+  let uncovered = Math.abs(balance);
+
+  for (const entry of [...ledger].reverse()) {
+    let unpaid = 0;
+    if (isBrokerageDue(entry)) {
+      unpaid = toPaise(entry.amount);
+    } else if (uncovered > 0 && !entry.voided && BALANCE_SIGN[entry.type] === direction) {
+      unpaid = direction * Math.min(uncovered, toPaise(entry.amount));
+      uncovered -= Math.abs(unpaid);
+    }
+    if (unpaid !== 0 && entry.dueDate) dues.push({ entry, dueDate: entry.dueDate, unpaid });
+  }
+  return dues.sort(compareDues);
+}
+
+export function compareDues(a: Due, b: Due): number {
+  return daysBetween(b.dueDate, a.dueDate) || a.entry.number - b.entry.number;
+}

@@ -1,0 +1,128 @@
+import type { Paise } from '../money';
+
+import Big from 'big.js';
+import { NIL } from 'uuid';
+import * as z from 'zod';
+
+import {
+  hasAtMostDecimals,
+  idField,
+  MAX_AMOUNT_RUPEES,
+  MAX_PRICE_RUPEES,
+  MAX_QUANTITY,
+  priceField,
+  quantityField,
+  textField,
+} from '../input';
+import { rule } from '../messages';
+import { multiplyPaise, roundToPaise, toPaise } from '../money';
+import { convertQuantity, UNITS } from '../units';
+import { versionedSchema } from './versions';
+
+export const CHARGE_BASES = ['per_quintal', 'per_bag', 'percent', 'fixed'] as const;
+export type ChargeBasis = (typeof CHARGE_BASES)[number];
+
+export const MAX_CHARGES = 12;
+
+/** How a brokerage, a commission or a mandi charge is worked out. `rate` is rupees, or percent of the goods' value. */
+export const chargeRateSchema = z
+  .object({ basis: z.enum(CHARGE_BASES), rate: z.number().min(0).max(MAX_PRICE_RUPEES) })
+  .superRefine(({ basis, rate }, context) => {
+    const places = basis === 'percent' ? 3 : 2;
+    if (!hasAtMostDecimals(rate, places)) {
+      context.addIssue({ code: 'custom', path: ['rate'], message: 'too_many_decimals', params: { places } });
+    }
+  })
+  .refine(({ basis, rate }) => basis !== 'percent' || rate <= 100, {
+    ...rule('number_too_large', { limit: 100 }),
+    path: ['rate'],
+  });
+export type ChargeRate = z.infer<typeof chargeRateSchema>;
+
+export const chargeSchema = chargeRateSchema.safeExtend({
+  name: textField(40).min(1),
+  effect: z.enum(['add', 'deduct']),
+});
+export type Charge = z.infer<typeof chargeSchema>;
+
+const chargeListField = z.array(chargeSchema).max(MAX_CHARGES);
+
+export const goodsSchema = z.object({
+  bags: z.int().positive().max(MAX_QUANTITY).nullish(),
+  quantity: quantityField,
+  unit: z.enum(UNITS),
+  pricePerUnit: priceField,
+});
+export type Goods = z.infer<typeof goodsSchema>;
+
+export function goodsValue({ quantity, pricePerUnit }: Goods): Paise {
+  return multiplyPaise(toPaise(pricePerUnit), quantity);
+}
+
+function exactChargeRupees({ basis, rate }: ChargeRate, goods: Goods): Big {
+  if (rate === 0) return Big(0);
+  switch (basis) {
+    case 'per_quintal':
+      return Big(rate).times(convertQuantity(goods.quantity, goods.unit, 'quintal'));
+    case 'per_bag':
+      return Big(rate).times(goods.bags ?? 0);
+    case 'percent':
+      return Big(goods.pricePerUnit).times(goods.quantity).times(rate).div(100);
+    case 'fixed':
+      return Big(rate);
+  }
+}
+
+export function chargeAmount(charge: ChargeRate, goods: Goods): Paise {
+  return roundToPaise(exactChargeRupees(charge, goods).times(100));
+}
+
+/** Complains of charges that cannot be worked out for these goods. */
+export function checkChargesFit(charges: ChargeRate[], goods: Goods, context: z.RefinementCtx): void {
+  if (context.issues.length > 0) return;
+  const uses = (wanted: ChargeBasis): boolean => charges.some(({ basis, rate }) => basis === wanted && rate > 0);
+
+  if (uses('per_bag') && !goods.bags) {
+    context.addIssue({ code: 'custom', path: ['bags'], message: 'bags_needed' });
+  } else if (uses('per_quintal') && goods.unit === 'litre') {
+    context.addIssue({ code: 'custom', path: ['unit'], message: 'litres_not_per_quintal' });
+  } else if (charges.some((charge) => exactChargeRupees(charge, goods).gt(MAX_AMOUNT_RUPEES))) {
+    context.addIssue({ code: 'custom', path: ['quantity'], message: 'amount_too_large' });
+  }
+}
+
+/** The working behind a sale's or a purchase's amount: weight × rate, plus or minus charges. */
+export const lotSchema = goodsSchema
+  .extend({ charges: chargeListField })
+  .superRefine((lot, context) => checkChargesFit(lot.charges, lot, context));
+export type Lot = z.infer<typeof lotSchema>;
+
+/** Negative for a deduction. */
+export function signedCharge(charge: Charge, goods: Goods): Paise {
+  return charge.effect === 'add' ? chargeAmount(charge, goods) : 0 - chargeAmount(charge, goods);
+}
+
+/** Each line is rounded by itself, so that the lines of a bill add up to its total. */
+export function lotTotal(lot: Lot): Paise {
+  return lot.charges.reduce((total, charge) => total + signedCharge(charge, lot), goodsValue(lot));
+}
+
+/** What so many bags weigh, to the three decimals that a quantity has. */
+export function weightOfBags(bags: number, kgPerBag: number, unit: Goods['unit']): number {
+  return Big(convertQuantity(kgPerBag, 'kg', unit))
+    .times(bags)
+    .round(3, Big.roundHalfUp)
+    .toNumber();
+}
+
+/** An agent deducts charges from a farmer and adds others to a buyer's bill, so each direction has its own list. */
+const usualChargesSchema = z.object({ sale: chargeListField, purchase: chargeListField });
+export type UsualCharges = z.infer<typeof usualChargesSchema>;
+
+export const savedChargesSchema = usualChargesSchema.extend({ version: idField });
+export type SavedCharges = z.infer<typeof savedChargesSchema>;
+
+export const chargesEditSchema = usualChargesSchema.extend(versionedSchema.shape);
+export type ChargesEdit = z.infer<typeof chargesEditSchema>;
+
+export const NO_SAVED_CHARGES: SavedCharges = { sale: [], purchase: [], version: NIL };

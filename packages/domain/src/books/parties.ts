@@ -1,0 +1,87 @@
+import * as z from 'zod';
+
+import { hasAtMostDecimals, idField, MAX_AMOUNT_RUPEES, nameField, textField, toLatinDigits } from '../input';
+import { rule } from '../messages';
+import { toPaise, toRupees } from '../money';
+import { repeatableSchema, versionedSchema } from './versions';
+
+export const MAX_PARTIES = 10_000;
+export const MAX_PARTY_FILE_BYTES = 1_048_576;
+
+const PHONE_NUMBER = /^(\+?(\d[ -]?){6,15})?$/;
+
+/**
+ * Two names with one key are one party: case, spacing and the encoding of Hindi letters do not count.
+ * Search folds more, but here a wrong match would move money: "Shop 1/2" is not "Shop 12".
+ */
+export function partyNameKey(name: string): string {
+  return name
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[\s\u200b-\u200d]/g, '');
+}
+
+export const partyFieldsSchema = z.object({
+  name: nameField.refine((name) => partyNameKey(name) !== '', rule('value_required')),
+  phone: textField(24).overwrite(toLatinDigits).regex(PHONE_NUMBER, rule('party_phone_invalid')).nullish(),
+  /** Positive when the party owed the user before the first entry. */
+  openingBalance: z
+    .number()
+    .min(-MAX_AMOUNT_RUPEES)
+    .max(MAX_AMOUNT_RUPEES)
+    .refine((rupees) => hasAtMostDecimals(rupees, 2), rule('too_many_decimals', { places: 2 })),
+});
+export type PartyFields = z.infer<typeof partyFieldsSchema>;
+
+export const newPartySchema = partyFieldsSchema.extend({
+  id: idField,
+  openingBalance: partyFieldsSchema.shape.openingBalance.default(0),
+  /** Says that a second party of this name is meant. */
+  namesake: z.boolean().optional(),
+});
+export type NewParty = z.infer<typeof newPartySchema>;
+
+export const partyEditSchema = partyFieldsSchema.extend(versionedSchema.shape);
+export type PartyEdit = z.infer<typeof partyEditSchema>;
+
+export const partyMergeSchema = repeatableSchema.extend({ intoId: idField });
+export type PartyMerge = z.infer<typeof partyMergeSchema>;
+
+export const partySchema = partyFieldsSchema.extend({
+  id: idField,
+  version: idField,
+  /** A merged party's id goes on standing for the party it joined. */
+  mergedIntoId: idField.nullish(),
+  /** The user behind the party, once a deal with them is in the books. */
+  accountId: idField.nullish(),
+});
+export type Party = z.infer<typeof partySchema>;
+
+export const partyWithBalanceSchema = partySchema.extend({ balance: z.number() });
+export type PartyWithBalance = z.infer<typeof partyWithBalanceSchema>;
+
+/** Whether adding `wanted` would only repeat what is known of the party that already has its name. */
+export function addsNothingTo(known: PartyFields, wanted: PartyFields): boolean {
+  const samePhone = !wanted.phone || wanted.phone === known.phone;
+  return samePhone && (wanted.openingBalance === 0 || wanted.openingBalance === known.openingBalance);
+}
+
+/** Both parties as they stand once `source` has joined `target`. */
+export function mergedParties(source: Party, target: Party, version: string): [source: Party, target: Party] {
+  return [
+    { ...source, version, openingBalance: 0, accountId: null, mergedIntoId: target.id },
+    {
+      ...target,
+      version,
+      openingBalance: toRupees(toPaise(target.openingBalance) + toPaise(source.openingBalance)),
+      phone: target.phone || source.phone,
+      accountId: target.accountId ?? source.accountId,
+    },
+  ];
+}
+
+export const partyImportSchema = z.object({
+  added: z.array(partyFieldsSchema),
+  skipped: z.array(z.object({ line: z.int(), name: z.string(), code: z.string(), message: z.string() })),
+});
+export type PartyImport = z.infer<typeof partyImportSchema>;
