@@ -1,0 +1,41 @@
+import type { ShareOptions } from 'react-native-share';
+import type { FileLabel, ShareOutcome, Sharing } from '.';
+
+import { CachesDirectoryPath, downloadFile, exists, mkdir, unlink, writeFile } from 'react-native-fs';
+import Share from 'react-native-share';
+
+import { serverUrl } from '../settings';
+
+// Android lets react-native-share hand over only what is in the cache folder.
+const SHARED_FOLDER = `${CachesDirectoryPath}/shared`;
+const UNFIT_FOR_FILE_NAME = /[/\\:*?"<>|#%\s]+/g;
+// A file name holds 255 bytes, and a Devanagari letter takes three.
+const MAX_FILE_NAME_LENGTH = 80;
+
+async function openSheet(options: ShareOptions): Promise<ShareOutcome> {
+  const { success } = await Share.open({ ...options, failOnCancel: false });
+  return success ? 'shared' : 'cancelled';
+}
+
+/** The other app reads the file after the sheet has closed, so each file stays until the next is shared. */
+async function shareFromCache(
+  { name, mimeType }: FileLabel,
+  write: (path: string) => Promise<void>,
+): Promise<ShareOutcome> {
+  if (await exists(SHARED_FOLDER)) await unlink(SHARED_FOLDER);
+  await mkdir(SHARED_FOLDER);
+  const path = `${SHARED_FOLDER}/${name.replace(UNFIT_FOR_FILE_NAME, '-').slice(-MAX_FILE_NAME_LENGTH)}`;
+  await write(path);
+  return openSheet({ url: `file://${path}`, type: mimeType });
+}
+
+export const sharing: Sharing = {
+  shareText: (message) => openSheet({ message }),
+  shareFile: ({ text, ...label }) => shareFromCache(label, (path) => writeFile(path, text, 'utf8')),
+  shareDownload: ({ path, token, ...label }) =>
+    shareFromCache(label, async (toFile) => {
+      const headers = { Authorization: `Bearer ${token}` };
+      const { statusCode } = await downloadFile({ fromUrl: serverUrl + path, toFile, headers }).promise;
+      if (statusCode !== 200) throw new Error(`The download was refused with status ${statusCode}`);
+    }),
+};
