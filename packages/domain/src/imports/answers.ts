@@ -1,0 +1,106 @@
+import * as z from 'zod';
+
+import { dayField, idField, nameField, pageQuerySchema, textField } from '../input';
+import { stateField } from '../places';
+import { MAX_VARIETY_LENGTH } from '../prices';
+import { UNITS } from '../units';
+
+export const MAX_IMPORT_MEGABYTES = 100;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 1_000_000;
+export const MAX_IMPORT_COLUMNS = 100;
+/** How many rows of each outcome a review lists. The counts and the file of rejected rows are always complete. */
+export const MAX_LISTED_ROWS = 500;
+
+export const COLUMN_ROLES = [
+  'date',
+  'state',
+  'district',
+  'mandi',
+  'commodity',
+  'variety',
+  'grade',
+  'min',
+  'modal',
+  'max',
+  'arrivals',
+  'unit',
+  'priceUnit',
+  'arrivalsUnit',
+  'ignore',
+] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+const REQUIRED_ROLES: ColumnRole[] = ['date', 'mandi', 'min', 'modal', 'max'];
+
+export function missingRoles(columns: readonly ColumnRole[]): ColumnRole[] {
+  return REQUIRED_ROLES.filter((role) => !columns.includes(role));
+}
+
+export function doubledRoles(columns: readonly ColumnRole[]): ColumnRole[] {
+  return COLUMN_ROLES.filter((role) => role !== 'ignore' && columns.indexOf(role) !== columns.lastIndexOf(role));
+}
+
+export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const ARRIVALS_UNITS = ['tonne', 'quintal', 'kg'] as const;
+
+/** The answer for a file that has no state column and mandis all over the country. */
+export const SEVERAL_STATES = 'several';
+
+/** What a file did not say, and what the analyst decided in the preview. */
+export const importAnswersSchema = z
+  .object({
+    sheet: nameField,
+    columns: z.array(z.enum(COLUMN_ROLES)).max(MAX_IMPORT_COLUMNS),
+    priceUnit: z.enum(UNITS),
+    arrivalsUnit: z.enum(ARRIVALS_UNITS),
+    commodityId: idField,
+    state: z.enum([...stateField.options, SEVERAL_STATES]),
+    dateOrder: z.enum(DATE_ORDERS),
+    modalForZero: z.boolean(),
+    createMissing: z.boolean(),
+    releaseAll: z.boolean(),
+    releasedLines: z.array(z.int().min(1)).max(MAX_LISTED_ROWS),
+  })
+  .partial();
+export type ImportAnswers = z.infer<typeof importAnswersSchema>;
+
+/** Each is named after the answer that settles it. */
+export const QUESTIONS = [
+  'sheet',
+  'columns',
+  'priceUnit',
+  'arrivalsUnit',
+  'commodityId',
+  'state',
+  'dateOrder',
+] as const;
+export type Question = (typeof QUESTIONS)[number];
+
+const MAX_CHOICES = 500;
+const nameKeyField = textField(1000);
+
+export const nameChoiceSchema = z.discriminatedUnion('action', [
+  z.object({
+    action: z.literal('map'),
+    key: nameKeyField,
+    /** A commodity's or mandi's id, or a state's name. */
+    target: nameField,
+    /** For a name that also carries the variety, as "YEOLA (UNHALI)" does. */
+    variety: textField(MAX_VARIETY_LENGTH).optional(),
+  }),
+  z.object({ action: z.enum(['skip', 'forget']), key: nameKeyField }),
+]);
+export type NameChoice = z.infer<typeof nameChoiceSchema>;
+
+export const nameChoicesSchema = z.object({ choices: z.array(nameChoiceSchema).min(1).max(MAX_CHOICES) });
+
+export const heldDecisionSchema = z.object({ ids: z.array(idField).min(1).max(MAX_CHOICES) });
+
+export const missingMandisQuerySchema = pageQuerySchema.extend({
+  date: dayField.optional(),
+  state: stateField.optional(),
+});
+export type MissingMandisQuery = z.infer<typeof missingMandisQuerySchema>;

@@ -1,0 +1,65 @@
+import type { State } from '@tarazu/domain/places';
+
+import { districtName, districtsOf } from '@tarazu/domain/districts';
+import { stateName, STATES } from '@tarazu/domain/places';
+import { nameKey, nameWords } from '@tarazu/domain/search';
+import { DISTRICT_SPELLINGS, RENAMED_TOWNS, STATE_SPELLINGS } from './data/placeSpellings';
+
+const DISTRICT_WORDS = new Set(nameWords('district dist distt ज़िला'));
+/** These say that a place is a market, not which one. "F&V" and "Grain" do name separate yards, so they count. */
+const MARKET_WORDS = new Set(nameWords('APMC AMC market mandi krishi upaj samiti मंडी कृषि उपज समिति'));
+const DOTTED_APMC = /\ba\.p\.m\.c\b/gi;
+
+const renamedTowns = new Map(Object.entries(RENAMED_TOWNS));
+
+function bySpelling<Name extends string>(names: Name[], spellingsOf: (name: Name) => string[]): Map<string, Name> {
+  return new Map(names.flatMap((name) => [name, ...spellingsOf(name)].map((spelling) => [nameKey(spelling), name])));
+}
+
+const states = bySpelling(STATES, (state) => [stateName(state, 'hi'), ...(STATE_SPELLINGS[state] ?? [])]);
+
+const districts = new Map(
+  STATES.map((state) => [
+    state,
+    bySpelling(districtsOf(state), (name) => [districtName(name, 'hi'), ...(DISTRICT_SPELLINGS[state]?.[name] ?? [])]),
+  ]),
+);
+
+export function recogniseState(written: string): State | undefined {
+  return states.get(nameKey(written));
+}
+
+/** Also reads two names given together, as in "Vadodara(Baroda)", unless they are of two districts. */
+export function recogniseDistrict(state: State, written: string): string | undefined {
+  const find = (name: string): string | undefined =>
+    districts.get(state)?.get(
+      nameWords(name)
+        .filter((word) => !DISTRICT_WORDS.has(word))
+        .join(''),
+    );
+  const whole = find(written);
+  if (whole) return whole;
+  const named = new Set(written.split(/[()/]/).flatMap((part) => find(part) ?? []));
+  return named.size === 1 ? [...named][0] : undefined;
+}
+
+/** Equal for the ways one mandi is written: "Hubli", "APMC Hubballi" and "HUBBALLI A.P.M.C.". */
+export function mandiKey(name: string): string {
+  const words = nameWords(name.replace(DOTTED_APMC, '')).filter((word) => !MARKET_WORDS.has(word));
+  return words.map((word) => renamedTowns.get(word) ?? word).join('') || nameKey(name);
+}
+
+/** A portal's name for a mandi, as people would write it: "INDORE(F&V) APMC" becomes "Indore (F&V)". */
+export function tidyMandiName(written: string): string {
+  const name = written
+    .replace(/^APMC\s+|\s+APMC$/gi, '')
+    .replace(/\s*\(\s*/g, ' (')
+    .replace(/\s+\)/g, ')');
+  return tidyCase(nameKey(name) ? name.trim() : written);
+}
+
+/** Gives capitals to a name that is written all in one case. */
+export function tidyCase(name: string): string {
+  if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name;
+  return name.toLowerCase().replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
