@@ -1,0 +1,2 @@
+export { loadChart } from './loadChart';
+export type * from './types';

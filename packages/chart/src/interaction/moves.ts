@@ -1,0 +1,68 @@
+'worklet';
+
+import type { ChartProps } from '../types';
+import type { Points } from '../viewport/points';
+import type { SharedView } from '../viewport/sharedView';
+import type { Viewport } from '../viewport/viewport';
+
+import { withDecay } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { nearestDay } from '../viewport/points';
+import { readViewport, writeViewport } from '../viewport/sharedView';
+import { daysInView, endLimits, panViewport, zoomViewport } from '../viewport/viewport';
+
+/** What a finger, a mouse or a wheel acts on. Distances are in points from the chart's left. */
+export interface Controls extends SharedView, Pick<ChartProps, 'onCrosshair' | 'onRest'> {
+  lines: readonly Points[];
+  daysWidth: number;
+  /** The widest view there is. */
+  bounds: Viewport;
+}
+
+/** Half of a touch target. */
+const CROSSHAIR_GRIP = 22;
+
+export function pan(controls: Controls, distance: number): void {
+  writeViewport(controls, panViewport(readViewport(controls), distance / controls.daysWidth, controls.bounds));
+}
+
+export function zoom(controls: Controls, factor: number, x: number): void {
+  writeViewport(controls, zoomViewport(readViewport(controls), factor, x / controls.daysWidth, controls.bounds));
+}
+
+export function rest(controls: Controls): void {
+  if (controls.onRest) scheduleOnRN(controls.onRest, daysInView(readViewport(controls)));
+}
+
+/** Carries a pan on at the speed it was let go, in points a second, and then rests. */
+export function glide(controls: Controls, speed: number): void {
+  const span = controls.span.get();
+  const decay = { velocity: (-speed * span) / controls.daysWidth, clamp: endLimits(span, controls.bounds) };
+  controls.end.set(
+    withDecay(decay, (finished) => {
+      if (finished) rest(controls);
+    }),
+  );
+}
+
+function dayAt(controls: Controls, x: number): number {
+  const { end, span } = readViewport(controls);
+  return end - span * (1 - x / controls.daysWidth);
+}
+
+/** The day of the real point in view that is nearest to `x`. */
+export function pointedDay(controls: Controls, x: number): number | null {
+  return nearestDay(controls.lines, dayAt(controls, x), daysInView(readViewport(controls)));
+}
+
+export function gripsCrosshair(controls: Controls, x: number): boolean {
+  const day = controls.crosshair.get();
+  return day !== null && day >= dayAt(controls, x - CROSSHAIR_GRIP) && day <= dayAt(controls, x + CROSSHAIR_GRIP);
+}
+
+export function setCrosshair(controls: Pick<Controls, 'crosshair' | 'onCrosshair'>, day: number | null): void {
+  if (controls.crosshair.get() === day) return;
+  controls.crosshair.set(day);
+  if (controls.onCrosshair) scheduleOnRN(controls.onCrosshair, day);
+}

@@ -1,0 +1,48 @@
+import type { Scene } from '../layout/scene';
+import type { ChartProps, DayRange } from '../types';
+import type { Viewport } from '../viewport/viewport';
+import type { Controls } from './moves';
+
+import { useCallback, useEffect, useMemo } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { at } from '../viewport/points';
+import { writeViewport } from '../viewport/sharedView';
+import { viewportOf } from '../viewport/viewport';
+import { setCrosshair } from './moves';
+
+function widestViewport({ lines, forecast }: Scene, range: DayRange): Viewport {
+  return viewportOf({
+    from: Math.min(range.from, ...lines.map(({ days }) => at(days, 0))),
+    to: Math.max(forecast?.to ?? range.to, range.to, ...lines.map(({ days }) => at(days, days.length - 1))),
+  });
+}
+
+/** Holds the view. A new range resets it; more data does not, so earlier history can arrive under a panned chart. */
+export function useControls(
+  scene: Scene,
+  { range: { from, to }, onCrosshair, onRest }: ChartProps,
+): { controls: Controls; reset: () => void } {
+  const aheadTo = scene.forecast?.to;
+  const home = useMemo(() => viewportOf({ from, to }, aheadTo), [from, to, aheadTo]);
+  const end = useSharedValue(home.end);
+  const span = useSharedValue(home.span);
+  const crosshair = useSharedValue<number | null>(null);
+
+  const reset = useCallback(() => {
+    scheduleOnUI(() => {
+      'worklet';
+      writeViewport({ end, span }, home);
+      setCrosshair({ crosshair, onCrosshair }, null);
+    });
+  }, [end, span, crosshair, home, onCrosshair]);
+  useEffect(reset, [reset]);
+
+  const controls = useMemo(() => {
+    const bounds = widestViewport(scene, { from, to });
+    return { end, span, crosshair, lines: scene.lines, daysWidth: scene.frame.daysWidth, bounds, onCrosshair, onRest };
+  }, [end, span, crosshair, scene, from, to, onCrosshair, onRest]);
+
+  return { controls, reset };
+}

@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { toDayNumber } from '@tarazu/domain/format';
+import { LAST_DAY, lastDays, SETTING, wander } from '../../test/series';
+import { viewportOf } from '../viewport/viewport';
+import { dayTicks } from './dayTicks';
+import { TAG_HEIGHT } from './frame';
+import { fitValues, project } from './projection';
+import { composeScene } from './scene';
+import { lineStrips } from './strips';
+import { valueTags } from './tags';
+import { splitAtGaps, thin } from './thinning';
+import { valueTicks } from './valueTicks';
+
+const line = (days: number[], values: (number | null)[]) => ({ days, values, color: 'green' });
+const sceneOf = (content) => composeScene(content, SETTING);
+
+describe('the value axis', () => {
+  const lines = [line([1, 2, 3, 4, 60], [9000, 2000, null, 2400, 3000])];
+  const shown = { from: 2, to: 4 };
+
+  test('fits the points in view, and a null is not a zero', () => {
+    expect(fitValues(sceneOf({ lines }), shown)).toEqual({ low: 2000, high: 2400 });
+  });
+
+  test('inside a gap, fits the points on either side', () => {
+    expect(fitValues(sceneOf({ lines }), { from: 20, to: 30 })).toEqual({ low: 2400, high: 3000 });
+  });
+
+  test('makes room for the band, but not for a mistyped maximum', () => {
+    const band = { days: [2, 4], lows: [1900, 2300], highs: [2100, 250_000], color: 'green' };
+    expect(fitValues(sceneOf({ lines, band }), shown)).toEqual({ low: 1900, high: 2760 });
+  });
+
+  test('makes room for a reference only while its days are in view', () => {
+    const scene = sceneOf({ lines, references: [{ from: 50, to: Infinity, value: 3500, color: 'red' }] });
+    expect([fitValues(scene, shown).high, fitValues(scene, { from: 2, to: 60 }).high]).toEqual([2400, 3500]);
+  });
+
+  test('has round ticks, none below zero', () => {
+    expect(valueTicks({ low: 2180, high: 2420 }, 41)).toEqual([2200, 2250, 2300, 2350, 2400]);
+    expect(valueTicks({ low: -3000, high: 5100 }, 2100)).toEqual([0, 2500, 5000]);
+  });
+
+  test('keeps tags of equal values apart', () => {
+    const scene = sceneOf({ lines: Array(4).fill(line([1, 2], [90, 100])) });
+    const ys = valueTags(scene, project(scene, viewportOf({ from: 1, to: 2 })), 2).map((tag) => tag.tagY);
+    expect(ys.map((y) => y - ys[0])).toEqual([0, 1, 2, 3].map((place) => place * TAG_HEIGHT));
+  });
+});
+
+describe('the day axis', () => {
+  const labels = (days: number, language = 'en', dayAxis = 'calendar') =>
+    dayTicks(lastDays(days), 300 / days, { language, dayAxis }).map((tick) => tick.label);
+
+  test('goes from days to weeks, months and years', () => {
+    expect(labels(7)).toEqual(['18 Jul', '20 Jul', '22 Jul', '24 Jul']);
+    expect(labels(30, 'hi')).toEqual(['29 जून', '6 जुलाई', '13 जुलाई', '20 जुलाई']);
+    expect(labels(365)).toEqual(['Sep', 'Nov', '2026', 'Mar', 'May', 'Jul']);
+    expect(labels(3650)).toEqual(['2018', '2020', '2022', '2024', '2026']);
+  });
+
+  test('names no year when seasonal', () => {
+    expect(labels(365, 'en', 'seasonal')).toEqual(['Sep', 'Nov', 'Jan', 'Mar', 'May', 'Jul']);
+  });
+
+  test('marks a month that starts on the first day shown', () => {
+    const from = toDayNumber('2024-03-01');
+    const [first] = dayTicks({ from, to: from + 179 }, 1.7, { language: 'en', dayAxis: 'calendar' });
+    expect(first).toEqual({ day: from, label: 'Mar' });
+  });
+});
+
+describe('thinning', () => {
+  test('joins a fortnight without prices and breaks at a longer gap', () => {
+    expect(splitAtGaps(Float64Array.of(1, 2, 17, 40, 80, 81), [0, 6])).toEqual([
+      [0, 3],
+      [3, 4],
+      [4, 6],
+    ]);
+  });
+
+  test('keeps both ends and both extremes, in order', () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.nat(9999), { minLength: 1, maxLength: 400, size: 'max' }),
+        fc.integer({ min: 1, max: 40 }),
+        (values, columnDays) => {
+          const points = { days: Float64Array.from(values.keys()), values: Float64Array.from(values) };
+          const kept = thin(points, [0, values.length], columnDays);
+          expect(kept).toEqual([...new Set(kept)].sort((a, b) => a - b));
+          expect([kept[0], kept.at(-1)]).toEqual([0, values.length - 1]);
+          expect(kept.map((index) => values[index])).toEqual(
+            expect.arrayContaining([Math.min(...values), Math.max(...values)]),
+          );
+        },
+      ),
+      { seed: 1 },
+    );
+  });
+
+  test('draws by the width of the plot, not by the length of the history', () => {
+    const scene = sceneOf({ lines: [{ ...wander(20_000, 5000), color: 'green' }] });
+    const range = { from: LAST_DAY - 19_999, to: LAST_DAY };
+    const { solid } = lineStrips(scene.lines[0], range, project(scene, viewportOf(range)), 2);
+    expect(solid.length).toBeGreaterThan(SETTING.width);
+    expect(solid.length).toBeLessThan(4 * SETTING.width);
+  });
+});

@@ -1,0 +1,108 @@
+'worklet';
+
+import type { DayRange } from '../types';
+import type { Points } from '../viewport/points';
+import type { Projection } from './projection';
+import type { SceneBand } from './scene';
+
+import { at, extentOf, indexesAround } from '../viewport/points';
+import { xOf, yOf } from './projection';
+import { daysPerColumn, splitAtGaps, splitIntoColumns, thin } from './thinning';
+
+interface Vertex {
+  x: number;
+  y: number;
+}
+
+/**
+ * A triangle strip, whose vertices alternate between its two edges. Skia works out a stroked path's outline again
+ * on every frame, whereas triangles go to the GPU as they are.
+ */
+export type Strip = Vertex[];
+
+/** Half the length of the dash that stands for a point with a gap on both sides. */
+const LONE_POINT_REACH = 1.5;
+const BAR_FILL = 0.7;
+const MAX_BAR_WIDTH = 18;
+
+/** Starts a separate piece at `first`, by way of triangles that have no area. */
+function jumpTo(strip: Strip, first: Vertex): void {
+  const last = strip[strip.length - 1];
+  if (last) strip.push(last, first);
+}
+
+/** One rectangle for each segment. The triangles between two of them bevel the corner. */
+function addStroke(strip: Strip, path: Vertex[], width: number): void {
+  path.forEach((to, index) => {
+    const from = path[index - 1];
+    if (!from) return;
+    const scale = width / 2 / Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+    const acrossX = (from.y - to.y) * scale;
+    const acrossY = (to.x - from.x) * scale;
+    const first = { x: from.x + acrossX, y: from.y + acrossY };
+    if (index === 1) jumpTo(strip, first);
+    strip.push(
+      first,
+      { x: from.x - acrossX, y: from.y - acrossY },
+      { x: to.x + acrossX, y: to.y + acrossY },
+      { x: to.x - acrossX, y: to.y - acrossY },
+    );
+  });
+}
+
+/** The line where it has points, and the bridges that lead the eye over its gaps. */
+export function lineStrips(
+  line: Points,
+  range: DayRange,
+  projection: Projection,
+  width: number,
+): { solid: Strip; bridges: Strip } {
+  const vertex = (index: number, shift = 0): Vertex => ({
+    x: xOf(projection, at(line.days, index)) + shift,
+    y: yOf(projection, at(line.values, index)),
+  });
+  const solid: Strip = [];
+  const bridges: Strip = [];
+  splitAtGaps(line.days, indexesAround(line.days, range)).forEach(([start, end], order) => {
+    const path =
+      end - start === 1
+        ? [vertex(start, -LONE_POINT_REACH), vertex(start, LONE_POINT_REACH)]
+        : thin(line, [start, end], daysPerColumn(projection.dayWidth)).map((index) => vertex(index));
+    addStroke(solid, path, width);
+    if (order > 0) addStroke(bridges, [vertex(start - 1), vertex(start)], width);
+  });
+  return { solid, bridges };
+}
+
+function addBox(strip: Strip, x: number, reach: number, top: number, bottom: number): void {
+  const first = { x: x - reach, y: top };
+  jumpTo(strip, first);
+  strip.push(first, { x: x - reach, y: bottom }, { x: x + reach, y: top }, { x: x + reach, y: bottom });
+}
+
+export function bandStrip({ days, lows, highs }: SceneBand, range: DayRange, projection: Projection): Strip {
+  const strip: Strip = [];
+  for (const run of splitAtGaps(days, indexesAround(days, range))) {
+    splitIntoColumns(days, run, daysPerColumn(projection.dayWidth)).forEach((column, order, columns) => {
+      const x = xOf(projection, (at(days, column[0]) + at(days, column[1] - 1)) / 2);
+      const top = { x, y: yOf(projection, extentOf(highs, column).high) };
+      const bottom = { x, y: yOf(projection, extentOf(lows, column).low) };
+      if (columns.length === 1) return addBox(strip, x, 2 * LONE_POINT_REACH, top.y, bottom.y);
+      if (order === 0) jumpTo(strip, top);
+      strip.push(top, bottom);
+    });
+  }
+  return strip;
+}
+
+/** Each column's tallest bar. Their y is the value itself, since bars have a scale of their own. */
+export function barsStrip({ days, values }: Points, range: DayRange, projection: Projection): Strip {
+  const columnDays = daysPerColumn(projection.dayWidth * BAR_FILL);
+  const reach = Math.min(columnDays * projection.dayWidth * BAR_FILL, MAX_BAR_WIDTH) / 2;
+  const strip: Strip = [];
+  for (const column of splitIntoColumns(days, indexesAround(days, range), columnDays)) {
+    const firstDay = Math.floor(at(days, column[0]) / columnDays) * columnDays;
+    addBox(strip, xOf(projection, firstDay + (columnDays - 1) / 2), reach, extentOf(values, column).high, 0);
+  }
+  return strip;
+}

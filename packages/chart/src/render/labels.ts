@@ -1,0 +1,70 @@
+'worklet';
+
+import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
+import type { Stage } from './stage';
+
+import { Skia } from '@shopify/react-native-skia';
+
+import { FONT_SIZE, TAG_HEIGHT, TAG_PADDING } from '../layout/frame';
+import { FONT_FAMILY } from './fonts';
+import { fillPaint } from './paints';
+
+/** Shaped text. It is a paragraph because Skia's plain text does not join Devanagari. */
+export interface Label {
+  paragraph: SkParagraph;
+  width: number;
+  /** From the paragraph's top to the middle of its digits. */
+  middle: number;
+}
+
+const MAX_KEPT_LABELS = 200;
+const UNWRAPPED_WIDTH = 1000;
+/** The font leaves more room under its digits than over them, for vowel signs. */
+const DIGITS_MIDDLE = 0.44;
+const TAG_RADIUS = 3;
+
+export function forgetLabels({ labels }: Stage): void {
+  labels.forEach((label) => label.paragraph.dispose());
+  labels.clear();
+}
+
+export function labelOf(stage: Stage, text: string, color: string): Label {
+  const key = color + text;
+  const known = stage.labels.get(key);
+  if (known) return known;
+
+  const textStyle = { color: Skia.Color(color), fontFamilies: [FONT_FAMILY], fontSize: FONT_SIZE };
+  stage.typesetter.reset();
+  const paragraph = stage.typesetter.pushStyle(textStyle).addText(text).build();
+  paragraph.layout(UNWRAPPED_WIDTH);
+  const label = { paragraph, width: paragraph.getLongestLine(), middle: paragraph.getHeight() * DIGITS_MIDDLE };
+
+  if (stage.labels.size >= MAX_KEPT_LABELS) forgetLabels(stage);
+  stage.labels.set(key, label);
+  return label;
+}
+
+/** The nearest edge between two of the screen's pixels, where text and rules are sharp. */
+export function snap({ scene }: Stage, position: number): number {
+  return Math.round(position * scene.frame.pixelRatio) / scene.frame.pixelRatio;
+}
+
+export function drawLabel(canvas: SkCanvas, stage: Stage, label: Label, left: number, middle: number): void {
+  label.paragraph.paint(canvas, snap(stage, left), snap(stage, middle - label.middle));
+}
+
+/** The box behind a label that starts at `left`. */
+export function drawTagBox(
+  canvas: SkCanvas,
+  stage: Stage,
+  place: { left: number; middle: number; width: number },
+  color: string,
+): void {
+  const rect = {
+    x: snap(stage, place.left - TAG_PADDING),
+    y: snap(stage, place.middle - TAG_HEIGHT / 2),
+    width: place.width + 2 * TAG_PADDING,
+    height: TAG_HEIGHT,
+  };
+  canvas.drawRRect({ rect, rx: TAG_RADIUS, ry: TAG_RADIUS }, fillPaint(stage.paints, color));
+}

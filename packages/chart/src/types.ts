@@ -1,0 +1,85 @@
+import type { Language } from '@tarazu/domain/format';
+import type { Ref } from 'react';
+
+// Every day in this package is a day number: days since 1 January 1970. Lists of days ascend.
+
+/** Both ends are included. */
+export interface DayRange {
+  from: number;
+  to: number;
+}
+
+export interface ChartSeries {
+  days: readonly number[];
+  /** One for each day. A null is left out, never drawn as zero. */
+  values: readonly (number | null)[];
+}
+
+export interface ChartLine extends ChartSeries {
+  color: string;
+  /** Drawn thinner and without a last-value tag, as context for the other lines. */
+  muted?: boolean;
+}
+
+export interface ChartBand {
+  days: readonly number[];
+  lows: readonly (number | null)[];
+  highs: readonly (number | null)[];
+  color: string;
+}
+
+/** A level that holds over some days, such as a support price. Either end may be infinite. */
+export interface ChartReference extends DayRange {
+  value: number;
+  color: string;
+  label?: string;
+}
+
+/** Where values are expected to lie over days that are still to come. */
+export interface ChartForecast extends DayRange {
+  low: number;
+  high: number;
+  color: string;
+}
+
+export interface ChartContent {
+  /** The first is drawn on top. */
+  lines: readonly ChartLine[];
+  band?: ChartBand;
+  /** Drawn in the bottom fifth, on a scale of their own. */
+  bars?: ChartSeries;
+  references?: readonly ChartReference[];
+  forecast?: ChartForecast;
+  /** Rupees unless told. */
+  valueAxis?: 'rupees' | 'index';
+  /** A seasonal axis names no years, so that several can be laid over one. */
+  dayAxis?: 'calendar' | 'seasonal';
+}
+
+export interface ChartTheme {
+  background: string;
+  grid: string;
+  text: string;
+  strongText: string;
+}
+
+export interface ChartHandle {
+  /** Goes back to `range`. */
+  reset: () => void;
+}
+
+/** Memoise the content, the theme and the callbacks: a new one makes the chart start afresh. */
+export interface ChartProps {
+  content: ChartContent;
+  theme: ChartTheme;
+  language: Language;
+  /** The days in view until the user pans or zooms. */
+  range: DayRange;
+  /** What a screen reader says in place of the drawing. */
+  summary: string;
+  /** The crosshair moved to another point, or was put away. */
+  onCrosshair?: (day: number | null) => void;
+  /** A pan or zoom has come to rest on these days. Never called while it lasts. */
+  onRest?: (shown: DayRange) => void;
+  ref?: Ref<ChartHandle>;
+}

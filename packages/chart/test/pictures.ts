@@ -1,0 +1,53 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import pixelmatch from 'pixelmatch';
+import { PNG } from 'pngjs';
+import { expect } from 'vitest';
+
+import { composeScene } from '../src/layout/scene';
+import { drawChart } from '../src/render/drawChart';
+import { fontsFrom } from '../src/render/fonts';
+import { openStage } from '../src/render/stage';
+import { SETTING } from './series';
+import { Skia } from './skia';
+
+/** CanvasKit draws the same on every machine. The faintest thing in a chart, one bridge, is hundreds of pixels. */
+export const TOLERATED_PIXELS = 20;
+
+const FONT = '@expo-google-fonts/noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf';
+const fonts = fontsFrom(Skia.Data.fromBytes(readFileSync(createRequire(import.meta.url).resolve(FONT))));
+
+export function stageOf(content, setting = {}) {
+  return openStage(composeScene(content, { ...SETTING, ...setting }), fonts);
+}
+
+export function draw(stage, viewport, crosshair = null): Buffer {
+  const { width, height, pixelRatio } = stage.scene.frame;
+  const surface = Skia.Surface.Make(width * pixelRatio, height * pixelRatio);
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color(stage.scene.theme.background));
+  canvas.scale(pixelRatio, pixelRatio);
+  drawChart(canvas, stage, viewport, crosshair);
+  return Buffer.from(surface.makeImageSnapshot().encodeToBytes());
+}
+
+export function differingPixels(first: Buffer, second: Buffer, threshold = 0.02): number {
+  const [a, b] = [PNG.sync.read(first), PNG.sync.read(second)];
+  return pixelmatch(a.data, b.data, undefined, a.width, a.height, { threshold, includeAA: true });
+}
+
+/** Compares with the stored picture, or stores it under UPDATE_PICTURES=1. What differed is left in build/pictures. */
+export function expectPicture(name: string, picture: Buffer) {
+  const save = (file: string) => {
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, picture);
+  };
+  const stored = path.join(import.meta.dirname, 'pictures', `${name}.png`);
+  if (process.env.UPDATE_PICTURES) save(stored);
+
+  const differing = existsSync(stored) ? differingPixels(picture, readFileSync(stored)) : Infinity;
+  if (differing > TOLERATED_PIXELS) save(path.join(import.meta.dirname, '../build/pictures', `${name}.png`));
+  expect(differing, `pixels that differ from ${name}.png`).toBeLessThanOrEqual(TOLERATED_PIXELS);
+}
