@@ -39,5 +39,9 @@ export const commonTexts = {
     en: 'Too many tries. Try again in {minutes} min',
     hi: 'बहुत बार कोशिश हो चुकी है। {minutes} मिनट बाद फिर कोशिश करें',
   },
+  files_unavailable: {
+    en: 'Documents cannot be stored or opened right now. Try again soon',
+    hi: 'अभी दस्तावेज़ सहेजे या खोले नहीं जा सकते। थोड़ी देर में फिर कोशिश करें',
+  },
   server_fault: { en: 'Something went wrong on our side. Try again', hi: 'हमारी तरफ़ कुछ गड़बड़ हुई। फिर कोशिश करें' },
 } satisfies Wordings;

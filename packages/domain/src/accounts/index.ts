@@ -1,0 +1,4 @@
+export * from './contact';
+export * from './profile';
+export * from './roles';
+export * from './signIn';

@@ -1,0 +1,14 @@
+export interface SubscriptionEvent {
+  type: 'subscribed' | 'subscribe.refused';
+  negotiationId: string;
+}
+
+interface EventsBySubject {
+  subscription: SubscriptionEvent;
+}
+
+/** What the server sends over the socket. */
+export type LiveEvent = EventsBySubject[keyof EventsBySubject];
+
+export const SOCKET_PROTOCOL = 'tarazu';
+export const SESSION_ENDED_CLOSE_CODE = 4401;

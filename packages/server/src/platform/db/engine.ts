@@ -1,0 +1,23 @@
+import type { Log } from '../log';
+
+import pg from 'pg';
+
+/** All that differs between the embedded database and a PostgreSQL server. */
+export interface Engine {
+  kind: 'embedded' | 'postgres';
+  pool: pg.Pool;
+  /** Reclaims space and refreshes the planner's statistics. Call it after a bulk write. */
+  tidy(): Promise<void>;
+  /** Runs start-up work while no other process runs its own. */
+  alone<Result>(work: () => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+// Also turns a query that waits for the connection its own transaction holds into an error, not a hang.
+const CONNECTION_WAIT_MS = 20_000;
+
+export function createPool(config: pg.PoolConfig, log: Log): pg.Pool {
+  return new pg.Pool({ connectionTimeoutMillis: CONNECTION_WAIT_MS, ...config })
+    .on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')))
+    .on('error', () => {}); // The pool repeats its idle clients' errors, which are logged above.
+}

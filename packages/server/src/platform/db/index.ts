@@ -1,0 +1,3 @@
+export type { Engine } from './engine';
+export * from './results';
+export * from './transaction';

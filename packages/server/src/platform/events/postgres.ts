@@ -1,0 +1,61 @@
+import type { Log } from '../log';
+import type { Envelope, EventBus, EventReceiver } from './bus';
+
+import pg from 'pg';
+
+const CHANNEL = 'tarazu_events';
+const RECONNECT_AFTER_MS = 500;
+// A notification holds under 8,000 bytes. Those of one transaction arrive together and in order.
+const PART = /.{1,7900}/g;
+
+/** Each part says how many follow it, which also stops PostgreSQL from folding equal parts into one. */
+function toParts(envelopes: Envelope[]): string[] {
+  const parts = Buffer.from(JSON.stringify(envelopes)).toString('base64').match(PART) ?? [];
+  return parts.map((part, index) => `${parts.length - 1 - index}:${part}`);
+}
+
+function partJoiner(receiver: EventReceiver): (notification: pg.Notification) => void {
+  let encoded = '';
+  return ({ payload = '' }) => {
+    const [following, part] = payload.split(':');
+    encoded += part;
+    if (following !== '0') return;
+    const json = Buffer.from(encoded, 'base64').toString();
+    encoded = '';
+    receiver.receive(JSON.parse(json) as Envelope[]);
+  };
+}
+
+export function createPostgresBus(url: string, log: Log): EventBus {
+  return {
+    async sendOnCommit(tx, envelopes) {
+      await tx.client.query(`select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`, [toParts(envelopes)]);
+    },
+
+    async listen(receiver) {
+      let client: pg.Client;
+      let retry: NodeJS.Timeout | undefined;
+
+      function reconnectSoon(): void {
+        clearTimeout(retry);
+        retry = setTimeout(() => {
+          connect().then(receiver.missed, (err: unknown) => log.warn({ err }, 'cannot listen for events yet'));
+        }, RECONNECT_AFTER_MS);
+      }
+
+      async function connect(): Promise<void> {
+        client = new pg.Client({ connectionString: url, keepAlive: true });
+        client.on('error', (err) => log.warn({ err }, 'event connection lost'));
+        client.on('notification', partJoiner(receiver)).on('end', reconnectSoon);
+        await client.connect();
+        await client.query(`listen ${CHANNEL}`);
+      }
+
+      await connect();
+      return async () => {
+        clearTimeout(retry);
+        await client.off('end', reconnectSoon).end();
+      };
+    },
+  };
+}

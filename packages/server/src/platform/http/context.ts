@@ -1,0 +1,55 @@
+import type { HttpBindings } from '@hono/node-server';
+import type { OrgRole, RoleType, StaffRole } from '@tarazu/domain/accounts';
+import type { Language } from '@tarazu/domain/format';
+import type { Context } from 'hono';
+import type { Platform } from '..';
+
+/** Who is asking. It is read afresh for each request, so a change of role takes effect on the next one. */
+export interface Caller {
+  id: string;
+  sessionId: string;
+  language: Language;
+  /** Null until the new-user form is saved. */
+  roleType: RoleType | null;
+  staffRole: StaffRole;
+  orgId: string | null;
+  orgRole: OrgRole | null;
+  /** They have asked for their data to be deleted. */
+  hidden: boolean;
+  /** Comes with the session, so that a stored price reply costs no second query. */
+  priceVersion: number;
+}
+
+export type Authenticate = (platform: Platform, token: string) => Promise<Caller | undefined>;
+
+export interface HttpEnv {
+  Bindings: HttpBindings;
+  Variables: {
+    platform: Platform;
+    authenticate: Authenticate;
+    requestId: string;
+    /** Set on every route that is not public. */
+    user: Caller;
+  };
+}
+
+export type HttpContext = Context<HttpEnv>;
+
+export function languageOf(c: HttpContext): Language {
+  const user: Caller | undefined = c.get('user');
+  // Until the new-user form is saved, the language on their screen is the only choice they have made.
+  if (user?.roleType) return user.language;
+  const asked = c.req.header('accept-language')?.slice(0, 2).toLowerCase();
+  return asked === 'hi' || asked === 'en' ? asked : (user?.language ?? 'en');
+}
+
+/** Each trusted proxy appends the address that it saw; anything further left is the client's own claim. */
+export function clientAddress(c: HttpContext): string {
+  const forwarded = c.req.header('x-forwarded-for')?.split(',') ?? [];
+  const hops = [...forwarded, c.env.incoming.socket.remoteAddress ?? ''];
+  return hops[Math.max(0, hops.length - 1 - c.get('platform').settings.TRUSTED_PROXIES)]?.trim() ?? '';
+}
+
+export function bearerToken(authorization: string | undefined): string | undefined {
+  return authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}

@@ -1,0 +1,23 @@
+import type { Page } from '@tarazu/domain/input';
+import type * as z from 'zod';
+
+import { Refusal } from '@tarazu/domain/messages';
+
+/** A cursor is the sort key of the last row sent. It comes back from outside, so it is checked like any input. */
+export function readCursor<Key>(cursor: string | undefined, keySchema: z.ZodType<Key>): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new Refusal('invalid', 'cursor_invalid', { field: 'cursor' });
+  }
+}
+
+/** Takes the rows of a query that asked for `limit + 1`. */
+export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
+  };
+}

@@ -1,0 +1,66 @@
+import type { MessageCode } from '@tarazu/domain/messages';
+import type { MiddlewareHandler } from 'hono';
+import type { Caller, HttpEnv } from './context';
+
+import { bodyLimit } from 'hono/body-limit';
+
+import { Refusal } from '@tarazu/domain/messages';
+import { bearerToken, clientAddress } from './context';
+
+export const MAX_BODY_BYTES = 256 * 1024;
+
+const PERMISSIONS = {
+  signed_in: () => true,
+  /** For acts that show the user's name to others. */
+  with_profile: (user) => user.roleType !== null,
+  org_member: (user) => user.orgId !== null,
+  org_admin: (user) => user.orgRole === 'org_admin',
+  analyst: (user) => user.staffRole !== 'none',
+  admin: (user) => user.staffRole === 'admin',
+} satisfies Record<string, (user: Caller) => boolean>;
+
+export type Permission = 'public' | keyof typeof PERMISSIONS;
+
+export interface RouteAccess {
+  'x-permission': Permission;
+  security: Record<string, string[]>[];
+  middleware: MiddlewareHandler<HttpEnv>;
+}
+
+interface BodyLimit {
+  maxBodyBytes?: number;
+  tooLarge?: MessageCode;
+}
+
+/** Spread into a route: states its permission in the OpenAPI document and enforces it before the body is read. */
+export function allow(
+  permission: Permission,
+  { maxBodyBytes = MAX_BODY_BYTES, tooLarge = 'request_too_large' }: BodyLimit = {},
+): RouteAccess {
+  const limitBody = bodyLimit({
+    maxSize: maxBodyBytes,
+    onError: () => {
+      throw new Refusal('too_large', tooLarge);
+    },
+  });
+
+  return {
+    'x-permission': permission,
+    security: permission === 'public' ? [] : [{ bearer: [] }],
+    async middleware(c, next) {
+      const platform = c.get('platform');
+      const token = permission === 'public' ? undefined : bearerToken(c.req.header('authorization'));
+      const user = token ? await c.get('authenticate')(platform, token) : undefined;
+      if (user) c.set('user', user);
+      await platform.limits.spendRequest(user?.id ?? clientAddress(c));
+
+      if (permission !== 'public') {
+        if (!user) throw new Refusal('unauthenticated', 'sign_in_needed');
+        if (!PERMISSIONS[permission](user)) {
+          throw new Refusal('forbidden', permission === 'with_profile' ? 'profile_needed' : 'not_allowed');
+        }
+      }
+      return c.req.method === 'GET' ? next() : limitBody(c, next);
+    },
+  };
+}

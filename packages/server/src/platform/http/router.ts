@@ -1,0 +1,40 @@
+import type { HttpEnv } from './context';
+
+import { OpenAPIHono } from '@hono/zod-openapi';
+import * as z from 'zod';
+
+import { idField, refusalFromError } from '@tarazu/domain/input';
+
+export interface JsonContent<Schema> {
+  content: { 'application/json': { schema: Schema } };
+}
+
+export const idParams = z.object({ id: idField });
+
+/** The reply of a write that leaves no record to return. */
+export const doneSchema = z.object({ done: z.literal(true) });
+export const DONE = { done: true } as const;
+
+export function createRouter(): OpenAPIHono<HttpEnv> {
+  return new OpenAPIHono<HttpEnv>({
+    defaultHook(result) {
+      if (!result.success) throw refusalFromError(result.error);
+    },
+  });
+}
+
+/** Without `required`, a request that has no body would skip validation. */
+export function jsonBody<Schema extends z.ZodType>(schema: Schema): JsonContent<Schema> & { required: true } {
+  return { required: true, content: { 'application/json': { schema } } };
+}
+
+/** The error reply is in the document but not in the type, so the typed client sees the successful shape alone. */
+export function jsonReply<Schema extends z.ZodType>(
+  schema: Schema,
+): { 200: JsonContent<Schema> & { description: string } } {
+  const replies = {
+    200: { description: 'Success', content: { 'application/json': { schema } } },
+    default: { $ref: '#/components/responses/Error' },
+  };
+  return replies;
+}

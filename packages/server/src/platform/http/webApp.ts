@@ -1,0 +1,39 @@
+import type { HttpEnv } from './context';
+
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+// CanvasKit is WebAssembly, and react-native-web writes its styles inline.
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'self'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' data: blob:",
+  "font-src 'self' data:",
+  "connect-src 'self' data: blob:",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+export function webAppRoutes(root: string): Hono<HttpEnv> {
+  return (
+    new Hono<HttpEnv>()
+      .get('/', (c) => c.redirect('/app/'))
+      .get('/app', (c) => c.redirect('/app/'))
+      .use('/app/*', async (c, next) => {
+        await next();
+        // Assets are named by their content, so they never change.
+        const immutable = c.res.ok && c.req.path.startsWith('/app/assets/');
+        c.env.outgoing.setHeader('Cache-Control', immutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+        c.env.outgoing.setHeader('Content-Security-Policy', CONTENT_SECURITY_POLICY);
+      })
+      .get(
+        '/app/*',
+        serveStatic({ root, precompressed: true, rewriteRequestPath: (path) => path.slice('/app'.length) }),
+      )
+      .get('/app/assets/*', (c) => c.notFound())
+      // Any other address is a screen.
+      .get('/app/*', serveStatic({ root, path: 'index.html' }))
+  );
+}

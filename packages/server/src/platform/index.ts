@@ -1,0 +1,39 @@
+import type { Database, Engine, RunTransaction } from './db';
+import type { EventBus } from './events';
+import type { FileStore } from './files';
+import type { JobQueue } from './jobs';
+import type { Layout } from './layout';
+import type { Limits } from './limits';
+import type { Log } from './log';
+import type { Mailer } from './mail';
+import type { Settings } from './settings';
+import type { SmsSender } from './sms';
+
+/** Everything outside the process that a feature may use. */
+export interface Platform {
+  settings: Settings;
+  layout: Layout;
+  log: Log;
+  now(): Date;
+  engine: Engine;
+  /** Never use this inside `transaction`: the embedded database has one connection, and the transaction holds it. */
+  db: Database;
+  transaction: RunTransaction;
+  events: EventBus;
+  jobs: JobQueue;
+  files: FileStore;
+  limits: Limits;
+  mail: Mailer | null;
+  sms: SmsSender | null;
+  close(): Promise<void>;
+}
+
+/** Makes something once for each platform, such as a prepared query or a cache. */
+export function perPlatform<Made extends object>(make: (platform: Platform) => Made): (platform: Platform) => Made {
+  const made = new WeakMap<Platform, Made>();
+  return (platform) => {
+    let value = made.get(platform);
+    if (!value) made.set(platform, (value = make(platform)));
+    return value;
+  };
+}

@@ -1,0 +1,76 @@
+import type pg from 'pg';
+import type { Platform } from '..';
+import type { Transaction } from '../db';
+import type { Log } from '../log';
+
+import PgBoss from 'pg-boss';
+
+import { INDIA_TIME_ZONE } from '@tarazu/domain/days';
+
+/** A job can run again after a crash, so running it twice must do no harm. Its data holds ids, never people's text. */
+export interface Job<Data extends object = object> {
+  name: string;
+  /** A cron line, in India's time. */
+  schedule?: string;
+  run(platform: Platform, data: Data): Promise<unknown>;
+}
+
+export interface JobQueue {
+  /** The job exists only if the transaction commits. */
+  enqueue<Data extends object>(
+    tx: Transaction,
+    job: Job<Data>,
+    data: Data,
+    options?: PgBoss.SendOptions,
+  ): Promise<void>;
+  startWorkers(platform: Platform): Promise<void>;
+  startSchedules(): Promise<void>;
+  close(): Promise<void>;
+}
+
+const QUEUE_OPTIONS = { retryLimit: 5, retryDelay: 10, retryBackoff: true, expireInSeconds: 3600 };
+
+function executorOn(client: pg.Pool | pg.PoolClient): PgBoss.Db {
+  return { executeSql: (text, values) => client.query(text, values) };
+}
+
+export async function openJobQueue(pool: pg.Pool, jobs: Job[], log: Log): Promise<JobQueue> {
+  const boss = new PgBoss({ db: executorOn(pool) });
+  boss.on('error', (err) => log.warn({ err }, 'job queue fault'));
+  await boss.start();
+  for (const { name } of jobs) await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+  const workerIds = new Map<string, string>();
+
+  async function runLogged(job: Job, platform: Platform, data: object): Promise<void> {
+    try {
+      await job.run(platform, data);
+      log.info({ job: job.name }, 'job done');
+    } catch (err) {
+      log.error({ err, job: job.name }, 'job failed');
+      // eslint-disable-next-line preserve-caught-error -- pg-boss stores the error, whose cause may quote people's data.
+      throw new Error('See the server log');
+    }
+  }
+
+  return {
+    async enqueue(tx, job, data, options) {
+      // pg-boss drops a job for an unknown queue without a word.
+      if (!jobs.some(({ name }) => name === job.name)) throw new Error(`The job ${job.name} is not registered`);
+      await boss.send(job.name, data, { ...options, db: executorOn(tx.client) });
+      const workerId = workerIds.get(job.name);
+      if (workerId) tx.afterCommit(() => boss.notifyWorker(workerId));
+    },
+    async startWorkers(platform) {
+      for (const job of jobs) {
+        const id = await boss.work<object>(job.name, ([queued]) => runLogged(job, platform, queued?.data ?? {}));
+        workerIds.set(job.name, id);
+      }
+    },
+    async startSchedules() {
+      for (const { name, schedule } of jobs) {
+        if (schedule) await boss.schedule(name, schedule, {}, { tz: INDIA_TIME_ZONE });
+      }
+    },
+    close: () => boss.stop({ graceful: workerIds.size > 0, timeout: 10_000 }),
+  };
+}

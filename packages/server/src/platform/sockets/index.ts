@@ -1,0 +1,83 @@
+import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import type { WebSocket } from 'ws';
+import type { Platform } from '..';
+import type { Metrics } from '../metrics';
+import type { SocketRules } from './hub';
+
+import { STATUS_CODES } from 'node:http';
+
+import { WebSocketServer } from 'ws';
+
+import { SOCKET_PROTOCOL } from '@tarazu/domain/live';
+import { bearerToken } from '../http';
+import { SocketHub } from './hub';
+
+const MAX_MESSAGE_BYTES = 1024;
+const PING_EVERY_MS = 30_000;
+const SERVICE_RESTART = 1012;
+
+/** A browser cannot set headers on a socket, so there the token travels as the second subprotocol. */
+function tokenOf({ headers }: IncomingMessage): string | undefined {
+  return bearerToken(headers.authorization) ?? headers['sec-websocket-protocol']?.split(',')[1]?.trim();
+}
+
+function refuse(stream: Duplex, status: number): void {
+  stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () => stream.destroy());
+}
+
+/** Serves `/socket`. Returns the function that closes every socket. */
+export async function serveSockets(
+  http: Server,
+  platform: Platform,
+  rules: SocketRules,
+  metrics: Metrics,
+): Promise<() => Promise<void>> {
+  const hub = new SocketHub(platform, rules);
+  const server = new WebSocketServer({
+    noServer: true,
+    maxPayload: MAX_MESSAGE_BYTES,
+    handleProtocols: () => SOCKET_PROTOCOL,
+  });
+  const silent = new WeakSet<WebSocket>();
+
+  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    if (request.url !== '/socket') return refuse(stream, 404);
+    const token = tokenOf(request);
+    const user = token && (await rules.authenticate(platform, token));
+    if (!user) return refuse(stream, 401);
+
+    server.handleUpgrade(request, stream, head, (socket) => {
+      metrics.openSockets.inc();
+      socket.on('close', () => metrics.openSockets.dec());
+      socket.on('pong', () => silent.delete(socket));
+      socket.on('error', (err) => platform.log.debug({ err }, 'socket fault'));
+      hub.admit(socket, user, token);
+    });
+  }
+
+  http.on('upgrade', (request, stream, head) => {
+    stream.on('error', () => stream.destroy());
+    upgrade(request, stream, head).catch(() => refuse(stream, 503));
+  });
+
+  const heartbeat = setInterval(() => {
+    for (const socket of server.clients) {
+      if (silent.has(socket)) socket.terminate();
+      else socket.ping();
+      silent.add(socket);
+    }
+  }, PING_EVERY_MS);
+
+  const stopListening = await platform.events.listen({
+    receive: (envelopes) => envelopes.forEach((envelope) => hub.deliver(envelope)),
+    missed: () => server.clients.forEach((socket) => socket.close(SERVICE_RESTART)),
+  });
+
+  return async () => {
+    clearInterval(heartbeat);
+    server.close();
+    server.clients.forEach((socket) => socket.terminate());
+    await stopListening();
+  };
+}
