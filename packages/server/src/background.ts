@@ -1,0 +1,14 @@
+import type { Platform } from './platform';
+import type { Job } from './platform/jobs';
+
+import { pruneSignInsJob } from './features/accounts';
+
+// prettier-ignore
+export const JOBS: Job[] = [
+  pruneSignInsJob,
+];
+
+/** Run in order after the migrations, by the server and by every command, one process at a time. */
+// prettier-ignore
+export const START_TASKS: ((platform: Platform) => Promise<unknown>)[] = [
+];

@@ -1,0 +1,29 @@
+import type { Layout } from '../platform/layout';
+
+import { Command } from 'commander';
+
+import { Refusal } from '@tarazu/domain/messages';
+import { createLog } from '../platform/log';
+import { OperatorError } from '../platform/operatorError';
+import { adminCommand } from './admin';
+import { serveCommand } from './serve';
+
+// prettier-ignore
+const COMMANDS = [
+  serveCommand,
+  adminCommand,
+];
+
+function isForOperator(error: unknown): error is Error {
+  return error instanceof OperatorError || error instanceof Refusal || (error instanceof Error && 'syscall' in error);
+}
+
+export async function runCli(layout: Layout): Promise<void> {
+  const program = new Command('tarazu').description('Mandi prices, a marketplace and account books');
+  for (const command of COMMANDS) program.addCommand(command(layout));
+  await program.parseAsync().catch((err: unknown) => {
+    if (isForOperator(err)) program.error(err.message);
+    createLog('error').error({ err }, 'command failed');
+    process.exit(1);
+  });
+}

@@ -1,0 +1,13 @@
+import { createRouter } from '../../platform/http';
+import { passkeyRoutes } from './passkeyRoutes';
+import { signInRoutes } from './signInRoutes';
+import { userRoutes } from './userRoutes';
+
+export { sendCode } from './codeDelivery';
+export { proveContact } from './codes';
+export { pruneSignInsJob } from './pruning';
+export { authenticate, endSessions, startSession } from './sessions';
+export { appointAdmin, refuseIfLastAdmin } from './staffRoles';
+export { getUser, storeRating } from './users';
+
+export const accountsRoutes = createRouter().route('/', signInRoutes).route('/', passkeyRoutes).route('/', userRoutes);

@@ -1,0 +1,82 @@
+import * as z from 'zod';
+
+import { codeProofSchema, codeRequestSchema, signedInSchema } from '@tarazu/domain/accounts';
+import {
+  allow,
+  clientAddress,
+  createRoute,
+  createRouter,
+  DONE,
+  doneSchema,
+  jsonBody,
+  jsonReply,
+  languageOf,
+} from '../../platform/http';
+import { sendCode } from './codeDelivery';
+import { proveContact } from './codes';
+import { deviceNameOf } from './deviceName';
+import { endSessions, startSession } from './sessions';
+import { findOrCreateUser } from './users';
+
+export const signInRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/config',
+      summary: 'How this server can send sign-in codes',
+      ...allow('public'),
+      responses: jsonReply(z.object({ mail: z.boolean(), sms: z.boolean() })),
+    }),
+    (c) => {
+      const { mail, sms } = c.get('platform');
+      return c.json({ mail: mail !== null, sms: sms !== null }, 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/auth/code',
+      summary: 'Send a one-time code to a mobile number or e-mail address',
+      ...allow('public'),
+      request: { body: jsonBody(codeRequestSchema) },
+      responses: jsonReply(doneSchema),
+    }),
+    async (c) => {
+      await sendCode(c.get('platform'), c.req.valid('json').contact, languageOf(c), clientAddress(c));
+      return c.json(DONE, 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/auth/code/verify',
+      summary: 'Sign in with a code; a new contact gets an account',
+      ...allow('public'),
+      request: { body: jsonBody(codeProofSchema) },
+      responses: jsonReply(signedInSchema),
+    }),
+    async (c) => {
+      const platform = c.get('platform');
+      const proof = c.req.valid('json');
+      await proveContact(platform, proof);
+      const signedIn = await platform.transaction(async (tx) => {
+        const user = await findOrCreateUser(tx, proof.contact, languageOf(c), platform.now());
+        return startSession(tx, user, deviceNameOf(c), platform.now());
+      });
+      return c.json(signedIn, 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/auth/sign-out',
+      summary: 'End this session',
+      ...allow('signed_in'),
+      responses: jsonReply(doneSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      await platform.transaction((tx) => endSessions(tx, user.id, user.sessionId));
+      return c.json(DONE, 200);
+    },
+  );

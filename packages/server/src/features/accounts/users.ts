@@ -1,0 +1,53 @@
+import type { Me, ProfileChange } from '@tarazu/domain/accounts';
+import type { Language } from '@tarazu/domain/format';
+import type { Platform } from '../../platform';
+import type { Database } from '../../platform/db';
+import type { UserRow } from '../../schema/accounts';
+
+import { eq } from 'drizzle-orm';
+
+import { newUserSchema } from '@tarazu/domain/accounts';
+import { requireKnownPlace } from '@tarazu/domain/districts';
+import { parseOrRefuse } from '@tarazu/domain/input';
+import { orNotFound } from '@tarazu/domain/messages';
+import { onlyRow } from '../../platform/db';
+import { users } from '../../schema/accounts';
+
+export function toMe({ termsAcceptedAt, suspendedAt, deletedAt, hiddenAt, createdAt, ...user }: UserRow): Me {
+  return { ...user, hiddenAt: hiddenAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
+}
+
+export async function getUser(db: Database, id: string): Promise<UserRow> {
+  const [user] = await db.select().from(users).where(eq(users.id, id));
+  return orNotFound(user);
+}
+
+export async function findOrCreateUser(db: Database, contact: string, language: Language, now: Date): Promise<UserRow> {
+  return db
+    .insert(users)
+    .values({ contact, language, createdAt: now })
+    .onConflictDoUpdate({ target: users.contact, set: { contact } })
+    .returning()
+    .then(onlyRow);
+}
+
+/** The result must be a whole profile, so a new user sends every field at once. The language alone can always change. */
+export async function changeProfile({ db, now }: Platform, id: string, change: ProfileChange): Promise<UserRow> {
+  const user = await getUser(db, id);
+  let values: Partial<UserRow> = { language: change.language ?? user.language };
+  if (Object.keys(change).some((field) => field !== 'language')) {
+    const merged = { ...user, acceptTerms: user.termsAcceptedAt !== null, ...change };
+    const { acceptTerms, ...profile } = parseOrRefuse(newUserSchema, merged);
+    requireKnownPlace(profile.state, profile.district);
+    values = { ...profile, termsAcceptedAt: user.termsAcceptedAt ?? now() };
+  }
+  return db.update(users).set(values).where(eq(users.id, id)).returning().then(onlyRow);
+}
+
+export async function storeRating(
+  db: Database,
+  id: string,
+  rating: Pick<UserRow, 'ratingAvg' | 'ratingCount'>,
+): Promise<void> {
+  await db.update(users).set(rating).where(eq(users.id, id));
+}

@@ -1,0 +1,16 @@
+import type { Layout } from '../src/platform/layout';
+
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+const fromHere = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
+
+export const SOURCE_LAYOUT: Layout = {
+  migrations: fromHere('../migrations'),
+  webApp: fromHere('../../app/dist'),
+  databaseWorker: fromHere('databaseWorker.js'),
+};
+
+/** Real price files, which are not ours to commit. Tests that read them are skipped where they are absent. */
+export const MANDI_DATA = process.env.MANDI_DATA ?? fromHere('../../../../shared/mandi-data');
+export const HAS_MANDI_DATA = existsSync(MANDI_DATA);
