@@ -42,6 +42,13 @@ export function runCommand(...parameters: Parameters<typeof startCommand>): Prom
   return startCommand(...parameters).ended;
 }
 
+export async function waitUntilServing(url: string, server: ChildProcess): Promise<void> {
+  while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
+    if (server.exitCode !== null || server.signalCode) throw new Error('The server ended before it served');
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  }
+}
+
 export async function startServerProcess(
   environment: Record<string, string>,
   entry?: string[],
@@ -49,10 +56,7 @@ export async function startServerProcess(
   const PORT = environment.PORT ?? String(await freePort());
   const { child, ended } = startCommand(['serve'], { PORT, ...environment }, entry);
   const url = `http://localhost:${PORT}`;
-  while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
-    if (child.exitCode !== null || child.signalCode) throw new Error(`The server ended: ${(await ended).stderr}`);
-    await new Promise((resolve) => setTimeout(resolve, 50));
-  }
+  await waitUntilServing(url, child).catch(async () => Promise.reject(new Error((await ended).stderr)));
   return {
     child,
     ended,

@@ -25,20 +25,28 @@ export interface Inbox {
 }
 
 /** Catches mail over real SMTP, and SMS over Kannel's HTTP interface. */
-export async function startInbox(smtpPort = 0): Promise<Inbox> {
+export async function startInbox({
+  smtpPort = 0,
+  onMessage,
+}: { smtpPort?: number; onMessage?(message: Message): void } = {}): Promise<Inbox> {
   const messages: Message[] = [];
+  function keep(message: Message): void {
+    messages.unshift(message);
+    onMessage?.(message);
+  }
+
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, done) {
       const { subject, text = '' } = await PostalMime.parse(await buffer(stream));
-      for (const { address } of envelope.rcptTo) messages.unshift({ to: address, subject, text });
+      for (const { address } of envelope.rcptTo) keep({ to: address, subject, text });
       done();
     },
   }).on('error', () => {}); // A sender that is killed in mid-message.
   const gateway = createServer((request, response) => {
     const sms = Object.fromEntries(new URL(request.url!, 'http://localhost').searchParams);
-    messages.unshift({ to: sms.to!, text: sms.text!, sms });
+    keep({ to: sms.to!, text: sms.text!, sms });
     response.writeHead(202).end('0: Accepted for delivery');
   });
 

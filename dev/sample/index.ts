@@ -1,0 +1,18 @@
+import type { TestServer } from '@tarazu/server/test/harness';
+import type { SampleContext, SampleStep } from './context';
+
+import { signUpLogins } from './users';
+
+/** In the order of the server's features, since each may build on those before it. */
+// prettier-ignore
+const STEPS: SampleStep[] = [
+];
+
+export async function loadSample(server: TestServer): Promise<SampleContext> {
+  const context = { server, users: await signUpLogins(server), today: server.today() };
+  for (const step of STEPS) {
+    await step(context);
+    server.setTime();
+  }
+  return context;
+}
