@@ -5,7 +5,7 @@ import { rule } from '../messages';
 import { stateField } from '../places';
 import { UNITS } from '../units';
 import { CROSSING_DIRECTIONS } from './crossing';
-import { isModalInRange } from './quotes';
+import { isModalInRange, labelKey } from './quotes';
 
 export const MAX_VARIETY_LENGTH = 80;
 export const MAX_PINS = 20;
@@ -56,6 +56,11 @@ export const priceSelectionQuerySchema = z.object({
 
 export const priceSelectionSchema = priceSelectionQuerySchema.extend({ commodityId: idField });
 export type PriceSelection = z.infer<typeof priceSelectionSchema>;
+
+/** Equal for selections that mean the same prices. */
+export function selectionKey({ commodityId, mandiId, variety }: PriceSelection): string {
+  return JSON.stringify([commodityId, mandiId, variety && labelKey(variety)]);
+}
 
 export const latestPricesQuerySchema = pageQuerySchema.extend({
   ...priceSelectionSchema.partial().shape,
