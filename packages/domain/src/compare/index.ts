@@ -1,0 +1,4 @@
+export * from './indexing';
+export * from './lines';
+export * from './ranges';
+export * from './seasons';

@@ -1,0 +1,26 @@
+import { sortedLastIndex } from 'es-toolkit/compat';
+
+/** Prices by day number, oldest first. A day without a price is absent. */
+export interface PriceLine {
+  days: readonly number[];
+  values: readonly number[];
+}
+
+export interface LinePoint {
+  day: number;
+  value: number;
+}
+
+/** How long a price stands in for the days after it that have none. */
+const CARRIED_DAYS = 7;
+
+export function pointAt({ days, values }: PriceLine, index: number): LinePoint | null {
+  const [day, value] = [days[index], values[index]];
+  return day === undefined || value === undefined ? null : { day, value };
+}
+
+/** The price that stands on a day: its own, or else the last one of the week before. */
+export function priceOn(line: PriceLine, day: number): LinePoint | null {
+  const point = pointAt(line, sortedLastIndex(line.days, day) - 1);
+  return point && day - point.day <= CARRIED_DAYS ? point : null;
+}
