@@ -1,4 +1,6 @@
 export * from './contact';
+export * from './devices';
+export * from './legal';
 export * from './profile';
 export * from './roles';
 export * from './signIn';

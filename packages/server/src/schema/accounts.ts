@@ -29,6 +29,10 @@ export const users = pgTable(
     createdAt: instantColumn().notNull(),
   },
   (table) => [
+    index('users_newest').on(table.createdAt, table.id),
+    index('users_staff')
+      .on(table.staffRole)
+      .where(sql`${table.staffRole} <> 'none'`),
     index('users_org')
       .on(table.orgId)
       .where(sql`${table.orgId} is not null`),

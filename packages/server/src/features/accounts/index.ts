@@ -1,4 +1,6 @@
 import { createRouter } from '../../platform/http';
+import { deviceRoutes } from './deviceRoutes';
+import { legalRoutes } from './legal';
 import { passkeyRoutes } from './passkeyRoutes';
 import { signInRoutes } from './signInRoutes';
 import { userRoutes } from './userRoutes';
@@ -8,6 +10,13 @@ export { proveContact } from './codes';
 export { pruneSignInsJob } from './pruning';
 export { authenticate, endSessions, startSession } from './sessions';
 export { appointAdmin, refuseIfLastAdmin } from './staffRoles';
-export { getUser, storeRating } from './users';
+export { eraseAccount, exportAccount } from './personalData';
+export { recordStaffAction } from './staffLog';
+export { getUser, lockUser, storeRating, storeStanding } from './users';
 
-export const accountsRoutes = createRouter().route('/', signInRoutes).route('/', passkeyRoutes).route('/', userRoutes);
+export const accountsRoutes = createRouter()
+  .route('/', signInRoutes)
+  .route('/', passkeyRoutes)
+  .route('/', userRoutes)
+  .route('/', deviceRoutes)
+  .route('/', legalRoutes);

@@ -1,20 +1,33 @@
 import type { StaffRole } from '@tarazu/domain/accounts';
+import type { StaffAction } from '@tarazu/domain/moderation';
 import type { Platform } from '../../platform';
 import type { Transaction } from '../../platform/db';
 import type { UserRow } from '../../schema/accounts';
+import type { StaffSignature } from './staffLog';
 
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { Refusal } from '@tarazu/domain/messages';
 import { lockName } from '../../platform/db';
 import { signInCodes, users } from '../../schema/accounts';
 import { issueCode } from './codes';
-import { findOrCreateUser } from './users';
+import { recordStaffAction } from './staffLog';
+import { findOrCreateUser, lockUser } from './users';
+
+const ROLE_ACTIONS: Record<StaffRole, StaffAction> = {
+  admin: 'admin_appointed',
+  analyst: 'analyst_appointed',
+  none: 'staff_role_removed',
+};
+
+/** Without this, two admins could each remove the other. It is taken before any user's row. */
+function lockAdmins(tx: Transaction): Promise<void> {
+  return lockName(tx, 'admins');
+}
 
 /** Call it before anything that would stop this user acting as an admin. */
 export async function refuseIfLastAdmin(tx: Transaction, userId: string): Promise<void> {
-  // Without the lock, two admins could each remove the other.
-  await lockName(tx, 'admins');
+  await lockAdmins(tx);
   const admins = await tx
     .select({ id: users.id })
     .from(users)
@@ -23,14 +36,27 @@ export async function refuseIfLastAdmin(tx: Transaction, userId: string): Promis
   if (admins.length === 1 && admins[0]?.id === userId) throw new Refusal('conflict', 'last_admin');
 }
 
-export async function setStaffRole(tx: Transaction, userId: string, staffRole: StaffRole): Promise<UserRow> {
+export async function setStaffRole(
+  tx: Transaction,
+  userId: string,
+  staffRole: StaffRole,
+  by: StaffSignature,
+): Promise<UserRow> {
   if (staffRole !== 'admin') await refuseIfLastAdmin(tx, userId);
-  const [user] = await tx
-    .update(users)
-    .set({ staffRole })
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .returning();
-  return orNotFound(user);
+  const user = await lockUser(tx, userId);
+  if (user.staffRole === staffRole) return user;
+  if (user.hiddenAt && staffRole !== 'none') throw new Refusal('conflict', 'deletion_pending');
+
+  await tx.update(users).set({ staffRole }).where(eq(users.id, userId));
+  await recordStaffAction(tx, { action: ROLE_ACTIONS[staffRole], userId, ...by });
+  return { ...user, staffRole };
+}
+
+/** Works before the person has signed up, so that their first sign-in already shows the Staff Console. */
+export async function appointAnalyst(tx: Transaction, contact: string, by: StaffSignature): Promise<UserRow> {
+  await lockAdmins(tx);
+  const user = await findOrCreateUser(tx, contact, 'en', by.at);
+  return user.staffRole === 'none' ? setStaffRole(tx, user.id, 'analyst', by) : user;
 }
 
 /** The operator's way in, which needs no mail server. Returns a sign-in code. */
@@ -38,6 +64,7 @@ export function appointAdmin({ transaction, now }: Platform, contact: string): P
   return transaction(async (tx) => {
     const { id } = await findOrCreateUser(tx, contact, 'en', now());
     await tx.update(users).set({ staffRole: 'admin', suspendedAt: null }).where(eq(users.id, id));
+    await recordStaffAction(tx, { action: 'admin_appointed', userId: id, actorId: null, at: now() });
     await tx.delete(signInCodes).where(eq(signInCodes.contact, contact));
     return issueCode(tx, contact, now());
   });

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { meSchema, profileChangeSchema, STAFF_ROLES } from '@tarazu/domain/accounts';
+import { contactField, meSchema, profileChangeSchema, STAFF_ROLES } from '@tarazu/domain/accounts';
 import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
-import { setStaffRole } from './staffRoles';
+import { appointAnalyst, setStaffRole } from './staffRoles';
 import { changeProfile, getUser, toMe } from './users';
 
 export const userRoutes = createRouter()
@@ -43,8 +43,26 @@ export const userRoutes = createRouter()
       responses: jsonReply(meSchema),
     }),
     async (c) => {
+      const { platform, user } = c.var;
       const { staffRole } = c.req.valid('json');
-      const changed = await c.get('platform').transaction((tx) => setStaffRole(tx, c.req.valid('param').id, staffRole));
+      const by = { actorId: user.id, at: platform.now() };
+      const changed = await platform.transaction((tx) => setStaffRole(tx, c.req.valid('param').id, staffRole, by));
       return c.json(toMe(changed), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/analysts',
+      summary: 'Make a contact an analyst, whether or not they have signed up',
+      ...allow('admin'),
+      request: { body: jsonBody(z.object({ contact: contactField })) },
+      responses: jsonReply(meSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const by = { actorId: user.id, at: platform.now() };
+      const analyst = await platform.transaction((tx) => appointAnalyst(tx, c.req.valid('json').contact, by));
+      return c.json(toMe(analyst), 200);
     },
   );

@@ -1,10 +1,10 @@
 import type { Me, ProfileChange } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
 import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Database, Transaction } from '../../platform/db';
 import type { UserRow } from '../../schema/accounts';
 
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { newUserSchema } from '@tarazu/domain/accounts';
 import { requireKnownPlace } from '@tarazu/domain/districts';
@@ -19,6 +19,16 @@ export function toMe({ termsAcceptedAt, suspendedAt, deletedAt, hiddenAt, create
 
 export async function getUser(db: Database, id: string): Promise<UserRow> {
   const [user] = await db.select().from(users).where(eq(users.id, id));
+  return orNotFound(user);
+}
+
+/** A deleted user is not found. The lock leaves other transactions free to insert rows that refer to the user. */
+export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
+  const [user] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, id), isNull(users.deletedAt)))
+    .for('no key update');
   return orNotFound(user);
 }
 
@@ -50,4 +60,11 @@ export async function storeRating(
   rating: Pick<UserRow, 'ratingAvg' | 'ratingCount'>,
 ): Promise<void> {
   await db.update(users).set(rating).where(eq(users.id, id));
+}
+
+type Standing = Partial<Pick<UserRow, 'orgId' | 'orgRole' | 'suspendedAt' | 'hiddenAt'>>;
+
+/** Stores what organisations and moderation have decided; the rules are theirs. */
+export async function storeStanding(tx: Transaction, ids: string[], standing: Standing): Promise<void> {
+  await tx.update(users).set(standing).where(inArray(users.id, ids));
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import * as z from 'zod';
@@ -13,6 +14,11 @@ function address(...schemes: string[]): z.ZodURL {
     error: `Must be an address that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
     abort: true,
   });
+}
+
+function folderHolding(...files: string[]): z.ZodString {
+  const holdsAll = (folder: string): boolean => files.every((file) => existsSync(path.join(folder, file)));
+  return z.string().refine(holdsAll, `Must be a folder that holds ${files.join(', ')}`);
 }
 
 const settingsSchema = z.object({
@@ -42,6 +48,7 @@ const settingsSchema = z.object({
   SMS_DLT_ENTITY_ID: z.string().regex(/^\d+$/).optional(),
   SMS_DLT_TEMPLATE_ID: z.string().regex(/^\d+$/).optional(),
   SMS_DLT_TEMPLATE_ID_HI: z.string().regex(/^\d+$/).optional(),
+  SMS_DLT_TEMPLATE_ID_INVITATION: z.string().regex(/^\d+$/).optional(),
 
   S3_URL: address('https', 'http').optional(),
   S3_REGION: z.string().default('us-east-1'),
@@ -54,6 +61,11 @@ const settingsSchema = z.object({
     .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Must be SHA-256 fingerprints, as in AB:12:…')))
     .default([]),
   APPLE_TEAM_ID: z.string().length(10).optional(),
+
+  OPERATOR_NAME: z.string().optional(),
+  GRIEVANCE_CONTACT: z.string().optional(),
+  // All or none, so that readers of one language never agree to other terms than readers of the other.
+  LEGAL_DIR: folderHolding('terms.en.md', 'terms.hi.md', 'privacy.en.md', 'privacy.hi.md').optional(),
 });
 
 type Environment = z.infer<typeof settingsSchema>;

@@ -1,0 +1,51 @@
+import type { DeviceSession, Passkey } from '@tarazu/domain/accounts';
+import type { Database, Transaction } from '../../platform/db';
+
+import { and, desc, eq, ne } from 'drizzle-orm';
+
+import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
+import { sessionChannel } from '../../platform/events';
+import { passkeys, sessions } from '../../schema/accounts';
+
+export async function listPasskeys(db: Database, userId: string): Promise<Passkey[]> {
+  const rows = await db
+    .select()
+    .from(passkeys)
+    .where(eq(passkeys.userId, userId))
+    .orderBy(desc(passkeys.createdAt))
+    .limit(MAX_PAGE_SIZE);
+  return rows.map(({ id, deviceName, createdAt, lastUsedAt }) => ({
+    id,
+    deviceName,
+    createdAt: createdAt.toISOString(),
+    lastUsedAt: lastUsedAt?.toISOString() ?? null,
+  }));
+}
+
+export async function removePasskey(db: Database, userId: string, id: string): Promise<void> {
+  await db.delete(passkeys).where(and(eq(passkeys.id, id), eq(passkeys.userId, userId)));
+}
+
+export async function listSessions(db: Database, userId: string, currentId: string): Promise<DeviceSession[]> {
+  const rows = await db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(eq(sessions.id, currentId)), desc(sessions.lastSeenAt))
+    .limit(MAX_PAGE_SIZE);
+  return rows.map(({ id, deviceName, createdAt, lastSeenAt }) => ({
+    id,
+    deviceName,
+    createdAt: createdAt.toISOString(),
+    lastSeenAt: lastSeenAt.toISOString(),
+    current: id === currentId,
+  }));
+}
+
+export async function endOtherSessions(tx: Transaction, userId: string, currentId: string): Promise<void> {
+  const ended = await tx
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.id, currentId)))
+    .returning({ id: sessions.id });
+  for (const { id } of ended) tx.publish([sessionChannel(id)], { type: 'session.ended' });
+}

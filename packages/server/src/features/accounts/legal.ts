@@ -1,0 +1,46 @@
+import type { Legal, LegalDocument } from '@tarazu/domain/accounts';
+import type { Language } from '@tarazu/domain/format';
+import type { Wording } from '@tarazu/domain/messages';
+import type { Settings } from '../../platform/settings';
+
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import * as z from 'zod';
+
+import { DELETION_PAGE_PATH, legalSchema } from '@tarazu/domain/accounts';
+import { LANGUAGES } from '@tarazu/domain/format';
+import { fillWording } from '@tarazu/domain/messages';
+import { allow, createRoute, createRouter, jsonReply, languageOf } from '../../platform/http';
+import { DEFAULT_PRIVACY_NOTICE, DEFAULT_TERMS } from './legalTexts';
+
+const DEFAULT_TEXTS: Record<LegalDocument, Wording> = { terms: DEFAULT_TERMS, privacy: DEFAULT_PRIVACY_NOTICE };
+
+async function readDocument(settings: Settings, document: LegalDocument, language: Language): Promise<string> {
+  const { LEGAL_DIR, OPERATOR_NAME, PUBLIC_URL } = settings;
+  if (LEGAL_DIR) return new TextDecoder().decode(await readFile(path.join(LEGAL_DIR, `${document}.${language}.md`)));
+  return fillWording(DEFAULT_TEXTS[document], language, {
+    operator: OPERATOR_NAME ?? new URL(PUBLIC_URL).hostname,
+    deletionUrl: PUBLIC_URL + DELETION_PAGE_PATH,
+  });
+}
+
+async function readLegal(settings: Settings, language: Language): Promise<Legal> {
+  return {
+    terms: await readDocument(settings, 'terms', language),
+    privacy: await readDocument(settings, 'privacy', language),
+    grievanceContact: settings.GRIEVANCE_CONTACT ?? settings.MAIL_FROM ?? null,
+  };
+}
+
+export const legalRoutes = createRouter().openapi(
+  createRoute({
+    method: 'get',
+    path: '/legal',
+    summary: 'The terms, the privacy notice and the grievance contact',
+    ...allow('public'),
+    request: { query: z.object({ language: z.enum(LANGUAGES).optional() }) },
+    responses: jsonReply(legalSchema),
+  }),
+  async (c) => c.json(await readLegal(c.get('platform').settings, c.req.valid('query').language ?? languageOf(c)), 200),
+);
