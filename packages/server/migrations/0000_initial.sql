@@ -55,6 +55,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_contact_unique" UNIQUE("contact")
 );
 --> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"link" text NOT NULL,
+	"wording" jsonb NOT NULL,
+	"source_user_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "held_pushes" (
+	"push_token" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	CONSTRAINT "held_pushes_push_token_alert_id_pk" PRIMARY KEY("push_token","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "muted_alert_topics" (
+	"user_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	CONSTRAINT "muted_alert_topics_user_id_topic_pk" PRIMARY KEY("user_id","topic")
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"push_token" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_devices_session_id_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "commodities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -241,6 +271,11 @@ CREATE TABLE "support_prices" (
 ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_pushes" ADD CONSTRAINT "held_pushes_push_token_push_devices_push_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."push_devices"("push_token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_pushes" ADD CONSTRAINT "held_pushes_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_alert_topics" ADD CONSTRAINT "muted_alert_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +300,9 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "users_newest" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_staff" ON "users" USING btree ("staff_role") WHERE "users"."staff_role" <> 'none';--> statement-breakpoint
 CREATE INDEX "users_org" ON "users" USING btree ("org_id") WHERE "users"."org_id" is not null;--> statement-breakpoint
+CREATE INDEX "alerts_of_user" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_by_age" ON "alerts" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "held_pushes_alert" ON "held_pushes" USING btree ("alert_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commodities_name" ON "commodities" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "mandis_place_name" ON "mandis" USING btree ("state","district",lower("name"));--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint

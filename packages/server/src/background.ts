@@ -2,10 +2,12 @@ import type { Platform } from './platform';
 import type { Job } from './platform/jobs';
 
 import { pruneSignInsJob } from './features/accounts';
+import { pruneAlertsJob } from './features/alerts';
 
 // prettier-ignore
 export const JOBS: Job[] = [
   pruneSignInsJob,
+  pruneAlertsJob,
 ];
 
 /** Run in order after the migrations, by the server and by every command, one process at a time. */

@@ -2,13 +2,18 @@ import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { HttpEnv } from './platform/http';
 
 import { accountsRoutes } from './features/accounts';
+import { alertsRoutes } from './features/alerts';
+import { appLinkRoutes } from './platform/http/appLinks';
 import { healthRoutes } from './platform/http/health';
 
 // prettier-ignore
 export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   healthRoutes,
+  appLinkRoutes,
   accountsRoutes,
+  alertsRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
 export type AccountsRoutes = typeof accountsRoutes;
+export type AlertsRoutes = typeof alertsRoutes;

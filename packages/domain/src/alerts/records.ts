@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
-import { idField, MAX_PAGE_SIZE, textField } from '../input';
+import { idField, MAX_PAGE_SIZE } from '../input';
 import { ALERT_TOPICS, OPTIONAL_ALERT_TOPICS } from './topics';
 
 export const ALERT_LIFETIME_DAYS = 90;
+/** Unread alerts are counted up to here. */
+export const MAX_UNREAD_COUNT = 100;
 
 export const alertSchema = z.object({
   id: idField,
@@ -25,13 +27,11 @@ export type AlertPreferences = z.infer<typeof alertPreferencesSchema>;
 
 export const alertPreferencesChangeSchema = z.partialRecord(z.enum(OPTIONAL_ALERT_TOPICS), z.boolean());
 
-export const pushDeviceSchema = z.object({ pushToken: textField(100) });
+/** `held` is what was pushed to this device and not yet received, newest first. */
+export const pushDeviceSchema = z.object({ pushToken: idField, held: z.array(alertSchema) });
 export type PushDevice = z.infer<typeof pushDeviceSchema>;
 
-export const pushReceiptSchema = z.object({ alertIds: z.array(idField).min(1).max(MAX_PAGE_SIZE) });
+export const alertIdsSchema = z.object({ alertIds: z.array(idField).min(1).max(MAX_PAGE_SIZE) });
 
-/** How a push arrives over a device's socket. */
-export interface AlertPushed {
-  type: 'alert.pushed';
-  alert: Alert;
-}
+/** `alert.pushed` goes to one device. `alerts.read` tells the user's devices that the unread count has moved. */
+export type AlertEvent = { type: 'alert.pushed'; alert: Alert } | { type: 'alerts.read' };

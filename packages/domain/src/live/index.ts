@@ -1,9 +1,12 @@
+import type { AlertEvent } from '../alerts';
+
 export interface SubscriptionEvent {
   type: 'subscribed' | 'subscribe.refused';
   negotiationId: string;
 }
 
 interface EventsBySubject {
+  alerts: AlertEvent;
   subscription: SubscriptionEvent;
 }
 

@@ -6,6 +6,7 @@ import type { Layout } from './layout';
 import type { Limits } from './limits';
 import type { Log } from './log';
 import type { Mailer } from './mail';
+import type { PushSender } from './push';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms';
 
@@ -25,6 +26,7 @@ export interface Platform {
   limits: Limits;
   mail: Mailer | null;
   sms: SmsSender | null;
+  push: PushSender;
   close(): Promise<void>;
 }
 

@@ -16,6 +16,7 @@ import { openJobQueue } from './jobs';
 import { createLimits } from './limits';
 import { createLog } from './log';
 import { createMailer } from './mail';
+import { socketPushSender } from './push/socket';
 import { createKannelSender } from './sms/kannel';
 
 export interface PlatformOptions {
@@ -59,6 +60,7 @@ export async function openPlatform(options: PlatformOptions, knownJobs: Job[]): 
     limits: createLimits(engine.pool, settings.REQUESTS_PER_MINUTE),
     mail: createMailer(settings),
     sms: createKannelSender(settings),
+    push: socketPushSender,
     async close() {
       await jobs.close();
       await engine.close();

@@ -1,0 +1,54 @@
+import type { PushDevice } from '@tarazu/domain/alerts';
+import type { Platform } from '../../platform';
+import type { Database } from '../../platform/db';
+import type { Caller } from '../../platform/http';
+
+import { and, desc, eq, gte, inArray, isNull } from 'drizzle-orm';
+
+import { daysAfter } from '@tarazu/domain/days';
+import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
+import { onlyRow } from '../../platform/db';
+import { alerts, heldPushes, pushDevices } from '../../schema/alerts';
+import { toAlert } from './inbox';
+
+/** Older news waits in the list, and no longer makes a phone ring. */
+const PUSH_LIFETIME_DAYS = 3;
+
+async function pushTokenOf(db: Database, sessionId: string): Promise<string> {
+  const [known] = await db.select().from(pushDevices).where(eq(pushDevices.sessionId, sessionId));
+  if (known) return known.pushToken;
+  // Two tabs can ask at once. The update changes nothing, and makes the loser return the winner's row.
+  const issued = await db
+    .insert(pushDevices)
+    .values({ sessionId })
+    .onConflictDoUpdate({ target: pushDevices.sessionId, set: { sessionId } })
+    .returning();
+  return onlyRow(issued).pushToken;
+}
+
+/** Issues the device its token on the first call, and hands over what is held for it and still unread. */
+export async function collectPushes({ db, now }: Platform, caller: Caller): Promise<PushDevice> {
+  const pushToken = await pushTokenOf(db, caller.sessionId);
+  const rows = await db
+    .select({ alert: alerts })
+    .from(heldPushes)
+    .innerJoin(alerts, eq(alerts.id, heldPushes.alertId))
+    .where(
+      and(
+        eq(heldPushes.pushToken, pushToken),
+        isNull(alerts.readAt),
+        gte(alerts.createdAt, daysAfter(now(), -PUSH_LIFETIME_DAYS)),
+      ),
+    )
+    .orderBy(desc(alerts.createdAt))
+    .limit(MAX_PAGE_SIZE);
+  return { pushToken, held: rows.map(({ alert }) => toAlert(alert, caller.language)) };
+}
+
+export async function releasePushes(db: Database, sessionId: string, alertIds: string[]): Promise<void> {
+  const device = db
+    .select({ pushToken: pushDevices.pushToken })
+    .from(pushDevices)
+    .where(eq(pushDevices.sessionId, sessionId));
+  await db.delete(heldPushes).where(and(inArray(heldPushes.pushToken, device), inArray(heldPushes.alertId, alertIds)));
+}

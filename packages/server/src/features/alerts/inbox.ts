@@ -1,0 +1,61 @@
+import type { Alert, UnreadAlerts } from '@tarazu/domain/alerts';
+import type { Language } from '@tarazu/domain/format';
+import type { Page, PageQuery } from '@tarazu/domain/input';
+import type { Platform } from '../../platform';
+import type { Database } from '../../platform/db';
+import type { Caller } from '../../platform/http';
+import type { AlertRow } from '../../schema/alerts';
+
+import { and, count, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { MAX_UNREAD_COUNT } from '@tarazu/domain/alerts';
+import { idField } from '@tarazu/domain/input';
+import { userChannel } from '../../platform/events';
+import { readCursor, toPage } from '../../platform/http';
+import { alerts } from '../../schema/alerts';
+
+const cursorKey = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), idField]);
+
+export function toAlert({ id, kind, topic, link, wording, createdAt, readAt }: AlertRow, language: Language): Alert {
+  return { id, kind, topic, ...wording[language], link, createdAt: createdAt.toISOString(), read: readAt !== null };
+}
+
+export async function listAlerts(db: Database, reader: Caller, { cursor, limit }: PageQuery): Promise<Page<Alert>> {
+  const last = readCursor(cursor, cursorKey);
+  const rows = await db
+    .select()
+    .from(alerts)
+    .where(
+      and(
+        eq(alerts.userId, reader.id),
+        last && sql`(${alerts.createdAt}, ${alerts.id}) < (${new Date(last[0])}, ${last[1]})`,
+      ),
+    )
+    .orderBy(desc(alerts.createdAt), desc(alerts.id))
+    .limit(limit + 1);
+  const page = toPage(rows, limit, (row) => [row.createdAt.getTime(), row.id]);
+  return { ...page, items: page.items.map((row) => toAlert(row, reader.language)) };
+}
+
+export async function countUnread(db: Database, userId: string): Promise<UnreadAlerts> {
+  const unread = db
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(and(eq(alerts.userId, userId), isNull(alerts.readAt)))
+    .limit(MAX_UNREAD_COUNT);
+  const [counted] = await db.select({ count: count() }).from(unread.as('unread'));
+  return counted ?? { count: 0 };
+}
+
+/** With no ids, marks them all. */
+export function markRead(platform: Platform, userId: string, alertIds?: string[]): Promise<UnreadAlerts> {
+  return platform.transaction(async (tx) => {
+    const { rowCount } = await tx
+      .update(alerts)
+      .set({ readAt: platform.now() })
+      .where(and(eq(alerts.userId, userId), isNull(alerts.readAt), alertIds && inArray(alerts.id, alertIds)));
+    if (rowCount) tx.publish([userChannel(userId)], { type: 'alerts.read' });
+    return countUnread(tx, userId);
+  });
+}

@@ -1,0 +1,27 @@
+import type { Alert, AlertPreferences } from '@tarazu/domain/alerts';
+import type { Database, Transaction } from '../../platform/db';
+
+import { arrayContains, desc, eq, inArray, or } from 'drizzle-orm';
+
+import { sessions } from '../../schema/accounts';
+import { alerts, mutedAlertTopics, pushDevices } from '../../schema/alerts';
+import { getUser } from '../accounts';
+import { toAlert } from './inbox';
+import { getPreferences } from './preferences';
+
+/** Erases the user's own alerts, and other people's that may hold the user's name or words. */
+export async function eraseAlertsOf(tx: Transaction, userId: string): Promise<void> {
+  await tx.delete(alerts).where(or(eq(alerts.userId, userId), arrayContains(alerts.sourceUserIds, [userId])));
+  await tx.delete(mutedAlertTopics).where(eq(mutedAlertTopics.userId, userId));
+  const theirSessions = tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, userId));
+  await tx.delete(pushDevices).where(inArray(pushDevices.sessionId, theirSessions));
+}
+
+export async function exportAlertsOf(
+  db: Database,
+  userId: string,
+): Promise<{ alerts: Alert[]; alertPreferences: AlertPreferences }> {
+  const { language } = await getUser(db, userId);
+  const rows = await db.select().from(alerts).where(eq(alerts.userId, userId)).orderBy(desc(alerts.createdAt));
+  return { alerts: rows.map((row) => toAlert(row, language)), alertPreferences: await getPreferences(db, userId) };
+}

@@ -1,0 +1,66 @@
+import type { AlertText } from '@tarazu/domain/alerts';
+import type { Language } from '@tarazu/domain/format';
+
+import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { ALERT_TOPICS, OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
+import { sessions, users } from './accounts';
+import { idColumn, instantColumn } from './columns';
+
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: text().notNull(),
+    topic: text({ enum: ALERT_TOPICS }).notNull(),
+    link: text().notNull(),
+    /** In every language, so that the list follows a reader who switches. */
+    wording: jsonb().$type<Record<Language, AlertText>>().notNull(),
+    /** Whose names or words it may hold. It is erased with any of them. */
+    sourceUserIds: uuid().array().notNull(),
+    createdAt: instantColumn().notNull(),
+    readAt: instantColumn(),
+  },
+  (table) => [
+    index('alerts_of_user').on(table.userId, table.createdAt, table.id),
+    index('alerts_by_age').on(table.createdAt),
+  ],
+);
+export type AlertRow = typeof alerts.$inferSelect;
+
+export const mutedAlertTopics = pgTable(
+  'muted_alert_topics',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    topic: text({ enum: OPTIONAL_ALERT_TOPICS }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.topic] })],
+);
+
+/** A device lasts as long as its session, so signing out stops its pushes. */
+export const pushDevices = pgTable('push_devices', {
+  pushToken: idColumn(),
+  sessionId: uuid('session_id')
+    .notNull()
+    .unique()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+});
+
+/** A push is held from the moment it is sent until the device says that it has it. */
+export const heldPushes = pgTable(
+  'held_pushes',
+  {
+    pushToken: uuid()
+      .notNull()
+      .references(() => pushDevices.pushToken, { onDelete: 'cascade' }),
+    alertId: uuid()
+      .notNull()
+      .references(() => alerts.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.pushToken, table.alertId] }), index('held_pushes_alert').on(table.alertId)],
+);
