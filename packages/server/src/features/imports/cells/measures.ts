@@ -1,0 +1,46 @@
+import type { Unit } from '@tarazu/domain/units';
+
+import { toLatinDigits } from '@tarazu/domain/input';
+import { nameWords } from '@tarazu/domain/search';
+import { KG_PER_UNIT, UNITS } from '@tarazu/domain/units';
+
+/** What a price is for, or a quantity is counted in: so many kilograms, or a litre. */
+export type Measure = number | 'litre';
+
+const UNIT_SPELLINGS: Record<Unit, string> = {
+  quintal: 'quintal quintals qtl qtls qntl qui q क्विंटल कुंतल क्वि',
+  kg: 'kg kgs kilo kilogram kilograms किलो किलोग्राम किग्रा',
+  tonne: 'tonne tonnes ton tons mt t टन',
+  litre: 'litre litres liter ltr l लीटर',
+};
+
+const unitsByWord = new Map(UNITS.flatMap((unit) => nameWords(UNIT_SPELLINGS[unit]).map((word) => [word, unit])));
+const WORDS_AROUND_UNITS = new Set(nameWords('rs inr rupees in per metric रु रुपये रुपए प्रति में मीट्रिक'));
+
+export function measureOf(unit: Unit): Measure {
+  return unit === 'litre' ? unit : KG_PER_UNIT[unit];
+}
+
+/** Digits apart from letters, so that "20kg" is two words. */
+export function wordsOf(text: string): string[] {
+  return nameWords(toLatinDigits(text).replace(/\d+/g, ' $& '));
+}
+
+export function isUnitWord(word: string): boolean {
+  return unitsByWord.has(word) || WORDS_AROUND_UNITS.has(word) || /^\d+$/.test(word);
+}
+
+/** The measure named in "Min Price (Rs./Quintal)", "Metric Tonnes" or "per 20 kg", as Gujarat quotes. */
+export function findMeasure(text: string): Measure | undefined {
+  const words = wordsOf(text);
+  for (const [index, word] of words.entries()) {
+    const unit = unitsByWord.get(word);
+    if (unit) return unit === 'litre' ? unit : KG_PER_UNIT[unit] * (Number(words[index - 1]) || 1);
+  }
+  return undefined;
+}
+
+/** As `findMeasure`, for text that must say nothing else. */
+export function readMeasure(text: string): Measure | undefined {
+  return wordsOf(text).every(isUnitWord) ? findMeasure(text) : undefined;
+}

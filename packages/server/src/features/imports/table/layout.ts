@@ -1,0 +1,89 @@
+import type { ColumnRole, ImportAnswers } from '@tarazu/domain/imports';
+import type { Measure } from '../cells/measures';
+import type { Doubt, Reason } from '../reasons';
+import type { Survey } from './survey';
+
+import { compact, uniq } from 'es-toolkit';
+
+import { doubledRoles, missingRoles } from '@tarazu/domain/imports';
+import { findMeasure, measureOf } from '../cells/measures';
+import { FileRefusal } from '../reasons';
+
+/** All that is needed to read a sheet's rows. */
+export interface Layout {
+  headerLine: number;
+  columns: ColumnRole[];
+  /** Unset where the file names none: mandi prices are then for a quintal, as on every portal. */
+  priceMeasure?: Measure;
+  arrivalsMeasure?: Measure;
+  /** Columns that are blank so often that a blank plainly means "as above". */
+  groupedColumns: number[];
+}
+
+const GROUPED_BLANK_SHARE = 0.3;
+const PER_SOMETHING = /(\/|\bper\b|प्रति)\s*\S/i;
+const PRICE_UNIT_IN_TITLE = /(?:(?:\b(?:rs|inr|rupees)|₹|रु\S*?)\.?\s*\/|\bper\b|प्रति)\s*(\d*\s*[\p{L}\p{M}]+)/iu;
+const ARRIVALS_UNIT_IN_TITLE = /arrivals?\s*(?:in\s|\()\s*((?:metric )?\p{L}+)/iu;
+
+function columnsDoubt({ headings, roles, hasPriceRows }: Survey, named: ColumnRole[] | undefined): Reason | undefined {
+  const columns = named ?? roles;
+  const [missing, doubled] = [missingRoles(columns), doubledRoles(columns)];
+  if (missing.length > 0 && !hasPriceRows) throw new FileRefusal({ code: 'import_columns_missing', columns: missing });
+
+  if (columns.length !== roles.length) {
+    return { code: 'import_columns_miscounted', params: { count: roles.length, named: columns.length } };
+  }
+  if (!named && headings.length === 0) return { code: 'import_no_header' };
+  if (!named && headings.length < roles.length) {
+    return { code: 'import_header_short', params: { headings: headings.length, cells: roles.length } };
+  }
+  if (missing.length > 0) return { code: 'import_columns_unclear', columns: missing };
+  return doubled.length > 0 ? { code: 'import_columns_doubled', columns: doubled } : undefined;
+}
+
+/** The measures that the headings, or else the titles, give for the prices. One that we do not know is `undefined`. */
+function statedPriceMeasures(headings: string[], titles: string[]): (Measure | undefined)[] {
+  const inHeadings = headings.filter((heading) => findMeasure(heading) ?? PER_SOMETHING.test(heading));
+  if (inHeadings.length > 0) return uniq(inHeadings.map(findMeasure));
+  const inTitles = titles.map((title) => PRICE_UNIT_IN_TITLE.exec(title.replace(/\bas per\b/gi, ''))?.[1]);
+  return uniq(compact(inTitles).map(findMeasure));
+}
+
+function groupedColumns({ roles, rows }: Survey): number[] {
+  const blanksIn = (column: number): number => rows.filter((cells) => !cells[column]).length;
+  return [...roles.keys()].filter((column) => blanksIn(column) >= Math.max(2, rows.length * GROUPED_BLANK_SHARE));
+}
+
+/** The layout can be used once no doubt is left. */
+export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: Layout; doubts: Doubt[] } {
+  if (survey.rows.length === 0) throw new FileRefusal({ code: 'import_no_rows' });
+  const columns = answers.columns ?? survey.roles;
+  const has = (...roles: ColumnRole[]): boolean => roles.some((role) => columns.includes(role));
+  const headingsOf = (...roles: ColumnRole[]): string[] =>
+    survey.headings.length === columns.length ? compact(roles.map((role) => survey.headings[columns.indexOf(role)])) : [];
+
+  const priceMeasures = statedPriceMeasures(headingsOf('min', 'modal', 'max'), survey.titles);
+  const arrivalsTexts = [...headingsOf('arrivals'), ...survey.titles.map((title) => ARRIVALS_UNIT_IN_TITLE.exec(title)?.[1] ?? '')];
+  const layout: Layout = {
+    headerLine: survey.headerLine,
+    columns,
+    priceMeasure: answers.priceUnit ? measureOf(answers.priceUnit) : priceMeasures[0],
+    arrivalsMeasure: answers.arrivalsUnit ? measureOf(answers.arrivalsUnit) : arrivalsTexts.map(findMeasure).find(Boolean),
+    groupedColumns: groupedColumns(survey),
+  };
+
+  const unclear = columnsDoubt(survey, answers.columns);
+  if (unclear) return { layout, doubts: [{ ...unclear, question: 'columns' }] };
+
+  const doubts: Doubt[] = [];
+  if (!answers.priceUnit && !has('unit', 'priceUnit') && (priceMeasures.length > 1 || priceMeasures.includes(undefined))) {
+    doubts.push({ question: 'priceUnit', code: 'import_ask_price_unit' });
+  }
+  if (has('arrivals') && !layout.arrivalsMeasure && !has('unit', 'arrivalsUnit')) {
+    const isInCells = survey.rows.some((cells) => findMeasure(cells[columns.indexOf('arrivals')] ?? ''));
+    if (!isInCells) doubts.push({ question: 'arrivalsUnit', code: 'import_ask_arrivals_unit' });
+  }
+  if (!has('commodity') && !answers.commodityId) doubts.push({ question: 'commodityId', code: 'import_ask_commodity' });
+  if (!has('state') && !answers.state) doubts.push({ question: 'state', code: 'import_ask_state' });
+  return { layout, doubts };
+}
