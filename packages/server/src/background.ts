@@ -3,6 +3,7 @@ import type { Job } from './platform/jobs';
 
 import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob } from './features/alerts';
+import { installStartingCatalogue } from './features/catalogue';
 
 // prettier-ignore
 export const JOBS: Job[] = [
@@ -13,4 +14,5 @@ export const JOBS: Job[] = [
 /** Run in order after the migrations, by the server and by every command, one process at a time. */
 // prettier-ignore
 export const START_TASKS: ((platform: Platform) => Promise<unknown>)[] = [
+  installStartingCatalogue,
 ];

@@ -3,6 +3,7 @@ import type { HttpEnv } from './platform/http';
 
 import { accountsRoutes } from './features/accounts';
 import { alertsRoutes } from './features/alerts';
+import { catalogueRoutes } from './features/catalogue';
 import { appLinkRoutes } from './platform/http/appLinks';
 import { healthRoutes } from './platform/http/health';
 
@@ -11,9 +12,11 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   healthRoutes,
   appLinkRoutes,
   accountsRoutes,
+  catalogueRoutes,
   alertsRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
 export type AccountsRoutes = typeof accountsRoutes;
+export type CatalogueRoutes = typeof catalogueRoutes;
 export type AlertsRoutes = typeof alertsRoutes;

@@ -40,7 +40,8 @@ export const mergeInputSchema = z.object({ intoId: idField });
 
 const listQuerySchema = pageQuerySchema.extend({
   q: textField(MAX_NAME_LENGTH).optional(),
-  status: z.enum(['active', 'inactive', 'all']).default('active'),
+  /** Incomplete: a commodity that needs a Hindi name, or a mandi that needs a district from the list. */
+  status: z.enum(['active', 'incomplete', 'inactive', 'all']).default('active'),
 });
 
 export const commodityQuerySchema = listQuerySchema.extend({ category: z.enum(COMMODITY_CATEGORIES).optional() });

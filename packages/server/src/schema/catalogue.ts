@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
 import { UNITS } from '@tarazu/domain/units';
@@ -28,8 +28,23 @@ export const mandis = pgTable(
     nameHi: text(),
     otherNames: text().array().notNull().default([]),
     state: text().notNull(),
+    /** Empty where the mandi came from a file that names no districts. */
     district: text().notNull(),
     active: boolean().notNull().default(true),
   },
   (table) => [uniqueIndex('mandis_place_name').on(table.state, table.district, sql`lower(${table.name})`)],
+);
+
+/** Where a mandi was listed before it was moved or merged, since portals go on naming it there. */
+export const formerMandis = pgTable(
+  'former_mandis',
+  {
+    state: text().notNull(),
+    district: text().notNull(),
+    name: text().notNull(),
+    mandiId: uuid()
+      .notNull()
+      .references(() => mandis.id),
+  },
+  (table) => [primaryKey({ columns: [table.state, table.district, table.name] })],
 );

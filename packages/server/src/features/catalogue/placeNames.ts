@@ -5,6 +5,12 @@ import { stateName, STATES } from '@tarazu/domain/places';
 import { nameKey, nameWords } from '@tarazu/domain/search';
 import { DISTRICT_SPELLINGS, RENAMED_TOWNS, STATE_SPELLINGS } from './data/placeSpellings';
 
+export interface MandiAddress {
+  name: string;
+  state: string;
+  district: string;
+}
+
 const DISTRICT_WORDS = new Set(nameWords('district dist distt ज़िला'));
 /** These say that a place is a market, not which one. "F&V" and "Grain" do name separate yards, so they count. */
 const MARKET_WORDS = new Set(nameWords('APMC AMC market mandi krishi upaj samiti मंडी कृषि उपज समिति'));
@@ -47,6 +53,16 @@ export function recogniseDistrict(state: State, written: string): string | undef
 export function mandiKey(name: string): string {
   const words = nameWords(name.replace(DOTTED_APMC, '')).filter((word) => !MARKET_WORDS.has(word));
   return words.map((word) => renamedTowns.get(word) ?? word).join('') || nameKey(name);
+}
+
+export function addressKey({ name, state, district }: MandiAddress): string {
+  return [state, nameKey(district), mandiKey(name)].join('/');
+}
+
+/** A mandi named after its district has the district's Hindi name. */
+export function knownHindiName({ name, district }: MandiAddress): string | null {
+  const hindiName = districtName(district, 'hi');
+  return hindiName !== district && mandiKey(name) === mandiKey(district) ? hindiName : null;
 }
 
 /** A portal's name for a mandi, as people would write it: "INDORE(F&V) APMC" becomes "Indore (F&V)". */

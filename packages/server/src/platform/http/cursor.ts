@@ -1,5 +1,6 @@
-import type { Page } from '@tarazu/domain/input';
-import type * as z from 'zod';
+import type { Page, PageQuery } from '@tarazu/domain/input';
+
+import * as z from 'zod';
 
 import { Refusal } from '@tarazu/domain/messages';
 
@@ -20,4 +21,10 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
     items: rows.slice(0, limit),
     nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
   };
+}
+
+/** For a list that is already whole in memory, such as ranked search results. */
+export function pageOfList<Item>(items: Item[], { limit, cursor }: PageQuery): Page<Item> {
+  const start = readCursor(cursor, z.int().min(0)) ?? 0;
+  return toPage(items.slice(start, start + limit + 1), limit, () => start + limit);
 }

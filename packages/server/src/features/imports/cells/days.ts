@@ -10,11 +10,22 @@ import { wordsOf } from './measures';
 export type DayReadings = Partial<Record<DateOrder, Day>>;
 
 const MONTH_SPELLINGS = [
-  'jan january जनवरी', 'feb february फ़रवरी', 'mar march मार्च', 'apr april अप्रैल अप्रेल', 'may मई', 'jun june जून',
-  'jul july जुलाई', 'aug august अगस्त', 'sep sept september सितंबर', 'oct october अक्टूबर अक्तूबर', 'nov november नवंबर',
+  'jan january जनवरी',
+  'feb february फ़रवरी',
+  'mar march मार्च',
+  'apr april अप्रैल अप्रेल',
+  'may मई',
+  'jun june जून',
+  'jul july जुलाई',
+  'aug august अगस्त',
+  'sep sept september सितंबर',
+  'oct october अक्टूबर अक्तूबर',
+  'nov november नवंबर',
   'dec december दिसंबर',
 ];
-const months = new Map(MONTH_SPELLINGS.flatMap((names, index) => nameWords(names).map((name) => [name, String(index + 1)])));
+const months = new Map(
+  MONTH_SPELLINGS.flatMap((names, index) => nameWords(names).map((name) => [name, String(index + 1)])),
+);
 
 const NEEDLESS_WORD = /^(st|nd|rd|th|of|(mon|tue|wed|thu|fri|sat|sun)[a-z]*|.+वार)$/;
 const ZONED_INSTANT = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-]\d\d:?\d\d)$/;

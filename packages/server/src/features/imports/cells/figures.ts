@@ -18,7 +18,9 @@ export function readFigure(cell: string): Figure {
   const [, digits = text, unit] = WITH_UNIT.exec(text) ?? [];
   const number = readTypedNumber(digits);
   const measure = unit === undefined ? undefined : readMeasure(unit);
-  return 'value' in number && (unit === undefined || measure) ? { ...number, measure } : { fault: 'row_number_unreadable' };
+  return 'value' in number && (unit === undefined || measure)
+    ? { ...number, measure }
+    : { fault: 'row_number_unreadable' };
 }
 
 export function isFigure(cell: string): boolean {

@@ -2,6 +2,7 @@ import type { Sheet } from './sheets';
 
 import { createReadStream } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
+
 import { Unzip, UnzipInflate } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 

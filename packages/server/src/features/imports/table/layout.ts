@@ -60,15 +60,22 @@ export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: 
   const columns = answers.columns ?? survey.roles;
   const has = (...roles: ColumnRole[]): boolean => roles.some((role) => columns.includes(role));
   const headingsOf = (...roles: ColumnRole[]): string[] =>
-    survey.headings.length === columns.length ? compact(roles.map((role) => survey.headings[columns.indexOf(role)])) : [];
+    survey.headings.length === columns.length
+      ? compact(roles.map((role) => survey.headings[columns.indexOf(role)]))
+      : [];
 
   const priceMeasures = statedPriceMeasures(headingsOf('min', 'modal', 'max'), survey.titles);
-  const arrivalsTexts = [...headingsOf('arrivals'), ...survey.titles.map((title) => ARRIVALS_UNIT_IN_TITLE.exec(title)?.[1] ?? '')];
+  const arrivalsTexts = [
+    ...headingsOf('arrivals'),
+    ...survey.titles.map((title) => ARRIVALS_UNIT_IN_TITLE.exec(title)?.[1] ?? ''),
+  ];
   const layout: Layout = {
     headerLine: survey.headerLine,
     columns,
     priceMeasure: answers.priceUnit ? measureOf(answers.priceUnit) : priceMeasures[0],
-    arrivalsMeasure: answers.arrivalsUnit ? measureOf(answers.arrivalsUnit) : arrivalsTexts.map(findMeasure).find(Boolean),
+    arrivalsMeasure: answers.arrivalsUnit
+      ? measureOf(answers.arrivalsUnit)
+      : arrivalsTexts.map(findMeasure).find(Boolean),
     groupedColumns: groupedColumns(survey),
   };
 
@@ -76,7 +83,11 @@ export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: 
   if (unclear) return { layout, doubts: [{ ...unclear, question: 'columns' }] };
 
   const doubts: Doubt[] = [];
-  if (!answers.priceUnit && !has('unit', 'priceUnit') && (priceMeasures.length > 1 || priceMeasures.includes(undefined))) {
+  if (
+    !answers.priceUnit &&
+    !has('unit', 'priceUnit') &&
+    (priceMeasures.length > 1 || priceMeasures.includes(undefined))
+  ) {
     doubts.push({ question: 'priceUnit', code: 'import_ask_price_unit' });
   }
   if (has('arrivals') && !layout.arrivalsMeasure && !has('unit', 'arrivalsUnit')) {

@@ -56,10 +56,13 @@ function headerFrom({ line, cells }: TableRow, below: TableRow | undefined): Hea
   const single = { firstLine: line, lastLine: line, headings, roles: headings.map(roleOfHeading) };
   const lower = below?.cells.map((cell) => (isDitto(cell) ? '' : cell)) ?? [];
   const lowerRoles = lower.map(roleOfHeading);
-  if (!below || lower.some((cell, column) => cell && lowerRoles[column] === 'ignore' && !readMeasure(cell))) return single;
+  if (!below || lower.some((cell, column) => cell && lowerRoles[column] === 'ignore' && !readMeasure(cell)))
+    return single;
 
   const columns = range(Math.max(headings.length, filledWidth(lower)));
-  const roles = columns.map((column) => [lowerRoles[column], single.roles[column]].find((role) => role && role !== 'ignore') ?? 'ignore');
+  const roles = columns.map(
+    (column) => [lowerRoles[column], single.roles[column]].find((role) => role && role !== 'ignore') ?? 'ignore',
+  );
   if (countRoles(roles) === countRoles(lowerRoles)) return single;
   const joined = columns.map((column) => `${headings[column] ?? ''} ${lower[column] ?? ''}`.trim());
   return { firstLine: line, lastLine: below.line, headings: joined, roles };
@@ -74,7 +77,10 @@ function findHeader(rows: TableRow[]): Header | undefined {
 
   // Headings in words that we do not know still stand right above the prices.
   const above = rows[rows.findIndex(({ cells }) => looksLikePriceRow(cells)) - 1];
-  const isHeader = above && new Set(above.cells).size > PRICES_IN_ROW && !above.cells.some((cell) => isFigure(cell) || looksLikeDay(cell));
+  const isHeader =
+    above &&
+    new Set(above.cells).size > PRICES_IN_ROW &&
+    !above.cells.some((cell) => isFigure(cell) || looksLikeDay(cell));
   return isHeader ? headerFrom(above, undefined) : undefined;
 }
 
@@ -85,7 +91,12 @@ function kindOfCell(cell: string): string {
 
 export function surveyRows(top: TableRow[]): Survey {
   if (top.some(({ cells }) => filledWidth(cells) > MAX_IMPORT_COLUMNS)) throw tooManyColumns();
-  const { firstLine, lastLine, headings, roles } = findHeader(top) ?? { firstLine: 0, lastLine: 0, headings: [], roles: [] };
+  const { firstLine, lastLine, headings, roles } = findHeader(top) ?? {
+    firstLine: 0,
+    lastLine: 0,
+    headings: [],
+    roles: [],
+  };
   const rows = top.filter(({ line }) => line > lastLine).map(({ cells }) => cells);
   const priceRows = rows.filter(looksLikePriceRow);
   // The usual row decides, since a name with an unquoted comma makes its own row wider.
@@ -99,7 +110,10 @@ export function surveyRows(top: TableRow[]): Survey {
     roles: width === headings.length ? roles : Array<ColumnRole>(width).fill('ignore'),
     rows,
     hasPriceRows: priceRows.length > 0,
-    signature: [width, ...(headings.length > 0 ? headings.map(nameKey) : usualRow.slice(0, width).map(kindOfCell))].join(),
+    signature: [
+      width,
+      ...(headings.length > 0 ? headings.map(nameKey) : usualRow.slice(0, width).map(kindOfCell)),
+    ].join(),
   };
 }
 

@@ -86,7 +86,11 @@ export function createPriceReader(layout: Layout): (cells: string[]) => WrittenP
     return measureIn(unit) ?? fault('row_unit_unknown', priceUnitRole);
   }
 
-  function readPrice(cells: string[], role: ColumnRole, rowMeasure: Measure | undefined): { paise: Paise; measure?: Measure } | Reason {
+  function readPrice(
+    cells: string[],
+    role: ColumnRole,
+    rowMeasure: Measure | undefined,
+  ): { paise: Paise; measure?: Measure } | Reason {
     const cell = cellOf(cells, role);
     if (!cell) return fault('row_value_missing', role);
     const figure = readFigure(cell);

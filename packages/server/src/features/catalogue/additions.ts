@@ -1,0 +1,48 @@
+import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
+import type { Transaction } from '../../platform/db';
+import type { MandiAddress } from './placeNames';
+
+import { randomUUID } from 'node:crypto';
+
+import { chunk } from 'es-toolkit';
+
+import { commodities, mandis } from '../../schema/catalogue';
+import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
+import { knownHindiName, tidyCase, tidyMandiName } from './placeNames';
+
+/** Entries that an import will add. They have their ids beforehand, so that its preview can treat them as any other. */
+export interface Additions {
+  commodities: Commodity[];
+  mandis: Mandi[];
+}
+
+const ROWS_PER_INSERT = 1000;
+
+export function draftCommodity(written: string): Commodity {
+  const name = tidyCase(written);
+  return toCommodity({
+    id: randomUUID(),
+    name,
+    nameHi: name,
+    otherNames: [],
+    category: 'other',
+    unit: 'quintal',
+    active: true,
+  });
+}
+
+export function draftMandi(address: MandiAddress): Mandi {
+  const name = tidyMandiName(address.name);
+  return { ...address, id: randomUUID(), name, nameHi: knownHindiName(address), otherNames: [], active: true };
+}
+
+/** Adds none, and says so, if someone has taken one of the names since they were drafted. */
+export async function addToCatalogue(tx: Transaction, additions: Additions): Promise<boolean> {
+  if (additions.commodities.length + additions.mandis.length === 0) return true;
+  await beginCatalogueChange(tx);
+  const { commodityNamed, mandiAt } = await loadCatalogue(tx);
+  if (additions.commodities.some(({ name }) => commodityNamed(name)) || additions.mandis.some(mandiAt)) return false;
+  for (const rows of chunk(additions.commodities, ROWS_PER_INSERT)) await tx.insert(commodities).values(rows);
+  for (const rows of chunk(additions.mandis, ROWS_PER_INSERT)) await tx.insert(mandis).values(rows);
+  return true;
+}

@@ -1,0 +1,117 @@
+import type { Commodity, CommodityInput } from '@tarazu/domain/catalogue';
+import type { Platform } from '../../platform';
+import type { Database, Transaction } from '../../platform/db';
+
+import { eq } from 'drizzle-orm';
+
+import { allNames, COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { nameKey } from '@tarazu/domain/search';
+import { onlyRow } from '../../platform/db';
+import { bumpPriceVersion } from '../../platform/priceVersion';
+import { commodities } from '../../schema/catalogue';
+import { priceSeries } from '../../schema/prices';
+import { recordStaffAction } from '../accounts';
+import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
+import { beginCatalogueChange, toCommodity } from './lists';
+import { refuseTakenNames, withOtherNames } from './names';
+
+const TABLES_THAT_LOCK_THE_UNIT = [priceSeries];
+
+async function findCommodity(db: Database, id: string): Promise<Commodity | undefined> {
+  return (await db.select().from(commodities).where(eq(commodities.id, id))).map(toCommodity)[0];
+}
+
+export async function getCommodity(db: Database, id: string): Promise<Commodity> {
+  return orNotFound(await findCommodity(db, id));
+}
+
+/** For an id in a request's body. */
+export async function requireActiveCommodity(db: Database, id: string): Promise<Commodity> {
+  const commodity = await findCommodity(db, id);
+  if (commodity?.active) return commodity;
+  throw new Refusal('invalid', commodity ? 'commodity_inactive' : 'commodity_unknown', { field: 'commodityId' });
+}
+
+/** By any of its names. */
+export async function findCommodityByName(db: Database, name: string): Promise<Commodity | undefined> {
+  const key = nameKey(name);
+  const rows = await db.select().from(commodities);
+  return rows.map(toCommodity).find((commodity) => allNames(commodity).map(nameKey).includes(key));
+}
+
+export async function isUnitLocked(db: Database, id: string): Promise<boolean> {
+  for (const table of TABLES_THAT_LOCK_THE_UNIT) {
+    const uses = await db.select({ id: table.commodityId }).from(table).where(eq(table.commodityId, id)).limit(1);
+    if (uses.length > 0) return true;
+  }
+  return false;
+}
+
+export function createCommodity(
+  platform: Platform,
+  input: CommodityInput,
+  actorId: string | null = null,
+): Promise<Commodity> {
+  return platform.transaction(async (tx) => {
+    await beginCatalogueChange(tx);
+    const values = withOtherNames({ ...input, nameHi: input.nameHi || input.name }, input.otherNames ?? [], nameKey);
+    refuseTakenNames(values, await tx.select().from(commodities), nameKey, 'commodity_name_taken');
+    const row = onlyRow(await tx.insert(commodities).values(values).returning());
+    await recordStaffAction(tx, { action: 'commodity_added', actorId, at: platform.now(), commodityId: row.id });
+    return toCommodity(row);
+  });
+}
+
+/** A former name is kept among the other names, so that files which still use it go on matching. */
+export function changeCommodity(
+  platform: Platform,
+  id: string,
+  change: Partial<CommodityInput>,
+  actorId: string,
+): Promise<Commodity> {
+  return platform.transaction(async (tx) => {
+    await beginCatalogueChange(tx);
+    const { needsHindiName, ...before } = await getCommodity(tx, id);
+    const after = { ...before, nameHi: needsHindiName ? null : before.nameHi, ...change };
+    if (after.unit !== before.unit && (await isUnitLocked(tx, id))) {
+      throw new Refusal('conflict', 'commodity_unit_locked', { field: 'unit' });
+    }
+    const values = withOtherNames(
+      { ...after, nameHi: after.nameHi || after.name },
+      [...after.otherNames, before.name],
+      nameKey,
+    );
+    const others = (await tx.select().from(commodities)).filter((other) => other.id !== id);
+    refuseTakenNames(values, others, nameKey, 'commodity_name_taken');
+
+    const row = onlyRow(await tx.update(commodities).set(values).where(eq(commodities.id, id)).returning());
+    await recordStaffAction(tx, { action: 'commodity_edited', actorId, at: platform.now(), commodityId: id });
+    await bumpPriceVersion(tx);
+    return toCommodity(row);
+  });
+}
+
+/** The last step of a merge, once nothing refers to the duplicate. */
+export async function absorbCommodity(tx: Transaction, duplicate: Commodity, kept: Commodity): Promise<Commodity> {
+  const merged = withOtherNames(kept, [...kept.otherNames, ...allNames(duplicate)], nameKey);
+  await tx.delete(commodities).where(eq(commodities.id, duplicate.id));
+  await tx.update(commodities).set({ otherNames: merged.otherNames }).where(eq(commodities.id, kept.id));
+  return merged;
+}
+
+/** Only into an empty list: after that the list is the admin's. */
+export async function installStartingCatalogue({ db }: Platform): Promise<void> {
+  if ((await db.$count(commodities)) > 0) return;
+  await db.insert(commodities).values(
+    COMMODITY_CATEGORIES.flatMap((category) =>
+      STARTING_COMMODITIES[category].map(([name, nameHi, ...otherNames]) => ({
+        name,
+        nameHi,
+        otherNames,
+        category,
+        unit: STARTING_UNITS[name] ?? 'quintal',
+      })),
+    ),
+  );
+}

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+
+import { commodityInputSchema, commodityQuerySchema, commoditySchema } from '@tarazu/domain/catalogue';
+import { pageOf } from '@tarazu/domain/input';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, pageOfList } from '../../platform/http';
+import { changeCommodity, createCommodity, getCommodity, isUnitLocked } from './commodities';
+import { searchCommodities } from './search';
+
+export const commodityRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/commodities',
+      summary: 'Commodities by name, or best match first',
+      ...allow('signed_in'),
+      request: { query: commodityQuerySchema },
+      responses: jsonReply(pageOf(commoditySchema)),
+    }),
+    async (c) => {
+      const query = c.req.valid('query');
+      return c.json(pageOfList(await searchCommodities(c.var.platform, query), query), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/commodities/{id}',
+      summary: 'A commodity',
+      ...allow('signed_in'),
+      request: { params: idParams },
+      responses: jsonReply(commoditySchema.extend({ unitLocked: z.boolean() })),
+    }),
+    async (c) => {
+      const { db } = c.var.platform;
+      const commodity = await getCommodity(db, c.req.valid('param').id);
+      return c.json({ ...commodity, unitLocked: await isUnitLocked(db, commodity.id) }, 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/commodities',
+      summary: 'Add a commodity',
+      ...allow('admin'),
+      request: { body: jsonBody(commodityInputSchema) },
+      responses: jsonReply(commoditySchema),
+    }),
+    async (c) => c.json(await createCommodity(c.var.platform, c.req.valid('json'), c.var.user.id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'patch',
+      path: '/commodities/{id}',
+      summary: 'Change or deactivate a commodity',
+      ...allow('admin'),
+      request: { params: idParams, body: jsonBody(commodityInputSchema.partial()) },
+      responses: jsonReply(commoditySchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      return c.json(await changeCommodity(platform, c.req.valid('param').id, c.req.valid('json'), user.id), 200);
+    },
+  );

@@ -1,0 +1,21 @@
+import { createRouter } from '../../platform/http';
+import { commodityRoutes } from './commodityRoutes';
+import { mandiRoutes } from './mandiRoutes';
+
+export type { Additions } from './additions';
+export type { Catalogue } from './lists';
+export type { MandiAddress } from './placeNames';
+export { addToCatalogue, draftCommodity, draftMandi } from './additions';
+export {
+  absorbCommodity,
+  createCommodity,
+  findCommodityByName,
+  getCommodity,
+  installStartingCatalogue,
+  requireActiveCommodity,
+} from './commodities';
+export { beginCatalogueChange, readCatalogue } from './lists';
+export { absorbMandi, createMandi, getMandi, requireActiveMandi } from './mandis';
+export { addressKey, recogniseDistrict, recogniseState, tidyCase } from './placeNames';
+
+export const catalogueRoutes = createRouter().route('/', commodityRoutes).route('/', mandiRoutes);

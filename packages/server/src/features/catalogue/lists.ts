@@ -1,0 +1,103 @@
+import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
+import type { Platform } from '../../platform';
+import type { Database, Transaction } from '../../platform/db';
+import type { MandiAddress } from './placeNames';
+
+import { eq, sql } from 'drizzle-orm';
+import { once } from 'es-toolkit';
+
+import { allNames } from '@tarazu/domain/catalogue';
+import { districtName } from '@tarazu/domain/districts';
+import { createSearch, nameKey } from '@tarazu/domain/search';
+import { perPlatform } from '../../platform';
+import { commodities, formerMandis, mandis } from '../../schema/catalogue';
+import { dataVersions } from '../../schema/platform';
+import { addressKey, mandiKey } from './placeNames';
+
+/** Both lists, by name, with the indexes that searches and imports use. Inactive entries are included. */
+export interface Catalogue {
+  commodities: Commodity[];
+  mandis: Mandi[];
+  commodityNamed(name: string): Commodity | undefined;
+  /** All over the country. */
+  mandisNamed(name: string): Mandi[];
+  /** Exactly there, now or before a move or a merge. */
+  mandiAt(address: MandiAddress): Mandi | undefined;
+  searchCommodities(query: string): Commodity[];
+  searchMandis(query: string): Mandi[];
+}
+
+const VERSION_NAME = 'catalogue-lists';
+
+export function toCommodity(row: typeof commodities.$inferSelect): Commodity {
+  return { ...row, needsHindiName: row.nameHi === row.name };
+}
+
+function indexByName<Item extends Commodity | Mandi>(
+  items: Item[],
+  keyOf: (name: string) => string,
+): Map<string, Item[]> {
+  const index = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const key of new Set(allNames(item).map(keyOf))) index.set(key, [...(index.get(key) ?? []), item]);
+  }
+  return index;
+}
+
+function searchNamesOf(mandi: Mandi): string[] {
+  return [...allNames(mandi), `${mandi.name} ${mandi.district} ${districtName(mandi.district, 'hi')}`];
+}
+
+export async function loadCatalogue(db: Database): Promise<Catalogue> {
+  const commodityList = (
+    await db
+      .select()
+      .from(commodities)
+      .orderBy(sql`lower(name)`)
+  ).map(toCommodity);
+  const mandiList = await db
+    .select()
+    .from(mandis)
+    .orderBy(sql`lower(name)`, mandis.state, mandis.district);
+  const formerList = await db.select().from(formerMandis);
+  const mandisById = new Map(mandiList.map((mandi) => [mandi.id, mandi]));
+  const movedMandis = new Map(formerList.map((former) => [addressKey(former), mandisById.get(former.mandiId)]));
+  const commoditiesByName = once(() => indexByName(commodityList, nameKey));
+  const mandisByName = once(() => indexByName(mandiList, mandiKey));
+  const commoditySearch = once(() => createSearch(commodityList, allNames));
+  const mandiSearch = once(() => createSearch(mandiList, searchNamesOf));
+  const mandisNamed = (name: string): Mandi[] => mandisByName().get(mandiKey(name)) ?? [];
+  return {
+    commodities: commodityList,
+    mandis: mandiList,
+    commodityNamed: (name) => commoditiesByName().get(nameKey(name))?.[0],
+    mandisNamed,
+    mandiAt: (address) =>
+      mandisNamed(address.name).find(
+        ({ state, district }) => state === address.state && district === address.district,
+      ) ?? movedMandis.get(addressKey(address)),
+    searchCommodities: (query) => commoditySearch()(query),
+    searchMandis: (query) => [...new Set([...mandisNamed(query), ...mandiSearch()(query)])],
+  };
+}
+
+const lastLoaded = perPlatform((): { version?: number; catalogue?: Catalogue } => ({}));
+
+/** From memory, unless any process has changed the lists since. Call it outside a transaction. */
+export async function readCatalogue(platform: Platform): Promise<Catalogue> {
+  const [{ version } = { version: 0 }] = await platform.db
+    .select()
+    .from(dataVersions)
+    .where(eq(dataVersions.name, VERSION_NAME));
+  const loaded = lastLoaded(platform);
+  if (loaded.catalogue && loaded.version === version) return loaded.catalogue;
+  return Object.assign(loaded, { version, catalogue: await loadCatalogue(platform.db) }).catalogue;
+}
+
+/** Every change starts here. The row's lock makes changes queue, so a name found free stays free. */
+export async function beginCatalogueChange(tx: Transaction): Promise<void> {
+  await tx
+    .insert(dataVersions)
+    .values({ name: VERSION_NAME, version: 1 })
+    .onConflictDoUpdate({ target: dataVersions.name, set: { version: sql`${dataVersions.version} + 1` } });
+}

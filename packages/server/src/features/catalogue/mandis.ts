@@ -1,0 +1,118 @@
+import type { Mandi, MandiInput } from '@tarazu/domain/catalogue';
+import type { Platform } from '../../platform';
+import type { Database, Transaction } from '../../platform/db';
+
+import { and, eq } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+
+import { allNames } from '@tarazu/domain/catalogue';
+import { requireKnownPlace } from '@tarazu/domain/districts';
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { onlyRow } from '../../platform/db';
+import { bumpPriceVersion } from '../../platform/priceVersion';
+import { formerMandis, mandis } from '../../schema/catalogue';
+import { recordStaffAction } from '../accounts';
+import { beginCatalogueChange } from './lists';
+import { refuseTakenNames, withOtherNames } from './names';
+import { knownHindiName, mandiKey } from './placeNames';
+
+async function findMandi(db: Database, id: string): Promise<Mandi | undefined> {
+  return (await db.select().from(mandis).where(eq(mandis.id, id)))[0];
+}
+
+export async function getMandi(db: Database, id: string): Promise<Mandi> {
+  return orNotFound(await findMandi(db, id));
+}
+
+/** For an id in a request's body. */
+export async function requireActiveMandi(db: Database, id: string): Promise<Mandi> {
+  const mandi = await findMandi(db, id);
+  if (mandi?.active) return mandi;
+  throw new Refusal('invalid', mandi ? 'mandi_inactive' : 'mandi_unknown', { field: 'mandiId' });
+}
+
+async function refuseNamesTakenInDistrict(
+  db: Database,
+  mandi: Omit<Mandi, 'id' | 'active'>,
+  ownId?: string,
+): Promise<void> {
+  const neighbours = await db
+    .select()
+    .from(mandis)
+    .where(and(eq(mandis.state, mandi.state), eq(mandis.district, mandi.district)));
+  refuseTakenNames(
+    mandi,
+    neighbours.filter(({ id }) => id !== ownId),
+    mandiKey,
+    'mandi_name_taken',
+  );
+}
+
+export function createMandi(platform: Platform, input: MandiInput, actorId: string | null = null): Promise<Mandi> {
+  return platform.transaction(async (tx) => {
+    requireKnownPlace(input.state, input.district);
+    await beginCatalogueChange(tx);
+    const values = withOtherNames(
+      { ...input, nameHi: input.nameHi || knownHindiName(input) },
+      input.otherNames ?? [],
+      mandiKey,
+    );
+    await refuseNamesTakenInDistrict(tx, values);
+    const mandi = onlyRow(await tx.insert(mandis).values(values).returning());
+    await recordStaffAction(tx, { action: 'mandi_added', actorId, at: platform.now(), mandiId: mandi.id });
+    return mandi;
+  });
+}
+
+/** A former name is kept among the other names, so that files which still use it go on matching. */
+export function changeMandi(
+  platform: Platform,
+  id: string,
+  change: Partial<MandiInput>,
+  actorId: string,
+): Promise<Mandi> {
+  return platform.transaction(async (tx) => {
+    await beginCatalogueChange(tx);
+    const before = await getMandi(tx, id);
+    const mandi = withOtherNames(
+      { ...before, ...change },
+      [...(change.otherNames ?? before.otherNames), before.name],
+      mandiKey,
+    );
+    await refuseNamesTakenInDistrict(tx, mandi, id);
+    if (!isSamePlace(mandi, before)) {
+      requireKnownPlace(mandi.state, mandi.district);
+      await keepFormerPlace(tx, before, id);
+    }
+    await tx.update(mandis).set(mandi).where(eq(mandis.id, id));
+    await recordStaffAction(tx, { action: 'mandi_edited', actorId, at: platform.now(), mandiId: id });
+    await bumpPriceVersion(tx);
+    return mandi;
+  });
+}
+
+function isSamePlace(a: Mandi, b: Mandi): boolean {
+  return a.state === b.state && a.district === b.district;
+}
+
+async function keepFormerPlace(tx: Transaction, { state, district, ...former }: Mandi, mandiId: string): Promise<void> {
+  await tx
+    .insert(formerMandis)
+    .values(uniq(allNames(former)).map((name) => ({ state, district, name, mandiId })))
+    .onConflictDoUpdate({ target: [formerMandis.state, formerMandis.district, formerMandis.name], set: { mandiId } });
+}
+
+/** The last step of a merge, once nothing else refers to the duplicate. */
+export async function absorbMandi(tx: Transaction, duplicate: Mandi, kept: Mandi): Promise<Mandi> {
+  const inheritedNames = isSamePlace(duplicate, kept) ? allNames(duplicate) : [];
+  const merged = withOtherNames(
+    { ...kept, nameHi: kept.nameHi ?? duplicate.nameHi },
+    [...kept.otherNames, ...inheritedNames],
+    mandiKey,
+  );
+  if (!isSamePlace(duplicate, kept)) await keepFormerPlace(tx, duplicate, kept.id);
+  await tx.update(formerMandis).set({ mandiId: kept.id }).where(eq(formerMandis.mandiId, duplicate.id));
+  await tx.delete(mandis).where(eq(mandis.id, duplicate.id));
+  await tx.update(mandis).set(merged).where(eq(mandis.id, kept.id));
+  return merged;
+}
