@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
+import type { NoticeKind } from './Notice';
+
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { errorMessage } from '../../api';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { makeStyles, radius, space } from '../theme';
+import { NOTICE_KINDS } from './Notice';
+
+const BRIEF_MS = 3000;
+const ERROR_MS = 6000;
+const BELOW_TITLE_BAR = 60;
+
+let latest: { kind: NoticeKind; message: string; until: number } | undefined;
+
+function showLatest(): void {
+  if (!latest || latest.until <= Date.now()) return;
+  Toast.show({ type: 'notice', text1: latest.message, props: { kind: latest.kind }, visibilityTime: latest.until - Date.now() });
+}
+
+function show(kind: NoticeKind, message: string): void {
+  latest = { kind, message, until: Date.now() + (kind === 'error' ? ERROR_MS : BRIEF_MS) };
+  showLatest();
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const toast = {
+  info: (message: string): void => show('info', message),
+  success: (message: string): void => show('success', message),
+  /** Takes words, or whatever was thrown. */
+  error: (error: unknown): void => show('error', typeof error === 'string' ? error : errorMessage(error)),
+};
+
+function ToastCard({ text1, props: { kind }, isVisible }: ToastConfigParams<{ kind?: NoticeKind }>): ReactElement | null {
+  const styles = useStyles();
+  if (!isVisible || !kind) return null;
+  return (
+    <View role={kind === 'error' ? 'alert' : 'status'} style={styles.toast}>
+      <Icon name={NOTICE_KINDS[kind].icon} tone={NOTICE_KINDS[kind].tone} />
+      <Text variant="label">{text1}</Text>
+    </View>
+  );
+}
+
+const config: ToastConfig = { notice: (params) => <ToastCard {...params} /> };
+
+/** The app has one, and so has each open sheet, since a sheet covers all that is outside it. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  // A toast raised as its sheet closes moves to the host underneath.
+  useEffect(() => showLatest, []);
+  return <Toast config={config} type="notice" swipeable={false} topOffset={insets.top + BELOW_TITLE_BAR} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: 480,
+    marginHorizontal: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.raised,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,28 @@
+import type { FieldValues } from 'react-hook-form';
+import type { Form } from './useForm';
+
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
+
+import { useT } from '../../i18n';
+import { confirm } from '../sheets/confirm';
+
+/** Asks before the screen closes with unsaved input. Leaving from the form's own `onSubmit` passes. */
+export function useLeaveGuard<Values extends FieldValues, Output>(form: Form<Values, Output>): void {
+  const t = useT();
+  const navigation = useNavigation();
+  const { dirtyFields } = useFormState({ control: form.control });
+
+  usePreventRemove(Object.keys(dirtyFields).length > 0, async ({ data }) => {
+    const mayLeave =
+      form.live.isSubmitting ||
+      (await confirm({
+        title: t('unsaved.title'),
+        message: t('unsaved.message'),
+        confirmLabel: t('unsaved.discard'),
+        cancelLabel: t('unsaved.keepEditing'),
+        danger: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+}

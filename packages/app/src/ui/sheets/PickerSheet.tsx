@@ -1,0 +1,126 @@
+import type { QueryKey } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Fragment, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { useT } from '../../i18n';
+import { SearchBox } from '../controls/Input';
+import { List } from '../data/PagedList';
+import { ListRow } from '../data/Rows';
+import { QueryView } from '../feedback/QueryView';
+import { EmptyState } from '../feedback/States';
+import { Icon } from '../Icon';
+import { useIsWide } from '../theme';
+import { useDebounced } from '../useDebounced';
+import { Sheet } from './Sheet';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 10;
+
+export interface Option<Value = string> {
+  value: Value;
+  label: string;
+  /** A second line, such as a mandi's district. */
+  hint?: string;
+}
+
+interface RemoteOptions<Item> {
+  /** The typed text is added to it. */
+  queryKey: QueryKey;
+  load: (text: string, signal: AbortSignal) => Promise<readonly Item[]>;
+}
+
+/** A fixed list, a search of the caller's own, or a search on the server. */
+export type OptionSource<Item> = readonly Item[] | ((text: string) => readonly Item[]) | RemoteOptions<Item>;
+
+export interface PickerSheetProps<Item extends Option<unknown>> {
+  visible?: boolean;
+  title: string;
+  options: OptionSource<Item>;
+  /** The chosen option's value. */
+  value?: Item['value'] | null;
+  /** The sheet closes by itself afterwards. */
+  onPick: (option: Item) => void;
+  onClose: () => void;
+  /** A first row that clears the choice, such as "All states". */
+  none?: { label: string; onPick: () => void };
+  searchLabel?: string;
+  /** Drawn above the options, such as a row that adds what was typed. */
+  renderHeader?: (text: string) => ReactNode;
+}
+
+function matching<Item extends Option<unknown>>(options: readonly Item[], text: string): readonly Item[] {
+  const wanted = text.toLowerCase();
+  return options.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(wanted));
+}
+
+function OptionRow({ label, hint, isChosen, onPress }: { label: string; hint?: string; isChosen: boolean; onPress: () => void }): ReactElement {
+  return (
+    <ListRow title={label} subtitle={hint} tone={isChosen ? 'accent' : undefined} value={isChosen ? <Icon name="check" tone="accent" /> : undefined} chevron={false} onPress={onPress} />
+  );
+}
+
+function RemoteResults<Item>({ source, text, children }: { source: RemoteOptions<Item>; text: string; children: (items: readonly Item[]) => ReactNode }): ReactElement {
+  const settledText = useDebounced(text);
+  const query = useQuery({
+    queryKey: [...source.queryKey, settledText],
+    queryFn: ({ signal }) => source.load(settledText, signal),
+    placeholderData: keepPreviousData,
+  });
+  return <QueryView query={query}>{children}</QueryView>;
+}
+
+function OpenPicker<Item extends Option<unknown>>({ title, options, value, onPick, onClose, none, searchLabel, renderHeader }: PickerSheetProps<Item>): ReactElement {
+  const t = useT();
+  const isWide = useIsWide();
+  const [typed, setTyped] = useState('');
+  const text = typed.trim();
+
+  const pickAndClose = (pick: () => void) => () => {
+    pick();
+    onClose();
+  };
+  const noneRow = none && text === '' && <OptionRow label={none.label} isChosen={value == null} onPress={pickAndClose(none.onPick)} />;
+  const renderOption = (option: Item): ReactElement => (
+    <OptionRow label={option.label} hint={option.hint} isChosen={option.value === value} onPress={pickAndClose(() => onPick(option))} />
+  );
+  const renderList = (items: readonly Item[]): ReactElement => (
+    <List
+      items={items}
+      keyOf={(option) => String(option.value)}
+      renderItem={renderOption}
+      header={noneRow}
+      empty={<EmptyState icon="search" title={t('states.noMatches')} message={text && t('states.noMatchesHint')} />}
+    />
+  );
+
+  let results: ReactElement;
+  if (typeof options === 'function') {
+    results = renderList(options(text));
+  } else if ('load' in options) {
+    results = <RemoteResults source={options} text={text}>{renderList}</RemoteResults>;
+  } else if (options.length > MAX_OPTIONS_WITHOUT_SEARCH || renderHeader) {
+    results = renderList(matching(options, text));
+  } else {
+    return (
+      <Sheet title={title} onClose={onClose} padded={false}>
+        {noneRow}
+        {options.map((option) => <Fragment key={String(option.value)}>{renderOption(option)}</Fragment>)}
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} padded={false} scroll={false}>
+      {/* On a phone the keyboard would hide the options, which most people would rather tap than type. */}
+      <SearchBox inset autoFocus={isWide} label={searchLabel ?? t('common.search')} value={typed} onChange={setTyped} />
+      {renderHeader?.(text)}
+      {results}
+    </Sheet>
+  );
+}
+
+/** Picks one of a list. Long lists get a search box. An option may carry more than its value and label. */
+export function PickerSheet<Item extends Option<unknown>>({ visible = true, ...rest }: PickerSheetProps<Item>): ReactElement | null {
+  return visible ? <OpenPicker {...rest} /> : null;
+}

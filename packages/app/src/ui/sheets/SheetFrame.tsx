@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useEffect, useState } from 'react';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useT } from '../../i18n';
+import { IconButton } from '../controls/IconButton';
+import { ToastHost } from '../feedback/toast';
+import { Text } from '../Text';
+import { makeStyles, radius, space, useIsWide } from '../theme';
+
+const RISE_DISTANCE = 32;
+const RISE_MS = 140;
+
+export interface SheetFrameProps {
+  title: string;
+  onClose: () => void;
+  /** Stays in view under the content: the sheet's buttons. */
+  footer?: ReactNode;
+  /** Turn it off for rows, which run from edge to edge. */
+  padded?: boolean;
+  /** Turn it off when the child is a list. The sheet then takes its full height, so it holds still during a search. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** An open sheet: at the bottom of a phone, and in the middle of a wide screen. `above` is a sheet opened over it. */
+export function SheetFrame({ title, onClose, footer, padded = true, scroll = true, children, above }: SheetFrameProps & { above?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+
+  const [translateY] = useState(() => new Animated.Value(RISE_DISTANCE));
+  useEffect(() => {
+    const rise = Animated.timing(translateY, { toValue: 0, duration: RISE_MS, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <TouchableWithoutFeedback accessible={false} focusable={false} onPress={() => onClose()}>
+          <View style={StyleSheet.absoluteFill} />
+        </TouchableWithoutFeedback>
+        <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}>
+          <Animated.View style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }, !scroll && styles.tall, { transform: [{ translateY }] }]}>
+            <View style={styles.head}>
+              <Text variant="heading" role="heading" aria-level={2} grow>{title}</Text>
+              <IconButton icon="x" tone="muted" label={t('common.close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fill, padded && styles.padded]}>{children}</View>
+            )}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+      {above}
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideStage: { justifyContent: 'center', paddingBottom: space.xl },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  wideSheet: { borderWidth: 1, borderRadius: radius.sheet },
+  tall: { height: 680 },
+  fill: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingLeft: space.lg, paddingRight: space.xs },
+  padded: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
+}));

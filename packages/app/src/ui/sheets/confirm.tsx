@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useEffect, useId } from 'react';
+import { useStore } from '@nanostores/react';
+import { atom } from 'nanostores';
+
+import { useT } from '../../i18n';
+import { Button } from '../controls/Button';
+import { Row } from '../layout/Stack';
+import { Text } from '../Text';
+import { SheetFrame } from './SheetFrame';
+
+interface Question {
+  title: string;
+  message?: string;
+  /** What is being agreed to, such as a deal's terms. */
+  details?: ReactNode;
+  /** Names the act: "Close trade", never "OK". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+const $question = atom<(Question & { resolve: (isConfirmed: boolean) => void }) | null>(null);
+
+// iOS opens a sheet only from inside the one on top, so every sheet has a host and the newest asks.
+const $hosts = atom<string[]>([]);
+
+function answer(isConfirmed: boolean): void {
+  $question.get()?.resolve(isConfirmed);
+  $question.set(null);
+}
+
+/** Asks in a sheet, and resolves to whether the user agreed. */
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  return new Promise((resolve) => $question.set({ ...question, resolve }));
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const t = useT();
+  const id = useId();
+  const question = useStore($question);
+  const isOnTop = useStore($hosts).at(-1) === id;
+  useEffect(() => {
+    $hosts.set([...$hosts.get(), id]);
+    return () => {
+      $hosts.set($hosts.get().filter((host) => host !== id));
+      if ($hosts.get().length === 0) answer(false);
+    };
+  }, [id]);
+  if (!question || !isOnTop) return null;
+
+  const buttons = (
+    <Row align="stretch">
+      <Button grow variant="secondary" label={question.cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
+      <Button grow variant={question.danger ? 'danger' : 'primary'} label={question.confirmLabel} onPress={() => answer(true)} />
+    </Row>
+  );
+  return (
+    <SheetFrame title={question.title} onClose={() => answer(false)} footer={buttons}>
+      {!!question.message && <Text tone="muted">{question.message}</Text>}
+      {question.details}
+    </SheetFrame>
+  );
+}
