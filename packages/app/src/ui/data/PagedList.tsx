@@ -4,7 +4,7 @@ import type { PagedQuery } from '../../api';
 import { StyleSheet, View } from 'react-native';
 
 import { useT } from '../../i18n';
-import { VirtualList } from '../../platform/VirtualList';
+import { VirtualList } from '../../platform/list';
 import { Button } from '../controls/Button';
 import { FLOATING_CLEARANCE } from '../controls/FloatingAction';
 import { QueryView } from '../feedback/QueryView';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useFormat, useT } from '../../i18n';
-import { useIsConnected } from '../../state';
+import { useIsOnline } from '../../state';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -21,7 +21,7 @@ export function AsOf({ time, onRefresh, refreshing }: AsOfProps): ReactElement |
   const t = useT();
   const format = useFormat();
   const { tones } = useTheme();
-  const tone = useIsConnected() ? 'muted' : 'warning';
+  const tone = useIsOnline() ? 'muted' : 'warning';
   if (!time) return null;
 
   const text = t('states.asOf', { time: format.moment(time) });

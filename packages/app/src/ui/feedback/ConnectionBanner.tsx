@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '../../i18n';
-import { useIsConnected } from '../../state';
+import { useIsOnline } from '../../state';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, space, tint } from '../theme';
@@ -11,7 +11,7 @@ import { makeStyles, space, tint } from '../theme';
 export function ConnectionBanner(): ReactElement | null {
   const styles = useStyles();
   const t = useT();
-  if (useIsConnected()) return null;
+  if (useIsOnline()) return null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="wifi-off" size={14} tone="warning" />

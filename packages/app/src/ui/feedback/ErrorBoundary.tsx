@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Component } from 'react';
 
-import { reportError } from '../../platform/crashReports';
+import { crashReports } from '../../platform/crashes';
 
 interface ErrorBoundaryProps {
   fallback: (retry: () => void) => ReactNode;
@@ -18,7 +18,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: bo
   }
 
   override componentDidCatch(error: Error): void {
-    reportError(error);
+    crashReports.report(error);
   }
 
   override render(): ReactNode {

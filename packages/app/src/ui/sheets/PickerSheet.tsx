@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Fragment, useState } from 'react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { createSearch } from '@tarazu/domain/search';
 import { useT } from '../../i18n';
 import { SearchBox } from '../controls/Input';
 import { List } from '../data/PagedList';
@@ -47,11 +48,6 @@ export interface PickerSheetProps<Item extends Option<unknown>> {
   searchLabel?: string;
   /** Drawn above the options, such as a row that adds what was typed. */
   renderHeader?: (text: string) => ReactNode;
-}
-
-function matching<Item extends Option<unknown>>(options: readonly Item[], text: string): readonly Item[] {
-  const wanted = text.toLowerCase();
-  return options.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(wanted));
 }
 
 function OptionRow({ label, hint, isChosen, onPress }: { label: string; hint?: string; isChosen: boolean; onPress: () => void }): ReactElement {
@@ -100,7 +96,7 @@ function OpenPicker<Item extends Option<unknown>>({ title, options, value, onPic
   } else if ('load' in options) {
     results = <RemoteResults source={options} text={text}>{renderList}</RemoteResults>;
   } else if (options.length > MAX_OPTIONS_WITHOUT_SEARCH || renderHeader) {
-    results = renderList(matching(options, text));
+    results = renderList(createSearch(options, ({ label, hint }) => [label, hint])(text));
   } else {
     return (
       <Sheet title={title} onClose={onClose} padded={false}>

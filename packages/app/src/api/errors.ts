@@ -1,0 +1,53 @@
+import type { MessageCode } from '@tarazu/domain/messages';
+
+import { Refusal } from '@tarazu/domain/messages';
+import { translate } from '../i18n';
+import { crashReports } from '../platform/crashes';
+import { $language } from '../state';
+
+export interface ErrorReply {
+  code: MessageCode;
+  /** Already in the user's language. */
+  message: string;
+  field?: string;
+}
+
+/** Our server answered, and the answer was an error. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: MessageCode;
+  readonly field: string | undefined;
+
+  constructor(status: number, { code, message, field }: ErrorReply) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.field = field;
+  }
+}
+
+/** No answer came from our server. A write may or may not have been applied. */
+export class NetworkError extends Error {
+  constructor(cause?: unknown) {
+    super('The server could not be reached', { cause });
+    this.name = 'NetworkError';
+  }
+}
+
+/** The server said no, and would say so again. */
+export function isRefused(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status < 500 && error.status !== 408 && error.status !== 429;
+}
+
+/** Words for the user, whatever was thrown. */
+export function errorMessage(error: unknown): string {
+  if (error instanceof ApiError) return error.message;
+  if (error instanceof Refusal) return error.messageIn($language.get());
+  return translate(error instanceof NetworkError ? 'states.needsConnection' : 'states.unexpected');
+}
+
+export function reportIfFault(error: unknown): void {
+  const isExpected = error instanceof ApiError || error instanceof NetworkError || error instanceof Refusal;
+  if (!isExpected) crashReports.report(error);
+}

@@ -1,0 +1,67 @@
+import type { QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { Page } from '@tarazu/domain/input';
+
+import { focusManager, keepPreviousData, onlineManager, QueryClient, useInfiniteQuery } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
+
+import { onForegroundChange } from '../platform/foreground';
+import { $online } from '../platform/network';
+import { isRefused } from './errors';
+
+const FRESH_MS = 15_000;
+const MAX_RETRIES = 2;
+const REFETCH_WAIT_MS = 3000;
+
+onlineManager.setEventListener((setOnline) => $online.subscribe(setOnline));
+focusManager.setEventListener(onForegroundChange);
+
+/** Holds one user's data at a time: see `savedQueries.ts`. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: FRESH_MS,
+      refetchOnReconnect: 'always',
+      retry: (failures, error) => failures < MAX_RETRIES && !isRefused(error),
+    },
+    // By default a write made offline would wait, and strike a deal hours later.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Spread into a query's options to keep its data on the device, so that it opens offline. */
+export const persisted = { meta: { persisted: true }, gcTime: Infinity };
+
+/** Refetches the queries whose keys start with these. It resolves when they are back, but waits only briefly. */
+export async function invalidate(...keys: QueryKey[]): Promise<void> {
+  const refetches = keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }));
+  await Promise.race([Promise.all(refetches), delay(REFETCH_WAIT_MS)]);
+}
+
+/** Its `data` is the items of all the pages loaded so far. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>;
+  persist?: boolean;
+  /** Shows the previous key's items, with `isPlaceholderData` set, while the new ones load. */
+  keepPrevious?: boolean;
+  enabled?: boolean;
+  staleTime?: number;
+}
+
+function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function usePagedQuery<Item>({ fetchPage, persist, keepPrevious, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    ...(persist && persisted),
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: Page<Item>) => page.nextCursor,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    select: allItems<Item>,
+  });
+}

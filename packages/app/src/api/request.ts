@@ -1,0 +1,78 @@
+import type { ErrorReply } from './errors';
+
+import { withTimeout } from 'es-toolkit';
+
+import { $online, recheckConnection } from '../platform/network';
+import { $language, $session, endSession } from '../state';
+import { ApiError, NetworkError } from './errors';
+
+/** Long enough for a 2G link, and short enough that nobody takes the app for frozen. */
+const TIMEOUT_MS = 30_000;
+
+async function failureOf(response: Response): Promise<ApiError | NetworkError> {
+  const reply = await json<Partial<ErrorReply> | null>(response).catch(() => null);
+  // An error in any other shape comes from a proxy or a carrier, not from our server.
+  if (!reply?.code || !reply.message) return new NetworkError(`Status ${response.status}`);
+  return new ApiError(response.status, reply as ErrorReply);
+}
+
+/** Every request passes through here. It resolves only to a success, and rejects with an `ApiError` or `NetworkError`. */
+export async function exchange(transmit: (token: string | undefined) => Promise<Response>): Promise<Response> {
+  const token = $session.get()?.token;
+  const response = await transmit(token).catch((cause: unknown) => {
+    throw new NetworkError(cause);
+  });
+  // A late reply must not reach the next user's screens or cache.
+  if (token && token !== $session.get()?.token) throw new NetworkError('The session ended meanwhile');
+  if (response.ok) return response;
+
+  const failure = await failureOf(response);
+  // A wrong code or passkey is a 401 too, and ends no session.
+  if (failure instanceof ApiError && failure.code === 'sign_in_needed' && token) await endSession('server');
+  throw failure;
+}
+
+/** Writes fail at once while offline, and nothing sends them later. */
+export function requireConnection(): void {
+  if ($online.get()) return;
+  recheckConnection();
+  throw new NetworkError();
+}
+
+/** A `fetch` for the typed client. Pass `{ fetch: fetchWithin(ms) }` to a call that may rightly take long. */
+export function fetchWithin(timeoutMs = TIMEOUT_MS): typeof fetch {
+  return async (url: RequestInfo | URL, init: RequestInit = {}) => {
+    if (init.method !== 'GET') requireConnection();
+    return exchange(async (token) => {
+      const headers = new Headers(init.headers);
+      headers.set('Accept-Language', $language.get());
+      if (token) headers.set('Authorization', `Bearer ${token}`);
+
+      const limit = new AbortController();
+      const timer = setTimeout(() => limit.abort(), timeoutMs);
+      init.signal?.addEventListener('abort', () => limit.abort());
+      try {
+        return await fetch(String(url), { ...init, headers, signal: limit.signal });
+      } catch (cause) {
+        if (!init.signal?.aborted) recheckConnection();
+        throw cause;
+      } finally {
+        clearTimeout(timer);
+      }
+    });
+  };
+}
+
+interface JsonReply<Body> {
+  json(): Promise<Body>;
+}
+
+/** The typed body of a call: `await json(api.accounts.me.$get())`. */
+export async function json<Body>(call: JsonReply<Body> | Promise<JsonReply<Body>>): Promise<Body> {
+  const response = await call;
+  try {
+    return await withTimeout(() => response.json(), TIMEOUT_MS);
+  } catch (cause) {
+    throw new NetworkError(cause);
+  }
+}

@@ -1,0 +1,89 @@
+import type { LiveEvent } from '@tarazu/domain/live';
+
+import { useEffect, useEffectEvent } from 'react';
+import ReconnectingSocket from 'partysocket/ws';
+
+import { onForegroundChange } from '../platform/foreground';
+import { $online, recheckConnection } from '../platform/network';
+import { serverUrl } from '../platform/settings';
+import { $session, endSession } from '../state';
+
+const SESSION_ENDED = 4401;
+
+const eventListeners = new Set<(event: LiveEvent) => void>();
+const connectListeners = new Set<() => void>();
+const followed = new Set<{ negotiationId: string }>();
+let current: ReconnectingSocket | undefined;
+
+function subscribe(negotiationId: string): void {
+  current?.send(JSON.stringify({ type: 'subscribe', negotiationId }));
+}
+
+/** Keeps the session's socket open until the returned function is called. `onReconnect` makes up for missed events. */
+export function openSocket(token: string, onReconnect: () => void): () => void {
+  const socket = new ReconnectingSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`, ['tarazu', token], {
+    // Spread out, so that phones do not all come back in the same second after a restart of the server.
+    minReconnectionDelay: 1000 + Math.random() * 2000,
+    maxReconnectionDelay: 30_000,
+    reconnectionDelayGrowFactor: 1.6,
+    connectionTimeout: 20_000,
+    maxEnqueuedMessages: 0,
+  });
+  current = socket;
+
+  let wasDropped = false;
+  socket.addEventListener('open', () => {
+    if (!$online.get()) recheckConnection();
+    followed.forEach(({ negotiationId }) => subscribe(negotiationId));
+    if (wasDropped) onReconnect();
+    connectListeners.forEach((listener) => listener());
+  });
+  socket.addEventListener('message', ({ data }) => {
+    const event = JSON.parse(data) as LiveEvent;
+    eventListeners.forEach((listener) => listener(event));
+  });
+  socket.addEventListener('close', ({ code }) => {
+    wasDropped = true;
+    if ($session.get()?.token !== token) return;
+    if (code === SESSION_ENDED) void endSession('server');
+    else if ($online.get()) recheckConnection();
+  });
+
+  // A socket that lived through a loss of signal may look open and be dead.
+  const stopWatchingNetwork = $online.listen((isOnline) => isOnline && socket.reconnect());
+  const stopWatchingApp = onForegroundChange((inForeground) => {
+    if (inForeground && socket.readyState === socket.CLOSED) socket.reconnect();
+  });
+  return () => {
+    stopWatchingNetwork();
+    stopWatchingApp();
+    socket.close();
+  };
+}
+
+function listen<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Hears one type of event for as long as the component is mounted. */
+export function useLiveEvent<Type extends LiveEvent['type']>(type: Type, onEvent: (event: LiveEvent & { type: Type }) => unknown): void {
+  const hear = useEffectEvent((event: LiveEvent) => {
+    if (event.type === type) onEvent(event as LiveEvent & { type: Type });
+  });
+  useEffect(() => listen(eventListeners, (event) => hear(event)), []);
+}
+
+/** Hears each opening of the socket. Queries need not: they are refetched after a drop. */
+export function useOnConnect(onConnect: () => unknown): void {
+  const hear = useEffectEvent(onConnect);
+  useEffect(() => listen(connectListeners, () => void hear()), []);
+}
+
+/** Asks for a negotiation's events, and again after each drop. Its two parties get them without asking. */
+export function useFollowNegotiation(negotiationId: string): void {
+  useEffect(() => {
+    subscribe(negotiationId);
+    return listen(followed, { negotiationId });
+  }, [negotiationId]);
+}

@@ -1,0 +1,5 @@
+export type { Format } from './format';
+export type { TextKey, Translate } from './translate';
+
+export { createFormat, useFormat } from './format';
+export { loadLanguage, translate, useLanguage, useT } from './translate';

@@ -1,0 +1,31 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { ScreenName } from '../state';
+
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+
+import { serverUrl } from '../platform/settings';
+import { HOME, TABS } from '../state/router';
+import { SCREENS, STACK_SCREEN_NAMES } from './registry';
+
+const BASE = '/app';
+
+// Params end up in the API's paths, so a link may not smuggle a separator or a ".." into one.
+const ESCAPE_IN_PATH = /^[^?]*%/;
+
+function pathsOf(names: readonly ScreenName[]): Record<string, string> {
+  return Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
+}
+
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: [serverUrl, 'tarazu://'],
+  config: {
+    // A link opens its screen over the tabs, so that there is somewhere to go back to.
+    initialRouteName: HOME,
+    screens: { [HOME]: { screens: pathsOf(TABS) }, ...pathsOf(STACK_SCREEN_NAMES) },
+  },
+  getStateFromPath(path, config) {
+    if (ESCAPE_IN_PATH.test(path)) return undefined;
+    return getStateFromPath(path.startsWith(BASE) ? path.slice(BASE.length) : path, config);
+  },
+  getPathFromState: (state, config) => BASE + getPathFromState(state, config),
+};

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import type { VirtualListProps } from '.';
+
+import { FlatList, InteractionManager } from 'react-native';
+
+// Without a deadline, further rows wait for the browser to be idle, which may never happen.
+InteractionManager.setDeadline(16);
+
+/** Not FlashList: in a browser it mounts every row while its screen is hidden. */
+export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
+  return <FlatList {...props} tabIndex={0} initialNumToRender={15} windowSize={9} />;
+}

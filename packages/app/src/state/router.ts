@@ -1,0 +1,76 @@
+import type { NavigationAction, ParamListBase } from '@react-navigation/native';
+
+import { useEffect } from 'react';
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
+import { map } from 'nanostores';
+
+/** Each feature adds its screens and their params here, from its `screens.ts`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface ScreenParams {}
+export type ScreenName = keyof ScreenParams;
+
+export type Destination = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name] ? [name: Name, params?: ScreenParams[Name]] : [name: Name, params: ScreenParams[Name]];
+}[ScreenName];
+
+export const TABS = ['Prices', 'Market', 'Books', 'News', 'Profile'] as const;
+export type TabName = (typeof TABS)[number];
+
+/** The stack's first route, which holds the tabs. */
+export const HOME = 'Home';
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+export function isTab(name: string): name is TabName {
+  return (TABS as readonly string[]).includes(name);
+}
+
+let waitingAction: NavigationAction | undefined;
+
+function isHomeMounted(): boolean {
+  return navigationRef.isReady() && !!navigationRef.getRootState()?.routeNames.includes(HOME);
+}
+
+function go(action: 'push' | 'replace' | 'popTo', name: string, params?: object): void {
+  waitingAction = isTab(name) ? StackActions.popTo(HOME, { screen: name, params }) : StackActions[action](name, params);
+  resumeNavigation();
+}
+
+/** An alert can be tapped before the screens exist. The navigator calls this once they do. */
+export function resumeNavigation(): void {
+  if (!waitingAction || !isHomeMounted()) return;
+  const action = waitingAction;
+  waitingAction = undefined;
+  navigationRef.dispatch(action);
+}
+
+/** Moves between screens from anywhere. Going to a tab closes every screen above the tabs. */
+export const router = {
+  open(...[name, params]: Destination): void {
+    const current = isHomeMounted() ? navigationRef.getCurrentRoute() : undefined;
+    const isRepeatedTap = !isTab(name) && current?.name === name && isEqual(current.params, params);
+    if (!isRepeatedTap) go('push', name, params);
+  },
+  /** Takes the place of the current screen, as a saved record takes the place of its form. */
+  replace(...[name, params]: Destination): void {
+    go('replace', name, params);
+  },
+  /** Goes back to that screen if it is open underneath, and else takes the place of the current one. */
+  backTo(...[name, params]: Destination): void {
+    go('popTo', name, params);
+  },
+  back(): void {
+    if (navigationRef.isReady() && navigationRef.canGoBack()) navigationRef.goBack();
+  },
+};
+
+export const $tabBadges = map<Partial<Record<TabName, number>>>({});
+
+/** Shows a count on a tab. Call it from a feature's `whileSignedIn` component. */
+export function useTabBadge(tab: TabName, count: number | undefined): void {
+  useEffect(() => {
+    $tabBadges.setKey(tab, count);
+    return () => $tabBadges.setKey(tab, undefined);
+  }, [tab, count]);
+}
