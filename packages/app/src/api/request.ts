@@ -28,7 +28,7 @@ export async function exchange(transmit: (token: string | undefined) => Promise<
 
   const failure = await failureOf(response);
   // A wrong code or passkey is a 401 too, and ends no session.
-  if (failure instanceof ApiError && failure.code === 'sign_in_needed' && token) await endSession('server');
+  if (failure instanceof ApiError && failure.code === 'sign_in_needed' && token) await endSession();
   throw failure;
 }
 
@@ -67,7 +67,7 @@ interface JsonReply<Body> {
   json(): Promise<Body>;
 }
 
-/** The typed body of a call: `await json(api.accounts.me.$get())`. */
+/** The typed body of a call: `await json(accountsApi.me.$get())`. */
 export async function json<Body>(call: JsonReply<Body> | Promise<JsonReply<Body>>): Promise<Body> {
   const response = await call;
   try {

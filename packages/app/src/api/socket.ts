@@ -3,12 +3,11 @@ import type { LiveEvent } from '@tarazu/domain/live';
 import { useEffect, useEffectEvent } from 'react';
 import ReconnectingSocket from 'partysocket/ws';
 
+import { SESSION_ENDED_CLOSE_CODE, SOCKET_PROTOCOL } from '@tarazu/domain/live';
 import { onForegroundChange } from '../platform/foreground';
 import { $online, recheckConnection } from '../platform/network';
 import { serverUrl } from '../platform/settings';
 import { $session, endSession } from '../state';
-
-const SESSION_ENDED = 4401;
 
 const eventListeners = new Set<(event: LiveEvent) => void>();
 const connectListeners = new Set<() => void>();
@@ -21,7 +20,7 @@ function subscribe(negotiationId: string): void {
 
 /** Keeps the session's socket open until the returned function is called. `onReconnect` makes up for missed events. */
 export function openSocket(token: string, onReconnect: () => void): () => void {
-  const socket = new ReconnectingSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`, ['tarazu', token], {
+  const socket = new ReconnectingSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`, [SOCKET_PROTOCOL, token], {
     // Spread out, so that phones do not all come back in the same second after a restart of the server.
     minReconnectionDelay: 1000 + Math.random() * 2000,
     maxReconnectionDelay: 30_000,
@@ -45,7 +44,7 @@ export function openSocket(token: string, onReconnect: () => void): () => void {
   socket.addEventListener('close', ({ code }) => {
     wasDropped = true;
     if ($session.get()?.token !== token) return;
-    if (code === SESSION_ENDED) void endSession('server');
+    if (code === SESSION_ENDED_CLOSE_CODE) void endSession();
     else if ($online.get()) recheckConnection();
   });
 

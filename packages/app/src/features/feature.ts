@@ -1,4 +1,4 @@
-import type { User } from '@tarazu/domain/accounts';
+import type { Me } from '@tarazu/domain/accounts';
 import type { ComponentType } from 'react';
 import type { TextKey } from '../i18n';
 import type { ScreenName, ScreenParams } from '../state';
@@ -18,7 +18,7 @@ export interface ScreenEntry<Name extends ScreenName> {
   title: TextKey;
   load: () => Promise<ComponentType<ScreenProps<Name>>>;
   /** Anyone else who follows a link here is told that they have no access. The server has the last word. */
-  allows?: (user: User) => boolean;
+  allows?: (user: Me) => boolean;
 }
 
 /** What a feature's `screens.ts` hands to the navigator. That file is in the first load, so it imports little. */
@@ -28,10 +28,10 @@ export interface Feature {
   whileSignedIn?: () => Promise<ComponentType>;
 }
 
-export function isStaff(user: User): boolean {
+export function isStaff(user: Me): boolean {
   return user.staffRole !== 'none';
 }
 
-export function isAdmin(user: User): boolean {
+export function isAdmin(user: Me): boolean {
   return user.staffRole === 'admin';
 }

@@ -9,10 +9,10 @@ import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useT } from '../i18n';
-import { HOME, navigationRef, resumeNavigation, TABS } from '../state/router';
+import { connectRouter, HOME, navigationRef, TABS } from '../state/router';
 import { Row, Stack, useIsWide, useTheme } from '../ui';
 import { Background } from './Background';
-import { linking } from './linking';
+import { linking, routeOf } from './linking';
 import { SCREENS, STACK_SCREEN_NAMES } from './registry';
 import { RoutedScreen, TabScene } from './RoutedScreen';
 import { BottomBar, SideRail } from './TabBar';
@@ -66,7 +66,7 @@ export function Navigator(): ReactElement {
       linking={linking}
       theme={useMemo(() => navigationTheme(theme), [theme])}
       documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
-      onReady={resumeNavigation}
+      onReady={() => connectRouter(routeOf)}
     >
       <RootStack.Navigator screenOptions={{ headerShown: false }} layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}>
         <RootStack.Screen name={HOME} component={Home} />

@@ -1,7 +1,8 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import type { ScreenName } from '../state';
 
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { Platform } from 'react-native';
 
 import { serverUrl } from '../platform/settings';
 import { HOME, TABS } from '../state/router';
@@ -29,3 +30,13 @@ export const linking: LinkingOptions<ParamListBase> = {
   },
   getPathFromState: (state, config) => BASE + getPathFromState(state, config),
 };
+
+export function routeOf(path: string): { name: string; params?: object } | undefined {
+  const state = linking.getStateFromPath?.(path, linking.config);
+  return state && findFocusedRoute(state);
+}
+
+/** After a sign-out, so that a browser's next user starts at the first tab and not where the last one left off. */
+export function forgetAddress(): void {
+  if (Platform.OS === 'web') window.history.replaceState(null, '', `${BASE}/`);
+}

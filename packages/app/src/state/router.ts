@@ -1,4 +1,4 @@
-import type { NavigationAction, ParamListBase } from '@react-navigation/native';
+import type { ParamListBase } from '@react-navigation/native';
 
 import { useEffect } from 'react';
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
@@ -26,31 +26,45 @@ export function isTab(name: string): name is TabName {
   return (TABS as readonly string[]).includes(name);
 }
 
-let waitingAction: NavigationAction | undefined;
+type PathReader = (path: string) => { name: string; params?: object } | undefined;
 
-function isHomeMounted(): boolean {
-  return navigationRef.isReady() && !!navigationRef.getRootState()?.routeNames.includes(HOME);
+let readPath: PathReader | undefined;
+let waitingMove: (() => void) | undefined;
+
+/** An alert can be tapped before the screens exist, so the latest move waits for them. */
+function whenReady(move: () => void): void {
+  if (readPath && navigationRef.isReady()) move();
+  else waitingMove = move;
+}
+
+/** The navigator calls this once its screens exist. */
+export function connectRouter(reader: PathReader): void {
+  const move = waitingMove;
+  readPath = reader;
+  waitingMove = undefined;
+  move?.();
 }
 
 function go(action: 'push' | 'replace' | 'popTo', name: string, params?: object): void {
-  waitingAction = isTab(name) ? StackActions.popTo(HOME, { screen: name, params }) : StackActions[action](name, params);
-  resumeNavigation();
-}
-
-/** An alert can be tapped before the screens exist. The navigator calls this once they do. */
-export function resumeNavigation(): void {
-  if (!waitingAction || !isHomeMounted()) return;
-  const action = waitingAction;
-  waitingAction = undefined;
-  navigationRef.dispatch(action);
+  whenReady(() => {
+    const current = navigationRef.getCurrentRoute();
+    const isThere = current?.name === name && (isEqual(current.params, params) || (isTab(name) && !params));
+    if (isThere) return;
+    navigationRef.dispatch(isTab(name) ? StackActions.popTo(HOME, { screen: name, params }) : StackActions[action](name, params));
+  });
 }
 
 /** Moves between screens from anywhere. Going to a tab closes every screen above the tabs. */
 export const router = {
   open(...[name, params]: Destination): void {
-    const current = isHomeMounted() ? navigationRef.getCurrentRoute() : undefined;
-    const isRepeatedTap = !isTab(name) && current?.name === name && isEqual(current.params, params);
-    if (!isRepeatedTap) go('push', name, params);
+    go('push', name, params);
+  },
+  /** Takes a screen's address under /app, such as an alert's `/trades/…`. */
+  openPath(path: string): void {
+    whenReady(() => {
+      const route = readPath?.(path);
+      if (route) go('push', route.name, route.params);
+    });
   },
   /** Takes the place of the current screen, as a saved record takes the place of its form. */
   replace(...[name, params]: Destination): void {

@@ -1,4 +1,4 @@
-import type { User } from '@tarazu/domain/accounts';
+import type { Me } from '@tarazu/domain/accounts';
 
 import { useStore } from '@nanostores/react';
 import { isEqual, once } from 'es-toolkit';
@@ -10,21 +10,21 @@ import { deviceStore } from './stored';
 
 export interface Session {
   token: string;
-  user: User;
+  user: Me;
 }
 
 /** Lets the app open signed in with no network. The token is kept apart, in the keychain. */
-const $lastUser = deviceStore<User | null>('user', { version: 1, initial: null });
+const $lastUser = deviceStore<Me | null>('user', { version: 1, initial: null });
 const $current = atom<Session | null>(null);
 
 export const $session = readonlyType($current);
 
-/** True once the server has ended a session that the user did not end, so that Sign-in can say why it is showing. */
-export const $wasSignedOut = atom(false);
+/** Who ended the last session, so that Sign-in can say why it is showing. */
+export const $endedBy = atom<'user' | 'server' | null>(null);
 
 function keep(session: Session): void {
   $lastUser.set(session.user);
-  if (session.user.roleType) $language.set(session.user.language);
+  if (hasProfile(session.user)) $language.set(session.user.language);
   $current.set(session);
 }
 
@@ -37,20 +37,20 @@ export const restoreSession = once(async (): Promise<void> => {
 
 export async function startSession(session: Session): Promise<void> {
   await tokenStore.save(session.token);
-  $wasSignedOut.set(false);
+  $endedBy.set(null);
   keep(session);
 }
 
 /** Takes the user as the server last returned them. */
-export function setUser(user: User): void {
+export function setUser(user: Me): void {
   const session = $current.get();
   if (session?.user.id === user.id && !isEqual(session.user, user)) keep({ ...session, user });
 }
 
-export async function endSession(endedBy: 'user' | 'server'): Promise<void> {
+export async function endSession(): Promise<void> {
   const session = $current.get();
   if (!session) return;
-  $wasSignedOut.set(endedBy === 'server');
+  $endedBy.set($endedBy.get() ?? 'server');
   $current.set(null);
   // Another browser tab may have signed in since.
   if ((await tokenStore.read()) !== session.token) return;
@@ -58,9 +58,16 @@ export async function endSession(endedBy: 'user' | 'server'): Promise<void> {
   await tokenStore.clear();
 }
 
-/** For screens behind sign-in. */
+/** A user who has saved the new-user form. */
+export type User = Me & { [Field in 'name' | 'roleType' | 'state' | 'district']: NonNullable<Me[Field]> };
+
+export function hasProfile(user: Me): user is User {
+  return user.roleType !== null;
+}
+
+/** For the screens behind sign-in. */
 export function useUser(): User {
-  const session = useStore($session);
-  if (!session) throw new Error('useUser was called with nobody signed in');
-  return session.user;
+  const user = useStore($session)?.user;
+  if (!user || !hasProfile(user)) throw new Error('useUser was called before sign-in');
+  return user;
 }

@@ -44,6 +44,7 @@ export { Screen } from './layout/Screen';
 export { ScreenPlaceContext } from './layout/ScreenPlace';
 export { Section } from './layout/Section';
 export { Divider, Row, Stack } from './layout/Stack';
+export { Logo } from './Logo';
 export { CalendarSheet } from './sheets/CalendarSheet';
 export { confirm, ConfirmHost } from './sheets/confirm';
 export { MenuButton, MenuSheet } from './sheets/MenuSheet';

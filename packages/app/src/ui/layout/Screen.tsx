@@ -26,6 +26,8 @@ interface ScreenProps extends TitleBarProps {
   scrollRef?: Ref<ScrollView>;
   /** A margin around the content and gaps between its children, as forms want. */
   padded?: boolean;
+  /** No rule under the title bar, for a screen with no title. */
+  bare?: boolean;
   width?: keyof typeof MAX_WIDTHS;
   onRefresh?: () => unknown;
   children?: ReactNode;
@@ -38,6 +40,7 @@ export function Screen({
   scroll = true,
   scrollRef,
   padded,
+  bare,
   width = 'regular',
   onRefresh,
   children,
@@ -60,7 +63,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-safeArea.paddingBottom} style={styles.screen}>
       <View role="main" style={[styles.fill, safeArea]}>
-        <View style={styles.top}>
+        <View style={!bare && styles.top}>
           <View style={column}>
             <TitleBar {...titleBar} />
             {header}

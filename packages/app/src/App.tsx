@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { useEffect, useState } from 'react';
+import { useStore } from '@nanostores/react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { once } from 'es-toolkit';
+import { StatusBar, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { queryClient, restoreQueries } from './api';
+import { loadLanguage } from './i18n';
+import { Gate } from './navigation/Gate';
+import { CrashScreen } from './navigation/LazyScreen';
+import { crashReports } from './platform/crashes';
+import { hideLaunchScreen } from './platform/launch';
+import { $themeChoice, restoreSession } from './state';
+import { ErrorBoundary, ThemeContext, THEMES, ToastHost } from './ui';
+
+/** Reads only the device, so the app opens as quickly with no network as with one. */
+const prepare = once(async () => {
+  await restoreSession();
+  const outcomes = await Promise.allSettled([loadLanguage(), restoreQueries()]);
+  for (const outcome of outcomes) if (outcome.status === 'rejected') crashReports.report(outcome.reason);
+});
+
+export function App(): ReactElement {
+  const choice = useStore($themeChoice);
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = THEMES[choice === 'system' ? systemTheme : choice];
+
+  const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    if (isReady) hideLaunchScreen();
+    else void prepare().then(() => setReady(true));
+  }, [isReady]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <ThemeContext value={theme}>
+          <StatusBar barStyle={theme.name === 'dark' ? 'light-content' : 'dark-content'} />
+          <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
+            <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>{isReady && <Gate />}</ErrorBoundary>
+            <ToastHost />
+          </View>
+        </ThemeContext>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { useStore } from '@nanostores/react';
+import { useQuery } from '@tanstack/react-query';
+
+import { codeRequestSchema } from '@tarazu/domain/accounts';
+import { accountsApi, json } from '../../api';
+import { useT } from '../../i18n';
+import { passkeys } from '../../platform/passkeys';
+import { $endedBy } from '../../state';
+import { Divider, Logo, Notice, Row, Screen, space, Stack, SubmitButton, Text, TextField, useForm } from '../../ui';
+import { LanguageButton } from './LanguageButton';
+import { PasskeyButton } from './PasskeyButton';
+import { $hasUsedPasskey, signInWithPasskey } from './passkeys';
+
+/** How this server can send a code. Until it has said, the form takes either kind of contact. */
+function useChannels(): 'both' | 'mail' | 'sms' | 'neither' {
+  const { data } = useQuery({ queryKey: ['config'], queryFn: () => json(accountsApi.config.$get()) });
+  if (!data || (data.mail && data.sms)) return 'both';
+  if (data.mail) return 'mail';
+  return data.sms ? 'sms' : 'neither';
+}
+
+interface ContactStepProps {
+  initialContact: string;
+  onCodeSent: (contact: string) => void;
+}
+
+export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): ReactElement {
+  const t = useT();
+  const channels = useChannels();
+  const wasSignedOut = useStore($endedBy) === 'server';
+  const leadsWithPasskey = useStore($hasUsedPasskey) && passkeys.isSupported();
+  const form = useForm({
+    schema: codeRequestSchema,
+    defaultValues: { contact: initialContact },
+    async onSubmit(request) {
+      await accountsApi.auth.code.$post({ json: request });
+      onCodeSent(request.contact);
+    },
+  });
+
+  return (
+    <Screen padded width="narrow" bare actions={<LanguageButton />}>
+      <Stack gap="sm" style={{ paddingBottom: space.sm }}>
+        <Row gap="md">
+          <Logo size={48} />
+          <Text variant="display" role="heading" aria-level={1}>{t('app.name')}</Text>
+        </Row>
+        <Text tone="muted">{t('signIn.tagline')}</Text>
+      </Stack>
+      {wasSignedOut && <Notice kind="warning" message={t('signIn.sessionEnded')} />}
+      <TextField
+        form={form}
+        name="contact"
+        label={t(`signIn.contactLabels.${channels === 'neither' ? 'both' : channels}`)}
+        hint={t(`signIn.contactHints.${channels}`)}
+        inputMode={channels === 'sms' ? 'tel' : 'email'}
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <Stack gap="xs">
+        <SubmitButton form={form} label={t('signIn.sendCode')} variant={leadsWithPasskey ? 'secondary' : 'primary'} />
+        {/* For a code from `tarazu admin`, or one that arrived after the phone had closed the app. */}
+        <Button variant="plain" compact label={t('signIn.haveCode')} onPress={form.handleSubmit(({ contact }) => onCodeSent(contact))} />
+      </Stack>
+      {passkeys.isSupported() && (
+        <>
+          <Divider />
+          <PasskeyButton label={t('signIn.usePasskey')} variant={leadsWithPasskey ? 'primary' : 'secondary'} run={signInWithPasskey} />
+        </>
+      )}
+    </Screen>
+  );
+}

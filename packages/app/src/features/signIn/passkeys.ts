@@ -1,0 +1,28 @@
+import { accountsApi, errorMessage, json, reportIfFault } from '../../api';
+import { translate } from '../../i18n';
+import { PasskeyFailure, passkeys } from '../../platform/passkeys';
+import { deviceStore, startSession } from '../../state';
+
+/** Whether a passkey has worked on this device, in which case Sign-in leads with it. */
+export const $hasUsedPasskey = deviceStore('hasUsedPasskey', { version: 1, initial: false });
+
+export async function signInWithPasskey(): Promise<void> {
+  const assertion = await passkeys.get(await json(accountsApi.auth.passkey.options.$post()));
+  await startSession(await json(accountsApi.auth.passkey.verify.$post({ json: assertion })));
+  $hasUsedPasskey.set(true);
+}
+
+export async function addPasskey(): Promise<void> {
+  const registration = await passkeys.create(await json(accountsApi.me.passkeys.options.$post()));
+  await accountsApi.me.passkeys.$post({ json: registration });
+  $hasUsedPasskey.set(true);
+}
+
+/** Words for what either of the above threw, or nothing when the user backed out. */
+export function passkeyErrorMessage(error: unknown): string | undefined {
+  if (error instanceof PasskeyFailure) {
+    return error.reason === 'cancelled' ? undefined : translate(`signIn.passkeyFailures.${error.reason}`);
+  }
+  reportIfFault(error);
+  return errorMessage(error);
+}

@@ -1,0 +1,40 @@
+import path from 'node:path';
+
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+import { reactNativeWeb } from './web/reactNativeWeb.mts';
+
+const offlineCopy = VitePWA({
+  injectRegister: false,
+  manifest: {
+    name: 'Tarazu',
+    short_name: 'Tarazu',
+    description: "Mandi prices, a marketplace and account books for India's farm trade.",
+    theme_color: '#1f7a3f',
+    icons: [{ src: 'icon.svg', type: 'image/svg+xml', sizes: 'any' }],
+  },
+  workbox: {
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    // Every screen is fetched ahead. CanvasKit and pdf.js run to megabytes, so they are kept only once used.
+    globPatterns: ['**/*.{html,js}'],
+    globIgnores: ['**/*{pdf,Pdf,canvaskit}*'],
+    runtimeCaching: [{ urlPattern: /\/app\/assets\//, handler: 'CacheFirst', options: { cacheName: 'used-assets', expiration: { maxEntries: 20 } } }],
+  },
+});
+
+export default defineConfig({
+  root: path.join(import.meta.dirname, 'web'),
+  base: '/app/',
+  plugins: [reactNativeWeb(), offlineCopy],
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1500,
+    assetsInlineLimit: 0,
+    // One file for all that the start needs: on a weak network each further request costs more than its bytes.
+    rolldownOptions: { output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } } },
+  },
+});
