@@ -47,7 +47,8 @@ export const test = base.extend<Fixtures>({
       pages.push(page);
       page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type()) && !BROWSER_NOISE.test(message.text())) complaints.push(message.text());
+        if (['error', 'warning'].includes(message.type()) && !BROWSER_NOISE.test(message.text()))
+          complaints.push(message.text());
       });
       await page.goto(path.replace(/^\//, ''));
       if (device.serviceWorker) {
@@ -71,9 +72,13 @@ export async function expectAccessible(page: Page): Promise<void> {
 
   const overhanging = await page.evaluate(() => {
     const inSidewaysScroller = (element: Element | null): boolean =>
-      !!element && (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) || inSidewaysScroller(element.parentElement));
+      !!element &&
+      (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) || inSidewaysScroller(element.parentElement));
     return [...document.querySelectorAll('[dir=auto], button, input')]
-      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1 && !inSidewaysScroller(element.parentElement))
+      .filter(
+        (element) =>
+          element.getBoundingClientRect().right > innerWidth + 1 && !inSidewaysScroller(element.parentElement),
+      )
       .map((element) => element.textContent || element.outerHTML);
   });
   expect(overhanging, 'past the side of the screen').toEqual([]);

@@ -20,7 +20,13 @@ const offlineCopy = VitePWA({
     // Every screen is fetched ahead. CanvasKit and pdf.js run to megabytes, so they are kept only once used.
     globPatterns: ['**/*.{html,js}'],
     globIgnores: ['**/*{pdf,Pdf,canvaskit}*'],
-    runtimeCaching: [{ urlPattern: /\/app\/assets\//, handler: 'CacheFirst', options: { cacheName: 'used-assets', expiration: { maxEntries: 20 } } }],
+    runtimeCaching: [
+      {
+        urlPattern: /\/app\/assets\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'used-assets', expiration: { maxEntries: 20 } },
+      },
+    ],
   },
 });
 

@@ -2,17 +2,39 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="description" content="Mandi prices, a marketplace and account books for India's farm trade." />
     <title>Tarazu</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <style>
-      :root { color-scheme: light dark; }
-      html, body, #root { height: 100%; margin: 0; }
-      body { overflow: hidden; background: light-dark(#ffffff, #16171a); }
-      #root { display: flex; }
-      #root:empty { background: url('/icon.svg') center / 72px no-repeat; }
-      div:focus-visible, button:focus-visible, a:focus-visible { outline: 2px solid light-dark(#18181b, #f4f4f5); outline-offset: -2px; }
+      :root {
+        color-scheme: light dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#ffffff, #16171a);
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty {
+        background: url('/icon.svg') center / 72px no-repeat;
+      }
+      div:focus-visible,
+      button:focus-visible,
+      a:focus-visible {
+        outline: 2px solid light-dark(#18181b, #f4f4f5);
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

@@ -27,7 +27,10 @@ const jsxInJsFiles: Plugin = {
 const worklets: Plugin = {
   name: 'worklets',
   transform: {
-    filter: { id: { include: /\.tsx?$/, exclude: /node_modules/ }, code: /['"](worklet|react-native-(reanimated|gesture-handler|worklets))['"]/ },
+    filter: {
+      id: { include: /\.tsx?$/, exclude: /node_modules/ },
+      code: /['"](worklet|react-native-(reanimated|gesture-handler|worklets))['"]/,
+    },
     async handler(code, filename) {
       const { transformAsync } = await import('@babel/core');
       const result = await transformAsync(code, {

@@ -54,7 +54,12 @@ function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-export function usePagedQuery<Item>({ fetchPage, persist, keepPrevious, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>({
+  fetchPage,
+  persist,
+  keepPrevious,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
     ...(persist && persisted),

@@ -86,5 +86,8 @@ queryClient.getQueryCache().subscribe((event) => void mirror(event).catch(noop))
 $session.listen((session, previous) => {
   if (!previous || session?.user.id === previous.user.id) return;
   queryClient.clear();
-  bulkStorage.keys(ROOT).then((keys) => eraseExcept(new Set(), keys)).catch(noop);
+  bulkStorage
+    .keys(ROOT)
+    .then((keys) => eraseExcept(new Set(), keys))
+    .catch(noop);
 });

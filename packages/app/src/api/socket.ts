@@ -66,7 +66,10 @@ function listen<Listener>(listeners: Set<Listener>, listener: Listener): () => v
 }
 
 /** Hears one type of event for as long as the component is mounted. */
-export function useLiveEvent<Type extends LiveEvent['type']>(type: Type, onEvent: (event: LiveEvent & { type: Type }) => unknown): void {
+export function useLiveEvent<Type extends LiveEvent['type']>(
+  type: Type,
+  onEvent: (event: LiveEvent & { type: Type }) => unknown,
+): void {
   const hear = useEffectEvent((event: LiveEvent) => {
     if (event.type === type) onEvent(event as LiveEvent & { type: Type });
   });

@@ -4,7 +4,9 @@ import type { TextKey } from '../i18n';
 import type { ScreenName, ScreenParams } from '../state';
 
 /** A screen whose params are all optional gets an empty object, never undefined. */
-type ParamsOf<Name extends ScreenName> = [ScreenParams[Name]] extends [undefined] ? object : NonNullable<ScreenParams[Name]>;
+type ParamsOf<Name extends ScreenName> = [ScreenParams[Name]] extends [undefined]
+  ? object
+  : NonNullable<ScreenParams[Name]>;
 
 export interface ScreenProps<Name extends ScreenName> {
   params: ParamsOf<Name>;

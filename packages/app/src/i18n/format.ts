@@ -41,7 +41,8 @@ function partOfDay(hour: number): 'beforeDawn' | 'morning' | 'afternoon' | 'even
 
 export function createFormat(t: Translate, language: Language): Format {
   const today = (): Day => dayInIndia(new Date());
-  const shortDay = (day: Day): string => (day.slice(0, 4) === today().slice(0, 4) ? formatDayMonth : formatDay)(day, language);
+  const shortDay = (day: Day): string =>
+    (day.slice(0, 4) === today().slice(0, 4) ? formatDayMonth : formatDay)(day, language);
 
   const format: Format = {
     day: (day) => formatDay(day, language),

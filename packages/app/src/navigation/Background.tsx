@@ -20,5 +20,7 @@ export function Background(): ReactElement {
   useEffect(() => (token ? openSocket(token, () => void queryClient.invalidateQueries()) : undefined), [token]);
   useFreshUser();
 
-  return <>{FEATURES.map(({ whileSignedIn }, index) => whileSignedIn && <Worker key={index} load={whileSignedIn} />)}</>;
+  return (
+    <>{FEATURES.map(({ whileSignedIn }, index) => whileSignedIn && <Worker key={index} load={whileSignedIn} />)}</>
+  );
 }

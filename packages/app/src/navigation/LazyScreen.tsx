@@ -14,7 +14,12 @@ export function CrashScreen({ onRetry }: { onRetry?: () => void }): ReactElement
   const t = useT();
   return (
     <Screen>
-      <EmptyState icon="triangle-alert" title={t('states.crashTitle')} message={t('states.crashMessage')} action={onRetry && { label: t('common.retry'), onPress: onRetry }} />
+      <EmptyState
+        icon="triangle-alert"
+        title={t('states.crashTitle')}
+        message={t('states.crashMessage')}
+        action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      />
     </Screen>
   );
 }

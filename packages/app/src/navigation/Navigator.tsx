@@ -29,7 +29,9 @@ function Home(): ReactElement {
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={({ state }) => !isWide && <BottomBar current={state.routes[state.index]?.name} />}
     >
-      {TABS.map((name) => <Tabs.Screen key={name} name={name} component={RoutedScreen} />)}
+      {TABS.map((name) => (
+        <Tabs.Screen key={name} name={name} component={RoutedScreen} />
+      ))}
     </Tabs.Navigator>
   );
 }
@@ -41,7 +43,9 @@ function RailLayout({ state, children }: { state: NavigationState; children: Rea
   return (
     <Row grow gap="none" align="stretch">
       {isWide && <SideRail current={(home && getFocusedRouteNameFromRoute(home)) ?? TABS[0]} />}
-      <Stack grow gap="none">{children}</Stack>
+      <Stack grow gap="none">
+        {children}
+      </Stack>
     </Row>
   );
 }
@@ -58,7 +62,8 @@ function navigationTheme({ name, colors }: Theme): NavigationTheme {
 export function Navigator(): ReactElement {
   const t = useT();
   const theme = useTheme();
-  const pageTitle = (name = ''): string => (name in SCREENS ? `${t(SCREENS[name as ScreenName].title)} · ` : '') + t('app.name');
+  const pageTitle = (name = ''): string =>
+    (name in SCREENS ? `${t(SCREENS[name as ScreenName].title)} · ` : '') + t('app.name');
 
   return (
     <NavigationContainer
@@ -68,9 +73,14 @@ export function Navigator(): ReactElement {
       documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
       onReady={() => connectRouter(routeOf)}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }} layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}>
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}
+      >
         <RootStack.Screen name={HOME} component={Home} />
-        {STACK_SCREEN_NAMES.map((name) => <RootStack.Screen key={name} name={name} component={RoutedScreen} />)}
+        {STACK_SCREEN_NAMES.map((name) => (
+          <RootStack.Screen key={name} name={name} component={RoutedScreen} />
+        ))}
       </RootStack.Navigator>
       <Background />
     </NavigationContainer>

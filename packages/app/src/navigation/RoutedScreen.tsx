@@ -22,7 +22,10 @@ export function RoutedScreen(): ReactElement {
   const { goBack, setParams } = useNavigation<NavigationProp<ParamListBase>>();
   const { name, params = NO_PARAMS } = useRoute();
   const { title, load, allows } = SCREENS[name as ScreenName];
-  const place = useMemo(() => ({ title: t(title), isTab: isTab(name), goBack: isTab(name) ? undefined : goBack }), [t, title, name, goBack]);
+  const place = useMemo(
+    () => ({ title: t(title), isTab: isTab(name), goBack: isTab(name) ? undefined : goBack }),
+    [t, title, name, goBack],
+  );
 
   return (
     <ScreenPlaceContext value={place}>

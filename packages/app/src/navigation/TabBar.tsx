@@ -10,7 +10,13 @@ import { useT } from '../i18n';
 import { $tabBadges, router, TABS } from '../state/router';
 import { CountBadge, Icon, Logo, makeStyles, radius, Row, space, Text, tint, TOUCH_TARGET, Touchable } from '../ui';
 
-const TAB_ICONS: Record<TabName, IconName> = { Prices: 'chart-line', Market: 'store', Books: 'book-open', News: 'newspaper', Profile: 'user' };
+const TAB_ICONS: Record<TabName, IconName> = {
+  Prices: 'chart-line',
+  Market: 'store',
+  Books: 'book-open',
+  News: 'newspaper',
+  Profile: 'user',
+};
 
 export function BottomBar({ current }: { current: string | undefined }): ReactElement {
   const styles = useStyles();
@@ -18,12 +24,28 @@ export function BottomBar({ current }: { current: string | undefined }): ReactEl
   const badges = useStore($tabBadges);
   const { bottom, left, right } = useSafeAreaInsets();
   return (
-    <View role="tablist" aria-label={t('tabs.all')} style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+    <View
+      role="tablist"
+      aria-label={t('tabs.all')}
+      style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
       {TABS.map((tab) => (
-        <Touchable key={tab} role="tab" aria-selected={tab === current} onPress={() => router.open(tab)} style={styles.barTab}>
+        <Touchable
+          key={tab}
+          role="tab"
+          aria-selected={tab === current}
+          onPress={() => router.open(tab)}
+          style={styles.barTab}
+        >
           {tab === current && <View style={styles.marker} />}
           <Icon name={TAB_ICONS[tab]} size={22} tone={tab === current ? 'accent' : 'muted'} />
-          <Text variant="micro" bold={tab === current} tone={tab === current ? 'accent' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="micro"
+            bold={tab === current}
+            tone={tab === current ? 'accent' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {t(`tabs.${tab}`)}
           </Text>
           <CountBadge count={badges[tab] ?? 0} style={styles.barBadge} />
@@ -46,9 +68,18 @@ export function SideRail({ current }: { current: string | undefined }): ReactEle
       </Row>
       <View role="tablist" aria-label={t('tabs.all')} style={styles.railTabs}>
         {TABS.map((tab) => (
-          <Touchable key={tab} role="tab" aria-selected={tab === current} onPress={() => router.open(tab)} feedback={tab === current ? 'dim' : 'wash'} style={[styles.railTab, tab === current && styles.currentRailTab]}>
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={tab === current}
+            onPress={() => router.open(tab)}
+            feedback={tab === current ? 'dim' : 'wash'}
+            style={[styles.railTab, tab === current && styles.currentRailTab]}
+          >
             <Icon name={TAB_ICONS[tab]} tone={tab === current ? 'accent' : 'muted'} />
-            <Text grow bold={tab === current} tone={tab === current ? 'strong' : 'muted'}>{t(`tabs.${tab}`)}</Text>
+            <Text grow bold={tab === current} tone={tab === current ? 'strong' : 'muted'}>
+              {t(`tabs.${tab}`)}
+            </Text>
             <CountBadge count={badges[tab] ?? 0} />
           </Touchable>
         ))}
@@ -65,6 +96,13 @@ const useStyles = makeStyles(({ colors }) => ({
   rail: { borderRightWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
   brand: { minHeight: 52, paddingHorizontal: space.lg },
   railTabs: { width: 200, gap: 2, padding: space.sm },
-  railTab: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: radius.control },
+  railTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
   currentRailTab: { backgroundColor: tint(colors.accent) },
 }));

@@ -1,5 +1,6 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import type { ScreenName } from '../state';
+import type { RootParams } from '../state/router';
 
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
@@ -17,7 +18,7 @@ function pathsOf(names: readonly ScreenName[]): Record<string, string> {
   return Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
 }
 
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<RootParams> = {
   prefixes: [serverUrl, 'tarazu://'],
   config: {
     // A link opens its screen over the tabs, so that there is somewhere to go back to.

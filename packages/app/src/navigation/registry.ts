@@ -1,6 +1,5 @@
 import type { Feature, ScreenEntry } from '../features/feature';
 import type { ScreenName } from '../state';
-import { isTab } from '../state/router';
 
 import { alerts } from '../features/alerts/screens';
 import { books } from '../features/books/screens';
@@ -13,9 +12,25 @@ import { organisations } from '../features/organisations/screens';
 import { prices } from '../features/prices/screens';
 import { profile } from '../features/profile/screens';
 import { staff } from '../features/staff/screens';
+import { isTab } from '../state/router';
 
-export const FEATURES: Feature[] = [prices, commodity, catalogue, imports, market, alerts, books, news, profile, organisations, staff];
+export const FEATURES: Feature[] = [
+  prices,
+  commodity,
+  catalogue,
+  imports,
+  market,
+  alerts,
+  books,
+  news,
+  profile,
+  organisations,
+  staff,
+];
 
-export const SCREENS = Object.assign({}, ...FEATURES.map((feature) => feature.screens)) as Record<ScreenName, ScreenEntry<ScreenName>>;
+export const SCREENS = Object.assign({}, ...FEATURES.map((feature) => feature.screens)) as Record<
+  ScreenName,
+  ScreenEntry<ScreenName>
+>;
 
 export const STACK_SCREEN_NAMES = (Object.keys(SCREENS) as ScreenName[]).filter((name) => !isTab(name));

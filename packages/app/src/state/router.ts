@@ -1,4 +1,4 @@
-import type { ParamListBase } from '@react-navigation/native';
+import type { NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
 
 import { useEffect } from 'react';
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
@@ -11,7 +11,9 @@ export interface ScreenParams {}
 export type ScreenName = keyof ScreenParams;
 
 export type Destination = {
-  [Name in ScreenName]: undefined extends ScreenParams[Name] ? [name: Name, params?: ScreenParams[Name]] : [name: Name, params: ScreenParams[Name]];
+  [Name in ScreenName]: undefined extends ScreenParams[Name]
+    ? [name: Name, params?: ScreenParams[Name]]
+    : [name: Name, params: ScreenParams[Name]];
 }[ScreenName];
 
 export const TABS = ['Prices', 'Market', 'Books', 'News', 'Profile'] as const;
@@ -20,7 +22,10 @@ export type TabName = (typeof TABS)[number];
 /** The stack's first route, which holds the tabs. */
 export const HOME = 'Home';
 
-export const navigationRef = createNavigationContainerRef<ParamListBase>();
+/** Only the nesting matters to the navigator. `router` checks names and params against `ScreenParams`. */
+export type RootParams = { [HOME]: NavigatorScreenParams<ParamListBase> };
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
 
 export function isTab(name: string): name is TabName {
   return (TABS as readonly string[]).includes(name);
@@ -50,7 +55,9 @@ function go(action: 'push' | 'replace' | 'popTo', name: string, params?: object)
     const current = navigationRef.getCurrentRoute();
     const isThere = current?.name === name && (isEqual(current.params, params) || (isTab(name) && !params));
     if (isThere) return;
-    navigationRef.dispatch(isTab(name) ? StackActions.popTo(HOME, { screen: name, params }) : StackActions[action](name, params));
+    navigationRef.dispatch(
+      isTab(name) ? StackActions.popTo(HOME, { screen: name, params }) : StackActions[action](name, params),
+    );
   });
 }
 

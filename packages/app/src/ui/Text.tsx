@@ -41,7 +41,15 @@ export function Text({ variant = 'body', tone, bold, align, grow, style, ...rest
   return (
     <NativeText
       {...rest}
-      style={[styles.base, variants[variant], bold && styles.bold, grow && styles.grow, align && styles[align], { color }, style]}
+      style={[
+        styles.base,
+        variants[variant],
+        bold && styles.bold,
+        grow && styles.grow,
+        align && styles[align],
+        { color },
+        style,
+      ]}
     />
   );
 }

@@ -15,7 +15,12 @@ interface ActionOptions<Input, Result> {
 }
 
 /** A write that needs no form. Offline it fails at once and is never sent later; any failure shows in a toast. */
-export function useAction<Result, Input = void>({ run, invalidates = [], success, onSuccess }: ActionOptions<Input, Result>): UseMutationResult<Result, Error, Input> {
+export function useAction<Result, Input = void>({
+  run,
+  invalidates = [],
+  success,
+  onSuccess,
+}: ActionOptions<Input, Result>): UseMutationResult<Result, Error, Input> {
   return useMutation({
     mutationFn: (input: Input) => run(input),
     onSuccess: (result, input) => {

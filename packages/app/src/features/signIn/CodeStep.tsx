@@ -35,7 +35,12 @@ function ResendButton({ contact, onSent }: { contact: string; onSent: () => void
       onSent();
     },
   });
-  if (seconds > 0) return <Text variant="caption" align="center">{t('signIn.resendIn', { seconds })}</Text>;
+  if (seconds > 0)
+    return (
+      <Text variant="caption" align="center">
+        {t('signIn.resendIn', { seconds })}
+      </Text>
+    );
   return <Button variant="plain" label={t('signIn.resend')} busy={resend.isPending} onPress={resend.mutate} />;
 }
 

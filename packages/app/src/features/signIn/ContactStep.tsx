@@ -8,7 +8,20 @@ import { accountsApi, json } from '../../api';
 import { useT } from '../../i18n';
 import { passkeys } from '../../platform/passkeys';
 import { $endedBy } from '../../state';
-import { Divider, Logo, Notice, Row, Screen, space, Stack, SubmitButton, Text, TextField, useForm } from '../../ui';
+import {
+  Button,
+  Divider,
+  Logo,
+  Notice,
+  Row,
+  Screen,
+  space,
+  Stack,
+  SubmitButton,
+  Text,
+  TextField,
+  useForm,
+} from '../../ui';
 import { LanguageButton } from './LanguageButton';
 import { PasskeyButton } from './PasskeyButton';
 import { $hasUsedPasskey, signInWithPasskey } from './passkeys';
@@ -45,7 +58,9 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
       <Stack gap="sm" style={{ paddingBottom: space.sm }}>
         <Row gap="md">
           <Logo size={48} />
-          <Text variant="display" role="heading" aria-level={1}>{t('app.name')}</Text>
+          <Text variant="display" role="heading" aria-level={1}>
+            {t('app.name')}
+          </Text>
         </Row>
         <Text tone="muted">{t('signIn.tagline')}</Text>
       </Stack>
@@ -65,12 +80,21 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
       <Stack gap="xs">
         <SubmitButton form={form} label={t('signIn.sendCode')} variant={leadsWithPasskey ? 'secondary' : 'primary'} />
         {/* For a code from `tarazu admin`, or one that arrived after the phone had closed the app. */}
-        <Button variant="plain" compact label={t('signIn.haveCode')} onPress={form.handleSubmit(({ contact }) => onCodeSent(contact))} />
+        <Button
+          variant="plain"
+          compact
+          label={t('signIn.haveCode')}
+          onPress={form.handleSubmit(({ contact }) => onCodeSent(contact))}
+        />
       </Stack>
       {passkeys.isSupported() && (
         <>
           <Divider />
-          <PasskeyButton label={t('signIn.usePasskey')} variant={leadsWithPasskey ? 'primary' : 'secondary'} run={signInWithPasskey} />
+          <PasskeyButton
+            label={t('signIn.usePasskey')}
+            variant={leadsWithPasskey ? 'primary' : 'secondary'}
+            run={signInWithPasskey}
+          />
         </>
       )}
     </Screen>

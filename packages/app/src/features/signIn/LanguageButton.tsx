@@ -8,5 +8,7 @@ import { Button } from '../../ui';
 export function LanguageButton(): ReactElement {
   const t = useT();
   const other = useLanguage() === 'en' ? 'hi' : 'en';
-  return <Button variant="plain" icon="languages" label={t(`languages.${other}`)} onPress={() => $language.set(other)} />;
+  return (
+    <Button variant="plain" icon="languages" label={t(`languages.${other}`)} onPress={() => $language.set(other)} />
+  );
 }

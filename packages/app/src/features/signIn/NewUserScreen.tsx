@@ -14,7 +14,11 @@ import { Button, CheckboxField, ChoiceField, PickerField, Screen, SubmitButton, 
 export function NewUserScreen(): ReactElement {
   const t = useT();
   const language = useLanguage();
-  const form = useForm({ schema: newUserSchema, defaultValues: { name: '', language, acceptTerms: false }, onSubmit: saveProfile });
+  const form = useForm({
+    schema: newUserSchema,
+    defaultValues: { name: '', language, acceptTerms: false },
+    onSubmit: saveProfile,
+  });
   const state = useWatch({ control: form.control, name: 'state' });
 
   return (
@@ -25,11 +29,41 @@ export function NewUserScreen(): ReactElement {
       actions={<Button variant="plain" compact label={t('signIn.signOut')} onPress={signOut} />}
       footer={<SubmitButton form={form} label={t('common.continue')} />}
     >
-      <ChoiceField form={form} name="language" label={t('signIn.newUser.language')} options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))} onPick={$language.set} />
-      <TextField form={form} name="name" label={t('signIn.newUser.name')} hint={t('signIn.newUser.nameHint')} autoComplete="name" autoCapitalize="words" />
-      <ChoiceField form={form} name="roleType" label={t('signIn.newUser.role')} options={ROLE_TYPES.map((value) => ({ value, label: t(`roles.${value}`) }))} />
-      <PickerField form={form} name="state" label={t('signIn.newUser.state')} options={STATES.map((value) => ({ value, label: stateName(value, language) }))} onPick={() => form.resetField('district')} />
-      <PickerField form={form} name="district" label={t('signIn.newUser.district')} disabled={!state} options={(state ? districtsOf(state) : []).map((value) => ({ value, label: districtName(value, language) }))} />
+      <ChoiceField
+        form={form}
+        name="language"
+        label={t('signIn.newUser.language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+        onPick={$language.set}
+      />
+      <TextField
+        form={form}
+        name="name"
+        label={t('signIn.newUser.name')}
+        hint={t('signIn.newUser.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <ChoiceField
+        form={form}
+        name="roleType"
+        label={t('signIn.newUser.role')}
+        options={ROLE_TYPES.map((value) => ({ value, label: t(`roles.${value}`) }))}
+      />
+      <PickerField
+        form={form}
+        name="state"
+        label={t('signIn.newUser.state')}
+        options={STATES.map((value) => ({ value, label: stateName(value, language) }))}
+        onPick={() => form.resetField('district')}
+      />
+      <PickerField
+        form={form}
+        name="district"
+        label={t('signIn.newUser.district')}
+        disabled={!state}
+        options={(state ? districtsOf(state) : []).map((value) => ({ value, label: districtName(value, language) }))}
+      />
       <CheckboxField form={form} name="acceptTerms" label={t('signIn.newUser.acceptTerms')} />
     </Screen>
   );

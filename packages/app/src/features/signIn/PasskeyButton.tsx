@@ -8,7 +8,10 @@ import { Button, Notice, Stack } from '../../ui';
 import { passkeyErrorMessage } from './passkeys';
 
 /** Runs a passkey request, and shows above itself why it failed. */
-export function PasskeyButton({ run, ...button }: Pick<ButtonProps, 'label' | 'variant'> & { run: () => Promise<unknown> }): ReactElement {
+export function PasskeyButton({
+  run,
+  ...button
+}: Pick<ButtonProps, 'label' | 'variant'> & { run: () => Promise<unknown> }): ReactElement {
   const [failure, setFailure] = useState<string>();
   const request = useMutation({
     mutationFn: run,

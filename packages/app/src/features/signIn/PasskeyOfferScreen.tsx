@@ -22,7 +22,9 @@ export function PasskeyOfferScreen(): ReactElement {
   return (
     <Screen padded bare width="narrow" footer={buttons}>
       <EmptyState icon="key-round" title={t('signIn.offer.title')} message={t('signIn.offer.message')} />
-      <Text variant="caption" align="center">{t('signIn.offer.sharedPhone')}</Text>
+      <Text variant="caption" align="center">
+        {t('signIn.offer.sharedPhone')}
+      </Text>
     </Screen>
   );
 }

@@ -1,3 +1,8 @@
+import type {
+  PublicKeyCredentialCreationOptionsJSON,
+  PublicKeyCredentialRequestOptionsJSON,
+} from '@simplewebauthn/browser';
+
 import { accountsApi, errorMessage, json, reportIfFault } from '../../api';
 import { translate } from '../../i18n';
 import { PasskeyFailure, passkeys } from '../../platform/passkeys';
@@ -7,13 +12,15 @@ import { deviceStore, startSession } from '../../state';
 export const $hasUsedPasskey = deviceStore('hasUsedPasskey', { version: 1, initial: false });
 
 export async function signInWithPasskey(): Promise<void> {
-  const assertion = await passkeys.get(await json(accountsApi.auth.passkey.options.$post()));
+  const options = await json(accountsApi.auth.passkey.options.$post());
+  const assertion = await passkeys.get(options as PublicKeyCredentialRequestOptionsJSON);
   await startSession(await json(accountsApi.auth.passkey.verify.$post({ json: assertion })));
   $hasUsedPasskey.set(true);
 }
 
 export async function addPasskey(): Promise<void> {
-  const registration = await passkeys.create(await json(accountsApi.me.passkeys.options.$post()));
+  const options = await json(accountsApi.me.passkeys.options.$post());
+  const registration = await passkeys.create(options as PublicKeyCredentialCreationOptionsJSON);
   await accountsApi.me.passkeys.$post({ json: registration });
   $hasUsedPasskey.set(true);
 }

@@ -8,11 +8,25 @@ import { news } from './news';
 import { organisations } from './organisations';
 import { prices } from './prices';
 import { profile } from './profile';
+import { shared } from './shared';
 import { signIn } from './signIn';
 import { staff } from './staff';
-import { shared } from './shared';
 
-export const texts = { ...shared, alerts, books, catalogue, commodity, imports, market, news, organisations, prices, profile, signIn, staff };
+export const texts = {
+  ...shared,
+  alerts,
+  books,
+  catalogue,
+  commodity,
+  imports,
+  market,
+  news,
+  organisations,
+  prices,
+  profile,
+  signIn,
+  staff,
+};
 
 /** English is the base: every other language must have exactly its keys. */
 export type Texts = typeof texts;

@@ -10,8 +10,22 @@ import { news } from './news';
 import { organisations } from './organisations';
 import { prices } from './prices';
 import { profile } from './profile';
+import { shared } from './shared';
 import { signIn } from './signIn';
 import { staff } from './staff';
-import { shared } from './shared';
 
-export const texts: Texts = { ...shared, alerts, books, catalogue, commodity, imports, market, news, organisations, prices, profile, signIn, staff };
+export const texts: Texts = {
+  ...shared,
+  alerts,
+  books,
+  catalogue,
+  commodity,
+  imports,
+  market,
+  news,
+  organisations,
+  prices,
+  profile,
+  signIn,
+  staff,
+};

@@ -22,7 +22,17 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback
   grow?: boolean;
 }
 
-export function Button({ label, variant = 'primary', icon, compact, busy, grow, onPress, style, ...rest }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  compact,
+  busy,
+  grow,
+  onPress,
+  style,
+  ...rest
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const color = { primary: colors.onFill, secondary: tones.strong, plain: tones.accent, danger: tones.down }[variant];

@@ -23,7 +23,13 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style' | 'role'> 
 export function Chip({ label, icon, selected, role = 'checkbox', ...rest }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...rest} role={selected === undefined ? 'button' : role} aria-checked={selected} feedback="dim" style={styles.target}>
+    <Touchable
+      {...rest}
+      role={selected === undefined ? 'button' : role}
+      aria-checked={selected}
+      feedback="dim"
+      style={styles.target}
+    >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={selected ? 'accent' : 'muted'} />}
         <Text variant="label">{label}</Text>
@@ -48,15 +54,27 @@ export function FilterChip({ label, value, icon, onPress, onClear }: FilterChipP
   const canClear = !!value && !!onClear;
   return (
     <View style={styles.filter}>
-      <Touchable aria-label={value ? `${label}: ${value}` : label} onPress={onPress} feedback="dim" style={styles.target}>
+      <Touchable
+        aria-label={value ? `${label}: ${value}` : label}
+        onPress={onPress}
+        feedback="dim"
+        style={styles.target}
+      >
         <View style={[styles.chip, !!value && styles.selected, canClear && styles.beforeCross]}>
           {icon && <Icon name={icon} size={16} tone={value ? 'accent' : 'muted'} />}
-          <Text variant="label" numberOfLines={1}>{value || label}</Text>
+          <Text variant="label" numberOfLines={1}>
+            {value || label}
+          </Text>
           {!canClear && <Icon name="chevron-down" size={16} />}
         </View>
       </Touchable>
       {canClear && (
-        <Touchable aria-label={t('common.clearNamed', { name: label })} onPress={onClear} feedback="dim" style={styles.crossTarget}>
+        <Touchable
+          aria-label={t('common.clearNamed', { name: label })}
+          onPress={onClear}
+          feedback="dim"
+          style={styles.crossTarget}
+        >
           <Icon name="x" size={16} tone="strong" />
         </Touchable>
       )}
@@ -68,7 +86,13 @@ export function FilterChip({ label, value, icon, onPress, onClear }: FilterChipP
 export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bar} contentContainerStyle={styles.barContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
       {children}
     </ScrollView>
   );
@@ -91,7 +115,16 @@ const useStyles = makeStyles(({ colors }) => ({
   selected: { borderColor: colors.accent, backgroundColor: tint(colors.accent) },
   filter: { flexDirection: 'row', flexShrink: 1, maxWidth: 240 },
   beforeCross: { paddingRight: 34 },
-  crossTarget: { position: 'absolute', top: 0, right: 0, bottom: 0, width: TOUCH_TARGET, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 10 },
+  crossTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 10,
+  },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
 }));

@@ -10,7 +10,10 @@ import { Button } from './Button';
 export const FLOATING_CLEARANCE = 88;
 
 /** A list's main action. Give it to `Screen` as `floating`. */
-export function FloatingAction({ icon = 'plus', ...rest }: Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'testID'>): ReactElement {
+export function FloatingAction({
+  icon = 'plus',
+  ...rest
+}: Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'testID'>): ReactElement {
   return <Button {...rest} icon={icon} style={styles.floating} />;
 }
 

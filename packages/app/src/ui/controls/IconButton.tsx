@@ -20,7 +20,15 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   count?: number;
 }
 
-export function IconButton({ icon, label, tone = 'strong', filled, count = 0, style, ...rest }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  tone = 'strong',
+  filled,
+  count = 0,
+  style,
+  ...rest
+}: IconButtonProps): ReactElement {
   return (
     <Touchable {...rest} aria-label={count > 0 ? `${label}, ${count}` : label} style={[styles.button, style]}>
       <Icon name={icon} size={22} tone={tone} filled={filled} />
@@ -30,6 +38,12 @@ export function IconButton({ icon, label, tone = 'strong', filled, count = 0, st
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
   count: { position: 'absolute', top: 2, right: 1 },
 });

@@ -29,14 +29,40 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A text box that belongs to no form. In a form, use `TextField` or `NumberField`. */
-export function Input({ label, icon, prefix, suffix, trailing, invalid, disabled, boxStyle, style, onFocus, onBlur, ...rest }: InputProps): ReactElement {
+export function Input({
+  label,
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  invalid,
+  disabled,
+  boxStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
   return (
-    <View aria-disabled={disabled} style={[styles.box, boxStyle, isFocused && styles.focused, invalid && styles.invalid, disabled && styles.disabled]}>
+    <View
+      aria-disabled={disabled}
+      style={[
+        styles.box,
+        boxStyle,
+        isFocused && styles.focused,
+        invalid && styles.invalid,
+        disabled && styles.disabled,
+      ]}
+    >
       {icon && <Icon name={icon} size={18} />}
-      {!!prefix && <Text tone="muted" style={styles.affix}>{prefix}</Text>}
+      {!!prefix && (
+        <Text tone="muted" style={styles.affix}>
+          {prefix}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
@@ -55,7 +81,11 @@ export function Input({ label, icon, prefix, suffix, trailing, invalid, disabled
         }}
         style={[styles.input, rest.multiline && styles.multiline, style]}
       />
-      {!!suffix && <Text variant="caption" style={styles.affix}>{suffix}</Text>}
+      {!!suffix && (
+        <Text variant="caption" style={styles.affix}>
+          {suffix}
+        </Text>
+      )}
       {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
@@ -83,7 +113,9 @@ export function SearchBox({ onChange, inset, ...rest }: SearchBoxProps): ReactEl
       maxLength={100}
       onChangeText={onChange}
       boxStyle={[styles.search, inset && styles.inset]}
-      trailing={rest.value !== '' && <IconButton icon="x" tone="muted" label={t('common.clear')} onPress={() => onChange('')} />}
+      trailing={
+        rest.value !== '' && <IconButton icon="x" tone="muted" label={t('common.clear')} onPress={() => onChange('')} />
+      }
       {...rest}
     />
   );
@@ -102,11 +134,22 @@ interface SelectBoxProps {
 }
 
 /** Looks like a text box and opens a sheet. */
-export function SelectBox({ label, value, placeholder, icon = 'chevron-down', invalid, ...rest }: SelectBoxProps): ReactElement {
+export function SelectBox({
+  label,
+  value,
+  placeholder,
+  icon = 'chevron-down',
+  invalid,
+  ...rest
+}: SelectBoxProps): ReactElement {
   const styles = useStyles();
   const t = useT();
   return (
-    <Touchable {...rest} aria-label={value ? `${label}: ${value}` : label} style={[styles.box, invalid && styles.invalid]}>
+    <Touchable
+      {...rest}
+      aria-label={value ? `${label}: ${value}` : label}
+      style={[styles.box, invalid && styles.invalid]}
+    >
       <Text tone={value ? 'strong' : 'muted'} numberOfLines={1} grow style={styles.chosen}>
         {value || (placeholder ?? t('common.choose'))}
       </Text>

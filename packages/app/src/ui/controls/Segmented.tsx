@@ -28,7 +28,14 @@ interface SegmentedProps<Value> {
 }
 
 /** Two to five short choices side by side. */
-export function Segmented<const Value>({ label, options, value, onChange, disabled, inset }: SegmentedProps<Value>): ReactElement {
+export function Segmented<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  inset,
+}: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (

@@ -26,10 +26,24 @@ function Wording({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactEle
 }
 
 /** A setting that applies at once. `bare` drops the row's margin and rule, for use inside a form. */
-export function SwitchRow({ label, hint, value, onChange, bare, ...rest }: ToggleProps & { bare?: boolean }): ReactElement {
+export function SwitchRow({
+  label,
+  hint,
+  value,
+  onChange,
+  bare,
+  ...rest
+}: ToggleProps & { bare?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...rest} role="switch" aria-checked={value} onPress={() => onChange(!value)} feedback={bare ? 'dim' : 'wash'} style={[styles.toggle, !bare && styles.row]}>
+    <Touchable
+      {...rest}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      feedback={bare ? 'dim' : 'wash'}
+      style={[styles.toggle, !bare && styles.row]}
+    >
       <Wording label={label} hint={hint} />
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={styles.thumb} />
@@ -42,8 +56,17 @@ export function Checkbox({ label, hint, value, onChange, ...rest }: ToggleProps)
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Touchable {...rest} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} feedback="dim" style={styles.toggle}>
-      <View style={[styles.box, value && styles.boxTicked]}>{value && <Icon name="check" size={16} color={colors.onFill} />}</View>
+    <Touchable
+      {...rest}
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      feedback="dim"
+      style={styles.toggle}
+    >
+      <View style={[styles.box, value && styles.boxTicked]}>
+        {value && <Icon name="check" size={16} color={colors.onFill} />}
+      </View>
       <Wording label={label} hint={hint} />
     </Touchable>
   );
@@ -51,11 +74,25 @@ export function Checkbox({ label, hint, value, onChange, ...rest }: ToggleProps)
 
 const useStyles = makeStyles(({ colors }) => ({
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
-  row: { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
+  row: {
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
   wording: { flex: 1 },
   track: { width: 44, padding: 3, borderRadius: 13, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: 'white' },
-  box: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderColor: colors.outline, borderRadius: radius.chip },
+  box: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    borderRadius: radius.chip,
+  },
   boxTicked: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

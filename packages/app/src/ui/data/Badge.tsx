@@ -19,7 +19,9 @@ export function Badge({ label, hue, icon }: { label: string; hue?: Hue; icon?: I
     <View style={styles.line}>
       <View style={[styles.badge, { backgroundColor: tint(colors[hue ?? 'text']) }]}>
         {icon && <Icon name={icon} size={13} tone={hue} />}
-        <Text variant="micro" tone="strong" bold>{label}</Text>
+        <Text variant="micro" tone="strong" bold>
+          {label}
+        </Text>
       </View>
     </View>
   );
@@ -41,7 +43,15 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
 const useStyles = makeStyles(({ colors }) => ({
   // Keeps a badge as wide as its words, in a column as in a row.
   line: { flexDirection: 'row', maxWidth: '100%' },
-  badge: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.chip },
+  badge: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.chip,
+  },
   count: { minWidth: 18, alignItems: 'center', paddingHorizontal: 5, borderRadius: 9, backgroundColor: colors.accent },
   countText: { color: colors.onFill },
 }));

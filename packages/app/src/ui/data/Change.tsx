@@ -19,13 +19,20 @@ export function Change({ rupees, percent, variant = 'label' }: ChangeProps): Rea
   const inRupees = rupees == null ? undefined : formatRupeeChange(rupees);
   const inPercent = percent == null ? undefined : formatPercentChange(percent);
   const text = inRupees && inPercent ? `${inRupees} (${inPercent})` : (inRupees ?? inPercent ?? NO_VALUE);
-  if (!amount) return <Text variant={variant} tone="muted">{text}</Text>;
+  if (!amount)
+    return (
+      <Text variant={variant} tone="muted">
+        {text}
+      </Text>
+    );
 
   const direction = amount > 0 ? 'up' : 'down';
   return (
     <View style={styles.change}>
       <Icon name={`arrow-${direction}`} size={14} tone={direction} />
-      <Text variant={variant} tone={direction}>{text}</Text>
+      <Text variant={variant} tone={direction}>
+        {text}
+      </Text>
     </View>
   );
 }

@@ -29,7 +29,16 @@ interface ListProps<Item> {
  * Draws only the rows in view. Put it in a `Screen` with `scroll={false}`.
  * Phones reuse a row's component for other items, so a row must keep no state of its own.
  */
-export function List<Item>({ items, renderItem, keyOf, header, footer, empty, onRefresh, ...rest }: ListProps<Item>): ReactElement {
+export function List<Item>({
+  items,
+  renderItem,
+  keyOf,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  ...rest
+}: ListProps<Item>): ReactElement {
   return (
     <VirtualList
       {...rest}
@@ -67,7 +76,12 @@ interface PagedListProps<Item> extends Omit<ListProps<Item>, 'items' | 'onEndRea
 }
 
 /** A `List` of a `usePagedQuery`, with all of its states, that loads more as its end comes near. */
-export function PagedList<Item>({ query, empty, onRefresh = query.refetch, ...rest }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({
+  query,
+  empty,
+  onRefresh = query.refetch,
+  ...rest
+}: PagedListProps<Item>): ReactElement {
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
   return (
     <List

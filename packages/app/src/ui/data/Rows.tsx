@@ -29,7 +29,18 @@ interface ListRowProps {
 }
 
 /** Runs from edge to edge, with a rule below. */
-export function ListRow({ title, subtitle, icon, tone, value, action, onPress, chevron = !!onPress && !action, disabled, testID }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  action,
+  onPress,
+  chevron = !!onPress && !action,
+  disabled,
+  testID,
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   const bodyStyle = [styles.body, (!!action || chevron) && styles.bodyBeforeIcon];
   const content = (
@@ -41,7 +52,9 @@ export function ListRow({ title, subtitle, icon, tone, value, action, onPress, c
       </View>
       {value != null && (
         <View style={styles.value}>
-          <TextOrNode tone="muted" align="right">{value}</TextOrNode>
+          <TextOrNode tone="muted" align="right">
+            {value}
+          </TextOrNode>
         </View>
       )}
       {chevron && <Icon name="chevron-right" size={18} />}
@@ -50,7 +63,9 @@ export function ListRow({ title, subtitle, icon, tone, value, action, onPress, c
   return (
     <View testID={testID} style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} disabled={disabled} style={bodyStyle}>{content}</Touchable>
+        <Touchable onPress={onPress} disabled={disabled} style={bodyStyle}>
+          {content}
+        </Touchable>
       ) : (
         <View style={bodyStyle}>{content}</View>
       )}
@@ -74,9 +89,13 @@ export function KeyValueRow({ label, value, tone, bold, bare, testID }: KeyValue
   const styles = useStyles();
   return (
     <View testID={testID} style={[styles.pair, !bare && styles.ruledPair]}>
-      <Text tone="muted" style={styles.key}>{label}</Text>
+      <Text tone="muted" style={styles.key}>
+        {label}
+      </Text>
       <View style={styles.pairValue}>
-        <TextOrNode tone={tone} bold={bold} align="right" style={styles.withinCell}>{value ?? NO_VALUE}</TextOrNode>
+        <TextOrNode tone={tone} bold={bold} align="right" style={styles.withinCell}>
+          {value ?? NO_VALUE}
+        </TextOrNode>
       </View>
     </View>
   );
@@ -84,7 +103,15 @@ export function KeyValueRow({ label, value, tone, bold, bare, testID }: KeyValue
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.hairline },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   bodyBeforeIcon: { paddingRight: space.md },
   titles: { flex: 1 },
   value: { maxWidth: '50%', alignItems: 'flex-end' },

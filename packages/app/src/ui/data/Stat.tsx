@@ -25,9 +25,15 @@ interface StatProps {
 export function Stat({ label, value, hint, tone, size = 'regular', align = 'left', ...rest }: StatProps): ReactElement {
   return (
     <Stack {...rest} role="group" aria-label={label} gap="none" align={ALIGNMENTS[align]}>
-      <Text variant="caption" align={align}>{label}</Text>
-      <TextOrNode variant={VALUE_VARIANTS[size]} bold tone={tone} align={align}>{value}</TextOrNode>
-      <TextOrNode variant="micro" align={align}>{hint}</TextOrNode>
+      <Text variant="caption" align={align}>
+        {label}
+      </Text>
+      <TextOrNode variant={VALUE_VARIANTS[size]} bold tone={tone} align={align}>
+        {value}
+      </TextOrNode>
+      <TextOrNode variant="micro" align={align}>
+        {hint}
+      </TextOrNode>
     </Stack>
   );
 }

@@ -36,7 +36,11 @@ function cellStyle<Item>({ flex = 1, align }: Column<Item>): ViewStyle {
   return { flex, flexDirection: 'row', justifyContent: align === 'right' ? 'flex-end' : 'flex-start' };
 }
 
-function NarrowRow<Item>({ item, columns, onPressItem }: { item: Item } & Pick<TableProps<Item>, 'columns' | 'onPressItem'>): ReactElement {
+function NarrowRow<Item>({
+  item,
+  columns,
+  onPressItem,
+}: { item: Item } & Pick<TableProps<Item>, 'columns' | 'onPressItem'>): ReactElement {
   const styles = useStyles();
   const [first, ...others] = columns;
   return (
@@ -58,7 +62,15 @@ function NarrowRow<Item>({ item, columns, onPressItem }: { item: Item } & Pick<T
 }
 
 /** Columns on a wide screen and rows on a phone. It draws every item, so page long data with `LoadMore`. */
-export function Table<Item>({ label, columns, items, keyOf, onPressItem, renderNarrow, alwaysTable }: TableProps<Item>): ReactElement {
+export function Table<Item>({
+  label,
+  columns,
+  items,
+  keyOf,
+  onPressItem,
+  renderNarrow,
+  alwaysTable,
+}: TableProps<Item>): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
 
@@ -80,20 +92,28 @@ export function Table<Item>({ label, columns, items, keyOf, onPressItem, renderN
       <View role="row" style={[rowStyle, styles.head]}>
         {columns.map((column) => (
           <View key={column.title} role="columnheader" style={cellStyle(column)}>
-            <Text variant="micro" bold align={column.align}>{column.title}</Text>
+            <Text variant="micro" bold align={column.align}>
+              {column.title}
+            </Text>
           </View>
         ))}
       </View>
       {items.map((item, index) => {
         const cells = columns.map((column) => (
           <View key={column.title} role="cell" style={cellStyle(column)}>
-            <TextOrNode variant={isWide ? 'body' : 'caption'} tone="strong" align={column.align}>{column.render(item)}</TextOrNode>
+            <TextOrNode variant={isWide ? 'body' : 'caption'} tone="strong" align={column.align}>
+              {column.render(item)}
+            </TextOrNode>
           </View>
         ));
         return onPressItem ? (
-          <Touchable key={keyOf(item, index)} role="row" onPress={() => onPressItem(item)} style={rowStyle}>{cells}</Touchable>
+          <Touchable key={keyOf(item, index)} role="row" onPress={() => onPressItem(item)} style={rowStyle}>
+            {cells}
+          </Touchable>
         ) : (
-          <View key={keyOf(item, index)} role="row" style={rowStyle}>{cells}</View>
+          <View key={keyOf(item, index)} role="row" style={rowStyle}>
+            {cells}
+          </View>
         );
       })}
     </View>

@@ -28,14 +28,20 @@ export function AsOf({ time, onRefresh, refreshing }: AsOfProps): ReactElement |
   const line = (
     <>
       <Icon name="clock" size={13} tone={tone} />
-      <Text variant="micro" tone={tone} grow>{text}</Text>
+      <Text variant="micro" tone={tone} grow>
+        {text}
+      </Text>
     </>
   );
   if (!onRefresh) return <View style={styles.line}>{line}</View>;
   return (
     <Touchable aria-label={`${text}. ${t('common.refresh')}`} onPress={onRefresh} style={[styles.line, styles.button]}>
       {line}
-      {refreshing ? <ActivityIndicator aria-hidden size="small" color={tones.muted} /> : <Icon name="refresh-cw" size={16} />}
+      {refreshing ? (
+        <ActivityIndicator aria-hidden size="small" color={tones.muted} />
+      ) : (
+        <Icon name="refresh-cw" size={16} />
+      )}
     </Touchable>
   );
 }

@@ -15,11 +15,20 @@ export function ConnectionBanner(): ReactElement | null {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="wifi-off" size={14} tone="warning" />
-      <Text variant="caption" tone="strong">{t('states.noConnection')}</Text>
+      <Text variant="caption" tone="strong">
+        {t('states.noConnection')}
+      </Text>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xs, backgroundColor: tint(colors.warning) },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    backgroundColor: tint(colors.warning),
+  },
 }));

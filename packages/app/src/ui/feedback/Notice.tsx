@@ -31,13 +31,23 @@ export function Notice({ kind = 'info', icon, title, message, action, inset }: N
   const look = NOTICE_KINDS[kind];
   const backgroundColor = tint(useTheme().tones[look.tone], 0.1);
   return (
-    <View role={kind === 'error' ? 'alert' : undefined} aria-live="polite" style={[styles.notice, inset && styles.inset, { backgroundColor }]}>
+    <View
+      role={kind === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, inset && styles.inset, { backgroundColor }]}
+    >
       <View style={styles.icon}>
         <Icon name={icon ?? look.icon} size={18} tone={look.tone} />
       </View>
       <View style={styles.words}>
-        {!!title && <Text variant="label" bold>{title}</Text>}
-        <Text variant="label" style={styles.message}>{message}</Text>
+        {!!title && (
+          <Text variant="label" bold>
+            {title}
+          </Text>
+        )}
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
         {action && <Button {...action} variant="plain" compact style={styles.action} />}
       </View>
     </View>

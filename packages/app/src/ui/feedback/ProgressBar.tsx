@@ -19,7 +19,15 @@ export function ProgressBar({ label, value, hue = 'accent' }: ProgressBarProps):
   const { colors } = useTheme();
   const percent = Math.round(clamp(value, 0, 1) * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={{ width: `${percent}%`, backgroundColor: colors[hue] }} />
     </View>
   );

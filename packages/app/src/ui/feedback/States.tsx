@@ -30,8 +30,14 @@ export function EmptyState({ icon = 'inbox', title, message, action, children }:
       <View style={styles.emblem}>
         <Icon name={icon} size={26} />
       </View>
-      <Text variant="heading" align="center">{title}</Text>
-      {!!message && <Text tone="muted" align="center">{message}</Text>}
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {!!message && (
+        <Text tone="muted" align="center">
+          {message}
+        </Text>
+      )}
       {action && <Button variant="secondary" {...action} style={styles.action} />}
       {children}
     </View>
@@ -41,16 +47,27 @@ export function EmptyState({ icon = 'inbox', title, message, action, children }:
 export function OfflineState({ onRetry }: { onRetry?: () => unknown }): ReactElement {
   const t = useT();
   return (
-    <EmptyState icon="cloud-off" title={t('states.offlineTitle')} message={t('states.offlineMessage')} action={onRetry && { label: t('common.retry'), onPress: onRetry }} />
+    <EmptyState
+      icon="cloud-off"
+      title={t('states.offlineTitle')}
+      message={t('states.offlineMessage')}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
   );
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
   const t = useT();
   if (error instanceof NetworkError) return <OfflineState onRetry={onRetry} />;
-  if (isRefused(error)) return <EmptyState icon="eye-off" title={t('states.unavailableTitle')} message={error.message} />;
+  if (isRefused(error))
+    return <EmptyState icon="eye-off" title={t('states.unavailableTitle')} message={error.message} />;
   return (
-    <EmptyState icon="circle-alert" title={t('states.errorTitle')} message={errorMessage(error)} action={{ label: t('common.retry'), onPress: onRetry }} />
+    <EmptyState
+      icon="circle-alert"
+      title={t('states.errorTitle')}
+      message={errorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
   );
 }
 
@@ -78,8 +95,23 @@ export function SkeletonRows({ count = 6 }: { count?: number }): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  state: { width: '100%', maxWidth: 400, alignSelf: 'center', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xl, paddingVertical: 40 },
-  emblem: { marginBottom: space.md, padding: 14, borderWidth: 1, borderColor: colors.hairline, borderRadius: radius.sheet, backgroundColor: colors.surface },
+  state: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xl,
+    paddingVertical: 40,
+  },
+  emblem: {
+    marginBottom: space.md,
+    padding: 14,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
   action: { marginTop: space.lg },
   block: { borderRadius: radius.chip, backgroundColor: colors.raised },
   skeletonRow: { flexDirection: 'row', padding: space.lg, borderBottomWidth: 1, borderColor: colors.hairline },

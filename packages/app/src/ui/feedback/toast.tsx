@@ -21,7 +21,12 @@ let latest: { kind: NoticeKind; message: string; until: number } | undefined;
 
 function showLatest(): void {
   if (!latest || latest.until <= Date.now()) return;
-  Toast.show({ type: 'notice', text1: latest.message, props: { kind: latest.kind }, visibilityTime: latest.until - Date.now() });
+  Toast.show({
+    type: 'notice',
+    text1: latest.message,
+    props: { kind: latest.kind },
+    visibilityTime: latest.until - Date.now(),
+  });
 }
 
 function show(kind: NoticeKind, message: string): void {
@@ -37,7 +42,11 @@ export const toast = {
   error: (error: unknown): void => show('error', typeof error === 'string' ? error : errorMessage(error)),
 };
 
-function ToastCard({ text1, props: { kind }, isVisible }: ToastConfigParams<{ kind?: NoticeKind }>): ReactElement | null {
+function ToastCard({
+  text1,
+  props: { kind },
+  isVisible,
+}: ToastConfigParams<{ kind?: NoticeKind }>): ReactElement | null {
   const styles = useStyles();
   if (!isVisible || !kind) return null;
   return (

@@ -45,7 +45,15 @@ export function ChoiceField<Values extends FieldValues, Output, const Value>({
       ) : (
         <Row role="radiogroup" aria-label={frame.label} wrap style={styles.chips}>
           {options.map(({ value, label }, index) => (
-            <Chip key={String(value)} ref={index === 0 ? field.ref : undefined} role="radio" label={label} selected={value === chosen} disabled={disabled} onPress={() => choose(value)} />
+            <Chip
+              key={String(value)}
+              ref={index === 0 ? field.ref : undefined}
+              role="radio"
+              label={label}
+              selected={value === chosen}
+              disabled={disabled}
+              onPress={() => choose(value)}
+            />
           ))}
         </Row>
       )}
@@ -55,7 +63,11 @@ export function ChoiceField<Values extends FieldValues, Output, const Value>({
 
 type ToggleFieldProps<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>, 'optional' | 'grow'>;
 
-export function SwitchField<Values extends FieldValues, Output>({ form, name, ...toggle }: ToggleFieldProps<Values, Output>): ReactElement {
+export function SwitchField<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...toggle
+}: ToggleFieldProps<Values, Output>): ReactElement {
   const { value, error, onChange, ref } = useField(form, name);
   return (
     <Stack gap="none">
@@ -65,7 +77,11 @@ export function SwitchField<Values extends FieldValues, Output>({ form, name, ..
   );
 }
 
-export function CheckboxField<Values extends FieldValues, Output>({ form, name, ...toggle }: ToggleFieldProps<Values, Output>): ReactElement {
+export function CheckboxField<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...toggle
+}: ToggleFieldProps<Values, Output>): ReactElement {
   const { value, error, onChange, ref } = useField(form, name);
   return (
     <Stack gap="none">

@@ -34,7 +34,10 @@ interface BoundField<Value> {
 }
 
 /** Binds a control to a form. Draw the control inside a `Field`. */
-export function useField<Values extends FieldValues, Output, Name extends Path<Values>>(form: Form<Values, Output>, name: Name): BoundField<PathValue<Values, Name>> {
+export function useField<Values extends FieldValues, Output, Name extends Path<Values>>(
+  form: Form<Values, Output>,
+  name: Name,
+): BoundField<PathValue<Values, Name>> {
   const { field, fieldState } = useController({ control: form.control, name });
   const { shownFields } = form.live;
   useEffect(() => {
@@ -58,11 +61,22 @@ export function useField<Values extends FieldValues, Output, Name extends Path<V
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
   if (!error) return null;
-  return <Text variant="caption" tone="down" role="alert" aria-live="polite">{error}</Text>;
+  return (
+    <Text variant="caption" tone="down" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  );
 }
 
 /** A label above a control, and its hint or error below. */
-export function Field({ label, hint, optional, grow, error, children }: FieldFrameProps & { error?: string; children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  hint,
+  optional,
+  grow,
+  error,
+  children,
+}: FieldFrameProps & { error?: string; children: ReactNode }): ReactElement {
   const t = useT();
   return (
     <Stack gap="xs" grow={grow}>

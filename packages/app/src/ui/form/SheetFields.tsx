@@ -23,7 +23,15 @@ export interface PickerFieldProps<Values extends FieldValues, Output, Item exten
 }
 
 export function PickerField<Values extends FieldValues, Output, Item extends Option<unknown>>({
-  form, name, options, searchLabel, placeholder, valueLabel, onPick, disabled, ...frame
+  form,
+  name,
+  options,
+  searchLabel,
+  placeholder,
+  valueLabel,
+  onPick,
+  disabled,
+  ...frame
 }: PickerFieldProps<Values, Output, Item>): ReactElement {
   const t = useT();
   const { value, error, onChange, ref } = useField(form, name);
@@ -40,7 +48,15 @@ export function PickerField<Values extends FieldValues, Output, Item extends Opt
 
   return (
     <Field {...frame} error={error}>
-      <SelectBox ref={ref} label={frame.label} value={shown} placeholder={placeholder} invalid={!!error} disabled={disabled} onPress={() => setOpen(true)} />
+      <SelectBox
+        ref={ref}
+        label={frame.label}
+        value={shown}
+        placeholder={placeholder}
+        invalid={!!error}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
       <PickerSheet
         visible={isOpen}
         title={frame.label}
@@ -60,7 +76,14 @@ interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<
   max?: Day;
 }
 
-export function DateField<Values extends FieldValues, Output>({ form, name, min, max, disabled, ...frame }: DateFieldProps<Values, Output>): ReactElement {
+export function DateField<Values extends FieldValues, Output>({
+  form,
+  name,
+  min,
+  max,
+  disabled,
+  ...frame
+}: DateFieldProps<Values, Output>): ReactElement {
   const t = useT();
   const format = useFormat();
   const { value, error, onChange, ref } = useField(form, name);
@@ -72,7 +95,15 @@ export function DateField<Values extends FieldValues, Output>({ form, name, min,
 
   return (
     <Field {...frame} error={error}>
-      <SelectBox ref={ref} icon="calendar" label={frame.label} value={value ? format.day(value) : undefined} invalid={!!error} disabled={disabled} onPress={() => setOpen(true)} />
+      <SelectBox
+        ref={ref}
+        icon="calendar"
+        label={frame.label}
+        value={value ? format.day(value) : undefined}
+        invalid={!!error}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
       <CalendarSheet
         visible={isOpen}
         title={frame.label}

@@ -14,7 +14,12 @@ interface SubmitButtonProps<Values extends FieldValues, Output> extends Omit<But
 }
 
 /** Submits the form. A failure that belongs to no field shows just above it, where the eye already is. */
-export function SubmitButton<Values extends FieldValues, Output>({ form, grow, busy, ...button }: SubmitButtonProps<Values, Output>): ReactElement {
+export function SubmitButton<Values extends FieldValues, Output>({
+  form,
+  grow,
+  busy,
+  ...button
+}: SubmitButtonProps<Values, Output>): ReactElement {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   return (
     <Stack gap="sm" grow={grow}>

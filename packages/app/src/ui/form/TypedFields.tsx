@@ -12,7 +12,14 @@ import { Field, useField } from './Field';
 type TypedFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<InputProps, 'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'invalid' | 'ref'>;
 
-export function TextField<Values extends FieldValues, Output>({ form, name, hint, optional, grow, ...input }: TypedFieldProps<Values, Output>): ReactElement {
+export function TextField<Values extends FieldValues, Output>({
+  form,
+  name,
+  hint,
+  optional,
+  grow,
+  ...input
+}: TypedFieldProps<Values, Output>): ReactElement {
   const { value, error, onChange, ...binding } = useField(form, name);
   return (
     <Field label={input.label} hint={hint} optional={optional} grow={grow} error={error}>
@@ -53,7 +60,14 @@ export function NumberInput({ value, onChange, ...input }: NumberInputProps): Re
   );
 }
 
-export function NumberField<Values extends FieldValues, Output>({ form, name, hint, optional, grow, ...input }: TypedFieldProps<Values, Output>): ReactElement {
+export function NumberField<Values extends FieldValues, Output>({
+  form,
+  name,
+  hint,
+  optional,
+  grow,
+  ...input
+}: TypedFieldProps<Values, Output>): ReactElement {
   const { error, ...binding } = useField(form, name);
   return (
     <Field label={input.label} hint={hint} optional={optional} grow={grow} error={error}>

@@ -31,7 +31,9 @@ interface FormOptions<Values extends FieldValues, Output> {
   onSubmit: (values: NoInfer<Output>) => unknown;
 }
 
-function resolverFor<Values extends FieldValues, Output>(schema: z.ZodType<Output, Values>): Resolver<Values, unknown, Output> {
+function resolverFor<Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, Values>,
+): Resolver<Values, unknown, Output> {
   return (values) => {
     const result = schema.safeParse(values);
     if (result.success) return { values: result.data, errors: {} };
@@ -53,13 +55,18 @@ const WHOLE_FORM = 'wholeForm';
 function unshownMessage(errors: object, shownFields: Set<string>, prefix = ''): string | undefined {
   for (const [name, error] of Object.entries(errors)) {
     if (!error || (shownFields.has(prefix + name) && error.message)) continue;
-    const message = typeof error.message === 'string' ? error.message : unshownMessage(error, shownFields, `${prefix}${name}.`);
+    const message =
+      typeof error.message === 'string' ? error.message : unshownMessage(error, shownFields, `${prefix}${name}.`);
     if (message) return message;
   }
   return undefined;
 }
 
-export function useForm<Values extends FieldValues, Output>({ schema, defaultValues, onSubmit }: FormOptions<Values, Output>): Form<Values, Output> {
+export function useForm<Values extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: FormOptions<Values, Output>): Form<Values, Output> {
   const form = useHookForm<Values, unknown, Output>({ defaultValues, resolver: resolverFor(schema) });
   const [live] = useState(() => ({ shownFields: new Set<string>(), isSubmitting: false }));
 

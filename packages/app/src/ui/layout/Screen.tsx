@@ -77,7 +77,12 @@ export function Screen({
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
-              contentContainerStyle={[column, styles.scrolled, padded && styles.padded, !!floating && styles.underFloating]}
+              contentContainerStyle={[
+                column,
+                styles.scrolled,
+                padded && styles.padded,
+                !!floating && styles.underFloating,
+              ]}
             >
               {children}
             </ScrollView>

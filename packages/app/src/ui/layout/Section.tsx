@@ -26,7 +26,11 @@ export function Section({ title, hint, action, padded, children }: SectionProps)
         </Text>
         {action}
       </View>
-      {!!hint && <Text variant="caption" style={styles.hint}>{hint}</Text>}
+      {!!hint && (
+        <Text variant="caption" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
       <View style={padded && styles.padded}>{children}</View>
     </View>
   );
@@ -34,7 +38,13 @@ export function Section({ title, hint, action, padded, children }: SectionProps)
 
 const useStyles = makeStyles(() => ({
   section: { paddingTop: space.md },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET, paddingHorizontal: space.lg },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+  },
   hint: { marginTop: -space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   padded: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
 }));

@@ -23,8 +23,16 @@ export function Stack({ gap = 'md', align, justify, grow, padded, style, ...rest
 }
 
 /** Children side by side, centred on one line. */
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
-  return <Stack {...rest} gap={gap} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />;
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...rest
+}: StackProps & { wrap?: boolean }): ReactElement {
+  return (
+    <Stack {...rest} gap={gap} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />
+  );
 }
 
 export function Divider(): ReactElement {

@@ -33,7 +33,11 @@ export function TitleBar({ title, subtitle, actions, onBack }: TitleBarProps): R
             {shownTitle}
           </Text>
         )}
-        {!!subtitle && <Text variant="micro" numberOfLines={1}>{subtitle}</Text>}
+        {!!subtitle && (
+          <Text variant="micro" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {actions}
     </View>

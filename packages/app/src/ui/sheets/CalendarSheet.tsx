@@ -41,13 +41,17 @@ function Calendar({ value, min = '1950-01-01', max = '2099-12-31', onPick }: Cal
       <View style={styles.line}>
         <IconButton icon="chevrons-left" label={t('calendar.previousYear')} {...step(-12)} />
         <IconButton icon="chevron-left" label={t('calendar.previousMonth')} {...step(-1)} />
-        <Text bold align="center" grow aria-live="polite">{format.month(month)}</Text>
+        <Text bold align="center" grow aria-live="polite">
+          {format.month(month)}
+        </Text>
         <IconButton icon="chevron-right" label={t('calendar.nextMonth')} {...step(1)} />
         <IconButton icon="chevrons-right" label={t('calendar.nextYear')} {...step(12)} />
       </View>
       <View aria-hidden style={[styles.line, styles.weekdays]}>
         {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="micro" align="center" grow>{t(`calendar.${weekday}`)}</Text>
+          <Text key={weekday} variant="micro" align="center" grow>
+            {t(`calendar.${weekday}`)}
+          </Text>
         ))}
       </View>
       {weeksOf(month).map((week, weekIndex) => (
@@ -84,7 +88,14 @@ interface CalendarSheetProps extends CalendarProps {
 }
 
 /** Picks one day, and closes by itself. */
-export function CalendarSheet({ visible, title, onClose, footer, onPick, ...calendar }: CalendarSheetProps): ReactElement {
+export function CalendarSheet({
+  visible,
+  title,
+  onClose,
+  footer,
+  onPick,
+  ...calendar
+}: CalendarSheetProps): ReactElement {
   return (
     <Sheet visible={visible} title={title} onClose={onClose} footer={footer} padded={false}>
       <Calendar
@@ -102,7 +113,15 @@ const useStyles = makeStyles(({ colors }) => ({
   calendar: { paddingHorizontal: 6, paddingBottom: space.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingVertical: space.sm },
-  day: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: 'transparent', borderRadius: radius.control },
+  day: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
   today: { borderColor: colors.outline },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
   chosenText: { color: colors.onFill },

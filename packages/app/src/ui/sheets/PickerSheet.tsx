@@ -50,13 +50,38 @@ export interface PickerSheetProps<Item extends Option<unknown>> {
   renderHeader?: (text: string) => ReactNode;
 }
 
-function OptionRow({ label, hint, isChosen, onPress }: { label: string; hint?: string; isChosen: boolean; onPress: () => void }): ReactElement {
+function OptionRow({
+  label,
+  hint,
+  isChosen,
+  onPress,
+}: {
+  label: string;
+  hint?: string;
+  isChosen: boolean;
+  onPress: () => void;
+}): ReactElement {
   return (
-    <ListRow title={label} subtitle={hint} tone={isChosen ? 'accent' : undefined} value={isChosen ? <Icon name="check" tone="accent" /> : undefined} chevron={false} onPress={onPress} />
+    <ListRow
+      title={label}
+      subtitle={hint}
+      tone={isChosen ? 'accent' : undefined}
+      value={isChosen ? <Icon name="check" tone="accent" /> : undefined}
+      chevron={false}
+      onPress={onPress}
+    />
   );
 }
 
-function RemoteResults<Item>({ source, text, children }: { source: RemoteOptions<Item>; text: string; children: (items: readonly Item[]) => ReactNode }): ReactElement {
+function RemoteResults<Item>({
+  source,
+  text,
+  children,
+}: {
+  source: RemoteOptions<Item>;
+  text: string;
+  children: (items: readonly Item[]) => ReactNode;
+}): ReactElement {
   const settledText = useDebounced(text);
   const query = useQuery({
     queryKey: [...source.queryKey, settledText],
@@ -66,7 +91,16 @@ function RemoteResults<Item>({ source, text, children }: { source: RemoteOptions
   return <QueryView query={query}>{children}</QueryView>;
 }
 
-function OpenPicker<Item extends Option<unknown>>({ title, options, value, onPick, onClose, none, searchLabel, renderHeader }: PickerSheetProps<Item>): ReactElement {
+function OpenPicker<Item extends Option<unknown>>({
+  title,
+  options,
+  value,
+  onPick,
+  onClose,
+  none,
+  searchLabel,
+  renderHeader,
+}: PickerSheetProps<Item>): ReactElement {
   const t = useT();
   const isWide = useIsWide();
   const [typed, setTyped] = useState('');
@@ -76,9 +110,16 @@ function OpenPicker<Item extends Option<unknown>>({ title, options, value, onPic
     pick();
     onClose();
   };
-  const noneRow = none && text === '' && <OptionRow label={none.label} isChosen={value == null} onPress={pickAndClose(none.onPick)} />;
+  const noneRow = none && text === '' && (
+    <OptionRow label={none.label} isChosen={value == null} onPress={pickAndClose(none.onPick)} />
+  );
   const renderOption = (option: Item): ReactElement => (
-    <OptionRow label={option.label} hint={option.hint} isChosen={option.value === value} onPress={pickAndClose(() => onPick(option))} />
+    <OptionRow
+      label={option.label}
+      hint={option.hint}
+      isChosen={option.value === value}
+      onPress={pickAndClose(() => onPick(option))}
+    />
   );
   const renderList = (items: readonly Item[]): ReactElement => (
     <List
@@ -94,14 +135,20 @@ function OpenPicker<Item extends Option<unknown>>({ title, options, value, onPic
   if (typeof options === 'function') {
     results = renderList(options(text));
   } else if ('load' in options) {
-    results = <RemoteResults source={options} text={text}>{renderList}</RemoteResults>;
+    results = (
+      <RemoteResults source={options} text={text}>
+        {renderList}
+      </RemoteResults>
+    );
   } else if (options.length > MAX_OPTIONS_WITHOUT_SEARCH || renderHeader) {
     results = renderList(createSearch(options, ({ label, hint }) => [label, hint])(text));
   } else {
     return (
       <Sheet title={title} onClose={onClose} padded={false}>
         {noneRow}
-        {options.map((option) => <Fragment key={String(option.value)}>{renderOption(option)}</Fragment>)}
+        {options.map((option) => (
+          <Fragment key={String(option.value)}>{renderOption(option)}</Fragment>
+        ))}
       </Sheet>
     );
   }
@@ -117,6 +164,9 @@ function OpenPicker<Item extends Option<unknown>>({ title, options, value, onPic
 }
 
 /** Picks one of a list. Long lists get a search box. An option may carry more than its value and label. */
-export function PickerSheet<Item extends Option<unknown>>({ visible = true, ...rest }: PickerSheetProps<Item>): ReactElement | null {
+export function PickerSheet<Item extends Option<unknown>>({
+  visible = true,
+  ...rest
+}: PickerSheetProps<Item>): ReactElement | null {
   return visible ? <OpenPicker {...rest} /> : null;
 }

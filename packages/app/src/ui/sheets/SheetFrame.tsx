@@ -1,7 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useEffect, useState } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TouchableWithoutFeedback,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '../../i18n';
@@ -26,7 +36,15 @@ export interface SheetFrameProps {
 }
 
 /** An open sheet: at the bottom of a phone, and in the middle of a wide screen. `above` is a sheet opened over it. */
-export function SheetFrame({ title, onClose, footer, padded = true, scroll = true, children, above }: SheetFrameProps & { above?: ReactNode }): ReactElement {
+export function SheetFrame({
+  title,
+  onClose,
+  footer,
+  padded = true,
+  scroll = true,
+  children,
+  above,
+}: SheetFrameProps & { above?: ReactNode }): ReactElement {
   const styles = useStyles();
   const t = useT();
   const insets = useSafeAreaInsets();
@@ -34,25 +52,50 @@ export function SheetFrame({ title, onClose, footer, padded = true, scroll = tru
 
   const [translateY] = useState(() => new Animated.Value(RISE_DISTANCE));
   useEffect(() => {
-    const rise = Animated.timing(translateY, { toValue: 0, duration: RISE_MS, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' });
+    const rise = Animated.timing(translateY, {
+      toValue: 0,
+      duration: RISE_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
     rise.start();
     return () => rise.stop();
   }, [translateY]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <TouchableWithoutFeedback accessible={false} focusable={false} onPress={() => onClose()}>
           <View style={StyleSheet.absoluteFill} />
         </TouchableWithoutFeedback>
         <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}>
-          <Animated.View style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }, !scroll && styles.tall, { transform: [{ translateY }] }]}>
+          <Animated.View
+            style={[
+              styles.sheet,
+              isWide ? styles.wideSheet : { paddingBottom: insets.bottom },
+              !scroll && styles.tall,
+              { transform: [{ translateY }] },
+            ]}
+          >
             <View style={styles.head}>
-              <Text variant="heading" role="heading" aria-level={2} grow>{title}</Text>
+              <Text variant="heading" role="heading" aria-level={2} grow>
+                {title}
+              </Text>
               <IconButton icon="x" tone="muted" label={t('common.close')} onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={padded && styles.padded}
+              >
                 {children}
               </ScrollView>
             ) : (
@@ -86,7 +129,19 @@ const useStyles = makeStyles(({ colors }) => ({
   wideSheet: { borderWidth: 1, borderRadius: radius.sheet },
   tall: { height: 680 },
   fill: { flex: 1 },
-  head: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingLeft: space.lg, paddingRight: space.xs },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 6,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
   padded: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
 }));

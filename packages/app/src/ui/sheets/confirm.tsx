@@ -53,8 +53,18 @@ export function ConfirmHost(): ReactElement | null {
 
   const buttons = (
     <Row align="stretch">
-      <Button grow variant="secondary" label={question.cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
-      <Button grow variant={question.danger ? 'danger' : 'primary'} label={question.confirmLabel} onPress={() => answer(true)} />
+      <Button
+        grow
+        variant="secondary"
+        label={question.cancelLabel ?? t('common.cancel')}
+        onPress={() => answer(false)}
+      />
+      <Button
+        grow
+        variant={question.danger ? 'danger' : 'primary'}
+        label={question.confirmLabel}
+        onPress={() => answer(true)}
+      />
     </Row>
   );
   return (

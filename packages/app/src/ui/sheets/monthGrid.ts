@@ -26,5 +26,8 @@ export function weeksOf(month: Month): (Day | null)[][] {
   const first = `${month}-01`;
   const firstSunday = addDays(first, -new Date(first).getUTCDay());
   const days = range(WEEKS_SHOWN * DAYS_IN_WEEK).map((offset) => addDays(firstSunday, offset));
-  return chunk(days.map((day) => (monthOf(day) === month ? day : null)), DAYS_IN_WEEK);
+  return chunk(
+    days.map((day) => (monthOf(day) === month ? day : null)),
+    DAYS_IN_WEEK,
+  );
 }

@@ -103,6 +103,14 @@ export const THEMES: Record<Theme['name'], Theme> = {
       sell: '#c2372f',
       warning: '#c2410c',
     },
-    { muted: '#5f5f68', accent: '#1b7039', up: '#09704c', down: '#bc1f3a', buy: '#066a8e', sell: '#b53129', warning: '#b13a09' },
+    {
+      muted: '#5f5f68',
+      accent: '#1b7039',
+      up: '#09704c',
+      down: '#bc1f3a',
+      buy: '#066a8e',
+      sell: '#b53129',
+      warning: '#b13a09',
+    },
   ),
 };
