@@ -1,11 +1,13 @@
 import type { TestServer } from '@tarazu/server/test/harness';
 import type { SampleContext, SampleStep } from './context';
 
+import { samplePrices } from './prices';
 import { signUpLogins } from './users';
 
 /** In the order of the server's features, since each may build on those before it. */
 // prettier-ignore
 const STEPS: SampleStep[] = [
+  samplePrices,
 ];
 
 export async function loadSample(server: TestServer): Promise<SampleContext> {

@@ -4,6 +4,7 @@ import type { HttpEnv } from './platform/http';
 import { accountsRoutes } from './features/accounts';
 import { alertsRoutes } from './features/alerts';
 import { catalogueRoutes } from './features/catalogue';
+import { pricesRoutes } from './features/prices';
 import { appLinkRoutes } from './platform/http/appLinks';
 import { healthRoutes } from './platform/http/health';
 
@@ -14,9 +15,11 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   accountsRoutes,
   catalogueRoutes,
   alertsRoutes,
+  pricesRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
 export type AccountsRoutes = typeof accountsRoutes;
 export type CatalogueRoutes = typeof catalogueRoutes;
 export type AlertsRoutes = typeof alertsRoutes;
+export type PricesRoutes = typeof pricesRoutes;

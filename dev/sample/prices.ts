@@ -1,0 +1,99 @@
+import type { Day } from '@tarazu/domain/days';
+import type { PriceFigures, PriceRow } from '@tarazu/domain/prices';
+import type { SampleContext, SampleStep } from './context';
+import type { Crop } from './markets';
+
+import { randomLcg, randomNormal } from 'd3-random';
+
+import { addDays, toDayNumber } from '@tarazu/domain/days';
+import { finishPriceBatch, openPriceBatch, savePrices } from '@tarazu/server/features/prices';
+import { CROPS, MANDIS } from './markets';
+
+const DAYS = 730;
+const SUNDAY = 0;
+const REPORT_CHANCE = 0.88;
+
+const random = randomLcg(0.42);
+const noise = randomNormal.source(random)();
+
+/** 1 at harvest, −1 half a year later. */
+function seasonOn(date: Day, { harvestMonth }: Crop): number {
+  return Math.cos(2 * Math.PI * (toDayNumber(date) / 365.25 - (harvestMonth - 0.5) / 12));
+}
+
+/** A random walk that is drawn back to zero. */
+function wander(step: number, pull: number): () => number {
+  let value = 0;
+  return () => (value = value * (1 - pull) + step * noise());
+}
+
+function quoteAround(rupees: number, season: number): PriceFigures {
+  const toFiveRupees = (price: number): number => Math.round(price / 5) * 500;
+  return {
+    minPrice: toFiveRupees(rupees * (0.97 - 0.04 * random())),
+    modalPrice: toFiveRupees(rupees),
+    maxPrice: toFiveRupees(rupees * (1.015 + 0.025 * random())),
+    arrivalsTonnes: Math.round(60 * Math.exp(0.9 * season + 0.3 * noise())),
+  };
+}
+
+function rowsOf(commodityId: string, crop: Crop, mandiIds: Map<string, string>, today: Day): PriceRow[] {
+  const trend = wander(crop.swing / 10, 0.015);
+  const days = Array.from({ length: DAYS }, (_, index) => {
+    const date = addDays(today, index + 1 - DAYS);
+    const season = seasonOn(date, crop);
+    return { date, season, rupees: crop.usualPrice * Math.exp(trend() - crop.swing * season) };
+  });
+  const reportsOn = (date: Day): boolean =>
+    date === today || (new Date(date).getUTCDay() !== SUNDAY && random() < REPORT_CHANCE);
+
+  return Object.entries(crop.varieties).flatMap(([variety, { premium = 1, mandis }]) =>
+    mandis.flatMap((name) => {
+      const series = { commodityId, mandiId: mandiIds.get(name) ?? '', variety, grade: '' };
+      const basis = premium * (1 + 0.015 * noise());
+      const local = wander(0.005, 0.25);
+      return days
+        .filter(({ date }) => reportsOn(date))
+        .map(({ date, season, rupees }) => ({
+          ...series,
+          date,
+          ...quoteAround(rupees * basis * (1 + local()), season),
+        }));
+    }),
+  );
+}
+
+async function addMandis({ users }: SampleContext): Promise<Map<string, string>> {
+  const ids = new Map<string, string>();
+  for (const [name, [state, district, nameHi]] of Object.entries(MANDIS)) {
+    ids.set(name, (await users.admin.post('/mandis', { name, nameHi, state, district })).id);
+  }
+  return ids;
+}
+
+export const samplePrices: SampleStep = async (context) => {
+  const { server, users, today } = context;
+  const mandiIds = await addMandis(context);
+  const commodityIds = new Map<string, string>();
+
+  const batchId = await openPriceBatch(server.platform, users.analyst.id);
+  for (const [name, crop] of Object.entries(CROPS)) {
+    const commodityId: string = (await users.admin.get(`/commodities?q=${name}`)).items[0].id;
+    commodityIds.set(name, commodityId);
+    await savePrices(server.platform, batchId, rowsOf(commodityId, crop, mandiIds, today));
+    if (crop.supportPrice) {
+      const season = { season: 'Sample season', effectiveFrom: addDays(today, -90), price: crop.supportPrice };
+      await users.analyst.post('/support-prices', { commodityId, ...season });
+    }
+  }
+  await finishPriceBatch(server.platform, batchId);
+
+  for (const [user, mandi] of [
+    [users.trader, 'Indore'],
+    [users.farmer, 'Dewas'],
+  ] as const) {
+    const at = (commodity: string) => ({ commodityId: commodityIds.get(commodity), mandiId: mandiIds.get(mandi) });
+    for (const commodity of ['Soybean', 'Chana']) await user.post('/price-pins', at(commodity));
+    await user.post('/price-alerts', { ...at('Soybean'), direction: 'above', threshold: 4800 });
+  }
+};

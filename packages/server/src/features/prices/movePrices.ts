@@ -1,0 +1,40 @@
+import type { Transaction } from '../../platform/db';
+import type { MergedField } from './write/movePoints';
+
+import { and, eq, notInArray, sql } from 'drizzle-orm';
+
+import { priceAlerts, pricePins, supportPrices } from '../../schema/prices';
+import { movePoints } from './write/movePoints';
+
+async function moveSupportPrices(tx: Transaction, fromId: string, intoId: string): Promise<void> {
+  const isMoved = eq(supportPrices.commodityId, fromId);
+  const keptStarts = tx
+    .select({ day: supportPrices.effectiveFrom })
+    .from(supportPrices)
+    .where(eq(supportPrices.commodityId, intoId));
+  await tx
+    .update(supportPrices)
+    .set({ commodityId: intoId })
+    .where(and(isMoved, notInArray(supportPrices.effectiveFrom, keptStarts)));
+  await tx.delete(supportPrices).where(isMoved);
+}
+
+/** For a merge: moves prices, pins, alerts and support prices from one mandi or commodity to another. */
+export async function movePrices(tx: Transaction, field: MergedField, fromId: string, intoId: string): Promise<void> {
+  await movePoints(tx, field, fromId, intoId);
+  if (field === 'commodityId') await moveSupportPrices(tx, fromId, intoId);
+
+  for (const table of [pricePins, priceAlerts]) {
+    const moved = await tx
+      .update(table)
+      .set({ [field]: intoId })
+      .where(eq(table[field], fromId))
+      .returning({ id: table.id });
+    // Someone who followed both is left following one.
+    await tx.execute(sql`
+      delete from ${table} moved using ${table} kept
+      where moved.id = any(${sql.param(moved.map(({ id }) => id))}) and kept.id <> moved.id
+        and kept.user_id = moved.user_id
+        and to_jsonb(kept) @> to_jsonb(moved) - 'id' - 'created_at' - 'reached'`);
+  }
+}

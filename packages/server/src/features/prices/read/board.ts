@@ -1,0 +1,147 @@
+import type { Platform } from '../../../platform';
+import type { Database } from '../../../platform/db';
+import type { Series } from './series';
+
+import { sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+
+import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
+import { perPlatform } from '../../../platform';
+import { onlyRow } from '../../../platform/db';
+import { commodities, mandis } from '../../../schema/catalogue';
+import { dataVersions } from '../../../schema/platform';
+import { priceVersions } from '../../../schema/prices';
+import { readSeries } from './series';
+
+export type CommodityRow = typeof commodities.$inferSelect;
+export type MandiRow = typeof mandis.$inferSelect;
+
+export interface Catalogue {
+  version: number;
+  commodities: Map<string, CommodityRow>;
+  mandis: Map<string, MandiRow>;
+}
+
+export interface ListedSeries extends Series {
+  commodity: CommodityRow;
+  mandi: MandiRow;
+}
+
+/** One commodity's series. Each list is newest first, and then in `compareNames` order. */
+export interface Sheet {
+  commodity: CommodityRow;
+  version: number;
+  series: ListedSeries[];
+  byState: Map<string, ListedSeries[]>;
+  byMandi: Map<string, ListedSeries[]>;
+}
+
+/**
+ * Every series with its latest price and its names, as of one version of the price data. Each process keeps one. It
+ * grows with the number of series, some tens of thousands for all India, and not with the years of history.
+ */
+export interface Board {
+  version: number;
+  catalogue: Catalogue;
+  /** In `compareNames` order. */
+  sheets: Map<string, Sheet>;
+}
+
+function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+function compareCommodities(a: CommodityRow, b: CommodityRow): number {
+  const byCategory = COMMODITY_CATEGORIES.indexOf(a.category) - COMMODITY_CATEGORIES.indexOf(b.category);
+  return byCategory || compareText(a.name, b.name);
+}
+
+/** The order of prices within a day. */
+export function compareNames(a: ListedSeries, b: ListedSeries): number {
+  if (a.commodityId !== b.commodityId) return compareCommodities(a.commodity, b.commodity);
+  return (
+    compareText(a.mandi.name, b.mandi.name) ||
+    compareText(a.mandiId, b.mandiId) ||
+    compareText(a.varietyKey, b.varietyKey)
+  );
+}
+
+function toSheet(commodity: CommodityRow, version: number, stored: Series[], catalogue: Catalogue): Sheet {
+  const series = stored
+    .flatMap((one) => {
+      // Missing only if it was merged away since its series were read, in which case a newer version follows.
+      const mandi = catalogue.mandis.get(one.mandiId);
+      return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi })] : [];
+    })
+    .sort((a, b) => compareText(b.latestDate, a.latestDate) || compareNames(a, b));
+  const groupedBy = (keyOf: (one: ListedSeries) => string): Map<string, ListedSeries[]> =>
+    new Map(Object.entries(groupBy(series, keyOf)));
+  return {
+    commodity,
+    version,
+    series,
+    byState: groupedBy((one) => one.mandi.state),
+    byMandi: groupedBy((one) => one.mandiId),
+  };
+}
+
+async function readCatalogue(db: Database, version: number): Promise<Catalogue> {
+  const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> => new Map(rows.map((row) => [row.id, row]));
+  return {
+    version,
+    commodities: byId(await db.select().from(commodities)),
+    mandis: byId(await db.select().from(mandis)),
+  };
+}
+
+/** The versions are read first, so nothing on a board is older than its version says. */
+async function refreshBoard(db: Database, previous: Board | undefined): Promise<Board> {
+  const { rows } = await db.execute<Record<'named' | 'byCommodity', Record<string, number> | null>>(sql`
+    select (select json_object_agg(name, version) from ${dataVersions}) as named,
+           (select json_object_agg(commodity_id, version) from ${priceVersions}) as "byCommodity"`);
+  const { named, byCommodity } = onlyRow(rows);
+  const catalogueVersion = named?.catalogue ?? 0;
+  const kept = previous?.catalogue.version === catalogueVersion ? previous : undefined;
+  const versions = Object.entries(byCommodity ?? {});
+  const staleIds = versions.filter(([id, version]) => kept?.sheets.get(id)?.version !== version).map(([id]) => id);
+  const fresh = await readSeries(db, staleIds);
+
+  const isKnown = ({ commodityId, mandiId }: Series): unknown =>
+    kept?.catalogue.commodities.has(commodityId) && kept.catalogue.mandis.has(mandiId);
+  const hasAllNames = kept && [...fresh.values()].every((series) => series.every(isKnown));
+  const catalogue = hasAllNames ? kept.catalogue : await readCatalogue(db, catalogueVersion);
+
+  const sheets = versions
+    .flatMap(([id, version]) => {
+      const commodity = catalogue.commodities.get(id);
+      const series = fresh.get(id);
+      return (series ? commodity && toSheet(commodity, version, series, catalogue) : kept?.sheets.get(id)) ?? [];
+    })
+    .sort((a, b) => compareCommodities(a.commodity, b.commodity));
+  return {
+    version: named?.prices ?? 0,
+    catalogue,
+    sheets: new Map(sheets.map((sheet) => [sheet.commodity.id, sheet])),
+  };
+}
+
+const keeperOf = perPlatform((): { board?: Board; refreshing?: Promise<Board> } => ({}));
+
+/** A board no older than that version. Requests that find it stale share one refresh, of the changed commodities only. */
+export async function boardAt(platform: Platform, version: number): Promise<Board> {
+  const keeper = keeperOf(platform);
+  if (keeper.board && keeper.board.version >= version) return keeper.board;
+  // A refresh that is already under way may have read the versions before this one was written.
+  const underWay = await keeper.refreshing;
+  if (underWay && underWay.version >= version) return underWay;
+  keeper.refreshing ??= refreshBoard(platform.db, keeper.board)
+    .then((board) => (keeper.board = board))
+    .finally(() => (keeper.refreshing = undefined));
+  return keeper.refreshing;
+}
+
+/** Changes whenever anything about this commodity may have, or, with none named, anything at all. */
+export function stampOf(board: Board, commodityId: string | undefined): number {
+  const sheet = commodityId === undefined ? undefined : board.sheets.get(commodityId);
+  return sheet ? Math.max(sheet.version, board.catalogue.version) : board.version;
+}

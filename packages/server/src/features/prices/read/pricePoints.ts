@@ -1,0 +1,99 @@
+import type { Day } from '@tarazu/domain/days';
+import type { Page } from '@tarazu/domain/input';
+import type { Paise } from '@tarazu/domain/money';
+import type { DaySpan, PricePoint, PricesQuery } from '@tarazu/domain/prices';
+import type { Database } from '../../../platform/db';
+import type { Point } from '../write/points';
+import type { Board, ListedSeries } from './board';
+import type { ListPosition } from './listing';
+
+import { sql } from 'drizzle-orm';
+
+import { addDays } from '@tarazu/domain/days';
+import { spanEndingOn } from '@tarazu/domain/prices';
+import { toPage } from '../../../platform/http';
+import { priceBatches, pricePoints } from '../../../schema/prices';
+import { quotesOf } from '../write/points';
+import { compareNames } from './board';
+import { cursorKey, figuresInRupees, filterSeries, readPosition, toListedPrice } from './listing';
+import { lastPricedDay, latestDateOf } from './series';
+
+/** Few series report daily, so the first look back is this much longer than daily reports would need. */
+const SLACK = 2;
+
+type FoundPoint = Omit<Point, 'seriesId' | 'batchId'> &
+  Pick<PricePoint, 'enteredBy' | 'entryId'> & { previousModalPrice: Paise | null; place: number };
+
+interface Listed {
+  series: ListedSeries;
+  point: FoundPoint;
+}
+
+async function readSpan(
+  db: Database,
+  inOrder: ListedSeries[],
+  span: DaySpan,
+  count: number,
+  after?: ListPosition,
+): Promise<Listed[]> {
+  const reporting = inOrder.filter(({ latestDate }) => latestDate >= span.from);
+  const passed = after?.date === span.to ? reporting.filter(after.hasPassed).length : 0;
+  // For a single day the series' order is the whole order, so the scan stops as soon as the page is full.
+  const order = span.from === span.to ? sql`place` : sql`date desc, place`;
+  const { rows } = await db.execute<FoundPoint>(sql`
+    select place::int, date, min_price::float as "minPrice", modal_price::float as "modalPrice",
+      max_price::float as "maxPrice", arrivals_tonnes::float as "arrivalsTonnes", grade, quotes,
+      entered_by as "enteredBy", case source when 'entry' then batch_id end as "entryId",
+      (select modal_price::float from ${pricePoints} where series_id = page.series_id and date < page.date
+       order by date desc limit 1) as "previousModalPrice"
+    from (
+      select place, point.*
+      from unnest(${`{${reporting.map(({ id }) => id).join()}}`}::int[]) with ordinality as listed(id, place),
+        lateral (
+          select * from ${pricePoints} where series_id = listed.id and date between ${span.from} and ${span.to}
+          order by date desc limit ${count + 1}) as point
+      where date < ${span.to} or place > ${passed}
+      order by ${order} limit ${count}
+    ) as page, lateral (select * from ${priceBatches} where id = batch_id limit 1) as batch
+    order by date desc, place`);
+  return rows.flatMap((point) => {
+    const series = reporting[point.place - 1];
+    return series ? [{ series, point }] : [];
+  });
+}
+
+function toPricePoint({ series, point }: Listed): PricePoint {
+  const graded = point.quotes || point.grade ? quotesOf(point) : [];
+  return Object.assign(toListedPrice(series, point.date, point), {
+    grades: graded.map((quote) => ({ grade: quote.grade, ...figuresInRupees(quote) })),
+    enteredBy: point.enteredBy,
+    entryId: point.entryId,
+  });
+}
+
+function earliest(...days: (Day | undefined)[]): Day | undefined {
+  return days.sort()[0];
+}
+
+/** Newest first. Looks back over ever longer spans until the page is full, so its cost follows the page, not the table. */
+export async function listPricePoints(db: Database, board: Board, query: PricesQuery): Promise<Page<PricePoint>> {
+  const { from = '', limit } = query;
+  const after = readPosition(board, query.cursor);
+  const series = filterSeries(board, query).flatMap((list) =>
+    list.filter(({ latestDate }) => latestDate >= from).sort(compareNames),
+  );
+  const latest = latestDateOf(series);
+  const found: Listed[] = [];
+
+  let to = latest && earliest(latest, query.to, after?.date);
+  for (let days = Math.ceil((SLACK * (limit + 1)) / series.length); to && to >= from; days *= 2) {
+    const span = spanEndingOn(to, days);
+    if (span.from < from) span.from = from;
+    for (const listed of await readSpan(db, series, span, limit + 1 - found.length, after)) found.push(listed);
+    if (found.length > limit || span.from === from) break;
+    to = await lastPricedDay(db, series, addDays(span.from, -1));
+  }
+
+  const { items, nextCursor } = toPage(found, limit, (last) => cursorKey(last.series, last.point.date));
+  return { items: items.map(toPricePoint), nextCursor };
+}

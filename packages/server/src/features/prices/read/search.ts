@@ -1,0 +1,60 @@
+import type { Catalogue, ListedSeries } from './board';
+
+import { groupBy, memoize } from 'es-toolkit';
+
+import { allNames } from '@tarazu/domain/catalogue';
+import { districtName } from '@tarazu/domain/districts';
+import { labelKey } from '@tarazu/domain/prices';
+import { createSearch } from '@tarazu/domain/search';
+
+const MIN_VARIETY_LETTERS = 3;
+const MAX_WORDS = 5;
+
+interface Findable {
+  field: 'commodityId' | 'mandiId';
+  ids: string[];
+  names: (string | null)[];
+}
+
+type Search = (text: string) => Findable[];
+type SeriesTest = (series: ListedSeries) => boolean;
+
+const searches = new WeakMap<Catalogue, (scope: 'all' | 'places') => Search>();
+
+function prepareSearch({ commodities, mandis }: Catalogue, scope: 'all' | 'places'): Search {
+  const findables: Findable[] = [];
+  for (const commodity of scope === 'all' ? commodities.values() : []) {
+    findables.push({ field: 'commodityId', ids: [commodity.id], names: allNames(commodity) });
+  }
+  for (const mandi of mandis.values()) findables.push({ field: 'mandiId', ids: [mandi.id], names: allNames(mandi) });
+  for (const [district, inside] of Object.entries(groupBy([...mandis.values()], (mandi) => mandi.district))) {
+    findables.push({
+      field: 'mandiId',
+      ids: inside.map(({ id }) => id),
+      names: [district, districtName(district, 'hi')],
+    });
+  }
+  return createSearch(findables, ({ names }) => names);
+}
+
+/** A word is a commodity or a place, whichever it fits best, so that "gram" does not bring in Gurugram. */
+function testFor(text: string, found: Findable[]): SeriesTest {
+  const field = found[0]?.field ?? 'mandiId';
+  const ids = new Set(found.flatMap((findable) => (findable.field === field ? findable.ids : [])));
+  const variety = labelKey(text);
+  return (series) =>
+    ids.has(series[field]) || (variety.length >= MIN_VARIETY_LETTERS && series.varietyKey.startsWith(variety));
+}
+
+/** Reads the text as one name if it is one, else as words that must all fit: "indore soyabean". */
+export function searchTest(catalogue: Catalogue, text: string, scope: 'all' | 'places'): SeriesTest {
+  const prepared = searches.get(catalogue) ?? memoize((wanted: typeof scope) => prepareSearch(catalogue, wanted));
+  searches.set(catalogue, prepared);
+  const search = prepared(scope);
+
+  const found = search(text);
+  const fitsWhole = testFor(text, found);
+  if (found.length > 0) return fitsWhole;
+  const wordTests = text.split(/\s+/, MAX_WORDS).map((word) => testFor(word, search(word)));
+  return (series) => fitsWhole(series) || wordTests.every((fits) => fits(series));
+}

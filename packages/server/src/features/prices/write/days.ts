@@ -1,0 +1,102 @@
+import type { Day } from '@tarazu/domain/days';
+import type { DaySpan, Observation } from '@tarazu/domain/prices';
+import type { Transaction } from '../../../platform/db';
+import type { Series } from '../read/series';
+
+import { and, between, eq } from 'drizzle-orm';
+
+import { addDays, daysBetween } from '@tarazu/domain/days';
+import { LEVEL_DAYS, summariseDays } from '@tarazu/domain/prices';
+import { priceDays } from '../../../schema/prices';
+import { upsertAll } from '../bulkSql';
+import { latestObservation, readObservations, readSeries } from '../read/series';
+import { FIGURES } from './points';
+
+/** Bounds the points that are in memory at once when years of history change. */
+const MAX_SPAN_DAYS = 60;
+
+type DayRow = typeof priceDays.$inferSelect;
+
+export interface WrittenObservation extends Observation {
+  seriesId: number;
+}
+
+/** The runs of days whose spot or level can depend on a price on one of these days. */
+function affectedSpans(dates: Iterable<Day>): DaySpan[] {
+  const spans: DaySpan[] = [];
+  for (const date of [...new Set(dates)].sort()) {
+    const last = spans.at(-1);
+    const to = addDays(date, LEVEL_DAYS - 1);
+    if (!last || date > last.to) spans.push({ from: date, to });
+    else if (daysBetween(last.from, to) < MAX_SPAN_DAYS) last.to = to;
+    else spans.push({ from: addDays(last.to, 1), to });
+  }
+  return spans;
+}
+
+function toDayRows(commodityId: string, observations: Observation[], span: DaySpan): DayRow[] {
+  return summariseDays(observations, span).map(({ date, spot, level }) => ({
+    commodityId,
+    date,
+    level: level.price,
+    levelMandiCount: level.mandiCount,
+    minPrice: spot?.minPrice ?? null,
+    modalPrice: spot?.modalPrice ?? null,
+    maxPrice: spot?.maxPrice ?? null,
+    arrivalsTonnes: spot?.arrivalsTonnes ?? null,
+    mandiCount: spot?.mandiCount ?? 0,
+  }));
+}
+
+async function storeDays(tx: Transaction, rows: DayRow[]): Promise<void> {
+  const fields = ['level', 'levelMandiCount', 'mandiCount', ...FIGURES] as const;
+  if (rows.length > 0) await tx.execute(upsertAll(priceDays, ['commodityId', 'date'], fields, rows));
+}
+
+/**
+ * Brings the daily figures up to date after points were written. `before` has each commodity's series as they stood.
+ * Of a series that had nothing after a span's first day, only its last point and the new ones can count, and both are
+ * at hand. So the everyday case, a new day's prices, reads no points at all.
+ */
+export async function updateDays(
+  tx: Transaction,
+  before: Map<string, Series[]>,
+  writtenByCommodity: Map<string, WrittenObservation[]>,
+): Promise<void> {
+  const rows: DayRow[] = [];
+  for (const [commodityId, written] of writtenByCommodity) {
+    const series = before.get(commodityId) ?? [];
+    const latestDates = new Map(series.map(({ id, latestDate }) => [id, latestDate]));
+    const overwritten = new Set(
+      written.filter(({ seriesId, date }) => date === latestDates.get(seriesId)).map(({ seriesId }) => seriesId),
+    );
+
+    for (const span of affectedSpans(written.map(({ date }) => date))) {
+      const ahead = series.filter(({ latestDate }) => latestDate > span.from);
+      const aheadIds = new Set(ahead.map(({ id }) => id));
+      const observations = (await readObservations(tx, ahead, span)).concat(
+        series.filter(({ id }) => !aheadIds.has(id) && !overwritten.has(id)).map(latestObservation),
+        written.filter(({ seriesId }) => !aheadIds.has(seriesId)),
+      );
+      rows.push(...toDayRows(commodityId, observations, span));
+    }
+  }
+  await storeDays(tx, rows);
+}
+
+/** Works out the daily figures again from the stored points, after points on these days were removed or moved. */
+export async function rebuildDays(tx: Transaction, changes: { commodityId: string; date: Day }[]): Promise<void> {
+  const commodityIds = [...new Set(changes.map(({ commodityId }) => commodityId))];
+  const series = await readSeries(tx, commodityIds);
+  const rows: DayRow[] = [];
+  for (const commodityId of commodityIds) {
+    const dates = changes.filter((change) => change.commodityId === commodityId).map(({ date }) => date);
+    for (const span of affectedSpans(dates)) {
+      await tx
+        .delete(priceDays)
+        .where(and(eq(priceDays.commodityId, commodityId), between(priceDays.date, span.from, span.to)));
+      rows.push(...toDayRows(commodityId, await readObservations(tx, series.get(commodityId) ?? [], span), span));
+    }
+  }
+  await storeDays(tx, rows);
+}

@@ -1,0 +1,107 @@
+import type { Day } from '@tarazu/domain/days';
+import type { PriceRow } from '@tarazu/domain/prices';
+import type { Database, Transaction } from '../../../platform/db';
+import type { Series } from '../read/series';
+import type { Point } from './points';
+
+import { sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
+
+import { labelKey, tidyLabel } from '@tarazu/domain/prices';
+import { pricePoints, priceSeries } from '../../../schema/prices';
+import { insertAll, updateAll } from '../bulkSql';
+import { readSeries } from '../read/series';
+import { FIGURES } from './points';
+
+/** The rows of one series, by day, in the order given. */
+export interface SeriesRows {
+  first: PriceRow;
+  days: Map<Day, PriceRow[]>;
+  /** As it stood before these rows. */
+  stored?: Series;
+}
+
+const LATEST = ['latestDate', ...FIGURES, 'previousModalPrice'] as const;
+type Latest = Pick<Series, 'id' | (typeof LATEST)[number]>;
+
+/** Groups rows by series. Also gives every stored series of their commodities. */
+export async function matchSeries(
+  db: Database,
+  rows: readonly PriceRow[],
+): Promise<{ groups: SeriesRows[]; stored: Map<string, Series[]> }> {
+  const varietyKeyOf = memoize(labelKey);
+  const byCommodity = new Map<string, Map<string, SeriesRows>>();
+  const groups: SeriesRows[] = [];
+  for (const row of rows) {
+    let ofCommodity = byCommodity.get(row.commodityId);
+    if (!ofCommodity) byCommodity.set(row.commodityId, (ofCommodity = new Map()));
+    const key = row.mandiId + varietyKeyOf(row.variety);
+    let group = ofCommodity.get(key);
+    if (!group) {
+      ofCommodity.set(key, (group = { first: row, days: new Map(), stored: undefined }));
+      groups.push(group);
+    }
+    const sameDay = group.days.get(row.date);
+    if (sameDay) sameDay.push(row);
+    else group.days.set(row.date, [row]);
+  }
+
+  const stored = await readSeries(db, [...byCommodity.keys()]);
+  for (const [commodityId, ofCommodity] of byCommodity) {
+    for (const series of stored.get(commodityId) ?? []) {
+      const group = ofCommodity.get(series.mandiId + series.varietyKey);
+      if (group) group.stored = series;
+    }
+  }
+  return { groups, stored };
+}
+
+/** Returns each group with its series' id. A new series starts from its first row, until `recopyLatest` is called. */
+export async function createSeries(tx: Transaction, groups: SeriesRows[]): Promise<Map<SeriesRows, number>> {
+  if (groups.length === 0) return new Map();
+  const values = groups.map(({ first }) => ({
+    ...first,
+    variety: tidyLabel(first.variety),
+    varietyKey: labelKey(first.variety),
+    latestDate: first.date,
+  }));
+  const fields = ['commodityId', 'mandiId', 'variety', 'varietyKey', 'latestDate', ...FIGURES] as const;
+  const { rows } = await tx.execute<{ id: number; key: string }>(
+    sql`${insertAll(priceSeries, fields, values)} returning id, concat(commodity_id, mandi_id, variety_key) as key`,
+  );
+  const ids = new Map(rows.map(({ id, key }) => [key, id]));
+  return new Map(
+    groups.map((group) => {
+      const { commodityId, mandiId, variety } = group.first;
+      return [group, ids.get(commodityId + mandiId + labelKey(variety)) ?? NaN];
+    }),
+  );
+}
+
+/** A series' latest figures once it has gained this point, which is later than all that it had. */
+export function advanceLatest(series: Latest, point: Point): Latest {
+  const { date, minPrice, modalPrice, maxPrice, arrivalsTonnes } = point;
+  const previousModalPrice = series.modalPrice;
+  return { id: series.id, latestDate: date, minPrice, modalPrice, maxPrice, arrivalsTonnes, previousModalPrice };
+}
+
+export async function setLatest(tx: Transaction, series: Latest[]): Promise<void> {
+  if (series.length > 0) await tx.execute(updateAll(priceSeries, ['id'], LATEST, series));
+}
+
+/** Copies the latest figures afresh from the points, and removes any series that has none left. */
+export async function recopyLatest(tx: Transaction, seriesIds: number[]): Promise<void> {
+  if (seriesIds.length === 0) return;
+  const ids = sql.param(seriesIds);
+  await tx.execute(sql`
+    delete from ${priceSeries} s
+    where id = any(${ids}) and (select max(date) from ${pricePoints} where series_id = s.id) is null`);
+  await tx.execute(sql`
+    update ${priceSeries} s
+    set (latest_date, min_price, modal_price, max_price, arrivals_tonnes) = (
+          select date, min_price, modal_price, max_price, arrivals_tonnes
+          from ${pricePoints} where series_id = s.id order by date desc limit 1),
+        previous_modal_price = (
+          select modal_price from ${pricePoints} where series_id = s.id order by date desc offset 1 limit 1)
+    where id = any(${ids})`);
+}
