@@ -276,6 +276,122 @@ CREATE TABLE "support_prices" (
 	CONSTRAINT "support_prices_start" UNIQUE("commodity_id","effective_from")
 );
 --> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trade_id" uuid NOT NULL,
+	"from_party" text NOT NULL,
+	"from_user_id" uuid,
+	"to_user_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_stars" CHECK (stars between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "negotiations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trade_id" uuid NOT NULL,
+	"counterparty_id" uuid NOT NULL,
+	"org_id" uuid,
+	"on_behalf_of" text,
+	"status" text DEFAULT 'active' NOT NULL,
+	"ended_by" text,
+	"entry_count" integer DEFAULT 0 NOT NULL,
+	"latest_offer_position" integer,
+	"owner_unread" integer DEFAULT 0 NOT NULL,
+	"counterparty_unread" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"negotiation_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"from_party" text NOT NULL,
+	"price" bigint,
+	"quantity" numeric(15, 3),
+	"message" text NOT NULL,
+	"terms_version" integer NOT NULL,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "offers_terms_are_whole" CHECK ((price is null) = (quantity is null))
+);
+--> statement-breakpoint
+CREATE TABLE "trade_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trade_id" uuid NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"file_key" text NOT NULL,
+	"file_name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"idempotency_key" text,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trades" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"former_owner_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"org_id" uuid,
+	"on_behalf_of" text,
+	"side" text NOT NULL,
+	"commodity_id" uuid NOT NULL,
+	"variety" text,
+	"moisture_pct" numeric(5, 2),
+	"foreign_matter_pct" numeric(5, 2),
+	"grade" text,
+	"specs_note" text,
+	"quantity" numeric(15, 3) NOT NULL,
+	"unit" text NOT NULL,
+	"price_per_unit" bigint NOT NULL,
+	"delivery_terms" text NOT NULL,
+	"state" text NOT NULL,
+	"district" text NOT NULL,
+	"payment_terms" text NOT NULL,
+	"valid_until" date NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"terms_version" integer DEFAULT 1 NOT NULL,
+	"previous_price" bigint,
+	"price_changed_at" timestamp (3) with time zone,
+	"status_changed_at" timestamp (3) with time zone,
+	"expiry_warned_for" date,
+	"agreed_price" bigint,
+	"agreed_quantity" numeric(15, 3),
+	"agreed_at" timestamp (3) with time zone,
+	"counterparty_id" uuid,
+	"counterparty_org_id" uuid,
+	"owner_delivered_at" timestamp (3) with time zone,
+	"counterparty_delivered_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"cancel_requested_by" text,
+	"cancelled_at" timestamp (3) with time zone,
+	"struck_at" timestamp (3) with time zone,
+	"standard_quantity" numeric(18, 5) GENERATED ALWAYS AS (quantity * case unit when 'kg' then 0.01 when 'quintal' then 1 when 'tonne' then 10 else 1 end) STORED NOT NULL,
+	"standard_price" bigint GENERATED ALWAYS AS (round(price_per_unit / case unit when 'kg' then 0.01 when 'quintal' then 1 when 'tonne' then 10 else 1 end)) STORED NOT NULL,
+	"agreed_standard_quantity" numeric(18, 5) GENERATED ALWAYS AS (agreed_quantity * case unit when 'kg' then 0.01 when 'quintal' then 1 when 'tonne' then 10 else 1 end) STORED,
+	"agreed_standard_price" bigint GENERATED ALWAYS AS (round(agreed_price / case unit when 'kg' then 0.01 when 'quintal' then 1 when 'tonne' then 10 else 1 end)) STORED,
+	"search_words" text[] DEFAULT '{}' NOT NULL,
+	"search_vector" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words || commodity_id::text)) STORED,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "trades_positive" CHECK (quantity > 0 and price_per_unit > 0),
+	CONSTRAINT "trades_deal_is_whole" CHECK (num_nonnulls(agreed_price, agreed_quantity, agreed_at, counterparty_id)
+        = case when status in ('agreed', 'completed') or cancelled_at is not null then 4 else 0 end)
+);
+--> statement-breakpoint
+CREATE TABLE "watch_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"trade_id" uuid NOT NULL,
+	"last_seen_price" bigint NOT NULL,
+	"expiry_warned_for" date,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -304,6 +420,20 @@ ALTER TABLE "price_points" ADD CONSTRAINT "price_points_series_id_price_series_i
 ALTER TABLE "price_series" ADD CONSTRAINT "price_series_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_series" ADD CONSTRAINT "price_series_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_prices" ADD CONSTRAINT "support_prices_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_trade_id_trades_id_fk" FOREIGN KEY ("trade_id") REFERENCES "public"."trades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "negotiations" ADD CONSTRAINT "negotiations_trade_id_trades_id_fk" FOREIGN KEY ("trade_id") REFERENCES "public"."trades"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "negotiations" ADD CONSTRAINT "negotiations_counterparty_id_users_id_fk" FOREIGN KEY ("counterparty_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_negotiation_id_negotiations_id_fk" FOREIGN KEY ("negotiation_id") REFERENCES "public"."negotiations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trade_documents" ADD CONSTRAINT "trade_documents_trade_id_trades_id_fk" FOREIGN KEY ("trade_id") REFERENCES "public"."trades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trade_documents" ADD CONSTRAINT "trade_documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_counterparty_id_users_id_fk" FOREIGN KEY ("counterparty_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_trade_id_trades_id_fk" FOREIGN KEY ("trade_id") REFERENCES "public"."trades"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_newest" ON "users" USING btree ("created_at","id");--> statement-breakpoint
@@ -329,4 +459,37 @@ CREATE INDEX "price_batches_author" ON "price_batches" USING btree ("entered_by"
 CREATE INDEX "price_pins_user" ON "price_pins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "price_points_batch" ON "price_points" USING btree ("batch_id");--> statement-breakpoint
 CREATE INDEX "price_revisions_batch" ON "price_revisions" USING btree ("batch_id");--> statement-breakpoint
-CREATE INDEX "price_series_mandi" ON "price_series" USING btree ("mandi_id");
+CREATE INDEX "price_series_mandi" ON "price_series" USING btree ("mandi_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ratings_once_a_side" ON "ratings" USING btree ("trade_id","from_party");--> statement-breakpoint
+CREATE INDEX "ratings_received" ON "ratings" USING btree ("to_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "ratings_given" ON "ratings" USING btree ("from_user_id");--> statement-breakpoint
+CREATE INDEX "negotiations_trade" ON "negotiations" USING btree ("trade_id");--> statement-breakpoint
+CREATE INDEX "negotiations_counterparty" ON "negotiations" USING btree ("counterparty_id","status");--> statement-breakpoint
+CREATE INDEX "negotiations_org_newest" ON "negotiations" USING btree ("org_id","created_at","id") WHERE "negotiations"."org_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "negotiations_one_active" ON "negotiations" USING btree ("trade_id","counterparty_id") WHERE status = 'active';--> statement-breakpoint
+CREATE UNIQUE INDEX "negotiations_one_accepted" ON "negotiations" USING btree ("trade_id") WHERE status = 'accepted';--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_position" ON "offers" USING btree ("negotiation_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_idempotency" ON "offers" USING btree ("from_user_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "trade_documents_trade" ON "trade_documents" USING btree ("trade_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "trade_documents_file" ON "trade_documents" USING btree ("file_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "trade_documents_idempotency" ON "trade_documents" USING btree ("uploaded_by","idempotency_key");--> statement-breakpoint
+CREATE INDEX "trades_market_newest" ON "trades" USING btree ("created_at","id") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_market_price" ON "trades" USING btree ("standard_price","id") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_market_litre_price" ON "trades" USING btree ("standard_price","id") WHERE "trades"."status" in ('open', 'negotiating') and "trades"."unit" = 'litre';--> statement-breakpoint
+CREATE INDEX "trades_market_quantity" ON "trades" USING btree ("standard_quantity") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_market_commodity" ON "trades" USING btree ("commodity_id","created_at","id") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_market_commodity_price" ON "trades" USING btree ("commodity_id","standard_price","id") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_market_state" ON "trades" USING btree ("state","created_at","id") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_market_district" ON "trades" USING btree ("state","district","created_at","id") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_market_search" ON "trades" USING gin ("search_vector") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_expiry" ON "trades" USING btree ("valid_until") WHERE "trades"."status" in ('open', 'negotiating');--> statement-breakpoint
+CREATE INDEX "trades_deals" ON "trades" USING btree ("commodity_id","agreed_at") WHERE "trades"."status" in ('agreed', 'completed');--> statement-breakpoint
+CREATE INDEX "trades_owner" ON "trades" USING btree ("owner_id","status");--> statement-breakpoint
+CREATE INDEX "trades_counterparty" ON "trades" USING btree ("counterparty_id","status");--> statement-breakpoint
+CREATE INDEX "trades_org_newest" ON "trades" USING btree ("org_id","created_at","id") WHERE "trades"."org_id" is not null;--> statement-breakpoint
+CREATE INDEX "trades_org_status" ON "trades" USING btree ("org_id","status") WHERE "trades"."org_id" is not null;--> statement-breakpoint
+CREATE INDEX "trades_org_deals" ON "trades" USING btree ("org_id","agreed_at") WHERE "trades"."org_id" is not null;--> statement-breakpoint
+CREATE INDEX "trades_counterparty_org_deals" ON "trades" USING btree ("counterparty_org_id","agreed_at") WHERE "trades"."counterparty_org_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "trades_idempotency" ON "trades" USING btree ("owner_id","idempotency_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "watch_items_once" ON "watch_items" USING btree ("user_id","trade_id");--> statement-breakpoint
+CREATE INDEX "watch_items_trade" ON "watch_items" USING btree ("trade_id");

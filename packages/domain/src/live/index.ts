@@ -1,4 +1,5 @@
 import type { AlertEvent } from '../alerts';
+import type { TradeEvent } from '../trades';
 
 export interface SubscriptionEvent {
   type: 'subscribed' | 'subscribe.refused';
@@ -8,6 +9,7 @@ export interface SubscriptionEvent {
 interface EventsBySubject {
   alerts: AlertEvent;
   subscription: SubscriptionEvent;
+  trades: TradeEvent;
 }
 
 /** What the server sends over the socket. */

@@ -1,0 +1,13 @@
+import type { Offer } from './records';
+import type { TradeStatus } from './vocabulary';
+
+interface TradeNews {
+  tradeId: string;
+  status: TradeStatus;
+  pricePerUnit: number;
+}
+
+export type TradeEvent =
+  | { type: 'offer.created'; tradeId: string; negotiationId: string; offer: Offer }
+  | ({ type: 'trade.updated' } & TradeNews)
+  | ({ type: 'watch.changed' } & TradeNews);

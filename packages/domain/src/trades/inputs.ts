@@ -1,0 +1,104 @@
+import * as z from 'zod';
+
+import {
+  dayField,
+  hasAtMostDecimals,
+  idField,
+  MAX_NAME_LENGTH,
+  MAX_PRICE_RUPEES,
+  MAX_QUANTITY,
+  noteField,
+  pageQuerySchema,
+  priceField,
+  quantityField,
+  textField,
+} from '../input';
+import { rule } from '../messages';
+import { districtField, stateField } from '../places';
+import { UNITS } from '../units';
+import { DELIVERY_TERMS, MARKET_SORTS, TRADE_SIDES } from './vocabulary';
+
+export const MAX_STARS = 5;
+
+const percentField = z
+  .number()
+  .min(0, rule('percent_out_of_range'))
+  .max(100, rule('percent_out_of_range'))
+  .refine((value) => hasAtMostDecimals(value, 2), rule('too_many_decimals', { places: 2 }));
+
+const shortTextField = textField(MAX_NAME_LENGTH);
+
+/** Only side, commodity, quantity and price are needed. In an edit, null or empty text clears a field. */
+export const tradeInputSchema = z.object({
+  side: z.enum(TRADE_SIDES),
+  commodityId: idField,
+  quantity: quantityField,
+  pricePerUnit: priceField,
+  unit: z.enum(UNITS).optional(),
+  variety: shortTextField.nullish(),
+  moisturePct: percentField.nullish(),
+  foreignMatterPct: percentField.nullish(),
+  grade: shortTextField.nullish(),
+  specsNote: noteField.nullish(),
+  deliveryTerms: z.enum(DELIVERY_TERMS).optional(),
+  state: stateField.optional(),
+  district: districtField.optional(),
+  paymentTerms: shortTextField.nullish(),
+  validUntil: dayField.optional(),
+  onBehalfOf: shortTextField.nullish(),
+});
+export type TradeInput = z.infer<typeof tradeInputSchema>;
+
+export const tradeEditSchema = tradeInputSchema.partial();
+export type TradeEdit = z.infer<typeof tradeEditSchema>;
+
+export const offerInputSchema = z
+  .object({
+    price: priceField.nullish(),
+    quantity: quantityField.nullish(),
+    message: noteField.nullish(),
+    /** The owner has many threads and must name one. Anyone else continues their own, or starts one. */
+    negotiationId: idField.nullish(),
+    onBehalfOf: shortTextField.nullish(),
+    /** The version of the trade that the bidder has read. An offer on terms edited since then is refused. */
+    termsVersion: z.int32().optional(),
+  })
+  .refine(({ price, quantity, message }) => price != null || quantity != null || Boolean(message), {
+    ...rule('offer_empty'),
+    path: ['price'],
+  });
+export type OfferInput = z.infer<typeof offerInputSchema>;
+
+export const ratingInputSchema = z.object({
+  tradeId: idField,
+  stars: z.number(rule('stars_invalid')).int(rule('stars_invalid')).min(1).max(MAX_STARS),
+  comment: noteField.nullish(),
+});
+export type RatingInput = z.infer<typeof ratingInputSchema>;
+
+const rangeEnd = z.coerce.number<number | string>().min(0);
+
+export const marketQuerySchema = pageQuerySchema.extend({
+  side: z.enum(TRADE_SIDES).optional(),
+  q: shortTextField.optional(),
+  commodityId: idField.optional(),
+  ownerId: idField.optional(),
+  state: stateField.optional(),
+  district: districtField.optional(),
+  minQuantity: rangeEnd.max(MAX_QUANTITY).optional(),
+  maxQuantity: rangeEnd.max(MAX_QUANTITY).optional(),
+  minPrice: rangeEnd.max(MAX_PRICE_RUPEES).optional(),
+  maxPrice: rangeEnd.max(MAX_PRICE_RUPEES).optional(),
+  unit: z
+    .enum(UNITS)
+    .optional()
+    .describe("The unit of both ranges: quintals by default, or a litre commodity's litres."),
+  sort: z.enum(MARKET_SORTS).default('newest'),
+});
+export type MarketQuery = z.infer<typeof marketQuerySchema>;
+
+export const DEAL_STAGES = ['current', 'past'] as const;
+export type DealStage = (typeof DEAL_STAGES)[number];
+
+export const myDealsQuerySchema = pageQuerySchema.extend({ stage: z.enum(DEAL_STAGES).default('current') });
+export type MyDealsQuery = z.infer<typeof myDealsQuerySchema>;

@@ -1,0 +1,70 @@
+import type { Paise } from '../money';
+import type { Negotiation, Offer, PricedOffer } from './records';
+import type { NegotiationStatus, Party, TradeStatus } from './vocabulary';
+
+import Big from 'big.js';
+
+import { Refusal } from '../messages';
+import { isDeal, isLive, otherParty } from './vocabulary';
+
+export const MAX_ENTRIES_PER_NEGOTIATION = 500;
+export const MAX_ACTIVE_NEGOTIATIONS = 200;
+
+export interface OfferTerms {
+  price: Paise;
+  quantity: number;
+}
+
+/** An offer takes what it leaves out from the previous offer, else from the trade. Null means it is only a message. */
+export function completeOfferTerms(
+  given: { price: Paise | null; quantity: number | null },
+  previous: { price: Paise | null; quantity: number | null } | null,
+  trade: { pricePerUnit: Paise; quantity: number },
+): OfferTerms | null {
+  if (given.price === null && given.quantity === null) return null;
+
+  const quantity = given.quantity ?? previous?.quantity ?? trade.quantity;
+  if (quantity > trade.quantity) {
+    throw new Refusal('invalid', 'offer_exceeds_trade', { field: 'quantity', params: { limit: trade.quantity } });
+  }
+  return { price: given.price ?? previous?.price ?? trade.pricePerUnit, quantity };
+}
+
+export function assertActive({ status }: { status: NegotiationStatus }): void {
+  if (status !== 'active') throw new Refusal('conflict', 'negotiation_ended');
+}
+
+/** The terms that `party` agrees to by accepting this offer, if they may. */
+export function acceptedTerms(
+  party: Party,
+  offer: { position: number; fromParty: Party; price: Paise | null; quantity: number | null; termsVersion: number },
+  negotiation: { status: NegotiationStatus; latestOfferPosition: number | null },
+  trade: { termsVersion: number },
+): OfferTerms {
+  assertActive(negotiation);
+  const { price, quantity } = offer;
+  if (price === null || quantity === null) throw new Refusal('conflict', 'offer_is_message');
+  if (offer.position !== negotiation.latestOfferPosition) throw new Refusal('conflict', 'offer_replaced');
+  if (offer.fromParty === party) throw new Refusal('conflict', 'offer_is_own');
+  if (offer.termsVersion !== trade.termsVersion) throw new Refusal('conflict', 'offer_lapsed');
+  return { price, quantity };
+}
+
+/** What a deal for part of a trade leaves over to list again. */
+export function remainingQuantity(quantity: number, agreedQuantity: number): number {
+  return Big(quantity).minus(agreedQuantity).toNumber();
+}
+
+/** Whose move it is: the other side answers an offer, and its maker renews one that has lapsed. */
+export function awaitedParty({ status, latestOffer }: Pick<Negotiation, 'status' | 'latestOffer'>): Party | null {
+  if (status !== 'active' || !latestOffer) return null;
+  return latestOffer.lapsed ? latestOffer.fromParty : otherParty(latestOffer.fromParty);
+}
+
+export function takesMessages(negotiation: NegotiationStatus, trade: TradeStatus): boolean {
+  return (negotiation === 'active' && isLive(trade)) || (negotiation === 'accepted' && isDeal(trade));
+}
+
+export function hasTerms(entry: Offer): entry is PricedOffer {
+  return entry.price !== null && entry.quantity !== null;
+}

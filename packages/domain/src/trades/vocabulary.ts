@@ -1,0 +1,45 @@
+export const TRADE_SIDES = ['sell', 'buy'] as const;
+export type TradeSide = (typeof TRADE_SIDES)[number];
+
+export const TRADE_STATUSES = ['open', 'negotiating', 'agreed', 'completed', 'closed', 'expired'] as const;
+export type TradeStatus = (typeof TRADE_STATUSES)[number];
+
+/** A live trade is listed in the market, can be edited and takes offers. */
+export const LIVE_STATUSES = ['open', 'negotiating'] as const satisfies TradeStatus[];
+/** A deal is a trade that two parties have agreed and not cancelled. */
+export const DEAL_STATUSES = ['agreed', 'completed'] as const satisfies TradeStatus[];
+
+export const DELIVERY_TERMS = ['ex_warehouse', 'delivered'] as const;
+export type DeliveryTerms = (typeof DELIVERY_TERMS)[number];
+
+export const NEGOTIATION_STATUSES = ['active', 'accepted', 'rejected', 'withdrawn'] as const;
+export type NegotiationStatus = (typeof NEGOTIATION_STATUSES)[number];
+
+/** A seat at the table, not a person: a leaving member's seat passes to their organisation's admin. */
+export const PARTIES = ['owner', 'counterparty'] as const;
+export type Party = (typeof PARTIES)[number];
+
+export const MARKET_SORTS = ['newest', 'price_low', 'price_high', 'nearest'] as const;
+export type MarketSort = (typeof MARKET_SORTS)[number];
+
+/** What a trade is waiting for one of its parties to do. */
+export const TURNS = ['answer_cancellation', 'answer_offer', 'offer_again', 'confirm_delivery', 'rate'] as const;
+export type Turn = (typeof TURNS)[number];
+
+export function otherParty(party: Party): Party {
+  return party === 'owner' ? 'counterparty' : 'owner';
+}
+
+/** Whether that party sells or buys in a trade posted with the given side. */
+export function sideOf(party: Party, postedSide: TradeSide): TradeSide {
+  if (party === 'owner') return postedSide;
+  return postedSide === 'sell' ? 'buy' : 'sell';
+}
+
+export function isLive(status: TradeStatus): boolean {
+  return status === 'open' || status === 'negotiating';
+}
+
+export function isDeal(status: TradeStatus): boolean {
+  return status === 'agreed' || status === 'completed';
+}
