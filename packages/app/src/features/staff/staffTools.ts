@@ -1,0 +1,23 @@
+import type { TextKey } from '../../i18n';
+import type { Destination } from '../../state';
+import type { IconName } from '../../ui';
+
+export interface StaffTool {
+  to: Destination;
+  icon: IconName;
+  title: TextKey;
+  /** One line on what it is for. */
+  hint: TextKey;
+}
+
+/** For analysts and admins. */
+export const PRICE_TOOLS: StaffTool[] = [];
+
+/** For analysts and admins, listed with the price tools. */
+export const IMPORT_TOOLS: StaffTool[] = [];
+
+/** For analysts and admins. */
+export const WRITING_TOOLS: StaffTool[] = [];
+
+/** For admins alone. */
+export const LIST_TOOLS: StaffTool[] = [];
