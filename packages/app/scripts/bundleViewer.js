@@ -1,0 +1,17 @@
+const path = require('node:path');
+const { buildSync } = require('esbuild');
+
+/** Bundles the document viewer with pdf.js. As a file of its own it costs the app nothing until a document is opened. */
+module.exports = function bundleViewer(outfile) {
+  buildSync({
+    entryPoints: [path.join(__dirname, '../src/platform/viewer/page/webViewEntry.ts')],
+    outfile,
+    bundle: true,
+    minify: true,
+    target: ['chrome100', 'safari15'],
+    resolveExtensions: ['.native.ts', '.ts', '.mjs', '.js'],
+    loader: { '.wasm': 'dataurl' },
+    // pdf.js reads import.meta only under Node.
+    logOverride: { 'empty-import-meta': 'silent' },
+  });
+};
