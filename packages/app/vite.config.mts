@@ -12,7 +12,11 @@ const offlineCopy = VitePWA({
     short_name: 'Tarazu',
     description: "Mandi prices, a marketplace and account books for India's farm trade.",
     theme_color: '#1f7a3f',
-    icons: [{ src: 'icon.svg', type: 'image/svg+xml', sizes: 'any' }],
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192' },
+      { src: 'icon-512.png', sizes: '512x512' },
+      { src: 'icon-maskable.png', sizes: '512x512', purpose: 'maskable' },
+    ],
   },
   workbox: {
     clientsClaim: true,

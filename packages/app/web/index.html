@@ -9,6 +9,7 @@
     <meta name="description" content="Mandi prices, a marketplace and account books for India's farm trade." />
     <title>Tarazu</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-apple.png" />
     <style>
       :root {
         color-scheme: light dark;

@@ -84,6 +84,12 @@ export const router = {
   back(): void {
     if (navigationRef.isReady() && navigationRef.canGoBack()) navigationRef.goBack();
   },
+  /** Whether the screen at that address is the one on top. */
+  isShowing(path: string): boolean {
+    const route = readPath?.(path);
+    const current = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+    return !!route && current?.name === route.name && isEqual(current.params, route.params);
+  },
 };
 
 export const $tabBadges = map<Partial<Record<TabName, number>>>({});

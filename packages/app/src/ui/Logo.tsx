@@ -1,24 +1,27 @@
 import type { ReactElement } from 'react';
 
-import { View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
 
-import { Icon } from './Icon';
-import { THEMES } from './theme';
+import { LOGO } from './logoShape';
 
 export function Logo({ size }: { size: number }): ReactElement {
-  const { accent, onFill } = THEMES.light.colors;
+  const { side, cornerRadius, ground, ink, lines, solids } = LOGO;
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: size / 4.5,
-        backgroundColor: accent,
-      }}
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox={`0 0 ${side} ${side}`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
     >
-      <Icon name="scale" size={size * 0.64} color={onFill} />
-    </View>
+      <Rect width={side} height={side} rx={cornerRadius} fill={ground} />
+      {lines.map(({ path, width }) => (
+        <Path key={path} d={path} fill="none" stroke={ink} strokeWidth={width} />
+      ))}
+      {solids.map(({ path, colour }) => (
+        <Path key={path} d={path} fill={colour} />
+      ))}
+    </Svg>
   );
 }

@@ -9,3 +9,14 @@ export function onForegroundChange(listener: (inForeground: boolean) => void): (
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
   return () => subscription.remove();
 }
+
+export function whenInForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    if (isInForeground()) return resolve();
+    const stop = onForegroundChange((inForeground) => {
+      if (!inForeground) return;
+      stop();
+      resolve();
+    });
+  });
+}

@@ -32,6 +32,18 @@ export function recheckConnection(): void {
   void NetInfo.refresh();
 }
 
+/** For work that starts after a long sleep, when `$online` may be out of date. */
+export function whenOnline(): Promise<void> {
+  return new Promise((resolve) => {
+    if ($online.get()) return resolve();
+    const stop = $online.listen(() => {
+      stop();
+      resolve();
+    });
+    recheckConnection();
+  });
+}
+
 if (Platform.OS === 'web') {
   // In Chromium netinfo listens only to `navigator.connection`, which can miss the link going down or up.
   window.addEventListener('online', recheckConnection);

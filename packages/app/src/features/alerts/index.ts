@@ -1,0 +1,3 @@
+export { AlertsButton } from './AlertsButton';
+export { NotificationsHint } from './NotificationsHint';
+export { askToNotify } from './permission';
