@@ -2,4 +2,4 @@ export type { Format } from './format';
 export type { TextKey, Translate } from './translate';
 
 export { createFormat, useFormat } from './format';
-export { loadLanguage, translate, useLanguage, useT } from './translate';
+export { loadLanguage, translate, translatorFor, useLanguage, useT } from './translate';

@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import '../platform/pluralRules/polyfill';
 
 import type { Language } from '@tarazu/domain/format';
 import type { Texts } from './en';
@@ -33,10 +33,16 @@ void i18next.use(initReactI18next).init({
   react: { useSuspense: false },
 });
 
+/** For text that leaves the app in a language of the user's choosing, such as a shared statement. */
+export async function translatorFor(language: Language): Promise<Translate> {
+  i18next.addResourceBundle(language, 'translation', (await LOADERS[language]()).texts);
+  return i18next.getFixedT(language) as Translate;
+}
+
 /** Resolves once the texts of `$language` are in use. Nothing can be translated before the first call has. */
 export async function loadLanguage(): Promise<void> {
   const language = $language.get();
-  i18next.addResourceBundle(language, 'translation', (await LOADERS[language]()).texts);
+  await translatorFor(language);
   if (language !== $language.get()) return loadLanguage();
   await i18next.changeLanguage(language);
 }

@@ -3,12 +3,12 @@ import type { FieldValues } from 'react-hook-form';
 import type { Segment } from '../controls/Segmented';
 import type { FieldProps } from './Field';
 
-import { StyleSheet } from 'react-native';
 
 import { Chip } from '../controls/Chip';
 import { Segmented } from '../controls/Segmented';
 import { Checkbox, SwitchRow } from '../controls/Toggles';
 import { Row, Stack } from '../layout/Stack';
+import { space } from '../theme';
 import { Field, FieldError, useField } from './Field';
 
 const MAX_SEGMENTS = 3;
@@ -43,7 +43,7 @@ export function ChoiceField<Values extends FieldValues, Output, const Value>({
       {layout === 'segments' ? (
         <Segmented label={frame.label} options={options} value={chosen} onChange={choose} disabled={disabled} />
       ) : (
-        <Row role="radiogroup" aria-label={frame.label} wrap style={styles.chips}>
+        <Row role="radiogroup" aria-label={frame.label} wrap gap="none" style={{ columnGap: space.sm }}>
           {options.map(({ value, label }, index) => (
             <Chip
               key={String(value)}
@@ -91,5 +91,3 @@ export function CheckboxField<Values extends FieldValues, Output>({
   );
 }
 
-// A chip's target is taller than its drawing, which is gap enough.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

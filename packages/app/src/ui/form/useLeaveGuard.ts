@@ -2,6 +2,8 @@ import type { FieldValues } from 'react-hook-form';
 import type { Form } from './useForm';
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useFormState } from 'react-hook-form';
 
 import { useT } from '../../i18n';
@@ -12,8 +14,16 @@ export function useLeaveGuard<Values extends FieldValues, Output>(form: Form<Val
   const t = useT();
   const navigation = useNavigation();
   const { dirtyFields } = useFormState({ control: form.control });
+  const hasChanges = Object.keys(dirtyFields).length > 0;
 
-  usePreventRemove(Object.keys(dirtyFields).length > 0, async ({ data }) => {
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasChanges) return;
+    const askFirst = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', askFirst);
+    return () => window.removeEventListener('beforeunload', askFirst);
+  }, [hasChanges]);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
     const mayLeave =
       form.live.isSubmitting ||
       (await confirm({

@@ -18,7 +18,7 @@ interface StackProps extends ViewProps {
 
 /** Children from top to bottom. */
 export function Stack({ gap = 'md', align, justify, grow, padded, style, ...rest }: StackProps): ReactElement {
-  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
+  const layout = { gap: gap === 'none' ? undefined : space[gap], alignItems: align, justifyContent: justify };
   return <View {...rest} style={[layout, grow && { flex: 1 }, padded && { padding: space.lg }, style]} />;
 }
 
