@@ -1,14 +1,27 @@
 import { range } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { accountsApi, ApiError, fetchWithin, json, NetworkError, persisted, queryClient, restoreQueries, signOut } from '.';
 import { $online } from '../platform/network';
 import { $session, endSession, startSession, userStore } from '../state';
+import {
+  accountsApi,
+  ApiError,
+  fetchWithin,
+  json,
+  NetworkError,
+  persisted,
+  queryClient,
+  restoreQueries,
+  signOut,
+} from '.';
 import { MAX_SAVED_QUERIES } from './savedQueries';
 
 const disk = vi.hoisted(() => new Map<string, string>());
 
-vi.mock('../platform/network', async () => ({ $online: (await import('nanostores')).atom(true), recheckConnection() {} }));
+vi.mock('../platform/network', async () => ({
+  $online: (await import('nanostores')).atom(true),
+  recheckConnection() {},
+}));
 vi.mock('../platform/storage', async (original) => ({
   ...(await original()),
   bulkStorage: {
@@ -21,7 +34,8 @@ vi.mock('../platform/storage', async (original) => ({
 
 const signIn = (id: string) => startSession({ token: `token-${id}`, user: { id, roleType: 'trader', language: 'hi' } });
 const answerWith = (answer) => vi.spyOn(globalThis, 'fetch').mockImplementation(answer);
-const load = (name: string, options = {}) => queryClient.fetchQuery({ queryKey: [name], queryFn: async () => name, ...persisted, ...options });
+const load = (name: string, options = {}) =>
+  queryClient.fetchQuery({ queryKey: [name], queryFn: async () => name, ...persisted, ...options });
 
 async function restart() {
   const saved = [...disk];
@@ -42,7 +56,10 @@ describe('a request', () => {
   test('carries the token and the language', async () => {
     const fetch = answerWith(async () => Response.json({ id: 'first' }));
     expect(await json(accountsApi.me.$get())).toEqual({ id: 'first' });
-    expect(Object.fromEntries(fetch.mock.calls[0][1].headers)).toEqual({ authorization: 'Bearer token-first', 'accept-language': 'hi' });
+    expect(Object.fromEntries(fetch.mock.calls[0][1].headers)).toEqual({
+      authorization: 'Bearer token-first',
+      'accept-language': 'hi',
+    });
   });
 
   test.each([
@@ -87,7 +104,10 @@ describe('what the device keeps', () => {
     await load('offers', { meta: undefined });
     vi.setSystemTime('2026-03-01');
     await restart();
-    expect(queryClient.getQueryState(['prices'])).toMatchObject({ data: 'prices', dataUpdatedAt: Date.parse('2026-01-01') });
+    expect(queryClient.getQueryState(['prices'])).toMatchObject({
+      data: 'prices',
+      dataUpdatedAt: Date.parse('2026-01-01'),
+    });
     expect(queryClient.getQueryData(['offers'])).toBeUndefined();
   });
 

@@ -1,8 +1,8 @@
 import { flattenObject, isString, pickBy } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { createFormat, loadLanguage, translate } from '.';
 import { $language } from '../state';
+import { createFormat, loadLanguage, translate } from '.';
 import { texts as englishTexts } from './en';
 import { texts as hindiTexts } from './hi';
 
@@ -35,7 +35,12 @@ test("a user's words are not read as a reference to another text", async () => {
 test("days and times are India's", async () => {
   vi.setSystemTime('2026-03-31T23:00:00Z');
   const format = await formatIn('en');
-  expect(['2026-04-01', '2026-03-31', '2026-03-30', '2025-12-31'].map(format.recentDay)).toEqual(['Today', 'Yesterday', '30 Mar', '31 Dec 2025']);
+  expect(['2026-04-01', '2026-03-31', '2026-03-30', '2025-12-31'].map(format.recentDay)).toEqual([
+    'Today',
+    'Yesterday',
+    '30 Mar',
+    '31 Dec 2025',
+  ]);
   expect(format.moment('2026-03-31T18:35:00Z')).toBe('12:05 am today');
   expect((await formatIn('hi')).moment('2026-03-31T11:00:00Z')).toBe('31 मार्च, शाम 4:30');
 });
@@ -44,5 +49,13 @@ test('ages are worded by their size', async () => {
   vi.setSystemTime('2026-04-10T06:30:00Z');
   const { ago } = await formatIn('en');
   const minutes = [-2, 5, 60, 180, 1500, 3 * 1440, 8 * 1440];
-  expect(minutes.map((age) => ago(Date.now() - age * 60_000))).toEqual(['Just now', '5 min ago', '1 hour ago', '3 hours ago', 'Yesterday', '3 days ago', '2 Apr']);
+  expect(minutes.map((age) => ago(Date.now() - age * 60_000))).toEqual([
+    'Just now',
+    '5 min ago',
+    '1 hour ago',
+    '3 hours ago',
+    'Yesterday',
+    '3 days ago',
+    '2 Apr',
+  ]);
 });

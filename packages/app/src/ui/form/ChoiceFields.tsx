@@ -3,7 +3,6 @@ import type { FieldValues } from 'react-hook-form';
 import type { Segment } from '../controls/Segmented';
 import type { FieldProps } from './Field';
 
-
 import { Chip } from '../controls/Chip';
 import { Segmented } from '../controls/Segmented';
 import { Checkbox, SwitchRow } from '../controls/Toggles';
@@ -90,4 +89,3 @@ export function CheckboxField<Values extends FieldValues, Output>({
     </Stack>
   );
 }
-

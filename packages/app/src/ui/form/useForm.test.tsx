@@ -80,7 +80,12 @@ test('an unreadable number is refused with its cause, in the current language', 
 
 test.each([
   ['at its field', new ApiError(409, { code: 'value_invalid', message: 'Too low', field: 'price' }), 'Too low', 'true'],
-  ['in a notice, for a field not shown', new ApiError(400, { code: 'value_invalid', message: 'No unit', field: 'unit' }), 'No unit', 'false'],
+  [
+    'in a notice, for a field not shown',
+    new ApiError(400, { code: 'value_invalid', message: 'No unit', field: 'unit' }),
+    'No unit',
+    'false',
+  ],
   ['in a notice, with no network', new NetworkError(), 'needs a connection', 'false'],
 ])('a failed save shows %s, keeps the input and can be sent again', async (_where, error, message, isInvalid) => {
   const onSubmit = vi.fn().mockRejectedValueOnce(error);

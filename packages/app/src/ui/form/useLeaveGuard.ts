@@ -1,10 +1,10 @@
 import type { FieldValues } from 'react-hook-form';
 import type { Form } from './useForm';
 
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { useT } from '../../i18n';
 import { confirm } from '../sheets/confirm';

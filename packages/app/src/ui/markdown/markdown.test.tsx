@@ -4,7 +4,13 @@ import { expect, test } from 'vitest';
 import { Markdown } from '.';
 
 test('headings, lists, tables and links become their own roles', () => {
-  render(<Markdown text={'## Arrivals\n\n3. **Tur** & urad\n4. [Notice](https://example.com)\n\n| Mandi | ₹ |\n|-|-:|\n| Indore | 5,600 |'} />);
+  render(
+    <Markdown
+      text={
+        '## Arrivals\n\n3. **Tur** & urad\n4. [Notice](https://example.com)\n\n| Mandi | ₹ |\n|-|-:|\n| Indore | 5,600 |'
+      }
+    />,
+  );
   expect(screen.getByRole('heading').textContent).toBe('Arrivals');
   expect(screen.getAllByRole('listitem').map((item) => item.textContent)).toEqual(['3.Tur & urad', '4.Notice']);
   expect(screen.getAllByRole('cell').map((cell) => cell.textContent)).toEqual(['Indore', '5,600']);
