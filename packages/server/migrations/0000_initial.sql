@@ -85,6 +85,90 @@ CREATE TABLE "push_devices" (
 	CONSTRAINT "push_devices_session_id_unique" UNIQUE("session_id")
 );
 --> statement-breakpoint
+CREATE TABLE "book_changes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "book_changes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "book_history" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"replaced_at" timestamp (3) with time zone NOT NULL,
+	"record" jsonb NOT NULL,
+	CONSTRAINT "book_history_user_id_id_revision_pk" PRIMARY KEY("user_id","id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "books" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"last_change_id" uuid,
+	"last_entry_number" integer DEFAULT 0 NOT NULL,
+	"charges" jsonb,
+	"charges_revision" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"number" integer NOT NULL,
+	"voided" boolean NOT NULL,
+	"party_id" uuid,
+	"type" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"trade_id" uuid,
+	"bill_number" text,
+	"payment_mode" text,
+	"due_date" date,
+	"lot" jsonb,
+	"received_on" date,
+	"sauda_id" uuid,
+	"sauda_number" integer,
+	CONSTRAINT "ledger_entries_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_parties" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"phone" text,
+	"opening_balance" bigint NOT NULL,
+	"merged_into_id" uuid,
+	"account_id" uuid,
+	CONSTRAINT "ledger_parties_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "saudas" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"number" integer NOT NULL,
+	"voided" boolean NOT NULL,
+	"date" date NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"commodity_id" uuid NOT NULL,
+	"quantity" numeric(15, 3) NOT NULL,
+	"unit" text NOT NULL,
+	"bags" integer,
+	"price_per_unit" bigint NOT NULL,
+	"terms" text,
+	"seller_brokerage" jsonb,
+	"buyer_brokerage" jsonb,
+	CONSTRAINT "saudas_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "saudas_number" UNIQUE("user_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "commodities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -400,6 +484,16 @@ ALTER TABLE "held_pushes" ADD CONSTRAINT "held_pushes_push_token_push_devices_pu
 ALTER TABLE "held_pushes" ADD CONSTRAINT "held_pushes_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_alert_topics" ADD CONSTRAINT "muted_alert_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "book_changes" ADD CONSTRAINT "book_changes_user_id_books_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."books"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "book_history" ADD CONSTRAINT "book_history_user_id_books_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."books"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "books" ADD CONSTRAINT "books_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_books_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."books"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_trade_id_trades_id_fk" FOREIGN KEY ("trade_id") REFERENCES "public"."trades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_party" FOREIGN KEY ("user_id","party_id") REFERENCES "public"."ledger_parties"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_parties" ADD CONSTRAINT "ledger_parties_user_id_books_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."books"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_parties" ADD CONSTRAINT "ledger_parties_account_id_users_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saudas" ADD CONSTRAINT "saudas_user_id_books_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."books"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saudas" ADD CONSTRAINT "saudas_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_mandis" ADD CONSTRAINT "former_mandis_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -442,6 +536,16 @@ CREATE INDEX "users_org" ON "users" USING btree ("org_id") WHERE "users"."org_id
 CREATE INDEX "alerts_of_user" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_by_age" ON "alerts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "held_pushes_alert" ON "held_pushes" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_revision" ON "ledger_entries" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "ledger_entries_newest" ON "ledger_entries" USING btree ("user_id","date","number");--> statement-breakpoint
+CREATE INDEX "ledger_entries_of_party" ON "ledger_entries" USING btree ("user_id","party_id","date","number");--> statement-breakpoint
+CREATE INDEX "ledger_entries_trade" ON "ledger_entries" USING btree ("trade_id") WHERE "ledger_entries"."trade_id" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_parties_revision" ON "ledger_parties" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "ledger_parties_name" ON "ledger_parties" USING btree ("user_id","name_key","id");--> statement-breakpoint
+CREATE INDEX "ledger_parties_account" ON "ledger_parties" USING btree ("account_id") WHERE "ledger_parties"."account_id" is not null;--> statement-breakpoint
+CREATE INDEX "saudas_revision" ON "saudas" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "saudas_newest" ON "saudas" USING btree ("user_id","date","number");--> statement-breakpoint
+CREATE INDEX "saudas_commodity" ON "saudas" USING btree ("commodity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commodities_name" ON "commodities" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "mandis_place_name" ON "mandis" USING btree ("state","district",lower("name"));--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint

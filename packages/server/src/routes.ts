@@ -3,6 +3,7 @@ import type { HttpEnv } from './platform/http';
 
 import { accountsRoutes } from './features/accounts';
 import { alertsRoutes } from './features/alerts';
+import { booksRoutes } from './features/books';
 import { catalogueRoutes } from './features/catalogue';
 import { pricesRoutes } from './features/prices';
 import { appLinkRoutes } from './platform/http/appLinks';
@@ -13,6 +14,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   healthRoutes,
   appLinkRoutes,
   accountsRoutes,
+  booksRoutes,
   catalogueRoutes,
   alertsRoutes,
   pricesRoutes,
@@ -20,6 +22,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
 export type AccountsRoutes = typeof accountsRoutes;
+export type BooksRoutes = typeof booksRoutes;
 export type CatalogueRoutes = typeof catalogueRoutes;
 export type AlertsRoutes = typeof alertsRoutes;
 export type PricesRoutes = typeof pricesRoutes;

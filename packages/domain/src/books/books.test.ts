@@ -10,7 +10,7 @@ import {
   brokerageEntry,
   brokerageRupees,
   brokerageTotals,
-  compareEntries,
+  compareByDate,
   ENTRY_TYPES,
   financialYearMonths,
   financialYearOf,
@@ -119,7 +119,7 @@ describe('dues', () => {
           .map(([type, paise, day, voided]) =>
             entry(type, paise / 100, { date: `2026-05-${day}`, dueDate: '2026-06-01', voided }),
           )
-          .sort(compareEntries);
+          .sort(compareByDate);
         expect(duesOf(0, ledger).reduce((sum, [, unpaid]) => sum + unpaid, 0)).toBe(balanceAfter(0, ledger));
       }),
       { seed: 6 },

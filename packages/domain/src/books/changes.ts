@@ -17,3 +17,15 @@ export const bookChangesSchema = z.object({
   restarted: z.boolean(),
 });
 export type BookChanges = z.infer<typeof bookChangesSchema>;
+
+/** Tells a user's other devices to fetch. */
+export interface BooksEvent {
+  type: 'books.changed';
+  changeId: string;
+}
+
+export const earlierVersionSchema = z.object({
+  replacedAt: z.iso.datetime(),
+  record: z.union([entrySchema, saudaSchema]),
+});
+export type EarlierVersion = z.infer<typeof earlierVersionSchema>;

@@ -80,7 +80,7 @@ export const bookQuerySchema = pageQuerySchema.extend({
 export type BookQuery = z.infer<typeof bookQuerySchema>;
 
 /** The order of a ledger: by date, and within a day as written. */
-export function compareEntries(a: Entry, b: Entry): number {
+export function compareByDate(a: Pick<Entry, 'date' | 'number'>, b: Pick<Entry, 'date' | 'number'>): number {
   if (a.date === b.date) return a.number - b.number;
   return a.date < b.date ? -1 : 1;
 }

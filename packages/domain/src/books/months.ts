@@ -1,13 +1,11 @@
-import type { Day } from '../days';
+import type { Day, Month } from '../days';
 import type { Paise } from '../money';
 import type { DayRange } from './balances';
 import type { EntryType } from './entries';
 
-import { addDays } from '../days';
+import { addDays, addMonths } from '../days';
 import { ENTRY_TYPES } from './entries';
 
-/** `YYYY-MM` */
-export type Month = string;
 export type Totals = Record<EntryType, Paise>;
 
 export const NO_TOTALS: Totals = { sale: 0, purchase: 0, payment_in: 0, payment_out: 0, brokerage: 0, expense: 0 };
@@ -21,16 +19,6 @@ export function sumTotals(list: readonly Totals[]): Totals {
 /** Sales and brokerage less purchases and expenses. Payments only settle these, and unsold stock is not valued. */
 export function netOf({ sale, brokerage, purchase, expense }: Totals): Paise {
   return sale + brokerage - purchase - expense;
-}
-
-export function monthOf(day: Day): Month {
-  return day.slice(0, 7);
-}
-
-export function addMonths(month: Month, count: number): Month {
-  const first = new Date(`${month}-01`);
-  first.setUTCMonth(first.getUTCMonth() + count);
-  return monthOf(first.toISOString());
 }
 
 export function monthRange(month: Month): Required<DayRange> {

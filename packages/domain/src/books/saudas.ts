@@ -92,9 +92,11 @@ export function brokerageEntry(
   booked: Entry | undefined,
 ): Omit<Entry, 'number'> | undefined {
   const amount = brokerageRupees(sauda, side);
-  if (amount === 0 || sauda.voided) return booked && { ...booked, version: sauda.version, voided: true };
-
   const partyId = sauda[`${side}Id`];
+  const receivedOn = booked?.partyId === partyId ? booked.receivedOn : null;
+  if (sauda.voided) return booked && { ...booked, version: sauda.version, voided: true };
+  if (amount === 0) return booked && { ...booked, version: sauda.version, voided: true, partyId, receivedOn };
+
   return {
     id: brokerageEntryId(sauda.id, side),
     version: sauda.version,
@@ -103,7 +105,7 @@ export function brokerageEntry(
     amount,
     date: sauda.date,
     partyId,
-    receivedOn: booked?.partyId === partyId ? booked.receivedOn : null,
+    receivedOn,
     saudaId: sauda.id,
     saudaNumber: sauda.number,
   };

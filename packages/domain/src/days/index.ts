@@ -44,3 +44,16 @@ export function addMinutes(instant: Date, minutes: number): Date {
 export function daysAfter(instant: Date, days: number): Date {
   return new Date(instant.getTime() + days * MS_PER_DAY);
 }
+
+/** `YYYY-MM` */
+export type Month = string;
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function addMonths(month: Month, count: number): Month {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + count);
+  return monthOf(first.toISOString());
+}

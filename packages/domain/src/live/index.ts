@@ -1,4 +1,5 @@
 import type { AlertEvent } from '../alerts';
+import type { BooksEvent } from '../books';
 import type { TradeEvent } from '../trades';
 
 export interface SubscriptionEvent {
@@ -7,6 +8,7 @@ export interface SubscriptionEvent {
 }
 
 interface EventsBySubject {
+  books: BooksEvent;
   alerts: AlertEvent;
   subscription: SubscriptionEvent;
   trades: TradeEvent;

@@ -45,6 +45,10 @@ export const booksTexts = {
     en: 'This was changed on another device first',
     hi: 'इसे पहले किसी दूसरे फ़ोन या कंप्यूटर पर बदला जा चुका है',
   },
+  books_not_stored: {
+    en: 'This could not be saved on your device. Free some space and try again',
+    hi: 'यह आपके फ़ोन में सहेजा नहीं जा सका। थोड़ी जगह खाली करके फिर कोशिश करें',
+  },
   books_id_taken: {
     en: 'This id was already used for something else',
     hi: 'यह आईडी पहले किसी और काम में इस्तेमाल हो चुकी है',
@@ -53,9 +57,13 @@ export const booksTexts = {
     en: 'A list of parties can be at most 1 MB',
     hi: 'पार्टियों की फ़ाइल ज़्यादा से ज़्यादा 1 MB की हो सकती है',
   },
+  party_file_not_text: {
+    en: 'This file could not be read. Save it as “CSV UTF-8” and try again',
+    hi: 'यह फ़ाइल पढ़ी नहीं जा सकी। इसे “CSV UTF-8” के रूप में सेव करके फिर कोशिश करें',
+  },
   party_file_no_names: {
-    en: 'No column is headed “Name” or “Party”. Put headings above the list, such as Name, Phone, Balance',
-    hi: '“नाम” या “पार्टी” वाला कॉलम नहीं मिला। सूची के ऊपर शीर्षक लिखें, जैसे नाम, फ़ोन, बाकी',
+    en: 'No headings were found. Put a line such as Name, Phone, Balance above the list',
+    hi: 'शीर्षक नहीं मिले। सूची के ऊपर शीर्षक लिखें, जैसे नाम, फ़ोन, बाकी',
   },
   party_file_no_balances: {
     en: 'No column is headed “Balance”, “You will get” or “You will give”. Add one; it may be empty',

@@ -14,12 +14,16 @@ export function readCursor<Key>(cursor: string | undefined, keySchema: z.ZodType
   }
 }
 
+export function writeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 /** Takes the rows of a query that asked for `limit + 1`. */
 export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
-    nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
+    nextCursor: last === undefined ? null : writeCursor(keyOf(last)),
   };
 }
 

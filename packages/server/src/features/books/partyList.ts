@@ -1,0 +1,112 @@
+import type { PartyFields } from '@tarazu/domain/books';
+
+import { partyFieldsSchema } from '@tarazu/domain/books';
+import { readDelimited } from '@tarazu/domain/delimited';
+import { parseOrRefuse, readTypedNumber } from '@tarazu/domain/input';
+import { Refusal } from '@tarazu/domain/messages';
+import { toPaise, toRupees } from '@tarazu/domain/money';
+import { nameKey } from '@tarazu/domain/search';
+import { refuseTooManyParties } from './parties';
+
+const keysOf = (names: string): Set<string> => new Set(names.split(',').map(nameKey));
+
+// In the user's own books a party who owes is a debtor, so Dr is "get" and Cr is "give".
+const GET = keysOf(
+  'you will get, will get, to get, get, receivable, to receive, debit, dr, lena, लेना, लेने हैं, आपको मिलेंगे, नामे',
+);
+const GIVE = keysOf(
+  'you will give, will give, to give, give, payable, to pay, credit, cr, dena, देना, देने हैं, आपको देने हैं, जमा',
+);
+const TOTAL = keysOf('total, grand total, sub total, कुल, योग, कुल योग');
+
+const HEADINGS = {
+  name: keysOf(
+    'name, party, party name, name of party, customer, customer name, supplier, supplier name, particulars, ledger, ledger name, account name, नाम, पार्टी, पार्टी का नाम',
+  ),
+  phone: keysOf(
+    'phone, phone no, phone number, mobile, mobile no, mobile number, contact no, contact number, फ़ोन, फ़ोन नंबर, मोबाइल, मोबाइल नंबर',
+  ),
+  balance: keysOf('balance, opening balance, closing balance, net balance, amount, बाकी, बकाया, शेष, रकम'),
+  toGet: new Set([...GET, ...keysOf('receivable balance, debit amount')]),
+  toGive: new Set([...GIVE, ...keysOf('payable balance, credit amount')]),
+  direction: keysOf('dr/cr, cr/dr, debit/credit, get/give, type, balance type, लेना/देना'),
+};
+type Column = keyof typeof HEADINGS;
+type Columns = Partial<Record<Column, number>>;
+
+const UNIT_IN_HEADING = /\((₹|rs\.?|inr)\)/i;
+const DIRECTION_AFTER_FIGURE = /^(.*?)\s*\(?(dr|cr)\.?\)?$/i;
+/** What a spreadsheet, or our own export, puts before a phone number to keep its plus. */
+const TEXT_MARK = /^'(?=[=+\-@\d])/;
+const NO_FIGURE = /^[-–—]?$/;
+
+export type PartyLine = { line: number; name: string } & ({ party: PartyFields } | { refusal: Refusal });
+
+const headingKey = (cell: string): string => nameKey(cell.replace(UNIT_IN_HEADING, ''));
+
+function readHeadings(cells: string[]): Columns {
+  const columns: Columns = {};
+  for (const column of Object.keys(HEADINGS) as Column[]) {
+    const [first, second] = cells.filter((cell) => HEADINGS[column].has(headingKey(cell)));
+    if (first && second) throw new Refusal('invalid', 'party_file_two_columns', { params: { first, second } });
+    if (first) columns[column] = cells.indexOf(first);
+  }
+  // Otherwise a heading we do not know would bring in every party with a balance of nothing.
+  if ((columns.balance ?? columns.toGet ?? columns.toGive) === undefined)
+    throw new Refusal('invalid', 'party_file_no_balances');
+  return columns;
+}
+
+function readRupees(text: string): number {
+  if (NO_FIGURE.test(text)) return 0;
+  const reading = readTypedNumber(text.replace(/^\((.*)\)$/, '-$1').replace(/^[-−]\s*₹\s*/, '-'));
+  if ('fault' in reading) throw new Refusal('invalid', reading.fault);
+  return parseOrRefuse(partyFieldsSchema.shape.openingBalance, reading.value);
+}
+
+function readBalance(cell: (column: Column) => string): number {
+  if (cell('toGet') || cell('toGive')) {
+    const [toGet, toGive] = [readRupees(cell('toGet')), readRupees(cell('toGive'))];
+    // Some lists write what is to be given with a minus, and others would mean the opposite by it.
+    if (toGive < 0) throw new Refusal('invalid', 'party_row_direction', { params: { text: cell('toGive') } });
+    return toRupees(toPaise(toGet) - toPaise(toGive));
+  }
+
+  const [, figure = cell('balance'), direction = cell('direction')] =
+    DIRECTION_AFTER_FIGURE.exec(cell('balance').slice(0, 100)) ?? [];
+  const rupees = readRupees(figure);
+  if (!direction || rupees === 0) return rupees;
+  if (GET.has(nameKey(direction)) && rupees > 0) return rupees;
+  if (GIVE.has(nameKey(direction))) return -Math.abs(rupees);
+  throw new Refusal('invalid', 'party_row_direction', { params: { text: `${figure} ${direction}` } });
+}
+
+/** Reads a list of parties as a spreadsheet or an accounts program saves it. A bad line spoils only itself. */
+export function readPartyList(text: string): PartyLine[] {
+  const rows = readDelimited(text);
+  const heading = rows.find(
+    ({ cells }) => cells.some((cell) => HEADINGS.name.has(headingKey(cell))) && cells.filter(Boolean).length > 1,
+  );
+  if (!heading) throw new Refusal('invalid', 'party_file_no_names');
+  const columns = readHeadings(heading.cells);
+  const body = rows.slice(rows.indexOf(heading) + 1);
+  refuseTooManyParties(body.length);
+
+  return body.flatMap(({ line, cells }): PartyLine[] => {
+    const cell = (column: Column): string => (cells[columns[column] ?? -1] ?? '').replace(TEXT_MARK, '');
+    const name = cell('name');
+    if (TOTAL.has(nameKey(name || (cells[0] ?? ''))) || cells.join() === heading.cells.join()) return [];
+    try {
+      if (cells.slice(heading.cells.length).some(Boolean)) throw new Refusal('invalid', 'party_row_too_wide');
+      const party = parseOrRefuse(partyFieldsSchema, {
+        name,
+        phone: cell('phone') || null,
+        openingBalance: readBalance(cell),
+      });
+      return [{ line, name, party }];
+    } catch (error) {
+      if (error instanceof Refusal) return [{ line, name, refusal: error }];
+      throw error;
+    }
+  });
+}

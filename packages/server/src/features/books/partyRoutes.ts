@@ -1,0 +1,100 @@
+import * as z from 'zod';
+
+import {
+  MAX_PARTY_FILE_BYTES,
+  newPartySchema,
+  partyEditSchema,
+  partyImportSchema,
+  partyMergeSchema,
+  partyWithBalanceSchema,
+} from '@tarazu/domain/books';
+import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
+import { orNotFound } from '@tarazu/domain/messages';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, languageOf } from '../../platform/http';
+import { orIdTaken, writeBook } from './book';
+import { addParty, editParty, mergeParty } from './parties';
+import { importParties } from './partyImport';
+import { getParty, listParties } from './queries';
+
+const partyFileSchema = z.object({
+  file: z.instanceof(File).meta({ type: 'string', format: 'binary' }),
+  dryRun: z.stringbool().default(false),
+});
+
+export const partyRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/ledger/parties',
+      summary: 'My parties by name. A positive balance is owed to me',
+      ...allow('signed_in'),
+      request: { query: pageQuerySchema },
+      responses: jsonReply(pageOf(partyWithBalanceSchema)),
+    }),
+    async (c) => c.json(await listParties(c.var.platform.db, c.var.user.id, c.req.valid('query')), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/ledger/parties',
+      summary: 'Add a party',
+      ...allow('signed_in'),
+      request: { body: jsonBody(newPartySchema) },
+      responses: jsonReply(partyWithBalanceSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const party = c.req.valid('json');
+      await writeBook(platform, user.id, party.id, (book) => addParty(book, party));
+      return c.json(orIdTaken(await getParty(platform.db, user.id, party.id)), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/ledger/parties/import',
+      summary: 'Add the parties of a CSV file, with their opening balances',
+      ...allow('signed_in', { maxBodyBytes: MAX_PARTY_FILE_BYTES, tooLarge: 'party_file_too_large' }),
+      request: { body: { required: true, content: { 'multipart/form-data': { schema: partyFileSchema } } } },
+      responses: jsonReply(partyImportSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const { file, dryRun } = c.req.valid('form');
+      return c.json(await importParties(platform, user.id, file, { dryRun, language: languageOf(c) }), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'put',
+      path: '/ledger/parties/{id}',
+      summary: 'Change a party’s name, phone or opening balance',
+      ...allow('signed_in'),
+      request: { params: idParams, body: jsonBody(partyEditSchema) },
+      responses: jsonReply(partyWithBalanceSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const { id } = c.req.valid('param');
+      const edit = c.req.valid('json');
+      await writeBook(platform, user.id, edit.changeId, (book) => editParty(book, id, edit));
+      return c.json(orNotFound(await getParty(platform.db, user.id, id)), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/ledger/parties/{id}/merge',
+      summary: 'Merge a party into another, which is returned',
+      ...allow('signed_in'),
+      request: { params: idParams, body: jsonBody(partyMergeSchema) },
+      responses: jsonReply(partyWithBalanceSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const { id } = c.req.valid('param');
+      const { changeId, intoId } = c.req.valid('json');
+      await writeBook(platform, user.id, changeId, (book) => mergeParty(book, id, intoId));
+      return c.json(orNotFound(await getParty(platform.db, user.id, id)), 200);
+    },
+  );

@@ -1,0 +1,49 @@
+import type { EarlierVersion, Entry, Party, Sauda, SavedCharges } from '@tarazu/domain/books';
+import type { Database, Transaction } from '../../platform/db';
+
+import { eq } from 'drizzle-orm';
+
+import { bookHistory, books, ledgerEntries, ledgerParties, saudas } from '../../schema/books';
+import { readSaudas } from './queries';
+import { toEarlierVersion, toEntry, toParty } from './records';
+import { reviseInAllBooks } from './revise';
+
+interface ExportedBooks {
+  parties: Party[];
+  entries: Entry[];
+  saudas: Sauda[];
+  charges: SavedCharges | null;
+  earlierVersions: EarlierVersion[];
+}
+
+/** Other people's books are theirs: they keep their entries and names, and lose only the link to this account. */
+export async function eraseBooksOf(tx: Transaction, userId: string): Promise<void> {
+  await tx.delete(books).where(eq(books.userId, userId));
+  await reviseInAllBooks(tx, ledgerParties, eq(ledgerParties.accountId, userId), { accountId: null });
+}
+
+export async function exportBooksOf(db: Database, userId: string): Promise<ExportedBooks> {
+  const [book] = await db.select().from(books).where(eq(books.userId, userId));
+  const parties = await db
+    .select()
+    .from(ledgerParties)
+    .where(eq(ledgerParties.userId, userId))
+    .orderBy(ledgerParties.nameKey);
+  const entries = await db
+    .select()
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.userId, userId))
+    .orderBy(ledgerEntries.number);
+  const history = await db
+    .select()
+    .from(bookHistory)
+    .where(eq(bookHistory.userId, userId))
+    .orderBy(bookHistory.revision);
+  return {
+    parties: parties.map(toParty),
+    entries: entries.map(toEntry),
+    saudas: await readSaudas(db, eq(saudas.userId, userId)),
+    charges: book?.charges ?? null,
+    earlierVersions: history.map(toEarlierVersion),
+  };
+}

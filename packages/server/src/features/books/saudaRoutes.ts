@@ -1,0 +1,76 @@
+import {
+  bookQuerySchema,
+  namedSaudaSchema,
+  newSaudaSchema,
+  saudaEditSchema,
+  versionedSchema,
+} from '@tarazu/domain/books';
+import { pageOf } from '@tarazu/domain/input';
+import { orNotFound } from '@tarazu/domain/messages';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { orIdTaken, writeBook } from './book';
+import { getSauda, listSaudas } from './queries';
+import { addSauda, editSauda, voidSauda } from './saudas';
+
+export const saudaRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/saudas',
+      summary: 'My sauda register, newest first',
+      ...allow('signed_in'),
+      request: { query: bookQuerySchema },
+      responses: jsonReply(pageOf(namedSaudaSchema)),
+    }),
+    async (c) => c.json(await listSaudas(c.var.platform.db, c.var.user.id, c.req.valid('query')), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/saudas',
+      summary: 'Add a sauda with its brokerage entries. Sending its id again adds nothing',
+      ...allow('signed_in'),
+      request: { body: jsonBody(newSaudaSchema) },
+      responses: jsonReply(namedSaudaSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const sauda = c.req.valid('json');
+      await writeBook(platform, user.id, sauda.id, (book) => addSauda(book, sauda));
+      return c.json(orIdTaken(await getSauda(platform.db, user.id, sauda.id)), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'put',
+      path: '/saudas/{id}',
+      summary: 'Rewrite a sauda and its brokerage entries, or bring a void one back',
+      ...allow('signed_in'),
+      request: { params: idParams, body: jsonBody(saudaEditSchema) },
+      responses: jsonReply(namedSaudaSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const { id } = c.req.valid('param');
+      const edit = c.req.valid('json');
+      await writeBook(platform, user.id, edit.changeId, (book) => editSauda(book, id, edit));
+      return c.json(orNotFound(await getSauda(platform.db, user.id, id)), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/saudas/{id}/void',
+      summary: 'Void a sauda and its brokerage entries',
+      ...allow('signed_in'),
+      request: { params: idParams, body: jsonBody(versionedSchema) },
+      responses: jsonReply(namedSaudaSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const { id } = c.req.valid('param');
+      const { changeId, version } = c.req.valid('json');
+      await writeBook(platform, user.id, changeId, (book) => voidSauda(book, id, version));
+      return c.json(orNotFound(await getSauda(platform.db, user.id, id)), 200);
+    },
+  );
