@@ -1,3 +1,4 @@
 export * from './answers';
 export * from './columnNames';
+export type * from './findings';
 export * from './records';

@@ -110,8 +110,9 @@ export const fileNameSchema = z.object({
   key: z.string(),
   kind: z.enum(NAME_KINDS),
   written: z.string(),
-  /** The district and state that the file gives for a mandi. */
-  place: z.string(),
+  /** Where the file puts a mandi. Either may be empty. */
+  state: z.string(),
+  district: z.string(),
   rows: z.number(),
   decision: z.enum(['none', 'create', 'skip', 'map']),
   target: nameTargetSchema.nullable(),
@@ -120,6 +121,10 @@ export const fileNameSchema = z.object({
 });
 export type FileName = z.infer<typeof fileNameSchema>;
 
+export function isRemembered({ decision }: Pick<FileName, 'decision'>): boolean {
+  return decision === 'map' || decision === 'skip';
+}
+
 export const bulkReportSchema = importReportSchema.extend({
   /** Null for a dry run. */
   importId: z.string().nullable(),
@@ -127,6 +132,7 @@ export const bulkReportSchema = importReportSchema.extend({
   heldRows: z.array(listedRowSchema),
   repeatedRows: z.array(listedRowSchema),
   ignoredColumns: z.array(z.string()),
+  unmatchedNames: z.array(z.string()),
 });
 export type BulkReport = z.infer<typeof bulkReportSchema>;
 

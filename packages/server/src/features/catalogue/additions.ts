@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 
 import { chunk } from 'es-toolkit';
 
+import { Refusal } from '@tarazu/domain/messages';
 import { commodities, mandis } from '../../schema/catalogue';
 import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
 import { knownHindiName, tidyCase, tidyMandiName } from './placeNames';
@@ -36,13 +37,13 @@ export function draftMandi(address: MandiAddress): Mandi {
   return { ...address, id: randomUUID(), name, nameHi: knownHindiName(address), otherNames: [], active: true };
 }
 
-/** Adds none, and says so, if someone has taken one of the names since they were drafted. */
-export async function addToCatalogue(tx: Transaction, additions: Additions): Promise<boolean> {
-  if (additions.commodities.length + additions.mandis.length === 0) return true;
+export async function addToCatalogue(tx: Transaction, additions: Additions): Promise<void> {
+  if (additions.commodities.length + additions.mandis.length === 0) return;
   await beginCatalogueChange(tx);
   const { commodityNamed, mandiAt } = await loadCatalogue(tx);
-  if (additions.commodities.some(({ name }) => commodityNamed(name)) || additions.mandis.some(mandiAt)) return false;
+  if (additions.commodities.some(({ name }) => commodityNamed(name)) || additions.mandis.some(mandiAt)) {
+throw new Refusal('conflict', 'catalogue_changed');
+}
   for (const rows of chunk(additions.commodities, ROWS_PER_INSERT)) await tx.insert(commodities).values(rows);
   for (const rows of chunk(additions.mandis, ROWS_PER_INSERT)) await tx.insert(mandis).values(rows);
-  return true;
 }

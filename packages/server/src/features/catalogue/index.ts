@@ -16,6 +16,6 @@ export {
 } from './commodities';
 export { beginCatalogueChange, readCatalogue } from './lists';
 export { absorbMandi, createMandi, getMandi, requireActiveMandi } from './mandis';
-export { addressKey, recogniseDistrict, recogniseState, tidyCase } from './placeNames';
+export { addressKey, mandiKey, recogniseDistrict, recogniseState, tidyCase } from './placeNames';
 
 export const catalogueRoutes = createRouter().route('/', commodityRoutes).route('/', mandiRoutes);

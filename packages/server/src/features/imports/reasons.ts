@@ -1,19 +1,16 @@
 import type { Language } from '@tarazu/domain/format';
-import type { ColumnRole, Question } from '@tarazu/domain/imports';
-import type { MessageCode, MessageParams } from '@tarazu/domain/messages';
+import type { MessageCode } from '@tarazu/domain/messages';
+import type { ColumnRole, Doubt, Reason } from '@tarazu/domain/imports';
 
 import { columnName } from '@tarazu/domain/imports';
 import { messageText, Refusal } from '@tarazu/domain/messages';
 
-/** Why a row or a file was not simply saved. It is stored unworded, since each reader has their own language. */
-export interface Reason {
-  code: MessageCode;
-  params?: MessageParams;
-  columns?: ColumnRole[];
+export function fault(code: MessageCode, role: ColumnRole): Reason {
+  return { code, columns: [role] };
 }
 
-export interface Doubt extends Reason {
-  question: Question;
+export function isReason(outcome: unknown): outcome is Reason {
+  return typeof outcome === 'object' && outcome !== null && 'code' in outcome;
 }
 
 export function wordReason({ code, params, columns = [] }: Reason, language: Language): string {
@@ -34,4 +31,11 @@ export class FileRefusal extends Refusal {
   override messageIn(language: Language): string {
     return wordReason(this.reason, language);
   }
+}
+
+const MAX_EXCERPT_LENGTH = 200;
+
+/** A file's own text, made short and fit to store. */
+export function excerpt(text: string): string {
+  return text.slice(0, MAX_EXCERPT_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '\ufffd');
 }

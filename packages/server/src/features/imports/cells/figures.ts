@@ -1,4 +1,4 @@
-import type { Measure } from './measures';
+import type { Measure } from '@tarazu/domain/imports';
 
 import { readTypedNumber } from '@tarazu/domain/input';
 import { readMeasure } from './measures';

@@ -1,11 +1,9 @@
+import type { Measure } from '@tarazu/domain/imports';
 import type { Unit } from '@tarazu/domain/units';
 
 import { toLatinDigits } from '@tarazu/domain/input';
 import { nameWords } from '@tarazu/domain/search';
 import { KG_PER_UNIT, UNITS } from '@tarazu/domain/units';
-
-/** What a price is for, or a quantity is counted in: so many kilograms, or a litre. */
-export type Measure = number | 'litre';
 
 const UNIT_SPELLINGS: Record<Unit, string> = {
   quintal: 'quintal quintals qtl qtls qntl qui q क्विंटल कुंतल क्वि',

@@ -1,7 +1,6 @@
 import type { TableRow } from '@tarazu/domain/delimited';
-import type { ColumnRole } from '@tarazu/domain/imports';
+import type { ColumnRole, TableLayout } from '@tarazu/domain/imports';
 import type { Sheet } from '../formats/sheets';
-import type { Layout } from './layout';
 
 import { MAX_IMPORT_ROWS, missingRoles } from '@tarazu/domain/imports';
 import { nameKey } from '@tarazu/domain/search';
@@ -13,7 +12,7 @@ import { roleOfHeading } from './headings';
 import { filledWidth, looksLikePriceRow } from './survey';
 
 /** The columns that say whose price a row is. Reports write them once for a group of rows. */
-const KEY_ROLES: ColumnRole[] = ['date', 'state', 'district', 'mandi', 'commodity'];
+export const KEY_ROLES: ColumnRole[] = ['date', 'state', 'district', 'mandi', 'commodity'];
 
 function isNote(cells: string[]): boolean {
   const text = cells.find(Boolean);
@@ -21,7 +20,7 @@ function isNote(cells: string[]): boolean {
 }
 
 /** A sheet's rows with "as above" filled in, and without titles, headers, notes and totals. */
-export async function* readDataRows(sheet: Sheet, layout: Layout): AsyncGenerator<TableRow[]> {
+export async function* readDataRows(sheet: Sheet, layout: TableLayout): AsyncGenerator<TableRow[]> {
   const { columns, headerLine, groupedColumns } = layout;
   const keyColumns = [...columns.keys()].filter((column) => KEY_ROLES.some((role) => role === columns[column]));
   const labelColumns = columns[0] === 'ignore' ? [0, ...keyColumns] : keyColumns;

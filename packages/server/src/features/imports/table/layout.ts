@@ -1,6 +1,4 @@
-import type { ColumnRole, ImportAnswers } from '@tarazu/domain/imports';
-import type { Measure } from '../cells/measures';
-import type { Doubt, Reason } from '../reasons';
+import type { ColumnRole, Doubt, ImportAnswers, Measure, Reason, TableLayout } from '@tarazu/domain/imports';
 import type { Survey } from './survey';
 
 import { compact, uniq } from 'es-toolkit';
@@ -8,17 +6,6 @@ import { compact, uniq } from 'es-toolkit';
 import { doubledRoles, missingRoles } from '@tarazu/domain/imports';
 import { findMeasure, measureOf } from '../cells/measures';
 import { FileRefusal } from '../reasons';
-
-/** All that is needed to read a sheet's rows. */
-export interface Layout {
-  headerLine: number;
-  columns: ColumnRole[];
-  /** Unset where the file names none: mandi prices are then for a quintal, as on every portal. */
-  priceMeasure?: Measure;
-  arrivalsMeasure?: Measure;
-  /** Columns that are blank so often that a blank plainly means "as above". */
-  groupedColumns: number[];
-}
 
 const GROUPED_BLANK_SHARE = 0.3;
 const PER_SOMETHING = /(\/|\bper\b|प्रति)\s*\S/i;
@@ -55,7 +42,7 @@ function groupedColumns({ roles, rows }: Survey): number[] {
 }
 
 /** The layout can be used once no doubt is left. */
-export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: Layout; doubts: Doubt[] } {
+export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: TableLayout; doubts: Doubt[] } {
   if (survey.rows.length === 0) throw new FileRefusal({ code: 'import_no_rows' });
   const columns = answers.columns ?? survey.roles;
   const has = (...roles: ColumnRole[]): boolean => roles.some((role) => columns.includes(role));
@@ -69,7 +56,7 @@ export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: 
     ...headingsOf('arrivals'),
     ...survey.titles.map((title) => ARRIVALS_UNIT_IN_TITLE.exec(title)?.[1] ?? ''),
   ];
-  const layout: Layout = {
+  const layout: TableLayout = {
     headerLine: survey.headerLine,
     columns,
     priceMeasure: answers.priceUnit ? measureOf(answers.priceUnit) : priceMeasures[0],

@@ -1,10 +1,7 @@
-import type { ColumnRole } from '@tarazu/domain/imports';
+import type { ColumnRole, Measure, Reason, TableLayout } from '@tarazu/domain/imports';
 import type { MessageCode } from '@tarazu/domain/messages';
 import type { Paise } from '@tarazu/domain/money';
 import type { PriceFigures } from '@tarazu/domain/prices';
-import type { Measure } from '../cells/measures';
-import type { Reason } from '../reasons';
-import type { Layout } from './layout';
 
 import { memoize } from 'es-toolkit';
 
@@ -15,6 +12,7 @@ import { withoutTime } from '../cells/days';
 import { readFigure } from '../cells/figures';
 import { isNotReported } from '../cells/marks';
 import { readMeasure } from '../cells/measures';
+import { fault, isReason } from '../reasons';
 import { filledWidth } from './survey';
 
 /** A row whose figures are sound. Its names and date are still as written: their meaning depends on the whole file. */
@@ -47,16 +45,8 @@ const HAS_LETTER = /[\p{L}\p{N}]/u;
 /** Rupees have two decimals, so "2.500" may well be 2,500 as Europe writes it. */
 const POINT_AS_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
 
-function fault(code: MessageCode, role: ColumnRole): Reason {
-  return { code, columns: [role] };
-}
-
-export function isReason(outcome: object | number | null): outcome is Reason {
-  return typeof outcome === 'object' && outcome !== null && 'code' in outcome;
-}
-
 /** Gives the function that reads one row of this layout, or says why it cannot. */
-export function createPriceReader(layout: Layout): (cells: string[]) => WrittenPrice | Reason {
+export function createPriceReader(layout: TableLayout): (cells: string[]) => WrittenPrice | Reason {
   const columnOf = new Map(layout.columns.map((role, column) => [role, column]));
   const priceUnitRole = columnOf.has('priceUnit') ? 'priceUnit' : 'unit';
   const arrivalsUnitRole = columnOf.has('arrivalsUnit') ? 'arrivalsUnit' : 'unit';

@@ -1,0 +1,90 @@
+import type { BulkReport, Question } from '@tarazu/domain/imports';
+import type { Platform } from '../platform';
+import type { Layout } from '../platform/layout';
+
+import path from 'node:path';
+import progress from 'cli-progress';
+import { Command, Option } from 'commander';
+
+import { ARRIVALS_UNITS, COLUMN_ROLES, DATE_ORDERS, SEVERAL_STATES } from '@tarazu/domain/imports';
+import { refusalFromError } from '@tarazu/domain/input';
+import { Refusal } from '@tarazu/domain/messages';
+import { UNITS } from '@tarazu/domain/units';
+import { readCatalogue } from '../features/catalogue';
+import { importFile, typedAnswersSchema } from '../features/imports';
+import { OperatorError } from '../platform/operatorError';
+import { describeImport } from './importReport';
+import { withInstall } from './install';
+
+type Answers = ReturnType<typeof typedAnswersSchema.parse>;
+
+const HOW_TO_ANSWER: Record<string, string> = {
+  sheet: '--sheet <name>',
+  columns: `--columns with one of these for each column, in order: ${COLUMN_ROLES.join(', ')}`,
+  priceUnit: `--price-unit ${UNITS.join('|')}`,
+  arrivalsUnit: `--arrivals-unit ${ARRIVALS_UNITS.join('|')}`,
+  commodityId: '--commodity <name>',
+  state: `--state <name of a state>, or --state ${SEVERAL_STATES}`,
+  dateOrder: `--date-order ${DATE_ORDERS.join('|')}`,
+} satisfies Record<Question, string>;
+
+function explain(refusal: Refusal): string {
+  const option = HOW_TO_ANSWER[refusal.field?.split('.')[0] ?? ''];
+  return option ? `${refusal.message}. Use ${option}` : refusal.message;
+}
+
+async function commodityIdOf(platform: Platform, name: string): Promise<string> {
+  const { commodityNamed, searchCommodities } = await readCatalogue(platform);
+  const commodity = commodityNamed(name);
+  if (commodity) return commodity.id;
+  const [likely] = searchCommodities(name);
+  throw new OperatorError(`--commodity: There is no commodity “${name}”.${likely ? ` Did you mean ${likely.name}?` : ''}`);
+}
+
+function importWithProgress(platform: Platform, file: string, answers: Answers): Promise<BulkReport> {
+  const name = path.basename(file);
+  const bar = new progress.SingleBar({ format: '{bar} {percentage}% {name}', clearOnComplete: true }, progress.Presets.shades_classic);
+  bar.start(1, 0, { name });
+  return importFile(platform, { path: file, name, authorId: null }, { ...answers, language: 'en', onProgress: (share) => bar.update(share) }).finally(() => bar.stop());
+}
+
+/** What is wrong with this one file. Any other fault ends the command. */
+function describeFailure(error: unknown): { code: string; message: string } {
+  if (error instanceof Refusal) return { code: error.code, message: explain(error) };
+  if (error instanceof Error && 'syscall' in error) return { code: 'file_unreadable', message: error.message };
+  throw error;
+}
+
+export function importCommand(layout: Layout): Command {
+  return new Command('import')
+    .description('import price files: CSV, xlsx, or the HTML that portals serve as .xls')
+    .argument('<file...>')
+    .option('--create-missing', 'add the mandis and commodities that are not in the lists')
+    .option('--commodity <name>', 'for a file with no commodity column')
+    .option('--state <name>', `for a file with no state column; “${SEVERAL_STATES}” if its mandis are in many`)
+    .option('--columns <list>', `for a file with no clear header, in order: ${COLUMN_ROLES.join(', ')}`)
+    .option('--sheet <name>', 'for a workbook with prices on several sheets')
+    .addOption(new Option('--price-unit <unit>', 'what the prices are for').choices(UNITS))
+    .addOption(new Option('--arrivals-unit <unit>', 'what the arrivals are counted in').choices(ARRIVALS_UNITS))
+    .addOption(new Option('--date-order <order>', 'for dates such as 03/04/2026').choices(DATE_ORDERS))
+    .option('--modal-for-zero', 'use the modal price where the min or max is zero')
+    .option('--release-all', 'save implausible prices instead of holding them')
+    .option('--dry-run', 'report what would happen and save nothing')
+    .option('--json', 'print one line of JSON for each file')
+    .action(async (files: string[], options: { commodity?: string; json?: boolean }) => {
+      const { data: answers, error } = typedAnswersSchema.safeParse(options);
+      if (error) throw new OperatorError(explain(refusalFromError(error)));
+
+      await withInstall(layout, async (platform) => {
+        if (options.commodity) answers.commodityId = await commodityIdOf(platform, options.commodity);
+        for (const file of files) {
+          const outcome = await importWithProgress(platform, file, answers).catch(describeFailure);
+          if ('code' in outcome) process.exitCode = 1;
+          if (options.json) process.stdout.write(`${JSON.stringify({ file, ...outcome })}\n`);
+          if ('code' in outcome) process.stderr.write(`${file}: ${outcome.message}\n`);
+          else if (!options.json) process.stdout.write(describeImport(file, outcome));
+        }
+        if (!answers.dryRun) await platform.engine.tidy();
+      });
+    });
+}

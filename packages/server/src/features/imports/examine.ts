@@ -1,0 +1,94 @@
+import type { ColumnRole, Doubt, FileReading, ImportAnswers } from '@tarazu/domain/imports';
+import type { Platform } from '../../platform';
+import type { Database } from '../../platform/db';
+import type { Sheet } from './formats/sheets';
+import type { Review } from './review/review';
+import type { Survey } from './table/survey';
+
+import { eq, sql } from 'drizzle-orm';
+import { compact, pick, uniq } from 'es-toolkit';
+
+import { sha256 } from '../../platform/hash';
+import { importLayouts } from '../../schema/imports';
+import { requireActiveCommodity } from '../catalogue';
+import { openSheets } from './formats/sheets';
+import { stateOfDistricts } from './names/addresses';
+import { excerpt, FileRefusal, isReason } from './reasons';
+import { reviewSheet } from './review/review';
+import { settleLayout } from './table/layout';
+import { surveySheet } from './table/survey';
+
+export interface Examination {
+  answers: ImportAnswers;
+  reading: FileReading;
+  layoutSignature: string;
+  outcome: Review | Doubt;
+}
+
+const EXAMPLES_IN_COLUMN = 3;
+/** These belong to a layout, so they are applied to its next file unasked. */
+const LAYOUT_ANSWERS = ['columns', 'priceUnit', 'arrivalsUnit'] as const;
+/** A portal gives wheat and mustard the same layout, so these are only proposed for its next file. */
+const SUBJECT_ANSWERS = ['commodityId', 'state'] as const;
+
+/** A workbook's cover and notes are passed over. */
+async function surveyPriceSheets(path: string): Promise<{ sheet: Sheet; survey: Survey }[]> {
+  const sheets = await Promise.all((await openSheets(path)).map(async (sheet) => ({ sheet, survey: await surveySheet(sheet) })));
+  const priced = sheets.filter(({ survey }) => survey.hasPriceRows);
+  return priced.length > 0 ? priced : sheets.slice(0, 1);
+}
+
+function cellsOfColumn({ rows }: Survey, column: number): string[] {
+  return compact(rows.map((cells) => cells[column]));
+}
+
+function describeColumns(survey: Survey, roles: ColumnRole[]): FileReading['columns'] {
+  const headings = survey.headings.length === survey.roles.length ? survey.headings : [];
+  return survey.roles.map((_, column) => ({
+    heading: excerpt(headings[column] ?? ''),
+    role: roles[column] ?? 'ignore',
+    examples: cellsOfColumn(survey, column).slice(0, EXAMPLES_IN_COLUMN).map(excerpt),
+  }));
+}
+
+/** The one reader behind the console, the API and the command. It stops at the first questions, and writes nothing. */
+export async function examineFile(platform: Platform, path: string, answers: ImportAnswers): Promise<Examination> {
+  if (answers.commodityId) await requireActiveCommodity(platform.db, answers.commodityId);
+  const sheets = await surveyPriceSheets(path);
+  const named = sheets.find(({ sheet }) => sheet.name === answers.sheet);
+  const chosen = named ?? sheets[0];
+  if (!chosen) throw new FileRefusal({ code: 'import_no_rows' });
+  const { sheet, survey } = chosen;
+
+  const layoutSignature = sha256(survey.signature);
+  const [{ answers: remembered } = { answers: {} }] = await platform.db.select().from(importLayouts).where(eq(importLayouts.signature, layoutSignature));
+  const applied = { ...pick(remembered, LAYOUT_ANSWERS), ...answers };
+  const { layout, doubts } = settleLayout(survey, applied);
+  const sheetNames = sheets.map((each) => each.sheet.name);
+  if (sheets.length > 1 && !named) {
+    doubts.splice(0, Infinity, { question: 'sheet', code: 'import_ask_sheet', params: { sheets: sheetNames.join(', ') } });
+  }
+
+  const outcome = doubts[0] ?? (await reviewSheet(platform, sheet, layout, applied));
+  const stateByDistricts = stateOfDistricts(uniq(cellsOfColumn(survey, layout.columns.indexOf('district'))));
+  const unalignedHeader = survey.headings.length < survey.roles.length ? survey.headings.join(', ') : '';
+  return {
+    answers: applied,
+    layoutSignature,
+    outcome,
+    reading: {
+      questions: isReason(outcome) ? uniq([outcome, ...doubts].map(({ question }) => question)) : [],
+      proposed: { commodityId: remembered.commodityId, state: stateByDistricts ?? remembered.state },
+      sheets: sheetNames,
+      titles: compact([...survey.titles, unalignedHeader]).map(excerpt),
+      columns: describeColumns(survey, layout.columns),
+    },
+  };
+}
+
+export async function rememberLayout(db: Database, { layoutSignature, answers }: Examination): Promise<void> {
+  await db
+    .insert(importLayouts)
+    .values({ signature: layoutSignature, answers: pick(answers, [...LAYOUT_ANSWERS, ...SUBJECT_ANSWERS]) })
+    .onConflictDoUpdate({ target: importLayouts.signature, set: { answers: sql`excluded.answers` } });
+}

@@ -1,0 +1,10 @@
+import { createRouter } from '../../platform/http';
+import { changeRoutes } from './routes/changeRoutes';
+import { heldRoutes } from './routes/heldRoutes';
+import { readRoutes } from './routes/readRoutes';
+
+export { importFile, typedAnswersSchema } from './importFile';
+export { recoverImports, workOffImportsJob } from './saving/queue';
+export { eraseImportsOf, moveImportData, pruneImportsJob } from './upkeep';
+
+export const importsRoutes = createRouter().route('/', changeRoutes).route('/', readRoutes).route('/', heldRoutes);

@@ -1,0 +1,27 @@
+import type { State } from '@tarazu/domain/places';
+import type { MandiAddress } from '../../catalogue';
+
+import { STATES } from '@tarazu/domain/places';
+import { recogniseDistrict, recogniseState, tidyCase } from '../../catalogue';
+
+const BRACKETS = /\(([^()]*)\)/g;
+
+export function soleItem<Item>(items: Item[]): Item | undefined {
+  return items.length === 1 ? items[0] : undefined;
+}
+
+/** The one state that has all these districts. */
+export function stateOfDistricts(districts: string[]): State | undefined {
+  return soleItem(STATES.filter((state) => districts.every((district) => recogniseDistrict(state, district))));
+}
+
+/** With no state given, the name may carry one, as "ABOHAR(PB)" does, or the district may lie in only one. */
+export function readAddress(name: string, district: string, given: State | undefined): MandiAddress {
+  if (given) return { name, state: given, district: recogniseDistrict(given, district) ?? tidyCase(district) };
+  for (const { 0: bracket, 1: inside = '', index } of name.matchAll(BRACKETS)) {
+    const state = recogniseState(inside);
+    if (state && index > 0) return readAddress(name.replace(bracket, '').trim(), district, state);
+  }
+  const state = stateOfDistricts([district]);
+  return state ? readAddress(name, district, state) : { name, state: '', district };
+}

@@ -1,0 +1,52 @@
+import type { Language } from '@tarazu/domain/format';
+import type { Findings, ImportStatus, ListedRow, PriceImport, PriceImportDetail, RowFinding } from '@tarazu/domain/imports';
+import type { Page, PageQuery } from '@tarazu/domain/input';
+import type { Database } from '../../platform/db';
+
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { idField } from '@tarazu/domain/input';
+import { orNotFound } from '@tarazu/domain/messages';
+import { readCursor, toPage } from '../../platform/http';
+import { users } from '../../schema/accounts';
+import { priceImports } from '../../schema/imports';
+import { wordReason } from './reasons';
+
+const { id, fileName, status, createdAt, progress, report, answers, reading, doubt, hasFile, findings } = priceImports;
+const SUMMARY_COLUMNS = { id, fileName, status, createdAt, progress, report, authorName: users.name };
+const byAuthor = eq(users.id, priceImports.authorId);
+
+export async function listImports(db: Database, { limit, cursor }: PageQuery): Promise<Page<PriceImport>> {
+  const after = readCursor(cursor, z.tuple([z.iso.datetime(), idField]));
+  const rows = await db
+    .select(SUMMARY_COLUMNS)
+    .from(priceImports)
+    .leftJoin(users, byAuthor)
+    .where(after && sql`(${createdAt}, ${id}) < (${after[0]}, ${after[1]})`)
+    .orderBy(desc(createdAt), desc(id))
+    .limit(limit + 1);
+  return toPage(rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })), limit, (row) => [row.createdAt, row.id]);
+}
+
+export async function getImport(db: Database, importId: string, language: Language): Promise<PriceImportDetail> {
+  const rows = await db.select({ ...SUMMARY_COLUMNS, answers, reading, doubt, hasFile }).from(priceImports).leftJoin(users, byAuthor).where(eq(id, importId));
+  const row = orNotFound(rows[0]);
+  return { ...row, createdAt: row.createdAt.toISOString(), doubt: row.doubt && wordReason(row.doubt, language) };
+}
+
+/** Null while a question is open, and once the file is no longer kept. */
+export async function getFindings(db: Database, importId: string): Promise<Findings | null> {
+  const [row] = await db.select({ findings }).from(priceImports).where(eq(id, importId));
+  return orNotFound(row).findings;
+}
+
+/** Changes the import only if it still has one of these statuses, and says whether it did. */
+export async function changeImport(db: Database, importId: string, from: ImportStatus[], change: Partial<typeof priceImports.$inferInsert>): Promise<boolean> {
+  const { rowCount } = await db.update(priceImports).set(change).where(and(eq(id, importId), inArray(status, from)));
+  return rowCount === 1;
+}
+
+export function toListedRow({ line, price, text, reason }: RowFinding, language: Language): ListedRow {
+  return { line, code: reason?.code ?? null, message: reason ? wordReason(reason, language) : null, price: price ?? null, text: text ?? null };
+}

@@ -1,0 +1,73 @@
+import type { CsvCell } from '@tarazu/domain/csv';
+import type { Language } from '@tarazu/domain/format';
+import type { ColumnRole, Findings, Measure } from '@tarazu/domain/imports';
+import type { Platform } from '../../platform';
+
+import { toCsv } from '@tarazu/domain/csv';
+import { columnName, SEVERAL_STATES } from '@tarazu/domain/imports';
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { UNITS } from '@tarazu/domain/units';
+import { readCatalogue } from '../catalogue';
+import { readDay } from './cells/days';
+import { measureOf } from './cells/measures';
+import { openSheets } from './formats/sheets';
+import { withKeptFile } from './keptFiles';
+import { wordReason } from './reasons';
+import { getFindings, getImport } from './records';
+import { readRejectedRows } from './review/rejections';
+import { KEY_ROLES } from './table/dataRows';
+import { roleOfHeading } from './table/headings';
+
+const OWN_HEADINGS: Record<Language, string[]> = { en: ['Line', 'Reason'], hi: ['लाइन', 'कारण'] };
+/** Left blank, the cell would mean "as above", and above it now stands another row. */
+const EMPTY_KEY_CELL = '—';
+
+function measureName(measure: Measure): string {
+  return UNITS.find((unit) => measureOf(unit) === measure) ?? `${measure} kg`;
+}
+
+function headingOf(role: ColumnRole, written: string, { layout }: Findings, language: Language): string {
+  const name = columnName(role, language);
+  if (role === 'ignore') return written && roleOfHeading(written) === 'ignore' ? written : name;
+  if (role === 'arrivals' && layout.arrivalsMeasure) return `${name} (${measureName(layout.arrivalsMeasure)})`;
+  const isPrice = role === 'min' || role === 'modal' || role === 'max';
+  return isPrice && layout.priceMeasure ? `${name} (Rs/${measureName(layout.priceMeasure)})` : name;
+}
+
+function standAlone(cells: string[], { layout, dateOrder }: Findings): string[] {
+  return Array.from(cells, (cell = '', column) => {
+    const role = layout.columns[column] ?? 'ignore';
+    if (!cell) return KEY_ROLES.includes(role) ? EMPTY_KEY_CELL : cell;
+    return role === 'date' ? (readDay(cell)[dateOrder] ?? cell) : cell;
+  });
+}
+
+/** The rejected rows with their reasons. The file states all that was answered, so once mended it imports as it is. */
+export async function rejectedRowsCsv(platform: Platform, id: string, language: Language): Promise<string> {
+  const { answers, reading } = await getImport(platform.db, id, language);
+  const findings = await getFindings(platform.db, id);
+  if (!findings) throw new Refusal('missing', reading.questions.length > 0 ? 'import_questions_open' : 'import_file_gone');
+
+  const { commodities } = await readCatalogue(platform);
+  const answered = {
+    commodity: commodities.find((commodity) => commodity.id === answers.commodityId)?.name,
+    state: answers.state === SEVERAL_STATES ? undefined : answers.state,
+  };
+  const addedRoles = (['commodity', 'state'] as const).filter((role) => answered[role] && !findings.layout.columns.includes(role));
+  const table: CsvCell[][] = [
+    [
+      ...OWN_HEADINGS[language],
+      ...addedRoles.map((role) => columnName(role, language)),
+      ...reading.columns.map(({ role, heading }) => headingOf(role, heading, findings, language)),
+    ],
+  ];
+  await withKeptFile(platform, id, async (path) => {
+    const sheet = orNotFound((await openSheets(path)).find(({ name }) => name === findings.sheet));
+    for await (const rows of readRejectedRows(sheet, findings.layout, findings.rejections)) {
+      for (const { line, cells, reason } of rows) {
+        table.push([line, wordReason(reason, language), ...addedRoles.map((role) => answered[role]), ...standAlone(cells, findings)]);
+      }
+    }
+  });
+  return toCsv(table);
+}

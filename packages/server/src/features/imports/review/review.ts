@@ -1,0 +1,106 @@
+import type { Day } from '@tarazu/domain/days';
+import type { DateOrder, Doubt, Findings, ImportAnswers, ImportReport, Reason, TableLayout } from '@tarazu/domain/imports';
+import type { Platform } from '../../../platform';
+import type { Additions } from '../../catalogue';
+import type { Sheet } from '../formats/sheets';
+import type { FileSlices } from './fileRows';
+
+import { orderBy } from 'es-toolkit';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { isRemembered, NAME_KINDS } from '@tarazu/domain/imports';
+import { nameChoices } from '../../../schema/imports';
+import { readCatalogue } from '../../catalogue';
+import { findDateOrder, readDay } from '../cells/days';
+import { NameResolver } from '../names/nameResolver';
+import { fault, FileRefusal, isReason } from '../reasons';
+import { readDataRows } from '../table/dataRows';
+import { createPriceReader } from '../table/writtenPrice';
+import { resolveRows } from './fileRows';
+import { PackedPrices } from './packedPrices';
+import { listRejectedRows, Rejections } from './rejections';
+import { Tally } from './tally';
+import { judgeRows } from './verdicts';
+
+/** What saving a sheet would do, and all that is needed to do it. */
+export interface Review {
+  report: ImportReport;
+  findings: Findings;
+  additions: Additions;
+  slices: FileSlices;
+  tally: Tally;
+}
+
+async function packSheet(sheet: Sheet, layout: TableLayout, modalForZero = false): Promise<{ packed: PackedPrices; rejections: Rejections; zeroBounds: number }> {
+  const readPrice = createPriceReader(layout);
+  const packed = new PackedPrices();
+  const rejections = new Rejections();
+  let zeroBounds = 0;
+  for await (const rows of readDataRows(sheet, layout)) {
+    for (const { line, cells } of rows) {
+      const price = readPrice(cells);
+      if (!isReason(price) && price.hadZeroBound) zeroBounds++;
+      if (isReason(price)) rejections.add(line, price);
+      else if (price.hadZeroBound && !modalForZero) rejections.add(line, { code: 'row_bound_zero' });
+      else packed.add(line, price);
+    }
+  }
+  if (packed.size + rejections.count === 0) throw new FileRefusal({ code: 'import_no_rows' });
+  return { packed, rejections, zeroBounds };
+}
+
+function readDays(packed: PackedPrices, today: Day, answer?: DateOrder): { dateOrder: DateOrder; days: (Day | Reason)[] } | Doubt {
+  const dates = packed.dates.entries.map(({ first, rows }) => ({ written: first.date, readings: readDay(first.date), rows }));
+  const dateOrder = answer ?? findDateOrder(dates);
+  if (!dateOrder) {
+    const proof = dates.find(({ readings }) => readings['month-first'] && !readings['day-first']);
+    return { question: 'dateOrder', code: 'import_ask_date_order', params: { value: proof?.written ?? '' } };
+  }
+  const days = dates.map(({ readings }): Day | Reason => {
+    const day = readings[dateOrder];
+    if (!day) return fault('row_date_unreadable', 'date');
+    return day > today ? { code: 'price_in_future' } : day;
+  });
+  return { dateOrder, days };
+}
+
+/** Writes nothing. The order of the dates is the one question that only reading every row can raise. */
+export async function reviewSheet(platform: Platform, sheet: Sheet, layout: TableLayout, answers: ImportAnswers): Promise<Review | Doubt> {
+  const { db } = platform;
+  const { packed, rejections, zeroBounds } = await packSheet(sheet, layout, answers.modalForZero);
+  const rows = packed.size + rejections.count;
+  const dated = readDays(packed, dayInIndia(platform.now()), answers.dateOrder);
+  if (isReason(dated)) return dated;
+
+  const choices = new Map((await db.select().from(nameChoices)).map((choice) => [choice.key, choice]));
+  const resolver = new NameResolver(await readCatalogue(platform), choices, answers);
+  const slices = await resolveRows(packed, dated.days, resolver, rejections);
+
+  const releasedLines = new Set(answers.releasedLines);
+  const isReleased = (line: number): boolean => answers.releaseAll || releasedLines.has(line);
+  const tally = new Tally(packed.size);
+  for (const slice of slices()) {
+    for (const verdict of await judgeRows(db, slice, isReleased)) tally.add(verdict);
+  }
+
+  const { additions } = resolver;
+  const names = orderBy(resolver.findings, [({ kind }) => NAME_KINDS.indexOf(kind), 'rows'], ['asc', 'desc']);
+  const listed = { ...tally.listed(), rejected: await listRejectedRows(sheet, layout, rejections.list()) };
+  return {
+    report: {
+      rows,
+      ...tally.counts,
+      rejected: rejections.count,
+      zeroBounds,
+      unknownNames: names.filter(({ decision }) => decision === 'none').length,
+      rememberedNames: names.filter(isRemembered).length,
+      createdCommodities: additions.commodities.length,
+      createdMandis: additions.mandis.length,
+      ...tally.span,
+    },
+    findings: { sheet: sheet.name, layout, dateOrder: dated.dateOrder, names, listed, rejections: rejections.list() },
+    additions,
+    slices,
+    tally,
+  };
+}

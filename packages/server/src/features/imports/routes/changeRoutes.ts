@@ -1,0 +1,129 @@
+import type { PriceImportDetail } from '@tarazu/domain/imports';
+import type { HttpContext } from '../../../platform/http';
+
+import { bulkReportSchema, importAnswersSchema, nameChoicesSchema, priceImportDetailSchema } from '@tarazu/domain/imports';
+import { parseOrRefuse } from '@tarazu/domain/input';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, languageOf } from '../../../platform/http';
+import { answerDraft, chooseNames, createDraft, discardDraft } from '../drafts';
+import { examineFile } from '../examine';
+import { importFile, typedAnswersSchema } from '../importFile';
+import { getImport } from '../records';
+import { requestSave, requestUndo } from '../saving/queue';
+import { allowUpload, requireRightToCreate, uploadBody, withUpload } from './upload';
+
+const importReply = jsonReply(priceImportDetailSchema);
+
+function current(c: HttpContext, id: string): Promise<PriceImportDetail> {
+  return getImport(c.var.platform.db, id, languageOf(c));
+}
+
+export const changeRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/prices/bulk',
+      summary: 'Import a price file in one step',
+      ...allowUpload,
+      request: { body: uploadBody(Object.keys(typedAnswersSchema.shape)) },
+      responses: jsonReply(bulkReportSchema),
+    }),
+    async (c) => {
+      const report = await withUpload(c, (file, fields) => {
+        const options = parseOrRefuse(typedAnswersSchema, fields);
+        requireRightToCreate(c.var.user, options);
+        return importFile(c.var.platform, file, { ...options, language: languageOf(c) });
+      });
+      return c.json(report, 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/imports',
+      summary: 'Upload a price file as a draft, to answer for and preview',
+      ...allowUpload,
+      request: { body: uploadBody() },
+      responses: importReply,
+    }),
+    async (c) => {
+      const { platform } = c.var;
+      const id = await withUpload(c, async (file) => createDraft(platform, file, await examineFile(platform, file.path, {})));
+      return c.json(await current(c, id), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'patch',
+      path: '/imports/{id}',
+      summary: 'Add to the answers of a draft and preview it again',
+      ...allow('analyst'),
+      request: { params: idParams, body: jsonBody(importAnswersSchema) },
+      responses: importReply,
+    }),
+    async (c) => {
+      const { id } = c.req.valid('param');
+      const answers = c.req.valid('json');
+      requireRightToCreate(c.var.user, answers);
+      await answerDraft(c.var.platform, id, answers);
+      return c.json(await current(c, id), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/imports/{id}/names',
+      summary: 'Map or skip unknown names, for this file and later ones',
+      ...allow('analyst'),
+      request: { params: idParams, body: jsonBody(nameChoicesSchema) },
+      responses: importReply,
+    }),
+    async (c) => {
+      const { id } = c.req.valid('param');
+      await chooseNames(c.var.platform, id, c.req.valid('json').choices);
+      return c.json(await current(c, id), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/imports/{id}/save',
+      summary: 'Start saving a draft',
+      ...allow('analyst'),
+      request: { params: idParams },
+      responses: importReply,
+    }),
+    async (c) => {
+      const { id } = c.req.valid('param');
+      await requestSave(c.var.platform, id, c.var.user.id);
+      return c.json(await current(c, id), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/imports/{id}/undo',
+      summary: 'Start undoing a saved import',
+      ...allow('analyst'),
+      request: { params: idParams },
+      responses: importReply,
+    }),
+    async (c) => {
+      const { id } = c.req.valid('param');
+      await requestUndo(c.var.platform, id, c.var.user.id);
+      return c.json(await current(c, id), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'delete',
+      path: '/imports/{id}',
+      summary: 'Discard a draft',
+      ...allow('analyst'),
+      request: { params: idParams },
+      responses: jsonReply(doneSchema),
+    }),
+    async (c) => {
+      await discardDraft(c.var.platform, c.req.valid('param').id);
+      return c.json(DONE, 200);
+    },
+  );

@@ -1,0 +1,97 @@
+import * as z from 'zod';
+
+import { fileNameSchema, isRemembered, LISTED_OUTCOMES, listedRowSchema, missingMandiSchema, missingMandisQuerySchema, priceImportDetailSchema, priceImportSchema } from '@tarazu/domain/imports';
+import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
+import { allow, createRoute, createRouter, idParams, jsonReply, languageOf, pageOfList } from '../../../platform/http';
+import { readCatalogue } from '../../catalogue';
+import { findMissingMandis } from '../missingMandis';
+import { withSuggestions } from '../names/suggestions';
+import { getFindings, getImport, listImports, toListedRow } from '../records';
+import { rejectedRowsCsv } from '../rejectedFile';
+
+export const readRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/imports',
+      summary: 'Imports and drafts, newest first',
+      ...allow('analyst'),
+      request: { query: pageQuerySchema },
+      responses: jsonReply(pageOf(priceImportSchema)),
+    }),
+    async (c) => c.json(await listImports(c.var.platform.db, c.req.valid('query')), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/imports/{id}',
+      summary: 'An import with its questions, counts and progress',
+      ...allow('analyst'),
+      request: { params: idParams },
+      responses: jsonReply(priceImportDetailSchema),
+    }),
+    async (c) => c.json(await getImport(c.var.platform.db, c.req.valid('param').id, languageOf(c)), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/imports/{id}/rows',
+      summary: 'The listed rows of one outcome, with their lines and reasons',
+      ...allow('analyst'),
+      request: { params: idParams, query: pageQuerySchema.extend({ outcome: z.enum(LISTED_OUTCOMES) }) },
+      responses: jsonReply(pageOf(listedRowSchema)),
+    }),
+    async (c) => {
+      const query = c.req.valid('query');
+      const findings = await getFindings(c.var.platform.db, c.req.valid('param').id);
+      const { items, nextCursor } = pageOfList(findings?.listed[query.outcome] ?? [], query);
+      return c.json({ items: items.map((row) => toListedRow(row, languageOf(c))), nextCursor }, 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/imports/{id}/names',
+      summary: 'Names that the catalogue does not know, with their likely matches',
+      ...allow('analyst'),
+      request: { params: idParams, query: pageQuerySchema.extend({ group: z.enum(['unknown', 'remembered']).default('unknown') }) },
+      responses: jsonReply(pageOf(fileNameSchema)),
+    }),
+    async (c) => {
+      const { platform } = c.var;
+      const query = c.req.valid('query');
+      const names = (await getFindings(platform.db, c.req.valid('param').id))?.names ?? [];
+      const { items, nextCursor } = pageOfList(names.filter((name) => isRemembered(name) === (query.group === 'remembered')), query);
+      return c.json({ items: withSuggestions(items, await readCatalogue(platform)), nextCursor }, 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/imports/{id}/rejected.csv',
+      summary: 'The rejected rows, to mend and import again',
+      ...allow('analyst'),
+      request: { params: idParams },
+      responses: { 200: { description: 'A CSV file', content: { 'text/csv': { schema: z.string() } } } },
+    }),
+    async (c) =>
+      c.body(await rejectedRowsCsv(c.var.platform, c.req.valid('param').id, languageOf(c)), 200, {
+        'Content-Type': 'text/csv; charset=utf-8',
+        'Content-Disposition': 'attachment; filename="rejected-rows.csv"',
+      }),
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/missing-mandis',
+      summary: 'Mandis that usually report and have no price on a day',
+      ...allow('analyst'),
+      request: { query: missingMandisQuerySchema },
+      responses: jsonReply(pageOf(missingMandiSchema).extend({ usualCount: z.number(), missingCount: z.number() })),
+    }),
+    async (c) => {
+      const query = c.req.valid('query');
+      const { usualCount, missing } = await findMissingMandis(c.var.platform, query);
+      return c.json({ ...pageOfList(missing, query), usualCount, missingCount: missing.length }, 200);
+    },
+  );
