@@ -197,6 +197,49 @@ CREATE TABLE "mandis" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "held_prices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"import_id" uuid NOT NULL,
+	"line" integer NOT NULL,
+	"commodity_id" uuid NOT NULL,
+	"mandi_id" uuid NOT NULL,
+	"variety" text NOT NULL,
+	"grade" text NOT NULL,
+	"date" date NOT NULL,
+	"min_price" bigint NOT NULL,
+	"modal_price" bigint NOT NULL,
+	"max_price" bigint NOT NULL,
+	"arrivals_tonnes" numeric(15, 3),
+	"usual_price" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_layouts" (
+	"signature" text PRIMARY KEY NOT NULL,
+	"answers" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "name_choices" (
+	"key" text PRIMARY KEY NOT NULL,
+	"target" text,
+	"variety" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_name" text NOT NULL,
+	"has_file" boolean DEFAULT true NOT NULL,
+	"author_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"price_batch_id" integer,
+	"answers" jsonb NOT NULL,
+	"reading" jsonb NOT NULL,
+	"doubt" jsonb,
+	"report" jsonb,
+	"findings" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -495,6 +538,11 @@ ALTER TABLE "ledger_parties" ADD CONSTRAINT "ledger_parties_account_id_users_id_
 ALTER TABLE "saudas" ADD CONSTRAINT "saudas_user_id_books_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."books"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saudas" ADD CONSTRAINT "saudas_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_mandis" ADD CONSTRAINT "former_mandis_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_prices" ADD CONSTRAINT "held_prices_import_id_price_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."price_imports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_prices" ADD CONSTRAINT "held_prices_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_prices" ADD CONSTRAINT "held_prices_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_imports" ADD CONSTRAINT "price_imports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_imports" ADD CONSTRAINT "price_imports_price_batch_id_price_batches_id_fk" FOREIGN KEY ("price_batch_id") REFERENCES "public"."price_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -548,6 +596,9 @@ CREATE INDEX "saudas_newest" ON "saudas" USING btree ("user_id","date","number")
 CREATE INDEX "saudas_commodity" ON "saudas" USING btree ("commodity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commodities_name" ON "commodities" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "mandis_place_name" ON "mandis" USING btree ("state","district",lower("name"));--> statement-breakpoint
+CREATE INDEX "held_prices_import" ON "held_prices" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "held_prices_date" ON "held_prices" USING btree ("date","id");--> statement-breakpoint
+CREATE INDEX "price_imports_newest" ON "price_imports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "deletion_requests_queue" ON "deletion_requests" USING btree ("status","requested_at","id");--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint

@@ -4,15 +4,19 @@ import type { Job } from './platform/jobs';
 import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob } from './features/alerts';
 import { installStartingCatalogue } from './features/catalogue';
+import { pruneImportsJob, recoverImports, workOffImportsJob } from './features/imports';
 
 // prettier-ignore
 export const JOBS: Job[] = [
   pruneSignInsJob,
   pruneAlertsJob,
+  workOffImportsJob,
+  pruneImportsJob,
 ];
 
 /** Run in order after the migrations, by the server and by every command, one process at a time. */
 // prettier-ignore
 export const START_TASKS: ((platform: Platform) => Promise<unknown>)[] = [
   installStartingCatalogue,
+  recoverImports,
 ];

@@ -5,6 +5,7 @@ import { accountsRoutes } from './features/accounts';
 import { alertsRoutes } from './features/alerts';
 import { booksRoutes } from './features/books';
 import { catalogueRoutes } from './features/catalogue';
+import { importsRoutes } from './features/imports';
 import { pricesRoutes } from './features/prices';
 import { appLinkRoutes } from './platform/http/appLinks';
 import { healthRoutes } from './platform/http/health';
@@ -18,6 +19,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   catalogueRoutes,
   alertsRoutes,
   pricesRoutes,
+  importsRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
@@ -26,3 +28,4 @@ export type BooksRoutes = typeof booksRoutes;
 export type CatalogueRoutes = typeof catalogueRoutes;
 export type AlertsRoutes = typeof alertsRoutes;
 export type PricesRoutes = typeof pricesRoutes;
+export type ImportsRoutes = typeof importsRoutes;

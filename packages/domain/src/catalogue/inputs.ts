@@ -52,5 +52,8 @@ export const mandiQuerySchema = listQuerySchema.extend({
   district: districtField.optional(),
   /** Only mandis that have a price for it. */
   commodityId: idField.optional(),
+  /** With no `q`, mandis of this district come first, then those of this state. */
+  nearState: stateField.optional(),
+  nearDistrict: districtField.optional(),
 });
 export type MandiQuery = z.infer<typeof mandiQuerySchema>;

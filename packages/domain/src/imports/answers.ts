@@ -97,7 +97,10 @@ export type NameChoice = z.infer<typeof nameChoiceSchema>;
 
 export const nameChoicesSchema = z.object({ choices: z.array(nameChoiceSchema).min(1).max(MAX_CHOICES) });
 
-export const heldDecisionSchema = z.object({ decision: z.enum(['confirm', 'discard']), ids: z.array(idField).min(1).max(MAX_CHOICES) });
+export const heldDecisionSchema = z.object({
+  decision: z.enum(['confirm', 'discard']),
+  ids: z.array(idField).min(1).max(MAX_CHOICES),
+});
 
 export const missingMandisQuerySchema = pageQuerySchema.extend({
   date: dayField.optional(),

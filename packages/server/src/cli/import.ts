@@ -3,6 +3,7 @@ import type { Platform } from '../platform';
 import type { Layout } from '../platform/layout';
 
 import path from 'node:path';
+
 import progress from 'cli-progress';
 import { Command, Option } from 'commander';
 
@@ -38,14 +39,23 @@ async function commodityIdOf(platform: Platform, name: string): Promise<string> 
   const commodity = commodityNamed(name);
   if (commodity) return commodity.id;
   const [likely] = searchCommodities(name);
-  throw new OperatorError(`--commodity: There is no commodity “${name}”.${likely ? ` Did you mean ${likely.name}?` : ''}`);
+  throw new OperatorError(
+    `--commodity: There is no commodity “${name}”.${likely ? ` Did you mean ${likely.name}?` : ''}`,
+  );
 }
 
 function importWithProgress(platform: Platform, file: string, answers: Answers): Promise<BulkReport> {
   const name = path.basename(file);
-  const bar = new progress.SingleBar({ format: '{bar} {percentage}% {name}', clearOnComplete: true }, progress.Presets.shades_classic);
+  const bar = new progress.SingleBar(
+    { format: '{bar} {percentage}% {name}', clearOnComplete: true },
+    progress.Presets.shades_classic,
+  );
   bar.start(1, 0, { name });
-  return importFile(platform, { path: file, name, authorId: null }, { ...answers, language: 'en', onProgress: (share) => bar.update(share) }).finally(() => bar.stop());
+  return importFile(
+    platform,
+    { path: file, name, authorId: null },
+    { ...answers, language: 'en', onProgress: (share) => bar.update(share) },
+  ).finally(() => bar.stop());
 }
 
 /** What is wrong with this one file. Any other fault ends the command. */

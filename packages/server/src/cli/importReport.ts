@@ -19,7 +19,9 @@ function describeRows(heading: string, rows: ListedRow[], count: number): string
 }
 
 function describeCounts(counts: Record<string, number>): string {
-  return Object.entries(counts).map(([name, count]) => `${formatNumber(count)} ${name}`).join(', ');
+  return Object.entries(counts)
+    .map(([name, count]) => `${formatNumber(count)} ${name}`)
+    .join(', ');
 }
 
 /** An import's report for a person at the terminal. */
@@ -40,7 +42,8 @@ export function describeImport(file: string, report: BulkReport): string {
     ...describeRows('Gave way to a later row with other prices:', overruled, overruled.length),
     unknownNames > 0 && `Names not in the lists (${formatNumber(unknownNames)}): ${names.join('; ')}`,
     unknownNames > 0 && 'Map them in the Staff Console, or add them with --create-missing.',
-    report.rejectedRows.some(({ code }) => code === 'row_bound_zero') && `--modal-for-zero would accept the rows with a zero min or max (${formatNumber(report.zeroBounds)}).`,
+    report.rejectedRows.some(({ code }) => code === 'row_bound_zero') &&
+      `--modal-for-zero would accept the rows with a zero min or max (${formatNumber(report.zeroBounds)}).`,
   ]);
   return [`${file}: ${describeCounts({ rows, saved, repeated, held, rejected })}`, ...details].join('\n  ') + '\n';
 }

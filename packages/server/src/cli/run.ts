@@ -6,12 +6,14 @@ import { Refusal } from '@tarazu/domain/messages';
 import { createLog } from '../platform/log';
 import { OperatorError } from '../platform/operatorError';
 import { adminCommand } from './admin';
+import { importCommand } from './import';
 import { serveCommand } from './serve';
 
 // prettier-ignore
 const COMMANDS = [
   serveCommand,
   adminCommand,
+  importCommand,
 ];
 
 function isForOperator(error: unknown): error is Error {

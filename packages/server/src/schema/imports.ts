@@ -50,10 +50,16 @@ export const heldPrices = pgTable(
   'held_prices',
   {
     id: idColumn(),
-    importId: uuid().notNull().references(() => priceImports.id),
+    importId: uuid()
+      .notNull()
+      .references(() => priceImports.id),
     line: integer().notNull(),
-    commodityId: uuid().notNull().references(() => commodities.id),
-    mandiId: uuid().notNull().references(() => mandis.id),
+    commodityId: uuid()
+      .notNull()
+      .references(() => commodities.id),
+    mandiId: uuid()
+      .notNull()
+      .references(() => mandis.id),
     variety: text().notNull(),
     grade: text().notNull(),
     date: date().notNull(),

@@ -1,1 +1,15 @@
-export const catalogue = {};
+export const catalogue = {
+  commodity: 'Commodity',
+  mandi: 'Mandi',
+  state: 'State',
+  district: 'District',
+  allCommodities: 'All commodities',
+  allMandis: 'All mandis',
+  allStates: 'All states',
+  allDistricts: 'All districts',
+  searchCommodities: 'Search commodities',
+  searchMandis: 'Search by mandi or district',
+  searchStates: 'Search states',
+  searchDistricts: 'Search districts',
+  stateFirst: 'Choose the state first',
+};

@@ -19,6 +19,9 @@ export const catalogueTexts = {
     en: '“{name}” is already a name of the mandi {owner} in this district',
     hi: 'इस ज़िले में “{name}” पहले से {owner} मंडी का नाम है',
   },
-  catalogue_changed: { en: 'Someone has just added one of these names. Try again', hi: 'इनमें से एक नाम अभी-अभी किसी ने जोड़ा है। फिर कोशिश करें' },
+  catalogue_changed: {
+    en: 'Someone has just added one of these names. Try again',
+    hi: 'इनमें से एक नाम अभी-अभी किसी ने जोड़ा है। फिर कोशिश करें',
+  },
   merge_into_itself: { en: 'Choose a different one to merge into', hi: 'मिलाने के लिए कोई दूसरा नाम चुनें' },
 } satisfies Wordings;

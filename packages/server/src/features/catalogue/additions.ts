@@ -42,8 +42,8 @@ export async function addToCatalogue(tx: Transaction, additions: Additions): Pro
   await beginCatalogueChange(tx);
   const { commodityNamed, mandiAt } = await loadCatalogue(tx);
   if (additions.commodities.some(({ name }) => commodityNamed(name)) || additions.mandis.some(mandiAt)) {
-throw new Refusal('conflict', 'catalogue_changed');
-}
+    throw new Refusal('conflict', 'catalogue_changed');
+  }
   for (const rows of chunk(additions.commodities, ROWS_PER_INSERT)) await tx.insert(commodities).values(rows);
   for (const rows of chunk(additions.mandis, ROWS_PER_INSERT)) await tx.insert(mandis).values(rows);
 }

@@ -31,11 +31,13 @@ async function mandisPricing(db: Database, commodityId: string): Promise<Set<str
 }
 
 export async function searchMandis(platform: Platform, query: MandiQuery): Promise<Mandi[]> {
-  const { q = '', status, state, district, commodityId } = query;
+  const { q = '', status, state, district, commodityId, nearState, nearDistrict } = query;
   const pricing = commodityId ? await mandisPricing(platform.db, commodityId) : undefined;
-  return (await readCatalogue(platform))
+  const found = (await readCatalogue(platform))
     .searchMandis(q)
     .filter((mandi) => (!state || mandi.state === state) && (!district || mandi.district === district))
     .filter((mandi) => hasStatus(status, mandi.active, !isKnownPlace(mandi.state, mandi.district)))
     .filter((mandi) => !pricing || pricing.has(mandi.id));
+  const distance = (mandi: Mandi): number => (mandi.state === nearState ? Number(mandi.district !== nearDistrict) : 2);
+  return nearState && !q ? found.sort((a, b) => distance(a) - distance(b)) : found;
 }

@@ -3,6 +3,7 @@ import type { Platform } from '../../platform';
 import type { Examination } from './examine';
 
 import { randomUUID } from 'node:crypto';
+
 import { and, eq, inArray } from 'drizzle-orm';
 
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
@@ -32,7 +33,11 @@ export async function createDraft(platform: Platform, file: SourceFile, examinat
   const id = randomUUID();
   await keepFile(platform, id, file.path);
   await platform.db.insert(priceImports).values({
-    id, fileName: excerpt(file.name), authorId: file.authorId, createdAt: platform.now(), ...examinedColumns(examination),
+    id,
+    fileName: excerpt(file.name),
+    authorId: file.authorId,
+    createdAt: platform.now(),
+    ...examinedColumns(examination),
   });
   return id;
 }
@@ -61,7 +66,9 @@ export async function chooseNames(platform: Platform, id: string, choices: NameC
 
 export async function discardDraft(platform: Platform, id: string): Promise<void> {
   await requireOpen(platform, id);
-  const { rowCount } = await platform.db.delete(priceImports).where(and(eq(priceImports.id, id), inArray(priceImports.status, OPEN_STATUSES)));
+  const { rowCount } = await platform.db
+    .delete(priceImports)
+    .where(and(eq(priceImports.id, id), inArray(priceImports.status, OPEN_STATUSES)));
   if (rowCount === 0) throw new Refusal('conflict', 'import_not_open');
   await removeKeptFile(platform, id);
 }

@@ -33,7 +33,9 @@ const SUBJECT_ANSWERS = ['commodityId', 'state'] as const;
 
 /** A workbook's cover and notes are passed over. */
 async function surveyPriceSheets(path: string): Promise<{ sheet: Sheet; survey: Survey }[]> {
-  const sheets = await Promise.all((await openSheets(path)).map(async (sheet) => ({ sheet, survey: await surveySheet(sheet) })));
+  const sheets = await Promise.all(
+    (await openSheets(path)).map(async (sheet) => ({ sheet, survey: await surveySheet(sheet) })),
+  );
   const priced = sheets.filter(({ survey }) => survey.hasPriceRows);
   return priced.length > 0 ? priced : sheets.slice(0, 1);
 }
@@ -61,12 +63,20 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
   const { sheet, survey } = chosen;
 
   const layoutSignature = sha256(survey.signature);
-  const [{ answers: remembered } = { answers: {} }] = await platform.db.select().from(importLayouts).where(eq(importLayouts.signature, layoutSignature));
+  const [known] = await platform.db
+    .select()
+    .from(importLayouts)
+    .where(eq(importLayouts.signature, layoutSignature));
+  const remembered = known?.answers ?? {};
   const applied = { ...pick(remembered, LAYOUT_ANSWERS), ...answers };
   const { layout, doubts } = settleLayout(survey, applied);
   const sheetNames = sheets.map((each) => each.sheet.name);
   if (sheets.length > 1 && !named) {
-    doubts.splice(0, Infinity, { question: 'sheet', code: 'import_ask_sheet', params: { sheets: sheetNames.join(', ') } });
+    doubts.splice(0, Infinity, {
+      question: 'sheet',
+      code: 'import_ask_sheet',
+      params: { sheets: sheetNames.join(', ') },
+    });
   }
 
   const outcome = doubts[0] ?? (await reviewSheet(platform, sheet, layout, applied));

@@ -20,7 +20,10 @@ import { inImportTurn } from './saving/turn';
 const ofSavedImport = and(eq(priceImports.id, heldPrices.importId), eq(priceImports.status, 'saved'));
 
 /** Newest day first, with each commodity's rows together. */
-export async function listHeldPrices(db: Database, { limit, cursor, importId }: PageQuery & { importId?: string }): Promise<Page<HeldPrice>> {
+export async function listHeldPrices(
+  db: Database,
+  { limit, cursor, importId }: PageQuery & { importId?: string },
+): Promise<Page<HeldPrice>> {
   const { date, commodityId, id } = heldPrices;
   const after = readCursor(cursor, z.tuple([dayField, idField, idField]));
   const rows = await db
@@ -29,7 +32,12 @@ export async function listHeldPrices(db: Database, { limit, cursor, importId }: 
     .innerJoin(priceImports, ofSavedImport)
     .innerJoin(commodities, eq(commodities.id, commodityId))
     .innerJoin(mandis, eq(mandis.id, heldPrices.mandiId))
-    .where(and(importId ? eq(heldPrices.importId, importId) : undefined, after && sql`(${date}, ${commodityId}, ${id}) < ${after}`))
+    .where(
+      and(
+        importId ? eq(heldPrices.importId, importId) : undefined,
+        after && sql`(${date}, ${commodityId}, ${id}) < ${after}`,
+      ),
+    )
     .orderBy(desc(date), desc(commodityId), desc(id))
     .limit(limit + 1);
 
@@ -37,12 +45,21 @@ export async function listHeldPrices(db: Database, { limit, cursor, importId }: 
   return {
     nextCursor,
     items: items.map(({ held, commodity, mandi, fileName }) => ({
-      id: held.id, fileName, line: held.line, price: toFilePrice({ ...held, commodity, mandi }), usualPrice: toRupees(held.usualPrice),
+      id: held.id,
+      fileName,
+      line: held.line,
+      price: toFilePrice({ ...held, commodity, mandi }),
+      usualPrice: toRupees(held.usualPrice),
     })),
   };
 }
 
-function removeHeldPrices(platform: Platform, ids: string[], action: 'held_price_confirmed' | 'held_price_discarded', actorId: string): Promise<void> {
+function removeHeldPrices(
+  platform: Platform,
+  ids: string[],
+  action: 'held_price_confirmed' | 'held_price_discarded',
+  actorId: string,
+): Promise<void> {
   return platform.transaction(async (tx) => {
     const { rowCount: count } = await tx.delete(heldPrices).where(inArray(heldPrices.id, ids));
     if (count) await recordStaffAction(tx, { action, actorId, at: platform.now(), count });
@@ -58,7 +75,11 @@ export function confirmHeldPrices(platform: Platform, ids: string[], actorId: st
       .innerJoin(priceImports, ofSavedImport)
       .where(inArray(heldPrices.id, ids));
     for (const [batchId, ofBatch] of Object.entries(groupBy(rows, (row) => Number(row.batchId)))) {
-      await savePrices(platform, Number(batchId), ofBatch.map(({ held }) => held));
+      await savePrices(
+        platform,
+        Number(batchId),
+        ofBatch.map(({ held }) => held),
+      );
       await finishPriceBatch(platform, Number(batchId));
     }
     await removeHeldPrices(platform, ids, 'held_price_confirmed', actorId);

@@ -27,8 +27,16 @@ const { shape } = importAnswersSchema;
 
 /** The answers as a form's fields or a command's options spell them. */
 export const typedAnswersSchema = importAnswersSchema.omit({ releasedLines: true }).extend({
-  columns: z.string().transform((list): unknown => list.split(',').map((role) => role.trim())).pipe(shape.columns).optional(),
-  state: z.string().transform((name): unknown => recogniseState(name) ?? name).pipe(shape.state).optional(),
+  columns: z
+    .string()
+    .transform((list): unknown => list.split(',').map((role) => role.trim()))
+    .pipe(shape.columns)
+    .optional(),
+  state: z
+    .string()
+    .transform((name): unknown => recogniseState(name) ?? name)
+    .pipe(shape.state)
+    .optional(),
   modalForZero: flagField,
   createMissing: flagField,
   releaseAll: flagField,
@@ -47,12 +55,15 @@ export function importFile(platform: Platform, file: SourceFile, options: Import
     if (id) await writeImport(platform, { id, authorId: file.authorId, examination, review, onProgress });
 
     const { listed, names } = review.findings;
-    const rowsThatAre = (outcome: ListedOutcome): ListedRow[] => listed[outcome].map((row) => toListedRow(row, language));
+    const rowsThatAre = (outcome: ListedOutcome): ListedRow[] =>
+      listed[outcome].map((row) => toListedRow(row, language));
     return {
       ...review.report,
       importId: id,
       ignoredColumns: examination.reading.columns.flatMap(({ role, heading }) => (role === 'ignore' && heading) || []),
-      unmatchedNames: names.flatMap(({ decision, written }) => (decision === 'none' ? written : [])).slice(0, MAX_LISTED_ROWS),
+      unmatchedNames: names
+        .flatMap(({ decision, written }) => (decision === 'none' ? written : []))
+        .slice(0, MAX_LISTED_ROWS),
       rejectedRows: rowsThatAre('rejected'),
       heldRows: rowsThatAre('held'),
       repeatedRows: rowsThatAre('repeated'),

@@ -20,10 +20,17 @@ export async function withScratchFile<Result>(work: (file: string) => Promise<Re
 }
 
 export async function keepFile({ files }: Platform, importId: string, file: string): Promise<void> {
-  await files.put(keyOf(importId), await pipeline(createReadStream(file), createGzip({ level: constants.Z_BEST_SPEED }), buffer));
+  await files.put(
+    keyOf(importId),
+    await pipeline(createReadStream(file), createGzip({ level: constants.Z_BEST_SPEED }), buffer),
+  );
 }
 
-export function withKeptFile<Result>({ files }: Platform, importId: string, work: (file: string) => Promise<Result>): Promise<Result> {
+export function withKeptFile<Result>(
+  { files }: Platform,
+  importId: string,
+  work: (file: string) => Promise<Result>,
+): Promise<Result> {
   return withScratchFile(async (file) => {
     const packed = await files.get(keyOf(importId));
     if (!packed) throw new Refusal('missing', 'import_file_gone');

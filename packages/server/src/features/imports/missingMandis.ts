@@ -11,7 +11,10 @@ import { readCatalogue } from '../catalogue';
 const DAYS_LOOKED_BACK = 7;
 
 /** A mandi usually reports if it did on more than half of the days of the week before that have any prices. */
-export async function findMissingMandis(platform: Platform, query: MissingMandisQuery): Promise<{ usualCount: number; missing: MissingMandi[] }> {
+export async function findMissingMandis(
+  platform: Platform,
+  query: MissingMandisQuery,
+): Promise<{ usualCount: number; missing: MissingMandi[] }> {
   const { date = dayInIndia(platform.now()), state } = query;
   const from = addDays(date, -DAYS_LOOKED_BACK);
   // Lateral, so that each live series' week is read through the primary key and the whole table never is.
@@ -32,5 +35,8 @@ export async function findMissingMandis(platform: Platform, query: MissingMandis
     })
     .filter(({ daysReported }) => daysReported > pricedDays / 2);
   const missing = usual.filter(({ lastDate }) => lastDate < date);
-  return { usualCount: usual.length, missing: sortBy(missing, [({ mandi }) => mandi.state, ({ mandi }) => mandi.district]) };
+  return {
+    usualCount: usual.length,
+    missing: sortBy(missing, [({ mandi }) => mandi.state, ({ mandi }) => mandi.district]),
+  };
 }

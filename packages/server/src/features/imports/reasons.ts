@@ -1,6 +1,6 @@
 import type { Language } from '@tarazu/domain/format';
-import type { MessageCode } from '@tarazu/domain/messages';
 import type { ColumnRole, Doubt, Reason } from '@tarazu/domain/imports';
+import type { MessageCode } from '@tarazu/domain/messages';
 
 import { columnName } from '@tarazu/domain/imports';
 import { messageText, Refusal } from '@tarazu/domain/messages';

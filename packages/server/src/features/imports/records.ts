@@ -1,5 +1,12 @@
 import type { Language } from '@tarazu/domain/format';
-import type { Findings, ImportStatus, ListedRow, PriceImport, PriceImportDetail, RowFinding } from '@tarazu/domain/imports';
+import type {
+  Findings,
+  ImportStatus,
+  ListedRow,
+  PriceImport,
+  PriceImportDetail,
+  RowFinding,
+} from '@tarazu/domain/imports';
 import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { Database } from '../../platform/db';
 
@@ -26,11 +33,19 @@ export async function listImports(db: Database, { limit, cursor }: PageQuery): P
     .where(after && sql`(${createdAt}, ${id}) < (${after[0]}, ${after[1]})`)
     .orderBy(desc(createdAt), desc(id))
     .limit(limit + 1);
-  return toPage(rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })), limit, (row) => [row.createdAt, row.id]);
+  return toPage(
+    rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    limit,
+    (row) => [row.createdAt, row.id],
+  );
 }
 
 export async function getImport(db: Database, importId: string, language: Language): Promise<PriceImportDetail> {
-  const rows = await db.select({ ...SUMMARY_COLUMNS, answers, reading, doubt, hasFile }).from(priceImports).leftJoin(users, byAuthor).where(eq(id, importId));
+  const rows = await db
+    .select({ ...SUMMARY_COLUMNS, answers, reading, doubt, hasFile })
+    .from(priceImports)
+    .leftJoin(users, byAuthor)
+    .where(eq(id, importId));
   const row = orNotFound(rows[0]);
   return { ...row, createdAt: row.createdAt.toISOString(), doubt: row.doubt && wordReason(row.doubt, language) };
 }
@@ -42,11 +57,25 @@ export async function getFindings(db: Database, importId: string): Promise<Findi
 }
 
 /** Changes the import only if it still has one of these statuses, and says whether it did. */
-export async function changeImport(db: Database, importId: string, from: ImportStatus[], change: Partial<typeof priceImports.$inferInsert>): Promise<boolean> {
-  const { rowCount } = await db.update(priceImports).set(change).where(and(eq(id, importId), inArray(status, from)));
+export async function changeImport(
+  db: Database,
+  importId: string,
+  from: ImportStatus[],
+  change: Partial<typeof priceImports.$inferInsert>,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(priceImports)
+    .set(change)
+    .where(and(eq(id, importId), inArray(status, from)));
   return rowCount === 1;
 }
 
 export function toListedRow({ line, price, text, reason }: RowFinding, language: Language): ListedRow {
-  return { line, code: reason?.code ?? null, message: reason ? wordReason(reason, language) : null, price: price ?? null, text: text ?? null };
+  return {
+    line,
+    code: reason?.code ?? null,
+    message: reason ? wordReason(reason, language) : null,
+    price: price ?? null,
+    text: text ?? null,
+  };
 }

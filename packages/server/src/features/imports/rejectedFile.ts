@@ -46,14 +46,17 @@ function standAlone(cells: string[], { layout, dateOrder }: Findings): string[] 
 export async function rejectedRowsCsv(platform: Platform, id: string, language: Language): Promise<string> {
   const { answers, reading } = await getImport(platform.db, id, language);
   const findings = await getFindings(platform.db, id);
-  if (!findings) throw new Refusal('missing', reading.questions.length > 0 ? 'import_questions_open' : 'import_file_gone');
+  if (!findings)
+    throw new Refusal('missing', reading.questions.length > 0 ? 'import_questions_open' : 'import_file_gone');
 
   const { commodities } = await readCatalogue(platform);
   const answered = {
     commodity: commodities.find((commodity) => commodity.id === answers.commodityId)?.name,
     state: answers.state === SEVERAL_STATES ? undefined : answers.state,
   };
-  const addedRoles = (['commodity', 'state'] as const).filter((role) => answered[role] && !findings.layout.columns.includes(role));
+  const addedRoles = (['commodity', 'state'] as const).filter(
+    (role) => answered[role] && !findings.layout.columns.includes(role),
+  );
   const table: CsvCell[][] = [
     [
       ...OWN_HEADINGS[language],
@@ -65,7 +68,12 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
     const sheet = orNotFound((await openSheets(path)).find(({ name }) => name === findings.sheet));
     for await (const rows of readRejectedRows(sheet, findings.layout, findings.rejections)) {
       for (const { line, cells, reason } of rows) {
-        table.push([line, wordReason(reason, language), ...addedRoles.map((role) => answered[role]), ...standAlone(cells, findings)]);
+        table.push([
+          line,
+          wordReason(reason, language),
+          ...addedRoles.map((role) => answered[role]),
+          ...standAlone(cells, findings),
+        ]);
       }
     }
   });

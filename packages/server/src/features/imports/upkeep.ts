@@ -18,7 +18,10 @@ export const pruneImportsJob: Job = {
   async run(platform) {
     const { id, status, hasFile, createdAt } = priceImports;
     const isOld = lt(createdAt, daysAfter(platform.now(), -DAYS_FILES_ARE_KEPT));
-    const expired = await platform.db.select({ id, status }).from(priceImports).where(and(hasFile, isOld, notInArray(status, BUSY_STATUSES)));
+    const expired = await platform.db
+      .select({ id, status })
+      .from(priceImports)
+      .where(and(hasFile, isOld, notInArray(status, BUSY_STATUSES)));
     for (const old of expired) {
       if (OPEN_STATUSES.includes(old.status)) {
         await discardDraft(platform, old.id);
@@ -31,11 +34,22 @@ export const pruneImportsJob: Job = {
 };
 
 /** For a merge: held prices and remembered answers follow the mandi or commodity that is kept. */
-export async function moveImportData(tx: Transaction, field: 'mandiId' | 'commodityId', fromId: string, intoId: string): Promise<void> {
-  await tx.update(heldPrices).set({ [field]: intoId }).where(eq(heldPrices[field], fromId));
+export async function moveImportData(
+  tx: Transaction,
+  field: 'mandiId' | 'commodityId',
+  fromId: string,
+  intoId: string,
+): Promise<void> {
+  await tx
+    .update(heldPrices)
+    .set({ [field]: intoId })
+    .where(eq(heldPrices[field], fromId));
   await tx.update(nameChoices).set({ target: intoId }).where(eq(nameChoices.target, fromId));
   for (const table of [priceImports, importLayouts]) {
-    await tx.update(table).set({ answers: sql`${table.answers} || ${JSON.stringify({ [field]: intoId })}` }).where(sql`${table.answers} ->> ${field} = ${fromId}`);
+    await tx
+      .update(table)
+      .set({ answers: sql`${table.answers} || ${JSON.stringify({ [field]: intoId })}` })
+      .where(sql`${table.answers} ->> ${field} = ${fromId}`);
   }
 }
 

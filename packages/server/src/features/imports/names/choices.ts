@@ -25,7 +25,13 @@ export async function rememberChoices(tx: Transaction, choices: NameChoice[], na
       await tx.delete(nameChoices).where(eq(nameChoices.key, key));
       continue;
     }
-    const set = choice.action === 'map' ? { target: await requireTarget(tx, kind, choice.target), variety: choice.variety ?? '' } : { target: null, variety: '' };
-    await tx.insert(nameChoices).values({ key, ...set }).onConflictDoUpdate({ target: nameChoices.key, set });
+    const set =
+      choice.action === 'map'
+        ? { target: await requireTarget(tx, kind, choice.target), variety: choice.variety ?? '' }
+        : { target: null, variety: '' };
+    await tx
+      .insert(nameChoices)
+      .values({ key, ...set })
+      .onConflictDoUpdate({ target: nameChoices.key, set });
   }
 }

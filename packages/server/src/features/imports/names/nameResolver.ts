@@ -65,7 +65,9 @@ export class NameResolver {
     const key = nameKey(name);
     const match = name ? commodityNamed(name) : commodities.find(({ id }) => id === this.answers.commodityId);
     const create = (): Commodity => keepFirst(this.newCommodities, key, draftCommodity(name));
-    const resolved = match ? known(match) : this.decide({ kind: 'commodity', key, address: nowhere(name), rows, candidates: commodities, create });
+    const resolved = match
+      ? known(match)
+      : this.decide({ kind: 'commodity', key, address: nowhere(name), rows, candidates: commodities, create });
 
     if (isReason(resolved)) return resolved;
     if (!resolved.target.active) return { code: 'commodity_inactive' };
@@ -83,7 +85,13 @@ export class NameResolver {
     if (!name) return this.answers.state === SEVERAL_STATES ? undefined : this.answers.state;
     const state = recogniseState(name);
     if (state) return state;
-    const resolved = this.decide({ kind: 'state', key: nameKey(name), address: nowhere(name), rows, candidates: STATE_TARGETS });
+    const resolved = this.decide({
+      kind: 'state',
+      key: nameKey(name),
+      address: nowhere(name),
+      rows,
+      candidates: STATE_TARGETS,
+    });
     return isReason(resolved) ? resolved : resolved.target.id;
   }
 
@@ -93,14 +101,17 @@ export class NameResolver {
     if (exact) return known(exact);
 
     const key = addressKey(address);
-    const namesakes = district ? [] : this.catalogue.mandisNamed(name).filter((mandi) => !state || mandi.state === state);
+    const namesakes = district
+      ? []
+      : this.catalogue.mandisNamed(name).filter((mandi) => !state || mandi.state === state);
     const onlyInState = state && !this.choices.has(`mandi:${key}`) && soleItem(namesakes);
     if (onlyInState) return known(onlyInState);
 
     const unknown: UnknownName<Mandi> = { kind: 'mandi', key, address, rows, candidates: this.catalogue.mandis };
     if (isState(state) && namesakes.length === 0) {
       const placed = { name, state, district: district || (recogniseDistrict(state, name) ?? '') };
-      unknown.create = () => this.catalogue.mandiAt(placed) ?? keepFirst(this.newMandis, addressKey(placed), draftMandi(placed));
+      unknown.create = () =>
+        this.catalogue.mandiAt(placed) ?? keepFirst(this.newMandis, addressKey(placed), draftMandi(placed));
     }
     const resolved = this.decide(unknown);
     const isAmbiguous = isReason(resolved) && resolved.code === 'row_name_unknown' && namesakes.length > 0;
@@ -116,7 +127,8 @@ export class NameResolver {
     const variety = choice?.variety ?? '';
     const note = (decision: NameFinding['decision']): void => {
       const target = chosen ? toNameTarget(chosen) : null;
-      keepFirst(this.found, key, { key, kind, written, state, district, rows: 0, decision, target, variety }).rows += unknown.rows;
+      keepFirst(this.found, key, { key, kind, written, state, district, rows: 0, decision, target, variety }).rows +=
+        unknown.rows;
     };
 
     if (choice) {

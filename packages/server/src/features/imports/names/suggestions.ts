@@ -29,10 +29,19 @@ export function withSuggestions(names: NameFinding[], catalogue: Catalogue): Fil
 
   function likelyMatches({ kind, written, state, district }: NameFinding): NameTarget[] {
     if (kind === 'state') return searchStates(written);
-    if (kind === 'commodity') return queriesFor(written).flatMap(catalogue.searchCommodities).filter(({ active }) => active);
+    if (kind === 'commodity')
+      return queriesFor(written)
+        .flatMap(catalogue.searchCommodities)
+        .filter(({ active }) => active);
     const matches = queriesFor(written).map(mandiKey).flatMap(mandiSearchIn(state));
-    return sortBy(matches, [({ name }) => mandiKey(name) !== mandiKey(written), (mandi) => mandi.district !== district]);
+    return sortBy(matches, [
+      ({ name }) => mandiKey(name) !== mandiKey(written),
+      (mandi) => mandi.district !== district,
+    ]);
   }
 
-  return names.map((name) => ({ ...name, suggestions: uniq(likelyMatches(name)).slice(0, MAX_SUGGESTIONS).map(toNameTarget) }));
+  return names.map((name) => ({
+    ...name,
+    suggestions: uniq(likelyMatches(name)).slice(0, MAX_SUGGESTIONS).map(toNameTarget),
+  }));
 }

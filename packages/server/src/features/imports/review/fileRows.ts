@@ -30,7 +30,12 @@ function itemAt<Item>(items: ArrayLike<Item>, position: number): Item {
 }
 
 /** Gives the packed rows their commodity, mandi and day, and rejects those that turn out to have none. */
-export async function resolveRows(packed: PackedPrices, days: (Day | Reason)[], names: NameResolver, rejections: Rejections): Promise<FileSlices> {
+export async function resolveRows(
+  packed: PackedPrices,
+  days: (Day | Reason)[],
+  names: NameResolver,
+  rejections: Rejections,
+): Promise<FileSlices> {
   const commodities = packed.commodities.entries.map(({ first, rows }) => names.commodity(first, rows));
   const mandis = packed.mandis.entries.map(({ first, rows }) => names.mandi(first, rows));
 

@@ -31,7 +31,11 @@ export class Rejections {
 }
 
 /** In the file's order, with each reason now quoting the cell at fault. */
-export async function* readRejectedRows(sheet: Sheet, layout: TableLayout, rejections: Rejection[]): AsyncGenerator<RejectedRow[]> {
+export async function* readRejectedRows(
+  sheet: Sheet,
+  layout: TableLayout,
+  rejections: Rejection[],
+): AsyncGenerator<RejectedRow[]> {
   const reasons = new Map(rejections.flatMap(({ reason, lines }) => lines.map((line) => [line, reason] as const)));
   if (reasons.size === 0) return;
   for await (const rows of readDataRows(sheet, layout)) {
@@ -47,7 +51,11 @@ export async function* readRejectedRows(sheet: Sheet, layout: TableLayout, rejec
 }
 
 /** The rarest reasons are chosen first, so that thousands of rows of one unknown mandi cannot crowd out the rest. */
-export async function listRejectedRows(sheet: Sheet, layout: TableLayout, rejections: Rejection[]): Promise<RowFinding[]> {
+export async function listRejectedRows(
+  sheet: Sheet,
+  layout: TableLayout,
+  rejections: Rejection[],
+): Promise<RowFinding[]> {
   let room = MAX_LISTED_ROWS;
   const chosen = sortBy(rejections, [({ lines }) => lines.length]).map(({ reason, lines }) => {
     const listed = lines.slice(0, room);

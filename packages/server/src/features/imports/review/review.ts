@@ -1,5 +1,13 @@
 import type { Day } from '@tarazu/domain/days';
-import type { DateOrder, Doubt, Findings, ImportAnswers, ImportReport, Reason, TableLayout } from '@tarazu/domain/imports';
+import type {
+  DateOrder,
+  Doubt,
+  Findings,
+  ImportAnswers,
+  ImportReport,
+  Reason,
+  TableLayout,
+} from '@tarazu/domain/imports';
 import type { Platform } from '../../../platform';
 import type { Additions } from '../../catalogue';
 import type { Sheet } from '../formats/sheets';
@@ -31,7 +39,11 @@ export interface Review {
   tally: Tally;
 }
 
-async function packSheet(sheet: Sheet, layout: TableLayout, modalForZero = false): Promise<{ packed: PackedPrices; rejections: Rejections; zeroBounds: number }> {
+async function packSheet(
+  sheet: Sheet,
+  layout: TableLayout,
+  modalForZero = false,
+): Promise<{ packed: PackedPrices; rejections: Rejections; zeroBounds: number }> {
   const readPrice = createPriceReader(layout);
   const packed = new PackedPrices();
   const rejections = new Rejections();
@@ -49,8 +61,16 @@ async function packSheet(sheet: Sheet, layout: TableLayout, modalForZero = false
   return { packed, rejections, zeroBounds };
 }
 
-function readDays(packed: PackedPrices, today: Day, answer?: DateOrder): { dateOrder: DateOrder; days: (Day | Reason)[] } | Doubt {
-  const dates = packed.dates.entries.map(({ first, rows }) => ({ written: first.date, readings: readDay(first.date), rows }));
+function readDays(
+  packed: PackedPrices,
+  today: Day,
+  answer?: DateOrder,
+): { dateOrder: DateOrder; days: (Day | Reason)[] } | Doubt {
+  const dates = packed.dates.entries.map(({ first, rows }) => ({
+    written: first.date,
+    readings: readDay(first.date),
+    rows,
+  }));
   const dateOrder = answer ?? findDateOrder(dates);
   if (!dateOrder) {
     const proof = dates.find(({ readings }) => readings['month-first'] && !readings['day-first']);
@@ -65,7 +85,12 @@ function readDays(packed: PackedPrices, today: Day, answer?: DateOrder): { dateO
 }
 
 /** Writes nothing. The order of the dates is the one question that only reading every row can raise. */
-export async function reviewSheet(platform: Platform, sheet: Sheet, layout: TableLayout, answers: ImportAnswers): Promise<Review | Doubt> {
+export async function reviewSheet(
+  platform: Platform,
+  sheet: Sheet,
+  layout: TableLayout,
+  answers: ImportAnswers,
+): Promise<Review | Doubt> {
   const { db } = platform;
   const { packed, rejections, zeroBounds } = await packSheet(sheet, layout, answers.modalForZero);
   const rows = packed.size + rejections.count;

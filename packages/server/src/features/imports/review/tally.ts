@@ -41,7 +41,13 @@ export class Tally {
   readonly toSave: Uint8Array;
   /** By the row's index: the usual price if it is to be held, else 0. */
   readonly toHold: Int32Array;
-  private readonly lists: Record<List, RowFinding[]> = { added: [], replaced: [], overruled: [], repeated: [], held: [] };
+  private readonly lists: Record<List, RowFinding[]> = {
+    added: [],
+    replaced: [],
+    overruled: [],
+    repeated: [],
+    held: [],
+  };
 
   constructor(rowCount: number) {
     this.toSave = new Uint8Array(rowCount);
@@ -56,7 +62,8 @@ export class Tally {
     if (verdict.outcome === 'repeated') return this.listRepeat(row, verdict.winner);
 
     // Released rows stay in the list, so that the analyst can change their mind.
-    if (verdict.isDoubted) this.list('held', row, { code: 'row_implausible', params: { usual: rupees(verdict.usualPrice) } });
+    if (verdict.isDoubted)
+      this.list('held', row, { code: 'row_implausible', params: { usual: rupees(verdict.usualPrice) } });
     if (verdict.outcome === 'held' && verdict.isWaiting) return;
     if (verdict.waiting) this.supersededIds.push(verdict.waiting.id);
     if (verdict.outcome === 'held') {
@@ -80,11 +87,17 @@ export class Tally {
   private listRepeat(row: FileRow, winner: FileRow): void {
     const line = String(winner.line);
     if (haveSameFigures(row, winner)) return this.list('repeated', row, { code: 'row_repeated', params: { line } });
-    const params = { line, min: rupees(winner.minPrice), modal: rupees(winner.modalPrice), max: rupees(winner.maxPrice) };
+    const params = {
+      line,
+      min: rupees(winner.minPrice),
+      modal: rupees(winner.modalPrice),
+      max: rupees(winner.maxPrice),
+    };
     this.list('overruled', row, { code: 'row_overruled', params });
   }
 
   private list(list: List, row: FileRow, reason?: Reason): void {
-    if (this.lists[list].length < MAX_LISTED_ROWS) this.lists[list].push({ line: row.line, price: toFilePrice(row), reason });
+    if (this.lists[list].length < MAX_LISTED_ROWS)
+      this.lists[list].push({ line: row.line, price: toFilePrice(row), reason });
   }
 }

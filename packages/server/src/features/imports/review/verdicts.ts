@@ -35,8 +35,14 @@ function quoteKey(row: PriceRow): string {
 
 /** What each commodity's rows for a day are judged against: their own median, or if they are few the stored level. */
 async function usualPrices(db: Database, rows: FileRow[]): Promise<Map<string, Paise | null>> {
-  const [many, few] = partition(Object.entries(groupBy(rows, commodityDay)), ([, day]) => day.length >= MIN_ROWS_FOR_OWN_MEDIAN);
-  const levels = await levelsOn(db, few.flatMap(([, day]) => day.slice(0, 1)));
+  const [many, few] = partition(
+    Object.entries(groupBy(rows, commodityDay)),
+    ([, day]) => day.length >= MIN_ROWS_FOR_OWN_MEDIAN,
+  );
+  const levels = await levelsOn(
+    db,
+    few.flatMap(([, day]) => day.slice(0, 1)),
+  );
   return new Map([
     ...many.map(([key, day]) => [key, medianPaise(day.map((row) => row.modalPrice))] as const),
     ...few.map(([key], position) => [key, levels[position] ?? null] as const),
@@ -46,14 +52,20 @@ async function usualPrices(db: Database, rows: FileRow[]): Promise<Map<string, P
 async function waitingRows(db: Database, rows: FileRow[]): Promise<Map<string, HeldRow>> {
   const ofDays = inArray(heldPrices.date, uniq(rows.map((row) => row.date)));
   const ofCommodities = inArray(heldPrices.commodityId, uniq(rows.map((row) => row.commodityId)));
-  return new Map((await db.select().from(heldPrices).where(and(ofDays, ofCommodities))).map((held) => [quoteKey(held), held]));
+  return new Map(
+    (await db.select().from(heldPrices).where(and(ofDays, ofCommodities))).map((held) => [quoteKey(held), held]),
+  );
 }
 
 /**
  * Takes whole commodity-days in the file's order. The last row for a quote wins, unless it is held. A price that is
  * already stored, or already waiting, stays so, whatever it would be judged now: importing a file twice changes nothing.
  */
-export async function judgeRows(db: Database, rows: FileRow[], isReleased: (line: number) => boolean): Promise<Verdict[]> {
+export async function judgeRows(
+  db: Database,
+  rows: FileRow[],
+  isReleased: (line: number) => boolean,
+): Promise<Verdict[]> {
   const usual = await usualPrices(db, rows);
   const waitingByKey = await waitingRows(db, rows);
   const effects = await compareWithStored(db, rows);
@@ -74,5 +86,8 @@ export async function judgeRows(db: Database, rows: FileRow[], isReleased: (line
     return { outcome: isHeld ? 'held' : 'saved', row, effect, usualPrice, isDoubted, waiting, isWaiting };
   }
 
-  return [...rows.entries()].reverse().map(([position, row]) => judge(row, effects[position])).reverse();
+  return [...rows.entries()]
+    .reverse()
+    .map(([position, row]) => judge(row, effects[position]))
+    .reverse();
 }

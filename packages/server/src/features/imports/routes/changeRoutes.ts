@@ -1,9 +1,24 @@
 import type { PriceImportDetail } from '@tarazu/domain/imports';
 import type { HttpContext } from '../../../platform/http';
 
-import { bulkReportSchema, importAnswersSchema, nameChoicesSchema, priceImportDetailSchema } from '@tarazu/domain/imports';
+import {
+  bulkReportSchema,
+  importAnswersSchema,
+  nameChoicesSchema,
+  priceImportDetailSchema,
+} from '@tarazu/domain/imports';
 import { parseOrRefuse } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, languageOf } from '../../../platform/http';
+import {
+  allow,
+  createRoute,
+  createRouter,
+  DONE,
+  doneSchema,
+  idParams,
+  jsonBody,
+  jsonReply,
+  languageOf,
+} from '../../../platform/http';
 import { answerDraft, chooseNames, createDraft, discardDraft } from '../drafts';
 import { examineFile } from '../examine';
 import { importFile, typedAnswersSchema } from '../importFile';
@@ -47,7 +62,9 @@ export const changeRoutes = createRouter()
     }),
     async (c) => {
       const { platform } = c.var;
-      const id = await withUpload(c, async (file) => createDraft(platform, file, await examineFile(platform, file.path, {})));
+      const id = await withUpload(c, async (file) =>
+        createDraft(platform, file, await examineFile(platform, file.path, {})),
+      );
       return c.json(await current(c, id), 200);
     },
   )

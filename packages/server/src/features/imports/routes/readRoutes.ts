@@ -1,6 +1,15 @@
 import * as z from 'zod';
 
-import { fileNameSchema, isRemembered, LISTED_OUTCOMES, listedRowSchema, missingMandiSchema, missingMandisQuerySchema, priceImportDetailSchema, priceImportSchema } from '@tarazu/domain/imports';
+import {
+  fileNameSchema,
+  isRemembered,
+  LISTED_OUTCOMES,
+  listedRowSchema,
+  missingMandiSchema,
+  missingMandisQuerySchema,
+  priceImportDetailSchema,
+  priceImportSchema,
+} from '@tarazu/domain/imports';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { allow, createRoute, createRouter, idParams, jsonReply, languageOf, pageOfList } from '../../../platform/http';
 import { readCatalogue } from '../../catalogue';
@@ -54,14 +63,20 @@ export const readRoutes = createRouter()
       path: '/imports/{id}/names',
       summary: 'Names that the catalogue does not know, with their likely matches',
       ...allow('analyst'),
-      request: { params: idParams, query: pageQuerySchema.extend({ group: z.enum(['unknown', 'remembered']).default('unknown') }) },
+      request: {
+        params: idParams,
+        query: pageQuerySchema.extend({ group: z.enum(['unknown', 'remembered']).default('unknown') }),
+      },
       responses: jsonReply(pageOf(fileNameSchema)),
     }),
     async (c) => {
       const { platform } = c.var;
       const query = c.req.valid('query');
       const names = (await getFindings(platform.db, c.req.valid('param').id))?.names ?? [];
-      const { items, nextCursor } = pageOfList(names.filter((name) => isRemembered(name) === (query.group === 'remembered')), query);
+      const { items, nextCursor } = pageOfList(
+        names.filter((name) => isRemembered(name) === (query.group === 'remembered')),
+        query,
+      );
       return c.json({ items: withSuggestions(items, await readCatalogue(platform)), nextCursor }, 200);
     },
   )

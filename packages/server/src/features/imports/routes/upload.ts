@@ -5,6 +5,7 @@ import type { SourceFile } from '../drafts';
 
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+
 import { Busboy } from '@fastify/busboy';
 
 import { MAX_IMPORT_BYTES } from '@tarazu/domain/imports';
@@ -14,19 +15,28 @@ import { withScratchFile } from '../keptFiles';
 
 type Fields = Record<string, string>;
 
-export const allowUpload = allow('analyst', { maxBodyBytes: MAX_IMPORT_BYTES + MAX_BODY_BYTES, tooLarge: 'import_too_large' });
+export const allowUpload = allow('analyst', {
+  maxBodyBytes: MAX_IMPORT_BYTES + MAX_BODY_BYTES,
+  tooLarge: 'import_too_large',
+});
 
 /** Described without zod, whose validator would first read the whole file into memory. */
 export function uploadBody(fieldNames: string[] = []): NonNullable<NonNullable<RouteConfig['request']>['body']> {
   const fields = Object.fromEntries(['fileName', ...fieldNames].map((name) => [name, { type: 'string' as const }]));
   const properties = { file: { type: 'string' as const, format: 'binary' }, ...fields };
-  return { required: true, content: { 'multipart/form-data': { schema: { type: 'object', required: ['file'], properties } } } };
+  return {
+    required: true,
+    content: { 'multipart/form-data': { schema: { type: 'object', required: ['file'], properties } } },
+  };
 }
 
 async function receive(c: HttpContext, path: string): Promise<{ name: string; fields: Fields } | undefined> {
   const fields: Fields = {};
   let upload: Promise<string> | undefined;
-  const form = new Busboy({ headers: { 'content-type': c.req.header('content-type') ?? '' }, limits: { parts: 30, fieldSize: 4096 } });
+  const form = new Busboy({
+    headers: { 'content-type': c.req.header('content-type') ?? '' },
+    limits: { parts: 30, fieldSize: 4096 },
+  });
   form.on('field', (name, value) => value && (fields[name] = value));
   form.on('file', (field, content, name) => {
     if (field !== 'file' || upload) return void content.on('error', (error) => form.destroy(error)).resume();
@@ -40,7 +50,10 @@ async function receive(c: HttpContext, path: string): Promise<{ name: string; fi
 }
 
 /** Streams the form's `file` to disk, where it stays for as long as the work takes. */
-export function withUpload<Result>(c: HttpContext, work: (file: SourceFile, fields: Fields) => Promise<Result>): Promise<Result> {
+export function withUpload<Result>(
+  c: HttpContext,
+  work: (file: SourceFile, fields: Fields) => Promise<Result>,
+): Promise<Result> {
   return withScratchFile(async (path) => {
     const received = await receive(c, path).catch((error: unknown) => {
       const isDiskFault = error instanceof Error && 'syscall' in error;

@@ -20,14 +20,21 @@ type Pending = Pick<typeof priceImports.$inferSelect, 'id' | 'fileName' | 'autho
 
 function importsThatAre({ db }: Platform, status: ImportStatus): Promise<Pending[]> {
   const { id, fileName, authorId, answers, createdAt } = priceImports;
-  return db.select({ id, fileName, authorId, answers }).from(priceImports).where(eq(priceImports.status, status)).orderBy(createdAt);
+  return db
+    .select({ id, fileName, authorId, answers })
+    .from(priceImports)
+    .where(eq(priceImports.status, status))
+    .orderBy(createdAt);
 }
 
 /** Call it in the import turn. */
 export async function settleUnfinished(platform: Platform): Promise<void> {
   for (const { id, fileName } of await importsThatAre(platform, 'saving')) {
     await unwriteImport(platform, id, 'interrupted');
-    platform.log.warn({ importId: id, fileName }, 'an import was interrupted and has been rolled back: none of its prices are saved');
+    platform.log.warn(
+      { importId: id, fileName },
+      'an import was interrupted and has been rolled back: none of its prices are saved',
+    );
   }
   for (const { id } of await importsThatAre(platform, 'undoing')) await unwriteImport(platform, id, 'undone');
 }
@@ -42,7 +49,10 @@ async function saveQueued(platform: Platform, { id, authorId, answers }: Pending
   try {
     const examination = await withKeptFile(platform, id, (path) => examineFile(platform, path, answers));
     const { outcome } = examination;
-    await changeImport(platform.db, id, ['queued'], { ...examinedColumns(examination), status: isReason(outcome) ? 'draft' : 'queued' });
+    await changeImport(platform.db, id, ['queued'], {
+      ...examinedColumns(examination),
+      status: isReason(outcome) ? 'draft' : 'queued',
+    });
     if (!isReason(outcome)) await writeImport(platform, { id, authorId, examination, review: outcome });
   } catch (err) {
     platform.log.error({ err, importId: id }, 'import failed');
@@ -67,7 +77,8 @@ export const workOffImportsJob: Job<{ requested?: true }> = {
 export function requestSave(platform: Platform, id: string, authorId: string): Promise<void> {
   return platform.transaction(async (tx) => {
     if (!(await getImport(tx, id, 'en')).report) throw new Refusal('conflict', 'import_questions_open');
-    if (!(await changeImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId }))) throw new Refusal('conflict', 'import_not_open');
+    if (!(await changeImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId })))
+      throw new Refusal('conflict', 'import_not_open');
     await platform.jobs.enqueue(tx, workOffImportsJob, { requested: true });
   });
 }
@@ -75,7 +86,8 @@ export function requestSave(platform: Platform, id: string, authorId: string): P
 export function requestUndo(platform: Platform, id: string, actorId: string): Promise<void> {
   return platform.transaction(async (tx) => {
     const { report } = await getImport(tx, id, 'en');
-    if (!(await changeImport(tx, id, ['saved'], { status: 'undoing' }))) throw new Refusal('conflict', 'import_not_saved');
+    if (!(await changeImport(tx, id, ['saved'], { status: 'undoing' })))
+      throw new Refusal('conflict', 'import_not_saved');
     await recordStaffAction(tx, { action: 'import_undone', actorId, at: platform.now(), count: report?.saved });
     await platform.jobs.enqueue(tx, workOffImportsJob, { requested: true });
   });

@@ -18,13 +18,18 @@ export async function inImportTurn<Result>(platform: Platform, work: () => Promi
     if (platform.engine.kind === 'embedded') return await work();
     const client = await platform.engine.pool.connect();
     // Closing the connection frees the lock.
-    return await client.query(`select pg_advisory_lock(${LOCK})`).then(work).finally(() => client.release(true));
+    return await client
+      .query(`select pg_advisory_lock(${LOCK})`)
+      .then(work)
+      .finally(() => client.release(true));
   } finally {
     turn.release();
   }
 }
 
 export async function isImportTurnFree(platform: Platform): Promise<boolean> {
-  const { rows } = await platform.engine.pool.query<{ free: boolean }>(`select pg_try_advisory_xact_lock(${LOCK}) as free`);
+  const { rows } = await platform.engine.pool.query<{ free: boolean }>(
+    `select pg_try_advisory_xact_lock(${LOCK}) as free`,
+  );
   return !processTurn(platform).isLocked && rows[0]?.free === true;
 }

@@ -27,7 +27,10 @@ const HELD_ROWS_PER_INSERT = 1000;
 
 /** Takes back whatever of the import is stored. Safe to run again. */
 export async function unwriteImport(platform: Platform, id: string, status: 'interrupted' | 'undone'): Promise<void> {
-  const [{ batchId } = {}] = await platform.db.select({ batchId: priceImports.priceBatchId }).from(priceImports).where(eq(priceImports.id, id));
+  const [{ batchId } = {}] = await platform.db
+    .select({ batchId: priceImports.priceBatchId })
+    .from(priceImports)
+    .where(eq(priceImports.id, id));
   await platform.db.delete(heldPrices).where(eq(heldPrices.importId, id));
   if (batchId) await undoPriceBatch(platform, batchId);
   await changeImport(platform.db, id, ['queued', 'saving', 'undoing'], { status, progress: 0 });
@@ -41,7 +44,9 @@ async function writeRows(platform: Platform, { id, review, onProgress }: Writing
     await savePrices(platform, batchId, rows, (count) => onProgress?.((written + count) / review.report.saved));
     written += rows.length;
 
-    const held = slice.filter(({ index }) => toHold[index]).map((row) => ({ ...row, importId: id, usualPrice: toHold[row.index] ?? 0 }));
+    const held = slice
+      .filter(({ index }) => toHold[index])
+      .map((row) => ({ ...row, importId: id, usualPrice: toHold[row.index] ?? 0 }));
     await platform.transaction(async (tx) => {
       for (const part of chunk(held, HELD_ROWS_PER_INSERT)) await tx.insert(heldPrices).values(part);
       await changeImport(tx, id, ['saving'], { progress: written / (review.report.saved || 1) });
@@ -58,16 +63,23 @@ export async function writeImport(platform: Platform, writing: Writing): Promise
   const priceBatchId = await openPriceBatch(platform, authorId);
   await platform.transaction(async (tx) => {
     await addToCatalogue(tx, review.additions);
-    if (!(await changeImport(tx, id, ['draft', 'queued'], { status: 'saving', priceBatchId }))) throw new Refusal('conflict', 'import_not_open');
+    if (!(await changeImport(tx, id, ['draft', 'queued'], { status: 'saving', priceBatchId })))
+      throw new Refusal('conflict', 'import_not_open');
   });
 
   try {
     await writeRows(platform, writing, priceBatchId);
     await platform.transaction(async (tx) => {
-      if (!(await changeImport(tx, id, ['saving'], { status: 'saved', progress: 1 }))) throw new Error('The import lost its turn');
+      if (!(await changeImport(tx, id, ['saving'], { status: 'saved', progress: 1 })))
+        throw new Error('The import lost its turn');
       await tx.delete(heldPrices).where(sql`${heldPrices.id} = any(${sql.param(review.tally.supersededIds)})`);
       await rememberLayout(tx, examination);
-      await recordStaffAction(tx, { action: 'prices_imported', actorId: authorId, at: platform.now(), count: review.report.saved });
+      await recordStaffAction(tx, {
+        action: 'prices_imported',
+        actorId: authorId,
+        at: platform.now(),
+        count: review.report.saved,
+      });
     });
   } catch (error) {
     await unwriteImport(platform, id, 'interrupted');

@@ -1,5 +1,4 @@
 import type { ColumnRole, Measure, Reason, TableLayout } from '@tarazu/domain/imports';
-import type { MessageCode } from '@tarazu/domain/messages';
 import type { Paise } from '@tarazu/domain/money';
 import type { PriceFigures } from '@tarazu/domain/prices';
 

@@ -1,0 +1,84 @@
+import type { Commodity, CommodityCategory } from '@tarazu/domain/catalogue';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { ChipProps, Choices, FormFieldProps, RecordOption, SheetProps } from './Picker';
+
+import { useMemo } from 'react';
+import { useStore } from '@nanostores/react';
+import { once, sortBy } from 'es-toolkit';
+
+import { allNames, localName } from '@tarazu/domain/catalogue';
+import { createSearch } from '@tarazu/domain/search';
+import { queryClient } from '../../../api';
+import { useLanguage, useT } from '../../../i18n';
+import { userStore } from '../../../state';
+import { useField } from '../../../ui';
+import { CATALOGUE_KEY, commoditiesQuery, useCommodities, useCommodity } from '../queries';
+import { ChoicesChip, ChoicesField, ChoicesSheet } from './Picker';
+
+const MAX_RECENT = 6;
+/** The most traded first, for those who would rather scroll than type. */
+const CATEGORY_ORDER: CommodityCategory[] = ['grain', 'pulses', 'vegoil_oilseed', 'spices', 'oil_meal', 'other'];
+
+const $recentIds = userStore<string[]>('recentCommodities', { version: 1, initial: [] });
+
+function useCommodityChoices(value: string | null | undefined): Choices<Commodity> {
+  const t = useT();
+  const language = useLanguage();
+  const recentIds = useStore($recentIds);
+  const { data: commodities } = useCommodities();
+  const chosen = useCommodity(value);
+
+  const options = useMemo((): Choices<Commodity>['options'] => {
+    function searchOver(all: Commodity[]): (text: string) => RecordOption<Commodity>[] {
+      const offered = all
+        .filter(({ active }) => active)
+        .map((record) => ({
+          record,
+          value: record.id,
+          label: localName(record, language),
+          hint: t(`categories.${record.category}`),
+        }));
+      const ordered = sortBy(offered, [
+        ({ record }) => -recentIds.indexOf(record.id),
+        ({ record }) => CATEGORY_ORDER.indexOf(record.category),
+        'label',
+      ]);
+      return createSearch(ordered, ({ record }) => allNames(record));
+    }
+    if (commodities) {
+      const search = once(() => searchOver(commodities));
+      return (text) => search()(text);
+    }
+    // Before the list has ever loaded, the sheet shows that it is loading, or why it cannot.
+    return {
+      queryKey: [...CATALOGUE_KEY, 'commodity-options'],
+      load: async (text) => searchOver(await queryClient.fetchQuery(commoditiesQuery))(text),
+    };
+  }, [commodities, language, recentIds, t]);
+
+  return {
+    label: t('catalogue.commodity'),
+    allLabel: t('catalogue.allCommodities'),
+    searchLabel: t('catalogue.searchCommodities'),
+    options,
+    valueLabel: chosen && localName(chosen, language),
+    remember: ({ id }) => $recentIds.set([...recentIds.filter((recent) => recent !== id), id].slice(-MAX_RECENT)),
+  };
+}
+
+export function CommoditySheet(props: SheetProps<Commodity>): ReactElement {
+  return <ChoicesSheet {...props} choices={useCommodityChoices(props.value)} />;
+}
+
+export function CommodityChip({ onChange, ...chip }: ChipProps<string>): ReactElement {
+  return (
+    <ChoicesChip {...chip} choices={useCommodityChoices(chip.value)} onChange={(picked) => onChange(picked?.id)} />
+  );
+}
+
+export function CommodityField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output, Commodity>,
+): ReactElement {
+  return <ChoicesField {...props} choices={useCommodityChoices(useField(props.form, props.name).value)} />;
+}

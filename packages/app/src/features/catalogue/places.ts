@@ -1,0 +1,40 @@
+import type * as Districts from '@tarazu/domain/districts';
+
+import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { compact, uniq } from 'es-toolkit';
+
+import { stateName } from '@tarazu/domain/places';
+import { useLanguage } from '../../i18n';
+
+/** The list is long, so it is fetched only once something needs it. */
+export function useDistricts(isNeeded: boolean): Pick<typeof Districts, 'districtName' | 'districtsOf'> | undefined {
+  return useQuery({
+    queryKey: ['districts'],
+    async queryFn() {
+      const { districtName, districtsOf } = await import('@tarazu/domain/districts');
+      return { districtName, districtsOf };
+    },
+    enabled: isNeeded,
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: Infinity,
+  }).data;
+}
+
+export function useDistrictName(): (district: string) => string {
+  const language = useLanguage();
+  const districts = useDistricts(language !== 'en');
+  return useCallback((district) => districts?.districtName(district, language) ?? district, [districts, language]);
+}
+
+/** "Indore, Madhya Pradesh", in the reader's language. */
+export function usePlaceName(): (state: string | null | undefined, district?: string | null) => string {
+  const language = useLanguage();
+  const districtName = useDistrictName();
+  return useCallback(
+    (state, district) =>
+      uniq(compact([district && districtName(district), state && stateName(state, language)])).join(', '),
+    [districtName, language],
+  );
+}
