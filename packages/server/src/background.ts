@@ -5,6 +5,7 @@ import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob } from './features/alerts';
 import { installStartingCatalogue } from './features/catalogue';
 import { pruneImportsJob, recoverImports, workOffImportsJob } from './features/imports';
+import { expireTradesJob, removeUnusedFilesJob, warnOfExpiryJob } from './features/trades';
 
 // prettier-ignore
 export const JOBS: Job[] = [
@@ -12,6 +13,9 @@ export const JOBS: Job[] = [
   pruneAlertsJob,
   workOffImportsJob,
   pruneImportsJob,
+  expireTradesJob,
+  warnOfExpiryJob,
+  removeUnusedFilesJob,
 ];
 
 /** Run in order after the migrations, by the server and by every command, one process at a time. */

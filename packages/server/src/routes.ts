@@ -7,6 +7,8 @@ import { booksRoutes } from './features/books';
 import { catalogueRoutes } from './features/catalogue';
 import { importsRoutes } from './features/imports';
 import { pricesRoutes } from './features/prices';
+import { ratingsRoutes } from './features/ratings';
+import { tradesRoutes } from './features/trades';
 import { appLinkRoutes } from './platform/http/appLinks';
 import { healthRoutes } from './platform/http/health';
 
@@ -20,6 +22,8 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   alertsRoutes,
   pricesRoutes,
   importsRoutes,
+  tradesRoutes,
+  ratingsRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
@@ -29,3 +33,5 @@ export type CatalogueRoutes = typeof catalogueRoutes;
 export type AlertsRoutes = typeof alertsRoutes;
 export type PricesRoutes = typeof pricesRoutes;
 export type ImportsRoutes = typeof importsRoutes;
+export type TradesRoutes = typeof tradesRoutes;
+export type RatingsRoutes = typeof ratingsRoutes;

@@ -8,6 +8,7 @@ import { getRequestListener } from '@hono/node-server';
 
 import { createApp } from './app';
 import { authenticate } from './features/accounts';
+import { mayFollowNegotiation } from './features/trades';
 import { createMetrics } from './platform/metrics';
 import { OperatorError } from './platform/operatorError';
 import { serveSockets } from './platform/sockets';
@@ -39,7 +40,12 @@ export async function serve(platform: Platform): Promise<() => Promise<void>> {
     { keepAliveTimeout: KEEP_ALIVE_MS },
     getRequestListener(createApp(platform, metrics).fetch),
   );
-  const closeSockets = await serveSockets(http, platform, { authenticate, maySubscribe: async () => false }, metrics);
+  const closeSockets = await serveSockets(
+    http,
+    platform,
+    { authenticate, maySubscribe: mayFollowNegotiation },
+    metrics,
+  );
   await listen(http, PORT, HOST);
 
   const servers = [http];

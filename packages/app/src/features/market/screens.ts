@@ -1,8 +1,19 @@
+import type { TradeSide } from '@tarazu/domain/trades';
 import type { Feature } from '../feature';
+
+export type MarketView = TradeSide | 'mine';
 
 declare module '../../state/router' {
   interface ScreenParams {
-    Market: undefined;
+    Market: { commodityId?: string; view?: MarketView } | undefined;
+    NewTrade: { side?: TradeSide; commodityId?: string; copyOf?: string; quantity?: string } | undefined;
+    EditTrade: { tradeId: string };
+    TradeDetail: { tradeId: string };
+    TradeDocument: { tradeId: string; fileKey: string };
+    Negotiation: { negotiationId: string };
+    Rate: { tradeId: string };
+    Watchlist: undefined;
+    PublicProfile: { userId: string };
   }
 }
 

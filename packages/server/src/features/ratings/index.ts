@@ -1,0 +1,2 @@
+export { eraseRatingsOf, exportRatingsOf } from './ratings';
+export { ratingsRoutes } from './routes';

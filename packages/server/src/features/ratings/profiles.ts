@@ -1,0 +1,53 @@
+import type { PublicProfile } from '@tarazu/domain/trades';
+import type { Database } from '../../platform/db';
+
+import { and, count, desc, eq, isNotNull, or } from 'drizzle-orm';
+import { range } from 'es-toolkit';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { Refusal } from '@tarazu/domain/messages';
+import { MAX_STARS } from '@tarazu/domain/trades';
+import { ratings } from '../../schema/ratings';
+import { trades } from '../../schema/trades';
+import { getUser } from '../accounts';
+import { hasProfile } from '../trades';
+
+const COMMENTS_SHOWN = 50;
+
+const monthOf = (instant: Date): string => dayInIndia(instant).slice(0, 7);
+
+export async function getPublicProfile(db: Database, id: string): Promise<PublicProfile> {
+  const user = await getUser(db, id);
+  if (!hasProfile(user)) throw new Refusal('missing', 'not_found');
+
+  const received = eq(ratings.toUserId, id);
+  const [completedDeals, tallies, comments] = await Promise.all([
+    db.$count(trades, and(eq(trades.status, 'completed'), or(eq(trades.ownerId, id), eq(trades.counterpartyId, id)))),
+    db.select({ stars: ratings.stars, count: count() }).from(ratings).where(received).groupBy(ratings.stars),
+    db
+      .select()
+      .from(ratings)
+      .where(and(received, isNotNull(ratings.comment)))
+      .orderBy(desc(ratings.createdAt))
+      .limit(COMMENTS_SHOWN),
+  ]);
+
+  const { name, roleType, state, district, ratingAvg, ratingCount } = user;
+  return {
+    id,
+    name: name ?? '',
+    roleType,
+    state,
+    district,
+    ratingAvg,
+    ratingCount,
+    memberSince: monthOf(user.createdAt),
+    completedDeals,
+    starCounts: range(1, MAX_STARS + 1).map((stars) => tallies.find((tally) => tally.stars === stars)?.count ?? 0),
+    comments: comments.map(({ stars, comment, createdAt }) => ({
+      stars,
+      comment: comment ?? '',
+      month: monthOf(createdAt),
+    })),
+  };
+}

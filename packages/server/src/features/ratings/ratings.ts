@@ -1,0 +1,67 @@
+import type { Rating, RatingInput } from '@tarazu/domain/trades';
+import type { Platform } from '../../platform';
+import type { Database, Transaction } from '../../platform/db';
+
+import { avg, count, eq } from 'drizzle-orm';
+
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { lockName, onlyRow } from '../../platform/db';
+import { ratings } from '../../schema/ratings';
+import { trades } from '../../schema/trades';
+import { storeRating } from '../accounts';
+import { requireParty } from '../trades';
+
+export function rateDeal(
+  platform: Platform,
+  userId: string,
+  { tradeId, stars, comment }: RatingInput,
+): Promise<Rating> {
+  return platform.transaction(async (tx) => {
+    const trade = orNotFound((await tx.select().from(trades).where(eq(trades.id, tradeId)))[0]);
+    const party = requireParty(trade, userId);
+    if (trade.status !== 'completed' || !trade.counterpartyId) throw new Refusal('conflict', 'rating_too_early');
+    const toUserId = party === 'owner' ? trade.counterpartyId : trade.ownerId;
+
+    // Two ratings of one user at once would each leave the other out of the average.
+    await lockName(tx, `ratings:${toUserId}`);
+    const [given] = await tx
+      .insert(ratings)
+      .values({
+        tradeId,
+        fromParty: party,
+        fromUserId: userId,
+        toUserId,
+        stars,
+        comment: comment || null,
+        createdAt: platform.now(),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!given) throw new Refusal('conflict', 'already_rated');
+
+    const received = await tx
+      .select({ ratingAvg: avg(ratings.stars).mapWith(Number), ratingCount: count() })
+      .from(ratings)
+      .where(eq(ratings.toUserId, toUserId))
+      .then(onlyRow);
+    await storeRating(tx, toUserId, received);
+
+    const { fromParty, createdAt, ...rating } = given;
+    return rating;
+  });
+}
+
+/** Stars stay, so that nobody's average moves. Comments about the user go too, since they may name them. */
+export async function eraseRatingsOf(tx: Transaction, userId: string): Promise<void> {
+  await tx.update(ratings).set({ fromUserId: null, comment: null }).where(eq(ratings.fromUserId, userId));
+  await tx.update(ratings).set({ comment: null }).where(eq(ratings.toUserId, userId));
+}
+
+export function exportRatingsOf(db: Database, userId: string): Promise<object[]> {
+  const { tradeId, stars, comment, createdAt } = ratings;
+  return db
+    .select({ tradeId, stars, comment, createdAt })
+    .from(ratings)
+    .where(eq(ratings.fromUserId, userId))
+    .orderBy(createdAt);
+}

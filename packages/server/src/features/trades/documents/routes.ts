@@ -1,0 +1,84 @@
+import contentDisposition from 'content-disposition';
+import * as z from 'zod';
+
+import { idField, textField } from '@tarazu/domain/input';
+import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES, tradeDocumentSchema } from '@tarazu/domain/trades';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply } from '../../../platform/http';
+import { idempotencyHeaders } from '../idempotency';
+import { openDocument } from './reading';
+import { addDocument, removeDocument } from './uploading';
+
+const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+const BINARY = { type: 'string', format: 'binary' } as const;
+
+const fileKeyParams = z.object({ fileKey: idField });
+
+const uploadSchema = z.object({
+  file: z.instanceof(File).meta(BINARY),
+  fileName: textField(1000).min(1).optional().describe("Replaces the part's own name, which some clients mangle."),
+});
+
+export const documentRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/trades/{id}/documents',
+      summary: 'Attach a PDF, JPG or PNG of up to 10 MB',
+      ...allow('signed_in', {
+        maxBodyBytes: MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES,
+        tooLarge: 'document_too_large',
+      }),
+      request: {
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: { required: true, content: { 'multipart/form-data': { schema: uploadSchema } } },
+      },
+      responses: jsonReply(tradeDocumentSchema),
+    }),
+    async (c) => {
+      const upload = {
+        ...c.req.valid('form'),
+        tradeId: c.req.valid('param').id,
+        idempotencyKey: c.req.valid('header')['idempotency-key'],
+      };
+      return c.json(await addDocument(c.var.platform, c.var.user, upload), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/documents/{fileKey}',
+      summary: "A document's file",
+      ...allow('signed_in'),
+      request: { params: fileKeyParams },
+      responses: {
+        200: {
+          description: 'The file',
+          content: Object.fromEntries(DOCUMENT_TYPES.map((type) => [type, { schema: BINARY }])),
+        },
+      },
+    }),
+    async (c) => {
+      const document = await openDocument(c.var.platform, c.var.user, c.req.valid('param').fileKey);
+      return c.body(document.content, 200, {
+        'Content-Type': document.mimeType,
+        'Content-Length': String(document.sizeBytes),
+        'Content-Disposition': contentDisposition(document.fileName),
+        'Cache-Control': 'private, no-store',
+      });
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'delete',
+      path: '/documents/{fileKey}',
+      summary: 'Remove my document',
+      ...allow('signed_in'),
+      request: { params: fileKeyParams },
+      responses: jsonReply(doneSchema),
+    }),
+    async (c) => {
+      await removeDocument(c.var.platform, c.var.user, c.req.valid('param').fileKey);
+      return c.json(DONE, 200);
+    },
+  );

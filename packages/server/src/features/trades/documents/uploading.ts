@@ -1,0 +1,126 @@
+import type { TradeDocument } from '@tarazu/domain/trades';
+import type { Platform } from '../../../platform';
+import type { RateLimit } from '../../../platform/limits';
+import type { TradeDocumentRow, TradeRow } from '../../../schema/trades';
+import type { Reader } from '../access';
+import type { Change } from '../change';
+
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, gt, sum } from 'drizzle-orm';
+
+import { daysAfter } from '@tarazu/domain/days';
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import {
+  assertLive,
+  assertRoomForDocument,
+  BYTES_PER_MB,
+  isDeal,
+  MAX_UPLOADS_PER_DAY,
+  UPLOAD_ALLOWANCE,
+} from '@tarazu/domain/trades';
+import { onlyRow } from '../../../platform/db';
+import { tradeDocuments } from '../../../schema/trades';
+import { lockUser } from '../../accounts';
+import { partyToTrade, requireParty } from '../access';
+import { refreshParties, tellOtherParty } from '../alerts/announce';
+import { documentAdded } from '../alerts/dealKinds';
+import { lockTrade, todayOn } from '../change';
+import { mayRemoveDocument } from './access';
+import { readContent } from './content';
+import { discardDocuments, removeUnusedFilesJob } from './files';
+import { getDocument, toDocument } from './reading';
+
+const UPLOADS: RateLimit = { name: 'uploads', times: MAX_UPLOADS_PER_DAY, perMinutes: 24 * 60 };
+const ABANDONED_AFTER_SECONDS = 3600;
+
+export interface Upload {
+  tradeId: string;
+  file: File;
+  fileName?: string;
+  idempotencyKey?: string;
+}
+
+/** Locks the trade and checks that it takes this upload, unless an earlier attempt has already stored it. */
+async function admit(
+  { platform, tx }: Change,
+  userId: string,
+  { tradeId, file, idempotencyKey }: Upload,
+): Promise<{ trade: TradeRow; stored?: TradeDocumentRow }> {
+  await lockUser(tx, userId);
+  const trade = await lockTrade(tx, tradeId);
+  requireParty(trade, userId);
+
+  const isOwn = eq(tradeDocuments.uploadedBy, userId);
+  if (idempotencyKey) {
+    const sameRequest = and(isOwn, eq(tradeDocuments.idempotencyKey, idempotencyKey));
+    const [stored] = await tx.select().from(tradeDocuments).where(sameRequest);
+    if (stored && stored.tradeId !== tradeId) throw new Refusal('conflict', 'idempotency_key_reused');
+    if (stored) return { trade, stored };
+  }
+
+  if (!isDeal(trade.status)) assertLive(trade, todayOn(platform));
+  assertRoomForDocument(await tx.$count(tradeDocuments, eq(tradeDocuments.tradeId, tradeId)));
+  const { bytes } = await tx
+    .select({ bytes: sum(tradeDocuments.sizeBytes) })
+    .from(tradeDocuments)
+    .where(and(isOwn, gt(tradeDocuments.uploadedAt, daysAfter(platform.now(), -UPLOAD_ALLOWANCE.days))))
+    .then(onlyRow);
+  if (Number(bytes) + file.size > UPLOAD_ALLOWANCE.megabytes * BYTES_PER_MB) {
+    throw new Refusal('too_large', 'upload_allowance_spent', { params: UPLOAD_ALLOWANCE });
+  }
+  return { trade };
+}
+
+/** The trade is not locked while the file is examined and stored, so it is checked both before and after. */
+export async function addDocument(platform: Platform, user: Reader, upload: Upload): Promise<TradeDocument> {
+  await platform.limits.spend(UPLOADS, user.id);
+  const fileKey = randomUUID();
+  const before = await platform.transaction(async (tx) => {
+    // Clears the file away should its row never be written, by a refusal or a crash.
+    await platform.jobs.enqueue(
+      tx,
+      removeUnusedFilesJob,
+      { fileKeys: [fileKey] },
+      { startAfter: ABANDONED_AFTER_SECONDS },
+    );
+    return admit({ platform, tx }, user.id, upload);
+  });
+  if (before.stored) return toDocument(user, before.trade, before.stored);
+
+  const { bytes, ...content } = await readContent(upload.file, upload.fileName);
+  await platform.files.put(fileKey, bytes);
+
+  return platform.transaction(async (tx) => {
+    const change = { platform, tx, actorId: user.id };
+    const { trade, stored } = await admit(change, user.id, upload);
+    if (stored) return toDocument(user, trade, stored);
+
+    const document = await tx
+      .insert(tradeDocuments)
+      .values({
+        ...content,
+        tradeId: trade.id,
+        uploadedBy: user.id,
+        fileKey,
+        sizeBytes: bytes.length,
+        idempotencyKey: upload.idempotencyKey,
+        uploadedAt: platform.now(),
+      })
+      .returning()
+      .then(onlyRow);
+    await tellOtherParty(change, trade, documentAdded);
+    return toDocument(user, trade, document);
+  });
+}
+
+export function removeDocument(platform: Platform, user: Reader, fileKey: string): Promise<void> {
+  return platform.transaction(async (tx) => {
+    const document = await getDocument(tx, fileKey);
+    const trade = await lockTrade(tx, document.tradeId);
+    orNotFound(partyToTrade(trade, user.id));
+    if (!mayRemoveDocument(user, trade, document)) throw new Refusal('conflict', 'document_frozen');
+    await discardDocuments({ platform, tx }, eq(tradeDocuments.id, document.id));
+    refreshParties(tx, trade);
+  });
+}

@@ -1,0 +1,19 @@
+import { createRouter } from '../../platform/http';
+import { documentRoutes } from './documents/routes';
+import { negotiationRoutes } from './negotiations/routes';
+import { tradeRoutes } from './routes';
+import { watchRoutes } from './watches/routes';
+
+export { requireParty } from './access';
+export { removeUnusedFilesJob } from './documents/files';
+export { expireTradesJob, warnOfExpiryJob } from './expiry';
+export * from './interventions';
+export { mayFollowNegotiation } from './negotiations/reading';
+export { eraseTradesOf, exportTradesOf } from './personalData';
+export { hasProfile } from './traders';
+
+export const tradesRoutes = createRouter()
+  .route('/', tradeRoutes)
+  .route('/', negotiationRoutes)
+  .route('/', documentRoutes)
+  .route('/', watchRoutes);

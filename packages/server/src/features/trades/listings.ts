@@ -1,0 +1,123 @@
+import type { Trade } from '@tarazu/domain/trades';
+import type { SQL } from 'drizzle-orm';
+import type { Platform } from '../../platform';
+import type { Database } from '../../platform/db';
+import type { TradeRow } from '../../schema/trades';
+import type { Reader } from './access';
+import type { TraderRow } from './traders';
+
+import { and, eq, exists } from 'drizzle-orm';
+
+import { addDays } from '@tarazu/domain/days';
+import { orNotFound } from '@tarazu/domain/messages';
+import { toRupees } from '@tarazu/domain/money';
+import { LEVEL_FRESH_DAYS, statusOn } from '@tarazu/domain/trades';
+import { users } from '../../schema/accounts';
+import { tradeDocuments, trades, watchItems } from '../../schema/trades';
+import { currentLevels } from '../prices';
+import { isOnEitherSide, isOnOwnerSide } from './access';
+import { todayOn } from './change';
+import { seesDocuments } from './documents/access';
+import { hasProfile, toTrader, traderColumns } from './traders';
+
+/** A trade with all that its card shows. */
+export interface Listing {
+  trade: TradeRow;
+  owner: TraderRow;
+  documentCount: number;
+  watched: boolean;
+}
+
+export function findListings(
+  db: Database,
+  reader: Reader,
+  { where, orderBy = [], limit }: { where: SQL | undefined; orderBy?: SQL[]; limit: number },
+): Promise<Listing[]> {
+  const watch = and(eq(watchItems.tradeId, trades.id), eq(watchItems.userId, reader.id));
+  return db
+    .select({
+      trade: trades,
+      owner: traderColumns,
+      documentCount: db.$count(tradeDocuments, eq(tradeDocuments.tradeId, trades.id)),
+      watched: exists(db.select({ id: watchItems.id }).from(watchItems).where(watch)).mapWith(Boolean),
+    })
+    .from(trades)
+    .innerJoin(users, eq(users.id, trades.ownerId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+}
+
+/** A trade leaves public view with its owner's profile. Once they are deleted, a completed one returns without a name. */
+function isVisibleTo(reader: Reader, { trade, owner }: Listing): boolean {
+  const isAnonymised = owner.deletedAt !== null && trade.status === 'completed';
+  return hasProfile(owner) || isAnonymised || isOnEitherSide(reader, trade) || reader.staffRole === 'admin';
+}
+
+export async function getListing(db: Database, reader: Reader, id: string): Promise<Listing> {
+  const listings = await findListings(db, reader, { where: eq(trades.id, id), limit: 1 });
+  return orNotFound(listings.find((listing) => isVisibleTo(reader, listing)));
+}
+
+/** Looks up the mandi levels that these listings need, and returns what turns each into the reader's view of it. */
+export async function tradePresenter(
+  platform: Platform,
+  reader: Reader,
+  listings: Listing[],
+): Promise<(listing: Listing) => Trade> {
+  const today = todayOn(platform);
+  const freshSince = addDays(today, -LEVEL_FRESH_DAYS);
+  const levels = await currentLevels(
+    platform.db,
+    listings.map(({ trade }) => trade.commodityId),
+  );
+
+  return ({ trade, owner, documentCount, watched }) => {
+    const isInsider = isOnEitherSide(reader, trade);
+    const level = levels.get(trade.commodityId);
+    return {
+      id: trade.id,
+      ownerId: trade.ownerId,
+      owner: toTrader(owner, reader.language, isInsider),
+      orgId: isOnOwnerSide(reader, trade) ? trade.orgId : null,
+      onBehalfOf: isInsider ? trade.onBehalfOf : null,
+      byBroker: trade.onBehalfOf !== null,
+      side: trade.side,
+      commodityId: trade.commodityId,
+      variety: trade.variety,
+      moisturePct: trade.moisturePct,
+      foreignMatterPct: trade.foreignMatterPct,
+      grade: trade.grade,
+      specsNote: trade.specsNote,
+      quantity: trade.quantity,
+      unit: trade.unit,
+      pricePerUnit: toRupees(trade.pricePerUnit),
+      standardPrice: toRupees(trade.standardPrice),
+      mandiLevel: level && level.date >= freshSince ? toRupees(level.price) : null,
+      previousPrice: toRupees(trade.previousPrice),
+      priceChangedAt: trade.priceChangedAt?.toISOString() ?? null,
+      deliveryTerms: trade.deliveryTerms,
+      state: trade.state,
+      district: trade.district,
+      paymentTerms: trade.paymentTerms,
+      validUntil: trade.validUntil,
+      termsVersion: trade.termsVersion,
+      status: statusOn(today, trade),
+      statusChangedAt: trade.statusChangedAt?.toISOString() ?? null,
+      agreedPrice: toRupees(trade.agreedPrice),
+      agreedQuantity: trade.agreedQuantity,
+      agreedAt: trade.agreedAt?.toISOString() ?? null,
+      cancelledAt: trade.cancelledAt?.toISOString() ?? null,
+      counterpartyId: isInsider ? trade.counterpartyId : null,
+      documentCount: seesDocuments(reader, trade, today) ? documentCount : 0,
+      watched,
+      createdAt: trade.createdAt.toISOString(),
+      updatedAt: trade.updatedAt.toISOString(),
+    };
+  };
+}
+
+export async function toTrade(platform: Platform, reader: Reader, listing: Listing): Promise<Trade> {
+  const present = await tradePresenter(platform, reader, [listing]);
+  return present(listing);
+}

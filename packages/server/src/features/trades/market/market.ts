@@ -1,0 +1,108 @@
+import type { Page } from '@tarazu/domain/input';
+import type { MarketQuery, Trade } from '@tarazu/domain/trades';
+import type { Unit } from '@tarazu/domain/units';
+import type { SQL } from 'drizzle-orm';
+import type { Platform } from '../../../platform';
+import type { Reader } from '../access';
+import type { Listing } from '../listings';
+
+import { and, asc, desc, eq, gte, lte, ne, not, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { idField } from '@tarazu/domain/input';
+import { toPaise } from '@tarazu/domain/money';
+import { convertPrice, convertQuantity, standardUnit } from '@tarazu/domain/units';
+import { readCursor, toPage } from '../../../platform/http';
+import { commodities } from '../../../schema/catalogue';
+import { tradeIsInLitres, tradeIsLive, trades } from '../../../schema/trades';
+import { getUser } from '../../accounts';
+import { readCatalogue } from '../../catalogue';
+import { noBlockBetween, ownerIsListed } from '../access';
+import { todayOn } from '../change';
+import { findListings, tradePresenter } from '../listings';
+import { matchesSearch } from './search';
+
+// A price in paise or a time in milliseconds.
+const sortValue = z.int().min(0).max(Date.parse('9999-01-01'));
+const cursorKey = z.object({ tier: z.int().min(0), value: sortValue, id: idField });
+
+async function rangeUnit({ db }: Platform, { unit, commodityId }: MarketQuery): Promise<Unit> {
+  if (unit || !commodityId) return unit ?? 'quintal';
+  const [commodity] = await db
+    .select({ unit: commodities.unit })
+    .from(commodities)
+    .where(eq(commodities.id, commodityId));
+  return standardUnit(commodity?.unit ?? 'quintal');
+}
+
+async function withinRanges(platform: Platform, query: MarketQuery): Promise<SQL | undefined> {
+  const { minQuantity, maxQuantity, minPrice, maxPrice } = query;
+  if ((minQuantity ?? maxQuantity ?? minPrice ?? maxPrice) === undefined) return undefined;
+
+  const unit = await rangeUnit(platform, query);
+  const quantity = (value: number): number => convertQuantity(value, unit, standardUnit(unit));
+  const price = (rupees: number): number => convertPrice(toPaise(rupees), unit, standardUnit(unit));
+  return and(
+    unit === 'litre' ? tradeIsInLitres : not(tradeIsInLitres),
+    minQuantity === undefined ? undefined : gte(trades.standardQuantity, quantity(minQuantity)),
+    maxQuantity === undefined ? undefined : lte(trades.standardQuantity, quantity(maxQuantity)),
+    minPrice === undefined ? undefined : gte(trades.standardPrice, price(minPrice)),
+    maxPrice === undefined ? undefined : lte(trades.standardPrice, price(maxPrice)),
+  );
+}
+
+async function matchesQuery(platform: Platform, reader: Reader, query: MarketQuery): Promise<SQL | undefined> {
+  const equalities = (['side', 'commodityId', 'ownerId', 'state', 'district'] as const).map((field) => {
+    const wanted = query[field];
+    return wanted === undefined ? undefined : eq(trades[field], wanted);
+  });
+  return and(
+    tradeIsLive,
+    gte(trades.validUntil, todayOn(platform)),
+    ownerIsListed,
+    noBlockBetween(reader.id, trades.ownerId),
+    ...equalities,
+    await withinRanges(platform, query),
+    query.q ? matchesSearch(query.q, (await readCatalogue(platform)).searchCommodities) : undefined,
+  );
+}
+
+/** Groups that are listed one after the other. Reading each from an index spares sorting the whole market. */
+async function tiersOf(platform: Platform, reader: Reader, query: MarketQuery): Promise<(SQL | undefined)[]> {
+  if (query.sort === 'nearest') {
+    const { state, district } = await getUser(platform.db, reader.id);
+    if (!state || !district) return [undefined];
+    const inState = eq(trades.state, state);
+    return [and(inState, eq(trades.district, district)), and(inState, ne(trades.district, district)), not(inState)];
+  }
+  // A price for a litre is no cheaper or dearer than a price for a quintal.
+  return query.sort === 'newest' || query.commodityId ? [undefined] : [not(tradeIsInLitres), tradeIsInLitres];
+}
+
+export async function listMarket(platform: Platform, reader: Reader, query: MarketQuery): Promise<Page<Trade>> {
+  const after = readCursor(query.cursor, cursorKey);
+  const [matches, tiers] = await Promise.all([matchesQuery(platform, reader, query), tiersOf(platform, reader, query)]);
+
+  const byPrice = query.sort === 'price_low' || query.sort === 'price_high';
+  const column = byPrice ? trades.standardPrice : trades.createdAt;
+  const [direction, beyond] = query.sort === 'price_low' ? [asc, sql`>`] : [desc, sql`<`];
+  const pastCursor =
+    after && sql`(${column}, ${trades.id}) ${beyond} (${byPrice ? after.value : new Date(after.value)}, ${after.id})`;
+
+  const found: (Listing & { tier: number })[] = [];
+  for (let tier = after?.tier ?? 0; tier < tiers.length && found.length <= query.limit; tier++) {
+    const listings = await findListings(platform.db, reader, {
+      where: and(matches, tiers[tier], tier === after?.tier ? pastCursor : undefined),
+      orderBy: [direction(column), direction(trades.id)],
+      limit: query.limit + 1 - found.length,
+    });
+    found.push(...listings.map((listing) => ({ ...listing, tier })));
+  }
+
+  const page = toPage(found, query.limit, ({ tier, trade }) => ({
+    tier,
+    value: byPrice ? trade.standardPrice : trade.createdAt.getTime(),
+    id: trade.id,
+  }));
+  return { ...page, items: page.items.map(await tradePresenter(platform, reader, page.items)) };
+}

@@ -1,0 +1,114 @@
+import type { Thread } from '@tarazu/domain/trades';
+import type { HttpEnv } from '../../../platform/http';
+
+import * as z from 'zod';
+
+import {
+  MAX_ENTRIES_PER_NEGOTIATION,
+  offerInputSchema,
+  offerSchema,
+  threadSchema,
+  tradeDetailSchema,
+} from '@tarazu/domain/trades';
+import {
+  allow,
+  createRoute,
+  createRouter,
+  DONE,
+  doneSchema,
+  idParams,
+  jsonBody,
+  jsonReply,
+} from '../../../platform/http';
+import { getTradeDetail } from '../detail';
+import { idempotencyHeaders } from '../idempotency';
+import { acceptOffer, endNegotiation } from './answers';
+import { makeOffer } from './offering';
+import { getThread, markRead } from './reading';
+
+const onOneThread = { ...allow('signed_in'), request: { params: idParams }, responses: jsonReply(threadSchema) };
+
+async function threadAfter(
+  status: 'rejected' | 'withdrawn',
+  { platform, user }: HttpEnv['Variables'],
+  id: string,
+): Promise<Thread> {
+  await endNegotiation(platform, user.id, id, status);
+  return getThread(platform, user, id);
+}
+
+export const negotiationRoutes = createRouter()
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/trades/{id}/offers',
+      summary: 'Make an offer, counter one, or send a message',
+      ...allow('with_profile'),
+      request: { params: idParams, headers: idempotencyHeaders, body: jsonBody(offerInputSchema) },
+      responses: jsonReply(offerSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const key = c.req.valid('header')['idempotency-key'];
+      return c.json(await makeOffer(platform, user.id, c.req.valid('param').id, c.req.valid('json'), key), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/offers/{id}/accept',
+      summary: "Accept the other side's newest offer",
+      ...allow('signed_in'),
+      request: { params: idParams },
+      responses: jsonReply(tradeDetailSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const tradeId = await acceptOffer(platform, user.id, c.req.valid('param').id);
+      return c.json(await getTradeDetail(platform, user, tradeId), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      method: 'get',
+      path: '/negotiations/{id}',
+      summary: 'A thread of offers and messages',
+      ...onOneThread,
+    }),
+    async (c) => c.json(await getThread(c.var.platform, c.var.user, c.req.valid('param').id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/negotiations/{id}/reject',
+      summary: 'Turn the other side down, which ends the thread',
+      ...onOneThread,
+    }),
+    async (c) => c.json(await threadAfter('rejected', c.var, c.req.valid('param').id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/negotiations/{id}/withdraw',
+      summary: 'Take my offer back, which ends the thread',
+      ...onOneThread,
+    }),
+    async (c) => c.json(await threadAfter('withdrawn', c.var, c.req.valid('param').id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: 'post',
+      path: '/negotiations/{id}/read',
+      summary: 'Mark a thread read up to an entry',
+      ...allow('signed_in'),
+      request: {
+        params: idParams,
+        body: jsonBody(z.object({ position: z.int().min(0).max(MAX_ENTRIES_PER_NEGOTIATION) })),
+      },
+      responses: jsonReply(doneSchema),
+    }),
+    async (c) => {
+      await markRead(c.var.platform, c.var.user.id, c.req.valid('param').id, c.req.valid('json').position);
+      return c.json(DONE, 200);
+    },
+  );

@@ -1,0 +1,112 @@
+import type { SQL } from 'drizzle-orm';
+import type { Database } from '../../platform/db';
+import type { Change } from './change';
+
+import { and, arrayContains, eq, inArray, or } from 'drizzle-orm';
+import { pick, uniqBy } from 'es-toolkit';
+
+import { toRupees } from '@tarazu/domain/money';
+import { negotiations, offers, tradeDocuments, trades, watchItems } from '../../schema/trades';
+import { lockTrades } from './change';
+import { discardDocuments } from './documents/files';
+import { searchWordsOf } from './market/search';
+import { cancelDeals } from './status';
+
+const NO_TEXT = {
+  variety: null,
+  grade: null,
+  specsNote: null,
+  paymentTerms: '',
+  onBehalfOf: null,
+  idempotencyKey: null,
+};
+
+const EXPORTED_TRADE_FIELDS = [
+  'id',
+  'side',
+  'commodityId',
+  'variety',
+  'moisturePct',
+  'foreignMatterPct',
+  'grade',
+  'specsNote',
+  'quantity',
+  'unit',
+  'deliveryTerms',
+  'state',
+  'district',
+  'paymentTerms',
+  'validUntil',
+  'onBehalfOf',
+  'status',
+  'agreedQuantity',
+  'agreedAt',
+  'createdAt',
+] as const;
+
+function isPartyTo(userId: string): SQL | undefined {
+  return or(eq(trades.ownerId, userId), eq(trades.counterpartyId, userId));
+}
+
+/** Cancels the user's undelivered deals and erases all that they wrote or uploaded. Figures stay. */
+export async function eraseTradesOf(change: Change, userId: string): Promise<void> {
+  const { tx } = change;
+  const wrote = or(eq(trades.ownerId, userId), arrayContains(trades.formerOwnerIds, [userId]));
+  const locked = await lockTrades(tx, or(wrote, isPartyTo(userId)));
+  const isLocked = inArray(
+    trades.id,
+    locked.map(({ id }) => id),
+  );
+
+  for (const { state, district } of uniqBy(locked, (trade) => trade.state + trade.district)) {
+    await tx
+      .update(trades)
+      .set({ ...NO_TEXT, searchWords: searchWordsOf({ state, district }) })
+      .where(and(isLocked, wrote, eq(trades.state, state), eq(trades.district, district)));
+  }
+
+  const ownEntry = eq(offers.fromUserId, userId);
+  const begun = tx
+    .select({ id: offers.negotiationId })
+    .from(offers)
+    .where(and(ownEntry, eq(offers.position, 1)));
+  await tx.update(negotiations).set({ onBehalfOf: null }).where(inArray(negotiations.id, begun));
+  await tx.update(offers).set({ message: '', idempotencyKey: null }).where(ownEntry);
+  await tx.delete(watchItems).where(eq(watchItems.userId, userId));
+  await discardDocuments(change, eq(tradeDocuments.uploadedBy, userId));
+  await cancelDeals(change, await lockTrades(tx, and(isPartyTo(userId), eq(trades.status, 'agreed'))));
+}
+
+export async function exportTradesOf(
+  db: Database,
+  userId: string,
+): Promise<Record<'trades' | 'offers' | 'documents' | 'watchlist', object[]>> {
+  const deals = await db.select().from(trades).where(isPartyTo(userId)).orderBy(trades.createdAt);
+  const entries = await db
+    .select({ offer: offers, negotiation: negotiations })
+    .from(offers)
+    .innerJoin(negotiations, eq(negotiations.id, offers.negotiationId))
+    .where(eq(offers.fromUserId, userId))
+    .orderBy(offers.createdAt);
+  const documents = await db.select().from(tradeDocuments).where(eq(tradeDocuments.uploadedBy, userId));
+  const watches = await db.select().from(watchItems).where(eq(watchItems.userId, userId));
+
+  return {
+    trades: deals.map((trade) => ({
+      ...pick(trade, EXPORTED_TRADE_FIELDS),
+      postedByMe: trade.ownerId === userId,
+      pricePerUnit: toRupees(trade.pricePerUnit),
+      agreedPrice: toRupees(trade.agreedPrice),
+    })),
+    offers: entries.map(({ offer, negotiation }) => ({
+      ...pick(offer, ['negotiationId', 'quantity', 'message', 'createdAt']),
+      tradeId: negotiation.tradeId,
+      price: toRupees(offer.price),
+      onBehalfOf: offer.fromParty === 'counterparty' ? negotiation.onBehalfOf : null,
+    })),
+    documents: documents.map((document) =>
+      pick(document, ['tradeId', 'fileKey', 'fileName', 'sizeBytes', 'uploadedAt']),
+    ),
+    watchlist: watches.map((watch) => pick(watch, ['tradeId', 'createdAt'])),
+  };
+}
