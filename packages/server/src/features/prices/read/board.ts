@@ -1,5 +1,5 @@
 import type { Platform } from '../../../platform';
-import type { Database } from '../../../platform/db';
+import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { Series } from './series';
 
 import { sql } from 'drizzle-orm';
@@ -8,28 +8,26 @@ import { groupBy } from 'es-toolkit';
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
 import { perPlatform } from '../../../platform';
 import { onlyRow } from '../../../platform/db';
-import { commodities, mandis } from '../../../schema/catalogue';
+import { readCatalogue } from '../../catalogue';
 import { dataVersions } from '../../../schema/platform';
 import { priceVersions } from '../../../schema/prices';
 import { readSeries } from './series';
 
-export type CommodityRow = typeof commodities.$inferSelect;
-export type MandiRow = typeof mandis.$inferSelect;
-
-export interface Catalogue {
+/** The catalogue, by id. */
+export interface Names {
   version: number;
-  commodities: Map<string, CommodityRow>;
-  mandis: Map<string, MandiRow>;
+  commodities: Map<string, Commodity>;
+  mandis: Map<string, Mandi>;
 }
 
 export interface ListedSeries extends Series {
-  commodity: CommodityRow;
-  mandi: MandiRow;
+  commodity: Commodity;
+  mandi: Mandi;
 }
 
 /** One commodity's series. Each list is newest first, and then in `compareNames` order. */
 export interface Sheet {
-  commodity: CommodityRow;
+  commodity: Commodity;
   version: number;
   series: ListedSeries[];
   byState: Map<string, ListedSeries[]>;
@@ -42,7 +40,7 @@ export interface Sheet {
  */
 export interface Board {
   version: number;
-  catalogue: Catalogue;
+  names: Names;
   /** In `compareNames` order. */
   sheets: Map<string, Sheet>;
 }
@@ -51,7 +49,7 @@ function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
-function compareCommodities(a: CommodityRow, b: CommodityRow): number {
+function compareCommodities(a: Commodity, b: Commodity): number {
   const byCategory = COMMODITY_CATEGORIES.indexOf(a.category) - COMMODITY_CATEGORIES.indexOf(b.category);
   return byCategory || compareText(a.name, b.name);
 }
@@ -66,11 +64,11 @@ export function compareNames(a: ListedSeries, b: ListedSeries): number {
   );
 }
 
-function toSheet(commodity: CommodityRow, version: number, stored: Series[], catalogue: Catalogue): Sheet {
+function toSheet(commodity: Commodity, version: number, stored: Series[], names: Names): Sheet {
   const series = stored
     .flatMap((one) => {
       // Missing only if it was merged away since its series were read, in which case a newer version follows.
-      const mandi = catalogue.mandis.get(one.mandiId);
+      const mandi = names.mandis.get(one.mandiId);
       return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi })] : [];
     })
     .sort((a, b) => compareText(b.latestDate, a.latestDate) || compareNames(a, b));
@@ -85,42 +83,40 @@ function toSheet(commodity: CommodityRow, version: number, stored: Series[], cat
   };
 }
 
-async function readCatalogue(db: Database, version: number): Promise<Catalogue> {
+async function readNames(platform: Platform, version: number): Promise<Names> {
+  const { commodities, mandis } = await readCatalogue(platform);
   const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> => new Map(rows.map((row) => [row.id, row]));
-  return {
-    version,
-    commodities: byId(await db.select().from(commodities)),
-    mandis: byId(await db.select().from(mandis)),
-  };
+  return { version, commodities: byId(commodities), mandis: byId(mandis) };
 }
 
 /** The versions are read first, so nothing on a board is older than its version says. */
-async function refreshBoard(db: Database, previous: Board | undefined): Promise<Board> {
+async function refreshBoard(platform: Platform, previous: Board | undefined): Promise<Board> {
+  const { db } = platform;
   const { rows } = await db.execute<Record<'named' | 'byCommodity', Record<string, number> | null>>(sql`
     select (select json_object_agg(name, version) from ${dataVersions}) as named,
            (select json_object_agg(commodity_id, version) from ${priceVersions}) as "byCommodity"`);
   const { named, byCommodity } = onlyRow(rows);
   const catalogueVersion = named?.catalogue ?? 0;
-  const kept = previous?.catalogue.version === catalogueVersion ? previous : undefined;
+  const kept = previous?.names.version === catalogueVersion ? previous : undefined;
   const versions = Object.entries(byCommodity ?? {});
   const staleIds = versions.filter(([id, version]) => kept?.sheets.get(id)?.version !== version).map(([id]) => id);
   const fresh = await readSeries(db, staleIds);
 
   const isKnown = ({ commodityId, mandiId }: Series): unknown =>
-    kept?.catalogue.commodities.has(commodityId) && kept.catalogue.mandis.has(mandiId);
+    kept?.names.commodities.has(commodityId) && kept.names.mandis.has(mandiId);
   const hasAllNames = kept && [...fresh.values()].every((series) => series.every(isKnown));
-  const catalogue = hasAllNames ? kept.catalogue : await readCatalogue(db, catalogueVersion);
+  const names = hasAllNames ? kept.names : await readNames(platform, catalogueVersion);
 
   const sheets = versions
     .flatMap(([id, version]) => {
-      const commodity = catalogue.commodities.get(id);
+      const commodity = names.commodities.get(id);
       const series = fresh.get(id);
-      return (series ? commodity && toSheet(commodity, version, series, catalogue) : kept?.sheets.get(id)) ?? [];
+      return (series ? commodity && toSheet(commodity, version, series, names) : kept?.sheets.get(id)) ?? [];
     })
     .sort((a, b) => compareCommodities(a.commodity, b.commodity));
   return {
     version: named?.prices ?? 0,
-    catalogue,
+    names,
     sheets: new Map(sheets.map((sheet) => [sheet.commodity.id, sheet])),
   };
 }
@@ -134,7 +130,7 @@ export async function boardAt(platform: Platform, version: number): Promise<Boar
   // A refresh that is already under way may have read the versions before this one was written.
   const underWay = await keeper.refreshing;
   if (underWay && underWay.version >= version) return underWay;
-  keeper.refreshing ??= refreshBoard(platform.db, keeper.board)
+  keeper.refreshing ??= refreshBoard(platform, keeper.board)
     .then((board) => (keeper.board = board))
     .finally(() => (keeper.refreshing = undefined));
   return keeper.refreshing;
@@ -143,5 +139,5 @@ export async function boardAt(platform: Platform, version: number): Promise<Boar
 /** Changes whenever anything about this commodity may have, or, with none named, anything at all. */
 export function stampOf(board: Board, commodityId: string | undefined): number {
   const sheet = commodityId === undefined ? undefined : board.sheets.get(commodityId);
-  return sheet ? Math.max(sheet.version, board.catalogue.version) : board.version;
+  return sheet ? Math.max(sheet.version, board.names.version) : board.version;
 }

@@ -48,7 +48,7 @@ export function filterSeries(board: Board, filter: SeriesFilter): (readonly List
   const sheets = commodityId
     ? [board.sheets.get(commodityId) ?? []].flat()
     : [...board.sheets.values()].filter(({ commodity }) => commodity.active);
-  const fitsSearch = q && searchTest(board.catalogue, q, commodityId ? 'places' : 'all');
+  const fitsSearch = q && searchTest(board.names, q, commodityId ? 'places' : 'all');
   return sheets
     .map((sheet) => selectSeries(seriesInPlace(sheet, filter), { variety }))
     .map((series) => (fitsSearch ? series.filter(fitsSearch) : series))

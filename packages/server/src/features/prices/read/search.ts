@@ -1,4 +1,4 @@
-import type { Catalogue, ListedSeries } from './board';
+import type { Names, ListedSeries } from './board';
 
 import { groupBy, memoize } from 'es-toolkit';
 
@@ -19,9 +19,9 @@ interface Findable {
 type Search = (text: string) => Findable[];
 type SeriesTest = (series: ListedSeries) => boolean;
 
-const searches = new WeakMap<Catalogue, (scope: 'all' | 'places') => Search>();
+const searches = new WeakMap<Names, (scope: 'all' | 'places') => Search>();
 
-function prepareSearch({ commodities, mandis }: Catalogue, scope: 'all' | 'places'): Search {
+function prepareSearch({ commodities, mandis }: Names, scope: 'all' | 'places'): Search {
   const findables: Findable[] = [];
   for (const commodity of scope === 'all' ? commodities.values() : []) {
     findables.push({ field: 'commodityId', ids: [commodity.id], names: allNames(commodity) });
@@ -47,9 +47,9 @@ function testFor(text: string, found: Findable[]): SeriesTest {
 }
 
 /** Reads the text as one name if it is one, else as words that must all fit: "indore soyabean". */
-export function searchTest(catalogue: Catalogue, text: string, scope: 'all' | 'places'): SeriesTest {
-  const prepared = searches.get(catalogue) ?? memoize((wanted: typeof scope) => prepareSearch(catalogue, wanted));
-  searches.set(catalogue, prepared);
+export function searchTest(names: Names, text: string, scope: 'all' | 'places'): SeriesTest {
+  const prepared = searches.get(names) ?? memoize((wanted: typeof scope) => prepareSearch(names, wanted));
+  searches.set(names, prepared);
   const search = prepared(scope);
 
   const found = search(text);
