@@ -18,7 +18,7 @@ import { listHistory, readChart } from '../read/history';
 import { writeHistoryCsv } from '../read/historyCsv';
 import { listPricedMandis } from '../read/latestPrices';
 import { readSummary } from '../read/summary';
-import { boardFor, storedReply } from './storedReply';
+import { storedReply, storedText } from './storedReply';
 
 export const commodityRoutes = createRouter()
   .openapi(
@@ -75,13 +75,12 @@ export const commodityRoutes = createRouter()
       request: { params: idParams, query: priceSelectionQuerySchema },
       responses: { 200: { description: 'Success', content: { [CSV_MIME_TYPE]: { schema: z.string() } } } },
     }),
-    async (c) => {
-      const selection = { commodityId: c.req.valid('param').id, ...c.req.valid('query') };
-      const csv = await writeHistoryCsv(c.get('platform').db, await boardFor(c), selection, languageOf(c));
-      return c.body(csv, 200, {
-        'Content-Type': `${CSV_MIME_TYPE}; charset=utf-8`,
-        'Content-Disposition': 'attachment; filename="prices.csv"',
-      });
+    (c) => {
+      const commodityId = c.req.valid('param').id;
+      const language = languageOf(c);
+      return storedText(c, { commodityId, variant: language }, `${CSV_MIME_TYPE}; charset=utf-8`, (board, db) =>
+        writeHistoryCsv(db, board, { commodityId, ...c.req.valid('query') }, language),
+      );
     },
   )
   .openapi(

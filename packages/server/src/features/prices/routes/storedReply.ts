@@ -13,6 +13,7 @@ import { boardAt, stampOf } from '../read/board';
 
 const MAX_STORED_BYTES = 32 * 1024 * 1024;
 const BOOKKEEPING_BYTES = 500;
+const TAG_LENGTH = 22;
 
 interface Stored {
   gzipped: Uint8Array<ArrayBuffer>;
@@ -20,16 +21,26 @@ interface Stored {
   tag: string;
 }
 
+/** A reply must be the same for every user. */
+interface Dependence {
+  /** Without one, a write to any commodity makes the reply stale. */
+  commodityId?: string;
+  /** Whatever it depends on besides its address and the prices. */
+  variant?: string;
+}
+
+type Compute<Body> = (board: Board, db: Database) => Body | Promise<Body>;
+
 const repliesOf = perPlatform(
   () =>
-    new LRUCache<string, Stored, () => unknown>({
+    new LRUCache<string, Stored, () => string | Promise<string>>({
       maxSize: MAX_STORED_BYTES,
       sizeCalculation: ({ gzipped }, key) => gzipped.length + key.length + BOOKKEEPING_BYTES,
       ignoreFetchAbort: true,
       async fetchMethod(_key, _stale, { context: compute }) {
+        const gzipped = gzipSync(await compute());
         // Copied, because zlib's result is a view that would keep its whole work buffer alive.
-        const gzipped = gzipSync(JSON.stringify(await compute()));
-        return { gzipped: new Uint8Array(gzipped), tag: `W/"${sha256(gzipped).slice(0, 22)}"` };
+        return { gzipped: new Uint8Array(gzipped), tag: `W/"${sha256(gzipped).slice(0, TAG_LENGTH)}"` };
       },
     }),
 );
@@ -39,27 +50,36 @@ export function boardFor(c: HttpContext): Promise<Board> {
 }
 
 /**
- * Answers with JSON that is worked out once for each address and version of its commodity, or of all prices if it has
- * none. The version came with the session, so a write in any process shows on the next request. The reply must be the
- * same for every user; `variant` names anything else that it depends on.
+ * Answers with text that is worked out and compressed once for each address and version of the prices behind it.
+ * The version came with the session, so a write in any process shows on the next request.
  */
-export async function storedReply<Body>(
+export async function storedText(
   c: HttpContext,
-  { commodityId, variant = '' }: { commodityId?: string; variant?: string },
-  compute: (board: Board, db: Database) => Body | Promise<Body>,
-): Promise<Response & TypedResponse<Body, 200, 'json'>> {
+  { commodityId, variant = '' }: Dependence,
+  contentType: string,
+  compute: Compute<string>,
+): Promise<Response> {
+  const platform = c.get('platform');
   const board = await boardFor(c);
-  const replies = repliesOf(c.get('platform'));
+  const replies = repliesOf(platform);
   const key = `${stampOf(board, commodityId)} ${variant} ${c.env.incoming.url}`;
   const { gzipped, tag } =
-    replies.get(key) ?? (await replies.forceFetch(key, { context: () => compute(board, c.get('platform').db) }));
+    replies.get(key) ?? (await replies.forceFetch(key, { context: () => compute(board, platform.db) }));
 
-  const headers = { ETag: tag, 'Cache-Control': 'private, no-cache', Vary: 'Accept-Encoding' };
-  const json = { ...headers, 'Content-Type': 'application/json' };
-  let response: Response;
-  if (c.req.header('if-none-match')?.includes(tag)) response = new Response(null, { status: 304, headers });
-  else if (c.req.header('accept-encoding')?.includes('gzip'))
-    response = new Response(gzipped, { headers: { ...json, 'Content-Encoding': 'gzip' } });
-  else response = new Response(gunzipSync(gzipped), { headers: json });
-  return response as Response & TypedResponse<Body, 200, 'json'>;
+  const asked = c.env.incoming.headers;
+  const headers: Record<string, string> = { ETag: tag, 'Cache-Control': 'private, no-cache', Vary: 'Accept-Encoding' };
+  if (asked['if-none-match']?.includes(tag)) return new Response(null, { status: 304, headers });
+  headers['Content-Type'] = contentType;
+  if (!asked['accept-encoding']?.includes('gzip')) return new Response(gunzipSync(gzipped), { headers });
+  headers['Content-Encoding'] = 'gzip';
+  return new Response(gzipped, { headers });
+}
+
+export function storedReply<Body>(
+  c: HttpContext,
+  dependence: Dependence,
+  compute: Compute<Body>,
+): Promise<Response & TypedResponse<Body, 200, 'json'>> {
+  const reply = storedText(c, dependence, 'application/json', async (...from) => JSON.stringify(await compute(...from)));
+  return reply as Promise<Response & TypedResponse<Body, 200, 'json'>>;
 }

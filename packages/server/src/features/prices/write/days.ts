@@ -34,7 +34,7 @@ function affectedSpans(dates: Iterable<Day>): DaySpan[] {
   return spans;
 }
 
-function toDayRows(commodityId: string, observations: Observation[], span: DaySpan): DayRow[] {
+export function toDayRows(commodityId: string, observations: Observation[], span: DaySpan): DayRow[] {
   return summariseDays(observations, span).map(({ date, spot, level }) => ({
     commodityId,
     date,
@@ -48,7 +48,7 @@ function toDayRows(commodityId: string, observations: Observation[], span: DaySp
   }));
 }
 
-async function storeDays(tx: Transaction, rows: DayRow[]): Promise<void> {
+export async function storeDays(tx: Transaction, rows: DayRow[]): Promise<void> {
   const fields = ['level', 'levelMandiCount', 'mandiCount', ...FIGURES] as const;
   if (rows.length > 0) await tx.execute(upsertAll(priceDays, ['commodityId', 'date'], fields, rows));
 }
