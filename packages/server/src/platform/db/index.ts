@@ -1,3 +1,4 @@
 export type { Engine } from './engine';
+export * from './bulk';
 export * from './results';
 export * from './transaction';

@@ -9,11 +9,10 @@ import { groupBy, uniq } from 'es-toolkit';
 
 import { dayInIndia } from '@tarazu/domain/days';
 import { hasReached, judgeCrossing, selectionKey } from '@tarazu/domain/prices';
-import { onlyRow } from '../../../platform/db';
+import { onlyRow, updateAll } from '../../../platform/db';
 import { commodities, mandis } from '../../../schema/catalogue';
 import { priceAlerts } from '../../../schema/prices';
 import { raiseAlerts } from '../../alerts';
-import { updateAll } from '../bulkSql';
 import { readSeries, selectSeries } from '../read/series';
 import { currentPriceOf } from '../read/timeline';
 import { priceCrossed } from './alertKinds';

@@ -1,5 +1,5 @@
-import type { Platform } from '../../../platform';
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
+import type { Platform } from '../../../platform';
 import type { Series } from './series';
 
 import { sql } from 'drizzle-orm';
@@ -8,9 +8,9 @@ import { groupBy } from 'es-toolkit';
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
 import { perPlatform } from '../../../platform';
 import { onlyRow } from '../../../platform/db';
-import { readCatalogue } from '../../catalogue';
 import { dataVersions } from '../../../schema/platform';
 import { priceVersions } from '../../../schema/prices';
+import { readCatalogue } from '../../catalogue';
 import { readSeries } from './series';
 
 /** The catalogue, by id. */

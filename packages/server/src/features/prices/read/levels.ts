@@ -6,8 +6,8 @@ import type { Database } from '../../../platform/db';
 import { and, desc, eq, gt, gte, lte, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
+import { given } from '../../../platform/db';
 import { priceDays } from '../../../schema/prices';
-import { given } from '../bulkSql';
 
 export const isPricedDay = gt(priceDays.mandiCount, 0);
 

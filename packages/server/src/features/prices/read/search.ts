@@ -1,4 +1,4 @@
-import type { Names, ListedSeries } from './board';
+import type { ListedSeries, Names } from './board';
 
 import { groupBy, memoize } from 'es-toolkit';
 

@@ -80,6 +80,8 @@ export function storedReply<Body>(
   dependence: Dependence,
   compute: Compute<Body>,
 ): Promise<Response & TypedResponse<Body, 200, 'json'>> {
-  const reply = storedText(c, dependence, 'application/json', async (...from) => JSON.stringify(await compute(...from)));
+  const reply = storedText(c, dependence, 'application/json', async (...from) =>
+    JSON.stringify(await compute(...from)),
+  );
   return reply as Promise<Response & TypedResponse<Body, 200, 'json'>>;
 }

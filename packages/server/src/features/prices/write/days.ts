@@ -7,8 +7,8 @@ import { and, between, eq } from 'drizzle-orm';
 
 import { addDays, daysBetween } from '@tarazu/domain/days';
 import { LEVEL_DAYS, summariseDays } from '@tarazu/domain/prices';
+import { upsertAll } from '../../../platform/db';
 import { priceDays } from '../../../schema/prices';
-import { upsertAll } from '../bulkSql';
 import { latestObservation, readObservations, readSeries } from '../read/series';
 import { FIGURES } from './points';
 

@@ -5,8 +5,8 @@ import type { Database, Transaction } from '../../../platform/db';
 import { getTableColumns, sql } from 'drizzle-orm';
 
 import { combineFigures } from '@tarazu/domain/prices';
+import { deleteAll, given, insertAll, upsertAll } from '../../../platform/db';
 import { pricePoints, priceRevisions } from '../../../schema/prices';
-import { deleteAll, given, insertAll, upsertAll } from '../bulkSql';
 
 export type Point = typeof pricePoints.$inferSelect;
 export type RevisionRow = typeof priceRevisions.$inferSelect;

@@ -8,8 +8,8 @@ import { sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 
 import { labelKey, tidyLabel } from '@tarazu/domain/prices';
+import { insertAll, updateAll } from '../../../platform/db';
 import { pricePoints, priceSeries } from '../../../schema/prices';
-import { insertAll, updateAll } from '../bulkSql';
 import { readSeries } from '../read/series';
 import { FIGURES } from './points';
 
