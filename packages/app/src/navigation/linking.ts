@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { ScreenName } from '../state';
 import type { RootParams } from '../state/router';
 
-import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
 import { serverUrl } from '../platform/settings';
@@ -21,15 +21,15 @@ function pathsOf(names: readonly ScreenName[]): Record<string, string> {
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [serverUrl, 'tarazu://'],
   config: {
+    path: BASE,
     // A link opens its screen over the tabs, so that there is somewhere to go back to.
     initialRouteName: HOME,
     screens: { [HOME]: { screens: pathsOf(TABS) }, ...pathsOf(STACK_SCREEN_NAMES) },
   },
   getStateFromPath(path, config) {
     if (ESCAPE_IN_PATH.test(path)) return undefined;
-    return getStateFromPath(path.startsWith(BASE) ? path.slice(BASE.length) : path, config);
+    return getStateFromPath(path.startsWith(BASE) ? path : `${BASE}/${path}`, config);
   },
-  getPathFromState: (state, config) => BASE + getPathFromState(state, config),
 };
 
 export function routeOf(path: string): { name: string; params?: object } | undefined {

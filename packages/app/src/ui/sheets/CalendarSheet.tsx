@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { dayInIndia } from '@tarazu/domain/days';
+import { addMonths, dayInIndia, monthOf } from '@tarazu/domain/days';
 import { useFormat, useT } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../Text';
 import { makeStyles, radius, space, TOUCH_TARGET } from '../theme';
-import { addMonths, monthOf, weeksOf } from './monthGrid';
+import { weeksOf } from './monthGrid';
 import { Sheet } from './Sheet';
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
