@@ -5,6 +5,8 @@ import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob } from './features/alerts';
 import { installStartingCatalogue } from './features/catalogue';
 import { pruneImportsJob, recoverImports, workOffImportsJob } from './features/imports';
+import { remindOfDeletionsJob } from './features/moderation';
+import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
 import { expireTradesJob, removeUnusedFilesJob, warnOfExpiryJob } from './features/trades';
 
 // prettier-ignore
@@ -16,6 +18,9 @@ export const JOBS: Job[] = [
   expireTradesJob,
   warnOfExpiryJob,
   removeUnusedFilesJob,
+  deliverInvitationJob,
+  pruneInvitationsJob,
+  remindOfDeletionsJob,
 ];
 
 /** Run in order after the migrations, by the server and by every command, one process at a time. */

@@ -6,11 +6,17 @@ import { alertsRoutes } from './features/alerts';
 import { booksRoutes } from './features/books';
 import { catalogueRoutes } from './features/catalogue';
 import { importsRoutes } from './features/imports';
+import { moderationRoutes } from './features/moderation';
+import { organisationsRoutes } from './features/organisations';
 import { pricesRoutes } from './features/prices';
 import { ratingsRoutes } from './features/ratings';
 import { tradesRoutes } from './features/trades';
 import { appLinkRoutes } from './platform/http/appLinks';
 import { healthRoutes } from './platform/http/health';
+import { dataDownloadRoutes } from './workflows/dataDownload';
+import { deletionPageRoutes } from './workflows/deletion/pageRoutes';
+import { deletionRoutes } from './workflows/deletion/routes';
+import { leavingRoutes } from './workflows/leaveOrganisation';
 
 // prettier-ignore
 export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
@@ -24,6 +30,12 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   importsRoutes,
   tradesRoutes,
   ratingsRoutes,
+  organisationsRoutes,
+  moderationRoutes,
+  leavingRoutes,
+  deletionRoutes,
+  deletionPageRoutes,
+  dataDownloadRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
@@ -35,3 +47,8 @@ export type PricesRoutes = typeof pricesRoutes;
 export type ImportsRoutes = typeof importsRoutes;
 export type TradesRoutes = typeof tradesRoutes;
 export type RatingsRoutes = typeof ratingsRoutes;
+export type OrganisationsRoutes = typeof organisationsRoutes;
+export type ModerationRoutes = typeof moderationRoutes;
+export type LeavingRoutes = typeof leavingRoutes;
+export type DeletionRoutes = typeof deletionRoutes;
+export type DataDownloadRoutes = typeof dataDownloadRoutes;

@@ -19,7 +19,14 @@ export function isPhoneNumber(contact: string): boolean {
   return !contact.includes('@');
 }
 
+/** "+91 98765 43210". An e-mail address stays as it is. */
+export function formatContact(contact: string): string {
+  return contact.replace(/^(\+91)(\d{5})(\d{5})$/, '$1 $2 $3');
+}
+
 export const contactField = textField(MAX_EMAIL_LENGTH)
   .min(1, { abort: true })
   .refine((typed) => normaliseContact(typed) !== null, rule('contact_invalid'))
   .overwrite((typed) => normaliseContact(typed) ?? typed);
+
+export const contactInputSchema = z.object({ contact: contactField });

@@ -1,3 +1,5 @@
 export * from './deletion';
+export * from './deletionEffects';
+export * from './records';
 export * from './reports';
 export * from './staffActions';

@@ -13,7 +13,6 @@ export type ReportStatus = (typeof REPORT_STATUSES)[number];
 export const REPORT_REMEDIES = ['close_trade', 'strike_deal', 'suspend_user'] as const;
 export type ReportRemedy = (typeof REPORT_REMEDIES)[number];
 
-export const MAX_REPORTS_A_DAY = 20;
 export const MAX_BLOCKED_USERS = 1000;
 
 /** A report names a user, and the trade in which they did it if there is one. */
@@ -27,7 +26,9 @@ export const reportInputSchema = z
   .refine(({ reason, note }) => reason !== 'other' || note !== '', { ...rule('report_note_needed'), path: ['note'] });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
-/** With no remedy the report is dismissed. */
-export const reportDecisionSchema = z.object({
-  remedies: z.array(z.enum(REPORT_REMEDIES)).max(REPORT_REMEDIES.length),
-});
+/** A report can be upheld with no remedy, as when an earlier report has already led to one. */
+export const reportDecisionSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('dismissed') }),
+  z.object({ status: z.literal('upheld'), remedies: z.array(z.enum(REPORT_REMEDIES)).max(REPORT_REMEDIES.length) }),
+]);
+export type ReportDecision = z.infer<typeof reportDecisionSchema>;

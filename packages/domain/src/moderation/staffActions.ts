@@ -27,12 +27,13 @@ export const STAFF_ACTION_WORDINGS = {
   staff_role_removed: { en: 'Removed a staff role', hi: 'स्टाफ़ की भूमिका हटाई' },
   user_suspended: { en: 'Suspended a user', hi: 'खाता निलंबित किया' },
   user_reinstated: { en: 'Lifted a suspension', hi: 'निलंबन हटाया' },
-  negotiation_viewed: { en: 'Read a reported trade’s offers', hi: 'शिकायत वाले सौदे की बातचीत देखी' },
+  negotiation_viewed: { en: 'Read a reported trade’s offers', hi: 'शिकायत वाले सौदे का मोलभाव देखा' },
   document_viewed: { en: 'Opened a reported trade’s document', hi: 'शिकायत वाले सौदे का दस्तावेज़ खोला' },
+  report_upheld: { en: 'Upheld a report', hi: 'शिकायत सही मानी' },
   report_dismissed: { en: 'Dismissed a report', hi: 'शिकायत ख़ारिज की' },
   trade_closed: { en: 'Closed a reported trade', hi: 'शिकायत वाला सौदा बंद किया' },
   deal_struck: { en: 'Struck a deal from Price Discovery', hi: 'सौदे को भाव खोज से हटाया' },
-  deletion_completed: { en: 'Completed a deletion', hi: 'डेटा हटाने का अनुरोध पूरा किया' },
+  deletion_completed: { en: 'Completed a deletion', hi: 'डेटा मिटाने का अनुरोध पूरा किया' },
 } satisfies Wordings;
 
 export type StaffAction = keyof typeof STAFF_ACTION_WORDINGS;

@@ -1,1 +1,4 @@
 export * from './gstNumber';
+export * from './membership';
+export * from './panel';
+export * from './periods';

@@ -8,7 +8,10 @@ export const moderationTexts = {
     hi: 'आप इसकी शिकायत कर चुके हैं। हमारा स्टाफ़ इसे देखेगा',
   },
   report_already_decided: { en: 'This report has already been dealt with', hi: 'इस शिकायत पर फ़ैसला हो चुका है' },
-  report_has_no_trade: { en: 'This report is about a user, not a trade', hi: 'यह शिकायत किसी सौदे की नहीं, व्यक्ति की है' },
+  report_remedy_stale: {
+    en: 'The trade or the account has changed, so this can no longer be done. Look at the report again',
+    hi: 'सौदे या खाते की स्थिति बदल गई है, इसलिए अब यह नहीं हो सकता। शिकायत दोबारा देखें',
+  },
   block_self: { en: 'You cannot block yourself', hi: 'आप ख़ुद को ब्लॉक नहीं कर सकते' },
   too_many_blocks: {
     en: 'You can block at most {limit} people. Unblock someone in Profile first',
@@ -20,6 +23,6 @@ export const moderationTexts = {
   },
   deletion_pending: {
     en: 'This account is waiting to be deleted, so this cannot be done',
-    hi: 'यह खाता हटाया जाने वाला है, इसलिए यह काम नहीं हो सकता',
+    hi: 'यह खाता मिटाया जाने वाला है, इसलिए यह काम नहीं हो सकता',
   },
 } satisfies Wordings;

@@ -9,10 +9,10 @@ export { sendCode } from './codeDelivery';
 export { proveContact } from './codes';
 export { pruneSignInsJob } from './pruning';
 export { authenticate, endSessions, startSession } from './sessions';
-export { appointAdmin, refuseIfLastAdmin } from './staffRoles';
+export { appointAdmin, listAdminIds, refuseIfLastAdmin } from './staffRoles';
 export { eraseAccount, exportAccount } from './personalData';
 export { recordStaffAction } from './staffLog';
-export { getUser, lockUser, storeRating, storeStanding } from './users';
+export { findUserByContact, getUser, lockUser, nameUnlessHidden, storeRating, storeStanding, toMe } from './users';
 
 export const accountsRoutes = createRouter()
   .route('/', signInRoutes)

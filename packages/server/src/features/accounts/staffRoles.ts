@@ -1,7 +1,7 @@
 import type { StaffRole } from '@tarazu/domain/accounts';
 import type { StaffAction } from '@tarazu/domain/moderation';
 import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Database, Transaction } from '../../platform/db';
 import type { UserRow } from '../../schema/accounts';
 import type { StaffSignature } from './staffLog';
 
@@ -25,15 +25,20 @@ function lockAdmins(tx: Transaction): Promise<void> {
   return lockName(tx, 'admins');
 }
 
+/** Those who can be counted on: not suspended, and not waiting to be deleted. */
+export async function listAdminIds(db: Database): Promise<string[]> {
+  const admins = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.staffRole, 'admin'), isNull(users.suspendedAt), isNull(users.hiddenAt)));
+  return admins.map(({ id }) => id);
+}
+
 /** Call it before anything that would stop this user acting as an admin. */
 export async function refuseIfLastAdmin(tx: Transaction, userId: string): Promise<void> {
   await lockAdmins(tx);
-  const admins = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.staffRole, 'admin'), isNull(users.suspendedAt), isNull(users.hiddenAt)))
-    .limit(2);
-  if (admins.length === 1 && admins[0]?.id === userId) throw new Refusal('conflict', 'last_admin');
+  const adminIds = await listAdminIds(tx);
+  if (adminIds.length === 1 && adminIds[0] === userId) throw new Refusal('conflict', 'last_admin');
 }
 
 export async function setStaffRole(

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { contactField, meSchema, profileChangeSchema, STAFF_ROLES } from '@tarazu/domain/accounts';
+import { contactInputSchema, meSchema, profileChangeSchema, STAFF_ROLES } from '@tarazu/domain/accounts';
 import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
 import { appointAnalyst, setStaffRole } from './staffRoles';
 import { changeProfile, getUser, toMe } from './users';
@@ -56,7 +56,7 @@ export const userRoutes = createRouter()
       path: '/analysts',
       summary: 'Make a contact an analyst, whether or not they have signed up',
       ...allow('admin'),
-      request: { body: jsonBody(z.object({ contact: contactField })) },
+      request: { body: jsonBody(contactInputSchema) },
       responses: jsonReply(meSchema),
     }),
     async (c) => {

@@ -4,7 +4,7 @@ import type { Platform } from '../../platform';
 import type { Database, Transaction } from '../../platform/db';
 import type { UserRow } from '../../schema/accounts';
 
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { newUserSchema } from '@tarazu/domain/accounts';
 import { requireKnownPlace } from '@tarazu/domain/districts';
@@ -12,6 +12,8 @@ import { parseOrRefuse } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
 import { onlyRow } from '../../platform/db';
 import { users } from '../../schema/accounts';
+
+export const nameUnlessHidden = sql<string | null>`case when ${users.hiddenAt} is null then ${users.name} end`;
 
 export function toMe({ termsAcceptedAt, suspendedAt, deletedAt, hiddenAt, createdAt, ...user }: UserRow): Me {
   return { ...user, hiddenAt: hiddenAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
@@ -30,6 +32,11 @@ export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
     .where(and(eq(users.id, id), isNull(users.deletedAt)))
     .for('no key update');
   return orNotFound(user);
+}
+
+export async function findUserByContact(db: Database, contact: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.contact, contact));
+  return user;
 }
 
 export async function findOrCreateUser(db: Database, contact: string, language: Language, now: Date): Promise<UserRow> {

@@ -19,7 +19,11 @@ const STATUSES: Record<RefusalKind, ContentfulStatusCode> = {
   unavailable: 503,
 };
 
-export function refusalReply(c: HttpContext, refusal: Refusal, status = STATUSES[refusal.kind]): Response {
+export function statusOf(refusal: Refusal): ContentfulStatusCode {
+  return STATUSES[refusal.kind];
+}
+
+export function refusalReply(c: HttpContext, refusal: Refusal, status = statusOf(refusal)): Response {
   const minutes = refusal.params?.minutes;
   if (status === 429 && minutes) c.header('Retry-After', String(Number(minutes) * 60));
   return c.json({ code: refusal.code, message: refusal.messageIn(languageOf(c)), field: refusal.field }, status);

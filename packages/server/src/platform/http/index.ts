@@ -4,3 +4,4 @@ export * from './context';
 export * from './cursor';
 export * from './permissions';
 export * from './router';
+export * from './timeCursor';

@@ -1,0 +1,44 @@
+import type { SetupStep, StaffOverview } from '@tarazu/domain/moderation';
+import type { SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Platform } from '../../platform';
+import type { Database } from '../../platform/db';
+
+import { eq, sql } from 'drizzle-orm';
+
+import { SETUP_STEPS } from '@tarazu/domain/moderation';
+import { users } from '../../schema/accounts';
+import { reports, staffActions } from '../../schema/moderation';
+import { priceSeries } from '../../schema/prices';
+import { listAdminIds } from '../accounts';
+import { tallyPendingDeletions } from './deletionRequests';
+
+async function hasRow(db: Database, table: PgTable, where?: SQL): Promise<boolean> {
+  return (
+    (
+      await db
+        .select({ one: sql`1` })
+        .from(table)
+        .where(where)
+        .limit(1)
+    ).length > 0
+  );
+}
+
+export async function readStaffOverview({ db, mail, sms, settings }: Platform): Promise<StaffOverview> {
+  const done: Record<SetupStep, boolean> = {
+    prices: await hasRow(db, priceSeries),
+    codes: mail !== null || sms !== null,
+    analyst: await hasRow(db, users, eq(users.staffRole, 'analyst')),
+    news: await hasRow(db, staffActions, eq(staffActions.action, 'news_published')),
+    second_admin: (await listAdminIds(db)).length > 1,
+    grievance_contact: settings.GRIEVANCE_CONTACT !== undefined,
+  };
+  const deletions = await tallyPendingDeletions(db);
+  return {
+    stepsLeft: SETUP_STEPS.filter((step) => !done[step]),
+    openReports: await db.$count(reports, eq(reports.status, 'open')),
+    pendingDeletions: deletions.count,
+    nextDeletionDueOn: deletions.dueOn,
+  };
+}

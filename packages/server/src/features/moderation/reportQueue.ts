@@ -1,0 +1,96 @@
+import type { Page } from '@tarazu/domain/input';
+import type { Report, ReportDetail, ReportRemedy, ReportsQuery } from '@tarazu/domain/moderation';
+import type { SQL } from 'drizzle-orm';
+import type { Database } from '../../platform/db';
+import type { UserRow } from '../../schema/accounts';
+import type { TradeRow } from '../../schema/trades';
+
+import { and, desc, eq, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { pick } from 'es-toolkit';
+
+import { orNotFound } from '@tarazu/domain/messages';
+import { REPORT_REMEDIES } from '@tarazu/domain/moderation';
+import { toRupees } from '@tarazu/domain/money';
+import { pagedByTime, toPage } from '../../platform/http';
+import { users } from '../../schema/accounts';
+import { reports } from '../../schema/moderation';
+import { negotiations, trades } from '../../schema/trades';
+import { toFiledReport } from './reportFiling';
+
+const NEGOTIATIONS_SHOWN = 20;
+const reporters = alias(users, 'reporters');
+
+function possibleRemedies(user: UserRow, trade: TradeRow | null): ReportRemedy[] {
+  const status = trade?.status;
+  const possible: Record<ReportRemedy, boolean> = {
+    close_trade: status === 'open' || status === 'negotiating' || status === 'agreed',
+    strike_deal: (status === 'agreed' || status === 'completed') && !trade?.struckAt,
+    suspend_user: !user.suspendedAt && !user.deletedAt,
+  };
+  return REPORT_REMEDIES.filter((remedy) => possible[remedy]);
+}
+
+async function readReports(db: Database, where: SQL | undefined, order: SQL[], limit: number): Promise<Report[]> {
+  const rows = await db
+    .select({ report: reports, reporter: { id: reporters.id, name: reporters.name }, user: users, trade: trades })
+    .from(reports)
+    .innerJoin(reporters, eq(reporters.id, reports.reporterId))
+    .innerJoin(users, eq(users.id, reports.reportedUserId))
+    .leftJoin(trades, eq(trades.id, reports.tradeId))
+    .where(where)
+    .orderBy(...order)
+    .limit(limit);
+
+  return rows.map(({ report, reporter, user, trade }) => ({
+    ...toFiledReport(report),
+    reporter,
+    reportedUser: pick(user, ['id', 'name']),
+    trade: trade && {
+      ...pick(trade, ['id', 'side', 'commodityId', 'unit', 'status']),
+      quantity: trade.agreedQuantity ?? trade.quantity,
+      pricePerUnit: toRupees(trade.agreedPrice ?? trade.pricePerUnit),
+    },
+    remedies: report.remedies,
+    possibleRemedies: report.status === 'open' ? possibleRemedies(user, trade) : [],
+  }));
+}
+
+/** Open reports are a queue, oldest first. Any other list is a history, newest first. */
+export async function listReports(
+  db: Database,
+  { status, userId, cursor, limit }: ReportsQuery,
+): Promise<Page<Report>> {
+  const { after, order } = pagedByTime(status === 'open' ? 'oldest' : 'newest', cursor, reports.createdAt, reports.id);
+  const where = and(
+    status && eq(reports.status, status),
+    userId ? eq(reports.reportedUserId, userId) : undefined,
+    after,
+  );
+  return toPage(await readReports(db, where, order, limit + 1), limit, ({ createdAt, id }) => [createdAt, id]);
+}
+
+export async function getReport(db: Database, id: string): Promise<Report> {
+  const [report] = await readReports(db, eq(reports.id, id), [], 1);
+  return orNotFound(report);
+}
+
+export async function getReportDetail(db: Database, id: string): Promise<ReportDetail> {
+  const report = await getReport(db, id);
+  const { reporter, reportedUser, trade } = report;
+  const bidOnTradeOf = (bidderId: string, ownerId: string): SQL | undefined =>
+    and(eq(negotiations.counterpartyId, bidderId), eq(trades.ownerId, ownerId));
+  const between = or(bidOnTradeOf(reporter.id, reportedUser.id), bidOnTradeOf(reportedUser.id, reporter.id));
+
+  const threads = await db
+    .select({ id: negotiations.id, commodityId: trades.commodityId, updatedAt: negotiations.updatedAt })
+    .from(negotiations)
+    .innerJoin(trades, eq(trades.id, negotiations.tradeId))
+    .where(and(between, trade ? eq(trades.id, trade.id) : undefined))
+    .orderBy(desc(negotiations.updatedAt))
+    .limit(NEGOTIATIONS_SHOWN);
+  return {
+    ...report,
+    negotiations: threads.map((thread) => ({ ...thread, updatedAt: thread.updatedAt.toISOString() })),
+  };
+}

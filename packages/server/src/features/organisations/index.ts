@@ -1,0 +1,14 @@
+import { createRouter } from '../../platform/http';
+import { invitationRoutes } from './invitationRoutes';
+import { organisationRoutes } from './organisationRoutes';
+import { panelRoutes } from './panelRoutes';
+
+export { deliverInvitationJob, pruneInvitationsJob } from './invitationDelivery';
+export { endMembership, refuseIfLastOrgAdmin, setOrgRole } from './members';
+export { eraseMembershipOf, exportMembershipOf } from './personalData';
+export { orgIdOf } from './roster';
+
+export const organisationsRoutes = createRouter()
+  .route('/', organisationRoutes)
+  .route('/', invitationRoutes)
+  .route('/', panelRoutes);

@@ -1,0 +1,82 @@
+import type { Organisation, OrganisationInput } from '@tarazu/domain/organisations';
+import type { Platform } from '../../platform';
+import type { Database, Transaction } from '../../platform/db';
+import type { Caller } from '../../platform/http';
+
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { orNotFound } from '@tarazu/domain/messages';
+import { memberSchema } from '@tarazu/domain/organisations';
+import { onlyRow } from '../../platform/db';
+import { invitations, organisations } from '../../schema/organisations';
+import { storeStanding } from '../accounts';
+import { raiseAlerts } from '../alerts';
+import { membershipEndedAlert } from './alertKinds';
+import { listSentInvitations } from './invitations';
+import { admitMember } from './members';
+import { lockRoster, orgIdOf, readRoster } from './roster';
+
+export async function readOrganisation(
+  { db, now }: Platform,
+  reader: Pick<Caller, 'orgId' | 'orgRole'>,
+): Promise<Organisation> {
+  const id = orgIdOf(reader);
+  const { name, gstNumber } = onlyRow(await db.select().from(organisations).where(eq(organisations.id, id)));
+  const roster = await readRoster(db, id);
+  return {
+    id,
+    name: orNotFound(name),
+    gstNumber,
+    members: roster
+      .filter(({ hiddenAt }) => !hiddenAt)
+      .map((member) => memberSchema.parse({ ...member, suspended: member.suspendedAt !== null })),
+    invitations: reader.orgRole === 'org_admin' ? await listSentInvitations(db, id, now()) : [],
+  };
+}
+
+export async function createOrganisation(
+  platform: Platform,
+  userId: string,
+  input: OrganisationInput,
+): Promise<Organisation> {
+  const orgId = await platform.transaction(async (tx) => {
+    const { id } = onlyRow(
+      await tx
+        .insert(organisations)
+        .values({ ...input, createdBy: userId, createdAt: platform.now() })
+        .returning(),
+    );
+    await admitMember(tx, id, userId, 'org_admin');
+    return id;
+  });
+  return readOrganisation(platform, { orgId, orgRole: 'org_admin' });
+}
+
+export async function editOrganisation(
+  platform: Platform,
+  admin: Caller,
+  input: OrganisationInput,
+): Promise<Organisation> {
+  await platform.db
+    .update(organisations)
+    .set(input)
+    .where(and(eq(organisations.id, orgIdOf(admin)), isNull(organisations.dissolvedAt)));
+  return readOrganisation(platform, admin);
+}
+
+/** With no admin left to take them, members keep the deals that they have. */
+export async function dissolveOrganisation(
+  platform: Platform,
+  tx: Transaction,
+  orgId: string,
+  actorId: string | null,
+): Promise<void> {
+  const memberIds = (await lockRoster(tx, orgId)).map(({ id }) => id);
+  await tx
+    .update(organisations)
+    .set({ name: null, gstNumber: null, dissolvedAt: platform.now() })
+    .where(eq(organisations.id, orgId));
+  await tx.delete(invitations).where(eq(invitations.orgId, orgId));
+  await storeStanding(tx, memberIds, { orgId: null, orgRole: null });
+  await raiseAlerts(platform, tx, membershipEndedAlert, [{ to: memberIds, params: null, actorId }]);
+}

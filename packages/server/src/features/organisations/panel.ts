@@ -1,0 +1,116 @@
+import type { Day } from '@tarazu/domain/days';
+import type { Page } from '@tarazu/domain/input';
+import type { MemberDeal, MemberDealsQuery, OpenVolume, PanelFilter } from '@tarazu/domain/organisations';
+import type { SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Database } from '../../platform/db';
+import type { Caller } from '../../platform/http';
+
+import { and, count, desc, eq, gte, sql } from 'drizzle-orm';
+
+import { toRupees } from '@tarazu/domain/money';
+import { pagedByTime, toPage } from '../../platform/http';
+import { users } from '../../schema/accounts';
+import { negotiations, offers, tradeIsLive, trades } from '../../schema/trades';
+import { nameUnlessHidden } from '../accounts';
+import { orgIdOf } from './roster';
+
+export const standardUnitOfTrade = sql<
+  OpenVolume['unit']
+>`case ${trades.unit} when 'litre' then 'litre' else 'quintal' end`;
+export const sideOfBidder = sql<MemberDeal['side']>`case ${trades.side} when 'sell' then 'buy' else 'sell' end`;
+
+/** Org admins see the whole organisation's rows, and members their own. */
+export function visibleTo(reader: Caller, filter: PanelFilter, orgId: PgColumn, memberId: PgColumn): SQL | undefined {
+  return and(
+    eq(orgId, orgIdOf(reader)),
+    reader.orgRole === 'org_admin' ? undefined : eq(memberId, reader.id),
+    filter.memberId ? eq(memberId, filter.memberId) : undefined,
+    filter.commodityId ? eq(trades.commodityId, filter.commodityId) : undefined,
+  );
+}
+
+export function readOpenVolume(db: Database, reader: Caller, today: Day): Promise<OpenVolume[]> {
+  const volumeOf = (side: MemberDeal['side']): SQL<number> =>
+    sql`coalesce(sum(${trades.standardQuantity}) filter (where ${trades.side} = ${side}), 0)`.mapWith(Number);
+  return db
+    .select({
+      commodityId: trades.commodityId,
+      unit: standardUnitOfTrade,
+      buy: volumeOf('buy'),
+      sell: volumeOf('sell'),
+      trades: count(),
+    })
+    .from(trades)
+    .where(and(visibleTo(reader, {}, trades.orgId, trades.ownerId), tradeIsLive, gte(trades.validUntil, today)))
+    .groupBy(trades.commodityId, standardUnitOfTrade)
+    .orderBy(desc(sql`sum(${trades.standardQuantity})`), trades.commodityId);
+}
+
+type DealRow = Omit<MemberDeal, 'createdAt'> & { createdAt: Date };
+
+const sharedDealColumns = {
+  tradeId: trades.id,
+  memberName: nameUnlessHidden,
+  commodityId: trades.commodityId,
+  unit: trades.unit,
+};
+
+function postedTrades(db: Database, reader: Caller, query: MemberDealsQuery): Promise<DealRow[]> {
+  const { after, order } = pagedByTime('newest', query.cursor, trades.createdAt, trades.id);
+  return db
+    .select({
+      ...sharedDealColumns,
+      negotiationId: sql<null>`null`,
+      side: trades.side,
+      quantity: sql`coalesce(${trades.agreedQuantity}, ${trades.quantity})`.mapWith(Number),
+      pricePerUnit: sql`coalesce(${trades.agreedPrice}, ${trades.pricePerUnit})`.mapWith(Number),
+      status: trades.status,
+      createdAt: trades.createdAt,
+    })
+    .from(trades)
+    .innerJoin(users, eq(users.id, trades.ownerId))
+    .where(and(visibleTo(reader, query, trades.orgId, trades.ownerId), after))
+    .orderBy(...order)
+    .limit(query.limit + 1);
+}
+
+function offeredDeals(db: Database, reader: Caller, query: MemberDealsQuery): Promise<DealRow[]> {
+  const { after, order } = pagedByTime('newest', query.cursor, negotiations.createdAt, negotiations.id);
+  return db
+    .select({
+      ...sharedDealColumns,
+      negotiationId: negotiations.id,
+      side: sideOfBidder,
+      quantity: sql`coalesce(${offers.quantity}, ${trades.quantity})`.mapWith(Number),
+      pricePerUnit: sql`coalesce(${offers.price}, ${trades.pricePerUnit})`.mapWith(Number),
+      status: sql<
+        MemberDeal['status']
+      >`case when ${negotiations.status} in ('active', 'accepted') then ${trades.status} else ${negotiations.status} end`,
+      createdAt: negotiations.createdAt,
+    })
+    .from(negotiations)
+    .innerJoin(trades, eq(trades.id, negotiations.tradeId))
+    .innerJoin(users, eq(users.id, negotiations.counterpartyId))
+    .leftJoin(
+      offers,
+      and(eq(offers.negotiationId, negotiations.id), eq(offers.position, negotiations.latestOfferPosition)),
+    )
+    .where(and(visibleTo(reader, query, negotiations.orgId, negotiations.counterpartyId), after))
+    .orderBy(...order)
+    .limit(query.limit + 1);
+}
+
+export async function listMemberDeals(
+  db: Database,
+  reader: Caller,
+  query: MemberDealsQuery,
+): Promise<Page<MemberDeal>> {
+  const read = query.origin === 'posted' ? postedTrades : offeredDeals;
+  const deals = (await read(db, reader, query)).map((row) => ({
+    ...row,
+    pricePerUnit: toRupees(row.pricePerUnit),
+    createdAt: row.createdAt.toISOString(),
+  }));
+  return toPage(deals, query.limit, (deal) => [deal.createdAt, deal.negotiationId ?? deal.tradeId]);
+}

@@ -1,0 +1,61 @@
+import type { TurnoverQuery, TurnoverRow } from '@tarazu/domain/organisations';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Database } from '../../platform/db';
+import type { Caller } from '../../platform/http';
+
+import { and, gte, lt, sql } from 'drizzle-orm';
+
+import { addDays, INDIA_TIME_ZONE, startOfDay } from '@tarazu/domain/days';
+import { users } from '../../schema/accounts';
+import { priceDays } from '../../schema/prices';
+import { tradeIsDeal, trades } from '../../schema/trades';
+import { nameUnlessHidden } from '../accounts';
+import { sideOfBidder, standardUnitOfTrade, visibleTo } from './panel';
+
+/**
+ * Deals count on the day of agreement, and each is set against the mandi level of that same day, so a move of the
+ * market within the period is not taken for good or bad buying. The sums are exact until the last step rounds them.
+ */
+export async function readTurnover(db: Database, admin: Caller, query: TurnoverQuery): Promise<TurnoverRow[]> {
+  const agreedInPeriod = and(
+    tradeIsDeal,
+    gte(trades.agreedAt, startOfDay(query.from)),
+    lt(trades.agreedAt, startOfDay(addDays(query.to, 1))),
+  );
+  const dealsAs = (orgId: PgColumn, memberId: PgColumn, side: SQLWrapper): SQL => sql`
+    select ${memberId} as member_id, ${side} as side, commodity_id, ${standardUnitOfTrade} as unit, status,
+      agreed_standard_quantity as quantity, round(agreed_price * agreed_quantity) as paise,
+      (agreed_at at time zone ${INDIA_TIME_ZONE})::date as date
+    from ${trades}
+    where ${and(visibleTo(admin, query, orgId, memberId), agreedInPeriod)}`;
+  const byMember = query.by === 'member';
+
+  const { rows } = await db.execute<TurnoverRow>(sql`
+    with deals as (
+      ${dealsAs(trades.orgId, trades.ownerId, trades.side)}
+      union all
+      ${dealsAs(trades.counterpartyOrgId, trades.counterpartyId, sideOfBidder)}
+    ), totals as (
+      select ${byMember ? sql`member_id` : sql`null::uuid`} as member_id,
+        ${byMember && !query.commodityId ? sql`null::uuid` : sql`commodity_id`} as commodity_id,
+        side, unit, count(*) as deals, sum(quantity) as quantity, sum(paise) as paise,
+        sum(quantity) filter (where status = 'completed') as delivered,
+        count(level) as compared_deals,
+        sum(quantity) filter (where level is not null) as compared_quantity,
+        sum(paise) filter (where level is not null) as compared_paise,
+        sum(quantity * level) as paise_at_level
+      from deals left join ${priceDays} using (commodity_id, date)
+      group by 1, 2, side, unit
+    )
+    select commodity_id as "commodityId", member_id as "memberId", ${nameUnlessHidden} as "memberName", side, unit,
+      deals::int, quantity::float8 as "agreedQuantity", coalesce(delivered, 0)::float8 as "deliveredQuantity",
+      (paise / 100)::float8 as value,
+      case when commodity_id is not null then round(paise / quantity) / 100 end::float8 as "averagePrice",
+      compared_deals::int as "comparedDeals",
+      case when commodity_id is not null then round(paise_at_level / compared_quantity) / 100 end::float8 as "mandiLevel",
+      round((compared_paise / paise_at_level - 1) * 100, 2)::float8 as "percentFromLevel"
+    from totals left join ${users} on ${users.id} = member_id
+    order by paise desc, commodity_id, member_id, side`);
+  return rows;
+}

@@ -1,0 +1,28 @@
+import type { DeletionRequest } from '@tarazu/domain/moderation';
+import type { Platform } from '../../platform';
+
+import { getUser, lockUser, recordStaffAction, refuseIfLastAdmin } from '../../features/accounts';
+import { closeDeletionRequest, openDeletionRequest } from '../../features/moderation';
+import { refuseIfLastOrgAdmin } from '../../features/organisations';
+import { closeLiveDealsOf } from '../../features/trades';
+import { erasePersonalData } from '../personalData';
+
+export function requestDeletion(platform: Platform, userId: string): Promise<DeletionRequest> {
+  return platform.transaction(async (tx) => {
+    await refuseIfLastAdmin(tx, userId);
+    await refuseIfLastOrgAdmin(tx, await getUser(tx, userId));
+    const request = await openDeletionRequest(platform, tx, await lockUser(tx, userId));
+    await closeLiveDealsOf({ platform, tx, actorId: userId }, userId);
+    return request;
+  });
+}
+
+export function completeDeletion(platform: Platform, adminId: string, requestId: string): Promise<DeletionRequest> {
+  const at = platform.now();
+  return platform.transaction((tx) =>
+    closeDeletionRequest(tx, requestId, at, async (userId) => {
+      await erasePersonalData(platform, tx, userId);
+      await recordStaffAction(tx, { action: 'deletion_completed', actorId: adminId, at });
+    }),
+  );
+}

@@ -1,0 +1,42 @@
+// A feature that keeps anything of a user's has a line in each of these two functions.
+import type { Platform } from '../platform';
+import type { Transaction } from '../platform/db';
+import type { Caller } from '../platform/http';
+
+import { eraseAccount, exportAccount, getUser, lockUser } from '../features/accounts';
+import { eraseAlertsOf, exportAlertsOf } from '../features/alerts';
+import { eraseBooksOf, exportBooksOf } from '../features/books';
+import { eraseImportsOf } from '../features/imports';
+import { eraseModerationOf, exportModerationOf } from '../features/moderation';
+import { eraseMembershipOf, exportMembershipOf } from '../features/organisations';
+import { erasePricesOf, exportPricesOf } from '../features/prices';
+import { eraseRatingsOf, exportRatingsOf } from '../features/ratings';
+import { eraseTradesOf, exportTradesOf } from '../features/trades';
+
+export async function erasePersonalData(platform: Platform, tx: Transaction, userId: string): Promise<void> {
+  // An organisation is always locked before its members.
+  await eraseMembershipOf(platform, tx, await getUser(tx, userId));
+  // The name and the old alerts go first, so that the alerts which the later steps raise survive and cannot hold it.
+  await eraseAccount(tx, await lockUser(tx, userId), platform.now());
+  await eraseAlertsOf(tx, userId);
+  await erasePricesOf(tx, userId);
+  await eraseImportsOf(tx, userId);
+  await eraseTradesOf({ platform, tx }, userId);
+  await eraseRatingsOf(tx, userId);
+  await eraseBooksOf(tx, userId);
+  await eraseModerationOf(tx, userId);
+}
+
+export async function exportPersonalData(platform: Platform, user: Caller): Promise<Record<string, object>> {
+  const { db } = platform;
+  return {
+    account: await exportAccount(db, user),
+    organisation: await exportMembershipOf(platform, user),
+    alerts: await exportAlertsOf(db, user.id),
+    prices: await exportPricesOf(db, user.id),
+    market: await exportTradesOf(db, user.id),
+    ratings: await exportRatingsOf(db, user.id),
+    books: await exportBooksOf(db, user.id),
+    moderation: await exportModerationOf(db, user.id),
+  };
+}
