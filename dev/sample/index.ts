@@ -1,6 +1,7 @@
 import type { TestServer } from '@tarazu/server/test/harness';
 import type { SampleContext, SampleStep } from './context';
 
+import { sampleBooks } from './books';
 import { samplePrices } from './prices';
 import { signUpLogins } from './users';
 
@@ -8,6 +9,7 @@ import { signUpLogins } from './users';
 // prettier-ignore
 const STEPS: SampleStep[] = [
   samplePrices,
+  sampleBooks,
 ];
 
 export async function loadSample(server: TestServer): Promise<SampleContext> {

@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 
 import { collectInBackground } from './src/features/alerts/pushes';
+import { sendInBackground } from './src/features/books/session';
 import { PhoneApp } from './src/PhoneApp';
 import { backgroundWork } from './src/platform/background';
 import { crashReports } from './src/platform/crashes';
@@ -8,5 +9,5 @@ import { crashReports } from './src/platform/crashes';
 import './src/platform/notifications/notifications';
 
 crashReports.start();
-backgroundWork.register(collectInBackground);
+backgroundWork.register(() => Promise.allSettled([collectInBackground(), sendInBackground()]));
 AppRegistry.registerComponent('Tarazu', () => PhoneApp);

@@ -13,15 +13,36 @@ const moduleBuilds = [
   replacement: `${name}/lib/module`,
 }));
 
+/** These run the app's logic in Node against the real server. */
+const SERVER_TESTS = 'src/**/*.server.test.ts';
+
 export default defineConfig({
-  plugins: [reactNativeWeb()],
-  resolve: { alias: moduleBuilds },
   test: {
-    include: ['src/**/*.test.{ts,tsx}'],
-    exclude: ['**/*.native.test.*'],
-    environment: 'jsdom',
-    setupFiles: 'test/setUpVitest.ts',
-    testTimeout: 60_000,
-    server: { deps: { inline: [/react-native(?!-web)/, /@react-navigation/] } },
+    projects: [
+      {
+        plugins: [reactNativeWeb()],
+        resolve: { alias: moduleBuilds },
+        test: {
+          name: 'browser',
+          include: ['src/**/*.test.{ts,tsx}'],
+          exclude: ['**/*.native.test.*', SERVER_TESTS],
+          environment: 'jsdom',
+          setupFiles: 'test/setUpVitest.ts',
+          testTimeout: 60_000,
+          server: { deps: { inline: [/react-native(?!-web)/, /@react-navigation/] } },
+        },
+      },
+      {
+        resolve: { extensions: ['.web.ts', '.ts', '.js'] },
+        test: {
+          name: 'server',
+          include: [SERVER_TESTS],
+          globalSetup: '../server/test/globalSetup.ts',
+          setupFiles: 'test/setUpWithoutScreen.ts',
+          testTimeout: 300_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
   },
 });

@@ -1,7 +1,15 @@
 import { and, eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { addOrganisation, completeDeal, makeOffer, postTrade, samplePdf, uploadDocument } from '../test/trades';
+import {
+  addOrganisation,
+  commodityId,
+  completeDeal,
+  makeOffer,
+  postTrade,
+  samplePdf,
+  uploadDocument,
+} from '../test/trades';
 import { useServer } from '../test/useServer';
 import { reports, staffActions } from './schema/moderation';
 
@@ -74,6 +82,35 @@ const ROWS = [
     },
   },
   { data: "that comment's author", mark: 'Mark-author', negotiating: [], allowed: [...OWNER_SIDE, 'admin'] },
+  {
+    data: 'books, saudas and their earlier versions',
+    mark: 'Mark-books',
+    negotiating: ['owner'],
+    async plant({ owner }, ids) {
+      const [date, mark] = ['2026-05-01', 'Mark-books'];
+      const entry = await owner.post('/ledger', {
+        id: crypto.randomUUID(),
+        date,
+        partyName: mark,
+        type: 'sale',
+        amount: 1,
+        note: mark,
+      });
+      await owner.put(`/ledger/${entry.id}`, { ...entry, amount: 2 });
+      const goods = { commodityId: await commodityId(owner, 'Chana'), quantity: 1, unit: 'quintal', pricePerUnit: 1 };
+      await owner.post('/saudas', {
+        id: crypto.randomUUID(),
+        date,
+        sellerName: mark,
+        buyerName: 'Mill',
+        terms: mark,
+        ...goods,
+      });
+      const sale = [{ name: mark, basis: 'fixed', rate: 1, effect: 'add' }];
+      await owner.put('/ledger/charges', { ...(await owner.get('/ledger/charges')), sale });
+      ids['/ledger/history'] = [entry.id];
+    },
+  },
 ];
 
 /** The values tried for a route's parameter, by the path before it. `plant` may add its own. */

@@ -91,6 +91,10 @@ export function checkChargesFit(charges: ChargeRate[], goods: Goods, context: z.
   }
 }
 
+export const chargedGoodsSchema = goodsSchema
+  .extend({ charge: chargeRateSchema })
+  .superRefine((goods, context) => checkChargesFit([goods.charge], goods, context));
+
 /** The working behind a sale's or a purchase's amount: weight × rate, plus or minus charges. */
 export const lotSchema = goodsSchema
   .extend({ charges: chargeListField })

@@ -16,9 +16,17 @@ export function sumTotals(list: readonly Totals[]): Totals {
   return sum;
 }
 
-/** Sales and brokerage less purchases and expenses. Payments only settle these, and unsold stock is not valued. */
-export function netOf({ sale, brokerage, purchase, expense }: Totals): Paise {
-  return sale + brokerage - purchase - expense;
+export function earnedOf({ sale, brokerage }: Totals): Paise {
+  return sale + brokerage;
+}
+
+export function spentOf({ purchase, expense }: Totals): Paise {
+  return purchase + expense;
+}
+
+/** Payments are left out, since they only settle what is counted here. It is not profit: unsold stock has no value in it. */
+export function netOf(totals: Totals): Paise {
+  return earnedOf(totals) - spentOf(totals);
 }
 
 export function monthRange(month: Month): Required<DayRange> {

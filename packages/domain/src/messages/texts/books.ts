@@ -19,6 +19,10 @@ export const booksTexts = {
     hi: 'भुगतान की तारीख़ एंट्री की तारीख़ से पहले नहीं हो सकती',
   },
   amount_not_lot_total: { en: 'The amount differs from the lot’s total', hi: 'रकम लॉट के कुल जोड़ से अलग है' },
+  lot_total_not_positive: {
+    en: 'The deductions are as much as the goods are worth',
+    hi: 'कटौती माल की कीमत के बराबर या उससे ज़्यादा है',
+  },
   bags_needed: { en: 'Enter the number of bags to charge by the bag', hi: 'बोरी के हिसाब के लिए बोरियों की संख्या लिखें' },
   litres_not_per_quintal: {
     en: 'Litres cannot be charged by the quintal',

@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { addUsers, agreeDeal, commodityId, postTrade } from '../../../test/trades';
 import { useServer } from '../../../test/useServer';
 import { books } from '../../schema/books';
-import { commodities } from '../../schema/catalogue';
+import { eraseBooksOf, exportBooksOf, moveSaudasToCommodity } from '.';
 
 describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
   const server = useServer({ database });
@@ -143,13 +144,28 @@ describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
     await expect(upload(true, `Name,Balance\n${'A,1\n'.repeat(10_001)}`)).rejects.toThrow('parties_too_many');
   });
 
+  test('booking my own deal ties the party to the account, until that account is erased', async () => {
+    const [buyer, stranger] = await addUsers(server, 2);
+    const { id: tradeId } = await agreeDeal(me, buyer, await postTrade(me));
+    for (const user of [me, buyer, stranger]) await user.post('/ledger', entry({ tradeId }));
+    const { cursor, parties } = await me.get('/ledger/changes');
+    expect(parties).toMatchObject([{ accountId: buyer.id }]);
+    expect((await stranger.get('/ledger/parties')).items).toMatchObject([{ accountId: null }]);
+
+    expect((await exportBooksOf(server.platform.db, buyer.id)).entries).toMatchObject([{ amount: 100, tradeId }]);
+    await server.platform.transaction((tx) => eraseBooksOf(tx, buyer.id));
+    expect(await exportBooksOf(server.platform.db, buyer.id)).toMatchObject({ parties: [], entries: [] });
+    expect((await me.get(`/ledger/changes?cursor=${cursor}`)).parties).toMatchObject([{ accountId: null }]);
+    expect(await balances()).toEqual([['Ramesh', 100]]);
+  });
+
   describe('a sauda', () => {
     const sauda = async (fields) => ({
       id: randomUUID(),
       date: '2026-05-01',
       sellerName: 'Seller',
       buyerName: 'Buyer',
-      commodityId: (await server.platform.db.select().from(commodities).where(eq(commodities.name, 'Chana')))[0].id,
+      commodityId: await commodityId(me, 'Chana'),
       quantity: 250,
       unit: 'quintal',
       pricePerUnit: 5800,
@@ -200,6 +216,15 @@ describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
       const inputs = await Promise.all([41, 41, 41].map((number) => sauda({ number })));
       const saved = await Promise.all(inputs.map((input) => me.post('/saudas', input)));
       expect(saved.map(({ number }) => number).sort()).toEqual([41, 42, 43]);
+    });
+
+    test('follows its commodity through a merge, on phones too', async () => {
+      const saved = await me.post('/saudas', await sauda());
+      const [{ cursor }, turId] = await Promise.all([me.get('/ledger/changes'), commodityId(me, 'Tur')]);
+      await server.platform.transaction((tx) => moveSaudasToCommodity(tx, saved.commodityId, turId));
+      expect((await me.get(`/ledger/changes?cursor=${cursor}`)).saudas).toMatchObject([
+        { version: saved.version, commodity: { name: 'Tur' } },
+      ]);
     });
 
     test('that is refused leaves nothing behind', async () => {

@@ -1,0 +1,84 @@
+import type { DayRange } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../feature';
+
+import { useState } from 'react';
+
+import { useT } from '../../i18n';
+import { router, useUser } from '../../state';
+import { FloatingAction, MenuButton, QueryView, Screen, Segmented } from '../../ui';
+import { EntryList } from './entries/EntryList';
+import { useBooks, useBooksQuery } from './hooks';
+import { PartyList } from './parties/PartyList';
+import { SaudaList } from './saudas/SaudaList';
+import { SyncNotices, useSyncNow, useSyncStatus } from './shared/SyncStatus';
+import { ExportButton } from './sharing/ExportButton';
+import { Summary } from './summary/Summary';
+
+const VIEWS = ['parties', 'entries', 'saudas', 'summary'] as const;
+
+/** The skeleton, or the reason why the device's storage could not be read. */
+function Opening(): ReactElement {
+  return <QueryView query={useBooksQuery(['opening'], async () => true)}>{() => null}</QueryView>;
+}
+
+export function BooksScreen({ params, setParams }: ScreenProps<'Books'>): ReactElement {
+  const t = useT();
+  const { edition } = useBooks();
+  const syncNow = useSyncNow();
+  const usualView = useUser().roleType === 'broker' ? 'saudas' : 'parties';
+  const view = VIEWS.find((name) => name === params.view) ?? usualView;
+  const [range, setRange] = useState<DayRange>({});
+
+  const showEntries = (days: DayRange): void => {
+    setRange(days);
+    setParams({ view: 'entries' });
+  };
+  const views = {
+    parties: <PartyList />,
+    entries: <EntryList range={range} onRangeChange={setRange} />,
+    saudas: <SaudaList range={range} onRangeChange={setRange} />,
+    summary: <Summary onShowEntries={showEntries} />,
+  };
+
+  return (
+    <Screen
+      subtitle={useSyncStatus()}
+      scroll={view === 'summary'}
+      actions={
+        <>
+          <ExportButton range={view === 'entries' || view === 'saudas' ? range : {}} />
+          <MenuButton
+            items={[
+              { icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') },
+              { icon: 'upload', label: t('books.import.title'), onPress: () => router.open('PartyImport') },
+              { icon: 'clock', label: t('books.overdue.title'), onPress: () => router.open('Overdue') },
+              { icon: 'percent', label: t('books.brokerage.title'), onPress: () => router.open('Brokerage') },
+              { icon: 'refresh-cw', label: t('books.sync.now'), onPress: syncNow },
+            ]}
+          />
+        </>
+      }
+      header={
+        <Segmented
+          inset
+          label={t('books.views.label')}
+          options={VIEWS.map((value) => ({ value, label: t(`books.views.${value}`) }))}
+          value={view}
+          onChange={(chosen) => setParams({ view: chosen })}
+        />
+      }
+      floating={
+        view !== 'summary' && (
+          <FloatingAction
+            label={t(view === 'saudas' ? 'books.saudas.add' : 'books.entries.add')}
+            onPress={() => (view === 'saudas' ? router.open('SaudaForm') : router.open('EntryForm'))}
+          />
+        )
+      }
+    >
+      <SyncNotices />
+      {edition === 0 ? <Opening /> : views[view]}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Entry } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { Shown } from '../store/pages';
+
+import { chunk } from 'es-toolkit';
+
+import { MAX_RECEIPT_ENTRIES } from '@tarazu/domain/books';
+import { SwitchRow, toast } from '../../../ui';
+import { useRecord } from '../hooks';
+import { joinParts, today, useWords } from '../shared/words';
+
+/** Marks one party's brokerage entries as received today, or as due again. */
+export function useMarkReceived(): (entries: Entry[], isReceived: boolean) => Promise<void> {
+  const record = useRecord();
+  return async (entries, isReceived) => {
+    const partyId = entries[0]?.partyId;
+    if (!partyId) return;
+    for (const entryIds of chunk(
+      entries.map(({ id }) => id),
+      MAX_RECEIPT_ENTRIES,
+    )) {
+      await record({ kind: 'markReceived', partyId, entryIds, receivedOn: isReceived ? today() : null }).catch(
+        toast.error,
+      );
+    }
+  };
+}
+
+export function ReceivedSwitch({
+  entry,
+  label,
+  detail,
+}: {
+  entry: Shown<Entry>;
+  label: string;
+  detail?: string;
+}): ReactElement {
+  const { t, format } = useWords();
+  const markReceived = useMarkReceived();
+  const { receivedOn, pending } = entry;
+  const status = receivedOn
+    ? t('books.brokerage.receivedOn', { date: format.day(receivedOn) })
+    : t('books.brokerage.notReceived');
+  return (
+    <SwitchRow
+      label={label}
+      hint={joinParts([detail, joinParts([status, pending && t('books.status.pending')])], '\n')}
+      value={!!receivedOn}
+      onChange={(isReceived) => markReceived([entry], isReceived)}
+    />
+  );
+}

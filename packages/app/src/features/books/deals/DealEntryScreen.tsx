@@ -1,0 +1,33 @@
+import type { TradeDetail } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { QueryView, Screen, SkeletonRows } from '../../../ui';
+import { useCommodities, useCommodityName } from '../../catalogue';
+import { EntryForm } from '../entries/EntryForm';
+import { useBooksQuery } from '../hooks';
+import { Found } from '../shared/Found';
+import { joinParts } from '../shared/words';
+import { OVERVIEW } from '../store/pages';
+import { useTrade } from './api';
+import { entryForDeal } from './dealEntry';
+
+function DealEntry({ trade }: { trade: TradeDetail }): ReactElement {
+  const note = joinParts([useCommodityName()(trade.commodityId), trade.variety], ', ');
+  const query = useBooksQuery(
+    ['dealEntry', trade.id, trade.updatedAt],
+    async (pages) => entryForDeal(trade, await pages.read(OVERVIEW)) ?? null,
+  );
+  return <Found query={query}>{({ fields, goods }) => <EntryForm fields={{ ...fields, note }} goods={goods} />}</Found>;
+}
+
+export function DealEntryScreen({ params }: ScreenProps<'DealEntry'>): ReactElement {
+  const trade = useTrade(params.tradeId);
+  const { isLoading: isNamePending } = useCommodities();
+  if (trade.data && !isNamePending) return <DealEntry trade={trade.data} />;
+  return (
+    <Screen>
+      <QueryView query={trade}>{() => <SkeletonRows />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Goods } from '@tarazu/domain/books';
+import type { TradeDetail } from '@tarazu/domain/trades';
+import type { EntryStart } from '../entries/EntryForm';
+import type { Overview } from '../store/pages';
+
+import { goodsValue, lotSchema, lotTotal } from '@tarazu/domain/books';
+import { dayInIndia } from '@tarazu/domain/days';
+import { toRupees } from '@tarazu/domain/money';
+import { isDeal, sideOf } from '@tarazu/domain/trades';
+import { listParties } from '../store/reading';
+
+/** The entry that a deal suggests to one of its parties. Anyone else gets none. */
+export function entryForDeal(
+  trade: TradeDetail,
+  { parties, charges }: Overview,
+): (EntryStart & { goods: Goods }) | undefined {
+  const { myParty, deal, agreedPrice, agreedQuantity, agreedAt } = trade;
+  if (!myParty || !deal || !agreedPrice || !agreedQuantity || !agreedAt || !isDeal(trade.status)) return undefined;
+
+  const goods = { quantity: agreedQuantity, unit: trade.unit, pricePerUnit: agreedPrice };
+  const linked = { tradeId: trade.id, date: dayInIndia(new Date(agreedAt)) };
+  const client =
+    myParty === 'owner' ? trade.onBehalfOf : trade.negotiations.find(({ id }) => id === deal.negotiationId)?.onBehalfOf;
+  // The goods and their price are the client's business. A broker's books take only the brokerage.
+  if (client) return { goods, fields: { ...linked, type: 'brokerage', partyName: client } };
+
+  const type = sideOf(myParty, trade.side) === 'sell' ? 'sale' : 'purchase';
+  const party = listParties(parties).find(({ accountId }) => accountId === deal.counterparty.id);
+  const lot = lotSchema.safeParse({ ...goods, charges: charges[type] }).data;
+  const amount = toRupees(lot ? lotTotal(lot) : goodsValue(goods));
+  return {
+    goods,
+    fields: { ...linked, type, partyId: party?.id, partyName: party?.name ?? deal.counterparty.name, amount, lot },
+  };
+}

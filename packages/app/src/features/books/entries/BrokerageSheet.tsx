@@ -1,0 +1,39 @@
+import type { Goods } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+
+import { chargeAmount, chargedGoodsSchema } from '@tarazu/domain/books';
+import { toRupees } from '@tarazu/domain/money';
+import { UNITS } from '@tarazu/domain/units';
+import { useT } from '../../../i18n';
+import { NumberField, Sheet, SubmitButton, useForm } from '../../../ui';
+import { GoodsFields, RateFields } from '../shared/GoodsFields';
+
+interface BrokerageSheetProps {
+  start: Goods | undefined;
+  onDone: (rupees: number) => void;
+  onClose: () => void;
+}
+
+/** Works out one brokerage, for a deal that is not in the sauda register. */
+export function BrokerageSheet({ start, onDone, onClose }: BrokerageSheetProps): ReactElement {
+  const t = useT();
+  const form = useForm({
+    schema: chargedGoodsSchema,
+    defaultValues: { unit: 'quintal', charge: { basis: 'per_quintal' }, ...start },
+    onSubmit(values) {
+      onDone(toRupees(chargeAmount(values.charge, values)));
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t('books.lot.brokerageTitle')}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('books.lot.use')} />}
+    >
+      <GoodsFields form={form} units={UNITS} />
+      <RateFields form={form} name="charge" rateLabel={t('books.brokerage.title')} basisLabel={t('books.lot.basis')} />
+      <NumberField form={form} name="bags" label={t('books.lot.bags')} optional inputMode="numeric" />
+    </Sheet>
+  );
+}

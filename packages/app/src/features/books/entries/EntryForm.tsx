@@ -1,0 +1,211 @@
+import type { Entry, EntryFields, Goods, Lot } from '@tarazu/domain/books';
+import type { ReactElement, ReactNode } from 'react';
+import type { FormOf } from '../../../ui';
+import type { QueuedChange } from '../store/changes';
+
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { BALANCE_SIGN, ENTRY_TYPES, entryFieldsSchema, lotTotal, PAYMENT_MODES } from '@tarazu/domain/books';
+import { formatRupees } from '@tarazu/domain/format';
+import { toRupees } from '@tarazu/domain/money';
+import { router } from '../../../state';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  confirm,
+  DateField,
+  IconButton,
+  NumberField,
+  Row,
+  Screen,
+  SubmitButton,
+  TextField,
+  toast,
+  useForm,
+  useLeaveGuard,
+} from '../../../ui';
+import { TradeField } from '../deals/TradeField';
+import { useBooks, useOpenBooks, useRecord } from '../hooks';
+import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
+import { lotFacts } from '../shared/facts';
+import { FactRows } from '../shared/Lines';
+import { balanceInWords, bookedInWords, today, useWords } from '../shared/words';
+import { partyOf, readTradeEntries } from '../store/reading';
+import { BrokerageSheet } from './BrokerageSheet';
+import { LotSheet } from './LotSheet';
+
+export interface EntryStart {
+  /** The entry to edit. */
+  entry?: Entry;
+  fields: Partial<EntryFields>;
+  refused?: QueuedChange;
+  /** A deal's goods. If they did not yield a lot, more figures are needed, and the calculator opens at once. */
+  goods?: Goods;
+}
+
+const isPayment = (type: Entry['type']): boolean =>
+  type === 'payment_in' || type === 'payment_out' || type === 'expense';
+
+export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNode }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const record = useRecord();
+  const { books } = useOpenBooks();
+  const { parties, accounts } = useBooks().overview;
+  // An edit names the version that the form was filled from, whatever arrives while it is open.
+  const [{ entry, fields: given, refused, goods }] = useState(props);
+  const [isCalculating, setCalculating] = useState(!!goods && !given.lot);
+  const [showsMore, setShowsMore] = useState(!!(given.billNumber ?? given.dueDate ?? given.tradeId));
+  const givenParty = partyOf(parties, given.partyId);
+  const fixedParty = entry || refused || given.tradeId ? undefined : givenParty;
+
+  async function isMeantTwice({ tradeId, type }: EntryFields): Promise<boolean> {
+    const booked =
+      tradeId && tradeId !== entry?.tradeId ? await books.read((pages) => readTradeEntries(pages, tradeId)) : [];
+    const twin = booked.find((other) => other.type === type && !isPayment(type));
+    return (
+      !twin ||
+      confirm({
+        title: t('books.deal.duplicateTitle'),
+        message: bookedInWords(words, twin),
+        confirmLabel: t('books.deal.addAgain'),
+      })
+    );
+  }
+
+  const form: FormOf<typeof entryFieldsSchema> = useForm({
+    schema: entryFieldsSchema,
+    defaultValues: {
+      date: today(),
+      ...given,
+      type: given.type ?? 'sale',
+      partyName: givenParty?.name ?? given.partyName,
+    },
+    async onSubmit({ partyId, partyName, ...details }) {
+      const fields = {
+        ...details,
+        partyName,
+        partyId: partyName ? partyIdFor(parties, 'partyName', partyId, partyName) : partyId,
+      };
+      if (!(await isMeantTwice(fields))) return;
+      await record(entry ? { kind: 'editEntry', base: entry, fields } : { kind: 'addEntry', fields }, refused);
+      router.back();
+      if (!fixedParty && !entry)
+        toast.success(
+          t('books.entries.saved', { type: t(`books.types.${fields.type}`), amount: formatRupees(fields.amount) }),
+        );
+    },
+  });
+  useLeaveGuard(form);
+
+  const [type, date, lot] = useWatch({ control: form.control, name: ['type', 'date', 'lot'] });
+  const lotType = type === 'sale' || type === 'purchase' ? type : undefined;
+  const focusAmount = (): void => form.setFocus('amount');
+  const setAmount = (rupees: number): void =>
+    form.setValue('amount', rupees, { shouldDirty: true, shouldValidate: true });
+  const setLot = (worked: Lot | null): void => {
+    form.setValue('lot', worked, { shouldDirty: true });
+    if (worked) setAmount(toRupees(lotTotal(worked)));
+  };
+
+  return (
+    <Screen
+      padded
+      width="narrow"
+      title={entry ? t('books.entries.edit') : fixedParty?.name}
+      subtitle={fixedParty && balanceInWords(words, accounts[fixedParty.id]?.balance ?? 0)}
+      footer={<SubmitButton form={form} label={t('books.entries.save')} />}
+    >
+      {notice}
+      <ChoiceField
+        form={form}
+        name="type"
+        label={t('books.entries.type')}
+        hint={BALANCE_SIGN[type] === 0 ? t('books.entries.outsideBalance') : undefined}
+        options={ENTRY_TYPES.map((value) => ({ value, label: t(`books.types.${value}`) }))}
+        onPick={(picked) => {
+          if (lot && picked !== 'sale' && picked !== 'purchase') setLot(null);
+          if (fixedParty) focusAmount();
+        }}
+      />
+      {!fixedParty && (
+        <PartyNameField
+          form={form}
+          name="partyName"
+          idName="partyId"
+          label={t('books.parties.title')}
+          optional={type === 'expense'}
+          onPick={focusAmount}
+        />
+      )}
+      <NumberField
+        form={form}
+        name="amount"
+        label={t('books.entries.amount')}
+        prefix="₹"
+        autoFocus={!!fixedParty}
+        readOnly={!!lot}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+        trailing={
+          (lotType || type === 'brokerage') && (
+            <IconButton
+              icon="calculator"
+              tone="accent"
+              label={t(lotType ? 'books.lot.title' : 'books.lot.brokerageTitle')}
+              onPress={() => setCalculating(true)}
+            />
+          )
+        }
+      />
+      {lot && (
+        <Card>
+          <FactRows bare facts={lotFacts(words, lot)} />
+          <Row justify="space-between" wrap>
+            <Button compact variant="plain" label={t('books.lot.change')} onPress={() => setCalculating(true)} />
+            <Button compact variant="plain" label={t('books.lot.typeInstead')} onPress={() => setLot(null)} />
+          </Row>
+        </Card>
+      )}
+      {(isPayment(type) || showsMore || !!given.paymentMode) && (
+        <ChoiceField
+          form={form}
+          name="paymentMode"
+          label={t('books.entries.paymentMode')}
+          optional
+          options={PAYMENT_MODES.map((value) => ({ value, label: t(`books.modes.${value}`) }))}
+        />
+      )}
+      <DateField form={form} name="date" label={t('common.date')} />
+      <TextField form={form} name="note" label={t('books.entries.note')} hint={t('books.entries.noteHint')} optional />
+      {showsMore ? (
+        <>
+          <TextField
+            form={form}
+            name="billNumber"
+            label={t('books.entries.billNumber')}
+            optional
+            autoCapitalize="characters"
+          />
+          <DateField form={form} name="dueDate" label={t('books.entries.dueDate')} optional min={date} />
+          <TradeField form={form} />
+        </>
+      ) : (
+        <Button
+          variant="plain"
+          icon="chevron-down"
+          label={t('books.entries.more')}
+          onPress={() => setShowsMore(true)}
+        />
+      )}
+      {isCalculating && lotType && (
+        <LotSheet type={lotType} start={lot ?? goods} onDone={setLot} onClose={() => setCalculating(false)} />
+      )}
+      {isCalculating && !lotType && (
+        <BrokerageSheet start={goods} onDone={setAmount} onClose={() => setCalculating(false)} />
+      )}
+    </Screen>
+  );
+}

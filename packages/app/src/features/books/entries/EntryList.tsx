@@ -1,0 +1,54 @@
+import type { Entry } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { RangeProps } from '../shared/RangeChip';
+
+import { useMemo } from 'react';
+import { sumBy } from 'es-toolkit';
+
+import { ENTRY_TYPES } from '@tarazu/domain/books';
+import { toPaise } from '@tarazu/domain/money';
+import { useT } from '../../../i18n';
+import { EmptyState } from '../../../ui';
+import { useBooks } from '../hooks';
+import { DayBook } from '../shared/DayBook';
+import { formatPaise, joinParts } from '../shared/words';
+import { partyOf, readEntries } from '../store/reading';
+import { JournalLine } from './EntryLines';
+
+export function EntryList(props: RangeProps): ReactElement {
+  const t = useT();
+  const { parties } = useBooks().overview;
+
+  const searchedText = useMemo(() => {
+    const typeNames = new Map(ENTRY_TYPES.map((type) => [type, t(`books.types.${type}`)]));
+    return ({ partyId, type, amount, billNumber, note }: Entry) =>
+      [partyOf(parties, partyId)?.name, typeNames.get(type), amount, billNumber, note].join(' ');
+  }, [parties, t]);
+
+  // What came in and went out is what a trader checks against the cash box at night.
+  const dayTotal = (entries: Entry[]): string =>
+    joinParts(
+      (['payment_in', 'payment_out'] as const).map((wanted) => {
+        const total = sumBy(entries, ({ type, voided, amount }) => (type === wanted && !voided ? toPaise(amount) : 0));
+        return total > 0 && t(`books.entries.dayTotals.${wanted}`, { amount: formatPaise(total) });
+      }),
+    );
+
+  return (
+    <DayBook
+      {...props}
+      name="entries"
+      read={readEntries}
+      searchedText={searchedText}
+      dayTotal={dayTotal}
+      renderLine={(entry) => <JournalLine entry={entry} partyName={partyOf(parties, entry.partyId)?.name} />}
+      empty={
+        <EmptyState
+          icon="notebook-pen"
+          title={t(props.range.from ? 'books.entries.emptyTitle' : 'books.parties.noEntries')}
+          message={t('books.entries.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { Entry } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+import type { Shown } from '../store/pages';
+
+import { useState } from 'react';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { router } from '../../../state';
+import { Button, ListRow, Row, Screen, Stat } from '../../../ui';
+import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
+import { useBooks, useBooksQuery } from '../hooks';
+import { entryFacts } from '../shared/facts';
+import { Found } from '../shared/Found';
+import { History } from '../shared/History';
+import { FactRows, PendingBadge } from '../shared/Lines';
+import { RecordActions } from '../shared/RecordActions';
+import { useWords } from '../shared/words';
+import { ShareTextSheet } from '../sharing/ShareTextSheet';
+import { entryText } from '../sharing/texts';
+import { findEntry } from '../store/reading';
+
+function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { parties } = useBooks().overview;
+  const [isSharing, setSharing] = useState(false);
+  const { id, partyId, tradeId, voided } = entry;
+  const type = t(`books.types.${entry.type}`);
+
+  return (
+    <Screen
+      actions={
+        <RecordActions
+          book="entries"
+          voided={voided}
+          voiding={{ kind: 'voidEntry', base: entry }}
+          restoring={{ kind: 'editEntry', base: entry, fields: entry }}
+          onEdit={() => router.open('EntryForm', { entryId: id, partyId: partyId ?? undefined })}
+        />
+      }
+      footer={
+        !voided && (
+          <Button variant="secondary" icon="share-2" label={t('common.share')} onPress={() => setSharing(true)} />
+        )
+      }
+    >
+      <Row padded>
+        <Stat grow size="large" label={type} value={formatRupees(entry.amount)} tone={voided ? 'muted' : undefined} />
+        {entry.pending && <PendingBadge />}
+      </Row>
+      <FactRows facts={entryFacts(words, parties, entry)} />
+      {entry.type === 'brokerage' && !voided && <ReceivedSwitch entry={entry} label={t('books.brokerage.received')} />}
+      {!!tradeId && (
+        <ListRow
+          icon="link"
+          title={t('books.entries.openTrade')}
+          onPress={() => router.open('TradeDetail', { tradeId })}
+        />
+      )}
+      <History record={entry} />
+      {isSharing && (
+        <ShareTextSheet
+          title={type}
+          compose={(wording, user) => entryText(wording, user, parties, entry)}
+          onClose={() => setSharing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function EntryScreen({ params: { entryId, partyId } }: ScreenProps<'Entry'>): ReactElement {
+  const query = useBooksQuery(['entry', entryId], async (pages) => (await findEntry(pages, entryId, partyId)) ?? null);
+  return <Found query={query}>{(entry) => <EntryDetail entry={entry} />}</Found>;
+}

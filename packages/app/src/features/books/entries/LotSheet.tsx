@@ -1,0 +1,180 @@
+import type { Charge, Goods, Lot } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { FormOf } from '../../../ui';
+
+import { useEffect, useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+
+import { lotSchema, lotTotal, MAX_CHARGES, weightOfBags } from '@tarazu/domain/books';
+import { NO_VALUE } from '@tarazu/domain/format';
+import { quantityField } from '@tarazu/domain/input';
+import { Refusal } from '@tarazu/domain/messages';
+import { UNITS } from '@tarazu/domain/units';
+import { useT } from '../../../i18n';
+import {
+  Button,
+  Card,
+  CheckboxField,
+  ChoiceField,
+  confirm,
+  IconButton,
+  KeyValueRow,
+  NumberField,
+  Row,
+  Sheet,
+  Stack,
+  SubmitButton,
+  TextField,
+  useForm,
+} from '../../../ui';
+import { useBooks, useRecord } from '../hooks';
+import { lotFacts } from '../shared/facts';
+import { GoodsFields, RateFields } from '../shared/GoodsFields';
+import { FactRows } from '../shared/Lines';
+import { chargeInWords, formatPaise, useWords } from '../shared/words';
+
+const formSchema = lotSchema.safeExtend({ kgPerBag: quantityField.optional(), remember: z.boolean() });
+const baggedSchema = z.object({ bags: z.number(), kgPerBag: z.number(), unit: z.enum(UNITS).exclude(['litre']) });
+
+type LotForm = FormOf<typeof formSchema>;
+
+function ChargeFields({ form, index, onRemove }: { form: LotForm; index: number; onRemove: () => void }): ReactElement {
+  const t = useT();
+  return (
+    <Card>
+      <Stack>
+        <TextField
+          form={form}
+          name={`charges.${index}.name`}
+          label={t('books.lot.chargeName')}
+          placeholder={t('books.lot.chargeExample')}
+          trailing={<IconButton icon="trash-2" tone="muted" label={t('common.remove')} onPress={onRemove} />}
+        />
+        <RateFields
+          form={form}
+          name={`charges.${index}`}
+          rateLabel={t('books.lot.chargeRate')}
+          basisLabel={t('books.lot.basis')}
+        />
+        <ChoiceField
+          form={form}
+          name={`charges.${index}.effect`}
+          label={t('books.lot.effect')}
+          options={(['add', 'deduct'] as const).map((value) => ({ value, label: t(`books.lot.effects.${value}`) }))}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+interface LotSheetProps {
+  type: 'sale' | 'purchase';
+  start: Lot | Goods | undefined;
+  onDone: (lot: Lot) => void;
+  onClose: () => void;
+}
+
+/** Bags and weight × rate, plus or minus the user's own charges. */
+export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const record = useRecord();
+  const saved = useBooks().overview.charges;
+  const [isEditingCharges, setEditingCharges] = useState(false);
+
+  const form: LotForm = useForm({
+    schema: formSchema,
+    defaultValues: { unit: 'quintal', charges: saved[type], remember: saved[type].length === 0, ...start },
+    async onSubmit({ kgPerBag, remember, ...lot }) {
+      if (lotTotal(lot) <= 0) throw new Refusal('invalid', 'lot_total_not_positive');
+      if (isEditingCharges && remember && !isEqual(lot.charges, saved[type])) {
+        await record({ kind: 'saveCharges', base: saved, fields: { ...saved, [type]: lot.charges } });
+      }
+      onDone(lot);
+      onClose();
+    },
+  });
+  const charges = useFieldArray({ control: form.control, name: 'charges' });
+  const { isDirty } = form.formState;
+  const values = useWatch({ control: form.control });
+  const lot = lotSchema.safeParse(values).data;
+
+  // The weight follows the bags, and can then be corrected to what the scale said.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: ['bags', 'kgPerBag', 'unit'],
+        formState: { values: true },
+        callback({ name, values: changed }) {
+          const bagged = name && baggedSchema.safeParse(changed).data;
+          if (bagged)
+            form.setValue('quantity', weightOfBags(bagged.bags, bagged.kgPerBag, bagged.unit), {
+              shouldValidate: true,
+            });
+        },
+      }),
+    [form],
+  );
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: t('unsaved.title'),
+      message: t('unsaved.message'),
+      cancelLabel: t('unsaved.keepEditing'),
+    };
+    if (!isDirty || (await confirm({ ...question, confirmLabel: t('unsaved.discard'), danger: true }))) onClose();
+  }
+  function addCharge(): void {
+    setEditingCharges(true);
+    charges.append({ name: '', basis: 'percent', effect: type === 'sale' ? 'add' : 'deduct' } as Charge);
+  }
+
+  const footer = (
+    <Stack gap="sm">
+      <KeyValueRow
+        bare
+        bold
+        label={t('books.lot.total')}
+        value={lot ? formatPaise(lotTotal(lot)) : NO_VALUE}
+        testID="lot-total"
+      />
+      <SubmitButton form={form} label={t('books.lot.use')} />
+    </Stack>
+  );
+  return (
+    <Sheet title={t('books.lot.title')} onClose={leave} footer={footer}>
+      <Row align="flex-start">
+        <NumberField grow form={form} name="bags" label={t('books.lot.bags')} inputMode="numeric" />
+        <NumberField grow form={form} name="kgPerBag" label={t('books.lot.kgPerBag')} />
+      </Row>
+      <GoodsFields form={form} units={UNITS} />
+      {isEditingCharges ? (
+        charges.fields.map(({ id }, index) => (
+          <ChargeFields key={id} form={form} index={index} onRemove={() => charges.remove(index)} />
+        ))
+      ) : (
+        <FactRows
+          bare
+          facts={lot ? lotFacts(words, lot) : charges.fields.map((charge) => [chargeInWords(words, charge), NO_VALUE])}
+        />
+      )}
+      <Row justify="space-between" wrap>
+        {charges.fields.length < MAX_CHARGES && (
+          <Button compact variant="plain" icon="plus" label={t('books.lot.addCharge')} onPress={addCharge} />
+        )}
+        {!isEditingCharges && charges.fields.length > 0 && (
+          <Button
+            compact
+            variant="plain"
+            icon="pencil"
+            label={t('books.lot.editCharges')}
+            onPress={() => setEditingCharges(true)}
+          />
+        )}
+      </Row>
+      {isEditingCharges && <CheckboxField form={form} name="remember" label={t(`books.lot.remember.${type}`)} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import { groupBy } from 'es-toolkit';
+
+import { daysBetween } from '@tarazu/domain/days';
+import { router } from '../../../state';
+import { EmptyState, List, QueryView, Screen, Stack, Text } from '../../../ui';
+import { useBooks, useBooksQuery } from '../hooks';
+import { BalanceTotals, BookLine, LinesHeading, OverdueBadge } from '../shared/Lines';
+import { useSyncStatus } from '../shared/SyncStatus';
+import { entryDetails, joinParts, standingFigure, today, useWords } from '../shared/words';
+import { partyOf, readOverdue } from '../store/reading';
+
+function ageOf(days: number): 'week' | 'month' | 'quarter' | 'older' {
+  if (days <= 7) return 'week';
+  if (days <= 30) return 'month';
+  return days <= 90 ? 'quarter' : 'older';
+}
+
+export function OverdueScreen(): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const { parties } = useBooks().overview;
+  const day = today();
+  const query = useBooksQuery(['overdue', day], (pages) => readOverdue(pages, day));
+
+  const dues = query.data ?? [];
+  const byAge = groupBy(dues, ({ dueDate }) => t(`books.overdue.ages.${ageOf(daysBetween(dueDate, day))}`));
+  const rows = Object.entries(byAge).flatMap(([age, ofAge]) => [age, ...ofAge]);
+
+  return (
+    <Screen scroll={false} subtitle={useSyncStatus()}>
+      <QueryView
+        query={query}
+        empty={
+          <EmptyState
+            icon="circle-check"
+            title={t('books.overdue.emptyTitle')}
+            message={t('books.overdue.emptyMessage')}
+          />
+        }
+      >
+        {() => (
+          <List
+            items={rows}
+            keyOf={(row) => (typeof row === 'string' ? row : row.entry.id)}
+            header={<BalanceTotals balances={dues.map(({ unpaid }) => unpaid)} />}
+            footer={
+              <Stack padded>
+                <Text variant="caption">{t('books.overdue.rule')}</Text>
+              </Stack>
+            }
+            renderItem={(row) => {
+              if (typeof row === 'string') return <LinesHeading title={row} />;
+              const { entry, dueDate, unpaid } = row;
+              const party = partyOf(parties, entry.partyId);
+              return (
+                <BookLine
+                  title={party?.name}
+                  detail={joinParts([
+                    t(`books.types.${entry.type}`),
+                    format.recentDay(entry.date),
+                    entryDetails(words, entry),
+                  ])}
+                  {...standingFigure(words, unpaid)}
+                  badge={<OverdueBadge dueDate={dueDate} />}
+                  onPress={party && (() => router.open('Party', { partyId: party.id }))}
+                />
+              );
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

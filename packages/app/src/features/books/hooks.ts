@@ -1,0 +1,60 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { OpenBooks } from './session';
+import type { BooksState } from './store/books';
+import type { Act, QueuedChange } from './store/changes';
+import type { Pages } from './store/pages';
+
+import { useStore } from '@nanostores/react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { Refusal } from '@tarazu/domain/messages';
+import { crashReports } from '../../platform/crashes';
+import { newId } from '../../platform/ids';
+import { useUser } from '../../state';
+import { booksOf } from './session';
+
+export function useOpenBooks(): OpenBooks {
+  return booksOf(useUser().id);
+}
+
+export function useBooks(): BooksState {
+  return useStore(useOpenBooks().books.$state);
+}
+
+/** Changes that the server does not have, refused ones included. */
+export function useUnsentCount(): number {
+  return useBooks().queue.length;
+}
+
+/** Reads from the device, and again whenever the books change. */
+export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Promise<Data>): UseQueryResult<Data> {
+  const { books } = useOpenBooks();
+  return useQuery({
+    queryKey: ['books', useBooks().edition, ...key],
+    queryFn: () => books.read(query),
+    placeholderData: keepPreviousData,
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
+
+/** Resolves to the change's id once it is on disk. A correction keeps the id of the refused change that it replaces. */
+export function useRecord(): (act: Act, replacing?: QueuedChange) => Promise<string> {
+  const { books, syncing } = useOpenBooks();
+  return async (act, replacing) => {
+    // A refused party's id may by now stand for its namesake.
+    const id = replacing && act.kind !== 'addParty' ? replacing.change.id : newId();
+    await books.record({ ...act, id }, replacing).catch((error: unknown) => {
+      crashReports.report(error);
+      throw new Refusal('unavailable', 'books_not_stored');
+    });
+    void syncing.soon();
+    return id;
+  };
+}
+
+export function useRefusedChange(changeId: string | undefined): QueuedChange | undefined {
+  return useBooks().queue.find(({ change, refusal }) => refusal && change.id === changeId);
+}

@@ -1,0 +1,2 @@
+export { AddToBooksButton } from './deals/AddToBooksButton';
+export { useUnsentCount } from './hooks';

@@ -1,0 +1,146 @@
+import type { Party, PartyFields } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+import type { QueuedChange } from '../store/changes';
+
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
+
+import { partyFieldsSchema, partyNameKey } from '@tarazu/domain/books';
+import { rule } from '@tarazu/domain/messages';
+import { useT } from '../../../i18n';
+import { router } from '../../../state';
+import {
+  ChoiceField,
+  confirm,
+  NumberField,
+  Screen,
+  SubmitButton,
+  TextField,
+  useForm,
+  useLeaveGuard,
+} from '../../../ui';
+import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
+import { Found } from '../shared/Found';
+import { STANDING_TONES } from '../shared/words';
+import { OVERVIEW } from '../store/pages';
+import { partiesNamed, partyOf } from '../store/reading';
+
+const WAYS = ['toGet', 'toGive'] as const;
+
+/** People say which way a balance goes; nobody types a minus. */
+const formSchema = partyFieldsSchema
+  .extend({ openingBalance: partyFieldsSchema.shape.openingBalance.min(0).optional(), way: z.enum(WAYS).optional() })
+  .refine(({ openingBalance, way }) => !openingBalance || way, { ...rule('choice_invalid'), path: ['way'] })
+  .transform(({ name, phone, openingBalance = 0, way }): PartyFields => ({
+    name,
+    phone: phone || null,
+    openingBalance: way === 'toGive' ? 0 - openingBalance : openingBalance,
+  }));
+
+interface Start {
+  party?: Party;
+  fields: Partial<PartyFields>;
+  refused?: QueuedChange;
+}
+
+function PartyForm(props: Start): ReactElement {
+  const t = useT();
+  const record = useRecord();
+  const { parties } = useBooks().overview;
+  // An edit names the version that the form was filled from, whatever arrives while it is open.
+  const [
+    {
+      party,
+      fields: { name, phone, openingBalance },
+      refused,
+    },
+  ] = useState(props);
+
+  const form = useForm({
+    schema: formSchema,
+    defaultValues: {
+      name,
+      phone,
+      ...(openingBalance && { openingBalance: Math.abs(openingBalance), way: openingBalance > 0 ? 'toGet' : 'toGive' }),
+    },
+    async onSubmit(fields) {
+      const keepsName = party && partyNameKey(party.name) === partyNameKey(fields.name);
+      const [namesake] = keepsName ? [] : partiesNamed(parties, fields.name);
+      const question = {
+        message: t('books.parties.namesakeMessage'),
+        confirmLabel: t('books.parties.namesakeConfirm'),
+      };
+      if (
+        namesake &&
+        !(await confirm({ ...question, title: t('books.parties.namesakeTitle', { name: namesake.name }) }))
+      )
+        return;
+
+      if (party) {
+        await record({ kind: 'editParty', base: party, fields }, refused);
+        router.back();
+      } else {
+        router.replace('Party', { partyId: await record({ kind: 'addParty', fields, namesake: !!namesake }, refused) });
+      }
+    },
+  });
+  useLeaveGuard(form);
+  const hasBalance = !!useWatch({ control: form.control, name: 'openingBalance' });
+
+  return (
+    <Screen
+      padded
+      width="narrow"
+      title={party && t('books.parties.edit')}
+      footer={<SubmitButton form={form} label={t('common.save')} />}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('books.parties.name')}
+        autoFocus={!party}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <TextField
+        form={form}
+        name="phone"
+        label={t('books.parties.phone')}
+        optional
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <NumberField
+        form={form}
+        name="openingBalance"
+        label={t('books.balance.opening')}
+        hint={t('books.parties.openingHint')}
+        optional
+        prefix="₹"
+      />
+      {hasBalance && (
+        <ChoiceField
+          form={form}
+          name="way"
+          label={t('books.parties.direction')}
+          options={WAYS.map((value) => ({ value, label: t(`books.balance.${value}`), hue: STANDING_TONES[value] }))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PartyFormScreen({ params: { partyId, changeId, name } }: ScreenProps<'PartyForm'>): ReactElement {
+  const refused = useRefusedChange(changeId);
+  const query = useBooksQuery(['partyForm', partyId, changeId, name], async (pages): Promise<Start | null> => {
+    const change = refused?.change;
+    if (change?.kind === 'addParty') return { fields: change.fields, refused };
+    if (change?.kind === 'editParty') return { party: change.base, fields: change.fields, refused };
+    if (!partyId) return changeId ? null : { fields: { name } };
+    const party = partyOf((await pages.read(OVERVIEW)).parties, partyId);
+    return party ? { party, fields: party } : null;
+  });
+  return <Found query={query}>{(start) => <PartyForm {...start} />}</Found>;
+}

@@ -1,0 +1,120 @@
+import type { Day } from '@tarazu/domain/days';
+import type { ReactElement } from 'react';
+import type { PartyAccount } from './usePartySearch';
+
+import { memo, useMemo, useState } from 'react';
+import { useStore } from '@nanostores/react';
+import { isEqual } from 'es-toolkit';
+
+import { useT } from '../../../i18n';
+import { router, userStore } from '../../../state';
+import { Button, EmptyState, IconButton, List, ListRow, PickerSheet, SearchBox, Stack } from '../../../ui';
+import { BalanceTotals, BookLine, ListTools, OverdueBadge } from '../shared/Lines';
+import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
+import { joinParts, standingFigure, today, useWords } from '../shared/words';
+import { isOverdue } from '../store/reading';
+import { compareNames, usePartySearch } from './usePartySearch';
+
+const ORDERS = {
+  recent: () => 0,
+  name: compareNames,
+  toGet: (a, b) => b.account.balance - a.account.balance,
+  toGive: (a, b) => a.account.balance - b.account.balance,
+} satisfies Record<string, (a: PartyAccount, b: PartyAccount) => number>;
+type Order = keyof typeof ORDERS;
+
+const $order = userStore<Order>('books.partyOrder', { version: 1, initial: 'recent' });
+
+const PartyLine = memo(function PartyLine({ party, account, day }: PartyAccount & { day: Day }) {
+  const words = useWords();
+  const { latest, dueSince } = account;
+  return (
+    <BookLine
+      title={party.name}
+      detail={joinParts([
+        latest ? words.format.recentDay(latest.date) : words.t('books.parties.noEntries'),
+        party.phone,
+      ])}
+      {...standingFigure(words, account.balance)}
+      badge={dueSince && isOverdue(dueSince, day) && <OverdueBadge dueDate={dueSince} />}
+      pending={party.pending || account.pending}
+      onPress={() => router.open('Party', { partyId: party.id })}
+    />
+  );
+}, isEqual);
+
+function NoParties(): ReactElement {
+  const t = useT();
+  return (
+    <OnceFetched>
+      <EmptyState
+        icon="book-open"
+        title={t('books.parties.emptyTitle')}
+        message={t('books.parties.emptyMessage')}
+        action={{ icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') }}
+      >
+        <Button variant="plain" label={t('books.import.title')} onPress={() => router.open('PartyImport')} />
+      </EmptyState>
+    </OnceFetched>
+  );
+}
+
+export function PartyList(): ReactElement {
+  const t = useT();
+  const search = usePartySearch();
+  const syncNow = useSyncNow();
+  const order = useStore($order);
+  const [text, setText] = useState('');
+  const [isSorting, setSorting] = useState(false);
+  const found = useMemo(() => [...search(text)].sort(ORDERS[order]), [search, text, order]);
+
+  const day = today();
+  const all = search('');
+  const late = all.filter(({ account }) => isOverdue(account.dueSince, day)).length;
+  const addParty = (): void => router.open('PartyForm', { name: text.trim() || undefined });
+
+  const header = (
+    <>
+      <BalanceTotals balances={all.map(({ account }) => account.balance)} />
+      {late > 0 && (
+        <ListRow
+          icon="clock"
+          title={t('books.overdue.parties', { count: late })}
+          onPress={() => router.open('Overdue')}
+        />
+      )}
+      <ListTools>
+        <Stack grow>
+          <SearchBox label={t('books.parties.search')} value={text} onChange={setText} />
+        </Stack>
+        <IconButton icon="arrow-up-down" label={t('books.parties.sort')} onPress={() => setSorting(true)} />
+        <IconButton icon="user-plus" label={t('books.parties.add')} onPress={addParty} />
+      </ListTools>
+    </>
+  );
+  const noMatches = <EmptyState icon="search" title={t('states.noMatches')} message={t('states.noMatchesHint')} />;
+
+  return (
+    <>
+      <List
+        items={found}
+        keyOf={({ party }) => party.id}
+        renderItem={(item) => <PartyLine {...item} day={day} />}
+        header={all.length > 0 && header}
+        empty={all.length > 0 ? noMatches : <NoParties />}
+        onRefresh={syncNow}
+      />
+      <PickerSheet
+        visible={isSorting}
+        title={t('books.parties.sort')}
+        options={(Object.keys(ORDERS) as Order[]).map((value) => ({
+          value,
+          label: t(`books.parties.orders.${value}`),
+        }))}
+        value={order}
+        onPick={({ value }) => $order.set(value)}
+        onClose={() => setSorting(false)}
+      />
+    </>
+  );
+}

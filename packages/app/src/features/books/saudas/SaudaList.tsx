@@ -1,0 +1,90 @@
+import type { Sauda } from '@tarazu/domain/books';
+import type { Paise } from '@tarazu/domain/money';
+import type { ReactElement } from 'react';
+import type { RangeProps } from '../shared/RangeChip';
+import type { Shown } from '../store/pages';
+
+import { memo, useCallback } from 'react';
+import { isEqual, sumBy } from 'es-toolkit';
+
+import { brokerageRupees, SAUDA_SIDES } from '@tarazu/domain/books';
+import { localName } from '@tarazu/domain/catalogue';
+import { toPaise } from '@tarazu/domain/money';
+import { useT } from '../../../i18n';
+import { router } from '../../../state';
+import { EmptyState, ListRow, Text } from '../../../ui';
+import { useBooks } from '../hooks';
+import { DayBook } from '../shared/DayBook';
+import { BookLine } from '../shared/Lines';
+import { formatPaise, goodsInWords, useWords } from '../shared/words';
+import { partyOf, readSaudas } from '../store/reading';
+
+function bothBrokerages(sauda: Sauda): Paise {
+  return sumBy(SAUDA_SIDES, (side) => toPaise(brokerageRupees(sauda, side)));
+}
+
+const SaudaLine = memo(function SaudaLine({ sauda, ...names }: { sauda: Shown<Sauda>; seller: string; buyer: string }) {
+  const words = useWords();
+  const { t, language } = words;
+  return (
+    <BookLine
+      title={t('books.saudas.between', names)}
+      detail={`${localName(sauda.commodity, language)} · ${goodsInWords(words, { ...sauda, bags: null })}`}
+      amount={formatPaise(bothBrokerages(sauda))}
+      footnote={t('books.saudas.numbered', { number: sauda.number })}
+      pending={sauda.pending}
+      voided={sauda.voided}
+      onPress={() => router.open('Sauda', { saudaId: sauda.id })}
+    />
+  );
+}, isEqual);
+
+export function SaudaList(props: RangeProps): ReactElement {
+  const t = useT();
+  const { parties, accounts, lastSaudaNumber } = useBooks().overview;
+  const nameOf = useCallback((id: string) => partyOf(parties, id)?.name ?? '', [parties]);
+  const searchedText = useCallback(
+    ({ number, sellerId, buyerId, commodity, terms }: Sauda) =>
+      [number, nameOf(sellerId), nameOf(buyerId), commodity.name, commodity.nameHi, terms].join(' '),
+    [nameOf],
+  );
+  const due = sumBy(Object.values(accounts), ({ brokerage }) => brokerage.due);
+
+  return (
+    <DayBook
+      {...props}
+      name="saudas"
+      read={readSaudas}
+      searchedText={searchedText}
+      dayTotal={(saudas) =>
+        `${t('books.brokerage.title')} ${formatPaise(
+          sumBy(
+            saudas.filter(({ voided }) => !voided),
+            bothBrokerages,
+          ),
+        )}`
+      }
+      renderLine={(sauda) => <SaudaLine sauda={sauda} seller={nameOf(sauda.sellerId)} buyer={nameOf(sauda.buyerId)} />}
+      header={
+        lastSaudaNumber > 0 && (
+          <ListRow
+            title={t('books.brokerage.due')}
+            value={
+              <Text variant="heading" tone={due > 0 ? 'up' : 'muted'}>
+                {formatPaise(due)}
+              </Text>
+            }
+            onPress={() => router.open('Brokerage')}
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          icon="handshake"
+          title={t(props.range.from ? 'books.saudas.emptyTitle' : 'books.saudas.none')}
+          message={t('books.saudas.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { Syncing } from './store/keepInSync';
+
+import { crashReports } from '../../platform/crashes';
+import { whenOnline } from '../../platform/network';
+import { serverUrl } from '../../platform/settings';
+import { bulkStorage } from '../../platform/storage';
+import { $session, restoreSession } from '../../state';
+import { Books } from './store/books';
+import { keepInSync } from './store/keepInSync';
+import { booksServer } from './store/server';
+
+export interface OpenBooks {
+  userId: string;
+  books: Books;
+  syncing: Syncing;
+}
+
+let open: OpenBooks | undefined;
+
+export function booksOf(userId: string): OpenBooks {
+  if (open?.userId !== userId) {
+    const books = new Books(userId, bulkStorage, booksServer(serverUrl, userId));
+    open = { userId, books, syncing: keepInSync(() => books.sync()) };
+  }
+  return open;
+}
+
+/** The phone's background task: entries made out of range reach the server without the app being opened again. */
+export async function sendInBackground(): Promise<void> {
+  await restoreSession();
+  const userId = $session.get()?.user.id;
+  if (!userId) return;
+
+  const { books } = booksOf(userId);
+  await books.load();
+  if (books.$state.get().queue.every(({ refusal }) => refusal)) return;
+  await whenOnline();
+  await books.sync();
+}
+
+$session.listen((session) => {
+  if (!open || open.userId === session?.user.id) return;
+  open.syncing.stop();
+  open.books.forgetCopy().catch(crashReports.report);
+  open = undefined;
+});

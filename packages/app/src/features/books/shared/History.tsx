@@ -1,0 +1,51 @@
+import type { Entry, Sauda } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { Shown } from '../store/pages';
+import type { Fact } from './facts';
+
+import { json, usePagedQuery } from '../../../api';
+import { ListRow, LoadMore, QueryView, Section, SkeletonRows } from '../../../ui';
+import { booksApi } from '../api';
+import { useBooks } from '../hooks';
+import { differingFacts, entryFacts, factsAsText, saudaFacts } from './facts';
+import { useWords } from './words';
+
+/** What an entry or a sauda said before each change. Nothing shows for one that was never changed. */
+export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElement | null {
+  const words = useWords();
+  const { t, format } = words;
+  const { parties } = useBooks().overview;
+  const { id, version, pending } = record;
+  const wasChanged = version !== id;
+  const query = usePagedQuery({
+    queryKey: ['bookHistory', id, version, !!pending],
+    fetchPage: (cursor, signal) =>
+      json(booksApi.ledger.history[':id'].$get({ param: { id }, query: { cursor } }, { init: { signal } })),
+    enabled: wasChanged,
+  });
+  if (!wasChanged) return null;
+
+  const factsOf = (shown: Entry | Sauda): Fact[] =>
+    'type' in shown ? entryFacts(words, parties, shown) : saudaFacts(words, parties, shown);
+  if (query.isPaused && !query.data)
+    return <Section title={t('books.entries.history')} hint={t('books.entries.historyOffline')} />;
+  return (
+    <Section title={t('books.entries.history')}>
+      <QueryView query={query} skeleton={<SkeletonRows count={1} />}>
+        {(versions) =>
+          versions.map((earlier, index) => (
+            <ListRow
+              key={earlier.record.version}
+              title={
+                factsAsText(differingFacts(factsOf(earlier.record), factsOf(versions[index - 1]?.record ?? record))) ||
+                t('books.entries.unchanged')
+              }
+              subtitle={t('books.entries.until', { time: format.moment(earlier.replacedAt) })}
+            />
+          ))
+        }
+      </QueryView>
+      <LoadMore query={query} />
+    </Section>
+  );
+}

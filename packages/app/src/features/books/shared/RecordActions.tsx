@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { Act } from '../store/changes';
+
+import { useT } from '../../../i18n';
+import { Button, confirm, IconButton, useAction } from '../../../ui';
+import { useRecord } from '../hooks';
+
+interface RecordActionsProps {
+  book: 'entries' | 'saudas';
+  voided: boolean;
+  voiding: Act;
+  restoring: Act;
+  onEdit: () => void;
+}
+
+/** Edit and void, or for a void record restore, in the title bar. */
+export function RecordActions({ book, voided, voiding, restoring, onEdit }: RecordActionsProps): ReactElement {
+  const t = useT();
+  const record = useRecord();
+  const act = useAction({ run: (chosen: Act) => record(chosen) });
+
+  async function askAndVoid(): Promise<void> {
+    const question = { title: t(`books.${book}.voidTitle`), message: t(`books.${book}.voidMessage`) };
+    if (await confirm({ ...question, confirmLabel: t(`books.${book}.void`), danger: true })) act.mutate(voiding);
+  }
+
+  if (voided)
+    return (
+      <Button
+        compact
+        variant="plain"
+        icon="undo-2"
+        label={t('books.entries.restore')}
+        busy={act.isPending}
+        onPress={() => act.mutate(restoring)}
+      />
+    );
+  return (
+    <>
+      <IconButton icon="pencil" label={t(`books.${book}.edit`)} onPress={onEdit} />
+      <IconButton icon="trash-2" label={t(`books.${book}.void`)} onPress={askAndVoid} />
+    </>
+  );
+}

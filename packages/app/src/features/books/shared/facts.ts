@@ -1,0 +1,107 @@
+import type { EntryFields, Lot, PartyFields, Sauda, SaudaFields, SaudaSide, UsualCharges } from '@tarazu/domain/books';
+import type { Overview } from '../store/pages';
+import type { Words } from './words';
+
+import { union } from 'es-toolkit';
+
+import { brokerageRupees, goodsValue, SAUDA_SIDES, signedCharge } from '@tarazu/domain/books';
+import { localName } from '@tarazu/domain/catalogue';
+import { formatNumber, formatRupeeChange, formatRupees, NO_VALUE } from '@tarazu/domain/format';
+import { toPaise, toRupees } from '@tarazu/domain/money';
+import { partyOf } from '../store/reading';
+import { balanceInWords, chargeInWords, formatPaise, goodsInWords, rateInWords } from './words';
+
+/** A record in words, line by line: for its screen, a shared note, its history and a conflict alike. */
+export type Fact = [label: string, value: string];
+
+type Parties = Overview['parties'];
+
+function stated(facts: [label: string, value: string | false | null | undefined][]): Fact[] {
+  return facts.filter((fact): fact is Fact => Boolean(fact[1]));
+}
+
+export function lotFacts(words: Words, lot: Lot): Fact[] {
+  return [
+    [goodsInWords(words, lot), formatPaise(goodsValue(lot))],
+    ...lot.charges.map((charge): Fact => [
+      chargeInWords(words, charge),
+      formatRupeeChange(toRupees(signedCharge(charge, lot))),
+    ]),
+  ];
+}
+
+export function entryFacts(words: Words, parties: Parties, entry: EntryFields & { voided?: boolean }): Fact[] {
+  const { t, format } = words;
+  return stated([
+    [t('books.status.label'), entry.voided && t('books.status.voided')],
+    [t('books.parties.title'), partyOf(parties, entry.partyId)?.name ?? entry.partyName],
+    [t('books.entries.type'), t(`books.types.${entry.type}`)],
+    [t('common.date'), format.day(entry.date)],
+    [t('books.entries.billNumber'), entry.billNumber],
+    ...(entry.lot ? lotFacts(words, entry.lot) : []),
+    [t('books.entries.amount'), formatRupees(entry.amount)],
+    [t('books.entries.paymentMode'), entry.paymentMode && t(`books.modes.${entry.paymentMode}`)],
+    [t('books.entries.dueDate'), entry.dueDate && format.day(entry.dueDate)],
+    [t('books.entries.note'), entry.note],
+    [t('books.entries.trade'), entry.tradeId && t('books.entries.tradeLinked')],
+  ]);
+}
+
+type DescribedSauda = SaudaFields & Pick<Sauda, 'commodity'> & { voided?: boolean };
+
+export function brokerageInWords(words: Words, sauda: SaudaFields, side: SaudaSide): string | undefined {
+  const rate = sauda[`${side}Brokerage`];
+  return rate?.rate ? `${formatRupees(brokerageRupees(sauda, side))} (${rateInWords(words, rate)})` : undefined;
+}
+
+/** `sides` are those whose brokerage is told. */
+export function saudaFacts(
+  words: Words,
+  parties: Parties,
+  sauda: DescribedSauda,
+  sides: readonly SaudaSide[] = SAUDA_SIDES,
+): Fact[] {
+  const { t, format, language } = words;
+  return stated([
+    [t('books.status.label'), sauda.voided && t('books.status.voided')],
+    [t('common.date'), format.day(sauda.date)],
+    [t('books.saudas.seller'), partyOf(parties, sauda.sellerId)?.name ?? sauda.sellerName],
+    [t('books.saudas.buyer'), partyOf(parties, sauda.buyerId)?.name ?? sauda.buyerName],
+    [t('books.saudas.commodity'), localName(sauda.commodity, language)],
+    [t('books.lot.quantity'), format.quantity(sauda.quantity, sauda.unit)],
+    [t('books.lot.bags'), !!sauda.bags && formatNumber(sauda.bags)],
+    [t('books.lot.rate'), format.price(sauda.pricePerUnit, sauda.unit)],
+    [t('books.lot.value'), formatPaise(goodsValue(sauda))],
+    [t('books.saudas.terms'), sauda.terms],
+    ...sides.map((side): Fact => [t(`books.saudas.${side}Brokerage`), brokerageInWords(words, sauda, side) ?? '']),
+  ]);
+}
+
+export function partyFacts(words: Words, party: PartyFields): Fact[] {
+  const { t } = words;
+  return stated([
+    [t('books.parties.name'), party.name],
+    [t('books.parties.phone'), party.phone],
+    [t('books.balance.opening'), balanceInWords(words, toPaise(party.openingBalance))],
+  ]);
+}
+
+export function chargesFacts({ t }: Words, charges: UsualCharges): Fact[] {
+  return (['sale', 'purchase'] as const).flatMap((type) =>
+    charges[type].map(({ name, effect, rate, basis }): Fact => [
+      `${t(`books.types.${type}`)}: ${name}`,
+      `${t(`books.lot.effects.${effect}`)} ${formatNumber(rate)} (${t(`books.bases.${basis}`)})`,
+    ]),
+  );
+}
+
+export function differingFacts(one: Fact[], other: Fact[]): [label: string, one: string, other: string][] {
+  const [ones, others] = [new Map(one), new Map(other)];
+  return union([...ones.keys()], [...others.keys()])
+    .filter((label) => ones.get(label) !== others.get(label))
+    .map((label) => [label, ones.get(label) ?? NO_VALUE, others.get(label) ?? NO_VALUE]);
+}
+
+export function factsAsText(facts: readonly (readonly string[])[]): string {
+  return facts.map(([label, value]) => `${label}: ${value}`).join('\n');
+}

@@ -1,0 +1,99 @@
+import type { Charge, ChargeRate, DayRange, Entry, Goods } from '@tarazu/domain/books';
+import type { Day } from '@tarazu/domain/days';
+import type { Language } from '@tarazu/domain/format';
+import type { Paise } from '@tarazu/domain/money';
+import type { Format, Translate } from '../../../i18n';
+import type { Tone } from '../../../ui';
+
+import { compact } from 'es-toolkit';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { formatNumber, formatRupees } from '@tarazu/domain/format';
+import { toRupees } from '@tarazu/domain/money';
+import { useFormat, useLanguage, useT } from '../../../i18n';
+
+/** One language's wording. What is shared with a party may be in another language than the screen. */
+export interface Words {
+  t: Translate;
+  format: Format;
+  language: Language;
+}
+
+export function useWords(): Words {
+  return { t: useT(), format: useFormat(), language: useLanguage() };
+}
+
+export function today(): Day {
+  return dayInIndia(new Date());
+}
+
+export function formatPaise(paise: Paise): string {
+  return formatRupees(toRupees(paise));
+}
+
+export function joinParts(parts: (string | false | 0 | null | undefined)[], separator = ' · '): string {
+  return compact(parts).join(separator);
+}
+
+export const STANDING_TONES = { toGet: 'up', toGive: 'down', settled: 'muted' } as const;
+
+export function standingOf(balance: Paise): keyof typeof STANDING_TONES {
+  if (balance === 0) return 'settled';
+  return balance > 0 ? 'toGet' : 'toGive';
+}
+
+/** "You will get ₹35,000" */
+export function balanceInWords({ t }: Words, balance: Paise): string {
+  return t(`books.balance.${standingOf(balance)}Amount`, { amount: formatPaise(Math.abs(balance)) });
+}
+
+/** A balance as the figure of a `BookLine`: never with a minus, but with its colour and its words. */
+export function standingFigure({ t }: Words, balance: Paise): { amount: string; amountTone: Tone; footnote: string } {
+  const standing = standingOf(balance);
+  return {
+    amount: formatPaise(Math.abs(balance)),
+    amountTone: STANDING_TONES[standing],
+    footnote: t(`books.balance.${standing}`),
+  };
+}
+
+/** "₹5/qtl" or "0.25%" */
+export function rateInWords({ t }: Words, { basis, rate }: ChargeRate): string {
+  return t(`books.rates.${basis}`, { rate: basis === 'percent' ? formatNumber(rate) : formatRupees(rate) });
+}
+
+/** "Commission (2%)" */
+export function chargeInWords(words: Words, charge: Charge): string {
+  return charge.basis === 'fixed' ? charge.name : `${charge.name} (${rateInWords(words, charge)})`;
+}
+
+/** "500 bags, 250 qtl × ₹5,800" */
+export function goodsInWords({ t, format }: Words, { bags, quantity, unit, pricePerUnit }: Goods): string {
+  const priced = `${format.quantity(quantity, unit)} × ${formatRupees(pricePerUnit)}`;
+  return joinParts([bags && t('books.lot.bagCount', { count: bags }), priced], ', ');
+}
+
+export function rangeInWords({ format }: Words, { from, to }: DayRange): string {
+  return joinParts([from && format.day(from), to && to !== from && format.day(to)], ' – ');
+}
+
+/** What tells an entry from the others of its type. */
+export function entryDetails(words: Words, { saudaNumber, billNumber, paymentMode, lot, note }: Entry): string {
+  const { t } = words;
+  return joinParts([
+    saudaNumber && t('books.saudas.numbered', { number: saudaNumber }),
+    billNumber && t('books.entries.bill', { number: billNumber }),
+    paymentMode && t(`books.modes.${paymentMode}`),
+    note,
+    lot && goodsInWords(words, lot),
+  ]);
+}
+
+/** "Sale of ₹2,75,000 on 24 Jul 2026." */
+export function bookedInWords({ t, format }: Words, { type, amount, date }: Entry): string {
+  return t('books.deal.duplicate', {
+    type: t(`books.types.${type}`),
+    amount: formatRupees(amount),
+    date: format.day(date),
+  });
+}

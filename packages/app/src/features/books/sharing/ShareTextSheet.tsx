@@ -1,0 +1,72 @@
+import type { Language } from '@tarazu/domain/format';
+import type { ReactElement } from 'react';
+import type { Words } from '../shared/words';
+
+import { useStore } from '@nanostores/react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { LANGUAGES } from '@tarazu/domain/format';
+import { createFormat, translatorFor, useLanguage, useT } from '../../../i18n';
+import { shareText } from '../../../platform/share';
+import { userStore, useUser } from '../../../state';
+import { Button, Card, QueryView, Segmented, Sheet, Text, toast, useAction } from '../../../ui';
+
+/** Many who read the app in English write to their parties in Hindi. */
+const $messageLanguage = userStore<Language | null>('books.messageLanguage', { version: 1, initial: null });
+
+interface ShareTextSheetProps {
+  title: string;
+  compose: (words: Words, userName: string) => string;
+  onClose: () => void;
+}
+
+/** Shows a message in the language chosen, then hands it to the share sheet. */
+export function ShareTextSheet({ title, compose, onClose }: ShareTextSheetProps): ReactElement {
+  const t = useT();
+  const user = useUser();
+  const screenLanguage = useLanguage();
+  const language = useStore($messageLanguage) ?? screenLanguage;
+  const wording = useQuery({
+    queryKey: ['messageWords', language],
+    async queryFn(): Promise<Words> {
+      const translate = await translatorFor(language);
+      return { t: translate, format: createFormat(translate, language), language };
+    },
+    placeholderData: keepPreviousData,
+    networkMode: 'always',
+    staleTime: 'static',
+  });
+  const text = wording.data ? compose(wording.data, user.name) : '';
+
+  const share = useAction({
+    run: () => shareText(text),
+    onSuccess(outcome) {
+      if (outcome === 'copied') toast.success(t('common.copied'));
+      if (outcome !== 'cancelled') onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button icon="share-2" label={t('common.share')} disabled={!text} onPress={share.mutate} />}
+    >
+      <Segmented
+        label={t('books.share.language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+        value={language}
+        onChange={(chosen) => $messageLanguage.set(chosen)}
+      />
+      <QueryView query={wording}>
+        {() => (
+          <Card>
+            <Text selectable testID="message">
+              {text}
+            </Text>
+          </Card>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,121 @@
+import type { DayRange, Entry, EntryFields, Party, Sauda } from '@tarazu/domain/books';
+import type { CsvCell } from '@tarazu/domain/csv';
+import type { TextKey } from '../../../i18n';
+import type { Words } from '../shared/words';
+import type { QueuedChange } from '../store/changes';
+import type { Overview, Shown } from '../store/pages';
+
+import { brokerageRupees, ENTRY_TYPES, goodsValue, isInRange, netOf, statementOf } from '@tarazu/domain/books';
+import { localName } from '@tarazu/domain/catalogue';
+import { toPaise, toRupees } from '@tarazu/domain/money';
+import { goodsInWords, joinParts } from '../shared/words';
+import { listParties, partyOf } from '../store/reading';
+
+type Columns<Row> = [heading: TextKey, cell: (row: Row) => CsvCell][];
+type Marks = { pending?: boolean; voided?: boolean; refused?: boolean };
+type EntryRow = EntryFields & Pick<Entry, 'receivedOn' | 'saudaNumber'> & Marks;
+
+function table<Row>({ t }: Words, rows: Row[], columns: Columns<Row>): CsvCell[][] {
+  return [columns.map(([heading]) => t(heading)), ...rows.map((row) => columns.map(([, cell]) => cell(row)))];
+}
+
+function statusOf({ t }: Words, { pending, voided, refused }: Marks): string {
+  return joinParts(
+    [voided && t('books.status.voided'), pending && t('books.status.pending'), refused && t('books.attention.title')],
+    ', ',
+  );
+}
+
+/** A void or refused amount has a column of its own, so that adding up the amounts gives the books' figure. */
+export function entriesTable(words: Words, { parties }: Overview, entries: EntryRow[]): CsvCell[][] {
+  const { t } = words;
+  return table(words, entries, [
+    ['common.date', ({ date }) => date],
+    ['books.parties.title', ({ partyId, partyName }) => partyOf(parties, partyId)?.name ?? partyName],
+    ['books.entries.type', ({ type }) => t(`books.types.${type}`)],
+    ['books.entries.amount', ({ amount, voided, refused }) => (voided || refused ? null : amount)],
+    ['books.status.label', (entry) => statusOf(words, entry)],
+    ['books.entries.note', ({ note }) => note],
+    ['books.entries.billNumber', ({ billNumber }) => billNumber],
+    ['books.entries.paymentMode', ({ paymentMode }) => paymentMode && t(`books.modes.${paymentMode}`)],
+    ['books.entries.dueDate', ({ dueDate }) => dueDate],
+    ['books.lot.goods', ({ lot }) => lot && goodsInWords(words, lot)],
+    ['books.saudas.number', ({ saudaNumber }) => saudaNumber],
+    ['books.entries.receivedOn', ({ receivedOn }) => receivedOn],
+    ['books.share.notCounted', ({ amount, voided, refused }) => (voided || refused ? amount : null)],
+  ]);
+}
+
+export function refusedEntries(queue: QueuedChange[], range: DayRange): EntryRow[] {
+  return queue.flatMap(({ change, refusal }) =>
+    refusal && change.kind === 'addEntry' && isInRange(change.fields.date, range)
+      ? { ...change.fields, refused: true }
+      : [],
+  );
+}
+
+export function ledgerTable(
+  words: Words,
+  overview: Overview,
+  party: Party,
+  ledger: Shown<Entry>[],
+  range: DayRange,
+): CsvCell[][] {
+  const { broughtForward, lines } = statementOf(toPaise(party.openingBalance), ledger, range);
+  const [headings = [], ...rows] = entriesTable(
+    words,
+    overview,
+    lines.map(({ entry }) => entry),
+  );
+  const opening = [range.from, party.name, words.t('books.balance.broughtForward')];
+  return [
+    [...headings, words.t('books.balance.label')],
+    [...headings.map((_, index) => opening[index]), toRupees(broughtForward)],
+    ...lines.map(({ balance }, index) => [...(rows[index] ?? []), toRupees(balance)]),
+  ];
+}
+
+/** In the form that the import of parties reads. */
+export function balancesTable(words: Words, { parties, accounts }: Overview): CsvCell[][] {
+  const balanceOf = ({ id }: Party): number => toRupees(accounts[id]?.balance ?? 0);
+  return table(words, listParties(parties), [
+    ['books.parties.name', ({ name }) => name],
+    ['books.parties.phone', ({ phone }) => phone],
+    ['books.balance.toGet', (party) => (balanceOf(party) > 0 ? balanceOf(party) : null)],
+    ['books.balance.toGive', (party) => (balanceOf(party) < 0 ? -balanceOf(party) : null)],
+  ]);
+}
+
+export function saudasTable(words: Words, { parties }: Overview, saudas: Shown<Sauda>[]): CsvCell[][] {
+  const unlessVoid = (figure: (sauda: Sauda) => number) => (sauda: Sauda) => (sauda.voided ? null : figure(sauda));
+  return table(words, saudas, [
+    ['books.saudas.number', ({ number }) => number],
+    ['common.date', ({ date }) => date],
+    ['books.saudas.seller', ({ sellerId }) => partyOf(parties, sellerId)?.name],
+    ['books.saudas.buyer', ({ buyerId }) => partyOf(parties, buyerId)?.name],
+    ['books.saudas.commodity', ({ commodity }) => localName(commodity, words.language)],
+    ['books.lot.quantity', ({ quantity }) => quantity],
+    ['books.lot.unit', ({ unit }) => words.t(`units.${unit}`)],
+    ['books.lot.bags', ({ bags }) => bags],
+    ['books.lot.rate', ({ pricePerUnit }) => pricePerUnit],
+    ['books.lot.value', unlessVoid((sauda) => toRupees(goodsValue(sauda)))],
+    ['books.saudas.sellerBrokerage', unlessVoid((sauda) => brokerageRupees(sauda, 'seller'))],
+    ['books.saudas.buyerBrokerage', unlessVoid((sauda) => brokerageRupees(sauda, 'buyer'))],
+    ['books.saudas.terms', ({ terms }) => terms],
+    ['books.status.label', (sauda) => statusOf(words, sauda)],
+  ]);
+}
+
+export function summaryTable({ t }: Words, { months }: Overview): CsvCell[][] {
+  const rows = Object.entries(months)
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([month, { totals }]) => [
+      month,
+      ...ENTRY_TYPES.map((type) => toRupees(totals[type])),
+      toRupees(netOf(totals)),
+    ]);
+  return [
+    [t('books.summary.month'), ...ENTRY_TYPES.map((type) => t(`books.types.${type}`)), t('books.summary.net')],
+    ...rows,
+  ];
+}

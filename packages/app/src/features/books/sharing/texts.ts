@@ -1,0 +1,136 @@
+import type { DayRange, Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
+import type { Day } from '@tarazu/domain/days';
+import type { Paise } from '@tarazu/domain/money';
+import type { Words } from '../shared/words';
+import type { Overview } from '../store/pages';
+import type { BrokerageLine } from '../store/reading';
+
+import { sumBy } from 'es-toolkit';
+
+import { balanceAfter, balanceEffect, brokerageTotals, statementOf, unsettledDues } from '@tarazu/domain/books';
+import { localName } from '@tarazu/domain/catalogue';
+import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
+import { toPaise, toRupees } from '@tarazu/domain/money';
+import { entryFacts, factsAsText, saudaFacts } from '../shared/facts';
+import { entryDetails, formatPaise, goodsInWords, joinParts, rangeInWords } from '../shared/words';
+import { isOverdue } from '../store/reading';
+
+/** Nobody reads a longer message. Earlier lines are summed up, and the CSV file has them all. */
+const MAX_LINES = 100;
+
+export interface PartyLedger {
+  party: Party;
+  ledger: Entry[];
+}
+
+const paragraphs = (...parts: (string | false)[]): string => joinParts(parts, '\n\n');
+
+export function statementText(
+  words: Words,
+  user: string,
+  { party, ledger }: PartyLedger,
+  range: DayRange,
+  today: Day,
+): string {
+  const { t, format } = words;
+  const owed = (balance: Paise): string =>
+    balance === 0
+      ? t('books.share.nothingPayable')
+      : t('books.share.payable', { amount: formatPaise(Math.abs(balance)), name: balance > 0 ? party.name : user });
+
+  const counted = ledger.filter((entry) => balanceEffect(entry) !== 0);
+  const { broughtForward, lines, closing } = statementOf(toPaise(party.openingBalance), counted, range);
+  const before = lines.at(-MAX_LINES - 1)?.balance ?? broughtForward;
+  const shown = lines
+    .slice(-MAX_LINES)
+    .map(({ entry }) =>
+      joinParts([
+        format.day(entry.date),
+        `${t(`books.types.${entry.type}`)} ${formatRupeeChange(toRupees(balanceEffect(entry)))}`,
+        entryDetails(words, entry),
+      ]),
+    );
+  return paragraphs(
+    `${t('books.share.statementTitle', { party: party.name, user })}\n${rangeInWords(words, range) || format.day(today)}`,
+    before !== 0 && `${t('books.balance.broughtForward')}: ${owed(before)}`,
+    shown.join('\n'),
+    `${t('books.balance.label')}: ${owed(closing)}`,
+  );
+}
+
+export function reminderText({ t, format }: Words, user: string, { party, ledger }: PartyLedger, today: Day): string {
+  const balance = balanceAfter(toPaise(party.openingBalance), ledger);
+  const late = unsettledDues(balance, ledger).filter(
+    ({ entry, dueDate }) => entry.type !== 'brokerage' && isOverdue(dueDate, today),
+  );
+  const sentences = [
+    t('books.share.reminderText', { party: party.name, date: format.day(today), amount: formatPaise(balance) }),
+    late[0] &&
+      t('books.share.reminderOverdue', {
+        amount: formatPaise(sumBy(late, ({ unpaid }) => unpaid)),
+        date: format.day(late[0].dueDate),
+      }),
+    t('books.share.reminderClose'),
+  ];
+  return paragraphs(joinParts(sentences, ' '), user);
+}
+
+export function entryText(words: Words, user: string, parties: Overview['parties'], entry: Entry): string {
+  return paragraphs(user, factsAsText(entryFacts(words, parties, { ...entry, tradeId: null })));
+}
+
+/** Each side's note tells only its own brokerage. */
+export function saudaNote(
+  words: Words,
+  user: string,
+  parties: Overview['parties'],
+  sauda: Sauda,
+  side: SaudaSide,
+): string {
+  const { t } = words;
+  return paragraphs(
+    joinParts([t('books.share.confirmation', { number: sauda.number }), sauda.voided && t('books.share.cancelled')]),
+    factsAsText(saudaFacts(words, parties, sauda, [side])),
+    `${t('books.share.broker')}: ${user}`,
+  );
+}
+
+export function brokerageDetails(words: Words, { entry, sauda, otherParty }: BrokerageLine): string {
+  return sauda
+    ? joinParts([`${localName(sauda.commodity, words.language)} ${goodsInWords(words, sauda)}`, otherParty?.name])
+    : entryDetails(words, entry);
+}
+
+/** Takes the lines oldest first. */
+export function brokerageText(
+  words: Words,
+  user: string,
+  party: Party,
+  lines: BrokerageLine[],
+  range: DayRange,
+): string {
+  const { t, format } = words;
+  const totalsOf = (some: BrokerageLine[]): string => {
+    const { due, received } = brokerageTotals(some.map(({ entry }) => entry));
+    return factsAsText([
+      [t('books.brokerage.received'), formatPaise(received)],
+      [t('books.brokerage.due'), formatPaise(due)],
+    ]);
+  };
+  const shown = lines.slice(-MAX_LINES).map((line) => {
+    const { date, saudaNumber, amount, receivedOn } = line.entry;
+    const figure = `${formatRupees(amount)} (${t(receivedOn ? 'books.status.received' : 'books.status.due')})`;
+    return joinParts([
+      format.day(date),
+      saudaNumber && t('books.saudas.numbered', { number: saudaNumber }),
+      brokerageDetails(words, line),
+      figure,
+    ]);
+  });
+  return paragraphs(
+    joinParts([t('books.share.brokerageTitle', { party: party.name, user }), rangeInWords(words, range)], '\n'),
+    lines.length > MAX_LINES && `${t('books.balance.broughtForward')}\n${totalsOf(lines.slice(0, -MAX_LINES))}`,
+    shown.join('\n'),
+    totalsOf(lines),
+  );
+}

@@ -1,0 +1,230 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeEach, expect, test, vi } from 'vitest';
+
+import { brokerageEntryId } from '@tarazu/domain/books';
+import { eraseBooksOf } from '@tarazu/server/features/books';
+import { useServer as serverForThisFile } from '@tarazu/server/test/useServer';
+import { openBooks, TestStorage } from '../../../../test/booksPhone';
+import { startSession as signIn } from '../../../state';
+import { findEntry, findSauda, listParties, readEntries, readOverdue, readSaudas } from './reading';
+
+const server = serverForThisFile();
+const ramesh = { partyId: randomUUID(), partyName: 'Ramesh' };
+let user, storage, phone;
+
+beforeEach(async () => {
+  user = await server.addUser();
+  await signIn(user);
+  storage = new TestStorage();
+  phone = openBooks(user, storage);
+});
+
+async function act(books, change) {
+  const id = randomUUID();
+  await books.record({ id, ...change });
+  return id;
+}
+const sale = (amount, more) => ({ ...ramesh, type: 'sale', amount, date: '2026-05-01', ...more });
+const add = (books, ...details) => act(books, { kind: 'addEntry', fields: sale(...details) });
+const entryOn = (books, id) => books.read((pages) => findEntry(pages, id));
+const edit = async (books, id, ...details) =>
+  act(books, { kind: 'editEntry', base: await entryOn(books, id), fields: sale(...details) });
+const refusals = (books) => books.$state.get().queue.map(({ refusal }) => refusal?.code);
+
+function balances(books) {
+  const { parties, accounts } = books.$state.get().overview;
+  return Object.fromEntries(listParties(parties).map(({ id, name }) => [name, accounts[id].balance / 100]));
+}
+
+/** All that a user could see, less the pending marks. */
+async function everything(books) {
+  const read = await books.read((pages) =>
+    Promise.all([readEntries(pages), readSaudas(pages), readOverdue(pages, '2027-01-01')]),
+  );
+  const { parties, accounts, months, charges } = books.$state.get().overview;
+  const totals = Object.entries(months)
+    .map(([month, index]) => [month, index.totals])
+    .filter(([, sums]) => Object.values(sums).some(Boolean));
+  const seen = { read, parties, accounts, totals: Object.fromEntries(totals), charges };
+  return JSON.parse(JSON.stringify(seen, (key, value) => (key === 'pending' ? undefined : (value ?? undefined))));
+}
+
+test('every kind of change shows offline just as the server later records it', async () => {
+  const {
+    items: [{ id: commodityId, name, nameHi }],
+  } = await user.get('/commodities?q=chana');
+  const commodity = { name, nameHi };
+  const partyOn = (id) => phone.$state.get().overview.parties[id];
+  const saudaOn = (id) => phone.read((pages) => findSauda(pages, id));
+
+  const gupta = await act(phone, {
+    kind: 'addParty',
+    fields: { name: 'Gupta', openingBalance: -40.5 },
+    namesake: false,
+  });
+  await edit(phone, await add(phone, 100), 150, { date: '2026-06-02', dueDate: '2026-06-10' });
+  await edit(phone, await add(phone, 30), 30, { partyId: gupta, type: 'payment_in' });
+  await add(phone, 9, { type: 'expense', partyId: null, partyName: null });
+  await act(phone, { kind: 'voidEntry', base: await entryOn(phone, await add(phone, 7)) });
+
+  const fields = {
+    date: '2026-05-01',
+    sellerId: ramesh.partyId,
+    buyerId: randomUUID(),
+    buyerName: 'Mill',
+    commodityId,
+    quantity: 250,
+    unit: 'quintal',
+    pricePerUnit: 5800,
+    sellerBrokerage: { basis: 'per_quintal', rate: 5 },
+  };
+  const sauda = await act(phone, { kind: 'addSauda', fields, number: 1, commodity });
+  await act(phone, {
+    kind: 'markReceived',
+    partyId: ramesh.partyId,
+    entryIds: [brokerageEntryId(sauda, 'seller')],
+    receivedOn: '2026-05-09',
+  });
+  await act(phone, {
+    kind: 'editSauda',
+    base: await saudaOn(sauda),
+    fields: { ...fields, buyerBrokerage: { basis: 'percent', rate: 0.25 } },
+    commodity,
+  });
+  await act(phone, {
+    kind: 'voidSauda',
+    base: await saudaOn(await act(phone, { kind: 'addSauda', fields, number: 2, commodity })),
+  });
+  await act(phone, { kind: 'mergeParty', base: partyOn(gupta), intoId: ramesh.partyId });
+  await act(phone, {
+    kind: 'editParty',
+    base: partyOn(ramesh.partyId),
+    fields: { name: 'Ramesh Gupta', openingBalance: -40.5 },
+  });
+  const commission = { name: 'Commission', basis: 'percent', rate: 2, effect: 'deduct' };
+  await act(phone, {
+    kind: 'saveCharges',
+    base: phone.$state.get().overview.charges,
+    fields: { sale: [], purchase: [commission] },
+  });
+
+  const offline = await everything(phone);
+  expect(balances(phone)).toEqual({ 'Ramesh Gupta': 79.5, Mill: 0 });
+  expect(offline.totals).toMatchObject({
+    '2026-05': { sale: 0, brokerage: 4875_00, expense: 9_00 },
+    '2026-06': { sale: 150_00 },
+  });
+  expect(offline.read[2]).toMatchObject([{ dueDate: '2026-06-10', unpaid: 79_50 }]);
+  expect(await everything(openBooks(user, storage))).toEqual(offline);
+
+  const otherPhone = openBooks(user);
+  await phone.sync();
+  await otherPhone.sync();
+  expect(refusals(phone)).toEqual([]);
+  expect(await everything(phone)).toEqual(offline);
+  expect(await everything(otherPhone)).toEqual(offline);
+});
+
+test('a refused entry waits with its reason, counts for nothing and blocks nothing', async () => {
+  await add(phone, 100, { tradeId: randomUUID() });
+  await add(phone, 20);
+  await phone.sync();
+
+  const restarted = openBooks(user, storage);
+  await restarted.load();
+  const [refused] = restarted.$state.get().queue;
+  expect(refused.refusal).toEqual({ code: 'linked_trade_unknown', message: 'The linked trade could not be found' });
+  expect(balances(restarted)).toEqual({ Ramesh: 20 });
+
+  await restarted.record({ ...refused.change, fields: sale(100) }, refused);
+  await restarted.sync();
+  expect([refusals(restarted), balances(restarted)]).toEqual([[], { Ramesh: 120 }]);
+});
+
+test('edits never overwrite another phone’s, even a second edit on top of a refused one', async () => {
+  const otherPhone = openBooks(user);
+  const id = await add(phone, 100);
+  await add(otherPhone, 1, { partyId: randomUUID(), partyName: 'RAMESH' });
+  await phone.sync();
+  await otherPhone.sync();
+
+  await edit(otherPhone, id, 200);
+  await otherPhone.sync();
+  await edit(phone, id, 300);
+  await edit(phone, id, 400);
+  await phone.sync();
+  expect(refusals(phone)).toEqual(['books_changed_elsewhere', 'books_changed_elsewhere']);
+  expect(balances(phone)).toEqual({ Ramesh: 201 });
+
+  const [first, second] = phone.$state.get().queue;
+  await phone.discard(first);
+  await phone.record({ ...second.change, base: await entryOn(phone, id) }, second);
+  await phone.sync();
+  await otherPhone.sync();
+  expect(balances(otherPhone)).toEqual({ Ramesh: 401 });
+  expect(await everything(phone)).toEqual(await everything(otherPhone));
+});
+
+test('two tabs share one queue', async () => {
+  const otherTab = openBooks(user, storage);
+  await Promise.all(
+    [1, 2, 4, 8, 16, 32].map(async (amount, index) => {
+      const tab = index % 2 ? phone : otherTab;
+      await add(tab, amount);
+      await tab.sync();
+    }),
+  );
+  expect(await everything(otherTab)).toEqual(await everything(phone));
+  expect(balances(phone)).toEqual({ Ramesh: 63 });
+  expect((await user.get('/ledger')).items.map(({ amount }) => amount)).toEqual([32, 16, 8, 4, 2, 1]);
+});
+
+test('signing out leaves only the unsent entries, which the next user neither sees nor sends', async () => {
+  await add(phone, 100, { note: 'already sent' });
+  await phone.sync();
+  await add(phone, 20);
+  await phone.forgetCopy();
+  expect([...storage.values.values()].join()).not.toContain('already sent');
+
+  const next = await server.addUser();
+  await signIn(next);
+  await expect(phone.sync()).rejects.toThrow();
+  const theirs = openBooks(next, storage);
+  await theirs.sync();
+  expect([balances(theirs), refusals(theirs), (await next.get('/ledger')).items]).toEqual([{}, [], []]);
+
+  await signIn(user);
+  const back = openBooks(user, storage);
+  await back.sync();
+  expect(balances(back)).toEqual({ Ramesh: 120 });
+});
+
+test('an entry that cannot be written to disk is not shown as saved', async () => {
+  await add(phone, 100);
+  storage.beforeWrite = () => {
+    throw new Error('No room');
+  };
+  await expect(add(phone, 5)).rejects.toThrow('No room');
+  expect(await phone.read(readEntries)).toHaveLength(1);
+});
+
+test('the copy starts again when the server’s books are no longer the ones it followed', async () => {
+  await add(phone, 100, { partyId: randomUUID(), partyName: 'Gupta' });
+  await phone.sync();
+  await server.platform.transaction((tx) => eraseBooksOf(tx, user.id));
+  await add(phone, 20);
+  await phone.sync();
+  expect(balances(phone)).toEqual({ Ramesh: 20 });
+  expect(await phone.read(readEntries)).toHaveLength(1);
+});
+
+test('opening the books reads no entries', async () => {
+  await add(phone, 100);
+  await phone.sync();
+  const get = vi.spyOn(storage, 'get');
+  const restarted = openBooks(user, storage);
+  await restarted.load();
+  expect(balances(restarted)).toEqual({ Ramesh: 100 });
+  expect(get.mock.calls.join()).not.toMatch(/ledger|journal/);
+});

@@ -1,0 +1,170 @@
+import type { DayRange, Totals } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  ENTRY_TYPES,
+  financialYearMonths,
+  financialYearOf,
+  financialYearRange,
+  formatFinancialYear,
+  monthRange,
+  netOf,
+  NO_TOTALS,
+  sumTotals,
+} from '@tarazu/domain/books';
+import { monthOf } from '@tarazu/domain/days';
+import { formatRupeeChange } from '@tarazu/domain/format';
+import { toRupees } from '@tarazu/domain/money';
+import { useT } from '../../../i18n';
+import {
+  Button,
+  EmptyState,
+  Icon,
+  IconButton,
+  makeStyles,
+  Row,
+  space,
+  Stack,
+  Stat,
+  Text,
+  TOUCH_TARGET,
+  Touchable,
+} from '../../../ui';
+import { useBooks } from '../hooks';
+import { LinesHeading } from '../shared/Lines';
+import { formatPaise, STANDING_TONES, standingOf, today, useWords } from '../shared/words';
+import { MonthBars } from './MonthBars';
+
+interface PeriodProps {
+  name: string;
+  totals: Totals;
+  isOpen: boolean;
+  onToggle: () => void;
+  onShowEntries: () => void;
+}
+
+function Period({ name, totals, isOpen, onToggle, onShowEntries }: PeriodProps): ReactElement {
+  const styles = useStyles();
+  const t = useT();
+  const net = netOf(totals);
+  return (
+    <View style={styles.period}>
+      <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.head}>
+        <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} size={18} />
+        <Text grow bold={isOpen}>
+          {name}
+        </Text>
+        <Text bold tone={STANDING_TONES[standingOf(net)]}>
+          {formatRupeeChange(toRupees(net))}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <>
+          <View style={styles.totals}>
+            {ENTRY_TYPES.map((type, index) => (
+              <View key={type} style={styles.total}>
+                <Stat
+                  size="small"
+                  align={index % 2 ? 'right' : 'left'}
+                  label={t(`books.types.${type}`)}
+                  value={formatPaise(totals[type])}
+                />
+              </View>
+            ))}
+          </View>
+          <Button compact variant="plain" label={t('books.summary.seeEntries')} onPress={onShowEntries} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const hasFigures = (totals: Totals): boolean => Object.values(totals).some(Boolean);
+
+export function Summary({ onShowEntries }: { onShowEntries: (range: DayRange) => void }): ReactElement {
+  const styles = useStyles();
+  const { t, format } = useWords();
+  const { overview } = useBooks();
+  const thisMonth = monthOf(today());
+  const [year, setYear] = useState(financialYearOf(thisMonth));
+  const [opened, setOpened] = useState<string | undefined>(thisMonth);
+
+  const years = [thisMonth, ...Object.keys(overview.months)].map(financialYearOf);
+  const months = financialYearMonths(year).map((month) => ({
+    month,
+    totals: overview.months[month]?.totals ?? NO_TOTALS,
+  }));
+  const ofYear = sumTotals(months.map(({ totals }) => totals));
+  const periods = [
+    { key: 'year', name: t('books.summary.wholeYear'), totals: ofYear, days: financialYearRange(year) },
+    ...months
+      .filter(({ totals }) => hasFigures(totals))
+      .map(({ month, totals }) => ({ key: month, name: format.month(month), totals, days: monthRange(month) }))
+      .reverse(),
+  ];
+
+  return (
+    <>
+      <Row style={styles.years}>
+        <IconButton
+          icon="chevron-left"
+          label={t('calendar.previousYear')}
+          disabled={year <= Math.min(...years)}
+          onPress={() => setYear(year - 1)}
+        />
+        <Stack grow gap="none" align="center">
+          <Text variant="heading">{formatFinancialYear(year)}</Text>
+          <Text variant="micro">{t('books.summary.aprilToMarch')}</Text>
+        </Stack>
+        <IconButton
+          icon="chevron-right"
+          label={t('calendar.nextYear')}
+          disabled={year >= Math.max(...years)}
+          onPress={() => setYear(year + 1)}
+        />
+      </Row>
+      {hasFigures(ofYear) ? (
+        <>
+          <MonthBars months={months} chosen={opened} />
+          <LinesHeading title={t('books.summary.month')} total={t('books.summary.net')} />
+          {periods.map(({ key, days, ...period }) => (
+            <Period
+              key={key}
+              {...period}
+              isOpen={key === opened}
+              onToggle={() => setOpened(key === opened ? undefined : key)}
+              onShowEntries={() => onShowEntries(days)}
+            />
+          ))}
+          <Stack padded>
+            <Text variant="caption">{t('books.summary.netHint')}</Text>
+          </Stack>
+        </>
+      ) : (
+        <EmptyState
+          icon="chart-column"
+          title={t('books.summary.emptyTitle')}
+          message={t('books.summary.emptyMessage')}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  years: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  period: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+  },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, paddingHorizontal: space.lg },
+  total: { width: '50%' },
+}));
