@@ -4,15 +4,15 @@ import type { LayoutChangeEvent } from 'react-native';
 import type { ChartProps } from './types';
 
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { Canvas, Picture } from '@shopify/react-native-skia';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useControls } from './interaction/useControls';
 import { useGestures } from './interaction/useGestures';
-import { useWheel } from './interaction/useWheel';
+import { useMouse } from './interaction/useMouse';
 import { composeScene } from './layout/scene';
-import { usePicture } from './render/usePicture';
+import { LayerStack } from './render/LayerStack';
+import { useLayers } from './render/useLayers';
 
 /** Fills its parent. The viewport and crosshair live in shared values, so a gesture never renders this. */
 export function Chart(props: ChartProps & { fonts: SkTypefaceFontProvider }): ReactElement {
@@ -26,8 +26,8 @@ export function Chart(props: ChartProps & { fonts: SkTypefaceFontProvider }): Re
   );
   const { controls, reset } = useControls(scene, props);
   const gestures = useGestures(controls);
-  const picture = usePicture(scene, fonts, controls);
-  useWheel(surface, controls);
+  const layers = useLayers(scene, fonts, controls);
+  useMouse(surface, controls);
   useImperativeHandle(ref, () => ({ reset }), [reset]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -39,9 +39,7 @@ export function Chart(props: ChartProps & { fonts: SkTypefaceFontProvider }): Re
     <GestureHandlerRootView>
       <GestureDetector gesture={gestures} touchAction="pan-y">
         <View ref={surface} accessible role="img" aria-label={summary} onLayout={measure} style={styles.fill}>
-          <Canvas style={{ width, height, position: 'absolute' }} colorSpace="srgb">
-            <Picture picture={picture} />
-          </Canvas>
+          {width > 0 && <LayerStack frame={scene.frame} {...layers} />}
         </View>
       </GestureDetector>
     </GestureHandlerRootView>

@@ -40,6 +40,7 @@ export interface ChartForecast extends DayRange {
   low: number;
   high: number;
   color: string;
+  label: string;
 }
 
 export interface ChartContent {

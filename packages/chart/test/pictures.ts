@@ -7,11 +7,13 @@ import { PNG } from 'pngjs';
 import { expect } from 'vitest';
 
 import { composeScene } from '../src/layout/scene';
-import { drawChart } from '../src/render/drawChart';
+import { placeSheet, sheetFor } from '../src/layout/sheet';
 import { fontsFrom } from '../src/render/fonts';
+import { drawOverlay } from '../src/render/overlayLayer';
+import { drawSheet } from '../src/render/sheetLayer';
 import { openStage } from '../src/render/stage';
 import { SETTING } from './series';
-import { Skia } from './skia';
+import { ClipOp, Skia } from './skia';
 
 /** CanvasKit draws the same on every machine. The faintest thing in a chart, one bridge, is hundreds of pixels. */
 export const TOLERATED_PIXELS = 20;
@@ -23,13 +25,21 @@ export function stageOf(content, setting = {}) {
   return openStage(composeScene(content, { ...SETTING, ...setting }), fonts);
 }
 
+/** A chart at rest, with its layers put together as `LayerStack` does. */
 export function draw(stage, viewport, crosshair = null): Buffer {
-  const { width, height, pixelRatio } = stage.scene.frame;
+  const { width, height, pixelRatio, plotRight } = stage.scene.frame;
   const surface = Skia.Surface.Make(width * pixelRatio, height * pixelRatio);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(stage.scene.theme.background));
   canvas.scale(pixelRatio, pixelRatio);
-  drawChart(canvas, stage, viewport, crosshair);
+
+  const sheet = sheetFor(stage.scene, viewport, 0, null);
+  canvas.save();
+  canvas.clipRect({ x: 0, y: 0, width: plotRight, height }, ClipOp.Intersect, false);
+  canvas.translate(placeSheet(stage.scene.frame, sheet, viewport).left, 0);
+  drawSheet(canvas, stage, sheet);
+  canvas.restore();
+  drawOverlay(canvas, stage, sheet, crosshair);
   return Buffer.from(surface.makeImageSnapshot().encodeToBytes());
 }
 

@@ -5,7 +5,7 @@ import type { Points } from '../viewport/points';
 import type { SharedView } from '../viewport/sharedView';
 import type { Viewport } from '../viewport/viewport';
 
-import { withDecay } from 'react-native-reanimated';
+import { withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { nearestDay } from '../viewport/points';
@@ -22,16 +22,24 @@ export interface Controls extends SharedView, Pick<ChartProps, 'onCrosshair' | '
 
 /** Half of a touch target. */
 const CROSSHAIR_GRIP = 22;
+const SETTLING_MS = 180;
+
+function move(controls: Controls, viewport: Viewport): void {
+  controls.motion.set(1);
+  writeViewport(controls, viewport);
+}
 
 export function pan(controls: Controls, distance: number): void {
-  writeViewport(controls, panViewport(readViewport(controls), distance / controls.daysWidth, controls.bounds));
+  move(controls, panViewport(readViewport(controls), distance / controls.daysWidth, controls.bounds));
 }
 
 export function zoom(controls: Controls, factor: number, x: number): void {
-  writeViewport(controls, zoomViewport(readViewport(controls), factor, x / controls.daysWidth, controls.bounds));
+  move(controls, zoomViewport(readViewport(controls), factor, x / controls.daysWidth, controls.bounds));
 }
 
 export function rest(controls: Controls): void {
+  if (controls.motion.get() < 1) return;
+  controls.motion.set(withTiming(0, { duration: SETTLING_MS }));
   if (controls.onRest) scheduleOnRN(controls.onRest, daysInView(readViewport(controls)));
 }
 

@@ -29,20 +29,32 @@ export function useControls(
   const end = useSharedValue(home.end);
   const span = useSharedValue(home.span);
   const crosshair = useSharedValue<number | null>(null);
+  const motion = useSharedValue(0);
 
   const reset = useCallback(() => {
     scheduleOnUI(() => {
       'worklet';
+      motion.set(0);
       writeViewport({ end, span }, home);
       setCrosshair({ crosshair, onCrosshair }, null);
     });
-  }, [end, span, crosshair, home, onCrosshair]);
+  }, [end, span, crosshair, motion, home, onCrosshair]);
   useEffect(reset, [reset]);
 
   const controls = useMemo(() => {
     const bounds = widestViewport(scene, { from, to });
-    return { end, span, crosshair, lines: scene.lines, daysWidth: scene.frame.daysWidth, bounds, onCrosshair, onRest };
-  }, [end, span, crosshair, scene, from, to, onCrosshair, onRest]);
+    return {
+      end,
+      span,
+      crosshair,
+      motion,
+      lines: scene.lines,
+      daysWidth: scene.frame.daysWidth,
+      bounds,
+      onCrosshair,
+      onRest,
+    };
+  }, [end, span, crosshair, motion, scene, from, to, onCrosshair, onRest]);
 
   return { controls, reset };
 }

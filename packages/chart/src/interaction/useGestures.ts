@@ -3,8 +3,7 @@ import type { Controls } from './moves';
 
 import {
   PointerType,
-  useCompetingGestures,
-  useHoverGesture,
+  useLongPressGesture,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -19,20 +18,9 @@ const SIDEWAYS_SLOP = 6;
 const UPRIGHT_SLOP = 12;
 const HOLD_MS = 300;
 
-/** Drag to pan and pinch to zoom. Tap, hold or hover for the crosshair, which a finger can then drag. */
+/** Drag to pan and pinch to zoom. Tap or hold for the crosshair, which a finger can then drag. */
 export function useGestures(controls: Controls): ComposedGesture {
-  const dragging = useSharedValue<'view' | 'crosshair' | null>(null);
-
-  const point = ({ x }: { x: number }): void => {
-    'worklet';
-    if (dragging.get() !== 'view') setCrosshair(controls, pointedDay(controls, x));
-  };
-
-  const stopGliding = (): void => {
-    'worklet';
-    cancelAnimation(controls.end);
-    rest(controls);
-  };
+  const dragsCrosshair = useSharedValue(false);
 
   const drag = usePanGesture({
     maxPointers: 1,
@@ -41,22 +29,22 @@ export function useGestures(controls: Controls): ComposedGesture {
     activeCursor: 'grabbing',
     onBegin: ({ x, pointerType }) => {
       'worklet';
+      cancelAnimation(controls.end);
       // A mouse always has the crosshair under it.
-      dragging.set(pointerType !== PointerType.MOUSE && gripsCrosshair(controls, x) ? 'crosshair' : null);
+      dragsCrosshair.set(pointerType !== PointerType.MOUSE && gripsCrosshair(controls, x));
     },
-    onActivate: () => {
+    onUpdate: ({ x, changeX }) => {
       'worklet';
-      dragging.set(dragging.get() ?? 'view');
-    },
-    onUpdate: (event) => {
-      'worklet';
-      if (dragging.get() === 'view') pan(controls, event.changeX);
-      else point(event);
+      if (dragsCrosshair.get()) setCrosshair(controls, pointedDay(controls, x));
+      else pan(controls, changeX);
     },
     onDeactivate: ({ velocityX, canceled }) => {
       'worklet';
-      if (dragging.get() === 'view') glide(controls, canceled ? 0 : velocityX);
-      dragging.set(null);
+      if (!canceled) glide(controls, dragsCrosshair.get() ? 0 : velocityX);
+    },
+    onFinalize: ({ canceled }) => {
+      'worklet';
+      if (canceled) rest(controls);
     },
   });
 
@@ -65,42 +53,32 @@ export function useGestures(controls: Controls): ComposedGesture {
       'worklet';
       zoom(controls, scaleChange, focalX);
     },
-    onDeactivate: stopGliding,
+    onDeactivate: () => {
+      'worklet';
+      rest(controls);
+    },
   });
 
-  const hold = usePanGesture({
-    maxPointers: 1,
-    activateAfterLongPress: HOLD_MS,
-    onActivate: point,
-    onUpdate: (event) => {
+  const hold = useLongPressGesture({
+    minDuration: HOLD_MS,
+    maxDistance: SIDEWAYS_SLOP,
+    onActivate: ({ x, pointerType }) => {
       'worklet';
-      if (event.pointerType === PointerType.MOUSE) pan(controls, event.changeX);
-      else point(event);
+      dragsCrosshair.set(pointerType !== PointerType.MOUSE);
+      setCrosshair(controls, pointedDay(controls, x));
     },
-    onDeactivate: stopGliding,
   });
 
   const tap = useTapGesture({
-    maxDistance: UPRIGHT_SLOP,
+    maxDuration: HOLD_MS,
+    maxDistance: SIDEWAYS_SLOP,
     onActivate: ({ x, pointerType }) => {
       'worklet';
-      stopGliding();
       const day = pointedDay(controls, x);
       const putsAway = pointerType !== PointerType.MOUSE && day === controls.crosshair.get();
       setCrosshair(controls, putsAway ? null : day);
     },
   });
 
-  const hover = useHoverGesture({
-    onUpdate: (event) => {
-      'worklet';
-      if (event.pointerType === PointerType.MOUSE) point(event);
-    },
-    onDeactivate: ({ pointerType }) => {
-      'worklet';
-      if (pointerType === PointerType.MOUSE) setCrosshair(controls, null);
-    },
-  });
-
-  return useSimultaneousGestures(useCompetingGestures(drag, hold, tap), pinch, hover);
+  return useSimultaneousGestures(drag, pinch, hold, tap);
 }

@@ -13,6 +13,9 @@ export interface Frame {
   linesTop: number;
   linesBottom: number;
   barsHeight: number;
+  /** How far the plot is drawn beyond each side of the view, ready for a pan. */
+  overscan: number;
+  sheetWidth: number;
 }
 
 export const FONT_SIZE = 12;
@@ -22,8 +25,9 @@ export const TAG_PADDING = 5;
 const DAY_AXIS_HEIGHT = 24;
 const CHARACTER_WIDTH = 6.5;
 const MIN_AXIS_CHARACTERS = 6;
+const OVERSCAN_SHARE = 0.4;
 const BARS_SHARE = 0.2;
-const LINES_MARGIN = 16;
+export const LINES_MARGIN = 16;
 /** Keeps the newest point's dot clear of the axis. */
 const END_MARGIN = 5;
 
@@ -36,6 +40,7 @@ export function layOutFrame(
   const plotRight = Math.floor(size.width - axisWidth);
   const plotBottom = Math.floor(size.height - DAY_AXIS_HEIGHT);
   const barsHeight = hasBars ? plotBottom * BARS_SHARE : 0;
+  const overscan = Math.round(plotRight * OVERSCAN_SHARE);
   return {
     ...size,
     plotRight,
@@ -44,5 +49,7 @@ export function layOutFrame(
     linesTop: LINES_MARGIN,
     linesBottom: plotBottom - barsHeight - LINES_MARGIN,
     barsHeight,
+    overscan,
+    sheetWidth: plotRight + 2 * overscan,
   };
 }

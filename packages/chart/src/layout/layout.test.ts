@@ -3,15 +3,17 @@ import { describe, expect, test } from 'vitest';
 
 import { toDayNumber } from '@tarazu/domain/format';
 import { LAST_DAY, lastDays, SETTING, wander } from '../../test/series';
-import { viewportOf } from '../viewport/viewport';
+import { daysInView, viewportOf } from '../viewport/viewport';
 import { dayTicks } from './dayTicks';
+import { fitValues } from './fitValues';
 import { TAG_HEIGHT } from './frame';
-import { fitValues, project } from './projection';
+import { xOf, yOf } from './projection';
 import { composeScene } from './scene';
+import { placeSheet, sheetFor } from './sheet';
 import { lineStrips } from './strips';
 import { valueTags } from './tags';
 import { splitAtGaps, thin } from './thinning';
-import { valueTicks } from './valueTicks';
+import { roundValues } from './valueTicks';
 
 const line = (days: number[], values: (number | null)[]) => ({ days, values, color: 'green' });
 const sceneOf = (content) => composeScene(content, SETTING);
@@ -38,14 +40,21 @@ describe('the value axis', () => {
     expect([fitValues(scene, shown).high, fitValues(scene, { from: 2, to: 60 }).high]).toEqual([2400, 3500]);
   });
 
+  test('leaves out a reference so far off that it would flatten the lines', () => {
+    const references = [{ from: 0, to: Infinity, value: 1000, color: 'red' }];
+    expect(fitValues(sceneOf({ lines, references }), shown).low).toBe(2000);
+  });
+
   test('has round ticks, none below zero', () => {
-    expect(valueTicks({ low: 2180, high: 2420 }, 41)).toEqual([2200, 2250, 2300, 2350, 2400]);
-    expect(valueTicks({ low: -3000, high: 5100 }, 2100)).toEqual([0, 2500, 5000]);
+    expect(roundValues({ low: 2180, high: 2420 }, 41)).toEqual([2200, 2250, 2300, 2350, 2400]);
+    expect(roundValues({ low: -3000, high: 5100 }, 2100)).toEqual([0, 2500, 5000]);
   });
 
   test('keeps tags of equal values apart', () => {
     const scene = sceneOf({ lines: Array(4).fill(line([1, 2], [90, 100])) });
-    const ys = valueTags(scene, project(scene, viewportOf({ from: 1, to: 2 })), 2).map((tag) => tag.tagY);
+    const ys = valueTags(scene, sheetFor(scene, viewportOf({ from: 1, to: 2 }), 0, null).projection, 2).map(
+      (tag) => tag.tagY,
+    );
     expect(ys.map((y) => y - ys[0])).toEqual([0, 1, 2, 3].map((place) => place * TAG_HEIGHT));
   });
 });
@@ -103,8 +112,46 @@ describe('thinning', () => {
   test('draws by the width of the plot, not by the length of the history', () => {
     const scene = sceneOf({ lines: [{ ...wander(20_000, 5000), color: 'green' }] });
     const range = { from: LAST_DAY - 19_999, to: LAST_DAY };
-    const { solid } = lineStrips(scene.lines[0], range, project(scene, viewportOf(range)), 2);
+    const { solid } = lineStrips(scene.lines[0], range, sheetFor(scene, viewportOf(range), 0, null).projection, 2);
     expect(solid.length).toBeGreaterThan(SETTING.width);
     expect(solid.length).toBeLessThan(4 * SETTING.width);
+  });
+});
+
+describe('the sheet', () => {
+  const scene = sceneOf({ lines: [{ ...wander(5000, 5000), color: 'green' }] });
+  const { frame } = scene;
+  const home = viewportOf(lastDays(1000));
+
+  test('is drawn a few times in a pan of a whole width, not on every frame', () => {
+    const sheets = [null];
+    for (let frame = 0; frame < 100; frame++)
+      sheets.push(sheetFor(scene, { ...home, end: home.end - frame * 10 }, 1, sheets.at(-1)));
+    expect(new Set(sheets).size).toBeLessThan(10);
+  });
+
+  test('always covers the view, puts each day in its place and keeps every line inside the plot', () => {
+    const step = fc.record({ days: fc.integer({ min: -40, max: 60 }), percent: fc.integer({ min: 90, max: 110 }) });
+    fc.assert(
+      fc.property(fc.array(step, { minLength: 30 }), (steps) => {
+        let [viewport, sheet] = [{ end: LAST_DAY - 1500, span: 365 }, null];
+        for (const { days, percent } of steps) {
+          viewport = { end: viewport.end - days, span: (viewport.span * percent) / 100 };
+          sheet = sheetFor(scene, viewport, 1, sheet);
+          const { left, stretch } = placeSheet(frame, sheet, viewport);
+          const { low, high } = fitValues(scene, daysInView(viewport));
+          expect(left <= 0 && left + frame.sheetWidth * stretch >= frame.plotRight).toBe(true);
+          expect(left + xOf(sheet.projection, viewport.end) * stretch).toBeCloseTo(frame.daysWidth, 0);
+          expect(yOf(sheet.projection, high) > 0 && yOf(sheet.projection, low) < frame.plotBottom).toBe(true);
+        }
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
+
+  test('comes to rest exactly fitted, however it got there', () => {
+    const moved = sheetFor(scene, home, 1, sheetFor(scene, { end: home.end - 700, span: 300 }, 1, null));
+    expect(moved.values).not.toEqual(fitValues(scene, lastDays(1000)));
+    expect(sheetFor(scene, home, 0, moved).values).toEqual(fitValues(scene, lastDays(1000)));
   });
 });

@@ -3,7 +3,7 @@
 import type { DayRange } from '../types';
 import type { Points } from '../viewport/points';
 import type { Projection } from './projection';
-import type { SceneBand } from './scene';
+import type { Scene, SceneBand } from './scene';
 
 import { at, extentOf, indexesAround } from '../viewport/points';
 import { xOf, yOf } from './projection';
@@ -15,8 +15,8 @@ interface Vertex {
 }
 
 /**
- * A triangle strip, whose vertices alternate between its two edges. Skia works out a stroked path's outline again
- * on every frame, whereas triangles go to the GPU as they are.
+ * A triangle strip, whose vertices alternate between its two edges. Skia is slow to work out the outline of a
+ * long jagged path, whereas triangles go to the GPU as they are.
  */
 export type Strip = Vertex[];
 
@@ -95,14 +95,16 @@ export function bandStrip({ days, lows, highs }: SceneBand, range: DayRange, pro
   return strip;
 }
 
-/** Each column's tallest bar. Their y is the value itself, since bars have a scale of their own. */
-export function barsStrip({ days, values }: Points, range: DayRange, projection: Projection): Strip {
+/** Each column's tallest bar, standing on the bottom of the plot. A value of `tallest` fills the bars' height. */
+export function barsStrip({ bars, frame }: Scene, range: DayRange, projection: Projection, tallest: number): Strip {
   const columnDays = daysPerColumn(projection.dayWidth * BAR_FILL);
   const reach = Math.min(columnDays * projection.dayWidth * BAR_FILL, MAX_BAR_WIDTH) / 2;
   const strip: Strip = [];
-  for (const column of splitIntoColumns(days, indexesAround(days, range), columnDays)) {
-    const firstDay = Math.floor(at(days, column[0]) / columnDays) * columnDays;
-    addBox(strip, xOf(projection, firstDay + (columnDays - 1) / 2), reach, extentOf(values, column).high, 0);
+  if (tallest <= 0) return strip;
+  for (const column of splitIntoColumns(bars.days, indexesAround(bars.days, range), columnDays)) {
+    const middleDay = Math.floor(at(bars.days, column[0]) / columnDays) * columnDays + (columnDays - 1) / 2;
+    const height = Math.min(extentOf(bars.values, column).high / tallest, 1) * frame.barsHeight;
+    addBox(strip, xOf(projection, middleDay), reach, frame.plotBottom - height, frame.plotBottom);
   }
   return strip;
 }

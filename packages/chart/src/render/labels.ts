@@ -6,6 +6,7 @@ import type { Stage } from './stage';
 import { Skia } from '@shopify/react-native-skia';
 
 import { FONT_SIZE, TAG_HEIGHT, TAG_PADDING } from '../layout/frame';
+import { snap } from '../layout/projection';
 import { FONT_FAMILY } from './fonts';
 import { fillPaint } from './paints';
 
@@ -28,6 +29,11 @@ export function forgetLabels({ labels }: Stage): void {
   labels.clear();
 }
 
+/** Call it between drawings, when no label is in use. */
+export function pruneLabels(stage: Stage): void {
+  if (stage.labels.size > MAX_KEPT_LABELS) forgetLabels(stage);
+}
+
 export function labelOf(stage: Stage, text: string, color: string): Label {
   const key = color + text;
   const known = stage.labels.get(key);
@@ -38,19 +44,12 @@ export function labelOf(stage: Stage, text: string, color: string): Label {
   const paragraph = stage.typesetter.pushStyle(textStyle).addText(text).build();
   paragraph.layout(UNWRAPPED_WIDTH);
   const label = { paragraph, width: paragraph.getLongestLine(), middle: paragraph.getHeight() * DIGITS_MIDDLE };
-
-  if (stage.labels.size >= MAX_KEPT_LABELS) forgetLabels(stage);
   stage.labels.set(key, label);
   return label;
 }
 
-/** The nearest edge between two of the screen's pixels, where text and rules are sharp. */
-export function snap({ scene }: Stage, position: number): number {
-  return Math.round(position * scene.frame.pixelRatio) / scene.frame.pixelRatio;
-}
-
 export function drawLabel(canvas: SkCanvas, stage: Stage, label: Label, left: number, middle: number): void {
-  label.paragraph.paint(canvas, snap(stage, left), snap(stage, middle - label.middle));
+  label.paragraph.paint(canvas, snap(stage.scene.frame, left), snap(stage.scene.frame, middle - label.middle));
 }
 
 /** The box behind a label that starts at `left`. */
@@ -61,8 +60,8 @@ export function drawTagBox(
   color: string,
 ): void {
   const rect = {
-    x: snap(stage, place.left - TAG_PADDING),
-    y: snap(stage, place.middle - TAG_HEIGHT / 2),
+    x: snap(stage.scene.frame, place.left - TAG_PADDING),
+    y: snap(stage.scene.frame, place.middle - TAG_HEIGHT / 2),
     width: place.width + 2 * TAG_PADDING,
     height: TAG_HEIGHT,
   };

@@ -2,14 +2,13 @@
 
 import type { SkParagraphBuilder, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import type { Scene } from '../layout/scene';
+import type { Sheet } from '../layout/sheet';
 import type { Label } from './labels';
-import type { Meshes } from './meshes';
 import type { Paints } from './paints';
 
 import { Skia } from '@shopify/react-native-skia';
 
 import { forgetLabels } from './labels';
-import { releaseMeshes } from './meshes';
 
 /** A scene with all that is kept from one frame of it to the next. It is made and used on the UI thread only. */
 export interface Stage {
@@ -17,12 +16,12 @@ export interface Stage {
   typesetter: SkParagraphBuilder;
   labels: Map<string, Label>;
   paints: Paints;
-  meshes: Meshes | null;
+  sheet: Sheet | null;
 }
 
 export function openStage(scene: Scene, fonts: SkTypefaceFontProvider): Stage {
   const typesetter = Skia.ParagraphBuilder.Make({}, fonts);
-  return { scene, typesetter, labels: new Map(), paints: new Map(), meshes: null };
+  return { scene, typesetter, labels: new Map(), paints: new Map(), sheet: null };
 }
 
 /** Frees what Skia holds for the stage. In a browser the garbage collector never does. */
@@ -30,5 +29,4 @@ export function closeStage(stage: Stage): void {
   forgetLabels(stage);
   stage.paints.forEach((paint) => paint.dispose());
   stage.typesetter.dispose();
-  if (stage.meshes) releaseMeshes(stage.meshes);
 }

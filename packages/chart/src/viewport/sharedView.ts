@@ -12,6 +12,8 @@ interface SharedViewport {
 /** What gestures write and the drawing reads, both on the UI thread. */
 export interface SharedView extends SharedViewport {
   crosshair: SharedValue<number | null>;
+  /** 1 while a pan or zoom lasts. It then eases to 0. */
+  motion: SharedValue<number>;
 }
 
 export function readViewport({ end, span }: SharedViewport): Viewport {

@@ -17,6 +17,14 @@ export function clamp(value: number, lowest: number, highest: number): number {
   return Math.min(Math.max(value, lowest), highest);
 }
 
+export function includes({ from, to }: DayRange, day: number): boolean {
+  return from <= day && day <= to;
+}
+
+export function overlaps(a: DayRange, b: DayRange): boolean {
+  return a.from <= b.to && b.from <= a.to;
+}
+
 /** Shows the range, and the start of whatever is drawn ahead of it up to `aheadTo`. */
 export function viewportOf(range: DayRange, aheadTo?: number): Viewport {
   const days = range.to - range.from + 1;

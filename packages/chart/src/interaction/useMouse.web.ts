@@ -6,7 +6,7 @@ import type { Controls } from './moves';
 import { useEffect, useRef } from 'react';
 
 import { clamp } from '../viewport/viewport';
-import { pan, rest, zoom } from './moves';
+import { pan, pointedDay, rest, setCrosshair, zoom } from './moves';
 
 const ZOOM_PER_PIXEL = 0.01;
 /** A wheel's notch reports about a hundred pixels at once, a touchpad's pinch only a few. */
@@ -15,10 +15,10 @@ const MAX_PIXELS_PER_TURN = 25;
 const REST_AFTER_MS = 250;
 
 /**
- * Sideways scrolling pans. The wheel zooms with Ctrl or ⌘, which is also how a touchpad reports a pinch, and by
- * itself from a click on the chart until the pointer leaves. Otherwise it is the page's to scroll.
+ * The crosshair follows the mouse, and sideways scrolling pans. The wheel zooms with Ctrl or ⌘, which is also how a
+ * touchpad reports a pinch, and by itself from a click until the mouse leaves. Otherwise it scrolls the page.
  */
-export function useWheel(surface: RefObject<View | null>, controls: Controls): void {
+export function useMouse(surface: RefObject<View | null>, controls: Controls): void {
   const clicked = useRef(false);
 
   useEffect(() => {
@@ -40,11 +40,21 @@ export function useWheel(surface: RefObject<View | null>, controls: Controls): v
       resting = window.setTimeout(() => rest(controls), REST_AFTER_MS);
     };
 
+    const hover = (event: PointerEvent): void => {
+      if (event.pointerType === 'mouse' && event.buttons === 0)
+        setCrosshair(controls, pointedDay(controls, event.offsetX));
+    };
+    const leave = ({ pointerType }: PointerEvent): void => {
+      clicked.current = false;
+      if (pointerType === 'mouse') setCrosshair(controls, null);
+    };
+
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: false };
     element.addEventListener('wheel', turn, options);
     element.addEventListener('pointerdown', () => (clicked.current = true), options);
-    element.addEventListener('pointerleave', () => (clicked.current = false), options);
+    element.addEventListener('pointermove', hover, options);
+    element.addEventListener('pointerleave', leave, options);
     return () => listening.abort();
   }, [surface, controls]);
 }

@@ -1,0 +1,62 @@
+'worklet';
+
+import type { SkCanvas } from '@shopify/react-native-skia';
+import type { Projection } from '../layout/projection';
+import type { DayRange } from '../types';
+import type { Stage } from './stage';
+
+import { TAG_HEIGHT, TAG_PADDING } from '../layout/frame';
+import { snap, xOf, yOf } from '../layout/projection';
+import { drawLabel, labelOf } from './labels';
+import { fillPaint, rulePaint } from './paints';
+
+type Edges = [left: number, right: number];
+
+const FORECAST_OPACITY = 0.14;
+
+/** The part of a canvas of that width which these days take up. */
+function edgesOf(projection: Projection, { from, to }: DayRange, width: number): Edges {
+  return [Math.max(0, xOf(projection, from - 0.5)), Math.min(width, xOf(projection, to + 0.5))];
+}
+
+/** Writes a level's label between its edges, if there is room. */
+function drawCaption(
+  canvas: SkCanvas,
+  stage: Stage,
+  level: { label?: string; color: string },
+  [left, right]: Edges,
+  middle: number,
+): void {
+  if (!level.label) return;
+  const label = labelOf(stage, level.label, level.color);
+  const spare = right - left - label.width;
+  if (spare >= 0) drawLabel(canvas, stage, label, left + Math.min(spare / 2, TAG_PADDING), middle);
+}
+
+export function drawForecast(canvas: SkCanvas, stage: Stage, projection: Projection): void {
+  const { forecast, frame } = stage.scene;
+  if (!forecast) return;
+  const [left, right] = edgesOf(projection, forecast, frame.sheetWidth);
+  if (left >= right) return;
+
+  const top = snap(frame, yOf(projection, forecast.high));
+  const bottom = snap(frame, yOf(projection, forecast.low));
+  const area = { x: left, y: top, width: right - left, height: bottom - top };
+  canvas.drawRect(area, fillPaint(stage.paints, forecast.color, FORECAST_OPACITY));
+  for (const y of [top, bottom]) canvas.drawLine(left, y, right, y, rulePaint(stage.paints, forecast.color, 'dashed'));
+  drawCaption(canvas, stage, forecast, [left, right], top - TAG_HEIGHT / 2);
+}
+
+export function drawReferences(canvas: SkCanvas, stage: Stage, projection: Projection): void {
+  const { references, frame } = stage.scene;
+  for (const reference of references) {
+    const [left, right] = edgesOf(projection, reference, frame.plotRight);
+    const y = snap(frame, yOf(projection, reference.value));
+    if (left >= right || y > frame.plotBottom - frame.barsHeight) continue;
+
+    canvas.drawLine(left, y, right, y, rulePaint(stage.paints, reference.color, 'dashed'));
+    // The label goes on the side nearer the plot's edge, where the lines are least likely to be.
+    const side = y < (frame.linesTop + frame.linesBottom) / 2 ? -1 : 1;
+    drawCaption(canvas, stage, reference, [left, right], y + (side * TAG_HEIGHT) / 2);
+  }
+}
