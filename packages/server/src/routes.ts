@@ -5,6 +5,7 @@ import { accountsRoutes } from './features/accounts';
 import { alertsRoutes } from './features/alerts';
 import { booksRoutes } from './features/books';
 import { catalogueRoutes } from './features/catalogue';
+import { discoveryRoutes } from './features/discovery';
 import { importsRoutes } from './features/imports';
 import { moderationRoutes } from './features/moderation';
 import { organisationsRoutes } from './features/organisations';
@@ -36,6 +37,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   deletionRoutes,
   deletionPageRoutes,
   dataDownloadRoutes,
+  discoveryRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
@@ -52,3 +54,4 @@ export type ModerationRoutes = typeof moderationRoutes;
 export type LeavingRoutes = typeof leavingRoutes;
 export type DeletionRoutes = typeof deletionRoutes;
 export type DataDownloadRoutes = typeof dataDownloadRoutes;
+export type DiscoveryRoutes = typeof discoveryRoutes;
