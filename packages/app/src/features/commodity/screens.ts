@@ -1,3 +1,37 @@
+import type { PriceSelection } from '@tarazu/domain/prices';
 import type { Feature } from '../feature';
 
-export const commodity: Feature = { screens: {} };
+declare module '../../state/router' {
+  interface ScreenParams {
+    CommodityDetail: PriceSelection;
+    Seasonal: PriceSelection;
+    PriceDiscovery: { commodityId: string };
+    /** `pairs` is written by `writePairs`. */
+    Compare: { pairs?: string } | undefined;
+  }
+}
+
+export const commodity: Feature = {
+  screens: {
+    CommodityDetail: {
+      path: 'commodities/:commodityId',
+      title: 'commodity.title',
+      load: async () => (await import('./detail/CommodityDetailScreen')).CommodityDetailScreen,
+    },
+    Seasonal: {
+      path: 'commodities/:commodityId/seasons',
+      title: 'commodity.seasonal.title',
+      load: async () => (await import('./seasonal/SeasonalScreen')).SeasonalScreen,
+    },
+    PriceDiscovery: {
+      path: 'commodities/:commodityId/discovery',
+      title: 'commodity.discovery.title',
+      load: async () => (await import('./discovery/PriceDiscoveryScreen')).PriceDiscoveryScreen,
+    },
+    Compare: {
+      path: 'compare',
+      title: 'commodity.compare.title',
+      load: async () => (await import('./compare/CompareScreen')).CompareScreen,
+    },
+  },
+};

@@ -1,0 +1,133 @@
+import type { ChartContent } from '@tarazu/chart';
+import type { PriceSelection } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+import type { TextKey } from '../../../i18n';
+import type { ScreenProps } from '../../feature';
+import type { ComparedPair, Scale } from './PairRow';
+
+import { useMemo, useState } from 'react';
+import { useStore } from '@nanostores/react';
+import { StyleSheet, View } from 'react-native';
+
+import { compareLines, daysOfRange, INDEX_BASE, MAX_COMPARED, toIndex } from '@tarazu/domain/compare';
+import { fromDayNumber } from '@tarazu/domain/format';
+import { useFormat, useT } from '../../../i18n';
+import { EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '../../../ui';
+import { AwaitingPrices } from '../chart/AwaitingPrices';
+import { ChartPanel } from '../chart/ChartPanel';
+import { $range, RangeBar } from '../chart/RangeBar';
+import { lineColor, Readout } from '../chart/Readout';
+import { useChartPrices } from '../chart/useChartPrices';
+import { refreshPrices } from '../queries';
+import { PairPicker } from './PairPicker';
+import { PairRow, SCALES } from './PairRow';
+import { keyOfPair, readPairs, writePairs } from './pairs';
+
+function contentOf(compared: readonly ComparedPair[], scale: Scale, baseColor: string): ChartContent {
+  const isIndexed = scale === 'index';
+  return {
+    valueAxis: scale,
+    lines: compared.flatMap(({ line: { days, values }, base, color }) =>
+      base ? { days, color, values: isIndexed ? values.map((price) => toIndex(price, base)) : values } : [],
+    ),
+    references: isIndexed ? [{ from: -Infinity, to: Infinity, value: INDEX_BASE, color: baseColor }] : [],
+  };
+}
+
+export function CompareScreen({ params, setParams }: ScreenProps<'Compare'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const theme = useTheme();
+  const range = useStore($range);
+  const [scale, setScale] = useState<Scale>('index');
+  const pairs = useMemo(() => readPairs(params.pairs), [params.pairs]);
+  const { charts, unreachable, earlier, onRest } = useChartPrices(pairs, range === 'all');
+
+  const { days, commonDay, compared } = useMemo(() => {
+    const lines = pairs.map((pair, index) => ({
+      pair,
+      days: charts[index]?.days ?? [],
+      values: charts[index]?.modal ?? [],
+    }));
+    const inRange = daysOfRange(range, lines);
+    const comparison = inRange && compareLines(lines, inRange);
+    return {
+      days: inRange,
+      commonDay: comparison?.commonDay ?? null,
+      compared: lines.map(({ pair, ...line }, index): ComparedPair => {
+        const awaited: TextKey = unreachable[index] ? 'states.errorTitle' : 'states.loading';
+        const absence = charts[index] ? 'commodity.compare.noPrices' : awaited;
+        return { pair, line, absence, color: lineColor(theme, index), base: comparison?.bases[index] ?? null };
+      }),
+    };
+  }, [pairs, charts, unreachable, range, theme]);
+  const content = useMemo(() => contentOf(compared, scale, theme.colors.text), [compared, scale, theme]);
+
+  const dayName = (day: number): string => format.day(fromDayNumber(day));
+  const show = (next: PriceSelection[]): void => setParams({ pairs: writePairs(next) });
+
+  function add(pair: PriceSelection): void {
+    if (pairs.map(keyOfPair).includes(keyOfPair(pair))) toast.info(t('commodity.compare.already'));
+    else show([...pairs, pair]);
+  }
+
+  const renderPairs = (day: number | null): ReactElement[] =>
+    compared.map((each) => (
+      <PairRow
+        key={keyOfPair(each.pair)}
+        {...each}
+        day={day ?? days?.to}
+        scale={scale}
+        onRemove={() => show(pairs.filter((pair) => pair !== each.pair))}
+      />
+    ));
+
+  const footer = pairs.length < MAX_COMPARED && <PairPicker onPick={add} />;
+  if (pairs.length === 0) {
+    return (
+      <Screen footer={footer}>
+        <EmptyState
+          icon="git-compare-arrows"
+          title={t('commodity.compare.emptyTitle')}
+          message={t('commodity.compare.emptyMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const isIndexed = scale === 'index';
+  const note =
+    isIndexed && commonDay !== null ? t('commodity.compare.commonStart', { day: dayName(commonDay) }) : undefined;
+  const scales = SCALES.map((value) => ({ value, label: t(`commodity.compare.${value}`) }));
+
+  return (
+    <Screen footer={footer} onRefresh={refreshPrices}>
+      <View style={styles.controls}>
+        <Segmented inset label={t('commodity.compare.scale')} options={scales} value={scale} onChange={setScale} />
+        <RangeBar />
+      </View>
+      {days ? (
+        <>
+          {isIndexed && commonDay === null && <Notice inset message={t('commodity.compare.ownStarts')} />}
+          <ChartPanel
+            content={content}
+            range={days}
+            earlier={earlier}
+            onRest={onRest}
+            describe={({ from, to }) => t('commodity.compare.summary', { from: dayName(from), to: dayName(to) })}
+            renderAbove={(day) => <Readout day={dayName(day ?? days.to)} note={note} />}
+            renderBelow={renderPairs}
+          />
+        </>
+      ) : (
+        <>
+          {charts.includes(undefined) && <AwaitingPrices unreachable={unreachable} />}
+          {renderPairs(null)}
+        </>
+      )}
+      {!footer && <Notice inset message={t('commodity.compare.full', { count: MAX_COMPARED })} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { paddingTop: space.sm } });

@@ -1,0 +1,119 @@
+import type { PriceSummary } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { View } from 'react-native';
+
+import { localName } from '@tarazu/domain/catalogue';
+import { useLanguage, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '../../../ui';
+import { usePlaceName } from '../../catalogue';
+import { writePairs } from '../compare/pairs';
+import { refreshPrices, usePriceSummary } from '../queries';
+import { SeeTradesButton } from '../SeeTradesButton';
+import { NoPrices } from '../selection/NoPrices';
+import { SelectionBar } from '../selection/SelectionBar';
+import { Headline } from './Headline';
+import { HistorySection } from './HistorySection';
+import { PerformanceSection } from './PerformanceSection';
+import { PriceChartSection } from './PriceChartSection';
+
+type DetailProps = ScreenProps<'CommodityDetail'>;
+
+function DetailBody({ params, setParams, summary }: DetailProps & { summary: PriceSummary }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { commodityId } = params;
+  const { spot } = summary;
+  const history = spot && <HistorySection selection={params} subject={summary} />;
+
+  return (
+    <View style={isWide && styles.columns}>
+      <View style={isWide && styles.main}>
+        {spot ? (
+          <>
+            <Headline summary={summary} spot={spot} />
+            <PriceChartSection selection={params} summary={summary} />
+          </>
+        ) : (
+          <NoPrices selection={params} onChange={setParams} />
+        )}
+        {isWide && history}
+      </View>
+      <View style={isWide && styles.aside}>
+        {spot && <PerformanceSection summary={summary} spot={spot} />}
+        <ListRow
+          icon="scale"
+          title={t('commodity.discovery.title')}
+          subtitle={t('commodity.discovery.hint')}
+          onPress={() => router.open('PriceDiscovery', { commodityId })}
+        />
+        {spot && (
+          <ListRow
+            icon="calendar"
+            title={t('commodity.seasonal.title')}
+            subtitle={t('commodity.seasonal.hint')}
+            onPress={() => router.open('Seasonal', params)}
+          />
+        )}
+        {!isWide && history}
+      </View>
+    </View>
+  );
+}
+
+export function CommodityDetailScreen({ params, setParams }: DetailProps): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const language = useLanguage();
+  const placeName = usePlaceName();
+  const isWide = useIsWide();
+  const query = usePriceSummary(params);
+  const summary = query.data;
+  const place = summary?.mandi ? [placeName(summary.mandi.state, summary.mandi.district)] : [];
+
+  const buttons = (
+    <Row style={isWide && styles.titleButtons}>
+      <Button
+        grow
+        variant="secondary"
+        icon="git-compare-arrows"
+        label={t('commodity.compare.title')}
+        onPress={() => router.open('Compare', { pairs: writePairs([params]) })}
+      />
+      <SeeTradesButton commodityId={params.commodityId} />
+    </Row>
+  );
+
+  return (
+    <Screen
+      width="wide"
+      title={summary && localName(summary.commodity, language)}
+      subtitle={summary && [`₹ ${t(`perUnit.${summary.unit}`)}`, ...place].join(' · ')}
+      header={<SelectionBar selection={params} summary={summary} onChange={setParams} />}
+      actions={isWide && buttons}
+      footer={!isWide && buttons}
+      onRefresh={refreshPrices}
+    >
+      <QueryView query={query}>
+        {(data) => (
+          <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.outdated}>
+            {(query.isPaused || query.isError) && <AsOf time={query.dataUpdatedAt} />}
+            <DetailBody params={params} setParams={setParams} summary={data} />
+            <AsOf time={query.dataUpdatedAt} onRefresh={refreshPrices} refreshing={query.isFetching} />
+          </View>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  columns: { flexDirection: 'row' },
+  main: { flex: 1 },
+  aside: { width: '34%', borderLeftWidth: 1, borderColor: colors.hairline },
+  titleButtons: { width: 340, marginTop: space.sm, marginRight: space.md },
+  outdated: { opacity: 0.5 },
+}));

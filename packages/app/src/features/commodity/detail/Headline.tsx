@@ -1,0 +1,50 @@
+import type { PriceSummary } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+
+import { StyleSheet } from 'react-native';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { useFormat, useT } from '../../../i18n';
+import { Change, Row, space, Stack, Stat, Text } from '../../../ui';
+
+/** A summary that has a price. */
+export interface Priced {
+  summary: PriceSummary;
+  spot: NonNullable<PriceSummary['spot']>;
+}
+
+/** Across mandis the spot moves with who happened to report, so there the 7-day level has equal place. */
+export function Headline({ summary: { mandi, level }, spot }: Priced): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const mandis = (count: number): string => t('commodity.mandiCount', { count });
+
+  return (
+    <Row wrap align="flex-end" justify="space-between" style={styles.headline}>
+      <Stat
+        size="large"
+        label={t('commodity.spot')}
+        value={formatRupees(spot.price)}
+        hint={`${format.recentDay(spot.date)} · ${mandis(spot.mandiCount)}`}
+      />
+      {mandi ? (
+        <Stack role="group" aria-label={t('commodity.change')} gap="xs" align="flex-end">
+          <Change variant="heading" rupees={spot.change} />
+          <Text variant="micro">{t('commodity.sinceLast')}</Text>
+        </Stack>
+      ) : (
+        level && (
+          <Stat
+            size="large"
+            align="right"
+            label={t('commodity.level')}
+            value={formatRupees(level.price)}
+            hint={mandis(level.mandiCount)}
+          />
+        )
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { paddingHorizontal: space.lg, paddingVertical: space.sm } });

@@ -1,0 +1,113 @@
+import type { HistoryRow, PriceSelection } from '@tarazu/domain/prices';
+import type { ReactElement, ReactNode } from 'react';
+import type { Column } from '../../../ui';
+
+import { memo } from 'react';
+import { compact } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+
+import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
+import { useFormat, useT } from '../../../i18n';
+import { Change, space, Stack, Table, Text, useIsWide } from '../../../ui';
+
+/** A price point, or one grade's quote under it. */
+type Line = HistoryRow & { grade?: string };
+
+function withGrades(row: HistoryRow): Line[] {
+  return row.grades.length > 1 ? [row, ...row.grades.map((quote) => ({ ...row, ...quote }))] : [row];
+}
+
+function Price({
+  line,
+  rupees,
+  bold,
+  children,
+}: {
+  line: Line;
+  rupees: number | null;
+  bold?: boolean;
+  children?: ReactNode;
+}): ReactElement {
+  const isPoint = line.grade === undefined;
+  return (
+    <Stack gap="none" align="flex-end">
+      <Text variant="caption" tone={isPoint ? 'strong' : 'muted'} bold={isPoint && bold}>
+        {rupees === null ? NO_VALUE : formatRupees(rupees)}
+      </Text>
+      {isPoint && children}
+    </Stack>
+  );
+}
+
+export const HistoryTable = memo(function HistoryTable({
+  rows,
+  selection,
+}: {
+  rows: HistoryRow[];
+  selection: PriceSelection;
+}) {
+  const t = useT();
+  const format = useFormat();
+  const isWide = useIsWide();
+  const isAllIndia = !selection.mandiId;
+
+  const arrivals = ({ arrivalsTonnes }: Line): string | null =>
+    arrivalsTonnes === null ? null : format.quantity(arrivalsTonnes, 'tonne');
+
+  function renderName(line: Line): ReactElement {
+    if (line.grade !== undefined)
+      return (
+        <Text variant="micro" style={styles.grade}>
+          {line.grade || t('commodity.history.noGrade')}
+        </Text>
+      );
+    const notes = compact([
+      isAllIndia && t('commodity.mandiCount', { count: line.mandiCount }),
+      selection.variety === undefined && line.variety,
+      line.grades.length === 1 && line.grades[0]?.grade,
+      !isAllIndia && !isWide && arrivals(line),
+    ]);
+    return (
+      <Stack grow gap="none">
+        <Text variant="caption" tone="strong">
+          {format.recentDay(line.date)}
+        </Text>
+        {notes.length > 0 && <Text variant="micro">{notes.join(' · ')}</Text>}
+      </Stack>
+    );
+  }
+
+  const figures = compact<Omit<Column<Line>, 'align'> | false>([
+    { title: t('commodity.min'), render: (line) => <Price line={line} rupees={line.minPrice} /> },
+    { title: t('commodity.max'), render: (line) => <Price line={line} rupees={line.maxPrice} /> },
+    {
+      title: t(isAllIndia ? 'commodity.spot' : 'commodity.modal'),
+      render: (line) => (
+        <Price line={line} rupees={line.modalPrice} bold>
+          {!isAllIndia && <Change variant="micro" rupees={line.change} />}
+        </Price>
+      ),
+    },
+    isWide &&
+      isAllIndia && { title: t('commodity.level'), render: (line) => <Price line={line} rupees={line.level} /> },
+    isWide && {
+      title: t('commodity.arrivals'),
+      render: (line) => <Text variant="caption">{arrivals(line) ?? NO_VALUE}</Text>,
+    },
+  ]);
+
+  return (
+    <Table<Line>
+      alwaysTable
+      label={t('commodity.history.title')}
+      columns={[
+        { title: t('common.date'), render: renderName, flex: 1.4 },
+        ...figures.map((column) => ({ ...column, align: 'right' as const })),
+      ]}
+      items={rows.flatMap(withGrades)}
+      keyOf={({ date, variety, grade }) => JSON.stringify([date, variety, grade])}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ grade: { paddingLeft: space.md } });

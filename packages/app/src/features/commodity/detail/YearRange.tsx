@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { View } from 'react-native';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { useT } from '../../../i18n';
+import { makeStyles, Row, space, Text } from '../../../ui';
+
+const MARKER = 12;
+
+/** Where the price stands between the year's lowest and highest. */
+export function YearRange({ low, high, price }: { low: number; high: number; price: number }): ReactElement {
+  const styles = useStyles();
+  const label = useT()('commodity.performance.yearRange');
+  const percent = high > low ? ((price - low) / (high - low)) * 100 : 50;
+
+  return (
+    <View role="group" aria-label={label} style={styles.range}>
+      <Text variant="caption">{label}</Text>
+      <Row gap="md">
+        <Text variant="label">{formatRupees(low)}</Text>
+        <View style={styles.track}>
+          <View style={[styles.marker, { left: `${percent}%` }]} />
+        </View>
+        <Text variant="label">{formatRupees(high)}</Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  range: { paddingHorizontal: space.lg, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.hairline },
+  track: { flex: 1, height: 4, justifyContent: 'center', borderRadius: 2, backgroundColor: colors.raised },
+  marker: {
+    position: 'absolute',
+    width: MARKER,
+    height: MARKER,
+    marginLeft: -MARKER / 2,
+    borderRadius: MARKER / 2,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { useMemo } from 'react';
+
+import { localName } from '@tarazu/domain/catalogue';
+import { splitIntoSeasons } from '@tarazu/domain/compare';
+import { useLanguage, useT } from '../../../i18n';
+import { QueryView, Screen } from '../../../ui';
+import { AwaitingPrices } from '../chart/AwaitingPrices';
+import { useChartPrices } from '../chart/useChartPrices';
+import { refreshPrices, usePriceSummary } from '../queries';
+import { NoPrices } from '../selection/NoPrices';
+import { SelectionBar } from '../selection/SelectionBar';
+import { Seasons } from './Seasons';
+
+export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const query = usePriceSummary(params);
+  const summary = query.data;
+  const {
+    charts: [chart],
+    unreachable,
+    earlier,
+  } = useChartPrices([params], true);
+
+  // Across mandis the level shows a season's shape, where the spot would show which mandis reported.
+  const measure = params.mandiId ? 'modal' : 'level';
+  const seasons = useMemo(
+    () => chart && splitIntoSeasons({ days: chart.days, values: chart[measure] }),
+    [chart, measure],
+  );
+
+  return (
+    <Screen
+      subtitle={
+        summary &&
+        [localName(summary.commodity, language), t(`commodity.${measure}`), t(`perUnit.${summary.unit}`)].join(' · ')
+      }
+      header={<SelectionBar selection={params} summary={summary} onChange={setParams} />}
+      onRefresh={refreshPrices}
+    >
+      <QueryView query={query}>
+        {() => {
+          if (!seasons) return <AwaitingPrices unreachable={unreachable} />;
+          if (seasons.length === 0) return <NoPrices selection={params} onChange={setParams} />;
+          return <Seasons key={`${params.mandiId} ${params.variety}`} seasons={seasons} earlier={earlier} />;
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

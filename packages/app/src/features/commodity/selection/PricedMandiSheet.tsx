@@ -1,0 +1,50 @@
+import type { PricedMandi } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+import type { Option } from '../../../ui';
+
+import { localName } from '@tarazu/domain/catalogue';
+import { formatRupees } from '@tarazu/domain/format';
+import { useFormat, useLanguage, useT } from '../../../i18n';
+import { useUser } from '../../../state';
+import { PickerSheet } from '../../../ui';
+import { usePlaceName } from '../../catalogue';
+import { searchPricedMandis } from '../queries';
+
+interface PricedMandiSheetProps {
+  commodityId: string;
+  mandiId?: string;
+  /** Without a mandi, all India was picked. */
+  onPick: (mandi?: PricedMandi) => void;
+  onClose: () => void;
+}
+
+/** Offers only the mandis that have priced this commodity, each with its latest price. */
+export function PricedMandiSheet({ commodityId, mandiId, onPick, onClose }: PricedMandiSheetProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const language = useLanguage();
+  const placeName = usePlaceName();
+  const { state } = useUser();
+
+  const toOption = (mandi: PricedMandi): Option & { mandi: PricedMandi } => ({
+    mandi,
+    value: mandi.id,
+    label: localName(mandi, language),
+    hint: [formatRupees(mandi.price), format.recentDay(mandi.date), placeName(mandi.state, mandi.district)].join(' · '),
+  });
+
+  return (
+    <PickerSheet
+      title={t('commodity.mandi')}
+      value={mandiId}
+      options={{
+        queryKey: ['prices', 'mandiOptions', commodityId, state, language],
+        load: async (text: string, signal: AbortSignal) =>
+          (await searchPricedMandis(commodityId, text, state, signal)).map(toOption),
+      }}
+      none={{ label: t('commodity.allIndia'), onPick }}
+      onPick={({ mandi }) => onPick(mandi)}
+      onClose={onClose}
+    />
+  );
+}
