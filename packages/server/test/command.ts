@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 import { freePort } from './ports';
 
-const FROM_SOURCE = ['--import', 'tsx', fileURLToPath(new URL('cli.ts', import.meta.url))];
+export const FROM_SOURCE = ['--import', 'tsx', fileURLToPath(new URL('cli.ts', import.meta.url))];
 
 export interface Outcome {
   code: number | null;

@@ -9,6 +9,7 @@ export const SOURCE_LAYOUT: Layout = {
   migrations: fromHere('../migrations'),
   webApp: fromHere('../../app/dist'),
   databaseWorker: fromHere('databaseWorker.js'),
+  outlookWorker: fromHere('outlookWorker.js'),
 };
 
 /** Real price files, which are not ours to commit. Tests that read them are skipped where they are absent. */

@@ -3,4 +3,5 @@ export interface Layout {
   migrations: string;
   webApp: string;
   databaseWorker: string;
+  outlookWorker: string;
 }

@@ -10,6 +10,8 @@ export interface Engine {
   tidy(): Promise<void>;
   /** Runs start-up work while no other process runs its own. */
   alone<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** Reads the whole database as it was at one moment, in a transaction, while writes go on. */
+  readSnapshot<Result>(read: (client: pg.PoolClient) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -20,4 +22,17 @@ export function createPool(config: pg.PoolConfig, log: Log): pg.Pool {
   return new pg.Pool({ connectionTimeoutMillis: CONNECTION_WAIT_MS, ...config })
     .on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')))
     .on('error', () => {}); // The pool repeats its idle clients' errors, which are logged above.
+}
+
+export async function inReadTransaction<Result>(
+  pool: pg.Pool,
+  read: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('begin isolation level repeatable read read only');
+    return await read(client);
+  } finally {
+    client.release(true);
+  }
 }

@@ -2,7 +2,7 @@ import type { Log } from '../log';
 import type { Engine } from './engine';
 
 import { OperatorError } from '../operatorError';
-import { createPool } from './engine';
+import { createPool, inReadTransaction } from './engine';
 
 export async function openPostgresEngine(url: string, poolSize: number, log: Log): Promise<Engine> {
   const pool = createPool({ connectionString: url, max: poolSize, keepAlive: true, idleTimeoutMillis: 300_000 }, log);
@@ -25,6 +25,7 @@ export async function openPostgresEngine(url: string, poolSize: number, log: Log
         client.release(true); // Closing the connection frees the lock.
       }
     },
+    readSnapshot: (read) => inReadTransaction(pool, read),
     close: () => pool.end(),
   };
 }

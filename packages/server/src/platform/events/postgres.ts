@@ -59,3 +59,11 @@ export function createPostgresBus(url: string, log: Log): EventBus {
     },
   };
 }
+
+/** Only a running server listens. */
+export async function isAnyoneListening(client: pg.PoolClient): Promise<boolean> {
+  const { rows } = await client.query(
+    `select from pg_stat_activity where datname = current_database() and query = 'listen ${CHANNEL}'`,
+  );
+  return rows.length > 0;
+}

@@ -41,12 +41,12 @@ export async function openJobQueue(pool: pg.Pool, jobs: Job[], log: Log): Promis
   for (const { name } of jobs) await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
   const workerIds = new Map<string, string>();
 
-  async function runLogged(job: Job, platform: Platform, data: object): Promise<void> {
+  async function runLogged(job: Job, platform: Platform, { id, data }: PgBoss.Job): Promise<void> {
     try {
       await job.run(platform, data);
-      log.info({ job: job.name }, 'job done');
+      log.info({ job: job.name, id }, 'job done');
     } catch (err) {
-      log.error({ err, job: job.name }, 'job failed');
+      log.error({ err, job: job.name, id }, 'job failed');
       // eslint-disable-next-line preserve-caught-error -- pg-boss stores the error, whose cause may quote people's data.
       throw new Error('See the server log');
     }
@@ -62,7 +62,7 @@ export async function openJobQueue(pool: pg.Pool, jobs: Job[], log: Log): Promis
     },
     async startWorkers(platform) {
       for (const job of jobs) {
-        const id = await boss.work<object>(job.name, ([queued]) => runLogged(job, platform, queued?.data ?? {}));
+        const id = await boss.work<object>(job.name, async ([queued]) => queued && runLogged(job, platform, queued));
         workerIds.set(job.name, id);
       }
     },

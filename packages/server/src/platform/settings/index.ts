@@ -36,6 +36,7 @@ const settingsSchema = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: address('postgres', 'postgresql').optional(),
   DATABASE_POOL_SIZE: count.min(4).default(10),
+  BACKUP_DIR: z.string().optional(),
   BACKUPS_KEPT: count.default(7),
 
   SMTP_URL: address('smtp', 'smtps').optional(),

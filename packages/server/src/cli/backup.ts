@@ -1,0 +1,28 @@
+import type { Layout } from '../platform/layout';
+
+import { statSync } from 'node:fs';
+
+import { Command } from 'commander';
+
+import { formatNumber } from '@tarazu/domain/format';
+import { OperatorError } from '../platform/operatorError';
+import { writeBackup } from '../workflows/backup';
+import { withInstall } from './install';
+import { withProgress } from './progress';
+
+export function backupCommand(layout: Layout): Command {
+  return new Command('backup')
+    .description('write all data and documents to one archive')
+    .argument('<file>')
+    .option('--overwrite', 'replace the file if it exists')
+    .action(async (file: string, { overwrite }: { overwrite?: boolean }) => {
+      // Typing `backup` for `restore` on a new machine must not destroy the only copy.
+      if (!overwrite && statSync(file, { throwIfNoEntry: false })?.size) {
+        throw new OperatorError(`${file} already exists. Choose another name, or add --overwrite.`);
+      }
+      const { rows, documents } = await withInstall(layout, (platform) =>
+        withProgress('backup', (onProgress) => writeBackup(platform, file, onProgress)),
+      );
+      process.stdout.write(`Saved ${formatNumber(rows)} rows and ${formatNumber(documents)} documents to ${file}\n`);
+    });
+}

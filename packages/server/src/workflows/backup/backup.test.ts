@@ -1,0 +1,117 @@
+import { cp, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+
+import { addDays } from '@tarazu/domain/days';
+import { openInstall, readSettings } from '../..';
+import { ApiClient } from '../../../test/client';
+import { startTestServer, temporaryFolder } from '../../../test/harness';
+import { SOURCE_LAYOUT } from '../../../test/layout';
+import { createDatabase } from '../../../test/postgres';
+import { addMandi, loadPrices, priceRow } from '../../../test/prices';
+import { agreeDeal, postTrade, samplePdf, uploadDocument } from '../../../test/trades';
+import { useServer } from '../../../test/useServer';
+import { nightlyBackupJob, restoreBackup, writeBackup } from '.';
+
+const source = useServer({ database: 'embedded' });
+let folder, archive, owner, document, price, original;
+
+async function everyRow({ engine: { pool } }) {
+  const contents = {};
+  for (const { tablename } of (await pool.query(`select tablename from pg_tables where schemaname = 'public'`)).rows) {
+    const [, { rows }] = await pool.query(`set timezone = 'UTC'; select to_jsonb(t)::text as row from ${tablename} t`);
+    contents[tablename] = rows.map(({ row }) => row).sort();
+  }
+  return contents;
+}
+
+async function emptyInstall({ layout = SOURCE_LAYOUT, embedded = false } = {}) {
+  const environment = {
+    DATABASE_URL: embedded ? '' : await createDatabase(),
+    DATA_DIR: path.join(folder, crypto.randomUUID()),
+  };
+  const platform = await openInstall({ settings: readSettings(environment), layout });
+  onTestFinished(() => platform.close());
+  return { platform, environment };
+}
+
+beforeAll(async () => {
+  folder = await temporaryFolder();
+  archive = path.join(folder, 'backup.tar.gz');
+  owner = await source.addUser({ name: 'दाल "मिल", (प्रा.) \\ लि.' });
+  const trade = await postTrade(owner, { quantity: 10.001, specsNote: 'two\nlines' });
+  document = (await uploadDocument(owner, trade)).body;
+  await agreeDeal(owner, await source.addUser(), trade);
+  price = priceRow(trade.commodityId, await addMandi(source), source.today(), 5600.5);
+  await loadPrices(source, [price, { ...price, grade: 'FAQ' }]);
+  await writeBackup(source.platform, archive);
+  original = await everyRow(source.platform);
+});
+afterAll(() => rm(folder, { recursive: true }));
+
+test('an embedded install moves to PostgreSQL and back with every row and file equal', async () => {
+  const { platform, environment } = await emptyInstall();
+  await restoreBackup(platform, archive);
+  expect(original.trades).toHaveLength(1);
+  expect(await everyRow(platform)).toEqual(original);
+
+  const back = await emptyInstall({ embedded: true });
+  await writeBackup(platform, `${archive}.second`);
+  await restoreBackup(back.platform, `${archive}.second`);
+  expect(await everyRow(back.platform)).toEqual(original);
+
+  const moved = await startTestServer({ environment });
+  onTestFinished(() => moved.close());
+  expect(await new ApiClient(moved.url, owner.token).get(`/documents/${document.fileKey}`)).toEqual(samplePdf());
+  expect(await loadPrices(moved, [{ ...price, variety: 'Yellow' }])).toBe(2);
+  await expect(restoreBackup(platform, archive, { overwrite: true })).rejects.toThrow('Stop it before restoring');
+});
+
+test('data is replaced only when asked, and never by a damaged archive', async () => {
+  const { platform } = await emptyInstall();
+  await addMandi({ platform });
+  const before = await everyRow(platform);
+  await writeFile(`${archive}.cut`, (await readFile(archive)).subarray(0, -5));
+
+  await expect(restoreBackup(platform, archive)).rejects.toThrow('--overwrite');
+  await expect(restoreBackup(platform, `${archive}.cut`, { overwrite: true })).rejects.toThrow('cannot be read');
+  await expect(restoreBackup(platform, `${archive}.absent`, { overwrite: true })).rejects.toThrow('ENOENT');
+  await expect(writeBackup(platform, path.join(folder, 'absent', 'backup'))).rejects.toThrow('ENOENT');
+  expect(await everyRow(platform)).toEqual(before);
+
+  await restoreBackup(platform, archive, { overwrite: true });
+  expect(await everyRow(platform)).toEqual(original);
+});
+
+test('a later version migrates what it restores, and an earlier one refuses its backups', async () => {
+  const migrations = path.join(folder, 'migrations');
+  await cp(SOURCE_LAYOUT.migrations, migrations, { recursive: true });
+  const journal = JSON.parse(await readFile(`${migrations}/meta/_journal.json`, 'utf8'));
+  journal.entries.push({ tag: 'later', when: journal.entries.at(-1).when + 1 });
+  await writeFile(`${migrations}/meta/_journal.json`, JSON.stringify(journal));
+  await writeFile(
+    `${migrations}/later.sql`,
+    'alter table trades add lots numeric; update trades set lots = quantity * 2',
+  );
+
+  const { platform: later } = await emptyInstall({ layout: { ...SOURCE_LAYOUT, migrations } });
+  await restoreBackup(later, archive);
+  expect((await later.engine.pool.query('select lots from trades')).rows).toEqual([{ lots: '20.002' }]);
+  await writeBackup(later, `${archive}.later`);
+  await expect(restoreBackup(source.platform, `${archive}.later`)).rejects.toThrow('newer version');
+});
+
+test('nightly backups keep the last seven, and none for 30 days', async () => {
+  const { platform, environment } = await emptyInstall();
+  const backups = path.join(environment.DATA_DIR, 'backups');
+  const named = (age) => `nightly-${addDays(source.today(), -age)}.tar.gz`;
+  async function keptOf(ages) {
+    await mkdir(backups, { recursive: true });
+    for (const name of [...ages.map(named), 'mine.tar.gz']) await writeFile(path.join(backups, name), '');
+    await nightlyBackupJob.run(platform, {});
+    return (await readdir(backups)).sort();
+  }
+  expect(await keptOf([30, 29])).toEqual(['mine.tar.gz', named(29), named(0)]);
+  expect(await keptOf([1, 2, 3, 4, 5, 6, 7])).toEqual(['mine.tar.gz', ...[6, 5, 4, 3, 2, 1, 0].map(named)]);
+});

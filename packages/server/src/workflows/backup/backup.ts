@@ -1,0 +1,104 @@
+import type pg from 'pg';
+import type { Pack } from 'tar-stream';
+import type { Platform } from '../../platform';
+import type { Table } from './contents';
+import type { Manifest, OnProgress } from './format';
+
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { constants, createGzip } from 'node:zlib';
+
+import tar from 'tar-stream';
+
+import { onlyRow } from '../../platform/db';
+import { listFileKeys, listTables } from './contents';
+import { DOCUMENTS, MANIFEST, TABLES } from './format';
+
+const ROWS_PER_ENTRY = 5000;
+
+async function countRows(client: pg.PoolClient, identifiers: string[]): Promise<number> {
+  const total = identifiers.map((table) => `(select count(*) from ${table})`).join(' + ');
+  return Number(onlyRow((await client.query<{ total: string }>(`select ${total} as total`)).rows).total);
+}
+
+async function* readRows(client: pg.PoolClient, { identifier }: Table): AsyncGenerator<string[]> {
+  await client.query(`declare backup no scroll cursor for select whole_row::text as line from ${identifier} whole_row`);
+  for (;;) {
+    const { rows } = await client.query<{ line: string }>(`fetch ${ROWS_PER_ENTRY} from backup`);
+    if (rows.length === 0) break;
+    yield rows.map(({ line }) => line);
+  }
+  await client.query('close backup');
+}
+
+async function fillArchive(
+  platform: Platform,
+  client: pg.PoolClient,
+  archive: Pack,
+  onProgress: OnProgress,
+): Promise<Manifest> {
+  const add = (name: string, content: string | Buffer): Promise<void> =>
+    new Promise((resolve, reject) => {
+      archive.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve())).on('error', reject);
+    });
+
+  const tables = await listTables(client);
+  const fileKeys = await listFileKeys(client);
+  const manifest: Manifest = {
+    format: 1,
+    createdAt: platform.now().toISOString(),
+    migrations: await countRows(client, ['drizzle.__drizzle_migrations']),
+    rows: await countRows(
+      client,
+      tables.map(({ identifier }) => identifier),
+    ),
+    documents: fileKeys.length,
+  };
+  await add(MANIFEST, JSON.stringify(manifest));
+
+  let done = 0;
+  const advance = (count: number): void => onProgress((done += count) / (manifest.rows + manifest.documents));
+  for (const table of tables) {
+    for await (const lines of readRows(client, table)) {
+      await add(`${TABLES}/${table.name}/${done}.json`, JSON.stringify(lines));
+      advance(lines.length);
+    }
+  }
+  for (const key of fileKeys) {
+    const file = await platform.files.get(key);
+    if (file) await add(`${DOCUMENTS}/${key}`, await buffer(file));
+    else platform.log.warn({ key }, 'a document is no longer in the file store, so the backup lacks it');
+    advance(1);
+  }
+  archive.finalize();
+  return manifest;
+}
+
+/** The file gets its name only once it is whole and on disk. */
+export async function writeBackup(
+  platform: Platform,
+  file: string,
+  onProgress: OnProgress = () => {},
+): Promise<Manifest> {
+  const draft = `${file}.partial`;
+  const archive = tar.pack();
+  try {
+    const [manifest] = await platform.engine.readSnapshot((client) =>
+      Promise.all([
+        fillArchive(platform, client, archive, onProgress),
+        pipeline(
+          archive,
+          createGzip({ level: constants.Z_BEST_SPEED }),
+          createWriteStream(draft, { mode: 0o600, flush: true }),
+        ),
+      ]),
+    );
+    await rename(draft, file);
+    return manifest;
+  } finally {
+    archive.destroy();
+    await rm(draft, { force: true });
+  }
+}

@@ -1,0 +1,3 @@
+export { writeBackup } from './backup';
+export { nightlyBackupJob } from './nightly';
+export { restoreBackup } from './restore';

@@ -1,0 +1,87 @@
+import type { MigrationMeta } from 'drizzle-orm/migrator';
+import type { Platform } from '../../platform';
+import type { Transaction } from '../../platform/db';
+import type { Entry } from './archiveReader';
+import type { Manifest, OnProgress } from './format';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { difference } from 'es-toolkit';
+
+import { isAnyoneListening } from '../../platform/events/postgres';
+import { OperatorError } from '../../platform/operatorError';
+import { users } from '../../schema/accounts';
+import { mandis } from '../../schema/catalogue';
+import { openArchive } from './archiveReader';
+import { listFileKeys, listTables } from './contents';
+import { DOCUMENTS } from './format';
+import { continueSequences, insertRows, withoutForeignKeys } from './tables';
+
+export interface RestoreOptions {
+  overwrite?: boolean;
+  onProgress?: OnProgress;
+}
+
+async function refuseIfUnsafe(tx: Transaction, overwrite: boolean): Promise<void> {
+  if (!overwrite && (await tx.$count(users)) + (await tx.$count(mandis)) > 0) {
+    throw new OperatorError('This install already has data. Add --overwrite to replace all of it with the backup.');
+  }
+  if (await isAnyoneListening(tx.client))
+    throw new OperatorError('A server is using this database. Stop it before restoring.');
+}
+
+async function applyMigrations({ client }: Transaction, migrations: MigrationMeta[]): Promise<void> {
+  for (const statement of migrations.flatMap(({ sql }) => sql)) await client.query(statement);
+}
+
+async function loadEntries(
+  platform: Platform,
+  { client }: Transaction,
+  entries: AsyncIterable<Entry>,
+  advance: (count: number) => void,
+): Promise<void> {
+  const tables = await listTables(client);
+  for await (const { name, content } of entries) {
+    const [folder, key = ''] = name.split('/');
+    if (folder === DOCUMENTS) {
+      await platform.files.put(key, content);
+      advance(1);
+      continue;
+    }
+    const table = tables.find((candidate) => candidate.name === key);
+    if (!table) throw new OperatorError(`The backup holds ${name}, which belongs to no table. Nothing was changed.`);
+    const lines = JSON.parse(content.toString()) as string[];
+    await insertRows(client, table, lines);
+    advance(lines.length);
+  }
+}
+
+/** All or nothing. The tables are rebuilt as the backup knew them, filled, and then migrated to this version. */
+export async function restoreBackup(
+  platform: Platform,
+  file: string,
+  { overwrite = false, onProgress }: RestoreOptions = {},
+): Promise<Manifest> {
+  const { manifest, entries } = await openArchive(file);
+  const migrations = readMigrationFiles({ migrationsFolder: platform.layout.migrations });
+  if (manifest.migrations > migrations.length)
+    throw new OperatorError(`${file} was made by a newer version of Tarazu. Upgrade first.`);
+
+  let done = 0;
+  const advance = (count: number): void => onProgress?.((done += count) / (manifest.rows + manifest.documents));
+  const replacedFiles = await platform.transaction(async (tx) => {
+    const { client } = tx;
+    await refuseIfUnsafe(tx, overwrite);
+    const earlierFiles = await listFileKeys(client);
+    for (const { identifier } of await listTables(client)) await client.query(`drop table ${identifier} cascade`);
+
+    await applyMigrations(tx, migrations.slice(0, manifest.migrations));
+    await withoutForeignKeys(client, () => loadEntries(platform, tx, entries, advance));
+    await continueSequences(client);
+    await applyMigrations(tx, migrations.slice(manifest.migrations));
+    return difference(earlierFiles, await listFileKeys(client));
+  });
+
+  for (const key of replacedFiles) await platform.files.remove(key);
+  await platform.engine.tidy();
+  return manifest;
+}

@@ -1,0 +1,47 @@
+import type pg from 'pg';
+import type { Table } from './contents';
+
+async function statementsFrom(client: pg.PoolClient, query: string): Promise<string> {
+  const { rows } = await client.query<[string]>({ text: query, rowMode: 'array' });
+  return rows.join(';');
+}
+
+/** Lets tables load in any order, and checks each reference once at the end, not for every row. */
+export async function withoutForeignKeys(client: pg.PoolClient, load: () => Promise<void>): Promise<void> {
+  const keys = `from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
+  const add = await statementsFrom(
+    client,
+    `select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) ${keys}`,
+  );
+  await client.query(
+    await statementsFrom(
+      client,
+      `select format('alter table %s drop constraint %I', conrelid::regclass, conname) ${keys}`,
+    ),
+  );
+  await load();
+  await client.query(add);
+}
+
+export async function insertRows(
+  client: pg.PoolClient,
+  { identifier, storedColumns }: Table,
+  lines: string[],
+): Promise<void> {
+  await client.query(
+    `insert into ${identifier} (${storedColumns}) overriding system value
+     select ${storedColumns} from unnest($1::public.${identifier}[])`,
+    [lines],
+  );
+}
+
+export async function continueSequences(client: pg.PoolClient): Promise<void> {
+  await client.query(
+    await statementsFrom(
+      client,
+      `select format('select setval(%L, max(%I)) from %I', pg_get_serial_sequence(quote_ident(table_name), column_name), column_name, table_name)
+       from information_schema.columns
+       where table_schema = 'public' and (is_identity = 'YES' or column_default like 'nextval(%')`,
+    ),
+  );
+}
