@@ -2,6 +2,7 @@ import type { TestServer } from '@tarazu/server/test/harness';
 import type { SampleContext, SampleStep } from './context';
 
 import { sampleBooks } from './books';
+import { sampleOutlooks } from './outlooks';
 import { samplePrices } from './prices';
 import { signUpLogins } from './users';
 
@@ -10,6 +11,7 @@ import { signUpLogins } from './users';
 const STEPS: SampleStep[] = [
   samplePrices,
   sampleBooks,
+  sampleOutlooks,
 ];
 
 export async function loadSample(server: TestServer): Promise<SampleContext> {

@@ -299,6 +299,50 @@ CREATE TABLE "organisations" (
 	"dissolved_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "outlook_calls" (
+	"commodity_id" uuid NOT NULL,
+	"series_id" integer NOT NULL,
+	"horizon_days" integer NOT NULL,
+	"base_date" date NOT NULL,
+	"base_price" bigint NOT NULL,
+	"low" bigint NOT NULL,
+	"middle" bigint NOT NULL,
+	"high" bigint NOT NULL,
+	CONSTRAINT "outlook_calls_key" PRIMARY KEY("commodity_id","series_id","horizon_days","base_date")
+);
+--> statement-breakpoint
+CREATE TABLE "outlook_records" (
+	"commodity_id" uuid NOT NULL,
+	"of_level" boolean NOT NULL,
+	"horizon_days" integer NOT NULL,
+	"forecasts" integer NOT NULL,
+	"in_range" integer NOT NULL,
+	"miss" bigint NOT NULL,
+	"last_price_miss" bigint NOT NULL,
+	CONSTRAINT "outlook_records_commodity_id_of_level_horizon_days_pk" PRIMARY KEY("commodity_id","of_level","horizon_days")
+);
+--> statement-breakpoint
+CREATE TABLE "outlook_refreshes" (
+	"commodity_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "outlook_refreshes_commodity_id_pk" PRIMARY KEY("commodity_id")
+);
+--> statement-breakpoint
+CREATE TABLE "outlooks" (
+	"commodity_id" uuid NOT NULL,
+	"series_id" integer NOT NULL,
+	"horizon_days" integer NOT NULL,
+	"base_date" date NOT NULL,
+	"base_price" bigint NOT NULL,
+	"low" bigint NOT NULL,
+	"middle" bigint NOT NULL,
+	"high" bigint NOT NULL,
+	"direction" text NOT NULL,
+	"modelled" boolean NOT NULL,
+	"trial" jsonb NOT NULL,
+	CONSTRAINT "outlooks_commodity_id_series_id_horizon_days_pk" PRIMARY KEY("commodity_id","series_id","horizon_days")
+);
+--> statement-breakpoint
 CREATE TABLE "data_versions" (
 	"name" text PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL
@@ -551,6 +595,10 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FORE
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organisations" ADD CONSTRAINT "organisations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlook_calls" ADD CONSTRAINT "outlook_calls_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlook_records" ADD CONSTRAINT "outlook_records_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlook_refreshes" ADD CONSTRAINT "outlook_refreshes_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlooks" ADD CONSTRAINT "outlooks_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_alerts" ADD CONSTRAINT "price_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_alerts" ADD CONSTRAINT "price_alerts_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_alerts" ADD CONSTRAINT "price_alerts_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -7,12 +7,17 @@ import { installStartingCatalogue } from './features/catalogue';
 import { pruneImportsJob, recoverImports, workOffImportsJob } from './features/imports';
 import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
+import { refreshOutlooksJob, scoreOutlooksJob } from './features/outlooks';
 import { expireTradesJob, removeUnusedFilesJob, warnOfExpiryJob } from './features/trades';
+import { nightlyBackupJob } from './workflows/backup';
 
 // prettier-ignore
 export const JOBS: Job[] = [
   pruneSignInsJob,
   pruneAlertsJob,
+  refreshOutlooksJob,
+  scoreOutlooksJob,
+  nightlyBackupJob,
   workOffImportsJob,
   pruneImportsJob,
   expireTradesJob,

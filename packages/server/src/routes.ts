@@ -9,6 +9,7 @@ import { discoveryRoutes } from './features/discovery';
 import { importsRoutes } from './features/imports';
 import { moderationRoutes } from './features/moderation';
 import { organisationsRoutes } from './features/organisations';
+import { outlooksRoutes } from './features/outlooks';
 import { pricesRoutes } from './features/prices';
 import { ratingsRoutes } from './features/ratings';
 import { tradesRoutes } from './features/trades';
@@ -28,6 +29,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   catalogueRoutes,
   alertsRoutes,
   pricesRoutes,
+  outlooksRoutes,
   importsRoutes,
   tradesRoutes,
   ratingsRoutes,
@@ -55,3 +57,4 @@ export type LeavingRoutes = typeof leavingRoutes;
 export type DeletionRoutes = typeof deletionRoutes;
 export type DataDownloadRoutes = typeof dataDownloadRoutes;
 export type DiscoveryRoutes = typeof discoveryRoutes;
+export type OutlooksRoutes = typeof outlooksRoutes;

@@ -5,4 +5,9 @@ import { runCli } from './run';
 
 const beside = (name: string): string => path.join(import.meta.dirname, name);
 
-await runCli({ migrations: beside('migrations'), webApp: beside('app'), databaseWorker: beside('database-worker.js') });
+await runCli({
+  migrations: beside('migrations'),
+  webApp: beside('app'),
+  databaseWorker: beside('database-worker.js'),
+  outlookWorker: beside('outlook-worker.js'),
+});

@@ -6,7 +6,10 @@ import { Refusal } from '@tarazu/domain/messages';
 import { createLog } from '../platform/log';
 import { OperatorError } from '../platform/operatorError';
 import { adminCommand } from './admin';
+import { backtestCommand } from './backtest';
+import { backupCommand } from './backup';
 import { importCommand } from './import';
+import { restoreCommand } from './restore';
 import { serveCommand } from './serve';
 
 // prettier-ignore
@@ -14,6 +17,9 @@ const COMMANDS = [
   serveCommand,
   adminCommand,
   importCommand,
+  backupCommand,
+  restoreCommand,
+  backtestCommand,
 ];
 
 function isForOperator(error: unknown): error is Error {

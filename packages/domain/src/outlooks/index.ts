@@ -1,0 +1,38 @@
+import * as z from 'zod';
+
+export const OUTLOOK_HORIZONS = [7, 30] as const;
+
+/** A series needs this many reports before the one that an outlook starts from. */
+export const OUTLOOK_MIN_REPORTS = 60;
+
+export const DIRECTIONS = ['up', 'down', 'flat'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
+/** Misses are in rupees. `lastPriceMiss` is what "the price stays the same" missed by on the same days. */
+export const outlookRecordSchema = z.object({
+  forecasts: z.number(),
+  inRange: z.number(),
+  averageMiss: z.number(),
+  lastPriceMiss: z.number(),
+});
+export type OutlookRecord = z.infer<typeof outlookRecordSchema>;
+
+export const outlookSchema = z.object({
+  horizonDays: z.number(),
+  /** Null for the all-India level, and for a series that has no variety. */
+  variety: z.string().nullable(),
+  baseDate: z.iso.date(),
+  basePrice: z.number(),
+  targetDate: z.iso.date(),
+  low: z.number(),
+  middle: z.number(),
+  high: z.number(),
+  direction: z.enum(DIRECTIONS),
+  /** False where the model has not beaten the last price on this commodity's past, so the middle is the last price. */
+  modelled: z.boolean(),
+  /** How the method did on past prices that it was not fitted to. */
+  trial: outlookRecordSchema,
+  /** How the outlooks that users really saw have done. Null until the first is scored. */
+  record: outlookRecordSchema.nullable(),
+});
+export type Outlook = z.infer<typeof outlookSchema>;

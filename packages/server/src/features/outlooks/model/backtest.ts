@@ -1,0 +1,31 @@
+import type { History } from './history';
+import type { Judged } from './score';
+
+import { memoize } from 'es-toolkit';
+
+import { OUTLOOK_MIN_REPORTS } from '@tarazu/domain/outlooks';
+import { openCasebook, prepareCommodity } from './cases';
+import { trainForecaster } from './forecaster';
+import { at } from './history';
+
+/** A server refits after every import. Doing so monthly here is quicker, and can only understate how it does. */
+const REFIT_EVERY_DAYS = 30;
+
+/** Forecasts from every reported day since `fromDay`, each with only what was known on that day. */
+export function backtestCommodity(
+  histories: History[],
+  horizon: number,
+  fromDay: number,
+): (Judged & { day: number })[] {
+  const casebook = openCasebook(prepareCommodity(histories), horizon);
+  const trainedOn = memoize((day: number) => trainForecaster(casebook, day));
+
+  return casebook.entries
+    .filter(({ series, report }) => report >= OUTLOOK_MIN_REPORTS && at(series.days, report) >= fromDay)
+    .map(casebook.open)
+    .map((known) => {
+      const { day, price, outcome } = known;
+      const forecaster = trainedOn(day - (day % REFIT_EVERY_DAYS)) ?? trainedOn(day);
+      return { day, price, outcome, ...(forecaster?.forecast(known) ?? { low: price, middle: price, high: price }) };
+    });
+}

@@ -1,0 +1,102 @@
+import type { Paise } from '@tarazu/domain/money';
+import type { History } from './history';
+import type { MarketIndex } from './marketIndex';
+import type { SeriesReading } from './seriesSignals';
+
+import { memoize } from 'es-toolkit';
+
+import { at, OUTCOME_GRACE_DAYS } from './history';
+import { buildMarketIndex } from './marketIndex';
+import { marketSignals } from './marketSignals';
+import { FIRST_READABLE_REPORT, seriesReader } from './seriesSignals';
+
+export interface Series extends History {
+  read(report: number): SeriesReading;
+}
+
+export interface Commodity {
+  market: MarketIndex;
+  series: Series[];
+}
+
+/** One series on one reported day, with only what was known then. */
+export interface Situation {
+  day: number;
+  price: Paise;
+  signals: Float64Array;
+  restlessness: number;
+}
+
+/** A situation and how it turned out. */
+export interface Case extends Situation {
+  outcomeDay: number;
+  outcome: Paise;
+  move: number;
+}
+
+/** Reading a case is the costly part, and a large commodity needs only a sample of them. */
+export interface CaseEntry {
+  series: Series;
+  report: number;
+  outcomeReport: number;
+  outcomeDay: number;
+  opened?: Case;
+}
+
+export interface Casebook {
+  horizon: number;
+  /** In the order in which their outcomes became known. */
+  entries: CaseEntry[];
+  open(entry: CaseEntry): Case;
+  situation(series: Series, report: number): Situation;
+}
+
+export function prepareCommodity(histories: History[]): Commodity {
+  const market = buildMarketIndex(histories);
+  return { market, series: histories.map((history) => ({ ...history, read: seriesReader(history, market) })) };
+}
+
+function listEntries({ market, series: allSeries }: Commodity, horizon: number): CaseEntry[] {
+  const byOutcomeDay: CaseEntry[][] = [];
+  for (const series of allSeries) {
+    const { days } = series;
+    let outcomeReport = 0;
+    for (let report = FIRST_READABLE_REPORT; report < days.length; report++) {
+      const due = at(days, report) + horizon;
+      while (outcomeReport < days.length && at(days, outcomeReport) < due) outcomeReport++;
+      const outcomeDay = days[outcomeReport];
+      if (outcomeDay === undefined) break;
+      if (outcomeDay > due + OUTCOME_GRACE_DAYS) continue;
+      (byOutcomeDay[outcomeDay - market.firstDay] ??= []).push({ series, report, outcomeReport, outcomeDay });
+    }
+  }
+  return byOutcomeDay.flat();
+}
+
+export function openCasebook(commodity: Commodity, horizon: number): Casebook {
+  const marketOn = memoize((day: number) => marketSignals(commodity.market, day, horizon));
+
+  function situation(series: Series, report: number): Situation {
+    const day = at(series.days, report);
+    const { signals, restlessness } = series.read(report);
+    return {
+      day,
+      price: at(series.modal, report),
+      restlessness,
+      signals: new Float64Array(marketOn(day).concat(signals)),
+    };
+  }
+
+  function readCase({ series, report, outcomeReport, outcomeDay }: CaseEntry): Case {
+    const { day, price, signals, restlessness } = situation(series, report);
+    const outcome = at(series.modal, outcomeReport);
+    return { day, price, signals, restlessness, outcomeDay, outcome, move: Math.log(outcome / price) };
+  }
+
+  return {
+    horizon,
+    entries: listEntries(commodity, horizon),
+    situation,
+    open: (entry) => (entry.opened ??= readCase(entry)),
+  };
+}

@@ -1,0 +1,36 @@
+import type { Paise } from '@tarazu/domain/money';
+import type { Forecast } from './forecaster';
+import type { History } from './history';
+import type { Score } from './score';
+
+import { OUTLOOK_HORIZONS, OUTLOOK_MIN_REPORTS } from '@tarazu/domain/outlooks';
+import { openCasebook, prepareCommodity } from './cases';
+import { trainForecaster } from './forecaster';
+
+export interface LatestForecasts {
+  horizon: number;
+  modelled: boolean;
+  trial: Score;
+  /** One for each history, in their order; null where it is too short. */
+  forecasts: ((Forecast & { day: number; price: Paise }) | null)[];
+}
+
+const isLongEnough = ({ days }: History): boolean => days.length > OUTLOOK_MIN_REPORTS;
+
+/** Forecasts each of a commodity's series from its latest report. */
+export function forecastLatest(histories: History[]): LatestForecasts[] {
+  if (!histories.some(isLongEnough)) return [];
+  const commodity = prepareCommodity(histories);
+
+  return OUTLOOK_HORIZONS.flatMap((horizon) => {
+    const casebook = openCasebook(commodity, horizon);
+    const forecaster = trainForecaster(casebook, Infinity);
+    if (!forecaster) return [];
+    const forecasts = commodity.series.map((series) => {
+      if (!isLongEnough(series)) return null;
+      const latest = casebook.situation(series, series.days.length - 1);
+      return { day: latest.day, price: latest.price, ...forecaster.forecast(latest) };
+    });
+    return { horizon, modelled: forecaster.modelled, trial: forecaster.trial, forecasts };
+  });
+}
