@@ -12,7 +12,7 @@ export const MAX_PINS = 20;
 export const MAX_PRICE_ALERTS = 50;
 export const MAX_CHART_DAYS = 20_000;
 
-const MAX_SEARCH_LENGTH = 80;
+const MAX_SEARCH_LENGTH = 100;
 const MAX_SEASON_LENGTH = 40;
 const DEFAULT_CHART_DAYS = 365;
 

@@ -1,13 +1,45 @@
 import type { Feature } from '../feature';
 
+import { isStaff } from '../feature';
+
 declare module '../../state/router' {
   interface ScreenParams {
     Prices: undefined;
+    PriceAlerts: undefined;
+    WhereToSell: { commodityId?: string } | undefined;
+    PriceEntry: undefined;
+    SupportPrices: undefined;
   }
 }
 
 export const prices: Feature = {
   screens: {
-    Prices: { path: 'prices', title: 'tabs.Prices', load: async () => () => null },
+    Prices: {
+      path: 'prices',
+      title: 'tabs.Prices',
+      load: async () => (await import('./list/PricesScreen')).PricesScreen,
+    },
+    PriceAlerts: {
+      path: 'price-alerts',
+      title: 'prices.alerts.title',
+      load: async () => (await import('./alerts/PriceAlertsScreen')).PriceAlertsScreen,
+    },
+    WhereToSell: {
+      path: 'where-to-sell',
+      title: 'prices.sell.title',
+      load: async () => (await import('./selling/WhereToSellScreen')).WhereToSellScreen,
+    },
+    PriceEntry: {
+      path: 'staff/prices',
+      title: 'prices.entry.title',
+      allows: isStaff,
+      load: async () => (await import('./staff/PriceEntryScreen')).PriceEntryScreen,
+    },
+    SupportPrices: {
+      path: 'staff/support-prices',
+      title: 'prices.msp.title',
+      allows: isStaff,
+      load: async () => (await import('./staff/SupportPricesScreen')).SupportPricesScreen,
+    },
   },
 };

@@ -11,7 +11,10 @@ export interface StaffTool {
 }
 
 /** For analysts and admins. */
-export const PRICE_TOOLS: StaffTool[] = [];
+export const PRICE_TOOLS: StaffTool[] = [
+  { to: ['PriceEntry'], icon: 'pencil', title: 'prices.entry.title', hint: 'prices.entry.hint' },
+  { to: ['SupportPrices'], icon: 'shield-check', title: 'prices.msp.title', hint: 'prices.msp.hint' },
+];
 
 /** For analysts and admins, listed with the price tools. */
 export const IMPORT_TOOLS: StaffTool[] = [];

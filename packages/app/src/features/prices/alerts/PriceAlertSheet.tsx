@@ -1,0 +1,99 @@
+import type { PriceSelection } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { CROSSING_DIRECTIONS, priceAlertInputSchema } from '@tarazu/domain/prices';
+import { invalidate, json } from '../../../api';
+import { useFormat, useLanguage, useT } from '../../../i18n';
+import { ChoiceField, Icon, NumberField, Row, Sheet, Stack, SubmitButton, Text, toast, useForm } from '../../../ui';
+import { askToNotify } from '../../alerts';
+import { CommodityField, MandiField } from '../../catalogue';
+import { dotted, follows, namesOf } from '../naming';
+import { PRICE_ALERTS_KEY, pricesApi, usePriceAlerts, usePriceSummary } from '../queries';
+import { RemoveAlertButton } from './RemoveAlertButton';
+
+interface PriceAlertSheetProps {
+  /** Without one, the sheet asks for the commodity and mandi. */
+  selection?: PriceSelection;
+  onClose: () => void;
+}
+
+function ExistingAlerts({ selection }: { selection: PriceSelection }): ReactElement | null {
+  const t = useT();
+  const alerts = usePriceAlerts().data?.filter((alert) => follows(alert, selection));
+  if (!alerts?.length) return null;
+  return (
+    <Stack gap="none">
+      <Text variant="label">{t('prices.alerts.existing')}</Text>
+      {alerts.map((alert) => (
+        <Row key={alert.id}>
+          <Icon name="bell" size={16} />
+          <Text grow>{t(`prices.alerts.rule.${alert.direction}`, { price: formatRupees(alert.threshold) })}</Text>
+          <RemoveAlertButton alert={alert} />
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const language = useLanguage();
+  const form = useForm({
+    schema: priceAlertInputSchema,
+    defaultValues: { ...selection, direction: 'above' },
+    async onSubmit(input) {
+      const { reached } = await json(pricesApi['price-alerts'].$post({ json: input }));
+      await invalidate(PRICE_ALERTS_KEY);
+      toast.success(t(reached ? 'prices.alerts.addedButPast' : 'prices.alerts.added'));
+      onClose();
+      void askToNotify();
+    },
+  });
+  const [commodityId, mandiId] = form.watch(['commodityId', 'mandiId']);
+  const summary = usePriceSummary({ ...selection, commodityId, mandiId }).data;
+  const names = summary && namesOf({ ...summary, variety: selection?.variety }, t, language);
+  const now = summary?.spot &&
+    summary.level && { price: formatRupees(summary.level.price), day: format.recentDay(summary.spot.date) };
+
+  return (
+    <Sheet
+      title={t('prices.alerts.one')}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('prices.alerts.add')} />}
+    >
+      {selection ? (
+        names && <Text bold>{dotted(names.commodity, names.variety, names.mandi)}</Text>
+      ) : (
+        <Row align="flex-start">
+          <CommodityField grow form={form} name="commodityId" />
+          <MandiField
+            grow
+            optional
+            form={form}
+            name="mandiId"
+            commodityId={commodityId}
+            placeholder={t('prices.allIndia')}
+          />
+        </Row>
+      )}
+      <ChoiceField
+        form={form}
+        name="direction"
+        label={t(mandiId ? 'prices.alerts.whenModal' : 'prices.alerts.whenLevel')}
+        options={CROSSING_DIRECTIONS.map((value) => ({ value, label: t(`prices.alerts.direction.${value}`) }))}
+      />
+      <NumberField
+        form={form}
+        name="threshold"
+        label={t('prices.alerts.threshold')}
+        prefix="₹"
+        suffix={t(`perUnit.${summary?.unit ?? 'quintal'}`)}
+        hint={now ? t('prices.alerts.now', now) : undefined}
+        onSubmitEditing={form.submit}
+      />
+      {selection && <ExistingAlerts selection={selection} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { PriceActions } from './PriceActions';
+export { PRICES_KEY, pricesApi, usePriceSummary } from './queries';

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { useT } from '../../../i18n';
+import { router, useUser } from '../../../state';
+import { Button, EmptyState } from '../../../ui';
+import { isStaff } from '../../feature';
+
+interface NoPricesProps {
+  /** Each is given only while there is something for it to clear. */
+  onClearDay?: () => void;
+  onClearFilters?: () => void;
+}
+
+export function NoPrices({ onClearDay, onClearFilters }: NoPricesProps): ReactElement {
+  const t = useT();
+  const user = useUser();
+  const title = t('prices.empty.title');
+
+  if (onClearDay) {
+    const action = { label: t('prices.empty.showLatest'), onPress: onClearDay };
+    return <EmptyState icon="calendar" title={title} message={t('prices.empty.onDay')} action={action} />;
+  }
+  if (onClearFilters) {
+    const action = { label: t('prices.empty.showAll'), onPress: onClearFilters };
+    return <EmptyState icon="search" title={title} message={t('prices.empty.filtered')} action={action} />;
+  }
+  if (!isStaff(user)) return <EmptyState icon="wheat" title={title} message={t('prices.empty.notYet')} />;
+  return (
+    <EmptyState
+      icon="file-spreadsheet"
+      title={title}
+      message={t('prices.empty.forStaff')}
+      action={{ label: t('prices.empty.upload'), icon: 'upload', onPress: () => router.openPath('/staff/imports') }}
+    >
+      <Button variant="plain" label={t('prices.entry.title')} onPress={() => router.open('PriceEntry')} />
+    </EmptyState>
+  );
+}

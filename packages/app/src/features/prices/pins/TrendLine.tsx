@@ -1,0 +1,40 @@
+import type { PricePin } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+
+import { View } from 'react-native';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+
+import { PERIOD_DAYS } from '@tarazu/domain/prices';
+import { useTheme } from '../../../ui';
+
+const WIDTH = 64;
+const HEIGHT = 28;
+const DOT_RADIUS = 2.5;
+
+/** A month of prices. It is grey, so that it never contradicts the colour of the day's change beside it. */
+export function TrendLine({ days, prices }: PricePin['trend']): ReactElement {
+  const { tones } = useTheme();
+  const high = Math.max(...prices);
+  const range = high - Math.min(...prices);
+  const lastDay = days.at(-1) ?? 0;
+  const inside = (share: number, length: number): number => DOT_RADIUS + share * (length - 2 * DOT_RADIUS);
+  const points = prices.map((price, index) => ({
+    cx: inside(1 - (lastDay - (days[index] ?? lastDay)) / (PERIOD_DAYS.month - 1), WIDTH),
+    cy: inside(range === 0 ? 0.5 : (high - price) / range, HEIGHT),
+  }));
+
+  return (
+    <View aria-hidden testID="trend-line">
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Polyline
+          points={points.map(({ cx, cy }) => `${cx},${cy}`).join(' ')}
+          fill="none"
+          stroke={tones.muted}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+        {points.length > 0 && <Circle {...points.at(-1)} r={DOT_RADIUS} fill={tones.strong} />}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { PriceAlert, PricePin, PriceSelection, PriceSummary } from '@tarazu/domain/prices';
+import type { PricesRoutes } from '@tarazu/server/routes';
+
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { hc } from 'hono/client';
+
+import { connection, json, persisted } from '../../api';
+
+export const pricesApi = hc<PricesRoutes>(...connection);
+
+/** Starts the key of every query that a new price can change. */
+export const PRICES_KEY = ['prices'];
+export const PINS_KEY = [...PRICES_KEY, 'pins'];
+export const PRICE_ALERTS_KEY = [...PRICES_KEY, 'alerts'];
+
+export function usePriceSummary({
+  commodityId: id,
+  mandiId,
+  variety,
+}: Partial<PriceSelection>): UseQueryResult<PriceSummary> {
+  return useQuery({
+    queryKey: [...PRICES_KEY, 'summary', { commodityId: id, mandiId, variety }],
+    queryFn: id
+      ? ({ signal }) =>
+          json(
+            pricesApi.commodities[':id'].summary.$get(
+              { param: { id }, query: { mandiId, variety } },
+              { init: { signal } },
+            ),
+          )
+      : skipToken,
+    placeholderData: keepPreviousData,
+    ...persisted,
+  });
+}
+
+export function usePins(): UseQueryResult<PricePin[]> {
+  return useQuery({
+    queryKey: PINS_KEY,
+    queryFn: async ({ signal }) => (await json(pricesApi['price-pins'].$get({}, { init: { signal } }))).items,
+    ...persisted,
+  });
+}
+
+export function usePriceAlerts(): UseQueryResult<PriceAlert[]> {
+  return useQuery({
+    queryKey: PRICE_ALERTS_KEY,
+    queryFn: async ({ signal }) => (await json(pricesApi['price-alerts'].$get({}, { init: { signal } }))).items,
+    ...persisted,
+  });
+}

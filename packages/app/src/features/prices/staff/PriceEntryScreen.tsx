@@ -1,0 +1,112 @@
+import type { LatestPrice } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { labelKey, MAX_VARIETY_LENGTH, PERIOD_DAYS, spanEndingOn } from '@tarazu/domain/prices';
+import { useLanguage, useT } from '../../../i18n';
+import { DateField, NumberField, Row, Screen, Stack, SubmitButton, Text, TextField, useLeaveGuard } from '../../../ui';
+import { CommodityField, MandiField, useCommodity } from '../../catalogue';
+import { dotted, namesOfPrice } from '../naming';
+import { PreviousPrice, SeriesChips, useMandiSeries } from './EntryHelpers';
+import { RecentEntries } from './RecentEntries';
+import { useEntryForm } from './useEntryForm';
+
+const PRICE_FIELDS = ['minPrice', 'modalPrice', 'maxPrice'] as const;
+
+export function PriceEntryScreen(): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const form = useEntryForm();
+  useLeaveGuard(form);
+  const [mandiId, commodityId, typedVariety, date] = form.watch(['mandiId', 'commodityId', 'variety', 'date']);
+  const variety = typedVariety ?? '';
+  const unit = useCommodity(commodityId)?.unit ?? 'quintal';
+
+  const known = useMandiSeries(mandiId);
+  const awaited = known.filter(
+    (series) => series.date < date && series.date >= spanEndingOn(date, PERIOD_DAYS.month).from,
+  );
+  const ofCommodity = known.filter((series) => series.commodityId === commodityId);
+  const isKnownVariety = ofCommodity.some((series) => labelKey(series.variety ?? '') === labelKey(variety));
+
+  const labelOf = (series: LatestPrice): string => dotted(namesOfPrice(series, t, language).commodity, series.variety);
+  const pick = (series: LatestPrice): void => {
+    form.setValue('commodityId', series.commodityId, { shouldValidate: true });
+    form.setValue('variety', series.variety);
+    form.setFocus('minPrice');
+  };
+
+  return (
+    <Screen footer={<SubmitButton form={form} label={t('prices.entry.save')} />}>
+      <Stack padded>
+        <Row align="flex-start">
+          <MandiField grow form={form} name="mandiId" />
+          <DateField grow form={form} name="date" label={t('common.date')} max={dayInIndia(new Date())} />
+        </Row>
+        <SeriesChips
+          title={t('prices.entry.awaited', { count: awaited.length })}
+          series={awaited}
+          labelOf={labelOf}
+          onPick={pick}
+        />
+        <Row align="flex-start">
+          <CommodityField grow form={form} name="commodityId" onPick={() => form.setValue('variety', null)} />
+          <TextField
+            grow
+            optional
+            form={form}
+            name="variety"
+            label={t('prices.variety')}
+            maxLength={MAX_VARIETY_LENGTH}
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('minPrice')}
+          />
+        </Row>
+        {!isKnownVariety && (
+          <SeriesChips
+            title={t('prices.entry.knownVarieties')}
+            series={ofCommodity}
+            labelOf={(series) => series.variety ?? t('prices.entry.noVariety')}
+            onPick={pick}
+          />
+        )}
+        <Stack gap="xs">
+          <Row align="flex-start">
+            {PRICE_FIELDS.map((name, index) => {
+              const next = PRICE_FIELDS[index + 1];
+              return (
+                <NumberField
+                  key={name}
+                  grow
+                  form={form}
+                  name={name}
+                  label={t(`prices.entry.${name}`)}
+                  prefix="₹"
+                  enterKeyHint={next ? 'next' : 'done'}
+                  submitBehavior="submit"
+                  onSubmitEditing={() => (next ? form.setFocus(next) : form.submit())}
+                />
+              );
+            })}
+          </Row>
+          <Text variant="caption">
+            {t('prices.entry.unit', { perUnit: t(`perUnit.${unit}`) })}{' '}
+            {!!mandiId && !!commodityId && (
+              <PreviousPrice commodityId={commodityId} mandiId={mandiId} variety={variety} date={date} />
+            )}
+          </Text>
+        </Stack>
+        <NumberField
+          optional
+          form={form}
+          name="arrivalsTonnes"
+          label={t('prices.entry.arrivals')}
+          suffix={t('prices.entry.tonnes')}
+          onSubmitEditing={form.submit}
+        />
+      </Stack>
+      <RecentEntries />
+    </Screen>
+  );
+}

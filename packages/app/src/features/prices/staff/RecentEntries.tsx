@@ -1,0 +1,59 @@
+import type { PricePoint } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+
+import { useQuery } from '@tanstack/react-query';
+
+import { json } from '../../../api';
+import { useFormat, useLanguage, useT } from '../../../i18n';
+import { confirm, IconButton, ListRow, Section, Text, useAction } from '../../../ui';
+import { dotted, namesOfPrice } from '../naming';
+import { PRICES_KEY, pricesApi } from '../queries';
+
+function EntryRow({ point }: { point: PricePoint }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { commodity, variety, mandi } = namesOfPrice(point, t, useLanguage());
+  const words = { name: dotted(commodity, mandi), price: format.price(point.modalPrice, point.unit) };
+  const undo = useAction({
+    run: () => json(pricesApi['price-entries'][':id'].$delete({ param: { id: String(point.entryId) } })),
+    invalidates: [PRICES_KEY],
+    success: t('prices.entry.undone'),
+  });
+  const askToUndo = async (): Promise<void> => {
+    const question = { title: t('prices.entry.undoTitle'), message: t('prices.entry.undoMessage', words) };
+    if (await confirm({ ...question, confirmLabel: t('prices.entry.undo'), danger: true })) undo.mutate();
+  };
+
+  return (
+    <ListRow
+      testID="recent-entry"
+      title={dotted(commodity, variety)}
+      subtitle={dotted(mandi, format.recentDay(point.date))}
+      value={<Text bold>{words.price}</Text>}
+      action={
+        <IconButton
+          icon="undo-2"
+          label={t('prices.entry.undoNamed', words)}
+          disabled={undo.isPending}
+          onPress={askToUndo}
+        />
+      }
+    />
+  );
+}
+
+export function RecentEntries(): ReactElement | null {
+  const t = useT();
+  const { data } = useQuery({
+    queryKey: [...PRICES_KEY, 'entries'],
+    queryFn: () => json(pricesApi['price-entries'].$get()),
+  });
+  if (!data?.items.length) return null;
+  return (
+    <Section title={t('prices.entry.recent')}>
+      {data.items.map((point) => (
+        <EntryRow key={point.id} point={point} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import type { SupportPrice, SupportPriceInput } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+
+import { supportPriceInputSchema } from '@tarazu/domain/prices';
+import { standardUnit } from '@tarazu/domain/units';
+import { invalidate, json } from '../../../api';
+import { useT } from '../../../i18n';
+import { DateField, NumberField, Row, Sheet, SubmitButton, TextField, toast, useForm } from '../../../ui';
+import { CommodityField, useCommodity } from '../../catalogue';
+import { PRICES_KEY, pricesApi } from '../queries';
+
+interface SupportPriceSheetProps {
+  /** With an id it is being corrected, and its commodity and start, which name it, are fixed. */
+  draft: Partial<SupportPrice>;
+  onSaved: (saved: SupportPriceInput) => void;
+  onClose: () => void;
+}
+
+export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheetProps): ReactElement {
+  const t = useT();
+  const form = useForm({
+    schema: supportPriceInputSchema,
+    defaultValues: draft,
+    async onSubmit(input) {
+      await json(pricesApi['support-prices'].$post({ json: input }));
+      await invalidate(PRICES_KEY);
+      toast.success(t('common.saved'));
+      onSaved(input);
+      onClose();
+    },
+  });
+  const unit = standardUnit(useCommodity(form.watch('commodityId'))?.unit ?? 'quintal');
+
+  return (
+    <Sheet title={t('prices.msp.one')} onClose={onClose} footer={<SubmitButton form={form} label={t('common.save')} />}>
+      <CommodityField form={form} name="commodityId" disabled={!!draft.id} />
+      <Row align="flex-start">
+        <TextField
+          grow
+          form={form}
+          name="season"
+          label={t('prices.msp.season')}
+          placeholder={t('prices.msp.seasonExample')}
+        />
+        <DateField grow form={form} name="effectiveFrom" label={t('prices.msp.effectiveFrom')} disabled={!!draft.id} />
+      </Row>
+      <NumberField
+        form={form}
+        name="price"
+        label={t('prices.msp.price')}
+        hint={t('prices.msp.lasts')}
+        prefix="₹"
+        suffix={t(`perUnit.${unit}`)}
+        onSubmitEditing={form.submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { SupportPrice } from '@tarazu/domain/prices';
+import type { ReactElement } from 'react';
+
+import { useState } from 'react';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { formatRupees } from '@tarazu/domain/format';
+import { json, usePagedQuery } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { Button, confirm, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '../../../ui';
+import { useCommodityName } from '../../catalogue';
+import { dotted } from '../naming';
+import { PRICES_KEY, pricesApi } from '../queries';
+import { SupportPriceSheet } from './SupportPriceSheet';
+
+export function SupportPricesScreen(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const commodityName = useCommodityName();
+  const [draft, setDraft] = useState<Partial<SupportPrice>>();
+  // A season's prices are announced together, so each new one starts from the last one's season.
+  const [blank, setBlank] = useState<Partial<SupportPrice>>(() => ({ effectiveFrom: dayInIndia(new Date()) }));
+
+  const list = usePagedQuery({
+    queryKey: [...PRICES_KEY, 'support-prices'],
+    fetchPage: (cursor, signal) => json(pricesApi['support-prices'].$get({ query: { cursor } }, { init: { signal } })),
+  });
+  const remove = useAction({
+    run: (id: string) => json(pricesApi['support-prices'][':id'].$delete({ param: { id } })),
+    invalidates: [PRICES_KEY],
+  });
+  const nameOf = ({ commodityId, season }: SupportPrice): string => dotted(commodityName(commodityId), season);
+  const askToRemove = async (msp: SupportPrice): Promise<void> => {
+    const question = { title: t('prices.msp.removeTitle'), message: nameOf(msp), confirmLabel: t('common.remove') };
+    if (await confirm({ ...question, danger: true })) remove.mutate(msp.id);
+  };
+
+  return (
+    <Screen scroll={false} footer={<Button icon="plus" label={t('prices.msp.add')} onPress={() => setDraft(blank)} />}>
+      <PagedList
+        query={list}
+        keyOf={(msp) => msp.id}
+        renderItem={(msp) => (
+          <ListRow
+            title={commodityName(msp.commodityId)}
+            subtitle={dotted(msp.season, t('prices.msp.from', { day: format.day(msp.effectiveFrom) }))}
+            value={<Text bold>{formatRupees(msp.price)}</Text>}
+            onPress={() => setDraft(msp)}
+            action={
+              <IconButton
+                icon="trash-2"
+                tone="muted"
+                label={t('prices.msp.removeNamed', { name: nameOf(msp) })}
+                onPress={() => askToRemove(msp)}
+              />
+            }
+          />
+        )}
+        empty={<EmptyState icon="shield-check" title={t('prices.msp.emptyTitle')} message={t('prices.msp.hint')} />}
+      />
+      {draft && (
+        <SupportPriceSheet
+          draft={draft}
+          onSaved={({ season, effectiveFrom }) => setBlank({ season, effectiveFrom })}
+          onClose={() => setDraft(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { PriceEntry, PricePoint } from '@tarazu/domain/prices';
+import type { Translate } from '../../../i18n';
+import type { FormOf } from '../../../ui';
+
+import { useEffect, useState } from 'react';
+import { pick } from 'es-toolkit';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { priceEntrySchema } from '@tarazu/domain/prices';
+import { ApiError, invalidate, json } from '../../../api';
+import { useFormat, useLanguage, useT } from '../../../i18n';
+import { confirm, toast, useForm } from '../../../ui';
+import { dotted, namesOfPrice } from '../naming';
+import { PRICES_KEY, pricesApi } from '../queries';
+
+export type EntryForm = FormOf<typeof priceEntrySchema>;
+
+/** Null if the price looked implausible and the analyst chose to look at it again. */
+async function saveEntry(entry: PriceEntry, t: Translate): Promise<PricePoint | null> {
+  try {
+    return await json(pricesApi.prices.$post({ json: entry }));
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'price_implausible') throw error;
+    const confirmed = await confirm({
+      title: t('prices.entry.implausible'),
+      message: error.message,
+      confirmLabel: t('prices.entry.saveAnyway'),
+      cancelLabel: t('prices.entry.correct'),
+    });
+    return confirmed ? saveEntry({ ...entry, confirmed }, t) : null;
+  }
+}
+
+/** After each save the figures empty and the rest stays, ready for the next price. */
+export function useEntryForm(): EntryForm {
+  const t = useT();
+  const format = useFormat();
+  const language = useLanguage();
+  const [saved, setSaved] = useState<PriceEntry>();
+  const form = useForm({
+    schema: priceEntrySchema,
+    defaultValues: { date: dayInIndia(new Date()) },
+    async onSubmit(entry) {
+      const point = await saveEntry(entry, t);
+      if (!point) return;
+      const { commodity, mandi } = namesOfPrice(point, t, language);
+      toast.success(
+        t('prices.entry.saved', { name: dotted(commodity, mandi), price: format.price(point.modalPrice, point.unit) }),
+      );
+      void invalidate(PRICES_KEY);
+      setSaved(entry);
+    },
+  });
+
+  // Reset inside `onSubmit`, the form would count as submitted, and find fault with the next price as it is typed.
+  useEffect(() => {
+    if (saved) form.reset(pick(saved, ['mandiId', 'date', 'commodityId', 'variety']));
+  }, [form, saved]);
+  return form;
+}
