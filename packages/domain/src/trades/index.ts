@@ -1,5 +1,6 @@
 export * from './documents';
 export * from './events';
+export * from './figures';
 export * from './inputs';
 export * from './offers';
 export * from './paymentTerms';

@@ -49,25 +49,38 @@ export const tradeInputSchema = z.object({
 });
 export type TradeInput = z.infer<typeof tradeInputSchema>;
 
+export const TRADE_FIELDS = tradeInputSchema.keyof().options;
+
 export const tradeEditSchema = tradeInputSchema.partial();
 export type TradeEdit = z.infer<typeof tradeEditSchema>;
 
-export const offerInputSchema = z
-  .object({
-    price: priceField.nullish(),
-    quantity: quantityField.nullish(),
-    message: noteField.nullish(),
-    /** The owner has many threads and must name one. Anyone else continues their own, or starts one. */
-    negotiationId: idField.nullish(),
-    onBehalfOf: shortTextField.nullish(),
-    /** The version of the trade that the bidder has read. An offer on terms edited since then is refused. */
-    termsVersion: z.int32().optional(),
-  })
-  .refine(({ price, quantity, message }) => price != null || quantity != null || Boolean(message), {
+const entrySchema = z.object({
+  price: priceField.nullish(),
+  quantity: quantityField.nullish(),
+  message: noteField.nullish(),
+  /** The owner has many threads and must name one. Anyone else continues their own, or starts one. */
+  negotiationId: idField.nullish(),
+  onBehalfOf: shortTextField.nullish(),
+  /** The version of the trade that the bidder has read. An offer on terms edited since then is refused. */
+  termsVersion: z.int32().optional(),
+});
+
+export const offerInputSchema = entrySchema.refine(
+  ({ price, quantity, message }) => price != null || quantity != null || Boolean(message),
+  {
     ...rule('offer_empty'),
     path: ['price'],
-  });
+  },
+);
 export type OfferInput = z.infer<typeof offerInputSchema>;
+
+// The app's forms send what they show, so in them a blank is a mistake and not a default.
+export const offerFormSchema = entrySchema.extend({ price: priceField, quantity: quantityField });
+export const messageFormSchema = entrySchema.extend({ message: noteField.min(1) });
+export const tradeFormSchema = tradeInputSchema.refine(({ district }) => district, {
+  ...rule('value_required'),
+  path: ['district'],
+});
 
 export const ratingInputSchema = z.object({
   tradeId: idField,
@@ -75,6 +88,19 @@ export const ratingInputSchema = z.object({
   comment: noteField.nullish(),
 });
 export type RatingInput = z.infer<typeof ratingInputSchema>;
+
+export type Range = { min?: number; max?: number };
+export type RangeSchema = z.ZodType<Range, Range>;
+
+function rangeUpTo(limit: number): RangeSchema {
+  const end = z.number().min(0).max(limit).optional();
+  return z
+    .object({ min: end, max: end })
+    .refine(({ min = 0, max = Infinity }) => min <= max, { ...rule('range_reversed'), path: ['max'] });
+}
+
+export const quantityRangeSchema = rangeUpTo(MAX_QUANTITY);
+export const priceRangeSchema = rangeUpTo(MAX_PRICE_RUPEES);
 
 const rangeEnd = z.coerce.number<number | string>().min(0);
 

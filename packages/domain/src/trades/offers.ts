@@ -2,8 +2,6 @@ import type { Paise } from '../money';
 import type { Negotiation, Offer, PricedOffer } from './records';
 import type { NegotiationStatus, Party, TradeStatus } from './vocabulary';
 
-import Big from 'big.js';
-
 import { Refusal } from '../messages';
 import { isDeal, isLive, otherParty } from './vocabulary';
 
@@ -48,11 +46,6 @@ export function acceptedTerms(
   if (offer.fromParty === party) throw new Refusal('conflict', 'offer_is_own');
   if (offer.termsVersion !== trade.termsVersion) throw new Refusal('conflict', 'offer_lapsed');
   return { price, quantity };
-}
-
-/** What a deal for part of a trade leaves over to list again. */
-export function remainingQuantity(quantity: number, agreedQuantity: number): number {
-  return Big(quantity).minus(agreedQuantity).toNumber();
 }
 
 /** Whose move it is: the other side answers an offer, and its maker renews one that has lapsed. */

@@ -12,8 +12,6 @@ export const MAX_VALIDITY_DAYS = 90;
 export const DEFAULT_VALIDITY_DAYS = 7;
 export const MAX_LIVE_TRADES = 1000;
 export const MAX_WATCHED_TRADES = 500;
-/** An older mandi level says nothing about today's asking price. */
-export const LEVEL_FRESH_DAYS = 30;
 
 /** All that an owner states about a trade. */
 export interface TradeTerms {
@@ -83,12 +81,12 @@ export function assertUnlocked(trade: TradeTerms & TradeLife, edited: TradeTerms
   if (field && trade.status !== 'open') throw new Refusal('conflict', 'term_locked', { field });
 }
 
-type OfferBasis = Pick<TradeTerms, (typeof BASIS_OF_AN_OFFER)[number] | 'paymentTerms'>;
+type OfferBasis = Pick<TradeTerms, (typeof BASIS_OF_AN_OFFER)[number]> & { paymentTerms: string | null };
 
 /** Whether standing offers must be made again after this edit. */
 export function voidsOffers(before: OfferBasis, after: OfferBasis): boolean {
   return (
     BASIS_OF_AN_OFFER.some((name) => before[name] !== after[name]) ||
-    paymentTermsIn(before.paymentTerms, 'en') !== paymentTermsIn(after.paymentTerms, 'en')
+    paymentTermsIn(before.paymentTerms ?? '', 'en') !== paymentTermsIn(after.paymentTerms ?? '', 'en')
   );
 }

@@ -6,6 +6,7 @@ export type MarketView = TradeSide | 'mine';
 declare module '../../state/router' {
   interface ScreenParams {
     Market: { commodityId?: string; view?: MarketView } | undefined;
+    /** `copyOf` starts from another trade's terms, with `quantity` for listing what a deal left over. */
     NewTrade: { side?: TradeSide; commodityId?: string; copyOf?: string; quantity?: string } | undefined;
     EditTrade: { tradeId: string };
     TradeDetail: { tradeId: string };
@@ -18,7 +19,52 @@ declare module '../../state/router' {
 }
 
 export const market: Feature = {
+  whileSignedIn: async () => (await import('./LiveTrades')).LiveTrades,
   screens: {
-    Market: { path: 'market', title: 'tabs.Market', load: async () => () => null },
+    Market: {
+      path: 'market',
+      title: 'tabs.Market',
+      load: async () => (await import('./list/MarketScreen')).MarketScreen,
+    },
+    NewTrade: {
+      path: 'new-trade',
+      title: 'market.form.newTitle',
+      load: async () => (await import('./form/NewTradeScreen')).NewTradeScreen,
+    },
+    EditTrade: {
+      path: 'trades/:tradeId/edit',
+      title: 'market.form.editTitle',
+      load: async () => (await import('./form/EditTradeScreen')).EditTradeScreen,
+    },
+    TradeDetail: {
+      path: 'trades/:tradeId',
+      title: 'market.detail.title',
+      load: async () => (await import('./detail/TradeDetailScreen')).TradeDetailScreen,
+    },
+    TradeDocument: {
+      path: 'trades/:tradeId/documents/:fileKey',
+      title: 'market.documents.one',
+      load: async () => (await import('./documents/DocumentScreen')).DocumentScreen,
+    },
+    Negotiation: {
+      path: 'negotiations/:negotiationId',
+      title: 'market.thread.title',
+      load: async () => (await import('./negotiation/NegotiationScreen')).NegotiationScreen,
+    },
+    Rate: {
+      path: 'trades/:tradeId/rate',
+      title: 'market.rate.title',
+      load: async () => (await import('./ratings/RateScreen')).RateScreen,
+    },
+    Watchlist: {
+      path: 'watchlist',
+      title: 'market.watchlist.title',
+      load: async () => (await import('./watchlist/WatchlistScreen')).WatchlistScreen,
+    },
+    PublicProfile: {
+      path: 'users/:userId',
+      title: 'market.profile.title',
+      load: async () => (await import('./ratings/PublicProfileScreen')).PublicProfileScreen,
+    },
   },
 };

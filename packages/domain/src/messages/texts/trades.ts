@@ -2,6 +2,7 @@ import type { Wordings } from '../wording';
 
 export const tradesTexts = {
   percent_out_of_range: { en: 'Must be between 0 and 100', hi: '0 और 100 के बीच होना चाहिए' },
+  range_reversed: { en: 'This is less than the lower limit', hi: 'यह निचली सीमा से कम है' },
   validity_out_of_range: {
     en: 'Choose today or a date in the next {days} days',
     hi: 'आज की या अगले {days} दिनों की तारीख़ चुनें',

@@ -8,10 +8,9 @@ import type { TraderRow } from './traders';
 
 import { and, eq, exists } from 'drizzle-orm';
 
-import { addDays } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { LEVEL_FRESH_DAYS, statusOn } from '@tarazu/domain/trades';
+import { isLevelFresh, statusOn } from '@tarazu/domain/trades';
 import { users } from '../../schema/accounts';
 import { tradeDocuments, trades, watchItems } from '../../schema/trades';
 import { currentLevels } from '../prices';
@@ -66,7 +65,6 @@ export async function tradePresenter(
   listings: Listing[],
 ): Promise<(listing: Listing) => Trade> {
   const today = todayOn(platform);
-  const freshSince = addDays(today, -LEVEL_FRESH_DAYS);
   const levels = await currentLevels(
     platform.db,
     listings.map(({ trade }) => trade.commodityId),
@@ -93,7 +91,7 @@ export async function tradePresenter(
       unit: trade.unit,
       pricePerUnit: toRupees(trade.pricePerUnit),
       standardPrice: toRupees(trade.standardPrice),
-      mandiLevel: level && level.date >= freshSince ? toRupees(level.price) : null,
+      mandiLevel: level && isLevelFresh(level.date, today) ? toRupees(level.price) : null,
       previousPrice: toRupees(trade.previousPrice),
       priceChangedAt: trade.priceChangedAt?.toISOString() ?? null,
       deliveryTerms: trade.deliveryTerms,

@@ -1,0 +1,65 @@
+import type { MyDeal } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { memo } from 'react';
+
+import { sideOf } from '@tarazu/domain/trades';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { Badge, CountBadge, Text } from '../../../ui';
+import { TradeStatusBadge } from '../shared/badges';
+import { TradeRow } from '../shared/TradeRow';
+import { joinFacts } from '../shared/words';
+
+/** Straight to the thread when there is only one to read or answer. */
+function openDeal({ trade, myParty, negotiation, activeNegotiations, turn, unread }: MyDeal): void {
+  const isBargaining = negotiation?.status === 'active' && (myParty === 'counterparty' || turn !== null);
+  if (negotiation && activeNegotiations <= 1 && (isBargaining || (unread > 0 && !turn))) {
+    router.open('Negotiation', { negotiationId: negotiation.id });
+  } else {
+    router.open('TradeDetail', { tradeId: trade.id });
+  }
+}
+
+/** To someone whose bid lost, a trade that went to another must not read "Agreed". */
+function Standing({ deal: { trade, myParty, negotiation, turn } }: { deal: MyDeal }): ReactElement {
+  const t = useT();
+  if (turn) return <Badge label={t('market.deals.yourTurn')} hue="accent" icon="arrow-right" />;
+  if (myParty === 'counterparty' && (negotiation?.status === 'rejected' || negotiation?.status === 'withdrawn')) {
+    return <Badge label={t(`market.threadStatus.${negotiation.status}`)} />;
+  }
+  return <TradeStatusBadge trade={trade} />;
+}
+
+export const MyDealRow = memo(function MyDealRow({ deal }: { deal: MyDeal }) {
+  const t = useT();
+  const format = useFormat();
+  const { trade, myParty, turn, activeNegotiations } = deal;
+  const side = sideOf(myParty, trade.side);
+  const isAccepted = deal.negotiation?.status === 'accepted';
+  const negotiation = myParty === 'counterparty' || isAccepted || activeNegotiations > 0 ? deal.negotiation : null;
+  const offer = negotiation?.latestOffer;
+  const otherName = myParty === 'owner' ? negotiation?.counterparty.name : trade.owner.name;
+  const offerKind = offer?.fromParty === myParty ? 'yourOffer' : 'theirOffer';
+
+  return (
+    <TradeRow
+      trade={trade}
+      side={side}
+      price={offer?.price}
+      facts={t(`market.deals.${side}`, { quantity: format.quantity(offer?.quantity ?? trade.quantity, trade.unit) })}
+      priceNote={offer && !isAccepted && <Text variant="caption">{t(`market.thread.${offerKind}`)}</Text>}
+      onPress={() => openDeal(deal)}
+    >
+      <Standing deal={deal} />
+      <Text variant="caption" numberOfLines={1} grow>
+        {joinFacts(
+          turn && t(`market.turns.${turn}`),
+          activeNegotiations > 1 ? t('market.deals.bidders', { count: activeNegotiations }) : otherName,
+          !turn && format.ago(negotiation?.updatedAt ?? trade.updatedAt),
+        )}
+      </Text>
+      <CountBadge count={deal.unread} />
+    </TradeRow>
+  );
+});

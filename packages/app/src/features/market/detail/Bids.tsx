@@ -1,0 +1,82 @@
+import type { Negotiation, TradeDetail } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { awaitedParty, isLive, totalValue } from '@tarazu/domain/trades';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { Badge, CountBadge, ListRow, Row, Section, Stack, Text } from '../../../ui';
+import { Rating } from '../shared/Rating';
+
+function BidBadge({ bid }: { bid: Negotiation }): ReactElement {
+  const t = useT();
+  const awaited = awaitedParty(bid);
+  if (!awaited || !bid.myParty) {
+    return <Badge label={t(`market.threadStatus.${bid.status}`)} hue={bid.status === 'accepted' ? 'up' : undefined} />;
+  }
+  if (bid.latestOffer?.lapsed) return <Badge label={t('market.thread.lapsed')} hue="warning" />;
+  if (awaited === bid.myParty) return <Badge label={t('market.deals.yourTurn')} hue="accent" />;
+  return <Badge label={t('market.thread.awaitingReply')} />;
+}
+
+function BidRow({ trade, bid, isBest }: { trade: TradeDetail; bid: Negotiation; isBest: boolean }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { latestOffer: offer, counterparty } = bid;
+  const isOver = bid.status === 'rejected' || bid.status === 'withdrawn';
+  const other = bid.myParty === 'counterparty' ? trade.owner : counterparty;
+  return (
+    <ListRow
+      onPress={() => router.open('Negotiation', { negotiationId: bid.id })}
+      title={
+        <Stack gap="none">
+          <Row>
+            <Text bold={!isOver} numberOfLines={1} grow>
+              {other.name}
+            </Text>
+            {offer && (
+              <Text variant="heading" tone={isOver || offer.lapsed ? 'muted' : 'strong'}>
+                {formatRupees(offer.price)}
+              </Text>
+            )}
+          </Row>
+          <Row justify="space-between">
+            <Rating of={other} />
+            <Text variant="caption" align="right">
+              {offer
+                ? `${format.quantity(offer.quantity, trade.unit)} · ${formatRupees(totalValue(offer.price, offer.quantity))}`
+                : t('market.detail.onlyMessages')}
+            </Text>
+          </Row>
+        </Stack>
+      }
+      subtitle={
+        <Row wrap>
+          <BidBadge bid={bid} />
+          {isBest && <Badge label={t('market.detail.bestPrice')} hue="up" />}
+          <CountBadge count={bid.unread} />
+        </Row>
+      }
+    />
+  );
+}
+
+/** The owner sees every bid, aligned for comparing and best first. A bidder sees their own. */
+export function Bids({ trade }: { trade: TradeDetail }): ReactElement | null {
+  const t = useT();
+  const { negotiations } = trade;
+  if (negotiations.length === 0) {
+    const isWaiting = trade.myParty === 'owner' && isLive(trade.status);
+    return isWaiting ? <Section title={t('market.detail.offers')} hint={t('market.detail.noOffers')} /> : null;
+  }
+
+  const acceptable = negotiations.filter((bid) => awaitedParty(bid) === 'owner' && !bid.latestOffer?.lapsed);
+  const areMine = negotiations.every(({ myParty }) => myParty === 'counterparty');
+  return (
+    <Section title={t(areMine ? 'market.detail.yourNegotiation' : 'market.detail.offers')}>
+      {negotiations.map((bid) => (
+        <BidRow key={bid.id} trade={trade} bid={bid} isBest={acceptable.length > 1 && bid === acceptable[0]} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,145 @@
+import type { Deal, TradeDetail } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { isDeal, otherParty, PARTIES, remainingQuantity, sideOf } from '@tarazu/domain/trades';
+import { useFormat, useT } from '../../../i18n';
+import { callPhone, writeEmail } from '../../../platform/contact';
+import { router } from '../../../state';
+import { Button, Icon, Notice, Row, Section, Stack, Text, toast } from '../../../ui';
+import { AddToBooksButton } from '../../books';
+import { Stars } from '../shared/Rating';
+import { TraderRow } from '../shared/TraderRow';
+import { useTradeAction } from './actions';
+
+interface DealProps {
+  trade: TradeDetail;
+  deal: Deal;
+}
+
+function Contact({ trade, deal: { contact, negotiationId } }: DealProps): ReactElement {
+  const t = useT();
+  const isEmail = contact?.includes('@');
+  const unread = trade.negotiations.find(({ id }) => id === negotiationId)?.unread;
+  return (
+    <Stack padded gap="sm">
+      {!!contact && <Text selectable>{contact}</Text>}
+      <Row align="stretch">
+        {!!contact && (
+          <Button
+            grow
+            variant="secondary"
+            icon={isEmail ? 'mail' : 'phone'}
+            label={t(isEmail ? 'market.deal.email' : 'market.deal.call')}
+            onPress={() => (isEmail ? writeEmail : callPhone)(contact).catch(() => toast.error(t('market.deal.noApp')))}
+          />
+        )}
+        <Button
+          grow
+          variant="secondary"
+          icon="message-square"
+          label={t('market.deal.messages') + (unread ? ` (${unread})` : '')}
+          onPress={() => router.open('Negotiation', { negotiationId })}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+function CancellationRequest({ trade, deal }: DealProps): ReactElement {
+  const t = useT();
+  const keep = useTradeAction('keepDeal', trade);
+  const agree = useTradeAction('agreeToCancel', trade);
+  const isMine = deal.cancelRequestedBy === trade.myParty;
+  return (
+    <Stack padded gap="sm">
+      <Notice kind="warning" message={t(isMine ? 'market.deal.youAskedToCancel' : 'market.deal.theyAskedToCancel')} />
+      <Row align="stretch">
+        <Button grow variant="secondary" {...keep} />
+        {!isMine && <Button grow variant="danger" {...agree} />}
+      </Row>
+    </Stack>
+  );
+}
+
+function Step({ isDone, label }: { isDone: boolean; label: string }): ReactElement {
+  return (
+    <Row gap="md">
+      <Icon name={isDone ? 'circle-check' : 'circle'} tone={isDone ? 'up' : 'muted'} />
+      <Text tone={isDone ? 'strong' : 'muted'}>{label}</Text>
+    </Row>
+  );
+}
+
+function Progress({ trade, deal }: DealProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  if (trade.cancelledAt) {
+    return <Notice icon="ban" message={t('market.deal.cancelled', { time: format.moment(trade.cancelledAt) })} />;
+  }
+  return (
+    <Stack gap="sm">
+      <Step isDone label={t('market.deal.agreedAt', { time: format.moment(trade.agreedAt ?? trade.updatedAt) })} />
+      {PARTIES.map((party) => {
+        const isDone = deal.deliveredBy.includes(party);
+        const who = t(`market.deal.${sideOf(party, trade.side)}`);
+        return (
+          <Step
+            key={party}
+            isDone={isDone}
+            label={t(isDone ? 'market.deal.delivered' : 'market.deal.undelivered', { who })}
+          />
+        );
+      })}
+      {!!deal.myStars && (
+        <Row>
+          <Step isDone label={t('market.deal.rated')} />
+          <Stars count={deal.myStars} />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+function Remainder({ trade }: { trade: TradeDetail }): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const left = remainingQuantity(trade.quantity, trade.agreedQuantity ?? trade.quantity);
+  if (left === 0 || trade.myParty !== 'owner' || !isDeal(trade.status)) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="repeat"
+      label={t('market.deal.relistRest', { quantity: format.quantity(left, trade.unit) })}
+      onPress={() => router.open('NewTrade', { copyOf: trade.id, quantity: String(left) })}
+    />
+  );
+}
+
+/** An agreed trade as its two sides see it. */
+export function DealSection({ trade, deal }: DealProps): ReactElement {
+  const t = useT();
+  const { myParty } = trade;
+  const seats = {
+    owner: { trader: trade.owner, onBehalfOf: trade.onBehalfOf },
+    counterparty: {
+      trader: deal.counterparty,
+      onBehalfOf: trade.negotiations.find(({ id }) => id === deal.negotiationId)?.onBehalfOf,
+    },
+  };
+  return (
+    <>
+      {myParty && deal.cancelRequestedBy && <CancellationRequest trade={trade} deal={deal} />}
+      {(myParty ? [otherParty(myParty)] : PARTIES).map((party) => (
+        <Section key={party} title={t(`market.deal.${sideOf(party, trade.side)}`)}>
+          <TraderRow {...seats[party]} />
+          {myParty && <Contact trade={trade} deal={deal} />}
+        </Section>
+      ))}
+      <Section title={t('market.deal.progress')} padded>
+        <Progress trade={trade} deal={deal} />
+        <AddToBooksButton trade={trade} />
+        <Remainder trade={trade} />
+      </Section>
+    </>
+  );
+}

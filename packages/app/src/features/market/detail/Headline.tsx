@@ -1,0 +1,56 @@
+import type { Trade } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { isLive, levelPerUnit, totalValue } from '@tarazu/domain/trades';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { Badge, Divider, ListRow, Row, Stack, Stat } from '../../../ui';
+import { SideBadge, TradeStatusBadge } from '../shared/badges';
+import { againstMandi, joinFacts } from '../shared/words';
+
+export function Headline({ trade }: { trade: Trade }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { unit, previousPrice, priceChangedAt, mandiLevel } = trade;
+  const isAgreed = trade.agreedPrice !== null;
+  const price = trade.agreedPrice ?? trade.pricePerUnit;
+  const quantity = trade.agreedQuantity ?? trade.quantity;
+  const priceHistory = isAgreed
+    ? t('market.detail.asked', { price: formatRupees(trade.pricePerUnit) })
+    : joinFacts(
+        previousPrice !== null && t('market.detail.was', { price: formatRupees(previousPrice) }),
+        priceChangedAt && format.ago(priceChangedAt),
+      );
+
+  return (
+    <>
+      <Stack padded>
+        <Row wrap>
+          <SideBadge side={trade.side} />
+          <TradeStatusBadge trade={trade} />
+          {trade.byBroker && <Badge label={t('market.detail.byBroker')} />}
+        </Row>
+        <Stat
+          size="large"
+          label={t(isAgreed ? 'market.detail.agreedPrice' : 'market.detail.askingPrice')}
+          value={format.price(price, unit)}
+          hint={priceHistory || undefined}
+        />
+        <Row align="flex-start">
+          <Stat grow label={t('market.terms.quantity')} value={format.quantity(quantity, unit)} />
+          <Stat grow label={t('market.terms.total')} value={formatRupees(totalValue(price, quantity))} />
+        </Row>
+      </Stack>
+      <Divider />
+      {mandiLevel !== null && isLive(trade.status) && (
+        <ListRow
+          icon="chart-line"
+          title={againstMandi(t, trade.standardPrice, mandiLevel)}
+          subtitle={t('market.mandi.explained', { price: format.price(levelPerUnit(mandiLevel, unit), unit) })}
+          onPress={() => router.open('CommodityDetail', { commodityId: trade.commodityId })}
+        />
+      )}
+    </>
+  );
+}

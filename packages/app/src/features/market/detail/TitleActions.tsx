@@ -1,0 +1,38 @@
+import type { TradeDetail } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { isLive } from '@tarazu/domain/trades';
+import { useT } from '../../../i18n';
+import { router } from '../../../state';
+import { IconButton, MenuButton } from '../../../ui';
+import { WatchStar } from '../watchlist/WatchStar';
+import { useTradeAction } from './actions';
+import { useShareTrade } from './useShareTrade';
+
+export function TitleActions({ trade }: { trade: TradeDetail }): ReactElement {
+  const t = useT();
+  const share = useShareTrade(trade);
+  const askToCancel = useTradeAction('askToCancel', trade);
+  const { myParty, deal } = trade;
+
+  return (
+    <>
+      {(trade.watched || (!myParty && isLive(trade.status))) && <WatchStar trade={trade} />}
+      {myParty ? (
+        <MenuButton
+          items={[
+            { icon: 'share-2', label: t(deal ? 'market.deal.share' : 'common.share'), onPress: share },
+            myParty === 'owner' && {
+              icon: 'copy',
+              label: t('market.detail.duplicate'),
+              onPress: () => router.open('NewTrade', { copyOf: trade.id }),
+            },
+            trade.status === 'agreed' && !deal?.cancelRequestedBy && { ...askToCancel, icon: 'ban', danger: true },
+          ]}
+        />
+      ) : (
+        <IconButton icon="share-2" label={t('common.share')} onPress={share} />
+      )}
+    </>
+  );
+}

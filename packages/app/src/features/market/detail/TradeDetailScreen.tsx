@@ -1,0 +1,48 @@
+import type { TradeDetail } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { useT } from '../../../i18n';
+import { Screen, Section } from '../../../ui';
+import { DocumentsSection } from '../documents/DocumentsSection';
+import { useTrade } from '../queries';
+import { ScreenFor } from '../shared/ScreenFor';
+import { TraderRow } from '../shared/TraderRow';
+import { useTradeName } from '../shared/words';
+import { useMarkPriceSeen } from '../watchlist/useMarkPriceSeen';
+import { Bids } from './Bids';
+import { DealSection } from './DealSection';
+import { Headline } from './Headline';
+import { mainActionFor } from './MainAction';
+import { Specs } from './Specs';
+import { TitleActions } from './TitleActions';
+
+function TradeView({ trade, onRefresh }: { trade: TradeDetail; onRefresh: () => unknown }): ReactElement {
+  const t = useT();
+  const { deal } = trade;
+  useMarkPriceSeen(trade);
+  return (
+    <Screen
+      title={useTradeName(trade)}
+      actions={<TitleActions trade={trade} />}
+      footer={mainActionFor(trade)}
+      onRefresh={onRefresh}
+    >
+      <Headline trade={trade} />
+      {deal ? <DealSection trade={trade} deal={deal} /> : <Bids trade={trade} />}
+      <Specs trade={trade} />
+      <DocumentsSection trade={trade} />
+      {!deal && (
+        <Section title={t('market.detail.postedBy')}>
+          <TraderRow trader={trade.owner} onBehalfOf={trade.onBehalfOf} />
+        </Section>
+      )}
+      {deal && <Bids trade={trade} />}
+    </Screen>
+  );
+}
+
+export function TradeDetailScreen({ params }: ScreenProps<'TradeDetail'>): ReactElement {
+  const query = useTrade(params.tradeId);
+  return <ScreenFor query={query}>{(trade) => <TradeView trade={trade} onRefresh={query.refetch} />}</ScreenFor>;
+}

@@ -1,0 +1,81 @@
+import type { TradeDocument } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { useState } from 'react';
+import { useStore } from '@nanostores/react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useT } from '../../../i18n';
+import { shareDownload } from '../../../platform/share';
+import { DocumentViewer } from '../../../platform/viewer';
+import { $session } from '../../../state';
+import { EmptyState, IconButton, Screen, useAction, useTheme } from '../../../ui';
+import { useTrade } from '../queries';
+import { ScreenFor } from '../shared/ScreenFor';
+
+function OpenDocument({ document: { fileKey, fileName, mimeType } }: { document: TradeDocument }): ReactElement {
+  const t = useT();
+  const { colors } = useTheme();
+  const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
+  const file = { path: `/documents/${fileKey}`, token: useStore($session)?.token ?? '', mimeType };
+  const share = useAction({ run: () => shareDownload({ ...file, name: fileName }) });
+
+  return (
+    <Screen
+      title={fileName}
+      scroll={false}
+      width="wide"
+      actions={
+        <IconButton
+          icon="download"
+          label={t('market.documents.save')}
+          disabled={share.isPending}
+          onPress={share.mutate}
+        />
+      }
+    >
+      {state === 'failed' ? (
+        <EmptyState
+          icon="circle-alert"
+          title={t('states.errorTitle')}
+          message={t('market.documents.notShown')}
+          action={{ label: t('common.retry'), onPress: () => setState('loading') }}
+        />
+      ) : (
+        <DocumentViewer
+          {...file}
+          title={fileName}
+          background={colors.raised}
+          onLoad={() => setState('shown')}
+          onError={() => setState('failed')}
+        />
+      )}
+      {state === 'loading' && (
+        <ActivityIndicator
+          aria-label={t('states.loading')}
+          size="large"
+          color={colors.accent}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function DocumentScreen({ params }: ScreenProps<'TradeDocument'>): ReactElement {
+  const t = useT();
+  return (
+    <ScreenFor query={useTrade(params.tradeId)}>
+      {({ documents }) => {
+        const document = documents.find(({ fileKey }) => fileKey === params.fileKey);
+        if (document) return <OpenDocument document={document} />;
+        return (
+          <Screen>
+            <EmptyState icon="eye-off" title={t('states.unavailableTitle')} message={t('market.documents.gone')} />
+          </Screen>
+        );
+      }}
+    </ScreenFor>
+  );
+}

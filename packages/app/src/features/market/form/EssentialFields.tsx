@@ -1,0 +1,81 @@
+import type { PricesRoutes } from '@tarazu/server/routes';
+import type { ReactElement } from 'react';
+import type { TradeForm } from './values';
+
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { hc } from 'hono/client';
+import { useWatch } from 'react-hook-form';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
+import { UNITS, unitsConvert } from '@tarazu/domain/units';
+import { connection, json } from '../../../api';
+import { useT } from '../../../i18n';
+import { ChoiceField, NumberField, Row, Stack } from '../../../ui';
+import { CommodityField } from '../../catalogue';
+import { TRADES_KEY } from '../queries';
+import { PriceCheck } from '../shared/PriceCheck';
+
+const pricesApi = hc<PricesRoutes>(...connection);
+
+function useMandiLevel(id: string | undefined): number | null {
+  const { data } = useQuery({
+    queryKey: [...TRADES_KEY, 'level', id],
+    queryFn: id ? () => json(pricesApi.commodities[':id'].summary.$get({ param: { id }, query: {} })) : skipToken,
+  });
+  return data?.level && data.spot && isLevelFresh(data.spot.date, dayInIndia(new Date())) ? data.level.price : null;
+}
+
+export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?: boolean }): ReactElement {
+  const t = useT();
+  const [commodityId, unit = 'quintal', quantity, price] = useWatch({
+    control: form.control,
+    name: ['commodityId', 'unit', 'quantity', 'pricePerUnit'],
+  });
+  const mandiLevel = useMandiLevel(commodityId);
+  const units = UNITS.filter((choice) => unitsConvert(choice, unit));
+  const shortUnit = t(`unitsShort.${unit}`);
+
+  return (
+    <Stack padded gap="lg">
+      <ChoiceField
+        form={form}
+        name="side"
+        label={t('market.form.side')}
+        disabled={isLocked}
+        options={TRADE_SIDES.map((side) => ({ value: side, label: t(`market.form.${side}`), hue: side }))}
+      />
+      <CommodityField
+        form={form}
+        name="commodityId"
+        disabled={isLocked}
+        onPick={(commodity) => {
+          // Figures that are already typed keep their unit, if the commodity allows it.
+          const keepsUnit = (quantity ?? price) !== undefined && unitsConvert(unit, commodity?.unit ?? unit);
+          if (!keepsUnit) form.setValue('unit', commodity?.unit);
+        }}
+      />
+      <Row align="flex-start" gap="md">
+        <NumberField form={form} name="quantity" label={t('market.terms.quantity')} suffix={shortUnit} grow />
+        <NumberField
+          form={form}
+          name="pricePerUnit"
+          label={t('market.terms.price')}
+          prefix="₹"
+          suffix={`/${shortUnit}`}
+          grow
+        />
+      </Row>
+      {units.length > 1 && (
+        <ChoiceField
+          form={form}
+          name="unit"
+          label={t('market.terms.unit')}
+          disabled={isLocked}
+          options={units.map((choice) => ({ value: choice, label: t(`units.${choice}`) }))}
+        />
+      )}
+      <PriceCheck price={price} quantity={quantity} unit={unit} mandiLevel={mandiLevel} />
+    </Stack>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import type { TradeForm } from './values';
+
+import { useWatch } from 'react-hook-form';
+
+import { addDays, dayInIndia } from '@tarazu/domain/days';
+import { DELIVERY_TERMS, MAX_VALIDITY_DAYS, USUAL_PAYMENT_TERMS } from '@tarazu/domain/trades';
+import { useLanguage, useT } from '../../../i18n';
+import { Chip, ChoiceField, DateField, NumberField, Row, Section, Stack, TextField } from '../../../ui';
+import { DistrictField, StateField } from '../../catalogue';
+import { ClientField } from '../shared/ClientField';
+
+function PaymentTermsField({ form }: { form: TradeForm }): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  return (
+    <Stack gap="xs">
+      <TextField form={form} name="paymentTerms" label={t('market.terms.payment')} />
+      <Row wrap style={{ rowGap: 0 }}>
+        {USUAL_PAYMENT_TERMS.map(({ [language]: terms }) => (
+          <Chip key={terms} label={terms} onPress={() => form.setValue('paymentTerms', terms, { shouldDirty: true })} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+/** Quality and terms, all of which are optional or have a default. */
+export function FurtherFields({ form }: { form: TradeForm }): ReactElement {
+  const t = useT();
+  const [state, delivery = 'ex_warehouse'] = useWatch({ control: form.control, name: ['state', 'deliveryTerms'] });
+  const today = dayInIndia(new Date());
+
+  return (
+    <>
+      <Section title={t('market.terms.quality')} hint={t('market.form.qualityHint')} padded>
+        <Row align="flex-start" gap="md">
+          <TextField form={form} name="variety" label={t('market.terms.variety')} grow />
+          <TextField form={form} name="grade" label={t('market.terms.grade')} grow />
+        </Row>
+        <Row align="flex-start" gap="md">
+          <NumberField form={form} name="moisturePct" label={t('market.terms.moisture')} suffix="%" grow />
+          <NumberField form={form} name="foreignMatterPct" label={t('market.terms.foreignMatter')} suffix="%" grow />
+        </Row>
+        <TextField
+          form={form}
+          name="specsNote"
+          label={t('market.terms.specsNote')}
+          placeholder={t('market.form.specsExample')}
+          multiline
+        />
+      </Section>
+      <Section title={t('market.terms.title')} padded>
+        <ChoiceField
+          form={form}
+          name="deliveryTerms"
+          label={t('market.terms.delivery')}
+          hint={t(`market.deliveryHints.${delivery}`)}
+          options={DELIVERY_TERMS.map((terms) => ({ value: terms, label: t(`market.delivery.${terms}`) }))}
+        />
+        <StateField form={form} name="state" districtName="district" />
+        <DistrictField form={form} name="district" state={state} />
+        <PaymentTermsField form={form} />
+        <DateField
+          form={form}
+          name="validUntil"
+          label={t('market.terms.validUntil')}
+          min={today}
+          max={addDays(today, MAX_VALIDITY_DAYS)}
+        />
+        <ClientField form={form} name="onBehalfOf" />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import type { MarketFilters } from '../queries';
+
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatNumber, formatRupees } from '@tarazu/domain/format';
+import { MARKET_SORTS, priceRangeSchema, quantityRangeSchema } from '@tarazu/domain/trades';
+import { standardUnit } from '@tarazu/domain/units';
+import { useT } from '../../../i18n';
+import { ChipBar, IconButton, PickerSheet, Row, SearchBox, space, Stack } from '../../../ui';
+import { CommodityChip, DistrictChip, StateChip, useCommodity } from '../../catalogue';
+import { RangeChip } from './RangeChip';
+
+export interface FilterProps {
+  filters: MarketFilters;
+  onChange: (filters: MarketFilters) => void;
+}
+
+export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
+  const t = useT();
+  const [isSorting, setSorting] = useState(false);
+  const unit = standardUnit(useCommodity(filters.commodityId)?.unit ?? 'quintal');
+  const { sort = 'newest' } = filters;
+  const change = (changes: MarketFilters): void => onChange({ ...filters, ...changes });
+
+  return (
+    <>
+      <Row gap="xs" style={styles.search}>
+        <Stack grow>
+          <SearchBox label={t('market.list.search')} value={filters.q ?? ''} onChange={(q) => change({ q })} />
+        </Stack>
+        <IconButton
+          icon="arrow-up-down"
+          tone={sort === 'newest' ? 'strong' : 'accent'}
+          label={`${t('market.list.sort')}: ${t(`market.sorts.${sort}`)}`}
+          onPress={() => setSorting(true)}
+        />
+      </Row>
+      <ChipBar>
+        <CommodityChip value={filters.commodityId} onChange={(commodityId) => change({ commodityId })} />
+        <StateChip value={filters.state} onChange={(state) => change({ state, district: undefined })} />
+        <DistrictChip state={filters.state} value={filters.district} onChange={(district) => change({ district })} />
+        <RangeChip
+          label={t('market.terms.quantity')}
+          suffix={t(`unitsShort.${unit}`)}
+          write={formatNumber}
+          range={{ min: filters.minQuantity, max: filters.maxQuantity }}
+          onChange={({ min, max }) => change({ minQuantity: min, maxQuantity: max })}
+          schema={quantityRangeSchema}
+        />
+        <RangeChip
+          label={t('market.terms.price')}
+          suffix={`/${t(`unitsShort.${unit}`)}`}
+          write={formatRupees}
+          range={{ min: filters.minPrice, max: filters.maxPrice }}
+          onChange={({ min, max }) => change({ minPrice: min, maxPrice: max })}
+          schema={priceRangeSchema}
+        />
+      </ChipBar>
+      <PickerSheet
+        visible={isSorting}
+        title={t('market.list.sort')}
+        value={sort}
+        options={MARKET_SORTS.map((value) => ({ value, label: t(`market.sorts.${value}`) }))}
+        onPick={({ value }) => change({ sort: value })}
+        onClose={() => setSorting(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+});

@@ -1,0 +1,42 @@
+import type { TradeSide } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+import type { FilterProps } from './FilterBar';
+
+import { useT } from '../../../i18n';
+import { AsOf, EmptyState, PagedList, useDebounced } from '../../../ui';
+import { useMarket } from '../queries';
+import { FilterBar } from './FilterBar';
+import { TradeCard } from './TradeCard';
+
+export function MarketList({ side, filters, onChange }: FilterProps & { side: TradeSide }): ReactElement {
+  const t = useT();
+  const { sort, ...narrowing } = filters;
+  const trades = useMarket({ ...filters, side, q: useDebounced(filters.q?.trim()) || undefined });
+  const isNarrowed = Object.values(narrowing).some((value) => value !== undefined && value !== '');
+
+  return (
+    <PagedList
+      query={trades}
+      keyOf={({ id }) => id}
+      renderItem={(trade) => <TradeCard trade={trade} />}
+      header={
+        <>
+          <FilterBar filters={filters} onChange={onChange} />
+          <AsOf time={trades.dataUpdatedAt} onRefresh={trades.refetch} refreshing={trades.isRefetching} />
+        </>
+      }
+      empty={
+        isNarrowed ? (
+          <EmptyState
+            icon="search"
+            title={t('market.list.noMatches')}
+            message={t('market.list.noMatchesHint')}
+            action={{ label: t('market.list.clearFilters'), onPress: () => onChange({ sort }) }}
+          />
+        ) : (
+          <EmptyState icon="store" title={t(`market.list.empty.${side}`)} message={t('market.list.emptyHint')} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+import type { MarketFilters } from '../queries';
+
+import { useState } from 'react';
+
+import { useT } from '../../../i18n';
+import { router } from '../../../state';
+import { FloatingAction, IconButton, Screen, Segmented } from '../../../ui';
+import { AlertsButton } from '../../alerts';
+import { MyDeals } from '../deals/MyDeals';
+import { useAttentionCount } from '../queries';
+import { MarketList } from './MarketList';
+
+export function MarketScreen({ params, setParams }: ScreenProps<'Market'>): ReactElement {
+  const t = useT();
+  const attention = useAttentionCount();
+  // The commodity is a param, so that other screens can open the market on it.
+  const { commodityId } = params;
+  const [otherFilters, setOtherFilters] = useState<MarketFilters>({});
+  const side = params.view === 'buy' ? 'buy' : 'sell';
+  const view = params.view === 'mine' ? 'mine' : side;
+
+  return (
+    <Screen
+      scroll={false}
+      actions={
+        <>
+          <IconButton icon="star" label={t('market.watchlist.title')} onPress={() => router.open('Watchlist')} />
+          <AlertsButton />
+        </>
+      }
+      header={
+        <Segmented
+          inset
+          label={t('tabs.Market')}
+          value={view}
+          onChange={(chosen) => setParams({ view: chosen })}
+          options={[
+            { value: 'sell', label: t('sides.sell'), hue: 'sell' },
+            { value: 'buy', label: t('sides.buy'), hue: 'buy' },
+            { value: 'mine', label: t('market.deals.title'), count: attention },
+          ]}
+        />
+      }
+      floating={
+        <FloatingAction
+          label={t('market.list.create')}
+          onPress={() => router.open('NewTrade', { side, commodityId })}
+        />
+      }
+    >
+      {view === 'mine' ? (
+        <MyDeals />
+      ) : (
+        <MarketList
+          side={side}
+          filters={{ ...otherFilters, commodityId }}
+          onChange={(filters) => {
+            setOtherFilters(filters);
+            if (filters.commodityId !== commodityId) setParams({ commodityId: filters.commodityId });
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Thread } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { useEffect } from 'react';
+import { noop } from 'es-toolkit';
+
+import { invalidate, useFollowNegotiation } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { IconButton, Screen } from '../../../ui';
+import { useDistrictName } from '../../catalogue';
+import { MY_DEALS_KEY, threadApi, tradeKey, useThread } from '../queries';
+import { TradeStatusBadge } from '../shared/badges';
+import { ScreenFor } from '../shared/ScreenFor';
+import { TradeRow } from '../shared/TradeRow';
+import { useIsLookedAt } from '../shared/useIsLookedAt';
+import { joinFacts } from '../shared/words';
+import { Answers } from './Answers';
+import { Composer } from './Composer';
+import { Entries } from './Entries';
+
+function useMarkRead({ id, tradeId, myParty, unread, offers }: Thread): void {
+  const isDue = useIsLookedAt() && myParty !== null && unread > 0;
+  const position = offers.length;
+  useEffect(() => {
+    if (!isDue) return;
+    threadApi.read
+      .$post({ param: { id }, json: { position } })
+      .then(() => invalidate(MY_DEALS_KEY, tradeKey(tradeId)), noop);
+  }, [id, tradeId, isDue, position]);
+}
+
+function ThreadView({ thread }: { thread: Thread }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const districtName = useDistrictName();
+  const { trade, myParty } = thread;
+  const other = myParty === 'counterparty' ? trade.owner : thread.counterparty;
+  useMarkRead(thread);
+  useFollowNegotiation(thread.id);
+
+  return (
+    <Screen
+      scroll={false}
+      title={other.name}
+      subtitle={other.roleType ? t(`roles.${other.roleType}`) : undefined}
+      actions={
+        <>
+          {other.hasProfile && (
+            <IconButton
+              icon="user"
+              label={t('market.profile.title')}
+              onPress={() => router.open('PublicProfile', { userId: other.id })}
+            />
+          )}
+        </>
+      }
+      footer={
+        thread.canWrite && (
+          <>
+            {thread.status === 'active' && <Answers thread={thread} />}
+            <Composer thread={thread} />
+          </>
+        )
+      }
+    >
+      <TradeRow
+        trade={trade}
+        facts={joinFacts(
+          t(`sides.${trade.side}`),
+          format.quantity(trade.agreedQuantity ?? trade.quantity, trade.unit),
+          districtName(trade.district),
+        )}
+        priceNote={<TradeStatusBadge trade={trade} />}
+      />
+      <Entries thread={thread} />
+    </Screen>
+  );
+}
+
+export function NegotiationScreen({ params }: ScreenProps<'Negotiation'>): ReactElement {
+  return <ScreenFor query={useThread(params.negotiationId)}>{(thread) => <ThreadView thread={thread} />}</ScreenFor>;
+}

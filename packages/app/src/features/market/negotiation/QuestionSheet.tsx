@@ -1,0 +1,30 @@
+import type { Trade } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { messageFormSchema } from '@tarazu/domain/trades';
+import { useT } from '../../../i18n';
+import { Sheet, SubmitButton, TextField, useForm } from '../../../ui';
+import { ClientField } from '../shared/ClientField';
+import { sendEntry } from './sendEntry';
+
+export function QuestionSheet({ trade, onClose }: { trade: Trade; onClose: () => void }): ReactElement {
+  const t = useT();
+  const form = useForm({ schema: messageFormSchema, onSubmit: (input) => sendEntry(trade.id, input).then(onClose) });
+  return (
+    <Sheet
+      title={t('market.offer.askTitle', { name: trade.owner.name })}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('market.thread.send')} />}
+    >
+      <TextField
+        form={form}
+        name="message"
+        label={t('market.thread.message')}
+        hint={t('market.offer.askHint')}
+        multiline
+        autoFocus
+      />
+      <ClientField form={form} name="onBehalfOf" />
+    </Sheet>
+  );
+}

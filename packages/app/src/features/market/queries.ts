@@ -1,0 +1,96 @@
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { DealStage, MarketQuery, MyDeal, Offer, Thread, Trade, TradeDetail } from '@tarazu/domain/trades';
+import type { RatingsRoutes, TradesRoutes } from '@tarazu/server/routes';
+import type { PagedQuery } from '../../api';
+
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { hc } from 'hono/client';
+
+import { hasTerms } from '@tarazu/domain/trades';
+import { connection, invalidate, json, queryClient, usePagedQuery } from '../../api';
+
+export const tradesApi = hc<TradesRoutes>(...connection);
+export const ratingsApi = hc<RatingsRoutes>(...connection);
+export const tradeApi = tradesApi.trades[':id'];
+export const threadApi = tradesApi.negotiations[':id'];
+
+export const TRADES_KEY = ['trades'];
+export const MARKET_KEY = [...TRADES_KEY, 'market'];
+export const MY_DEALS_KEY = [...TRADES_KEY, 'mine'];
+export const WATCHLIST_KEY = [...TRADES_KEY, 'watchlist'];
+export const THREADS_KEY = [...TRADES_KEY, 'thread'];
+export const tradeKey = (id: string): QueryKey => [...TRADES_KEY, 'trade', id];
+
+/** Coming back from a trade should not fetch every loaded page of the market again. */
+const MARKET_FRESH_MS = 60_000;
+
+export type MarketFilters = Partial<Omit<MarketQuery, 'cursor'>>;
+
+// Lists under another screen stay mounted. They are disabled there, so that live events cost no data until they show.
+
+export function useMarket(filters: MarketFilters): PagedQuery<Trade> {
+  return usePagedQuery({
+    queryKey: [...MARKET_KEY, filters],
+    fetchPage: (cursor, signal) => json(tradesApi.trades.$get({ query: { ...filters, cursor } }, { init: { signal } })),
+    enabled: useIsFocused(),
+    staleTime: MARKET_FRESH_MS,
+  });
+}
+
+export function useMyDeals(stage: DealStage): PagedQuery<MyDeal> {
+  return usePagedQuery({
+    queryKey: [...MY_DEALS_KEY, stage],
+    fetchPage: (cursor, signal) => json(tradesApi['my-deals'].$get({ query: { stage, cursor } }, { init: { signal } })),
+    enabled: useIsFocused(),
+    persist: stage === 'current',
+  });
+}
+
+export function useAttentionCount(): number | undefined {
+  return useQuery({
+    queryKey: [...MY_DEALS_KEY, 'attention'],
+    queryFn: () => json(tradesApi['my-deals'].attention.$get()),
+  }).data?.count;
+}
+
+export function useTrade(id: string): UseQueryResult<TradeDetail> {
+  return useQuery({
+    queryKey: tradeKey(id),
+    queryFn: ({ signal }) => json(tradeApi.$get({ param: { id } }, { init: { signal } })),
+  });
+}
+
+export function useThread(id: string): UseQueryResult<Thread> {
+  return useQuery({
+    queryKey: [...THREADS_KEY, id],
+    queryFn: ({ signal }) => json(threadApi.$get({ param: { id } }, { init: { signal } })),
+  });
+}
+
+/** A write answers with the trade, so its screen need not wait for another fetch. */
+export function showTrade(trade: TradeDetail): void {
+  queryClient.setQueryData(tradeKey(trade.id), trade);
+  void invalidate(MARKET_KEY, MY_DEALS_KEY);
+}
+
+/** Adds an entry to its thread without fetching the whole thread, unless one before it was missed. */
+export function showEntry(tradeId: string, entry: Offer): void {
+  const key = [...THREADS_KEY, entry.negotiationId];
+  const state = queryClient.getQueryState<Thread>(key);
+  const thread = state?.data;
+  if (thread && entry.position <= thread.offers.length) return;
+
+  const isCurrent = thread && !state.isInvalidated && state.fetchStatus === 'idle';
+  if (isCurrent && entry.position === thread.offers.length + 1) {
+    queryClient.setQueryData<Thread>(key, {
+      ...thread,
+      offers: [...thread.offers, entry],
+      latestOffer: hasTerms(entry) ? entry : thread.latestOffer,
+      unread: entry.fromParty === thread.myParty ? 0 : thread.unread + 1,
+    });
+  } else {
+    void invalidate(key);
+  }
+  void invalidate(tradeKey(tradeId), MY_DEALS_KEY);
+}

@@ -1,0 +1,119 @@
+import type { PublicProfile, TradeSide } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+
+import { formatNumber } from '@tarazu/domain/format';
+import { formatRating, TRADE_SIDES } from '@tarazu/domain/trades';
+import { json } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { Divider, Icon, ListRow, LoadMore, ProgressBar, Row, Screen, Section, Stack, Stat, Text } from '../../../ui';
+import { usePlaceName } from '../../catalogue';
+import { TradeCard } from '../list/TradeCard';
+import { ratingsApi, TRADES_KEY, useMarket } from '../queries';
+import { Stars } from '../shared/Rating';
+import { ScreenFor } from '../shared/ScreenFor';
+import { joinFacts } from '../shared/words';
+
+const TRADES_AT_A_TIME = 3;
+
+function StarBars({ profile: { starCounts, ratingCount } }: { profile: PublicProfile }): ReactElement {
+  const t = useT();
+  const bars = starCounts.map((count, index) => ({ count, stars: index + 1 })).reverse();
+  return (
+    <Stack gap="none">
+      {bars.map(({ stars, count }) => (
+        <Row key={stars}>
+          <Text variant="caption">{stars}</Text>
+          <Icon name="star" size={12} filled />
+          <Stack grow>
+            <ProgressBar label={t('market.rating.stars', { count: stars })} value={count / ratingCount} hue="warning" />
+          </Stack>
+          <Text variant="caption" align="right" style={styles.tally}>
+            {count}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+function TradesOf({ ownerId, side }: { ownerId: string; side: TradeSide }): ReactElement | null {
+  const t = useT();
+  const trades = useMarket({ ownerId, side, limit: TRADES_AT_A_TIME });
+  if (!trades.data?.length) return null;
+  return (
+    <Section title={t(`market.profile.${side}`)}>
+      {trades.data.map((trade) => (
+        <TradeCard key={trade.id} trade={trade} />
+      ))}
+      <LoadMore query={trades} />
+    </Section>
+  );
+}
+
+function ProfileView({ profile }: { profile: PublicProfile }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const placeName = usePlaceName();
+  const { id, name, roleType, ratingCount, comments } = profile;
+  return (
+    <Screen>
+      <Stack padded gap="lg">
+        <Stack gap="none">
+          <Text variant="title">{name}</Text>
+          <Text tone="muted">
+            {joinFacts(roleType && t(`roles.${roleType}`), placeName(profile.state, profile.district))}
+          </Text>
+          <Text variant="caption">{t('market.profile.since', { month: format.month(profile.memberSince) })}</Text>
+        </Stack>
+        <Row align="flex-start">
+          <Stat
+            grow
+            size="large"
+            label={t('market.profile.rating')}
+            value={ratingCount > 0 ? formatRating(profile.ratingAvg) : t('market.rating.new')}
+            hint={ratingCount > 0 ? t('market.profile.ratings', { count: ratingCount }) : t('market.rating.none')}
+          />
+          <Stat grow size="large" label={t('market.profile.deals')} value={formatNumber(profile.completedDeals)} />
+        </Row>
+        {ratingCount > 0 && <StarBars profile={profile} />}
+      </Stack>
+      <Divider />
+      {TRADE_SIDES.map((side) => (
+        <TradesOf key={side} ownerId={id} side={side} />
+      ))}
+      <Section
+        title={t('market.profile.comments')}
+        hint={t(comments.length > 0 ? 'market.profile.commentsHint' : 'market.profile.noComments')}
+      >
+        {comments.map(({ stars, comment, month }, index) => (
+          <ListRow
+            key={index}
+            title={comment}
+            subtitle={
+              <Row>
+                <Stars count={stars} />
+                <Text variant="caption">{format.month(month)}</Text>
+              </Row>
+            }
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+export function PublicProfileScreen({ params: { userId: id } }: ScreenProps<'PublicProfile'>): ReactElement {
+  const query = useQuery({
+    queryKey: [...TRADES_KEY, 'profile', id],
+    queryFn: ({ signal }) => json(ratingsApi.users[':id'].$get({ param: { id } }, { init: { signal } })),
+  });
+  return <ScreenFor query={query}>{(profile) => <ProfileView profile={profile} />}</ScreenFor>;
+}
+
+const styles = StyleSheet.create({
+  tally: { minWidth: 28 },
+});

@@ -1,0 +1,44 @@
+import type { Trader } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { range } from 'es-toolkit';
+
+import { formatRating, MAX_STARS } from '@tarazu/domain/trades';
+import { useT } from '../../../i18n';
+import { Icon, Row, Text } from '../../../ui';
+
+/** "4.0 (12)" beside a star, or "New". */
+export function Rating({
+  of: { ratingAvg, ratingCount },
+}: {
+  of: Pick<Trader, 'ratingAvg' | 'ratingCount'>;
+}): ReactElement {
+  const t = useT();
+  const average = formatRating(ratingAvg);
+  const isNew = ratingCount === 0;
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={isNew ? t('market.rating.none') : t('market.rating.spoken', { average, count: ratingCount })}
+    >
+      {!isNew && <Icon name="star" size={12} tone="warning" filled />}
+      <Text variant="caption" tone={isNew ? 'accent' : 'strong'} bold>
+        {isNew ? t('market.rating.new') : average}
+      </Text>
+      {!isNew && <Text variant="caption">({ratingCount})</Text>}
+    </Row>
+  );
+}
+
+export function Stars({ count, size = 14 }: { count: number; size?: number }): ReactElement {
+  const t = useT();
+  return (
+    <Row gap="xs" accessible role="img" aria-label={t('market.rating.stars', { count })}>
+      {range(MAX_STARS).map((index) => (
+        <Icon key={index} name="star" size={size} tone={index < count ? 'warning' : 'muted'} filled={index < count} />
+      ))}
+    </Row>
+  );
+}

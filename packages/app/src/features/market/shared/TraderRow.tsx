@@ -1,0 +1,24 @@
+import type { Trader } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { useT } from '../../../i18n';
+import { router } from '../../../state';
+import { ListRow } from '../../../ui';
+import { Rating } from './Rating';
+import { joinFacts } from './words';
+
+export function TraderRow({ trader, onBehalfOf }: { trader: Trader; onBehalfOf?: string | null }): ReactElement {
+  const t = useT();
+  return (
+    <ListRow
+      icon="user"
+      title={trader.name}
+      subtitle={joinFacts(
+        trader.roleType && t(`roles.${trader.roleType}`),
+        onBehalfOf && t('market.detail.forClient', { name: onBehalfOf }),
+      )}
+      value={trader.roleType && <Rating of={trader} />}
+      onPress={trader.hasProfile ? () => router.open('PublicProfile', { userId: trader.id }) : undefined}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { Trade, TradeSide, TradeStatus } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+import type { Hue } from '../../../ui';
+
+import { useT } from '../../../i18n';
+import { Badge } from '../../../ui';
+
+const STATUS_HUES: Partial<Record<TradeStatus, Hue>> = {
+  open: 'accent',
+  negotiating: 'warning',
+  agreed: 'up',
+  completed: 'up',
+};
+
+export function TradeStatusBadge({
+  trade,
+}: {
+  trade: Pick<Trade, 'status'> & Partial<Pick<Trade, 'cancelledAt'>>;
+}): ReactElement {
+  const t = useT();
+  const { status, cancelledAt } = trade;
+  return (
+    <Badge
+      label={t(`market.status.${cancelledAt ? 'cancelled' : status}`)}
+      hue={STATUS_HUES[status]}
+      icon={status === 'completed' ? 'check' : undefined}
+    />
+  );
+}
+
+export function SideBadge({ side }: { side: TradeSide }): ReactElement {
+  const t = useT();
+  return <Badge label={t(`sides.${side}`)} hue={side} />;
+}

@@ -1,0 +1,95 @@
+import type { Trade, WatchItem } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { memo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+
+import { addDays, dayInIndia } from '@tarazu/domain/days';
+import { formatRupees } from '@tarazu/domain/format';
+import { isLive } from '@tarazu/domain/trades';
+import { json, usePagedQuery } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { AsOf, Change, EmptyState, PagedList, Screen, Text } from '../../../ui';
+import { AlertsButton, NotificationsHint } from '../../alerts';
+import { useDistrictName } from '../../catalogue';
+import { tradesApi, WATCHLIST_KEY } from '../queries';
+import { TradeStatusBadge } from '../shared/badges';
+import { TradeRow } from '../shared/TradeRow';
+import { joinFacts } from '../shared/words';
+import { WatchStar } from './WatchStar';
+
+function useLastChange({ previousPrice, priceChangedAt, statusChangedAt, createdAt }: Trade): string {
+  const t = useT();
+  const { ago } = useFormat();
+  if (previousPrice !== null && priceChangedAt && priceChangedAt > (statusChangedAt ?? '')) {
+    return joinFacts(t('market.detail.was', { price: formatRupees(previousPrice) }), ago(priceChangedAt));
+  }
+  return statusChangedAt ? ago(statusChangedAt) : joinFacts(t('market.terms.posted'), ago(createdAt));
+}
+
+const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { item: WatchItem }) {
+  const t = useT();
+  const format = useFormat();
+  const districtName = useDistrictName();
+  const lastChange = useLastChange(trade);
+  const isOnOffer = isLive(trade.status);
+  const endsSoon = isOnOffer && trade.validUntil <= addDays(dayInIndia(new Date()), 1);
+  const unseenChange = trade.pricePerUnit - lastSeenPrice;
+  return (
+    <TradeRow
+      trade={trade}
+      facts={joinFacts(
+        t(`sides.${trade.side}`),
+        format.quantity(trade.quantity, trade.unit),
+        districtName(trade.district),
+      )}
+      priceNote={isOnOffer && unseenChange !== 0 && <Change rupees={unseenChange} />}
+      action={<WatchStar trade={trade} />}
+    >
+      <TradeStatusBadge trade={trade} />
+      <Text variant="caption" grow>
+        {lastChange}
+        {endsSoon && (
+          <Text variant="caption" tone="warning">
+            {' · '}
+            {t('market.watchlist.ends', { day: format.recentDay(trade.validUntil) })}
+          </Text>
+        )}
+      </Text>
+    </TradeRow>
+  );
+});
+
+export function WatchlistScreen(): ReactElement {
+  const t = useT();
+  const watchlist = usePagedQuery({
+    queryKey: WATCHLIST_KEY,
+    fetchPage: (cursor, signal) => json(tradesApi.watchlist.$get({ query: { cursor } }, { init: { signal } })),
+    enabled: useIsFocused(),
+    persist: true,
+  });
+  return (
+    <Screen scroll={false} actions={<AlertsButton />}>
+      <PagedList
+        query={watchlist}
+        keyOf={({ id }) => id}
+        renderItem={(item) => <WatchRow item={item} />}
+        header={
+          <>
+            <NotificationsHint />
+            <AsOf time={watchlist.dataUpdatedAt} onRefresh={watchlist.refetch} refreshing={watchlist.isRefetching} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="star"
+            title={t('market.watchlist.empty')}
+            message={t('market.watchlist.emptyHint')}
+            action={{ label: t('market.watchlist.browse'), onPress: () => router.open('Market') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

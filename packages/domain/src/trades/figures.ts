@@ -1,0 +1,54 @@
+// Figures for screens, so all money here is in rupees.
+import type { Day } from '../days';
+import type { Unit } from '../units';
+import type { Offer } from './records';
+import type { Party } from './vocabulary';
+
+import Big from 'big.js';
+
+import { daysBetween } from '../days';
+import { multiplyPaise, toPaise, toRupees } from '../money';
+import { convertPrice, standardUnit } from '../units';
+
+const LEVEL_FRESH_DAYS = 30;
+// Fine varieties fetch two or three times the level. A wrong unit or a missing digit is off by ten or more.
+const FAR_FROM_LEVEL = 5;
+
+export function totalValue(price: number, quantity: number): number {
+  return toRupees(multiplyPaise(toPaise(price), quantity));
+}
+
+/** What a deal for part of a trade leaves over to list again. */
+export function remainingQuantity(quantity: number, agreedQuantity: number): number {
+  return Big(quantity).minus(agreedQuantity).toNumber();
+}
+
+/** An old mandi level says nothing about today's asking price. */
+export function isLevelFresh(levelDay: Day, today: Day): boolean {
+  return daysBetween(levelDay, today) <= LEVEL_FRESH_DAYS;
+}
+
+export function levelPerUnit(level: number, unit: Unit): number {
+  return toRupees(convertPrice(toPaise(level), standardUnit(unit), unit));
+}
+
+export function isFarFromLevel(price: number, level: number): boolean {
+  return price > level * FAR_FROM_LEVEL || price < level / FAR_FROM_LEVEL;
+}
+
+/** The price between the two sides' last words, in whole rupees where the gap allows. Null when nothing lies between. */
+export function halfwayPrice(thread: { offers: Offer[]; trade: { pricePerUnit: number } }): number | null {
+  const lastPriceOf = (party: Party): number | null | undefined =>
+    thread.offers.filter(({ fromParty, price }) => fromParty === party && price !== null).at(-1)?.price;
+  const [asked, bid] = [lastPriceOf('owner') ?? thread.trade.pricePerUnit, lastPriceOf('counterparty')];
+  if (!bid) return null;
+
+  const decimals = Math.abs(asked - bid) >= 10 ? 0 : 2;
+  const halfway = Big(asked).plus(bid).div(2).round(decimals, Big.roundHalfUp).toNumber();
+  return halfway === asked || halfway === bid ? null : halfway;
+}
+
+/** "4.0" */
+export function formatRating(average: number): string {
+  return Big(average).toFixed(1, Big.roundHalfUp);
+}
