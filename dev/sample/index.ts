@@ -3,6 +3,7 @@ import type { SampleContext, SampleStep } from './context';
 
 import { sampleBooks } from './books';
 import { sampleOutlooks } from './outlooks';
+import { sampleImports } from './imports';
 import { samplePrices } from './prices';
 import { signUpLogins } from './users';
 
@@ -10,6 +11,7 @@ import { signUpLogins } from './users';
 // prettier-ignore
 const STEPS: SampleStep[] = [
   samplePrices,
+  sampleImports,
   sampleBooks,
   sampleOutlooks,
 ];

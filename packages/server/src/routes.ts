@@ -19,6 +19,7 @@ import { dataDownloadRoutes } from './workflows/dataDownload';
 import { deletionPageRoutes } from './workflows/deletion/pageRoutes';
 import { deletionRoutes } from './workflows/deletion/routes';
 import { leavingRoutes } from './workflows/leaveOrganisation';
+import { mergingRoutes } from './workflows/merging';
 
 // prettier-ignore
 export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
@@ -31,6 +32,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   pricesRoutes,
   outlooksRoutes,
   importsRoutes,
+  mergingRoutes,
   tradesRoutes,
   ratingsRoutes,
   organisationsRoutes,
@@ -48,6 +50,7 @@ export type BooksRoutes = typeof booksRoutes;
 export type CatalogueRoutes = typeof catalogueRoutes;
 export type AlertsRoutes = typeof alertsRoutes;
 export type PricesRoutes = typeof pricesRoutes;
+export type MergingRoutes = typeof mergingRoutes;
 export type ImportsRoutes = typeof importsRoutes;
 export type TradesRoutes = typeof tradesRoutes;
 export type RatingsRoutes = typeof ratingsRoutes;

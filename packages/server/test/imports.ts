@@ -29,7 +29,11 @@ export function priceFile(rows: RowFields[]): string {
   return [HEADER, ...lines, ''].join('\n');
 }
 
-export function fileForm(content: string | Uint8Array<ArrayBuffer>, fields: Record<string, unknown> = {}, name = 'prices.csv'): FormData {
+export function fileForm(
+  content: string | Uint8Array<ArrayBuffer>,
+  fields: Record<string, unknown> = {},
+  name = 'prices.csv',
+): FormData {
   const form = new FormData();
   form.set('file', new Blob([content]), name);
   for (const [field, value] of Object.entries(fields)) form.set(field, String(value));

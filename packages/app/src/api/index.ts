@@ -3,7 +3,7 @@ export type { PagedQuery } from './queries';
 export { ME_KEY, saveProfile, signOut, useFreshUser } from './account';
 export { accountsApi, connection, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
-export { invalidate, persisted, queryClient, usePagedQuery } from './queries';
+export { ALL_QUERIES, invalidate, persisted, queryClient, usePagedQuery } from './queries';
 export { fetchWithin, json } from './request';
 export { restoreQueries } from './savedQueries';
 export { openSocket, useFollowNegotiation, useLiveEvent, useOnConnect } from './socket';

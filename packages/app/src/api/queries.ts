@@ -31,6 +31,9 @@ export const queryClient = new QueryClient({
 /** Spread into a query's options to keep its data on the device, so that it opens offline. */
 export const persisted = { meta: { persisted: true }, gcTime: Infinity };
 
+/** Every key starts with this one. */
+export const ALL_QUERIES: QueryKey = [];
+
 /** Refetches the queries whose keys start with these. It resolves when they are back, but waits only briefly. */
 export async function invalidate(...keys: QueryKey[]): Promise<void> {
   const refetches = keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }));

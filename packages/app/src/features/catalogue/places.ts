@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { useQuery } from '@tanstack/react-query';
 import { compact, uniq } from 'es-toolkit';
 
+import { localName } from '@tarazu/domain/catalogue';
 import { stateName } from '@tarazu/domain/places';
 import { useLanguage } from '../../i18n';
 
@@ -37,4 +38,18 @@ export function usePlaceName(): (state: string | null | undefined, district?: st
       uniq(compact([district && districtName(district), state && stateName(state, language)])).join(', '),
     [districtName, language],
   );
+}
+
+export interface Named {
+  name: string;
+  nameHi: string | null;
+  state?: string;
+  district?: string;
+}
+
+/** A commodity's name, or a mandi's with its place, which tells namesakes apart. */
+export function useFullName(): (named: Named) => string {
+  const language = useLanguage();
+  const placeName = usePlaceName();
+  return (named) => compact([localName(named, language), placeName(named.state, named.district)]).join(' · ');
 }

@@ -56,15 +56,11 @@ export function useCommodityName(): (id: string) => string {
   }, [data, language]);
 }
 
-export function useMandiQuery(id: string | null | undefined): UseQueryResult<Mandi> {
-  return useQuery({
-    queryKey: mandiKey(id),
-    queryFn: id ? () => json(catalogueApi.mandis[':id'].$get({ param: { id } })) : skipToken,
-    staleTime: FRESH_MS,
-    ...persisted,
-  });
+export function fetchMandi(id: string): Promise<Mandi> {
+  return json(catalogueApi.mandis[':id'].$get({ param: { id } }));
 }
 
 export function useMandi(id: string | null | undefined): Mandi | undefined {
-  return useMandiQuery(id).data;
+  const queryFn = id ? () => fetchMandi(id) : skipToken;
+  return useQuery({ queryKey: mandiKey(id), queryFn, staleTime: FRESH_MS, ...persisted }).data;
 }

@@ -1,3 +1,55 @@
 import type { Feature } from '../feature';
 
-export const imports: Feature = { screens: {} };
+import { isStaff } from '../feature';
+
+declare module '../../state/router' {
+  interface ScreenParams {
+    Imports: undefined;
+    Import: { importId: string };
+    ImportReading: { importId: string };
+    ImportNames: { importId: string; group?: 'remembered' };
+    HeldPrices: undefined;
+    MissingMandis: undefined;
+  }
+}
+
+export const imports: Feature = {
+  screens: {
+    Imports: {
+      path: 'staff/imports',
+      title: 'imports.title',
+      allows: isStaff,
+      load: async () => (await import('./ImportsScreen')).ImportsScreen,
+    },
+    Import: {
+      path: 'staff/imports/:importId',
+      title: 'imports.one',
+      allows: isStaff,
+      load: async () => (await import('./ImportScreen')).ImportScreen,
+    },
+    ImportReading: {
+      path: 'staff/imports/:importId/reading',
+      title: 'imports.reading.title',
+      allows: isStaff,
+      load: async () => (await import('./ImportScreen')).ImportReadingScreen,
+    },
+    ImportNames: {
+      path: 'staff/imports/:importId/names',
+      title: 'imports.names.title',
+      allows: isStaff,
+      load: async () => (await import('./names/ImportNamesScreen')).ImportNamesScreen,
+    },
+    HeldPrices: {
+      path: 'staff/held-prices',
+      title: 'imports.held.title',
+      allows: isStaff,
+      load: async () => (await import('./HeldPricesScreen')).HeldPricesScreen,
+    },
+    MissingMandis: {
+      path: 'staff/missing-mandis',
+      title: 'imports.missing.title',
+      allows: isStaff,
+      load: async () => (await import('./MissingMandisScreen')).MissingMandisScreen,
+    },
+  },
+};

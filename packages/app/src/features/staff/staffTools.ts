@@ -17,10 +17,17 @@ export const PRICE_TOOLS: StaffTool[] = [
 ];
 
 /** For analysts and admins, listed with the price tools. */
-export const IMPORT_TOOLS: StaffTool[] = [];
+export const IMPORT_TOOLS: StaffTool[] = [
+  { to: ['Imports'], icon: 'upload', title: 'imports.title', hint: 'imports.hint' },
+  { to: ['HeldPrices'], icon: 'triangle-alert', title: 'imports.held.title', hint: 'imports.held.hint' },
+  { to: ['MissingMandis'], icon: 'clock', title: 'imports.missing.title', hint: 'imports.missing.hint' },
+];
 
 /** For analysts and admins. */
 export const WRITING_TOOLS: StaffTool[] = [];
 
 /** For admins alone. */
-export const LIST_TOOLS: StaffTool[] = [];
+export const LIST_TOOLS: StaffTool[] = [
+  { to: ['CommodityList'], icon: 'wheat', title: 'catalogue.commodities.title', hint: 'catalogue.commodities.hint' },
+  { to: ['MandiList'], icon: 'store', title: 'catalogue.mandis.title', hint: 'catalogue.mandis.hint' },
+];

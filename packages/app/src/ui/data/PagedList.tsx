@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '../../api';
 
@@ -56,7 +57,7 @@ export function List<Item>({
 }
 
 /** Asks for the next page at a tap. It shows nothing after the last one. */
-export function LoadMore({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+export function LoadMore({ query }: { query: UseInfiniteQueryResult }): ReactElement | null {
   const t = useT();
   if (!query.hasNextPage) return null;
   return (

@@ -72,6 +72,7 @@ export const importsTexts = {
     en: 'No column is clearly: {columns}. Name the columns',
     hi: 'ये कॉलम पहचान में नहीं आए: {columns}। कॉलम के नाम बताएँ',
   },
+  import_columns_unnamed: { en: 'Choose a column for: {columns}', hi: 'इनके लिए कॉलम चुनें: {columns}' },
   import_columns_doubled: {
     en: 'More than one column could be: {columns}. Name each only once',
     hi: 'ये एक से ज़्यादा कॉलम में हैं: {columns}। हर नाम एक ही कॉलम को दें',

@@ -9,14 +9,16 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { nameKey } from '@tarazu/domain/search';
 import { onlyRow } from '../../platform/db';
 import { bumpPriceVersion } from '../../platform/priceVersion';
+import { saudas } from '../../schema/books';
 import { commodities } from '../../schema/catalogue';
 import { priceSeries } from '../../schema/prices';
+import { trades } from '../../schema/trades';
 import { recordStaffAction } from '../accounts';
 import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
 import { beginCatalogueChange, toCommodity } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';
 
-const TABLES_THAT_LOCK_THE_UNIT = [priceSeries];
+const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades, saudas];
 
 async function findCommodity(db: Database, id: string): Promise<Commodity | undefined> {
   return (await db.select().from(commodities).where(eq(commodities.id, id))).map(toCommodity)[0];

@@ -6,7 +6,7 @@ import type { Review } from './review/review';
 import type { Survey } from './table/survey';
 
 import { eq, sql } from 'drizzle-orm';
-import { compact, pick, uniq } from 'es-toolkit';
+import { compact, intersection, pick, uniq } from 'es-toolkit';
 
 import { sha256 } from '../../platform/hash';
 import { importLayouts } from '../../schema/imports';
@@ -26,10 +26,7 @@ export interface Examination {
 }
 
 const EXAMPLES_IN_COLUMN = 3;
-/** These belong to a layout, so they are applied to its next file unasked. */
-const LAYOUT_ANSWERS = ['columns', 'priceUnit', 'arrivalsUnit'] as const;
-/** A portal gives wheat and mustard the same layout, so these are only proposed for its next file. */
-const SUBJECT_ANSWERS = ['commodityId', 'state'] as const;
+const REMEMBERED_ANSWERS = ['columns', 'priceUnit', 'arrivalsUnit', 'commodityId', 'state'] as const;
 
 /** A workbook's cover and notes are passed over. */
 async function surveyPriceSheets(path: string): Promise<{ sheet: Sheet; survey: Survey }[]> {
@@ -38,6 +35,16 @@ async function surveyPriceSheets(path: string): Promise<{ sheet: Sheet; survey: 
   );
   const priced = sheets.filter(({ survey }) => survey.hasPriceRows);
   return priced.length > 0 ? priced : sheets.slice(0, 1);
+}
+
+/**
+ * Columns are applied unasked, and units where the file leaves them open. A commodity or state is only ever proposed,
+ * since a portal gives wheat and mustard the same layout.
+ */
+function withRemembered(survey: Survey, answers: ImportAnswers, remembered: ImportAnswers): ImportAnswers {
+  const withColumns = { ...pick(remembered, ['columns']), ...answers };
+  const open = settleLayout(survey, withColumns).doubts.map(({ question }) => question);
+  return { ...pick(remembered, intersection(open, ['priceUnit', 'arrivalsUnit'])), ...withColumns };
 }
 
 function cellsOfColumn({ rows }: Survey, column: number): string[] {
@@ -63,12 +70,9 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
   const { sheet, survey } = chosen;
 
   const layoutSignature = sha256(survey.signature);
-  const [known] = await platform.db
-    .select()
-    .from(importLayouts)
-    .where(eq(importLayouts.signature, layoutSignature));
+  const [known] = await platform.db.select().from(importLayouts).where(eq(importLayouts.signature, layoutSignature));
   const remembered = known?.answers ?? {};
-  const applied = { ...pick(remembered, LAYOUT_ANSWERS), ...answers };
+  const applied = withRemembered(survey, answers, remembered);
   const { layout, doubts } = settleLayout(survey, applied);
   const sheetNames = sheets.map((each) => each.sheet.name);
   if (sheets.length > 1 && !named) {
@@ -99,6 +103,6 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
 export async function rememberLayout(db: Database, { layoutSignature, answers }: Examination): Promise<void> {
   await db
     .insert(importLayouts)
-    .values({ signature: layoutSignature, answers: pick(answers, [...LAYOUT_ANSWERS, ...SUBJECT_ANSWERS]) })
+    .values({ signature: layoutSignature, answers: pick(answers, REMEMBERED_ANSWERS) })
     .onConflictDoUpdate({ target: importLayouts.signature, set: { answers: sql`excluded.answers` } });
 }

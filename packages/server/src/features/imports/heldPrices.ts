@@ -20,10 +20,7 @@ import { inImportTurn } from './saving/turn';
 const ofSavedImport = and(eq(priceImports.id, heldPrices.importId), eq(priceImports.status, 'saved'));
 
 /** Newest day first, with each commodity's rows together. */
-export async function listHeldPrices(
-  db: Database,
-  { limit, cursor, importId }: PageQuery & { importId?: string },
-): Promise<Page<HeldPrice>> {
+export async function listHeldPrices(db: Database, { limit, cursor }: PageQuery): Promise<Page<HeldPrice>> {
   const { date, commodityId, id } = heldPrices;
   const after = readCursor(cursor, z.tuple([dayField, idField, idField]));
   const rows = await db
@@ -32,12 +29,7 @@ export async function listHeldPrices(
     .innerJoin(priceImports, ofSavedImport)
     .innerJoin(commodities, eq(commodities.id, commodityId))
     .innerJoin(mandis, eq(mandis.id, heldPrices.mandiId))
-    .where(
-      and(
-        importId ? eq(heldPrices.importId, importId) : undefined,
-        after && sql`(${date}, ${commodityId}, ${id}) < ${after}`,
-      ),
-    )
+    .where(after && sql`(${date}, ${commodityId}, ${id}) < ${after}`)
     .orderBy(desc(date), desc(commodityId), desc(id))
     .limit(limit + 1);
 

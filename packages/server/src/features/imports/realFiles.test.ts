@@ -1,12 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import { range, sumBy } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { readDelimited } from '@tarazu/domain/delimited';
 import { fileForm } from '../../../test/imports';
 import { HAS_MANDI_DATA, MANDI_DATA } from '../../../test/layout';
 import { useServer } from '../../../test/useServer';
-import { readDelimited } from '@tarazu/domain/delimited';
 import { findCommodityByName, recogniseDistrict, recogniseState } from '../catalogue';
 
 const APRIL = 'daily/datagov_2025-04-25_x0020.csv';
@@ -20,13 +21,21 @@ describe.skipIf(!HAS_MANDI_DATA)('real files', { timeout: 300_000 }, () => {
   const idOf = async (name) => (await findCommodityByName(server.platform.db, name)).id;
 
   async function send(file, { commodity, ...fields } = {}) {
-    const options = { createMissing: true, dryRun: true, ...(commodity && { commodityId: await idOf(commodity) }), ...fields };
-    return (await admin.request('POST', '/prices/bulk', fileForm(await readFile(path.join(MANDI_DATA, file)), options))).body;
+    const options = {
+      createMissing: true,
+      dryRun: true,
+      ...(commodity && { commodityId: await idOf(commodity) }),
+      ...fields,
+    };
+    return (await admin.request('POST', '/prices/bulk', fileForm(await readFile(path.join(MANDI_DATA, file)), options)))
+      .body;
   }
 
   async function totals(files) {
     const reports = await Promise.all(files.map((file) => send(file)));
-    return Object.fromEntries(['rows', 'rejected', 'held'].map((count) => [count, sumBy(reports, (report) => report[count])]));
+    return Object.fromEntries(
+      ['rows', 'rejected', 'held'].map((count) => [count, sumBy(reports, (report) => report[count])]),
+    );
   }
 
   const NO_HEADER = 'state,district,mandi,commodity,variety,grade,date,min,max,modal';
@@ -35,22 +44,50 @@ describe.skipIf(!HAS_MANDI_DATA)('real files', { timeout: 300_000 }, () => {
   test.each([
     [APRIL, {}, { rows: 18_020, rejected: 19, held: 34 }],
     ['daily/datagov_2024-02-07_noheader.csv', {}, { code: 'import_no_header' }],
-    ['daily/datagov_2024-02-07_noheader.csv', { columns: NO_HEADER }, { rows: 10_223, rejected: 226, held: 37, lastDate: '2024-02-07' }],
+    [
+      'daily/datagov_2024-02-07_noheader.csv',
+      { columns: NO_HEADER },
+      { rows: 10_223, rejected: 226, held: 37, lastDate: '2024-02-07' },
+    ],
     ['formats/agmarknet2_daily_wheat_gujarat.csv', {}, { rows: 4738, rejected: 0, createdCommodities: 0 }],
     ['formats/agmarknet2_daily_guar_gujarat.csv', {}, { rows: 990, createdCommodities: 0 }],
     ['formats/agmarknet_price_report_potato_html.xls', {}, { code: 'import_ask_state' }],
-    ['formats/agmarknet_price_report_potato_html.xls', { state: 'Uttar Pradesh' }, { rows: 1827, rejected: 18, lastDate: '2020-12-31' }],
-    ['formats/agmarknet_price_report_potato.xlsx', { state: 'Uttar Pradesh' }, { rows: 1827, rejected: 18, lastDate: '2020-12-31' }],
-    ['formats/agmarknet_price_report_potato_bom.csv', { state: 'Uttar Pradesh' }, { rows: 14_806, rejected: 2048, zeroBounds: 2046 }],
+    [
+      'formats/agmarknet_price_report_potato_html.xls',
+      { state: 'Uttar Pradesh' },
+      { rows: 1827, rejected: 18, lastDate: '2020-12-31' },
+    ],
+    [
+      'formats/agmarknet_price_report_potato.xlsx',
+      { state: 'Uttar Pradesh' },
+      { rows: 1827, rejected: 18, lastDate: '2020-12-31' },
+    ],
+    [
+      'formats/agmarknet_price_report_potato_bom.csv',
+      { state: 'Uttar Pradesh' },
+      { rows: 14_806, rejected: 2048, zeroBounds: 2046 },
+    ],
     ['formats/agmarknet_price_arrival_wheat.csv', {}, { code: 'import_ask_commodity' }],
     ['formats/agmarknet_price_arrival_wheat.csv', { commodity: 'Wheat' }, { rows: 5667, rejected: 3 }],
     ['formats/agmarknet_price_arrival_wheat_html.xls', { commodity: 'Wheat' }, { rows: 5667, rejected: 3 }],
-    ['formats/agmarknet_datewise_onion_ditto_NR.csv', { commodity: 'Onion', state: 'Karnataka' }, { rows: 432, rejected: 37 }],
+    [
+      'formats/agmarknet_datewise_onion_ditto_NR.csv',
+      { commodity: 'Onion', state: 'Karnataka' },
+      { rows: 432, rejected: 37 },
+    ],
     ['formats/nhrdf_onion_daily_2020.csv', { commodity: 'Onion', state: 'Maharashtra' }, { rows: 15_752, rejected: 3 }],
     ['formats/enam_trade_data.csv', {}, { code: 'import_header_short' }],
     ['formats/enam_trade_data.csv', { columns: ENAM }, { rows: 11, saved: 11 }],
-    ['formats/agmarknet2_marketwise_wide.csv', {}, { message: expect.stringMatching(/: Date, Mandi, Min price, Modal price, Max price$/) }],
-    ['formats/consumer_affairs_potato_perkg.csv', {}, { message: expect.stringMatching(/: Min price, Modal price, Max price$/) }],
+    [
+      'formats/agmarknet2_marketwise_wide.csv',
+      {},
+      { message: expect.stringMatching(/: Date, Mandi, Min price, Modal price, Max price$/) },
+    ],
+    [
+      'formats/consumer_affairs_potato_perkg.csv',
+      {},
+      { message: expect.stringMatching(/: Min price, Modal price, Max price$/) },
+    ],
   ])('%s with %j', async (file, fields, expected) => {
     expect(await send(file, fields)).toMatchObject(expected);
   });
@@ -65,8 +102,14 @@ describe.skipIf(!HAS_MANDI_DATA)('real files', { timeout: 300_000 }, () => {
   });
 
   test('every official district of 2022 is in our list, once', async () => {
-    const [, ...rows] = readDelimited(await readFile(path.join(MANDI_DATA, 'reference/lgd_districts_2022.csv'), 'utf8'));
-    const places = rows.map(({ cells: [, state, , district] }) => [state, recogniseDistrict(recogniseState(state), district), district]);
+    const [, ...rows] = readDelimited(
+      await readFile(path.join(MANDI_DATA, 'reference/lgd_districts_2022.csv'), 'utf8'),
+    );
+    const places = rows.map(({ cells: [, state, , district] }) => [
+      state,
+      recogniseDistrict(recogniseState(state), district),
+      district,
+    ]);
     expect(places.filter(([, ours]) => !ours)).toEqual([]);
     expect(new Set(places.map(([state, ours]) => state + ours)).size).toBe(rows.length);
   });
@@ -88,7 +131,13 @@ describe.skipIf(!HAS_MANDI_DATA)('real files', { timeout: 300_000 }, () => {
 
     const [indore] = (await admin.get('/mandis?q=Indore')).items;
     const { items } = await admin.get(`/prices?commodityId=${await idOf('Soybean')}&mandiId=${indore.id}`);
-    expect(items[0]).toMatchObject({ date: '2026-07-24', minPrice: 6600, modalPrice: 7145, maxPrice: 7145, change: 905 });
+    expect(items[0]).toMatchObject({
+      date: '2026-07-24',
+      minPrice: 6600,
+      modalPrice: 7145,
+      maxPrice: 7145,
+      change: 905,
+    });
     const april = items.find(({ date, variety }) => date === '2025-04-25' && variety === items[0].variety);
     expect(april.modalPrice).toBe(4275);
   });

@@ -1,5 +1,5 @@
 import { heldDecisionSchema, heldPriceSchema } from '@tarazu/domain/imports';
-import { idField, pageOf, pageQuerySchema } from '@tarazu/domain/input';
+import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '../../../platform/http';
 import { confirmHeldPrices, discardHeldPrices, listHeldPrices } from '../heldPrices';
 
@@ -10,7 +10,7 @@ export const heldRoutes = createRouter()
       path: '/held-prices',
       summary: 'Implausible prices that wait for staff',
       ...allow('analyst'),
-      request: { query: pageQuerySchema.extend({ importId: idField.optional() }) },
+      request: { query: pageQuerySchema },
       responses: jsonReply(pageOf(heldPriceSchema)),
     }),
     async (c) => c.json(await listHeldPrices(c.var.platform.db, c.req.valid('query')), 200),

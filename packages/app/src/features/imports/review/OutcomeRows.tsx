@@ -1,0 +1,151 @@
+import type { ImportReport, ListedOutcome, ListedRow, PriceImportDetail } from '@tarazu/domain/imports';
+import type { ReactElement } from 'react';
+import type { DraftAnswers } from './useDraftAnswers';
+
+import { xor } from 'es-toolkit';
+
+import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
+import { MAX_LISTED_ROWS } from '@tarazu/domain/imports';
+import { json, usePagedQuery } from '../../../api';
+import { useT } from '../../../i18n';
+import { shareDownload } from '../../../platform/share';
+import { $session, router } from '../../../state';
+import {
+  Checkbox,
+  EmptyState,
+  ListRow,
+  LoadMore,
+  Notice,
+  QueryView,
+  SwitchRow,
+  Table,
+  Text,
+  useAction,
+} from '../../../ui';
+import { PriceLines } from '../PriceLines';
+import { importApi, IMPORTS_KEY } from '../queries';
+import { counted } from '../wording';
+
+interface OutcomeRowsProps {
+  record: PriceImportDetail;
+  report: ImportReport;
+  outcome: ListedOutcome;
+  /** Given while the import can still be changed. */
+  draft?: DraftAnswers;
+}
+
+const keyOf = ({ line }: { line: number }): string => String(line);
+
+function RejectedRows({ record, rows }: { record: PriceImportDetail; rows: ListedRow[] }): ReactElement {
+  const t = useT();
+  const name = `${record.fileName.replace(/\.\w+$/, '')}-rejected.csv`;
+  const download = useAction({
+    run: () =>
+      shareDownload({
+        name,
+        mimeType: CSV_MIME_TYPE,
+        path: `/imports/${record.id}/rejected.csv`,
+        token: $session.get()?.token ?? '',
+      }),
+  });
+  const cells = ({ text }: ListedRow): ReactElement => <Text variant="caption">{text}</Text>;
+  return (
+    <>
+      <ListRow
+        icon="download"
+        tone="accent"
+        title={t('imports.rejected.download')}
+        subtitle={t('imports.rejected.downloadHint')}
+        chevron={false}
+        disabled={download.isPending}
+        onPress={() => download.mutate()}
+      />
+      <Table
+        label={t('imports.counts.rejected')}
+        items={rows}
+        keyOf={keyOf}
+        columns={[
+          { title: t('imports.line'), flex: 0.7, render: ({ line }) => <Text variant="caption">{line}</Text> },
+          { title: t('imports.reason'), flex: 4, render: ({ message }) => message },
+          { title: t('imports.rejected.row'), flex: 6, render: cells },
+        ]}
+        renderNarrow={(row) => (
+          <ListRow title={`${t('imports.lineNumber', { line: row.line })}: ${row.message}`} subtitle={cells(row)} />
+        )}
+      />
+    </>
+  );
+}
+
+function HeldHeader({ record, draft }: Pick<OutcomeRowsProps, 'record' | 'draft'>): ReactElement | null {
+  const t = useT();
+  if (draft) {
+    return (
+      <SwitchRow
+        label={t('imports.held.releaseAll')}
+        hint={t('imports.held.releaseHint')}
+        value={!!draft.answers.releaseAll}
+        onChange={(releaseAll) => draft.answer({ releaseAll })}
+      />
+    );
+  }
+  if (record.status !== 'saved') return null;
+  return (
+    <ListRow
+      icon="check-check"
+      tone="accent"
+      title={t('imports.held.decide')}
+      onPress={() => router.open('HeldPrices')}
+    />
+  );
+}
+
+export function OutcomeRows({ record, report, outcome, draft }: OutcomeRowsProps): ReactElement {
+  const t = useT();
+  const query = usePagedQuery({
+    queryKey: [...IMPORTS_KEY, record.id, 'rows', outcome],
+    fetchPage: (cursor, signal) =>
+      json(importApi.rows.$get({ param: { id: record.id }, query: { outcome, cursor } }, { init: { signal } })),
+  });
+  if (!record.hasFile) return <Notice inset message={t('imports.rowsGone')} />;
+
+  const { releaseAll = false, releasedLines = [] } = draft?.answers ?? {};
+  const release = draft && {
+    title: t('imports.held.release'),
+    flex: 1.8,
+    render: ({ line }: { line: number }) => (
+      <Checkbox
+        label={t('imports.held.isRight')}
+        value={releaseAll || releasedLines.includes(line)}
+        disabled={releaseAll}
+        onChange={() => draft.answer({ releasedLines: xor(releasedLines, [line]) })}
+      />
+    ),
+  };
+
+  const isHeld = outcome === 'held';
+  const prices = (rows: ListedRow[]): ReactElement => (
+    <>
+      {isHeld && <HeldHeader record={record} draft={draft} />}
+      <PriceLines
+        label={t(`imports.counts.${outcome}`)}
+        lines={rows.flatMap(({ price, ...row }) => (price ? { ...row, price } : []))}
+        keyOf={keyOf}
+        tone={isHeld ? 'warning' : undefined}
+        action={isHeld ? release : undefined}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <QueryView query={query} empty={<EmptyState icon="list" title={t(`imports.none.${outcome}`)} />}>
+        {(rows) => (outcome === 'rejected' ? <RejectedRows record={record} rows={rows} /> : prices(rows))}
+      </QueryView>
+      <LoadMore query={query} />
+      {query.data?.length === MAX_LISTED_ROWS && report[outcome] > MAX_LISTED_ROWS && (
+        <Notice inset message={t('imports.unlisted', counted(report[outcome] - MAX_LISTED_ROWS))} />
+      )}
+    </>
+  );
+}
