@@ -1,0 +1,4 @@
+export * from './analysis';
+export * from './forecastRules';
+export * from './news';
+export * from './writing';

@@ -1,0 +1,8 @@
+import { createRouter } from '../../platform/http';
+import { analysisRoutes } from './analysisRoutes';
+import { newsRoutes } from './newsRoutes';
+
+export { scoreForecastsJob } from './scoring';
+export { eraseContentOf, exportContentOf, moveAnalysesToCommodity } from './upkeep';
+
+export const contentRoutes = createRouter().route('/', newsRoutes).route('/', analysisRoutes);

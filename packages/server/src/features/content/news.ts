@@ -1,0 +1,96 @@
+import type { NewPost, NewsQuery, Post, PostChange, PostTeaser } from '@tarazu/domain/content';
+import type { Language } from '@tarazu/domain/format';
+import type { Page, PageQuery } from '@tarazu/domain/input';
+import type { SQL } from 'drizzle-orm';
+import type { Platform } from '../../platform';
+import type { Database } from '../../platform/db';
+import type { Caller } from '../../platform/http';
+import type { PostRow } from '../../schema/content';
+
+import { randomUUID } from 'node:crypto';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { omit, uniq } from 'es-toolkit';
+import * as z from 'zod';
+
+import { LANGUAGES } from '@tarazu/domain/format';
+import { orNotFound } from '@tarazu/domain/messages';
+import { onlyRow } from '../../platform/db';
+import { readCursor, toPage } from '../../platform/http';
+import { newsPosts } from '../../schema/content';
+import { recordStaffAction } from '../accounts';
+import { summarise } from './summary';
+import { alterations, deedOf, newestFirst, olderThan, placeOf, placeSchema, revision, toTeaser } from './writing';
+
+const teaserColumns = omit(getTableColumns(newsPosts), ['body']);
+const newsPlaceSchema = placeSchema.extend({ language: z.enum(LANGUAGES) });
+
+function toPostTeaser(row: Omit<PostRow, 'body'>): PostTeaser {
+  return { ...toTeaser(row), category: row.category };
+}
+
+function toPost(row: PostRow): Post {
+  return { ...toPostTeaser(row), body: row.body, authorId: row.authorId };
+}
+
+async function newestTeasers(db: Database, where: SQL | undefined, limit: number): Promise<PostTeaser[]> {
+  const rows = await db.select(teaserColumns).from(newsPosts).where(where).orderBy(...newestFirst(newsPosts)).limit(limit);
+  return rows.map(toPostTeaser);
+}
+
+/** All the posts of one language, newest first, and then those of the next. */
+export async function listNews(db: Database, query: NewsQuery, readerLanguage: Language): Promise<Page<PostTeaser>> {
+  const place = readCursor(query.cursor, newsPlaceSchema);
+  const languages = uniq([query.language ?? readerLanguage, ...LANGUAGES]);
+  const teasers: PostTeaser[] = [];
+
+  for (const language of languages.slice(place ? languages.indexOf(place.language) : 0)) {
+    const where = and(
+      eq(newsPosts.published, true),
+      eq(newsPosts.language, language),
+      query.category && eq(newsPosts.category, query.category),
+      language === place?.language ? olderThan(newsPosts, place) : undefined,
+    );
+    teasers.push(...(await newestTeasers(db, where, query.limit + 1 - teasers.length)));
+    if (teasers.length > query.limit) break;
+  }
+  return toPage(teasers, query.limit, (teaser) => ({ ...placeOf(teaser), language: teaser.language }));
+}
+
+export async function listNewsForStaff(db: Database, { cursor, limit }: PageQuery): Promise<Page<PostTeaser>> {
+  const teasers = await newestTeasers(db, olderThan(newsPosts, readCursor(cursor, placeSchema)), limit + 1);
+  return toPage(teasers, limit, placeOf);
+}
+
+export async function getPost(db: Database, id: string, reader: Caller): Promise<Post> {
+  const isVisible = reader.staffRole === 'none' ? eq(newsPosts.published, true) : undefined;
+  const [row] = await db.select().from(newsPosts).where(and(eq(newsPosts.id, id), isVisible));
+  return toPost(orNotFound(row));
+}
+
+export function changePost(platform: Platform, editor: Caller, id: string, change: PostChange): Promise<Post> {
+  const now = platform.now();
+  return platform.transaction(async (tx) => {
+    const [found] = await tx.select().from(newsPosts).where(eq(newsPosts.id, id)).for('update');
+    const stored = orNotFound(found);
+    const altered = alterations(stored, change);
+    if (Object.keys(altered).length === 0) return toPost(stored);
+
+    await recordStaffAction(tx, { action: `news_${deedOf(altered)}`, actorId: editor.id, at: now });
+    return toPost(onlyRow(await tx.update(newsPosts).set(revision(altered, now)).where(eq(newsPosts.id, id)).returning()));
+  });
+}
+
+/** Sent again under the same id, it becomes an edit of the first. */
+export async function publishPost(platform: Platform, author: Caller, { id = randomUUID(), ...post }: NewPost): Promise<Post> {
+  const now = platform.now();
+  const created = await platform.transaction(async (tx) => {
+    const [row] = await tx
+      .insert(newsPosts)
+      .values({ ...post, id, summary: summarise(post.body), authorId: author.id, publishedAt: now })
+      .onConflictDoNothing()
+      .returning();
+    if (row) await recordStaffAction(tx, { action: 'news_published', actorId: author.id, at: now });
+    return row;
+  });
+  return created ? toPost(created) : changePost(platform, author, id, post);
+}
