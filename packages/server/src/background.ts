@@ -4,6 +4,7 @@ import type { Job } from './platform/jobs';
 import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob } from './features/alerts';
 import { installStartingCatalogue } from './features/catalogue';
+import { scoreForecastsJob } from './features/content';
 import { pruneImportsJob, recoverImports, workOffImportsJob } from './features/imports';
 import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
@@ -26,6 +27,7 @@ export const JOBS: Job[] = [
   deliverInvitationJob,
   pruneInvitationsJob,
   remindOfDeletionsJob,
+  scoreForecastsJob,
 ];
 
 /** Run in order after the migrations, by the server and by every command, one process at a time. */

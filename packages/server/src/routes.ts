@@ -6,6 +6,7 @@ import { alertsRoutes } from './features/alerts';
 import { booksRoutes } from './features/books';
 import { catalogueRoutes } from './features/catalogue';
 import { discoveryRoutes } from './features/discovery';
+import { contentRoutes } from './features/content';
 import { importsRoutes } from './features/imports';
 import { moderationRoutes } from './features/moderation';
 import { organisationsRoutes } from './features/organisations';
@@ -42,6 +43,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   deletionPageRoutes,
   dataDownloadRoutes,
   discoveryRoutes,
+  contentRoutes,
 ];
 
 // The app's typed clients are made from these. One type for each feature keeps the compiler quick.
@@ -61,3 +63,4 @@ export type DeletionRoutes = typeof deletionRoutes;
 export type DataDownloadRoutes = typeof dataDownloadRoutes;
 export type DiscoveryRoutes = typeof discoveryRoutes;
 export type OutlooksRoutes = typeof outlooksRoutes;
+export type ContentRoutes = typeof contentRoutes;

@@ -10,6 +10,7 @@ export const ANALYSIS_KINDS = ['fundamental', 'forecast'] as const;
 export type AnalysisKind = (typeof ANALYSIS_KINDS)[number];
 
 const direction = z.enum(FORECAST_DIRECTIONS);
+export const horizonField = z.number().int().min(1).max(MAX_HORIZON_DAYS);
 
 /** Without a language it is taken to be in its author's. */
 const analysisFields = writingSchema.partial({ language: true }).extend({ commodityId: idField });
@@ -19,14 +20,17 @@ const callShape = {
   forecastDirection: direction,
   forecastLow: priceField,
   forecastHigh: priceField,
-  horizonDays: z.number().int().min(1).max(MAX_HORIZON_DAYS),
+  horizonDays: horizonField,
 };
 
 export const newNoteSchema = analysisFields.extend({ ...senderIdShape, kind: z.literal('fundamental') });
 
 export const newForecastSchema = analysisFields
   .extend({ ...senderIdShape, ...callShape, kind: z.literal('forecast') })
-  .refine(({ forecastLow, forecastHigh }) => forecastLow <= forecastHigh, { ...rule('forecast_range_reversed'), path: ['forecastHigh'] });
+  .refine(({ forecastLow, forecastHigh }) => forecastLow <= forecastHigh, {
+    ...rule('forecast_range_reversed'),
+    path: ['forecastHigh'],
+  });
 
 export const newAnalysisSchema = z.discriminatedUnion('kind', [newNoteSchema, newForecastSchema]);
 export type NewAnalysis = z.infer<typeof newAnalysisSchema>;
@@ -63,7 +67,10 @@ export const analysisTeaserSchema = z.discriminatedUnion('kind', [noteTeaserSche
 export type AnalysisTeaser = z.infer<typeof analysisTeaserSchema>;
 
 const bodyShape = { body: z.string() };
-export const analysisSchema = z.discriminatedUnion('kind', [noteTeaserSchema.extend(bodyShape), forecastTeaserSchema.extend(bodyShape)]);
+export const analysisSchema = z.discriminatedUnion('kind', [
+  noteTeaserSchema.extend(bodyShape),
+  forecastTeaserSchema.extend(bodyShape),
+]);
 export type Analysis = z.infer<typeof analysisSchema>;
 export type Forecast = Extract<Analysis, { kind: 'forecast' }>;
 

@@ -30,7 +30,9 @@ test('a call can come true exactly when some level scores it right on both count
   fc.assert(
     fc.property(fc.constantFrom(...FORECAST_DIRECTIONS), level, fc.nat(40), level, (direction, low, width, start) => {
       const ends = Array.from({ length: width + 1 }, (_, step) => low + step);
-      expect(canBothComeTrue(direction, { low, high: low + width }, start)).toBe(ends.some((end) => directionOfMove(start, end) === direction));
+      expect(canBothComeTrue(direction, { low, high: low + width }, start)).toBe(
+        ends.some((end) => directionOfMove(start, end) === direction),
+      );
     }),
     { seed: 10, numRuns: 1000 },
   );

@@ -36,7 +36,11 @@ export interface PriceRange {
   high: Paise;
 }
 
-export function scoreForecast({ low, high }: PriceRange, start: Paise | null, end: Paise): { inRange: boolean; actualDirection: ForecastDirection | null } {
+export function scoreForecast(
+  { low, high }: PriceRange,
+  start: Paise | null,
+  end: Paise,
+): { inRange: boolean; actualDirection: ForecastDirection | null } {
   return { inRange: low <= end && end <= high, actualDirection: start === null ? null : directionOfMove(start, end) };
 }
 

@@ -21,10 +21,14 @@ const writingColumns = {
   authorId: uuid().references(() => users.id),
 };
 
-export const newsPosts = pgTable('news_posts', { ...writingColumns, category: text({ enum: NEWS_CATEGORIES }).notNull() }, (table) => [
-  index('news_posts_newest').on(table.publishedAt, table.id),
-  index('news_posts_language').on(table.language, table.publishedAt, table.id),
-]);
+export const newsPosts = pgTable(
+  'news_posts',
+  { ...writingColumns, category: text({ enum: NEWS_CATEGORIES }).notNull() },
+  (table) => [
+    index('news_posts_newest').on(table.publishedAt, table.id),
+    index('news_posts_language').on(table.language, table.publishedAt, table.id),
+  ],
+);
 
 export const analyses = pgTable(
   'analyses',
@@ -49,7 +53,10 @@ export const analyses = pgTable(
   (table) => [
     index('analyses_newest').on(table.kind, table.publishedAt, table.id),
     index('analyses_commodity').on(table.commodityId, table.kind, table.publishedAt, table.id),
-    check('analyses_call', sql`num_nonnulls(forecast_direction, forecast_low, forecast_high, unit, horizon_days, due_on) = case kind when 'forecast' then 6 else 0 end`),
+    check(
+      'analyses_call',
+      sql`num_nonnulls(forecast_direction, forecast_low, forecast_high, unit, horizon_days, due_on) = case kind when 'forecast' then 6 else 0 end`,
+    ),
     check('analyses_range', sql`0 < forecast_low and forecast_low <= forecast_high`),
   ],
 );

@@ -10,5 +10,8 @@ export const contentTexts = {
     en: "This forecast's horizon has passed, so it can no longer be changed",
     hi: 'इस अनुमान की अवधि पूरी हो चुकी है, इसलिए अब इसे बदला नहीं जा सकता',
   },
-  note_takes_no_call: { en: 'Only a forecast has a direction, range and horizon', hi: 'रुख़, दायरा और अवधि सिर्फ़ अनुमान में होते हैं' },
+  note_takes_no_call: {
+    en: 'Only a forecast has a direction, range and horizon',
+    hi: 'रुख़, दायरा और अवधि सिर्फ़ अनुमान में होते हैं',
+  },
 } satisfies Wordings;

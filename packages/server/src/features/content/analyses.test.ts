@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { scoreForecastsJob } from '.';
 import { addCommodity, addMandi, loadPrices, priceRow } from '../../../test/prices';
 import { useServer } from '../../../test/useServer';
+import { scoreForecastsJob } from '.';
 
 const server = useServer();
 let analyst, reader, commodityId: string, mandiId: string;
@@ -22,7 +22,8 @@ const forecastOf = (fields = {}) => ({
   ...fields,
 });
 const publish = (fields = {}) => analyst.post('/analyses', forecastOf(fields));
-const refusalOf = async (id: string, change: object) => (await analyst.request('PATCH', `/analyses/${id}`, change)).body.code;
+const refusalOf = async (id: string, change: object) =>
+  (await analyst.request('PATCH', `/analyses/${id}`, change)).body.code;
 const latest = async () => (await reader.get(`/commodities/${commodityId}/forecast`)).forecast;
 const record = () => reader.get(`/forecasts/record?commodityId=${commodityId}`);
 
@@ -34,7 +35,12 @@ async function scoreOn(day: number, id: string) {
 
 beforeEach(async () => {
   setClock(2);
-  [analyst, reader, commodityId, mandiId] = await Promise.all([server.addUser({ staffRole: 'analyst' }), server.addUser(), addCommodity(server), addMandi(server)]);
+  [analyst, reader, commodityId, mandiId] = await Promise.all([
+    server.addUser({ staffRole: 'analyst' }),
+    server.addUser(),
+    addCommodity(server),
+    addMandi(server),
+  ]);
   await price(1, 5000);
 });
 
@@ -51,7 +57,10 @@ test('a forecast is scored once, against the 7-day level and not the spot, after
   const { id, ...forecast } = await publish();
   expect(forecast).toMatchObject({ dueOn: march(9), startLevel: 5000, unit: 'quintal', language: 'en' });
   const [second, third] = [await addMandi(server), await addMandi(server)];
-  await loadPrices(server, [priceRow(commodityId, second, march(7), 5150), priceRow(commodityId, third, march(8), 5200)]);
+  await loadPrices(server, [
+    priceRow(commodityId, second, march(7), 5150),
+    priceRow(commodityId, third, march(8), 5200),
+  ]);
   await price(9, 9000);
 
   expect(await scoreOn(9, id)).toBeNull();
@@ -61,7 +70,14 @@ test('a forecast is scored once, against the 7-day level and not the spot, after
   await price(9, 4000);
   expect(await scoreOn(11, id)).toEqual(score);
   expect(await latest()).toMatchObject({ id, horizonPassed: true });
-  expect(await record()).toEqual({ scored: 1, inRange: 1, directionsScored: 1, directionsRight: 1, rangePercent: 1.9, awaitingPrices: 0 });
+  expect(await record()).toEqual({
+    scored: 1,
+    inRange: 1,
+    directionsScored: 1,
+    directionsRight: 1,
+    rangePercent: 1.9,
+    awaitingPrices: 0,
+  });
 });
 
 test("scoring waits three days for the last day's prices, and for good if none came after the forecast", async () => {
@@ -78,17 +94,29 @@ test("scoring waits three days for the last day's prices, and for good if none c
 test('figures can be corrected for half an hour, words until the horizon, and then nothing', async () => {
   const { id } = await publish();
   expect(await refusalOf(id, { forecastHigh: 5000 })).toBe('forecast_range_reversed');
-  expect(await analyst.patch(`/analyses/${id}`, { forecastHigh: 5350.5, horizonDays: 5 })).toMatchObject({ forecastHigh: 5350.5, dueOn: march(7) });
+  expect(await analyst.patch(`/analyses/${id}`, { forecastHigh: 5350.5, horizonDays: 5 })).toMatchObject({
+    forecastHigh: 5350.5,
+    dueOn: march(7),
+  });
 
   setClock(2, '11:00');
-  for (const change of [{ forecastLow: 4000 }, { forecastDirection: 'down' }, { horizonDays: 300 }, { commodityId: await addCommodity(server) }]) {
+  for (const change of [
+    { forecastLow: 4000 },
+    { forecastDirection: 'down' },
+    { horizonDays: 300 },
+    { commodityId: await addCommodity(server) },
+  ]) {
     expect(await refusalOf(id, change)).toBe('forecast_call_locked');
   }
   expect((await analyst.request('POST', '/analyses', forecastOf({ id, forecastLow: 4000 }))).status).toBe(409);
-  expect(await analyst.patch(`/analyses/${id}`, { title: 'Firmer', forecastLow: 5100 })).toMatchObject({ title: 'Firmer', callLocked: true });
+  expect(await analyst.patch(`/analyses/${id}`, { title: 'Firmer', forecastLow: 5100 })).toMatchObject({
+    title: 'Firmer',
+    callLocked: true,
+  });
 
   setClock(8, '00:00');
-  for (const change of [{ title: 'As we said' }, { published: false }]) expect(await refusalOf(id, change)).toBe('forecast_ended');
+  for (const change of [{ title: 'As we said' }, { published: false }])
+    expect(await refusalOf(id, change)).toBe('forecast_ended');
 });
 
 test('a withdrawn forecast loses its words, and its miss still counts', async () => {

@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { analysesQuerySchema, analysisChangeSchema, analysisSchema, analysisTeaserSchema, forecastTeaserSchema, newAnalysisSchema, trackRecordSchema } from '@tarazu/domain/content';
+
+import {
+  analysesQuerySchema,
+  analysisChangeSchema,
+  analysisSchema,
+  analysisTeaserSchema,
+  forecastTeaserSchema,
+  newAnalysisSchema,
+  trackRecordSchema,
+} from '@tarazu/domain/content';
 import { pageOf } from '@tarazu/domain/input';
 import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
 import { getAnalysis, latestForecast, listAnalyses } from './readAnalyses';
@@ -27,7 +36,10 @@ export const analysisRoutes = createRouter()
       request: { params: idParams },
       responses: jsonReply(analysisSchema),
     }),
-    async (c) => { const audience = c.var.user.staffRole === 'none' ? 'readers' : 'staff'; return c.json(await getAnalysis(c.var.platform, c.req.valid('param').id, audience), 200); },
+    async (c) => {
+      const audience = c.var.user.staffRole === 'none' ? 'readers' : 'staff';
+      return c.json(await getAnalysis(c.var.platform, c.req.valid('param').id, audience), 200);
+    },
   )
   .openapi(
     createRoute({
@@ -82,5 +94,6 @@ export const analysisRoutes = createRouter()
       request: { params: idParams, body: jsonBody(analysisChangeSchema) },
       responses: jsonReply(analysisSchema),
     }),
-    async (c) => c.json(await changeAnalysis(c.var.platform, c.var.user, c.req.valid('param').id, c.req.valid('json')), 200),
+    async (c) =>
+      c.json(await changeAnalysis(c.var.platform, c.var.user, c.req.valid('param').id, c.req.valid('json')), 200),
   );

@@ -19,11 +19,17 @@ test("the reader's language comes first, then the newest, whatever the page size
   const analyst = await server.addUser({ staffRole: 'analyst' });
   for (const [hour, title] of ['hi 1', 'en 2', 'hi 3', 'en 4', 'en 5'].entries()) {
     server.setTime(new Date(Date.now() + hour * 3_600_000));
-    await analyst.post('/news', { ...post, title, language: title.slice(0, 2), category: hour < 2 ? 'policy' : 'updates' });
+    await analyst.post('/news', {
+      ...post,
+      title,
+      language: title.slice(0, 2),
+      category: hour < 2 ? 'policy' : 'updates',
+    });
   }
 
   const farmer = await server.addUser({ language: 'hi' });
-  for (const limit of [1, 2, 3, 30]) expect(await allTitles(farmer, `limit=${limit}`)).toEqual(['hi 3', 'hi 1', 'en 5', 'en 4', 'en 2']);
+  for (const limit of [1, 2, 3, 30])
+    expect(await allTitles(farmer, `limit=${limit}`)).toEqual(['hi 3', 'hi 1', 'en 5', 'en 4', 'en 2']);
   expect(await allTitles(farmer, 'limit=2&language=en')).toEqual(['en 5', 'en 4', 'en 2', 'hi 3', 'hi 1']);
   expect(await allTitles(analyst, 'limit=1&category=policy')).toEqual(['en 2', 'hi 1']);
 });
@@ -39,7 +45,11 @@ test('an edit is marked, and an unpublished post is left to staff until it is pu
   expect((await analyst.get('/staff/news')).items).toMatchObject([{ id, published: false }]);
 
   await analyst.patch(`/news/${id}`, { published: true, body: 'Wheat is *behind*.' });
-  expect(await reader.get(`/news/${id}`)).toMatchObject({ publishedAt, editedAt: expect.any(String), summary: 'Wheat is behind.' });
+  expect(await reader.get(`/news/${id}`)).toMatchObject({
+    publishedAt,
+    editedAt: expect.any(String),
+    summary: 'Wheat is behind.',
+  });
 });
 
 test('a post sent again after a lost reply is published once, with its latest words', async () => {

@@ -8,6 +8,7 @@ import type { Caller } from '../../platform/http';
 import type { PostRow } from '../../schema/content';
 
 import { randomUUID } from 'node:crypto';
+
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit, uniq } from 'es-toolkit';
 import * as z from 'zod';
@@ -33,7 +34,12 @@ function toPost(row: PostRow): Post {
 }
 
 async function newestTeasers(db: Database, where: SQL | undefined, limit: number): Promise<PostTeaser[]> {
-  const rows = await db.select(teaserColumns).from(newsPosts).where(where).orderBy(...newestFirst(newsPosts)).limit(limit);
+  const rows = await db
+    .select(teaserColumns)
+    .from(newsPosts)
+    .where(where)
+    .orderBy(...newestFirst(newsPosts))
+    .limit(limit);
   return rows.map(toPostTeaser);
 }
 
@@ -63,7 +69,10 @@ export async function listNewsForStaff(db: Database, { cursor, limit }: PageQuer
 
 export async function getPost(db: Database, id: string, reader: Caller): Promise<Post> {
   const isVisible = reader.staffRole === 'none' ? eq(newsPosts.published, true) : undefined;
-  const [row] = await db.select().from(newsPosts).where(and(eq(newsPosts.id, id), isVisible));
+  const [row] = await db
+    .select()
+    .from(newsPosts)
+    .where(and(eq(newsPosts.id, id), isVisible));
   return toPost(orNotFound(row));
 }
 
@@ -76,12 +85,18 @@ export function changePost(platform: Platform, editor: Caller, id: string, chang
     if (Object.keys(altered).length === 0) return toPost(stored);
 
     await recordStaffAction(tx, { action: `news_${deedOf(altered)}`, actorId: editor.id, at: now });
-    return toPost(onlyRow(await tx.update(newsPosts).set(revision(altered, now)).where(eq(newsPosts.id, id)).returning()));
+    return toPost(
+      onlyRow(await tx.update(newsPosts).set(revision(altered, now)).where(eq(newsPosts.id, id)).returning()),
+    );
   });
 }
 
 /** Sent again under the same id, it becomes an edit of the first. */
-export async function publishPost(platform: Platform, author: Caller, { id = randomUUID(), ...post }: NewPost): Promise<Post> {
+export async function publishPost(
+  platform: Platform,
+  author: Caller,
+  { id = randomUUID(), ...post }: NewPost,
+): Promise<Post> {
   const now = platform.now();
   const created = await platform.transaction(async (tx) => {
     const [row] = await tx

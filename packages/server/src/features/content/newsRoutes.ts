@@ -57,5 +57,6 @@ export const newsRoutes = createRouter()
       request: { params: idParams, body: jsonBody(postChangeSchema) },
       responses: jsonReply(postSchema),
     }),
-    async (c) => c.json(await changePost(c.var.platform, c.var.user, c.req.valid('param').id, c.req.valid('json')), 200),
+    async (c) =>
+      c.json(await changePost(c.var.platform, c.var.user, c.req.valid('param').id, c.req.valid('json')), 200),
   );

@@ -55,14 +55,20 @@ function toForecastTeaser(row: ForecastRow, now: Date): ForecastTeaser {
 }
 
 function toAnalysisTeaser(row: TeaserRow, now: Date): AnalysisTeaser {
-  return isForecast(row) ? toForecastTeaser(row, now) : { ...toTeaser(row), kind: 'fundamental', commodityId: row.commodityId };
+  return isForecast(row)
+    ? toForecastTeaser(row, now)
+    : { ...toTeaser(row), kind: 'fundamental', commodityId: row.commodityId };
 }
 
 export function toAnalysis(row: AnalysisRow, now: Date): Analysis {
   return { ...toAnalysisTeaser(row, now), body: row.body };
 }
 
-export async function listAnalyses(platform: Platform, query: AnalysesQuery, audience: Audience): Promise<Page<AnalysisTeaser>> {
+export async function listAnalyses(
+  platform: Platform,
+  query: AnalysesQuery,
+  audience: Audience,
+): Promise<Page<AnalysisTeaser>> {
   const rows = await platform.db
     .select(teaserColumns)
     .from(analyses)
@@ -77,11 +83,18 @@ export async function listAnalyses(platform: Platform, query: AnalysesQuery, aud
     .orderBy(...newestFirst(analyses))
     .limit(query.limit + 1);
   const now = platform.now();
-  return toPage(rows.map((row) => toAnalysisTeaser(asSeenBy(audience, row), now)), query.limit, placeOf);
+  return toPage(
+    rows.map((row) => toAnalysisTeaser(asSeenBy(audience, row), now)),
+    query.limit,
+    placeOf,
+  );
 }
 
 export async function getAnalysis(platform: Platform, id: string, audience: Audience): Promise<Analysis> {
-  const [row] = await platform.db.select().from(analyses).where(and(eq(analyses.id, id), VISIBLE[audience]));
+  const [row] = await platform.db
+    .select()
+    .from(analyses)
+    .where(and(eq(analyses.id, id), VISIBLE[audience]));
   return toAnalysis(asSeenBy(audience, orNotFound(row)), platform.now());
 }
 

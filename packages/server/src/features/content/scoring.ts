@@ -27,18 +27,27 @@ async function scoreIfPriced({ db, now }: Platform, forecast: ForecastRow): Prom
   const isDueDayLoaded = priced.some(({ date }) => date >= dueOn) || dayInIndia(now()) > lastDayToWait;
   if (!hasNewPrices || !isDueDayLoaded) return;
 
-  const [levelThen = null, endLevel] = await levelsOn(db, [publishedOn, dueOn].map((date) => ({ commodityId, date })));
+  const [levelThen = null, endLevel] = await levelsOn(
+    db,
+    [publishedOn, dueOn].map((date) => ({ commodityId, date })),
+  );
   if (!endLevel) return;
   const startLevel = forecast.startLevel ?? levelThen;
   const score = scoreForecast({ low: forecast.forecastLow, high: forecast.forecastHigh }, startLevel, endLevel);
-  await db.update(analyses).set({ startLevel, endLevel, ...score }).where(and(eq(analyses.id, forecast.id), isNull(analyses.endLevel)));
+  await db
+    .update(analyses)
+    .set({ startLevel, endLevel, ...score })
+    .where(and(eq(analyses.id, forecast.id), isNull(analyses.endLevel)));
 }
 
 export const scoreForecastsJob: Job = {
   name: 'score-forecasts',
   schedule: '5 * * * *',
   async run(platform) {
-    const due = await platform.db.select().from(analyses).where(and(lt(analyses.dueOn, dayInIndia(platform.now())), isNull(analyses.endLevel)));
+    const due = await platform.db
+      .select()
+      .from(analyses)
+      .where(and(lt(analyses.dueOn, dayInIndia(platform.now())), isNull(analyses.endLevel)));
     for (const forecast of due.filter(isForecast)) await scoreIfPriced(platform, forecast);
   },
 };
@@ -56,10 +65,17 @@ export async function trackRecord(platform: Platform, commodityId?: string): Pro
       inRange: countWhere(eq(analyses.inRange, true)),
       directionsScored: count(analyses.actualDirection),
       directionsRight: countWhere(eq(analyses.actualDirection, analyses.forecastDirection)),
-      rangePercent: sql<number | null>`round(avg(100.0 * (${high} - ${low}) / (${high} + ${low})) filter (where ${endLevel} is not null), 1)::float`,
+      rangePercent: sql<
+        number | null
+      >`round(avg(100.0 * (${high} - ${low}) / (${high} + ${low})) filter (where ${endLevel} is not null), 1)::float`,
       awaitingPrices: countWhere(isNull(endLevel)),
     })
     .from(analyses)
-    .where(and(lt(analyses.dueOn, dayInIndia(platform.now())), commodityId ? eq(analyses.commodityId, commodityId) : undefined));
+    .where(
+      and(
+        lt(analyses.dueOn, dayInIndia(platform.now())),
+        commodityId ? eq(analyses.commodityId, commodityId) : undefined,
+      ),
+    );
   return onlyRow(rows);
 }

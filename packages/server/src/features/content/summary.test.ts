@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { summarise } from './summary';
 
 test('a summary is the prose without its marks, headings or tables', () => {
-  const body = '# Today\n\n**Chana** is [firm](https://example.com) &amp; scarce.\n\n|a|b|\n|-|-|\n|1|2|\n\n- Indore\n- Dewas';
+  const body =
+    '# Today\n\n**Chana** is [firm](https://example.com) &amp; scarce.\n\n|a|b|\n|-|-|\n|1|2|\n\n- Indore\n- Dewas';
   expect(summarise(body)).toBe('Chana is firm & scarce. Indore · Dewas');
 });
 

@@ -27,7 +27,9 @@ function cut(text: string, length: number): string {
 
 /** A Markdown body's opening words as plain text. */
 export function summarise(body: string): string {
-  const words = wordsOf(Lexer.lex(cut(body, OPENING_LENGTH))).replace(/\s+/g, ' ').trim();
+  const words = wordsOf(Lexer.lex(cut(body, OPENING_LENGTH)))
+    .replace(/\s+/g, ' ')
+    .trim();
   const opening = cut(words, SUMMARY_LENGTH);
   return opening === words ? words : `${opening.replace(/ \S*$/, '')}…`;
 }

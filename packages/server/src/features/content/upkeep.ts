@@ -6,12 +6,20 @@ import { analyses, newsPosts } from '../../schema/content';
 
 /** What staff publish is the operator's and bears no name, so it stays and loses only the link to its author. */
 export async function eraseContentOf(tx: Database, userId: string): Promise<void> {
-  for (const table of [newsPosts, analyses]) await tx.update(table).set({ authorId: null }).where(eq(table.authorId, userId));
+  for (const table of [newsPosts, analyses])
+    await tx.update(table).set({ authorId: null }).where(eq(table.authorId, userId));
 }
 
-export async function exportContentOf(db: Database, userId: string): Promise<{ newsPosts: object[]; analyses: object[] }> {
+export async function exportContentOf(
+  db: Database,
+  userId: string,
+): Promise<{ newsPosts: object[]; analyses: object[] }> {
   const writtenIn = (table: typeof newsPosts | typeof analyses): Promise<object[]> =>
-    db.select({ id: table.id, title: table.title, body: table.body, publishedAt: table.publishedAt }).from(table).where(eq(table.authorId, userId)).orderBy(table.publishedAt);
+    db
+      .select({ id: table.id, title: table.title, body: table.body, publishedAt: table.publishedAt })
+      .from(table)
+      .where(eq(table.authorId, userId))
+      .orderBy(table.publishedAt);
   return { newsPosts: await writtenIn(newsPosts), analyses: await writtenIn(analyses) };
 }
 

@@ -28,11 +28,18 @@ type Subject = Pick<AnalysisRow, 'commodityId' | 'publishedAt'> & { horizonDays?
 
 function withRangeInPaise<Fields extends AnalysisChange>(fields: Fields): Fields {
   const { forecastLow, forecastHigh } = fields;
-  return { ...fields, forecastLow: forecastLow && toPaise(forecastLow), forecastHigh: forecastHigh && toPaise(forecastHigh) };
+  return {
+    ...fields,
+    forecastLow: forecastLow && toPaise(forecastLow),
+    forecastHigh: forecastHigh && toPaise(forecastHigh),
+  };
 }
 
 /** Checks the commodity and, for a forecast, works out what it will be judged by. */
-async function groundsOf(db: Database, { commodityId, publishedAt, horizonDays }: Subject): Promise<Partial<AnalysisRow>> {
+async function groundsOf(
+  db: Database,
+  { commodityId, publishedAt, horizonDays }: Subject,
+): Promise<Partial<AnalysisRow>> {
   const { unit } = await requireActiveCommodity(db, commodityId);
   if (!horizonDays) return {};
   const [startLevel] = await levelsOn(db, [{ commodityId, date: dayInIndia(publishedAt) }]);
@@ -53,7 +60,12 @@ function checkAlterations(stored: AnalysisRow, altered: AnalysisChange, now: Dat
   if (forecastLow > forecastHigh) throw new Refusal('invalid', 'forecast_range_reversed', { field: 'forecastHigh' });
 }
 
-export function changeAnalysis(platform: Platform, editor: Caller, id: string, change: AnalysisChange): Promise<Analysis> {
+export function changeAnalysis(
+  platform: Platform,
+  editor: Caller,
+  id: string,
+  change: AnalysisChange,
+): Promise<Analysis> {
   const now = platform.now();
   return platform.transaction(async (tx) => {
     const [found] = await tx.select().from(analyses).where(eq(analyses.id, id)).for('update');
@@ -63,14 +75,29 @@ export function changeAnalysis(platform: Platform, editor: Caller, id: string, c
     checkAlterations(stored, altered, now);
 
     const grounds = altered.commodityId || altered.horizonDays ? await groundsOf(tx, { ...stored, ...altered }) : {};
-    const row = onlyRow(await tx.update(analyses).set({ ...revision(altered, now), ...grounds }).where(eq(analyses.id, id)).returning());
-    await recordStaffAction(tx, { action: `analysis_${deedOf(altered)}`, actorId: editor.id, at: now, commodityId: row.commodityId });
+    const row = onlyRow(
+      await tx
+        .update(analyses)
+        .set({ ...revision(altered, now), ...grounds })
+        .where(eq(analyses.id, id))
+        .returning(),
+    );
+    await recordStaffAction(tx, {
+      action: `analysis_${deedOf(altered)}`,
+      actorId: editor.id,
+      at: now,
+      commodityId: row.commodityId,
+    });
     return toAnalysis(row, now);
   });
 }
 
 /** Sent again under the same id, it becomes an edit of the first. */
-export async function publishAnalysis(platform: Platform, author: Caller, { id = randomUUID(), kind, ...fields }: NewAnalysis): Promise<Analysis> {
+export async function publishAnalysis(
+  platform: Platform,
+  author: Caller,
+  { id = randomUUID(), kind, ...fields }: NewAnalysis,
+): Promise<Analysis> {
   const now = platform.now();
   const created = await platform.transaction(async (tx) => {
     const values = {
@@ -83,8 +110,18 @@ export async function publishAnalysis(platform: Platform, author: Caller, { id =
       publishedAt: now,
     };
     const grounds = await groundsOf(tx, values);
-    const [row] = await tx.insert(analyses).values({ ...values, ...grounds }).onConflictDoNothing().returning();
-    if (row) await recordStaffAction(tx, { action: 'analysis_published', actorId: author.id, at: now, commodityId: row.commodityId });
+    const [row] = await tx
+      .insert(analyses)
+      .values({ ...values, ...grounds })
+      .onConflictDoNothing()
+      .returning();
+    if (row)
+      await recordStaffAction(tx, {
+        action: 'analysis_published',
+        actorId: author.id,
+        at: now,
+        commodityId: row.commodityId,
+      });
     return row;
   });
   return created ? toAnalysis(created, now) : changeAnalysis(platform, author, id, fields);

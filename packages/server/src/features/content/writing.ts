@@ -13,16 +13,30 @@ type WritingTable = typeof newsPosts | typeof analyses;
 type WritingRow = Omit<PostRow | AnalysisRow, 'body'>;
 
 export function toTeaser({ id, language, title, summary, published, publishedAt, editedAt }: WritingRow): Teaser {
-  return { id, language, title, summary, published, publishedAt: publishedAt.toISOString(), editedAt: editedAt?.toISOString() ?? null };
+  return {
+    id,
+    language,
+    title,
+    summary,
+    published,
+    publishedAt: publishedAt.toISOString(),
+    editedAt: editedAt?.toISOString() ?? null,
+  };
 }
 
 /** The fields that a change really alters. An editor sends them all, altered or not. */
-export function alterations<Change extends object>(stored: Record<keyof Change, unknown>, change: Change): Partial<Change> {
-  return pickBy(change, (value, name) => value !== undefined && value !== stored[name]);
+export function alterations<Change extends object>(
+  stored: Record<keyof Change, unknown>,
+  change: Change,
+): Partial<Change> {
+  return pickBy(change, (value, name) => value !== undefined && value !== stored[name as keyof Change]);
 }
 
 /** What to store for those alterations. Readers are told of an edit, and not of a spell out of view. */
-export function revision<Change extends { body?: string; published?: boolean }>(altered: Change, now: Date): Change & { summary?: string; editedAt?: Date } {
+export function revision<Change extends { body?: string; published?: boolean }>(
+  altered: Change,
+  now: Date,
+): Change & { summary?: string; editedAt?: Date } {
   return {
     ...altered,
     summary: altered.body === undefined ? undefined : summarise(altered.body),

@@ -1,0 +1,58 @@
+import type { Teaser } from '@tarazu/domain/content';
+import type { ReactElement, ReactNode } from 'react';
+
+import { compact } from 'es-toolkit';
+
+import { useFormat, useT } from '../../i18n';
+import { serverUrl } from '../../platform/settings';
+import { shareText } from '../../platform/share';
+import { useUser } from '../../state';
+import { IconButton, Stack, Text, toast, useAction } from '../../ui';
+import { Markdown } from '../../ui/markdown';
+import { isStaff } from '../feature';
+
+interface ArticleProps {
+  writing: Teaser & { body: string };
+  topic: string;
+  /** Goes between the title and the body. */
+  children?: ReactNode;
+}
+
+export function Article({ writing: { title, body, publishedAt, editedAt }, topic, children }: ArticleProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="caption" tone="accent" bold>{topic}</Text>
+        {!!title && <Text variant="title" role="heading" aria-level={2} selectable>{title}</Text>}
+        <Text variant="caption">{compact([format.moment(publishedAt), editedAt && t('news.edited', { time: format.moment(editedAt) })]).join(' · ')}</Text>
+      </Stack>
+      {children}
+      <Markdown text={body} />
+    </>
+  );
+}
+
+interface ArticleActionsProps {
+  writing: Teaser;
+  /** Its address under /app. */
+  path: string;
+  /** Offered to staff. */
+  onEdit?: () => void;
+}
+
+export function ArticleActions({ writing, path, onEdit }: ArticleActionsProps): ReactElement {
+  const t = useT();
+  const user = useUser();
+  const share = useAction({
+    run: () => shareText(compact([writing.title, writing.summary, `${serverUrl}/app/${path}`]).join('\n\n')),
+    onSuccess: (outcome) => outcome === 'copied' && toast.info(t('common.copied')),
+  });
+  return (
+    <>
+      {onEdit && isStaff(user) && <IconButton icon="pencil" label={t('common.edit')} onPress={onEdit} />}
+      {writing.published && <IconButton icon="share-2" label={t('common.share')} onPress={share.mutate} />}
+    </>
+  );
+}

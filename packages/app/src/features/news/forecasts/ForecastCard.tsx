@@ -1,0 +1,57 @@
+import type { ForecastTeaser } from '@tarazu/domain/content';
+import type { ReactElement } from 'react';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { formatRupees } from '@tarazu/domain/format';
+import { useFormat, useT } from '../../../i18n';
+import { Card, Divider, Icon, Row, Stack, Text } from '../../../ui';
+import { hasEnded } from '../queries';
+import { DIRECTION_LOOKS } from './directions';
+import { ForecastStatus } from './ForecastStatus';
+import { RangeLine } from './RangeLine';
+
+interface ForecastCardProps {
+  forecast: ForecastTeaser;
+  /** Its commodity, where the screen does not already say. */
+  topic?: string;
+  /** Adds the forecast's title as a way into its reasoning. */
+  onPress?: () => void;
+}
+
+export function ForecastCard({ forecast, topic, onPress }: ForecastCardProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { forecastDirection, forecastLow, forecastHigh } = forecast;
+  const { icon, hue = 'strong' } = DIRECTION_LOOKS[forecastDirection];
+  const due = { unit: t(`perUnit.${forecast.unit}`), day: format.day(forecast.dueOn) };
+
+  return (
+    <Card onPress={onPress}>
+      <Stack gap="none">
+        <Row wrap>
+          {!!topic && <Text bold>{topic}</Text>}
+          <Row gap="xs" style={{ flexGrow: 1 }}>
+            <Icon name={icon} size={18} tone={hue} />
+            <Text variant="label" bold tone={hue}>{t(`news.forecast.directions.${forecastDirection}`)}</Text>
+          </Row>
+          <Text variant="micro">
+            {format.recentDay(dayInIndia(new Date(forecast.publishedAt)))} · {t('news.forecast.horizon', { count: forecast.horizonDays })}
+          </Text>
+        </Row>
+        <Text variant="title">{formatRupees(forecastLow)} – {formatRupees(forecastHigh)}</Text>
+        <Text variant="caption">{t(hasEnded(forecast) ? 'news.forecast.wasDue' : 'news.forecast.due', due)}</Text>
+      </Stack>
+      <RangeLine low={forecastLow} high={forecastHigh} start={forecast.startLevel} end={forecast.score?.endLevel} />
+      <ForecastStatus forecast={forecast} />
+      {onPress && !!forecast.title && (
+        <>
+          <Divider />
+          <Row>
+            <Text variant="label" numberOfLines={2} grow>{forecast.title}</Text>
+            <Icon name="chevron-right" size={18} />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

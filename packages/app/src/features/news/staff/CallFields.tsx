@@ -1,0 +1,75 @@
+import type { newForecastSchema } from '@tarazu/domain/content';
+import type { ReactElement } from 'react';
+import type { FormOf } from '../../../ui';
+
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+
+import { CALL_CORRECTION_MINUTES, canBothComeTrue, dueDayOf, FLAT_PERCENT, FORECAST_DIRECTIONS, horizonField } from '@tarazu/domain/content';
+import { formatPercentChange } from '@tarazu/domain/format';
+import { priceField } from '@tarazu/domain/input';
+import { percentChange, toPaise } from '@tarazu/domain/money';
+import { standardUnit } from '@tarazu/domain/units';
+import { json } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { ChoiceField, Notice, NumberField, Row } from '../../../ui';
+import { CommodityField, useCommodity } from '../../catalogue';
+import { pricesApi } from '../../prices/queries';
+import { DIRECTION_LOOKS } from '../forecasts/directions';
+import { CONTENT } from '../queries';
+
+function useLevel(commodityId: string | undefined): number | null | undefined {
+  const fetchLevel = async (id: string): Promise<number | null> => {
+    const summary = await json(pricesApi.commodities[':id'].summary.$get({ param: { id }, query: {} }));
+    return summary.level?.price ?? null;
+  };
+  return useQuery({ queryKey: [CONTENT, 'level', commodityId], queryFn: commodityId ? () => fetchLevel(commodityId) : skipToken }).data;
+}
+
+/** The part of a forecast that is scored, set against today's level as it is typed. */
+export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const values = useWatch({ control: form.control });
+  const unit = standardUnit(useCommodity(values.commodityId)?.unit ?? 'quintal');
+  const level = useLevel(values.commodityId);
+
+  const direction = values.forecastDirection;
+  const low = priceField.safeParse(values.forecastLow).data;
+  const high = priceField.safeParse(values.forecastHigh).data;
+  const horizon = horizonField.safeParse(values.horizonDays).data;
+  const isAtOdds = !!(direction && level && low && high && low <= high) && !canBothComeTrue(direction, { low: toPaise(low), high: toPaise(high) }, toPaise(level));
+
+  const levelHint = level ? t('news.editor.level', { price: format.price(level, unit) }) : t('news.editor.noLevel');
+  const priceProps = (price: number | undefined): { prefix: string; suffix: string; hint?: string } => ({
+    prefix: '₹',
+    suffix: `/${t(`unitsShort.${unit}`)}`,
+    hint: level && price ? t('news.editor.fromLevel', { change: formatPercentChange(percentChange(level, price)) }) : undefined,
+  });
+
+  return (
+    <>
+      <CommodityField form={form} name="commodityId" hint={level === undefined ? undefined : levelHint} />
+      <ChoiceField
+        form={form}
+        name="forecastDirection"
+        label={t('news.editor.direction')}
+        options={FORECAST_DIRECTIONS.map((value) => ({ value, label: t(`news.forecast.directions.${value}`), hue: DIRECTION_LOOKS[value].hue }))}
+      />
+      <Row gap="md" align="flex-start">
+        <NumberField grow form={form} name="forecastLow" label={t('news.editor.low')} {...priceProps(low)} />
+        <NumberField grow form={form} name="forecastHigh" label={t('news.editor.high')} {...priceProps(high)} />
+      </Row>
+      {isAtOdds && <Notice kind="warning" message={t('news.editor.atOdds', { percent: FLAT_PERCENT })} />}
+      <NumberField
+        form={form}
+        name="horizonDays"
+        label={t('news.editor.horizon')}
+        inputMode="numeric"
+        suffix={t('news.editor.days')}
+        hint={horizon ? t('news.editor.scoredOn', { day: format.day(dueDayOf(new Date(), horizon)) }) : undefined}
+      />
+      <Notice icon="lock" message={t('news.editor.willLock', { minutes: CALL_CORRECTION_MINUTES })} />
+    </>
+  );
+}

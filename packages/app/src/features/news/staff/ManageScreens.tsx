@@ -1,0 +1,101 @@
+import type { AnalysisKind, AnalysisTeaser, PostTeaser, Teaser } from '@tarazu/domain/content';
+import type { ReactElement, ReactNode } from 'react';
+import type { PagedQuery } from '../../../api';
+import type { Column } from '../../../ui';
+
+import { useState } from 'react';
+import { compact } from 'es-toolkit';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { formatRupees } from '@tarazu/domain/format';
+import { json, usePagedQuery } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { Badge, EmptyState, FloatingAction, LoadMore, QueryView, Screen, Table } from '../../../ui';
+import { useCommodityName } from '../../catalogue/queries';
+import { ForecastStatus } from '../forecasts/ForecastStatus';
+import { KindSegments } from '../KindSegments';
+import { CONTENT, contentApi } from '../queries';
+import { EDITORS, isEditable } from './editors';
+
+function Status({ writing }: { writing: PostTeaser | AnalysisTeaser }): ReactElement {
+  const t = useT();
+  if ('dueOn' in writing && (writing.horizonPassed || !writing.published)) return <ForecastStatus forecast={writing} />;
+  return writing.published ? <Badge hue="accent" label={t('news.staff.published')} /> : <Badge hue="warning" label={t('news.staff.unpublished')} />;
+}
+
+interface WritingTableProps<Item> {
+  query: PagedQuery<Item>;
+  /** Those between the title and the date. */
+  columns: Column<Item>[];
+  header?: ReactNode;
+  newLabel: string;
+  onNew: () => void;
+  onOpen: (item: Item) => void;
+}
+
+function WritingTable<Item extends PostTeaser | AnalysisTeaser>({ query, columns, header, newLabel, onNew, onOpen }: WritingTableProps<Item>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const allColumns: Column<Item>[] = [
+    { title: t('news.editor.title'), flex: 3, render: (item) => item.title },
+    ...columns,
+    { title: t('common.date'), render: (item) => format.recentDay(dayInIndia(new Date(item.publishedAt))) },
+    { title: t('news.staff.status'), flex: 2.2, render: (item) => <Status writing={item} /> },
+  ];
+  return (
+    <Screen width="wide" header={header} onRefresh={query.refetch} floating={<FloatingAction label={newLabel} onPress={onNew} />}>
+      <QueryView query={query} empty={<EmptyState icon="notebook-pen" title={t('news.staff.emptyTitle')} message={t('news.staff.emptyMessage', { button: newLabel })} />}>
+        {(items) => <Table label={t('news.staff.table')} columns={allColumns} items={items} keyOf={(item: Teaser) => item.id} onPressItem={onOpen} />}
+      </QueryView>
+      <LoadMore query={query} />
+    </Screen>
+  );
+}
+
+export function ManageNewsScreen(): ReactElement {
+  const t = useT();
+  const posts = usePagedQuery<PostTeaser>({
+    queryKey: [CONTENT, 'staffNews'],
+    fetchPage: (cursor) => json(contentApi.staff.news.$get({ query: { cursor } })),
+  });
+  return (
+    <WritingTable
+      query={posts}
+      columns={[
+        { title: t('news.category'), render: (post) => t(`news.categories.${post.category}`) },
+        { title: t('news.editor.language'), render: (post) => t(`languages.${post.language}`) },
+      ]}
+      newLabel={t('news.staff.newPost')}
+      onNew={() => router.open('PostEditor')}
+      onOpen={(post) => router.open('PostEditor', { postId: post.id })}
+    />
+  );
+}
+
+export function ManageAnalysesScreen(): ReactElement {
+  const t = useT();
+  const commodityName = useCommodityName();
+  const [kind, setKind] = useState<AnalysisKind>('forecast');
+  const analyses = usePagedQuery<AnalysisTeaser>({
+    queryKey: [CONTENT, 'staffAnalyses', kind],
+    fetchPage: (cursor) => json(contentApi.staff.analyses.$get({ query: { kind, cursor } })),
+  });
+  return (
+    <WritingTable
+      query={analyses}
+      header={<KindSegments value={kind} onChange={setKind} />}
+      columns={compact<Column<AnalysisTeaser> | false>([
+        { title: t('news.staff.commodity'), render: (analysis) => commodityName(analysis.commodityId) },
+        kind === 'forecast' && {
+          title: t('news.staff.range'),
+          flex: 1.6,
+          render: (analysis) => analysis.kind === 'forecast' && `${formatRupees(analysis.forecastLow)} – ${formatRupees(analysis.forecastHigh)}`,
+        },
+      ])}
+      newLabel={t(`news.staff.new.${kind}`)}
+      onNew={() => router.open(EDITORS[kind])}
+      onOpen={(analysis) => router.open(isEditable(analysis) ? EDITORS[kind] : 'AnalysisDetail', { analysisId: analysis.id })}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { Post } from '@tarazu/domain/content';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { newPostSchema, NEWS_CATEGORIES } from '@tarazu/domain/content';
+import { useT } from '../../../i18n';
+import { ChoiceField } from '../../../ui';
+import { contentApi, usePost } from '../queries';
+import { Editor, useEditorForm, WithSaved } from './Editor';
+
+function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
+  const t = useT();
+  const form = useEditorForm({ schema: newPostSchema, initial: saved ?? { category: 'updates' }, post: (json) => contentApi.news.$post({ json }) });
+  return (
+    <Editor form={form} saved={saved}>
+      <ChoiceField form={form} name="category" label={t('news.category')} options={NEWS_CATEGORIES.map((value) => ({ value, label: t(`news.categories.${value}`) }))} />
+    </Editor>
+  );
+}
+
+export function PostEditorScreen({ params }: ScreenProps<'PostEditor'>): ReactElement {
+  return <WithSaved query={usePost(params.postId)}>{(saved) => <PostEditor saved={saved} />}</WithSaved>;
+}
