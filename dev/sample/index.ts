@@ -4,6 +4,7 @@ import type { SampleContext, SampleStep } from './context';
 import { sampleBooks } from './books';
 import { sampleOutlooks } from './outlooks';
 import { sampleImports } from './imports';
+import { sampleContent } from './content';
 import { samplePrices } from './prices';
 import { signUpLogins } from './users';
 
@@ -12,6 +13,7 @@ import { signUpLogins } from './users';
 const STEPS: SampleStep[] = [
   samplePrices,
   sampleImports,
+  sampleContent,
   sampleBooks,
   sampleOutlooks,
 ];

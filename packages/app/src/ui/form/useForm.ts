@@ -1,13 +1,14 @@
 import type { DefaultValues, FieldErrors, FieldValues, Path, Resolver, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get, set, useForm as useHookForm } from 'react-hook-form';
 
 import { refusalFromIssue } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { ApiError, errorMessage, reportIfFault } from '../../api';
 import { $language } from '../../state';
+import { toast } from '../feedback/toast';
 
 export interface Form<Values extends FieldValues, Output = Values> extends UseFormReturn<Values, unknown, Output> {
   /** Checks the input and calls `onSubmit`. It never rejects: a failure shows in the form. */
@@ -69,12 +70,19 @@ export function useForm<Values extends FieldValues, Output>({
 }: FormOptions<Values, Output>): Form<Values, Output> {
   const form = useHookForm<Values, unknown, Output>({ defaultValues, resolver: resolverFor(schema) });
   const [live] = useState(() => ({ shownFields: new Set<string>(), isSubmitting: false }));
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   const save = async (values: Output): Promise<void> => {
     try {
       await onSubmit(values);
     } catch (error) {
       reportIfFault(error);
+      // The user may have left while a slow save was under way.
+      if (!isMounted.current) return toast.error(error);
       const field = error instanceof ApiError || error instanceof Refusal ? error.field : undefined;
       const place = field && live.shownFields.has(field) ? (field as Path<Values>) : 'root';
       form.setError(place, { message: errorMessage(error) }, { shouldFocus: true });

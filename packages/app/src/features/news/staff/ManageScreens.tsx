@@ -1,4 +1,4 @@
-import type { AnalysisKind, AnalysisTeaser, PostTeaser, Teaser } from '@tarazu/domain/content';
+import type { AnalysisKind, AnalysisTeaser, PostTeaser } from '@tarazu/domain/content';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '../../../api';
 import type { Column } from '../../../ui';
@@ -46,7 +46,7 @@ function WritingTable<Item extends PostTeaser | AnalysisTeaser>({ query, columns
   return (
     <Screen width="wide" header={header} onRefresh={query.refetch} floating={<FloatingAction label={newLabel} onPress={onNew} />}>
       <QueryView query={query} empty={<EmptyState icon="notebook-pen" title={t('news.staff.emptyTitle')} message={t('news.staff.emptyMessage', { button: newLabel })} />}>
-        {(items) => <Table label={t('news.staff.table')} columns={allColumns} items={items} keyOf={(item: Teaser) => item.id} onPressItem={onOpen} />}
+        {(items) => <Table label={t('news.staff.table')} columns={allColumns} items={items} keyOf={(item) => item.id} onPressItem={onOpen} />}
       </QueryView>
       <LoadMore query={query} />
     </Screen>
