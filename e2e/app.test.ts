@@ -19,14 +19,21 @@ test('the first load stays within its budget, and holds one language', async ({ 
     const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
     const files = [...new Set(urls)].filter((url) => url.includes('/app/assets/'));
     const bytes = files.reduce((sum, url) => sum + gzippedSize(url), 0);
-    console.log(bytes, files.length, files.map((f) => f.split('/').pop().split('-')[0] + ' ' + (gzippedSize(f) / 1000).toFixed(1)).join(', '));
+    console.log(
+      bytes,
+      files.length,
+      files.map((f) => f.split('/').pop().split('-')[0] + ' ' + (gzippedSize(f) / 1000).toFixed(1)).join(', '),
+    );
 
     expect(files.filter((url) => /\/(en|hi)-/.test(url))).toEqual([expect.stringContaining('/hi-')]);
     expect(bytes).toBeLessThanOrEqual(FIRST_LOAD_BUDGET_BYTES);
   }
 });
 
-test('with no network the app reloads signed in, with what it had and with screens it had not yet opened', async ({ open, server }) => {
+test('with no network the app reloads signed in, with what it had and with screens it had not yet opened', async ({
+  open,
+  server,
+}) => {
   const analyst = await server.addUser({ staffRole: 'analyst' });
   await analyst.post('/news', post);
   const page = await open({ user: await server.addUser(), path: 'news', serviceWorker: true });

@@ -15,7 +15,10 @@ async function unpublish(page: Page) {
   await expect(button(page, 'Publish again')).toBeVisible();
 }
 
-test('an analyst writes, edits and unpublishes news, which a Hindi reader finds by category', async ({ open, server }) => {
+test('an analyst writes, edits and unpublishes news, which a Hindi reader finds by category', async ({
+  open,
+  server,
+}) => {
   const analyst = await server.addUser({ staffRole: 'analyst' });
   await analyst.post('/news', { category: 'updates', language: 'hi', title: 'चने की आवक बढ़ी', body: 'भाव नरम हैं।' });
 
@@ -67,7 +70,9 @@ test("a forecast's miss shows in the track record, though its analyst withdrew i
   await button(desk, 'New forecast').click();
   await button(desk, 'Commodity').click();
   await desk.getByRole('searchbox').fill('chana');
-  await button(desk.getByRole('dialog'), /^Chana/).first().click();
+  await button(desk.getByRole('dialog'), /^Chana/)
+    .first()
+    .click();
   await expect(desk.getByText('₹6,000/qtl')).toBeVisible();
   await desk.getByRole('radio', { name: 'Up' }).click();
   await box(desk, 'Low').fill('6,300');
@@ -94,7 +99,9 @@ test("a forecast's miss shows in the track record, though its analyst withdrew i
   await loadPrices(server, [priceRow(commodityId, mandiId, addDays(firstDay, 7), 5700)]);
   await scoreForecastsJob.run(server.platform, {});
   await phone.goto('analyses');
-  await expect(button(phone, /₹6,300 – ₹6,500/)).toHaveText(/Horizon passed.*Ended at ₹5,700.*Withdrawn.*Outside range.*Wrong direction$/);
+  await expect(button(phone, /₹6,300 – ₹6,500/)).toHaveText(
+    /Horizon passed.*Ended at ₹5,700.*Withdrawn.*Outside range.*Wrong direction$/,
+  );
   await expect(phone.getByRole('group', { name: 'Within range' })).toContainText('0 of 1');
   await expectAccessible(phone);
 });

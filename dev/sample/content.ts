@@ -23,7 +23,12 @@ function daysAgo(days: number): Date {
 }
 
 /** The sample analyst expects the last fortnight's trend to go on, and so has real hits and misses. */
-async function addForecast({ server, users, today }: SampleContext, name: string, commodityId: string, age: number): Promise<void> {
+async function addForecast(
+  { server, users, today }: SampleContext,
+  name: string,
+  commodityId: string,
+  age: number,
+): Promise<void> {
   const days = [age + HORIZON_DAYS, age].map((back) => ({ commodityId, date: addDays(today, -back) }));
   const [earlier, level] = await levelsOn(server.platform.db, days);
   if (!earlier || !level) return;
@@ -41,12 +46,14 @@ async function addForecast({ server, users, today }: SampleContext, name: string
     forecastHigh: toTenRupees(1.025),
     horizonDays: HORIZON_DAYS,
   });
-  if (age === WITHDRAWN_AGE && name === FORECAST_CROPS[0]) await users.analyst.patch(`/analyses/${id}`, { published: false });
+  if (age === WITHDRAWN_AGE && name === FORECAST_CROPS[0])
+    await users.analyst.patch(`/analyses/${id}`, { published: false });
 }
 
 export const sampleContent: SampleStep = async (context) => {
   const { server, users } = context;
-  const idOf = async (name: string): Promise<string> => orNotFound(await findCommodityByName(server.platform.db, name)).id;
+  const idOf = async (name: string): Promise<string> =>
+    orNotFound(await findCommodityByName(server.platform.db, name)).id;
 
   for (const name of FORECAST_CROPS) {
     const commodityId = await idOf(name);

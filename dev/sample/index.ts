@@ -5,6 +5,7 @@ import { sampleBooks } from './books';
 import { sampleOutlooks } from './outlooks';
 import { sampleImports } from './imports';
 import { sampleContent } from './content';
+import { sampleOutlooks } from './outlooks';
 import { samplePrices } from './prices';
 import { signUpLogins } from './users';
 

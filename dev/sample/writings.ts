@@ -112,7 +112,16 @@ Poultry feed makers are using more maize by-products in place of soybean meal.`,
 ];
 
 export const FORECAST_WORDS = {
-  up: { title: 'should stay firm', body: 'Arrivals are thinning while mills keep buying. A large government sale is the main risk.' },
-  flat: { title: 'should hold its range', body: 'Buyers are covering only their near needs, and sellers are in no hurry.' },
-  down: { title: 'looks set to ease', body: 'Arrivals are building and stockists have turned sellers. Bad weather is the main risk.' },
+  up: {
+    title: 'should stay firm',
+    body: 'Arrivals are thinning while mills keep buying. A large government sale is the main risk.',
+  },
+  flat: {
+    title: 'should hold its range',
+    body: 'Buyers are covering only their near needs, and sellers are in no hurry.',
+  },
+  down: {
+    title: 'looks set to ease',
+    body: 'Arrivals are building and stockists have turned sellers. Bad weather is the main risk.',
+  },
 };

@@ -197,6 +197,45 @@ CREATE TABLE "mandis" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "analyses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"language" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"summary" text NOT NULL,
+	"published" boolean DEFAULT true NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"author_id" uuid,
+	"kind" text NOT NULL,
+	"commodity_id" uuid NOT NULL,
+	"forecast_direction" text,
+	"forecast_low" bigint,
+	"forecast_high" bigint,
+	"unit" text,
+	"horizon_days" integer,
+	"due_on" date,
+	"start_level" bigint,
+	"end_level" bigint,
+	"in_range" boolean,
+	"actual_direction" text,
+	CONSTRAINT "analyses_call" CHECK (num_nonnulls(forecast_direction, forecast_low, forecast_high, unit, horizon_days, due_on) = case kind when 'forecast' then 6 else 0 end),
+	CONSTRAINT "analyses_range" CHECK (0 < forecast_low and forecast_low <= forecast_high)
+);
+--> statement-breakpoint
+CREATE TABLE "news_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"language" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"summary" text NOT NULL,
+	"published" boolean DEFAULT true NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"author_id" uuid,
+	"category" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "held_prices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"import_id" uuid NOT NULL,
@@ -582,6 +621,9 @@ ALTER TABLE "ledger_parties" ADD CONSTRAINT "ledger_parties_account_id_users_id_
 ALTER TABLE "saudas" ADD CONSTRAINT "saudas_user_id_books_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."books"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saudas" ADD CONSTRAINT "saudas_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_mandis" ADD CONSTRAINT "former_mandis_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "analyses" ADD CONSTRAINT "analyses_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "analyses" ADD CONSTRAINT "analyses_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_prices" ADD CONSTRAINT "held_prices_import_id_price_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."price_imports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_prices" ADD CONSTRAINT "held_prices_commodity_id_commodities_id_fk" FOREIGN KEY ("commodity_id") REFERENCES "public"."commodities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_prices" ADD CONSTRAINT "held_prices_mandi_id_mandis_id_fk" FOREIGN KEY ("mandi_id") REFERENCES "public"."mandis"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -644,6 +686,10 @@ CREATE INDEX "saudas_newest" ON "saudas" USING btree ("user_id","date","number")
 CREATE INDEX "saudas_commodity" ON "saudas" USING btree ("commodity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commodities_name" ON "commodities" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "mandis_place_name" ON "mandis" USING btree ("state","district",lower("name"));--> statement-breakpoint
+CREATE INDEX "analyses_newest" ON "analyses" USING btree ("kind","published_at","id");--> statement-breakpoint
+CREATE INDEX "analyses_commodity" ON "analyses" USING btree ("commodity_id","kind","published_at","id");--> statement-breakpoint
+CREATE INDEX "news_posts_newest" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "news_posts_language" ON "news_posts" USING btree ("language","published_at","id");--> statement-breakpoint
 CREATE INDEX "held_prices_import" ON "held_prices" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "held_prices_date" ON "held_prices" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "price_imports_newest" ON "price_imports" USING btree ("created_at","id");--> statement-breakpoint

@@ -25,7 +25,11 @@ export function AnalysesScreen({ params, setParams }: ScreenProps<'Analyses'>): 
     const topic = commodityId ? undefined : commodityName(analysis.commodityId);
     const open = (): void => router.open('AnalysisDetail', { analysisId: analysis.id });
     if (analysis.kind === 'fundamental') return <TeaserRow teaser={analysis} topic={topic} onPress={open} />;
-    return <View style={styles.card}><ForecastCard forecast={analysis} topic={topic} onPress={open} /></View>;
+    return (
+      <View style={styles.card}>
+        <ForecastCard forecast={analysis} topic={topic} onPress={open} />
+      </View>
+    );
   };
 
   return (
@@ -45,13 +49,24 @@ export function AnalysesScreen({ params, setParams }: ScreenProps<'Analyses'>): 
         keyOf={(analysis) => analysis.id}
         renderItem={renderAnalysis}
         onRefresh={refreshContent}
-        header={kind === 'forecast' && !!analyses.data?.length && <View style={styles.card}><TrackRecordCard commodityId={commodityId} /></View>}
+        header={
+          kind === 'forecast' &&
+          !!analyses.data?.length && (
+            <View style={styles.card}>
+              <TrackRecordCard commodityId={commodityId} />
+            </View>
+          )
+        }
         empty={
           <EmptyState
             icon="target"
             title={t(`news.analyses.none.${kind}`)}
             message={t('news.analyses.noneMessage')}
-            action={commodityId ? { label: t('news.analyses.allCommodities'), onPress: () => setParams({ commodityId: undefined }) } : undefined}
+            action={
+              commodityId
+                ? { label: t('news.analyses.allCommodities'), onPress: () => setParams({ commodityId: undefined }) }
+                : undefined
+            }
           />
         }
       />

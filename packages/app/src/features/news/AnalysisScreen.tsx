@@ -22,17 +22,36 @@ export function AnalysisScreen({ params: { analysisId } }: ScreenProps<'Analysis
       padded
       title={data && t(`news.kinds.${data.kind}`)}
       onRefresh={query.refetch}
-      actions={data && <ArticleActions writing={data} path={`analyses/${analysisId}`} onEdit={isEditable(data) ? () => router.open(EDITORS[data.kind], { analysisId }) : undefined} />}
+      actions={
+        data && (
+          <ArticleActions
+            writing={data}
+            path={`analyses/${analysisId}`}
+            onEdit={isEditable(data) ? () => router.open(EDITORS[data.kind], { analysisId }) : undefined}
+          />
+        )
+      }
     >
       <QueryView query={query}>
         {(analysis) => (
           <>
             <Article writing={analysis} topic={commodityName(analysis.commodityId)}>
-              {!analysis.published && <Notice kind="warning" icon="eye-off" message={t(analysis.kind === 'forecast' ? 'news.forecast.withdrawnNotice' : 'news.onlyStaffSee')} />}
+              {!analysis.published && (
+                <Notice
+                  kind="warning"
+                  icon="eye-off"
+                  message={t(analysis.kind === 'forecast' ? 'news.forecast.withdrawnNotice' : 'news.onlyStaffSee')}
+                />
+              )}
               {analysis.kind === 'forecast' ? <ForecastCard forecast={analysis} /> : <Divider />}
             </Article>
             {analysis.kind === 'forecast' && <TrackRecordCard commodityId={analysis.commodityId} />}
-            <Button variant="secondary" icon="chart-line" label={t('news.seePrices')} onPress={() => router.openPath(`/commodities/${analysis.commodityId}`)} />
+            <Button
+              variant="secondary"
+              icon="chart-line"
+              label={t('news.seePrices')}
+              onPress={() => router.open('CommodityDetail', { commodityId: analysis.commodityId })}
+            />
           </>
         )}
       </QueryView>

@@ -18,15 +18,29 @@ interface ArticleProps {
   children?: ReactNode;
 }
 
-export function Article({ writing: { title, body, publishedAt, editedAt }, topic, children }: ArticleProps): ReactElement {
+export function Article({
+  writing: { title, body, publishedAt, editedAt },
+  topic,
+  children,
+}: ArticleProps): ReactElement {
   const t = useT();
   const format = useFormat();
   return (
     <>
       <Stack gap="xs">
-        <Text variant="caption" tone="accent" bold>{topic}</Text>
-        {!!title && <Text variant="title" role="heading" aria-level={2} selectable>{title}</Text>}
-        <Text variant="caption">{compact([format.moment(publishedAt), editedAt && t('news.edited', { time: format.moment(editedAt) })]).join(' · ')}</Text>
+        <Text variant="caption" tone="accent" bold>
+          {topic}
+        </Text>
+        {!!title && (
+          <Text variant="title" role="heading" aria-level={2} selectable>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption">
+          {compact([format.moment(publishedAt), editedAt && t('news.edited', { time: format.moment(editedAt) })]).join(
+            ' · ',
+          )}
+        </Text>
       </Stack>
       {children}
       <Markdown text={body} />

@@ -13,13 +13,35 @@ import { TeaserRow } from './TeaserRow';
 
 const NOTES_SHOWN = 3;
 
-function SectionActions({ kind, commodityId, hasMore }: { kind: AnalysisKind; commodityId: string; hasMore: boolean }): ReactElement {
+function SectionActions({
+  kind,
+  commodityId,
+  hasMore,
+}: {
+  kind: AnalysisKind;
+  commodityId: string;
+  hasMore: boolean;
+}): ReactElement {
   const t = useT();
   const user = useUser();
   return (
     <Row gap="none" style={{ marginRight: -space.sm }}>
-      {hasMore && <Button variant="plain" compact label={t('common.seeAll')} onPress={() => router.open('Analyses', { commodityId, kind })} />}
-      {isStaff(user) && <IconButton icon="plus" tone="accent" label={t(`news.staff.new.${kind}`)} onPress={() => router.open(EDITORS[kind], { commodityId })} />}
+      {hasMore && (
+        <Button
+          variant="plain"
+          compact
+          label={t('common.seeAll')}
+          onPress={() => router.open('Analyses', { commodityId, kind })}
+        />
+      )}
+      {isStaff(user) && (
+        <IconButton
+          icon="plus"
+          tone="accent"
+          label={t(`news.staff.new.${kind}`)}
+          onPress={() => router.open(EDITORS[kind], { commodityId })}
+        />
+      )}
     </Row>
   );
 }
@@ -39,7 +61,14 @@ export function ForecastSection({ commodityId }: { commodityId: string }): React
       action={<SectionActions kind="forecast" commodityId={commodityId} hasMore={hasAny} />}
     >
       <QueryView query={latest} skeleton={<Skeleton height={140} />}>
-        {(forecast) => forecast && <ForecastCard forecast={forecast} onPress={() => router.open('AnalysisDetail', { analysisId: forecast.id })} />}
+        {(forecast) =>
+          forecast && (
+            <ForecastCard
+              forecast={forecast}
+              onPress={() => router.open('AnalysisDetail', { analysisId: forecast.id })}
+            />
+          )
+        }
       </QueryView>
       {hasAny && <TrackRecordCard commodityId={commodityId} />}
     </Section>
@@ -57,7 +86,15 @@ export function AnalysisNotesSection({ commodityId }: { commodityId: string }): 
       action={<SectionActions kind="fundamental" commodityId={commodityId} hasMore={notes.hasNextPage} />}
     >
       <QueryView query={notes} skeleton={<SkeletonRows count={1} />}>
-        {(teasers) => teasers.map((note) => <TeaserRow key={note.id} teaser={note} onPress={() => router.open('AnalysisDetail', { analysisId: note.id })} />)}
+        {(teasers) =>
+          teasers.map((note) => (
+            <TeaserRow
+              key={note.id}
+              teaser={note}
+              onPress={() => router.open('AnalysisDetail', { analysisId: note.id })}
+            />
+          ))
+        }
       </QueryView>
     </Section>
   );

@@ -8,5 +8,12 @@ const KINDS: AnalysisKind[] = ['forecast', 'fundamental'];
 
 export function KindSegments(props: { value: AnalysisKind; onChange: (kind: AnalysisKind) => void }): ReactElement {
   const t = useT();
-  return <Segmented {...props} inset label={t('news.analyses.title')} options={KINDS.map((value) => ({ value, label: t(`news.kindLists.${value}`) }))} />;
+  return (
+    <Segmented
+      {...props}
+      inset
+      label={t('news.analyses.title')}
+      options={KINDS.map((value) => ({ value, label: t(`news.kindLists.${value}`) }))}
+    />
+  );
 }

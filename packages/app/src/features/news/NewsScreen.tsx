@@ -9,7 +9,19 @@ import { NEWS_CATEGORIES } from '@tarazu/domain/content';
 import { LANGUAGES } from '@tarazu/domain/format';
 import { useLanguage, useT } from '../../i18n';
 import { router, useUser } from '../../state';
-import { AsOf, Divider, EmptyState, FloatingAction, IconButton, ListRow, PagedList, PickerSheet, Screen, Section, Segmented } from '../../ui';
+import {
+  AsOf,
+  Divider,
+  EmptyState,
+  FloatingAction,
+  IconButton,
+  ListRow,
+  PagedList,
+  PickerSheet,
+  Screen,
+  Section,
+  Segmented,
+} from '../../ui';
 import { isStaff } from '../feature';
 import { useNews } from './queries';
 import { TeaserRow } from './TeaserRow';
@@ -25,25 +37,38 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
 
   const renderPost = (post: PostTeaser, index: number): ReactElement => (
     <>
-      {post.language !== (news.data?.[index - 1]?.language ?? language) && <Section title={t(`news.inLanguage.${post.language}`)} />}
-      <TeaserRow teaser={post} topic={t(`news.categories.${post.category}`)} onPress={() => router.open('PostDetail', { postId: post.id })} />
+      {post.language !== (news.data?.[index - 1]?.language ?? language) && (
+        <Section title={t(`news.inLanguage.${post.language}`)} />
+      )}
+      <TeaserRow
+        teaser={post}
+        topic={t(`news.categories.${post.category}`)}
+        onPress={() => router.open('PostDetail', { postId: post.id })}
+      />
     </>
   );
 
   return (
     <Screen
       scroll={false}
-      actions={<IconButton icon="languages" label={t('news.firstLanguage')} onPress={() => setChoosingLanguage(true)} />}
+      actions={
+        <IconButton icon="languages" label={t('news.firstLanguage')} onPress={() => setChoosingLanguage(true)} />
+      }
       header={
         <Segmented
           inset
           label={t('news.category')}
-          options={[undefined, ...NEWS_CATEGORIES].map((value) => ({ value, label: t(value ? `news.categories.${value}` : 'common.all') }))}
+          options={[undefined, ...NEWS_CATEGORIES].map((value) => ({
+            value,
+            label: t(value ? `news.categories.${value}` : 'common.all'),
+          }))}
           value={category}
           onChange={(chosen) => setParams({ category: chosen })}
         />
       }
-      floating={isStaff(user) && <FloatingAction label={t('news.staff.newPost')} onPress={() => router.open('PostEditor')} />}
+      floating={
+        isStaff(user) && <FloatingAction label={t('news.staff.newPost')} onPress={() => router.open('PostEditor')} />
+      }
     >
       <PagedList
         query={news}
@@ -51,7 +76,14 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
         renderItem={renderPost}
         header={
           <>
-            {!category && <ListRow icon="target" title={t('news.analyses.title')} subtitle={t('news.analyses.hint')} onPress={() => router.open('Analyses')} />}
+            {!category && (
+              <ListRow
+                icon="target"
+                title={t('news.analyses.title')}
+                subtitle={t('news.analyses.hint')}
+                onPress={() => router.open('Analyses')}
+              />
+            )}
             <AsOf time={news.dataUpdatedAt} onRefresh={news.refetch} refreshing={news.isRefetching} />
             {!!news.data && <Divider />}
           </>
@@ -61,7 +93,11 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
             icon="newspaper"
             title={t('news.empty.title')}
             message={t('news.empty.message')}
-            action={category ? { label: t('news.empty.seeAll'), onPress: () => setParams({ category: undefined }) } : { label: t('news.seePrices'), onPress: () => router.open('Prices') }}
+            action={
+              category
+                ? { label: t('news.empty.seeAll'), onPress: () => setParams({ category: undefined }) }
+                : { label: t('news.seePrices'), onPress: () => router.open('Prices') }
+            }
           />
         }
       />

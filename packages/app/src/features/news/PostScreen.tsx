@@ -11,7 +11,19 @@ export function PostScreen({ params: { postId } }: ScreenProps<'PostDetail'>): R
   const t = useT();
   const query = usePost(postId);
   return (
-    <Screen padded onRefresh={query.refetch} actions={query.data && <ArticleActions writing={query.data} path={`news/${postId}`} onEdit={() => router.open('PostEditor', { postId })} />}>
+    <Screen
+      padded
+      onRefresh={query.refetch}
+      actions={
+        query.data && (
+          <ArticleActions
+            writing={query.data}
+            path={`news/${postId}`}
+            onEdit={() => router.open('PostEditor', { postId })}
+          />
+        )
+      }
+    >
       <QueryView query={query}>
         {(post) => (
           <Article writing={post} topic={t(`news.categories.${post.category}`)}>

@@ -17,16 +17,35 @@ export function TeaserRow({ teaser, topic, onPress }: TeaserRowProps): ReactElem
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Text variant="micro">
-        {!!topic && <><Text variant="micro" tone="accent" bold>{topic}</Text>{' · '}</>}
+        {!!topic && (
+          <>
+            <Text variant="micro" tone="accent" bold>
+              {topic}
+            </Text>
+            {' · '}
+          </>
+        )}
         {format.ago(teaser.publishedAt)}
       </Text>
-      <Text bold numberOfLines={3} style={styles.title}>{teaser.title}</Text>
-      {!!teaser.summary && <Text variant="caption" numberOfLines={2}>{teaser.summary}</Text>}
+      <Text bold numberOfLines={3} style={styles.title}>
+        {teaser.title}
+      </Text>
+      {!!teaser.summary && (
+        <Text variant="caption" numberOfLines={2}>
+          {teaser.summary}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.hairline },
+  row: {
+    gap: 2,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
   title: { fontSize: 16, lineHeight: 24 },
 }));

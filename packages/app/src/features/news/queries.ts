@@ -1,5 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Analysis, AnalysisKind, AnalysisTeaser, ForecastTeaser, NewsCategory, Post, PostTeaser, TrackRecord } from '@tarazu/domain/content';
+import type {
+  Analysis,
+  AnalysisKind,
+  AnalysisTeaser,
+  ForecastTeaser,
+  NewsCategory,
+  Post,
+  PostTeaser,
+  TrackRecord,
+} from '@tarazu/domain/content';
 import type { Language } from '@tarazu/domain/format';
 import type { ContentRoutes } from '@tarazu/server/routes';
 import type { PagedQuery } from '../../api';
@@ -36,10 +45,15 @@ export function usePost(id: string | undefined): UseQueryResult<Post> {
   });
 }
 
-export function useAnalyses(filter: { kind: AnalysisKind; commodityId?: string; limit?: number }): PagedQuery<AnalysisTeaser> {
+export function useAnalyses(filter: {
+  kind: AnalysisKind;
+  commodityId?: string;
+  limit?: number;
+}): PagedQuery<AnalysisTeaser> {
   return usePagedQuery({
     queryKey: [CONTENT, 'analyses', filter],
-    fetchPage: (cursor, signal) => json(contentApi.analyses.$get({ query: { ...filter, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) =>
+      json(contentApi.analyses.$get({ query: { ...filter, cursor } }, { init: { signal } })),
     persist: true,
   });
 }
@@ -57,7 +71,8 @@ export function useLatestForecast(commodityId: string): UseQueryResult<ForecastT
   return useQuery({
     ...persisted,
     queryKey: [CONTENT, 'latestForecast', commodityId],
-    queryFn: async () => (await json(contentApi.commodities[':id'].forecast.$get({ param: { id: commodityId } }))).forecast,
+    queryFn: async () =>
+      (await json(contentApi.commodities[':id'].forecast.$get({ param: { id: commodityId } }))).forecast,
   });
 }
 

@@ -19,13 +19,50 @@ declare module '../../state/router' {
 export const news: Feature = {
   screens: {
     News: { path: 'news', title: 'tabs.News', load: async () => (await import('./NewsScreen')).NewsScreen },
-    PostDetail: { path: 'news/:postId', title: 'tabs.News', load: async () => (await import('./PostScreen')).PostScreen },
-    Analyses: { path: 'analyses', title: 'news.analyses.title', load: async () => (await import('./AnalysesScreen')).AnalysesScreen },
-    AnalysisDetail: { path: 'analyses/:analysisId', title: 'news.kinds.fundamental', load: async () => (await import('./AnalysisScreen')).AnalysisScreen },
-    ManageNews: { path: 'staff/news', title: 'news.staff.news', allows: isStaff, load: async () => (await import('./staff/ManageScreens')).ManageNewsScreen },
-    ManageAnalyses: { path: 'staff/analyses', title: 'news.analyses.title', allows: isStaff, load: async () => (await import('./staff/ManageScreens')).ManageAnalysesScreen },
-    PostEditor: { path: 'staff/news/write', title: 'news.staff.newPost', allows: isStaff, load: async () => (await import('./staff/PostEditorScreen')).PostEditorScreen },
-    NoteEditor: { path: 'staff/analyses/note', title: 'news.staff.new.fundamental', allows: isStaff, load: async () => (await import('./staff/NoteEditorScreen')).NoteEditorScreen },
-    ForecastEditor: { path: 'staff/analyses/forecast', title: 'news.staff.new.forecast', allows: isStaff, load: async () => (await import('./staff/ForecastEditorScreen')).ForecastEditorScreen },
+    PostDetail: {
+      path: 'news/:postId',
+      title: 'tabs.News',
+      load: async () => (await import('./PostScreen')).PostScreen,
+    },
+    Analyses: {
+      path: 'analyses',
+      title: 'news.analyses.title',
+      load: async () => (await import('./AnalysesScreen')).AnalysesScreen,
+    },
+    AnalysisDetail: {
+      path: 'analyses/:analysisId',
+      title: 'news.kinds.fundamental',
+      load: async () => (await import('./AnalysisScreen')).AnalysisScreen,
+    },
+    ManageNews: {
+      path: 'staff/news',
+      title: 'news.staff.news',
+      allows: isStaff,
+      load: async () => (await import('./staff/ManageScreens')).ManageNewsScreen,
+    },
+    ManageAnalyses: {
+      path: 'staff/analyses',
+      title: 'news.analyses.title',
+      allows: isStaff,
+      load: async () => (await import('./staff/ManageScreens')).ManageAnalysesScreen,
+    },
+    PostEditor: {
+      path: 'staff/news/write',
+      title: 'news.staff.newPost',
+      allows: isStaff,
+      load: async () => (await import('./staff/PostEditorScreen')).PostEditorScreen,
+    },
+    NoteEditor: {
+      path: 'staff/analyses/note',
+      title: 'news.staff.new.fundamental',
+      allows: isStaff,
+      load: async () => (await import('./staff/NoteEditorScreen')).NoteEditorScreen,
+    },
+    ForecastEditor: {
+      path: 'staff/analyses/forecast',
+      title: 'news.staff.new.forecast',
+      allows: isStaff,
+      load: async () => (await import('./staff/ForecastEditorScreen')).ForecastEditorScreen,
+    },
   },
 };

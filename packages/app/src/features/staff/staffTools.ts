@@ -25,8 +25,8 @@ export const IMPORT_TOOLS: StaffTool[] = [
 
 /** For analysts and admins. */
 export const WRITING_TOOLS: StaffTool[] = [
-{ to: ['ManageAnalyses'], icon: 'target', title: 'news.analyses.title', hint: 'news.staff.analysesHint' },
-{ to: ['ManageNews'], icon: 'newspaper', title: 'news.staff.news', hint: 'news.staff.newsHint' },
+  { to: ['ManageAnalyses'], icon: 'target', title: 'news.analyses.title', hint: 'news.staff.analysesHint' },
+  { to: ['ManageNews'], icon: 'newspaper', title: 'news.staff.news', hint: 'news.staff.newsHint' },
 ];
 
 /** For admins alone. */

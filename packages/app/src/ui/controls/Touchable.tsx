@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import type { PressableProps, PressableStateCallbackType, StyleProp, View, ViewStyle } from 'react-native';
 
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 
 import { DISABLED_OPACITY, makeStyles } from '../theme';
 
@@ -14,11 +14,24 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** The base of everything that can be tapped: a button to screen readers, which shows that it was pressed. */
-export function Touchable({ onPress, style, feedback = 'wash', ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  style,
+  role = 'button',
+  feedback = 'wash',
+  ...rest
+}: TouchableProps): ReactElement {
   const styles = useStyles();
+  // In a browser the space bar presses only buttons, though it is the usual key for a radio, a tick box or a tab.
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!rest.disabled) onPress?.();
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...rest}
       onPress={() => onPress?.()}
       style={({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => [

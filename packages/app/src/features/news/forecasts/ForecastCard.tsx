@@ -32,13 +32,18 @@ export function ForecastCard({ forecast, topic, onPress }: ForecastCardProps): R
           {!!topic && <Text bold>{topic}</Text>}
           <Row gap="xs" style={{ flexGrow: 1 }}>
             <Icon name={icon} size={18} tone={hue} />
-            <Text variant="label" bold tone={hue}>{t(`news.forecast.directions.${forecastDirection}`)}</Text>
+            <Text variant="label" bold tone={hue}>
+              {t(`news.forecast.directions.${forecastDirection}`)}
+            </Text>
           </Row>
           <Text variant="micro">
-            {format.recentDay(dayInIndia(new Date(forecast.publishedAt)))} · {t('news.forecast.horizon', { count: forecast.horizonDays })}
+            {format.recentDay(dayInIndia(new Date(forecast.publishedAt)))} ·{' '}
+            {t('news.forecast.horizon', { count: forecast.horizonDays })}
           </Text>
         </Row>
-        <Text variant="title">{formatRupees(forecastLow)} – {formatRupees(forecastHigh)}</Text>
+        <Text variant="title">
+          {formatRupees(forecastLow)} – {formatRupees(forecastHigh)}
+        </Text>
         <Text variant="caption">{t(hasEnded(forecast) ? 'news.forecast.wasDue' : 'news.forecast.due', due)}</Text>
       </Stack>
       <RangeLine low={forecastLow} high={forecastHigh} start={forecast.startLevel} end={forecast.score?.endLevel} />
@@ -47,7 +52,9 @@ export function ForecastCard({ forecast, topic, onPress }: ForecastCardProps): R
         <>
           <Divider />
           <Row>
-            <Text variant="label" numberOfLines={2} grow>{forecast.title}</Text>
+            <Text variant="label" numberOfLines={2} grow>
+              {forecast.title}
+            </Text>
             <Icon name="chevron-right" size={18} />
           </Row>
         </>

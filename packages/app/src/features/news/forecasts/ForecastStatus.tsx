@@ -19,8 +19,18 @@ export function ForecastStatus({ forecast }: { forecast: ForecastTeaser }): Reac
     <Row wrap gap="xs" style={{ flexShrink: 1 }}>
       {!published && <Badge hue="warning" label={t('news.forecast.withdrawn')} />}
       {hasEnded(forecast) && !score && <Badge icon="clock" label={t('news.forecast.awaitingPrices')} />}
-      {score && <Verdict isRight={score.inRange} label={t(score.inRange ? 'news.forecast.inRange' : 'news.forecast.outOfRange')} />}
-      {score?.actualDirection && <Verdict isRight={isDirectionRight} label={t(isDirectionRight ? 'news.forecast.rightDirection' : 'news.forecast.wrongDirection')} />}
+      {score && (
+        <Verdict
+          isRight={score.inRange}
+          label={t(score.inRange ? 'news.forecast.inRange' : 'news.forecast.outOfRange')}
+        />
+      )}
+      {score?.actualDirection && (
+        <Verdict
+          isRight={isDirectionRight}
+          label={t(isDirectionRight ? 'news.forecast.rightDirection' : 'news.forecast.wrongDirection')}
+        />
+      )}
     </Row>
   );
 }

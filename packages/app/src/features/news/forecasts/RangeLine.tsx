@@ -36,7 +36,9 @@ export function RangeLine({ low, high, start, end }: RangeLineProps): ReactEleme
       <View aria-hidden style={styles.scale}>
         <View style={styles.line} />
         <View style={[styles.range, { left: `${percentAlong(low)}%`, right: `${100 - percentAlong(high)}%` }]} />
-        {marks.map(({ price, style, label }) => <View key={label} style={[styles.dot, style, styles.onScale, { left: `${percentAlong(price)}%` }]} />)}
+        {marks.map(({ price, style, label }) => (
+          <View key={label} style={[styles.dot, style, styles.onScale, { left: `${percentAlong(price)}%` }]} />
+        ))}
       </View>
       <Row wrap gap="none" style={styles.key}>
         {marks.map(({ style, label }) => (
@@ -53,7 +55,15 @@ export function RangeLine({ low, high, start, end }: RangeLineProps): ReactEleme
 const useStyles = makeStyles(({ colors }) => ({
   scale: { height: 18, justifyContent: 'center' },
   line: { height: 1, backgroundColor: colors.outline },
-  range: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.accent, backgroundColor: tint(colors.accent, 0.2) },
+  range: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: tint(colors.accent, 0.2),
+  },
   dot: { width: DOT, height: DOT, borderWidth: 2, borderRadius: DOT / 2 },
   onScale: { position: 'absolute', marginLeft: -DOT / 2 },
   start: { borderColor: colors.text, backgroundColor: colors.background },

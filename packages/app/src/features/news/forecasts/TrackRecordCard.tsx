@@ -38,13 +38,23 @@ export function TrackRecordCard({ commodityId }: { commodityId: string | undefin
   return (
     <Card>
       <Row>
-        <Text variant="label" bold grow>{t('news.record.title')}</Text>
-        <IconButton icon="info" tone="muted" label={t('news.record.how')} onPress={() => setExplaining(true)} style={{ margin: -space.md }} />
+        <Text variant="label" bold grow>
+          {t('news.record.title')}
+        </Text>
+        <IconButton
+          icon="info"
+          tone="muted"
+          label={t('news.record.how')}
+          onPress={() => setExplaining(true)}
+          style={{ margin: -space.md }}
+        />
       </Row>
       {scored > 0 && (
         <Row gap="lg" align="flex-end">
           <Tally label={t('news.forecast.inRange')} right={inRange} total={scored} />
-          {directionsScored > 0 && <Tally label={t('news.forecast.rightDirection')} right={directionsRight} total={directionsScored} />}
+          {directionsScored > 0 && (
+            <Tally label={t('news.forecast.rightDirection')} right={directionsRight} total={directionsScored} />
+          )}
         </Row>
       )}
       <Text variant="caption">{remarks.join(' ')}</Text>

@@ -5,7 +5,14 @@ import type { FormOf } from '../../../ui';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
-import { CALL_CORRECTION_MINUTES, canBothComeTrue, dueDayOf, FLAT_PERCENT, FORECAST_DIRECTIONS, horizonField } from '@tarazu/domain/content';
+import {
+  CALL_CORRECTION_MINUTES,
+  canBothComeTrue,
+  dueDayOf,
+  FLAT_PERCENT,
+  FORECAST_DIRECTIONS,
+  horizonField,
+} from '@tarazu/domain/content';
 import { formatPercentChange } from '@tarazu/domain/format';
 import { priceField } from '@tarazu/domain/input';
 import { percentChange, toPaise } from '@tarazu/domain/money';
@@ -23,7 +30,10 @@ function useLevel(commodityId: string | undefined): number | null | undefined {
     const summary = await json(pricesApi.commodities[':id'].summary.$get({ param: { id }, query: {} }));
     return summary.level?.price ?? null;
   };
-  return useQuery({ queryKey: [CONTENT, 'level', commodityId], queryFn: commodityId ? () => fetchLevel(commodityId) : skipToken }).data;
+  return useQuery({
+    queryKey: [CONTENT, 'level', commodityId],
+    queryFn: commodityId ? () => fetchLevel(commodityId) : skipToken,
+  }).data;
 }
 
 /** The part of a forecast that is scored, set against today's level as it is typed. */
@@ -38,13 +48,18 @@ export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> })
   const low = priceField.safeParse(values.forecastLow).data;
   const high = priceField.safeParse(values.forecastHigh).data;
   const horizon = horizonField.safeParse(values.horizonDays).data;
-  const isAtOdds = !!(direction && level && low && high && low <= high) && !canBothComeTrue(direction, { low: toPaise(low), high: toPaise(high) }, toPaise(level));
+  const isAtOdds =
+    !!(direction && level && low && high && low <= high) &&
+    !canBothComeTrue(direction, { low: toPaise(low), high: toPaise(high) }, toPaise(level));
 
   const levelHint = level ? t('news.editor.level', { price: format.price(level, unit) }) : t('news.editor.noLevel');
   const priceProps = (price: number | undefined): { prefix: string; suffix: string; hint?: string } => ({
     prefix: '₹',
     suffix: `/${t(`unitsShort.${unit}`)}`,
-    hint: level && price ? t('news.editor.fromLevel', { change: formatPercentChange(percentChange(level, price)) }) : undefined,
+    hint:
+      level && price
+        ? t('news.editor.fromLevel', { change: formatPercentChange(percentChange(level, price)) })
+        : undefined,
   });
 
   return (
@@ -54,7 +69,11 @@ export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> })
         form={form}
         name="forecastDirection"
         label={t('news.editor.direction')}
-        options={FORECAST_DIRECTIONS.map((value) => ({ value, label: t(`news.forecast.directions.${value}`), hue: DIRECTION_LOOKS[value].hue }))}
+        options={FORECAST_DIRECTIONS.map((value) => ({
+          value,
+          label: t(`news.forecast.directions.${value}`),
+          hue: DIRECTION_LOOKS[value].hue,
+        }))}
       />
       <Row gap="md" align="flex-start">
         <NumberField grow form={form} name="forecastLow" label={t('news.editor.low')} {...priceProps(low)} />

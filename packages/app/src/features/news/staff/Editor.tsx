@@ -11,14 +11,37 @@ import { useState } from 'react';
 import { useLanguage, useT } from '../../../i18n';
 import { newId } from '../../../platform/ids';
 import { router } from '../../../state';
-import { Button, Card, confirm, Notice, QueryView, Row, Screen, space, Stack, SubmitButton, Text, toast, useAction, useForm, useIsWide, useLeaveGuard } from '../../../ui';
+import {
+  Button,
+  Card,
+  confirm,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  space,
+  Stack,
+  SubmitButton,
+  Text,
+  toast,
+  useAction,
+  useForm,
+  useIsWide,
+  useLeaveGuard,
+} from '../../../ui';
 import { CONTENT, contentApi, refreshContent } from '../queries';
 import { Preview, WritingFields } from './WritingFields';
 
 type Saved = Post | Analysis;
 
 /** Waits for the server's own copy, since editing an old one from the device would undo a colleague's changes. */
-export function WithSaved<Item>({ query, children }: { query: UseQueryResult<Item>; children: (saved: Item | undefined) => ReactElement }): ReactElement {
+export function WithSaved<Item>({
+  query,
+  children,
+}: {
+  query: UseQueryResult<Item>;
+  children: (saved: Item | undefined) => ReactElement;
+}): ReactElement {
   const [openedAt] = useState(Date.now);
   if (!query.isEnabled || query.dataUpdatedAt >= openedAt) return children(query.data);
   return (
@@ -36,7 +59,11 @@ interface EditorFormOptions<Values, Output> {
   post: (values: NoInfer<Output>) => Promise<unknown>;
 }
 
-export function useEditorForm<Values extends WritingValues & { id?: string }, Output>({ schema, initial, post }: EditorFormOptions<Values, Output>): Form<Values, Output> {
+export function useEditorForm<Values extends WritingValues & { id?: string }, Output>({
+  schema,
+  initial,
+  post,
+}: EditorFormOptions<Values, Output>): Form<Values, Output> {
   const t = useT();
   const language = useLanguage();
   const [id] = useState(newId);
@@ -64,9 +91,25 @@ function PublishingButton({ saved }: { saved: Saved }): ReactElement {
   });
   const unpublish = async (): Promise<void> => {
     const message = t('dueOn' in saved ? 'news.editor.withdrawMessage' : 'news.editor.unpublishMessage');
-    if (await confirm({ title: t('news.editor.unpublishTitle'), message, confirmLabel: t('news.editor.unpublish'), danger: true })) toggle.mutate();
+    if (
+      await confirm({
+        title: t('news.editor.unpublishTitle'),
+        message,
+        confirmLabel: t('news.editor.unpublish'),
+        danger: true,
+      })
+    )
+      toggle.mutate();
   };
-  return <Button variant="plain" compact label={t(saved.published ? 'news.editor.unpublish' : 'news.editor.publishAgain')} busy={toggle.isPending} onPress={saved.published ? unpublish : toggle.mutate} />;
+  return (
+    <Button
+      variant="plain"
+      compact
+      label={t(saved.published ? 'news.editor.unpublish' : 'news.editor.publishAgain')}
+      busy={toggle.isPending}
+      onPress={saved.published ? unpublish : toggle.mutate}
+    />
+  );
 }
 
 interface EditorProps<Values extends WritingValues, Output> {
@@ -76,7 +119,11 @@ interface EditorProps<Values extends WritingValues, Output> {
   children: ReactNode;
 }
 
-export function Editor<Values extends WritingValues, Output>({ form, saved, children }: EditorProps<Values, Output>): ReactElement {
+export function Editor<Values extends WritingValues, Output>({
+  form,
+  saved,
+  children,
+}: EditorProps<Values, Output>): ReactElement {
   const t = useT();
   const isWide = useIsWide();
   return (
@@ -85,9 +132,21 @@ export function Editor<Values extends WritingValues, Output>({ form, saved, chil
       width="wide"
       title={saved && t('common.edit')}
       actions={saved && <PublishingButton saved={saved} />}
-      footer={<SubmitButton form={form} label={t(saved ? 'common.save' : 'news.editor.publish')} style={isWide && { alignSelf: 'flex-start', minWidth: 200 }} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t(saved ? 'common.save' : 'news.editor.publish')}
+          style={isWide && { alignSelf: 'flex-start', minWidth: 200 }}
+        />
+      }
     >
-      {saved?.published === false && <Notice kind="warning" icon="eye-off" message={t('dueOn' in saved ? 'news.forecast.withdrawnNotice' : 'news.onlyStaffSee')} />}
+      {saved?.published === false && (
+        <Notice
+          kind="warning"
+          icon="eye-off"
+          message={t('dueOn' in saved ? 'news.forecast.withdrawnNotice' : 'news.onlyStaffSee')}
+        />
+      )}
       <Row gap="xl" align="stretch">
         <Stack gap="lg" grow>
           {children}

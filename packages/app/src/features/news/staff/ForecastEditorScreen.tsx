@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
 
 import { useState } from 'react';
+
 import { newForecastSchema } from '@tarazu/domain/content';
 import { useT } from '../../../i18n';
 import { Notice } from '../../../ui';
@@ -12,10 +13,20 @@ import { contentApi, useAnalysis } from '../queries';
 import { CallFields } from './CallFields';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
-function ForecastEditor({ saved, commodityId }: { saved: Forecast | undefined; commodityId: string | undefined }): ReactElement {
+function ForecastEditor({
+  saved,
+  commodityId,
+}: {
+  saved: Forecast | undefined;
+  commodityId: string | undefined;
+}): ReactElement {
   const t = useT();
   const commodityName = useCommodityName();
-  const form = useEditorForm({ schema: newForecastSchema, initial: saved ?? { kind: 'forecast', commodityId, horizonDays: 7 }, post: (json) => contentApi.analyses.$post({ json }) });
+  const form = useEditorForm({
+    schema: newForecastSchema,
+    initial: saved ?? { kind: 'forecast', commodityId, horizonDays: 7 },
+    post: (json) => contentApi.analyses.$post({ json }),
+  });
   // If the figures lock while they are being changed, the fields stay, so that they can be put back.
   const [wasLocked] = useState(saved?.callLocked);
   return (
@@ -35,7 +46,9 @@ function ForecastEditor({ saved, commodityId }: { saved: Forecast | undefined; c
 export function ForecastEditorScreen({ params }: ScreenProps<'ForecastEditor'>): ReactElement {
   return (
     <WithSaved query={useAnalysis(params.analysisId)}>
-      {(saved) => <ForecastEditor saved={saved?.kind === 'forecast' ? saved : undefined} commodityId={params.commodityId} />}
+      {(saved) => (
+        <ForecastEditor saved={saved?.kind === 'forecast' ? saved : undefined} commodityId={params.commodityId} />
+      )}
     </WithSaved>
   );
 }

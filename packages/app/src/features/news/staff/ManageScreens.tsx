@@ -21,7 +21,11 @@ import { EDITORS, isEditable } from './editors';
 function Status({ writing }: { writing: PostTeaser | AnalysisTeaser }): ReactElement {
   const t = useT();
   if ('dueOn' in writing && (writing.horizonPassed || !writing.published)) return <ForecastStatus forecast={writing} />;
-  return writing.published ? <Badge hue="accent" label={t('news.staff.published')} /> : <Badge hue="warning" label={t('news.staff.unpublished')} />;
+  return writing.published ? (
+    <Badge hue="accent" label={t('news.staff.published')} />
+  ) : (
+    <Badge hue="warning" label={t('news.staff.unpublished')} />
+  );
 }
 
 interface WritingTableProps<Item> {
@@ -34,7 +38,14 @@ interface WritingTableProps<Item> {
   onOpen: (item: Item) => void;
 }
 
-function WritingTable<Item extends PostTeaser | AnalysisTeaser>({ query, columns, header, newLabel, onNew, onOpen }: WritingTableProps<Item>): ReactElement {
+function WritingTable<Item extends PostTeaser | AnalysisTeaser>({
+  query,
+  columns,
+  header,
+  newLabel,
+  onNew,
+  onOpen,
+}: WritingTableProps<Item>): ReactElement {
   const t = useT();
   const format = useFormat();
   const allColumns: Column<Item>[] = [
@@ -44,9 +55,31 @@ function WritingTable<Item extends PostTeaser | AnalysisTeaser>({ query, columns
     { title: t('news.staff.status'), flex: 2.2, render: (item) => <Status writing={item} /> },
   ];
   return (
-    <Screen width="wide" header={header} onRefresh={query.refetch} floating={<FloatingAction label={newLabel} onPress={onNew} />}>
-      <QueryView query={query} empty={<EmptyState icon="notebook-pen" title={t('news.staff.emptyTitle')} message={t('news.staff.emptyMessage', { button: newLabel })} />}>
-        {(items) => <Table label={t('news.staff.table')} columns={allColumns} items={items} keyOf={(item) => item.id} onPressItem={onOpen} />}
+    <Screen
+      width="wide"
+      header={header}
+      onRefresh={query.refetch}
+      floating={<FloatingAction label={newLabel} onPress={onNew} />}
+    >
+      <QueryView
+        query={query}
+        empty={
+          <EmptyState
+            icon="notebook-pen"
+            title={t('news.staff.emptyTitle')}
+            message={t('news.staff.emptyMessage', { button: newLabel })}
+          />
+        }
+      >
+        {(items) => (
+          <Table
+            label={t('news.staff.table')}
+            columns={allColumns}
+            items={items}
+            keyOf={(item) => item.id}
+            onPressItem={onOpen}
+          />
+        )}
       </QueryView>
       <LoadMore query={query} />
     </Screen>
@@ -90,12 +123,16 @@ export function ManageAnalysesScreen(): ReactElement {
         kind === 'forecast' && {
           title: t('news.staff.range'),
           flex: 1.6,
-          render: (analysis) => analysis.kind === 'forecast' && `${formatRupees(analysis.forecastLow)} – ${formatRupees(analysis.forecastHigh)}`,
+          render: (analysis) =>
+            analysis.kind === 'forecast' &&
+            `${formatRupees(analysis.forecastLow)} – ${formatRupees(analysis.forecastHigh)}`,
         },
       ])}
       newLabel={t(`news.staff.new.${kind}`)}
       onNew={() => router.open(EDITORS[kind])}
-      onOpen={(analysis) => router.open(isEditable(analysis) ? EDITORS[kind] : 'AnalysisDetail', { analysisId: analysis.id })}
+      onOpen={(analysis) =>
+        router.open(isEditable(analysis) ? EDITORS[kind] : 'AnalysisDetail', { analysisId: analysis.id })
+      }
     />
   );
 }

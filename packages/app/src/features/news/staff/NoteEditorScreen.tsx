@@ -7,8 +7,18 @@ import { CommodityField } from '../../catalogue';
 import { contentApi, useAnalysis } from '../queries';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
-function NoteEditor({ saved, commodityId }: { saved: Analysis | undefined; commodityId: string | undefined }): ReactElement {
-  const form = useEditorForm({ schema: newNoteSchema, initial: { commodityId, ...saved, kind: 'fundamental' }, post: (json) => contentApi.analyses.$post({ json }) });
+function NoteEditor({
+  saved,
+  commodityId,
+}: {
+  saved: Analysis | undefined;
+  commodityId: string | undefined;
+}): ReactElement {
+  const form = useEditorForm({
+    schema: newNoteSchema,
+    initial: { commodityId, ...saved, kind: 'fundamental' },
+    post: (json) => contentApi.analyses.$post({ json }),
+  });
   return (
     <Editor form={form} saved={saved}>
       <CommodityField form={form} name="commodityId" />
@@ -17,5 +27,9 @@ function NoteEditor({ saved, commodityId }: { saved: Analysis | undefined; commo
 }
 
 export function NoteEditorScreen({ params }: ScreenProps<'NoteEditor'>): ReactElement {
-  return <WithSaved query={useAnalysis(params.analysisId)}>{(saved) => <NoteEditor saved={saved} commodityId={params.commodityId} />}</WithSaved>;
+  return (
+    <WithSaved query={useAnalysis(params.analysisId)}>
+      {(saved) => <NoteEditor saved={saved} commodityId={params.commodityId} />}
+    </WithSaved>
+  );
 }

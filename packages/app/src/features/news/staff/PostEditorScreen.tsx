@@ -10,10 +10,19 @@ import { Editor, useEditorForm, WithSaved } from './Editor';
 
 function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
   const t = useT();
-  const form = useEditorForm({ schema: newPostSchema, initial: saved ?? { category: 'updates' }, post: (json) => contentApi.news.$post({ json }) });
+  const form = useEditorForm({
+    schema: newPostSchema,
+    initial: saved ?? { category: 'updates' },
+    post: (json) => contentApi.news.$post({ json }),
+  });
   return (
     <Editor form={form} saved={saved}>
-      <ChoiceField form={form} name="category" label={t('news.category')} options={NEWS_CATEGORIES.map((value) => ({ value, label: t(`news.categories.${value}`) }))} />
+      <ChoiceField
+        form={form}
+        name="category"
+        label={t('news.category')}
+        options={NEWS_CATEGORIES.map((value) => ({ value, label: t(`news.categories.${value}`) }))}
+      />
     </Editor>
   );
 }

@@ -34,17 +34,33 @@ export function Preview<Values extends WritingValues, Output>({ form }: WritingP
   );
 }
 
-export function WritingFields<Values extends WritingValues, Output>({ form }: WritingProps<Values, Output>): ReactElement {
+export function WritingFields<Values extends WritingValues, Output>({
+  form,
+}: WritingProps<Values, Output>): ReactElement {
   const t = useT();
   const isWide = useIsWide();
   const [isPreviewing, setPreviewing] = useState(false);
-  const field = (name: keyof WritingValues): WritingProps<Values, Output> & { name: Path<Values>; label: string } => ({ form, name: name as Path<Values>, label: t(`news.editor.${name}`) });
+  const field = (name: keyof WritingValues): WritingProps<Values, Output> & { name: Path<Values>; label: string } => ({
+    form,
+    name: name as Path<Values>,
+    label: t(`news.editor.${name}`),
+  });
   return (
     <>
-      <ChoiceField {...field('language')} options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))} />
+      <ChoiceField
+        {...field('language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+      />
       <TextField {...field('title')} />
-      <TextField {...field('body')} hint={t('news.editor.bodyHint')} multiline style={isWide ? styles.wideBody : styles.body} />
-      {!isWide && <Button variant="secondary" icon="eye" label={t('news.editor.preview')} onPress={() => setPreviewing(true)} />}
+      <TextField
+        {...field('body')}
+        hint={t('news.editor.bodyHint')}
+        multiline
+        style={isWide ? styles.wideBody : styles.body}
+      />
+      {!isWide && (
+        <Button variant="secondary" icon="eye" label={t('news.editor.preview')} onPress={() => setPreviewing(true)} />
+      )}
       <Sheet visible={isPreviewing} title={t('news.editor.preview')} onClose={() => setPreviewing(false)}>
         <Preview form={form} />
       </Sheet>
