@@ -11,13 +11,21 @@ const RAW = { '"@deep"': '['.repeat(20_000) + ']'.repeat(20_000), '"@infinite"':
 const cursorOf = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const BAD_TEXT = ['a\0b', '', '%_\\\'":*&|!(', 'क'.repeat(900), '0000-00-00', '9999-12-31', 2 ** 31, 2 ** 53, -1, 1e-9];
 const BAD_JSON = [...BAD_TEXT, '\ud800', null, true, [], { a: {} }, '@deep', '@infinite', crypto.randomUUID()];
-const BAD_CURSORS = [2 ** 53, -1, 'a\0', ...[2 ** 53 - 1, 'a\0', '0000-01-01'].flatMap((key) => [[key], [key, key], [key, crypto.randomUUID()]])].map(cursorOf);
+const BAD_CURSORS = [
+  2 ** 53,
+  -1,
+  'a\0',
+  ...[2 ** 53 - 1, 'a\0', '0000-01-01'].flatMap((key) => [[key], [key, key], [key, crypto.randomUUID()]]),
+].map(cursorOf);
 
 const server = useServer();
 
 function encodeBody(mediaType, body) {
   if (mediaType === 'application/json') {
-    return { body: JSON.stringify(body).replace(/"@\w+"/, (mark) => RAW[mark]), headers: { 'content-type': mediaType } };
+    return {
+      body: JSON.stringify(body).replace(/"@\w+"/, (mark) => RAW[mark]),
+      headers: { 'content-type': mediaType },
+    };
   }
   const form = mediaType === 'multipart/form-data' ? new FormData() : new URLSearchParams();
   for (const [name, value] of Object.entries(body ?? {})) form.append(name, value);
@@ -25,14 +33,27 @@ function encodeBody(mediaType, body) {
 }
 
 function badVariants({ parts }, known) {
-  const good = () => mapValues(parts, (schema, part) => schema && exampleOf(schema, part === 'path' ? known : { ...known, id: crypto.randomUUID() }));
+  const good = () =>
+    mapValues(
+      parts,
+      (schema, part) => schema && exampleOf(schema, part === 'path' ? known : { ...known, id: crypto.randomUUID() }),
+    );
   const varied = (part, values) =>
-    values.flatMap((value) => withEachField(parts[part], good()[part], known, value).map((changed) => ({ ...good(), [part]: changed })));
+    values.flatMap((value) =>
+      withEachField(parts[part], good()[part], known, value).map((changed) => ({ ...good(), [part]: changed })),
+    );
   return [
     ...varied('path', BAD_TEXT),
     ...varied('query', BAD_TEXT),
-    ...(parts.query.properties.cursor ? BAD_CURSORS.map((cursor) => ({ ...good(), query: { ...good().query, cursor } })) : []),
-    ...(parts.body ? [...varied('body', BAD_JSON), ...[null, '@deep', { a: 'x'.repeat(MAX_BODY_BYTES) }].map((body) => ({ ...good(), body }))] : []),
+    ...(parts.query.properties.cursor
+      ? BAD_CURSORS.map((cursor) => ({ ...good(), query: { ...good().query, cursor } }))
+      : []),
+    ...(parts.body
+      ? [
+          ...varied('body', BAD_JSON),
+          ...[null, '@deep', { a: 'x'.repeat(MAX_BODY_BYTES) }].map((body) => ({ ...good(), body })),
+        ]
+      : []),
     good(),
   ];
 }
@@ -54,7 +75,10 @@ test('no request made from the OpenAPI document, however malformed, gives a 5xx'
     tradeId: trade.id,
     contact: 'mill@example.com',
     date: server.today(),
-    file: new File(['State,District,Market,Commodity,Date,Min,Max,Modal\nGoa,North Goa,Mapusa,Onion,25/04/2025,1,3,2'], 'prices.csv'),
+    file: new File(
+      ['State,District,Market,Commodity,Date,Min,Max,Modal\nGoa,North Goa,Mapusa,Onion,25/04/2025,1,3,2'],
+      'prices.csv',
+    ),
   };
   // A record that one route makes becomes the `{id}` of the routes under it.
   const ids = { '/trades': trade.id, '/offers': offer.id, '/negotiations': offer.negotiationId, '/users': bidder.id };
@@ -64,7 +88,11 @@ test('no request made from the OpenAPI document, however malformed, gives a 5xx'
   async function send({ method, path, mediaType }, values) {
     const address = `${path.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(values.path[name]))}?${new URLSearchParams(values.query)}`;
     const { body, headers } = mediaType ? encodeBody(mediaType, values.body) : {};
-    const reply = await fetch(server.url + address, { method, body, headers: { ...headers, authorization: `Bearer ${user.token}` } });
+    const reply = await fetch(server.url + address, {
+      method,
+      body,
+      headers: { ...headers, authorization: `Bearer ${user.token}` },
+    });
     const text = await reply.text();
     if (reply.status >= 500) faults.push(`${method} ${address} ${JSON.stringify(values.body)}`.slice(0, 300));
     if (reply.ok) accepted.add(method + path);

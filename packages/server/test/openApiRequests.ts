@@ -30,7 +30,11 @@ export function operationsOf(document: Json): Operation[] {
 function flatten(schema: Json): Json {
   const pieces: Json[] | undefined = (schema.allOf ?? (schema.oneOf ?? schema.anyOf)?.slice(0, 1))?.map(flatten);
   return (
-    pieces?.reduce((a, b) => ({ ...a, properties: { ...a.properties, ...b.properties }, required: [a.required ?? [], b.required ?? []].flat() })) ?? schema
+    pieces?.reduce((a, b) => ({
+      ...a,
+      properties: { ...a.properties, ...b.properties },
+      required: [a.required ?? [], b.required ?? []].flat(),
+    })) ?? schema
   );
 }
 
@@ -41,7 +45,9 @@ export function exampleOf(given: Json, known: Record<string, unknown>, name = ''
   if (name in known || schema.format in known) return known[name] ?? known[schema.format];
   switch ([schema.type].flat()[0]) {
     case 'object':
-      return Object.fromEntries((schema.required ?? []).map((field: string) => [field, exampleOf(schema.properties[field], known, field)]));
+      return Object.fromEntries(
+        (schema.required ?? []).map((field: string) => [field, exampleOf(schema.properties[field], known, field)]),
+      );
     case 'array':
       return [exampleOf(schema.items ?? {}, known)];
     case 'integer':
@@ -59,6 +65,9 @@ export function withEachField(given: Json, example: Json, known: Record<string, 
   const schema = flatten(given);
   if (schema.items) return [value, ...withEachField(schema.items, example[0], known, value)].map((item) => [item]);
   return Object.entries<Json>(schema.properties ?? {}).flatMap(([name, field]) =>
-    [value, ...withEachField(field, exampleOf(field, known, name), known, value)].map((changed) => ({ ...example, [name]: changed })),
+    [value, ...withEachField(field, exampleOf(field, known, name), known, value)].map((changed) => ({
+      ...example,
+      [name]: changed,
+    })),
   );
 }

@@ -37,12 +37,10 @@ export function allow(
   permission: Permission,
   { maxBodyBytes = MAX_BODY_BYTES, tooLarge = 'request_too_large' }: BodyLimit = {},
 ): RouteAccess {
-  const limitBody = bodyLimit({
-    maxSize: maxBodyBytes,
-    onError: () => {
-      throw new Refusal('too_large', tooLarge);
-    },
-  });
+  const refuseBody = (): never => {
+    throw new Refusal('too_large', tooLarge);
+  };
+  const limitChunkedBody = bodyLimit({ maxSize: maxBodyBytes, onError: refuseBody });
 
   return {
     'x-permission': permission,
@@ -60,7 +58,9 @@ export function allow(
           throw new Refusal('forbidden', permission === 'with_profile' ? 'profile_needed' : 'not_allowed');
         }
       }
-      return c.req.method === 'GET' ? next() : limitBody(c, next);
+      // Hono's limit opens the body as a stream, which is slow, and stops a refused body from being drained.
+      if (Number(c.req.header('content-length')) > maxBodyBytes) refuseBody();
+      return c.req.header('transfer-encoding') ? limitChunkedBody(c, next) : next();
     },
   };
 }
