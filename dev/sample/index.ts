@@ -2,9 +2,8 @@ import type { TestServer } from '@tarazu/server/test/harness';
 import type { SampleContext, SampleStep } from './context';
 
 import { sampleBooks } from './books';
-import { sampleOutlooks } from './outlooks';
-import { sampleImports } from './imports';
 import { sampleContent } from './content';
+import { sampleImports } from './imports';
 import { sampleOutlooks } from './outlooks';
 import { samplePrices } from './prices';
 import { signUpLogins } from './users';
