@@ -30,7 +30,7 @@ export function BrokerageScreen(): ReactElement {
         items={payers}
         keyOf={({ party }) => party.id}
         header={
-          <BrokerageTotals due={sumBy(payers, ({ due }) => due)} received={sumBy(payers, ({ received }) => received)} />
+          payers.length > 0 && <BrokerageTotals due={sumBy(payers, ({ due }) => due)} received={sumBy(payers, ({ received }) => received)} />
         }
         empty={
           <OnceFetched>

@@ -25,11 +25,12 @@ export function entryForDeal(
   if (client) return { goods, fields: { ...linked, type: 'brokerage', partyName: client } };
 
   const type = sideOf(myParty, trade.side) === 'sell' ? 'sale' : 'purchase';
-  const party = listParties(parties).find(({ accountId }) => accountId === deal.counterparty.id);
+  const other = myParty === 'owner' ? deal.counterparty : trade.owner;
+  const party = listParties(parties).find(({ accountId }) => accountId === other.id);
   const lot = lotSchema.safeParse({ ...goods, charges: charges[type] }).data;
   const amount = toRupees(lot ? lotTotal(lot) : goodsValue(goods));
   return {
     goods,
-    fields: { ...linked, type, partyId: party?.id, partyName: party?.name ?? deal.counterparty.name, amount, lot },
+    fields: { ...linked, type, partyId: party?.id, partyName: party?.name ?? other.name, amount, lot },
   };
 }

@@ -27,7 +27,8 @@ export const LedgerLine = memo(function LedgerLine({ entry, balance }: { entry: 
   return (
     <BookLine
       title={t(`books.types.${entry.type}`)}
-      detail={joinParts([format.recentDay(entry.date), entryDetails(words, entry), due])}
+      aside={format.recentDay(entry.date)}
+      detail={joinParts([entryDetails(words, entry), due])}
       amount={sign === 0 ? formatRupees(entry.amount) : formatRupeeChange(sign * entry.amount)}
       amountTone={sign === 0 ? 'muted' : undefined}
       footnote={

@@ -7,7 +7,7 @@ import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { router } from '../../../state';
-import { Button, ListRow, Row, Screen, Stat } from '../../../ui';
+import { Button, Divider, ListRow, Row, Screen, Stat } from '../../../ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
 import { useBooks, useBooksQuery } from '../hooks';
 import { entryFacts } from '../shared/facts';
@@ -18,7 +18,7 @@ import { RecordActions } from '../shared/RecordActions';
 import { useWords } from '../shared/words';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { entryText } from '../sharing/texts';
-import { findEntry } from '../store/reading';
+import { findEntry, partyOf } from '../store/reading';
 
 function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   const words = useWords();
@@ -27,9 +27,11 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   const [isSharing, setSharing] = useState(false);
   const { id, partyId, tradeId, voided } = entry;
   const type = t(`books.types.${entry.type}`);
+  const inHeading = [t('books.parties.title'), t('books.entries.type'), t('books.entries.amount')];
 
   return (
     <Screen
+      title={type}
       actions={
         <RecordActions
           book="entries"
@@ -45,11 +47,12 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
         )
       }
     >
-      <Row padded>
-        <Stat grow size="large" label={type} value={formatRupees(entry.amount)} tone={voided ? 'muted' : undefined} />
+      <Row padded align="flex-start">
+        <Stat grow size="large" label={partyOf(parties, partyId)?.name ?? type} value={formatRupees(entry.amount)} tone={voided ? 'muted' : undefined} />
         {entry.pending && <PendingBadge />}
       </Row>
-      <FactRows facts={entryFacts(words, parties, entry)} />
+      <Divider />
+      <FactRows facts={entryFacts(words, parties, entry).filter(([label]) => !inHeading.includes(label))} />
       {entry.type === 'brokerage' && !voided && <ReceivedSwitch entry={entry} label={t('books.brokerage.received')} />}
       {!!tradeId && (
         <ListRow

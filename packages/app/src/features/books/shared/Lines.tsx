@@ -13,7 +13,9 @@ import { Badge, KeyValueRow, makeStyles, Row, space, Stat, Text, TOUCH_TARGET, T
 import { formatPaise, STANDING_TONES, today } from './words';
 
 interface BookLineProps {
-  title: ReactNode;
+  title: string | undefined;
+  /** Quieter words after the title. */
+  aside?: string;
   detail?: string;
   amount: string;
   amountTone?: Tone;
@@ -36,6 +38,7 @@ export function OverdueBadge({ dueDate }: { dueDate: Day }): ReactElement {
 /** A line of any of the books: words on the left, and a figure that is never cut or wrapped on the right. */
 export function BookLine({
   title,
+  aside,
   detail,
   amount,
   amountTone,
@@ -52,18 +55,13 @@ export function BookLine({
       <View style={styles.words}>
         <Text numberOfLines={2} tone={voided ? 'muted' : undefined}>
           {title}
+          {!!aside && <Text variant="caption">{`  ${aside}`}</Text>}
         </Text>
-        {!!detail && (
-          <Text variant="caption" numberOfLines={2}>
-            {detail}
-          </Text>
-        )}
-        {(pending || voided || !!badge) && (
-          <Row gap="xs" wrap>
-            {pending && <PendingBadge />}
-            {voided ? <Badge label={t('books.status.voided')} /> : badge}
-          </Row>
-        )}
+        <View style={styles.details}>
+          {!!detail && <Text variant="caption" numberOfLines={2} style={styles.detail}>{detail}</Text>}
+          {pending && <PendingBadge />}
+          {voided ? <Badge label={t('books.status.voided')} /> : badge}
+        </View>
       </View>
       <View style={styles.figures}>
         <Text bold tone={voided ? 'muted' : amountTone} style={voided && styles.struck}>
@@ -152,6 +150,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomColor: colors.hairline,
   },
   words: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  detail: { flexShrink: 1 },
   figures: { alignItems: 'flex-end' },
   struck: { textDecorationLine: 'line-through' },
   heading: { paddingHorizontal: space.lg, paddingVertical: space.xs, backgroundColor: colors.surface },

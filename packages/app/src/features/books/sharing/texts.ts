@@ -25,6 +25,8 @@ export interface PartyLedger {
 
 const paragraphs = (...parts: (string | false)[]): string => joinParts(parts, '\n\n');
 
+const listed = (line: string, details: string): string => joinParts([line, details], '\n   ');
+
 export function statementText(
   words: Words,
   user: string,
@@ -41,20 +43,16 @@ export function statementText(
   const counted = ledger.filter((entry) => balanceEffect(entry) !== 0);
   const { broughtForward, lines, closing } = statementOf(toPaise(party.openingBalance), counted, range);
   const before = lines.at(-MAX_LINES - 1)?.balance ?? broughtForward;
-  const shown = lines
-    .slice(-MAX_LINES)
-    .map(({ entry }) =>
-      joinParts([
-        format.day(entry.date),
-        `${t(`books.types.${entry.type}`)} ${formatRupeeChange(toRupees(balanceEffect(entry)))}`,
-        entryDetails(words, entry),
-      ]),
-    );
+  const shown = lines.slice(-MAX_LINES).map(({ entry }) => {
+    const figure = formatRupeeChange(toRupees(balanceEffect(entry)));
+    return listed(`${format.day(entry.date)}: ${t(`books.types.${entry.type}`)} ${figure}`, entryDetails(words, entry));
+  });
+  // The balance comes first, since a chat folds away the rest of a long message.
   return paragraphs(
     `${t('books.share.statementTitle', { party: party.name, user })}\n${rangeInWords(words, range) || format.day(today)}`,
+    `${t('books.balance.label')}: ${owed(closing)}`,
     before !== 0 && `${t('books.balance.broughtForward')}: ${owed(before)}`,
     shown.join('\n'),
-    `${t('books.balance.label')}: ${owed(closing)}`,
   );
 }
 
@@ -120,17 +118,13 @@ export function brokerageText(
   const shown = lines.slice(-MAX_LINES).map((line) => {
     const { date, saudaNumber, amount, receivedOn } = line.entry;
     const figure = `${formatRupees(amount)} (${t(receivedOn ? 'books.status.received' : 'books.status.due')})`;
-    return joinParts([
-      format.day(date),
-      saudaNumber && t('books.saudas.numbered', { number: saudaNumber }),
-      brokerageDetails(words, line),
-      figure,
-    ]);
+    const sauda = saudaNumber && t('books.saudas.numbered', { number: saudaNumber });
+    return listed(`${format.day(date)}: ${figure}`, joinParts([sauda, brokerageDetails(words, line)]));
   });
   return paragraphs(
     joinParts([t('books.share.brokerageTitle', { party: party.name, user }), rangeInWords(words, range)], '\n'),
+    totalsOf(lines),
     lines.length > MAX_LINES && `${t('books.balance.broughtForward')}\n${totalsOf(lines.slice(0, -MAX_LINES))}`,
     shown.join('\n'),
-    totalsOf(lines),
   );
 }
