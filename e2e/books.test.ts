@@ -15,7 +15,14 @@ const figure = (page: Page, name: string) => page.getByRole('group', { name, exa
 const confirmWith = (page: Page, name: string) => button(page.getByRole('dialog').last(), name).click();
 
 const addSale = (user: TestUser, fields = {}) =>
-  user.post('/ledger', { id: randomUUID(), partyName: 'Test Mill', type: 'sale', amount: 275000, date: '2026-05-01', ...fields });
+  user.post('/ledger', {
+    id: randomUUID(),
+    partyName: 'Test Mill',
+    type: 'sale',
+    amount: 275000,
+    date: '2026-05-01',
+    ...fields,
+  });
 
 async function serverBalances(user: TestUser) {
   const { items } = await user.get('/ledger/parties');
@@ -52,6 +59,7 @@ test('check 10: an entry added offline shows as pending, outlives a reload, and 
   await expect(button(page, /^Payment in/)).not.toContainText('Pending');
   expect(await serverBalances(user)).toEqual({ 'Test Mill': 35000 });
   await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Books' }).click();
   await expect(figure(page, 'You will get')).toContainText('₹35,000');
 
   await addSale(user, { amount: 500 });
@@ -88,7 +96,9 @@ test('an agent imports parties, merges two, chases a late bill and exports the b
   await choose(page, 'हिन्दी');
   await expect(page.getByTestId('message')).toContainText('नमस्ते Test Mill');
   await button(page, 'Share').click();
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/₹2,00,000 का भुगतान बाकी[^]*Test Agent$/);
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/₹2,00,000 का भुगतान बाकी[^]*Test Agent$/);
 
   await button(page, 'All dates').click();
   await confirmWith(page, 'Today');
@@ -132,7 +142,8 @@ test('a conflict and a refused entry wait under “Needs attention” and block 
     await button(page, 'Save entry').click();
   }
   await user.put(`/ledger/${sale.id}`, { ...sale, amount: 260000 });
-  for (const phone of ['9000000001', '9000000002']) await user.post('/ledger/parties', { id: randomUUID(), name: 'Test Twin', phone, namesake: true });
+  for (const phone of ['9000000001', '9000000002'])
+    await user.post('/ledger/parties', { id: randomUUID(), name: 'Test Twin', phone, namesake: true });
 
   await page.unrouteAll();
   await button(page, 'More options').click();
@@ -150,7 +161,9 @@ test('a conflict and a refused entry wait under “Needs attention” and block 
   await button(page, 'Done').click();
   await button(page, /^Test Mill/).click();
   await expect(page.getByRole('main')).toContainText(/₹2,80,000.*Earlier versions.*₹2,60,000.*₹2,75,000/);
-  await expect.poll(async () => (await user.get('/ledger/parties')).items).toContainEqual(expect.objectContaining({ phone: '9000000002', balance: 700 }));
+  await expect
+    .poll(async () => (await user.get('/ledger/parties')).items)
+    .toContainEqual(expect.objectContaining({ phone: '9000000002', balance: 700 }));
 });
 
 test('a broker writes a sauda, shares its note, corrects it and collects the brokerage', async ({ server, open }) => {
@@ -159,8 +172,17 @@ test('a broker writes a sauda, shares its note, corrects it and collects the bro
   await button(page, 'New sauda').click();
   await button(page, 'Commodity').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('chana');
-  await button(page.getByRole('dialog'), /^Chana/).first().click();
-  const typed = { Seller: 'Test Farm', Buyer: 'Test Mill', Quantity: '250', Rate: '5,800', 'Seller’s brokerage': '5', 'Buyer’s brokerage': '0.25' };
+  await button(page.getByRole('dialog'), /^Chana/)
+    .first()
+    .click();
+  const typed = {
+    Seller: 'Test Farm',
+    Buyer: 'Test Mill',
+    Quantity: '250',
+    Rate: '5,800',
+    'Seller’s brokerage': '5',
+    'Buyer’s brokerage': '0.25',
+  };
   for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
   await button(page, /^Buyer pays/).click();
   await confirmWith(page, '% of value');
@@ -169,7 +191,9 @@ test('a broker writes a sauda, shares its note, corrects it and collects the bro
 
   await expect(page.getByRole('switch')).toHaveText([/Seller: ₹1,250/, /Buyer: ₹3,625/]);
   await button(page, 'Buyer’s note').click();
-  await expect(page.getByTestId('message')).toContainText(/Sauda confirmation no. 1[^]*250 qtl[^]*₹5,800\/qtl[^]*₹3,625/);
+  await expect(page.getByTestId('message')).toContainText(
+    /Sauda confirmation no. 1[^]*250 qtl[^]*₹5,800\/qtl[^]*₹3,625/,
+  );
   await expect(page.getByTestId('message')).not.toContainText('₹1,250');
   await confirmWith(page, 'Close');
 
@@ -183,10 +207,12 @@ test('a broker writes a sauda, shares its note, corrects it and collects the bro
   await button(page, 'Mark ₹2,900 received').click();
   await confirmWith(page, 'Mark received');
   await expect(figure(page, 'Brokerage received')).toContainText('₹2,900');
-  await expect.poll(async () => (await user.get('/ledger')).items).toMatchObject([
-    { partyName: 'Test Mill', amount: 2900, receivedOn: expect.any(String) },
-    { partyName: 'Test Farm', amount: 1000, receivedOn: null },
-  ]);
+  await expect
+    .poll(async () => (await user.get('/ledger')).items)
+    .toMatchObject([
+      { partyName: 'Test Mill', amount: 2900, receivedOn: expect.any(String) },
+      { partyName: 'Test Farm', amount: 1000, receivedOn: null },
+    ]);
 
   await button(page, 'Back').click();
   await button(page, 'Back').click();
@@ -197,7 +223,8 @@ test('a broker writes a sauda, shares its note, corrects it and collects the bro
 test('a deal goes into the books with the lot’s charges, and only once unasked', async ({ server, open }) => {
   const [seller, buyer] = await Promise.all([server.addUser({ name: 'Test Farmer' }), server.addUser()]);
   const trade = await agreeDeal(seller, buyer, await postTrade(seller));
-  const page = await open({ user: buyer, path: `books/deals/${trade.id}` });
+  const page = await open({ user: buyer, path: `trades/${trade.id}` });
+  await button(page, 'Add to books').click();
   await expect(page.getByRole('radio', { name: 'Purchase' })).toBeChecked();
   await expect(field(page, 'Amount')).toHaveValue('275000');
 
@@ -208,6 +235,7 @@ test('a deal goes into the books with the lot’s charges, and only once unasked
   await expect(page.getByTestId('lot-total')).toContainText('₹2,66,805');
   await button(page, 'Use this amount').click();
   await button(page, 'Save entry').click();
+  await expect(page.getByText('In your books')).toBeVisible();
   await expect.poll(() => serverBalances(buyer)).toEqual({ 'Test Farmer': -266805 });
 
   await page.goto(`books/deals/${trade.id}`);

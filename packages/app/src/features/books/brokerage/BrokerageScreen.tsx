@@ -30,7 +30,12 @@ export function BrokerageScreen(): ReactElement {
         items={payers}
         keyOf={({ party }) => party.id}
         header={
-          payers.length > 0 && <BrokerageTotals due={sumBy(payers, ({ due }) => due)} received={sumBy(payers, ({ received }) => received)} />
+          payers.length > 0 && (
+            <BrokerageTotals
+              due={sumBy(payers, ({ due }) => due)}
+              received={sumBy(payers, ({ received }) => received)}
+            />
+          )
         }
         empty={
           <OnceFetched>

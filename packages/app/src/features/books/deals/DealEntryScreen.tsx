@@ -4,12 +4,12 @@ import type { ScreenProps } from '../../feature';
 
 import { QueryView, Screen, SkeletonRows } from '../../../ui';
 import { useCommodities, useCommodityName } from '../../catalogue';
+import { useTrade } from '../../market';
 import { EntryForm } from '../entries/EntryForm';
 import { useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
 import { joinParts } from '../shared/words';
 import { OVERVIEW } from '../store/pages';
-import { useTrade } from './api';
 import { entryForDeal } from './dealEntry';
 
 function DealEntry({ trade }: { trade: TradeDetail }): ReactElement {

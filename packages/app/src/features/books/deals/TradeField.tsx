@@ -1,26 +1,13 @@
 import type { entryFieldsSchema } from '@tarazu/domain/books';
-import type { MyDeal } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { FormOf } from '../../../ui';
 
-import { useQuery } from '@tanstack/react-query';
-
 import { dayInIndia } from '@tarazu/domain/days';
-import { DEAL_STAGES, isDeal } from '@tarazu/domain/trades';
-import { json } from '../../../api';
+import { isDeal } from '@tarazu/domain/trades';
 import { PickerField, useField } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
+import { useMyDeals } from '../../market';
 import { goodsInWords, joinParts, useWords } from '../shared/words';
-import { tradesApi } from './api';
-
-const DEALS_OFFERED = 100;
-
-async function fetchLatestDeals(): Promise<MyDeal[]> {
-  const pages = await Promise.all(
-    DEAL_STAGES.map((stage) => json(tradesApi['my-deals'].$get({ query: { stage, limit: DEALS_OFFERED } }))),
-  );
-  return pages.flatMap(({ items }) => items).filter(({ trade }) => isDeal(trade.status) && trade.counterpartyId);
-}
 
 /** Links an entry to one of the user's deals in the marketplace. */
 export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> }): ReactElement {
@@ -28,9 +15,13 @@ export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> })
   const { t, format } = words;
   const commodityName = useCommodityName();
   const { value } = useField(form, 'tradeId');
-  const deals = useQuery({ queryKey: ['dealsToLink'], queryFn: fetchLatestDeals });
+  const [current, past] = [useMyDeals('current'), useMyDeals('past')];
+  // A bidder who lost is not told who the counterparty is.
+  const deals = [...(current.data ?? []), ...(past.data ?? [])].filter(
+    ({ trade }) => isDeal(trade.status) && trade.counterpartyId,
+  );
 
-  const options = (deals.data ?? []).map(({ trade, myParty, negotiation }) => {
+  const options = deals.map(({ trade, myParty, negotiation }) => {
     const goods = {
       unit: trade.unit,
       quantity: trade.agreedQuantity ?? trade.quantity,
@@ -43,7 +34,7 @@ export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> })
       hint: joinParts([other?.name, trade.agreedAt && format.recentDay(dayInIndia(new Date(trade.agreedAt)))]),
     };
   });
-  const whyNone = deals.isSuccess ? 'books.deal.none' : 'states.offlineMessage';
+  const whyNone = past.data ? 'books.deal.none' : 'states.offlineMessage';
 
   return (
     <PickerField
@@ -53,7 +44,7 @@ export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> })
       optional
       options={options}
       valueLabel={options.some((option) => option.value === value) ? undefined : t('books.entries.tradeLinked')}
-      hint={options.length > 0 || deals.isLoading ? undefined : t(whyNone)}
+      hint={options.length > 0 || past.isLoading ? undefined : t(whyNone)}
       disabled={options.length === 0 && !value}
     />
   );

@@ -48,7 +48,13 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
       }
     >
       <Row padded align="flex-start">
-        <Stat grow size="large" label={partyOf(parties, partyId)?.name ?? type} value={formatRupees(entry.amount)} tone={voided ? 'muted' : undefined} />
+        <Stat
+          grow
+          size="large"
+          label={partyOf(parties, partyId)?.name ?? type}
+          value={formatRupees(entry.amount)}
+          tone={voided ? 'muted' : undefined}
+        />
         {entry.pending && <PendingBadge />}
       </Row>
       <Divider />

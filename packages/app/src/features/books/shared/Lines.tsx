@@ -58,7 +58,11 @@ export function BookLine({
           {!!aside && <Text variant="caption">{`  ${aside}`}</Text>}
         </Text>
         <View style={styles.details}>
-          {!!detail && <Text variant="caption" numberOfLines={2} style={styles.detail}>{detail}</Text>}
+          {!!detail && (
+            <Text variant="caption" numberOfLines={2} style={styles.detail}>
+              {detail}
+            </Text>
+          )}
           {pending && <PendingBadge />}
           {voided ? <Badge label={t('books.status.voided')} /> : badge}
         </View>
