@@ -57,7 +57,7 @@ test('links, reload and back keep their place, and the rail stays beside inner s
   const page = await open({ user: await server.addUser(), path: 'staff/news', size: 'laptop' });
   await expect(page.getByText('does not have access')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page).toHaveURL(/\/app\/prices$/);
+  await expect(page).toHaveURL(/\/app\/profile$/);
 
   await page.getByRole('tab', { name: 'News' }).click();
   await page.getByRole('radio', { name: 'Policy' }).press('Space');

@@ -1,8 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { range } from 'es-toolkit';
+
 import { addDays, MS_PER_DAY } from '@tarazu/domain/days';
+import { formatRupees } from '@tarazu/domain/format';
 import { findCommodityByName } from '@tarazu/server/features/catalogue';
 import { scoreForecastsJob } from '@tarazu/server/features/content';
+import { refreshOutlooksJob } from '@tarazu/server/features/outlooks';
 import { addMandi, loadPrices, priceRow } from '@tarazu/server/test/prices';
 import { expect, expectAccessible, test } from './support';
 
@@ -104,4 +108,40 @@ test("a forecast's miss shows in the track record, though its analyst withdrew i
   );
   await expect(phone.getByRole('group', { name: 'Within range' })).toContainText('0 of 1');
   await expectAccessible(phone);
+});
+
+test("the computed outlook says how it has fared, and starts an analyst's forecast, which then leads", async ({
+  open,
+  server,
+}) => {
+  const { id: commodityId } = (await findCommodityByName(server.platform.db, 'Wheat'))!;
+  const [mandiId, newMandiId] = [await addMandi(server), await addMandi(server)];
+  await loadPrices(server, [
+    ...range(120).map((back) => priceRow(commodityId, mandiId, addDays(server.today(), -back), 2500 + (back % 4) * 40)),
+    priceRow(commodityId, newMandiId, server.today(), 2500),
+  ]);
+  await refreshOutlooksJob.run(server.platform, {});
+  const analyst = await server.addUser({ staffRole: 'analyst' });
+  const [, month] = (await analyst.get(`/commodities/${commodityId}/outlooks`)).items;
+  const monthRange = `${formatRupees(month.low)} – ${formatRupees(month.high)}`;
+
+  const page = await open({ user: analyst, path: `commodities/${commodityId}?mandiId=${newMandiId}` });
+  await expect(page.getByText('It needs more than 60 days of prices')).toBeVisible();
+
+  await page.goto(`commodities/${commodityId}`);
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await expect(page.getByRole('group', { name: 'Range, 8 times in 10' })).toContainText(monthRange);
+  await expect(page.getByText('Tried on past prices')).toBeVisible();
+  await expect(page.getByText(`(${month.trial.inRange} of ${month.trial.forecasts})`)).toBeVisible();
+
+  await button(page, 'New forecast').click();
+  await button(page, `30 days: ${monthRange}`).click();
+  await box(page, 'Title').fill('Wheat should hold');
+  await box(page, 'Text').fill('Stocks are ample.');
+  await button(page, 'Publish').click();
+  await expect(button(page, /30-day call.*Wheat should hold/)).toContainText(monthRange);
+  await expect(page.getByRole('heading', { name: /forecast|outlook/ })).toHaveText([
+    "Analysts' forecast",
+    'Computed outlook',
+  ]);
 });

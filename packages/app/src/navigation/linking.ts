@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 
 import { serverUrl } from '../platform/settings';
 import { HOME, TABS } from '../state/router';
-import { SCREENS, STACK_SCREEN_NAMES } from './registry';
+import { SCREENS, STACK_SCREEN_NAMES, tabOf } from './registry';
 
 const BASE = '/app';
 
@@ -22,13 +22,16 @@ export const linking: LinkingOptions<RootParams> = {
   prefixes: [serverUrl, 'tarazu://'],
   config: {
     path: BASE,
-    // A link opens its screen over the tabs, so that there is somewhere to go back to.
     initialRouteName: HOME,
     screens: { [HOME]: { screens: pathsOf(TABS) }, ...pathsOf(STACK_SCREEN_NAMES) },
   },
   getStateFromPath(path, config) {
     if (ESCAPE_IN_PATH.test(path)) return undefined;
-    return getStateFromPath(path.startsWith(BASE) ? path : `${BASE}/${path}`, config);
+    const state = getStateFromPath(path.startsWith(BASE) ? path : `${BASE}/${path}`, config);
+    const route = state?.routes.at(-1);
+    const tab = route && route.name !== HOME && tabOf(route.name as ScreenName);
+    // A link opens its screen over that screen's tab, so that there is somewhere to go back to.
+    return tab ? { index: 1, routes: [{ name: HOME, state: { routes: [{ name: tab }] } }, route] } : state;
   },
 };
 

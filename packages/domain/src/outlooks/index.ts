@@ -1,12 +1,11 @@
 import * as z from 'zod';
 
+import { FORECAST_DIRECTIONS } from '../content';
+
 export const OUTLOOK_HORIZONS = [7, 30] as const;
 
 /** A series needs this many reports before the one that an outlook starts from. */
 export const OUTLOOK_MIN_REPORTS = 60;
-
-export const DIRECTIONS = ['up', 'down', 'flat'] as const;
-export type Direction = (typeof DIRECTIONS)[number];
 
 /** Misses are in rupees. `lastPriceMiss` is what "the price stays the same" missed by on the same days. */
 export const outlookRecordSchema = z.object({
@@ -27,7 +26,7 @@ export const outlookSchema = z.object({
   low: z.number(),
   middle: z.number(),
   high: z.number(),
-  direction: z.enum(DIRECTIONS),
+  direction: z.enum(FORECAST_DIRECTIONS),
   /** False where the model has not beaten the last price on this commodity's past, so the middle is the last price. */
   modelled: z.boolean(),
   /** How the method did on past prices that it was not fitted to. */

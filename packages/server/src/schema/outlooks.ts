@@ -2,7 +2,7 @@ import type { OutlookRecord } from '@tarazu/domain/outlooks';
 
 import { bigint, boolean, date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { DIRECTIONS } from '@tarazu/domain/outlooks';
+import { FORECAST_DIRECTIONS } from '@tarazu/domain/content';
 import { commodities } from './catalogue';
 import { paiseColumn } from './columns';
 
@@ -31,7 +31,7 @@ export const outlooks = pgTable(
   'outlooks',
   {
     ...forecastColumns,
-    direction: text({ enum: DIRECTIONS }).notNull(),
+    direction: text({ enum: FORECAST_DIRECTIONS }).notNull(),
     modelled: boolean().notNull(),
     trial: jsonb().$type<OutlookRecord>().notNull(),
   },

@@ -2,12 +2,12 @@ import type { ForecastTeaser } from '@tarazu/domain/content';
 import type { ReactElement } from 'react';
 
 import { dayInIndia } from '@tarazu/domain/days';
-import { formatRupees } from '@tarazu/domain/format';
 import { useFormat, useT } from '../../../i18n';
 import { Card, Divider, Icon, Row, Stack, Text } from '../../../ui';
 import { hasEnded } from '../queries';
-import { DIRECTION_LOOKS } from './directions';
+import { DirectionLabel } from './DirectionLabel';
 import { ForecastStatus } from './ForecastStatus';
+import { formatRange } from './formatRange';
 import { RangeLine } from './RangeLine';
 
 interface ForecastCardProps {
@@ -22,7 +22,6 @@ export function ForecastCard({ forecast, topic, onPress }: ForecastCardProps): R
   const t = useT();
   const format = useFormat();
   const { forecastDirection, forecastLow, forecastHigh } = forecast;
-  const { icon, hue = 'strong' } = DIRECTION_LOOKS[forecastDirection];
   const due = { unit: t(`perUnit.${forecast.unit}`), day: format.day(forecast.dueOn) };
 
   return (
@@ -30,20 +29,13 @@ export function ForecastCard({ forecast, topic, onPress }: ForecastCardProps): R
       <Stack gap="none">
         <Row wrap>
           {!!topic && <Text bold>{topic}</Text>}
-          <Row gap="xs" style={{ flexGrow: 1 }}>
-            <Icon name={icon} size={18} tone={hue} />
-            <Text variant="label" bold tone={hue}>
-              {t(`news.forecast.directions.${forecastDirection}`)}
-            </Text>
-          </Row>
+          <DirectionLabel direction={forecastDirection} />
           <Text variant="micro">
             {format.recentDay(dayInIndia(new Date(forecast.publishedAt)))} ·{' '}
             {t('news.forecast.horizon', { count: forecast.horizonDays })}
           </Text>
         </Row>
-        <Text variant="title">
-          {formatRupees(forecastLow)} – {formatRupees(forecastHigh)}
-        </Text>
+        <Text variant="title">{formatRange(forecastLow, forecastHigh)}</Text>
         <Text variant="caption">{t(hasEnded(forecast) ? 'news.forecast.wasDue' : 'news.forecast.due', due)}</Text>
       </Stack>
       <RangeLine low={forecastLow} high={forecastHigh} start={forecast.startLevel} end={forecast.score?.endLevel} />

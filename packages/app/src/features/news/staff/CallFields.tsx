@@ -1,4 +1,5 @@
 import type { newForecastSchema } from '@tarazu/domain/content';
+import type { Outlook } from '@tarazu/domain/outlooks';
 import type { ReactElement } from 'react';
 import type { FormOf } from '../../../ui';
 
@@ -22,7 +23,8 @@ import { useFormat, useT } from '../../../i18n';
 import { ChoiceField, Notice, NumberField, Row } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
 import { pricesApi } from '../../prices/queries';
-import { DIRECTION_LOOKS } from '../forecasts/directions';
+import { DIRECTION_LOOKS } from '../forecasts/DirectionLabel';
+import { OutlookStarters } from '../outlooks/OutlookStarters';
 import { CONTENT } from '../queries';
 
 function useLevel(commodityId: string | undefined): number | null | undefined {
@@ -62,9 +64,18 @@ export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> })
         : undefined,
   });
 
+  const startFrom = (outlook: Outlook): void => {
+    const asIfTyped = { shouldDirty: true, shouldValidate: true };
+    form.setValue('forecastDirection', outlook.direction, asIfTyped);
+    form.setValue('forecastLow', outlook.low, asIfTyped);
+    form.setValue('forecastHigh', outlook.high, asIfTyped);
+    form.setValue('horizonDays', outlook.horizonDays, asIfTyped);
+  };
+
   return (
     <>
       <CommodityField form={form} name="commodityId" hint={level === undefined ? undefined : levelHint} />
+      {!!values.commodityId && <OutlookStarters commodityId={values.commodityId} onPick={startFrom} />}
       <ChoiceField
         form={form}
         name="forecastDirection"

@@ -7,13 +7,13 @@ import { useState } from 'react';
 import { compact } from 'es-toolkit';
 
 import { dayInIndia } from '@tarazu/domain/days';
-import { formatRupees } from '@tarazu/domain/format';
 import { json, usePagedQuery } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, EmptyState, FloatingAction, LoadMore, QueryView, Screen, Table } from '../../../ui';
 import { useCommodityName } from '../../catalogue/queries';
 import { ForecastStatus } from '../forecasts/ForecastStatus';
+import { formatRange } from '../forecasts/formatRange';
 import { KindSegments } from '../KindSegments';
 import { CONTENT, contentApi } from '../queries';
 import { EDITORS, isEditable } from './editors';
@@ -124,8 +124,7 @@ export function ManageAnalysesScreen(): ReactElement {
           title: t('news.staff.range'),
           flex: 1.6,
           render: (analysis) =>
-            analysis.kind === 'forecast' &&
-            `${formatRupees(analysis.forecastLow)} – ${formatRupees(analysis.forecastHigh)}`,
+            analysis.kind === 'forecast' && formatRange(analysis.forecastLow, analysis.forecastHigh),
         },
       ])}
       newLabel={t(`news.staff.new.${kind}`)}

@@ -1,5 +1,5 @@
+import type { ForecastDirection } from '@tarazu/domain/content';
 import type { Paise } from '@tarazu/domain/money';
-import type { Direction } from '@tarazu/domain/outlooks';
 import type { Case, Casebook, Situation } from './cases';
 import type { Score } from './score';
 
@@ -29,7 +29,7 @@ export interface Forecast {
   low: Paise;
   middle: Paise;
   high: Paise;
-  direction: Direction;
+  direction: ForecastDirection;
 }
 
 export interface Forecaster {
@@ -77,7 +77,7 @@ function rangeMaker(guess: MoveGuess, trial: Case[]): (situation: Situation, mov
     const moveAt = (share: number): number => move + quantileSorted(errors, share) * spreadOf(situation);
     const priceAfter = (change: number): Paise =>
       Math.max(1, Math.round(situation.price * Math.exp(Math.min(change, MAX_MOVE))));
-    let direction: Direction = 'flat';
+    let direction: ForecastDirection = 'flat';
     if (move > 0 && moveAt(1 / 3) > CLEAR_MOVE) direction = 'up';
     if (move < 0 && moveAt(2 / 3) < -CLEAR_MOVE) direction = 'down';
     return {

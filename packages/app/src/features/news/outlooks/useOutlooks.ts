@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Outlook } from '@tarazu/domain/outlooks';
+import type { PriceSelection } from '@tarazu/domain/prices';
+import type { OutlooksRoutes } from '@tarazu/server/routes';
+
+import { useQuery } from '@tanstack/react-query';
+import { hc } from 'hono/client';
+
+import { connection, json, persisted } from '../../../api';
+import { CONTENT } from '../queries';
+
+const outlooksApi = hc<OutlooksRoutes>(...connection).commodities[':id'].outlooks;
+
+export function useOutlooks({ commodityId: id, mandiId, variety }: PriceSelection): UseQueryResult<Outlook[]> {
+  return useQuery({
+    ...persisted,
+    queryKey: [CONTENT, 'outlooks', id, { mandiId, variety }],
+    queryFn: async () => (await json(outlooksApi.$get({ param: { id }, query: { mandiId, variety } }))).items,
+  });
+}
