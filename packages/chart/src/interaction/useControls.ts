@@ -7,7 +7,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { at } from '../viewport/points';
+import { at, valueOn } from '../viewport/points';
 import { writeViewport } from '../viewport/sharedView';
 import { viewportOf } from '../viewport/viewport';
 import { setCrosshair } from './moves';
@@ -33,13 +33,21 @@ export function useControls(
 
   const reset = useCallback(() => {
     scheduleOnUI(() => {
-      'worklet';
       motion.set(0);
       writeViewport({ end, span }, home);
       setCrosshair({ crosshair, onCrosshair }, null);
     });
   }, [end, span, crosshair, motion, home, onCrosshair]);
   useEffect(reset, [reset]);
+
+  const { lines } = scene;
+  useEffect(() => {
+    scheduleOnUI(() => {
+      const day = crosshair.get();
+      const hasLostItsPoint = day !== null && lines.every((line) => valueOn(line, day) === null);
+      if (hasLostItsPoint) setCrosshair({ crosshair, onCrosshair }, null);
+    });
+  }, [lines, crosshair, onCrosshair]);
 
   const controls = useMemo(() => {
     const bounds = widestViewport(scene, { from, to });

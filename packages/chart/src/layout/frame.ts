@@ -27,7 +27,7 @@ const CHARACTER_WIDTH = 6.5;
 const MIN_AXIS_CHARACTERS = 6;
 const OVERSCAN_SHARE = 0.4;
 const BARS_SHARE = 0.2;
-export const LINES_MARGIN = 16;
+export const LINES_MARGIN = 18;
 /** Keeps the newest point's dot clear of the axis. */
 const END_MARGIN = 5;
 

@@ -58,6 +58,7 @@ export function drawTagBox(
   stage: Stage,
   place: { left: number; middle: number; width: number },
   color: string,
+  opacity = 1,
 ): void {
   const rect = {
     x: snap(stage.scene.frame, place.left - TAG_PADDING),
@@ -65,5 +66,5 @@ export function drawTagBox(
     width: place.width + 2 * TAG_PADDING,
     height: TAG_HEIGHT,
   };
-  canvas.drawRRect({ rect, rx: TAG_RADIUS, ry: TAG_RADIUS }, fillPaint(stage.paints, color));
+  canvas.drawRRect({ rect, rx: TAG_RADIUS, ry: TAG_RADIUS }, fillPaint(stage.paints, color, opacity));
 }

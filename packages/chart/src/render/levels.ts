@@ -7,12 +7,15 @@ import type { Stage } from './stage';
 
 import { TAG_HEIGHT, TAG_PADDING } from '../layout/frame';
 import { snap, xOf, yOf } from '../layout/projection';
-import { drawLabel, labelOf } from './labels';
+import { drawLabel, drawTagBox, labelOf } from './labels';
 import { fillPaint, rulePaint } from './paints';
 
 type Edges = [left: number, right: number];
 
 const FORECAST_OPACITY = 0.14;
+/** A caption can be read over a line, and the line can still be followed under it. */
+const CAPTION_BACKING_OPACITY = 0.75;
+const CAPTION_OFFSET = TAG_HEIGHT / 2 + 1;
 
 /** The part of a canvas of that width which these days take up. */
 function edgesOf(projection: Projection, { from, to }: DayRange, width: number): Edges {
@@ -30,7 +33,10 @@ function drawCaption(
   if (!level.label) return;
   const label = labelOf(stage, level.label, level.color);
   const spare = right - left - label.width;
-  if (spare >= 0) drawLabel(canvas, stage, label, left + Math.min(spare / 2, TAG_PADDING), middle);
+  if (spare < 0) return;
+  const place = { left: left + Math.min(spare / 2, TAG_PADDING), middle, width: label.width };
+  drawTagBox(canvas, stage, place, stage.scene.theme.background, CAPTION_BACKING_OPACITY);
+  drawLabel(canvas, stage, label, place.left, middle);
 }
 
 export function drawForecast(canvas: SkCanvas, stage: Stage, projection: Projection): void {
@@ -44,7 +50,7 @@ export function drawForecast(canvas: SkCanvas, stage: Stage, projection: Project
   const area = { x: left, y: top, width: right - left, height: bottom - top };
   canvas.drawRect(area, fillPaint(stage.paints, forecast.color, FORECAST_OPACITY));
   for (const y of [top, bottom]) canvas.drawLine(left, y, right, y, rulePaint(stage.paints, forecast.color, 'dashed'));
-  drawCaption(canvas, stage, forecast, [left, right], top - TAG_HEIGHT / 2);
+  drawCaption(canvas, stage, forecast, [left, right], top - CAPTION_OFFSET);
 }
 
 export function drawReferences(canvas: SkCanvas, stage: Stage, projection: Projection): void {
@@ -57,6 +63,6 @@ export function drawReferences(canvas: SkCanvas, stage: Stage, projection: Proje
     canvas.drawLine(left, y, right, y, rulePaint(stage.paints, reference.color, 'dashed'));
     // The label goes on the side nearer the plot's edge, where the lines are least likely to be.
     const side = y < (frame.linesTop + frame.linesBottom) / 2 ? -1 : 1;
-    drawCaption(canvas, stage, reference, [left, right], y + (side * TAG_HEIGHT) / 2);
+    drawCaption(canvas, stage, reference, [left, right], y + side * CAPTION_OFFSET);
   }
 }

@@ -28,5 +28,6 @@ export function openStage(scene: Scene, fonts: SkTypefaceFontProvider): Stage {
 export function closeStage(stage: Stage): void {
   forgetLabels(stage);
   stage.paints.forEach((paint) => paint.dispose());
-  stage.typesetter.dispose();
+  // Whatever its type says, a phone's paragraph builder has no such method.
+  stage.typesetter.dispose?.();
 }
