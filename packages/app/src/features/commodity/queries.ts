@@ -1,18 +1,19 @@
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import type { Discovery } from '@tarazu/domain/discovery';
-import type { HistoryRow, PriceChart, PricedMandi, PriceSelection, PriceSummary } from '@tarazu/domain/prices';
-import type { DiscoveryRoutes, PricesRoutes } from '@tarazu/server/routes';
+import type { HistoryRow, PriceChart, PricedMandi, PriceSelection, SupportPrice } from '@tarazu/domain/prices';
+import type { DiscoveryRoutes } from '@tarazu/server/routes';
 import type { PagedQuery } from '../../api';
 
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { hc } from 'hono/client';
 
 import { isState } from '@tarazu/domain/places';
 import { MAX_CHART_DAYS } from '@tarazu/domain/prices';
 import { connection, invalidate, json, persisted, usePagedQuery } from '../../api';
+import { PRICES_KEY, pricesApi } from '../prices';
 
-const commodityApi = hc<PricesRoutes>(...connection).commodities[':id'];
+const commodityApi = pricesApi.commodities[':id'];
 const discoveryApi = hc<DiscoveryRoutes>(...connection).commodities[':id'].discovery;
 
 /** Twice the longest fixed range, so that a first pan has somewhere to go while earlier prices load. */
@@ -20,20 +21,8 @@ const RECENT_DAYS = 730;
 const FIRST_HISTORY_ROWS = 10;
 const MORE_HISTORY_ROWS = 30;
 
-/** Every key here starts with "prices", so that entering a price refreshes them too. */
 export function refreshPrices(): Promise<void> {
-  return invalidate(['prices']);
-}
-
-export function usePriceSummary(selection: PriceSelection): UseQueryResult<PriceSummary> {
-  const { commodityId: id, mandiId, variety } = selection;
-  return useQuery({
-    ...persisted,
-    queryKey: ['prices', 'summary', id, mandiId, variety],
-    queryFn: ({ signal }) =>
-      json(commodityApi.summary.$get({ param: { id }, query: { mandiId, variety } }, { init: { signal } })),
-    placeholderData: keepPreviousData,
-  });
+  return invalidate(PRICES_KEY);
 }
 
 /** Recent prices are kept on the device. A whole history can be fifteen years long, and is not. */
@@ -44,14 +33,14 @@ export function chartQuery(
   const query = { mandiId, variety, days: depth === 'recent' ? RECENT_DAYS : MAX_CHART_DAYS };
   return {
     ...(depth === 'recent' && persisted),
-    queryKey: ['prices', 'chart', id, query],
+    queryKey: [...PRICES_KEY, 'chart', id, query],
     queryFn: ({ signal }) => json(commodityApi.chart.$get({ param: { id }, query }, { init: { signal } })),
   };
 }
 
 export function usePriceHistory({ commodityId: id, mandiId, variety }: PriceSelection): PagedQuery<HistoryRow> {
   return usePagedQuery({
-    queryKey: ['prices', 'history', id, mandiId, variety],
+    queryKey: [...PRICES_KEY, 'history', id, mandiId, variety],
     persist: true,
     fetchPage(cursor, signal) {
       const query = { mandiId, variety, cursor, limit: cursor ? MORE_HISTORY_ROWS : FIRST_HISTORY_ROWS };
@@ -83,10 +72,19 @@ export async function searchPricedMandis(
   );
 }
 
+/** The latest season first. */
+export function useSupportPrices(commodityId: string): SupportPrice[] | undefined {
+  return useQuery({
+    ...persisted,
+    queryKey: [...PRICES_KEY, 'seasonSupportPrices', commodityId],
+    queryFn: ({ signal }) => json(pricesApi['support-prices'].$get({ query: { commodityId } }, { init: { signal } })),
+  }).data?.items;
+}
+
 export function useDiscovery(id: string): UseQueryResult<Discovery> {
   return useQuery({
     ...persisted,
-    queryKey: ['prices', 'discovery', id],
+    queryKey: [...PRICES_KEY, 'discovery', id],
     queryFn: ({ signal }) => json(discoveryApi.$get({ param: { id } }, { init: { signal } })),
   });
 }

@@ -19,7 +19,7 @@ export const commodity: Texts['commodity'] = {
   mandis: 'मंडियाँ',
   mandiCount_one: '{{count}} मंडी',
   mandiCount_other: '{{count}} मंडियाँ',
-  seeTrades: 'ट्रेड देखें',
+  seeTrades: 'सौदे देखें',
   empty: {
     title: 'अभी कोई भाव नहीं',
     message: 'किसी मंडी से भाव आते ही यहाँ दिखेंगे। तब तक देखें कि व्यापारी क्या भाव माँग रहे हैं।',
@@ -91,7 +91,7 @@ export const commodity: Texts['commodity'] = {
     days: '{{from}} से {{to}}',
     mandiMedian: 'मंडी का बीच का भाव',
     dealMedian: 'सौदों का बीच का भाव',
-    deals: 'सौदे',
+    deals: 'पक्के सौदे',
     priceCount_one: '{{figure}} भाव',
     priceCount_other: '{{figure}} भाव',
     dealCount_one: '{{figure}} सौदा',

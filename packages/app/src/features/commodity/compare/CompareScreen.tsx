@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { compareLines, daysOfRange, INDEX_BASE, MAX_COMPARED, toIndex } from '@tarazu/domain/compare';
 import { fromDayNumber } from '@tarazu/domain/format';
+import { selectionKey } from '@tarazu/domain/prices';
 import { useFormat, useT } from '../../../i18n';
 import { EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '../../../ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
@@ -21,7 +22,7 @@ import { useChartPrices } from '../chart/useChartPrices';
 import { refreshPrices } from '../queries';
 import { PairPicker } from './PairPicker';
 import { PairRow, SCALES } from './PairRow';
-import { keyOfPair, readPairs, writePairs } from './pairs';
+import { readPairs, writePairs } from './pairs';
 
 function contentOf(compared: readonly ComparedPair[], scale: Scale, baseColor: string): ChartContent {
   const isIndexed = scale === 'index';
@@ -67,14 +68,14 @@ export function CompareScreen({ params, setParams }: ScreenProps<'Compare'>): Re
   const show = (next: PriceSelection[]): void => setParams({ pairs: writePairs(next) });
 
   function add(pair: PriceSelection): void {
-    if (pairs.map(keyOfPair).includes(keyOfPair(pair))) toast.info(t('commodity.compare.already'));
+    if (pairs.map(selectionKey).includes(selectionKey(pair))) toast.info(t('commodity.compare.already'));
     else show([...pairs, pair]);
   }
 
   const renderPairs = (day: number | null): ReactElement[] =>
     compared.map((each) => (
       <PairRow
-        key={keyOfPair(each.pair)}
+        key={selectionKey(each.pair)}
         {...each}
         day={day ?? days?.to}
         scale={scale}

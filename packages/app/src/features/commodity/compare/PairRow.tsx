@@ -10,8 +10,8 @@ import { percentChange } from '@tarazu/domain/money';
 import { useFormat, useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Change, IconButton, ListRow, Row, Skeleton, Text } from '../../../ui';
+import { usePriceSummary } from '../../prices';
 import { LineKey } from '../chart/Readout';
-import { usePriceSummary } from '../queries';
 import { scopeName } from '../selection/names';
 
 export const SCALES = ['index', 'rupees'] as const;

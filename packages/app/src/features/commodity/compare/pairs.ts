@@ -3,7 +3,7 @@ import type { PriceSelection } from '@tarazu/domain/prices';
 import { attempt, uniqBy } from 'es-toolkit';
 
 import { MAX_COMPARED } from '@tarazu/domain/compare';
-import { priceSelectionSchema } from '@tarazu/domain/prices';
+import { priceSelectionSchema, selectionKey } from '@tarazu/domain/prices';
 
 const pairsSchema = priceSelectionSchema.array().max(MAX_COMPARED);
 
@@ -12,12 +12,8 @@ export function writePairs(pairs: readonly PriceSelection[]): string {
   return JSON.stringify(pairs, ['commodityId', 'mandiId', 'variety']);
 }
 
-export function keyOfPair(pair: PriceSelection): string {
-  return writePairs([pair]);
-}
-
 /** A link that has been mangled gives an empty comparison. */
 export function readPairs(text = '[]'): PriceSelection[] {
   const [, pairs] = attempt(() => pairsSchema.parse(JSON.parse(text)));
-  return uniqBy(pairs ?? [], keyOfPair);
+  return uniqBy(pairs ?? [], selectionKey);
 }

@@ -9,8 +9,12 @@ import { useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
+import { AnalysisNotesSection, ForecastSection } from '../../news/CommodityInsights';
+import { refreshContent } from '../../news/queries';
+import { PriceActions, usePriceSummary } from '../../prices';
+import { dotted } from '../../prices/naming';
 import { writePairs } from '../compare/pairs';
-import { refreshPrices, usePriceSummary } from '../queries';
+import { refreshPrices } from '../queries';
 import { SeeTradesButton } from '../SeeTradesButton';
 import { NoPrices } from '../selection/NoPrices';
 import { SelectionBar } from '../selection/SelectionBar';
@@ -20,6 +24,8 @@ import { PerformanceSection } from './PerformanceSection';
 import { PriceChartSection } from './PriceChartSection';
 
 type DetailProps = ScreenProps<'CommodityDetail'>;
+
+const refresh = (): Promise<unknown> => Promise.all([refreshPrices(), refreshContent()]);
 
 function DetailBody({ params, setParams, summary }: DetailProps & { summary: PriceSummary }): ReactElement {
   const t = useT();
@@ -35,7 +41,7 @@ function DetailBody({ params, setParams, summary }: DetailProps & { summary: Pri
         {spot ? (
           <>
             <Headline summary={summary} spot={spot} />
-            <PriceChartSection selection={params} summary={summary} />
+            <PriceChartSection selection={params} />
           </>
         ) : (
           <NoPrices selection={params} onChange={setParams} />
@@ -43,6 +49,9 @@ function DetailBody({ params, setParams, summary }: DetailProps & { summary: Pri
         {isWide && history}
       </View>
       <View style={isWide && styles.aside}>
+        <View style={styles.actions}>
+          <PriceActions {...params} />
+        </View>
         {spot && <PerformanceSection summary={summary} spot={spot} />}
         <ListRow
           icon="scale"
@@ -58,6 +67,8 @@ function DetailBody({ params, setParams, summary }: DetailProps & { summary: Pri
             onPress={() => router.open('Seasonal', params)}
           />
         )}
+        <ForecastSection commodityId={commodityId} />
+        <AnalysisNotesSection commodityId={commodityId} />
         {!isWide && history}
       </View>
     </View>
@@ -72,7 +83,7 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
   const isWide = useIsWide();
   const query = usePriceSummary(params);
   const summary = query.data;
-  const place = summary?.mandi ? [placeName(summary.mandi.state, summary.mandi.district)] : [];
+  const place = summary?.mandi && placeName(summary.mandi.state, summary.mandi.district);
 
   const buttons = (
     <Row style={isWide && styles.titleButtons}>
@@ -91,18 +102,18 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
     <Screen
       width="wide"
       title={summary && localName(summary.commodity, language)}
-      subtitle={summary && [`₹ ${t(`perUnit.${summary.unit}`)}`, ...place].join(' · ')}
+      subtitle={summary && dotted(`₹ ${t(`perUnit.${summary.unit}`)}`, place)}
       header={<SelectionBar selection={params} summary={summary} onChange={setParams} />}
       actions={isWide && buttons}
       footer={!isWide && buttons}
-      onRefresh={refreshPrices}
+      onRefresh={refresh}
     >
       <QueryView query={query}>
         {(data) => (
           <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.outdated}>
             {(query.isPaused || query.isError) && <AsOf time={query.dataUpdatedAt} />}
             <DetailBody params={params} setParams={setParams} summary={data} />
-            <AsOf time={query.dataUpdatedAt} onRefresh={refreshPrices} refreshing={query.isFetching} />
+            <AsOf time={query.dataUpdatedAt} onRefresh={refresh} refreshing={query.isFetching} />
           </View>
         )}
       </QueryView>
@@ -112,6 +123,7 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
 
 const useStyles = makeStyles(({ colors }) => ({
   columns: { flexDirection: 'row' },
+  actions: { paddingHorizontal: space.lg, paddingTop: space.md },
   main: { flex: 1 },
   aside: { width: '34%', borderLeftWidth: 1, borderColor: colors.hairline },
   titleButtons: { width: 340, marginTop: space.sm, marginRight: space.md },

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
 import { useFormat, useT } from '../../../i18n';
 import { Change, space, Stack, Table, Text, useIsWide } from '../../../ui';
+import { dotted } from '../../prices/naming';
 
 /** A price point, or one grade's quote under it. */
 type Line = HistoryRow & { grade?: string };
@@ -61,18 +62,18 @@ export const HistoryTable = memo(function HistoryTable({
           {line.grade || t('commodity.history.noGrade')}
         </Text>
       );
-    const notes = compact([
+    const note = dotted(
       isAllIndia && t('commodity.mandiCount', { count: line.mandiCount }),
       selection.variety === undefined && line.variety,
       line.grades.length === 1 && line.grades[0]?.grade,
       !isAllIndia && !isWide && arrivals(line),
-    ]);
+    );
     return (
       <Stack grow gap="none">
         <Text variant="caption" tone="strong">
           {format.recentDay(line.date)}
         </Text>
-        {notes.length > 0 && <Text variant="micro">{notes.join(' · ')}</Text>}
+        {!!note && <Text variant="micro">{note}</Text>}
       </Stack>
     );
   }

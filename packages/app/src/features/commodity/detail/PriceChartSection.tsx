@@ -1,5 +1,5 @@
 import type { DayRange } from '@tarazu/chart';
-import type { PriceChart, PriceSelection, PriceSummary } from '@tarazu/domain/prices';
+import type { PriceChart, PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 import type { Format, Translate } from '../../../i18n';
 import type { ReadoutFigure } from '../chart/Readout';
@@ -12,6 +12,7 @@ import { daysOfRange } from '@tarazu/domain/compare';
 import { formatRupees, fromDayNumber } from '@tarazu/domain/format';
 import { useFormat, useT } from '../../../i18n';
 import { useTheme } from '../../../ui';
+import { dotted } from '../../prices/naming';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
 import { $range, RangeBar } from '../chart/RangeBar';
@@ -45,10 +46,10 @@ function DayReadout({ chart, day, isAllIndia }: { chart: PriceChart; day: number
   const index = chart.days.lastIndexOf(day);
   const [arrivals, mandiCount] = [chart.arrivals[index], chart.mandiCount[index]];
 
-  const notes = compact([
-    isAllIndia && mandiCount && t('commodity.mandiCount', { count: mandiCount }),
+  const note = dotted(
+    isAllIndia && !!mandiCount && t('commodity.mandiCount', { count: mandiCount }),
     arrivals != null && t('commodity.arrivalsOf', { quantity: format.quantity(arrivals, 'tonne') }),
-  ]);
+  );
   const figures: ReadoutFigure[] = compact([
     { label: t('commodity.min'), rupees: chart.min[index] },
     {
@@ -59,16 +60,10 @@ function DayReadout({ chart, day, isAllIndia }: { chart: PriceChart; day: number
     { label: t('commodity.max'), rupees: chart.max[index] },
     isAllIndia && { label: t('commodity.level'), rupees: chart.level[index], color: lineColor(theme, 1) },
   ]);
-  return <Readout day={format.day(fromDayNumber(day))} note={notes.join(' · ')} figures={figures} />;
+  return <Readout day={format.day(fromDayNumber(day))} note={note} figures={figures} />;
 }
 
-export function PriceChartSection({
-  selection,
-  summary,
-}: {
-  selection: PriceSelection;
-  summary: PriceSummary;
-}): ReactElement {
+export function PriceChartSection({ selection }: { selection: PriceSelection }): ReactElement {
   const t = useT();
   const format = useFormat();
   const range = useStore($range);
@@ -83,7 +78,7 @@ export function PriceChartSection({
   const [chart, setChart] = useState(loaded);
   if (loaded && loaded !== chart) setChart(loaded);
 
-  const content = usePriceContent(chart, summary);
+  const content = usePriceContent(chart, selection);
   const days = chart && daysOfRange(range, [chart]);
 
   return (
@@ -97,7 +92,7 @@ export function PriceChartSection({
           isOutdated={!loaded}
           onRest={onRest}
           describe={(shown) => describePrices(chart, shown, t, format)}
-          renderAbove={(day) => <DayReadout chart={chart} day={day ?? days.to} isAllIndia={!summary.mandi} />}
+          renderAbove={(day) => <DayReadout chart={chart} day={day ?? days.to} isAllIndia={!selection.mandiId} />}
         />
       ) : (
         <AwaitingPrices unreachable={unreachable} />

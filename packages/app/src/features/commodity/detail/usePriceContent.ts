@@ -1,5 +1,5 @@
-import type { ChartContent } from '@tarazu/chart';
-import type { PriceChart, PriceSummary } from '@tarazu/domain/prices';
+import type { ChartContent, ChartForecast, ChartReference } from '@tarazu/chart';
+import type { PriceChart, PriceSelection } from '@tarazu/domain/prices';
 
 import { useMemo } from 'react';
 import { compact } from 'es-toolkit';
@@ -7,33 +7,64 @@ import { compact } from 'es-toolkit';
 import { formatRupees, toDayNumber } from '@tarazu/domain/format';
 import { useT } from '../../../i18n';
 import { useTheme } from '../../../ui';
+import { useCurrentForecast } from '../../news/queries';
 import { lineColor } from '../chart/Readout';
+import { useSupportPrices } from '../queries';
+
+/** A forecast is of the all-India level. Ahead of one mandi's or variety's price, it would foretell a false move. */
+function useForecastAhead(
+  { commodityId, mandiId, variety }: PriceSelection,
+  lastDay: number | undefined,
+): ChartForecast | undefined {
+  const label = useT()('commodity.chart.forecast');
+  const color = lineColor(useTheme(), 1);
+  const { forecastLow: low, forecastHigh: high, dueOn } = useCurrentForecast(commodityId) ?? {};
+  const applies = mandiId === undefined && variety === undefined;
+
+  return useMemo(() => {
+    if (!applies || !lastDay || !low || !high || !dueOn) return undefined;
+    return { from: lastDay + 1, to: toDayNumber(dueOn), low, high, color, label };
+  }, [applies, lastDay, low, high, dueOn, color, label]);
+}
+
+/** Each season's support price holds until the next one starts. */
+function useSupportPriceSteps(commodityId: string): ChartReference[] | undefined {
+  const t = useT();
+  const color = useTheme().colors.warning;
+  const latestFirst = useSupportPrices(commodityId);
+
+  return useMemo(
+    () =>
+      latestFirst?.map(({ effectiveFrom, price }, index) => {
+        const next = latestFirst[index - 1];
+        const to = next ? toDayNumber(next.effectiveFrom) - 1 : Infinity;
+        const label = t('commodity.chart.msp', { price: formatRupees(price) });
+        return { from: toDayNumber(effectiveFrom), to, value: price, color, label };
+      }),
+    [latestFirst, color, t],
+  );
+}
 
 /** What Commodity Detail draws. */
-export function usePriceContent(chart: PriceChart | undefined, summary: PriceSummary): ChartContent {
-  const t = useT();
+export function usePriceContent(chart: PriceChart | undefined, selection: PriceSelection): ChartContent {
   const theme = useTheme();
-  const { mandi, msp } = summary;
+  const isAllIndia = !selection.mandiId;
+  const forecast = useForecastAhead(selection, chart?.days.at(-1));
+  const references = useSupportPriceSteps(selection.commodityId);
 
   return useMemo(() => {
     if (!chart) return { lines: [] };
     const { days } = chart;
     const color = lineColor(theme, 0);
-    const supportPrice = msp && {
-      from: toDayNumber(msp.effectiveFrom),
-      to: Infinity,
-      value: msp.price,
-      color: theme.colors.warning,
-      label: t('commodity.chart.msp', { price: formatRupees(msp.price) }),
-    };
     return {
       lines: compact([
         { days, values: chart.modal, color },
-        !mandi && { days, values: chart.level, color: lineColor(theme, 1) },
+        isAllIndia && { days, values: chart.level, color: lineColor(theme, 1) },
       ]),
       band: { days, lows: chart.min, highs: chart.max, color },
       bars: { days, values: chart.arrivals },
-      references: compact([supportPrice]),
+      references,
+      forecast,
     };
-  }, [chart, mandi, msp, theme, t]);
+  }, [chart, isAllIndia, references, forecast, theme]);
 }

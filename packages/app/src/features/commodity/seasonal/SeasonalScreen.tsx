@@ -5,11 +5,14 @@ import { useMemo } from 'react';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { splitIntoSeasons } from '@tarazu/domain/compare';
+import { selectionKey } from '@tarazu/domain/prices';
 import { useLanguage, useT } from '../../../i18n';
 import { QueryView, Screen } from '../../../ui';
+import { usePriceSummary } from '../../prices';
+import { dotted } from '../../prices/naming';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { useChartPrices } from '../chart/useChartPrices';
-import { refreshPrices, usePriceSummary } from '../queries';
+import { refreshPrices } from '../queries';
 import { NoPrices } from '../selection/NoPrices';
 import { SelectionBar } from '../selection/SelectionBar';
 import { Seasons } from './Seasons';
@@ -36,7 +39,7 @@ export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): 
     <Screen
       subtitle={
         summary &&
-        [localName(summary.commodity, language), t(`commodity.${measure}`), t(`perUnit.${summary.unit}`)].join(' · ')
+        dotted(localName(summary.commodity, language), t(`commodity.${measure}`), t(`perUnit.${summary.unit}`))
       }
       header={<SelectionBar selection={params} summary={summary} onChange={setParams} />}
       onRefresh={refreshPrices}
@@ -45,7 +48,7 @@ export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): 
         {() => {
           if (!seasons) return <AwaitingPrices unreachable={unreachable} />;
           if (seasons.length === 0) return <NoPrices selection={params} onChange={setParams} />;
-          return <Seasons key={`${params.mandiId} ${params.variety}`} seasons={seasons} earlier={earlier} />;
+          return <Seasons key={selectionKey(params)} seasons={seasons} earlier={earlier} />;
         }}
       </QueryView>
     </Screen>

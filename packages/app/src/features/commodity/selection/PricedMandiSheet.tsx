@@ -8,6 +8,8 @@ import { useFormat, useLanguage, useT } from '../../../i18n';
 import { useUser } from '../../../state';
 import { PickerSheet } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
+import { PRICES_KEY } from '../../prices';
+import { dotted } from '../../prices/naming';
 import { searchPricedMandis } from '../queries';
 
 interface PricedMandiSheetProps {
@@ -30,7 +32,7 @@ export function PricedMandiSheet({ commodityId, mandiId, onPick, onClose }: Pric
     mandi,
     value: mandi.id,
     label: localName(mandi, language),
-    hint: [formatRupees(mandi.price), format.recentDay(mandi.date), placeName(mandi.state, mandi.district)].join(' · '),
+    hint: dotted(formatRupees(mandi.price), format.recentDay(mandi.date), placeName(mandi.state, mandi.district)),
   });
 
   return (
@@ -38,7 +40,7 @@ export function PricedMandiSheet({ commodityId, mandiId, onPick, onClose }: Pric
       title={t('commodity.mandi')}
       value={mandiId}
       options={{
-        queryKey: ['prices', 'mandiOptions', commodityId, state, language],
+        queryKey: [...PRICES_KEY, 'mandiOptions', commodityId, state, language],
         load: async (text: string, signal: AbortSignal) =>
           (await searchPricedMandis(commodityId, text, state, signal)).map(toOption),
       }}
