@@ -11,6 +11,7 @@ import { deliverInvitationJob, pruneInvitationsJob } from './features/organisati
 import { refreshOutlooksJob, scoreOutlooksJob } from './features/outlooks';
 import { expireTradesJob, removeUnusedFilesJob, warnOfExpiryJob } from './features/trades';
 import { nightlyBackupJob } from './workflows/backup';
+import { eraseAgainJob } from './workflows/deletion/deletion';
 
 // prettier-ignore
 export const JOBS: Job[] = [
@@ -28,6 +29,7 @@ export const JOBS: Job[] = [
   pruneInvitationsJob,
   remindOfDeletionsJob,
   scoreForecastsJob,
+  eraseAgainJob,
 ];
 
 /** Run in order after the migrations, by the server and by every command, one process at a time. */

@@ -111,6 +111,27 @@ const ROWS = [
       ids['/ledger/history'] = [entry.id];
     },
   },
+  {
+    data: "an organisation's roster",
+    mark: 'Mark-roster',
+    negotiating: [...OWNER_SIDE, 'colleague'],
+    allowed: ['admin'],
+    plant: ({ ownersAdmin: { orgId } }) => server.addUser({ orgId, orgRole: 'member', name: 'Mark-roster' }),
+  },
+  {
+    data: "an invited person's e-mail",
+    mark: 'invited@',
+    negotiating: ['ownersAdmin'],
+    plant: ({ ownersAdmin }) => ownersAdmin.post('/organisation/invitations', { contact: 'invited@example.com' }),
+  },
+  { data: "a member's row in the Corporate Panel", mark: '"memberName":"Mark-owner"', negotiating: OWNER_SIDE },
+  {
+    data: 'a report',
+    mark: 'Mark-complaint',
+    negotiating: ['stranger', 'admin'],
+    plant: ({ stranger, colleague }) =>
+      stranger.post('/reports', { userId: colleague.id, reason: 'other', note: 'Mark-complaint' }),
+  },
 ];
 
 /** The values tried for a route's parameter, by the path before it. `plant` may add its own. */

@@ -3,9 +3,10 @@ import type { Platform } from '../platform';
 import type { Transaction } from '../platform/db';
 import type { Caller } from '../platform/http';
 
-import { eraseAccount, exportAccount, getUser, lockUser } from '../features/accounts';
+import { eraseAccount, exportAccount, getUser } from '../features/accounts';
 import { eraseAlertsOf, exportAlertsOf } from '../features/alerts';
 import { eraseBooksOf, exportBooksOf } from '../features/books';
+import { eraseContentOf, exportContentOf } from '../features/content';
 import { eraseImportsOf } from '../features/imports';
 import { eraseModerationOf, exportModerationOf } from '../features/moderation';
 import { eraseMembershipOf, exportMembershipOf } from '../features/organisations';
@@ -14,13 +15,15 @@ import { eraseRatingsOf, exportRatingsOf } from '../features/ratings';
 import { eraseTradesOf, exportTradesOf } from '../features/trades';
 
 export async function erasePersonalData(platform: Platform, tx: Transaction, userId: string): Promise<void> {
+  const user = await getUser(tx, userId);
   // An organisation is always locked before its members.
-  await eraseMembershipOf(platform, tx, await getUser(tx, userId));
+  await eraseMembershipOf(platform, tx, user);
   // The name and the old alerts go first, so that the alerts which the later steps raise survive and cannot hold it.
-  await eraseAccount(tx, await lockUser(tx, userId), platform.now());
+  await eraseAccount(tx, user, user.deletedAt ?? platform.now());
   await eraseAlertsOf(tx, userId);
   await erasePricesOf(tx, userId);
   await eraseImportsOf(tx, userId);
+  await eraseContentOf(tx, userId);
   await eraseTradesOf({ platform, tx }, userId);
   await eraseRatingsOf(tx, userId);
   await eraseBooksOf(tx, userId);
@@ -34,6 +37,7 @@ export async function exportPersonalData(platform: Platform, user: Caller): Prom
     organisation: await exportMembershipOf(platform, user),
     alerts: await exportAlertsOf(db, user.id),
     prices: await exportPricesOf(db, user.id),
+    writing: await exportContentOf(db, user.id),
     market: await exportTradesOf(db, user.id),
     ratings: await exportRatingsOf(db, user.id),
     books: await exportBooksOf(db, user.id),

@@ -25,11 +25,11 @@ async function readDocument(settings: Settings, document: LegalDocument, languag
   });
 }
 
-async function readLegal(settings: Settings, language: Language): Promise<Legal> {
+export async function readLegal(settings: Settings, language: Language): Promise<Legal> {
   return {
     terms: await readDocument(settings, 'terms', language),
     privacy: await readDocument(settings, 'privacy', language),
-    grievanceContact: settings.GRIEVANCE_CONTACT ?? settings.MAIL_FROM ?? null,
+    grievanceContact: settings.GRIEVANCE_CONTACT ?? settings.MAIL_FROM?.match(/[^\s<]+@[^\s>]+/)?.[0] ?? null,
   };
 }
 

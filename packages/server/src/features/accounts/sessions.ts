@@ -38,7 +38,9 @@ const callerQuery = perPlatform(({ db }) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(users.suspendedAt)))
+    .where(
+      and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(users.suspendedAt), isNull(users.deletedAt)),
+    )
     .prepare('caller_of_token'),
 );
 

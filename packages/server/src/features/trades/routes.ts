@@ -65,6 +65,7 @@ export const tradeRoutes = createRouter()
       path: '/trades/{id}',
       summary: 'Edit my trade',
       ...onOneTrade,
+      ...allow('with_profile'),
       request: { params: idParams, body: jsonBody(tradeEditSchema) },
     }),
     async (c) => {
