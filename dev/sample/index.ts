@@ -4,6 +4,8 @@ import type { SampleContext, SampleStep } from './context';
 import { sampleBooks } from './books';
 import { sampleContent } from './content';
 import { sampleImports } from './imports';
+import { sampleModeration } from './moderation';
+import { sampleOrganisation } from './organisations';
 import { sampleOutlooks } from './outlooks';
 import { samplePrices } from './prices';
 import { signUpLogins } from './users';
@@ -14,8 +16,10 @@ const STEPS: SampleStep[] = [
   samplePrices,
   sampleImports,
   sampleContent,
+  sampleOrganisation,
   sampleBooks,
   sampleOutlooks,
+  sampleModeration,
 ];
 
 export async function loadSample(server: TestServer): Promise<SampleContext> {

@@ -33,6 +33,7 @@ export { EmptyState, ErrorState, OfflineState, Skeleton, SkeletonRows } from './
 export { toast, ToastHost } from './feedback/toast';
 export { CheckboxField, ChoiceField, SwitchField } from './form/ChoiceFields';
 export { Field, useField } from './form/Field';
+export { FormSheet } from './form/FormSheet';
 export { DateField, PickerField } from './form/SheetFields';
 export { SubmitButton } from './form/SubmitButton';
 export { NumberField, NumberInput, TextField } from './form/TypedFields';
@@ -48,6 +49,7 @@ export { Logo } from './Logo';
 export { CalendarSheet } from './sheets/CalendarSheet';
 export { confirm, ConfirmHost } from './sheets/confirm';
 export { MenuButton, MenuSheet } from './sheets/MenuSheet';
+export { PickerChip } from './sheets/PickerChip';
 export { PickerSheet } from './sheets/PickerSheet';
 export { Sheet } from './sheets/Sheet';
 export { Text } from './Text';

@@ -1,3 +1,24 @@
 import type { Feature } from '../feature';
 
-export const organisations: Feature = { screens: {} };
+declare module '../../state/router' {
+  interface ScreenParams {
+    JoinOrganisation: undefined;
+    CorporatePanel: { tab?: string } | undefined;
+  }
+}
+
+export const organisations: Feature = {
+  screens: {
+    JoinOrganisation: {
+      path: 'profile/organisation',
+      title: 'organisations.title',
+      load: async () => (await import('./JoinOrganisationScreen')).JoinOrganisationScreen,
+    },
+    CorporatePanel: {
+      path: 'corporate',
+      title: 'organisations.panel',
+      allows: ({ orgId }) => orgId !== null,
+      load: async () => (await import('./CorporatePanelScreen')).CorporatePanelScreen,
+    },
+  },
+};

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useWatch } from 'react-hook-form';
-
-import { newUserSchema, ROLE_TYPES } from '@tarazu/domain/accounts';
-import { districtName, districtsOf } from '@tarazu/domain/districts';
+import { newUserSchema } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
-import { stateName, STATES } from '@tarazu/domain/places';
 import { saveProfile, signOut } from '../../api';
 import { useLanguage, useT } from '../../i18n';
 import { $language } from '../../state';
-import { Button, CheckboxField, ChoiceField, PickerField, Screen, SubmitButton, TextField, useForm } from '../../ui';
+import { Button, CheckboxField, ChoiceField, Screen, Stack, SubmitButton, useForm } from '../../ui';
+import { LegalLinks } from '../profile/LegalLinks';
+import { ProfileFields } from './ProfileFields';
 
 export function NewUserScreen(): ReactElement {
   const t = useT();
@@ -19,7 +17,6 @@ export function NewUserScreen(): ReactElement {
     defaultValues: { name: '', language, acceptTerms: false },
     onSubmit: saveProfile,
   });
-  const state = useWatch({ control: form.control, name: 'state' });
 
   return (
     <Screen
@@ -36,35 +33,11 @@ export function NewUserScreen(): ReactElement {
         options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
         onPick={$language.set}
       />
-      <TextField
-        form={form}
-        name="name"
-        label={t('signIn.newUser.name')}
-        hint={t('signIn.newUser.nameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <ChoiceField
-        form={form}
-        name="roleType"
-        label={t('signIn.newUser.role')}
-        options={ROLE_TYPES.map((value) => ({ value, label: t(`roles.${value}`) }))}
-      />
-      <PickerField
-        form={form}
-        name="state"
-        label={t('signIn.newUser.state')}
-        options={STATES.map((value) => ({ value, label: stateName(value, language) }))}
-        onPick={() => form.resetField('district')}
-      />
-      <PickerField
-        form={form}
-        name="district"
-        label={t('signIn.newUser.district')}
-        disabled={!state}
-        options={(state ? districtsOf(state) : []).map((value) => ({ value, label: districtName(value, language) }))}
-      />
-      <CheckboxField form={form} name="acceptTerms" label={t('signIn.newUser.acceptTerms')} />
+      <ProfileFields form={form} />
+      <Stack gap="none">
+        <CheckboxField form={form} name="acceptTerms" label={t('signIn.newUser.acceptTerms')} />
+        <LegalLinks />
+      </Stack>
     </Screen>
   );
 }

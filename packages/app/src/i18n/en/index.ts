@@ -4,6 +4,7 @@ import { catalogue } from './catalogue';
 import { commodity } from './commodity';
 import { imports } from './imports';
 import { market } from './market';
+import { moderation } from './moderation';
 import { news } from './news';
 import { organisations } from './organisations';
 import { prices } from './prices';
@@ -20,6 +21,7 @@ export const texts = {
   commodity,
   imports,
   market,
+  moderation,
   news,
   organisations,
   prices,

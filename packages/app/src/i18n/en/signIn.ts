@@ -44,8 +44,6 @@ export const signIn = {
     name: 'Your name or firm',
     nameHint: 'Others see this on your trades.',
     role: 'What do you do?',
-    state: 'State',
-    district: 'District',
     acceptTerms: 'I accept the terms of use and the privacy notice',
   },
 };

@@ -6,6 +6,7 @@ import { catalogue } from './catalogue';
 import { commodity } from './commodity';
 import { imports } from './imports';
 import { market } from './market';
+import { moderation } from './moderation';
 import { news } from './news';
 import { organisations } from './organisations';
 import { prices } from './prices';
@@ -22,6 +23,7 @@ export const texts: Texts = {
   commodity,
   imports,
   market,
+  moderation,
   news,
   organisations,
   prices,

@@ -6,12 +6,21 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { useT } from '../../i18n';
+import { translate } from '../../i18n';
 import { confirm } from '../sheets/confirm';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: translate('unsaved.title'),
+    message: translate('unsaved.message'),
+    confirmLabel: translate('unsaved.discard'),
+    cancelLabel: translate('unsaved.keepEditing'),
+    danger: true,
+  });
+}
 
 /** Asks before the screen closes with unsaved input. Leaving from the form's own `onSubmit` passes. */
 export function useLeaveGuard<Values extends FieldValues, Output>(form: Form<Values, Output>): void {
-  const t = useT();
   const navigation = useNavigation();
   const { dirtyFields } = useFormState({ control: form.control });
   const hasChanges = Object.keys(dirtyFields).length > 0;
@@ -24,15 +33,6 @@ export function useLeaveGuard<Values extends FieldValues, Output>(form: Form<Val
   }, [hasChanges]);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
-      form.live.isSubmitting ||
-      (await confirm({
-        title: t('unsaved.title'),
-        message: t('unsaved.message'),
-        confirmLabel: t('unsaved.discard'),
-        cancelLabel: t('unsaved.keepEditing'),
-        danger: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (form.live.isSubmitting || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

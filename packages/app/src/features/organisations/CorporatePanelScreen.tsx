@@ -1,0 +1,72 @@
+import type { PanelFilter } from '@tarazu/domain/organisations';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../feature';
+
+import { useState } from 'react';
+
+import { invalidate } from '../../api';
+import { useT } from '../../i18n';
+import { FloatingAction, QueryView, Screen, Segmented } from '../../ui';
+import { ORGANISATION_KEY, useIsOrgAdmin, useOrganisation } from './api';
+import { InviteSheet } from './members/InviteSheet';
+import { MembersTab } from './members/MembersTab';
+import { OrganisationMenu } from './OrganisationMenu';
+import { ReportTab } from './report/ReportTab';
+import { TradesTab } from './TradesTab';
+import { VolumeTab } from './VolumeTab';
+
+const TABS = ['volume', 'trades', 'report', 'members'] as const;
+
+export function CorporatePanelScreen({ params, setParams }: ScreenProps<'CorporatePanel'>): ReactElement {
+  const t = useT();
+  const isAdmin = useIsOrgAdmin();
+  const query = useOrganisation();
+  const [filter, setFilter] = useState<PanelFilter>({});
+  const [isInviting, setInviting] = useState(false);
+
+  const tabs = TABS.filter((name) => isAdmin || name !== 'report');
+  const tab = tabs.find((name) => name === params.tab) ?? 'volume';
+  const showTrades = (only: PanelFilter): void => {
+    setFilter(only);
+    setParams({ tab: 'trades' });
+  };
+
+  return (
+    <Screen
+      width="wide"
+      title={query.data?.name}
+      subtitle={query.data && t('organisations.panel')}
+      actions={query.data && <OrganisationMenu organisation={query.data} />}
+      header={
+        <Segmented
+          inset
+          label={t('organisations.panel')}
+          options={tabs.map((value) => ({ value, label: t(`organisations.tabs.${value}`) }))}
+          value={tab}
+          onChange={(chosen) => setParams({ tab: chosen })}
+        />
+      }
+      floating={
+        isAdmin &&
+        tab === 'members' && (
+          <FloatingAction
+            icon="user-plus"
+            label={t('organisations.invitations.invite')}
+            onPress={() => setInviting(true)}
+          />
+        )
+      }
+      onRefresh={() => invalidate(ORGANISATION_KEY)}
+    >
+      {tab === 'volume' && <VolumeTab onShowTrades={showTrades} />}
+      {tab === 'trades' && <TradesTab filter={filter} onFilter={setFilter} />}
+      {tab === 'report' && <ReportTab filter={filter} onFilter={setFilter} />}
+      {tab === 'members' && (
+        <QueryView query={query}>
+          {(organisation) => <MembersTab organisation={organisation} onShowTrades={showTrades} />}
+        </QueryView>
+      )}
+      {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PanelFilter } from '@tarazu/domain/organisations';
+import type { ReactElement } from 'react';
+
+import { useT } from '../../i18n';
+import { PickerChip } from '../../ui';
+import { CommodityChip } from '../catalogue';
+import { useIsOrgAdmin, useOrganisation } from './api';
+
+export interface FilteredTabProps {
+  filter: PanelFilter;
+  onFilter: (filter: PanelFilter) => void;
+}
+
+/** Chips for a `ChipBar`. */
+export function PanelFilters({ filter, onFilter }: FilteredTabProps): ReactElement {
+  const t = useT();
+  const isAdmin = useIsOrgAdmin();
+  const members = useOrganisation().data?.members ?? [];
+  return (
+    <>
+      <CommodityChip value={filter.commodityId} onChange={(commodityId) => onFilter({ ...filter, commodityId })} />
+      {isAdmin && (
+        <PickerChip
+          label={t('organisations.member')}
+          options={members.map(({ id, name }) => ({ value: id, label: name }))}
+          value={filter.memberId}
+          otherLabel={t('organisations.formerMember')}
+          onChange={(memberId) => onFilter({ ...filter, memberId })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Organisation, ReceivedInvitation } from '@tarazu/domain/organisations';
+import type { LeavingRoutes, OrganisationsRoutes } from '@tarazu/server/routes';
+
+import { useQuery } from '@tanstack/react-query';
+import { hc } from 'hono/client';
+
+import { connection, json } from '../../api';
+import { useUser } from '../../state';
+
+export const { organisation: organisationApi, invitations: invitationsApi } = hc<OrganisationsRoutes>(...connection);
+export const { organisation: leavingApi } = hc<LeavingRoutes>(...connection);
+
+export const ORGANISATION_KEY = ['organisation'];
+export const INVITATIONS_KEY = ['invitations'];
+
+/** What the panel holds depends on the organisation and the role in it, so nothing cached outlives a change of either. */
+export function usePanelKey(...parts: unknown[]): unknown[] {
+  const { orgId, orgRole } = useUser();
+  return [...ORGANISATION_KEY, orgId, orgRole, ...parts];
+}
+
+export function useIsOrgAdmin(): boolean {
+  return useUser().orgRole === 'org_admin';
+}
+
+export function useOrganisation(): UseQueryResult<Organisation> {
+  return useQuery({
+    queryKey: usePanelKey(),
+    queryFn: ({ signal }) => json(organisationApi.$get(undefined, { init: { signal } })),
+  });
+}
+
+/** Empty for someone who could not accept one. */
+export function useInvitations(): ReceivedInvitation[] {
+  const { orgId, hiddenAt } = useUser();
+  const mayJoin = !orgId && !hiddenAt;
+  const { data } = useQuery({
+    enabled: mayJoin,
+    queryKey: INVITATIONS_KEY,
+    queryFn: ({ signal }) => json(invitationsApi.$get(undefined, { init: { signal } })),
+  });
+  return mayJoin && data ? data.items : [];
+}

@@ -1,0 +1,58 @@
+import type { SentInvitation } from '@tarazu/domain/organisations';
+import type { ReactElement } from 'react';
+
+import { formatContact } from '@tarazu/domain/accounts';
+import { useFormat, useT } from '../../../i18n';
+import { serverUrl } from '../../../platform/settings';
+import { shareText } from '../../../platform/share';
+import { ListRow, MenuButton, toast, useAction } from '../../../ui';
+import { ORGANISATION_KEY, organisationApi } from '../api';
+
+export function InvitationRow({
+  invitation,
+  organisationName,
+}: {
+  invitation: SentInvitation;
+  organisationName: string;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const contact = formatContact(invitation.contact);
+  const share = useAction({
+    run: () =>
+      shareText(
+        t('organisations.invitations.shareText', {
+          name: organisationName,
+          contact,
+          url: `${serverUrl}/app/profile/organisation`,
+        }),
+      ),
+    onSuccess: (outcome) => outcome === 'copied' && toast.success(t('common.copied')),
+  });
+  const resend = useAction({
+    run: () => organisationApi.invitations.$post({ json: { contact } }),
+    invalidates: [ORGANISATION_KEY],
+    success: t('organisations.invitations.sent'),
+  });
+  const revoke = useAction({
+    run: () => organisationApi.invitations[':id'].$delete({ param: { id: invitation.id } }),
+    invalidates: [ORGANISATION_KEY],
+  });
+
+  return (
+    <ListRow
+      title={contact}
+      subtitle={t('organisations.invitations.until', { day: format.moment(invitation.expiresAt) })}
+      action={
+        <MenuButton
+          title={contact}
+          items={[
+            { label: t('organisations.invitations.share'), icon: 'share-2', onPress: share.mutate },
+            { label: t('organisations.invitations.resend'), icon: 'send', onPress: resend.mutate },
+            { label: t('organisations.invitations.revoke'), icon: 'circle-x', danger: true, onPress: revoke.mutate },
+          ]}
+        />
+      }
+    />
+  );
+}

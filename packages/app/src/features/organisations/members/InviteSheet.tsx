@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { INVITATION_DAYS } from '@tarazu/domain/organisations';
+import { invalidate } from '../../../api';
+import { useT } from '../../../i18n';
+import { toast } from '../../../ui';
+import { ContactSheet } from '../../profile/ContactSheet';
+import { ORGANISATION_KEY, organisationApi } from '../api';
+
+export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const t = useT();
+  const invite = async (contact: string): Promise<void> => {
+    await organisationApi.invitations.$post({ json: { contact } });
+    await invalidate(ORGANISATION_KEY);
+    toast.success(t('organisations.invitations.sent'));
+  };
+  return (
+    <ContactSheet
+      title={t('organisations.invitations.inviteTitle')}
+      hint={t('organisations.invitations.contactHint', { days: INVITATION_DAYS })}
+      submitLabel={t('organisations.invitations.send')}
+      onSubmit={invite}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { OrgRole } from '@tarazu/domain/accounts';
+import type { Member } from '@tarazu/domain/organisations';
+import type { ReactElement } from 'react';
+
+import { useT } from '../../../i18n';
+import { useUser } from '../../../state';
+import { Badge, confirm, ListRow, MenuButton, Row, Text, useAction } from '../../../ui';
+import { TRADES_KEY } from '../../market';
+import { leavingApi, ORGANISATION_KEY, organisationApi, useIsOrgAdmin } from '../api';
+
+interface MemberRowProps {
+  member: Member;
+  onShowTrades: () => void;
+}
+
+function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: MemberRowProps): ReactElement {
+  const t = useT();
+  const setRole = useAction({
+    run: (role: OrgRole) => organisationApi.members[':id'].role.$put({ param: { id }, json: { orgRole: role } }),
+    invalidates: [ORGANISATION_KEY],
+  });
+  const remove = useAction({
+    run: () => leavingApi.members[':id'].$delete({ param: { id } }),
+    invalidates: [ORGANISATION_KEY, TRADES_KEY],
+  });
+
+  const askToPromote = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('organisations.members.makeAdminQuestion', { name }),
+      message: t('organisations.members.makeAdminMessage'),
+      confirmLabel: t('organisations.members.makeAdmin'),
+    });
+    if (isConfirmed) setRole.mutate('org_admin');
+  };
+  const askToRemove = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('organisations.members.removeQuestion', { name }),
+      message: t('organisations.members.removeMessage'),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (isConfirmed) remove.mutate();
+  };
+
+  return (
+    <MenuButton
+      title={name}
+      items={[
+        { label: t('organisations.members.seeTrades'), icon: 'list', onPress: onShowTrades },
+        orgRole === 'member' &&
+          !suspended && { label: t('organisations.members.makeAdmin'), icon: 'shield', onPress: askToPromote },
+        orgRole === 'org_admin' && {
+          label: t('organisations.members.makeMember'),
+          icon: 'user',
+          onPress: () => setRole.mutate('member'),
+        },
+        { label: t('organisations.members.remove'), icon: 'user-x', danger: true, onPress: askToRemove },
+      ]}
+    />
+  );
+}
+
+export function MemberRow({ member, onShowTrades }: MemberRowProps): ReactElement {
+  const t = useT();
+  const isAdmin = useIsOrgAdmin();
+  const isMe = useUser().id === member.id;
+  return (
+    <ListRow
+      title={isMe ? t('organisations.members.you', { name: member.name }) : member.name}
+      subtitle={
+        <Row wrap>
+          <Text variant="caption">{t(`roles.${member.roleType}`)}</Text>
+          {member.orgRole === 'org_admin' && <Badge hue="accent" label={t('staffRoles.admin')} />}
+          {member.suspended && <Badge hue="down" label={t('organisations.members.suspended')} />}
+        </Row>
+      }
+      action={isAdmin && !isMe && <MemberMenu member={member} onShowTrades={onShowTrades} />}
+      chevron={false}
+      onPress={isAdmin || isMe ? onShowTrades : undefined}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type { TurnoverGrouping, TurnoverQuery, TurnoverRow } from '@tarazu/domain/organisations';
+import type { ReactElement } from 'react';
+import type { FilteredTabProps } from '../PanelFilters';
+
+import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { sumBy } from 'es-toolkit';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { TURNOVER_GROUPINGS } from '@tarazu/domain/organisations';
+import { json } from '../../../api';
+import { useT } from '../../../i18n';
+import { Chip, ChipBar, Divider, EmptyState, QueryView, Row, space, Stack, Text } from '../../../ui';
+import { organisationApi, usePanelKey } from '../api';
+import { PanelFilters } from '../PanelFilters';
+import { SideTotals } from '../SideTotals';
+import { ExportButton } from './ExportButton';
+import { choosePeriod, PeriodChip } from './PeriodChip';
+import { TurnoverTable } from './TurnoverTable';
+
+export function ReportTab({ filter, onFilter }: FilteredTabProps): ReactElement {
+  const t = useT();
+  const [period, setPeriod] = useState(() => choosePeriod('last_30_days'));
+  const [by, setBy] = useState<TurnoverGrouping>('commodity');
+  const asked: TurnoverQuery = { ...filter, from: period.from, to: period.to, by };
+  const query = useQuery({
+    queryKey: usePanelKey('turnover', asked),
+    queryFn: async ({ signal }) =>
+      (await json(organisationApi.turnover.$get({ query: asked }, { init: { signal } }))).items,
+    staleTime: 0,
+  });
+
+  /** A commodity opens into the members who dealt in it, and a member into their commodities. */
+  const drillInto = ({ commodityId, memberId }: TurnoverRow): void => {
+    onFilter(memberId ? { memberId } : { commodityId: commodityId ?? undefined });
+    setBy(memberId ? 'commodity' : 'member');
+  };
+
+  return (
+    <>
+      <ChipBar>
+        <PeriodChip period={period} onChange={setPeriod} />
+        <PanelFilters filter={filter} onFilter={onFilter} />
+      </ChipBar>
+      <Divider />
+      <QueryView
+        query={query}
+        empty={
+          <EmptyState
+            icon="chart-column"
+            title={t('organisations.report.empty')}
+            message={t('organisations.report.emptyHint')}
+          />
+        }
+      >
+        {(rows) => (
+          <>
+            <SideTotals
+              describe={(side) => {
+                const ofSide = rows.filter((row) => row.side === side);
+                return {
+                  label: t(`organisations.report.${side}`),
+                  value: formatRupees(Math.round(sumBy(ofSide, ({ value }) => value))),
+                  hint: t('organisations.report.count', { count: sumBy(ofSide, ({ deals }) => deals) }),
+                };
+              }}
+            />
+            <Row wrap justify="space-between" style={{ paddingLeft: space.lg, paddingBottom: space.xs }}>
+              <Row role="radiogroup" aria-label={t('organisations.report.title')}>
+                {TURNOVER_GROUPINGS.map((value) => (
+                  <Chip
+                    key={value}
+                    role="radio"
+                    label={t(`organisations.report.by.${value}`)}
+                    selected={value === by}
+                    onPress={() => setBy(value)}
+                  />
+                ))}
+              </Row>
+              <ExportButton asked={asked} rows={rows} />
+            </Row>
+            <TurnoverTable by={by} rows={rows} onPressRow={drillInto} />
+            <Stack padded>
+              <Text variant="caption">{t('organisations.report.method')}</Text>
+            </Stack>
+          </>
+        )}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { signOut } from '../../api';
+import { useT } from '../../i18n';
+import { router, useUser } from '../../state';
+import { confirm, ListRow, Notice, Section, useAction } from '../../ui';
+import { useUnsentCount } from '../books';
+import { useDataDownload } from './api';
+
+export function AccountSection(): ReactElement {
+  const t = useT();
+  const { hiddenAt } = useUser();
+  const unsentCount = useUnsentCount();
+  const download = useDataDownload();
+  const signingOut = useAction({ run: signOut });
+
+  const askToSignOut = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('profile.signOut.title'),
+      message: t('profile.signOut.message'),
+      details: unsentCount > 0 && (
+        <Notice kind="warning" message={t('profile.signOut.unsent', { count: unsentCount })} />
+      ),
+      confirmLabel: t('signIn.signOut'),
+    });
+    if (isConfirmed) signingOut.mutate();
+  };
+
+  return (
+    <Section title={t('profile.account')}>
+      <ListRow icon="key-round" title={t('profile.security.title')} onPress={() => router.open('Security')} />
+      <ListRow icon="ban" title={t('moderation.blockedUsers')} onPress={() => router.open('BlockedUsers')} />
+      <ListRow
+        icon="download"
+        title={t('profile.download')}
+        subtitle={t(download.isPending ? 'profile.preparingDownload' : 'profile.downloadHint')}
+        chevron={false}
+        disabled={download.isPending}
+        onPress={download.mutate}
+      />
+      <ListRow
+        icon="log-out"
+        title={t('signIn.signOut')}
+        chevron={false}
+        disabled={signingOut.isPending}
+        onPress={askToSignOut}
+      />
+      {!hiddenAt && (
+        <ListRow
+          icon="trash-2"
+          tone="down"
+          title={t('profile.deletion.title')}
+          onPress={() => router.open('DeleteData')}
+        />
+      )}
+    </Section>
+  );
+}

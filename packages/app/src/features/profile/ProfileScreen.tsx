@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+
+import { useFocusEffect } from '@react-navigation/native';
+
+import { invalidate, ME_KEY } from '../../api';
+import { useT } from '../../i18n';
+import { router, useUser } from '../../state';
+import { Badge, CountBadge, Divider, ListRow, Notice, Screen } from '../../ui';
+import { AlertsButton } from '../alerts';
+import { isStaff } from '../feature';
+import { INVITATIONS_KEY, useInvitations } from '../organisations/api';
+import { useWaitingForAdmin } from '../staff/api';
+import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
+import { DeletionPendingNotice } from './DeletionPendingNotice';
+import { Identity } from './Identity';
+import { SettingsSection } from './SettingsSection';
+
+function refresh(): Promise<void> {
+  return invalidate(ME_KEY, INVITATIONS_KEY);
+}
+
+/** Other people change a user's rating, roles and invitations, and a tab stays mounted. */
+function refreshOnFocus(): void {
+  void refresh();
+}
+
+export function ProfileScreen(): ReactElement {
+  const t = useT();
+  const user = useUser();
+  const invitation = useInvitations()[0];
+  const waitingCount = useWaitingForAdmin();
+  useFocusEffect(refreshOnFocus);
+
+  const rating =
+    user.ratingCount > 0
+      ? t('profile.rating', { average: user.ratingAvg.toFixed(1), count: user.ratingCount })
+      : t('profile.noRatings');
+
+  return (
+    <Screen actions={<AlertsButton />} onRefresh={refresh}>
+      {!!user.hiddenAt && <DeletionPendingNotice requestedAt={user.hiddenAt} />}
+      {invitation && (
+        <Notice
+          inset
+          kind="success"
+          icon="building-2"
+          message={t('profile.invited', { name: invitation.name })}
+          action={{ label: t('profile.seeInvitation'), onPress: () => router.open('JoinOrganisation') }}
+        />
+      )}
+      <Identity />
+      <Divider />
+      {!user.hiddenAt && (
+        <ListRow
+          icon="user"
+          title={t('profile.publicProfile')}
+          value={<Badge icon="star" label={rating} />}
+          onPress={() => router.open('PublicProfile', { userId: user.id })}
+        />
+      )}
+      {isStaff(user) && (
+        <ListRow
+          icon="shield-check"
+          title={t('staff.title')}
+          subtitle={t('profile.staffHint')}
+          value={<CountBadge count={waitingCount} />}
+          onPress={() => router.open('StaffConsole')}
+        />
+      )}
+      {!!user.orgId && (
+        <ListRow
+          icon="building-2"
+          title={t('organisations.panel')}
+          subtitle={t('profile.panelHint')}
+          onPress={() => router.open('CorporatePanel')}
+        />
+      )}
+      {!user.orgId && !user.hiddenAt && (
+        <ListRow
+          icon="users"
+          title={t('organisations.create')}
+          subtitle={t('profile.organisationHint')}
+          onPress={() => router.open('JoinOrganisation')}
+        />
+      )}
+      <SettingsSection />
+      <AccountSection />
+      <AboutSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,149 @@
+import type { ReactElement } from 'react';
+
+import { useQuery } from '@tanstack/react-query';
+
+import { dayInIndia } from '@tarazu/domain/days';
+import { accountsApi, invalidate, json } from '../../api';
+import { useFormat, useT } from '../../i18n';
+import { passkeys } from '../../platform/passkeys';
+import {
+  Badge,
+  Button,
+  confirm,
+  ListRow,
+  QueryView,
+  Screen,
+  Section,
+  SkeletonRows,
+  Stack,
+  toast,
+  useAction,
+} from '../../ui';
+import { PasskeyButton } from '../signIn/PasskeyButton';
+import { addPasskey } from '../signIn/passkeys';
+
+const PASSKEYS_KEY = ['passkeys'];
+const SESSIONS_KEY = ['sessions'];
+const PHONES = /Android|iPhone/;
+
+function Passkeys(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const query = useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => json(accountsApi.me.passkeys.$get()) });
+  const remove = useAction({
+    run: (id: string) => accountsApi.me.passkeys[':id'].$delete({ param: { id } }),
+    invalidates: [PASSKEYS_KEY],
+  });
+
+  const add = async (): Promise<void> => {
+    await addPasskey();
+    toast.success(t('signIn.offer.added'));
+    await invalidate(PASSKEYS_KEY);
+  };
+  const askToRemove = async (id: string): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('profile.security.removePasskey'),
+      message: t('profile.security.removePasskeyMessage'),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (isConfirmed) remove.mutate(id);
+  };
+
+  return (
+    <Section
+      title={t('profile.security.passkeys')}
+      hint={t(passkeys.isSupported() ? 'profile.security.passkeysHint' : 'signIn.passkeyFailures.unsupported')}
+    >
+      <QueryView query={query} skeleton={<SkeletonRows count={1} />}>
+        {({ items }) =>
+          items.map(({ id, deviceName, createdAt, lastUsedAt }) => (
+            <ListRow
+              key={id}
+              icon="key-round"
+              title={deviceName ?? t('profile.security.unknownDevice')}
+              subtitle={t(lastUsedAt ? 'profile.security.lastUsed' : 'profile.security.added', {
+                when: format.moment(lastUsedAt ?? createdAt),
+              })}
+              action={<Button variant="plain" compact label={t('common.remove')} onPress={() => askToRemove(id)} />}
+            />
+          ))
+        }
+      </QueryView>
+      {passkeys.isSupported() && (
+        <Stack padded>
+          <PasskeyButton variant="secondary" label={t('profile.security.addPasskey')} run={add} />
+        </Stack>
+      )}
+    </Section>
+  );
+}
+
+function Devices(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { sessions } = accountsApi.me;
+  const query = useQuery({ queryKey: SESSIONS_KEY, queryFn: () => json(sessions.$get()) });
+  const end = useAction({
+    run: (id: string | undefined) => (id ? sessions[':id'].$delete({ param: { id } }) : sessions.$delete()),
+    invalidates: [SESSIONS_KEY],
+  });
+
+  const askToEnd = async (title: string, id?: string): Promise<void> => {
+    const message = t('profile.security.signOutMessage');
+    if (await confirm({ title, message, confirmLabel: t('signIn.signOut'), danger: true })) end.mutate(id);
+  };
+
+  return (
+    <Section title={t('profile.security.devices')} hint={t('profile.security.devicesHint')}>
+      <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
+        {({ items }) =>
+          items.map(({ id, deviceName, createdAt, lastSeenAt, current }) => {
+            const device = deviceName ?? t('profile.security.unknownDevice');
+            return (
+              <ListRow
+                key={id}
+                icon={PHONES.test(device) ? 'smartphone' : 'monitor'}
+                title={device}
+                subtitle={
+                  current || lastSeenAt === createdAt
+                    ? t('profile.security.signedIn', { when: format.moment(createdAt) })
+                    : t('profile.security.lastActive', { when: format.recentDay(dayInIndia(new Date(lastSeenAt))) })
+                }
+                value={current ? <Badge hue="accent" label={t('profile.security.thisDevice')} /> : undefined}
+                action={
+                  !current && (
+                    <Button
+                      variant="plain"
+                      compact
+                      label={t('signIn.signOut')}
+                      onPress={() => askToEnd(t('profile.security.signOutDevice', { device }), id)}
+                    />
+                  )
+                }
+              />
+            );
+          })
+        }
+      </QueryView>
+      {(query.data?.items.length ?? 0) > 2 && (
+        <Stack padded>
+          <Button
+            variant="danger"
+            label={t('profile.security.signOutOthers')}
+            onPress={() => askToEnd(t('profile.security.signOutOthers'))}
+          />
+        </Stack>
+      )}
+    </Section>
+  );
+}
+
+export function SecurityScreen(): ReactElement {
+  return (
+    <Screen onRefresh={() => invalidate(PASSKEYS_KEY, SESSIONS_KEY)}>
+      <Passkeys />
+      <Devices />
+    </Screen>
+  );
+}

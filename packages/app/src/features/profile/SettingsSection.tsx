@@ -1,0 +1,47 @@
+import type { Language } from '@tarazu/domain/format';
+import type { ReactElement } from 'react';
+
+import { useStore } from '@nanostores/react';
+
+import { LANGUAGES } from '@tarazu/domain/format';
+import { saveProfile } from '../../api';
+import { useLanguage, useT } from '../../i18n';
+import { $themeChoice, router, THEME_CHOICES } from '../../state';
+import { Divider, Field, ListRow, Section, Segmented, space, Stack, useAction } from '../../ui';
+
+export function SettingsSection(): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const theme = useStore($themeChoice);
+  const changeLanguage = useAction({ run: (chosen: Language) => saveProfile({ language: chosen }) });
+
+  return (
+    <Section title={t('profile.settings')}>
+      <Stack padded style={{ paddingTop: space.xs }}>
+        <Field label={t('profile.language')}>
+          <Segmented
+            label={t('profile.language')}
+            options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+            value={changeLanguage.isPending ? changeLanguage.variables : language}
+            onChange={(chosen) => changeLanguage.mutate(chosen)}
+          />
+        </Field>
+        <Field label={t('profile.theme')}>
+          <Segmented
+            label={t('profile.theme')}
+            options={THEME_CHOICES.map((value) => ({ value, label: t(`profile.themes.${value}`) }))}
+            value={theme}
+            onChange={$themeChoice.set}
+          />
+        </Field>
+      </Stack>
+      <Divider />
+      <ListRow
+        icon="bell"
+        title={t('profile.alerts')}
+        subtitle={t('profile.alertsHint')}
+        onPress={() => router.open('AlertPreferences')}
+      />
+    </Section>
+  );
+}

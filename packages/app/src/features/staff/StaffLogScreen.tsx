@@ -1,0 +1,102 @@
+import type { StaffAction, StaffLogEntry } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+import type { Column } from '../../ui';
+import type { ScreenProps } from '../feature';
+
+import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
+
+import { localName } from '@tarazu/domain/catalogue';
+import { formatNumber } from '@tarazu/domain/format';
+import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
+import { STAFF_ACTION_WORDINGS, STAFF_ACTIONS } from '@tarazu/domain/moderation';
+import { json, usePagedQuery } from '../../api';
+import { useFormat, useLanguage, useT } from '../../i18n';
+import { ChipBar, EmptyState, ListRow, LoadMore, PickerChip, QueryView, Screen, Table } from '../../ui';
+import { moderationApi } from '../moderation/api';
+import { STAFF_KEY } from './api';
+
+function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const format = useFormat();
+  const nameOf = (person: StaffLogEntry['user']): string | null => person && (person.name ?? t('common.deletedUser'));
+
+  const deed = ({ action, count }: StaffLogEntry): string =>
+    STAFF_ACTION_WORDINGS[action][language] + (count === null ? '' : ` (${formatNumber(count)})`);
+  const subject = ({ user, commodity, mandi }: StaffLogEntry): string =>
+    compact([nameOf(user), commodity && localName(commodity, language), mandi && localName(mandi, language)]).join(
+      ' · ',
+    );
+  const doer = ({ actor }: StaffLogEntry): string => nameOf(actor) ?? t('staff.log.commandLine');
+
+  const columns: Column<StaffLogEntry>[] = [
+    { title: t('staff.log.when'), render: ({ at }) => format.moment(at) },
+    { title: t('staff.log.actor'), flex: 1.2, render: doer },
+    { title: t('staff.log.action'), flex: 2, render: deed },
+    { title: t('staff.log.subject'), flex: 2, render: subject },
+  ];
+  const renderNarrow = (entry: StaffLogEntry): ReactElement => (
+    <ListRow
+      title={compact([deed(entry), subject(entry)]).join(': ')}
+      subtitle={`${doer(entry)} · ${format.moment(entry.at)}`}
+    />
+  );
+  return (
+    <Table
+      label={t('staff.log.title')}
+      columns={columns}
+      items={entries}
+      keyOf={({ id }) => String(id)}
+      renderNarrow={renderNarrow}
+    />
+  );
+}
+
+export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'StaffLog'>): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const [action, setAction] = useState<StaffAction>();
+  const staff = useQuery({
+    queryKey: [...STAFF_KEY, 'members'],
+    queryFn: () => json(moderationApi.users.$get({ query: { group: 'staff', limit: MAX_PAGE_SIZE } })),
+  });
+  const query = usePagedQuery({
+    queryKey: [...STAFF_KEY, 'log', { actorId, action }],
+    fetchPage: (cursor, signal) =>
+      json(moderationApi.staff.log.$get({ query: { actorId, action, cursor } }, { init: { signal } })),
+    staleTime: 0,
+  });
+
+  const filters = (
+    <ChipBar>
+      <PickerChip
+        label={t('staff.log.actor')}
+        options={(staff.data?.items ?? []).map(({ id, name, contact }) => ({
+          value: id,
+          label: name ?? contact ?? '',
+        }))}
+        value={actorId}
+        onChange={(id) => setParams({ actorId: id })}
+      />
+      <PickerChip
+        label={t('staff.log.action')}
+        options={STAFF_ACTIONS.map((value) => ({ value, label: STAFF_ACTION_WORDINGS[value][language] }))}
+        value={action}
+        onChange={setAction}
+      />
+    </ChipBar>
+  );
+  return (
+    <Screen width="wide" header={filters} onRefresh={query.refetch}>
+      <QueryView
+        query={query}
+        empty={<EmptyState icon="scroll-text" title={t('staff.log.none')} message={t('staff.log.noneHint')} />}
+      >
+        {(entries) => <LogTable entries={entries} />}
+      </QueryView>
+      <LoadMore query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { DeletionRequest } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+
+import { useT } from '../../../i18n';
+import { Button, Notice, QueryView, Row, Sheet, Skeleton, Text, useAction } from '../../../ui';
+import { deletionApi } from '../../profile/api';
+import { STAFF_KEY, useAccount } from '../api';
+
+/** The button waits for the user's record, so that the admin sees what else the deletion would end. */
+export function CompleteDeletionSheet({
+  request,
+  onClose,
+}: {
+  request: DeletionRequest;
+  onClose: () => void;
+}): ReactElement {
+  const t = useT();
+  const account = useAccount(request.userId);
+  const complete = useAction({
+    run: () => deletionApi['deletion-requests'][':id'].complete.$post({ param: { id: request.id } }),
+    invalidates: [STAFF_KEY],
+    success: t('staff.deletions.done'),
+    onSuccess: onClose,
+  });
+
+  return (
+    <Sheet
+      title={t('staff.deletions.completeQuestion', { name: request.name ?? request.contact ?? '' })}
+      onClose={onClose}
+      footer={
+        <Row align="stretch">
+          <Button grow variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            grow
+            variant="danger"
+            label={t('staff.deletions.complete')}
+            disabled={!account.data}
+            busy={complete.isPending}
+            onPress={complete.mutate}
+          />
+        </Row>
+      }
+    >
+      <Text tone="muted">{t('staff.deletions.completeMessage')}</Text>
+      <QueryView query={account} skeleton={<Skeleton />}>
+        {({ undeliveredDeals, openReports }) => (
+          <>
+            {undeliveredDeals > 0 && (
+              <Notice kind="warning" message={t('staff.deletions.undelivered', { count: undeliveredDeals })} />
+            )}
+            {openReports > 0 && (
+              <Notice kind="warning" message={t('staff.deletions.openReports', { count: openReports })} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

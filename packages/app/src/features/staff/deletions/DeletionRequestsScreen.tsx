@@ -1,0 +1,108 @@
+import type { Day } from '@tarazu/domain/days';
+import type { DeletionRequest, DeletionStatus } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+import type { Column } from '../../../ui';
+
+import { useState } from 'react';
+
+import { formatContact } from '@tarazu/domain/accounts';
+import { dayInIndia, daysBetween } from '@tarazu/domain/days';
+import { DELETION_REMINDER_DAYS, DELETION_STATUSES } from '@tarazu/domain/moderation';
+import { json, usePagedQuery } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { Badge, EmptyState, ListRow, LoadMore, QueryView, Screen, Segmented, Table } from '../../../ui';
+import { deletionApi } from '../../profile/api';
+import { STAFF_KEY } from '../api';
+import { CompleteDeletionSheet } from './CompleteDeletionSheet';
+
+function Countdown({ dueOn }: { dueOn: Day }): ReactElement {
+  const t = useT();
+  const count = daysBetween(dayInIndia(new Date()), dueOn);
+  if (count < 0) return <Badge hue="down" label={t('staff.deletions.overdue', { count: -count })} />;
+  if (count === 0) return <Badge hue="down" label={t('staff.deletions.dueToday')} />;
+  return (
+    <Badge
+      hue={count <= DELETION_REMINDER_DAYS ? 'warning' : undefined}
+      label={t('staff.deletions.daysLeft', { count })}
+    />
+  );
+}
+
+function useColumns(status: DeletionStatus): Column<DeletionRequest>[] {
+  const t = useT();
+  const format = useFormat();
+  const requested: Column<DeletionRequest> = {
+    title: t('staff.deletions.requested'),
+    render: ({ requestedAt }) => format.moment(requestedAt),
+  };
+  if (status === 'done') {
+    return [
+      { title: t('staff.users.name'), render: () => t('common.deletedUser') },
+      requested,
+      { title: t('staff.deletions.completed'), render: ({ completedAt }) => completedAt && format.moment(completedAt) },
+    ];
+  }
+  return [
+    { title: t('staff.users.name'), render: ({ name }) => name ?? t('staff.users.unnamed') },
+    { title: t('staff.users.contact'), render: ({ contact }) => contact && formatContact(contact) },
+    requested,
+    { title: t('staff.deletions.due'), render: ({ dueOn }) => format.day(dueOn) },
+    { title: t('staff.reports.status'), render: ({ dueOn }) => <Countdown dueOn={dueOn} /> },
+  ];
+}
+
+export function DeletionRequestsScreen(): ReactElement {
+  const t = useT();
+  const [status, setStatus] = useState<DeletionStatus>('pending');
+  const [completing, setCompleting] = useState<DeletionRequest>();
+  const columns = useColumns(status);
+  const query = usePagedQuery({
+    queryKey: [...STAFF_KEY, 'deletions', status],
+    fetchPage: (cursor, signal) =>
+      json(deletionApi['deletion-requests'].$get({ query: { status, cursor } }, { init: { signal } })),
+    staleTime: 0,
+  });
+
+  const renderPending = (request: DeletionRequest): ReactElement => (
+    <ListRow
+      title={request.name ?? t('staff.users.unnamed')}
+      subtitle={formatContact(request.contact ?? '')}
+      value={<Countdown dueOn={request.dueOn} />}
+      onPress={() => setCompleting(request)}
+    />
+  );
+
+  return (
+    <Screen
+      width="wide"
+      header={
+        <Segmented
+          inset
+          label={t('staff.reports.status')}
+          options={DELETION_STATUSES.map((value) => ({ value, label: t(`staff.deletions.statuses.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView
+        query={query}
+        empty={<EmptyState icon="user-x" title={t('staff.deletions.none')} message={t('staff.deletions.noneHint')} />}
+      >
+        {(requests) => (
+          <Table
+            label={t('staff.deletions.title')}
+            columns={columns}
+            items={requests}
+            keyOf={({ id }) => id}
+            renderNarrow={status === 'pending' ? renderPending : undefined}
+            onPressItem={status === 'pending' ? setCompleting : undefined}
+          />
+        )}
+      </QueryView>
+      <LoadMore query={query} />
+      {completing && <CompleteDeletionSheet request={completing} onClose={() => setCompleting(undefined)} />}
+    </Screen>
+  );
+}

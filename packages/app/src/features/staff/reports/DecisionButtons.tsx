@@ -1,0 +1,74 @@
+import type { Report, ReportDecision, ReportRemedy } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+
+import { useState } from 'react';
+import { intersection, xor } from 'es-toolkit';
+
+import { useT } from '../../../i18n';
+import { router } from '../../../state';
+import { Button, Checkbox, confirm, Row, Sheet, Text, useAction } from '../../../ui';
+import { TRADES_KEY } from '../../market';
+import { moderationApi } from '../../moderation/api';
+import { STAFF_KEY } from '../api';
+
+export function DecisionButtons({ report: { id, possibleRemedies } }: { report: Report }): ReactElement {
+  const t = useT();
+  const [isUpholding, setUpholding] = useState(false);
+  const [ticked, setTicked] = useState<ReportRemedy[]>([]);
+  const remedies = intersection(possibleRemedies, ticked);
+  const decide = useAction({
+    run: (decision: ReportDecision) => moderationApi.reports[':id'].decision.$post({ param: { id }, json: decision }),
+    invalidates: [STAFF_KEY, TRADES_KEY],
+    success: t('common.saved'),
+    onSuccess() {
+      setUpholding(false);
+      router.backTo('Reports');
+    },
+  });
+
+  const askToDismiss = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('staff.reports.dismissQuestion'),
+      message: t('staff.reports.reporterIsTold'),
+      confirmLabel: t('staff.reports.dismiss'),
+    });
+    if (isConfirmed) decide.mutate({ status: 'dismissed' });
+  };
+
+  return (
+    <Row>
+      <Button
+        grow
+        variant="secondary"
+        label={t('staff.reports.dismiss')}
+        busy={decide.isPending && !isUpholding}
+        onPress={askToDismiss}
+      />
+      <Button grow label={t('staff.reports.uphold')} onPress={() => setUpholding(true)} />
+      <Sheet
+        visible={isUpholding}
+        title={t('staff.reports.decision')}
+        onClose={() => setUpholding(false)}
+        footer={
+          <Button
+            variant={remedies.length > 0 ? 'danger' : 'secondary'}
+            label={t(remedies.length > 0 ? 'staff.reports.upholdAndAct' : 'staff.reports.upholdOnly')}
+            busy={decide.isPending}
+            onPress={() => decide.mutate({ status: 'upheld', remedies })}
+          />
+        }
+      >
+        {possibleRemedies.map((remedy) => (
+          <Checkbox
+            key={remedy}
+            label={t(`staff.reports.remedies.${remedy}.label`)}
+            hint={t(`staff.reports.remedies.${remedy}.hint`)}
+            value={ticked.includes(remedy)}
+            onChange={() => setTicked(xor(ticked, [remedy]))}
+          />
+        ))}
+        <Text variant="caption">{t('staff.reports.reporterIsTold')}</Text>
+      </Sheet>
+    </Row>
+  );
+}

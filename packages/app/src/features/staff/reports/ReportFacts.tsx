@@ -1,0 +1,69 @@
+import type { ReportDetail } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { Badge, Divider, ListRow, Row, Section, Stack, Text } from '../../../ui';
+import { useCommodityName } from '../../catalogue';
+import { TradeStatusBadge } from '../../market';
+import { ReportStatusBadge } from './ReportStatusBadge';
+
+function PersonRow({ role, person: { id, name } }: { role: string; person: ReportDetail['reporter'] }): ReactElement {
+  const t = useT();
+  return (
+    <ListRow
+      icon="user"
+      title={name ?? t('common.deletedUser')}
+      subtitle={role}
+      onPress={name ? () => router.open('Account', { userId: id }) : undefined}
+    />
+  );
+}
+
+export function ReportFacts({ report }: { report: ReportDetail }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const commodityName = useCommodityName();
+  const { trade, negotiations } = report;
+
+  return (
+    <>
+      <Stack padded gap="sm">
+        <Text variant="title">{t(`moderation.reasons.${report.reason}`)}</Text>
+        {!!report.note && <Text selectable>{report.note}</Text>}
+        <Row wrap>
+          <ReportStatusBadge status={report.status} />
+          {report.remedies.map((remedy) => (
+            <Badge key={remedy} icon="check" label={t(`staff.reports.remedies.${remedy}.done`)} />
+          ))}
+          <Text variant="caption">{format.moment(report.createdAt)}</Text>
+        </Row>
+      </Stack>
+      <Divider />
+      <PersonRow role={t('staff.reports.about')} person={report.reportedUser} />
+      <PersonRow role={t('staff.reports.reporter')} person={report.reporter} />
+      {trade && (
+        <ListRow
+          icon="store"
+          title={`${t(`sides.${trade.side}`)} · ${commodityName(trade.commodityId)}`}
+          subtitle={`${format.quantity(trade.quantity, trade.unit)} · ${format.price(trade.pricePerUnit, trade.unit)}`}
+          value={<TradeStatusBadge trade={trade} />}
+          onPress={() => router.open('TradeDetail', { tradeId: trade.id })}
+        />
+      )}
+      {report.status === 'open' && negotiations.length > 0 && (
+        <Section title={t('staff.reports.negotiations')} hint={t('staff.reports.negotiationsHint')}>
+          {negotiations.map(({ id, commodityId, updatedAt }) => (
+            <ListRow
+              key={id}
+              icon="message-square"
+              title={commodityName(commodityId)}
+              value={format.moment(updatedAt)}
+              onPress={() => router.open('Negotiation', { negotiationId: id })}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

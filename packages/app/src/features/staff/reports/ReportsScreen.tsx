@@ -1,0 +1,96 @@
+import type { Report, ReportStatus } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+import type { Column } from '../../../ui';
+import type { ScreenProps } from '../../feature';
+
+import { useState } from 'react';
+import { compact } from 'es-toolkit';
+
+import { json, usePagedQuery } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { EmptyState, ListRow, LoadMore, QueryView, Screen, Segmented, Table, Text } from '../../../ui';
+import { useCommodityName } from '../../catalogue';
+import { moderationApi } from '../../moderation/api';
+import { STAFF_KEY } from '../api';
+import { ReportStatusBadge } from './ReportStatusBadge';
+
+function openReport({ id }: Report): void {
+  router.open('Report', { reportId: id });
+}
+
+function ReportTable({ reports }: { reports: Report[] }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const commodityName = useCommodityName();
+  const reason = (report: Report): ReactElement => <Text bold>{t(`moderation.reasons.${report.reason}`)}</Text>;
+  const about = ({ reportedUser }: Report): string => reportedUser.name ?? t('common.deletedUser');
+  const goods = ({ trade }: Report): string | null => trade && commodityName(trade.commodityId);
+  const age = ({ createdAt }: Report): string => format.ago(createdAt);
+  const status = (report: Report): ReactElement => <ReportStatusBadge status={report.status} />;
+
+  const columns: Column<Report>[] = [
+    { title: t('staff.reports.reason'), flex: 2, render: reason },
+    { title: t('staff.reports.about'), flex: 2, render: about },
+    { title: t('staff.reports.trade'), render: goods },
+    { title: t('staff.reports.reporter'), flex: 2, render: ({ reporter }) => reporter.name ?? t('common.deletedUser') },
+    { title: t('staff.reports.received'), render: age },
+    { title: t('staff.reports.status'), align: 'right', render: status },
+  ];
+  const renderNarrow = (report: Report): ReactElement => (
+    <ListRow
+      title={reason(report)}
+      subtitle={compact([about(report), goods(report), age(report)]).join(' · ')}
+      value={status(report)}
+      onPress={() => openReport(report)}
+    />
+  );
+  return (
+    <Table
+      label={t('staff.reports.title')}
+      columns={columns}
+      items={reports}
+      keyOf={({ id }) => id}
+      renderNarrow={renderNarrow}
+      onPressItem={openReport}
+    />
+  );
+}
+
+/** With `userId`, the reports about one user. */
+export function ReportsScreen({ params: { userId } }: ScreenProps<'Reports'>): ReactElement {
+  const t = useT();
+  const [status, setStatus] = useState<ReportStatus | undefined>(userId ? undefined : 'open');
+  const query = usePagedQuery({
+    queryKey: [...STAFF_KEY, 'reports', { status, userId }],
+    fetchPage: (cursor, signal) =>
+      json(moderationApi.reports.$get({ query: { status, userId, cursor } }, { init: { signal } })),
+  });
+
+  return (
+    <Screen
+      width="wide"
+      header={
+        <Segmented<ReportStatus | undefined>
+          inset
+          label={t('staff.reports.status')}
+          options={[
+            { value: 'open', label: t('staff.reports.statuses.open') },
+            { value: undefined, label: t('common.all') },
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView
+        query={query}
+        empty={<EmptyState icon="flag" title={t('staff.reports.none')} message={t('staff.reports.noneHint')} />}
+      >
+        {(reports) => <ReportTable reports={reports} />}
+      </QueryView>
+      <LoadMore query={query} />
+    </Screen>
+  );
+}

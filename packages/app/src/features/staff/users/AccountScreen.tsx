@@ -1,0 +1,76 @@
+import type { AccountDetail } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../feature';
+
+import { formatContact } from '@tarazu/domain/accounts';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import { Divider, KeyValueRow, ListRow, QueryView, Screen, Section, Stack, Text } from '../../../ui';
+import { usePlaceName } from '../../catalogue';
+import { useAccount } from '../api';
+import { AccountControls } from './AccountControls';
+import { StandingBadges } from './StandingBadges';
+
+function AccountFacts({ account }: { account: AccountDetail }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const placeName = usePlaceName();
+  const { id, roleType, state, district, ratingAvg, ratingCount, reports, openReports } = account;
+
+  return (
+    <Section title={t('staff.account.record')}>
+      <KeyValueRow label={t('staff.users.work')} value={roleType && t(`roles.${roleType}`)} />
+      <KeyValueRow label={t('staff.users.place')} value={state && placeName(state, district ?? undefined)} />
+      <KeyValueRow label={t('organisations.title')} value={account.organisationName} />
+      <KeyValueRow label={t('staff.users.joined')} value={format.moment(account.createdAt)} />
+      <KeyValueRow
+        label={t('staff.account.rating')}
+        value={ratingCount > 0 ? t('profile.rating', { average: ratingAvg.toFixed(1), count: ratingCount }) : null}
+      />
+      {(['liveTrades', 'undeliveredDeals', 'completedDeals'] as const).map((figure) => (
+        <KeyValueRow key={figure} label={t(`staff.account.${figure}`)} value={account[figure]} />
+      ))}
+      {reports > 0 && (
+        <ListRow
+          icon="flag"
+          title={t('staff.account.reports')}
+          value={t('staff.account.reportCount', { total: reports, open: openReports })}
+          onPress={() => router.open('Reports', { userId: id })}
+        />
+      )}
+      {account.staffRole !== 'none' && (
+        <ListRow
+          icon="scroll-text"
+          title={t('staff.account.actions')}
+          onPress={() => router.open('StaffLog', { actorId: id })}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function AccountScreen({ params: { userId } }: ScreenProps<'Account'>): ReactElement {
+  const t = useT();
+  const query = useAccount(userId);
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(account) => (
+          <>
+            <Stack padded gap="xs">
+              <Text variant="title">{account.name ?? t('staff.users.unnamed')}</Text>
+              <Text tone="muted" selectable>
+                {formatContact(account.contact ?? '')}
+              </Text>
+              <StandingBadges account={account} />
+            </Stack>
+            <Divider />
+            <AccountControls account={account} />
+            <Divider />
+            <AccountFacts account={account} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,126 @@
+import type { Account, UserGroup } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+import type { Column } from '../../../ui';
+
+import { useState } from 'react';
+
+import { formatContact } from '@tarazu/domain/accounts';
+import { USER_GROUPS } from '@tarazu/domain/moderation';
+import { json, usePagedQuery } from '../../../api';
+import { useFormat, useT } from '../../../i18n';
+import { router } from '../../../state';
+import {
+  EmptyState,
+  FloatingAction,
+  ListRow,
+  LoadMore,
+  QueryView,
+  Row,
+  Screen,
+  SearchBox,
+  Segmented,
+  Table,
+  Text,
+  useDebounced,
+} from '../../../ui';
+import { usePlaceName } from '../../catalogue';
+import { moderationApi } from '../../moderation/api';
+import { STAFF_KEY } from '../api';
+import { AppointAnalystSheet } from './AppointAnalystSheet';
+import { StandingBadges } from './StandingBadges';
+
+function openAccount({ id }: Account): void {
+  router.open('Account', { userId: id });
+}
+
+function AccountTable({ accounts }: { accounts: Account[] }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const placeName = usePlaceName();
+  const nameOf = ({ name }: Account): string => name ?? t('staff.users.unnamed');
+  const contactOf = ({ contact }: Account): string => formatContact(contact ?? '');
+
+  const columns: Column<Account>[] = [
+    { title: t('staff.users.name'), flex: 2, render: (account) => <Text bold>{nameOf(account)}</Text> },
+    { title: t('staff.users.contact'), flex: 2.2, render: contactOf },
+    { title: t('staff.users.work'), flex: 1.4, render: ({ roleType }) => roleType && t(`roles.${roleType}`) },
+    {
+      title: t('staff.users.place'),
+      flex: 2,
+      render: ({ state, district }) => state && placeName(state, district ?? undefined),
+    },
+    { title: t('staff.users.joined'), render: ({ createdAt }) => format.ago(createdAt) },
+    { title: t('staff.users.standing'), flex: 1.4, render: (account) => <StandingBadges account={account} /> },
+  ];
+  const renderNarrow = (account: Account): ReactElement => (
+    <ListRow
+      title={nameOf(account)}
+      subtitle={
+        <Row wrap>
+          <Text variant="caption">{contactOf(account)}</Text>
+          <StandingBadges account={account} />
+        </Row>
+      }
+      onPress={() => openAccount(account)}
+    />
+  );
+  return (
+    <Table
+      label={t('staff.users.title')}
+      columns={columns}
+      items={accounts}
+      keyOf={({ id }) => id}
+      renderNarrow={renderNarrow}
+      onPressItem={openAccount}
+    />
+  );
+}
+
+export function UsersScreen(): ReactElement {
+  const t = useT();
+  const [typed, setTyped] = useState('');
+  const [group, setGroup] = useState<UserGroup>('all');
+  const [isAppointing, setAppointing] = useState(false);
+  const q = useDebounced(typed.trim());
+  const query = usePagedQuery({
+    queryKey: [...STAFF_KEY, 'users', group, q],
+    fetchPage: (cursor, signal) =>
+      json(moderationApi.users.$get({ query: { q, group, cursor } }, { init: { signal } })),
+    keepPrevious: true,
+  });
+  const showStaff = (): void => {
+    setTyped('');
+    setGroup('staff');
+  };
+
+  return (
+    <Screen
+      width="wide"
+      header={
+        <>
+          <SearchBox inset label={t('staff.users.search')} value={typed} onChange={setTyped} />
+          <Segmented
+            inset
+            label={t('staff.users.title')}
+            options={USER_GROUPS.map((value) => ({ value, label: t(`staff.users.groups.${value}`) }))}
+            value={group}
+            onChange={setGroup}
+          />
+        </>
+      }
+      floating={
+        <FloatingAction icon="user-plus" label={t('staff.users.appoint')} onPress={() => setAppointing(true)} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView
+        query={query}
+        empty={<EmptyState icon="search" title={t('staff.users.none')} message={q && t('staff.users.noneHint')} />}
+      >
+        {(accounts) => <AccountTable accounts={accounts} />}
+      </QueryView>
+      <LoadMore query={query} />
+      {isAppointing && <AppointAnalystSheet onAppointed={showStaff} onClose={() => setAppointing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+export const moderation = {
+  reportOrBlock: 'Report or block',
+  reportTrade: 'Report this trade',
+  reportUser: 'Report {{name}}',
+  reason: 'What is wrong?',
+  reasons: {
+    fraud: 'Fraud or fake goods',
+    false_price: 'Made-up price',
+    not_delivered: 'Goods not delivered',
+    not_paid: 'Payment not made',
+    abuse: 'Abuse or threats',
+    spam: 'Spam',
+    other: 'Something else',
+  },
+  note: 'What happened?',
+  reportPrivacy:
+    'They are not told who reported them. Our admins may read the offers, messages and documents involved.',
+  sendReport: 'Send report',
+  reportSent: 'Report sent. We will tell you the outcome',
+  blockUser: 'Block {{name}}',
+  blockQuestion: 'Block {{name}}?',
+  blockMessage:
+    'You will not see each other’s trades or exchange offers, and negotiations between you end. Agreed deals go on.',
+  block: 'Block',
+  blocked: 'Blocked. You can undo this in Profile',
+  unblockUser: 'Unblock {{name}}',
+  unblock: 'Unblock',
+  unblocked: 'Unblocked',
+  blockedUsers: 'Blocked people',
+  blockedOn: 'Blocked on {{day}}',
+  nobodyBlocked: 'You have not blocked anyone',
+  howToBlock: 'To block someone, tap the flag on their trade or profile.',
+};

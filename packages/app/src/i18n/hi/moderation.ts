@@ -1,0 +1,33 @@
+import type { moderation as english } from '../en/moderation';
+
+export const moderation: typeof english = {
+  reportOrBlock: 'शिकायत या ब्लॉक करें',
+  reportTrade: 'इस सौदे की शिकायत करें',
+  reportUser: '{{name}} की शिकायत करें',
+  reason: 'क्या गड़बड़ है?',
+  reasons: {
+    fraud: 'धोखा या नकली माल',
+    false_price: 'झूठा भाव',
+    not_delivered: 'माल नहीं मिला',
+    not_paid: 'भुगतान नहीं हुआ',
+    abuse: 'गाली या धमकी',
+    spam: 'स्पैम',
+    other: 'कुछ और',
+  },
+  note: 'क्या हुआ?',
+  reportPrivacy: 'उन्हें नहीं बताया जाएगा कि शिकायत किसने की। हमारे एडमिन इससे जुड़े ऑफ़र, संदेश और दस्तावेज़ देख सकते हैं।',
+  sendReport: 'शिकायत भेजें',
+  reportSent: 'शिकायत भेज दी। फ़ैसला होने पर हम आपको बताएँगे',
+  blockUser: '{{name}} को ब्लॉक करें',
+  blockQuestion: '{{name}} को ब्लॉक करें?',
+  blockMessage: 'आप एक-दूसरे के सौदे नहीं देखेंगे, ऑफ़र नहीं दे सकेंगे और चल रहा मोलभाव ख़त्म हो जाएगा। पक्के सौदे चलते रहेंगे।',
+  block: 'ब्लॉक करें',
+  blocked: 'ब्लॉक कर दिया। प्रोफ़ाइल में जाकर अनब्लॉक कर सकते हैं',
+  unblockUser: '{{name}} को अनब्लॉक करें',
+  unblock: 'अनब्लॉक करें',
+  unblocked: 'अनब्लॉक कर दिया',
+  blockedUsers: 'ब्लॉक किए हुए लोग',
+  blockedOn: '{{day}} को ब्लॉक किया',
+  nobodyBlocked: 'आपने किसी को ब्लॉक नहीं किया है',
+  howToBlock: 'किसी को ब्लॉक करने के लिए उनके सौदे या प्रोफ़ाइल पर झंडे का निशान दबाएँ।',
+};
