@@ -3,7 +3,7 @@ import type { Platform } from '../../platform';
 import type { WriteCounts } from './write/writePrices';
 
 import { eq, sql } from 'drizzle-orm';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, range } from 'es-toolkit';
 
 import { onlyRow } from '../../platform/db';
 import { priceAlerts, priceBatches, pricePoints, priceSeries } from '../../schema/prices';
@@ -14,24 +14,27 @@ import { writePrices } from './write/writePrices';
 
 /** Short enough that requests waiting for the embedded database's one connection get their turn. */
 const ROWS_PER_TRANSACTION = 2500;
+/** While the database stores one lot, this process prepares the next. */
+const WRITERS = { embedded: 1, postgres: 3 };
 
 export async function openPriceBatch(platform: Platform, enteredBy: string | null): Promise<number> {
   const batch = { source: 'file', enteredBy, createdAt: platform.now() } as const;
   return onlyRow(await platform.db.insert(priceBatches).values(batch).returning()).id;
 }
 
-/** Keeps a commodity's rows together and in order of day, so that its summaries are worked out as few times as can be. */
-function intoParts(rows: readonly PriceRow[]): PriceRow[][] {
-  const parts: PriceRow[][] = [];
+/**
+ * Lots share no commodity, so they can be saved side by side. A commodity's rows stay together and in order of day,
+ * so that its summaries are worked out as few times as can be.
+ */
+function intoLots(rows: readonly PriceRow[]): PriceRow[][] {
+  const lots: PriceRow[][] = [];
   for (const ofCommodity of Object.values(groupBy(rows, (row) => row.commodityId))) {
     ofCommodity.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
-    for (const piece of chunk(ofCommodity, ROWS_PER_TRANSACTION)) {
-      const last = parts.at(-1);
-      if (last && last.length + piece.length <= ROWS_PER_TRANSACTION) last.push(...piece);
-      else parts.push(piece);
-    }
+    const last = lots.at(-1);
+    if (last && last.length + ofCommodity.length <= ROWS_PER_TRANSACTION) last.push(...ofCommodity);
+    else lots.push(ofCommodity);
   }
-  return parts;
+  return lots;
 }
 
 /**
@@ -45,15 +48,27 @@ export async function savePrices(
   onProgress?: (rowsSaved: number) => unknown,
 ): Promise<WriteCounts> {
   const total: WriteCounts = { added: 0, replaced: 0, unchanged: 0 };
+  const lots = intoLots(rows);
+  const failures: unknown[] = [];
   let rowsSaved = 0;
-  for (const part of intoParts(rows)) {
-    const counts = await platform.transaction((tx) => writePrices(tx, batchId, part));
-    total.added += counts.added;
-    total.replaced += counts.replaced;
-    total.unchanged += counts.unchanged;
-    rowsSaved += part.length;
-    await onProgress?.(rowsSaved);
+
+  async function saveLots(): Promise<void> {
+    for (let lot = lots.shift(); lot && failures.length === 0; lot = lots.shift()) {
+      for (const part of chunk(lot, ROWS_PER_TRANSACTION)) {
+        const counts = await platform.transaction((tx) => writePrices(tx, batchId, part));
+        total.added += counts.added;
+        total.replaced += counts.replaced;
+        total.unchanged += counts.unchanged;
+        rowsSaved += part.length;
+        await onProgress?.(rowsSaved);
+      }
+    }
   }
+
+  // A failure is thrown only when every writer has stopped, so that none adds to a batch that is being undone.
+  const writers = range(WRITERS[platform.engine.kind]);
+  await Promise.all(writers.map(() => saveLots().catch((error: unknown) => failures.push(error))));
+  if (failures.length > 0) throw failures[0];
   return total;
 }
 

@@ -1,43 +1,49 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { DaySpan, Observation, PriceSelection } from '@tarazu/domain/prices';
+import type { SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../platform/db';
 
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 import { labelKey, LEVEL_DAYS, spanEndingOn } from '@tarazu/domain/prices';
 import { pricePoints, priceSeries } from '../../../schema/prices';
 
 export type Series = typeof priceSeries.$inferSelect;
 
-// These reads return tens of thousands of rows. As JSON arrays they are parsed several times faster than as result rows.
-type Figures = [date: Day, min: Paise, modal: Paise, max: Paise, arrivals: number | null];
-type PackedSeries = [id: number, mandiId: string, variety: string, key: string, previous: Paise | null, ...Figures];
+type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
+
+/** Tens of thousands of rows are written and parsed several times faster as one JSON array for each column. */
+function asColumns(columns: Record<string, PgColumn>): SQL {
+  const packed = Object.entries(columns).map(
+    ([field, column]) => sql`coalesce(json_agg(${column}), '[]') as ${sql.identifier(field)}`,
+  );
+  return sql.join(packed, sql`, `);
+}
 
 /** Every series of these commodities, by commodity. */
 export async function readSeries(db: Database, commodityIds: string[]): Promise<Map<string, Series[]>> {
-  const { rows } = await db.execute<{ commodityId: string; packed: PackedSeries[] | null }>(sql`
-    select wanted as "commodityId", (
-      select json_agg(json_build_array(id, mandi_id, variety, variety_key, previous_modal_price,
-        latest_date, min_price, modal_price, max_price, arrivals_tonnes))
-      from ${priceSeries} where commodity_id = wanted) as packed
-    from unnest(${sql.param(commodityIds)}::uuid[]) as wanted`);
+  const { commodityId: owner, ...columns } = getTableColumns(priceSeries);
+  const { rows } = await db.execute<Columns<Series> & { wanted: string }>(sql`
+    select * from unnest(${sql.param(commodityIds)}::uuid[]) as wanted,
+      lateral (select ${asColumns(columns)} from ${priceSeries} where ${owner} = wanted) as series`);
   return new Map(
-    rows.map(({ commodityId, packed }) => [
-      commodityId,
-      (packed ?? []).map((series) => ({
-        id: series[0],
-        commodityId,
-        mandiId: series[1],
-        variety: series[2],
-        varietyKey: series[3],
-        previousModalPrice: series[4],
-        latestDate: series[5],
-        minPrice: series[6],
-        modalPrice: series[7],
-        maxPrice: series[8],
-        arrivalsTonnes: series[9],
-      })),
+    rows.map((all) => [
+      all.wanted,
+      all.id.map((id, at) => ({
+        id,
+        commodityId: all.wanted,
+        mandiId: all.mandiId[at],
+        variety: all.variety[at],
+        varietyKey: all.varietyKey[at],
+        latestDate: all.latestDate[at],
+        minPrice: all.minPrice[at],
+        modalPrice: all.modalPrice[at],
+        maxPrice: all.maxPrice[at],
+        arrivalsTonnes: all.arrivalsTonnes[at],
+        previousModalPrice: all.previousModalPrice[at],
+      })) as Series[],
     ]),
   );
 }
@@ -47,22 +53,23 @@ export async function readObservations(db: Database, series: readonly Series[], 
   const { from } = spanEndingOn(span.from, LEVEL_DAYS);
   const reporting = series.filter(({ latestDate }) => latestDate >= from);
   if (reporting.length === 0) return [];
-  const { rows } = await db.execute<{ packed: Figures[] | null }>(sql`
-    select (
-      select json_agg(json_build_array(date, min_price, modal_price, max_price, arrivals_tonnes))
-      from ${pricePoints} where series_id = id and date between ${from} and ${span.to}) as packed
-    from unnest(${sql.param(reporting.map(({ id }) => id))}::int[]) with ordinality as wanted(id, place)
+  const { date, minPrice, modalPrice, maxPrice, arrivalsTonnes } = pricePoints;
+  const { rows } = await db.execute<Columns<Observation>>(sql`
+    select points.*
+    from unnest(${sql.param(reporting.map(({ id }) => id))}::int[]) with ordinality as wanted(id, place), lateral (
+      select ${asColumns({ date, minPrice, modalPrice, maxPrice, arrivalsTonnes })}
+      from ${pricePoints} where series_id = id and date between ${from} and ${span.to}) as points
     order by place`);
-  return reporting.flatMap(({ mandiId }, place) =>
-    (rows[place]?.packed ?? []).map(([date, minPrice, modalPrice, maxPrice, arrivalsTonnes]) => ({
-      mandiId,
-      date,
-      minPrice,
-      modalPrice,
-      maxPrice,
-      arrivalsTonnes,
+  return rows.flatMap((all, place) =>
+    all.date.map((day, at) => ({
+      mandiId: reporting[place]?.mandiId,
+      date: day,
+      minPrice: all.minPrice[at],
+      modalPrice: all.modalPrice[at],
+      maxPrice: all.maxPrice[at],
+      arrivalsTonnes: all.arrivalsTonnes[at],
     })),
-  );
+  ) as Observation[];
 }
 
 export function latestObservation(series: Series): Observation {

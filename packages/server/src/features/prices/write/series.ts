@@ -1,11 +1,10 @@
-import type { Day } from '@tarazu/domain/days';
 import type { PriceRow } from '@tarazu/domain/prices';
 import type { Database, Transaction } from '../../../platform/db';
 import type { Series } from '../read/series';
 import type { Point } from './points';
 
 import { sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 
 import { labelKey, tidyLabel } from '@tarazu/domain/prices';
 import { insertAll, updateAll } from '../../../platform/db';
@@ -13,13 +12,15 @@ import { pricePoints, priceSeries } from '../../../schema/prices';
 import { readSeries } from '../read/series';
 import { FIGURES } from './points';
 
-/** The rows of one series, by day, in the order given. */
+/** The rows of one series, in the order given. */
 export interface SeriesRows {
-  first: PriceRow;
-  days: Map<Day, PriceRow[]>;
+  varietyKey: string;
+  rows: SomeRows;
   /** As it stood before these rows. */
-  stored?: Series;
+  stored: Series | undefined;
 }
+
+type SomeRows = [PriceRow, ...PriceRow[]];
 
 const LATEST = ['latestDate', ...FIGURES, 'previousModalPrice'] as const;
 type Latest = Pick<Series, 'id' | (typeof LATEST)[number]>;
@@ -30,39 +31,45 @@ export async function matchSeries(
   rows: readonly PriceRow[],
 ): Promise<{ groups: SeriesRows[]; stored: Map<string, Series[]> }> {
   const varietyKeyOf = memoize(labelKey);
-  const byCommodity = new Map<string, Map<string, SeriesRows>>();
+  const byCommodity = new Map<string, Map<string, SeriesRows[]>>();
   const groups: SeriesRows[] = [];
   for (const row of rows) {
-    let ofCommodity = byCommodity.get(row.commodityId);
-    if (!ofCommodity) byCommodity.set(row.commodityId, (ofCommodity = new Map()));
-    const key = row.mandiId + varietyKeyOf(row.variety);
-    let group = ofCommodity.get(key);
-    if (!group) {
-      ofCommodity.set(key, (group = { first: row, days: new Map(), stored: undefined }));
+    let byMandi = byCommodity.get(row.commodityId);
+    if (!byMandi) byCommodity.set(row.commodityId, (byMandi = new Map()));
+    const varieties = byMandi.get(row.mandiId) ?? [];
+    const varietyKey = varietyKeyOf(row.variety);
+    const known = varieties.find((group) => group.varietyKey === varietyKey);
+    if (known) {
+      known.rows.push(row);
+    } else {
+      const group: SeriesRows = { varietyKey, rows: [row], stored: undefined };
+      byMandi.set(row.mandiId, varieties.concat(group));
       groups.push(group);
     }
-    const sameDay = group.days.get(row.date);
-    if (sameDay) sameDay.push(row);
-    else group.days.set(row.date, [row]);
   }
 
   const stored = await readSeries(db, [...byCommodity.keys()]);
-  for (const [commodityId, ofCommodity] of byCommodity) {
+  for (const [commodityId, byMandi] of byCommodity) {
     for (const series of stored.get(commodityId) ?? []) {
-      const group = ofCommodity.get(series.mandiId + series.varietyKey);
+      const group = byMandi.get(series.mandiId)?.find(({ varietyKey }) => varietyKey === series.varietyKey);
       if (group) group.stored = series;
     }
   }
   return { groups, stored };
 }
 
+/** The rows of each of a series' points. */
+export function byDay({ rows }: SeriesRows): SomeRows[] {
+  return rows.length === 1 ? [rows] : (Object.values(groupBy(rows, ({ date }) => date)) as SomeRows[]);
+}
+
 /** Returns each group with its series' id. A new series starts from its first row, until `recopyLatest` is called. */
 export async function createSeries(tx: Transaction, groups: SeriesRows[]): Promise<Map<SeriesRows, number>> {
   if (groups.length === 0) return new Map();
-  const values = groups.map(({ first }) => ({
+  const values = groups.map(({ rows: [first], varietyKey }) => ({
     ...first,
     variety: tidyLabel(first.variety),
-    varietyKey: labelKey(first.variety),
+    varietyKey,
     latestDate: first.date,
   }));
   const fields = ['commodityId', 'mandiId', 'variety', 'varietyKey', 'latestDate', ...FIGURES] as const;
@@ -72,8 +79,8 @@ export async function createSeries(tx: Transaction, groups: SeriesRows[]): Promi
   const ids = new Map(rows.map(({ id, key }) => [key, id]));
   return new Map(
     groups.map((group) => {
-      const { commodityId, mandiId, variety } = group.first;
-      return [group, ids.get(commodityId + mandiId + labelKey(variety)) ?? NaN];
+      const { commodityId, mandiId } = group.rows[0];
+      return [group, ids.get(commodityId + mandiId + group.varietyKey) ?? NaN];
     }),
   );
 }

@@ -9,7 +9,7 @@ import { bumpPriceVersion } from '../../../platform/priceVersion';
 import { updateDays } from './days';
 import { lockCommodities } from './locks';
 import { addPoints, addRevisions, pointId, readStoredPoints, replacePoints, toPoint, toRevisionRows } from './points';
-import { advanceLatest, createSeries, matchSeries, recopyLatest, setLatest } from './series';
+import { advanceLatest, byDay, createSeries, matchSeries, recopyLatest, setLatest } from './series';
 
 /** Counts of points, not of rows: several grades make one point. */
 export interface WriteCounts {
@@ -28,9 +28,10 @@ interface Plan {
 /** A day after a series' latest cannot have a point, so it is not looked up. */
 function possibleClashes(groups: SeriesRows[]): PointKey[] {
   const keys: PointKey[] = [];
-  for (const { stored, days } of groups) {
+  for (const group of groups) {
+    const { stored } = group;
     if (!stored) continue;
-    for (const date of days.keys()) if (date <= stored.latestDate) keys.push({ seriesId: stored.id, date });
+    for (const [{ date }] of byDay(group)) if (date <= stored.latestDate) keys.push({ seriesId: stored.id, date });
   }
   return keys;
 }
@@ -78,11 +79,12 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
   const advanced = [];
   const reshaped = [];
   for (const group of groups) {
-    const { stored, first } = group;
+    const { stored } = group;
+    const [first] = group.rows;
     const seriesId = stored?.id ?? createdIds.get(group) ?? NaN;
     const points: Point[] = [];
-    for (const [date, quotes] of group.days) {
-      const key = { seriesId, date };
+    for (const quotes of byDay(group)) {
+      const key = { seriesId, date: quotes[0].date };
       const point = planPoint(plan, key, batchId, quotes, clashes.size > 0 ? clashes.get(pointId(key)) : undefined);
       if (point) points.push(point);
     }
@@ -116,10 +118,10 @@ export async function compareWithStored(db: Database, rows: readonly PriceRow[])
   const { groups } = await matchSeries(db, rows);
   const clashes = await readStoredPoints(db, possibleClashes(groups));
   const effects = new Map<PriceRow, QuoteEffect>();
-  for (const { stored, days } of groups) {
-    for (const [date, quotes] of days) {
-      const clash = stored && clashes.get(pointId({ seriesId: stored.id, date }));
-      if (clash) for (const row of quotes) effects.set(row, effectOfQuote(row, clash.quotes));
+  for (const { stored, rows: ofSeries } of groups) {
+    for (const row of ofSeries) {
+      const clash = stored && clashes.get(pointId({ seriesId: stored.id, date: row.date }));
+      if (clash) effects.set(row, effectOfQuote(row, clash.quotes));
     }
   }
   return rows.map((row) => effects.get(row) ?? 'new');
