@@ -3,6 +3,7 @@ import type { Platform } from '../src';
 
 import { randomUUID } from 'node:crypto';
 
+import { beginCatalogueChange } from '../src/features/catalogue';
 import { finishPriceBatch, openPriceBatch, savePrices } from '../src/features/prices';
 import { commodities, mandis } from '../src/schema/catalogue';
 
@@ -14,9 +15,10 @@ export async function addCommodity(
   fields: Partial<typeof commodities.$inferInsert> = {},
 ): Promise<string> {
   const id = randomUUID();
-  await platform.db
-    .insert(commodities)
-    .values({ id, name: id, nameHi: id, category: 'grain', unit: 'quintal', ...fields });
+  await platform.transaction(async (tx) => {
+    await beginCatalogueChange(tx);
+    await tx.insert(commodities).values({ id, name: id, nameHi: id, category: 'grain', unit: 'quintal', ...fields });
+  });
   return id;
 }
 
@@ -25,7 +27,10 @@ export async function addMandi(
   fields: Partial<typeof mandis.$inferInsert> = {},
 ): Promise<string> {
   const id = randomUUID();
-  await platform.db.insert(mandis).values({ id, name: id, state: 'Madhya Pradesh', district: 'Indore', ...fields });
+  await platform.transaction(async (tx) => {
+    await beginCatalogueChange(tx);
+    await tx.insert(mandis).values({ id, name: id, state: 'Madhya Pradesh', district: 'Indore', ...fields });
+  });
   return id;
 }
 

@@ -8,6 +8,7 @@ export const prices = {
   myState: 'My state',
   allIndia: 'All India',
   level: '7-day level',
+  change: 'Change',
   variety: 'Variety',
   compareHint: 'Up to four prices on one chart',
   empty: {

@@ -10,6 +10,7 @@ export const prices: Texts['prices'] = {
   myState: 'मेरा राज्य',
   allIndia: 'पूरा भारत',
   level: '7 दिन का स्तर',
+  change: 'बदलाव',
   variety: 'किस्म',
   compareHint: 'एक चार्ट पर चार भाव तक',
   empty: {

@@ -74,6 +74,8 @@ export function PickerField<Values extends FieldValues, Output, Item extends Opt
 interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   min?: Day;
   max?: Day;
+  /** Shows "Today" or "24 Jul", for a field too narrow for the year. */
+  short?: boolean;
 }
 
 export function DateField<Values extends FieldValues, Output>({
@@ -81,6 +83,7 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   min,
   max,
+  short,
   disabled,
   ...frame
 }: DateFieldProps<Values, Output>): ReactElement {
@@ -99,7 +102,7 @@ export function DateField<Values extends FieldValues, Output>({
         ref={ref}
         icon="calendar"
         label={frame.label}
-        value={value ? format.day(value) : undefined}
+        value={value ? format[short ? 'recentDay' : 'day'](value) : undefined}
         invalid={!!error}
         disabled={disabled}
         onPress={() => setOpen(true)}

@@ -5,6 +5,7 @@ import type { UserRow } from '../../schema/accounts';
 
 import { randomBytes } from 'node:crypto';
 
+import DataLoader from 'dataloader';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { MS_PER_DAY } from '@tarazu/domain/days';
@@ -19,8 +20,9 @@ import { toMe } from './users';
 /** Long enough for a farmer who opens the app only at each harvest. */
 export const SESSION_IDLE_DAYS = 180;
 
-const callerQuery = perPlatform(({ db }) =>
-  db
+/** Requests that arrive together share one query. It starts after the last of them, so none gets a stale answer. */
+const callersOf = perPlatform(({ db }) => {
+  const query = db
     .select({
       id: users.id,
       sessionId: sessions.id,
@@ -35,17 +37,29 @@ const callerQuery = perPlatform(({ db }) =>
           Number,
         ),
       lastSeenAt: sessions.lastSeenAt,
+      tokenHash: sessions.tokenHash,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(users.suspendedAt), isNull(users.deletedAt)),
+      and(
+        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
+        isNull(users.suspendedAt),
+        isNull(users.deletedAt),
+      ),
     )
-    .prepare('caller_of_token'),
-);
+    .prepare('callers_of_tokens');
+  return new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const callers = new Map((await query.execute({ tokenHashes })).map((caller) => [caller.tokenHash, caller]));
+      return tokenHashes.map((tokenHash) => callers.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+});
 
 export const authenticate: Authenticate = async (platform, token) => {
-  const [caller] = await callerQuery(platform).execute({ tokenHash: sha256(token) });
+  const caller = await callersOf(platform).load(sha256(token));
   if (!caller) return undefined;
 
   const now = platform.now();

@@ -9,9 +9,9 @@ const gzipAsync = promisify(gzip);
 /** Hono's `compress` cannot see a JSON reply's length, so it would stream even the smallest through zlib. */
 export const compressReplies: MiddlewareHandler = async (c, next) => {
   await next();
-  if (!c.req.header('accept-encoding')?.includes('gzip')) return;
+  // A reply that varies has chosen its own encoding. Node's headers are asked first, as building the reply's is slow.
+  if (c.env.outgoing.hasHeader('vary') || !c.req.header('accept-encoding')?.includes('gzip')) return;
   const { headers, status } = c.res;
-  // A reply that varies has chosen its own encoding.
   if (headers.has('vary') || !headers.get('content-type')?.startsWith('application/json')) return;
 
   const plain = Buffer.from(await c.res.arrayBuffer());

@@ -30,7 +30,7 @@ export function NoPrices({ onClearDay, onClearFilters }: NoPricesProps): ReactEl
       icon="file-spreadsheet"
       title={title}
       message={t('prices.empty.forStaff')}
-      action={{ label: t('prices.empty.upload'), icon: 'upload', onPress: () => router.openPath('/staff/imports') }}
+      action={{ label: t('prices.empty.upload'), icon: 'upload', onPress: () => router.open('Imports') }}
     >
       <Button variant="plain" label={t('prices.entry.title')} onPress={() => router.open('PriceEntry')} />
     </EmptyState>

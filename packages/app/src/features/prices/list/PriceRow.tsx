@@ -10,6 +10,14 @@ import { router } from '../../../state';
 import { Change, makeStyles, space, Text, Touchable } from '../../../ui';
 import { dotted, namesOfPrice } from '../naming';
 
+const COLUMNS = [
+  'prices.entry.minPrice',
+  'prices.entry.maxPrice',
+  'prices.entry.modalPrice',
+  'prices.change',
+  'common.date',
+] as const;
+
 interface PriceRowProps {
   price: LatestPrice;
   /** The district and state, in the reader's language. */
@@ -18,14 +26,64 @@ interface PriceRowProps {
   leadsWithMandi: boolean;
   /** A row of the previous filter, standing in while the new ones load. */
   isStale: boolean;
+  /** Under `PriceColumnHeads`, where the screen has room. */
+  inColumns: boolean;
 }
 
-export const PriceRow = memo(function PriceRow({ price, place, leadsWithMandi, isStale }: PriceRowProps): ReactElement {
+export function PriceColumnHeads(): ReactElement {
+  const styles = useStyles();
+  const t = useT();
+  return (
+    <View aria-hidden style={[styles.row, styles.line]}>
+      <View style={styles.names} />
+      {COLUMNS.map((column) => (
+        <Text key={column} variant="caption" align="right" style={styles.cell}>
+          {t(column)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export const PriceRow = memo(function PriceRow({
+  price,
+  place,
+  leadsWithMandi,
+  isStale,
+  inColumns,
+}: PriceRowProps): ReactElement {
   const styles = useStyles();
   const t = useT();
   const format = useFormat();
+  const { commodityId, mandiId, variety, unit } = price;
   const names = namesOfPrice(price, t, useLanguage());
-  const { commodityId, mandiId, variety, modalPrice, unit } = price;
+  const produce = dotted(names.commodity, names.variety);
+  const [min, max] = [formatRupees(price.minPrice), formatRupees(price.maxPrice)];
+
+  const title = (
+    <Text bold numberOfLines={2}>
+      {leadsWithMandi ? names.mandi : produce}
+    </Text>
+  );
+  const subtitle = (
+    <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" tone="strong">
+        {leadsWithMandi ? produce : names.mandi}
+      </Text>
+      {` · ${place}`}
+    </Text>
+  );
+  const modal = (
+    <Text variant="heading" style={styles.whole}>
+      {unit === 'quintal' ? formatRupees(price.modalPrice) : format.price(price.modalPrice, unit)}
+    </Text>
+  );
+  const change = <Change rupees={price.change} variant="caption" />;
+  const day = (
+    <Text variant="caption" style={styles.whole}>
+      {format.recentDay(price.date)}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -33,33 +91,47 @@ export const PriceRow = memo(function PriceRow({ price, place, leadsWithMandi, i
       style={[styles.row, isStale && styles.stale]}
       onPress={() => router.open('CommodityDetail', { commodityId, mandiId, variety: variety ?? '' })}
     >
-      <View style={styles.line}>
-        <Text bold grow numberOfLines={2}>
-          {leadsWithMandi ? names.mandi : dotted(names.commodity, names.variety)}
-        </Text>
-        <Text variant="heading">{unit === 'quintal' ? formatRupees(modalPrice) : format.price(modalPrice, unit)}</Text>
-      </View>
-      <View style={styles.line}>
-        <Text variant="caption" grow numberOfLines={1}>
-          <Text variant="caption" tone="strong">
-            {leadsWithMandi ? dotted(names.commodity, names.variety) : names.mandi}
+      {inColumns ? (
+        <View style={styles.line}>
+          <View style={styles.names}>
+            {title}
+            {subtitle}
+          </View>
+          <Text tone="muted" align="right" style={styles.cell}>
+            {min}
           </Text>
-          {` · ${place}`}
-        </Text>
-        <Change rupees={price.change} variant="caption" />
-      </View>
-      <View style={styles.line}>
-        <Text variant="caption" grow>
-          {t('prices.range', { min: formatRupees(price.minPrice), max: formatRupees(price.maxPrice) })}
-        </Text>
-        <Text variant="caption">{format.recentDay(price.date)}</Text>
-      </View>
+          <Text tone="muted" align="right" style={styles.cell}>
+            {max}
+          </Text>
+          <View style={styles.cell}>{modal}</View>
+          <View style={styles.cell}>{change}</View>
+          <View style={styles.cell}>{day}</View>
+        </View>
+      ) : (
+        <>
+          <View style={styles.line}>
+            {title}
+            {modal}
+          </View>
+          <View style={styles.line}>
+            {subtitle}
+            {change}
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption">{t('prices.range', { min, max })}</Text>
+            {day}
+          </View>
+        </>
+      )}
     </Touchable>
   );
 });
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  whole: { flexShrink: 0 },
+  names: { flex: 1 },
+  cell: { width: 88, alignItems: 'flex-end' },
   stale: { opacity: 0.5 },
 }));

@@ -8,17 +8,28 @@ import { isState, stateName } from '@tarazu/domain/places';
 import { invalidate } from '../../../api';
 import { useFormat, useLanguage, useT } from '../../../i18n';
 import { router, useUser } from '../../../state';
-import { AsOf, Button, IconButton, MenuButton, PagedList, Screen, SearchBox, Section, useDebounced } from '../../../ui';
+import {
+  AsOf,
+  Button,
+  IconButton,
+  MenuButton,
+  PagedList,
+  Screen,
+  SearchBox,
+  useDebounced,
+  useIsWide,
+} from '../../../ui';
 import { AlertsButton } from '../../alerts';
 import { usePlaceName } from '../../catalogue';
 import { isStaff } from '../../feature';
+import { ListHead } from '../ListHead';
 import { MyMandis } from '../pins/MyMandis';
 import { PRICES_KEY, usePins } from '../queries';
 import { ShareRatesSheet } from '../sharing/ShareRatesSheet';
 import { $priceFilters } from './filters';
 import { NoPrices } from './NoPrices';
 import { PriceFilterBar } from './PriceFilterBar';
-import { PriceRow } from './PriceRow';
+import { PriceColumnHeads, PriceRow } from './PriceRow';
 import { usePriceList } from './usePriceList';
 
 function PricesMenu(): ReactElement {
@@ -78,6 +89,7 @@ function MyStateButton(): ReactElement | null {
 export function PricesScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
+  const isWide = useIsWide();
   const placeName = usePlaceName();
   const filters = useStore($priceFilters);
   const [typed, setTyped] = useState('');
@@ -128,6 +140,7 @@ export function PricesScreen(): ReactElement {
             place={placeName(price.state, price.mandiName.startsWith(price.district) ? null : price.district)}
             leadsWithMandi={!!filters.commodityId && !filters.mandiId}
             isStale={list.isPlaceholderData}
+            inColumns={isWide}
           />
         )}
         header={
@@ -135,12 +148,13 @@ export function PricesScreen(): ReactElement {
             <AsOf time={list.dataUpdatedAt} onRefresh={refresh} refreshing={list.isRefetching} />
             {!!pins?.length && !search && !day && <MyMandis pins={pins} />}
             {!!list.data?.length && (
-              <Section
+              <ListHead
                 title={day ? t('prices.onDay', { day: format.day(day) }) : t('prices.latest')}
                 hint={t(pins?.length === 0 ? 'prices.unitAndPinHint' : 'prices.unitHint')}
                 action={<MyStateButton />}
               />
             )}
+            {!!list.data?.length && isWide && <PriceColumnHeads />}
           </>
         }
         empty={

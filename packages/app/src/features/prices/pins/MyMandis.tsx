@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
 import { useFormat, useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Button, Change, IconButton, ListRow, Row, Section, Text } from '../../../ui';
+import { Button, Change, IconButton, ListRow, Row, Text } from '../../../ui';
+import { ListHead } from '../ListHead';
 import { dotted, namesOf, selectionOf } from '../naming';
 import { TrendLine } from './TrendLine';
 import { usePinning } from './usePinning';
@@ -66,17 +67,18 @@ export function MyMandis({ pins }: { pins: PricePin[] }): ReactElement {
   const shown = showsAll || isEditing ? pins : pins.slice(0, SHOWN_AT_FIRST);
 
   return (
-    <Section
-      title={t('prices.pins.title')}
-      action={
-        <Button
-          compact
-          variant="plain"
-          label={t(isEditing ? 'common.done' : 'common.edit')}
-          onPress={() => setEditing(!isEditing)}
-        />
-      }
-    >
+    <>
+      <ListHead
+        title={t('prices.pins.title')}
+        action={
+          <Button
+            compact
+            variant="plain"
+            label={t(isEditing ? 'common.done' : 'common.edit')}
+            onPress={() => setEditing(!isEditing)}
+          />
+        }
+      />
       {shown.map((pin) => (
         <PinRow key={pin.id} pin={pin} isEditing={isEditing} />
       ))}
@@ -88,7 +90,7 @@ export function MyMandis({ pins }: { pins: PricePin[] }): ReactElement {
           onPress={() => setShowsAll(true)}
         />
       )}
-    </Section>
+    </>
   );
 }
 

@@ -41,7 +41,7 @@ export function PriceEntryScreen(): ReactElement {
       <Stack padded>
         <Row align="flex-start">
           <MandiField grow form={form} name="mandiId" />
-          <DateField grow form={form} name="date" label={t('common.date')} max={dayInIndia(new Date())} />
+          <DateField grow short form={form} name="date" label={t('common.date')} max={dayInIndia(new Date())} />
         </Row>
         <SeriesChips
           title={t('prices.entry.awaited', { count: awaited.length })}

@@ -5,7 +5,7 @@ import { supportPriceInputSchema } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
 import { invalidate, json } from '../../../api';
 import { useT } from '../../../i18n';
-import { DateField, NumberField, Row, Sheet, SubmitButton, TextField, toast, useForm } from '../../../ui';
+import { DateField, NumberField, Sheet, SubmitButton, TextField, toast, useForm } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
 import { PRICES_KEY, pricesApi } from '../queries';
 
@@ -34,16 +34,10 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
   return (
     <Sheet title={t('prices.msp.one')} onClose={onClose} footer={<SubmitButton form={form} label={t('common.save')} />}>
       <CommodityField form={form} name="commodityId" disabled={!!draft.id} />
-      <Row align="flex-start">
-        <TextField
-          grow
-          form={form}
-          name="season"
-          label={t('prices.msp.season')}
-          placeholder={t('prices.msp.seasonExample')}
-        />
-        <DateField grow form={form} name="effectiveFrom" label={t('prices.msp.effectiveFrom')} disabled={!!draft.id} />
-      </Row>
+
+      <TextField form={form} name="season" label={t('prices.msp.season')} placeholder={t('prices.msp.seasonExample')} />
+      <DateField form={form} name="effectiveFrom" label={t('prices.msp.effectiveFrom')} disabled={!!draft.id} />
+
       <NumberField
         form={form}
         name="price"

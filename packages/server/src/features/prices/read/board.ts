@@ -30,8 +30,10 @@ export interface Sheet {
   commodity: Commodity;
   version: number;
   series: ListedSeries[];
-  byState: Map<string, ListedSeries[]>;
   byMandi: Map<string, ListedSeries[]>;
+  /** This and `byState` leave out retired mandis. */
+  inUse: ListedSeries[];
+  byState: Map<string, ListedSeries[]>;
 }
 
 /**
@@ -72,15 +74,10 @@ function toSheet(commodity: Commodity, version: number, stored: Series[], names:
       return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi })] : [];
     })
     .sort((a, b) => compareText(b.latestDate, a.latestDate) || compareNames(a, b));
-  const groupedBy = (keyOf: (one: ListedSeries) => string): Map<string, ListedSeries[]> =>
-    new Map(Object.entries(groupBy(series, keyOf)));
-  return {
-    commodity,
-    version,
-    series,
-    byState: groupedBy((one) => one.mandi.state),
-    byMandi: groupedBy((one) => one.mandiId),
-  };
+  const inUse = series.filter(({ mandi }) => mandi.active);
+  const byState = new Map(Object.entries(groupBy(inUse, ({ mandi }) => mandi.state)));
+  const byMandi = new Map(Object.entries(groupBy(series, ({ mandiId }) => mandiId)));
+  return { commodity, version, series, byMandi, inUse, byState };
 }
 
 async function readNames(platform: Platform, version: number): Promise<Names> {

@@ -39,7 +39,7 @@ export function readPosition(board: Board, cursor: string | undefined): ListPosi
 
 function seriesInPlace(sheet: Sheet, { mandiId, state }: SeriesFilter): readonly ListedSeries[] {
   if (mandiId) return sheet.byMandi.get(mandiId)?.filter(({ mandi }) => mandi.state === (state ?? mandi.state)) ?? [];
-  return (state ? sheet.byState.get(state) : sheet.series)?.filter(({ mandi }) => mandi.active) ?? [];
+  return (state ? sheet.byState.get(state) : sheet.inUse) ?? [];
 }
 
 /** A list for each commodity, newest first. A retired commodity or mandi shows only when asked for by its id. */
@@ -71,6 +71,7 @@ export function figuresInRupees(figures: PriceFigures): PriceFigures {
 }
 
 export function toListedPrice({ id, commodity, mandi, variety }: ListedSeries, date: Day, point: Priced): LatestPrice {
+  const { minPrice, modalPrice, maxPrice, arrivalsTonnes } = figuresInRupees(point);
   return {
     id: `${id}-${date}`,
     commodityId: commodity.id,
@@ -85,6 +86,9 @@ export function toListedPrice({ id, commodity, mandi, variety }: ListedSeries, d
     district: mandi.district,
     variety: variety || null,
     change: changeInRupees(point),
-    ...figuresInRupees(point),
+    minPrice,
+    modalPrice,
+    maxPrice,
+    arrivalsTonnes,
   };
 }

@@ -1,5 +1,4 @@
 import type { Day } from '@tarazu/domain/days';
-import type { Paise } from '@tarazu/domain/money';
 import type { DaySpan, Observation, PriceSelection } from '@tarazu/domain/prices';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';

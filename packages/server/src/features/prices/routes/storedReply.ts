@@ -14,6 +14,8 @@ import { boardAt, stampOf } from '../read/board';
 const MAX_STORED_BYTES = 32 * 1024 * 1024;
 const BOOKKEEPING_BYTES = 500;
 const TAG_LENGTH = 22;
+/** A third of the usual level's time, for 7% more bytes. */
+const GZIP_LEVEL = 3;
 
 interface Stored {
   gzipped: Uint8Array<ArrayBuffer>;
@@ -38,7 +40,7 @@ const repliesOf = perPlatform(
       sizeCalculation: ({ gzipped }, key) => gzipped.length + key.length + BOOKKEEPING_BYTES,
       ignoreFetchAbort: true,
       async fetchMethod(_key, _stale, { context: compute }) {
-        const gzipped = gzipSync(await compute());
+        const gzipped = gzipSync(await compute(), { level: GZIP_LEVEL });
         // Copied, because zlib's result is a view that would keep its whole work buffer alive.
         return { gzipped: new Uint8Array(gzipped), tag: `W/"${sha256(gzipped).slice(0, TAG_LENGTH)}"` };
       },
@@ -66,8 +68,9 @@ export async function storedText(
   const { gzipped, tag } =
     replies.get(key) ?? (await replies.forceFetch(key, { context: () => compute(board, platform.db) }));
 
+  c.env.outgoing.setHeader('Vary', 'Accept-Encoding');
   const asked = c.env.incoming.headers;
-  const headers: Record<string, string> = { ETag: tag, 'Cache-Control': 'private, no-cache', Vary: 'Accept-Encoding' };
+  const headers: Record<string, string> = { ETag: tag, 'Cache-Control': 'private, no-cache' };
   if (asked['if-none-match']?.includes(tag)) return new Response(null, { status: 304, headers });
   headers['Content-Type'] = contentType;
   if (!asked['accept-encoding']?.includes('gzip')) return new Response(gunzipSync(gzipped), { headers });
