@@ -4,7 +4,6 @@ import type { Layout } from '../platform/layout';
 
 import path from 'node:path';
 
-import progress from 'cli-progress';
 import { Command, Option } from 'commander';
 
 import { ARRIVALS_UNITS, COLUMN_ROLES, DATE_ORDERS, SEVERAL_STATES } from '@tarazu/domain/imports';
@@ -16,6 +15,7 @@ import { importFile, typedAnswersSchema } from '../features/imports';
 import { OperatorError } from '../platform/operatorError';
 import { describeImport } from './importReport';
 import { withInstall } from './install';
+import { withProgress } from './progress';
 
 type Answers = ReturnType<typeof typedAnswersSchema.parse>;
 
@@ -46,16 +46,9 @@ async function commodityIdOf(platform: Platform, name: string): Promise<string> 
 
 function importWithProgress(platform: Platform, file: string, answers: Answers): Promise<BulkReport> {
   const name = path.basename(file);
-  const bar = new progress.SingleBar(
-    { format: '{bar} {percentage}% {name}', clearOnComplete: true },
-    progress.Presets.shades_classic,
+  return withProgress(name, (onProgress) =>
+    importFile(platform, { path: file, name, authorId: null }, { ...answers, language: 'en', onProgress }),
   );
-  bar.start(1, 0, { name });
-  return importFile(
-    platform,
-    { path: file, name, authorId: null },
-    { ...answers, language: 'en', onProgress: (share) => bar.update(share) },
-  ).finally(() => bar.stop());
 }
 
 /** What is wrong with this one file. Any other fault ends the command. */

@@ -51,7 +51,7 @@ export function HeldPricesScreen(): ReactElement {
     <Row>
       <Button
         compact
-        variant="plain"
+        variant="secondary"
         icon="check"
         label={t('imports.held.confirm')}
         disabled={isPending}
@@ -59,7 +59,7 @@ export function HeldPricesScreen(): ReactElement {
       />
       <Button
         compact
-        variant="plain"
+        variant="secondary"
         icon="x"
         label={t('imports.held.discard')}
         disabled={isPending}

@@ -89,10 +89,10 @@ export function PriceLines<Line extends PriceLine>({
             </Row>
           }
           subtitle={
-            <>
+            <Stack gap="xs">
               {reason(line)}
               {action?.render(line)}
-            </>
+            </Stack>
           }
         />
       )}

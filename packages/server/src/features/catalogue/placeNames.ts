@@ -13,7 +13,12 @@ export interface MandiAddress {
 
 const DISTRICT_WORDS = new Set(nameWords('district dist distt ज़िला'));
 /** These say that a place is a market, not which one. "F&V" and "Grain" do name separate yards, so they count. */
-const MARKET_WORDS = new Set(nameWords('APMC AMC market mandi krishi upaj samiti मंडी कृषि उपज समिति'));
+const MARKET_WORDS = new Set(nameWords('APMC AMC PMY SMY market mandi krishi upaj samiti मंडी कृषि उपज समिति'));
+const YARD_KINDS = [
+  ['', ''],
+  ['F&V', ' (फल-सब्ज़ी)'],
+  ['Grain', ' (अनाज)'],
+];
 const DOTTED_APMC = /\ba\.p\.m\.c\b/gi;
 
 const renamedTowns = new Map(Object.entries(RENAMED_TOWNS));
@@ -59,10 +64,11 @@ export function addressKey({ name, state, district }: MandiAddress): string {
   return [state, nameKey(district), mandiKey(name)].join('/');
 }
 
-/** A mandi named after its district has the district's Hindi name. */
+/** A mandi named after its district, perhaps with the kind of yard, has the district's Hindi name. */
 export function knownHindiName({ name, district }: MandiAddress): string | null {
   const hindiName = districtName(district, 'hi');
-  return hindiName !== district && mandiKey(name) === mandiKey(district) ? hindiName : null;
+  const yard = YARD_KINDS.find(([english]) => mandiKey(name) === mandiKey(`${district} ${english}`));
+  return yard && hindiName !== district ? hindiName + yard[1] : null;
 }
 
 /** A portal's name for a mandi, as people would write it: "INDORE(F&V) APMC" becomes "Indore (F&V)". */

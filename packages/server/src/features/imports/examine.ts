@@ -38,7 +38,7 @@ async function surveyPriceSheets(path: string): Promise<{ sheet: Sheet; survey: 
 }
 
 /**
- * Columns are applied unasked, and units where the file leaves them open. A commodity or state is only ever proposed,
+ * Columns are applied unasked, and units where the file's own are unclear. A commodity or state is only ever proposed,
  * since a portal gives wheat and mustard the same layout.
  */
 function withRemembered(survey: Survey, answers: ImportAnswers, remembered: ImportAnswers): ImportAnswers {
@@ -73,7 +73,7 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
   const [known] = await platform.db.select().from(importLayouts).where(eq(importLayouts.signature, layoutSignature));
   const remembered = known?.answers ?? {};
   const applied = withRemembered(survey, answers, remembered);
-  const { layout, doubts } = settleLayout(survey, applied);
+  const { layout, doubts } = settleLayout(survey, applied, remembered.priceUnit);
   const sheetNames = sheets.map((each) => each.sheet.name);
   if (sheets.length > 1 && !named) {
     doubts.splice(0, Infinity, {
@@ -92,7 +92,7 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
     outcome,
     reading: {
       questions: isReason(outcome) ? uniq([outcome, ...doubts].map(({ question }) => question)) : [],
-      proposed: { commodityId: remembered.commodityId, state: stateByDistricts ?? remembered.state },
+      proposed: { ...pick(remembered, ['commodityId', 'priceUnit']), state: stateByDistricts ?? remembered.state },
       sheets: sheetNames,
       titles: compact([...survey.titles, unalignedHeader]).map(excerpt),
       columns: describeColumns(survey, layout.columns),

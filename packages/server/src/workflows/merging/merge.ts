@@ -7,6 +7,7 @@ import { unitsConvert } from '@tarazu/domain/units';
 import { recordStaffAction } from '../../features/accounts';
 import { moveSaudasToCommodity } from '../../features/books';
 import { absorbCommodity, absorbMandi, beginCatalogueChange, getCommodity, getMandi } from '../../features/catalogue';
+import { moveAnalysesToCommodity } from '../../features/content';
 import { inImportTurn, moveImportData } from '../../features/imports';
 import { movePrices } from '../../features/prices';
 import { moveTradesToCommodity } from '../../features/trades';
@@ -53,6 +54,7 @@ export function mergeCommodities(platform: Platform, merge: Merge): Promise<Comm
     if (!unitsConvert(duplicate.unit, kept.unit)) throw new Refusal('invalid', 'unit_mismatch', { field: 'intoId' });
     await movePrices(tx, 'commodityId', fromId, intoId);
     await moveImportData(tx, 'commodityId', fromId, intoId);
+    await moveAnalysesToCommodity(tx, fromId, intoId);
     await moveTradesToCommodity(tx, fromId, intoId);
     await moveSaudasToCommodity(tx, fromId, intoId);
     await recordStaffAction(tx, { action: 'commodities_merged', actorId, at: platform.now(), commodityId: intoId });

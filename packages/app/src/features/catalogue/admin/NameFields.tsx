@@ -10,6 +10,8 @@ import { Field, Input, TextField, useField } from '../../../ui';
 
 type Names = { name: string; nameHi?: string | null; otherNames?: string[] };
 
+const MIN_LINES = 3;
+
 /** The English, Hindi and other names of a commodity or mandi. */
 export function NameFields<Values extends Names, Output>({ form }: { form: Form<Values, Output> }): ReactElement {
   const t = useT();
@@ -34,7 +36,16 @@ export function NameFields<Values extends Names, Output>({ form }: { form: Form<
         optional
       />
       <Field label={label} hint={t('catalogue.form.otherNamesHint')} error={error} optional>
-        <Input ref={ref} label={label} multiline invalid={!!error} value={lines} onChangeText={type} onBlur={onBlur} />
+        <Input
+          ref={ref}
+          label={label}
+          multiline
+          numberOfLines={Math.max(MIN_LINES, lines.split('\n').length + 1)}
+          invalid={!!error}
+          value={lines}
+          onChangeText={type}
+          onBlur={onBlur}
+        />
       </Field>
     </>
   );

@@ -9,7 +9,7 @@ import { stateName } from '@tarazu/domain/places';
 import { MAX_VARIETY_LENGTH } from '@tarazu/domain/prices';
 import { useLanguage, useT } from '../../../i18n';
 import { router, useUser } from '../../../state';
-import { Badge, Chip, Divider, Input, Row, Stack, Text } from '../../../ui';
+import { Badge, Checkbox, Chip, Divider, Input, Row, Stack, Text } from '../../../ui';
 import { CommoditySheet, MandiSheet, StateSheet, useFullName, usePlaceName } from '../../catalogue';
 import { isAdmin } from '../../feature';
 import { counted, joinFacts } from '../wording';
@@ -78,20 +78,15 @@ export function NameCard({ name, pick, onChange }: NameCardProps): ReactElement 
             t('imports.rowCount', counted(name.rows)),
           ])}
         </Text>
-        <Row wrap style={{ rowGap: 0 }}>
-          {targets.map((target) => {
-            const isChosen = target.id === mapped?.target.id;
-            const label = fullName(target.state === name.state ? { ...target, state: undefined } : target);
-            return (
-              <Chip
-                key={target.id}
-                icon={isChosen ? 'check' : 'link'}
-                label={label}
-                selected={isChosen}
-                onPress={() => (isChosen ? onChange('undecided') : map(target))}
-              />
-            );
-          })}
+        {targets.map((target) => (
+          <Checkbox
+            key={target.id}
+            label={fullName(target.state === name.state ? { ...target, state: undefined } : target)}
+            value={target.id === mapped?.target.id}
+            onChange={(isChosen) => (isChosen ? map(target) : onChange('undecided'))}
+          />
+        ))}
+        <Row wrap>
           <Chip icon="search" label={t('common.search')} onPress={() => setSearching(true)} />
           <Chip
             icon="ban"

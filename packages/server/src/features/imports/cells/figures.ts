@@ -6,7 +6,7 @@ import { readMeasure } from './measures';
 export type Figure = { value: number; measure?: Measure } | { fault: 'row_number_unreadable' | 'row_number_ambiguous' };
 
 const SPACED_GROUP = /(?<=\d) (?=\d{2,3}\b)/g;
-const WITH_UNIT = /^(\D{0,5}[\d०-९][\d०-९,.]*)(?![\d,.])(.+)$/;
+const WITH_UNIT = /^(\D{0,5}[\d०-९][\d०-९,.]*) ?((?:[/(]|\p{L}).*)$/u;
 
 /** Reads "2,565.00", "₹ 2 565" and "25.65/kg". */
 export function readFigure(cell: string): Figure {

@@ -15,6 +15,9 @@ const UNIT_SPELLINGS: Record<Unit, string> = {
 const unitsByWord = new Map(UNITS.flatMap((unit) => nameWords(UNIT_SPELLINGS[unit]).map((word) => [word, unit])));
 const WORDS_AROUND_UNITS = new Set(nameWords('rs inr rupees in per metric रु रुपये रुपए प्रति में मीट्रिक'));
 
+/** Not a year, which may stand before a unit by chance. */
+const AMOUNT = /^(?!20\d\d$)\d+$/;
+
 export function measureOf(unit: Unit): Measure {
   return unit === 'litre' ? unit : KG_PER_UNIT[unit];
 }
@@ -33,7 +36,10 @@ export function findMeasure(text: string): Measure | undefined {
   const words = wordsOf(text);
   for (const [index, word] of words.entries()) {
     const unit = unitsByWord.get(word);
-    if (unit) return unit === 'litre' ? unit : KG_PER_UNIT[unit] * (Number(words[index - 1]) || 1);
+    if (!unit) continue;
+    const before = words[index - 1] ?? '';
+    if (!AMOUNT.test(before) || before === '1') return measureOf(unit);
+    return unit === 'kg' && Number(before) > 0 ? Number(before) : undefined;
   }
   return undefined;
 }

@@ -76,6 +76,11 @@ export function roleOfHeading(heading: string): ColumnRole {
   return roleOfWords(text) ?? roleOfWords(text.split(QUALIFIER)[0] ?? '') ?? 'ignore';
 }
 
+/** It says something in brackets or after "per" that we do not know, such as "(maund)". */
+export function hasUnknownQualifier(heading: string): boolean {
+  return QUALIFIER.test(heading) && !roleOfWords(heading.replace(ESCAPED_SPACE, ' '));
+}
+
 export function countRoles(roles: ColumnRole[]): number {
   return new Set(roles.filter((role) => role !== 'ignore')).size;
 }

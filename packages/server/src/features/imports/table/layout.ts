@@ -1,4 +1,5 @@
 import type { ColumnRole, Doubt, ImportAnswers, Measure, Reason, TableLayout } from '@tarazu/domain/imports';
+import type { Unit } from '@tarazu/domain/units';
 import type { Survey } from './survey';
 
 import { compact, uniq } from 'es-toolkit';
@@ -6,9 +7,9 @@ import { compact, uniq } from 'es-toolkit';
 import { doubledRoles, missingRoles } from '@tarazu/domain/imports';
 import { findMeasure, measureOf } from '../cells/measures';
 import { FileRefusal } from '../reasons';
+import { hasUnknownQualifier } from './headings';
 
 const GROUPED_BLANK_SHARE = 0.3;
-const PER_SOMETHING = /(\/|\bper\b|प्रति)\s*\S/i;
 const PRICE_UNIT_IN_TITLE = /(?:(?:\b(?:rs|inr|rupees)|₹|रु\S*?)\.?\s*\/|\bper\b|प्रति)\s*(\d*\s*[\p{L}\p{M}]+)/iu;
 const ARRIVALS_UNIT_IN_TITLE = /arrivals?\s*(?:in\s|\()\s*((?:metric )?\p{L}+)/iu;
 
@@ -30,7 +31,7 @@ function columnsDoubt({ headings, roles, hasPriceRows }: Survey, named: ColumnRo
 
 /** The measures that the headings, or else the titles, give for the prices. One that we do not know is `undefined`. */
 function statedPriceMeasures(headings: string[], titles: string[]): (Measure | undefined)[] {
-  const inHeadings = headings.filter((heading) => findMeasure(heading) ?? PER_SOMETHING.test(heading));
+  const inHeadings = headings.filter((heading) => findMeasure(heading) ?? hasUnknownQualifier(heading));
   if (inHeadings.length > 0) return uniq(inHeadings.map(findMeasure));
   const inTitles = titles.map((title) => PRICE_UNIT_IN_TITLE.exec(title.replace(/\bas per\b/gi, ''))?.[1]);
   return uniq(compact(inTitles).map(findMeasure));
@@ -41,8 +42,12 @@ function groupedColumns({ roles, rows }: Survey): number[] {
   return [...roles.keys()].filter((column) => blanksIn(column) >= Math.max(2, rows.length * GROUPED_BLANK_SHARE));
 }
 
-/** The layout can be used once no doubt is left. */
-export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: TableLayout; doubts: Doubt[] } {
+/** The layout can be used once no doubt is left. `lastPriceUnit` is what staff said of the last file like this one. */
+export function settleLayout(
+  survey: Survey,
+  answers: ImportAnswers,
+  lastPriceUnit: Unit = 'quintal',
+): { layout: TableLayout; doubts: Doubt[] } {
   if (survey.rows.length === 0) throw new FileRefusal({ code: 'import_no_rows' });
   const columns = answers.columns ?? survey.roles;
   const has = (...roles: ColumnRole[]): boolean => roles.some((role) => columns.includes(role));
@@ -70,11 +75,11 @@ export function settleLayout(survey: Survey, answers: ImportAnswers): { layout: 
   if (unclear) return { layout, doubts: [{ ...unclear, question: 'columns' }] };
 
   const doubts: Doubt[] = [];
-  if (
-    !answers.priceUnit &&
-    !has('unit', 'priceUnit') &&
-    (priceMeasures.length > 1 || priceMeasures.includes(undefined))
-  ) {
+  const isUnitUnclear =
+    priceMeasures.length > 1 ||
+    priceMeasures.includes(undefined) ||
+    (priceMeasures.length === 0 && lastPriceUnit !== 'quintal');
+  if (isUnitUnclear && !answers.priceUnit && !has('unit', 'priceUnit')) {
     doubts.push({ question: 'priceUnit', code: 'import_ask_price_unit' });
   }
   if (has('arrivals') && !layout.arrivalsMeasure && !has('unit', 'arrivalsUnit')) {

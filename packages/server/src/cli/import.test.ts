@@ -1,0 +1,67 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { runCommand, startCommand } from '../../test/command';
+import { finishImport, priceFile } from '../../test/imports';
+import { useServer } from '../../test/useServer';
+import { recoverImports } from '../features/imports';
+import { pricePoints } from '../schema/prices';
+
+const server = useServer();
+const storedPoints = () => server.platform.db.$count(pricePoints);
+
+async function save(name, content) {
+  const file = path.join(server.environment.DATA_DIR, name);
+  await writeFile(file, content);
+  return file;
+}
+
+test('after a kill in mid-import the next start leaves none of the batch, and says so', async () => {
+  const file = await save('day.csv', priceFile(range(20).map((index) => ({ variety: `Kind ${index}` }))));
+  // The import's last step writes to the staff log, so this stops it with its prices stored but not yet counted.
+  const blocker = await server.platform.engine.pool.connect();
+  await blocker.query('begin; lock table staff_actions');
+  const running = startCommand(['import', file, '--create-missing'], server.environment);
+  await expect.poll(async () => storedPoints(), { timeout: 60_000 }).toBe(20);
+
+  await recoverImports(server.platform);
+  expect(await storedPoints(), 'an import that is still alive is left alone').toBe(20);
+
+  running.child.kill('SIGKILL');
+  await running.ended;
+  blocker.release(true);
+  const next = await runCommand(['import', file, '--dry-run'], { ...server.environment, LOG_LEVEL: 'warn' });
+  expect(next.stderr).toContain('none of its prices are saved');
+  expect(next.stdout).toContain('20 rows, 20 saved, 0 repeated, 0 held, 0 rejected');
+  expect(await storedPoints()).toBe(0);
+
+  const analyst = await server.addUser({ staffRole: 'analyst' });
+  const [record] = (await analyst.get('/imports')).items;
+  expect(record).toMatchObject({ fileName: 'day.csv', status: 'interrupted' });
+  await finishImport(analyst, record.id, 'save');
+  expect(await storedPoints()).toBe(20);
+}, 120_000);
+
+test('each file gets its own line of JSON, and a refused one stops no other', async () => {
+  const bare = await save('bare.csv', 'Kolar,06/01/2014,800,1200,1000');
+  const onion = await save(
+    'onion.csv',
+    'Market,Date,Min,Max,Modal\nKolar,06/01/2014,800,1200,1000\n,07/01/2014,NR,NR,NR',
+  );
+  const options = ['--commodity', 'pyaz', '--state', 'karnataka', '--create-missing', '--json'];
+  const { code, stdout } = await runCommand(['import', bare, `${bare}.gone`, onion, ...options], server.environment);
+  expect(code).toBe(1);
+  expect(
+    stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toMatchObject([
+    { file: bare, code: 'import_no_header', message: expect.stringContaining('--columns') },
+    { code: 'file_unreadable' },
+    { file: onion, rows: 2, saved: 1, rejected: 1, rejectedRows: [{ line: 3 }] },
+  ]);
+}, 120_000);
