@@ -5,6 +5,8 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 import { reactNativeWeb } from './web/reactNativeWeb.mts';
 
+const LARGE_PACKAGES = /node_modules\/(@shopify\/react-native-skia|pdfjs-dist)\//;
+
 const offlineCopy = VitePWA({
   injectRegister: false,
   manifest: {
@@ -23,7 +25,7 @@ const offlineCopy = VitePWA({
     inlineWorkboxRuntime: true,
     // Every screen is fetched ahead. CanvasKit and pdf.js run to megabytes, so they are kept only once used.
     globPatterns: ['**/*.{html,js}'],
-    globIgnores: ['**/*{pdf,Pdf,canvaskit}*'],
+    globIgnores: ['assets/large/*', 'assets/*pdf*'],
     runtimeCaching: [
       {
         urlPattern: /\/app\/assets\//,
@@ -44,7 +46,12 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1500,
     assetsInlineLimit: 0,
-    // One file for all that the start needs: on a weak network each further request costs more than its bytes.
-    rolldownOptions: { output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } } },
+    rolldownOptions: {
+      output: {
+        // One file for all that the start needs: on a weak network each further request costs more than its bytes.
+        codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] },
+        chunkFileNames: ({ moduleIds }) => `assets/${moduleIds.some((id) => LARGE_PACKAGES.test(id)) ? 'large/' : ''}[name]-[hash].js`,
+      },
+    },
   },
 });
