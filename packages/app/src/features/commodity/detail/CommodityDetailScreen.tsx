@@ -10,6 +10,7 @@ import { router } from '../../../state';
 import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
 import { AnalysisNotesSection, ForecastSection } from '../../news/CommodityInsights';
+import { OutlookSection } from '../../news/outlooks/OutlookSection';
 import { refreshContent } from '../../news/queries';
 import { PriceActions, usePriceSummary } from '../../prices';
 import { dotted } from '../../prices/naming';
@@ -68,6 +69,7 @@ function DetailBody({ params, setParams, summary }: DetailProps & { summary: Pri
           />
         )}
         <ForecastSection commodityId={commodityId} />
+        {spot && <OutlookSection selection={params} />}
         <AnalysisNotesSection commodityId={commodityId} />
         {!isWide && history}
       </View>
