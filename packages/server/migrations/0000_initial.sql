@@ -486,6 +486,20 @@ CREATE TABLE "support_prices" (
 	CONSTRAINT "support_prices_start" UNIQUE("commodity_id","effective_from")
 );
 --> statement-breakpoint
+CREATE TABLE "variety_days" (
+	"commodity_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"level_mandi_count" integer NOT NULL,
+	"level" bigint NOT NULL,
+	"min_price" bigint,
+	"modal_price" bigint,
+	"max_price" bigint,
+	"mandi_count" integer NOT NULL,
+	"arrivals_tonnes" numeric(15, 3),
+	"variety_key" text NOT NULL,
+	CONSTRAINT "variety_days_commodity_id_variety_key_date_pk" PRIMARY KEY("commodity_id","variety_key","date")
+);
+--> statement-breakpoint
 CREATE TABLE "ratings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"trade_id" uuid NOT NULL,

@@ -105,22 +105,27 @@ export const priceRevisions = pgTable(
   ],
 );
 
+const dayColumns = {
+  commodityId: uuid().notNull(),
+  date: date().notNull(),
+  levelMandiCount: integer().notNull(),
+  level: paiseColumn().notNull(),
+  minPrice: paiseColumn(),
+  modalPrice: paiseColumn(),
+  maxPrice: paiseColumn(),
+  mandiCount: integer().notNull(),
+  arrivalsTonnes: quantityColumn(),
+};
+
 /** A commodity's all-India figures. The six days after a priced day have a level even if they have no spot. */
-export const priceDays = pgTable(
-  'price_days',
-  {
-    commodityId: uuid().notNull(),
-    date: date().notNull(),
-    levelMandiCount: integer().notNull(),
-    level: paiseColumn().notNull(),
-    minPrice: paiseColumn(),
-    modalPrice: paiseColumn(),
-    maxPrice: paiseColumn(),
-    mandiCount: integer().notNull(),
-    arrivalsTonnes: quantityColumn(),
-  },
-  (table) => [primaryKey({ columns: [table.commodityId, table.date] })],
-);
+export const priceDays = pgTable('price_days', dayColumns, (table) => [
+  primaryKey({ columns: [table.commodityId, table.date] }),
+]);
+
+/** The same for each variety alone, on its priced days only. */
+export const varietyDays = pgTable('variety_days', { ...dayColumns, varietyKey: text().notNull() }, (table) => [
+  primaryKey({ columns: [table.commodityId, table.varietyKey, table.date] }),
+]);
 
 /** The price data's version when each commodity last changed. */
 export const priceVersions = pgTable('price_versions', {

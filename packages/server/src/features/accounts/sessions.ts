@@ -43,7 +43,8 @@ const callersOf = perPlatform(({ db }) => {
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
+        // The subquery hides the list's length, for which PostgreSQL would plan the query again each time.
+        sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
         isNull(users.suspendedAt),
         isNull(users.deletedAt),
       ),

@@ -5,7 +5,7 @@ import { formatRupees } from '@tarazu/domain/format';
 import { CROSSING_DIRECTIONS, priceAlertInputSchema } from '@tarazu/domain/prices';
 import { invalidate, json } from '../../../api';
 import { useFormat, useLanguage, useT } from '../../../i18n';
-import { ChoiceField, Icon, NumberField, Row, Sheet, Stack, SubmitButton, Text, toast, useForm } from '../../../ui';
+import { ChoiceField, FormSheet, Icon, NumberField, Row, Stack, Text, toast, useForm } from '../../../ui';
 import { askToNotify } from '../../alerts';
 import { CommodityField, MandiField } from '../../catalogue';
 import { dotted, follows, namesOf } from '../naming';
@@ -58,11 +58,7 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
     summary.level && { price: formatRupees(summary.level.price), day: format.recentDay(summary.spot.date) };
 
   return (
-    <Sheet
-      title={t('prices.alerts.one')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('prices.alerts.add')} />}
-    >
+    <FormSheet form={form} title={t('prices.alerts.one')} onClose={onClose} submitLabel={t('prices.alerts.add')}>
       {selection ? (
         names && <Text bold>{dotted(names.commodity, names.variety, names.mandi)}</Text>
       ) : (
@@ -94,6 +90,6 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
         onSubmitEditing={form.submit}
       />
       {selection && <ExistingAlerts selection={selection} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import { localName } from '@tarazu/domain/catalogue';
 import { freightField } from '@tarazu/domain/prices';
 import { useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Button, NumberField, Sheet, SubmitButton, useForm } from '../../../ui';
+import { Button, FormSheet, NumberField, useForm } from '../../../ui';
 import { $sale, changeSale } from './sale';
 
 const schema = z.object({ freight: freightField.optional() });
@@ -38,7 +38,7 @@ export function FreightSheet({ commodityId, mandi, unit, onClose }: FreightSheet
   };
 
   return (
-    <Sheet title={name} onClose={onClose} footer={<SubmitButton form={form} label={t('common.save')} />}>
+    <FormSheet form={form} title={name} onClose={onClose} submitLabel={t('common.save')}>
       <NumberField
         autoFocus
         form={form}
@@ -50,6 +50,6 @@ export function FreightSheet({ commodityId, mandi, unit, onClose }: FreightSheet
         onSubmitEditing={form.submit}
       />
       <Button variant="secondary" icon="chart-line" label={t('prices.sell.seeHistory')} onPress={openHistory} />
-    </Sheet>
+    </FormSheet>
   );
 }

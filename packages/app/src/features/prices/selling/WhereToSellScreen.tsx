@@ -10,7 +10,7 @@ import { stateField } from '@tarazu/domain/places';
 import { standardUnit } from '@tarazu/domain/units';
 import { useT } from '../../../i18n';
 import { useUser } from '../../../state';
-import { AsOf, ChipBar, EmptyState, FilterChip, PickerSheet, QueryView, Screen } from '../../../ui';
+import { AsOf, ChipBar, EmptyState, FilterChip, PickerChip, QueryView, Screen } from '../../../ui';
 import { CommoditySheet, StateSheet, useCommodity, useCommodityName, usePlaceName } from '../../catalogue';
 import { Ranking } from './Ranking';
 import { $sale, changeSale } from './sale';
@@ -27,7 +27,7 @@ export function WhereToSellScreen({ params, setParams }: ScreenProps<'WhereToSel
   const state = sale.state ?? stateField.safeParse(user.state).data;
   const unit = standardUnit(useCommodity(commodityId)?.unit ?? 'quintal');
   const [variety, setVariety] = useState<string>();
-  const [picking, setPicking] = useState<'commodity' | 'state' | 'variety'>();
+  const [picking, setPicking] = useState<'commodity' | 'state'>();
 
   const mandis = useRecentMandis(commodityId, state, variety);
   const ofAllVarieties = useRecentMandis(commodityId, state).data ?? [];
@@ -52,11 +52,11 @@ export function WhereToSellScreen({ params, setParams }: ScreenProps<'WhereToSel
           />
           <FilterChip label={t('catalogue.state')} value={placeName(state)} onPress={() => setPicking('state')} />
           {varieties.length > 1 && (
-            <FilterChip
+            <PickerChip
               label={t('prices.variety')}
+              options={varieties.map((value) => ({ value, label: value }))}
               value={variety}
-              onPress={() => setPicking('variety')}
-              onClear={() => setVariety(undefined)}
+              onChange={setVariety}
             />
           )}
         </ChipBar>
@@ -98,14 +98,6 @@ export function WhereToSellScreen({ params, setParams }: ScreenProps<'WhereToSel
         visible={picking === 'state'}
         value={state}
         onPick={(picked) => choose({ state: picked })}
-        onClose={close}
-      />
-      <PickerSheet
-        visible={picking === 'variety'}
-        title={t('prices.variety')}
-        options={varieties.map((value) => ({ value, label: value }))}
-        value={variety}
-        onPick={({ value }) => setVariety(value)}
         onClose={close}
       />
     </Screen>

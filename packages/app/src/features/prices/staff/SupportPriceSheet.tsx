@@ -5,7 +5,7 @@ import { supportPriceInputSchema } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
 import { invalidate, json } from '../../../api';
 import { useT } from '../../../i18n';
-import { DateField, NumberField, Sheet, SubmitButton, TextField, toast, useForm } from '../../../ui';
+import { DateField, FormSheet, NumberField, TextField, toast, useForm } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
 import { PRICES_KEY, pricesApi } from '../queries';
 
@@ -32,7 +32,7 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
   const unit = standardUnit(useCommodity(form.watch('commodityId'))?.unit ?? 'quintal');
 
   return (
-    <Sheet title={t('prices.msp.one')} onClose={onClose} footer={<SubmitButton form={form} label={t('common.save')} />}>
+    <FormSheet form={form} title={t('prices.msp.one')} onClose={onClose} submitLabel={t('common.save')}>
       <CommodityField form={form} name="commodityId" disabled={!!draft.id} />
 
       <TextField form={form} name="season" label={t('prices.msp.season')} placeholder={t('prices.msp.seasonExample')} />
@@ -47,6 +47,6 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
         suffix={t(`perUnit.${unit}`)}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

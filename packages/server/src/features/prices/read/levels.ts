@@ -9,7 +9,7 @@ import { uniq } from 'es-toolkit';
 import { given } from '../../../platform/db';
 import { priceDays } from '../../../schema/prices';
 
-export const isPricedDay = gt(priceDays.mandiCount, 0);
+const isPricedDay = gt(priceDays.mandiCount, 0);
 
 /** Each commodity's 7-day level on its latest priced day. A commodity with no prices is left out. */
 export async function currentLevels(db: Database, commodityIds: string[]): Promise<Map<string, Level & DatedPrice>> {

@@ -11,6 +11,8 @@ import { pricePoints, priceSeries } from '../../../schema/prices';
 
 export type Series = typeof priceSeries.$inferSelect;
 
+export type SeriesObservation = Observation & Pick<Series, 'varietyKey'>;
+
 type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
 
 /** Tens of thousands of rows are written and parsed several times faster as one JSON array for each column. */
@@ -48,7 +50,11 @@ export async function readSeries(db: Database, commodityIds: string[]): Promise<
 }
 
 /** The points of these series that the span's figures depend on, which start six days before it. */
-export async function readObservations(db: Database, series: readonly Series[], span: DaySpan): Promise<Observation[]> {
+export async function readObservations(
+  db: Database,
+  series: readonly Series[],
+  span: DaySpan,
+): Promise<SeriesObservation[]> {
   const { from } = spanEndingOn(span.from, LEVEL_DAYS);
   const reporting = series.filter(({ latestDate }) => latestDate >= from);
   if (reporting.length === 0) return [];
@@ -62,18 +68,19 @@ export async function readObservations(db: Database, series: readonly Series[], 
   return rows.flatMap((all, place) =>
     all.date.map((day, at) => ({
       mandiId: reporting[place]?.mandiId,
+      varietyKey: reporting[place]?.varietyKey,
       date: day,
       minPrice: all.minPrice[at],
       modalPrice: all.modalPrice[at],
       maxPrice: all.maxPrice[at],
       arrivalsTonnes: all.arrivalsTonnes[at],
     })),
-  ) as Observation[];
+  ) as SeriesObservation[];
 }
 
-export function latestObservation(series: Series): Observation {
-  const { mandiId, latestDate, minPrice, modalPrice, maxPrice, arrivalsTonnes } = series;
-  return { mandiId, date: latestDate, minPrice, modalPrice, maxPrice, arrivalsTonnes };
+export function latestObservation(series: Series): SeriesObservation {
+  const { mandiId, varietyKey, latestDate, minPrice, modalPrice, maxPrice, arrivalsTonnes } = series;
+  return { mandiId, varietyKey, date: latestDate, minPrice, modalPrice, maxPrice, arrivalsTonnes };
 }
 
 export function latestDateOf(series: readonly Series[]): Day | null {

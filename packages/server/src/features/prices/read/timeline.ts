@@ -4,16 +4,15 @@ import type { Database } from '../../../platform/db';
 import type { Board } from './board';
 import type { Series } from './series';
 
-import { and, between, eq, lte, max } from 'drizzle-orm';
+import { and, between, eq, gt, lte, max } from 'drizzle-orm';
 
-import { summariseDays } from '@tarazu/domain/prices';
+import { labelKey, summariseDays } from '@tarazu/domain/prices';
 import { onlyRow } from '../../../platform/db';
-import { priceDays } from '../../../schema/prices';
-import { isPricedDay } from './levels';
+import { priceDays, varietyDays } from '../../../schema/prices';
 import { changeInRupees } from './listing';
 import { lastPricedDay, latestDateOf, latestObservation, readObservations, selectSeries } from './series';
 
-/** A selection's figures day by day. All India's are stored; anything narrower is worked out from its points. */
+/** A selection's figures day by day. All India's are stored; one mandi's are worked out from its points. */
 export interface Timeline {
   series: readonly Series[];
   lastPricedDay(upTo?: Day): Promise<Day | null>;
@@ -21,37 +20,48 @@ export interface Timeline {
   read(span: DaySpan): Promise<MarketDay[]>;
 }
 
-async function readStoredDays(db: Database, commodityId: string, span: DaySpan): Promise<MarketDay[]> {
-  const rows = await db
-    .select()
-    .from(priceDays)
-    .where(and(eq(priceDays.commodityId, commodityId), between(priceDays.date, span.from, span.to)))
-    .orderBy(priceDays.date);
-  return rows.map(({ date, minPrice, modalPrice, maxPrice, arrivalsTonnes, mandiCount, level, levelMandiCount }) => ({
+function toMarketDay(row: typeof priceDays.$inferSelect): MarketDay {
+  const { date, minPrice, modalPrice, maxPrice, arrivalsTonnes, mandiCount } = row;
+  return {
     date,
     spot: minPrice && modalPrice && maxPrice ? { minPrice, modalPrice, maxPrice, arrivalsTonnes, mandiCount } : null,
-    level: { price: level, mandiCount: levelMandiCount },
-  }));
+    level: { price: row.level, mandiCount: row.levelMandiCount },
+  };
 }
 
-async function lastStoredDay(db: Database, commodityId: string, upTo: Day): Promise<Day | null> {
-  const rows = await db
-    .select({ day: max(priceDays.date) })
-    .from(priceDays)
-    .where(and(eq(priceDays.commodityId, commodityId), lte(priceDays.date, upTo), isPricedDay));
-  return onlyRow(rows).day;
+function storedTimeline(db: Database, series: readonly Series[], { commodityId, variety }: PriceSelection): Timeline {
+  const table = variety === undefined ? priceDays : varietyDays;
+  const isSelected = and(
+    eq(table.commodityId, commodityId),
+    variety === undefined ? undefined : eq(varietyDays.varietyKey, labelKey(variety)),
+  );
+  return {
+    series,
+    async lastPricedDay(upTo) {
+      if (!upTo) return latestDateOf(series);
+      const isCandidate = and(isSelected, lte(table.date, upTo), gt(table.mandiCount, 0));
+      return onlyRow(
+        await db
+          .select({ day: max(table.date) })
+          .from(table)
+          .where(isCandidate),
+      ).day;
+    },
+    async read({ from, to }) {
+      const rows = await db
+        .select()
+        .from(table)
+        .where(and(isSelected, between(table.date, from, to)))
+        .orderBy(table.date);
+      return rows.map(toMarketDay);
+    },
+  };
 }
 
 export function timelineOf(db: Database, board: Board, selection: PriceSelection): Timeline {
-  const { commodityId, mandiId, variety } = selection;
-  const series = selectSeries(board.sheets.get(commodityId)?.series ?? [], selection);
-  if (mandiId === undefined && variety === undefined) {
-    return {
-      series,
-      lastPricedDay: async (upTo) => (upTo ? lastStoredDay(db, commodityId, upTo) : latestDateOf(series)),
-      read: (span) => readStoredDays(db, commodityId, span),
-    };
-  }
+  const sheet = board.sheets.get(selection.commodityId);
+  if (!selection.mandiId) return storedTimeline(db, selectSeries(sheet?.series ?? [], selection), selection);
+  const series = selectSeries(sheet?.byMandi.get(selection.mandiId) ?? [], selection);
   return {
     series,
     lastPricedDay: (upTo) => lastPricedDay(db, series, upTo),

@@ -1,23 +1,29 @@
 import type { Day } from '@tarazu/domain/days';
-import type { DaySpan, Observation } from '@tarazu/domain/prices';
+import type { DaySpan, MarketDay } from '@tarazu/domain/prices';
 import type { Transaction } from '../../../platform/db';
-import type { Series } from '../read/series';
+import type { Series, SeriesObservation } from '../read/series';
 
 import { and, between, eq } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { addDays, daysBetween } from '@tarazu/domain/days';
-import { LEVEL_DAYS, summariseDays } from '@tarazu/domain/prices';
+import { isPriced, LEVEL_DAYS, summariseDays } from '@tarazu/domain/prices';
 import { upsertAll } from '../../../platform/db';
-import { priceDays } from '../../../schema/prices';
+import { priceDays, varietyDays } from '../../../schema/prices';
 import { latestObservation, readObservations, readSeries } from '../read/series';
 import { FIGURES } from './points';
 
 /** Bounds the points that are in memory at once when years of history change. */
 const MAX_SPAN_DAYS = 60;
 
-type DayRow = typeof priceDays.$inferSelect;
+type DayRow = typeof varietyDays.$inferSelect;
 
-export interface WrittenObservation extends Observation {
+interface DayRows {
+  ofCommodity: DayRow[];
+  ofVarieties: DayRow[];
+}
+
+export interface WrittenObservation extends SeriesObservation {
   seriesId: number;
 }
 
@@ -34,9 +40,10 @@ function affectedSpans(dates: Iterable<Day>): DaySpan[] {
   return spans;
 }
 
-export function toDayRows(commodityId: string, observations: Observation[], span: DaySpan): DayRow[] {
-  return summariseDays(observations, span).map(({ date, spot, level }) => ({
+function toDayRow(commodityId: string, varietyKey: string, { date, spot, level }: MarketDay): DayRow {
+  return {
     commodityId,
+    varietyKey,
     date,
     level: level.price,
     levelMandiCount: level.mandiCount,
@@ -45,12 +52,37 @@ export function toDayRows(commodityId: string, observations: Observation[], span
     maxPrice: spot?.maxPrice ?? null,
     arrivalsTonnes: spot?.arrivalsTonnes ?? null,
     mandiCount: spot?.mandiCount ?? 0,
-  }));
+  };
 }
 
-export async function storeDays(tx: Transaction, rows: DayRow[]): Promise<void> {
+export function toDayRows(commodityId: string, observations: SeriesObservation[], span: DaySpan): DayRows {
+  return {
+    ofCommodity: summariseDays(observations, span).map((day) => toDayRow(commodityId, '', day)),
+    ofVarieties: uniq(observations.map(({ varietyKey }) => varietyKey)).flatMap((varietyKey) => {
+      const ofVariety = observations.filter((observation) => observation.varietyKey === varietyKey);
+      const last = ofVariety.reduce((day, { date }) => (date > day && date <= span.to ? date : day), span.from);
+      const days = summariseDays(ofVariety, { from: span.from, to: last });
+      return days.filter(isPriced).map((day) => toDayRow(commodityId, varietyKey, day));
+    }),
+  };
+}
+
+export async function storeDays(tx: Transaction, all: DayRows[]): Promise<void> {
+  if (all.length === 0) return;
   const fields = ['level', 'levelMandiCount', 'mandiCount', ...FIGURES] as const;
-  if (rows.length > 0) await tx.execute(upsertAll(priceDays, ['commodityId', 'date'], fields, rows));
+  const ofCommodities = all.flatMap((rows) => rows.ofCommodity);
+  const ofVarieties = all.flatMap((rows) => rows.ofVarieties);
+  await tx.execute(upsertAll(priceDays, ['commodityId', 'date'], fields, ofCommodities));
+  await tx.execute(upsertAll(varietyDays, ['commodityId', 'varietyKey', 'date'], fields, ofVarieties));
+}
+
+/** All of a commodity's, unless a span is given. */
+export async function removeDays(tx: Transaction, commodityId: string, span?: DaySpan): Promise<void> {
+  for (const table of [priceDays, varietyDays]) {
+    await tx
+      .delete(table)
+      .where(and(eq(table.commodityId, commodityId), span && between(table.date, span.from, span.to)));
+  }
 }
 
 /**
@@ -63,7 +95,7 @@ export async function updateDays(
   before: Map<string, Series[]>,
   writtenByCommodity: Map<string, WrittenObservation[]>,
 ): Promise<void> {
-  const rows: DayRow[] = [];
+  const rows: DayRows[] = [];
   for (const [commodityId, written] of writtenByCommodity) {
     const series = before.get(commodityId) ?? [];
     const latestDates = new Map(series.map(({ id, latestDate }) => [id, latestDate]));
@@ -78,7 +110,7 @@ export async function updateDays(
         series.filter(({ id }) => !aheadIds.has(id) && !overwritten.has(id)).map(latestObservation),
         written.filter(({ seriesId }) => !aheadIds.has(seriesId)),
       );
-      rows.push(...toDayRows(commodityId, observations, span));
+      rows.push(toDayRows(commodityId, observations, span));
     }
   }
   await storeDays(tx, rows);
@@ -86,16 +118,14 @@ export async function updateDays(
 
 /** Works out the daily figures again from the stored points, after points on these days were removed or moved. */
 export async function rebuildDays(tx: Transaction, changes: { commodityId: string; date: Day }[]): Promise<void> {
-  const commodityIds = [...new Set(changes.map(({ commodityId }) => commodityId))];
+  const commodityIds = uniq(changes.map(({ commodityId }) => commodityId));
   const series = await readSeries(tx, commodityIds);
-  const rows: DayRow[] = [];
+  const rows: DayRows[] = [];
   for (const commodityId of commodityIds) {
     const dates = changes.filter((change) => change.commodityId === commodityId).map(({ date }) => date);
     for (const span of affectedSpans(dates)) {
-      await tx
-        .delete(priceDays)
-        .where(and(eq(priceDays.commodityId, commodityId), between(priceDays.date, span.from, span.to)));
-      rows.push(...toDayRows(commodityId, await readObservations(tx, series.get(commodityId) ?? [], span), span));
+      await removeDays(tx, commodityId, span);
+      rows.push(toDayRows(commodityId, await readObservations(tx, series.get(commodityId) ?? [], span), span));
     }
   }
   await storeDays(tx, rows);

@@ -6,8 +6,8 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { LEVEL_DAYS } from '@tarazu/domain/prices';
 import { bumpPriceVersion } from '../../../platform/priceVersion';
-import { priceDays, pricePoints, priceRevisions, priceSeries } from '../../../schema/prices';
-import { rebuildDays } from './days';
+import { pricePoints, priceRevisions, priceSeries } from '../../../schema/prices';
+import { rebuildDays, removeDays } from './days';
 import { lockCommodities } from './locks';
 import { recopyLatest } from './series';
 
@@ -63,7 +63,7 @@ export async function movePoints(tx: Transaction, field: MergedField, fromId: st
     .set({ [field]: intoId })
     .where(isMoved);
 
-  if (field === 'commodityId') await tx.delete(priceDays).where(eq(priceDays.commodityId, fromId));
+  if (field === 'commodityId') await removeDays(tx, fromId);
   await rebuildDays(
     tx,
     altered.map((day) => ({ ...day, [field]: intoId })),

@@ -79,8 +79,8 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
   const advanced = [];
   const reshaped = [];
   for (const group of groups) {
-    const { stored } = group;
-    const [first] = group.rows;
+    const { stored, varietyKey } = group;
+    const [{ commodityId, mandiId }] = group.rows;
     const seriesId = stored?.id ?? createdIds.get(group) ?? NaN;
     const points: Point[] = [];
     for (const quotes of byDay(group)) {
@@ -96,10 +96,10 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
       reshaped.push(seriesId);
     }
 
-    let observations = written.get(first.commodityId);
-    if (!observations) written.set(first.commodityId, (observations = []));
+    let observations = written.get(commodityId);
+    if (!observations) written.set(commodityId, (observations = []));
     for (const { date, minPrice, modalPrice, maxPrice, arrivalsTonnes } of points) {
-      observations.push({ mandiId: first.mandiId, date, minPrice, modalPrice, maxPrice, arrivalsTonnes, seriesId });
+      observations.push({ mandiId, varietyKey, date, minPrice, modalPrice, maxPrice, arrivalsTonnes, seriesId });
     }
   }
 
