@@ -8,6 +8,7 @@ import { sampleModeration } from './moderation';
 import { sampleOrganisation } from './organisations';
 import { sampleOutlooks } from './outlooks';
 import { samplePrices } from './prices';
+import { sampleTrades } from './trades';
 import { signUpLogins } from './users';
 
 /** In the order of the server's features, since each may build on those before it. */
@@ -17,6 +18,7 @@ const STEPS: SampleStep[] = [
   sampleImports,
   sampleContent,
   sampleOrganisation,
+  sampleTrades,
   sampleBooks,
   sampleOutlooks,
   sampleModeration,
