@@ -14,12 +14,16 @@ const sheet = (page: Page) => page.getByRole('dialog');
 async function pick(page: Page, picker: string | RegExp, option: string) {
   await button(page, picker).click();
   await sheet(page).getByRole('searchbox').fill(option);
-  await button(sheet(page), new RegExp(`^${option}`)).first().click();
+  await button(sheet(page), new RegExp(`^${option}`))
+    .first()
+    .click();
 }
 
 async function attach(page: Page, files: Record<string, Buffer>) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Files').click()]);
-  await chooser.setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/pdf' })));
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Attach file').click()]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/pdf' })),
+  );
 }
 
 /** Taps a button, then agrees to the question that it asks. */
@@ -28,7 +32,10 @@ async function confirmed(page: Page, name: string, answer = name) {
   await button(sheet(page), answer).click();
 }
 
-test('checks 4 and 5: a trade is posted with a PDF that opens, and without the files that are refused', async ({ open, server }) => {
+test('checks 4 and 5: a trade is posted with a PDF that opens, and without the files that are refused', async ({
+  open,
+  server,
+}) => {
   const page = await open({ user: await server.addUser(), path: 'market' });
   await expect(screen(page)).toContainText('Nothing is for sale yet');
   await button(page, 'Create').click();
@@ -58,7 +65,9 @@ test('checks 4 and 5: a trade is posted with a PDF that opens, and without the f
   await button(page, /^बिल\.pdf/).click();
   const firstPage = page.getByRole('document', { name: 'बिल.pdf' }).locator('canvas');
   await expect
-    .poll(() => firstPage.evaluate((canvas: HTMLCanvasElement) => [...canvas.getContext('2d')!.getImageData(20, 20, 1, 1).data]))
+    .poll(() =>
+      firstPage.evaluate((canvas: HTMLCanvasElement) => [...canvas.getContext('2d')!.getImageData(20, 20, 1, 1).data]),
+    )
     .toEqual([0, 128, 0, 255]);
 
   await page.goto('market');
@@ -93,7 +102,8 @@ test('checks 6, 7 and 9: an offer arrives live and is accepted, delivered and ra
     await expectAccessible(bidder);
     await expect(screen(owner)).toContainText(buyer.user.contact!);
     await third.reload();
-    for (const page of [owner, third]) await expect(page.getByRole('group', { name: 'Agreed price' })).toContainText('₹5,500');
+    for (const page of [owner, third])
+      await expect(page.getByRole('group', { name: 'Agreed price' })).toContainText('₹5,500');
     await expect(button(third, 'Make offer')).toBeHidden();
     await expect(screen(third)).not.toContainText('Test Buyer');
   });
@@ -150,7 +160,10 @@ test('check 8: a watcher gets a push and sees the new price, also offline', asyn
   await expect(page.getByRole('switch', { name: 'Watch' })).toBeChecked();
 });
 
-test('a bargain over part of a trade: a changed offer is not accepted unseen, and the rest is listed again', async ({ open, server }) => {
+test('a bargain over part of a trade: a changed offer is not accepted unseen, and the rest is listed again', async ({
+  open,
+  server,
+}) => {
   const [seller, buyer] = [await server.addUser(), await server.addUser()];
   const trade = await postTrade(seller, { quantity: 100, moisturePct: 8 });
   const page = await open({ user: seller, path: 'market?view=mine' });
@@ -217,7 +230,10 @@ test('the market is searched, filtered and sorted across units', async ({ open, 
   await expect(cards).toHaveText([/Chana/]);
 });
 
-test('offline, posting and offering say so and keep the form, and a lost reply doubles nothing', async ({ open, server }) => {
+test('offline, posting and offering say so and keep the form, and a lost reply doubles nothing', async ({
+  open,
+  server,
+}) => {
   const [seller, buyer] = [await server.addUser(), await server.addUser()];
   const trade = await postTrade(seller);
   const page = await open({ user: buyer, path: `trades/${trade.id}` });
@@ -232,7 +248,10 @@ test('offline, posting and offering say so and keep the form, and a lost reply d
     await expect(page.getByText('No connection')).toHaveCount(0);
 
     await page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    await Promise.all([page.waitForEvent('requestfailed', (request) => request.method() === 'POST'), button(page, label).click()]);
+    await Promise.all([
+      page.waitForEvent('requestfailed', (request) => request.method() === 'POST'),
+      button(page, label).click(),
+    ]);
     await expect(button(page, label)).not.toHaveAttribute('aria-busy', 'true');
     await button(page, label).click();
   }

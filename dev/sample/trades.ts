@@ -4,7 +4,15 @@ import type { SampleContext, SampleStep } from './context';
 
 import { addDays } from '@tarazu/domain/days';
 import { expireTradesJob } from '@tarazu/server/features/trades';
-import { agreeDeal, commodityId, completeDeal, makeOffer, postTrade, samplePdf, uploadDocument } from '@tarazu/server/test/trades';
+import {
+  agreeDeal,
+  commodityId,
+  completeDeal,
+  makeOffer,
+  postTrade,
+  samplePdf,
+  uploadDocument,
+} from '@tarazu/server/test/trades';
 import { CROPS, MANDIS } from './markets';
 
 const MS_PER_HOUR = 3_600_000;
@@ -20,12 +28,20 @@ function rewind({ server }: SampleContext, hours: number): void {
 }
 
 const near = (price: number, percent: number): number => Math.round((price * (100 + percent)) / 500) * 5;
-const offerAt = (trade: Json, percent: number, rest?: Json): Json => ({ price: near(trade.pricePerUnit, percent), ...rest });
+const offerAt = (trade: Json, percent: number, rest?: Json): Json => ({
+  price: near(trade.pricePerUnit, percent),
+  ...rest,
+});
 
 /** Posts a trade priced that many percent from the mandi level. */
 async function post(owner: TestUser, commodity: string, percent: number, fields?: Json): Promise<Json> {
   const { level } = await owner.get(`/commodities/${await commodityId(owner, commodity)}/summary`);
-  return postTrade(owner, { commodity, pricePerUnit: near(level.price, percent), specsNote: 'Sample trade', ...fields });
+  return postTrade(owner, {
+    commodity,
+    pricePerUnit: near(level.price, percent),
+    specsNote: 'Sample trade',
+    ...fields,
+  });
 }
 
 async function addHistory(context: SampleContext): Promise<void> {
@@ -89,8 +105,18 @@ async function addDealsUnderWay(context: SampleContext): Promise<void> {
   await farmer.post(`/trades/${wheat.id}/delivered`);
 
   rewind(context, 5);
-  const mustard = await post(trader, 'Mustard', 2, { quantity: 120, moisturePct: 7.5, foreignMatterPct: 1, grade: 'FAQ' });
-  await uploadDocument(trader, mustard, samplePdf(['Sample lab report', 'Oil 41.2%', 'Moisture 7.5%']), 'Lab report.pdf');
+  const mustard = await post(trader, 'Mustard', 2, {
+    quantity: 120,
+    moisturePct: 7.5,
+    foreignMatterPct: 1,
+    grade: 'FAQ',
+  });
+  await uploadDocument(
+    trader,
+    mustard,
+    samplePdf(['Sample lab report', 'Oil 41.2%', 'Moisture 7.5%']),
+    'Lab report.pdf',
+  );
   await makeOffer(broker, mustard, offerAt(mustard, -4, { onBehalfOf: 'Sample Client' }));
   await makeOffer(agent, mustard, offerAt(mustard, -2.5, { quantity: 50 }));
   const { negotiationId } = await makeOffer(mill, mustard, offerAt(mustard, -3, { message: 'Can lift tomorrow.' }));
@@ -101,8 +127,17 @@ async function addDealsUnderWay(context: SampleContext): Promise<void> {
 
   const soybean = await post(farmer, 'Soybean', 3, { variety: 'JS 9560', quantity: 35, moisturePct: 10 });
   await makeOffer(trader, soybean, offerAt(soybean, -2));
-  const chana = await post(agent, 'Chana', 4, { variety: 'Desi', quantity: 200, validUntil: addDays(context.today, 1) });
-  const cardamom = await postTrade(broker, { commodity: 'Cardamom', quantity: 250, pricePerUnit: 2480, specsNote: 'Sample trade' });
+  const chana = await post(agent, 'Chana', 4, {
+    variety: 'Desi',
+    quantity: 200,
+    validUntil: addDays(context.today, 1),
+  });
+  const cardamom = await postTrade(broker, {
+    commodity: 'Cardamom',
+    quantity: 250,
+    pricePerUnit: 2480,
+    specsNote: 'Sample trade',
+  });
   for (const { id } of [soybean, chana, cardamom]) await trader.put(`/trades/${id}/watch`);
   await farmer.put(`/trades/${chana.id}/watch`);
   rewind(context, 0.3);

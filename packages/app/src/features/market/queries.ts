@@ -24,6 +24,8 @@ export const tradeKey = (id: string): QueryKey => [...TRADES_KEY, 'trade', id];
 
 /** Coming back from a trade should not fetch every loaded page of the market again. */
 const MARKET_FRESH_MS = 60_000;
+/** Someone who neither bids on a trade nor watches it gets no events about it. */
+const ONLOOKER_REFRESH_MS = 15_000;
 
 export type MarketFilters = Partial<Omit<MarketQuery, 'cursor'>>;
 
@@ -55,9 +57,11 @@ export function useAttentionCount(): number | undefined {
 }
 
 export function useTrade(id: string): UseQueryResult<TradeDetail> {
+  const isOnTop = useIsFocused();
   return useQuery({
     queryKey: tradeKey(id),
     queryFn: ({ signal }) => json(tradeApi.$get({ param: { id } }, { init: { signal } })),
+    refetchInterval: ({ state }) => isOnTop && !!state.data?.canOffer && ONLOOKER_REFRESH_MS,
   });
 }
 

@@ -48,7 +48,7 @@ export const market = {
     level: 'At mandi level',
     above: '{{percent}}% above mandi',
     below: '{{percent}}% below mandi',
-    yours: 'Yours: {{standing}}',
+    yours: 'Your price',
     far: 'This is far from the mandi price. Check that your price is {{perUnit}}.',
   },
   rating: {
@@ -103,6 +103,7 @@ export const market = {
   },
   detail: {
     title: 'Trade',
+    mySide: { sell: 'You sell', buy: 'You buy' },
     askingPrice: 'Asking price',
     agreedPrice: 'Agreed price',
     asked: 'Asked {{price}}',
@@ -241,7 +242,7 @@ export const market = {
     sources: {
       camera: 'Camera',
       gallery: 'Photos',
-      files: 'Files',
+      files: 'Attach file',
     },
     limits: 'Up to {{files}} PDF, JPG or PNG files of {{megabytes}} MB each.',
     seenByAll: 'Anyone signed in can open them until the trade is agreed.',

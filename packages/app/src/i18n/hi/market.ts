@@ -50,7 +50,7 @@ export const market: Texts['market'] = {
     level: 'मंडी के बराबर',
     above: 'मंडी से {{percent}}% ऊपर',
     below: 'मंडी से {{percent}}% नीचे',
-    yours: 'आपका भाव: {{standing}}',
+    yours: 'आपका भाव',
     far: 'यह मंडी भाव से बहुत अलग है। देख लें कि आपका भाव {{perUnit}} ही है।',
   },
   rating: {
@@ -105,6 +105,7 @@ export const market: Texts['market'] = {
   },
   detail: {
     title: 'सौदा',
+    mySide: { sell: 'आपकी बिक्री', buy: 'आपकी ख़रीद' },
     askingPrice: 'माँगा गया भाव',
     agreedPrice: 'तय भाव',
     asked: 'माँग {{price}}',
@@ -243,7 +244,7 @@ export const market: Texts['market'] = {
     sources: {
       camera: 'कैमरा',
       gallery: 'फ़ोटो',
-      files: 'फ़ाइल',
+      files: 'फ़ाइल जोड़ें',
     },
     limits: '{{files}} तक PDF, JPG या PNG फ़ाइलें, हर एक {{megabytes}} MB तक।',
     seenByAll: 'सौदा पक्का होने तक इन्हें ऐप पर कोई भी खोल सकता है।',

@@ -5,7 +5,7 @@ import { formatRupees } from '@tarazu/domain/format';
 import { awaitedParty, isLive, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Badge, CountBadge, ListRow, Row, Section, Stack, Text } from '../../../ui';
+import { Badge, CountBadge, ListRow, Row, Section, space, Stack, Text } from '../../../ui';
 import { Rating } from '../shared/Rating';
 
 function BidBadge({ bid }: { bid: Negotiation }): ReactElement {
@@ -51,7 +51,7 @@ function BidRow({ trade, bid, isBest }: { trade: TradeDetail; bid: Negotiation; 
         </Stack>
       }
       subtitle={
-        <Row wrap>
+        <Row wrap style={{ marginTop: space.xs }}>
           <BidBadge bid={bid} />
           {isBest && <Badge label={t('market.detail.bestPrice')} hue="up" />}
           <CountBadge count={bid.unread} />

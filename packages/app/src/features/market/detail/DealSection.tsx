@@ -1,6 +1,7 @@
 import type { Deal, TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
+import { formatContact } from '@tarazu/domain/accounts';
 import { isDeal, otherParty, PARTIES, remainingQuantity, sideOf } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
 import { callPhone, writeEmail } from '../../../platform/contact';
@@ -22,7 +23,7 @@ function Contact({ trade, deal: { contact, negotiationId } }: DealProps): ReactE
   const unread = trade.negotiations.find(({ id }) => id === negotiationId)?.unread;
   return (
     <Stack padded gap="sm">
-      {!!contact && <Text selectable>{contact}</Text>}
+      {!!contact && <Text selectable>{formatContact(contact)}</Text>}
       <Row align="stretch">
         {!!contact && (
           <Button

@@ -1,18 +1,19 @@
-import type { Trade } from '@tarazu/domain/trades';
+import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { isLive, levelPerUnit, totalValue } from '@tarazu/domain/trades';
+import { isLive, levelPerUnit, sideOf, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, Divider, ListRow, Row, Stack, Stat } from '../../../ui';
 import { SideBadge, TradeStatusBadge } from '../shared/badges';
 import { againstMandi, joinFacts } from '../shared/words';
 
-export function Headline({ trade }: { trade: Trade }): ReactElement {
+export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
   const t = useT();
   const format = useFormat();
   const { unit, previousPrice, priceChangedAt, mandiLevel } = trade;
+  const mySide = trade.myParty && sideOf(trade.myParty, trade.side);
   const isAgreed = trade.agreedPrice !== null;
   const price = trade.agreedPrice ?? trade.pricePerUnit;
   const quantity = trade.agreedQuantity ?? trade.quantity;
@@ -27,7 +28,11 @@ export function Headline({ trade }: { trade: Trade }): ReactElement {
     <>
       <Stack padded>
         <Row wrap>
-          <SideBadge side={trade.side} />
+          {mySide ? (
+            <Badge label={t(`market.detail.mySide.${mySide}`)} hue={mySide} />
+          ) : (
+            <SideBadge side={trade.side} />
+          )}
           <TradeStatusBadge trade={trade} />
           {trade.byBroker && <Badge label={t('market.detail.byBroker')} />}
         </Row>

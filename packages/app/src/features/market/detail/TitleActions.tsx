@@ -5,6 +5,7 @@ import { isLive } from '@tarazu/domain/trades';
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
 import { IconButton, MenuButton } from '../../../ui';
+import { ReportOrBlock } from '../../moderation/ReportOrBlock';
 import { WatchStar } from '../watchlist/WatchStar';
 import { useTradeAction } from './actions';
 import { useShareTrade } from './useShareTrade';
@@ -14,10 +15,12 @@ export function TitleActions({ trade }: { trade: TradeDetail }): ReactElement {
   const share = useShareTrade(trade);
   const askToCancel = useTradeAction('askToCancel', trade);
   const { myParty, deal } = trade;
+  const other = myParty === 'owner' ? deal?.counterparty : trade.owner;
 
   return (
     <>
       {(trade.watched || (!myParty && isLive(trade.status))) && <WatchStar trade={trade} />}
+      {other?.roleType && <ReportOrBlock userId={other.id} userName={other.name} tradeId={trade.id} />}
       {myParty ? (
         <MenuButton
           items={[

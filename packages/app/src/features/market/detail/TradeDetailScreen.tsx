@@ -30,13 +30,13 @@ function TradeView({ trade, onRefresh }: { trade: TradeDetail; onRefresh: () => 
     >
       <Headline trade={trade} />
       {deal ? <DealSection trade={trade} deal={deal} /> : <Bids trade={trade} />}
-      <Specs trade={trade} />
-      <DocumentsSection trade={trade} />
-      {!deal && (
+      {!deal && (trade.myParty !== 'owner' || trade.byBroker) && (
         <Section title={t('market.detail.postedBy')}>
           <TraderRow trader={trade.owner} onBehalfOf={trade.onBehalfOf} />
         </Section>
       )}
+      <Specs trade={trade} />
+      <DocumentsSection trade={trade} />
       {deal && <Bids trade={trade} />}
     </Screen>
   );

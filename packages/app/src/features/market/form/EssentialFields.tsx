@@ -1,28 +1,19 @@
-import type { PricesRoutes } from '@tarazu/server/routes';
 import type { ReactElement } from 'react';
 import type { TradeForm } from './values';
 
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 import { useWatch } from 'react-hook-form';
 
 import { dayInIndia } from '@tarazu/domain/days';
 import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
-import { connection, json } from '../../../api';
 import { useT } from '../../../i18n';
 import { ChoiceField, NumberField, Row, Stack } from '../../../ui';
 import { CommodityField } from '../../catalogue';
-import { TRADES_KEY } from '../queries';
+import { usePriceSummary } from '../../prices';
 import { PriceCheck } from '../shared/PriceCheck';
 
-const pricesApi = hc<PricesRoutes>(...connection);
-
-function useMandiLevel(id: string | undefined): number | null {
-  const { data } = useQuery({
-    queryKey: [...TRADES_KEY, 'level', id],
-    queryFn: id ? () => json(pricesApi.commodities[':id'].summary.$get({ param: { id }, query: {} })) : skipToken,
-  });
+function useMandiLevel(commodityId: string | undefined): number | null {
+  const { data } = usePriceSummary({ commodityId });
   return data?.level && data.spot && isLevelFresh(data.spot.date, dayInIndia(new Date())) ? data.level.price : null;
 }
 

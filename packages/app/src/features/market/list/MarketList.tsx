@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import type { FilterProps } from './FilterBar';
 
 import { useT } from '../../../i18n';
-import { AsOf, EmptyState, PagedList, useDebounced } from '../../../ui';
+import { useIsOnline } from '../../../state';
+import { AsOf, Divider, EmptyState, PagedList, useDebounced } from '../../../ui';
 import { useMarket } from '../queries';
 import { FilterBar } from './FilterBar';
 import { TradeCard } from './TradeCard';
 
 export function MarketList({ side, filters, onChange }: FilterProps & { side: TradeSide }): ReactElement {
   const t = useT();
+  const isOnline = useIsOnline();
   const { sort, ...narrowing } = filters;
   const trades = useMarket({ ...filters, side, q: useDebounced(filters.q?.trim()) || undefined });
   const isNarrowed = Object.values(narrowing).some((value) => value !== undefined && value !== '');
@@ -22,7 +24,8 @@ export function MarketList({ side, filters, onChange }: FilterProps & { side: Tr
       header={
         <>
           <FilterBar filters={filters} onChange={onChange} />
-          <AsOf time={trades.dataUpdatedAt} onRefresh={trades.refetch} refreshing={trades.isRefetching} />
+          {!isOnline && <AsOf time={trades.dataUpdatedAt} />}
+          <Divider />
         </>
       }
       empty={

@@ -4,17 +4,19 @@ import type { MarketFilters } from '../queries';
 
 import { useState } from 'react';
 
+import { invalidate } from '../../../api';
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
-import { FloatingAction, IconButton, Screen, Segmented } from '../../../ui';
+import { FloatingAction, IconButton, Screen, Segmented, useAction } from '../../../ui';
 import { AlertsButton } from '../../alerts';
 import { MyDeals } from '../deals/MyDeals';
-import { useAttentionCount } from '../queries';
+import { TRADES_KEY, useAttentionCount } from '../queries';
 import { MarketList } from './MarketList';
 
 export function MarketScreen({ params, setParams }: ScreenProps<'Market'>): ReactElement {
   const t = useT();
   const attention = useAttentionCount();
+  const refresh = useAction({ run: () => invalidate(TRADES_KEY) });
   // The commodity is a param, so that other screens can open the market on it.
   const { commodityId } = params;
   const [otherFilters, setOtherFilters] = useState<MarketFilters>({});
@@ -26,6 +28,12 @@ export function MarketScreen({ params, setParams }: ScreenProps<'Market'>): Reac
       scroll={false}
       actions={
         <>
+          <IconButton
+            icon="refresh-cw"
+            label={t('common.refresh')}
+            disabled={refresh.isPending}
+            onPress={refresh.mutate}
+          />
           <IconButton icon="star" label={t('market.watchlist.title')} onPress={() => router.open('Watchlist')} />
           <AlertsButton />
         </>

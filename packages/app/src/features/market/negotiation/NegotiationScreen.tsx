@@ -5,11 +5,13 @@ import type { ScreenProps } from '../../feature';
 import { useEffect } from 'react';
 import { noop } from 'es-toolkit';
 
+import { sideOf } from '@tarazu/domain/trades';
 import { invalidate, useFollowNegotiation } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { IconButton, Screen } from '../../../ui';
 import { useDistrictName } from '../../catalogue';
+import { ReportOrBlock } from '../../moderation/ReportOrBlock';
 import { MY_DEALS_KEY, threadApi, tradeKey, useThread } from '../queries';
 import { TradeStatusBadge } from '../shared/badges';
 import { ScreenFor } from '../shared/ScreenFor';
@@ -37,6 +39,8 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
   const districtName = useDistrictName();
   const { trade, myParty } = thread;
   const other = myParty === 'counterparty' ? trade.owner : thread.counterparty;
+  const side = sideOf(myParty ?? 'owner', trade.side);
+  const quantity = format.quantity(trade.agreedQuantity ?? trade.quantity, trade.unit);
   useMarkRead(thread);
   useFollowNegotiation(thread.id);
 
@@ -54,6 +58,7 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
               onPress={() => router.open('PublicProfile', { userId: other.id })}
             />
           )}
+          {myParty && other.roleType && <ReportOrBlock userId={other.id} userName={other.name} tradeId={trade.id} />}
         </>
       }
       footer={
@@ -67,11 +72,8 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
     >
       <TradeRow
         trade={trade}
-        facts={joinFacts(
-          t(`sides.${trade.side}`),
-          format.quantity(trade.agreedQuantity ?? trade.quantity, trade.unit),
-          districtName(trade.district),
-        )}
+        side={side}
+        facts={joinFacts(t(`market.deals.${side}`, { quantity }), districtName(trade.district))}
         priceNote={<TradeStatusBadge trade={trade} />}
       />
       <Entries thread={thread} />

@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { formatRupees } from '@tarazu/domain/format';
 import { halfwayPrice, offerFormSchema } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
-import { Chip, NumberField, Row, Sheet, Stack, SubmitButton, TextField, useForm } from '../../../ui';
+import { Chip, FormSheet, NumberField, Row, Stack, TextField, useForm } from '../../../ui';
 import { ClientField } from '../shared/ClientField';
 import { PriceCheck } from '../shared/PriceCheck';
 import { sendEntry } from './sendEntry';
@@ -38,11 +38,7 @@ export function OfferSheet({ trade, thread, onClose }: OfferSheetProps): ReactEl
   const shortUnit = t(`unitsShort.${unit}`);
 
   return (
-    <Sheet
-      title={t('market.thread.yourOffer')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('market.offer.send')} />}
-    >
+    <FormSheet form={form} title={t('market.thread.yourOffer')} submitLabel={t('market.offer.send')} onClose={onClose}>
       <Stack gap="xs" align="stretch">
         <Row align="flex-start" gap="md">
           <NumberField
@@ -78,6 +74,6 @@ export function OfferSheet({ trade, thread, onClose }: OfferSheetProps): ReactEl
       <PriceCheck price={price} quantity={quantity} unit={unit} mandiLevel={trade.mandiLevel} />
       <TextField form={form} name="message" label={t('market.offer.note')} optional />
       {!thread && <ClientField form={form} name="onBehalfOf" />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { messageFormSchema } from '@tarazu/domain/trades';
 import { useT } from '../../../i18n';
-import { Sheet, SubmitButton, TextField, useForm } from '../../../ui';
+import { FormSheet, TextField, useForm } from '../../../ui';
 import { ClientField } from '../shared/ClientField';
 import { sendEntry } from './sendEntry';
 
@@ -11,10 +11,11 @@ export function QuestionSheet({ trade, onClose }: { trade: Trade; onClose: () =>
   const t = useT();
   const form = useForm({ schema: messageFormSchema, onSubmit: (input) => sendEntry(trade.id, input).then(onClose) });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('market.offer.askTitle', { name: trade.owner.name })}
+      submitLabel={t('market.thread.send')}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t('market.thread.send')} />}
     >
       <TextField
         form={form}
@@ -25,6 +26,6 @@ export function QuestionSheet({ trade, onClose }: { trade: Trade; onClose: () =>
         autoFocus
       />
       <ClientField form={form} name="onBehalfOf" />
-    </Sheet>
+    </FormSheet>
   );
 }

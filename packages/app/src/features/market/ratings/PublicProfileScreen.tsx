@@ -11,6 +11,7 @@ import { json } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { Divider, Icon, ListRow, LoadMore, ProgressBar, Row, Screen, Section, Stack, Stat, Text } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
+import { ReportOrBlock } from '../../moderation/ReportOrBlock';
 import { TradeCard } from '../list/TradeCard';
 import { ratingsApi, TRADES_KEY, useMarket } from '../queries';
 import { Stars } from '../shared/Rating';
@@ -29,7 +30,7 @@ function StarBars({ profile: { starCounts, ratingCount } }: { profile: PublicPro
           <Text variant="caption">{stars}</Text>
           <Icon name="star" size={12} filled />
           <Stack grow>
-            <ProgressBar label={t('market.rating.stars', { count: stars })} value={count / ratingCount} hue="warning" />
+            <ProgressBar label={t('market.rating.stars', { count: stars })} value={count / ratingCount} />
           </Stack>
           <Text variant="caption" align="right" style={styles.tally}>
             {count}
@@ -60,7 +61,7 @@ function ProfileView({ profile }: { profile: PublicProfile }): ReactElement {
   const placeName = usePlaceName();
   const { id, name, roleType, ratingCount, comments } = profile;
   return (
-    <Screen>
+    <Screen actions={<ReportOrBlock userId={id} userName={name} />}>
       <Stack padded gap="lg">
         <Stack gap="none">
           <Text variant="title">{name}</Text>

@@ -56,7 +56,7 @@ function StarsField({ form }: { form: FormOf<typeof ratingInputSchema> }): React
             onPress={() => onChange(index + 1)}
             style={styles.star}
           >
-            <Icon name="star" size={36} tone={index < value ? 'warning' : 'muted'} filled={index < value} />
+            <Icon name="star" size={36} tone={index < value ? 'accent' : 'muted'} filled={index < value} />
           </Touchable>
         ))}
       </Row>

@@ -5,7 +5,7 @@ import { formatRupees } from '@tarazu/domain/format';
 import { priceField, quantityField } from '@tarazu/domain/input';
 import { isFarFromLevel, levelPerUnit, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
-import { Card, KeyValueRow, Notice, Stack, Text } from '../../../ui';
+import { Card, KeyValueRow, Notice, Stack } from '../../../ui';
 import { againstMandi } from './words';
 
 interface PriceCheckProps {
@@ -30,9 +30,7 @@ export function PriceCheck({ unit, mandiLevel, ...typed }: PriceCheckProps): Rea
         <Stack gap="none">
           {!!level && <KeyValueRow bare label={t('market.mandi.price')} value={format.price(level, unit)} />}
           {!!level && !!price && (
-            <Text variant="caption" align="right">
-              {t('market.mandi.yours', { standing: againstMandi(t, price, level) })}
-            </Text>
+            <KeyValueRow bare label={t('market.mandi.yours')} value={againstMandi(t, price, level)} />
           )}
           <KeyValueRow
             bare

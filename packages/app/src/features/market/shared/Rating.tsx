@@ -23,7 +23,7 @@ export function Rating({
       role="img"
       aria-label={isNew ? t('market.rating.none') : t('market.rating.spoken', { average, count: ratingCount })}
     >
-      {!isNew && <Icon name="star" size={12} tone="warning" filled />}
+      {!isNew && <Icon name="star" size={12} tone="strong" filled />}
       <Text variant="caption" tone={isNew ? 'accent' : 'strong'} bold>
         {isNew ? t('market.rating.new') : average}
       </Text>
@@ -37,7 +37,7 @@ export function Stars({ count, size = 14 }: { count: number; size?: number }): R
   return (
     <Row gap="xs" accessible role="img" aria-label={t('market.rating.stars', { count })}>
       {range(MAX_STARS).map((index) => (
-        <Icon key={index} name="star" size={size} tone={index < count ? 'warning' : 'muted'} filled={index < count} />
+        <Icon key={index} name="star" size={size} tone={index < count ? 'accent' : 'muted'} filled={index < count} />
       ))}
     </Row>
   );
