@@ -56,3 +56,4 @@ export { Text } from './Text';
 export { makeStyles, radius, space, ThemeContext, THEMES, tint, TOUCH_TARGET, useIsWide, useTheme } from './theme';
 export { useAction } from './useAction';
 export { useDebounced } from './useDebounced';
+export { useShareText } from './useShareText';

@@ -65,7 +65,7 @@ export function selectionKey({ commodityId, mandiId, variety }: PriceSelection):
 export const latestPricesQuerySchema = pageQuerySchema.extend({
   ...priceSelectionSchema.partial().shape,
   state: stateField.optional(),
-  q: searchField.optional().describe('Words from the names of a commodity, variety, mandi or district.'),
+  q: searchField.optional().describe('Words from the names of a commodity, variety, mandi, district or state.'),
 });
 export type LatestPricesQuery = z.infer<typeof latestPricesQuerySchema>;
 

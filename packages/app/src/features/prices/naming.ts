@@ -5,14 +5,15 @@ import type { Translate } from '../../i18n';
 import { compact } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { labelKey, selectionKey } from '@tarazu/domain/prices';
+import { selectionKey } from '@tarazu/domain/prices';
+import { nameKey, soundKey } from '@tarazu/domain/search';
 
 /** A pin or an alert. */
 export type Followed = Omit<PricePin, 'trend'>;
 
 export interface PriceNames {
   commodity: string;
-  /** Null where it would only repeat the commodity, as many files' varieties do. */
+  /** Null where it would only repeat the commodity, as the portals' "Soyabeen" does. */
   variety: string | null;
   mandi: string;
 }
@@ -28,7 +29,7 @@ export function namesOf(
 ): PriceNames {
   return {
     commodity: localName(commodity, language),
-    variety: variety && labelKey(variety) !== labelKey(commodity.name) ? variety : null,
+    variety: variety && soundKey(nameKey(variety)) !== soundKey(nameKey(commodity.name)) ? variety : null,
     mandi: mandi ? localName(mandi, language) : t('prices.allIndia'),
   };
 }

@@ -3,7 +3,7 @@ export const prices = {
   latest: 'Latest prices',
   onDay: 'Prices on {{day}}',
   unitHint: 'Modal price per quintal',
-  unitAndPinHint: 'Modal price per quintal. Open a price to pin it here.',
+  unitAndPinHint: 'Per quintal. Open a price to pin it.',
   range: 'Min {{min}} · Max {{max}}',
   myState: 'My state',
   allIndia: 'All India',

@@ -5,7 +5,7 @@ export const prices: Texts['prices'] = {
   latest: 'ताज़ा भाव',
   onDay: '{{day}} के भाव',
   unitHint: 'मॉडल भाव, प्रति क्विंटल',
-  unitAndPinHint: 'मॉडल भाव, प्रति क्विंटल। कोई भाव खोलकर उसे यहाँ पिन करें।',
+  unitAndPinHint: 'प्रति क्विंटल। पिन करने के लिए भाव खोलें।',
   range: 'न्यूनतम {{min}} · अधिकतम {{max}}',
   myState: 'मेरा राज्य',
   allIndia: 'पूरा भारत',

@@ -66,7 +66,7 @@ export const PriceRow = memo(function PriceRow({
     </Text>
   );
   const subtitle = (
-    <Text variant="caption" numberOfLines={1}>
+    <Text variant="caption" numberOfLines={2}>
       <Text variant="caption" tone="strong">
         {leadsWithMandi ? produce : names.mandi}
       </Text>

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { useLanguage, useT } from '../../../i18n';
-import { shareText } from '../../../platform/share';
-import { Button, Card, Segmented, Sheet, Text, toast, useAction } from '../../../ui';
+import { Button, Card, Segmented, Sheet, Text, useShareText } from '../../../ui';
 import { ratesOfList, ratesOfPins, ratesText } from './ratesText';
 
 const SOURCES = ['pins', 'list'] as const;
@@ -25,13 +24,7 @@ export function ShareRatesSheet({ pins, prices, startsWithList, onClose }: Share
   const sources = SOURCES.filter((name) => rates[name].length > 0);
   const [source, setSource] = useState(sources.at(startsWithList ? -1 : 0));
   const text = source ? ratesText(rates[source], t, language) : t('prices.empty.title');
-  const share = useAction({
-    run: () => shareText(text),
-    onSuccess(outcome) {
-      if (outcome === 'copied') toast.success(t('common.copied'));
-      if (outcome !== 'cancelled') onClose();
-    },
-  });
+  const share = useShareText(onClose);
 
   return (
     <Sheet
@@ -43,7 +36,7 @@ export function ShareRatesSheet({ pins, prices, startsWithList, onClose }: Share
           label={t('common.share')}
           disabled={!source}
           busy={share.isPending}
-          onPress={share.mutate}
+          onPress={() => share.mutate(text)}
         />
       }
     >

@@ -62,6 +62,8 @@ describe('the Prices list', () => {
     ['dewas', [SOYBEAN]],
     ['kota soyabean', [OLD]],
     ['indore dollar', [KABULI]],
+    ['इंदौर मंडी में आज का भाव', [KABULI, DESI]],
+    ['soybean rate in rajasthan', [OLD]],
     ['zzz', []],
   ])('finds "%s"', async (text, expected) => {
     expect(await listed(`/prices/latest?q=${text}`)).toEqual(expected);

@@ -4,11 +4,19 @@ import { groupBy, memoize } from 'es-toolkit';
 
 import { allNames } from '@tarazu/domain/catalogue';
 import { districtName } from '@tarazu/domain/districts';
+import { stateName } from '@tarazu/domain/places';
 import { labelKey } from '@tarazu/domain/prices';
-import { createSearch } from '@tarazu/domain/search';
+import { createSearch, nameWords } from '@tarazu/domain/search';
 
 const MIN_VARIETY_LETTERS = 3;
 const MAX_WORDS = 5;
+
+/** People search as they speak: "इंदौर मंडी में आज का भाव". */
+const FILLER_WORDS = new Set(
+  nameWords(
+    'mandi apmc market bhav bhaav rate rates price prices today aaj in of ka ke ki me mein मंडी भाव रेट दाम आज का के की में',
+  ),
+);
 
 interface Findable {
   field: 'commodityId' | 'mandiId';
@@ -27,12 +35,13 @@ function prepareSearch({ commodities, mandis }: Names, scope: 'all' | 'places'):
     findables.push({ field: 'commodityId', ids: [commodity.id], names: allNames(commodity) });
   }
   for (const mandi of mandis.values()) findables.push({ field: 'mandiId', ids: [mandi.id], names: allNames(mandi) });
-  for (const [district, inside] of Object.entries(groupBy([...mandis.values()], (mandi) => mandi.district))) {
-    findables.push({
-      field: 'mandiId',
-      ids: inside.map(({ id }) => id),
-      names: [district, districtName(district, 'hi')],
-    });
+  for (const [area, nameOf] of [
+    ['state', stateName],
+    ['district', districtName],
+  ] as const) {
+    for (const [name, inside] of Object.entries(groupBy([...mandis.values()], (mandi) => mandi[area]))) {
+      findables.push({ field: 'mandiId', ids: inside.map(({ id }) => id), names: [name, nameOf(name, 'hi')] });
+    }
   }
   return createSearch(findables, ({ names }) => names);
 }
@@ -47,14 +56,16 @@ function testFor(text: string, found: Findable[]): SeriesTest {
 }
 
 /** Reads the text as one name if it is one, else as words that must all fit: "indore soyabean". */
-export function searchTest(names: Names, text: string, scope: 'all' | 'places'): SeriesTest {
+export function searchTest(names: Names, typed: string, scope: 'all' | 'places'): SeriesTest {
   const prepared = searches.get(names) ?? memoize((wanted: typeof scope) => prepareSearch(names, wanted));
   searches.set(names, prepared);
   const search = prepared(scope);
 
+  const words = typed.split(/\s+/).filter((word) => !nameWords(word).every((part) => FILLER_WORDS.has(part)));
+  const text = words.join(' ') || typed;
   const found = search(text);
   const fitsWhole = testFor(text, found);
   if (found.length > 0) return fitsWhole;
-  const wordTests = text.split(/\s+/, MAX_WORDS).map((word) => testFor(word, search(word)));
+  const wordTests = text.split(' ', MAX_WORDS).map((word) => testFor(word, search(word)));
   return (series) => fitsWhole(series) || wordTests.every((fits) => fits(series));
 }
