@@ -75,6 +75,8 @@ test('checks 4 and 5: a trade is posted with a PDF that opens, and without the f
   await expect(button(page, /^Mustard/)).toContainText(/₹5,600\/qtl.*50 qtl.*Open/);
   await button(page, 'Create').click();
   await expect(field(page, 'Quantity')).toBeEmpty();
+  await attach(page, Object.fromEntries(Array.from({ length: 11 }, (_, index) => [`${index}.pdf`, samplePdf()])));
+  await expect(page.getByRole('alert')).toHaveText('A trade can have at most 10 documents');
 });
 
 test('checks 6, 7 and 9: an offer arrives live and is accepted, delivered and rated', async ({ open, server }) => {
@@ -259,6 +261,12 @@ test('offline, posting and offering say so and keep the form, and a lost reply d
   await button(page, 'Make offer').click();
   await submitThroughFaults('Send offer', '**/offers');
   await expect(page.getByRole('log').getByText('₹5,500/qtl')).toHaveCount(1);
+
+  await page.context().setOffline(true);
+  const { negotiations } = await seller.get(`/trades/${trade.id}`);
+  await makeOffer(seller, trade, { negotiationId: negotiations[0].id, price: 5550 });
+  await page.context().setOffline(false);
+  await expect(page.getByRole('log')).toContainText('₹5,550/qtl');
 
   await page.goto(`new-trade?commodityId=${trade.commodityId}`);
   await field(page, 'Quantity').fill('10');

@@ -727,6 +727,7 @@ CREATE UNIQUE INDEX "ratings_once_a_side" ON "ratings" USING btree ("trade_id","
 CREATE INDEX "ratings_received" ON "ratings" USING btree ("to_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "ratings_given" ON "ratings" USING btree ("from_user_id");--> statement-breakpoint
 CREATE INDEX "negotiations_trade" ON "negotiations" USING btree ("trade_id");--> statement-breakpoint
+CREATE INDEX "negotiations_unread_by_owner" ON "negotiations" USING btree ("trade_id") WHERE owner_unread > 0;--> statement-breakpoint
 CREATE INDEX "negotiations_counterparty" ON "negotiations" USING btree ("counterparty_id","status");--> statement-breakpoint
 CREATE INDEX "negotiations_org_newest" ON "negotiations" USING btree ("org_id","created_at","id") WHERE "negotiations"."org_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "negotiations_one_active" ON "negotiations" USING btree ("trade_id","counterparty_id") WHERE status = 'active';--> statement-breakpoint

@@ -165,6 +165,9 @@ export const negotiations = pgTable(
   },
   (table) => [
     index('negotiations_trade').on(table.tradeId),
+    index('negotiations_unread_by_owner')
+      .on(table.tradeId)
+      .where(sql`owner_unread > 0`),
     index('negotiations_counterparty').on(table.counterpartyId, table.status),
     index('negotiations_org_newest').on(table.orgId, table.createdAt, table.id).where(isNotNull(table.orgId)),
     uniqueIndex('negotiations_one_active')

@@ -1,4 +1,5 @@
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { Page } from '@tarazu/domain/input';
 import type { DealStage, MarketQuery, MyDeal, Offer, Thread, Trade, TradeDetail } from '@tarazu/domain/trades';
 import type { RatingsRoutes, TradesRoutes } from '@tarazu/server/routes';
 import type { PagedQuery } from '../../api';
@@ -8,7 +9,7 @@ import { useQuery } from '@tanstack/react-query';
 import { hc } from 'hono/client';
 
 import { hasTerms } from '@tarazu/domain/trades';
-import { connection, invalidate, json, queryClient, usePagedQuery } from '../../api';
+import { connection, invalidate, json, persisted, queryClient, usePagedQuery } from '../../api';
 
 export const tradesApi = hc<TradesRoutes>(...connection);
 export const ratingsApi = hc<RatingsRoutes>(...connection);
@@ -56,9 +57,16 @@ export function useAttentionCount(): number | undefined {
   }).data?.count;
 }
 
+function isAmongCurrentDeals(tradeId: string): boolean {
+  const deals = queryClient.getQueryData<InfiniteData<Page<MyDeal>>>([...MY_DEALS_KEY, 'current']);
+  return !!deals?.pages.some(({ items }) => items.some(({ trade }) => trade.id === tradeId));
+}
+
+/** The user's own deals are kept on the device, so that terms and phone number are at hand where there is no data. */
 export function useTrade(id: string): UseQueryResult<TradeDetail> {
   const isOnTop = useIsFocused();
   return useQuery({
+    ...(isAmongCurrentDeals(id) && persisted),
     queryKey: tradeKey(id),
     queryFn: ({ signal }) => json(tradeApi.$get({ param: { id } }, { init: { signal } })),
     refetchInterval: ({ state }) => isOnTop && !!state.data?.canOffer && ONLOOKER_REFRESH_MS,

@@ -1,10 +1,10 @@
 import type { Day } from '@tarazu/domain/days';
-import type { SQL } from 'drizzle-orm';
+import type { Column, SQL } from 'drizzle-orm';
 import type { Platform } from '../../platform';
 import type { Transaction } from '../../platform/db';
 import type { TradeRow } from '../../schema/trades';
 
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
@@ -29,6 +29,10 @@ export function todayOn(platform: Platform): Day {
  */
 export function lockTrades(tx: Transaction, which: SQL | undefined): Promise<TradeRow[]> {
   return tx.select().from(trades).where(which).orderBy(trades.id).for('no key update');
+}
+
+export function isOneOf(some: TradeRow[], tradeId: Column = trades.id): SQL {
+  return sql`${tradeId} = any(${sql.param(some.map(({ id }) => id))})`;
 }
 
 export async function lockTrade(tx: Transaction, id: string): Promise<TradeRow> {

@@ -8,6 +8,7 @@ export { requireParty } from './access';
 export { removeUnusedFilesJob } from './documents/files';
 export { expireTradesJob, warnOfExpiryJob } from './expiry';
 export * from './interventions';
+export { searchWordsOf } from './market/search';
 export { mayFollowNegotiation } from './negotiations/reading';
 export { eraseTradesOf, exportTradesOf } from './personalData';
 export { hasProfile } from './traders';

@@ -9,7 +9,7 @@ import { partition } from 'es-toolkit';
 import { isLive } from '@tarazu/domain/trades';
 import { negotiations, tradeIsLive, trades } from '../../schema/trades';
 import { announceHandOver } from './alerts/announce';
-import { lockTrade, lockTrades } from './change';
+import { isOneOf, lockTrade, lockTrades } from './change';
 import { withdrawThreads } from './negotiations/answers';
 import { threadStands } from './negotiations/bids';
 import { cancelDeals, moveTrades } from './status';
@@ -72,10 +72,7 @@ export async function handOverLiveDeals(
     and(or(tradeIsLive, eq(trades.status, 'agreed')), or(posted, won, hasActiveThread(tx, fromUserId))),
   );
   const [owned, bidOn] = partition(locked, ({ ownerId }) => ownerId === fromUserId);
-  const isLocked = inArray(
-    trades.id,
-    locked.map(({ id }) => id),
-  );
+  const isLocked = isOneOf(locked);
   const leaversBid = and(eq(negotiations.counterpartyId, fromUserId), eq(negotiations.orgId, orgId));
 
   await withdrawThreads(change, owned, eq(negotiations.counterpartyId, toUserId));
@@ -91,11 +88,11 @@ export async function handOverLiveDeals(
     })
     .where(and(isLocked, posted, sql`${trades.counterpartyId} is distinct from ${toUserId}`))
     .returning({ tradeId: trades.id });
-  const elsewhere = bidOn.filter(({ ownerId }) => ownerId !== toUserId).map(({ id }) => id);
+  const elsewhere = bidOn.filter(({ ownerId }) => ownerId !== toUserId);
   const passedBids = await tx
     .update(negotiations)
     .set({ counterpartyId: toUserId })
-    .where(and(inArray(negotiations.tradeId, elsewhere), leaversBid, threadStands))
+    .where(and(isOneOf(elsewhere, negotiations.tradeId), leaversBid, threadStands))
     .returning({ tradeId: negotiations.tradeId });
   await tx
     .update(trades)

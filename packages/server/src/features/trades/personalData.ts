@@ -7,7 +7,7 @@ import { pick, uniqBy } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
 import { negotiations, offers, tradeDocuments, trades, watchItems } from '../../schema/trades';
-import { lockTrades } from './change';
+import { isOneOf, lockTrades } from './change';
 import { discardDocuments } from './documents/files';
 import { searchWordsOf } from './market/search';
 import { cancelDeals } from './status';
@@ -53,16 +53,14 @@ export async function eraseTradesOf(change: Change, userId: string): Promise<voi
   const { tx } = change;
   const wrote = or(eq(trades.ownerId, userId), arrayContains(trades.formerOwnerIds, [userId]));
   const locked = await lockTrades(tx, or(wrote, isPartyTo(userId)));
-  const isLocked = inArray(
-    trades.id,
-    locked.map(({ id }) => id),
-  );
 
   for (const { state, district } of uniqBy(locked, (trade) => trade.state + trade.district)) {
+    const here = locked.filter((trade) => trade.state === state && trade.district === district);
+    const searchWords = searchWordsOf({ state, district });
     await tx
       .update(trades)
-      .set({ ...NO_TEXT, searchWords: searchWordsOf({ state, district }) })
-      .where(and(isLocked, wrote, eq(trades.state, state), eq(trades.district, district)));
+      .set({ ...NO_TEXT, searchWords })
+      .where(and(isOneOf(here), wrote));
   }
 
   const ownEntry = eq(offers.fromUserId, userId);

@@ -18,7 +18,7 @@ import { consentToCancel, keepDeal, markDelivered } from './deals';
 import { getTradeDetail } from './detail';
 import { idempotencyHeaders } from './idempotency';
 import { listMarket } from './market/market';
-import { countDealsNeedingAttention, listMyDeals } from './myDeals';
+import { countDealsNeedingAttention, listMyDeals } from './myDeals/myDeals';
 import { closeTrade, editTrade, postTrade } from './posting';
 
 const onOneTrade = { ...allow('signed_in'), request: { params: idParams }, responses: jsonReply(tradeDetailSchema) };

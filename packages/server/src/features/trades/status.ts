@@ -2,10 +2,11 @@ import type { SQL } from 'drizzle-orm';
 import type { NegotiationRow, TradeRow } from '../../schema/trades';
 import type { Change } from './change';
 
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { negotiations, trades } from '../../schema/trades';
 import { announceStatus } from './alerts/announce';
+import { isOneOf } from './change';
 
 type NewStatus = Pick<TradeRow, 'status'> & Partial<TradeRow>;
 type ThreadEnd = Pick<NegotiationRow, 'status' | 'endedBy'>;
@@ -26,17 +27,16 @@ export function endThreads(
 /** The only way a trade's status changes, so its parties, bidders and watchers always hear of it. */
 export async function moveTrades(change: Change, locked: TradeRow[], values: NewStatus): Promise<void> {
   if (locked.length === 0) return;
-  const ids = locked.map(({ id }) => id);
   const now = change.platform.now();
   const moved = await change.tx
     .update(trades)
     .set({ ...values, statusChangedAt: now, updatedAt: now })
-    .where(inArray(trades.id, ids))
+    .where(isOneOf(locked))
     .returning();
   const outbid =
     values.status === 'negotiating'
       ? []
-      : await endThreads(change, inArray(negotiations.tradeId, ids), { status: 'rejected', endedBy: null });
+      : await endThreads(change, isOneOf(locked, negotiations.tradeId), { status: 'rejected', endedBy: null });
   await announceStatus(change, moved, outbid);
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TradeForm } from './values';
 
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { dayInIndia } from '@tarazu/domain/days';
@@ -8,7 +9,7 @@ import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
 import { useT } from '../../../i18n';
 import { ChoiceField, NumberField, Row, Stack } from '../../../ui';
-import { CommodityField } from '../../catalogue';
+import { CommodityField, useCommodity } from '../../catalogue';
 import { usePriceSummary } from '../../prices';
 import { PriceCheck } from '../shared/PriceCheck';
 
@@ -27,6 +28,11 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
   const units = UNITS.filter((choice) => unitsConvert(choice, unit));
   const shortUnit = t(`unitsShort.${unit}`);
 
+  const commodityUnit = useCommodity(commodityId)?.unit ?? unit;
+  useEffect(() => {
+    if (!unitsConvert(unit, commodityUnit)) form.setValue('unit', commodityUnit);
+  }, [form, unit, commodityUnit]);
+
   return (
     <Stack padded gap="lg">
       <ChoiceField
@@ -41,9 +47,8 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
         name="commodityId"
         disabled={isLocked}
         onPick={(commodity) => {
-          // Figures that are already typed keep their unit, if the commodity allows it.
-          const keepsUnit = (quantity ?? price) !== undefined && unitsConvert(unit, commodity?.unit ?? unit);
-          if (!keepsUnit) form.setValue('unit', commodity?.unit);
+          // Figures that are already typed keep the unit that they were meant in.
+          if ((quantity ?? price) === undefined) form.setValue('unit', commodity?.unit);
         }}
       />
       <Row align="flex-start" gap="md">

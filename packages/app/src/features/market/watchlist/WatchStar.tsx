@@ -38,6 +38,7 @@ export function WatchStar({ trade }: { trade: Watch }): ReactElement {
     onError: (error, { id, watched }) => {
       showStar({ id, watched: !watched });
       toast.error(error);
+      void invalidate(TRADES_KEY);
     },
   });
 

@@ -13,8 +13,8 @@ export interface Content {
   mimeType: DocumentType;
 }
 
-// A few kilobytes of PNG can claim gigabytes of pixels. This admits a 108-megapixel camera.
-const MAX_MEGAPIXELS = 110;
+// A few kilobytes of PNG can claim gigabytes of pixels. This admits a 64-megapixel camera.
+const MAX_MEGAPIXELS = 65;
 const JPEG_QUALITY = 90;
 /** Folders, control characters, and the marks that make text run backwards to disguise an ending. */
 const UNSAFE_IN_NAME = /^.*[/\\]|[\p{Cc}\p{Bidi_Control}]/gsu;

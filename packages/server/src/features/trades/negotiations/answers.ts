@@ -5,7 +5,7 @@ import type { Transaction } from '../../../platform/db';
 import type { NegotiationRow, TradeRow } from '../../../schema/trades';
 import type { Change } from '../change';
 
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { acceptedTerms, assertActive, assertLive } from '@tarazu/domain/trades';
@@ -13,7 +13,7 @@ import { onlyRow } from '../../../platform/db';
 import { negotiations, offers, trades } from '../../../schema/trades';
 import { partyToThread } from '../access';
 import { announceThreadEnds } from '../alerts/announce';
-import { lockTrades, todayOn } from '../change';
+import { isOneOf, lockTrades, todayOn } from '../change';
 import { endThreads, moveTrades } from '../status';
 
 /** The thread is read only once its trade is locked, so it is as the last change left it. */
@@ -68,10 +68,7 @@ export function endNegotiation(
 
 /** Withdraws threads of these trades for a reason that neither party gave, such as a block. */
 export async function withdrawThreads(change: Change, locked: TradeRow[], which: SQL | undefined): Promise<void> {
-  const onTheseTrades = inArray(
-    negotiations.tradeId,
-    locked.map(({ id }) => id),
-  );
+  const onTheseTrades = isOneOf(locked, negotiations.tradeId);
   const ended = await endThreads(change, and(onTheseTrades, which), { status: 'withdrawn', endedBy: null });
   await announceThreadEnds(change, locked, ended);
 }

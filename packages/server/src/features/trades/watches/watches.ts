@@ -7,21 +7,17 @@ import type { Database } from '../../../platform/db';
 import type { Reader } from '../access';
 import type { Listing } from '../listings';
 
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { groupBy, keyBy } from 'es-toolkit';
-import * as z from 'zod';
 
-import { idField } from '@tarazu/domain/input';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { MAX_WATCHED_TRADES } from '@tarazu/domain/trades';
-import { readCursor, toPage } from '../../../platform/http';
+import { pagedByTime, toPage } from '../../../platform/http';
 import { users } from '../../../schema/accounts';
 import { tradeIsLive, trades, watchItems } from '../../../schema/trades';
 import { noBlockBetween, ownerIsListed } from '../access';
 import { findListings, getListing, tradePresenter } from '../listings';
-
-const cursorKey = z.tuple([z.coerce.date().min(0).max(Date.parse('9999-01-01')), idField]);
 
 async function toWatchItems(platform: Platform, reader: Reader, listings: Listing[]): Promise<WatchItem[]> {
   const tradeIds = listings.map(({ trade }) => trade.id);
@@ -56,15 +52,10 @@ function isWatchedBy(db: Database, userId: string): SQL {
 
 /** Most recently changed first. */
 export async function listWatchlist(platform: Platform, reader: Reader, query: PageQuery): Promise<Page<WatchItem>> {
-  const after = readCursor(query.cursor, cursorKey);
+  const { after, order } = pagedByTime('newest', query.cursor, trades.updatedAt, trades.id);
   const listings = await findListings(platform.db, reader, {
-    where: and(
-      isWatchedBy(platform.db, reader.id),
-      ownerIsListed,
-      noBlockBetween(reader.id, trades.ownerId),
-      after && sql`(${trades.updatedAt}, ${trades.id}) < ${after}`,
-    ),
-    orderBy: [desc(trades.updatedAt), desc(trades.id)],
+    where: and(isWatchedBy(platform.db, reader.id), ownerIsListed, noBlockBetween(reader.id, trades.ownerId), after),
+    orderBy: order,
     limit: query.limit + 1,
   });
   const page = toPage(listings, query.limit, ({ trade }) => [trade.updatedAt, trade.id]);
