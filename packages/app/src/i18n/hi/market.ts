@@ -109,7 +109,7 @@ export const market: Texts['market'] = {
     askingPrice: 'माँगा गया भाव',
     agreedPrice: 'तय भाव',
     asked: 'माँग {{price}}',
-    was: 'पहले {{price}}',
+    was: 'पुराना भाव {{price}}',
     byBroker: 'दलाल के ज़रिए',
     forClient: '{{name}} की ओर से',
     postedBy: 'सौदा डालने वाले',

@@ -6,8 +6,7 @@ import { formatRupees } from '@tarazu/domain/format';
 import { paymentTermsIn, sideOf, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useLanguage, useT } from '../../../i18n';
 import { serverUrl } from '../../../platform/settings';
-import { shareText } from '../../../platform/share';
-import { toast, useAction } from '../../../ui';
+import { useShareText } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
 import { joinFacts, useTradeName } from '../shared/words';
 
@@ -18,6 +17,7 @@ export function useShareTrade(trade: TradeDetail): () => void {
   const language = useLanguage();
   const placeName = usePlaceName();
   const name = useTradeName(trade);
+  const share = useShareText();
 
   function write(): string {
     const { deal, unit, side, agreedAt } = trade;
@@ -37,8 +37,5 @@ export function useShareTrade(trade: TradeDetail): () => void {
     ]).join('\n');
   }
 
-  return useAction({
-    run: () => shareText(write()),
-    onSuccess: (outcome) => outcome === 'copied' && toast.info(t('common.copied')),
-  }).mutate;
+  return () => share.mutate(write());
 }

@@ -4,12 +4,17 @@ import type { FormOf } from '../../../ui';
 import { pick } from 'es-toolkit';
 
 import { isState } from '@tarazu/domain/places';
-import { TRADE_FIELDS } from '@tarazu/domain/trades';
+import { paymentTermsIn, TRADE_FIELDS } from '@tarazu/domain/trades';
+import { $language } from '../../../state';
 
 export type TradeForm = FormOf<typeof tradeFormSchema>;
 
 export function valuesOf(trade: Trade): TradeInput {
-  return { ...pick(trade, TRADE_FIELDS), state: isState(trade.state) ? trade.state : undefined };
+  return {
+    ...pick(trade, TRADE_FIELDS),
+    state: isState(trade.state) ? trade.state : undefined,
+    paymentTerms: paymentTermsIn(trade.paymentTerms, $language.get()),
+  };
 }
 
 /** Only what was changed is sent, so an edit does not undo one made meanwhile on another phone. */

@@ -2,6 +2,7 @@ import type { Offer, PricedOffer, Thread } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
 import { useRef, useState } from 'react';
+import { partition } from 'es-toolkit';
 import { ScrollView, View } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
@@ -80,6 +81,13 @@ export function Entries({ thread }: { thread: Thread }): ReactElement {
     setExpandedAt(thread.offers.length);
   };
 
+  const { agreedAt } = thread.trade;
+  const [afterAgreement, bargaining] = partition(
+    thread.offers.slice(hiddenCount),
+    ({ createdAt }) => !!agreedAt && createdAt > agreedAt,
+  );
+  const draw = (entry: Offer): ReactElement => <Entry key={entry.id} thread={thread} entry={entry} />;
+
   return (
     <ScrollView
       ref={scroller}
@@ -91,10 +99,9 @@ export function Entries({ thread }: { thread: Thread }): ReactElement {
       onLayout={showEnd}
     >
       {hiddenCount > 0 && <Button variant="plain" label={t('market.thread.showEarlier')} onPress={expand} />}
-      {thread.offers.slice(hiddenCount).map((entry) => (
-        <Entry key={entry.id} thread={thread} entry={entry} />
-      ))}
+      {bargaining.map(draw)}
       <Outcome thread={thread} />
+      {afterAgreement.map(draw)}
     </ScrollView>
   );
 }

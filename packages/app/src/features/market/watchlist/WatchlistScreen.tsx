@@ -10,7 +10,7 @@ import { isLive } from '@tarazu/domain/trades';
 import { json, usePagedQuery } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { AsOf, Change, EmptyState, PagedList, Screen, Text } from '../../../ui';
+import { AsOf, Change, EmptyState, PagedList, Screen, Stack, Text } from '../../../ui';
 import { AlertsButton, NotificationsHint } from '../../alerts';
 import { useDistrictName } from '../../catalogue';
 import { tradesApi, WATCHLIST_KEY } from '../queries';
@@ -48,15 +48,14 @@ const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { it
       action={<WatchStar trade={trade} />}
     >
       <TradeStatusBadge trade={trade} />
-      <Text variant="caption" grow>
-        {lastChange}
+      <Stack gap="none" grow>
+        <Text variant="caption">{lastChange}</Text>
         {endsSoon && (
           <Text variant="caption" tone="warning">
-            {' · '}
             {t('market.watchlist.ends', { day: format.recentDay(trade.validUntil) })}
           </Text>
         )}
-      </Text>
+      </Stack>
     </TradeRow>
   );
 });
