@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TestServer } from '@tarazu/server/test/harness';
 
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { addDays } from '@tarazu/domain/days';
@@ -27,13 +27,13 @@ async function addMandi({ platform }: TestServer, name: string): Promise<string>
   return (await createMandi(platform, { name, state: 'Madhya Pradesh', district: name })).id;
 }
 
-async function importReal({ platform }: TestServer, files: string[]): Promise<void> {
+/** Commodities do not affect each other's figures, so leaving out the other rows only saves time. */
+async function importReal({ platform }: TestServer, commodities: RegExp, files: string[]): Promise<void> {
+  const copy = test.info().outputPath('prices.csv');
   for (const name of files) {
-    await importFile(
-      platform,
-      { path: path.join(MANDI_DATA, name), name, authorId: null },
-      { createMissing: true, language: 'en' },
-    );
+    const lines = (await readFile(path.join(MANDI_DATA, name), 'utf8')).split('\n');
+    await writeFile(copy, lines.filter((line, index) => index === 0 || commodities.test(line)).join('\n'));
+    await importFile(platform, { path: copy, name, authorId: null }, { createMissing: true, language: 'en' });
   }
 }
 
@@ -119,6 +119,50 @@ test('the figures never wait for the chart, which loads once it can', async ({ s
   await expect(chartOn(page)).toHaveAccessibleName(/1 day of prices: ₹2,300/);
 });
 
+test('the support price and the forecast are drawn, and all of it opens offline', async ({ server, open }) => {
+  const analyst = await server.addUser({ staffRole: 'analyst' });
+  const [wheat, indore] = [await commodityId(analyst, 'Wheat'), await addMandi(server, 'Indore')];
+  const days = Array.from({ length: 30 }, (_, day) => addDays(server.today(), -day));
+  await loadPrices(
+    server,
+    days.map((day, index) => priceRow(wheat, indore, day, 2300 - index * 5)),
+  );
+
+  const page = await open({ user: analyst, path: `commodities/${wheat}`, serviceWorker: true });
+  const chart = chartOn(page);
+  const countOf = async (color: string) => (await pixelsOf(chart, color)).size;
+  await expectLine(chart, GREEN);
+  for (const color of [ORANGE, BLUE]) expect(await countOf(color)).toBe(0);
+
+  await analyst.post('/support-prices', {
+    commodityId: wheat,
+    season: 'Rabi',
+    effectiveFrom: days.at(-1),
+    price: 2425,
+  });
+  await analyst.post('/analyses', {
+    kind: 'forecast',
+    commodityId: wheat,
+    language: 'en',
+    title: 'Firm',
+    body: 'Arrivals are thin.',
+    forecastDirection: 'up',
+    forecastLow: 2320,
+    forecastHigh: 2380,
+    horizonDays: 15,
+  });
+  await button(page, /^As of/).click();
+  await expect(page.getByText('Rabi · Market is ₹125 below')).toBeVisible();
+  await chart.scrollIntoViewIfNeeded();
+  for (const color of [ORANGE, BLUE]) await expect.poll(() => countOf(color)).toBeGreaterThan(20);
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(figure(page, 'Spot price')).toContainText('₹2,300');
+  await expect(page.getByText(/^As of/).first()).toBeInViewport();
+  await expectLine(chart, GREEN);
+});
+
 test('Compare indexes up to four pairs to 100, and names one that has no prices', async ({ server, open }) => {
   const user = await server.addUser();
   const [chana, wheat] = [await commodityId(user, 'Chana'), await commodityId(user, 'Wheat')];
@@ -179,7 +223,7 @@ test.describe('real prices', () => {
   }
 
   test('fifteen years of tur pan and zoom with no React render', async ({ server, open }) => {
-    await importReal(server, ['history/karnataka_tur.csv']);
+    await importReal(server, /Tur/, ['history/karnataka_tur.csv']);
     const user = await server.addUser();
     const page = await open({ user, path: `commodities/${await commodityId(user, 'Tur')}` });
     const renders = await countRenders(page);
@@ -244,12 +288,13 @@ test.describe('real prices', () => {
     server.setTime('2026-07-24T18:00:00+05:30');
     await importReal(
       server,
+      /Wheat|Mustard|Bengal Gram|Potato|Soyabean/,
       Array.from({ length: 8 }, (_, day) => `daily/krashimitra_2026-07-${17 + day}.csv`),
     );
     const user = await server.addUser({ staffRole: 'analyst' });
     const page = await open({ user, path: 'compare' });
     await page.route('**/*.wasm', (route) => route.abort());
-    const weekChange = page.getByRole('table', { name: 'Performance' }).getByRole('cell').nth(1);
+    const spotChanges = page.getByRole('table', { name: 'Performance' }).getByRole('row').nth(1);
 
     for (const [name, spot, spotMandis, level, levelMandis, week] of [
       ['Wheat', '2,500.05', 509, '2,500', 757, '+1.30%'],
@@ -260,7 +305,7 @@ test.describe('real prices', () => {
       await page.goto(`commodities/${await commodityId(user, name)}`);
       await expect(figure(page, 'Spot price')).toHaveText(new RegExp(`₹${spot}24 Jul.* ${spotMandis} mandis`));
       await expect(figure(page, '7-day level')).toContainText(`₹${level}${levelMandis} mandis`);
-      await expect(weekChange).toHaveText(week);
+      await expect(spotChanges).toHaveText(`Spot price${week}——`);
     }
 
     const soybean = await commodityId(user, 'Soybean');
@@ -270,7 +315,7 @@ test.describe('real prices', () => {
     await pick(page, 'Mandi', /^Indore/);
     await expect(readout(page)).toContainText('Min₹6,600Modal₹7,145Max₹7,145');
     await expect(figure(page, 'Change')).toContainText('+₹905');
-    await expect(weekChange).toHaveText('−2.99%');
+    await expect(spotChanges).toHaveText('−2.99%——');
 
     await test.step('a back-dated entry and a correction', async () => {
       const mandiId = new URL(page.url()).searchParams.get('mandiId');
@@ -289,7 +334,7 @@ test.describe('real prices', () => {
       await enter('2026-07-24', 7040);
       await button(page, /^As of/).click();
       await expect(figure(page, 'Change')).toContainText('+₹800');
-      await expect(page.getByRole('table', { name: 'Performance' })).toContainText('—+10.00%since 22 Jun');
+      await expect(spotChanges).toContainText('—+10.00%since 22 Jun');
     });
 
     await test.step('Price Discovery sets the deals beside them', async () => {

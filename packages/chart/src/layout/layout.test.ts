@@ -10,7 +10,7 @@ import { TAG_HEIGHT } from './frame';
 import { xOf, yOf } from './projection';
 import { composeScene } from './scene';
 import { placeSheet, sheetFor } from './sheet';
-import { lineStrips } from './strips';
+import { barsStrip, lineStrips } from './strips';
 import { valueTags } from './tags';
 import { splitAtGaps, thin } from './thinning';
 import { roundValues } from './valueTicks';
@@ -116,6 +116,14 @@ describe('thinning', () => {
     expect(solid.length).toBeGreaterThan(SETTING.width);
     expect(solid.length).toBeLessThan(4 * SETTING.width);
   });
+});
+
+test('one mistyped bar is cut off and does not flatten the others', () => {
+  const { days, values } = wander(30, 5000);
+  const scene = sceneOf({ lines: [line(days, values)], bars: { days, values: Array(30).fill(50).with(4, 90_000) } });
+  const strip = barsStrip(scene, lastDays(30), sheetFor(scene, viewportOf(lastDays(30)), 0, null).projection);
+  const shares = strip.map(({ y }) => ((scene.frame.plotBottom - y) / scene.frame.barsHeight).toFixed(2));
+  expect(new Set(shares)).toEqual(new Set(['0.00', '0.50', '1.00']));
 });
 
 describe('the sheet', () => {

@@ -5,7 +5,7 @@ import type { Points } from '../viewport/points';
 import type { Projection } from './projection';
 import type { Scene, SceneBand } from './scene';
 
-import { at, extentOf, indexesAround } from '../viewport/points';
+import { at, extentOf, indexesAround, indexesIn } from '../viewport/points';
 import { xOf, yOf } from './projection';
 import { daysPerColumn, splitAtGaps, splitIntoColumns, thin } from './thinning';
 
@@ -24,6 +24,8 @@ export type Strip = Vertex[];
 const LONE_POINT_REACH = 1.5;
 const BAR_FILL = 0.7;
 const MAX_BAR_WIDTH = 18;
+const USUAL_BARS_SHARE = 0.9;
+const MAX_BAR_EXCESS = 2;
 
 /** Starts a separate piece at `first`, by way of triangles that have no area. */
 function jumpTo(strip: Strip, first: Vertex): void {
@@ -95,16 +97,27 @@ export function bandStrip({ days, lows, highs }: SceneBand, range: DayRange, pro
   return strip;
 }
 
-/** Each column's tallest bar, standing on the bottom of the plot. A value of `tallest` fills the bars' height. */
-export function barsStrip({ bars, frame }: Scene, range: DayRange, projection: Projection, tallest: number): Strip {
+/** The value that fills the bars' height. One that towers over nearly all the others is cut off there. */
+function fullBar(values: number[]): number {
+  const sorted = Float64Array.from(values).sort();
+  const tallest = at(sorted, sorted.length - 1);
+  return Math.min(tallest, at(sorted, Math.floor(sorted.length * USUAL_BARS_SHARE)) * MAX_BAR_EXCESS || tallest);
+}
+
+/** Each column's tallest bar, standing on the bottom of the plot. */
+export function barsStrip({ bars, frame }: Scene, range: DayRange, projection: Projection): Strip {
   const columnDays = daysPerColumn(projection.dayWidth * BAR_FILL);
   const reach = Math.min(columnDays * projection.dayWidth * BAR_FILL, MAX_BAR_WIDTH) / 2;
+  const columns = splitIntoColumns(bars.days, indexesIn(bars.days, range), columnDays).map((column) => ({
+    day: Math.floor(at(bars.days, column[0]) / columnDays) * columnDays + (columnDays - 1) / 2,
+    value: extentOf(bars.values, column).high,
+  }));
+  const full = fullBar(columns.map((column) => column.value));
+
   const strip: Strip = [];
-  if (tallest <= 0) return strip;
-  for (const column of splitIntoColumns(bars.days, indexesAround(bars.days, range), columnDays)) {
-    const middleDay = Math.floor(at(bars.days, column[0]) / columnDays) * columnDays + (columnDays - 1) / 2;
-    const height = Math.min(extentOf(bars.values, column).high / tallest, 1) * frame.barsHeight;
-    addBox(strip, xOf(projection, middleDay), reach, frame.plotBottom - height, frame.plotBottom);
+  for (const { day, value } of columns.filter((column) => column.value > 0)) {
+    const top = frame.plotBottom - Math.min(value / full, 1) * frame.barsHeight;
+    addBox(strip, xOf(projection, day), reach, top, frame.plotBottom);
   }
   return strip;
 }

@@ -9,7 +9,7 @@ import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { FONT_SIZE } from './frame';
 import { valueAtY } from './projection';
 
-const MIN_ROW_HEIGHT = 32;
+const MIN_ROW_HEIGHT = 26;
 const ROUND_STEPS = [1, 2, 2.5, 5];
 /** Labels have two decimals, so a finer step could not be written. */
 const MIN_STEP = 0.05;

@@ -50,7 +50,10 @@ export function drawForecast(canvas: SkCanvas, stage: Stage, projection: Project
   const area = { x: left, y: top, width: right - left, height: bottom - top };
   canvas.drawRect(area, fillPaint(stage.paints, forecast.color, FORECAST_OPACITY));
   for (const y of [top, bottom]) canvas.drawLine(left, y, right, y, rulePaint(stage.paints, forecast.color, 'dashed'));
-  drawCaption(canvas, stage, forecast, [left, right], top - CAPTION_OFFSET);
+
+  // A short forecast on a long range is narrower than its caption, which then reaches back over the lines.
+  const captionLeft = Math.min(left, right - labelOf(stage, forecast.label, forecast.color).width - 1);
+  drawCaption(canvas, stage, forecast, [captionLeft, right], top - CAPTION_OFFSET);
 }
 
 export function drawReferences(canvas: SkCanvas, stage: Stage, projection: Projection): void {

@@ -11,8 +11,7 @@ import { BlendMode, Skia, VertexMode } from '@shopify/react-native-skia';
 
 import { xOf, yOf } from '../layout/projection';
 import { bandStrip, barsStrip, lineStrips } from '../layout/strips';
-import { at, extentOf, indexesIn } from '../viewport/points';
-import { daysInView } from '../viewport/viewport';
+import { at, indexesIn } from '../viewport/points';
 import { fillPaint, stripPaint } from './paints';
 
 const LINE_WIDTH = 2;
@@ -54,11 +53,10 @@ function drawLine(canvas: SkCanvas, { scene, paints }: Stage, { days, projection
 
 export function drawSeries(canvas: SkCanvas, stage: Stage, sheet: Sheet): void {
   const { scene, paints } = stage;
-  const { bars, band, lines, theme } = scene;
+  const { band, lines, theme } = scene;
   const { days, projection } = sheet;
-  const tallestBar = extentOf(bars.values, indexesIn(bars.days, daysInView(sheet.viewport))).high;
 
-  drawStrip(canvas, barsStrip(scene, days, projection, tallestBar), fillPaint(paints, theme.text, BARS_OPACITY));
+  drawStrip(canvas, barsStrip(scene, days, projection), fillPaint(paints, theme.text, BARS_OPACITY));
   if (band) drawStrip(canvas, bandStrip(band, days, projection), fillPaint(paints, band.color, BAND_OPACITY));
   for (const line of lines.slice().reverse()) drawLine(canvas, stage, sheet, line);
 }

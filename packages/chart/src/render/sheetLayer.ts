@@ -41,8 +41,8 @@ export function drawSheet(canvas: SkCanvas, stage: Stage, sheet: Sheet): void {
   drawGrid(canvas, stage, sheet);
   canvas.save();
   canvas.clipRect({ x: 0, y: 0, width: sheetWidth, height: plotBottom }, ClipOp.Intersect, false);
-  drawForecast(canvas, stage, sheet.projection);
   drawSeries(canvas, stage, sheet);
+  drawForecast(canvas, stage, sheet.projection);
   drawMarks(canvas, stage, valueTags(stage.scene, sheet.projection, null));
   canvas.restore();
 }

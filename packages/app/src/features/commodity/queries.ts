@@ -85,6 +85,8 @@ export function useDiscovery(id: string): UseQueryResult<Discovery> {
   return useQuery({
     ...persisted,
     queryKey: [...PRICES_KEY, 'discovery', id],
+    // A deal that the user has just agreed should be in it.
+    staleTime: 0,
     queryFn: ({ signal }) => json(discoveryApi.$get({ param: { id } }, { init: { signal } })),
   });
 }

@@ -60,7 +60,7 @@ export function Readout({
 }
 
 const styles = StyleSheet.create({
-  readout: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  readout: { maxWidth: 480, paddingHorizontal: space.lg, paddingBottom: space.xs },
   whole: { flexShrink: 0 },
   key: { width: 10, height: 3, borderRadius: 2 },
 });

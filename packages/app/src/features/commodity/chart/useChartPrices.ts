@@ -4,6 +4,7 @@ import type { PriceChart, PriceSelection } from '@tarazu/domain/prices';
 
 import { useCallback, useMemo, useState } from 'react';
 import { useQueries } from '@tanstack/react-query';
+import { minBy } from 'es-toolkit';
 
 import { chartQuery } from '../queries';
 
@@ -15,15 +16,21 @@ export interface ChartPrices {
   charts: (PriceChart | undefined)[];
   /** For each selection, whether its recent prices could not be fetched. */
   unreachable: boolean[];
+  /** When the oldest of them was fetched. */
+  updatedAt: number | undefined;
   earlier: EarlierPrices;
   /** Give it the days in view. It fetches the whole history once another pan would run out of prices. */
   onRest: (shown: DayRange) => void;
 }
 
-function combine(queries: UseQueryResult<PriceChart>[]): Pick<ChartPrices, 'charts' | 'unreachable'> {
+function combine(queries: UseQueryResult<PriceChart>[]): Omit<ChartPrices, 'earlier' | 'onRest'> {
   return {
     charts: queries.map((query) => query.data),
     unreachable: queries.map((query) => !query.data && (query.isPaused || query.isError)),
+    updatedAt: minBy(
+      queries.filter((query) => query.data),
+      (query) => query.dataUpdatedAt,
+    )?.dataUpdatedAt,
   };
 }
 
@@ -56,5 +63,5 @@ export function useChartPrices(selections: readonly PriceSelection[], needsWhole
   if (isWanted.some((wanted, index) => wanted && !whole.charts[index])) {
     earlier = whole.unreachable.includes(true) ? 'unreachable' : 'loading';
   }
-  return { charts, unreachable: recent.unreachable, earlier, onRest };
+  return { ...recent, charts, earlier, onRest };
 }

@@ -13,7 +13,7 @@ import { compareLines, daysOfRange, INDEX_BASE, MAX_COMPARED, toIndex } from '@t
 import { fromDayNumber } from '@tarazu/domain/format';
 import { selectionKey } from '@tarazu/domain/prices';
 import { useFormat, useT } from '../../../i18n';
-import { EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '../../../ui';
+import { AsOf, EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '../../../ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
 import { $range, RangeBar } from '../chart/RangeBar';
@@ -42,7 +42,7 @@ export function CompareScreen({ params, setParams }: ScreenProps<'Compare'>): Re
   const range = useStore($range);
   const [scale, setScale] = useState<Scale>('index');
   const pairs = useMemo(() => readPairs(params.pairs), [params.pairs]);
-  const { charts, unreachable, earlier, onRest } = useChartPrices(pairs, range === 'all');
+  const { charts, unreachable, updatedAt, earlier, onRest } = useChartPrices(pairs, range === 'all');
 
   const { days, commonDay, compared } = useMemo(() => {
     const lines = pairs.map((pair, index) => ({
@@ -127,6 +127,7 @@ export function CompareScreen({ params, setParams }: ScreenProps<'Compare'>): Re
         </>
       )}
       {!footer && <Notice inset message={t('commodity.compare.full', { count: MAX_COMPARED })} />}
+      <AsOf time={updatedAt} onRefresh={refreshPrices} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { useLanguage, useT } from '../../../i18n';
-import { router } from '../../../state';
+import { router, useIsOnline } from '../../../state';
 import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
 import { AnalysisNotesSection, ForecastSection } from '../../news/CommodityInsights';
@@ -83,6 +83,7 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
   const language = useLanguage();
   const placeName = usePlaceName();
   const isWide = useIsWide();
+  const isOnline = useIsOnline();
   const query = usePriceSummary(params);
   const summary = query.data;
   const place = summary?.mandi && placeName(summary.mandi.state, summary.mandi.district);
@@ -113,7 +114,7 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
       <QueryView query={query}>
         {(data) => (
           <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.outdated}>
-            {(query.isPaused || query.isError) && <AsOf time={query.dataUpdatedAt} />}
+            {(!isOnline || query.isError) && <AsOf time={query.dataUpdatedAt} />}
             <DetailBody params={params} setParams={setParams} summary={data} />
             <AsOf time={query.dataUpdatedAt} onRefresh={refresh} refreshing={query.isFetching} />
           </View>

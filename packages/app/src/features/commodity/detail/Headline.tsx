@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { formatRupees } from '@tarazu/domain/format';
 import { useFormat, useT } from '../../../i18n';
 import { Change, Row, space, Stack, Stat, Text } from '../../../ui';
+import { dotted } from '../../prices/naming';
+import { TwoPrices } from '../TwoPrices';
 
 /** A summary that has a price. */
 export interface Priced {
@@ -18,30 +20,26 @@ export function Headline({ summary: { mandi, level }, spot }: Priced): ReactElem
   const t = useT();
   const format = useFormat();
   const mandis = (count: number): string => t('commodity.mandiCount', { count });
+  const label = t('commodity.spot');
+  const hint = dotted(format.recentDay(spot.date), mandis(spot.mandiCount));
 
   return (
     <Row wrap align="flex-end" justify="space-between" style={styles.headline}>
-      <Stat
-        size="large"
-        label={t('commodity.spot')}
-        value={formatRupees(spot.price)}
-        hint={`${format.recentDay(spot.date)} · ${mandis(spot.mandiCount)}`}
-      />
-      {mandi ? (
-        <Stack role="group" aria-label={t('commodity.change')} gap="xs" align="flex-end">
-          <Change variant="heading" rupees={spot.change} />
-          <Text variant="micro">{t('commodity.sinceLast')}</Text>
-        </Stack>
+      {!mandi && level ? (
+        <TwoPrices
+          prices={[
+            { label, rupees: spot.price, hint },
+            { label: t('commodity.level'), rupees: level.price, hint: mandis(level.mandiCount) },
+          ]}
+        />
       ) : (
-        level && (
-          <Stat
-            size="large"
-            align="right"
-            label={t('commodity.level')}
-            value={formatRupees(level.price)}
-            hint={mandis(level.mandiCount)}
-          />
-        )
+        <>
+          <Stat size="large" label={label} value={formatRupees(spot.price)} hint={hint} />
+          <Stack role="group" aria-label={t('commodity.change')} gap="xs" align="flex-end">
+            <Change variant="heading" rupees={spot.change} />
+            <Text variant="micro">{t('commodity.sinceLast')}</Text>
+          </Stack>
+        </>
       )}
     </Row>
   );

@@ -22,7 +22,7 @@ function useForecastAhead(
   const applies = mandiId === undefined && variety === undefined;
 
   return useMemo(() => {
-    if (!applies || !lastDay || !low || !high || !dueOn) return undefined;
+    if (!applies || !lastDay || !low || !high || !dueOn || toDayNumber(dueOn) <= lastDay) return undefined;
     return { from: lastDay + 1, to: toDayNumber(dueOn), low, high, color, label };
   }, [applies, lastDay, low, high, dueOn, color, label]);
 }

@@ -4,7 +4,7 @@ import type { ScreenProps } from '../../feature';
 
 import { useState } from 'react';
 
-import { formatDayMonth, formatNumber, formatRupees, NO_VALUE } from '@tarazu/domain/format';
+import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/format';
 import { percentChange } from '@tarazu/domain/money';
 import { useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
@@ -22,36 +22,31 @@ import {
   Row,
   Screen,
   Section,
-  Stat,
   Text,
 } from '../../../ui';
 import { CommoditySheet, useCommodityName, usePlaceName } from '../../catalogue';
+import { dotted } from '../../prices/naming';
 import { useDiscovery } from '../queries';
 import { SeeTradesButton } from '../SeeTradesButton';
+import { TwoPrices } from '../TwoPrices';
 import { PriceBands } from './PriceBands';
 import { SpreadTable } from './SpreadTable';
 
 function Medians({ discovery }: { discovery: Discovery }): ReactElement {
   const t = useT();
   const { mandiMedian, mandiPriceCount, mandiCount, dealMedian, dealCount } = discovery;
-  const counted = (count: number): Record<string, string | number> => ({ count, figure: formatNumber(count) });
-  const rupees = (median: number | null): string => (median === null ? NO_VALUE : formatRupees(median));
+  const prices = t('commodity.discovery.priceCount', { count: mandiPriceCount, figure: formatNumber(mandiPriceCount) });
+  const mandis = t('commodity.mandiCount', { count: mandiCount });
+  const deals = t('commodity.discovery.dealCount', { count: dealCount, figure: formatNumber(dealCount) });
 
   return (
     <>
-      <Row padded wrap align="flex-start" justify="space-between">
-        <Stat
-          size="large"
-          label={t('commodity.discovery.mandiMedian')}
-          value={rupees(mandiMedian)}
-          hint={`${t('commodity.discovery.priceCount', counted(mandiPriceCount))} · ${t('commodity.mandiCount', { count: mandiCount })}`}
-        />
-        <Stat
-          size="large"
-          align="right"
-          label={t('commodity.discovery.dealMedian')}
-          value={rupees(dealMedian)}
-          hint={t('commodity.discovery.dealCount', counted(dealCount))}
+      <Row padded>
+        <TwoPrices
+          prices={[
+            { label: t('commodity.discovery.mandiMedian'), rupees: mandiMedian, hint: dotted(prices, mandis) },
+            { label: t('commodity.discovery.dealMedian'), rupees: dealMedian, hint: deals },
+          ]}
         />
       </Row>
       <Divider />

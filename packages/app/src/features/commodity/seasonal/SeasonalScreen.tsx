@@ -7,7 +7,7 @@ import { localName } from '@tarazu/domain/catalogue';
 import { splitIntoSeasons } from '@tarazu/domain/compare';
 import { selectionKey } from '@tarazu/domain/prices';
 import { useLanguage, useT } from '../../../i18n';
-import { QueryView, Screen } from '../../../ui';
+import { AsOf, QueryView, Screen } from '../../../ui';
 import { usePriceSummary } from '../../prices';
 import { dotted } from '../../prices/naming';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
@@ -25,6 +25,7 @@ export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): 
   const {
     charts: [chart],
     unreachable,
+    updatedAt,
     earlier,
   } = useChartPrices([params], true);
 
@@ -51,6 +52,7 @@ export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): 
           return <Seasons key={selectionKey(params)} seasons={seasons} earlier={earlier} />;
         }}
       </QueryView>
+      <AsOf time={updatedAt} onRefresh={refreshPrices} />
     </Screen>
   );
 }
