@@ -81,6 +81,11 @@ test('check 3: 1M shows 30 of 40 days of chana, and a tapped point its date and 
     await expectAccessible(page);
   });
 
+  await test.step('a flick of five days glides on to the first price, and stops there', async () => {
+    await fingers.flick(0.1, 0.24);
+    await expect(chart).toHaveAccessibleName(/with 30 days of prices, from ₹5,610/);
+  });
+
   await test.step('the page scrolls over the chart', async () => {
     await fingers.press(0.2);
     await fingers.slide([0.2], [0.2], 250);
@@ -128,7 +133,8 @@ test('the support price and the forecast are drawn, and all of it opens offline'
     days.map((day, index) => priceRow(wheat, indore, day, 2300 - index * 5)),
   );
 
-  const page = await open({ user: analyst, path: `commodities/${wheat}`, serviceWorker: true });
+  const page = await open({ user: analyst, serviceWorker: true });
+  await page.goto(`commodities/${wheat}`);
   const chart = chartOn(page);
   const countOf = async (color: string) => (await pixelsOf(chart, color)).size;
   await expectLine(chart, GREEN);
@@ -159,7 +165,12 @@ test('the support price and the forecast are drawn, and all of it opens offline'
   await page.context().setOffline(true);
   await page.reload();
   await expect(figure(page, 'Spot price')).toContainText('₹2,300');
-  await expect(page.getByText(/^As of/).first()).toBeInViewport();
+  await expect(
+    page
+      .getByText(/^As of/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeInViewport();
   await expectLine(chart, GREEN);
 });
 

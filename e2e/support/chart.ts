@@ -36,13 +36,18 @@ export async function fingersOn(chart: Locator) {
   await session.send('Emulation.setTouchEmulationEnabled', { enabled: true, maxTouchPoints: 2 });
   const box = (await chart.boundingBox())!;
 
-  async function send(type: 'touchStart' | 'touchMove' | 'touchEnd', shares: number[], rise = 0): Promise<void> {
+  async function send(
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    shares: number[],
+    rise = 0,
+    timestamp?: number,
+  ): Promise<void> {
     const touchPoints = shares.map((share, id) => ({
       id,
       x: box.x + share * box.width,
       y: box.y + box.height / 2 - rise,
     }));
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 
   return {
@@ -50,6 +55,14 @@ export async function fingersOn(chart: Locator) {
     lift: () => send('touchEnd', []),
     /** Both halves are sent at once, or a slow machine would turn the tap into a hold. */
     tap: (share: number) => Promise.all([send('touchStart', [share]), send('touchEnd', [])]),
+    /** Its touches carry their own times, so it is as fast on any machine. */
+    async flick(from: number, to: number): Promise<void> {
+      const start = Date.now() / 1000;
+      await send('touchStart', [from], 0, start);
+      for (let step = 1; step <= 5; step++)
+        await send('touchMove', [from + ((to - from) * step) / 5], 0, start + step / 100);
+      await send('touchEnd', [], 0, start + 0.05);
+    },
     async slide(from: number[], to: number[], rise = 0): Promise<void> {
       for (let step = 1; step <= 10; step++) {
         await send(
