@@ -28,7 +28,12 @@ type DetailProps = ScreenProps<'CommodityDetail'>;
 
 const refresh = (): Promise<unknown> => Promise.all([refreshPrices(), refreshContent()]);
 
-function DetailBody({ params, setParams, summary }: DetailProps & { summary: PriceSummary }): ReactElement {
+function DetailBody({
+  params,
+  setParams,
+  summary,
+  isOutdated,
+}: DetailProps & { summary: PriceSummary; isOutdated: boolean }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -41,7 +46,9 @@ function DetailBody({ params, setParams, summary }: DetailProps & { summary: Pri
       <View style={isWide && styles.main}>
         {spot ? (
           <>
-            <Headline summary={summary} spot={spot} />
+            <View style={isOutdated && styles.outdated}>
+              <Headline summary={summary} spot={spot} />
+            </View>
             <PriceChartSection selection={params} />
           </>
         ) : (
@@ -53,7 +60,9 @@ function DetailBody({ params, setParams, summary }: DetailProps & { summary: Pri
         <View style={styles.actions}>
           <PriceActions {...params} />
         </View>
-        {spot && <PerformanceSection summary={summary} spot={spot} />}
+        <View style={isOutdated && styles.outdated}>
+          {spot && <PerformanceSection summary={summary} spot={spot} />}
+        </View>
         <ListRow
           icon="scale"
           title={t('commodity.discovery.title')}
@@ -113,9 +122,9 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
     >
       <QueryView query={query}>
         {(data) => (
-          <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.outdated}>
+          <View aria-busy={query.isPlaceholderData}>
             {(!isOnline || query.isError) && <AsOf time={query.dataUpdatedAt} />}
-            <DetailBody params={params} setParams={setParams} summary={data} />
+            <DetailBody params={params} setParams={setParams} summary={data} isOutdated={query.isPlaceholderData} />
             <AsOf time={query.dataUpdatedAt} onRefresh={refresh} refreshing={query.isFetching} />
           </View>
         )}
