@@ -1,0 +1,32 @@
+import { shareDownload, shareFile, shareText } from '.';
+import { native } from '../../../test/phone/nativeModules';
+
+const { RNFSManager: files, RNShare: sheet } = native;
+const bill = { path: '/documents/key', token: 'secret', name: 'bill.pdf', mimeType: 'application/pdf' };
+
+test("a file is written whole inside the cache, whatever a party's name does to its own", async () => {
+  expect(await shareFile({ name: '../M/s खाता #1.csv', mimeType: 'text/csv', text: '\ufeffचना' })).toBe('shared');
+
+  const [path, content] = files.writeFile.mock.lastCall;
+  expect(path).toBe('/cache/shared/..-M-s-खाता-1.csv');
+  expect(Buffer.from(content, 'base64').toString()).toBe('\ufeffचना');
+  expect(JSON.stringify(sheet.open.mock.lastCall)).toContain(`file://${path}`);
+});
+
+test('a download carries the token in a header, and a refused one is not shared', async () => {
+  files.downloadFile.mockResolvedValueOnce({ statusCode: 404 });
+  await expect(shareDownload(bill)).rejects.toThrow('404');
+  expect(sheet.open).not.toHaveBeenCalled();
+
+  expect(await shareDownload(bill)).toBe('shared');
+  expect(files.downloadFile.mock.lastCall[0]).toMatchObject({
+    fromUrl: 'https://tarazu.example/documents/key',
+    headers: { Authorization: 'Bearer secret' },
+  });
+});
+
+test('closing the sheet is no error', async () => {
+  sheet.open.mockResolvedValueOnce({ success: false });
+  expect(await shareText('Wheat ₹2,300')).toBe('cancelled');
+  expect(sheet.open.mock.lastCall[0]).toMatchObject({ message: 'Wheat ₹2,300' });
+});

@@ -1,0 +1,29 @@
+import { bulkStorage, storage } from '.';
+
+test('keeps text, lists keys by prefix, and keeps the two stores apart', async () => {
+  await bulkStorage.setMany([['books:a', 'गेहूँ'], ['books:b', '2'], ['queries:a', '3']]);
+  await bulkStorage.remove('books:b');
+  storage.set('books:c', '4');
+
+  expect(await bulkStorage.get('books:a')).toBe('गेहूँ');
+  expect(await bulkStorage.keys('books:')).toEqual(['books:a']);
+  expect(storage.get('books:a')).toBeNull();
+});
+
+test('a write that MMKV refuses is an error, so that no entry is lost in silence', async () => {
+  const write = jest.spyOn(globalThis, 'setStringMMKV').mockReturnValue(false);
+  await expect(bulkStorage.set('books:a', '1')).rejects.toThrow('refused');
+  write.mockRestore();
+});
+
+test('a lock runs its tasks in turn, also after one has failed', async () => {
+  const steps: string[] = [];
+  const task = (name: string) => async () => {
+    steps.push(`${name} starts`);
+    await new Promise(setImmediate);
+    steps.push(`${name} ends`);
+    throw new Error(name);
+  };
+  await Promise.allSettled([bulkStorage.withLock('queue', task('a')), bulkStorage.withLock('queue', task('b'))]);
+  expect(steps).toEqual(['a starts', 'a ends', 'b starts', 'b ends']);
+});

@@ -1,0 +1,38 @@
+const preset = require('@react-native/jest-preset');
+
+// These ship JSX, Flow or ES modules, which Node cannot load as they are.
+const UNCOMPILED = [
+  '(lucide-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  '@bugsnag/react-native',
+  '@?nanostores',
+  '@expo-google-fonts',
+  'marked',
+  'uuid',
+  'd3-',
+  'internmap',
+];
+
+const babelOptions = {
+  configFile: require.resolve('../../babel.config.js'),
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
+
+/** Jest projects that run the same tests as an iPhone and as an Android phone. React Native's preset needs Jest. */
+module.exports = function phoneProjects(options) {
+  return ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    haste: { ...preset.haste, defaultPlatform: platform },
+    testEnvironment: preset.testEnvironment,
+    testMatch: ['**/*.native.test.{ts,tsx}'],
+    resolver: require.resolve('./resolver.js'),
+    moduleNameMapper: { '\\.(png|ttf|webscript)$': require.resolve('./asset.js') },
+    transform: { '\\.(m?jsx?|tsx?)$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`, 'react-native-worklets/plugin'],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js', require.resolve('./setup.ts')],
+    clearMocks: true,
+    ...options,
+  }));
+};

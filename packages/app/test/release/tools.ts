@@ -1,0 +1,20 @@
+import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+export const APP = path.join(__dirname, '../..');
+export const OUTPUT = path.join(APP, 'build/release');
+
+export const packageFolder = (name: string) => path.dirname(require.resolve(`${name}/package.json`));
+export const read = (...parts: string[]) => readFileSync(path.resolve(APP, ...parts), 'utf8');
+
+export async function run(program: string, ...args: string[]): Promise<string> {
+  // Babel and Metro would otherwise build for Jest.
+  const { NODE_ENV, JEST_WORKER_ID, ...env } = process.env;
+  return (await promisify(execFile)(program, args, { cwd: APP, env, maxBuffer: Infinity })).stdout;
+}
+
+export function runReactNative(script: string, ...args: string[]): Promise<string> {
+  return run(process.execPath, path.join(packageFolder('react-native'), script), ...args);
+}
