@@ -32,6 +32,7 @@ export const native = {
     getPayloadInfoAsync: resolving({ breadcrumbs: [] }),
     dispatchAsync: resolving(),
   },
+  BugsnagReactNativeEmitter: emitter(),
   ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
   RNDocumentPicker: { pick: resolving() },
   RNFSManager: {

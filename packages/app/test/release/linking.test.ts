@@ -23,7 +23,8 @@ test("codegen accepts every library's specs, for both platforms", async () => {
   await runReactNative('scripts/generate-codegen-artifacts.js', '--path', APP, '--targetPlatform', 'all', '--outputPath', folder, '--forceOutputPath');
 
   const made = readdirSync(folder, { recursive: true, encoding: 'utf8' });
-  const specs = libraries.flatMap((library) => JSON.parse(read(library.folder, 'package.json')).codegenConfig?.name ?? []);
+  const specs = libraries.flatMap((library) => JSON.parse(read(library.folder, 'package.json')).codegenConfig ?? [])
+.filter((config) => !config.includesGeneratedCode).map((config) => config.name);
   expect(specs).toContain('rnscreens');
   for (const platform of ['android', 'ios']) {
     const missing = specs.filter((spec) => !made.some((file) => file.includes(platform) && file.includes(spec)));

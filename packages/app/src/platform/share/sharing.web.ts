@@ -1,6 +1,6 @@
 import type { FileLabel, ShareOutcome, Sharing } from '.';
 
-import { isHandheld } from '../device';
+import { isHandheld } from '../isHandheld';
 import { fetchFile } from '../files/fetchFile';
 import { serverUrl } from '../settings';
 

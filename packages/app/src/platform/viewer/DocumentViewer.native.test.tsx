@@ -17,7 +17,7 @@ test("runs the script that ships with the app, on the server's origin, and hears
   render(<DocumentViewer path="/documents/key" token="secret" mimeType="application/pdf" title={'"><i>बिल'} background="#fff" {...outcomes} />);
 
   const webView = await screen.findByLabelText('"><i>बिल');
-  const { html, baseUrl } = webView.props.source;
+  const { html, baseUrl } = webView.props.newSource;
   expect(read).toHaveBeenCalledWith(file);
   expect(baseUrl).toBe('https://tarazu.example/');
   expect(html).toContain('base64,c2NyaXB0');

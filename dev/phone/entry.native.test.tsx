@@ -1,0 +1,101 @@
+import type { StandIns } from '../stand-ins';
+
+import { randomUUID } from 'node:crypto';
+
+import { messageText } from '@tarazu/domain/messages';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { AppRegistry, Linking } from 'react-native';
+
+import { buildSettings, keychain, native } from '../../packages/app/test/phone/nativeModules';
+import { pressNotification, runHeadlessTask } from '../../packages/app/test/phone/system';
+import { startStandIns } from '../stand-ins';
+import { installPhoneSocket } from './nativeSocket';
+
+// One journey through one running app, so each test starts where the last one ended.
+
+const sample = JSON.parse(process.env.SAMPLE_INSTALL!);
+const { trader, admin } = sample.users;
+const { displayNotification } = native.NotifeeApiModule;
+const faults = jest.spyOn(console, 'error');
+let standIns: StandIns;
+
+configure({ asyncUtilTimeout: 60_000 });
+
+const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
+const heading = (name: string | RegExp) => screen.findByRole('heading', { name });
+
+async function signInWithPasskey(id: string) {
+  native.Passkey.get.mockResolvedValueOnce({ id, response: {} });
+  await press('button', 'Sign in with a passkey');
+}
+
+beforeAll(async () => {
+  standIns = await startStandIns(sample.url, new Map(Object.entries({ trader, admin })));
+  buildSettings.SERVER_URL = standIns.url;
+  installPhoneSocket();
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`${standIns.url}/app/alerts/settings`);
+
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  await import('../../packages/app/index');
+  const [, provideApp] = register.mock.calls.find(([name]) => name === 'Tarazu')!;
+  const App = provideApp();
+  render(<App />);
+  // Replies and events arrive when they will, as on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+afterEach(() => expect(faults.mock.calls).toEqual([]));
+
+afterAll(() => {
+  screen.unmount();
+  standIns.close();
+});
+
+test('a refused passkey shows the reason and stays on Sign-in', async () => {
+  await signInWithPasskey('unknown');
+  await screen.findByText(messageText('passkey_refused', 'en'));
+  expect(keychain.size).toBe(0);
+});
+
+test('signing in keeps the token in the keychain, opens the socket, and follows the link that started the app', async () => {
+  await signInWithPasskey('trader');
+  await heading('Alert settings');
+  expect([...keychain.values()]).toEqual([trader.token]);
+  await waitFor(() => expect(standIns.socket.tokens).toContain(trader.token));
+  await press('button', 'Back');
+});
+
+test.each([
+  ['Prices', /₹[\d,]+/],
+  ['Market', /Sample/],
+  ['Books', /You will get/],
+  ['News', /Sample/],
+  ['Profile', 'Sample Trader'],
+])("the %s tab shows the server's data", async (tab, content) => {
+  await press('tab', new RegExp(tab));
+  await screen.findByRole('tab', { name: new RegExp(tab), selected: true });
+  expect(await screen.findAllByText(content)).not.toEqual([]);
+});
+
+test('after a drop the socket comes back, a push that arrives twice rings once, and its tap opens its screen', async () => {
+  const { socket } = standIns;
+  const handshakes = socket.tokens.length;
+  socket.drop();
+  await waitFor(() => expect(socket.tokens.length).toBeGreaterThan(handshakes));
+
+  const alert = { kind: 'test', topic: 'watchlist', body: '', link: '/watchlist', createdAt: new Date().toISOString(), read: false } as const;
+  const [first, second] = ['Mustard', 'Chana'].map((title) => ({ ...alert, title, id: randomUUID() }));
+  for (const pushed of [first, first, second]) socket.emit({ type: 'alert.pushed', alert: pushed });
+  const rung = () => displayNotification.mock.calls.map(([notification]) => notification);
+  await waitFor(() => expect(rung()).toMatchObject([{ title: 'Mustard' }, { title: 'Chana' }]));
+
+  pressNotification(rung()[0]);
+  await heading('Watchlist');
+});
+
+test('the background task asks the server for what it holds', async () => {
+  const requests = jest.spyOn(globalThis, 'fetch');
+  await runHeadlessTask('BackgroundFetch', { taskId: 'wake' });
+  expect(requests).toHaveBeenCalledWith(`${standIns.url}/pushes/collect`, expect.anything());
+  expect(native.RNBackgroundFetch.finish).toHaveBeenCalledWith('wake');
+});

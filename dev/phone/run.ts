@@ -1,0 +1,26 @@
+// Jest dresses its tests up as a phone, so the real server runs out here.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+
+import startPostgres from '@tarazu/server/test/globalSetup';
+import { startTestServer } from '@tarazu/server/test/harness';
+import { loadSample } from '../sample';
+
+const JEST = createRequire(import.meta.url).resolve('jest/bin/jest');
+
+const stopPostgres = await startPostgres();
+const server = await startTestServer();
+try {
+  const { users } = await loadSample(server);
+  const jest = spawn(process.execPath, [JEST, ...process.argv.slice(2)], {
+    cwd: import.meta.dirname,
+    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, users }) },
+    stdio: 'inherit',
+  });
+  const [code] = await once(jest, 'exit');
+  process.exitCode = code ?? 1;
+} finally {
+  await server.close();
+  await stopPostgres();
+}
