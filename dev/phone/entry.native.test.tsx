@@ -2,14 +2,14 @@ import type { StandIns } from '../stand-ins';
 
 import { randomUUID } from 'node:crypto';
 
-import { messageText } from '@tarazu/domain/messages';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { AppRegistry, Linking } from 'react-native';
 
+import { messageText } from '@tarazu/domain/messages';
 import { buildSettings, keychain, native } from '../../packages/app/test/phone/nativeModules';
+import { installPhoneSocket } from '../../packages/app/test/phone/nativeSocket';
 import { pressNotification, runHeadlessTask } from '../../packages/app/test/phone/system';
 import { startStandIns } from '../stand-ins';
-import { installPhoneSocket } from './nativeSocket';
 
 // One journey through one running app, so each test starts where the last one ended.
 
@@ -18,6 +18,9 @@ const { trader, admin } = sample.users;
 const { displayNotification } = native.NotifeeApiModule;
 const faults = jest.spyOn(console, 'error');
 let standIns: StandIns;
+
+// Skia needs a GPU and its native half. The chart package tests its own drawing.
+jest.mock('../../packages/app/src/platform/chart', () => ({ loadChart: async () => () => null }));
 
 configure({ asyncUtilTimeout: 60_000 });
 
@@ -39,6 +42,7 @@ beforeAll(async () => {
   await import('../../packages/app/index');
   const [, provideApp] = register.mock.calls.find(([name]) => name === 'Tarazu')!;
   const App = provideApp();
+  (await import('../../packages/app/src/platform/crashes')).crashReports.report = console.error;
   render(<App />);
   // Replies and events arrive when they will, as on a phone.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
@@ -83,7 +87,14 @@ test('after a drop the socket comes back, a push that arrives twice rings once, 
   socket.drop();
   await waitFor(() => expect(socket.tokens.length).toBeGreaterThan(handshakes));
 
-  const alert = { kind: 'test', topic: 'watchlist', body: '', link: '/watchlist', createdAt: new Date().toISOString(), read: false } as const;
+  const alert = {
+    kind: 'test',
+    topic: 'watchlist',
+    body: '',
+    link: '/watchlist',
+    createdAt: new Date().toISOString(),
+    read: false,
+  } as const;
   const [first, second] = ['Mustard', 'Chana'].map((title) => ({ ...alert, title, id: randomUUID() }));
   for (const pushed of [first, first, second]) socket.emit({ type: 'alert.pushed', alert: pushed });
   const rung = () => displayNotification.mock.calls.map(([notification]) => notification);
@@ -98,4 +109,28 @@ test('the background task asks the server for what it holds', async () => {
   await runHeadlessTask('BackgroundFetch', { taskId: 'wake' });
   expect(requests).toHaveBeenCalledWith(`${standIns.url}/pushes/collect`, expect.anything());
   expect(native.RNBackgroundFetch.finish).toHaveBeenCalledWith('wake');
+});
+
+test('signing out empties the keychain and the tray, and an admin can open the inner screens', async () => {
+  const { queryClient, signOut } = await import('../../packages/app/src/api');
+  const { SCREENS, STACK_SCREEN_NAMES } = await import('../../packages/app/src/navigation/registry');
+  const { router } = await import('../../packages/app/src/state');
+  await signOut();
+  expect(keychain.size).toBe(0);
+  expect(native.NotifeeApiModule.cancelDisplayedNotifications).toHaveBeenCalled();
+
+  await signInWithPasskey('admin');
+  await heading('Prices');
+  const paths = STACK_SCREEN_NAMES.map((name) =>
+    `/${SCREENS[name].path}`.replace(/:(\w+)/g, (param, name) => sample.ids[name] ?? param),
+  );
+  for (const path of paths.filter((filled) => !filled.includes(':'))) {
+    router.openPath(path);
+    await waitFor(() => {
+      const isBusy = queryClient.isFetching() > 0 || screen.queryAllByLabelText('Loading').length > 0;
+      expect({ path, isShowing: router.isShowing(path), isBusy }).toEqual({ path, isShowing: true, isBusy: false });
+    });
+    expect({ path, faults: faults.mock.calls }).toEqual({ path, faults: [] });
+    router.back();
+  }
 });

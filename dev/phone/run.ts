@@ -13,9 +13,12 @@ const stopPostgres = await startPostgres();
 const server = await startTestServer();
 try {
   const { users } = await loadSample(server);
+  const [trade] = (await users.trader.get('/trades')).items;
+  const [post] = (await users.trader.get('/news')).items;
+  const ids = { tradeId: trade.id, commodityId: trade.commodityId, userId: users.trader.id, postId: post.id };
   const jest = spawn(process.execPath, [JEST, ...process.argv.slice(2)], {
     cwd: import.meta.dirname,
-    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, users }) },
+    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, users, ids }) },
     stdio: 'inherit',
   });
   const [code] = await once(jest, 'exit');

@@ -9,7 +9,11 @@ import { messageText } from '@tarazu/domain/messages';
 export type KnownSessions = Map<string, { token: string; user: Me }>;
 
 /** `POST /auth/passkey/verify` for where no authenticator can sign: it goes by the passkey's id alone. */
-export async function verifyPasskey(sessions: KnownSessions, request: IncomingMessage, response: ServerResponse): Promise<void> {
+export async function verifyPasskey(
+  sessions: KnownSessions,
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<void> {
   const assertion = (await json(request).catch(() => null)) as { id?: string } | null;
   const session = sessions.get(assertion?.id ?? '');
   response.writeHead(session ? 200 : 401, { 'content-type': 'application/json' });

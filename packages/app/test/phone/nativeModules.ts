@@ -27,7 +27,11 @@ export const native = {
   Passkey: { create: resolving(), get: resolving() },
   BugsnagReactNative: {
     ...emitter(),
-    configure: jest.fn(() => ({ apiKey: buildSettings.BUGSNAG_API_KEY, autoTrackSessions: false, enabledErrorTypes: { unhandledRejections: false } })),
+    configure: jest.fn(() => ({
+      apiKey: buildSettings.BUGSNAG_API_KEY,
+      autoTrackSessions: false,
+      enabledErrorTypes: { unhandledRejections: false },
+    })),
     leaveBreadcrumb: jest.fn(),
     getPayloadInfoAsync: resolving({ breadcrumbs: [] }),
     dispatchAsync: resolving(),

@@ -5,5 +5,6 @@ const resolveForReanimated = require('react-native-reanimated/jest/resolver');
 module.exports = (request, options) =>
   resolveForReanimated(request, {
     ...options,
-    defaultResolver: (name, settings) => resolveForReactNative(name, { ...settings, defaultResolver: options.defaultResolver }),
+    defaultResolver: (name, settings) =>
+      resolveForReactNative(name, { ...settings, defaultResolver: options.defaultResolver }),
   });

@@ -8,7 +8,10 @@ import setUpDOM from 'react-native/src/private/setup/setUpDOM';
 import { native } from './nativeModules';
 import { headlessTasks } from './system';
 
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 Object.assign(NativeModules, native);
 keepMmkvInMemory();

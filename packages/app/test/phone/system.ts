@@ -12,7 +12,8 @@ export function runHeadlessTask(name: string, data: unknown): Promise<void> {
 
 export function moveApp(state: AppStateStatus): void {
   AppState.currentState = state;
-  for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls) if (type === 'change') listener(state);
+  for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    if (type === 'change') listener(state);
 }
 
 export function pressNotification(notification: object): void {

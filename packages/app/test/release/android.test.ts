@@ -9,7 +9,8 @@ const MAIN = 'android/app/src/main';
 const files = readdirSync(path.join(APP, MAIN), { recursive: true, encoding: 'utf8' });
 const xmlFiles = files.filter((file) => file.endsWith('.xml'));
 
-const captures = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map((match) => match.slice(1).join('/'));
+const captures = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match.slice(1).join('/'));
 
 test.each(['settings.gradle', 'build.gradle', 'app/build.gradle'])('every path in %s exists', (script) => {
   const paths = captures(read('android', script), /(?:file|includeBuild)\("([^"]+)"\)/g);
@@ -36,7 +37,9 @@ test('every resource that the XML, the Kotlin or the notifications name exists',
 });
 
 test('of the permissions that a user is asked for, the app wants only notifications', () => {
-  const { manifest } = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' }).parse(read(MAIN, 'AndroidManifest.xml'));
+  const { manifest } = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' }).parse(
+    read(MAIN, 'AndroidManifest.xml'),
+  );
   const wanted = (manifest['uses-permission'] as Record<string, string>[])
     .filter((permission) => permission['tools:node'] !== 'remove')
     .map((permission) => permission['android:name']!.replace('android.permission.', ''));

@@ -53,9 +53,13 @@ describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
     );
   });
 
-  testWithCompiler('compiles to Hermes bytecode', async () => {
-    const compiler = path.join(packageFolder('hermes-compiler'), 'hermesc', COMPILERS[process.platform]!, 'hermesc');
-    await run(compiler, '-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
-    expect(readFileSync(`${bundle}.hbc`).toString('hex', 0, 8)).toBe(BYTECODE_SIGNATURE);
-  }, BUNDLING_TIMEOUT_MS);
+  testWithCompiler(
+    'compiles to Hermes bytecode',
+    async () => {
+      const compiler = path.join(packageFolder('hermes-compiler'), 'hermesc', COMPILERS[process.platform]!, 'hermesc');
+      await run(compiler, '-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
+      expect(readFileSync(`${bundle}.hbc`).toString('hex', 0, 8)).toBe(BYTECODE_SIGNATURE);
+    },
+    BUNDLING_TIMEOUT_MS,
+  );
 });

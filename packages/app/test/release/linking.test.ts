@@ -5,14 +5,22 @@ import { APP, OUTPUT, read, runReactNative } from './tools';
 
 const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
   .map((name) => ({ name, folder: path.join(APP, '../../node_modules', name) }))
-  .filter(({ folder }) => readdirSync(folder).some((file) => file.endsWith('.podspec')) && existsSync(`${folder}/android`));
+  .filter(
+    ({ folder }) => readdirSync(folder).some((file) => file.endsWith('.podspec')) && existsSync(`${folder}/android`),
+  );
 
 test('autolinking finds both projects, and both halves of every library that has native code', async () => {
   const { project, dependencies } = JSON.parse(await runReactNative('cli.js', 'config'));
-  expect(project.android).toMatchObject({ packageName: 'in.tarazu.app', applicationId: 'in.tarazu.app', mainActivity: '.MainActivity' });
+  expect(project.android).toMatchObject({
+    packageName: 'in.tarazu.app',
+    applicationId: 'in.tarazu.app',
+    mainActivity: '.MainActivity',
+  });
   expect(project.ios.xcodeProject.name).toMatch(/^Tarazu\./);
 
-  const linked = Object.keys(dependencies).filter((name) => dependencies[name].platforms.ios && dependencies[name].platforms.android);
+  const linked = Object.keys(dependencies).filter(
+    (name) => dependencies[name].platforms.ios && dependencies[name].platforms.android,
+  );
   expect(linked).toContain('@notifee/react-native');
   expect(linked.sort()).toEqual(libraries.map(({ name }) => name).sort());
 });
@@ -20,11 +28,22 @@ test('autolinking finds both projects, and both halves of every library that has
 test("codegen accepts every library's specs, for both platforms", async () => {
   const folder = path.join(OUTPUT, 'codegen');
   rmSync(folder, { recursive: true, force: true });
-  await runReactNative('scripts/generate-codegen-artifacts.js', '--path', APP, '--targetPlatform', 'all', '--outputPath', folder, '--forceOutputPath');
+  await runReactNative(
+    'scripts/generate-codegen-artifacts.js',
+    '--path',
+    APP,
+    '--targetPlatform',
+    'all',
+    '--outputPath',
+    folder,
+    '--forceOutputPath',
+  );
 
   const made = readdirSync(folder, { recursive: true, encoding: 'utf8' });
-  const specs = libraries.flatMap((library) => JSON.parse(read(library.folder, 'package.json')).codegenConfig ?? [])
-.filter((config) => !config.includesGeneratedCode).map((config) => config.name);
+  const specs = libraries
+    .flatMap((library) => JSON.parse(read(library.folder, 'package.json')).codegenConfig ?? [])
+    .filter((config) => !config.includesGeneratedCode)
+    .map((config) => config.name);
   expect(specs).toContain('rnscreens');
   for (const platform of ['android', 'ios']) {
     const missing = specs.filter((spec) => !made.some((file) => file.includes(platform) && file.includes(spec)));

@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { backgroundWork } from '.';
 import { native } from '../../../test/phone/nativeModules';
 import { runHeadlessTask } from '../../../test/phone/system';
+import { backgroundWork } from '.';
 
 test('runs when woken, open or closed, and reports back after a failure or a timeout too', async () => {
   const { configure, finish } = native.RNBackgroundFetch;

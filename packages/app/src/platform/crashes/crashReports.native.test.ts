@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { crashReports } from '.';
 import { buildSettings, native } from '../../../test/phone/nativeModules';
+import { crashReports } from '.';
 
 const { configure, dispatchAsync, leaveBreadcrumb } = native.BugsnagReactNative;
 const PRIVATE = ['kXzQ-wLmNpRsTuVwXyZaBcDeFgHiJkLm', '+919876543210', 'farmer@example.com', '₹2,75,000', 'किसान'];
@@ -22,7 +22,10 @@ test('with a key, a report has the fault and no token, contact or amount', async
   await waitFor(() => expect(dispatchAsync).toHaveBeenCalled());
 
   const [report] = dispatchAsync.mock.lastCall;
-  expect(report.errors[0]).toMatchObject({ errorClass: 'TypeError', errorMessage: expect.stringMatching(/^Cannot save/) });
+  expect(report.errors[0]).toMatchObject({
+    errorClass: 'TypeError',
+    errorMessage: expect.stringMatching(/^Cannot save/),
+  });
   for (const value of PRIVATE) expect(JSON.stringify(report)).not.toContain(value);
   expect(leaveBreadcrumb).not.toHaveBeenCalled();
 });

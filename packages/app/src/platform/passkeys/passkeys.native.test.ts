@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { passkeys } from '.';
 import { native } from '../../../test/phone/nativeModules';
+import { passkeys } from '.';
 
 const response = { clientDataJSON: 'Y2xpZW50', signature: 'c2ln' };
 const credential = { id: 'a-b_', rawId: 'a-b_', type: 'public-key', response, clientExtensionResults: {} };

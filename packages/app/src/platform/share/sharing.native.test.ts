@@ -1,5 +1,5 @@
-import { shareDownload, shareFile, shareText } from '.';
 import { native } from '../../../test/phone/nativeModules';
+import { shareDownload, shareFile, shareText } from '.';
 
 const { RNFSManager: files, RNShare: sheet } = native;
 const bill = { path: '/documents/key', token: 'secret', name: 'bill.pdf', mimeType: 'application/pdf' };

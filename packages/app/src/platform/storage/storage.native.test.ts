@@ -1,7 +1,11 @@
 import { bulkStorage, storage } from '.';
 
 test('keeps text, lists keys by prefix, and keeps the two stores apart', async () => {
-  await bulkStorage.setMany([['books:a', 'गेहूँ'], ['books:b', '2'], ['queries:a', '3']]);
+  await bulkStorage.setMany([
+    ['books:a', 'गेहूँ'],
+    ['books:b', '2'],
+    ['queries:a', '3'],
+  ]);
   await bulkStorage.remove('books:b');
   storage.set('books:c', '4');
 

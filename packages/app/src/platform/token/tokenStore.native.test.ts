@@ -1,7 +1,7 @@
-import { tokenStore } from '.';
 import { keychain, native } from '../../../test/phone/nativeModules';
 import { moveApp } from '../../../test/phone/system';
 import { storage } from '../storage';
+import { tokenStore } from '.';
 
 test('a token left in the keychain by an earlier install signs nobody in', async () => {
   keychain.set('sessionToken', 'old');

@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 
-import { DocumentViewer } from '.';
 import { native } from '../../../test/phone/nativeModules';
+import { DocumentViewer } from '.';
 
 const { readFile, readFileRes } = native.RNFSManager;
 const [uri, read, file] = Platform.select({
@@ -14,7 +14,16 @@ test("runs the script that ships with the app, on the server's origin, and hears
   jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri });
   read.mockResolvedValue('c2NyaXB0');
   const outcomes = { onLoad: jest.fn(), onError: jest.fn() };
-  render(<DocumentViewer path="/documents/key" token="secret" mimeType="application/pdf" title={'"><i>बिल'} background="#fff" {...outcomes} />);
+  render(
+    <DocumentViewer
+      path="/documents/key"
+      token="secret"
+      mimeType="application/pdf"
+      title={'"><i>बिल'}
+      background="#fff"
+      {...outcomes}
+    />,
+  );
 
   const webView = await screen.findByLabelText('"><i>बिल');
   const { html, baseUrl } = webView.props.newSource;

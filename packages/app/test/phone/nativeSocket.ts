@@ -4,6 +4,7 @@ import NodeSocket from 'ws';
 /** Gives the app React Native's own WebSocket class, with Node doing the work of its native half. */
 export function installPhoneSocket(): void {
   const sockets = new Map<number, NodeSocket>();
+  Object.assign(NativeModules.BlobModule, { addWebSocketHandler() {}, removeWebSocketHandler() {} });
   NativeModules.WebSocketModule = {
     addListener() {},
     removeListeners() {},
