@@ -33,6 +33,7 @@ export function percentOfPaise(amount: Paise, percent: number): Paise {
 
 /** The median of an even count is the mean of the middle two, rounded half up. */
 export function medianPaise(amounts: readonly Paise[]): Paise | null {
+  if (amounts.length < 2) return amounts[0] ?? null;
   const sorted = Float64Array.from(amounts).sort();
   const lower = sorted[(sorted.length - 1) >> 1];
   const upper = sorted[sorted.length >> 1];
