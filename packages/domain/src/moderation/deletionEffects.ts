@@ -21,7 +21,7 @@ export const DELETION_EFFECTS: Record<'atOnce' | 'erased' | 'kept', { heading: W
       hi: `${DELETION_DAYS} दिन के अंदर कभी भी यह मिट जाएगा`,
     },
     points: [
-      { en: 'Your name, mobile number or e-mail, and passkeys.', hi: 'आपका नाम, मोबाइल नंबर या ई-मेल, और पासकी।' },
+      { en: 'Your name, mobile number or e-mail, and passkeys.', hi: 'आपका नाम, मोबाइल नंबर या ईमेल, और पासकी।' },
       { en: 'Your books, documents, watchlist and alerts.', hi: 'आपका बही-खाता, दस्तावेज़, वॉचलिस्ट और अलर्ट।' },
       { en: 'Every message, note and comment that you wrote.', hi: 'आपके लिखे सभी संदेश, नोट और टिप्पणियाँ।' },
       {

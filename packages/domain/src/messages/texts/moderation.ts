@@ -10,7 +10,7 @@ export const moderationTexts = {
   report_already_decided: { en: 'This report has already been dealt with', hi: 'इस शिकायत पर फ़ैसला हो चुका है' },
   report_remedy_stale: {
     en: 'The trade or the account has changed, so this can no longer be done. Look at the report again',
-    hi: 'सौदे या खाते की स्थिति बदल गई है, इसलिए अब यह नहीं हो सकता। शिकायत दोबारा देखें',
+    hi: 'सौदे या अकाउंट की स्थिति बदल गई है, इसलिए अब यह नहीं हो सकता। शिकायत दोबारा देखें',
   },
   block_self: { en: 'You cannot block yourself', hi: 'आप ख़ुद को ब्लॉक नहीं कर सकते' },
   too_many_blocks: {
@@ -19,10 +19,10 @@ export const moderationTexts = {
   },
   suspend_self: {
     en: 'You cannot suspend your own account. Ask another admin',
-    hi: 'आप अपना खाता निलंबित नहीं कर सकते। किसी दूसरे एडमिन से कहें',
+    hi: 'आप अपना अकाउंट निलंबित नहीं कर सकते। किसी दूसरे एडमिन से कहें',
   },
   deletion_pending: {
     en: 'This account is waiting to be deleted, so this cannot be done',
-    hi: 'यह खाता मिटाया जाने वाला है, इसलिए यह काम नहीं हो सकता',
+    hi: 'यह अकाउंट मिटाया जाने वाला है, इसलिए यह काम नहीं हो सकता',
   },
 } satisfies Wordings;

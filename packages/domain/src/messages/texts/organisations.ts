@@ -27,7 +27,7 @@ export const organisationsTexts = {
   },
   member_unavailable: {
     en: 'This member’s account is not active. Choose someone else',
-    hi: 'इस सदस्य का खाता चालू नहीं है। किसी और को चुनें',
+    hi: 'इस सदस्य का अकाउंट चालू नहीं है। किसी और को चुनें',
   },
   report_period_reversed: { en: 'The end cannot be before the start', hi: 'आख़िरी तारीख़ शुरू की तारीख़ से पहले नहीं हो सकती' },
 } satisfies Wordings;

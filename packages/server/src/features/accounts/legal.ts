@@ -16,11 +16,20 @@ import { DEFAULT_PRIVACY_NOTICE, DEFAULT_TERMS } from './legalTexts';
 
 const DEFAULT_TEXTS: Record<LegalDocument, Wording> = { terms: DEFAULT_TERMS, privacy: DEFAULT_PRIVACY_NOTICE };
 
+export function operatorOf({ OPERATOR_NAME, PUBLIC_URL }: Settings): string {
+  return OPERATOR_NAME ?? new URL(PUBLIC_URL).hostname;
+}
+
+export function grievanceContactOf({ GRIEVANCE_CONTACT, MAIL_FROM }: Settings): string | null {
+  const sendingAddress = MAIL_FROM?.match(/[^\s<]+@[^\s>]+/)?.[0];
+  return GRIEVANCE_CONTACT ?? sendingAddress ?? null;
+}
+
 async function readDocument(settings: Settings, document: LegalDocument, language: Language): Promise<string> {
-  const { LEGAL_DIR, OPERATOR_NAME, PUBLIC_URL } = settings;
+  const { LEGAL_DIR, PUBLIC_URL } = settings;
   if (LEGAL_DIR) return new TextDecoder().decode(await readFile(path.join(LEGAL_DIR, `${document}.${language}.md`)));
   return fillWording(DEFAULT_TEXTS[document], language, {
-    operator: OPERATOR_NAME ?? new URL(PUBLIC_URL).hostname,
+    operator: operatorOf(settings),
     deletionUrl: PUBLIC_URL + DELETION_PAGE_PATH,
   });
 }
@@ -29,7 +38,7 @@ export async function readLegal(settings: Settings, language: Language): Promise
   return {
     terms: await readDocument(settings, 'terms', language),
     privacy: await readDocument(settings, 'privacy', language),
-    grievanceContact: settings.GRIEVANCE_CONTACT ?? settings.MAIL_FROM?.match(/[^\s<]+@[^\s>]+/)?.[0] ?? null,
+    grievanceContact: grievanceContactOf(settings),
   };
 }
 

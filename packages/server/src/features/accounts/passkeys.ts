@@ -19,7 +19,7 @@ import { addMinutes } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { sha256 } from '../../platform/hash';
 import { passkeyChallenges, passkeys } from '../../schema/accounts';
-import { startSession } from './sessions';
+import { refuseIfSuspended, startSession } from './sessions';
 import { getUser } from './users';
 
 const CHALLENGE_MINUTES = 5;
@@ -135,6 +135,8 @@ export async function signInWithPasskey(
       .update(passkeys)
       .set({ counter: verdict.authenticationInfo.newCounter, lastUsedAt: now })
       .where(eq(passkeys.id, passkey.id));
-    return startSession(tx, await getUser(tx, passkey.userId), deviceName, now);
+    const user = await getUser(tx, passkey.userId);
+    refuseIfSuspended(platform.settings, user);
+    return startSession(tx, user, deviceName, now);
   });
 }

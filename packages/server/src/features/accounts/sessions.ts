@@ -1,6 +1,7 @@
 import type { SignedIn } from '@tarazu/domain/accounts';
 import type { Transaction } from '../../platform/db';
 import type { Authenticate } from '../../platform/http';
+import type { Settings } from '../../platform/settings';
 import type { UserRow } from '../../schema/accounts';
 
 import { randomBytes } from 'node:crypto';
@@ -15,6 +16,7 @@ import { sessionChannel, userChannel } from '../../platform/events';
 import { sha256 } from '../../platform/hash';
 import { sessions, users } from '../../schema/accounts';
 import { dataVersions } from '../../schema/platform';
+import { grievanceContactOf, operatorOf } from './legal';
 import { toMe } from './users';
 
 /** Long enough for a farmer who opens the app only at each harvest. */
@@ -71,13 +73,19 @@ export const authenticate: Authenticate = async (platform, token) => {
   return caller;
 };
 
+/** A suspended user cannot reach Profile, so the refusal itself says where to appeal. */
+export function refuseIfSuspended(settings: Settings, { suspendedAt }: UserRow): void {
+  if (!suspendedAt) return;
+  const contact = grievanceContactOf(settings) ?? operatorOf(settings);
+  throw new Refusal('unauthenticated', 'account_suspended', { params: { contact } });
+}
+
 export async function startSession(
   tx: Transaction,
   user: UserRow,
   deviceName: string | null,
   now: Date,
 ): Promise<SignedIn> {
-  if (user.suspendedAt) throw new Refusal('unauthenticated', 'account_suspended');
   const token = randomBytes(32).toString('base64url');
   await tx
     .insert(sessions)

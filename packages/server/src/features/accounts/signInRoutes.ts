@@ -15,7 +15,7 @@ import {
 import { sendCode } from './codeDelivery';
 import { proveContact } from './codes';
 import { deviceNameOf } from './deviceName';
-import { endSessions, startSession } from './sessions';
+import { endSessions, refuseIfSuspended, startSession } from './sessions';
 import { findOrCreateUser } from './users';
 
 export const signInRoutes = createRouter()
@@ -61,6 +61,7 @@ export const signInRoutes = createRouter()
       await proveContact(platform, proof);
       const signedIn = await platform.transaction(async (tx) => {
         const user = await findOrCreateUser(tx, proof.contact, languageOf(c), platform.now());
+        refuseIfSuspended(platform.settings, user);
         return startSession(tx, user, deviceNameOf(c), platform.now());
       });
       return c.json(signedIn, 200);

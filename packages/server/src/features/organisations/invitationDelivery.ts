@@ -20,7 +20,7 @@ const MAIL_SUBJECT = 'An invitation on Tarazu · तराज़ू पर न�
 function mailText(url: string): string {
   return [
     `An organisation has invited you to trade with its team on Tarazu. To see which, sign in with this e-mail address within ${INVITATION_DAYS} days and open Profile.`,
-    `एक संस्था ने आपको तराज़ू पर अपनी टीम में जुड़ने का न्योता भेजा है। देखने के लिए ${INVITATION_DAYS} दिन के अंदर इसी ई-मेल से साइन इन करें और प्रोफ़ाइल खोलें।`,
+    `एक संस्था ने आपको तराज़ू पर अपनी टीम में जुड़ने का न्योता भेजा है। देखने के लिए ${INVITATION_DAYS} दिन के अंदर इसी ईमेल से साइन इन करें और प्रोफ़ाइल खोलें।`,
     url,
   ].join('\n\n');
 }

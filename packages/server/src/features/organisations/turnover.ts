@@ -6,12 +6,15 @@ import type { Caller } from '../../platform/http';
 
 import { and, gte, lt, sql } from 'drizzle-orm';
 
-import { addDays, INDIA_TIME_ZONE, startOfDay } from '@tarazu/domain/days';
+import { addDays, startOfDay } from '@tarazu/domain/days';
 import { users } from '../../schema/accounts';
 import { priceDays } from '../../schema/prices';
 import { tradeIsDeal, trades } from '../../schema/trades';
 import { nameUnlessHidden } from '../accounts';
 import { sideOfBidder, standardUnitOfTrade, visibleTo } from './panel';
+
+// India's offset and not its zone's name, which PostgreSQL would look up again for every row.
+const dayOfAgreement = sql`(${trades.agreedAt} at time zone interval '05:30')::date`;
 
 /**
  * Deals count on the day of agreement, and each is set against the mandi level of that same day, so a move of the
@@ -26,7 +29,7 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
   const dealsAs = (orgId: PgColumn, memberId: PgColumn, side: SQLWrapper): SQL => sql`
     select ${memberId} as member_id, ${side} as side, commodity_id, ${standardUnitOfTrade} as unit, status,
       agreed_standard_quantity as quantity, round(agreed_price * agreed_quantity) as paise,
-      (agreed_at at time zone ${INDIA_TIME_ZONE})::date as date
+      ${dayOfAgreement} as date
     from ${trades}
     where ${and(visibleTo(admin, query, orgId, memberId), agreedInPeriod)}`;
   const byMember = query.by === 'member';
@@ -36,6 +39,9 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
       ${dealsAs(trades.orgId, trades.ownerId, trades.side)}
       union all
       ${dealsAs(trades.counterpartyOrgId, trades.counterpartyId, sideOfBidder)}
+    ), levels as (
+      select commodity_id, date, level from ${priceDays}
+      where commodity_id = any(array(select distinct commodity_id from deals)) and date between ${query.from} and ${query.to}
     ), totals as (
       select ${byMember ? sql`member_id` : sql`null::uuid`} as member_id,
         ${byMember && !query.commodityId ? sql`null::uuid` : sql`commodity_id`} as commodity_id,
@@ -45,7 +51,7 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
         sum(quantity) filter (where level is not null) as compared_quantity,
         sum(paise) filter (where level is not null) as compared_paise,
         sum(quantity * level) as paise_at_level
-      from deals left join ${priceDays} using (commodity_id, date)
+      from deals left join levels using (commodity_id, date)
       group by 1, 2, side, unit
     )
     select commodity_id as "commodityId", member_id as "memberId", ${nameUnlessHidden} as "memberName", side, unit,

@@ -14,11 +14,11 @@ type Html = ReturnType<typeof html>;
 const WORDS = {
   product: { en: 'Tarazu', hi: 'तराज़ू' },
   otherLanguage: { en: 'हिन्दी', hi: 'English' },
-  title: { en: 'Delete your account and data', hi: 'अपना खाता और डेटा मिटाएँ' },
-  contact: { en: 'Mobile number or e-mail', hi: 'मोबाइल नंबर या ई-मेल' },
+  title: { en: 'Delete your account and data', hi: 'अपना अकाउंट और डेटा मिटाएँ' },
+  contact: { en: 'Mobile number or e-mail', hi: 'मोबाइल नंबर या ईमेल' },
   contactHint: {
     en: 'We will send a code, to be sure that the account is yours.',
-    hi: 'खाता आपका ही है, यह पक्का करने के लिए हम एक कोड भेजेंगे।',
+    hi: 'अकाउंट आपका ही है, यह पक्का करने के लिए हम एक कोड भेजेंगे।',
   },
   sendCode: { en: 'Send code', hi: 'कोड भेजें' },
   code: { en: '6-digit code', hi: '6 अंकों का कोड' },
@@ -27,7 +27,7 @@ const WORDS = {
   startAgain: { en: 'Start again', hi: 'फिर से शुरू करें' },
   noAccount: {
     en: 'There is no account for {contact}, so there is nothing to delete.',
-    hi: '{contact} का कोई खाता नहीं है, इसलिए मिटाने को कुछ नहीं है।',
+    hi: '{contact} का कोई अकाउंट नहीं है, इसलिए मिटाने को कुछ नहीं है।',
   },
   requested: {
     en: 'Your profile is now hidden, and your data will be deleted by {day}. Until it is, you can sign in to export your books or withdraw this request.',
