@@ -2,7 +2,7 @@ import type { ReceivedInvitation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
 import { useFormat, useT } from '../../i18n';
-import { Button, Card, confirm, Row, Stack, Text, useAction } from '../../ui';
+import { Button, Card, Row, Stack, Text, useAction } from '../../ui';
 import { INVITATIONS_KEY, invitationsApi } from './api';
 import { describeGstNumber } from './OrganisationFields';
 
@@ -17,6 +17,11 @@ export function InvitationCard({
   const format = useFormat();
   const { id, name, gstNumber, expiresAt } = invitation;
   const accept = useAction({
+    ask: () => ({
+      title: t('organisations.invitations.joinQuestion', { name }),
+      message: t('organisations.whatIsShared'),
+      confirmLabel: t('organisations.invitations.join'),
+    }),
     run: () => invitationsApi[':id'].accept.$post({ param: { id } }),
     invalidates: [INVITATIONS_KEY],
     onSuccess: onJoined,
@@ -25,15 +30,6 @@ export function InvitationCard({
     run: () => invitationsApi[':id'].decline.$post({ param: { id } }),
     invalidates: [INVITATIONS_KEY],
   });
-
-  const askToJoin = async (): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: t('organisations.invitations.joinQuestion', { name }),
-      message: t('organisations.whatIsShared'),
-      confirmLabel: t('organisations.invitations.join'),
-    });
-    if (isConfirmed) accept.mutate();
-  };
 
   return (
     <Card rail="accent">
@@ -50,7 +46,7 @@ export function InvitationCard({
           busy={decline.isPending}
           onPress={decline.mutate}
         />
-        <Button grow label={t('organisations.invitations.accept')} busy={accept.isPending} onPress={askToJoin} />
+        <Button grow label={t('organisations.invitations.accept')} busy={accept.isPending} onPress={accept.mutate} />
       </Row>
     </Card>
   );

@@ -8,7 +8,7 @@ import { organisationInputSchema } from '@tarazu/domain/organisations';
 import { invalidate, ME_KEY } from '../../api';
 import { useT } from '../../i18n';
 import { router, useUser } from '../../state';
-import { confirm, FormSheet, MenuButton, PickerSheet, useAction, useForm } from '../../ui';
+import { FormSheet, MenuButton, PickerSheet, useAction, useForm } from '../../ui';
 import { TRADES_KEY } from '../market';
 import { leavingApi, ORGANISATION_KEY, organisationApi, useIsOrgAdmin } from './api';
 import { OrganisationFields } from './OrganisationFields';
@@ -44,51 +44,49 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
   const user = useUser();
   const isAdmin = useIsOrgAdmin();
   const [openSheet, setOpenSheet] = useState<'edit' | 'successor'>();
-  const leave = useAction({
-    ...AFTER_LEAVING,
-    run: (successorId: string | undefined) => leavingApi.leave.$post({ json: { successorId } }),
-  });
-  const dissolve = useAction({ ...AFTER_LEAVING, run: () => organisationApi.$delete() });
-
   const { name, members } = organisation;
-  const colleagues = members.filter(({ id, suspended }) => id !== user.id && !suspended);
-  const isLastAdmin = isAdmin && !colleagues.some(({ orgRole }) => orgRole === 'org_admin');
-  const close = (): void => setOpenSheet(undefined);
 
-  const askToLeave = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+  const leave = useAction({
+    ask: () => ({
       title: t('organisations.manage.leaveQuestion', { name }),
       message: t('organisations.manage.leaveMessage'),
       confirmLabel: t('organisations.manage.leaveConfirm'),
       danger: true,
-    });
-    if (isConfirmed) leave.mutate(undefined);
-  };
-  const askToHandOver = async (successor: Option): Promise<void> => {
-    const isConfirmed = await confirm({
+    }),
+    run: () => leavingApi.leave.$post({ json: {} }),
+    ...AFTER_LEAVING,
+  });
+  const handOver = useAction({
+    ask: (successor: Option) => ({
       title: t('organisations.manage.handOverQuestion', { name: successor.label }),
       message: t('organisations.manage.handOverMessage'),
       confirmLabel: t('organisations.manage.handOver'),
       danger: true,
-    });
-    if (isConfirmed) leave.mutate(successor.value);
-  };
-  const askToDissolve = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+    }),
+    run: (successor) => leavingApi.leave.$post({ json: { successorId: successor.value } }),
+    ...AFTER_LEAVING,
+  });
+  const dissolve = useAction({
+    ask: () => ({
       title: t('organisations.manage.dissolveQuestion', { name }),
       message: t('organisations.manage.dissolveMessage'),
       confirmLabel: t('organisations.manage.dissolveConfirm'),
       danger: true,
-    });
-    if (isConfirmed) dissolve.mutate();
-  };
+    }),
+    run: () => organisationApi.$delete(),
+    ...AFTER_LEAVING,
+  });
+
+  const colleagues = members.filter(({ id, suspended }) => id !== user.id && !suspended);
+  const isLastAdmin = isAdmin && !colleagues.some(({ orgRole }) => orgRole === 'org_admin');
+  const close = (): void => setOpenSheet(undefined);
 
   return (
     <>
       <MenuButton
         items={[
           isAdmin && { label: t('organisations.manage.edit'), icon: 'pencil', onPress: () => setOpenSheet('edit') },
-          !isLastAdmin && { label: t('organisations.manage.leave'), icon: 'log-out', onPress: askToLeave },
+          !isLastAdmin && { label: t('organisations.manage.leave'), icon: 'log-out', onPress: leave.mutate },
           isLastAdmin &&
             colleagues.length > 0 && {
               label: t('organisations.manage.handOver'),
@@ -100,7 +98,7 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
             label: t('organisations.manage.dissolve'),
             icon: 'trash-2',
             danger: true,
-            onPress: askToDissolve,
+            onPress: dissolve.mutate,
           },
         ]}
       />
@@ -109,7 +107,7 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
         <PickerSheet
           title={t('organisations.manage.successor')}
           options={colleagues.map((member) => ({ value: member.id, label: member.name }))}
-          onPick={askToHandOver}
+          onPick={handOver.mutate}
           onClose={close}
         />
       )}

@@ -2,29 +2,26 @@ import type { ReactElement } from 'react';
 
 import { signOut } from '../../api';
 import { useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { confirm, ListRow, Notice, Section, useAction } from '../../ui';
+import { router } from '../../state';
+import { ListRow, Notice, Section, useAction } from '../../ui';
 import { useUnsentCount } from '../books';
 import { useDataDownload } from './api';
 
 export function AccountSection(): ReactElement {
   const t = useT();
-  const { hiddenAt } = useUser();
   const unsentCount = useUnsentCount();
   const download = useDataDownload();
-  const signingOut = useAction({ run: signOut });
-
-  const askToSignOut = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+  const signingOut = useAction({
+    ask: () => ({
       title: t('profile.signOut.title'),
       message: t('profile.signOut.message'),
       details: unsentCount > 0 && (
         <Notice kind="warning" message={t('profile.signOut.unsent', { count: unsentCount })} />
       ),
       confirmLabel: t('signIn.signOut'),
-    });
-    if (isConfirmed) signingOut.mutate();
-  };
+    }),
+    run: signOut,
+  });
 
   return (
     <Section title={t('profile.account')}>
@@ -43,16 +40,15 @@ export function AccountSection(): ReactElement {
         title={t('signIn.signOut')}
         chevron={false}
         disabled={signingOut.isPending}
-        onPress={askToSignOut}
+        onPress={signingOut.mutate}
       />
-      {!hiddenAt && (
-        <ListRow
-          icon="trash-2"
-          tone="down"
-          title={t('profile.deletion.title')}
-          onPress={() => router.open('DeleteData')}
-        />
-      )}
+
+      <ListRow
+        icon="trash-2"
+        tone="down"
+        title={t('profile.deletion.title')}
+        onPress={() => router.open('DeleteData')}
+      />
     </Section>
   );
 }

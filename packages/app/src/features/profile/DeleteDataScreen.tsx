@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { DELETION_EFFECTS } from '@tarazu/domain/moderation';
-import { ME_KEY } from '../../api';
+import { isRefused, ME_KEY } from '../../api';
 import { useLanguage, useT } from '../../i18n';
-import { router } from '../../state';
-import { Button, confirm, Icon, Notice, Row, Screen, Stack, Text, useAction } from '../../ui';
+import { router, useUser } from '../../state';
+import { Button, Icon, Notice, Row, Screen, Stack, Text, useAction } from '../../ui';
 import { TRADES_KEY } from '../market';
 import { deletionApi, useDataDownload } from './api';
+import { DeletionPendingNotice } from './DeletionPendingNotice';
 
 const STAGES = [
   { ...DELETION_EFFECTS.atOnce, icon: 'eye-off', tone: 'warning' },
@@ -14,38 +15,37 @@ const STAGES = [
   { ...DELETION_EFFECTS.kept, icon: 'history', tone: 'muted' },
 ] as const;
 
-export function DeleteDataScreen(): ReactElement {
+function BeforeAsking(): ReactElement {
   const t = useT();
   const language = useLanguage();
   const download = useDataDownload();
   const request = useAction({
-    run: () => deletionApi['deletion-requests'].$post(),
-    invalidates: [ME_KEY, TRADES_KEY],
-    onSuccess: () => router.backTo('Profile'),
-  });
-
-  const askToDelete = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+    ask: () => ({
       title: t('profile.deletion.confirmTitle'),
       message: t('profile.deletion.confirmMessage'),
       confirmLabel: t('profile.deletion.confirm'),
       danger: true,
-    });
-    if (isConfirmed) request.mutate();
-  };
+    }),
+    run: () => deletionApi['deletion-requests'].$post(),
+    invalidates: [ME_KEY, TRADES_KEY],
+  });
 
   return (
     <Screen
       padded
       width="narrow"
       footer={
-        <Button
-          variant="danger"
-          icon="trash-2"
-          label={t('profile.deletion.title')}
-          busy={request.isPending}
-          onPress={askToDelete}
-        />
+        <>
+          {/* It says what to do first, which takes longer to read than a toast stays. */}
+          {isRefused(request.error) && <Notice kind="warning" message={request.error.message} />}
+          <Button
+            variant="danger"
+            icon="trash-2"
+            label={t('profile.deletion.title')}
+            busy={request.isPending}
+            onPress={request.mutate}
+          />
+        </>
       }
     >
       <Notice
@@ -73,4 +73,28 @@ export function DeleteDataScreen(): ReactElement {
       ))}
     </Screen>
   );
+}
+
+function AfterAsking({ requestedAt }: { requestedAt: string }): ReactElement {
+  const t = useT();
+  const download = useDataDownload();
+  return (
+    <Screen width="narrow">
+      <DeletionPendingNotice requestedAt={requestedAt} />
+      <Stack padded>
+        <Button icon="download" label={t('profile.download')} busy={download.isPending} onPress={download.mutate} />
+        <Button
+          variant="secondary"
+          icon="book-open"
+          label={t('profile.deletion.openBooks')}
+          onPress={() => router.open('Books')}
+        />
+      </Stack>
+    </Screen>
+  );
+}
+
+export function DeleteDataScreen(): ReactElement {
+  const { hiddenAt } = useUser();
+  return hiddenAt ? <AfterAsking requestedAt={hiddenAt} /> : <BeforeAsking />;
 }

@@ -5,9 +5,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { invalidate, ME_KEY } from '../../api';
 import { useT } from '../../i18n';
 import { router, useUser } from '../../state';
-import { Badge, CountBadge, Divider, ListRow, Notice, Screen } from '../../ui';
+import { CountBadge, Divider, ListRow, Notice, Screen } from '../../ui';
 import { AlertsButton } from '../alerts';
 import { isStaff } from '../feature';
+import { Rating } from '../market/shared/Rating';
 import { INVITATIONS_KEY, useInvitations } from '../organisations/api';
 import { useWaitingForAdmin } from '../staff/api';
 import { AboutSection } from './AboutSection';
@@ -32,11 +33,6 @@ export function ProfileScreen(): ReactElement {
   const waitingCount = useWaitingForAdmin();
   useFocusEffect(refreshOnFocus);
 
-  const rating =
-    user.ratingCount > 0
-      ? t('profile.rating', { average: user.ratingAvg.toFixed(1), count: user.ratingCount })
-      : t('profile.noRatings');
-
   return (
     <Screen actions={<AlertsButton />} onRefresh={refresh}>
       {!!user.hiddenAt && <DeletionPendingNotice requestedAt={user.hiddenAt} />}
@@ -55,7 +51,7 @@ export function ProfileScreen(): ReactElement {
         <ListRow
           icon="user"
           title={t('profile.publicProfile')}
-          value={<Badge icon="star" label={rating} />}
+          value={<Rating of={user} />}
           onPress={() => router.open('PublicProfile', { userId: user.id })}
         />
       )}

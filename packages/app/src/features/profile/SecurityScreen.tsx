@@ -1,3 +1,4 @@
+import type { DeviceSession } from '@tarazu/domain/accounts';
 import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
@@ -6,19 +7,7 @@ import { dayInIndia } from '@tarazu/domain/days';
 import { accountsApi, invalidate, json } from '../../api';
 import { useFormat, useT } from '../../i18n';
 import { passkeys } from '../../platform/passkeys';
-import {
-  Badge,
-  Button,
-  confirm,
-  ListRow,
-  QueryView,
-  Screen,
-  Section,
-  SkeletonRows,
-  Stack,
-  toast,
-  useAction,
-} from '../../ui';
+import { Badge, Button, ListRow, QueryView, Screen, Section, SkeletonRows, Stack, toast, useAction } from '../../ui';
 import { PasskeyButton } from '../signIn/PasskeyButton';
 import { addPasskey } from '../signIn/passkeys';
 
@@ -31,6 +20,12 @@ function Passkeys(): ReactElement {
   const format = useFormat();
   const query = useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => json(accountsApi.me.passkeys.$get()) });
   const remove = useAction({
+    ask: () => ({
+      title: t('profile.security.removePasskey'),
+      message: t('profile.security.removePasskeyMessage'),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    }),
     run: (id: string) => accountsApi.me.passkeys[':id'].$delete({ param: { id } }),
     invalidates: [PASSKEYS_KEY],
   });
@@ -39,15 +34,6 @@ function Passkeys(): ReactElement {
     await addPasskey();
     toast.success(t('signIn.offer.added'));
     await invalidate(PASSKEYS_KEY);
-  };
-  const askToRemove = async (id: string): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: t('profile.security.removePasskey'),
-      message: t('profile.security.removePasskeyMessage'),
-      confirmLabel: t('common.remove'),
-      danger: true,
-    });
-    if (isConfirmed) remove.mutate(id);
   };
 
   return (
@@ -65,7 +51,7 @@ function Passkeys(): ReactElement {
               subtitle={t(lastUsedAt ? 'profile.security.lastUsed' : 'profile.security.added', {
                 when: format.moment(lastUsedAt ?? createdAt),
               })}
-              action={<Button variant="plain" compact label={t('common.remove')} onPress={() => askToRemove(id)} />}
+              action={<Button variant="plain" compact label={t('common.remove')} onPress={() => remove.mutate(id)} />}
             />
           ))
         }
@@ -84,55 +70,49 @@ function Devices(): ReactElement {
   const format = useFormat();
   const { sessions } = accountsApi.me;
   const query = useQuery({ queryKey: SESSIONS_KEY, queryFn: () => json(sessions.$get()) });
-  const end = useAction({
-    run: (id: string | undefined) => (id ? sessions[':id'].$delete({ param: { id } }) : sessions.$delete()),
+  const deviceOf = (session: DeviceSession): string => session.deviceName ?? t('profile.security.unknownDevice');
+  const question = { message: t('profile.security.signOutMessage'), confirmLabel: t('signIn.signOut'), danger: true };
+  const endOne = useAction({
+    ask: (session: DeviceSession) => ({
+      ...question,
+      title: t('profile.security.signOutDevice', { device: deviceOf(session) }),
+    }),
+    run: ({ id }) => sessions[':id'].$delete({ param: { id } }),
     invalidates: [SESSIONS_KEY],
   });
-
-  const askToEnd = async (title: string, id?: string): Promise<void> => {
-    const message = t('profile.security.signOutMessage');
-    if (await confirm({ title, message, confirmLabel: t('signIn.signOut'), danger: true })) end.mutate(id);
-  };
+  const endOthers = useAction({
+    ask: () => ({ ...question, title: t('profile.security.signOutOthers') }),
+    run: () => sessions.$delete(),
+    invalidates: [SESSIONS_KEY],
+  });
+  const lastUse = ({ current, createdAt, lastSeenAt }: DeviceSession): string =>
+    current || lastSeenAt === createdAt
+      ? t('profile.security.signedIn', { when: format.moment(createdAt) })
+      : t('profile.security.lastActive', { when: format.recentDay(dayInIndia(new Date(lastSeenAt))) });
 
   return (
     <Section title={t('profile.security.devices')} hint={t('profile.security.devicesHint')}>
       <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
         {({ items }) =>
-          items.map(({ id, deviceName, createdAt, lastSeenAt, current }) => {
-            const device = deviceName ?? t('profile.security.unknownDevice');
-            return (
-              <ListRow
-                key={id}
-                icon={PHONES.test(device) ? 'smartphone' : 'monitor'}
-                title={device}
-                subtitle={
-                  current || lastSeenAt === createdAt
-                    ? t('profile.security.signedIn', { when: format.moment(createdAt) })
-                    : t('profile.security.lastActive', { when: format.recentDay(dayInIndia(new Date(lastSeenAt))) })
-                }
-                value={current ? <Badge hue="accent" label={t('profile.security.thisDevice')} /> : undefined}
-                action={
-                  !current && (
-                    <Button
-                      variant="plain"
-                      compact
-                      label={t('signIn.signOut')}
-                      onPress={() => askToEnd(t('profile.security.signOutDevice', { device }), id)}
-                    />
-                  )
-                }
-              />
-            );
-          })
+          items.map((session) => (
+            <ListRow
+              key={session.id}
+              icon={PHONES.test(deviceOf(session)) ? 'smartphone' : 'monitor'}
+              title={deviceOf(session)}
+              subtitle={lastUse(session)}
+              value={session.current ? <Badge hue="accent" label={t('profile.security.thisDevice')} /> : undefined}
+              action={
+                !session.current && (
+                  <Button variant="plain" compact label={t('signIn.signOut')} onPress={() => endOne.mutate(session)} />
+                )
+              }
+            />
+          ))
         }
       </QueryView>
       {(query.data?.items.length ?? 0) > 2 && (
         <Stack padded>
-          <Button
-            variant="danger"
-            label={t('profile.security.signOutOthers')}
-            onPress={() => askToEnd(t('profile.security.signOutOthers'))}
-          />
+          <Button variant="danger" label={t('profile.security.signOutOthers')} onPress={endOthers.mutate} />
         </Stack>
       )}
     </Section>

@@ -25,8 +25,6 @@ export const organisations = {
     buy: 'Open to buy',
     sell: 'Open to sell',
     trades: 'Trades',
-    count_one: '{{count}} trade',
-    count_other: '{{count}} trades',
     empty: 'No open trades',
     emptyHint: 'Open and negotiating trades are added up here, commodity by commodity.',
     goToMarket: 'Go to the market',

@@ -1,9 +1,6 @@
 export const profile = {
   edit: 'Edit profile',
   publicProfile: 'How others see you',
-  noRatings: 'New',
-  rating_one: '{{average}} · {{count}} rating',
-  rating_other: '{{average}} · {{count}} ratings',
   staffHint: 'Prices, news and the day’s work',
   panelHint: 'Members, trades and open volume',
   organisationHint: 'Trade as a team with your firm’s staff',
@@ -60,6 +57,7 @@ export const profile = {
     pendingTitle: 'Your data is waiting to be deleted',
     pendingMessage:
       'Your profile is hidden, and everything will be deleted by {{day}}. Export your books now if you need them.',
+    openBooks: 'Open my books',
     withdraw: 'Keep my account',
     withdrawn: 'Your request is withdrawn and your profile is visible again',
   },

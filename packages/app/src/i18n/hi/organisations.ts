@@ -25,8 +25,6 @@ export const organisations: typeof english = {
     buy: 'ख़रीदना है',
     sell: 'बेचना है',
     trades: 'सौदे',
-    count_one: '{{count}} सौदा',
-    count_other: '{{count}} सौदे',
     empty: 'कोई खुला सौदा नहीं',
     emptyHint: 'खुले और मोलभाव वाले सौदों की मात्रा यहाँ जिंस के हिसाब से जुड़ती है।',
     goToMarket: 'बाज़ार में जाएँ',

@@ -3,9 +3,6 @@ import type { profile as english } from '../en/profile';
 export const profile: typeof english = {
   edit: 'प्रोफ़ाइल बदलें',
   publicProfile: 'दूसरों को आप कैसे दिखते हैं',
-  noRatings: 'नया',
-  rating_one: '{{average}} · {{count}} रेटिंग',
-  rating_other: '{{average}} · {{count}} रेटिंग',
   staffHint: 'भाव, समाचार और आज का काम',
   panelHint: 'सदस्य, सौदे और खुली मात्रा',
   organisationHint: 'अपनी फ़र्म के लोगों के साथ मिलकर सौदे करें',
@@ -59,6 +56,7 @@ export const profile: typeof english = {
     confirm: 'हाँ, मिटाएँ',
     pendingTitle: 'आपका डेटा मिटाया जाने वाला है',
     pendingMessage: 'आपकी प्रोफ़ाइल छिपी हुई है और {{day}} तक सब मिट जाएगा। बही-खाता चाहिए तो अभी निकाल लें।',
+    openBooks: 'मेरा बही-खाता खोलें',
     withdraw: 'मेरा अकाउंट रहने दें',
     withdrawn: 'अनुरोध वापस हो गया और आपकी प्रोफ़ाइल फिर दिख रही है',
   },

@@ -28,7 +28,7 @@ export const staff: typeof english = {
   users: {
     title: 'उपयोगकर्ता',
     hint: 'खोजें, भूमिका दें या निलंबित करें',
-    search: 'नाम, मोबाइल नंबर या ई-मेल',
+    search: 'नाम, मोबाइल नंबर या ईमेल',
     groups: { all: 'सभी', staff: 'स्टाफ़', suspended: 'निलंबित' },
     name: 'नाम',
     unnamed: 'प्रोफ़ाइल नहीं भरी',
@@ -90,9 +90,9 @@ export const staff: typeof english = {
     remedies: {
       close_trade: { label: 'सौदा बंद करें', hint: 'उसके ऑफ़र ख़त्म होंगे और पक्का सौदा रद्द हो जाएगा।', done: 'सौदा बंद किया' },
       strike_deal: {
-        label: 'भाव खोज से हटाएँ',
+        label: '“भाव की परख” से हटाएँ',
         hint: 'इसका भाव सौदों के मध्य भाव में नहीं गिना जाएगा।',
-        done: 'भाव खोज से हटाया',
+        done: '“भाव की परख” से हटाया',
       },
       suspend_user: {
         label: 'अकाउंट निलंबित करें',

@@ -10,7 +10,7 @@ import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 import { SheetFrame } from './SheetFrame';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   /** What is being agreed to, such as a deal's terms. */

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { formatContact } from '@tarazu/domain/accounts';
 import { useFormat, useT } from '../../../i18n';
 import { serverUrl } from '../../../platform/settings';
-import { shareText } from '../../../platform/share';
-import { ListRow, MenuButton, toast, useAction } from '../../../ui';
+import { ListRow, MenuButton, useAction, useShareText } from '../../../ui';
 import { ORGANISATION_KEY, organisationApi } from '../api';
 
 export function InvitationRow({
@@ -18,17 +17,9 @@ export function InvitationRow({
   const t = useT();
   const format = useFormat();
   const contact = formatContact(invitation.contact);
-  const share = useAction({
-    run: () =>
-      shareText(
-        t('organisations.invitations.shareText', {
-          name: organisationName,
-          contact,
-          url: `${serverUrl}/app/profile/organisation`,
-        }),
-      ),
-    onSuccess: (outcome) => outcome === 'copied' && toast.success(t('common.copied')),
-  });
+  const url = `${serverUrl}/app/profile/organisation`;
+  const message = t('organisations.invitations.shareText', { name: organisationName, contact, url });
+  const share = useShareText();
   const resend = useAction({
     run: () => organisationApi.invitations.$post({ json: { contact } }),
     invalidates: [ORGANISATION_KEY],
@@ -47,7 +38,7 @@ export function InvitationRow({
         <MenuButton
           title={contact}
           items={[
-            { label: t('organisations.invitations.share'), icon: 'share-2', onPress: share.mutate },
+            { label: t('organisations.invitations.share'), icon: 'share-2', onPress: () => share.mutate(message) },
             { label: t('organisations.invitations.resend'), icon: 'send', onPress: resend.mutate },
             { label: t('organisations.invitations.revoke'), icon: 'circle-x', danger: true, onPress: revoke.mutate },
           ]}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useT } from '../../../i18n';
 import { useUser } from '../../../state';
-import { Badge, confirm, ListRow, MenuButton, Row, Text, useAction } from '../../../ui';
+import { Badge, ListRow, MenuButton, Row, Text, useAction } from '../../../ui';
 import { TRADES_KEY } from '../../market';
 import { leavingApi, ORGANISATION_KEY, organisationApi, useIsOrgAdmin } from '../api';
 
@@ -15,32 +15,28 @@ interface MemberRowProps {
 
 function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: MemberRowProps): ReactElement {
   const t = useT();
-  const setRole = useAction({
-    run: (role: OrgRole) => organisationApi.members[':id'].role.$put({ param: { id }, json: { orgRole: role } }),
-    invalidates: [ORGANISATION_KEY],
-  });
-  const remove = useAction({
-    run: () => leavingApi.members[':id'].$delete({ param: { id } }),
-    invalidates: [ORGANISATION_KEY, TRADES_KEY],
-  });
-
-  const askToPromote = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+  const setRole = (role: OrgRole): Promise<unknown> =>
+    organisationApi.members[':id'].role.$put({ param: { id }, json: { orgRole: role } });
+  const promote = useAction({
+    ask: () => ({
       title: t('organisations.members.makeAdminQuestion', { name }),
       message: t('organisations.members.makeAdminMessage'),
       confirmLabel: t('organisations.members.makeAdmin'),
-    });
-    if (isConfirmed) setRole.mutate('org_admin');
-  };
-  const askToRemove = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+    }),
+    run: () => setRole('org_admin'),
+    invalidates: [ORGANISATION_KEY],
+  });
+  const demote = useAction({ run: () => setRole('member'), invalidates: [ORGANISATION_KEY] });
+  const remove = useAction({
+    ask: () => ({
       title: t('organisations.members.removeQuestion', { name }),
       message: t('organisations.members.removeMessage'),
       confirmLabel: t('common.remove'),
       danger: true,
-    });
-    if (isConfirmed) remove.mutate();
-  };
+    }),
+    run: () => leavingApi.members[':id'].$delete({ param: { id } }),
+    invalidates: [ORGANISATION_KEY, TRADES_KEY],
+  });
 
   return (
     <MenuButton
@@ -48,13 +44,13 @@ function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: 
       items={[
         { label: t('organisations.members.seeTrades'), icon: 'list', onPress: onShowTrades },
         orgRole === 'member' &&
-          !suspended && { label: t('organisations.members.makeAdmin'), icon: 'shield', onPress: askToPromote },
+          !suspended && { label: t('organisations.members.makeAdmin'), icon: 'shield', onPress: promote.mutate },
         orgRole === 'org_admin' && {
           label: t('organisations.members.makeMember'),
           icon: 'user',
-          onPress: () => setRole.mutate('member'),
+          onPress: demote.mutate,
         },
-        { label: t('organisations.members.remove'), icon: 'user-x', danger: true, onPress: askToRemove },
+        { label: t('organisations.members.remove'), icon: 'user-x', danger: true, onPress: remove.mutate },
       ]}
     />
   );

@@ -12,6 +12,7 @@ import { json } from '../../../api';
 import { useT } from '../../../i18n';
 import { Chip, ChipBar, Divider, EmptyState, QueryView, Row, space, Stack, Text } from '../../../ui';
 import { organisationApi, usePanelKey } from '../api';
+import { InBatches } from '../InBatches';
 import { PanelFilters } from '../PanelFilters';
 import { SideTotals } from '../SideTotals';
 import { ExportButton } from './ExportButton';
@@ -79,7 +80,9 @@ export function ReportTab({ filter, onFilter }: FilteredTabProps): ReactElement 
               </Row>
               <ExportButton asked={asked} rows={rows} />
             </Row>
-            <TurnoverTable by={by} rows={rows} onPressRow={drillInto} />
+            <InBatches items={rows}>
+              {(shown) => <TurnoverTable by={by} rows={shown} onPressRow={drillInto} />}
+            </InBatches>
             <Stack padded>
               <Text variant="caption">{t('organisations.report.method')}</Text>
             </Stack>

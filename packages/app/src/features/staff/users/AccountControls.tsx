@@ -6,7 +6,7 @@ import { STAFF_ROLES } from '@tarazu/domain/accounts';
 import { accountsApi, ME_KEY } from '../../../api';
 import { useT } from '../../../i18n';
 import { useUser } from '../../../state';
-import { Button, confirm, Field, Segmented, Stack, useAction } from '../../../ui';
+import { Button, Field, Segmented, Stack, useAction } from '../../../ui';
 import { moderationApi } from '../../moderation/api';
 import { STAFF_KEY } from '../api';
 
@@ -16,32 +16,27 @@ export function AccountControls({ account }: { account: Account }): ReactElement
   const param = { id: account.id };
   const name = account.name ?? account.contact ?? '';
   const setRole = useAction({
-    run: (staffRole: StaffRole) => accountsApi.users[':id']['staff-role'].$put({ param, json: { staffRole } }),
-    invalidates: [STAFF_KEY, ME_KEY],
-  });
-  const setSuspended = useAction({
-    run: (suspended: boolean) => moderationApi.users[':id'].suspension.$put({ param, json: { suspended } }),
-    invalidates: [STAFF_KEY],
-  });
-
-  const askToChangeRole = async (role: StaffRole): Promise<void> => {
-    if (role === account.staffRole) return;
-    const isConfirmed = await confirm({
+    ask: (role: StaffRole) => ({
       title: t(`staff.account.roleQuestions.${role}`, { name }),
       message: t(`staff.account.roleHints.${role}`),
       confirmLabel: t('staff.account.changeRole'),
-    });
-    if (isConfirmed) setRole.mutate(role);
-  };
-  const askToSuspend = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+    }),
+    run: (staffRole: StaffRole) => accountsApi.users[':id']['staff-role'].$put({ param, json: { staffRole } }),
+    invalidates: [STAFF_KEY, ME_KEY],
+  });
+  const setSuspended = (suspended: boolean): Promise<unknown> =>
+    moderationApi.users[':id'].suspension.$put({ param, json: { suspended } });
+  const suspend = useAction({
+    ask: () => ({
       title: t('staff.account.suspendQuestion', { name }),
       message: t('staff.account.suspendMessage'),
       confirmLabel: t('staff.account.suspend'),
       danger: true,
-    });
-    if (isConfirmed) setSuspended.mutate(true);
-  };
+    }),
+    run: () => setSuspended(true),
+    invalidates: [STAFF_KEY],
+  });
+  const reinstate = useAction({ run: () => setSuspended(false), invalidates: [STAFF_KEY] });
 
   return (
     <Stack padded gap="lg">
@@ -51,7 +46,7 @@ export function AccountControls({ account }: { account: Account }): ReactElement
           options={STAFF_ROLES.map((value) => ({ value, label: t(`staffRoles.${value}`) }))}
           value={account.staffRole}
           disabled={setRole.isPending}
-          onChange={askToChangeRole}
+          onChange={(role) => role !== account.staffRole && setRole.mutate(role)}
         />
       </Field>
       {account.suspended && (
@@ -59,8 +54,8 @@ export function AccountControls({ account }: { account: Account }): ReactElement
           variant="secondary"
           icon="undo-2"
           label={t('staff.account.reinstate')}
-          busy={setSuspended.isPending}
-          onPress={() => setSuspended.mutate(false)}
+          busy={reinstate.isPending}
+          onPress={reinstate.mutate}
         />
       )}
       {!account.suspended && !isMe && (
@@ -68,8 +63,8 @@ export function AccountControls({ account }: { account: Account }): ReactElement
           variant="danger"
           icon="ban"
           label={t('staff.account.suspend')}
-          busy={setSuspended.isPending}
-          onPress={askToSuspend}
+          busy={suspend.isPending}
+          onPress={suspend.mutate}
         />
       )}
     </Stack>

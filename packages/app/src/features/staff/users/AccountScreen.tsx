@@ -7,6 +7,7 @@ import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Divider, KeyValueRow, ListRow, QueryView, Screen, Section, Stack, Text } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
+import { Rating } from '../../market/shared/Rating';
 import { useAccount } from '../api';
 import { AccountControls } from './AccountControls';
 import { StandingBadges } from './StandingBadges';
@@ -15,7 +16,7 @@ function AccountFacts({ account }: { account: AccountDetail }): ReactElement {
   const t = useT();
   const format = useFormat();
   const placeName = usePlaceName();
-  const { id, roleType, state, district, ratingAvg, ratingCount, reports, openReports } = account;
+  const { id, roleType, state, district, reports, openReports } = account;
 
   return (
     <Section title={t('staff.account.record')}>
@@ -23,10 +24,7 @@ function AccountFacts({ account }: { account: AccountDetail }): ReactElement {
       <KeyValueRow label={t('staff.users.place')} value={state && placeName(state, district ?? undefined)} />
       <KeyValueRow label={t('organisations.title')} value={account.organisationName} />
       <KeyValueRow label={t('staff.users.joined')} value={format.moment(account.createdAt)} />
-      <KeyValueRow
-        label={t('staff.account.rating')}
-        value={ratingCount > 0 ? t('profile.rating', { average: ratingAvg.toFixed(1), count: ratingCount }) : null}
-      />
+      <KeyValueRow label={t('staff.account.rating')} value={<Rating of={account} />} />
       {(['liveTrades', 'undeliveredDeals', 'completedDeals'] as const).map((figure) => (
         <KeyValueRow key={figure} label={t(`staff.account.${figure}`)} value={account[figure]} />
       ))}
