@@ -13,7 +13,7 @@ import { blocks, reports } from '../../schema/moderation';
 export type Reader = Pick<Caller, 'id' | 'language' | 'staffRole' | 'orgId' | 'orgRole'>;
 
 /** For a query that joins the trade's owner as `users`. */
-export const ownerIsListed = sql`coalesce(${users.hiddenAt}, ${users.suspendedAt}, ${users.deletedAt}) is null`;
+export const ownerIsListed = and(isNull(users.hiddenAt), isNull(users.suspendedAt), isNull(users.deletedAt));
 
 function blockBetween(one: string | Column, other: string | Column): SQL {
   return sql`(${blocks.blockerId} = ${one} and ${blocks.blockedId} = ${other})

@@ -27,10 +27,16 @@ export interface Listing {
   watched: boolean;
 }
 
+export interface Selection {
+  where: SQL | undefined;
+  orderBy?: SQL[];
+  limit: number;
+}
+
 export function findListings(
   db: Database,
   reader: Reader,
-  { where, orderBy = [], limit }: { where: SQL | undefined; orderBy?: SQL[]; limit: number },
+  { where, orderBy = [], limit }: Selection,
 ): Promise<Listing[]> {
   const watch = and(eq(watchItems.tradeId, trades.id), eq(watchItems.userId, reader.id));
   return db

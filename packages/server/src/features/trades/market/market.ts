@@ -4,7 +4,7 @@ import type { Unit } from '@tarazu/domain/units';
 import type { SQL } from 'drizzle-orm';
 import type { Platform } from '../../../platform';
 import type { Reader } from '../access';
-import type { Listing } from '../listings';
+import type { Listing, Selection } from '../listings';
 
 import { and, asc, desc, eq, gte, lte, ne, not, sql } from 'drizzle-orm';
 import * as z from 'zod';
@@ -13,6 +13,7 @@ import { idField } from '@tarazu/domain/input';
 import { toPaise } from '@tarazu/domain/money';
 import { convertPrice, convertQuantity, standardUnit } from '@tarazu/domain/units';
 import { readCursor, toPage } from '../../../platform/http';
+import { users } from '../../../schema/accounts';
 import { commodities } from '../../../schema/catalogue';
 import { tradeIsInLitres, tradeIsLive, trades } from '../../../schema/trades';
 import { getUser } from '../../accounts';
@@ -20,7 +21,7 @@ import { readCatalogue } from '../../catalogue';
 import { noBlockBetween, ownerIsListed } from '../access';
 import { todayOn } from '../change';
 import { findListings, tradePresenter } from '../listings';
-import { matchesSearch } from './search';
+import { waysToMatch } from './search';
 
 // A price in paise or a time in milliseconds.
 const sortValue = z.int().min(0).max(Date.parse('9999-01-01'));
@@ -51,7 +52,7 @@ async function withinRanges(platform: Platform, query: MarketQuery): Promise<SQL
   );
 }
 
-async function matchesQuery(platform: Platform, reader: Reader, query: MarketQuery): Promise<SQL | undefined> {
+async function matchesFilters(platform: Platform, reader: Reader, query: MarketQuery): Promise<SQL | undefined> {
   const equalities = (['side', 'commodityId', 'ownerId', 'state', 'district'] as const).map((field) => {
     const wanted = query[field];
     return wanted === undefined ? undefined : eq(trades[field], wanted);
@@ -63,7 +64,6 @@ async function matchesQuery(platform: Platform, reader: Reader, query: MarketQue
     noBlockBetween(reader.id, trades.ownerId),
     ...equalities,
     await withinRanges(platform, query),
-    query.q ? matchesSearch(query.q, (await readCatalogue(platform)).searchCommodities) : undefined,
   );
 }
 
@@ -79,9 +79,26 @@ async function tiersOf(platform: Platform, reader: Reader, query: MarketQuery): 
   return query.sort === 'newest' || query.commodityId ? [undefined] : [not(tradeIsInLitres), tradeIsInLitres];
 }
 
+/** The first rows that match any of several conditions are among the first rows that match each. */
+function withinAny(ways: (SQL | undefined)[], selection: Required<Selection>): Selection {
+  const { where, orderBy, limit } = selection;
+  if (ways.length <= 1) return { ...selection, where: and(where, ...ways) };
+  const firstOfEach = ways.map(
+    (way) => sql`(
+      select ${trades.id} from ${trades} join ${users} on ${eq(users.id, trades.ownerId)}
+      where ${and(where, way)} order by ${sql.join(orderBy, sql`, `)} limit ${limit})`,
+  );
+  return { ...selection, where: sql`${trades.id} = any(array(${sql.join(firstOfEach, sql` union all `)}))` };
+}
+
 export async function listMarket(platform: Platform, reader: Reader, query: MarketQuery): Promise<Page<Trade>> {
   const after = readCursor(query.cursor, cursorKey);
-  const [matches, tiers] = await Promise.all([matchesQuery(platform, reader, query), tiersOf(platform, reader, query)]);
+  const [matches, tiers] = await Promise.all([
+    matchesFilters(platform, reader, query),
+    tiersOf(platform, reader, query),
+  ]);
+
+  const ways = query.q ? waysToMatch(query.q, (await readCatalogue(platform)).searchCommodities) : [];
 
   const byPrice = query.sort === 'price_low' || query.sort === 'price_high';
   const column = byPrice ? trades.standardPrice : trades.createdAt;
@@ -91,11 +108,12 @@ export async function listMarket(platform: Platform, reader: Reader, query: Mark
 
   const found: (Listing & { tier: number })[] = [];
   for (let tier = after?.tier ?? 0; tier < tiers.length && found.length <= query.limit; tier++) {
-    const listings = await findListings(platform.db, reader, {
+    const selection = withinAny(ways, {
       where: and(matches, tiers[tier], tier === after?.tier ? pastCursor : undefined),
       orderBy: [direction(column), direction(trades.id)],
       limit: query.limit + 1 - found.length,
     });
+    const listings = await findListings(platform.db, reader, selection);
     found.push(...listings.map((listing) => ({ ...listing, tier })));
   }
 

@@ -1,7 +1,7 @@
 import type { TradeTerms } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
 
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
 import { districtName } from '@tarazu/domain/districts';
@@ -10,6 +10,7 @@ import { nameKey, nameWords, soundKey } from '@tarazu/domain/search';
 import { trades } from '../../../schema/trades';
 
 const MAX_QUERY_WORDS = 8;
+const MAX_COMMODITIES_APART = 8;
 const MAX_WORD_LENGTH = 40;
 // Shorter sounds are shared by too many words.
 const MIN_SOUND_LENGTH = 4;
@@ -33,14 +34,38 @@ export function searchWordsOf({ state, district, variety, grade, specsNote }: Se
   return uniq(words.filter((word) => word !== '' && word.length <= MAX_WORD_LENGTH));
 }
 
-/** Each typed word must begin one of the trade's words, sound like one, or name its commodity. */
-export function matchesSearch(text: string, findCommodities: (name: string) => { id: string }[]): SQL {
+interface TypedWord {
+  word: string;
+  commodityIds: string[];
+}
+
+function hasAll(words: TypedWord[]): SQL | undefined {
   // Words hold only letters, marks and digits, so none can break out of its quotes.
-  const clauses = nameWords(text)
+  const clauses = words.map(({ word, commodityIds }) => {
+    const exact = [...soundsOf(word), ...commodityIds].map((token) => `'${token}'`);
+    return `(${[`'${word}':*`, ...exact].join(' | ')})`;
+  });
+  return clauses.length > 0 ? sql`${trades.searchVector} @@ ${clauses.join(' & ')}::tsquery` : undefined;
+}
+
+/**
+ * A trade is found if each typed word begins one of its words, sounds like one, or names its commodity. That comes back
+ * as conditions of which any is enough: one for each commodity named, where they are few, because a commodity's own
+ * index gives its trades in order while the text index does not.
+ */
+export function waysToMatch(text: string, findCommodities: (name: string) => { id: string }[]): (SQL | undefined)[] {
+  const words = nameWords(text)
     .slice(0, MAX_QUERY_WORDS)
-    .map((word) => {
-      const exact = [...soundsOf(word), ...findCommodities(word).map(({ id }) => id)];
-      return `(${[`'${word}':*`, ...exact.map((token) => `'${token}'`)].join(' | ')})`;
-    });
-  return clauses.length > 0 ? sql`${trades.searchVector} @@ ${clauses.join(' & ')}::tsquery` : sql`false`;
+    .map((word) => ({ word, commodityIds: findCommodities(word).map(({ id }) => id) }));
+  if (words.length === 0) return [sql`false`];
+  const named = uniq(words.flatMap(({ commodityIds }) => commodityIds));
+  if (named.length > MAX_COMMODITIES_APART) return [hasAll(words)];
+
+  const inText = (some: TypedWord[]): SQL | undefined => hasAll(some.map(({ word }) => ({ word, commodityIds: [] })));
+  return [
+    inText(words),
+    ...named.map((id) =>
+      and(eq(trades.commodityId, id), inText(words.filter(({ commodityIds }) => !commodityIds.includes(id)))),
+    ),
+  ];
 }
