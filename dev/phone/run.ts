@@ -1,13 +1,20 @@
 // Jest dresses its tests up as a phone, so the real server runs out here.
+import type { TestServer } from '@tarazu/server/test/harness';
+
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
+import { getUser, startSession } from '@tarazu/server/features/accounts';
 import startPostgres from '@tarazu/server/test/globalSetup';
 import { startTestServer } from '@tarazu/server/test/harness';
 import { loadSample } from '../sample';
 
 const JEST = createRequire(import.meta.url).resolve('jest/bin/jest');
+
+function newSession({ platform }: TestServer, userId: string): ReturnType<typeof startSession> {
+  return platform.transaction(async (tx) => startSession(tx, await getUser(tx, userId), null, platform.now()));
+}
 
 const stopPostgres = await startPostgres();
 const server = await startTestServer();
@@ -16,9 +23,14 @@ try {
   const [trade] = (await users.trader.get('/trades')).items;
   const [post] = (await users.trader.get('/news')).items;
   const ids = { tradeId: trade.id, commodityId: trade.commodityId, userId: users.trader.id, postId: post.id };
+  const phoneSessions = async () => ({
+    trader: await newSession(server, users.trader.id),
+    admin: await newSession(server, users.admin.id),
+  });
+  const sessions = { ios: await phoneSessions(), android: await phoneSessions() };
   const jest = spawn(process.execPath, [JEST, ...process.argv.slice(2)], {
     cwd: import.meta.dirname,
-    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, users, ids }) },
+    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, sessions, ids }) },
     stdio: 'inherit',
   });
   const [code] = await once(jest, 'exit');

@@ -1,6 +1,6 @@
 import type { PickedFile, Pickers } from './types';
 
-import { isHandheld } from '../isHandheld';
+import { isHandheld } from '../browser/isHandheld';
 import { PHOTO_MAX_SIDE, PHOTO_QUALITY, PickFailure } from './types';
 
 const PHOTO_TYPES = 'image/jpeg,image/png';

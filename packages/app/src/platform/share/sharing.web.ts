@@ -1,7 +1,7 @@
 import type { FileLabel, ShareOutcome, Sharing } from '.';
 
-import { fetchFile } from '../files/fetchFile';
-import { isHandheld } from '../isHandheld';
+import { fetchFile } from '../browser/fetchFile';
+import { isHandheld } from '../browser/isHandheld';
 import { serverUrl } from '../settings';
 
 const DOWNLOAD_START_MS = 60_000;

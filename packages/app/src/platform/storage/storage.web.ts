@@ -26,12 +26,16 @@ const database = once(() => {
 const records: UseStore = async (mode, work) =>
   work((await database()).transaction(STORE, mode, { durability: 'strict' }).objectStore(STORE));
 
+// Otherwise a browser that is short of room may drop the database, unsent entries included.
+const askToKeep = once(() => void navigator.storage?.persist?.());
+
 const otherTabs = once(() => new BroadcastChannel(`${DATABASE}:${STORE}`));
 
 export const bulkStorage: BulkStorage = {
   get: async (key) => (await get<string>(key, records)) ?? null,
   set: (key, value) => bulkStorage.setMany([[key, value]]),
   async setMany(entries) {
+    askToKeep();
     await setMany(entries, records);
     otherTabs().postMessage(entries.map(([key]) => key));
   },

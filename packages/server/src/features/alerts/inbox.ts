@@ -6,35 +6,26 @@ import type { Database } from '../../platform/db';
 import type { Caller } from '../../platform/http';
 import type { AlertRow } from '../../schema/alerts';
 
-import { and, count, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, count, eq, inArray, isNull } from 'drizzle-orm';
 
 import { MAX_UNREAD_COUNT } from '@tarazu/domain/alerts';
-import { idField } from '@tarazu/domain/input';
 import { userChannel } from '../../platform/events';
-import { readCursor, toPage } from '../../platform/http';
+import { pagedByTime, toPage } from '../../platform/http';
 import { alerts } from '../../schema/alerts';
-
-const cursorKey = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), idField]);
 
 export function toAlert({ id, kind, topic, link, wording, createdAt, readAt }: AlertRow, language: Language): Alert {
   return { id, kind, topic, ...wording[language], link, createdAt: createdAt.toISOString(), read: readAt !== null };
 }
 
 export async function listAlerts(db: Database, reader: Caller, { cursor, limit }: PageQuery): Promise<Page<Alert>> {
-  const last = readCursor(cursor, cursorKey);
+  const { after, order } = pagedByTime('newest', cursor, alerts.createdAt, alerts.id);
   const rows = await db
     .select()
     .from(alerts)
-    .where(
-      and(
-        eq(alerts.userId, reader.id),
-        last && sql`(${alerts.createdAt}, ${alerts.id}) < (${new Date(last[0])}, ${last[1]})`,
-      ),
-    )
-    .orderBy(desc(alerts.createdAt), desc(alerts.id))
+    .where(and(eq(alerts.userId, reader.id), after))
+    .orderBy(...order)
     .limit(limit + 1);
-  const page = toPage(rows, limit, (row) => [row.createdAt.getTime(), row.id]);
+  const page = toPage(rows, limit, (row) => [row.createdAt, row.id]);
   return { ...page, items: page.items.map((row) => toAlert(row, reader.language)) };
 }
 

@@ -1,4 +1,4 @@
-import { fetchFile } from '../../files/fetchFile';
+import { fetchFile } from '../../browser/fetchFile';
 
 export interface DocumentRequest {
   url: string;

@@ -7,8 +7,9 @@ import openJpegUrl from 'pdfjs-dist/wasm/openjpeg.wasm?url';
 
 import './pdfWorker';
 
-// Sharp at three times a phone's width, and 12 MB a page.
-const PAGE_PIXELS = 3_000_000;
+// A page stays sharp up to this zoom, within 12 MB of pixels.
+const SHARP_ZOOM = 2;
+const MAX_PAGE_PIXELS = 3_000_000;
 const MAX_PAGES = 1000;
 const SHEET_STYLE =
   'flex: none; width: 100%; max-width: 900px; margin: 0 auto 8px; background: #fff; aspect-ratio: 210 / 297';
@@ -43,7 +44,8 @@ function createSheet(pdf: PDFDocumentProxy, pageNumber: number, title: string): 
     element.replaceChildren(canvas);
     const page = await pdf.getPage(pageNumber);
     const { width, height } = page.getViewport({ scale: 1 });
-    const viewport = page.getViewport({ scale: Math.sqrt(PAGE_PIXELS / (width * height)) });
+    const sharpScale = (element.clientWidth * devicePixelRatio * SHARP_ZOOM) / width || 1;
+    const viewport = page.getViewport({ scale: Math.min(sharpScale, Math.sqrt(MAX_PAGE_PIXELS / (width * height))) });
     element.style.aspectRatio = `${width} / ${height}`;
     Object.assign(canvas, { width: viewport.width, height: viewport.height });
     await page.render({ canvas, viewport }).promise;
