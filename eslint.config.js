@@ -6,6 +6,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 import { importRules } from './lint/imports.js';
+import { phoneRuntimeRules } from './lint/phoneRuntime.js';
 import { workletRules } from './lint/worklets.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
@@ -67,5 +68,6 @@ export default defineConfig(
   },
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   importRules(TESTS),
+  phoneRuntimeRules(TESTS),
   workletRules,
 );
