@@ -9,7 +9,8 @@ export function installPhoneSocket(): void {
     addListener() {},
     removeListeners() {},
     connect(url: string, protocols: string[], _options: object, id: number) {
-      const emit = (name: string, details: object) => DeviceEventEmitter.emit(name, { id, ...details });
+      const emit = (name: string, details: object) =>
+        sockets.has(id) && DeviceEventEmitter.emit(name, { id, ...details });
       const socket = new NodeSocket(url, protocols)
         .on('open', () => emit('websocketOpen', { protocol: protocols[0] }))
         .on('message', (data) => emit('websocketMessage', { type: 'text', data: String(data) }))
@@ -18,7 +19,10 @@ export function installPhoneSocket(): void {
       sockets.set(id, socket);
     },
     send: (text: string, id: number) => sockets.get(id)?.send(text),
-    close: (_code: number, _reason: string, id: number) => sockets.get(id)?.close(),
+    close(_code: number, _reason: string, id: number) {
+      sockets.get(id)?.close();
+      sockets.delete(id);
+    },
   };
   globalThis.WebSocket = jest.requireActual('react-native/Libraries/WebSocket/WebSocket').default;
 }
