@@ -66,6 +66,44 @@ test('check 10: an entry added offline shows as pending, outlives a reload, and 
   await expect(figure(page, 'You will get')).toContainText('₹35,500');
 });
 
+test('unsent entries show in a second tab, are hidden from the next user, and wait for their own', async ({
+  server,
+  open,
+}) => {
+  const [user, next] = await Promise.all([server.addUser(), server.addUser()]);
+  await addSale(user);
+  const page = await open({ user, path: 'books' });
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('books');
+  await button(page, /^Test Mill/).click();
+  await page.context().route('**/ledger', (route) => route.abort());
+  await button(page, 'Gave ₹').click();
+  await field(page, 'Amount').fill('10000');
+  await button(page, 'Save entry').click();
+  await expect(button(otherTab, /^Test Mill/)).toContainText('Pending₹2,85,000');
+  await otherTab.close();
+
+  async function handOverTo({ user: { contact } }: TestUser) {
+    const token = await page.evaluate(() => localStorage.sessionToken);
+    await server.visitor.post('/auth/sign-out', undefined, { authorization: `Bearer ${token}` });
+    await page.getByLabel('Mobile number or e-mail').fill(contact!);
+    await page.context().unrouteAll();
+    await button(page, 'Send code').click();
+    await expect(page.getByLabel('6-digit code')).toBeFocused();
+    await page.keyboard.type(server.inbox.codeFor(contact!));
+    await button(page, 'Not now').click();
+    await page.getByRole('tab', { name: 'Books' }).click();
+  }
+
+  await handOverTo(next);
+  await expect(page.getByText('Start your books')).toBeVisible();
+  expect([await serverBalances(next), await serverBalances(user)]).toEqual([{}, { 'Test Mill': 275000 }]);
+
+  await handOverTo(user);
+  await expect(button(page, /^Test Mill/)).toContainText('Today₹2,85,000');
+  expect(await serverBalances(user)).toEqual({ 'Test Mill': 285000 });
+});
+
 test('an agent imports parties, merges two, chases a late bill and exports the books', async ({ server, open }) => {
   const user = await server.addUser({ name: 'Test Agent' });
   const date = addDays(server.today(), -40);

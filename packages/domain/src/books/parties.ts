@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
 import { hasAtMostDecimals, idField, MAX_AMOUNT_RUPEES, nameField, textField, toLatinDigits } from '../input';
-import { rule } from '../messages';
+import { Refusal, rule } from '../messages';
 import { toPaise, toRupees } from '../money';
 import { repeatableSchema, versionedSchema } from './versions';
 
-export const MAX_PARTIES = 10_000;
+const MAX_PARTIES = 10_000;
 export const MAX_PARTY_FILE_BYTES = 1_048_576;
 
 const PHONE_NUMBER = /^(\+?(\d[ -]?){6,15})?$/;
@@ -19,6 +19,10 @@ export function partyNameKey(name: string): string {
     .normalize('NFC')
     .toLowerCase()
     .replace(/[\s\u200b-\u200d]/g, '');
+}
+
+export function refuseTooManyParties(count: number): void {
+  if (count > MAX_PARTIES) throw new Refusal('invalid', 'parties_too_many', { params: { limit: MAX_PARTIES } });
 }
 
 export const partyFieldsSchema = z.object({

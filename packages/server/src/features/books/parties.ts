@@ -7,7 +7,13 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { addsNothingTo, MAX_PARTIES, mergedParties, partyFieldsSchema, partyNameKey } from '@tarazu/domain/books';
+import {
+  addsNothingTo,
+  mergedParties,
+  partyFieldsSchema,
+  partyNameKey,
+  refuseTooManyParties,
+} from '@tarazu/domain/books';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { ledgerEntries, ledgerParties, saudas } from '../../schema/books';
@@ -31,10 +37,6 @@ export function unmergedPartiesOf(userId: string): SQL | undefined {
 async function partiesNamed({ tx, userId }: Book, name: string): Promise<Party[]> {
   const named = and(unmergedPartiesOf(userId), eq(ledgerParties.nameKey, partyNameKey(name)));
   return (await tx.select().from(ledgerParties).where(named).limit(2)).map(toParty);
-}
-
-export function refuseTooManyParties(count: number): void {
-  if (count > MAX_PARTIES) throw new Refusal('invalid', 'parties_too_many', { params: { limit: MAX_PARTIES } });
 }
 
 async function insertParty(book: Book, party: Omit<Party, 'version'>): Promise<Party> {

@@ -8,11 +8,11 @@ import { randomUUID } from 'node:crypto';
 
 import { chunk } from 'es-toolkit';
 
-import { partyNameKey } from '@tarazu/domain/books';
+import { partyNameKey, refuseTooManyParties } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { ledgerParties } from '../../schema/books';
 import { writeBook } from './book';
-import { refuseTooManyParties, unmergedPartiesOf } from './parties';
+import { unmergedPartiesOf } from './parties';
 import { readPartyList } from './partyList';
 import { toPartyRow } from './records';
 

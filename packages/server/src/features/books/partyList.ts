@@ -1,12 +1,11 @@
 import type { PartyFields } from '@tarazu/domain/books';
 
-import { partyFieldsSchema } from '@tarazu/domain/books';
+import { partyFieldsSchema, refuseTooManyParties } from '@tarazu/domain/books';
 import { readDelimited } from '@tarazu/domain/delimited';
 import { parseOrRefuse, readTypedNumber } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { toPaise, toRupees } from '@tarazu/domain/money';
 import { nameKey } from '@tarazu/domain/search';
-import { refuseTooManyParties } from './parties';
 
 const keysOf = (names: string): Set<string> => new Set(names.split(',').map(nameKey));
 
@@ -38,7 +37,8 @@ const UNIT_IN_HEADING = /\((₹|rs\.?|inr)\)/i;
 const DIRECTION_AFTER_FIGURE = /^(.*?)\s*\(?(dr|cr)\.?\)?$/i;
 /** What a spreadsheet, or our own export, puts before a phone number to keep its plus. */
 const TEXT_MARK = /^'(?=[=+\-@\d])/;
-const NO_FIGURE = /^[-–—]?$/;
+const BLANK = /^[-–—]?$/;
+const NEGATIVE = /^\((.*)\)$|^[-−]\s*₹\s*(.*)$|^(.*\d)-$/;
 
 export type PartyLine = { line: number; name: string } & ({ party: PartyFields } | { refusal: Refusal });
 
@@ -58,9 +58,11 @@ function readHeadings(cells: string[]): Columns {
 }
 
 function readRupees(text: string): number {
-  if (NO_FIGURE.test(text)) return 0;
-  const reading = readTypedNumber(text.replace(/^\((.*)\)$/, '-$1').replace(/^[-−]\s*₹\s*/, '-'));
+  if (BLANK.test(text)) return 0;
+  const reading = readTypedNumber(text.replace(NEGATIVE, '-$1$2$3'));
   if ('fault' in reading) throw new Refusal('invalid', reading.fault);
+  // 8.400 may be eight thousand four hundred.
+  if (/\d\.\d{3}(?!\d)/.test(text)) throw new Refusal('invalid', 'too_many_decimals', { params: { places: 2 } });
   return parseOrRefuse(partyFieldsSchema.shape.openingBalance, reading.value);
 }
 
@@ -95,12 +97,14 @@ export function readPartyList(text: string): PartyLine[] {
   return body.flatMap(({ line, cells }): PartyLine[] => {
     const cell = (column: Column): string => (cells[columns[column] ?? -1] ?? '').replace(TEXT_MARK, '');
     const name = cell('name');
-    if (TOTAL.has(nameKey(name || (cells[0] ?? ''))) || cells.join() === heading.cells.join()) return [];
+    const isTotal = TOTAL.has(nameKey(name || (cells[0] ?? '')));
+    const isRule = nameKey(cells.join()) === '';
+    if (isTotal || isRule || cells.join() === heading.cells.join()) return [];
     try {
       if (cells.slice(heading.cells.length).some(Boolean)) throw new Refusal('invalid', 'party_row_too_wide');
       const party = parseOrRefuse(partyFieldsSchema, {
         name,
-        phone: cell('phone') || null,
+        phone: BLANK.test(cell('phone')) ? null : cell('phone').replace(/\.0+$/, ''),
         openingBalance: readBalance(cell),
       });
       return [{ line, name, party }];

@@ -45,7 +45,7 @@ export interface EntryStart {
   goods?: Goods;
 }
 
-const isPayment = (type: Entry['type']): boolean =>
+const isCashFlow = (type: Entry['type']): boolean =>
   type === 'payment_in' || type === 'payment_out' || type === 'expense';
 
 export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNode }): ReactElement {
@@ -64,7 +64,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
   async function isMeantTwice({ tradeId, type }: EntryFields): Promise<boolean> {
     const booked =
       tradeId && tradeId !== entry?.tradeId ? await books.read((pages) => readTradeEntries(pages, tradeId)) : [];
-    const twin = booked.find((other) => other.type === type && !isPayment(type));
+    const twin = booked.find((other) => other.type === type && !isCashFlow(type));
     return (
       !twin ||
       confirm({
@@ -169,7 +169,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
           </Row>
         </Card>
       )}
-      {(isPayment(type) || showsMore || !!given.paymentMode) && (
+      {(isCashFlow(type) || showsMore || !!given.paymentMode) && (
         <ChoiceField
           form={form}
           name="paymentMode"

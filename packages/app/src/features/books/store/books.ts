@@ -86,14 +86,10 @@ export class Books {
     });
   }
 
-  close(): void {
-    this.closed = true;
-    this.stopListening();
-  }
-
   /** For signing out. Unsent changes stay, to be sent when this user is back. */
   forgetCopy(): Promise<void> {
-    this.close();
+    this.closed = true;
+    this.stopListening();
     return this.upToDate(() => this.disk.commit({ dropCopy: true }));
   }
 

@@ -17,7 +17,7 @@ interface Batch {
   remove: string[];
 }
 
-/** One user's books in the device's storage. Everything but `exclusively` must be called inside `exclusively`. */
+/** One user's books in the device's storage. Read and write only inside `exclusively`. */
 export class Disk implements Pages {
   private readonly prefix: string;
   private readonly stampKey: string;

@@ -28,9 +28,16 @@ export function listParties(parties: Parties): Shown<Party>[] {
   return Object.values(parties).filter(({ mergedIntoId }) => !mergedIntoId);
 }
 
+// Names are looked up at every key press, and normalising hundreds of them each time would make typing lag.
+const nameKeys = new WeakMap<Party, string>();
+
 export function partiesNamed(parties: Parties, name: string): Shown<Party>[] {
   const key = partyNameKey(name);
-  return listParties(parties).filter((party) => partyNameKey(party.name) === key);
+  if (!key) return [];
+  return listParties(parties).filter((party) => {
+    if (!nameKeys.has(party)) nameKeys.set(party, partyNameKey(party.name));
+    return nameKeys.get(party) === key;
+  });
 }
 
 export async function entryInLedger(

@@ -1,0 +1,73 @@
+import { expect, test } from 'vitest';
+
+import { createFormat, translatorFor } from '../../../i18n';
+import { OVERVIEW } from '../store/pages';
+import { entriesTable, ledgerTable, refusedEntries } from './tables';
+import { reminderText, statementText } from './texts';
+
+async function wordsIn(language) {
+  const t = await translatorFor(language);
+  return { t, format: createFormat(t, language), language };
+}
+
+const TODAY = '2026-06-01';
+const party = { id: 'p', name: 'Mill', openingBalance: -500 };
+const overview = { ...OVERVIEW.blank, parties: { p: party } };
+const entry = (type, amount, more) => ({ partyId: 'p', type, amount, date: '2026-05-01', ...more });
+const ledger = [
+  entry('sale', 2000, { billNumber: '7', dueDate: '2026-05-10' }),
+  entry('expense', 40, { note: 'Tea' }),
+  entry('sale', 999, { voided: true }),
+  entry('sale', 300, { date: '2026-05-20', pending: true }),
+];
+
+test('a statement says who owes whom, and leaves out what is no part of the balance', async () => {
+  expect(statementText(await wordsIn('en'), 'Agent', { party, ledger }, {}, TODAY).split('\n\n')).toEqual([
+    'Account of Mill with Agent\n1 Jun 2026',
+    'Balance: ₹1,800 payable by Mill',
+    'Brought forward: ₹500 payable by Agent',
+    '1 May 2026: Sale +₹2,000\n   Bill 7\n20 May 2026: Sale +₹300',
+  ]);
+  expect(statementText(await wordsIn('hi'), 'Agent', { party, ledger }, {}, TODAY)).toContain(
+    'Mill की तरफ़ ₹1,800 बकाया',
+  );
+});
+
+test('a long statement brings its earlier lines forward, and still adds up', async () => {
+  const text = statementText(
+    await wordsIn('en'),
+    'Agent',
+    { party, ledger: Array(130).fill(entry('sale', 100)) },
+    {},
+    TODAY,
+  );
+  expect(text.match(/Sale/g)).toHaveLength(100);
+  expect(text).toContain('Balance: ₹12,500 payable by Mill\n\nBrought forward: ₹2,500 payable by Mill');
+});
+
+test('a reminder names the balance and the part of it that is overdue', async () => {
+  expect(reminderText(await wordsIn('en'), 'Agent', { party, ledger }, TODAY)).toMatch(
+    /₹1,800 to be paid. Of this, ₹1,500 is overdue, the oldest since 10 May 2026/,
+  );
+});
+
+test('an export holds every row, and its amounts add up to what the books count', async () => {
+  const words = await wordsIn('en');
+  const queue = [{ change: { kind: 'addEntry', fields: entry('sale', 5) }, refusal: {} }];
+  const [, ...rows] = entriesTable(words, overview, [...ledger, ...refusedEntries(queue, {})]);
+  expect(rows.map((row) => [row[3], row[4], row.at(-1)])).toEqual([
+    [2000, '', null],
+    [40, '', null],
+    [null, 'Void', 999],
+    [300, 'Pending', null],
+    [null, 'Needs attention', 5],
+  ]);
+  expect(ledgerTable(words, overview, party, ledger, {}).map((row) => row.at(-1))).toEqual([
+    'Balance',
+    -500,
+    1500,
+    1500,
+    1500,
+    1800,
+  ]);
+});
