@@ -270,8 +270,7 @@ test('a deal goes into the books with the lot’s charges, and only once unasked
   await button(page, 'Add a charge').click();
   const typed = { Bags: '100', 'Kg in a bag': '49.5', 'Name of charge': 'Commission', Charge: '2' };
   for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
-  await expect(page.getByTestId('lot-total')).toContainText('₹2,66,805');
-  await button(page, 'Use this amount').click();
+  await button(page, 'Use ₹2,66,805').click();
   await button(page, 'Save entry').click();
   await expect(page.getByText('In your books')).toBeVisible();
   await expect.poll(() => serverBalances(buyer)).toEqual({ 'Test Farmer': -266805 });

@@ -31,7 +31,7 @@ export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Pro
   const { books } = useOpenBooks();
   return useQuery({
     queryKey: ['books', useBooks().edition, ...key],
-    queryFn: () => books.read(query),
+    queryFn: () => books.glance(query),
     placeholderData: keepPreviousData,
     networkMode: 'always',
     staleTime: 'static',

@@ -158,7 +158,7 @@ export const books = {
     effects: { add: 'Add', deduct: 'Deduct' },
     addCharge: 'Add a charge',
     remember: { sale: 'Keep these charges for my sales', purchase: 'Keep these charges for my purchases' },
-    total: 'Total',
+    useTotal: 'Use {{total}}',
     use: 'Use this amount',
     change: 'Change the lot',
     typeInstead: 'Type an amount',

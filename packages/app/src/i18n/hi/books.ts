@@ -157,7 +157,7 @@ export const books: Texts['books'] = {
     effects: { add: 'जोड़ें', deduct: 'काटें' },
     addCharge: 'ख़र्चा जोड़ें',
     remember: { sale: 'ये ख़र्चे मेरी हर बिक्री के लिए याद रखें', purchase: 'ये ख़र्चे मेरी हर ख़रीद के लिए याद रखें' },
-    total: 'कुल',
+    useTotal: 'कुल {{total}} लिखें',
     use: 'यह रकम लें',
     change: 'हिसाब बदलें',
     typeInstead: 'रकम ख़ुद लिखें',

@@ -5,7 +5,7 @@ import { chargeAmount, chargedGoodsSchema } from '@tarazu/domain/books';
 import { toRupees } from '@tarazu/domain/money';
 import { UNITS } from '@tarazu/domain/units';
 import { useT } from '../../../i18n';
-import { NumberField, Sheet, SubmitButton, useForm } from '../../../ui';
+import { FormSheet, NumberField, useForm } from '../../../ui';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
 
 interface BrokerageSheetProps {
@@ -26,14 +26,10 @@ export function BrokerageSheet({ start, onDone, onClose }: BrokerageSheetProps):
     },
   });
   return (
-    <Sheet
-      title={t('books.lot.brokerageTitle')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('books.lot.use')} />}
-    >
+    <FormSheet form={form} title={t('books.lot.brokerageTitle')} submitLabel={t('books.lot.use')} onClose={onClose}>
       <GoodsFields form={form} units={UNITS} />
       <RateFields form={form} name="charge" rateLabel={t('books.brokerage.title')} basisLabel={t('books.lot.basis')} />
       <NumberField form={form} name="bags" label={t('books.lot.bags')} optional inputMode="numeric" />
-    </Sheet>
+    </FormSheet>
   );
 }

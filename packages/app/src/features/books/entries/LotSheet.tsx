@@ -18,14 +18,11 @@ import {
   Card,
   CheckboxField,
   ChoiceField,
-  confirm,
+  FormSheet,
   IconButton,
-  KeyValueRow,
   NumberField,
   Row,
-  Sheet,
   Stack,
-  SubmitButton,
   TextField,
   useForm,
 } from '../../../ui';
@@ -97,7 +94,6 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
     },
   });
   const charges = useFieldArray({ control: form.control, name: 'charges' });
-  const { isDirty } = form.formState;
   const values = useWatch({ control: form.control });
   const lot = lotSchema.safeParse(values).data;
 
@@ -118,33 +114,14 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
     [form],
   );
 
-  async function leave(): Promise<void> {
-    const question = {
-      title: t('unsaved.title'),
-      message: t('unsaved.message'),
-      cancelLabel: t('unsaved.keepEditing'),
-    };
-    if (!isDirty || (await confirm({ ...question, confirmLabel: t('unsaved.discard'), danger: true }))) onClose();
-  }
   function addCharge(): void {
     setEditingCharges(true);
     charges.append({ name: '', basis: 'percent', effect: type === 'sale' ? 'add' : 'deduct' } as Charge);
   }
 
-  const footer = (
-    <Stack gap="sm">
-      <KeyValueRow
-        bare
-        bold
-        label={t('books.lot.total')}
-        value={lot ? formatPaise(lotTotal(lot)) : NO_VALUE}
-        testID="lot-total"
-      />
-      <SubmitButton form={form} label={t('books.lot.use')} />
-    </Stack>
-  );
+  const total = lot ? formatPaise(lotTotal(lot)) : undefined;
   return (
-    <Sheet title={t('books.lot.title')} onClose={leave} footer={footer}>
+    <FormSheet form={form} title={t('books.lot.title')} submitLabel={total ? t('books.lot.useTotal', { total }) : t('books.lot.use')} onClose={onClose}>
       <Row align="flex-start">
         <NumberField grow form={form} name="bags" label={t('books.lot.bags')} inputMode="numeric" />
         <NumberField grow form={form} name="kgPerBag" label={t('books.lot.kgPerBag')} />
@@ -175,6 +152,6 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
         )}
       </Row>
       {isEditingCharges && <CheckboxField form={form} name="remember" label={t(`books.lot.remember.${type}`)} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -56,6 +56,11 @@ export class Books {
     return this.upToDate(() => query(this.shown));
   }
 
+  /** Waits for no lock, so it may catch a write half done. It is for screens, which read again at the next edition. */
+  glance<Result>(query: (pages: Pages) => Promise<Result>): Promise<Result> {
+    return this.$state.get().edition === 0 ? this.read(query) : query(this.shown);
+  }
+
   /** Resolves once the change is on disk and showing. `replacing` is a refused change that this one corrects. */
   record(change: Change, replacing?: QueuedChange): Promise<void> {
     return this.upToDate(async () => {
