@@ -63,6 +63,16 @@ describe('a balance', () => {
     expect(brokerageTotals(ledger)).toEqual({ due: 1250_00, received: 50_00 });
   });
 
+  test('is exact to the paisa for any amounts', () => {
+    fc.assert(
+      fc.property(fc.array(fc.integer({ min: 1, max: 1e13 })), (amounts) => {
+        const ledger = amounts.map((paise) => entry('sale', paise / 100));
+        expect(BigInt(balanceAfter(0, ledger))).toBe(amounts.reduce((sum, paise) => sum + BigInt(paise), 0n));
+      }),
+      { seed: 6 },
+    );
+  });
+
   test('owed by one party does not cancel one owed to another', () => {
     expect(balanceTotals([500, -200, 0, 100])).toEqual({ toGet: 600, toGive: 200 });
   });

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../feature';
 
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { useT } from '../../i18n';
 import { router, useUser } from '../../state';
-import { FloatingAction, MenuButton, QueryView, Screen, Segmented } from '../../ui';
+import { FloatingAction, MenuButton, QueryView, Screen, Segmented, space } from '../../ui';
 import { EntryList } from './entries/EntryList';
 import { useBooks, useBooksQuery } from './hooks';
 import { PartyList } from './parties/PartyList';
@@ -60,13 +61,13 @@ export function BooksScreen({ params, setParams }: ScreenProps<'Books'>): ReactE
         </>
       }
       header={
-        <Segmented
+        <View style={{ paddingTop: space.xs }}><Segmented
           inset
           label={t('books.views.label')}
           options={VIEWS.map((value) => ({ value, label: t(`books.views.${value}`) }))}
           value={view}
           onChange={(chosen) => setParams({ view: chosen })}
-        />
+        /></View>
       }
       floating={
         view !== 'summary' && (

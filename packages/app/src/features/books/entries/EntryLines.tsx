@@ -1,4 +1,5 @@
 import type { Entry } from '@tarazu/domain/books';
+import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { Shown } from '../store/pages';
 
@@ -8,8 +9,8 @@ import { isEqual } from 'es-toolkit';
 import { BALANCE_SIGN } from '@tarazu/domain/books';
 import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
 import { router } from '../../../state';
-import { BookLine } from '../shared/Lines';
-import { entryDetails, formatPaise, joinParts, standingOf, useWords } from '../shared/words';
+import { BookLine, DueBadge } from '../shared/Lines';
+import { entryDetails, formatPaise, standingOf, useWords } from '../shared/words';
 
 export function openEntry({ id, partyId, saudaId }: Entry): void {
   if (saudaId) router.open('Sauda', { saudaId });
@@ -18,17 +19,24 @@ export function openEntry({ id, partyId, saudaId }: Entry): void {
 
 // Pages are parsed afresh after each change, so lines are compared by value.
 
+interface LedgerLineProps {
+  entry: Shown<Entry>;
+  balance: Paise;
+  /** Only while the entry is not settled. */
+  dueDate: Day | undefined;
+}
+
 /** An entry in its party's ledger, signed by what it does to the balance, with the balance after it. */
-export const LedgerLine = memo(function LedgerLine({ entry, balance }: { entry: Shown<Entry>; balance: Paise }) {
+export const LedgerLine = memo(function LedgerLine({ entry, balance, dueDate }: LedgerLineProps) {
   const words = useWords();
   const { t, format } = words;
   const sign = BALANCE_SIGN[entry.type];
-  const due = entry.dueDate && t('books.entries.dueOn', { date: format.recentDay(entry.dueDate) });
   return (
     <BookLine
       title={t(`books.types.${entry.type}`)}
       aside={format.recentDay(entry.date)}
-      detail={joinParts([entryDetails(words, entry), due])}
+      detail={entryDetails(words, entry)}
+      badge={dueDate && <DueBadge dueDate={dueDate} />}
       amount={sign === 0 ? formatRupees(entry.amount) : formatRupeeChange(sign * entry.amount)}
       amountTone={sign === 0 ? 'muted' : undefined}
       footnote={

@@ -121,7 +121,12 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
 
   const total = lot ? formatPaise(lotTotal(lot)) : undefined;
   return (
-    <FormSheet form={form} title={t('books.lot.title')} submitLabel={total ? t('books.lot.useTotal', { total }) : t('books.lot.use')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('books.lot.title')}
+      submitLabel={total ? t('books.lot.useTotal', { total }) : t('books.lot.use')}
+      onClose={onClose}
+    >
       <Row align="flex-start">
         <NumberField grow form={form} name="bags" label={t('books.lot.bags')} inputMode="numeric" />
         <NumberField grow form={form} name="kgPerBag" label={t('books.lot.kgPerBag')} />

@@ -6,7 +6,7 @@ import { daysBetween } from '@tarazu/domain/days';
 import { router } from '../../../state';
 import { EmptyState, List, QueryView, Screen, Stack, Text } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
-import { BalanceTotals, BookLine, LinesHeading, OverdueBadge } from '../shared/Lines';
+import { BalanceTotals, BookLine, LinesHeading, DueBadge } from '../shared/Lines';
 import { useSyncStatus } from '../shared/SyncStatus';
 import { entryDetails, joinParts, standingFigure, today, useWords } from '../shared/words';
 import { partyOf, readOverdue } from '../store/reading';
@@ -63,7 +63,7 @@ export function OverdueScreen(): ReactElement {
                     entryDetails(words, entry),
                   ])}
                   {...standingFigure(words, unpaid)}
-                  badge={<OverdueBadge dueDate={dueDate} />}
+                  badge={<DueBadge dueDate={dueDate} />}
                   onPress={party && (() => router.open('Party', { partyId: party.id }))}
                 />
               );

@@ -9,7 +9,7 @@ import { isEqual } from 'es-toolkit';
 import { useT } from '../../../i18n';
 import { router, userStore } from '../../../state';
 import { Button, EmptyState, IconButton, List, ListRow, PickerSheet, SearchBox, Stack } from '../../../ui';
-import { BalanceTotals, BookLine, ListTools, OverdueBadge } from '../shared/Lines';
+import { BalanceTotals, BookLine, ListTools, DueBadge } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
 import { joinParts, standingFigure, today, useWords } from '../shared/words';
 import { isOverdue } from '../store/reading';
@@ -33,10 +33,10 @@ const PartyLine = memo(function PartyLine({ party, account, day }: PartyAccount 
       title={party.name}
       detail={joinParts([
         latest ? words.format.recentDay(latest.date) : words.t('books.parties.noEntries'),
-        party.phone,
+        !isOverdue(dueSince, day) && party.phone,
       ])}
       {...standingFigure(words, account.balance)}
-      badge={dueSince && isOverdue(dueSince, day) && <OverdueBadge dueDate={dueSince} />}
+      badge={dueSince && isOverdue(dueSince, day) && <DueBadge dueDate={dueSince} />}
       pending={party.pending || account.pending}
       onPress={() => router.open('Party', { partyId: party.id })}
     />

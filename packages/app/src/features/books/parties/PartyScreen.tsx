@@ -5,7 +5,7 @@ import type { Account, Shown } from '../store/pages';
 
 import { useMemo, useState } from 'react';
 
-import { statementOf } from '@tarazu/domain/books';
+import { statementOf, unsettledDues } from '@tarazu/domain/books';
 import { toPaise } from '@tarazu/domain/money';
 import { callPhone } from '../../../platform/contact';
 import { router } from '../../../state';
@@ -26,7 +26,7 @@ import {
 import { LedgerLine } from '../entries/EntryLines';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
-import { ListTools, OverdueBadge } from '../shared/Lines';
+import { ListTools, DueBadge } from '../shared/Lines';
 import { RangeChip } from '../shared/RangeChip';
 import { useSyncNow, useSyncStatus } from '../shared/SyncStatus';
 import { balanceInWords, formatPaise, STANDING_TONES, standingOf, today, useWords } from '../shared/words';
@@ -58,6 +58,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
     const statement = statementOf(toPaise(openingBalance), ledger, range);
     return { ...statement, lines: statement.lines.reverse() };
   }, [openingBalance, ledger, range]);
+  const dueDates = useMemo(() => new Map(unsettledDues(balance, ledger).map(({ entry, dueDate }) => [entry.id, dueDate])), [balance, ledger]);
   const addEntry = (type?: EntryType) => () => router.open('EntryForm', { partyId, type });
 
   const actions = (
@@ -89,7 +90,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
           <Text variant="title" tone={STANDING_TONES[standingOf(balance)]} testID="balance">
             {balanceInWords(words, balance)}
           </Text>
-          {dueSince && isOverdue(dueSince, today()) && <OverdueBadge dueDate={dueSince} />}
+          {dueSince && isOverdue(dueSince, today()) && <DueBadge dueDate={dueSince} />}
         </Row>
         <Row align="stretch">
           <Button
@@ -143,7 +144,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
       <List
         items={lines}
         keyOf={({ entry }) => entry.id}
-        renderItem={(line) => <LedgerLine {...line} />}
+        renderItem={(line) => <LedgerLine {...line} dueDate={dueDates.get(line.entry.id)} />}
         header={header}
         empty={
           <EmptyState

@@ -16,7 +16,6 @@ import {
   DateField,
   Notice,
   NumberField,
-  Row,
   Screen,
   SubmitButton,
   TextField,
@@ -116,10 +115,7 @@ function SaudaForm(props: SaudaStart): ReactElement {
         onPick={(commodity) => commodity && form.setValue('unit', commodity.unit)}
       />
       <GoodsFields form={form} units={UNITS.filter((unit) => !listed || unitsConvert(unit, listed.unit))} />
-      <Row align="flex-start">
-        <NumberField grow form={form} name="bags" label={t('books.lot.bags')} optional inputMode="numeric" />
-        <DateField grow form={form} name="date" label={t('common.date')} />
-      </Row>
+      <NumberField form={form} name="bags" label={t('books.lot.bags')} optional inputMode="numeric" />
       {SAUDA_SIDES.map((side) => (
         <RateFields
           key={side}
@@ -138,6 +134,7 @@ function SaudaForm(props: SaudaStart): ReactElement {
         optional
         multiline
       />
+      <DateField form={form} name="date" label={t('common.date')} />
     </Screen>
   );
 }

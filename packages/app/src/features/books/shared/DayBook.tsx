@@ -16,6 +16,7 @@ import { OnceFetched, useSyncNow } from './SyncStatus';
 import { useWords } from './words';
 
 const RECORDS_PER_STEP = 100;
+const MIN_SEARCH_WIDTH = 140;
 
 interface DayBookProps<Dated> extends RangeProps {
   name: string;
@@ -81,7 +82,7 @@ export function DayBook<Dated extends { id: string; date: Day }>({
         <>
           {header}
           <ListTools>
-            <Stack grow>
+            <Stack grow style={{ minWidth: MIN_SEARCH_WIDTH }}>
               <SearchBox label={t('common.search')} value={typed} onChange={setTyped} />
             </Stack>
             <RangeChip range={range} onRangeChange={onRangeChange} />

@@ -10,7 +10,7 @@ import { balanceTotals } from '@tarazu/domain/books';
 import { daysBetween } from '@tarazu/domain/days';
 import { useT } from '../../../i18n';
 import { Badge, KeyValueRow, makeStyles, Row, space, Stat, Text, TOUCH_TARGET, Touchable } from '../../../ui';
-import { formatPaise, STANDING_TONES, today } from './words';
+import { formatPaise, STANDING_TONES, today, useWords } from './words';
 
 interface BookLineProps {
   title: string | undefined;
@@ -31,8 +31,11 @@ export function PendingBadge(): ReactElement {
   return <Badge hue="warning" icon="cloud-upload" label={useT()('books.status.pending')} />;
 }
 
-export function OverdueBadge({ dueDate }: { dueDate: Day }): ReactElement {
-  return <Badge hue="down" label={useT()('books.overdue.days', { count: daysBetween(dueDate, today()) })} />;
+export function DueBadge({ dueDate }: { dueDate: Day }): ReactElement {
+  const { t, format } = useWords();
+  const count = daysBetween(dueDate, today());
+  if (count > 0) return <Badge hue="down" label={t('books.overdue.days', { count })} />;
+  return <Badge label={t('books.entries.dueOn', { date: format.recentDay(dueDate) })} />;
 }
 
 /** A line of any of the books: words on the left, and a figure that is never cut or wrapped on the right. */
@@ -99,7 +102,7 @@ export function LinesHeading({ title, total }: { title: string; total?: string }
 /** Search and filters, above a list's lines. */
 export function ListTools({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Row gap="xs" style={useStyles().tools}>
+    <Row gap="xs" wrap style={useStyles().tools}>
       {children}
     </Row>
   );

@@ -5,9 +5,10 @@ import type { Paise } from '@tarazu/domain/money';
 import type { Format, Translate } from '../../../i18n';
 import type { Tone } from '../../../ui';
 
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 
-import { dayInIndia } from '@tarazu/domain/days';
+import { monthRange } from '@tarazu/domain/books';
+import { dayInIndia, monthOf } from '@tarazu/domain/days';
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
 import { useFormat, useLanguage, useT } from '../../../i18n';
@@ -74,6 +75,7 @@ export function goodsInWords({ t, format }: Words, { bags, quantity, unit, price
 }
 
 export function rangeInWords({ format }: Words, { from, to }: DayRange): string {
+  if (from && isEqual({ from, to }, monthRange(monthOf(from)))) return format.month(from);
   return joinParts([from && format.day(from), to && to !== from && format.day(to)], ' – ');
 }
 

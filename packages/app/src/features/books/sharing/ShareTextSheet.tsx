@@ -7,9 +7,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { LANGUAGES } from '@tarazu/domain/format';
 import { createFormat, translatorFor, useLanguage, useT } from '../../../i18n';
-import { shareText } from '../../../platform/share';
 import { userStore, useUser } from '../../../state';
-import { Button, Card, QueryView, Segmented, Sheet, Text, toast, useAction } from '../../../ui';
+import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '../../../ui';
 
 /** Many who read the app in English write to their parties in Hindi. */
 const $messageLanguage = userStore<Language | null>('books.messageLanguage', { version: 1, initial: null });
@@ -37,20 +36,13 @@ export function ShareTextSheet({ title, compose, onClose }: ShareTextSheetProps)
     staleTime: 'static',
   });
   const text = wording.data ? compose(wording.data, user.name) : '';
-
-  const share = useAction({
-    run: () => shareText(text),
-    onSuccess(outcome) {
-      if (outcome === 'copied') toast.success(t('common.copied'));
-      if (outcome !== 'cancelled') onClose();
-    },
-  });
+  const share = useShareText(onClose);
 
   return (
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<Button icon="share-2" label={t('common.share')} disabled={!text} onPress={share.mutate} />}
+      footer={<Button icon="share-2" label={t('common.share')} disabled={!text} onPress={() => share.mutate(text)} />}
     >
       <Segmented
         label={t('books.share.language')}
