@@ -29,6 +29,12 @@ async function serverBalances(user: TestUser) {
   return Object.fromEntries(items.map(({ name, balance }: { name: string; balance: number }) => [name, balance]));
 }
 
+async function restoreSignal(page: Page) {
+  await page.unrouteAll();
+  await button(page, 'More options').click();
+  await button(page, 'Sync now').click();
+}
+
 async function downloaded(page: Page, trigger: Locator) {
   const [download] = await Promise.all([page.waitForEvent('download'), trigger.click()]);
   return readFile(await download.path(), 'utf8');
@@ -183,9 +189,7 @@ test('a conflict and a refused entry wait under “Needs attention” and block 
   for (const phone of ['9000000001', '9000000002'])
     await user.post('/ledger/parties', { id: randomUUID(), name: 'Test Twin', phone, namesake: true });
 
-  await page.unrouteAll();
-  await button(page, 'More options').click();
-  await button(page, 'Sync now').click();
+  await restoreSignal(page);
   await button(page, 'Needs attention 2').click();
   await expect(figure(page, 'Other device')).toContainText('₹2,60,000');
   await expect(page.getByText('More than one party has this name')).toBeVisible();
@@ -204,9 +208,13 @@ test('a conflict and a refused entry wait under “Needs attention” and block 
     .toContainEqual(expect.objectContaining({ phone: '9000000002', balance: 700 }));
 });
 
-test('a broker writes a sauda, shares its note, corrects it and collects the brokerage', async ({ server, open }) => {
+test('with no signal a broker writes a sauda, shares its note, corrects it and collects the brokerage', async ({
+  server,
+  open,
+}) => {
   const user = await server.addUser({ name: 'Test Broker', roleType: 'broker' });
   const page = await open({ user, path: 'books' });
+  await page.route('**/saudas', (route) => route.abort());
   await button(page, 'New sauda').click();
   await button(page, 'Commodity').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('chana');
@@ -245,17 +253,19 @@ test('a broker writes a sauda, shares its note, corrects it and collects the bro
   await button(page, 'Mark ₹2,900 received').click();
   await confirmWith(page, 'Mark received');
   await expect(figure(page, 'Brokerage received')).toContainText('₹2,900');
+  expect((await user.get('/saudas')).items).toEqual([]);
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await choose(page, 'Summary');
+  await expect(figure(page, 'Brokerage')).toContainText('₹3,900');
+  await restoreSignal(page);
   await expect
     .poll(async () => (await user.get('/ledger')).items)
     .toMatchObject([
       { partyName: 'Test Mill', amount: 2900, receivedOn: expect.any(String) },
       { partyName: 'Test Farm', amount: 1000, receivedOn: null },
     ]);
-
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
-  await choose(page, 'Summary');
-  await expect(figure(page, 'Brokerage')).toContainText('₹3,900');
 });
 
 test('a deal goes into the books with the lot’s charges, and only once unasked', async ({ server, open }) => {

@@ -61,13 +61,15 @@ export function BooksScreen({ params, setParams }: ScreenProps<'Books'>): ReactE
         </>
       }
       header={
-        <View style={{ paddingTop: space.xs }}><Segmented
-          inset
-          label={t('books.views.label')}
-          options={VIEWS.map((value) => ({ value, label: t(`books.views.${value}`) }))}
-          value={view}
-          onChange={(chosen) => setParams({ view: chosen })}
-        /></View>
+        <View style={{ paddingTop: space.xs }}>
+          <Segmented
+            inset
+            label={t('books.views.label')}
+            options={VIEWS.map((value) => ({ value, label: t(`books.views.${value}`) }))}
+            value={view}
+            onChange={(chosen) => setParams({ view: chosen })}
+          />
+        </View>
       }
       floating={
         view !== 'summary' && (

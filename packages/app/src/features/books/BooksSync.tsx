@@ -1,8 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useLiveEvent, useOnConnect } from '../../api';
+import { translate } from '../../i18n';
 import { onForegroundChange } from '../../platform/foreground';
 import { useIsOnline, useTabBadge } from '../../state';
+import { toast } from '../../ui';
+import { useCommodities } from '../catalogue';
 import { useBooks, useOpenBooks } from './hooks';
 
 /** Syncs at every hint that it may work or be needed, whichever screen is showing. */
@@ -17,6 +20,15 @@ export function BooksSync(): null {
   useLiveEvent('books.changed', ({ changeId }) => {
     if (!queue.some(({ change }) => change.id === changeId)) void syncing.soon();
   });
-  useTabBadge('Books', queue.filter(({ refusal }) => refusal).length);
+  // A sauda written offline needs the list of commodities to be on the device already.
+  useCommodities();
+
+  const refused = queue.filter(({ refusal }) => refusal).length;
+  const announced = useRef(0);
+  useTabBadge('Books', refused);
+  useEffect(() => {
+    if (refused > announced.current) toast.info(translate('books.attention.toast'));
+    announced.current = refused;
+  }, [refused]);
   return null;
 }

@@ -9,7 +9,7 @@ export const books = {
     expense: 'Expense',
   },
   modes: { cash: 'Cash', upi: 'UPI', bank: 'Bank', cheque: 'Cheque' },
-  bases: { per_quintal: '₹ per quintal', per_bag: '₹ per bag', percent: '% of value', fixed: '₹ in all' },
+  bases: { per_quintal: '₹ per qtl', per_bag: '₹ per bag', percent: '% of value', fixed: '₹ in all' },
   rates: { per_quintal: '{{rate}}/qtl', per_bag: '{{rate}}/bag', percent: '{{rate}}%', fixed: 'fixed' },
   status: { label: 'Status', pending: 'Pending', voided: 'Void', due: 'Due', received: 'Received' },
   balance: {
@@ -52,7 +52,7 @@ export const books = {
     name: 'Name',
     phone: 'Phone',
     call: 'Call',
-    direction: 'Who owes this?',
+    direction: 'Will you get or give this?',
     openingHint: 'What was owed before the first entry here',
     isNew: 'A new party. It is added when you save.',
     typeName: 'Type a name',
@@ -124,7 +124,10 @@ export const books = {
     restore: 'Restore',
     history: 'Earlier versions',
     historyOffline: 'Earlier versions show when you are online.',
-    until: 'Until {{time}}',
+    changed: '{{label}}: {{from}} changed to {{to}}',
+    wasVoided: 'Voided',
+    wasRestored: 'Restored',
+    isVoid: 'This is void, and does not count in your books.',
     unchanged: 'Saved with no change',
     missing: 'This is not in your books on this device.',
   },
@@ -235,6 +238,7 @@ export const books = {
   },
   attention: {
     title: 'Needs attention',
+    toast: 'A change to your books was not accepted. See “Needs attention” in Books.',
     intro: 'These changes were not accepted, so they do not count in your books. They stay here until you decide.',
     emptyTitle: 'Nothing needs attention',
     kinds: {

@@ -7,7 +7,7 @@ import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { router } from '../../../state';
-import { Button, Divider, ListRow, Row, Screen, Stat } from '../../../ui';
+import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '../../../ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
 import { useBooks, useBooksQuery } from '../hooks';
 import { entryFacts } from '../shared/facts';
@@ -27,7 +27,12 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   const [isSharing, setSharing] = useState(false);
   const { id, partyId, tradeId, voided } = entry;
   const type = t(`books.types.${entry.type}`);
-  const inHeading = [t('books.parties.title'), t('books.entries.type'), t('books.entries.amount')];
+  const inHeading = [
+    t('books.status.label'),
+    t('books.parties.title'),
+    t('books.entries.type'),
+    t('books.entries.amount'),
+  ];
 
   return (
     <Screen
@@ -47,6 +52,7 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
         )
       }
     >
+      {voided && <Notice inset kind="warning" icon="ban" message={t('books.entries.isVoid')} />}
       <Row padded align="flex-start">
         <Stat
           grow

@@ -6,7 +6,7 @@ import { daysBetween } from '@tarazu/domain/days';
 import { router } from '../../../state';
 import { EmptyState, List, QueryView, Screen, Stack, Text } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
-import { BalanceTotals, BookLine, LinesHeading, DueBadge } from '../shared/Lines';
+import { BalanceTotals, BookLine, DueBadge, LinesHeading } from '../shared/Lines';
 import { useSyncStatus } from '../shared/SyncStatus';
 import { entryDetails, joinParts, standingFigure, today, useWords } from '../shared/words';
 import { partyOf, readOverdue } from '../store/reading';

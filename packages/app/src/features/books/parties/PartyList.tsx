@@ -9,7 +9,7 @@ import { isEqual } from 'es-toolkit';
 import { useT } from '../../../i18n';
 import { router, userStore } from '../../../state';
 import { Button, EmptyState, IconButton, List, ListRow, PickerSheet, SearchBox, Stack } from '../../../ui';
-import { BalanceTotals, BookLine, ListTools, DueBadge } from '../shared/Lines';
+import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
 import { joinParts, standingFigure, today, useWords } from '../shared/words';
 import { isOverdue } from '../store/reading';

@@ -26,9 +26,9 @@ import {
 import { LedgerLine } from '../entries/EntryLines';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
-import { ListTools, DueBadge } from '../shared/Lines';
+import { DueBadge, ListTools } from '../shared/Lines';
 import { RangeChip } from '../shared/RangeChip';
-import { useSyncNow, useSyncStatus } from '../shared/SyncStatus';
+import { SyncNotices, useSyncNow, useSyncStatus } from '../shared/SyncStatus';
 import { balanceInWords, formatPaise, STANDING_TONES, standingOf, today, useWords } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
@@ -58,7 +58,10 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
     const statement = statementOf(toPaise(openingBalance), ledger, range);
     return { ...statement, lines: statement.lines.reverse() };
   }, [openingBalance, ledger, range]);
-  const dueDates = useMemo(() => new Map(unsettledDues(balance, ledger).map(({ entry, dueDate }) => [entry.id, dueDate])), [balance, ledger]);
+  const dueDates = useMemo(
+    () => new Map(unsettledDues(balance, ledger).map(({ entry, dueDate }) => [entry.id, dueDate])),
+    [balance, ledger],
+  );
   const addEntry = (type?: EntryType) => () => router.open('EntryForm', { partyId, type });
 
   const actions = (
@@ -141,6 +144,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
         </Row>
       }
     >
+      <SyncNotices />
       <List
         items={lines}
         keyOf={({ entry }) => entry.id}

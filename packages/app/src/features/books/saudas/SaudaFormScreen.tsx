@@ -12,16 +12,7 @@ import { partyNameKey, SAUDA_SIDES, saudaFieldsSchema } from '@tarazu/domain/boo
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
 import { router } from '../../../state';
-import {
-  DateField,
-  Notice,
-  NumberField,
-  Screen,
-  SubmitButton,
-  TextField,
-  useForm,
-  useLeaveGuard,
-} from '../../../ui';
+import { DateField, Notice, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
 import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';

@@ -4,12 +4,13 @@ import type { ScreenProps } from '../../feature';
 import type { Shown } from '../store/pages';
 
 import { useState } from 'react';
+import { useStore } from '@nanostores/react';
 
 import { SAUDA_SIDES } from '@tarazu/domain/books';
-import { router, useIsOnline } from '../../../state';
+import { router } from '../../../state';
 import { Button, IconButton, Notice, Row, Screen, Section } from '../../../ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
-import { useBooks, useBooksQuery } from '../hooks';
+import { useBooks, useBooksQuery, useOpenBooks } from '../hooks';
 import { brokerageInWords, saudaFacts } from '../shared/facts';
 import { Found } from '../shared/Found';
 import { History } from '../shared/History';
@@ -32,7 +33,7 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
     overview: { parties },
     queue,
   } = useBooks();
-  const isOnline = useIsOnline();
+  const isSyncFailing = useStore(useOpenBooks().syncing.$failing);
   const [sharedWith, setSharedWith] = useState<SaudaSide>();
   const { id, number, voided, commodity } = sauda;
 
@@ -70,10 +71,11 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
       actions={actions}
       footer={footer}
     >
-      {!isOnline && queue.some(({ change }) => change.id === id) && (
+      {isSyncFailing && queue.some(({ change }) => change.id === id) && (
         <Notice inset message={t('books.saudas.numberMayChange')} />
       )}
-      <FactRows facts={saudaFacts(words, parties, sauda, [])} />
+      {voided && <Notice inset kind="warning" icon="ban" message={t('books.entries.isVoid')} />}
+      <FactRows facts={saudaFacts(words, parties, { ...sauda, voided: false }, [])} />
       {brokerages.length > 0 && (
         <Section title={t('books.brokerage.title')}>
           {brokerages.map(({ side, entry }) => (

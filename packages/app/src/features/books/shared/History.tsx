@@ -7,8 +7,8 @@ import { json, usePagedQuery } from '../../../api';
 import { ListRow, LoadMore, QueryView, Section, SkeletonRows } from '../../../ui';
 import { booksApi } from '../api';
 import { useBooks } from '../hooks';
-import { differingFacts, entryFacts, factsAsText, saudaFacts } from './facts';
-import { useWords } from './words';
+import { differingFacts, entryFacts, saudaFacts } from './facts';
+import { joinParts, useWords } from './words';
 
 /** What an entry or a sauda said before each change. Nothing shows for one that was never changed. */
 export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElement | null {
@@ -27,6 +27,15 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
 
   const factsOf = (shown: Entry | Sauda): Fact[] =>
     'type' in shown ? entryFacts(words, parties, shown) : saudaFacts(words, parties, shown);
+  function describe(before: Entry | Sauda, after: Entry | Sauda): string {
+    const edits = differingFacts(factsOf({ ...before, voided: after.voided }), factsOf(after));
+    const lines = [
+      before.voided !== after.voided && t(after.voided ? 'books.entries.wasVoided' : 'books.entries.wasRestored'),
+      ...edits.map(([label, from, to]) => t('books.entries.changed', { label, from, to })),
+    ];
+    return joinParts(lines, '\n') || t('books.entries.unchanged');
+  }
+
   if (query.isPaused && !query.data)
     return <Section title={t('books.entries.history')} hint={t('books.entries.historyOffline')} />;
   return (
@@ -36,11 +45,8 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
           versions.map((earlier, index) => (
             <ListRow
               key={earlier.record.version}
-              title={
-                factsAsText(differingFacts(factsOf(earlier.record), factsOf(versions[index - 1]?.record ?? record))) ||
-                t('books.entries.unchanged')
-              }
-              subtitle={t('books.entries.until', { time: format.moment(earlier.replacedAt) })}
+              title={describe(earlier.record, versions[index - 1]?.record ?? record)}
+              subtitle={format.moment(earlier.replacedAt)}
             />
           ))
         }
