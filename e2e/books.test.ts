@@ -88,6 +88,7 @@ test('unsent entries show in a second tab, are hidden from the next user, and wa
   await button(page, 'Save entry').click();
   await expect(button(otherTab, /^Test Mill/)).toContainText('Pending₹2,85,000');
   await otherTab.close();
+  await button(page, 'Back').click();
 
   async function handOverTo({ user: { contact } }: TestUser) {
     const token = await page.evaluate(() => localStorage.sessionToken);

@@ -3,6 +3,7 @@ import type { Paise } from '../money';
 import type { Entry, EntryType } from './entries';
 
 import { daysBetween } from '../days';
+import { toPaise } from '../money';
 
 /** How each type moves a party's balance, which is positive when the party owes the user. */
 export const BALANCE_SIGN: Record<EntryType, 1 | 0 | -1> = {
@@ -14,13 +15,8 @@ export const BALANCE_SIGN: Record<EntryType, 1 | 0 | -1> = {
   expense: 0,
 };
 
-/** An entry's amount is whole paise already, and `toPaise`'s exact decimals would be most of the time spent on a ledger. */
-export function paiseOf({ amount }: Entry): Paise {
-  return Math.round(amount * 100);
-}
-
-export function balanceEffect(entry: Entry): Paise {
-  return entry.voided ? 0 : BALANCE_SIGN[entry.type] * paiseOf(entry);
+export function balanceEffect({ type, amount, voided }: Entry): Paise {
+  return voided ? 0 : BALANCE_SIGN[type] * toPaise(amount);
 }
 
 export function balanceAfter(opening: Paise, entries: readonly Entry[]): Paise {
@@ -39,8 +35,8 @@ export function isBrokerageDue({ type, voided, receivedOn }: Entry): boolean {
 
 export function brokerageTotals(entries: readonly Entry[]): { due: Paise; received: Paise } {
   const totals = { due: 0, received: 0 };
-  for (const entry of entries) {
-    if (entry.type === 'brokerage' && !entry.voided) totals[entry.receivedOn ? 'received' : 'due'] += paiseOf(entry);
+  for (const { type, voided, receivedOn, amount } of entries) {
+    if (type === 'brokerage' && !voided) totals[receivedOn ? 'received' : 'due'] += toPaise(amount);
   }
   return totals;
 }
@@ -98,9 +94,9 @@ export function unsettledDues<Line extends Entry>(balance: Paise, ledger: readon
   for (const entry of [...ledger].reverse()) {
     let unpaid = 0;
     if (isBrokerageDue(entry)) {
-      unpaid = paiseOf(entry);
+      unpaid = toPaise(entry.amount);
     } else if (uncovered > 0 && !entry.voided && BALANCE_SIGN[entry.type] === direction) {
-      unpaid = direction * Math.min(uncovered, paiseOf(entry));
+      unpaid = direction * Math.min(uncovered, toPaise(entry.amount));
       uncovered -= Math.abs(unpaid);
     }
     if (unpaid !== 0 && entry.dueDate) dues.push({ entry, dueDate: entry.dueDate, unpaid });

@@ -13,6 +13,9 @@ export function roundToPaise(exactPaise: Big): Paise {
 }
 
 export function toPaise(rupees: number): Paise {
+  // Nearly every amount is whole paise already, and exact decimals would be most of the time spent on a long ledger.
+  const paise = Math.round(rupees * 100);
+  if (Math.abs(paise) < 1e15 && paise / 100 === rupees) return paise + 0;
   return roundToPaise(Big(rupees).times(100));
 }
 

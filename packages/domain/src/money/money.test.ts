@@ -40,3 +40,14 @@ test('percentages', () => {
   expect(percentOfPaise(toPaise(250 * 5800), 0.25)).toBe(toPaise(3625));
   expect(percentChange(7365, 7145)).toBe(-2.99);
 });
+
+test('rupees become paise exactly, and a half paisa rounds up', () => {
+  expect(toPaise(1.005)).toBe(101);
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 1e14 }), (tenths) => {
+      expect(toPaise(tenths / 1000)).toBe(Math.floor((tenths + 5) / 10));
+      expect(toPaise(tenths / 100)).toBe(tenths);
+    }),
+    { seed: 6 },
+  );
+});

@@ -3,7 +3,7 @@ import type { Account, Draft, MonthIndex, Overview, Page, Shown } from './pages'
 
 import { cloneDeep, groupBy, keyBy, union } from 'es-toolkit';
 
-import { balanceAfter, brokerageTotals, compareByDate, NO_TOTALS, paiseOf, unsettledDues } from '@tarazu/domain/books';
+import { balanceAfter, brokerageTotals, compareByDate, NO_TOTALS, unsettledDues } from '@tarazu/domain/books';
 import { monthOf } from '@tarazu/domain/days';
 import { toPaise } from '@tarazu/domain/money';
 import { journalPage, ledgerPage, NO_PARTY, OVERVIEW, pageIndexOf, registerPage, TRADE_LINKS } from './pages';
@@ -44,7 +44,7 @@ function indexMonths(
   const indexOf = ({ date }: Entry | Sauda): MonthIndex =>
     (changed[monthOf(date)] ??= cloneDeep(held[monthOf(date)] ?? { totals: NO_TOTALS, journal: [], register: [] }));
   const count = (entry: Entry, sign: number): void => {
-    if (!entry.voided) indexOf(entry).totals[entry.type] += sign * paiseOf(entry);
+    if (!entry.voided) indexOf(entry).totals[entry.type] += sign * toPaise(entry.amount);
   };
   const list = (indexes: number[], { number }: Entry | Sauda): void => {
     if (!indexes.includes(pageIndexOf(number))) indexes.push(pageIndexOf(number));
