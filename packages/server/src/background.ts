@@ -5,7 +5,7 @@ import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob } from './features/alerts';
 import { installStartingCatalogue } from './features/catalogue';
 import { scoreForecastsJob } from './features/content';
-import { pruneImportsJob, recoverImports, workOffImportsJob } from './features/imports';
+import { pruneImportsJob, recoverImports, tidyAfterImportJob, workOffImportsJob } from './features/imports';
 import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
 import { refreshOutlooksJob, scoreOutlooksJob } from './features/outlooks';
@@ -21,6 +21,7 @@ export const JOBS: Job[] = [
   scoreOutlooksJob,
   nightlyBackupJob,
   workOffImportsJob,
+  tidyAfterImportJob,
   pruneImportsJob,
   expireTradesJob,
   warnOfExpiryJob,

@@ -4,9 +4,9 @@ import type { MandiAddress } from './placeNames';
 
 import { randomUUID } from 'node:crypto';
 
-import { chunk } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { insertAll } from '../../platform/db';
 import { commodities, mandis } from '../../schema/catalogue';
 import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
 import { knownHindiName, tidyCase, tidyMandiName } from './placeNames';
@@ -17,7 +17,6 @@ export interface Additions {
   mandis: Mandi[];
 }
 
-const ROWS_PER_INSERT = 1000;
 
 export function draftCommodity(written: string): Commodity {
   const name = tidyCase(written);
@@ -44,6 +43,6 @@ export async function addToCatalogue(tx: Transaction, additions: Additions): Pro
   if (additions.commodities.some(({ name }) => commodityNamed(name)) || additions.mandis.some(mandiAt)) {
     throw new Refusal('conflict', 'catalogue_changed');
   }
-  for (const rows of chunk(additions.commodities, ROWS_PER_INSERT)) await tx.insert(commodities).values(rows);
-  for (const rows of chunk(additions.mandis, ROWS_PER_INSERT)) await tx.insert(mandis).values(rows);
+  await tx.execute(insertAll(commodities, ['id', 'name', 'nameHi', 'category', 'unit'], additions.commodities));
+  await tx.execute(insertAll(mandis, ['id', 'name', 'nameHi', 'state', 'district'], additions.mandis));
 }

@@ -10,12 +10,10 @@ import type {
 import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { Database } from '../../platform/db';
 
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, eq, inArray } from 'drizzle-orm';
 
-import { idField } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { readCursor, toPage } from '../../platform/http';
+import { pagedByTime, toPage } from '../../platform/http';
 import { users } from '../../schema/accounts';
 import { priceImports } from '../../schema/imports';
 import { wordReason } from './reasons';
@@ -25,13 +23,13 @@ const SUMMARY_COLUMNS = { id, fileName, status, createdAt, progress, report, aut
 const byAuthor = eq(users.id, priceImports.authorId);
 
 export async function listImports(db: Database, { limit, cursor }: PageQuery): Promise<Page<PriceImport>> {
-  const after = readCursor(cursor, z.tuple([z.iso.datetime(), idField]));
+  const { after, order } = pagedByTime('newest', cursor, createdAt, id);
   const rows = await db
     .select(SUMMARY_COLUMNS)
     .from(priceImports)
     .leftJoin(users, byAuthor)
-    .where(after && sql`(${createdAt}, ${id}) < (${after[0]}, ${after[1]})`)
-    .orderBy(desc(createdAt), desc(id))
+    .where(after)
+.orderBy(...order)
     .limit(limit + 1);
   return toPage(
     rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),

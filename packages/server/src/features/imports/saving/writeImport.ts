@@ -1,4 +1,5 @@
 import type { Platform } from '../../../platform';
+import type { Job } from '../../../platform/jobs';
 import type { Examination } from '../examine';
 import type { Review } from '../review/review';
 
@@ -24,6 +25,10 @@ interface Writing {
 }
 
 const HELD_ROWS_PER_INSERT = 1000;
+const ONCE_A_MINUTE = { singletonSeconds: 60 };
+
+/** Apart from the import, so that nobody waits for it. */
+export const tidyAfterImportJob: Job = { name: 'tidy-after-import', run: ({ engine }) => engine.tidy() };
 
 /** Takes back whatever of the import is stored. Safe to run again. */
 export async function unwriteImport(platform: Platform, id: string, status: 'interrupted' | 'undone'): Promise<void> {
@@ -33,7 +38,10 @@ export async function unwriteImport(platform: Platform, id: string, status: 'int
     .where(eq(priceImports.id, id));
   await platform.db.delete(heldPrices).where(eq(heldPrices.importId, id));
   if (batchId) await undoPriceBatch(platform, batchId);
-  await changeImport(platform.db, id, ['queued', 'saving', 'undoing'], { status, progress: 0 });
+  await platform.transaction(async (tx) => {
+await changeImport(tx, id, ['saving', 'undoing'], { status, progress: 0 });
+await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
+});
 }
 
 async function writeRows(platform: Platform, { id, review, onProgress }: Writing, batchId: number): Promise<void> {
@@ -74,6 +82,7 @@ export async function writeImport(platform: Platform, writing: Writing): Promise
         throw new Error('The import lost its turn');
       await tx.delete(heldPrices).where(sql`${heldPrices.id} = any(${sql.param(review.tally.supersededIds)})`);
       await rememberLayout(tx, examination);
+await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
       await recordStaffAction(tx, {
         action: 'prices_imported',
         actorId: authorId,
