@@ -43,7 +43,7 @@ function spell(name: string): Spelling {
   return { key, words, sound: soundKey(key) };
 }
 
-/** Prepares a list for searching. Results come best match first, then in the list's order; no query gives them all. */
+/** Prepares a list for searching. The best match comes first, and an item's first name outranks its others. */
 export function createSearch<Item>(
   items: readonly Item[],
   namesOf: (item: Item) => readonly (string | null | undefined)[],
@@ -51,11 +51,14 @@ export function createSearch<Item>(
   const entries = items.map((item) => ({ item, names: namesOf(item).flatMap((name) => (name ? [spell(name)] : [])) }));
 
   function ranked(matches: Match[], query: Spelling): Item[] {
-    const ranks = matches.map((): Item[] => []);
-    for (const { item, names } of entries) {
-      ranks[matches.findIndex((match) => names.some((name) => match(name, query)))]?.push(item);
-    }
-    return ranks.flat();
+    const found = entries.flatMap(({ item, names }) => {
+      for (const [rank, match] of matches.entries()) {
+        const position = names.findIndex((name) => match(name, query));
+        if (position >= 0) return { item, rank, isByLaterName: Number(position > 0) };
+      }
+      return [];
+    });
+    return found.sort((a, b) => a.rank - b.rank || a.isByLaterName - b.isByLaterName).map(({ item }) => item);
   }
 
   return (text) => {

@@ -39,6 +39,10 @@ test('a whole name comes before a beginning, and a beginning before a later word
   expect(find('chana')).toEqual(['Chana', 'Chana Dal', 'Kabuli Chana']);
 });
 
+test('an item’s first name outranks the later names of another', () => {
+  expect(createSearch([['Fish', 'Machhli'], ['Maize']], (names) => names)('ma')[0]).toEqual(['Maize']);
+});
+
 test('no query gives everything, and nonsense nothing', () => {
   expect(find('  ')).toHaveLength(NAMES.length);
   expect(find('%')).toEqual([]);

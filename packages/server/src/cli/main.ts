@@ -9,5 +9,6 @@ await runCli({
   migrations: beside('migrations'),
   webApp: beside('app'),
   databaseWorker: beside('database-worker.js'),
+  workbookWorker: beside('workbook-worker.js'),
   outlookWorker: beside('outlook-worker.js'),
 });

@@ -3,5 +3,6 @@ export interface Layout {
   migrations: string;
   webApp: string;
   databaseWorker: string;
+  workbookWorker: string;
   outlookWorker: string;
 }

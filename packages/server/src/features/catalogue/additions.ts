@@ -4,7 +4,6 @@ import type { MandiAddress } from './placeNames';
 
 import { randomUUID } from 'node:crypto';
 
-
 import { Refusal } from '@tarazu/domain/messages';
 import { insertAll } from '../../platform/db';
 import { commodities, mandis } from '../../schema/catalogue';
@@ -16,7 +15,6 @@ export interface Additions {
   commodities: Commodity[];
   mandis: Mandi[];
 }
-
 
 export function draftCommodity(written: string): Commodity {
   const name = tidyCase(written);

@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { isKnownPlace } from '@tarazu/domain/districts';
 import { nameKey } from '@tarazu/domain/search';
 import { useServer } from '../../../test/useServer';
-import { installStartingCatalogue } from '.';
+import { installStartingCatalogue, readCatalogue } from '.';
 import { STARTING_COMMODITIES } from './data/commodities';
 import { DISTRICT_SPELLINGS } from './data/placeSpellings';
 
@@ -44,6 +44,10 @@ test.each([
   ['on', 'Onion'],
 ])('%s finds %s first', async (q, name) => {
   expect((await namesOf('commodities', { q }))[0]).toBe(name);
+});
+
+test('a bare "Guar" in a file is the vegetable, not the seed', async () => {
+  expect((await readCatalogue(server.platform)).commodityNamed('Guar').name).toBe('Cluster Beans');
 });
 
 test('a renamed commodity keeps its former name, which no other may take, and a restart adds nothing back', async () => {

@@ -29,7 +29,7 @@ export async function listImports(db: Database, { limit, cursor }: PageQuery): P
     .from(priceImports)
     .leftJoin(users, byAuthor)
     .where(after)
-.orderBy(...order)
+    .orderBy(...order)
     .limit(limit + 1);
   return toPage(
     rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),

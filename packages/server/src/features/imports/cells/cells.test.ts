@@ -48,6 +48,7 @@ test.each([
 test.each([
   ['2,565.00', { value: 2565 }],
   ['Rs. 1,25,000/-', { value: 125000 }],
+  ['2.565E+03', { value: 2565 }],
   ['2 565', { value: 2565 }],
   ['₹25.65/kg', { value: 25.65, measure: 1 }],
   ['510 per 20 kg', { value: 510, measure: 20 }],

@@ -5,6 +5,7 @@ import { readMeasure } from './measures';
 
 export type Figure = { value: number; measure?: Measure } | { fault: 'row_number_unreadable' | 'row_number_ambiguous' };
 
+const SCIENTIFIC = /^\d(\.\d+)?e[+-]\d\d?$/i;
 const SPACED_GROUP = /(?<=\d) (?=\d{2,3}\b)/g;
 const WITH_UNIT = /^(\D{0,5}[\d०-९][\d०-९,.]*) ?((?:[/(]|\p{L}).*)$/u;
 
@@ -12,6 +13,7 @@ const WITH_UNIT = /^(\D{0,5}[\d०-९][\d०-९,.]*) ?((?:[/(]|\p{L}).*)$/u;
 export function readFigure(cell: string): Figure {
   const plain = readTypedNumber(cell);
   if ('value' in plain) return plain;
+  if (SCIENTIFIC.test(cell)) return { value: Number(cell) };
   if (plain.fault !== 'number_unreadable') return { fault: 'row_number_ambiguous' };
 
   const text = cell.replace(SPACED_GROUP, ',');

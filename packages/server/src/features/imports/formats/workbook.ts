@@ -1,16 +1,18 @@
+import type { TableRow } from '@tarazu/domain/delimited';
 import type { Sheet } from './sheets';
+import type { SheetPieces } from './workbookWorker';
 
+import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
 
 import { Unzip, UnzipInflate } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
 
-import { tidyCell } from '@tarazu/domain/delimited';
 import { MAX_IMPORT_BYTES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
+import { excerpt } from '../reasons';
 
-const ROWS_AT_A_TIME = 1000;
 /** Deflate unpacks to a thousand times its size at most, so a piece this small cannot overshoot the limit by much. */
 const PACKED_PIECE_BYTES = 4096;
 /** The reader fills the whole rectangle up to the furthest value, at this cost for each cell. */
@@ -46,31 +48,19 @@ async function requireUnpackable(path: string): Promise<void> {
   for await (const piece of createReadStream(path, { highWaterMark: PACKED_PIECE_BYTES })) archive.push(piece);
 }
 
-function cellText(value: unknown): string {
-  // A date cell has no zone; the reader puts its day and time in UTC.
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '?';
-  // Excel shows 15 digits, which hides the binary residue of 2564.9999999999995.
-  if (typeof value === 'number') return String(Number(value.toPrecision(15)));
-  return tidyCell(String(value ?? ''));
-}
+/** The reader takes a whole sheet in one go, so it runs in a thread of its own while requests go on being answered. */
+export async function readWorkbook(path: string, workerFile: string): Promise<Sheet[]> {
+  const unreadable = new Refusal('invalid', 'import_workbook_unreadable');
+  await requireUnpackable(path).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : unreadable;
+  });
+  const [sheets] = (await once(new Worker(workerFile, { workerData: path }), 'message')) as [SheetPieces[]?];
+  if (!sheets) throw unreadable;
 
-export async function readWorkbook(path: string): Promise<Sheet[]> {
-  const sheets = await requireUnpackable(path)
-    .then(() => readXlsxFile(path))
-    .catch((error: unknown) => {
-      throw error instanceof Refusal ? error : new Refusal('invalid', 'import_workbook_unreadable');
-    });
-
-  return sheets.map(({ sheet, data }) => ({
-    name: tidyCell(sheet),
+  return sheets.map(({ name, pieces }) => ({
+    name: excerpt(name),
     async *read() {
-      for (let start = 0; start < data.length; start += ROWS_AT_A_TIME) {
-        yield data
-          .slice(start, start + ROWS_AT_A_TIME)
-          .map((values, index) => ({ line: start + index + 1, cells: values.map(cellText) }))
-          .filter(({ cells }) => cells.some(Boolean));
-        await setImmediate();
-      }
+      for (const piece of pieces) yield await setImmediate(JSON.parse(piece) as TableRow[]);
     },
   }));
 }

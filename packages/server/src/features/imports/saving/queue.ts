@@ -61,7 +61,7 @@ async function saveQueued(platform: Platform, { id, authorId, answers }: Pending
 }
 
 /** Each request queues it. The schedule picks up what a process left behind when it died while others ran on. */
-export const workOffImportsJob: Job<{ requested?: true }>  = {
+export const workOffImportsJob: Job<{ requested?: true }> = {
   name: 'work-off-imports',
   schedule: '*/2 * * * *',
   async run(platform, { requested }) {

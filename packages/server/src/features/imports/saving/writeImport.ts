@@ -39,9 +39,9 @@ export async function unwriteImport(platform: Platform, id: string, status: 'int
   await platform.db.delete(heldPrices).where(eq(heldPrices.importId, id));
   if (batchId) await undoPriceBatch(platform, batchId);
   await platform.transaction(async (tx) => {
-await changeImport(tx, id, ['saving', 'undoing'], { status, progress: 0 });
-await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
-});
+    await changeImport(tx, id, ['saving', 'undoing'], { status, progress: 0 });
+    await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
+  });
 }
 
 async function writeRows(platform: Platform, { id, review, onProgress }: Writing, batchId: number): Promise<void> {
@@ -82,7 +82,7 @@ export async function writeImport(platform: Platform, writing: Writing): Promise
         throw new Error('The import lost its turn');
       await tx.delete(heldPrices).where(sql`${heldPrices.id} = any(${sql.param(review.tally.supersededIds)})`);
       await rememberLayout(tx, examination);
-await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
+      await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
       await recordStaffAction(tx, {
         action: 'prices_imported',
         actorId: authorId,

@@ -61,7 +61,7 @@ const rolesByKey = new Map(COLUMN_ROLES.flatMap((role) => HEADINGS[role].map((he
 const JOINING_WORDS = new Set(nameWords('name of the नाम का की'));
 const PRICE_WORDS = new Set(nameWords('price prices rate भाव मूल्य दर क़ीमत'));
 /** data.gov.in writes a space as XML escapes it. */
-const ESCAPED_SPACE = /_x0020_/gi;
+const ESCAPED_SPACE = /[_ ]x0020[_ ]/gi;
 const QUALIFIER = /[([/]|\bper\b|प्रति/i;
 
 function roleOfWords(text: string): ColumnRole | undefined {
