@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { agreeDeal, makeOffer, postTrade, samplePdf } from '@tarazu/server/test/trades';
+import { agreeDeal, makeOffer, postTrade, samplePdf, uploadDocument } from '@tarazu/server/test/trades';
 import { expect, expectAccessible, test } from './support';
 import { allowNotifications, shownNotifications } from './support/notifications';
 
@@ -204,6 +204,51 @@ test('a bargain over part of a trade: a changed offer is not accepted unseen, an
   await buyer.post(`/trades/${trade.id}/cancellation`);
   await confirmed(page, 'Cancel deal');
   await expect(screen(page)).toContainText('This deal was cancelled');
+});
+
+test('a question becomes an offer, which lapses with the terms, is rejected, and is made again', async ({
+  open,
+  server,
+}) => {
+  const [seller, buyer] = [await server.addUser(), await server.addUser({ name: 'Test Buyer' })];
+  const trade = await postTrade(seller);
+  await uploadDocument(seller, trade);
+  const path = `trades/${trade.id}`;
+  const [owner, bidder] = [await open({ user: seller, path }), await open({ user: buyer, path, serviceWorker: true })];
+
+  await button(bidder, 'Ask').click();
+  await field(bidder, 'Message').fill('How dry is it?');
+  await button(bidder, 'Send').click();
+  await expect(bidder.getByRole('log')).toContainText('How dry is it?');
+  await confirmed(bidder, 'Make offer', 'Send offer');
+  await expect(screen(owner)).toContainText('Your turn');
+
+  await button(owner, 'Edit').click();
+  await expect(owner.getByRole('radio', { name: 'Tonne' })).toBeDisabled();
+  await confirmed(owner, 'Remove report.pdf', 'Remove');
+  await expect(screen(owner)).not.toContainText('report.pdf');
+  await field(owner, 'Moisture').fill('12');
+  await confirmed(owner, 'Save', 'Change terms');
+  await expect(bidder.getByRole('log')).toContainText('must be made again');
+
+  await button(owner, /^Test Buyer/).click();
+  await expect(button(owner, 'Reject')).toBeVisible();
+  await expect(button(owner, 'Accept')).toBeHidden();
+  await confirmed(owner, 'Reject');
+  await button(bidder, 'Make a new offer').click();
+  await confirmed(bidder, 'Make offer', 'Send offer');
+  await confirmed(bidder, 'Withdraw');
+  await expect(bidder.getByRole('log')).toContainText('The offer was withdrawn');
+
+  await test.step("the deal, once agreed, opens offline with the other party's contact", async () => {
+    await agreeDeal(seller, buyer, trade);
+    await bidder.goto('market?view=mine');
+    await button(bidder, /^Mustard/).click();
+    await expect(screen(bidder)).toContainText(seller.user.contact!);
+    await bidder.context().setOffline(true);
+    await bidder.reload();
+    await expect(screen(bidder)).toContainText(seller.user.contact!);
+  });
 });
 
 test('the market is searched, filtered and sorted across units', async ({ open, server }) => {

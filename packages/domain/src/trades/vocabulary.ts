@@ -43,3 +43,7 @@ export function isLive(status: TradeStatus): boolean {
 export function isDeal(status: TradeStatus): boolean {
   return status === 'agreed' || status === 'completed';
 }
+
+export function endedWithoutDeal(status: NegotiationStatus): boolean {
+  return status === 'rejected' || status === 'withdrawn';
+}

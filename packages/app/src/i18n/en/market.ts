@@ -1,5 +1,5 @@
 export const market = {
-  you: 'You',
+  you: 'Your trade',
   status: {
     open: 'Open',
     negotiating: 'Negotiating',
@@ -233,6 +233,7 @@ export const market = {
     findAnother: 'See similar trades',
     rejected: 'The offer was turned down, and this negotiation has ended.',
     withdrawn: 'The offer was withdrawn, and this negotiation has ended.',
+    readTerms: 'Read the new terms',
     startAgain: 'Make a new offer',
     lapsed: "The trade's terms changed after the last offer, so it must be made again.",
   },

@@ -1,7 +1,7 @@
 import type { Texts } from '../en';
 
 export const market: Texts['market'] = {
-  you: 'आप',
+  you: 'आपका सौदा',
   status: {
     open: 'खुला',
     negotiating: 'मोलभाव',
@@ -235,6 +235,7 @@ export const market: Texts['market'] = {
     findAnother: 'ऐसे और सौदे देखें',
     rejected: 'ऑफ़र नामंज़ूर हुआ और यह मोलभाव ख़त्म हो गया।',
     withdrawn: 'ऑफ़र वापस ले लिया गया और यह मोलभाव ख़त्म हो गया।',
+    readTerms: 'नई शर्तें पढ़ें',
     startAgain: 'नया ऑफ़र दें',
     lapsed: 'पिछले ऑफ़र के बाद सौदे की शर्तें बदल गईं, इसलिए ऑफ़र दोबारा देना होगा।',
   },

@@ -1,5 +1,4 @@
 import type { MyDeal } from '@tarazu/domain/trades';
-import type { ReactElement } from 'react';
 
 import { memo } from 'react';
 
@@ -7,7 +6,7 @@ import { sideOf } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, CountBadge, Text } from '../../../ui';
-import { TradeStatusBadge } from '../shared/badges';
+import { ThreadStatusBadge } from '../shared/badges';
 import { TradeRow } from '../shared/TradeRow';
 import { joinFacts } from '../shared/words';
 
@@ -19,16 +18,6 @@ function openDeal({ trade, myParty, negotiation, activeNegotiations, turn, unrea
   } else {
     router.open('TradeDetail', { tradeId: trade.id });
   }
-}
-
-/** To someone whose bid lost, a trade that went to another must not read "Agreed". */
-function Standing({ deal: { trade, myParty, negotiation, turn } }: { deal: MyDeal }): ReactElement {
-  const t = useT();
-  if (turn) return <Badge label={t('market.deals.yourTurn')} hue="accent" icon="arrow-right" />;
-  if (myParty === 'counterparty' && (negotiation?.status === 'rejected' || negotiation?.status === 'withdrawn')) {
-    return <Badge label={t(`market.threadStatus.${negotiation.status}`)} />;
-  }
-  return <TradeStatusBadge trade={trade} />;
 }
 
 export const MyDealRow = memo(function MyDealRow({ deal }: { deal: MyDeal }) {
@@ -51,7 +40,11 @@ export const MyDealRow = memo(function MyDealRow({ deal }: { deal: MyDeal }) {
       priceNote={offer && !isAccepted && <Text variant="caption">{t(`market.thread.${offerKind}`)}</Text>}
       onPress={() => openDeal(deal)}
     >
-      <Standing deal={deal} />
+      {turn ? (
+        <Badge label={t('market.deals.yourTurn')} hue="accent" icon="arrow-right" />
+      ) : (
+        <ThreadStatusBadge trade={trade} thread={negotiation} />
+      )}
       <Text variant="caption" numberOfLines={1} grow>
         {joinFacts(
           turn && t(`market.turns.${turn}`),

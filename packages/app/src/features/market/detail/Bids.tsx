@@ -2,7 +2,7 @@ import type { Negotiation, TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { awaitedParty, isLive, totalValue } from '@tarazu/domain/trades';
+import { awaitedParty, endedWithoutDeal, isLive, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, CountBadge, ListRow, Row, Section, space, Stack, Text } from '../../../ui';
@@ -23,7 +23,7 @@ function BidRow({ trade, bid, isBest }: { trade: TradeDetail; bid: Negotiation; 
   const t = useT();
   const format = useFormat();
   const { latestOffer: offer, counterparty } = bid;
-  const isOver = bid.status === 'rejected' || bid.status === 'withdrawn';
+  const isOver = endedWithoutDeal(bid.status);
   const other = bid.myParty === 'counterparty' ? trade.owner : counterparty;
   return (
     <ListRow

@@ -5,7 +5,7 @@ import { formatRupees } from '@tarazu/domain/format';
 import { isLive, levelPerUnit, sideOf, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Badge, Divider, ListRow, Row, Stack, Stat } from '../../../ui';
+import { Badge, Divider, ListRow, Row, space, Stack, Stat } from '../../../ui';
 import { SideBadge, TradeStatusBadge } from '../shared/badges';
 import { againstMandi, joinFacts } from '../shared/words';
 
@@ -42,9 +42,9 @@ export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
           value={format.price(price, unit)}
           hint={priceHistory || undefined}
         />
-        <Row align="flex-start">
-          <Stat grow label={t('market.terms.quantity')} value={format.quantity(quantity, unit)} />
-          <Stat grow label={t('market.terms.total')} value={formatRupees(totalValue(price, quantity))} />
+        <Row wrap style={{ columnGap: space.xxl }}>
+          <Stat label={t('market.terms.quantity')} value={format.quantity(quantity, unit)} />
+          <Stat label={t('market.terms.total')} value={formatRupees(totalValue(price, quantity))} />
         </Row>
       </Stack>
       <Divider />

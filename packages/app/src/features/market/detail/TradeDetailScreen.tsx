@@ -1,9 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
 
 import { useT } from '../../../i18n';
-import { Screen, Section } from '../../../ui';
+import { useIsOnline } from '../../../state';
+import { AsOf, Screen, Section } from '../../../ui';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { useTrade } from '../queries';
 import { ScreenFor } from '../shared/ScreenFor';
@@ -17,8 +19,9 @@ import { mainActionFor } from './MainAction';
 import { Specs } from './Specs';
 import { TitleActions } from './TitleActions';
 
-function TradeView({ trade, onRefresh }: { trade: TradeDetail; onRefresh: () => unknown }): ReactElement {
+function TradeView({ trade, query }: { trade: TradeDetail; query: UseQueryResult }): ReactElement {
   const t = useT();
+  const isOnline = useIsOnline();
   const { deal } = trade;
   useMarkPriceSeen(trade);
   return (
@@ -26,8 +29,9 @@ function TradeView({ trade, onRefresh }: { trade: TradeDetail; onRefresh: () => 
       title={useTradeName(trade)}
       actions={<TitleActions trade={trade} />}
       footer={mainActionFor(trade)}
-      onRefresh={onRefresh}
+      onRefresh={query.refetch}
     >
+      {!isOnline && <AsOf time={query.dataUpdatedAt} />}
       <Headline trade={trade} />
       {deal ? <DealSection trade={trade} deal={deal} /> : <Bids trade={trade} />}
       {!deal && (trade.myParty !== 'owner' || trade.byBroker) && (
@@ -44,5 +48,5 @@ function TradeView({ trade, onRefresh }: { trade: TradeDetail; onRefresh: () => 
 
 export function TradeDetailScreen({ params }: ScreenProps<'TradeDetail'>): ReactElement {
   const query = useTrade(params.tradeId);
-  return <ScreenFor query={query}>{(trade) => <TradeView trade={trade} onRefresh={query.refetch} />}</ScreenFor>;
+  return <ScreenFor query={query}>{(trade) => <TradeView trade={trade} query={query} />}</ScreenFor>;
 }

@@ -36,7 +36,7 @@ export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {
         <Text variant="caption" numberOfLines={1}>
           {isMine ? t('market.you') : trade.owner.name}
         </Text>
-        <Rating of={trade.owner} />
+        {!isMine && <Rating of={trade.owner} />}
         {trade.documentCount > 0 && <Icon name="paperclip" size={14} />}
       </Row>
     </TradeRow>

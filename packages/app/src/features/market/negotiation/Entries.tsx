@@ -6,7 +6,7 @@ import { partition } from 'es-toolkit';
 import { ScrollView, View } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { hasTerms, sideOf, totalValue } from '@tarazu/domain/trades';
+import { endedWithoutDeal, hasTerms, sideOf, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
 import { Badge, Button, makeStyles, radius, Row, space, Text, tint, useTheme } from '../../../ui';
 import { joinFacts } from '../shared/words';
@@ -20,7 +20,7 @@ function OfferTerms({ thread, offer }: { thread: Thread; offer: PricedOffer }): 
   const format = useFormat();
   const { unit } = thread.trade;
   const isLatest = offer.id === thread.latestOffer?.id;
-  const stands = isLatest && !offer.lapsed && (thread.status === 'active' || thread.status === 'accepted');
+  const stands = isLatest && !offer.lapsed && !endedWithoutDeal(thread.status);
   return (
     <>
       <Row>

@@ -13,7 +13,7 @@ import { IconButton, Screen } from '../../../ui';
 import { useDistrictName } from '../../catalogue';
 import { ReportOrBlock } from '../../moderation/ReportOrBlock';
 import { MY_DEALS_KEY, threadApi, tradeKey, useThread } from '../queries';
-import { TradeStatusBadge } from '../shared/badges';
+import { ThreadStatusBadge } from '../shared/badges';
 import { ScreenFor } from '../shared/ScreenFor';
 import { TradeRow } from '../shared/TradeRow';
 import { useIsLookedAt } from '../shared/useIsLookedAt';
@@ -40,7 +40,8 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
   const { trade, myParty } = thread;
   const other = myParty === 'counterparty' ? trade.owner : thread.counterparty;
   const side = sideOf(myParty ?? 'owner', trade.side);
-  const quantity = format.quantity(trade.agreedQuantity ?? trade.quantity, trade.unit);
+  const agreed = thread.status === 'accepted' ? thread.latestOffer : null;
+  const quantity = format.quantity(agreed?.quantity ?? trade.quantity, trade.unit);
   useMarkRead(thread);
   useFollowNegotiation(thread.id);
 
@@ -73,8 +74,9 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
       <TradeRow
         trade={trade}
         side={side}
+        price={agreed?.price ?? trade.pricePerUnit}
         facts={joinFacts(t(`market.deals.${side}`, { quantity }), districtName(trade.district))}
-        priceNote={<TradeStatusBadge trade={trade} />}
+        priceNote={<ThreadStatusBadge trade={trade} thread={thread} />}
       />
       <Entries thread={thread} />
     </Screen>

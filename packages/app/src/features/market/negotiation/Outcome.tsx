@@ -43,5 +43,12 @@ export function Outcome({ thread }: { thread: Thread }): ReactElement | null {
       />
     );
   }
-  return thread.latestOffer?.lapsed ? <Notice kind="warning" message={t('market.outcome.lapsed')} /> : null;
+  if (!thread.latestOffer?.lapsed) return null;
+  return (
+    <Notice
+      kind="warning"
+      message={t('market.outcome.lapsed')}
+      action={{ label: t('market.outcome.readTerms'), onPress: openTrade }}
+    />
+  );
 }

@@ -1,7 +1,8 @@
-import type { Trade, TradeSide, TradeStatus } from '@tarazu/domain/trades';
+import type { Negotiation, Trade, TradeSide, TradeStatus } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { Hue } from '../../../ui';
 
+import { endedWithoutDeal } from '@tarazu/domain/trades';
 import { useT } from '../../../i18n';
 import { Badge } from '../../../ui';
 
@@ -26,6 +27,13 @@ export function TradeStatusBadge({
       icon={status === 'completed' ? 'check' : undefined}
     />
   );
+}
+
+/** To someone whose bid lost, a trade that went to another must not read "Agreed". */
+export function ThreadStatusBadge({ trade, thread }: { trade: Trade; thread: Negotiation | null }): ReactElement {
+  const t = useT();
+  if (thread && endedWithoutDeal(thread.status)) return <Badge label={t(`market.threadStatus.${thread.status}`)} />;
+  return <TradeStatusBadge trade={trade} />;
 }
 
 export function SideBadge({ side }: { side: TradeSide }): ReactElement {
