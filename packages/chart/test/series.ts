@@ -2,7 +2,7 @@ import { toDayNumber } from '@tarazu/domain/format';
 
 export const LAST_DAY = toDayNumber('2026-07-24');
 
-export const DARK = { background: '#16171a', grid: '#202124', text: '#adb1b8', strongText: '#f4f4f5' };
+const DARK = { background: '#16171a', grid: '#202124', text: '#adb1b8', strongText: '#f4f4f5' };
 export const LIGHT = { background: '#ffffff', grid: '#18181b14', text: '#71717a', strongText: '#18181b' };
 export const SETTING = { width: 360, height: 240, pixelRatio: 2, theme: DARK, language: 'en' } as const;
 

@@ -20,7 +20,7 @@ export function at(numbers: Float64Array, index: number): number {
 }
 
 /** The index of the first of `days` that is not before `day`, or their count. */
-export function firstIndexFrom(days: Float64Array, day: number): number {
+function firstIndexFrom(days: Float64Array, day: number): number {
   let low = 0;
   let high = days.length;
   while (low < high) {
