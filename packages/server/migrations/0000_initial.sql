@@ -317,6 +317,7 @@ CREATE TABLE "staff_actions" (
 	"commodity_id" uuid,
 	"mandi_id" uuid,
 	"trade_id" uuid,
+	"news_post_id" uuid,
 	"count" integer
 );
 --> statement-breakpoint
@@ -713,8 +714,9 @@ CREATE INDEX "reports_queue" ON "reports" USING btree ("status","created_at","id
 CREATE INDEX "reports_open_by_trade" ON "reports" USING btree ("trade_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reported_user" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
-CREATE INDEX "staff_actions_actor" ON "staff_actions" USING btree ("actor_id","id");--> statement-breakpoint
-CREATE INDEX "staff_actions_action" ON "staff_actions" USING btree ("action","id");--> statement-breakpoint
+CREATE INDEX "staff_actions_newest" ON "staff_actions" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "staff_actions_actor" ON "staff_actions" USING btree ("actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "staff_actions_action" ON "staff_actions" USING btree ("action","at","id");--> statement-breakpoint
 CREATE INDEX "invitations_contact" ON "invitations" USING btree ("contact");--> statement-breakpoint
 CREATE INDEX "price_alerts_user" ON "price_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "price_alerts_commodity" ON "price_alerts" USING btree ("commodity_id");--> statement-breakpoint

@@ -110,6 +110,7 @@ export const staffLogEntrySchema = z.object({
   user: personSchema.nullable(),
   commodity: namedSchema.nullable(),
   mandi: namedSchema.nullable(),
+  newsTitle: z.string().nullable(),
   tradeId: z.string().nullable(),
   count: z.number().nullable(),
 });

@@ -23,6 +23,7 @@ export const memberSchema = z.object({
   roleType: z.enum(ROLE_TYPES),
   orgRole: z.enum(ORG_ROLES),
   suspended: z.boolean(),
+  openTrades: z.number().describe('Of those that the reader may see'),
 });
 export type Member = z.infer<typeof memberSchema>;
 

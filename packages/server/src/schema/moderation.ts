@@ -81,10 +81,12 @@ export const staffActions = pgTable(
     commodityId: uuid(),
     mandiId: uuid(),
     tradeId: uuid(),
+    newsPostId: uuid(),
     count: integer(),
   },
   (table) => [
-    index('staff_actions_actor').on(table.actorId, table.id),
-    index('staff_actions_action').on(table.action, table.id),
+    index('staff_actions_newest').on(table.at, table.id),
+    index('staff_actions_actor').on(table.actorId, table.at, table.id),
+    index('staff_actions_action').on(table.action, table.at, table.id),
   ],
 );

@@ -25,10 +25,13 @@ function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
 
   const deed = ({ action, count }: StaffLogEntry): string =>
     STAFF_ACTION_WORDINGS[action][language] + (count === null ? '' : ` (${formatNumber(count)})`);
-  const subject = ({ user, commodity, mandi }: StaffLogEntry): string =>
-    compact([nameOf(user), commodity && localName(commodity, language), mandi && localName(mandi, language)]).join(
-      ' · ',
-    );
+  const subject = ({ user, commodity, mandi, newsTitle }: StaffLogEntry): string =>
+    compact([
+      nameOf(user),
+      commodity && localName(commodity, language),
+      mandi && localName(mandi, language),
+      newsTitle,
+    ]).join(' · ');
   const doer = ({ actor }: StaffLogEntry): string => nameOf(actor) ?? t('staff.log.commandLine');
 
   const columns: Column<StaffLogEntry>[] = [

@@ -75,9 +75,10 @@ export const organisations = {
   members: {
     count_one: '{{count}} member',
     count_other: '{{count}} members',
+    openTrades: '{{count}} open',
     you: '{{name}} (you)',
     suspended: 'Suspended',
-    seeTrades: 'See their trades',
+    seeTrades: 'See trades',
     makeAdmin: 'Make an admin',
     makeAdminQuestion: 'Make {{name}} an admin?',
     makeAdminMessage: 'Admins see every member’s trades, offers and messages, and can remove anyone, you included.',

@@ -129,6 +129,7 @@ export const staff = {
     overdue_other: '{{count}} days overdue',
     none: 'No requests here',
     noneHint: 'You get an alert when one arrives, and daily reminders in its last week.',
+    review: 'Review and delete',
     complete: 'Delete for good',
     completeQuestion: 'Delete the data of {{name}}?',
     completeMessage:

@@ -75,9 +75,10 @@ export const organisations: typeof english = {
   members: {
     count_one: '{{count}} सदस्य',
     count_other: '{{count}} सदस्य',
+    openTrades: '{{count}} चालू',
     you: '{{name}} (आप)',
     suspended: 'निलंबित',
-    seeTrades: 'इनके सौदे देखें',
+    seeTrades: 'सौदे देखें',
     makeAdmin: 'एडमिन बनाएँ',
     makeAdminQuestion: '{{name}} को एडमिन बनाएँ?',
     makeAdminMessage: 'एडमिन हर सदस्य के सौदे, ऑफ़र और संदेश देखते हैं और किसी को भी हटा सकते हैं, आपको भी।',

@@ -8,7 +8,8 @@ import { eq, sql } from 'drizzle-orm';
 
 import { SETUP_STEPS } from '@tarazu/domain/moderation';
 import { users } from '../../schema/accounts';
-import { reports, staffActions } from '../../schema/moderation';
+import { newsPosts } from '../../schema/content';
+import { reports } from '../../schema/moderation';
 import { priceSeries } from '../../schema/prices';
 import { listAdminIds } from '../accounts';
 import { tallyPendingDeletions } from './deletionRequests';
@@ -30,7 +31,7 @@ export async function readStaffOverview({ db, mail, sms, settings }: Platform): 
     prices: await hasRow(db, priceSeries),
     codes: mail !== null || sms !== null,
     analyst: await hasRow(db, users, eq(users.staffRole, 'analyst')),
-    news: await hasRow(db, staffActions, eq(staffActions.action, 'news_published')),
+    news: await hasRow(db, newsPosts),
     second_admin: (await listAdminIds(db)).length > 1,
     grievance_contact: settings.GRIEVANCE_CONTACT !== undefined,
   };

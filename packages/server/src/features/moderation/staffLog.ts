@@ -3,13 +3,14 @@ import type { StaffLogEntry, StaffLogQuery } from '@tarazu/domain/moderation';
 import type { Database } from '../../platform/db';
 import type { UserRow } from '../../schema/accounts';
 
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 
-import { readCursor, toPage } from '../../platform/http';
+import { pagedByTime, toPage } from '../../platform/http';
 import { users } from '../../schema/accounts';
 import { commodities, mandis } from '../../schema/catalogue';
+import { newsPosts } from '../../schema/content';
 import { staffActions } from '../../schema/moderation';
 import { trades } from '../../schema/trades';
 
@@ -24,7 +25,7 @@ export async function readStaffLog(
   db: Database,
   { actorId, action, cursor, limit }: StaffLogQuery,
 ): Promise<Page<StaffLogEntry>> {
-  const lastId = readCursor(cursor, z.int());
+  const { after, order } = pagedByTime('newest', cursor, staffActions.at, staffActions.id, z.int());
   const rows = await db
     .select({
       id: staffActions.id,
@@ -32,6 +33,7 @@ export async function readStaffLog(
       at: staffActions.at,
       tradeId: staffActions.tradeId,
       count: staffActions.count,
+      newsTitle: newsPosts.title,
       actor: actors,
       user: users,
       commodity: { name: commodities.name, nameHi: commodities.nameHi },
@@ -42,15 +44,12 @@ export async function readStaffLog(
     .leftJoin(users, eq(users.id, staffActions.userId))
     .leftJoin(trades, eq(trades.id, staffActions.tradeId))
     .leftJoin(commodities, eq(commodities.id, sql`coalesce(${staffActions.commodityId}, ${trades.commodityId})`))
+    .leftJoin(newsPosts, eq(newsPosts.id, staffActions.newsPostId))
     .leftJoin(mandis, eq(mandis.id, staffActions.mandiId))
     .where(
-      and(
-        actorId ? eq(staffActions.actorId, actorId) : undefined,
-        action && eq(staffActions.action, action),
-        lastId === undefined ? undefined : lt(staffActions.id, lastId),
-      ),
+      and(actorId ? eq(staffActions.actorId, actorId) : undefined, action && eq(staffActions.action, action), after),
     )
-    .orderBy(desc(staffActions.id))
+    .orderBy(...order)
     .limit(limit + 1);
   const entries = rows.map((row) => ({
     ...row,
@@ -58,5 +57,5 @@ export async function readStaffLog(
     actor: toPerson(row.actor),
     user: toPerson(row.user),
   }));
-  return toPage(entries, limit, ({ id }) => id);
+  return toPage(entries, limit, ({ at, id }) => [at, id]);
 }

@@ -1,10 +1,12 @@
 import type { Organisation, OrganisationInput } from '@tarazu/domain/organisations';
 import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
+import type { Transaction } from '../../platform/db';
 import type { Caller } from '../../platform/http';
+import type { Reader } from './roster';
 
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { memberSchema } from '@tarazu/domain/organisations';
 import { onlyRow } from '../../platform/db';
@@ -14,22 +16,27 @@ import { raiseAlerts } from '../alerts';
 import { membershipEndedAlert } from './alertKinds';
 import { listSentInvitations } from './invitations';
 import { admitMember } from './members';
+import { countOpenTradesByMember } from './panel';
 import { lockRoster, orgIdOf, readRoster } from './roster';
 
-export async function readOrganisation(
-  { db, now }: Platform,
-  reader: Pick<Caller, 'orgId' | 'orgRole'>,
-): Promise<Organisation> {
+export async function readOrganisation({ db, now }: Platform, reader: Reader): Promise<Organisation> {
   const id = orgIdOf(reader);
   const { name, gstNumber } = onlyRow(await db.select().from(organisations).where(eq(organisations.id, id)));
   const roster = await readRoster(db, id);
+  const openTrades = await countOpenTradesByMember(db, reader, dayInIndia(now()));
   return {
     id,
     name: orNotFound(name),
     gstNumber,
     members: roster
       .filter(({ hiddenAt }) => !hiddenAt)
-      .map((member) => memberSchema.parse({ ...member, suspended: member.suspendedAt !== null })),
+      .map((member) =>
+        memberSchema.parse({
+          ...member,
+          suspended: member.suspendedAt !== null,
+          openTrades: openTrades.get(member.id) ?? 0,
+        }),
+      ),
     invitations: reader.orgRole === 'org_admin' ? await listSentInvitations(db, id, now()) : [],
   };
 }
@@ -49,7 +56,7 @@ export async function createOrganisation(
     await admitMember(tx, id, userId, 'org_admin');
     return id;
   });
-  return readOrganisation(platform, { orgId, orgRole: 'org_admin' });
+  return readOrganisation(platform, { id: userId, orgId, orgRole: 'org_admin' });
 }
 
 export async function editOrganisation(

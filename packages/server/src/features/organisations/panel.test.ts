@@ -32,6 +32,11 @@ test('open volume converts units, keeps buy, sell and litres apart, and counts o
     { commodityId: await commodityId(admin, 'Milk'), unit: 'litre', buy: 0, sell: 90, trades: 1 },
   ]);
   expect(await itemsAt(member, '/organisation/open-volume')).toMatchObject([{ buy: 0, sell: 55, trades: 2 }]);
+
+  const countsSeenBy = async (reader) =>
+    (await reader.get('/organisation')).members.map(({ openTrades }) => openTrades);
+  expect(await countsSeenBy(admin)).toEqual([3, 2]);
+  expect(await countsSeenBy(member)).toEqual([0, 2]);
 });
 
 test("an admin pages through everyone's trades, and a member through their own whatever they ask for", async () => {

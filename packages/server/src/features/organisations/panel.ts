@@ -4,7 +4,7 @@ import type { MemberDeal, MemberDealsQuery, OpenVolume, PanelFilter } from '@tar
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
+import type { Reader } from './roster';
 
 import { and, count, desc, eq, gte, sql } from 'drizzle-orm';
 
@@ -21,7 +21,7 @@ export const standardUnitOfTrade = sql<
 export const sideOfBidder = sql<MemberDeal['side']>`case ${trades.side} when 'sell' then 'buy' else 'sell' end`;
 
 /** Org admins see the whole organisation's rows, and members their own. */
-export function visibleTo(reader: Caller, filter: PanelFilter, orgId: PgColumn, memberId: PgColumn): SQL | undefined {
+export function visibleTo(reader: Reader, filter: PanelFilter, orgId: PgColumn, memberId: PgColumn): SQL | undefined {
   return and(
     eq(orgId, orgIdOf(reader)),
     reader.orgRole === 'org_admin' ? undefined : eq(memberId, reader.id),
@@ -30,7 +30,20 @@ export function visibleTo(reader: Caller, filter: PanelFilter, orgId: PgColumn, 
   );
 }
 
-export function readOpenVolume(db: Database, reader: Caller, today: Day): Promise<OpenVolume[]> {
+function openAndVisibleTo(reader: Reader, today: Day): SQL | undefined {
+  return and(visibleTo(reader, {}, trades.orgId, trades.ownerId), tradeIsLive, gte(trades.validUntil, today));
+}
+
+export async function countOpenTradesByMember(db: Database, reader: Reader, today: Day): Promise<Map<string, number>> {
+  const rows = await db
+    .select({ memberId: trades.ownerId, count: count() })
+    .from(trades)
+    .where(openAndVisibleTo(reader, today))
+    .groupBy(trades.ownerId);
+  return new Map(rows.map((row) => [row.memberId, row.count]));
+}
+
+export function readOpenVolume(db: Database, reader: Reader, today: Day): Promise<OpenVolume[]> {
   const volumeOf = (side: MemberDeal['side']): SQL<number> =>
     sql`coalesce(sum(${trades.standardQuantity}) filter (where ${trades.side} = ${side}), 0)`.mapWith(Number);
   return db
@@ -42,7 +55,7 @@ export function readOpenVolume(db: Database, reader: Caller, today: Day): Promis
       trades: count(),
     })
     .from(trades)
-    .where(and(visibleTo(reader, {}, trades.orgId, trades.ownerId), tradeIsLive, gte(trades.validUntil, today)))
+    .where(openAndVisibleTo(reader, today))
     .groupBy(trades.commodityId, standardUnitOfTrade)
     .orderBy(desc(sql`sum(${trades.standardQuantity})`), trades.commodityId);
 }
@@ -56,7 +69,7 @@ const sharedDealColumns = {
   unit: trades.unit,
 };
 
-function postedTrades(db: Database, reader: Caller, query: MemberDealsQuery): Promise<DealRow[]> {
+function postedTrades(db: Database, reader: Reader, query: MemberDealsQuery): Promise<DealRow[]> {
   const { after, order } = pagedByTime('newest', query.cursor, trades.createdAt, trades.id);
   return db
     .select({
@@ -75,7 +88,7 @@ function postedTrades(db: Database, reader: Caller, query: MemberDealsQuery): Pr
     .limit(query.limit + 1);
 }
 
-function offeredDeals(db: Database, reader: Caller, query: MemberDealsQuery): Promise<DealRow[]> {
+function offeredDeals(db: Database, reader: Reader, query: MemberDealsQuery): Promise<DealRow[]> {
   const { after, order } = pagedByTime('newest', query.cursor, negotiations.createdAt, negotiations.id);
   return db
     .select({
@@ -103,7 +116,7 @@ function offeredDeals(db: Database, reader: Caller, query: MemberDealsQuery): Pr
 
 export async function listMemberDeals(
   db: Database,
-  reader: Caller,
+  reader: Reader,
   query: MemberDealsQuery,
 ): Promise<Page<MemberDeal>> {
   const read = query.origin === 'posted' ? postedTrades : offeredDeals;

@@ -8,7 +8,9 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { lockName } from '../../platform/db';
 import { users } from '../../schema/accounts';
 
-export function orgIdOf({ orgId }: Pick<Caller, 'orgId'>): string {
+export type Reader = Pick<Caller, 'id' | 'orgId' | 'orgRole'>;
+
+export function orgIdOf({ orgId }: Reader): string {
   return orNotFound(orgId);
 }
 

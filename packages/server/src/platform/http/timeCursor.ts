@@ -7,7 +7,7 @@ import { idField } from '@tarazu/domain/input';
 import { readCursor } from './cursor';
 
 // PostgreSQL has no year 0.
-const timeKeySchema = z.tuple([z.iso.datetime().refine((instant) => instant >= '1970'), idField]);
+const instantSchema = z.iso.datetime().refine((instant) => instant >= '1970');
 
 /** The condition and order of a list that is paged by `[instant, id]`. */
 export function pagedByTime(
@@ -15,8 +15,9 @@ export function pagedByTime(
   cursor: string | undefined,
   instant: SQLWrapper,
   id: SQLWrapper,
+  idSchema: z.ZodType = idField,
 ): { after: SQL | undefined; order: SQL[] } {
-  const last = readCursor(cursor, timeKeySchema);
+  const last = readCursor(cursor, z.tuple([instantSchema, idSchema]));
   const [beyond, direction] = first === 'newest' ? [sql`<`, desc] : [sql`>`, asc];
   return {
     after: last && sql`(${instant}, ${id}) ${beyond} (${last[0]}, ${last[1]})`,

@@ -15,6 +15,8 @@ interface MemberRowProps {
 
 function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: MemberRowProps): ReactElement {
   const t = useT();
+  // An admin's own standing changes from the organisation's menu, which explains what follows.
+  const isOther = useUser().id !== id;
   const setRole = (role: OrgRole): Promise<unknown> =>
     organisationApi.members[':id'].role.$put({ param: { id }, json: { orgRole: role } });
   const promote = useAction({
@@ -45,12 +47,13 @@ function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: 
         { label: t('organisations.members.seeTrades'), icon: 'list', onPress: onShowTrades },
         orgRole === 'member' &&
           !suspended && { label: t('organisations.members.makeAdmin'), icon: 'shield', onPress: promote.mutate },
-        orgRole === 'org_admin' && {
-          label: t('organisations.members.makeMember'),
-          icon: 'user',
-          onPress: demote.mutate,
-        },
-        { label: t('organisations.members.remove'), icon: 'user-x', danger: true, onPress: remove.mutate },
+        isOther &&
+          orgRole === 'org_admin' && {
+            label: t('organisations.members.makeMember'),
+            icon: 'user',
+            onPress: demote.mutate,
+          },
+        isOther && { label: t('organisations.members.remove'), icon: 'user-x', danger: true, onPress: remove.mutate },
       ]}
     />
   );
@@ -70,7 +73,8 @@ export function MemberRow({ member, onShowTrades }: MemberRowProps): ReactElemen
           {member.suspended && <Badge hue="down" label={t('organisations.members.suspended')} />}
         </Row>
       }
-      action={isAdmin && !isMe && <MemberMenu member={member} onShowTrades={onShowTrades} />}
+      value={member.openTrades > 0 ? t('organisations.members.openTrades', { count: member.openTrades }) : undefined}
+      action={isAdmin && <MemberMenu member={member} onShowTrades={onShowTrades} />}
       chevron={false}
       onPress={isAdmin || isMe ? onShowTrades : undefined}
     />

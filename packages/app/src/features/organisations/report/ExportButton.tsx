@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { CSV_MIME_TYPE, toCsv } from '@tarazu/domain/csv';
 import { useT } from '../../../i18n';
 import { shareFile } from '../../../platform/share';
-import { IconButton, toast, useAction } from '../../../ui';
+import { Button, IconButton, toast, useAction, useIsWide } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
 import { useOrganisation } from '../api';
 import { useSubjectName } from './useSubjectName';
@@ -48,5 +48,6 @@ export function ExportButton({
       }),
     onSuccess: (outcome) => outcome === 'downloaded' && toast.success(t('profile.downloaded')),
   });
-  return <IconButton icon="download" tone="accent" label={t('organisations.report.export')} onPress={share.mutate} />;
+  const button = { icon: 'download', label: t('organisations.report.export'), onPress: share.mutate } as const;
+  return useIsWide() ? <Button {...button} variant="plain" compact /> : <IconButton {...button} tone="accent" />;
 }

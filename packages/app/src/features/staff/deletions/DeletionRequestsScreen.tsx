@@ -10,7 +10,7 @@ import { dayInIndia, daysBetween } from '@tarazu/domain/days';
 import { DELETION_REMINDER_DAYS, DELETION_STATUSES } from '@tarazu/domain/moderation';
 import { json, usePagedQuery } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
-import { Badge, EmptyState, ListRow, LoadMore, QueryView, Screen, Segmented, Table } from '../../../ui';
+import { Badge, EmptyState, ListRow, LoadMore, QueryView, Screen, Segmented, Table, Text } from '../../../ui';
 import { deletionApi } from '../../profile/api';
 import { STAFF_KEY } from '../api';
 import { CompleteDeletionSheet } from './CompleteDeletionSheet';
@@ -48,6 +48,15 @@ function useColumns(status: DeletionStatus): Column<DeletionRequest>[] {
     requested,
     { title: t('staff.deletions.due'), render: ({ dueOn }) => format.day(dueOn) },
     { title: t('staff.reports.status'), render: ({ dueOn }) => <Countdown dueOn={dueOn} /> },
+    {
+      title: t('staff.log.action'),
+      align: 'right',
+      render: () => (
+        <Text bold tone="accent">
+          {t('staff.deletions.review')}
+        </Text>
+      ),
+    },
   ];
 }
 

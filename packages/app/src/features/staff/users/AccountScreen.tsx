@@ -21,7 +21,7 @@ function AccountFacts({ account }: { account: AccountDetail }): ReactElement {
   return (
     <Section title={t('staff.account.record')}>
       <KeyValueRow label={t('staff.users.work')} value={roleType && t(`roles.${roleType}`)} />
-      <KeyValueRow label={t('staff.users.place')} value={state && placeName(state, district ?? undefined)} />
+      <KeyValueRow label={t('staff.users.place')} value={state && placeName(state, district)} />
       <KeyValueRow label={t('organisations.title')} value={account.organisationName} />
       <KeyValueRow label={t('staff.users.joined')} value={format.moment(account.createdAt)} />
       <KeyValueRow label={t('staff.account.rating')} value={<Rating of={account} />} />

@@ -47,7 +47,7 @@ function AccountTable({ accounts }: { accounts: Account[] }): ReactElement {
     {
       title: t('staff.users.place'),
       flex: 2,
-      render: ({ state, district }) => state && placeName(state, district ?? undefined),
+      render: ({ state, district }) => placeName(state, district),
     },
     { title: t('staff.users.joined'), render: ({ createdAt }) => format.ago(createdAt) },
     { title: t('staff.users.standing'), flex: 1.4, render: (account) => <StandingBadges account={account} /> },
