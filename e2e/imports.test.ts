@@ -144,6 +144,13 @@ test('staff see the missing mandis, confirm a held price, mend the lists and mer
   await expect(page.getByText('Nothing found')).toBeVisible();
   expect((await admin.get('/commodities?q=halim')).items).toMatchObject([{ name: 'Asalia', nameHi: 'असालिया' }]);
 
+  await page.getByRole('checkbox', { name: 'No Hindi name' }).click();
+  await button(page, 'Asalia').click();
+  await pick(page, 'Merge into another commodity', 'Kalonji');
+  await button(page.getByRole('dialog'), 'Merge').click();
+  await expect(button(page, 'Add commodity')).toBeVisible();
+  await expect(button(page, 'Asalia')).toBeHidden();
+
   await page.goto('staff/mandis');
   await button(page, 'Add mandi').click();
   await page.getByRole('textbox', { name: 'English name' }).fill('Ramganj');

@@ -13,6 +13,7 @@ const NAMES = [
   ['Indore'],
   ['Neemuch'],
   ['Bathinda'],
+  ['Lasalgaon (Niphad)'],
 ];
 const search = createSearch(NAMES, (names) => names);
 const find = (query) => search(query).map(([name]) => name);
@@ -30,6 +31,7 @@ test.each([
   ['soyabeen', 'Soybean'],
   ['इन्दौर', 'Indore'],
   ['नीमच', 'Neemuch'],
+  ['लासलगाँव', 'Lasalgaon (Niphad)'],
   ['bhatinda', 'Bathinda'],
 ])('%s finds %s first', (query, name) => {
   expect(find(query)[0]).toBe(name);

@@ -24,6 +24,7 @@ const latinLetters = new Map(
 );
 
 const LATIN_FOLDS: [RegExp, string][] = [
+  [/गा\u0902?व/g, 'gaon'],
   [/ph/g, 'f'],
   [/c(?!h)|q/g, 'k'],
   [/x/g, 'ks'],

@@ -2,60 +2,22 @@ import type { Commodity } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
 
-import { useState } from 'react';
-import { skipToken, useQuery } from '@tanstack/react-query';
-
 import { COMMODITY_CATEGORIES, commodityInputSchema } from '@tarazu/domain/catalogue';
 import { UNITS } from '@tarazu/domain/units';
-import { ALL_QUERIES, invalidate, json } from '../../../api';
+import { json } from '../../../api';
 import { useT } from '../../../i18n';
-import { router } from '../../../state';
-import {
-  Button,
-  ChoiceField,
-  QueryView,
-  Screen,
-  SubmitButton,
-  SwitchField,
-  toast,
-  useForm,
-  useLeaveGuard,
-} from '../../../ui';
-import { CommoditySheet } from '../pickers/commodities';
-import { CATALOGUE_KEY, catalogueApi } from '../queries';
+import { ChoiceField, Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
+import { catalogueApi } from '../queries';
+import { leaveSaved, MergeButton, WithStored } from './editorParts';
 import { NameFields } from './NameFields';
-import { useMerge } from './useMerge';
 
-function MergeButton({ commodity }: { commodity: Commodity }): ReactElement {
-  const t = useT();
-  const [isPicking, setPicking] = useState(false);
-  const { merge, isMerging } = useMerge('commodities', router.back);
-  return (
-    <>
-      <Button
-        variant="secondary"
-        icon="merge"
-        label={t('catalogue.commodities.merge')}
-        busy={isMerging}
-        onPress={() => setPicking(true)}
-      />
-      <CommoditySheet
-        visible={isPicking}
-        title={t('catalogue.merge.pick')}
-        onPick={(kept) => merge(commodity, kept)}
-        onClose={() => setPicking(false)}
-      />
-    </>
-  );
+type StoredCommodity = Commodity & { unitLocked: boolean };
+
+function fetchCommodity(id: string): Promise<StoredCommodity> {
+  return json(catalogueApi.commodities[':id'].$get({ param: { id } }));
 }
 
-function CommodityForm({
-  stored,
-  name = '',
-}: {
-  stored?: Commodity & { unitLocked: boolean };
-  name?: string;
-}): ReactElement {
+function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?: string }): ReactElement {
   const t = useT();
   const form = useForm({
     schema: commodityInputSchema,
@@ -66,9 +28,7 @@ function CommodityForm({
       const body = { ...input, nameHi: input.nameHi || null };
       if (stored) await catalogueApi.commodities[':id'].$patch({ param: { id: stored.id }, json: body });
       else await catalogueApi.commodities.$post({ json: body });
-      await invalidate(ALL_QUERIES);
-      toast.success(t('common.saved'));
-      router.back();
+      await leaveSaved();
     },
   });
   useLeaveGuard(form);
@@ -103,7 +63,7 @@ function CommodityForm({
           hint={t('catalogue.commodities.activeHint')}
         />
       )}
-      {stored && <MergeButton commodity={stored} />}
+      {stored && <MergeButton list="commodities" entry={stored} />}
     </Screen>
   );
 }
@@ -111,16 +71,9 @@ function CommodityForm({
 export function CommodityEditorScreen({
   params: { commodityId: id, name },
 }: ScreenProps<'CommodityEditor'>): ReactElement {
-  const query = useQuery({
-    queryKey: [...CATALOGUE_KEY, 'edited-commodity', id],
-    queryFn: id ? () => json(catalogueApi.commodities[':id'].$get({ param: { id } })) : skipToken,
-    // The form starts from what is stored now, never from an earlier visit.
-    gcTime: 0,
-  });
-  if (!id || query.data) return <CommodityForm stored={query.data} name={name} />;
   return (
-    <Screen>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <WithStored id={id} load={fetchCommodity}>
+      {(stored) => <CommodityForm stored={stored} name={name} />}
+    </WithStored>
   );
 }

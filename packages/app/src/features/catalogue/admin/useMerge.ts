@@ -8,7 +8,8 @@ import { useT } from '../../../i18n';
 import { confirm, useAction } from '../../../ui';
 import { useFullName } from '../places';
 
-type Entry = Named & { id: string };
+export type CatalogueList = 'commodities' | 'mandis';
+export type Entry = Named & { id: string };
 
 /** Years of prices move in one step. */
 const MERGE_TIMEOUT_MS = 5 * 60_000;
@@ -17,7 +18,7 @@ const mergingApi = hc<MergingRoutes>(...connection);
 
 /** Asks first, since a merge cannot be undone. */
 export function useMerge(
-  list: 'commodities' | 'mandis',
+  list: CatalogueList,
   onMerged?: () => void,
 ): { merge: (duplicate: Entry, kept: Entry) => Promise<void>; isMerging: boolean } {
   const t = useT();
