@@ -28,6 +28,6 @@ export function useBlocking(change: 'block' | 'unblock'): UseMutationResult<unkn
   return useAction<unknown, string>({
     run: (id) => (change === 'block' ? block.$put({ param: { id } }) : block.$delete({ param: { id } })),
     invalidates: [BLOCKS_KEY, TRADES_KEY],
-    success: t(`moderation.${change}ed`),
+    success: t(change === 'block' ? 'moderation.blocked' : 'moderation.unblocked'),
   });
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useMutation } from '@tanstack/react-query';
+
 import { DELETION_EFFECTS } from '@tarazu/domain/moderation';
-import { isRefused, ME_KEY } from '../../api';
+import { errorMessage, invalidate, ME_KEY, reportIfFault } from '../../api';
 import { useLanguage, useT } from '../../i18n';
 import { router, useUser } from '../../state';
-import { Button, Icon, Notice, Row, Screen, Stack, Text, useAction } from '../../ui';
+import { Button, confirm, Icon, Notice, Row, Screen, Stack, Text } from '../../ui';
 import { TRADES_KEY } from '../market';
 import { deletionApi, useDataDownload } from './api';
 import { DeletionPendingNotice } from './DeletionPendingNotice';
@@ -19,16 +21,21 @@ function BeforeAsking(): ReactElement {
   const t = useT();
   const language = useLanguage();
   const download = useDataDownload();
-  const request = useAction({
-    ask: () => ({
+  // A refusal says what to do first, which takes longer to read than a toast stays, so it shows in the footer.
+  const request = useMutation({
+    mutationFn: () => deletionApi['deletion-requests'].$post(),
+    onError: reportIfFault,
+    onSettled: () => invalidate(ME_KEY, TRADES_KEY),
+  });
+  const askToDelete = async (): Promise<void> => {
+    const isConfirmed = await confirm({
       title: t('profile.deletion.confirmTitle'),
       message: t('profile.deletion.confirmMessage'),
       confirmLabel: t('profile.deletion.confirm'),
       danger: true,
-    }),
-    run: () => deletionApi['deletion-requests'].$post(),
-    invalidates: [ME_KEY, TRADES_KEY],
-  });
+    });
+    if (isConfirmed) request.mutate();
+  };
 
   return (
     <Screen
@@ -36,14 +43,13 @@ function BeforeAsking(): ReactElement {
       width="narrow"
       footer={
         <>
-          {/* It says what to do first, which takes longer to read than a toast stays. */}
-          {isRefused(request.error) && <Notice kind="warning" message={request.error.message} />}
+          {request.error && <Notice kind="error" message={errorMessage(request.error)} />}
           <Button
             variant="danger"
             icon="trash-2"
             label={t('profile.deletion.title')}
             busy={request.isPending}
-            onPress={request.mutate}
+            onPress={askToDelete}
           />
         </>
       }

@@ -56,7 +56,7 @@ export const profile = {
     confirm: 'Yes, delete',
     pendingTitle: 'Your data is waiting to be deleted',
     pendingMessage:
-      'Your profile is hidden, and everything will be deleted by {{day}}. Export your books now if you need them.',
+      'Your profile is hidden, and your data will be deleted at some time up to {{day}}. Export your books now if you need them.',
     openBooks: 'Open my books',
     withdraw: 'Keep my account',
     withdrawn: 'Your request is withdrawn and your profile is visible again',

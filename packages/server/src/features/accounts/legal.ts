@@ -16,8 +16,8 @@ import { DEFAULT_PRIVACY_NOTICE, DEFAULT_TERMS } from './legalTexts';
 
 const DEFAULT_TEXTS: Record<LegalDocument, Wording> = { terms: DEFAULT_TERMS, privacy: DEFAULT_PRIVACY_NOTICE };
 
-export function operatorOf({ OPERATOR_NAME, PUBLIC_URL }: Settings): string {
-  return OPERATOR_NAME ?? new URL(PUBLIC_URL).hostname;
+export function operatorOf({ OPERATOR_NAME }: Settings): string {
+  return OPERATOR_NAME ?? 'Tarazu';
 }
 
 export function grievanceContactOf({ GRIEVANCE_CONTACT, MAIL_FROM }: Settings): string | null {
