@@ -17,7 +17,8 @@ import { CATALOGUE_KEY, commoditiesQuery, useCommodities, useCommodity } from '.
 import { ChoicesChip, ChoicesField, ChoicesSheet } from './Picker';
 
 const MAX_RECENT = 6;
-/** The most traded first, for those who would rather scroll than type. */
+/** After the user's recent picks come these, for those who would rather tap than type. */
+const MAIN_CROPS = ['Wheat', 'Paddy', 'Soybean', 'Chana', 'Mustard', 'Cotton', 'Maize', 'Tur', 'Onion', 'Potato'];
 const CATEGORY_ORDER: CommodityCategory[] = ['grain', 'pulses', 'vegoil_oilseed', 'spices', 'oil_meal', 'other'];
 
 const $recentIds = userStore<string[]>('recentCommodities', { version: 1, initial: [] });
@@ -41,6 +42,7 @@ function useCommodityChoices(value: string | null | undefined): Choices<Commodit
         }));
       const ordered = sortBy(offered, [
         ({ record }) => -recentIds.indexOf(record.id),
+        ({ record }) => (MAIN_CROPS.includes(record.name) ? MAIN_CROPS.indexOf(record.name) : MAIN_CROPS.length),
         ({ record }) => CATEGORY_ORDER.indexOf(record.category),
         'label',
       ]);
