@@ -4,7 +4,6 @@ import type { Database, Transaction } from '../../../platform/db';
 import { eq } from 'drizzle-orm';
 
 import { idField, parseOrRefuse } from '@tarazu/domain/input';
-import { orNotFound } from '@tarazu/domain/messages';
 import { stateField } from '@tarazu/domain/places';
 import { nameChoices } from '../../../schema/imports';
 import { requireActiveCommodity, requireActiveMandi } from '../../catalogue';
@@ -20,7 +19,9 @@ export async function rememberChoices(tx: Transaction, choices: NameChoice[], na
   const kinds = new Map(names.map(({ key, kind }) => [key, kind]));
   for (const choice of choices) {
     const { key } = choice;
-    const kind = orNotFound(kinds.get(key));
+    const kind = kinds.get(key);
+    // The name has been added to the catalogue since the choice was made.
+    if (!kind) continue;
     if (choice.action === 'forget') {
       await tx.delete(nameChoices).where(eq(nameChoices.key, key));
       continue;
