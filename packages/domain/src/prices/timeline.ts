@@ -76,15 +76,16 @@ function spotAcross(mandis: readonly PriceFigures[]): Spot | null {
  */
 export function summariseDays(observations: Iterable<Observation>, span: DaySpan): MarketDay[] {
   const reports = groupByDayAndMandi(observations);
+  const pricedDates = new Map([...reports.keys()].map((date) => [toDayNumber(date), date]));
   const recent = new Map<string, { price: Paise; dayNumber: number }>();
   const days: MarketDay[] = [];
   const first = toDayNumber(span.from);
   const last = toDayNumber(span.to);
 
   for (let dayNumber = first - LEVEL_DAYS + 1; dayNumber <= last; dayNumber++) {
-    const date = fromDayNumber(dayNumber);
+    const pricedDate = pricedDates.get(dayNumber);
     const reported: PriceFigures[] = [];
-    reports.get(date)?.forEach((varieties, mandiId) => {
+    reports.get(pricedDate ?? '')?.forEach((varieties, mandiId) => {
       const figures = combineFigures(varieties);
       reported.push(figures);
       recent.set(mandiId, { price: figures.modalPrice, dayNumber });
@@ -96,7 +97,9 @@ export function summariseDays(observations: Iterable<Observation>, span: DaySpan
       if (dayNumber - report.dayNumber < LEVEL_DAYS) prices.push(report.price);
     });
     const price = medianPaise(prices);
-    if (price !== null) days.push({ date, spot: spotAcross(reported), level: { price, mandiCount: prices.length } });
+    if (price === null) continue;
+    const date = pricedDate ?? fromDayNumber(dayNumber);
+    days.push({ date, spot: spotAcross(reported), level: { price, mandiCount: prices.length } });
   }
   return days;
 }

@@ -75,7 +75,7 @@ export const refreshOutlooksJob: Job = {
     const waiting = stale.values();
     await Promise.all(
       Array.from({ length: lanes }, async () => {
-        const worker = new Worker(platform.layout.outlookWorker);
+        const worker = new Worker(platform.layout.outlookWorker, { resourceLimits: { maxYoungGenerationSizeMb: 12 } });
         try {
           for (const refresh of waiting) await refreshCommodity(platform, worker, refresh);
         } finally {

@@ -25,7 +25,7 @@ export const followingRoutes = createRouter()
     }),
     async (c) => {
       const { platform, user } = c.var;
-      return c.json({ items: await listPins(platform.db, await boardFor(c), user.id), nextCursor: null }, 200);
+      return c.json({ items: await listPins(platform, await boardFor(c), user.id), nextCursor: null }, 200);
     },
   )
   .openapi(

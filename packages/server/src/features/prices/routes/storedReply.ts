@@ -11,7 +11,7 @@ import { perPlatform } from '../../../platform';
 import { sha256 } from '../../../platform/hash';
 import { boardAt, stampOf } from '../read/board';
 
-const MAX_STORED_BYTES = 32 * 1024 * 1024;
+const MAX_STORED_BYTES = 16 * 1024 * 1024;
 const BOOKKEEPING_BYTES = 500;
 const TAG_LENGTH = 22;
 /** A third of the usual level's time, for 7% more bytes. */
