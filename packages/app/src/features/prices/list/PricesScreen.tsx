@@ -1,7 +1,7 @@
 import type { Day } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { isState, stateName } from '@tarazu/domain/places';
@@ -91,7 +91,8 @@ export function PricesScreen(): ReactElement {
   const format = useFormat();
   const isWide = useIsWide();
   const placeName = usePlaceName();
-  const filters = useStore($priceFilters);
+  // Deferred, so that a tapped chip shows its new state before the list is drawn again.
+  const filters = useDeferredValue(useStore($priceFilters));
   const [typed, setTyped] = useState('');
   const [day, setDay] = useState<Day>();
   const [isSharing, setSharing] = useState(false);
