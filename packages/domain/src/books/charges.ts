@@ -20,7 +20,7 @@ import { convertQuantity, UNITS } from '../units';
 import { versionedSchema } from './versions';
 
 export const CHARGE_BASES = ['per_quintal', 'per_bag', 'percent', 'fixed'] as const;
-export type ChargeBasis = (typeof CHARGE_BASES)[number];
+type ChargeBasis = (typeof CHARGE_BASES)[number];
 
 export const MAX_CHARGES = 12;
 
@@ -39,7 +39,7 @@ export const chargeRateSchema = z
   });
 export type ChargeRate = z.infer<typeof chargeRateSchema>;
 
-export const chargeSchema = chargeRateSchema.safeExtend({
+const chargeSchema = chargeRateSchema.safeExtend({
   name: textField(40).min(1),
   effect: z.enum(['add', 'deduct']),
 });

@@ -11,7 +11,6 @@ export const ENTRY_TYPES = ['sale', 'purchase', 'payment_in', 'payment_out', 'br
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
 export const PAYMENT_MODES = ['cash', 'upi', 'bank', 'cheque'] as const;
-export type PaymentMode = (typeof PAYMENT_MODES)[number];
 
 export const MAX_RECEIPT_ENTRIES = 500;
 
@@ -44,7 +43,6 @@ export const entryFieldsSchema = entryDetailsSchema
 export type EntryFields = z.infer<typeof entryFieldsSchema>;
 
 export const newEntrySchema = entryFieldsSchema.safeExtend({ id: idField });
-export type NewEntry = z.infer<typeof newEntrySchema>;
 
 export const entryEditSchema = entryFieldsSchema.safeExtend(versionedSchema.shape);
 export type EntryEdit = z.infer<typeof entryEditSchema>;

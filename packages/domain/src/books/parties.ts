@@ -49,7 +49,6 @@ export const partyEditSchema = partyFieldsSchema.extend(versionedSchema.shape);
 export type PartyEdit = z.infer<typeof partyEditSchema>;
 
 export const partyMergeSchema = repeatableSchema.extend({ intoId: idField });
-export type PartyMerge = z.infer<typeof partyMergeSchema>;
 
 export const partySchema = partyFieldsSchema.extend({
   id: idField,

@@ -18,7 +18,7 @@ import { isOverdue } from '../store/reading';
 /** Nobody reads a longer message. Earlier lines are summed up, and the CSV file has them all. */
 const MAX_LINES = 100;
 
-export interface PartyLedger {
+interface PartyLedger {
   party: Party;
   ledger: Entry[];
 }

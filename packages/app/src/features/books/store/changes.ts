@@ -11,7 +11,7 @@ import type {
 } from '@tarazu/domain/books';
 import type { Day } from '@tarazu/domain/days';
 
-export type SaudaBetweenParties = SaudaFields & Pick<Sauda, 'sellerId' | 'buyerId'>;
+type SaudaBetweenParties = SaudaFields & Pick<Sauda, 'sellerId' | 'buyerId'>;
 
 /** What the user did. `base` is the record as they saw it then. */
 export type Act =
@@ -31,7 +31,7 @@ export type Act =
 export type Change = Act & { id: string };
 export type ChangeOf<Kind extends Change['kind']> = Extract<Change, { kind: Kind }>;
 
-export interface ServerRefusal {
+interface ServerRefusal {
   code: string;
   message: string;
 }

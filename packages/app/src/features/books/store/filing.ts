@@ -8,7 +8,7 @@ import { monthOf } from '@tarazu/domain/days';
 import { toPaise } from '@tarazu/domain/money';
 import { journalPage, ledgerPage, NO_PARTY, OVERVIEW, pageIndexOf, registerPage, TRADE_LINKS } from './pages';
 
-export interface Records {
+interface Records {
   parties?: Shown<Party>[];
   entries?: Shown<Entry>[];
   saudas?: Shown<Sauda>[];
