@@ -5,32 +5,43 @@ import { transform } from 'esbuild';
 
 import { APP, OUTPUT, packageFolder, read, run, runReactNative } from './tools';
 
+const PLATFORMS = ['android', 'ios'];
 const MAX_BUNDLE_BYTES = 6_000_000;
 const BUNDLING_TIMEOUT_MS = 15 * 60_000;
 const BYTECODE_SIGNATURE = 'c61fbc03c103191f';
 const COMPILERS: Record<string, string> = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
 // Hermes publishes no compiler for Linux on Arm.
-const testWithCompiler = process.platform === 'linux' && process.arch !== 'x64' ? test.skip : test;
+const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+const testWithCompiler = HAS_COMPILER ? test : test.skip;
 
 const OWN_SOURCE = /^packages\/(app\/index\.js$|app\/build\/viewer\.webscript$|(app|chart|domain)\/src\/)/;
 const NOT_FOR_PHONES = /\.(web|test)\.tsx?$/;
 const WEB_LIBRARY = /node_modules\/(react-native-web|react-dom|canvaskit-wasm|pdfjs-dist|idb-keyval|@simplewebauthn)\//;
 
-describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
-  const folder = path.join(OUTPUT, platform);
-  const bundle = path.join(folder, 'index.bundle');
+const bundleOf = (platform: string) => path.join(OUTPUT, platform, 'index.bundle');
 
-  // The command that Gradle and Xcode run. They leave minifying to Hermes.
-  beforeAll(async () => {
-    rmSync(folder, { recursive: true, force: true });
-    mkdirSync(folder, { recursive: true });
-    await runReactNative(
-      'cli.js',
-      ...['bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],
-      ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`, '--assets-dest', folder],
-      ...['--max-workers', '2'],
-    );
-  }, BUNDLING_TIMEOUT_MS);
+/** The commands that Gradle and Xcode run. They leave minifying to Hermes. */
+async function build(platform: string): Promise<void> {
+  const bundle = bundleOf(platform);
+  const folder = path.dirname(bundle);
+  rmSync(folder, { recursive: true, force: true });
+  mkdirSync(folder, { recursive: true });
+  await runReactNative(
+    'cli.js',
+    ...['bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],
+    ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`, '--assets-dest', folder],
+    // The two platforms build side by side, on a core each.
+    ...['--max-workers', '1'],
+  );
+  if (!HAS_COMPILER) return;
+  const compiler = path.join(packageFolder('hermes-compiler'), 'hermesc', COMPILERS[process.platform]!, 'hermesc');
+  await run(compiler, '-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
+}
+
+beforeAll(() => Promise.all(PLATFORMS.map(build)), BUNDLING_TIMEOUT_MS);
+
+describe.each(PLATFORMS)('the release bundle for %s', (platform) => {
+  const bundle = bundleOf(platform);
 
   test('is at most 6 MB, minified', async () => {
     const { code } = await transform(read(bundle), { minify: true });
@@ -48,18 +59,12 @@ describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
   });
 
   test("ships the document viewer's script beside it", () => {
-    expect(readdirSync(folder, { recursive: true })).toContain(
+    expect(readdirSync(path.dirname(bundle), { recursive: true })).toContain(
       platform === 'android' ? 'raw/build_viewer.webscript' : 'assets/build/viewer.webscript',
     );
   });
 
-  testWithCompiler(
-    'compiles to Hermes bytecode',
-    async () => {
-      const compiler = path.join(packageFolder('hermes-compiler'), 'hermesc', COMPILERS[process.platform]!, 'hermesc');
-      await run(compiler, '-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
-      expect(readFileSync(`${bundle}.hbc`).toString('hex', 0, 8)).toBe(BYTECODE_SIGNATURE);
-    },
-    BUNDLING_TIMEOUT_MS,
-  );
+  testWithCompiler('compiles to Hermes bytecode', () => {
+    expect(readFileSync(`${bundle}.hbc`).toString('hex', 0, 8)).toBe(BYTECODE_SIGNATURE);
+  });
 });
