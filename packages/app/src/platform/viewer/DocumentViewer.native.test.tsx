@@ -11,7 +11,9 @@ const [uri, read, file] = Platform.select({
 });
 
 test("runs the script that ships with the app, on the server's origin, and hears how it went", async () => {
-  jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri });
+  jest
+    .spyOn(Image, 'resolveAssetSource')
+    .mockImplementation((source) => (typeof source === 'number' ? { uri } : source));
   read.mockResolvedValue('c2NyaXB0');
   const outcomes = { onLoad: jest.fn(), onError: jest.fn() };
   render(
