@@ -19,11 +19,6 @@ test('the first load stays within its budget, and holds one language', async ({ 
     const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
     const files = [...new Set(urls)].filter((url) => url.includes('/app/assets/'));
     const bytes = files.reduce((sum, url) => sum + gzippedSize(url), 0);
-    console.log(
-      bytes,
-      files.length,
-      files.map((f) => f.split('/').pop().split('-')[0] + ' ' + (gzippedSize(f) / 1000).toFixed(1)).join(', '),
-    );
 
     expect(files.filter((url) => /\/(en|hi)-/.test(url))).toEqual([expect.stringContaining('/hi-')]);
     expect(bytes).toBeLessThanOrEqual(FIRST_LOAD_BUDGET_BYTES);

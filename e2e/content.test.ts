@@ -123,7 +123,7 @@ test("the computed outlook says how it has fared, and starts an analyst's foreca
   await refreshOutlooksJob.run(server.platform, {});
   const analyst = await server.addUser({ staffRole: 'analyst' });
   const [, month] = (await analyst.get(`/commodities/${commodityId}/outlooks`)).items;
-  const monthRange = `${formatRupees(month.low)} – ${formatRupees(month.high)}`;
+  const monthRange = `${formatRupees(Math.floor(month.low))} – ${formatRupees(Math.ceil(month.high))}`;
 
   const page = await open({ user: analyst, path: `commodities/${commodityId}?mandiId=${newMandiId}` });
   await expect(page.getByText('It needs more than 60 days of prices')).toBeVisible();

@@ -2,6 +2,7 @@ import type { Page, Route } from '@playwright/test';
 
 import { startTestServer } from '@tarazu/server/test/harness';
 import { expect, expectAccessible, test } from './support';
+import { addAuthenticator } from './support/passkeys';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -9,20 +10,6 @@ async function askForCode(page: Page, contact: string, how = 'Send code') {
   await page.getByLabel('Mobile number or e-mail').fill(contact);
   await button(page, how).click();
   await expect(page.getByLabel('6-digit code')).toBeFocused();
-}
-
-async function addAuthenticator(page: Page) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
 }
 
 test('a farmer signs up by phone, in Hindi, and lands on the link that they followed', async ({ open, server }) => {
@@ -35,7 +22,7 @@ test('a farmer signs up by phone, in Hindi, and lands on the link that they foll
 
   await page.getByLabel('मोबाइल नंबर या ईमेल').fill('098765-43210');
   await button(page, 'कोड भेजें').click();
-  await expect(page.getByText('+919876543210')).toBeVisible();
+  await expect(page.getByText('+91 98765 43210')).toBeVisible();
   await page.getByLabel('6 अंकों का कोड').fill(server.inbox.codeFor('+919876543210'));
 
   await button(page, 'आगे बढ़ें').click();

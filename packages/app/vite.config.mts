@@ -7,6 +7,13 @@ import { reactNativeWeb } from './web/reactNativeWeb.mts';
 
 const LARGE_PACKAGES = /node_modules\/(@shopify\/react-native-skia|pdfjs-dist)\//;
 
+// On a weak network each further request costs more than its bytes, so what the first screen needs comes in few files.
+const FIRST_FILES = [
+  { name: 'start', tags: ['$initial' as const] },
+  { name: 'shared', test: /domain\/src\/input\/|src\/ui\/(controls|data|feedback|layout|sheets)\// },
+  { name: 'prices', test: /\/PricesScreen\.tsx$/ },
+];
+
 const offlineCopy = VitePWA({
   injectRegister: false,
   manifest: {
@@ -48,9 +55,9 @@ export default defineConfig({
     assetsInlineLimit: 0,
     rolldownOptions: {
       output: {
-        // One file for all that the start needs: on a weak network each further request costs more than its bytes.
-        codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] },
-        chunkFileNames: ({ moduleIds }) => `assets/${moduleIds.some((id) => LARGE_PACKAGES.test(id)) ? 'large/' : ''}[name]-[hash].js`,
+        codeSplitting: { groups: FIRST_FILES },
+        chunkFileNames: ({ moduleIds }) =>
+          `assets/${moduleIds.some((id) => LARGE_PACKAGES.test(id)) ? 'large/' : ''}[name]-[hash].js`,
       },
     },
   },

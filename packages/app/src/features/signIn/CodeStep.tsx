@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 
-import { CODE_LENGTH, CODE_MINUTES, codeProofSchema } from '@tarazu/domain/accounts';
+import { CODE_LENGTH, CODE_MINUTES, codeProofSchema, formatContact } from '@tarazu/domain/accounts';
 import { accountsApi, json } from '../../api';
 import { useT } from '../../i18n';
 import { passkeys } from '../../platform/passkeys';
@@ -68,7 +68,7 @@ export function CodeStep({ contact, onBack }: { contact: string; onBack: () => v
 
   return (
     <Screen padded width="narrow" title={t('signIn.codeTitle')} onBack={onBack}>
-      <Text tone="muted">{t('signIn.codeSent', { contact, minutes: CODE_MINUTES })}</Text>
+      <Text tone="muted">{t('signIn.codeSent', { contact: formatContact(contact), minutes: CODE_MINUTES })}</Text>
       <Field label={t('signIn.code')} error={error}>
         <Input
           {...code}

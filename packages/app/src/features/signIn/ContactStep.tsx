@@ -21,6 +21,7 @@ import {
   Text,
   TextField,
   useForm,
+  useIsWide,
 } from '../../ui';
 import { LanguageButton } from './LanguageButton';
 import { PasskeyButton } from './PasskeyButton';
@@ -41,6 +42,7 @@ interface ContactStepProps {
 
 export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): ReactElement {
   const t = useT();
+  const isWide = useIsWide();
   const channels = useChannels();
   const wasSignedOut = useStore($endedBy) === 'server';
   const leadsWithPasskey = useStore($hasUsedPasskey) && passkeys.isSupported();
@@ -55,7 +57,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
 
   return (
     <Screen padded width="narrow" bare actions={<LanguageButton />}>
-      <Stack gap="sm" style={{ paddingBottom: space.sm }}>
+      <Stack gap="sm" style={{ paddingTop: isWide ? 3 * space.xxl : 0, paddingBottom: space.sm }}>
         <Row gap="md">
           <Logo size={48} />
           <Text variant="display" role="heading" aria-level={1}>

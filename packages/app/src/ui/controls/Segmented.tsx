@@ -51,7 +51,11 @@ export function Segmented<const Value>({
             disabled={disabled}
             onPress={() => onChange(option.value)}
             feedback={isChosen ? 'dim' : 'wash'}
-            style={[styles.segment, isChosen && { borderColor: hue, backgroundColor: tint(hue) }]}
+            style={[
+              styles.segment,
+              options.length === 2 && styles.half,
+              isChosen && { borderColor: hue, backgroundColor: tint(hue) },
+            ]}
           >
             <Text variant="label" bold tone={isChosen ? 'strong' : 'muted'} align="center">
               {option.label}
@@ -67,6 +71,7 @@ export function Segmented<const Value>({
 const useStyles = makeStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.surface },
   inset: { marginHorizontal: space.lg, marginBottom: space.sm },
+  half: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -11,19 +11,17 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit, uniq } from 'es-toolkit';
-import * as z from 'zod';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { orNotFound } from '@tarazu/domain/messages';
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { onlyRow } from '../../platform/db';
-import { readCursor, toPage } from '../../platform/http';
+import { pagedByTime } from '../../platform/http';
 import { newsPosts } from '../../schema/content';
 import { recordStaffAction } from '../accounts';
 import { summarise } from './summary';
-import { alterations, deedOf, newestFirst, olderThan, placeOf, placeSchema, revision, toTeaser } from './writing';
+import { alterations, deedOf, revision, toTeaser, toTeaserPage } from './writing';
 
 const teaserColumns = omit(getTableColumns(newsPosts), ['body']);
-const newsPlaceSchema = placeSchema.extend({ language: z.enum(LANGUAGES) });
 
 function toPostTeaser(row: Omit<PostRow, 'body'>): PostTeaser {
   return { ...toTeaser(row), category: row.category };
@@ -33,38 +31,44 @@ function toPost(row: PostRow): Post {
   return { ...toPostTeaser(row), body: row.body, authorId: row.authorId };
 }
 
-async function newestTeasers(db: Database, where: SQL | undefined, limit: number): Promise<PostTeaser[]> {
+async function newestTeasers(
+  db: Database,
+  where: SQL | undefined,
+  { cursor, limit }: PageQuery,
+): Promise<PostTeaser[]> {
+  const { after, order } = pagedByTime('newest', cursor, newsPosts.publishedAt, newsPosts.id);
   const rows = await db
     .select(teaserColumns)
     .from(newsPosts)
-    .where(where)
-    .orderBy(...newestFirst(newsPosts))
-    .limit(limit);
+    .where(and(where, after))
+    .orderBy(...order)
+    .limit(limit + 1);
   return rows.map(toPostTeaser);
 }
 
-/** All the posts of one language, newest first, and then those of the next. */
+/** All the posts of one language, newest first, and then those of the next. A cursor starts with its language. */
 export async function listNews(db: Database, query: NewsQuery, readerLanguage: Language): Promise<Page<PostTeaser>> {
-  const place = readCursor(query.cursor, newsPlaceSchema);
   const languages = uniq([query.language ?? readerLanguage, ...LANGUAGES]);
-  const teasers: PostTeaser[] = [];
+  const reached = query.cursor ? languages.findIndex((language) => query.cursor?.startsWith(language)) : 0;
+  if (reached < 0) throw new Refusal('invalid', 'cursor_invalid', { field: 'cursor' });
 
-  for (const language of languages.slice(place ? languages.indexOf(place.language) : 0)) {
+  const teasers: PostTeaser[] = [];
+  for (const [step, language] of languages.slice(reached).entries()) {
     const where = and(
       eq(newsPosts.published, true),
       eq(newsPosts.language, language),
       query.category && eq(newsPosts.category, query.category),
-      language === place?.language ? olderThan(newsPosts, place) : undefined,
     );
-    teasers.push(...(await newestTeasers(db, where, query.limit + 1 - teasers.length)));
+    const cursor = step === 0 ? query.cursor?.slice(language.length) : undefined;
+    teasers.push(...(await newestTeasers(db, where, { cursor, limit: query.limit - teasers.length })));
     if (teasers.length > query.limit) break;
   }
-  return toPage(teasers, query.limit, (teaser) => ({ ...placeOf(teaser), language: teaser.language }));
+  const { items, nextCursor } = toTeaserPage(teasers, query.limit);
+  return { items, nextCursor: nextCursor && items.at(-1)?.language + nextCursor };
 }
 
-export async function listNewsForStaff(db: Database, { cursor, limit }: PageQuery): Promise<Page<PostTeaser>> {
-  const teasers = await newestTeasers(db, olderThan(newsPosts, readCursor(cursor, placeSchema)), limit + 1);
-  return toPage(teasers, limit, placeOf);
+export async function listNewsForStaff(db: Database, query: PageQuery): Promise<Page<PostTeaser>> {
+  return toTeaserPage(await newestTeasers(db, undefined, query), query.limit);
 }
 
 export async function getPost(db: Database, id: string, reader: Caller): Promise<Post> {
@@ -84,7 +88,7 @@ export function changePost(platform: Platform, editor: Caller, id: string, chang
     const altered = alterations(stored, change);
     if (Object.keys(altered).length === 0) return toPost(stored);
 
-    await recordStaffAction(tx, { action: `news_${deedOf(altered)}`, actorId: editor.id, at: now });
+    await recordStaffAction(tx, { action: `news_${deedOf(altered)}`, actorId: editor.id, at: now, newsPostId: id });
     return toPost(
       onlyRow(await tx.update(newsPosts).set(revision(altered, now)).where(eq(newsPosts.id, id)).returning()),
     );
@@ -104,7 +108,7 @@ export async function publishPost(
       .values({ ...post, id, summary: summarise(post.body), authorId: author.id, publishedAt: now })
       .onConflictDoNothing()
       .returning();
-    if (row) await recordStaffAction(tx, { action: 'news_published', actorId: author.id, at: now });
+    if (row) await recordStaffAction(tx, { action: 'news_published', actorId: author.id, at: now, newsPostId: id });
     return row;
   });
   return created ? toPost(created) : changePost(platform, author, id, post);

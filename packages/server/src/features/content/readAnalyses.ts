@@ -10,9 +10,9 @@ import { hasHorizonPassed, isCallLocked } from '@tarazu/domain/content';
 import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { readCursor, toPage } from '../../platform/http';
+import { pagedByTime } from '../../platform/http';
 import { analyses } from '../../schema/content';
-import { newestFirst, olderThan, placeOf, placeSchema, toTeaser } from './writing';
+import { toTeaser, toTeaserPage } from './writing';
 
 export type Audience = 'readers' | 'staff';
 
@@ -69,6 +69,7 @@ export async function listAnalyses(
   query: AnalysesQuery,
   audience: Audience,
 ): Promise<Page<AnalysisTeaser>> {
+  const { after, order } = pagedByTime('newest', query.cursor, analyses.publishedAt, analyses.id);
   const rows = await platform.db
     .select(teaserColumns)
     .from(analyses)
@@ -77,16 +78,15 @@ export async function listAnalyses(
         VISIBLE[audience],
         query.kind && eq(analyses.kind, query.kind),
         query.commodityId ? eq(analyses.commodityId, query.commodityId) : undefined,
-        olderThan(analyses, readCursor(query.cursor, placeSchema)),
+        after,
       ),
     )
-    .orderBy(...newestFirst(analyses))
+    .orderBy(...order)
     .limit(query.limit + 1);
   const now = platform.now();
-  return toPage(
+  return toTeaserPage(
     rows.map((row) => toAnalysisTeaser(asSeenBy(audience, row), now)),
     query.limit,
-    placeOf,
   );
 }
 
@@ -105,7 +105,7 @@ export async function latestForecast(platform: Platform, commodityId: string): P
     .select(teaserColumns)
     .from(analyses)
     .where(and(eq(analyses.commodityId, commodityId), eq(analyses.kind, 'forecast'), eq(analyses.published, true)))
-    .orderBy(desc(gte(analyses.dueOn, dayInIndia(now))), ...newestFirst(analyses))
+    .orderBy(desc(gte(analyses.dueOn, dayInIndia(now))), desc(analyses.publishedAt))
     .limit(1);
   return row && isForecast(row) ? toForecastTeaser(row, now) : null;
 }

@@ -1,15 +1,12 @@
 import type { Teaser } from '@tarazu/domain/content';
-import type { SQL } from 'drizzle-orm';
-import type { analyses, AnalysisRow, newsPosts, PostRow } from '../../schema/content';
+import type { Page } from '@tarazu/domain/input';
+import type { AnalysisRow, PostRow } from '../../schema/content';
 
-import { desc, sql } from 'drizzle-orm';
 import { pickBy } from 'es-toolkit';
-import * as z from 'zod';
 
-import { idField } from '@tarazu/domain/input';
+import { toPage } from '../../platform/http';
 import { summarise } from './summary';
 
-type WritingTable = typeof newsPosts | typeof analyses;
 type WritingRow = Omit<PostRow | AnalysisRow, 'body'>;
 
 export function toTeaser({ id, language, title, summary, published, publishedAt, editedAt }: WritingRow): Teaser {
@@ -50,20 +47,6 @@ export function deedOf({ published }: { published?: boolean }): 'published' | 'r
   return published ? 'published' : 'removed';
 }
 
-const LAST_INSTANT = Date.UTC(9999, 0);
-
-/** Where a page of a newest-first list ended. */
-export const placeSchema = z.object({ at: z.int().min(0).max(LAST_INSTANT), id: idField });
-type Place = z.infer<typeof placeSchema>;
-
-export function placeOf({ publishedAt, id }: Teaser): Place {
-  return { at: Date.parse(publishedAt), id };
-}
-
-export function newestFirst(table: WritingTable): SQL[] {
-  return [desc(table.publishedAt), desc(table.id)];
-}
-
-export function olderThan(table: WritingTable, place: Place | undefined): SQL | undefined {
-  return place && sql`(${table.publishedAt}, ${table.id}) < (${new Date(place.at).toISOString()}, ${place.id})`;
+export function toTeaserPage<Item extends Teaser>(teasers: Item[], limit: number): Page<Item> {
+  return toPage(teasers, limit, ({ publishedAt, id }) => [publishedAt, id]);
 }

@@ -6,7 +6,7 @@ import { mandiInputSchema } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
 import { useT } from '../../../i18n';
 import { Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
-import { DistrictField, StateField } from '../pickers/places';
+import { DistrictField, StateField } from '../pickers/fields';
 import { catalogueApi, fetchMandi } from '../queries';
 import { leaveSaved, MergeButton, WithStored } from './editorParts';
 import { NameFields } from './NameFields';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
-import type { FieldProps, Option, OptionSource } from '../../../ui';
+import type { Option, OptionSource } from '../../../ui';
 
 import { useState } from 'react';
 
-import { FilterChip, PickerField, PickerSheet } from '../../../ui';
+import { FilterChip, PickerSheet } from '../../../ui';
 
 export interface RecordOption<Picked> extends Option {
   record: Picked;
@@ -90,36 +89,5 @@ export function ChoicesChip<Picked>({
         onClose={() => setOpen(false)}
       />
     </>
-  );
-}
-
-export interface FormFieldProps<Values extends FieldValues, Output, Picked> extends Omit<
-  FieldProps<Values, Output>,
-  'label'
-> {
-  label?: string;
-  placeholder?: string;
-  /** Called after the form has the new value. */
-  onPick?: (record: Picked | undefined) => void;
-}
-
-export function ChoicesField<Values extends FieldValues, Output, Picked>({
-  choices,
-  label = choices.label,
-  onPick,
-  ...field
-}: FormFieldProps<Values, Output, Picked> & { choices: Choices<Picked> }): ReactElement {
-  return (
-    <PickerField
-      {...field}
-      label={label}
-      options={choices.options}
-      searchLabel={choices.searchLabel}
-      valueLabel={choices.valueLabel}
-      onPick={(option) => {
-        if (option) choices.remember?.(option.record);
-        onPick?.(option?.record);
-      }}
-    />
   );
 }

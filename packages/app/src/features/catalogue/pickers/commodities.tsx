@@ -1,7 +1,6 @@
 import type { Commodity, CommodityCategory } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
-import type { ChipProps, Choices, FormFieldProps, RecordOption, SheetProps } from './Picker';
+import type { ChipProps, Choices, RecordOption, SheetProps } from './Picker';
 
 import { useMemo } from 'react';
 import { useStore } from '@nanostores/react';
@@ -12,9 +11,8 @@ import { createSearch } from '@tarazu/domain/search';
 import { queryClient } from '../../../api';
 import { useLanguage, useT } from '../../../i18n';
 import { userStore } from '../../../state';
-import { useField } from '../../../ui';
 import { CATALOGUE_KEY, commoditiesQuery, useCommodities, useCommodity } from '../queries';
-import { ChoicesChip, ChoicesField, ChoicesSheet } from './Picker';
+import { ChoicesChip, ChoicesSheet } from './Picker';
 
 const MAX_RECENT = 6;
 /** After the user's recent picks come these, for those who would rather tap than type. */
@@ -23,7 +21,7 @@ const CATEGORY_ORDER: CommodityCategory[] = ['grain', 'pulses', 'vegoil_oilseed'
 
 const $recentIds = userStore<string[]>('recentCommodities', { version: 1, initial: [] });
 
-function useCommodityChoices(value: string | null | undefined): Choices<Commodity> {
+export function useCommodityChoices(value: string | null | undefined): Choices<Commodity> {
   const t = useT();
   const language = useLanguage();
   const recentIds = useStore($recentIds);
@@ -77,10 +75,4 @@ export function CommodityChip({ onChange, ...chip }: ChipProps<string>): ReactEl
   return (
     <ChoicesChip {...chip} choices={useCommodityChoices(chip.value)} onChange={(picked) => onChange(picked?.id)} />
   );
-}
-
-export function CommodityField<Values extends FieldValues, Output>(
-  props: FormFieldProps<Values, Output, Commodity>,
-): ReactElement {
-  return <ChoicesField {...props} choices={useCommodityChoices(useField(props.form, props.name).value)} />;
 }

@@ -1,19 +1,17 @@
 import type { Mandi } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
-import type { ChipProps, Choices, FormFieldProps, SheetProps } from './Picker';
+import type { ChipProps, Choices, SheetProps } from './Picker';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
 import { json, queryClient } from '../../../api';
 import { useLanguage, useT } from '../../../i18n';
 import { useUser } from '../../../state';
-import { useField } from '../../../ui';
 import { usePlaceName } from '../places';
 import { CATALOGUE_KEY, catalogueApi, mandiKey, useMandi } from '../queries';
-import { ChoicesChip, ChoicesField, ChoicesSheet } from './Picker';
+import { ChoicesChip, ChoicesSheet } from './Picker';
 
-interface MandiScope {
+export interface MandiScope {
   state?: string | null;
   /** Offers only the mandis that have a price for it. */
   commodityId?: string | null;
@@ -21,7 +19,7 @@ interface MandiScope {
 
 const MANDIS_OFFERED = 100;
 
-function useMandiChoices(value: string | null | undefined, { state, commodityId }: MandiScope): Choices<Mandi> {
+export function useMandiChoices(value: string | null | undefined, { state, commodityId }: MandiScope): Choices<Mandi> {
   const t = useT();
   const language = useLanguage();
   const user = useUser();
@@ -64,13 +62,4 @@ export function MandiSheet({ state, commodityId, ...sheet }: SheetProps<Mandi> &
 export function MandiChip({ state, commodityId, onChange, ...chip }: ChipProps<string> & MandiScope): ReactElement {
   const choices = useMandiChoices(chip.value, { state, commodityId });
   return <ChoicesChip {...chip} choices={choices} onChange={(picked) => onChange(picked?.id)} />;
-}
-
-export function MandiField<Values extends FieldValues, Output>({
-  state,
-  commodityId,
-  ...field
-}: FormFieldProps<Values, Output, Mandi> & MandiScope): ReactElement {
-  const { value } = useField(field.form, field.name);
-  return <ChoicesField {...field} choices={useMandiChoices(value, { state, commodityId })} />;
 }

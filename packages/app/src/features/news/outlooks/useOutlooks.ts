@@ -11,10 +11,17 @@ import { CONTENT } from '../queries';
 
 const outlooksApi = hc<OutlooksRoutes>(...connection).commodities[':id'].outlooks;
 
+/** Paise would claim a precision that no outlook has. */
+function withoutPaise(outlook: Outlook): Outlook {
+  const { low, middle, high, modelled } = outlook;
+  return { ...outlook, low: Math.floor(low), middle: modelled ? Math.round(middle) : middle, high: Math.ceil(high) };
+}
+
 export function useOutlooks({ commodityId: id, mandiId, variety }: PriceSelection): UseQueryResult<Outlook[]> {
   return useQuery({
     ...persisted,
     queryKey: [CONTENT, 'outlooks', id, { mandiId, variety }],
-    queryFn: async () => (await json(outlooksApi.$get({ param: { id }, query: { mandiId, variety } }))).items,
+    queryFn: async () =>
+      (await json(outlooksApi.$get({ param: { id }, query: { mandiId, variety } }))).items.map(withoutPaise),
   });
 }
