@@ -65,6 +65,12 @@ test('links, reload and back keep their place, and the rail stays beside inner s
   await page.goBack();
   await expect(page.getByRole('radio', { name: 'Policy' })).toBeChecked();
 
+  await page.getByRole('tab', { name: 'Prices' }).click();
+  await page.getByRole('button', { name: 'State', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
   await page.goto(`news/${id}`);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page).toHaveURL(/\/app\/news$/);

@@ -10,20 +10,26 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient, restoreQueries } from './api';
 import { loadLanguage } from './i18n';
 import { Gate } from './navigation/Gate';
-import { CrashScreen } from './navigation/LazyScreen';
+import { CrashScreen, reloadPage } from './navigation/LazyScreen';
 import { crashReports } from './platform/crashes';
 import { hideLaunchScreen } from './platform/launch';
 import { $themeChoice, restoreSession } from './state';
 import { ErrorBoundary, ThemeContext, THEMES, ToastHost } from './ui';
 
+const RESTART_WAIT_MS = 5000;
+
 /** Reads only the device, so the app opens as quickly with no network as with one. */
 const prepare = once(async () => {
   await restoreSession();
-  const outcomes = await Promise.allSettled([loadLanguage(), restoreQueries()]);
-  for (const outcome of outcomes) if (outcome.status === 'rejected') crashReports.report(outcome.reason);
+  await Promise.all([loadLanguage(), restoreQueries().catch(crashReports.report)]);
 });
 
-export function App(): ReactElement {
+/** A browser can lose the network before it has the texts, and then has no words to say so with. */
+function startAgainSoon(): void {
+  setTimeout(() => reloadPage?.(), RESTART_WAIT_MS);
+}
+
+export function App(): ReactElement | null {
   const choice = useStore($themeChoice);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[choice === 'system' ? systemTheme : choice];
@@ -31,8 +37,9 @@ export function App(): ReactElement {
   const [isReady, setReady] = useState(false);
   useEffect(() => {
     if (isReady) hideLaunchScreen();
-    else void prepare().then(() => setReady(true));
+    else void prepare().then(() => setReady(true), startAgainSoon);
   }, [isReady]);
+  if (!isReady) return null;
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -40,7 +47,9 @@ export function App(): ReactElement {
         <ThemeContext value={theme}>
           <StatusBar barStyle={theme.name === 'dark' ? 'light-content' : 'dark-content'} />
           <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
-            <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>{isReady && <Gate />}</ErrorBoundary>
+            <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
+              <Gate />
+            </ErrorBoundary>
             <ToastHost />
           </View>
         </ThemeContext>

@@ -8,7 +8,7 @@ import { EmptyState, ErrorBoundary, OfflineState, Screen, SkeletonRows } from '.
 import { useLoaded } from './useLoaded';
 
 // A browser remembers a script that failed to download until the page is loaded again.
-const reloadPage = Platform.OS === 'web' ? () => window.location.reload() : undefined;
+export const reloadPage = Platform.OS === 'web' ? () => window.location.reload() : undefined;
 
 export function CrashScreen({ onRetry }: { onRetry?: () => void }): ReactElement {
   const t = useT();

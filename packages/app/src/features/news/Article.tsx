@@ -5,9 +5,8 @@ import { compact } from 'es-toolkit';
 
 import { useFormat, useT } from '../../i18n';
 import { serverUrl } from '../../platform/settings';
-import { shareText } from '../../platform/share';
 import { useUser } from '../../state';
-import { IconButton, Stack, Text, toast, useAction } from '../../ui';
+import { IconButton, Stack, Text, useShareText } from '../../ui';
 import { Markdown } from '../../ui/markdown';
 import { isStaff } from '../feature';
 
@@ -59,14 +58,14 @@ interface ArticleActionsProps {
 export function ArticleActions({ writing, path, onEdit }: ArticleActionsProps): ReactElement {
   const t = useT();
   const user = useUser();
-  const share = useAction({
-    run: () => shareText(compact([writing.title, writing.summary, `${serverUrl}/app/${path}`]).join('\n\n')),
-    onSuccess: (outcome) => outcome === 'copied' && toast.info(t('common.copied')),
-  });
+  const share = useShareText();
+  const sharedText = compact([writing.title, writing.summary, `${serverUrl}/app/${path}`]).join('\n\n');
   return (
     <>
       {onEdit && isStaff(user) && <IconButton icon="pencil" label={t('common.edit')} onPress={onEdit} />}
-      {writing.published && <IconButton icon="share-2" label={t('common.share')} onPress={share.mutate} />}
+      {writing.published && (
+        <IconButton icon="share-2" label={t('common.share')} onPress={() => share.mutate(sharedText)} />
+      )}
     </>
   );
 }

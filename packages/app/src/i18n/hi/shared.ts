@@ -53,7 +53,7 @@ export const shared: typeof english = {
     errorTitle: 'यह खुल नहीं पाया',
     unexpected: 'कुछ गड़बड़ हुई। फिर कोशिश करें।',
     unavailableTitle: 'उपलब्ध नहीं है',
-    notAllowed: 'आपके खाते को यह स्क्रीन खोलने की अनुमति नहीं है।',
+    notAllowed: 'आपको यह स्क्रीन खोलने की अनुमति नहीं है।',
     crashTitle: 'इस स्क्रीन में गड़बड़ हो गई',
     crashMessage: 'आपकी सहेजी हुई जानकारी सुरक्षित है।',
     noMatches: 'कुछ नहीं मिला',

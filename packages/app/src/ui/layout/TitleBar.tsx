@@ -46,6 +46,6 @@ export function TitleBar({ title, subtitle, actions, onBack }: TitleBarProps): R
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: space.xs },
-  titles: { flex: 1, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: 6 },
   titlesAtEdge: { paddingLeft: space.md },
 });

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import type { SheetFrameProps } from './SheetFrame';
 
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+
 import { ConfirmHost } from './confirm';
 import { SheetFrame } from './SheetFrame';
 
@@ -9,7 +12,15 @@ export interface SheetProps extends SheetFrameProps {
   visible?: boolean;
 }
 
+function OpenSheet(props: SheetFrameProps): ReactElement {
+  // A tapped alert or the browser's back button can change the screen underneath.
+  const navigation = useContext(NavigationContext);
+  const close = useEffectEvent(props.onClose);
+  useEffect(() => navigation?.addListener('blur', () => close()), [navigation]);
+  return <SheetFrame {...props} above={<ConfirmHost />} />;
+}
+
 /** Its children exist only while it is open, so their state starts afresh each time. */
 export function Sheet({ visible = true, ...rest }: SheetProps): ReactElement | null {
-  return visible ? <SheetFrame {...rest} above={<ConfirmHost />} /> : null;
+  return visible ? <OpenSheet {...rest} /> : null;
 }

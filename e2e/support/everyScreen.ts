@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import type { SampleContext } from '@tarazu/dev/sample/context';
+import type { TestUser } from '@tarazu/server/test/harness';
+
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+
+import { DEAL_STAGES } from '@tarazu/domain/trades';
+
+const FEATURES = path.join(import.meta.dirname, '../../packages/app/src/features');
+
+/** Read from the app's source, so that a new screen cannot be left out. */
+function declaredPaths(): string[] {
+  return readdirSync(FEATURES, { recursive: true, encoding: 'utf8' })
+    .filter((file) => path.basename(file) === 'screens.ts')
+    .flatMap((file) => readFileSync(path.join(FEATURES, file), 'utf8').match(/(?<=path: ')[^']+/g) ?? []);
+}
+
+/** An address for each screen, on a sample record, under the sample user who has something to see there. */
+export async function everyScreen({
+  users: { admin, trader, broker, agent, orgAdmin },
+}: SampleContext): Promise<Map<TestUser, string[]>> {
+  const list = async (user: TestUser, route: string) => (await user.get(route)).items;
+  const firstId = async (user: TestUser, route: string) => (await list(user, route))[0].id;
+  const trades = await Promise.all(
+    (await list(trader, '/trades?limit=200')).map(({ id }) => trader.get(`/trades/${id}`)),
+  );
+  const documented = trades.find(({ documents }) => documents.length > 0);
+  const deals = (await Promise.all(DEAL_STAGES.map((stage) => list(trader, `/my-deals?stage=${stage}`)))).flat();
+
+  const samples: Record<string, (user: TestUser, screen: string) => unknown> = {
+    userId: () => broker.id,
+    commodityId: (user) => firstId(user, '/commodities?q=Soybean'),
+    postId: (user) => firstId(user, '/news'),
+    analysisId: (user) => firstId(user, '/analyses?kind=forecast'),
+    importId: (user) => firstId(user, '/imports'),
+    reportId: (user) => firstId(user, '/reports'),
+    partyId: (user) => firstId(user, '/ledger/parties'),
+    entryId: (user) => firstId(user, '/ledger'),
+    saudaId: (user) => firstId(user, '/saudas'),
+    fileKey: () => documented.documents[0].fileKey,
+    negotiationId: () => deals.find(({ negotiation }) => negotiation).negotiation.id,
+    tradeId(_user, screen) {
+      if (screen.endsWith('/edit')) return trades.find(({ ownerId }) => ownerId === trader.id).id;
+      return /rate$|^books/.test(screen)
+        ? deals.find(({ trade }) => trade.status === 'completed').trade.id
+        : documented.id;
+    },
+  };
+  const viewers: [RegExp, TestUser][] = [
+    [/^staff/, admin],
+    [/corporate/, orgAdmin],
+    [/sauda|brokerage/, broker],
+    [/^books(?!\/deals)/, agent],
+  ];
+
+  const addresses = new Map<TestUser, string[]>();
+  for (const screen of declaredPaths()) {
+    const user = viewers.find(([pattern]) => pattern.test(screen))?.[1] ?? trader;
+    const parts = await Promise.all(
+      screen.split('/').map((part) => (part.startsWith(':') ? samples[part.slice(1)]!(user, screen) : part)),
+    );
+    addresses.set(user, [...(addresses.get(user) ?? []), parts.join('/')]);
+  }
+  return addresses;
+}
+
+/** Resolves once the screen has drawn and has nothing left to load. */
+export async function visit(page: Page, address: string): Promise<void> {
+  await page.goto(address);
+  await expect(page.getByRole('main')).toBeVisible();
+  await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
+}
