@@ -4,12 +4,11 @@ import { medianOf } from './history';
 
 const YEAR_DAYS = 365.25;
 const MOMENTUM_DAYS = [3, 7, 30, 90];
-const ANCHOR_DAYS = [365, 1095];
 const SEASON_BLUR_DAYS = 10;
 /** With this many earlier years, their typical move counts for half. */
 const HALF_TRUST_YEARS = 2;
 
-export const MARKET_SIGNAL_COUNT = MOMENTUM_DAYS.length + ANCHOR_DAYS.length + 1;
+export const MARKET_SIGNAL_COUNT = MOMENTUM_DAYS.length + 4;
 /** Any further, and the same weeks of last year would reach past today. */
 export const MAX_HORIZON_DAYS = 365 - SEASON_BLUR_DAYS;
 
@@ -32,9 +31,15 @@ function seasonalMove(market: MarketIndex, day: number, horizon: number): number
 /** What all of a commodity's series share on a day: momentum, the pull of long-run prices, and the season. */
 export function marketSignals(market: MarketIndex, day: number, horizon: number): number[] {
   const level = market.on(day);
+  const gapToAverage = (days: number): number =>
+    averageLevel(market, Math.max(market.firstDay, day - days), day) - level;
+  const longGap = gapToAverage(3 * 365);
   return [
     ...MOMENTUM_DAYS.map((days) => level - market.on(day - days)),
-    ...ANCHOR_DAYS.map((days) => averageLevel(market, Math.max(market.firstDay, day - days), day) - level),
+    gapToAverage(365),
+    longGap,
+    // A price far from its long-run level is pulled back harder than in proportion.
+    longGap * Math.abs(longGap),
     seasonalMove(market, day, horizon),
   ];
 }
