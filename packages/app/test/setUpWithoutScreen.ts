@@ -12,6 +12,12 @@ vi.mock('../src/platform/network', async () => ({
 vi.mock('../src/platform/settings', () => ({ serverUrl: '' }));
 vi.mock('../src/platform/storage', () => ({
   storage: { get: () => null, set: vi.fn() },
-  bulkStorage: { get: async () => null, set: async () => {}, remove: async () => {}, keys: async () => [] },
+  bulkStorage: {
+    get: async () => null,
+    set: async () => {},
+    remove: async () => {},
+    keys: async () => [],
+    onChangeElsewhere: () => vi.fn(),
+  },
 }));
 vi.mock('../src/platform/token', () => ({ tokenStore: { read: async () => null, save: vi.fn(), clear: vi.fn() } }));

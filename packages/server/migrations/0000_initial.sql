@@ -88,6 +88,7 @@ CREATE TABLE "push_devices" (
 CREATE TABLE "book_changes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"stamp" uuid DEFAULT gen_random_uuid() NOT NULL,
 	CONSTRAINT "book_changes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -104,6 +105,7 @@ CREATE TABLE "books" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
 	"last_change_id" uuid,
+	"last_change_stamp" uuid,
 	"last_entry_number" integer DEFAULT 0 NOT NULL,
 	"charges" jsonb,
 	"charges_revision" bigint DEFAULT 0 NOT NULL

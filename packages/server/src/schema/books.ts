@@ -31,6 +31,7 @@ export const books = pgTable('books', {
     .references(() => users.id),
   revision: bigint({ mode: 'number' }).notNull().default(0),
   lastChangeId: uuid(),
+  lastChangeStamp: uuid(),
   lastEntryNumber: integer().notNull().default(0),
   charges: jsonb().$type<SavedCharges>(),
   chargesRevision: bigint({ mode: 'number' }).notNull().default(0),
@@ -51,9 +52,15 @@ const syncedColumns = {
 };
 
 /** The id of every change ever made, so that none is made twice. */
-export const bookChanges = pgTable('book_changes', ownedColumns, (table) => [
-  primaryKey({ columns: [table.userId, table.id] }),
-]);
+export const bookChanges = pgTable(
+  'book_changes',
+  {
+    ...ownedColumns,
+    /** Differs when a phone makes the change again after a restore, so that other phones still notice the restore. */
+    stamp: uuid().notNull().defaultRandom(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
 
 export const ledgerParties = pgTable(
   'ledger_parties',

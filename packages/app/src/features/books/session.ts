@@ -4,7 +4,7 @@ import { crashReports } from '../../platform/crashes';
 import { whenOnline } from '../../platform/network';
 import { serverUrl } from '../../platform/settings';
 import { bulkStorage } from '../../platform/storage';
-import { $session, restoreSession } from '../../state';
+import { $endedBy, $session, restoreSession } from '../../state';
 import { Books } from './store/books';
 import { keepInSync } from './store/keepInSync';
 import { booksServer } from './store/server';
@@ -38,9 +38,11 @@ export async function sendInBackground(): Promise<void> {
   await books.sync();
 }
 
-$session.listen((session) => {
+$session.listen((session, previous) => {
   if (!open || open.userId === session?.user.id) return;
   open.syncing.stop();
-  open.books.forgetCopy().catch(crashReports.report);
+  // A restore ends the sessions begun since its backup, and then this copy may hold entries that exist nowhere else.
+  if ($endedBy.get() === 'server' && !previous?.user.hiddenAt) open.books.close();
+  else open.books.forgetCopy().catch(crashReports.report);
   open = undefined;
 });

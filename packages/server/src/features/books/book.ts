@@ -51,8 +51,8 @@ export async function changeBook(
   changeId: string = randomUUID(),
 ): Promise<void> {
   const row = await lockBook(tx, userId);
-  const logged = await tx.insert(bookChanges).values({ userId, id: changeId }).onConflictDoNothing();
-  if (logged.rowCount === 0) return;
+  const [logged] = await tx.insert(bookChanges).values({ userId, id: changeId }).onConflictDoNothing().returning();
+  if (!logged) return;
 
   let { revision, lastEntryNumber } = row;
   const book: Book = {
@@ -65,7 +65,10 @@ export async function changeBook(
   };
   await work(book);
 
-  await tx.update(books).set({ revision, lastEntryNumber, lastChangeId: changeId }).where(eq(books.userId, userId));
+  await tx
+    .update(books)
+    .set({ revision, lastEntryNumber, lastChangeId: changeId, lastChangeStamp: logged.stamp })
+    .where(eq(books.userId, userId));
   tx.publish([userChannel(userId)], { type: 'books.changed', changeId });
 }
 

@@ -17,14 +17,14 @@ import { toEntry, toParty } from './records';
 /** About 50 kB once compressed, which a 2G connection can finish. */
 const RECORDS_PER_REPLY = 1000;
 
-/** The revision reached, and a change that the books held then. A restored backup may hold neither. */
-const syncKey = z.tuple([z.int().min(0), idField.nullable()]);
+/** The revision reached, and the id and stamp of the last change then. A restored backup may hold neither. */
+const syncKey = z.tuple([z.int().min(0), idField.nullable(), idField.nullable()]);
 
-type Standing = Pick<typeof books.$inferSelect, 'revision' | 'lastChangeId' | 'charges' | 'chargesRevision'>;
+type Standing = Omit<typeof books.$inferSelect, 'userId' | 'lastEntryNumber'>;
 
 async function standingOf(db: Database, userId: string): Promise<Standing> {
   const [book] = await db.select().from(books).where(eq(books.userId, userId));
-  return book ?? { revision: 0, lastChangeId: null, charges: null, chargesRevision: 0 };
+  return book ?? { revision: 0, lastChangeId: null, lastChangeStamp: null, charges: null, chargesRevision: 0 };
 }
 
 /**
@@ -32,17 +32,18 @@ async function standingOf(db: Database, userId: string): Promise<Standing> {
  * between the queries moves to a later revision, which `hasMore` then reports.
  */
 export async function changesAfter(db: Database, userId: string, cursor: string | undefined): Promise<BookChanges> {
-  const [reached, knownChangeId] = readCursor(cursor, syncKey) ?? [0, null];
+  const [reached, changeId, stamp] = readCursor(cursor, syncKey) ?? [0, null, null];
   const book = await standingOf(db, userId);
   const holdsKnownChange =
-    !knownChangeId ||
-    knownChangeId === book.lastChangeId ||
-    (await db.$count(bookChanges, ownRecord(bookChanges, userId, knownChangeId))) > 0;
+    !changeId ||
+    !stamp ||
+    stamp === book.lastChangeStamp ||
+    (await db.$count(bookChanges, and(ownRecord(bookChanges, userId, changeId), eq(bookChanges.stamp, stamp)))) > 0;
   const restarted = !holdsKnownChange || reached > book.revision;
 
   const after = restarted ? 0 : reached;
   const upTo = Math.min(book.revision, after + RECORDS_PER_REPLY);
-  const position = { cursor: writeCursor([upTo, book.lastChangeId]), restarted };
+  const position = { cursor: writeCursor([upTo, book.lastChangeId, book.lastChangeStamp]), restarted };
   if (after === upTo) return { parties: [], entries: [], saudas: [], hasMore: false, ...position };
 
   const changedIn = (table: { userId: PgColumn; revision: PgColumn }): SQL | undefined =>

@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test, vi } from 'vitest';
 
 import { brokerageEntryId } from '@tarazu/domain/books';
-import { eraseBooksOf } from '@tarazu/server/features/books';
+import * as tables from '@tarazu/server/schema/books';
 import { useServer as serverForThisFile } from '@tarazu/server/test/useServer';
 import { openBooks, TestStorage } from '../../../../test/booksPhone';
-import { startSession as signIn } from '../../../state';
+import { $endedBy, endSession, startSession as signIn } from '../../../state';
+import { booksOf } from '../session';
 import { findEntry, findSauda, listParties, readEntries, readOverdue, readSaudas } from './reading';
 
 const server = serverForThisFile();
@@ -209,14 +210,104 @@ test('an entry that cannot be written to disk is not shown as saved', async () =
   expect(await phone.read(readEntries)).toHaveLength(1);
 });
 
-test('the copy starts again when the server’s books are no longer the ones it followed', async () => {
-  await add(phone, 100, { partyId: randomUUID(), partyName: 'Gupta' });
+/** Returns a function that puts the server's books back as they are now. */
+async function backUp() {
+  const { db } = server.platform;
+  const { books, bookChanges, ledgerParties, saudas, ledgerEntries, bookHistory } = tables;
+  const saved = [];
+  for (const table of [books, bookChanges, ledgerParties, saudas, ledgerEntries, bookHistory]) {
+    saved.push([table, await db.select().from(table)]);
+  }
+  return async () => {
+    await db.delete(books);
+    for (const [table, rows] of saved) if (rows.length > 0) await db.insert(table).values(rows);
+  };
+}
+
+test('a server restored from a backup gets back all that the phone had synced since', async () => {
+  const partyOn = (id) => phone.$state.get().overview.parties[id];
+  const saudaOn = (id) => phone.read((pages) => findSauda(pages, id));
+  const addParty = (name, openingBalance) => act(phone, { kind: 'addParty', fields: { name, openingBalance } });
+  const [commodity] = (await user.get('/commodities?q=chana')).items;
+
+  const [edited, voided, shop] = [await add(phone, 1), await add(phone, 2), await addParty('Ramesh shop', 4000)];
+  await edit(phone, edited, 10);
   await phone.sync();
-  await server.platform.transaction((tx) => eraseBooksOf(tx, user.id));
-  await add(phone, 20);
+  const restore = await backUp();
+
+  const mill = await addParty('Mill', -500);
+  const fields = {
+    date: '2026-04-01',
+    sellerId: ramesh.partyId,
+    buyerId: mill,
+    commodityId: commodity.id,
+    quantity: 250,
+    unit: 'quintal',
+    pricePerUnit: 5800,
+    sellerBrokerage: { basis: 'per_quintal', rate: 5 },
+  };
+  const sauda = await act(phone, { kind: 'addSauda', fields, number: 7, commodity });
+  await act(phone, { kind: 'editSauda', base: await saudaOn(sauda), fields: { ...fields, quantity: 200 }, commodity });
+  const entryIds = [brokerageEntryId(sauda, 'seller')];
+  await act(phone, { kind: 'markReceived', partyId: ramesh.partyId, entryIds, receivedOn: '2026-05-09' });
+  await edit(phone, edited, 100);
+  await act(phone, { kind: 'voidEntry', base: await entryOn(phone, voided) });
+  await act(phone, { kind: 'voidEntry', base: await entryOn(phone, await add(phone, 7)) });
+  const later = await add(phone, 20);
+  await act(phone, { kind: 'mergeParty', base: partyOn(shop), intoId: ramesh.partyId });
+  const charges = { sale: [{ name: 'Labour', basis: 'fixed', rate: 50, effect: 'add' }], purchase: [] };
+  await act(phone, { kind: 'saveCharges', base: phone.$state.get().overview.charges, fields: charges });
   await phone.sync();
-  expect(balances(phone)).toEqual({ Ramesh: 20 });
-  expect(await phone.read(readEntries)).toHaveLength(1);
+
+  await restore();
+  await edit(phone, later, 30);
+  const before = await everything(phone);
+  await phone.sync();
+
+  const newPhone = openBooks(user);
+  await newPhone.sync();
+  expect(refusals(phone)).toEqual([]);
+  expect(balances(newPhone)).toEqual({ Ramesh: 4130, Mill: -500 });
+  before.parties[shop].version = expect.any(String);
+  expect(await everything(newPhone)).toEqual(before);
+  expect(await everything(phone)).toEqual(before);
+});
+
+test('after a restore, phones resend each entry once and overwrite nothing that was written since', async () => {
+  const [otherPhone, newPhone] = [openBooks(user), openBooks(user)];
+  const id = await add(phone, 100);
+  await phone.sync();
+  const restore = await backUp();
+  await edit(phone, id, 200);
+  const gupta = await act(phone, { kind: 'addParty', fields: { name: 'Gupta', openingBalance: 50 } });
+  await add(phone, 1);
+  await phone.sync();
+  await otherPhone.sync();
+
+  await restore();
+  await newPhone.sync();
+  await edit(newPhone, id, 300);
+  await newPhone.sync();
+  await add(phone, 5, { partyId: gupta, partyName: 'Gupta' });
+  for (const books of [phone, otherPhone]) {
+    await books.sync();
+    expect(balances(books)).toEqual({ Ramesh: 301, Gupta: 55 });
+    expect(books.$state.get().queue).toMatchObject([
+      { change: { fields: { amount: 200 } }, refusal: { code: 'books_changed_elsewhere' } },
+    ]);
+  }
+});
+
+test.each([
+  ['server', null, 0],
+  ['server', '2026-05-01T00:00:00Z', 1],
+  ['user', null, 1],
+])('a session ended by the %s, with deletion asked for at %s, erases %i copies', async (endedBy, hiddenAt, count) => {
+  await signIn({ token: user.token, user: { ...user.user, hiddenAt } });
+  const forgetCopy = vi.spyOn(booksOf(user.id).books, 'forgetCopy').mockResolvedValue();
+  $endedBy.set(endedBy);
+  await endSession();
+  expect(forgetCopy).toHaveBeenCalledTimes(count);
 });
 
 test('opening the books reads no entries', async () => {

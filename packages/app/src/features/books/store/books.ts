@@ -10,6 +10,7 @@ import { Disk } from './disk';
 import { fileRecords } from './filing';
 import { Draft, OVERVIEW, PROGRESS } from './pages';
 import { predict } from './predict';
+import { lostChanges } from './recovery';
 
 /** A long queue is confirmed in batches, so that a weak connection still shows progress. */
 const CHANGES_PER_BATCH = 25;
@@ -17,6 +18,8 @@ const CHANGES_PER_BATCH = 25;
 const REPLIES_PER_WRITE = 10;
 
 const NO_PAGES: Pages = { read: async ({ blank }) => blank };
+
+const isRestored = (replies: BookChanges[]): boolean => replies.some(({ restarted }) => restarted);
 
 export interface BooksState {
   /** Goes up whenever a page has changed. It is 0 until the disk has first been read. */
@@ -91,10 +94,14 @@ export class Books {
     });
   }
 
-  /** For signing out. Unsent changes stay, to be sent when this user is back. */
-  forgetCopy(): Promise<void> {
+  close(): void {
     this.closed = true;
     this.stopListening();
+  }
+
+  /** For signing out. Unsent changes stay, to be sent when this user is back. */
+  forgetCopy(): Promise<void> {
+    this.close();
     return this.upToDate(() => this.disk.commit({ dropCopy: true }));
   }
 
@@ -142,7 +149,7 @@ export class Books {
     let last = await this.server.changesAfter(cursor);
     const replies = [last];
     try {
-      while (last.hasMore && replies.length < REPLIES_PER_WRITE) {
+      while (last.hasMore && (replies.length < REPLIES_PER_WRITE || isRestored(replies))) {
         last = await this.server.changesAfter(last.cursor);
         replies.push(last);
       }
@@ -157,11 +164,11 @@ export class Books {
     // The user signed out meanwhile, here or in another tab.
     if (this.closed || held.cursor !== askedAfter) return;
 
-    let draft = new Draft(this.disk);
-    for (const reply of replies) {
-      if (reply.restarted) draft = new Draft(NO_PAGES);
-      if (reply.cursor !== askedAfter) await fileRecords(draft, reply);
-    }
+    // Only the whole of the restored books shows what they lack. Until then the copy stays as it is.
+    if (isRestored(replies)) return last.hasMore ? undefined : this.adoptRestored(replies, last.cursor);
+
+    const draft = new Draft(this.disk);
+    for (const reply of replies) if (reply.cursor !== askedAfter) await fileRecords(draft, reply);
     const progress = { cursor: last.cursor, asOf: last.hasMore ? held.asOf : Date.now() };
     draft.write(PROGRESS, progress);
     const dequeue = last.hasMore ? [] : this.queue.filter(({ change }) => this.accepted.has(change.id));
@@ -172,7 +179,28 @@ export class Books {
       this.shown.write(PROGRESS, progress);
       return this.show(this.shown, this.queue);
     }
-    await this.rewrite({ pages: draft.written, dequeue, dropCopy: replies.some(({ restarted }) => restarted) });
+    await this.rewrite({ pages: draft.written, dequeue });
     for (const { change } of dequeue) this.accepted.delete(change.id);
+  }
+
+  /** Takes the server's books as the new copy and, in the same write, queues whatever they have lost. */
+  private async adoptRestored(replies: BookChanges[], cursor: string): Promise<void> {
+    const before = new Draft(this.disk);
+    let draft = before;
+    for (const reply of replies) {
+      if (reply.restarted) draft = new Draft(NO_PAGES);
+      await fileRecords(draft, reply);
+    }
+    draft.write(PROGRESS, { cursor, asOf: Date.now() });
+
+    // Earlier answers no longer stand: a change may have been taken and then lost, or refused for a lost record.
+    const changes = [...(await lostChanges(before, draft)), ...this.queue.map(({ change }) => change)];
+    this.accepted.clear();
+    await this.rewrite({
+      pages: draft.written,
+      dropCopy: true,
+      dequeue: this.queue,
+      enqueue: changes.map((change, index) => ({ position: index + 1, change })),
+    });
   }
 }

@@ -6,7 +6,18 @@ import { cloneDeep, groupBy, keyBy, union } from 'es-toolkit';
 import { balanceAfter, brokerageTotals, compareByDate, NO_TOTALS, unsettledDues } from '@tarazu/domain/books';
 import { monthOf } from '@tarazu/domain/days';
 import { toPaise } from '@tarazu/domain/money';
-import { journalPage, ledgerPage, NO_PARTY, OVERVIEW, pageIndexOf, registerPage, TRADE_LINKS } from './pages';
+import {
+  journalPage,
+  ledgerPage,
+  NO_PARTY,
+  OVERVIEW,
+  pageIndexOf,
+  registerPage,
+  REPLACED_VERSIONS,
+  TRADE_LINKS,
+} from './pages';
+
+const REPLACED_VERSIONS_KEPT = 5000;
 
 interface Records {
   parties?: Shown<Party>[];
@@ -78,6 +89,13 @@ async function linkTrades(draft: Draft, entries: Entry[]): Promise<void> {
   draft.write(TRADE_LINKS, links);
 }
 
+async function noteReplaced(draft: Draft, records: { id?: string; version: string }[]): Promise<void> {
+  // A first version is the record's id, and needs no note.
+  const versions = records.filter(({ id, version }) => version !== id).map(({ version }) => version);
+  if (versions.length === 0) return;
+  draft.write(REPLACED_VERSIONS, union(await draft.read(REPLACED_VERSIONS), versions).slice(-REPLACED_VERSIONS_KEPT));
+}
+
 const highestNumber = (records: { number: number }[], floor: number): number =>
   records.reduce((highest, { number }) => Math.max(highest, number), floor);
 
@@ -86,11 +104,17 @@ export async function fileRecords(
   draft: Draft,
   { parties = [], entries = [], saudas = [], charges }: Records,
 ): Promise<void> {
-  const [held, replaced] = await Promise.all([
+  const [held, replaced, replacedSaudas] = await Promise.all([
     draft.read(OVERVIEW),
     fileByNumber(draft, entries, journalPage),
     fileByNumber(draft, saudas, registerPage),
     linkTrades(draft, entries),
+  ]);
+  await noteReplaced(draft, [
+    ...replaced,
+    ...replacedSaudas,
+    ...parties.flatMap(({ id }) => held.parties[id] ?? []),
+    ...(charges ? [held.charges] : []),
   ]);
   const overview: Overview = {
     parties: parties.length > 0 ? { ...held.parties, ...keyBy(parties, ({ id }) => id) } : held.parties,

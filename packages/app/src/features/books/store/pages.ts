@@ -56,6 +56,9 @@ export const PROGRESS: Page<Progress> = { name: 'progress', blank: {} };
 /** The numbers of the entries that were ever linked to each trade. */
 export const TRADE_LINKS: Page<Record<string, number[]>> = { name: 'trades', blank: {} };
 
+/** Versions that this device saw give way to later ones. A restored server that holds one of them is behind. */
+export const REPLACED_VERSIONS: Page<string[]> = { name: 'replaced', blank: [] };
+
 /** Expenses that name no party share one ledger, under this id. */
 export const NO_PARTY = 'none';
 
