@@ -20,9 +20,15 @@ export function backupCommand(layout: Layout): Command {
       if (!overwrite && statSync(file, { throwIfNoEntry: false })?.size) {
         throw new OperatorError(`${file} already exists. Choose another name, or add --overwrite.`);
       }
-      const { rows, documents } = await withInstall(layout, (platform) =>
+      const { rows, documents, missingDocuments } = await withInstall(layout, (platform) =>
         withProgress('backup', (onProgress) => writeBackup(platform, file, onProgress)),
       );
-      process.stdout.write(`Saved ${formatNumber(rows)} rows and ${formatNumber(documents)} documents to ${file}\n`);
+      const saved = documents - missingDocuments;
+      process.stdout.write(`Saved ${formatNumber(rows)} rows and ${formatNumber(saved)} documents to ${file}\n`);
+      if (missingDocuments > 0) {
+        throw new OperatorError(
+          `It lacks ${formatNumber(missingDocuments)} more that are not in the file store. Check DATA_DIR and S3_URL.`,
+        );
+      }
     });
 }

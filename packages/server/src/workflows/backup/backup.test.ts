@@ -84,6 +84,22 @@ test('data is replaced only when asked, and never by a damaged archive', async (
   expect(await everyRow(platform)).toEqual(original);
 });
 
+test("a table of the operator's own neither spoils a backup nor is lost to a restore", async () => {
+  const { platform } = await emptyInstall();
+  const { pool } = platform.engine;
+  await pool.query('create table own_notes as select 1 as note');
+  await writeBackup(platform, `${archive}.beside`);
+  await restoreBackup(platform, `${archive}.beside`);
+  expect((await pool.query('select * from own_notes')).rows).toEqual([{ note: 1 }]);
+});
+
+test('a backup says how many documents the file store no longer had', async () => {
+  const { platform } = await emptyInstall();
+  await restoreBackup(platform, archive);
+  await platform.files.remove(document.fileKey);
+  expect(await writeBackup(platform, `${archive}.short`)).toMatchObject({ documents: 1, missingDocuments: 1 });
+});
+
 test('a later version migrates what it restores, and an earlier one refuses its backups', async () => {
   const migrations = path.join(folder, 'migrations');
   await cp(SOURCE_LAYOUT.migrations, migrations, { recursive: true });

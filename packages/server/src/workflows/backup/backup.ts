@@ -18,6 +18,8 @@ import { DOCUMENTS, MANIFEST, TABLES } from './format';
 
 const ROWS_PER_ENTRY = 5000;
 
+type Written = Manifest & { missingDocuments: number };
+
 async function countRows(client: pg.PoolClient, identifiers: string[]): Promise<number> {
   const total = identifiers.map((table) => `(select count(*) from ${table})`).join(' + ');
   return Number(onlyRow((await client.query<{ total: string }>(`select ${total} as total`)).rows).total);
@@ -38,13 +40,13 @@ async function fillArchive(
   client: pg.PoolClient,
   archive: Pack,
   onProgress: OnProgress,
-): Promise<Manifest> {
+): Promise<Written> {
   const add = (name: string, content: string | Buffer): Promise<void> =>
     new Promise((resolve, reject) => {
       archive.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve())).on('error', reject);
     });
 
-  const tables = await listTables(client);
+  const tables = await listTables(platform, client);
   const fileKeys = await listFileKeys(client);
   const manifest: Manifest = {
     format: 1,
@@ -66,14 +68,16 @@ async function fillArchive(
       advance(lines.length);
     }
   }
+  const missing: string[] = [];
   for (const key of fileKeys) {
     const file = await platform.files.get(key);
     if (file) await add(`${DOCUMENTS}/${key}`, await buffer(file));
-    else platform.log.warn({ key }, 'a document is no longer in the file store, so the backup lacks it');
+    else missing.push(key);
     advance(1);
   }
+  if (missing.length > 0) platform.log.warn({ missing }, 'the backup lacks documents that are not in the file store');
   archive.finalize();
-  return manifest;
+  return { ...manifest, missingDocuments: missing.length };
 }
 
 /** The file gets its name only once it is whole and on disk. */
@@ -81,11 +85,11 @@ export async function writeBackup(
   platform: Platform,
   file: string,
   onProgress: OnProgress = () => {},
-): Promise<Manifest> {
+): Promise<Written> {
   const draft = `${file}.partial`;
   const archive = tar.pack();
   try {
-    const [manifest] = await platform.engine.readSnapshot((client) =>
+    const [written] = await platform.engine.readSnapshot((client) =>
       Promise.all([
         fillArchive(platform, client, archive, onProgress),
         pipeline(
@@ -96,7 +100,7 @@ export async function writeBackup(
       ]),
     );
     await rename(draft, file);
-    return manifest;
+    return written;
   } finally {
     archive.destroy();
     await rm(draft, { force: true });

@@ -1,4 +1,8 @@
+import type { MigrationMeta } from 'drizzle-orm/migrator';
 import type pg from 'pg';
+import type { Platform } from '../../platform';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 import { createDatabase } from '../../platform/db';
 import { tradeDocuments } from '../../schema/trades';
@@ -11,14 +15,22 @@ export interface Table {
   storedColumns: string;
 }
 
-/** Asks the database itself, so that a table added later cannot be forgotten. */
-export async function listTables(client: pg.PoolClient): Promise<Table[]> {
+const TABLE_NAMED = /\b(?:create table(?: if not exists)?|rename to) "?(\w+)/gi;
+
+export function readMigrations({ layout }: Platform): MigrationMeta[] {
+  return readMigrationFiles({ migrationsFolder: layout.migrations });
+}
+
+/** The tables that our migrations made, so that none can be forgotten and an operator's own are left alone. */
+export async function listTables(platform: Platform, client: pg.PoolClient): Promise<Table[]> {
+  const statements = readMigrations(platform).flatMap(({ sql }) => sql);
+  const ours = Array.from(statements.join().matchAll(TABLE_NAMED), ([, name]) => name);
   const { rows } = await client.query<Table>(`
     select relname as name, quote_ident(relname) as identifier, string_agg(quote_ident(attname), ', ') as "storedColumns"
     from pg_class join pg_attribute on attrelid = pg_class.oid
     where relnamespace = 'public'::regnamespace and relkind = 'r' and attnum > 0 and not attisdropped and attgenerated = ''
     group by relname order by relname`);
-  return rows;
+  return rows.filter(({ name }) => ours.includes(name));
 }
 
 export async function listFileKeys(client: pg.PoolClient): Promise<string[]> {

@@ -4,7 +4,6 @@ import type { Transaction } from '../../platform/db';
 import type { Entry } from './archiveReader';
 import type { Manifest, OnProgress } from './format';
 
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { difference } from 'es-toolkit';
 
 import { isAnyoneListening } from '../../platform/events/postgres';
@@ -12,7 +11,7 @@ import { OperatorError } from '../../platform/operatorError';
 import { users } from '../../schema/accounts';
 import { mandis } from '../../schema/catalogue';
 import { openArchive } from './archiveReader';
-import { listFileKeys, listTables } from './contents';
+import { listFileKeys, listTables, readMigrations } from './contents';
 import { DOCUMENTS } from './format';
 import { continueSequences, insertRows, withoutForeignKeys } from './tables';
 
@@ -39,7 +38,7 @@ async function loadEntries(
   entries: AsyncIterable<Entry>,
   advance: (count: number) => void,
 ): Promise<void> {
-  const tables = await listTables(client);
+  const tables = await listTables(platform, client);
   for await (const { name, content } of entries) {
     const [folder, key = ''] = name.split('/');
     if (folder === DOCUMENTS) {
@@ -55,30 +54,37 @@ async function loadEntries(
   }
 }
 
-/** All or nothing. The tables are rebuilt as the backup knew them, filled, and then migrated to this version. */
-export async function restoreBackup(
+/** The tables are rebuilt as the backup knew them, filled, and then migrated to this version. */
+async function replaceTables(
   platform: Platform,
+  tx: Transaction,
   file: string,
-  { overwrite = false, onProgress }: RestoreOptions = {},
+  { overwrite = false, onProgress }: RestoreOptions,
 ): Promise<Manifest> {
+  const { client } = tx;
   const { manifest, entries } = await openArchive(file);
-  const migrations = readMigrationFiles({ migrationsFolder: platform.layout.migrations });
+  const migrations = readMigrations(platform);
   if (manifest.migrations > migrations.length)
     throw new OperatorError(`${file} was made by a newer version of Tarazu. Upgrade first.`);
+  await refuseIfUnsafe(tx, overwrite);
 
   let done = 0;
   const advance = (count: number): void => onProgress?.((done += count) / (manifest.rows + manifest.documents));
-  const replacedFiles = await platform.transaction(async (tx) => {
-    const { client } = tx;
-    await refuseIfUnsafe(tx, overwrite);
-    const earlierFiles = await listFileKeys(client);
-    for (const { identifier } of await listTables(client)) await client.query(`drop table ${identifier} cascade`);
+  for (const { identifier } of await listTables(platform, client))
+    await client.query(`drop table ${identifier} cascade`);
+  await applyMigrations(tx, migrations.slice(0, manifest.migrations));
+  await withoutForeignKeys(client, () => loadEntries(platform, tx, entries, advance));
+  await continueSequences(client);
+  await applyMigrations(tx, migrations.slice(manifest.migrations));
+  return manifest;
+}
 
-    await applyMigrations(tx, migrations.slice(0, manifest.migrations));
-    await withoutForeignKeys(client, () => loadEntries(platform, tx, entries, advance));
-    await continueSequences(client);
-    await applyMigrations(tx, migrations.slice(manifest.migrations));
-    return difference(earlierFiles, await listFileKeys(client));
+/** All or nothing. */
+export async function restoreBackup(platform: Platform, file: string, options: RestoreOptions = {}): Promise<Manifest> {
+  const { manifest, replacedFiles } = await platform.transaction(async (tx) => {
+    const earlierFiles = await listFileKeys(tx.client);
+    const manifest = await replaceTables(platform, tx, file, options);
+    return { manifest, replacedFiles: difference(earlierFiles, await listFileKeys(tx.client)) };
   });
 
   for (const key of replacedFiles) await platform.files.remove(key);
