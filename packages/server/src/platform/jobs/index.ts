@@ -28,7 +28,9 @@ export interface JobQueue {
   close(): Promise<void>;
 }
 
-const QUEUE_OPTIONS = { retryLimit: 5, retryDelay: 10, retryBackoff: true, expireInSeconds: 3600 };
+const QUEUE_OPTIONS = { retryDelay: 10, retryBackoff: true, expireInSeconds: 3600 };
+// Each wait doubles. A scheduled job comes round again anyway; any other must outlast days without mail or files.
+const RETRIES = { scheduled: 5, queued: 15 };
 
 function executorOn(client: pg.Pool | pg.PoolClient): PgBoss.Db {
   return { executeSql: (text, values) => client.query(text, values) };
@@ -38,7 +40,9 @@ export async function openJobQueue(pool: pg.Pool, jobs: Job[], log: Log): Promis
   const boss = new PgBoss({ db: executorOn(pool) });
   boss.on('error', (err) => log.warn({ err }, 'job queue fault'));
   await boss.start();
-  for (const { name } of jobs) await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+  for (const { name, schedule } of jobs) {
+    await boss.createQueue(name, { name, ...QUEUE_OPTIONS, retryLimit: schedule ? RETRIES.scheduled : RETRIES.queued });
+  }
   const workerIds = new Map<string, string>();
 
   async function runLogged(job: Job, platform: Platform, { id, data }: PgBoss.Job): Promise<void> {

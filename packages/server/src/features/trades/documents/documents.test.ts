@@ -90,6 +90,15 @@ test('a file is cleared away once its document is removed, and not before', asyn
     .toBeUndefined();
 });
 
+test('the removal of a file keeps trying through a day without the file store', async () => {
+  await upload();
+  const { rows } = await server.platform.engine.pool.query(
+    'select min(retry_delay * (2 ^ retry_limit - 1)) / 3600 as hours from pgboss.job where name = $1 and retry_backoff',
+    [removeUnusedFilesJob.name],
+  );
+  expect(rows[0].hours).toBeGreaterThan(24);
+});
+
 test('after agreement either party adds papers, and the earlier ones are frozen', async () => {
   const report = await upload();
   expect(await outcomeOf(uploadDocument(buyer, trade))).toBe('403 not_allowed');
