@@ -150,6 +150,29 @@ describe('when a member leaves', () => {
     expect(await view(admin, posted)).toMatchObject({ status: 'agreed', specsNote: null });
   });
 
+  test('the admin inherits no negotiation across a block', async () => {
+    const [posted, bidOn] = [await postTrade(member), await postTrade(other)];
+    await Promise.all([makeOffer(other, posted), makeOffer(member, bidOn), other.put(`/blocks/${admin.id}`)]);
+    await handOver();
+
+    for (const trade of [posted, bidOn]) {
+      expect((await view(other, trade)).negotiations).toMatchObject([{ status: 'withdrawn' }]);
+    }
+  });
+
+  test('and is then deleted, offers lapse with the terms that they wrote, and what the admin writes stays', async () => {
+    const posted = await postTrade(member, { grade: 'Bold', paymentTerms: 'Within 60 days' });
+    const offer = await makeOffer(other, posted);
+    await handOver();
+    await run(eraseTradesOf, member.id);
+
+    await expect(admin.post(`/offers/${offer.id}/accept`)).rejects.toThrow('offer_lapsed');
+    expect(await alertKinds(other)).toContain('offer_lapsed');
+    await admin.patch(`/trades/${posted.id}`, { grade: 'FAQ' });
+    await run(eraseTradesOf, member.id);
+    expect(await view(other, posted)).toMatchObject({ grade: 'FAQ' });
+  });
+
   test('the admin never ends up on both sides, or in two threads of one trade', async () => {
     const [members, admins, outside] = [await postTrade(member), await postTrade(admin), await postTrade(other)];
     await Promise.all([

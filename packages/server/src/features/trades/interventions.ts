@@ -1,13 +1,14 @@
 // What happens to deals when something outside the market does. Each runs in its caller's transaction.
-import type { SQL } from 'drizzle-orm';
+import type { Column, SQL } from 'drizzle-orm';
 import type { Transaction } from '../../platform/db';
 import type { Change } from './change';
 
-import { and, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, not, or, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
 import { isLive } from '@tarazu/domain/trades';
 import { negotiations, tradeIsLive, trades } from '../../schema/trades';
+import { noBlockBetween } from './access';
 import { announceHandOver } from './alerts/announce';
 import { isOneOf, lockTrade, lockTrades } from './change';
 import { withdrawThreads } from './negotiations/answers';
@@ -59,6 +60,7 @@ export async function moveTradesToCommodity(tx: Transaction, fromId: string, toI
 /**
  * Passes a leaving member's live and agreed deals to an admin of the organisation. Nobody can sit on both sides, so a
  * bid that would put the admin there is withdrawn, and a deal already agreed between the two stays as it is.
+ * A bid between the admin and someone with whom they have a block is withdrawn too.
  */
 export async function handOverLiveDeals(
   change: Change,
@@ -74,9 +76,14 @@ export async function handOverLiveDeals(
   const [owned, bidOn] = partition(locked, ({ ownerId }) => ownerId === fromUserId);
   const isLocked = isOneOf(locked);
   const leaversBid = and(eq(negotiations.counterpartyId, fromUserId), eq(negotiations.orgId, orgId));
+  const cannotFaceHeir = (userId: Column): SQL | undefined =>
+    or(eq(userId, toUserId), not(noBlockBetween(userId, toUserId)));
 
-  await withdrawThreads(change, owned, eq(negotiations.counterpartyId, toUserId));
-  const clashing = await lockTrades(tx, and(isLocked, or(eq(trades.ownerId, toUserId), hasActiveThread(tx, toUserId))));
+  await withdrawThreads(change, owned, cannotFaceHeir(negotiations.counterpartyId));
+  const clashing = await lockTrades(
+    tx,
+    and(isLocked, or(cannotFaceHeir(trades.ownerId), hasActiveThread(tx, toUserId))),
+  );
   await withdrawThreads(change, clashing, leaversBid);
 
   const passedTrades = await tx

@@ -2,12 +2,14 @@ import type { SQL } from 'drizzle-orm';
 import type { Database } from '../../platform/db';
 import type { Change } from './change';
 
-import { and, arrayContains, eq, inArray, or } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
 import { pick, uniqBy } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
+import { isLive } from '@tarazu/domain/trades';
 import { negotiations, offers, tradeDocuments, trades, watchItems } from '../../schema/trades';
-import { isOneOf, lockTrades } from './change';
+import { announceEdit } from './alerts/announce';
+import { isOneOf, lockTrades, updateTrade } from './change';
 import { discardDocuments } from './documents/files';
 import { searchWordsOf } from './market/search';
 import { cancelDeals } from './status';
@@ -48,20 +50,30 @@ function isPartyTo(userId: string): SQL | undefined {
   return or(eq(trades.ownerId, userId), eq(trades.counterpartyId, userId));
 }
 
+async function eraseTradeText(change: Change, userId: string): Promise<void> {
+  const { tx } = change;
+  const written = await lockTrades(tx, or(eq(trades.ownerId, userId), arrayContains(trades.formerOwnerIds, [userId])));
+  const formerOwnerIds = sql`array_remove(${trades.formerOwnerIds}, ${userId})`;
+
+  for (const { state, district } of uniqBy(written, (trade) => trade.state + trade.district)) {
+    const here = written.filter((trade) => trade.state === state && trade.district === district);
+    await tx
+      .update(trades)
+      .set({ ...NO_TEXT, formerOwnerIds, searchWords: searchWordsOf({ state, district }) })
+      .where(isOneOf(here));
+  }
+
+  // A trade left to an organisation can still be live, with offers that relied on those words.
+  for (const { id, termsVersion } of written.filter(({ status }) => isLive(status))) {
+    const trade = await updateTrade(tx, id, { termsVersion: termsVersion + 1 });
+    await announceEdit(change, trade, { repriced: false, offersVoided: true });
+  }
+}
+
 /** Cancels the user's undelivered deals and erases all that they wrote or uploaded. Figures stay. */
 export async function eraseTradesOf(change: Change, userId: string): Promise<void> {
   const { tx } = change;
-  const wrote = or(eq(trades.ownerId, userId), arrayContains(trades.formerOwnerIds, [userId]));
-  const locked = await lockTrades(tx, or(wrote, isPartyTo(userId)));
-
-  for (const { state, district } of uniqBy(locked, (trade) => trade.state + trade.district)) {
-    const here = locked.filter((trade) => trade.state === state && trade.district === district);
-    const searchWords = searchWordsOf({ state, district });
-    await tx
-      .update(trades)
-      .set({ ...NO_TEXT, searchWords })
-      .where(and(isOneOf(here), wrote));
-  }
+  await eraseTradeText(change, userId);
 
   const ownEntry = eq(offers.fromUserId, userId);
   const begun = tx
