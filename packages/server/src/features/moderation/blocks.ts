@@ -8,13 +8,14 @@ import { Refusal } from '@tarazu/domain/messages';
 import { MAX_BLOCKED_USERS } from '@tarazu/domain/moderation';
 import { users } from '../../schema/accounts';
 import { blocks } from '../../schema/moderation';
-import { getUser, nameUnlessHidden } from '../accounts';
+import { lockUser, nameUnlessHidden } from '../accounts';
 import { endThreadsBetween } from '../trades';
 
 export async function blockUser(platform: Platform, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw new Refusal('invalid', 'block_self');
   await platform.transaction(async (tx) => {
-    await getUser(tx, blockedId);
+    // Waits for an offer that they are making just now, so that it is withdrawn too.
+    await lockUser(tx, blockedId);
     await tx.insert(blocks).values({ blockerId, blockedId, createdAt: platform.now() }).onConflictDoNothing();
     if ((await tx.$count(blocks, eq(blocks.blockerId, blockerId))) > MAX_BLOCKED_USERS) {
       throw new Refusal('conflict', 'too_many_blocks', { params: { limit: MAX_BLOCKED_USERS } });

@@ -63,7 +63,9 @@ export function decideReport(
       .update(reports)
       .set({ status: decision.status, remedies, decidedAt: platform.now() })
       .where(eq(reports.id, id));
-    await raiseAlerts(platform, tx, reportDecidedAlert, [{ to: [report.reporter.id], params: { upheld } }]);
+    await raiseAlerts(platform, tx, reportDecidedAlert, [
+      { to: [report.reporter.id], params: { upheld }, actorId: adminId },
+    ]);
     return getReport(tx, id);
   });
 }

@@ -1,7 +1,5 @@
 import pg from 'pg';
 
-const UNIQUE_VIOLATION = '23505';
-
 /** For a statement that always returns a row, such as an insert. */
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row');
@@ -11,8 +9,4 @@ export function onlyRow<Row>([row]: Row[]): Row {
 export function sqlStateOf(error: unknown): string | undefined {
   if (error instanceof pg.DatabaseError) return error.code;
   return error instanceof Error ? sqlStateOf(error.cause) : undefined;
-}
-
-export function isUniqueViolation(error: unknown): boolean {
-  return sqlStateOf(error) === UNIQUE_VIOLATION;
 }

@@ -3,7 +3,9 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { useServer } from '../../../test/useServer';
 import { userChannel } from '../events';
-import { isUniqueViolation } from '.';
+import { sqlStateOf } from '.';
+
+const UNIQUE_VIOLATION = '23505';
 
 describe.each(['postgres', 'embedded'])('transactions on %s', (database) => {
   const server = useServer({ database });
@@ -18,7 +20,7 @@ describe.each(['postgres', 'embedded'])('transactions on %s', (database) => {
           await tx.execute(sql`insert into marks values (${round})`);
         })
         .catch((error) => error);
-      expect(isUniqueViolation(failure)).toBe(true);
+      expect(sqlStateOf(failure)).toBe(UNIQUE_VIOLATION);
       await expect(rows(sql`select 1 / ${0}::int`)).rejects.toThrow();
       expect(await rows(sql`select ${round}::int as round, count(*)::int from marks`)).toEqual([{ round, count: 0 }]);
     }

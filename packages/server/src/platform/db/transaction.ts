@@ -5,6 +5,11 @@ import type { Envelope, EventBus, ServerEvent } from '../events';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 
+import { sqlStateOf } from './results';
+
+const DEADLOCK = '40P01';
+const DEADLOCK_RETRIES = 3;
+
 /** What a query runs on: the pool or a transaction. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
 
@@ -15,6 +20,7 @@ export interface Transaction extends Database {
   afterCommit(callback: () => void): void;
 }
 
+/** The work may be run again, so it must change nothing outside the transaction. */
 export type RunTransaction = <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
 
 export function createDatabase(client: pg.Pool | pg.PoolClient): NodePgDatabase {
@@ -24,7 +30,7 @@ export function createDatabase(client: pg.Pool | pg.PoolClient): NodePgDatabase 
 export function createTransactionRunner(pool: pg.Pool, events: EventBus): RunTransaction {
   const databases = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
-  return async (work) => {
+  const runOnce: RunTransaction = async (work) => {
     const client = await pool.connect();
     const database = databases.get(client) ?? createDatabase(client);
     databases.set(client, database);
@@ -45,6 +51,17 @@ export function createTransactionRunner(pool: pg.Pool, events: EventBus): RunTra
       .finally(() => client.release());
     for (const callback of callbacks) callback();
     return result;
+  };
+
+  // Work that spans features cannot keep to one order of locks, and each foreign key takes one unasked.
+  return async (work) => {
+    for (let retries = 0; ; retries++) {
+      try {
+        return await runOnce(work);
+      } catch (error) {
+        if (sqlStateOf(error) !== DEADLOCK || retries === DEADLOCK_RETRIES) throw error;
+      }
+    }
   };
 }
 
