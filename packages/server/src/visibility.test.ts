@@ -55,8 +55,18 @@ const ROWS = [
     allowed: ['admin'],
   },
   { data: "a losing bidder's e-mail", mark: 'loser@', negotiating: ['loser'], allowed: ['admin'] },
-  { data: "the posting broker's client", mark: 'Mark-seller', negotiating: OWNER_SIDE, agreed: BOTH_SIDES },
-  { data: "the bidding broker's client", mark: 'Mark-buyer', negotiating: WINNER_SIDE, agreed: BOTH_SIDES },
+  {
+    data: "the posting broker's client",
+    mark: 'Mark-seller',
+    negotiating: OWNER_SIDE,
+    agreed: [...OWNER_SIDE, 'winner'],
+  },
+  {
+    data: "the bidding broker's client",
+    mark: 'Mark-buyer',
+    negotiating: WINNER_SIDE,
+    agreed: [...WINNER_SIDE, 'owner'],
+  },
   {
     data: 'a document',
     mark: 'Mark-content',

@@ -84,7 +84,7 @@ export async function tradePresenter(
       ownerId: trade.ownerId,
       owner: toTrader(owner, reader.language, isInsider),
       orgId: isOnOwnerSide(reader, trade) ? trade.orgId : null,
-      onBehalfOf: isInsider ? trade.onBehalfOf : null,
+      onBehalfOf: isOnOwnerSide(reader, trade) || reader.id === trade.counterpartyId ? trade.onBehalfOf : null,
       byBroker: trade.onBehalfOf !== null,
       side: trade.side,
       commodityId: trade.commodityId,

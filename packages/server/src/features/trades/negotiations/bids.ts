@@ -57,13 +57,14 @@ export function toNegotiation(reader: Reader, trade: TradeRow, { negotiation, bi
   const { id, tradeId, counterpartyId, status, endedBy } = negotiation;
   const myParty = partyToThread(trade, negotiation, reader.id);
   const isInsider = isOnBidderSide(reader, negotiation) || (status === 'accepted' && isOnOwnerSide(reader, trade));
+  const seesClient = isOnBidderSide(reader, negotiation) || (status === 'accepted' && myParty === 'owner');
   const offer = latestOffer && toOffer(trade, latestOffer);
   return {
     id,
     tradeId,
     counterpartyId,
     counterparty: toTrader(bidder, reader.language, isInsider),
-    onBehalfOf: isInsider ? negotiation.onBehalfOf : null,
+    onBehalfOf: seesClient ? negotiation.onBehalfOf : null,
     status,
     endedBy,
     latestOffer: offer && hasTerms(offer) ? offer : null,
