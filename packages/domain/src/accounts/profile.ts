@@ -23,6 +23,7 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>;
 /** The signed-in user as they see themselves. Name, role and place are null until the new-user form is saved. */
 export const meSchema = z.object({
   id: z.string(),
+  authId: z.string().describe('The user handle that their passkeys carry'),
   contact: z.string().nullable(),
   name: z.string().nullable(),
   roleType: z.enum(ROLE_TYPES).nullable(),

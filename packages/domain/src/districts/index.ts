@@ -17,6 +17,7 @@ export function isKnownPlace(state: string, district: string): boolean {
 }
 
 export function requireKnownPlace(state: string, district: string): void {
+  if (!isState(state)) throw new Refusal('invalid', 'choice_invalid', { field: 'state' });
   if (!isKnownPlace(state, district)) throw new Refusal('invalid', 'district_not_in_state', { field: 'district' });
 }
 

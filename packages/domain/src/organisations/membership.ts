@@ -34,6 +34,7 @@ export const organisationSchema = z.object({
   id: z.string(),
   name: z.string(),
   gstNumber: z.string().nullable().describe('As the organisation declared it; only its check character is verified'),
+  createdBy: z.string(),
   members: z.array(memberSchema),
   invitations: z.array(sentInvitationSchema).describe('Empty for all but org admins'),
 });

@@ -132,6 +132,7 @@ export type TradeDetail = z.infer<typeof tradeDetailSchema>;
 
 export const watchItemSchema = z.object({
   id: z.string(),
+  userId: z.string(),
   tradeId: z.string(),
   lastSeenPrice: z.number(),
   createdAt: instant,

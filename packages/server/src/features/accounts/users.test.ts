@@ -16,6 +16,7 @@ describe('a profile', () => {
     const save = (change) => user.request('PATCH', '/me', change);
     expect((await save(PROFILE)).body).toMatchObject({ code: 'terms_needed', field: 'acceptTerms' });
     expect((await save({ name: 'Only a name', acceptTerms: true })).status).toBe(400);
+    expect((await save({ ...PROFILE, state: 'Rajputana', acceptTerms: true })).body.field).toBe('state');
     expect((await save({ ...PROFILE, district: 'Indore', acceptTerms: true })).body.field).toBe('district');
     expect((await save({ ...PROFILE, acceptTerms: true })).body).toMatchObject({ ...PROFILE, name: 'नमूना किसान' });
     expect((await save({ roleType: 'trader' })).body).toMatchObject({ roleType: 'trader', district: 'Kota' });

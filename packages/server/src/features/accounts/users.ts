@@ -16,7 +16,7 @@ import { users } from '../../schema/accounts';
 export const nameUnlessHidden = sql<string | null>`case when ${users.hiddenAt} is null then ${users.name} end`;
 
 export function toMe({ termsAcceptedAt, suspendedAt, deletedAt, hiddenAt, createdAt, ...user }: UserRow): Me {
-  return { ...user, hiddenAt: hiddenAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
+  return { ...user, authId: user.id, hiddenAt: hiddenAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
 }
 
 export async function getUser(db: Database, id: string): Promise<UserRow> {

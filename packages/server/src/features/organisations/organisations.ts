@@ -21,13 +21,14 @@ import { lockRoster, orgIdOf, readRoster } from './roster';
 
 export async function readOrganisation({ db, now }: Platform, reader: Reader): Promise<Organisation> {
   const id = orgIdOf(reader);
-  const { name, gstNumber } = onlyRow(await db.select().from(organisations).where(eq(organisations.id, id)));
+  const { name, gstNumber, createdBy } = onlyRow(await db.select().from(organisations).where(eq(organisations.id, id)));
   const roster = await readRoster(db, id);
   const openTrades = await countOpenTradesByMember(db, reader, dayInIndia(now()));
   return {
     id,
     name: orNotFound(name),
     gstNumber,
+    createdBy,
     members: roster
       .filter(({ hiddenAt }) => !hiddenAt)
       .map((member) =>

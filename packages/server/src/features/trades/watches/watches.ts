@@ -32,9 +32,10 @@ async function toWatchItems(platform: Platform, reader: Reader, listings: Listin
   return listings.flatMap((listing) => {
     const watch = watchOf[listing.trade.id];
     if (!watch) return [];
-    const { id, tradeId, lastSeenPrice, createdAt } = watch;
+    const { id, userId, tradeId, lastSeenPrice, createdAt } = watch;
     return {
       id,
+      userId,
       tradeId,
       lastSeenPrice: toRupees(lastSeenPrice),
       createdAt: createdAt.toISOString(),
