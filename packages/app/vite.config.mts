@@ -28,6 +28,8 @@ const offlineCopy = VitePWA({
     ],
   },
   workbox: {
+    // A new release is served from the next start on. An open page is never reloaded under its user.
+    skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     // Every screen is fetched ahead. CanvasKit and pdf.js run to megabytes, so they are kept only once used.

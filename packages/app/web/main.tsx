@@ -7,7 +7,6 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { crashReports } from '../src/platform/crashes';
 import { $language, $themeChoice } from '../src/state';
-import { keepOfflineCopy } from './offlineCopy';
 
 crashReports.start();
 
@@ -17,5 +16,5 @@ $themeChoice.subscribe((choice) => (page.style.colorScheme = choice === 'system'
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
 
-// Browsers allow no service worker over plain HTTP or in some private windows. The app then works online only.
-if (import.meta.env.PROD) keepOfflineCopy().catch(noop);
+// Keeps the app's files on the device. Over plain HTTP and in some private windows the app works online only.
+if (import.meta.env.PROD) navigator.serviceWorker?.register(`${import.meta.env.BASE_URL}sw.js`).catch(noop);
