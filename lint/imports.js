@@ -5,7 +5,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 const SERVER = 'packages/server/src';
 const APP = 'packages/app/src';
 
-/** A server feature may call only the ones listed before it. */
+/** A feature may call only the ones listed before it. */
 const SERVER_FEATURES = [
   'accounts',
   'catalogue',
@@ -22,6 +22,23 @@ const SERVER_FEATURES = [
   'moderation',
 ];
 
+const APP_FEATURES = [
+  'catalogue',
+  'alerts',
+  'signIn',
+  'prices',
+  'news',
+  'commodity',
+  'imports',
+  'trades',
+  'moderation',
+  'books',
+  'market',
+  'organisations',
+  'staff',
+  'profile',
+];
+
 /** Layers are listed lowest first, and none may import a later one. */
 function layerZones(root, layers) {
   const inRoot = (folders) => folders.flat().map((folder) => `${root}/${folder}`);
@@ -32,21 +49,25 @@ function layerZones(root, layers) {
   }));
 }
 
-const featureEntryZones = SERVER_FEATURES.map((feature, index) => ({
-  target: ['cli', 'workflows', ...SERVER_FEATURES.slice(index + 1).map((later) => `features/${later}`)].map(
-    (folder) => `${SERVER}/${folder}`,
-  ),
-  from: `${SERVER}/features/${feature}`,
-  except: ['./index.ts'],
-  message: 'Call a feature through its index.ts.',
-}));
+/** `callers` are the folders above the features. */
+function featureZones(root, features, callers = []) {
+  const entryZones = features.map((feature, index) => ({
+    target: [...callers, ...features.slice(index + 1).map((later) => `features/${later}`)].map(
+      (folder) => `${root}/${folder}`,
+    ),
+    from: `${root}/features/${feature}`,
+    except: ['./index.ts'],
+    message: 'Call a feature through its index.ts.',
+  }));
+  return [...layerZones(`${root}/features`, features), ...entryZones.filter(({ target }) => target.length > 0)];
+}
 
 const zones = [
   { target: 'packages', from: ['dev', 'e2e', 'bench'], message: 'The product never imports its tooling.' },
   ...layerZones(SERVER, [['schema', 'platform'], 'features', 'workflows', 'cli']),
-  ...layerZones(`${SERVER}/features`, SERVER_FEATURES),
-  ...featureEntryZones,
+  ...featureZones(SERVER, SERVER_FEATURES, ['cli', 'workflows']),
   ...layerZones(APP, ['platform', ['ui', 'api', 'state', 'i18n'], 'features', 'navigation']),
+  ...featureZones(APP, APP_FEATURES),
 ];
 
 /** What each package may take from its siblings, as a pattern for the name after `@tarazu/`. */

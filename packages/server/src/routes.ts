@@ -46,21 +46,22 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   contentRoutes,
 ];
 
-// The app's typed clients are made from these. One type for each feature keeps the compiler quick.
-export type AccountsRoutes = typeof accountsRoutes;
-export type BooksRoutes = typeof booksRoutes;
-export type CatalogueRoutes = typeof catalogueRoutes;
-export type AlertsRoutes = typeof alertsRoutes;
-export type PricesRoutes = typeof pricesRoutes;
-export type MergingRoutes = typeof mergingRoutes;
-export type ImportsRoutes = typeof importsRoutes;
-export type TradesRoutes = typeof tradesRoutes;
-export type RatingsRoutes = typeof ratingsRoutes;
-export type OrganisationsRoutes = typeof organisationsRoutes;
-export type ModerationRoutes = typeof moderationRoutes;
-export type LeavingRoutes = typeof leavingRoutes;
-export type DeletionRoutes = typeof deletionRoutes;
-export type DataDownloadRoutes = typeof dataDownloadRoutes;
-export type DiscoveryRoutes = typeof discoveryRoutes;
-export type OutlooksRoutes = typeof outlooksRoutes;
-export type ContentRoutes = typeof contentRoutes;
+/** The app's typed client is made from this. A union, since one chained router would slow the compiler. */
+export type AppRoutes =
+  | typeof accountsRoutes
+  | typeof booksRoutes
+  | typeof catalogueRoutes
+  | typeof alertsRoutes
+  | typeof pricesRoutes
+  | typeof mergingRoutes
+  | typeof importsRoutes
+  | typeof tradesRoutes
+  | typeof ratingsRoutes
+  | typeof organisationsRoutes
+  | typeof moderationRoutes
+  | typeof leavingRoutes
+  | typeof deletionRoutes
+  | typeof dataDownloadRoutes
+  | typeof discoveryRoutes
+  | typeof outlooksRoutes
+  | typeof contentRoutes;

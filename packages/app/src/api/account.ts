@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 
 import { $endedBy, $session, endSession, eraseUserStores, setUser } from '../state';
-import { accountsApi } from './client';
+import { api } from './client';
 import { queryClient } from './queries';
 import { fetchWithin, json } from './request';
 
@@ -18,7 +18,7 @@ export function useFreshUser(): void {
   useQuery({
     queryKey: ME_KEY,
     async queryFn({ signal }) {
-      const user = await json(accountsApi.me.$get(undefined, { init: { signal } }));
+      const user = await json(api.me.$get(undefined, { init: { signal } }));
       if (!signal.aborted) setUser(user);
       return user;
     },
@@ -27,7 +27,7 @@ export function useFreshUser(): void {
 
 /** Saves details or the language. The screens follow. */
 export async function saveProfile(change: ProfileChange): Promise<void> {
-  const user = await json(accountsApi.me.$patch({ json: change }));
+  const user = await json(api.me.$patch({ json: change }));
   await queryClient.cancelQueries({ queryKey: ME_KEY, exact: true });
   setUser(user);
 }
@@ -38,7 +38,7 @@ export async function signOut(): Promise<void> {
   if (!userId) return;
   // Set first, because the server closes the socket before it replies.
   $endedBy.set('user');
-  await accountsApi.auth['sign-out'].$post(undefined, { fetch: fetchWithin(SIGN_OUT_WAIT_MS) }).catch(noop);
+  await api.auth['sign-out'].$post(undefined, { fetch: fetchWithin(SIGN_OUT_WAIT_MS) }).catch(noop);
   await endSession();
   await eraseUserStores(userId);
 }

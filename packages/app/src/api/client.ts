@@ -1,5 +1,4 @@
-import type { AccountsRoutes } from '@tarazu/server/routes';
-import type { ClientRequestOptions } from 'hono/client';
+import type { AppRoutes } from '@tarazu/server/routes';
 import type { Upload } from '../platform/files';
 
 import { hc } from 'hono/client';
@@ -8,10 +7,7 @@ import { uploadFile } from '../platform/files';
 import { serverUrl } from '../platform/settings';
 import { exchange, fetchWithin, json, requireConnection } from './request';
 
-/** Makes a server feature's typed client: `const tradesApi = hc<TradesRoutes>(...connection)`. */
-export const connection: [string, ClientRequestOptions] = [serverUrl, { fetch: fetchWithin() }];
-
-export const accountsApi = hc<AccountsRoutes>(...connection);
+export const api = hc<AppRoutes>(serverUrl, { fetch: fetchWithin() });
 
 /** Posts a picked file with progress, and fails as any other request does. It has no time limit: pass a signal. */
 export async function upload<Reply>(request: Omit<Upload, 'token'>): Promise<Reply> {

@@ -1,7 +1,7 @@
 export type { PagedQuery } from './queries';
 
 export { ME_KEY, saveProfile, signOut, useFreshUser } from './account';
-export { accountsApi, connection, upload } from './client';
+export { api, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
 export { ALL_QUERIES, invalidate, persisted, queryClient, usePagedQuery } from './queries';
 export { fetchWithin, json } from './request';

@@ -67,7 +67,7 @@ interface JsonReply<Body> {
   json(): Promise<Body>;
 }
 
-/** The typed body of a call: `await json(accountsApi.me.$get())`. */
+/** The typed body of a call: `await json(api.me.$get())`. */
 export async function json<Body>(call: JsonReply<Body> | Promise<JsonReply<Body>>): Promise<Body> {
   const response = await call;
   try {

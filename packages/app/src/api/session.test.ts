@@ -3,17 +3,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { $online } from '../platform/network';
 import { $session, endSession, startSession, userStore } from '../state';
-import {
-  accountsApi,
-  ApiError,
-  fetchWithin,
-  json,
-  NetworkError,
-  persisted,
-  queryClient,
-  restoreQueries,
-  signOut,
-} from '.';
+import { api, ApiError, fetchWithin, json, NetworkError, persisted, queryClient, restoreQueries, signOut } from '.';
 import { MAX_SAVED_QUERIES } from './savedQueries';
 
 const disk = vi.hoisted(() => new Map<string, string>());
@@ -55,7 +45,7 @@ afterEach(async () => {
 describe('a request', () => {
   test('carries the token and the language', async () => {
     const fetch = answerWith(async () => Response.json({ id: 'first' }));
-    expect(await json(accountsApi.me.$get())).toEqual({ id: 'first' });
+    expect(await json(api.me.$get())).toEqual({ id: 'first' });
     expect(Object.fromEntries(fetch.mock.calls[0][1].headers)).toEqual({
       authorization: 'Bearer token-first',
       'accept-language': 'hi',
@@ -70,7 +60,7 @@ describe('a request', () => {
     ['silence', (_url, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject))],
   ])('that meets %s is a network error, and signs nobody out', async (_cause, answer) => {
     answerWith(answer);
-    await expect(json(accountsApi.me.$get(undefined, { fetch: fetchWithin(5) }))).rejects.toThrow(NetworkError);
+    await expect(json(api.me.$get(undefined, { fetch: fetchWithin(5) }))).rejects.toThrow(NetworkError);
     expect($session.get()).not.toBeNull();
   });
 
@@ -79,21 +69,21 @@ describe('a request', () => {
     ['code_wrong', true],
   ])('refused as %s leaves the user signed in: %s', async (code, isSignedIn) => {
     answerWith(async () => Response.json({ code, message: 'No' }, { status: 401 }));
-    await expect(accountsApi.me.$get()).rejects.toThrow(ApiError);
+    await expect(api.me.$get()).rejects.toThrow(ApiError);
     expect($session.get() !== null).toBe(isSignedIn);
   });
 
   test('that writes is not sent while offline', async () => {
     const fetch = answerWith(async () => Response.json({}));
     $online.set(false);
-    await expect(accountsApi.me.$patch({ json: { name: 'Mill' } })).rejects.toThrow(NetworkError);
+    await expect(api.me.$patch({ json: { name: 'Mill' } })).rejects.toThrow(NetworkError);
     $online.set(true);
     expect(fetch).not.toHaveBeenCalled();
   });
 
   test('answered after the phone changed hands is dropped', async () => {
     answerWith(() => signIn('second').then(() => Response.json({ id: 'first' })));
-    await expect(accountsApi.me.$get()).rejects.toThrow(NetworkError);
+    await expect(api.me.$get()).rejects.toThrow(NetworkError);
   });
 });
 

@@ -3,9 +3,11 @@ import type { Unit } from '@tarazu/domain/units';
 import type { Translate } from './translate';
 
 import { useMemo } from 'react';
+import { compact } from 'es-toolkit';
 
 import { dayInIndia, daysBetween, timeInIndia } from '@tarazu/domain/days';
 import { formatDay, formatDayMonth, formatMonthYear, formatNumber, formatRupees } from '@tarazu/domain/format';
+import { today } from '../state';
 import { useLanguage, useT } from './translate';
 
 /** An ISO timestamp from the API, or milliseconds. */
@@ -17,6 +19,8 @@ export interface Format {
   day(day: Day): string;
   /** "Today", "Yesterday", "24 Jul", or with the year when it is not this one. */
   recentDay(day: Day): string;
+  /** The `recentDay` on which it fell. */
+  dayOf(instant: Instant): string;
   /** "Jul 2026" */
   month(dayOrMonth: string): string;
   /** "4:05 pm" */
@@ -40,7 +44,6 @@ function partOfDay(hour: number): 'beforeDawn' | 'morning' | 'afternoon' | 'even
 }
 
 export function createFormat(t: Translate, language: Language): Format {
-  const today = (): Day => dayInIndia(new Date());
   const shortDay = (day: Day): string =>
     (day.slice(0, 4) === today().slice(0, 4) ? formatDayMonth : formatDay)(day, language);
 
@@ -52,6 +55,7 @@ export function createFormat(t: Translate, language: Language): Format {
       if (age === 0) return t('time.today');
       return age === 1 ? t('time.yesterday') : shortDay(day);
     },
+    dayOf: (instant) => format.recentDay(dayInIndia(new Date(instant))),
     time(instant) {
       const clock = timeInIndia(new Date(instant));
       const hour = Number(clock.slice(0, 2));
@@ -75,6 +79,11 @@ export function createFormat(t: Translate, language: Language): Format {
     price: (rupees, unit) => `${formatRupees(rupees)}/${t(`unitsShort.${unit}`)}`,
   };
   return format;
+}
+
+/** "Wheat · Indore", leaving out whatever is missing. */
+export function joinFacts(...facts: (string | false | 0 | null | undefined)[]): string {
+  return compact(facts).join(' · ');
 }
 
 export function useFormat(): Format {

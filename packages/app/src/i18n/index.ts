@@ -1,5 +1,5 @@
 export type { Format } from './format';
 export type { TextKey, Translate } from './translate';
 
-export { createFormat, useFormat } from './format';
+export { createFormat, joinFacts, useFormat } from './format';
 export { loadLanguage, translate, translatorFor, useLanguage, useT } from './translate';

@@ -8,6 +8,7 @@ import { catalogue } from '../features/catalogue/screens';
 import { commodity } from '../features/commodity/screens';
 import { imports } from '../features/imports/screens';
 import { market } from '../features/market/screens';
+import { moderation } from '../features/moderation/screens';
 import { news } from '../features/news/screens';
 import { organisations } from '../features/organisations/screens';
 import { prices } from '../features/prices/screens';
@@ -20,7 +21,7 @@ const FEATURES_BY_TAB: Record<TabName, Feature[]> = {
   Market: [market, alerts],
   Books: [books],
   News: [news],
-  Profile: [profile, organisations, staff, catalogue, imports],
+  Profile: [profile, moderation, organisations, staff, catalogue, imports],
 };
 
 export const FEATURES = Object.values(FEATURES_BY_TAB).flat();

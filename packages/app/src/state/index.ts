@@ -7,4 +7,5 @@ export { $language, $themeChoice, THEME_CHOICES } from './preferences';
 export { router, useTabBadge } from './router';
 export { $endedBy, $session, endSession, hasProfile, restoreSession, setUser, startSession, useUser } from './session';
 export { deviceStore } from './stored';
+export { today } from './today';
 export { eraseUserStores, userStore } from './userStore';

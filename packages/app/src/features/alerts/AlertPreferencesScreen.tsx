@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
-import { json, queryClient } from '../../api';
+import { api, json, queryClient } from '../../api';
 import { useT } from '../../i18n';
 import { useUser } from '../../state';
 import { QueryView, Screen, SkeletonRows, Stack, SwitchRow, Text, useAction } from '../../ui';
 import { isStaff } from '../feature';
 import { NotificationsHint } from './NotificationsHint';
-import { alertsApi, PREFERENCES_KEY, usePreferences } from './queries';
+import { PREFERENCES_KEY, usePreferences } from './queries';
 
 function TopicSwitch({ topic, isOn }: { topic: OptionalAlertTopic; isOn: boolean }): ReactElement {
   const t = useT();
   const change = useAction({
-    run: (wanted: boolean) => json(alertsApi.alerts.preferences.$patch({ json: { [topic]: wanted } })),
+    run: (wanted: boolean) => json(api.alerts.preferences.$patch({ json: { [topic]: wanted } })),
     onSuccess: (preferences) => queryClient.setQueryData(PREFERENCES_KEY, preferences),
     invalidates: [PREFERENCES_KEY],
   });

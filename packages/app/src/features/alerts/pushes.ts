@@ -4,13 +4,12 @@ import type { Notice } from '../../platform/notifications';
 import { noop } from 'es-toolkit';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { json } from '../../api';
+import { api, json } from '../../api';
 import { loadLanguage, translate } from '../../i18n';
 import { whenOnline } from '../../platform/network';
 import { notifications } from '../../platform/notifications';
 import { bulkStorage } from '../../platform/storage';
 import { $session, restoreSession } from '../../state';
-import { alertsApi } from './queries';
 
 const HANDLED_KEY = 'alerts/1/handled';
 const HANDLED_IDS_KEPT = 2 * MAX_PAGE_SIZE;
@@ -40,12 +39,12 @@ function showOnce(newestFirst: Alert[]): Promise<void> {
 export async function receivePushes(newestFirst: Alert[]): Promise<void> {
   if (newestFirst.length === 0) return;
   await showOnce(newestFirst);
-  await alertsApi.pushes.received.$post({ json: { alertIds: newestFirst.map(({ id }) => id) } });
+  await api.pushes.received.$post({ json: { alertIds: newestFirst.map(({ id }) => id) } });
 }
 
 /** Takes what the server has held. The first call of a session is also what registers the device. */
 export async function collectPushes(): Promise<void> {
-  const { held } = await json(alertsApi.pushes.collect.$post());
+  const { held } = await json(api.pushes.collect.$post());
   await receivePushes(held);
 }
 

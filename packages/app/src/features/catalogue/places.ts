@@ -6,7 +6,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { stateName } from '@tarazu/domain/places';
-import { useLanguage } from '../../i18n';
+import { joinFacts, useLanguage } from '../../i18n';
 
 /** The list is long, so it is fetched only once something needs it. */
 export function useDistricts(isNeeded: boolean): Pick<typeof Districts, 'districtName' | 'districtsOf'> | undefined {
@@ -51,5 +51,5 @@ export interface Named {
 export function useFullName(): (named: Named) => string {
   const language = useLanguage();
   const placeName = usePlaceName();
-  return (named) => compact([localName(named, language), placeName(named.state, named.district)]).join(' · ');
+  return (named) => joinFacts(localName(named, language), placeName(named.state, named.district));
 }

@@ -1,17 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
-import type { CatalogueRoutes } from '@tarazu/server/routes';
 
 import { useMemo } from 'react';
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { connection, json, persisted } from '../../api';
+import { api, json, persisted } from '../../api';
 import { useLanguage } from '../../i18n';
-
-export const catalogueApi = hc<CatalogueRoutes>(...connection);
 
 export const CATALOGUE_KEY = ['catalogue'];
 export const mandiKey = (id: string | null | undefined): unknown[] => [...CATALOGUE_KEY, 'mandi', id];
@@ -21,7 +17,7 @@ const FRESH_MS = 60 * 60_000;
 
 async function fetchAllCommodities(cursor?: string): Promise<Commodity[]> {
   const { items, nextCursor } = await json(
-    catalogueApi.commodities.$get({ query: { status: 'all', limit: MAX_PAGE_SIZE, cursor } }),
+    api.commodities.$get({ query: { status: 'all', limit: MAX_PAGE_SIZE, cursor } }),
   );
   return nextCursor ? [...items, ...(await fetchAllCommodities(nextCursor))] : items;
 }
@@ -57,7 +53,7 @@ export function useCommodityName(): (id: string) => string {
 }
 
 export function fetchMandi(id: string): Promise<Mandi> {
-  return json(catalogueApi.mandis[':id'].$get({ param: { id } }));
+  return json(api.mandis[':id'].$get({ param: { id } }));
 }
 
 export function useMandi(id: string | null | undefined): Mandi | undefined {

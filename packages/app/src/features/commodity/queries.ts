@@ -1,20 +1,17 @@
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import type { Discovery } from '@tarazu/domain/discovery';
 import type { HistoryRow, PriceChart, PricedMandi, PriceSelection, SupportPrice } from '@tarazu/domain/prices';
-import type { DiscoveryRoutes } from '@tarazu/server/routes';
 import type { PagedQuery } from '../../api';
 
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
-import { hc } from 'hono/client';
 
 import { isState } from '@tarazu/domain/places';
 import { MAX_CHART_DAYS } from '@tarazu/domain/prices';
-import { connection, invalidate, json, persisted, usePagedQuery } from '../../api';
-import { PRICES_KEY, pricesApi } from '../prices';
+import { api, invalidate, json, persisted, usePagedQuery } from '../../api';
+import { PRICES_KEY } from '../prices';
 
-const commodityApi = pricesApi.commodities[':id'];
-const discoveryApi = hc<DiscoveryRoutes>(...connection).commodities[':id'].discovery;
+const commodityApi = api.commodities[':id'];
 
 /** Twice the longest fixed range, so that a first pan has somewhere to go while earlier prices load. */
 const RECENT_DAYS = 730;
@@ -77,7 +74,7 @@ export function useSupportPrices(commodityId: string): SupportPrice[] | undefine
   return useQuery({
     ...persisted,
     queryKey: [...PRICES_KEY, 'seasonSupportPrices', commodityId],
-    queryFn: ({ signal }) => json(pricesApi['support-prices'].$get({ query: { commodityId } }, { init: { signal } })),
+    queryFn: ({ signal }) => json(api['support-prices'].$get({ query: { commodityId } }, { init: { signal } })),
   }).data?.items;
 }
 
@@ -87,6 +84,6 @@ export function useDiscovery(id: string): UseQueryResult<Discovery> {
     queryKey: [...PRICES_KEY, 'discovery', id],
     // A deal that the user has just agreed should be in it.
     staleTime: 0,
-    queryFn: ({ signal }) => json(discoveryApi.$get({ param: { id } }, { init: { signal } })),
+    queryFn: ({ signal }) => json(commodityApi.discovery.$get({ param: { id } }, { init: { signal } })),
   });
 }

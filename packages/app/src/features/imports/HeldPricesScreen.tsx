@@ -2,23 +2,11 @@ import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { ALL_QUERIES, json, usePagedQuery } from '../../api';
+import { ALL_QUERIES, api, json, usePagedQuery } from '../../api';
 import { useT } from '../../i18n';
-import {
-  Button,
-  confirm,
-  EmptyState,
-  LoadMore,
-  MenuButton,
-  Notice,
-  QueryView,
-  Row,
-  Screen,
-  toast,
-  useAction,
-} from '../../ui';
+import { Button, confirm, EmptyState, MenuButton, Notice, PagedView, Row, Screen, toast, useAction } from '../../ui';
 import { PriceLines } from './PriceLines';
-import { IMPORTS_KEY, importsApi } from './queries';
+import { IMPORTS_KEY } from './queries';
 import { counted } from './wording';
 
 type Decision = 'confirm' | 'discard';
@@ -27,11 +15,10 @@ export function HeldPricesScreen(): ReactElement {
   const t = useT();
   const query = usePagedQuery({
     queryKey: [...IMPORTS_KEY, 'held'],
-    fetchPage: (cursor, signal) => json(importsApi['held-prices'].$get({ query: { cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api['held-prices'].$get({ query: { cursor } }, { init: { signal } })),
   });
   const { mutate: decide, isPending } = useAction({
-    run: (decided: { decision: Decision; ids: string[] }) =>
-      importsApi['held-prices'].decisions.$post({ json: decided }),
+    run: (decided: { decision: Decision; ids: string[] }) => api['held-prices'].decisions.$post({ json: decided }),
     invalidates: [ALL_QUERIES],
     onSuccess: (_, { decision, ids }) => toast.success(t(`imports.held.${decision}Done`, counted(ids.length))),
   });
@@ -87,7 +74,7 @@ export function HeldPricesScreen(): ReactElement {
 
   return (
     <Screen width="wide" onRefresh={query.refetch} actions={shownIds.length > 1 && menu}>
-      <QueryView
+      <PagedView
         query={query}
         empty={
           <EmptyState icon="circle-check" title={t('imports.held.emptyTitle')} message={t('imports.held.empty')} />
@@ -107,8 +94,7 @@ export function HeldPricesScreen(): ReactElement {
             />
           </>
         )}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </Screen>
   );
 }

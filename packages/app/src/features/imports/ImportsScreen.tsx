@@ -5,13 +5,13 @@ import type { Column, Hue } from '../../ui';
 import { useEffect } from 'react';
 
 import { formatNumber, NO_VALUE } from '@tarazu/domain/format';
-import { json, usePagedQuery } from '../../api';
-import { useFormat, useT } from '../../i18n';
+import { api, json, usePagedQuery } from '../../api';
+import { joinFacts, useFormat, useT } from '../../i18n';
 import { router } from '../../state';
-import { Badge, EmptyState, ListRow, LoadMore, QueryView, Screen, Section, Table, Text } from '../../ui';
-import { IMPORTS_KEY, importsApi, isBusy, POLL_MS } from './queries';
+import { Badge, EmptyState, ListRow, PagedView, Screen, Section, Table, Text } from '../../ui';
+import { IMPORTS_KEY, isBusy, POLL_MS } from './queries';
 import { UploadCard } from './UploadCard';
-import { counted, describeDays, joinFacts } from './wording';
+import { counted, describeDays } from './wording';
 
 const STATUS_HUES: Record<ImportStatus, Hue | undefined> = {
   draft: 'warning',
@@ -34,7 +34,7 @@ function ImportTable({ imports }: { imports: PriceImport[] }): ReactElement {
   const badge = ({ status }: PriceImport): ReactElement => (
     <Badge label={t(`imports.status.${status}`)} hue={STATUS_HUES[status]} />
   );
-  const origin = (record: PriceImport): string => joinFacts([format.moment(record.createdAt), record.authorName]);
+  const origin = (record: PriceImport): string => joinFacts(format.moment(record.createdAt), record.authorName);
   const countColumn = (count: 'rows' | 'held' | 'rejected'): Column<PriceImport> => ({
     title: t(`imports.counts.${count}`),
     align: 'right',
@@ -63,7 +63,7 @@ function ImportTable({ imports }: { imports: PriceImport[] }): ReactElement {
       renderNarrow={(record) => (
         <ListRow
           title={name(record)}
-          subtitle={joinFacts([record.report && t('imports.rowCount', counted(record.report.rows)), origin(record)])}
+          subtitle={joinFacts(record.report && t('imports.rowCount', counted(record.report.rows)), origin(record))}
           value={badge(record)}
           onPress={() => open(record)}
         />
@@ -76,7 +76,7 @@ export function ImportsScreen(): ReactElement {
   const t = useT();
   const query = usePagedQuery({
     queryKey: [...IMPORTS_KEY, 'past'],
-    fetchPage: (cursor, signal) => json(importsApi.imports.$get({ query: { cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.imports.$get({ query: { cursor } }, { init: { signal } })),
   });
 
   const { refetch } = query;
@@ -91,13 +91,12 @@ export function ImportsScreen(): ReactElement {
     <Screen width="wide" onRefresh={refetch}>
       <UploadCard />
       <Section title={t('imports.past')}>
-        <QueryView
+        <PagedView
           query={query}
           empty={<EmptyState icon="file-spreadsheet" title={t('imports.emptyTitle')} message={t('imports.empty')} />}
         >
           {(imports) => <ImportTable imports={imports} />}
-        </QueryView>
-        <LoadMore query={query} />
+        </PagedView>
       </Section>
     </Screen>
   );

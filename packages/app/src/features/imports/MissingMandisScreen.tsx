@@ -6,26 +6,25 @@ import { useState } from 'react';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { dayInIndia } from '@tarazu/domain/days';
 import { formatNumber } from '@tarazu/domain/format';
-import { json } from '../../api';
+import { api, json } from '../../api';
 import { useFormat, useLanguage, useT } from '../../i18n';
+import { today } from '../../state';
 import {
   CalendarSheet,
   ChipBar,
   EmptyState,
   FilterChip,
   ListRow,
-  LoadMore,
+  PagedView,
   ProgressBar,
-  QueryView,
   Screen,
   Stack,
   Table,
   Text,
 } from '../../ui';
 import { StateChip, usePlaceName } from '../catalogue';
-import { IMPORTS_KEY, importsApi } from './queries';
+import { IMPORTS_KEY } from './queries';
 
 function MissingTable({ missing }: { missing: MissingMandi[] }): ReactElement {
   const t = useT();
@@ -68,14 +67,13 @@ function MissingTable({ missing }: { missing: MissingMandi[] }): ReactElement {
 export function MissingMandisScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
-  const today = dayInIndia(new Date());
-  const [date, setDate] = useState(today);
+  const [date, setDate] = useState(today());
   const [state, setState] = useState<State>();
   const [isPickingDay, setPickingDay] = useState(false);
   const query = useInfiniteQuery({
     queryKey: [...IMPORTS_KEY, 'missing', date, state],
     queryFn: ({ pageParam: cursor, signal }) =>
-      json(importsApi['missing-mandis'].$get({ query: { date, state, cursor } }, { init: { signal } })),
+      json(api['missing-mandis'].$get({ query: { date, state, cursor } }, { init: { signal } })),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   });
@@ -101,7 +99,7 @@ export function MissingMandisScreen(): ReactElement {
         </ChipBar>
       }
     >
-      <QueryView query={query}>
+      <PagedView query={query}>
         {({ pages }) => {
           if (usualCount === 0)
             return (
@@ -124,13 +122,12 @@ export function MissingMandisScreen(): ReactElement {
             </>
           );
         }}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
       <CalendarSheet
         visible={isPickingDay}
         title={t('common.date')}
         value={date}
-        max={today}
+        max={today()}
         onPick={setDate}
         onClose={() => setPickingDay(false)}
       />

@@ -7,9 +7,8 @@ import { compact } from 'es-toolkit';
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupees } from '@tarazu/domain/format';
 import { columnName } from '@tarazu/domain/imports';
-import { useFormat, useLanguage, useT } from '../../i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '../../i18n';
 import { ListRow, Row, Stack, Table, Text } from '../../ui';
-import { joinFacts } from './wording';
 
 type PriceLine = Pick<ListedRow, 'line' | 'message'> & { price: FilePrice };
 
@@ -33,7 +32,7 @@ export function PriceLines<Line extends PriceLine>({
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
-  const kind = ({ variety, grade }: FilePrice): string => joinFacts([variety, grade]);
+  const kind = ({ variety, grade }: FilePrice): string => joinFacts(variety, grade);
   const range = ({ minPrice, maxPrice }: FilePrice): string => `${formatRupees(minPrice)} – ${formatRupees(maxPrice)}`;
   const reason = ({ message }: Line): ReactNode =>
     !!message && (
@@ -75,14 +74,14 @@ export function PriceLines<Line extends PriceLine>({
             <Row align="flex-start">
               <Stack gap="none" grow>
                 <Text>
-                  {joinFacts([localName(line.price.commodity, language), localName(line.price.mandi, language)])}
+                  {joinFacts(localName(line.price.commodity, language), localName(line.price.mandi, language))}
                 </Text>
                 <Text variant="micro">
-                  {joinFacts([
+                  {joinFacts(
                     t('imports.lineNumber', { line: line.line }),
                     format.day(line.price.date),
                     kind(line.price),
-                  ])}
+                  )}
                 </Text>
               </Stack>
               {figures(line)}

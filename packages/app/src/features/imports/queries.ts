@@ -1,15 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ImportAnswers, NameChoice, PriceImport, PriceImportDetail } from '@tarazu/domain/imports';
-import type { ImportsRoutes } from '@tarazu/server/routes';
 
 import { useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
 import { BUSY_STATUSES } from '@tarazu/domain/imports';
-import { connection, fetchWithin, invalidate, json, queryClient } from '../../api';
+import { api, fetchWithin, invalidate, json, queryClient } from '../../api';
 
-export const importsApi = hc<ImportsRoutes>(...connection);
-export const importApi = importsApi.imports[':id'];
+export const importApi = api.imports[':id'];
 
 /** The lists: past imports, and each import's rows and names. */
 export const IMPORTS_KEY = ['imports'];

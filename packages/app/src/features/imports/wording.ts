@@ -15,7 +15,3 @@ export function describeDays({ firstDate, lastDate }: ImportReport, format: Form
     .map(format.day)
     .join(' – ');
 }
-
-export function joinFacts(facts: (string | false | null | undefined)[]): string {
-  return compact(facts).join(' · ');
-}

@@ -8,7 +8,7 @@ import {
   tradeKey,
   useAttentionCount,
   WATCHLIST_KEY,
-} from './queries';
+} from '../trades';
 
 export function LiveTrades(): null {
   useTabBadge('Market', useAttentionCount());

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { dayInIndia } from '@tarazu/domain/days';
 import { useFormat, useT } from '../../i18n';
 import { Button, EmptyState, List, ListRow, QueryView, Screen } from '../../ui';
-import { useBlockedUsers, useBlocking } from './api';
+import { useBlockedUsers, useBlocking } from './queries';
 
 export function BlockedUsersScreen(): ReactElement {
   const t = useT();

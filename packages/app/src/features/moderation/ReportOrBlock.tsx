@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useT } from '../../i18n';
 import { useUser } from '../../state';
 import { confirm, IconButton, MenuSheet } from '../../ui';
-import { useBlockedUsers, useBlocking } from './api';
+import { useBlockedUsers, useBlocking } from './queries';
 import { ReportSheet } from './ReportSheet';
 
 interface ReportOrBlockProps {

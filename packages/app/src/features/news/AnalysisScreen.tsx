@@ -4,7 +4,7 @@ import type { ScreenProps } from '../feature';
 import { useT } from '../../i18n';
 import { router } from '../../state';
 import { Button, Divider, Notice, QueryView, Screen } from '../../ui';
-import { useCommodityName } from '../catalogue/queries';
+import { useCommodityName } from '../catalogue';
 import { Article, ArticleActions } from './Article';
 import { ForecastCard } from './forecasts/ForecastCard';
 import { TrackRecordCard } from './forecasts/TrackRecordCard';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { compact } from 'es-toolkit';
 
-import { useFormat, useT } from '../../i18n';
+import { joinFacts, useFormat, useT } from '../../i18n';
 import { serverUrl } from '../../platform/settings';
 import { useUser } from '../../state';
 import { IconButton, Stack, Text, useShareText } from '../../ui';
@@ -36,9 +36,7 @@ export function Article({
           </Text>
         )}
         <Text variant="caption">
-          {compact([format.moment(publishedAt), editedAt && t('news.edited', { time: format.moment(editedAt) })]).join(
-            ' · ',
-          )}
+          {joinFacts(format.moment(publishedAt), editedAt && t('news.edited', { time: format.moment(editedAt) }))}
         </Text>
       </Stack>
       {children}

@@ -10,16 +10,12 @@ import type {
   TrackRecord,
 } from '@tarazu/domain/content';
 import type { Language } from '@tarazu/domain/format';
-import type { ContentRoutes } from '@tarazu/server/routes';
 import type { PagedQuery } from '../../api';
 
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
 import { hasHorizonPassed } from '@tarazu/domain/content';
-import { connection, invalidate, json, persisted, usePagedQuery } from '../../api';
-
-export const contentApi = hc<ContentRoutes>(...connection);
+import { api, invalidate, json, persisted, usePagedQuery } from '../../api';
 
 /** Every query of this feature starts with it. */
 export const CONTENT = 'content';
@@ -31,7 +27,7 @@ export function refreshContent(): Promise<void> {
 export function useNews(filter: { category?: NewsCategory; language: Language }): PagedQuery<PostTeaser> {
   return usePagedQuery({
     queryKey: [CONTENT, 'news', filter],
-    fetchPage: (cursor, signal) => json(contentApi.news.$get({ query: { ...filter, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.news.$get({ query: { ...filter, cursor } }, { init: { signal } })),
     persist: true,
   });
 }
@@ -40,7 +36,7 @@ export function usePost(id: string | undefined): UseQueryResult<Post> {
   return useQuery({
     ...persisted,
     queryKey: [CONTENT, 'post', id],
-    queryFn: id ? () => json(contentApi.news[':id'].$get({ param: { id } })) : skipToken,
+    queryFn: id ? () => json(api.news[':id'].$get({ param: { id } })) : skipToken,
     staleTime: 0,
   });
 }
@@ -52,8 +48,7 @@ export function useAnalyses(filter: {
 }): PagedQuery<AnalysisTeaser> {
   return usePagedQuery({
     queryKey: [CONTENT, 'analyses', filter],
-    fetchPage: (cursor, signal) =>
-      json(contentApi.analyses.$get({ query: { ...filter, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.analyses.$get({ query: { ...filter, cursor } }, { init: { signal } })),
     persist: true,
   });
 }
@@ -62,7 +57,7 @@ export function useAnalysis(id: string | undefined): UseQueryResult<Analysis> {
   return useQuery({
     ...persisted,
     queryKey: [CONTENT, 'analysis', id],
-    queryFn: id ? () => json(contentApi.analyses[':id'].$get({ param: { id } })) : skipToken,
+    queryFn: id ? () => json(api.analyses[':id'].$get({ param: { id } })) : skipToken,
     staleTime: 0,
   });
 }
@@ -71,8 +66,7 @@ export function useLatestForecast(commodityId: string): UseQueryResult<ForecastT
   return useQuery({
     ...persisted,
     queryKey: [CONTENT, 'latestForecast', commodityId],
-    queryFn: async () =>
-      (await json(contentApi.commodities[':id'].forecast.$get({ param: { id: commodityId } }))).forecast,
+    queryFn: async () => (await json(api.commodities[':id'].forecast.$get({ param: { id: commodityId } }))).forecast,
   });
 }
 
@@ -91,6 +85,6 @@ export function useTrackRecord(commodityId: string | undefined): UseQueryResult<
   return useQuery({
     ...persisted,
     queryKey: [CONTENT, 'record', commodityId ?? null],
-    queryFn: () => json(contentApi.forecasts.record.$get({ query: { commodityId } })),
+    queryFn: () => json(api.forecasts.record.$get({ query: { commodityId } })),
   });
 }

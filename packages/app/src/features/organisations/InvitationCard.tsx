@@ -1,10 +1,11 @@
 import type { ReceivedInvitation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
+import { api } from '../../api';
 import { useFormat, useT } from '../../i18n';
 import { Button, Card, Row, Stack, Text, useAction } from '../../ui';
-import { INVITATIONS_KEY, invitationsApi } from './api';
 import { describeGstNumber } from './OrganisationFields';
+import { INVITATIONS_KEY } from './queries';
 
 export function InvitationCard({
   invitation,
@@ -22,12 +23,12 @@ export function InvitationCard({
       message: t('organisations.whatIsShared'),
       confirmLabel: t('organisations.invitations.join'),
     }),
-    run: () => invitationsApi[':id'].accept.$post({ param: { id } }),
+    run: () => api.invitations[':id'].accept.$post({ param: { id } }),
     invalidates: [INVITATIONS_KEY],
     onSuccess: onJoined,
   });
   const decline = useAction({
-    run: () => invitationsApi[':id'].decline.$post({ param: { id } }),
+    run: () => api.invitations[':id'].decline.$post({ param: { id } }),
     invalidates: [INVITATIONS_KEY],
   });
 

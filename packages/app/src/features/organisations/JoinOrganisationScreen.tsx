@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
 import { organisationInputSchema } from '@tarazu/domain/organisations';
-import { invalidate, ME_KEY } from '../../api';
+import { api, invalidate, ME_KEY } from '../../api';
 import { useT } from '../../i18n';
 import { router, useUser } from '../../state';
 import { EmptyState, Notice, Screen, Stack, SubmitButton, Text, useForm, useLeaveGuard } from '../../ui';
-import { INVITATIONS_KEY, organisationApi, useInvitations } from './api';
 import { InvitationCard } from './InvitationCard';
 import { OrganisationFields } from './OrganisationFields';
+import { INVITATIONS_KEY, useInvitations } from './queries';
 
 async function enterPanel(): Promise<void> {
   await invalidate(ME_KEY);
@@ -23,7 +23,7 @@ function JoinOrCreate(): ReactElement {
     schema: organisationInputSchema,
     defaultValues: { name: '', gstNumber: '' },
     async onSubmit(input) {
-      await organisationApi.$post({ json: input });
+      await api.organisation.$post({ json: input });
       await enterPanel();
     },
   });

@@ -5,13 +5,13 @@ import type { Option } from '../../ui';
 import { useState } from 'react';
 
 import { organisationInputSchema } from '@tarazu/domain/organisations';
-import { invalidate, ME_KEY } from '../../api';
+import { api, invalidate, ME_KEY } from '../../api';
 import { useT } from '../../i18n';
 import { router, useUser } from '../../state';
 import { FormSheet, MenuButton, PickerSheet, useAction, useForm } from '../../ui';
-import { TRADES_KEY } from '../market';
-import { leavingApi, ORGANISATION_KEY, organisationApi, useIsOrgAdmin } from './api';
+import { TRADES_KEY } from '../trades';
 import { OrganisationFields } from './OrganisationFields';
+import { ORGANISATION_KEY, useIsOrgAdmin } from './queries';
 
 const AFTER_LEAVING = { invalidates: [ME_KEY, TRADES_KEY], onSuccess: () => router.backTo('Profile') };
 
@@ -27,7 +27,7 @@ function EditSheet({
     schema: organisationInputSchema,
     defaultValues: { name, gstNumber: gstNumber ?? '' },
     async onSubmit(input) {
-      await organisationApi.$put({ json: input });
+      await api.organisation.$put({ json: input });
       await invalidate(ORGANISATION_KEY);
       onClose();
     },
@@ -53,7 +53,7 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
       confirmLabel: t('organisations.manage.leaveConfirm'),
       danger: true,
     }),
-    run: () => leavingApi.leave.$post({ json: {} }),
+    run: () => api.organisation.leave.$post({ json: {} }),
     ...AFTER_LEAVING,
   });
   const handOver = useAction({
@@ -63,7 +63,7 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
       confirmLabel: t('organisations.manage.handOver'),
       danger: true,
     }),
-    run: (successor) => leavingApi.leave.$post({ json: { successorId: successor.value } }),
+    run: (successor) => api.organisation.leave.$post({ json: { successorId: successor.value } }),
     ...AFTER_LEAVING,
   });
   const dissolve = useAction({
@@ -73,7 +73,7 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
       confirmLabel: t('organisations.manage.dissolveConfirm'),
       danger: true,
     }),
-    run: () => organisationApi.$delete(),
+    run: () => api.organisation.$delete(),
     ...AFTER_LEAVING,
   });
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useT } from '../../i18n';
 import { PickerChip } from '../../ui';
 import { CommodityChip } from '../catalogue';
-import { useIsOrgAdmin, useOrganisation } from './api';
+import { useIsOrgAdmin, useOrganisation } from './queries';
 
 export interface FilteredTabProps {
   filter: PanelFilter;

@@ -5,29 +5,15 @@ import type { FilteredTabProps } from './PanelFilters';
 
 import { useState } from 'react';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { DEAL_ORIGINS } from '@tarazu/domain/organisations';
-import { json, usePagedQuery } from '../../api';
+import { api, json, usePagedQuery } from '../../api';
 import { useFormat, useT } from '../../i18n';
 import { router } from '../../state';
-import {
-  Badge,
-  Chip,
-  ChipBar,
-  Divider,
-  EmptyState,
-  ListRow,
-  LoadMore,
-  QueryView,
-  Row,
-  space,
-  Table,
-  Text,
-} from '../../ui';
+import { Badge, Chip, ChipBar, Divider, EmptyState, ListRow, PagedView, Row, space, Table, Text } from '../../ui';
 import { useCommodityName } from '../catalogue';
-import { SideBadge, TradeStatusBadge } from '../market';
-import { organisationApi, usePanelKey } from './api';
+import { SideBadge, TradeStatusBadge } from '../trades';
 import { PanelFilters } from './PanelFilters';
+import { usePanelKey } from './queries';
 
 function openDeal({ tradeId, negotiationId }: MemberDeal): void {
   if (negotiationId) router.open('Negotiation', { negotiationId });
@@ -52,7 +38,7 @@ function DealTable({ deals }: { deals: MemberDeal[] }): ReactElement {
     </Row>
   );
   const member = (deal: MemberDeal): string => deal.memberName ?? t('common.deletedUser');
-  const day = (deal: MemberDeal): string => format.recentDay(dayInIndia(new Date(deal.createdAt)));
+  const day = (deal: MemberDeal): string => format.dayOf(deal.createdAt);
   const quantity = (deal: MemberDeal): string => format.quantity(deal.quantity, deal.unit);
   const price = (deal: MemberDeal): string => format.price(deal.pricePerUnit, deal.unit);
   const status = (deal: MemberDeal): ReactElement => <DealStatus status={deal.status} />;
@@ -105,7 +91,7 @@ export function TradesTab({ filter, onFilter }: FilteredTabProps): ReactElement 
   const query = usePagedQuery({
     queryKey: usePanelKey('deals', origin, filter),
     fetchPage: (cursor, signal) =>
-      json(organisationApi.deals.$get({ query: { ...filter, origin, cursor } }, { init: { signal } })),
+      json(api.organisation.deals.$get({ query: { ...filter, origin, cursor } }, { init: { signal } })),
     staleTime: 0,
   });
 
@@ -124,7 +110,7 @@ export function TradesTab({ filter, onFilter }: FilteredTabProps): ReactElement 
         <PanelFilters filter={filter} onFilter={onFilter} />
       </ChipBar>
       <Divider />
-      <QueryView
+      <PagedView
         query={query}
         empty={
           <EmptyState
@@ -135,8 +121,7 @@ export function TradesTab({ filter, onFilter }: FilteredTabProps): ReactElement 
         }
       >
         {(deals) => <DealTable deals={deals} />}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </>
   );
 }

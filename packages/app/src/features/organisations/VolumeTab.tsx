@@ -6,12 +6,12 @@ import { useQuery } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 
 import { NO_VALUE } from '@tarazu/domain/format';
-import { json } from '../../api';
+import { api, json } from '../../api';
 import { useFormat, useT } from '../../i18n';
 import { router } from '../../state';
 import { EmptyState, Notice, QueryView, Table, Text } from '../../ui';
 import { useCommodityName } from '../catalogue';
-import { organisationApi, useIsOrgAdmin, usePanelKey } from './api';
+import { useIsOrgAdmin, usePanelKey } from './queries';
 import { SIDES, SideTotals } from './SideTotals';
 
 export function VolumeTab({ onShowTrades }: { onShowTrades: (filter: PanelFilter) => void }): ReactElement {
@@ -22,7 +22,7 @@ export function VolumeTab({ onShowTrades }: { onShowTrades: (filter: PanelFilter
   const query = useQuery({
     queryKey: usePanelKey('volume'),
     queryFn: async ({ signal }) =>
-      (await json(organisationApi['open-volume'].$get(undefined, { init: { signal } }))).items,
+      (await json(api.organisation['open-volume'].$get(undefined, { init: { signal } }))).items,
     staleTime: 0,
   });
 

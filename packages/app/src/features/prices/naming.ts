@@ -2,8 +2,6 @@ import type { Language } from '@tarazu/domain/format';
 import type { LatestPrice, PricePin, PriceSelection, PriceSubject } from '@tarazu/domain/prices';
 import type { Translate } from '../../i18n';
 
-import { compact } from 'es-toolkit';
-
 import { localName } from '@tarazu/domain/catalogue';
 import { selectionKey } from '@tarazu/domain/prices';
 import { nameKey, soundKey } from '@tarazu/domain/search';
@@ -16,10 +14,6 @@ export interface PriceNames {
   /** Null where it would only repeat the commodity, as the portals' "Soyabeen" does. */
   variety: string | null;
   mandi: string;
-}
-
-export function dotted(...parts: (string | null | undefined | false)[]): string {
-  return compact(parts).join(' · ');
 }
 
 export function namesOf(

@@ -1,13 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PriceAlert, PricePin, PriceSelection, PriceSummary } from '@tarazu/domain/prices';
-import type { PricesRoutes } from '@tarazu/server/routes';
 
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
-import { connection, json, persisted } from '../../api';
-
-export const pricesApi = hc<PricesRoutes>(...connection);
+import { api, json, persisted } from '../../api';
 
 /** Starts the key of every query that a new price can change. */
 export const PRICES_KEY = ['prices'];
@@ -24,10 +20,7 @@ export function usePriceSummary({
     queryFn: id
       ? ({ signal }) =>
           json(
-            pricesApi.commodities[':id'].summary.$get(
-              { param: { id }, query: { mandiId, variety } },
-              { init: { signal } },
-            ),
+            api.commodities[':id'].summary.$get({ param: { id }, query: { mandiId, variety } }, { init: { signal } }),
           )
       : skipToken,
     placeholderData: keepPreviousData,
@@ -38,7 +31,7 @@ export function usePriceSummary({
 export function usePins(): UseQueryResult<PricePin[]> {
   return useQuery({
     queryKey: PINS_KEY,
-    queryFn: async ({ signal }) => (await json(pricesApi['price-pins'].$get({}, { init: { signal } }))).items,
+    queryFn: async ({ signal }) => (await json(api['price-pins'].$get({}, { init: { signal } }))).items,
     ...persisted,
   });
 }
@@ -46,7 +39,7 @@ export function usePins(): UseQueryResult<PricePin[]> {
 export function usePriceAlerts(): UseQueryResult<PriceAlert[]> {
   return useQuery({
     queryKey: PRICE_ALERTS_KEY,
-    queryFn: async ({ signal }) => (await json(pricesApi['price-alerts'].$get({}, { init: { signal } }))).items,
+    queryFn: async ({ signal }) => (await json(api['price-alerts'].$get({}, { init: { signal } }))).items,
     ...persisted,
   });
 }

@@ -5,8 +5,7 @@ import { useState } from 'react';
 
 import { useT } from '../../i18n';
 import { ListRow, Section, Text } from '../../ui';
-import { useLegal } from './api';
-import { LegalSheet } from './LegalSheet';
+import { LegalSheet, useLegal } from '../signIn';
 
 export function AboutSection(): ReactElement {
   const t = useT();

@@ -5,7 +5,7 @@ import { useT } from '../../i18n';
 import { router } from '../../state';
 import { ListRow, Notice, Section, useAction } from '../../ui';
 import { useUnsentCount } from '../books';
-import { useDataDownload } from './api';
+import { useDataDownload } from './useDataDownload';
 
 export function AccountSection(): ReactElement {
   const t = useT();

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
 import { DELETION_EFFECTS } from '@tarazu/domain/moderation';
-import { errorMessage, invalidate, ME_KEY, reportIfFault } from '../../api';
+import { api, errorMessage, invalidate, ME_KEY, reportIfFault } from '../../api';
 import { useLanguage, useT } from '../../i18n';
 import { router, useUser } from '../../state';
 import { Button, confirm, Icon, Notice, Row, Screen, Stack, Text } from '../../ui';
-import { TRADES_KEY } from '../market';
-import { deletionApi, useDataDownload } from './api';
+import { TRADES_KEY } from '../trades';
 import { DeletionPendingNotice } from './DeletionPendingNotice';
+import { useDataDownload } from './useDataDownload';
 
 const STAGES = [
   { ...DELETION_EFFECTS.atOnce, icon: 'eye-off', tone: 'warning' },
@@ -23,7 +23,7 @@ function BeforeAsking(): ReactElement {
   const download = useDataDownload();
   // A refusal says what to do first, which takes longer to read than a toast stays, so it shows in the footer.
   const request = useMutation({
-    mutationFn: () => deletionApi['deletion-requests'].$post(),
+    mutationFn: () => api['deletion-requests'].$post(),
     onError: reportIfFault,
     onSettled: () => invalidate(ME_KEY, TRADES_KEY),
   });

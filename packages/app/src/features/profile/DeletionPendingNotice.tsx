@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { deletionDueDay } from '@tarazu/domain/moderation';
-import { ME_KEY } from '../../api';
+import { api, ME_KEY } from '../../api';
 import { useFormat, useT } from '../../i18n';
 import { Notice, useAction } from '../../ui';
-import { deletionApi } from './api';
 
 export function DeletionPendingNotice({ requestedAt }: { requestedAt: string }): ReactElement {
   const t = useT();
   const format = useFormat();
   const withdraw = useAction({
-    run: () => deletionApi.me['deletion-request'].$delete(),
+    run: () => api.me['deletion-request'].$delete(),
     invalidates: [ME_KEY],
     success: t('profile.deletion.withdrawn'),
   });

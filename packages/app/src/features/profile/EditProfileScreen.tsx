@@ -7,7 +7,7 @@ import { saveProfile } from '../../api';
 import { useT } from '../../i18n';
 import { router, useUser } from '../../state';
 import { Screen, SubmitButton, toast, useForm, useLeaveGuard } from '../../ui';
-import { ProfileFields } from '../signIn/ProfileFields';
+import { ProfileFields } from '../signIn';
 
 export function EditProfileScreen(): ReactElement {
   const t = useT();

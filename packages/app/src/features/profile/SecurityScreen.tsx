@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { dayInIndia } from '@tarazu/domain/days';
-import { accountsApi, invalidate, json } from '../../api';
+import { api, invalidate, json } from '../../api';
 import { useFormat, useT } from '../../i18n';
 import { passkeys } from '../../platform/passkeys';
 import { Badge, Button, ListRow, QueryView, Screen, Section, SkeletonRows, Stack, toast, useAction } from '../../ui';
-import { PasskeyButton } from '../signIn/PasskeyButton';
-import { addPasskey } from '../signIn/passkeys';
+import { addPasskey, PasskeyButton } from '../signIn';
 
 const PASSKEYS_KEY = ['passkeys'];
 const SESSIONS_KEY = ['sessions'];
@@ -18,7 +16,7 @@ const PHONES = /Android|iPhone/;
 function Passkeys(): ReactElement {
   const t = useT();
   const format = useFormat();
-  const query = useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => json(accountsApi.me.passkeys.$get()) });
+  const query = useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => json(api.me.passkeys.$get()) });
   const remove = useAction({
     ask: () => ({
       title: t('profile.security.removePasskey'),
@@ -26,7 +24,7 @@ function Passkeys(): ReactElement {
       confirmLabel: t('common.remove'),
       danger: true,
     }),
-    run: (id: string) => accountsApi.me.passkeys[':id'].$delete({ param: { id } }),
+    run: (id: string) => api.me.passkeys[':id'].$delete({ param: { id } }),
     invalidates: [PASSKEYS_KEY],
   });
 
@@ -68,7 +66,7 @@ function Passkeys(): ReactElement {
 function Devices(): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { sessions } = accountsApi.me;
+  const { sessions } = api.me;
   const query = useQuery({ queryKey: SESSIONS_KEY, queryFn: () => json(sessions.$get()) });
   const deviceOf = (session: DeviceSession): string => session.deviceName ?? t('profile.security.unknownDevice');
   const question = { message: t('profile.security.signOutMessage'), confirmLabel: t('signIn.signOut'), danger: true };
@@ -88,7 +86,7 @@ function Devices(): ReactElement {
   const lastUse = ({ current, createdAt, lastSeenAt }: DeviceSession): string =>
     current || lastSeenAt === createdAt
       ? t('profile.security.signedIn', { when: format.moment(createdAt) })
-      : t('profile.security.lastActive', { when: format.recentDay(dayInIndia(new Date(lastSeenAt))) });
+      : t('profile.security.lastActive', { when: format.dayOf(lastSeenAt) });
 
   return (
     <Section title={t('profile.security.devices')} hint={t('profile.security.devicesHint')}>

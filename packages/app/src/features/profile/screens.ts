@@ -5,7 +5,6 @@ declare module '../../state/router' {
     Profile: undefined;
     EditProfile: undefined;
     Security: undefined;
-    BlockedUsers: undefined;
     DeleteData: undefined;
   }
 }
@@ -26,11 +25,6 @@ export const profile: Feature = {
       path: 'profile/devices',
       title: 'profile.security.title',
       load: async () => (await import('./SecurityScreen')).SecurityScreen,
-    },
-    BlockedUsers: {
-      path: 'profile/blocked',
-      title: 'moderation.blockedUsers',
-      load: async () => (await import('../moderation/BlockedUsersScreen')).BlockedUsersScreen,
     },
     DeleteData: {
       path: 'profile/delete',

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { CODE_LENGTH, CODE_MINUTES, codeProofSchema, formatContact } from '@tarazu/domain/accounts';
-import { accountsApi, json } from '../../api';
+import { api, json } from '../../api';
 import { useT } from '../../i18n';
 import { passkeys } from '../../platform/passkeys';
 import { startSession } from '../../state';
@@ -28,7 +28,7 @@ function ResendButton({ contact, onSent }: { contact: string; onSent: () => void
   const [sentAt, setSentAt] = useState(Date.now);
   const seconds = RESEND_WAIT_SECONDS - useSecondsSince(sentAt);
   const resend = useAction({
-    run: () => accountsApi.auth.code.$post({ json: { contact } }),
+    run: () => api.auth.code.$post({ json: { contact } }),
     success: t('signIn.resent'),
     onSuccess() {
       setSentAt(Date.now());
@@ -50,7 +50,7 @@ export function CodeStep({ contact, onBack }: { contact: string; onBack: () => v
     schema: codeProofSchema,
     defaultValues: { contact, code: '' },
     async onSubmit(proof) {
-      const session = await json(accountsApi.auth.code.verify.$post({ json: proof }));
+      const session = await json(api.auth.code.verify.$post({ json: proof }));
       $isPasskeyOffered.set(passkeys.isSupported());
       await startSession(session);
     },

@@ -4,7 +4,7 @@ import { useStore } from '@nanostores/react';
 import { useQuery } from '@tanstack/react-query';
 
 import { codeRequestSchema } from '@tarazu/domain/accounts';
-import { accountsApi, json } from '../../api';
+import { api, json } from '../../api';
 import { useT } from '../../i18n';
 import { passkeys } from '../../platform/passkeys';
 import { $endedBy } from '../../state';
@@ -29,7 +29,7 @@ import { $hasUsedPasskey, signInWithPasskey } from './passkeys';
 
 /** How this server can send a code. Until it has said, the form takes either kind of contact. */
 function useChannels(): 'both' | 'mail' | 'sms' | 'neither' {
-  const { data } = useQuery({ queryKey: ['config'], queryFn: () => json(accountsApi.config.$get()) });
+  const { data } = useQuery({ queryKey: ['config'], queryFn: () => json(api.config.$get()) });
   if (!data || (data.mail && data.sms)) return 'both';
   if (data.mail) return 'mail';
   return data.sms ? 'sms' : 'neither';
@@ -50,7 +50,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
     schema: codeRequestSchema,
     defaultValues: { contact: initialContact },
     async onSubmit(request) {
-      await accountsApi.auth.code.$post({ json: request });
+      await api.auth.code.$post({ json: request });
       onCodeSent(request.contact);
     },
   });

@@ -6,7 +6,7 @@ import { saveProfile, signOut } from '../../api';
 import { useLanguage, useT } from '../../i18n';
 import { $language } from '../../state';
 import { Button, CheckboxField, ChoiceField, Screen, Stack, SubmitButton, useForm } from '../../ui';
-import { LegalLinks } from '../profile/LegalLinks';
+import { LegalLinks } from './LegalLinks';
 import { ProfileFields } from './ProfileFields';
 
 export function NewUserScreen(): ReactElement {

@@ -3,7 +3,7 @@ import type {
   PublicKeyCredentialRequestOptionsJSON,
 } from '@simplewebauthn/browser';
 
-import { accountsApi, errorMessage, json, reportIfFault } from '../../api';
+import { api, errorMessage, json, reportIfFault } from '../../api';
 import { translate } from '../../i18n';
 import { PasskeyFailure, passkeys } from '../../platform/passkeys';
 import { deviceStore, startSession } from '../../state';
@@ -12,16 +12,16 @@ import { deviceStore, startSession } from '../../state';
 export const $hasUsedPasskey = deviceStore('hasUsedPasskey', { version: 1, initial: false });
 
 export async function signInWithPasskey(): Promise<void> {
-  const options = await json(accountsApi.auth.passkey.options.$post());
+  const options = await json(api.auth.passkey.options.$post());
   const assertion = await passkeys.get(options as PublicKeyCredentialRequestOptionsJSON);
-  await startSession(await json(accountsApi.auth.passkey.verify.$post({ json: assertion })));
+  await startSession(await json(api.auth.passkey.verify.$post({ json: assertion })));
   $hasUsedPasskey.set(true);
 }
 
 export async function addPasskey(): Promise<void> {
-  const options = await json(accountsApi.me.passkeys.options.$post());
+  const options = await json(api.me.passkeys.options.$post());
   const registration = await passkeys.create(options as PublicKeyCredentialCreationOptionsJSON);
-  await accountsApi.me.passkeys.$post({ json: registration });
+  await api.me.passkeys.$post({ json: registration });
   $hasUsedPasskey.set(true);
 }
 

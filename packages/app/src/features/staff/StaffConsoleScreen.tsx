@@ -10,7 +10,7 @@ import { useFormat, useT } from '../../i18n';
 import { router, useUser } from '../../state';
 import { CountBadge, ListRow, Screen, Section } from '../../ui';
 import { isAdmin } from '../feature';
-import { OVERVIEW_KEY, useStaffOverview } from './api';
+import { OVERVIEW_KEY, useStaffOverview } from './queries';
 import { SetupChecklist } from './SetupChecklist';
 import { IMPORT_TOOLS, LIST_TOOLS, PRICE_TOOLS, WRITING_TOOLS } from './staffTools';
 

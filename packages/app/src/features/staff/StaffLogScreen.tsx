@@ -11,11 +11,10 @@ import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber } from '@tarazu/domain/format';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
 import { STAFF_ACTION_WORDINGS, STAFF_ACTIONS } from '@tarazu/domain/moderation';
-import { json, usePagedQuery } from '../../api';
-import { useFormat, useLanguage, useT } from '../../i18n';
-import { ChipBar, EmptyState, ListRow, LoadMore, PickerChip, QueryView, Screen, Table } from '../../ui';
-import { moderationApi } from '../moderation/api';
-import { STAFF_KEY } from './api';
+import { api, json, usePagedQuery } from '../../api';
+import { joinFacts, useFormat, useLanguage, useT } from '../../i18n';
+import { ChipBar, EmptyState, ListRow, PagedView, PickerChip, Screen, Table } from '../../ui';
+import { STAFF_KEY } from './queries';
 
 function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
   const t = useT();
@@ -26,12 +25,12 @@ function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
   const deed = ({ action, count }: StaffLogEntry): string =>
     STAFF_ACTION_WORDINGS[action][language] + (count === null ? '' : ` (${formatNumber(count)})`);
   const subject = ({ user, commodity, mandi, newsTitle }: StaffLogEntry): string =>
-    compact([
+    joinFacts(
       nameOf(user),
       commodity && localName(commodity, language),
       mandi && localName(mandi, language),
       newsTitle,
-    ]).join(' · ');
+    );
   const doer = ({ actor }: StaffLogEntry): string => nameOf(actor) ?? t('staff.log.commandLine');
 
   const columns: Column<StaffLogEntry>[] = [
@@ -63,12 +62,12 @@ export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'
   const [action, setAction] = useState<StaffAction>();
   const staff = useQuery({
     queryKey: [...STAFF_KEY, 'members'],
-    queryFn: () => json(moderationApi.users.$get({ query: { group: 'staff', limit: MAX_PAGE_SIZE } })),
+    queryFn: () => json(api.users.$get({ query: { group: 'staff', limit: MAX_PAGE_SIZE } })),
   });
   const query = usePagedQuery({
     queryKey: [...STAFF_KEY, 'log', { actorId, action }],
     fetchPage: (cursor, signal) =>
-      json(moderationApi.staff.log.$get({ query: { actorId, action, cursor } }, { init: { signal } })),
+      json(api.staff.log.$get({ query: { actorId, action, cursor } }, { init: { signal } })),
     staleTime: 0,
   });
 
@@ -93,13 +92,12 @@ export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'
   );
   return (
     <Screen width="wide" header={filters} onRefresh={query.refetch}>
-      <QueryView
+      <PagedView
         query={query}
         empty={<EmptyState icon="scroll-text" title={t('staff.log.none')} message={t('staff.log.noneHint')} />}
       >
         {(entries) => <LogTable entries={entries} />}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </Screen>
   );
 }

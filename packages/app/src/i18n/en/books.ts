@@ -270,7 +270,6 @@ export const books = {
     balancesCsv: 'Export party balances',
     saudasCsv: 'Export saudas',
     summaryCsv: 'Export monthly summary',
-    downloaded: 'Saved to your downloads',
     notCounted: 'Amount not counted',
     statementTitle: 'Account of {{party}} with {{user}}',
     brokerageTitle: 'Brokerage statement for {{party}} from {{user}}',

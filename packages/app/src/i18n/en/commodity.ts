@@ -55,7 +55,6 @@ export const commodity = {
   history: {
     title: 'Price history',
     export: 'Export CSV',
-    downloaded: 'The file is in your downloads',
     noGrade: 'No grade',
   },
   compare: {

@@ -16,7 +16,6 @@ export const profile = {
   download: 'Download my data',
   downloadHint: 'Everything we keep about you, in one file',
   preparingDownload: 'Preparing the file…',
-  downloaded: 'The file is in your downloads',
   about: 'About Tarazu',
   legal: { terms: 'Terms of use', privacy: 'Privacy notice' },
   grievances: 'Complaints and grievances',

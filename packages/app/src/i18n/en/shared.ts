@@ -22,6 +22,7 @@ export const shared = {
     clearNamed: 'Clear {{name}}',
     close: 'Close',
     continue: 'Continue',
+    downloaded: 'The file is in your downloads',
     copied: 'Copied. Paste it where you want to send it',
     date: 'Date',
     delete: 'Delete',

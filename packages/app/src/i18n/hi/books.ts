@@ -265,7 +265,6 @@ export const books: Texts['books'] = {
     balancesCsv: 'पार्टियों के बाकी की फ़ाइल',
     saudasCsv: 'सौदों की फ़ाइल',
     summaryCsv: 'महीनेवार सारांश की फ़ाइल',
-    downloaded: 'डाउनलोड में सहेज दी गई',
     notCounted: 'न गिनी गई रकम',
     statementTitle: '{{user}} के यहाँ {{party}} का हिसाब',
     brokerageTitle: '{{user}} की ओर से {{party}} की दलाली का हिसाब',

@@ -57,7 +57,6 @@ export const commodity: Texts['commodity'] = {
   history: {
     title: 'पिछले भाव',
     export: 'CSV निकालें',
-    downloaded: 'फ़ाइल आपके डाउनलोड में है',
     noGrade: 'बिना ग्रेड',
   },
   compare: {

@@ -18,7 +18,6 @@ export const profile: typeof english = {
   download: 'मेरा डेटा डाउनलोड करें',
   downloadHint: 'आपकी सारी जानकारी, एक फ़ाइल में',
   preparingDownload: 'फ़ाइल बन रही है…',
-  downloaded: 'फ़ाइल आपके डाउनलोड में है',
   about: 'तराज़ू के बारे में',
   legal: { terms: 'इस्तेमाल की शर्तें', privacy: 'गोपनीयता सूचना' },
   grievances: 'शिकायत के लिए संपर्क',

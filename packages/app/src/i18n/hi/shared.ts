@@ -23,6 +23,7 @@ export const shared: typeof english = {
     clearNamed: '{{name}} हटाएँ',
     close: 'बंद करें',
     continue: 'आगे बढ़ें',
+    downloaded: 'फ़ाइल आपके डाउनलोड में है',
     copied: 'कॉपी हो गया। जहाँ भेजना है वहाँ पेस्ट करें',
     date: 'तारीख़',
     delete: 'मिटाएँ',

@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '../../api';
+import type { QueryViewProps } from '../feedback/QueryView';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -68,6 +69,16 @@ export function LoadMore({ query }: { query: UseInfiniteQueryResult }): ReactEle
       onPress={query.fetchNextPage}
       style={styles.more}
     />
+  );
+}
+
+/** A `QueryView` with `LoadMore` under it, for pages that are drawn whole, as in a `Table`. */
+export function PagedView<Data>(props: QueryViewProps<Data> & { query: UseInfiniteQueryResult<Data> }): ReactElement {
+  return (
+    <>
+      <QueryView {...props} />
+      <LoadMore query={props.query} />
+    </>
   );
 }
 

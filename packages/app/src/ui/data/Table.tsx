@@ -61,7 +61,7 @@ function NarrowRow<Item>({
   );
 }
 
-/** Columns on a wide screen and rows on a phone. It draws every item, so page long data with `LoadMore`. */
+/** Columns on a wide screen and rows on a phone. It draws every item, so page long data with `PagedView`. */
 export function Table<Item>({
   label,
   columns,

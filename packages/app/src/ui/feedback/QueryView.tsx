@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { isRefused } from '../../api';
 import { ErrorState, OfflineState, SkeletonRows } from './States';
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetching' | 'isPlaceholderData'> & {
     refetch: () => unknown;
   };

@@ -44,6 +44,11 @@ export function EmptyState({ icon = 'inbox', title, message, action, children }:
   );
 }
 
+export function NoMatches(): ReactElement {
+  const t = useT();
+  return <EmptyState icon="search" title={t('states.noMatches')} message={t('states.noMatchesHint')} />;
+}
+
 export function OfflineState({ onRetry }: { onRetry?: () => unknown }): ReactElement {
   const t = useT();
   return (

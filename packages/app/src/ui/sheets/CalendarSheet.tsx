@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { addMonths, dayInIndia, monthOf } from '@tarazu/domain/days';
+import { addMonths, monthOf } from '@tarazu/domain/days';
 import { useFormat, useT } from '../../i18n';
+import { today } from '../../state';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../Text';
@@ -26,9 +27,8 @@ function Calendar({ value, min = '1950-01-01', max = '2099-12-31', onPick }: Cal
   const styles = useStyles();
   const t = useT();
   const format = useFormat();
-  const today = dayInIndia(new Date());
   const [firstMonth, lastMonth] = [monthOf(min), monthOf(max)];
-  const [wantedMonth, setWantedMonth] = useState(monthOf(value || today));
+  const [wantedMonth, setWantedMonth] = useState(monthOf(value || today()));
   const month = [firstMonth, wantedMonth, lastMonth].sort()[1] ?? wantedMonth;
 
   const step = (months: number): { disabled: boolean; onPress: () => void } => ({
@@ -66,9 +66,9 @@ function Calendar({ value, min = '1950-01-01', max = '2099-12-31', onPick }: Cal
                 disabled={day < min || day > max}
                 onPress={() => onPick(day)}
                 feedback={day === value ? 'dim' : 'wash'}
-                style={[styles.day, day === today && styles.today, day === value && styles.chosen]}
+                style={[styles.day, day === today() && styles.today, day === value && styles.chosen]}
               >
-                <Text bold={day === value || day === today} style={day === value && styles.chosenText}>
+                <Text bold={day === value || day === today()} style={day === value && styles.chosenText}>
                   {Number(day.slice(8))}
                 </Text>
               </Touchable>

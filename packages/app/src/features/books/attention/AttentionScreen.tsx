@@ -4,13 +4,13 @@ import type { Review } from './review';
 
 import { View } from 'react-native';
 
-import { useT } from '../../../i18n';
+import { joinFacts, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, Card, confirm, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '../../../ui';
 import { useBooks, useBooksQuery, useOpenBooks, useRecord } from '../hooks';
 import { differingFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
-import { joinParts, useWords } from '../shared/words';
+import { useWords } from '../shared/words';
 import { reviewChange } from './review';
 
 function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedChange }): ReactElement {
@@ -48,7 +48,7 @@ function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedCh
         </View>
         {conflict ? (
           <>
-            <Text tone="muted">{joinParts(shared.map(([, value]) => value))}</Text>
+            <Text tone="muted">{joinFacts(...shared.map(([, value]) => value))}</Text>
             {differences.length === 0 && <Text>{t('books.attention.same')}</Text>}
             <Row align="stretch" gap="md">
               {(['mine', 'theirs'] as const).map((whose, side) => (

@@ -2,12 +2,14 @@ import type { Entry } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { Shown } from '../store/pages';
 
-import { chunk } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 
 import { MAX_RECEIPT_ENTRIES } from '@tarazu/domain/books';
+import { joinFacts } from '../../../i18n';
+import { today } from '../../../state';
 import { SwitchRow, toast } from '../../../ui';
 import { useRecord } from '../hooks';
-import { joinParts, today, useWords } from '../shared/words';
+import { useWords } from '../shared/words';
 
 /** Marks one party's brokerage entries as received today, or as due again. */
 export function useMarkReceived(): (entries: Entry[], isReceived: boolean) => Promise<void> {
@@ -44,7 +46,7 @@ export function ReceivedSwitch({
   return (
     <SwitchRow
       label={label}
-      hint={joinParts([detail, joinParts([status, pending && t('books.status.pending')])], '\n')}
+      hint={compact([detail, joinFacts(status, pending && t('books.status.pending'))]).join('\n')}
       value={!!receivedOn}
       onChange={(isReceived) => markReceived([entry], isReceived)}
     />

@@ -8,12 +8,13 @@ import { useState } from 'react';
 
 import { brokerageTotals, isBrokerageDue } from '@tarazu/domain/books';
 import { formatRupees } from '@tarazu/domain/format';
-import { Button, confirm, IconButton, List, Screen } from '../../../ui';
+import { joinFacts } from '../../../i18n';
+import { Button, confirm, IconButton, List, Screen, useShareFile } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
 import { ListTools } from '../shared/Lines';
 import { RangeChip } from '../shared/RangeChip';
-import { formatPaise, joinParts, useWords } from '../shared/words';
+import { formatPaise, useWords } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { entriesTable } from '../sharing/tables';
@@ -41,15 +42,10 @@ function Statement({ party, lines, ...dates }: RangeProps & { party: Party; line
     });
     if (isConfirmed) await markReceived(entries.filter(isBrokerageDue), true);
   }
-  const exportCsv = (): Promise<void> =>
-    shareTable(
-      'brokerage',
-      entriesTable(
-        words,
-        overview,
-        lines.map((line) => ({ ...line.entry, note: brokerageDetails(words, line) })),
-      ),
-    );
+  const exporting = useShareFile(() => {
+    const described = lines.map((line) => ({ ...line.entry, note: brokerageDetails(words, line) }));
+    return shareTable('brokerage', entriesTable(words, overview, described));
+  });
 
   return (
     <Screen
@@ -58,7 +54,7 @@ function Statement({ party, lines, ...dates }: RangeProps & { party: Party; line
       scroll={false}
       actions={
         <>
-          <IconButton icon="file-spreadsheet" label={t('books.share.exportCsv')} onPress={exportCsv} />
+          <IconButton icon="file-spreadsheet" label={t('books.share.exportCsv')} onPress={exporting.mutate} />
           <IconButton icon="share-2" label={t('common.share')} onPress={() => setSharing(true)} />
         </>
       }
@@ -82,11 +78,11 @@ function Statement({ party, lines, ...dates }: RangeProps & { party: Party; line
         empty={<NoBrokerage />}
         renderItem={(line) => {
           const { saudaNumber: number, date } = line.entry;
-          const label = joinParts([
+          const label = joinFacts(
             formatRupees(line.entry.amount),
             number && t('books.saudas.numbered', { number }),
             format.recentDay(date),
-          ]);
+          );
           return <ReceivedSwitch entry={line.entry} label={label} detail={brokerageDetails(words, line)} />;
         }}
       />

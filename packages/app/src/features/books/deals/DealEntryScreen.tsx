@@ -2,18 +2,19 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
 
+import { compact } from 'es-toolkit';
+
 import { QueryView, Screen, SkeletonRows } from '../../../ui';
 import { useCommodities, useCommodityName } from '../../catalogue';
-import { useTrade } from '../../market';
+import { useTrade } from '../../trades';
 import { EntryForm } from '../entries/EntryForm';
 import { useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
-import { joinParts } from '../shared/words';
 import { OVERVIEW } from '../store/pages';
 import { entryForDeal } from './dealEntry';
 
 function DealEntry({ trade }: { trade: TradeDetail }): ReactElement {
-  const note = joinParts([useCommodityName()(trade.commodityId), trade.variety], ', ');
+  const note = compact([useCommodityName()(trade.commodityId), trade.variety]).join(', ');
   const query = useBooksQuery(
     ['dealEntry', trade.id, trade.updatedAt],
     async (pages) => entryForDeal(trade, await pages.read(OVERVIEW)) ?? null,

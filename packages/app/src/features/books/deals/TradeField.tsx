@@ -2,12 +2,12 @@ import type { entryFieldsSchema } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { FormOf } from '../../../ui';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { isDeal } from '@tarazu/domain/trades';
+import { joinFacts } from '../../../i18n';
 import { PickerField, useField } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
-import { useMyDeals } from '../../market';
-import { goodsInWords, joinParts, useWords } from '../shared/words';
+import { useMyDeals } from '../../trades';
+import { goodsInWords, useWords } from '../shared/words';
 
 /** Links an entry to one of the user's deals in the marketplace. */
 export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> }): ReactElement {
@@ -30,8 +30,8 @@ export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> })
     const other = myParty === 'owner' ? negotiation?.counterparty : trade.owner;
     return {
       value: trade.id,
-      label: joinParts([commodityName(trade.commodityId), goodsInWords(words, goods)]),
-      hint: joinParts([other?.name, trade.agreedAt && format.recentDay(dayInIndia(new Date(trade.agreedAt)))]),
+      label: joinFacts(commodityName(trade.commodityId), goodsInWords(words, goods)),
+      hint: joinFacts(other?.name, trade.agreedAt && format.dayOf(trade.agreedAt)),
     };
   });
   const whyNone = past.data ? 'books.deal.none' : 'states.offlineMessage';

@@ -7,11 +7,11 @@ import { sumBy } from 'es-toolkit';
 
 import { ENTRY_TYPES } from '@tarazu/domain/books';
 import { toPaise } from '@tarazu/domain/money';
-import { useT } from '../../../i18n';
+import { joinFacts, useT } from '../../../i18n';
 import { EmptyState } from '../../../ui';
 import { useBooks } from '../hooks';
 import { DayBook } from '../shared/DayBook';
-import { formatPaise, joinParts } from '../shared/words';
+import { formatPaise } from '../shared/words';
 import { partyOf, readEntries } from '../store/reading';
 import { JournalLine } from './EntryLines';
 
@@ -27,8 +27,8 @@ export function EntryList(props: RangeProps): ReactElement {
 
   // What came in and went out is what a trader checks against the cash box at night.
   const dayTotal = (entries: Entry[]): string =>
-    joinParts(
-      (['payment_in', 'payment_out'] as const).map((wanted) => {
+    joinFacts(
+      ...(['payment_in', 'payment_out'] as const).map((wanted) => {
         const total = sumBy(entries, ({ type, voided, amount }) => (type === wanted && !voided ? toPaise(amount) : 0));
         return total > 0 && t(`books.entries.dayTotals.${wanted}`, { amount: formatPaise(total) });
       }),

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { groupBy } from 'es-toolkit';
 
 import { daysBetween } from '@tarazu/domain/days';
-import { router } from '../../../state';
+import { joinFacts } from '../../../i18n';
+import { router, today } from '../../../state';
 import { EmptyState, List, QueryView, Screen, Stack, Text } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, LinesHeading } from '../shared/Lines';
 import { useSyncStatus } from '../shared/SyncStatus';
-import { entryDetails, joinParts, standingFigure, today, useWords } from '../shared/words';
+import { entryDetails, standingFigure, useWords } from '../shared/words';
 import { partyOf, readOverdue } from '../store/reading';
 
 function ageOf(days: number): 'week' | 'month' | 'quarter' | 'older' {
@@ -57,11 +58,11 @@ export function OverdueScreen(): ReactElement {
               return (
                 <BookLine
                   title={party?.name}
-                  detail={joinParts([
+                  detail={joinFacts(
                     t(`books.types.${entry.type}`),
                     format.recentDay(entry.date),
                     entryDetails(words, entry),
-                  ])}
+                  )}
                   {...standingFigure(words, unpaid)}
                   badge={<DueBadge dueDate={dueDate} />}
                   onPress={party && (() => router.open('Party', { partyId: party.id }))}

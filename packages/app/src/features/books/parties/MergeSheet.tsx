@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { PartyAccount } from './usePartySearch';
 
+import { joinFacts } from '../../../i18n';
 import { confirm, KeyValueRow, PickerSheet, toast } from '../../../ui';
 import { useRecord } from '../hooks';
-import { balanceInWords, joinParts, useWords } from '../shared/words';
+import { balanceInWords, useWords } from '../shared/words';
 import { usePartySearch } from './usePartySearch';
 
 export function MergeSheet({ party, account, onClose }: PartyAccount & { onClose: () => void }): ReactElement {
@@ -42,7 +43,7 @@ export function MergeSheet({ party, account, onClose }: PartyAccount & { onClose
             other,
             value: other.party.id,
             label: other.party.name,
-            hint: joinParts([balanceInWords(words, other.account.balance), other.party.phone]),
+            hint: joinFacts(balanceInWords(words, other.account.balance), other.party.phone),
           }))
       }
       onPick={({ other }) => mergeInto(other)}

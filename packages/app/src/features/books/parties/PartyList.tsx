@@ -6,12 +6,12 @@ import { memo, useMemo, useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { isEqual } from 'es-toolkit';
 
-import { useT } from '../../../i18n';
-import { router, userStore } from '../../../state';
-import { Button, EmptyState, IconButton, List, ListRow, PickerSheet, SearchBox, Stack } from '../../../ui';
+import { joinFacts, useT } from '../../../i18n';
+import { router, today, userStore } from '../../../state';
+import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerSheet, SearchBox, Stack } from '../../../ui';
 import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
-import { joinParts, standingFigure, today, useWords } from '../shared/words';
+import { standingFigure, useWords } from '../shared/words';
 import { isOverdue } from '../store/reading';
 import { compareNames, usePartySearch } from './usePartySearch';
 
@@ -31,10 +31,10 @@ const PartyLine = memo(function PartyLine({ party, account, day }: PartyAccount 
   return (
     <BookLine
       title={party.name}
-      detail={joinParts([
+      detail={joinFacts(
         latest ? words.format.recentDay(latest.date) : words.t('books.parties.noEntries'),
         !isOverdue(dueSince, day) && party.phone,
-      ])}
+      )}
       {...standingFigure(words, account.balance)}
       badge={dueSince && isOverdue(dueSince, day) && <DueBadge dueDate={dueSince} />}
       pending={party.pending || account.pending}
@@ -92,7 +92,6 @@ export function PartyList(): ReactElement {
       </ListTools>
     </>
   );
-  const noMatches = <EmptyState icon="search" title={t('states.noMatches')} message={t('states.noMatchesHint')} />;
 
   return (
     <>
@@ -101,7 +100,7 @@ export function PartyList(): ReactElement {
         keyOf={({ party }) => party.id}
         renderItem={(item) => <PartyLine {...item} day={day} />}
         header={all.length > 0 && header}
-        empty={all.length > 0 ? noMatches : <NoParties />}
+        empty={all.length > 0 ? <NoMatches /> : <NoParties />}
         onRefresh={syncNow}
       />
       <PickerSheet

@@ -10,10 +10,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { partyNameKey } from '@tarazu/domain/books';
 import { MAX_NAME_LENGTH } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
+import { joinFacts } from '../../../i18n';
 import { newId } from '../../../platform/ids';
 import { Chip, Field, Input, space, useField } from '../../../ui';
 import { useBooks } from '../hooks';
-import { balanceInWords, joinParts, useWords } from '../shared/words';
+import { balanceInWords, useWords } from '../shared/words';
 import { partiesNamed, partyOf } from '../store/reading';
 import { usePartySearch } from './usePartySearch';
 
@@ -67,7 +68,7 @@ export function PartyNameField<Values extends FieldValues, Output>({
     const hasNamesake = suggestions.some(
       (other) => other.party.id !== id && partyNameKey(other.party.name) === partyNameKey(own),
     );
-    return joinParts([own, hasNamesake && (phone ?? balanceInWords(words, account.balance))]);
+    return joinFacts(own, hasNamesake && (phone ?? balanceInWords(words, account.balance)));
   };
   const enter = (typed: string, chosen?: Party): void => {
     picked.onChange(chosen?.id ?? null);

@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 import { statementOf, unsettledDues } from '@tarazu/domain/books';
 import { toPaise } from '@tarazu/domain/money';
 import { callPhone } from '../../../platform/contact';
-import { router } from '../../../state';
+import { router, today } from '../../../state';
 import {
   Button,
   EmptyState,
@@ -22,6 +22,7 @@ import {
   Stack,
   Text,
   toast,
+  useShareFile,
 } from '../../../ui';
 import { LedgerLine } from '../entries/EntryLines';
 import { useBooks, useBooksQuery } from '../hooks';
@@ -29,7 +30,7 @@ import { Found } from '../shared/Found';
 import { DueBadge, ListTools } from '../shared/Lines';
 import { RangeChip } from '../shared/RangeChip';
 import { SyncNotices, useSyncNow, useSyncStatus } from '../shared/SyncStatus';
-import { balanceInWords, formatPaise, STANDING_TONES, standingOf, today, useWords } from '../shared/words';
+import { balanceInWords, formatPaise, STANDING_TONES, standingOf, useWords } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { ledgerTable } from '../sharing/tables';
@@ -62,6 +63,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
     () => new Map(unsettledDues(balance, ledger).map(({ entry, dueDate }) => [entry.id, dueDate])),
     [balance, ledger],
   );
+  const exporting = useShareFile(() => shareTable('ledger', ledgerTable(words, overview, party, ledger, range)));
   const addEntry = (type?: EntryType) => () => router.open('EntryForm', { partyId, type });
 
   const actions = (
@@ -79,7 +81,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
           {
             icon: 'file-spreadsheet',
             label: t('books.share.exportCsv'),
-            onPress: () => shareTable('ledger', ledgerTable(words, overview, party, ledger, range)),
+            onPress: exporting.mutate,
           },
           { icon: 'merge', label: t('books.parties.merge'), onPress: () => setSheet('merge') },
         ]}

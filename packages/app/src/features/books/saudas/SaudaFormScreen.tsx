@@ -11,14 +11,14 @@ import { useWatch } from 'react-hook-form';
 import { partyNameKey, SAUDA_SIDES, saudaFieldsSchema } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
-import { router } from '../../../state';
+import { router, today } from '../../../state';
 import { DateField, Notice, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
 import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { Found } from '../shared/Found';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
-import { today, useWords } from '../shared/words';
+import { useWords } from '../shared/words';
 import { findSauda, partyOf, readSaudaEntries, readSaudas } from '../store/reading';
 
 const SAUDAS_TO_LEARN_FROM = 200;

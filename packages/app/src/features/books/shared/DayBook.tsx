@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 import { groupBy } from 'es-toolkit';
 
 import { toLatinDigits } from '@tarazu/domain/input';
-import { EmptyState, List, QueryView, SearchBox, Stack, useDebounced } from '../../../ui';
+import { List, NoMatches, QueryView, SearchBox, Stack, useDebounced } from '../../../ui';
 import { useBooksQuery } from '../hooks';
 import { LinesHeading, ListTools } from './Lines';
 import { RangeChip } from './RangeChip';
@@ -62,11 +62,7 @@ export function DayBook<Dated extends { id: string; date: Day }>({
     ]);
   }, [query.data, text, searchedText]);
 
-  const nothing = text ? (
-    <EmptyState icon="search" title={t('states.noMatches')} message={t('states.noMatchesHint')} />
-  ) : (
-    empty
-  );
+  const nothing = text ? <NoMatches /> : empty;
   return (
     <List
       items={rows}

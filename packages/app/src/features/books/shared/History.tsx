@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import type { Shown } from '../store/pages';
 import type { Fact } from './facts';
 
-import { json, usePagedQuery } from '../../../api';
-import { ListRow, LoadMore, QueryView, Section, SkeletonRows } from '../../../ui';
-import { booksApi } from '../api';
+import { compact } from 'es-toolkit';
+
+import { api, json, usePagedQuery } from '../../../api';
+import { ListRow, PagedView, Section, SkeletonRows } from '../../../ui';
 import { useBooks } from '../hooks';
 import { differingFacts, entryFacts, saudaFacts } from './facts';
-import { joinParts, useWords } from './words';
+import { useWords } from './words';
 
 /** What an entry or a sauda said before each change. Nothing shows for one that was never changed. */
 export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElement | null {
@@ -20,7 +21,7 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
   const query = usePagedQuery({
     queryKey: ['bookHistory', id, version, !!pending],
     fetchPage: (cursor, signal) =>
-      json(booksApi.ledger.history[':id'].$get({ param: { id }, query: { cursor } }, { init: { signal } })),
+      json(api.ledger.history[':id'].$get({ param: { id }, query: { cursor } }, { init: { signal } })),
     enabled: wasChanged,
   });
   if (!wasChanged) return null;
@@ -33,14 +34,14 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
       before.voided !== after.voided && t(after.voided ? 'books.entries.wasVoided' : 'books.entries.wasRestored'),
       ...edits.map(([label, from, to]) => t('books.entries.changed', { label, from, to })),
     ];
-    return joinParts(lines, '\n') || t('books.entries.unchanged');
+    return compact(lines).join('\n') || t('books.entries.unchanged');
   }
 
   if (query.isPaused && !query.data)
     return <Section title={t('books.entries.history')} hint={t('books.entries.historyOffline')} />;
   return (
     <Section title={t('books.entries.history')}>
-      <QueryView query={query} skeleton={<SkeletonRows count={1} />}>
+      <PagedView query={query} skeleton={<SkeletonRows count={1} />}>
         {(versions) =>
           versions.map((earlier, index) => (
             <ListRow
@@ -50,8 +51,7 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
             />
           ))
         }
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </Section>
   );
 }

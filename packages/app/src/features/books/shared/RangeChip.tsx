@@ -7,8 +7,9 @@ import { isEqual } from 'es-toolkit';
 
 import { financialYearOf, financialYearRange, formatFinancialYear, monthRange } from '@tarazu/domain/books';
 import { addMonths, monthOf } from '@tarazu/domain/days';
+import { today } from '../../../state';
 import { CalendarSheet, FilterChip, MenuSheet } from '../../../ui';
-import { rangeInWords, today, useWords } from './words';
+import { rangeInWords, useWords } from './words';
 
 export interface RangeProps {
   range: DayRange;

@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
 
-import { useT } from '../../../i18n';
+import { joinFacts, useT } from '../../../i18n';
 import { router, useIsOnline } from '../../../state';
 import { CountBadge, ListRow, Notice, SkeletonRows, toast } from '../../../ui';
 import { useBooks, useOpenBooks } from '../hooks';
-import { joinParts, useWords } from './words';
+import { useWords } from './words';
 
 /** "2 pending · As of 4:05 pm today" */
 export function useSyncStatus(): string {
   const { t, format } = useWords();
   const { queue, asOf } = useBooks();
   const count = queue.filter(({ refusal }) => !refusal).length;
-  return joinParts([
+  return joinFacts(
     count > 0 && t('books.sync.pending', { count }),
     asOf && t('states.asOf', { time: format.moment(asOf) }),
-  ]);
+  );
 }
 
 export function useSyncNow(): () => Promise<void> {

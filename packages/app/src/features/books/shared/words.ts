@@ -1,5 +1,4 @@
 import type { Charge, ChargeRate, DayRange, Entry, Goods } from '@tarazu/domain/books';
-import type { Day } from '@tarazu/domain/days';
 import type { Language } from '@tarazu/domain/format';
 import type { Paise } from '@tarazu/domain/money';
 import type { Format, Translate } from '../../../i18n';
@@ -8,10 +7,10 @@ import type { Tone } from '../../../ui';
 import { compact, isEqual } from 'es-toolkit';
 
 import { monthRange } from '@tarazu/domain/books';
-import { dayInIndia, monthOf } from '@tarazu/domain/days';
+import { monthOf } from '@tarazu/domain/days';
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 
 /** One language's wording. What is shared with a party may be in another language than the screen. */
 export interface Words {
@@ -24,16 +23,8 @@ export function useWords(): Words {
   return { t: useT(), format: useFormat(), language: useLanguage() };
 }
 
-export function today(): Day {
-  return dayInIndia(new Date());
-}
-
 export function formatPaise(paise: Paise): string {
   return formatRupees(toRupees(paise));
-}
-
-export function joinParts(parts: (string | false | 0 | null | undefined)[], separator = ' · '): string {
-  return compact(parts).join(separator);
 }
 
 export const STANDING_TONES = { toGet: 'up', toGive: 'down', settled: 'muted' } as const;
@@ -71,24 +62,24 @@ export function chargeInWords(words: Words, charge: Charge): string {
 /** "500 bags, 250 qtl × ₹5,800" */
 export function goodsInWords({ t, format }: Words, { bags, quantity, unit, pricePerUnit }: Goods): string {
   const priced = `${format.quantity(quantity, unit)} × ${formatRupees(pricePerUnit)}`;
-  return joinParts([bags && t('books.lot.bagCount', { count: bags }), priced], ', ');
+  return compact([bags && t('books.lot.bagCount', { count: bags }), priced]).join(', ');
 }
 
 export function rangeInWords({ format }: Words, { from, to }: DayRange): string {
   if (from && isEqual({ from, to }, monthRange(monthOf(from)))) return format.month(from);
-  return joinParts([from && format.day(from), to && to !== from && format.day(to)], ' – ');
+  return compact([from && format.day(from), to && to !== from && format.day(to)]).join(' – ');
 }
 
 /** What tells an entry from the others of its type. */
 export function entryDetails(words: Words, { saudaNumber, billNumber, paymentMode, lot, note }: Entry): string {
   const { t } = words;
-  return joinParts([
+  return joinFacts(
     saudaNumber && t('books.saudas.numbered', { number: saudaNumber }),
     billNumber && t('books.entries.bill', { number: billNumber }),
     paymentMode && t(`books.modes.${paymentMode}`),
     note,
     lot && goodsInWords(words, lot),
-  ]);
+  );
 }
 
 /** "Sale of ₹2,75,000 on 24 Jul 2026." */

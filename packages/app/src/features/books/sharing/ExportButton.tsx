@@ -1,12 +1,13 @@
 import type { DayRange } from '@tarazu/domain/books';
 import type { CsvCell } from '@tarazu/domain/csv';
 import type { ReactElement } from 'react';
+import type { ShareOutcome } from '../../../platform/share';
 import type { MenuItem } from '../../../ui';
 import type { Pages } from '../store/pages';
 
 import { useState } from 'react';
 
-import { IconButton, MenuSheet } from '../../../ui';
+import { IconButton, MenuSheet, useShareFile } from '../../../ui';
 import { useBooks, useOpenBooks } from '../hooks';
 import { rangeInWords, useWords } from '../shared/words';
 import { readEntries, readSaudas } from '../store/reading';
@@ -20,6 +21,7 @@ export function ExportButton({ range }: { range: DayRange }): ReactElement {
   const { overview, queue } = useBooks();
   const [isOpen, setOpen] = useState(false);
 
+  const exporting = useShareFile((share: () => Promise<ShareOutcome>) => share());
   const days = rangeInWords(words, range) || t('books.range.label');
   const item = (
     subject: 'entries' | 'balances' | 'saudas' | 'summary',
@@ -29,7 +31,7 @@ export function ExportButton({ range }: { range: DayRange }): ReactElement {
     icon: 'file-spreadsheet',
     label: t(`books.share.${subject}Csv`),
     hint,
-    onPress: () => shareTable(subject, books.read(rows)),
+    onPress: () => exporting.mutate(async () => shareTable(subject, await books.read(rows))),
   });
   const items = [
     item(

@@ -5,10 +5,12 @@ import type { Words } from '../shared/words';
 import type { QueuedChange } from '../store/changes';
 import type { Overview, Shown } from '../store/pages';
 
+import { compact } from 'es-toolkit';
+
 import { brokerageRupees, ENTRY_TYPES, goodsValue, isInRange, netOf, statementOf } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { toPaise, toRupees } from '@tarazu/domain/money';
-import { goodsInWords, joinParts } from '../shared/words';
+import { goodsInWords } from '../shared/words';
 import { listParties, partyOf } from '../store/reading';
 
 type Columns<Row> = [heading: TextKey, cell: (row: Row) => CsvCell][];
@@ -20,10 +22,11 @@ function table<Row>({ t }: Words, rows: Row[], columns: Columns<Row>): CsvCell[]
 }
 
 function statusOf({ t }: Words, { pending, voided, refused }: Marks): string {
-  return joinParts(
-    [voided && t('books.status.voided'), pending && t('books.status.pending'), refused && t('books.attention.title')],
-    ', ',
-  );
+  return compact([
+    voided && t('books.status.voided'),
+    pending && t('books.status.pending'),
+    refused && t('books.attention.title'),
+  ]).join(', ');
 }
 
 /** A void or refused amount has a column of its own, so that adding up the amounts gives the books' figure. */

@@ -5,14 +5,15 @@ import type { Words } from '../shared/words';
 import type { Overview } from '../store/pages';
 import type { BrokerageLine } from '../store/reading';
 
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 
 import { balanceAfter, balanceEffect, brokerageTotals, statementOf, unsettledDues } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
 import { toPaise, toRupees } from '@tarazu/domain/money';
+import { joinFacts } from '../../../i18n';
 import { entryFacts, factsAsText, saudaFacts } from '../shared/facts';
-import { entryDetails, formatPaise, goodsInWords, joinParts, rangeInWords } from '../shared/words';
+import { entryDetails, formatPaise, goodsInWords, rangeInWords } from '../shared/words';
 import { isOverdue } from '../store/reading';
 
 /** Nobody reads a longer message. Earlier lines are summed up, and the CSV file has them all. */
@@ -23,9 +24,9 @@ interface PartyLedger {
   ledger: Entry[];
 }
 
-const paragraphs = (...parts: (string | false)[]): string => joinParts(parts, '\n\n');
+const paragraphs = (...parts: (string | false)[]): string => compact(parts).join('\n\n');
 
-const listed = (line: string, details: string): string => joinParts([line, details], '\n   ');
+const listed = (line: string, details: string): string => compact([line, details]).join('\n   ');
 
 export function statementText(
   words: Words,
@@ -70,7 +71,7 @@ export function reminderText({ t, format }: Words, user: string, { party, ledger
       }),
     t('books.share.reminderClose'),
   ];
-  return paragraphs(joinParts(sentences, ' '), user);
+  return paragraphs(compact(sentences).join(' '), user);
 }
 
 export function entryText(words: Words, user: string, parties: Overview['parties'], entry: Entry): string {
@@ -87,7 +88,7 @@ export function saudaNote(
 ): string {
   const { t } = words;
   return paragraphs(
-    joinParts([t('books.share.confirmation', { number: sauda.number }), sauda.voided && t('books.share.cancelled')]),
+    joinFacts(t('books.share.confirmation', { number: sauda.number }), sauda.voided && t('books.share.cancelled')),
     factsAsText(saudaFacts(words, parties, sauda, [side])),
     `${t('books.share.broker')}: ${user}`,
   );
@@ -95,7 +96,7 @@ export function saudaNote(
 
 export function brokerageDetails(words: Words, { entry, sauda, otherParty }: BrokerageLine): string {
   return sauda
-    ? joinParts([`${localName(sauda.commodity, words.language)} ${goodsInWords(words, sauda)}`, otherParty?.name])
+    ? joinFacts(`${localName(sauda.commodity, words.language)} ${goodsInWords(words, sauda)}`, otherParty?.name)
     : entryDetails(words, entry);
 }
 
@@ -119,10 +120,10 @@ export function brokerageText(
     const { date, saudaNumber, amount, receivedOn } = line.entry;
     const figure = `${formatRupees(amount)} (${t(receivedOn ? 'books.status.received' : 'books.status.due')})`;
     const sauda = saudaNumber && t('books.saudas.numbered', { number: saudaNumber });
-    return listed(`${format.day(date)}: ${figure}`, joinParts([sauda, brokerageDetails(words, line)]));
+    return listed(`${format.day(date)}: ${figure}`, joinFacts(sauda, brokerageDetails(words, line)));
   });
   return paragraphs(
-    joinParts([t('books.share.brokerageTitle', { party: party.name, user }), rangeInWords(words, range)], '\n'),
+    compact([t('books.share.brokerageTitle', { party: party.name, user }), rangeInWords(words, range)]).join('\n'),
     totalsOf(lines),
     lines.length > MAX_LINES && `${t('books.balance.broughtForward')}\n${totalsOf(lines.slice(0, -MAX_LINES))}`,
     shown.join('\n'),

@@ -1,5 +1,5 @@
 import type { Versioned } from '@tarazu/domain/books';
-import type { BooksRoutes } from '@tarazu/server/routes';
+import type { AppRoutes } from '@tarazu/server/routes';
 import type { BooksServer, Change } from './changes';
 
 import { hc } from 'hono/client';
@@ -7,7 +7,7 @@ import { hc } from 'hono/client';
 import { fetchWithin, isRefused, json, NetworkError } from '../../../api';
 import { $session } from '../../../state';
 
-type BooksApi = ReturnType<typeof hc<BooksRoutes>>;
+type BooksApi = ReturnType<typeof hc<AppRoutes>>;
 
 const UNAUTHENTICATED = 401;
 
@@ -50,7 +50,7 @@ function request({ ledger, saudas }: BooksApi, change: Change): Promise<{ json()
 }
 
 export function booksServer(address: string, userId: string): BooksServer {
-  const api = hc<BooksRoutes>(address, {
+  const api = hc<AppRoutes>(address, {
     async fetch(...call: Parameters<typeof fetch>) {
       // A request carries the token of whoever is signed in now, and a queue must never reach another user's books.
       if ($session.get()?.user.id !== userId) throw new NetworkError('Signed out');

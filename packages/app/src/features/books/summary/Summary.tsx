@@ -19,6 +19,7 @@ import { monthOf } from '@tarazu/domain/days';
 import { formatRupeeChange } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
 import { useT } from '../../../i18n';
+import { today } from '../../../state';
 import {
   Button,
   EmptyState,
@@ -35,7 +36,7 @@ import {
 } from '../../../ui';
 import { useBooks } from '../hooks';
 import { LinesHeading } from '../shared/Lines';
-import { formatPaise, STANDING_TONES, standingOf, today, useWords } from '../shared/words';
+import { formatPaise, STANDING_TONES, standingOf, useWords } from '../shared/words';
 import { MonthBars } from './MonthBars';
 
 interface PeriodProps {

@@ -4,17 +4,16 @@ import type { ScreenProps } from '../../feature';
 
 import { COMMODITY_CATEGORIES, commodityInputSchema } from '@tarazu/domain/catalogue';
 import { UNITS } from '@tarazu/domain/units';
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { useT } from '../../../i18n';
 import { ChoiceField, Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
-import { catalogueApi } from '../queries';
 import { leaveSaved, MergeButton, WithStored } from './editorParts';
 import { NameFields } from './NameFields';
 
 type StoredCommodity = Commodity & { unitLocked: boolean };
 
 function fetchCommodity(id: string): Promise<StoredCommodity> {
-  return json(catalogueApi.commodities[':id'].$get({ param: { id } }));
+  return json(api.commodities[':id'].$get({ param: { id } }));
 }
 
 function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?: string }): ReactElement {
@@ -26,8 +25,8 @@ function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?:
       : { name, nameHi: '', otherNames: [], category: 'other', unit: 'quintal' },
     async onSubmit(input) {
       const body = { ...input, nameHi: input.nameHi || null };
-      if (stored) await catalogueApi.commodities[':id'].$patch({ param: { id: stored.id }, json: body });
-      else await catalogueApi.commodities.$post({ json: body });
+      if (stored) await api.commodities[':id'].$patch({ param: { id: stored.id }, json: body });
+      else await api.commodities.$post({ json: body });
       await leaveSaved();
     },
   });

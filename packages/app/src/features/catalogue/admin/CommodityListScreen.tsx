@@ -3,26 +3,24 @@ import type { ReactElement } from 'react';
 import type { ListStatus } from './listParts';
 
 import { useState } from 'react';
-import { compact } from 'es-toolkit';
 
 import { NO_VALUE } from '@tarazu/domain/format';
-import { json, usePagedQuery } from '../../../api';
-import { useT } from '../../../i18n';
+import { api, json, usePagedQuery } from '../../../api';
+import { joinFacts, useT } from '../../../i18n';
 import { router } from '../../../state';
 import {
   ChipBar,
   EmptyState,
   FloatingAction,
   ListRow,
-  LoadMore,
-  QueryView,
+  PagedView,
   Screen,
   SearchBox,
   Table,
   Text,
   useDebounced,
 } from '../../../ui';
-import { CATALOGUE_KEY, catalogueApi } from '../queries';
+import { CATALOGUE_KEY } from '../queries';
 import { StatusBadge, StatusChips } from './listParts';
 
 const edit = ({ id }: Commodity): void => router.open('CommodityEditor', { commodityId: id });
@@ -34,8 +32,7 @@ export function CommodityListScreen(): ReactElement {
   const q = useDebounced(text);
   const query = usePagedQuery({
     queryKey: [...CATALOGUE_KEY, 'commodity-list', q, status],
-    fetchPage: (cursor, signal) =>
-      json(catalogueApi.commodities.$get({ query: { q, status, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.commodities.$get({ query: { q, status, cursor } }, { init: { signal } })),
     keepPrevious: true,
   });
 
@@ -60,7 +57,7 @@ export function CommodityListScreen(): ReactElement {
         </>
       }
     >
-      <QueryView
+      <PagedView
         query={query}
         empty={<EmptyState icon="search" title={t('states.noMatches')} message={t('catalogue.commodities.empty')} />}
       >
@@ -89,18 +86,17 @@ export function CommodityListScreen(): ReactElement {
             renderNarrow={(commodity) => (
               <ListRow
                 title={commodity.name}
-                subtitle={compact([
+                subtitle={joinFacts(
                   !commodity.needsHindiName && commodity.nameHi,
                   t(`categories.${commodity.category}`),
-                ]).join(' · ')}
+                )}
                 value={badge(commodity)}
                 onPress={() => edit(commodity)}
               />
             )}
           />
         )}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </Screen>
   );
 }

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { json, usePagedQuery } from '../../../api';
+import { api, json, usePagedQuery } from '../../../api';
 import { useT } from '../../../i18n';
 import { Button, ChipBar, Divider, EmptyState, Notice, PagedList, Row, Screen, Stack, Text } from '../../../ui';
 import { StateChip } from '../pickers/places';
 import { useFullName, usePlaceName } from '../places';
-import { CATALOGUE_KEY, catalogueApi } from '../queries';
+import { CATALOGUE_KEY } from '../queries';
 import { useMerge } from './useMerge';
 
 export function MandiDuplicatesScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function MandiDuplicatesScreen(): ReactElement {
   const query = usePagedQuery({
     queryKey: [...CATALOGUE_KEY, 'duplicates', state],
     fetchPage: (cursor, signal) =>
-      json(catalogueApi['mandi-duplicates'].$get({ query: { state, cursor } }, { init: { signal } })),
+      json(api['mandi-duplicates'].$get({ query: { state, cursor } }, { init: { signal } })),
   });
 
   const candidate = (kept: Mandi, duplicate: Mandi): ReactElement => (

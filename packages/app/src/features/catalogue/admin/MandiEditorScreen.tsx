@@ -4,10 +4,11 @@ import type { ScreenProps } from '../../feature';
 
 import { mandiInputSchema } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
+import { api } from '../../../api';
 import { useT } from '../../../i18n';
 import { Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
 import { DistrictField, StateField } from '../pickers/fields';
-import { catalogueApi, fetchMandi } from '../queries';
+import { fetchMandi } from '../queries';
 import { leaveSaved, MergeButton, WithStored } from './editorParts';
 import { NameFields } from './NameFields';
 
@@ -26,8 +27,8 @@ function MandiForm({ stored, start }: { stored?: Mandi; start: Partial<Mandi> })
     },
     async onSubmit(input) {
       const body = { ...input, nameHi: input.nameHi || null };
-      if (stored) await catalogueApi.mandis[':id'].$patch({ param: { id: stored.id }, json: body });
-      else await catalogueApi.mandis.$post({ json: body });
+      if (stored) await api.mandis[':id'].$patch({ param: { id: stored.id }, json: body });
+      else await api.mandis.$post({ json: body });
       await leaveSaved();
     },
   });

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { localName } from '@tarazu/domain/catalogue';
 import { isKnownPlace } from '@tarazu/domain/districts';
 import { NO_VALUE } from '@tarazu/domain/format';
-import { json, usePagedQuery } from '../../../api';
+import { api, json, usePagedQuery } from '../../../api';
 import { useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import {
@@ -17,8 +17,7 @@ import {
   EmptyState,
   FloatingAction,
   ListRow,
-  LoadMore,
-  QueryView,
+  PagedView,
   Screen,
   SearchBox,
   Table,
@@ -27,7 +26,7 @@ import {
 } from '../../../ui';
 import { StateChip } from '../pickers/places';
 import { usePlaceName } from '../places';
-import { CATALOGUE_KEY, catalogueApi } from '../queries';
+import { CATALOGUE_KEY } from '../queries';
 import { StatusBadge, StatusChips } from './listParts';
 
 const edit = ({ id }: Mandi): void => router.open('MandiEditor', { mandiId: id });
@@ -42,8 +41,7 @@ export function MandiListScreen(): ReactElement {
   const filters = { q: useDebounced(text), state, status };
   const query = usePagedQuery({
     queryKey: [...CATALOGUE_KEY, 'mandi-list', filters],
-    fetchPage: (cursor, signal) =>
-      json(catalogueApi.mandis.$get({ query: { ...filters, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.mandis.$get({ query: { ...filters, cursor } }, { init: { signal } })),
     keepPrevious: true,
   });
 
@@ -79,7 +77,7 @@ export function MandiListScreen(): ReactElement {
         </>
       }
     >
-      <QueryView
+      <PagedView
         query={query}
         empty={<EmptyState icon="store" title={t('states.noMatches')} message={t('catalogue.mandis.empty')} />}
       >
@@ -110,8 +108,7 @@ export function MandiListScreen(): ReactElement {
             )}
           />
         )}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </Screen>
   );
 }

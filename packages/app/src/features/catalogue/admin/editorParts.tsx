@@ -7,7 +7,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { ALL_QUERIES, invalidate } from '../../../api';
 import { translate, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Button, QueryView, Screen, toast } from '../../../ui';
+import { Button, ScreenFor, toast } from '../../../ui';
 import { CommoditySheet } from '../pickers/commodities';
 import { MandiSheet } from '../pickers/mandis';
 import { CATALOGUE_KEY } from '../queries';
@@ -27,12 +27,7 @@ export function WithStored<Stored>({ id, load, children }: WithStoredProps<Store
     queryFn: id ? () => load(id) : skipToken,
     gcTime: 0,
   });
-  if (!id || query.data) return children(query.data);
-  return (
-    <Screen>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return id ? <ScreenFor query={query}>{children}</ScreenFor> : children(undefined);
 }
 
 /** Any screen may show a name that has just changed. */

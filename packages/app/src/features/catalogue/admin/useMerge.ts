@@ -1,9 +1,6 @@
-import type { MergingRoutes } from '@tarazu/server/routes';
 import type { Named } from '../places';
 
-import { hc } from 'hono/client';
-
-import { ALL_QUERIES, connection, fetchWithin } from '../../../api';
+import { ALL_QUERIES, api, fetchWithin } from '../../../api';
 import { useT } from '../../../i18n';
 import { confirm, useAction } from '../../../ui';
 import { useFullName } from '../places';
@@ -14,8 +11,6 @@ export type Entry = Named & { id: string };
 /** Years of prices move in one step. */
 const MERGE_TIMEOUT_MS = 5 * 60_000;
 
-const mergingApi = hc<MergingRoutes>(...connection);
-
 /** Asks first, since a merge cannot be undone. */
 export function useMerge(
   list: CatalogueList,
@@ -25,10 +20,7 @@ export function useMerge(
   const fullName = useFullName();
   const { mutate, isPending } = useAction({
     run: ({ id, intoId }: { id: string; intoId: string }): Promise<unknown> =>
-      mergingApi[list][':id'].merge.$post(
-        { param: { id }, json: { intoId } },
-        { fetch: fetchWithin(MERGE_TIMEOUT_MS) },
-      ),
+      api[list][':id'].merge.$post({ param: { id }, json: { intoId } }, { fetch: fetchWithin(MERGE_TIMEOUT_MS) }),
     invalidates: [ALL_QUERIES],
     success: t('catalogue.merge.done'),
     onSuccess: onMerged,

@@ -4,11 +4,11 @@ import type { ChipProps, Choices, SheetProps } from './Picker';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
-import { json, queryClient } from '../../../api';
+import { api, json, queryClient } from '../../../api';
 import { useLanguage, useT } from '../../../i18n';
 import { useUser } from '../../../state';
 import { usePlaceName } from '../places';
-import { CATALOGUE_KEY, catalogueApi, mandiKey, useMandi } from '../queries';
+import { CATALOGUE_KEY, mandiKey, useMandi } from '../queries';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 
 export interface MandiScope {
@@ -40,7 +40,7 @@ export function useMandiChoices(value: string | null | undefined, { state, commo
       queryKey: [...CATALOGUE_KEY, 'mandi-options', scope, language],
       async load(q, signal) {
         const { items } = await json(
-          catalogueApi.mandis.$get({ query: { ...scope, q, limit: MANDIS_OFFERED } }, { init: { signal } }),
+          api.mandis.$get({ query: { ...scope, q, limit: MANDIS_OFFERED } }, { init: { signal } }),
         );
         return items.map((record) => ({
           record,

@@ -5,15 +5,12 @@ import type { ScreenProps } from '../../feature';
 import { View } from 'react-native';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { useLanguage, useT } from '../../../i18n';
+import { joinFacts, useLanguage, useT } from '../../../i18n';
 import { router, useIsOnline } from '../../../state';
 import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
-import { AnalysisNotesSection, ForecastSection } from '../../news/CommodityInsights';
-import { OutlookSection } from '../../news/outlooks/OutlookSection';
-import { refreshContent } from '../../news/queries';
+import { AnalysisNotesSection, ForecastSection, OutlookSection, refreshContent } from '../../news';
 import { PriceActions, usePriceSummary } from '../../prices';
-import { dotted } from '../../prices/naming';
 import { writePairs } from '../compare/pairs';
 import { refreshPrices } from '../queries';
 import { SeeTradesButton } from '../SeeTradesButton';
@@ -114,7 +111,7 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
     <Screen
       width="wide"
       title={summary && localName(summary.commodity, language)}
-      subtitle={summary && dotted(`₹ ${t(`perUnit.${summary.unit}`)}`, place)}
+      subtitle={summary && joinFacts(`₹ ${t(`perUnit.${summary.unit}`)}`, place)}
       header={<SelectionBar selection={params} summary={summary} onChange={setParams} />}
       actions={isWide && buttons}
       footer={!isWide && buttons}

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { Change, Row, space, Stack, Stat, Text } from '../../../ui';
-import { dotted } from '../../prices/naming';
 import { TwoPrices } from '../TwoPrices';
 
 /** A summary that has a price. */
@@ -21,7 +20,7 @@ export function Headline({ summary: { mandi, level }, spot }: Priced): ReactElem
   const format = useFormat();
   const mandis = (count: number): string => t('commodity.mandiCount', { count });
   const label = t('commodity.spot');
-  const hint = dotted(format.recentDay(spot.date), mandis(spot.mandiCount));
+  const hint = joinFacts(format.recentDay(spot.date), mandis(spot.mandiCount));
 
   return (
     <Row wrap align="flex-end" justify="space-between" style={styles.headline}>

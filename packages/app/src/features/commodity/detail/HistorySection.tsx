@@ -6,7 +6,7 @@ import { compact, kebabCase } from 'es-toolkit';
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { useT } from '../../../i18n';
 import { shareFile } from '../../../platform/share';
-import { Button, LoadMore, QueryView, Section, toast, useAction } from '../../../ui';
+import { Button, PagedView, Section, useShareFile } from '../../../ui';
 import { fetchHistoryCsv, usePriceHistory } from '../queries';
 import { HistoryTable } from './HistoryTable';
 
@@ -20,14 +20,11 @@ export function HistorySection({
   const t = useT();
   const history = usePriceHistory(selection);
 
-  const exporting = useAction({
-    async run() {
-      const name = kebabCase(
-        compact([subject.commodity.name, subject.mandi?.name, selection.variety, 'prices']).join(' '),
-      );
-      return shareFile({ name: `${name}.csv`, mimeType: CSV_MIME_TYPE, text: await fetchHistoryCsv(selection) });
-    },
-    onSuccess: (outcome) => outcome === 'downloaded' && toast.success(t('commodity.history.downloaded')),
+  const exporting = useShareFile(async () => {
+    const name = kebabCase(
+      compact([subject.commodity.name, subject.mandi?.name, selection.variety, 'prices']).join(' '),
+    );
+    return shareFile({ name: `${name}.csv`, mimeType: CSV_MIME_TYPE, text: await fetchHistoryCsv(selection) });
   });
 
   return (
@@ -44,8 +41,7 @@ export function HistorySection({
         />
       }
     >
-      <QueryView query={history}>{(rows) => <HistoryTable rows={rows} selection={selection} />}</QueryView>
-      <LoadMore query={history} />
+      <PagedView query={history}>{(rows) => <HistoryTable rows={rows} selection={selection} />}</PagedView>
     </Section>
   );
 }

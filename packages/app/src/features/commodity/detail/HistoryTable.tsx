@@ -7,9 +7,8 @@ import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { Change, space, Stack, Table, Text, useIsWide } from '../../../ui';
-import { dotted } from '../../prices/naming';
 
 /** A price point, or one grade's quote under it. */
 type Line = HistoryRow & { grade?: string };
@@ -62,7 +61,7 @@ export const HistoryTable = memo(function HistoryTable({
           {line.grade || t('commodity.history.noGrade')}
         </Text>
       );
-    const note = dotted(
+    const note = joinFacts(
       isAllIndia && t('commodity.mandiCount', { count: line.mandiCount }),
       selection.variety === undefined && line.variety,
       line.grades.length === 1 && line.grades[0]?.grade,

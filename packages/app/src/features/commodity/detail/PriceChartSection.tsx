@@ -10,9 +10,8 @@ import { compact } from 'es-toolkit';
 
 import { daysOfRange } from '@tarazu/domain/compare';
 import { formatRupees, fromDayNumber } from '@tarazu/domain/format';
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { useTheme } from '../../../ui';
-import { dotted } from '../../prices/naming';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
 import { $range, RangeBar } from '../chart/RangeBar';
@@ -46,7 +45,7 @@ function DayReadout({ chart, day, isAllIndia }: { chart: PriceChart; day: number
   const index = chart.days.lastIndexOf(day);
   const [arrivals, mandiCount] = [chart.arrivals[index], chart.mandiCount[index]];
 
-  const note = dotted(
+  const note = joinFacts(
     isAllIndia && !!mandiCount && t('commodity.mandiCount', { count: mandiCount }),
     arrivals != null && t('commodity.arrivalsOf', { quantity: format.quantity(arrivals, 'tonne') }),
   );

@@ -7,7 +7,7 @@ import { compact } from 'es-toolkit';
 import { formatRupees, toDayNumber } from '@tarazu/domain/format';
 import { useT } from '../../../i18n';
 import { useTheme } from '../../../ui';
-import { useCurrentForecast } from '../../news/queries';
+import { useCurrentForecast } from '../../news';
 import { lineColor } from '../chart/Readout';
 import { useSupportPrices } from '../queries';
 

@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/format';
 import { percentChange } from '@tarazu/domain/money';
-import { useLanguage, useT } from '../../../i18n';
+import { joinFacts, useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import {
   AsOf,
@@ -25,7 +25,6 @@ import {
   Text,
 } from '../../../ui';
 import { CommoditySheet, useCommodityName, usePlaceName } from '../../catalogue';
-import { dotted } from '../../prices/naming';
 import { useDiscovery } from '../queries';
 import { SeeTradesButton } from '../SeeTradesButton';
 import { TwoPrices } from '../TwoPrices';
@@ -44,7 +43,7 @@ function Medians({ discovery }: { discovery: Discovery }): ReactElement {
       <Row padded>
         <TwoPrices
           prices={[
-            { label: t('commodity.discovery.mandiMedian'), rupees: mandiMedian, hint: dotted(prices, mandis) },
+            { label: t('commodity.discovery.mandiMedian'), rupees: mandiMedian, hint: joinFacts(prices, mandis) },
             { label: t('commodity.discovery.dealMedian'), rupees: dealMedian, hint: deals },
           ]}
         />

@@ -6,10 +6,9 @@ import { useMemo } from 'react';
 import { localName } from '@tarazu/domain/catalogue';
 import { splitIntoSeasons } from '@tarazu/domain/compare';
 import { selectionKey } from '@tarazu/domain/prices';
-import { useLanguage, useT } from '../../../i18n';
+import { joinFacts, useLanguage, useT } from '../../../i18n';
 import { AsOf, QueryView, Screen } from '../../../ui';
 import { usePriceSummary } from '../../prices';
-import { dotted } from '../../prices/naming';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { useChartPrices } from '../chart/useChartPrices';
 import { refreshPrices } from '../queries';
@@ -40,7 +39,7 @@ export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): 
     <Screen
       subtitle={
         summary &&
-        dotted(localName(summary.commodity, language), t(`commodity.${measure}`), t(`perUnit.${summary.unit}`))
+        joinFacts(localName(summary.commodity, language), t(`commodity.${measure}`), t(`perUnit.${summary.unit}`))
       }
       header={<SelectionBar selection={params} summary={summary} onChange={setParams} />}
       onRefresh={refreshPrices}

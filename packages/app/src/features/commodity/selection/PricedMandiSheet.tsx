@@ -4,12 +4,11 @@ import type { Option } from '../../../ui';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupees } from '@tarazu/domain/format';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { useUser } from '../../../state';
 import { PickerSheet } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
 import { PRICES_KEY } from '../../prices';
-import { dotted } from '../../prices/naming';
 import { searchPricedMandis } from '../queries';
 
 interface PricedMandiSheetProps {
@@ -32,7 +31,7 @@ export function PricedMandiSheet({ commodityId, mandiId, onPick, onClose }: Pric
     mandi,
     value: mandi.id,
     label: localName(mandi, language),
-    hint: dotted(formatRupees(mandi.price), format.recentDay(mandi.date), placeName(mandi.state, mandi.district)),
+    hint: joinFacts(formatRupees(mandi.price), format.recentDay(mandi.date), placeName(mandi.state, mandi.district)),
   });
 
   return (

@@ -7,12 +7,12 @@ import { compact, uniqBy } from 'es-toolkit';
 import { columnName } from '@tarazu/domain/imports';
 import { stateName } from '@tarazu/domain/places';
 import { MAX_VARIETY_LENGTH } from '@tarazu/domain/prices';
-import { useLanguage, useT } from '../../../i18n';
+import { joinFacts, useLanguage, useT } from '../../../i18n';
 import { router, useUser } from '../../../state';
 import { Badge, Checkbox, Chip, Divider, Input, Row, Stack, Text } from '../../../ui';
 import { CommoditySheet, MandiSheet, StateSheet, useFullName, usePlaceName } from '../../catalogue';
 import { isAdmin } from '../../feature';
-import { counted, joinFacts } from '../wording';
+import { counted } from '../wording';
 
 /** What is to become of a name. */
 export type NamePick = { target: NameTarget; variety: string } | 'skip' | 'undecided';
@@ -72,11 +72,11 @@ export function NameCard({ name, pick, onChange }: NameCardProps): ReactElement 
           )}
         </Row>
         <Text variant="caption">
-          {joinFacts([
+          {joinFacts(
             columnName(name.kind, language),
             placeName(name.state, name.district),
             t('imports.rowCount', counted(name.rows)),
-          ])}
+          )}
         </Text>
         {targets.map((target) => (
           <Checkbox

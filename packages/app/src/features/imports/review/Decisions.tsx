@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import type { DraftAnswers } from './useDraftAnswers';
 
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
-import { useT } from '../../../i18n';
+import { joinFacts, useT } from '../../../i18n';
 import { router, useUser } from '../../../state';
 import { ListRow, SwitchRow } from '../../../ui';
 import { useCommodityName, usePlaceName } from '../../catalogue';
 import { isAdmin } from '../../feature';
-import { counted, joinFacts } from '../wording';
+import { counted } from '../wording';
 
 interface DecisionsProps {
   record: PriceImportDetail;
@@ -25,16 +25,16 @@ export function Decisions({ record, report, draft: { answers, answer } }: Decisi
   const importId = record.id;
 
   const unused = record.reading.columns.flatMap(({ role, heading }) => (role === 'ignore' && heading) || []);
-  const reading = joinFacts([
+  const reading = joinFacts(
     answers.commodityId && commodityName(answers.commodityId),
     answers.state !== SEVERAL_STATES && placeName(answers.state),
     answers.priceUnit && t(`perUnit.${answers.priceUnit}`),
     unused.length > 0 && t('imports.reading.unused', { columns: unused.join(', ') }),
-  ]);
-  const created = joinFacts([
+  );
+  const created = joinFacts(
     report.createdMandis > 0 && t('imports.names.newMandis', counted(report.createdMandis)),
     report.createdCommodities > 0 && t('imports.names.newCommodities', counted(report.createdCommodities)),
-  ]);
+  );
 
   return (
     <>

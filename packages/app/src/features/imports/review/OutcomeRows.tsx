@@ -10,18 +10,7 @@ import { json, usePagedQuery } from '../../../api';
 import { useT } from '../../../i18n';
 import { shareDownload } from '../../../platform/share';
 import { $session, router } from '../../../state';
-import {
-  Checkbox,
-  EmptyState,
-  ListRow,
-  LoadMore,
-  Notice,
-  QueryView,
-  SwitchRow,
-  Table,
-  Text,
-  useAction,
-} from '../../../ui';
+import { Checkbox, EmptyState, ListRow, Notice, PagedView, SwitchRow, Table, Text, useShareFile } from '../../../ui';
 import { PriceLines } from '../PriceLines';
 import { importApi, IMPORTS_KEY } from '../queries';
 import { counted } from '../wording';
@@ -39,15 +28,14 @@ const keyOf = ({ line }: { line: number }): string => String(line);
 function RejectedRows({ record, rows }: { record: PriceImportDetail; rows: ListedRow[] }): ReactElement {
   const t = useT();
   const name = `${record.fileName.replace(/\.\w+$/, '')}-rejected.csv`;
-  const download = useAction({
-    run: () =>
-      shareDownload({
-        name,
-        mimeType: CSV_MIME_TYPE,
-        path: `/imports/${record.id}/rejected.csv`,
-        token: $session.get()?.token ?? '',
-      }),
-  });
+  const download = useShareFile(() =>
+    shareDownload({
+      name,
+      mimeType: CSV_MIME_TYPE,
+      path: `/imports/${record.id}/rejected.csv`,
+      token: $session.get()?.token ?? '',
+    }),
+  );
   const cells = ({ text }: ListedRow): ReactElement => <Text variant="caption">{text}</Text>;
   return (
     <>
@@ -139,10 +127,9 @@ export function OutcomeRows({ record, report, outcome, draft }: OutcomeRowsProps
 
   return (
     <>
-      <QueryView query={query} empty={<EmptyState icon="list" title={t(`imports.none.${outcome}`)} />}>
+      <PagedView query={query} empty={<EmptyState icon="list" title={t(`imports.none.${outcome}`)} />}>
         {(rows) => (outcome === 'rejected' ? <RejectedRows record={record} rows={rows} /> : prices(rows))}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
       {query.data?.length === MAX_LISTED_ROWS && report[outcome] > MAX_LISTED_ROWS && (
         <Notice inset message={t('imports.unlisted', counted(report[outcome] - MAX_LISTED_ROWS))} />
       )}

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { ListRow, Notice, Screen, Text } from '../../../ui';
-import { counted, describeDays, joinFacts } from '../wording';
+import { counted, describeDays } from '../wording';
 import { Decisions } from './Decisions';
 import { DiscardButton } from './DiscardButton';
 import { OutcomeRows } from './OutcomeRows';
@@ -50,9 +50,7 @@ export function Review({ record, report }: ReviewProps): ReactElement {
     >
       <StatusNotice record={record} report={report} />
       <ListRow
-        title={
-          <Text bold>{joinFacts([t('imports.rowCount', counted(report.rows)), describeDays(report, format)])}</Text>
-        }
+        title={<Text bold>{joinFacts(t('imports.rowCount', counted(report.rows)), describeDays(report, format))}</Text>}
         subtitle={report.unchanged > 0 && t('imports.unchanged', counted(report.unchanged))}
       />
       {draft && <Decisions record={record} report={report} draft={draft} />}

@@ -3,12 +3,11 @@ import type { MyDeal } from '@tarazu/domain/trades';
 import { memo } from 'react';
 
 import { sideOf } from '@tarazu/domain/trades';
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, CountBadge, Text } from '../../../ui';
-import { ThreadStatusBadge } from '../shared/badges';
+import { ThreadStatusBadge } from '../../trades';
 import { TradeRow } from '../shared/TradeRow';
-import { joinFacts } from '../shared/words';
 
 /** Straight to the thread when there is only one to read or answer. */
 function openDeal({ trade, myParty, negotiation, activeNegotiations, turn, unread }: MyDeal): void {

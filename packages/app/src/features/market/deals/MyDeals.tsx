@@ -7,7 +7,7 @@ import { DEAL_STAGES } from '@tarazu/domain/trades';
 import { useT } from '../../../i18n';
 import { useIsOnline } from '../../../state';
 import { AsOf, Chip, ChipBar, Divider, EmptyState, PagedList } from '../../../ui';
-import { useMyDeals } from '../queries';
+import { useMyDeals } from '../../trades';
 import { MyDealRow } from './MyDealRow';
 
 export function MyDeals(): ReactElement {

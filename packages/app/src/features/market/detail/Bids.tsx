@@ -6,7 +6,7 @@ import { awaitedParty, endedWithoutDeal, isLive, totalValue } from '@tarazu/doma
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, CountBadge, ListRow, Row, Section, space, Stack, Text } from '../../../ui';
-import { Rating } from '../shared/Rating';
+import { Rating } from '../../trades';
 
 function BidBadge({ bid }: { bid: Negotiation }): ReactElement {
   const t = useT();

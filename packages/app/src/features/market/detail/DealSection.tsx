@@ -8,7 +8,7 @@ import { callPhone, writeEmail } from '../../../platform/contact';
 import { router } from '../../../state';
 import { Button, Icon, Notice, Row, Section, Stack, Text, toast } from '../../../ui';
 import { AddToBooksButton } from '../../books';
-import { Stars } from '../shared/Rating';
+import { Stars } from '../../trades';
 import { TraderRow } from '../shared/TraderRow';
 import { useTradeAction } from './actions';
 

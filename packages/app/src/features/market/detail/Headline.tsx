@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { isLive, levelPerUnit, sideOf, totalValue } from '@tarazu/domain/trades';
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, Divider, ListRow, Row, space, Stack, Stat } from '../../../ui';
-import { SideBadge, TradeStatusBadge } from '../shared/badges';
-import { againstMandi, joinFacts } from '../shared/words';
+import { SideBadge, TradeStatusBadge } from '../../trades';
+import { againstMandi } from '../shared/words';
 
 export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
   const t = useT();

@@ -5,7 +5,7 @@ import { isLive } from '@tarazu/domain/trades';
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
 import { IconButton, MenuButton } from '../../../ui';
-import { ReportOrBlock } from '../../moderation/ReportOrBlock';
+import { ReportOrBlock } from '../../moderation';
 import { WatchStar } from '../watchlist/WatchStar';
 import { useTradeAction } from './actions';
 import { useShareTrade } from './useShareTrade';

@@ -5,10 +5,9 @@ import type { ScreenProps } from '../../feature';
 
 import { useT } from '../../../i18n';
 import { useIsOnline } from '../../../state';
-import { AsOf, Screen, Section } from '../../../ui';
+import { AsOf, Screen, ScreenFor, Section } from '../../../ui';
+import { useTrade } from '../../trades';
 import { DocumentsSection } from '../documents/DocumentsSection';
-import { useTrade } from '../queries';
-import { ScreenFor } from '../shared/ScreenFor';
 import { TraderRow } from '../shared/TraderRow';
 import { useTradeName } from '../shared/words';
 import { useMarkPriceSeen } from '../watchlist/useMarkPriceSeen';

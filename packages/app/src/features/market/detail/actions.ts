@@ -3,7 +3,7 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import { json } from '../../../api';
 import { useT } from '../../../i18n';
 import { confirm, useAction } from '../../../ui';
-import { showTrade, tradeApi, tradeKey } from '../queries';
+import { showTrade, tradeApi, tradeKey } from '../../trades';
 
 export interface TradeAction {
   label: string;

@@ -4,11 +4,11 @@ import { compact } from 'es-toolkit';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { paymentTermsIn, sideOf, totalValue } from '@tarazu/domain/trades';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { serverUrl } from '../../../platform/settings';
 import { useShareText } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
-import { joinFacts, useTradeName } from '../shared/words';
+import { useTradeName } from '../shared/words';
 
 /** Shares a trade as a message for a chat group. For the sides of a deal it is a confirmation that names them both. */
 export function useShareTrade(trade: TradeDetail): () => void {

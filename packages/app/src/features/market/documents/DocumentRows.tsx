@@ -6,11 +6,11 @@ import { round } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { BYTES_PER_MB } from '@tarazu/domain/trades';
-import { errorMessage, isRefused } from '../../../api';
+import { api, errorMessage, isRefused } from '../../../api';
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
 import { confirm, IconButton, ListRow, ProgressBar, Row, Stack, Text, useAction } from '../../../ui';
-import { tradeKey, tradesApi } from '../queries';
+import { tradeKey } from '../../trades';
 import { dropUpload, retryUpload } from './uploads';
 
 function sizeOf(bytes: number): string {
@@ -21,7 +21,7 @@ export function DocumentRow({ document }: { document: TradeDocument }): ReactEle
   const t = useT();
   const { tradeId, fileKey, fileName: name } = document;
   const remove = useAction({
-    run: () => tradesApi.documents[':fileKey'].$delete({ param: { fileKey } }),
+    run: () => api.documents[':fileKey'].$delete({ param: { fileKey } }),
     invalidates: [tradeKey(tradeId)],
   });
 

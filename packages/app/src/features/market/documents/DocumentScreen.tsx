@@ -10,16 +10,15 @@ import { useT } from '../../../i18n';
 import { shareDownload } from '../../../platform/share';
 import { DocumentViewer } from '../../../platform/viewer';
 import { $session } from '../../../state';
-import { EmptyState, IconButton, Screen, useAction, useTheme } from '../../../ui';
-import { useTrade } from '../queries';
-import { ScreenFor } from '../shared/ScreenFor';
+import { EmptyState, IconButton, Screen, ScreenFor, useShareFile, useTheme } from '../../../ui';
+import { useTrade } from '../../trades';
 
 function OpenDocument({ document: { fileKey, fileName, mimeType } }: { document: TradeDocument }): ReactElement {
   const t = useT();
   const { colors } = useTheme();
   const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
   const file = { path: `/documents/${fileKey}`, token: useStore($session)?.token ?? '', mimeType };
-  const share = useAction({ run: () => shareDownload({ ...file, name: fileName }) });
+  const share = useShareFile(() => shareDownload({ ...file, name: fileName }));
 
   return (
     <Screen

@@ -10,7 +10,7 @@ import { translate } from '../../../i18n';
 import { newId } from '../../../platform/ids';
 import { $session } from '../../../state';
 import { toast } from '../../../ui';
-import { tradeKey } from '../queries';
+import { tradeKey } from '../../trades';
 
 export interface Upload {
   /** Also its idempotency key. */

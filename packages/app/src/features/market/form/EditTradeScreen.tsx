@@ -8,10 +8,19 @@ import { tradeFormSchema, voidsOffers } from '@tarazu/domain/trades';
 import { json } from '../../../api';
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
-import { confirm, EmptyState, Notice, Screen, SubmitButton, toast, useForm, useLeaveGuard } from '../../../ui';
+import {
+  confirm,
+  EmptyState,
+  Notice,
+  Screen,
+  ScreenFor,
+  SubmitButton,
+  toast,
+  useForm,
+  useLeaveGuard,
+} from '../../../ui';
+import { showTrade, tradeApi, useTrade } from '../../trades';
 import { DocumentsSection } from '../documents/DocumentsSection';
-import { showTrade, tradeApi, useTrade } from '../queries';
-import { ScreenFor } from '../shared/ScreenFor';
 import { EssentialFields } from './EssentialFields';
 import { FurtherFields } from './FurtherFields';
 import { changesTo, valuesOf } from './values';

@@ -4,10 +4,10 @@ import type { TradeForm } from './values';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
 import { useT } from '../../../i18n';
+import { today } from '../../../state';
 import { ChoiceField, NumberField, Row, Stack } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
 import { usePriceSummary } from '../../prices';
@@ -15,7 +15,7 @@ import { PriceCheck } from '../shared/PriceCheck';
 
 function useMandiLevel(commodityId: string | undefined): number | null {
   const { data } = usePriceSummary({ commodityId });
-  return data?.level && data.spot && isLevelFresh(data.spot.date, dayInIndia(new Date())) ? data.level.price : null;
+  return data?.level && data.spot && isLevelFresh(data.spot.date, today()) ? data.level.price : null;
 }
 
 export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?: boolean }): ReactElement {

@@ -3,9 +3,10 @@ import type { TradeForm } from './values';
 
 import { useWatch } from 'react-hook-form';
 
-import { addDays, dayInIndia } from '@tarazu/domain/days';
+import { addDays } from '@tarazu/domain/days';
 import { DELIVERY_TERMS, MAX_VALIDITY_DAYS, USUAL_PAYMENT_TERMS } from '@tarazu/domain/trades';
 import { useLanguage, useT } from '../../../i18n';
+import { today } from '../../../state';
 import { Chip, ChoiceField, DateField, NumberField, Row, Section, Stack, TextField } from '../../../ui';
 import { DistrictField, StateField } from '../../catalogue';
 import { ClientField } from '../shared/ClientField';
@@ -29,7 +30,6 @@ function PaymentTermsField({ form }: { form: TradeForm }): ReactElement {
 export function FurtherFields({ form }: { form: TradeForm }): ReactElement {
   const t = useT();
   const [state, delivery = 'ex_warehouse'] = useWatch({ control: form.control, name: ['state', 'deliveryTerms'] });
-  const today = dayInIndia(new Date());
 
   return (
     <>
@@ -65,8 +65,8 @@ export function FurtherFields({ form }: { form: TradeForm }): ReactElement {
           form={form}
           name="validUntil"
           label={t('market.terms.validUntil')}
-          min={today}
-          max={addDays(today, MAX_VALIDITY_DAYS)}
+          min={today()}
+          max={addDays(today(), MAX_VALIDITY_DAYS)}
         />
         <ClientField form={form} name="onBehalfOf" />
       </Section>

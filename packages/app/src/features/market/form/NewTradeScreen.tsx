@@ -5,19 +5,18 @@ import type { TradeForm } from './values';
 
 import { useEffect, useState } from 'react';
 
-import { addDays, dayInIndia } from '@tarazu/domain/days';
+import { addDays } from '@tarazu/domain/days';
 import { isState } from '@tarazu/domain/places';
 import { DEFAULT_PAYMENT_TERMS, DEFAULT_VALIDITY_DAYS, tradeFormSchema } from '@tarazu/domain/trades';
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { useLanguage, useT } from '../../../i18n';
-import { router, userStore, useUser } from '../../../state';
-import { Notice, Screen, SubmitButton, toast, useForm, useLeaveGuard } from '../../../ui';
+import { router, today, userStore, useUser } from '../../../state';
+import { Notice, Screen, ScreenFor, SubmitButton, toast, useForm, useLeaveGuard } from '../../../ui';
 import { askToNotify } from '../../alerts';
 import { useCommodity } from '../../catalogue';
+import { showTrade, useTrade } from '../../trades';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { dropHeldUploads, releaseHeldUploads } from '../documents/uploads';
-import { showTrade, tradesApi, useTrade } from '../queries';
-import { ScreenFor } from '../shared/ScreenFor';
 import { sendOnce } from '../shared/sendOnce';
 import { EssentialFields } from './EssentialFields';
 import { FurtherFields } from './FurtherFields';
@@ -29,8 +28,7 @@ const $draft = userStore<Partial<TradeInput> | null>('tradeDraft', { version: 1,
 
 /** The date that was chosen, unless it has passed. */
 function validityFrom(chosen = ''): string {
-  const today = dayInIndia(new Date());
-  return chosen >= today ? chosen : addDays(today, DEFAULT_VALIDITY_DAYS);
+  return chosen >= today() ? chosen : addDays(today(), DEFAULT_VALIDITY_DAYS);
 }
 
 function usePostingForm(defaultValues: Partial<TradeInput>, onPosted?: () => void): TradeForm {
@@ -39,7 +37,7 @@ function usePostingForm(defaultValues: Partial<TradeInput>, onPosted?: () => voi
     schema: tradeFormSchema,
     defaultValues,
     async onSubmit(input) {
-      const trade = await sendOnce(input, (header) => json(tradesApi.trades.$post({ json: input, header })));
+      const trade = await sendOnce(input, (header) => json(api.trades.$post({ json: input, header })));
       onPosted?.();
       showTrade(trade);
       releaseHeldUploads(trade.id);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { MarketFilters } from '../queries';
+import type { MarketFilters } from '../../trades';
 
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';

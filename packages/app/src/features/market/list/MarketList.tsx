@@ -5,7 +5,7 @@ import type { FilterProps } from './FilterBar';
 import { useT } from '../../../i18n';
 import { useIsOnline } from '../../../state';
 import { AsOf, Divider, EmptyState, PagedList, useDebounced } from '../../../ui';
-import { useMarket } from '../queries';
+import { useMarket } from '../../trades';
 import { FilterBar } from './FilterBar';
 import { TradeCard } from './TradeCard';
 

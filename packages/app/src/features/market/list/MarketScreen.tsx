@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
-import type { MarketFilters } from '../queries';
+import type { MarketFilters } from '../../trades';
 
 import { useState } from 'react';
 
@@ -9,8 +9,8 @@ import { useT } from '../../../i18n';
 import { router } from '../../../state';
 import { FloatingAction, IconButton, Screen, Segmented, useAction } from '../../../ui';
 import { AlertsButton } from '../../alerts';
+import { TRADES_KEY, useAttentionCount } from '../../trades';
 import { MyDeals } from '../deals/MyDeals';
-import { TRADES_KEY, useAttentionCount } from '../queries';
 import { MarketList } from './MarketList';
 
 export function MarketScreen({ params, setParams }: ScreenProps<'Market'>): ReactElement {

@@ -2,14 +2,13 @@ import type { Trade } from '@tarazu/domain/trades';
 
 import { memo } from 'react';
 
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { useUser } from '../../../state';
 import { Icon, Row, Text } from '../../../ui';
 import { useDistrictName, usePlaceName } from '../../catalogue';
-import { TradeStatusBadge } from '../shared/badges';
-import { Rating } from '../shared/Rating';
+import { Rating, TradeStatusBadge } from '../../trades';
 import { TradeRow } from '../shared/TradeRow';
-import { againstMandi, joinFacts } from '../shared/words';
+import { againstMandi } from '../shared/words';
 import { WatchStar } from '../watchlist/WatchStar';
 
 export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {

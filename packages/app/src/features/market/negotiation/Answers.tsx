@@ -5,12 +5,12 @@ import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { remainingQuantity, sideOf, totalValue } from '@tarazu/domain/trades';
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, Card, confirm, KeyValueRow, Notice, Row, Stack, useAction } from '../../../ui';
+import { showTrade, threadApi, TRADES_KEY } from '../../trades';
 import { DeliveryRows } from '../detail/Specs';
-import { showTrade, threadApi, TRADES_KEY, tradesApi } from '../queries';
 import { OfferSheet } from './OfferSheet';
 
 function TermsToAccept({ thread: { trade, myParty }, offer }: { thread: Thread; offer: PricedOffer }): ReactElement {
@@ -53,7 +53,7 @@ function TermsToAccept({ thread: { trade, myParty }, offer }: { thread: Thread; 
 function useAccept(thread: Thread): { busy: boolean; ask: (offer: PricedOffer) => Promise<void> } {
   const t = useT();
   const { mutate, isPending } = useAction({
-    run: (id: string) => json(tradesApi.offers[':id'].accept.$post({ param: { id } })),
+    run: (id: string) => json(api.offers[':id'].accept.$post({ param: { id } })),
     success: t('market.outcome.agreed'),
     invalidates: [TRADES_KEY],
     onSuccess(trade) {

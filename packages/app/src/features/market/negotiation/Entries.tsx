@@ -7,9 +7,8 @@ import { ScrollView, View } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { endedWithoutDeal, hasTerms, sideOf, totalValue } from '@tarazu/domain/trades';
-import { useFormat, useT } from '../../../i18n';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { Badge, Button, makeStyles, radius, Row, space, Text, tint, useTheme } from '../../../ui';
-import { joinFacts } from '../shared/words';
 import { Outcome } from './Outcome';
 
 /** A cheap phone should not have to draw a long thread to show its end. */

@@ -4,7 +4,7 @@ import { invalidate, isRefused, json } from '../../../api';
 import { router } from '../../../state';
 import { toast } from '../../../ui';
 import { askToNotify } from '../../alerts';
-import { showEntry, THREADS_KEY, tradeApi, tradeKey } from '../queries';
+import { showEntry, THREADS_KEY, tradeApi, tradeKey } from '../../trades';
 import { sendOnce } from '../shared/sendOnce';
 
 /** Sends an offer or a message. One that starts a thread also opens it. */

@@ -7,16 +7,26 @@ import { StyleSheet } from 'react-native';
 
 import { formatNumber } from '@tarazu/domain/format';
 import { formatRating, TRADE_SIDES } from '@tarazu/domain/trades';
-import { json } from '../../../api';
-import { useFormat, useT } from '../../../i18n';
-import { Divider, Icon, ListRow, LoadMore, ProgressBar, Row, Screen, Section, Stack, Stat, Text } from '../../../ui';
+import { api, json } from '../../../api';
+import { joinFacts, useFormat, useT } from '../../../i18n';
+import {
+  Divider,
+  Icon,
+  ListRow,
+  LoadMore,
+  ProgressBar,
+  Row,
+  Screen,
+  ScreenFor,
+  Section,
+  Stack,
+  Stat,
+  Text,
+} from '../../../ui';
 import { usePlaceName } from '../../catalogue';
-import { ReportOrBlock } from '../../moderation/ReportOrBlock';
+import { ReportOrBlock } from '../../moderation';
+import { Stars, TRADES_KEY, useMarket } from '../../trades';
 import { TradeCard } from '../list/TradeCard';
-import { ratingsApi, TRADES_KEY, useMarket } from '../queries';
-import { Stars } from '../shared/Rating';
-import { ScreenFor } from '../shared/ScreenFor';
-import { joinFacts } from '../shared/words';
 
 const TRADES_AT_A_TIME = 3;
 
@@ -110,7 +120,7 @@ function ProfileView({ profile }: { profile: PublicProfile }): ReactElement {
 export function PublicProfileScreen({ params: { userId: id } }: ScreenProps<'PublicProfile'>): ReactElement {
   const query = useQuery({
     queryKey: [...TRADES_KEY, 'profile', id],
-    queryFn: ({ signal }) => json(ratingsApi.users[':id'].$get({ param: { id } }, { init: { signal } })),
+    queryFn: ({ signal }) => json(api.users[':id'].$get({ param: { id } }, { init: { signal } })),
   });
   return <ScreenFor query={query}>{(profile) => <ProfileView profile={profile} />}</ScreenFor>;
 }

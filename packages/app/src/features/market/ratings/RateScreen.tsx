@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 
 import { messageText } from '@tarazu/domain/messages';
 import { ratingInputSchema } from '@tarazu/domain/trades';
-import { invalidate } from '../../../api';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { api, invalidate } from '../../../api';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import {
   EmptyState,
@@ -17,6 +17,7 @@ import {
   radius,
   Row,
   Screen,
+  ScreenFor,
   space,
   Stack,
   SubmitButton,
@@ -28,10 +29,8 @@ import {
   useForm,
   useLeaveGuard,
 } from '../../../ui';
-import { ratingsApi, TRADES_KEY, useTrade } from '../queries';
-import { Stars } from '../shared/Rating';
-import { ScreenFor } from '../shared/ScreenFor';
-import { joinFacts, useTradeName } from '../shared/words';
+import { Stars, TRADES_KEY, useTrade } from '../../trades';
+import { useTradeName } from '../shared/words';
 
 const VERDICTS = ['veryBad', 'bad', 'fair', 'good', 'excellent'] as const;
 
@@ -72,7 +71,7 @@ function RatingForm({ trade, name }: { trade: TradeDetail; name: string }): Reac
     schema: ratingInputSchema,
     defaultValues: { tradeId: trade.id },
     async onSubmit(rating) {
-      await ratingsApi.ratings.$post({ json: rating });
+      await api.ratings.$post({ json: rating });
       toast.success(t('market.rate.thanks'));
       router.backTo('TradeDetail', { tradeId: trade.id });
       await invalidate(TRADES_KEY);

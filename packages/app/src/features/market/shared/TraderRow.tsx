@@ -1,11 +1,10 @@
 import type { Trader } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
-import { useT } from '../../../i18n';
+import { joinFacts, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { ListRow } from '../../../ui';
-import { Rating } from './Rating';
-import { joinFacts } from './words';
+import { Rating } from '../../trades';
 
 export function TraderRow({ trader, onBehalfOf }: { trader: Trader; onBehalfOf?: string | null }): ReactElement {
   const t = useT();

@@ -1,15 +1,10 @@
 import type { Trade } from '@tarazu/domain/trades';
 import type { Translate } from '../../../i18n';
 
-import { compact } from 'es-toolkit';
-
 import { formatNumber } from '@tarazu/domain/format';
 import { percentChange } from '@tarazu/domain/money';
+import { joinFacts } from '../../../i18n';
 import { useCommodityName } from '../../catalogue';
-
-export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return compact(facts).join(' · ');
-}
 
 /** "Wheat · Sharbati" */
 export function useTradeName({ commodityId, variety }: Pick<Trade, 'commodityId' | 'variety'>): string {

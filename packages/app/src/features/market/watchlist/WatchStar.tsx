@@ -8,7 +8,7 @@ import { invalidate, queryClient } from '../../../api';
 import { useT } from '../../../i18n';
 import { IconButton, toast } from '../../../ui';
 import { askToNotify } from '../../alerts';
-import { tradeApi, TRADES_KEY, WATCHLIST_KEY } from '../queries';
+import { tradeApi, TRADES_KEY, WATCHLIST_KEY } from '../../trades';
 
 type Watch = Pick<Trade, 'id' | 'watched'>;
 

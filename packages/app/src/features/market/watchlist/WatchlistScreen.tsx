@@ -4,19 +4,17 @@ import type { ReactElement } from 'react';
 import { memo } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import { addDays, dayInIndia } from '@tarazu/domain/days';
+import { addDays } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { isLive } from '@tarazu/domain/trades';
-import { json, usePagedQuery } from '../../../api';
-import { useFormat, useT } from '../../../i18n';
-import { router } from '../../../state';
+import { api, json, usePagedQuery } from '../../../api';
+import { joinFacts, useFormat, useT } from '../../../i18n';
+import { router, today } from '../../../state';
 import { AsOf, Change, EmptyState, PagedList, Screen, Stack, Text } from '../../../ui';
 import { AlertsButton, NotificationsHint } from '../../alerts';
 import { useDistrictName } from '../../catalogue';
-import { tradesApi, WATCHLIST_KEY } from '../queries';
-import { TradeStatusBadge } from '../shared/badges';
+import { TradeStatusBadge, WATCHLIST_KEY } from '../../trades';
 import { TradeRow } from '../shared/TradeRow';
-import { joinFacts } from '../shared/words';
 import { WatchStar } from './WatchStar';
 
 function useLastChange({ previousPrice, priceChangedAt, statusChangedAt, createdAt }: Trade): string {
@@ -34,7 +32,7 @@ const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { it
   const districtName = useDistrictName();
   const lastChange = useLastChange(trade);
   const isOnOffer = isLive(trade.status);
-  const endsSoon = isOnOffer && trade.validUntil <= addDays(dayInIndia(new Date()), 1);
+  const endsSoon = isOnOffer && trade.validUntil <= addDays(today(), 1);
   const unseenChange = trade.pricePerUnit - lastSeenPrice;
   return (
     <TradeRow
@@ -64,7 +62,7 @@ export function WatchlistScreen(): ReactElement {
   const t = useT();
   const watchlist = usePagedQuery({
     queryKey: WATCHLIST_KEY,
-    fetchPage: (cursor, signal) => json(tradesApi.watchlist.$get({ query: { cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.watchlist.$get({ query: { cursor } }, { init: { signal } })),
     enabled: useIsFocused(),
     persist: true,
   });

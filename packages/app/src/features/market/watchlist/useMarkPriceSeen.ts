@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { noop } from 'es-toolkit';
 
 import { invalidate } from '../../../api';
-import { tradeApi, WATCHLIST_KEY } from '../queries';
+import { tradeApi, WATCHLIST_KEY } from '../../trades';
 import { useIsLookedAt } from '../shared/useIsLookedAt';
 
 /** Once a watcher has had the new price before them, the Watchlist stops marking it as new. */

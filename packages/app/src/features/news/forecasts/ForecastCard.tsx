@@ -1,7 +1,6 @@
 import type { ForecastTeaser } from '@tarazu/domain/content';
 import type { ReactElement } from 'react';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { useFormat, useT } from '../../../i18n';
 import { Card, Divider, Icon, Row, Stack, Text } from '../../../ui';
 import { hasEnded } from '../queries';
@@ -31,8 +30,7 @@ export function ForecastCard({ forecast, topic, onPress }: ForecastCardProps): R
           {!!topic && <Text bold>{topic}</Text>}
           <DirectionLabel direction={forecastDirection} />
           <Text variant="micro">
-            {format.recentDay(dayInIndia(new Date(forecast.publishedAt)))} ·{' '}
-            {t('news.forecast.horizon', { count: forecast.horizonDays })}
+            {format.dayOf(forecast.publishedAt)} · {t('news.forecast.horizon', { count: forecast.horizonDays })}
           </Text>
         </Row>
         <Text variant="title">{formatRange(forecastLow, forecastHigh)}</Text>

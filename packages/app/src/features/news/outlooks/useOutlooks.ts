@@ -1,15 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Outlook } from '@tarazu/domain/outlooks';
 import type { PriceSelection } from '@tarazu/domain/prices';
-import type { OutlooksRoutes } from '@tarazu/server/routes';
 
 import { useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
-import { connection, json, persisted } from '../../../api';
+import { api, json, persisted } from '../../../api';
 import { CONTENT } from '../queries';
 
-const outlooksApi = hc<OutlooksRoutes>(...connection).commodities[':id'].outlooks;
+const outlooksApi = api.commodities[':id'].outlooks;
 
 /** Paise would claim a precision that no outlook has. */
 function withoutPaise(outlook: Outlook): Outlook {

@@ -18,18 +18,17 @@ import { formatPercentChange } from '@tarazu/domain/format';
 import { priceField } from '@tarazu/domain/input';
 import { percentChange, toPaise } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { ChoiceField, Notice, NumberField, Row } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
-import { pricesApi } from '../../prices/queries';
 import { DIRECTION_LOOKS } from '../forecasts/DirectionLabel';
 import { OutlookStarters } from '../outlooks/OutlookStarters';
 import { CONTENT } from '../queries';
 
 function useLevel(commodityId: string | undefined): number | null | undefined {
   const fetchLevel = async (id: string): Promise<number | null> => {
-    const summary = await json(pricesApi.commodities[':id'].summary.$get({ param: { id }, query: {} }));
+    const summary = await json(api.commodities[':id'].summary.$get({ param: { id }, query: {} }));
     return summary.level?.price ?? null;
   };
   return useQuery({

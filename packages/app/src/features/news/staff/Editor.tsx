@@ -8,6 +8,7 @@ import type { WritingValues } from './WritingFields';
 
 import { useState } from 'react';
 
+import { api } from '../../../api';
 import { useLanguage, useT } from '../../../i18n';
 import { newId } from '../../../platform/ids';
 import { router } from '../../../state';
@@ -29,7 +30,7 @@ import {
   useIsWide,
   useLeaveGuard,
 } from '../../../ui';
-import { CONTENT, contentApi, refreshContent } from '../queries';
+import { CONTENT, refreshContent } from '../queries';
 import { Preview, WritingFields } from './WritingFields';
 
 type Saved = Post | Analysis;
@@ -85,7 +86,7 @@ function PublishingButton({ saved }: { saved: Saved }): ReactElement {
   const t = useT();
   const change = { param: { id: saved.id }, json: { published: !saved.published } };
   const toggle = useAction<unknown>({
-    run: () => ('kind' in saved ? contentApi.analyses[':id'].$patch(change) : contentApi.news[':id'].$patch(change)),
+    run: () => ('kind' in saved ? api.analyses[':id'].$patch(change) : api.news[':id'].$patch(change)),
     invalidates: [[CONTENT]],
     success: t(saved.published ? 'news.staff.unpublished' : 'news.staff.published'),
   });

@@ -5,11 +5,12 @@ import type { ScreenProps } from '../../feature';
 import { useState } from 'react';
 
 import { newForecastSchema } from '@tarazu/domain/content';
+import { api } from '../../../api';
 import { useT } from '../../../i18n';
 import { Notice } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
 import { ForecastCard } from '../forecasts/ForecastCard';
-import { contentApi, useAnalysis } from '../queries';
+import { useAnalysis } from '../queries';
 import { CallFields } from './CallFields';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
@@ -25,7 +26,7 @@ function ForecastEditor({
   const form = useEditorForm({
     schema: newForecastSchema,
     initial: saved ?? { kind: 'forecast', commodityId, horizonDays: 7 },
-    post: (json) => contentApi.analyses.$post({ json }),
+    post: (json) => api.analyses.$post({ json }),
   });
   // If the figures lock while they are being changed, the fields stay, so that they can be put back.
   const [wasLocked] = useState(saved?.callLocked);

@@ -6,16 +6,15 @@ import type { Column } from '../../../ui';
 import { useState } from 'react';
 import { compact } from 'es-toolkit';
 
-import { dayInIndia } from '@tarazu/domain/days';
-import { json, usePagedQuery } from '../../../api';
+import { api, json, usePagedQuery } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Badge, EmptyState, FloatingAction, LoadMore, QueryView, Screen, Table } from '../../../ui';
-import { useCommodityName } from '../../catalogue/queries';
+import { Badge, EmptyState, FloatingAction, PagedView, Screen, Table } from '../../../ui';
+import { useCommodityName } from '../../catalogue';
 import { ForecastStatus } from '../forecasts/ForecastStatus';
 import { formatRange } from '../forecasts/formatRange';
 import { KindSegments } from '../KindSegments';
-import { CONTENT, contentApi } from '../queries';
+import { CONTENT } from '../queries';
 import { EDITORS, isEditable } from './editors';
 
 function Status({ writing }: { writing: PostTeaser | AnalysisTeaser }): ReactElement {
@@ -51,7 +50,7 @@ function WritingTable<Item extends PostTeaser | AnalysisTeaser>({
   const allColumns: Column<Item>[] = [
     { title: t('news.editor.title'), flex: 3, render: (item) => item.title },
     ...columns,
-    { title: t('common.date'), render: (item) => format.recentDay(dayInIndia(new Date(item.publishedAt))) },
+    { title: t('common.date'), render: (item) => format.dayOf(item.publishedAt) },
     { title: t('news.staff.status'), flex: 2.2, render: (item) => <Status writing={item} /> },
   ];
   return (
@@ -61,7 +60,7 @@ function WritingTable<Item extends PostTeaser | AnalysisTeaser>({
       onRefresh={query.refetch}
       floating={<FloatingAction label={newLabel} onPress={onNew} />}
     >
-      <QueryView
+      <PagedView
         query={query}
         empty={
           <EmptyState
@@ -80,8 +79,7 @@ function WritingTable<Item extends PostTeaser | AnalysisTeaser>({
             onPressItem={onOpen}
           />
         )}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </Screen>
   );
 }
@@ -90,7 +88,7 @@ export function ManageNewsScreen(): ReactElement {
   const t = useT();
   const posts = usePagedQuery<PostTeaser>({
     queryKey: [CONTENT, 'staffNews'],
-    fetchPage: (cursor) => json(contentApi.staff.news.$get({ query: { cursor } })),
+    fetchPage: (cursor) => json(api.staff.news.$get({ query: { cursor } })),
   });
   return (
     <WritingTable
@@ -112,7 +110,7 @@ export function ManageAnalysesScreen(): ReactElement {
   const [kind, setKind] = useState<AnalysisKind>('forecast');
   const analyses = usePagedQuery<AnalysisTeaser>({
     queryKey: [CONTENT, 'staffAnalyses', kind],
-    fetchPage: (cursor) => json(contentApi.staff.analyses.$get({ query: { kind, cursor } })),
+    fetchPage: (cursor) => json(api.staff.analyses.$get({ query: { kind, cursor } })),
   });
   return (
     <WritingTable

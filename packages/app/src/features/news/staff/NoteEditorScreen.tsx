@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
 
 import { newNoteSchema } from '@tarazu/domain/content';
+import { api } from '../../../api';
 import { CommodityField } from '../../catalogue';
-import { contentApi, useAnalysis } from '../queries';
+import { useAnalysis } from '../queries';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
 function NoteEditor({
@@ -17,7 +18,7 @@ function NoteEditor({
   const form = useEditorForm({
     schema: newNoteSchema,
     initial: { commodityId, ...saved, kind: 'fundamental' },
-    post: (json) => contentApi.analyses.$post({ json }),
+    post: (json) => api.analyses.$post({ json }),
   });
   return (
     <Editor form={form} saved={saved}>

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
 
 import { newPostSchema, NEWS_CATEGORIES } from '@tarazu/domain/content';
+import { api } from '../../../api';
 import { useT } from '../../../i18n';
 import { ChoiceField } from '../../../ui';
-import { contentApi, usePost } from '../queries';
+import { usePost } from '../queries';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
 function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
@@ -13,7 +14,7 @@ function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
   const form = useEditorForm({
     schema: newPostSchema,
     initial: saved ?? { category: 'updates' },
-    post: (json) => contentApi.news.$post({ json }),
+    post: (json) => api.news.$post({ json }),
   });
   return (
     <Editor form={form} saved={saved}>

@@ -2,10 +2,11 @@ import type { SentInvitation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
+import { api } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { serverUrl } from '../../../platform/settings';
 import { ListRow, MenuButton, useAction, useShareText } from '../../../ui';
-import { ORGANISATION_KEY, organisationApi } from '../api';
+import { ORGANISATION_KEY } from '../queries';
 
 export function InvitationRow({
   invitation,
@@ -21,12 +22,12 @@ export function InvitationRow({
   const message = t('organisations.invitations.shareText', { name: organisationName, contact, url });
   const share = useShareText();
   const resend = useAction({
-    run: () => organisationApi.invitations.$post({ json: { contact } }),
+    run: () => api.organisation.invitations.$post({ json: { contact } }),
     invalidates: [ORGANISATION_KEY],
     success: t('organisations.invitations.sent'),
   });
   const revoke = useAction({
-    run: () => organisationApi.invitations[':id'].$delete({ param: { id: invitation.id } }),
+    run: () => api.organisation.invitations[':id'].$delete({ param: { id: invitation.id } }),
     invalidates: [ORGANISATION_KEY],
   });
 

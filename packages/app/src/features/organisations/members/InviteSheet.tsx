@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { INVITATION_DAYS } from '@tarazu/domain/organisations';
-import { invalidate } from '../../../api';
+import { api, invalidate } from '../../../api';
 import { useT } from '../../../i18n';
 import { toast } from '../../../ui';
-import { ContactSheet } from '../../profile/ContactSheet';
-import { ORGANISATION_KEY, organisationApi } from '../api';
+import { ContactSheet } from '../../signIn';
+import { ORGANISATION_KEY } from '../queries';
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
   const invite = async (contact: string): Promise<void> => {
-    await organisationApi.invitations.$post({ json: { contact } });
+    await api.organisation.invitations.$post({ json: { contact } });
     await invalidate(ORGANISATION_KEY);
     toast.success(t('organisations.invitations.sent'));
   };

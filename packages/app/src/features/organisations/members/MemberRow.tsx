@@ -2,11 +2,12 @@ import type { OrgRole } from '@tarazu/domain/accounts';
 import type { Member } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
+import { api } from '../../../api';
 import { useT } from '../../../i18n';
 import { useUser } from '../../../state';
 import { Badge, ListRow, MenuButton, Row, Text, useAction } from '../../../ui';
-import { TRADES_KEY } from '../../market';
-import { leavingApi, ORGANISATION_KEY, organisationApi, useIsOrgAdmin } from '../api';
+import { TRADES_KEY } from '../../trades';
+import { ORGANISATION_KEY, useIsOrgAdmin } from '../queries';
 
 interface MemberRowProps {
   member: Member;
@@ -18,7 +19,7 @@ function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: 
   // An admin's own standing changes from the organisation's menu, which explains what follows.
   const isOther = useUser().id !== id;
   const setRole = (role: OrgRole): Promise<unknown> =>
-    organisationApi.members[':id'].role.$put({ param: { id }, json: { orgRole: role } });
+    api.organisation.members[':id'].role.$put({ param: { id }, json: { orgRole: role } });
   const promote = useAction({
     ask: () => ({
       title: t('organisations.members.makeAdminQuestion', { name }),
@@ -36,7 +37,7 @@ function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: 
       confirmLabel: t('common.remove'),
       danger: true,
     }),
-    run: () => leavingApi.members[':id'].$delete({ param: { id } }),
+    run: () => api.organisation.members[':id'].$delete({ param: { id } }),
     invalidates: [ORGANISATION_KEY, TRADES_KEY],
   });
 

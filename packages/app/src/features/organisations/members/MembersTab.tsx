@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import { createSearch } from '@tarazu/domain/search';
 import { useT } from '../../../i18n';
-import { EmptyState, SearchBox, Section } from '../../../ui';
+import { NoMatches, SearchBox, Section } from '../../../ui';
 import { BATCH_SIZE, InBatches } from '../InBatches';
 import { describeGstNumber } from '../OrganisationFields';
 import { InvitationRow } from './InvitationRow';
@@ -38,9 +38,7 @@ export function MembersTab({ organisation, onShowTrades }: MembersTabProps): Rea
             ))
           }
         </InBatches>
-        {found.length === 0 && (
-          <EmptyState icon="search" title={t('states.noMatches')} message={t('states.noMatchesHint')} />
-        )}
+        {found.length === 0 && <NoMatches />}
       </Section>
       {invitations.length > 0 && (
         <Section title={t('organisations.invitations.waiting')}>

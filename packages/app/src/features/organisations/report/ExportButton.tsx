@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { CSV_MIME_TYPE, toCsv } from '@tarazu/domain/csv';
 import { useT } from '../../../i18n';
 import { shareFile } from '../../../platform/share';
-import { Button, IconButton, toast, useAction, useIsWide } from '../../../ui';
+import { Button, IconButton, useIsWide, useShareFile } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
-import { useOrganisation } from '../api';
+import { useOrganisation } from '../queries';
 import { useSubjectName } from './useSubjectName';
 
 export function ExportButton({
@@ -39,15 +39,13 @@ export function ExportButton({
     [`${t('organisations.report.againstLevel')} (%)`, (row) => row.percentFromLevel],
     [t('organisations.report.comparedDeals'), (row) => row.comparedDeals],
   ];
-  const share = useAction({
-    run: () =>
-      shareFile({
-        name: `tarazu-deals-by-${by}-${from}-to-${to}.csv`,
-        mimeType: CSV_MIME_TYPE,
-        text: toCsv([columns.map(([heading]) => heading), ...rows.map((row) => columns.map(([, cell]) => cell(row)))]),
-      }),
-    onSuccess: (outcome) => outcome === 'downloaded' && toast.success(t('profile.downloaded')),
-  });
+  const share = useShareFile(() =>
+    shareFile({
+      name: `tarazu-deals-by-${by}-${from}-to-${to}.csv`,
+      mimeType: CSV_MIME_TYPE,
+      text: toCsv([columns.map(([heading]) => heading), ...rows.map((row) => columns.map(([, cell]) => cell(row)))]),
+    }),
+  );
   const button = { icon: 'download', label: t('organisations.report.export'), onPress: share.mutate } as const;
   return useIsWide() ? <Button {...button} variant="plain" compact /> : <IconButton {...button} tone="accent" />;
 }

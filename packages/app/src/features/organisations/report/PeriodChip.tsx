@@ -1,12 +1,11 @@
-import type { Day } from '@tarazu/domain/days';
 import type { NamedPeriod, Period } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { NAMED_PERIODS, periodNamed, periodSchema } from '@tarazu/domain/organisations';
 import { useFormat, useT } from '../../../i18n';
+import { today } from '../../../state';
 import { DateField, FilterChip, PickerSheet, Sheet, SubmitButton, useForm } from '../../../ui';
 
 export interface ChosenPeriod extends Period {
@@ -16,10 +15,6 @@ export interface ChosenPeriod extends Period {
 interface PeriodChipProps {
   period: ChosenPeriod;
   onChange: (period: ChosenPeriod) => void;
-}
-
-function today(): Day {
-  return dayInIndia(new Date());
 }
 
 export function choosePeriod(name: NamedPeriod): ChosenPeriod {

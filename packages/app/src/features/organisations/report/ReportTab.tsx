@@ -8,12 +8,12 @@ import { sumBy } from 'es-toolkit';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { TURNOVER_GROUPINGS } from '@tarazu/domain/organisations';
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { useT } from '../../../i18n';
 import { Chip, ChipBar, Divider, EmptyState, QueryView, Row, space, Stack, Text } from '../../../ui';
-import { organisationApi, usePanelKey } from '../api';
 import { InBatches } from '../InBatches';
 import { PanelFilters } from '../PanelFilters';
+import { usePanelKey } from '../queries';
 import { SideTotals } from '../SideTotals';
 import { ExportButton } from './ExportButton';
 import { choosePeriod, PeriodChip } from './PeriodChip';
@@ -27,7 +27,7 @@ export function ReportTab({ filter, onFilter }: FilteredTabProps): ReactElement 
   const query = useQuery({
     queryKey: usePanelKey('turnover', asked),
     queryFn: async ({ signal }) =>
-      (await json(organisationApi.turnover.$get({ query: asked }, { init: { signal } }))).items,
+      (await json(api.organisation.turnover.$get({ query: asked }, { init: { signal } }))).items,
     staleTime: 0,
   });
 

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { CROSSING_DIRECTIONS, priceAlertInputSchema } from '@tarazu/domain/prices';
-import { invalidate, json } from '../../../api';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { api, invalidate, json } from '../../../api';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { ChoiceField, FormSheet, Icon, NumberField, Row, Stack, Text, toast, useForm } from '../../../ui';
 import { askToNotify } from '../../alerts';
 import { CommodityField, MandiField } from '../../catalogue';
-import { dotted, follows, namesOf } from '../naming';
-import { PRICE_ALERTS_KEY, pricesApi, usePriceAlerts, usePriceSummary } from '../queries';
+import { follows, namesOf } from '../naming';
+import { PRICE_ALERTS_KEY, usePriceAlerts, usePriceSummary } from '../queries';
 import { RemoveAlertButton } from './RemoveAlertButton';
 
 interface PriceAlertSheetProps {
@@ -44,7 +44,7 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
     schema: priceAlertInputSchema,
     defaultValues: { ...selection, direction: 'above' },
     async onSubmit(input) {
-      const { reached } = await json(pricesApi['price-alerts'].$post({ json: input }));
+      const { reached } = await json(api['price-alerts'].$post({ json: input }));
       await invalidate(PRICE_ALERTS_KEY);
       toast.success(t(reached ? 'prices.alerts.addedButPast' : 'prices.alerts.added'));
       onClose();
@@ -60,7 +60,7 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
   return (
     <FormSheet form={form} title={t('prices.alerts.one')} onClose={onClose} submitLabel={t('prices.alerts.add')}>
       {selection ? (
-        names && <Text bold>{dotted(names.commodity, names.variety, names.mandi)}</Text>
+        names && <Text bold>{joinFacts(names.commodity, names.variety, names.mandi)}</Text>
       ) : (
         <Row align="flex-start">
           <CommodityField grow form={form} name="commodityId" />

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, EmptyState, ListRow, QueryView, Screen, Text } from '../../../ui';
 import { NotificationsHint } from '../../alerts';
-import { dotted, namesOf, selectionOf } from '../naming';
+import { namesOf, selectionOf } from '../naming';
 import { usePriceAlerts } from '../queries';
 import { PriceAlertSheet } from './PriceAlertSheet';
 import { RemoveAlertButton } from './RemoveAlertButton';
@@ -21,7 +21,7 @@ function AlertRow({ alert }: { alert: PriceAlert }): ReactElement {
   return (
     <ListRow
       icon={direction === 'above' ? 'trending-up' : 'trending-down'}
-      title={<Text bold>{dotted(names.commodity, names.variety, names.mandi)}</Text>}
+      title={<Text bold>{joinFacts(names.commodity, names.variety, names.mandi)}</Text>}
       subtitle={
         <>
           <Text>{t(`prices.alerts.rule.${direction}`, { price: formatRupees(threshold) })}</Text>

@@ -2,15 +2,15 @@ import type { PriceAlert } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { useT } from '../../../i18n';
 import { IconButton, useAction } from '../../../ui';
-import { PRICE_ALERTS_KEY, pricesApi } from '../queries';
+import { PRICE_ALERTS_KEY } from '../queries';
 
 export function RemoveAlertButton({ alert: { id, threshold } }: { alert: PriceAlert }): ReactElement {
   const t = useT();
   const remove = useAction({
-    run: () => json(pricesApi['price-alerts'][':id'].$delete({ param: { id } })),
+    run: () => json(api['price-alerts'][':id'].$delete({ param: { id } })),
     invalidates: [PRICE_ALERTS_KEY],
   });
   return (

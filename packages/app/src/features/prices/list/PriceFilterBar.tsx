@@ -5,8 +5,8 @@ import type { PriceFilters } from './filters';
 import { useState } from 'react';
 import { useStore } from '@nanostores/react';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { useFormat, useT } from '../../../i18n';
+import { today } from '../../../state';
 import { CalendarSheet, ChipBar, FilterChip } from '../../../ui';
 import { CommodityChip, MandiChip, StateChip } from '../../catalogue';
 import { $priceFilters } from './filters';
@@ -46,7 +46,7 @@ export function PriceFilterBar({ day, onDay }: PriceFilterBarProps): ReactElemen
         visible={isCalendarOpen}
         title={t('common.date')}
         value={day}
-        max={dayInIndia(new Date())}
+        max={today()}
         onPick={onDay}
         onClose={() => setCalendarOpen(false)}
       />

@@ -5,10 +5,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Change, makeStyles, space, Text, Touchable } from '../../../ui';
-import { dotted, namesOfPrice } from '../naming';
+import { namesOfPrice } from '../naming';
 
 const COLUMNS = [
   'prices.entry.minPrice',
@@ -57,7 +57,7 @@ export const PriceRow = memo(function PriceRow({
   const format = useFormat();
   const { commodityId, mandiId, variety, unit } = price;
   const names = namesOfPrice(price, t, useLanguage());
-  const produce = dotted(names.commodity, names.variety);
+  const produce = joinFacts(names.commodity, names.variety);
   const [min, max] = [formatRupees(price.minPrice), formatRupees(price.maxPrice)];
 
   const title = (

@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, Change, IconButton, ListRow, Row, Text } from '../../../ui';
 import { ListHead } from '../ListHead';
-import { dotted, namesOf, selectionOf } from '../naming';
+import { namesOf, selectionOf } from '../naming';
 import { TrendLine } from './TrendLine';
 import { usePinning } from './usePinning';
 
@@ -22,15 +22,15 @@ function PinRow({ pin, isEditing }: { pin: PricePin; isEditing: boolean }): Reac
   const names = namesOf(pin, t, useLanguage());
   const { unpin } = usePinning();
   const { latest } = pin;
-  const title = <Text bold>{dotted(names.commodity, names.variety)}</Text>;
-  const subtitle = dotted(
+  const title = <Text bold>{joinFacts(names.commodity, names.variety)}</Text>;
+  const subtitle = joinFacts(
     names.mandi,
     latest && format.recentDay(latest.date),
     pin.unit === 'litre' && t('perUnit.litre'),
   );
 
   if (isEditing) {
-    const label = t('prices.pins.unpinNamed', { name: dotted(names.commodity, names.mandi) });
+    const label = t('prices.pins.unpinNamed', { name: joinFacts(names.commodity, names.mandi) });
     const action = (
       <IconButton icon="pin-off" label={label} disabled={unpin.isPending} onPress={() => unpin.mutate(pin.id)} />
     );

@@ -6,14 +6,13 @@ import { useState } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { dayInIndia, daysBetween } from '@tarazu/domain/days';
+import { daysBetween } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { LEVEL_DAYS } from '@tarazu/domain/prices';
-import { useFormat, useLanguage, useT } from '../../../i18n';
-import { useUser } from '../../../state';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
+import { today, useUser } from '../../../state';
 import { Button, ListRow, Notice, Segmented, Stack, Text } from '../../../ui';
 import { useDistrictName } from '../../catalogue';
-import { dotted } from '../naming';
 import { FreightSheet } from './FreightSheet';
 import { $sale, rankMandis } from './sale';
 
@@ -46,7 +45,7 @@ export function Ranking({ commodityId, unit, mandis }: RankingProps): ReactEleme
 
   return (
     <>
-      {daysBetween(newest, dayInIndia(new Date())) >= LEVEL_DAYS && (
+      {daysBetween(newest, today()) >= LEVEL_DAYS && (
         <Notice inset kind="warning" message={t('prices.sell.old', { day: format.day(newest) })} />
       )}
       {near.length > 0 && (
@@ -71,7 +70,7 @@ export function Ranking({ commodityId, unit, mandis }: RankingProps): ReactEleme
                 {t('prices.sell.sum', { price: formatRupees(mandi.price), freight: formatRupees(freight) })}
               </Text>
               <Text variant="caption">
-                {dotted(districtName(mandi.district), ...mandi.varieties, format.recentDay(mandi.date))}
+                {joinFacts(districtName(mandi.district), ...mandi.varieties, format.recentDay(mandi.date))}
               </Text>
             </>
           }

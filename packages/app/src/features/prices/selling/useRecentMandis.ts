@@ -6,8 +6,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
 import { LEVEL_DAYS, spanEndingOn } from '@tarazu/domain/prices';
-import { json, persisted } from '../../../api';
-import { PRICES_KEY, pricesApi } from '../queries';
+import { api, json, persisted } from '../../../api';
+import { PRICES_KEY } from '../queries';
 
 /** A state's mandis that priced the commodity within a week of the last one to do so, newest first. */
 export function useRecentMandis(
@@ -18,7 +18,7 @@ export function useRecentMandis(
   async function fetchFrom(id: string, signal: AbortSignal, cursor?: string, newest?: string): Promise<PricedMandi[]> {
     const query = { state, variety, cursor, limit: MAX_PAGE_SIZE };
     const { items, nextCursor } = await json(
-      pricesApi.commodities[':id'].mandis.$get({ param: { id }, query }, { init: { signal } }),
+      api.commodities[':id'].mandis.$get({ param: { id }, query }, { init: { signal } }),
     );
     if (!items[0]) return [];
     const week = spanEndingOn(newest ?? items[0].date, LEVEL_DAYS);

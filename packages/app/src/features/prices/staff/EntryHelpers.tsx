@@ -6,18 +6,16 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { Chip, ChipBar, space, Text, useDebounced } from '../../../ui';
-import { PRICES_KEY, pricesApi } from '../queries';
+import { PRICES_KEY } from '../queries';
 
 /** What a mandi has reported before, most recent first. */
 export function useMandiSeries(mandiId: string | undefined): LatestPrice[] {
   const { data } = useQuery({
     queryKey: [...PRICES_KEY, 'mandi-series', mandiId],
-    queryFn: mandiId
-      ? () => json(pricesApi.prices.latest.$get({ query: { mandiId, limit: MAX_PAGE_SIZE } }))
-      : skipToken,
+    queryFn: mandiId ? () => json(api.prices.latest.$get({ query: { mandiId, limit: MAX_PAGE_SIZE } })) : skipToken,
   });
   return data?.items ?? [];
 }
@@ -56,7 +54,7 @@ export function PreviousPrice({
   const query = { ...series, variety: useDebounced(variety), to: date, limit: 1 };
   const { data } = useQuery({
     queryKey: [...PRICES_KEY, 'previous', query],
-    queryFn: () => json(pricesApi.prices.$get({ query })),
+    queryFn: () => json(api.prices.$get({ query })),
   });
   if (!data) return null;
 

@@ -1,12 +1,12 @@
 import type { LatestPrice } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { labelKey, MAX_VARIETY_LENGTH, PERIOD_DAYS, spanEndingOn } from '@tarazu/domain/prices';
-import { useLanguage, useT } from '../../../i18n';
+import { joinFacts, useLanguage, useT } from '../../../i18n';
+import { today } from '../../../state';
 import { DateField, NumberField, Row, Screen, Stack, SubmitButton, Text, TextField, useLeaveGuard } from '../../../ui';
 import { CommodityField, MandiField, useCommodity } from '../../catalogue';
-import { dotted, namesOfPrice } from '../naming';
+import { namesOfPrice } from '../naming';
 import { PreviousPrice, SeriesChips, useMandiSeries } from './EntryHelpers';
 import { RecentEntries } from './RecentEntries';
 import { useEntryForm } from './useEntryForm';
@@ -29,7 +29,8 @@ export function PriceEntryScreen(): ReactElement {
   const ofCommodity = known.filter((series) => series.commodityId === commodityId);
   const isKnownVariety = ofCommodity.some((series) => labelKey(series.variety ?? '') === labelKey(variety));
 
-  const labelOf = (series: LatestPrice): string => dotted(namesOfPrice(series, t, language).commodity, series.variety);
+  const labelOf = (series: LatestPrice): string =>
+    joinFacts(namesOfPrice(series, t, language).commodity, series.variety);
   const pick = (series: LatestPrice): void => {
     form.setValue('commodityId', series.commodityId, { shouldValidate: true });
     form.setValue('variety', series.variety);
@@ -41,7 +42,7 @@ export function PriceEntryScreen(): ReactElement {
       <Stack padded>
         <Row align="flex-start">
           <MandiField grow form={form} name="mandiId" />
-          <DateField grow short form={form} name="date" label={t('common.date')} max={dayInIndia(new Date())} />
+          <DateField grow short form={form} name="date" label={t('common.date')} max={today()} />
         </Row>
         <SeriesChips
           title={t('prices.entry.awaited', { count: awaited.length })}

@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { json } from '../../../api';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { api, json } from '../../../api';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { confirm, IconButton, ListRow, Section, Text, useAction } from '../../../ui';
-import { dotted, namesOfPrice } from '../naming';
-import { PRICES_KEY, pricesApi } from '../queries';
+import { namesOfPrice } from '../naming';
+import { PRICES_KEY } from '../queries';
 
 function EntryRow({ point }: { point: PricePoint }): ReactElement {
   const t = useT();
   const format = useFormat();
   const { commodity, variety, mandi } = namesOfPrice(point, t, useLanguage());
-  const words = { name: dotted(commodity, mandi), price: format.price(point.modalPrice, point.unit) };
+  const words = { name: joinFacts(commodity, mandi), price: format.price(point.modalPrice, point.unit) };
   const undo = useAction({
-    run: () => json(pricesApi['price-entries'][':id'].$delete({ param: { id: String(point.entryId) } })),
+    run: () => json(api['price-entries'][':id'].$delete({ param: { id: String(point.entryId) } })),
     invalidates: [PRICES_KEY],
     success: t('prices.entry.undone'),
   });
@@ -27,8 +27,8 @@ function EntryRow({ point }: { point: PricePoint }): ReactElement {
   return (
     <ListRow
       testID="recent-entry"
-      title={dotted(commodity, variety)}
-      subtitle={dotted(mandi, format.recentDay(point.date))}
+      title={joinFacts(commodity, variety)}
+      subtitle={joinFacts(mandi, format.recentDay(point.date))}
       value={<Text bold>{words.price}</Text>}
       action={
         <IconButton
@@ -46,7 +46,7 @@ export function RecentEntries(): ReactElement | null {
   const t = useT();
   const { data } = useQuery({
     queryKey: [...PRICES_KEY, 'entries'],
-    queryFn: () => json(pricesApi['price-entries'].$get()),
+    queryFn: () => json(api['price-entries'].$get()),
   });
   if (!data?.items.length) return null;
   return (

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { supportPriceInputSchema } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
-import { invalidate, json } from '../../../api';
+import { api, invalidate, json } from '../../../api';
 import { useT } from '../../../i18n';
 import { DateField, FormSheet, NumberField, TextField, toast, useForm } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
-import { PRICES_KEY, pricesApi } from '../queries';
+import { PRICES_KEY } from '../queries';
 
 interface SupportPriceSheetProps {
   /** With an id it is being corrected, and its commodity and start, which name it, are fixed. */
@@ -22,7 +22,7 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
     schema: supportPriceInputSchema,
     defaultValues: draft,
     async onSubmit(input) {
-      await json(pricesApi['support-prices'].$post({ json: input }));
+      await json(api['support-prices'].$post({ json: input }));
       await invalidate(PRICES_KEY);
       toast.success(t('common.saved'));
       onSaved(input);

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
-import { json, usePagedQuery } from '../../../api';
-import { useFormat, useT } from '../../../i18n';
+import { api, json, usePagedQuery } from '../../../api';
+import { joinFacts, useFormat, useT } from '../../../i18n';
+import { today } from '../../../state';
 import { Button, confirm, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
-import { dotted } from '../naming';
-import { PRICES_KEY, pricesApi } from '../queries';
+import { PRICES_KEY } from '../queries';
 import { SupportPriceSheet } from './SupportPriceSheet';
 
 export function SupportPricesScreen(): ReactElement {
@@ -19,17 +18,17 @@ export function SupportPricesScreen(): ReactElement {
   const commodityName = useCommodityName();
   const [draft, setDraft] = useState<Partial<SupportPrice>>();
   // A season's prices are announced together, so each new one starts from the last one's season.
-  const [blank, setBlank] = useState<Partial<SupportPrice>>(() => ({ effectiveFrom: dayInIndia(new Date()) }));
+  const [blank, setBlank] = useState<Partial<SupportPrice>>(() => ({ effectiveFrom: today() }));
 
   const list = usePagedQuery({
     queryKey: [...PRICES_KEY, 'support-prices'],
-    fetchPage: (cursor, signal) => json(pricesApi['support-prices'].$get({ query: { cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api['support-prices'].$get({ query: { cursor } }, { init: { signal } })),
   });
   const remove = useAction({
-    run: (id: string) => json(pricesApi['support-prices'][':id'].$delete({ param: { id } })),
+    run: (id: string) => json(api['support-prices'][':id'].$delete({ param: { id } })),
     invalidates: [PRICES_KEY],
   });
-  const nameOf = ({ commodityId, season }: SupportPrice): string => dotted(commodityName(commodityId), season);
+  const nameOf = ({ commodityId, season }: SupportPrice): string => joinFacts(commodityName(commodityId), season);
   const askToRemove = async (msp: SupportPrice): Promise<void> => {
     const question = { title: t('prices.msp.removeTitle'), message: nameOf(msp), confirmLabel: t('common.remove') };
     if (await confirm({ ...question, danger: true })) remove.mutate(msp.id);
@@ -43,7 +42,7 @@ export function SupportPricesScreen(): ReactElement {
         renderItem={(msp) => (
           <ListRow
             title={commodityName(msp.commodityId)}
-            subtitle={dotted(msp.season, t('prices.msp.from', { day: format.day(msp.effectiveFrom) }))}
+            subtitle={joinFacts(msp.season, t('prices.msp.from', { day: format.day(msp.effectiveFrom) }))}
             value={<Text bold>{formatRupees(msp.price)}</Text>}
             onPress={() => setDraft(msp)}
             action={

@@ -5,20 +5,20 @@ import type { FormOf } from '../../../ui';
 import { useEffect, useState } from 'react';
 import { pick } from 'es-toolkit';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { priceEntrySchema } from '@tarazu/domain/prices';
-import { ApiError, invalidate, json } from '../../../api';
-import { useFormat, useLanguage, useT } from '../../../i18n';
+import { api, ApiError, invalidate, json } from '../../../api';
+import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
+import { today } from '../../../state';
 import { confirm, toast, useForm } from '../../../ui';
-import { dotted, namesOfPrice } from '../naming';
-import { PRICES_KEY, pricesApi } from '../queries';
+import { namesOfPrice } from '../naming';
+import { PRICES_KEY } from '../queries';
 
 export type EntryForm = FormOf<typeof priceEntrySchema>;
 
 /** Null if the price looked implausible and the analyst chose to look at it again. */
 async function saveEntry(entry: PriceEntry, t: Translate): Promise<PricePoint | null> {
   try {
-    return await json(pricesApi.prices.$post({ json: entry }));
+    return await json(api.prices.$post({ json: entry }));
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'price_implausible') throw error;
     const confirmed = await confirm({
@@ -39,13 +39,16 @@ export function useEntryForm(): EntryForm {
   const [saved, setSaved] = useState<PriceEntry>();
   const form = useForm({
     schema: priceEntrySchema,
-    defaultValues: { date: dayInIndia(new Date()) },
+    defaultValues: { date: today() },
     async onSubmit(entry) {
       const point = await saveEntry(entry, t);
       if (!point) return;
       const { commodity, mandi } = namesOfPrice(point, t, language);
       toast.success(
-        t('prices.entry.saved', { name: dotted(commodity, mandi), price: format.price(point.modalPrice, point.unit) }),
+        t('prices.entry.saved', {
+          name: joinFacts(commodity, mandi),
+          price: format.price(point.modalPrice, point.unit),
+        }),
       );
       void invalidate(PRICES_KEY);
       setSaved(entry);

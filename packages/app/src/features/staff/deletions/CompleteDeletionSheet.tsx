@@ -1,10 +1,10 @@
 import type { DeletionRequest } from '@tarazu/domain/moderation';
 import type { ReactElement } from 'react';
 
+import { api } from '../../../api';
 import { useT } from '../../../i18n';
 import { Button, Notice, QueryView, Row, Sheet, Skeleton, Text, useAction } from '../../../ui';
-import { deletionApi } from '../../profile/api';
-import { STAFF_KEY, useAccount } from '../api';
+import { STAFF_KEY, useAccount } from '../queries';
 
 /** The button waits for the user's record, so that the admin sees what else the deletion would end. */
 export function CompleteDeletionSheet({
@@ -17,7 +17,7 @@ export function CompleteDeletionSheet({
   const t = useT();
   const account = useAccount(request.userId);
   const complete = useAction({
-    run: () => deletionApi['deletion-requests'][':id'].complete.$post({ param: { id: request.id } }),
+    run: () => api['deletion-requests'][':id'].complete.$post({ param: { id: request.id } }),
     invalidates: [STAFF_KEY],
     success: t('staff.deletions.done'),
     onSuccess: onClose,

@@ -6,18 +6,18 @@ import type { Column } from '../../../ui';
 import { useState } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
-import { dayInIndia, daysBetween } from '@tarazu/domain/days';
+import { daysBetween } from '@tarazu/domain/days';
 import { DELETION_REMINDER_DAYS, DELETION_STATUSES } from '@tarazu/domain/moderation';
-import { json, usePagedQuery } from '../../../api';
+import { api, json, usePagedQuery } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
-import { Badge, EmptyState, ListRow, LoadMore, QueryView, Screen, Segmented, Table, Text } from '../../../ui';
-import { deletionApi } from '../../profile/api';
-import { STAFF_KEY } from '../api';
+import { today } from '../../../state';
+import { Badge, EmptyState, ListRow, PagedView, Screen, Segmented, Table, Text } from '../../../ui';
+import { STAFF_KEY } from '../queries';
 import { CompleteDeletionSheet } from './CompleteDeletionSheet';
 
 function Countdown({ dueOn }: { dueOn: Day }): ReactElement {
   const t = useT();
-  const count = daysBetween(dayInIndia(new Date()), dueOn);
+  const count = daysBetween(today(), dueOn);
   if (count < 0) return <Badge hue="down" label={t('staff.deletions.overdue', { count: -count })} />;
   if (count === 0) return <Badge hue="down" label={t('staff.deletions.dueToday')} />;
   return (
@@ -68,7 +68,7 @@ export function DeletionRequestsScreen(): ReactElement {
   const query = usePagedQuery({
     queryKey: [...STAFF_KEY, 'deletions', status],
     fetchPage: (cursor, signal) =>
-      json(deletionApi['deletion-requests'].$get({ query: { status, cursor } }, { init: { signal } })),
+      json(api['deletion-requests'].$get({ query: { status, cursor } }, { init: { signal } })),
     staleTime: 0,
   });
 
@@ -95,7 +95,7 @@ export function DeletionRequestsScreen(): ReactElement {
       }
       onRefresh={query.refetch}
     >
-      <QueryView
+      <PagedView
         query={query}
         empty={<EmptyState icon="user-x" title={t('staff.deletions.none')} message={t('staff.deletions.noneHint')} />}
       >
@@ -109,8 +109,7 @@ export function DeletionRequestsScreen(): ReactElement {
             onPressItem={status === 'pending' ? setCompleting : undefined}
           />
         )}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
       {completing && <CompleteDeletionSheet request={completing} onClose={() => setCompleting(undefined)} />}
     </Screen>
   );

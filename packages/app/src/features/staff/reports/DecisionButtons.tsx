@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { intersection, xor } from 'es-toolkit';
 
+import { api } from '../../../api';
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, Checkbox, confirm, Row, Sheet, Text, useAction } from '../../../ui';
-import { TRADES_KEY } from '../../market';
-import { moderationApi } from '../../moderation/api';
-import { STAFF_KEY } from '../api';
+import { TRADES_KEY } from '../../trades';
+import { STAFF_KEY } from '../queries';
 
 export function DecisionButtons({ report: { id, possibleRemedies } }: { report: Report }): ReactElement {
   const t = useT();
@@ -17,7 +17,7 @@ export function DecisionButtons({ report: { id, possibleRemedies } }: { report: 
   const [ticked, setTicked] = useState<ReportRemedy[]>([]);
   const remedies = intersection(possibleRemedies, ticked);
   const decide = useAction({
-    run: (decision: ReportDecision) => moderationApi.reports[':id'].decision.$post({ param: { id }, json: decision }),
+    run: (decision: ReportDecision) => api.reports[':id'].decision.$post({ param: { id }, json: decision }),
     invalidates: [STAFF_KEY, TRADES_KEY],
     success: t('common.saved'),
     onSuccess() {

@@ -5,7 +5,7 @@ import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Badge, Divider, ListRow, Row, Section, Stack, Text } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
-import { TradeStatusBadge } from '../../market';
+import { TradeStatusBadge } from '../../trades';
 import { ReportStatusBadge } from './ReportStatusBadge';
 
 function PersonRow({ role, person: { id, name } }: { role: string; person: ReportDetail['reporter'] }): ReactElement {

@@ -3,17 +3,16 @@ import type { ScreenProps } from '../../feature';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { json } from '../../../api';
+import { api, json } from '../../../api';
 import { QueryView, Screen } from '../../../ui';
-import { moderationApi } from '../../moderation/api';
-import { STAFF_KEY } from '../api';
+import { STAFF_KEY } from '../queries';
 import { DecisionButtons } from './DecisionButtons';
 import { ReportFacts } from './ReportFacts';
 
 export function ReportScreen({ params: { reportId: id } }: ScreenProps<'Report'>): ReactElement {
   const query = useQuery({
     queryKey: [...STAFF_KEY, 'report', id],
-    queryFn: ({ signal }) => json(moderationApi.reports[':id'].$get({ param: { id } }, { init: { signal } })),
+    queryFn: ({ signal }) => json(api.reports[':id'].$get({ param: { id } }, { init: { signal } })),
   });
   return (
     <Screen footer={query.data?.status === 'open' && <DecisionButtons report={query.data} />} onRefresh={query.refetch}>

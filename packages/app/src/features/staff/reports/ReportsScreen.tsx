@@ -4,15 +4,13 @@ import type { Column } from '../../../ui';
 import type { ScreenProps } from '../../feature';
 
 import { useState } from 'react';
-import { compact } from 'es-toolkit';
 
-import { json, usePagedQuery } from '../../../api';
-import { useFormat, useT } from '../../../i18n';
+import { api, json, usePagedQuery } from '../../../api';
+import { joinFacts, useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { EmptyState, ListRow, LoadMore, QueryView, Screen, Segmented, Table, Text } from '../../../ui';
+import { EmptyState, ListRow, PagedView, Screen, Segmented, Table, Text } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
-import { moderationApi } from '../../moderation/api';
-import { STAFF_KEY } from '../api';
+import { STAFF_KEY } from '../queries';
 import { ReportStatusBadge } from './ReportStatusBadge';
 
 function openReport({ id }: Report): void {
@@ -40,7 +38,7 @@ function ReportTable({ reports }: { reports: Report[] }): ReactElement {
   const renderNarrow = (report: Report): ReactElement => (
     <ListRow
       title={reason(report)}
-      subtitle={compact([about(report), goods(report), age(report)]).join(' · ')}
+      subtitle={joinFacts(about(report), goods(report), age(report))}
       value={status(report)}
       onPress={() => openReport(report)}
     />
@@ -63,8 +61,7 @@ export function ReportsScreen({ params: { userId } }: ScreenProps<'Reports'>): R
   const [status, setStatus] = useState<ReportStatus | undefined>(userId ? undefined : 'open');
   const query = usePagedQuery({
     queryKey: [...STAFF_KEY, 'reports', { status, userId }],
-    fetchPage: (cursor, signal) =>
-      json(moderationApi.reports.$get({ query: { status, userId, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.reports.$get({ query: { status, userId, cursor } }, { init: { signal } })),
   });
 
   return (
@@ -84,13 +81,12 @@ export function ReportsScreen({ params: { userId } }: ScreenProps<'Reports'>): R
       }
       onRefresh={query.refetch}
     >
-      <QueryView
+      <PagedView
         query={query}
         empty={<EmptyState icon="flag" title={t('staff.reports.none')} message={t('staff.reports.noneHint')} />}
       >
         {(reports) => <ReportTable reports={reports} />}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
     </Screen>
   );
 }

@@ -3,12 +3,11 @@ import type { Account } from '@tarazu/domain/moderation';
 import type { ReactElement } from 'react';
 
 import { STAFF_ROLES } from '@tarazu/domain/accounts';
-import { accountsApi, ME_KEY } from '../../../api';
+import { api, ME_KEY } from '../../../api';
 import { useT } from '../../../i18n';
 import { useUser } from '../../../state';
 import { Button, Field, Segmented, Stack, useAction } from '../../../ui';
-import { moderationApi } from '../../moderation/api';
-import { STAFF_KEY } from '../api';
+import { STAFF_KEY } from '../queries';
 
 export function AccountControls({ account }: { account: Account }): ReactElement {
   const t = useT();
@@ -21,11 +20,11 @@ export function AccountControls({ account }: { account: Account }): ReactElement
       message: t(`staff.account.roleHints.${role}`),
       confirmLabel: t('staff.account.changeRole'),
     }),
-    run: (staffRole: StaffRole) => accountsApi.users[':id']['staff-role'].$put({ param, json: { staffRole } }),
+    run: (staffRole: StaffRole) => api.users[':id']['staff-role'].$put({ param, json: { staffRole } }),
     invalidates: [STAFF_KEY, ME_KEY],
   });
   const setSuspended = (suspended: boolean): Promise<unknown> =>
-    moderationApi.users[':id'].suspension.$put({ param, json: { suspended } });
+    api.users[':id'].suspension.$put({ param, json: { suspended } });
   const suspend = useAction({
     ask: () => ({
       title: t('staff.account.suspendQuestion', { name }),

@@ -7,8 +7,8 @@ import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import { Divider, KeyValueRow, ListRow, QueryView, Screen, Section, Stack, Text } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
-import { Rating } from '../../market/shared/Rating';
-import { useAccount } from '../api';
+import { Rating } from '../../trades';
+import { useAccount } from '../queries';
 import { AccountControls } from './AccountControls';
 import { StandingBadges } from './StandingBadges';
 

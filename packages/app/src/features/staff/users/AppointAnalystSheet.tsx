@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { accountsApi, invalidate } from '../../../api';
+import { api, invalidate } from '../../../api';
 import { useT } from '../../../i18n';
 import { toast } from '../../../ui';
-import { ContactSheet } from '../../profile/ContactSheet';
-import { STAFF_KEY } from '../api';
+import { ContactSheet } from '../../signIn';
+import { STAFF_KEY } from '../queries';
 
 export function AppointAnalystSheet({
   onAppointed,
@@ -15,7 +15,7 @@ export function AppointAnalystSheet({
 }): ReactElement {
   const t = useT();
   const appoint = async (contact: string): Promise<void> => {
-    await accountsApi.analysts.$post({ json: { contact } });
+    await api.analysts.$post({ json: { contact } });
     await invalidate(STAFF_KEY);
     toast.success(t('staff.users.appointed'));
     onAppointed();

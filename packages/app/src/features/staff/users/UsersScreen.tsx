@@ -6,15 +6,14 @@ import { useState } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
 import { USER_GROUPS } from '@tarazu/domain/moderation';
-import { json, usePagedQuery } from '../../../api';
+import { api, json, usePagedQuery } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
 import {
   EmptyState,
   FloatingAction,
   ListRow,
-  LoadMore,
-  QueryView,
+  PagedView,
   Row,
   Screen,
   SearchBox,
@@ -24,8 +23,7 @@ import {
   useDebounced,
 } from '../../../ui';
 import { usePlaceName } from '../../catalogue';
-import { moderationApi } from '../../moderation/api';
-import { STAFF_KEY } from '../api';
+import { STAFF_KEY } from '../queries';
 import { AppointAnalystSheet } from './AppointAnalystSheet';
 import { StandingBadges } from './StandingBadges';
 
@@ -84,8 +82,7 @@ export function UsersScreen(): ReactElement {
   const q = useDebounced(typed.trim());
   const query = usePagedQuery({
     queryKey: [...STAFF_KEY, 'users', group, q],
-    fetchPage: (cursor, signal) =>
-      json(moderationApi.users.$get({ query: { q, group, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.users.$get({ query: { q, group, cursor } }, { init: { signal } })),
     keepPrevious: true,
   });
   const showStaff = (): void => {
@@ -113,13 +110,12 @@ export function UsersScreen(): ReactElement {
       }
       onRefresh={query.refetch}
     >
-      <QueryView
+      <PagedView
         query={query}
         empty={<EmptyState icon="search" title={t('staff.users.none')} message={q && t('staff.users.noneHint')} />}
       >
         {(accounts) => <AccountTable accounts={accounts} />}
-      </QueryView>
-      <LoadMore query={query} />
+      </PagedView>
       {isAppointing && <AppointAnalystSheet onAppointed={showStaff} onClose={() => setAppointing(false)} />}
     </Screen>
   );

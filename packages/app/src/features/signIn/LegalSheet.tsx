@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useT } from '../../i18n';
 import { Notice, QueryView, Sheet } from '../../ui';
 import { Markdown } from '../../ui/markdown';
-import { useLegal } from './api';
+import { useLegal } from './useLegal';
 
 export function LegalSheet({ document, onClose }: { document: LegalDocument; onClose: () => void }): ReactElement {
   const t = useT();

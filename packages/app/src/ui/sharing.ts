@@ -17,3 +17,14 @@ export function useShareText(onShared?: () => void): UseMutationResult<ShareOutc
     },
   });
 }
+
+/** Makes a file and offers it through the share sheet, or says that it was downloaded where there is none. */
+export function useShareFile<Input = void>(
+  share: (input: Input) => Promise<ShareOutcome>,
+): UseMutationResult<ShareOutcome, Error, Input> {
+  const t = useT();
+  return useAction({
+    run: share,
+    onSuccess: (outcome) => outcome === 'downloaded' && toast.success(t('common.downloaded')),
+  });
+}

@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { isRefused } from '../../../api';
-import { QueryView, Screen } from '../../../ui';
+import { isRefused } from '../../api';
+import { QueryView } from '../feedback/QueryView';
+import { Screen } from './Screen';
 
 interface ScreenForProps<Data> {
   query: UseQueryResult<Data>;

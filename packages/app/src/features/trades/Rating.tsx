@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { range } from 'es-toolkit';
 
 import { formatRating, MAX_STARS } from '@tarazu/domain/trades';
-import { useT } from '../../../i18n';
-import { Icon, Row, Text } from '../../../ui';
+import { useT } from '../../i18n';
+import { Icon, Row, Text } from '../../ui';
 
 /** "4.0 (12)" beside a star, or "New". */
 export function Rating({

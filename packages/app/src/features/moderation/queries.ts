@@ -1,16 +1,12 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { BlockedUser } from '@tarazu/domain/moderation';
-import type { ModerationRoutes } from '@tarazu/server/routes';
 
 import { useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
-import { connection, json } from '../../api';
+import { api, json } from '../../api';
 import { useT } from '../../i18n';
 import { useAction } from '../../ui';
-import { TRADES_KEY } from '../market';
-
-export const moderationApi = hc<ModerationRoutes>(...connection);
+import { TRADES_KEY } from '../trades';
 
 const BLOCKS_KEY = ['blocks'];
 
@@ -18,13 +14,13 @@ export function useBlockedUsers({ enabled = true } = {}): UseQueryResult<Blocked
   return useQuery({
     enabled,
     queryKey: BLOCKS_KEY,
-    queryFn: async ({ signal }) => (await json(moderationApi.blocks.$get(undefined, { init: { signal } }))).items,
+    queryFn: async ({ signal }) => (await json(api.blocks.$get(undefined, { init: { signal } }))).items,
   });
 }
 
 export function useBlocking(change: 'block' | 'unblock'): UseMutationResult<unknown, Error, string> {
   const t = useT();
-  const block = moderationApi.blocks[':id'];
+  const block = api.blocks[':id'];
   return useAction<unknown, string>({
     run: (id) => (change === 'block' ? block.$put({ param: { id } }) : block.$delete({ param: { id } })),
     invalidates: [BLOCKS_KEY, TRADES_KEY],

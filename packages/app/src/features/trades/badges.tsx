@@ -1,10 +1,10 @@
 import type { Negotiation, Trade, TradeSide, TradeStatus } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
-import type { Hue } from '../../../ui';
+import type { Hue } from '../../ui';
 
 import { endedWithoutDeal } from '@tarazu/domain/trades';
-import { useT } from '../../../i18n';
-import { Badge } from '../../../ui';
+import { useT } from '../../i18n';
+import { Badge } from '../../ui';
 
 const STATUS_HUES: Partial<Record<TradeStatus, Hue>> = {
   open: 'accent',

@@ -1,15 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Organisation, ReceivedInvitation } from '@tarazu/domain/organisations';
-import type { LeavingRoutes, OrganisationsRoutes } from '@tarazu/server/routes';
 
 import { useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
-import { connection, json } from '../../api';
+import { api, json } from '../../api';
 import { useUser } from '../../state';
-
-export const { organisation: organisationApi, invitations: invitationsApi } = hc<OrganisationsRoutes>(...connection);
-export const { organisation: leavingApi } = hc<LeavingRoutes>(...connection);
 
 export const ORGANISATION_KEY = ['organisation'];
 export const INVITATIONS_KEY = ['invitations'];
@@ -27,7 +22,7 @@ export function useIsOrgAdmin(): boolean {
 export function useOrganisation(): UseQueryResult<Organisation> {
   return useQuery({
     queryKey: usePanelKey(),
-    queryFn: ({ signal }) => json(organisationApi.$get(undefined, { init: { signal } })),
+    queryFn: ({ signal }) => json(api.organisation.$get(undefined, { init: { signal } })),
   });
 }
 
@@ -38,7 +33,7 @@ export function useInvitations(): ReceivedInvitation[] {
   const { data } = useQuery({
     enabled: mayJoin,
     queryKey: INVITATIONS_KEY,
-    queryFn: ({ signal }) => json(invitationsApi.$get(undefined, { init: { signal } })),
+    queryFn: ({ signal }) => json(api.invitations.$get(undefined, { init: { signal } })),
   });
   return mayJoin && data ? data.items : [];
 }

@@ -3,10 +3,9 @@ import type { AccountDetail, StaffOverview } from '@tarazu/domain/moderation';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { json } from '../../api';
+import { api, json } from '../../api';
 import { useUser } from '../../state';
 import { isAdmin } from '../feature';
-import { moderationApi } from '../moderation/api';
 
 export const STAFF_KEY = ['staff'];
 export const OVERVIEW_KEY = [...STAFF_KEY, 'overview'];
@@ -17,7 +16,7 @@ export function useStaffOverview(): StaffOverview | undefined {
   const { data } = useQuery({
     enabled,
     queryKey: OVERVIEW_KEY,
-    queryFn: ({ signal }) => json(moderationApi.staff.overview.$get(undefined, { init: { signal } })),
+    queryFn: ({ signal }) => json(api.staff.overview.$get(undefined, { init: { signal } })),
   });
   return enabled ? data : undefined;
 }
@@ -30,7 +29,7 @@ export function useWaitingForAdmin(): number {
 export function useAccount(id: string): UseQueryResult<AccountDetail> {
   return useQuery({
     queryKey: [...STAFF_KEY, 'account', id],
-    queryFn: ({ signal }) => json(moderationApi.users[':id'].account.$get({ param: { id } }, { init: { signal } })),
+    queryFn: ({ signal }) => json(api.users[':id'].account.$get({ param: { id } }, { init: { signal } })),
     staleTime: 0,
   });
 }

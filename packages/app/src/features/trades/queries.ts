@@ -1,20 +1,16 @@
 import type { InfiniteData, QueryKey, UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tarazu/domain/input';
 import type { DealStage, MarketQuery, MyDeal, Offer, Thread, Trade, TradeDetail } from '@tarazu/domain/trades';
-import type { RatingsRoutes, TradesRoutes } from '@tarazu/server/routes';
 import type { PagedQuery } from '../../api';
 
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { hc } from 'hono/client';
 
 import { hasTerms } from '@tarazu/domain/trades';
-import { connection, invalidate, json, persisted, queryClient, usePagedQuery } from '../../api';
+import { api, invalidate, json, persisted, queryClient, usePagedQuery } from '../../api';
 
-export const tradesApi = hc<TradesRoutes>(...connection);
-export const ratingsApi = hc<RatingsRoutes>(...connection);
-export const tradeApi = tradesApi.trades[':id'];
-export const threadApi = tradesApi.negotiations[':id'];
+export const tradeApi = api.trades[':id'];
+export const threadApi = api.negotiations[':id'];
 
 export const TRADES_KEY = ['trades'];
 export const MARKET_KEY = [...TRADES_KEY, 'market'];
@@ -35,7 +31,7 @@ export type MarketFilters = Partial<Omit<MarketQuery, 'cursor'>>;
 export function useMarket(filters: MarketFilters): PagedQuery<Trade> {
   return usePagedQuery({
     queryKey: [...MARKET_KEY, filters],
-    fetchPage: (cursor, signal) => json(tradesApi.trades.$get({ query: { ...filters, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api.trades.$get({ query: { ...filters, cursor } }, { init: { signal } })),
     enabled: useIsFocused(),
     staleTime: MARKET_FRESH_MS,
   });
@@ -44,7 +40,7 @@ export function useMarket(filters: MarketFilters): PagedQuery<Trade> {
 export function useMyDeals(stage: DealStage): PagedQuery<MyDeal> {
   return usePagedQuery({
     queryKey: [...MY_DEALS_KEY, stage],
-    fetchPage: (cursor, signal) => json(tradesApi['my-deals'].$get({ query: { stage, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal) => json(api['my-deals'].$get({ query: { stage, cursor } }, { init: { signal } })),
     enabled: useIsFocused(),
     persist: stage === 'current',
   });
@@ -53,7 +49,7 @@ export function useMyDeals(stage: DealStage): PagedQuery<MyDeal> {
 export function useAttentionCount(): number | undefined {
   return useQuery({
     queryKey: [...MY_DEALS_KEY, 'attention'],
-    queryFn: () => json(tradesApi['my-deals'].attention.$get()),
+    queryFn: () => json(api['my-deals'].attention.$get()),
   }).data?.count;
 }
 

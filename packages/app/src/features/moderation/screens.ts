@@ -1,0 +1,17 @@
+import type { Feature } from '../feature';
+
+declare module '../../state/router' {
+  interface ScreenParams {
+    BlockedUsers: undefined;
+  }
+}
+
+export const moderation: Feature = {
+  screens: {
+    BlockedUsers: {
+      path: 'profile/blocked',
+      title: 'moderation.blockedUsers',
+      load: async () => (await import('./BlockedUsersScreen')).BlockedUsersScreen,
+    },
+  },
+};

@@ -1,0 +1,1 @@
+export { INVITATIONS_KEY, ORGANISATION_KEY, useInvitations } from './queries';

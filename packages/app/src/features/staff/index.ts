@@ -1,0 +1,1 @@
+export { STAFF_KEY, useWaitingForAdmin } from './queries';
