@@ -13,6 +13,7 @@ export const LAUNCH_OPTIONS: LaunchOptions = {
 export const SIZES = {
   small: { width: 320, height: 568 },
   phone: { width: 360, height: 640 },
+  tall: { width: 360, height: 740 },
   laptop: { width: 1280, height: 800 },
 };
 
@@ -23,13 +24,14 @@ export interface Device {
   language?: Language;
   theme?: 'light' | 'dark';
   size?: keyof typeof SIZES;
+  pixelRatio?: number;
   /** Needed to reload or open new screens offline, and for notifications. It makes a start slower. */
   serviceWorker?: boolean;
 }
 
 /** A browser of its own, as one person's phone or laptop. It has not yet opened the app. */
 export async function newDevice(browser: Browser, origin: string, device: Device): Promise<Page> {
-  const { user, language = 'en', theme = 'light', size = 'phone', serviceWorker } = device;
+  const { user, language = 'en', theme = 'light', size = 'phone', pixelRatio, serviceWorker } = device;
   const localStorage = user && [
     { name: 'sessionToken', value: user.token },
     { name: 'device/user', value: JSON.stringify({ version: 1, value: user.user }) },
@@ -37,6 +39,7 @@ export async function newDevice(browser: Browser, origin: string, device: Device
   const context = await browser.newContext({
     baseURL: `${origin}/app/`,
     viewport: SIZES[size],
+    deviceScaleFactor: pixelRatio,
     colorScheme: theme,
     locale: `${language}-IN`,
     serviceWorkers: serviceWorker ? 'allow' : 'block',
