@@ -58,6 +58,12 @@ export class SocketHub {
     socket.on('message', (message) => {
       this.subscribe(client, user, message).catch(() => socket.close(POLICY_VIOLATION));
     });
+
+    // News that the session ended may have passed before the socket had joined its channels.
+    this.rules.authenticate(this.platform, token).then(
+      (caller) => caller ?? socket.close(SESSION_ENDED_CLOSE_CODE),
+      () => socket.terminate(),
+    );
   }
 
   deliver({ channels, event }: Envelope): void {
