@@ -62,7 +62,7 @@ CREATE TABLE "alerts" (
 	"topic" text NOT NULL,
 	"link" text NOT NULL,
 	"wording" jsonb NOT NULL,
-	"source_user_ids" uuid[] NOT NULL,
+	"actor_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone
 );

@@ -4,7 +4,6 @@ import { idField, noteField } from '../input';
 import { rule } from '../messages';
 
 export const REPORT_REASONS = ['fraud', 'false_price', 'not_delivered', 'not_paid', 'abuse', 'spam', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const REPORT_STATUSES = ['open', 'dismissed', 'upheld'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];

@@ -30,10 +30,6 @@ export function multiplyPaise(price: Paise, quantity: number): Paise {
   return roundToPaise(Big(price).times(quantity));
 }
 
-export function percentOfPaise(amount: Paise, percent: number): Paise {
-  return roundToPaise(Big(amount).times(percent).div(100));
-}
-
 /** The median of an even count is the mean of the middle two, rounded half up. */
 export function medianPaise(amounts: readonly Paise[]): Paise | null {
   if (amounts.length < 2) return amounts[0] ?? null;

@@ -4,11 +4,6 @@ export type TradeSide = (typeof TRADE_SIDES)[number];
 export const TRADE_STATUSES = ['open', 'negotiating', 'agreed', 'completed', 'closed', 'expired'] as const;
 export type TradeStatus = (typeof TRADE_STATUSES)[number];
 
-/** A live trade is listed in the market, can be edited and takes offers. */
-export const LIVE_STATUSES = ['open', 'negotiating'] as const satisfies TradeStatus[];
-/** A deal is a trade that two parties have agreed and not cancelled. */
-export const DEAL_STATUSES = ['agreed', 'completed'] as const satisfies TradeStatus[];
-
 export const DELIVERY_TERMS = ['ex_warehouse', 'delivered'] as const;
 export type DeliveryTerms = (typeof DELIVERY_TERMS)[number];
 
@@ -20,7 +15,6 @@ export const PARTIES = ['owner', 'counterparty'] as const;
 export type Party = (typeof PARTIES)[number];
 
 export const MARKET_SORTS = ['newest', 'price_low', 'price_high', 'nearest'] as const;
-export type MarketSort = (typeof MARKET_SORTS)[number];
 
 /** What a trade is waiting for one of its parties to do. */
 export const TURNS = ['answer_cancellation', 'answer_offer', 'offer_again', 'confirm_delivery', 'rate'] as const;
@@ -36,10 +30,12 @@ export function sideOf(party: Party, postedSide: TradeSide): TradeSide {
   return postedSide === 'sell' ? 'buy' : 'sell';
 }
 
+/** A live trade is listed in the market, can be edited and takes offers. */
 export function isLive(status: TradeStatus): boolean {
   return status === 'open' || status === 'negotiating';
 }
 
+/** A deal is a trade that two parties have agreed and not cancelled. */
 export function isDeal(status: TradeStatus): boolean {
   return status === 'agreed' || status === 'completed';
 }

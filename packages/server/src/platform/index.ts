@@ -1,3 +1,4 @@
+import type { Day } from '@tarazu/domain/days';
 import type { Database, Engine, RunTransaction } from './db';
 import type { EventBus } from './events';
 import type { FileStore } from './files';
@@ -9,6 +10,8 @@ import type { Mailer } from './mail';
 import type { PushSender } from './push';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms';
+
+import { dayInIndia } from '@tarazu/domain/days';
 
 /** Everything outside the process that a feature may use. */
 export interface Platform {
@@ -28,6 +31,10 @@ export interface Platform {
   sms: SmsSender | null;
   push: PushSender;
   close(): Promise<void>;
+}
+
+export function todayOn(platform: Platform): Day {
+  return dayInIndia(platform.now());
 }
 
 /** Makes something once for each platform, such as a prepared query or a cache. */

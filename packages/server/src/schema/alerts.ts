@@ -19,8 +19,8 @@ export const alerts = pgTable(
     link: text().notNull(),
     /** In every language, so that the list follows a reader who switches. */
     wording: jsonb().$type<Record<Language, AlertText>>().notNull(),
-    /** Whose names or words it may hold. It is erased with any of them. */
-    sourceUserIds: uuid().array().notNull(),
+    /** Who caused it. It may hold their name or words, so it is erased with them. */
+    actorId: uuid(),
     createdAt: instantColumn().notNull(),
     readAt: instantColumn(),
   },

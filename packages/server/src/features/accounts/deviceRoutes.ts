@@ -1,6 +1,15 @@
 import { deviceSessionSchema, passkeySchema } from '@tarazu/domain/accounts';
 import { pageOf } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply } from '../../platform/http';
+import {
+  allow,
+  createRoute,
+  createRouter,
+  DONE,
+  doneSchema,
+  idParams,
+  jsonReply,
+  wholeList,
+} from '../../platform/http';
 import { endOtherSessions, listPasskeys, listSessions, removePasskey } from './devices';
 import { endSessions } from './sessions';
 
@@ -15,7 +24,7 @@ export const deviceRoutes = createRouter()
     }),
     async (c) => {
       const { platform, user } = c.var;
-      return c.json({ items: await listPasskeys(platform.db, user.id), nextCursor: null }, 200);
+      return c.json(wholeList(await listPasskeys(platform.db, user.id)), 200);
     },
   )
   .openapi(
@@ -43,7 +52,7 @@ export const deviceRoutes = createRouter()
     }),
     async (c) => {
       const { platform, user } = c.var;
-      return c.json({ items: await listSessions(platform.db, user.id, user.sessionId), nextCursor: null }, 200);
+      return c.json(wholeList(await listSessions(platform.db, user.id, user.sessionId)), 200);
     },
   )
   .openapi(

@@ -51,5 +51,5 @@ export const legalRoutes = createRouter().openapi(
     request: { query: z.object({ language: z.enum(LANGUAGES).optional() }) },
     responses: jsonReply(legalSchema),
   }),
-  async (c) => c.json(await readLegal(c.get('platform').settings, c.req.valid('query').language ?? languageOf(c)), 200),
+  async (c) => c.json(await readLegal(c.var.platform.settings, c.req.valid('query').language ?? languageOf(c)), 200),
 );

@@ -37,7 +37,7 @@ export const passkeyRoutes = createRouter()
       ...allow('public'),
       responses: jsonReply(requestOptions),
     }),
-    async (c) => c.json(await beginPasskeySignIn(c.get('platform')), 200),
+    async (c) => c.json(await beginPasskeySignIn(c.var.platform), 200),
   )
   .openapi(
     createRoute({
@@ -48,7 +48,7 @@ export const passkeyRoutes = createRouter()
       request: { body: jsonBody(assertion) },
       responses: jsonReply(signedInSchema),
     }),
-    async (c) => c.json(await signInWithPasskey(c.get('platform'), c.req.valid('json'), deviceNameOf(c)), 200),
+    async (c) => c.json(await signInWithPasskey(c.var.platform, c.req.valid('json'), deviceNameOf(c)), 200),
   )
   .openapi(
     createRoute({

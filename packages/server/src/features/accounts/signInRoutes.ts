@@ -28,7 +28,7 @@ export const signInRoutes = createRouter()
       responses: jsonReply(z.object({ mail: z.boolean(), sms: z.boolean() })),
     }),
     (c) => {
-      const { mail, sms } = c.get('platform');
+      const { mail, sms } = c.var.platform;
       return c.json({ mail: mail !== null, sms: sms !== null }, 200);
     },
   )
@@ -42,7 +42,7 @@ export const signInRoutes = createRouter()
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
-      await sendCode(c.get('platform'), c.req.valid('json').contact, languageOf(c), clientAddress(c));
+      await sendCode(c.var.platform, c.req.valid('json').contact, languageOf(c), clientAddress(c));
       return c.json(DONE, 200);
     },
   )
@@ -56,7 +56,7 @@ export const signInRoutes = createRouter()
       responses: jsonReply(signedInSchema),
     }),
     async (c) => {
-      const platform = c.get('platform');
+      const { platform } = c.var;
       const proof = c.req.valid('json');
       await proveContact(platform, proof);
       const signedIn = await platform.transaction(async (tx) => {

@@ -1,20 +1,17 @@
 import type { Alert, AlertPreferences } from '@tarazu/domain/alerts';
 import type { Database, Transaction } from '../../platform/db';
 
-import { arrayContains, desc, eq, inArray, or } from 'drizzle-orm';
+import { desc, eq, or } from 'drizzle-orm';
 
-import { sessions } from '../../schema/accounts';
-import { alerts, mutedAlertTopics, pushDevices } from '../../schema/alerts';
+import { alerts, mutedAlertTopics } from '../../schema/alerts';
 import { getUser } from '../accounts';
 import { toAlert } from './inbox';
 import { getPreferences } from './preferences';
 
 /** Erases the user's own alerts, and other people's that may hold the user's name or words. */
 export async function eraseAlertsOf(tx: Transaction, userId: string): Promise<void> {
-  await tx.delete(alerts).where(or(eq(alerts.userId, userId), arrayContains(alerts.sourceUserIds, [userId])));
+  await tx.delete(alerts).where(or(eq(alerts.userId, userId), eq(alerts.actorId, userId)));
   await tx.delete(mutedAlertTopics).where(eq(mutedAlertTopics.userId, userId));
-  const theirSessions = tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, userId));
-  await tx.delete(pushDevices).where(inArray(pushDevices.sessionId, theirSessions));
 }
 
 export async function exportAlertsOf(

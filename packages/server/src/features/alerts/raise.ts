@@ -3,7 +3,7 @@ import type { Platform } from '../../platform';
 import type { Transaction } from '../../platform/db';
 
 import { sql } from 'drizzle-orm';
-import { compact, mapValues, uniq } from 'es-toolkit';
+import { mapValues, uniq } from 'es-toolkit';
 
 /** One thing that happened, and who should hear of it. */
 export interface Occasion<Params> {
@@ -11,8 +11,6 @@ export interface Occasion<Params> {
   params: Params;
   /** Who did it. They are not alerted, and the alert is erased with their data. */
   actorId?: string | null;
-  /** Anyone else whose name or words it holds, so that it is erased with their data too. */
-  mentions?: readonly string[];
 }
 
 type PushRow = { id: string; link: string; text: AlertText; pushToken: string; sessionId: string };
@@ -25,9 +23,9 @@ export async function raiseAlerts<Params>(
   occasions: readonly Occasion<Params>[],
 ): Promise<void> {
   const worded = occasions
-    .map(({ to, params, actorId, mentions = [] }) => ({
+    .map(({ to, params, actorId }) => ({
       readers: uniq(to).filter((userId) => userId !== actorId),
-      sources: compact([actorId, ...mentions]),
+      actor: actorId,
       link: kind.link(params),
       wording: mapValues(kind.text, (write) => write(params)),
     }))
@@ -38,9 +36,9 @@ export async function raiseAlerts<Params>(
   // Without the key lock, a reader who signs out at this moment would fail the caller's whole transaction.
   const { rows } = await tx.execute<PushRow>(sql`
     with stored as (
-      insert into alerts (user_id, kind, topic, link, wording, source_user_ids, created_at)
-      select users.id, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.sources, ${createdAt}
-      from jsonb_to_recordset(${JSON.stringify(worded)}) as occasion(readers uuid[], sources uuid[], link text, wording jsonb)
+      insert into alerts (user_id, kind, topic, link, wording, actor_id, created_at)
+      select users.id, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.actor, ${createdAt}
+      from jsonb_to_recordset(${JSON.stringify(worded)}) as occasion(readers uuid[], actor uuid, link text, wording jsonb)
       cross join unnest(occasion.readers) as reader
       join users on users.id = reader and users.deleted_at is null
       where not exists (select from muted_alert_topics where user_id = users.id and topic = ${kind.topic})

@@ -10,14 +10,24 @@ import {
 } from '@tarazu/domain/books';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, languageOf } from '../../platform/http';
+import {
+  allow,
+  createRoute,
+  createRouter,
+  fileField,
+  idParams,
+  jsonBody,
+  jsonReply,
+  languageOf,
+  multipartBody,
+} from '../../platform/http';
 import { orIdTaken, writeBook } from './book';
 import { addParty, editParty, mergeParty } from './parties';
 import { importParties } from './partyImport';
 import { getParty, listParties } from './queries';
 
 const partyFileSchema = z.object({
-  file: z.instanceof(File).meta({ type: 'string', format: 'binary' }),
+  file: fileField,
   dryRun: z.stringbool().default(false),
 });
 
@@ -55,7 +65,7 @@ export const partyRoutes = createRouter()
       path: '/ledger/parties/import',
       summary: 'Add the parties of a CSV file, with their opening balances',
       ...allow('signed_in', { maxBodyBytes: MAX_PARTY_FILE_BYTES, tooLarge: 'party_file_too_large' }),
-      request: { body: { required: true, content: { 'multipart/form-data': { schema: partyFileSchema } } } },
+      request: { body: multipartBody(partyFileSchema) },
       responses: jsonReply(partyImportSchema),
     }),
     async (c) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, test } from 'vitest';
 
+import { allPages } from '../../../test/people';
 import { useServer } from '../../../test/useServer';
 import { newsPosts } from '../../schema/content';
 
@@ -10,10 +11,7 @@ const post = { category: 'updates', language: 'en', title: 'Sowing is ahead', bo
 
 beforeEach(async () => void (await server.platform.db.delete(newsPosts)));
 
-async function allTitles(reader, query: string, cursor = ''): Promise<string[]> {
-  const { items, nextCursor } = await reader.get(`/news?${query}&cursor=${cursor}`);
-  return [...items.map(({ title }) => title), ...(nextCursor ? await allTitles(reader, query, nextCursor) : [])];
-}
+const allTitles = async (reader, query) => (await allPages(reader, `/news?${query}`)).map(({ title }) => title);
 
 test("the reader's language comes first, then the newest, whatever the page size", async () => {
   const analyst = await server.addUser({ staffRole: 'analyst' });

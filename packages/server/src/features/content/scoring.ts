@@ -8,6 +8,7 @@ import { and, count, eq, isNull, lt, sql } from 'drizzle-orm';
 
 import { scoreForecast } from '@tarazu/domain/content';
 import { addDays, dayInIndia } from '@tarazu/domain/days';
+import { todayOn } from '../../platform';
 import { onlyRow } from '../../platform/db';
 import { analyses } from '../../schema/content';
 import { levelHistory, levelsOn } from '../prices';
@@ -47,7 +48,7 @@ export const scoreForecastsJob: Job = {
     const due = await platform.db
       .select()
       .from(analyses)
-      .where(and(lt(analyses.dueOn, dayInIndia(platform.now())), isNull(analyses.endLevel)));
+      .where(and(lt(analyses.dueOn, todayOn(platform)), isNull(analyses.endLevel)));
     for (const forecast of due.filter(isForecast)) await scoreIfPriced(platform, forecast);
   },
 };
@@ -71,11 +72,6 @@ export async function trackRecord(platform: Platform, commodityId?: string): Pro
       awaitingPrices: countWhere(isNull(endLevel)),
     })
     .from(analyses)
-    .where(
-      and(
-        lt(analyses.dueOn, dayInIndia(platform.now())),
-        commodityId ? eq(analyses.commodityId, commodityId) : undefined,
-      ),
-    );
+    .where(and(lt(analyses.dueOn, todayOn(platform)), commodityId ? eq(analyses.commodityId, commodityId) : undefined));
   return onlyRow(rows);
 }

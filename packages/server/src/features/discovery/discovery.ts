@@ -4,11 +4,12 @@ import type { Platform } from '../../platform';
 
 import { mapValues, orderBy, sumBy } from 'es-toolkit';
 
-import { addDays, dayInIndia, startOfDay } from '@tarazu/domain/days';
+import { addDays, startOfDay } from '@tarazu/domain/days';
 import { DISCOVERY_DAYS, priceBands, spreadOf } from '@tarazu/domain/discovery';
 import { medianPaise, toRupees } from '@tarazu/domain/money';
 import { spanEndingOn } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
+import { todayOn } from '../../platform';
 import { onlyRow } from '../../platform/db';
 import { getCommodity } from '../catalogue';
 import { dealPricesQuery, modalPricesQuery } from './queries';
@@ -19,7 +20,7 @@ function spreadInRupees(prices: Paise[]): Discovery['mandiSpread'] {
 }
 
 export async function discoverPrice(platform: Platform, commodityId: string): Promise<Discovery> {
-  const days = spanEndingOn(dayInIndia(platform.now()), DISCOVERY_DAYS);
+  const days = spanEndingOn(todayOn(platform), DISCOVERY_DAYS);
   const instants = { from: startOfDay(days.from), to: startOfDay(addDays(days.to, 1)) };
   const [commodity, byState, deals] = await Promise.all([
     getCommodity(platform.db, commodityId),

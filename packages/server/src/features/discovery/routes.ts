@@ -11,5 +11,5 @@ export const discoveryRoutes = createRouter().openapi(
     request: { params: idParams },
     responses: jsonReply(discoverySchema),
   }),
-  async (c) => c.json(await discoverPrice(c.get('platform'), c.req.valid('param').id), 200),
+  async (c) => c.json(await discoverPrice(c.var.platform, c.req.valid('param').id), 200),
 );

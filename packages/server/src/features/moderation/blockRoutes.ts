@@ -1,6 +1,15 @@
 import { pageOf } from '@tarazu/domain/input';
 import { blockedUserSchema } from '@tarazu/domain/moderation';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply } from '../../platform/http';
+import {
+  allow,
+  createRoute,
+  createRouter,
+  DONE,
+  doneSchema,
+  idParams,
+  jsonReply,
+  wholeList,
+} from '../../platform/http';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 
 export const blockRoutes = createRouter()
@@ -12,7 +21,7 @@ export const blockRoutes = createRouter()
       ...allow('signed_in'),
       responses: jsonReply(pageOf(blockedUserSchema)),
     }),
-    async (c) => c.json({ items: await listBlockedUsers(c.var.platform.db, c.var.user.id), nextCursor: null }, 200),
+    async (c) => c.json(wholeList(await listBlockedUsers(c.var.platform.db, c.var.user.id)), 200),
   )
   .openapi(
     createRoute({

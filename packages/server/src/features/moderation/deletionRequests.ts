@@ -8,9 +8,10 @@ import type { UserRow } from '../../schema/accounts';
 
 import { and, count, eq, lt, min } from 'drizzle-orm';
 
-import { addDays, dayInIndia, startOfDay } from '@tarazu/domain/days';
+import { addDays, startOfDay } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { DELETION_DAYS, DELETION_REMINDER_DAYS, deletionDueDay } from '@tarazu/domain/moderation';
+import { todayOn } from '../../platform';
 import { onlyRow } from '../../platform/db';
 import { pagedByTime, toPage } from '../../platform/http';
 import { users } from '../../schema/accounts';
@@ -113,10 +114,7 @@ export const remindOfDeletionsJob: Job = {
   schedule: '0 10 * * *',
   run: (platform) =>
     platform.transaction(async (tx) => {
-      const { count, dueOn } = await tallyPendingDeletions(
-        tx,
-        addDays(dayInIndia(platform.now()), DELETION_REMINDER_DAYS),
-      );
+      const { count, dueOn } = await tallyPendingDeletions(tx, addDays(todayOn(platform), DELETION_REMINDER_DAYS));
       if (dueOn) await alertAdmins(platform, tx, deletionDueAlert, { count, dueOn });
     }),
 };

@@ -1,7 +1,17 @@
 import { contactInputSchema } from '@tarazu/domain/accounts';
 import { pageOf } from '@tarazu/domain/input';
 import { receivedInvitationSchema, sentInvitationSchema } from '@tarazu/domain/organisations';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '../../platform/http';
+import {
+  allow,
+  createRoute,
+  createRouter,
+  DONE,
+  doneSchema,
+  idParams,
+  jsonBody,
+  jsonReply,
+  wholeList,
+} from '../../platform/http';
 import { acceptInvitation, declineInvitation, invite, listReceivedInvitations, revokeInvitation } from './invitations';
 
 export const invitationRoutes = createRouter()
@@ -40,10 +50,7 @@ export const invitationRoutes = createRouter()
     }),
     async (c) => {
       const { platform, user } = c.var;
-      return c.json(
-        { items: await listReceivedInvitations(platform.db, user.id, platform.now()), nextCursor: null },
-        200,
-      );
+      return c.json(wholeList(await listReceivedInvitations(platform.db, user.id, platform.now())), 200);
     },
   )
   .openapi(

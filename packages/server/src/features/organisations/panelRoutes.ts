@@ -1,4 +1,3 @@
-import { dayInIndia } from '@tarazu/domain/days';
 import { pageOf } from '@tarazu/domain/input';
 import {
   memberDealSchema,
@@ -7,7 +6,8 @@ import {
   turnoverQuerySchema,
   turnoverRowSchema,
 } from '@tarazu/domain/organisations';
-import { allow, createRoute, createRouter, jsonReply } from '../../platform/http';
+import { todayOn } from '../../platform';
+import { allow, createRoute, createRouter, jsonReply, wholeList } from '../../platform/http';
 import { listMemberDeals, readOpenVolume } from './panel';
 import { readTurnover } from './turnover';
 
@@ -22,10 +22,7 @@ export const panelRoutes = createRouter()
     }),
     async (c) => {
       const { platform, user } = c.var;
-      return c.json(
-        { items: await readOpenVolume(platform.db, user, dayInIndia(platform.now())), nextCursor: null },
-        200,
-      );
+      return c.json(wholeList(await readOpenVolume(platform.db, user, todayOn(platform))), 200);
     },
   )
   .openapi(
@@ -48,6 +45,5 @@ export const panelRoutes = createRouter()
       request: { query: turnoverQuerySchema },
       responses: jsonReply(pageOf(turnoverRowSchema)),
     }),
-    async (c) =>
-      c.json({ items: await readTurnover(c.var.platform.db, c.var.user, c.req.valid('query')), nextCursor: null }, 200),
+    async (c) => c.json(wholeList(await readTurnover(c.var.platform.db, c.var.user, c.req.valid('query'))), 200),
   );

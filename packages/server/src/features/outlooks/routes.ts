@@ -1,7 +1,7 @@
 import { pageOf } from '@tarazu/domain/input';
 import { outlookSchema } from '@tarazu/domain/outlooks';
 import { priceSelectionQuerySchema } from '@tarazu/domain/prices';
-import { allow, createRoute, createRouter, idParams, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonReply, wholeList } from '../../platform/http';
 import { listOutlooks } from './queries';
 
 export const outlooksRoutes = createRouter().openapi(
@@ -15,6 +15,6 @@ export const outlooksRoutes = createRouter().openapi(
   }),
   async (c) => {
     const selection = { commodityId: c.req.valid('param').id, ...c.req.valid('query') };
-    return c.json({ items: await listOutlooks(c.get('platform').db, selection), nextCursor: null }, 200);
+    return c.json(wholeList(await listOutlooks(c.var.platform.db, selection)), 200);
   },
 );

@@ -4,7 +4,7 @@ import type { Database } from '../../platform/db';
 import { and, count, desc, eq, isNotNull, or } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
-import { dayInIndia } from '@tarazu/domain/days';
+import { dayInIndia, monthOf } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { MAX_STARS } from '@tarazu/domain/trades';
 import { ratings } from '../../schema/ratings';
@@ -13,8 +13,6 @@ import { getUser } from '../accounts';
 import { hasProfile } from '../trades';
 
 const COMMENTS_SHOWN = 50;
-
-const monthOf = (instant: Date): string => dayInIndia(instant).slice(0, 7);
 
 export async function getPublicProfile(db: Database, id: string): Promise<PublicProfile> {
   const user = await getUser(db, id);
@@ -41,13 +39,13 @@ export async function getPublicProfile(db: Database, id: string): Promise<Public
     district,
     ratingAvg,
     ratingCount,
-    memberSince: monthOf(user.createdAt),
+    memberSince: monthOf(dayInIndia(user.createdAt)),
     completedDeals,
     starCounts: range(1, MAX_STARS + 1).map((stars) => tallies.find((tally) => tally.stars === stars)?.count ?? 0),
     comments: comments.map(({ stars, comment, createdAt }) => ({
       stars,
       comment: comment ?? '',
-      month: monthOf(createdAt),
+      month: monthOf(dayInIndia(createdAt)),
     })),
   };
 }

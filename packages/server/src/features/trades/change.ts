@@ -1,4 +1,3 @@
-import type { Day } from '@tarazu/domain/days';
 import type { Column, SQL } from 'drizzle-orm';
 import type { Platform } from '../../platform';
 import type { Transaction } from '../../platform/db';
@@ -6,7 +5,6 @@ import type { TradeRow } from '../../schema/trades';
 
 import { eq, sql } from 'drizzle-orm';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { onlyRow } from '../../platform/db';
 import { trades } from '../../schema/trades';
@@ -17,10 +15,6 @@ export interface Change {
   tx: Transaction;
   /** Nobody is alerted to their own act. A job has no actor. */
   actorId?: string;
-}
-
-export function todayOn(platform: Platform): Day {
-  return dayInIndia(platform.now());
 }
 
 /**

@@ -7,10 +7,10 @@ import type { Reader } from './access';
 import { and, eq } from 'drizzle-orm';
 
 import { isDeal, isLive, PARTIES } from '@tarazu/domain/trades';
+import { todayOn } from '../../platform';
 import { ratings } from '../../schema/ratings';
 import { getUser } from '../accounts';
 import { isBlocked, partyToTrade, reviewCovers, reviewOf } from './access';
-import { todayOn } from './change';
 import { mayAddDocuments, seesDocuments } from './documents/access';
 import { listDocuments } from './documents/reading';
 import { getListing, toTrade } from './listings';

@@ -4,10 +4,11 @@ import type { Change } from './change';
 import { and, between, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import { addDays, startOfDay, timeInIndia } from '@tarazu/domain/days';
+import { todayOn } from '../../platform';
 import { tradeIsLive, trades, watchItems } from '../../schema/trades';
 import { noBlockBetween } from './access';
 import { announceComingExpiry } from './alerts/announce';
-import { lockTrades, todayOn } from './change';
+import { lockTrades } from './change';
 import { moveTrades } from './status';
 
 // Small enough that the embedded database's one connection is never held for long.

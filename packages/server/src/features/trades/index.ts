@@ -7,6 +7,7 @@ import { watchRoutes } from './watches/routes';
 export { requireParty } from './access';
 export { removeUnusedFilesJob } from './documents/files';
 export { expireTradesJob, warnOfExpiryJob } from './expiry';
+export { handOverLiveDeals } from './handOver';
 export * from './interventions';
 export { searchWordsOf } from './market/search';
 export { mayFollowNegotiation } from './negotiations/reading';

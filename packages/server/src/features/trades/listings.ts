@@ -11,11 +11,11 @@ import { and, eq, exists } from 'drizzle-orm';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { isLevelFresh, statusOn } from '@tarazu/domain/trades';
+import { todayOn } from '../../platform';
 import { users } from '../../schema/accounts';
 import { tradeDocuments, trades, watchItems } from '../../schema/trades';
 import { currentLevels } from '../prices';
 import { isOnEitherSide, isOnOwnerSide } from './access';
-import { todayOn } from './change';
 import { seesDocuments } from './documents/access';
 import { hasProfile, toTrader, traderColumns } from './traders';
 

@@ -20,13 +20,14 @@ import {
   voidsOffers,
 } from '@tarazu/domain/trades';
 import { convertPrice, unitsConvert } from '@tarazu/domain/units';
+import { todayOn } from '../../platform';
 import { onlyRow } from '../../platform/db';
 import { tradeIsLive, trades } from '../../schema/trades';
 import { lockUser } from '../accounts';
 import { getCommodity, requireActiveCommodity } from '../catalogue';
 import { requireOwner } from './access';
 import { announceEdit } from './alerts/announce';
-import { lockTrade, todayOn, updateTrade } from './change';
+import { lockTrade, updateTrade } from './change';
 import { searchWordsOf } from './market/search';
 import { moveTrades } from './status';
 import { assertMayActForOthers, assertMayTrade } from './traders';

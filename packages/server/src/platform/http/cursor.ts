@@ -27,6 +27,11 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
   };
 }
 
+/** For a list that is too short to need pages. */
+export function wholeList<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}
+
 /** For a list that is already whole in memory, such as ranked search results. */
 export function pageOfList<Item>(items: Item[], { limit, cursor }: PageQuery): Page<Item> {
   const start = readCursor(cursor, z.int().min(0)) ?? 0;

@@ -28,6 +28,15 @@ export function jsonBody<Schema extends z.ZodType>(schema: Schema): JsonContent<
   return { required: true, content: { 'application/json': { schema } } };
 }
 
+export const BINARY = { type: 'string', format: 'binary' } as const;
+export const fileField = z.instanceof(File).meta(BINARY);
+
+export function multipartBody<Schema extends z.ZodType>(
+  schema: Schema,
+): { required: true; content: { 'multipart/form-data': { schema: Schema } } } {
+  return { required: true, content: { 'multipart/form-data': { schema } } };
+}
+
 /** The error reply is in the document but not in the type, so the typed client sees the successful shape alone. */
 export function jsonReply<Schema extends z.ZodType>(
   schema: Schema,

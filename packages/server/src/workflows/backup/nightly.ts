@@ -4,8 +4,9 @@ import type { Job } from '../../platform/jobs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { dayInIndia, daysBetween } from '@tarazu/domain/days';
+import { daysBetween } from '@tarazu/domain/days';
 import { DELETION_DAYS } from '@tarazu/domain/moderation';
+import { todayOn } from '../../platform';
 import { writeBackup } from './backup';
 
 const NIGHTLY_NAME = /^nightly-(\d{4}-\d\d-\d\d)\.tar\.gz(\.partial)?$/;
@@ -27,7 +28,7 @@ export const nightlyBackupJob: Job = {
   async run(platform) {
     const { BACKUPS_KEPT, DATA_DIR, BACKUP_DIR = path.join(DATA_DIR, 'backups') } = platform.settings;
     if (BACKUPS_KEPT === 0) return;
-    const today = dayInIndia(platform.now());
+    const today = todayOn(platform);
     await mkdir(BACKUP_DIR, { recursive: true, mode: 0o700 });
     await writeBackup(platform, path.join(BACKUP_DIR, `nightly-${today}.tar.gz`)).finally(() =>
       prune(BACKUP_DIR, BACKUPS_KEPT, today),

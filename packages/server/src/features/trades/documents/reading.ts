@@ -7,10 +7,10 @@ import type { Reader } from '../access';
 import { eq } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { todayOn } from '../../../platform';
 import { tradeDocuments } from '../../../schema/trades';
 import { recordStaffAction } from '../../accounts';
 import { reviewCovers, reviewOf } from '../access';
-import { todayOn } from '../change';
 import { getListing } from '../listings';
 import { mayRemoveDocument, seesDocuments } from './access';
 

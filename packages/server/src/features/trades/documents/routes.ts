@@ -3,18 +3,28 @@ import * as z from 'zod';
 
 import { idField, textField } from '@tarazu/domain/input';
 import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES, tradeDocumentSchema } from '@tarazu/domain/trades';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply } from '../../../platform/http';
+import {
+  allow,
+  BINARY,
+  createRoute,
+  createRouter,
+  DONE,
+  doneSchema,
+  fileField,
+  idParams,
+  jsonReply,
+  multipartBody,
+} from '../../../platform/http';
 import { idempotencyHeaders } from '../idempotency';
 import { openDocument } from './reading';
 import { addDocument, removeDocument } from './uploading';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
-const BINARY = { type: 'string', format: 'binary' } as const;
 
 const fileKeyParams = z.object({ fileKey: idField });
 
 const uploadSchema = z.object({
-  file: z.instanceof(File).meta(BINARY),
+  file: fileField,
   fileName: textField(1000).min(1).optional().describe("Replaces the part's own name, which some clients mangle."),
 });
 
@@ -31,7 +41,7 @@ export const documentRoutes = createRouter()
       request: {
         params: idParams,
         headers: idempotencyHeaders,
-        body: { required: true, content: { 'multipart/form-data': { schema: uploadSchema } } },
+        body: multipartBody(uploadSchema),
       },
       responses: jsonReply(tradeDocumentSchema),
     }),

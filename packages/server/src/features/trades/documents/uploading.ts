@@ -19,13 +19,14 @@ import {
   MAX_UPLOADS_PER_DAY,
   UPLOAD_ALLOWANCE,
 } from '@tarazu/domain/trades';
+import { todayOn } from '../../../platform';
 import { onlyRow } from '../../../platform/db';
 import { tradeDocuments } from '../../../schema/trades';
 import { lockUser } from '../../accounts';
 import { partyToTrade, requireParty } from '../access';
 import { refreshParties, tellOtherParty } from '../alerts/announce';
 import { documentAdded } from '../alerts/dealKinds';
-import { lockTrade, todayOn } from '../change';
+import { lockTrade } from '../change';
 import { mayRemoveDocument } from './access';
 import { readContent } from './content';
 import { discardDocuments, removeUnusedFilesJob } from './files';

@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { addDays } from '@tarazu/domain/days';
+import { allPages } from '../../../../test/people';
 import { addMandi, loadPrices, priceRow } from '../../../../test/prices';
 import { commodityId, outcomeOf, postTrade } from '../../../../test/trades';
 import { useServer } from '../../../../test/useServer';
@@ -28,9 +29,9 @@ beforeAll(async () => {
 });
 
 /** Reads two at a time, so that every list also crosses page ends. */
-async function list(query, cursor = '') {
-  const page = await reader.get(`/trades?${new URLSearchParams({ side: 'sell', limit: 2, cursor, ...query })}`);
-  return [...page.items.map(({ id }) => names.get(id)), ...(page.nextCursor ? await list(query, page.nextCursor) : [])];
+async function list(query) {
+  const found = await allPages(reader, `/trades?${new URLSearchParams({ side: 'sell', limit: 2, ...query })}`);
+  return found.map(({ id }) => names.get(id));
 }
 
 test.each([

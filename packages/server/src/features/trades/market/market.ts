@@ -12,6 +12,7 @@ import * as z from 'zod';
 import { idField } from '@tarazu/domain/input';
 import { toPaise } from '@tarazu/domain/money';
 import { convertPrice, convertQuantity, standardUnit } from '@tarazu/domain/units';
+import { todayOn } from '../../../platform';
 import { readCursor, toPage } from '../../../platform/http';
 import { users } from '../../../schema/accounts';
 import { commodities } from '../../../schema/catalogue';
@@ -19,7 +20,6 @@ import { tradeIsInLitres, tradeIsLive, trades } from '../../../schema/trades';
 import { getUser } from '../../accounts';
 import { readCatalogue } from '../../catalogue';
 import { noBlockBetween, ownerIsListed } from '../access';
-import { todayOn } from '../change';
 import { findListings, tradePresenter } from '../listings';
 import { waysToMatch } from './search';
 

@@ -5,9 +5,9 @@ import type { Platform } from '../../../platform';
 import { sql } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
+import { todayOn } from '../../../platform';
 import { tradeIsLive } from '../../../schema/trades';
 import { ownerIsListed } from '../access';
-import { todayOn } from '../change';
 
 /** A completed deal can be rated for ever, but asks for it only this long. */
 const RATING_REMINDER_DAYS = 14;

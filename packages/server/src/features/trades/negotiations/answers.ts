@@ -9,11 +9,12 @@ import { and, eq } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { acceptedTerms, assertActive, assertLive } from '@tarazu/domain/trades';
+import { todayOn } from '../../../platform';
 import { onlyRow } from '../../../platform/db';
 import { negotiations, offers, trades } from '../../../schema/trades';
 import { partyToThread } from '../access';
 import { announceThreadEnds } from '../alerts/announce';
-import { isOneOf, lockTrades, todayOn } from '../change';
+import { isOneOf, lockTrades } from '../change';
 import { endThreads, moveTrades } from '../status';
 
 /** The thread is read only once its trade is locked, so it is as the last change left it. */

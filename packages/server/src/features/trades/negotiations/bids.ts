@@ -5,12 +5,12 @@ import type { NegotiationRow, OfferRow, TradeRow } from '../../../schema/trades'
 import type { Reader } from '../access';
 import type { TraderRow } from '../traders';
 
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { toRupees } from '@tarazu/domain/money';
 import { hasTerms, MAX_ACTIVE_NEGOTIATIONS } from '@tarazu/domain/trades';
 import { users } from '../../../schema/accounts';
-import { negotiations, offers } from '../../../schema/trades';
+import { negotiations, offers, trades } from '../../../schema/trades';
 import { isOnBidderSide, isOnOwnerSide, partyToThread } from '../access';
 import { toTrader, traderColumns } from '../traders';
 
@@ -22,6 +22,12 @@ export interface Bid {
 }
 
 export const threadStands = inArray(negotiations.status, ['active', 'accepted']);
+
+export function hasActiveThread(db: Database, counterpartyId: string): SQL {
+  const active = and(eq(negotiations.counterpartyId, counterpartyId), eq(negotiations.status, 'active'));
+  // As an array, so that the planner can use an index on each side of an OR.
+  return sql`${trades.id} = any(array${db.select({ id: negotiations.tradeId }).from(negotiations).where(active)})`;
+}
 
 export function findBids(db: Database, where: SQL | undefined, orderBy: SQL[] = []): Promise<Bid[]> {
   return db

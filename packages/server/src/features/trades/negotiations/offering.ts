@@ -19,12 +19,13 @@ import {
   otherParty,
   takesMessages,
 } from '@tarazu/domain/trades';
+import { todayOn } from '../../../platform';
 import { onlyRow } from '../../../platform/db';
 import { negotiations, offers } from '../../../schema/trades';
 import { lockUser } from '../../accounts';
 import { isBlocked } from '../access';
 import { announceEntry } from '../alerts/announce';
-import { lockTrade, todayOn } from '../change';
+import { lockTrade } from '../change';
 import { moveTrades } from '../status';
 import { assertMayActForOthers, assertMayTrade } from '../traders';
 import { findBids, threadStands, toOffer } from './bids';
