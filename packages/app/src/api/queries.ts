@@ -51,6 +51,8 @@ interface PagedQueryOptions<Item> {
   keepPrevious?: boolean;
   enabled?: boolean;
   staleTime?: number;
+  /** How soon to fetch again, given the items so far. */
+  pollEvery?: (items: Item[]) => number | false;
 }
 
 function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
@@ -61,6 +63,7 @@ export function usePagedQuery<Item>({
   fetchPage,
   persist,
   keepPrevious,
+  pollEvery,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
@@ -70,6 +73,7 @@ export function usePagedQuery<Item>({
     initialPageParam: null as string | null,
     getNextPageParam: (page: Page<Item>) => page.nextCursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    refetchInterval: pollEvery && (({ state }) => state.data && pollEvery(allItems(state.data))),
     select: allItems<Item>,
   });
 }

@@ -1,11 +1,12 @@
+import type { DayRange } from '@tarazu/domain/days';
 import type { Day, Language } from '@tarazu/domain/format';
 import type { Unit } from '@tarazu/domain/units';
 import type { Translate } from './translate';
 
 import { useMemo } from 'react';
-import { compact } from 'es-toolkit';
+import { compact, isEqual, uniq } from 'es-toolkit';
 
-import { dayInIndia, daysBetween, timeInIndia } from '@tarazu/domain/days';
+import { dayInIndia, daysBetween, monthOf, monthRange, timeInIndia } from '@tarazu/domain/days';
 import { formatDay, formatDayMonth, formatMonthYear, formatNumber, formatRupees } from '@tarazu/domain/format';
 import { today } from '../state';
 import { useLanguage, useT } from './translate';
@@ -23,6 +24,8 @@ export interface Format {
   dayOf(instant: Instant): string;
   /** "Jul 2026" */
   month(dayOrMonth: string): string;
+  /** "1 Jul 2026 – 24 Jul 2026", or the name of a whole month. Empty for all dates. */
+  period(range: DayRange): string;
   /** "4:05 pm" */
   time(instant: Instant): string;
   /** "4:05 pm today" or "24 Jul, 4:05 pm" */
@@ -56,6 +59,12 @@ export function createFormat(t: Translate, language: Language): Format {
       return age === 1 ? t('time.yesterday') : shortDay(day);
     },
     dayOf: (instant) => format.recentDay(dayInIndia(new Date(instant))),
+    period({ from, to }) {
+      if (from && isEqual({ from, to }, monthRange(monthOf(from)))) return format.month(from);
+      return uniq(compact([from, to]))
+        .map(format.day)
+        .join(' – ');
+    },
     time(instant) {
       const clock = timeInIndia(new Date(instant));
       const hour = Number(clock.slice(0, 2));

@@ -1,6 +1,4 @@
-export type { ThemeChoice } from './preferences';
 export type { Destination, ScreenName, ScreenParams } from './router';
-export type { Session, User } from './session';
 
 export { useIsOnline } from './network';
 export { $language, $themeChoice, THEME_CHOICES } from './preferences';

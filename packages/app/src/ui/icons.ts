@@ -1,11 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -18,19 +15,16 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -38,7 +32,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import File from 'lucide-react-native/icons/file';
@@ -50,7 +43,6 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import History from 'lucide-react-native/icons/history';
 import Image from 'lucide-react-native/icons/image';
 import Inbox from 'lucide-react-native/icons/inbox';
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
@@ -62,9 +54,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Merge from 'lucide-react-native/icons/merge';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Minus from 'lucide-react-native/icons/minus';
 import Monitor from 'lucide-react-native/icons/monitor';
-import Moon from 'lucide-react-native/icons/moon';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -76,7 +66,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Plus from 'lucide-react-native/icons/plus';
-import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -93,7 +82,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import Sun from 'lucide-react-native/icons/sun';
-import Tag from 'lucide-react-native/icons/tag';
 import Target from 'lucide-react-native/icons/target';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -106,7 +94,6 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
-import Wallet from 'lucide-react-native/icons/wallet';
 import Wheat from 'lucide-react-native/icons/wheat';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -114,13 +101,10 @@ import X from 'lucide-react-native/icons/x';
 /** Keyed by lucide's own names. */
 export const ICONS = {
   'arrow-down': ArrowDown,
-  'arrow-down-left': ArrowDownLeft,
   'arrow-left': ArrowLeft,
-  'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   'arrow-up-down': ArrowUpDown,
-  'arrow-up-right': ArrowUpRight,
   ban: Ban,
   bell: Bell,
   'bell-off': BellOff,
@@ -133,19 +117,16 @@ export const ICONS = {
   camera: Camera,
   'chart-column': ChartColumn,
   'chart-line': ChartLine,
-  'chart-scatter': ChartScatter,
   check: Check,
   'check-check': CheckCheck,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
   'chevrons-left': ChevronsLeft,
   'chevrons-right': ChevronsRight,
   circle: Circle,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
-  'circle-dot': CircleDot,
   'circle-x': CircleX,
   clock: Clock,
   'cloud-off': CloudOff,
@@ -153,7 +134,6 @@ export const ICONS = {
   copy: Copy,
   download: Download,
   'ellipsis-vertical': EllipsisVertical,
-  'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,
   file: File,
@@ -165,7 +145,6 @@ export const ICONS = {
   history: History,
   image: Image,
   inbox: Inbox,
-  'indian-rupee': IndianRupee,
   info: Info,
   'key-round': KeyRound,
   languages: Languages,
@@ -177,9 +156,7 @@ export const ICONS = {
   'map-pin': MapPin,
   merge: Merge,
   'message-square': MessageSquare,
-  minus: Minus,
   monitor: Monitor,
-  moon: Moon,
   'move-right': MoveRight,
   newspaper: Newspaper,
   'notebook-pen': NotebookPen,
@@ -191,7 +168,6 @@ export const ICONS = {
   pin: Pin,
   'pin-off': PinOff,
   plus: Plus,
-  'receipt-indian-rupee': ReceiptIndianRupee,
   'refresh-cw': RefreshCw,
   repeat: Repeat,
   'rotate-ccw': RotateCcw,
@@ -208,7 +184,6 @@ export const ICONS = {
   star: Star,
   store: Store,
   sun: Sun,
-  tag: Tag,
   target: Target,
   'trash-2': Trash2,
   'trending-down': TrendingDown,
@@ -221,7 +196,6 @@ export const ICONS = {
   'user-plus': UserPlus,
   'user-x': UserX,
   users: Users,
-  wallet: Wallet,
   wheat: Wheat,
   'wifi-off': WifiOff,
   x: X,

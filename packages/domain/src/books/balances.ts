@@ -1,4 +1,4 @@
-import type { Day } from '../days';
+import type { Day, DayRange } from '../days';
 import type { Paise } from '../money';
 import type { Entry, EntryType } from './entries';
 
@@ -39,12 +39,6 @@ export function brokerageTotals(entries: readonly Entry[]): { due: Paise; receiv
     if (type === 'brokerage' && !voided) totals[receivedOn ? 'received' : 'due'] += toPaise(amount);
   }
   return totals;
-}
-
-/** Both ends count, and a missing end is open. */
-export interface DayRange {
-  from?: Day;
-  to?: Day;
 }
 
 export function isInRange(day: Day, { from, to }: DayRange): boolean {

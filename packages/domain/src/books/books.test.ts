@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { financialYearMonths, financialYearOf, monthRange } from '../days';
 import { refusalFromError } from '../input';
 import {
   balanceAfter,
@@ -12,11 +13,8 @@ import {
   brokerageTotals,
   compareByDate,
   ENTRY_TYPES,
-  financialYearMonths,
-  financialYearOf,
   lotSchema,
   lotTotal,
-  monthRange,
   newEntrySchema,
   newSaudaSchema,
   partyNameKey,

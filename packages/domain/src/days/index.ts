@@ -57,3 +57,57 @@ export function addMonths(month: Month, count: number): Month {
   first.setUTCMonth(first.getUTCMonth() + count);
   return monthOf(first.toISOString());
 }
+
+/** Both ends count, and a missing end is open. */
+export interface DayRange {
+  from?: Day;
+  to?: Day;
+}
+
+export function monthRange(month: Month): Required<DayRange> {
+  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+/** A financial year runs from April to March, and goes by the calendar year it starts in. */
+export function financialYearOf(day: Day | Month): number {
+  return Number(day.slice(0, 4)) - (day.slice(5, 7) < '04' ? 1 : 0);
+}
+
+export function financialYearRange(year: number): Required<DayRange> {
+  return { from: `${year}-04-01`, to: `${year + 1}-03-31` };
+}
+
+export function financialYearMonths(year: number): Month[] {
+  return Array.from({ length: 12 }, (_, index) => addMonths(`${year}-04`, index));
+}
+
+/** "2026–27" */
+export function formatFinancialYear(year: number): string {
+  return `${year}–${String(year + 1).slice(2)}`;
+}
+
+export const NAMED_PERIODS = [
+  'today',
+  'last_30_days',
+  'this_month',
+  'last_month',
+  'this_financial_year',
+  'last_financial_year',
+] as const;
+
+export function periodNamed(name: (typeof NAMED_PERIODS)[number], today: Day): Required<DayRange> {
+  switch (name) {
+    case 'today':
+      return { from: today, to: today };
+    case 'last_30_days':
+      return { from: addDays(today, -29), to: today };
+    case 'this_month':
+      return monthRange(monthOf(today));
+    case 'last_month':
+      return monthRange(addMonths(monthOf(today), -1));
+    case 'this_financial_year':
+      return financialYearRange(financialYearOf(today));
+    case 'last_financial_year':
+      return financialYearRange(financialYearOf(today) - 1);
+  }
+}

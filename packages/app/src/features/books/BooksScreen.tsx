@@ -1,4 +1,4 @@
-import type { DayRange } from '@tarazu/domain/books';
+import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../feature';
 

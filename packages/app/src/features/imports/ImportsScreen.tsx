@@ -2,8 +2,6 @@ import type { ImportStatus, PriceImport } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
 import type { Column, Hue } from '../../ui';
 
-import { useEffect } from 'react';
-
 import { formatNumber, NO_VALUE } from '@tarazu/domain/format';
 import { api, json, usePagedQuery } from '../../api';
 import { joinFacts, useFormat, useT } from '../../i18n';
@@ -77,18 +75,11 @@ export function ImportsScreen(): ReactElement {
   const query = usePagedQuery({
     queryKey: [...IMPORTS_KEY, 'past'],
     fetchPage: (cursor, signal) => json(api.imports.$get({ query: { cursor } }, { init: { signal } })),
+    pollEvery: (imports) => imports.some(isBusy) && 2 * POLL_MS,
   });
 
-  const { refetch } = query;
-  const isAnyBusy = !!query.data?.some(isBusy);
-  useEffect(() => {
-    if (!isAnyBusy) return;
-    const timer = setInterval(() => refetch({ cancelRefetch: false }), 2 * POLL_MS);
-    return () => clearInterval(timer);
-  }, [isAnyBusy, refetch]);
-
   return (
-    <Screen width="wide" onRefresh={refetch}>
+    <Screen width="wide" onRefresh={query.refetch}>
       <UploadCard />
       <Section title={t('imports.past')}>
         <PagedView

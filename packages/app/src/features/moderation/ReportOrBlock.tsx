@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useT } from '../../i18n';
 import { useUser } from '../../state';
-import { confirm, IconButton, MenuSheet } from '../../ui';
+import { IconButton, MenuSheet } from '../../ui';
 import { useBlockedUsers, useBlocking } from './queries';
 import { ReportSheet } from './ReportSheet';
 
@@ -20,21 +20,17 @@ export function ReportOrBlock({ userId, userName: name, tradeId }: ReportOrBlock
   const t = useT();
   const [openSheet, setOpenSheet] = useState<'menu' | 'report'>();
   const isBlocked = useBlockedUsers({ enabled: openSheet === 'menu' }).data?.some(({ id }) => id === userId);
-  const block = useBlocking('block');
+  const block = useBlocking('block', () => ({
+    title: t('moderation.blockQuestion', { name }),
+    message: t('moderation.blockMessage'),
+    confirmLabel: t('moderation.block'),
+    danger: true,
+  }));
   const unblock = useBlocking('unblock');
   if (useUser().id === userId) return null;
 
   const close = (): void => setOpenSheet(undefined);
   const reportLabel = tradeId ? t('moderation.reportTrade') : t('moderation.reportUser', { name });
-  const askToBlock = async (): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: t('moderation.blockQuestion', { name }),
-      message: t('moderation.blockMessage'),
-      confirmLabel: t('moderation.block'),
-      danger: true,
-    });
-    if (isConfirmed) block.mutate(userId);
-  };
 
   return (
     <>
@@ -47,7 +43,12 @@ export function ReportOrBlock({ userId, userName: name, tradeId }: ReportOrBlock
           { label: reportLabel, icon: 'flag', onPress: () => setOpenSheet('report') },
           isBlocked
             ? { label: t('moderation.unblockUser', { name }), icon: 'undo-2', onPress: () => unblock.mutate(userId) }
-            : { label: t('moderation.blockUser', { name }), icon: 'ban', danger: true, onPress: askToBlock },
+            : {
+                label: t('moderation.blockUser', { name }),
+                icon: 'ban',
+                danger: true,
+                onPress: () => block.mutate(userId),
+              },
         ]}
       />
       {openSheet === 'report' && <ReportSheet title={reportLabel} userId={userId} tradeId={tradeId} onClose={close} />}

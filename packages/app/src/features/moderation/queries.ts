@@ -1,5 +1,6 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { BlockedUser } from '@tarazu/domain/moderation';
+import type { Question } from '../../ui';
 
 import { useQuery } from '@tanstack/react-query';
 
@@ -18,10 +19,14 @@ export function useBlockedUsers({ enabled = true } = {}): UseQueryResult<Blocked
   });
 }
 
-export function useBlocking(change: 'block' | 'unblock'): UseMutationResult<unknown, Error, string> {
+export function useBlocking(
+  change: 'block' | 'unblock',
+  ask?: () => Question,
+): UseMutationResult<unknown, Error, string> {
   const t = useT();
   const block = api.blocks[':id'];
   return useAction<unknown, string>({
+    ask,
     run: (id) => (change === 'block' ? block.$put({ param: { id } }) : block.$delete({ param: { id } })),
     invalidates: [BLOCKS_KEY, TRADES_KEY],
     success: t(change === 'block' ? 'moderation.blocked' : 'moderation.unblocked'),

@@ -18,15 +18,15 @@ import { hasHorizonPassed } from '@tarazu/domain/content';
 import { api, invalidate, json, persisted, usePagedQuery } from '../../api';
 
 /** Every query of this feature starts with it. */
-export const CONTENT = 'content';
+export const CONTENT_KEY = ['content'];
 
 export function refreshContent(): Promise<void> {
-  return invalidate([CONTENT]);
+  return invalidate(CONTENT_KEY);
 }
 
 export function useNews(filter: { category?: NewsCategory; language: Language }): PagedQuery<PostTeaser> {
   return usePagedQuery({
-    queryKey: [CONTENT, 'news', filter],
+    queryKey: [...CONTENT_KEY, 'news', filter],
     fetchPage: (cursor, signal) => json(api.news.$get({ query: { ...filter, cursor } }, { init: { signal } })),
     persist: true,
   });
@@ -35,7 +35,7 @@ export function useNews(filter: { category?: NewsCategory; language: Language })
 export function usePost(id: string | undefined): UseQueryResult<Post> {
   return useQuery({
     ...persisted,
-    queryKey: [CONTENT, 'post', id],
+    queryKey: [...CONTENT_KEY, 'post', id],
     queryFn: id ? () => json(api.news[':id'].$get({ param: { id } })) : skipToken,
     staleTime: 0,
   });
@@ -47,7 +47,7 @@ export function useAnalyses(filter: {
   limit?: number;
 }): PagedQuery<AnalysisTeaser> {
   return usePagedQuery({
-    queryKey: [CONTENT, 'analyses', filter],
+    queryKey: [...CONTENT_KEY, 'analyses', filter],
     fetchPage: (cursor, signal) => json(api.analyses.$get({ query: { ...filter, cursor } }, { init: { signal } })),
     persist: true,
   });
@@ -56,7 +56,7 @@ export function useAnalyses(filter: {
 export function useAnalysis(id: string | undefined): UseQueryResult<Analysis> {
   return useQuery({
     ...persisted,
-    queryKey: [CONTENT, 'analysis', id],
+    queryKey: [...CONTENT_KEY, 'analysis', id],
     queryFn: id ? () => json(api.analyses[':id'].$get({ param: { id } })) : skipToken,
     staleTime: 0,
   });
@@ -65,7 +65,7 @@ export function useAnalysis(id: string | undefined): UseQueryResult<Analysis> {
 export function useLatestForecast(commodityId: string): UseQueryResult<ForecastTeaser | null> {
   return useQuery({
     ...persisted,
-    queryKey: [CONTENT, 'latestForecast', commodityId],
+    queryKey: [...CONTENT_KEY, 'latestForecast', commodityId],
     queryFn: async () => (await json(api.commodities[':id'].forecast.$get({ param: { id: commodityId } }))).forecast,
   });
 }
@@ -84,7 +84,7 @@ export function useCurrentForecast(commodityId: string): ForecastTeaser | undefi
 export function useTrackRecord(commodityId: string | undefined): UseQueryResult<TrackRecord> {
   return useQuery({
     ...persisted,
-    queryKey: [CONTENT, 'record', commodityId ?? null],
+    queryKey: [...CONTENT_KEY, 'record', commodityId ?? null],
     queryFn: () => json(api.forecasts.record.$get({ query: { commodityId } })),
   });
 }

@@ -10,11 +10,11 @@ export const PRICES_KEY = ['prices'];
 export const PINS_KEY = [...PRICES_KEY, 'pins'];
 export const PRICE_ALERTS_KEY = [...PRICES_KEY, 'alerts'];
 
-export function usePriceSummary({
-  commodityId: id,
-  mandiId,
-  variety,
-}: Partial<PriceSelection>): UseQueryResult<PriceSummary> {
+/** `keepPrevious` is for a screen that dims the previous selection's figures while the new ones load. */
+export function usePriceSummary(
+  { commodityId: id, mandiId, variety }: Partial<PriceSelection>,
+  { keepPrevious = false } = {},
+): UseQueryResult<PriceSummary> {
   return useQuery({
     queryKey: [...PRICES_KEY, 'summary', { commodityId: id, mandiId, variety }],
     queryFn: id
@@ -23,7 +23,7 @@ export function usePriceSummary({
             api.commodities[':id'].summary.$get({ param: { id }, query: { mandiId, variety } }, { init: { signal } }),
           )
       : skipToken,
-    placeholderData: keepPreviousData,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...persisted,
   });
 }

@@ -12,12 +12,7 @@ import { CountBadge, ListRow, Screen, Section } from '../../ui';
 import { isAdmin } from '../feature';
 import { OVERVIEW_KEY, useStaffOverview } from './queries';
 import { SetupChecklist } from './SetupChecklist';
-import { IMPORT_TOOLS, LIST_TOOLS, PRICE_TOOLS, WRITING_TOOLS } from './staffTools';
-
-const PEOPLE_TOOLS: StaffTool[] = [
-  { to: ['Users'], icon: 'users', title: 'staff.users.title', hint: 'staff.users.hint' },
-  { to: ['StaffLog'], icon: 'scroll-text', title: 'staff.log.title', hint: 'staff.log.hint' },
-];
+import { ADMIN_TOOLS, PRICE_TOOLS, WRITING_TOOLS } from './staffTools';
 
 function refreshOverview(): void {
   void invalidate(OVERVIEW_KEY);
@@ -77,9 +72,9 @@ export function StaffConsoleScreen(): ReactElement {
     <Screen subtitle={t(`staffRoles.${user.staffRole}`)} onRefresh={refreshOverview}>
       {overview && <SetupChecklist stepsLeft={overview.stepsLeft} />}
       {isAdmin(user) && <Queues {...overview} />}
-      <Tools title={t('staff.groups.prices')} tools={[...PRICE_TOOLS, ...IMPORT_TOOLS]} />
+      <Tools title={t('staff.groups.prices')} tools={PRICE_TOOLS} />
       <Tools title={t('staff.groups.writing')} tools={WRITING_TOOLS} />
-      {isAdmin(user) && <Tools title={t('staff.groups.administration')} tools={[...LIST_TOOLS, ...PEOPLE_TOOLS]} />}
+      {isAdmin(user) && <Tools title={t('staff.groups.administration')} tools={ADMIN_TOOLS} />}
     </Screen>
   );
 }

@@ -14,10 +14,6 @@ export interface StaffTool {
 export const PRICE_TOOLS: StaffTool[] = [
   { to: ['PriceEntry'], icon: 'pencil', title: 'prices.entry.title', hint: 'prices.entry.hint' },
   { to: ['SupportPrices'], icon: 'shield-check', title: 'prices.msp.title', hint: 'prices.msp.hint' },
-];
-
-/** For analysts and admins, listed with the price tools. */
-export const IMPORT_TOOLS: StaffTool[] = [
   { to: ['Imports'], icon: 'upload', title: 'imports.title', hint: 'imports.hint' },
   { to: ['HeldPrices'], icon: 'triangle-alert', title: 'imports.held.title', hint: 'imports.held.hint' },
   { to: ['MissingMandis'], icon: 'clock', title: 'imports.missing.title', hint: 'imports.missing.hint' },
@@ -30,7 +26,9 @@ export const WRITING_TOOLS: StaffTool[] = [
 ];
 
 /** For admins alone. */
-export const LIST_TOOLS: StaffTool[] = [
+export const ADMIN_TOOLS: StaffTool[] = [
   { to: ['CommodityList'], icon: 'wheat', title: 'catalogue.commodities.title', hint: 'catalogue.commodities.hint' },
   { to: ['MandiList'], icon: 'store', title: 'catalogue.mandis.title', hint: 'catalogue.mandis.hint' },
+  { to: ['Users'], icon: 'users', title: 'staff.users.title', hint: 'staff.users.hint' },
+  { to: ['StaffLog'], icon: 'scroll-text', title: 'staff.log.title', hint: 'staff.log.hint' },
 ];

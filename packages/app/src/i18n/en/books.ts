@@ -33,17 +33,6 @@ export const books = {
     incomplete:
       'Your books have not fully reached this device yet, so figures may be missing. You can still add entries.',
   },
-  range: {
-    label: 'All dates',
-    title: 'Dates',
-    today: 'Today',
-    thisMonth: 'This month',
-    lastMonth: 'Last month',
-    year: 'Year {{year}}',
-    custom: 'Choose dates',
-    from: 'First day',
-    to: 'Last day',
-  },
   parties: {
     title: 'Party',
     search: 'Search parties',

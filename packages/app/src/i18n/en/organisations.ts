@@ -41,14 +41,6 @@ export const organisations = {
   report: {
     title: 'Agreed deals',
     period: 'Period',
-    periods: {
-      last_30_days: 'Last 30 days',
-      this_month: 'This month',
-      last_month: 'Last month',
-      this_financial_year: 'This financial year',
-      last_financial_year: 'Last financial year',
-      custom: 'Choose dates',
-    },
     from: 'From',
     to: 'To',
     by: { commodity: 'By commodity', member: 'By member' },

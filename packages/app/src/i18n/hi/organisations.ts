@@ -41,14 +41,6 @@ export const organisations: typeof english = {
   report: {
     title: 'पक्के सौदे',
     period: 'अवधि',
-    periods: {
-      last_30_days: 'पिछले 30 दिन',
-      this_month: 'यह महीना',
-      last_month: 'पिछला महीना',
-      this_financial_year: 'यह वित्त वर्ष',
-      last_financial_year: 'पिछला वित्त वर्ष',
-      custom: 'तारीख़ें चुनें',
-    },
     from: 'कब से',
     to: 'कब तक',
     by: { commodity: 'जिंसवार', member: 'सदस्यवार' },

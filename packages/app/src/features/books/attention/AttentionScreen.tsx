@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { joinFacts, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Button, Card, confirm, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '../../../ui';
+import { Button, Card, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '../../../ui';
 import { useBooks, useBooksQuery, useOpenBooks, useRecord } from '../hooks';
 import { differingFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
@@ -19,11 +19,13 @@ function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedCh
   const { books } = useOpenBooks();
   const resend = useAction({ run: (act: Act) => record(act, item) });
   const discard = useAction({
-    async run() {
-      const question = { title: t('books.attention.discardTitle'), message: t('books.attention.discardMessage') };
-      if (await confirm({ ...question, confirmLabel: t('books.attention.discard'), danger: true }))
-        await books.discard(item);
-    },
+    ask: () => ({
+      title: t('books.attention.discardTitle'),
+      message: t('books.attention.discardMessage'),
+      confirmLabel: t('books.attention.discard'),
+      danger: true,
+    }),
+    run: () => books.discard(item),
   });
 
   const differences = conflict ? differingFacts(mine, conflict.theirs) : [];

@@ -1,7 +1,8 @@
-import type { DayRange, Party } from '@tarazu/domain/books';
+import type { Party } from '@tarazu/domain/books';
+import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
+import type { PeriodProps } from '../../../ui';
 import type { ScreenProps } from '../../feature';
-import type { RangeProps } from '../shared/RangeChip';
 import type { BrokerageLine } from '../store/reading';
 
 import { useState } from 'react';
@@ -9,11 +10,10 @@ import { useState } from 'react';
 import { brokerageTotals, isBrokerageDue } from '@tarazu/domain/books';
 import { formatRupees } from '@tarazu/domain/format';
 import { joinFacts } from '../../../i18n';
-import { Button, confirm, IconButton, List, Screen, useShareFile } from '../../../ui';
+import { Button, confirm, IconButton, List, PeriodChip, Screen, useShareFile } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
 import { ListTools } from '../shared/Lines';
-import { RangeChip } from '../shared/RangeChip';
 import { formatPaise, useWords } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
@@ -24,7 +24,7 @@ import { partyOf, readBrokerage } from '../store/reading';
 import { BrokerageTotals, NoBrokerage } from './BrokerageTotals';
 import { ReceivedSwitch, useMarkReceived } from './ReceivedSwitch';
 
-function Statement({ party, lines, ...dates }: RangeProps & { party: Party; lines: BrokerageLine[] }): ReactElement {
+function Statement({ party, lines, ...dates }: PeriodProps & { party: Party; lines: BrokerageLine[] }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const { overview } = useBooks();
@@ -71,7 +71,7 @@ function Statement({ party, lines, ...dates }: RangeProps & { party: Party; line
           <>
             <BrokerageTotals {...totals} />
             <ListTools>
-              <RangeChip {...dates} />
+              <PeriodChip {...dates} />
             </ListTools>
           </>
         }

@@ -1,6 +1,6 @@
 import type { Entry } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { RangeProps } from '../shared/RangeChip';
+import type { PeriodProps } from '../../../ui';
 
 import { useMemo } from 'react';
 import { sumBy } from 'es-toolkit';
@@ -15,7 +15,7 @@ import { formatPaise } from '../shared/words';
 import { partyOf, readEntries } from '../store/reading';
 import { JournalLine } from './EntryLines';
 
-export function EntryList(props: RangeProps): ReactElement {
+export function EntryList(props: PeriodProps): ReactElement {
   const t = useT();
   const { parties } = useBooks().overview;
 

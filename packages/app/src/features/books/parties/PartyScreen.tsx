@@ -1,4 +1,5 @@
-import type { DayRange, Entry, EntryType, Party } from '@tarazu/domain/books';
+import type { Entry, EntryType, Party } from '@tarazu/domain/books';
+import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../feature';
 import type { Account, Shown } from '../store/pages';
@@ -17,6 +18,7 @@ import {
   List,
   ListRow,
   MenuButton,
+  PeriodChip,
   Row,
   Screen,
   Stack,
@@ -28,7 +30,6 @@ import { LedgerLine } from '../entries/EntryLines';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
 import { DueBadge, ListTools } from '../shared/Lines';
-import { RangeChip } from '../shared/RangeChip';
 import { SyncNotices, useSyncNow, useSyncStatus } from '../shared/SyncStatus';
 import { balanceInWords, formatPaise, STANDING_TONES, standingOf, useWords } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
@@ -119,7 +120,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
         </Row>
       </Stack>
       <ListTools>
-        <RangeChip range={range} onRangeChange={setRange} />
+        <PeriodChip range={range} onRangeChange={setRange} />
       </ListTools>
       {brokerage.due + brokerage.received > 0 && (
         <ListRow

@@ -1,7 +1,7 @@
 import type { Sauda } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
-import type { RangeProps } from '../shared/RangeChip';
+import type { PeriodProps } from '../../../ui';
 import type { Shown } from '../store/pages';
 
 import { memo, useCallback } from 'react';
@@ -39,7 +39,7 @@ const SaudaLine = memo(function SaudaLine({ sauda, ...names }: { sauda: Shown<Sa
   );
 }, isEqual);
 
-export function SaudaList(props: RangeProps): ReactElement {
+export function SaudaList(props: PeriodProps): ReactElement {
   const t = useT();
   const { parties, accounts, lastSaudaNumber } = useBooks().overview;
   const nameOf = useCallback((id: string) => partyOf(parties, id)?.name ?? '', [parties]);

@@ -1,24 +1,22 @@
-import type { DayRange } from '@tarazu/domain/books';
-import type { Day } from '@tarazu/domain/days';
+import type { Day, DayRange } from '@tarazu/domain/days';
 import type { ReactElement, ReactNode } from 'react';
+import type { PeriodProps } from '../../../ui';
 import type { Pages } from '../store/pages';
-import type { RangeProps } from './RangeChip';
 
 import { useMemo, useState } from 'react';
 import { groupBy } from 'es-toolkit';
 
 import { toLatinDigits } from '@tarazu/domain/input';
-import { List, NoMatches, QueryView, SearchBox, Stack, useDebounced } from '../../../ui';
+import { List, NoMatches, PeriodChip, QueryView, SearchBox, Stack, useDebounced } from '../../../ui';
 import { useBooksQuery } from '../hooks';
 import { LinesHeading, ListTools } from './Lines';
-import { RangeChip } from './RangeChip';
 import { OnceFetched, useSyncNow } from './SyncStatus';
 import { useWords } from './words';
 
 const RECORDS_PER_STEP = 100;
 const MIN_SEARCH_WIDTH = 140;
 
-interface DayBookProps<Dated> extends RangeProps {
+interface DayBookProps<Dated> extends PeriodProps {
   name: string;
   read: (pages: Pages, range: DayRange, enough: number) => Promise<Dated[]>;
   /** The words that a record is found by. It must keep its identity between renders. */
@@ -81,7 +79,7 @@ export function DayBook<Dated extends { id: string; date: Day }>({
             <Stack grow style={{ minWidth: MIN_SEARCH_WIDTH }}>
               <SearchBox label={t('common.search')} value={typed} onChange={setTyped} />
             </Stack>
-            <RangeChip range={range} onRangeChange={onRangeChange} />
+            <PeriodChip range={range} onRangeChange={onRangeChange} />
           </ListTools>
         </>
       }

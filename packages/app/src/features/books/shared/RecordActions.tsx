@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Act } from '../store/changes';
 
 import { useT } from '../../../i18n';
-import { Button, confirm, IconButton, useAction } from '../../../ui';
+import { Button, IconButton, useAction } from '../../../ui';
 import { useRecord } from '../hooks';
 
 interface RecordActionsProps {
@@ -17,12 +17,16 @@ interface RecordActionsProps {
 export function RecordActions({ book, voided, voiding, restoring, onEdit }: RecordActionsProps): ReactElement {
   const t = useT();
   const record = useRecord();
-  const act = useAction({ run: (chosen: Act) => record(chosen) });
-
-  async function askAndVoid(): Promise<void> {
-    const question = { title: t(`books.${book}.voidTitle`), message: t(`books.${book}.voidMessage`) };
-    if (await confirm({ ...question, confirmLabel: t(`books.${book}.void`), danger: true })) act.mutate(voiding);
-  }
+  const restore = useAction({ run: () => record(restoring) });
+  const makeVoid = useAction({
+    ask: () => ({
+      title: t(`books.${book}.voidTitle`),
+      message: t(`books.${book}.voidMessage`),
+      confirmLabel: t(`books.${book}.void`),
+      danger: true,
+    }),
+    run: () => record(voiding),
+  });
 
   if (voided)
     return (
@@ -31,14 +35,14 @@ export function RecordActions({ book, voided, voiding, restoring, onEdit }: Reco
         variant="plain"
         icon="undo-2"
         label={t('books.entries.restore')}
-        busy={act.isPending}
-        onPress={() => act.mutate(restoring)}
+        busy={restore.isPending}
+        onPress={restore.mutate}
       />
     );
   return (
     <>
       <IconButton icon="pencil" label={t(`books.${book}.edit`)} onPress={onEdit} />
-      <IconButton icon="trash-2" label={t(`books.${book}.void`)} onPress={askAndVoid} />
+      <IconButton icon="trash-2" label={t(`books.${book}.void`)} onPress={makeVoid.mutate} />
     </>
   );
 }

@@ -1,13 +1,11 @@
-import type { Charge, ChargeRate, DayRange, Entry, Goods } from '@tarazu/domain/books';
+import type { Charge, ChargeRate, Entry, Goods } from '@tarazu/domain/books';
 import type { Language } from '@tarazu/domain/format';
 import type { Paise } from '@tarazu/domain/money';
 import type { Format, Translate } from '../../../i18n';
 import type { Tone } from '../../../ui';
 
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
-import { monthRange } from '@tarazu/domain/books';
-import { monthOf } from '@tarazu/domain/days';
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
 import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
@@ -63,11 +61,6 @@ export function chargeInWords(words: Words, charge: Charge): string {
 export function goodsInWords({ t, format }: Words, { bags, quantity, unit, pricePerUnit }: Goods): string {
   const priced = `${format.quantity(quantity, unit)} × ${formatRupees(pricePerUnit)}`;
   return compact([bags && t('books.lot.bagCount', { count: bags }), priced]).join(', ');
-}
-
-export function rangeInWords({ format }: Words, { from, to }: DayRange): string {
-  if (from && isEqual({ from, to }, monthRange(monthOf(from)))) return format.month(from);
-  return compact([from && format.day(from), to && to !== from && format.day(to)]).join(' – ');
 }
 
 /** What tells an entry from the others of its type. */

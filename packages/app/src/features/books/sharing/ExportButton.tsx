@@ -1,5 +1,5 @@
-import type { DayRange } from '@tarazu/domain/books';
 import type { CsvCell } from '@tarazu/domain/csv';
+import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { ShareOutcome } from '../../../platform/share';
 import type { MenuItem } from '../../../ui';
@@ -9,7 +9,7 @@ import { useState } from 'react';
 
 import { IconButton, MenuSheet, useShareFile } from '../../../ui';
 import { useBooks, useOpenBooks } from '../hooks';
-import { rangeInWords, useWords } from '../shared/words';
+import { useWords } from '../shared/words';
 import { readEntries, readSaudas } from '../store/reading';
 import { shareTable } from './shareTable';
 import { balancesTable, entriesTable, refusedEntries, saudasTable, summaryTable } from './tables';
@@ -22,7 +22,7 @@ export function ExportButton({ range }: { range: DayRange }): ReactElement {
   const [isOpen, setOpen] = useState(false);
 
   const exporting = useShareFile((share: () => Promise<ShareOutcome>) => share());
-  const days = rangeInWords(words, range) || t('books.range.label');
+  const days = words.format.period(range) || t('periods.label');
   const item = (
     subject: 'entries' | 'balances' | 'saudas' | 'summary',
     rows: (pages: Pages) => Promise<CsvCell[][]>,

@@ -1,5 +1,6 @@
-import type { DayRange, Entry, EntryFields, Party, Sauda } from '@tarazu/domain/books';
+import type { Entry, EntryFields, Party, Sauda } from '@tarazu/domain/books';
 import type { CsvCell } from '@tarazu/domain/csv';
+import type { DayRange } from '@tarazu/domain/days';
 import type { TextKey } from '../../../i18n';
 import type { Words } from '../shared/words';
 import type { QueuedChange } from '../store/changes';

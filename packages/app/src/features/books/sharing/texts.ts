@@ -1,5 +1,5 @@
-import type { DayRange, Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
-import type { Day } from '@tarazu/domain/days';
+import type { Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
+import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { Words } from '../shared/words';
 import type { Overview } from '../store/pages';
@@ -13,7 +13,7 @@ import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
 import { toPaise, toRupees } from '@tarazu/domain/money';
 import { joinFacts } from '../../../i18n';
 import { entryFacts, factsAsText, saudaFacts } from '../shared/facts';
-import { entryDetails, formatPaise, goodsInWords, rangeInWords } from '../shared/words';
+import { entryDetails, formatPaise, goodsInWords } from '../shared/words';
 import { isOverdue } from '../store/reading';
 
 /** Nobody reads a longer message. Earlier lines are summed up, and the CSV file has them all. */
@@ -50,7 +50,7 @@ export function statementText(
   });
   // The balance comes first, since a chat folds away the rest of a long message.
   return paragraphs(
-    `${t('books.share.statementTitle', { party: party.name, user })}\n${rangeInWords(words, range) || format.day(today)}`,
+    `${t('books.share.statementTitle', { party: party.name, user })}\n${format.period(range) || format.day(today)}`,
     `${t('books.balance.label')}: ${owed(closing)}`,
     before !== 0 && `${t('books.balance.broughtForward')}: ${owed(before)}`,
     shown.join('\n'),
@@ -123,7 +123,7 @@ export function brokerageText(
     return listed(`${format.day(date)}: ${figure}`, joinFacts(sauda, brokerageDetails(words, line)));
   });
   return paragraphs(
-    compact([t('books.share.brokerageTitle', { party: party.name, user }), rangeInWords(words, range)]).join('\n'),
+    compact([t('books.share.brokerageTitle', { party: party.name, user }), format.period(range)]).join('\n'),
     totalsOf(lines),
     lines.length > MAX_LINES && `${t('books.balance.broughtForward')}\n${totalsOf(lines.slice(0, -MAX_LINES))}`,
     shown.join('\n'),

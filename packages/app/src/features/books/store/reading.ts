@@ -1,5 +1,5 @@
-import type { DayRange, Due, Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
-import type { Day } from '@tarazu/domain/days';
+import type { Due, Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
+import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Overview, Page, Pages, Shown } from './pages';
 
 import { uniq } from 'es-toolkit';

@@ -1,21 +1,19 @@
-import type { DayRange, Totals } from '@tarazu/domain/books';
+import type { Totals } from '@tarazu/domain/books';
+import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ENTRY_TYPES, netOf, NO_TOTALS, sumTotals } from '@tarazu/domain/books';
 import {
-  ENTRY_TYPES,
   financialYearMonths,
   financialYearOf,
   financialYearRange,
   formatFinancialYear,
+  monthOf,
   monthRange,
-  netOf,
-  NO_TOTALS,
-  sumTotals,
-} from '@tarazu/domain/books';
-import { monthOf } from '@tarazu/domain/days';
+} from '@tarazu/domain/days';
 import { formatRupeeChange } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
 import { useT } from '../../../i18n';

@@ -17,7 +17,7 @@ export function MandiDuplicatesScreen(): ReactElement {
   const placeName = usePlaceName();
   const fullName = useFullName();
   const [state, setState] = useState<State>();
-  const { merge, isMerging } = useMerge('mandis');
+  const merge = useMerge('mandis');
   const query = usePagedQuery({
     queryKey: [...CATALOGUE_KEY, 'duplicates', state],
     fetchPage: (cursor, signal) =>
@@ -35,8 +35,8 @@ export function MandiDuplicatesScreen(): ReactElement {
         compact
         label={t('catalogue.duplicates.keep')}
         aria-label={`${t('catalogue.duplicates.keep')}: ${fullName(kept)}`}
-        disabled={isMerging}
-        onPress={() => merge(duplicate, kept)}
+        disabled={merge.isPending}
+        onPress={() => merge.mutate({ duplicate, kept })}
       />
     </Row>
   );

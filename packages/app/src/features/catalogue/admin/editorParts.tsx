@@ -40,7 +40,7 @@ export async function leaveSaved(): Promise<void> {
 export function MergeButton({ list, entry }: { list: CatalogueList; entry: Entry }): ReactElement {
   const t = useT();
   const [isPicking, setPicking] = useState(false);
-  const { merge, isMerging } = useMerge(list, router.back);
+  const merge = useMerge(list, router.back);
   const KeptSheet = list === 'mandis' ? MandiSheet : CommoditySheet;
   return (
     <>
@@ -48,13 +48,13 @@ export function MergeButton({ list, entry }: { list: CatalogueList; entry: Entry
         variant="secondary"
         icon="merge"
         label={t(`catalogue.${list}.merge`)}
-        busy={isMerging}
+        busy={merge.isPending}
         onPress={() => setPicking(true)}
       />
       <KeptSheet
         visible={isPicking}
         title={t('catalogue.merge.pick')}
-        onPick={(kept: Entry) => merge(entry, kept)}
+        onPick={(kept: Entry) => merge.mutate({ duplicate: entry, kept })}
         onClose={() => setPicking(false)}
       />
     </>

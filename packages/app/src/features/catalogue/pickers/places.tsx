@@ -59,10 +59,6 @@ export function StateChip(props: ChipProps<State>): ReactElement {
   return <ChoicesChip {...props} choices={useStateChoices(props.value)} />;
 }
 
-export function DistrictSheet({ state, ...sheet }: SheetProps<string> & InState): ReactElement {
-  return <ChoicesSheet {...sheet} choices={useDistrictChoices(sheet.value, state)} />;
-}
-
 /** Shows once a state is chosen. */
 export function DistrictChip({ state, ...chip }: ChipProps<string> & InState): ReactElement | null {
   const choices = useDistrictChoices(chip.value, state);

@@ -90,7 +90,7 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
   const placeName = usePlaceName();
   const isWide = useIsWide();
   const isOnline = useIsOnline();
-  const query = usePriceSummary(params);
+  const query = usePriceSummary(params, { keepPrevious: true });
   const summary = query.data;
   const place = summary?.mandi && placeName(summary.mandi.state, summary.mandi.district);
 

@@ -19,7 +19,7 @@ import { Seasons } from './Seasons';
 export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): ReactElement {
   const t = useT();
   const language = useLanguage();
-  const query = usePriceSummary(params);
+  const query = usePriceSummary(params, { keepPrevious: true });
   const summary = query.data;
   const {
     charts: [chart],

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Button, confirm, ProgressBar, Row, Text, useAction } from '../../../ui';
+import { Button, ProgressBar, Row, Text, useAction } from '../../../ui';
 import { startStep } from '../queries';
 import { counted } from '../wording';
 
@@ -16,19 +16,16 @@ interface ReviewFooterProps {
 
 export function ReviewFooter({ record: { id, status, progress }, report, isStale }: ReviewFooterProps): ReactElement {
   const t = useT();
-  const { mutate: start, isPending } = useAction({ run: (step: 'save' | 'undo') => startStep(id, step) });
-
-  const undo = async (): Promise<void> => {
-    if (
-      await confirm({
-        title: t('imports.undo.title'),
-        message: t('imports.undo.message'),
-        confirmLabel: t('imports.undo.action'),
-        danger: true,
-      })
-    )
-      start('undo');
-  };
+  const save = useAction({ run: () => startStep(id, 'save') });
+  const undo = useAction({
+    ask: () => ({
+      title: t('imports.undo.title'),
+      message: t('imports.undo.message'),
+      confirmLabel: t('imports.undo.action'),
+      danger: true,
+    }),
+    run: () => startStep(id, 'undo'),
+  });
 
   switch (status) {
     case 'draft':
@@ -37,8 +34,8 @@ export function ReviewFooter({ record: { id, status, progress }, report, isStale
         <Button
           label={t('imports.save', counted(report.saved))}
           disabled={report.saved + report.held === 0}
-          busy={isPending || isStale}
-          onPress={() => start('save')}
+          busy={save.isPending || isStale}
+          onPress={save.mutate}
         />
       );
     case 'queued':
@@ -61,8 +58,8 @@ export function ReviewFooter({ record: { id, status, progress }, report, isStale
               variant="secondary"
               icon="undo-2"
               label={t('imports.undo.action')}
-              busy={isPending || status === 'undoing'}
-              onPress={undo}
+              busy={undo.isPending || status === 'undoing'}
+              onPress={undo.mutate}
             />
           )}
           <Button grow label={t('common.done')} onPress={() => router.backTo('Imports')} />

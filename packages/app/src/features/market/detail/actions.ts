@@ -2,13 +2,13 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 
 import { json } from '../../../api';
 import { useT } from '../../../i18n';
-import { confirm, useAction } from '../../../ui';
+import { useAction } from '../../../ui';
 import { showTrade, tradeApi, tradeKey } from '../../trades';
 
-export interface TradeAction {
+interface TradeAction {
   label: string;
   busy: boolean;
-  onPress: () => Promise<void>;
+  onPress: () => void;
 }
 
 const CALLS = {
@@ -24,20 +24,17 @@ export function useTradeAction(name: keyof typeof CALLS, { id }: TradeDetail): T
   const t = useT();
   const label = t(`market.actions.${name}.label`);
   const { mutate, isPending } = useAction({
-    run: () => json(CALLS[name]({ param: { id } })),
-    onSuccess: showTrade,
-    invalidates: [tradeKey(id)],
-  });
-
-  async function onPress(): Promise<void> {
-    const isConfirmed = await confirm({
+    ask: () => ({
       title: t(`market.actions.${name}.question`),
       message: t(`market.actions.${name}.effect`),
       confirmLabel: label,
       cancelLabel: t('market.actions.notNow'),
       danger: name === 'close' || name === 'agreeToCancel',
-    });
-    if (isConfirmed) mutate();
-  }
-  return { label, busy: isPending, onPress };
+    }),
+    run: () => json(CALLS[name]({ param: { id } })),
+    onSuccess: showTrade,
+    invalidates: [tradeKey(id)],
+  });
+
+  return { label, busy: isPending, onPress: mutate };
 }

@@ -9,7 +9,7 @@ import { BYTES_PER_MB } from '@tarazu/domain/trades';
 import { api, errorMessage, isRefused } from '../../../api';
 import { useT } from '../../../i18n';
 import { router } from '../../../state';
-import { confirm, IconButton, ListRow, ProgressBar, Row, Stack, Text, useAction } from '../../../ui';
+import { IconButton, ListRow, ProgressBar, Row, Stack, Text, useAction } from '../../../ui';
 import { tradeKey } from '../../trades';
 import { dropUpload, retryUpload } from './uploads';
 
@@ -21,14 +21,15 @@ export function DocumentRow({ document }: { document: TradeDocument }): ReactEle
   const t = useT();
   const { tradeId, fileKey, fileName: name } = document;
   const remove = useAction({
+    ask: () => ({
+      title: t('market.documents.removeQuestion'),
+      message: name,
+      confirmLabel: t('common.remove'),
+      danger: true,
+    }),
     run: () => api.documents[':fileKey'].$delete({ param: { fileKey } }),
     invalidates: [tradeKey(tradeId)],
   });
-
-  async function askToRemove(): Promise<void> {
-    const question = { title: t('market.documents.removeQuestion'), message: name, confirmLabel: t('common.remove') };
-    if (await confirm({ ...question, danger: true })) remove.mutate();
-  }
 
   return (
     <ListRow
@@ -43,7 +44,7 @@ export function DocumentRow({ document }: { document: TradeDocument }): ReactEle
             tone="muted"
             label={t('market.documents.remove', { name })}
             disabled={remove.isPending}
-            onPress={askToRemove}
+            onPress={remove.mutate}
           />
         )
       }

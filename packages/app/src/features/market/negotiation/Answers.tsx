@@ -1,3 +1,4 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { PricedOffer, Thread } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
@@ -8,7 +9,7 @@ import { remainingQuantity, sideOf, totalValue } from '@tarazu/domain/trades';
 import { api, json } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { router } from '../../../state';
-import { Button, Card, confirm, KeyValueRow, Notice, Row, Stack, useAction } from '../../../ui';
+import { Button, Card, KeyValueRow, Notice, Row, Stack, useAction } from '../../../ui';
 import { showTrade, threadApi, TRADES_KEY } from '../../trades';
 import { DeliveryRows } from '../detail/Specs';
 import { OfferSheet } from './OfferSheet';
@@ -50,10 +51,21 @@ function TermsToAccept({ thread: { trade, myParty }, offer }: { thread: Thread; 
 }
 
 /** Accepts the offer that was shown in the question, so one that arrives meanwhile is never accepted unseen. */
-function useAccept(thread: Thread): { busy: boolean; ask: (offer: PricedOffer) => Promise<void> } {
+function useAccept(thread: Thread): UseMutationResult<unknown, Error, PricedOffer> {
   const t = useT();
-  const { mutate, isPending } = useAction({
-    run: (id: string) => json(api.offers[':id'].accept.$post({ param: { id } })),
+  return useAction({
+    ask(offer: PricedOffer) {
+      const { trade, counterparty } = thread;
+      const { name } = offer.fromParty === 'owner' ? trade.owner : counterparty;
+      const isSelling = sideOf(offer.fromParty, trade.side) === 'buy';
+      return {
+        title: t(isSelling ? 'market.answers.sellQuestion' : 'market.answers.buyQuestion', { name }),
+        message: t('market.answers.binding'),
+        details: <TermsToAccept thread={thread} offer={offer} />,
+        confirmLabel: t('market.answers.agree'),
+      };
+    },
+    run: ({ id }) => json(api.offers[':id'].accept.$post({ param: { id } })),
     success: t('market.outcome.agreed'),
     invalidates: [TRADES_KEY],
     onSuccess(trade) {
@@ -61,32 +73,23 @@ function useAccept(thread: Thread): { busy: boolean; ask: (offer: PricedOffer) =
       router.backTo('TradeDetail', { tradeId: trade.id });
     },
   });
-
-  async function ask(offer: PricedOffer): Promise<void> {
-    const { trade, counterparty } = thread;
-    const { name } = offer.fromParty === 'owner' ? trade.owner : counterparty;
-    const isSelling = sideOf(offer.fromParty, trade.side) === 'buy';
-    const isConfirmed = await confirm({
-      title: t(isSelling ? 'market.answers.sellQuestion' : 'market.answers.buyQuestion', { name }),
-      message: t('market.answers.binding'),
-      details: <TermsToAccept thread={thread} offer={offer} />,
-      confirmLabel: t('market.answers.agree'),
-    });
-    if (isConfirmed) mutate(offer.id);
-  }
-  return { busy: isPending, ask };
 }
 
 function EndButton({ thread, verb }: { thread: Thread; verb: 'reject' | 'withdraw' }): ReactElement {
   const t = useT();
   const label = t(`market.answers.${verb}`);
-  const end = useAction({ run: () => threadApi[verb].$post({ param: { id: thread.id } }), invalidates: [TRADES_KEY] });
+  const end = useAction({
+    ask: () => ({
+      title: t('market.answers.endQuestion'),
+      message: t('market.answers.endEffect'),
+      confirmLabel: label,
+      danger: true,
+    }),
+    run: () => threadApi[verb].$post({ param: { id: thread.id } }),
+    invalidates: [TRADES_KEY],
+  });
 
-  async function ask(): Promise<void> {
-    const question = { title: t('market.answers.endQuestion'), message: t('market.answers.endEffect') };
-    if (await confirm({ ...question, confirmLabel: label, danger: true })) end.mutate();
-  }
-  return <Button grow compact variant="danger" label={label} busy={end.isPending} onPress={ask} />;
+  return <Button grow compact variant="danger" label={label} busy={end.isPending} onPress={end.mutate} />;
 }
 
 export function Answers({ thread }: { thread: Thread }): ReactElement {
@@ -114,8 +117,8 @@ export function Answers({ thread }: { thread: Thread }): ReactElement {
           grow
           compact
           label={t('market.answers.accept')}
-          busy={accept.busy}
-          onPress={() => accept.ask(answerable)}
+          busy={accept.isPending}
+          onPress={() => accept.mutate(answerable)}
         />
       )}
       {isOffering && <OfferSheet trade={thread.trade} thread={thread} onClose={() => setOffering(false)} />}

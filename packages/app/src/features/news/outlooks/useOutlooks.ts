@@ -5,7 +5,7 @@ import type { PriceSelection } from '@tarazu/domain/prices';
 import { useQuery } from '@tanstack/react-query';
 
 import { api, json, persisted } from '../../../api';
-import { CONTENT } from '../queries';
+import { CONTENT_KEY } from '../queries';
 
 const outlooksApi = api.commodities[':id'].outlooks;
 
@@ -18,7 +18,7 @@ function withoutPaise(outlook: Outlook): Outlook {
 export function useOutlooks({ commodityId: id, mandiId, variety }: PriceSelection): UseQueryResult<Outlook[]> {
   return useQuery({
     ...persisted,
-    queryKey: [CONTENT, 'outlooks', id, { mandiId, variety }],
+    queryKey: [...CONTENT_KEY, 'outlooks', id, { mandiId, variety }],
     queryFn: async () =>
       (await json(outlooksApi.$get({ param: { id }, query: { mandiId, variety } }))).items.map(withoutPaise),
   });

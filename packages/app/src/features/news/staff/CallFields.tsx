@@ -3,7 +3,6 @@ import type { Outlook } from '@tarazu/domain/outlooks';
 import type { ReactElement } from 'react';
 import type { FormOf } from '../../../ui';
 
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -18,24 +17,12 @@ import { formatPercentChange } from '@tarazu/domain/format';
 import { priceField } from '@tarazu/domain/input';
 import { percentChange, toPaise } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
-import { api, json } from '../../../api';
 import { useFormat, useT } from '../../../i18n';
 import { ChoiceField, Notice, NumberField, Row } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
+import { usePriceSummary } from '../../prices';
 import { DIRECTION_LOOKS } from '../forecasts/DirectionLabel';
 import { OutlookStarters } from '../outlooks/OutlookStarters';
-import { CONTENT } from '../queries';
-
-function useLevel(commodityId: string | undefined): number | null | undefined {
-  const fetchLevel = async (id: string): Promise<number | null> => {
-    const summary = await json(api.commodities[':id'].summary.$get({ param: { id }, query: {} }));
-    return summary.level?.price ?? null;
-  };
-  return useQuery({
-    queryKey: [CONTENT, 'level', commodityId],
-    queryFn: commodityId ? () => fetchLevel(commodityId) : skipToken,
-  }).data;
-}
 
 /** The part of a forecast that is scored, set against today's level as it is typed. */
 export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> }): ReactElement {
@@ -43,7 +30,8 @@ export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> })
   const format = useFormat();
   const values = useWatch({ control: form.control });
   const unit = standardUnit(useCommodity(values.commodityId)?.unit ?? 'quintal');
-  const level = useLevel(values.commodityId);
+  const summary = usePriceSummary({ commodityId: values.commodityId }).data;
+  const level = summary?.level?.price;
 
   const direction = values.forecastDirection;
   const low = priceField.safeParse(values.forecastLow).data;
@@ -73,7 +61,7 @@ export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> })
 
   return (
     <>
-      <CommodityField form={form} name="commodityId" hint={level === undefined ? undefined : levelHint} />
+      <CommodityField form={form} name="commodityId" hint={summary && levelHint} />
       {!!values.commodityId && <OutlookStarters commodityId={values.commodityId} onPick={startFrom} />}
       <ChoiceField
         form={form}

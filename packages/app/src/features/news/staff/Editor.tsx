@@ -15,7 +15,6 @@ import { router } from '../../../state';
 import {
   Button,
   Card,
-  confirm,
   Notice,
   QueryView,
   Row,
@@ -30,7 +29,7 @@ import {
   useIsWide,
   useLeaveGuard,
 } from '../../../ui';
-import { CONTENT, refreshContent } from '../queries';
+import { CONTENT_KEY, refreshContent } from '../queries';
 import { Preview, WritingFields } from './WritingFields';
 
 type Saved = Post | Analysis;
@@ -85,30 +84,26 @@ export function useEditorForm<Values extends WritingValues & { id?: string }, Ou
 function PublishingButton({ saved }: { saved: Saved }): ReactElement {
   const t = useT();
   const change = { param: { id: saved.id }, json: { published: !saved.published } };
+  const question = {
+    title: t('news.editor.unpublishTitle'),
+    message: t('dueOn' in saved ? 'news.editor.withdrawMessage' : 'news.editor.unpublishMessage'),
+    confirmLabel: t('news.editor.unpublish'),
+    danger: true,
+  };
   const toggle = useAction<unknown>({
+    ask: saved.published ? () => question : undefined,
     run: () => ('kind' in saved ? api.analyses[':id'].$patch(change) : api.news[':id'].$patch(change)),
-    invalidates: [[CONTENT]],
+    invalidates: [CONTENT_KEY],
     success: t(saved.published ? 'news.staff.unpublished' : 'news.staff.published'),
   });
-  const unpublish = async (): Promise<void> => {
-    const message = t('dueOn' in saved ? 'news.editor.withdrawMessage' : 'news.editor.unpublishMessage');
-    if (
-      await confirm({
-        title: t('news.editor.unpublishTitle'),
-        message,
-        confirmLabel: t('news.editor.unpublish'),
-        danger: true,
-      })
-    )
-      toggle.mutate();
-  };
+
   return (
     <Button
       variant="plain"
       compact
       label={t(saved.published ? 'news.editor.unpublish' : 'news.editor.publishAgain')}
       busy={toggle.isPending}
-      onPress={saved.published ? unpublish : toggle.mutate}
+      onPress={toggle.mutate}
     />
   );
 }

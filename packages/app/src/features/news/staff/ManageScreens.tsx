@@ -14,7 +14,7 @@ import { useCommodityName } from '../../catalogue';
 import { ForecastStatus } from '../forecasts/ForecastStatus';
 import { formatRange } from '../forecasts/formatRange';
 import { KindSegments } from '../KindSegments';
-import { CONTENT } from '../queries';
+import { CONTENT_KEY } from '../queries';
 import { EDITORS, isEditable } from './editors';
 
 function Status({ writing }: { writing: PostTeaser | AnalysisTeaser }): ReactElement {
@@ -87,7 +87,7 @@ function WritingTable<Item extends PostTeaser | AnalysisTeaser>({
 export function ManageNewsScreen(): ReactElement {
   const t = useT();
   const posts = usePagedQuery<PostTeaser>({
-    queryKey: [CONTENT, 'staffNews'],
+    queryKey: [...CONTENT_KEY, 'staffNews'],
     fetchPage: (cursor) => json(api.staff.news.$get({ query: { cursor } })),
   });
   return (
@@ -109,7 +109,7 @@ export function ManageAnalysesScreen(): ReactElement {
   const commodityName = useCommodityName();
   const [kind, setKind] = useState<AnalysisKind>('forecast');
   const analyses = usePagedQuery<AnalysisTeaser>({
-    queryKey: [CONTENT, 'staffAnalyses', kind],
+    queryKey: [...CONTENT_KEY, 'staffAnalyses', kind],
     fetchPage: (cursor) => json(api.staff.analyses.$get({ query: { kind, cursor } })),
   });
   return (

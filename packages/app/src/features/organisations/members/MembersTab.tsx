@@ -5,8 +5,7 @@ import { useState } from 'react';
 
 import { createSearch } from '@tarazu/domain/search';
 import { useT } from '../../../i18n';
-import { NoMatches, SearchBox, Section } from '../../../ui';
-import { BATCH_SIZE, InBatches } from '../InBatches';
+import { BATCH_SIZE, InBatches, NoMatches, SearchBox, Section } from '../../../ui';
 import { describeGstNumber } from '../OrganisationFields';
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';

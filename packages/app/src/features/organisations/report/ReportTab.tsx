@@ -6,24 +6,36 @@ import { useState } from 'react';
 import { useQuery } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 
+import { periodNamed } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { TURNOVER_GROUPINGS } from '@tarazu/domain/organisations';
 import { api, json } from '../../../api';
 import { useT } from '../../../i18n';
-import { Chip, ChipBar, Divider, EmptyState, QueryView, Row, space, Stack, Text } from '../../../ui';
-import { InBatches } from '../InBatches';
+import { today } from '../../../state';
+import {
+  Chip,
+  ChipBar,
+  Divider,
+  EmptyState,
+  InBatches,
+  PeriodChip,
+  QueryView,
+  Row,
+  space,
+  Stack,
+  Text,
+} from '../../../ui';
 import { PanelFilters } from '../PanelFilters';
 import { usePanelKey } from '../queries';
 import { SideTotals } from '../SideTotals';
 import { ExportButton } from './ExportButton';
-import { choosePeriod, PeriodChip } from './PeriodChip';
 import { TurnoverTable } from './TurnoverTable';
 
 export function ReportTab({ filter, onFilter }: FilteredTabProps): ReactElement {
   const t = useT();
-  const [period, setPeriod] = useState(() => choosePeriod('last_30_days'));
+  const [period, setPeriod] = useState(() => periodNamed('last_30_days', today()));
   const [by, setBy] = useState<TurnoverGrouping>('commodity');
-  const asked: TurnoverQuery = { ...filter, from: period.from, to: period.to, by };
+  const asked: TurnoverQuery = { ...filter, ...period, by };
   const query = useQuery({
     queryKey: usePanelKey('turnover', asked),
     queryFn: async ({ signal }) =>
@@ -40,7 +52,7 @@ export function ReportTab({ filter, onFilter }: FilteredTabProps): ReactElement 
   return (
     <>
       <ChipBar>
-        <PeriodChip period={period} onChange={setPeriod} />
+        <PeriodChip required range={period} onRangeChange={(range) => setPeriod({ ...period, ...range })} />
         <PanelFilters filter={filter} onFilter={onFilter} />
       </ChipBar>
       <Divider />

@@ -11,12 +11,11 @@ import { formatRupees } from '@tarazu/domain/format';
 import { LEVEL_DAYS } from '@tarazu/domain/prices';
 import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
 import { today, useUser } from '../../../state';
-import { Button, ListRow, Notice, Segmented, Stack, Text } from '../../../ui';
+import { InBatches, ListRow, Notice, Segmented, Stack, Text } from '../../../ui';
 import { useDistrictName } from '../../catalogue';
 import { FreightSheet } from './FreightSheet';
 import { $sale, rankMandis } from './sale';
 
-const SHOWN_AT_A_TIME = 20;
 const AREAS = ['state', 'district'] as const;
 
 interface RankingProps {
@@ -34,7 +33,6 @@ export function Ranking({ commodityId, unit, mandis }: RankingProps): ReactEleme
   const user = useUser();
   const sale = useStore($sale);
   const [area, setArea] = useState<(typeof AREAS)[number]>('state');
-  const [shownCount, setShownCount] = useState(SHOWN_AT_A_TIME);
   const [opened, setOpened] = useState<PricedMandi>();
 
   const isNear = ({ state, district }: PricedMandi): boolean => state === user.state && district === user.district;
@@ -57,41 +55,38 @@ export function Ranking({ commodityId, unit, mandis }: RankingProps): ReactEleme
           onChange={setArea}
         />
       )}
-      {ranked.slice(0, shownCount).map(({ mandi, freight, inHand, less }) => (
-        <ListRow
-          key={mandi.id}
-          testID="ranked-mandi"
-          chevron={false}
-          onPress={() => setOpened(mandi)}
-          title={<Text bold>{localName(mandi, language)}</Text>}
-          subtitle={
-            <>
-              <Text variant="caption" tone="strong">
-                {t('prices.sell.sum', { price: formatRupees(mandi.price), freight: formatRupees(freight) })}
-              </Text>
-              <Text variant="caption">
-                {joinFacts(districtName(mandi.district), ...mandi.varieties, format.recentDay(mandi.date))}
-              </Text>
-            </>
-          }
-          value={
-            <>
-              <Text variant="heading">{formatRupees(inHand)}</Text>
-              <Text variant="caption" align="right" tone={less === 0 ? 'up' : 'muted'}>
-                {less === 0 ? t('prices.sell.best') : t('prices.sell.less', { amount: formatRupees(less) })}
-              </Text>
-            </>
-          }
-        />
-      ))}
+      <InBatches items={ranked}>
+        {(shown) =>
+          shown.map(({ mandi, freight, inHand, less }) => (
+            <ListRow
+              key={mandi.id}
+              testID="ranked-mandi"
+              chevron={false}
+              onPress={() => setOpened(mandi)}
+              title={<Text bold>{localName(mandi, language)}</Text>}
+              subtitle={
+                <>
+                  <Text variant="caption" tone="strong">
+                    {t('prices.sell.sum', { price: formatRupees(mandi.price), freight: formatRupees(freight) })}
+                  </Text>
+                  <Text variant="caption">
+                    {joinFacts(districtName(mandi.district), ...mandi.varieties, format.recentDay(mandi.date))}
+                  </Text>
+                </>
+              }
+              value={
+                <>
+                  <Text variant="heading">{formatRupees(inHand)}</Text>
+                  <Text variant="caption" align="right" tone={less === 0 ? 'up' : 'muted'}>
+                    {less === 0 ? t('prices.sell.best') : t('prices.sell.less', { amount: formatRupees(less) })}
+                  </Text>
+                </>
+              }
+            />
+          ))
+        }
+      </InBatches>
       <Stack padded>
-        {ranked.length > shownCount && (
-          <Button
-            variant="plain"
-            label={t('common.loadMore')}
-            onPress={() => setShownCount(shownCount + SHOWN_AT_A_TIME)}
-          />
-        )}
         <Text variant="caption">{t('prices.sell.caution')}</Text>
       </Stack>
       {opened && (

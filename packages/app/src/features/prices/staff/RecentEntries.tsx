@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { api, json } from '../../../api';
 import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { confirm, IconButton, ListRow, Section, Text, useAction } from '../../../ui';
+import { IconButton, ListRow, Section, Text, useAction } from '../../../ui';
 import { namesOfPrice } from '../naming';
 import { PRICES_KEY } from '../queries';
 
@@ -15,14 +15,16 @@ function EntryRow({ point }: { point: PricePoint }): ReactElement {
   const { commodity, variety, mandi } = namesOfPrice(point, t, useLanguage());
   const words = { name: joinFacts(commodity, mandi), price: format.price(point.modalPrice, point.unit) };
   const undo = useAction({
+    ask: () => ({
+      title: t('prices.entry.undoTitle'),
+      message: t('prices.entry.undoMessage', words),
+      confirmLabel: t('prices.entry.undo'),
+      danger: true,
+    }),
     run: () => json(api['price-entries'][':id'].$delete({ param: { id: String(point.entryId) } })),
     invalidates: [PRICES_KEY],
     success: t('prices.entry.undone'),
   });
-  const askToUndo = async (): Promise<void> => {
-    const question = { title: t('prices.entry.undoTitle'), message: t('prices.entry.undoMessage', words) };
-    if (await confirm({ ...question, confirmLabel: t('prices.entry.undo'), danger: true })) undo.mutate();
-  };
 
   return (
     <ListRow
@@ -35,7 +37,7 @@ function EntryRow({ point }: { point: PricePoint }): ReactElement {
           icon="undo-2"
           label={t('prices.entry.undoNamed', words)}
           disabled={undo.isPending}
-          onPress={askToUndo}
+          onPress={undo.mutate}
         />
       }
     />

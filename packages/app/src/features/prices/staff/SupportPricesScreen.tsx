@@ -7,7 +7,7 @@ import { formatRupees } from '@tarazu/domain/format';
 import { api, json, usePagedQuery } from '../../../api';
 import { joinFacts, useFormat, useT } from '../../../i18n';
 import { today } from '../../../state';
-import { Button, confirm, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '../../../ui';
+import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
 import { PRICES_KEY } from '../queries';
 import { SupportPriceSheet } from './SupportPriceSheet';
@@ -24,15 +24,17 @@ export function SupportPricesScreen(): ReactElement {
     queryKey: [...PRICES_KEY, 'support-prices'],
     fetchPage: (cursor, signal) => json(api['support-prices'].$get({ query: { cursor } }, { init: { signal } })),
   });
+  const nameOf = ({ commodityId, season }: SupportPrice): string => joinFacts(commodityName(commodityId), season);
   const remove = useAction({
-    run: (id: string) => json(api['support-prices'][':id'].$delete({ param: { id } })),
+    ask: (msp: SupportPrice) => ({
+      title: t('prices.msp.removeTitle'),
+      message: nameOf(msp),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    }),
+    run: ({ id }) => json(api['support-prices'][':id'].$delete({ param: { id } })),
     invalidates: [PRICES_KEY],
   });
-  const nameOf = ({ commodityId, season }: SupportPrice): string => joinFacts(commodityName(commodityId), season);
-  const askToRemove = async (msp: SupportPrice): Promise<void> => {
-    const question = { title: t('prices.msp.removeTitle'), message: nameOf(msp), confirmLabel: t('common.remove') };
-    if (await confirm({ ...question, danger: true })) remove.mutate(msp.id);
-  };
 
   return (
     <Screen scroll={false} footer={<Button icon="plus" label={t('prices.msp.add')} onPress={() => setDraft(blank)} />}>
@@ -50,7 +52,7 @@ export function SupportPricesScreen(): ReactElement {
                 icon="trash-2"
                 tone="muted"
                 label={t('prices.msp.removeNamed', { name: nameOf(msp) })}
-                onPress={() => askToRemove(msp)}
+                onPress={() => remove.mutate(msp)}
               />
             }
           />
