@@ -1,8 +1,23 @@
+import path from 'node:path';
+
 /** Where the files that ship beside the server's code are. */
 export interface Layout {
   migrations: string;
   webApp: string;
   databaseWorker: string;
+  /** A new embedded database, which only the build packs. Without it, one is made afresh. */
+  emptyDatabase?: string;
   workbookWorker: string;
   outlookWorker: string;
+}
+
+export function builtLayout(folder: string): Required<Layout> {
+  return {
+    migrations: path.join(folder, 'migrations'),
+    webApp: path.join(folder, 'app'),
+    databaseWorker: path.join(folder, 'database-worker.js'),
+    emptyDatabase: path.join(folder, 'empty-database.tar.gz'),
+    workbookWorker: path.join(folder, 'workbook-worker.js'),
+    outlookWorker: path.join(folder, 'outlook-worker.js'),
+  };
 }

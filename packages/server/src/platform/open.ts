@@ -32,7 +32,7 @@ export async function openPlatform(options: PlatformOptions, knownJobs: Job[]): 
   const { DATABASE_URL } = settings;
   const engine = DATABASE_URL
     ? await openPostgresEngine(DATABASE_URL, settings.DATABASE_POOL_SIZE, log)
-    : await openEmbeddedEngine(settings.DATA_DIR, layout.databaseWorker, log);
+    : await openEmbeddedEngine(settings.DATA_DIR, layout, log);
   const events = DATABASE_URL ? createPostgresBus(DATABASE_URL, log) : createInProcessBus();
   const db = createDatabase(engine.pool);
 

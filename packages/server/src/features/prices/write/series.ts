@@ -63,7 +63,7 @@ export function byDay({ rows }: SeriesRows): SomeRows[] {
   return rows.length === 1 ? [rows] : (Object.values(groupBy(rows, ({ date }) => date)) as SomeRows[]);
 }
 
-/** Returns each group with its series' id. A new series starts from its first row, until `recopyLatest` is called. */
+/** Returns each group with its series' id. A new series starts from its first row; with more, call `recopyLatest`. */
 export async function createSeries(tx: Transaction, groups: SeriesRows[]): Promise<Map<SeriesRows, number>> {
   if (groups.length === 0) return new Map();
   const values = groups.map(({ rows: [first], varietyKey }) => ({

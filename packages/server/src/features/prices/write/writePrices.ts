@@ -92,7 +92,7 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
 
     if (stored && points.every(({ date }) => date > stored.latestDate)) {
       advanced.push(points.sort((a, b) => (a.date < b.date ? -1 : 1)).reduce(advanceLatest, stored));
-    } else {
+    } else if (stored || group.rows.length > 1) {
       reshaped.push(seriesId);
     }
 

@@ -14,7 +14,7 @@ import { findProgram } from '../../../../test/programs';
 import { createLog } from '../../log';
 import { openEmbeddedEngine } from '.';
 
-const open = (dataDir) => openEmbeddedEngine(dataDir, SOURCE_LAYOUT.databaseWorker, createLog('error'));
+const open = (dataDir) => openEmbeddedEngine(dataDir, SOURCE_LAYOUT, createLog('error'));
 let folder;
 beforeAll(async () => void (folder = await temporaryFolder()));
 afterAll(() => rm(folder, { recursive: true }));

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { Layout } from '../../layout';
 import type { Log } from '../../log';
 import type { Engine } from '../engine';
 
@@ -20,7 +21,7 @@ async function tidy(pool: pg.Pool): Promise<void> {
   await pool.query('checkpoint');
 }
 
-export async function openEmbeddedEngine(dataDir: string, workerFile: string, log: Log): Promise<Engine> {
+export async function openEmbeddedEngine(dataDir: string, layout: Layout, log: Log): Promise<Engine> {
   const named = path.join(dataDir, 'database');
   await mkdir(named, { recursive: true, mode: 0o700 });
   const folder = await realpath(named);
@@ -29,7 +30,7 @@ export async function openEmbeddedEngine(dataDir: string, workerFile: string, lo
 
   const unlock = await lockFolder(folder);
   await removeCopy();
-  const { pool, stop } = await startThread(folder, workerFile, log);
+  const { pool, stop } = await startThread(folder, layout, log);
   const timer = setInterval(
     () => tidy(pool).catch((err: unknown) => log.error({ err }, 'vacuum failed')),
     TIDY_EVERY_MS,
@@ -45,7 +46,7 @@ export async function openEmbeddedEngine(dataDir: string, workerFile: string, lo
       try {
         await pool.query('checkpoint');
         await inReadTransaction(pool, () => cp(folder, copy, { recursive: true, mode: constants.COPYFILE_FICLONE }));
-        const snapshot = await startThread(copy, workerFile, log);
+        const snapshot = await startThread(copy, layout, log);
         return await inReadTransaction(snapshot.pool, read).finally(snapshot.stop);
       } finally {
         await removeCopy();

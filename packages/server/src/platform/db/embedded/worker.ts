@@ -1,3 +1,4 @@
+import type { ClusterPaths } from './cluster';
 import type { FromWorker, ToWorker } from './messages';
 
 import { on } from 'node:events';
@@ -8,7 +9,7 @@ import { joinChunks } from './messages';
 
 if (!parentPort) throw new Error('The embedded database runs in a worker thread');
 
-const cluster = await openCluster(workerData as string);
+const cluster = await openCluster(workerData as ClusterPaths);
 let currentConnection = 0;
 parentPort.postMessage('ready' satisfies FromWorker);
 
