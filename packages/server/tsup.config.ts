@@ -4,7 +4,6 @@ export default defineConfig({
   entry: {
     cli: 'src/cli/main.ts',
     'database-worker': 'src/platform/db/embedded/worker.ts',
-    'workbook-worker': 'src/features/imports/formats/workbookWorker.ts',
     'outlook-worker': 'src/features/outlooks/worker.ts',
   },
   format: 'esm',

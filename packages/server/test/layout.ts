@@ -9,7 +9,6 @@ export const SOURCE_LAYOUT: Layout = {
   migrations: fromHere('../migrations'),
   webApp: fromHere('../../app/dist'),
   databaseWorker: fromHere('databaseWorker.js'),
-  workbookWorker: fromHere('workbookWorker.js'),
   outlookWorker: fromHere('outlookWorker.js'),
 };
 

@@ -21,6 +21,9 @@ const SPELLED_MATCHES: Match[] = [
   (name, query) => name.key.startsWith(query.key),
   (name, query) => query.words.every((typed) => name.words.some((word) => word.startsWith(typed))),
   (name, query) => query.key.length >= MIN_INNER_LENGTH && name.key.includes(query.key),
+  // Most mandis have no Hindi name, and must not be hidden by a namesake that has one.
+  (name, query) =>
+    name.sound === query.sound && query.sound.length >= MIN_INNER_LENGTH && isHindi(query) && !isHindi(name),
 ];
 
 /** Tried only when nothing is spelled as typed, since short names sound like many others. */
@@ -29,8 +32,13 @@ const LOOSE_MATCHES: Match[] = [
   (name, query) => name.sound === query.sound,
   (name, query) => isSlipAway(name.key, query.key),
   (name, query) => query.sound.length >= MIN_SOUND_LENGTH && name.sound.startsWith(query.sound),
-  (name, query) => isSlipAway(name.sound, query.sound),
 ];
+
+const LAST_RESORT: Match[] = [(name, query) => isSlipAway(name.sound, query.sound)];
+
+function isHindi({ key }: Spelling): boolean {
+  return /[\u0900-\u097f]/.test(key);
+}
 
 function isSlipAway(name: string, typed: string): boolean {
   const slips = Math.floor(typed.length / LETTERS_PER_SLIP);
@@ -64,7 +72,10 @@ export function createSearch<Item>(
   return (text) => {
     const query = spell(text);
     if (!query.key) return text.trim() ? [] : [...items];
-    const spelled = ranked(SPELLED_MATCHES, query);
-    return spelled.length > 0 ? spelled : ranked(LOOSE_MATCHES, query);
+    for (const matches of [SPELLED_MATCHES, LOOSE_MATCHES, LAST_RESORT]) {
+      const found = ranked(matches, query);
+      if (found.length > 0) return found;
+    }
+    return [];
   };
 }

@@ -45,6 +45,12 @@ test('an item’s first name outranks the later names of another', () => {
   expect(createSearch([['Fish', 'Machhli'], ['Maize']], (names) => names)('ma')[0]).toEqual(['Maize']);
 });
 
+test('Hindi finds a name that has none beside one that has, and no mere likeness beside a true one', () => {
+  const search = createSearch([['Rampur', 'रामपुर'], ['Raampur'], ['Shujalpur'], ['Solapur']], (names) => names);
+  expect(search('रामपुर').map(([name]) => name)).toEqual(['Rampur', 'Raampur']);
+  expect(search('शुजालपुर')).toEqual([['Shujalpur']]);
+});
+
 test('no query gives everything, and nonsense nothing', () => {
   expect(find('  ')).toHaveLength(NAMES.length);
   expect(find('%')).toEqual([]);

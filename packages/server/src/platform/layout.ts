@@ -7,7 +7,6 @@ export interface Layout {
   databaseWorker: string;
   /** A new embedded database, which only the build packs. Without it, one is made afresh. */
   emptyDatabase?: string;
-  workbookWorker: string;
   outlookWorker: string;
 }
 
@@ -17,7 +16,6 @@ export function builtLayout(folder: string): Required<Layout> {
     webApp: path.join(folder, 'app'),
     databaseWorker: path.join(folder, 'database-worker.js'),
     emptyDatabase: path.join(folder, 'empty-database.tar.gz'),
-    workbookWorker: path.join(folder, 'workbook-worker.js'),
     outlookWorker: path.join(folder, 'outlook-worker.js'),
   };
 }

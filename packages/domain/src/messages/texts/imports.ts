@@ -44,6 +44,18 @@ export const importsTexts = {
     en: 'Line {line} starts a table with other columns. Import each table by itself',
     hi: 'लाइन {line} से दूसरे कॉलम वाली तालिका शुरू होती है। हर तालिका अलग से इंपोर्ट करें',
   },
+  import_section_changes: {
+    en: '{column} changes at the title on line {line}. Add a column for it, or import each part by itself',
+    hi: 'लाइन {line} के शीर्षक से {column} में बदलाव है। इसका कॉलम जोड़ें, या हर हिस्सा अलग से इंपोर्ट करें',
+  },
+  import_unit_changes: {
+    en: 'Line {line} names another unit for the prices. Remove it, and give the unit in the price headings or in a Unit column',
+    hi: 'लाइन {line} में भाव की दूसरी इकाई लिखी है। उसे हटाएँ, और इकाई भाव के शीर्षकों में या इकाई के कॉलम में लिखें',
+  },
+  import_dates_swapped: {
+    en: 'Some dates are text, and Excel seems to have swapped day and month in the others. Save the sheet as “CSV UTF-8” and import that',
+    hi: 'कुछ तारीख़ें टेक्स्ट हैं, और लगता है कि बाक़ी में Excel ने दिन और महीना उलट दिया है। शीट को “CSV UTF-8” में सहेजकर इंपोर्ट करें',
+  },
   import_not_open: { en: 'This file has already been saved', hi: 'यह फ़ाइल पहले ही सहेजी जा चुकी है' },
   import_not_saved: { en: 'Only a saved import can be undone', hi: 'सिर्फ़ सहेजा हुआ इंपोर्ट वापस लिया जा सकता है' },
   import_questions_open: { en: 'Answer the questions about this file first', hi: 'पहले इस फ़ाइल के सवालों के जवाब दें' },
@@ -94,8 +106,8 @@ export const importsTexts = {
     hi: 'फ़ाइल में राज्य का कॉलम नहीं है। बताएँ कि मंडियाँ किस राज्य की हैं',
   },
   import_ask_date_order: {
-    en: 'The date {value} has its month first, but the others may not. Say which comes first',
-    hi: 'तारीख़ {value} में महीना पहले है, पर बाक़ी में शायद नहीं। बताएँ कि पहले क्या आता है',
+    en: 'Dates such as {value} may have their month first. Say which comes first',
+    hi: '{value} जैसी तारीख़ों में महीना पहले हो सकता है। बताएँ कि पहले क्या आता है',
   },
 
   row_too_many_cells: {

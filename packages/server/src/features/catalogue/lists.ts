@@ -12,7 +12,7 @@ import { createSearch, nameKey } from '@tarazu/domain/search';
 import { perPlatform } from '../../platform';
 import { commodities, formerMandis, mandis } from '../../schema/catalogue';
 import { dataVersions } from '../../schema/platform';
-import { addressKey, mandiKey } from './placeNames';
+import { addressKey, mandiKey, placeWords } from './placeNames';
 
 /** Both lists, by name, with the indexes that searches and imports use. Inactive entries are included. */
 export interface Catalogue {
@@ -77,7 +77,9 @@ export async function loadCatalogue(db: Database): Promise<Catalogue> {
         ({ state, district }) => state === address.state && district === address.district,
       ) ?? movedMandis.get(addressKey(address)),
     searchCommodities: (query) => commoditySearch()(query),
-    searchMandis: (query) => [...new Set([...mandisNamed(query), ...mandiSearch()(query)])],
+    searchMandis: (query) => [
+      ...new Set([...mandisNamed(query), ...mandiSearch()(placeWords(query).join(' ') || query)]),
+    ],
   };
 }
 

@@ -54,10 +54,17 @@ export function recogniseDistrict(state: State, written: string): string | undef
   return named.size === 1 ? [...named][0] : undefined;
 }
 
+/** The words that say which market it is. */
+export function placeWords(name: string): string[] {
+  const words = nameWords(name.replace(DOTTED_APMC, '')).filter((word) => !MARKET_WORDS.has(word));
+  return words.length > 0 ? words : nameWords(name);
+}
+
 /** Equal for the ways one mandi is written: "Hubli", "APMC Hubballi" and "HUBBALLI A.P.M.C.". */
 export function mandiKey(name: string): string {
-  const words = nameWords(name.replace(DOTTED_APMC, '')).filter((word) => !MARKET_WORDS.has(word));
-  return words.map((word) => renamedTowns.get(word) ?? word).join('') || nameKey(name);
+  return placeWords(name)
+    .map((word) => renamedTowns.get(word) ?? word)
+    .join('');
 }
 
 export function addressKey({ name, state, district }: MandiAddress): string {

@@ -42,7 +42,7 @@ export async function createDraft(platform: Platform, file: SourceFile, examinat
   return id;
 }
 
-async function requireOpen({ db }: Platform, id: string): Promise<{ answers: ImportAnswers }> {
+export async function requireOpen({ db }: Platform, id: string): Promise<{ answers: ImportAnswers }> {
   const { status, answers } = await getImport(db, id, 'en');
   if (!OPEN_STATUSES.includes(status)) throw new Refusal('conflict', 'import_not_open');
   return { answers };

@@ -29,10 +29,9 @@ const EXAMPLES_IN_COLUMN = 3;
 const REMEMBERED_ANSWERS = ['columns', 'priceUnit', 'arrivalsUnit', 'commodityId', 'state'] as const;
 
 /** A workbook's cover and notes are passed over. */
-async function surveyPriceSheets(platform: Platform, path: string): Promise<{ sheet: Sheet; survey: Survey }[]> {
-  const sheets = await Promise.all(
-    (await openSheets(platform, path)).map(async (sheet) => ({ sheet, survey: await surveySheet(sheet) })),
-  );
+async function surveyPriceSheets(path: string): Promise<{ sheet: Sheet; survey: Survey }[]> {
+  const sheets = [];
+  for (const sheet of await openSheets(path)) sheets.push({ sheet, survey: await surveySheet(sheet) });
   const priced = sheets.filter(({ survey }) => survey.hasPriceRows);
   return priced.length > 0 ? priced : sheets.slice(0, 1);
 }
@@ -63,7 +62,7 @@ function describeColumns(survey: Survey, roles: ColumnRole[]): FileReading['colu
 /** The one reader behind the console, the API and the command. It stops at the first questions, and writes nothing. */
 export async function examineFile(platform: Platform, path: string, answers: ImportAnswers): Promise<Examination> {
   if (answers.commodityId) await requireActiveCommodity(platform.db, answers.commodityId);
-  const sheets = await surveyPriceSheets(platform, path);
+  const sheets = await surveyPriceSheets(path);
   const named = sheets.find(({ sheet }) => sheet.name === answers.sheet);
   const chosen = named ?? sheets[0];
   if (!chosen) throw new FileRefusal({ code: 'import_no_rows' });

@@ -5,6 +5,7 @@ import { daysAfter } from '@tarazu/domain/days';
 import { fileForm, finishImport, priceFile } from '../../../test/imports';
 import { useServer } from '../../../test/useServer';
 import { pruneImportsJob } from '.';
+import { removeKeptFile } from './keptFiles';
 
 const server = useServer();
 let admin, analyst;
@@ -242,6 +243,13 @@ describe('a draft', () => {
     expect(await finishImport(analyst, id, 'undo')).toMatchObject({ status: 'undone', hasFile: false });
     expect(await modalsOf('Barley')).toEqual([2500]);
   });
+});
+
+test('a draft whose upload a backup left out says so, and can be discarded', async () => {
+  const { id } = await analyst.post('/imports', fileForm(fileOf('Ragi', [{}])));
+  await removeKeptFile(server.platform, id);
+  expect((await analyst.request('POST', `/imports/${id}/save`)).body.code).toBe('import_file_gone');
+  expect((await analyst.request('DELETE', `/imports/${id}`)).status).toBeLessThan(300);
 });
 
 test('a mandi is missing if it reported on most days of the week before and not on the day', async () => {

@@ -44,6 +44,8 @@ function workbook(sheets, extraParts = {}) {
   const names = Object.keys(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const parts = {
+    '[Content_Types].xml': '<Types/>',
+    '_rels/.rels': `<Relationships><Relationship Id="book" Type="${type}/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
     'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${names.map((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="${name}"/>`).join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((name) => `<Relationship Id="${name}" Type="${type}/worksheet" Target="worksheets/${name}.xml"/>`).join('')}<Relationship Id="styles" Type="${type}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
@@ -95,6 +97,10 @@ test.each([
     CLEAN.replace('Rajasthan,Kota,Kota,Wheat,04', ',,,,04').replace('Rajasthan,Baran', '-do-,Baran'),
   ],
   [
+    'with blanks for "as above" and the smallest place first',
+    CLEAN.replace(/^(\w+),(\w+),(\w+)/gm, '$3,$2,$1').replace('Kota,Kota,Rajasthan,Wheat,04', ',,,,04'),
+  ],
+  [
     'in Hindi',
     ['राज्य,जिला,मंडी,फसल,दिनांक,न्यूनतम भाव,अधिकतम भाव,मॉडल भाव,आवक (टन)', ...ROWS]
       .join('\n')
@@ -104,6 +110,7 @@ test.each([
   ],
   ['with its unit in the headings', per20Kg(CLEAN).replaceAll('Price', 'Price (Rs/20 kg)')],
   ['with its unit in the title', `Rates per 20 kg\n${per20Kg(CLEAN)}`],
+  ['with its unit in brackets in the title', `Mandi rates (20 Kg)\n${per20Kg(CLEAN)}`],
   [
     'with a header of two rows',
     [
@@ -113,8 +120,9 @@ test.each([
     ].join('\n'),
   ],
   [
-    'as a web page with a cell that spans rows',
+    'as a web page with a footnote and a cell that spans rows',
     `Wheat<table>${TABLE.map((cells) => `<tr><td> ${cells.join('&nbsp;<td>')}`).join('')}</table>`
+      .replace('2450', '2450<sup>1</sup>')
       .replace('<td>04/04/2025', '<td rowspan=2>4/4/2025')
       .replace(/<td>04\/04\/2025&nbsp;/, ''),
   ],
@@ -152,6 +160,41 @@ test('a unit column converts each row, and refuses what is not a weight', async 
   ].join('\n');
   expect(reasons(await preview(file))).toEqual(['3 row_unit_unknown', '4 unit_mismatch']);
   expect(await pricesOf(file)).toEqual(['Kota 2025-04-03 2200 2300 2400 12.5']);
+});
+
+test('a variety written once holds for its group of days, whose total is no row and whose bags have no weight', async () => {
+  const file = [
+    'Market,Variety,Date,Min,Modal,Max,Arrivals (Bags)',
+    'Kota,Lokwan,3/4/25,2200,2300,2400,90',
+    ',,4/4/25,2200,2300,2400,80',
+    ',Total,,4400,4600,4800,170',
+    ',Average,3/4/25,2500,2600,2700,70',
+    ',,4/4/25,2500,2600,2700,60',
+  ].join('\n');
+  expect(await preview(file, { state: 'Rajasthan', commodityId: await wheatId() })).toMatchObject({
+    rows: 4,
+    saved: 4,
+  });
+});
+
+test('a blank never borrows a mandi from another district', async () => {
+  const file = priceFile([{}, { mandi: '', date: '26/04/2025' }, { district: 'Dewas', mandi: '' }]);
+  expect(reasons(await preview(file))).toEqual(['4 row_value_missing']);
+});
+
+test.each([
+  ['Wheat', 'Commodity: Mustard', 'Commodity changes at the title on line 4'],
+  ['Rajasthan', 'Gujarat', 'State changes at the title on line 4'],
+])('one answer does not cover sections titled %s and %s', async (first, second, message) => {
+  const file = [
+    first,
+    'Market,Date,Min,Modal,Max',
+    'Kota,3/4/25,2200,2300,2400',
+    second,
+    'Dahod,3/4/25,5200,5300,5400',
+  ];
+  const reply = await preview(file.join('\n'), { state: 'Rajasthan', commodityId: await wheatId() });
+  expect(reply.message).toContain(message);
 });
 
 test('each bad row is reported by line with its cause, and the good rows are kept', async () => {
@@ -204,6 +247,12 @@ describe('a file is refused', () => {
     ['import_header_changes', () => `${CLEAN}\n${CLEAN.replace('Max Price,Modal Price', 'Modal Price,Max Price')}`],
     ['import_ask_price_unit', () => CLEAN.replaceAll('Price', 'Price per bag')],
     ['import_ask_price_unit', () => CLEAN.replaceAll('Price', 'Price (maund)')],
+    ['import_columns_unclear', () => `${HEADINGS},Per\n${per20Kg(ROWS[0])},20 kg`],
+    ['import_unit_changes', () => `${per20Kg(CLEAN)}\nNote: all prices are per 20 kg`],
+    [
+      'import_dates_swapped',
+      () => workbook({ April: [TABLE[0], TABLE[1].with(4, 45720), TABLE[2].with(4, '25/04/2025')] }),
+    ],
     ['import_ask_arrivals_unit', () => CLEAN.replace(' (Tonnes)', '')],
     ['import_ask_sheet', () => workbook({ March: TABLE, April: TABLE })],
     ['import_format_unknown', () => Buffer.from(CLEAN, 'utf16le')],
@@ -214,7 +263,7 @@ describe('a file is refused', () => {
       'import_unpacks_too_large',
       () => workbook({ April: TABLE }, { 'xl/sharedStrings.xml': new Uint8Array(101 * 2 ** 20) }),
     ],
-    ['import_unpacks_too_large', () => workbook({ April: TABLE }, { 'xl/worksheets/April.xml': farCell })],
+    ['import_too_many_columns', () => workbook({ April: TABLE }, { 'xl/worksheets/April.xml': farCell })],
   ])('with %s', async (code, content) => {
     expect(await preview(content())).toMatchObject({ code });
   });

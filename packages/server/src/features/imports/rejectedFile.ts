@@ -65,7 +65,7 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
     ],
   ];
   await withKeptFile(platform, id, async (path) => {
-    const sheet = orNotFound((await openSheets(platform, path)).find(({ name }) => name === findings.sheet));
+    const sheet = orNotFound((await openSheets(path)).find(({ name }) => name === findings.sheet));
     for await (const rows of readRejectedRows(sheet, findings.layout, findings.rejections)) {
       for (const { line, cells, reason } of rows) {
         table.push([

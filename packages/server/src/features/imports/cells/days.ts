@@ -1,6 +1,8 @@
 import type { Day } from '@tarazu/domain/days';
 import type { DateOrder } from '@tarazu/domain/imports';
 
+import { partition, uniq } from 'es-toolkit';
+
 import { dayInIndia, fromDayNumber } from '@tarazu/domain/days';
 import { dayField, toLatinDigits } from '@tarazu/domain/input';
 import { nameWords } from '@tarazu/domain/search';
@@ -75,7 +77,16 @@ const ROWS_PER_SLIP = 20;
 /** In a month-first file about three dates in five prove it, so one in five is no accident. */
 const OPEN_ROWS_PER_PROOF = 4;
 
-/** India writes the day first, so that is assumed unless the file shows otherwise. Nothing where it shows both. */
+const MIN_DAYS_IN_RUN = 3;
+const MONTHS_IN_YEAR = 12;
+
+/** 3/1, 3/2 and 3/3 prove no order, yet are likelier three days of March than the third of three months. */
+function isRunIfMonthFirst(readings: DayReadings[]): boolean {
+  const days = uniq(readings.flatMap((reading) => reading['month-first'] ?? []));
+  return days.length >= MIN_DAYS_IN_RUN && uniq(days.map((day) => day.slice(0, 7))).length === 1;
+}
+
+/** India writes the day first, so that is assumed unless the file shows otherwise. Nothing where it leaves a doubt. */
 export function findDateOrder(dates: { readings: DayReadings; rows: number }[]): DateOrder | undefined {
   let [dayFirst, monthFirst, open] = [0, 0, 0];
   for (const { readings, rows } of dates) {
@@ -84,7 +95,21 @@ export function findDateOrder(dates: { readings: DayReadings; rows: number }[]):
     else if (!readings['day-first']) monthFirst += rows;
     else open += rows;
   }
+  if (dayFirst + monthFirst === 0 && open > 0 && isRunIfMonthFirst(dates.map(({ readings }) => readings)))
+    return undefined;
   if (dayFirst >= monthFirst * (open > 0 ? ROWS_PER_SLIP : 1)) return 'day-first';
   const isProven = monthFirst >= dayFirst * ROWS_PER_SLIP && monthFirst * OPEN_ROWS_PER_PROOF >= open;
   return isProven ? 'month-first' : undefined;
+}
+
+/** Excel set to American dates makes a date cell of 03/04/2025, as 4 March, and leaves 25/04/2025 as text. */
+export function looksSwappedByExcel(dates: { written: string; readings: DayReadings }[]): boolean {
+  const days = dates.filter(({ readings }) => readings['day-first']);
+  const [cells, texts] = partition(days, ({ written, readings }) => written === readings['day-first']);
+  return (
+    cells.length > 0 &&
+    texts.length > 0 &&
+    cells.every(({ written }) => Number(written.slice(-2)) <= MONTHS_IN_YEAR) &&
+    texts.every(({ readings }) => !readings['month-first'])
+  );
 }

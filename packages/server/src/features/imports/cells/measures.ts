@@ -18,6 +18,14 @@ const WORDS_AROUND_UNITS = new Set(nameWords('rs inr rupees in per metric रु
 /** Not a year, which may stand before a unit by chance. */
 const AMOUNT = /^(?!20\d\d$)\d+$/;
 
+const UNIT_AFTER_PER =
+  /(?:(?:\b(?:rs|inr|rupees)|₹|रु\S{0,4}?)\.?\s*\/|(?<!\bas )\bper\b|प्रति)\s*(\d*\s*[\p{L}\p{M}]+)/iu;
+const KILOS_AFTER_PRICE =
+  /(?:\bprice|\brate|भाव|मूल्य)(?:(?!arrival|आवक)\D){0,20}?(\d*\s*(?:(?<![a-z])(?:kg|kilo)|किलो|किग्रा)\S*)/iu;
+
+/** What prices are for where a file does not say, as on every portal. */
+export const QUINTAL: Measure = KG_PER_UNIT.quintal;
+
 export function measureOf(unit: Unit): Measure {
   return unit === 'litre' ? unit : KG_PER_UNIT[unit];
 }
@@ -42,6 +50,11 @@ export function findMeasure(text: string): Measure | undefined {
     return unit === 'kg' && Number(before) > 0 ? Number(before) : undefined;
   }
   return undefined;
+}
+
+/** What a title or a note says that prices are for, as in "Rs. per bag" or "Mandi rates (20 kg)". */
+export function findPriceUnitText(note: string): string | undefined {
+  return (UNIT_AFTER_PER.exec(note) ?? KILOS_AFTER_PRICE.exec(note))?.[1];
 }
 
 /** As `findMeasure`, for text that must say nothing else. */

@@ -7,7 +7,8 @@ import { MAX_IMPORT_COLUMNS } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
 import { DITTO } from '../cells/marks';
 
-const UNSEEN_TAGS = new Set(['script', 'style', 'title']);
+/** A raised footnote number would otherwise become a figure's last digit. */
+const UNSEEN_TAGS = new Set(['script', 'style', 'title', 'sup']);
 const MAX_CELL_LENGTH = 10_000;
 const MAX_DEPTH = 500;
 

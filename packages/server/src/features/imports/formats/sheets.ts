@@ -1,5 +1,4 @@
 import type { DelimitedReader, TableRow } from '@tarazu/domain/delimited';
-import type { Platform } from '../../../platform';
 
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
@@ -14,6 +13,7 @@ import { readWorkbook } from './workbook';
 
 /** One table of a file, whatever its format. It can be read again and again, some rows at a time. */
 export interface Sheet {
+  /** Empty unless it is a workbook's. */
   name: string;
   read(): AsyncIterable<TableRow[]>;
 }
@@ -49,10 +49,10 @@ async function requireFewEnoughLines(path: string): Promise<void> {
 }
 
 /** The content decides the format, since portals serve HTML under the name ".xls". */
-export async function openSheets({ layout }: Platform, path: string): Promise<Sheet[]> {
+export async function openSheets(path: string): Promise<Sheet[]> {
   if ((await stat(path)).size > MAX_IMPORT_BYTES) throw new Refusal('too_large', 'import_too_large');
   const opening = await text(createReadStream(path, { end: OPENING_BYTES }));
-  if (opening.startsWith(ZIP_SIGNATURE)) return readWorkbook(path, layout.workbookWorker);
+  if (opening.startsWith(ZIP_SIGNATURE)) return readWorkbook(path);
   if (opening.includes('\0') || opening.startsWith('%PDF')) throw new Refusal('unsupported', 'import_format_unknown');
   if (HTML_TAG.test(opening)) return [textSheet(path, createHtmlReader)];
   await requireFewEnoughLines(path);

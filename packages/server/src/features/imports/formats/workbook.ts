@@ -1,46 +1,36 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { Sheet } from './sheets';
-import type { SheetPieces } from './workbookWorker';
 
-import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
-import { setImmediate } from 'node:timers/promises';
-import { Worker } from 'node:worker_threads';
+import { readFile } from 'node:fs/promises';
 
 import { Unzip, UnzipInflate } from 'fflate';
+import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
 
-import { MAX_IMPORT_BYTES } from '@tarazu/domain/imports';
+import { tidyCell } from '@tarazu/domain/delimited';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
 import { excerpt } from '../reasons';
 
 /** Deflate unpacks to a thousand times its size at most, so a piece this small cannot overshoot the limit by much. */
 const PACKED_PIECE_BYTES = 4096;
-/** The reader fills the whole rectangle up to the furthest value, at this cost for each cell. */
-const BYTES_PER_CELL = 8;
-const FILLED_CELL = /\sr=["']([A-Z]*)(\d+)["'][^>]{0,200}?(?<!\/)>/g;
+const ROWS_IN_PIECE = 250;
+/** Blank ones count, since the reader fills each row up to its furthest cell. */
+const MAX_CELLS = MAX_IMPORT_ROWS * MAX_IMPORT_COLUMNS;
 
-function columnNumber(letters: string): number {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+const unpacksTooLarge = (): Refusal => new Refusal('too_large', 'import_unpacks_too_large');
+
+function refuseAsUnreadable(error: unknown): never {
+  throw error instanceof Refusal ? error : new Refusal('invalid', 'import_workbook_unreadable');
 }
 
 /** Unpacks without keeping anything, since the sizes that an archive declares need not be true. */
 async function requireUnpackable(path: string): Promise<void> {
   let bytes = 0;
-  let cells = 0;
   const archive = new Unzip((part) => {
-    let [rows, columns] = [0, 1];
     part.ondata = (error, data) => {
       if (error) throw error;
-      bytes += data.length;
-      cells -= rows * columns;
-      for (const [, letters = '', row] of Buffer.from(data).toString('latin1').matchAll(FILLED_CELL)) {
-        rows = Math.max(rows, Number(row));
-        columns = Math.max(columns, columnNumber(letters));
-      }
-      cells += rows * columns;
-      if (Math.max(bytes, cells * BYTES_PER_CELL) > MAX_IMPORT_BYTES) {
-        throw new Refusal('too_large', 'import_unpacks_too_large');
-      }
+      if ((bytes += data.length) > MAX_IMPORT_BYTES) throw unpacksTooLarge();
     };
     part.start();
   });
@@ -48,19 +38,40 @@ async function requireUnpackable(path: string): Promise<void> {
   for await (const piece of createReadStream(path, { highWaterMark: PACKED_PIECE_BYTES })) archive.push(piece);
 }
 
-/** The reader takes a whole sheet in one go, so it runs in a thread of its own while requests go on being answered. */
-export async function readWorkbook(path: string, workerFile: string): Promise<Sheet[]> {
-  const unreadable = new Refusal('invalid', 'import_workbook_unreadable');
-  await requireUnpackable(path).catch((error: unknown) => {
-    throw error instanceof Refusal ? error : unreadable;
-  });
-  const [sheets] = (await once(new Worker(workerFile, { workerData: path }), 'message')) as [SheetPieces[]?];
-  if (!sheets) throw unreadable;
+function cellText(value: unknown): string {
+  // A date cell has no zone; the reader puts its day and time in UTC.
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '?';
+  // Excel shows 15 digits, which hides the binary residue of 2564.9999999999995.
+  if (typeof value === 'number') return String(Number(value.toPrecision(15)));
+  return tidyCell(String(value ?? ''));
+}
 
-  return sheets.map(({ name, pieces }) => ({
-    name: excerpt(name),
-    async *read() {
-      for (const piece of pieces) yield await setImmediate(JSON.parse(piece) as TableRow[]);
+async function* readRows(packed: Uint8Array, sheet: number): AsyncGenerator<TableRow[]> {
+  const rows: TableRow[] = [];
+  let cellCount = 0;
+  try {
+    for await (const { index, values } of streamXlsxRows(packed, { sheet })) {
+      if ((cellCount += values.length) > MAX_CELLS) throw unpacksTooLarge();
+      const cells = values.slice(0, values.findLastIndex((value) => value !== null) + 1).map(cellText);
+      if (cells.some(Boolean)) rows.push({ line: index + 1, cells });
+      if (rows.length === ROWS_IN_PIECE) yield rows.splice(0);
+    }
+  } catch (error) {
+    refuseAsUnreadable(error);
+  }
+  yield rows;
+}
+
+/** The sheets that its author sees. Each is unpacked as it is read. */
+export async function readWorkbook(path: string): Promise<Sheet[]> {
+  await requireUnpackable(path).catch(refuseAsUnreadable);
+  const packed = await readFile(path);
+  const sheets: Sheet[] = [];
+  await readXlsx(packed, {
+    sheets({ name, index, hidden, veryHidden }) {
+      if (!hidden && !veryHidden) sheets.push({ name: excerpt(tidyCell(name)), read: () => readRows(packed, index) });
+      return false;
     },
-  }));
+  }).catch(refuseAsUnreadable);
+  return sheets;
 }

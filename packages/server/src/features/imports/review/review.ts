@@ -11,6 +11,7 @@ import type {
 import type { Platform } from '../../../platform';
 import type { Additions } from '../../catalogue';
 import type { Sheet } from '../formats/sheets';
+import type { OnNote } from '../table/dataRows';
 import type { FileSlices } from './fileRows';
 
 import { orderBy } from 'es-toolkit';
@@ -19,12 +20,13 @@ import { dayInIndia } from '@tarazu/domain/days';
 import { isRemembered, NAME_KINDS } from '@tarazu/domain/imports';
 import { nameChoices } from '../../../schema/imports';
 import { readCatalogue } from '../../catalogue';
-import { findDateOrder, readDay } from '../cells/days';
+import { findDateOrder, looksSwappedByExcel, readDay } from '../cells/days';
 import { NameResolver } from '../names/nameResolver';
 import { fault, FileRefusal, isReason } from '../reasons';
 import { readDataRows } from '../table/dataRows';
 import { createPriceReader } from '../table/writtenPrice';
 import { resolveRows } from './fileRows';
+import { createNoteCheck } from './notes';
 import { PackedPrices } from './packedPrices';
 import { listRejectedRows, Rejections } from './rejections';
 import { Tally } from './tally';
@@ -42,13 +44,14 @@ export interface Review {
 async function packSheet(
   sheet: Sheet,
   layout: TableLayout,
+  onNote: OnNote,
   modalForZero = false,
 ): Promise<{ packed: PackedPrices; rejections: Rejections; zeroBounds: number }> {
   const readPrice = createPriceReader(layout);
   const packed = new PackedPrices();
   const rejections = new Rejections();
   let zeroBounds = 0;
-  for await (const rows of readDataRows(sheet, layout)) {
+  for await (const rows of readDataRows(sheet, layout, onNote)) {
     for (const { line, cells } of rows) {
       const price = readPrice(cells);
       if (!isReason(price) && price.hadZeroBound) zeroBounds++;
@@ -62,6 +65,7 @@ async function packSheet(
 }
 
 function readDays(
+  sheet: Sheet,
   packed: PackedPrices,
   today: Day,
   answer?: DateOrder,
@@ -71,9 +75,10 @@ function readDays(
     readings: readDay(first.date),
     rows,
   }));
+  if (sheet.name && looksSwappedByExcel(dates)) throw new FileRefusal({ code: 'import_dates_swapped' });
   const dateOrder = answer ?? findDateOrder(dates);
   if (!dateOrder) {
-    const proof = dates.find(({ readings }) => readings['month-first'] && !readings['day-first']);
+    const proof = dates.find(({ readings }) => readings['month-first'] && !readings['day-first']) ?? dates[0];
     return { question: 'dateOrder', code: 'import_ask_date_order', params: { value: proof?.written ?? '' } };
   }
   const days = dates.map(({ readings }): Day | Reason => {
@@ -92,13 +97,15 @@ export async function reviewSheet(
   answers: ImportAnswers,
 ): Promise<Review | Doubt> {
   const { db } = platform;
-  const { packed, rejections, zeroBounds } = await packSheet(sheet, layout, answers.modalForZero);
+  const catalogue = await readCatalogue(platform);
+  const checkNote = createNoteCheck(layout, answers, catalogue);
+  const { packed, rejections, zeroBounds } = await packSheet(sheet, layout, checkNote, answers.modalForZero);
   const rows = packed.size + rejections.count;
-  const dated = readDays(packed, dayInIndia(platform.now()), answers.dateOrder);
+  const dated = readDays(sheet, packed, dayInIndia(platform.now()), answers.dateOrder);
   if (isReason(dated)) return dated;
 
   const choices = new Map((await db.select().from(nameChoices)).map((choice) => [choice.key, choice]));
-  const resolver = new NameResolver(await readCatalogue(platform), choices, answers);
+  const resolver = new NameResolver(catalogue, choices, answers);
   const slices = await resolveRows(packed, dated.days, resolver, rejections);
 
   const releasedLines = new Set(answers.releasedLines);

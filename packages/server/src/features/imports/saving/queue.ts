@@ -3,12 +3,13 @@ import type { Platform } from '../../../platform';
 import type { Job } from '../../../platform/jobs';
 
 import { eq } from 'drizzle-orm';
+import { asyncNoop } from 'es-toolkit';
 
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
 import { priceImports } from '../../../schema/imports';
 import { recordStaffAction } from '../../accounts';
-import { examinedColumns } from '../drafts';
+import { examinedColumns, requireOpen } from '../drafts';
 import { examineFile } from '../examine';
 import { withKeptFile } from '../keptFiles';
 import { isReason } from '../reasons';
@@ -73,7 +74,10 @@ export const workOffImportsJob: Job<{ requested?: true }> = {
   },
 };
 
-export function requestSave(platform: Platform, id: string, authorId: string): Promise<void> {
+export async function requestSave(platform: Platform, id: string, authorId: string): Promise<void> {
+  await requireOpen(platform, id);
+  // A draft from a restored backup has no file. The job could only fail, without saying why.
+  await withKeptFile(platform, id, asyncNoop);
   return platform.transaction(async (tx) => {
     if (!(await getImport(tx, id, 'en')).report) throw new Refusal('conflict', 'import_questions_open');
     if (!(await changeImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId })))

@@ -5,14 +5,18 @@ import type { Sheet } from '../formats/sheets';
 import { MAX_IMPORT_ROWS, missingRoles } from '@tarazu/domain/imports';
 import { nameKey } from '@tarazu/domain/search';
 import { isFigure } from '../cells/figures';
-import { isDitto, isTotalLabel } from '../cells/marks';
+import { isAverageLabel, isDitto, isTotalLabel } from '../cells/marks';
 import { tooManyRows } from '../formats/limits';
-import { FileRefusal } from '../reasons';
+import { excerpt, FileRefusal } from '../reasons';
 import { roleOfHeading } from './headings';
 import { filledWidth, looksLikePriceRow } from './survey';
 
 /** The columns that say whose price a row is. Reports write them once for a group of rows. */
 export const KEY_ROLES: ColumnRole[] = ['date', 'state', 'district', 'mandi', 'commodity'];
+
+const PLACES_AROUND: Partial<Record<ColumnRole, ColumnRole[]>> = { district: ['state'], mandi: ['state', 'district'] };
+
+export type OnNote = (line: number, text: string) => void;
 
 function isNote(cells: string[]): boolean {
   const text = cells.find(Boolean);
@@ -20,9 +24,12 @@ function isNote(cells: string[]): boolean {
 }
 
 /** A sheet's rows with "as above" filled in, and without titles, headers, notes and totals. */
-export async function* readDataRows(sheet: Sheet, layout: TableLayout): AsyncGenerator<TableRow[]> {
+export async function* readDataRows(sheet: Sheet, layout: TableLayout, onNote?: OnNote): AsyncGenerator<TableRow[]> {
   const { columns, headerLine, groupedColumns } = layout;
-  const keyColumns = [...columns.keys()].filter((column) => KEY_ROLES.some((role) => role === columns[column]));
+  const columnsOf = (roles: ColumnRole[] = []): number[] =>
+    columns.flatMap((role, column) => (roles.includes(role) ? column : []));
+  const keyColumns = columnsOf(KEY_ROLES);
+  const kindColumns = columnsOf(['variety', 'grade']);
   const labelColumns = columns[0] === 'ignore' ? [0, ...keyColumns] : keyColumns;
   const modalColumn = columns.indexOf('modal');
   const topLines = new Set<string>();
@@ -41,22 +48,37 @@ export async function* readDataRows(sheet: Sheet, layout: TableLayout): AsyncGen
     // Arrivals that span rows are their total, which counts once.
     const dittoFor = (column: number): string => (columns[column] === 'arrivals' ? '' : (above[column] ?? ''));
     const filled = cells.map((cell, column) => (isDitto(cell) ? dittoFor(column) : cell));
-    // A lone gap among filled cells is an omission, and must not borrow another mandi's name.
-    let isLeading = true;
+    const firstWritten = keyColumns.find((column) => filled[column]) ?? Infinity;
     for (const column of keyColumns) {
-      if (filled[column]) isLeading = false;
-      else if (isLeading || groupedColumns.includes(column)) filled[column] = above[column] ?? '';
+      // A lone gap among filled cells is an omission, and must not borrow another mandi's name.
+      if (filled[column] || (column > firstWritten && !groupedColumns.includes(column))) continue;
+      const around = columnsOf(PLACES_AROUND[columns[column] ?? 'ignore']);
+      if (around.every((place) => !filled[place] || filled[place] === above[place]))
+        filled[column] = above[column] ?? '';
+    }
+    // Elsewhere a blank variety is "no variety". Among the blanks that begin a row, it is one more level of the groups.
+    for (const column of kindColumns) {
+      const isAmongBlanks = firstWritten < Infinity && column < firstWritten && keyColumns.some((key) => key < column);
+      if (isAmongBlanks) filled[column] ||= above[column] ?? '';
     }
     return filled;
   }
 
+  /** "Average" is also a variety's name. */
+  function isTotal(cells: string[]): boolean {
+    const says = (isLabel: (cell: string) => boolean, where: number[]): boolean =>
+      where.some((column) => isLabel(cells[column] ?? ''));
+    return says(isTotalLabel, labelColumns) || says(isAverageLabel, labelColumns) || says(isTotalLabel, kindColumns);
+  }
+
   function toDataRow(row: TableRow): TableRow | [] {
     const { line, cells } = row;
+    if (isNote(cells)) onNote?.(line, excerpt(cells.find(Boolean) ?? ''));
     if (line <= headerLine && !looksLikePriceRow(cells)) {
       topLines.add(nameKey(cells.join()));
       return [];
     }
-    if (labelColumns.some((column) => isTotalLabel(cells[column] ?? ''))) return [];
+    if (isTotal(cells)) return [];
     // After a section's title or a row whose cells have slipped, what is "above" is no longer known.
     if (isNote(cells)) {
       above = [];

@@ -5,12 +5,12 @@ import type { Survey } from './survey';
 import { compact, uniq } from 'es-toolkit';
 
 import { doubledRoles, missingRoles } from '@tarazu/domain/imports';
-import { findMeasure, measureOf } from '../cells/measures';
-import { FileRefusal } from '../reasons';
+import { findMeasure, findPriceUnitText, measureOf, QUINTAL, readMeasure } from '../cells/measures';
+import { fault, FileRefusal } from '../reasons';
 import { hasUnknownQualifier } from './headings';
 
 const GROUPED_BLANK_SHARE = 0.3;
-const PRICE_UNIT_IN_TITLE = /(?:(?:\b(?:rs|inr|rupees)|₹|रु\S*?)\.?\s*\/|\bper\b|प्रति)\s*(\d*\s*[\p{L}\p{M}]+)/iu;
+const UNWEIGHED_UNIT = /bag|bundle|crate|bori|बोरी/i;
 const ARRIVALS_UNIT_IN_TITLE = /arrivals?\s*(?:in\s|\()\s*((?:metric )?\p{L}+)/iu;
 
 function columnsDoubt({ headings, roles, hasPriceRows }: Survey, named: ColumnRole[] | undefined): Reason | undefined {
@@ -33,8 +33,13 @@ function columnsDoubt({ headings, roles, hasPriceRows }: Survey, named: ColumnRo
 function statedPriceMeasures(headings: string[], titles: string[]): (Measure | undefined)[] {
   const inHeadings = headings.filter((heading) => findMeasure(heading) ?? hasUnknownQualifier(heading));
   if (inHeadings.length > 0) return uniq(inHeadings.map(findMeasure));
-  const inTitles = titles.map((title) => PRICE_UNIT_IN_TITLE.exec(title.replace(/\bas per\b/gi, ''))?.[1]);
-  return uniq(compact(inTitles).map(findMeasure));
+  return uniq(compact(titles.map(findPriceUnitText)).map(findMeasure));
+}
+
+/** A column of "20 kg" under a heading that we do not know may well say what the prices are for. */
+function ignoresUnits({ roles, rows }: Survey): boolean {
+  const isOtherUnit = (cell: string): boolean => cell.length > 1 && (readMeasure(cell) ?? QUINTAL) !== QUINTAL;
+  return rows.some((cells) => cells.some((cell, column) => roles[column] === 'ignore' && isOtherUnit(cell)));
 }
 
 function groupedColumns({ roles, rows }: Survey): number[] {
@@ -71,7 +76,10 @@ export function settleLayout(
     groupedColumns: groupedColumns(survey),
   };
 
-  const unclear = columnsDoubt(survey, answers.columns);
+  const isUnitAssumed = !answers.columns && !layout.priceMeasure && !has('unit', 'priceUnit');
+  const unclear =
+    columnsDoubt(survey, answers.columns) ??
+    (isUnitAssumed && ignoresUnits(survey) && fault('import_columns_unclear', 'priceUnit'));
   if (unclear) return { layout, doubts: [{ ...unclear, question: 'columns' }] };
 
   const doubts: Doubt[] = [];
@@ -84,7 +92,8 @@ export function settleLayout(
   }
   if (has('arrivals') && !layout.arrivalsMeasure && !has('unit', 'arrivalsUnit')) {
     const isInCells = survey.rows.some((cells) => findMeasure(cells[columns.indexOf('arrivals')] ?? ''));
-    if (!isInCells) doubts.push({ question: 'arrivalsUnit', code: 'import_ask_arrivals_unit' });
+    const isUnweighed = arrivalsTexts.some((text) => UNWEIGHED_UNIT.test(text));
+    if (!isInCells && !isUnweighed) doubts.push({ question: 'arrivalsUnit', code: 'import_ask_arrivals_unit' });
   }
   if (!has('commodity') && !answers.commodityId) doubts.push({ question: 'commodityId', code: 'import_ask_commodity' });
   if (!has('state') && !answers.state) doubts.push({ question: 'state', code: 'import_ask_state' });
