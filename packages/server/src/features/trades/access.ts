@@ -28,6 +28,10 @@ export async function isBlocked(db: Database, one: string, other: string): Promi
   return (await db.$count(blocks, blockBetween(one, other))) > 0;
 }
 
+export async function assertNotBlocked(db: Database, one: string, other: string): Promise<void> {
+  if (await isBlocked(db, one, other)) throw new Refusal('forbidden', 'party_unreachable');
+}
+
 export function partyToTrade(trade: TradeRow, userId: string): Party | null {
   return partyToThread(trade, trade, userId);
 }

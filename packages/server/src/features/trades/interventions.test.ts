@@ -38,8 +38,13 @@ const view = (reader, trade) => reader.get(`/trades/${trade.id}`);
 test('a block ends threads, and keeps each side out of the lists, offers and messages of the other', async () => {
   const [mine, theirs] = [await postTrade(user), await postTrade(other)];
   const deal = await agreeDeal(user, other, await postTrade(user));
-  await Promise.all([makeOffer(other, mine), makeOffer(third, mine), user.put(`/trades/${theirs.id}/watch`)]);
+  const [offer] = await Promise.all([
+    makeOffer(other, mine),
+    makeOffer(third, mine),
+    user.put(`/trades/${theirs.id}/watch`),
+  ]);
   await server.platform.db.insert(blocks).values({ blockerId: user.id, blockedId: other.id, createdAt: new Date() });
+  await expect(user.post(`/offers/${offer.id}/accept`)).rejects.toThrow('party_unreachable');
   await run(endThreadsBetween, user.id, other.id);
 
   expect((await view(user, mine)).negotiations.map(({ status }) => status)).toEqual(['active', 'withdrawn']);

@@ -12,7 +12,7 @@ import { acceptedTerms, assertActive, assertLive } from '@tarazu/domain/trades';
 import { todayOn } from '../../../platform';
 import { onlyRow } from '../../../platform/db';
 import { negotiations, offers, trades } from '../../../schema/trades';
-import { partyToThread } from '../access';
+import { assertNotBlocked, partyToThread } from '../access';
 import { announceThreadEnds } from '../alerts/announce';
 import { isOneOf, lockTrades } from '../change';
 import { endThreads, moveTrades } from '../status';
@@ -37,6 +37,7 @@ export function acceptOffer(platform: Platform, userId: string, offerId: string)
     const { trade, negotiation, party } = await lockOwnThread(tx, userId, offer.negotiationId);
     assertLive(trade, todayOn(platform));
     const { price, quantity } = acceptedTerms(party, offer, negotiation, trade);
+    await assertNotBlocked(tx, trade.ownerId, negotiation.counterpartyId);
 
     const change = { platform, tx, actorId: userId };
     await endThreads(change, eq(negotiations.id, negotiation.id), { status: 'accepted', endedBy: party });

@@ -23,7 +23,7 @@ import { todayOn } from '../../../platform';
 import { onlyRow } from '../../../platform/db';
 import { negotiations, offers } from '../../../schema/trades';
 import { lockUser } from '../../accounts';
-import { isBlocked } from '../access';
+import { assertNotBlocked } from '../access';
 import { announceEntry } from '../alerts/announce';
 import { lockTrade } from '../change';
 import { moveTrades } from '../status';
@@ -122,8 +122,7 @@ export function makeOffer(
     if (!isMessage && (input.termsVersion ?? trade.termsVersion) !== trade.termsVersion) {
       throw new Refusal('conflict', 'terms_changed');
     }
-    if (await isBlocked(tx, trade.ownerId, bid?.bidder.id ?? userId))
-      throw new Refusal('forbidden', 'party_unreachable');
+    await assertNotBlocked(tx, trade.ownerId, bid?.bidder.id ?? userId);
     const terms = completeOfferTerms(given, bid?.latestOffer ?? null, trade);
 
     const negotiation = bid?.negotiation ?? (await startThread(change, trade, sender, input.onBehalfOf || null));
