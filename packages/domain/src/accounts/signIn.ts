@@ -1,16 +1,14 @@
 import * as z from 'zod';
 
 import { textField, toLatinDigits } from '../input';
-import { contactField } from './contact';
+import { contactInputSchema } from './contact';
 import { meSchema } from './profile';
 
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
 export const CODE_TRIES = 5;
 
-export const codeRequestSchema = z.object({ contact: contactField });
-
-export const codeProofSchema = codeRequestSchema.extend({
+export const codeProofSchema = contactInputSchema.extend({
   code: textField(20)
     .min(1)
     .overwrite((typed) => toLatinDigits(typed).replace(/\s/g, '')),

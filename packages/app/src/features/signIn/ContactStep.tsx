@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from '@nanostores/react';
 import { useQuery } from '@tanstack/react-query';
 
-import { codeRequestSchema } from '@tarazu/domain/accounts';
+import { contactInputSchema } from '@tarazu/domain/accounts';
 import { api, json } from '../../api';
 import { useT } from '../../i18n';
 import { passkeys } from '../../platform/passkeys';
@@ -47,7 +47,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
   const wasSignedOut = useStore($endedBy) === 'server';
   const leadsWithPasskey = useStore($hasUsedPasskey) && passkeys.isSupported();
   const form = useForm({
-    schema: codeRequestSchema,
+    schema: contactInputSchema,
     defaultValues: { contact: initialContact },
     async onSubmit(request) {
       await api.auth.code.$post({ json: request });

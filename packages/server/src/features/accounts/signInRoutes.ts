@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { codeProofSchema, codeRequestSchema, signedInSchema } from '@tarazu/domain/accounts';
+import { codeProofSchema, contactInputSchema, signedInSchema } from '@tarazu/domain/accounts';
 import {
   allow,
   clientAddress,
@@ -38,7 +38,7 @@ export const signInRoutes = createRouter()
       path: '/auth/code',
       summary: 'Send a one-time code to a mobile number or e-mail address',
       ...allow('public'),
-      request: { body: jsonBody(codeRequestSchema) },
+      request: { body: jsonBody(contactInputSchema) },
       responses: jsonReply(doneSchema),
     }),
     async (c) => {

@@ -5,7 +5,7 @@ import type { PageStep } from './page';
 
 import * as z from 'zod';
 
-import { codeProofSchema, codeRequestSchema, DELETION_PAGE_PATH } from '@tarazu/domain/accounts';
+import { codeProofSchema, contactInputSchema, DELETION_PAGE_PATH } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
@@ -40,7 +40,7 @@ async function showStep(c: HttpContext, step: PageStep, refusal?: Refusal): Prom
 async function takeStep(c: HttpContext, form: PageForm): Promise<PageStep> {
   const { platform } = c.var;
   if (form.code === undefined) {
-    const { contact } = parseOrRefuse(codeRequestSchema, form);
+    const { contact } = parseOrRefuse(contactInputSchema, form);
     await sendCode(platform, contact, pageLanguage(c), clientAddress(c));
     return { name: 'code', contact };
   }
