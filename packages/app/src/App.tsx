@@ -8,7 +8,7 @@ import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient, restoreQueries } from './api';
-import { loadLanguage } from './i18n';
+import { loadLanguage, WordsProvider } from './i18n';
 import { Gate } from './navigation/Gate';
 import { CrashScreen, reloadPage } from './navigation/LazyScreen';
 import { crashReports } from './platform/crashes';
@@ -47,10 +47,12 @@ export function App(): ReactElement | null {
         <ThemeContext value={theme}>
           <StatusBar barStyle={theme.name === 'dark' ? 'light-content' : 'dark-content'} />
           <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
-            <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
-              <Gate />
-            </ErrorBoundary>
-            <ToastHost />
+            <WordsProvider>
+              <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
+                <Gate />
+              </ErrorBoundary>
+              <ToastHost />
+            </WordsProvider>
           </View>
         </ThemeContext>
       </QueryClientProvider>

@@ -3,13 +3,11 @@ import type { Day, Language } from '@tarazu/domain/format';
 import type { Unit } from '@tarazu/domain/units';
 import type { Translate } from './translate';
 
-import { useMemo } from 'react';
 import { compact, isEqual, uniq } from 'es-toolkit';
 
 import { dayInIndia, daysBetween, monthOf, monthRange, timeInIndia } from '@tarazu/domain/days';
 import { formatDay, formatDayMonth, formatMonthYear, formatNumber, formatRupees } from '@tarazu/domain/format';
 import { today } from '../state';
-import { useLanguage, useT } from './translate';
 
 /** An ISO timestamp from the API, or milliseconds. */
 type Instant = string | number | Date;
@@ -93,10 +91,4 @@ export function createFormat(t: Translate, language: Language): Format {
 /** "Wheat · Indore", leaving out whatever is missing. */
 export function joinFacts(...facts: (string | false | 0 | null | undefined)[]): string {
   return compact(facts).join(' · ');
-}
-
-export function useFormat(): Format {
-  const t = useT();
-  const language = useLanguage();
-  return useMemo(() => createFormat(t, language), [t, language]);
 }

@@ -4,7 +4,7 @@ import type { Language } from '@tarazu/domain/format';
 import type { Texts } from './en';
 
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { initReactI18next } from 'react-i18next';
 
 import { $language } from '../state';
 
@@ -52,11 +52,3 @@ $language.listen(() => void loadLanguage().catch(() => undefined));
 
 /** For code outside components. A component uses `useT`, so that it redraws when the language changes. */
 export const translate: Translate = (key, params) => i18next.t(key, params ?? {});
-
-export function useT(): Translate {
-  return useTranslation().t as Translate;
-}
-
-export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
-}

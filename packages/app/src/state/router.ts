@@ -97,7 +97,7 @@ export const $tabBadges = map<Partial<Record<TabName, number>>>({});
 /** Shows a count on a tab. Call it from a feature's `whileSignedIn` component. */
 export function useTabBadge(tab: TabName, count: number | undefined): void {
   useEffect(() => {
-    $tabBadges.setKey(tab, count);
+    $tabBadges.setKey(tab, count || undefined);
     return () => $tabBadges.setKey(tab, undefined);
   }, [tab, count]);
 }

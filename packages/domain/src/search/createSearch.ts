@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
 import { nameWords } from './nameKey';
@@ -56,10 +57,13 @@ export function createSearch<Item>(
   items: readonly Item[],
   namesOf: (item: Item) => readonly (string | null | undefined)[],
 ): (query: string) => Item[] {
-  const entries = items.map((item) => ({ item, names: namesOf(item).flatMap((name) => (name ? [spell(name)] : [])) }));
+  // Spelling out every name is the costly part, and most lists are never searched.
+  const entries = once(() =>
+    items.map((item) => ({ item, names: namesOf(item).flatMap((name) => (name ? [spell(name)] : [])) })),
+  );
 
   function ranked(matches: Match[], query: Spelling): Item[] {
-    const found = entries.flatMap(({ item, names }) => {
+    const found = entries().flatMap(({ item, names }) => {
       for (const [rank, match] of matches.entries()) {
         const position = names.findIndex((name) => match(name, query));
         if (position >= 0) return { item, rank, isByLaterName: Number(position > 0) };

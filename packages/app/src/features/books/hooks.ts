@@ -4,7 +4,8 @@ import type { BooksState } from './store/books';
 import type { Act, QueuedChange } from './store/changes';
 import type { Pages } from './store/pages';
 
-import { useStore } from '@nanostores/react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { Refusal } from '@tarazu/domain/messages';
@@ -17,8 +18,22 @@ export function useOpenBooks(): OpenBooks {
   return booksOf(useUser().id);
 }
 
+/** A screen under another is not drawn again for each change. It catches up when it is back on top. */
 export function useBooks(): BooksState {
-  return useStore(useOpenBooks().books.$state);
+  const { $state } = useOpenBooks().books;
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stopListening = $state.listen(() => navigation?.isFocused() !== false && redraw());
+      const stopWatchingFocus = navigation?.addListener('focus', redraw);
+      return () => {
+        stopListening();
+        stopWatchingFocus?.();
+      };
+    },
+    [$state, navigation],
+  );
+  return useSyncExternalStore(subscribe, $state.get);
 }
 
 /** Changes that the server does not have, refused ones included. */

@@ -8,5 +8,5 @@ InteractionManager.setDeadline(16);
 
 /** Not FlashList: in a browser it mounts every row while its screen is hidden. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  return <FlatList {...props} tabIndex={0} initialNumToRender={15} windowSize={9} />;
+  return <FlatList {...props} tabIndex={0} initialNumToRender={10} windowSize={5} />;
 }

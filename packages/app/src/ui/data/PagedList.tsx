@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '../../api';
 import type { QueryViewProps } from '../feedback/QueryView';
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useT } from '../../i18n';
@@ -27,6 +28,17 @@ interface ListProps<Item> {
   testID?: string;
 }
 
+function RowOf<Item>({
+  item,
+  index,
+  renderItem,
+}: { item: Item; index: number } & Pick<ListProps<Item>, 'renderItem'>): ReactElement | null {
+  return renderItem(item, index);
+}
+
+// A list adds rows in batches, and would otherwise draw all the earlier ones again with each batch.
+const KeptRow = memo(RowOf) as typeof RowOf;
+
 /**
  * Draws only the rows in view. Put it in a `Screen` with `scroll={false}`.
  * Phones reuse a row's component for other items, so a row must keep no state of its own.
@@ -45,7 +57,7 @@ export function List<Item>({
     <VirtualList
       {...rest}
       data={items}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index }) => <KeptRow item={item} index={index} renderItem={renderItem} />}
       keyExtractor={keyOf}
       ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={empty}

@@ -4,13 +4,12 @@ import type { Review } from './review';
 
 import { View } from 'react-native';
 
-import { joinFacts, useT } from '../../../i18n';
+import { joinFacts, useT, useWords } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, Card, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '../../../ui';
 import { useBooks, useBooksQuery, useOpenBooks, useRecord } from '../hooks';
 import { differingFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
-import { useWords } from '../shared/words';
 import { reviewChange } from './review';
 
 function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedChange }): ReactElement {

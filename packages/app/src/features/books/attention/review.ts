@@ -1,6 +1,6 @@
+import type { Words } from '../../../i18n';
 import type { Destination } from '../../../state';
 import type { Fact } from '../shared/facts';
-import type { Words } from '../shared/words';
 import type { Act, Change } from '../store/changes';
 import type { Pages } from '../store/pages';
 

@@ -5,11 +5,10 @@ import type { Shown } from '../store/pages';
 import { chunk, compact } from 'es-toolkit';
 
 import { MAX_RECEIPT_ENTRIES } from '@tarazu/domain/books';
-import { joinFacts } from '../../../i18n';
+import { joinFacts, useWords } from '../../../i18n';
 import { today } from '../../../state';
 import { SwitchRow, toast } from '../../../ui';
 import { useRecord } from '../hooks';
-import { useWords } from '../shared/words';
 
 /** Marks one party's brokerage entries as received today, or as due again. */
 export function useMarkReceived(): (entries: Entry[], isReceived: boolean) => Promise<void> {

@@ -9,12 +9,12 @@ import { useState } from 'react';
 
 import { brokerageTotals, isBrokerageDue } from '@tarazu/domain/books';
 import { formatRupees } from '@tarazu/domain/format';
-import { joinFacts } from '../../../i18n';
+import { joinFacts, useWords } from '../../../i18n';
 import { Button, confirm, IconButton, List, PeriodChip, Screen, useShareFile } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
 import { ListTools } from '../shared/Lines';
-import { formatPaise, useWords } from '../shared/words';
+import { formatPaise } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { entriesTable } from '../sharing/tables';

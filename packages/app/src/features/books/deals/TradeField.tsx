@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import type { FormOf } from '../../../ui';
 
 import { isDeal } from '@tarazu/domain/trades';
-import { joinFacts } from '../../../i18n';
+import { joinFacts, useWords } from '../../../i18n';
 import { PickerField, useField } from '../../../ui';
 import { useCommodityName } from '../../catalogue';
 import { useMyDeals } from '../../trades';
-import { goodsInWords, useWords } from '../shared/words';
+import { goodsInWords } from '../shared/words';
 
 /** Links an entry to one of the user's deals in the marketplace. */
 export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> }): ReactElement {

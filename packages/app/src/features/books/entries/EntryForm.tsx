@@ -9,6 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { BALANCE_SIGN, ENTRY_TYPES, entryFieldsSchema, lotTotal, PAYMENT_MODES } from '@tarazu/domain/books';
 import { formatRupees } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
+import { useWords } from '../../../i18n';
 import { router, today } from '../../../state';
 import {
   Button,
@@ -31,7 +32,7 @@ import { useBooks, useOpenBooks, useRecord } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { lotFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
-import { balanceInWords, bookedInWords, useWords } from '../shared/words';
+import { balanceInWords, bookedInWords } from '../shared/words';
 import { partyOf, readTradeEntries } from '../store/reading';
 import { BrokerageSheet } from './BrokerageSheet';
 import { LotSheet } from './LotSheet';

@@ -8,9 +8,10 @@ import { isEqual } from 'es-toolkit';
 
 import { BALANCE_SIGN } from '@tarazu/domain/books';
 import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
+import { useWords } from '../../../i18n';
 import { router } from '../../../state';
 import { BookLine, DueBadge } from '../shared/Lines';
-import { entryDetails, formatPaise, standingOf, useWords } from '../shared/words';
+import { entryDetails, formatPaise, standingOf } from '../shared/words';
 
 export function openEntry({ id, partyId, saudaId }: Entry): void {
   if (saudaId) router.open('Sauda', { saudaId });

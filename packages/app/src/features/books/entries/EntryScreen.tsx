@@ -6,6 +6,7 @@ import type { Shown } from '../store/pages';
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
+import { useWords } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '../../../ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
@@ -15,7 +16,6 @@ import { Found } from '../shared/Found';
 import { History } from '../shared/History';
 import { FactRows, PendingBadge } from '../shared/Lines';
 import { RecordActions } from '../shared/RecordActions';
-import { useWords } from '../shared/words';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { entryText } from '../sharing/texts';
 import { findEntry, partyOf } from '../store/reading';

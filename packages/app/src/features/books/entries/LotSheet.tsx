@@ -12,7 +12,7 @@ import { NO_VALUE } from '@tarazu/domain/format';
 import { quantityField } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS } from '@tarazu/domain/units';
-import { useT } from '../../../i18n';
+import { useT, useWords } from '../../../i18n';
 import {
   Button,
   Card,
@@ -30,7 +30,7 @@ import { useBooks, useRecord } from '../hooks';
 import { lotFacts } from '../shared/facts';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
 import { FactRows } from '../shared/Lines';
-import { chargeInWords, formatPaise, useWords } from '../shared/words';
+import { chargeInWords, formatPaise } from '../shared/words';
 
 const formSchema = lotSchema.safeExtend({ kgPerBag: quantityField.optional(), remember: z.boolean() });
 const baggedSchema = z.object({ bags: z.number(), kgPerBag: z.number(), unit: z.enum(UNITS).exclude(['litre']) });

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { groupBy } from 'es-toolkit';
 
 import { daysBetween } from '@tarazu/domain/days';
-import { joinFacts } from '../../../i18n';
+import { joinFacts, useWords } from '../../../i18n';
 import { router, today } from '../../../state';
 import { EmptyState, List, QueryView, Screen, Stack, Text } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, LinesHeading } from '../shared/Lines';
 import { useSyncStatus } from '../shared/SyncStatus';
-import { entryDetails, standingFigure, useWords } from '../shared/words';
+import { entryDetails, standingFigure } from '../shared/words';
 import { partyOf, readOverdue } from '../store/reading';
 
 function ageOf(days: number): 'week' | 'month' | 'quarter' | 'older' {

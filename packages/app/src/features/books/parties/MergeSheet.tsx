@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { PartyAccount } from './usePartySearch';
 
-import { joinFacts } from '../../../i18n';
+import { joinFacts, useWords } from '../../../i18n';
 import { confirm, KeyValueRow, PickerSheet, toast } from '../../../ui';
 import { useRecord } from '../hooks';
-import { balanceInWords, useWords } from '../shared/words';
+import { balanceInWords } from '../shared/words';
 import { usePartySearch } from './usePartySearch';
 
 export function MergeSheet({ party, account, onClose }: PartyAccount & { onClose: () => void }): ReactElement {

@@ -8,13 +8,13 @@ import { MAX_PARTY_FILE_BYTES } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { toPaise } from '@tarazu/domain/money';
 import { upload } from '../../../api';
-import { joinFacts, useT } from '../../../i18n';
+import { joinFacts, useT, useWords } from '../../../i18n';
 import { pickDataFile } from '../../../platform/files';
 import { router } from '../../../state';
 import { Button, List, ListRow, Screen, Stack, Table, Text, toast, useAction } from '../../../ui';
 import { useOpenBooks } from '../hooks';
 import { BalanceTotals, BookLine, LinesHeading } from '../shared/Lines';
-import { standingFigure, useWords } from '../shared/words';
+import { standingFigure } from '../shared/words';
 
 function sendList(file: PickedFile, dryRun: boolean): Promise<PartyImport> {
   if (file.size > MAX_PARTY_FILE_BYTES) throw new Refusal('too_large', 'party_file_too_large');

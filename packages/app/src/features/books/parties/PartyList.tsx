@@ -6,12 +6,12 @@ import { memo, useMemo, useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { isEqual } from 'es-toolkit';
 
-import { joinFacts, useT } from '../../../i18n';
+import { joinFacts, useT, useWords } from '../../../i18n';
 import { router, today, userStore } from '../../../state';
 import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerSheet, SearchBox, Stack } from '../../../ui';
 import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
-import { standingFigure, useWords } from '../shared/words';
+import { standingFigure } from '../shared/words';
 import { isOverdue } from '../store/reading';
 import { compareNames, usePartySearch } from './usePartySearch';
 

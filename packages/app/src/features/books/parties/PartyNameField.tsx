@@ -10,11 +10,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { partyNameKey } from '@tarazu/domain/books';
 import { MAX_NAME_LENGTH } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { joinFacts } from '../../../i18n';
+import { joinFacts, useWords } from '../../../i18n';
 import { newId } from '../../../platform/ids';
 import { Chip, Field, Input, space, useField } from '../../../ui';
 import { useBooks } from '../hooks';
-import { balanceInWords, useWords } from '../shared/words';
+import { balanceInWords } from '../shared/words';
 import { partiesNamed, partyOf } from '../store/reading';
 import { usePartySearch } from './usePartySearch';
 

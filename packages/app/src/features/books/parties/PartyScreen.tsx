@@ -8,6 +8,7 @@ import { useMemo, useState } from 'react';
 
 import { statementOf, unsettledDues } from '@tarazu/domain/books';
 import { toPaise } from '@tarazu/domain/money';
+import { useWords } from '../../../i18n';
 import { callPhone } from '../../../platform/contact';
 import { router, today } from '../../../state';
 import {
@@ -31,7 +32,7 @@ import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
 import { DueBadge, ListTools } from '../shared/Lines';
 import { SyncNotices, useSyncNow, useSyncStatus } from '../shared/SyncStatus';
-import { balanceInWords, formatPaise, STANDING_TONES, standingOf, useWords } from '../shared/words';
+import { balanceInWords, formatPaise, STANDING_TONES, standingOf } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { ledgerTable } from '../sharing/tables';

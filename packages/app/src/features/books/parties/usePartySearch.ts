@@ -2,7 +2,6 @@ import type { Party } from '@tarazu/domain/books';
 import type { Account, Shown } from '../store/pages';
 
 import { useMemo } from 'react';
-import { once } from 'es-toolkit';
 
 import { compareByDate } from '@tarazu/domain/books';
 import { createSearch } from '@tarazu/domain/search';
@@ -28,7 +27,6 @@ export function usePartySearch(): (text: string) => PartyAccount[] {
     const all = listParties(parties)
       .map((party) => ({ party, account: accounts[party.id] ?? NEW_ACCOUNT }))
       .sort((a, b) => compareByDate(b.account.latest ?? NEVER, a.account.latest ?? NEVER) || compareNames(a, b));
-    const search = once(() => createSearch(all, ({ party }) => [party.name, party.phone]));
-    return (text) => (text.trim() ? search()(text) : all);
+    return createSearch(all, ({ party }) => [party.name, party.phone]);
   }, [parties, accounts]);
 }

@@ -11,6 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { partyNameKey, SAUDA_SIDES, saudaFieldsSchema } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
+import { useWords } from '../../../i18n';
 import { router, today } from '../../../state';
 import { DateField, Notice, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '../../../ui';
 import { CommodityField, useCommodity } from '../../catalogue';
@@ -18,7 +19,6 @@ import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { Found } from '../shared/Found';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
-import { useWords } from '../shared/words';
 import { findSauda, partyOf, readSaudaEntries, readSaudas } from '../store/reading';
 
 const SAUDAS_TO_LEARN_FROM = 200;

@@ -10,13 +10,13 @@ import { isEqual, sumBy } from 'es-toolkit';
 import { brokerageRupees, SAUDA_SIDES } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { toPaise } from '@tarazu/domain/money';
-import { useT } from '../../../i18n';
+import { useT, useWords } from '../../../i18n';
 import { router } from '../../../state';
 import { EmptyState, ListRow, Text } from '../../../ui';
 import { useBooks } from '../hooks';
 import { DayBook } from '../shared/DayBook';
 import { BookLine } from '../shared/Lines';
-import { formatPaise, goodsInWords, useWords } from '../shared/words';
+import { formatPaise, goodsInWords } from '../shared/words';
 import { partyOf, readSaudas } from '../store/reading';
 
 function bothBrokerages(sauda: Sauda): Paise {

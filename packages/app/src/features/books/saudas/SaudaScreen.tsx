@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { SAUDA_SIDES } from '@tarazu/domain/books';
+import { useWords } from '../../../i18n';
 import { router } from '../../../state';
 import { Button, IconButton, Notice, Row, Screen, Section } from '../../../ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
@@ -16,7 +17,6 @@ import { Found } from '../shared/Found';
 import { History } from '../shared/History';
 import { FactRows } from '../shared/Lines';
 import { RecordActions } from '../shared/RecordActions';
-import { useWords } from '../shared/words';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { saudaNote } from '../sharing/texts';
 import { findSauda, readSaudaEntries } from '../store/reading';

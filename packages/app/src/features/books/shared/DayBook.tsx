@@ -7,11 +7,11 @@ import { useMemo, useState } from 'react';
 import { groupBy } from 'es-toolkit';
 
 import { toLatinDigits } from '@tarazu/domain/input';
+import { useWords } from '../../../i18n';
 import { List, NoMatches, PeriodChip, QueryView, SearchBox, Stack, useDebounced } from '../../../ui';
 import { useBooksQuery } from '../hooks';
 import { LinesHeading, ListTools } from './Lines';
 import { OnceFetched, useSyncNow } from './SyncStatus';
-import { useWords } from './words';
 
 const RECORDS_PER_STEP = 100;
 const MIN_SEARCH_WIDTH = 140;

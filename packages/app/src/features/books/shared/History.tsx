@@ -6,10 +6,10 @@ import type { Fact } from './facts';
 import { compact } from 'es-toolkit';
 
 import { api, json, usePagedQuery } from '../../../api';
+import { useWords } from '../../../i18n';
 import { ListRow, PagedView, Section, SkeletonRows } from '../../../ui';
 import { useBooks } from '../hooks';
 import { differingFacts, entryFacts, saudaFacts } from './facts';
-import { useWords } from './words';
 
 /** What an entry or a sauda said before each change. Nothing shows for one that was never changed. */
 export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElement | null {

@@ -8,10 +8,10 @@ import { View } from 'react-native';
 
 import { balanceTotals } from '@tarazu/domain/books';
 import { daysBetween } from '@tarazu/domain/days';
-import { useT } from '../../../i18n';
+import { useT, useWords } from '../../../i18n';
 import { today } from '../../../state';
 import { Badge, KeyValueRow, makeStyles, Row, space, Stat, Text, TOUCH_TARGET, Touchable } from '../../../ui';
-import { formatPaise, STANDING_TONES, useWords } from './words';
+import { formatPaise, STANDING_TONES } from './words';
 
 interface BookLineProps {
   title: string | undefined;

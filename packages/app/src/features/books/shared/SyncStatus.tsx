@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
 
-import { joinFacts, useT } from '../../../i18n';
+import { joinFacts, useT, useWords } from '../../../i18n';
 import { router, useIsOnline } from '../../../state';
 import { CountBadge, ListRow, Notice, SkeletonRows, toast } from '../../../ui';
 import { useBooks, useOpenBooks } from '../hooks';
-import { useWords } from './words';
 
 /** "2 pending · As of 4:05 pm today" */
 export function useSyncStatus(): string {

@@ -1,6 +1,6 @@
 import type { EntryFields, Lot, PartyFields, Sauda, SaudaFields, SaudaSide, UsualCharges } from '@tarazu/domain/books';
+import type { Words } from '../../../i18n';
 import type { Overview } from '../store/pages';
-import type { Words } from './words';
 
 import { union } from 'es-toolkit';
 

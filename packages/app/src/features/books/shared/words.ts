@@ -1,25 +1,13 @@
 import type { Charge, ChargeRate, Entry, Goods } from '@tarazu/domain/books';
-import type { Language } from '@tarazu/domain/format';
 import type { Paise } from '@tarazu/domain/money';
-import type { Format, Translate } from '../../../i18n';
+import type { Words } from '../../../i18n';
 import type { Tone } from '../../../ui';
 
 import { compact } from 'es-toolkit';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-
-/** One language's wording. What is shared with a party may be in another language than the screen. */
-export interface Words {
-  t: Translate;
-  format: Format;
-  language: Language;
-}
-
-export function useWords(): Words {
-  return { t: useT(), format: useFormat(), language: useLanguage() };
-}
+import { joinFacts } from '../../../i18n';
 
 export function formatPaise(paise: Paise): string {
   return formatRupees(toRupees(paise));

@@ -7,9 +7,9 @@ import type { Pages } from '../store/pages';
 
 import { useState } from 'react';
 
+import { useWords } from '../../../i18n';
 import { IconButton, MenuSheet, useShareFile } from '../../../ui';
 import { useBooks, useOpenBooks } from '../hooks';
-import { useWords } from '../shared/words';
 import { readEntries, readSaudas } from '../store/reading';
 import { shareTable } from './shareTable';
 import { balancesTable, entriesTable, refusedEntries, saudasTable, summaryTable } from './tables';

@@ -1,12 +1,12 @@
 import type { Language } from '@tarazu/domain/format';
 import type { ReactElement } from 'react';
-import type { Words } from '../shared/words';
+import type { Words } from '../../../i18n';
 
 import { useStore } from '@nanostores/react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { createFormat, translatorFor, useLanguage, useT } from '../../../i18n';
+import { createWords, translatorFor, useLanguage, useT } from '../../../i18n';
 import { userStore, useUser } from '../../../state';
 import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '../../../ui';
 
@@ -27,10 +27,7 @@ export function ShareTextSheet({ title, compose, onClose }: ShareTextSheetProps)
   const language = useStore($messageLanguage) ?? screenLanguage;
   const wording = useQuery({
     queryKey: ['messageWords', language],
-    async queryFn(): Promise<Words> {
-      const translate = await translatorFor(language);
-      return { t: translate, format: createFormat(translate, language), language };
-    },
+    queryFn: async () => createWords(await translatorFor(language), language),
     placeholderData: keepPreviousData,
     networkMode: 'always',
     staleTime: 'static',

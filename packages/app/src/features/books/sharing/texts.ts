@@ -1,7 +1,7 @@
 import type { Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
 import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
-import type { Words } from '../shared/words';
+import type { Words } from '../../../i18n';
 import type { Overview } from '../store/pages';
 import type { BrokerageLine } from '../store/reading';
 

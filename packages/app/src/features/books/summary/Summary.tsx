@@ -16,7 +16,7 @@ import {
 } from '@tarazu/domain/days';
 import { formatRupeeChange } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
-import { useT } from '../../../i18n';
+import { useT, useWords } from '../../../i18n';
 import { today } from '../../../state';
 import {
   Button,
@@ -34,7 +34,7 @@ import {
 } from '../../../ui';
 import { useBooks } from '../hooks';
 import { LinesHeading } from '../shared/Lines';
-import { formatPaise, STANDING_TONES, standingOf, useWords } from '../shared/words';
+import { formatPaise, STANDING_TONES, standingOf } from '../shared/words';
 import { MonthBars } from './MonthBars';
 
 interface PeriodProps {

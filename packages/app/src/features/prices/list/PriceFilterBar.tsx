@@ -2,7 +2,7 @@ import type { Day } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { PriceFilters } from './filters';
 
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { useFormat, useT } from '../../../i18n';
@@ -16,7 +16,7 @@ interface PriceFilterBarProps {
   onDay: (day: Day | undefined) => void;
 }
 
-export function PriceFilterBar({ day, onDay }: PriceFilterBarProps): ReactElement {
+export const PriceFilterBar = memo(function PriceFilterBar({ day, onDay }: PriceFilterBarProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const filters = useStore($priceFilters);
@@ -52,4 +52,4 @@ export function PriceFilterBar({ day, onDay }: PriceFilterBarProps): ReactElemen
       />
     </ChipBar>
   );
-}
+});

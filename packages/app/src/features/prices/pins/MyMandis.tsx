@@ -1,7 +1,7 @@
 import type { PricePin } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
@@ -60,7 +60,7 @@ function PinRow({ pin, isEditing }: { pin: PricePin; isEditing: boolean }): Reac
   );
 }
 
-export function MyMandis({ pins }: { pins: PricePin[] }): ReactElement {
+export const MyMandis = memo(function MyMandis({ pins }: { pins: PricePin[] }): ReactElement {
   const t = useT();
   const [isEditing, setEditing] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
@@ -92,6 +92,6 @@ export function MyMandis({ pins }: { pins: PricePin[] }): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ figures: { minWidth: 72, alignItems: 'flex-end' } });
