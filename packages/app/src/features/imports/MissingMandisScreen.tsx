@@ -10,19 +10,7 @@ import { formatNumber } from '@tarazu/domain/format';
 import { api, json } from '../../api';
 import { useFormat, useLanguage, useT } from '../../i18n';
 import { today } from '../../state';
-import {
-  CalendarSheet,
-  ChipBar,
-  EmptyState,
-  FilterChip,
-  ListRow,
-  PagedView,
-  ProgressBar,
-  Screen,
-  Stack,
-  Table,
-  Text,
-} from '../../ui';
+import { ChipBar, DayChip, EmptyState, ListRow, PagedView, ProgressBar, Screen, Stack, Table, Text } from '../../ui';
 import { StateChip, usePlaceName } from '../catalogue';
 import { IMPORTS_KEY } from './queries';
 
@@ -66,10 +54,8 @@ function MissingTable({ missing }: { missing: MissingMandi[] }): ReactElement {
 
 export function MissingMandisScreen(): ReactElement {
   const t = useT();
-  const format = useFormat();
   const [date, setDate] = useState(today());
   const [state, setState] = useState<State>();
-  const [isPickingDay, setPickingDay] = useState(false);
   const query = useInfiniteQuery({
     queryKey: [...IMPORTS_KEY, 'missing', date, state],
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -89,12 +75,7 @@ export function MissingMandisScreen(): ReactElement {
       onRefresh={query.refetch}
       header={
         <ChipBar>
-          <FilterChip
-            icon="calendar"
-            label={t('common.date')}
-            value={format.recentDay(date)}
-            onPress={() => setPickingDay(true)}
-          />
+          <DayChip value={date} onPick={setDate} />
           <StateChip value={state} onChange={setState} />
         </ChipBar>
       }
@@ -123,14 +104,6 @@ export function MissingMandisScreen(): ReactElement {
           );
         }}
       </PagedView>
-      <CalendarSheet
-        visible={isPickingDay}
-        title={t('common.date')}
-        value={date}
-        max={today()}
-        onPick={setDate}
-        onClose={() => setPickingDay(false)}
-      />
     </Screen>
   );
 }

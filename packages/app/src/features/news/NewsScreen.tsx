@@ -14,10 +14,9 @@ import {
   Divider,
   EmptyState,
   FloatingAction,
-  IconButton,
   ListRow,
   PagedList,
-  PickerSheet,
+  PickerButton,
   Screen,
   Section,
   Segmented,
@@ -31,7 +30,6 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
   const user = useUser();
   const ownLanguage = useLanguage();
   const [language = ownLanguage, setLanguage] = useState<Language>();
-  const [isChoosingLanguage, setChoosingLanguage] = useState(false);
   const category = NEWS_CATEGORIES.find((known) => known === params.category);
   const news = useNews({ category, language });
 
@@ -52,7 +50,13 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
     <Screen
       scroll={false}
       actions={
-        <IconButton icon="languages" label={t('news.firstLanguage')} onPress={() => setChoosingLanguage(true)} />
+        <PickerButton
+          icon="languages"
+          title={t('news.firstLanguage')}
+          options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+          value={language}
+          onChange={setLanguage}
+        />
       }
       header={
         <Segmented
@@ -100,14 +104,6 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
             }
           />
         }
-      />
-      <PickerSheet
-        visible={isChoosingLanguage}
-        title={t('news.firstLanguage')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
-        value={language}
-        onPick={(option) => setLanguage(option.value)}
-        onClose={() => setChoosingLanguage(false)}
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { isEqual } from 'es-toolkit';
 
 import { joinFacts, useT, useWords } from '../../../i18n';
 import { router, today, userStore } from '../../../state';
-import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerSheet, SearchBox, Stack } from '../../../ui';
+import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerButton, SearchBox, Stack } from '../../../ui';
 import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
 import { standingFigure } from '../shared/words';
@@ -65,7 +65,6 @@ export function PartyList(): ReactElement {
   const syncNow = useSyncNow();
   const order = useStore($order);
   const [text, setText] = useState('');
-  const [isSorting, setSorting] = useState(false);
   const found = useMemo(() => [...search(text)].sort(ORDERS[order]), [search, text, order]);
 
   const day = today();
@@ -87,33 +86,29 @@ export function PartyList(): ReactElement {
         <Stack grow>
           <SearchBox label={t('books.parties.search')} value={text} onChange={setText} />
         </Stack>
-        <IconButton icon="arrow-up-down" label={t('books.parties.sort')} onPress={() => setSorting(true)} />
+        <PickerButton
+          icon="arrow-up-down"
+          title={t('books.parties.sort')}
+          options={(Object.keys(ORDERS) as Order[]).map((value) => ({
+            value,
+            label: t(`books.parties.orders.${value}`),
+          }))}
+          value={order}
+          onChange={(chosen) => $order.set(chosen)}
+        />
         <IconButton icon="user-plus" label={t('books.parties.add')} onPress={addParty} />
       </ListTools>
     </>
   );
 
   return (
-    <>
-      <List
-        items={found}
-        keyOf={({ party }) => party.id}
-        renderItem={(item) => <PartyLine {...item} day={day} />}
-        header={all.length > 0 && header}
-        empty={all.length > 0 ? <NoMatches /> : <NoParties />}
-        onRefresh={syncNow}
-      />
-      <PickerSheet
-        visible={isSorting}
-        title={t('books.parties.sort')}
-        options={(Object.keys(ORDERS) as Order[]).map((value) => ({
-          value,
-          label: t(`books.parties.orders.${value}`),
-        }))}
-        value={order}
-        onPick={({ value }) => $order.set(value)}
-        onClose={() => setSorting(false)}
-      />
-    </>
+    <List
+      items={found}
+      keyOf={({ party }) => party.id}
+      renderItem={(item) => <PartyLine {...item} day={day} />}
+      header={all.length > 0 && header}
+      empty={all.length > 0 ? <NoMatches /> : <NoParties />}
+      onRefresh={syncNow}
+    />
   );
 }

@@ -7,7 +7,8 @@ import { UNITS } from '@tarazu/domain/units';
 import { api, json } from '../../../api';
 import { useT } from '../../../i18n';
 import { ChoiceField, Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
-import { leaveSaved, MergeButton, WithStored } from './editorParts';
+import { leaveSaved, WithStored } from './editorParts';
+import { MergeButton } from './MergeButton';
 import { NameFields } from './NameFields';
 
 type StoredCommodity = Commodity & { unitLocked: boolean };

@@ -9,7 +9,8 @@ import { useT } from '../../../i18n';
 import { Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
 import { DistrictField, StateField } from '../pickers/fields';
 import { fetchMandi } from '../queries';
-import { leaveSaved, MergeButton, WithStored } from './editorParts';
+import { leaveSaved, WithStored } from './editorParts';
+import { MergeButton } from './MergeButton';
 import { NameFields } from './NameFields';
 
 function MandiForm({ stored, start }: { stored?: Mandi; start: Partial<Mandi> }): ReactElement {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import type { MarketFilters } from '../../trades';
 
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { MARKET_SORTS, priceRangeSchema, quantityRangeSchema } from '@tarazu/domain/trades';
 import { standardUnit } from '@tarazu/domain/units';
 import { useT } from '../../../i18n';
-import { ChipBar, IconButton, PickerSheet, Row, SearchBox, space, Stack } from '../../../ui';
+import { ChipBar, PickerButton, Row, SearchBox, space, Stack } from '../../../ui';
 import { CommodityChip, DistrictChip, StateChip, useCommodity } from '../../catalogue';
 import { RangeChip } from './RangeChip';
 
@@ -19,7 +18,6 @@ export interface FilterProps {
 
 export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
   const t = useT();
-  const [isSorting, setSorting] = useState(false);
   const unit = standardUnit(useCommodity(filters.commodityId)?.unit ?? 'quintal');
   const { sort = 'newest' } = filters;
   const change = (changes: MarketFilters): void => onChange({ ...filters, ...changes });
@@ -30,11 +28,14 @@ export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
         <Stack grow>
           <SearchBox label={t('market.list.search')} value={filters.q ?? ''} onChange={(q) => change({ q })} />
         </Stack>
-        <IconButton
+        <PickerButton
           icon="arrow-up-down"
           tone={sort === 'newest' ? 'strong' : 'accent'}
           label={`${t('market.list.sort')}: ${t(`market.sorts.${sort}`)}`}
-          onPress={() => setSorting(true)}
+          title={t('market.list.sort')}
+          options={MARKET_SORTS.map((value) => ({ value, label: t(`market.sorts.${value}`) }))}
+          value={sort}
+          onChange={(chosen) => change({ sort: chosen })}
         />
       </Row>
       <ChipBar>
@@ -58,14 +59,6 @@ export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
           schema={priceRangeSchema}
         />
       </ChipBar>
-      <PickerSheet
-        visible={isSorting}
-        title={t('market.list.sort')}
-        value={sort}
-        options={MARKET_SORTS.map((value) => ({ value, label: t(`market.sorts.${value}`) }))}
-        onPick={({ value }) => change({ sort: value })}
-        onClose={() => setSorting(false)}
-      />
     </>
   );
 }

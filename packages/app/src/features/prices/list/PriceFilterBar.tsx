@@ -2,12 +2,10 @@ import type { Day } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { PriceFilters } from './filters';
 
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useStore } from '@nanostores/react';
 
-import { useFormat, useT } from '../../../i18n';
-import { today } from '../../../state';
-import { CalendarSheet, ChipBar, FilterChip } from '../../../ui';
+import { ChipBar, DayChip } from '../../../ui';
 import { CommodityChip, MandiChip, StateChip } from '../../catalogue';
 import { $priceFilters } from './filters';
 
@@ -17,10 +15,7 @@ interface PriceFilterBarProps {
 }
 
 export const PriceFilterBar = memo(function PriceFilterBar({ day, onDay }: PriceFilterBarProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
   const filters = useStore($priceFilters);
-  const [isCalendarOpen, setCalendarOpen] = useState(false);
   const change = (changes: PriceFilters): void => $priceFilters.set({ ...filters, ...changes });
 
   return (
@@ -36,20 +31,7 @@ export const PriceFilterBar = memo(function PriceFilterBar({ day, onDay }: Price
         commodityId={filters.commodityId}
         onChange={(mandiId) => change({ mandiId })}
       />
-      <FilterChip
-        label={t('common.date')}
-        value={day && format.recentDay(day)}
-        onPress={() => setCalendarOpen(true)}
-        onClear={() => onDay(undefined)}
-      />
-      <CalendarSheet
-        visible={isCalendarOpen}
-        title={t('common.date')}
-        value={day}
-        max={today()}
-        onPick={onDay}
-        onClose={() => setCalendarOpen(false)}
-      />
+      <DayChip value={day} onPick={onDay} onClear={() => onDay(undefined)} />
     </ChipBar>
   );
 });

@@ -7,8 +7,9 @@ import { today } from '../../../state';
 import { DateField, NumberField, Row, Screen, Stack, SubmitButton, Text, TextField, useLeaveGuard } from '../../../ui';
 import { CommodityField, MandiField, useCommodity } from '../../catalogue';
 import { namesOfPrice } from '../naming';
-import { PreviousPrice, SeriesChips, useMandiSeries } from './EntryHelpers';
+import { PreviousPrice } from './PreviousPrice';
 import { RecentEntries } from './RecentEntries';
+import { SeriesChips, useMandiSeries } from './SeriesChips';
 import { useEntryForm } from './useEntryForm';
 
 const PRICE_FIELDS = ['minPrice', 'modalPrice', 'maxPrice'] as const;
