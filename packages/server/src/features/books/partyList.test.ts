@@ -33,6 +33,11 @@ test.each([
 });
 
 test('a line that could be misread is refused by itself', () => {
+  expect(read('Name,Balance,Code,Notes\nA,25,000\nB,1,25,000\nC,25,452001')).toEqual([
+    ['A', 'party_row_too_wide'],
+    ['B', 'party_row_too_wide'],
+    ['C', 25],
+  ]);
   expect(read('Name,Balance,Type\nA,"12,5"\nB,1,25,000\nC,40,supplier\n,7\nD,8.400\nE,-5,Dr\nF,')).toEqual([
     ['A', 'number_comma_misplaced'],
     ['B', 'party_row_too_wide'],

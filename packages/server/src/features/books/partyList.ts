@@ -37,6 +37,7 @@ const UNIT_IN_HEADING = /\((₹|rs\.?|inr)\)/i;
 const DIRECTION_AFTER_FIGURE = /^(.*?)\s*\(?(dr|cr)\.?\)?$/i;
 /** What a spreadsheet, or our own export, puts before a phone number to keep its plus. */
 const TEXT_MARK = /^'(?=[=+\-@\d])/;
+const SPLIT_FIGURE = /^[^\d\n]{0,4}[1-9]\d{0,2}(\n\d\d){0,3}\n\d{3}(\.\d+)?(\n|$)/;
 const BLANK = /^[-–—]?$/;
 const NEGATIVE = /^\((.*)\)$|^[-−]\s*₹\s*(.*)$|^(.*\d)-$/;
 
@@ -64,6 +65,11 @@ function readRupees(text: string): number {
   // 8.400 may be eight thousand four hundred.
   if (/\d\.\d{3}(?!\d)/.test(text)) throw new Refusal('invalid', 'too_many_decimals', { params: { places: 2 } });
   return parseOrRefuse(partyFieldsSchema.shape.openingBalance, reading.value);
+}
+
+/** An unquoted 25,000 spills into the next column, and would leave a balance of 25. */
+function isSplitFigure(cells: string[], column = cells.length): boolean {
+  return SPLIT_FIGURE.test(cells.slice(column).join('\n'));
 }
 
 function readBalance(cell: (column: Column) => string): number {
@@ -101,7 +107,8 @@ export function readPartyList(text: string): PartyLine[] {
     const isRule = nameKey(cells.join()) === '';
     if (isTotal || isRule || cells.join() === heading.cells.join()) return [];
     try {
-      if (cells.slice(heading.cells.length).some(Boolean)) throw new Refusal('invalid', 'party_row_too_wide');
+      if (cells.slice(heading.cells.length).some(Boolean) || isSplitFigure(cells, columns.balance))
+        throw new Refusal('invalid', 'party_row_too_wide');
       const party = parseOrRefuse(partyFieldsSchema, {
         name,
         phone: BLANK.test(cell('phone')) ? null : cell('phone').replace(/\.0+$/, ''),

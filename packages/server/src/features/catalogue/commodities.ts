@@ -15,7 +15,7 @@ import { priceSeries } from '../../schema/prices';
 import { trades } from '../../schema/trades';
 import { recordStaffAction } from '../accounts';
 import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
-import { beginCatalogueChange, toCommodity } from './lists';
+import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';
 
 const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades, saudas];
@@ -37,9 +37,7 @@ export async function requireActiveCommodity(db: Database, id: string): Promise<
 
 /** By any of its names. */
 export async function findCommodityByName(db: Database, name: string): Promise<Commodity | undefined> {
-  const key = nameKey(name);
-  const rows = await db.select().from(commodities);
-  return rows.map(toCommodity).find((commodity) => allNames(commodity).map(nameKey).includes(key));
+  return (await loadCatalogue(db)).commodityNamed(name);
 }
 
 export async function isUnitLocked(db: Database, id: string): Promise<boolean> {
@@ -50,11 +48,7 @@ export async function isUnitLocked(db: Database, id: string): Promise<boolean> {
   return false;
 }
 
-export function createCommodity(
-  platform: Platform,
-  input: CommodityInput,
-  actorId: string | null = null,
-): Promise<Commodity> {
+export function createCommodity(platform: Platform, input: CommodityInput, actorId: string): Promise<Commodity> {
   return platform.transaction(async (tx) => {
     await beginCatalogueChange(tx);
     const values = withOtherNames({ ...input, nameHi: input.nameHi || input.name }, input.otherNames ?? [], nameKey);

@@ -8,7 +8,6 @@ export type { MandiAddress } from './placeNames';
 export { addToCatalogue, draftCommodity, draftMandi } from './additions';
 export {
   absorbCommodity,
-  createCommodity,
   findCommodityByName,
   getCommodity,
   installStartingCatalogue,

@@ -34,7 +34,7 @@ async function pricesOf(content, fields = {}) {
 const wheatId = async () => (await admin.get('/commodities?q=wheat')).items[0].id;
 const reasons = ({ rejectedRows }) => rejectedRows.map(({ line, code }) => `${line} ${code}`);
 
-function workbook(sheets, extraParts = {}) {
+function workbook(sheets, extraParts = {}, level = 1) {
   const cell = (value, at) =>
     typeof value === 'number'
       ? `<c r="${at}"${value > 40_000 ? ' s="1"' : ''}><v>${value}</v></c>`
@@ -61,7 +61,7 @@ function workbook(sheets, extraParts = {}) {
     Object.fromEntries(
       Object.entries(parts).map(([name, part]) => [name, typeof part === 'string' ? strToU8(part) : part]),
     ),
-    { level: 1 },
+    { level },
   );
 }
 
@@ -257,6 +257,16 @@ describe('a file is refused', () => {
     ['import_ask_sheet', () => workbook({ March: TABLE, April: TABLE })],
     ['import_format_unknown', () => Buffer.from(CLEAN, 'utf16le')],
     ['import_workbook_unreadable', () => workbook({ April: TABLE }).slice(0, 400)],
+    [
+      'import_workbook_unreadable',
+      () =>
+        Buffer.from(
+          Buffer.from(workbook({ April: TABLE }, {}, 0))
+            .toString('latin1')
+            .replace('2450', '2950'),
+          'latin1',
+        ),
+    ],
     ['import_too_many_columns', () => `${HEADER}${',x'.repeat(100)}\n1,2`],
     ['import_too_many_rows', () => `${HEADER}\n${'a,1\n'.repeat(1_001_000)}`],
     [

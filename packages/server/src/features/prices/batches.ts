@@ -1,6 +1,5 @@
 import type { PriceRow } from '@tarazu/domain/prices';
 import type { Platform } from '../../platform';
-import type { WriteCounts } from './write/writePrices';
 
 import { eq, sql } from 'drizzle-orm';
 import { chunk, groupBy, range } from 'es-toolkit';
@@ -45,9 +44,8 @@ export async function savePrices(
   platform: Platform,
   batchId: number,
   rows: readonly PriceRow[],
-  onProgress?: (rowsSaved: number) => unknown,
-): Promise<WriteCounts> {
-  const total: WriteCounts = { added: 0, replaced: 0, unchanged: 0 };
+  onProgress?: (rowsSaved: number) => void,
+): Promise<void> {
   const lots = intoLots(rows);
   const failures: unknown[] = [];
   let rowsSaved = 0;
@@ -55,12 +53,9 @@ export async function savePrices(
   async function saveLots(): Promise<void> {
     for (let lot = lots.shift(); lot && failures.length === 0; lot = lots.shift()) {
       for (const part of chunk(lot, ROWS_PER_TRANSACTION)) {
-        const counts = await platform.transaction((tx) => writePrices(tx, batchId, part));
-        total.added += counts.added;
-        total.replaced += counts.replaced;
-        total.unchanged += counts.unchanged;
+        await platform.transaction((tx) => writePrices(tx, batchId, part));
         rowsSaved += part.length;
-        await onProgress?.(rowsSaved);
+        onProgress?.(rowsSaved);
       }
     }
   }
@@ -69,7 +64,6 @@ export async function savePrices(
   const writers = range(WRITERS[platform.engine.kind]);
   await Promise.all(writers.map(() => saveLots().catch((error: unknown) => failures.push(error))));
   if (failures.length > 0) throw failures[0];
-  return total;
 }
 
 /** Price alerts wait for the whole batch, so that half a file, or one that is then rolled back, sets none off. */

@@ -1,8 +1,9 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { Sheet } from './sheets';
 
-import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
+import { crc32 } from 'node:zlib';
 
 import { Unzip, UnzipInflate } from 'fflate';
 import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
@@ -24,18 +25,24 @@ function refuseAsUnreadable(error: unknown): never {
   throw error instanceof Refusal ? error : new Refusal('invalid', 'import_workbook_unreadable');
 }
 
-/** Unpacks without keeping anything, since the sizes that an archive declares need not be true. */
-async function requireUnpackable(path: string): Promise<void> {
+/** Unpacks without keeping anything, since declared sizes need not be true, and the reader passes over damage. */
+async function requireUnpackable(packed: Buffer): Promise<void> {
   let bytes = 0;
   const archive = new Unzip((part) => {
-    part.ondata = (error, data) => {
+    const checksum = Buffer.alloc(4);
+    part.ondata = (error, data, isLast) => {
       if (error) throw error;
       if ((bytes += data.length) > MAX_IMPORT_BYTES) throw unpacksTooLarge();
+      if (data.length > 0) checksum.writeUInt32LE(crc32(data, checksum.readUInt32LE()));
+      // fflate does not give the declared checksum, which stands in the directory at the archive's end.
+      if (isLast && packed.lastIndexOf(checksum) < 0) throw new Error(`${part.name} is damaged`);
     };
     part.start();
   });
   archive.register(UnzipInflate);
-  for await (const piece of createReadStream(path, { highWaterMark: PACKED_PIECE_BYTES })) archive.push(piece);
+  for (let start = 0; start < packed.length; start += PACKED_PIECE_BYTES) {
+    archive.push(await setImmediate(packed.subarray(start, start + PACKED_PIECE_BYTES)));
+  }
 }
 
 function cellText(value: unknown): string {
@@ -64,8 +71,8 @@ async function* readRows(packed: Uint8Array, sheet: number): AsyncGenerator<Tabl
 
 /** The sheets that its author sees. Each is unpacked as it is read. */
 export async function readWorkbook(path: string): Promise<Sheet[]> {
-  await requireUnpackable(path).catch(refuseAsUnreadable);
   const packed = await readFile(path);
+  await requireUnpackable(packed).catch(refuseAsUnreadable);
   const sheets: Sheet[] = [];
   await readXlsx(packed, {
     sheets({ name, index, hidden, veryHidden }) {

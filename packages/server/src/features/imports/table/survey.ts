@@ -89,7 +89,7 @@ function kindOfCell(cell: string): string {
   return isFigure(cell) ? 'figure' : 'text';
 }
 
-export function surveyRows(top: TableRow[]): Survey {
+function surveyRows(top: TableRow[]): Survey {
   if (top.some(({ cells }) => filledWidth(cells) > MAX_IMPORT_COLUMNS)) throw tooManyColumns();
   const { firstLine, lastLine, headings, roles } = findHeader(top) ?? {
     firstLine: 0,

@@ -11,18 +11,10 @@ import { lockCommodities } from './locks';
 import { addPoints, addRevisions, pointId, readStoredPoints, replacePoints, toPoint, toRevisionRows } from './points';
 import { advanceLatest, byDay, createSeries, matchSeries, recopyLatest, setLatest } from './series';
 
-/** Counts of points, not of rows: several grades make one point. */
-export interface WriteCounts {
-  added: number;
-  replaced: number;
-  unchanged: number;
-}
-
 interface Plan {
   added: Point[];
   replaced: Point[];
   revisions: RevisionRow[];
-  unchanged: number;
 }
 
 /** A day after a series' latest cannot have a point, so it is not looked up. */
@@ -52,17 +44,14 @@ function planPoint(plan: Plan, key: PointKey, batchId: number, rows: PriceRow[],
   const isUnchanged =
     quotes.length === stored.quotes.length &&
     quotes.every((quote) => stored.quotes.some((other) => isSameQuote(quote, other)));
-  if (isUnchanged) {
-    plan.unchanged++;
-    return null;
-  }
+  if (isUnchanged) return null;
   const point = toPoint(key, batchId, quotes);
   plan.replaced.push(point);
   return point;
 }
 
 /** The one way in which prices are saved, from a file or the form. Keeps every summary right. */
-export async function writePrices(tx: Transaction, batchId: number, rows: readonly PriceRow[]): Promise<WriteCounts> {
+export async function writePrices(tx: Transaction, batchId: number, rows: readonly PriceRow[]): Promise<void> {
   await lockCommodities(
     tx,
     rows.map((row) => row.commodityId),
@@ -74,7 +63,7 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
     groups.filter((group) => !group.stored),
   );
 
-  const plan: Plan = { added: [], replaced: [], revisions: [], unchanged: 0 };
+  const plan: Plan = { added: [], replaced: [], revisions: [] };
   const written = new Map<string, WrittenObservation[]>();
   const advanced = [];
   const reshaped = [];
@@ -110,7 +99,6 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
   await recopyLatest(tx, reshaped);
   await updateDays(tx, seriesBefore, written);
   if (written.size > 0) await bumpPriceVersion(tx, [...written.keys()]);
-  return { added: plan.added.length, replaced: plan.replaced.length, unchanged: plan.unchanged };
 }
 
 /** What saving each row in a new batch would do. Writes nothing. */
