@@ -23,7 +23,7 @@ export interface Commodity {
 export interface Situation {
   day: number;
   price: Paise;
-  signals: Float64Array;
+  signals: number[];
   restlessness: number;
 }
 
@@ -83,7 +83,7 @@ export function openCasebook(commodity: Commodity, horizon: number): Casebook {
       day,
       price: at(series.modal, report),
       restlessness,
-      signals: new Float64Array(marketOn(day).concat(signals)),
+      signals: marketOn(day).concat(signals),
     };
   }
 

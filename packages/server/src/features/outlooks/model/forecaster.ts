@@ -10,7 +10,8 @@ import { MARKET_SIGNAL_COUNT } from './marketSignals';
 import { fitMedianRegression, predictMove } from './regression';
 import { scoreOf } from './score';
 
-const MAX_CASES = 12_000;
+/** One day's cases say much the same, so the sample grows with the length of the history and not with its width. */
+const SAMPLE = { perDay: 4, least: 2000, most: 12_000 };
 const MIN_CASES_FOR_RANGE = 20;
 const MIN_CASES_FOR_MODEL = 300;
 /** The newest cases are held back, to try the model on prices that it has not seen. */
@@ -91,10 +92,9 @@ function rangeMaker(guess: MoveGuess, trial: Case[]): (situation: Situation, mov
 
 /** Chooses and fits the method from the cases whose outcome was known on `day`. Null where there are too few. */
 export function trainForecaster({ entries, open, horizon }: Casebook, day: number): Forecaster | null {
-  const cases = evenSample(
-    entries.filter(({ outcomeDay }) => outcomeDay <= day),
-    MAX_CASES,
-  ).map(open);
+  const settled = entries.filter(({ outcomeDay }) => outcomeDay <= day);
+  const historyDays = (settled.at(-1)?.outcomeDay ?? 0) - (settled[0]?.outcomeDay ?? 0);
+  const cases = evenSample(settled, clamp(historyDays * SAMPLE.perDay, SAMPLE.least, SAMPLE.most)).map(open);
   if (cases.length < MIN_CASES_FOR_RANGE) return null;
 
   const trial = cases.slice(-Math.max(Math.round(cases.length * TRIAL_SHARE), MIN_CASES_FOR_MODEL / 2));

@@ -1,5 +1,7 @@
 import type { Paise } from '@tarazu/domain/money';
 
+import { quickselect } from 'simple-statistics';
+
 /** One series' reports, oldest first. Days are day numbers. */
 export interface History {
   days: number[];
@@ -17,11 +19,16 @@ export function at(values: ArrayLike<number>, index: number): number {
 }
 
 /** The `count` values that end at `index`, or as many as there are. Nothing later can be reached through it. */
-export function upTo(values: Float64Array, index: number, count: number): Float64Array {
-  return values.subarray(Math.max(0, index + 1 - count), index + 1);
+export function upTo(values: number[], index: number, count: number): number[] {
+  return values.slice(Math.max(0, index + 1 - count), index + 1);
 }
 
-export function medianOf(values: ArrayLike<number>): number {
-  const sorted = new Float64Array(values).sort();
-  return (at(sorted, (sorted.length - 1) >> 1) + at(sorted, sorted.length >> 1)) / 2;
+/** Reorders its argument. Most of a refresh is spent here, and a selection is far quicker than a sort. */
+export function medianOf(values: number[]): number {
+  const middle = values.length >> 1;
+  quickselect(values, middle);
+  if (values.length % 2 === 1) return at(values, middle);
+  let below = -Infinity;
+  for (let index = 0; index < middle; index++) below = Math.max(below, at(values, index));
+  return (below + at(values, middle)) / 2;
 }

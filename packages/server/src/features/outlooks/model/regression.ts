@@ -4,11 +4,11 @@ import { Matrix, solve } from 'ml-matrix';
 const ERROR_FLOORS = [0.05, 0.01, 0.004, 0.004, 0.004, 0.004];
 
 export interface Observation {
-  signals: Float64Array;
+  signals: number[];
   move: number;
 }
 
-export function predictMove(weights: Float64Array, signals: Float64Array): number {
+export function predictMove(weights: Float64Array, signals: number[]): number {
   let move = 0;
   for (let index = 0; index < weights.length; index++) move += (weights[index] as number) * (signals[index] as number);
   return move;

@@ -18,7 +18,7 @@ export interface SeriesReading {
 }
 
 /** How much of a jump this series usually takes back at its next report, from 0 to 1. */
-function snapBack(prices: Float64Array): number {
+function snapBack(prices: number[]): number {
   let jumped = 0;
   let returned = 0;
   let usual = at(prices, 0);
@@ -36,11 +36,11 @@ export function seriesReader(
   { days, min, modal, max }: History,
   market: MarketIndex,
 ): (report: number) => SeriesReading {
-  const prices = new Float64Array(modal).map(Math.log);
+  const prices = modal.map((price) => Math.log(price));
   const premiums = prices.map((price, report) => price - market.on(at(days, report)));
 
   return (report) => {
-    const gapTo = (values: Float64Array, count: number): number =>
+    const gapTo = (values: number[], count: number): number =>
       medianOf(upTo(values, report, count)) - at(values, report);
     const own = (count: number): number => gapTo(prices, count);
     const againstMarket = (count: number): number => gapTo(premiums, count);
