@@ -4,9 +4,14 @@ import { useT } from '../../i18n';
 import { router } from '../../state';
 import { Button } from '../../ui';
 
-export function SeeTradesButton({ commodityId }: { commodityId: string }): ReactElement {
+export function SeeTradesButton({ commodityId, grow }: { commodityId: string; grow?: boolean }): ReactElement {
   const t = useT();
   return (
-    <Button grow icon="store" label={t('commodity.seeTrades')} onPress={() => router.open('Market', { commodityId })} />
+    <Button
+      grow={grow}
+      icon="store"
+      label={t('commodity.seeTrades')}
+      onPress={() => router.open('Market', { commodityId })}
+    />
   );
 }

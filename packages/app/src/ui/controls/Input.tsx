@@ -70,6 +70,8 @@ export function Input({
         placeholderTextColor={theme.tones.muted}
         cursorColor={theme.colors.accent}
         keyboardAppearance={theme.name}
+        // A box of several lines grows with its text. iOS lifts it above the keyboard only if it cannot scroll itself.
+        scrollEnabled={rest.multiline ? false : undefined}
         {...rest}
         onFocus={(event) => {
           setFocused(true);

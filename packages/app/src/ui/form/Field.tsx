@@ -6,6 +6,7 @@ import { useEffect, useReducer } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useT } from '../../i18n';
+import { useRevealingRef } from '../layout/Scroller';
 import { Stack } from '../layout/Stack';
 import { Text } from '../Text';
 
@@ -55,7 +56,7 @@ export function useField<Values extends FieldValues, Output, Name extends Path<V
     error: fieldState.error?.message,
     onChange: field.onChange,
     onBlur: field.onBlur,
-    ref: field.ref,
+    ref: useRevealingRef(field.ref),
   };
 }
 

@@ -1,14 +1,15 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { TitleBarProps } from './TitleBar';
 
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_CLEARANCE } from '../controls/FloatingAction';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { makeStyles, space, useIsWide } from '../theme';
 import { ScreenPlaceContext } from './ScreenPlace';
+import { Scroller } from './Scroller';
 import { TitleBar } from './TitleBar';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -23,7 +24,6 @@ interface ScreenProps extends TitleBarProps {
   floating?: ReactNode;
   /** Turn it off when the child is a list, which scrolls by itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** A margin around the content and gaps between its children, as forms want. */
   padded?: boolean;
   /** No rule under the title bar, for a screen with no title. */
@@ -38,7 +38,6 @@ export function Screen({
   footer,
   floating,
   scroll = true,
-  scrollRef,
   padded,
   bare,
   width = 'regular',
@@ -72,10 +71,7 @@ export function Screen({
         <ConnectionBanner />
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
+            <Scroller
               refreshControl={refreshControl}
               contentContainerStyle={[
                 column,
@@ -85,7 +81,7 @@ export function Screen({
               ]}
             >
               {children}
-            </ScrollView>
+            </Scroller>
           ) : (
             <View style={[column, styles.fill, padded && styles.padded]}>{children}</View>
           )}

@@ -1,7 +1,8 @@
 import type { Day } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
+import type { SheetHandle } from './useExit';
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { addMonths, monthOf } from '@tarazu/domain/days';
@@ -96,14 +97,17 @@ export function CalendarSheet({
   onPick,
   ...calendar
 }: CalendarSheetProps): ReactElement {
+  const handle = useRef<SheetHandle>(null);
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} footer={footer} padded={false}>
+    <Sheet visible={visible} title={title} onClose={onClose} ref={handle} footer={footer} padded={false}>
       <Calendar
         {...calendar}
-        onPick={(day) => {
-          onPick(day);
-          onClose();
-        }}
+        onPick={(day) =>
+          handle.current?.leave(() => {
+            onPick(day);
+            onClose();
+          })
+        }
       />
     </Sheet>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '../icons';
+import type { SheetHandle } from './useExit';
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { compact } from 'es-toolkit';
 
 import { useT } from '../../i18n';
@@ -29,8 +30,9 @@ interface MenuSheetProps {
 
 /** A list of acts. It closes when one is chosen. */
 export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
+  const handle = useRef<SheetHandle>(null);
   return (
-    <Sheet {...sheet} padded={false}>
+    <Sheet {...sheet} ref={handle} padded={false}>
       {compact(items).map((item) => (
         <ListRow
           key={item.label}
@@ -39,10 +41,12 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
           icon={item.icon}
           tone={item.danger ? 'down' : undefined}
           chevron={false}
-          onPress={() => {
-            sheet.onClose();
-            item.onPress();
-          }}
+          onPress={() =>
+            handle.current?.leave(() => {
+              sheet.onClose();
+              item.onPress();
+            })
+          }
         />
       ))}
     </Sheet>

@@ -1,7 +1,8 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import type { SheetHandle } from './useExit';
 
-import { Fragment, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { createSearch } from '@tarazu/domain/search';
@@ -106,10 +107,12 @@ function OpenPicker<Item extends Option<unknown>>({
   const [typed, setTyped] = useState('');
   const text = typed.trim();
 
-  const pickAndClose = (pick: () => void) => () => {
-    pick();
-    onClose();
-  };
+  const handle = useRef<SheetHandle>(null);
+  const pickAndClose = (pick: () => void) => () =>
+    handle.current?.leave(() => {
+      pick();
+      onClose();
+    });
   const noneRow = none && text === '' && (
     <OptionRow label={none.label} isChosen={value == null} onPress={pickAndClose(none.onPick)} />
   );
@@ -144,7 +147,7 @@ function OpenPicker<Item extends Option<unknown>>({
     results = renderList(createSearch(options, ({ label, hint }) => [label, hint])(text));
   } else {
     return (
-      <Sheet title={title} onClose={onClose} padded={false}>
+      <Sheet title={title} onClose={onClose} ref={handle} padded={false}>
         {noneRow}
         {options.map((option) => (
           <Fragment key={String(option.value)}>{renderOption(option)}</Fragment>
@@ -154,7 +157,7 @@ function OpenPicker<Item extends Option<unknown>>({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} padded={false} scroll={false}>
+    <Sheet title={title} onClose={onClose} ref={handle} padded={false} scroll={false}>
       {/* On a phone the keyboard would hide the options, which most people would rather tap than type. */}
       <SearchBox inset autoFocus={isWide} label={searchLabel ?? t('common.search')} value={typed} onChange={setTyped} />
       {renderHeader?.(text)}

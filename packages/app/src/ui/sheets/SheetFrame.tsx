@@ -1,13 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { SheetHandle } from './useExit';
 
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
-  ScrollView,
   StyleSheet,
   TouchableWithoutFeedback,
   View,
@@ -17,8 +18,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
 import { ToastHost } from '../feedback/toast';
+import { Scroller } from '../layout/Scroller';
 import { Text } from '../Text';
 import { makeStyles, radius, space, useIsWide } from '../theme';
+import { useExit } from './useExit';
 
 const RISE_DISTANCE = 32;
 const RISE_MS = 140;
@@ -32,6 +35,7 @@ export interface SheetFrameProps {
   padded?: boolean;
   /** Turn it off when the child is a list. The sheet then takes its full height, so it holds still during a search. */
   scroll?: boolean;
+  ref?: Ref<SheetHandle>;
   children?: ReactNode;
 }
 
@@ -42,6 +46,7 @@ export function SheetFrame({
   footer,
   padded = true,
   scroll = true,
+  ref,
   children,
   above,
 }: SheetFrameProps & { above?: ReactNode }): ReactElement {
@@ -49,6 +54,12 @@ export function SheetFrame({
   const t = useT();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const exit = useExit(ref);
+
+  // A keyboard left open by the field underneath could cover the sheet, which hears only of one that opens later.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
 
   const [translateY] = useState(() => new Animated.Value(RISE_DISTANCE));
   useEffect(() => {
@@ -64,6 +75,7 @@ export function SheetFrame({
 
   return (
     <Modal
+      {...exit}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -91,13 +103,9 @@ export function SheetFrame({
               <IconButton icon="x" tone="muted" label={t('common.close')} onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={padded && styles.padded}
-              >
+              <Scroller style={styles.fitted} contentContainerStyle={padded && styles.padded}>
                 {children}
-              </ScrollView>
+              </Scroller>
             ) : (
               <View style={[styles.fill, padded && styles.padded]}>{children}</View>
             )}
@@ -129,6 +137,8 @@ const useStyles = makeStyles(({ colors }) => ({
   wideSheet: { borderWidth: 1, borderRadius: radius.sheet },
   tall: { height: 680 },
   fill: { flex: 1 },
+  // A scroll view grows by default, which on a phone would stretch the sheet to the top of the screen.
+  fitted: { flexGrow: 0 },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { SheetHandle } from './useExit';
 
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useStore } from '@nanostores/react';
 import { atom } from 'nanostores';
 
@@ -41,6 +42,7 @@ export function ConfirmHost(): ReactElement | null {
   const t = useT();
   const id = useId();
   const question = useStore($question);
+  const handle = useRef<SheetHandle>(null);
   const isOnTop = useStore($hosts).at(-1) === id;
   useEffect(() => {
     $hosts.set([...$hosts.get(), id]);
@@ -51,24 +53,20 @@ export function ConfirmHost(): ReactElement | null {
   }, [id]);
   if (!question || !isOnTop) return null;
 
+  const reply = (isConfirmed: boolean) => () => handle.current?.leave(() => answer(isConfirmed));
   const buttons = (
     <Row align="stretch">
-      <Button
-        grow
-        variant="secondary"
-        label={question.cancelLabel ?? t('common.cancel')}
-        onPress={() => answer(false)}
-      />
+      <Button grow variant="secondary" label={question.cancelLabel ?? t('common.cancel')} onPress={reply(false)} />
       <Button
         grow
         variant={question.danger ? 'danger' : 'primary'}
         label={question.confirmLabel}
-        onPress={() => answer(true)}
+        onPress={reply(true)}
       />
     </Row>
   );
   return (
-    <SheetFrame title={question.title} onClose={() => answer(false)} footer={buttons}>
+    <SheetFrame title={question.title} onClose={reply(false)} ref={handle} footer={buttons}>
       {!!question.message && <Text tone="muted">{question.message}</Text>}
       {question.details}
     </SheetFrame>

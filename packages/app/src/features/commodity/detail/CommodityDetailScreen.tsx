@@ -103,7 +103,7 @@ export function CommodityDetailScreen({ params, setParams }: DetailProps): React
         label={t('commodity.compare.title')}
         onPress={() => router.open('Compare', { pairs: writePairs([params]) })}
       />
-      <SeeTradesButton commodityId={params.commodityId} />
+      <SeeTradesButton grow commodityId={params.commodityId} />
     </Row>
   );
 
