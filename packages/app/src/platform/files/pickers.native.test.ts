@@ -32,13 +32,15 @@ test('backing out picks nothing, and a refusal says why', async () => {
   await expect(pickDocuments('camera', 1)).rejects.toMatchObject({ name: 'PickFailure', reason: 'permission_denied' });
 });
 
-test.each([
-  [`file:///tmp/${encodeURIComponent('आज के भाव.csv')}`, '/tmp/आज के भाव.csv'],
-  ['content://downloads/msf%3A12', 'content://downloads/msf%3A12'],
-])('reads the text of %s', async (uri, path) => {
+test('a file with a Hindi name goes in a form under a header that is plain ASCII, as Android demands', async () => {
+  const uri = 'content://downloads/msf%3A12';
   native.RNDocumentPicker.pick.mockResolvedValueOnce([{ uri, name: 'आज के भाव.csv', size: 15, type: 'text/csv' }]);
-  native.RNFSManager.readFile.mockResolvedValueOnce(Buffer.from('चना,5600').toString('base64'));
+  const file = await pickDataFile();
+  const form = new PhoneFormData();
+  file!.appendTo(form, 'file');
 
-  expect(await (await pickDataFile())!.readText()).toBe('चना,5600');
-  expect(native.RNFSManager.readFile).toHaveBeenCalledWith(path);
+  expect(file).toMatchObject({ name: 'आज के भाव.csv', size: 15 });
+  expect(form.getParts()).toMatchObject([
+    { uri, headers: { 'content-disposition': expect.stringMatching(/^[ -~]+$/) } },
+  ]);
 });

@@ -3,7 +3,6 @@ import type { ErrorCode, ImagePickerResponse, OptionsCommon } from 'react-native
 import type { PickedFile, Pickers, PickFailureReason } from './types';
 
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
-import { readFile } from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { PHOTO_MAX_SIDE, PHOTO_QUALITY, PickFailure } from './types';
@@ -34,8 +33,6 @@ function pickedFile(
     name,
     type,
     size: facts.size ?? 0,
-    // react-native-fs takes a file: address as a plain path, and a content: address as it is.
-    readText: () => readFile(uri.startsWith('file:') ? decodeURIComponent(uri) : uri),
     // React Native streams a part that is described by its address, which the DOM's types do not know.
     appendTo: (form, field) => form.append(field, { uri, name, type } as unknown as Blob),
   };

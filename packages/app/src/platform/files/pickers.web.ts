@@ -35,7 +35,6 @@ function pickedFile(file: File): PickedFile {
     name: file.name,
     size: file.size,
     type: file.type,
-    readText: () => file.text(),
     appendTo: (form, field) => form.append(field, file),
   };
 }

@@ -1,11 +1,10 @@
-/** A file that the user chose, wherever it came from. Its bytes are read only when it is sent or read. */
+/** A file that the user chose, wherever it came from. Its bytes are read only when it is sent. */
 export interface PickedFile {
   name: string;
   /** In bytes. */
   size: number;
   /** What the device says it is. The server judges by content. */
   type: string;
-  readText(): Promise<string>;
   appendTo(form: FormData, field: string): void;
 }
 
