@@ -18,6 +18,11 @@ test.each(['settings.gradle', 'build.gradle', 'app/build.gradle'])('every path i
   expect(paths.filter((named) => !existsSync(path.join(APP, 'android', path.dirname(script), named)))).toEqual([]);
 });
 
+test('Gradle bundles afresh after a change in any of our packages that the app uses', () => {
+  const used = captures(Object.keys(JSON.parse(read('package.json')).dependencies).join(), /@tarazu\/(\w+)/g);
+  expect(captures(read('android/app/build.gradle'), /inputs\.dir\(.*\/(\w+)\/src"/g)).toEqual(used);
+});
+
 test.each(xmlFiles)('%s is well formed', (file) => {
   expect(XMLValidator.validate(read(MAIN, file))).toBe(true);
 });

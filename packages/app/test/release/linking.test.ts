@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP, OUTPUT, read, runReactNative } from './tools';
+import { APP, OUTPUT, read, run, runReactNative } from './tools';
 
 const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
   .map((name) => ({ name, folder: path.join(APP, '../../node_modules', name) }))
@@ -49,4 +49,13 @@ test("codegen accepts every library's specs, for both platforms", async () => {
     const missing = specs.filter((spec) => !made.some((file) => file.includes(platform) && file.includes(spec)));
     expect({ platform, missing }).toEqual({ platform, missing: [] });
   }
+});
+
+test("a debug build is never left asking Metro for a path outside the app's folder", async () => {
+  const asked = ['/index.bundle?dev=true&lazy=true', '/node_modules/font/a.ttf?platform=ios'];
+  const script = `JSON.stringify(${JSON.stringify(asked)}.map(require('./metro.config').server.rewriteRequestUrl))`;
+  expect(JSON.parse(await run(process.execPath, '--print', script))).toEqual([
+    '/index.bundle?dev=true&lazy=false',
+    '/assets?unstable_path=../../node_modules/font/a.ttf?platform=ios',
+  ]);
 });

@@ -1,4 +1,4 @@
-import { sortedLastIndex } from 'es-toolkit/compat';
+import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
 
 /** Prices by day number, oldest first. A day without a price is absent. */
 export interface PriceLine {

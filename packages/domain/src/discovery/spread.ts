@@ -1,6 +1,6 @@
 import type { Paise } from '../money';
 
-import { sortedIndex } from 'es-toolkit/compat';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
 
 import { medianPaise } from '../money';
 
