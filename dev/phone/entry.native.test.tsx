@@ -1,15 +1,22 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import type { StandIns } from '../stand-ins';
 
 import { randomUUID } from 'node:crypto';
 
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, Linking, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { messageText } from '@tarazu/domain/messages';
 import { buildSettings, keychain, native } from '../../packages/app/test/phone/nativeModules';
+import { drawnColors, installSkia } from '../../packages/app/test/phone/nativeSkia';
 import { installPhoneSocket } from '../../packages/app/test/phone/nativeSocket';
 import { pressNotification, runHeadlessTask } from '../../packages/app/test/phone/system';
+import { viewFaults } from '../../packages/app/test/phone/viewFaults';
 import { startStandIns } from '../stand-ins';
+
+const CHART_SIZE = { width: 340, height: 232 };
 
 const sample = JSON.parse(process.env.SAMPLE_INSTALL!);
 const { trader, admin } = sample.sessions[Platform.OS];
@@ -17,12 +24,10 @@ const { displayNotification } = native.NotifeeApiModule;
 const faults = jest.spyOn(console, 'error');
 let standIns: StandIns;
 
-// Skia needs a GPU and its native half. The chart package tests its own drawing.
-jest.mock('../../packages/app/src/platform/chart', () => ({ loadChart: async () => () => null }));
-
 configure({ asyncUtilTimeout: 60_000 });
 
 const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
+const allFaults = () => [...faults.mock.calls, ...viewFaults(screen.toJSON())];
 const heading = (name: string | RegExp) => screen.findByRole('heading', { name });
 
 async function signInWithPasskey(id: string) {
@@ -38,7 +43,7 @@ function step(name: string, take: () => Promise<unknown>) {
     if (!isOnCourse) throw new Error('An earlier step failed');
     isOnCourse = false;
     await take();
-    expect(faults.mock.calls).toEqual([]);
+    expect(allFaults()).toEqual([]);
     isOnCourse = true;
   });
 }
@@ -47,6 +52,7 @@ beforeAll(async () => {
   standIns = await startStandIns(sample.url, new Map(Object.entries({ trader, admin })));
   buildSettings.SERVER_URL = standIns.url;
   installPhoneSocket();
+  await installSkia();
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`${standIns.url}/app/alerts/settings`);
 
   const register = jest.spyOn(AppRegistry, 'registerComponent');
@@ -97,6 +103,22 @@ for (const [tab, content] of TAB_CONTENTS) {
   });
 }
 
+step("a commodity's chart draws its line, and a tap adds the crosshair", async () => {
+  const { router } = await import('../../packages/app/src/state');
+  const { colors } = (await import('../../packages/app/src/ui')).THEMES.light;
+  router.openPath(`/commodities/${sample.ids.commodityId}`);
+  const chart = await screen.findByRole('img', { name: /₹/ });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: CHART_SIZE } });
+  // The left half has the lines alone, without the tags of the value axis.
+  const leftHalf = { ...CHART_SIZE, width: CHART_SIZE.width / 2 };
+  await waitFor(async () => expect(await drawnColors(chart, leftHalf)).toContain(colors.accent));
+  expect(await drawnColors(chart, leftHalf)).not.toContain(colors.strong);
+
+  fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 80 }]);
+  await waitFor(async () => expect(await drawnColors(chart, leftHalf)).toContain(colors.strong));
+  router.back();
+});
+
 step(
   'after a drop the socket comes back, a push that arrives twice rings once, and its tap opens its screen',
   async () => {
@@ -130,26 +152,36 @@ step('the background task asks the server for what it holds', async () => {
   expect(native.RNBackgroundFetch.finish).toHaveBeenCalledWith('wake');
 });
 
-step('signing out empties the keychain and the tray, and an admin can open the inner screens', async () => {
-  const { queryClient, signOut } = await import('../../packages/app/src/api');
+/** Opens, in turn, each screen whose address these ids can fill. */
+async function openScreens(ids: Record<string, string>, only = /./) {
+  const { queryClient } = await import('../../packages/app/src/api');
   const { SCREENS, STACK_SCREEN_NAMES } = await import('../../packages/app/src/navigation/registry');
   const { router } = await import('../../packages/app/src/state');
-  await signOut();
-  expect(keychain.size).toBe(0);
-  expect(native.NotifeeApiModule.cancelDisplayedNotifications).toHaveBeenCalled();
-
-  await signInWithPasskey('admin');
-  await heading('Prices');
-  const paths = STACK_SCREEN_NAMES.map((name) =>
-    `/${SCREENS[name].path}`.replace(/:(\w+)/g, (param, name) => sample.ids[name] ?? param),
-  );
+  const paths = STACK_SCREEN_NAMES.map((name) => `/${SCREENS[name].path}`)
+    .filter((path) => only.test(path))
+    .map((path) => path.replace(/:(\w+)/g, (param, name) => ids[name] ?? param));
   for (const path of paths.filter((filled) => !filled.includes(':'))) {
     router.openPath(path);
     await waitFor(() => {
       const isBusy = queryClient.isFetching() > 0 || screen.queryAllByLabelText('Loading').length > 0;
       expect({ path, isShowing: router.isShowing(path), isBusy }).toEqual({ path, isShowing: true, isBusy: false });
     });
-    expect({ path, faults: faults.mock.calls }).toEqual({ path, faults: [] });
+    expect({ path, faults: allFaults() }).toEqual({ path, faults: [] });
     router.back();
   }
+}
+
+step("a trader can open a negotiation, a party's ledger and an entry", () => {
+  expect(Object.keys(sample.tradersIds)).toEqual(['negotiationId', 'partyId', 'entryId']);
+  return openScreens(sample.tradersIds, /:/);
+});
+
+step('signing out empties the keychain and the tray, and an admin can open the inner screens', async () => {
+  await (await import('../../packages/app/src/api')).signOut();
+  expect(keychain.size).toBe(0);
+  expect(native.NotifeeApiModule.cancelDisplayedNotifications).toHaveBeenCalled();
+
+  await signInWithPasskey('admin');
+  await heading('Prices');
+  await openScreens(sample.ids);
 });

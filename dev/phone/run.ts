@@ -20,9 +20,23 @@ const stopPostgres = await startPostgres();
 const server = await startTestServer();
 try {
   const { users } = await loadSample(server);
-  const [trade] = (await users.trader.get('/trades')).items;
-  const [post] = (await users.trader.get('/news')).items;
-  const ids = { tradeId: trade.id, commodityId: trade.commodityId, userId: users.trader.id, postId: post.id };
+  const first = async (user: typeof users.trader, path: string) => (await user.get(path)).items[0];
+  const trade = await first(users.trader, '/trades');
+  const ids = {
+    tradeId: trade.id,
+    commodityId: trade.commodityId,
+    userId: users.trader.id,
+    postId: (await first(users.admin, '/news')).id,
+    analysisId: (await first(users.admin, '/analyses')).id,
+    importId: (await first(users.admin, '/imports')).id,
+    reportId: (await first(users.admin, '/reports')).id,
+  };
+  const deals: { negotiation?: { id: string } }[] = (await users.trader.get('/my-deals')).items;
+  const tradersIds = {
+    negotiationId: deals.find((deal) => deal.negotiation)?.negotiation?.id,
+    partyId: (await first(users.trader, '/ledger/parties')).id,
+    entryId: (await first(users.trader, '/ledger')).id,
+  };
   const phoneSessions = async () => ({
     trader: await newSession(server, users.trader.id),
     admin: await newSession(server, users.admin.id),
@@ -30,7 +44,7 @@ try {
   const sessions = { ios: await phoneSessions(), android: await phoneSessions() };
   const jest = spawn(process.execPath, [JEST, ...process.argv.slice(2)], {
     cwd: import.meta.dirname,
-    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, sessions, ids }) },
+    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, sessions, ids, tradersIds }) },
     stdio: 'inherit',
   });
   const [code] = await once(jest, 'exit');

@@ -2,7 +2,8 @@ const phoneProjects = require('./test/phone/projects');
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: 2,
+  // In turn, so that the second platform finds every file compiled.
+  maxWorkers: 1,
   projects: [
     ...phoneProjects({ roots: ['<rootDir>/src'] }),
     { displayName: 'release', roots: ['<rootDir>/test/release'] },

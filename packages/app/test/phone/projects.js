@@ -15,11 +15,6 @@ const UNCOMPILED = [
   'internmap',
 ];
 
-const babelOptions = {
-  configFile: require.resolve('../../babel.config.js'),
-  plugins: ['@babel/plugin-transform-dynamic-import'],
-};
-
 /** Jest projects that run the same tests as an iPhone and as an Android phone. React Native's preset needs Jest. */
 module.exports = function phoneProjects(options) {
   return ['ios', 'android'].map((platform) => ({
@@ -28,9 +23,19 @@ module.exports = function phoneProjects(options) {
     testEnvironment: preset.testEnvironment,
     testMatch: ['**/*.native.test.{ts,tsx}'],
     resolver: require.resolve('./resolver.js'),
-    moduleNameMapper: { '\\.(png|ttf|webscript)$': require.resolve('./asset.js') },
-    transform: { '\\.(m?jsx?|tsx?)$': ['babel-jest', babelOptions] },
-    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`, 'react-native-worklets/plugin'],
+    moduleNameMapper: {
+      '\\.ttf$': require.resolve('./font.js'),
+      '\\.(png|webscript)$': require.resolve('./asset.js'),
+      // Skia's Jest set-up asks for the build that would need compiling.
+      '^(@shopify/react-native-skia/lib)/module/mock$': '$1/commonjs/mock',
+    },
+    transform: { '\\.(m?jsx?|tsx?)$': require.resolve('./transformer.js') },
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNCOMPILED.join('|')})`,
+      'react-native-worklets/plugin',
+      '/lib/commonjs/',
+      '/dist/cjs/',
+    ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js', require.resolve('./setup.ts')],
     clearMocks: true,
     ...options,

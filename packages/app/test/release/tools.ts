@@ -16,5 +16,6 @@ export async function run(program: string, ...args: string[]): Promise<string> {
 }
 
 export function runReactNative(script: string, ...args: string[]): Promise<string> {
-  return run(process.execPath, path.join(packageFolder('react-native'), script), ...args);
+  // Babel makes much short-lived garbage, which is cheaper to collect in a larger young heap.
+  return run(process.execPath, '--max-semi-space-size=128', path.join(packageFolder('react-native'), script), ...args);
 }

@@ -70,6 +70,7 @@ export function useGestures(controls: Controls): ComposedGesture {
   });
 
   const tap = useTapGesture({
+    testID: 'chart-tap',
     maxDuration: HOLD_MS,
     maxDistance: SIDEWAYS_SLOP,
     onActivate: ({ x, pointerType }) => {
