@@ -12,7 +12,7 @@ import { messageText } from '@tarazu/domain/messages';
 import { buildSettings, keychain, native } from '../../packages/app/test/phone/nativeModules';
 import { drawnColors, installSkia } from '../../packages/app/test/phone/nativeSkia';
 import { installPhoneSocket } from '../../packages/app/test/phone/nativeSocket';
-import { pressNotification, runHeadlessTask } from '../../packages/app/test/phone/system';
+import { pressNotification, runHeadlessTask, tapLink } from '../../packages/app/test/phone/system';
 import { viewFaults } from '../../packages/app/test/phone/viewFaults';
 import { startStandIns } from '../stand-ins';
 
@@ -176,12 +176,19 @@ step("a trader can open a negotiation, a party's ledger and an entry", () => {
   return openScreens(sample.tradersIds, /:/);
 });
 
-step('signing out empties the keychain and the tray, and an admin can open the inner screens', async () => {
+step('signing out empties the keychain and the tray', async () => {
   await (await import('../../packages/app/src/api')).signOut();
   expect(keychain.size).toBe(0);
   expect(native.NotifeeApiModule.cancelDisplayedNotifications).toHaveBeenCalled();
-
-  await signInWithPasskey('admin');
-  await heading('Prices');
-  await openScreens(sample.ids);
 });
+
+step('the next user gets the link tapped on Sign-in, and not the one that started the app', async () => {
+  await screen.findByRole('button', { name: 'Sign in with a passkey' });
+  tapLink('tarazu://watchlist');
+  await signInWithPasskey('admin');
+  await heading('Watchlist');
+  expect(Linking.getInitialURL).not.toHaveBeenCalled();
+  await press('button', 'Back');
+});
+
+step('an admin can open the inner screens', () => openScreens(sample.ids));

@@ -7,7 +7,7 @@ import { $isPasskeyOffered, signInScreens } from '../features/signIn/screens';
 import { $endedBy, $session, hasProfile } from '../state';
 import { ConfirmHost } from '../ui';
 import { LazyScreen } from './LazyScreen';
-import { forgetAddress } from './linking';
+import { forgetAddress, useWaitingLink } from './linking';
 import { Navigator } from './Navigator';
 
 /** Sign-in stands outside the navigator, so a link that was followed while signed out still opens afterwards. */
@@ -18,6 +18,7 @@ export function Gate(): ReactElement {
   useEffect(() => {
     if (hasSignedOut) forgetAddress();
   }, [hasSignedOut]);
+  useWaitingLink();
 
   if (!user) return <LazyScreen key="signIn" load={signInScreens.signIn} props={{}} />;
   if (!hasProfile(user)) return <LazyScreen key="newUser" load={signInScreens.newUser} props={{}} />;

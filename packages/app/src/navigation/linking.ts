@@ -2,11 +2,12 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { ScreenName } from '../state';
 import type { RootParams } from '../state/router';
 
+import { useEffect } from 'react';
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { serverUrl } from '../platform/settings';
-import { HOME, TABS } from '../state/router';
+import { HOME, navigationRef, TABS } from '../state/router';
 import { SCREENS, STACK_SCREEN_NAMES, tabOf } from './registry';
 
 const BASE = '/app';
@@ -18,8 +19,32 @@ function pathsOf(names: readonly ScreenName[]): Record<string, string> {
   return Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
 }
 
+const LAUNCH_LINK = Symbol();
+
+/** What a phone's navigator opens when it next appears. Each link is followed once. */
+let waitingLink: string | typeof LAUNCH_LINK | null = LAUNCH_LINK;
+
+/** Keeps a link that is tapped while Sign-in shows, when there is no navigator to hear it. */
+export function useWaitingLink(): void {
+  useEffect(() => {
+    const links = Linking.addEventListener('url', ({ url }) => {
+      if (!navigationRef.isReady()) waitingLink = url;
+    });
+    return () => {
+      links.remove();
+      // Android can launch the app again without ending its JavaScript.
+      waitingLink = LAUNCH_LINK;
+    };
+  }, []);
+}
+
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [serverUrl, 'tarazu://'],
+  getInitialURL() {
+    const link = waitingLink;
+    waitingLink = null;
+    return link === LAUNCH_LINK ? Linking.getInitialURL() : link;
+  },
   config: {
     path: BASE,
     initialRouteName: HOME,

@@ -1,6 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 
-import { AppRegistry, AppState, NativeModules, Platform } from 'react-native';
+import { AppRegistry, AppState, DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
 import { mock as keepMmkvInMemory } from 'react-native-mmkv-storage/jest/dist/jest/memoryStore';
 import { URL, URLSearchParams } from 'react-native/Libraries/Blob/URL';
 import setUpDOM from 'react-native/src/private/setup/setUpDOM';
@@ -18,6 +18,7 @@ keepMmkvInMemory();
 AppState.currentState = 'active';
 jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'ios' ? '17.0' : 34);
 
+Linking.addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);
 AppRegistry.registerHeadlessTask = (name, provide) => void headlessTasks.set(name, provide);
 
 // Node has more than Hermes and React Native do. What a phone would trip over has to fail here too.

@@ -16,6 +16,10 @@ export function moveApp(state: AppStateStatus): void {
     if (type === 'change') listener(state);
 }
 
+export function tapLink(url: string): void {
+  DeviceEventEmitter.emit('url', { url });
+}
+
 export function pressNotification(notification: object): void {
   DeviceEventEmitter.emit('app.notifee.notification-event', { type: 1, detail: { notification } });
 }
