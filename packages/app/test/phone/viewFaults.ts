@@ -30,6 +30,7 @@ export function viewFaults(view: ReactTestRendererJSON, width: Sizing = 'exact',
     if (view.type === SCROLL_VIEW)
       return view.props.horizontal ? viewFaults(child, 'free', height) : viewFaults(child, width, 'free');
     const style = styleOf(child);
+    if (style.display === 'contents') return viewFaults(child, width, height);
     if (view.type !== 'View' || child.type === 'Modal' || style.position === 'absolute') return viewFaults(child);
 
     const grows = (style.flexGrow ?? style.flex ?? 0) > 0;
