@@ -245,7 +245,7 @@ describe('a draft', () => {
   });
 });
 
-test('a draft whose upload a backup left out says so, and can be discarded', async () => {
+test('a draft whose upload has gone says so, and can be discarded', async () => {
   const { id } = await analyst.post('/imports', fileForm(fileOf('Ragi', [{}])));
   await removeKeptFile(server.platform, id);
   expect((await analyst.request('POST', `/imports/${id}/save`)).body.code).toBe('import_file_gone');

@@ -7,6 +7,6 @@ export { importFile, typedAnswersSchema } from './importFile';
 export { recoverImports, workOffImportsJob } from './saving/queue';
 export { inImportTurn } from './saving/turn';
 export { tidyAfterImportJob } from './saving/writeImport';
-export { eraseImportsOf, moveImportData, pruneImportsJob } from './upkeep';
+export { eraseImportsOf, forgetUploads, moveImportData, pruneImportsJob } from './upkeep';
 
 export const importsRoutes = createRouter().route('/', changeRoutes).route('/', readRoutes).route('/', heldRoutes);

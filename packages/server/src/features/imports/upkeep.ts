@@ -1,3 +1,4 @@
+import type { Platform } from '../../platform';
 import type { Transaction } from '../../platform/db';
 import type { Job } from '../../platform/jobs';
 
@@ -11,26 +12,27 @@ import { removeKeptFile } from './keptFiles';
 
 const DAYS_FILES_ARE_KEPT = 30;
 
-/** A saved import keeps its counts, and can still be undone, after its file has gone. */
+/** A draft goes with its file. A saved import keeps its counts, and can still be undone. */
+export async function forgetUploads(platform: Platform, before?: Date): Promise<void> {
+  const { id, status, hasFile, createdAt } = priceImports;
+  const uploads = await platform.db
+    .select({ id, status })
+    .from(priceImports)
+    .where(and(hasFile, before && lt(createdAt, before), notInArray(status, BUSY_STATUSES)));
+  for (const upload of uploads) {
+    if (OPEN_STATUSES.includes(upload.status)) {
+      await discardDraft(platform, upload.id);
+    } else {
+      await removeKeptFile(platform, upload.id);
+      await platform.db.update(priceImports).set({ hasFile: false, findings: null }).where(eq(id, upload.id));
+    }
+  }
+}
+
 export const pruneImportsJob: Job = {
   name: 'prune-imports',
   schedule: '40 3 * * *',
-  async run(platform) {
-    const { id, status, hasFile, createdAt } = priceImports;
-    const isOld = lt(createdAt, daysAfter(platform.now(), -DAYS_FILES_ARE_KEPT));
-    const expired = await platform.db
-      .select({ id, status })
-      .from(priceImports)
-      .where(and(hasFile, isOld, notInArray(status, BUSY_STATUSES)));
-    for (const old of expired) {
-      if (OPEN_STATUSES.includes(old.status)) {
-        await discardDraft(platform, old.id);
-      } else {
-        await removeKeptFile(platform, old.id);
-        await platform.db.update(priceImports).set({ hasFile: false, findings: null }).where(eq(id, old.id));
-      }
-    }
-  },
+  run: (platform) => forgetUploads(platform, daysAfter(platform.now(), -DAYS_FILES_ARE_KEPT)),
 };
 
 /** For a merge: held prices and remembered answers follow the mandi or commodity that is kept. */

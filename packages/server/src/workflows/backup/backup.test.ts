@@ -7,6 +7,7 @@ import { addDays } from '@tarazu/domain/days';
 import { openInstall, readSettings } from '../..';
 import { ApiClient } from '../../../test/client';
 import { startTestServer, temporaryFolder } from '../../../test/harness';
+import { fileForm, priceFile } from '../../../test/imports';
 import { SOURCE_LAYOUT } from '../../../test/layout';
 import { createDatabase } from '../../../test/postgres';
 import { addMandi, loadPrices, priceRow } from '../../../test/prices';
@@ -98,6 +99,17 @@ test('a backup says how many documents the file store no longer had', async () =
   await restoreBackup(platform, archive);
   await platform.files.remove(document.fileKey);
   expect(await writeBackup(platform, `${archive}.short`)).toMatchObject({ documents: 1, missingDocuments: 1 });
+});
+
+test('restored imports do not offer the uploads that a backup leaves out', async () => {
+  const analyst = await source.addUser({ staffRole: 'analyst' });
+  await analyst.post('/imports', fileForm(priceFile([{}])));
+  await analyst.post('/prices/bulk', fileForm(priceFile([{}])));
+  await writeBackup(source.platform, `${archive}.imports`);
+  const { platform } = await emptyInstall();
+  await restoreBackup(platform, `${archive}.imports`);
+  const { rows } = await platform.engine.pool.query('select status, has_file from price_imports');
+  expect(rows).toEqual([{ status: 'saved', has_file: false }]);
 });
 
 test('a later version migrates what it restores, and an earlier one refuses its backups', async () => {

@@ -6,6 +6,7 @@ import type { Manifest, OnProgress } from './format';
 
 import { difference } from 'es-toolkit';
 
+import { forgetUploads } from '../../features/imports';
 import { isAnyoneListening } from '../../platform/events/postgres';
 import { OperatorError } from '../../platform/operatorError';
 import { users } from '../../schema/accounts';
@@ -88,6 +89,8 @@ export async function restoreBackup(platform: Platform, file: string, options: R
   });
 
   for (const key of replacedFiles) await platform.files.remove(key);
+  // A backup leaves them out.
+  await forgetUploads(platform);
   await platform.engine.tidy();
   return manifest;
 }

@@ -76,7 +76,7 @@ export const workOffImportsJob: Job<{ requested?: true }> = {
 
 export async function requestSave(platform: Platform, id: string, authorId: string): Promise<void> {
   await requireOpen(platform, id);
-  // A draft from a restored backup has no file. The job could only fail, without saying why.
+  // If its file has gone, the job could only fail, without saying why.
   await withKeptFile(platform, id, asyncNoop);
   return platform.transaction(async (tx) => {
     if (!(await getImport(tx, id, 'en')).report) throw new Refusal('conflict', 'import_questions_open');
