@@ -33,7 +33,7 @@ export default defineConfig({
         },
       },
       {
-        resolve: { extensions: ['.web.ts', '.ts', '.js'] },
+        resolve: { extensions: ['.web.ts', '.ts', '.tsx', '.js'] },
         test: {
           name: 'server',
           include: [SERVER_TESTS],
