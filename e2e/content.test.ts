@@ -141,7 +141,7 @@ test("the computed outlook says how it has fared, and starts an analyst's foreca
   await button(page, 'Publish').click();
   await expect(button(page, /30-day call.*Wheat should hold/)).toContainText(monthRange);
   await expect(page.getByRole('heading', { name: /forecast|outlook/ })).toHaveText([
-    "Analysts' forecast",
+    'Analysts’ forecast',
     'Computed outlook',
   ]);
 });

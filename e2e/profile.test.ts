@@ -90,7 +90,7 @@ test('a user edits their details, secures their account, changes language and th
   await tap(page, 'गोपनीयता सूचना');
   await expect(page.getByRole('heading', { name: 'आपके अधिकार' })).toBeVisible();
   await page.reload();
-  await expect(page.getByRole('radio', { name: 'गहरी' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'डार्क' })).toBeChecked();
   await expectAccessible(page);
 
   await tap(page, 'साइन आउट');

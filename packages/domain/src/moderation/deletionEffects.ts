@@ -22,7 +22,7 @@ export const DELETION_EFFECTS: Record<'atOnce' | 'erased' | 'kept', { heading: W
     },
     points: [
       { en: 'Your name, mobile number or e-mail, and passkeys.', hi: 'आपका नाम, मोबाइल नंबर या ईमेल, और पासकी।' },
-      { en: 'Your books, documents, watchlist and alerts.', hi: 'आपका बही-खाता, दस्तावेज़, वॉचलिस्ट और अलर्ट।' },
+      { en: 'Your books, documents, watchlist and alerts.', hi: 'आपका बही-खाता, दस्तावेज़, वॉचलिस्ट और सूचनाएँ।' },
       { en: 'Every message, note and comment that you wrote.', hi: 'आपके लिखे सभी संदेश, नोट और टिप्पणियाँ।' },
       {
         en: 'Agreed deals not delivered by then are cancelled.',

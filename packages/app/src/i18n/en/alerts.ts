@@ -28,7 +28,7 @@ export const alerts = {
     title: 'Notifications are off',
     onlyInApp: 'You will see new offers and price changes only when you open Tarazu.',
     blockedInBrowser:
-      "Alerts show only inside Tarazu. To change that, allow notifications in your browser's settings for this site.",
+      'Alerts show only inside Tarazu. To change that, allow notifications in your browser’s settings for this site.',
     unsupported: 'This browser cannot show notifications, so alerts show only inside Tarazu.',
     turnOn: 'Turn on notifications',
     openSettings: 'Open settings',

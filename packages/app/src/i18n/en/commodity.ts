@@ -84,7 +84,7 @@ export const commodity = {
   },
   discovery: {
     title: 'Price Discovery',
-    hint: "This week's mandi prices beside agreed deals",
+    hint: 'This week’s mandi prices beside agreed deals',
     days: '{{from}} to {{to}}',
     mandiMedian: 'Mandi median',
     dealMedian: 'Deal median',

@@ -72,7 +72,7 @@ export const imports = {
   },
   questions: {
     title: 'About this file',
-    intro: 'The file does not say these things, so they are needed from you.',
+    intro: 'The file leaves these out. Fill them in to continue.',
     titles: 'The top of the file says',
     proposed: 'Filled in from this file’s districts or the last file like it. Check before you continue.',
     column: 'Column {{number}}',
@@ -104,7 +104,7 @@ export const imports = {
     intro: 'Choose what each name means, or skip its rows. Your choices also apply to later files.',
     unknown_one: '{{figure}} name is not in the lists',
     unknown_other: '{{figure}} names are not in the lists',
-    unknownHint: 'Their rows are rejected until you match them',
+    unknownHint: 'Their rows are rejected until the names are matched or added',
     remembered_one: '{{figure}} name matched or skipped by staff',
     remembered_other: '{{figure}} names matched or skipped by staff',
     createAll: 'Add the unknown names to the lists',

@@ -225,7 +225,7 @@ export const market = {
   },
   outcome: {
     agreed: 'Deal agreed',
-    agreedHint: "Contact details and delivery are on the deal's page.",
+    agreedHint: 'Contact details and delivery are on the deal’s page.',
     completedHint: 'Both sides have marked it delivered.',
     openDeal: 'Open deal',
     cancelled: 'The deal was cancelled.',
@@ -235,7 +235,7 @@ export const market = {
     withdrawn: 'The offer was withdrawn, and this negotiation has ended.',
     readTerms: 'Read the new terms',
     startAgain: 'Make a new offer',
-    lapsed: "The trade's terms changed after the last offer, so it must be made again.",
+    lapsed: 'The trade’s terms changed after the last offer, so it must be made again.',
   },
   documents: {
     title: 'Documents',
@@ -258,7 +258,7 @@ export const market = {
     notShown: 'Check your connection. A damaged or password-locked file cannot be shown here, but you can save it.',
     gone: 'This document was removed, or its trade has left the market.',
     pickFailed: {
-      permission_denied: "Allow the camera and photos in your phone's settings, then try again.",
+      permission_denied: 'Allow the camera and photos in your phone’s settings, then try again.',
       no_camera: 'No camera was found on this device.',
       failed: 'The file could not be picked. Try again.',
     },

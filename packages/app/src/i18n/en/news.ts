@@ -28,16 +28,16 @@ export const news = {
   },
   analyses: {
     title: 'Forecasts and analysis',
-    hint: "Analysts' calls, and how they fared",
+    hint: 'Analysts’ calls, and how they fared',
     none: {
       forecast: 'No forecasts yet',
       fundamental: 'No analysis notes yet',
     },
-    noneMessage: "They appear here, and on each commodity's page, once an analyst publishes them.",
+    noneMessage: 'They appear here, and on each commodity’s page, once an analyst publishes them.',
     allCommodities: 'See all commodities',
   },
   forecast: {
-    sectionTitle: "Analysts' forecast",
+    sectionTitle: 'Analysts’ forecast',
     none: 'No forecast at present',
     directions: {
       up: 'Up',
@@ -67,16 +67,16 @@ export const news = {
     awaiting_other: '{{count}} have ended and are waiting for prices.',
     how: 'How forecasts are scored',
     howLevel:
-      "On a forecast's last day we take the all-India 7-day level: the middle one of each mandi's latest price that week. The forecast is within range if that level lies between its low and high.",
+      'On a forecast’s last day we take the all-India 7-day level: the middle one of each mandi’s latest price that week. The forecast is within range if that level lies between its low and high.',
     howDirection:
       'The direction is judged from the level on the day it was published. A move of {{percent}}% or less is flat.',
     howLocked:
       'The figures lock {{minutes}} minutes after publishing. A withdrawn forecast is scored like any other, so no miss can be hidden.',
-    caution: "A forecast is an opinion. Your own mandi's price can differ from the all-India level.",
+    caution: 'A forecast is an opinion. Your own mandi’s price can differ from the all-India level.',
   },
   outlook: {
     title: 'Computed outlook',
-    hint: "Worked out from past prices alone. It is no person's view, and knows no news.",
+    hint: 'Worked out from past prices alone. It is no person’s view, and knows no news.',
     none: 'None yet. It needs more than {{reports}} days of prices.',
     noneForVariety: 'Choose a mandi, or all varieties, to see it.',
     startFrom: 'Start from the outlook',

@@ -11,9 +11,9 @@ export const profile: typeof english = {
   settings: 'सेटिंग',
   language: 'भाषा',
   theme: 'थीम',
-  themes: { system: 'अपने आप', light: 'हल्की', dark: 'गहरी' },
+  themes: { system: 'अपने आप', light: 'लाइट', dark: 'डार्क' },
   alerts: 'सूचनाएँ',
-  alertsHint: 'चुनें कि कौन-से अलर्ट मिलें',
+  alertsHint: 'चुनें कि कौन-सी सूचनाएँ मिलें',
   account: 'अकाउंट और डेटा',
   download: 'मेरा डेटा डाउनलोड करें',
   downloadHint: 'आपकी सारी जानकारी, एक फ़ाइल में',
@@ -30,7 +30,7 @@ export const profile: typeof english = {
   security: {
     title: 'पासकी और डिवाइस',
     passkeys: 'पासकी',
-    passkeysHint: 'उँगली के निशान, चेहरे या स्क्रीन लॉक से साइन इन करें। कोड भी हमेशा चलेगा।',
+    passkeysHint: 'अंगूठे, चेहरे या स्क्रीन लॉक से साइन इन करें। कोड भी हमेशा चलेगा।',
     addPasskey: 'पासकी जोड़ें',
     added: 'जोड़ी गई: {{when}}',
     lastUsed: 'पिछला इस्तेमाल: {{when}}',
@@ -48,7 +48,7 @@ export const profile: typeof english = {
   },
   deletion: {
     title: 'मेरा डेटा मिटाएँ',
-    keepACopy: 'मिटने के बाद डेटा वापस नहीं आ सकता, इसलिए पहले उसकी नकल रख लें।',
+    keepACopy: 'मिटने के बाद डेटा वापस नहीं आ सकता, इसलिए पहले उसकी कॉपी रख लें।',
     confirmTitle: 'अपना अकाउंट और डेटा मिटाएँ?',
     confirmMessage:
       'आपकी प्रोफ़ाइल तुरंत छिप जाएगी और खुले सौदे बंद हो जाएँगे। अनुरोध तभी तक वापस ले सकते हैं जब तक हमारा स्टाफ़ उसे पूरा न कर दे।',

@@ -56,7 +56,7 @@ export const shared: typeof english = {
     crashTitle: 'इस स्क्रीन में गड़बड़ हो गई',
     crashMessage: 'आपकी सहेजी हुई जानकारी सुरक्षित है।',
     noMatches: 'कुछ नहीं मिला',
-    noMatchesHint: 'दूसरी वर्तनी या कम अक्षर लिखकर देखें।',
+    noMatchesHint: 'दूसरी स्पेलिंग या कम अक्षर लिखकर देखें।',
   },
   unsaved: {
     title: 'बिना सहेजे जाएँ?',

@@ -22,7 +22,7 @@ export const signIn: Texts['signIn'] = {
   codeSent: '{{contact}} पर आया कोड डालें। यह {{minutes}} मिनट तक चलेगा। इसे किसी को न बताएँ।',
   submit: 'साइन इन करें',
   resend: 'नया कोड भेजें',
-  resendIn: 'कोड नहीं आया? {{seconds}} सेकंड बाद फिर मँगा सकते हैं',
+  resendIn: 'कोड नहीं आया? {{seconds}} सेकंड बाद फिर मँगाएँ',
   resent: 'नया कोड भेज दिया है',
   signOut: 'साइन आउट',
   passkeyFailures: {
@@ -45,6 +45,6 @@ export const signIn: Texts['signIn'] = {
     name: 'आपका या फ़र्म का नाम',
     nameHint: 'आपके सौदों पर दूसरों को यही दिखेगा।',
     role: 'आप क्या काम करते हैं?',
-    acceptTerms: 'मुझे उपयोग की शर्तें और निजता सूचना मंज़ूर हैं',
+    acceptTerms: 'मुझे इस्तेमाल की शर्तें और गोपनीयता सूचना मंज़ूर हैं',
   },
 };

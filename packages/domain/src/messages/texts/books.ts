@@ -47,11 +47,11 @@ export const booksTexts = {
   },
   books_changed_elsewhere: {
     en: 'This was changed on another device first',
-    hi: 'इसे पहले किसी दूसरे फ़ोन या कंप्यूटर पर बदला जा चुका है',
+    hi: 'इसे पहले किसी दूसरे डिवाइस पर बदला जा चुका है',
   },
   books_not_stored: {
     en: 'This could not be saved on your device. Free some space and try again',
-    hi: 'यह आपके फ़ोन में सहेजा नहीं जा सका। थोड़ी जगह खाली करके फिर कोशिश करें',
+    hi: 'यह आपके डिवाइस में सहेजा नहीं जा सका। थोड़ी जगह खाली करके फिर कोशिश करें',
   },
   books_id_taken: {
     en: 'This id was already used for something else',
@@ -77,7 +77,7 @@ export const booksTexts = {
     en: 'The columns “{first}” and “{second}” could mean the same thing. Remove one',
     hi: '“{first}” और “{second}” कॉलम का मतलब एक हो सकता है। एक हटा दें',
   },
-  party_row_repeated: { en: 'This name is also on line {line}', hi: 'यह नाम पंक्ति {line} में भी है' },
+  party_row_repeated: { en: 'This name is also on line {line}', hi: 'यह नाम लाइन {line} में भी है' },
   party_row_too_wide: {
     en: 'This line has more cells than there are headings. Put a figure with commas inside quotes',
     hi: 'इस पंक्ति में शीर्षकों से ज़्यादा खाने हैं। कॉमा वाली रकम को उद्धरण चिह्नों में लिखें',

@@ -54,7 +54,7 @@ export const importsTexts = {
   },
   import_dates_swapped: {
     en: 'Some dates are text, and Excel seems to have swapped day and month in the others. Save the sheet as “CSV UTF-8” and import that',
-    hi: 'कुछ तारीख़ें टेक्स्ट हैं, और लगता है कि बाक़ी में Excel ने दिन और महीना उलट दिया है। शीट को “CSV UTF-8” में सहेजकर इंपोर्ट करें',
+    hi: 'कुछ तारीख़ें टेक्स्ट हैं, और लगता है कि बाकी में Excel ने दिन और महीना उलट दिया है। शीट को “CSV UTF-8” में सहेजकर इंपोर्ट करें',
   },
   import_not_open: { en: 'This file has already been saved', hi: 'यह फ़ाइल पहले ही सहेजी जा चुकी है' },
   import_not_saved: { en: 'Only a saved import can be undone', hi: 'सिर्फ़ सहेजा हुआ इंपोर्ट वापस लिया जा सकता है' },

@@ -16,7 +16,7 @@ export const tradesTexts = {
     hi: 'ऑफ़र आने के बाद ख़रीद-बिक्री, जिंस और इकाई नहीं बदल सकते। इसे बंद करके नया सौदा डालें',
   },
   terms_changed: {
-    en: "The trade's terms have just changed. Read them, then send your offer again",
+    en: 'The trade’s terms have just changed. Read them, then send your offer again',
     hi: 'सौदे की शर्तें अभी बदली हैं। उन्हें पढ़कर ऑफ़र दोबारा भेजें',
   },
   live_trades_full: {
@@ -27,7 +27,7 @@ export const tradesTexts = {
     en: 'You can watch at most {limit} live trades. Remove some first',
     hi: 'ज़्यादा से ज़्यादा {limit} चालू सौदों पर नज़र रख सकते हैं। पहले कुछ हटाएँ',
   },
-  trade_expired: { en: 'This trade has expired', hi: 'इस सौदे की अवधि ख़त्म हो चुकी है' },
+  trade_expired: { en: 'This trade has expired', hi: 'इस सौदे की मियाद ख़त्म हो चुकी है' },
   trade_closed: { en: 'This trade has been closed', hi: 'यह सौदा बंद हो चुका है' },
   trade_already_agreed: { en: 'This trade has already been agreed', hi: 'यह सौदा पहले ही पक्का हो चुका है' },
   trading_stopped: {
@@ -44,13 +44,13 @@ export const tradesTexts = {
   offer_empty: { en: 'Enter a price, a quantity or a message', hi: 'भाव, मात्रा या संदेश लिखें' },
   offer_exceeds_trade: { en: 'The trade is for only {limit}', hi: 'सौदे की मात्रा सिर्फ़ {limit} है' },
   offer_is_message: { en: 'A message is not an offer, so it cannot be accepted', hi: 'यह संदेश है, ऑफ़र नहीं' },
-  offer_is_own: { en: 'Only the other side can accept your offer', hi: 'आपका ऑफ़र सामने वाले ही स्वीकार कर सकते हैं' },
+  offer_is_own: { en: 'Only the other side can accept your offer', hi: 'आपका ऑफ़र सामने वाले ही मंज़ूर कर सकते हैं' },
   offer_replaced: {
     en: 'A newer offer has replaced this one. Check the new terms',
     hi: 'इसकी जगह नया ऑफ़र आ गया है। नई शर्तें देख लें',
   },
   offer_lapsed: {
-    en: "The trade's terms changed after this offer, so it must be made again",
+    en: 'The trade’s terms changed after this offer, so it must be made again',
     hi: 'इस ऑफ़र के बाद सौदे की शर्तें बदल गईं, इसलिए ऑफ़र दोबारा देना होगा',
   },
   negotiation_ended: { en: 'This negotiation has ended', hi: 'यह मोलभाव ख़त्म हो चुका है' },
@@ -70,9 +70,9 @@ export const tradesTexts = {
     hi: 'दोनों पक्षों के डिलीवरी दर्ज करने के बाद ही रेटिंग दे सकते हैं',
   },
   already_rated: { en: 'You have already rated this deal', hi: 'आप इस सौदे की रेटिंग दे चुके हैं' },
-  stars_invalid: { en: 'Choose from 1 to 5 stars', hi: '1 से 5 तक सितारे चुनें' },
+  stars_invalid: { en: 'Choose from 1 to 5 stars', hi: '1 से 5 तक स्टार चुनें' },
 
-  document_empty: { en: 'This file is empty', hi: 'यह फ़ाइल ख़ाली है' },
+  document_empty: { en: 'This file is empty', hi: 'यह फ़ाइल खाली है' },
   document_too_large: { en: 'This file is larger than 10 MB', hi: 'यह फ़ाइल 10 MB से बड़ी है' },
   document_type_refused: {
     en: 'This file is not a PDF, JPG or PNG',

@@ -39,7 +39,7 @@ export const tradeExpiring = tradeAlert('trade_expiring', 'deals', {
 });
 
 export const tradeExpired = tradeAlert('trade_expired', 'deals', {
-  title: { en: '{commodity}: your trade has expired', hi: '{commodity}: आपके सौदे की अवधि ख़त्म' },
+  title: { en: '{commodity}: your trade has expired', hi: '{commodity}: आपके सौदे की मियाद ख़त्म' },
   body: { en: 'Open it to list {quantity} again', hi: '{quantity} दोबारा डालने के लिए इसे खोलें' },
 });
 
@@ -57,7 +57,7 @@ export const documentAdded = tradeAlert('document_added', 'deals', {
   title: { en: '{commodity}: new document', hi: '{commodity}: नया दस्तावेज़' },
   body: {
     en: 'The other party added a paper to your deal for {quantity}',
-    hi: 'सामने वाले ने {quantity} के सौदे में एक काग़ज़ जोड़ा है',
+    hi: 'सामने वाले ने {quantity} के सौदे में एक दस्तावेज़ जोड़ा है',
   },
 });
 
@@ -65,7 +65,7 @@ export const deliveryMarked = tradeAlert('delivery_marked', 'deals', {
   title: { en: '{commodity}: marked delivered', hi: '{commodity}: डिलीवरी दर्ज हुई' },
   body: {
     en: 'Confirm the delivery of {quantity} to complete the deal',
-    hi: 'सौदा पूरा करने के लिए {quantity} की डिलीवरी की पुष्टि करें',
+    hi: 'सौदा पूरा करने के लिए {quantity} की डिलीवरी दर्ज करें',
   },
 });
 
@@ -83,7 +83,7 @@ export const cancellationAsked = tradeAlert('cancellation_asked', 'deals', {
 });
 
 export const cancellationDropped = tradeAlert('cancellation_dropped', 'deals', {
-  title: { en: '{commodity}: the deal stands', hi: '{commodity}: सौदा क़ायम है' },
+  title: { en: '{commodity}: the deal stands', hi: '{commodity}: सौदा कायम है' },
   body: {
     en: 'The deal for {quantity} at {price} will not be cancelled',
     hi: '{price} पर {quantity} का सौदा रद्द नहीं होगा',

@@ -29,11 +29,11 @@ export const watchClosed = tradeAlert('watch_closed', 'watchlist', {
 });
 
 export const watchExpired = tradeAlert('watch_expired', 'watchlist', {
-  title: { en: '{commodity}: expired', hi: '{commodity}: अवधि ख़त्म' },
-  body: { en: 'A trade that you watch has expired', hi: 'जिस सौदे पर आपकी नज़र थी, उसकी अवधि ख़त्म हो गई' },
+  title: { en: '{commodity}: expired', hi: '{commodity}: मियाद ख़त्म' },
+  body: { en: 'A trade that you watch has expired', hi: 'जिस सौदे पर आपकी नज़र थी, उसकी मियाद ख़त्म हो गई' },
 });
 
 export const watchExpiring = tradeAlert('watch_expiring', 'watchlist', {
   title: { en: '{commodity}: ends on {lastDay}', hi: '{commodity}: {lastDay} तक ही' },
-  body: { en: 'Last chance to offer on {quantity} at {price}', hi: '{price} पर {quantity} के लिए ऑफ़र देने का आख़िरी मौक़ा' },
+  body: { en: 'Last chance to offer on {quantity} at {price}', hi: '{price} पर {quantity} के लिए ऑफ़र देने का आख़िरी मौका' },
 });
