@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import type { TestUser } from '@tarazu/server/test/harness';
 
 import { randomUUID } from 'node:crypto';
@@ -90,6 +90,10 @@ test('unsent entries show in a second tab, are hidden from the next user, and wa
   await expect(button(otherTab, /^Test Mill/)).toContainText('Pending₹2,85,000');
   await otherTab.close();
   await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 change to your books has not been sent yet');
+  await confirmWith(page, 'Cancel');
 
   const signedIn = async () => new ApiClient(server.url, await page.evaluate(() => localStorage.sessionToken));
   async function handOverTo({ user: { contact } }: TestUser) {
@@ -110,6 +114,18 @@ test('unsent entries show in a second tab, are hidden from the next user, and wa
   await handOverTo(user);
   await expect(button(page, /^Test Mill/)).toContainText('Today₹2,85,000');
   expect(await serverBalances(await signedIn())).toEqual({ 'Test Mill': 285000 });
+});
+
+test('books that are still on their way to a new phone are not called empty', async ({ server, open }) => {
+  const user = await server.addUser();
+  await addSale(user, { date: server.today() });
+  const page = await open({ user, path: 'icon.svg' });
+  const firstFetch = new Promise<Route>((hold) => void page.route('**/ledger/changes*', hold, { times: 1 }));
+  await page.goto('books?view=summary');
+  await expect(page.getByText('April to March')).toBeVisible();
+  await expect(page.getByText(/^Nothing/)).toBeHidden();
+  await (await firstFetch).continue();
+  await expect(button(page, /^Whole year/)).toContainText('₹2,75,000');
 });
 
 test('an agent imports parties, merges two, chases a late bill and exports the books', async ({ server, open }) => {
@@ -218,6 +234,8 @@ test('with no signal a broker writes a sauda, shares its note, corrects it and c
   const page = await open({ user, path: 'books' });
   await page.route('**/saudas', (route) => route.abort());
   await button(page, 'New sauda').click();
+  await button(page, 'Save sauda').click();
+  await expect(page.getByText('Choose a party')).toHaveCount(2);
   await button(page, 'Commodity').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('chana');
   await button(page.getByRole('dialog'), /^Chana/)
@@ -277,6 +295,7 @@ test('a deal goes into the books with the lot’s charges, and only once unasked
   await button(page, 'Add to books').click();
   await expect(page.getByRole('radio', { name: 'Purchase' })).toBeChecked();
   await expect(field(page, 'Amount')).toHaveValue('275000');
+  await expect(field(page, 'Amount').locator('../..')).toContainText('₹2,75,000');
 
   await button(page, 'Lot calculator').click();
   await button(page, 'Add a charge').click();

@@ -95,6 +95,7 @@ test('checks 6, 7 and 9: an offer arrives live and is accepted, delivered and ra
     await expect(bidder.getByRole('log')).toContainText('₹5,500/qtl');
     await expect(button(owner, /^Test Buyer/)).toContainText('₹5,500');
     await expect(screen(owner)).toContainText('Negotiating');
+    await expect(bidder.getByRole('dialog')).toHaveCount(0);
   });
 
   await test.step('check 7: the trade is agreed at 5,500, and a third user cannot offer', async () => {
@@ -201,6 +202,8 @@ test('a bargain over part of a trade: a changed offer is not accepted unseen, an
   await expect(button(page, 'List again')).toBeVisible();
 
   await button(page, 'Back').click();
+  await expect(button(page, 'Add to books')).toBeVisible();
+  await expect(button(page, 'List the remaining 70 qtl')).toBeHidden();
   await buyer.post(`/trades/${trade.id}/cancellation`);
   await confirmed(page, 'Cancel deal');
   await expect(screen(page)).toContainText('This deal was cancelled');

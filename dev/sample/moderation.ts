@@ -11,6 +11,7 @@ export const sampleModeration: SampleStep = async ({ server, users: { admin, tra
   await admin.post(`/reports/${decided.id}/decision`, { status: 'upheld', remedies: ['suspend_user'] });
 
   const suspect = await server.addUser({ contact: 'reported@tarazu.example', name: 'Sample Reported Seller' });
+  server.setTime(daysAfter(new Date(), -1));
   const bait = await postTrade(suspect, { commodity: 'Cumin', quantity: 200, pricePerUnit: 9000 });
   const { negotiationId } = await makeOffer(trader, bait, { message: 'Can I see a sample first?' });
   await makeOffer(suspect, bait, { negotiationId, message: 'No samples. Pay half in advance today.' });

@@ -30,6 +30,14 @@
       #root:empty {
         background: url('/icon.svg') center / 72px no-repeat;
       }
+      /* A list keeps its rows in the screen's column, but the wheel scrolls it from the margins too. */
+      main {
+        container-type: inline-size;
+      }
+      main [data-list] {
+        margin-inline: calc(50% - 50cqw);
+        padding-inline: calc(50cqw - 50%);
+      }
       div:focus-visible,
       button:focus-visible,
       a:focus-visible {

@@ -4,7 +4,7 @@ import { amountField, dayField, idField, noteField, pageQuerySchema, textField }
 import { rule } from '../messages';
 import { toPaise } from '../money';
 import { lotSchema, lotTotal } from './charges';
-import { partyFieldsSchema } from './parties';
+import { PARTY_NEEDED, partyFieldsSchema } from './parties';
 import { repeatableSchema, versionedSchema } from './versions';
 
 export const ENTRY_TYPES = ['sale', 'purchase', 'payment_in', 'payment_out', 'brokerage', 'expense'] as const;
@@ -31,7 +31,7 @@ const entryDetailsSchema = z.object({
 export const entryFieldsSchema = entryDetailsSchema
   .extend({ partyName: partyFieldsSchema.shape.name.nullish() })
   .refine(({ type, partyId, partyName }) => type === 'expense' || Boolean(partyId ?? partyName), {
-    ...rule('party_needed'),
+    ...PARTY_NEEDED,
     path: ['partyName'],
   })
   .refine(({ date, dueDate }) => !dueDate || dueDate >= date, { ...rule('due_before_entry'), path: ['dueDate'] })

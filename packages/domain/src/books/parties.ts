@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
 
 import { hasAtMostDecimals, idField, MAX_AMOUNT_RUPEES, nameField, textField, toLatinDigits } from '../input';
@@ -7,6 +8,9 @@ import { repeatableSchema, versionedSchema } from './versions';
 
 const MAX_PARTIES = 10_000;
 export const MAX_PARTY_FILE_BYTES = 1_048_576;
+
+/** Checked even while other fields are wrong, so that a form marks all that is missing at once. */
+export const PARTY_NEEDED = { ...rule('party_needed'), when: ({ value }: { value: unknown }) => isPlainObject(value) };
 
 const PHONE_NUMBER = /^(\+?(\d[ -]?){6,15})?$/;
 

@@ -7,7 +7,7 @@ import { dayField, idField, noteField } from '../input';
 import { rule } from '../messages';
 import { toRupees } from '../money';
 import { chargeAmount, chargeRateSchema, checkChargesFit, goodsSchema } from './charges';
-import { partyFieldsSchema } from './parties';
+import { PARTY_NEEDED, partyFieldsSchema } from './parties';
 import { versionedSchema } from './versions';
 
 export const SAUDA_SIDES = ['seller', 'buyer'] as const;
@@ -31,8 +31,8 @@ export const saudaFieldsSchema = saudaDetailsSchema
     buyerId: idField.nullish(),
     buyerName: partyFieldsSchema.shape.name.nullish(),
   })
-  .refine((sauda) => Boolean(sauda.sellerId ?? sauda.sellerName), { ...rule('party_needed'), path: ['sellerName'] })
-  .refine((sauda) => Boolean(sauda.buyerId ?? sauda.buyerName), { ...rule('party_needed'), path: ['buyerName'] })
+  .refine((sauda) => Boolean(sauda.sellerId ?? sauda.sellerName), { ...PARTY_NEEDED, path: ['sellerName'] })
+  .refine((sauda) => Boolean(sauda.buyerId ?? sauda.buyerName), { ...PARTY_NEEDED, path: ['buyerName'] })
   .refine(({ sellerId, buyerId }) => !sellerId || sellerId !== buyerId, {
     ...rule('sauda_same_party'),
     path: ['buyerName'],

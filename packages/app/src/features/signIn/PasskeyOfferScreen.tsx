@@ -15,16 +15,16 @@ export function PasskeyOfferScreen(): ReactElement {
   };
   const buttons = (
     <>
+      <Text variant="caption" align="center">
+        {t('signIn.offer.sharedPhone')}
+      </Text>
       <PasskeyButton label={t('signIn.offer.add')} run={add} />
       <Button variant="plain" label={t('signIn.offer.skip')} onPress={() => $isPasskeyOffered.set(false)} />
     </>
   );
   return (
-    <Screen padded bare width="narrow" footer={buttons}>
+    <Screen bare width="narrow" footer={buttons}>
       <EmptyState icon="key-round" title={t('signIn.offer.title')} message={t('signIn.offer.message')} />
-      <Text variant="caption" align="center">
-        {t('signIn.offer.sharedPhone')}
-      </Text>
     </Screen>
   );
 }

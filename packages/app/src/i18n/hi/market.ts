@@ -108,7 +108,7 @@ export const market: Texts['market'] = {
     mySide: { sell: 'आपकी बिक्री', buy: 'आपकी ख़रीद' },
     askingPrice: 'माँगा गया भाव',
     agreedPrice: 'तय भाव',
-    asked: 'माँगा था {{price}}',
+    asked: 'माँगा गया {{price}}',
     was: 'पुराना भाव {{price}}',
     byBroker: 'दलाल के ज़रिए',
     forClient: '{{name}} की ओर से',

@@ -6,7 +6,10 @@ import { FlatList, InteractionManager } from 'react-native';
 // Without a deadline, further rows wait for the browser to be idle, which may never happen.
 InteractionManager.setDeadline(16);
 
+// web/index.html has the rule for this attribute.
+const WIDE_SCROLLER = { dataSet: { list: true } };
+
 /** Not FlashList: in a browser it mounts every row while its screen is hidden. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  return <FlatList {...props} tabIndex={0} initialNumToRender={10} windowSize={5} />;
+  return <FlatList {...props} {...WIDE_SCROLLER} tabIndex={0} initialNumToRender={10} windowSize={5} />;
 }

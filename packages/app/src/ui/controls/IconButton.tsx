@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  count: { position: 'absolute', top: 2, right: 1 },
+  count: { position: 'absolute', top: 2, right: 3 },
 });

@@ -25,7 +25,8 @@ export function FormSheet<Values extends FieldValues, Output>({
 }: FormSheetProps<Values, Output>): ReactElement {
   const { dirtyFields } = useFormState({ control: form.control });
   const close = async (): Promise<void> => {
-    if (Object.keys(dirtyFields).length === 0 || (await confirmDiscard())) onClose();
+    // A submit that opens another screen closes the sheet too.
+    if (form.live.isSubmitting || Object.keys(dirtyFields).length === 0 || (await confirmDiscard())) onClose();
   };
   return <Sheet {...sheet} onClose={close} footer={<SubmitButton form={form} label={submitLabel} />} />;
 }

@@ -5,7 +5,9 @@ import type { FieldProps } from './Field';
 
 import { useState } from 'react';
 
+import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { readTypedNumber } from '@tarazu/domain/input';
+import { joinFacts } from '../../i18n';
 import { Input } from '../controls/Input';
 import { Field, useField } from './Field';
 
@@ -60,6 +62,14 @@ export function NumberInput({ value, onChange, ...input }: NumberInputProps): Re
   );
 }
 
+const LAKH = 100_000;
+
+/** A long row of digits hides a zero too many, so it is repeated below in groups. Commas in the box would hinder edits. */
+function readBack(value: TypedValue | null, prefix: string | undefined): string | undefined {
+  if (typeof value !== 'number' || value < LAKH || value > Number.MAX_SAFE_INTEGER) return undefined;
+  return prefix === '₹' ? formatRupees(value) : formatNumber(value);
+}
+
 export function NumberField<Values extends FieldValues, Output>({
   form,
   name,
@@ -70,7 +80,13 @@ export function NumberField<Values extends FieldValues, Output>({
 }: TypedFieldProps<Values, Output>): ReactElement {
   const { error, ...binding } = useField(form, name);
   return (
-    <Field label={input.label} hint={hint} optional={optional} grow={grow} error={error}>
+    <Field
+      label={input.label}
+      hint={joinFacts(readBack(binding.value, input.prefix), hint)}
+      optional={optional}
+      grow={grow}
+      error={error}
+    >
       <NumberInput {...input} {...binding} invalid={!!error} />
     </Field>
   );

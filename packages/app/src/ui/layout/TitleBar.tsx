@@ -45,7 +45,7 @@ export function TitleBar({ title, subtitle, actions, onBack }: TitleBarProps): R
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: space.xs },
-  titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: 6 },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: space.sm },
   titlesAtEdge: { paddingLeft: space.md },
 });

@@ -8,7 +8,7 @@ import { router, today } from '../../../state';
 import { EmptyState, List, QueryView, Screen, Stack, Text } from '../../../ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, LinesHeading } from '../shared/Lines';
-import { useSyncStatus } from '../shared/SyncStatus';
+import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';
 import { entryDetails, standingFigure } from '../shared/words';
 import { partyOf, readOverdue } from '../store/reading';
 
@@ -34,11 +34,13 @@ export function OverdueScreen(): ReactElement {
       <QueryView
         query={query}
         empty={
-          <EmptyState
-            icon="circle-check"
-            title={t('books.overdue.emptyTitle')}
-            message={t('books.overdue.emptyMessage')}
-          />
+          <OnceFetched>
+            <EmptyState
+              icon="circle-check"
+              title={t('books.overdue.emptyTitle')}
+              message={t('books.overdue.emptyMessage')}
+            />
+          </OnceFetched>
         }
       >
         {() => (

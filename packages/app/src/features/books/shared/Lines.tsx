@@ -169,7 +169,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  totals: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  total: { flex: 1, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  // Sums too long for half the screen go one under the other.
+  total: { flexGrow: 1, minWidth: '50%', paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
   laterTotal: { borderLeftWidth: 1, borderLeftColor: colors.hairline },
 }));

@@ -34,6 +34,7 @@ import {
 } from '../../../ui';
 import { useBooks } from '../hooks';
 import { LinesHeading } from '../shared/Lines';
+import { OnceFetched } from '../shared/SyncStatus';
 import { formatPaise, STANDING_TONES, standingOf } from '../shared/words';
 import { MonthBars } from './MonthBars';
 
@@ -143,11 +144,13 @@ export function Summary({ onShowEntries }: { onShowEntries: (range: DayRange) =>
           </Stack>
         </>
       ) : (
-        <EmptyState
-          icon="chart-column"
-          title={t('books.summary.emptyTitle')}
-          message={t('books.summary.emptyMessage')}
-        />
+        <OnceFetched>
+          <EmptyState
+            icon="chart-column"
+            title={t('books.summary.emptyTitle')}
+            message={t('books.summary.emptyMessage')}
+          />
+        </OnceFetched>
       )}
     </>
   );

@@ -73,13 +73,7 @@ export function PerformanceSection({ summary, spot }: Priced): ReactElement {
 
   return (
     <Section title={title}>
-      <Table
-        alwaysTable
-        label={title}
-        columns={summary.mandi ? columns.slice(1) : columns}
-        items={measures}
-        keyOf={({ name }) => name}
-      />
+      <Table alwaysTable label={title} columns={columns} items={measures} keyOf={({ name }) => name} />
       {!summary.mandi && (
         <Text variant="micro" style={styles.why}>
           {t('commodity.performance.why')}

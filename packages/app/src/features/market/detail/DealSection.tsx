@@ -1,6 +1,8 @@
 import type { Deal, TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
+import { useStore } from '@nanostores/react';
+
 import { formatContact } from '@tarazu/domain/accounts';
 import { isDeal, otherParty, PARTIES, remainingQuantity, sideOf } from '@tarazu/domain/trades';
 import { useFormat, useT } from '../../../i18n';
@@ -9,6 +11,7 @@ import { router } from '../../../state';
 import { Button, Icon, Notice, Row, Section, Stack, Text, toast } from '../../../ui';
 import { AddToBooksButton } from '../../books';
 import { Stars } from '../../trades';
+import { $relisted } from '../shared/relisted';
 import { TraderRow } from '../shared/TraderRow';
 import { useTradeAction } from './actions';
 
@@ -105,7 +108,8 @@ function Remainder({ trade }: { trade: TradeDetail }): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const left = remainingQuantity(trade.quantity, trade.agreedQuantity ?? trade.quantity);
-  if (left === 0 || trade.myParty !== 'owner' || !isDeal(trade.status)) return null;
+  const isRelisted = useStore($relisted).includes(trade.id);
+  if (left === 0 || isRelisted || trade.myParty !== 'owner' || !isDeal(trade.status)) return null;
   return (
     <Button
       variant="secondary"

@@ -17,6 +17,7 @@ import { useCommodity } from '../../catalogue';
 import { showTrade, useTrade } from '../../trades';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { dropHeldUploads, releaseHeldUploads } from '../documents/uploads';
+import { markRelisted } from '../shared/relisted';
 import { sendOnce } from '../shared/sendOnce';
 import { EssentialFields } from './EssentialFields';
 import { FurtherFields } from './FurtherFields';
@@ -101,8 +102,8 @@ function DraftedTrade({ params, onDiscard }: { params: Params; onDiscard: () => 
   );
 }
 
-function CopiedTrade({ values }: { values: TradeInput }): ReactElement {
-  const form = usePostingForm({ ...values, validUntil: validityFrom() });
+function CopiedTrade({ values, onPosted }: { values: TradeInput; onPosted?: () => void }): ReactElement {
+  const form = usePostingForm({ ...values, validUntil: validityFrom() }, onPosted);
   useLeaveGuard(form);
   return <PostingScreen form={form} />;
 }
@@ -110,7 +111,12 @@ function CopiedTrade({ values }: { values: TradeInput }): ReactElement {
 function CopyOf({ tradeId, quantity }: { tradeId: string; quantity?: string }): ReactElement {
   return (
     <ScreenFor query={useTrade(tradeId)}>
-      {(trade) => <CopiedTrade values={{ ...valuesOf(trade), quantity: Number(quantity) || trade.quantity }} />}
+      {(trade) => (
+        <CopiedTrade
+          values={{ ...valuesOf(trade), quantity: Number(quantity) || trade.quantity }}
+          onPosted={quantity ? () => markRelisted(tradeId) : undefined}
+        />
+      )}
     </ScreenFor>
   );
 }
