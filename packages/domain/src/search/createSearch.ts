@@ -8,6 +8,7 @@ interface Spelling {
   key: string;
   words: string[];
   sound: string;
+  firstWordSound: string;
 }
 
 type Match = (name: Spelling, query: Spelling) => boolean;
@@ -15,6 +16,7 @@ type Match = (name: Spelling, query: Spelling) => boolean;
 const MIN_INNER_LENGTH = 4;
 const MIN_SOUND_LENGTH = 3;
 const LETTERS_PER_SLIP = 4;
+const DEVANAGARI = /[\u0900-\u097f]/;
 
 /** Best first. */
 const SPELLED_MATCHES: Match[] = [
@@ -23,8 +25,8 @@ const SPELLED_MATCHES: Match[] = [
   (name, query) => query.words.every((typed) => name.words.some((word) => word.startsWith(typed))),
   (name, query) => query.key.length >= MIN_INNER_LENGTH && name.key.includes(query.key),
   // Most mandis have no Hindi name, and must not be hidden by a namesake that has one.
-  (name, query) =>
-    name.sound === query.sound && query.sound.length >= MIN_INNER_LENGTH && isHindi(query) && !isHindi(name),
+  (name, query) => isSpokenAs(name.sound, query),
+  (name, query) => isSpokenAs(name.firstWordSound, query),
 ];
 
 /** Tried only when nothing is spelled as typed, since short names sound like many others. */
@@ -37,8 +39,8 @@ const LOOSE_MATCHES: Match[] = [
 
 const LAST_RESORT: Match[] = [(name, query) => isSlipAway(name.sound, query.sound)];
 
-function isHindi({ key }: Spelling): boolean {
-  return /[\u0900-\u097f]/.test(key);
+function isSpokenAs(sound: string, query: Spelling): boolean {
+  return sound === query.sound && sound.length >= MIN_INNER_LENGTH && DEVANAGARI.test(query.key);
 }
 
 function isSlipAway(name: string, typed: string): boolean {
@@ -49,7 +51,7 @@ function isSlipAway(name: string, typed: string): boolean {
 function spell(name: string): Spelling {
   const words = nameWords(name);
   const key = words.join('');
-  return { key, words, sound: soundKey(key) };
+  return { key, words, sound: soundKey(key), firstWordSound: soundKey(words[0] ?? '') };
 }
 
 /** Prepares a list for searching. The best match comes first, and an item's first name outranks its others. */

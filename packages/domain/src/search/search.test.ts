@@ -46,8 +46,11 @@ test('an item’s first name outranks the later names of another', () => {
 });
 
 test('Hindi finds a name that has none beside one that has, and no mere likeness beside a true one', () => {
-  const search = createSearch([['Rampur', 'रामपुर'], ['Raampur'], ['Shujalpur'], ['Solapur']], (names) => names);
-  expect(search('रामपुर').map(([name]) => name)).toEqual(['Rampur', 'Raampur']);
+  const search = createSearch(
+    [['Rampur', 'रामपुर'], ['Rampur (Grain)'], ['Raampur'], ['Shujalpur'], ['Solapur']],
+    (names) => names,
+  );
+  expect(search('रामपुर').map(([name]) => name)).toEqual(['Rampur', 'Raampur', 'Rampur (Grain)']);
   expect(search('शुजालपुर')).toEqual([['Shujalpur']]);
 });
 
