@@ -18,7 +18,8 @@ export const imports = {
   unchanged_one: '{{figure}} is already stored with the same prices',
   unchanged_other: '{{figure}} are already stored with the same prices',
   unlisted: 'Not listed here: {{figure}} more.',
-  rowsGone: 'The rows of an import are listed for 30 days. Its counts are kept for good.',
+  rowsGone:
+    'The rows of an import are listed for 30 days, and not after a backup is restored. Its counts are kept for good.',
   save_one: 'Save {{figure}} row',
   save_other: 'Save {{figure}} rows',
   saving: 'Saving. You can leave this screen.',
