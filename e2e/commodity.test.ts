@@ -326,7 +326,7 @@ test.describe('real prices', () => {
     await pick(page, 'Mandi', /^Indore/);
     await expect(readout(page)).toContainText('Min₹6,600Modal₹7,145Max₹7,145');
     await expect(figure(page, 'Change')).toContainText('+₹905');
-    await expect(spotChanges).toHaveText('−2.99%——');
+    await expect(spotChanges).toHaveText('Spot price−2.99%——');
 
     await test.step('a back-dated entry and a correction', async () => {
       const mandiId = new URL(page.url()).searchParams.get('mandiId');

@@ -14,6 +14,8 @@ import { LAUNCH_OPTIONS, newDevice } from './support/browser';
 import { visit } from './support/everyScreen';
 
 const IMAGES = path.join(import.meta.dirname, '../docs/images');
+/** For what needs no network: the chart's first frame, and books being filed on the device. */
+const SETTLING_MS = 1500;
 const GAP = 32;
 /** A grey edge, so that a screen stands out from a page of its own colour. */
 const EDGE = { top: 2, right: 2, bottom: 2, left: 2, background: '#8e9199' };
@@ -89,6 +91,7 @@ async function capture([who, address, device]: Shot): Promise<Buffer> {
   });
   await visit(page, address);
   await page.waitForLoadState('networkidle');
+  await page.waitForTimeout(SETTLING_MS);
   const screen = await page.screenshot();
   await page.context().close();
   return sharp(screen).extend(EDGE).ensureAlpha().toBuffer();

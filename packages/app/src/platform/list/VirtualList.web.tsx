@@ -11,5 +11,15 @@ const WIDE_SCROLLER = { dataSet: { list: true } };
 
 /** Not FlashList: in a browser it mounts every row while its screen is hidden. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  return <FlatList {...props} {...WIDE_SCROLLER} tabIndex={0} initialNumToRender={10} windowSize={5} />;
+  // A browser has no pull to refresh, and that control's wrapper would clip the scroller.
+  return (
+    <FlatList
+      {...props}
+      {...WIDE_SCROLLER}
+      refreshControl={undefined}
+      tabIndex={0}
+      initialNumToRender={10}
+      windowSize={5}
+    />
+  );
 }

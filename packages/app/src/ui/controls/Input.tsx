@@ -193,6 +193,6 @@ const useStyles = makeStyles(({ colors }) => ({
   affix: { flexShrink: 0 },
   trailing: { marginRight: -space.md },
   search: { minHeight: TOUCH_TARGET, borderColor: colors.hairline, backgroundColor: colors.surface },
-  inset: { marginHorizontal: space.lg, marginBottom: space.xs },
+  inset: { marginHorizontal: space.lg, marginBottom: space.sm },
   chosen: { fontSize: FIELD_FONT_SIZE },
 }));

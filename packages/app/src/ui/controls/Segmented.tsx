@@ -69,7 +69,8 @@ export function Segmented<const Value>({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.surface },
+  // With large text a choice moves to a second line, and no word is broken.
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: colors.surface },
   inset: { marginHorizontal: space.lg, marginBottom: space.sm },
   half: { flexBasis: 0 },
   segment: {

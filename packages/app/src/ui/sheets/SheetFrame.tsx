@@ -97,7 +97,7 @@ export function SheetFrame({
             ]}
           >
             <View style={styles.head}>
-              <Text variant="heading" role="heading" aria-level={2} grow>
+              <Text variant="heading" role="heading" aria-level={2} grow style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="x" tone="muted" label={t('common.close')} onPress={onClose} />
@@ -146,6 +146,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
+  title: { paddingVertical: space.sm },
   padded: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   footer: {
     gap: space.sm,

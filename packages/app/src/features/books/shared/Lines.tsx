@@ -103,7 +103,7 @@ export function LinesHeading({ title, total }: { title: string; total?: string }
 /** Search and filters, above a list's lines. */
 export function ListTools({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Row gap="xs" wrap style={useStyles().tools}>
+    <Row wrap style={useStyles().tools}>
       {children}
     </Row>
   );
@@ -165,7 +165,7 @@ const useStyles = makeStyles(({ colors }) => ({
   heading: { paddingHorizontal: space.lg, paddingVertical: space.xs, backgroundColor: colors.surface },
   tools: {
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },

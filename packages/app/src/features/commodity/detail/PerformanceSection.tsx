@@ -5,8 +5,8 @@ import type { Priced } from './Headline';
 
 import { StyleSheet } from 'react-native';
 
-import { formatRupees } from '@tarazu/domain/format';
-import { useFormat, useT } from '../../../i18n';
+import { formatDayMonth, formatRupees } from '@tarazu/domain/format';
+import { useLanguage, useT } from '../../../i18n';
 import { Change, ListRow, Section, space, Stack, Table, Text } from '../../../ui';
 import { YearRange } from './YearRange';
 
@@ -21,7 +21,7 @@ interface Measure {
 /** A dash when the very day has no price, and under it the change since the nearest earlier one. */
 function PeriodChange({ measure, period }: { measure: Measure; period: Period }): ReactElement {
   const t = useT();
-  const format = useFormat();
+  const language = useLanguage();
   const nearest = measure.nearest?.[period];
   return (
     <Stack grow gap="none" align="flex-end">
@@ -30,7 +30,7 @@ function PeriodChange({ measure, period }: { measure: Measure; period: Period })
         <>
           <Change variant="micro" percent={nearest.percent} />
           <Text variant="micro" align="right">
-            {t('commodity.performance.since', { day: format.recentDay(nearest.date) })}
+            {t('commodity.performance.since', { day: formatDayMonth(nearest.date, language) })}
           </Text>
         </>
       )}
