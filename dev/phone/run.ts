@@ -21,10 +21,9 @@ const server = await startTestServer();
 try {
   const { users } = await loadSample(server);
   const first = async (user: typeof users.trader, path: string) => (await user.get(path)).items[0];
-  const trade = await first(users.trader, '/trades');
   const ids = {
-    tradeId: trade.id,
-    commodityId: trade.commodityId,
+    tradeId: (await first(users.trader, '/trades')).id,
+    commodityId: (await first(users.trader, '/commodities?q=Wheat')).id,
     userId: users.trader.id,
     postId: (await first(users.admin, '/news')).id,
     analysisId: (await first(users.admin, '/analyses')).id,
