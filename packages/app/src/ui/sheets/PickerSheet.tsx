@@ -2,7 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import type { SheetHandle } from './useExit';
 
-import { Fragment, useRef, useState } from 'react';
+import { Fragment, useDeferredValue, useRef, useState } from 'react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { createSearch } from '@tarazu/domain/search';
@@ -106,6 +106,8 @@ function OpenPicker<Item extends Option<unknown>>({
   const isWide = useIsWide();
   const [typed, setTyped] = useState('');
   const text = typed.trim();
+  // The sheet answers the tap first, and a long list follows as it rises.
+  const showsList = useDeferredValue(true, false);
 
   const handle = useRef<SheetHandle>(null);
   const pickAndClose = (pick: () => void) => () =>
@@ -161,7 +163,7 @@ function OpenPicker<Item extends Option<unknown>>({
       {/* On a phone the keyboard would hide the options, which most people would rather tap than type. */}
       <SearchBox inset autoFocus={isWide} label={searchLabel ?? t('common.search')} value={typed} onChange={setTyped} />
       {renderHeader?.(text)}
-      {results}
+      {showsList && results}
     </Sheet>
   );
 }
