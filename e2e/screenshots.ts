@@ -14,7 +14,7 @@ import { LAUNCH_OPTIONS, newDevice } from './support/browser';
 import { visit } from './support/everyScreen';
 
 const IMAGES = path.join(import.meta.dirname, '../docs/images');
-/** For what needs no network: the chart's first frame, and books being filed on the device. */
+/** For what arrives with no skeleton to wait on: counts, and the chart's first frame. */
 const SETTLING_MS = 1500;
 const GAP = 32;
 /** A grey edge, so that a screen stands out from a page of its own colour. */
@@ -90,7 +90,7 @@ async function capture([who, address, device]: Shot): Promise<Buffer> {
     user: { token: users[who].token, user },
   });
   await visit(page, address);
-  await page.waitForLoadState('networkidle');
+  await page.getByText('Loading the chart').waitFor({ state: 'hidden' });
   await page.waitForTimeout(SETTLING_MS);
   const screen = await page.screenshot();
   await page.context().close();
