@@ -19,6 +19,9 @@ import { toRecord } from './records';
 type OutlookRow = typeof outlooks.$inferSelect;
 type Refresh = typeof outlookRefreshes.$inferSelect;
 
+// With no ceiling V8 lets garbage grow to four times the live heap. Decades of the largest commodity fit under this one.
+const WORKER_MEMORY = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
+
 const KEY = ['commodityId', 'seriesId', 'horizonDays', 'baseDate'] as const;
 const FIGURES = ['basePrice', 'low', 'middle', 'high'] as const;
 
@@ -75,7 +78,7 @@ export const refreshOutlooksJob: Job = {
     const waiting = stale.values();
     await Promise.all(
       Array.from({ length: lanes }, async () => {
-        const worker = new Worker(platform.layout.outlookWorker, { resourceLimits: { maxYoungGenerationSizeMb: 12 } });
+        const worker = new Worker(platform.layout.outlookWorker, { resourceLimits: WORKER_MEMORY });
         try {
           for (const refresh of waiting) await refreshCommodity(platform, worker, refresh);
         } finally {
