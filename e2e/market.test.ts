@@ -146,7 +146,8 @@ test('check 8: a watcher gets a push and sees the new price, also offline', asyn
   const editor = await open({ user: owner, path: `trades/${trade.id}` });
   await button(editor, 'Edit').click();
   await field(editor, 'Price').fill('5450');
-  await button(editor, 'Save').click();
+  // Reading the tray while a notification is being shown can lose it, so the device's receipt comes first.
+  await Promise.all([page.waitForRequest('**/pushes/received'), button(editor, 'Save').click()]);
   await expect(editor.getByRole('group', { name: 'Asking price' })).toContainText('₹5,450');
 
   await expect
