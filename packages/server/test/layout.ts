@@ -9,6 +9,8 @@ export const SOURCE_LAYOUT: Layout = {
   migrations: fromHere('../migrations'),
   webApp: fromHere('../../app/dist'),
   databaseWorker: fromHere('databaseWorker.js'),
+  // Once the server has been built, this saves seconds on each new embedded database.
+  emptyDatabase: [fromHere('../dist/empty-database.tar.gz')].find(existsSync),
   outlookWorker: fromHere('outlookWorker.js'),
 };
 

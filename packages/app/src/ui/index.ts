@@ -48,7 +48,6 @@ export { ScreenPlaceContext } from './layout/ScreenPlace';
 export { Section } from './layout/Section';
 export { Divider, Row, Stack } from './layout/Stack';
 export { Logo } from './Logo';
-export { CalendarSheet } from './sheets/CalendarSheet';
 export { confirm, ConfirmHost } from './sheets/confirm';
 export { DayChip } from './sheets/DayChip';
 export { MenuButton, MenuSheet } from './sheets/MenuSheet';

@@ -6,10 +6,10 @@ import { districtField, stateField } from '../places';
 import { UNITS } from '../units';
 import { COMMODITY_CATEGORIES } from './records';
 
-export const MAX_OTHER_NAMES = 40;
+const MAX_OTHER_NAMES = 40;
 
 /** Names are matched by their letters and digits, so one without any could never be found. */
-export const catalogueNameField = nameField.refine(
+const catalogueNameField = nameField.refine(
   (name) => name === '' || /[\p{L}\p{N}]/u.test(name),
   rule('name_without_letters'),
 );

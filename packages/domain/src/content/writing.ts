@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { LANGUAGES } from '../format';
 import { idField, textField } from '../input';
 
-export const MAX_TITLE_LENGTH = 160;
-export const MAX_BODY_LENGTH = 20_000;
+const MAX_TITLE_LENGTH = 160;
+const MAX_BODY_LENGTH = 20_000;
 
 /** What staff type for a news post, an analysis note or a forecast alike. The body is Markdown. */
 export const writingSchema = z.object({

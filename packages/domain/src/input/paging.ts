@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { textField } from './fields';
 
-export const DEFAULT_PAGE_SIZE = 30;
+const DEFAULT_PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 200;
 
 export interface Page<Item> {

@@ -6,7 +6,7 @@ import { Refusal } from '@tarazu/domain/messages';
 const MAX_DISTINCT_VALUES = 50_000;
 
 /** A column's different values, each kept once with the first row that had it. */
-export class Distinct {
+class Distinct {
   readonly entries: { first: WrittenPrice; rows: number }[] = [];
   private readonly positions = new Map<string, number>();
 

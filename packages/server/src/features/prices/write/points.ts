@@ -32,7 +32,7 @@ export function pointId({ seriesId, date }: PointKey): string {
   return `${seriesId}-${date}`;
 }
 
-export function bareQuote({ grade, minPrice, modalPrice, maxPrice, arrivalsTonnes }: Quote): Quote {
+function bareQuote({ grade, minPrice, modalPrice, maxPrice, arrivalsTonnes }: Quote): Quote {
   return { grade, minPrice, modalPrice, maxPrice, arrivalsTonnes };
 }
 
