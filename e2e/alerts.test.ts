@@ -3,7 +3,7 @@ import type { TestServer, TestUser } from '@tarazu/server/test/harness';
 
 import { raiseAlerts } from '@tarazu/server/features/alerts';
 import { expect, expectAccessible, test } from './support';
-import { allowNotifications, shownNotifications, tapNotification } from './support/notifications';
+import { allowNotifications, shownNotifications, tapNotification, untilPushed } from './support/notifications';
 
 function raise({ platform }: TestServer, user: TestUser, title: string, topic: AlertTopic = 'watchlist') {
   const kind: AlertKind<null> = {
@@ -25,7 +25,7 @@ test('an alert rings once, live or after a time offline, and its tap opens its s
 
   // With its receipts lost, the server goes on holding every push for this device.
   await page.context().route('**/pushes/received', (route) => route.abort());
-  await raise(server, user, 'Mustard');
+  await untilPushed(page, () => raise(server, user, 'Mustard'));
   await expect.poll(() => shownNotifications(page)).toEqual([{ title: 'Mustard', body: '<b>₹5,500</b>' }]);
   await expect(page.getByText('<b>₹5,500</b>')).toBeVisible();
   await page.evaluate(async () => {
@@ -48,9 +48,9 @@ test('an alert rings once, live or after a time offline, and its tap opens its s
   await expect.poll(() => user.get('/alerts/unread')).toEqual({ count: 1 });
 
   // News of the deal that is on the screen is read at once, and does not ring.
-  await raise(server, user, 'Offer', 'deals');
+  await untilPushed(page, () => raise(server, user, 'Offer', 'deals'));
   await expect.poll(() => user.get('/alerts/unread')).toEqual({ count: 1 });
-  await raise(server, user, 'Wheat');
+  await untilPushed(page, () => raise(server, user, 'Wheat'));
   await expect.poll(tray).toEqual(['Wheat']);
 
   await user.post('/auth/sign-out');

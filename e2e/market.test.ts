@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { agreeDeal, makeOffer, postTrade, samplePdf, uploadDocument } from '@tarazu/server/test/trades';
 import { expect, expectAccessible, test } from './support';
-import { allowNotifications, shownNotifications } from './support/notifications';
+import { allowNotifications, shownNotifications, untilPushed } from './support/notifications';
 
 const MB = 1024 * 1024;
 
@@ -146,8 +146,7 @@ test('check 8: a watcher gets a push and sees the new price, also offline', asyn
   const editor = await open({ user: owner, path: `trades/${trade.id}` });
   await button(editor, 'Edit').click();
   await field(editor, 'Price').fill('5450');
-  // Reading the tray while a notification is being shown can lose it, so the device's receipt comes first.
-  await Promise.all([page.waitForRequest('**/pushes/received'), button(editor, 'Save').click()]);
+  await untilPushed(page, () => button(editor, 'Save').click());
   await expect(editor.getByRole('group', { name: 'Asking price' })).toContainText('₹5,450');
 
   await expect

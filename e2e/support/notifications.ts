@@ -28,3 +28,8 @@ export async function tapNotification(page: Page, title: string): Promise<void> 
     dispatchEvent(Object.assign(tap, { waitUntil: (work) => work.catch(() => {}) }));
   })`);
 }
+
+/** Reading the tray while a notification is being shown can lose it, so this waits for the device's receipt. */
+export async function untilPushed(page: Page, cause: () => Promise<unknown>): Promise<void> {
+  await Promise.all([page.waitForRequest('**/pushes/received'), cause()]);
+}

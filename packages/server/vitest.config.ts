@@ -8,5 +8,7 @@ export default defineConfig({
     expect: { poll: { timeout: 30_000 } },
     // Each test file has a database and a server of its own, so files can share loaded modules.
     isolate: false,
+    // The tests spend much of their time waiting for PostgreSQL and child processes.
+    maxWorkers: '100%',
   },
 });
