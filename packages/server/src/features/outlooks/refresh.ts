@@ -20,7 +20,7 @@ type OutlookRow = typeof outlooks.$inferSelect;
 type Refresh = typeof outlookRefreshes.$inferSelect;
 
 // With no ceiling V8 lets garbage grow to four times the live heap. Decades of the largest commodity fit under this one.
-const WORKER_MEMORY = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
+const WORKER_MEMORY = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 1024 };
 
 const KEY = ['commodityId', 'seriesId', 'horizonDays', 'baseDate'] as const;
 const FIGURES = ['basePrice', 'low', 'middle', 'high'] as const;

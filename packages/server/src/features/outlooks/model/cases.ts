@@ -56,12 +56,12 @@ export function prepareCommodity(histories: History[]): Commodity {
   return { market, series: histories.map((history) => ({ ...history, read: seriesReader(history, market) })) };
 }
 
-function listEntries({ market, series: allSeries }: Commodity, horizon: number): CaseEntry[] {
+function listEntries({ market, series: allSeries }: Commodity, horizon: number, stride: number): CaseEntry[] {
   const byOutcomeDay: CaseEntry[][] = [];
-  for (const series of allSeries) {
+  for (const [position, series] of allSeries.entries()) {
     const { days } = series;
     let outcomeReport = 0;
-    for (let report = FIRST_READABLE_REPORT; report < days.length; report++) {
+    for (let report = FIRST_READABLE_REPORT + (position % stride); report < days.length; report += stride) {
       const due = at(days, report) + horizon;
       while (outcomeReport < days.length && at(days, outcomeReport) < due) outcomeReport++;
       const outcomeDay = days[outcomeReport];
@@ -73,7 +73,8 @@ function listEntries({ market, series: allSeries }: Commodity, horizon: number):
   return byOutcomeDay.flat();
 }
 
-export function openCasebook(commodity: Commodity, horizon: number): Casebook {
+/** With a `stride`, it holds only one in that many of each series' cases. */
+export function openCasebook(commodity: Commodity, horizon: number, stride = 1): Casebook {
   const marketOn = memoize((day: number) => marketSignals(commodity.market, day, horizon));
 
   function situation(series: Series, report: number): Situation {
@@ -95,7 +96,7 @@ export function openCasebook(commodity: Commodity, horizon: number): Casebook {
 
   return {
     horizon,
-    entries: listEntries(commodity, horizon),
+    entries: listEntries(commodity, horizon, stride),
     situation,
     open: (entry) => (entry.opened ??= readCase(entry)),
   };

@@ -3,6 +3,8 @@ import type { Forecast } from './forecaster';
 import type { History } from './history';
 import type { Score } from './score';
 
+import { sumBy } from 'es-toolkit';
+
 import { OUTLOOK_HORIZONS, OUTLOOK_MIN_REPORTS } from '@tarazu/domain/outlooks';
 import { openCasebook, prepareCommodity } from './cases';
 import { trainForecaster } from './forecaster';
@@ -15,15 +17,19 @@ export interface LatestForecasts {
   forecasts: ((Forecast & { day: number; price: Paise }) | null)[];
 }
 
+/** Several times what the fit samples. Listing all of a large commodity's cases would only cost memory. */
+const CASES_WORTH_LISTING = 50_000;
+
 const isLongEnough = ({ days }: History): boolean => days.length > OUTLOOK_MIN_REPORTS;
 
 /** Forecasts each of a commodity's series from its latest report. */
 export function forecastLatest(histories: History[]): LatestForecasts[] {
   if (!histories.some(isLongEnough)) return [];
   const commodity = prepareCommodity(histories);
+  const stride = Math.ceil(sumBy(histories, ({ days }) => days.length) / CASES_WORTH_LISTING);
 
   return OUTLOOK_HORIZONS.flatMap((horizon) => {
-    const casebook = openCasebook(commodity, horizon);
+    const casebook = openCasebook(commodity, horizon, stride);
     const forecaster = trainForecaster(casebook, Infinity);
     if (!forecaster) return [];
     const forecasts = commodity.series.map((series) => {
