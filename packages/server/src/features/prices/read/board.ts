@@ -1,4 +1,5 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
+import type { LatestPrice } from '@tarazu/domain/prices';
 import type { Platform } from '../../../platform';
 import type { Series } from './series';
 
@@ -23,6 +24,8 @@ export interface Names {
 export interface ListedSeries extends Series {
   commodity: Commodity;
   mandi: Mandi;
+  /** Its row in the Prices list, once someone has asked for it. */
+  listed?: LatestPrice;
 }
 
 /** One commodity's series. Each list is newest first, and then in `compareNames` order. */

@@ -3,6 +3,7 @@ import { latestPriceSchema, latestPricesQuerySchema, pricePointSchema, pricesQue
 import { allow, createRoute, createRouter, jsonReply } from '../../../platform/http';
 import { listLatestPrices } from '../read/latestPrices';
 import { listPricePoints } from '../read/pricePoints';
+import { encodePage } from './encodePage';
 import { storedReply } from './storedReply';
 
 export const listRoutes = createRouter()
@@ -17,7 +18,7 @@ export const listRoutes = createRouter()
     }),
     (c) => {
       const query = c.req.valid('query');
-      return storedReply(c, query, (board) => listLatestPrices(board, query));
+      return storedReply(c, query, (board) => listLatestPrices(board, query), encodePage);
     },
   )
   .openapi(

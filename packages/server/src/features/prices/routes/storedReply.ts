@@ -31,11 +31,12 @@ interface Dependence {
   variant?: string;
 }
 
+type Content = string | Buffer;
 type Compute<Body> = (board: Board, db: Database) => Body | Promise<Body>;
 
 const repliesOf = perPlatform(
   () =>
-    new LRUCache<string, Stored, () => string | Promise<string>>({
+    new LRUCache<string, Stored, () => Content | Promise<Content>>({
       maxSize: MAX_STORED_BYTES,
       sizeCalculation: ({ gzipped }, key) => gzipped.length + key.length + BOOKKEEPING_BYTES,
       ignoreFetchAbort: true,
@@ -59,7 +60,7 @@ export async function storedText(
   c: HttpContext,
   { commodityId, variant = '' }: Dependence,
   contentType: string,
-  compute: Compute<string>,
+  compute: Compute<Content>,
 ): Promise<Response> {
   const platform = c.get('platform');
   const board = await boardFor(c);
@@ -82,9 +83,8 @@ export function storedReply<Body>(
   c: HttpContext,
   dependence: Dependence,
   compute: Compute<Body>,
+  encode: (body: NoInfer<Body>) => Content = JSON.stringify,
 ): Promise<Response & TypedResponse<Body, 200, 'json'>> {
-  const reply = storedText(c, dependence, 'application/json', async (...from) =>
-    JSON.stringify(await compute(...from)),
-  );
+  const reply = storedText(c, dependence, 'application/json', async (...from) => encode(await compute(...from)));
   return reply as Promise<Response & TypedResponse<Body, 200, 'json'>>;
 }
