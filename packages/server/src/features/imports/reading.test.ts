@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { fileForm, HEADER, priceFile } from '../../../test/imports';
@@ -257,6 +257,14 @@ describe('a file is refused', () => {
     ['import_ask_sheet', () => workbook({ March: TABLE, April: TABLE })],
     ['import_format_unknown', () => Buffer.from(CLEAN, 'utf16le')],
     ['import_workbook_unreadable', () => workbook({ April: TABLE }).slice(0, 400)],
+    [
+      'import_workbook_unreadable',
+      () => {
+        const parts = unzipSync(workbook({ April: TABLE }));
+        const sheet = Object.keys(parts).find((name) => name.includes('worksheets/'));
+        return zipSync({ ...parts, [sheet]: parts[sheet].slice(0, -60) });
+      },
+    ],
     [
       'import_workbook_unreadable',
       () =>

@@ -16,6 +16,9 @@ import { excerpt } from '../reasons';
 /** Deflate unpacks to a thousand times its size at most, so a piece this small cannot overshoot the limit by much. */
 const PACKED_PIECE_BYTES = 4096;
 const ROWS_IN_PIECE = 250;
+const SHEET_PART = /worksheets\/[^/]+\.xml$/;
+/** Enough of a part's end to hold its closing tag. */
+const ENDING_BYTES = 256;
 /** Blank ones count, since the reader fills each row up to its furthest cell. */
 const MAX_CELLS = MAX_IMPORT_ROWS * MAX_IMPORT_COLUMNS;
 
@@ -30,12 +33,16 @@ async function requireUnpackable(packed: Buffer): Promise<void> {
   let bytes = 0;
   const archive = new Unzip((part) => {
     const checksum = Buffer.alloc(4);
+    let ending = '';
     part.ondata = (error, data, isLast) => {
       if (error) throw error;
       if ((bytes += data.length) > MAX_IMPORT_BYTES) throw unpacksTooLarge();
       if (data.length > 0) checksum.writeUInt32LE(crc32(data, checksum.readUInt32LE()));
       // fflate does not give the declared checksum, which stands in the directory at the archive's end.
       if (isLast && packed.lastIndexOf(checksum) < 0) throw new Error(`${part.name} is damaged`);
+      ending = (ending + Buffer.from(data.subarray(-ENDING_BYTES)).toString()).slice(-ENDING_BYTES);
+      if (isLast && SHEET_PART.test(part.name) && !ending.includes('worksheet>'))
+        throw new Error(`${part.name} is cut short`);
     };
     part.start();
   });
