@@ -48,7 +48,7 @@ test('an alert rings once, live or after a time offline, and its tap opens its s
   await expect.poll(() => user.get('/alerts/unread')).toEqual({ count: 1 });
 
   // News of the deal that is on the screen is read at once, and does not ring.
-  await untilPushed(page, () => raise(server, user, 'Offer', 'deals'));
+  await raise(server, user, 'Offer', 'deals');
   await expect.poll(() => user.get('/alerts/unread')).toEqual({ count: 1 });
   await untilPushed(page, () => raise(server, user, 'Wheat'));
   await expect.poll(tray).toEqual(['Wheat']);
