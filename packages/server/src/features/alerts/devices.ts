@@ -7,12 +7,14 @@ import { and, desc, eq, gte, inArray, isNull } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { onlyRow } from '../../platform/db';
+import { Refusal } from '@tarazu/domain/messages';
+import { onlyRow, sqlStateOf } from '../../platform/db';
 import { alerts, heldPushes, pushDevices } from '../../schema/alerts';
 import { toAlert } from './inbox';
 
 /** Older news waits in the list, and no longer makes a phone ring. */
 const PUSH_LIFETIME_DAYS = 3;
+const FOREIGN_KEY_VIOLATION = '23503';
 
 async function pushTokenOf(db: Database, sessionId: string): Promise<string> {
   const [known] = await db.select().from(pushDevices).where(eq(pushDevices.sessionId, sessionId));
@@ -22,7 +24,11 @@ async function pushTokenOf(db: Database, sessionId: string): Promise<string> {
     .insert(pushDevices)
     .values({ sessionId })
     .onConflictDoUpdate({ target: pushDevices.sessionId, set: { sessionId } })
-    .returning();
+    .returning()
+    .catch((error: unknown) => {
+      // The user signed out while this request was under way.
+      throw sqlStateOf(error) === FOREIGN_KEY_VIOLATION ? new Refusal('unauthenticated', 'sign_in_needed') : error;
+    });
   return onlyRow(issued).pushToken;
 }
 

@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+
+import { useServer } from '../../../test/useServer';
+import { authenticate } from '../accounts';
+import { collectPushes } from './devices';
+
+const server = useServer();
+
+test('a device whose session ends during its first collection is asked to sign in', async () => {
+  const user = await server.addUser();
+  const caller = await authenticate(server.platform, user.token);
+  await user.post('/auth/sign-out');
+  await expect(collectPushes(server.platform, caller)).rejects.toMatchObject({ code: 'sign_in_needed' });
+});
