@@ -5,6 +5,7 @@ export default {
   importOrder: [
     '<TYPES>^(node:)',
     '<TYPES>',
+    '<TYPES>^#',
     '<TYPES>^[.]',
     '',
     '<BUILTIN_MODULES>',
@@ -13,6 +14,7 @@ export default {
     '<THIRD_PARTY_MODULES>',
     '',
     '^@tarazu/',
+    '^#',
     '^[.][.]',
     '^[.]',
   ],

@@ -25,17 +25,15 @@ const SERVER_FEATURES = [
 const APP_FEATURES = [
   'catalogue',
   'alerts',
-  'signIn',
+  'accounts',
   'prices',
-  'news',
+  'content',
   'commodity',
   'imports',
-  'trades',
   'moderation',
   'books',
-  'market',
+  'trades',
   'organisations',
-  'staff',
   'profile',
 ];
 
@@ -87,7 +85,10 @@ export function importRules(tests) {
       settings: {
         'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.native.ts', '.native.tsx'] })],
       },
-      rules: { 'import-x/no-restricted-paths': ['error', { basePath: path.dirname(import.meta.dirname), zones }] },
+      rules: {
+        'import-x/no-duplicates': 'error',
+        'import-x/no-restricted-paths': ['error', { basePath: path.dirname(import.meta.dirname), zones }],
+      },
     },
     ...Object.entries(ALLOWED_SIBLINGS).map(([name, allowed]) => ({
       files: [`packages/${name}/src/**/*.{ts,tsx}`],
@@ -97,7 +98,10 @@ export function importRules(tests) {
           'error',
           {
             paths: [{ name: 'lucide-react-native', allowTypeImports: true, message: 'Its root adds 1.9 MB.' }],
-            patterns: [{ regex: `^@tarazu/(?!${allowed})`, message: 'Imports run one way: see docs/architecture.md.' }],
+            patterns: [
+              { regex: `^@tarazu/(?!${allowed})`, message: 'Imports run one way: see docs/architecture.md.' },
+              { regex: '^\\.\\./\\.\\.', message: 'Start from the # alias.' },
+            ],
           },
         ],
       },

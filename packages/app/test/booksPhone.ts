@@ -1,4 +1,4 @@
-import type { BulkStorage } from '../src/platform/storage';
+import type { BulkStorage } from '#platform/storage';
 
 import { Books } from '../src/features/books/store/books';
 import { booksServer } from '../src/features/books/store/server';

@@ -2,15 +2,15 @@ import { vi } from 'vitest';
 
 // The device's own parts. Everything from the session and the requests upward is the app's real code.
 vi.mock('@react-navigation/native', () => ({ createNavigationContainerRef: vi.fn() }));
-vi.mock('../src/platform/crashes', () => ({ crashReports: { report: console.error } }));
-vi.mock('../src/platform/files', () => ({}));
-vi.mock('../src/platform/foreground', () => ({ onForegroundChange: vi.fn() }));
-vi.mock('../src/platform/network', async () => ({
+vi.mock('#platform/crashes', () => ({ crashReports: { report: console.error } }));
+vi.mock('#platform/files', () => ({}));
+vi.mock('#platform/foreground', () => ({ onForegroundChange: vi.fn() }));
+vi.mock('#platform/network', async () => ({
   $online: (await import('nanostores')).atom(true),
   recheckConnection: vi.fn(),
 }));
-vi.mock('../src/platform/settings', () => ({ serverUrl: '' }));
-vi.mock('../src/platform/storage', () => ({
+vi.mock('#platform/settings', () => ({ serverUrl: '' }));
+vi.mock('#platform/storage', () => ({
   storage: { get: () => null, set: vi.fn() },
   bulkStorage: {
     get: async () => null,
@@ -20,4 +20,4 @@ vi.mock('../src/platform/storage', () => ({
     onChangeElsewhere: () => vi.fn(),
   },
 }));
-vi.mock('../src/platform/token', () => ({ tokenStore: { read: async () => null, save: vi.fn(), clear: vi.fn() } }));
+vi.mock('#platform/token', () => ({ tokenStore: { read: async () => null, save: vi.fn(), clear: vi.fn() } }));

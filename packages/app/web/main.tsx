@@ -4,9 +4,9 @@ import './noEval';
 import { noop } from 'es-toolkit';
 import { createRoot } from 'react-dom/client';
 
+import { crashReports } from '#platform/crashes';
+import { $language, $themeChoice } from '#state';
 import { App } from '../src/App';
-import { crashReports } from '../src/platform/crashes';
-import { $language, $themeChoice } from '../src/state';
 
 crashReports.start();
 

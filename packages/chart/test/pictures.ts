@@ -6,11 +6,11 @@ import pixelmatch from 'pixelmatch';
 import { PNG } from 'pngjs';
 import { expect } from 'vitest';
 
+import { panoramaFor, placePanorama } from '../src/layout/panorama';
 import { composeScene } from '../src/layout/scene';
-import { placeSheet, sheetFor } from '../src/layout/sheet';
 import { fontsFrom } from '../src/render/fonts';
 import { drawOverlay } from '../src/render/overlayLayer';
-import { drawSheet } from '../src/render/sheetLayer';
+import { drawPanorama } from '../src/render/panoramaLayer';
 import { openStage } from '../src/render/stage';
 import { SETTING } from './series';
 import { ClipOp, Skia } from './skia';
@@ -33,13 +33,13 @@ export function draw(stage, viewport, crosshair = null): Buffer {
   canvas.clear(Skia.Color(stage.scene.theme.background));
   canvas.scale(pixelRatio, pixelRatio);
 
-  const sheet = sheetFor(stage.scene, viewport, 0, null);
+  const panorama = panoramaFor(stage.scene, viewport, 0, null);
   canvas.save();
   canvas.clipRect({ x: 0, y: 0, width: plotRight, height }, ClipOp.Intersect, false);
-  canvas.translate(placeSheet(stage.scene.frame, sheet, viewport).left, 0);
-  drawSheet(canvas, stage, sheet);
+  canvas.translate(placePanorama(stage.scene.frame, panorama, viewport).left, 0);
+  drawPanorama(canvas, stage, panorama);
   canvas.restore();
-  drawOverlay(canvas, stage, sheet, crosshair);
+  drawOverlay(canvas, stage, panorama, crosshair);
   return Buffer.from(surface.makeImageSnapshot().encodeToBytes());
 }
 

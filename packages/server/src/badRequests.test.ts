@@ -1,9 +1,9 @@
 import { chunk, mapValues, sortBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { exampleOf, operationsOf, withEachField } from '../test/openApiRequests';
-import { addOrganisation, makeOffer, postTrade } from '../test/trades';
-import { useServer } from '../test/useServer';
+import { exampleOf, operationsOf, withEachField } from '#test/openApiRequests';
+import { addOrganisation, makeOffer, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { MAX_BODY_BYTES } from './platform/http';
 
 // JSON.stringify cannot write these two, so marks stand in for them.

@@ -4,12 +4,12 @@ import { range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { dayInIndia } from '@tarazu/domain/days';
-import { ApiClient } from '../test/client';
-import { startServerProcess } from '../test/command';
-import { addUser, temporaryFolder } from '../test/harness';
-import { SOURCE_LAYOUT } from '../test/layout';
-import { startPostgres } from '../test/postgres';
-import { commodityId, makeOffer, outcomeOf, postTrade } from '../test/trades';
+import { ApiClient } from '#test/client';
+import { startServerProcess } from '#test/command';
+import { addUser, temporaryFolder } from '#test/harness';
+import { SOURCE_LAYOUT } from '#test/layout';
+import { startPostgres } from '#test/postgres';
+import { commodityId, makeOffer, outcomeOf, postTrade } from '#test/trades';
 import { openInstall, readSettings } from '.';
 import { pruneSignInsJob } from './features/accounts';
 

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { difference, uniq } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 
-import { addOrganisation } from '../test/trades';
-import { useServer } from '../test/useServer';
+import { addOrganisation } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { ROUTERS } from './routes';
 
 const server = useServer();

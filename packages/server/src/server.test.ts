@@ -4,11 +4,11 @@ import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { ApiClient } from '../test/client';
-import { startTestServer } from '../test/harness';
-import { startInbox } from '../test/inbox';
-import { freePort } from '../test/ports';
-import { outcomeOf, postTrade, uploadDocument } from '../test/trades';
+import { ApiClient } from '#test/client';
+import { startTestServer } from '#test/harness';
+import { startInbox } from '#test/inbox';
+import { freePort } from '#test/ports';
+import { outcomeOf, postTrade, uploadDocument } from '#test/trades';
 import { createLog } from './platform/log';
 
 async function start(environment = {}) {

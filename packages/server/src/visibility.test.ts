@@ -9,8 +9,8 @@ import {
   postTrade,
   samplePdf,
   uploadDocument,
-} from '../test/trades';
-import { useServer } from '../test/useServer';
+} from '#test/trades';
+import { useServer } from '#test/useServer';
 import { reports, staffActions } from './schema/moderation';
 
 const server = useServer();

@@ -1,7 +1,7 @@
 import type { Me } from '@tarazu/domain/accounts';
+import type { Log } from '#platform/log';
+import type { UserRow } from '#schema/accounts';
 import type { Platform } from '../src';
-import type { Log } from '../src/platform/log';
-import type { UserRow } from '../src/schema/accounts';
 import type { Inbox } from './inbox';
 
 import { randomUUID } from 'node:crypto';
@@ -10,9 +10,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { dayInIndia } from '@tarazu/domain/days';
+import { startSession } from '#features/accounts';
+import { users } from '#schema/accounts';
 import { openInstall, readSettings, serve } from '../src';
-import { startSession } from '../src/features/accounts';
-import { users } from '../src/schema/accounts';
 import { ApiClient } from './client';
 import { startInbox } from './inbox';
 import { SOURCE_LAYOUT } from './layout';

@@ -1,4 +1,4 @@
-import type { Layout } from '../src/platform/layout';
+import type { Layout } from '#platform/layout';
 
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';

@@ -3,9 +3,9 @@ import type { Platform } from '../src';
 
 import { randomUUID } from 'node:crypto';
 
-import { beginCatalogueChange } from '../src/features/catalogue';
-import { finishPriceBatch, openPriceBatch, savePrices } from '../src/features/prices';
-import { commodities, mandis } from '../src/schema/catalogue';
+import { beginCatalogueChange } from '#features/catalogue';
+import { finishPriceBatch, openPriceBatch, savePrices } from '#features/prices';
+import { commodities, mandis } from '#schema/catalogue';
 
 type Install = { platform: Platform };
 

@@ -1,7 +1,7 @@
 import type { ApiClient, Json, Reply } from './client';
 import type { TestServer, TestUser } from './harness';
 
-import { organisations } from '../src/schema/organisations';
+import { organisations } from '#schema/organisations';
 
 export async function commodityId(client: ApiClient, name: string): Promise<string> {
   const { items } = await client.get(`/commodities?limit=1&q=${encodeURIComponent(name)}`);

@@ -3,7 +3,7 @@ import type { ProfileChange } from '@tarazu/domain/accounts';
 import { useQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 
-import { $endedBy, $session, endSession, eraseUserStores, setUser } from '../state';
+import { $endedBy, $session, endSession, eraseUserStores, setUser } from '#state';
 import { api } from './client';
 import { queryClient } from './queries';
 import { fetchWithin, json } from './request';

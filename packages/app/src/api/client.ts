@@ -1,10 +1,10 @@
 import type { AppRoutes } from '@tarazu/server/routes';
-import type { Upload } from '../platform/files';
+import type { Upload } from '#platform/files';
 
 import { hc } from 'hono/client';
 
-import { uploadFile } from '../platform/files';
-import { serverUrl } from '../platform/settings';
+import { uploadFile } from '#platform/files';
+import { serverUrl } from '#platform/settings';
 import { exchange, fetchWithin, json, requireConnection } from './request';
 
 export const api = hc<AppRoutes>(serverUrl, { fetch: fetchWithin() });

@@ -1,9 +1,9 @@
 import type { MessageCode } from '@tarazu/domain/messages';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { translate } from '../i18n';
-import { crashReports } from '../platform/crashes';
-import { $language } from '../state';
+import { translate } from '#i18n';
+import { crashReports } from '#platform/crashes';
+import { $language } from '#state';
 
 export interface ErrorReply {
   code: MessageCode;

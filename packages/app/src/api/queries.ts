@@ -4,8 +4,8 @@ import type { Page } from '@tarazu/domain/input';
 import { focusManager, keepPreviousData, onlineManager, QueryClient, useInfiniteQuery } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
 
-import { onForegroundChange } from '../platform/foreground';
-import { $online } from '../platform/network';
+import { onForegroundChange } from '#platform/foreground';
+import { $online } from '#platform/network';
 import { isRefused } from './errors';
 
 const FRESH_MS = 15_000;

@@ -2,8 +2,8 @@ import type { ErrorReply } from './errors';
 
 import { withTimeout } from 'es-toolkit';
 
-import { $online, recheckConnection } from '../platform/network';
-import { $language, $session, endSession } from '../state';
+import { $online, recheckConnection } from '#platform/network';
+import { $language, $session, endSession } from '#state';
 import { ApiError, NetworkError } from './errors';
 
 /** Long enough for a 2G link, and short enough that nobody takes the app for frozen. */

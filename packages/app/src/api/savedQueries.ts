@@ -2,8 +2,8 @@ import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
 
 import { attempt, isPlainObject, noop } from 'es-toolkit';
 
-import { bulkStorage } from '../platform/storage';
-import { $session } from '../state';
+import { bulkStorage } from '#platform/storage';
+import { $session } from '#state';
 import { isRefused } from './errors';
 import { persisted, queryClient } from './queries';
 

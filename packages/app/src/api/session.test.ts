@@ -1,18 +1,18 @@
 import { range } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { $online } from '../platform/network';
-import { $session, endSession, startSession, userStore } from '../state';
+import { $online } from '#platform/network';
+import { $session, endSession, startSession, userStore } from '#state';
 import { api, ApiError, fetchWithin, json, NetworkError, persisted, queryClient, restoreQueries, signOut } from '.';
 import { MAX_SAVED_QUERIES } from './savedQueries';
 
 const disk = vi.hoisted(() => new Map<string, string>());
 
-vi.mock('../platform/network', async () => ({
+vi.mock('#platform/network', async () => ({
   $online: (await import('nanostores')).atom(true),
   recheckConnection() {},
 }));
-vi.mock('../platform/storage', async (original) => ({
+vi.mock('#platform/storage', async (original) => ({
   ...(await original()),
   bulkStorage: {
     get: async (key) => disk.get(key) ?? null,

@@ -4,10 +4,10 @@ import { useEffect, useEffectEvent } from 'react';
 import ReconnectingSocket from 'partysocket/ws';
 
 import { SESSION_ENDED_CLOSE_CODE, SOCKET_PROTOCOL } from '@tarazu/domain/live';
-import { onForegroundChange } from '../platform/foreground';
-import { $online, recheckConnection } from '../platform/network';
-import { serverUrl } from '../platform/settings';
-import { $session, endSession } from '../state';
+import { onForegroundChange } from '#platform/foreground';
+import { $online, recheckConnection } from '#platform/network';
+import { serverUrl } from '#platform/settings';
+import { $session, endSession } from '#state';
 
 const eventListeners = new Set<(event: LiveEvent) => void>();
 const connectListeners = new Set<() => void>();

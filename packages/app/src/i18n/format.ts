@@ -7,7 +7,7 @@ import { compact, isEqual, uniq } from 'es-toolkit';
 
 import { dayInIndia, daysBetween, monthOf, monthRange, timeInIndia } from '@tarazu/domain/days';
 import { formatDay, formatDayMonth, formatMonthYear, formatNumber, formatRupees } from '@tarazu/domain/format';
-import { today } from '../state';
+import { today } from '#state';
 
 /** An ISO timestamp from the API, or milliseconds. */
 type Instant = string | number | Date;

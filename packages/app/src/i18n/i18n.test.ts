@@ -1,7 +1,7 @@
 import { flattenObject, isString, pickBy } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { $language } from '../state';
+import { $language } from '#state';
 import { createFormat, loadLanguage, translate } from '.';
 import { texts as englishTexts } from './en';
 import { texts as hindiTexts } from './hi';

@@ -6,7 +6,7 @@ import type { Texts } from './en';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { $language } from '../state';
+import { $language } from '#state';
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 type KeysOf<Tree> = {

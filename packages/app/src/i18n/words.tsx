@@ -6,7 +6,7 @@ import type { Translate } from './translate';
 import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { $language } from '../state';
+import { $language } from '#state';
 import { createFormat } from './format';
 import { translate } from './translate';
 

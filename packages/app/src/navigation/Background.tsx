@@ -3,9 +3,9 @@ import type { ComponentType, ReactElement } from 'react';
 import { useEffect } from 'react';
 import { useStore } from '@nanostores/react';
 
-import { openSocket, queryClient, useFreshUser } from '../api';
-import { $session } from '../state';
-import { ErrorBoundary } from '../ui';
+import { openSocket, queryClient, useFreshUser } from '#api';
+import { $session } from '#state';
+import { ErrorBoundary } from '#ui';
 import { FEATURES } from './registry';
 import { useLoaded } from './useLoaded';
 

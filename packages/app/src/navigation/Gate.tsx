@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useEffect } from 'react';
 import { useStore } from '@nanostores/react';
 
-import { $isPasskeyOffered, signInScreens } from '../features/signIn/screens';
-import { $endedBy, $session, hasProfile } from '../state';
-import { ConfirmHost } from '../ui';
+import { $endedBy, $session, hasProfile } from '#state';
+import { ConfirmHost } from '#ui';
+import { $isPasskeyOffered, signInScreens } from '../features/accounts/screens';
 import { LazyScreen } from './LazyScreen';
 import { forgetAddress, useWaitingLink } from './linking';
 import { Navigator } from './Navigator';

@@ -2,9 +2,9 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { Platform } from 'react-native';
 
-import { useT } from '../i18n';
-import { useIsOnline } from '../state';
-import { EmptyState, ErrorBoundary, OfflineState, Screen, SkeletonRows } from '../ui';
+import { useT } from '#i18n';
+import { useIsOnline } from '#state';
+import { EmptyState, ErrorBoundary, OfflineState, Screen, SkeletonRows } from '#ui';
 import { useLoaded } from './useLoaded';
 
 // A browser remembers a script that failed to download until the page is loaded again.

@@ -1,16 +1,16 @@
 import type { NavigationState, Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import type { ScreenName } from '../state';
-import type { Theme } from '../ui';
+import type { ScreenName } from '#state';
+import type { Theme } from '#ui';
 
 import { useMemo } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useT } from '../i18n';
-import { connectRouter, HOME, navigationRef, TABS } from '../state/router';
-import { Row, Stack, useIsWide, useTheme } from '../ui';
+import { useT } from '#i18n';
+import { connectRouter, HOME, navigationRef, TABS } from '#state/router';
+import { Row, Stack, useIsWide, useTheme } from '#ui';
 import { Background } from './Background';
 import { linking, routeOf } from './linking';
 import { SCREENS, STACK_SCREEN_NAMES } from './registry';

@@ -1,15 +1,15 @@
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { ScreenName } from '../state';
+import type { ScreenName } from '#state';
 
 import { useMemo } from 'react';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useT } from '../i18n';
-import { useUser } from '../state';
-import { isTab } from '../state/router';
-import { EmptyState, Screen, ScreenPlaceContext } from '../ui';
+import { useT } from '#i18n';
+import { useUser } from '#state';
+import { isTab } from '#state/router';
+import { EmptyState, Screen, ScreenPlaceContext } from '#ui';
 import { LazyScreen } from './LazyScreen';
 import { SCREENS } from './registry';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import type { TabName } from '../state/router';
-import type { IconName } from '../ui';
+import type { TabName } from '#state/router';
+import type { IconName } from '#ui';
 
 import { useStore } from '@nanostores/react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useT } from '../i18n';
-import { $tabBadges, router, TABS } from '../state/router';
-import { CountBadge, Icon, Logo, makeStyles, radius, Row, space, Text, tint, TOUCH_TARGET, Touchable } from '../ui';
+import { useT } from '#i18n';
+import { $tabBadges, router, TABS } from '#state/router';
+import { CountBadge, Icon, Logo, makeStyles, radius, Row, space, Text, tint, TOUCH_TARGET, Touchable } from '#ui';
 
 const TAB_ICONS: Record<TabName, IconName> = {
   Prices: 'chart-line',

@@ -1,13 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { ScreenName } from '../state';
-import type { RootParams } from '../state/router';
+import type { ScreenName } from '#state';
+import type { RootParams } from '#state/router';
 
 import { useEffect } from 'react';
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 
-import { serverUrl } from '../platform/settings';
-import { HOME, navigationRef, TABS } from '../state/router';
+import { serverUrl } from '#platform/settings';
+import { HOME, navigationRef, TABS } from '#state/router';
 import { SCREENS, STACK_SCREEN_NAMES, tabOf } from './registry';
 
 const BASE = '/app';

@@ -1,27 +1,27 @@
-import type { Feature, ScreenEntry } from '../features/feature';
-import type { ScreenName } from '../state';
-import type { TabName } from '../state/router';
+import type { Feature, ScreenEntry } from '#features';
+import type { ScreenName } from '#state';
+import type { TabName } from '#state/router';
 
+import { isTab, TABS } from '#state/router';
 import { alerts } from '../features/alerts/screens';
 import { books } from '../features/books/screens';
 import { catalogue } from '../features/catalogue/screens';
 import { commodity } from '../features/commodity/screens';
+import { content } from '../features/content/screens';
 import { imports } from '../features/imports/screens';
-import { market } from '../features/market/screens';
+import { staffConsole } from '../features/moderation/console/screens';
 import { moderation } from '../features/moderation/screens';
-import { news } from '../features/news/screens';
 import { organisations } from '../features/organisations/screens';
 import { prices } from '../features/prices/screens';
 import { profile } from '../features/profile/screens';
-import { staff } from '../features/staff/screens';
-import { isTab, TABS } from '../state/router';
+import { trades } from '../features/trades/screens';
 
 const FEATURES_BY_TAB: Record<TabName, Feature[]> = {
   Prices: [prices, commodity],
-  Market: [market, alerts],
+  Market: [trades, alerts],
   Books: [books],
-  News: [news],
-  Profile: [profile, moderation, organisations, staff, catalogue, imports],
+  News: [content],
+  Profile: [profile, moderation, organisations, staffConsole, catalogue, imports],
 };
 
 export const FEATURES = Object.values(FEATURES_BY_TAB).flat();

@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
 
-import { crashReports } from '../platform/crashes';
-import { useIsOnline } from '../state';
+import { crashReports } from '#platform/crashes';
+import { useIsOnline } from '#state';
 
 const loaded = new Map<() => Promise<unknown>, unknown>();
 

@@ -1,6 +1,6 @@
 import { useStore } from '@nanostores/react';
 
-import { $online } from '../platform/network';
+import { $online } from '#platform/network';
 
 /** Whether our server can be reached. */
 export function useIsOnline(): boolean {

@@ -4,7 +4,7 @@ import { useStore } from '@nanostores/react';
 import { isEqual, once } from 'es-toolkit';
 import { atom, readonlyType } from 'nanostores';
 
-import { tokenStore } from '../platform/token';
+import { tokenStore } from '#platform/token';
 import { $language } from './preferences';
 import { deviceStore } from './stored';
 

@@ -2,7 +2,7 @@ import type { WritableAtom } from 'nanostores';
 
 import { atom } from 'nanostores';
 
-import { storage } from '../platform/storage';
+import { storage } from '#platform/storage';
 
 export interface StoredShape<Value> {
   /** Raise it when the shape changes: a value of another version gives way to the initial one. */

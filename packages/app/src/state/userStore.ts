@@ -3,7 +3,7 @@ import type { StoredShape } from './stored';
 
 import { atom } from 'nanostores';
 
-import { storage } from '../platform/storage';
+import { storage } from '#platform/storage';
 import { $session } from './session';
 import { readStored, writeStored } from './stored';
 

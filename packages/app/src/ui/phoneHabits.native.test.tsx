@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import * as z from 'zod';
 
-import { viewFaults } from '../../test/phone/viewFaults';
-import { loadLanguage } from '../i18n';
+import { loadLanguage } from '#i18n';
+import { viewFaults } from '#test/phone/viewFaults';
 import { CheckboxField } from './form/ChoiceFields';
 import { SubmitButton } from './form/SubmitButton';
 import { useForm } from './form/useForm';

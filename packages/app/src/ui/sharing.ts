@@ -1,8 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ShareOutcome } from '../platform/share';
+import type { ShareOutcome } from '#platform/share';
 
-import { useT } from '../i18n';
-import { shareText } from '../platform/share';
+import { useT } from '#i18n';
+import { shareText } from '#platform/share';
 import { toast } from './feedback/toast';
 import { useAction } from './useAction';
 

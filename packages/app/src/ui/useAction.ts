@@ -3,7 +3,7 @@ import type { Question } from './sheets/confirm';
 
 import { useMutation } from '@tanstack/react-query';
 
-import { invalidate, reportIfFault } from '../api';
+import { invalidate, reportIfFault } from '#api';
 import { toast } from './feedback/toast';
 import { confirm } from './sheets/confirm';
 

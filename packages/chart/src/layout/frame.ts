@@ -15,7 +15,7 @@ export interface Frame {
   barsHeight: number;
   /** How far the plot is drawn beyond each side of the view, ready for a pan. */
   overscan: number;
-  sheetWidth: number;
+  panoramaWidth: number;
 }
 
 export const FONT_SIZE = 12;
@@ -50,6 +50,6 @@ export function layOutFrame(
     linesBottom: plotBottom - barsHeight - LINES_MARGIN,
     barsHeight,
     overscan,
-    sheetWidth: plotRight + 2 * overscan,
+    panoramaWidth: plotRight + 2 * overscan,
   };
 }

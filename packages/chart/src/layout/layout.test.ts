@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { toDayNumber } from '@tarazu/domain/format';
-import { LAST_DAY, lastDays, SETTING, wander } from '../../test/series';
+import { LAST_DAY, lastDays, SETTING, wander } from '#test/series';
 import { daysInView, viewportOf } from '../viewport/viewport';
 import { dayTicks } from './dayTicks';
 import { fitValues } from './fitValues';
 import { TAG_HEIGHT } from './frame';
+import { panoramaFor, placePanorama } from './panorama';
 import { xOf, yOf } from './projection';
 import { composeScene } from './scene';
-import { placeSheet, sheetFor } from './sheet';
 import { barsStrip, lineStrips } from './strips';
 import { valueTags } from './tags';
 import { splitAtGaps, thin } from './thinning';
@@ -52,7 +52,7 @@ describe('the value axis', () => {
 
   test('keeps tags of equal values apart', () => {
     const scene = sceneOf({ lines: Array(4).fill(line([1, 2], [90, 100])) });
-    const ys = valueTags(scene, sheetFor(scene, viewportOf({ from: 1, to: 2 }), 0, null).projection, 2).map(
+    const ys = valueTags(scene, panoramaFor(scene, viewportOf({ from: 1, to: 2 }), 0, null).projection, 2).map(
       (tag) => tag.tagY,
     );
     expect(ys.map((y) => y - ys[0])).toEqual([0, 1, 2, 3].map((place) => place * TAG_HEIGHT));
@@ -112,7 +112,7 @@ describe('thinning', () => {
   test('draws by the width of the plot, not by the length of the history', () => {
     const scene = sceneOf({ lines: [{ ...wander(20_000, 5000), color: 'green' }] });
     const range = { from: LAST_DAY - 19_999, to: LAST_DAY };
-    const { solid } = lineStrips(scene.lines[0], range, sheetFor(scene, viewportOf(range), 0, null).projection, 2);
+    const { solid } = lineStrips(scene.lines[0], range, panoramaFor(scene, viewportOf(range), 0, null).projection, 2);
     expect(solid.length).toBeGreaterThan(SETTING.width);
     expect(solid.length).toBeLessThan(4 * SETTING.width);
   });
@@ -121,36 +121,36 @@ describe('thinning', () => {
 test('one mistyped bar is cut off and does not flatten the others', () => {
   const { days, values } = wander(30, 5000);
   const scene = sceneOf({ lines: [line(days, values)], bars: { days, values: Array(30).fill(50).with(4, 90_000) } });
-  const strip = barsStrip(scene, lastDays(30), sheetFor(scene, viewportOf(lastDays(30)), 0, null).projection);
+  const strip = barsStrip(scene, lastDays(30), panoramaFor(scene, viewportOf(lastDays(30)), 0, null).projection);
   const shares = strip.map(({ y }) => ((scene.frame.plotBottom - y) / scene.frame.barsHeight).toFixed(2));
   expect(new Set(shares)).toEqual(new Set(['0.00', '0.50', '1.00']));
 });
 
-describe('the sheet', () => {
+describe('the panorama', () => {
   const scene = sceneOf({ lines: [{ ...wander(5000, 5000), color: 'green' }] });
   const { frame } = scene;
   const home = viewportOf(lastDays(1000));
 
   test('is drawn a few times in a pan of a whole width, not on every frame', () => {
-    const sheets = [null];
+    const panoramas = [null];
     for (let frame = 0; frame < 100; frame++)
-      sheets.push(sheetFor(scene, { ...home, end: home.end - frame * 10 }, 1, sheets.at(-1)));
-    expect(new Set(sheets).size).toBeLessThan(10);
+      panoramas.push(panoramaFor(scene, { ...home, end: home.end - frame * 10 }, 1, panoramas.at(-1)));
+    expect(new Set(panoramas).size).toBeLessThan(10);
   });
 
   test('always covers the view, puts each day in its place and keeps every line inside the plot', () => {
     const step = fc.record({ days: fc.integer({ min: -40, max: 60 }), percent: fc.integer({ min: 90, max: 110 }) });
     fc.assert(
       fc.property(fc.array(step, { minLength: 30 }), (steps) => {
-        let [viewport, sheet] = [{ end: LAST_DAY - 1500, span: 365 }, null];
+        let [viewport, panorama] = [{ end: LAST_DAY - 1500, span: 365 }, null];
         for (const { days, percent } of steps) {
           viewport = { end: viewport.end - days, span: (viewport.span * percent) / 100 };
-          sheet = sheetFor(scene, viewport, 1, sheet);
-          const { left, stretch } = placeSheet(frame, sheet, viewport);
+          panorama = panoramaFor(scene, viewport, 1, panorama);
+          const { left, stretch } = placePanorama(frame, panorama, viewport);
           const { low, high } = fitValues(scene, daysInView(viewport));
-          expect(left <= 0 && left + frame.sheetWidth * stretch >= frame.plotRight).toBe(true);
-          expect(left + xOf(sheet.projection, viewport.end) * stretch).toBeCloseTo(frame.daysWidth, 0);
-          expect(yOf(sheet.projection, high) > 0 && yOf(sheet.projection, low) < frame.plotBottom).toBe(true);
+          expect(left <= 0 && left + frame.panoramaWidth * stretch >= frame.plotRight).toBe(true);
+          expect(left + xOf(panorama.projection, viewport.end) * stretch).toBeCloseTo(frame.daysWidth, 0);
+          expect(yOf(panorama.projection, high) > 0 && yOf(panorama.projection, low) < frame.plotBottom).toBe(true);
         }
       }),
       { seed: 1, numRuns: 30 },
@@ -158,8 +158,8 @@ describe('the sheet', () => {
   });
 
   test('comes to rest exactly fitted, however it got there', () => {
-    const moved = sheetFor(scene, home, 1, sheetFor(scene, { end: home.end - 700, span: 300 }, 1, null));
+    const moved = panoramaFor(scene, home, 1, panoramaFor(scene, { end: home.end - 700, span: 300 }, 1, null));
     expect(moved.values).not.toEqual(fitValues(scene, lastDays(1000)));
-    expect(sheetFor(scene, home, 0, moved).values).toEqual(fitValues(scene, lastDays(1000)));
+    expect(panoramaFor(scene, home, 0, moved).values).toEqual(fitValues(scene, lastDays(1000)));
   });
 });

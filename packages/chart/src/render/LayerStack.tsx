@@ -10,8 +10,8 @@ export const LayerStack = memo(function LayerStack({ frame, ...layers }: Layers 
   return (
     <Canvas style={{ position: 'absolute', width, height }} colorSpace="srgb">
       <Group clip={{ x: 0, y: 0, width: plotRight, height }}>
-        <Group transform={layers.sheetTransform}>
-          <Picture picture={layers.sheetPicture} />
+        <Group transform={layers.panoramaTransform}>
+          <Picture picture={layers.panoramaPicture} />
         </Group>
       </Group>
       <Picture picture={layers.overlayPicture} />

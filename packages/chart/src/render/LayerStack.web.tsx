@@ -33,15 +33,15 @@ function Layer({
   );
 }
 
-/** The sheet has a canvas of its own, which the browser slides without calling CanvasKit at all. */
-export const LayerStack = memo(function LayerStack({ frame, sheetTransform, ...layers }: Layers & { frame: Frame }) {
-  const { width, height, plotRight, sheetWidth } = frame;
-  const placement = useAnimatedStyle(() => ({ transform: sheetTransform.get() }));
+/** The panorama has a canvas of its own, which the browser slides without calling CanvasKit at all. */
+export const LayerStack = memo(function LayerStack({ frame, panoramaTransform, ...layers }: Layers & { frame: Frame }) {
+  const { width, height, plotRight, panoramaWidth } = frame;
+  const placement = useAnimatedStyle(() => ({ transform: panoramaTransform.get() }));
   return (
     <>
       <View style={{ position: 'absolute', width: plotRight, height, overflow: 'hidden' }}>
         <Animated.View style={[SLIDING, placement]}>
-          <Layer picture={layers.sheetPicture} width={sheetWidth} height={height} />
+          <Layer picture={layers.panoramaPicture} width={panoramaWidth} height={height} />
         </Animated.View>
       </View>
       <Layer picture={layers.overlayPicture} width={width} height={height} />

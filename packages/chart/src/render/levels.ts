@@ -42,7 +42,7 @@ function drawCaption(
 export function drawForecast(canvas: SkCanvas, stage: Stage, projection: Projection): void {
   const { forecast, frame } = stage.scene;
   if (!forecast) return;
-  const [left, right] = edgesOf(projection, forecast, frame.sheetWidth);
+  const [left, right] = edgesOf(projection, forecast, frame.panoramaWidth);
   if (left >= right) return;
 
   const top = snap(frame, yOf(projection, forecast.high));

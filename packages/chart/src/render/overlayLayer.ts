@@ -1,9 +1,9 @@
 'worklet';
 
 import type { SkCanvas } from '@shopify/react-native-skia';
+import type { Axes, Panorama } from '../layout/panorama';
 import type { Projection } from '../layout/projection';
 import type { Scene } from '../layout/scene';
-import type { Axes, Sheet } from '../layout/sheet';
 import type { ValueTag } from '../layout/tags';
 import type { Stage } from './stage';
 
@@ -44,7 +44,7 @@ function drawDayTag(canvas: SkCanvas, stage: Stage, { viewport }: Axes, projecti
   const left = clamp(xOf(projection, day) - width / 2, TAG_PADDING, frame.width - width - TAG_PADDING);
   const middle = (frame.plotBottom + frame.height) / 2;
 
-  // The sheet's labels that would peep out from under the tag are painted over.
+  // The panorama's labels that would peep out from under the tag are painted over.
   for (const tick of dayTicks(daysInView(viewport), projection.dayWidth, stage.scene)) {
     const covered = labelOf(stage, tick.label, theme.text).width;
     const start = xOf(projection, tick.day) - covered / 2;
@@ -55,13 +55,13 @@ function drawDayTag(canvas: SkCanvas, stage: Stage, { viewport }: Axes, projecti
   drawLabel(canvas, stage, label, left, middle);
 }
 
-/** Whether anything in the overlay belongs to a day, and so has to be drawn again as the sheet slides. */
-export function overlayFollowsDays({ references }: Scene, { days }: Sheet, crosshair: number | null): boolean {
+/** Whether anything in the overlay belongs to a day, and so has to be drawn again as the panorama slides. */
+export function overlayFollowsDays({ references }: Scene, { days }: Panorama, crosshair: number | null): boolean {
   const anchors = references.flatMap(({ from, to }) => [from, to]).concat(crosshair ?? []);
   return anchors.some((day) => includes(days, day));
 }
 
-/** All that lies over the sheet: references, the value axis with its tags, and the crosshair. */
+/** All that lies over the panorama: references, the value axis with its tags, and the crosshair. */
 export function drawOverlay(canvas: SkCanvas, stage: Stage, axes: Axes, crosshair: number | null): void {
   const { frame, theme } = stage.scene;
   const projection = project(frame, axes.viewport, axes.values);

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
 import { toDayNumber } from '@tarazu/domain/format';
-import { differingPixels, draw, expectPicture, stageOf, TOLERATED_PIXELS } from '../../test/pictures';
-import { LAST_DAY, lastDays, LIGHT, wander } from '../../test/series';
+import { differingPixels, draw, expectPicture, stageOf, TOLERATED_PIXELS } from '#test/pictures';
+import { LAST_DAY, lastDays, LIGHT, wander } from '#test/series';
 import { viewportOf } from '../viewport/viewport';
 import { closeStage } from './stage';
 

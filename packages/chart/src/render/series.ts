@@ -1,8 +1,8 @@
 'worklet';
 
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { Panorama } from '../layout/panorama';
 import type { SceneLine } from '../layout/scene';
-import type { Sheet } from '../layout/sheet';
 import type { Strip } from '../layout/strips';
 import type { ValueTag } from '../layout/tags';
 import type { Stage } from './stage';
@@ -35,7 +35,7 @@ function drawStrip(canvas: SkCanvas, strip: Strip, paint: SkPaint): void {
   mesh.dispose();
 }
 
-function drawLine(canvas: SkCanvas, { scene, paints }: Stage, { days, projection }: Sheet, line: SceneLine): void {
+function drawLine(canvas: SkCanvas, { scene, paints }: Stage, { days, projection }: Panorama, line: SceneLine): void {
   const pixel = 1 / scene.frame.pixelRatio;
   const width = (line.muted || projection.dayWidth < CROWDED_DAY_WIDTH ? THIN_LINE_WIDTH : LINE_WIDTH) + pixel;
   const feather = Math.min(pixel / width, 0.5);
@@ -51,14 +51,14 @@ function drawLine(canvas: SkCanvas, { scene, paints }: Stage, { days, projection
   }
 }
 
-export function drawSeries(canvas: SkCanvas, stage: Stage, sheet: Sheet): void {
+export function drawSeries(canvas: SkCanvas, stage: Stage, panorama: Panorama): void {
   const { scene, paints } = stage;
   const { band, lines, theme } = scene;
-  const { days, projection } = sheet;
+  const { days, projection } = panorama;
 
   drawStrip(canvas, barsStrip(scene, days, projection), fillPaint(paints, theme.text, BARS_OPACITY));
   if (band) drawStrip(canvas, bandStrip(band, days, projection), fillPaint(paints, band.color, BAND_OPACITY));
-  for (const line of lines.slice().reverse()) drawLine(canvas, stage, sheet, line);
+  for (const line of lines.slice().reverse()) drawLine(canvas, stage, panorama, line);
 }
 
 /** Picks out the points that the tags speak of. */

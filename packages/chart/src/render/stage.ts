@@ -1,8 +1,8 @@
 'worklet';
 
 import type { SkParagraphBuilder, SkTypefaceFontProvider } from '@shopify/react-native-skia';
+import type { Panorama } from '../layout/panorama';
 import type { Scene } from '../layout/scene';
-import type { Sheet } from '../layout/sheet';
 import type { Label } from './labels';
 import type { Paints } from './paints';
 
@@ -16,12 +16,12 @@ export interface Stage {
   typesetter: SkParagraphBuilder;
   labels: Map<string, Label>;
   paints: Paints;
-  sheet: Sheet | null;
+  panorama: Panorama | null;
 }
 
 export function openStage(scene: Scene, fonts: SkTypefaceFontProvider): Stage {
   const typesetter = Skia.ParagraphBuilder.Make({}, fonts);
-  return { scene, typesetter, labels: new Map(), paints: new Map(), sheet: null };
+  return { scene, typesetter, labels: new Map(), paints: new Map(), panorama: null };
 }
 
 /** Frees what Skia holds for the stage. In a browser the garbage collector never does. */

@@ -1,7 +1,7 @@
 import type { SkCanvas, SkPicture, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import type { Axes } from '../layout/panorama';
 import type { Scene } from '../layout/scene';
-import type { Axes } from '../layout/sheet';
 import type { SharedView } from '../viewport/sharedView';
 import type { Stage } from './stage';
 
@@ -10,16 +10,16 @@ import { Skia } from '@shopify/react-native-skia';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { placeSheet, sheetFor } from '../layout/sheet';
+import { panoramaFor, placePanorama } from '../layout/panorama';
 import { readViewport } from '../viewport/sharedView';
 import { pruneLabels } from './labels';
 import { drawOverlay, overlayFollowsDays } from './overlayLayer';
-import { drawSheet } from './sheetLayer';
+import { drawPanorama } from './panoramaLayer';
 import { closeStage, openStage } from './stage';
 
 export interface Layers {
-  sheetPicture: DerivedValue<SkPicture>;
-  sheetTransform: DerivedValue<({ translateX: number } | { scaleX: number })[]>;
+  panoramaPicture: DerivedValue<SkPicture>;
+  panoramaTransform: DerivedValue<({ translateX: number } | { scaleX: number })[]>;
   overlayPicture: DerivedValue<SkPicture>;
 }
 
@@ -59,27 +59,27 @@ export function useLayers(scene: Scene, fonts: SkTypefaceFontProvider, view: Sha
   const { end, span, crosshair, motion } = view;
   const stage = useStage(scene, fonts);
 
-  const sheet = useDerivedValue(() => {
+  const panorama = useDerivedValue(() => {
     const open = stage.get();
     if (!open) return null;
-    open.sheet = sheetFor(open.scene, readViewport({ end, span }), motion.get(), open.sheet);
-    return open.sheet;
+    open.panorama = panoramaFor(open.scene, readViewport({ end, span }), motion.get(), open.panorama);
+    return open.panorama;
   });
 
-  const sheetPicture = useDerivedValue(() => {
-    const laidOut = sheet.get();
-    return record(stage.get(), (canvas, open) => laidOut && drawSheet(canvas, open, laidOut));
+  const panoramaPicture = useDerivedValue(() => {
+    const laidOut = panorama.get();
+    return record(stage.get(), (canvas, open) => laidOut && drawPanorama(canvas, open, laidOut));
   });
 
-  const sheetTransform = useDerivedValue(() => {
-    const [open, laidOut] = [stage.get(), sheet.get()];
+  const panoramaTransform = useDerivedValue(() => {
+    const [open, laidOut] = [stage.get(), panorama.get()];
     if (!open || !laidOut) return [];
-    const { left, stretch } = placeSheet(open.scene.frame, laidOut, readViewport({ end, span }));
+    const { left, stretch } = placePanorama(open.scene.frame, laidOut, readViewport({ end, span }));
     return [{ translateX: left }, { scaleX: stretch }];
   });
 
   const overlayAxes = useDerivedValue((): Axes | null => {
-    const [open, laidOut] = [stage.get(), sheet.get()];
+    const [open, laidOut] = [stage.get(), panorama.get()];
     if (!open || !laidOut || !overlayFollowsDays(open.scene, laidOut, crosshair.get())) return laidOut;
     return { viewport: readViewport({ end, span }), values: laidOut.values };
   });
@@ -89,5 +89,5 @@ export function useLayers(scene: Scene, fonts: SkTypefaceFontProvider, view: Sha
     return record(stage.get(), (canvas, open) => axes && drawOverlay(canvas, open, axes, crosshair.get()));
   });
 
-  return { sheetPicture, sheetTransform, overlayPicture };
+  return { panoramaPicture, panoramaTransform, overlayPicture };
 }

@@ -1,10 +1,10 @@
-import type { Layout } from '../platform/layout';
+import type { Layout } from '#platform/layout';
 
 import { Command } from 'commander';
 
 import { CODE_MINUTES, contactField } from '@tarazu/domain/accounts';
 import { parseOrRefuse } from '@tarazu/domain/input';
-import { appointAdmin } from '../features/accounts';
+import { appointAdmin } from '#features/accounts';
 import { withInstall } from './install';
 
 export function adminCommand(layout: Layout): Command {

@@ -1,6 +1,6 @@
 import type { Day } from '@tarazu/domain/days';
-import type { BacktestResult } from '../features/outlooks';
-import type { Layout } from '../platform/layout';
+import type { BacktestResult } from '#features/outlooks';
+import type { Layout } from '#platform/layout';
 
 import { Command, InvalidArgumentError } from 'commander';
 import * as z from 'zod';
@@ -9,7 +9,7 @@ import { formatNumber, formatPercentChange, formatRupees } from '@tarazu/domain/
 import { dayField, refusalFromError } from '@tarazu/domain/input';
 import { percentChange } from '@tarazu/domain/money';
 import { OUTLOOK_MIN_REPORTS } from '@tarazu/domain/outlooks';
-import { backtest, MAX_HORIZON_DAYS } from '../features/outlooks';
+import { backtest, MAX_HORIZON_DAYS } from '#features/outlooks';
 import { withInstall } from './install';
 import { withProgress } from './progress';
 

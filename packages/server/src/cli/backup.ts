@@ -1,12 +1,12 @@
-import type { Layout } from '../platform/layout';
+import type { Layout } from '#platform/layout';
 
 import { statSync } from 'node:fs';
 
 import { Command } from 'commander';
 
 import { formatNumber } from '@tarazu/domain/format';
-import { OperatorError } from '../platform/operatorError';
-import { writeBackup } from '../workflows/backup';
+import { OperatorError } from '#platform/operatorError';
+import { writeBackup } from '#workflows/backup';
 import { withInstall } from './install';
 import { withProgress } from './progress';
 

@@ -4,11 +4,11 @@ import path from 'node:path';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { runCommand, startCommand } from '../../test/command';
-import { finishImport, priceFile } from '../../test/imports';
-import { useServer } from '../../test/useServer';
-import { recoverImports } from '../features/imports';
-import { pricePoints } from '../schema/prices';
+import { recoverImports } from '#features/imports';
+import { pricePoints } from '#schema/prices';
+import { runCommand, startCommand } from '#test/command';
+import { finishImport, priceFile } from '#test/imports';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 const storedPoints = () => server.platform.db.$count(pricePoints);

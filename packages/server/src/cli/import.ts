@@ -1,6 +1,6 @@
 import type { BulkReport, Question } from '@tarazu/domain/imports';
-import type { Platform } from '../platform';
-import type { Layout } from '../platform/layout';
+import type { Platform } from '#platform';
+import type { Layout } from '#platform/layout';
 
 import path from 'node:path';
 
@@ -10,9 +10,9 @@ import { ARRIVALS_UNITS, COLUMN_ROLES, DATE_ORDERS, SEVERAL_STATES } from '@tara
 import { refusalFromError } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS } from '@tarazu/domain/units';
-import { readCatalogue } from '../features/catalogue';
-import { importFile, typedAnswersSchema } from '../features/imports';
-import { OperatorError } from '../platform/operatorError';
+import { readCatalogue } from '#features/catalogue';
+import { importFile, typedAnswersSchema } from '#features/imports';
+import { OperatorError } from '#platform/operatorError';
 import { describeImport } from './importReport';
 import { withInstall } from './install';
 import { withProgress } from './progress';

@@ -1,5 +1,5 @@
-import type { Platform } from '../platform';
-import type { Layout } from '../platform/layout';
+import type { Platform } from '#platform';
+import type { Layout } from '#platform/layout';
 
 import { existsSync } from 'node:fs';
 

@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { builtLayout } from '../platform/layout';
+import { builtLayout } from '#platform/layout';
 import { runCli } from './run';
 
 await runCli(builtLayout(import.meta.dirname));

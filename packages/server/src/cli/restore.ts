@@ -1,9 +1,9 @@
-import type { Layout } from '../platform/layout';
+import type { Layout } from '#platform/layout';
 
 import { Command } from 'commander';
 
 import { formatNumber } from '@tarazu/domain/format';
-import { restoreBackup } from '../workflows/backup';
+import { restoreBackup } from '#workflows/backup';
 import { withInstall } from './install';
 import { withProgress } from './progress';
 

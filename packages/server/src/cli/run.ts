@@ -1,10 +1,10 @@
-import type { Layout } from '../platform/layout';
+import type { Layout } from '#platform/layout';
 
 import { Command } from 'commander';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { createLog } from '../platform/log';
-import { OperatorError } from '../platform/operatorError';
+import { createLog } from '#platform/log';
+import { OperatorError } from '#platform/operatorError';
 import { adminCommand } from './admin';
 import { backtestCommand } from './backtest';
 import { backupCommand } from './backup';

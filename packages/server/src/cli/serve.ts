@@ -1,4 +1,4 @@
-import type { Layout } from '../platform/layout';
+import type { Layout } from '#platform/layout';
 
 import { once } from 'node:events';
 

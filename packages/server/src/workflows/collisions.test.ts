@@ -2,8 +2,8 @@
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 
-import { addUsers, agreeDeal, outcomeOf, postTrade } from '../../test/trades';
-import { useServer } from '../../test/useServer';
+import { addUsers, agreeDeal, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer({ database: 'postgres' });
 let admin, owner, bidder, trade;

@@ -1,9 +1,9 @@
-import type { RateLimit } from '../platform/limits';
+import type { RateLimit } from '#platform/limits';
 
 import * as z from 'zod';
 
-import { allow, createRoute, createRouter, jsonReply } from '../platform/http';
-import { commodities } from '../schema/catalogue';
+import { allow, createRoute, createRouter, jsonReply } from '#platform/http';
+import { commodities } from '#schema/catalogue';
 import { exportPersonalData } from './personalData';
 
 const FORMAT_VERSION = 1;

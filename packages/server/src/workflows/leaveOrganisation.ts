@@ -1,12 +1,12 @@
-import type { Platform } from '../platform';
-import type { Transaction } from '../platform/db';
-import type { Caller } from '../platform/http';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { Caller } from '#platform/http';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { leavingSchema } from '@tarazu/domain/organisations';
-import { endMembership, orgIdOf, setOrgRole } from '../features/organisations';
-import { handOverLiveDeals } from '../features/trades';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '../platform/http';
+import { endMembership, orgIdOf, setOrgRole } from '#features/organisations';
+import { handOverLiveDeals } from '#features/trades';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 
 /** The member's history stays with the organisation, and their unfinished deals pass to one of its admins. */
 async function releaseMember(

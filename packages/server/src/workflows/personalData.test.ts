@@ -7,18 +7,10 @@ import { sql } from 'drizzle-orm';
 import { difference, pick } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { addPasskey } from '../../test/authenticator';
-import { foundOrganisation, itemsAt } from '../../test/people';
-import {
-  agreeDeal,
-  commodityId,
-  completeDeal,
-  makeOffer,
-  postTrade,
-  samplePdf,
-  uploadDocument,
-} from '../../test/trades';
-import { useServer } from '../../test/useServer';
+import { addPasskey } from '#test/authenticator';
+import { foundOrganisation, itemsAt } from '#test/people';
+import { agreeDeal, commodityId, completeDeal, makeOffer, postTrade, samplePdf, uploadDocument } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 

@@ -1,18 +1,18 @@
 // A feature that keeps anything of a user's has a line in each of these two functions.
-import type { Platform } from '../platform';
-import type { Transaction } from '../platform/db';
-import type { Caller } from '../platform/http';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { Caller } from '#platform/http';
 
-import { eraseAccount, exportAccount, getUser } from '../features/accounts';
-import { eraseAlertsOf, exportAlertsOf } from '../features/alerts';
-import { eraseBooksOf, exportBooksOf } from '../features/books';
-import { eraseContentOf, exportContentOf } from '../features/content';
-import { eraseImportsOf } from '../features/imports';
-import { eraseModerationOf, exportModerationOf } from '../features/moderation';
-import { eraseMembershipOf, exportMembershipOf } from '../features/organisations';
-import { erasePricesOf, exportPricesOf } from '../features/prices';
-import { eraseRatingsOf, exportRatingsOf } from '../features/ratings';
-import { eraseTradesOf, exportTradesOf } from '../features/trades';
+import { eraseAccount, exportAccount, getUser } from '#features/accounts';
+import { eraseAlertsOf, exportAlertsOf } from '#features/alerts';
+import { eraseBooksOf, exportBooksOf } from '#features/books';
+import { eraseContentOf, exportContentOf } from '#features/content';
+import { eraseImportsOf } from '#features/imports';
+import { eraseModerationOf, exportModerationOf } from '#features/moderation';
+import { eraseMembershipOf, exportMembershipOf } from '#features/organisations';
+import { erasePricesOf, exportPricesOf } from '#features/prices';
+import { eraseRatingsOf, exportRatingsOf } from '#features/ratings';
+import { eraseTradesOf, exportTradesOf } from '#features/trades';
 
 export async function erasePersonalData(platform: Platform, tx: Transaction, userId: string): Promise<void> {
   const user = await getUser(tx, userId);

@@ -3,10 +3,10 @@ import type { Alert } from '@tarazu/domain/alerts';
 import { useEffect } from 'react';
 import { throttle } from 'es-toolkit';
 
-import { invalidate, reportIfFault, useLiveEvent, useOnConnect } from '../../api';
-import { isInForeground } from '../../platform/foreground';
-import { notifications } from '../../platform/notifications';
-import { router } from '../../state';
+import { invalidate, reportIfFault, useLiveEvent, useOnConnect } from '#api';
+import { isInForeground } from '#platform/foreground';
+import { notifications } from '#platform/notifications';
+import { router } from '#state';
 import { collectPushes, receivePushes } from './pushes';
 import { ALERTS_KEY, markRead, openAlert } from './queries';
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
-import { api, json, queryClient } from '../../api';
-import { useT } from '../../i18n';
-import { useUser } from '../../state';
-import { QueryView, Screen, SkeletonRows, Stack, SwitchRow, Text, useAction } from '../../ui';
-import { isStaff } from '../feature';
+import { api, json, queryClient } from '#api';
+import { isStaff } from '#features';
+import { useT } from '#i18n';
+import { useUser } from '#state';
+import { QueryView, Screen, SkeletonRows, Stack, SwitchRow, Text, useAction } from '#ui';
 import { NotificationsHint } from './NotificationsHint';
 import { PREFERENCES_KEY, usePreferences } from './queries';
 

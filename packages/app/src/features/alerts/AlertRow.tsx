@@ -1,11 +1,11 @@
 import type { Alert, AlertTopic } from '@tarazu/domain/alerts';
 import type { ReactElement } from 'react';
-import type { IconName } from '../../ui';
+import type { IconName } from '#ui';
 
 import { View } from 'react-native';
 
-import { useFormat, useT } from '../../i18n';
-import { Icon, makeStyles, radius, space, Stack, Text, tint, Touchable } from '../../ui';
+import { useFormat, useT } from '#i18n';
+import { Icon, makeStyles, radius, space, Stack, Text, tint, Touchable } from '#ui';
 import { openAlert } from './queries';
 
 const TOPIC_ICONS: Record<AlertTopic, IconName> = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useT } from '../../i18n';
-import { router } from '../../state';
-import { IconButton } from '../../ui';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { IconButton } from '#ui';
 import { useUnreadCount } from './queries';
 
 /** The bell, for a title bar. */

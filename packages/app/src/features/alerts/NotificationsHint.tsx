@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
 
-import { useT } from '../../i18n';
-import { notifications } from '../../platform/notifications';
-import { Notice } from '../../ui';
+import { useT } from '#i18n';
+import { notifications } from '#platform/notifications';
+import { Notice } from '#ui';
 import { $permission, requestPermission } from './permission';
 
 /** Says that alerts show only inside the app, and how to change that. It draws nothing once they are allowed. */

@@ -1,11 +1,11 @@
-import type { NotificationPermission } from '../../platform/notifications';
+import type { NotificationPermission } from '#platform/notifications';
 
 import { atom, onMount } from 'nanostores';
 
-import { crashReports } from '../../platform/crashes';
-import { onForegroundChange } from '../../platform/foreground';
-import { notifications } from '../../platform/notifications';
-import { deviceStore } from '../../state';
+import { crashReports } from '#platform/crashes';
+import { onForegroundChange } from '#platform/foreground';
+import { notifications } from '#platform/notifications';
+import { deviceStore } from '#state';
 
 /** Null until the device has answered. */
 export const $permission = atom<NotificationPermission | null>(null);

@@ -1,15 +1,15 @@
 import type { Alert } from '@tarazu/domain/alerts';
-import type { Notice } from '../../platform/notifications';
+import type { Notice } from '#platform/notifications';
 
 import { noop } from 'es-toolkit';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { api, json } from '../../api';
-import { loadLanguage, translate } from '../../i18n';
-import { whenOnline } from '../../platform/network';
-import { notifications } from '../../platform/notifications';
-import { bulkStorage } from '../../platform/storage';
-import { $session, restoreSession } from '../../state';
+import { api, json } from '#api';
+import { loadLanguage, translate } from '#i18n';
+import { whenOnline } from '#platform/network';
+import { notifications } from '#platform/notifications';
+import { bulkStorage } from '#platform/storage';
+import { $session, restoreSession } from '#state';
 
 const HANDLED_KEY = 'alerts/1/handled';
 const HANDLED_IDS_KEPT = 2 * MAX_PAGE_SIZE;

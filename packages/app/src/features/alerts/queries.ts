@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Alert, AlertPreferences } from '@tarazu/domain/alerts';
-import type { PagedQuery } from '../../api';
+import type { PagedQuery } from '#api';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { api, invalidate, json, persisted, reportIfFault, usePagedQuery } from '../../api';
-import { router, useUser } from '../../state';
+import { api, invalidate, json, persisted, reportIfFault, usePagedQuery } from '#api';
+import { router, useUser } from '#state';
 
 export const ALERTS_KEY = ['alerts'];
 export const PREFERENCES_KEY = ['alertPreferences'];

@@ -1,13 +1,13 @@
 import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../feature';
+import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { FloatingAction, MenuButton, QueryView, Screen, Segmented, space } from '../../ui';
+import { useT } from '#i18n';
+import { router, useUser } from '#state';
+import { FloatingAction, MenuButton, QueryView, Screen, Segmented, space } from '#ui';
 import { EntryList } from './entries/EntryList';
 import { useBooks, useBooksQuery } from './hooks';
 import { PartyList } from './parties/PartyList';

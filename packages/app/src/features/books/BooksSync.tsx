@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 
-import { useLiveEvent, useOnConnect } from '../../api';
-import { translate } from '../../i18n';
-import { onForegroundChange } from '../../platform/foreground';
-import { useIsOnline, useTabBadge } from '../../state';
-import { toast } from '../../ui';
-import { useCommodities } from '../catalogue';
+import { useLiveEvent, useOnConnect } from '#api';
+import { useCommodities } from '#features/catalogue';
+import { translate } from '#i18n';
+import { onForegroundChange } from '#platform/foreground';
+import { useIsOnline, useTabBadge } from '#state';
+import { toast } from '#ui';
 import { useBooks, useOpenBooks } from './hooks';
 
 /** Syncs at every hint that it may work or be needed, whichever screen is showing. */

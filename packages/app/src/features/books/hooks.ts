@@ -9,9 +9,9 @@ import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { crashReports } from '../../platform/crashes';
-import { newId } from '../../platform/ids';
-import { useUser } from '../../state';
+import { crashReports } from '#platform/crashes';
+import { newId } from '#platform/ids';
+import { useUser } from '#state';
 import { booksOf } from './session';
 
 export function useOpenBooks(): OpenBooks {

@@ -1,10 +1,10 @@
 import type { Syncing } from './store/keepInSync';
 
-import { crashReports } from '../../platform/crashes';
-import { whenOnline } from '../../platform/network';
-import { serverUrl } from '../../platform/settings';
-import { bulkStorage } from '../../platform/storage';
-import { $endedBy, $session, restoreSession } from '../../state';
+import { crashReports } from '#platform/crashes';
+import { whenOnline } from '#platform/network';
+import { serverUrl } from '#platform/settings';
+import { bulkStorage } from '#platform/storage';
+import { $endedBy, $session, restoreSession } from '#state';
 import { Books } from './store/books';
 import { keepInSync } from './store/keepInSync';
 import { booksServer } from './store/server';

@@ -6,7 +6,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { stateName } from '@tarazu/domain/places';
-import { joinFacts, useLanguage } from '../../i18n';
+import { joinFacts, useLanguage } from '#i18n';
 
 /** The list is long, so it is fetched only once something needs it. */
 export function useDistricts(isNeeded: boolean): Pick<typeof Districts, 'districtName' | 'districtsOf'> | undefined {

@@ -6,8 +6,8 @@ import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { api, json, persisted } from '../../api';
-import { useLanguage } from '../../i18n';
+import { api, json, persisted } from '#api';
+import { useLanguage } from '#i18n';
 
 export const CATALOGUE_KEY = ['catalogue'];
 export const mandiKey = (id: string | null | undefined): unknown[] => [...CATALOGUE_KEY, 'mandi', id];

@@ -1,8 +1,8 @@
-import type { Feature } from '../feature';
+import type { Feature } from '#features';
 
-import { isAdmin } from '../feature';
+import { isAdmin } from '#features';
 
-declare module '../../state/router' {
+declare module '#state/router' {
   interface ScreenParams {
     CommodityList: undefined;
     /** Without an id it adds one, starting from the other params. */

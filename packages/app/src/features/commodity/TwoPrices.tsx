@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { Row, space, Stat } from '../../ui';
+import { Row, space, Stat } from '#ui';
 
 interface NamedPrice {
   label: string;

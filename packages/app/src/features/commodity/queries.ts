@@ -1,15 +1,15 @@
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import type { Discovery } from '@tarazu/domain/discovery';
 import type { HistoryRow, PriceChart, PricedMandi, PriceSelection, SupportPrice } from '@tarazu/domain/prices';
-import type { PagedQuery } from '../../api';
+import type { PagedQuery } from '#api';
 
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 
 import { isState } from '@tarazu/domain/places';
 import { MAX_CHART_DAYS } from '@tarazu/domain/prices';
-import { api, invalidate, json, persisted, usePagedQuery } from '../../api';
-import { PRICES_KEY } from '../prices';
+import { api, invalidate, json, persisted, usePagedQuery } from '#api';
+import { PRICES_KEY } from '#features/prices';
 
 const commodityApi = api.commodities[':id'];
 

@@ -1,7 +1,7 @@
 import type { PriceSelection } from '@tarazu/domain/prices';
-import type { Feature } from '../feature';
+import type { Feature } from '#features';
 
-declare module '../../state/router' {
+declare module '#state/router' {
   interface ScreenParams {
     CommodityDetail: PriceSelection;
     Seasonal: PriceSelection;

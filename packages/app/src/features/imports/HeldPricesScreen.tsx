@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { ALL_QUERIES, api, json, usePagedQuery } from '../../api';
-import { useT } from '../../i18n';
-import { Button, confirm, EmptyState, MenuButton, Notice, PagedView, Row, Screen, toast, useAction } from '../../ui';
+import { ALL_QUERIES, api, json, usePagedQuery } from '#api';
+import { useT } from '#i18n';
+import { Button, confirm, EmptyState, MenuButton, Notice, PagedView, Row, Screen, toast, useAction } from '#ui';
 import { PriceLines } from './PriceLines';
 import { IMPORTS_KEY } from './queries';
 import { counted } from './wording';

@@ -1,10 +1,10 @@
 import type { Question } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../feature';
+import type { ScreenProps } from '#features';
 
 import { QUESTIONS } from '@tarazu/domain/imports';
-import { router } from '../../state';
-import { ScreenFor } from '../../ui';
+import { router } from '#state';
+import { ScreenFor } from '#ui';
 import { useImport } from './queries';
 import { AnswersForm } from './review/AnswersForm';
 import { Review } from './review/Review';

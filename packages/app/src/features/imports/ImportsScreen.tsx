@@ -1,12 +1,12 @@
 import type { ImportStatus, PriceImport } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { Column, Hue } from '../../ui';
+import type { Column, Hue } from '#ui';
 
 import { formatNumber, NO_VALUE } from '@tarazu/domain/format';
-import { api, json, usePagedQuery } from '../../api';
-import { joinFacts, useFormat, useT } from '../../i18n';
-import { router } from '../../state';
-import { Badge, EmptyState, ListRow, PagedView, Screen, Section, Table, Text } from '../../ui';
+import { api, json, usePagedQuery } from '#api';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { router } from '#state';
+import { Badge, EmptyState, ListRow, PagedView, Screen, Section, Table, Text } from '#ui';
 import { IMPORTS_KEY, isBusy, POLL_MS } from './queries';
 import { UploadCard } from './UploadCard';
 import { counted, describeDays } from './wording';

@@ -7,11 +7,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber } from '@tarazu/domain/format';
-import { api, json } from '../../api';
-import { useFormat, useLanguage, useT } from '../../i18n';
-import { today } from '../../state';
-import { ChipBar, DayChip, EmptyState, ListRow, PagedView, ProgressBar, Screen, Stack, Table, Text } from '../../ui';
-import { StateChip, usePlaceName } from '../catalogue';
+import { api, json } from '#api';
+import { StateChip, usePlaceName } from '#features/catalogue';
+import { useFormat, useLanguage, useT } from '#i18n';
+import { today } from '#state';
+import { ChipBar, DayChip, EmptyState, ListRow, PagedView, ProgressBar, Screen, Stack, Table, Text } from '#ui';
 import { IMPORTS_KEY } from './queries';
 
 function MissingTable({ missing }: { missing: MissingMandi[] }): ReactElement {

@@ -1,14 +1,14 @@
 import type { FilePrice, ListedRow } from '@tarazu/domain/imports';
 import type { ReactElement, ReactNode } from 'react';
-import type { Column, Tone } from '../../ui';
+import type { Column, Tone } from '#ui';
 
 import { compact } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupees } from '@tarazu/domain/format';
 import { columnName } from '@tarazu/domain/imports';
-import { joinFacts, useFormat, useLanguage, useT } from '../../i18n';
-import { ListRow, Row, Stack, Table, Text } from '../../ui';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { ListRow, Row, Stack, Table, Text } from '#ui';
 
 type PriceLine = Pick<ListedRow, 'line' | 'message'> & { price: FilePrice };
 

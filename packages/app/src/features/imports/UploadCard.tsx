@@ -6,11 +6,11 @@ import { useMutation } from '@tanstack/react-query';
 
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
-import { errorMessage, upload } from '../../api';
-import { useT } from '../../i18n';
-import { pickDataFile } from '../../platform/files';
-import { router } from '../../state';
-import { Button, Notice, ProgressBar, Row, Stack, Text, useIsWide } from '../../ui';
+import { errorMessage, upload } from '#api';
+import { useT } from '#i18n';
+import { pickDataFile } from '#platform/files';
+import { router } from '#state';
+import { Button, Notice, ProgressBar, Row, Stack, Text, useIsWide } from '#ui';
 import { showImport } from './queries';
 
 export function UploadCard(): ReactElement {

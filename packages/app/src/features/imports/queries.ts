@@ -4,7 +4,7 @@ import type { ImportAnswers, NameChoice, PriceImport, PriceImportDetail } from '
 import { useQuery } from '@tanstack/react-query';
 
 import { BUSY_STATUSES } from '@tarazu/domain/imports';
-import { api, fetchWithin, invalidate, json, queryClient } from '../../api';
+import { api, fetchWithin, invalidate, json, queryClient } from '#api';
 
 export const importApi = api.imports[':id'];
 

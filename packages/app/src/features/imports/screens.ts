@@ -1,8 +1,8 @@
-import type { Feature } from '../feature';
+import type { Feature } from '#features';
 
-import { isStaff } from '../feature';
+import { isStaff } from '#features';
 
-declare module '../../state/router' {
+declare module '#state/router' {
   interface ScreenParams {
     Imports: undefined;
     Import: { importId: string };

@@ -1,5 +1,5 @@
 import type { ImportReport } from '@tarazu/domain/imports';
-import type { Format } from '../../i18n';
+import type { Format } from '#i18n';
 
 import { compact, uniq } from 'es-toolkit';
 

@@ -2,8 +2,8 @@ import type { BlockedUser } from '@tarazu/domain/moderation';
 import type { ReactElement } from 'react';
 
 import { dayInIndia } from '@tarazu/domain/days';
-import { useFormat, useT } from '../../i18n';
-import { Button, EmptyState, List, ListRow, QueryView, Screen } from '../../ui';
+import { useFormat, useT } from '#i18n';
+import { Button, EmptyState, List, ListRow, QueryView, Screen } from '#ui';
 import { useBlockedUsers, useBlocking } from './queries';
 
 export function BlockedUsersScreen(): ReactElement {

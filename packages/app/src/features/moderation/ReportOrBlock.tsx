@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { useT } from '../../i18n';
-import { useUser } from '../../state';
-import { IconButton, MenuSheet } from '../../ui';
+import { useT } from '#i18n';
+import { useUser } from '#state';
+import { IconButton, MenuSheet } from '#ui';
 import { useBlockedUsers, useBlocking } from './queries';
 import { ReportSheet } from './ReportSheet';
 

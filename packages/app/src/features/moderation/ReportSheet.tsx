@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 
 import { MAX_NOTE_LENGTH } from '@tarazu/domain/input';
 import { REPORT_REASONS, reportInputSchema } from '@tarazu/domain/moderation';
-import { api } from '../../api';
-import { useT } from '../../i18n';
-import { ChoiceField, FormSheet, Text, TextField, toast, useForm } from '../../ui';
+import { api } from '#api';
+import { useT } from '#i18n';
+import { ChoiceField, FormSheet, Text, TextField, toast, useForm } from '#ui';
 
 interface ReportSheetProps {
   title: string;

@@ -1,1 +1,2 @@
+export { STAFF_KEY, useWaitingForAdmin } from './console/queries';
 export { ReportOrBlock } from './ReportOrBlock';

@@ -1,13 +1,13 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { BlockedUser } from '@tarazu/domain/moderation';
-import type { Question } from '../../ui';
+import type { Question } from '#ui';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { api, json } from '../../api';
-import { useT } from '../../i18n';
-import { useAction } from '../../ui';
-import { TRADES_KEY } from '../trades';
+import { api, json } from '#api';
+import { useT } from '#i18n';
+import { TRADES_KEY } from '#queries/trades';
+import { useAction } from '#ui';
 
 const BLOCKS_KEY = ['blocks'];
 

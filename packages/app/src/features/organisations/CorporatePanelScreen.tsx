@@ -1,12 +1,12 @@
 import type { PanelFilter } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../feature';
+import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 
-import { invalidate } from '../../api';
-import { useT } from '../../i18n';
-import { FloatingAction, QueryView, Screen, Segmented } from '../../ui';
+import { invalidate } from '#api';
+import { useT } from '#i18n';
+import { FloatingAction, QueryView, Screen, Segmented } from '#ui';
 import { InviteSheet } from './members/InviteSheet';
 import { MembersTab } from './members/MembersTab';
 import { OrganisationMenu } from './OrganisationMenu';

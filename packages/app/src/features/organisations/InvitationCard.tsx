@@ -1,9 +1,9 @@
 import type { ReceivedInvitation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
-import { api } from '../../api';
-import { useFormat, useT } from '../../i18n';
-import { Button, Card, Row, Stack, Text, useAction } from '../../ui';
+import { api } from '#api';
+import { useFormat, useT } from '#i18n';
+import { Button, Card, Row, Stack, Text, useAction } from '#ui';
 import { describeGstNumber } from './OrganisationFields';
 import { INVITATIONS_KEY } from './queries';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
 import { organisationInputSchema } from '@tarazu/domain/organisations';
-import { api, invalidate, ME_KEY } from '../../api';
-import { useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { EmptyState, Notice, Screen, Stack, SubmitButton, Text, useForm, useLeaveGuard } from '../../ui';
+import { api, invalidate, ME_KEY } from '#api';
+import { useT } from '#i18n';
+import { router, useUser } from '#state';
+import { EmptyState, Notice, Screen, Stack, SubmitButton, Text, useForm, useLeaveGuard } from '#ui';
 import { InvitationCard } from './InvitationCard';
 import { OrganisationFields } from './OrganisationFields';
 import { INVITATIONS_KEY, useInvitations } from './queries';

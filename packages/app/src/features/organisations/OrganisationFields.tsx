@@ -1,10 +1,10 @@
 import type { organisationInputSchema } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
-import type { Translate } from '../../i18n';
-import type { FormOf } from '../../ui';
+import type { Translate } from '#i18n';
+import type { FormOf } from '#ui';
 
-import { useT } from '../../i18n';
-import { TextField } from '../../ui';
+import { useT } from '#i18n';
+import { TextField } from '#ui';
 
 export function describeGstNumber(t: Translate, gstNumber: string | null): string {
   return gstNumber ? t('organisations.gstDeclared', { number: gstNumber }) : t('organisations.noGst');

@@ -1,15 +1,15 @@
 import type { Organisation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
-import type { Option } from '../../ui';
+import type { Option } from '#ui';
 
 import { useState } from 'react';
 
 import { organisationInputSchema } from '@tarazu/domain/organisations';
-import { api, invalidate, ME_KEY } from '../../api';
-import { useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { FormSheet, MenuButton, PickerSheet, useAction, useForm } from '../../ui';
-import { TRADES_KEY } from '../trades';
+import { api, invalidate, ME_KEY } from '#api';
+import { useT } from '#i18n';
+import { TRADES_KEY } from '#queries/trades';
+import { router, useUser } from '#state';
+import { FormSheet, MenuButton, PickerSheet, useAction, useForm } from '#ui';
 import { OrganisationFields } from './OrganisationFields';
 import { ORGANISATION_KEY, useIsOrgAdmin } from './queries';
 

@@ -1,9 +1,9 @@
 import type { PanelFilter } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
-import { useT } from '../../i18n';
-import { PickerChip } from '../../ui';
-import { CommodityChip } from '../catalogue';
+import { CommodityChip } from '#features/catalogue';
+import { useT } from '#i18n';
+import { PickerChip } from '#ui';
 import { useIsOrgAdmin, useOrganisation } from './queries';
 
 export interface FilteredTabProps {

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Stat } from '../../ui';
+import { Card, Row, Stat } from '#ui';
 
 export const SIDES: TradeSide[] = ['buy', 'sell'];
 

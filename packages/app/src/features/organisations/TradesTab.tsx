@@ -1,17 +1,30 @@
 import type { DealOrigin, MemberDeal } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
-import type { Column } from '../../ui';
+import type { Column } from '#ui';
 import type { FilteredTabProps } from './PanelFilters';
 
 import { useState } from 'react';
 
 import { DEAL_ORIGINS } from '@tarazu/domain/organisations';
-import { api, json, usePagedQuery } from '../../api';
-import { useFormat, useT } from '../../i18n';
-import { router } from '../../state';
-import { Badge, Chip, ChipBar, Divider, EmptyState, ListRow, PagedView, Row, space, Table, Text } from '../../ui';
-import { useCommodityName } from '../catalogue';
-import { SideBadge, TradeStatusBadge } from '../trades';
+import { api, json, usePagedQuery } from '#api';
+import { useCommodityName } from '#features/catalogue';
+import { useFormat, useT } from '#i18n';
+import { router } from '#state';
+import {
+  Badge,
+  Chip,
+  ChipBar,
+  Divider,
+  EmptyState,
+  ListRow,
+  PagedView,
+  Row,
+  SideBadge,
+  space,
+  Table,
+  Text,
+  TradeStatusBadge,
+} from '#ui';
 import { PanelFilters } from './PanelFilters';
 import { usePanelKey } from './queries';
 
@@ -22,7 +35,7 @@ function openDeal({ tradeId, negotiationId }: MemberDeal): void {
 
 function DealStatus({ status }: Pick<MemberDeal, 'status'>): ReactElement {
   const t = useT();
-  if (status === 'rejected' || status === 'withdrawn') return <Badge label={t(`market.threadStatus.${status}`)} />;
+  if (status === 'rejected' || status === 'withdrawn') return <Badge label={t(`trades.threadStatus.${status}`)} />;
   return <TradeStatusBadge trade={{ status }} />;
 }
 

@@ -1,16 +1,16 @@
 import type { OpenVolume, PanelFilter } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
-import type { Column } from '../../ui';
+import type { Column } from '#ui';
 
 import { useQuery } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 
 import { NO_VALUE } from '@tarazu/domain/format';
-import { api, json } from '../../api';
-import { useFormat, useT } from '../../i18n';
-import { router } from '../../state';
-import { EmptyState, Notice, QueryView, Table, Text } from '../../ui';
-import { useCommodityName } from '../catalogue';
+import { api, json } from '#api';
+import { useCommodityName } from '#features/catalogue';
+import { useFormat, useT } from '#i18n';
+import { router } from '#state';
+import { EmptyState, Notice, QueryView, Table, Text } from '#ui';
 import { useIsOrgAdmin, usePanelKey } from './queries';
 import { SIDES, SideTotals } from './SideTotals';
 

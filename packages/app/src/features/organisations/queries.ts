@@ -3,8 +3,8 @@ import type { Organisation, ReceivedInvitation } from '@tarazu/domain/organisati
 
 import { useQuery } from '@tanstack/react-query';
 
-import { api, json } from '../../api';
-import { useUser } from '../../state';
+import { api, json } from '#api';
+import { useUser } from '#state';
 
 export const ORGANISATION_KEY = ['organisation'];
 export const INVITATIONS_KEY = ['invitations'];

@@ -1,6 +1,6 @@
-import type { Feature } from '../feature';
+import type { Feature } from '#features';
 
-declare module '../../state/router' {
+declare module '#state/router' {
   interface ScreenParams {
     JoinOrganisation: undefined;
     CorporatePanel: { tab?: string } | undefined;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { View } from 'react-native';
 
-import { makeStyles, space, Text, TOUCH_TARGET } from '../../ui';
+import { makeStyles, space, Text, TOUCH_TARGET } from '#ui';
 
 interface ListHeadProps {
   title: string;

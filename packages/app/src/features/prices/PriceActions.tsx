@@ -1,13 +1,13 @@
 import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
-import type { IconName } from '../../ui';
+import type { IconName } from '#ui';
 
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useT } from '../../i18n';
-import { router } from '../../state';
-import { Icon, makeStyles, radius, space, Text, Touchable } from '../../ui';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { Icon, makeStyles, radius, space, Text, Touchable } from '#ui';
 import { PriceAlertSheet } from './alerts/PriceAlertSheet';
 import { follows } from './naming';
 import { usePinning } from './pins/usePinning';

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
 
-import { queryClient } from '../../api';
+import { queryClient } from '#api';
 import { PRICES_KEY, usePriceSummary } from './queries';
 
 test('one commodity’s price does not stand in for another’s that has yet to load', () => {

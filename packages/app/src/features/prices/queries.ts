@@ -3,7 +3,7 @@ import type { PriceAlert, PricePin, PriceSelection, PriceSummary } from '@tarazu
 
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
-import { api, json, persisted } from '../../api';
+import { api, json, persisted } from '#api';
 
 /** Starts the key of every query that a new price can change. */
 export const PRICES_KEY = ['prices'];

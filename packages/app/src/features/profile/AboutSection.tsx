@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { useT } from '../../i18n';
-import { ListRow, Section, Text } from '../../ui';
-import { LegalSheet, useLegal } from '../signIn';
+import { LegalSheet, useLegal } from '#features/accounts';
+import { useT } from '#i18n';
+import { ListRow, Section, Text } from '#ui';
 
 export function AboutSection(): ReactElement {
   const t = useT();

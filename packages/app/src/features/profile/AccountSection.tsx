@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { signOut } from '../../api';
-import { useT } from '../../i18n';
-import { router } from '../../state';
-import { ListRow, Notice, Section, useAction } from '../../ui';
-import { useUnsentCount } from '../books';
+import { signOut } from '#api';
+import { useUnsentCount } from '#features/books';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { ListRow, Notice, Section, useAction } from '#ui';
 import { useDataDownload } from './useDataDownload';
 
 export function AccountSection(): ReactElement {
@@ -18,7 +18,7 @@ export function AccountSection(): ReactElement {
       details: unsentCount > 0 && (
         <Notice kind="warning" message={t('profile.signOut.unsent', { count: unsentCount })} />
       ),
-      confirmLabel: t('signIn.signOut'),
+      confirmLabel: t('accounts.signOut'),
     }),
     run: signOut,
   });
@@ -37,7 +37,7 @@ export function AccountSection(): ReactElement {
       />
       <ListRow
         icon="log-out"
-        title={t('signIn.signOut')}
+        title={t('accounts.signOut')}
         chevron={false}
         disabled={signingOut.isPending}
         onPress={signingOut.mutate}

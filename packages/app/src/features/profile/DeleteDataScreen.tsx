@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
 import { DELETION_EFFECTS } from '@tarazu/domain/moderation';
-import { api, errorMessage, invalidate, ME_KEY, reportIfFault } from '../../api';
-import { useLanguage, useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { Button, confirm, Icon, Notice, Row, Screen, Stack, Text } from '../../ui';
-import { TRADES_KEY } from '../trades';
+import { api, errorMessage, invalidate, ME_KEY, reportIfFault } from '#api';
+import { useLanguage, useT } from '#i18n';
+import { TRADES_KEY } from '#queries/trades';
+import { router, useUser } from '#state';
+import { Button, confirm, Icon, Notice, Row, Screen, Stack, Text } from '#ui';
 import { DeletionPendingNotice } from './DeletionPendingNotice';
 import { useDataDownload } from './useDataDownload';
 

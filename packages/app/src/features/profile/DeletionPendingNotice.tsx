@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { deletionDueDay } from '@tarazu/domain/moderation';
-import { api, ME_KEY } from '../../api';
-import { useFormat, useT } from '../../i18n';
-import { Notice, useAction } from '../../ui';
+import { api, ME_KEY } from '#api';
+import { useFormat, useT } from '#i18n';
+import { Notice, useAction } from '#ui';
 
 export function DeletionPendingNotice({ requestedAt }: { requestedAt: string }): ReactElement {
   const t = useT();

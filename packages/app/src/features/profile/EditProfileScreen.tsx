@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { pick } from 'es-toolkit';
 
 import { profileSchema } from '@tarazu/domain/accounts';
-import { saveProfile } from '../../api';
-import { useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { Screen, SubmitButton, toast, useForm, useLeaveGuard } from '../../ui';
-import { ProfileFields } from '../signIn';
+import { saveProfile } from '#api';
+import { ProfileFields } from '#features/accounts';
+import { useT } from '#i18n';
+import { router, useUser } from '#state';
+import { Screen, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
 
 export function EditProfileScreen(): ReactElement {
   const t = useT();

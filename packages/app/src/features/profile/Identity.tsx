@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
-import { useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { IconButton, Row, space, Stack, Text } from '../../ui';
-import { usePlaceName } from '../catalogue';
+import { usePlaceName } from '#features/catalogue';
+import { useT } from '#i18n';
+import { router, useUser } from '#state';
+import { IconButton, Row, space, Stack, Text } from '#ui';
 
 export function Identity(): ReactElement {
   const t = useT();

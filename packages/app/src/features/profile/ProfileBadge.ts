@@ -1,7 +1,7 @@
-import { invalidate, ME_KEY, useLiveEvent } from '../../api';
-import { useTabBadge } from '../../state';
-import { INVITATIONS_KEY, ORGANISATION_KEY, useInvitations } from '../organisations';
-import { STAFF_KEY, useWaitingForAdmin } from '../staff';
+import { invalidate, ME_KEY, useLiveEvent } from '#api';
+import { STAFF_KEY, useWaitingForAdmin } from '#features/moderation';
+import { INVITATIONS_KEY, ORGANISATION_KEY, useInvitations } from '#features/organisations';
+import { useTabBadge } from '#state';
 
 /** Counts what waits behind the Profile tab, and follows the changes that others make to this user's standing. */
 export function ProfileBadge(): null {

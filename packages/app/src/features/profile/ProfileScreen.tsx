@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 
 import { useFocusEffect } from '@react-navigation/native';
 
-import { invalidate, ME_KEY } from '../../api';
-import { useT } from '../../i18n';
-import { router, useUser } from '../../state';
-import { CountBadge, Divider, ListRow, Notice, Screen } from '../../ui';
-import { AlertsButton } from '../alerts';
-import { isStaff } from '../feature';
-import { INVITATIONS_KEY, useInvitations } from '../organisations';
-import { useWaitingForAdmin } from '../staff';
-import { Rating } from '../trades';
+import { invalidate, ME_KEY } from '#api';
+import { isStaff } from '#features';
+import { AlertsButton } from '#features/alerts';
+import { useWaitingForAdmin } from '#features/moderation';
+import { INVITATIONS_KEY, useInvitations } from '#features/organisations';
+import { useT } from '#i18n';
+import { router, useUser } from '#state';
+import { CountBadge, Divider, ListRow, Notice, Rating, Screen } from '#ui';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { DeletionPendingNotice } from './DeletionPendingNotice';
@@ -58,7 +57,7 @@ export function ProfileScreen(): ReactElement {
       {isStaff(user) && (
         <ListRow
           icon="shield-check"
-          title={t('staff.title')}
+          title={t('moderation.console.title')}
           subtitle={t('profile.staffHint')}
           value={<CountBadge count={waitingCount} />}
           onPress={() => router.open('StaffConsole')}

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { api, invalidate, json } from '../../api';
-import { useFormat, useT } from '../../i18n';
-import { passkeys } from '../../platform/passkeys';
-import { Badge, Button, ListRow, QueryView, Screen, Section, SkeletonRows, Stack, toast, useAction } from '../../ui';
-import { addPasskey, PasskeyButton } from '../signIn';
+import { api, invalidate, json } from '#api';
+import { addPasskey, PasskeyButton } from '#features/accounts';
+import { useFormat, useT } from '#i18n';
+import { passkeys } from '#platform/passkeys';
+import { Badge, Button, ListRow, QueryView, Screen, Section, SkeletonRows, Stack, toast, useAction } from '#ui';
 
 const PASSKEYS_KEY = ['passkeys'];
 const SESSIONS_KEY = ['sessions'];
@@ -30,14 +30,14 @@ function Passkeys(): ReactElement {
 
   const add = async (): Promise<void> => {
     await addPasskey();
-    toast.success(t('signIn.offer.added'));
+    toast.success(t('accounts.offer.added'));
     await invalidate(PASSKEYS_KEY);
   };
 
   return (
     <Section
       title={t('profile.security.passkeys')}
-      hint={t(passkeys.isSupported() ? 'profile.security.passkeysHint' : 'signIn.passkeyFailures.unsupported')}
+      hint={t(passkeys.isSupported() ? 'profile.security.passkeysHint' : 'accounts.passkeyFailures.unsupported')}
     >
       <QueryView query={query} skeleton={<SkeletonRows count={1} />}>
         {({ items }) =>
@@ -69,7 +69,7 @@ function Devices(): ReactElement {
   const { sessions } = api.me;
   const query = useQuery({ queryKey: SESSIONS_KEY, queryFn: () => json(sessions.$get()) });
   const deviceOf = (session: DeviceSession): string => session.deviceName ?? t('profile.security.unknownDevice');
-  const question = { message: t('profile.security.signOutMessage'), confirmLabel: t('signIn.signOut'), danger: true };
+  const question = { message: t('profile.security.signOutMessage'), confirmLabel: t('accounts.signOut'), danger: true };
   const endOne = useAction({
     ask: (session: DeviceSession) => ({
       ...question,
@@ -101,7 +101,12 @@ function Devices(): ReactElement {
               value={session.current ? <Badge hue="accent" label={t('profile.security.thisDevice')} /> : undefined}
               action={
                 !session.current && (
-                  <Button variant="plain" compact label={t('signIn.signOut')} onPress={() => endOne.mutate(session)} />
+                  <Button
+                    variant="plain"
+                    compact
+                    label={t('accounts.signOut')}
+                    onPress={() => endOne.mutate(session)}
+                  />
                 )
               }
             />

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { saveProfile } from '../../api';
-import { useLanguage, useT } from '../../i18n';
-import { $themeChoice, router, THEME_CHOICES } from '../../state';
-import { Divider, Field, ListRow, Section, Segmented, space, Stack, useAction } from '../../ui';
+import { saveProfile } from '#api';
+import { useLanguage, useT } from '#i18n';
+import { $themeChoice, router, THEME_CHOICES } from '#state';
+import { Divider, Field, ListRow, Section, Segmented, space, Stack, useAction } from '#ui';
 
 export function SettingsSection(): ReactElement {
   const t = useT();

@@ -1,10 +1,10 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ShareOutcome } from '../../platform/share';
+import type { ShareOutcome } from '#platform/share';
 
-import { api, fetchWithin } from '../../api';
-import { shareFile } from '../../platform/share';
-import { today } from '../../state';
-import { useShareFile } from '../../ui';
+import { api, fetchWithin } from '#api';
+import { shareFile } from '#platform/share';
+import { today } from '#state';
+import { useShareFile } from '#ui';
 
 const DOWNLOAD_WAIT_MS = 300_000;
 

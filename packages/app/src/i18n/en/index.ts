@@ -1,17 +1,16 @@
+import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { books } from './books';
 import { catalogue } from './catalogue';
 import { commodity } from './commodity';
+import { content } from './content';
 import { imports } from './imports';
-import { market } from './market';
 import { moderation } from './moderation';
-import { news } from './news';
 import { organisations } from './organisations';
 import { prices } from './prices';
 import { profile } from './profile';
 import { shared } from './shared';
-import { signIn } from './signIn';
-import { staff } from './staff';
+import { trades } from './trades';
 
 export const texts = {
   ...shared,
@@ -20,14 +19,13 @@ export const texts = {
   catalogue,
   commodity,
   imports,
-  market,
+  trades,
   moderation,
-  news,
+  content,
   organisations,
   prices,
   profile,
-  signIn,
-  staff,
+  accounts,
 };
 
 /** English is the base: every other language must have exactly its keys. */

@@ -1,19 +1,18 @@
 import type { Texts } from '../en';
 
+import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { books } from './books';
 import { catalogue } from './catalogue';
 import { commodity } from './commodity';
+import { content } from './content';
 import { imports } from './imports';
-import { market } from './market';
 import { moderation } from './moderation';
-import { news } from './news';
 import { organisations } from './organisations';
 import { prices } from './prices';
 import { profile } from './profile';
 import { shared } from './shared';
-import { signIn } from './signIn';
-import { staff } from './staff';
+import { trades } from './trades';
 
 export const texts: Texts = {
   ...shared,
@@ -22,12 +21,11 @@ export const texts: Texts = {
   catalogue,
   commodity,
   imports,
-  market,
+  trades,
   moderation,
-  news,
+  content,
   organisations,
   prices,
   profile,
-  signIn,
-  staff,
+  accounts,
 };

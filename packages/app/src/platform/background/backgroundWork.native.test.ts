@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { native } from '../../../test/phone/nativeModules';
-import { runHeadlessTask } from '../../../test/phone/system';
+import { native } from '#test/phone/nativeModules';
+import { runHeadlessTask } from '#test/phone/system';
 import { backgroundWork } from '.';
 
 test('runs when woken, open or closed, and reports back after a failure or a timeout too', async () => {

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildSettings, native } from '../../../test/phone/nativeModules';
+import { buildSettings, native } from '#test/phone/nativeModules';
 import { crashReports } from '.';
 
 const { configure, dispatchAsync, leaveBreadcrumb } = native.BugsnagReactNative;

@@ -1,6 +1,6 @@
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
-import { native } from '../../../test/phone/nativeModules';
+import { native } from '#test/phone/nativeModules';
 import { pickDataFile, pickDocuments } from '.';
 
 const { launchCamera, launchImageLibrary } = native.ImagePicker;

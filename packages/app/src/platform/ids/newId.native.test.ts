@@ -1,4 +1,4 @@
-import { native } from '../../../test/phone/nativeModules';
+import { native } from '#test/phone/nativeModules';
 import { newId } from '.';
 
 test("an id is a version 4 UUID of the system's random bytes", () => {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { native } from '../../../test/phone/nativeModules';
-import { pressNotification } from '../../../test/phone/system';
+import { native } from '#test/phone/nativeModules';
+import { pressNotification } from '#test/phone/system';
 import { notifications } from '.';
 
 const notifee = native.NotifeeApiModule;

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { native } from '../../../test/phone/nativeModules';
+import { native } from '#test/phone/nativeModules';
 import { passkeys } from '.';
 
 const response = { clientDataJSON: 'Y2xpZW50', signature: 'c2ln' };

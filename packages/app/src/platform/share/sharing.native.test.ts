@@ -1,4 +1,4 @@
-import { native } from '../../../test/phone/nativeModules';
+import { native } from '#test/phone/nativeModules';
 import { shareDownload, shareFile, shareText } from '.';
 
 const { RNFSManager: files, RNShare: sheet } = native;

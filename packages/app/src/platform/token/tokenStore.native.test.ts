@@ -1,5 +1,5 @@
-import { keychain, native } from '../../../test/phone/nativeModules';
-import { moveApp } from '../../../test/phone/system';
+import { keychain, native } from '#test/phone/nativeModules';
+import { moveApp } from '#test/phone/system';
 import { storage } from '../storage';
 import { tokenStore } from '.';
 

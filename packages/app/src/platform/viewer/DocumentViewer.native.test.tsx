@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 
-import { native } from '../../../test/phone/nativeModules';
+import { native } from '#test/phone/nativeModules';
 import { DocumentViewer } from '.';
 
 const { readFile, readFileRes } = native.RNFSManager;

@@ -7,7 +7,7 @@ import { Image } from 'react-native';
 import { readFile, readFileRes } from 'react-native-fs';
 import { WebView } from 'react-native-webview';
 
-import viewerScript from '../../../build/viewer.webscript';
+import viewerScript from '#build/viewer.webscript';
 import { serverUrl } from '../settings';
 import { webViewPage } from './webViewPage';
 

@@ -4,7 +4,7 @@ import type { TouchableProps } from './Touchable';
 
 import { ScrollView, View } from 'react-native';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, radius, space, tint, TOUCH_TARGET } from '../theme';

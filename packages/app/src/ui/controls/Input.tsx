@@ -5,7 +5,7 @@ import type { IconName } from '../icons';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { DISABLED_OPACITY, makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../theme';

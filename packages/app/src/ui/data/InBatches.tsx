@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useState } from 'react';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { Button } from '../controls/Button';
 
 export const BATCH_SIZE = 30;

@@ -1,13 +1,13 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import type { PagedQuery } from '../../api';
+import type { PagedQuery } from '#api';
 import type { QueryViewProps } from '../feedback/QueryView';
 
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useT } from '../../i18n';
-import { VirtualList } from '../../platform/list';
+import { useT } from '#i18n';
+import { VirtualList } from '#platform/list';
 import { Button } from '../controls/Button';
 import { FLOATING_CLEARANCE } from '../controls/FloatingAction';
 import { QueryView } from '../feedback/QueryView';

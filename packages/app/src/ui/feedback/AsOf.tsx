@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useFormat, useT } from '../../i18n';
-import { useIsOnline } from '../../state';
+import { useFormat, useT } from '#i18n';
+import { useIsOnline } from '#state';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

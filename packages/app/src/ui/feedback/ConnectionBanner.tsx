@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { View } from 'react-native';
 
-import { useT } from '../../i18n';
-import { useIsOnline } from '../../state';
+import { useT } from '#i18n';
+import { useIsOnline } from '#state';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, space, tint } from '../theme';

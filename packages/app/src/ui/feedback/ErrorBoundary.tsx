@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Component } from 'react';
 
-import { crashReports } from '../../platform/crashes';
+import { crashReports } from '#platform/crashes';
 
 interface ErrorBoundaryProps {
   fallback: (retry: () => void) => ReactNode;

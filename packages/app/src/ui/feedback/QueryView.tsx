@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { isRefused } from '../../api';
+import { isRefused } from '#api';
 import { ErrorState, OfflineState, SkeletonRows } from './States';
 
 export interface QueryViewProps<Data> {

@@ -6,8 +6,8 @@ import type { IconName } from '../icons';
 import { range } from 'es-toolkit';
 import { View } from 'react-native';
 
-import { errorMessage, isRefused, NetworkError } from '../../api';
-import { useT } from '../../i18n';
+import { errorMessage, isRefused, NetworkError } from '#api';
+import { useT } from '#i18n';
 import { Button } from '../controls/Button';
 import { Icon } from '../Icon';
 import { Stack } from '../layout/Stack';

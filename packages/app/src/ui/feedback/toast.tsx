@@ -7,7 +7,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { errorMessage } from '../../api';
+import { errorMessage } from '#api';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, radius, space } from '../theme';

@@ -5,7 +5,7 @@ import type { Form } from './useForm';
 import { useEffect, useReducer } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { useRevealingRef } from '../layout/Scroller';
 import { Stack } from '../layout/Stack';
 import { Text } from '../Text';

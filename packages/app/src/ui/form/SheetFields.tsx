@@ -6,7 +6,7 @@ import type { FieldProps } from './Field';
 
 import { useState } from 'react';
 
-import { useFormat, useT } from '../../i18n';
+import { useFormat, useT } from '#i18n';
 import { Button } from '../controls/Button';
 import { SelectBox } from '../controls/Input';
 import { CalendarSheet } from '../sheets/CalendarSheet';

@@ -7,7 +7,7 @@ import { useState } from 'react';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { readTypedNumber } from '@tarazu/domain/input';
-import { joinFacts } from '../../i18n';
+import { joinFacts } from '#i18n';
 import { Input } from '../controls/Input';
 import { Field, useField } from './Field';
 

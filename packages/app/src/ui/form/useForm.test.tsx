@@ -4,9 +4,9 @@ import * as z from 'zod';
 
 import { priceField, quantityField } from '@tarazu/domain/input';
 import { rule } from '@tarazu/domain/messages';
-import { ApiError, NetworkError } from '../../api';
-import { loadLanguage } from '../../i18n';
-import { $language } from '../../state';
+import { ApiError, NetworkError } from '#api';
+import { loadLanguage } from '#i18n';
+import { $language } from '#state';
 import { Button } from '../controls/Button';
 import { SubmitButton } from './SubmitButton';
 import { NumberField } from './TypedFields';

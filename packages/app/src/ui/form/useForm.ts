@@ -6,8 +6,8 @@ import { get, set, useForm as useHookForm } from 'react-hook-form';
 
 import { refusalFromIssue } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { ApiError, errorMessage, reportIfFault } from '../../api';
-import { $language } from '../../state';
+import { ApiError, errorMessage, reportIfFault } from '#api';
+import { $language } from '#state';
 import { toast } from '../feedback/toast';
 
 export interface Form<Values extends FieldValues, Output = Values> extends UseFormReturn<Values, unknown, Output> {

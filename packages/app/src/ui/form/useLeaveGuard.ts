@@ -6,7 +6,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { translate } from '../../i18n';
+import { translate } from '#i18n';
 import { confirm } from '../sheets/confirm';
 
 export function confirmDiscard(): Promise<boolean> {

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { isRefused } from '../../api';
+import { isRefused } from '#api';
 import { QueryView } from '../feedback/QueryView';
 import { Screen } from './Screen';
 

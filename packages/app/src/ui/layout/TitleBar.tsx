@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../Text';
 import { space } from '../theme';

@@ -4,7 +4,7 @@ import type { RefreshControlProps } from 'react-native';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { useIsOnline } from '../../state';
+import { useIsOnline } from '#state';
 import { useTheme } from '../theme';
 
 export function usePullToRefresh(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {

@@ -6,8 +6,8 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { addMonths, monthOf } from '@tarazu/domain/days';
-import { useFormat, useT } from '../../i18n';
-import { today } from '../../state';
+import { useFormat, useT } from '#i18n';
+import { today } from '#state';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../Text';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { useWords } from '../../i18n';
-import { today } from '../../state';
+import { useWords } from '#i18n';
+import { today } from '#state';
 import { FilterChip } from '../controls/Chip';
 import { CalendarSheet } from './CalendarSheet';
 

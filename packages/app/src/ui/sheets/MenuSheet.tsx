@@ -5,7 +5,7 @@ import type { SheetHandle } from './useExit';
 import { useRef, useState } from 'react';
 import { compact } from 'es-toolkit';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { IconButton } from '../controls/IconButton';
 import { ListRow } from '../data/Rows';
 import { Sheet } from './Sheet';

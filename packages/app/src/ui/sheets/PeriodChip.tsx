@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { isEqual } from 'es-toolkit';
 
 import { NAMED_PERIODS, periodNamed } from '@tarazu/domain/days';
-import { useFormat, useT } from '../../i18n';
-import { today } from '../../state';
+import { useFormat, useT } from '#i18n';
+import { today } from '#state';
 import { FilterChip } from '../controls/Chip';
 import { CalendarSheet } from './CalendarSheet';
 import { MenuSheet } from './MenuSheet';

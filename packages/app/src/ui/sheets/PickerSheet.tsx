@@ -6,7 +6,7 @@ import { Fragment, useDeferredValue, useRef, useState } from 'react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { createSearch } from '@tarazu/domain/search';
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { SearchBox } from '../controls/Input';
 import { List } from '../data/PagedList';
 import { ListRow } from '../data/Rows';

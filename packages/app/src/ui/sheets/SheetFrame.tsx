@@ -15,7 +15,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { IconButton } from '../controls/IconButton';
 import { ToastHost } from '../feedback/toast';
 import { Scroller } from '../layout/Scroller';

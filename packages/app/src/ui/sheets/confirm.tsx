@@ -5,7 +5,7 @@ import { useEffect, useId, useRef } from 'react';
 import { useStore } from '@nanostores/react';
 import { atom } from 'nanostores';
 
-import { useT } from '../../i18n';
+import { useT } from '#i18n';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/Stack';
 import { Text } from '../Text';

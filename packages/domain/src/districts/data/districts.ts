@@ -1,4 +1,4 @@
-import type { State } from '../../places';
+import type { State } from '#places';
 
 /** Each state's districts: the English name, then the Hindi one. */
 export const DISTRICTS: Record<State, Record<string, string>> = {

@@ -1,7 +1,7 @@
 import type { Language } from '@tarazu/domain/format';
 import type { Wording } from '@tarazu/domain/messages';
-import type { Platform } from '../../platform';
-import type { RateLimit } from '../../platform/limits';
+import type { Platform } from '#platform';
+import type { RateLimit } from '#platform/limits';
 
 import { CODE_MINUTES, isPhoneNumber } from '@tarazu/domain/accounts';
 import { fillWording, Refusal } from '@tarazu/domain/messages';

@@ -1,9 +1,9 @@
 import { afterEach, describe, expect, test } from 'vitest';
 
 import { addMinutes, daysAfter } from '@tarazu/domain/days';
-import { ApiClient } from '../../../test/client';
-import { useServer } from '../../../test/useServer';
-import { sessions, signInCodes } from '../../schema/accounts';
+import { sessions, signInCodes } from '#schema/accounts';
+import { ApiClient } from '#test/client';
+import { useServer } from '#test/useServer';
 
 const DLT = { SMS_DLT_ENTITY_ID: '1101', SMS_DLT_TEMPLATE_ID: '1107', SMS_DLT_TEMPLATE_ID_HI: '1108' };
 const wrong = (code) => (code === '000000' ? '000001' : '000000');

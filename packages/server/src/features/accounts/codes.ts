@@ -1,7 +1,7 @@
 import type { CodeProof } from '@tarazu/domain/accounts';
 import type { MessageCode } from '@tarazu/domain/messages';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 
 import { randomInt } from 'node:crypto';
 
@@ -10,8 +10,8 @@ import { eq, gt, sql } from 'drizzle-orm';
 import { CODE_LENGTH, CODE_MINUTES, CODE_TRIES } from '@tarazu/domain/accounts';
 import { addMinutes } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
-import { sha256 } from '../../platform/hash';
-import { signInCodes } from '../../schema/accounts';
+import { sha256 } from '#platform/hash';
+import { signInCodes } from '#schema/accounts';
 
 function hashCode({ contact, code }: CodeProof): string {
   return sha256(`${contact} ${code}`);

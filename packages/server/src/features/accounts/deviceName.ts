@@ -1,4 +1,4 @@
-import type { HttpContext } from '../../platform/http';
+import type { HttpContext } from '#platform/http';
 
 // In order: Android also says Linux, and an iPhone also says Mac. okhttp and CFNetwork are our own phone apps.
 const SYSTEMS: [RegExp, string][] = [

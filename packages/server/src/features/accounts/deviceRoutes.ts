@@ -1,15 +1,6 @@
 import { deviceSessionSchema, passkeySchema } from '@tarazu/domain/accounts';
 import { pageOf } from '@tarazu/domain/input';
-import {
-  allow,
-  createRoute,
-  createRouter,
-  DONE,
-  doneSchema,
-  idParams,
-  jsonReply,
-  wholeList,
-} from '../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply, wholeList } from '#platform/http';
 import { endOtherSessions, listPasskeys, listSessions, removePasskey } from './devices';
 import { endSessions } from './sessions';
 

@@ -1,11 +1,11 @@
 import type { DeviceSession, Passkey } from '@tarazu/domain/accounts';
-import type { Database, Transaction } from '../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { and, desc, eq, ne } from 'drizzle-orm';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { sessionChannel } from '../../platform/events';
-import { passkeys, sessions } from '../../schema/accounts';
+import { sessionChannel } from '#platform/events';
+import { passkeys, sessions } from '#schema/accounts';
 
 export async function listPasskeys(db: Database, userId: string): Promise<Passkey[]> {
   const rows = await db

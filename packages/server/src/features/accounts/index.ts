@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { deviceRoutes } from './deviceRoutes';
 import { legalRoutes } from './legal';
 import { passkeyRoutes } from './passkeyRoutes';

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { temporaryFolder } from '../../../test/harness';
-import { readSettings } from '../../platform/settings';
+import { readSettings } from '#platform/settings';
+import { temporaryFolder } from '#test/harness';
 import { readLegal } from './legal';
 
 test.each(['en', 'hi'])('the default texts in %s name the operator and the deletion page', async (language) => {

@@ -1,7 +1,7 @@
 import type { Legal, LegalDocument } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
 import type { Wording } from '@tarazu/domain/messages';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '#platform/settings';
 
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -11,7 +11,7 @@ import * as z from 'zod';
 import { DELETION_PAGE_PATH, legalSchema } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
 import { fillWording } from '@tarazu/domain/messages';
-import { allow, createRoute, createRouter, jsonReply, languageOf } from '../../platform/http';
+import { allow, createRoute, createRouter, jsonReply, languageOf } from '#platform/http';
 import { DEFAULT_PRIVACY_NOTICE, DEFAULT_TERMS } from './legalTexts';
 
 const DEFAULT_TEXTS: Record<LegalDocument, Wording> = { terms: DEFAULT_TERMS, privacy: DEFAULT_PRIVACY_NOTICE };

@@ -4,13 +4,13 @@ import type {
   PublicKeyCredentialRequestOptionsJSON,
   RegistrationResponseJSON,
 } from '@simplewebauthn/server';
-import type { RateLimit } from '../../platform/limits';
+import type { RateLimit } from '#platform/limits';
 
 import * as z from 'zod';
 
 import { signedInSchema } from '@tarazu/domain/accounts';
 import { textField } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '#platform/http';
 import { deviceNameOf } from './deviceName';
 import { addPasskey, beginAddingPasskey, beginPasskeySignIn, signInWithPasskey } from './passkeys';
 

@@ -1,10 +1,10 @@
 import { afterEach, expect, test } from 'vitest';
 
 import { addMinutes } from '@tarazu/domain/days';
-import { addPasskey, Authenticator } from '../../../test/authenticator';
-import { itemsAt } from '../../../test/people';
-import { addUsers, outcomeOf } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
+import { addPasskey, Authenticator } from '#test/authenticator';
+import { itemsAt } from '#test/people';
+import { addUsers, outcomeOf } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const OUR_CERTIFICATE = Buffer.alloc(32, 0xab);
 const REFUSED = '401 passkey_refused';

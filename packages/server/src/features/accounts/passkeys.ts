@@ -5,7 +5,7 @@ import type {
   RegistrationResponseJSON,
 } from '@simplewebauthn/server';
 import type { SignedIn } from '@tarazu/domain/accounts';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 
 import {
   generateAuthenticationOptions,
@@ -17,8 +17,8 @@ import { eq } from 'drizzle-orm';
 
 import { addMinutes } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
-import { sha256 } from '../../platform/hash';
-import { passkeyChallenges, passkeys } from '../../schema/accounts';
+import { sha256 } from '#platform/hash';
+import { passkeyChallenges, passkeys } from '#schema/accounts';
 import { refuseIfSuspended, startSession } from './sessions';
 import { getUser } from './users';
 

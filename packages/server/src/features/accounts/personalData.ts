@@ -1,11 +1,11 @@
 import type { DeviceSession, Me, Passkey } from '@tarazu/domain/accounts';
-import type { Database, Transaction } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { UserRow } from '../../schema/accounts';
+import type { Database, Transaction } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { UserRow } from '#schema/accounts';
 
 import { eq } from 'drizzle-orm';
 
-import { passkeyChallenges, passkeys, signInCodes, users } from '../../schema/accounts';
+import { passkeyChallenges, passkeys, signInCodes, users } from '#schema/accounts';
 import { listPasskeys, listSessions } from './devices';
 import { endSessions } from './sessions';
 import { getUser, toMe } from './users';

@@ -1,10 +1,10 @@
-import type { Job } from '../../platform/jobs';
+import type { Job } from '#platform/jobs';
 
 import { and, lt } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
-import { passkeyChallenges, sessions, signInCodes } from '../../schema/accounts';
-import { rateLimits } from '../../schema/platform';
+import { passkeyChallenges, sessions, signInCodes } from '#schema/accounts';
+import { rateLimits } from '#schema/platform';
 import { SESSION_IDLE_DAYS } from './sessions';
 
 export const pruneSignInsJob: Job = {

@@ -1,8 +1,8 @@
 import type { SignedIn } from '@tarazu/domain/accounts';
-import type { Transaction } from '../../platform/db';
-import type { Authenticate } from '../../platform/http';
-import type { Settings } from '../../platform/settings';
-import type { UserRow } from '../../schema/accounts';
+import type { Transaction } from '#platform/db';
+import type { Authenticate } from '#platform/http';
+import type { Settings } from '#platform/settings';
+import type { UserRow } from '#schema/accounts';
 
 import { randomBytes } from 'node:crypto';
 
@@ -11,11 +11,11 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { MS_PER_DAY } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
-import { perPlatform } from '../../platform';
-import { sessionChannel, userChannel } from '../../platform/events';
-import { sha256 } from '../../platform/hash';
-import { sessions, users } from '../../schema/accounts';
-import { dataVersions } from '../../schema/platform';
+import { perPlatform } from '#platform';
+import { sessionChannel, userChannel } from '#platform/events';
+import { sha256 } from '#platform/hash';
+import { sessions, users } from '#schema/accounts';
+import { dataVersions } from '#schema/platform';
 import { grievanceContactOf, operatorOf } from './legal';
 import { toMe } from './users';
 

@@ -11,7 +11,7 @@ import {
   jsonBody,
   jsonReply,
   languageOf,
-} from '../../platform/http';
+} from '#platform/http';
 import { sendCode } from './codeDelivery';
 import { proveContact } from './codes';
 import { deviceNameOf } from './deviceName';

@@ -1,6 +1,6 @@
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
-import { staffActions } from '../../schema/moderation';
+import { staffActions } from '#schema/moderation';
 
 /** Who acted and when. The operator at the command line has no id. */
 export interface StaffSignature {

@@ -1,15 +1,15 @@
 import type { StaffRole } from '@tarazu/domain/accounts';
 import type { StaffAction } from '@tarazu/domain/moderation';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
-import type { UserRow } from '../../schema/accounts';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
+import type { UserRow } from '#schema/accounts';
 import type { StaffSignature } from './staffLog';
 
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { lockName } from '../../platform/db';
-import { signInCodes, users } from '../../schema/accounts';
+import { lockName } from '#platform/db';
+import { signInCodes, users } from '#schema/accounts';
 import { issueCode } from './codes';
 import { recordStaffAction } from './staffLog';
 import { findOrCreateUser, lockUser } from './users';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { contactInputSchema, meSchema, profileChangeSchema, STAFF_ROLES } from '@tarazu/domain/accounts';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { appointAnalyst, setStaffRole } from './staffRoles';
 import { changeProfile, getUser, toMe } from './users';
 

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
 import { SESSION_ENDED_CLOSE_CODE } from '@tarazu/domain/live';
-import { itemsAt, signInWithCode } from '../../../test/people';
-import { outcomeOf } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { users } from '../../schema/accounts';
+import { users } from '#schema/accounts';
+import { itemsAt, signInWithCode } from '#test/people';
+import { outcomeOf } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 

@@ -1,8 +1,8 @@
 import type { Me, ProfileChange } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
-import type { UserRow } from '../../schema/accounts';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
+import type { UserRow } from '#schema/accounts';
 
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
@@ -10,8 +10,8 @@ import { newUserSchema } from '@tarazu/domain/accounts';
 import { requireKnownPlace } from '@tarazu/domain/districts';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { onlyRow } from '../../platform/db';
-import { users } from '../../schema/accounts';
+import { onlyRow } from '#platform/db';
+import { users } from '#schema/accounts';
 
 export const nameUnlessHidden = sql<string | null>`case when ${users.hiddenAt} is null then ${users.name} end`;
 

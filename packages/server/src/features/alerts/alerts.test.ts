@@ -1,14 +1,14 @@
 import type { AlertKind } from '@tarazu/domain/alerts';
-import type { TestUser } from '../../../test/harness';
+import type { TestUser } from '#test/harness';
 
 import { eq, sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 
 import { daysAfter } from '@tarazu/domain/days';
-import { ApiClient } from '../../../test/client';
-import { useServer } from '../../../test/useServer';
-import { sessions } from '../../schema/accounts';
-import { getUser, startSession } from '../accounts';
+import { getUser, startSession } from '#features/accounts';
+import { sessions } from '#schema/accounts';
+import { ApiClient } from '#test/client';
+import { useServer } from '#test/useServer';
 import { eraseAlertsOf, exportAlertsOf, pruneAlertsJob, raiseAlerts } from '.';
 
 const priceMoved: AlertKind<number> = {

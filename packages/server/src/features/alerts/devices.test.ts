@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { useServer } from '../../../test/useServer';
-import { authenticate } from '../accounts';
+import { authenticate } from '#features/accounts';
+import { useServer } from '#test/useServer';
 import { collectPushes } from './devices';
 
 const server = useServer();

@@ -1,15 +1,15 @@
 import type { PushDevice } from '@tarazu/domain/alerts';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { Caller } from '#platform/http';
 
 import { and, desc, eq, gte, inArray, isNull } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { onlyRow, sqlStateOf } from '../../platform/db';
-import { alerts, heldPushes, pushDevices } from '../../schema/alerts';
+import { onlyRow, sqlStateOf } from '#platform/db';
+import { alerts, heldPushes, pushDevices } from '#schema/alerts';
 import { toAlert } from './inbox';
 
 /** Older news waits in the list, and no longer makes a phone ring. */

@@ -1,17 +1,17 @@
 import type { Alert, UnreadAlerts } from '@tarazu/domain/alerts';
 import type { Language } from '@tarazu/domain/format';
 import type { Page, PageQuery } from '@tarazu/domain/input';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { AlertRow } from '../../schema/alerts';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { AlertRow } from '#schema/alerts';
 
 import { and, count, eq, inArray, isNull } from 'drizzle-orm';
 
 import { MAX_UNREAD_COUNT } from '@tarazu/domain/alerts';
-import { userChannel } from '../../platform/events';
-import { pagedByTime, toPage } from '../../platform/http';
-import { alerts } from '../../schema/alerts';
+import { userChannel } from '#platform/events';
+import { pagedByTime, toPage } from '#platform/http';
+import { alerts } from '#schema/alerts';
 
 export function toAlert({ id, kind, topic, link, wording, createdAt, readAt }: AlertRow, language: Language): Alert {
   return { id, kind, topic, ...wording[language], link, createdAt: createdAt.toISOString(), read: readAt !== null };

@@ -1,10 +1,10 @@
 import type { Alert, AlertPreferences } from '@tarazu/domain/alerts';
-import type { Database, Transaction } from '../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { desc, eq, or } from 'drizzle-orm';
 
-import { alerts, mutedAlertTopics } from '../../schema/alerts';
-import { getUser } from '../accounts';
+import { getUser } from '#features/accounts';
+import { alerts, mutedAlertTopics } from '#schema/alerts';
 import { toAlert } from './inbox';
 import { getPreferences } from './preferences';
 

@@ -1,10 +1,10 @@
 import type { AlertPreferences } from '@tarazu/domain/alerts';
-import type { Database, Transaction } from '../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { and, eq } from 'drizzle-orm';
 
 import { OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
-import { mutedAlertTopics } from '../../schema/alerts';
+import { mutedAlertTopics } from '#schema/alerts';
 
 export async function getPreferences(db: Database, userId: string): Promise<AlertPreferences> {
   const muted = await db.select().from(mutedAlertTopics).where(eq(mutedAlertTopics.userId, userId));

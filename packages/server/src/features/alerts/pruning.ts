@@ -1,10 +1,10 @@
-import type { Job } from '../../platform/jobs';
+import type { Job } from '#platform/jobs';
 
 import { inArray, lt } from 'drizzle-orm';
 
 import { ALERT_LIFETIME_DAYS } from '@tarazu/domain/alerts';
 import { daysAfter } from '@tarazu/domain/days';
-import { alerts } from '../../schema/alerts';
+import { alerts } from '#schema/alerts';
 
 // Small enough that requests get their turn on the embedded database's one connection.
 const BATCH_SIZE = 5000;

@@ -1,6 +1,6 @@
 import type { AlertKind, AlertText } from '@tarazu/domain/alerts';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 
 import { sql } from 'drizzle-orm';
 import { mapValues, uniq } from 'es-toolkit';

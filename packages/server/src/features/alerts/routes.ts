@@ -7,7 +7,7 @@ import {
   unreadAlertsSchema,
 } from '@tarazu/domain/alerts';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '#platform/http';
 import { collectPushes, releasePushes } from './devices';
 import { countUnread, listAlerts, markRead } from './inbox';
 import { changePreferences, getPreferences } from './preferences';

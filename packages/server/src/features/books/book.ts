@@ -1,18 +1,18 @@
 import type { Entry, Sauda } from '@tarazu/domain/books';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 
 import { randomUUID } from 'node:crypto';
 
 import { and, eq } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { onlyRow } from '../../platform/db';
-import { userChannel } from '../../platform/events';
-import { bookChanges, bookHistory, books } from '../../schema/books';
-import { getUser } from '../accounts';
+import { getUser } from '#features/accounts';
+import { onlyRow } from '#platform/db';
+import { userChannel } from '#platform/events';
+import { bookChanges, bookHistory, books } from '#schema/books';
 
 /** One user's books, locked for one change. */
 export interface Book {

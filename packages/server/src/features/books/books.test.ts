@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addUsers, agreeDeal, commodityId, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { books } from '../../schema/books';
+import { books } from '#schema/books';
+import { addUsers, agreeDeal, commodityId, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { eraseBooksOf, exportBooksOf, moveSaudasToCommodity } from '.';
 
 describe.each(['postgres', 'embedded'])('the books on %s', (database) => {

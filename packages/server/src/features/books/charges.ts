@@ -1,11 +1,11 @@
 import type { ChargesEdit, SavedCharges } from '@tarazu/domain/books';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 import type { Book } from './book';
 
 import { eq } from 'drizzle-orm';
 
 import { NO_SAVED_CHARGES } from '@tarazu/domain/books';
-import { books } from '../../schema/books';
+import { books } from '#schema/books';
 import { atVersion } from './book';
 
 export async function getCharges(db: Database, userId: string): Promise<SavedCharges> {

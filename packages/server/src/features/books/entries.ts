@@ -5,9 +5,9 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { writtenEntry } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
-import { ledgerEntries } from '../../schema/books';
-import { trades } from '../../schema/trades';
-import { getUser } from '../accounts';
+import { getUser } from '#features/accounts';
+import { ledgerEntries } from '#schema/books';
+import { trades } from '#schema/trades';
 import { atVersion, ownRecord } from './book';
 import { placeParty, updateParty } from './parties';
 import { toEntry, toEntryRow } from './records';

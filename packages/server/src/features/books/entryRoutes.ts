@@ -12,7 +12,7 @@ import {
 } from '@tarazu/domain/books';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { orIdTaken, writeBook } from './book';
 import { getCharges, saveCharges } from './charges';
 import { editEntry, markReceived, voidEntry, writeEntry } from './entries';

@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { entryRoutes } from './entryRoutes';
 import { partyRoutes } from './partyRoutes';
 import { saudaRoutes } from './saudaRoutes';

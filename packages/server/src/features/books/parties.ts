@@ -1,6 +1,6 @@
 import type { NewParty, Party, PartyEdit } from '@tarazu/domain/books';
 import type { SQL } from 'drizzle-orm';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 import type { Book } from './book';
 
 import { randomUUID } from 'node:crypto';
@@ -16,7 +16,7 @@ import {
 } from '@tarazu/domain/books';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { ledgerEntries, ledgerParties, saudas } from '../../schema/books';
+import { ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import { atVersion, ownRecord } from './book';
 import { toParty, toPartyRow } from './records';
 import { reviseRows } from './revise';

@@ -1,7 +1,7 @@
 import type { PartyImport } from '@tarazu/domain/books';
 import type { Language } from '@tarazu/domain/format';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 import type { PartyLine } from './partyList';
 
 import { randomUUID } from 'node:crypto';
@@ -10,7 +10,7 @@ import { chunk } from 'es-toolkit';
 
 import { partyNameKey, refuseTooManyParties } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
-import { ledgerParties } from '../../schema/books';
+import { ledgerParties } from '#schema/books';
 import { writeBook } from './book';
 import { unmergedPartiesOf } from './parties';
 import { readPartyList } from './partyList';

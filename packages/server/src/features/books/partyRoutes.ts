@@ -20,7 +20,7 @@ import {
   jsonReply,
   languageOf,
   multipartBody,
-} from '../../platform/http';
+} from '#platform/http';
 import { orIdTaken, writeBook } from './book';
 import { addParty, editParty, mergeParty } from './parties';
 import { importParties } from './partyImport';

@@ -1,9 +1,9 @@
 import type { EarlierVersion, Entry, Party, Sauda, SavedCharges } from '@tarazu/domain/books';
-import type { Database, Transaction } from '../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 
-import { bookHistory, books, ledgerEntries, ledgerParties, saudas } from '../../schema/books';
+import { bookHistory, books, ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import { readSaudas } from './queries';
 import { toEarlierVersion, toEntry, toParty } from './records';
 import { reviseInAllBooks } from './revise';

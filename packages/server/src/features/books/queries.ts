@@ -1,7 +1,7 @@
 import type { BookQuery, EarlierVersion, NamedEntry, NamedSauda, PartyWithBalance, Sauda } from '@tarazu/domain/books';
 import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { SQL } from 'drizzle-orm';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
 import { and, desc, eq, gte, inArray, lt, lte, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
@@ -9,9 +9,9 @@ import * as z from 'zod';
 import { BALANCE_SIGN, brokerageRupees, ENTRY_TYPES, partyNameKey } from '@tarazu/domain/books';
 import { dayField, idField, textField } from '@tarazu/domain/input';
 import { toRupees } from '@tarazu/domain/money';
-import { readCursor, toPage } from '../../platform/http';
-import { bookHistory, ledgerEntries, ledgerParties, saudas } from '../../schema/books';
-import { commodities } from '../../schema/catalogue';
+import { readCursor, toPage } from '#platform/http';
+import { bookHistory, ledgerEntries, ledgerParties, saudas } from '#schema/books';
+import { commodities } from '#schema/catalogue';
 import { ownRecord } from './book';
 import { findParty, unmergedPartiesOf } from './parties';
 import { toEarlierVersion, toEntry, toParty, toSauda } from './records';

@@ -1,5 +1,5 @@
 import type { EarlierVersion, Entry, Party, Sauda } from '@tarazu/domain/books';
-import type { bookHistory, EntryRow, PartyRow, SaudaRow } from '../../schema/books';
+import type { bookHistory, EntryRow, PartyRow, SaudaRow } from '#schema/books';
 import type { Book } from './book';
 
 import { partyNameKey } from '@tarazu/domain/books';

@@ -1,6 +1,6 @@
 import type { SQL } from 'drizzle-orm';
-import type { Transaction } from '../../platform/db';
-import type { ledgerEntries, ledgerParties, saudas } from '../../schema/books';
+import type { Transaction } from '#platform/db';
+import type { ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import type { Book } from './book';
 
 import { and, eq, sql } from 'drizzle-orm';

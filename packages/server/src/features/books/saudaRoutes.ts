@@ -7,7 +7,7 @@ import {
 } from '@tarazu/domain/books';
 import { pageOf } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { orIdTaken, writeBook } from './book';
 import { getSauda, listSaudas } from './queries';
 import { addSauda, editSauda, voidSauda } from './saudas';

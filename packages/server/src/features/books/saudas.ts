@@ -1,5 +1,5 @@
 import type { NewSauda, Sauda, SaudaEdit, SaudaFields } from '@tarazu/domain/books';
-import type { Transaction } from '../../platform/db';
+import type { Transaction } from '#platform/db';
 import type { Book } from './book';
 
 import { and, eq, max } from 'drizzle-orm';
@@ -7,8 +7,8 @@ import { and, eq, max } from 'drizzle-orm';
 import { brokerageEntry, brokerageEntryId, SAUDA_SIDES, saudaSchema } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { unitsConvert } from '@tarazu/domain/units';
-import { saudas } from '../../schema/books';
-import { commodities } from '../../schema/catalogue';
+import { saudas } from '#schema/books';
+import { commodities } from '#schema/catalogue';
 import { atVersion, ownRecord } from './book';
 import { findEntry, putEntry } from './entries';
 import { placeParty } from './parties';

@@ -1,15 +1,15 @@
 import type { BookChanges, Entry } from '@tarazu/domain/books';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
 import { and, between, eq } from 'drizzle-orm';
 import { isNull, omitBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
-import { readCursor, writeCursor } from '../../platform/http';
-import { bookChanges, books, ledgerEntries, ledgerParties, saudas } from '../../schema/books';
+import { readCursor, writeCursor } from '#platform/http';
+import { bookChanges, books, ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import { ownRecord } from './book';
 import { readSaudas } from './queries';
 import { toEntry, toParty } from './records';

@@ -1,12 +1,12 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
-import type { Transaction } from '../../platform/db';
+import type { Transaction } from '#platform/db';
 import type { MandiAddress } from './placeNames';
 
 import { randomUUID } from 'node:crypto';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { insertAll } from '../../platform/db';
-import { commodities, mandis } from '../../schema/catalogue';
+import { insertAll } from '#platform/db';
+import { commodities, mandis } from '#schema/catalogue';
 import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
 import { knownHindiName, tidyCase, tidyMandiName } from './placeNames';
 

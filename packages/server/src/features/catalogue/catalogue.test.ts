@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { isKnownPlace } from '@tarazu/domain/districts';
 import { nameKey } from '@tarazu/domain/search';
-import { useServer } from '../../../test/useServer';
+import { useServer } from '#test/useServer';
 import { installStartingCatalogue, readCatalogue } from '.';
 import { STARTING_COMMODITIES } from './data/commodities';
 import { DISTRICT_SPELLINGS } from './data/placeSpellings';

@@ -1,19 +1,19 @@
 import type { Commodity, CommodityInput } from '@tarazu/domain/catalogue';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 
 import { allNames, COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { nameKey } from '@tarazu/domain/search';
-import { onlyRow } from '../../platform/db';
-import { bumpPriceVersion } from '../../platform/priceVersion';
-import { saudas } from '../../schema/books';
-import { commodities } from '../../schema/catalogue';
-import { priceSeries } from '../../schema/prices';
-import { trades } from '../../schema/trades';
-import { recordStaffAction } from '../accounts';
+import { recordStaffAction } from '#features/accounts';
+import { onlyRow } from '#platform/db';
+import { bumpPriceVersion } from '#platform/priceVersion';
+import { saudas } from '#schema/books';
+import { commodities } from '#schema/catalogue';
+import { priceSeries } from '#schema/prices';
+import { trades } from '#schema/trades';
 import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
 import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { commodityInputSchema, commodityQuerySchema, commoditySchema } from '@tarazu/domain/catalogue';
 import { pageOf } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, pageOfList } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, pageOfList } from '#platform/http';
 import { changeCommodity, createCommodity, getCommodity, isUnitLocked } from './commodities';
 import { searchCommodities } from './search';
 

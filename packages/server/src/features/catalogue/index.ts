@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { commodityRoutes } from './commodityRoutes';
 import { mandiRoutes } from './mandiRoutes';
 

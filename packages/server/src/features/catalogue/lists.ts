@@ -1,6 +1,6 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
 import type { MandiAddress } from './placeNames';
 
 import { eq, sql } from 'drizzle-orm';
@@ -9,9 +9,9 @@ import { once } from 'es-toolkit';
 import { allNames } from '@tarazu/domain/catalogue';
 import { districtName } from '@tarazu/domain/districts';
 import { createSearch, nameKey } from '@tarazu/domain/search';
-import { perPlatform } from '../../platform';
-import { commodities, formerMandis, mandis } from '../../schema/catalogue';
-import { dataVersions } from '../../schema/platform';
+import { perPlatform } from '#platform';
+import { commodities, formerMandis, mandis } from '#schema/catalogue';
+import { dataVersions } from '#schema/platform';
 import { addressKey, mandiKey, placeWords } from './placeNames';
 
 /** Both lists, by name, with the indexes that searches and imports use. Inactive entries are included. */

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { mandiInputSchema, mandiQuerySchema, mandiSchema } from '@tarazu/domain/catalogue';
 import { pageOf } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, pageOfList } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, pageOfList } from '#platform/http';
 import { findLikelyDuplicates } from './duplicates';
 import { changeMandi, createMandi, getMandi } from './mandis';
 import { searchMandis } from './search';

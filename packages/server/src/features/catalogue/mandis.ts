@@ -1,6 +1,6 @@
 import type { Mandi, MandiInput } from '@tarazu/domain/catalogue';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
 
 import { and, eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
@@ -8,10 +8,10 @@ import { uniq } from 'es-toolkit';
 import { allNames } from '@tarazu/domain/catalogue';
 import { requireKnownPlace } from '@tarazu/domain/districts';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { onlyRow } from '../../platform/db';
-import { bumpPriceVersion } from '../../platform/priceVersion';
-import { formerMandis, mandis } from '../../schema/catalogue';
-import { recordStaffAction } from '../accounts';
+import { recordStaffAction } from '#features/accounts';
+import { onlyRow } from '#platform/db';
+import { bumpPriceVersion } from '#platform/priceVersion';
+import { formerMandis, mandis } from '#schema/catalogue';
 import { beginCatalogueChange } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';
 import { knownHindiName, mandiKey } from './placeNames';

@@ -1,11 +1,11 @@
 import type { Commodity, CommodityQuery, Mandi, MandiQuery } from '@tarazu/domain/catalogue';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 
 import { isKnownPlace } from '@tarazu/domain/districts';
-import { priceSeries } from '../../schema/prices';
+import { priceSeries } from '#schema/prices';
 import { readCatalogue } from './lists';
 
 function hasStatus(status: CommodityQuery['status'], active: boolean, incomplete: boolean): boolean {

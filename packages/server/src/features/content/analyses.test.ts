@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { addCommodity, addMandi, loadPrices, priceRow } from '../../../test/prices';
-import { useServer } from '../../../test/useServer';
+import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
+import { useServer } from '#test/useServer';
 import { scoreForecastsJob } from '.';
 
 const server = useServer();

@@ -10,7 +10,7 @@ import {
   trackRecordSchema,
 } from '@tarazu/domain/content';
 import { pageOf } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { getAnalysis, latestForecast, listAnalyses } from './readAnalyses';
 import { trackRecord } from './scoring';
 import { changeAnalysis, publishAnalysis } from './writeAnalyses';

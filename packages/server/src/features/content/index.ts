@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { analysisRoutes } from './analysisRoutes';
 import { newsRoutes } from './newsRoutes';
 

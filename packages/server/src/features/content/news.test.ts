@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, test } from 'vitest';
 
-import { allPages } from '../../../test/people';
-import { useServer } from '../../../test/useServer';
-import { newsPosts } from '../../schema/content';
+import { newsPosts } from '#schema/content';
+import { allPages } from '#test/people';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 const post = { category: 'updates', language: 'en', title: 'Sowing is ahead', body: 'Wheat is **ahead**.' };

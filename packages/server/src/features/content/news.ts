@@ -2,10 +2,10 @@ import type { NewPost, NewsQuery, Post, PostChange, PostTeaser } from '@tarazu/d
 import type { Language } from '@tarazu/domain/format';
 import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { PostRow } from '../../schema/content';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { PostRow } from '#schema/content';
 
 import { randomUUID } from 'node:crypto';
 
@@ -14,10 +14,10 @@ import { omit, uniq } from 'es-toolkit';
 
 import { LANGUAGES } from '@tarazu/domain/format';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { onlyRow } from '../../platform/db';
-import { pagedByTime } from '../../platform/http';
-import { newsPosts } from '../../schema/content';
-import { recordStaffAction } from '../accounts';
+import { recordStaffAction } from '#features/accounts';
+import { onlyRow } from '#platform/db';
+import { pagedByTime } from '#platform/http';
+import { newsPosts } from '#schema/content';
 import { summarise } from './summary';
 import { alterations, deedOf, revision, toTeaser, toTeaserPage } from './writing';
 

@@ -1,6 +1,6 @@
 import { newPostSchema, newsQuerySchema, postChangeSchema, postSchema, postTeaserSchema } from '@tarazu/domain/content';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { changePost, getPost, listNews, listNewsForStaff, publishPost } from './news';
 
 export const newsRoutes = createRouter()

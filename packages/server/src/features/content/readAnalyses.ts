@@ -1,7 +1,7 @@
 import type { AnalysesQuery, Analysis, AnalysisTeaser, ForecastTeaser } from '@tarazu/domain/content';
 import type { Page } from '@tarazu/domain/input';
-import type { Platform } from '../../platform';
-import type { AnalysisRow } from '../../schema/content';
+import type { Platform } from '#platform';
+import type { AnalysisRow } from '#schema/content';
 
 import { and, desc, eq, getTableColumns, gte, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
@@ -10,8 +10,8 @@ import { hasHorizonPassed, isCallLocked } from '@tarazu/domain/content';
 import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { pagedByTime } from '../../platform/http';
-import { analyses } from '../../schema/content';
+import { pagedByTime } from '#platform/http';
+import { analyses } from '#schema/content';
 import { toTeaser, toTeaserPage } from './writing';
 
 export type Audience = 'readers' | 'staff';

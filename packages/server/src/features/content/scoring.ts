@@ -1,17 +1,17 @@
 import type { TrackRecord } from '@tarazu/domain/content';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../platform';
-import type { Job } from '../../platform/jobs';
+import type { Platform } from '#platform';
+import type { Job } from '#platform/jobs';
 import type { ForecastRow } from './readAnalyses';
 
 import { and, count, eq, isNull, lt, sql } from 'drizzle-orm';
 
 import { scoreForecast } from '@tarazu/domain/content';
 import { addDays, dayInIndia } from '@tarazu/domain/days';
-import { todayOn } from '../../platform';
-import { onlyRow } from '../../platform/db';
-import { analyses } from '../../schema/content';
-import { levelHistory, levelsOn } from '../prices';
+import { levelHistory, levelsOn } from '#features/prices';
+import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
+import { analyses } from '#schema/content';
 import { isForecast } from './readAnalyses';
 
 /** A day's prices are often loaded late, and on a holiday there are none. */

@@ -1,8 +1,8 @@
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 
-import { analyses, newsPosts } from '../../schema/content';
+import { analyses, newsPosts } from '#schema/content';
 
 /** What staff publish is the operator's and bears no name, so it stays and loses only the link to its author. */
 export async function eraseContentOf(tx: Database, userId: string): Promise<void> {

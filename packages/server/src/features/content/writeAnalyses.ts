@@ -1,8 +1,8 @@
 import type { Analysis, AnalysisChange, NewAnalysis } from '@tarazu/domain/content';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { AnalysisRow } from '../../schema/content';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { AnalysisRow } from '#schema/content';
 
 import { randomUUID } from 'node:crypto';
 
@@ -13,11 +13,11 @@ import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toPaise } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
-import { onlyRow } from '../../platform/db';
-import { analyses } from '../../schema/content';
-import { recordStaffAction } from '../accounts';
-import { requireActiveCommodity } from '../catalogue';
-import { levelsOn } from '../prices';
+import { recordStaffAction } from '#features/accounts';
+import { requireActiveCommodity } from '#features/catalogue';
+import { levelsOn } from '#features/prices';
+import { onlyRow } from '#platform/db';
+import { analyses } from '#schema/content';
 import { isForecast, toAnalysis } from './readAnalyses';
 import { summarise } from './summary';
 import { alterations, deedOf, revision } from './writing';

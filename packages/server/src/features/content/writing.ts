@@ -1,10 +1,10 @@
 import type { Teaser } from '@tarazu/domain/content';
 import type { Page } from '@tarazu/domain/input';
-import type { AnalysisRow, PostRow } from '../../schema/content';
+import type { AnalysisRow, PostRow } from '#schema/content';
 
 import { pickBy } from 'es-toolkit';
 
-import { toPage } from '../../platform/http';
+import { toPage } from '#platform/http';
 import { summarise } from './summary';
 
 type WritingRow = Omit<PostRow | AnalysisRow, 'body'>;
@@ -22,18 +22,15 @@ export function toTeaser({ id, language, title, summary, published, publishedAt,
 }
 
 /** The fields that a change really alters. An editor sends them all, altered or not. */
-export function alterations<Change extends object>(
-  stored: Record<keyof Change, unknown>,
-  change: Change,
-): Partial<Change> {
-  return pickBy(change, (value, name) => value !== undefined && value !== stored[name as keyof Change]);
+export function alterations<Edit extends object>(stored: Record<keyof Edit, unknown>, change: Edit): Partial<Edit> {
+  return pickBy(change, (value, name) => value !== undefined && value !== stored[name as keyof Edit]);
 }
 
 /** What to store for those alterations. Readers are told of an edit, and not of a spell out of view. */
-export function revision<Change extends { body?: string; published?: boolean }>(
-  altered: Change,
+export function revision<Edit extends { body?: string; published?: boolean }>(
+  altered: Edit,
   now: Date,
-): Change & { summary?: string; editedAt?: Date } {
+): Edit & { summary?: string; editedAt?: Date } {
   return {
     ...altered,
     summary: altered.body === undefined ? undefined : summarise(altered.body),

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, test } from 'vitest';
 
-import { addCommodity, addMandi, loadPrices, priceRow } from '../../../test/prices';
-import { addOrganisation, agreeDeal, completeDeal, makeOffer, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { closeTradeAsAdmin, strikeDeal } from '../trades';
+import { closeTradeAsAdmin, strikeDeal } from '#features/trades';
+import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
+import { addOrganisation, agreeDeal, completeDeal, makeOffer, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 // It is still 23 July in UTC.

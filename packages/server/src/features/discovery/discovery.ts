@@ -1,6 +1,6 @@
 import type { Discovery } from '@tarazu/domain/discovery';
 import type { Paise } from '@tarazu/domain/money';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 
 import { mapValues, orderBy, sumBy } from 'es-toolkit';
 
@@ -9,9 +9,9 @@ import { DISCOVERY_DAYS, priceBands, spreadOf } from '@tarazu/domain/discovery';
 import { medianPaise, toRupees } from '@tarazu/domain/money';
 import { spanEndingOn } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
-import { todayOn } from '../../platform';
-import { onlyRow } from '../../platform/db';
-import { getCommodity } from '../catalogue';
+import { getCommodity } from '#features/catalogue';
+import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
 import { dealPricesQuery, modalPricesQuery } from './queries';
 
 function spreadInRupees(prices: Paise[]): Discovery['mandiSpread'] {

@@ -2,10 +2,10 @@ import type { Paise } from '@tarazu/domain/money';
 
 import { and, between, countDistinct, eq, gte, isNull, lt, sql } from 'drizzle-orm';
 
-import { perPlatform } from '../../platform';
-import { mandis } from '../../schema/catalogue';
-import { pricePoints, priceSeries } from '../../schema/prices';
-import { tradeIsDeal, trades } from '../../schema/trades';
+import { perPlatform } from '#platform';
+import { mandis } from '#schema/catalogue';
+import { pricePoints, priceSeries } from '#schema/prices';
+import { tradeIsDeal, trades } from '#schema/trades';
 
 const commodityId = sql.placeholder('commodityId');
 const from = sql.placeholder('from');

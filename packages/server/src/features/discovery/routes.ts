@@ -1,5 +1,5 @@
 import { discoverySchema } from '@tarazu/domain/discovery';
-import { allow, createRoute, createRouter, idParams, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonReply } from '#platform/http';
 import { discoverPrice } from './discovery';
 
 export const discoveryRoutes = createRouter().openapi(

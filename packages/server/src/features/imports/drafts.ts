@@ -1,5 +1,5 @@
 import type { ImportAnswers, NameChoice } from '@tarazu/domain/imports';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 import type { Examination } from './examine';
 
 import { randomUUID } from 'node:crypto';
@@ -8,7 +8,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
-import { priceImports } from '../../schema/imports';
+import { priceImports } from '#schema/imports';
 import { examineFile } from './examine';
 import { keepFile, removeKeptFile, withKeptFile } from './keptFiles';
 import { rememberChoices } from './names/choices';

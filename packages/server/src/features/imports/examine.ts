@@ -1,16 +1,16 @@
 import type { ColumnRole, Doubt, FileReading, ImportAnswers } from '@tarazu/domain/imports';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { Sheet } from './formats/sheets';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { Worksheet } from './formats/sheets';
 import type { Review } from './review/review';
 import type { Survey } from './table/survey';
 
 import { eq, sql } from 'drizzle-orm';
 import { compact, intersection, pick, uniq } from 'es-toolkit';
 
-import { sha256 } from '../../platform/hash';
-import { importLayouts } from '../../schema/imports';
-import { requireActiveCommodity } from '../catalogue';
+import { requireActiveCommodity } from '#features/catalogue';
+import { sha256 } from '#platform/hash';
+import { importLayouts } from '#schema/imports';
 import { openSheets } from './formats/sheets';
 import { stateOfDistricts } from './names/addresses';
 import { excerpt, FileRefusal, isReason } from './reasons';
@@ -29,7 +29,7 @@ const EXAMPLES_IN_COLUMN = 3;
 const REMEMBERED_ANSWERS = ['columns', 'priceUnit', 'arrivalsUnit', 'commodityId', 'state'] as const;
 
 /** A workbook's cover and notes are passed over. */
-async function surveyPriceSheets(path: string): Promise<{ sheet: Sheet; survey: Survey }[]> {
+async function surveyPriceSheets(path: string): Promise<{ sheet: Worksheet; survey: Survey }[]> {
   const sheets = [];
   for (const sheet of await openSheets(path)) sheets.push({ sheet, survey: await surveySheet(sheet) });
   const priced = sheets.filter(({ survey }) => survey.hasPriceRows);

@@ -1,7 +1,7 @@
 import type { HeldPrice } from '@tarazu/domain/imports';
 import type { Page, PageQuery } from '@tarazu/domain/input';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
@@ -9,11 +9,11 @@ import * as z from 'zod';
 
 import { dayField, idField } from '@tarazu/domain/input';
 import { toRupees } from '@tarazu/domain/money';
-import { readCursor, toPage } from '../../platform/http';
-import { commodities, mandis } from '../../schema/catalogue';
-import { heldPrices, priceImports } from '../../schema/imports';
-import { recordStaffAction } from '../accounts';
-import { finishPriceBatch, savePrices } from '../prices';
+import { recordStaffAction } from '#features/accounts';
+import { finishPriceBatch, savePrices } from '#features/prices';
+import { readCursor, toPage } from '#platform/http';
+import { commodities, mandis } from '#schema/catalogue';
+import { heldPrices, priceImports } from '#schema/imports';
 import { toFilePrice } from './review/tally';
 import { inImportTurn } from './saving/turn';
 

@@ -1,13 +1,13 @@
 import type { Language } from '@tarazu/domain/format';
 import type { BulkReport, ImportAnswers, ListedOutcome, ListedRow } from '@tarazu/domain/imports';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 import type { SourceFile } from './drafts';
 import type { OnProgress } from './saving/writeImport';
 
 import * as z from 'zod';
 
 import { importAnswersSchema, MAX_LISTED_ROWS } from '@tarazu/domain/imports';
-import { recogniseState } from '../catalogue';
+import { recogniseState } from '#features/catalogue';
 import { createDraft } from './drafts';
 import { examineFile } from './examine';
 import { FileRefusal, isReason } from './reasons';

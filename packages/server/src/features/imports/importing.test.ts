@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { daysAfter } from '@tarazu/domain/days';
-import { fileForm, finishImport, priceFile } from '../../../test/imports';
-import { useServer } from '../../../test/useServer';
+import { fileForm, finishImport, priceFile } from '#test/imports';
+import { useServer } from '#test/useServer';
 import { pruneImportsJob } from '.';
 import { removeKeptFile } from './keptFiles';
 

@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { changeRoutes } from './routes/changeRoutes';
 import { heldRoutes } from './routes/heldRoutes';
 import { readRoutes } from './routes/readRoutes';

@@ -1,4 +1,4 @@
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';

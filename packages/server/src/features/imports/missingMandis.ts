@@ -1,12 +1,12 @@
 import type { MissingMandi, MissingMandisQuery } from '@tarazu/domain/imports';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 
 import { sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
 import { addDays, dayInIndia } from '@tarazu/domain/days';
-import { pricePoints, priceSeries } from '../../schema/prices';
-import { readCatalogue } from '../catalogue';
+import { readCatalogue } from '#features/catalogue';
+import { pricePoints, priceSeries } from '#schema/prices';
 
 const DAYS_LOOKED_BACK = 7;
 

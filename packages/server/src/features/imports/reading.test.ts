@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { fileForm, HEADER, priceFile } from '../../../test/imports';
-import { useServer } from '../../../test/useServer';
+import { fileForm, HEADER, priceFile } from '#test/imports';
+import { useServer } from '#test/useServer';
 import { unwriteImport } from './saving/writeImport';
 
 const server = useServer();

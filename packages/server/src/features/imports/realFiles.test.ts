@@ -5,10 +5,10 @@ import { range, sumBy } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { readDelimited } from '@tarazu/domain/delimited';
-import { fileForm } from '../../../test/imports';
-import { HAS_MANDI_DATA, MANDI_DATA } from '../../../test/layout';
-import { useServer } from '../../../test/useServer';
-import { findCommodityByName, recogniseDistrict, recogniseState } from '../catalogue';
+import { findCommodityByName, recogniseDistrict, recogniseState } from '#features/catalogue';
+import { fileForm } from '#test/imports';
+import { HAS_MANDI_DATA, MANDI_DATA } from '#test/layout';
+import { useServer } from '#test/useServer';
 
 const APRIL = 'daily/datagov_2025-04-25_x0020.csv';
 const JULY = range(17, 25).map((day) => `daily/krashimitra_2026-07-${day}.csv`);

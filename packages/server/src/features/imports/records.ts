@@ -8,14 +8,14 @@ import type {
   RowFinding,
 } from '@tarazu/domain/imports';
 import type { Page, PageQuery } from '@tarazu/domain/input';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
 import { and, eq, inArray } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
-import { pagedByTime, toPage } from '../../platform/http';
-import { users } from '../../schema/accounts';
-import { priceImports } from '../../schema/imports';
+import { pagedByTime, toPage } from '#platform/http';
+import { users } from '#schema/accounts';
+import { priceImports } from '#schema/imports';
 import { wordReason } from './reasons';
 
 const { id, fileName, status, createdAt, progress, report, answers, reading, doubt, hasFile, findings } = priceImports;

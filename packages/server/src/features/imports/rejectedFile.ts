@@ -1,13 +1,13 @@
 import type { CsvCell } from '@tarazu/domain/csv';
 import type { Language } from '@tarazu/domain/format';
 import type { ColumnRole, Findings, Measure } from '@tarazu/domain/imports';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 
 import { toCsv } from '@tarazu/domain/csv';
 import { columnName, SEVERAL_STATES } from '@tarazu/domain/imports';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { UNITS } from '@tarazu/domain/units';
-import { readCatalogue } from '../catalogue';
+import { readCatalogue } from '#features/catalogue';
 import { readDay } from './cells/days';
 import { measureOf } from './cells/measures';
 import { openSheets } from './formats/sheets';

@@ -1,12 +1,12 @@
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
-import type { Job } from '../../platform/jobs';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { Job } from '#platform/jobs';
 
 import { and, eq, lt, notInArray, sql } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { BUSY_STATUSES, OPEN_STATUSES } from '@tarazu/domain/imports';
-import { heldPrices, importLayouts, nameChoices, priceImports } from '../../schema/imports';
+import { heldPrices, importLayouts, nameChoices, priceImports } from '#schema/imports';
 import { discardDraft } from './drafts';
 import { removeKeptFile } from './keptFiles';
 

@@ -1,20 +1,20 @@
 import type { Page } from '@tarazu/domain/input';
 import type { Account, AccountDetail, UserGroup, UsersQuery } from '@tarazu/domain/moderation';
 import type { SQL } from 'drizzle-orm';
-import type { Database } from '../../platform/db';
-import type { UserRow } from '../../schema/accounts';
+import type { Database } from '#platform/db';
+import type { UserRow } from '#schema/accounts';
 
 import { and, eq, ilike, isNotNull, isNull, like, or, sql } from 'drizzle-orm';
 
 import { normaliseContact } from '@tarazu/domain/accounts';
 import { toLatinDigits } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { pagedByTime, toPage } from '../../platform/http';
-import { users } from '../../schema/accounts';
-import { reports } from '../../schema/moderation';
-import { organisations } from '../../schema/organisations';
-import { tradeIsLive, trades } from '../../schema/trades';
-import { toMe } from '../accounts';
+import { toMe } from '#features/accounts';
+import { pagedByTime, toPage } from '#platform/http';
+import { users } from '#schema/accounts';
+import { reports } from '#schema/moderation';
+import { organisations } from '#schema/organisations';
+import { tradeIsLive, trades } from '#schema/trades';
 
 const GROUPS: Record<UserGroup, SQL | undefined> = {
   all: undefined,

@@ -1,9 +1,9 @@
 import type { AlertKind } from '@tarazu/domain/alerts';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 
-import { listAdminIds } from '../accounts';
-import { raiseAlerts } from '../alerts';
+import { listAdminIds } from '#features/accounts';
+import { raiseAlerts } from '#features/alerts';
 
 export async function alertAdmins<Params>(
   platform: Platform,

@@ -1,15 +1,6 @@
 import { pageOf } from '@tarazu/domain/input';
 import { blockedUserSchema } from '@tarazu/domain/moderation';
-import {
-  allow,
-  createRoute,
-  createRouter,
-  DONE,
-  doneSchema,
-  idParams,
-  jsonReply,
-  wholeList,
-} from '../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply, wholeList } from '#platform/http';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 
 export const blockRoutes = createRouter()

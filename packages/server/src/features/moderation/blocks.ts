@@ -1,15 +1,15 @@
 import type { BlockedUser } from '@tarazu/domain/moderation';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 
 import { and, desc, eq } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { MAX_BLOCKED_USERS } from '@tarazu/domain/moderation';
-import { users } from '../../schema/accounts';
-import { blocks } from '../../schema/moderation';
-import { lockUser, nameUnlessHidden } from '../accounts';
-import { endThreadsBetween } from '../trades';
+import { lockUser, nameUnlessHidden } from '#features/accounts';
+import { endThreadsBetween } from '#features/trades';
+import { users } from '#schema/accounts';
+import { blocks } from '#schema/moderation';
 
 export async function blockUser(platform: Platform, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw new Refusal('invalid', 'block_self');

@@ -9,7 +9,7 @@ import {
   staffOverviewSchema,
   usersQuerySchema,
 } from '@tarazu/domain/moderation';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { findAccounts, getAccountDetail } from './accounts';
 import { readStaffOverview } from './overview';
 import { readStaffLog } from './staffLog';

@@ -1,22 +1,22 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Page } from '@tarazu/domain/input';
 import type { DeletionRequest, DeletionRequestsQuery } from '@tarazu/domain/moderation';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
-import type { Job } from '../../platform/jobs';
-import type { UserRow } from '../../schema/accounts';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
+import type { Job } from '#platform/jobs';
+import type { UserRow } from '#schema/accounts';
 
 import { and, count, eq, lt, min } from 'drizzle-orm';
 
 import { addDays, startOfDay } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { DELETION_DAYS, DELETION_REMINDER_DAYS, deletionDueDay } from '@tarazu/domain/moderation';
-import { todayOn } from '../../platform';
-import { onlyRow } from '../../platform/db';
-import { pagedByTime, toPage } from '../../platform/http';
-import { users } from '../../schema/accounts';
-import { deletionRequests } from '../../schema/moderation';
-import { storeStanding } from '../accounts';
+import { storeStanding } from '#features/accounts';
+import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
+import { pagedByTime, toPage } from '#platform/http';
+import { users } from '#schema/accounts';
+import { deletionRequests } from '#schema/moderation';
 import { alertAdmins } from './admins';
 import { deletionDueAlert, deletionRequestedAlert } from './alertKinds';
 

@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { blockRoutes } from './blockRoutes';
 import { consoleRoutes } from './consoleRoutes';
 import { reportRoutes } from './reportRoutes';

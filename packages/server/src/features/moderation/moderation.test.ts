@@ -1,10 +1,10 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { SESSION_ENDED_CLOSE_CODE } from '@tarazu/domain/live';
-import { addPasskey } from '../../../test/authenticator';
-import { allPages, itemsAt, signInWithCode } from '../../../test/people';
-import { addUsers, agreeDeal, alertKinds, completeDeal, makeOffer, outcomeOf, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
+import { addPasskey } from '#test/authenticator';
+import { allPages, itemsAt, signInWithCode } from '#test/people';
+import { addUsers, agreeDeal, alertKinds, completeDeal, makeOffer, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 let admin;

@@ -1,17 +1,17 @@
 import type { SetupStep, StaffOverview } from '@tarazu/domain/moderation';
 import type { SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 
 import { eq, sql } from 'drizzle-orm';
 
 import { SETUP_STEPS } from '@tarazu/domain/moderation';
-import { users } from '../../schema/accounts';
-import { newsPosts } from '../../schema/content';
-import { reports } from '../../schema/moderation';
-import { priceSeries } from '../../schema/prices';
-import { listAdminIds } from '../accounts';
+import { listAdminIds } from '#features/accounts';
+import { users } from '#schema/accounts';
+import { newsPosts } from '#schema/content';
+import { reports } from '#schema/moderation';
+import { priceSeries } from '#schema/prices';
 import { tallyPendingDeletions } from './deletionRequests';
 
 async function hasRow(db: Database, table: PgTable, where?: SQL): Promise<boolean> {

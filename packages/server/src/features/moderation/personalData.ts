@@ -1,9 +1,9 @@
 import type { BlockedUser, FiledReport } from '@tarazu/domain/moderation';
-import type { Database, Transaction } from '../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { eq, or } from 'drizzle-orm';
 
-import { blocks, reports } from '../../schema/moderation';
+import { blocks, reports } from '#schema/moderation';
 import { listBlockedUsers } from './blocks';
 import { toFiledReport } from './reportFiling';
 

@@ -1,16 +1,16 @@
 import type { Report, ReportDecision, ReportRemedy } from '@tarazu/domain/moderation';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 import { intersection, isSubset } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { lockName } from '../../platform/db';
-import { reports } from '../../schema/moderation';
-import { recordStaffAction } from '../accounts';
-import { raiseAlerts } from '../alerts';
-import { closeTradeAsAdmin, strikeDeal } from '../trades';
+import { recordStaffAction } from '#features/accounts';
+import { raiseAlerts } from '#features/alerts';
+import { closeTradeAsAdmin, strikeDeal } from '#features/trades';
+import { lockName } from '#platform/db';
+import { reports } from '#schema/moderation';
 import { reportDecidedAlert } from './alertKinds';
 import { getReport } from './reportQueue';
 import { suspendUser } from './suspension';

@@ -1,15 +1,15 @@
 import type { FiledReport, ReportInput } from '@tarazu/domain/moderation';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { RateLimit } from '../../platform/limits';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { RateLimit } from '#platform/limits';
 
 import { and, eq, exists, isNull, or } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { onlyRow } from '../../platform/db';
-import { reports } from '../../schema/moderation';
-import { negotiations, trades } from '../../schema/trades';
-import { lockUser } from '../accounts';
+import { lockUser } from '#features/accounts';
+import { onlyRow } from '#platform/db';
+import { reports } from '#schema/moderation';
+import { negotiations, trades } from '#schema/trades';
 import { alertAdmins } from './admins';
 import { reportReceivedAlert } from './alertKinds';
 

@@ -1,9 +1,9 @@
 import type { Page } from '@tarazu/domain/input';
 import type { Report, ReportDetail, ReportRemedy, ReportsQuery } from '@tarazu/domain/moderation';
 import type { SQL } from 'drizzle-orm';
-import type { Database } from '../../platform/db';
-import type { UserRow } from '../../schema/accounts';
-import type { TradeRow } from '../../schema/trades';
+import type { Database } from '#platform/db';
+import type { UserRow } from '#schema/accounts';
+import type { TradeRow } from '#schema/trades';
 
 import { and, desc, eq, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -12,10 +12,10 @@ import { pick } from 'es-toolkit';
 import { orNotFound } from '@tarazu/domain/messages';
 import { REPORT_REMEDIES } from '@tarazu/domain/moderation';
 import { toRupees } from '@tarazu/domain/money';
-import { pagedByTime, toPage } from '../../platform/http';
-import { users } from '../../schema/accounts';
-import { reports } from '../../schema/moderation';
-import { negotiations, trades } from '../../schema/trades';
+import { pagedByTime, toPage } from '#platform/http';
+import { users } from '#schema/accounts';
+import { reports } from '#schema/moderation';
+import { negotiations, trades } from '#schema/trades';
 import { toFiledReport } from './reportFiling';
 
 const NEGOTIATIONS_SHOWN = 20;

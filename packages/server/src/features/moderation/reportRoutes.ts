@@ -7,7 +7,7 @@ import {
   reportSchema,
   reportsQuerySchema,
 } from '@tarazu/domain/moderation';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { decideReport } from './reportDecision';
 import { fileReport } from './reportFiling';
 import { getReportDetail, listReports } from './reportQueue';

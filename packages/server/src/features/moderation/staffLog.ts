@@ -1,18 +1,18 @@
 import type { Page } from '@tarazu/domain/input';
 import type { StaffLogEntry, StaffLogQuery } from '@tarazu/domain/moderation';
-import type { Database } from '../../platform/db';
-import type { UserRow } from '../../schema/accounts';
+import type { Database } from '#platform/db';
+import type { UserRow } from '#schema/accounts';
 
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 
-import { pagedByTime, toPage } from '../../platform/http';
-import { users } from '../../schema/accounts';
-import { commodities, mandis } from '../../schema/catalogue';
-import { newsPosts } from '../../schema/content';
-import { staffActions } from '../../schema/moderation';
-import { trades } from '../../schema/trades';
+import { pagedByTime, toPage } from '#platform/http';
+import { users } from '#schema/accounts';
+import { commodities, mandis } from '#schema/catalogue';
+import { newsPosts } from '#schema/content';
+import { staffActions } from '#schema/moderation';
+import { trades } from '#schema/trades';
 
 const actors = alias(users, 'actors');
 

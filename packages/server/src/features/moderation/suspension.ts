@@ -1,9 +1,9 @@
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { endSessions, lockUser, recordStaffAction, refuseIfLastAdmin, storeStanding } from '../accounts';
-import { closeLiveDealsOf } from '../trades';
+import { endSessions, lockUser, recordStaffAction, refuseIfLastAdmin, storeStanding } from '#features/accounts';
+import { closeLiveDealsOf } from '#features/trades';
 
 export async function suspendUser(platform: Platform, tx: Transaction, adminId: string, userId: string): Promise<void> {
   await refuseIfLastAdmin(tx, userId);

@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { invitationRoutes } from './invitationRoutes';
 import { organisationRoutes } from './organisationRoutes';
 import { panelRoutes } from './panelRoutes';

@@ -1,13 +1,13 @@
-import type { Platform } from '../../platform';
-import type { Job } from '../../platform/jobs';
+import type { Platform } from '#platform';
+import type { Job } from '#platform/jobs';
 
 import { eq, lt } from 'drizzle-orm';
 
 import { isPhoneNumber } from '@tarazu/domain/accounts';
 import { INVITATION_DAYS } from '@tarazu/domain/organisations';
-import { invitations } from '../../schema/organisations';
-import { findUserByContact } from '../accounts';
-import { raiseAlerts } from '../alerts';
+import { findUserByContact } from '#features/accounts';
+import { raiseAlerts } from '#features/alerts';
+import { invitations } from '#schema/organisations';
 import { invitedAlert } from './alertKinds';
 
 /** Each is a job of its own, so that retrying a failed mail does not repeat the alert. */

@@ -11,7 +11,7 @@ import {
   jsonBody,
   jsonReply,
   wholeList,
-} from '../../platform/http';
+} from '#platform/http';
 import { acceptInvitation, declineInvitation, invite, listReceivedInvitations, revokeInvitation } from './invitations';
 
 export const invitationRoutes = createRouter()

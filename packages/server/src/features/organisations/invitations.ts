@@ -1,19 +1,19 @@
 import type { ReceivedInvitation, SentInvitation } from '@tarazu/domain/organisations';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { RateLimit } from '../../platform/limits';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { RateLimit } from '#platform/limits';
 
 import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { INVITATION_DAYS, MAX_ORGANISATION_SIZE } from '@tarazu/domain/organisations';
-import { onlyRow } from '../../platform/db';
-import { users } from '../../schema/accounts';
-import { invitations, organisations } from '../../schema/organisations';
-import { raiseAlerts } from '../alerts';
+import { raiseAlerts } from '#features/alerts';
+import { onlyRow } from '#platform/db';
+import { users } from '#schema/accounts';
+import { invitations, organisations } from '#schema/organisations';
 import { memberJoinedAlert } from './alertKinds';
 import { deliverInvitationJob, INVITATION_CHANNELS } from './invitationDelivery';
 import { admitMember } from './members';

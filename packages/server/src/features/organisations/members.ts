@@ -1,12 +1,12 @@
 import type { OrgRole } from '@tarazu/domain/accounts';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { UserRow } from '../../schema/accounts';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { UserRow } from '#schema/accounts';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { lockUser, storeStanding } from '../accounts';
-import { raiseAlerts } from '../alerts';
+import { lockUser, storeStanding } from '#features/accounts';
+import { raiseAlerts } from '#features/alerts';
 import { madeOrgAdminAlert, membershipEndedAlert } from './alertKinds';
 import { activeAdminIds, isActive, lockRoster, orgIdOf, refuseIfOnlyAdmin } from './roster';
 

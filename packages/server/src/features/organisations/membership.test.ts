@@ -2,10 +2,10 @@ import { afterEach, describe, expect, test } from 'vitest';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { MAX_ORGANISATION_SIZE } from '@tarazu/domain/organisations';
-import { foundOrganisation, itemsAt } from '../../../test/people';
-import { addUsers, agreeDeal, alertKinds, completeDeal, makeOffer, outcomeOf, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { invitations } from '../../schema/organisations';
+import { invitations } from '#schema/organisations';
+import { foundOrganisation, itemsAt } from '#test/people';
+import { addUsers, agreeDeal, alertKinds, completeDeal, makeOffer, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { pruneInvitationsJob } from '.';
 
 const server = useServer();

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { ORG_ROLES } from '@tarazu/domain/accounts';
 import { organisationInputSchema, organisationSchema } from '@tarazu/domain/organisations';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { setOrgRole } from './members';
 import { createOrganisation, dissolveOrganisation, editOrganisation, readOrganisation } from './organisations';
 import { orgIdOf } from './roster';

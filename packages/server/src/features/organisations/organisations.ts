@@ -1,7 +1,7 @@
 import type { Organisation, OrganisationInput } from '@tarazu/domain/organisations';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
-import type { Caller } from '../../platform/http';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { Caller } from '#platform/http';
 import type { Reader } from './roster';
 
 import { and, eq, isNull } from 'drizzle-orm';
@@ -9,10 +9,10 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
 import { memberSchema } from '@tarazu/domain/organisations';
-import { onlyRow } from '../../platform/db';
-import { invitations, organisations } from '../../schema/organisations';
-import { storeStanding } from '../accounts';
-import { raiseAlerts } from '../alerts';
+import { storeStanding } from '#features/accounts';
+import { raiseAlerts } from '#features/alerts';
+import { onlyRow } from '#platform/db';
+import { invitations, organisations } from '#schema/organisations';
 import { membershipEndedAlert } from './alertKinds';
 import { listSentInvitations } from './invitations';
 import { admitMember } from './members';

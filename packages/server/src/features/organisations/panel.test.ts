@@ -1,9 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { allPages, foundOrganisation, itemsAt } from '../../../test/people';
-import { addMandi, loadPrices, priceRow } from '../../../test/prices';
-import { addUsers, agreeDeal, commodityId, completeDeal, makeOffer, outcomeOf, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
+import { allPages, foundOrganisation, itemsAt } from '#test/people';
+import { addMandi, loadPrices, priceRow } from '#test/prices';
+import { addUsers, agreeDeal, commodityId, completeDeal, makeOffer, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 

@@ -3,16 +3,16 @@ import type { Page } from '@tarazu/domain/input';
 import type { MemberDeal, MemberDealsQuery, OpenVolume, PanelFilter } from '@tarazu/domain/organisations';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 import type { Reader } from './roster';
 
 import { and, count, desc, eq, gte, sql } from 'drizzle-orm';
 
 import { toRupees } from '@tarazu/domain/money';
-import { pagedByTime, toPage } from '../../platform/http';
-import { users } from '../../schema/accounts';
-import { negotiations, offers, tradeIsLive, trades } from '../../schema/trades';
-import { nameUnlessHidden } from '../accounts';
+import { nameUnlessHidden } from '#features/accounts';
+import { pagedByTime, toPage } from '#platform/http';
+import { users } from '#schema/accounts';
+import { negotiations, offers, tradeIsLive, trades } from '#schema/trades';
 import { orgIdOf } from './roster';
 
 export const standardUnitOfTrade = sql<

@@ -6,8 +6,8 @@ import {
   turnoverQuerySchema,
   turnoverRowSchema,
 } from '@tarazu/domain/organisations';
-import { todayOn } from '../../platform';
-import { allow, createRoute, createRouter, jsonReply, wholeList } from '../../platform/http';
+import { todayOn } from '#platform';
+import { allow, createRoute, createRouter, jsonReply, wholeList } from '#platform/http';
 import { listMemberDeals, readOpenVolume } from './panel';
 import { readTurnover } from './turnover';
 

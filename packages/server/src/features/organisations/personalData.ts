@@ -1,12 +1,12 @@
 import type { ReceivedInvitation } from '@tarazu/domain/organisations';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { UserRow } from '../../schema/accounts';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { UserRow } from '#schema/accounts';
 
 import { eq } from 'drizzle-orm';
 
-import { invitations } from '../../schema/organisations';
+import { invitations } from '#schema/organisations';
 import { listReceivedInvitations } from './invitations';
 import { dissolveOrganisation, readOrganisation } from './organisations';
 import { lockRoster } from './roster';

@@ -1,12 +1,12 @@
-import type { Database, Transaction } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { UserRow } from '../../schema/accounts';
+import type { Database, Transaction } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { UserRow } from '#schema/accounts';
 
 import { desc, eq, sql } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { lockName } from '../../platform/db';
-import { users } from '../../schema/accounts';
+import { lockName } from '#platform/db';
+import { users } from '#schema/accounts';
 
 export type Reader = Pick<Caller, 'id' | 'orgId' | 'orgRole'>;
 

@@ -1,16 +1,16 @@
 import type { TurnoverQuery, TurnoverRow } from '@tarazu/domain/organisations';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
+import type { Database } from '#platform/db';
+import type { Caller } from '#platform/http';
 
 import { and, gte, lt, sql } from 'drizzle-orm';
 
 import { addDays, startOfDay } from '@tarazu/domain/days';
-import { users } from '../../schema/accounts';
-import { priceDays } from '../../schema/prices';
-import { tradeIsDeal, trades } from '../../schema/trades';
-import { nameUnlessHidden } from '../accounts';
+import { nameUnlessHidden } from '#features/accounts';
+import { users } from '#schema/accounts';
+import { priceDays } from '#schema/prices';
+import { tradeIsDeal, trades } from '#schema/trades';
 import { sideOfBidder, standardUnitOfTrade, visibleTo } from './panel';
 
 // India's offset and not its zone's name, which PostgreSQL would look up again for every row.

@@ -1,8 +1,8 @@
 import type { Day } from '@tarazu/domain/days';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
 import { toDayNumber } from '@tarazu/domain/days';
-import { commodities } from '../../schema/catalogue';
+import { commodities } from '#schema/catalogue';
 import { readSeriesHistories } from './histories';
 import { backtestCommodity } from './model/backtest';
 import { scoreOf } from './model/score';

@@ -1,12 +1,12 @@
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 import type { History } from './model/history';
 
 import { eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { toDayNumber } from '@tarazu/domain/days';
-import { pricePoints, priceSeries } from '../../schema/prices';
-import { levelHistory } from '../prices';
+import { levelHistory } from '#features/prices';
+import { pricePoints, priceSeries } from '#schema/prices';
 
 // Small enough that requests get the embedded database's one connection in between.
 const SERIES_PER_QUERY = 40;

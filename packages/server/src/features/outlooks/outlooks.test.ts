@@ -2,9 +2,9 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { addDays } from '@tarazu/domain/days';
-import { runCommand } from '../../../test/command';
-import { addCommodity, addMandi, loadPrices, priceRow } from '../../../test/prices';
-import { useServer } from '../../../test/useServer';
+import { runCommand } from '#test/command';
+import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
+import { useServer } from '#test/useServer';
 import { refreshOutlooksJob, scoreOutlooksJob } from '.';
 
 const TODAY = '2026-06-30';

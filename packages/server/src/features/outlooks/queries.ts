@@ -1,14 +1,14 @@
 import type { Outlook } from '@tarazu/domain/outlooks';
 import type { PriceSelection } from '@tarazu/domain/prices';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
 import { and, desc, eq } from 'drizzle-orm';
 
 import { addDays } from '@tarazu/domain/days';
 import { toRupees } from '@tarazu/domain/money';
 import { labelKey } from '@tarazu/domain/prices';
-import { LEVEL_SERIES, outlookRecords, outlooks } from '../../schema/outlooks';
-import { priceSeries } from '../../schema/prices';
+import { LEVEL_SERIES, outlookRecords, outlooks } from '#schema/outlooks';
+import { priceSeries } from '#schema/prices';
 import { toRecord } from './records';
 
 /** With a mandi but no variety, the most recently priced variety that has an outlook speaks for the mandi. */

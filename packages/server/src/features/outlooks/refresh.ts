@@ -1,5 +1,5 @@
-import type { Platform } from '../../platform';
-import type { Job } from '../../platform/jobs';
+import type { Platform } from '#platform';
+import type { Job } from '#platform/jobs';
 import type { History } from './model/history';
 import type { LatestForecasts } from './model/latest';
 
@@ -9,10 +9,10 @@ import { Worker } from 'node:worker_threads';
 import { eq, sql } from 'drizzle-orm';
 
 import { addDays, dayInIndia, fromDayNumber } from '@tarazu/domain/days';
-import { insertAll, lockName, upsertAll } from '../../platform/db';
-import { commodities } from '../../schema/catalogue';
-import { LEVEL_SERIES, outlookCalls, outlookRefreshes, outlooks } from '../../schema/outlooks';
-import { priceVersions } from '../../schema/prices';
+import { insertAll, lockName, upsertAll } from '#platform/db';
+import { commodities } from '#schema/catalogue';
+import { LEVEL_SERIES, outlookCalls, outlookRefreshes, outlooks } from '#schema/outlooks';
+import { priceVersions } from '#schema/prices';
 import { readLevelHistory, readSeriesHistories } from './histories';
 import { toRecord } from './records';
 

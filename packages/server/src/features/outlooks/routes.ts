@@ -1,7 +1,7 @@
 import { pageOf } from '@tarazu/domain/input';
 import { outlookSchema } from '@tarazu/domain/outlooks';
 import { priceSelectionQuerySchema } from '@tarazu/domain/prices';
-import { allow, createRoute, createRouter, idParams, jsonReply, wholeList } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonReply, wholeList } from '#platform/http';
 import { listOutlooks } from './queries';
 
 export const outlooksRoutes = createRouter().openapi(

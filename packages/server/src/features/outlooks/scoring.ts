@@ -1,10 +1,10 @@
-import type { Job } from '../../platform/jobs';
+import type { Job } from '#platform/jobs';
 
 import { sql } from 'drizzle-orm';
 
 import { addDays, dayInIndia } from '@tarazu/domain/days';
-import { LEVEL_SERIES, outlookCalls, outlookRecords, outlookRefreshes } from '../../schema/outlooks';
-import { priceDays, pricePoints } from '../../schema/prices';
+import { LEVEL_SERIES, outlookCalls, outlookRecords, outlookRefreshes } from '#schema/outlooks';
+import { priceDays, pricePoints } from '#schema/prices';
 import { OUTCOME_GRACE_DAYS } from './model/history';
 
 /** Files are sometimes loaded late, so a call with no outcome waits this long for one. */

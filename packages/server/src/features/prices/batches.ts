@@ -1,11 +1,11 @@
 import type { PriceRow } from '@tarazu/domain/prices';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 
 import { eq, sql } from 'drizzle-orm';
 import { chunk, groupBy, range } from 'es-toolkit';
 
-import { onlyRow } from '../../platform/db';
-import { priceAlerts, priceBatches, pricePoints, priceSeries } from '../../schema/prices';
+import { onlyRow } from '#platform/db';
+import { priceAlerts, priceBatches, pricePoints, priceSeries } from '#schema/prices';
 import { announceCrossings, resetCrossings } from './following/crossings';
 import { lockCommodities } from './write/locks';
 import { undoPoints } from './write/undo';

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { addCommodity, addMandi, loadPrices, priceRow } from '../../../test/prices';
-import { useServer } from '../../../test/useServer';
+import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
+import { useServer } from '#test/useServer';
 import { compareWithStored, currentLevels, levelHistory, openPriceBatch, savePrices } from '.';
 
 const server = useServer();

@@ -1,7 +1,7 @@
 import type { Day } from '@tarazu/domain/days';
 import type { PriceEntry, PricePoint, PriceRow, PriceSelection } from '@tarazu/domain/prices';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
 import type { Board } from './read/board';
 
 import { and, desc, eq } from 'drizzle-orm';
@@ -12,10 +12,10 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toPaise, toRupees } from '@tarazu/domain/money';
 import { isImplausible } from '@tarazu/domain/prices';
 import { convertPrice, standardUnit } from '@tarazu/domain/units';
-import { onlyRow } from '../../platform/db';
-import { priceBatches, pricePoints, priceSeries } from '../../schema/prices';
-import { recordStaffAction } from '../accounts';
-import { requireActiveCommodity, requireActiveMandi } from '../catalogue';
+import { recordStaffAction } from '#features/accounts';
+import { requireActiveCommodity, requireActiveMandi } from '#features/catalogue';
+import { onlyRow } from '#platform/db';
+import { priceBatches, pricePoints, priceSeries } from '#schema/prices';
 import { announceCrossings, resetCrossings } from './following/crossings';
 import { boardAt } from './read/board';
 import { levelsOn } from './read/levels';

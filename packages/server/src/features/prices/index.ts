@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { commodityRoutes } from './routes/commodityRoutes';
 import { followingRoutes } from './routes/followingRoutes';
 import { listRoutes } from './routes/listRoutes';

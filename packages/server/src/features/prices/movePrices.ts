@@ -1,9 +1,9 @@
-import type { Transaction } from '../../platform/db';
+import type { Transaction } from '#platform/db';
 import type { MergedField } from './write/movePoints';
 
 import { and, eq, notInArray, sql } from 'drizzle-orm';
 
-import { priceAlerts, pricePins, supportPrices } from '../../schema/prices';
+import { priceAlerts, pricePins, supportPrices } from '#schema/prices';
 import { movePoints } from './write/movePoints';
 
 async function moveSupportPrices(tx: Transaction, fromId: string, intoId: string): Promise<void> {

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addDays } from '@tarazu/domain/days';
-import { addCommodity, addMandi, loadPrices } from '../../../test/prices';
-import { useServer } from '../../../test/useServer';
+import { addCommodity, addMandi, loadPrices } from '#test/prices';
+import { useServer } from '#test/useServer';
 import { levelsOn, movePrices, undoPriceBatch } from '.';
 
 const server = useServer();

@@ -1,8 +1,8 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { SupportPrice, SupportPriceInput } from '@tarazu/domain/prices';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import * as z from 'zod';
@@ -10,12 +10,12 @@ import * as z from 'zod';
 import { dayField, idField } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toPaise, toRupees } from '@tarazu/domain/money';
-import { onlyRow } from '../../platform/db';
-import { readCursor, toPage } from '../../platform/http';
-import { bumpPriceVersion } from '../../platform/priceVersion';
-import { supportPrices } from '../../schema/prices';
-import { recordStaffAction } from '../accounts';
-import { requireActiveCommodity } from '../catalogue';
+import { recordStaffAction } from '#features/accounts';
+import { requireActiveCommodity } from '#features/catalogue';
+import { onlyRow } from '#platform/db';
+import { readCursor, toPage } from '#platform/http';
+import { bumpPriceVersion } from '#platform/priceVersion';
+import { supportPrices } from '#schema/prices';
 
 function toSupportPrice(row: typeof supportPrices.$inferSelect): SupportPrice {
   return { ...row, price: toRupees(row.price) };

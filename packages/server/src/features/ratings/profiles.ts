@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@tarazu/domain/trades';
-import type { Database } from '../../platform/db';
+import type { Database } from '#platform/db';
 
 import { and, count, desc, eq, isNotNull, or } from 'drizzle-orm';
 import { range } from 'es-toolkit';
@@ -7,10 +7,10 @@ import { range } from 'es-toolkit';
 import { dayInIndia, monthOf } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { MAX_STARS } from '@tarazu/domain/trades';
-import { ratings } from '../../schema/ratings';
-import { trades } from '../../schema/trades';
-import { getUser } from '../accounts';
-import { hasProfile } from '../trades';
+import { getUser } from '#features/accounts';
+import { hasProfile } from '#features/trades';
+import { ratings } from '#schema/ratings';
+import { trades } from '#schema/trades';
 
 const COMMENTS_SHOWN = 50;
 

@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { addUsers, agreeDeal, completeDeal, outcomeOf, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { storeStanding } from '../accounts';
+import { storeStanding } from '#features/accounts';
+import { addUsers, agreeDeal, completeDeal, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { eraseRatingsOf, exportRatingsOf } from '.';
 
 const server = useServer();

@@ -1,15 +1,15 @@
 import type { Rating, RatingInput } from '@tarazu/domain/trades';
-import type { Platform } from '../../platform';
-import type { Database, Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Database, Transaction } from '#platform/db';
 
 import { avg, count, eq } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { lockName, onlyRow } from '../../platform/db';
-import { ratings } from '../../schema/ratings';
-import { trades } from '../../schema/trades';
-import { storeRating } from '../accounts';
-import { requireParty } from '../trades';
+import { storeRating } from '#features/accounts';
+import { requireParty } from '#features/trades';
+import { lockName, onlyRow } from '#platform/db';
+import { ratings } from '#schema/ratings';
+import { trades } from '#schema/trades';
 
 export function rateDeal(
   platform: Platform,

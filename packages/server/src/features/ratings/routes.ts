@@ -1,5 +1,5 @@
 import { publicProfileSchema, ratingInputSchema, ratingSchema } from '@tarazu/domain/trades';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { getPublicProfile } from './profiles';
 import { rateDeal } from './ratings';
 

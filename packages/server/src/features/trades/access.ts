@@ -1,14 +1,14 @@
 import type { Party } from '@tarazu/domain/trades';
 import type { Column, SQL } from 'drizzle-orm';
-import type { Database } from '../../platform/db';
-import type { Caller } from '../../platform/http';
-import type { NegotiationRow, TradeRow } from '../../schema/trades';
+import type { Database } from '#platform/db';
+import type { Caller } from '#platform/http';
+import type { NegotiationRow, TradeRow } from '#schema/trades';
 
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { users } from '../../schema/accounts';
-import { blocks, reports } from '../../schema/moderation';
+import { users } from '#schema/accounts';
+import { blocks, reports } from '#schema/moderation';
 
 export type Reader = Pick<Caller, 'id' | 'language' | 'staffRole' | 'orgId' | 'orgRole'>;
 

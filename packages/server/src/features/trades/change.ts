@@ -1,16 +1,16 @@
 import type { Column, SQL } from 'drizzle-orm';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
-import type { TradeRow } from '../../schema/trades';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { TradeRow } from '#schema/trades';
 
 import { eq, sql } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
-import { onlyRow } from '../../platform/db';
-import { trades } from '../../schema/trades';
+import { onlyRow } from '#platform/db';
+import { trades } from '#schema/trades';
 
 /** One transaction's work on trades. */
-export interface Change {
+export interface TradeChange {
   platform: Platform;
   tx: Transaction;
   /** Nobody is alerted to their own act. A job has no actor. */

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addUsers, agreeDeal, alertKinds, completeDeal, makeOffer, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
+import { addUsers, agreeDeal, alertKinds, completeDeal, makeOffer, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 let owner, buyer, stranger, trade, path;

@@ -1,7 +1,7 @@
 import type { Party } from '@tarazu/domain/trades';
-import type { Platform } from '../../platform';
-import type { TradeRow } from '../../schema/trades';
-import type { Change } from './change';
+import type { Platform } from '#platform';
+import type { TradeRow } from '#schema/trades';
+import type { TradeChange } from './change';
 
 import { assertAgreed, otherParty } from '@tarazu/domain/trades';
 import { requireParty } from './access';
@@ -12,7 +12,7 @@ import { cancelDeals, moveTrades } from './status';
 
 export type DealAct = (platform: Platform, userId: string, tradeId: string) => Promise<void>;
 
-function dealAct(work: (change: Change, trade: TradeRow, party: Party) => Promise<void>): DealAct {
+function dealAct(work: (change: TradeChange, trade: TradeRow, party: Party) => Promise<void>): DealAct {
   return (platform, userId, tradeId) =>
     platform.transaction(async (tx) => {
       const trade = await lockTrade(tx, tradeId);

@@ -1,15 +1,15 @@
 import type { Deal, Negotiation, TradeDetail } from '@tarazu/domain/trades';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { TradeRow } from '../../schema/trades';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { TradeRow } from '#schema/trades';
 import type { Reader } from './access';
 
 import { and, eq } from 'drizzle-orm';
 
 import { isDeal, isLive, PARTIES } from '@tarazu/domain/trades';
-import { todayOn } from '../../platform';
-import { ratings } from '../../schema/ratings';
-import { getUser } from '../accounts';
+import { getUser } from '#features/accounts';
+import { todayOn } from '#platform';
+import { ratings } from '#schema/ratings';
 import { isBlocked, partyToTrade, reviewCovers, reviewOf } from './access';
 import { mayAddDocuments, seesDocuments } from './documents/access';
 import { listDocuments } from './documents/reading';

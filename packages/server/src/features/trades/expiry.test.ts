@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { addUsers, agreeDeal, alertKinds, makeOffer, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
+import { addUsers, agreeDeal, alertKinds, makeOffer, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { expireTradesJob, warnOfExpiryJob } from '.';
 
 const server = useServer();

@@ -1,11 +1,11 @@
-import type { Job } from '../../platform/jobs';
-import type { Change } from './change';
+import type { Job } from '#platform/jobs';
+import type { TradeChange } from './change';
 
 import { and, between, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import { addDays, startOfDay, timeInIndia } from '@tarazu/domain/days';
-import { todayOn } from '../../platform';
-import { tradeIsLive, trades, watchItems } from '../../schema/trades';
+import { todayOn } from '#platform';
+import { tradeIsLive, trades, watchItems } from '#schema/trades';
 import { noBlockBetween } from './access';
 import { announceComingExpiry } from './alerts/announce';
 import { lockTrades } from './change';
@@ -16,13 +16,13 @@ const BATCH_SIZE = 200;
 const DAYTIME = { from: '09:00', to: '19:00' };
 
 /** Makes a job's `run` from a step that returns how many rows it found. Each step is a transaction. */
-function inBatches(step: (change: Change) => Promise<number>): Job['run'] {
+function inBatches(step: (change: TradeChange) => Promise<number>): Job['run'] {
   return async (platform) => {
     while (await platform.transaction((tx) => step({ platform, tx })));
   };
 }
 
-async function expireSome(change: Change): Promise<number> {
+async function expireSome(change: TradeChange): Promise<number> {
   const isDue = and(tradeIsLive, lt(trades.validUntil, todayOn(change.platform)));
   const batch = change.tx.select({ id: trades.id }).from(trades).where(isDue).limit(BATCH_SIZE);
   // The condition is tested again under the lock, since a trade may have been agreed or extended meanwhile.
@@ -31,7 +31,7 @@ async function expireSome(change: Change): Promise<number> {
   return due.length;
 }
 
-async function warnSome(change: Change): Promise<number> {
+async function warnSome(change: TradeChange): Promise<number> {
   const { platform, tx } = change;
   const time = timeInIndia(platform.now());
   if (time < DAYTIME.from || time >= DAYTIME.to) return 0;

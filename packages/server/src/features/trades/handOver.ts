@@ -1,10 +1,10 @@
 import type { Column, SQL } from 'drizzle-orm';
-import type { Change } from './change';
+import type { TradeChange } from './change';
 
 import { and, eq, ne, not, or, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
-import { negotiations, tradeIsLive, trades } from '../../schema/trades';
+import { negotiations, tradeIsLive, trades } from '#schema/trades';
 import { noBlockBetween } from './access';
 import { announceHandOver } from './alerts/announce';
 import { isOneOf, lockTrades } from './change';
@@ -17,7 +17,7 @@ import { hasActiveThread, threadStands } from './negotiations/bids';
  * A bid between the admin and someone with whom they have a block is withdrawn too.
  */
 export async function handOverLiveDeals(
-  change: Change,
+  change: TradeChange,
   { orgId, fromUserId, toUserId }: { orgId: string; fromUserId: string; toUserId: string },
 ): Promise<void> {
   const { tx } = change;

@@ -1,4 +1,4 @@
-import { createRouter } from '../../platform/http';
+import { createRouter } from '#platform/http';
 import { documentRoutes } from './documents/routes';
 import { negotiationRoutes } from './negotiations/routes';
 import { tradeRoutes } from './routes';

@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { storeStanding } from '#features/accounts';
+import { blocks } from '#schema/moderation';
 import {
   addOrganisation,
   addUsers,
@@ -10,10 +12,8 @@ import {
   makeOffer,
   postTrade,
   uploadDocument,
-} from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { blocks } from '../../schema/moderation';
-import { storeStanding } from '../accounts';
+} from '#test/trades';
+import { useServer } from '#test/useServer';
 import {
   closeLiveDealsOf,
   closeTradeAsAdmin,

@@ -1,19 +1,19 @@
 // What happens to deals when something outside the market does. Each runs in its caller's transaction.
-import type { Transaction } from '../../platform/db';
-import type { Change } from './change';
+import type { Transaction } from '#platform/db';
+import type { TradeChange } from './change';
 
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
 import { isLive } from '@tarazu/domain/trades';
-import { negotiations, tradeIsLive, trades } from '../../schema/trades';
+import { negotiations, tradeIsLive, trades } from '#schema/trades';
 import { lockTrade, lockTrades } from './change';
 import { withdrawThreads } from './negotiations/answers';
 import { hasActiveThread } from './negotiations/bids';
 import { cancelDeals, moveTrades } from './status';
 
 /** Closes a user's live trades and withdraws their offers. Agreed deals go on. */
-export async function closeLiveDealsOf(change: Change, userId: string): Promise<void> {
+export async function closeLiveDealsOf(change: TradeChange, userId: string): Promise<void> {
   const involved = or(eq(trades.ownerId, userId), hasActiveThread(change.tx, userId));
   const locked = await lockTrades(change.tx, and(tradeIsLive, involved));
   const [owned, bidOn] = partition(locked, ({ ownerId }) => ownerId === userId);
@@ -21,7 +21,7 @@ export async function closeLiveDealsOf(change: Change, userId: string): Promise<
   await withdrawThreads(change, bidOn, eq(negotiations.counterpartyId, userId));
 }
 
-export async function endThreadsBetween(change: Change, oneId: string, otherId: string): Promise<void> {
+export async function endThreadsBetween(change: TradeChange, oneId: string, otherId: string): Promise<void> {
   const between = or(
     and(eq(trades.ownerId, oneId), hasActiveThread(change.tx, otherId)),
     and(eq(trades.ownerId, otherId), hasActiveThread(change.tx, oneId)),
@@ -31,13 +31,13 @@ export async function endThreadsBetween(change: Change, oneId: string, otherId: 
 }
 
 /** Closes a live trade or cancels an agreed one. Any other is left as it is. */
-export async function closeTradeAsAdmin(change: Change, tradeId: string): Promise<void> {
+export async function closeTradeAsAdmin(change: TradeChange, tradeId: string): Promise<void> {
   const trade = await lockTrade(change.tx, tradeId);
   if (trade.status === 'agreed') await cancelDeals(change, [trade]);
   if (isLive(trade.status)) await moveTrades(change, [trade], { status: 'closed' });
 }
 
-export async function strikeDeal({ platform, tx }: Change, tradeId: string): Promise<void> {
+export async function strikeDeal({ platform, tx }: TradeChange, tradeId: string): Promise<void> {
   await tx
     .update(trades)
     .set({ struckAt: platform.now() })

@@ -1,8 +1,8 @@
 import type { Trade } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { TradeRow } from '../../schema/trades';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { TradeRow } from '#schema/trades';
 import type { Reader } from './access';
 import type { TraderRow } from './traders';
 
@@ -11,10 +11,10 @@ import { and, eq, exists } from 'drizzle-orm';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { isLevelFresh, statusOn } from '@tarazu/domain/trades';
-import { todayOn } from '../../platform';
-import { users } from '../../schema/accounts';
-import { tradeDocuments, trades, watchItems } from '../../schema/trades';
-import { currentLevels } from '../prices';
+import { currentLevels } from '#features/prices';
+import { todayOn } from '#platform';
+import { users } from '#schema/accounts';
+import { tradeDocuments, trades, watchItems } from '#schema/trades';
 import { isOnEitherSide, isOnOwnerSide } from './access';
 import { seesDocuments } from './documents/access';
 import { hasProfile, toTrader, traderColumns } from './traders';

@@ -1,13 +1,13 @@
 import type { SQL } from 'drizzle-orm';
-import type { Database } from '../../platform/db';
-import type { Change } from './change';
+import type { Database } from '#platform/db';
+import type { TradeChange } from './change';
 
 import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
 import { pick, uniqBy } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
 import { isLive } from '@tarazu/domain/trades';
-import { negotiations, offers, tradeDocuments, trades, watchItems } from '../../schema/trades';
+import { negotiations, offers, tradeDocuments, trades, watchItems } from '#schema/trades';
 import { announceEdit } from './alerts/announce';
 import { isOneOf, lockTrades, updateTrade } from './change';
 import { discardDocuments } from './documents/files';
@@ -50,7 +50,7 @@ function isPartyTo(userId: string): SQL | undefined {
   return or(eq(trades.ownerId, userId), eq(trades.counterpartyId, userId));
 }
 
-async function eraseTradeText(change: Change, userId: string): Promise<void> {
+async function eraseTradeText(change: TradeChange, userId: string): Promise<void> {
   const { tx } = change;
   const written = await lockTrades(tx, or(eq(trades.ownerId, userId), arrayContains(trades.formerOwnerIds, [userId])));
   const formerOwnerIds = sql`array_remove(${trades.formerOwnerIds}, ${userId})`;
@@ -71,7 +71,7 @@ async function eraseTradeText(change: Change, userId: string): Promise<void> {
 }
 
 /** Cancels the user's undelivered deals and erases all that they wrote or uploaded. Figures stay. */
-export async function eraseTradesOf(change: Change, userId: string): Promise<void> {
+export async function eraseTradesOf(change: TradeChange, userId: string): Promise<void> {
   const { tx } = change;
   await eraseTradeText(change, userId);
 

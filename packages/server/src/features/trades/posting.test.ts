@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 
-import { addUsers, agreeDeal, alertKinds, commodityId, makeOffer, outcomeOf, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
+import { addUsers, agreeDeal, alertKinds, commodityId, makeOffer, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 afterEach(() => server.setTime());

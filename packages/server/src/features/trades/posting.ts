@@ -1,7 +1,7 @@
 import type { TradeEdit, TradeInput, TradeTerms } from '@tarazu/domain/trades';
-import type { Platform } from '../../platform';
-import type { Database } from '../../platform/db';
-import type { UserRow } from '../../schema/accounts';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { UserRow } from '#schema/accounts';
 
 import { and, eq } from 'drizzle-orm';
 import { isEqual, isUndefined, mapValues, omitBy } from 'es-toolkit';
@@ -20,11 +20,11 @@ import {
   voidsOffers,
 } from '@tarazu/domain/trades';
 import { convertPrice, unitsConvert } from '@tarazu/domain/units';
-import { todayOn } from '../../platform';
-import { onlyRow } from '../../platform/db';
-import { tradeIsLive, trades } from '../../schema/trades';
-import { lockUser } from '../accounts';
-import { getCommodity, requireActiveCommodity } from '../catalogue';
+import { lockUser } from '#features/accounts';
+import { getCommodity, requireActiveCommodity } from '#features/catalogue';
+import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
+import { tradeIsLive, trades } from '#schema/trades';
 import { requireOwner } from './access';
 import { announceEdit } from './alerts/announce';
 import { lockTrade, updateTrade } from './change';

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
-import { addUsers, commodityId } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { negotiations, trades } from '../../schema/trades';
+import { negotiations, trades } from '#schema/trades';
+import { addUsers, commodityId } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { expireTradesJob } from './expiry';
 import { acceptOffer } from './negotiations/answers';
 import { makeOffer } from './negotiations/offering';

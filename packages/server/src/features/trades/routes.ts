@@ -1,5 +1,5 @@
 import type { TradeDetail } from '@tarazu/domain/trades';
-import type { HttpEnv } from '../../platform/http';
+import type { HttpEnv } from '#platform/http';
 import type { DealAct } from './deals';
 
 import { pageOf } from '@tarazu/domain/input';
@@ -13,7 +13,7 @@ import {
   tradeInputSchema,
   tradeSchema,
 } from '@tarazu/domain/trades';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { consentToCancel, keepDeal, markDelivered } from './deals';
 import { getTradeDetail } from './detail';
 import { idempotencyHeaders } from './idempotency';

@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 
 import { addDays } from '@tarazu/domain/days';
 import { TRADE_STATUSES } from '@tarazu/domain/trades';
-import { addUsers, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { negotiations, trades } from '../../schema/trades';
+import { negotiations, trades } from '#schema/trades';
+import { addUsers, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { expireTradesJob } from '.';
 
 const server = useServer();

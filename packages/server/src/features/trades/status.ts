@@ -1,10 +1,10 @@
 import type { SQL } from 'drizzle-orm';
-import type { NegotiationRow, TradeRow } from '../../schema/trades';
-import type { Change } from './change';
+import type { NegotiationRow, TradeRow } from '#schema/trades';
+import type { TradeChange } from './change';
 
 import { and, eq } from 'drizzle-orm';
 
-import { negotiations, trades } from '../../schema/trades';
+import { negotiations, trades } from '#schema/trades';
 import { announceStatus } from './alerts/announce';
 import { isOneOf } from './change';
 
@@ -13,7 +13,7 @@ type ThreadEnd = Pick<NegotiationRow, 'status' | 'endedBy'>;
 
 /** The caller holds the locks of these threads' trades. */
 export function endThreads(
-  { platform, tx }: Change,
+  { platform, tx }: TradeChange,
   which: SQL | undefined,
   end: ThreadEnd,
 ): Promise<NegotiationRow[]> {
@@ -25,7 +25,7 @@ export function endThreads(
 }
 
 /** The only way a trade's status changes, so its parties, bidders and watchers always hear of it. */
-export async function moveTrades(change: Change, locked: TradeRow[], values: NewStatus): Promise<void> {
+export async function moveTrades(change: TradeChange, locked: TradeRow[], values: NewStatus): Promise<void> {
   if (locked.length === 0) return;
   const now = change.platform.now();
   const moved = await change.tx
@@ -40,6 +40,6 @@ export async function moveTrades(change: Change, locked: TradeRow[], values: New
   await announceStatus(change, moved, outbid);
 }
 
-export function cancelDeals(change: Change, locked: TradeRow[]): Promise<void> {
+export function cancelDeals(change: TradeChange, locked: TradeRow[]): Promise<void> {
   return moveTrades(change, locked, { status: 'closed', cancelledAt: change.platform.now(), cancelRequestedBy: null });
 }

@@ -1,13 +1,13 @@
 import type { Language } from '@tarazu/domain/format';
 import type { Wording } from '@tarazu/domain/messages';
 import type { Trader } from '@tarazu/domain/trades';
-import type { UserRow } from '../../schema/accounts';
+import type { UserRow } from '#schema/accounts';
 
 import { getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { users } from '../../schema/accounts';
+import { users } from '#schema/accounts';
 
 const DELETED_USER: Wording = { en: 'Deleted user', hi: 'हटाया गया उपयोगकर्ता' };
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { useServer } from '../../../test/useServer';
+import { useServer } from '#test/useServer';
 import { userChannel } from '../events';
 import { sqlStateOf } from '.';
 

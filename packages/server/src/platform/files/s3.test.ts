@@ -5,10 +5,10 @@ import { rm, writeFile } from 'node:fs/promises';
 import { AwsClient } from 'aws4fetch';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { startTestServer, temporaryFolder } from '../../../test/harness';
-import { freePort } from '../../../test/ports';
-import { findProgram } from '../../../test/programs';
-import { postTrade, samplePdf, uploadDocument } from '../../../test/trades';
+import { startTestServer, temporaryFolder } from '#test/harness';
+import { freePort } from '#test/ports';
+import { findProgram } from '#test/programs';
+import { postTrade, samplePdf, uploadDocument } from '#test/trades';
 import { createLog } from '../log';
 import { createFileStore } from '.';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { useServer } from '../../../test/useServer';
+import { useServer } from '#test/useServer';
 
 const ANDROID = '/.well-known/assetlinks.json';
 const APPLE = '/.well-known/apple-app-site-association';

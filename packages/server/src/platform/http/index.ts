@@ -2,6 +2,7 @@ export { createRoute } from '@hono/zod-openapi';
 
 export * from './context';
 export * from './cursor';
+export { statusOf } from './errors';
 export * from './permissions';
 export * from './router';
 export * from './timeCursor';

@@ -7,7 +7,7 @@ import { createGunzip } from 'node:zlib';
 
 import tar from 'tar-stream';
 
-import { OperatorError } from '../../platform/operatorError';
+import { OperatorError } from '#platform/operatorError';
 import { MANIFEST, manifestSchema } from './format';
 
 export interface Entry {

@@ -4,15 +4,15 @@ import path from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { addDays } from '@tarazu/domain/days';
-import { openInstall, readSettings } from '../..';
-import { ApiClient } from '../../../test/client';
-import { startTestServer, temporaryFolder } from '../../../test/harness';
-import { fileForm, priceFile } from '../../../test/imports';
-import { SOURCE_LAYOUT } from '../../../test/layout';
-import { createDatabase } from '../../../test/postgres';
-import { addMandi, loadPrices, priceRow } from '../../../test/prices';
-import { agreeDeal, postTrade, samplePdf, uploadDocument } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
+import { openInstall, readSettings } from '@tarazu/server';
+import { ApiClient } from '#test/client';
+import { startTestServer, temporaryFolder } from '#test/harness';
+import { fileForm, priceFile } from '#test/imports';
+import { SOURCE_LAYOUT } from '#test/layout';
+import { createDatabase } from '#test/postgres';
+import { addMandi, loadPrices, priceRow } from '#test/prices';
+import { agreeDeal, postTrade, samplePdf, uploadDocument } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { nightlyBackupJob, restoreBackup, writeBackup } from '.';
 
 const source = useServer({ database: 'embedded' });

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Pack } from 'tar-stream';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 import type { Table } from './contents';
 import type { Manifest, OnProgress } from './format';
 
@@ -12,7 +12,7 @@ import { constants, createGzip } from 'node:zlib';
 
 import tar from 'tar-stream';
 
-import { onlyRow } from '../../platform/db';
+import { onlyRow } from '#platform/db';
 import { listFileKeys, listTables } from './contents';
 import { DOCUMENTS, MANIFEST, TABLES } from './format';
 

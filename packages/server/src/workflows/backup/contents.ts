@@ -1,11 +1,11 @@
 import type { MigrationMeta } from 'drizzle-orm/migrator';
 import type pg from 'pg';
-import type { Platform } from '../../platform';
+import type { Platform } from '#platform';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
-import { createDatabase } from '../../platform/db';
-import { tradeDocuments } from '../../schema/trades';
+import { createDatabase } from '#platform/db';
+import { tradeDocuments } from '#schema/trades';
 
 export interface Table {
   name: string;

@@ -1,12 +1,12 @@
 import type { Day } from '@tarazu/domain/days';
-import type { Job } from '../../platform/jobs';
+import type { Job } from '#platform/jobs';
 
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { daysBetween } from '@tarazu/domain/days';
 import { DELETION_DAYS } from '@tarazu/domain/moderation';
-import { todayOn } from '../../platform';
+import { todayOn } from '#platform';
 import { writeBackup } from './backup';
 
 const NIGHTLY_NAME = /^nightly-(\d{4}-\d\d-\d\d)\.tar\.gz(\.partial)?$/;

@@ -1,16 +1,16 @@
 import type { MigrationMeta } from 'drizzle-orm/migrator';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 import type { Entry } from './archiveReader';
 import type { Manifest, OnProgress } from './format';
 
 import { difference } from 'es-toolkit';
 
-import { forgetUploads } from '../../features/imports';
-import { isAnyoneListening } from '../../platform/events/postgres';
-import { OperatorError } from '../../platform/operatorError';
-import { users } from '../../schema/accounts';
-import { mandis } from '../../schema/catalogue';
+import { forgetUploads } from '#features/imports';
+import { isAnyoneListening } from '#platform/events';
+import { OperatorError } from '#platform/operatorError';
+import { users } from '#schema/accounts';
+import { mandis } from '#schema/catalogue';
 import { openArchive } from './archiveReader';
 import { listFileKeys, listTables, readMigrations } from './contents';
 import { DOCUMENTS } from './format';

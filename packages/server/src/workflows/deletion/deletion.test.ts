@@ -2,12 +2,12 @@ import { eq } from 'drizzle-orm';
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
 
 import { SESSION_ENDED_CLOSE_CODE } from '@tarazu/domain/live';
-import { foundOrganisation, itemsAt, signInWithCode } from '../../../test/people';
-import { addUsers, agreeDeal, alertKinds, makeOffer, outcomeOf, postTrade } from '../../../test/trades';
-import { useServer } from '../../../test/useServer';
-import { getUser } from '../../features/accounts';
-import { remindOfDeletionsJob } from '../../features/moderation';
-import { users } from '../../schema/accounts';
+import { getUser } from '#features/accounts';
+import { remindOfDeletionsJob } from '#features/moderation';
+import { users } from '#schema/accounts';
+import { foundOrganisation, itemsAt, signInWithCode } from '#test/people';
+import { addUsers, agreeDeal, alertKinds, makeOffer, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { eraseAgainJob } from './deletion';
 
 const server = useServer();

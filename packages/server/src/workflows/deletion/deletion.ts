@@ -1,11 +1,11 @@
 import type { DeletionRequest } from '@tarazu/domain/moderation';
-import type { Platform } from '../../platform';
-import type { Job } from '../../platform/jobs';
+import type { Platform } from '#platform';
+import type { Job } from '#platform/jobs';
 
-import { getUser, lockUser, recordStaffAction, refuseIfLastAdmin } from '../../features/accounts';
-import { closeDeletionRequest, openDeletionRequest } from '../../features/moderation';
-import { refuseIfLastOrgAdmin } from '../../features/organisations';
-import { closeLiveDealsOf } from '../../features/trades';
+import { getUser, lockUser, recordStaffAction, refuseIfLastAdmin } from '#features/accounts';
+import { closeDeletionRequest, openDeletionRequest } from '#features/moderation';
+import { refuseIfLastOrgAdmin } from '#features/organisations';
+import { closeLiveDealsOf } from '#features/trades';
 import { erasePersonalData } from '../personalData';
 
 const SECOND_ERASURE_AFTER_SECONDS = 600;

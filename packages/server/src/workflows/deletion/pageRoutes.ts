@@ -1,6 +1,6 @@
 // The app stores require that deletion can be asked for without the app. This page needs no script either.
 import type { Language } from '@tarazu/domain/format';
-import type { HttpContext } from '../../platform/http';
+import type { HttpContext } from '#platform/http';
 import type { PageStep } from './page';
 
 import * as z from 'zod';
@@ -9,9 +9,8 @@ import { codeProofSchema, contactInputSchema, DELETION_PAGE_PATH } from '@tarazu
 import { LANGUAGES } from '@tarazu/domain/format';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { findUserByContact, proveContact, sendCode } from '../../features/accounts';
-import { allow, clientAddress, createRoute, createRouter, languageOf } from '../../platform/http';
-import { statusOf } from '../../platform/http/errors';
+import { findUserByContact, proveContact, sendCode } from '#features/accounts';
+import { allow, clientAddress, createRoute, createRouter, languageOf, statusOf } from '#platform/http';
 import { requestDeletion } from './deletion';
 import { renderPage } from './page';
 

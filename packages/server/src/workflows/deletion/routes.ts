@@ -1,7 +1,7 @@
 import { pageOf } from '@tarazu/domain/input';
 import { deletionRequestSchema, deletionRequestsQuerySchema } from '@tarazu/domain/moderation';
-import { listDeletionRequests, withdrawDeletionRequest } from '../../features/moderation';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply } from '../../platform/http';
+import { listDeletionRequests, withdrawDeletionRequest } from '#features/moderation';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply } from '#platform/http';
 import { completeDeletion, requestDeletion } from './deletion';
 
 export const deletionRoutes = createRouter()

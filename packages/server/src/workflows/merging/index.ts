@@ -1,5 +1,5 @@
 import { commoditySchema, mandiSchema, mergeInputSchema } from '@tarazu/domain/catalogue';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
 import { mergeCommodities, mergeMandis } from './merge';
 
 const request = { params: idParams, body: jsonBody(mergeInputSchema) };

@@ -1,17 +1,17 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
-import type { Platform } from '../../platform';
-import type { Transaction } from '../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { unitsConvert } from '@tarazu/domain/units';
-import { recordStaffAction } from '../../features/accounts';
-import { moveSaudasToCommodity } from '../../features/books';
-import { absorbCommodity, absorbMandi, beginCatalogueChange, getCommodity, getMandi } from '../../features/catalogue';
-import { moveAnalysesToCommodity } from '../../features/content';
-import { inImportTurn, moveImportData } from '../../features/imports';
-import { movePrices } from '../../features/prices';
-import { moveTradesToCommodity } from '../../features/trades';
-import { bumpPriceVersion } from '../../platform/priceVersion';
+import { recordStaffAction } from '#features/accounts';
+import { moveSaudasToCommodity } from '#features/books';
+import { absorbCommodity, absorbMandi, beginCatalogueChange, getCommodity, getMandi } from '#features/catalogue';
+import { moveAnalysesToCommodity } from '#features/content';
+import { inImportTurn, moveImportData } from '#features/imports';
+import { movePrices } from '#features/prices';
+import { moveTradesToCommodity } from '#features/trades';
+import { bumpPriceVersion } from '#platform/priceVersion';
 
 export interface Merge {
   fromId: string;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, expect, test } from 'vitest';
 
-import { fileForm, priceFile } from '../../../test/imports';
-import { useServer } from '../../../test/useServer';
+import { fileForm, priceFile } from '#test/imports';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 let admin;

@@ -4,9 +4,9 @@ import type { Review } from './review';
 
 import { View } from 'react-native';
 
-import { joinFacts, useT, useWords } from '../../../i18n';
-import { router } from '../../../state';
-import { Button, Card, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '../../../ui';
+import { joinFacts, useT, useWords } from '#i18n';
+import { router } from '#state';
+import { Button, Card, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '#ui';
 import { useBooks, useBooksQuery, useOpenBooks, useRecord } from '../hooks';
 import { differingFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';

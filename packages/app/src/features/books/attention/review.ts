@@ -1,7 +1,7 @@
-import type { Words } from '../../../i18n';
-import type { Destination } from '../../../state';
+import type { Words } from '#i18n';
+import type { Destination } from '#state';
 import type { Fact } from '../shared/facts';
-import type { Act, Change } from '../store/changes';
+import type { Act, BookChange } from '../store/changes';
 import type { Pages } from '../store/pages';
 
 import { chargesFacts, entryFacts, partyFacts, saudaFacts } from '../shared/facts';
@@ -17,7 +17,7 @@ export interface Review {
   form?: Destination;
 }
 
-export async function reviewChange(words: Words, pages: Pages, change: Change): Promise<Review> {
+export async function reviewChange(words: Words, pages: Pages, change: BookChange): Promise<Review> {
   const { parties, charges } = await pages.read(OVERVIEW);
   const params = { changeId: change.id };
   const nameOf = (id: string): string => partyOf(parties, id)?.name ?? '';

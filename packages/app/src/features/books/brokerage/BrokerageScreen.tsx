@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { sumBy } from 'es-toolkit';
 
-import { useT } from '../../../i18n';
-import { router } from '../../../state';
-import { List, Screen, SearchBox } from '../../../ui';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { List, Screen, SearchBox } from '#ui';
 import { usePartySearch } from '../parties/usePartySearch';
 import { BookLine } from '../shared/Lines';
 import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Account } from '../store/pages';
 
-import { useT } from '../../../i18n';
-import { EmptyState } from '../../../ui';
+import { useT } from '#i18n';
+import { EmptyState } from '#ui';
 import { TotalsBar } from '../shared/Lines';
 
 export function BrokerageTotals({ due, received }: Account['brokerage']): ReactElement {

@@ -5,9 +5,9 @@ import type { Shown } from '../store/pages';
 import { chunk, compact } from 'es-toolkit';
 
 import { MAX_RECEIPT_ENTRIES } from '@tarazu/domain/books';
-import { joinFacts, useWords } from '../../../i18n';
-import { today } from '../../../state';
-import { SwitchRow, toast } from '../../../ui';
+import { joinFacts, useWords } from '#i18n';
+import { today } from '#state';
+import { SwitchRow, toast } from '#ui';
 import { useRecord } from '../hooks';
 
 /** Marks one party's brokerage entries as received today, or as due again. */

@@ -1,16 +1,16 @@
 import type { Party } from '@tarazu/domain/books';
 import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
-import type { PeriodProps } from '../../../ui';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
+import type { PeriodProps } from '#ui';
 import type { BrokerageLine } from '../store/reading';
 
 import { useState } from 'react';
 
 import { brokerageTotals, isBrokerageDue } from '@tarazu/domain/books';
 import { formatRupees } from '@tarazu/domain/format';
-import { joinFacts, useWords } from '../../../i18n';
-import { Button, confirm, IconButton, List, PeriodChip, Screen, useShareFile } from '../../../ui';
+import { joinFacts, useWords } from '#i18n';
+import { Button, confirm, IconButton, List, PeriodChip, Screen, useShareFile } from '#ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
 import { ListTools } from '../shared/Lines';

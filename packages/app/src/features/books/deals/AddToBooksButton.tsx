@@ -1,9 +1,9 @@
 import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
-import { useWords } from '../../../i18n';
-import { router } from '../../../state';
-import { Button, Notice } from '../../../ui';
+import { useWords } from '#i18n';
+import { router } from '#state';
+import { Button, Notice } from '#ui';
 import { openEntry } from '../entries/EntryLines';
 import { useBooks, useBooksQuery } from '../hooks';
 import { bookedInWords } from '../shared/words';

@@ -1,12 +1,12 @@
 import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 
 import { compact } from 'es-toolkit';
 
-import { QueryView, Screen, SkeletonRows } from '../../../ui';
-import { useCommodities, useCommodityName } from '../../catalogue';
-import { useTrade } from '../../trades';
+import { useCommodities, useCommodityName } from '#features/catalogue';
+import { useTrade } from '#queries/trades';
+import { QueryView, Screen, SkeletonRows } from '#ui';
 import { EntryForm } from '../entries/EntryForm';
 import { useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';

@@ -1,12 +1,12 @@
 import type { entryFieldsSchema } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { FormOf } from '../../../ui';
+import type { FormOf } from '#ui';
 
 import { isDeal } from '@tarazu/domain/trades';
-import { joinFacts, useWords } from '../../../i18n';
-import { PickerField, useField } from '../../../ui';
-import { useCommodityName } from '../../catalogue';
-import { useMyDeals } from '../../trades';
+import { useCommodityName } from '#features/catalogue';
+import { joinFacts, useWords } from '#i18n';
+import { useMyDeals } from '#queries/trades';
+import { PickerField, useField } from '#ui';
 import { goodsInWords } from '../shared/words';
 
 /** Links an entry to one of the user's deals in the marketplace. */

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { chargeAmount, chargedGoodsSchema } from '@tarazu/domain/books';
 import { toRupees } from '@tarazu/domain/money';
 import { UNITS } from '@tarazu/domain/units';
-import { useT } from '../../../i18n';
-import { FormSheet, NumberField, useForm } from '../../../ui';
+import { useT } from '#i18n';
+import { FormSheet, NumberField, useForm } from '#ui';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
 
 interface BrokerageSheetProps {

@@ -1,6 +1,6 @@
 import type { Entry, EntryFields, Goods, Lot } from '@tarazu/domain/books';
 import type { ReactElement, ReactNode } from 'react';
-import type { FormOf } from '../../../ui';
+import type { FormOf } from '#ui';
 import type { QueuedChange } from '../store/changes';
 
 import { useState } from 'react';
@@ -9,8 +9,8 @@ import { useWatch } from 'react-hook-form';
 import { BALANCE_SIGN, ENTRY_TYPES, entryFieldsSchema, lotTotal, PAYMENT_MODES } from '@tarazu/domain/books';
 import { formatRupees } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
-import { useWords } from '../../../i18n';
-import { router, today } from '../../../state';
+import { useWords } from '#i18n';
+import { router, today } from '#state';
 import {
   Button,
   Card,
@@ -26,7 +26,7 @@ import {
   toast,
   useForm,
   useLeaveGuard,
-} from '../../../ui';
+} from '#ui';
 import { TradeField } from '../deals/TradeField';
 import { useBooks, useOpenBooks, useRecord } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 import type { EntryStart } from './EntryForm';
 
 import { ENTRY_TYPES } from '@tarazu/domain/books';

@@ -8,8 +8,8 @@ import { isEqual } from 'es-toolkit';
 
 import { BALANCE_SIGN } from '@tarazu/domain/books';
 import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
-import { useWords } from '../../../i18n';
-import { router } from '../../../state';
+import { useWords } from '#i18n';
+import { router } from '#state';
 import { BookLine, DueBadge } from '../shared/Lines';
 import { entryDetails, formatPaise, standingOf } from '../shared/words';
 

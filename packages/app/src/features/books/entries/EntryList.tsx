@@ -1,14 +1,14 @@
 import type { Entry } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { PeriodProps } from '../../../ui';
+import type { PeriodProps } from '#ui';
 
 import { useMemo } from 'react';
 import { sumBy } from 'es-toolkit';
 
 import { ENTRY_TYPES } from '@tarazu/domain/books';
 import { toPaise } from '@tarazu/domain/money';
-import { joinFacts, useT } from '../../../i18n';
-import { EmptyState } from '../../../ui';
+import { joinFacts, useT } from '#i18n';
+import { EmptyState } from '#ui';
 import { useBooks } from '../hooks';
 import { DayBook } from '../shared/DayBook';
 import { formatPaise } from '../shared/words';

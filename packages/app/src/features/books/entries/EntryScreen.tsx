@@ -1,14 +1,14 @@
 import type { Entry } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 import type { Shown } from '../store/pages';
 
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { useWords } from '../../../i18n';
-import { router } from '../../../state';
-import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '../../../ui';
+import { useWords } from '#i18n';
+import { router } from '#state';
+import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '#ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
 import { useBooks, useBooksQuery } from '../hooks';
 import { entryFacts } from '../shared/facts';

@@ -1,6 +1,6 @@
 import type { Charge, Goods, Lot } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { FormOf } from '../../../ui';
+import type { FormOf } from '#ui';
 
 import { useEffect, useState } from 'react';
 import { isEqual } from 'es-toolkit';
@@ -12,7 +12,7 @@ import { NO_VALUE } from '@tarazu/domain/format';
 import { quantityField } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS } from '@tarazu/domain/units';
-import { useT, useWords } from '../../../i18n';
+import { useT, useWords } from '#i18n';
 import {
   Button,
   Card,
@@ -25,7 +25,7 @@ import {
   Stack,
   TextField,
   useForm,
-} from '../../../ui';
+} from '#ui';
 import { useBooks, useRecord } from '../hooks';
 import { lotFacts } from '../shared/facts';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { groupBy } from 'es-toolkit';
 
 import { daysBetween } from '@tarazu/domain/days';
-import { joinFacts, useWords } from '../../../i18n';
-import { router, today } from '../../../state';
-import { EmptyState, List, QueryView, Screen, Stack, Text } from '../../../ui';
+import { joinFacts, useWords } from '#i18n';
+import { router, today } from '#state';
+import { EmptyState, List, QueryView, Screen, Stack, Text } from '#ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, LinesHeading } from '../shared/Lines';
 import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { PartyAccount } from './usePartySearch';
 
-import { joinFacts, useWords } from '../../../i18n';
-import { confirm, KeyValueRow, PickerSheet, toast } from '../../../ui';
+import { joinFacts, useWords } from '#i18n';
+import { confirm, KeyValueRow, PickerSheet, toast } from '#ui';
 import { useRecord } from '../hooks';
 import { balanceInWords } from '../shared/words';
 import { usePartySearch } from './usePartySearch';

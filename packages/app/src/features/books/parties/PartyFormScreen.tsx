@@ -1,6 +1,6 @@
 import type { Party, PartyFields } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 import type { QueuedChange } from '../store/changes';
 
 import { useState } from 'react';
@@ -9,18 +9,9 @@ import * as z from 'zod';
 
 import { partyFieldsSchema, partyNameKey } from '@tarazu/domain/books';
 import { rule } from '@tarazu/domain/messages';
-import { useT } from '../../../i18n';
-import { router } from '../../../state';
-import {
-  ChoiceField,
-  confirm,
-  NumberField,
-  Screen,
-  SubmitButton,
-  TextField,
-  useForm,
-  useLeaveGuard,
-} from '../../../ui';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { ChoiceField, confirm, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '#ui';
 import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
 import { Found } from '../shared/Found';
 import { STANDING_TONES } from '../shared/words';

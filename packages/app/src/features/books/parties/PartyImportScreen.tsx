@@ -1,17 +1,17 @@
 import type { PartyImport } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { PickedFile } from '../../../platform/files';
+import type { PickedFile } from '#platform/files';
 
 import { useState } from 'react';
 
 import { MAX_PARTY_FILE_BYTES } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { toPaise } from '@tarazu/domain/money';
-import { upload } from '../../../api';
-import { joinFacts, useT, useWords } from '../../../i18n';
-import { pickDataFile } from '../../../platform/files';
-import { router } from '../../../state';
-import { Button, List, ListRow, Screen, Stack, Table, Text, toast, useAction } from '../../../ui';
+import { upload } from '#api';
+import { joinFacts, useT, useWords } from '#i18n';
+import { pickDataFile } from '#platform/files';
+import { router } from '#state';
+import { Button, List, ListRow, Screen, Stack, Table, Text, toast, useAction } from '#ui';
 import { useOpenBooks } from '../hooks';
 import { BalanceTotals, BookLine, LinesHeading } from '../shared/Lines';
 import { standingFigure } from '../shared/words';

@@ -6,9 +6,9 @@ import { memo, useMemo, useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { isEqual } from 'es-toolkit';
 
-import { joinFacts, useT, useWords } from '../../../i18n';
-import { router, today, userStore } from '../../../state';
-import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerButton, SearchBox, Stack } from '../../../ui';
+import { joinFacts, useT, useWords } from '#i18n';
+import { router, today, userStore } from '#state';
+import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerButton, SearchBox, Stack } from '#ui';
 import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
 import { standingFigure } from '../shared/words';

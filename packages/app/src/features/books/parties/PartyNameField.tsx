@@ -1,7 +1,7 @@
 import type { Party } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import type { FieldProps } from '../../../ui';
+import type { FieldProps } from '#ui';
 import type { Overview } from '../store/pages';
 import type { PartyAccount } from './usePartySearch';
 
@@ -10,9 +10,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { partyNameKey } from '@tarazu/domain/books';
 import { MAX_NAME_LENGTH } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { joinFacts, useWords } from '../../../i18n';
-import { newId } from '../../../platform/ids';
-import { Chip, Field, Input, space, useField } from '../../../ui';
+import { joinFacts, useWords } from '#i18n';
+import { newId } from '#platform/ids';
+import { Chip, Field, Input, space, useField } from '#ui';
 import { useBooks } from '../hooks';
 import { balanceInWords } from '../shared/words';
 import { partiesNamed, partyOf } from '../store/reading';

@@ -1,16 +1,16 @@
 import type { Entry, EntryType, Party } from '@tarazu/domain/books';
 import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 import type { Account, Shown } from '../store/pages';
 
 import { useMemo, useState } from 'react';
 
 import { statementOf, unsettledDues } from '@tarazu/domain/books';
 import { toPaise } from '@tarazu/domain/money';
-import { useWords } from '../../../i18n';
-import { callPhone } from '../../../platform/contact';
-import { router, today } from '../../../state';
+import { useWords } from '#i18n';
+import { callPhone } from '#platform/contact';
+import { router, today } from '#state';
 import {
   Button,
   EmptyState,
@@ -26,7 +26,7 @@ import {
   Text,
   toast,
   useShareFile,
-} from '../../../ui';
+} from '#ui';
 import { LedgerLine } from '../entries/EntryLines';
 import { useBooks, useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';

@@ -1,7 +1,7 @@
 import type { Party, Sauda, SaudaFields, SaudaSide } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { FormOf } from '../../../ui';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
+import type { FormOf } from '#ui';
 import type { QueuedChange } from '../store/changes';
 
 import { useState } from 'react';
@@ -11,10 +11,10 @@ import { useWatch } from 'react-hook-form';
 import { partyNameKey, SAUDA_SIDES, saudaFieldsSchema } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
-import { useWords } from '../../../i18n';
-import { router, today } from '../../../state';
-import { DateField, Notice, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '../../../ui';
-import { CommodityField, useCommodity } from '../../catalogue';
+import { CommodityField, useCommodity } from '#features/catalogue';
+import { useWords } from '#i18n';
+import { router, today } from '#state';
+import { DateField, Notice, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '#ui';
 import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { Found } from '../shared/Found';

@@ -1,7 +1,7 @@
 import type { Sauda } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
-import type { PeriodProps } from '../../../ui';
+import type { PeriodProps } from '#ui';
 import type { Shown } from '../store/pages';
 
 import { memo, useCallback } from 'react';
@@ -10,9 +10,9 @@ import { isEqual, sumBy } from 'es-toolkit';
 import { brokerageRupees, SAUDA_SIDES } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { toPaise } from '@tarazu/domain/money';
-import { useT, useWords } from '../../../i18n';
-import { router } from '../../../state';
-import { EmptyState, ListRow, Text } from '../../../ui';
+import { useT, useWords } from '#i18n';
+import { router } from '#state';
+import { EmptyState, ListRow, Text } from '#ui';
 import { useBooks } from '../hooks';
 import { DayBook } from '../shared/DayBook';
 import { BookLine } from '../shared/Lines';

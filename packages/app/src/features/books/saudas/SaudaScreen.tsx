@@ -1,15 +1,15 @@
 import type { Entry, Sauda, SaudaSide } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 import type { Shown } from '../store/pages';
 
 import { useState } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { SAUDA_SIDES } from '@tarazu/domain/books';
-import { useWords } from '../../../i18n';
-import { router } from '../../../state';
-import { Button, IconButton, Notice, Row, Screen, Section } from '../../../ui';
+import { useWords } from '#i18n';
+import { router } from '#state';
+import { Button, IconButton, Notice, Row, Screen, Section } from '#ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
 import { useBooks, useBooksQuery, useOpenBooks } from '../hooks';
 import { brokerageInWords, saudaFacts } from '../shared/facts';

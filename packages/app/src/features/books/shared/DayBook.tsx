@@ -1,14 +1,14 @@
 import type { Day, DayRange } from '@tarazu/domain/days';
 import type { ReactElement, ReactNode } from 'react';
-import type { PeriodProps } from '../../../ui';
+import type { PeriodProps } from '#ui';
 import type { Pages } from '../store/pages';
 
 import { useMemo, useState } from 'react';
 import { groupBy } from 'es-toolkit';
 
 import { toLatinDigits } from '@tarazu/domain/input';
-import { useWords } from '../../../i18n';
-import { List, NoMatches, PeriodChip, QueryView, SearchBox, Stack, useDebounced } from '../../../ui';
+import { useWords } from '#i18n';
+import { List, NoMatches, PeriodChip, QueryView, SearchBox, Stack, useDebounced } from '#ui';
 import { useBooksQuery } from '../hooks';
 import { LinesHeading, ListTools } from './Lines';
 import { OnceFetched, useSyncNow } from './SyncStatus';

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { useT } from '../../../i18n';
-import { EmptyState, QueryView, Screen } from '../../../ui';
+import { useT } from '#i18n';
+import { EmptyState, QueryView, Screen } from '#ui';
 import { OnceFetched } from './SyncStatus';
 
 interface FoundProps<Data> {

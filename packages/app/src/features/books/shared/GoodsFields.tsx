@@ -2,13 +2,13 @@ import type { Goods } from '@tarazu/domain/books';
 import type { Unit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import type { Form } from '../../../ui';
+import type { Form } from '#ui';
 
 import { get, useWatch } from 'react-hook-form';
 
 import { CHARGE_BASES, chargeAmount, chargedGoodsSchema } from '@tarazu/domain/books';
-import { useT } from '../../../i18n';
-import { NumberField, PickerField, Row, useField } from '../../../ui';
+import { useT } from '#i18n';
+import { NumberField, PickerField, Row, useField } from '#ui';
 import { formatPaise } from './words';
 
 interface GoodsFieldsProps<Values extends FieldValues, Output> {

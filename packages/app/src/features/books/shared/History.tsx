@@ -5,9 +5,9 @@ import type { Fact } from './facts';
 
 import { compact } from 'es-toolkit';
 
-import { api, json, usePagedQuery } from '../../../api';
-import { useWords } from '../../../i18n';
-import { ListRow, PagedView, Section, SkeletonRows } from '../../../ui';
+import { api, json, usePagedQuery } from '#api';
+import { useWords } from '#i18n';
+import { ListRow, PagedView, Section, SkeletonRows } from '#ui';
 import { useBooks } from '../hooks';
 import { differingFacts, entryFacts, saudaFacts } from './facts';
 

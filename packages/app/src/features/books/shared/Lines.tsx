@@ -1,16 +1,16 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement, ReactNode } from 'react';
-import type { Tone } from '../../../ui';
+import type { Tone } from '#ui';
 import type { Fact } from './facts';
 
 import { View } from 'react-native';
 
 import { balanceTotals } from '@tarazu/domain/books';
 import { daysBetween } from '@tarazu/domain/days';
-import { useT, useWords } from '../../../i18n';
-import { today } from '../../../state';
-import { Badge, KeyValueRow, makeStyles, Row, space, Stat, Text, TOUCH_TARGET, Touchable } from '../../../ui';
+import { useT, useWords } from '#i18n';
+import { today } from '#state';
+import { Badge, KeyValueRow, makeStyles, Row, space, Stat, Text, TOUCH_TARGET, Touchable } from '#ui';
 import { formatPaise, STANDING_TONES } from './words';
 
 interface BookLineProps {

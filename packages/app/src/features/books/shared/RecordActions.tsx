@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Act } from '../store/changes';
 
-import { useT } from '../../../i18n';
-import { Button, IconButton, useAction } from '../../../ui';
+import { useT } from '#i18n';
+import { Button, IconButton, useAction } from '#ui';
 import { useRecord } from '../hooks';
 
 interface RecordActionsProps {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
 
-import { joinFacts, useT, useWords } from '../../../i18n';
-import { router, useIsOnline } from '../../../state';
-import { CountBadge, ListRow, Notice, SkeletonRows, toast } from '../../../ui';
+import { joinFacts, useT, useWords } from '#i18n';
+import { router, useIsOnline } from '#state';
+import { CountBadge, ListRow, Notice, SkeletonRows, toast } from '#ui';
 import { useBooks, useOpenBooks } from '../hooks';
 
 /** "2 pending · As of 4:05 pm today" */

@@ -1,5 +1,5 @@
 import type { EntryFields, Lot, PartyFields, Sauda, SaudaFields, SaudaSide, UsualCharges } from '@tarazu/domain/books';
-import type { Words } from '../../../i18n';
+import type { Words } from '#i18n';
 import type { Overview } from '../store/pages';
 
 import { union } from 'es-toolkit';

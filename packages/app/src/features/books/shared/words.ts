@@ -1,13 +1,13 @@
 import type { Charge, ChargeRate, Entry, Goods } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
-import type { Words } from '../../../i18n';
-import type { Tone } from '../../../ui';
+import type { Words } from '#i18n';
+import type { Tone } from '#ui';
 
 import { compact } from 'es-toolkit';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
-import { joinFacts } from '../../../i18n';
+import { joinFacts } from '#i18n';
 
 export function formatPaise(paise: Paise): string {
   return formatRupees(toRupees(paise));

@@ -1,14 +1,14 @@
 import type { CsvCell } from '@tarazu/domain/csv';
 import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
-import type { ShareOutcome } from '../../../platform/share';
-import type { MenuItem } from '../../../ui';
+import type { ShareOutcome } from '#platform/share';
+import type { MenuItem } from '#ui';
 import type { Pages } from '../store/pages';
 
 import { useState } from 'react';
 
-import { useWords } from '../../../i18n';
-import { IconButton, MenuSheet, useShareFile } from '../../../ui';
+import { useWords } from '#i18n';
+import { IconButton, MenuSheet, useShareFile } from '#ui';
 import { useBooks, useOpenBooks } from '../hooks';
 import { readEntries, readSaudas } from '../store/reading';
 import { shareTable } from './shareTable';

@@ -1,14 +1,14 @@
 import type { Language } from '@tarazu/domain/format';
 import type { ReactElement } from 'react';
-import type { Words } from '../../../i18n';
+import type { Words } from '#i18n';
 
 import { useStore } from '@nanostores/react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { createWords, translatorFor, useLanguage, useT } from '../../../i18n';
-import { userStore, useUser } from '../../../state';
-import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '../../../ui';
+import { createWords, translatorFor, useLanguage, useT } from '#i18n';
+import { userStore, useUser } from '#state';
+import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '#ui';
 
 /** Many who read the app in English write to their parties in Hindi. */
 const $messageLanguage = userStore<Language | null>('books.messageLanguage', { version: 1, initial: null });

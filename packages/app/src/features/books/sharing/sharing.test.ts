@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createFormat, translatorFor } from '../../../i18n';
+import { createFormat, translatorFor } from '#i18n';
 import { OVERVIEW } from '../store/pages';
 import { entriesTable, ledgerTable, refusedEntries } from './tables';
 import { reminderText, statementText } from './texts';

@@ -1,7 +1,7 @@
 import type { Entry, EntryFields, Party, Sauda } from '@tarazu/domain/books';
 import type { CsvCell } from '@tarazu/domain/csv';
 import type { DayRange } from '@tarazu/domain/days';
-import type { TextKey, Words } from '../../../i18n';
+import type { TextKey, Words } from '#i18n';
 import type { QueuedChange } from '../store/changes';
 import type { Overview, Shown } from '../store/pages';
 

@@ -1,7 +1,7 @@
 import type { Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
 import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
-import type { Words } from '../../../i18n';
+import type { Words } from '#i18n';
 import type { Overview } from '../store/pages';
 import type { BrokerageLine } from '../store/reading';
 
@@ -11,7 +11,7 @@ import { balanceAfter, balanceEffect, brokerageTotals, statementOf, unsettledDue
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
 import { toPaise, toRupees } from '@tarazu/domain/money';
-import { joinFacts } from '../../../i18n';
+import { joinFacts } from '#i18n';
 import { entryFacts, factsAsText, saudaFacts } from '../shared/facts';
 import { entryDetails, formatPaise, goodsInWords } from '../shared/words';
 import { isOverdue } from '../store/reading';

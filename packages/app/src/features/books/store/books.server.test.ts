@@ -5,8 +5,8 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { brokerageEntryId } from '@tarazu/domain/books';
 import * as tables from '@tarazu/server/schema/books';
 import { useServer as serverForThisFile } from '@tarazu/server/test/useServer';
-import { openBooks, TestStorage } from '../../../../test/booksPhone';
-import { $endedBy, endSession, startSession as signIn } from '../../../state';
+import { $endedBy, endSession, startSession as signIn } from '#state';
+import { openBooks, TestStorage } from '#test/booksPhone';
 import { booksOf } from '../session';
 import { findEntry, findSauda, listParties, readEntries, readOverdue, readSaudas } from './reading';
 

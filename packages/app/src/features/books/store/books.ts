@@ -1,6 +1,6 @@
 import type { BookChanges } from '@tarazu/domain/books';
-import type { BulkStorage } from '../../../platform/storage';
-import type { BooksServer, Change, QueuedChange } from './changes';
+import type { BulkStorage } from '#platform/storage';
+import type { BookChange, BooksServer, QueuedChange } from './changes';
 import type { Writes } from './disk';
 import type { Overview, Pages } from './pages';
 
@@ -65,7 +65,7 @@ export class Books {
   }
 
   /** Resolves once the change is on disk and showing. `replacing` is a refused change that this one corrects. */
-  record(change: Change, replacing?: QueuedChange): Promise<void> {
+  record(change: BookChange, replacing?: QueuedChange): Promise<void> {
     return this.upToDate(async () => {
       const item = { position: (this.queue.at(-1)?.position ?? 0) + 1, change };
       const shown = new Draft(this.shown);

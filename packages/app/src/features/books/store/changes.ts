@@ -28,8 +28,8 @@ export type Act =
   | { kind: 'saveCharges'; base: SavedCharges; fields: UsualCharges };
 
 /** The id is made on the phone. It is also the id of a record that the change adds, and the version of what it writes. */
-export type Change = Act & { id: string };
-export type ChangeOf<Kind extends Change['kind']> = Extract<Change, { kind: Kind }>;
+export type BookChange = Act & { id: string };
+export type ChangeOf<Kind extends BookChange['kind']> = Extract<BookChange, { kind: Kind }>;
 
 interface ServerRefusal {
   code: string;
@@ -39,13 +39,13 @@ interface ServerRefusal {
 export interface QueuedChange {
   /** Its place in the queue. */
   position: number;
-  change: Change;
+  change: BookChange;
   /** With this it needs attention, and is not sent again until the user says so. */
   refusal?: ServerRefusal;
 }
 
 /** Both calls reject when the answer is unknown or may yet change, which only means "try again". */
 export interface BooksServer {
-  send(change: Change): Promise<ServerRefusal | undefined>;
+  send(change: BookChange): Promise<ServerRefusal | undefined>;
   changesAfter(cursor: string | undefined): Promise<BookChanges>;
 }

@@ -1,4 +1,4 @@
-import type { BulkStorage } from '../../../platform/storage';
+import type { BulkStorage } from '#platform/storage';
 import type { QueuedChange } from './changes';
 import type { Page, Pages } from './pages';
 

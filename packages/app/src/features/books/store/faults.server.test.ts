@@ -6,8 +6,8 @@ import { expect, test, vi } from 'vitest';
 import { endSessions, getUser, startSession } from '@tarazu/server/features/accounts';
 import { ApiClient } from '@tarazu/server/test/client';
 import { useServer as serverForThisFile } from '@tarazu/server/test/useServer';
-import { openBooks, TestStorage } from '../../../../test/booksPhone';
-import { startSession as signIn } from '../../../state';
+import { startSession as signIn } from '#state';
+import { openBooks, TestStorage } from '#test/booksPhone';
 import { readEntries } from './reading';
 
 const SEED = Number(process.env.SEED ?? 6);

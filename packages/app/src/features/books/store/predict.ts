@@ -1,5 +1,5 @@
 import type { Entry, Party, Sauda } from '@tarazu/domain/books';
-import type { Change, ChangeOf } from './changes';
+import type { BookChange, ChangeOf } from './changes';
 import type { Draft } from './pages';
 
 import { omit } from 'es-toolkit';
@@ -91,7 +91,7 @@ async function mergeParty(draft: Draft, { id, base, intoId }: ChangeOf<'mergePar
  * Writes what the server is expected to make of a change. A change that the copy already holds, or whose record
  * has moved on to another version, writes nothing, so none is ever counted twice.
  */
-export async function predict(draft: Draft, change: Change): Promise<void> {
+export async function predict(draft: Draft, change: BookChange): Promise<void> {
   const { parties, charges } = await draft.read(OVERVIEW);
   const version = change.id;
 

@@ -1,11 +1,11 @@
 import type { Entry, Party, Sauda } from '@tarazu/domain/books';
-import type { Act, Change } from './changes';
+import type { Act, BookChange } from './changes';
 import type { Overview, Pages } from './pages';
 
 import { chunk, groupBy, isEqual, keyBy, omit, pick, sortBy } from 'es-toolkit';
 
 import { MAX_RECEIPT_ENTRIES, NO_SAVED_CHARGES } from '@tarazu/domain/books';
-import { newId } from '../../../platform/ids';
+import { newId } from '#platform/ids';
 import { OVERVIEW, REPLACED_VERSIONS } from './pages';
 import { partiesNamed, partyOf, readEntries, readSaudas } from './reading';
 
@@ -42,7 +42,7 @@ function lostWrites<Written extends Entry | Sauda>(
   record: Written,
   theirs: Written | undefined,
   acts: { add: Act; edit: (base: Written) => Act; void: (base: Written) => Act },
-): Change[] {
+): BookChange[] {
   const { id, version, voided } = record;
   const added = theirs ? [] : [{ ...acts.add, id }];
   if (version === id || version === theirs?.version) return added;
@@ -51,7 +51,7 @@ function lostWrites<Written extends Entry | Sauda>(
   return [...added, { ...(voided ? acts.void(base) : acts.edit(base)), id: version }];
 }
 
-function lostEntries(mine: Copy, theirs: Copy): Change[] {
+function lostEntries(mine: Copy, theirs: Copy): BookChange[] {
   return Object.values(mine.entries).flatMap((entry) => {
     if (entry.saudaId) return [];
     const fields = {
@@ -66,7 +66,7 @@ function lostEntries(mine: Copy, theirs: Copy): Change[] {
   });
 }
 
-function lostSaudas(mine: Copy, theirs: Copy): Change[] {
+function lostSaudas(mine: Copy, theirs: Copy): BookChange[] {
   return Object.values(mine.saudas).flatMap((sauda) => {
     const { number, commodity } = sauda;
     const fields = {
@@ -82,41 +82,41 @@ function lostSaudas(mine: Copy, theirs: Copy): Change[] {
   });
 }
 
-function lostReceipts(mine: Copy, theirs: Copy): Change[] {
+function lostReceipts(mine: Copy, theirs: Copy): BookChange[] {
   const marks = Object.values(mine.entries).flatMap(({ id, partyId, receivedOn }) =>
     partyId && receivedOn && !theirs.entries[id]?.receivedOn ? { id, partyId, receivedOn } : [],
   );
   return Object.values(groupBy(marks, ({ partyId, receivedOn }) => partyId + receivedOn))
     .flatMap((group) => chunk(group, MAX_RECEIPT_ENTRIES))
-    .flatMap((group): Change[] =>
+    .flatMap((group): BookChange[] =>
       group[0] ? [{ ...group[0], kind: 'markReceived', id: newId(), entryIds: group.map(({ id }) => id) }] : [],
     );
 }
 
 const PARTY_FIELDS = ['name', 'phone', 'openingBalance'] as const;
 
-function lostParties(mine: Copy, theirs: Copy): Change[] {
+function lostParties(mine: Copy, theirs: Copy): BookChange[] {
   // An id that was only ever another name for a party holds nothing.
   const parties = Object.values(mine.parties).filter(
     ({ id, version, mergedIntoId }) => !mergedIntoId || version !== id,
   );
   const versionAfterMerge = new Map<string, string>();
 
-  function added(party: Party): Change[] {
+  function added(party: Party): BookChange[] {
     if (theirs.parties[party.id]) return [];
     // One that was typed in again since the restore is the same party.
     const namesake = partiesNamed(theirs.parties, party.name).every(({ id }) => id in mine.parties);
     return [{ kind: 'addParty', id: party.id, fields: pick(party, PARTY_FIELDS), namesake }];
   }
 
-  function merged(party: Party): Change[] {
+  function merged(party: Party): BookChange[] {
     if (!party.mergedIntoId || theirs.parties[party.id]?.mergedIntoId) return [];
     const id = newId();
     versionAfterMerge.set(party.mergedIntoId, id);
     return [{ kind: 'mergeParty', id, base: party, intoId: party.mergedIntoId }];
   }
 
-  function edited(party: Party): Change[] {
+  function edited(party: Party): BookChange[] {
     if (party.mergedIntoId) return [];
     const fields = pick(party, PARTY_FIELDS);
     const held = theirs.parties[party.id] ?? { ...party, version: party.id };
@@ -134,7 +134,7 @@ function lostParties(mine: Copy, theirs: Copy): Change[] {
   return [added, merged, edited].flatMap((step) => parties.flatMap(step));
 }
 
-function lostCharges(mine: Copy, theirs: Copy): Change[] {
+function lostCharges(mine: Copy, theirs: Copy): BookChange[] {
   const { version: id, ...fields } = mine.charges;
   if (id === NO_SAVED_CHARGES.version || id === theirs.charges.version) return [];
   const version = versionToReplace(mine, id, NO_SAVED_CHARGES.version, theirs.charges.version);
@@ -142,7 +142,7 @@ function lostCharges(mine: Copy, theirs: Copy): Change[] {
 }
 
 /** The changes that give a server restored from a backup what only this device's copy still holds. */
-export async function lostChanges(devicePages: Pages, serverPages: Pages): Promise<Change[]> {
+export async function lostChanges(devicePages: Pages, serverPages: Pages): Promise<BookChange[]> {
   const [mine, theirs] = await Promise.all([readCopy(devicePages), readCopy(serverPages)]);
   return [lostParties, lostSaudas, lostEntries, lostReceipts, lostCharges].flatMap((find) => find(mine, theirs));
 }

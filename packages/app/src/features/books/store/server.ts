@@ -1,17 +1,17 @@
 import type { Versioned } from '@tarazu/domain/books';
 import type { AppRoutes } from '@tarazu/server/routes';
-import type { BooksServer, Change } from './changes';
+import type { BookChange, BooksServer } from './changes';
 
 import { hc } from 'hono/client';
 
-import { fetchWithin, isRefused, json, NetworkError } from '../../../api';
-import { $session } from '../../../state';
+import { fetchWithin, isRefused, json, NetworkError } from '#api';
+import { $session } from '#state';
 
 type BooksApi = ReturnType<typeof hc<AppRoutes>>;
 
 const UNAUTHENTICATED = 401;
 
-function request({ ledger, saudas }: BooksApi, change: Change): Promise<{ json(): Promise<unknown> }> {
+function request({ ledger, saudas }: BooksApi, change: BookChange): Promise<{ json(): Promise<unknown> }> {
   const { id } = change;
   const editing = <Fields>(
     base: { id: string; version: string },

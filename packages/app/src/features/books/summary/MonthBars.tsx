@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { earnedOf, spentOf } from '@tarazu/domain/books';
 import { formatMonth } from '@tarazu/domain/format';
-import { useWords } from '../../../i18n';
-import { makeStyles, radius, Row, space, Stack, Text, useTheme } from '../../../ui';
+import { useWords } from '#i18n';
+import { makeStyles, radius, Row, space, Stack, Text, useTheme } from '#ui';
 import { formatPaise } from '../shared/words';
 
 const PLOT_HEIGHT = 96;

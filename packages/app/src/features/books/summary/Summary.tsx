@@ -16,8 +16,8 @@ import {
 } from '@tarazu/domain/days';
 import { formatRupeeChange } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
-import { useT, useWords } from '../../../i18n';
-import { today } from '../../../state';
+import { useT, useWords } from '#i18n';
+import { today } from '#state';
 import {
   Button,
   EmptyState,
@@ -31,7 +31,7 @@ import {
   Text,
   TOUCH_TARGET,
   Touchable,
-} from '../../../ui';
+} from '#ui';
 import { useBooks } from '../hooks';
 import { LinesHeading } from '../shared/Lines';
 import { OnceFetched } from '../shared/SyncStatus';

@@ -1,12 +1,12 @@
 import type { Commodity } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 
 import { COMMODITY_CATEGORIES, commodityInputSchema } from '@tarazu/domain/catalogue';
 import { UNITS } from '@tarazu/domain/units';
-import { api, json } from '../../../api';
-import { useT } from '../../../i18n';
-import { ChoiceField, Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
+import { api, json } from '#api';
+import { useT } from '#i18n';
+import { ChoiceField, Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '#ui';
 import { leaveSaved, WithStored } from './editorParts';
 import { MergeButton } from './MergeButton';
 import { NameFields } from './NameFields';

@@ -2,9 +2,9 @@ import type { Commodity } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
 
 import { NO_VALUE } from '@tarazu/domain/format';
-import { api, json } from '../../../api';
-import { joinFacts, useT } from '../../../i18n';
-import { router } from '../../../state';
+import { api, json } from '#api';
+import { joinFacts, useT } from '#i18n';
+import { router } from '#state';
 import { ListScreen } from './ListScreen';
 
 export function CommodityListScreen(): ReactElement {

@@ -1,13 +1,13 @@
 import type { CommodityQuery } from '@tarazu/domain/catalogue';
 import type { Page } from '@tarazu/domain/input';
 import type { ReactElement, ReactNode } from 'react';
-import type { Column } from '../../../ui';
+import type { Column } from '#ui';
 import type { CatalogueList, Entry } from './useMerge';
 
 import { useState } from 'react';
 
-import { usePagedQuery } from '../../../api';
-import { useT } from '../../../i18n';
+import { usePagedQuery } from '#api';
+import { useT } from '#i18n';
 import {
   Badge,
   Chip,
@@ -21,7 +21,7 @@ import {
   Table,
   Text,
   useDebounced,
-} from '../../../ui';
+} from '#ui';
 import { CATALOGUE_KEY } from '../queries';
 
 type Status = CommodityQuery['status'];

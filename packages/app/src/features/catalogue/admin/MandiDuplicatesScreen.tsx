@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { api, json, usePagedQuery } from '../../../api';
-import { useT } from '../../../i18n';
-import { Button, ChipBar, Divider, EmptyState, Notice, PagedList, Row, Screen, Stack, Text } from '../../../ui';
+import { api, json, usePagedQuery } from '#api';
+import { useT } from '#i18n';
+import { Button, ChipBar, Divider, EmptyState, Notice, PagedList, Row, Screen, Stack, Text } from '#ui';
 import { StateChip } from '../pickers/places';
 import { useFullName, usePlaceName } from '../places';
 import { CATALOGUE_KEY } from '../queries';

@@ -1,12 +1,12 @@
 import type { Mandi } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 
 import { mandiInputSchema } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
-import { api } from '../../../api';
-import { useT } from '../../../i18n';
-import { Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '../../../ui';
+import { api } from '#api';
+import { useT } from '#i18n';
+import { Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '#ui';
 import { DistrictField, StateField } from '../pickers/fields';
 import { fetchMandi } from '../queries';
 import { leaveSaved, WithStored } from './editorParts';

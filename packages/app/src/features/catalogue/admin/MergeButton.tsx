@@ -3,9 +3,9 @@ import type { CatalogueList, Entry } from './useMerge';
 
 import { useState } from 'react';
 
-import { useT } from '../../../i18n';
-import { router } from '../../../state';
-import { Button } from '../../../ui';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { Button } from '#ui';
 import { CommoditySheet } from '../pickers/commodities';
 import { MandiSheet } from '../pickers/mandis';
 import { useMerge } from './useMerge';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
-import type { Form } from '../../../ui';
+import type { Form } from '#ui';
 
 import { useState } from 'react';
 import { compact } from 'es-toolkit';
 
-import { useT } from '../../../i18n';
-import { Field, Input, TextField, useField } from '../../../ui';
+import { useT } from '#i18n';
+import { Field, Input, TextField, useField } from '#ui';
 
 type Names = { name: string; nameHi?: string | null; otherNames?: string[] };
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { ALL_QUERIES, invalidate } from '../../../api';
-import { translate } from '../../../i18n';
-import { router } from '../../../state';
-import { ScreenFor, toast } from '../../../ui';
+import { ALL_QUERIES, invalidate } from '#api';
+import { translate } from '#i18n';
+import { router } from '#state';
+import { ScreenFor, toast } from '#ui';
 import { CATALOGUE_KEY } from '../queries';
 
 interface WithStoredProps<Stored> {

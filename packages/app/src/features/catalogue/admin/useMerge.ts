@@ -1,9 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { Named } from '../places';
 
-import { ALL_QUERIES, api, fetchWithin } from '../../../api';
-import { useT } from '../../../i18n';
-import { useAction } from '../../../ui';
+import { ALL_QUERIES, api, fetchWithin } from '#api';
+import { useT } from '#i18n';
+import { useAction } from '#ui';
 import { useFullName } from '../places';
 
 export type CatalogueList = 'commodities' | 'mandis';

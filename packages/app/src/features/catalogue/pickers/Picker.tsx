@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Option, OptionSource } from '../../../ui';
+import type { Option, OptionSource } from '#ui';
 
 import { useState } from 'react';
 
-import { FilterChip, PickerSheet } from '../../../ui';
+import { FilterChip, PickerSheet } from '#ui';
 
 export interface RecordOption<Picked> extends Option {
   record: Picked;

@@ -8,9 +8,9 @@ import { once, sortBy } from 'es-toolkit';
 
 import { allNames, localName } from '@tarazu/domain/catalogue';
 import { createSearch } from '@tarazu/domain/search';
-import { queryClient } from '../../../api';
-import { useLanguage, useT } from '../../../i18n';
-import { userStore } from '../../../state';
+import { queryClient } from '#api';
+import { useLanguage, useT } from '#i18n';
+import { userStore } from '#state';
 import { CATALOGUE_KEY, commoditiesQuery, useCommodities, useCommodity } from '../queries';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 

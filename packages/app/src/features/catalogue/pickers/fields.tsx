@@ -3,13 +3,13 @@ import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { State } from '@tarazu/domain/places';
 import type { ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import type { FieldProps } from '../../../ui';
+import type { FieldProps } from '#ui';
 import type { MandiScope } from './mandis';
 import type { Choices } from './Picker';
 import type { InState } from './places';
 
-import { useT } from '../../../i18n';
-import { PickerField, useField } from '../../../ui';
+import { useT } from '#i18n';
+import { PickerField, useField } from '#ui';
 import { useCommodityChoices } from './commodities';
 import { useMandiChoices } from './mandis';
 import { useDistrictChoices, useStateChoices } from './places';

@@ -4,9 +4,9 @@ import type { ChipProps, Choices, SheetProps } from './Picker';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
-import { api, json, queryClient } from '../../../api';
-import { useLanguage, useT } from '../../../i18n';
-import { useUser } from '../../../state';
+import { api, json, queryClient } from '#api';
+import { useLanguage, useT } from '#i18n';
+import { useUser } from '#state';
 import { usePlaceName } from '../places';
 import { CATALOGUE_KEY, mandiKey, useMandi } from '../queries';
 import { ChoicesChip, ChoicesSheet } from './Picker';

@@ -7,7 +7,7 @@ import { sortBy } from 'es-toolkit';
 
 import { stateName, STATES } from '@tarazu/domain/places';
 import { createSearch } from '@tarazu/domain/search';
-import { useLanguage, useT } from '../../../i18n';
+import { useLanguage, useT } from '#i18n';
 import { useDistricts } from '../places';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 

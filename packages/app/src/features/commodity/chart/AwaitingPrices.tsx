@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useT } from '../../../i18n';
-import { OfflineState, Skeleton, Stack } from '../../../ui';
+import { useT } from '#i18n';
+import { OfflineState, Skeleton, Stack } from '#ui';
 import { refreshPrices } from '../queries';
 
 /** Holds a chart's place until its prices come. */

@@ -5,8 +5,8 @@ import type { EarlierPrices } from './useChartPrices';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { useT } from '../../../i18n';
-import { Badge, IconButton, makeStyles, space, useIsWide } from '../../../ui';
+import { useT } from '#i18n';
+import { Badge, IconButton, makeStyles, space, useIsWide } from '#ui';
 import { LazyChart } from './LazyChart';
 
 const HEIGHT = 232;

@@ -5,9 +5,9 @@ import { useMemo } from 'react';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { useLanguage, useT } from '../../../i18n';
-import { loadChart } from '../../../platform/chart';
-import { Button, ErrorBoundary, Icon, makeStyles, radius, space, Text, useTheme } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { loadChart } from '#platform/chart';
+import { Button, ErrorBoundary, Icon, makeStyles, radius, space, Text, useTheme } from '#ui';
 
 /** Loaded once for all screens. It is tried offline too, since the device may have it already. */
 const chartCode = queryOptions({

@@ -5,9 +5,9 @@ import { useStore } from '@nanostores/react';
 import { View } from 'react-native';
 
 import { RANGES } from '@tarazu/domain/compare';
-import { useT } from '../../../i18n';
-import { userStore } from '../../../state';
-import { makeStyles, radius, space, Text, tint, TOUCH_TARGET, Touchable } from '../../../ui';
+import { useT } from '#i18n';
+import { userStore } from '#state';
+import { makeStyles, radius, space, Text, tint, TOUCH_TARGET, Touchable } from '#ui';
 
 /** One choice for every chart: whoever reads by the year does so for each commodity. */
 export const $range = userStore<Range>('chartRange', { version: 1, initial: 'month' });

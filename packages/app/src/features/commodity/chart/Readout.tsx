@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { Theme } from '../../../ui';
+import type { Theme } from '#ui';
 
 import { StyleSheet, View } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { Row, space, Text } from '../../../ui';
+import { Row, space, Text } from '#ui';
 
 export interface ReadoutFigure {
   label: string;

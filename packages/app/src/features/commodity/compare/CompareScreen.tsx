@@ -1,8 +1,8 @@
 import type { ChartContent } from '@tarazu/chart';
 import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
-import type { TextKey } from '../../../i18n';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
+import type { TextKey } from '#i18n';
 import type { ComparedPair, Scale } from './PairRow';
 
 import { useMemo, useState } from 'react';
@@ -12,8 +12,8 @@ import { StyleSheet, View } from 'react-native';
 import { compareLines, daysOfRange, INDEX_BASE, MAX_COMPARED, toIndex } from '@tarazu/domain/compare';
 import { fromDayNumber } from '@tarazu/domain/format';
 import { selectionKey } from '@tarazu/domain/prices';
-import { useFormat, useT } from '../../../i18n';
-import { AsOf, EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '../../../ui';
+import { useFormat, useT } from '#i18n';
+import { AsOf, EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
 import { $range, RangeBar } from '../chart/RangeBar';

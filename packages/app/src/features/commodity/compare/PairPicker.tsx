@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { useT } from '../../../i18n';
-import { Button } from '../../../ui';
-import { CommoditySheet } from '../../catalogue';
+import { CommoditySheet } from '#features/catalogue';
+import { useT } from '#i18n';
+import { Button } from '#ui';
 import { PricedMandiSheet } from '../selection/PricedMandiSheet';
 import { VarietySheet } from '../selection/VarietySheet';
 

@@ -1,16 +1,16 @@
 import type { PriceLine } from '@tarazu/domain/compare';
 import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
-import type { TextKey } from '../../../i18n';
+import type { TextKey } from '#i18n';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { priceOn, toIndex } from '@tarazu/domain/compare';
 import { formatNumber, fromDayNumber, NO_VALUE } from '@tarazu/domain/format';
 import { percentChange } from '@tarazu/domain/money';
-import { useFormat, useLanguage, useT } from '../../../i18n';
-import { router } from '../../../state';
-import { Change, IconButton, ListRow, Row, Skeleton, Text } from '../../../ui';
-import { usePriceSummary } from '../../prices';
+import { usePriceSummary } from '#features/prices';
+import { useFormat, useLanguage, useT } from '#i18n';
+import { router } from '#state';
+import { IconButton, ListRow, PriceChange, Row, Skeleton, Text } from '#ui';
 import { LineKey } from '../chart/Readout';
 import { scopeName } from '../selection/names';
 
@@ -61,7 +61,7 @@ export function PairRow({ pair, line, color, base, absence, day, scale, onRemove
         {scale === 'index' ? (
           <Text variant="caption">{price}</Text>
         ) : (
-          <Change variant="caption" percent={percentChange(base, point.value)} />
+          <PriceChange variant="caption" percent={percentChange(base, point.value)} />
         )}
       </>
     );

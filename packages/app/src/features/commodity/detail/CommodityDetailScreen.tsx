@@ -1,16 +1,16 @@
 import type { PriceSummary } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 
 import { View } from 'react-native';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { joinFacts, useLanguage, useT } from '../../../i18n';
-import { router, useIsOnline } from '../../../state';
-import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '../../../ui';
-import { usePlaceName } from '../../catalogue';
-import { AnalysisNotesSection, ForecastSection, OutlookSection, refreshContent } from '../../news';
-import { PriceActions, usePriceSummary } from '../../prices';
+import { usePlaceName } from '#features/catalogue';
+import { AnalysisNotesSection, ForecastSection, OutlookSection, refreshContent } from '#features/content';
+import { PriceActions, usePriceSummary } from '#features/prices';
+import { joinFacts, useLanguage, useT } from '#i18n';
+import { router, useIsOnline } from '#state';
+import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '#ui';
 import { writePairs } from '../compare/pairs';
 import { refreshPrices } from '../queries';
 import { SeeTradesButton } from '../SeeTradesButton';

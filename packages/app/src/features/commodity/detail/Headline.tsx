@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useT } from '../../../i18n';
-import { Change, Row, space, Stack, Stat, Text } from '../../../ui';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { PriceChange, Row, space, Stack, Stat, Text } from '#ui';
 import { TwoPrices } from '../TwoPrices';
 
 /** A summary that has a price. */
@@ -35,7 +35,7 @@ export function Headline({ summary: { mandi, level }, spot }: Priced): ReactElem
         <>
           <Stat size="large" label={label} value={formatRupees(spot.price)} hint={hint} />
           <Stack role="group" aria-label={t('commodity.change')} gap="xs" align="flex-end">
-            <Change variant="heading" rupees={spot.change} />
+            <PriceChange variant="heading" rupees={spot.change} />
             <Text variant="micro">{t('commodity.sinceLast')}</Text>
           </Stack>
         </>

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { compact, kebabCase } from 'es-toolkit';
 
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
-import { useT } from '../../../i18n';
-import { shareFile } from '../../../platform/share';
-import { Button, PagedView, Section, useShareFile } from '../../../ui';
+import { useT } from '#i18n';
+import { shareFile } from '#platform/share';
+import { Button, PagedView, Section, useShareFile } from '#ui';
 import { fetchHistoryCsv, usePriceHistory } from '../queries';
 import { HistoryTable } from './HistoryTable';
 

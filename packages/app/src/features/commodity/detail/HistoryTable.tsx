@@ -1,14 +1,14 @@
 import type { HistoryRow, PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement, ReactNode } from 'react';
-import type { Column } from '../../../ui';
+import type { Column } from '#ui';
 
 import { memo } from 'react';
 import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useT } from '../../../i18n';
-import { Change, space, Stack, Table, Text, useIsWide } from '../../../ui';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { PriceChange, space, Stack, Table, Text, useIsWide } from '#ui';
 
 /** A price point, or one grade's quote under it. */
 type Line = HistoryRow & { grade?: string };
@@ -84,7 +84,7 @@ export const HistoryTable = memo(function HistoryTable({
       title: t(isAllIndia ? 'commodity.spot' : 'commodity.modal'),
       render: (line) => (
         <Price line={line} rupees={line.modalPrice} bold>
-          {!isAllIndia && <Change variant="micro" rupees={line.change} />}
+          {!isAllIndia && <PriceChange variant="micro" rupees={line.change} />}
         </Price>
       ),
     },

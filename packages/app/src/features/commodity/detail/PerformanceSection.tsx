@@ -1,13 +1,13 @@
 import type { Period, PriceSummary } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
-import type { Column } from '../../../ui';
+import type { Column } from '#ui';
 import type { Priced } from './Headline';
 
 import { StyleSheet } from 'react-native';
 
 import { formatDayMonth, formatRupees } from '@tarazu/domain/format';
-import { useLanguage, useT } from '../../../i18n';
-import { Change, ListRow, Section, space, Stack, Table, Text } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { ListRow, PriceChange, Section, space, Stack, Table, Text } from '#ui';
 import { YearRange } from './YearRange';
 
 const PERIODS: Period[] = ['week', 'month', 'year'];
@@ -25,10 +25,10 @@ function PeriodChange({ measure, period }: { measure: Measure; period: Period })
   const nearest = measure.nearest?.[period];
   return (
     <Stack grow gap="none" align="flex-end">
-      <Change variant="caption" percent={measure.changes[period]} />
+      <PriceChange variant="caption" percent={measure.changes[period]} />
       {nearest && (
         <>
-          <Change variant="micro" percent={nearest.percent} />
+          <PriceChange variant="micro" percent={nearest.percent} />
           <Text variant="micro" align="right">
             {t('commodity.performance.since', { day: formatDayMonth(nearest.date, language) })}
           </Text>

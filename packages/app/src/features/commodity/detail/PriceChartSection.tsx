@@ -1,7 +1,7 @@
 import type { DayRange } from '@tarazu/chart';
 import type { PriceChart, PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
-import type { Format, Translate } from '../../../i18n';
+import type { Format, Translate } from '#i18n';
 import type { ReadoutFigure } from '../chart/Readout';
 
 import { useState } from 'react';
@@ -10,8 +10,8 @@ import { compact } from 'es-toolkit';
 
 import { daysOfRange } from '@tarazu/domain/compare';
 import { formatRupees, fromDayNumber } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useT } from '../../../i18n';
-import { useTheme } from '../../../ui';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { useTheme } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
 import { $range, RangeBar } from '../chart/RangeBar';

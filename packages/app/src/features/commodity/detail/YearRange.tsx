@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { useT } from '../../../i18n';
-import { makeStyles, Row, space, Text } from '../../../ui';
+import { useT } from '#i18n';
+import { makeStyles, Row, space, Text } from '#ui';
 
 const MARKER = 12;
 

@@ -5,9 +5,9 @@ import { useMemo } from 'react';
 import { compact } from 'es-toolkit';
 
 import { formatRupees, toDayNumber } from '@tarazu/domain/format';
-import { useT } from '../../../i18n';
-import { useTheme } from '../../../ui';
-import { useCurrentForecast } from '../../news';
+import { useCurrentForecast } from '#features/content';
+import { useT } from '#i18n';
+import { useTheme } from '#ui';
 import { lineColor } from '../chart/Readout';
 import { useSupportPrices } from '../queries';
 

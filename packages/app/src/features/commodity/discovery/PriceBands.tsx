@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
-import { useT } from '../../../i18n';
-import { space, Text, tint, useTheme } from '../../../ui';
+import { useT } from '#i18n';
+import { space, Text, tint, useTheme } from '#ui';
 
 type Band = Discovery['bands'][number];
 

@@ -1,16 +1,16 @@
 import type { Discovery } from '@tarazu/domain/discovery';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 
 import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/format';
 import { percentChange } from '@tarazu/domain/money';
-import { joinFacts, useLanguage, useT } from '../../../i18n';
-import { router } from '../../../state';
+import { CommoditySheet, useCommodityName, usePlaceName } from '#features/catalogue';
+import { joinFacts, useLanguage, useT } from '#i18n';
+import { router } from '#state';
 import {
   AsOf,
-  Change,
   ChipBar,
   Divider,
   EmptyState,
@@ -18,13 +18,13 @@ import {
   KeyValueRow,
   ListRow,
   Notice,
+  PriceChange,
   QueryView,
   Row,
   Screen,
   Section,
   Text,
-} from '../../../ui';
-import { CommoditySheet, useCommodityName, usePlaceName } from '../../catalogue';
+} from '#ui';
 import { useDiscovery } from '../queries';
 import { SeeTradesButton } from '../SeeTradesButton';
 import { TwoPrices } from '../TwoPrices';
@@ -52,7 +52,7 @@ function Medians({ discovery }: { discovery: Discovery }): ReactElement {
       {mandiMedian !== null && dealMedian !== null && (
         <KeyValueRow
           label={t('commodity.discovery.gap')}
-          value={<Change rupees={dealMedian - mandiMedian} percent={percentChange(mandiMedian, dealMedian)} />}
+          value={<PriceChange rupees={dealMedian - mandiMedian} percent={percentChange(mandiMedian, dealMedian)} />}
         />
       )}
     </>

@@ -1,10 +1,10 @@
 import type { Discovery } from '@tarazu/domain/discovery';
 import type { ReactElement } from 'react';
-import type { Column } from '../../../ui';
+import type { Column } from '#ui';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { useT } from '../../../i18n';
-import { Table } from '../../../ui';
+import { useT } from '#i18n';
+import { Table } from '#ui';
 
 const FIGURES = ['high', 'middleHalf', 'low'] as const;
 type Figure = (typeof FIGURES)[number];

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 
 import { useMemo } from 'react';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { splitIntoSeasons } from '@tarazu/domain/compare';
 import { selectionKey } from '@tarazu/domain/prices';
-import { joinFacts, useLanguage, useT } from '../../../i18n';
-import { AsOf, QueryView, Screen } from '../../../ui';
-import { usePriceSummary } from '../../prices';
+import { usePriceSummary } from '#features/prices';
+import { joinFacts, useLanguage, useT } from '#i18n';
+import { AsOf, QueryView, Screen } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { useChartPrices } from '../chart/useChartPrices';
 import { refreshPrices } from '../queries';

@@ -1,7 +1,7 @@
 import type { ChartContent } from '@tarazu/chart';
 import type { Season } from '@tarazu/domain/compare';
 import type { ReactElement } from 'react';
-import type { Column } from '../../../ui';
+import type { Column } from '#ui';
 import type { EarlierPrices } from '../chart/useChartPrices';
 
 import { useMemo, useState } from 'react';
@@ -9,8 +9,8 @@ import { range, without } from 'es-toolkit';
 
 import { MAX_COMPARED, priceOn, SEASON_DAYS } from '@tarazu/domain/compare';
 import { formatDayMonth, formatMonth, formatRupees, fromDayNumber, NO_VALUE } from '@tarazu/domain/format';
-import { useLanguage, useT } from '../../../i18n';
-import { Chip, ChipBar, Notice, Section, Table, useTheme } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { Chip, ChipBar, Notice, Section, Table, useTheme } from '#ui';
 import { ChartPanel } from '../chart/ChartPanel';
 import { lineColor, Readout } from '../chart/Readout';
 

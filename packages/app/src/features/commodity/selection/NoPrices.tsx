@@ -1,8 +1,8 @@
 import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { useT } from '../../../i18n';
-import { EmptyState } from '../../../ui';
+import { useT } from '#i18n';
+import { EmptyState } from '#ui';
 
 interface NoPricesProps {
   selection: PriceSelection;

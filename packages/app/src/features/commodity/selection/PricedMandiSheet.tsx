@@ -1,14 +1,14 @@
 import type { PricedMandi } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
-import type { Option } from '../../../ui';
+import type { Option } from '#ui';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupees } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { useUser } from '../../../state';
-import { PickerSheet } from '../../../ui';
-import { usePlaceName } from '../../catalogue';
-import { PRICES_KEY } from '../../prices';
+import { usePlaceName } from '#features/catalogue';
+import { PRICES_KEY } from '#features/prices';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { useUser } from '#state';
+import { PickerSheet } from '#ui';
 import { searchPricedMandis } from '../queries';
 
 interface PricedMandiSheetProps {

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { useLanguage, useT } from '../../../i18n';
-import { ChipBar, FilterChip } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { ChipBar, FilterChip } from '#ui';
 import { varietyName } from './names';
 import { PricedMandiSheet } from './PricedMandiSheet';
 import { VarietySheet } from './VarietySheet';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useT } from '../../../i18n';
-import { PickerSheet } from '../../../ui';
+import { useT } from '#i18n';
+import { PickerSheet } from '#ui';
 import { varietyName } from './names';
 
 interface VarietySheetProps {

@@ -1,6 +1,6 @@
 import type { Language } from '@tarazu/domain/format';
 import type { PriceSubject } from '@tarazu/domain/prices';
-import type { Translate } from '../../../i18n';
+import type { Translate } from '#i18n';
 
 import { localName } from '@tarazu/domain/catalogue';
 

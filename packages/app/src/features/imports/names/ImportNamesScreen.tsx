@@ -1,16 +1,16 @@
 import type { FileName, NameChoice } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 import type { NamePick } from './NameCard';
 
 import { useCallback, useRef, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { nameChoicesSchema } from '@tarazu/domain/imports';
-import { json, usePagedQuery } from '../../../api';
-import { useT } from '../../../i18n';
-import { router } from '../../../state';
-import { EmptyState, Notice, PagedList, Screen, SubmitButton, useAction, useForm, useLeaveGuard } from '../../../ui';
+import { json, usePagedQuery } from '#api';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { EmptyState, Notice, PagedList, Screen, SubmitButton, useAction, useForm, useLeaveGuard } from '#ui';
 import { answerImport, chooseNames, importApi, IMPORTS_KEY } from '../queries';
 import { counted } from '../wording';
 import { NameCard } from './NameCard';

@@ -7,11 +7,11 @@ import { compact, uniqBy } from 'es-toolkit';
 import { columnName } from '@tarazu/domain/imports';
 import { stateName } from '@tarazu/domain/places';
 import { MAX_VARIETY_LENGTH } from '@tarazu/domain/prices';
-import { joinFacts, useLanguage, useT } from '../../../i18n';
-import { router, useUser } from '../../../state';
-import { Badge, Checkbox, Chip, Divider, Input, Row, Stack, Text } from '../../../ui';
-import { CommoditySheet, MandiSheet, StateSheet, useFullName, usePlaceName } from '../../catalogue';
-import { isAdmin } from '../../feature';
+import { isAdmin } from '#features';
+import { CommoditySheet, MandiSheet, StateSheet, useFullName, usePlaceName } from '#features/catalogue';
+import { joinFacts, useLanguage, useT } from '#i18n';
+import { router, useUser } from '#state';
+import { Badge, Checkbox, Chip, Divider, Input, Row, Stack, Text } from '#ui';
 import { counted } from '../wording';
 
 /** What is to become of a name. */

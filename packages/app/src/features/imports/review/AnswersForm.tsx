@@ -1,6 +1,6 @@
 import type { FileReading, ImportAnswers, PriceImportDetail, Question } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { Form } from '../../../ui';
+import type { Form } from '#ui';
 
 import { isEqual, pick } from 'es-toolkit';
 
@@ -16,19 +16,9 @@ import {
 import { Refusal } from '@tarazu/domain/messages';
 import { stateName, STATES } from '@tarazu/domain/places';
 import { UNITS } from '@tarazu/domain/units';
-import { useLanguage, useT } from '../../../i18n';
-import {
-  ChoiceField,
-  Notice,
-  PickerField,
-  Screen,
-  Stack,
-  SubmitButton,
-  Text,
-  useForm,
-  useLeaveGuard,
-} from '../../../ui';
-import { CommodityField } from '../../catalogue';
+import { CommodityField } from '#features/catalogue';
+import { useLanguage, useT } from '#i18n';
+import { ChoiceField, Notice, PickerField, Screen, Stack, SubmitButton, Text, useForm, useLeaveGuard } from '#ui';
 import { answerImport } from '../queries';
 import { ColumnFields } from './ColumnFields';
 import { DiscardButton } from './DiscardButton';

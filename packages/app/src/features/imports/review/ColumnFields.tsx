@@ -1,12 +1,12 @@
 import type { ColumnRole, FileReading, ImportAnswers } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { Form } from '../../../ui';
+import type { Form } from '#ui';
 
 import { Fragment, useState } from 'react';
 
 import { COLUMN_ROLES, columnName } from '@tarazu/domain/imports';
-import { useLanguage, useT } from '../../../i18n';
-import { Divider, PickerSheet, Row, SelectBox, Stack, Text, useField } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { Divider, PickerSheet, Row, SelectBox, Stack, Text, useField } from '#ui';
 
 interface ColumnFieldsProps {
   form: Form<ImportAnswers>;

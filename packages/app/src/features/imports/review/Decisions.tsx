@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import type { DraftAnswers } from './useDraftAnswers';
 
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
-import { joinFacts, useT } from '../../../i18n';
-import { router, useUser } from '../../../state';
-import { ListRow, SwitchRow } from '../../../ui';
-import { useCommodityName, usePlaceName } from '../../catalogue';
-import { isAdmin } from '../../feature';
+import { isAdmin } from '#features';
+import { useCommodityName, usePlaceName } from '#features/catalogue';
+import { joinFacts, useT } from '#i18n';
+import { router, useUser } from '#state';
+import { ListRow, SwitchRow } from '#ui';
 import { counted } from '../wording';
 
 interface DecisionsProps {

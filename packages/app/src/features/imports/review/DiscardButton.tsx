@@ -1,9 +1,9 @@
 import type { PriceImportDetail } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
 
-import { useT } from '../../../i18n';
-import { router } from '../../../state';
-import { IconButton, useAction } from '../../../ui';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { IconButton, useAction } from '#ui';
 import { importApi, IMPORTS_KEY } from '../queries';
 
 export function DiscardButton({ record: { id } }: { record: PriceImportDetail }): ReactElement {

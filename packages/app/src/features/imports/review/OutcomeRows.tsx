@@ -6,11 +6,11 @@ import { xor } from 'es-toolkit';
 
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { MAX_LISTED_ROWS } from '@tarazu/domain/imports';
-import { json, usePagedQuery } from '../../../api';
-import { useT } from '../../../i18n';
-import { shareDownload } from '../../../platform/share';
-import { $session, router } from '../../../state';
-import { Checkbox, EmptyState, ListRow, Notice, PagedView, SwitchRow, Table, Text, useShareFile } from '../../../ui';
+import { json, usePagedQuery } from '#api';
+import { useT } from '#i18n';
+import { shareDownload } from '#platform/share';
+import { $session, router } from '#state';
+import { Checkbox, EmptyState, ListRow, Notice, PagedView, SwitchRow, Table, Text, useShareFile } from '#ui';
 import { PriceLines } from '../PriceLines';
 import { importApi, IMPORTS_KEY } from '../queries';
 import { counted } from '../wording';

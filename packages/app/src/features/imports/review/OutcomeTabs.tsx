@@ -1,13 +1,13 @@
 import type { ImportReport, ListedOutcome } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { Tone } from '../../../ui';
+import type { Tone } from '#ui';
 
 import { View } from 'react-native';
 
 import { formatNumber } from '@tarazu/domain/format';
 import { LISTED_OUTCOMES } from '@tarazu/domain/imports';
-import { useT } from '../../../i18n';
-import { makeStyles, space, Text, Touchable } from '../../../ui';
+import { useT } from '#i18n';
+import { makeStyles, space, Text, Touchable } from '#ui';
 
 const TONES: Record<ListedOutcome, Tone> = {
   added: 'up',

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
-import { joinFacts, useFormat, useT } from '../../../i18n';
-import { ListRow, Notice, Screen, Text } from '../../../ui';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { ListRow, Notice, Screen, Text } from '#ui';
 import { counted, describeDays } from '../wording';
 import { Decisions } from './Decisions';
 import { DiscardButton } from './DiscardButton';

@@ -2,7 +2,7 @@ import type { ImportAnswers, PriceImportDetail } from '@tarazu/domain/imports';
 
 import { useMutation, useMutationState } from '@tanstack/react-query';
 
-import { toast } from '../../../ui';
+import { toast } from '#ui';
 import { answerImport } from '../queries';
 
 export interface DraftAnswers {

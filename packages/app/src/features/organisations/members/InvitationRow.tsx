@@ -2,10 +2,10 @@ import type { SentInvitation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
-import { api } from '../../../api';
-import { useFormat, useT } from '../../../i18n';
-import { serverUrl } from '../../../platform/settings';
-import { ListRow, MenuButton, useAction, useShareText } from '../../../ui';
+import { api } from '#api';
+import { useFormat, useT } from '#i18n';
+import { serverUrl } from '#platform/settings';
+import { ListRow, MenuButton, useAction, useShareText } from '#ui';
 import { ORGANISATION_KEY } from '../queries';
 
 export function InvitationRow({

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { INVITATION_DAYS } from '@tarazu/domain/organisations';
-import { api, invalidate } from '../../../api';
-import { useT } from '../../../i18n';
-import { toast } from '../../../ui';
-import { ContactSheet } from '../../signIn';
+import { api, invalidate } from '#api';
+import { ContactSheet } from '#features/accounts';
+import { useT } from '#i18n';
+import { toast } from '#ui';
 import { ORGANISATION_KEY } from '../queries';
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -2,11 +2,11 @@ import type { OrgRole } from '@tarazu/domain/accounts';
 import type { Member } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
-import { api } from '../../../api';
-import { useT } from '../../../i18n';
-import { useUser } from '../../../state';
-import { Badge, ListRow, MenuButton, Row, Text, useAction } from '../../../ui';
-import { TRADES_KEY } from '../../trades';
+import { api } from '#api';
+import { useT } from '#i18n';
+import { TRADES_KEY } from '#queries/trades';
+import { useUser } from '#state';
+import { Badge, ListRow, MenuButton, Row, Text, useAction } from '#ui';
 import { ORGANISATION_KEY, useIsOrgAdmin } from '../queries';
 
 interface MemberRowProps {

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { createSearch } from '@tarazu/domain/search';
-import { useT } from '../../../i18n';
-import { BATCH_SIZE, InBatches, NoMatches, SearchBox, Section } from '../../../ui';
+import { useT } from '#i18n';
+import { BATCH_SIZE, InBatches, NoMatches, SearchBox, Section } from '#ui';
 import { describeGstNumber } from '../OrganisationFields';
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';

@@ -3,10 +3,10 @@ import type { TurnoverQuery, TurnoverRow } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
 import { CSV_MIME_TYPE, toCsv } from '@tarazu/domain/csv';
-import { useT } from '../../../i18n';
-import { shareFile } from '../../../platform/share';
-import { Button, IconButton, useIsWide, useShareFile } from '../../../ui';
-import { useCommodityName } from '../../catalogue';
+import { useCommodityName } from '#features/catalogue';
+import { useT } from '#i18n';
+import { shareFile } from '#platform/share';
+import { Button, IconButton, useIsWide, useShareFile } from '#ui';
 import { useOrganisation } from '../queries';
 import { useSubjectName } from './useSubjectName';
 

@@ -9,22 +9,10 @@ import { sumBy } from 'es-toolkit';
 import { periodNamed } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { TURNOVER_GROUPINGS } from '@tarazu/domain/organisations';
-import { api, json } from '../../../api';
-import { useT } from '../../../i18n';
-import { today } from '../../../state';
-import {
-  Chip,
-  ChipBar,
-  Divider,
-  EmptyState,
-  InBatches,
-  PeriodChip,
-  QueryView,
-  Row,
-  space,
-  Stack,
-  Text,
-} from '../../../ui';
+import { api, json } from '#api';
+import { useT } from '#i18n';
+import { today } from '#state';
+import { Chip, ChipBar, Divider, EmptyState, InBatches, PeriodChip, QueryView, Row, space, Stack, Text } from '#ui';
 import { PanelFilters } from '../PanelFilters';
 import { usePanelKey } from '../queries';
 import { SideTotals } from '../SideTotals';

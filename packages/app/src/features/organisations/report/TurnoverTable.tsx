@@ -1,10 +1,10 @@
 import type { TurnoverGrouping, TurnoverRow } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
-import type { Column, Tone } from '../../../ui';
+import type { Column, Tone } from '#ui';
 
 import { formatPercentChange, formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { useFormat, useT } from '../../../i18n';
-import { Badge, Row, Stack, Table, Text } from '../../../ui';
+import { useFormat, useT } from '#i18n';
+import { Badge, Row, Stack, Table, Text } from '#ui';
 import { useSubjectName } from './useSubjectName';
 
 /** Buying under the market and selling over it are both good news. */

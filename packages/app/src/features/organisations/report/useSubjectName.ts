@@ -1,7 +1,7 @@
 import type { TurnoverRow } from '@tarazu/domain/organisations';
 
-import { useT } from '../../../i18n';
-import { useCommodityName } from '../../catalogue';
+import { useCommodityName } from '#features/catalogue';
+import { useT } from '#i18n';
 
 /** Names what a row is about: its member if it has one, else its commodity. */
 export function useSubjectName(): (row: TurnoverRow) => string {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { CROSSING_DIRECTIONS, priceAlertInputSchema } from '@tarazu/domain/prices';
-import { api, invalidate, json } from '../../../api';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { ChoiceField, FormSheet, Icon, NumberField, Row, Stack, Text, toast, useForm } from '../../../ui';
-import { askToNotify } from '../../alerts';
-import { CommodityField, MandiField } from '../../catalogue';
+import { api, invalidate, json } from '#api';
+import { askToNotify } from '#features/alerts';
+import { CommodityField, MandiField } from '#features/catalogue';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { ChoiceField, FormSheet, Icon, NumberField, Row, Stack, Text, toast, useForm } from '#ui';
 import { follows, namesOf } from '../naming';
 import { PRICE_ALERTS_KEY, usePriceAlerts, usePriceSummary } from '../queries';
 import { RemoveAlertButton } from './RemoveAlertButton';

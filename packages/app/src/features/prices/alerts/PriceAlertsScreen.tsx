@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { router } from '../../../state';
-import { Button, EmptyState, ListRow, QueryView, Screen, Text } from '../../../ui';
-import { NotificationsHint } from '../../alerts';
+import { NotificationsHint } from '#features/alerts';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { router } from '#state';
+import { Button, EmptyState, ListRow, QueryView, Screen, Text } from '#ui';
 import { namesOf, selectionOf } from '../naming';
 import { usePriceAlerts } from '../queries';
 import { PriceAlertSheet } from './PriceAlertSheet';

@@ -2,9 +2,9 @@ import type { PriceAlert } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { api, json } from '../../../api';
-import { useT } from '../../../i18n';
-import { IconButton, useAction } from '../../../ui';
+import { api, json } from '#api';
+import { useT } from '#i18n';
+import { IconButton, useAction } from '#ui';
 import { PRICE_ALERTS_KEY } from '../queries';
 
 export function RemoveAlertButton({ alert: { id, threshold } }: { alert: PriceAlert }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useT } from '../../../i18n';
-import { router, useUser } from '../../../state';
-import { Button, EmptyState } from '../../../ui';
-import { isStaff } from '../../feature';
+import { isStaff } from '#features';
+import { useT } from '#i18n';
+import { router, useUser } from '#state';
+import { Button, EmptyState } from '#ui';
 
 interface NoPricesProps {
   /** Each is given only while there is something for it to clear. */

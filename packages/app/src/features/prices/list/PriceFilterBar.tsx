@@ -5,8 +5,8 @@ import type { PriceFilters } from './filters';
 import { memo } from 'react';
 import { useStore } from '@nanostores/react';
 
-import { ChipBar, DayChip } from '../../../ui';
-import { CommodityChip, MandiChip, StateChip } from '../../catalogue';
+import { CommodityChip, MandiChip, StateChip } from '#features/catalogue';
+import { ChipBar, DayChip } from '#ui';
 import { $priceFilters } from './filters';
 
 interface PriceFilterBarProps {

@@ -5,9 +5,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { router } from '../../../state';
-import { Change, makeStyles, space, Text, Touchable } from '../../../ui';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { router } from '#state';
+import { makeStyles, PriceChange, space, Text, Touchable } from '#ui';
 import { namesOfPrice } from '../naming';
 
 const COLUMNS = [
@@ -78,7 +78,7 @@ export const PriceRow = memo(function PriceRow({
       {unit === 'quintal' ? formatRupees(price.modalPrice) : format.price(price.modalPrice, unit)}
     </Text>
   );
-  const change = <Change rupees={price.change} variant="caption" />;
+  const change = <PriceChange rupees={price.change} variant="caption" />;
   const day = (
     <Text variant="caption" style={styles.whole}>
       {format.recentDay(price.date)}

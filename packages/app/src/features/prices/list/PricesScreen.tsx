@@ -5,23 +5,13 @@ import { useDeferredValue, useState } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { isState, stateName } from '@tarazu/domain/places';
-import { invalidate } from '../../../api';
-import { useFormat, useLanguage, useT } from '../../../i18n';
-import { router, useUser } from '../../../state';
-import {
-  AsOf,
-  Button,
-  IconButton,
-  MenuButton,
-  PagedList,
-  Screen,
-  SearchBox,
-  useDebounced,
-  useIsWide,
-} from '../../../ui';
-import { AlertsButton } from '../../alerts';
-import { usePlaceName } from '../../catalogue';
-import { isStaff } from '../../feature';
+import { invalidate } from '#api';
+import { isStaff } from '#features';
+import { AlertsButton } from '#features/alerts';
+import { usePlaceName } from '#features/catalogue';
+import { useFormat, useLanguage, useT } from '#i18n';
+import { router, useUser } from '#state';
+import { AsOf, Button, IconButton, MenuButton, PagedList, Screen, SearchBox, useDebounced, useIsWide } from '#ui';
 import { ListHead } from '../ListHead';
 import { MyMandis } from '../pins/MyMandis';
 import { PRICES_KEY, usePins } from '../queries';

@@ -1,6 +1,6 @@
 import type { State } from '@tarazu/domain/places';
 
-import { userStore } from '../../../state';
+import { userStore } from '#state';
 
 export interface PriceFilters {
   commodityId?: string;

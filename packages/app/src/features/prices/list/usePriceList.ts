@@ -1,9 +1,9 @@
 import type { Day } from '@tarazu/domain/days';
 import type { LatestPrice } from '@tarazu/domain/prices';
-import type { PagedQuery } from '../../../api';
+import type { PagedQuery } from '#api';
 import type { PriceFilters } from './filters';
 
-import { api, json, usePagedQuery } from '../../../api';
+import { api, json, usePagedQuery } from '#api';
 import { PRICES_KEY } from '../queries';
 
 /** One day's prices, or with no day each series' latest. */

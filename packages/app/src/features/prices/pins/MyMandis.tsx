@@ -5,9 +5,9 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { router } from '../../../state';
-import { Button, Change, IconButton, ListRow, Row, Text } from '../../../ui';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { router } from '#state';
+import { Button, IconButton, ListRow, PriceChange, Row, Text } from '#ui';
 import { ListHead } from '../ListHead';
 import { namesOf, selectionOf } from '../naming';
 import { TrendLine } from './TrendLine';
@@ -49,7 +49,7 @@ function PinRow({ pin, isEditing }: { pin: PricePin; isEditing: boolean }): Reac
           <View style={styles.figures}>
             <Text variant="heading">{latest ? formatRupees(latest.price) : NO_VALUE}</Text>
             {pin.mandi ? (
-              <Change rupees={latest?.change} variant="caption" />
+              <PriceChange rupees={latest?.change} variant="caption" />
             ) : (
               <Text variant="micro">{t('prices.level')}</Text>
             )}

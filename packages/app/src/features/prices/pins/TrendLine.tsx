@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
 import { PERIOD_DAYS } from '@tarazu/domain/prices';
-import { useTheme } from '../../../ui';
+import { useTheme } from '#ui';
 
 const WIDTH = 64;
 const HEIGHT = 28;

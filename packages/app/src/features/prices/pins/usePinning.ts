@@ -1,9 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { PriceSelection } from '@tarazu/domain/prices';
 
-import { api, json } from '../../../api';
-import { useT } from '../../../i18n';
-import { useAction } from '../../../ui';
+import { api, json } from '#api';
+import { useT } from '#i18n';
+import { useAction } from '#ui';
 import { PINS_KEY } from '../queries';
 
 interface Pinning {

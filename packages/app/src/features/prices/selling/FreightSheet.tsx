@@ -6,9 +6,9 @@ import * as z from 'zod';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { freightField } from '@tarazu/domain/prices';
-import { useLanguage, useT } from '../../../i18n';
-import { router } from '../../../state';
-import { Button, FormSheet, NumberField, useForm } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { router } from '#state';
+import { Button, FormSheet, NumberField, useForm } from '#ui';
 import { $sale, changeSale } from './sale';
 
 const schema = z.object({ freight: freightField.optional() });

@@ -9,10 +9,10 @@ import { localName } from '@tarazu/domain/catalogue';
 import { daysBetween } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { LEVEL_DAYS } from '@tarazu/domain/prices';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { today, useUser } from '../../../state';
-import { InBatches, ListRow, Notice, Segmented, Stack, Text } from '../../../ui';
-import { useDistrictName } from '../../catalogue';
+import { useDistrictName } from '#features/catalogue';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { today, useUser } from '#state';
+import { InBatches, ListRow, Notice, Segmented, Stack, Text } from '#ui';
 import { FreightSheet } from './FreightSheet';
 import { $sale, rankMandis } from './sale';
 

@@ -5,8 +5,8 @@ import { useStore } from '@nanostores/react';
 
 import { quantityField, refusalFromError } from '@tarazu/domain/input';
 import { freightField } from '@tarazu/domain/prices';
-import { useLanguage, useT } from '../../../i18n';
-import { Field, NumberInput, Row, Stack, Text } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { Field, NumberInput, Row, Stack, Text } from '#ui';
 import { $sale, changeSale } from './sale';
 
 const FIELDS = { quantity: quantityField, nearFreight: freightField.optional(), farFreight: freightField.optional() };

@@ -1,6 +1,6 @@
 import type { State } from '@tarazu/domain/places';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../feature';
+import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 import { useStore } from '@nanostores/react';
@@ -8,10 +8,10 @@ import { compact, uniq } from 'es-toolkit';
 
 import { stateField } from '@tarazu/domain/places';
 import { standardUnit } from '@tarazu/domain/units';
-import { useT } from '../../../i18n';
-import { useUser } from '../../../state';
-import { AsOf, ChipBar, EmptyState, FilterChip, PickerChip, QueryView, Screen } from '../../../ui';
-import { CommoditySheet, StateSheet, useCommodity, useCommodityName, usePlaceName } from '../../catalogue';
+import { CommoditySheet, StateSheet, useCommodity, useCommodityName, usePlaceName } from '#features/catalogue';
+import { useT } from '#i18n';
+import { useUser } from '#state';
+import { AsOf, ChipBar, EmptyState, FilterChip, PickerChip, QueryView, Screen } from '#ui';
 import { Ranking } from './Ranking';
 import { $sale, changeSale } from './sale';
 import { SaleInputs } from './SaleInputs';

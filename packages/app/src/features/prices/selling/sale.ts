@@ -1,11 +1,11 @@
 import type { State } from '@tarazu/domain/places';
 import type { PricedMandi } from '@tarazu/domain/prices';
-import type { TypedValue } from '../../../ui';
+import type { TypedValue } from '#ui';
 
 import { quantityField } from '@tarazu/domain/input';
 import { toPaise, toRupees } from '@tarazu/domain/money';
 import { freightField, rankByMoneyInHand } from '@tarazu/domain/prices';
-import { userStore } from '../../../state';
+import { userStore } from '#state';
 
 /** What the seller has typed. Freight is in rupees a quintal, or litre. */
 export interface Sale {

@@ -6,7 +6,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
 import { LEVEL_DAYS, spanEndingOn } from '@tarazu/domain/prices';
-import { api, json, persisted } from '../../../api';
+import { api, json, persisted } from '#api';
 import { PRICES_KEY } from '../queries';
 
 /** A state's mandis that priced the commodity within a week of the last one to do so, newest first. */

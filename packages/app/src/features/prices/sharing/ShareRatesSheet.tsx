@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { useLanguage, useT } from '../../../i18n';
-import { Button, Card, Segmented, Sheet, Text, useShareText } from '../../../ui';
+import { useLanguage, useT } from '#i18n';
+import { Button, Card, Segmented, Sheet, Text, useShareText } from '#ui';
 import { ratesOfList, ratesOfPins, ratesText } from './ratesText';
 
 const SOURCES = ['pins', 'list'] as const;

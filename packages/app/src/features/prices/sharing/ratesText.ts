@@ -1,6 +1,6 @@
 import type { Language } from '@tarazu/domain/format';
 import type { LatestPrice, PricePin } from '@tarazu/domain/prices';
-import type { Translate } from '../../../i18n';
+import type { Translate } from '#i18n';
 import type { PriceNames } from '../naming';
 
 import { compact, uniq } from 'es-toolkit';

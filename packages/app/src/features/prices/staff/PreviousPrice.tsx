@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { api, json } from '../../../api';
-import { useFormat, useT } from '../../../i18n';
-import { Text, useDebounced } from '../../../ui';
+import { api, json } from '#api';
+import { useFormat, useT } from '#i18n';
+import { Text, useDebounced } from '#ui';
 import { PRICES_KEY } from '../queries';
 
 /** The price that the new one follows, or replaces, which is the best check on a slip of the finger. */

@@ -2,10 +2,10 @@ import type { LatestPrice } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { labelKey, MAX_VARIETY_LENGTH, PERIOD_DAYS, spanEndingOn } from '@tarazu/domain/prices';
-import { joinFacts, useLanguage, useT } from '../../../i18n';
-import { today } from '../../../state';
-import { DateField, NumberField, Row, Screen, Stack, SubmitButton, Text, TextField, useLeaveGuard } from '../../../ui';
-import { CommodityField, MandiField, useCommodity } from '../../catalogue';
+import { CommodityField, MandiField, useCommodity } from '#features/catalogue';
+import { joinFacts, useLanguage, useT } from '#i18n';
+import { today } from '#state';
+import { DateField, NumberField, Row, Screen, Stack, SubmitButton, Text, TextField, useLeaveGuard } from '#ui';
 import { namesOfPrice } from '../naming';
 import { PreviousPrice } from './PreviousPrice';
 import { RecentEntries } from './RecentEntries';

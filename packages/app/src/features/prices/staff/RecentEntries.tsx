@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { api, json } from '../../../api';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { IconButton, ListRow, Section, Text, useAction } from '../../../ui';
+import { api, json } from '#api';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { IconButton, ListRow, Section, Text, useAction } from '#ui';
 import { namesOfPrice } from '../naming';
 import { PRICES_KEY } from '../queries';
 

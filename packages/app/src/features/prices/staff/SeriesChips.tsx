@@ -5,8 +5,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { api, json } from '../../../api';
-import { Chip, ChipBar, space, Text } from '../../../ui';
+import { api, json } from '#api';
+import { Chip, ChipBar, space, Text } from '#ui';
 import { PRICES_KEY } from '../queries';
 
 /** What a mandi has reported before, most recent first. */

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { supportPriceInputSchema } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
-import { api, invalidate, json } from '../../../api';
-import { useT } from '../../../i18n';
-import { DateField, FormSheet, NumberField, TextField, toast, useForm } from '../../../ui';
-import { CommodityField, useCommodity } from '../../catalogue';
+import { api, invalidate, json } from '#api';
+import { CommodityField, useCommodity } from '#features/catalogue';
+import { useT } from '#i18n';
+import { DateField, FormSheet, NumberField, TextField, toast, useForm } from '#ui';
 import { PRICES_KEY } from '../queries';
 
 interface SupportPriceSheetProps {

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { api, json, usePagedQuery } from '../../../api';
-import { joinFacts, useFormat, useT } from '../../../i18n';
-import { today } from '../../../state';
-import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '../../../ui';
-import { useCommodityName } from '../../catalogue';
+import { api, json, usePagedQuery } from '#api';
+import { useCommodityName } from '#features/catalogue';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { today } from '#state';
+import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '#ui';
 import { PRICES_KEY } from '../queries';
 import { SupportPriceSheet } from './SupportPriceSheet';
 

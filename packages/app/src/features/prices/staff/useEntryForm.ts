@@ -1,15 +1,15 @@
 import type { PriceEntry, PricePoint } from '@tarazu/domain/prices';
-import type { Translate } from '../../../i18n';
-import type { FormOf } from '../../../ui';
+import type { Translate } from '#i18n';
+import type { FormOf } from '#ui';
 
 import { useEffect, useState } from 'react';
 import { pick } from 'es-toolkit';
 
 import { priceEntrySchema } from '@tarazu/domain/prices';
-import { api, ApiError, invalidate, json } from '../../../api';
-import { joinFacts, useFormat, useLanguage, useT } from '../../../i18n';
-import { today } from '../../../state';
-import { confirm, toast, useForm } from '../../../ui';
+import { api, ApiError, invalidate, json } from '#api';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { today } from '#state';
+import { confirm, toast, useForm } from '#ui';
 import { namesOfPrice } from '../naming';
 import { PRICES_KEY } from '../queries';
 

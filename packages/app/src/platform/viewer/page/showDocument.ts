@@ -1,4 +1,4 @@
-import { fetchFile } from '../../browser/fetchFile';
+import { fetchFile } from '#platform/browser';
 
 export interface DocumentRequest {
   url: string;

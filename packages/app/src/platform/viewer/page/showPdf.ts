@@ -11,7 +11,7 @@ import './pdfWorker';
 const SHARP_ZOOM = 2;
 const MAX_PAGE_PIXELS = 3_000_000;
 const MAX_PAGES = 1000;
-const SHEET_STYLE =
+const PAGE_VIEW_STYLE =
   'flex: none; width: 100%; max-width: 900px; margin: 0 auto 8px; background: #fff; aspect-ratio: 210 / 297';
 
 const DECODER_URLS: Record<string, string> = { 'jbig2.wasm': jbig2Url, 'openjpeg.wasm': openJpegUrl };
@@ -25,15 +25,15 @@ class BundledDecoders {
   }
 }
 
-interface Sheet {
+interface PageView {
   element: HTMLElement;
   draw(): Promise<void>;
   erase(): void;
 }
 
-function createSheet(pdf: PDFDocumentProxy, pageNumber: number, title: string): Sheet {
+function createPageView(pdf: PDFDocumentProxy, pageNumber: number, title: string): PageView {
   const element = document.createElement('div');
-  element.style.cssText = SHEET_STYLE;
+  element.style.cssText = PAGE_VIEW_STYLE;
   element.setAttribute('role', 'img');
   element.setAttribute('aria-label', `${title} ${pageNumber}/${pdf.numPages}`);
   let drawing: Promise<void> | null = null;
@@ -63,13 +63,13 @@ function createSheet(pdf: PDFDocumentProxy, pageNumber: number, title: string): 
 }
 
 /** Only the pages near the screen hold pixels, so a long PDF fits in a cheap phone's memory. */
-function drawWhileNear(sheet: Sheet, container: HTMLElement, signal: AbortSignal): void {
+function drawWhileNear(view: PageView, container: HTMLElement, signal: AbortSignal): void {
   const observer = new IntersectionObserver(
     // A damaged later page stays blank, and the rest can still be read.
-    (changes) => (changes.at(-1)?.isIntersecting ? sheet.draw().catch(noop) : sheet.erase()),
+    (changes) => (changes.at(-1)?.isIntersecting ? view.draw().catch(noop) : view.erase()),
     { root: container, rootMargin: '100% 0px' },
   );
-  observer.observe(sheet.element);
+  observer.observe(view.element);
   signal.addEventListener('abort', () => observer.disconnect());
 }
 
@@ -87,8 +87,8 @@ export async function showPdf(container: HTMLElement, file: Blob, title: string,
   signal.addEventListener('abort', () => void opening.destroy());
   const pdf = await opening.promise;
 
-  const sheets = range(Math.min(pdf.numPages, MAX_PAGES)).map((index) => createSheet(pdf, index + 1, title));
-  container.append(...sheets.map((sheet) => sheet.element));
-  await sheets[0]?.draw();
-  for (const sheet of sheets) drawWhileNear(sheet, container, signal);
+  const views = range(Math.min(pdf.numPages, MAX_PAGES)).map((index) => createPageView(pdf, index + 1, title));
+  container.append(...views.map((view) => view.element));
+  await views[0]?.draw();
+  for (const view of views) drawWhileNear(view, container, signal);
 }

@@ -12,7 +12,7 @@ import { tooManyRows } from './limits';
 import { readWorkbook } from './workbook';
 
 /** One table of a file, whatever its format. It can be read again and again, some rows at a time. */
-export interface Sheet {
+export interface Worksheet {
   /** Empty unless it is a workbook's. */
   name: string;
   read(): AsyncIterable<TableRow[]>;
@@ -28,7 +28,7 @@ function textPieces(path: string): AsyncIterable<string> {
   return createReadStream(path, 'utf8');
 }
 
-function textSheet(path: string, createReader: () => DelimitedReader): Sheet {
+function textSheet(path: string, createReader: () => DelimitedReader): Worksheet {
   return {
     name: '',
     async *read() {
@@ -49,7 +49,7 @@ async function requireFewEnoughLines(path: string): Promise<void> {
 }
 
 /** The content decides the format, since portals serve HTML under the name ".xls". */
-export async function openSheets(path: string): Promise<Sheet[]> {
+export async function openSheets(path: string): Promise<Worksheet[]> {
   if ((await stat(path)).size > MAX_IMPORT_BYTES) throw new Refusal('too_large', 'import_too_large');
   const opening = await text(createReadStream(path, { end: OPENING_BYTES }));
   if (opening.startsWith(ZIP_SIGNATURE)) return readWorkbook(path);

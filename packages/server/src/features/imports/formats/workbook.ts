@@ -1,5 +1,5 @@
 import type { TableRow } from '@tarazu/domain/delimited';
-import type { Sheet } from './sheets';
+import type { Worksheet } from './sheets';
 
 import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
@@ -77,10 +77,10 @@ async function* readRows(packed: Uint8Array, sheet: number): AsyncGenerator<Tabl
 }
 
 /** The sheets that its author sees. Each is unpacked as it is read. */
-export async function readWorkbook(path: string): Promise<Sheet[]> {
+export async function readWorkbook(path: string): Promise<Worksheet[]> {
   const packed = await readFile(path);
   await requireUnpackable(packed).catch(refuseAsUnreadable);
-  const sheets: Sheet[] = [];
+  const sheets: Worksheet[] = [];
   await readXlsx(packed, {
     sheets({ name, index, hidden, veryHidden }) {
       if (!hidden && !veryHidden) sheets.push({ name: excerpt(tidyCell(name)), read: () => readRows(packed, index) });

@@ -1,8 +1,8 @@
 import type { State } from '@tarazu/domain/places';
-import type { MandiAddress } from '../../catalogue';
+import type { MandiAddress } from '#features/catalogue';
 
 import { STATES } from '@tarazu/domain/places';
-import { recogniseDistrict, recogniseState, tidyCase } from '../../catalogue';
+import { recogniseDistrict, recogniseState, tidyCase } from '#features/catalogue';
 
 const BRACKETS = /\(([^()]*)\)/g;
 

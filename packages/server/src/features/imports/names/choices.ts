@@ -1,12 +1,12 @@
 import type { NameChoice, NameFinding, NameKind } from '@tarazu/domain/imports';
-import type { Database, Transaction } from '../../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 
 import { idField, parseOrRefuse } from '@tarazu/domain/input';
 import { stateField } from '@tarazu/domain/places';
-import { nameChoices } from '../../../schema/imports';
-import { requireActiveCommodity, requireActiveMandi } from '../../catalogue';
+import { requireActiveCommodity, requireActiveMandi } from '#features/catalogue';
+import { nameChoices } from '#schema/imports';
 
 async function requireTarget(db: Database, kind: NameKind, target: string): Promise<string> {
   if (kind === 'state') return parseOrRefuse(stateField, target);

@@ -1,15 +1,15 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { ImportAnswers, NameFinding, NameKind, NameTarget, Reason } from '@tarazu/domain/imports';
 import type { State } from '@tarazu/domain/places';
-import type { nameChoices } from '../../../schema/imports';
-import type { Additions, Catalogue, MandiAddress } from '../../catalogue';
+import type { Additions, Catalogue, MandiAddress } from '#features/catalogue';
+import type { nameChoices } from '#schema/imports';
 import type { WrittenPrice } from '../table/writtenPrice';
 
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
 import { isState, stateName, STATES } from '@tarazu/domain/places';
 import { nameKey } from '@tarazu/domain/search';
 import { standardUnit } from '@tarazu/domain/units';
-import { addressKey, draftCommodity, draftMandi, recogniseDistrict, recogniseState } from '../../catalogue';
+import { addressKey, draftCommodity, draftMandi, recogniseDistrict, recogniseState } from '#features/catalogue';
 import { fault, isReason } from '../reasons';
 import { readAddress, soleItem } from './addresses';
 

@@ -1,11 +1,11 @@
 import type { FileName, NameFinding, NameTarget } from '@tarazu/domain/imports';
-import type { Catalogue } from '../../catalogue';
+import type { Catalogue } from '#features/catalogue';
 
 import { memoize, sortBy, uniq } from 'es-toolkit';
 
 import { allNames } from '@tarazu/domain/catalogue';
 import { createSearch, nameKey, nameWords } from '@tarazu/domain/search';
-import { mandiKey } from '../../catalogue';
+import { mandiKey } from '#features/catalogue';
 import { STATE_TARGETS, toNameTarget } from './nameResolver';
 
 const MAX_SUGGESTIONS = 4;

@@ -1,9 +1,9 @@
 import type { ColumnRole, ImportAnswers, TableLayout } from '@tarazu/domain/imports';
-import type { Catalogue } from '../../catalogue';
+import type { Catalogue } from '#features/catalogue';
 import type { OnNote } from '../table/dataRows';
 
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
-import { recogniseState } from '../../catalogue';
+import { recogniseState } from '#features/catalogue';
 import { findMeasure, findPriceUnitText, QUINTAL } from '../cells/measures';
 import { FileRefusal } from '../reasons';
 

@@ -1,6 +1,6 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { Reason, Rejection, RowFinding, TableLayout } from '@tarazu/domain/imports';
-import type { Sheet } from '../formats/sheets';
+import type { Worksheet } from '../formats/sheets';
 
 import { sortBy } from 'es-toolkit';
 
@@ -32,7 +32,7 @@ export class Rejections {
 
 /** In the file's order, with each reason now quoting the cell at fault. */
 export async function* readRejectedRows(
-  sheet: Sheet,
+  sheet: Worksheet,
   layout: TableLayout,
   rejections: Rejection[],
 ): AsyncGenerator<RejectedRow[]> {
@@ -52,7 +52,7 @@ export async function* readRejectedRows(
 
 /** The rarest reasons are chosen first, so that thousands of rows of one unknown mandi cannot crowd out the rest. */
 export async function listRejectedRows(
-  sheet: Sheet,
+  sheet: Worksheet,
   layout: TableLayout,
   rejections: Rejection[],
 ): Promise<RowFinding[]> {

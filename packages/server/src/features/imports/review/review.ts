@@ -8,9 +8,9 @@ import type {
   Reason,
   TableLayout,
 } from '@tarazu/domain/imports';
-import type { Platform } from '../../../platform';
-import type { Additions } from '../../catalogue';
-import type { Sheet } from '../formats/sheets';
+import type { Additions } from '#features/catalogue';
+import type { Platform } from '#platform';
+import type { Worksheet } from '../formats/sheets';
 import type { OnNote } from '../table/dataRows';
 import type { FileSlices } from './fileRows';
 
@@ -18,8 +18,8 @@ import { orderBy } from 'es-toolkit';
 
 import { dayInIndia } from '@tarazu/domain/days';
 import { isRemembered, NAME_KINDS } from '@tarazu/domain/imports';
-import { nameChoices } from '../../../schema/imports';
-import { readCatalogue } from '../../catalogue';
+import { readCatalogue } from '#features/catalogue';
+import { nameChoices } from '#schema/imports';
 import { findDateOrder, looksSwappedByExcel, readDay } from '../cells/days';
 import { NameResolver } from '../names/nameResolver';
 import { fault, FileRefusal, isReason } from '../reasons';
@@ -42,7 +42,7 @@ export interface Review {
 }
 
 async function packSheet(
-  sheet: Sheet,
+  sheet: Worksheet,
   layout: TableLayout,
   onNote: OnNote,
   modalForZero = false,
@@ -65,7 +65,7 @@ async function packSheet(
 }
 
 function readDays(
-  sheet: Sheet,
+  sheet: Worksheet,
   packed: PackedPrices,
   today: Day,
   answer?: DateOrder,
@@ -92,7 +92,7 @@ function readDays(
 /** Writes nothing. The order of the dates is the one question that only reading every row can raise. */
 export async function reviewSheet(
   platform: Platform,
-  sheet: Sheet,
+  sheet: Worksheet,
   layout: TableLayout,
   answers: ImportAnswers,
 ): Promise<Review | Doubt> {

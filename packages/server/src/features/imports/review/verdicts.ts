@@ -1,6 +1,6 @@
 import type { Paise } from '@tarazu/domain/money';
 import type { PriceRow, QuoteEffect } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 import type { FileRow } from './fileRows';
 
 import { and, inArray } from 'drizzle-orm';
@@ -8,8 +8,8 @@ import { groupBy, partition, uniq } from 'es-toolkit';
 
 import { medianPaise } from '@tarazu/domain/money';
 import { haveSameFigures, isImplausible, labelKey, MIN_ROWS_FOR_OWN_MEDIAN } from '@tarazu/domain/prices';
-import { heldPrices } from '../../../schema/imports';
-import { compareWithStored, levelsOn } from '../../prices';
+import { compareWithStored, levelsOn } from '#features/prices';
+import { heldPrices } from '#schema/imports';
 
 type HeldRow = typeof heldPrices.$inferSelect;
 

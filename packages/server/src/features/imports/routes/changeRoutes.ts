@@ -1,5 +1,5 @@
 import type { PriceImportDetail } from '@tarazu/domain/imports';
-import type { HttpContext } from '../../../platform/http';
+import type { HttpContext } from '#platform/http';
 
 import {
   bulkReportSchema,
@@ -18,7 +18,7 @@ import {
   jsonBody,
   jsonReply,
   languageOf,
-} from '../../../platform/http';
+} from '#platform/http';
 import { answerDraft, chooseNames, createDraft, discardDraft } from '../drafts';
 import { examineFile } from '../examine';
 import { importFile, typedAnswersSchema } from '../importFile';

@@ -1,6 +1,6 @@
 import { heldDecisionSchema, heldPriceSchema } from '@tarazu/domain/imports';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '../../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '#platform/http';
 import { confirmHeldPrices, discardHeldPrices, listHeldPrices } from '../heldPrices';
 
 export const heldRoutes = createRouter()

@@ -11,8 +11,8 @@ import {
   priceImportSchema,
 } from '@tarazu/domain/imports';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonReply, languageOf, pageOfList } from '../../../platform/http';
-import { readCatalogue } from '../../catalogue';
+import { readCatalogue } from '#features/catalogue';
+import { allow, createRoute, createRouter, idParams, jsonReply, languageOf, pageOfList } from '#platform/http';
 import { findMissingMandis } from '../missingMandis';
 import { withSuggestions } from '../names/suggestions';
 import { getFindings, getImport, listImports, toListedRow } from '../records';

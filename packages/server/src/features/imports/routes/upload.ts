@@ -1,6 +1,6 @@
 import type { RouteConfig } from '@hono/zod-openapi';
 import type { ImportAnswers } from '@tarazu/domain/imports';
-import type { Caller, HttpContext } from '../../../platform/http';
+import type { Caller, HttpContext } from '#platform/http';
 import type { SourceFile } from '../drafts';
 
 import { createWriteStream } from 'node:fs';
@@ -10,7 +10,7 @@ import { Busboy } from '@fastify/busboy';
 
 import { MAX_IMPORT_BYTES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
-import { allow, MAX_BODY_BYTES } from '../../../platform/http';
+import { allow, MAX_BODY_BYTES } from '#platform/http';
 import { withScratchFile } from '../keptFiles';
 
 type Fields = Record<string, string>;

@@ -1,14 +1,14 @@
 import type { ImportStatus } from '@tarazu/domain/imports';
-import type { Platform } from '../../../platform';
-import type { Job } from '../../../platform/jobs';
+import type { Platform } from '#platform';
+import type { Job } from '#platform/jobs';
 
 import { eq } from 'drizzle-orm';
 import { asyncNoop } from 'es-toolkit';
 
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
-import { priceImports } from '../../../schema/imports';
-import { recordStaffAction } from '../../accounts';
+import { recordStaffAction } from '#features/accounts';
+import { priceImports } from '#schema/imports';
 import { examinedColumns, requireOpen } from '../drafts';
 import { examineFile } from '../examine';
 import { withKeptFile } from '../keptFiles';

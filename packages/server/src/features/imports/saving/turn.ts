@@ -1,8 +1,8 @@
-import type { Platform } from '../../../platform';
+import type { Platform } from '#platform';
 
 import { Mutex } from 'es-toolkit';
 
-import { perPlatform } from '../../../platform';
+import { perPlatform } from '#platform';
 
 // One import is written at a time, across all processes. So whoever has the turn knows that any import still marked
 // "saving" belongs to a process that died. PostgreSQL frees a dead process's lock; the embedded database has one process.

@@ -1,5 +1,5 @@
-import type { Platform } from '../../../platform';
-import type { Job } from '../../../platform/jobs';
+import type { Platform } from '#platform';
+import type { Job } from '#platform/jobs';
 import type { Examination } from '../examine';
 import type { Review } from '../review/review';
 
@@ -7,10 +7,10 @@ import { eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { heldPrices, priceImports } from '../../../schema/imports';
-import { recordStaffAction } from '../../accounts';
-import { addToCatalogue } from '../../catalogue';
-import { finishPriceBatch, openPriceBatch, savePrices, undoPriceBatch } from '../../prices';
+import { recordStaffAction } from '#features/accounts';
+import { addToCatalogue } from '#features/catalogue';
+import { finishPriceBatch, openPriceBatch, savePrices, undoPriceBatch } from '#features/prices';
+import { heldPrices, priceImports } from '#schema/imports';
 import { rememberLayout } from '../examine';
 import { changeImport } from '../records';
 

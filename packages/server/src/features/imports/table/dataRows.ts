@@ -1,6 +1,6 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { ColumnRole, TableLayout } from '@tarazu/domain/imports';
-import type { Sheet } from '../formats/sheets';
+import type { Worksheet } from '../formats/sheets';
 
 import { MAX_IMPORT_ROWS, missingRoles } from '@tarazu/domain/imports';
 import { nameKey } from '@tarazu/domain/search';
@@ -24,7 +24,11 @@ function isNote(cells: string[]): boolean {
 }
 
 /** A sheet's rows with "as above" filled in, and without titles, headers, notes and totals. */
-export async function* readDataRows(sheet: Sheet, layout: TableLayout, onNote?: OnNote): AsyncGenerator<TableRow[]> {
+export async function* readDataRows(
+  sheet: Worksheet,
+  layout: TableLayout,
+  onNote?: OnNote,
+): AsyncGenerator<TableRow[]> {
   const { columns, headerLine, groupedColumns } = layout;
   const columnsOf = (roles: ColumnRole[] = []): number[] =>
     columns.flatMap((role, column) => (roles.includes(role) ? column : []));

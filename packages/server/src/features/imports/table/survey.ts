@@ -1,6 +1,6 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { ColumnRole } from '@tarazu/domain/imports';
-import type { Sheet } from '../formats/sheets';
+import type { Worksheet } from '../formats/sheets';
 
 import { maxBy, median, range } from 'es-toolkit';
 
@@ -117,7 +117,7 @@ function surveyRows(top: TableRow[]): Survey {
   };
 }
 
-export async function surveySheet(sheet: Sheet): Promise<Survey> {
+export async function surveySheet(sheet: Worksheet): Promise<Survey> {
   const top: TableRow[] = [];
   for await (const rows of sheet.read()) {
     top.push(...rows.slice(0, SURVEYED_ROWS - top.length));

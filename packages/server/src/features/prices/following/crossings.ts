@@ -1,6 +1,6 @@
 import type { DatedPrice } from '@tarazu/domain/prices';
-import type { Platform } from '../../../platform';
-import type { Transaction } from '../../../platform/db';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 import type { Crossing } from './alertKinds';
 import type { PriceAlertRow } from './priceAlerts';
 
@@ -9,10 +9,10 @@ import { groupBy, uniq } from 'es-toolkit';
 
 import { dayInIndia } from '@tarazu/domain/days';
 import { hasReached, judgeCrossing, selectionKey } from '@tarazu/domain/prices';
-import { onlyRow, updateAll } from '../../../platform/db';
-import { commodities, mandis } from '../../../schema/catalogue';
-import { priceAlerts } from '../../../schema/prices';
-import { raiseAlerts } from '../../alerts';
+import { raiseAlerts } from '#features/alerts';
+import { onlyRow, updateAll } from '#platform/db';
+import { commodities, mandis } from '#schema/catalogue';
+import { priceAlerts } from '#schema/prices';
 import { readSeries, selectSeries } from '../read/series';
 import { currentPriceOf } from '../read/timeline';
 import { priceCrossed } from './alertKinds';

@@ -1,6 +1,6 @@
 import type { PricePin, PriceSelection } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
-import type { pricePins } from '../../../schema/prices';
+import type { Database } from '#platform/db';
+import type { pricePins } from '#schema/prices';
 import type { Board } from '../read/board';
 
 import { toRupees } from '@tarazu/domain/money';

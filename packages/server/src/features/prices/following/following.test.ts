@@ -1,9 +1,9 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { MAX_PINS } from '@tarazu/domain/prices';
+import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
+import { useServer } from '#test/useServer';
 import { erasePricesOf, exportPricesOf, movePrices, openPriceBatch, savePrices, undoPriceBatch } from '..';
-import { addCommodity, addMandi, loadPrices, priceRow } from '../../../../test/prices';
-import { useServer } from '../../../../test/useServer';
 
 const server = useServer();
 beforeAll(() => server.setTime('2026-07-24T18:00+05:30'));

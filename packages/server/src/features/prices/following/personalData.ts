@@ -1,11 +1,11 @@
 import type { PriceAlert, PricePin } from '@tarazu/domain/prices';
-import type { Database, Transaction } from '../../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 
 import { toRupees } from '@tarazu/domain/money';
-import { commodities, mandis } from '../../../schema/catalogue';
-import { priceAlerts, pricePins } from '../../../schema/prices';
+import { commodities, mandis } from '#schema/catalogue';
+import { priceAlerts, pricePins } from '#schema/prices';
 
 type ExportedPin = Pick<PricePin, 'variety'> & { commodity: string; mandi: string | null; createdAt: Date };
 type ExportedAlert = ExportedPin & Pick<PriceAlert, 'direction' | 'threshold'>;

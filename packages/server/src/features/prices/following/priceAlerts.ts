@@ -1,6 +1,6 @@
 import type { PriceAlert, PriceAlertInput } from '@tarazu/domain/prices';
-import type { Platform } from '../../../platform';
-import type { Database } from '../../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 import type { Board } from '../read/board';
 
 import { and, desc, eq } from 'drizzle-orm';
@@ -8,8 +8,8 @@ import { and, desc, eq } from 'drizzle-orm';
 import { Refusal } from '@tarazu/domain/messages';
 import { toPaise, toRupees } from '@tarazu/domain/money';
 import { hasReached, MAX_PRICE_ALERTS, selectionKey } from '@tarazu/domain/prices';
-import { lockName, onlyRow } from '../../../platform/db';
-import { priceAlerts } from '../../../schema/prices';
+import { lockName, onlyRow } from '#platform/db';
+import { priceAlerts } from '#schema/prices';
 import { subjectOf } from '../read/subject';
 import { currentPriceOf, timelineOf } from '../read/timeline';
 import { describeFollowed, selectionOf } from './followed';

@@ -1,17 +1,17 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { LatestPrice } from '@tarazu/domain/prices';
-import type { Platform } from '../../../platform';
+import type { Platform } from '#platform';
 import type { Series } from './series';
 
 import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
-import { perPlatform } from '../../../platform';
-import { onlyRow } from '../../../platform/db';
-import { dataVersions } from '../../../schema/platform';
-import { priceVersions } from '../../../schema/prices';
-import { readCatalogue } from '../../catalogue';
+import { readCatalogue } from '#features/catalogue';
+import { perPlatform } from '#platform';
+import { onlyRow } from '#platform/db';
+import { dataVersions } from '#schema/platform';
+import { priceVersions } from '#schema/prices';
 import { readSeries } from './series';
 
 /** The catalogue, by id. */

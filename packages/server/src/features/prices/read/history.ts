@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { HistoryRow, PriceChart, PriceChartQuery, PricedDay, PriceSelection } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 import type { Board } from './board';
 import type { Timeline } from './timeline';
 
@@ -10,7 +10,7 @@ import { addDays, toDayNumber } from '@tarazu/domain/days';
 import { dayField } from '@tarazu/domain/input';
 import { toRupees } from '@tarazu/domain/money';
 import { isPriced, spanEndingOn } from '@tarazu/domain/prices';
-import { readCursor, toPage } from '../../../platform/http';
+import { readCursor, toPage } from '#platform/http';
 import { FIGURES } from '../write/points';
 import { figuresInRupees } from './listing';
 import { listPricePoints } from './pricePoints';

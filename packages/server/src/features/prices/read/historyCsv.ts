@@ -2,7 +2,7 @@ import type { CsvCell } from '@tarazu/domain/csv';
 import type { Language } from '@tarazu/domain/format';
 import type { Wording } from '@tarazu/domain/messages';
 import type { HistoryRow, PriceSelection } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 import type { Board } from './board';
 
 import { localName } from '@tarazu/domain/catalogue';

@@ -7,7 +7,7 @@ import { groupBy, uniqBy } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
 import { combineFigures } from '@tarazu/domain/prices';
-import { toPage } from '../../../platform/http';
+import { toPage } from '#platform/http';
 import { cursorKey, filterSeries, readPosition, toListedPrice } from './listing';
 
 /** Merges lists that are each newest first, and stops at `count`. Within a day they keep their order. */

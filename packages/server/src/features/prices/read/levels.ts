@@ -1,13 +1,13 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { DatedPrice, DaySpan, Level } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 
 import { and, desc, eq, gt, gte, lte, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
-import { given } from '../../../platform/db';
-import { priceDays } from '../../../schema/prices';
+import { given } from '#platform/db';
+import { priceDays } from '#schema/prices';
 
 const isPricedDay = gt(priceDays.mandiCount, 0);
 

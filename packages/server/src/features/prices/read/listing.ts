@@ -9,7 +9,7 @@ import { dayField, idField } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
-import { readCursor } from '../../../platform/http';
+import { readCursor } from '#platform/http';
 import { compareNames } from './board';
 import { searchTest } from './search';
 import { selectSeries } from './series';

@@ -1,10 +1,10 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { addDays, toDayNumber } from '@tarazu/domain/days';
-import { ApiClient } from '../../../../test/client';
-import { startTestServer } from '../../../../test/harness';
-import { addCommodity, addMandi, loadPrices, priceRow } from '../../../../test/prices';
-import { useServer } from '../../../../test/useServer';
+import { ApiClient } from '#test/client';
+import { startTestServer } from '#test/harness';
+import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 const DAY = '2026-07-24';

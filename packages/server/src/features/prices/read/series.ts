@@ -2,12 +2,12 @@ import type { Day } from '@tarazu/domain/days';
 import type { DaySpan, Observation, PriceSelection } from '@tarazu/domain/prices';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 
 import { getTableColumns, sql } from 'drizzle-orm';
 
 import { labelKey, LEVEL_DAYS, spanEndingOn } from '@tarazu/domain/prices';
-import { pricePoints, priceSeries } from '../../../schema/prices';
+import { pricePoints, priceSeries } from '#schema/prices';
 
 export type Series = typeof priceSeries.$inferSelect;
 

@@ -1,11 +1,11 @@
 import type { PriceSelection, PriceSubject } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 import type { Board } from './board';
 
 import { pick } from 'es-toolkit';
 
 import { standardUnit } from '@tarazu/domain/units';
-import { getCommodity, getMandi } from '../../catalogue';
+import { getCommodity, getMandi } from '#features/catalogue';
 
 /** The names behind a selection. The board may not know a new commodity or mandi until it has a price. */
 export async function subjectOf(db: Database, board: Board, selection: PriceSelection): Promise<PriceSubject> {

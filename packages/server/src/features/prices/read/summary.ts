@@ -1,6 +1,6 @@
 import type { Day } from '@tarazu/domain/days';
 import type { MarketDay, PriceSelection, PriceSummary } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 import type { Board } from './board';
 
 import { uniqBy } from 'es-toolkit';

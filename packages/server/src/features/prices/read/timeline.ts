@@ -1,14 +1,14 @@
 import type { Day } from '@tarazu/domain/days';
 import type { DatedPrice, DaySpan, MarketDay, PriceSelection } from '@tarazu/domain/prices';
-import type { Database } from '../../../platform/db';
+import type { Database } from '#platform/db';
 import type { Board } from './board';
 import type { Series } from './series';
 
 import { and, between, eq, gt, lte, max } from 'drizzle-orm';
 
 import { labelKey, summariseDays } from '@tarazu/domain/prices';
-import { onlyRow } from '../../../platform/db';
-import { priceDays, varietyDays } from '../../../schema/prices';
+import { onlyRow } from '#platform/db';
+import { priceDays, varietyDays } from '#schema/prices';
 import { changeInRupees } from './listing';
 import { lastPricedDay, latestDateOf, latestObservation, readObservations, selectSeries } from './series';
 

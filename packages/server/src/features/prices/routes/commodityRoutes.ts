@@ -13,7 +13,7 @@ import {
   priceSelectionQuerySchema,
   priceSummarySchema,
 } from '@tarazu/domain/prices';
-import { allow, createRoute, createRouter, idParams, jsonReply, languageOf } from '../../../platform/http';
+import { allow, createRoute, createRouter, idParams, jsonReply, languageOf } from '#platform/http';
 import { listHistory, readChart } from '../read/history';
 import { writeHistoryCsv } from '../read/historyCsv';
 import { listPricedMandis } from '../read/latestPrices';

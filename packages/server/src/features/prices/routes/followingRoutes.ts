@@ -1,15 +1,6 @@
 import { pageOf } from '@tarazu/domain/input';
 import { priceAlertInputSchema, priceAlertSchema, pricePinSchema, priceSelectionSchema } from '@tarazu/domain/prices';
-import {
-  allow,
-  createRoute,
-  createRouter,
-  DONE,
-  doneSchema,
-  idParams,
-  jsonBody,
-  jsonReply,
-} from '../../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { addPin, listPins, removePin } from '../following/pins';
 import { addPriceAlert, listPriceAlerts, removePriceAlert } from '../following/priceAlerts';
 import { boardFor } from './storedReply';

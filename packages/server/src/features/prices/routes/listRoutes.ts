@@ -1,6 +1,6 @@
 import { pageOf } from '@tarazu/domain/input';
 import { latestPriceSchema, latestPricesQuerySchema, pricePointSchema, pricesQuerySchema } from '@tarazu/domain/prices';
-import { allow, createRoute, createRouter, jsonReply } from '../../../platform/http';
+import { allow, createRoute, createRouter, jsonReply } from '#platform/http';
 import { listLatestPrices } from '../read/latestPrices';
 import { listPricePoints } from '../read/pricePoints';
 import { encodePage } from './encodePage';

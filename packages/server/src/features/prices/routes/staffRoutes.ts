@@ -2,16 +2,7 @@ import * as z from 'zod';
 
 import { idField, pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { priceEntrySchema, pricePointSchema, supportPriceInputSchema, supportPriceSchema } from '@tarazu/domain/prices';
-import {
-  allow,
-  createRoute,
-  createRouter,
-  DONE,
-  doneSchema,
-  idParams,
-  jsonBody,
-  jsonReply,
-} from '../../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { enterPrice, listRecentEntries, undoEntry } from '../entries';
 import { listSupportPrices, removeSupportPrice, setSupportPrice } from '../supportPrices';
 import { boardFor } from './storedReply';

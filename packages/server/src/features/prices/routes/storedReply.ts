@@ -1,14 +1,14 @@
 import type { TypedResponse } from 'hono';
-import type { Database } from '../../../platform/db';
-import type { HttpContext } from '../../../platform/http';
+import type { Database } from '#platform/db';
+import type { HttpContext } from '#platform/http';
 import type { Board } from '../read/board';
 
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
 
-import { perPlatform } from '../../../platform';
-import { sha256 } from '../../../platform/hash';
+import { perPlatform } from '#platform';
+import { sha256 } from '#platform/hash';
 import { boardAt, stampOf } from '../read/board';
 
 const MAX_STORED_BYTES = 16 * 1024 * 1024;

@@ -1,6 +1,6 @@
 import type { Day } from '@tarazu/domain/days';
 import type { DaySpan, MarketDay } from '@tarazu/domain/prices';
-import type { Transaction } from '../../../platform/db';
+import type { Transaction } from '#platform/db';
 import type { Series, SeriesObservation } from '../read/series';
 
 import { and, between, eq } from 'drizzle-orm';
@@ -8,8 +8,8 @@ import { uniq } from 'es-toolkit';
 
 import { addDays, daysBetween } from '@tarazu/domain/days';
 import { isPriced, LEVEL_DAYS, summariseDays } from '@tarazu/domain/prices';
-import { upsertAll } from '../../../platform/db';
-import { priceDays, varietyDays } from '../../../schema/prices';
+import { upsertAll } from '#platform/db';
+import { priceDays, varietyDays } from '#schema/prices';
 import { latestObservation, readObservations, readSeries } from '../read/series';
 import { FIGURES } from './points';
 

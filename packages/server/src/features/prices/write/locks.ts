@@ -1,4 +1,4 @@
-import type { Transaction } from '../../../platform/db';
+import type { Transaction } from '#platform/db';
 
 import { sql } from 'drizzle-orm';
 

@@ -1,12 +1,12 @@
 import type { Day } from '@tarazu/domain/days';
-import type { Transaction } from '../../../platform/db';
+import type { Transaction } from '#platform/db';
 
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { LEVEL_DAYS } from '@tarazu/domain/prices';
-import { bumpPriceVersion } from '../../../platform/priceVersion';
-import { pricePoints, priceRevisions, priceSeries } from '../../../schema/prices';
+import { bumpPriceVersion } from '#platform/priceVersion';
+import { pricePoints, priceRevisions, priceSeries } from '#schema/prices';
 import { rebuildDays, removeDays } from './days';
 import { lockCommodities } from './locks';
 import { recopyLatest } from './series';

@@ -1,12 +1,12 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Quote, Revision } from '@tarazu/domain/prices';
-import type { Database, Transaction } from '../../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 
 import { getTableColumns, sql } from 'drizzle-orm';
 
 import { combineFigures } from '@tarazu/domain/prices';
-import { deleteAll, given, insertAll, upsertAll } from '../../../platform/db';
-import { pricePoints, priceRevisions } from '../../../schema/prices';
+import { deleteAll, given, insertAll, upsertAll } from '#platform/db';
+import { pricePoints, priceRevisions } from '#schema/prices';
 
 export type Point = typeof pricePoints.$inferSelect;
 export type RevisionRow = typeof priceRevisions.$inferSelect;

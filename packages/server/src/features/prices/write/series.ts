@@ -1,5 +1,5 @@
 import type { PriceRow } from '@tarazu/domain/prices';
-import type { Database, Transaction } from '../../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 import type { Series } from '../read/series';
 import type { Point } from './points';
 
@@ -7,8 +7,8 @@ import { sql } from 'drizzle-orm';
 import { groupBy, memoize } from 'es-toolkit';
 
 import { labelKey, tidyLabel } from '@tarazu/domain/prices';
-import { insertAll, updateAll } from '../../../platform/db';
-import { pricePoints, priceSeries } from '../../../schema/prices';
+import { insertAll, updateAll } from '#platform/db';
+import { pricePoints, priceSeries } from '#schema/prices';
 import { readSeries } from '../read/series';
 import { FIGURES } from './points';
 

@@ -1,13 +1,13 @@
 import type { Day } from '@tarazu/domain/days';
-import type { Transaction } from '../../../platform/db';
+import type { Transaction } from '#platform/db';
 import type { Point, PointKey, RevisionRow } from './points';
 
 import { sql } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 
 import { standingQuotes } from '@tarazu/domain/prices';
-import { bumpPriceVersion } from '../../../platform/priceVersion';
-import { pricePoints, priceRevisions, priceSeries } from '../../../schema/prices';
+import { bumpPriceVersion } from '#platform/priceVersion';
+import { pricePoints, priceRevisions, priceSeries } from '#schema/prices';
 import { rebuildDays } from './days';
 import { lockCommodities } from './locks';
 import {

@@ -1,11 +1,11 @@
 import type { PriceRow, QuoteEffect } from '@tarazu/domain/prices';
-import type { Database, Transaction } from '../../../platform/db';
+import type { Database, Transaction } from '#platform/db';
 import type { WrittenObservation } from './days';
 import type { Point, PointKey, RevisionRow, StoredPoint } from './points';
 import type { SeriesRows } from './series';
 
 import { effectOfQuote, isSameQuote, standingQuotes } from '@tarazu/domain/prices';
-import { bumpPriceVersion } from '../../../platform/priceVersion';
+import { bumpPriceVersion } from '#platform/priceVersion';
 import { updateDays } from './days';
 import { lockCommodities } from './locks';
 import { addPoints, addRevisions, pointId, readStoredPoints, replacePoints, toPoint, toRevisionRows } from './points';

@@ -1,7 +1,7 @@
 import type { Offer, TradeStatus } from '@tarazu/domain/trades';
-import type { Transaction } from '../../../platform/db';
-import type { NegotiationRow, TradeRow } from '../../../schema/trades';
-import type { Change } from '../change';
+import type { Transaction } from '#platform/db';
+import type { NegotiationRow, TradeRow } from '#schema/trades';
+import type { TradeChange } from '../change';
 import type { TradeAlert, TradeFacts } from './tradeAlert';
 
 import { inArray } from 'drizzle-orm';
@@ -10,9 +10,9 @@ import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { hasTerms } from '@tarazu/domain/trades';
-import { negotiationChannel, userChannel } from '../../../platform/events';
-import { commodities } from '../../../schema/catalogue';
-import { raiseAlerts } from '../../alerts';
+import { raiseAlerts } from '#features/alerts';
+import { negotiationChannel, userChannel } from '#platform/events';
+import { commodities } from '#schema/catalogue';
 import { findStandingThreads } from '../negotiations/bids';
 import { findWatchers } from '../watches/watches';
 import * as deal from './dealKinds';
@@ -42,7 +42,7 @@ const partiesTo = ({ ownerId, counterpartyId }: TradeRow): string[] => compact([
 const biddersIn = (threads: NegotiationRow[]): string[] => threads.map(({ counterpartyId }) => counterpartyId);
 const threadLink = ({ id }: NegotiationRow): string => `/negotiations/${id}`;
 
-async function send({ platform, tx, actorId }: Change, notices: Notice[]): Promise<void> {
+async function send({ platform, tx, actorId }: TradeChange, notices: Notice[]): Promise<void> {
   const due = notices.filter(({ kind, to }) => kind && to.some((userId) => userId !== actorId));
   if (due.length === 0) return;
   const commodityIds = uniq(due.map(({ trade }) => trade.commodityId));
@@ -75,13 +75,13 @@ export function refreshParties(tx: Transaction, trade: TradeRow, threads: Negoti
   publish(tx, 'trade.updated', trade, [...partiesTo(trade).map(userChannel), ...threads.flatMap(threadChannels)]);
 }
 
-export function tellOtherParty(change: Change, trade: TradeRow, kind: TradeAlert): Promise<void> {
+export function tellOtherParty(change: TradeChange, trade: TradeRow, kind: TradeAlert): Promise<void> {
   refreshParties(change.tx, trade);
   return send(change, [{ kind, trade, to: partiesTo(trade) }]);
 }
 
 /** `outbid` are the threads that this change of status ended. Each person gets one alert, the one closest to them. */
-export async function announceStatus(change: Change, moved: TradeRow[], outbid: NegotiationRow[]): Promise<void> {
+export async function announceStatus(change: TradeChange, moved: TradeRow[], outbid: NegotiationRow[]): Promise<void> {
   const { tx } = change;
   const ids = moved.map(({ id }) => id);
   const outbidOn = groupBy(outbid, ({ tradeId }) => tradeId);
@@ -105,7 +105,7 @@ export async function announceStatus(change: Change, moved: TradeRow[], outbid: 
 }
 
 export async function announceEdit(
-  change: Change,
+  change: TradeChange,
   trade: TradeRow,
   { repriced, offersVoided }: { repriced: boolean; offersVoided: boolean },
 ): Promise<void> {
@@ -123,7 +123,7 @@ export async function announceEdit(
 }
 
 export function announceEntry(
-  change: Change,
+  change: TradeChange,
   trade: TradeRow,
   thread: NegotiationRow,
   offer: Offer,
@@ -142,7 +142,7 @@ export function announceEntry(
   ]);
 }
 
-export function announceThreadEnds(change: Change, locked: TradeRow[], ended: NegotiationRow[]): Promise<void> {
+export function announceThreadEnds(change: TradeChange, locked: TradeRow[], ended: NegotiationRow[]): Promise<void> {
   const tradeOf = keyBy(locked, ({ id }) => id);
   const notices = ended.map((thread): Notice => {
     const trade = orNotFound(tradeOf[thread.tradeId]);
@@ -153,7 +153,7 @@ export function announceThreadEnds(change: Change, locked: TradeRow[], ended: Ne
   return send(change, notices);
 }
 
-export function announceHandOver(change: Change, passed: TradeRow[], heirId: string): Promise<void> {
+export function announceHandOver(change: TradeChange, passed: TradeRow[], heirId: string): Promise<void> {
   for (const trade of passed) {
     publish(change.tx, 'trade.updated', trade, [...partiesTo(trade), heirId].map(userChannel));
   }
@@ -164,7 +164,7 @@ export function announceHandOver(change: Change, passed: TradeRow[], heirId: str
 }
 
 export function announceComingExpiry(
-  change: Change,
+  change: TradeChange,
   watched: { userId: string; trade: TradeRow }[],
   owned: TradeRow[],
 ): Promise<void> {

@@ -4,7 +4,7 @@ import type { Language } from '@tarazu/domain/format';
 import type { MessageParams, Wording } from '@tarazu/domain/messages';
 import type { Offer } from '@tarazu/domain/trades';
 import type { Unit } from '@tarazu/domain/units';
-import type { TradeRow } from '../../../schema/trades';
+import type { TradeRow } from '#schema/trades';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/format';

@@ -1,5 +1,5 @@
 import type { Day } from '@tarazu/domain/days';
-import type { TradeDocumentRow, TradeRow } from '../../../schema/trades';
+import type { TradeDocumentRow, TradeRow } from '#schema/trades';
 import type { Reader } from '../access';
 
 import { isDeal, isLive, statusOn } from '@tarazu/domain/trades';

@@ -5,18 +5,10 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { tradeDocuments } from '#schema/trades';
+import { addUsers, agreeDeal, alertKinds, outcomeOf, postTrade, samplePdf, uploadDocument } from '#test/trades';
+import { useServer } from '#test/useServer';
 import { removeUnusedFilesJob } from '..';
-import {
-  addUsers,
-  agreeDeal,
-  alertKinds,
-  outcomeOf,
-  postTrade,
-  samplePdf,
-  uploadDocument,
-} from '../../../../test/trades';
-import { useServer } from '../../../../test/useServer';
-import { tradeDocuments } from '../../../schema/trades';
 
 const MB = 1024 * 1024;
 const server = useServer();

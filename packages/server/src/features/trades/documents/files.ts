@@ -1,11 +1,11 @@
 import type { SQL } from 'drizzle-orm';
-import type { Job } from '../../../platform/jobs';
-import type { Change } from '../change';
+import type { Job } from '#platform/jobs';
+import type { TradeChange } from '../change';
 
 import { inArray } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
-import { tradeDocuments } from '../../../schema/trades';
+import { tradeDocuments } from '#schema/trades';
 
 /** The file store has no transactions, so a file goes only once no committed row names it. */
 export const removeUnusedFilesJob: Job<{ fileKeys: string[] }> = {
@@ -17,7 +17,7 @@ export const removeUnusedFilesJob: Job<{ fileKeys: string[] }> = {
   },
 };
 
-export async function discardDocuments({ platform, tx }: Change, which: SQL): Promise<void> {
+export async function discardDocuments({ platform, tx }: TradeChange, which: SQL): Promise<void> {
   const discarded = await tx.delete(tradeDocuments).where(which).returning();
   const fileKeys = discarded.map(({ fileKey }) => fileKey);
   if (fileKeys.length > 0) await platform.jobs.enqueue(tx, removeUnusedFilesJob, { fileKeys });

@@ -1,15 +1,15 @@
 import type { TradeDocument } from '@tarazu/domain/trades';
-import type { Platform } from '../../../platform';
-import type { Database } from '../../../platform/db';
-import type { TradeDocumentRow, TradeRow } from '../../../schema/trades';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { TradeDocumentRow, TradeRow } from '#schema/trades';
 import type { Reader } from '../access';
 
 import { eq } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { todayOn } from '../../../platform';
-import { tradeDocuments } from '../../../schema/trades';
-import { recordStaffAction } from '../../accounts';
+import { recordStaffAction } from '#features/accounts';
+import { todayOn } from '#platform';
+import { tradeDocuments } from '#schema/trades';
 import { reviewCovers, reviewOf } from '../access';
 import { getListing } from '../listings';
 import { mayRemoveDocument, seesDocuments } from './access';

@@ -14,7 +14,7 @@ import {
   idParams,
   jsonReply,
   multipartBody,
-} from '../../../platform/http';
+} from '#platform/http';
 import { idempotencyHeaders } from '../idempotency';
 import { openDocument } from './reading';
 import { addDocument, removeDocument } from './uploading';

@@ -1,9 +1,9 @@
 import type { TradeDocument } from '@tarazu/domain/trades';
-import type { Platform } from '../../../platform';
-import type { RateLimit } from '../../../platform/limits';
-import type { TradeDocumentRow, TradeRow } from '../../../schema/trades';
+import type { Platform } from '#platform';
+import type { RateLimit } from '#platform/limits';
+import type { TradeDocumentRow, TradeRow } from '#schema/trades';
 import type { Reader } from '../access';
-import type { Change } from '../change';
+import type { TradeChange } from '../change';
 
 import { randomUUID } from 'node:crypto';
 
@@ -19,10 +19,10 @@ import {
   MAX_UPLOADS_PER_DAY,
   UPLOAD_ALLOWANCE,
 } from '@tarazu/domain/trades';
-import { todayOn } from '../../../platform';
-import { onlyRow } from '../../../platform/db';
-import { tradeDocuments } from '../../../schema/trades';
-import { lockUser } from '../../accounts';
+import { lockUser } from '#features/accounts';
+import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
+import { tradeDocuments } from '#schema/trades';
 import { partyToTrade, requireParty } from '../access';
 import { refreshParties, tellOtherParty } from '../alerts/announce';
 import { documentAdded } from '../alerts/dealKinds';
@@ -44,7 +44,7 @@ export interface Upload {
 
 /** Locks the trade and checks that it takes this upload, unless an earlier attempt has already stored it. */
 async function admit(
-  { platform, tx }: Change,
+  { platform, tx }: TradeChange,
   userId: string,
   { tradeId, file, idempotencyKey }: Upload,
 ): Promise<{ trade: TradeRow; stored?: TradeDocumentRow }> {

@@ -1,10 +1,10 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { addDays } from '@tarazu/domain/days';
-import { allPages } from '../../../../test/people';
-import { addMandi, loadPrices, priceRow } from '../../../../test/prices';
-import { commodityId, outcomeOf, postTrade } from '../../../../test/trades';
-import { useServer } from '../../../../test/useServer';
+import { allPages } from '#test/people';
+import { addMandi, loadPrices, priceRow } from '#test/prices';
+import { commodityId, outcomeOf, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 const names = new Map();

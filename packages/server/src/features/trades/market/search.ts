@@ -7,7 +7,7 @@ import { uniq } from 'es-toolkit';
 import { districtName } from '@tarazu/domain/districts';
 import { stateName } from '@tarazu/domain/places';
 import { nameKey, nameWords, soundKey } from '@tarazu/domain/search';
-import { trades } from '../../../schema/trades';
+import { trades } from '#schema/trades';
 
 const MAX_QUERY_WORDS = 8;
 const MAX_COMMODITIES_APART = 8;

@@ -1,7 +1,7 @@
 import type { Page } from '@tarazu/domain/input';
 import type { Attention, MyDeal, MyDealsQuery } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../../platform';
+import type { Platform } from '#platform';
 import type { Reader } from '../access';
 import type { Standing } from './standings';
 
@@ -10,9 +10,9 @@ import { compact, keyBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
-import { onlyRow } from '../../../platform/db';
-import { readCursor, toPage } from '../../../platform/http';
-import { negotiations, trades } from '../../../schema/trades';
+import { onlyRow } from '#platform/db';
+import { readCursor, toPage } from '#platform/http';
+import { negotiations, trades } from '#schema/trades';
 import { findListings, tradePresenter } from '../listings';
 import { findBids, toNegotiation } from '../negotiations/bids';
 import { currentStandings, inMilliseconds, isShownTo, standingsOf } from './standings';

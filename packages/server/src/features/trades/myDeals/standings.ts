@@ -1,12 +1,12 @@
 import type { Party, Turn } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../../platform';
+import type { Platform } from '#platform';
 
 import { sql } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
-import { todayOn } from '../../../platform';
-import { tradeIsLive } from '../../../schema/trades';
+import { todayOn } from '#platform';
+import { tradeIsLive } from '#schema/trades';
 import { ownerIsListed } from '../access';
 
 /** A completed deal can be rated for ever, but asks for it only this long. */

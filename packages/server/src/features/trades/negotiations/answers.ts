@@ -1,17 +1,17 @@
 import type { Party } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../../platform';
-import type { Transaction } from '../../../platform/db';
-import type { NegotiationRow, TradeRow } from '../../../schema/trades';
-import type { Change } from '../change';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { NegotiationRow, TradeRow } from '#schema/trades';
+import type { TradeChange } from '../change';
 
 import { and, eq } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { acceptedTerms, assertActive, assertLive } from '@tarazu/domain/trades';
-import { todayOn } from '../../../platform';
-import { onlyRow } from '../../../platform/db';
-import { negotiations, offers, trades } from '../../../schema/trades';
+import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
+import { negotiations, offers, trades } from '#schema/trades';
 import { assertNotBlocked, partyToThread } from '../access';
 import { announceThreadEnds } from '../alerts/announce';
 import { isOneOf, lockTrades } from '../change';
@@ -69,7 +69,7 @@ export function endNegotiation(
 }
 
 /** Withdraws threads of these trades for a reason that neither party gave, such as a block. */
-export async function withdrawThreads(change: Change, locked: TradeRow[], which: SQL | undefined): Promise<void> {
+export async function withdrawThreads(change: TradeChange, locked: TradeRow[], which: SQL | undefined): Promise<void> {
   const onTheseTrades = isOneOf(locked, negotiations.tradeId);
   const ended = await endThreads(change, and(onTheseTrades, which), { status: 'withdrawn', endedBy: null });
   await announceThreadEnds(change, locked, ended);

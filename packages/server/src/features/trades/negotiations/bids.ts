@@ -1,7 +1,7 @@
 import type { Negotiation, Offer } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
-import type { Database } from '../../../platform/db';
-import type { NegotiationRow, OfferRow, TradeRow } from '../../../schema/trades';
+import type { Database } from '#platform/db';
+import type { NegotiationRow, OfferRow, TradeRow } from '#schema/trades';
 import type { Reader } from '../access';
 import type { TraderRow } from '../traders';
 
@@ -9,8 +9,8 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { toRupees } from '@tarazu/domain/money';
 import { hasTerms, MAX_ACTIVE_NEGOTIATIONS } from '@tarazu/domain/trades';
-import { users } from '../../../schema/accounts';
-import { negotiations, offers, trades } from '../../../schema/trades';
+import { users } from '#schema/accounts';
+import { negotiations, offers, trades } from '#schema/trades';
 import { isOnBidderSide, isOnOwnerSide, partyToThread } from '../access';
 import { toTrader, traderColumns } from '../traders';
 

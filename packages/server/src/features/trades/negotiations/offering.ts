@@ -1,9 +1,9 @@
 import type { Offer, OfferInput } from '@tarazu/domain/trades';
-import type { Platform } from '../../../platform';
-import type { Transaction } from '../../../platform/db';
-import type { UserRow } from '../../../schema/accounts';
-import type { NegotiationRow, OfferRow, TradeRow } from '../../../schema/trades';
-import type { Change } from '../change';
+import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
+import type { UserRow } from '#schema/accounts';
+import type { NegotiationRow, OfferRow, TradeRow } from '#schema/trades';
+import type { TradeChange } from '../change';
 import type { Bid } from './bids';
 
 import { and, eq, sql } from 'drizzle-orm';
@@ -19,10 +19,10 @@ import {
   otherParty,
   takesMessages,
 } from '@tarazu/domain/trades';
-import { todayOn } from '../../../platform';
-import { onlyRow } from '../../../platform/db';
-import { negotiations, offers } from '../../../schema/trades';
-import { lockUser } from '../../accounts';
+import { lockUser } from '#features/accounts';
+import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
+import { negotiations, offers } from '#schema/trades';
 import { assertNotBlocked } from '../access';
 import { announceEntry } from '../alerts/announce';
 import { lockTrade } from '../change';
@@ -66,7 +66,7 @@ async function findOwnThread(
 }
 
 async function startThread(
-  { platform, tx }: Change,
+  { platform, tx }: TradeChange,
   trade: TradeRow,
   bidder: UserRow,
   onBehalfOf: string | null,

@@ -1,15 +1,15 @@
 import type { Negotiation, Thread } from '@tarazu/domain/trades';
-import type { Platform } from '../../../platform';
-import type { Database } from '../../../platform/db';
-import type { NegotiationRow, TradeRow } from '../../../schema/trades';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
+import type { NegotiationRow, TradeRow } from '#schema/trades';
 import type { Reader, Review } from '../access';
 
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { takesMessages } from '@tarazu/domain/trades';
-import { negotiations, offers, trades } from '../../../schema/trades';
-import { recordStaffAction } from '../../accounts';
+import { recordStaffAction } from '#features/accounts';
+import { negotiations, offers, trades } from '#schema/trades';
 import { isBlocked, isInThread, isOnOwnerSide, partyToThread, reviewCovers, reviewOf } from '../access';
 import { getListing, toTrade } from '../listings';
 import { findBids, threadStands, toNegotiation, toOffer } from './bids';

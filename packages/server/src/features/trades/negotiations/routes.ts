@@ -1,5 +1,5 @@
 import type { Thread } from '@tarazu/domain/trades';
-import type { HttpEnv } from '../../../platform/http';
+import type { HttpEnv } from '#platform/http';
 
 import * as z from 'zod';
 
@@ -10,16 +10,7 @@ import {
   threadSchema,
   tradeDetailSchema,
 } from '@tarazu/domain/trades';
-import {
-  allow,
-  createRoute,
-  createRouter,
-  DONE,
-  doneSchema,
-  idParams,
-  jsonBody,
-  jsonReply,
-} from '../../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { getTradeDetail } from '../detail';
 import { idempotencyHeaders } from '../idempotency';
 import { acceptOffer, endNegotiation } from './answers';

@@ -3,16 +3,7 @@ import * as z from 'zod';
 import { pageOf, pageQuerySchema, priceField } from '@tarazu/domain/input';
 import { toPaise } from '@tarazu/domain/money';
 import { watchItemSchema } from '@tarazu/domain/trades';
-import {
-  allow,
-  createRoute,
-  createRouter,
-  DONE,
-  doneSchema,
-  idParams,
-  jsonBody,
-  jsonReply,
-} from '../../../platform/http';
+import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { listWatchlist, markPriceSeen, unwatchTrade, watchTrade } from './watches';
 
 export const watchRoutes = createRouter()

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { alertKinds, postTrade } from '../../../../test/trades';
-import { useServer } from '../../../../test/useServer';
+import { alertKinds, postTrade } from '#test/trades';
+import { useServer } from '#test/useServer';
 
 const server = useServer();
 let owner, watcher, trade, path;

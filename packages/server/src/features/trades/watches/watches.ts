@@ -2,8 +2,8 @@ import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { Paise } from '@tarazu/domain/money';
 import type { WatchItem } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
-import type { Platform } from '../../../platform';
-import type { Database } from '../../../platform/db';
+import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 import type { Reader } from '../access';
 import type { Listing } from '../listings';
 
@@ -13,9 +13,9 @@ import { groupBy, keyBy } from 'es-toolkit';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { MAX_WATCHED_TRADES } from '@tarazu/domain/trades';
-import { pagedByTime, toPage } from '../../../platform/http';
-import { users } from '../../../schema/accounts';
-import { tradeIsLive, trades, watchItems } from '../../../schema/trades';
+import { pagedByTime, toPage } from '#platform/http';
+import { users } from '#schema/accounts';
+import { tradeIsLive, trades, watchItems } from '#schema/trades';
 import { noBlockBetween, ownerIsListed } from '../access';
 import { findListings, getListing, tradePresenter } from '../listings';
 

@@ -5,13 +5,13 @@ import path from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
-import { ApiClient } from '../../../../test/client';
-import { FROM_SOURCE, runCommand, waitUntilServing } from '../../../../test/command';
-import { temporaryFolder } from '../../../../test/harness';
-import { SOURCE_LAYOUT } from '../../../../test/layout';
-import { freePort } from '../../../../test/ports';
-import { findProgram } from '../../../../test/programs';
-import { createLog } from '../../log';
+import { createLog } from '#platform/log';
+import { ApiClient } from '#test/client';
+import { FROM_SOURCE, runCommand, waitUntilServing } from '#test/command';
+import { temporaryFolder } from '#test/harness';
+import { SOURCE_LAYOUT } from '#test/layout';
+import { freePort } from '#test/ports';
+import { findProgram } from '#test/programs';
 import { openEmbeddedEngine } from '.';
 
 const open = (dataDir) => openEmbeddedEngine(dataDir, SOURCE_LAYOUT, createLog('error'));

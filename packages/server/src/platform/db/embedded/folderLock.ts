@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 
 import lockfile from 'proper-lockfile';
 
-import { OperatorError } from '../../operatorError';
+import { OperatorError } from '#platform/operatorError';
 
 const STALE_AFTER_MS = 5000;
 const RETRY_EVERY_MS = 250;

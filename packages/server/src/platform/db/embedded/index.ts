@@ -1,6 +1,6 @@
 import type pg from 'pg';
-import type { Layout } from '../../layout';
-import type { Log } from '../../log';
+import type { Layout } from '#platform/layout';
+import type { Log } from '#platform/log';
 import type { Engine } from '../engine';
 
 import { constants, cp, mkdir, realpath, rm } from 'node:fs/promises';

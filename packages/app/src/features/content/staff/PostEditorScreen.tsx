@@ -1,0 +1,33 @@
+import type { Post } from '@tarazu/domain/content';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '#features';
+
+import { newPostSchema, NEWS_CATEGORIES } from '@tarazu/domain/content';
+import { api } from '#api';
+import { useT } from '#i18n';
+import { ChoiceField } from '#ui';
+import { usePost } from '../queries';
+import { Editor, useEditorForm, WithSaved } from './Editor';
+
+function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
+  const t = useT();
+  const form = useEditorForm({
+    schema: newPostSchema,
+    initial: saved ?? { category: 'updates' },
+    post: (json) => api.news.$post({ json }),
+  });
+  return (
+    <Editor form={form} saved={saved}>
+      <ChoiceField
+        form={form}
+        name="category"
+        label={t('content.category')}
+        options={NEWS_CATEGORIES.map((value) => ({ value, label: t(`content.categories.${value}`) }))}
+      />
+    </Editor>
+  );
+}
+
+export function PostEditorScreen({ params }: ScreenProps<'PostEditor'>): ReactElement {
+  return <WithSaved query={usePost(params.postId)}>{(saved) => <PostEditor saved={saved} />}</WithSaved>;
+}

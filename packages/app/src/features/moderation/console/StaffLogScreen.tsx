@@ -1,0 +1,109 @@
+import type { StaffAction, StaffLogEntry } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '#features';
+import type { Column } from '#ui';
+
+import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
+
+import { localName } from '@tarazu/domain/catalogue';
+import { formatNumber } from '@tarazu/domain/format';
+import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
+import { STAFF_ACTION_WORDINGS, STAFF_ACTIONS } from '@tarazu/domain/moderation';
+import { api, json, usePagedQuery } from '#api';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { ChipBar, EmptyState, ListRow, PagedView, PickerChip, Screen, Table } from '#ui';
+import { STAFF_KEY } from './queries';
+
+function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const format = useFormat();
+  const nameOf = (person: StaffLogEntry['user']): string | null => person && (person.name ?? t('common.deletedUser'));
+
+  const deed = ({ action, count }: StaffLogEntry): string =>
+    STAFF_ACTION_WORDINGS[action][language] + (count === null ? '' : ` (${formatNumber(count)})`);
+  const subject = ({ user, commodity, mandi, newsTitle }: StaffLogEntry): string =>
+    joinFacts(
+      nameOf(user),
+      commodity && localName(commodity, language),
+      mandi && localName(mandi, language),
+      newsTitle,
+    );
+  const doer = ({ actor }: StaffLogEntry): string => nameOf(actor) ?? t('moderation.console.log.commandLine');
+
+  const columns: Column<StaffLogEntry>[] = [
+    { title: t('moderation.console.log.when'), render: ({ at }) => format.moment(at) },
+    { title: t('moderation.console.log.actor'), flex: 1.2, render: doer },
+    { title: t('moderation.console.log.action'), flex: 2, render: deed },
+    { title: t('moderation.console.log.subject'), flex: 2, render: subject },
+  ];
+  const renderNarrow = (entry: StaffLogEntry): ReactElement => (
+    <ListRow
+      title={compact([deed(entry), subject(entry)]).join(': ')}
+      subtitle={`${doer(entry)} · ${format.moment(entry.at)}`}
+    />
+  );
+  return (
+    <Table
+      label={t('moderation.console.log.title')}
+      columns={columns}
+      items={entries}
+      keyOf={({ id }) => String(id)}
+      renderNarrow={renderNarrow}
+    />
+  );
+}
+
+export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'StaffLog'>): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const [action, setAction] = useState<StaffAction>();
+  const staff = useQuery({
+    queryKey: [...STAFF_KEY, 'members'],
+    queryFn: () => json(api.users.$get({ query: { group: 'staff', limit: MAX_PAGE_SIZE } })),
+  });
+  const query = usePagedQuery({
+    queryKey: [...STAFF_KEY, 'log', { actorId, action }],
+    fetchPage: (cursor, signal) =>
+      json(api.staff.log.$get({ query: { actorId, action, cursor } }, { init: { signal } })),
+    staleTime: 0,
+  });
+
+  const filters = (
+    <ChipBar>
+      <PickerChip
+        label={t('moderation.console.log.actor')}
+        options={(staff.data?.items ?? []).map(({ id, name, contact }) => ({
+          value: id,
+          label: name ?? contact ?? '',
+        }))}
+        value={actorId}
+        onChange={(id) => setParams({ actorId: id })}
+      />
+      <PickerChip
+        label={t('moderation.console.log.action')}
+        options={STAFF_ACTIONS.map((value) => ({ value, label: STAFF_ACTION_WORDINGS[value][language] }))}
+        value={action}
+        onChange={setAction}
+      />
+    </ChipBar>
+  );
+  return (
+    <Screen width="wide" header={filters} onRefresh={query.refetch}>
+      <PagedView
+        query={query}
+        empty={
+          <EmptyState
+            icon="scroll-text"
+            title={t('moderation.console.log.none')}
+            message={t('moderation.console.log.noneHint')}
+          />
+        }
+      >
+        {(entries) => <LogTable entries={entries} />}
+      </PagedView>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { DeletionRequest } from '@tarazu/domain/moderation';
+import type { ReactElement } from 'react';
+
+import { api } from '#api';
+import { useT } from '#i18n';
+import { Button, Notice, QueryView, Row, Sheet, Skeleton, Text, useAction } from '#ui';
+import { STAFF_KEY, useAccount } from '../queries';
+
+/** The button waits for the user's record, so that the admin sees what else the deletion would end. */
+export function CompleteDeletionSheet({
+  request,
+  onClose,
+}: {
+  request: DeletionRequest;
+  onClose: () => void;
+}): ReactElement {
+  const t = useT();
+  const account = useAccount(request.userId);
+  const complete = useAction({
+    run: () => api['deletion-requests'][':id'].complete.$post({ param: { id: request.id } }),
+    invalidates: [STAFF_KEY],
+    success: t('moderation.console.deletions.done'),
+    onSuccess: onClose,
+  });
+
+  return (
+    <Sheet
+      title={t('moderation.console.deletions.completeQuestion', { name: request.name ?? request.contact ?? '' })}
+      onClose={onClose}
+      footer={
+        <Row align="stretch">
+          <Button grow variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            grow
+            variant="danger"
+            label={t('moderation.console.deletions.complete')}
+            disabled={!account.data}
+            busy={complete.isPending}
+            onPress={complete.mutate}
+          />
+        </Row>
+      }
+    >
+      <Text tone="muted">{t('moderation.console.deletions.completeMessage')}</Text>
+      <QueryView query={account} skeleton={<Skeleton />}>
+        {({ undeliveredDeals, openReports }) => (
+          <>
+            {undeliveredDeals > 0 && (
+              <Notice
+                kind="warning"
+                message={t('moderation.console.deletions.undelivered', { count: undeliveredDeals })}
+              />
+            )}
+            {openReports > 0 && (
+              <Notice kind="warning" message={t('moderation.console.deletions.openReports', { count: openReports })} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

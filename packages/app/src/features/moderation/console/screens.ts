@@ -1,0 +1,62 @@
+import type { Feature } from '#features';
+
+import { isAdmin, isStaff } from '#features';
+
+declare module '#state/router' {
+  interface ScreenParams {
+    StaffConsole: undefined;
+    Users: undefined;
+    Account: { userId: string };
+    Reports: { userId?: string } | undefined;
+    Report: { reportId: string };
+    DeletionRequests: undefined;
+    StaffLog: { actorId?: string } | undefined;
+  }
+}
+
+export const staffConsole: Feature = {
+  screens: {
+    StaffConsole: {
+      path: 'staff',
+      title: 'moderation.console.title',
+      allows: isStaff,
+      load: async () => (await import('./StaffConsoleScreen')).StaffConsoleScreen,
+    },
+    Users: {
+      path: 'staff/users',
+      title: 'moderation.console.users.title',
+      allows: isAdmin,
+      load: async () => (await import('./users/UsersScreen')).UsersScreen,
+    },
+    Account: {
+      path: 'staff/users/:userId',
+      title: 'moderation.console.account.title',
+      allows: isAdmin,
+      load: async () => (await import('./users/AccountScreen')).AccountScreen,
+    },
+    Reports: {
+      path: 'staff/reports',
+      title: 'moderation.console.reports.title',
+      allows: isAdmin,
+      load: async () => (await import('./reports/ReportsScreen')).ReportsScreen,
+    },
+    Report: {
+      path: 'staff/reports/:reportId',
+      title: 'moderation.console.reports.one',
+      allows: isAdmin,
+      load: async () => (await import('./reports/ReportScreen')).ReportScreen,
+    },
+    DeletionRequests: {
+      path: 'staff/deletions',
+      title: 'moderation.console.deletions.title',
+      allows: isAdmin,
+      load: async () => (await import('./deletions/DeletionRequestsScreen')).DeletionRequestsScreen,
+    },
+    StaffLog: {
+      path: 'staff/log',
+      title: 'moderation.console.log.title',
+      allows: isAdmin,
+      load: async () => (await import('./StaffLogScreen')).StaffLogScreen,
+    },
+  },
+};

@@ -1,0 +1,34 @@
+import type { TextKey } from '#i18n';
+import type { Destination } from '#state';
+import type { IconName } from '#ui';
+
+export interface StaffTool {
+  to: Destination;
+  icon: IconName;
+  title: TextKey;
+  /** One line on what it is for. */
+  hint: TextKey;
+}
+
+/** For analysts and admins. */
+export const PRICE_TOOLS: StaffTool[] = [
+  { to: ['PriceEntry'], icon: 'pencil', title: 'prices.entry.title', hint: 'prices.entry.hint' },
+  { to: ['SupportPrices'], icon: 'shield-check', title: 'prices.msp.title', hint: 'prices.msp.hint' },
+  { to: ['Imports'], icon: 'upload', title: 'imports.title', hint: 'imports.hint' },
+  { to: ['HeldPrices'], icon: 'triangle-alert', title: 'imports.held.title', hint: 'imports.held.hint' },
+  { to: ['MissingMandis'], icon: 'clock', title: 'imports.missing.title', hint: 'imports.missing.hint' },
+];
+
+/** For analysts and admins. */
+export const WRITING_TOOLS: StaffTool[] = [
+  { to: ['ManageAnalyses'], icon: 'target', title: 'content.analyses.title', hint: 'content.staff.analysesHint' },
+  { to: ['ManageNews'], icon: 'newspaper', title: 'content.staff.news', hint: 'content.staff.newsHint' },
+];
+
+/** For admins alone. */
+export const ADMIN_TOOLS: StaffTool[] = [
+  { to: ['CommodityList'], icon: 'wheat', title: 'catalogue.commodities.title', hint: 'catalogue.commodities.hint' },
+  { to: ['MandiList'], icon: 'store', title: 'catalogue.mandis.title', hint: 'catalogue.mandis.hint' },
+  { to: ['Users'], icon: 'users', title: 'moderation.console.users.title', hint: 'moderation.console.users.hint' },
+  { to: ['StaffLog'], icon: 'scroll-text', title: 'moderation.console.log.title', hint: 'moderation.console.log.hint' },
+];

@@ -1,1 +1,0 @@
-export { STAFF_KEY, useWaitingForAdmin } from './queries';

@@ -1,0 +1,60 @@
+import type { TradeDetail } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { isLive, levelPerUnit, sideOf, totalValue } from '@tarazu/domain/trades';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { router } from '#state';
+import { Badge, Divider, ListRow, Row, SideBadge, space, Stack, Stat, TradeStatusBadge } from '#ui';
+import { againstMandi } from '../shared/words';
+
+export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { unit, previousPrice, priceChangedAt, mandiLevel } = trade;
+  const mySide = trade.myParty && sideOf(trade.myParty, trade.side);
+  const isAgreed = trade.agreedPrice !== null;
+  const price = trade.agreedPrice ?? trade.pricePerUnit;
+  const quantity = trade.agreedQuantity ?? trade.quantity;
+  const priceHistory = isAgreed
+    ? t('trades.detail.asked', { price: formatRupees(trade.pricePerUnit) })
+    : joinFacts(
+        previousPrice !== null && t('trades.detail.was', { price: formatRupees(previousPrice) }),
+        priceChangedAt && format.ago(priceChangedAt),
+      );
+
+  return (
+    <>
+      <Stack padded>
+        <Row wrap>
+          {mySide ? (
+            <Badge label={t(`trades.detail.mySide.${mySide}`)} hue={mySide} />
+          ) : (
+            <SideBadge side={trade.side} />
+          )}
+          <TradeStatusBadge trade={trade} />
+          {trade.byBroker && <Badge label={t('trades.detail.byBroker')} />}
+        </Row>
+        <Stat
+          size="large"
+          label={t(isAgreed ? 'trades.detail.agreedPrice' : 'trades.detail.askingPrice')}
+          value={format.price(price, unit)}
+          hint={priceHistory || undefined}
+        />
+        <Row wrap style={{ columnGap: space.xxl }}>
+          <Stat label={t('trades.terms.quantity')} value={format.quantity(quantity, unit)} />
+          <Stat label={t('trades.terms.total')} value={formatRupees(totalValue(price, quantity))} />
+        </Row>
+      </Stack>
+      <Divider />
+      {mandiLevel !== null && isLive(trade.status) && (
+        <ListRow
+          icon="chart-line"
+          title={againstMandi(t, trade.standardPrice, mandiLevel)}
+          subtitle={t('trades.mandi.explained', { price: format.price(levelPerUnit(mandiLevel, unit), unit) })}
+          onPress={() => router.open('CommodityDetail', { commodityId: trade.commodityId })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { TradeDetail } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { isLive } from '@tarazu/domain/trades';
+import { ReportOrBlock } from '#features/moderation';
+import { useT } from '#i18n';
+import { router } from '#state';
+import { IconButton, MenuButton } from '#ui';
+import { WatchStar } from '../watchlist/WatchStar';
+import { useTradeAction } from './actions';
+import { useShareTrade } from './useShareTrade';
+
+export function TitleActions({ trade }: { trade: TradeDetail }): ReactElement {
+  const t = useT();
+  const share = useShareTrade(trade);
+  const askToCancel = useTradeAction('askToCancel', trade);
+  const { myParty, deal } = trade;
+  const other = myParty === 'owner' ? deal?.counterparty : trade.owner;
+
+  return (
+    <>
+      {(trade.watched || (!myParty && isLive(trade.status))) && <WatchStar trade={trade} />}
+      {other?.roleType && <ReportOrBlock userId={other.id} userName={other.name} tradeId={trade.id} />}
+      {myParty ? (
+        <MenuButton
+          items={[
+            { icon: 'share-2', label: t(deal ? 'trades.deal.share' : 'common.share'), onPress: share },
+            myParty === 'owner' && {
+              icon: 'copy',
+              label: t('trades.detail.duplicate'),
+              onPress: () => router.open('NewTrade', { copyOf: trade.id }),
+            },
+            trade.status === 'agreed' && !deal?.cancelRequestedBy && { ...askToCancel, icon: 'ban', danger: true },
+          ]}
+        />
+      ) : (
+        <IconButton icon="share-2" label={t('common.share')} onPress={share} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import type { TradeDetail, TradeDocument } from '@tarazu/domain/trades';
+import type { PickedFile } from '#platform/files';
+
+import { attempt, uniqBy } from 'es-toolkit';
+import { atom } from 'nanostores';
+
+import { assertDocumentSize, assertRoomForDocument } from '@tarazu/domain/trades';
+import { queryClient, upload } from '#api';
+import { translate } from '#i18n';
+import { newId } from '#platform/ids';
+import { tradeKey } from '#queries/trades';
+import { $session } from '#state';
+import { toast } from '#ui';
+
+export interface Upload {
+  /** Also its idempotency key. */
+  id: string;
+  /** Undefined while it is held for a trade that has not been posted yet. */
+  tradeId: string | undefined;
+  file: PickedFile;
+  /** The share sent so far, once sending has begun. */
+  progress?: number;
+  error?: unknown;
+}
+
+/** Files on their way to a trade. They are kept outside the screens, so that they go on while the user moves about. */
+export const $uploads = atom<Upload[]>([]);
+
+let sending: { id: string; stop: AbortController } | undefined;
+
+function update(id: string, changes: Partial<Upload>): void {
+  $uploads.set($uploads.get().map((entry) => (entry.id === id ? { ...entry, ...changes } : entry)));
+}
+
+function drop(isUnwanted: (entry: Upload) => boolean): void {
+  $uploads.set($uploads.get().filter((entry) => !isUnwanted(entry)));
+  if (!$uploads.get().some(({ id }) => id === sending?.id)) sending?.stop.abort();
+}
+
+function showDocument(document: TradeDocument): void {
+  queryClient.setQueryData<TradeDetail>(
+    tradeKey(document.tradeId),
+    (trade) => trade && { ...trade, documents: uniqBy([...trade.documents, document], ({ id }) => id) },
+  );
+}
+
+/** One at a time, so that on a weak network some files arrive instead of all of them failing halfway. */
+async function sendNext(): Promise<void> {
+  const next = $uploads.get().find(({ tradeId, error }) => tradeId && !error);
+  if (sending || !next) return;
+
+  const { id, tradeId, file } = next;
+  const stop = new AbortController();
+  sending = { id, stop };
+  update(id, { progress: 0 });
+  try {
+    const document = await upload<TradeDocument>({
+      path: `/trades/${tradeId}/documents`,
+      file,
+      headers: { 'Idempotency-Key': id },
+      onProgress: (progress) => update(id, { progress }),
+      signal: stop.signal,
+    });
+    showDocument(document);
+    dropUpload(id);
+  } catch (error) {
+    update(id, { error, progress: undefined });
+    if (!stop.signal.aborted) toast.error(translate('trades.documents.notAttached', { name: file.name }));
+  }
+  sending = undefined;
+  await sendNext();
+}
+
+/** A file that cannot be attached is listed too, with the reason. */
+export function addUploads(files: PickedFile[], trade?: TradeDetail): void {
+  for (const file of files) {
+    const pending = $uploads.get().filter(({ tradeId, error }) => tradeId === trade?.id && !error);
+    const [error] = attempt(() => {
+      assertDocumentSize(file.size);
+      assertRoomForDocument((trade?.documents.length ?? 0) + pending.length);
+    });
+    $uploads.set([...$uploads.get(), { id: newId(), tradeId: trade?.id, file, error }]);
+  }
+  void sendNext();
+}
+
+export function retryUpload(id: string): void {
+  update(id, { error: undefined });
+  void sendNext();
+}
+
+export function dropUpload(id: string): void {
+  drop((entry) => entry.id === id);
+}
+
+export function dropHeldUploads(): void {
+  drop(({ tradeId }) => !tradeId);
+}
+
+export function releaseHeldUploads(tradeId: string): void {
+  $uploads.set($uploads.get().map((entry) => (entry.tradeId || entry.error ? entry : { ...entry, tradeId })));
+  void sendNext();
+}
+
+$session.listen((session, previous) => {
+  if (session?.user.id !== previous?.user.id) drop(() => true);
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import type { TradeForm } from './values';
+
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
+import { UNITS, unitsConvert } from '@tarazu/domain/units';
+import { CommodityField, useCommodity } from '#features/catalogue';
+import { usePriceSummary } from '#features/prices';
+import { useT } from '#i18n';
+import { today } from '#state';
+import { ChoiceField, NumberField, Row, Stack } from '#ui';
+import { PriceCheck } from '../shared/PriceCheck';
+
+function useMandiLevel(commodityId: string | undefined): number | null {
+  const { data } = usePriceSummary({ commodityId });
+  return data?.level && data.spot && isLevelFresh(data.spot.date, today()) ? data.level.price : null;
+}
+
+export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?: boolean }): ReactElement {
+  const t = useT();
+  const [commodityId, unit = 'quintal', quantity, price] = useWatch({
+    control: form.control,
+    name: ['commodityId', 'unit', 'quantity', 'pricePerUnit'],
+  });
+  const mandiLevel = useMandiLevel(commodityId);
+  const units = UNITS.filter((choice) => unitsConvert(choice, unit));
+  const shortUnit = t(`unitsShort.${unit}`);
+
+  const commodityUnit = useCommodity(commodityId)?.unit ?? unit;
+  useEffect(() => {
+    if (!unitsConvert(unit, commodityUnit)) form.setValue('unit', commodityUnit);
+  }, [form, unit, commodityUnit]);
+
+  return (
+    <Stack padded gap="lg">
+      <ChoiceField
+        form={form}
+        name="side"
+        label={t('trades.form.side')}
+        disabled={isLocked}
+        options={TRADE_SIDES.map((side) => ({ value: side, label: t(`trades.form.${side}`), hue: side }))}
+      />
+      <CommodityField
+        form={form}
+        name="commodityId"
+        disabled={isLocked}
+        onPick={(commodity) => {
+          // Figures that are already typed keep the unit that they were meant in.
+          if ((quantity ?? price) === undefined) form.setValue('unit', commodity?.unit);
+        }}
+      />
+      <Row align="flex-start" gap="md">
+        <NumberField form={form} name="quantity" label={t('trades.terms.quantity')} suffix={shortUnit} grow />
+        <NumberField
+          form={form}
+          name="pricePerUnit"
+          label={t('trades.terms.price')}
+          prefix="₹"
+          suffix={`/${shortUnit}`}
+          grow
+        />
+      </Row>
+      {units.length > 1 && (
+        <ChoiceField
+          form={form}
+          name="unit"
+          label={t('trades.terms.unit')}
+          disabled={isLocked}
+          options={units.map((choice) => ({ value: choice, label: t(`units.${choice}`) }))}
+        />
+      )}
+      <PriceCheck price={price} quantity={quantity} unit={unit} mandiLevel={mandiLevel} />
+    </Stack>
+  );
+}

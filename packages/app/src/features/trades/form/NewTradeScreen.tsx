@@ -1,0 +1,133 @@
+import type { TradeInput } from '@tarazu/domain/trades';
+import type { ReactElement, ReactNode } from 'react';
+import type { ScreenProps } from '#features';
+import type { TradeForm } from './values';
+
+import { useEffect, useState } from 'react';
+
+import { addDays } from '@tarazu/domain/days';
+import { isState } from '@tarazu/domain/places';
+import { DEFAULT_PAYMENT_TERMS, DEFAULT_VALIDITY_DAYS, tradeFormSchema } from '@tarazu/domain/trades';
+import { api, json } from '#api';
+import { askToNotify } from '#features/alerts';
+import { useCommodity } from '#features/catalogue';
+import { useLanguage, useT } from '#i18n';
+import { showTrade, useTrade } from '#queries/trades';
+import { router, today, userStore, useUser } from '#state';
+import { Notice, Screen, ScreenFor, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
+import { DocumentsSection } from '../documents/DocumentsSection';
+import { dropHeldUploads, releaseHeldUploads } from '../documents/uploads';
+import { markRelisted } from '../shared/relisted';
+import { sendOnce } from '../shared/sendOnce';
+import { EssentialFields } from './EssentialFields';
+import { FurtherFields } from './FurtherFields';
+import { valuesOf } from './values';
+
+type Params = ScreenProps<'NewTrade'>['params'];
+
+const $draft = userStore<Partial<TradeInput> | null>('tradeDraft', { version: 1, initial: null });
+
+/** The date that was chosen, unless it has passed. */
+function validityFrom(chosen = ''): string {
+  return chosen >= today() ? chosen : addDays(today(), DEFAULT_VALIDITY_DAYS);
+}
+
+function usePostingForm(defaultValues: Partial<TradeInput>, onPosted?: () => void): TradeForm {
+  const t = useT();
+  return useForm({
+    schema: tradeFormSchema,
+    defaultValues,
+    async onSubmit(input) {
+      const trade = await sendOnce(input, (header) => json(api.trades.$post({ json: input, header })));
+      onPosted?.();
+      showTrade(trade);
+      releaseHeldUploads(trade.id);
+      toast.success(t('trades.form.posted'));
+      router.replace('TradeDetail', { tradeId: trade.id });
+      void askToNotify();
+    },
+  });
+}
+
+function PostingScreen({ form, children }: { form: TradeForm; children?: ReactNode }): ReactElement {
+  const t = useT();
+  useEffect(() => dropHeldUploads, []);
+  return (
+    <Screen footer={<SubmitButton form={form} label={t('trades.form.post')} />}>
+      {children}
+      <EssentialFields form={form} />
+      <FurtherFields form={form} />
+      <DocumentsSection />
+    </Screen>
+  );
+}
+
+/** What is typed here is kept as a draft, so leaving loses nothing and asks nothing. */
+function DraftedTrade({ params, onDiscard }: { params: Params; onDiscard: () => void }): ReactElement {
+  const t = useT();
+  const { state, district } = useUser();
+  const [draft] = useState(() => $draft.get());
+  const blank: Partial<TradeInput> = {
+    side: params.side === 'buy' ? 'buy' : 'sell',
+    commodityId: params.commodityId,
+    unit: useCommodity(params.commodityId)?.unit ?? 'quintal',
+    deliveryTerms: 'ex_warehouse',
+    state: state && isState(state) ? state : undefined,
+    district: district ?? undefined,
+    paymentTerms: DEFAULT_PAYMENT_TERMS[useLanguage()],
+  };
+  const form = usePostingForm({ ...(draft ?? blank), validUntil: validityFrom(draft?.validUntil) }, () =>
+    $draft.set(null),
+  );
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && $draft.set({ ...values }),
+      }),
+    [form],
+  );
+
+  return (
+    <PostingScreen form={form}>
+      {draft && (
+        <Notice
+          inset
+          icon="history"
+          message={t('trades.form.draftKept')}
+          action={{ label: t('trades.form.startAfresh'), onPress: onDiscard }}
+        />
+      )}
+    </PostingScreen>
+  );
+}
+
+function CopiedTrade({ values, onPosted }: { values: TradeInput; onPosted?: () => void }): ReactElement {
+  const form = usePostingForm({ ...values, validUntil: validityFrom() }, onPosted);
+  useLeaveGuard(form);
+  return <PostingScreen form={form} />;
+}
+
+function CopyOf({ tradeId, quantity }: { tradeId: string; quantity?: string }): ReactElement {
+  return (
+    <ScreenFor query={useTrade(tradeId)}>
+      {(trade) => (
+        <CopiedTrade
+          values={{ ...valuesOf(trade), quantity: Number(quantity) || trade.quantity }}
+          onPosted={quantity ? () => markRelisted(tradeId) : undefined}
+        />
+      )}
+    </ScreenFor>
+  );
+}
+
+export function NewTradeScreen({ params }: ScreenProps<'NewTrade'>): ReactElement {
+  const [discarded, setDiscarded] = useState(0);
+  if (params.copyOf) return <CopyOf tradeId={params.copyOf} quantity={params.quantity} />;
+
+  const discard = (): void => {
+    $draft.set(null);
+    setDiscarded(discarded + 1);
+  };
+  return <DraftedTrade key={discarded} params={params} onDiscard={discard} />;
+}

@@ -1,0 +1,72 @@
+import type { Range, RangeSchema } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { useState } from 'react';
+
+import { useT } from '#i18n';
+import { FilterChip, NumberField, Row, Sheet, SubmitButton, useForm } from '#ui';
+
+interface RangeChipProps {
+  label: string;
+  /** The unit. */
+  suffix: string;
+  write: (figure: number) => string;
+  schema: RangeSchema;
+  range: Range;
+  onChange: (range: Range) => void;
+}
+
+function RangeSheet({
+  label,
+  suffix,
+  schema,
+  range,
+  onChange,
+  onClose,
+}: RangeChipProps & { onClose: () => void }): ReactElement {
+  const t = useT();
+  const form = useForm({
+    schema,
+    defaultValues: range,
+    onSubmit(chosen) {
+      onChange(chosen);
+      onClose();
+    },
+  });
+  return (
+    <Sheet title={label} onClose={onClose} footer={<SubmitButton form={form} label={t('common.apply')} />}>
+      <Row align="flex-start" gap="md">
+        <NumberField form={form} name="min" label={t('trades.list.atLeast')} suffix={suffix} grow />
+        <NumberField
+          form={form}
+          name="max"
+          label={t('trades.list.atMost')}
+          suffix={suffix}
+          grow
+          onSubmitEditing={form.submit}
+        />
+      </Row>
+    </Sheet>
+  );
+}
+
+export function RangeChip(props: RangeChipProps): ReactElement {
+  const t = useT();
+  const [isOpen, setOpen] = useState(false);
+  const { label, suffix, write, range, onChange } = props;
+
+  function describe({ min, max }: Range): string | undefined {
+    if (max === undefined) {
+      return min === undefined ? undefined : t('trades.list.from', { figure: `${write(min)} ${suffix}` });
+    }
+    const figure = `${write(max)} ${suffix}`;
+    return min === undefined ? t('trades.list.upTo', { figure }) : `${write(min)} – ${figure}`;
+  }
+
+  return (
+    <>
+      <FilterChip label={label} value={describe(range)} onPress={() => setOpen(true)} onClear={() => onChange({})} />
+      {isOpen && <RangeSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,127 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { PricedOffer, Thread } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { useState } from 'react';
+
+import { formatRupees } from '@tarazu/domain/format';
+import { remainingQuantity, sideOf, totalValue } from '@tarazu/domain/trades';
+import { api, json } from '#api';
+import { useFormat, useT } from '#i18n';
+import { showTrade, threadApi, TRADES_KEY } from '#queries/trades';
+import { router } from '#state';
+import { Button, Card, KeyValueRow, Notice, Row, Stack, useAction } from '#ui';
+import { DeliveryRows } from '../detail/Specs';
+import { OfferSheet } from './OfferSheet';
+
+function TermsToAccept({ thread: { trade, myParty }, offer }: { thread: Thread; offer: PricedOffer }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const left = remainingQuantity(trade.quantity, offer.quantity);
+  return (
+    <>
+      {left > 0 && (
+        <Notice
+          kind="warning"
+          message={t(myParty === 'owner' ? 'trades.answers.partOfMine' : 'trades.answers.partOfTheirs', {
+            left: format.quantity(left, trade.unit),
+          })}
+        />
+      )}
+      <Card>
+        <Stack gap="none">
+          <KeyValueRow bare bold label={t('trades.terms.price')} value={format.price(offer.price, trade.unit)} />
+          <KeyValueRow
+            bare
+            bold
+            label={t('trades.terms.quantity')}
+            value={format.quantity(offer.quantity, trade.unit)}
+          />
+          <KeyValueRow
+            bare
+            bold
+            label={t('trades.terms.total')}
+            value={formatRupees(totalValue(offer.price, offer.quantity))}
+          />
+          <DeliveryRows bare trade={trade} />
+        </Stack>
+      </Card>
+    </>
+  );
+}
+
+/** Accepts the offer that was shown in the question, so one that arrives meanwhile is never accepted unseen. */
+function useAccept(thread: Thread): UseMutationResult<unknown, Error, PricedOffer> {
+  const t = useT();
+  return useAction({
+    ask(offer: PricedOffer) {
+      const { trade, counterparty } = thread;
+      const { name } = offer.fromParty === 'owner' ? trade.owner : counterparty;
+      const isSelling = sideOf(offer.fromParty, trade.side) === 'buy';
+      return {
+        title: t(isSelling ? 'trades.answers.sellQuestion' : 'trades.answers.buyQuestion', { name }),
+        message: t('trades.answers.binding'),
+        details: <TermsToAccept thread={thread} offer={offer} />,
+        confirmLabel: t('trades.answers.agree'),
+      };
+    },
+    run: ({ id }) => json(api.offers[':id'].accept.$post({ param: { id } })),
+    success: t('trades.outcome.agreed'),
+    invalidates: [TRADES_KEY],
+    onSuccess(trade) {
+      showTrade(trade);
+      router.backTo('TradeDetail', { tradeId: trade.id });
+    },
+  });
+}
+
+function EndButton({ thread, verb }: { thread: Thread; verb: 'reject' | 'withdraw' }): ReactElement {
+  const t = useT();
+  const label = t(`trades.answers.${verb}`);
+  const end = useAction({
+    ask: () => ({
+      title: t('trades.answers.endQuestion'),
+      message: t('trades.answers.endEffect'),
+      confirmLabel: label,
+      danger: true,
+    }),
+    run: () => threadApi[verb].$post({ param: { id: thread.id } }),
+    invalidates: [TRADES_KEY],
+  });
+
+  return <Button grow compact variant="danger" label={label} busy={end.isPending} onPress={end.mutate} />;
+}
+
+export function Answers({ thread }: { thread: Thread }): ReactElement {
+  const t = useT();
+  const [isOffering, setOffering] = useState(false);
+  const accept = useAccept(thread);
+  const { latestOffer, myParty } = thread;
+  const isTheirs = (latestOffer?.fromParty ?? 'counterparty') !== myParty;
+  const standing = latestOffer?.lapsed ? null : latestOffer;
+  const answerable = isTheirs ? standing : null;
+  const changeLabel = isTheirs ? 'trades.answers.counter' : 'trades.answers.revise';
+
+  return (
+    <Row align="stretch">
+      <EndButton thread={thread} verb={isTheirs ? 'reject' : 'withdraw'} />
+      <Button
+        grow
+        compact
+        variant={standing ? 'secondary' : 'primary'}
+        label={t(standing ? changeLabel : 'trades.offer.make')}
+        onPress={() => setOffering(true)}
+      />
+      {answerable && (
+        <Button
+          grow
+          compact
+          label={t('trades.answers.accept')}
+          busy={accept.isPending}
+          onPress={() => accept.mutate(answerable)}
+        />
+      )}
+      {isOffering && <OfferSheet trade={thread.trade} thread={thread} onClose={() => setOffering(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Trade, WatchItem } from '@tarazu/domain/trades';
+import type { ReactElement } from 'react';
+
+import { memo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+
+import { addDays } from '@tarazu/domain/days';
+import { formatRupees } from '@tarazu/domain/format';
+import { isLive } from '@tarazu/domain/trades';
+import { api, json, usePagedQuery } from '#api';
+import { AlertsButton, NotificationsHint } from '#features/alerts';
+import { useDistrictName } from '#features/catalogue';
+import { joinFacts, useFormat, useT } from '#i18n';
+import { WATCHLIST_KEY } from '#queries/trades';
+import { router, today } from '#state';
+import { AsOf, EmptyState, PagedList, PriceChange, Screen, Stack, Text, TradeStatusBadge } from '#ui';
+import { TradeRow } from '../shared/TradeRow';
+import { WatchStar } from './WatchStar';
+
+function useLastChange({ previousPrice, priceChangedAt, statusChangedAt, createdAt }: Trade): string {
+  const t = useT();
+  const { ago } = useFormat();
+  if (previousPrice !== null && priceChangedAt && priceChangedAt > (statusChangedAt ?? '')) {
+    return joinFacts(t('trades.detail.was', { price: formatRupees(previousPrice) }), ago(priceChangedAt));
+  }
+  return statusChangedAt ? ago(statusChangedAt) : joinFacts(t('trades.terms.posted'), ago(createdAt));
+}
+
+const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { item: WatchItem }) {
+  const t = useT();
+  const format = useFormat();
+  const districtName = useDistrictName();
+  const lastChange = useLastChange(trade);
+  const isOnOffer = isLive(trade.status);
+  const endsSoon = isOnOffer && trade.validUntil <= addDays(today(), 1);
+  const unseenChange = trade.pricePerUnit - lastSeenPrice;
+  return (
+    <TradeRow
+      trade={trade}
+      facts={joinFacts(
+        t(`sides.${trade.side}`),
+        format.quantity(trade.quantity, trade.unit),
+        districtName(trade.district),
+      )}
+      priceNote={isOnOffer && unseenChange !== 0 && <PriceChange rupees={unseenChange} />}
+      action={<WatchStar trade={trade} />}
+    >
+      <TradeStatusBadge trade={trade} />
+      <Stack gap="none" grow>
+        <Text variant="caption">{lastChange}</Text>
+        {endsSoon && (
+          <Text variant="caption" tone="warning">
+            {t('trades.watchlist.ends', { day: format.recentDay(trade.validUntil) })}
+          </Text>
+        )}
+      </Stack>
+    </TradeRow>
+  );
+});
+
+export function WatchlistScreen(): ReactElement {
+  const t = useT();
+  const watchlist = usePagedQuery({
+    queryKey: WATCHLIST_KEY,
+    fetchPage: (cursor, signal) => json(api.watchlist.$get({ query: { cursor } }, { init: { signal } })),
+    enabled: useIsFocused(),
+    persist: true,
+  });
+  return (
+    <Screen scroll={false} actions={<AlertsButton />}>
+      <PagedList
+        query={watchlist}
+        keyOf={({ id }) => id}
+        renderItem={(item) => <WatchRow item={item} />}
+        header={
+          <>
+            <NotificationsHint />
+            <AsOf time={watchlist.dataUpdatedAt} onRefresh={watchlist.refetch} refreshing={watchlist.isRefetching} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="star"
+            title={t('trades.watchlist.empty')}
+            message={t('trades.watchlist.emptyHint')}
+            action={{ label: t('trades.watchlist.browse'), onPress: () => router.open('Market') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

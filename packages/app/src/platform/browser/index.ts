@@ -1,0 +1,2 @@
+export { fetchFile } from './fetchFile';
+export { isHandheld } from './isHandheld';

@@ -1,0 +1,46 @@
+import type pg from 'pg';
+
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { Refusal } from '@tarazu/domain/messages';
+import { sha256 } from '../hash';
+
+export interface RateLimit {
+  name: string;
+  times: number;
+  perMinutes: number;
+}
+
+export interface Limits {
+  /** Counts one use across all processes and refuses past the limit. Call it outside a transaction. */
+  spend(limit: RateLimit, who: string): Promise<void>;
+  /** The overall ceiling. Each process counts for itself, so that a read never costs a database write. */
+  spendRequest(who: string): Promise<unknown>;
+}
+
+function refuseIfSpent(rejection: unknown): never {
+  if (!(rejection instanceof RateLimiterRes)) throw rejection;
+  const minutes = Math.max(1, Math.ceil(rejection.msBeforeNext / 60_000));
+  throw new Refusal('too_many', 'too_many_requests', { params: { minutes } });
+}
+
+export function createLimits(pool: pg.Pool, requestsPerMinute: number): Limits {
+  const requests = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
+  return {
+    async spend({ name, times, perMinutes }, who) {
+      const limiter = new RateLimiterPostgres({
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: name,
+        points: times,
+        duration: perMinutes * 60,
+      });
+      // Hashed, so that the table holds no contact or address.
+      await limiter.consume(sha256(who)).catch(refuseIfSpent);
+    },
+    spendRequest: (who) => requests.consume(who).catch(refuseIfSpent),
+  };
+}
