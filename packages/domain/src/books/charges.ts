@@ -10,7 +10,7 @@ import {
   MAX_AMOUNT_RUPEES,
   MAX_PRICE_RUPEES,
   MAX_QUANTITY,
-  priceField,
+  priceInRupees,
   quantityField,
   textField,
 } from '../input';
@@ -51,7 +51,7 @@ export const goodsSchema = z.object({
   bags: z.int().positive().max(MAX_QUANTITY).nullish(),
   quantity: quantityField,
   unit: z.enum(UNITS),
-  pricePerUnit: priceField,
+  pricePerUnit: priceInRupees,
 });
 export type Goods = z.infer<typeof goodsSchema>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { amountField, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
+import { amountInRupees, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
 import { rule } from '../messages';
 import { toPaise } from '../money';
 import { lotSchema, lotTotal } from './charges';
@@ -16,7 +16,7 @@ export const MAX_RECEIPT_ENTRIES = 500;
 
 const entryDetailsSchema = z.object({
   type: z.enum(ENTRY_TYPES),
-  amount: amountField,
+  amount: amountInRupees,
   date: dayField,
   note: noteField.nullish(),
   tradeId: idField.nullish(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idField, pageQuerySchema, priceField } from '../input';
+import { idField, pageQuerySchema, priceInRupees } from '../input';
 import { rule } from '../messages';
 import { UNITS } from '../units';
 import { FORECAST_DIRECTIONS, MAX_HORIZON_DAYS } from './forecastRules';
@@ -18,8 +18,8 @@ const analysisFields = writingSchema.partial({ language: true }).extend({ commod
 /** The range is in rupees a quintal (or litre), for the all-India 7-day level. */
 const callShape = {
   forecastDirection: direction,
-  forecastLow: priceField,
-  forecastHigh: priceField,
+  forecastLow: priceInRupees,
+  forecastHigh: priceInRupees,
   horizonDays: horizonField,
 };
 

@@ -1,3 +1,6 @@
+/** Money as the API and the screens have it, with at most two decimals. The brand exists only for the compiler. */
+export type Rupees = number & { readonly money?: 'rupees' };
+
 /** Stands in for a figure that does not exist, which is never the same as zero. */
 export const NO_VALUE = '—';
 
@@ -21,15 +24,15 @@ export function formatNumber(value: number): string {
   return (value < 0 && thousandths > 0 ? MINUS : '') + groupDigits(String(Math.floor(thousandths / 1000))) + decimals;
 }
 
-/** Takes rupees, as the API gives them. Paise show only when there are some: ₹5,600 and ₹5,600.50. */
-export function formatRupees(rupees: number): string {
+/** Paise show only when there are some: ₹5,600 and ₹5,600.50. */
+export function formatRupees(rupees: Rupees): string {
   'worklet';
   const paise = Math.round(Math.abs(rupees) * 100);
   const decimals = paise % 100 === 0 ? '' : `.${String(paise % 100).padStart(2, '0')}`;
   return `${rupees < 0 && paise > 0 ? MINUS : ''}₹${groupDigits(String(Math.floor(paise / 100)))}${decimals}`;
 }
 
-export function formatRupeeChange(rupees: number): string {
+export function formatRupeeChange(rupees: Rupees): string {
   'worklet';
   return (rupees > 0 ? '+' : '') + formatRupees(rupees);
 }

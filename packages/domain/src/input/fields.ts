@@ -1,6 +1,9 @@
+import type { Paise, Rupees } from '../money';
+
 import * as z from 'zod';
 
 import { rule } from '../messages';
+import { toPaise, toRupees } from '../money';
 
 // The largest price times the largest quantity is 10^15 paise, which a JavaScript number still holds exactly.
 export const MAX_PRICE_RUPEES = 10_000_000;
@@ -25,10 +28,25 @@ function positiveDecimal(max: number, places: 2 | 3): z.ZodNumber {
     .refine((value) => hasAtMostDecimals(value, places), rule('too_many_decimals', { places }));
 }
 
-/** Rupees for one unit of a commodity. */
-export const priceField = positiveDecimal(MAX_PRICE_RUPEES, 2);
-/** A sum of rupees. */
-export const amountField = positiveDecimal(MAX_AMOUNT_RUPEES, 2);
+export type RupeesSchema = z.ZodType<Rupees, Rupees>;
+
+/** zod's own `brand` would tie the type to zod, which the chart's formatters must do without. */
+export function inRupees(figure: z.ZodNumber): RupeesSchema {
+  return figure as unknown as RupeesSchema;
+}
+
+/** Where money comes in: rupees are parsed to paise, and `encode` on the whole schema turns them back for a request. */
+export function paiseFrom(rupees: RupeesSchema): z.ZodCodec<RupeesSchema, z.ZodCustom<Paise, Paise>> {
+  return z.codec(rupees, z.custom<Paise>(), { decode: toPaise, encode: (paise) => toRupees(paise) });
+}
+
+/** Money in a reply. */
+export const rupeesSchema = inRupees(z.number());
+export const priceInRupees = inRupees(positiveDecimal(MAX_PRICE_RUPEES, 2));
+export const amountInRupees = inRupees(positiveDecimal(MAX_AMOUNT_RUPEES, 2));
+/** What one unit of a commodity costs. */
+export const priceField = paiseFrom(priceInRupees);
+export const amountField = paiseFrom(amountInRupees);
 export const quantityField = positiveDecimal(MAX_QUANTITY, 3);
 
 export const idField = z.guid().toLowerCase();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { formatRupees } from '../format';
-import { dayField, nameField, parseOrRefuse, priceField, quantityField, readTypedNumber } from '.';
+import { dayField, nameField, parseOrRefuse, priceInRupees, quantityField, readTypedNumber } from '.';
 
 test.each([
   ['25,000', { value: 25000 }],
@@ -31,9 +31,9 @@ test('any amount that we show can be typed back', () => {
 });
 
 test.each([
-  ['Fill this in', priceField, undefined],
-  ['Must be more than 0', priceField, 0],
-  ['Use at most 2 decimal places', priceField, 10.005],
+  ['Fill this in', priceInRupees, undefined],
+  ['Must be more than 0', priceInRupees, 0],
+  ['Use at most 2 decimal places', priceInRupees, 10.005],
   ['Must be at most 10,00,000', quantityField, 2e6],
   ['A comma is in the wrong place', quantityField, '12,5'],
   ['Choose a real date', dayField, '2026-02-30'],

@@ -1,28 +1,50 @@
+import type { Rupees } from '../format';
+
 import Big from 'big.js';
 
 import { Refusal } from '../messages';
 
 /** Money as it is stored and added up: a whole number of paise. Only the API and the screens speak rupees. */
-export type Paise = number;
+export type Paise = number & { readonly money?: 'paise' };
+export type { Rupees };
+
+export const ZERO_PAISE = 0 as Paise;
 
 /** Rounds an exact result half up. Call it once, at the end of a calculation. */
 export function roundToPaise(exactPaise: Big): Paise {
   const paise = exactPaise.round(0, Big.roundHalfUp).toNumber();
   if (!Number.isSafeInteger(paise)) throw new Refusal('invalid', 'amount_too_large');
-  return paise + 0; // Turns −0 into 0.
+  return (paise + 0) as Paise; // Turns −0 into 0.
 }
 
-export function toPaise(rupees: number): Paise {
+export function toPaise(rupees: Rupees): Paise {
   // Nearly every amount is whole paise already, and exact decimals would be most of the time spent on a long ledger.
   const paise = Math.round(rupees * 100);
-  if (Math.abs(paise) < 1e15 && paise / 100 === rupees) return paise + 0;
+  if (Math.abs(paise) < 1e15 && paise / 100 === rupees) return (paise + 0) as Paise;
   return roundToPaise(Big(rupees).times(100));
 }
 
-export function toRupees(paise: Paise): number;
-export function toRupees(paise: Paise | null): number | null;
-export function toRupees(paise: Paise | null): number | null {
-  return paise === null ? null : paise / 100;
+export function toRupees(paise: Paise): Rupees;
+export function toRupees(paise: Paise | null): Rupees | null;
+export function toRupees(paise: Paise | null): Rupees | null {
+  return paise === null ? null : ((paise / 100) as Rupees);
+}
+
+export function addPaise(one: Paise, other: Paise): Paise {
+  return (one + other) as Paise;
+}
+
+export function subtractPaise(from: Paise, less: Paise): Paise {
+  return (from - less) as Paise;
+}
+
+export function sumPaise(amounts: readonly Paise[]): Paise {
+  return amounts.reduce(addPaise, ZERO_PAISE);
+}
+
+/** Goes through paise, since 0.3 − 0.1 is not 0.2 in binary. */
+export function subtractRupees(from: Rupees, less: Rupees): Rupees {
+  return toRupees(subtractPaise(toPaise(from), toPaise(less)));
 }
 
 /** What a quantity is worth at a price for each of its units. */
@@ -36,10 +58,10 @@ export function medianPaise(amounts: readonly Paise[]): Paise | null {
   const sorted = Float64Array.from(amounts).sort();
   const lower = sorted[(sorted.length - 1) >> 1];
   const upper = sorted[sorted.length >> 1];
-  return lower === undefined || upper === undefined ? null : Math.round((lower + upper) / 2);
+  return lower === undefined || upper === undefined ? null : (Math.round((lower + upper) / 2) as Paise);
 }
 
 /** The change from `earlier` to `later`, in percent to two decimals. */
-export function percentChange(earlier: number, later: number): number {
+export function percentChange<Figure extends number>(earlier: Figure, later: NoInfer<Figure>): number {
   return Big(later).minus(earlier).times(100).div(earlier).round(2, Big.roundHalfUp).toNumber() + 0;
 }

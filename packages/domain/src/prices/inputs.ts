@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { dayField, idField, pageQuerySchema, priceField, quantityField, textField } from '../input';
+import { dayField, idField, pageQuerySchema, priceInRupees, quantityField, textField } from '../input';
 import { rule } from '../messages';
 import { stateField } from '../places';
 import { UNITS } from '../units';
@@ -29,9 +29,9 @@ export const priceEntrySchema = z
     mandiId: idField,
     date: dayField,
     variety: varietyField.nullish(),
-    minPrice: priceField,
-    modalPrice: priceField,
-    maxPrice: priceField,
+    minPrice: priceInRupees,
+    modalPrice: priceInRupees,
+    maxPrice: priceInRupees,
     unit: z.enum(UNITS).optional().describe("What the prices are for. The commodity's own unit, if left out."),
     arrivalsTonnes: quantityField.or(z.literal(0)).nullish(),
     confirmed: z.boolean().optional().describe('Saves a price that was refused as price_implausible.'),
@@ -43,7 +43,7 @@ export const priceEntrySchema = z
       ...rule('modal_out_of_range'),
       path: ['modalPrice'],
       // Judged as soon as there is a modal, however much else is blank.
-      when: ({ value }) => priceField.safeParse((value as { modalPrice?: unknown } | null)?.modalPrice).success,
+      when: ({ value }) => priceInRupees.safeParse((value as { modalPrice?: unknown } | null)?.modalPrice).success,
     },
   );
 export type PriceEntry = z.infer<typeof priceEntrySchema>;
@@ -85,7 +85,7 @@ export type PricedMandisQuery = z.infer<typeof pricedMandisQuerySchema>;
 
 export const priceAlertInputSchema = priceSelectionSchema.extend({
   direction: z.enum(CROSSING_DIRECTIONS),
-  threshold: priceField,
+  threshold: priceInRupees,
 });
 export type PriceAlertInput = z.infer<typeof priceAlertInputSchema>;
 
@@ -93,8 +93,8 @@ export const supportPriceInputSchema = z.object({
   commodityId: idField,
   season: textField(MAX_SEASON_LENGTH).min(1),
   effectiveFrom: dayField,
-  price: priceField,
+  price: priceInRupees,
 });
 export type SupportPriceInput = z.infer<typeof supportPriceInputSchema>;
 
-export const freightField = priceField.or(z.literal(0));
+export const freightField = priceInRupees.or(z.literal(0));

@@ -4,10 +4,10 @@ import type { Paise } from '../money';
 import { medianPaise } from '../money';
 
 /** Prices are for a quintal, or a litre, whatever unit they were entered in. */
-export interface PriceFigures {
-  minPrice: Paise;
-  modalPrice: Paise;
-  maxPrice: Paise;
+export interface PriceFigures<Money extends number = Paise> {
+  minPrice: Money;
+  modalPrice: Money;
+  maxPrice: Money;
   arrivalsTonnes: number | null;
 }
 
@@ -40,7 +40,11 @@ export function isImplausible(modalPrice: Paise, reference: Paise | null): boole
   return modalPrice * IMPLAUSIBLE_FACTOR < reference || modalPrice > reference * IMPLAUSIBLE_FACTOR;
 }
 
-export function isModalInRange({ minPrice, modalPrice, maxPrice }: Omit<PriceFigures, 'arrivalsTonnes'>): boolean {
+export function isModalInRange({
+  minPrice,
+  modalPrice,
+  maxPrice,
+}: Omit<PriceFigures<number>, 'arrivalsTonnes'>): boolean {
   return minPrice <= modalPrice && modalPrice <= maxPrice;
 }
 

@@ -9,7 +9,7 @@ import {
   MAX_QUANTITY,
   noteField,
   pageQuerySchema,
-  priceField,
+  priceInRupees,
   quantityField,
   textField,
 } from '../input';
@@ -33,7 +33,7 @@ export const tradeInputSchema = z.object({
   side: z.enum(TRADE_SIDES),
   commodityId: idField,
   quantity: quantityField,
-  pricePerUnit: priceField,
+  pricePerUnit: priceInRupees,
   unit: z.enum(UNITS).optional(),
   variety: shortTextField.nullish(),
   moisturePct: percentField.nullish(),
@@ -55,7 +55,7 @@ export const tradeEditSchema = tradeInputSchema.partial();
 export type TradeEdit = z.infer<typeof tradeEditSchema>;
 
 const entrySchema = z.object({
-  price: priceField.nullish(),
+  price: priceInRupees.nullish(),
   quantity: quantityField.nullish(),
   message: noteField.nullish(),
   /** The owner has many threads and must name one. Anyone else continues their own, or starts one. */
@@ -75,7 +75,7 @@ export const offerInputSchema = entrySchema.refine(
 export type OfferInput = z.infer<typeof offerInputSchema>;
 
 // The app's forms send what they show, so in them a blank is a mistake and not a default.
-export const offerFormSchema = entrySchema.extend({ price: priceField, quantity: quantityField });
+export const offerFormSchema = entrySchema.extend({ price: priceInRupees, quantity: quantityField });
 export const messageFormSchema = entrySchema.extend({ message: noteField.min(1) });
 export const tradeFormSchema = tradeInputSchema.refine(({ district }) => district, {
   ...rule('value_required'),

@@ -2,7 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react';
 import { beforeEach, expect, test, vi } from 'vitest';
 import * as z from 'zod';
 
-import { priceField, quantityField } from '@tarazu/domain/input';
+import { priceInRupees, quantityField } from '@tarazu/domain/input';
 import { rule } from '@tarazu/domain/messages';
 import { ApiError, NetworkError } from '#api';
 import { loadLanguage } from '#i18n';
@@ -12,7 +12,7 @@ import { SubmitButton } from './SubmitButton';
 import { NumberField } from './TypedFields';
 import { useForm } from './useForm';
 
-const offerSchema = z.object({ price: priceField, quantity: quantityField.optional() });
+const offerSchema = z.object({ price: priceInRupees, quantity: quantityField.optional() });
 
 function OfferForm({ onSubmit = vi.fn(), schema = offerSchema }) {
   const form = useForm({ schema, defaultValues: { quantity: 50 }, onSubmit });

@@ -14,7 +14,7 @@ import {
   horizonField,
 } from '@tarazu/domain/content';
 import { formatPercentChange } from '@tarazu/domain/format';
-import { priceField } from '@tarazu/domain/input';
+import { priceInRupees } from '@tarazu/domain/input';
 import { percentChange, toPaise } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
@@ -34,8 +34,8 @@ export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> })
   const level = summary?.level?.price;
 
   const direction = values.forecastDirection;
-  const low = priceField.safeParse(values.forecastLow).data;
-  const high = priceField.safeParse(values.forecastHigh).data;
+  const low = priceInRupees.safeParse(values.forecastLow).data;
+  const high = priceInRupees.safeParse(values.forecastHigh).data;
   const horizon = horizonField.safeParse(values.horizonDays).data;
   const isAtOdds =
     !!(direction && level && low && high && low <= high) &&

@@ -2,7 +2,7 @@ import type { Unit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { priceField, quantityField } from '@tarazu/domain/input';
+import { priceInRupees, quantityField } from '@tarazu/domain/input';
 import { isFarFromLevel, levelPerUnit, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '#i18n';
 import { Card, KeyValueRow, Notice, Stack } from '#ui';
@@ -21,7 +21,7 @@ interface PriceCheckProps {
 export function PriceCheck({ unit, mandiLevel, ...typed }: PriceCheckProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const price = priceField.safeParse(typed.price).data;
+  const price = priceInRupees.safeParse(typed.price).data;
   const quantity = quantityField.safeParse(typed.quantity).data;
   const level = mandiLevel && levelPerUnit(mandiLevel, unit);
   return (

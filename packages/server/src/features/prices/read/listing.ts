@@ -1,4 +1,5 @@
 import type { Day } from '@tarazu/domain/days';
+import type { Rupees } from '@tarazu/domain/money';
 import type { LatestPrice, LatestPricesQuery, PriceFigures } from '@tarazu/domain/prices';
 import type { Board, ListedSeries, Sheet } from './board';
 import type { Series } from './series';
@@ -61,7 +62,7 @@ export function changeInRupees({ modalPrice, previousModalPrice }: Priced): numb
   return previousModalPrice === null ? null : toRupees(modalPrice - previousModalPrice);
 }
 
-export function figuresInRupees(figures: PriceFigures): PriceFigures {
+export function figuresInRupees(figures: PriceFigures): PriceFigures<Rupees> {
   return {
     minPrice: toRupees(figures.minPrice),
     modalPrice: toRupees(figures.modalPrice),

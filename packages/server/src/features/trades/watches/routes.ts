@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { pageOf, pageQuerySchema, priceField } from '@tarazu/domain/input';
+import { pageOf, pageQuerySchema, priceInRupees } from '@tarazu/domain/input';
 import { toPaise } from '@tarazu/domain/money';
 import { watchItemSchema } from '@tarazu/domain/trades';
 import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
@@ -35,7 +35,7 @@ export const watchRoutes = createRouter()
       path: '/trades/{id}/watch',
       summary: 'Record the price at which I last saw a watched trade',
       ...allow('signed_in'),
-      request: { params: idParams, body: jsonBody(z.object({ lastSeenPrice: priceField })) },
+      request: { params: idParams, body: jsonBody(z.object({ lastSeenPrice: priceInRupees })) },
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
