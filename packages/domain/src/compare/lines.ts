@@ -1,14 +1,16 @@
+import type { Rupees } from '../money';
+
 import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
 
 /** Prices by day number, oldest first. A day without a price is absent. */
 export interface PriceLine {
   days: readonly number[];
-  values: readonly number[];
+  values: readonly Rupees[];
 }
 
 export interface LinePoint {
   day: number;
-  value: number;
+  value: Rupees;
 }
 
 /** How long a price stands in for the days after it that have none. */

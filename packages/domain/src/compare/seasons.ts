@@ -1,3 +1,4 @@
+import type { Rupees } from '../money';
 import type { PriceLine } from './lines';
 import type { RangeDays } from './ranges';
 
@@ -17,7 +18,7 @@ export const SEASON_DAYS: RangeDays = {
 export interface Season extends PriceLine {
   year: number;
   /** The median of each month's prices, January first. */
-  months: (number | null)[];
+  months: (Rupees | null)[];
 }
 
 /** Each year that has a price, the latest first. */

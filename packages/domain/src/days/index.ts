@@ -8,7 +8,7 @@ export { fromDayNumber, MS_PER_DAY, toDayNumber };
 export const INDIA_TIME_ZONE = 'Asia/Kolkata';
 
 // India has one zone and no summer time, so a fixed offset is exact and needs no zone data on the phone.
-const INDIA_OFFSET_MS = 5.5 * 3_600_000;
+export const INDIA_OFFSET_MS = 5.5 * 3_600_000;
 
 function indiaTimestamp(instant: Date): string {
   return new Date(instant.getTime() + INDIA_OFFSET_MS).toISOString();

@@ -1,8 +1,9 @@
 import type { Paise } from '../money';
 
+import Big from 'big.js';
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
 
-import { medianPaise } from '../money';
+import { extentOf, medianPaise, roundToPaise, sortPaise } from '../money';
 
 export type Spread = Record<'low' | 'lowerQuartile' | 'upperQuartile' | 'high', Paise>;
 
@@ -15,16 +16,14 @@ export interface PriceBand {
 }
 
 const MAX_BANDS = 10;
-const MIN_BAND_WIDTH: Paise = 100;
+const MIN_BAND_PAISE = 100;
 const ROUND_WIDTHS = [1, 2, 2.5, 5];
 /** This share of each side's prices, at either end, may fall in an open band, so that strays cannot squeeze the rest. */
 const STRAY_SHARE = 0.05;
 
-const ascending = (prices: readonly Paise[]): Paise[] => Array.from(Float64Array.from(prices).sort());
-
 /** A quartile is the median of its half. With an odd count, the middle price belongs to both halves. */
 export function spreadOf(prices: readonly Paise[]): Spread | null {
-  const sorted = ascending(prices);
+  const sorted = sortPaise(prices);
   const [low, high] = [sorted[0], sorted.at(-1)];
   if (low === undefined || high === undefined) return null;
   const half = Math.ceil(sorted.length / 2);
@@ -38,25 +37,28 @@ function endsWithoutStrays(sorted: readonly Paise[]): Paise[] {
   return [sorted[strays], sorted.at(-1 - strays)].filter((price) => price !== undefined);
 }
 
-function roundEdges(low: Paise, high: Paise): Paise[] {
-  const wanted = Math.max((high - low) / MAX_BANDS, MIN_BAND_WIDTH);
+function roundEdges(prices: readonly Paise[]): Paise[] {
+  const { low, high } = extentOf(prices);
+  const wanted = Math.max((high - low) / MAX_BANDS, MIN_BAND_PAISE);
   const magnitude = 10 ** Math.floor(Math.log10(wanted));
   const width = magnitude * (ROUND_WIDTHS.find((round) => round * magnitude >= wanted) ?? 10);
   const first = Math.floor(low / width);
-  return Array.from({ length: Math.floor(high / width) - first + 2 }, (_, index) => (first + index) * width);
+  return Array.from({ length: Math.floor(high / width) - first + 2 }, (_, index) =>
+    roundToPaise(Big(width).times(first + index)),
+  );
 }
 
 /** Counts both sides into the same round bands, cheapest first. Every price is in exactly one. */
 export function priceBands(mandiPrices: readonly Paise[], dealPrices: readonly Paise[]): PriceBand[] {
-  const [mandi, deals] = [ascending(mandiPrices), ascending(dealPrices)];
+  const [mandi, deals] = [sortPaise(mandiPrices), sortPaise(dealPrices)];
   const ends = [mandi, deals].flatMap(endsWithoutStrays);
   if (ends.length === 0) return [];
 
-  const edges = roundEdges(Math.min(...ends), Math.max(...ends));
+  const edges = roundEdges(ends);
   return [null, ...edges]
     .map((from, index) => {
       const to = edges[index] ?? null;
-      const count = (sorted: Paise[]): number => sortedIndex(sorted, to ?? Infinity) - sortedIndex(sorted, from ?? 0);
+      const count = (sorted: number[]): number => sortedIndex(sorted, to ?? Infinity) - sortedIndex(sorted, from ?? 0);
       return { from, to, mandiPrices: count(mandi), deals: count(deals) };
     })
     .filter((band) => (band.from !== null && band.to !== null) || band.mandiPrices + band.deals > 0);

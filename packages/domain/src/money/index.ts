@@ -9,6 +9,7 @@ export type Paise = number & { readonly money?: 'paise' };
 export type { Rupees };
 
 export const ZERO_PAISE = 0 as Paise;
+export const ZERO_RUPEES = 0 as Rupees;
 
 /** Rounds an exact result half up. Call it once, at the end of a calculation. */
 export function roundToPaise(exactPaise: Big): Paise {
@@ -50,6 +51,16 @@ export function subtractRupees(from: Rupees, less: Rupees): Rupees {
 /** What a quantity is worth at a price for each of its units. */
 export function multiplyPaise(price: Paise, quantity: number): Paise {
   return roundToPaise(Big(price).times(quantity));
+}
+
+/** Needs at least one amount. */
+export function extentOf<Money extends Paise | Rupees>(amounts: readonly Money[]): { low: Money; high: Money } {
+  return { low: amounts.reduce((a, b) => (b < a ? b : a)), high: amounts.reduce((a, b) => (b > a ? b : a)) };
+}
+
+/** Cheapest first. A typed array sorts numbers several times faster than a comparing function does. */
+export function sortPaise(amounts: readonly Paise[]): Paise[] {
+  return Array.from(Float64Array.from(amounts).sort()) as Paise[];
 }
 
 /** The median of an even count is the mean of the middle two, rounded half up. */

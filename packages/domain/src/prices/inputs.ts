@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
-import { dayField, idField, pageQuerySchema, priceInRupees, quantityField, textField } from '../input';
+import { dayField, idField, pageQuerySchema, priceField, priceInRupees, quantityField, textField } from '../input';
 import { rule } from '../messages';
+import { ZERO_RUPEES } from '../money';
 import { stateField } from '../places';
 import { UNITS } from '../units';
 import { CROSSING_DIRECTIONS } from './crossing';
@@ -19,8 +20,13 @@ const DEFAULT_CHART_DAYS = 365;
 const varietyField = textField(MAX_VARIETY_LENGTH);
 const searchField = textField(MAX_SEARCH_LENGTH);
 
-function numberOr(value: unknown, fallback: number): number {
-  return typeof value === 'number' ? value : fallback;
+/** The modal is judged against a limit as soon as both are sound, however much else is blank. */
+function onceKnown(limit: 'minPrice' | 'maxPrice'): z.core.$ZodCustomParams {
+  return {
+    ...rule('modal_out_of_range'),
+    path: ['modalPrice'],
+    when: ({ issues }) => issues.every(({ path: [field] = [] }) => field && field !== limit && field !== 'modalPrice'),
+  };
 }
 
 export const priceEntrySchema = z
@@ -29,23 +35,15 @@ export const priceEntrySchema = z
     mandiId: idField,
     date: dayField,
     variety: varietyField.nullish(),
-    minPrice: priceInRupees,
-    modalPrice: priceInRupees,
-    maxPrice: priceInRupees,
+    minPrice: priceField,
+    modalPrice: priceField,
+    maxPrice: priceField,
     unit: z.enum(UNITS).optional().describe("What the prices are for. The commodity's own unit, if left out."),
     arrivalsTonnes: quantityField.or(z.literal(0)).nullish(),
     confirmed: z.boolean().optional().describe('Saves a price that was refused as price_implausible.'),
   })
-  .refine(
-    ({ minPrice, modalPrice, maxPrice }) =>
-      isModalInRange({ minPrice: numberOr(minPrice, 0), modalPrice, maxPrice: numberOr(maxPrice, Infinity) }),
-    {
-      ...rule('modal_out_of_range'),
-      path: ['modalPrice'],
-      // Judged as soon as there is a modal, however much else is blank.
-      when: ({ value }) => priceInRupees.safeParse((value as { modalPrice?: unknown } | null)?.modalPrice).success,
-    },
-  );
+  .refine((entry) => isModalInRange({ ...entry, maxPrice: entry.modalPrice }), onceKnown('minPrice'))
+  .refine((entry) => isModalInRange({ ...entry, minPrice: entry.modalPrice }), onceKnown('maxPrice'));
 export type PriceEntry = z.infer<typeof priceEntrySchema>;
 
 /** Narrows a commodity to a mandi, a variety or both. */
@@ -85,7 +83,7 @@ export type PricedMandisQuery = z.infer<typeof pricedMandisQuerySchema>;
 
 export const priceAlertInputSchema = priceSelectionSchema.extend({
   direction: z.enum(CROSSING_DIRECTIONS),
-  threshold: priceInRupees,
+  threshold: priceField,
 });
 export type PriceAlertInput = z.infer<typeof priceAlertInputSchema>;
 
@@ -93,8 +91,9 @@ export const supportPriceInputSchema = z.object({
   commodityId: idField,
   season: textField(MAX_SEASON_LENGTH).min(1),
   effectiveFrom: dayField,
-  price: priceInRupees,
+  price: priceField,
 });
 export type SupportPriceInput = z.infer<typeof supportPriceInputSchema>;
 
-export const freightField = priceInRupees.or(z.literal(0));
+/** Never sent, so it stays as it was typed. */
+export const freightField = priceInRupees.or(z.literal(ZERO_RUPEES));

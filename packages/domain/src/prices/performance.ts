@@ -2,7 +2,7 @@ import type { Day } from '../days';
 import type { Paise } from '../money';
 
 import { addDays } from '../days';
-import { percentChange } from '../money';
+import { extentOf, percentChange } from '../money';
 
 export const PERIOD_DAYS = { week: 7, month: 30, year: 365 } as const;
 export type Period = keyof typeof PERIOD_DAYS;
@@ -59,5 +59,5 @@ export function nearestPerformanceOf(
 export function yearRangeOf(latest: DatedPrice, prices: ReadonlyMap<Day, Paise>): { low: Paise; high: Paise } {
   const dayBefore = addDays(latest.date, -YEAR_RANGE_DAYS);
   const inYear = [...prices].filter(([date]) => date > dayBefore).map(([, price]) => price);
-  return { low: Math.min(latest.price, ...inYear), high: Math.max(latest.price, ...inYear) };
+  return extentOf([latest.price, ...inYear]);
 }

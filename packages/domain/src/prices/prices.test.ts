@@ -134,3 +134,13 @@ test.each([
 ])('the entry %o is refused with "%s"', (entry, message) => {
   expect(() => parseOrRefuse(priceEntrySchema, entry)).toThrow(message);
 });
+
+test('an entry is read as paise and sent as rupees, and an unsound limit is not held against the modal', () => {
+  const id = '00000000-0000-4000-8000-000000000001';
+  const typed = { commodityId: id, mandiId: id, date: '2026-07-24', minPrice: 22, modalPrice: 23.45, maxPrice: 24 };
+  const entry = priceEntrySchema.parse(typed);
+  expect(entry).toMatchObject({ minPrice: 2200, modalPrice: 2345, maxPrice: 2400 });
+  expect(priceEntrySchema.encode(entry)).toEqual(typed);
+  const { issues } = priceEntrySchema.safeParse({ ...typed, maxPrice: 24.005 }).error;
+  expect(issues.map(({ path }) => path)).toEqual([['maxPrice']]);
+});

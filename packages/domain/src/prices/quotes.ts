@@ -1,10 +1,10 @@
 import type { Day } from '../days';
-import type { Paise } from '../money';
+import type { Paise, Rupees } from '../money';
 
-import { medianPaise } from '../money';
+import { extentOf, medianPaise, ZERO_PAISE } from '../money';
 
 /** Prices are for a quintal, or a litre, whatever unit they were entered in. */
-export interface PriceFigures<Money extends number = Paise> {
+export interface PriceFigures<Money extends Paise | Rupees = Paise> {
   minPrice: Money;
   modalPrice: Money;
   maxPrice: Money;
@@ -40,11 +40,7 @@ export function isImplausible(modalPrice: Paise, reference: Paise | null): boole
   return modalPrice * IMPLAUSIBLE_FACTOR < reference || modalPrice > reference * IMPLAUSIBLE_FACTOR;
 }
 
-export function isModalInRange({
-  minPrice,
-  modalPrice,
-  maxPrice,
-}: Omit<PriceFigures<number>, 'arrivalsTonnes'>): boolean {
+export function isModalInRange({ minPrice, modalPrice, maxPrice }: Omit<PriceFigures, 'arrivalsTonnes'>): boolean {
   return minPrice <= modalPrice && modalPrice <= maxPrice;
 }
 
@@ -69,9 +65,9 @@ export function sumArrivals(parts: readonly PriceFigures[]): number | null {
 export function combineFigures(parts: readonly PriceFigures[]): PriceFigures {
   if (parts.length === 1 && parts[0]) return parts[0];
   return {
-    minPrice: parts.reduce((lowest, part) => Math.min(lowest, part.minPrice), Infinity),
-    modalPrice: medianPaise(parts.map((part) => part.modalPrice)) ?? NaN,
-    maxPrice: parts.reduce((highest, part) => Math.max(highest, part.maxPrice), 0),
+    minPrice: extentOf(parts.map((part) => part.minPrice)).low,
+    modalPrice: medianPaise(parts.map((part) => part.modalPrice)) ?? ZERO_PAISE,
+    maxPrice: extentOf(parts.map((part) => part.maxPrice)).high,
     arrivalsTonnes: sumArrivals(parts),
   };
 }

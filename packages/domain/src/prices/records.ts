@@ -1,22 +1,23 @@
 import * as z from 'zod';
 
 import { commoditySchema, mandiSchema } from '../catalogue';
+import { rupeesSchema } from '../input';
 import { CROSSING_DIRECTIONS } from './crossing';
 
-// What the API answers. Every price here is in rupees for one `unit`.
+// What the API answers. Every price here is for one `unit`.
 
 const unit = z.enum(['quintal', 'litre']);
 const commodity = commoditySchema.pick({ id: true, name: true, nameHi: true });
 const mandi = mandiSchema.pick({ id: true, name: true, nameHi: true, state: true, district: true });
 
 const figures = {
-  minPrice: z.number(),
-  modalPrice: z.number(),
-  maxPrice: z.number(),
+  minPrice: rupeesSchema,
+  modalPrice: rupeesSchema,
+  maxPrice: rupeesSchema,
   arrivalsTonnes: z.number().nullable(),
 };
 
-const change = z.number().nullable().describe('Since the previous price of the same series. Null for a first price.');
+const change = rupeesSchema.nullable().describe('Since the previous price of the same series. Null for a first price.');
 const grades = z.array(z.object({ grade: z.string(), ...figures })).describe('The quotes behind a graded point.');
 
 function byPeriod<Figure extends z.ZodType>(
@@ -55,7 +56,7 @@ export const supportPriceSchema = z.object({
   commodityId: z.string(),
   season: z.string(),
   effectiveFrom: z.string(),
-  price: z.number(),
+  price: rupeesSchema,
 });
 export type SupportPrice = z.infer<typeof supportPriceSchema>;
 
@@ -67,19 +68,19 @@ export const priceSummarySchema = subjectSchema.extend({
   varieties: z.array(z.string()),
   spot: z
     .object({
-      price: z.number(),
+      price: rupeesSchema,
       date: z.string(),
       mandiCount: z.number(),
-      minPrice: z.number(),
-      maxPrice: z.number(),
+      minPrice: rupeesSchema,
+      maxPrice: rupeesSchema,
       change,
     })
     .nullable(),
-  level: z.object({ price: z.number(), mandiCount: z.number() }).nullable(),
+  level: z.object({ price: rupeesSchema, mandiCount: z.number() }).nullable(),
   performance: byPeriod(z.number()),
   nearestPerformance: byPeriod(z.object({ percent: z.number(), date: z.string() })),
   levelPerformance: byPeriod(z.number()),
-  yearRange: z.object({ low: z.number(), high: z.number() }).nullable(),
+  yearRange: z.object({ low: rupeesSchema, high: rupeesSchema }).nullable(),
   msp: supportPriceSchema.nullable(),
 });
 export type PriceSummary = z.infer<typeof priceSummarySchema>;
@@ -87,11 +88,11 @@ export type PriceSummary = z.infer<typeof priceSummarySchema>;
 /** Columns of equal length, oldest first, with an item for each priced day. */
 export const priceChartSchema = z.object({
   days: z.array(z.number()).describe('Days since 1 January 1970.'),
-  min: z.array(z.number()),
-  modal: z.array(z.number()),
-  max: z.array(z.number()),
+  min: z.array(rupeesSchema),
+  modal: z.array(rupeesSchema),
+  max: z.array(rupeesSchema),
   arrivals: z.array(z.number().nullable()),
-  level: z.array(z.number()),
+  level: z.array(rupeesSchema),
   mandiCount: z.array(z.number()),
   earlier: z.string().nullable().describe('The last priced day before these. Pass it as `to` to read on.'),
 });
@@ -104,30 +105,34 @@ export const historyRowSchema = z.object({
   ...figures,
   change,
   mandiCount: z.number(),
-  level: z.number().nullable(),
+  level: rupeesSchema.nullable(),
   grades,
 });
 export type HistoryRow = z.infer<typeof historyRowSchema>;
 
 /** A mandi with its latest price for a commodity, and the varieties that made that price. */
-export const pricedMandiSchema = mandi.extend({ date: z.string(), price: z.number(), varieties: z.array(z.string()) });
+export const pricedMandiSchema = mandi.extend({
+  date: z.string(),
+  price: rupeesSchema,
+  varieties: z.array(z.string()),
+});
 export type PricedMandi = z.infer<typeof pricedMandiSchema>;
 
 /** A selection that a user follows. Without a mandi, its price is the 7-day level. */
 const followedSchema = subjectSchema.extend({
   id: z.string(),
   variety: z.string().nullable().describe('Null for all varieties.'),
-  latest: z.object({ price: z.number(), date: z.string(), change }).nullable(),
+  latest: z.object({ price: rupeesSchema, date: z.string(), change }).nullable(),
 });
 
 export const pricePinSchema = followedSchema.extend({
-  trend: z.object({ days: z.array(z.number()), prices: z.array(z.number()) }),
+  trend: z.object({ days: z.array(z.number()), prices: z.array(rupeesSchema) }),
 });
 export type PricePin = z.infer<typeof pricePinSchema>;
 
 export const priceAlertSchema = followedSchema.extend({
   direction: z.enum(CROSSING_DIRECTIONS),
-  threshold: z.number(),
+  threshold: rupeesSchema,
   reached: z.boolean(),
 });
 export type PriceAlert = z.infer<typeof priceAlertSchema>;

@@ -1,6 +1,6 @@
 import type { Paise } from '../money';
 
-import { multiplyPaise } from '../money';
+import { multiplyPaise, subtractPaise } from '../money';
 
 /** Both are for one quintal, or litre. */
 export interface Outlet {
@@ -14,6 +14,6 @@ export function rankByMoneyInHand<Option extends Outlet>(
   quantity: number,
 ): (Option & { inHand: Paise })[] {
   return options
-    .map((option) => ({ ...option, inHand: multiplyPaise(option.price - option.freight, quantity) }))
+    .map((option) => ({ ...option, inHand: multiplyPaise(subtractPaise(option.price, option.freight), quantity) }))
     .sort((a, b) => b.inHand - a.inHand);
 }

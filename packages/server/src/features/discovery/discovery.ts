@@ -6,7 +6,7 @@ import { mapValues, orderBy, sumBy } from 'es-toolkit';
 
 import { addDays, startOfDay } from '@tarazu/domain/days';
 import { DISCOVERY_DAYS, priceBands, spreadOf } from '@tarazu/domain/discovery';
-import { medianPaise, toRupees } from '@tarazu/domain/money';
+import { medianPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { spanEndingOn } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
 import { getCommodity } from '#features/catalogue';
@@ -29,7 +29,10 @@ export async function discoverPrice(platform: Platform, commodityId: string): Pr
   ]);
   const modalPrices = byState.flatMap(({ prices }) => prices);
   const dealPrices = onlyRow(deals).prices;
-  const states = byState.map(({ prices, ...state }) => ({ ...state, median: toRupees(medianPaise(prices) ?? NaN) }));
+  const states = byState.map(({ prices, ...state }) => ({
+    ...state,
+    median: toRupees(medianPaise(prices) ?? ZERO_PAISE),
+  }));
 
   return {
     ...days,

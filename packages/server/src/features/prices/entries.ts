@@ -1,4 +1,5 @@
 import type { Day } from '@tarazu/domain/days';
+import type { Paise } from '@tarazu/domain/money';
 import type { PriceEntry, PricePoint, PriceRow, PriceSelection } from '@tarazu/domain/prices';
 import type { Platform } from '#platform';
 import type { Database, Transaction } from '#platform/db';
@@ -9,7 +10,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { dayInIndia } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { toRupees } from '@tarazu/domain/money';
 import { isImplausible } from '@tarazu/domain/prices';
 import { convertPrice, standardUnit } from '@tarazu/domain/units';
 import { recordStaffAction } from '#features/accounts';
@@ -28,8 +29,8 @@ const RECENT_ENTRIES = 20;
 async function toPriceRow(tx: Transaction, entry: PriceEntry): Promise<PriceRow> {
   const commodity = await requireActiveCommodity(tx, entry.commodityId);
   await requireActiveMandi(tx, entry.mandiId);
-  const perStandardUnit = (rupees: number): number =>
-    convertPrice(toPaise(rupees), entry.unit ?? commodity.unit, standardUnit(commodity.unit));
+  const perStandardUnit = (price: Paise): Paise =>
+    convertPrice(price, entry.unit ?? commodity.unit, standardUnit(commodity.unit));
   const minPrice = perStandardUnit(entry.minPrice);
   if (minPrice === 0) throw new Refusal('invalid', 'number_not_above', { field: 'minPrice', params: { limit: 0 } });
   return {

@@ -9,7 +9,7 @@ import * as z from 'zod';
 
 import { dayField, idField } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { toRupees } from '@tarazu/domain/money';
 import { recordStaffAction } from '#features/accounts';
 import { requireActiveCommodity } from '#features/catalogue';
 import { onlyRow } from '#platform/db';
@@ -54,13 +54,12 @@ export async function listSupportPrices(
 /** Replaces any price of that commodity that starts on the same day. */
 export function setSupportPrice(platform: Platform, actorId: string, input: SupportPriceInput): Promise<SupportPrice> {
   const { commodityId } = input;
-  const values = { ...input, price: toPaise(input.price) };
   return platform.transaction(async (tx) => {
     await requireActiveCommodity(tx, commodityId);
     const rows = await tx
       .insert(supportPrices)
-      .values(values)
-      .onConflictDoUpdate({ target: [supportPrices.commodityId, supportPrices.effectiveFrom], set: values })
+      .values(input)
+      .onConflictDoUpdate({ target: [supportPrices.commodityId, supportPrices.effectiveFrom], set: input })
       .returning();
     await recordStaffAction(tx, { action: 'msp_set', actorId, at: platform.now(), commodityId });
     await bumpPriceVersion(tx, [commodityId]);

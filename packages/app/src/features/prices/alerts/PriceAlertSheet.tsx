@@ -44,7 +44,7 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
     schema: priceAlertInputSchema,
     defaultValues: { ...selection, direction: 'above' },
     async onSubmit(input) {
-      const { reached } = await json(api['price-alerts'].$post({ json: input }));
+      const { reached } = await json(api['price-alerts'].$post({ json: priceAlertInputSchema.encode(input) }));
       await invalidate(PRICE_ALERTS_KEY);
       toast.success(t(reached ? 'prices.alerts.addedButPast' : 'prices.alerts.added'));
       onClose();

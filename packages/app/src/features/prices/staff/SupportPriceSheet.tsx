@@ -22,7 +22,7 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
     schema: supportPriceInputSchema,
     defaultValues: draft,
     async onSubmit(input) {
-      await json(api['support-prices'].$post({ json: input }));
+      await json(api['support-prices'].$post({ json: supportPriceInputSchema.encode(input) }));
       await invalidate(PRICES_KEY);
       toast.success(t('common.saved'));
       onSaved(input);

@@ -18,7 +18,7 @@ export type EntryForm = FormOf<typeof priceEntrySchema>;
 /** Null if the price looked implausible and the analyst chose to look at it again. */
 async function saveEntry(entry: PriceEntry, t: Translate): Promise<PricePoint | null> {
   try {
-    return await json(api.prices.$post({ json: entry }));
+    return await json(api.prices.$post({ json: priceEntrySchema.encode(entry) }));
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'price_implausible') throw error;
     const confirmed = await confirm({

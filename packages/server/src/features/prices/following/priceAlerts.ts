@@ -6,7 +6,7 @@ import type { Board } from '../read/board';
 import { and, desc, eq } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { toRupees } from '@tarazu/domain/money';
 import { hasReached, MAX_PRICE_ALERTS, selectionKey } from '@tarazu/domain/prices';
 import { lockName, onlyRow } from '#platform/db';
 import { priceAlerts } from '#schema/prices';
@@ -37,7 +37,7 @@ export async function addPriceAlert(
   input: PriceAlertInput,
 ): Promise<PriceAlert> {
   await subjectOf(platform.db, board, input);
-  const wanted = { ...input, threshold: toPaise(input.threshold), userId, createdAt: platform.now() };
+  const wanted = { ...input, userId, createdAt: platform.now() };
   const current = currentPriceOf(timelineOf(platform.db, board, input).series);
   const isSame = (alert: PriceAlertRow): boolean =>
     selectionKey(selectionOf(alert)) === selectionKey(wanted) &&

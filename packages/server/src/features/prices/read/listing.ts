@@ -8,7 +8,7 @@ import * as z from 'zod';
 
 import { dayField, idField } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { toRupees } from '@tarazu/domain/money';
+import { subtractPaise, toRupees } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
 import { readCursor } from '#platform/http';
 import { compareNames } from './board';
@@ -58,8 +58,8 @@ export function filterSeries(board: Board, filter: SeriesFilter): (readonly List
 
 type Priced = PriceFigures & Pick<Series, 'previousModalPrice'>;
 
-export function changeInRupees({ modalPrice, previousModalPrice }: Priced): number | null {
-  return previousModalPrice === null ? null : toRupees(modalPrice - previousModalPrice);
+export function changeInRupees({ modalPrice, previousModalPrice }: Priced): Rupees | null {
+  return previousModalPrice === null ? null : toRupees(subtractPaise(modalPrice, previousModalPrice));
 }
 
 export function figuresInRupees(figures: PriceFigures): PriceFigures<Rupees> {

@@ -1,4 +1,5 @@
 import type { Day } from '@tarazu/domain/days';
+import type { Rupees } from '@tarazu/domain/money';
 import type { DatedPrice, DaySpan, MarketDay, PriceSelection } from '@tarazu/domain/prices';
 import type { Database } from '#platform/db';
 import type { Board } from './board';
@@ -77,7 +78,7 @@ export function currentPriceOf(series: readonly Series[]): DatedPrice | null {
 }
 
 /** A change compares within one series, so there is one only if a single series made the latest price. */
-export function latestChangeOf(series: readonly Series[]): number | null {
+export function latestChangeOf(series: readonly Series[]): Rupees | null {
   const date = latestDateOf(series);
   const [only, another] = series.filter(({ latestDate }) => latestDate === date);
   return only && !another ? changeInRupees(only) : null;
