@@ -8,6 +8,7 @@ import { createRequire } from 'node:module';
 import { getUser, startSession } from '@tarazu/server/features/accounts';
 import startPostgres from '@tarazu/server/test/globalSetup';
 import { startTestServer } from '@tarazu/server/test/harness';
+import { waitOutMidnight } from '@tarazu/server/test/midnight';
 import { loadSample } from '../sample';
 
 const JEST = createRequire(import.meta.url).resolve('jest/bin/jest');
@@ -16,6 +17,7 @@ function newSession({ platform }: TestServer, userId: string): ReturnType<typeof
   return platform.transaction(async (tx) => startSession(tx, await getUser(tx, userId), null, platform.now()));
 }
 
+await waitOutMidnight();
 const stopPostgres = await startPostgres();
 const server = await startTestServer();
 try {

@@ -6,6 +6,8 @@ export interface SampleContext {
   server: TestServer;
   users: Record<LoginName, TestUser>;
   today: Day;
+  /** Real files that take the place of the made-up prices. */
+  priceFiles?: string[];
 }
 
 export type SampleStep = (context: SampleContext) => Promise<void>;

@@ -6,7 +6,8 @@ import { fileForm, priceFile } from '@tarazu/server/test/imports';
 const DISTRICTS = { Chomu: 'Jaipur', Bagru: 'Jaipur', Sikar: 'Sikar', Alwar: 'Alwar', Dausa: 'Dausa', Tonk: 'Tonk' };
 
 /** A saved import with a held and a rejected row, mandis that are missing today, a duplicate, and a draft with questions. */
-export const sampleImports: SampleStep = async ({ users, today }) => {
+export const sampleImports: SampleStep = async ({ users, today, priceFiles }) => {
+  if (priceFiles) return;
   const yesterday = addDays(today, -1);
   const barley = { state: 'Rajasthan', commodity: 'Barley (Jau)', date: yesterday };
   const week = [6, 5, 4, 3, 2, 1].flatMap((daysAgo) =>

@@ -24,8 +24,8 @@ const STEPS: SampleStep[] = [
   sampleModeration,
 ];
 
-export async function loadSample(server: TestServer): Promise<SampleContext> {
-  const context = { server, users: await signUpLogins(server), today: server.today() };
+export async function loadSample(server: TestServer, priceFiles?: string[]): Promise<SampleContext> {
+  const context = { server, users: await signUpLogins(server), today: server.today(), priceFiles };
   for (const step of STEPS) {
     await step(context);
     server.setTime();

@@ -8,6 +8,7 @@ import { randomLcg, randomNormal } from 'd3-random';
 import { addDays, toDayNumber } from '@tarazu/domain/days';
 import { finishPriceBatch, openPriceBatch, savePrices } from '@tarazu/server/features/prices';
 import { CROPS, MANDIS } from './markets';
+import { importRealPrices } from './realPrices';
 
 const DAYS = 730;
 const SUNDAY = 0;
@@ -72,7 +73,8 @@ async function addMandis({ users }: SampleContext): Promise<Map<string, string>>
 }
 
 export const samplePrices: SampleStep = async (context) => {
-  const { server, users, today } = context;
+  const { server, users, today, priceFiles } = context;
+  if (priceFiles) return importRealPrices(context, priceFiles);
   const mandiIds = await addMandis(context);
   const commodityIds = new Map<string, string>();
 

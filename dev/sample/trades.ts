@@ -38,7 +38,7 @@ async function post(owner: TestUser, commodity: string, percent: number, fields?
   const { level } = await owner.get(`/commodities/${await commodityId(owner, commodity)}/summary`);
   return postTrade(owner, {
     commodity,
-    pricePerUnit: near(level.price, percent),
+    pricePerUnit: near(level?.price ?? CROPS[commodity]?.usualPrice, percent),
     specsNote: 'Sample trade',
     ...fields,
   });

@@ -6,6 +6,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { startTestServer } from '@tarazu/server/test/harness';
+import { MIDNIGHT_MARGIN_MS, waitOutMidnight } from '@tarazu/server/test/midnight';
 import { newDevice, SIZES } from './browser';
 
 export { expect, SIZES };
@@ -19,6 +20,7 @@ interface Opening extends Device {
 }
 
 interface Fixtures {
+  withinOneDay: undefined;
   /** The real server on an empty install, for this test alone. */
   server: TestServer;
   /** Opens the app in a browser of its own. The test fails if that browser logs an error or a warning. */
@@ -30,7 +32,9 @@ const BROWSER_NOISE = /^Failed to load resource|^WebSocket connection to|blocked
 
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
+  withinOneDay: [async ({}, use) => use(await waitOutMidnight()), { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS }],
+
+  async server({ withinOneDay: _ }, use) {
     const server = await startTestServer();
     await use(server);
     await server.close();

@@ -38,7 +38,7 @@ export default defineConfig({
           name: 'server',
           include: [SERVER_TESTS],
           globalSetup: '../server/test/globalSetup.ts',
-          setupFiles: 'test/setUpWithoutScreen.ts',
+          setupFiles: ['test/setUpWithoutScreen.ts', '../server/test/beforeEachFile.ts'],
           testTimeout: 300_000,
           hookTimeout: 120_000,
         },

@@ -3,6 +3,9 @@ import { changeRoutes } from './routes/changeRoutes';
 import { heldRoutes } from './routes/heldRoutes';
 import { readRoutes } from './routes/readRoutes';
 
+export { readDay } from './cells/days';
+export { examineFile } from './examine';
+export { openSheets } from './formats/sheets';
 export { importFile, typedAnswersSchema } from './importFile';
 export { recoverImports, workOffImportsJob } from './saving/queue';
 export { inImportTurn } from './saving/turn';
