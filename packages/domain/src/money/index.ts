@@ -18,6 +18,15 @@ export function roundToPaise(exactPaise: Big): Paise {
   return (paise + 0) as Paise; // Turns −0 into 0.
 }
 
+/** For an average or an estimate, which has no exact decimals to keep. */
+export function nearestPaise(paise: number): Paise {
+  return Math.round(paise) as Paise;
+}
+
+export function wholeRupees(rupees: Rupees, round = Math.round): Rupees {
+  return round(rupees) as Rupees;
+}
+
 export function toPaise(rupees: Rupees): Paise {
   // Nearly every amount is whole paise already, and exact decimals would be most of the time spent on a long ledger.
   const paise = Math.round(rupees * 100);
@@ -69,7 +78,7 @@ export function medianPaise(amounts: readonly Paise[]): Paise | null {
   const sorted = Float64Array.from(amounts).sort();
   const lower = sorted[(sorted.length - 1) >> 1];
   const upper = sorted[sorted.length >> 1];
-  return lower === undefined || upper === undefined ? null : (Math.round((lower + upper) / 2) as Paise);
+  return lower === undefined || upper === undefined ? null : nearestPaise((lower + upper) / 2);
 }
 
 /** The change from `earlier` to `later`, in percent to two decimals. */
