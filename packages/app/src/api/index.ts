@@ -1,9 +1,19 @@
-export type { PagedQuery } from './queries';
+export type { PagedQuery, Query, Write } from './queries';
 
 export { ME_KEY, saveProfile, signOut, useFreshUser } from './account';
 export { api, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
-export { ALL_QUERIES, invalidate, persisted, queryClient, usePagedQuery } from './queries';
+export {
+  ALL_QUERIES,
+  invalidate,
+  perform,
+  persisted,
+  queryClient,
+  useApiPages,
+  useApiQuery,
+  usePagedQuery,
+  write,
+} from './queries';
 export { fetchWithin, json } from './request';
 export { restoreQueries } from './savedQueries';
 export { openSocket, useFollowNegotiation, useLiveEvent, useOnConnect } from './socket';

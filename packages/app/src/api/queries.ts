@@ -1,12 +1,21 @@
-import type { QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tarazu/domain/input';
+import type { JsonReply } from './request';
 
-import { focusManager, keepPreviousData, onlineManager, QueryClient, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  focusManager,
+  keepPreviousData,
+  onlineManager,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
 
 import { onForegroundChange } from '#platform/foreground';
 import { $online } from '#platform/network';
 import { isRefused } from './errors';
+import { json } from './request';
 
 const FRESH_MS = 15_000;
 const MAX_RETRIES = 2;
@@ -38,6 +47,44 @@ export const ALL_QUERIES: QueryKey = [];
 export async function invalidate(...keys: QueryKey[]): Promise<void> {
   const refetches = keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }));
   await Promise.race([Promise.all(refetches), delay(REFETCH_WAIT_MS)]);
+}
+
+/** A request that changes something, with the queries that it outdates. */
+export interface Write<Input = void, Result = unknown> {
+  run: (input: Input) => Promise<Result>;
+  invalidates: QueryKey[];
+}
+
+export function write<Result, Input = void>(
+  invalidates: QueryKey[],
+  run: (input: Input) => Promise<Result>,
+): Write<Input, Result> {
+  return { invalidates, run };
+}
+
+/** For a form's `onSubmit`. A write with no form is spread into `useAction`. */
+export async function perform<Input, Result>(
+  { run, invalidates }: Write<Input, Result>,
+  input: NoInfer<Input>,
+): Promise<Result> {
+  const result = await run(input);
+  await invalidate(...invalidates);
+  return result;
+}
+
+/** A `$get` of the typed client. */
+type Read<Args, Reply> = (args: Args, options: { init: RequestInit }) => Promise<Reply>;
+
+export type Query<Data> = UseQueryResult<Data>;
+
+/** The key has to hold whatever varies in `args`. */
+export function useApiQuery<Args, Body, Data = Body>(
+  queryKey: QueryKey,
+  read: Read<Args, JsonReply<Body>>,
+  args: NoInfer<Args>,
+  options?: Omit<UseQueryOptions<Body, Error, Data>, 'queryKey' | 'queryFn'>,
+): Query<NoInfer<Data>> {
+  return useQuery({ ...options, queryKey, queryFn: ({ signal }) => json(read(args, { init: { signal } })) });
 }
 
 /** Its `data` is the items of all the pages loaded so far. */
@@ -75,5 +122,18 @@ export function usePagedQuery<Item>({
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     refetchInterval: pollEvery && (({ state }) => state.data && pollEvery(allItems(state.data))),
     select: allItems<Item>,
+  });
+}
+
+export function useApiPages<Args extends { query: object }, Item>(
+  queryKey: QueryKey,
+  read: Read<Args, JsonReply<Page<Item>>>,
+  args: NoInfer<Args>,
+  options?: Omit<PagedQueryOptions<NoInfer<Item>>, 'queryKey' | 'fetchPage'>,
+): PagedQuery<Item> {
+  return usePagedQuery({
+    ...options,
+    queryKey,
+    fetchPage: (cursor, signal) => json(read({ ...args, query: { ...args.query, cursor } }, { init: { signal } })),
   });
 }

@@ -63,7 +63,7 @@ export function fetchWithin(timeoutMs = TIMEOUT_MS): typeof fetch {
   };
 }
 
-interface JsonReply<Body> {
+export interface JsonReply<Body> {
   json(): Promise<Body>;
 }
 

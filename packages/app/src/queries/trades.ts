@@ -7,7 +7,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { hasTerms } from '@tarazu/domain/trades';
-import { api, invalidate, json, persisted, queryClient, usePagedQuery } from '#api';
+import { api, invalidate, json, persisted, queryClient, useApiPages, useApiQuery } from '#api';
 
 export const tradeApi = api.trades[':id'];
 export const threadApi = api.negotiations[':id'];
@@ -29,28 +29,17 @@ export type MarketFilters = Partial<Omit<MarketQuery, 'cursor'>>;
 // Lists under another screen stay mounted. They are disabled there, so that live events cost no data until they show.
 
 export function useMarket(filters: MarketFilters): PagedQuery<Trade> {
-  return usePagedQuery({
-    queryKey: [...MARKET_KEY, filters],
-    fetchPage: (cursor, signal) => json(api.trades.$get({ query: { ...filters, cursor } }, { init: { signal } })),
-    enabled: useIsFocused(),
-    staleTime: MARKET_FRESH_MS,
-  });
+  const options = { enabled: useIsFocused(), staleTime: MARKET_FRESH_MS };
+  return useApiPages([...MARKET_KEY, filters], api.trades.$get, { query: filters }, options);
 }
 
 export function useMyDeals(stage: DealStage): PagedQuery<MyDeal> {
-  return usePagedQuery({
-    queryKey: [...MY_DEALS_KEY, stage],
-    fetchPage: (cursor, signal) => json(api['my-deals'].$get({ query: { stage, cursor } }, { init: { signal } })),
-    enabled: useIsFocused(),
-    persist: stage === 'current',
-  });
+  const options = { enabled: useIsFocused(), persist: stage === 'current' };
+  return useApiPages([...MY_DEALS_KEY, stage], api['my-deals'].$get, { query: { stage } }, options);
 }
 
 export function useAttentionCount(): number | undefined {
-  return useQuery({
-    queryKey: [...MY_DEALS_KEY, 'attention'],
-    queryFn: () => json(api['my-deals'].attention.$get()),
-  }).data?.count;
+  return useApiQuery([...MY_DEALS_KEY, 'attention'], api['my-deals'].attention.$get, {}).data?.count;
 }
 
 function isAmongCurrentDeals(tradeId: string): boolean {
@@ -70,10 +59,7 @@ export function useTrade(id: string): UseQueryResult<TradeDetail> {
 }
 
 export function useThread(id: string): UseQueryResult<Thread> {
-  return useQuery({
-    queryKey: [...THREADS_KEY, id],
-    queryFn: ({ signal }) => json(threadApi.$get({ param: { id } }, { init: { signal } })),
-  });
+  return useApiQuery([...THREADS_KEY, id], threadApi.$get, { param: { id } });
 }
 
 /** A write answers with the trade, so its screen need not wait for another fetch. */
