@@ -72,15 +72,12 @@ export async function perform<Input, Result>(
   return result;
 }
 
-/** A `$get` of the typed client. */
-type Read<Args, Reply> = (args: Args, options: { init: RequestInit }) => Promise<Reply>;
-
 export type Query<Data> = UseQueryResult<Data>;
 
-/** The key has to hold whatever varies in `args`. */
+/** `read` is a `$get` of the typed client. The key has to hold whatever varies in `args`. */
 export function useApiQuery<Args, Body, Data = Body>(
   queryKey: QueryKey,
-  read: Read<Args, JsonReply<Body>>,
+  read: (args: Args, options: { init: RequestInit }) => Promise<JsonReply<Body>>,
   args: NoInfer<Args>,
   options?: Omit<UseQueryOptions<Body, Error, Data>, 'queryKey' | 'queryFn'>,
 ): Query<NoInfer<Data>> {
@@ -127,7 +124,7 @@ export function usePagedQuery<Item>({
 
 export function useApiPages<Args extends { query: object }, Item>(
   queryKey: QueryKey,
-  read: Read<Args, JsonReply<Page<Item>>>,
+  read: (args: Args, options: { init: RequestInit }) => Promise<JsonReply<Page<Item>>>,
   args: NoInfer<Args>,
   options?: Omit<PagedQueryOptions<NoInfer<Item>>, 'queryKey' | 'fetchPage'>,
 ): PagedQuery<Item> {
