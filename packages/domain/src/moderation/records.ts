@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { meSchema } from '../accounts';
-import { idField, pageQuerySchema, textField } from '../input';
+import { idField, pageQuerySchema, rupeesSchema, textField } from '../input';
 import { TRADE_SIDES, TRADE_STATUSES } from '../trades';
 import { UNITS } from '../units';
 import { DELETION_STATUSES } from './deletion';
@@ -39,7 +39,7 @@ export const reportSchema = filedReportSchema.extend({
       commodityId: z.string(),
       quantity: z.number(),
       unit: z.enum(UNITS),
-      pricePerUnit: z.number(),
+      pricePerUnit: rupeesSchema,
       status: z.enum(TRADE_STATUSES),
     })
     .nullable()

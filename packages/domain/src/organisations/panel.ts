@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idField, pageQuerySchema } from '../input';
+import { idField, pageQuerySchema, rupeesSchema } from '../input';
 import { TRADE_SIDES, TRADE_STATUSES } from '../trades';
 import { UNITS } from '../units';
 import { periodSchema } from './periods';
@@ -39,7 +39,7 @@ export const memberDealSchema = z.object({
   commodityId: z.string(),
   quantity: z.number(),
   unit: z.enum(UNITS),
-  pricePerUnit: z.number().describe('The agreed price, else the latest offered or asked'),
+  pricePerUnit: rupeesSchema.describe('The agreed price, else the latest offered or asked'),
   status: z.enum([...TRADE_STATUSES, 'rejected', 'withdrawn']),
   createdAt: z.iso.datetime(),
 });
@@ -63,10 +63,10 @@ export const turnoverRowSchema = z.object({
   deals: z.number(),
   agreedQuantity: z.number().describe('Includes what was delivered'),
   deliveredQuantity: z.number(),
-  value: z.number(),
-  averagePrice: z.number().nullable().describe('Weighted by quantity; null across commodities'),
+  value: rupeesSchema,
+  averagePrice: rupeesSchema.nullable().describe('Weighted by quantity; null across commodities'),
   comparedDeals: z.number().describe('The deals whose day has a mandi level. The next two figures cover only these'),
-  mandiLevel: z.number().nullable().describe('The 7-day level on each deal’s day, weighted by quantity'),
+  mandiLevel: rupeesSchema.nullable().describe('The 7-day level on each deal’s day, weighted by quantity'),
   percentFromLevel: z.number().nullable(),
 });
 export type TurnoverRow = z.infer<typeof turnoverRowSchema>;

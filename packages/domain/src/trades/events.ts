@@ -1,10 +1,11 @@
+import type { Rupees } from '../money';
 import type { Offer } from './records';
 import type { TradeStatus } from './vocabulary';
 
 interface TradeNews {
   tradeId: string;
   status: TradeStatus;
-  pricePerUnit: number;
+  pricePerUnit: Rupees;
 }
 
 export type TradeEvent =

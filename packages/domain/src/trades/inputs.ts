@@ -1,15 +1,18 @@
+import type { Rupees } from '../money';
+
 import * as z from 'zod';
 
 import {
   dayField,
   hasAtMostDecimals,
   idField,
+  inRupees,
   MAX_NAME_LENGTH,
   MAX_PRICE_RUPEES,
   MAX_QUANTITY,
   noteField,
   pageQuerySchema,
-  priceInRupees,
+  priceField,
   quantityField,
   textField,
 } from '../input';
@@ -33,7 +36,7 @@ export const tradeInputSchema = z.object({
   side: z.enum(TRADE_SIDES),
   commodityId: idField,
   quantity: quantityField,
-  pricePerUnit: priceInRupees,
+  pricePerUnit: priceField,
   unit: z.enum(UNITS).optional(),
   variety: shortTextField.nullish(),
   moisturePct: percentField.nullish(),
@@ -48,6 +51,8 @@ export const tradeInputSchema = z.object({
   onBehalfOf: shortTextField.nullish(),
 });
 export type TradeInput = z.infer<typeof tradeInputSchema>;
+/** As a form holds it and a request sends it, in rupees. */
+export type TradeValues = z.input<typeof tradeInputSchema>;
 
 export const TRADE_FIELDS = tradeInputSchema.keyof().options;
 
@@ -55,7 +60,7 @@ export const tradeEditSchema = tradeInputSchema.partial();
 export type TradeEdit = z.infer<typeof tradeEditSchema>;
 
 const entrySchema = z.object({
-  price: priceInRupees.nullish(),
+  price: priceField.nullish(),
   quantity: quantityField.nullish(),
   message: noteField.nullish(),
   /** The owner has many threads and must name one. Anyone else continues their own, or starts one. */
@@ -75,7 +80,7 @@ export const offerInputSchema = entrySchema.refine(
 export type OfferInput = z.infer<typeof offerInputSchema>;
 
 // The app's forms send what they show, so in them a blank is a mistake and not a default.
-export const offerFormSchema = entrySchema.extend({ price: priceInRupees, quantity: quantityField });
+export const offerFormSchema = entrySchema.extend({ price: priceField, quantity: quantityField });
 export const messageFormSchema = entrySchema.extend({ message: noteField.min(1) });
 export const tradeFormSchema = tradeInputSchema.refine(({ district }) => district, {
   ...rule('value_required'),
@@ -103,6 +108,7 @@ export const quantityRangeSchema = rangeUpTo(MAX_QUANTITY);
 export const priceRangeSchema = rangeUpTo(MAX_PRICE_RUPEES);
 
 const rangeEnd = z.coerce.number<number | string>().min(0);
+const priceRangeEnd = inRupees(rangeEnd.max(MAX_PRICE_RUPEES) as z.ZodNumber);
 
 export const marketQuerySchema = pageQuerySchema.extend({
   side: z.enum(TRADE_SIDES).optional(),
@@ -113,8 +119,8 @@ export const marketQuerySchema = pageQuerySchema.extend({
   district: districtField.optional(),
   minQuantity: rangeEnd.max(MAX_QUANTITY).optional(),
   maxQuantity: rangeEnd.max(MAX_QUANTITY).optional(),
-  minPrice: rangeEnd.max(MAX_PRICE_RUPEES).optional(),
-  maxPrice: rangeEnd.max(MAX_PRICE_RUPEES).optional(),
+  minPrice: priceRangeEnd.optional(),
+  maxPrice: priceRangeEnd.optional(),
   unit: z
     .enum(UNITS)
     .optional()
@@ -122,6 +128,9 @@ export const marketQuerySchema = pageQuerySchema.extend({
   sort: z.enum(MARKET_SORTS).default('newest'),
 });
 export type MarketQuery = z.infer<typeof marketQuerySchema>;
+type PriceBound = 'minPrice' | 'maxPrice';
+/** As the app holds and sends them, in rupees. */
+export type MarketFilters = Partial<Omit<MarketQuery, 'cursor' | PriceBound> & Record<PriceBound, Rupees>>;
 
 export const DEAL_STAGES = ['current', 'past'] as const;
 export type DealStage = (typeof DEAL_STAGES)[number];

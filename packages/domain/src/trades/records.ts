@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { ROLE_TYPES } from '../accounts';
+import { rupeesSchema } from '../input';
 import { UNITS } from '../units';
 import { DELIVERY_TERMS, NEGOTIATION_STATUSES, PARTIES, TRADE_SIDES, TRADE_STATUSES, TURNS } from './vocabulary';
 
@@ -34,10 +35,10 @@ export const tradeSchema = z.object({
   specsNote: z.string().nullable(),
   quantity: z.number(),
   unit: z.enum(UNITS),
-  pricePerUnit: z.number(),
-  standardPrice: z.number().describe('The asking price for a quintal, or for a litre.'),
-  mandiLevel: z.number().nullable().describe("The commodity's 7-day level across mandis, for a quintal or a litre."),
-  previousPrice: z.number().nullable(),
+  pricePerUnit: rupeesSchema,
+  standardPrice: rupeesSchema.describe('The asking price for a quintal, or for a litre.'),
+  mandiLevel: rupeesSchema.nullable().describe("The commodity's 7-day level across mandis, for a quintal or a litre."),
+  previousPrice: rupeesSchema.nullable(),
   priceChangedAt: instant.nullable(),
   deliveryTerms: z.enum(DELIVERY_TERMS),
   state: z.string(),
@@ -47,7 +48,7 @@ export const tradeSchema = z.object({
   status: z.enum(TRADE_STATUSES),
   termsVersion: z.number(),
   statusChangedAt: instant.nullable(),
-  agreedPrice: z.number().nullable(),
+  agreedPrice: rupeesSchema.nullable(),
   agreedQuantity: z.number().nullable(),
   agreedAt: instant.nullable(),
   cancelledAt: instant.nullable(),
@@ -77,7 +78,7 @@ export const offerSchema = z.object({
   position: z.number(),
   fromUserId: z.string(),
   fromParty: party,
-  price: z.number().nullable(),
+  price: rupeesSchema.nullable(),
   quantity: z.number().nullable(),
   message: z.string(),
   lapsed: z.boolean().describe("The trade's terms were edited after this offer, so it cannot be accepted."),
@@ -85,7 +86,7 @@ export const offerSchema = z.object({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
-const pricedOfferSchema = offerSchema.extend({ price: z.number(), quantity: z.number() });
+const pricedOfferSchema = offerSchema.extend({ price: rupeesSchema, quantity: z.number() });
 export type PricedOffer = z.infer<typeof pricedOfferSchema>;
 
 export const negotiationSchema = z.object({
@@ -134,7 +135,7 @@ export const watchItemSchema = z.object({
   id: z.string(),
   userId: z.string(),
   tradeId: z.string(),
-  lastSeenPrice: z.number(),
+  lastSeenPrice: rupeesSchema,
   createdAt: instant,
   trade: tradeSchema,
 });

@@ -1,5 +1,6 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Page } from '@tarazu/domain/input';
+import type { Paise } from '@tarazu/domain/money';
 import type { MemberDeal, MemberDealsQuery, OpenVolume, PanelFilter } from '@tarazu/domain/organisations';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -60,7 +61,7 @@ export function readOpenVolume(db: Database, reader: Reader, today: Day): Promis
     .orderBy(desc(sql`sum(${trades.standardQuantity})`), trades.commodityId);
 }
 
-type DealRow = Omit<MemberDeal, 'createdAt'> & { createdAt: Date };
+type DealRow = Omit<MemberDeal, 'pricePerUnit' | 'createdAt'> & { pricePerUnit: Paise; createdAt: Date };
 
 const sharedDealColumns = {
   tradeId: trades.id,
@@ -77,7 +78,7 @@ function postedTrades(db: Database, reader: Reader, query: MemberDealsQuery): Pr
       negotiationId: sql<null>`null`,
       side: trades.side,
       quantity: sql`coalesce(${trades.agreedQuantity}, ${trades.quantity})`.mapWith(Number),
-      pricePerUnit: sql`coalesce(${trades.agreedPrice}, ${trades.pricePerUnit})`.mapWith(Number),
+      pricePerUnit: sql`coalesce(${trades.agreedPrice}, ${trades.pricePerUnit})`.mapWith(trades.pricePerUnit),
       status: trades.status,
       createdAt: trades.createdAt,
     })
@@ -96,7 +97,7 @@ function offeredDeals(db: Database, reader: Reader, query: MemberDealsQuery): Pr
       negotiationId: negotiations.id,
       side: sideOfBidder,
       quantity: sql`coalesce(${offers.quantity}, ${trades.quantity})`.mapWith(Number),
-      pricePerUnit: sql`coalesce(${offers.price}, ${trades.pricePerUnit})`.mapWith(Number),
+      pricePerUnit: sql`coalesce(${offers.price}, ${trades.pricePerUnit})`.mapWith(trades.pricePerUnit),
       status: sql<
         MemberDeal['status']
       >`case when ${negotiations.status} in ('active', 'accepted') then ${trades.status} else ${negotiations.status} end`,

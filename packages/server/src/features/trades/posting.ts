@@ -9,7 +9,6 @@ import { isEqual, isUndefined, mapValues, omitBy } from 'es-toolkit';
 import { addDays } from '@tarazu/domain/days';
 import { requireKnownPlace } from '@tarazu/domain/districts';
 import { Refusal } from '@tarazu/domain/messages';
-import { toPaise } from '@tarazu/domain/money';
 import {
   assertLive,
   assertUnlocked,
@@ -36,10 +35,9 @@ import { resetSeenPrices } from './watches/watches';
 type Checked = Pick<TradeTerms, 'commodityId' | 'unit' | 'state' | 'district'>;
 
 /** The fields that a request states, as they are stored. */
-function statedTerms({ pricePerUnit, paymentTerms, ...rest }: TradeEdit, owner: UserRow): Partial<TradeTerms> {
+function statedTerms({ paymentTerms, ...rest }: TradeEdit, owner: UserRow): Partial<TradeTerms> {
   const stated = omitBy(rest, isUndefined);
   const terms = mapValues(stated, (value) => (value === '' ? null : value)) as Partial<TradeTerms>;
-  if (pricePerUnit !== undefined) terms.pricePerUnit = toPaise(pricePerUnit);
   if (paymentTerms !== undefined) terms.paymentTerms = paymentTerms || DEFAULT_PAYMENT_TERMS[owner.language];
   return terms;
 }
@@ -73,7 +71,7 @@ export function postTrade(
       side: input.side,
       commodityId: commodity.id,
       quantity: input.quantity,
-      pricePerUnit: toPaise(input.pricePerUnit),
+      pricePerUnit: input.pricePerUnit,
       unit: commodity.unit,
       deliveryTerms: 'ex_warehouse' as const,
       state: owner.state ?? '',

@@ -27,7 +27,7 @@ function EditTrade({ trade }: { trade: TradeDetail }): ReactElement {
     schema: tradeFormSchema,
     defaultValues: original,
     async onSubmit(input) {
-      const changes = changesTo(original, input);
+      const changes = changesTo(original, tradeFormSchema.encode(input));
       const maySave =
         standing.length === 0 ||
         !voidsOffers(trade, { ...trade, ...changes }) ||

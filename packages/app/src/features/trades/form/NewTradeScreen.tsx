@@ -1,4 +1,4 @@
-import type { TradeInput } from '@tarazu/domain/trades';
+import type { TradeValues } from '@tarazu/domain/trades';
 import type { ReactElement, ReactNode } from 'react';
 import type { ScreenProps } from '#features';
 import type { TradeForm } from './values';
@@ -25,20 +25,22 @@ import { valuesOf } from './values';
 
 type Params = ScreenProps<'NewTrade'>['params'];
 
-const $draft = userStore<Partial<TradeInput> | null>('tradeDraft', { version: 1, initial: null });
+const $draft = userStore<Partial<TradeValues> | null>('tradeDraft', { version: 1, initial: null });
 
 /** The date that was chosen, unless it has passed. */
 function validityFrom(chosen = ''): string {
   return chosen >= today() ? chosen : addDays(today(), DEFAULT_VALIDITY_DAYS);
 }
 
-function usePostingForm(defaultValues: Partial<TradeInput>, onPosted?: () => void): TradeForm {
+function usePostingForm(defaultValues: Partial<TradeValues>, onPosted?: () => void): TradeForm {
   const t = useT();
   return useForm({
     schema: tradeFormSchema,
     defaultValues,
     async onSubmit(input) {
-      const trade = await sendOnce(input, (header) => json(api.trades.$post({ json: input, header })));
+      const trade = await sendOnce(input, (header) =>
+        json(api.trades.$post({ json: tradeFormSchema.encode(input), header })),
+      );
       onPosted?.();
       showTrade(trade);
       releaseHeldUploads(trade.id);
@@ -67,7 +69,7 @@ function DraftedTrade({ params, onDiscard }: { params: Params; onDiscard: () => 
   const t = useT();
   const { state, district } = useUser();
   const [draft] = useState(() => $draft.get());
-  const blank: Partial<TradeInput> = {
+  const blank: Partial<TradeValues> = {
     side: params.side === 'buy' ? 'buy' : 'sell',
     commodityId: params.commodityId,
     unit: useCommodity(params.commodityId)?.unit ?? 'quintal',
@@ -102,7 +104,7 @@ function DraftedTrade({ params, onDiscard }: { params: Params; onDiscard: () => 
   );
 }
 
-function CopiedTrade({ values, onPosted }: { values: TradeInput; onPosted?: () => void }): ReactElement {
+function CopiedTrade({ values, onPosted }: { values: TradeValues; onPosted?: () => void }): ReactElement {
   const form = usePostingForm({ ...values, validUntil: validityFrom() }, onPosted);
   useLeaveGuard(form);
   return <PostingScreen form={form} />;

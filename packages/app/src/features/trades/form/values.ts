@@ -1,4 +1,4 @@
-import type { Trade, TradeEdit, tradeFormSchema, TradeInput } from '@tarazu/domain/trades';
+import type { Trade, tradeFormSchema, TradeValues } from '@tarazu/domain/trades';
 import type { FormOf } from '#ui';
 
 import { pick } from 'es-toolkit';
@@ -9,7 +9,7 @@ import { $language } from '#state';
 
 export type TradeForm = FormOf<typeof tradeFormSchema>;
 
-export function valuesOf(trade: Trade): TradeInput {
+export function valuesOf(trade: Trade): TradeValues {
   return {
     ...pick(trade, TRADE_FIELDS),
     state: isState(trade.state) ? trade.state : undefined,
@@ -18,7 +18,7 @@ export function valuesOf(trade: Trade): TradeInput {
 }
 
 /** Only what was changed is sent, so an edit does not undo one made meanwhile on another phone. */
-export function changesTo(original: TradeInput, edited: TradeInput): TradeEdit {
+export function changesTo(original: TradeValues, edited: TradeValues): Partial<TradeValues> {
   const stated = TRADE_FIELDS.map((field) => [field, edited[field] === '' ? null : (edited[field] ?? null)] as const);
   return Object.fromEntries(stated.filter(([field, value]) => value !== original[field]));
 }

@@ -1,5 +1,6 @@
 import type { OfferInput } from '@tarazu/domain/trades';
 
+import { offerInputSchema } from '@tarazu/domain/trades';
 import { invalidate, isRefused, json } from '#api';
 import { askToNotify } from '#features/alerts';
 import { showEntry, THREADS_KEY, tradeApi, tradeKey } from '#queries/trades';
@@ -10,7 +11,7 @@ import { sendOnce } from '../shared/sendOnce';
 /** Sends an offer or a message. One that starts a thread also opens it. */
 export async function sendEntry(tradeId: string, input: OfferInput): Promise<void> {
   try {
-    const request = { param: { id: tradeId }, json: input };
+    const request = { param: { id: tradeId }, json: offerInputSchema.encode(input) };
     const entry = await sendOnce(request, (header) => json(tradeApi.offers.$post({ ...request, header })));
     showEntry(tradeId, entry);
     if (input.negotiationId) return;

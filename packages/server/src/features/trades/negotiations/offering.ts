@@ -9,7 +9,6 @@ import type { Bid } from './bids';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { toPaise } from '@tarazu/domain/money';
 import {
   assertActive,
   assertLive,
@@ -110,7 +109,7 @@ export function makeOffer(
     if (firstAttempt) return toOffer(trade, firstAttempt);
 
     const bid = await findOwnThread(tx, trade, userId, input.negotiationId);
-    const given = { price: input.price == null ? null : toPaise(input.price), quantity: input.quantity ?? null };
+    const given = { price: input.price ?? null, quantity: input.quantity ?? null };
     const isMessage = given.price === null && given.quantity === null;
     // The parties to a deal go on talking, to arrange delivery and payment.
     const isAboutDeal = isMessage && bid?.negotiation.status === 'accepted' && takesMessages('accepted', trade.status);

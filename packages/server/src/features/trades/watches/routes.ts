@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { pageOf, pageQuerySchema, priceInRupees } from '@tarazu/domain/input';
-import { toPaise } from '@tarazu/domain/money';
+import { pageOf, pageQuerySchema, priceField } from '@tarazu/domain/input';
 import { watchItemSchema } from '@tarazu/domain/trades';
 import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { listWatchlist, markPriceSeen, unwatchTrade, watchTrade } from './watches';
@@ -35,12 +34,11 @@ export const watchRoutes = createRouter()
       path: '/trades/{id}/watch',
       summary: 'Record the price at which I last saw a watched trade',
       ...allow('signed_in'),
-      request: { params: idParams, body: jsonBody(z.object({ lastSeenPrice: priceInRupees })) },
+      request: { params: idParams, body: jsonBody(z.object({ lastSeenPrice: priceField })) },
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
-      const price = toPaise(c.req.valid('json').lastSeenPrice);
-      await markPriceSeen(c.var.platform, c.var.user.id, c.req.valid('param').id, price);
+      await markPriceSeen(c.var.platform, c.var.user.id, c.req.valid('param').id, c.req.valid('json').lastSeenPrice);
       return c.json(DONE, 200);
     },
   )
