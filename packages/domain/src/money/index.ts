@@ -48,6 +48,14 @@ export function subtractPaise(from: Paise, less: Paise): Paise {
   return (from - less) as Paise;
 }
 
+export function signedPaise(sign: 1 | 0 | -1, amount: Paise): Paise {
+  return (sign * amount + 0) as Paise;
+}
+
+export function absPaise(amount: Paise): Paise {
+  return Math.abs(amount) as Paise;
+}
+
 export function sumPaise(amounts: readonly Paise[]): Paise {
   return amounts.reduce(addPaise, ZERO_PAISE);
 }

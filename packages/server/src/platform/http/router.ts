@@ -37,12 +37,17 @@ export function multipartBody<Schema extends z.ZodType>(
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 
-/** The error reply is in the document but not in the type, so the typed client sees the successful shape alone. */
+/**
+ * A reply is typed as what its schema reads, so a record in paise must be encoded first. The error reply is in the
+ * document but not in the type, so the typed client sees the successful shape alone.
+ */
 export function jsonReply<Schema extends z.ZodType>(
   schema: Schema,
-): { 200: JsonContent<Schema> & { description: string } } {
+): {
+  200: JsonContent<z.ZodType<z.input<Schema>>> & { description: string };
+} {
   const replies = {
-    200: { description: 'Success', content: { 'application/json': { schema } } },
+    200: { description: 'Success', content: { 'application/json': { schema: schema as z.ZodType<z.input<Schema>> } } },
     default: { $ref: '#/components/responses/Error' },
   };
   return replies;
