@@ -3,17 +3,17 @@ import type { Alert } from '@tarazu/domain/alerts';
 import { useEffect } from 'react';
 import { throttle } from 'es-toolkit';
 
-import { invalidate, reportIfFault, useLiveEvent, useOnConnect } from '#api';
+import { reportIfFault, useLiveEvent, useOnConnect } from '#api';
 import { isInForeground } from '#platform/foreground';
 import { notifications } from '#platform/notifications';
+import { markRead, openAlert, refreshAlerts } from '#queries/alerts';
 import { router } from '#state';
 import { collectPushes, receivePushes } from './pushes';
-import { ALERTS_KEY, markRead, openAlert } from './queries';
 
 const REFRESH_GAP_MS = 500;
 
 // A day's prices can set off dozens of alerts in the same moment.
-const refresh = throttle(() => void invalidate(ALERTS_KEY), REFRESH_GAP_MS);
+const refresh = throttle(refreshAlerts, REFRESH_GAP_MS);
 
 function collect(): void {
   collectPushes().then(refresh, reportIfFault);

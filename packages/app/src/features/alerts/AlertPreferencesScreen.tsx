@@ -4,27 +4,22 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
-import { api, json, queryClient } from '#api';
 import { isStaff } from '#features';
 import { useT } from '#i18n';
+import { changePreferences, usePreferences } from '#queries/alerts';
 import { useUser } from '#state';
 import { QueryView, Screen, SkeletonRows, Stack, SwitchRow, Text, useAction } from '#ui';
 import { NotificationsHint } from './NotificationsHint';
-import { PREFERENCES_KEY, usePreferences } from './queries';
 
 function TopicSwitch({ topic, isOn }: { topic: OptionalAlertTopic; isOn: boolean }): ReactElement {
   const t = useT();
-  const change = useAction({
-    run: (wanted: boolean) => json(api.alerts.preferences.$patch({ json: { [topic]: wanted } })),
-    onSuccess: (preferences) => queryClient.setQueryData(PREFERENCES_KEY, preferences),
-    invalidates: [PREFERENCES_KEY],
-  });
+  const change = useAction(changePreferences);
   return (
     <SwitchRow
       label={t(`alerts.topics.${topic}`)}
       hint={t(`alerts.topicHints.${topic}`)}
-      value={change.isPending ? change.variables : isOn}
-      onChange={(wanted) => change.mutate(wanted)}
+      value={change.isPending ? !!change.variables[topic] : isOn}
+      onChange={(wanted) => change.mutate({ [topic]: wanted })}
     />
   );
 }

@@ -5,8 +5,8 @@ import type { IconName } from '#ui';
 import { View } from 'react-native';
 
 import { useFormat, useT } from '#i18n';
+import { openAlert } from '#queries/alerts';
 import { Icon, makeStyles, radius, space, Stack, Text, tint, Touchable } from '#ui';
-import { openAlert } from './queries';
 
 const TOPIC_ICONS: Record<AlertTopic, IconName> = {
   deals: 'handshake',

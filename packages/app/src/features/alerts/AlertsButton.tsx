@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useT } from '#i18n';
+import { useUnreadCount } from '#queries/alerts';
 import { router } from '#state';
 import { IconButton } from '#ui';
-import { useUnreadCount } from './queries';
 
 /** The bell, for a title bar. */
 export function AlertsButton(): ReactElement {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { MAX_UNREAD_COUNT } from '@tarazu/domain/alerts';
 import { useT } from '#i18n';
+import { markRead, useAlerts, useUnreadCount } from '#queries/alerts';
 import { router, useIsOnline } from '#state';
 import { AsOf, Button, EmptyState, IconButton, makeStyles, PagedList, Row, Screen, space, Text, useAction } from '#ui';
 import { AlertRow } from './AlertRow';
 import { NotificationsHint } from './NotificationsHint';
-import { markRead, useAlerts, useUnreadCount } from './queries';
 
 function UnreadBar(): ReactElement | null {
   const t = useT();

@@ -4,11 +4,11 @@ import type { Notice } from '#platform/notifications';
 import { noop } from 'es-toolkit';
 
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { api, json } from '#api';
 import { loadLanguage, translate } from '#i18n';
 import { whenOnline } from '#platform/network';
 import { notifications } from '#platform/notifications';
 import { bulkStorage } from '#platform/storage';
+import { fetchHeldPushes, sendReceipts } from '#queries/alerts';
 import { $session, restoreSession } from '#state';
 
 const HANDLED_KEY = 'alerts/1/handled';
@@ -39,13 +39,11 @@ function showOnce(newestFirst: Alert[]): Promise<void> {
 export async function receivePushes(newestFirst: Alert[]): Promise<void> {
   if (newestFirst.length === 0) return;
   await showOnce(newestFirst);
-  await api.pushes.received.$post({ json: { alertIds: newestFirst.map(({ id }) => id) } });
+  await sendReceipts(newestFirst);
 }
 
-/** Takes what the server has held. The first call of a session is also what registers the device. */
 export async function collectPushes(): Promise<void> {
-  const { held } = await json(api.pushes.collect.$post());
-  await receivePushes(held);
+  await receivePushes(await fetchHeldPushes());
 }
 
 /** The phone's background task. There may be no screen, so it prepares what the screens would have. */

@@ -3,4 +3,4 @@ export { CommodityField, DistrictField, MandiField, StateField } from './pickers
 export { MandiChip, MandiSheet } from './pickers/mandis';
 export { DistrictChip, StateChip, StateSheet } from './pickers/places';
 export { useDistrictName, useFullName, usePlaceName } from './places';
-export { useCommodities, useCommodity, useCommodityName } from './queries';
+export { useCommodities, useCommodity, useCommodityName } from '#queries/catalogue';

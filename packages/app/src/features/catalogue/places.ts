@@ -1,26 +1,23 @@
 import type * as Districts from '@tarazu/domain/districts';
 
 import { useCallback } from 'react';
-import { useQuery } from '@tanstack/react-query';
 import { compact, uniq } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { stateName } from '@tarazu/domain/places';
 import { joinFacts, useLanguage } from '#i18n';
+import { useLazyCode } from '#queries/lazyCode';
+
+type DistrictList = Pick<typeof Districts, 'districtName' | 'districtsOf'>;
+
+async function loadDistricts(): Promise<DistrictList> {
+  const { districtName, districtsOf } = await import('@tarazu/domain/districts');
+  return { districtName, districtsOf };
+}
 
 /** The list is long, so it is fetched only once something needs it. */
-export function useDistricts(isNeeded: boolean): Pick<typeof Districts, 'districtName' | 'districtsOf'> | undefined {
-  return useQuery({
-    queryKey: ['districts'],
-    async queryFn() {
-      const { districtName, districtsOf } = await import('@tarazu/domain/districts');
-      return { districtName, districtsOf };
-    },
-    enabled: isNeeded,
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: Infinity,
-  }).data;
+export function useDistricts(isNeeded: boolean): DistrictList | undefined {
+  return useLazyCode('districts', loadDistricts, isNeeded).data;
 }
 
 export function useDistrictName(): (district: string) => string {

@@ -6,12 +6,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '#i18n';
+import { usePriceAlerts } from '#queries/priceAlerts';
+import { addPin, removePin, usePins } from '#queries/pricePins';
 import { router } from '#state';
-import { Icon, makeStyles, radius, space, Text, Touchable } from '#ui';
+import { Icon, makeStyles, radius, space, Text, Touchable, useAction } from '#ui';
 import { PriceAlertSheet } from './alerts/PriceAlertSheet';
 import { follows } from './naming';
-import { usePinning } from './pins/usePinning';
-import { usePins, usePriceAlerts } from './queries';
 
 interface ActionProps {
   icon: IconName;
@@ -38,9 +38,10 @@ export function PriceActions(selection: PriceSelection): ReactElement {
   const styles = useStyles();
   const t = useT();
   const [isAlertOpen, setAlertOpen] = useState(false);
-  const pinned = usePins().data?.find((one) => follows(one, selection));
+  const pinned = usePins()?.find((one) => follows(one, selection));
   const alertCount = usePriceAlerts().data?.filter((one) => follows(one, selection)).length ?? 0;
-  const { pin, unpin } = usePinning();
+  const pin = useAction({ ...addPin, success: t('prices.pins.pinned') });
+  const unpin = useAction(removePin);
 
   return (
     <View style={styles.actions}>

@@ -1,2 +1,2 @@
 export { PriceActions } from './PriceActions';
-export { PRICES_KEY, usePriceSummary } from './queries';
+export { usePriceSummary } from '#queries/prices';

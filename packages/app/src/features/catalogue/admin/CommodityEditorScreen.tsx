@@ -1,21 +1,14 @@
-import type { Commodity } from '@tarazu/domain/catalogue';
+import { perform } from '#api';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
+import type { StoredCommodity } from '#queries/catalogue';
 
 import { COMMODITY_CATEGORIES, commodityInputSchema } from '@tarazu/domain/catalogue';
 import { UNITS } from '@tarazu/domain/units';
-import { api, json } from '#api';
 import { useT } from '#i18n';
-import { ChoiceField, Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '#ui';
-import { leaveSaved, WithStored } from './editorParts';
-import { MergeButton } from './MergeButton';
-import { NameFields } from './NameFields';
-
-type StoredCommodity = Commodity & { unitLocked: boolean };
-
-function fetchCommodity(id: string): Promise<StoredCommodity> {
-  return json(api.commodities[':id'].$get({ param: { id } }));
-}
+import { saveCommodity, useCommodityToEdit } from '#queries/catalogue';
+import { ChoiceField, ScreenFor, useForm } from '#ui';
+import { EditorScreen, leaveSaved } from './EditorScreen';
 
 function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?: string }): ReactElement {
   const t = useT();
@@ -24,22 +17,11 @@ function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?:
     defaultValues: stored
       ? { ...stored, nameHi: stored.needsHindiName ? '' : stored.nameHi }
       : { name, nameHi: '', otherNames: [], category: 'other', unit: 'quintal' },
-    async onSubmit(input) {
-      const body = { ...input, nameHi: input.nameHi || null };
-      if (stored) await api.commodities[':id'].$patch({ param: { id: stored.id }, json: body });
-      else await api.commodities.$post({ json: body });
-      await leaveSaved();
-    },
+    onSubmit: (input) => perform(saveCommodity, { ...input, id: stored?.id }).then(leaveSaved),
   });
-  useLeaveGuard(form);
 
   return (
-    <Screen
-      padded
-      title={t(stored ? 'catalogue.commodities.edit' : 'catalogue.commodities.add')}
-      footer={<SubmitButton form={form} label={t('common.save')} />}
-    >
-      <NameFields form={form} />
+    <EditorScreen list="commodities" form={form} stored={stored}>
       <ChoiceField
         form={form}
         name="category"
@@ -55,25 +37,14 @@ function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?:
         disabled={stored?.unitLocked}
         options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
       />
-      {stored && (
-        <SwitchField
-          form={form}
-          name="active"
-          label={t('catalogue.form.active')}
-          hint={t('catalogue.commodities.activeHint')}
-        />
-      )}
-      {stored && <MergeButton list="commodities" entry={stored} />}
-    </Screen>
+    </EditorScreen>
   );
 }
 
 export function CommodityEditorScreen({
   params: { commodityId: id, name },
 }: ScreenProps<'CommodityEditor'>): ReactElement {
-  return (
-    <WithStored id={id} load={fetchCommodity}>
-      {(stored) => <CommodityForm stored={stored} name={name} />}
-    </WithStored>
-  );
+  const query = useCommodityToEdit(id);
+  if (!id) return <CommodityForm name={name} />;
+  return <ScreenFor query={query}>{(stored) => <CommodityForm stored={stored} />}</ScreenFor>;
 }

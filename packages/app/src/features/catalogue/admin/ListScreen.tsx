@@ -1,12 +1,9 @@
-import type { CommodityQuery } from '@tarazu/domain/catalogue';
-import type { Page } from '@tarazu/domain/input';
 import type { ReactElement, ReactNode } from 'react';
+import type { PagedQuery } from '#api';
+import type { CatalogueList, CatalogueSearch } from '#queries/catalogue';
 import type { Column } from '#ui';
-import type { CatalogueList, Entry } from './useMerge';
+import type { Entry } from './useMerge';
 
-import { useState } from 'react';
-
-import { usePagedQuery } from '#api';
 import { useT } from '#i18n';
 import {
   Badge,
@@ -20,11 +17,7 @@ import {
   SearchBox,
   Table,
   Text,
-  useDebounced,
 } from '#ui';
-import { CATALOGUE_KEY } from '../queries';
-
-type Status = CommodityQuery['status'];
 
 const WORDS = {
   commodities: { search: 'catalogue.searchCommodities', incomplete: 'catalogue.commodities.needsHindi' },
@@ -33,9 +26,10 @@ const WORDS = {
 
 interface ListScreenProps<Item> {
   list: CatalogueList;
-  fetchPage: (query: { q: string; status: Status; cursor?: string }, signal: AbortSignal) => Promise<Page<Item>>;
-  /** A filter that `fetchPage` applies by itself. */
-  filter?: { value: string | undefined; chip: ReactNode };
+  query: PagedQuery<Item>;
+  search: CatalogueSearch;
+  onSearch: (search: CatalogueSearch) => void;
+  filterChip?: ReactNode;
   isIncomplete: (item: Item) => boolean;
   /** Those between the name and the other names. */
   columns: Column<Item>[];
@@ -48,8 +42,10 @@ interface ListScreenProps<Item> {
 
 export function ListScreen<Item extends Entry & { active: boolean; otherNames: string[] }>({
   list,
-  fetchPage,
-  filter,
+  query,
+  search: { q, status },
+  onSearch,
+  filterChip,
   isIncomplete,
   columns,
   describe,
@@ -58,15 +54,6 @@ export function ListScreen<Item extends Entry & { active: boolean; otherNames: s
   onEdit,
 }: ListScreenProps<Item>): ReactElement {
   const t = useT();
-  const [text, setText] = useState('');
-  const [status, setStatus] = useState<Status>('all');
-  const q = useDebounced(text);
-  const query = usePagedQuery({
-    queryKey: [...CATALOGUE_KEY, 'list', list, q, status, filter?.value],
-    fetchPage: (cursor, signal) => fetchPage({ q, status, cursor }, signal),
-    keepPrevious: true,
-  });
-
   const labels = { incomplete: t(WORDS[list].incomplete), inactive: t('catalogue.inactive') };
   const badge = (item: Item): ReactNode => {
     if (!item.active) return <Badge label={labels.inactive} />;
@@ -81,15 +68,15 @@ export function ListScreen<Item extends Entry & { active: boolean; otherNames: s
       floating={<FloatingAction label={t(`catalogue.${list}.add`)} onPress={onAdd} />}
       header={
         <>
-          <SearchBox inset label={t(WORDS[list].search)} value={text} onChange={setText} />
+          <SearchBox inset label={t(WORDS[list].search)} value={q} onChange={(text) => onSearch({ q: text, status })} />
           <ChipBar>
-            {filter?.chip}
+            {filterChip}
             {(['incomplete', 'inactive'] as const).map((value) => (
               <Chip
                 key={value}
                 label={labels[value]}
                 selected={status === value}
-                onPress={() => setStatus(status === value ? 'all' : value)}
+                onPress={() => onSearch({ q, status: status === value ? 'all' : value })}
               />
             ))}
           </ChipBar>

@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { api, json, usePagedQuery } from '#api';
 import { useT } from '#i18n';
+import { useMandiDuplicates } from '#queries/catalogue';
 import { Button, ChipBar, Divider, EmptyState, Notice, PagedList, Row, Screen, Stack, Text } from '#ui';
 import { StateChip } from '../pickers/places';
 import { useFullName, usePlaceName } from '../places';
-import { CATALOGUE_KEY } from '../queries';
 import { useMerge } from './useMerge';
 
 export function MandiDuplicatesScreen(): ReactElement {
@@ -18,11 +17,7 @@ export function MandiDuplicatesScreen(): ReactElement {
   const fullName = useFullName();
   const [state, setState] = useState<State>();
   const merge = useMerge('mandis');
-  const query = usePagedQuery({
-    queryKey: [...CATALOGUE_KEY, 'duplicates', state],
-    fetchPage: (cursor, signal) =>
-      json(api['mandi-duplicates'].$get({ query: { state, cursor } }, { init: { signal } })),
-  });
+  const query = useMandiDuplicates(state);
 
   const candidate = (kept: Mandi, duplicate: Mandi): ReactElement => (
     <Row>

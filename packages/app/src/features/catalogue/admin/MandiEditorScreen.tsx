@@ -1,21 +1,17 @@
+import { perform } from '#api';
 import type { Mandi } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
 import { mandiInputSchema } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
-import { api } from '#api';
-import { useT } from '#i18n';
-import { Screen, SubmitButton, SwitchField, useForm, useLeaveGuard } from '#ui';
+import { saveMandi, useMandiToEdit } from '#queries/catalogue';
+import { ScreenFor, useForm } from '#ui';
 import { DistrictField, StateField } from '../pickers/fields';
-import { fetchMandi } from '../queries';
-import { leaveSaved, WithStored } from './editorParts';
-import { MergeButton } from './MergeButton';
-import { NameFields } from './NameFields';
+import { EditorScreen, leaveSaved } from './EditorScreen';
 
 function MandiForm({ stored, start }: { stored?: Mandi; start: Partial<Mandi> }): ReactElement {
-  const t = useT();
-  const { name = '', nameHi, otherNames = [], state, district, active } = stored ?? start;
+  const { name = '', nameHi, otherNames = [], state, district, active } = start;
   const form = useForm({
     schema: mandiInputSchema,
     defaultValues: {
@@ -26,41 +22,19 @@ function MandiForm({ stored, start }: { stored?: Mandi; start: Partial<Mandi> })
       district: district || undefined,
       active,
     },
-    async onSubmit(input) {
-      const body = { ...input, nameHi: input.nameHi || null };
-      if (stored) await api.mandis[':id'].$patch({ param: { id: stored.id }, json: body });
-      else await api.mandis.$post({ json: body });
-      await leaveSaved();
-    },
+    onSubmit: (input) => perform(saveMandi, { ...input, id: stored?.id }).then(leaveSaved),
   });
-  useLeaveGuard(form);
 
   return (
-    <Screen
-      padded
-      title={t(stored ? 'catalogue.mandis.edit' : 'catalogue.mandis.add')}
-      footer={<SubmitButton form={form} label={t('common.save')} />}
-    >
-      <NameFields form={form} />
+    <EditorScreen list="mandis" form={form} stored={stored}>
       <StateField form={form} name="state" districtName="district" />
       <DistrictField form={form} name="district" state={form.watch('state')} />
-      {stored && (
-        <SwitchField
-          form={form}
-          name="active"
-          label={t('catalogue.form.active')}
-          hint={t('catalogue.mandis.activeHint')}
-        />
-      )}
-      {stored && <MergeButton list="mandis" entry={stored} />}
-    </Screen>
+    </EditorScreen>
   );
 }
 
 export function MandiEditorScreen({ params: { mandiId: id, ...start } }: ScreenProps<'MandiEditor'>): ReactElement {
-  return (
-    <WithStored id={id} load={fetchMandi}>
-      {(stored) => <MandiForm stored={stored} start={start} />}
-    </WithStored>
-  );
+  const query = useMandiToEdit(id);
+  if (!id) return <MandiForm start={start} />;
+  return <ScreenFor query={query}>{(stored) => <MandiForm stored={stored} start={stored} />}</ScreenFor>;
 }

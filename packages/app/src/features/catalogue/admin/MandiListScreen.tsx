@@ -1,16 +1,17 @@
 import type { Mandi } from '@tarazu/domain/catalogue';
 import type { State } from '@tarazu/domain/places';
 import type { ReactElement } from 'react';
+import type { CatalogueSearch } from '#queries/catalogue';
 
 import { useState } from 'react';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { isKnownPlace } from '@tarazu/domain/districts';
 import { NO_VALUE } from '@tarazu/domain/format';
-import { api, json } from '#api';
 import { useLanguage, useT } from '#i18n';
+import { useMandiList } from '#queries/catalogue';
 import { router } from '#state';
-import { Button } from '#ui';
+import { Button, useDebounced } from '#ui';
 import { StateChip } from '../pickers/places';
 import { usePlaceName } from '../places';
 import { ListScreen } from './ListScreen';
@@ -20,13 +21,16 @@ export function MandiListScreen(): ReactElement {
   const language = useLanguage();
   const placeName = usePlaceName();
   const [state, setState] = useState<State>();
+  const [search, setSearch] = useState<CatalogueSearch>({ q: '', status: 'all' });
   const place = (mandi: Mandi): string => placeName(mandi.state, mandi.district);
 
   return (
-    <ListScreen<Mandi>
+    <ListScreen
       list="mandis"
-      fetchPage={(query, signal) => json(api.mandis.$get({ query: { ...query, state } }, { init: { signal } }))}
-      filter={{ value: state, chip: <StateChip value={state} onChange={setState} /> }}
+      query={useMandiList({ ...search, q: useDebounced(search.q), state })}
+      search={search}
+      onSearch={setSearch}
+      filterChip={<StateChip value={state} onChange={setState} />}
       isIncomplete={(mandi) => !isKnownPlace(mandi.state, mandi.district)}
       columns={[
         { title: t('catalogue.form.nameHi'), flex: 2, render: ({ nameHi }) => nameHi ?? NO_VALUE },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import type { CatalogueList, Entry } from './useMerge';
+import type { CatalogueList } from '#queries/catalogue';
+import type { Entry } from './useMerge';
 
 import { useState } from 'react';
 

@@ -8,7 +8,7 @@ import { compact } from 'es-toolkit';
 import { useT } from '#i18n';
 import { Field, Input, TextField, useField } from '#ui';
 
-type Names = { name: string; nameHi?: string | null; otherNames?: string[] };
+export type Names = { name: string; nameHi?: string | null; otherNames?: string[] };
 
 const MIN_LINES = 3;
 

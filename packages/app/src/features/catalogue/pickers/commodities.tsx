@@ -8,10 +8,9 @@ import { once, sortBy } from 'es-toolkit';
 
 import { allNames, localName } from '@tarazu/domain/catalogue';
 import { createSearch } from '@tarazu/domain/search';
-import { queryClient } from '#api';
 import { useLanguage, useT } from '#i18n';
+import { commodityOptions, useCommodities, useCommodity } from '#queries/catalogue';
 import { userStore } from '#state';
-import { CATALOGUE_KEY, commoditiesQuery, useCommodities, useCommodity } from '../queries';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 
 const MAX_RECENT = 6;
@@ -46,15 +45,9 @@ export function useCommodityChoices(value: string | null | undefined): Choices<C
       ]);
       return createSearch(ordered, ({ record }) => allNames(record));
     }
-    if (commodities) {
-      const search = once(() => searchOver(commodities));
-      return (text) => search()(text);
-    }
-    // Before the list has ever loaded, the sheet shows that it is loading, or why it cannot.
-    return {
-      queryKey: [...CATALOGUE_KEY, 'commodity-options'],
-      load: async (text) => searchOver(await queryClient.fetchQuery(commoditiesQuery))(text),
-    };
+    if (!commodities) return commodityOptions((all, text) => searchOver(all)(text));
+    const search = once(() => searchOver(commodities));
+    return (text) => search()(text);
   }, [commodities, language, recentIds, t]);
 
   return {

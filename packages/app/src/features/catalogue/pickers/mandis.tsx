@@ -4,11 +4,10 @@ import type { ChipProps, Choices, SheetProps } from './Picker';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
-import { api, json, queryClient } from '#api';
 import { useLanguage, useT } from '#i18n';
+import { mandiOptions, rememberMandi, useMandi } from '#queries/catalogue';
 import { useUser } from '#state';
 import { usePlaceName } from '../places';
-import { CATALOGUE_KEY, mandiKey, useMandi } from '../queries';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 
 export interface MandiScope {
@@ -17,14 +16,12 @@ export interface MandiScope {
   commodityId?: string | null;
 }
 
-const MANDIS_OFFERED = 100;
-
 export function useMandiChoices(value: string | null | undefined, { state, commodityId }: MandiScope): Choices<Mandi> {
   const t = useT();
   const language = useLanguage();
   const user = useUser();
   const placeName = usePlaceName();
-  const chosen = useMandi(value);
+  const chosen = useMandi(value ?? undefined);
   const scope = {
     state: stateField.safeParse(state).data,
     commodityId: commodityId ?? undefined,
@@ -36,22 +33,14 @@ export function useMandiChoices(value: string | null | undefined, { state, commo
     label: t('catalogue.mandi'),
     allLabel: t('catalogue.allMandis'),
     searchLabel: t('catalogue.searchMandis'),
-    options: {
-      queryKey: [...CATALOGUE_KEY, 'mandi-options', scope, language],
-      async load(q, signal) {
-        const { items } = await json(
-          api.mandis.$get({ query: { ...scope, q, limit: MANDIS_OFFERED } }, { init: { signal } }),
-        );
-        return items.map((record) => ({
-          record,
-          value: record.id,
-          label: localName(record, language),
-          hint: placeName(record.state, record.district),
-        }));
-      },
-    },
+    options: mandiOptions(scope, (record) => ({
+      record,
+      value: record.id,
+      label: localName(record, language),
+      hint: placeName(record.state, record.district),
+    })),
     valueLabel: chosen && localName(chosen, language),
-    remember: (mandi) => queryClient.setQueryData(mandiKey(mandi.id), mandi),
+    remember: rememberMandi,
   };
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useT } from '#i18n';
+import { refreshPrices } from '#queries/prices';
 import { OfflineState, Skeleton, Stack } from '#ui';
-import { refreshPrices } from '../queries';
 
 /** Holds a chart's place until its prices come. */
 export function AwaitingPrices({ unreachable }: { unreachable: boolean[] }): ReactElement {

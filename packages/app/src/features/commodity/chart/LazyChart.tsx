@@ -2,21 +2,12 @@ import type { ChartProps } from '@tarazu/chart';
 import type { ReactElement } from 'react';
 
 import { useMemo } from 'react';
-import { queryOptions, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { useLanguage, useT } from '#i18n';
 import { loadChart } from '#platform/chart';
+import { useLazyCode } from '#queries/lazyCode';
 import { Button, ErrorBoundary, Icon, makeStyles, radius, space, Text, useTheme } from '#ui';
-
-/** Loaded once for all screens. It is tried offline too, since the device may have it already. */
-const chartCode = queryOptions({
-  queryKey: ['chartCode'],
-  queryFn: loadChart,
-  networkMode: 'always',
-  staleTime: 'static',
-  gcTime: Infinity,
-});
 
 function InPlaceOfChart({ message, onRetry }: { message: string; onRetry?: () => void }): ReactElement {
   const t = useT();
@@ -37,7 +28,7 @@ export function LazyChart(props: Omit<ChartProps, 'theme' | 'language'>): ReactE
   const language = useLanguage();
   const { background, grid, text, strong } = useTheme().colors;
   const theme = useMemo(() => ({ background, grid, text, strongText: strong }), [background, grid, text, strong]);
-  const { data: Chart, isFetching, refetch } = useQuery(chartCode);
+  const { data: Chart, isFetching, refetch } = useLazyCode('chart', loadChart);
 
   if (isFetching) return <InPlaceOfChart message={t('commodity.chart.loading')} />;
   if (!Chart) return <InPlaceOfChart message={t('commodity.chart.notLoaded')} onRetry={refetch} />;

@@ -1,37 +1,18 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { DayRange } from '@tarazu/chart';
 import type { PriceChart, PriceSelection } from '@tarazu/domain/prices';
+import type { PriceCharts } from '#queries/prices';
 
 import { useCallback, useMemo, useState } from 'react';
-import { useQueries } from '@tanstack/react-query';
-import { minBy } from 'es-toolkit';
 
-import { chartQuery } from '../queries';
+import { usePriceCharts } from '#queries/prices';
 
 /** Why prices that the chart should be showing are not on it. */
 export type EarlierPrices = 'loading' | 'unreachable' | undefined;
 
-export interface ChartPrices {
-  /** For each selection, as much of its history as has come. */
-  charts: (PriceChart | undefined)[];
-  /** For each selection, whether its recent prices could not be fetched. */
-  unreachable: boolean[];
-  /** When the oldest of them was fetched. */
-  updatedAt: number | undefined;
+interface ChartPrices extends PriceCharts {
   earlier: EarlierPrices;
   /** Give it the days in view. It fetches the whole history once another pan would run out of prices. */
   onRest: (shown: DayRange) => void;
-}
-
-function combine(queries: UseQueryResult<PriceChart>[]): Omit<ChartPrices, 'earlier' | 'onRest'> {
-  return {
-    charts: queries.map((query) => query.data),
-    unreachable: queries.map((query) => !query.data && (query.isPaused || query.isError)),
-    updatedAt: minBy(
-      queries.filter((query) => query.data),
-      (query) => query.dataUpdatedAt,
-    )?.dataUpdatedAt,
-  };
 }
 
 /** Recent prices first, which is all that most visits need, and the whole history on demand. */
@@ -39,12 +20,9 @@ export function useChartPrices(selections: readonly PriceSelection[], needsWhole
   const [hasPannedFar, setPannedFar] = useState(false);
   const wantsWhole = needsWhole || hasPannedFar;
 
-  const recent = useQueries({ combine, queries: selections.map((selection) => chartQuery(selection, 'recent')) });
+  const recent = usePriceCharts(selections, 'recent');
   const isWanted = recent.charts.map((chart) => wantsWhole && !!chart?.earlier);
-  const whole = useQueries({
-    combine,
-    queries: selections.map((selection, index) => ({ ...chartQuery(selection, 'whole'), enabled: isWanted[index] })),
-  });
+  const whole = usePriceCharts(selections, 'whole', isWanted);
 
   const charts = useMemo(
     () => recent.charts.map((chart, index) => (wantsWhole && chart?.earlier ? (whole.charts[index] ?? chart) : chart)),

@@ -13,13 +13,13 @@ import { compareLines, daysOfRange, INDEX_BASE, MAX_COMPARED, toIndex } from '@t
 import { fromDayNumber } from '@tarazu/domain/format';
 import { selectionKey } from '@tarazu/domain/prices';
 import { useFormat, useT } from '#i18n';
+import { refreshPrices } from '#queries/prices';
 import { AsOf, EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
 import { $range, RangeBar } from '../chart/RangeBar';
 import { lineColor, Readout } from '../chart/Readout';
 import { useChartPrices } from '../chart/useChartPrices';
-import { refreshPrices } from '../queries';
 import { PairPicker } from './PairPicker';
 import { PairRow, SCALES } from './PairRow';
 import { readPairs, writePairs } from './pairs';

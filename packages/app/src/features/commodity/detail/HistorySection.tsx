@@ -6,8 +6,8 @@ import { compact, kebabCase } from 'es-toolkit';
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { useT } from '#i18n';
 import { shareFile } from '#platform/share';
+import { fetchHistoryCsv, usePriceHistory } from '#queries/prices';
 import { Button, PagedView, Section, useShareFile } from '#ui';
-import { fetchHistoryCsv, usePriceHistory } from '../queries';
 import { HistoryTable } from './HistoryTable';
 
 export function HistorySection({

@@ -7,9 +7,9 @@ import { compact } from 'es-toolkit';
 import { formatRupees, toDayNumber } from '@tarazu/domain/format';
 import { useCurrentForecast } from '#features/content';
 import { useT } from '#i18n';
+import { useSupportPricesOf } from '#queries/supportPrices';
 import { useTheme } from '#ui';
 import { lineColor } from '../chart/Readout';
-import { useSupportPrices } from '../queries';
 
 /** A forecast is of the all-India level. Ahead of one mandi's or variety's price, it would foretell a false move. */
 function useForecastAhead(
@@ -31,7 +31,7 @@ function useForecastAhead(
 function useSupportPriceSteps(commodityId: string): ChartReference[] | undefined {
   const t = useT();
   const color = useTheme().colors.warning;
-  const latestFirst = useSupportPrices(commodityId);
+  const latestFirst = useSupportPricesOf(commodityId);
 
   return useMemo(
     () =>

@@ -8,6 +8,7 @@ import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/forma
 import { percentChange } from '@tarazu/domain/money';
 import { CommoditySheet, useCommodityName, usePlaceName } from '#features/catalogue';
 import { joinFacts, useLanguage, useT } from '#i18n';
+import { useDiscovery } from '#queries/prices';
 import { router } from '#state';
 import {
   AsOf,
@@ -25,7 +26,6 @@ import {
   Section,
   Text,
 } from '#ui';
-import { useDiscovery } from '../queries';
 import { SeeTradesButton } from '../SeeTradesButton';
 import { TwoPrices } from '../TwoPrices';
 import { PriceBands } from './PriceBands';

@@ -5,11 +5,10 @@ import type { Option } from '#ui';
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupees } from '@tarazu/domain/format';
 import { usePlaceName } from '#features/catalogue';
-import { PRICES_KEY } from '#features/prices';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { pricedMandiOptions } from '#queries/prices';
 import { useUser } from '#state';
 import { PickerSheet } from '#ui';
-import { searchPricedMandis } from '../queries';
 
 interface PricedMandiSheetProps {
   commodityId: string;
@@ -38,11 +37,7 @@ export function PricedMandiSheet({ commodityId, mandiId, onPick, onClose }: Pric
     <PickerSheet
       title={t('commodity.mandi')}
       value={mandiId}
-      options={{
-        queryKey: [...PRICES_KEY, 'mandiOptions', commodityId, state, language],
-        load: async (text: string, signal: AbortSignal) =>
-          (await searchPricedMandis(commodityId, text, state, signal)).map(toOption),
-      }}
+      options={pricedMandiOptions(commodityId, state, toOption)}
       none={{ label: t('commodity.allIndia'), onPick }}
       onPick={({ mandi }) => onPick(mandi)}
       onClose={onClose}

@@ -1,15 +1,16 @@
+import { perform } from '#api';
 import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { CROSSING_DIRECTIONS, priceAlertInputSchema } from '@tarazu/domain/prices';
-import { api, invalidate, json } from '#api';
 import { askToNotify } from '#features/alerts';
 import { CommodityField, MandiField } from '#features/catalogue';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { addPriceAlert, usePriceAlerts } from '#queries/priceAlerts';
+import { usePriceSummary } from '#queries/prices';
 import { ChoiceField, FormSheet, Icon, NumberField, Row, Stack, Text, toast, useForm } from '#ui';
 import { follows, namesOf } from '../naming';
-import { PRICE_ALERTS_KEY, usePriceAlerts, usePriceSummary } from '../queries';
 import { RemoveAlertButton } from './RemoveAlertButton';
 
 interface PriceAlertSheetProps {
@@ -44,8 +45,7 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
     schema: priceAlertInputSchema,
     defaultValues: { ...selection, direction: 'above' },
     async onSubmit(input) {
-      const { reached } = await json(api['price-alerts'].$post({ json: priceAlertInputSchema.encode(input) }));
-      await invalidate(PRICE_ALERTS_KEY);
+      const { reached } = await perform(addPriceAlert, input);
       toast.success(t(reached ? 'prices.alerts.addedButPast' : 'prices.alerts.added'));
       onClose();
       void askToNotify();

@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { formatRupees } from '@tarazu/domain/format';
 import { NotificationsHint } from '#features/alerts';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { usePriceAlerts } from '#queries/priceAlerts';
 import { router } from '#state';
 import { Button, EmptyState, ListRow, QueryView, Screen, Text } from '#ui';
 import { namesOf, selectionOf } from '../naming';
-import { usePriceAlerts } from '../queries';
 import { PriceAlertSheet } from './PriceAlertSheet';
 import { RemoveAlertButton } from './RemoveAlertButton';
 

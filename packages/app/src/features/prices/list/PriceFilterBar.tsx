@@ -1,6 +1,6 @@
 import type { Day } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
-import type { PriceFilters } from './filters';
+import type { PriceFilters } from '#queries/prices';
 
 import { memo } from 'react';
 import { useStore } from '@nanostores/react';

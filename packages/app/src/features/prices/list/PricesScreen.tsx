@@ -5,22 +5,21 @@ import { useDeferredValue, useState } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { isState, stateName } from '@tarazu/domain/places';
-import { invalidate } from '#api';
 import { isStaff } from '#features';
 import { AlertsButton } from '#features/alerts';
 import { usePlaceName } from '#features/catalogue';
 import { useFormat, useLanguage, useT } from '#i18n';
+import { usePins } from '#queries/pricePins';
+import { refreshPrices, usePriceList } from '#queries/prices';
 import { router, useUser } from '#state';
 import { AsOf, Button, IconButton, MenuButton, PagedList, Screen, SearchBox, useDebounced, useIsWide } from '#ui';
 import { ListHead } from '../ListHead';
 import { MyMandis } from '../pins/MyMandis';
-import { PRICES_KEY, usePins } from '../queries';
 import { ShareRatesSheet } from '../sharing/ShareRatesSheet';
 import { $priceFilters } from './filters';
 import { NoPrices } from './NoPrices';
 import { PriceFilterBar } from './PriceFilterBar';
 import { PriceColumnHeads, PriceRow } from './PriceRow';
-import { usePriceList } from './usePriceList';
 
 function PricesMenu(): ReactElement {
   const t = useT();
@@ -88,11 +87,10 @@ export function PricesScreen(): ReactElement {
   const [isSharing, setSharing] = useState(false);
   const search = useDebounced(typed.trim());
   const list = usePriceList(filters, search, day);
-  const pins = usePins().data;
+  const pins = usePins();
 
   const prices = list.isPlaceholderData ? [] : (list.data ?? []);
   const isNarrowed = !!search || Object.values(filters).some(Boolean);
-  const refresh = (): Promise<void> => invalidate(PRICES_KEY);
   const clearFilters = (): void => {
     setTyped('');
     $priceFilters.set({});
@@ -136,7 +134,7 @@ export function PricesScreen(): ReactElement {
         )}
         header={
           <>
-            <AsOf time={list.dataUpdatedAt} onRefresh={refresh} refreshing={list.isRefetching} />
+            <AsOf time={list.dataUpdatedAt} onRefresh={refreshPrices} refreshing={list.isRefetching} />
             {!!pins?.length && !search && !day && <MyMandis pins={pins} />}
             {!!list.data?.length && (
               <ListHead
@@ -154,7 +152,7 @@ export function PricesScreen(): ReactElement {
             onClearFilters={isNarrowed ? clearFilters : undefined}
           />
         }
-        onRefresh={refresh}
+        onRefresh={refreshPrices}
       />
       {isSharing && (
         <ShareRatesSheet

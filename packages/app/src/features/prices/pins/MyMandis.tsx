@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { removePin } from '#queries/pricePins';
 import { router } from '#state';
-import { Button, IconButton, ListRow, PriceChange, Row, Text } from '#ui';
+import { Button, IconButton, ListRow, PriceChange, Row, Text, useAction } from '#ui';
 import { ListHead } from '../ListHead';
 import { namesOf, selectionOf } from '../naming';
 import { TrendLine } from './TrendLine';
-import { usePinning } from './usePinning';
 
 /** More than these would push the list itself off a small screen. */
 const SHOWN_AT_FIRST = 4;
@@ -20,7 +20,7 @@ function PinRow({ pin, isEditing }: { pin: PricePin; isEditing: boolean }): Reac
   const t = useT();
   const format = useFormat();
   const names = namesOf(pin, t, useLanguage());
-  const { unpin } = usePinning();
+  const unpin = useAction(removePin);
   const { latest } = pin;
   const title = <Text bold>{joinFacts(names.commodity, names.variety)}</Text>;
   const subtitle = joinFacts(

@@ -10,12 +10,12 @@ import { stateField } from '@tarazu/domain/places';
 import { standardUnit } from '@tarazu/domain/units';
 import { CommoditySheet, StateSheet, useCommodity, useCommodityName, usePlaceName } from '#features/catalogue';
 import { useT } from '#i18n';
+import { useRecentMandis } from '#queries/prices';
 import { useUser } from '#state';
 import { AsOf, ChipBar, EmptyState, FilterChip, PickerChip, QueryView, Screen } from '#ui';
 import { Ranking } from './Ranking';
 import { $sale, changeSale } from './sale';
 import { SaleInputs } from './SaleInputs';
-import { useRecentMandis } from './useRecentMandis';
 
 export function WhereToSellScreen({ params, setParams }: ScreenProps<'WhereToSell'>): ReactElement {
   const t = useT();

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { labelKey, MAX_VARIETY_LENGTH, PERIOD_DAYS, spanEndingOn } from '@tarazu/domain/prices';
 import { CommodityField, MandiField, useCommodity } from '#features/catalogue';
 import { joinFacts, useLanguage, useT } from '#i18n';
+import { useMandiSeries } from '#queries/priceEntries';
 import { today } from '#state';
 import { DateField, NumberField, Row, Screen, Stack, SubmitButton, Text, TextField, useLeaveGuard } from '#ui';
 import { namesOfPrice } from '../naming';
 import { PreviousPrice } from './PreviousPrice';
 import { RecentEntries } from './RecentEntries';
-import { SeriesChips, useMandiSeries } from './SeriesChips';
+import { SeriesChips } from './SeriesChips';
 import { useEntryForm } from './useEntryForm';
 
 const PRICE_FIELDS = ['minPrice', 'modalPrice', 'maxPrice'] as const;

@@ -1,13 +1,10 @@
 import type { PricePoint } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { useQuery } from '@tanstack/react-query';
-
-import { api, json } from '#api';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { undoEntry, useRecentEntries } from '#queries/priceEntries';
 import { IconButton, ListRow, Section, Text, useAction } from '#ui';
 import { namesOfPrice } from '../naming';
-import { PRICES_KEY } from '../queries';
 
 function EntryRow({ point }: { point: PricePoint }): ReactElement {
   const t = useT();
@@ -15,14 +12,13 @@ function EntryRow({ point }: { point: PricePoint }): ReactElement {
   const { commodity, variety, mandi } = namesOfPrice(point, t, useLanguage());
   const words = { name: joinFacts(commodity, mandi), price: format.price(point.modalPrice, point.unit) };
   const undo = useAction({
+    ...undoEntry,
     ask: () => ({
       title: t('prices.entry.undoTitle'),
       message: t('prices.entry.undoMessage', words),
       confirmLabel: t('prices.entry.undo'),
       danger: true,
     }),
-    run: () => json(api['price-entries'][':id'].$delete({ param: { id: String(point.entryId) } })),
-    invalidates: [PRICES_KEY],
     success: t('prices.entry.undone'),
   });
 
@@ -37,7 +33,7 @@ function EntryRow({ point }: { point: PricePoint }): ReactElement {
           icon="undo-2"
           label={t('prices.entry.undoNamed', words)}
           disabled={undo.isPending}
-          onPress={undo.mutate}
+          onPress={() => undo.mutate(point)}
         />
       }
     />
@@ -46,14 +42,11 @@ function EntryRow({ point }: { point: PricePoint }): ReactElement {
 
 export function RecentEntries(): ReactElement | null {
   const t = useT();
-  const { data } = useQuery({
-    queryKey: [...PRICES_KEY, 'entries'],
-    queryFn: () => json(api['price-entries'].$get()),
-  });
-  if (!data?.items.length) return null;
+  const entries = useRecentEntries();
+  if (entries.length === 0) return null;
   return (
     <Section title={t('prices.entry.recent')}>
-      {data.items.map((point) => (
+      {entries.map((point) => (
         <EntryRow key={point.id} point={point} />
       ))}
     </Section>

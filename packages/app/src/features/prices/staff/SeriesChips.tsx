@@ -1,22 +1,9 @@
 import type { LatestPrice } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { api, json } from '#api';
 import { Chip, ChipBar, space, Text } from '#ui';
-import { PRICES_KEY } from '../queries';
-
-/** What a mandi has reported before, most recent first. */
-export function useMandiSeries(mandiId: string | undefined): LatestPrice[] {
-  const { data } = useQuery({
-    queryKey: [...PRICES_KEY, 'mandi-series', mandiId],
-    queryFn: mandiId ? () => json(api.prices.latest.$get({ query: { mandiId, limit: MAX_PAGE_SIZE } })) : skipToken,
-  });
-  return data?.items ?? [];
-}
 
 interface SeriesChipsProps {
   title: string;

@@ -1,13 +1,13 @@
+import { perform } from '#api';
 import type { SupportPrice, SupportPriceInput } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { supportPriceInputSchema } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
-import { api, invalidate, json } from '#api';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useT } from '#i18n';
+import { saveSupportPrice } from '#queries/supportPrices';
 import { DateField, FormSheet, NumberField, TextField, toast, useForm } from '#ui';
-import { PRICES_KEY } from '../queries';
 
 interface SupportPriceSheetProps {
   /** With an id it is being corrected, and its commodity and start, which name it, are fixed. */
@@ -22,8 +22,7 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
     schema: supportPriceInputSchema,
     defaultValues: draft,
     async onSubmit(input) {
-      await json(api['support-prices'].$post({ json: supportPriceInputSchema.encode(input) }));
-      await invalidate(PRICES_KEY);
+      await perform(saveSupportPrice, input);
       toast.success(t('common.saved'));
       onSaved(input);
       onClose();

@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { api, json, usePagedQuery } from '#api';
 import { useCommodityName } from '#features/catalogue';
 import { joinFacts, useFormat, useT } from '#i18n';
+import { removeSupportPrice, useSupportPrices } from '#queries/supportPrices';
 import { today } from '#state';
 import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '#ui';
-import { PRICES_KEY } from '../queries';
 import { SupportPriceSheet } from './SupportPriceSheet';
 
 export function SupportPricesScreen(): ReactElement {
@@ -20,20 +19,16 @@ export function SupportPricesScreen(): ReactElement {
   // A season's prices are announced together, so each new one starts from the last one's season.
   const [blank, setBlank] = useState<Partial<SupportPrice>>(() => ({ effectiveFrom: today() }));
 
-  const list = usePagedQuery({
-    queryKey: [...PRICES_KEY, 'support-prices'],
-    fetchPage: (cursor, signal) => json(api['support-prices'].$get({ query: { cursor } }, { init: { signal } })),
-  });
+  const list = useSupportPrices();
   const nameOf = ({ commodityId, season }: SupportPrice): string => joinFacts(commodityName(commodityId), season);
   const remove = useAction({
+    ...removeSupportPrice,
     ask: (msp: SupportPrice) => ({
       title: t('prices.msp.removeTitle'),
       message: nameOf(msp),
       confirmLabel: t('common.remove'),
       danger: true,
     }),
-    run: ({ id }) => json(api['support-prices'][':id'].$delete({ param: { id } })),
-    invalidates: [PRICES_KEY],
   });
 
   return (

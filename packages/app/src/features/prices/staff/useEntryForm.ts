@@ -6,19 +6,19 @@ import { useEffect, useState } from 'react';
 import { pick } from 'es-toolkit';
 
 import { priceEntrySchema } from '@tarazu/domain/prices';
-import { api, ApiError, invalidate, json } from '#api';
+import { ApiError } from '#api';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { enterPrice } from '#queries/priceEntries';
 import { today } from '#state';
 import { confirm, toast, useForm } from '#ui';
 import { namesOfPrice } from '../naming';
-import { PRICES_KEY } from '../queries';
 
 export type EntryForm = FormOf<typeof priceEntrySchema>;
 
 /** Null if the price looked implausible and the analyst chose to look at it again. */
 async function saveEntry(entry: PriceEntry, t: Translate): Promise<PricePoint | null> {
   try {
-    return await json(api.prices.$post({ json: priceEntrySchema.encode(entry) }));
+    return await enterPrice(entry);
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'price_implausible') throw error;
     const confirmed = await confirm({
@@ -50,7 +50,6 @@ export function useEntryForm(): EntryForm {
           price: format.price(point.modalPrice, point.unit),
         }),
       );
-      void invalidate(PRICES_KEY);
       setSaved(entry);
     },
   });

@@ -3,7 +3,7 @@ import { renderHook } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
 
 import { queryClient } from '#api';
-import { PRICES_KEY, usePriceSummary } from './queries';
+import { PRICES_KEY, usePriceSummary } from './prices';
 
 test('one commodity’s price does not stand in for another’s that has yet to load', () => {
   vi.stubGlobal('fetch', () => new Promise(() => {}));
