@@ -1,4 +1,4 @@
-import type { Language } from '@tarazu/domain/format';
+import type { Language, Rupees } from '@tarazu/domain/format';
 import type { Ref } from 'react';
 
 // Every day in this package is a day number: days since 1 January 1970. Lists of days ascend.
@@ -9,53 +9,53 @@ export interface DayRange {
   to: number;
 }
 
-export interface ChartSeries {
+export interface ChartSeries<Value = number> {
   days: readonly number[];
   /** One for each day. A null is left out, never drawn as zero. */
-  values: readonly (number | null)[];
+  values: readonly (Value | null)[];
 }
 
-export interface ChartLine extends ChartSeries {
+export interface ChartLine<Value = number> extends ChartSeries<Value> {
   color: string;
   /** Drawn thinner and without a last-value tag, as context for the other lines. */
   muted?: boolean;
 }
 
-export interface ChartBand {
+export interface ChartBand<Value = number> {
   days: readonly number[];
-  lows: readonly (number | null)[];
-  highs: readonly (number | null)[];
+  lows: readonly (Value | null)[];
+  highs: readonly (Value | null)[];
   color: string;
 }
 
 /** A level that holds over some days, such as a support price. Either end may be infinite. */
-export interface ChartReference extends DayRange {
-  value: number;
+export interface ChartReference<Value = number> extends DayRange {
+  value: Value;
   color: string;
   label?: string;
 }
 
 /** Where values are expected to lie over days that are still to come. */
-export interface ChartForecast extends DayRange {
-  low: number;
-  high: number;
+export interface ChartForecast<Value = number> extends DayRange {
+  low: Value;
+  high: Value;
   color: string;
   label: string;
 }
 
-export interface ChartContent {
+interface Drawing<Value> {
   /** The first is drawn on top. */
-  lines: readonly ChartLine[];
-  band?: ChartBand;
+  lines: readonly ChartLine<Value>[];
+  band?: ChartBand<Value>;
   /** Drawn in the bottom fifth, on a scale of their own. */
   bars?: ChartSeries;
-  references?: readonly ChartReference[];
-  forecast?: ChartForecast;
-  /** Rupees unless told. */
-  valueAxis?: 'rupees' | 'index';
+  references?: readonly ChartReference<Value>[];
+  forecast?: ChartForecast<Value>;
   /** A seasonal axis names no years, so that several can be laid over one. */
   dayAxis?: 'calendar' | 'seasonal';
 }
+
+export type ChartContent = (Drawing<Rupees> & { valueAxis?: 'rupees' }) | (Drawing<number> & { valueAxis: 'index' });
 
 export interface ChartTheme {
   background: string;

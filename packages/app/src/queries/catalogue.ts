@@ -8,17 +8,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import {
-  ALL_QUERIES,
-  api,
-  fetchWithin,
-  json,
-  persisted,
-  queryClient,
-  useApiPages,
-  useApiQuery,
-  write,
-} from '#api';
+import { ALL_QUERIES, api, fetchWithin, json, persisted, queryClient, useApiPages, useApiQuery, write } from '#api';
 import { useLanguage } from '#i18n';
 import { $language } from '#state';
 

@@ -18,6 +18,8 @@ export function usePriceAlerts(): Query<PriceAlert[]> {
   });
 }
 
-export const addPriceAlert = write([ALERTS_KEY], (input: PriceAlertInput) => json(alertsApi.$post({ json: priceAlertInputSchema.encode(input) })));
+export const addPriceAlert = write([ALERTS_KEY], (input: PriceAlertInput) =>
+  json(alertsApi.$post({ json: priceAlertInputSchema.encode(input) })),
+);
 
 export const removePriceAlert = write([ALERTS_KEY], (id: string) => alertsApi[':id'].$delete({ param: { id } }));

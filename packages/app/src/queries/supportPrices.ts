@@ -17,7 +17,9 @@ export function useSupportPrices(): PagedQuery<SupportPrice> {
   return useApiPages([...PRICES_KEY, 'support-prices'], supportApi.$get, { query: {} });
 }
 
-export const saveSupportPrice = write([PRICES_KEY], (input: SupportPriceInput) => supportApi.$post({ json: supportPriceInputSchema.encode(input) }));
+export const saveSupportPrice = write([PRICES_KEY], (input: SupportPriceInput) =>
+  supportApi.$post({ json: supportPriceInputSchema.encode(input) }),
+);
 
 export const removeSupportPrice = write([PRICES_KEY], ({ id }: SupportPrice) =>
   supportApi[':id'].$delete({ param: { id } }),

@@ -1,5 +1,6 @@
 'worklet';
 
+import type { Rupees } from '@tarazu/domain/format';
 import type { ChartContent } from '../types';
 import type { Extent } from '../viewport/points';
 import type { Projection } from './projection';
@@ -14,8 +15,9 @@ const ROUND_STEPS = [1, 2, 2.5, 5];
 /** Labels have two decimals, so a finer step could not be written. */
 const MIN_STEP = 0.05;
 
+/** The layout works in plain numbers, but `ChartContent` lets only rupees onto an axis of rupees. */
 export function formatValue(value: number, axis: ChartContent['valueAxis']): string {
-  return axis === 'index' ? formatNumber(Math.round(value * 100) / 100) : formatRupees(value);
+  return axis === 'index' ? formatNumber(Math.round(value * 100) / 100) : formatRupees(value as Rupees);
 }
 
 /** Round values inside the extent, at least `leastStep` apart and never below zero. */

@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 
 import { useWindowDimensions } from 'react-native';
@@ -7,7 +8,7 @@ import { Row, space, Stat } from '#ui';
 
 interface NamedPrice {
   label: string;
-  rupees: number | null;
+  rupees: Rupees | null;
   hint: string;
 }
 

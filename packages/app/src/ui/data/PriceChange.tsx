@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 import type { TextProps } from '../Text';
 
@@ -8,7 +9,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 interface PriceChangeProps {
-  rupees?: number | null;
+  rupees?: Rupees | null;
   percent?: number | null;
   variant?: TextProps['variant'];
 }

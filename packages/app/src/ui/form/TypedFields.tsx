@@ -6,7 +6,7 @@ import type { FieldProps } from './Field';
 import { useState } from 'react';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
-import { readTypedNumber } from '@tarazu/domain/input';
+import { readTypedNumber, rupeesSchema } from '@tarazu/domain/input';
 import { joinFacts } from '#i18n';
 import { Input } from '../controls/Input';
 import { Field, useField } from './Field';
@@ -67,7 +67,7 @@ const LAKH = 100_000;
 /** A long row of digits hides a zero too many, so it is repeated below in groups. Commas in the box would hinder edits. */
 function readBack(value: TypedValue | null, prefix: string | undefined): string | undefined {
   if (typeof value !== 'number' || value < LAKH || value > Number.MAX_SAFE_INTEGER) return undefined;
-  return prefix === '₹' ? formatRupees(value) : formatNumber(value);
+  return prefix === '₹' ? formatRupees(rupeesSchema.parse(value)) : formatNumber(value);
 }
 
 export function NumberField<Values extends FieldValues, Output>({

@@ -1,10 +1,10 @@
-import { perform } from '#api';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 import type { StoredCommodity } from '#queries/catalogue';
 
 import { COMMODITY_CATEGORIES, commodityInputSchema } from '@tarazu/domain/catalogue';
 import { UNITS } from '@tarazu/domain/units';
+import { perform } from '#api';
 import { useT } from '#i18n';
 import { saveCommodity, useCommodityToEdit } from '#queries/catalogue';
 import { ChoiceField, ScreenFor, useForm } from '#ui';

@@ -1,10 +1,10 @@
-import { perform } from '#api';
 import type { Mandi } from '@tarazu/domain/catalogue';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
 import { mandiInputSchema } from '@tarazu/domain/catalogue';
 import { stateField } from '@tarazu/domain/places';
+import { perform } from '#api';
 import { saveMandi, useMandiToEdit } from '#queries/catalogue';
 import { ScreenFor, useForm } from '#ui';
 import { DistrictField, StateField } from '../pickers/fields';

@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 import type { Theme } from '#ui';
 
@@ -8,7 +9,7 @@ import { Row, space, Text } from '#ui';
 
 export interface ReadoutFigure {
   label: string;
-  rupees: number | undefined;
+  rupees: Rupees | undefined;
   /** That of its line, which makes the readout the chart's legend too. */
   color?: string;
 }

@@ -25,13 +25,12 @@ import { PairRow, SCALES } from './PairRow';
 import { readPairs, writePairs } from './pairs';
 
 function contentOf(compared: readonly ComparedPair[], scale: Scale, baseColor: string): ChartContent {
-  const isIndexed = scale === 'index';
+  const lines = compared.flatMap(({ line, base, color }) => (base ? { ...line, base, color } : []));
+  if (scale === 'rupees') return { lines };
   return {
-    valueAxis: scale,
-    lines: compared.flatMap(({ line: { days, values }, base, color }) =>
-      base ? { days, color, values: isIndexed ? values.map((price) => toIndex(price, base)) : values } : [],
-    ),
-    references: isIndexed ? [{ from: -Infinity, to: Infinity, value: INDEX_BASE, color: baseColor }] : [],
+    valueAxis: 'index',
+    lines: lines.map(({ base, ...line }) => ({ ...line, values: line.values.map((price) => toIndex(price, base)) })),
+    references: [{ from: -Infinity, to: Infinity, value: INDEX_BASE, color: baseColor }],
   };
 }
 

@@ -1,4 +1,5 @@
 import type { PriceLine } from '@tarazu/domain/compare';
+import type { Rupees } from '@tarazu/domain/money';
 import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 import type { TextKey } from '#i18n';
@@ -22,7 +23,7 @@ export interface ComparedPair {
   line: PriceLine;
   color: string;
   /** The price that counts as 100. Without one the pair has no line, and `absence` says why. */
-  base: number | null;
+  base: Rupees | null;
   absence: TextKey;
 }
 

@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { HistoryRow, PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement, ReactNode } from 'react';
 import type { Column } from '#ui';
@@ -24,7 +25,7 @@ function Price({
   children,
 }: {
   line: Line;
-  rupees: number | null;
+  rupees: Rupees | null;
   bold?: boolean;
   children?: ReactNode;
 }): ReactElement {

@@ -6,6 +6,7 @@ import type { Priced } from './Headline';
 import { StyleSheet } from 'react-native';
 
 import { formatDayMonth, formatRupees } from '@tarazu/domain/format';
+import { extentOf, subtractRupees } from '@tarazu/domain/money';
 import { useLanguage, useT } from '#i18n';
 import { ListRow, PriceChange, Section, space, Stack, Table, Text } from '#ui';
 import { YearRange } from './YearRange';
@@ -38,12 +39,15 @@ function PeriodChange({ measure, period }: { measure: Measure; period: Period })
   );
 }
 
-function SupportPriceRow({ summary: { msp, mandi, level }, spot }: Priced): ReactElement | null {
+function SupportPriceRow({ summary: { msp, level }, spot }: Priced): ReactElement | null {
   const t = useT();
   if (!msp) return null;
-  const gap = (mandi || !level ? spot.price : level.price) - msp.price;
-  const side = gap > 0 ? 'aboveMsp' : 'belowMsp';
-  const standing = t(`commodity.performance.${gap === 0 ? 'atMsp' : side}`, { amount: formatRupees(Math.abs(gap)) });
+  // One mandi's level is its latest price.
+  const { price } = level ?? spot;
+  const { low, high } = extentOf([price, msp.price]);
+  const side = price > msp.price ? 'aboveMsp' : 'belowMsp';
+  const amount = formatRupees(subtractRupees(high, low));
+  const standing = t(`commodity.performance.${low === high ? 'atMsp' : side}`, { amount });
   return (
     <ListRow
       title={t('commodity.performance.msp')}

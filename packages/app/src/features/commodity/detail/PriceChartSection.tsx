@@ -10,6 +10,7 @@ import { compact } from 'es-toolkit';
 
 import { daysOfRange } from '@tarazu/domain/compare';
 import { formatRupees, fromDayNumber } from '@tarazu/domain/format';
+import { extentOf } from '@tarazu/domain/money';
 import { joinFacts, useFormat, useT } from '#i18n';
 import { useTheme } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
@@ -20,21 +21,21 @@ import { useChartPrices } from '../chart/useChartPrices';
 import { usePriceContent } from './usePriceContent';
 
 function describePrices({ days, modal }: PriceChart, shown: DayRange, t: Translate, format: Format): string {
-  const points = days
-    .map((day, index) => ({ day, price: modal[index] ?? NaN }))
+  const points = modal
+    .map((price, index) => ({ price, day: days[index] ?? NaN }))
     .filter(({ day }) => day >= shown.from && day <= shown.to);
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return t('commodity.chart.summaryEmpty');
 
-  const prices = points.map(({ price }) => price);
+  const { low, high } = extentOf(points.map(({ price }) => price));
   return t('commodity.chart.summary', {
     count: points.length,
     from: format.day(fromDayNumber(first.day)),
     to: format.day(fromDayNumber(last.day)),
     first: formatRupees(first.price),
     last: formatRupees(last.price),
-    low: formatRupees(Math.min(...prices)),
-    high: formatRupees(Math.max(...prices)),
+    low: formatRupees(low),
+    high: formatRupees(high),
   });
 }
 

@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 
 import { View } from 'react-native';
@@ -9,7 +10,7 @@ import { makeStyles, Row, space, Text } from '#ui';
 const MARKER = 12;
 
 /** Where the price stands between the year's lowest and highest. */
-export function YearRange({ low, high, price }: { low: number; high: number; price: number }): ReactElement {
+export function YearRange({ low, high, price }: { low: Rupees; high: Rupees; price: Rupees }): ReactElement {
   const styles = useStyles();
   const label = useT()('commodity.performance.yearRange');
   const percent = high > low ? ((price - low) / (high - low)) * 100 : 50;

@@ -1,4 +1,5 @@
 import type { ChartContent, ChartForecast, ChartReference } from '@tarazu/chart';
+import type { Rupees } from '@tarazu/domain/money';
 import type { PriceChart, PriceSelection } from '@tarazu/domain/prices';
 
 import { useMemo } from 'react';
@@ -15,7 +16,7 @@ import { lineColor } from '../chart/Readout';
 function useForecastAhead(
   { commodityId, mandiId, variety }: PriceSelection,
   lastDay: number | undefined,
-): ChartForecast | undefined {
+): ChartForecast<Rupees> | undefined {
   const label = useT()('commodity.chart.forecast');
   const color = lineColor(useTheme(), 1);
   const { forecastLow: low, forecastHigh: high, dueOn } = useCurrentForecast(commodityId) ?? {};
@@ -28,7 +29,7 @@ function useForecastAhead(
 }
 
 /** Each season's support price holds until the next one starts. */
-function useSupportPriceSteps(commodityId: string): ChartReference[] | undefined {
+function useSupportPriceSteps(commodityId: string): ChartReference<Rupees>[] | undefined {
   const t = useT();
   const color = useTheme().colors.warning;
   const latestFirst = useSupportPricesOf(commodityId);

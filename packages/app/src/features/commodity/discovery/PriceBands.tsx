@@ -1,9 +1,11 @@
 import type { Discovery } from '@tarazu/domain/discovery';
+import type { Rupees } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
+import { ZERO_RUPEES } from '@tarazu/domain/money';
 import { useT } from '#i18n';
 import { space, Text, tint, useTheme } from '#ui';
 
@@ -17,7 +19,7 @@ interface BarProps {
   band: Band;
   bands: Band[];
   side: 'mandiPrices' | 'deals';
-  median: number | null;
+  median: Rupees | null;
 }
 
 /** Each side has its own scale, since a week has thousands of mandi prices and perhaps a dozen deals. */
@@ -51,7 +53,7 @@ export function PriceBands({ discovery: { bands, mandiMedian, dealMedian } }: { 
   const t = useT();
 
   function nameOf({ from, to }: Band): string {
-    if (from === null) return t('commodity.discovery.under', { price: formatRupees(to ?? 0) });
+    if (from === null) return t('commodity.discovery.under', { price: formatRupees(to ?? ZERO_RUPEES) });
     if (to === null) return t('commodity.discovery.over', { price: formatRupees(from) });
     return `${formatRupees(from)}–${formatNumber(to)}`;
   }

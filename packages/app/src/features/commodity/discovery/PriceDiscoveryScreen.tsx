@@ -5,7 +5,7 @@ import type { ScreenProps } from '#features';
 import { useState } from 'react';
 
 import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/format';
-import { percentChange } from '@tarazu/domain/money';
+import { percentChange, subtractRupees } from '@tarazu/domain/money';
 import { CommoditySheet, useCommodityName, usePlaceName } from '#features/catalogue';
 import { joinFacts, useLanguage, useT } from '#i18n';
 import { useDiscovery } from '#queries/prices';
@@ -52,7 +52,12 @@ function Medians({ discovery }: { discovery: Discovery }): ReactElement {
       {mandiMedian !== null && dealMedian !== null && (
         <KeyValueRow
           label={t('commodity.discovery.gap')}
-          value={<PriceChange rupees={dealMedian - mandiMedian} percent={percentChange(mandiMedian, dealMedian)} />}
+          value={
+            <PriceChange
+              rupees={subtractRupees(dealMedian, mandiMedian)}
+              percent={percentChange(mandiMedian, dealMedian)}
+            />
+          }
         />
       )}
     </>

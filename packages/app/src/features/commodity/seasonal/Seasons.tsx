@@ -9,6 +9,7 @@ import { range, without } from 'es-toolkit';
 
 import { MAX_COMPARED, priceOn, SEASON_DAYS } from '@tarazu/domain/compare';
 import { formatDayMonth, formatMonth, formatRupees, fromDayNumber, NO_VALUE } from '@tarazu/domain/format';
+import { wholeRupees } from '@tarazu/domain/money';
 import { useLanguage, useT } from '#i18n';
 import { Chip, ChipBar, Notice, Section, Table, useTheme } from '#ui';
 import { ChartPanel } from '../chart/ChartPanel';
@@ -31,7 +32,7 @@ function MonthTable({ seasons }: { seasons: readonly Season[] }): ReactElement {
       title: String(year),
       align: 'right',
       flex: 1.2,
-      render: (month) => (months[month] ? formatRupees(Math.round(months[month])) : NO_VALUE),
+      render: (month) => (months[month] ? formatRupees(wholeRupees(months[month])) : NO_VALUE),
     })),
   ];
   return (

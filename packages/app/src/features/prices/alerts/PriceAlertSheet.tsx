@@ -1,9 +1,9 @@
-import { perform } from '#api';
 import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { CROSSING_DIRECTIONS, priceAlertInputSchema } from '@tarazu/domain/prices';
+import { perform } from '#api';
 import { askToNotify } from '#features/alerts';
 import { CommodityField, MandiField } from '#features/catalogue';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';

@@ -1,9 +1,10 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { State } from '@tarazu/domain/places';
 import type { PricedMandi } from '@tarazu/domain/prices';
 import type { TypedValue } from '#ui';
 
 import { quantityField } from '@tarazu/domain/input';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { subtractPaise, toPaise, toRupees } from '@tarazu/domain/money';
 import { freightField, rankByMoneyInHand } from '@tarazu/domain/prices';
 import { userStore } from '#state';
 
@@ -15,15 +16,15 @@ export interface Sale {
   quantity: TypedValue;
   nearFreight?: TypedValue;
   farFreight?: TypedValue;
-  freightByMandi: Record<string, number | undefined>;
+  freightByMandi: Record<string, Rupees | undefined>;
 }
 
 export interface RankedMandi {
   mandi: PricedMandi;
-  freight: number;
-  inHand: number;
+  freight: Rupees;
+  inHand: Rupees;
   /** Than the best. */
-  less: number;
+  less: Rupees;
 }
 
 export const $sale = userStore<Sale>('sale', { version: 1, initial: { quantity: 10, freightByMandi: {} } });
@@ -32,7 +33,7 @@ export function changeSale(changes: Partial<Sale>): void {
   $sale.set({ ...$sale.get(), ...changes });
 }
 
-/** In rupees, best first. Null while any figure is unreadable, since a ranking on a guess could mislead. */
+/** Best first. Null while any figure is unreadable, since a ranking on a guess could mislead. */
 export function rankMandis(
   mandis: PricedMandi[],
   sale: Sale,
@@ -52,6 +53,6 @@ export function rankMandis(
     mandi,
     freight: toRupees(freight),
     inHand: toRupees(inHand),
-    less: toRupees((best?.inHand ?? inHand) - inHand),
+    less: toRupees(subtractPaise(best?.inHand ?? inHand, inHand)),
   }));
 }

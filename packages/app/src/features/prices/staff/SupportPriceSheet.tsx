@@ -1,9 +1,9 @@
-import { perform } from '#api';
 import type { SupportPrice, SupportPriceInput } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { supportPriceInputSchema } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
+import { perform } from '#api';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useT } from '#i18n';
 import { saveSupportPrice } from '#queries/supportPrices';
