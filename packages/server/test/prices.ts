@@ -1,9 +1,11 @@
+import type { Paise } from '@tarazu/domain/money';
 import type { PriceRow } from '@tarazu/domain/prices';
 import type { Platform } from '../src';
 
 import { randomUUID } from 'node:crypto';
 
-import { beginCatalogueChange } from '#features/catalogue';
+import { rupeesSchema } from '@tarazu/domain/input';
+import { toPaise } from '@tarazu/domain/money';
 import { finishPriceBatch, openPriceBatch, savePrices } from '#features/prices';
 import { commodities, mandis } from '#schema/catalogue';
 
@@ -15,10 +17,9 @@ export async function addCommodity(
   fields: Partial<typeof commodities.$inferInsert> = {},
 ): Promise<string> {
   const id = randomUUID();
-  await platform.transaction(async (tx) => {
-    await beginCatalogueChange(tx);
-    await tx.insert(commodities).values({ id, name: id, nameHi: id, category: 'grain', unit: 'quintal', ...fields });
-  });
+  await platform.db
+    .insert(commodities)
+    .values({ id, name: id, nameHi: id, category: 'grain', unit: 'quintal', ...fields });
   return id;
 }
 
@@ -27,10 +28,7 @@ export async function addMandi(
   fields: Partial<typeof mandis.$inferInsert> = {},
 ): Promise<string> {
   const id = randomUUID();
-  await platform.transaction(async (tx) => {
-    await beginCatalogueChange(tx);
-    await tx.insert(mandis).values({ id, name: id, state: 'Madhya Pradesh', district: 'Indore', ...fields });
-  });
+  await platform.db.insert(mandis).values({ id, name: id, state: 'Madhya Pradesh', district: 'Indore', ...fields });
   return id;
 }
 
@@ -42,8 +40,8 @@ export function priceRow(
   rupees: number,
   rest: Partial<PriceRow> = {},
 ): PriceRow {
-  const modalPrice = Math.round(rupees * 100);
-  const figures = { minPrice: modalPrice - 10_000, modalPrice, maxPrice: modalPrice + 10_000, arrivalsTonnes: null };
+  const offBy = (more: number): Paise => toPaise(rupeesSchema.parse(rupees + more));
+  const figures = { minPrice: offBy(-100), modalPrice: offBy(0), maxPrice: offBy(100), arrivalsTonnes: null };
   return { commodityId, mandiId, date, variety: '', grade: '', ...figures, ...rest };
 }
 

@@ -7,7 +7,7 @@ export const rateLimits = pgTable('rate_limits', {
   expire: bigint({ mode: 'number' }),
 });
 
-/** Counters that tell every process when something that it keeps in memory has gone stale. */
+/** Counters, raised by triggers, that tell every process when something that it keeps in memory has gone stale. */
 export const dataVersions = pgTable('data_versions', {
   name: text().primaryKey(),
   version: bigint({ mode: 'number' }).notNull(),

@@ -127,7 +127,7 @@ export const varietyDays = pgTable('variety_days', { ...dayColumns, varietyKey: 
   primaryKey({ columns: [table.commodityId, table.varietyKey, table.date] }),
 ]);
 
-/** The price data's version when each commodity last changed. */
+/** Triggers raise a commodity's version at every write to its series, points, days or support prices. */
 export const priceVersions = pgTable('price_versions', {
   commodityId: uuid().primaryKey(),
   version: bigint({ mode: 'number' }).notNull(),

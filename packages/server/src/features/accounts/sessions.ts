@@ -15,7 +15,6 @@ import { perPlatform } from '#platform';
 import { sessionChannel, userChannel } from '#platform/events';
 import { sha256 } from '#platform/hash';
 import { sessions, users } from '#schema/accounts';
-import { dataVersions } from '#schema/platform';
 import { grievanceContactOf, operatorOf } from './legal';
 import { toMe } from './users';
 
@@ -34,10 +33,6 @@ const callersOf = perPlatform(({ db }) => {
       orgId: users.orgId,
       orgRole: users.orgRole,
       hidden: sql<boolean>`${users.hiddenAt} is not null`,
-      priceVersion:
-        sql`(select coalesce(max(${dataVersions.version}), 0) from ${dataVersions} where ${dataVersions.name} = 'prices')`.mapWith(
-          Number,
-        ),
       lastSeenAt: sessions.lastSeenAt,
       tokenHash: sessions.tokenHash,
     })

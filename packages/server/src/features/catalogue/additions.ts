@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@tarazu/domain/messages';
 import { insertAll } from '#platform/db';
 import { commodities, mandis } from '#schema/catalogue';
-import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
+import { loadCatalogue, lockCatalogue, toCommodity } from './lists';
 import { knownHindiName, tidyCase, tidyMandiName } from './placeNames';
 
 /** Entries that an import will add. They have their ids beforehand, so that its preview can treat them as any other. */
@@ -36,7 +36,7 @@ export function draftMandi(address: MandiAddress): Mandi {
 
 export async function addToCatalogue(tx: Transaction, additions: Additions): Promise<void> {
   if (additions.commodities.length + additions.mandis.length === 0) return;
-  await beginCatalogueChange(tx);
+  await lockCatalogue(tx);
   const { commodityNamed, mandiAt } = await loadCatalogue(tx);
   if (additions.commodities.some(({ name }) => commodityNamed(name)) || additions.mandis.some(mandiAt)) {
     throw new Refusal('conflict', 'catalogue_changed');

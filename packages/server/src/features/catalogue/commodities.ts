@@ -9,13 +9,12 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { nameKey } from '@tarazu/domain/search';
 import { recordStaffAction } from '#features/accounts';
 import { onlyRow } from '#platform/db';
-import { bumpPriceVersion } from '#platform/priceVersion';
 import { saudas } from '#schema/books';
 import { commodities } from '#schema/catalogue';
 import { priceSeries } from '#schema/prices';
 import { trades } from '#schema/trades';
 import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
-import { beginCatalogueChange, loadCatalogue, toCommodity } from './lists';
+import { loadCatalogue, lockCatalogue, toCommodity } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';
 
 const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades, saudas];
@@ -50,7 +49,7 @@ export async function isUnitLocked(db: Database, id: string): Promise<boolean> {
 
 export function createCommodity(platform: Platform, input: CommodityInput, actorId: string): Promise<Commodity> {
   return platform.transaction(async (tx) => {
-    await beginCatalogueChange(tx);
+    await lockCatalogue(tx);
     const values = withOtherNames({ ...input, nameHi: input.nameHi || input.name }, input.otherNames ?? [], nameKey);
     refuseTakenNames(values, await tx.select().from(commodities), nameKey, 'commodity_name_taken');
     const row = onlyRow(await tx.insert(commodities).values(values).returning());
@@ -67,7 +66,7 @@ export function changeCommodity(
   actorId: string,
 ): Promise<Commodity> {
   return platform.transaction(async (tx) => {
-    await beginCatalogueChange(tx);
+    await lockCatalogue(tx);
     const { needsHindiName, ...before } = await getCommodity(tx, id);
     const after = { ...before, nameHi: needsHindiName ? null : before.nameHi, ...change };
     if (after.unit !== before.unit && (await isUnitLocked(tx, id))) {
@@ -83,7 +82,6 @@ export function changeCommodity(
 
     const row = onlyRow(await tx.update(commodities).set(values).where(eq(commodities.id, id)).returning());
     await recordStaffAction(tx, { action: 'commodity_edited', actorId, at: platform.now(), commodityId: id });
-    await bumpPriceVersion(tx);
     return toCommodity(row);
   });
 }

@@ -13,7 +13,7 @@ export {
   installStartingCatalogue,
   requireActiveCommodity,
 } from './commodities';
-export { beginCatalogueChange, readCatalogue } from './lists';
+export { catalogueVersion, lockCatalogue, readCatalogue } from './lists';
 export { absorbMandi, createMandi, getMandi, requireActiveMandi } from './mandis';
 export { addressKey, mandiKey, recogniseDistrict, recogniseState, tidyCase } from './placeNames';
 

@@ -3,21 +3,25 @@ import type { Platform } from '#platform';
 import type { Database, Transaction } from '#platform/db';
 import type { MandiAddress } from './placeNames';
 
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { once } from 'es-toolkit';
 
 import { allNames } from '@tarazu/domain/catalogue';
 import { districtName } from '@tarazu/domain/districts';
 import { createSearch, nameKey } from '@tarazu/domain/search';
 import { perPlatform } from '#platform';
+import { lockName, onlyRow } from '#platform/db';
 import { commodities, formerMandis, mandis } from '#schema/catalogue';
 import { dataVersions } from '#schema/platform';
 import { addressKey, mandiKey, placeWords } from './placeNames';
 
 /** Both lists, by name, with the indexes that searches and imports use. Inactive entries are included. */
 export interface Catalogue {
+  version: number;
   commodities: Commodity[];
   mandis: Mandi[];
+  commoditiesById: Map<string, Commodity>;
+  mandisById: Map<string, Mandi>;
   commodityNamed(name: string): Commodity | undefined;
   /** All over the country. */
   mandisNamed(name: string): Mandi[];
@@ -27,7 +31,13 @@ export interface Catalogue {
   searchMandis(query: string): Mandi[];
 }
 
-const VERSION_NAME = 'catalogue-lists';
+/** Triggers raise it at every write to the catalogue's tables. */
+export const catalogueVersion = sql`
+  coalesce((select ${dataVersions.version} from ${dataVersions} where ${dataVersions.name} = 'catalogue'), 0)::float8`;
+
+async function readVersion(db: Database): Promise<number> {
+  return onlyRow((await db.execute<{ version: number }>(sql`select ${catalogueVersion} as version`)).rows).version;
+}
 
 export function toCommodity(row: typeof commodities.$inferSelect): Commodity {
   return { ...row, needsHindiName: row.nameHi === row.name };
@@ -49,16 +59,17 @@ function searchNamesOf(mandi: Mandi): string[] {
 }
 
 export async function loadCatalogue(db: Database): Promise<Catalogue> {
+  const version = await readVersion(db);
   const commodityList = (
     await db
       .select()
       .from(commodities)
-      .orderBy(sql`lower(name)`)
+      .orderBy(sql`lower(${commodities.name})`)
   ).map(toCommodity);
   const mandiList = await db
     .select()
     .from(mandis)
-    .orderBy(sql`lower(name)`, mandis.state, mandis.district);
+    .orderBy(sql`lower(${mandis.name})`, mandis.state, mandis.district);
   const formerList = await db.select().from(formerMandis);
   const mandisById = new Map(mandiList.map((mandi) => [mandi.id, mandi]));
   const movedMandis = new Map(formerList.map((former) => [addressKey(former), mandisById.get(former.mandiId)]));
@@ -68,8 +79,11 @@ export async function loadCatalogue(db: Database): Promise<Catalogue> {
   const mandiSearch = once(() => createSearch(mandiList, searchNamesOf));
   const mandisNamed = (name: string): Mandi[] => mandisByName().get(mandiKey(name)) ?? [];
   return {
+    version,
     commodities: commodityList,
     mandis: mandiList,
+    commoditiesById: new Map(commodityList.map((commodity) => [commodity.id, commodity])),
+    mandisById,
     commodityNamed: (name) => commoditiesByName().get(nameKey(name))?.[0],
     mandisNamed,
     mandiAt: (address) =>
@@ -83,23 +97,17 @@ export async function loadCatalogue(db: Database): Promise<Catalogue> {
   };
 }
 
-const lastLoaded = perPlatform((): { version?: number; catalogue?: Catalogue } => ({}));
+const lastLoaded = perPlatform((): { catalogue?: Catalogue } => ({}));
 
 /** From memory, unless any process has changed the lists since. Call it outside a transaction. */
 export async function readCatalogue(platform: Platform): Promise<Catalogue> {
-  const [{ version } = { version: 0 }] = await platform.db
-    .select()
-    .from(dataVersions)
-    .where(eq(dataVersions.name, VERSION_NAME));
   const loaded = lastLoaded(platform);
-  if (loaded.catalogue && loaded.version === version) return loaded.catalogue;
-  return Object.assign(loaded, { version, catalogue: await loadCatalogue(platform.db) }).catalogue;
+  const version = await readVersion(platform.db);
+  if (loaded.catalogue?.version !== version) loaded.catalogue = await loadCatalogue(platform.db);
+  return loaded.catalogue;
 }
 
-/** Every change starts here. The row's lock makes changes queue, so a name found free stays free. */
-export async function beginCatalogueChange(tx: Transaction): Promise<void> {
-  await tx
-    .insert(dataVersions)
-    .values({ name: VERSION_NAME, version: 1 })
-    .onConflictDoUpdate({ target: dataVersions.name, set: { version: sql`${dataVersions.version} + 1` } });
+/** Makes changes queue, so that a name found free stays free. */
+export function lockCatalogue(tx: Transaction): Promise<void> {
+  return lockName(tx, 'catalogue');
 }

@@ -10,9 +10,8 @@ import { requireKnownPlace } from '@tarazu/domain/districts';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
 import { onlyRow } from '#platform/db';
-import { bumpPriceVersion } from '#platform/priceVersion';
 import { formerMandis, mandis } from '#schema/catalogue';
-import { beginCatalogueChange } from './lists';
+import { lockCatalogue } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';
 import { knownHindiName, mandiKey } from './placeNames';
 
@@ -51,7 +50,7 @@ async function refuseNamesTakenInDistrict(
 export function createMandi(platform: Platform, input: MandiInput, actorId: string | null = null): Promise<Mandi> {
   return platform.transaction(async (tx) => {
     requireKnownPlace(input.state, input.district);
-    await beginCatalogueChange(tx);
+    await lockCatalogue(tx);
     const values = withOtherNames(
       { ...input, nameHi: input.nameHi || knownHindiName(input) },
       input.otherNames ?? [],
@@ -72,7 +71,7 @@ export function changeMandi(
   actorId: string,
 ): Promise<Mandi> {
   return platform.transaction(async (tx) => {
-    await beginCatalogueChange(tx);
+    await lockCatalogue(tx);
     const before = await getMandi(tx, id);
     const mandi = withOtherNames(
       { ...before, ...change },
@@ -86,7 +85,6 @@ export function changeMandi(
     }
     await tx.update(mandis).set(mandi).where(eq(mandis.id, id));
     await recordStaffAction(tx, { action: 'mandi_edited', actorId, at: platform.now(), mandiId: id });
-    await bumpPriceVersion(tx);
     return mandi;
   });
 }

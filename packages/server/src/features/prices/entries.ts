@@ -2,8 +2,7 @@ import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { PriceEntry, PricePoint, PriceRow, PriceSelection } from '@tarazu/domain/prices';
 import type { Platform } from '#platform';
-import type { Database, Transaction } from '#platform/db';
-import type { Board } from './read/board';
+import type { Transaction } from '#platform/db';
 
 import { and, desc, eq } from 'drizzle-orm';
 
@@ -18,7 +17,7 @@ import { requireActiveCommodity, requireActiveMandi } from '#features/catalogue'
 import { onlyRow } from '#platform/db';
 import { priceBatches, pricePoints, priceSeries } from '#schema/prices';
 import { announceCrossings, resetCrossings } from './following/crossings';
-import { boardAt } from './read/board';
+import { currentBoard } from './read/board';
 import { levelsOn } from './read/levels';
 import { listPricePoints } from './read/pricePoints';
 import { undoPoints } from './write/undo';
@@ -53,8 +52,9 @@ async function refuseIfImplausible(tx: Transaction, row: PriceRow): Promise<void
   throw new Refusal('conflict', 'price_implausible', { field: 'modalPrice', params });
 }
 
-async function readPoint(db: Database, board: Board, key: PriceSelection & { date: Day }): Promise<PricePoint[]> {
-  return (await listPricePoints(db, board, { ...key, from: key.date, to: key.date, limit: 1 })).items;
+async function readPoint(platform: Platform, key: PriceSelection & { date: Day }): Promise<PricePoint[]> {
+  const board = await currentBoard(platform);
+  return (await listPricePoints(platform.db, board, { ...key, from: key.date, to: key.date, limit: 1 })).items;
 }
 
 export async function enterPrice(platform: Platform, actorId: string, entry: PriceEntry): Promise<PricePoint> {
@@ -73,14 +73,14 @@ export async function enterPrice(platform: Platform, actorId: string, entry: Pri
     await announceCrossings(platform, tx, commodityId);
     return row;
   });
-  const [point] = await readPoint(platform.db, await boardAt(platform, Infinity), saved);
+  const [point] = await readPoint(platform, saved);
   return orNotFound(point);
 }
 
 /** The analyst's own latest entries that still stand, newest first. */
-export async function listRecentEntries(db: Database, board: Board, userId: string): Promise<PricePoint[]> {
+export async function listRecentEntries(platform: Platform, userId: string): Promise<PricePoint[]> {
   const { commodityId, mandiId, variety } = priceSeries;
-  const keys = await db
+  const keys = await platform.db
     .select({ commodityId, mandiId, variety, date: pricePoints.date })
     .from(priceBatches)
     .innerJoin(pricePoints, eq(pricePoints.batchId, priceBatches.id))
@@ -88,7 +88,7 @@ export async function listRecentEntries(db: Database, board: Board, userId: stri
     .where(and(eq(priceBatches.enteredBy, userId), eq(priceBatches.source, 'entry')))
     .orderBy(desc(priceBatches.id))
     .limit(RECENT_ENTRIES);
-  return (await Promise.all(keys.map((key) => readPoint(db, board, key)))).flat();
+  return (await Promise.all(keys.map((key) => readPoint(platform, key)))).flat();
 }
 
 /** Takes back a price that was typed in, and restores any that it replaced. */

@@ -14,8 +14,8 @@ import { recordStaffAction } from '#features/accounts';
 import { requireActiveCommodity } from '#features/catalogue';
 import { onlyRow } from '#platform/db';
 import { readCursor, toPage } from '#platform/http';
-import { bumpPriceVersion } from '#platform/priceVersion';
 import { supportPrices } from '#schema/prices';
+import { lockCommodities } from './write/locks';
 
 function toSupportPrice(row: typeof supportPrices.$inferSelect): SupportPrice {
   return { ...row, price: toRupees(row.price) };
@@ -55,6 +55,7 @@ export async function listSupportPrices(
 export function setSupportPrice(platform: Platform, actorId: string, input: SupportPriceInput): Promise<SupportPrice> {
   const { commodityId } = input;
   return platform.transaction(async (tx) => {
+    await lockCommodities(tx, [commodityId]);
     await requireActiveCommodity(tx, commodityId);
     const rows = await tx
       .insert(supportPrices)
@@ -62,15 +63,15 @@ export function setSupportPrice(platform: Platform, actorId: string, input: Supp
       .onConflictDoUpdate({ target: [supportPrices.commodityId, supportPrices.effectiveFrom], set: input })
       .returning();
     await recordStaffAction(tx, { action: 'msp_set', actorId, at: platform.now(), commodityId });
-    await bumpPriceVersion(tx, [commodityId]);
     return toSupportPrice(onlyRow(rows));
   });
 }
 
 export function removeSupportPrice(platform: Platform, actorId: string, id: string): Promise<void> {
   return platform.transaction(async (tx) => {
-    const { commodityId } = orNotFound((await tx.delete(supportPrices).where(eq(supportPrices.id, id)).returning())[0]);
+    const { commodityId } = orNotFound((await tx.select().from(supportPrices).where(eq(supportPrices.id, id)))[0]);
+    await lockCommodities(tx, [commodityId]);
+    orNotFound((await tx.delete(supportPrices).where(eq(supportPrices.id, id)).returning())[0]);
     await recordStaffAction(tx, { action: 'msp_removed', actorId, at: platform.now(), commodityId });
-    await bumpPriceVersion(tx, [commodityId]);
   });
 }

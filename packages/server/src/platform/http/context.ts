@@ -16,8 +16,6 @@ export interface Caller {
   orgRole: OrgRole | null;
   /** They have asked for their data to be deleted. */
   hidden: boolean;
-  /** Comes with the session, so that a stored price reply costs no second query. */
-  priceVersion: number;
 }
 
 export type Authenticate = (platform: Platform, token: string) => Promise<Caller | undefined>;

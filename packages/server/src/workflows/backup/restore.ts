@@ -14,7 +14,7 @@ import { mandis } from '#schema/catalogue';
 import { openArchive } from './archiveReader';
 import { listFileKeys, listTables, readMigrations } from './contents';
 import { DOCUMENTS } from './format';
-import { continueSequences, insertRows, withoutForeignKeys } from './tables';
+import { continueSequences, insertRows, withBareTables } from './tables';
 
 export interface RestoreOptions {
   overwrite?: boolean;
@@ -74,7 +74,7 @@ async function replaceTables(
   for (const { identifier } of await listTables(platform, client))
     await client.query(`drop table ${identifier} cascade`);
   await applyMigrations(tx, migrations.slice(0, manifest.migrations));
-  await withoutForeignKeys(client, () => loadEntries(platform, tx, entries, advance));
+  await withBareTables(client, () => loadEntries(platform, tx, entries, advance));
   await continueSequences(client);
   await applyMigrations(tx, migrations.slice(manifest.migrations));
   return manifest;

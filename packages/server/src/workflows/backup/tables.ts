@@ -6,21 +6,26 @@ async function statementsFrom(client: pg.PoolClient, query: string): Promise<str
   return rows.join(';');
 }
 
-/** Lets tables load in any order, and checks each reference once at the end, not for every row. */
-export async function withoutForeignKeys(client: pg.PoolClient, load: () => Promise<void>): Promise<void> {
+/**
+ * Without foreign keys, tables load in any order and each reference is checked once at the end. Without triggers, they
+ * get the backup's rows and no others.
+ */
+export async function withBareTables(client: pg.PoolClient, load: () => Promise<void>): Promise<void> {
   const keys = `from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
-  const add = await statementsFrom(
+  const tables = `from pg_tables where schemaname = 'public'`;
+  const strip = await statementsFrom(
     client,
-    `select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) ${keys}`,
+    `select format('alter table %s drop constraint %I', conrelid::regclass, conname) ${keys}
+     union all select format('alter table %I disable trigger user', tablename) ${tables}`,
   );
-  await client.query(
-    await statementsFrom(
-      client,
-      `select format('alter table %s drop constraint %I', conrelid::regclass, conname) ${keys}`,
-    ),
+  const putBack = await statementsFrom(
+    client,
+    `select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) ${keys}
+     union all select format('alter table %I enable trigger user', tablename) ${tables}`,
   );
+  await client.query(strip);
   await load();
-  await client.query(add);
+  await client.query(putBack);
 }
 
 export async function insertRows(

@@ -6,12 +6,11 @@ import { Refusal } from '@tarazu/domain/messages';
 import { unitsConvert } from '@tarazu/domain/units';
 import { recordStaffAction } from '#features/accounts';
 import { moveSaudasToCommodity } from '#features/books';
-import { absorbCommodity, absorbMandi, beginCatalogueChange, getCommodity, getMandi } from '#features/catalogue';
+import { absorbCommodity, absorbMandi, getCommodity, getMandi, lockCatalogue } from '#features/catalogue';
 import { moveAnalysesToCommodity } from '#features/content';
 import { inImportTurn, moveImportData } from '#features/imports';
 import { movePrices } from '#features/prices';
 import { moveTradesToCommodity } from '#features/trades';
-import { bumpPriceVersion } from '#platform/priceVersion';
 
 export interface Merge {
   fromId: string;
@@ -28,10 +27,8 @@ async function merging<Kept>(
   if (fromId === intoId) throw new Refusal('invalid', 'merge_into_itself', { field: 'intoId' });
   return inImportTurn(platform, () =>
     platform.transaction(async (tx) => {
-      await beginCatalogueChange(tx);
-      const kept = await work(tx);
-      await bumpPriceVersion(tx);
-      return kept;
+      await lockCatalogue(tx);
+      return work(tx);
     }),
   );
 }

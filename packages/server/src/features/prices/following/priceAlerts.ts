@@ -10,8 +10,9 @@ import { toRupees } from '@tarazu/domain/money';
 import { hasReached, MAX_PRICE_ALERTS, selectionKey } from '@tarazu/domain/prices';
 import { lockName, onlyRow } from '#platform/db';
 import { priceAlerts } from '#schema/prices';
+import { currentBoard } from '../read/board';
 import { subjectOf } from '../read/subject';
-import { currentPriceOf, timelineOf } from '../read/timeline';
+import { currentPriceOf, seriesOf } from '../read/timeline';
 import { describeFollowed, selectionOf } from './followed';
 
 export type PriceAlertRow = typeof priceAlerts.$inferSelect;
@@ -20,25 +21,22 @@ function alertsOf(db: Database, userId: string): Promise<PriceAlertRow[]> {
   return db.select().from(priceAlerts).where(eq(priceAlerts.userId, userId)).orderBy(desc(priceAlerts.createdAt));
 }
 
-async function toPriceAlert(db: Database, board: Board, row: PriceAlertRow): Promise<PriceAlert> {
+function toPriceAlert(board: Board, row: PriceAlertRow): PriceAlert {
   const { direction, threshold, reached } = row;
-  return { ...(await describeFollowed(db, board, row)), direction, threshold: toRupees(threshold), reached };
+  return { ...describeFollowed(board, row), direction, threshold: toRupees(threshold), reached };
 }
 
-export async function listPriceAlerts(db: Database, board: Board, userId: string): Promise<PriceAlert[]> {
-  return Promise.all((await alertsOf(db, userId)).map((row) => toPriceAlert(db, board, row)));
+export async function listPriceAlerts(platform: Platform, userId: string): Promise<PriceAlert[]> {
+  const [board, rows] = await Promise.all([currentBoard(platform), alertsOf(platform.db, userId)]);
+  return rows.map((row) => toPriceAlert(board, row));
 }
 
 /** If the price is already past the threshold, the alert waits for it to go back and cross again. */
-export async function addPriceAlert(
-  platform: Platform,
-  board: Board,
-  userId: string,
-  input: PriceAlertInput,
-): Promise<PriceAlert> {
-  await subjectOf(platform.db, board, input);
+export async function addPriceAlert(platform: Platform, userId: string, input: PriceAlertInput): Promise<PriceAlert> {
+  const board = await currentBoard(platform);
+  subjectOf(board, input);
   const wanted = { ...input, userId, createdAt: platform.now() };
-  const current = currentPriceOf(timelineOf(platform.db, board, input).series);
+  const current = currentPriceOf(seriesOf(board, input));
   const isSame = (alert: PriceAlertRow): boolean =>
     selectionKey(selectionOf(alert)) === selectionKey(wanted) &&
     alert.direction === wanted.direction &&
@@ -55,7 +53,7 @@ export async function addPriceAlert(
     const alert = { ...wanted, reached: current !== null && hasReached(wanted, current.price) };
     return onlyRow(await tx.insert(priceAlerts).values(alert).returning());
   });
-  return toPriceAlert(platform.db, board, row);
+  return toPriceAlert(board, row);
 }
 
 export async function removePriceAlert(db: Database, userId: string, id: string): Promise<void> {

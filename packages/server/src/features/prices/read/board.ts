@@ -1,35 +1,27 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
-import type { LatestPrice } from '@tarazu/domain/prices';
+import type { Catalogue } from '#features/catalogue';
 import type { Platform } from '#platform';
 import type { Series } from './series';
+
+import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
-import { readCatalogue } from '#features/catalogue';
+import { catalogueVersion, readCatalogue } from '#features/catalogue';
 import { perPlatform } from '#platform';
 import { onlyRow } from '#platform/db';
-import { dataVersions } from '#schema/platform';
 import { priceVersions } from '#schema/prices';
 import { readSeries } from './series';
-
-/** The catalogue, by id. */
-export interface Names {
-  version: number;
-  commodities: Map<string, Commodity>;
-  mandis: Map<string, Mandi>;
-}
 
 export interface ListedSeries extends Series {
   commodity: Commodity;
   mandi: Mandi;
-  /** Its row in the Prices list, once someone has asked for it. */
-  listed?: LatestPrice;
 }
 
 /** One commodity's series. Each list is newest first, and then in `compareNames` order. */
-export interface Sheet {
+export interface PricedCommodity {
   commodity: Commodity;
   version: number;
   series: ListedSeries[];
@@ -45,9 +37,9 @@ export interface Sheet {
  */
 export interface Board {
   version: number;
-  names: Names;
+  catalogue: Catalogue;
   /** In `compareNames` order. */
-  sheets: Map<string, Sheet>;
+  priced: Map<string, PricedCommodity>;
 }
 
 function compareText(a: string, b: string): number {
@@ -69,11 +61,11 @@ export function compareNames(a: ListedSeries, b: ListedSeries): number {
   );
 }
 
-function toSheet(commodity: Commodity, version: number, stored: Series[], names: Names): Sheet {
+function arrange(commodity: Commodity, version: number, stored: Series[], catalogue: Catalogue): PricedCommodity {
   const series = stored
     .flatMap((one) => {
-      // Missing only if it was merged away since its series were read, in which case a newer version follows.
-      const mandi = names.mandis.get(one.mandiId);
+      // Missing only if it was added since the catalogue was read, in which case a newer version follows.
+      const mandi = catalogue.mandisById.get(one.mandiId);
       return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi })] : [];
     })
     .sort((a, b) => compareText(b.latestDate, a.latestDate) || compareNames(a, b));
@@ -83,61 +75,53 @@ function toSheet(commodity: Commodity, version: number, stored: Series[], names:
   return { commodity, version, series, byMandi, inUse, byState };
 }
 
-async function readNames(platform: Platform, version: number): Promise<Names> {
-  const { commodities, mandis } = await readCatalogue(platform);
-  const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> => new Map(rows.map((row) => [row.id, row]));
-  return { version, commodities: byId(commodities), mandis: byId(mandis) };
-}
+/** Versions only grow, so their sum moves whenever one does, and writers of different commodities share no lock. */
+const versionQuery = perPlatform(({ db }) =>
+  db
+    .select({ version: sql<number>`${catalogueVersion} + coalesce(sum(${priceVersions.version}), 0)` })
+    .from(priceVersions)
+    .prepare('board_version'),
+);
 
-/** The versions are read first, so nothing on a board is older than its version says. */
+/** Reloads only the commodities that have changed. Versions are read first, so nothing is older than its own says. */
 async function refreshBoard(platform: Platform, previous: Board | undefined): Promise<Board> {
-  const { db } = platform;
-  const { rows } = await db.execute<Record<'named' | 'byCommodity', Record<string, number> | null>>(sql`
-    select (select json_object_agg(name, version) from ${dataVersions}) as named,
-           (select json_object_agg(commodity_id, version) from ${priceVersions}) as "byCommodity"`);
-  const { named, byCommodity } = onlyRow(rows);
-  const catalogueVersion = named?.catalogue ?? 0;
-  const kept = previous?.names.version === catalogueVersion ? previous : undefined;
-  const versions = Object.entries(byCommodity ?? {});
-  const staleIds = versions.filter(([id, version]) => kept?.sheets.get(id)?.version !== version).map(([id]) => id);
-  const fresh = await readSeries(db, staleIds);
+  const { version } = onlyRow(await versionQuery(platform).execute());
+  if (previous?.version === version) return previous;
 
-  const isKnown = ({ commodityId, mandiId }: Series): unknown =>
-    kept?.names.commodities.has(commodityId) && kept.names.mandis.has(mandiId);
-  const hasAllNames = kept && [...fresh.values()].every((series) => series.every(isKnown));
-  const names = hasAllNames ? kept.names : await readNames(platform, catalogueVersion);
-
-  const sheets = versions
-    .flatMap(([id, version]) => {
-      const commodity = names.commodities.get(id);
-      const series = fresh.get(id);
-      return (series ? commodity && toSheet(commodity, version, series, names) : kept?.sheets.get(id)) ?? [];
+  const versions = await platform.db.select().from(priceVersions);
+  const catalogue = await readCatalogue(platform);
+  const kept = previous?.catalogue.version === catalogue.version ? previous.priced : undefined;
+  const stale = versions.filter((row) => kept?.get(row.commodityId)?.version !== row.version);
+  const fresh = await readSeries(
+    platform.db,
+    stale.map((row) => row.commodityId),
+  );
+  const priced = versions
+    .flatMap((row) => {
+      const commodity = catalogue.commoditiesById.get(row.commodityId);
+      const series = fresh.get(row.commodityId);
+      return commodity && series
+        ? arrange(commodity, row.version, series, catalogue)
+        : (kept?.get(row.commodityId) ?? []);
     })
     .sort((a, b) => compareCommodities(a.commodity, b.commodity));
-  return {
-    version: named?.prices ?? 0,
-    names,
-    sheets: new Map(sheets.map((sheet) => [sheet.commodity.id, sheet])),
-  };
+  return { version, catalogue, priced: new Map(priced.map((one) => [one.commodity.id, one])) };
 }
 
-const keeperOf = perPlatform((): { board?: Board; refreshing?: Promise<Board> } => ({}));
+const refreshesOf = perPlatform((): { last?: Promise<Board | undefined>; next?: Promise<Board> } => ({}));
 
-/** A board no older than that version. Requests that find it stale share one refresh, of the changed commodities only. */
-export async function boardAt(platform: Platform, version: number): Promise<Board> {
-  const keeper = keeperOf(platform);
-  if (keeper.board && keeper.board.version >= version) return keeper.board;
-  // A refresh that is already under way may have read the versions before this one was written.
-  const underWay = await keeper.refreshing;
-  if (underWay && underWay.version >= version) return underWay;
-  keeper.refreshing ??= refreshBoard(platform, keeper.board)
-    .then((board) => (keeper.board = board))
-    .finally(() => (keeper.refreshing = undefined));
-  return keeper.refreshing;
+/** Callers share the next refresh to start, never one under way, so each sees every write made before it asked. */
+export function currentBoard(platform: Platform): Promise<Board> {
+  const refreshes = refreshesOf(platform);
+  return (refreshes.next ??= Promise.all([refreshes.last, setImmediate()]).then(([previous]) => {
+    const board = refreshBoard(platform, previous);
+    refreshes.next = undefined;
+    refreshes.last = board.catch(() => previous);
+    return board;
+  }));
 }
 
 /** Changes whenever anything about this commodity may have, or, with none named, anything at all. */
-export function stampOf(board: Board, commodityId: string | undefined): number {
-  const sheet = commodityId === undefined ? undefined : board.sheets.get(commodityId);
-  return sheet ? Math.max(sheet.version, board.names.version) : board.version;
+export function stampOf({ version, catalogue, priced }: Board, commodityId: string | undefined): number {
+  return commodityId ? catalogue.version + (priced.get(commodityId)?.version ?? 0) : version;
 }

@@ -22,7 +22,7 @@ export async function readChart(
   board: Board,
   query: PriceSelection & PriceChartQuery,
 ): Promise<PriceChart> {
-  await subjectOf(db, board, query);
+  subjectOf(board, query);
   const timeline = timelineOf(db, board, query);
   const to = await timeline.lastPricedDay(query.to);
   const span = to && spanEndingOn(to, query.days);
@@ -61,7 +61,7 @@ export async function listHistory(
   board: Board,
   query: PriceSelection & PageQuery,
 ): Promise<Page<HistoryRow>> {
-  await subjectOf(db, board, query);
+  subjectOf(board, query);
   if (query.mandiId) {
     const { items, nextCursor } = await listPricePoints(db, board, query);
     const fields = ['date', 'variety', ...FIGURES, 'change', 'grades'] as const;

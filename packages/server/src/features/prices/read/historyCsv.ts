@@ -47,7 +47,7 @@ export async function writeHistoryCsv(
   selection: PriceSelection,
   language: Language,
 ): Promise<string> {
-  const { commodity, mandi, unit } = await subjectOf(db, board, selection);
+  const { commodity, mandi, unit } = subjectOf(board, selection);
   const columns: Column[] = [
     { en: 'Commodity', hi: 'जिंस', cell: () => localName(commodity, language) },
     ...(mandi ? [{ en: 'Market', hi: 'मंडी', cell: () => localName(mandi, language) }] : []),

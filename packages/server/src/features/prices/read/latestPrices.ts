@@ -39,10 +39,7 @@ function pageOfSeries(board: Board, lists: (readonly ListedSeries[])[], query: L
 
 export function listLatestPrices(board: Board, query: LatestPricesQuery): Page<LatestPrice> {
   const { items, nextCursor } = pageOfSeries(board, filterSeries(board, query), query);
-  return {
-    items: items.map((series) => (series.listed ??= toListedPrice(series, series.latestDate, series))),
-    nextCursor,
-  };
+  return { items: items.map((series) => toListedPrice(series, series.latestDate, series)), nextCursor };
 }
 
 /** The mandis that have priced a commodity, each with the median of its varieties on its own latest day. */

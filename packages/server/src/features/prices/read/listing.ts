@@ -1,7 +1,7 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Rupees } from '@tarazu/domain/money';
 import type { LatestPrice, LatestPricesQuery, PriceFigures } from '@tarazu/domain/prices';
-import type { Board, ListedSeries, Sheet } from './board';
+import type { Board, ListedSeries, PricedCommodity } from './board';
 import type { Series } from './series';
 
 import * as z from 'zod';
@@ -33,25 +33,25 @@ export function readPosition(board: Board, cursor: string | undefined): ListPosi
   const key = readCursor(cursor, cursorSchema);
   if (!key) return undefined;
   const [date, commodityId, seriesId] = key;
-  const last = board.sheets.get(commodityId)?.series.find(({ id }) => id === seriesId);
+  const last = board.priced.get(commodityId)?.series.find(({ id }) => id === seriesId);
   if (!last) throw new Refusal('invalid', 'cursor_invalid', { field: 'cursor' });
   return { date, hasPassed: (series) => compareNames(series, last) <= 0 };
 }
 
-function seriesInPlace(sheet: Sheet, { mandiId, state }: SeriesFilter): readonly ListedSeries[] {
-  if (mandiId) return sheet.byMandi.get(mandiId)?.filter(({ mandi }) => mandi.state === (state ?? mandi.state)) ?? [];
-  return (state ? sheet.byState.get(state) : sheet.inUse) ?? [];
+function seriesInPlace(priced: PricedCommodity, { mandiId, state }: SeriesFilter): readonly ListedSeries[] {
+  if (mandiId) return priced.byMandi.get(mandiId)?.filter(({ mandi }) => mandi.state === (state ?? mandi.state)) ?? [];
+  return (state ? priced.byState.get(state) : priced.inUse) ?? [];
 }
 
 /** A list for each commodity, newest first. A retired commodity or mandi shows only when asked for by its id. */
 export function filterSeries(board: Board, filter: SeriesFilter): (readonly ListedSeries[])[] {
   const { commodityId, variety, q } = filter;
-  const sheets = commodityId
-    ? [board.sheets.get(commodityId) ?? []].flat()
-    : [...board.sheets.values()].filter(({ commodity }) => commodity.active);
-  const fitsSearch = q && searchTest(board.names, q, commodityId ? 'places' : 'all');
-  return sheets
-    .map((sheet) => selectSeries(seriesInPlace(sheet, filter), { variety }))
+  const commodities = commodityId
+    ? [board.priced.get(commodityId) ?? []].flat()
+    : [...board.priced.values()].filter(({ commodity }) => commodity.active);
+  const fitsSearch = q && searchTest(board.catalogue, q, commodityId ? 'places' : 'all');
+  return commodities
+    .map((priced) => selectSeries(seriesInPlace(priced, filter), { variety }))
     .map((series) => (fitsSearch ? series.filter(fitsSearch) : series))
     .filter((series) => series.length > 0);
 }

@@ -1,4 +1,5 @@
-import type { ListedSeries, Names } from './board';
+import type { Catalogue } from '#features/catalogue';
+import type { ListedSeries } from './board';
 
 import { groupBy, memoize } from 'es-toolkit';
 
@@ -27,19 +28,19 @@ interface Findable {
 type Search = (text: string) => Findable[];
 type SeriesTest = (series: ListedSeries) => boolean;
 
-const searches = new WeakMap<Names, (scope: 'all' | 'places') => Search>();
+const searches = new WeakMap<Catalogue, (scope: 'all' | 'places') => Search>();
 
-function prepareSearch({ commodities, mandis }: Names, scope: 'all' | 'places'): Search {
+function prepareSearch({ commodities, mandis }: Catalogue, scope: 'all' | 'places'): Search {
   const findables: Findable[] = [];
-  for (const commodity of scope === 'all' ? commodities.values() : []) {
+  for (const commodity of scope === 'all' ? commodities : []) {
     findables.push({ field: 'commodityId', ids: [commodity.id], names: allNames(commodity) });
   }
-  for (const mandi of mandis.values()) findables.push({ field: 'mandiId', ids: [mandi.id], names: allNames(mandi) });
+  for (const mandi of mandis) findables.push({ field: 'mandiId', ids: [mandi.id], names: allNames(mandi) });
   for (const [area, nameOf] of [
     ['state', stateName],
     ['district', districtName],
   ] as const) {
-    for (const [name, inside] of Object.entries(groupBy([...mandis.values()], (mandi) => mandi[area]))) {
+    for (const [name, inside] of Object.entries(groupBy(mandis, (mandi) => mandi[area]))) {
       findables.push({ field: 'mandiId', ids: inside.map(({ id }) => id), names: [name, nameOf(name, 'hi')] });
     }
   }
@@ -56,9 +57,9 @@ function testFor(text: string, found: Findable[]): SeriesTest {
 }
 
 /** Reads the text as one name if it is one, else as words that must all fit: "indore soyabean". */
-export function searchTest(names: Names, typed: string, scope: 'all' | 'places'): SeriesTest {
-  const prepared = searches.get(names) ?? memoize((wanted: typeof scope) => prepareSearch(names, wanted));
-  searches.set(names, prepared);
+export function searchTest(catalogue: Catalogue, typed: string, scope: 'all' | 'places'): SeriesTest {
+  const prepared = searches.get(catalogue) ?? memoize((wanted: typeof scope) => prepareSearch(catalogue, wanted));
+  searches.set(catalogue, prepared);
   const search = prepared(scope);
 
   const words = typed.split(/\s+/).filter((word) => !nameWords(word).every((part) => FILLER_WORDS.has(part)));

@@ -15,12 +15,11 @@ import {
   yearRangeOf,
 } from '@tarazu/domain/prices';
 import { supportPriceOn } from '../supportPrices';
-import { selectSeries } from './series';
 import { subjectOf } from './subject';
-import { latestChangeOf, timelineOf } from './timeline';
+import { latestChangeOf, seriesOf, timelineOf } from './timeline';
 
 function varietiesOf(board: Board, { commodityId, mandiId }: PriceSelection): string[] {
-  const series = selectSeries(board.sheets.get(commodityId)?.series ?? [], { mandiId });
+  const series = seriesOf(board, { commodityId, mandiId });
   return uniqBy(series, ({ varietyKey }) => varietyKey)
     .map(({ variety }) => variety)
     .sort();
@@ -32,10 +31,10 @@ export async function readSummary(
   selection: PriceSelection,
   today: Day,
 ): Promise<PriceSummary> {
+  const subject = subjectOf(board, selection);
   const timeline = timelineOf(db, board, selection);
   const date = await timeline.lastPricedDay();
-  const [subject, days, msp] = await Promise.all([
-    subjectOf(db, board, selection),
+  const [days, msp] = await Promise.all([
     date ? timeline.read(spanEndingOn(date, PERFORMANCE_SPAN_DAYS)) : ([] as MarketDay[]),
     supportPriceOn(db, selection.commodityId, today),
   ]);
@@ -57,7 +56,7 @@ export async function readSummary(
           mandiCount: last.spot.mandiCount,
           minPrice: toRupees(last.spot.minPrice),
           maxPrice: toRupees(last.spot.maxPrice),
-          change: selection.mandiId ? latestChangeOf(timeline.series) : null,
+          change: selection.mandiId ? latestChangeOf(seriesOf(board, selection)) : null,
         }
       : null,
     level: last ? { price: toRupees(last.level.price), mandiCount: last.level.mandiCount } : null,

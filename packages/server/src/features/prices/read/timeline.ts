@@ -15,7 +15,6 @@ import { lastPricedDay, latestDateOf, latestObservation, readObservations, selec
 
 /** A selection's figures day by day. All India's are stored; one mandi's are worked out from its points. */
 export interface Timeline {
-  series: readonly Series[];
   lastPricedDay(upTo?: Day): Promise<Day | null>;
   /** Oldest first. */
   read(span: DaySpan): Promise<MarketDay[]>;
@@ -37,7 +36,6 @@ function storedTimeline(db: Database, series: readonly Series[], { commodityId, 
     variety === undefined ? undefined : eq(varietyDays.varietyKey, labelKey(variety)),
   );
   return {
-    series,
     async lastPricedDay(upTo) {
       if (!upTo) return latestDateOf(series);
       const isCandidate = and(isSelected, lte(table.date, upTo), gt(table.mandiCount, 0));
@@ -59,12 +57,15 @@ function storedTimeline(db: Database, series: readonly Series[], { commodityId, 
   };
 }
 
+export function seriesOf(board: Board, selection: PriceSelection): readonly Series[] {
+  const priced = board.priced.get(selection.commodityId);
+  return selectSeries((selection.mandiId ? priced?.byMandi.get(selection.mandiId) : priced?.series) ?? [], selection);
+}
+
 export function timelineOf(db: Database, board: Board, selection: PriceSelection): Timeline {
-  const sheet = board.sheets.get(selection.commodityId);
-  if (!selection.mandiId) return storedTimeline(db, selectSeries(sheet?.series ?? [], selection), selection);
-  const series = selectSeries(sheet?.byMandi.get(selection.mandiId) ?? [], selection);
+  const series = seriesOf(board, selection);
+  if (!selection.mandiId) return storedTimeline(db, series, selection);
   return {
-    series,
     lastPricedDay: (upTo) => lastPricedDay(db, series, upTo),
     read: async (span) => summariseDays(await readObservations(db, series, span), span),
   };

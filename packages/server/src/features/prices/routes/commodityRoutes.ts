@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
-import { dayInIndia } from '@tarazu/domain/days';
 import { pageOf } from '@tarazu/domain/input';
 import {
   historyRowSchema,
@@ -13,6 +12,7 @@ import {
   priceSelectionQuerySchema,
   priceSummarySchema,
 } from '@tarazu/domain/prices';
+import { todayOn } from '#platform';
 import { allow, createRoute, createRouter, idParams, jsonReply, languageOf } from '#platform/http';
 import { listHistory, readChart } from '../read/history';
 import { writeHistoryCsv } from '../read/historyCsv';
@@ -32,7 +32,7 @@ export const commodityRoutes = createRouter()
     }),
     (c) => {
       const commodityId = c.req.valid('param').id;
-      const today = dayInIndia(c.get('platform').now());
+      const today = todayOn(c.var.platform);
       return storedReply(c, { commodityId, variant: today }, (board, db) =>
         readSummary(db, board, { commodityId, ...c.req.valid('query') }, today),
       );

@@ -3,7 +3,6 @@ import { priceAlertInputSchema, priceAlertSchema, pricePinSchema, priceSelection
 import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { addPin, listPins, removePin } from '../following/pins';
 import { addPriceAlert, listPriceAlerts, removePriceAlert } from '../following/priceAlerts';
-import { boardFor } from './storedReply';
 
 export const followingRoutes = createRouter()
   .openapi(
@@ -14,10 +13,7 @@ export const followingRoutes = createRouter()
       ...allow('signed_in'),
       responses: jsonReply(pageOf(pricePinSchema)),
     }),
-    async (c) => {
-      const { platform, user } = c.var;
-      return c.json({ items: await listPins(platform, await boardFor(c), user.id), nextCursor: null }, 200);
-    },
+    async (c) => c.json({ items: await listPins(c.var.platform, c.var.user.id), nextCursor: null }, 200),
   )
   .openapi(
     createRoute({
@@ -28,10 +24,7 @@ export const followingRoutes = createRouter()
       request: { body: jsonBody(priceSelectionSchema) },
       responses: jsonReply(pricePinSchema),
     }),
-    async (c) => {
-      const { platform, user } = c.var;
-      return c.json(await addPin(platform, await boardFor(c), user.id, c.req.valid('json')), 200);
-    },
+    async (c) => c.json(await addPin(c.var.platform, c.var.user.id, c.req.valid('json')), 200),
   )
   .openapi(
     createRoute({
@@ -56,10 +49,7 @@ export const followingRoutes = createRouter()
       ...allow('signed_in'),
       responses: jsonReply(pageOf(priceAlertSchema)),
     }),
-    async (c) => {
-      const { platform, user } = c.var;
-      return c.json({ items: await listPriceAlerts(platform.db, await boardFor(c), user.id), nextCursor: null }, 200);
-    },
+    async (c) => c.json({ items: await listPriceAlerts(c.var.platform, c.var.user.id), nextCursor: null }, 200),
   )
   .openapi(
     createRoute({
@@ -70,10 +60,7 @@ export const followingRoutes = createRouter()
       request: { body: jsonBody(priceAlertInputSchema) },
       responses: jsonReply(priceAlertSchema),
     }),
-    async (c) => {
-      const { platform, user } = c.var;
-      return c.json(await addPriceAlert(platform, await boardFor(c), user.id, c.req.valid('json')), 200);
-    },
+    async (c) => c.json(await addPriceAlert(c.var.platform, c.var.user.id, c.req.valid('json')), 200),
   )
   .openapi(
     createRoute({

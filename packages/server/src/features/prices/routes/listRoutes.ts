@@ -3,7 +3,6 @@ import { latestPriceSchema, latestPricesQuerySchema, pricePointSchema, pricesQue
 import { allow, createRoute, createRouter, jsonReply } from '#platform/http';
 import { listLatestPrices } from '../read/latestPrices';
 import { listPricePoints } from '../read/pricePoints';
-import { encodePage } from './encodePage';
 import { storedReply } from './storedReply';
 
 export const listRoutes = createRouter()
@@ -18,7 +17,7 @@ export const listRoutes = createRouter()
     }),
     (c) => {
       const query = c.req.valid('query');
-      return storedReply(c, query, (board) => listLatestPrices(board, query), encodePage);
+      return storedReply(c, query, (board) => listLatestPrices(board, query));
     },
   )
   .openapi(

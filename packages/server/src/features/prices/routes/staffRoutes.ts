@@ -5,7 +5,6 @@ import { priceEntrySchema, pricePointSchema, supportPriceInputSchema, supportPri
 import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
 import { enterPrice, listRecentEntries, undoEntry } from '../entries';
 import { listSupportPrices, removeSupportPrice, setSupportPrice } from '../supportPrices';
-import { boardFor } from './storedReply';
 
 export const staffRoutes = createRouter()
   .openapi(
@@ -27,10 +26,7 @@ export const staffRoutes = createRouter()
       ...allow('analyst'),
       responses: jsonReply(pageOf(pricePointSchema)),
     }),
-    async (c) => {
-      const items = await listRecentEntries(c.get('platform').db, await boardFor(c), c.get('user').id);
-      return c.json({ items, nextCursor: null }, 200);
-    },
+    async (c) => c.json({ items: await listRecentEntries(c.var.platform, c.var.user.id), nextCursor: null }, 200),
   )
   .openapi(
     createRoute({

@@ -9,7 +9,7 @@ import { LRUCache } from 'lru-cache';
 
 import { perPlatform } from '#platform';
 import { sha256 } from '#platform/hash';
-import { boardAt, stampOf } from '../read/board';
+import { currentBoard, stampOf } from '../read/board';
 
 const MAX_STORED_BYTES = 16 * 1024 * 1024;
 const BOOKKEEPING_BYTES = 500;
@@ -31,12 +31,11 @@ interface Dependence {
   variant?: string;
 }
 
-type Content = string | Buffer;
 type Compute<Body> = (board: Board, db: Database) => Body | Promise<Body>;
 
 const repliesOf = perPlatform(
   () =>
-    new LRUCache<string, Stored, () => Content | Promise<Content>>({
+    new LRUCache<string, Stored, () => string | Promise<string>>({
       maxSize: MAX_STORED_BYTES,
       sizeCalculation: ({ gzipped }, key) => gzipped.length + key.length + BOOKKEEPING_BYTES,
       ignoreFetchAbort: true,
@@ -48,22 +47,15 @@ const repliesOf = perPlatform(
     }),
 );
 
-export function boardFor(c: HttpContext): Promise<Board> {
-  return boardAt(c.get('platform'), c.get('user').priceVersion);
-}
-
-/**
- * Answers with text that is worked out and compressed once for each address and version of the prices behind it.
- * The version came with the session, so a write in any process shows on the next request.
- */
+/** Answers with text that is worked out and compressed once for each address and version of the prices behind it. */
 export async function storedText(
   c: HttpContext,
   { commodityId, variant = '' }: Dependence,
   contentType: string,
-  compute: Compute<Content>,
+  compute: Compute<string>,
 ): Promise<Response> {
   const platform = c.get('platform');
-  const board = await boardFor(c);
+  const board = await currentBoard(platform);
   const replies = repliesOf(platform);
   const key = `${stampOf(board, commodityId)} ${variant} ${c.env.incoming.url}`;
   const { gzipped, tag } =
@@ -83,8 +75,9 @@ export function storedReply<Body>(
   c: HttpContext,
   dependence: Dependence,
   compute: Compute<Body>,
-  encode: (body: NoInfer<Body>) => Content = JSON.stringify,
 ): Promise<Response & TypedResponse<Body, 200, 'json'>> {
-  const reply = storedText(c, dependence, 'application/json', async (...from) => encode(await compute(...from)));
+  const reply = storedText(c, dependence, 'application/json', async (...from) =>
+    JSON.stringify(await compute(...from)),
+  );
   return reply as Promise<Response & TypedResponse<Body, 200, 'json'>>;
 }

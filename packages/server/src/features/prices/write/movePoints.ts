@@ -5,7 +5,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { LEVEL_DAYS } from '@tarazu/domain/prices';
-import { bumpPriceVersion } from '#platform/priceVersion';
 import { pricePoints, priceRevisions, priceSeries } from '#schema/prices';
 import { rebuildDays, removeDays } from './days';
 import { lockCommodities } from './locks';
@@ -68,5 +67,4 @@ export async function movePoints(tx: Transaction, field: MergedField, fromId: st
     tx,
     altered.map((day) => ({ ...day, [field]: intoId })),
   );
-  await bumpPriceVersion(tx, commodityIds);
 }

@@ -6,7 +6,6 @@ import { sql } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 
 import { standingQuotes } from '@tarazu/domain/prices';
-import { bumpPriceVersion } from '#platform/priceVersion';
 import { pricePoints, priceRevisions, priceSeries } from '#schema/prices';
 import { rebuildDays } from './days';
 import { lockCommodities } from './locks';
@@ -65,6 +64,5 @@ export async function undoPoints(tx: Transaction, batchId: number, limit: number
   await addRevisions(tx, revisions);
   await recopyLatest(tx, uniq(touched.map(({ seriesId }) => seriesId)));
   await rebuildDays(tx, touched);
-  await bumpPriceVersion(tx, commodityIds);
   return commodityIds;
 }

@@ -5,7 +5,6 @@ import type { Point, PointKey, RevisionRow, StoredPoint } from './points';
 import type { SeriesRows } from './series';
 
 import { effectOfQuote, isSameQuote, standingQuotes } from '@tarazu/domain/prices';
-import { bumpPriceVersion } from '#platform/priceVersion';
 import { updateDays } from './days';
 import { lockCommodities } from './locks';
 import { addPoints, addRevisions, pointId, readStoredPoints, replacePoints, toPoint, toRevisionRows } from './points';
@@ -98,7 +97,6 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
   await addRevisions(tx, plan.revisions);
   await recopyLatest(tx, reshaped);
   await updateDays(tx, seriesBefore, written);
-  if (written.size > 0) await bumpPriceVersion(tx, [...written.keys()]);
 }
 
 /** What saving each row in a new batch would do. Writes nothing. */
