@@ -1,11 +1,12 @@
 export type { PagedQuery, Query, Write } from './queries';
 
-export { ME_KEY, saveProfile, signOut, useFreshUser } from './account';
+export { signOut } from './account';
 export { api, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
 export {
   ALL_QUERIES,
   invalidate,
+  itemsOf,
   perform,
   persisted,
   queryClient,

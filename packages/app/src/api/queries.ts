@@ -84,6 +84,9 @@ export function useApiQuery<Args, Body, Data = Body>(
   return useQuery({ ...options, queryKey, queryFn: ({ signal }) => json(read(args, { init: { signal } })) });
 }
 
+/** A `select` for a list that comes whole. */
+export const itemsOf = <Item>({ items }: { items: Item[] }): Item[] => items;
+
 /** Its `data` is the items of all the pages loaded so far. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
@@ -100,7 +103,7 @@ interface PagedQueryOptions<Item> {
 }
 
 function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
-  return pages.flatMap((page) => page.items);
+  return pages.flatMap(itemsOf);
 }
 
 export function usePagedQuery<Item>({

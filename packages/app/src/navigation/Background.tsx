@@ -3,7 +3,8 @@ import type { ComponentType, ReactElement } from 'react';
 import { useEffect } from 'react';
 import { useStore } from '@nanostores/react';
 
-import { openSocket, queryClient, useFreshUser } from '#api';
+import { openSocket, queryClient } from '#api';
+import { useFreshUser } from '#queries/accounts';
 import { $session } from '#state';
 import { ErrorBoundary } from '#ui';
 import { FEATURES } from './registry';

@@ -1,22 +1,29 @@
-import type { InfiniteData, QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import type { Page } from '@tarazu/domain/input';
-import type { DealStage, MarketQuery, MyDeal, Offer, Thread, Trade, TradeDetail } from '@tarazu/domain/trades';
-import type { PagedQuery } from '#api';
+import type {
+  DealStage,
+  MarketFilters,
+  MyDeal,
+  Trade,
+  TradeDetail,
+  TradeDocument,
+  TradeValues,
+} from '@tarazu/domain/trades';
+import type { PagedQuery, Query, Write } from '#api';
+import type { Upload } from '#platform/files';
 
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
 
-import { hasTerms } from '@tarazu/domain/trades';
-import { api, invalidate, json, persisted, queryClient, useApiPages, useApiQuery } from '#api';
+import { api, invalidate, json, persisted, queryClient, upload, useApiPages, useApiQuery, write } from '#api';
+import { sendOnce } from './sendOnce';
 
-export const tradeApi = api.trades[':id'];
-export const threadApi = api.negotiations[':id'];
+const tradeApi = api.trades[':id'];
 
+/** Starts the keys of negotiations, ratings and the watchlist too. */
 export const TRADES_KEY = ['trades'];
 export const MARKET_KEY = [...TRADES_KEY, 'market'];
 export const MY_DEALS_KEY = [...TRADES_KEY, 'mine'];
-export const WATCHLIST_KEY = [...TRADES_KEY, 'watchlist'];
-export const THREADS_KEY = [...TRADES_KEY, 'thread'];
 export const tradeKey = (id: string): QueryKey => [...TRADES_KEY, 'trade', id];
 
 /** Coming back from a trade should not fetch every loaded page of the market again. */
@@ -24,7 +31,7 @@ const MARKET_FRESH_MS = 60_000;
 /** Someone who neither bids on a trade nor watches it gets no events about it. */
 const ONLOOKER_REFRESH_MS = 15_000;
 
-export type MarketFilters = Partial<Omit<MarketQuery, 'cursor'>>;
+export const refreshTrades = (): Promise<void> => invalidate(TRADES_KEY);
 
 // Lists under another screen stay mounted. They are disabled there, so that live events cost no data until they show.
 
@@ -48,43 +55,55 @@ function isAmongCurrentDeals(tradeId: string): boolean {
 }
 
 /** The user's own deals are kept on the device, so that terms and phone number are at hand where there is no data. */
-export function useTrade(id: string): UseQueryResult<TradeDetail> {
+export function useTrade(id: string): Query<TradeDetail> {
   const isOnTop = useIsFocused();
-  return useQuery({
-    ...(isAmongCurrentDeals(id) && persisted),
-    queryKey: tradeKey(id),
-    queryFn: ({ signal }) => json(tradeApi.$get({ param: { id } }, { init: { signal } })),
-    refetchInterval: ({ state }) => isOnTop && !!state.data?.canOffer && ONLOOKER_REFRESH_MS,
-  });
-}
-
-export function useThread(id: string): UseQueryResult<Thread> {
-  return useApiQuery([...THREADS_KEY, id], threadApi.$get, { param: { id } });
+  return useApiQuery(
+    tradeKey(id),
+    tradeApi.$get,
+    { param: { id } },
+    {
+      ...(isAmongCurrentDeals(id) && persisted),
+      refetchInterval: ({ state }) => isOnTop && !!state.data?.canOffer && ONLOOKER_REFRESH_MS,
+    },
+  );
 }
 
 /** A write answers with the trade, so its screen need not wait for another fetch. */
-export function showTrade(trade: TradeDetail): void {
+export function showTrade(trade: TradeDetail): TradeDetail {
   queryClient.setQueryData(tradeKey(trade.id), trade);
   void invalidate(MARKET_KEY, MY_DEALS_KEY);
+  return trade;
 }
 
-/** Adds an entry to its thread without fetching the whole thread, unless one before it was missed. */
-export function showEntry(tradeId: string, entry: Offer): void {
-  const key = [...THREADS_KEY, entry.negotiationId];
-  const state = queryClient.getQueryState<Thread>(key);
-  const thread = state?.data;
-  if (thread && entry.position <= thread.offers.length) return;
+export function postTrade(values: TradeValues): Promise<TradeDetail> {
+  return sendOnce(values, (header) => json(api.trades.$post({ json: values, header }))).then(showTrade);
+}
 
-  const isCurrent = thread && !state.isInvalidated && state.fetchStatus === 'idle';
-  if (isCurrent && entry.position === thread.offers.length + 1) {
-    queryClient.setQueryData<Thread>(key, {
-      ...thread,
-      offers: [...thread.offers, entry],
-      latestOffer: hasTerms(entry) ? entry : thread.latestOffer,
-      unread: entry.fromParty === thread.myParty ? 0 : thread.unread + 1,
-    });
-  } else {
-    void invalidate(key);
-  }
-  void invalidate(tradeKey(tradeId), MY_DEALS_KEY);
+export function editTrade(id: string, changes: Partial<TradeValues>): Promise<TradeDetail> {
+  return json(tradeApi.$patch({ param: { id }, json: changes })).then(showTrade);
+}
+
+const STEPS = {
+  close: tradeApi.close.$post,
+  deliver: tradeApi.delivered.$post,
+  askToCancel: tradeApi.cancellation.$post,
+  agreeToCancel: tradeApi.cancellation.$post,
+  keepDeal: tradeApi.cancellation.$delete,
+};
+export type TradeStep = keyof typeof STEPS;
+
+export function takeTradeStep(id: string, step: TradeStep): Write {
+  return write([tradeKey(id)], () => json(STEPS[step]({ param: { id } })).then(showTrade));
+}
+
+export async function attachDocument(tradeId: string, request: Omit<Upload, 'path' | 'token'>): Promise<void> {
+  const document = await upload<TradeDocument>({ ...request, path: `/trades/${tradeId}/documents` });
+  queryClient.setQueryData<TradeDetail>(
+    tradeKey(tradeId),
+    (trade) => trade && { ...trade, documents: uniqBy([...trade.documents, document], ({ id }) => id) },
+  );
+}
+
+export function removeDocument({ tradeId, fileKey }: TradeDocument): Write {
+  return write([tradeKey(tradeId)], () => api.documents[':fileKey'].$delete({ param: { fileKey } }));
 }

@@ -15,6 +15,8 @@ interface ActionOptions<Input, Result> {
   invalidates?: QueryKey[];
   /** The words of a toast. */
   success?: string;
+  /** The screen shows `error` itself, in place of a toast. */
+  showsOwnFailure?: boolean;
   onSuccess?: (result: Result, input: Input) => unknown;
 }
 
@@ -24,6 +26,7 @@ export function useAction<Result, Input = void>({
   run,
   invalidates = [],
   success,
+  showsOwnFailure,
   onSuccess,
 }: ActionOptions<Input, Result>): UseMutationResult<Result, Error, Input> {
   const mutation = useMutation({
@@ -34,7 +37,7 @@ export function useAction<Result, Input = void>({
     },
     onError: (error) => {
       reportIfFault(error);
-      toast.error(error);
+      if (!showsOwnFailure) toast.error(error);
     },
     onSettled: () => invalidate(...invalidates),
   });

@@ -4,12 +4,12 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { CODE_LENGTH, CODE_MINUTES, codeProofSchema, formatContact } from '@tarazu/domain/accounts';
-import { api, json } from '#api';
 import { useT } from '#i18n';
 import { passkeys } from '#platform/passkeys';
+import { requestCode, verifyCode } from '#queries/accounts';
 import { startSession } from '#state';
 import { Button, Field, Input, Screen, SubmitButton, Text, useAction, useField, useForm } from '#ui';
-import { $isPasskeyOffered } from './screens';
+import { $isPasskeyOffered } from './passkeyOffer';
 
 const RESEND_WAIT_SECONDS = 30;
 
@@ -28,7 +28,7 @@ function ResendButton({ contact, onSent }: { contact: string; onSent: () => void
   const [sentAt, setSentAt] = useState(Date.now);
   const seconds = RESEND_WAIT_SECONDS - useSecondsSince(sentAt);
   const resend = useAction({
-    run: () => api.auth.code.$post({ json: { contact } }),
+    run: () => requestCode(contact),
     success: t('accounts.resent'),
     onSuccess() {
       setSentAt(Date.now());
@@ -50,7 +50,7 @@ export function CodeStep({ contact, onBack }: { contact: string; onBack: () => v
     schema: codeProofSchema,
     defaultValues: { contact, code: '' },
     async onSubmit(proof) {
-      const session = await json(api.auth.code.verify.$post({ json: proof }));
+      const session = await verifyCode(proof);
       $isPasskeyOffered.set(passkeys.isSupported());
       await startSession(session);
     },

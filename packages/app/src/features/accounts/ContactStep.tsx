@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
-import { useQuery } from '@tanstack/react-query';
 
 import { contactInputSchema } from '@tarazu/domain/accounts';
-import { api, json } from '#api';
 import { useT } from '#i18n';
 import { passkeys } from '#platform/passkeys';
+import { requestCode, useCodeChannels } from '#queries/accounts';
+import { $hasUsedPasskey, signInWithPasskey } from '#queries/passkeys';
 import { $endedBy } from '#state';
 import {
   Button,
@@ -25,11 +25,10 @@ import {
 } from '#ui';
 import { LanguageButton } from './LanguageButton';
 import { PasskeyButton } from './PasskeyButton';
-import { $hasUsedPasskey, signInWithPasskey } from './passkeys';
 
-/** How this server can send a code. Until it has said, the form takes either kind of contact. */
+/** Until the server has said, the form takes either kind of contact. */
 function useChannels(): 'both' | 'mail' | 'sms' | 'neither' {
-  const { data } = useQuery({ queryKey: ['config'], queryFn: () => json(api.config.$get()) });
+  const { data } = useCodeChannels();
   if (!data || (data.mail && data.sms)) return 'both';
   if (data.mail) return 'mail';
   return data.sms ? 'sms' : 'neither';
@@ -49,10 +48,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
   const form = useForm({
     schema: contactInputSchema,
     defaultValues: { contact: initialContact },
-    async onSubmit(request) {
-      await api.auth.code.$post({ json: request });
-      onCodeSent(request.contact);
-    },
+    onSubmit: ({ contact }) => requestCode(contact).then(() => onCodeSent(contact)),
   });
 
   return (

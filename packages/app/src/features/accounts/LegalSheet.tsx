@@ -2,9 +2,9 @@ import type { LegalDocument } from '@tarazu/domain/accounts';
 import type { ReactElement } from 'react';
 
 import { useT } from '#i18n';
+import { useLegal } from '#queries/accounts';
 import { Notice, QueryView, Sheet } from '#ui';
 import { Markdown } from '#ui/markdown';
-import { useLegal } from './useLegal';
 
 export function LegalSheet({ document, onClose }: { document: LegalDocument; onClose: () => void }): ReactElement {
   const t = useT();

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { newUserSchema } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
-import { saveProfile, signOut } from '#api';
+import { signOut } from '#api';
 import { useLanguage, useT } from '#i18n';
+import { saveProfile } from '#queries/accounts';
 import { $language } from '#state';
 import { Button, CheckboxField, ChoiceField, Screen, Stack, SubmitButton, useForm } from '#ui';
 import { LegalLinks } from './LegalLinks';

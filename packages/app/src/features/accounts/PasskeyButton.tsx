@@ -4,8 +4,19 @@ import type { ButtonProps } from '#ui';
 import { useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
+import { errorMessage, reportIfFault } from '#api';
+import { translate } from '#i18n';
+import { PasskeyFailure } from '#platform/passkeys';
 import { Button, Notice, Stack } from '#ui';
-import { passkeyErrorMessage } from './passkeys';
+
+/** Nothing is said when the user backed out. */
+function passkeyErrorMessage(error: unknown): string | undefined {
+  if (error instanceof PasskeyFailure) {
+    return error.reason === 'cancelled' ? undefined : translate(`accounts.passkeyFailures.${error.reason}`);
+  }
+  reportIfFault(error);
+  return errorMessage(error);
+}
 
 /** Runs a passkey request, and shows above itself why it failed. */
 export function PasskeyButton({

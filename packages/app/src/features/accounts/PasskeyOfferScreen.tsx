@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useT } from '#i18n';
+import { addPasskey } from '#queries/passkeys';
 import { Button, EmptyState, Screen, Text, toast } from '#ui';
 import { PasskeyButton } from './PasskeyButton';
-import { addPasskey } from './passkeys';
-import { $isPasskeyOffered } from './screens';
+import { $isPasskeyOffered } from './passkeyOffer';
 
 export function PasskeyOfferScreen(): ReactElement {
   const t = useT();

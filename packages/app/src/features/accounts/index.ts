@@ -1,6 +1,4 @@
 export { ContactSheet } from './ContactSheet';
 export { LegalSheet } from './LegalSheet';
 export { PasskeyButton } from './PasskeyButton';
-export { addPasskey } from './passkeys';
 export { ProfileFields } from './ProfileFields';
-export { useLegal } from './useLegal';

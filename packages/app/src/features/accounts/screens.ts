@@ -1,7 +1,4 @@
-import { atom } from 'nanostores';
-
-/** Set by a sign-in with a code, on a device that could keep a passkey. */
-export const $isPasskeyOffered = atom(false);
+export { $isPasskeyOffered } from './passkeyOffer';
 
 export const signInScreens = {
   signIn: async () => (await import('./SignInScreen')).SignInScreen,

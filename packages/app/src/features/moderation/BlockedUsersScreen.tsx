@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { dayInIndia } from '@tarazu/domain/days';
 import { useFormat, useT } from '#i18n';
-import { Button, EmptyState, List, ListRow, QueryView, Screen } from '#ui';
-import { useBlockedUsers, useBlocking } from './queries';
+import { unblockUser, useBlockedUsers } from '#queries/moderation';
+import { Button, EmptyState, List, ListRow, QueryView, Screen, useAction } from '#ui';
 
 export function BlockedUsersScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
   const query = useBlockedUsers();
-  const unblock = useBlocking('unblock');
+  const unblock = useAction({ ...unblockUser, success: t('moderation.unblocked') });
 
   const renderUser = (user: BlockedUser): ReactElement => {
     const name = user.name ?? t('common.deletedUser');

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { useT } from '#i18n';
+import { blockUser, unblockUser, useBlockedUsers } from '#queries/moderation';
 import { useUser } from '#state';
-import { IconButton, MenuSheet } from '#ui';
-import { useBlockedUsers, useBlocking } from './queries';
+import { IconButton, MenuSheet, useAction } from '#ui';
 import { ReportSheet } from './ReportSheet';
 
 interface ReportOrBlockProps {
@@ -20,13 +20,17 @@ export function ReportOrBlock({ userId, userName: name, tradeId }: ReportOrBlock
   const t = useT();
   const [openSheet, setOpenSheet] = useState<'menu' | 'report'>();
   const isBlocked = useBlockedUsers({ enabled: openSheet === 'menu' }).data?.some(({ id }) => id === userId);
-  const block = useBlocking('block', () => ({
-    title: t('moderation.blockQuestion', { name }),
-    message: t('moderation.blockMessage'),
-    confirmLabel: t('moderation.block'),
-    danger: true,
-  }));
-  const unblock = useBlocking('unblock');
+  const block = useAction({
+    ask: () => ({
+      title: t('moderation.blockQuestion', { name }),
+      message: t('moderation.blockMessage'),
+      confirmLabel: t('moderation.block'),
+      danger: true,
+    }),
+    ...blockUser,
+    success: t('moderation.blocked'),
+  });
+  const unblock = useAction({ ...unblockUser, success: t('moderation.unblocked') });
   if (useUser().id === userId) return null;
 
   const close = (): void => setOpenSheet(undefined);

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 
 import { MAX_NOTE_LENGTH } from '@tarazu/domain/input';
 import { REPORT_REASONS, reportInputSchema } from '@tarazu/domain/moderation';
-import { api } from '#api';
 import { useT } from '#i18n';
+import { fileReport } from '#queries/moderation';
 import { ChoiceField, FormSheet, Text, TextField, toast, useForm } from '#ui';
 
 interface ReportSheetProps {
@@ -21,7 +21,7 @@ export function ReportSheet({ title, userId, tradeId, onClose }: ReportSheetProp
     schema: reportInputSchema,
     defaultValues: { userId, tradeId, note: '' },
     async onSubmit(report) {
-      await api.reports.$post({ json: report });
+      await fileReport(report);
       toast.success(t('moderation.reportSent'));
       onClose();
     },

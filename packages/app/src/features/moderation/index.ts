@@ -1,2 +1,1 @@
-export { STAFF_KEY, useWaitingForAdmin } from './console/queries';
 export { ReportOrBlock } from './ReportOrBlock';

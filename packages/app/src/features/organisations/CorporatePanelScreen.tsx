@@ -4,13 +4,12 @@ import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 
-import { invalidate } from '#api';
 import { useT } from '#i18n';
+import { refreshOrganisation, useIsOrgAdmin, useOrganisation } from '#queries/organisations';
 import { FloatingAction, QueryView, Screen, Segmented } from '#ui';
 import { InviteSheet } from './members/InviteSheet';
 import { MembersTab } from './members/MembersTab';
 import { OrganisationMenu } from './OrganisationMenu';
-import { ORGANISATION_KEY, useIsOrgAdmin, useOrganisation } from './queries';
 import { ReportTab } from './report/ReportTab';
 import { TradesTab } from './TradesTab';
 import { VolumeTab } from './VolumeTab';
@@ -56,7 +55,7 @@ export function CorporatePanelScreen({ params, setParams }: ScreenProps<'Corpora
           />
         )
       }
-      onRefresh={() => invalidate(ORGANISATION_KEY)}
+      onRefresh={refreshOrganisation}
     >
       {tab === 'volume' && <VolumeTab onShowTrades={showTrades} />}
       {tab === 'trades' && <TradesTab filter={filter} onFilter={setFilter} />}

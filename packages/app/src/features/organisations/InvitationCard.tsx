@@ -1,11 +1,10 @@
 import type { ReceivedInvitation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
-import { api } from '#api';
 import { useFormat, useT } from '#i18n';
+import { acceptInvitation, declineInvitation } from '#queries/organisations';
 import { Button, Card, Row, Stack, Text, useAction } from '#ui';
 import { describeGstNumber } from './OrganisationFields';
-import { INVITATIONS_KEY } from './queries';
 
 export function InvitationCard({
   invitation,
@@ -23,14 +22,10 @@ export function InvitationCard({
       message: t('organisations.whatIsShared'),
       confirmLabel: t('organisations.invitations.join'),
     }),
-    run: () => api.invitations[':id'].accept.$post({ param: { id } }),
-    invalidates: [INVITATIONS_KEY],
+    ...acceptInvitation,
     onSuccess: onJoined,
   });
-  const decline = useAction({
-    run: () => api.invitations[':id'].decline.$post({ param: { id } }),
-    invalidates: [INVITATIONS_KEY],
-  });
+  const decline = useAction(declineInvitation);
 
   return (
     <Card rail="accent">
@@ -45,9 +40,14 @@ export function InvitationCard({
           variant="secondary"
           label={t('organisations.invitations.decline')}
           busy={decline.isPending}
-          onPress={decline.mutate}
+          onPress={() => decline.mutate(id)}
         />
-        <Button grow label={t('organisations.invitations.accept')} busy={accept.isPending} onPress={accept.mutate} />
+        <Button
+          grow
+          label={t('organisations.invitations.accept')}
+          busy={accept.isPending}
+          onPress={() => accept.mutate(id)}
+        />
       </Row>
     </Card>
   );

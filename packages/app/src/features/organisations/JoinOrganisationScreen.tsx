@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
 import { organisationInputSchema } from '@tarazu/domain/organisations';
-import { api, invalidate, ME_KEY } from '#api';
+import { perform } from '#api';
 import { useT } from '#i18n';
+import { createOrganisation, refreshMembership, useInvitations } from '#queries/organisations';
 import { router, useUser } from '#state';
 import { EmptyState, Notice, Screen, Stack, SubmitButton, Text, useForm, useLeaveGuard } from '#ui';
 import { InvitationCard } from './InvitationCard';
 import { OrganisationFields } from './OrganisationFields';
-import { INVITATIONS_KEY, useInvitations } from './queries';
 
-async function enterPanel(): Promise<void> {
-  await invalidate(ME_KEY);
-  router.replace('CorporatePanel', { tab: 'members' });
-}
+const enterPanel = (): void => router.replace('CorporatePanel', { tab: 'members' });
 
 function JoinOrCreate(): ReactElement {
   const t = useT();
@@ -22,15 +19,12 @@ function JoinOrCreate(): ReactElement {
   const form = useForm({
     schema: organisationInputSchema,
     defaultValues: { name: '', gstNumber: '' },
-    async onSubmit(input) {
-      await api.organisation.$post({ json: input });
-      await enterPanel();
-    },
+    onSubmit: (input) => perform(createOrganisation, input).then(enterPanel),
   });
   useLeaveGuard(form);
 
   return (
-    <Screen padded width="narrow" onRefresh={() => invalidate(INVITATIONS_KEY)}>
+    <Screen padded width="narrow" onRefresh={refreshMembership}>
       {invitations.length > 0 && (
         <Text variant="heading" role="heading" aria-level={2}>
           {t('organisations.invitations.received')}

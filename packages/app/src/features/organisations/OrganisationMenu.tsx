@@ -1,19 +1,23 @@
 import type { Organisation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
-import type { Option } from '#ui';
 
 import { useState } from 'react';
 
 import { organisationInputSchema } from '@tarazu/domain/organisations';
-import { api, invalidate, ME_KEY } from '#api';
+import { perform } from '#api';
 import { useT } from '#i18n';
-import { TRADES_KEY } from '#queries/trades';
+import {
+  dissolveOrganisation,
+  editOrganisation,
+  handOverOrganisation,
+  leaveOrganisation,
+  useIsOrgAdmin,
+} from '#queries/organisations';
 import { router, useUser } from '#state';
 import { FormSheet, MenuButton, PickerSheet, useAction, useForm } from '#ui';
 import { OrganisationFields } from './OrganisationFields';
-import { ORGANISATION_KEY, useIsOrgAdmin } from './queries';
 
-const AFTER_LEAVING = { invalidates: [ME_KEY, TRADES_KEY], onSuccess: () => router.backTo('Profile') };
+const backToProfile = (): void => router.backTo('Profile');
 
 function EditSheet({
   organisation: { name, gstNumber },
@@ -26,11 +30,7 @@ function EditSheet({
   const form = useForm({
     schema: organisationInputSchema,
     defaultValues: { name, gstNumber: gstNumber ?? '' },
-    async onSubmit(input) {
-      await api.organisation.$put({ json: input });
-      await invalidate(ORGANISATION_KEY);
-      onClose();
-    },
+    onSubmit: (input) => perform(editOrganisation, input).then(onClose),
   });
   return (
     <FormSheet form={form} title={t('organisations.manage.edit')} submitLabel={t('common.save')} onClose={onClose}>
@@ -53,18 +53,18 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
       confirmLabel: t('organisations.manage.leaveConfirm'),
       danger: true,
     }),
-    run: () => api.organisation.leave.$post({ json: {} }),
-    ...AFTER_LEAVING,
+    ...leaveOrganisation,
+    onSuccess: backToProfile,
   });
   const handOver = useAction({
-    ask: (successor: Option) => ({
-      title: t('organisations.manage.handOverQuestion', { name: successor.label }),
+    ask: (successor) => ({
+      title: t('organisations.manage.handOverQuestion', { name: successor.name }),
       message: t('organisations.manage.handOverMessage'),
       confirmLabel: t('organisations.manage.handOver'),
       danger: true,
     }),
-    run: (successor) => api.organisation.leave.$post({ json: { successorId: successor.value } }),
-    ...AFTER_LEAVING,
+    ...handOverOrganisation,
+    onSuccess: backToProfile,
   });
   const dissolve = useAction({
     ask: () => ({
@@ -73,8 +73,8 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
       confirmLabel: t('organisations.manage.dissolveConfirm'),
       danger: true,
     }),
-    run: () => api.organisation.$delete(),
-    ...AFTER_LEAVING,
+    ...dissolveOrganisation,
+    onSuccess: backToProfile,
   });
 
   const colleagues = members.filter(({ id, suspended }) => id !== user.id && !suspended);
@@ -107,7 +107,7 @@ export function OrganisationMenu({ organisation }: { organisation: Organisation 
         <PickerSheet
           title={t('organisations.manage.successor')}
           options={colleagues.map((member) => ({ value: member.id, label: member.name }))}
-          onPick={handOver.mutate}
+          onPick={({ value, label }) => handOver.mutate({ id: value, name: label })}
           onClose={close}
         />
       )}

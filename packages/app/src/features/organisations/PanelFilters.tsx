@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { CommodityChip } from '#features/catalogue';
 import { useT } from '#i18n';
+import { useIsOrgAdmin, useOrganisation } from '#queries/organisations';
 import { PickerChip } from '#ui';
-import { useIsOrgAdmin, useOrganisation } from './queries';
 
 export interface FilteredTabProps {
   filter: PanelFilter;

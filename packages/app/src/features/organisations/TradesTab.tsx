@@ -6,9 +6,9 @@ import type { FilteredTabProps } from './PanelFilters';
 import { useState } from 'react';
 
 import { DEAL_ORIGINS } from '@tarazu/domain/organisations';
-import { api, json, usePagedQuery } from '#api';
 import { useCommodityName } from '#features/catalogue';
 import { useFormat, useT } from '#i18n';
+import { useMemberDeals } from '#queries/organisations';
 import { router } from '#state';
 import {
   Badge,
@@ -26,7 +26,6 @@ import {
   TradeStatusBadge,
 } from '#ui';
 import { PanelFilters } from './PanelFilters';
-import { usePanelKey } from './queries';
 
 function openDeal({ tradeId, negotiationId }: MemberDeal): void {
   if (negotiationId) router.open('Negotiation', { negotiationId });
@@ -101,12 +100,7 @@ function DealTable({ deals }: { deals: MemberDeal[] }): ReactElement {
 export function TradesTab({ filter, onFilter }: FilteredTabProps): ReactElement {
   const t = useT();
   const [origin, setOrigin] = useState<DealOrigin>('posted');
-  const query = usePagedQuery({
-    queryKey: usePanelKey('deals', origin, filter),
-    fetchPage: (cursor, signal) =>
-      json(api.organisation.deals.$get({ query: { ...filter, origin, cursor } }, { init: { signal } })),
-    staleTime: 0,
-  });
+  const query = useMemberDeals({ ...filter, origin });
 
   return (
     <>

@@ -2,16 +2,14 @@ import type { OpenVolume, PanelFilter } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 import type { Column } from '#ui';
 
-import { useQuery } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 
 import { NO_VALUE } from '@tarazu/domain/format';
-import { api, json } from '#api';
 import { useCommodityName } from '#features/catalogue';
 import { useFormat, useT } from '#i18n';
+import { useIsOrgAdmin, useOpenVolume } from '#queries/organisations';
 import { router } from '#state';
 import { EmptyState, Notice, QueryView, Table, Text } from '#ui';
-import { useIsOrgAdmin, usePanelKey } from './queries';
 import { SIDES, SideTotals } from './SideTotals';
 
 export function VolumeTab({ onShowTrades }: { onShowTrades: (filter: PanelFilter) => void }): ReactElement {
@@ -19,12 +17,7 @@ export function VolumeTab({ onShowTrades }: { onShowTrades: (filter: PanelFilter
   const format = useFormat();
   const commodityName = useCommodityName();
   const isAdmin = useIsOrgAdmin();
-  const query = useQuery({
-    queryKey: usePanelKey('volume'),
-    queryFn: async ({ signal }) =>
-      (await json(api.organisation['open-volume'].$get(undefined, { init: { signal } }))).items,
-    staleTime: 0,
-  });
+  const query = useOpenVolume();
 
   const columns: Column<OpenVolume>[] = [
     {

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { LegalSheet, useLegal } from '#features/accounts';
+import { LegalSheet } from '#features/accounts';
 import { useT } from '#i18n';
+import { useLegal } from '#queries/accounts';
 import { ListRow, Section, Text } from '#ui';
 
 export function AboutSection(): ReactElement {

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useMutation } from '@tanstack/react-query';
-
 import { DELETION_EFFECTS } from '@tarazu/domain/moderation';
-import { api, errorMessage, invalidate, ME_KEY, reportIfFault } from '#api';
+import { errorMessage } from '#api';
 import { useLanguage, useT } from '#i18n';
-import { TRADES_KEY } from '#queries/trades';
+import { requestDeletion } from '#queries/moderation';
 import { router, useUser } from '#state';
-import { Button, confirm, Icon, Notice, Row, Screen, Stack, Text } from '#ui';
+import { Button, Icon, Notice, Row, Screen, Stack, Text, useAction } from '#ui';
 import { DeletionPendingNotice } from './DeletionPendingNotice';
 import { useDataDownload } from './useDataDownload';
 
@@ -22,20 +20,16 @@ function BeforeAsking(): ReactElement {
   const language = useLanguage();
   const download = useDataDownload();
   // A refusal says what to do first, which takes longer to read than a toast stays, so it shows in the footer.
-  const request = useMutation({
-    mutationFn: () => api['deletion-requests'].$post(),
-    onError: reportIfFault,
-    onSettled: () => invalidate(ME_KEY, TRADES_KEY),
-  });
-  const askToDelete = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+  const request = useAction({
+    ask: () => ({
       title: t('profile.deletion.confirmTitle'),
       message: t('profile.deletion.confirmMessage'),
       confirmLabel: t('profile.deletion.confirm'),
       danger: true,
-    });
-    if (isConfirmed) request.mutate();
-  };
+    }),
+    ...requestDeletion,
+    showsOwnFailure: true,
+  });
 
   return (
     <Screen
@@ -49,7 +43,7 @@ function BeforeAsking(): ReactElement {
             icon="trash-2"
             label={t('profile.deletion.title')}
             busy={request.isPending}
-            onPress={askToDelete}
+            onPress={request.mutate}
           />
         </>
       }

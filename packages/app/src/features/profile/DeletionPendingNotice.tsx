@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { deletionDueDay } from '@tarazu/domain/moderation';
-import { api, ME_KEY } from '#api';
 import { useFormat, useT } from '#i18n';
+import { withdrawDeletion } from '#queries/moderation';
 import { Notice, useAction } from '#ui';
 
 export function DeletionPendingNotice({ requestedAt }: { requestedAt: string }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const withdraw = useAction({
-    run: () => api.me['deletion-request'].$delete(),
-    invalidates: [ME_KEY],
-    success: t('profile.deletion.withdrawn'),
-  });
+  const withdraw = useAction({ ...withdrawDeletion, success: t('profile.deletion.withdrawn') });
   return (
     <Notice
       inset

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { pick } from 'es-toolkit';
 
 import { profileSchema } from '@tarazu/domain/accounts';
-import { saveProfile } from '#api';
 import { ProfileFields } from '#features/accounts';
 import { useT } from '#i18n';
+import { saveProfile } from '#queries/accounts';
 import { router, useUser } from '#state';
 import { Screen, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
 

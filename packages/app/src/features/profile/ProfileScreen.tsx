@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useFocusEffect } from '@react-navigation/native';
 
-import { invalidate, ME_KEY } from '#api';
 import { isStaff } from '#features';
 import { AlertsButton } from '#features/alerts';
-import { useWaitingForAdmin } from '#features/moderation';
-import { INVITATIONS_KEY, useInvitations } from '#features/organisations';
 import { useT } from '#i18n';
+import { useWaitingForAdmin } from '#queries/moderation';
+import { refreshMembership, useInvitations } from '#queries/organisations';
 import { router, useUser } from '#state';
 import { CountBadge, Divider, ListRow, Notice, Rating, Screen } from '#ui';
 import { AboutSection } from './AboutSection';
@@ -16,13 +15,9 @@ import { DeletionPendingNotice } from './DeletionPendingNotice';
 import { Identity } from './Identity';
 import { SettingsSection } from './SettingsSection';
 
-function refresh(): Promise<void> {
-  return invalidate(ME_KEY, INVITATIONS_KEY);
-}
-
 /** Other people change a user's rating, roles and invitations, and a tab stays mounted. */
 function refreshOnFocus(): void {
-  void refresh();
+  void refreshMembership();
 }
 
 export function ProfileScreen(): ReactElement {
@@ -33,7 +28,7 @@ export function ProfileScreen(): ReactElement {
   useFocusEffect(refreshOnFocus);
 
   return (
-    <Screen actions={<AlertsButton />} onRefresh={refresh}>
+    <Screen actions={<AlertsButton />} onRefresh={refreshMembership}>
       {!!user.hiddenAt && <DeletionPendingNotice requestedAt={user.hiddenAt} />}
       {invitation && (
         <Notice

@@ -1,22 +1,19 @@
 import type { DeviceSession } from '@tarazu/domain/accounts';
 import type { ReactElement } from 'react';
 
-import { useQuery } from '@tanstack/react-query';
-
-import { api, invalidate, json } from '#api';
-import { addPasskey, PasskeyButton } from '#features/accounts';
+import { PasskeyButton } from '#features/accounts';
 import { useFormat, useT } from '#i18n';
 import { passkeys } from '#platform/passkeys';
+import { refreshSecurity, signOutDevice, signOutOtherDevices, useDevices } from '#queries/accounts';
+import { addPasskey, removePasskey, usePasskeys } from '#queries/passkeys';
 import { Badge, Button, ListRow, QueryView, Screen, Section, SkeletonRows, Stack, toast, useAction } from '#ui';
 
-const PASSKEYS_KEY = ['passkeys'];
-const SESSIONS_KEY = ['sessions'];
 const PHONES = /Android|iPhone/;
 
 function Passkeys(): ReactElement {
   const t = useT();
   const format = useFormat();
-  const query = useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => json(api.me.passkeys.$get()) });
+  const query = usePasskeys();
   const remove = useAction({
     ask: () => ({
       title: t('profile.security.removePasskey'),
@@ -24,14 +21,12 @@ function Passkeys(): ReactElement {
       confirmLabel: t('common.remove'),
       danger: true,
     }),
-    run: (id: string) => api.me.passkeys[':id'].$delete({ param: { id } }),
-    invalidates: [PASSKEYS_KEY],
+    ...removePasskey,
   });
 
   const add = async (): Promise<void> => {
     await addPasskey();
     toast.success(t('accounts.offer.added'));
-    await invalidate(PASSKEYS_KEY);
   };
 
   return (
@@ -66,8 +61,7 @@ function Passkeys(): ReactElement {
 function Devices(): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { sessions } = api.me;
-  const query = useQuery({ queryKey: SESSIONS_KEY, queryFn: () => json(sessions.$get()) });
+  const query = useDevices();
   const deviceOf = (session: DeviceSession): string => session.deviceName ?? t('profile.security.unknownDevice');
   const question = { message: t('profile.security.signOutMessage'), confirmLabel: t('accounts.signOut'), danger: true };
   const endOne = useAction({
@@ -75,13 +69,11 @@ function Devices(): ReactElement {
       ...question,
       title: t('profile.security.signOutDevice', { device: deviceOf(session) }),
     }),
-    run: ({ id }) => sessions[':id'].$delete({ param: { id } }),
-    invalidates: [SESSIONS_KEY],
+    ...signOutDevice,
   });
   const endOthers = useAction({
     ask: () => ({ ...question, title: t('profile.security.signOutOthers') }),
-    run: () => sessions.$delete(),
-    invalidates: [SESSIONS_KEY],
+    ...signOutOtherDevices,
   });
   const lastUse = ({ current, createdAt, lastSeenAt }: DeviceSession): string =>
     current || lastSeenAt === createdAt
@@ -124,7 +116,7 @@ function Devices(): ReactElement {
 
 export function SecurityScreen(): ReactElement {
   return (
-    <Screen onRefresh={() => invalidate(PASSKEYS_KEY, SESSIONS_KEY)}>
+    <Screen onRefresh={refreshSecurity}>
       <Passkeys />
       <Devices />
     </Screen>

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useStore } from '@nanostores/react';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { saveProfile } from '#api';
 import { useLanguage, useT } from '#i18n';
+import { saveProfile } from '#queries/accounts';
 import { $themeChoice, router, THEME_CHOICES } from '#state';
 import { Divider, Field, ListRow, Section, Segmented, space, Stack, useAction } from '#ui';
 

@@ -5,18 +5,13 @@ import type { StaffTool } from './staffTools';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { DELETION_DAYS } from '@tarazu/domain/moderation';
-import { invalidate } from '#api';
 import { isAdmin } from '#features';
 import { useFormat, useT } from '#i18n';
+import { refreshOverview, useStaffOverview } from '#queries/moderation';
 import { router, useUser } from '#state';
 import { CountBadge, ListRow, Screen, Section } from '#ui';
-import { OVERVIEW_KEY, useStaffOverview } from './queries';
 import { SetupChecklist } from './SetupChecklist';
 import { ADMIN_TOOLS, PRICE_TOOLS, WRITING_TOOLS } from './staffTools';
-
-function refreshOverview(): void {
-  void invalidate(OVERVIEW_KEY);
-}
 
 function Tools({ title, tools }: { title: string; tools: StaffTool[] }): ReactElement {
   const t = useT();

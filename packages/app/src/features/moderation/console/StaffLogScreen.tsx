@@ -4,17 +4,14 @@ import type { ScreenProps } from '#features';
 import type { Column } from '#ui';
 
 import { useState } from 'react';
-import { useQuery } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber } from '@tarazu/domain/format';
-import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
 import { STAFF_ACTION_WORDINGS, STAFF_ACTIONS } from '@tarazu/domain/moderation';
-import { api, json, usePagedQuery } from '#api';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { useStaffAccounts, useStaffLog } from '#queries/moderation';
 import { ChipBar, EmptyState, ListRow, PagedView, PickerChip, Screen, Table } from '#ui';
-import { STAFF_KEY } from './queries';
 
 function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
   const t = useT();
@@ -60,22 +57,14 @@ export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'
   const t = useT();
   const language = useLanguage();
   const [action, setAction] = useState<StaffAction>();
-  const staff = useQuery({
-    queryKey: [...STAFF_KEY, 'members'],
-    queryFn: () => json(api.users.$get({ query: { group: 'staff', limit: MAX_PAGE_SIZE } })),
-  });
-  const query = usePagedQuery({
-    queryKey: [...STAFF_KEY, 'log', { actorId, action }],
-    fetchPage: (cursor, signal) =>
-      json(api.staff.log.$get({ query: { actorId, action, cursor } }, { init: { signal } })),
-    staleTime: 0,
-  });
+  const staff = useStaffAccounts();
+  const query = useStaffLog({ actorId, action });
 
   const filters = (
     <ChipBar>
       <PickerChip
         label={t('moderation.console.log.actor')}
-        options={(staff.data?.items ?? []).map(({ id, name, contact }) => ({
+        options={staff.map(({ id, name, contact }) => ({
           value: id,
           label: name ?? contact ?? '',
         }))}

@@ -2,11 +2,10 @@ import type { SentInvitation } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
-import { api } from '#api';
 import { useFormat, useT } from '#i18n';
 import { serverUrl } from '#platform/settings';
+import { inviteMember, revokeInvitation } from '#queries/organisations';
 import { ListRow, MenuButton, useAction, useShareText } from '#ui';
-import { ORGANISATION_KEY } from '../queries';
 
 export function InvitationRow({
   invitation,
@@ -21,15 +20,8 @@ export function InvitationRow({
   const url = `${serverUrl}/app/profile/organisation`;
   const message = t('organisations.invitations.shareText', { name: organisationName, contact, url });
   const share = useShareText();
-  const resend = useAction({
-    run: () => api.organisation.invitations.$post({ json: { contact } }),
-    invalidates: [ORGANISATION_KEY],
-    success: t('organisations.invitations.sent'),
-  });
-  const revoke = useAction({
-    run: () => api.organisation.invitations[':id'].$delete({ param: { id: invitation.id } }),
-    invalidates: [ORGANISATION_KEY],
-  });
+  const resend = useAction({ ...inviteMember, success: t('organisations.invitations.sent') });
+  const revoke = useAction(revokeInvitation);
 
   return (
     <ListRow
@@ -40,8 +32,13 @@ export function InvitationRow({
           title={contact}
           items={[
             { label: t('organisations.invitations.share'), icon: 'share-2', onPress: () => share.mutate(message) },
-            { label: t('organisations.invitations.resend'), icon: 'send', onPress: resend.mutate },
-            { label: t('organisations.invitations.revoke'), icon: 'circle-x', danger: true, onPress: revoke.mutate },
+            { label: t('organisations.invitations.resend'), icon: 'send', onPress: () => resend.mutate(contact) },
+            {
+              label: t('organisations.invitations.revoke'),
+              icon: 'circle-x',
+              danger: true,
+              onPress: () => revoke.mutate(invitation.id),
+            },
           ]}
         />
       }

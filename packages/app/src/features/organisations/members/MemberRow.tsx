@@ -1,13 +1,10 @@
-import type { OrgRole } from '@tarazu/domain/accounts';
 import type { Member } from '@tarazu/domain/organisations';
 import type { ReactElement } from 'react';
 
-import { api } from '#api';
 import { useT } from '#i18n';
-import { TRADES_KEY } from '#queries/trades';
+import { removeMember, setMemberRole, useIsOrgAdmin } from '#queries/organisations';
 import { useUser } from '#state';
 import { Badge, ListRow, MenuButton, Row, Text, useAction } from '#ui';
-import { ORGANISATION_KEY, useIsOrgAdmin } from '../queries';
 
 interface MemberRowProps {
   member: Member;
@@ -18,18 +15,15 @@ function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: 
   const t = useT();
   // An admin's own standing changes from the organisation's menu, which explains what follows.
   const isOther = useUser().id !== id;
-  const setRole = (role: OrgRole): Promise<unknown> =>
-    api.organisation.members[':id'].role.$put({ param: { id }, json: { orgRole: role } });
   const promote = useAction({
     ask: () => ({
       title: t('organisations.members.makeAdminQuestion', { name }),
       message: t('organisations.members.makeAdminMessage'),
       confirmLabel: t('organisations.members.makeAdmin'),
     }),
-    run: () => setRole('org_admin'),
-    invalidates: [ORGANISATION_KEY],
+    ...setMemberRole,
   });
-  const demote = useAction({ run: () => setRole('member'), invalidates: [ORGANISATION_KEY] });
+  const demote = useAction(setMemberRole);
   const remove = useAction({
     ask: () => ({
       title: t('organisations.members.removeQuestion', { name }),
@@ -37,8 +31,7 @@ function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: 
       confirmLabel: t('common.remove'),
       danger: true,
     }),
-    run: () => api.organisation.members[':id'].$delete({ param: { id } }),
-    invalidates: [ORGANISATION_KEY, TRADES_KEY],
+    ...removeMember,
   });
 
   return (
@@ -47,14 +40,23 @@ function MemberMenu({ member: { id, name, orgRole, suspended }, onShowTrades }: 
       items={[
         { label: t('organisations.members.seeTrades'), icon: 'list', onPress: onShowTrades },
         orgRole === 'member' &&
-          !suspended && { label: t('organisations.members.makeAdmin'), icon: 'shield', onPress: promote.mutate },
+          !suspended && {
+            label: t('organisations.members.makeAdmin'),
+            icon: 'shield',
+            onPress: () => promote.mutate({ id, orgRole: 'org_admin' }),
+          },
         isOther &&
           orgRole === 'org_admin' && {
             label: t('organisations.members.makeMember'),
             icon: 'user',
-            onPress: demote.mutate,
+            onPress: () => demote.mutate({ id, orgRole: 'member' }),
           },
-        isOther && { label: t('organisations.members.remove'), icon: 'user-x', danger: true, onPress: remove.mutate },
+        isOther && {
+          label: t('organisations.members.remove'),
+          icon: 'user-x',
+          danger: true,
+          onPress: () => remove.mutate(id),
+        },
       ]}
     />
   );

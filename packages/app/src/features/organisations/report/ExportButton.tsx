@@ -6,8 +6,8 @@ import { CSV_MIME_TYPE, toCsv } from '@tarazu/domain/csv';
 import { useCommodityName } from '#features/catalogue';
 import { useT } from '#i18n';
 import { shareFile } from '#platform/share';
+import { useOrganisation } from '#queries/organisations';
 import { Button, IconButton, useIsWide, useShareFile } from '#ui';
-import { useOrganisation } from '../queries';
 import { useSubjectName } from './useSubjectName';
 
 export function ExportButton({

@@ -3,18 +3,16 @@ import type { ReactElement } from 'react';
 import type { FilteredTabProps } from '../PanelFilters';
 
 import { useState } from 'react';
-import { useQuery } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 
 import { periodNamed } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { TURNOVER_GROUPINGS } from '@tarazu/domain/organisations';
-import { api, json } from '#api';
 import { useT } from '#i18n';
+import { useTurnover } from '#queries/organisations';
 import { today } from '#state';
 import { Chip, ChipBar, Divider, EmptyState, InBatches, PeriodChip, QueryView, Row, space, Stack, Text } from '#ui';
 import { PanelFilters } from '../PanelFilters';
-import { usePanelKey } from '../queries';
 import { SideTotals } from '../SideTotals';
 import { ExportButton } from './ExportButton';
 import { TurnoverTable } from './TurnoverTable';
@@ -24,12 +22,7 @@ export function ReportTab({ filter, onFilter }: FilteredTabProps): ReactElement 
   const [period, setPeriod] = useState(() => periodNamed('last_30_days', today()));
   const [by, setBy] = useState<TurnoverGrouping>('commodity');
   const asked: TurnoverQuery = { ...filter, ...period, by };
-  const query = useQuery({
-    queryKey: usePanelKey('turnover', asked),
-    queryFn: async ({ signal }) =>
-      (await json(api.organisation.turnover.$get({ query: asked }, { init: { signal } }))).items,
-    staleTime: 0,
-  });
+  const query = useTurnover(asked);
 
   /** A commodity opens into the members who dealt in it, and a member into their commodities. */
   const drillInto = ({ commodityId, memberId }: TurnoverRow): void => {

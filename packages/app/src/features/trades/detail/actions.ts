@@ -1,8 +1,8 @@
 import type { TradeDetail } from '@tarazu/domain/trades';
+import type { TradeStep } from '#queries/trades';
 
-import { json } from '#api';
 import { useT } from '#i18n';
-import { showTrade, tradeApi, tradeKey } from '#queries/trades';
+import { takeTradeStep } from '#queries/trades';
 import { useAction } from '#ui';
 
 interface TradeAction {
@@ -11,16 +11,8 @@ interface TradeAction {
   onPress: () => void;
 }
 
-const CALLS = {
-  close: tradeApi.close.$post,
-  deliver: tradeApi.delivered.$post,
-  askToCancel: tradeApi.cancellation.$post,
-  agreeToCancel: tradeApi.cancellation.$post,
-  keepDeal: tradeApi.cancellation.$delete,
-};
-
 /** The props of a button that asks first, then acts on the trade. */
-export function useTradeAction(name: keyof typeof CALLS, { id }: TradeDetail): TradeAction {
+export function useTradeAction(name: TradeStep, { id }: TradeDetail): TradeAction {
   const t = useT();
   const label = t(`trades.actions.${name}.label`);
   const { mutate, isPending } = useAction({
@@ -31,9 +23,7 @@ export function useTradeAction(name: keyof typeof CALLS, { id }: TradeDetail): T
       cancelLabel: t('trades.actions.notNow'),
       danger: name === 'close' || name === 'agreeToCancel',
     }),
-    run: () => json(CALLS[name]({ param: { id } })),
-    onSuccess: showTrade,
-    invalidates: [tradeKey(id)],
+    ...takeTradeStep(id, name),
   });
 
   return { label, busy: isPending, onPress: mutate };

@@ -6,9 +6,9 @@ import { round } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { BYTES_PER_MB } from '@tarazu/domain/trades';
-import { api, errorMessage, isRefused } from '#api';
+import { errorMessage, isRefused } from '#api';
 import { useT } from '#i18n';
-import { tradeKey } from '#queries/trades';
+import { removeDocument } from '#queries/trades';
 import { router } from '#state';
 import { IconButton, ListRow, ProgressBar, Row, Stack, Text, useAction } from '#ui';
 import { dropUpload, retryUpload } from './uploads';
@@ -27,8 +27,7 @@ export function DocumentRow({ document }: { document: TradeDocument }): ReactEle
       confirmLabel: t('common.remove'),
       danger: true,
     }),
-    run: () => api.documents[':fileKey'].$delete({ param: { fileKey } }),
-    invalidates: [tradeKey(tradeId)],
+    ...removeDocument(document),
   });
 
   return (

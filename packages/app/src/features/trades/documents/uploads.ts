@@ -1,14 +1,13 @@
-import type { TradeDetail, TradeDocument } from '@tarazu/domain/trades';
+import type { TradeDetail } from '@tarazu/domain/trades';
 import type { PickedFile } from '#platform/files';
 
-import { attempt, uniqBy } from 'es-toolkit';
+import { attempt } from 'es-toolkit';
 import { atom } from 'nanostores';
 
 import { assertDocumentSize, assertRoomForDocument } from '@tarazu/domain/trades';
-import { queryClient, upload } from '#api';
 import { translate } from '#i18n';
 import { newId } from '#platform/ids';
-import { tradeKey } from '#queries/trades';
+import { attachDocument } from '#queries/trades';
 import { $session } from '#state';
 import { toast } from '#ui';
 
@@ -37,31 +36,22 @@ function drop(isUnwanted: (entry: Upload) => boolean): void {
   if (!$uploads.get().some(({ id }) => id === sending?.id)) sending?.stop.abort();
 }
 
-function showDocument(document: TradeDocument): void {
-  queryClient.setQueryData<TradeDetail>(
-    tradeKey(document.tradeId),
-    (trade) => trade && { ...trade, documents: uniqBy([...trade.documents, document], ({ id }) => id) },
-  );
-}
-
 /** One at a time, so that on a weak network some files arrive instead of all of them failing halfway. */
 async function sendNext(): Promise<void> {
   const next = $uploads.get().find(({ tradeId, error }) => tradeId && !error);
-  if (sending || !next) return;
+  if (sending || !next?.tradeId) return;
 
   const { id, tradeId, file } = next;
   const stop = new AbortController();
   sending = { id, stop };
   update(id, { progress: 0 });
   try {
-    const document = await upload<TradeDocument>({
-      path: `/trades/${tradeId}/documents`,
+    await attachDocument(tradeId, {
       file,
       headers: { 'Idempotency-Key': id },
       onProgress: (progress) => update(id, { progress }),
       signal: stop.signal,
     });
-    showDocument(document);
     dropUpload(id);
   } catch (error) {
     update(id, { error, progress: undefined });

@@ -5,9 +5,8 @@ import type { ScreenProps } from '#features';
 import { useState } from 'react';
 
 import { tradeFormSchema, voidsOffers } from '@tarazu/domain/trades';
-import { json } from '#api';
 import { useT } from '#i18n';
-import { showTrade, tradeApi, useTrade } from '#queries/trades';
+import { editTrade, useTrade } from '#queries/trades';
 import { router } from '#state';
 import { confirm, EmptyState, Notice, Screen, ScreenFor, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
 import { DocumentsSection } from '../documents/DocumentsSection';
@@ -38,7 +37,7 @@ function EditTrade({ trade }: { trade: TradeDetail }): ReactElement {
         }));
       if (!maySave) return;
 
-      showTrade(await json(tradeApi.$patch({ param: { id: trade.id }, json: changes })));
+      await editTrade(trade.id, changes);
       toast.success(t('common.saved'));
       router.backTo('TradeDetail', { tradeId: trade.id });
     },

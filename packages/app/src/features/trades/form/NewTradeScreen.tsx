@@ -8,17 +8,15 @@ import { useEffect, useState } from 'react';
 import { addDays } from '@tarazu/domain/days';
 import { isState } from '@tarazu/domain/places';
 import { DEFAULT_PAYMENT_TERMS, DEFAULT_VALIDITY_DAYS, tradeFormSchema } from '@tarazu/domain/trades';
-import { api, json } from '#api';
 import { askToNotify } from '#features/alerts';
 import { useCommodity } from '#features/catalogue';
 import { useLanguage, useT } from '#i18n';
-import { showTrade, useTrade } from '#queries/trades';
+import { postTrade, useTrade } from '#queries/trades';
 import { router, today, userStore, useUser } from '#state';
 import { Notice, Screen, ScreenFor, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { dropHeldUploads, releaseHeldUploads } from '../documents/uploads';
 import { markRelisted } from '../shared/relisted';
-import { sendOnce } from '../shared/sendOnce';
 import { EssentialFields } from './EssentialFields';
 import { FurtherFields } from './FurtherFields';
 import { valuesOf } from './values';
@@ -38,11 +36,8 @@ function usePostingForm(defaultValues: Partial<TradeValues>, onPosted?: () => vo
     schema: tradeFormSchema,
     defaultValues,
     async onSubmit(input) {
-      const trade = await sendOnce(input, (header) =>
-        json(api.trades.$post({ json: tradeFormSchema.encode(input), header })),
-      );
+      const trade = await postTrade(tradeFormSchema.encode(input));
       onPosted?.();
-      showTrade(trade);
       releaseHeldUploads(trade.id);
       toast.success(t('trades.form.posted'));
       router.replace('TradeDetail', { tradeId: trade.id });

@@ -1,5 +1,5 @@
+import type { MarketFilters } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
-import type { MarketFilters } from '#queries/trades';
 
 import { StyleSheet } from 'react-native';
 

@@ -1,13 +1,12 @@
+import type { MarketFilters } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
-import type { MarketFilters } from '#queries/trades';
 
 import { useState } from 'react';
 
-import { invalidate } from '#api';
 import { AlertsButton } from '#features/alerts';
 import { useT } from '#i18n';
-import { TRADES_KEY, useAttentionCount } from '#queries/trades';
+import { refreshTrades, useAttentionCount } from '#queries/trades';
 import { router } from '#state';
 import { FloatingAction, IconButton, Screen, Segmented, useAction } from '#ui';
 import { MyDeals } from '../deals/MyDeals';
@@ -16,7 +15,7 @@ import { MarketList } from './MarketList';
 export function MarketScreen({ params, setParams }: ScreenProps<'Market'>): ReactElement {
   const t = useT();
   const attention = useAttentionCount();
-  const refresh = useAction({ run: () => invalidate(TRADES_KEY) });
+  const refresh = useAction({ run: refreshTrades });
   // The commodity is a param, so that other screens can open the market on it.
   const { commodityId } = params;
   const [otherFilters, setOtherFilters] = useState<MarketFilters>({});

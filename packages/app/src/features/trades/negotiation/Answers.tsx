@@ -6,9 +6,8 @@ import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { remainingQuantity, sideOf, totalValue } from '@tarazu/domain/trades';
-import { api, json } from '#api';
 import { useFormat, useT } from '#i18n';
-import { showTrade, threadApi, TRADES_KEY } from '#queries/trades';
+import { acceptOffer, endThread } from '#queries/negotiations';
 import { router } from '#state';
 import { Button, Card, KeyValueRow, Notice, Row, Stack, useAction } from '#ui';
 import { DeliveryRows } from '../detail/Specs';
@@ -65,13 +64,9 @@ function useAccept(thread: Thread): UseMutationResult<unknown, Error, PricedOffe
         confirmLabel: t('trades.answers.agree'),
       };
     },
-    run: ({ id }) => json(api.offers[':id'].accept.$post({ param: { id } })),
+    ...acceptOffer,
     success: t('trades.outcome.agreed'),
-    invalidates: [TRADES_KEY],
-    onSuccess(trade) {
-      showTrade(trade);
-      router.backTo('TradeDetail', { tradeId: trade.id });
-    },
+    onSuccess: ({ id }) => router.backTo('TradeDetail', { tradeId: id }),
   });
 }
 
@@ -85,11 +80,12 @@ function EndButton({ thread, verb }: { thread: Thread; verb: 'reject' | 'withdra
       confirmLabel: label,
       danger: true,
     }),
-    run: () => threadApi[verb].$post({ param: { id: thread.id } }),
-    invalidates: [TRADES_KEY],
+    ...endThread[verb],
   });
 
-  return <Button grow compact variant="danger" label={label} busy={end.isPending} onPress={end.mutate} />;
+  return (
+    <Button grow compact variant="danger" label={label} busy={end.isPending} onPress={() => end.mutate(thread.id)} />
+  );
 }
 
 export function Answers({ thread }: { thread: Thread }): ReactElement {

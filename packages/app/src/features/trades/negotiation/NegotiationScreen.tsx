@@ -6,11 +6,11 @@ import { useEffect } from 'react';
 import { noop } from 'es-toolkit';
 
 import { sideOf } from '@tarazu/domain/trades';
-import { invalidate, useFollowNegotiation } from '#api';
+import { useFollowNegotiation } from '#api';
 import { useDistrictName } from '#features/catalogue';
 import { ReportOrBlock } from '#features/moderation';
 import { joinFacts, useFormat, useT } from '#i18n';
-import { MY_DEALS_KEY, threadApi, tradeKey, useThread } from '#queries/trades';
+import { markThreadRead, useThread } from '#queries/negotiations';
 import { router } from '#state';
 import { IconButton, Screen, ScreenFor, ThreadStatusBadge } from '#ui';
 import { TradeRow } from '../shared/TradeRow';
@@ -23,10 +23,7 @@ function useMarkRead({ id, tradeId, myParty, unread, offers }: Thread): void {
   const isDue = useIsLookedAt() && myParty !== null && unread > 0;
   const position = offers.length;
   useEffect(() => {
-    if (!isDue) return;
-    threadApi.read
-      .$post({ param: { id }, json: { position } })
-      .then(() => invalidate(MY_DEALS_KEY, tradeKey(tradeId)), noop);
+    if (isDue) markThreadRead(tradeId, id, position).catch(noop);
   }, [id, tradeId, isDue, position]);
 }
 

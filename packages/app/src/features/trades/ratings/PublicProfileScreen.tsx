@@ -2,16 +2,15 @@ import type { PublicProfile, TradeSide } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
-import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
 import { formatNumber } from '@tarazu/domain/format';
 import { formatRating, TRADE_SIDES } from '@tarazu/domain/trades';
-import { api, json } from '#api';
 import { usePlaceName } from '#features/catalogue';
 import { ReportOrBlock } from '#features/moderation';
 import { joinFacts, useFormat, useT } from '#i18n';
-import { TRADES_KEY, useMarket } from '#queries/trades';
+import { usePublicProfile } from '#queries/ratings';
+import { useMarket } from '#queries/trades';
 import {
   Divider,
   Icon,
@@ -119,11 +118,7 @@ function ProfileView({ profile }: { profile: PublicProfile }): ReactElement {
 }
 
 export function PublicProfileScreen({ params: { userId: id } }: ScreenProps<'PublicProfile'>): ReactElement {
-  const query = useQuery({
-    queryKey: [...TRADES_KEY, 'profile', id],
-    queryFn: ({ signal }) => json(api.users[':id'].$get({ param: { id } }, { init: { signal } })),
-  });
-  return <ScreenFor query={query}>{(profile) => <ProfileView profile={profile} />}</ScreenFor>;
+  return <ScreenFor query={usePublicProfile(id)}>{(profile) => <ProfileView profile={profile} />}</ScreenFor>;
 }
 
 const styles = StyleSheet.create({

@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 
 import { messageText } from '@tarazu/domain/messages';
 import { ratingInputSchema } from '@tarazu/domain/trades';
-import { api, invalidate } from '#api';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
-import { TRADES_KEY, useTrade } from '#queries/trades';
+import { rateDeal } from '#queries/ratings';
+import { useTrade } from '#queries/trades';
 import { router } from '#state';
 import {
   EmptyState,
@@ -72,10 +72,9 @@ function RatingForm({ trade, name }: { trade: TradeDetail; name: string }): Reac
     schema: ratingInputSchema,
     defaultValues: { tradeId: trade.id },
     async onSubmit(rating) {
-      await api.ratings.$post({ json: rating });
+      await rateDeal(rating);
       toast.success(t('trades.rate.thanks'));
       router.backTo('TradeDetail', { tradeId: trade.id });
-      await invalidate(TRADES_KEY);
     },
   });
   useLeaveGuard(form);

@@ -2,16 +2,14 @@ import type { Trade, WatchItem } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
 import { memo } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 
 import { addDays } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
 import { isLive } from '@tarazu/domain/trades';
-import { api, json, usePagedQuery } from '#api';
 import { AlertsButton, NotificationsHint } from '#features/alerts';
 import { useDistrictName } from '#features/catalogue';
 import { joinFacts, useFormat, useT } from '#i18n';
-import { WATCHLIST_KEY } from '#queries/trades';
+import { useWatchlist } from '#queries/watchlist';
 import { router, today } from '#state';
 import { AsOf, EmptyState, PagedList, PriceChange, Screen, Stack, Text, TradeStatusBadge } from '#ui';
 import { TradeRow } from '../shared/TradeRow';
@@ -60,12 +58,7 @@ const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { it
 
 export function WatchlistScreen(): ReactElement {
   const t = useT();
-  const watchlist = usePagedQuery({
-    queryKey: WATCHLIST_KEY,
-    fetchPage: (cursor, signal) => json(api.watchlist.$get({ query: { cursor } }, { init: { signal } })),
-    enabled: useIsFocused(),
-    persist: true,
-  });
+  const watchlist = useWatchlist();
   return (
     <Screen scroll={false} actions={<AlertsButton />}>
       <PagedList

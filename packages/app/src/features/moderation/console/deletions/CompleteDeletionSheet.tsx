@@ -1,10 +1,9 @@
 import type { DeletionRequest } from '@tarazu/domain/moderation';
 import type { ReactElement } from 'react';
 
-import { api } from '#api';
 import { useT } from '#i18n';
+import { completeDeletion, useAccount } from '#queries/moderation';
 import { Button, Notice, QueryView, Row, Sheet, Skeleton, Text, useAction } from '#ui';
-import { STAFF_KEY, useAccount } from '../queries';
 
 /** The button waits for the user's record, so that the admin sees what else the deletion would end. */
 export function CompleteDeletionSheet({
@@ -17,8 +16,7 @@ export function CompleteDeletionSheet({
   const t = useT();
   const account = useAccount(request.userId);
   const complete = useAction({
-    run: () => api['deletion-requests'][':id'].complete.$post({ param: { id: request.id } }),
-    invalidates: [STAFF_KEY],
+    ...completeDeletion,
     success: t('moderation.console.deletions.done'),
     onSuccess: onClose,
   });
@@ -36,7 +34,7 @@ export function CompleteDeletionSheet({
             label={t('moderation.console.deletions.complete')}
             disabled={!account.data}
             busy={complete.isPending}
-            onPress={complete.mutate}
+            onPress={() => complete.mutate(request.id)}
           />
         </Row>
       }

@@ -8,11 +8,10 @@ import { useState } from 'react';
 import { formatContact } from '@tarazu/domain/accounts';
 import { daysBetween } from '@tarazu/domain/days';
 import { DELETION_REMINDER_DAYS, DELETION_STATUSES } from '@tarazu/domain/moderation';
-import { api, json, usePagedQuery } from '#api';
 import { useFormat, useT } from '#i18n';
+import { useDeletionRequests } from '#queries/moderation';
 import { today } from '#state';
 import { Badge, EmptyState, ListRow, PagedView, Screen, Segmented, Table, Text } from '#ui';
-import { STAFF_KEY } from '../queries';
 import { CompleteDeletionSheet } from './CompleteDeletionSheet';
 
 function Countdown({ dueOn }: { dueOn: Day }): ReactElement {
@@ -68,12 +67,7 @@ export function DeletionRequestsScreen(): ReactElement {
   const [status, setStatus] = useState<DeletionStatus>('pending');
   const [completing, setCompleting] = useState<DeletionRequest>();
   const columns = useColumns(status);
-  const query = usePagedQuery({
-    queryKey: [...STAFF_KEY, 'deletions', status],
-    fetchPage: (cursor, signal) =>
-      json(api['deletion-requests'].$get({ query: { status, cursor } }, { init: { signal } })),
-    staleTime: 0,
-  });
+  const query = useDeletionRequests(status);
 
   const renderPending = (request: DeletionRequest): ReactElement => (
     <ListRow

@@ -1,15 +1,13 @@
-import type { Report, ReportDecision, ReportRemedy } from '@tarazu/domain/moderation';
+import type { Report, ReportRemedy } from '@tarazu/domain/moderation';
 import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 import { intersection, xor } from 'es-toolkit';
 
-import { api } from '#api';
 import { useT } from '#i18n';
-import { TRADES_KEY } from '#queries/trades';
+import { decideReport } from '#queries/moderation';
 import { router } from '#state';
 import { Button, Checkbox, confirm, Row, Sheet, Text, useAction } from '#ui';
-import { STAFF_KEY } from '../queries';
 
 export function DecisionButtons({ report: { id, possibleRemedies } }: { report: Report }): ReactElement {
   const t = useT();
@@ -17,8 +15,7 @@ export function DecisionButtons({ report: { id, possibleRemedies } }: { report: 
   const [ticked, setTicked] = useState<ReportRemedy[]>([]);
   const remedies = intersection(possibleRemedies, ticked);
   const decide = useAction({
-    run: (decision: ReportDecision) => api.reports[':id'].decision.$post({ param: { id }, json: decision }),
-    invalidates: [STAFF_KEY, TRADES_KEY],
+    ...decideReport,
     success: t('common.saved'),
     onSuccess() {
       setUpholding(false);
@@ -32,7 +29,7 @@ export function DecisionButtons({ report: { id, possibleRemedies } }: { report: 
       message: t('moderation.console.reports.reporterIsTold'),
       confirmLabel: t('moderation.console.reports.dismiss'),
     });
-    if (isConfirmed) decide.mutate({ status: 'dismissed' });
+    if (isConfirmed) decide.mutate({ id, status: 'dismissed' });
   };
 
   return (
@@ -56,7 +53,7 @@ export function DecisionButtons({ report: { id, possibleRemedies } }: { report: 
               remedies.length > 0 ? 'moderation.console.reports.upholdAndAct' : 'moderation.console.reports.upholdOnly',
             )}
             busy={decide.isPending}
-            onPress={() => decide.mutate({ status: 'upheld', remedies })}
+            onPress={() => decide.mutate({ id, status: 'upheld', remedies })}
           />
         }
       >

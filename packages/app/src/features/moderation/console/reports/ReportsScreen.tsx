@@ -5,12 +5,11 @@ import type { Column } from '#ui';
 
 import { useState } from 'react';
 
-import { api, json, usePagedQuery } from '#api';
 import { useCommodityName } from '#features/catalogue';
 import { joinFacts, useFormat, useT } from '#i18n';
+import { useReports } from '#queries/moderation';
 import { router } from '#state';
 import { EmptyState, ListRow, PagedView, Screen, Segmented, Table, Text } from '#ui';
-import { STAFF_KEY } from '../queries';
 import { ReportStatusBadge } from './ReportStatusBadge';
 
 function openReport({ id }: Report): void {
@@ -63,10 +62,7 @@ function ReportTable({ reports }: { reports: Report[] }): ReactElement {
 export function ReportsScreen({ params: { userId } }: ScreenProps<'Reports'>): ReactElement {
   const t = useT();
   const [status, setStatus] = useState<ReportStatus | undefined>(userId ? undefined : 'open');
-  const query = usePagedQuery({
-    queryKey: [...STAFF_KEY, 'reports', { status, userId }],
-    fetchPage: (cursor, signal) => json(api.reports.$get({ query: { status, userId, cursor } }, { init: { signal } })),
-  });
+  const query = useReports({ status, userId });
 
   return (
     <Screen

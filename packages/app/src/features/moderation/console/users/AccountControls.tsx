@@ -1,30 +1,25 @@
-import type { StaffRole } from '@tarazu/domain/accounts';
 import type { Account } from '@tarazu/domain/moderation';
 import type { ReactElement } from 'react';
 
 import { STAFF_ROLES } from '@tarazu/domain/accounts';
-import { api, ME_KEY } from '#api';
 import { useT } from '#i18n';
+import { setStaffRole, setSuspension } from '#queries/moderation';
 import { useUser } from '#state';
 import { Button, Field, Segmented, Stack, useAction } from '#ui';
-import { STAFF_KEY } from '../queries';
 
 export function AccountControls({ account }: { account: Account }): ReactElement {
   const t = useT();
-  const isMe = useUser().id === account.id;
-  const param = { id: account.id };
+  const { id } = account;
+  const isMe = useUser().id === id;
   const name = account.name ?? account.contact ?? '';
   const setRole = useAction({
-    ask: (role: StaffRole) => ({
+    ask: ({ staffRole: role }) => ({
       title: t(`moderation.console.account.roleQuestions.${role}`, { name }),
       message: t(`moderation.console.account.roleHints.${role}`),
       confirmLabel: t('moderation.console.account.changeRole'),
     }),
-    run: (staffRole: StaffRole) => api.users[':id']['staff-role'].$put({ param, json: { staffRole } }),
-    invalidates: [STAFF_KEY, ME_KEY],
+    ...setStaffRole,
   });
-  const setSuspended = (suspended: boolean): Promise<unknown> =>
-    api.users[':id'].suspension.$put({ param, json: { suspended } });
   const suspend = useAction({
     ask: () => ({
       title: t('moderation.console.account.suspendQuestion', { name }),
@@ -32,10 +27,9 @@ export function AccountControls({ account }: { account: Account }): ReactElement
       confirmLabel: t('moderation.console.account.suspend'),
       danger: true,
     }),
-    run: () => setSuspended(true),
-    invalidates: [STAFF_KEY],
+    ...setSuspension,
   });
-  const reinstate = useAction({ run: () => setSuspended(false), invalidates: [STAFF_KEY] });
+  const reinstate = useAction(setSuspension);
 
   return (
     <Stack padded gap="lg">
@@ -48,7 +42,7 @@ export function AccountControls({ account }: { account: Account }): ReactElement
           options={STAFF_ROLES.map((value) => ({ value, label: t(`staffRoles.${value}`) }))}
           value={account.staffRole}
           disabled={setRole.isPending}
-          onChange={(role) => role !== account.staffRole && setRole.mutate(role)}
+          onChange={(role) => role !== account.staffRole && setRole.mutate({ id, staffRole: role })}
         />
       </Field>
       {account.suspended && (
@@ -57,7 +51,7 @@ export function AccountControls({ account }: { account: Account }): ReactElement
           icon="undo-2"
           label={t('moderation.console.account.reinstate')}
           busy={reinstate.isPending}
-          onPress={reinstate.mutate}
+          onPress={() => reinstate.mutate({ id, suspended: false })}
         />
       )}
       {!account.suspended && !isMe && (
@@ -66,7 +60,7 @@ export function AccountControls({ account }: { account: Account }): ReactElement
           icon="ban"
           label={t('moderation.console.account.suspend')}
           busy={suspend.isPending}
-          onPress={suspend.mutate}
+          onPress={() => suspend.mutate({ id, suspended: true })}
         />
       )}
     </Stack>

@@ -5,9 +5,9 @@ import type { ScreenProps } from '#features';
 import { formatContact } from '@tarazu/domain/accounts';
 import { usePlaceName } from '#features/catalogue';
 import { useFormat, useT } from '#i18n';
+import { useAccount } from '#queries/moderation';
 import { router } from '#state';
 import { Divider, KeyValueRow, ListRow, QueryView, Rating, Screen, Section, Stack, Text } from '#ui';
-import { useAccount } from '../queries';
 import { AccountControls } from './AccountControls';
 import { StandingBadges } from './StandingBadges';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { api, invalidate } from '#api';
+import { perform } from '#api';
 import { ContactSheet } from '#features/accounts';
 import { useT } from '#i18n';
+import { appointAnalyst } from '#queries/moderation';
 import { toast } from '#ui';
-import { STAFF_KEY } from '../queries';
 
 export function AppointAnalystSheet({
   onAppointed,
@@ -15,8 +15,7 @@ export function AppointAnalystSheet({
 }): ReactElement {
   const t = useT();
   const appoint = async (contact: string): Promise<void> => {
-    await api.analysts.$post({ json: { contact } });
-    await invalidate(STAFF_KEY);
+    await perform(appointAnalyst, contact);
     toast.success(t('moderation.console.users.appointed'));
     onAppointed();
   };

@@ -6,9 +6,9 @@ import { useState } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
 import { USER_GROUPS } from '@tarazu/domain/moderation';
-import { api, json, usePagedQuery } from '#api';
 import { usePlaceName } from '#features/catalogue';
 import { useFormat, useT } from '#i18n';
+import { useAccounts } from '#queries/moderation';
 import { router } from '#state';
 import {
   EmptyState,
@@ -23,7 +23,6 @@ import {
   Text,
   useDebounced,
 } from '#ui';
-import { STAFF_KEY } from '../queries';
 import { AppointAnalystSheet } from './AppointAnalystSheet';
 import { StandingBadges } from './StandingBadges';
 
@@ -88,11 +87,7 @@ export function UsersScreen(): ReactElement {
   const [group, setGroup] = useState<UserGroup>('all');
   const [isAppointing, setAppointing] = useState(false);
   const q = useDebounced(typed.trim());
-  const query = usePagedQuery({
-    queryKey: [...STAFF_KEY, 'users', group, q],
-    fetchPage: (cursor, signal) => json(api.users.$get({ query: { q, group, cursor } }, { init: { signal } })),
-    keepPrevious: true,
-  });
+  const query = useAccounts({ q, group });
   const showStaff = (): void => {
     setTyped('');
     setGroup('staff');

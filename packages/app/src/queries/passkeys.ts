@@ -2,14 +2,22 @@ import type {
   PublicKeyCredentialCreationOptionsJSON,
   PublicKeyCredentialRequestOptionsJSON,
 } from '@simplewebauthn/browser';
+import type { Passkey } from '@tarazu/domain/accounts';
+import type { Query } from '#api';
 
-import { api, errorMessage, json, reportIfFault } from '#api';
-import { translate } from '#i18n';
-import { PasskeyFailure, passkeys } from '#platform/passkeys';
+import { api, invalidate, json, useApiQuery, write } from '#api';
+import { passkeys } from '#platform/passkeys';
 import { deviceStore, startSession } from '#state';
+import { SECURITY_KEY } from './accounts';
+
+const PASSKEYS_KEY = [...SECURITY_KEY, 'passkeys'];
 
 /** Whether a passkey has worked on this device, in which case Sign-in leads with it. */
 export const $hasUsedPasskey = deviceStore('hasUsedPasskey', { version: 1, initial: false });
+
+export function usePasskeys(): Query<{ items: Passkey[] }> {
+  return useApiQuery(PASSKEYS_KEY, api.me.passkeys.$get, {});
+}
 
 export async function signInWithPasskey(): Promise<void> {
   const options = await json(api.auth.passkey.options.$post());
@@ -23,13 +31,7 @@ export async function addPasskey(): Promise<void> {
   const registration = await passkeys.create(options as PublicKeyCredentialCreationOptionsJSON);
   await api.me.passkeys.$post({ json: registration });
   $hasUsedPasskey.set(true);
+  await invalidate(PASSKEYS_KEY);
 }
 
-/** Words for what either of the above threw, or nothing when the user backed out. */
-export function passkeyErrorMessage(error: unknown): string | undefined {
-  if (error instanceof PasskeyFailure) {
-    return error.reason === 'cancelled' ? undefined : translate(`accounts.passkeyFailures.${error.reason}`);
-  }
-  reportIfFault(error);
-  return errorMessage(error);
-}
+export const removePasskey = write([PASSKEYS_KEY], (id: string) => api.me.passkeys[':id'].$delete({ param: { id } }));

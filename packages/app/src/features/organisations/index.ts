@@ -1,1 +1,0 @@
-export { INVITATIONS_KEY, ORGANISATION_KEY, useInvitations } from './queries';
