@@ -1,9 +1,8 @@
 import type { Paise } from '../money';
 
-import Big from 'big.js';
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
 
-import { extentOf, medianPaise, roundToPaise, sortPaise } from '../money';
+import { extentOf, medianPaise, nearestPaise, sortPaise } from '../money';
 
 export type Spread = Record<'low' | 'lowerQuartile' | 'upperQuartile' | 'high', Paise>;
 
@@ -44,7 +43,7 @@ function roundEdges(prices: readonly Paise[]): Paise[] {
   const width = magnitude * (ROUND_WIDTHS.find((round) => round * magnitude >= wanted) ?? 10);
   const first = Math.floor(low / width);
   return Array.from({ length: Math.floor(high / width) - first + 2 }, (_, index) =>
-    roundToPaise(Big(width).times(first + index)),
+    nearestPaise((first + index) * width),
   );
 }
 

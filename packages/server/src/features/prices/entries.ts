@@ -19,7 +19,7 @@ import { priceBatches, pricePoints, priceSeries } from '#schema/prices';
 import { announceCrossings, resetCrossings } from './following/crossings';
 import { currentBoard } from './read/board';
 import { levelsOn } from './read/levels';
-import { listPricePoints } from './read/pricePoints';
+import { isEntry, listPricePoints } from './read/pricePoints';
 import { undoPoints } from './write/undo';
 import { writePrices } from './write/writePrices';
 
@@ -85,7 +85,7 @@ export async function listRecentEntries(platform: Platform, userId: string): Pro
     .from(priceBatches)
     .innerJoin(pricePoints, eq(pricePoints.batchId, priceBatches.id))
     .innerJoin(priceSeries, eq(priceSeries.id, pricePoints.seriesId))
-    .where(and(eq(priceBatches.enteredBy, userId), eq(priceBatches.source, 'entry')))
+    .where(and(eq(priceBatches.enteredBy, userId), isEntry))
     .orderBy(desc(priceBatches.id))
     .limit(RECENT_ENTRIES);
   return (await Promise.all(keys.map((key) => readPoint(platform, key)))).flat();
@@ -94,8 +94,8 @@ export async function listRecentEntries(platform: Platform, userId: string): Pro
 /** Takes back a price that was typed in, and restores any that it replaced. */
 export function undoEntry(platform: Platform, actorId: string, entryId: number): Promise<void> {
   return platform.transaction(async (tx) => {
-    const isEntry = and(eq(priceBatches.id, entryId), eq(priceBatches.source, 'entry'));
-    orNotFound((await tx.select().from(priceBatches).where(isEntry))[0]);
+    const isThisEntry = and(eq(priceBatches.id, entryId), isEntry);
+    orNotFound((await tx.select().from(priceBatches).where(isThisEntry))[0]);
     const [commodityId] = await undoPoints(tx, entryId, 1);
     if (!commodityId) return;
     await resetCrossings(tx, [commodityId]);

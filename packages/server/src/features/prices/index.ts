@@ -7,7 +7,7 @@ import { staffRoutes } from './routes/staffRoutes';
 export { finishPriceBatch, openPriceBatch, savePrices, undoPriceBatch } from './batches';
 export { erasePricesOf, exportPricesOf } from './following/personalData';
 export { movePrices } from './movePrices';
-export { currentLevels, levelHistory, levelsOn } from './read/levels';
+export { currentLevels, isPricedDay, levelHistory, levelsOn } from './read/levels';
 export { compareWithStored } from './write/writePrices';
 
 export const pricesRoutes = createRouter()

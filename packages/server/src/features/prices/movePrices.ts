@@ -1,7 +1,10 @@
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Transaction } from '#platform/db';
 import type { MergedField } from './write/movePoints';
 
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, notInArray, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { omit } from 'es-toolkit';
 
 import { priceAlerts, pricePins, supportPrices } from '#schema/prices';
 import { movePoints } from './write/movePoints';
@@ -19,6 +22,10 @@ async function moveSupportPrices(tx: Transaction, fromId: string, intoId: string
   await tx.delete(supportPrices).where(isMoved);
 }
 
+function whatIsFollowed(table: PgTable): PgColumn[] {
+  return Object.values(omit(getTableColumns(table), ['id', 'createdAt', 'reached']));
+}
+
 /** For a merge: moves prices, pins, alerts and support prices from one mandi or commodity to another. */
 export async function movePrices(tx: Transaction, field: MergedField, fromId: string, intoId: string): Promise<void> {
   await movePoints(tx, field, fromId, intoId);
@@ -31,10 +38,10 @@ export async function movePrices(tx: Transaction, field: MergedField, fromId: st
       .where(eq(table[field], fromId))
       .returning({ id: table.id });
     // Someone who followed both is left following one.
+    const kept = alias(table, 'kept');
     await tx.execute(sql`
-      delete from ${table} moved using ${table} kept
-      where moved.id = any(${sql.param(moved.map(({ id }) => id))}) and kept.id <> moved.id
-        and kept.user_id = moved.user_id
-        and to_jsonb(kept) @> to_jsonb(moved) - 'id' - 'created_at' - 'reached'`);
+      delete from ${table} using ${table} ${kept}
+      where ${table.id} = any(${sql.param(moved.map(({ id }) => id))}) and ${kept.id} <> ${table.id}
+        and ${kept.userId} = ${table.userId} and ${whatIsFollowed(kept)} is not distinct from ${whatIsFollowed(table)}`);
   }
 }

@@ -7,9 +7,9 @@ import type { PriceAlertRow } from './priceAlerts';
 import { eq, inArray } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { hasReached, judgeCrossing, selectionKey } from '@tarazu/domain/prices';
 import { raiseAlerts } from '#features/alerts';
+import { todayOn } from '#platform';
 import { onlyRow, updateAll } from '#platform/db';
 import { commodities, mandis } from '#schema/catalogue';
 import { priceAlerts } from '#schema/prices';
@@ -51,7 +51,7 @@ async function storeReached(tx: Transaction, verdicts: { alert: PriceAlertRow; r
 }
 
 export async function announceCrossings(platform: Platform, tx: Transaction, commodityId: string): Promise<void> {
-  const today = dayInIndia(platform.now());
+  const today = todayOn(platform);
   const verdicts = (await readWatched(tx, [commodityId])).map((watched) => ({
     ...watched,
     ...judgeCrossing(watched.alert, watched.latest, today),

@@ -1,7 +1,9 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { DatedPrice, DaySpan, Level } from '@tarazu/domain/prices';
+import type { SQL } from 'drizzle-orm';
 import type { Database } from '#platform/db';
+import type { varietyDays } from '#schema/prices';
 
 import { and, desc, eq, gt, gte, lte, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
@@ -9,7 +11,11 @@ import { uniq } from 'es-toolkit';
 import { given } from '#platform/db';
 import { priceDays } from '#schema/prices';
 
-const isPricedDay = gt(priceDays.mandiCount, 0);
+export function hasSpot(days: typeof priceDays | typeof varietyDays): SQL {
+  return gt(days.mandiCount, 0);
+}
+
+export const isPricedDay = hasSpot(priceDays);
 
 /** Each commodity's 7-day level on its latest priced day. A commodity with no prices is left out. */
 export async function currentLevels(db: Database, commodityIds: string[]): Promise<Map<string, Level & DatedPrice>> {
@@ -39,7 +45,7 @@ export async function levelsOn(
     .from(priceDays)
     .innerJoin(
       given(priceDays, ['commodityId', 'date'], wanted),
-      sql`${priceDays.commodityId} = given.commodity_id and ${priceDays.date} = given.date`,
+      sql`(${priceDays.commodityId}, ${priceDays.date}) = row(given.*)`,
     );
   const levels = new Map(rows.map(({ commodityId, date, level }) => [commodityId + date, level]));
   return wanted.map(({ commodityId, date }) => levels.get(commodityId + date) ?? null);

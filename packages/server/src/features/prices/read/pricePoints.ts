@@ -7,19 +7,25 @@ import type { Point } from '../write/points';
 import type { Board, ListedSeries } from './board';
 import type { ListPosition } from './listing';
 
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { addDays } from '@tarazu/domain/days';
 import { spanEndingOn } from '@tarazu/domain/prices';
 import { toPage } from '#platform/http';
 import { priceBatches, pricePoints } from '#schema/prices';
-import { quotesOf } from '../write/points';
+import { FIGURES, quotesOf } from '../write/points';
 import { compareNames } from './board';
 import { cursorKey, figuresInRupees, filterSeries, readPosition, toListedPrice } from './listing';
 import { lastPricedDay, latestDateOf } from './series';
 
 /** Few series report daily, so the first look back is this much longer than daily reports would need. */
 const SLACK = 2;
+
+const paged = alias(pricePoints, 'paged');
+
+/** A price that was typed in, and not loaded from a file. */
+export const isEntry = eq(priceBatches.source, 'entry');
 
 type FoundPoint = Omit<Point, 'seriesId' | 'batchId'> &
   Pick<PricePoint, 'enteredBy' | 'entryId'> & { previousModalPrice: Paise | null; place: number };
@@ -38,24 +44,27 @@ async function readSpan(
 ): Promise<Listed[]> {
   const reporting = inOrder.filter(({ latestDate }) => latestDate >= span.from);
   const passed = after?.date === span.to ? reporting.filter(after.hasPassed).length : 0;
+  const newestFirst = sql`${paged.date} desc, place`;
   // For a single day the series' order is the whole order, so the scan stops as soon as the page is full.
-  const order = span.from === span.to ? sql`place` : sql`date desc, place`;
+  const order = span.from === span.to ? sql`place` : newestFirst;
+  const { seriesId, date, modalPrice } = pricePoints;
   const { rows } = await db.execute<FoundPoint>(sql`
-    select place::int, date, min_price::float as "minPrice", modal_price::float as "modalPrice",
-      max_price::float as "maxPrice", arrivals_tonnes::float as "arrivalsTonnes", grade, quotes,
-      entered_by as "enteredBy", case source when 'entry' then batch_id end as "entryId",
-      (select modal_price::float from ${pricePoints} where series_id = page.series_id and date < page.date
-       order by date desc limit 1) as "previousModalPrice"
+    select place::int, ${paged.date} as date, ${paged.grade} as grade, ${paged.quotes} as quotes,
+      ${sql.join(FIGURES.map((field) => sql`${paged[field]}::float as ${sql.identifier(field)}, `))}
+      ${priceBatches.enteredBy} as "enteredBy", case when ${isEntry} then ${priceBatches.id} end as "entryId",
+      (select ${modalPrice}::float from ${pricePoints} where ${seriesId} = ${paged.seriesId} and ${date} < ${paged.date}
+       order by ${date} desc limit 1) as "previousModalPrice"
     from (
-      select place, point.*
+      select place, ${paged}.*
       from unnest(${`{${reporting.map(({ id }) => id).join()}}`}::int[]) with ordinality as listed(id, place),
         lateral (
-          select * from ${pricePoints} where series_id = listed.id and date between ${span.from} and ${span.to}
-          order by date desc limit ${count + 1}) as point
-      where date < ${span.to} or place > ${passed}
+          select * from ${pricePoints} where ${seriesId} = listed.id and ${date} between ${span.from} and ${span.to}
+          order by ${date} desc limit ${count + 1}) as ${paged}
+      where ${paged.date} < ${span.to} or place > ${passed}
       order by ${order} limit ${count}
-    ) as page, lateral (select * from ${priceBatches} where id = batch_id limit 1) as batch
-    order by date desc, place`);
+    ) as ${paged},
+      lateral (select * from ${priceBatches} where ${priceBatches.id} = ${paged.batchId} limit 1) as ${priceBatches}
+    order by ${newestFirst}`);
   return rows.flatMap((point) => {
     const series = reporting[point.place - 1];
     return series ? [{ series, point }] : [];

@@ -58,12 +58,12 @@ export async function readObservations(
   const { from } = spanEndingOn(span.from, LEVEL_DAYS);
   const reporting = series.filter(({ latestDate }) => latestDate >= from);
   if (reporting.length === 0) return [];
-  const { date, minPrice, modalPrice, maxPrice, arrivalsTonnes } = pricePoints;
+  const { seriesId, date, minPrice, modalPrice, maxPrice, arrivalsTonnes } = pricePoints;
   const { rows } = await db.execute<Columns<Observation>>(sql`
     select points.*
     from unnest(${sql.param(reporting.map(({ id }) => id))}::int[]) with ordinality as wanted(id, place), lateral (
       select ${asColumns({ date, minPrice, modalPrice, maxPrice, arrivalsTonnes })}
-      from ${pricePoints} where series_id = id and date between ${from} and ${span.to}) as points
+      from ${pricePoints} where ${seriesId} = id and ${date} between ${from} and ${span.to}) as points
     order by place`);
   return rows.flatMap((all, place) =>
     all.date.map((day, at) => ({
@@ -91,8 +91,9 @@ export function latestDateOf(series: readonly Series[]): Day | null {
 export async function lastPricedDay(db: Database, series: readonly Series[], upTo?: Day): Promise<Day | null> {
   const latest = latestDateOf(series);
   if (!latest || !upTo || latest <= upTo) return latest;
+  const { seriesId, date } = pricePoints;
   const { rows } = await db.execute<{ day: Day | null }>(sql`
-    select max((select max(date) from ${pricePoints} where series_id = id and date <= ${upTo})) as day
+    select max((select max(${date}) from ${pricePoints} where ${seriesId} = id and ${date} <= ${upTo})) as day
     from unnest(${sql.param(series.map(({ id }) => id))}::int[]) as id`);
   return rows[0]?.day ?? null;
 }

@@ -5,11 +5,12 @@ import type { Database } from '#platform/db';
 import type { Board } from './board';
 import type { Series } from './series';
 
-import { and, between, eq, gt, lte, max } from 'drizzle-orm';
+import { and, between, eq, lte, max } from 'drizzle-orm';
 
 import { labelKey, summariseDays } from '@tarazu/domain/prices';
 import { onlyRow } from '#platform/db';
 import { priceDays, varietyDays } from '#schema/prices';
+import { hasSpot } from './levels';
 import { changeInRupees } from './listing';
 import { lastPricedDay, latestDateOf, latestObservation, readObservations, selectSeries } from './series';
 
@@ -38,7 +39,7 @@ function storedTimeline(db: Database, series: readonly Series[], { commodityId, 
   return {
     async lastPricedDay(upTo) {
       if (!upTo) return latestDateOf(series);
-      const isCandidate = and(isSelected, lte(table.date, upTo), gt(table.mandiCount, 0));
+      const isCandidate = and(isSelected, lte(table.date, upTo), hasSpot(table));
       return onlyRow(
         await db
           .select({ day: max(table.date) })

@@ -1,7 +1,7 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Transaction } from '#platform/db';
 
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, notInArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { LEVEL_DAYS } from '@tarazu/domain/prices';
@@ -12,6 +12,9 @@ import { recopyLatest } from './series';
 
 export type MergedField = 'mandiId' | 'commodityId';
 
+const kept = alias(priceSeries, 'kept');
+const near = alias(pricePoints, 'near');
+
 /** Joining two mandis alters a median only around the days on which both reported. */
 function daysAltered(
   tx: Transaction,
@@ -21,9 +24,9 @@ function daysAltered(
 ): Promise<{ commodityId: string; date: Day }[]> {
   const reach = sql.raw(String(LEVEL_DAYS - 1));
   const bothReported = sql`exists (
-    select from ${priceSeries} kept join ${pricePoints} near on near.series_id = kept.id
-    where kept.mandi_id = ${intoId} and kept.commodity_id = ${priceSeries.commodityId}
-      and near.date between ${pricePoints.date} - ${reach} and ${pricePoints.date} + ${reach})`;
+    select from ${priceSeries} ${kept} join ${pricePoints} ${near} on ${near.seriesId} = ${kept.id}
+    where ${kept.mandiId} = ${intoId} and ${kept.commodityId} = ${priceSeries.commodityId}
+      and ${near.date} between ${pricePoints.date} - ${reach} and ${pricePoints.date} + ${reach})`;
   return tx
     .selectDistinct({ commodityId: priceSeries.commodityId, date: pricePoints.date })
     .from(priceSeries)
@@ -33,11 +36,14 @@ function daysAltered(
 
 /** Where both series have a price on one day, the kept series' price stands. */
 async function joinSeries(tx: Transaction, goneId: number, keptId: number): Promise<void> {
+  const keptDays = tx.select({ date: pricePoints.date }).from(pricePoints).where(eq(pricePoints.seriesId, keptId));
   for (const table of [priceRevisions, pricePoints]) {
-    await tx.execute(sql`
-      update ${table} set series_id = ${keptId}
-      where series_id = ${goneId} and date not in (select date from ${pricePoints} where series_id = ${keptId})`);
-    await tx.delete(table).where(eq(table.seriesId, goneId));
+    const isGone = eq(table.seriesId, goneId);
+    await tx
+      .update(table)
+      .set({ seriesId: keptId })
+      .where(and(isGone, notInArray(table.date, keptDays)));
+    await tx.delete(table).where(isGone);
   }
   await recopyLatest(tx, [goneId, keptId]);
 }
@@ -49,7 +55,6 @@ export async function movePoints(tx: Transaction, field: MergedField, fromId: st
   await lockCommodities(tx, commodityIds);
   const altered = await daysAltered(tx, field, fromId, intoId);
 
-  const kept = alias(priceSeries, 'kept');
   const shared = field === 'mandiId' ? 'commodityId' : 'mandiId';
   const twins = await tx
     .select({ goneId: priceSeries.id, keptId: kept.id })

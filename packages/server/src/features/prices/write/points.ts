@@ -69,18 +69,16 @@ export function toRevisionRows({ seriesId, date }: PointKey, revisions: Revision
 /** By `pointId`. */
 export async function readStoredPoints(db: Database, keys: PointKey[]): Promise<Map<string, StoredPoint>> {
   if (keys.length === 0) return new Map();
+  const { seriesId, date, position, batchId, quotes: said } = priceRevisions;
   const rows = await db
     .select({
       ...getTableColumns(pricePoints),
       revisions: sql<Revision[] | null>`(
-        select json_agg(json_build_object('batchId', r.batch_id, 'quotes', r.quotes) order by r.position)
-        from ${priceRevisions} r where r.series_id = given.series_id and r.date = given.date)`,
+        select json_agg(json_build_object('batchId', ${batchId}, 'quotes', ${said}) order by ${position})
+        from ${priceRevisions} where (${seriesId}, ${date}) = row(given.*))`,
     })
     .from(pricePoints)
-    .innerJoin(
-      given(pricePoints, KEY, keys),
-      sql`${pricePoints.seriesId} = given.series_id and ${pricePoints.date} = given.date`,
-    );
+    .innerJoin(given(pricePoints, KEY, keys), sql`(${pricePoints.seriesId}, ${pricePoints.date}) = row(given.*)`);
   return new Map(
     rows.map((row) => {
       const quotes = quotesOf(row);

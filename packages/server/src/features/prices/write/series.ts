@@ -4,7 +4,8 @@ import type { Series } from '../read/series';
 import type { Point } from './points';
 
 import { sql } from 'drizzle-orm';
-import { groupBy, memoize } from 'es-toolkit';
+import { alias } from 'drizzle-orm/pg-core';
+import { groupBy, memoize, pick } from 'es-toolkit';
 
 import { labelKey, tidyLabel } from '@tarazu/domain/prices';
 import { insertAll, updateAll } from '#platform/db';
@@ -73,8 +74,9 @@ export async function createSeries(tx: Transaction, groups: SeriesRows[]): Promi
     latestDate: first.date,
   }));
   const fields = ['commodityId', 'mandiId', 'variety', 'varietyKey', 'latestDate', ...FIGURES] as const;
+  const seriesKey = sql`concat(${priceSeries.commodityId}, ${priceSeries.mandiId}, ${priceSeries.varietyKey})`;
   const { rows } = await tx.execute<{ id: number; key: string }>(
-    sql`${insertAll(priceSeries, fields, values)} returning id, concat(commodity_id, mandi_id, variety_key) as key`,
+    sql`${insertAll(priceSeries, fields, values)} returning ${priceSeries.id} as id, ${seriesKey} as key`,
   );
   const ids = new Map(rows.map(({ id, key }) => [key, id]));
   return new Map(
@@ -99,16 +101,17 @@ export async function setLatest(tx: Transaction, series: Latest[]): Promise<void
 /** Copies the latest figures afresh from the points, and removes any series that has none left. */
 export async function recopyLatest(tx: Transaction, seriesIds: number[]): Promise<void> {
   if (seriesIds.length === 0) return;
-  const ids = sql.param(seriesIds);
-  await tx.execute(sql`
-    delete from ${priceSeries} s
-    where id = any(${ids}) and (select max(date) from ${pricePoints} where series_id = s.id) is null`);
-  await tx.execute(sql`
-    update ${priceSeries} s
-    set (latest_date, min_price, modal_price, max_price, arrivals_tonnes) = (
-          select date, min_price, modal_price, max_price, arrivals_tonnes
-          from ${pricePoints} where series_id = s.id order by date desc limit 1),
-        previous_modal_price = (
-          select modal_price from ${pricePoints} where series_id = s.id order by date desc offset 1 limit 1)
-    where id = any(${ids})`);
+  const ids = sql`${sql.param(seriesIds)}::int[]`;
+  const { seriesId, date, modalPrice } = pricePoints;
+  const lastDay = sql`(select max(${date}) from ${pricePoints} where ${seriesId} = ${priceSeries.id})`;
+  await tx.delete(priceSeries).where(sql`${priceSeries.id} = any(${ids}) and ${lastDay} is null`);
+
+  const latest = alias(pricePoints, 'latest');
+  const newestFirst = sql`${pricePoints} where ${seriesId} = wanted order by ${date} desc`;
+  const previousModalPrice = sql`(select ${modalPrice} from ${newestFirst} offset 1 limit 1)`;
+  await tx
+    .update(priceSeries)
+    .set({ ...pick(latest, FIGURES), latestDate: latest.date, previousModalPrice })
+    .from(sql`unnest(${ids}) as wanted, lateral (select * from ${newestFirst} limit 1) as ${latest}`)
+    .where(sql`${priceSeries.id} = wanted`);
 }

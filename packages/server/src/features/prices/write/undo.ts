@@ -1,4 +1,4 @@
-import type { Day } from '@tarazu/domain/days';
+import type { SQL } from 'drizzle-orm';
 import type { Transaction } from '#platform/db';
 import type { Point, PointKey, RevisionRow } from './points';
 
@@ -21,19 +21,14 @@ import {
 } from './points';
 import { recopyLatest } from './series';
 
-async function findTouched(
-  tx: Transaction,
-  batchId: number,
-  limit: number,
-): Promise<(PointKey & { commodityId: string })[]> {
-  const { rows } = await tx.execute<{ seriesId: number; date: Day; commodityId: string }>(sql`
-    select series_id as "seriesId", date, (select commodity_id from ${priceSeries} where id = series_id) as "commodityId"
-    from (
-      select series_id, date from ${pricePoints} where batch_id = ${batchId}
-      union all
-      select series_id, date from ${priceRevisions} where batch_id = ${batchId}
-      limit ${limit}
-    ) as touched`);
+type Touched = Pick<Point, keyof PointKey> & { commodityId: string };
+
+async function findTouched(tx: Transaction, batchId: number, limit: number): Promise<Touched[]> {
+  const keysIn = (table: typeof pricePoints | typeof priceRevisions): SQL =>
+    sql`select ${table.seriesId}, ${table.date} from ${table} where ${table.batchId} = ${batchId}`;
+  const { rows } = await tx.execute<Touched>(sql`
+    select *, (select ${priceSeries.commodityId} from ${priceSeries} where ${priceSeries.id} = "seriesId") as "commodityId"
+    from (${keysIn(pricePoints)} union all ${keysIn(priceRevisions)} limit ${limit}) as touched("seriesId", date)`);
   return uniqBy(rows, pointId);
 }
 
