@@ -37,7 +37,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  { files: ['**/i18n/**', '**/data/**'], rules: { 'max-lines': 'off' } },
+  { files: ['**/languages/*/**', '**/data/**'], rules: { 'max-lines': 'off' } },
   {
     // On the server a promise that nobody awaits is a write that may land after its transaction has ended.
     files: ['packages/server/src/**/*.ts'],

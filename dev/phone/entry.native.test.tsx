@@ -1,3 +1,5 @@
+import { accounts } from '../../packages/domain/src/languages/en/server';
+
 import '@testing-library/react-native/dont-cleanup-after-each';
 
 import type { StandIns } from '../stand-ins';
@@ -8,7 +10,6 @@ import { configure, fireEvent, render, screen, waitFor } from '@testing-library/
 import { AppRegistry, Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { messageText } from '@tarazu/domain/messages';
 import { buildSettings, keychain, native } from '../../packages/app/test/phone/nativeModules';
 import { drawnColors, installSkia } from '../../packages/app/test/phone/nativeSkia';
 import { installPhoneSocket } from '../../packages/app/test/phone/nativeSocket';
@@ -72,7 +73,7 @@ afterAll(() => {
 
 step('a refused passkey shows the reason and stays on Sign-in', async () => {
   await signInWithPasskey('unknown');
-  await screen.findByText(messageText('passkey_refused', 'en'));
+  await screen.findByText(accounts.refusals.passkey_refused);
   expect(keychain.size).toBe(0);
 });
 

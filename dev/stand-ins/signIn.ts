@@ -3,7 +3,7 @@ import type { Me } from '@tarazu/domain/accounts';
 
 import { json } from 'node:stream/consumers';
 
-import { messageText } from '@tarazu/domain/messages';
+import { accounts } from '../../packages/domain/src/languages/en/server';
 
 /** By the id of the passkey that opens each. */
 export type KnownSessions = Map<string, { token: string; user: Me }>;
@@ -17,5 +17,5 @@ export async function verifyPasskey(
   const assertion = (await json(request).catch(() => null)) as { id?: string } | null;
   const session = sessions.get(assertion?.id ?? '');
   response.writeHead(session ? 200 : 401, { 'content-type': 'application/json' });
-  response.end(JSON.stringify(session ?? { code: 'passkey_refused', message: messageText('passkey_refused', 'en') }));
+  response.end(JSON.stringify(session ?? { code: 'passkey_refused', message: accounts.refusals.passkey_refused }));
 }

@@ -11,6 +11,7 @@ const LARGE_PACKAGES = /node_modules\/(@shopify\/react-native-skia|pdfjs-dist)\/
 const FIRST_FILES = [
   { name: 'start', tags: ['$initial' as const] },
   { name: 'shared', test: /domain\/src\/input\/|src\/ui\/(controls|data|feedback|layout|sheets)\// },
+  { name: (id: string) => id.match(/languages\/(\w+)\/(screens|shared)\//)?.[1] },
   { name: 'prices', test: /\/PricesScreen\.tsx$/ },
 ];
 

@@ -1,4 +1,4 @@
-import type { MessageCode } from '@tarazu/domain/messages';
+import type { ReplyCode } from '@tarazu/domain/messages';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { translate } from '#i18n';
@@ -6,7 +6,7 @@ import { crashReports } from '#platform/crashes';
 import { $language } from '#state';
 
 export interface ErrorReply {
-  code: MessageCode;
+  code: ReplyCode;
   /** Already in the user's language. */
   message: string;
   field?: string;
@@ -15,7 +15,7 @@ export interface ErrorReply {
 /** Our server answered, and the answer was an error. */
 export class ApiError extends Error {
   readonly status: number;
-  readonly code: MessageCode;
+  readonly code: ReplyCode;
   readonly field: string | undefined;
 
   constructor(status: number, { code, message, field }: ErrorReply) {

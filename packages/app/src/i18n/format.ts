@@ -1,7 +1,7 @@
 import type { DayRange } from '@tarazu/domain/days';
 import type { Day, Language } from '@tarazu/domain/format';
+import type { Translate } from '@tarazu/domain/languages';
 import type { Unit } from '@tarazu/domain/units';
-import type { Translate } from './translate';
 
 import { compact, isEqual, uniq } from 'es-toolkit';
 

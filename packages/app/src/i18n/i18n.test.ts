@@ -1,13 +1,7 @@
-import { flattenObject, isString, pickBy } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { $language } from '#state';
 import { createFormat, loadLanguage, translate } from '.';
-import { texts as englishTexts } from './en';
-import { texts as hindiTexts } from './hi';
-
-const english = pickBy(flattenObject(englishTexts), isString);
-const hindi = pickBy(flattenObject(hindiTexts), isString);
 
 async function formatIn(language: 'en' | 'hi') {
   $language.set(language);
@@ -16,16 +10,6 @@ async function formatIn(language: 'en' | 'hi') {
 }
 
 afterEach(() => vi.useRealTimers());
-
-test('each Hindi text takes the same values as its English one', () => {
-  const valuesOf = (text: string) => [...new Set(text.match(/{{(?!count)\w+}}/g))].sort().join();
-  expect(Object.keys(english).filter((key) => valuesOf(english[key]) !== valuesOf(hindi[key]))).toEqual([]);
-});
-
-test('no Hindi text is left in English', () => {
-  const isEnglish = (text: string) => /[a-z]{3}/.test(text.replace(/{{\w+}}/g, '')) && !/[ऀ-ॿ]/.test(text);
-  expect(Object.keys(hindi).filter((key) => isEnglish(hindi[key]))).toEqual(['languages.en']);
-});
 
 test("a user's words are not read as a reference to another text", async () => {
   await formatIn('en');

@@ -1,6 +1,6 @@
 export type { Format } from './format';
-export type { TextKey, Translate } from './translate';
+export type { TextKey, Translate } from '@tarazu/domain/languages';
 export type { Words } from './words';
 export { createFormat, joinFacts } from './format';
-export { loadLanguage, translate, translatorFor } from './translate';
+export { LANGUAGE_OPTIONS, loadLanguage, translate, translatorFor } from './translate';
 export { createWords, useFormat, useLanguage, useT, useWords, WordsProvider } from './words';

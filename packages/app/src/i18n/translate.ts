@@ -1,42 +1,25 @@
 import '../platform/pluralRules/polyfill';
 
 import type { Language } from '@tarazu/domain/format';
-import type { Texts } from './en';
+import type { Translate } from '@tarazu/domain/languages';
 
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
-
+import { LANGUAGES } from '@tarazu/domain/format';
+import { i18next, languageName, loadTexts, translator } from '@tarazu/domain/languages';
 import { $language } from '#state';
 
-type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
-type KeysOf<Tree> = {
-  [Key in keyof Tree & string]: Tree[Key] extends string ? WithoutPlural<Key> : `${Key}.${KeysOf<Tree[Key]>}`;
-}[keyof Tree & string];
+declare module '@tarazu/domain/languages' {
+  interface LoadedParts {
+    screens: true;
+  }
+}
 
-export type TextKey = KeysOf<Texts>;
-/** `{{name}}` in a text is filled from `params`, and `count` chooses between `key_one` and `key_other`. */
-export type Translate = (key: TextKey, params?: Record<string, string | number>) => string;
-
-// A browser downloads only the language in use.
-const LOADERS: Record<Language, () => Promise<{ texts: Texts }>> = {
-  en: () => import('./en'),
-  hi: () => import('./hi'),
-};
-
-const i18next = createInstance();
-void i18next.use(initReactI18next).init({
-  lng: $language.get(),
-  fallbackLng: false,
-  resources: {},
-  // React escapes what it draws, and a user's words must not be read as a reference to another text.
-  interpolation: { escapeValue: false, skipOnVariables: true },
-  react: { useSuspense: false },
-});
+/** Each in its own script, for someone who cannot read the one showing. */
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: languageName(value) }));
 
 /** For text that leaves the app in a language of the user's choosing, such as a shared statement. */
 export async function translatorFor(language: Language): Promise<Translate> {
-  i18next.addResourceBundle(language, 'translation', (await LOADERS[language]()).texts);
-  return i18next.getFixedT(language) as Translate;
+  await loadTexts(language, ['shared', 'screens']);
+  return translator(language);
 }
 
 /** Resolves once the texts of `$language` are in use. Nothing can be translated before the first call has. */

@@ -1,11 +1,12 @@
 import type { Language } from '@tarazu/domain/format';
+import type { Translate } from '@tarazu/domain/languages';
 import type { ReactElement, ReactNode } from 'react';
 import type { Format } from './format';
-import type { Translate } from './translate';
 
 import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { i18next } from '@tarazu/domain/languages';
 import { $language } from '#state';
 import { createFormat } from './format';
 import { translate } from './translate';
@@ -25,7 +26,7 @@ const WordsContext = createContext(createWords(translate, $language.get()));
 
 /** Follows the language once for the whole app, since `useTranslation` costs too much to call in every row. */
 export function WordsProvider({ children }: { children: ReactNode }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTranslation(undefined, { i18n: i18next, useSuspense: false });
   const words = useMemo(() => createWords(t as Translate, i18n.language as Language), [t, i18n.language]);
   return <WordsContext value={words}>{children}</WordsContext>;
 }

@@ -1,14 +1,13 @@
 import type { Language } from './language';
 
+import { inEveryLanguage, LOCALES } from './language';
+
 /** A calendar day in India, as `YYYY-MM-DD`. Days sort and compare as strings. */
 export type Day = string;
 
 export const MS_PER_DAY = 86_400_000;
 
-const MONTH_NAMES: Record<Language, string[]> = {
-  en: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
-  hi: ['जनवरी', 'फ़रवरी', 'मार्च', 'अप्रैल', 'मई', 'जून', 'जुलाई', 'अगस्त', 'सितंबर', 'अक्टूबर', 'नवंबर', 'दिसंबर'],
-};
+const MONTH_NAMES = inEveryLanguage((language) => LOCALES[language].months);
 
 /** Days since 1 January 1970, for arithmetic and chart axes. */
 export function toDayNumber(day: Day): number {

@@ -1,4 +1,4 @@
-// The chart calls these on the UI thread, so they import nothing, are marked as worklets,
+// The chart calls these on the UI thread, so they use no library, are marked as worklets,
 // and each is declared above its callers.
 export * from './days';
 export * from './figures';

@@ -1,11 +1,12 @@
-import type { MessageCode, MessageParams } from '../messages';
+import type { TextParams } from '../languages';
+import type { MessageCode } from '../messages';
 import type { ColumnRole, DateOrder, Question } from './answers';
 import type { FileName, FilePrice, ListedOutcome } from './records';
 
 /** Why a row or a file was not simply saved. It is stored unworded, since each reader has their own language. */
 export interface Reason {
   code: MessageCode;
-  params?: MessageParams;
+  params?: TextParams;
   columns?: ColumnRole[];
 }
 

@@ -1,4 +1,5 @@
-import type { MessageCode, MessageParams } from '../messages';
+import type { TextParams } from '../languages';
+import type { MessageCode } from '../messages';
 
 import * as z from 'zod';
 
@@ -34,7 +35,7 @@ function defaultCode(issue: z.core.$ZodRawIssue): MessageCode {
 // Every issue's message is one of our codes: the schema's own, given by `rule`, or else one of the above.
 z.config({ customError: defaultCode });
 
-function issueParams(issue: z.core.$ZodIssue): MessageParams | undefined {
+function issueParams(issue: z.core.$ZodIssue): TextParams | undefined {
   if (issue.code === 'too_small') return { limit: Number(issue.minimum) };
   if (issue.code === 'too_big') return { limit: Number(issue.maximum) };
   return issue.code === 'custom' ? issue.params : undefined;

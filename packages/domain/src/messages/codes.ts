@@ -1,45 +1,30 @@
 import type { Language } from '../format';
-import type { MessageParams } from './wording';
+import type { LoadedTexts, TextParams, Texts } from '../languages';
 
-import { accountsTexts } from './texts/accounts';
-import { alertsTexts } from './texts/alerts';
-import { booksTexts } from './texts/books';
-import { catalogueTexts } from './texts/catalogue';
-import { commonTexts } from './texts/common';
-import { contentTexts } from './texts/content';
-import { importsTexts } from './texts/imports';
-import { moderationTexts } from './texts/moderation';
-import { organisationsTexts } from './texts/organisations';
-import { pricesTexts } from './texts/prices';
-import { tradesTexts } from './texts/trades';
-import { fillWording } from './wording';
+import { mapValues } from 'es-toolkit';
 
-const TEXTS = {
-  ...commonTexts,
-  ...accountsTexts,
-  ...catalogueTexts,
-  ...alertsTexts,
-  ...pricesTexts,
-  ...importsTexts,
-  ...contentTexts,
-  ...organisationsTexts,
-  ...tradesTexts,
-  ...booksTexts,
-  ...moderationTexts,
-};
+import { formatNumber } from '../format';
+import { i18next } from '../languages';
+
+type CodesIn<Part> = Part extends unknown
+  ? { [Subject in keyof Part]: Part[Subject] extends { refusals: infer Worded } ? keyof Worded : never }[keyof Part]
+  : never;
 
 /** The stable `code` of an error reply. */
-export type MessageCode = keyof typeof TEXTS;
+export type ReplyCode = CodesIn<Texts[keyof Texts]>;
+/** A code that this program has the words for. */
+export type MessageCode = CodesIn<LoadedTexts>;
 
 export function isMessageCode(text: string): text is MessageCode {
-  return Object.hasOwn(TEXTS, text);
+  return i18next.exists(`refusals.${text}`);
 }
 
-export function messageText(code: MessageCode, language: Language, params?: MessageParams): string {
-  return fillWording(TEXTS[code], language, params);
+export function messageText(code: MessageCode, language: Language, params: TextParams = {}): string {
+  const written = mapValues(params, (value) => (typeof value === 'number' ? formatNumber(value) : value));
+  return i18next.t(`refusals.${code}`, { ...written, lng: language });
 }
 
 /** Names the message of a zod check: `.refine(isInRange, rule('modal_out_of_range'))`. */
-export function rule(code: MessageCode, params?: MessageParams): { error: MessageCode; params?: MessageParams } {
+export function rule(code: MessageCode, params?: TextParams): { error: MessageCode; params?: TextParams } {
   return { error: code, params };
 }

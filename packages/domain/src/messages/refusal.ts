@@ -1,7 +1,8 @@
 import type { Language } from '../format';
+import type { TextParams } from '../languages';
 import type { MessageCode } from './codes';
-import type { MessageParams } from './wording';
 
+import { BASE_LANGUAGE } from '../format';
 import { messageText } from './codes';
 
 export type RefusalKind =
@@ -21,10 +22,10 @@ export class Refusal extends Error {
   readonly code: MessageCode;
   /** The input at fault, so that a form can show the message beside it. */
   readonly field: string | undefined;
-  readonly params: MessageParams | undefined;
+  readonly params: TextParams | undefined;
 
-  constructor(kind: RefusalKind, code: MessageCode, details: { field?: string; params?: MessageParams } = {}) {
-    super(messageText(code, 'en', details.params));
+  constructor(kind: RefusalKind, code: MessageCode, details: { field?: string; params?: TextParams } = {}) {
+    super(messageText(code, BASE_LANGUAGE, details.params));
     this.name = 'Refusal';
     this.kind = kind;
     this.code = code;

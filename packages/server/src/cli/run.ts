@@ -3,6 +3,7 @@ import type { Layout } from '#platform/layout';
 import { Command } from 'commander';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { loadLanguages } from '#platform/languages';
 import { createLog } from '#platform/log';
 import { OperatorError } from '#platform/operatorError';
 import { adminCommand } from './admin';
@@ -27,6 +28,7 @@ function isForOperator(error: unknown): error is Error {
 }
 
 export async function runCli(layout: Layout): Promise<void> {
+  await loadLanguages();
   const program = new Command('tarazu').description('Mandi prices, a marketplace and account books');
   for (const command of COMMANDS) program.addCommand(command(layout));
   await program.parseAsync().catch((err: unknown) => {

@@ -13,6 +13,7 @@ import { createInProcessBus } from './events/inProcess';
 import { createPostgresBus } from './events/postgres';
 import { createFileStore } from './files';
 import { openJobQueue } from './jobs';
+import { loadLanguages } from './languages';
 import { createLimits } from './limits';
 import { createLog } from './log';
 import { createMailer } from './mail';
@@ -28,6 +29,7 @@ export interface PlatformOptions {
 
 /** Connects and migrates. It serves nothing and runs no job. */
 export async function openPlatform(options: PlatformOptions, knownJobs: Job[]): Promise<Platform> {
+  await loadLanguages();
   const { settings, layout, log = createLog(settings.LOG_LEVEL), now = () => new Date() } = options;
   const { DATABASE_URL } = settings;
   const engine = DATABASE_URL

@@ -23,7 +23,7 @@ import {
   useForm,
   useIsWide,
 } from '#ui';
-import { LanguageButton } from './LanguageButton';
+import { LanguageButtons } from './LanguageButtons';
 import { PasskeyButton } from './PasskeyButton';
 
 /** Until the server has said, the form takes either kind of contact. */
@@ -52,7 +52,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
   });
 
   return (
-    <Screen padded width="narrow" bare actions={<LanguageButton />}>
+    <Screen padded width="narrow" bare actions={<LanguageButtons />}>
       <Stack gap="sm" style={{ paddingTop: isWide ? 3 * space.xxl : 0, paddingBottom: space.sm }}>
         <Row gap="md">
           <Logo size={48} />

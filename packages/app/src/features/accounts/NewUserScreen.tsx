@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { newUserSchema } from '@tarazu/domain/accounts';
-import { LANGUAGES } from '@tarazu/domain/format';
 import { signOut } from '#api';
-import { useLanguage, useT } from '#i18n';
+import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
 import { saveProfile } from '#queries/accounts';
 import { $language } from '#state';
 import { Button, CheckboxField, ChoiceField, Screen, Stack, SubmitButton, useForm } from '#ui';
@@ -31,7 +30,7 @@ export function NewUserScreen(): ReactElement {
         form={form}
         name="language"
         label={t('accounts.newUser.language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+        options={LANGUAGE_OPTIONS}
         onPick={$language.set}
       />
       <ProfileFields form={form} />

@@ -6,9 +6,9 @@ import type { ScreenProps } from '#features';
 import { useState } from 'react';
 
 import { NEWS_CATEGORIES } from '@tarazu/domain/content';
-import { LANGUAGES } from '@tarazu/domain/format';
+import { languageName } from '@tarazu/domain/languages';
 import { isStaff } from '#features';
-import { useLanguage, useT } from '#i18n';
+import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
 import { router, useUser } from '#state';
 import {
   AsOf,
@@ -36,7 +36,7 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
   const renderPost = (post: PostTeaser, index: number): ReactElement => (
     <>
       {post.language !== (news.data?.[index - 1]?.language ?? language) && (
-        <Section title={t(`content.inLanguage.${post.language}`)} />
+        <Section title={t('content.inLanguage', { language: languageName(post.language, ownLanguage) })} />
       )}
       <TeaserRow
         teaser={post}
@@ -53,7 +53,7 @@ export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactEle
         <PickerButton
           icon="languages"
           title={t('content.firstLanguage')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+          options={LANGUAGE_OPTIONS}
           value={language}
           onChange={setLanguage}
         />

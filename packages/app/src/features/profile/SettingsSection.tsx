@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
 
-import { LANGUAGES } from '@tarazu/domain/format';
-import { useLanguage, useT } from '#i18n';
+import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
 import { saveProfile } from '#queries/accounts';
 import { $themeChoice, router, THEME_CHOICES } from '#state';
 import { Divider, Field, ListRow, Section, Segmented, space, Stack, useAction } from '#ui';
@@ -21,7 +20,7 @@ export function SettingsSection(): ReactElement {
         <Field label={t('profile.language')}>
           <Segmented
             label={t('profile.language')}
-            options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+            options={LANGUAGE_OPTIONS}
             value={changeLanguage.isPending ? changeLanguage.variables : language}
             onChange={(chosen) => changeLanguage.mutate(chosen)}
           />

@@ -5,8 +5,7 @@ import type { Words } from '#i18n';
 import { useStore } from '@nanostores/react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { LANGUAGES } from '@tarazu/domain/format';
-import { createWords, translatorFor, useLanguage, useT } from '#i18n';
+import { createWords, LANGUAGE_OPTIONS, translatorFor, useLanguage, useT } from '#i18n';
 import { userStore, useUser } from '#state';
 import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '#ui';
 
@@ -43,7 +42,7 @@ export function ShareTextSheet({ title, compose, onClose }: ShareTextSheetProps)
     >
       <Segmented
         label={t('books.share.language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+        options={LANGUAGE_OPTIONS}
         value={language}
         onChange={(chosen) => $messageLanguage.set(chosen)}
       />

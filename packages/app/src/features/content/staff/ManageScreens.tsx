@@ -6,6 +6,7 @@ import type { Column } from '#ui';
 import { useState } from 'react';
 import { compact } from 'es-toolkit';
 
+import { languageName } from '@tarazu/domain/languages';
 import { api, json, usePagedQuery } from '#api';
 import { useCommodityName } from '#features/catalogue';
 import { useFormat, useT } from '#i18n';
@@ -95,7 +96,7 @@ export function ManageNewsScreen(): ReactElement {
       query={posts}
       columns={[
         { title: t('content.category'), render: (post) => t(`content.categories.${post.category}`) },
-        { title: t('content.editor.language'), render: (post) => t(`languages.${post.language}`) },
+        { title: t('content.editor.language'), render: (post) => languageName(post.language) },
       ]}
       newLabel={t('content.staff.newPost')}
       onNew={() => router.open('PostEditor')}

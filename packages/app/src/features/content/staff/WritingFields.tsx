@@ -7,8 +7,7 @@ import { useDeferredValue, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { LANGUAGES } from '@tarazu/domain/format';
-import { useT } from '#i18n';
+import { LANGUAGE_OPTIONS, useT } from '#i18n';
 import { Button, ChoiceField, Sheet, Stack, Text, TextField, useIsWide } from '#ui';
 import { Markdown } from '#ui/markdown';
 
@@ -47,10 +46,7 @@ export function WritingFields<Values extends WritingValues, Output>({
   });
   return (
     <>
-      <ChoiceField
-        {...field('language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
-      />
+      <ChoiceField {...field('language')} options={LANGUAGE_OPTIONS} />
       <TextField {...field('title')} />
       <TextField
         {...field('body')}

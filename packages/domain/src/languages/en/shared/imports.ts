@@ -1,0 +1,25 @@
+export const imports = {
+  refusals: {
+    file_line_too_long: 'Line {{line}} is too long to be a row of a table',
+    import_too_large: 'The file is over 100 MB. Split it and import the parts',
+    import_columns_unnamed: 'Choose a column for: {{columns}}',
+    import_columns_doubled: 'More than one column could be: {{columns}}. Name each only once',
+  },
+  columnNames: {
+    date: 'Date',
+    state: 'State',
+    district: 'District',
+    mandi: 'Mandi',
+    commodity: 'Commodity',
+    variety: 'Variety',
+    grade: 'Grade',
+    min: 'Min price',
+    modal: 'Modal price',
+    max: 'Max price',
+    arrivals: 'Arrivals',
+    unit: 'Unit',
+    priceUnit: 'Price unit',
+    arrivalsUnit: 'Arrivals unit',
+    ignore: 'Not used',
+  },
+};

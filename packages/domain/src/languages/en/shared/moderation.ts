@@ -1,0 +1,5 @@
+export const moderation = {
+  refusals: {
+    report_note_needed: 'Say what happened',
+  },
+};

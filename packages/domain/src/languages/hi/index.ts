@@ -1,0 +1,12 @@
+import type { Locale } from '../locale';
+
+export const hi: Locale = {
+  englishName: 'Hindi',
+  months: ['जनवरी', 'फ़रवरी', 'मार्च', 'अप्रैल', 'मई', 'जून', 'जुलाई', 'अगस्त', 'सितंबर', 'अक्टूबर', 'नवंबर', 'दिसंबर'],
+  texts: {
+    shared: () => import('./shared'),
+    screens: () => import('./screens'),
+    server: () => import('#serverTexts/hi'),
+  },
+  names: { languages: { English: 'अंग्रेज़ी', Hindi: 'हिन्दी' } },
+};

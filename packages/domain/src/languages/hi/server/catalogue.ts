@@ -1,0 +1,15 @@
+import type { ServerTexts } from '#languages';
+
+export const catalogue: ServerTexts['catalogue'] = {
+  refusals: {
+    commodity_unknown: 'सूची में से जिंस चुनें',
+    commodity_inactive: 'यह जिंस अब चालू नहीं है',
+    commodity_name_taken: '“{{name}}” पहले से {{owner}} जिंस का नाम है',
+    commodity_unit_locked: 'इस जिंस के भाव या सौदे दर्ज हो चुके हैं, इसलिए इकाई नहीं बदल सकती',
+    mandi_unknown: 'सूची में से मंडी चुनें',
+    mandi_inactive: 'यह मंडी अब चालू नहीं है',
+    mandi_name_taken: 'इस ज़िले में “{{name}}” पहले से {{owner}} मंडी का नाम है',
+    catalogue_changed: 'इनमें से एक नाम अभी-अभी किसी ने जोड़ा है। फिर कोशिश करें',
+    merge_into_itself: 'मिलाने के लिए कोई दूसरा नाम चुनें',
+  },
+};

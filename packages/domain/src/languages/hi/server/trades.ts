@@ -1,0 +1,72 @@
+import type { ServerTexts } from '#languages';
+
+export const trades: ServerTexts['trades'] = {
+  refusals: {
+    brokers_only: 'किसी और की ओर से सौदा सिर्फ़ दलाल कर सकते हैं',
+    terms_changed: 'सौदे की शर्तें अभी बदली हैं। उन्हें पढ़कर ऑफ़र दोबारा भेजें',
+    live_trades_full: 'आपके {{limit}} सौदे पहले से चालू हैं। पहले कुछ बंद करें',
+    watchlist_full: 'ज़्यादा से ज़्यादा {{limit}} चालू सौदों पर नज़र रख सकते हैं। पहले कुछ हटाएँ',
+    trading_stopped: 'आपने अपना डेटा मिटाने का अनुरोध किया है, इसलिए अब सिर्फ़ पक्के हो चुके सौदे पूरे कर सकते हैं',
+    party_unreachable: 'आप इनके साथ सौदा नहीं कर सकते',
+    idempotency_key_reused: 'यह Idempotency-Key किसी दूसरे सौदे में इस्तेमाल हो चुकी है',
+    offer_on_own_trade: 'अपने ही सौदे पर ऑफ़र नहीं दे सकते',
+    negotiation_full: 'एक मोलभाव में ज़्यादा से ज़्यादा {{limit}} ऑफ़र और संदेश हो सकते हैं',
+    negotiations_full: 'इस सौदे पर पहले से {{limit}} लोग मोलभाव कर रहे हैं। बाद में कोशिश करें',
+    document_damaged: 'यह फ़ोटो ख़राब है या {{limit}} मेगापिक्सल से बड़ी है। इसे दोबारा खींचें या सहेजें',
+    upload_allowance_spent: '{{days}} दिनों में {{megabytes}} MB तक अपलोड कर सकते हैं। कुछ दस्तावेज़ हटाएँ या बाद में कोशिश करें',
+    document_frozen: 'यह दस्तावेज़ पक्के सौदे का हिस्सा है, इसलिए हटाया नहीं जा सकता',
+  },
+  alerts: {
+    offer_received: {
+      title: '{{commodity}}: {{price}} का ऑफ़र',
+      body: '{{sender}} ने {{quantity}} के लिए {{price}} का ऑफ़र दिया है',
+    },
+    message_received: { title: '{{commodity}}: {{sender}} का संदेश', body: '{{message}}' },
+    offer_lapsed: { title: '{{commodity}}: शर्तें बदलीं', body: 'नई शर्तें पढ़कर अपना ऑफ़र दोबारा दें' },
+    negotiation_rejected: { title: '{{commodity}}: ऑफ़र नामंज़ूर', body: 'सामने वाले ने यह मोलभाव ख़त्म कर दिया है' },
+    negotiation_withdrawn: { title: '{{commodity}}: ऑफ़र वापस लिया गया', body: 'यह मोलभाव ख़त्म हो गया है' },
+    trade_gone: {
+      title: '{{commodity}}: सौदा अब उपलब्ध नहीं',
+      body: 'सौदा बाज़ार से हट गया है, इसलिए आपका मोलभाव ख़त्म हो गया',
+    },
+    trade_expiring: {
+      title: '{{commodity}}: आपका सौदा {{lastDay}} तक ही है',
+      body: 'इसे बाज़ार में बनाए रखने के लिए तारीख़ बढ़ाएँ',
+    },
+    trade_expired: { title: '{{commodity}}: आपके सौदे की मियाद ख़त्म', body: '{{quantity}} दोबारा डालने के लिए इसे खोलें' },
+    trade_closed: { title: '{{commodity}}: आपका सौदा बंद किया गया', body: 'एडमिन ने इसे बाज़ार से हटा दिया है' },
+    deal_agreed: { title: '{{commodity}}: सौदा पक्का', body: '{{quantity}} के लिए आपका {{price}} का ऑफ़र मंज़ूर हुआ' },
+    document_added: { title: '{{commodity}}: नया दस्तावेज़', body: 'सामने वाले ने {{quantity}} के सौदे में एक दस्तावेज़ जोड़ा है' },
+    delivery_marked: {
+      title: '{{commodity}}: डिलीवरी दर्ज हुई',
+      body: 'सौदा पूरा करने के लिए {{quantity}} की डिलीवरी दर्ज करें',
+    },
+    deal_completed: { title: '{{commodity}}: सौदा पूरा हुआ', body: '{{quantity}}, भाव {{price}}। सामने वाले को रेटिंग दें' },
+    cancellation_asked: {
+      title: '{{commodity}}: रद्द करने का अनुरोध',
+      body: 'सामने वाले {{price}} पर {{quantity}} का सौदा रद्द करना चाहते हैं',
+    },
+    cancellation_dropped: {
+      title: '{{commodity}}: सौदा कायम है',
+      body: '{{price}} पर {{quantity}} का सौदा रद्द नहीं होगा',
+    },
+    deal_cancelled: { title: '{{commodity}}: सौदा रद्द', body: '{{price}} पर {{quantity}} का सौदा बंद हो गया है' },
+    deal_handed_over: {
+      title: '{{commodity}}: अब आपके ज़िम्मे',
+      body: 'एक सदस्य ने संस्था छोड़ दी है, इसलिए यह सौदा अब आप सँभालेंगे',
+    },
+    watch_price_changed: { title: '{{commodity}}: भाव बदला', body: 'अब {{price}}, पहले {{oldPrice}}' },
+    watch_negotiating: {
+      title: '{{commodity}}: पहला ऑफ़र आया',
+      body: 'जिस {{quantity}} पर आपकी नज़र है, उस पर मोलभाव शुरू हो गया है',
+    },
+    watch_agreed: { title: '{{commodity}}: सौदा पक्का', body: 'जिस सौदे पर आपकी नज़र थी, वह {{price}} पर पक्का हुआ' },
+    watch_completed: { title: '{{commodity}}: सौदा पूरा हुआ', body: 'जिस सौदे पर आपकी नज़र थी, उसकी डिलीवरी हो गई' },
+    watch_closed: { title: '{{commodity}}: सौदा बंद', body: 'जिस सौदे पर आपकी नज़र थी, वह बंद हो गया' },
+    watch_expired: { title: '{{commodity}}: मियाद ख़त्म', body: 'जिस सौदे पर आपकी नज़र थी, उसकी मियाद ख़त्म हो गई' },
+    watch_expiring: {
+      title: '{{commodity}}: {{lastDay}} तक ही',
+      body: '{{price}} पर {{quantity}} के लिए ऑफ़र देने का आख़िरी मौका',
+    },
+  },
+};

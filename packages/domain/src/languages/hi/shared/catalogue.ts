@@ -1,0 +1,8 @@
+import type { SharedTexts } from '#languages';
+
+export const catalogue: SharedTexts['catalogue'] = {
+  refusals: {
+    district_not_in_state: 'इसी राज्य का ज़िला चुनें',
+    name_without_letters: 'नाम में कोई अक्षर या अंक होना चाहिए',
+  },
+};

@@ -1,0 +1,7 @@
+import type { SharedTexts } from '#languages';
+
+export const moderation: SharedTexts['moderation'] = {
+  refusals: {
+    report_note_needed: 'बताएँ कि क्या हुआ',
+  },
+};

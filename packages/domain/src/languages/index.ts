@@ -1,0 +1,3 @@
+export type * from './locale';
+export * from './names';
+export * from './texts';

@@ -1,0 +1,26 @@
+import type * as screens from './en/screens';
+import type * as server from './en/server';
+import type * as shared from './en/shared';
+
+// English is the base: every other language must have exactly its keys.
+export type ScreenTexts = typeof screens;
+export type ServerTexts = typeof server;
+export type SharedTexts = typeof shared;
+
+export interface Texts {
+  screens: ScreenTexts;
+  server: ServerTexts;
+  /** What both the app and the server say. */
+  shared: SharedTexts;
+}
+
+/** By the English name, which also stands in for one that is left out. */
+export type Names = Record<string, string>;
+
+/** One language. What is not behind a function reaches every device, whichever language it shows. */
+export interface Locale {
+  englishName: string;
+  months: string[];
+  texts: { [Part in keyof Texts]: () => Promise<Texts[Part]> };
+  names?: Record<'languages', Names>;
+}
