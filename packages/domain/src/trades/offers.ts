@@ -1,6 +1,6 @@
 import type { Paise } from '../money';
 import type { Negotiation, Offer, PricedOffer } from './records';
-import type { NegotiationStatus, Party, TradeStatus } from './vocabulary';
+import type { NegotiationStatus, Party, TradeStatus, Turn } from './vocabulary';
 
 import { Refusal } from '../messages';
 import { isDeal, isLive, otherParty } from './vocabulary';
@@ -48,10 +48,13 @@ export function acceptedTerms(
   return { price, quantity };
 }
 
-/** Whose move it is: the other side answers an offer, and its maker renews one that has lapsed. */
+/** The other side answers an offer, and its maker renews one that has lapsed. */
+export function moveAfter({ fromParty, lapsed }: Pick<Offer, 'fromParty' | 'lapsed'>): { by: Party; turn: Turn } {
+  return lapsed ? { by: fromParty, turn: 'offer_again' } : { by: otherParty(fromParty), turn: 'answer_offer' };
+}
+
 export function awaitedParty({ status, latestOffer }: Pick<Negotiation, 'status' | 'latestOffer'>): Party | null {
-  if (status !== 'active' || !latestOffer) return null;
-  return latestOffer.lapsed ? latestOffer.fromParty : otherParty(latestOffer.fromParty);
+  return status === 'active' && latestOffer ? moveAfter(latestOffer).by : null;
 }
 
 export function takesMessages(negotiation: NegotiationStatus, trade: TradeStatus): boolean {

@@ -1,10 +1,12 @@
 import type { Day } from '../days';
 import type { Paise } from '../money';
-import type { Unit } from '../units';
-import type { DeliveryTerms, TradeSide, TradeStatus } from './vocabulary';
+import type { TradeInput } from './inputs';
+import type { Trade } from './records';
+import type { NegotiationStatus, TradeStatus } from './vocabulary';
 
 import { addDays } from '../days';
 import { Refusal } from '../messages';
+import { TRADE_FIELDS } from './inputs';
 import { paymentTermsIn } from './paymentTerms';
 import { isLive } from './vocabulary';
 
@@ -14,49 +16,43 @@ export const MAX_LIVE_TRADES = 1000;
 export const MAX_WATCHED_TRADES = 500;
 
 /** All that an owner states about a trade. */
-export interface TradeTerms {
-  side: TradeSide;
-  commodityId: string;
-  unit: Unit;
-  quantity: number;
-  pricePerUnit: Paise;
-  variety: string | null;
-  moisturePct: number | null;
-  foreignMatterPct: number | null;
-  grade: string | null;
-  specsNote: string | null;
-  deliveryTerms: DeliveryTerms;
-  state: string;
-  district: string;
-  paymentTerms: string;
-  validUntil: Day;
-  onBehalfOf: string | null;
-}
+export type TradeTerms = Omit<Pick<Trade, keyof TradeInput>, 'pricePerUnit'> & { pricePerUnit: Paise };
 
-interface TradeLife {
-  status: TradeStatus;
-  validUntil: Day;
-}
+type TradeLife = Pick<Trade, 'status' | 'validUntil'>;
 
-const LOCKED_BY_AN_OFFER = ['side', 'commodityId', 'unit'] as const;
-
-/** What a bidder relied on. An offer names its own price, and bidders never see a broker's client. */
-const BASIS_OF_AN_OFFER = [
-  ...LOCKED_BY_AN_OFFER,
-  'quantity',
-  'variety',
-  'moisturePct',
-  'foreignMatterPct',
-  'grade',
-  'specsNote',
-  'deliveryTerms',
-  'state',
-  'district',
-] as const satisfies (keyof TradeTerms)[];
+/** What an edit of each term does once there are offers. */
+const WITH_OFFERS: Record<keyof TradeTerms, 'is_refused' | 'voids_them' | 'keeps_them'> = {
+  side: 'is_refused',
+  commodityId: 'is_refused',
+  unit: 'is_refused',
+  quantity: 'voids_them',
+  variety: 'voids_them',
+  moisturePct: 'voids_them',
+  foreignMatterPct: 'voids_them',
+  grade: 'voids_them',
+  specsNote: 'voids_them',
+  deliveryTerms: 'voids_them',
+  state: 'voids_them',
+  district: 'voids_them',
+  paymentTerms: 'voids_them',
+  // An offer names its own price, and bidders never see a broker's client.
+  pricePerUnit: 'keeps_them',
+  onBehalfOf: 'keeps_them',
+  validUntil: 'keeps_them',
+};
 
 /** A trade ends at midnight, whether or not the expiry job has reached it yet. */
 export function statusOn(today: Day, { status, validUntil }: TradeLife): TradeStatus {
   return isLive(status) && validUntil < today ? 'expired' : status;
+}
+
+export function isLiveOn(today: Day, trade: TradeLife): boolean {
+  return isLive(statusOn(today, trade));
+}
+
+/** A thread ends with its trade. */
+export function threadStatusOn(today: Day, trade: TradeLife, status: NegotiationStatus): NegotiationStatus {
+  return status === 'active' && !isLiveOn(today, trade) ? 'rejected' : status;
 }
 
 export function assertLive(trade: TradeLife, today: Day): void {
@@ -77,16 +73,17 @@ export function assertValidity(validUntil: Day, today: Day): void {
 }
 
 export function assertUnlocked(trade: TradeTerms & TradeLife, edited: TradeTerms): void {
-  const field = LOCKED_BY_AN_OFFER.find((name) => trade[name] !== edited[name]);
+  const field = TRADE_FIELDS.find((name) => WITH_OFFERS[name] === 'is_refused' && trade[name] !== edited[name]);
   if (field && trade.status !== 'open') throw new Refusal('conflict', 'term_locked', { field });
 }
 
-type OfferBasis = Pick<TradeTerms, (typeof BASIS_OF_AN_OFFER)[number]> & { paymentTerms: string | null };
+type StatedTerms = Record<keyof TradeTerms, unknown> & { paymentTerms: string | null };
 
 /** Whether standing offers must be made again after this edit. */
-export function voidsOffers(before: OfferBasis, after: OfferBasis): boolean {
-  return (
-    BASIS_OF_AN_OFFER.some((name) => before[name] !== after[name]) ||
-    paymentTermsIn(before.paymentTerms ?? '', 'en') !== paymentTermsIn(after.paymentTerms ?? '', 'en')
+export function voidsOffers(before: StatedTerms, after: StatedTerms): boolean {
+  const meaning = (terms: StatedTerms, name: keyof TradeTerms): unknown =>
+    name === 'paymentTerms' ? paymentTermsIn(terms.paymentTerms ?? '', 'en') : terms[name];
+  return TRADE_FIELDS.some(
+    (name) => WITH_OFFERS[name] !== 'keeps_them' && meaning(before, name) !== meaning(after, name),
   );
 }

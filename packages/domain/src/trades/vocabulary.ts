@@ -31,15 +31,13 @@ export function sideOf(party: Party, postedSide: TradeSide): TradeSide {
 }
 
 /** A live trade is listed in the market, can be edited and takes offers. */
-export function isLive(status: TradeStatus): boolean {
-  return status === 'open' || status === 'negotiating';
-}
-
+export const LIVE_STATUSES: readonly TradeStatus[] = ['open', 'negotiating'];
 /** A deal is a trade that two parties have agreed and not cancelled. */
-export function isDeal(status: TradeStatus): boolean {
-  return status === 'agreed' || status === 'completed';
-}
+export const DEAL_STATUSES: readonly TradeStatus[] = ['agreed', 'completed'];
 
-export function endedWithoutDeal(status: NegotiationStatus): boolean {
+export const isLive = (status: TradeStatus): boolean => LIVE_STATUSES.includes(status);
+export const isDeal = (status: TradeStatus): boolean => DEAL_STATUSES.includes(status);
+
+export function endedWithoutDeal(status: NegotiationStatus): status is 'rejected' | 'withdrawn' {
   return status === 'rejected' || status === 'withdrawn';
 }

@@ -14,7 +14,15 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { DELIVERY_TERMS, NEGOTIATION_STATUSES, PARTIES, TRADE_SIDES, TRADE_STATUSES } from '@tarazu/domain/trades';
+import {
+  DEAL_STATUSES,
+  DELIVERY_TERMS,
+  LIVE_STATUSES,
+  NEGOTIATION_STATUSES,
+  PARTIES,
+  TRADE_SIDES,
+  TRADE_STATUSES,
+} from '@tarazu/domain/trades';
 import { KG_PER_UNIT, UNITS } from '@tarazu/domain/units';
 import { users } from './accounts';
 import { commodities } from './catalogue';
@@ -28,10 +36,11 @@ const STANDARD_UNITS_IN_ONE = `case unit ${Object.entries(KG_PER_UNIT)
 
 const inStandardUnits = (quantity: string): SQL => sql.raw(`${quantity} * ${STANDARD_UNITS_IN_ONE}`);
 const perStandardUnit = (price: string): SQL => sql.raw(`round(${price} / ${STANDARD_UNITS_IN_ONE})`);
+const statusIn = (statuses: readonly string[]): SQL => sql.raw(`"trades"."status" in ('${statuses.join("', '")}')`);
 
 // The planner uses a partial index only when a query repeats its condition with literals, so queries share these.
-export const tradeIsLive = sql.raw(`"trades"."status" in ('open', 'negotiating')`);
-export const tradeIsDeal = sql.raw(`"trades"."status" in ('agreed', 'completed')`);
+export const storedAsLive = statusIn(LIVE_STATUSES);
+export const tradeIsDeal = statusIn(DEAL_STATUSES);
 export const tradeIsInLitres = sql.raw(`"trades"."unit" = 'litre'`);
 
 export const trades = pgTable(
@@ -107,18 +116,18 @@ export const trades = pgTable(
   },
   (table) => [
     // Side has two values, so testing it row by row costs less than doubling these for lists of both sides.
-    index('trades_market_newest').on(table.createdAt, table.id).where(tradeIsLive),
-    index('trades_market_price').on(table.standardPrice, table.id).where(tradeIsLive),
+    index('trades_market_newest').on(table.createdAt, table.id).where(storedAsLive),
+    index('trades_market_price').on(table.standardPrice, table.id).where(storedAsLive),
     index('trades_market_litre_price')
       .on(table.standardPrice, table.id)
-      .where(sql`${tradeIsLive} and ${tradeIsInLitres}`),
-    index('trades_market_quantity').on(table.standardQuantity).where(tradeIsLive),
-    index('trades_market_commodity').on(table.commodityId, table.createdAt, table.id).where(tradeIsLive),
-    index('trades_market_commodity_price').on(table.commodityId, table.standardPrice, table.id).where(tradeIsLive),
-    index('trades_market_state').on(table.state, table.createdAt, table.id).where(tradeIsLive),
-    index('trades_market_district').on(table.state, table.district, table.createdAt, table.id).where(tradeIsLive),
-    index('trades_market_search').using('gin', table.searchVector).where(tradeIsLive),
-    index('trades_expiry').on(table.validUntil).where(tradeIsLive),
+      .where(sql`${storedAsLive} and ${tradeIsInLitres}`),
+    index('trades_market_quantity').on(table.standardQuantity).where(storedAsLive),
+    index('trades_market_commodity').on(table.commodityId, table.createdAt, table.id).where(storedAsLive),
+    index('trades_market_commodity_price').on(table.commodityId, table.standardPrice, table.id).where(storedAsLive),
+    index('trades_market_state').on(table.state, table.createdAt, table.id).where(storedAsLive),
+    index('trades_market_district').on(table.state, table.district, table.createdAt, table.id).where(storedAsLive),
+    index('trades_market_search').using('gin', table.searchVector).where(storedAsLive),
+    index('trades_expiry').on(table.validUntil).where(storedAsLive),
     index('trades_deals').on(table.commodityId, table.agreedAt).where(tradeIsDeal),
     index('trades_owner').on(table.ownerId, table.status),
     index('trades_counterparty').on(table.counterpartyId, table.status),

@@ -12,7 +12,8 @@ export { authenticate, endSessions, startSession } from './sessions';
 export { appointAdmin, listAdminIds, refuseIfLastAdmin } from './staffRoles';
 export { eraseAccount, exportAccount } from './personalData';
 export { recordStaffAction } from './staffLog';
-export { findUserByContact, getUser, lockUser, nameUnlessHidden, storeRating, storeStanding, toMe } from './users';
+export * from './standing';
+export { findUserByContact, getUser, lockUser, storeRating, toMe } from './users';
 
 export const accountsRoutes = createRouter()
   .route('/', signInRoutes)

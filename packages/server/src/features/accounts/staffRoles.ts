@@ -5,13 +5,14 @@ import type { Database, Transaction } from '#platform/db';
 import type { UserRow } from '#schema/accounts';
 import type { StaffSignature } from './staffLog';
 
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { lockName } from '#platform/db';
 import { signInCodes, users } from '#schema/accounts';
 import { issueCode } from './codes';
 import { recordStaffAction } from './staffLog';
+import { userIsActive } from './standing';
 import { findOrCreateUser, lockUser } from './users';
 
 const ROLE_ACTIONS: Record<StaffRole, StaffAction> = {
@@ -25,12 +26,11 @@ function lockAdmins(tx: Transaction): Promise<void> {
   return lockName(tx, 'admins');
 }
 
-/** Those who can be counted on: not suspended, and not waiting to be deleted. */
 export async function listAdminIds(db: Database): Promise<string[]> {
   const admins = await db
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.staffRole, 'admin'), isNull(users.suspendedAt), isNull(users.hiddenAt)));
+    .where(and(eq(users.staffRole, 'admin'), userIsActive));
   return admins.map(({ id }) => id);
 }
 

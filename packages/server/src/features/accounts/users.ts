@@ -4,7 +4,7 @@ import type { Platform } from '#platform';
 import type { Database, Transaction } from '#platform/db';
 import type { UserRow } from '#schema/accounts';
 
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import { newUserSchema } from '@tarazu/domain/accounts';
 import { requireKnownPlace } from '@tarazu/domain/districts';
@@ -12,8 +12,6 @@ import { parseOrRefuse } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
 import { onlyRow } from '#platform/db';
 import { users } from '#schema/accounts';
-
-export const nameUnlessHidden = sql<string | null>`case when ${users.hiddenAt} is null then ${users.name} end`;
 
 export function toMe({ termsAcceptedAt, suspendedAt, deletedAt, hiddenAt, createdAt, ...user }: UserRow): Me {
   return { ...user, authId: user.id, hiddenAt: hiddenAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
@@ -67,11 +65,4 @@ export async function storeRating(
   rating: Pick<UserRow, 'ratingAvg' | 'ratingCount'>,
 ): Promise<void> {
   await db.update(users).set(rating).where(eq(users.id, id));
-}
-
-type Standing = Partial<Pick<UserRow, 'orgId' | 'orgRole' | 'suspendedAt' | 'hiddenAt'>>;
-
-/** Stores what organisations and moderation have decided; the rules are theirs. */
-export async function storeStanding(tx: Transaction, ids: string[], standing: Standing): Promise<void> {
-  await tx.update(users).set(standing).where(inArray(users.id, ids));
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@tarazu/domain/input';
 import type { Account, AccountDetail, UserGroup, UsersQuery } from '@tarazu/domain/moderation';
 import type { SQL } from 'drizzle-orm';
+import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 import type { UserRow } from '#schema/accounts';
 
@@ -10,11 +11,13 @@ import { normaliseContact } from '@tarazu/domain/accounts';
 import { toLatinDigits } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toMe } from '#features/accounts';
+import { tradeHasParty, tradeIsLiveOn } from '#features/trades';
+import { todayOn } from '#platform';
 import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
 import { reports } from '#schema/moderation';
 import { organisations } from '#schema/organisations';
-import { tradeIsLive, trades } from '#schema/trades';
+import { trades } from '#schema/trades';
 
 const GROUPS: Record<UserGroup, SQL | undefined> = {
   all: undefined,
@@ -49,16 +52,16 @@ export async function findAccounts(db: Database, { q, group, cursor, limit }: Us
   return toPage(rows.map(toAccount), limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
-export async function getAccountDetail(db: Database, id: string): Promise<AccountDetail> {
-  const isParty = or(eq(trades.ownerId, id), eq(trades.counterpartyId, id));
+export async function getAccountDetail(platform: Platform, id: string): Promise<AccountDetail> {
+  const { db } = platform;
   const isReported = eq(reports.reportedUserId, id);
   const [found] = await db
     .select({
       user: users,
       organisationName: organisations.name,
-      liveTrades: db.$count(trades, and(eq(trades.ownerId, id), tradeIsLive)),
-      undeliveredDeals: db.$count(trades, and(isParty, eq(trades.status, 'agreed'))),
-      completedDeals: db.$count(trades, and(isParty, eq(trades.status, 'completed'))),
+      liveTrades: db.$count(trades, and(eq(trades.ownerId, id), tradeIsLiveOn(todayOn(platform)))),
+      undeliveredDeals: db.$count(trades, and(tradeHasParty(id), eq(trades.status, 'agreed'))),
+      completedDeals: db.$count(trades, and(tradeHasParty(id), eq(trades.status, 'completed'))),
       reports: db.$count(reports, isReported),
       openReports: db.$count(reports, and(isReported, eq(reports.status, 'open'))),
     })

@@ -57,7 +57,7 @@ export const consoleRoutes = createRouter()
       request: { params: idParams },
       responses: jsonReply(accountDetailSchema),
     }),
-    async (c) => c.json(await getAccountDetail(c.var.platform.db, c.req.valid('param').id), 200),
+    async (c) => c.json(await getAccountDetail(c.var.platform, c.req.valid('param').id), 200),
   )
   .openapi(
     createRoute({
@@ -73,6 +73,6 @@ export const consoleRoutes = createRouter()
       const { id } = c.req.valid('param');
       const change = c.req.valid('json').suspended ? suspendUser : reinstateUser;
       await platform.transaction((tx) => change(platform, tx, user.id, id));
-      return c.json(await getAccountDetail(platform.db, id), 200);
+      return c.json(await getAccountDetail(platform, id), 200);
     },
   );

@@ -4,7 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { SETUP_STEPS } from '@tarazu/domain/moderation';
 import { listAdminIds } from '#features/accounts';
@@ -15,15 +15,8 @@ import { priceSeries } from '#schema/prices';
 import { tallyPendingDeletions } from './deletionRequests';
 
 async function hasRow(db: Database, table: PgTable, where?: SQL): Promise<boolean> {
-  return (
-    (
-      await db
-        .select({ one: sql`1` })
-        .from(table)
-        .where(where)
-        .limit(1)
-    ).length > 0
-  );
+  const rows = await db.select({}).from(table).where(where).limit(1);
+  return rows.length > 0;
 }
 
 export async function readStaffOverview({ db, mail, sms, settings }: Platform): Promise<StaffOverview> {

@@ -9,6 +9,7 @@ import { Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
 import { closeTradeAsAdmin, strikeDeal } from '#features/trades';
+import { todayOn } from '#platform';
 import { lockName } from '#platform/db';
 import { reports } from '#schema/moderation';
 import { reportDecidedAlert } from './alertKinds';
@@ -46,7 +47,7 @@ export function decideReport(
 
   return platform.transaction(async (tx) => {
     await lockName(tx, `report ${id}`);
-    const report = await getReport(tx, id);
+    const report = await getReport(tx, id, todayOn(platform));
     if (report.status !== 'open') throw new Refusal('conflict', 'report_already_decided');
     if (!isSubset(report.possibleRemedies, chosen)) throw new Refusal('conflict', 'report_remedy_stale');
 
@@ -66,6 +67,6 @@ export function decideReport(
     await raiseAlerts(platform, tx, reportDecidedAlert, [
       { to: [report.reporter.id], params: { upheld }, actorId: adminId },
     ]);
-    return getReport(tx, id);
+    return getReport(tx, id, todayOn(platform));
   });
 }

@@ -1,6 +1,8 @@
+import type { Day } from '@tarazu/domain/days';
 import type { Page } from '@tarazu/domain/input';
 import type { Report, ReportDetail, ReportRemedy, ReportsQuery } from '@tarazu/domain/moderation';
 import type { SQL } from 'drizzle-orm';
+import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 import type { UserRow } from '#schema/accounts';
 import type { TradeRow } from '#schema/trades';
@@ -12,6 +14,8 @@ import { pick } from 'es-toolkit';
 import { orNotFound } from '@tarazu/domain/messages';
 import { REPORT_REMEDIES } from '@tarazu/domain/moderation';
 import { toRupees } from '@tarazu/domain/money';
+import { isDeal, isLiveOn, statusOn } from '@tarazu/domain/trades';
+import { todayOn } from '#platform';
 import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
 import { reports } from '#schema/moderation';
@@ -21,17 +25,16 @@ import { toFiledReport } from './reportFiling';
 const NEGOTIATIONS_SHOWN = 20;
 const reporters = alias(users, 'reporters');
 
-function possibleRemedies(user: UserRow, trade: TradeRow | null): ReportRemedy[] {
-  const status = trade?.status;
+function possibleRemedies(user: UserRow, trade: TradeRow | null, today: Day): ReportRemedy[] {
   const possible: Record<ReportRemedy, boolean> = {
-    close_trade: status === 'open' || status === 'negotiating' || status === 'agreed',
-    strike_deal: (status === 'agreed' || status === 'completed') && !trade?.struckAt,
+    close_trade: !!trade && (isLiveOn(today, trade) || trade.status === 'agreed'),
+    strike_deal: !!trade && isDeal(trade.status) && !trade.struckAt,
     suspend_user: !user.suspendedAt && !user.deletedAt,
   };
   return REPORT_REMEDIES.filter((remedy) => possible[remedy]);
 }
 
-async function readReports(db: Database, where: SQL | undefined, order: SQL[], limit: number): Promise<Report[]> {
+async function readReports(db: Database, today: Day, where?: SQL, order: SQL[] = [], limit = 1): Promise<Report[]> {
   const rows = await db
     .select({ report: reports, reporter: { id: reporters.id, name: reporters.name }, user: users, trade: trades })
     .from(reports)
@@ -47,42 +50,42 @@ async function readReports(db: Database, where: SQL | undefined, order: SQL[], l
     reporter,
     reportedUser: pick(user, ['id', 'name']),
     trade: trade && {
-      ...pick(trade, ['id', 'side', 'commodityId', 'unit', 'status']),
+      ...pick(trade, ['id', 'side', 'commodityId', 'unit']),
+      status: statusOn(today, trade),
       quantity: trade.agreedQuantity ?? trade.quantity,
       pricePerUnit: toRupees(trade.agreedPrice ?? trade.pricePerUnit),
     },
     remedies: report.remedies,
-    possibleRemedies: report.status === 'open' ? possibleRemedies(user, trade) : [],
+    possibleRemedies: report.status === 'open' ? possibleRemedies(user, trade, today) : [],
   }));
 }
 
 /** Open reports are a queue, oldest first. Any other list is a history, newest first. */
-export async function listReports(
-  db: Database,
-  { status, userId, cursor, limit }: ReportsQuery,
-): Promise<Page<Report>> {
+export async function listReports(platform: Platform, query: ReportsQuery): Promise<Page<Report>> {
+  const { status, userId, cursor, limit } = query;
   const { after, order } = pagedByTime(status === 'open' ? 'oldest' : 'newest', cursor, reports.createdAt, reports.id);
   const where = and(
     status && eq(reports.status, status),
     userId ? eq(reports.reportedUserId, userId) : undefined,
     after,
   );
-  return toPage(await readReports(db, where, order, limit + 1), limit, ({ createdAt, id }) => [createdAt, id]);
+  const found = await readReports(platform.db, todayOn(platform), where, order, limit + 1);
+  return toPage(found, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
-export async function getReport(db: Database, id: string): Promise<Report> {
-  const [report] = await readReports(db, eq(reports.id, id), [], 1);
+export async function getReport(db: Database, id: string, today: Day): Promise<Report> {
+  const [report] = await readReports(db, today, eq(reports.id, id));
   return orNotFound(report);
 }
 
-export async function getReportDetail(db: Database, id: string): Promise<ReportDetail> {
-  const report = await getReport(db, id);
+export async function getReportDetail(platform: Platform, id: string): Promise<ReportDetail> {
+  const report = await getReport(platform.db, id, todayOn(platform));
   const { reporter, reportedUser, trade } = report;
   const bidOnTradeOf = (bidderId: string, ownerId: string): SQL | undefined =>
     and(eq(negotiations.counterpartyId, bidderId), eq(trades.ownerId, ownerId));
   const between = or(bidOnTradeOf(reporter.id, reportedUser.id), bidOnTradeOf(reportedUser.id, reporter.id));
 
-  const threads = await db
+  const threads = await platform.db
     .select({ id: negotiations.id, commodityId: trades.commodityId, updatedAt: negotiations.updatedAt })
     .from(negotiations)
     .innerJoin(trades, eq(trades.id, negotiations.tradeId))

@@ -33,7 +33,7 @@ export const reportRoutes = createRouter()
       request: { query: reportsQuerySchema },
       responses: jsonReply(pageOf(reportSchema)),
     }),
-    async (c) => c.json(await listReports(c.var.platform.db, c.req.valid('query')), 200),
+    async (c) => c.json(await listReports(c.var.platform, c.req.valid('query')), 200),
   )
   .openapi(
     createRoute({
@@ -44,7 +44,7 @@ export const reportRoutes = createRouter()
       request: { params: idParams },
       responses: jsonReply(reportDetailSchema),
     }),
-    async (c) => c.json(await getReportDetail(c.var.platform.db, c.req.valid('param').id), 200),
+    async (c) => c.json(await getReportDetail(c.var.platform, c.req.valid('param').id), 200),
   )
   .openapi(
     createRoute({

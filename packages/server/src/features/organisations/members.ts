@@ -5,10 +5,10 @@ import type { Caller } from '#platform/http';
 import type { UserRow } from '#schema/accounts';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { lockUser, storeStanding } from '#features/accounts';
+import { isActive, lockUser, storeStanding } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
 import { madeOrgAdminAlert, membershipEndedAlert } from './alertKinds';
-import { activeAdminIds, isActive, lockRoster, orgIdOf, refuseIfOnlyAdmin } from './roster';
+import { activeAdminIds, lockRoster, orgIdOf, refuseIfOnlyAdmin } from './roster';
 
 export async function admitMember(tx: Transaction, orgId: string, userId: string, orgRole: OrgRole): Promise<void> {
   const user = await lockUser(tx, userId);

@@ -2,18 +2,25 @@ import type { Day } from '@tarazu/domain/days';
 import type { Page } from '@tarazu/domain/input';
 import type { Paise } from '@tarazu/domain/money';
 import type { MemberDeal, MemberDealsQuery, OpenVolume, PanelFilter } from '@tarazu/domain/organisations';
+import type { NegotiationStatus } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
+import type { TradeRow } from '#schema/trades';
 import type { Reader } from './roster';
 
-import { and, count, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
+import { endedWithoutDeal, statusOn, threadStatusOn } from '@tarazu/domain/trades';
 import { nameUnlessHidden } from '#features/accounts';
+import { offerIsLatest, tradeIsLiveOn } from '#features/trades';
+import { todayOn } from '#platform';
 import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
-import { negotiations, offers, tradeIsLive, trades } from '#schema/trades';
+import { negotiations, offers, trades } from '#schema/trades';
 import { orgIdOf } from './roster';
 
 export const standardUnitOfTrade = sql<
@@ -32,7 +39,7 @@ export function visibleTo(reader: Reader, filter: PanelFilter, orgId: PgColumn, 
 }
 
 function openAndVisibleTo(reader: Reader, today: Day): SQL | undefined {
-  return and(visibleTo(reader, {}, trades.orgId, trades.ownerId), tradeIsLive, gte(trades.validUntil, today));
+  return and(visibleTo(reader, {}, trades.orgId, trades.ownerId), tradeIsLiveOn(today));
 }
 
 export async function countOpenTradesByMember(db: Database, reader: Reader, today: Day): Promise<Map<string, number>> {
@@ -61,10 +68,16 @@ export function readOpenVolume(db: Database, reader: Reader, today: Day): Promis
     .orderBy(desc(sql`sum(${trades.standardQuantity})`), trades.commodityId);
 }
 
-type DealRow = Omit<MemberDeal, 'pricePerUnit' | 'createdAt'> & { pricePerUnit: Paise; createdAt: Date };
+interface DealRow extends Omit<MemberDeal, 'pricePerUnit' | 'status' | 'createdAt'> {
+  trade: Pick<TradeRow, 'status' | 'validUntil'>;
+  threadStatus?: NegotiationStatus;
+  pricePerUnit: Paise;
+  createdAt: Date;
+}
 
 const sharedDealColumns = {
   tradeId: trades.id,
+  trade: { status: trades.status, validUntil: trades.validUntil },
   memberName: nameUnlessHidden,
   commodityId: trades.commodityId,
   unit: trades.unit,
@@ -79,7 +92,6 @@ function postedTrades(db: Database, reader: Reader, query: MemberDealsQuery): Pr
       side: trades.side,
       quantity: sql`coalesce(${trades.agreedQuantity}, ${trades.quantity})`.mapWith(Number),
       pricePerUnit: sql`coalesce(${trades.agreedPrice}, ${trades.pricePerUnit})`.mapWith(trades.pricePerUnit),
-      status: trades.status,
       createdAt: trades.createdAt,
     })
     .from(trades)
@@ -98,31 +110,33 @@ function offeredDeals(db: Database, reader: Reader, query: MemberDealsQuery): Pr
       side: sideOfBidder,
       quantity: sql`coalesce(${offers.quantity}, ${trades.quantity})`.mapWith(Number),
       pricePerUnit: sql`coalesce(${offers.price}, ${trades.pricePerUnit})`.mapWith(trades.pricePerUnit),
-      status: sql<
-        MemberDeal['status']
-      >`case when ${negotiations.status} in ('active', 'accepted') then ${trades.status} else ${negotiations.status} end`,
+      threadStatus: negotiations.status,
       createdAt: negotiations.createdAt,
     })
     .from(negotiations)
     .innerJoin(trades, eq(trades.id, negotiations.tradeId))
     .innerJoin(users, eq(users.id, negotiations.counterpartyId))
-    .leftJoin(
-      offers,
-      and(eq(offers.negotiationId, negotiations.id), eq(offers.position, negotiations.latestOfferPosition)),
-    )
+    .leftJoin(offers, offerIsLatest)
     .where(and(visibleTo(reader, query, negotiations.orgId, negotiations.counterpartyId), after))
     .orderBy(...order)
     .limit(query.limit + 1);
 }
 
+/** A lost bid shows as lost, whatever became of the trade. */
+function statusOf({ trade, threadStatus }: DealRow, today: Day): MemberDeal['status'] {
+  const thread = threadStatus && threadStatusOn(today, trade, threadStatus);
+  return thread && endedWithoutDeal(thread) ? thread : statusOn(today, trade);
+}
+
 export async function listMemberDeals(
-  db: Database,
+  platform: Platform,
   reader: Reader,
   query: MemberDealsQuery,
 ): Promise<Page<MemberDeal>> {
   const read = query.origin === 'posted' ? postedTrades : offeredDeals;
-  const deals = (await read(db, reader, query)).map((row) => ({
-    ...row,
+  const deals = (await read(platform.db, reader, query)).map((row) => ({
+    ...omit(row, ['trade', 'threadStatus']),
+    status: statusOf(row, todayOn(platform)),
     pricePerUnit: toRupees(row.pricePerUnit),
     createdAt: row.createdAt.toISOString(),
   }));

@@ -34,7 +34,7 @@ export const panelRoutes = createRouter()
       request: { query: memberDealsQuerySchema },
       responses: jsonReply(pageOf(memberDealSchema)),
     }),
-    async (c) => c.json(await listMemberDeals(c.var.platform.db, c.var.user, c.req.valid('query')), 200),
+    async (c) => c.json(await listMemberDeals(c.var.platform, c.var.user, c.req.valid('query')), 200),
   )
   .openapi(
     createRoute({

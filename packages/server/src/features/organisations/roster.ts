@@ -5,6 +5,7 @@ import type { UserRow } from '#schema/accounts';
 import { desc, eq, sql } from 'drizzle-orm';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { isActive } from '#features/accounts';
 import { lockName } from '#platform/db';
 import { users } from '#schema/accounts';
 
@@ -27,10 +28,6 @@ export function readRoster(db: Database, orgId: string): Promise<UserRow[]> {
 export async function lockRoster(tx: Transaction, orgId: string): Promise<UserRow[]> {
   await lockName(tx, `organisation ${orgId}`);
   return readRoster(tx, orgId);
-}
-
-export function isActive({ suspendedAt, hiddenAt }: UserRow): boolean {
-  return !suspendedAt && !hiddenAt;
 }
 
 export function activeAdminIds(roster: UserRow[]): string[] {

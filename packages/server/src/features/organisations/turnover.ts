@@ -1,20 +1,26 @@
+import type { Paise } from '@tarazu/domain/money';
 import type { TurnoverQuery, TurnoverRow } from '@tarazu/domain/organisations';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '#platform/db';
 import type { Caller } from '#platform/http';
 
-import { and, gte, lt, sql } from 'drizzle-orm';
+import { and, between, gte, lt, sql } from 'drizzle-orm';
 
 import { addDays, startOfDay } from '@tarazu/domain/days';
+import { toRupees } from '@tarazu/domain/money';
 import { nameUnlessHidden } from '#features/accounts';
+import { indiaDayOf, roundHalfUp } from '#platform/db';
 import { users } from '#schema/accounts';
 import { priceDays } from '#schema/prices';
 import { tradeIsDeal, trades } from '#schema/trades';
 import { sideOfBidder, standardUnitOfTrade, visibleTo } from './panel';
 
-// India's offset and not its zone's name, which PostgreSQL would look up again for every row.
-const dayOfAgreement = sql`(${trades.agreedAt} at time zone interval '05:30')::date`;
+type TotalsRow = Omit<TurnoverRow, 'value' | 'averagePrice' | 'mandiLevel'> & {
+  value: Paise;
+  averagePrice: Paise | null;
+  mandiLevel: Paise | null;
+};
 
 /**
  * Deals count on the day of agreement, and each is set against the mandi level of that same day, so a move of the
@@ -27,21 +33,24 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
     lt(trades.agreedAt, startOfDay(addDays(query.to, 1))),
   );
   const dealsAs = (orgId: PgColumn, memberId: PgColumn, side: SQLWrapper): SQL => sql`
-    select ${memberId} as member_id, ${side} as side, commodity_id, ${standardUnitOfTrade} as unit, status,
-      agreed_standard_quantity as quantity, round(agreed_price * agreed_quantity) as paise,
-      ${dayOfAgreement} as date
+    select ${memberId} as member_id, ${side} as side, ${trades.commodityId} as commodity_id, ${trades.status} as status,
+      ${standardUnitOfTrade} as unit, ${trades.agreedStandardQuantity} as quantity, ${indiaDayOf(trades.agreedAt)} as date,
+      ${roundHalfUp(sql`${trades.agreedPrice} * ${trades.agreedQuantity}`)} as paise
     from ${trades}
     where ${and(visibleTo(admin, query, orgId, memberId), agreedInPeriod)}`;
+  const priceOfOneCommodity = (exact: SQL): SQL =>
+    sql`case when commodity_id is not null then ${roundHalfUp(exact)} end::float8`;
   const byMember = query.by === 'member';
 
-  const { rows } = await db.execute<TurnoverRow>(sql`
+  const { rows } = await db.execute<TotalsRow>(sql`
     with deals as (
       ${dealsAs(trades.orgId, trades.ownerId, trades.side)}
       union all
       ${dealsAs(trades.counterpartyOrgId, trades.counterpartyId, sideOfBidder)}
-    ), levels as (
-      select commodity_id, date, level from ${priceDays}
-      where commodity_id = any(array(select distinct commodity_id from deals)) and date between ${query.from} and ${query.to}
+    ), levels (commodity_id, date, level) as (
+      select ${priceDays.commodityId}, ${priceDays.date}, ${priceDays.level} from ${priceDays}
+      where ${priceDays.commodityId} = any(array(select distinct commodity_id from deals))
+        and ${between(priceDays.date, query.from, query.to)}
     ), totals as (
       select ${byMember ? sql`member_id` : sql`null::uuid`} as member_id,
         ${byMember && !query.commodityId ? sql`null::uuid` : sql`commodity_id`} as commodity_id,
@@ -56,12 +65,16 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
     )
     select commodity_id as "commodityId", member_id as "memberId", ${nameUnlessHidden} as "memberName", side, unit,
       deals::int, quantity::float8 as "agreedQuantity", coalesce(delivered, 0)::float8 as "deliveredQuantity",
-      (paise / 100)::float8 as value,
-      case when commodity_id is not null then round(paise / quantity) / 100 end::float8 as "averagePrice",
-      compared_deals::int as "comparedDeals",
-      case when commodity_id is not null then round(paise_at_level / compared_quantity) / 100 end::float8 as "mandiLevel",
-      round((compared_paise / paise_at_level - 1) * 100, 2)::float8 as "percentFromLevel"
+      paise::float8 as value, compared_deals::int as "comparedDeals",
+      ${priceOfOneCommodity(sql`paise / quantity`)} as "averagePrice",
+      ${priceOfOneCommodity(sql`paise_at_level / compared_quantity`)} as "mandiLevel",
+      ${roundHalfUp(sql`(compared_paise / paise_at_level - 1) * 100`, 2)}::float8 as "percentFromLevel"
     from totals left join ${users} on ${users.id} = member_id
     order by paise desc, commodity_id, member_id, side`);
-  return rows;
+  return rows.map((row) => ({
+    ...row,
+    value: toRupees(row.value),
+    averagePrice: toRupees(row.averagePrice),
+    mandiLevel: toRupees(row.mandiLevel),
+  }));
 }

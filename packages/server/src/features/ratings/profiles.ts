@@ -1,14 +1,14 @@
 import type { PublicProfile } from '@tarazu/domain/trades';
 import type { Database } from '#platform/db';
 
-import { and, count, desc, eq, isNotNull, or } from 'drizzle-orm';
-import { range } from 'es-toolkit';
+import { and, count, desc, eq, isNotNull } from 'drizzle-orm';
+import { pick, range } from 'es-toolkit';
 
 import { dayInIndia, monthOf } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { MAX_STARS } from '@tarazu/domain/trades';
 import { getUser } from '#features/accounts';
-import { hasProfile } from '#features/trades';
+import { hasProfile, tradeHasParty } from '#features/trades';
 import { ratings } from '#schema/ratings';
 import { trades } from '#schema/trades';
 
@@ -20,7 +20,7 @@ export async function getPublicProfile(db: Database, id: string): Promise<Public
 
   const received = eq(ratings.toUserId, id);
   const [completedDeals, tallies, comments] = await Promise.all([
-    db.$count(trades, and(eq(trades.status, 'completed'), or(eq(trades.ownerId, id), eq(trades.counterpartyId, id)))),
+    db.$count(trades, and(eq(trades.status, 'completed'), tradeHasParty(id))),
     db.select({ stars: ratings.stars, count: count() }).from(ratings).where(received).groupBy(ratings.stars),
     db
       .select()
@@ -30,15 +30,9 @@ export async function getPublicProfile(db: Database, id: string): Promise<Public
       .limit(COMMENTS_SHOWN),
   ]);
 
-  const { name, roleType, state, district, ratingAvg, ratingCount } = user;
   return {
-    id,
-    name: name ?? '',
-    roleType,
-    state,
-    district,
-    ratingAvg,
-    ratingCount,
+    ...pick(user, ['id', 'roleType', 'state', 'district', 'ratingAvg', 'ratingCount']),
+    name: user.name ?? '',
     memberSince: monthOf(dayInIndia(user.createdAt)),
     completedDeals,
     starCounts: range(1, MAX_STARS + 1).map((stars) => tallies.find((tally) => tally.stars === stars)?.count ?? 0),

@@ -7,13 +7,9 @@ import type { NegotiationRow, TradeRow } from '#schema/trades';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { users } from '#schema/accounts';
 import { blocks, reports } from '#schema/moderation';
 
 export type Reader = Pick<Caller, 'id' | 'language' | 'staffRole' | 'orgId' | 'orgRole'>;
-
-/** For a query that joins the trade's owner as `users`. */
-export const ownerIsListed = and(isNull(users.hiddenAt), isNull(users.suspendedAt), isNull(users.deletedAt));
 
 function blockBetween(one: string | Column, other: string | Column): SQL {
   return sql`(${blocks.blockerId} = ${one} and ${blocks.blockedId} = ${other})

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
+import { foundOrganisation, itemsAt } from '#test/people';
 import { addUsers, agreeDeal, alertKinds, makeOffer, postTrade } from '#test/trades';
 import { useServer } from '#test/useServer';
 import { expireTradesJob, warnOfExpiryJob } from '.';
@@ -28,6 +29,41 @@ test("a trade is over at India's midnight, before the job has run", async () => 
   expect(await bidder.get(`/trades/${trade.id}`)).toMatchObject({ status: 'expired', canOffer: false });
   expect((await bidder.get(`/trades?ownerId=${owner.id}`)).items).toEqual([]);
   expect((await bidder.get('/my-deals')).items).toEqual([]);
+});
+
+test('every screen says the same of an expired trade, however late the job is', async () => {
+  const admin = await server.addUser({ staffRole: 'admin' });
+  for (const user of [owner, bidder]) await foundOrganisation(user, []);
+  const { id } = await postTrade(owner, { validUntil: '2026-03-31' });
+  await makeOffer(bidder, { id });
+  const report = await bidder.post('/reports', { userId: owner.id, tradeId: id, reason: 'spam' });
+  const screens = async () => ({
+    detail: await owner.get(`/trades/${id}`),
+    posted: await itemsAt(owner, '/organisation/deals'),
+    offered: await itemsAt(bidder, '/organisation/deals?origin=offered'),
+    myDeals: await itemsAt(bidder, '/my-deals?stage=past'),
+    account: await admin.get(`/users/${owner.id}/account`),
+    report: await admin.get(`/reports/${report.id}`),
+  });
+  const expired = {
+    detail: { status: 'expired', negotiations: [{ status: 'rejected' }] },
+    posted: [{ status: 'expired' }],
+    offered: [{ status: 'rejected' }],
+    myDeals: [{ turn: null, negotiation: { status: 'rejected' } }],
+    account: { liveTrades: 0 },
+    report: { trade: { status: 'expired' }, possibleRemedies: ['suspend_user'] },
+  };
+
+  server.setTime('2026-04-01T00:00+05:30');
+  expect(await screens()).toMatchObject(expired);
+  await runAt(expireTradesJob, '2026-04-01T09:00');
+  expect(await screens()).toMatchObject(expired);
+});
+
+test('a request for deletion does not close a trade that has expired', async () => {
+  server.setTime('2026-04-01T04:30+05:30');
+  await owner.post('/deletion-requests');
+  expect(await owner.get(`/trades/${trade.id}`)).toMatchObject({ status: 'expired' });
 });
 
 test('the job expires live trades once, and never a deal', async () => {

@@ -1,14 +1,15 @@
 import type { Job } from '#platform/jobs';
 import type { TradeChange } from './change';
 
-import { and, between, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, lte, sql } from 'drizzle-orm';
 
 import { addDays, startOfDay, timeInIndia } from '@tarazu/domain/days';
 import { todayOn } from '#platform';
-import { tradeIsLive, trades, watchItems } from '#schema/trades';
+import { storedAsLive, trades, watchItems } from '#schema/trades';
 import { noBlockBetween } from './access';
 import { announceComingExpiry } from './alerts/announce';
 import { lockTrades } from './change';
+import { tradeIsLiveOn } from './conditions';
 import { moveTrades } from './status';
 
 // Small enough that the embedded database's one connection is never held for long.
@@ -23,7 +24,7 @@ function inBatches(step: (change: TradeChange) => Promise<number>): Job['run'] {
 }
 
 async function expireSome(change: TradeChange): Promise<number> {
-  const isDue = and(tradeIsLive, lt(trades.validUntil, todayOn(change.platform)));
+  const isDue = and(storedAsLive, lt(trades.validUntil, todayOn(change.platform)));
   const batch = change.tx.select({ id: trades.id }).from(trades).where(isDue).limit(BATCH_SIZE);
   // The condition is tested again under the lock, since a trade may have been agreed or extended meanwhile.
   const due = await lockTrades(change.tx, and(inArray(trades.id, batch), isDue));
@@ -37,7 +38,7 @@ async function warnSome(change: TradeChange): Promise<number> {
   if (time < DAYTIME.from || time >= DAYTIME.to) return 0;
 
   const today = todayOn(platform);
-  const endsSoon = and(tradeIsLive, between(trades.validUntil, today, addDays(today, 1)));
+  const endsSoon = and(tradeIsLiveOn(today), lte(trades.validUntil, addDays(today, 1)));
 
   const watchIsDue = and(
     eq(trades.id, watchItems.tradeId),

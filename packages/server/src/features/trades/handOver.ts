@@ -4,10 +4,12 @@ import type { TradeChange } from './change';
 import { and, eq, ne, not, or, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
-import { negotiations, tradeIsLive, trades } from '#schema/trades';
+import { todayOn } from '#platform';
+import { negotiations, trades } from '#schema/trades';
 import { noBlockBetween } from './access';
 import { announceHandOver } from './alerts/announce';
 import { isOneOf, lockTrades } from './change';
+import { tradeIsLiveOn } from './conditions';
 import { withdrawThreads } from './negotiations/answers';
 import { hasActiveThread, threadStands } from './negotiations/bids';
 
@@ -20,13 +22,11 @@ export async function handOverLiveDeals(
   change: TradeChange,
   { orgId, fromUserId, toUserId }: { orgId: string; fromUserId: string; toUserId: string },
 ): Promise<void> {
-  const { tx } = change;
+  const { platform, tx } = change;
   const posted = and(eq(trades.ownerId, fromUserId), eq(trades.orgId, orgId));
   const won = and(eq(trades.counterpartyId, fromUserId), eq(trades.counterpartyOrgId, orgId));
-  const locked = await lockTrades(
-    tx,
-    and(or(tradeIsLive, eq(trades.status, 'agreed')), or(posted, won, hasActiveThread(tx, fromUserId))),
-  );
+  const unfinished = or(tradeIsLiveOn(todayOn(platform)), eq(trades.status, 'agreed'));
+  const locked = await lockTrades(tx, and(unfinished, or(posted, won, hasActiveThread(tx, fromUserId))));
   const [owned, bidOn] = partition(locked, ({ ownerId }) => ownerId === fromUserId);
   const isLocked = isOneOf(locked);
   const leaversBid = and(eq(negotiations.counterpartyId, fromUserId), eq(negotiations.orgId, orgId));

@@ -5,9 +5,11 @@ import type { TradeChange } from './change';
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
-import { isLive } from '@tarazu/domain/trades';
-import { negotiations, tradeIsLive, trades } from '#schema/trades';
+import { isLiveOn } from '@tarazu/domain/trades';
+import { todayOn } from '#platform';
+import { negotiations, trades } from '#schema/trades';
 import { lockTrade, lockTrades } from './change';
+import { tradeIsLiveOn } from './conditions';
 import { withdrawThreads } from './negotiations/answers';
 import { hasActiveThread } from './negotiations/bids';
 import { cancelDeals, moveTrades } from './status';
@@ -15,7 +17,7 @@ import { cancelDeals, moveTrades } from './status';
 /** Closes a user's live trades and withdraws their offers. Agreed deals go on. */
 export async function closeLiveDealsOf(change: TradeChange, userId: string): Promise<void> {
   const involved = or(eq(trades.ownerId, userId), hasActiveThread(change.tx, userId));
-  const locked = await lockTrades(change.tx, and(tradeIsLive, involved));
+  const locked = await lockTrades(change.tx, and(tradeIsLiveOn(todayOn(change.platform)), involved));
   const [owned, bidOn] = partition(locked, ({ ownerId }) => ownerId === userId);
   await moveTrades(change, owned, { status: 'closed' });
   await withdrawThreads(change, bidOn, eq(negotiations.counterpartyId, userId));
@@ -34,7 +36,7 @@ export async function endThreadsBetween(change: TradeChange, oneId: string, othe
 export async function closeTradeAsAdmin(change: TradeChange, tradeId: string): Promise<void> {
   const trade = await lockTrade(change.tx, tradeId);
   if (trade.status === 'agreed') await cancelDeals(change, [trade]);
-  if (isLive(trade.status)) await moveTrades(change, [trade], { status: 'closed' });
+  if (isLiveOn(todayOn(change.platform), trade)) await moveTrades(change, [trade], { status: 'closed' });
 }
 
 export async function strikeDeal({ platform, tx }: TradeChange, tradeId: string): Promise<void> {

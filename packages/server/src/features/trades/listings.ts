@@ -7,6 +7,7 @@ import type { Reader } from './access';
 import type { TraderRow } from './traders';
 
 import { and, eq, exists } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
@@ -80,36 +81,21 @@ export async function tradePresenter(
     const isInsider = isOnEitherSide(reader, trade);
     const level = levels.get(trade.commodityId);
     return {
-      id: trade.id,
-      ownerId: trade.ownerId,
+      ...pick(trade, ['id', 'ownerId', 'side', 'commodityId', 'quantity', 'unit', 'agreedQuantity', 'termsVersion']),
+      ...pick(trade, ['variety', 'moisturePct', 'foreignMatterPct', 'grade', 'specsNote']),
+      ...pick(trade, ['deliveryTerms', 'state', 'district', 'paymentTerms', 'validUntil']),
       owner: toTrader(owner, reader.language, isInsider),
       orgId: isOnOwnerSide(reader, trade) ? trade.orgId : null,
       onBehalfOf: isOnOwnerSide(reader, trade) || reader.id === trade.counterpartyId ? trade.onBehalfOf : null,
       byBroker: trade.onBehalfOf !== null,
-      side: trade.side,
-      commodityId: trade.commodityId,
-      variety: trade.variety,
-      moisturePct: trade.moisturePct,
-      foreignMatterPct: trade.foreignMatterPct,
-      grade: trade.grade,
-      specsNote: trade.specsNote,
-      quantity: trade.quantity,
-      unit: trade.unit,
       pricePerUnit: toRupees(trade.pricePerUnit),
       standardPrice: toRupees(trade.standardPrice),
       mandiLevel: level && isLevelFresh(level.date, today) ? toRupees(level.price) : null,
       previousPrice: toRupees(trade.previousPrice),
       priceChangedAt: trade.priceChangedAt?.toISOString() ?? null,
-      deliveryTerms: trade.deliveryTerms,
-      state: trade.state,
-      district: trade.district,
-      paymentTerms: trade.paymentTerms,
-      validUntil: trade.validUntil,
-      termsVersion: trade.termsVersion,
       status: statusOn(today, trade),
       statusChangedAt: trade.statusChangedAt?.toISOString() ?? null,
       agreedPrice: toRupees(trade.agreedPrice),
-      agreedQuantity: trade.agreedQuantity,
       agreedAt: trade.agreedAt?.toISOString() ?? null,
       cancelledAt: trade.cancelledAt?.toISOString() ?? null,
       counterpartyId: isInsider ? trade.counterpartyId : null,

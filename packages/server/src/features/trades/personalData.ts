@@ -1,4 +1,3 @@
-import type { SQL } from 'drizzle-orm';
 import type { Database } from '#platform/db';
 import type { TradeChange } from './change';
 
@@ -6,10 +5,12 @@ import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
 import { pick, uniqBy } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
-import { isLive } from '@tarazu/domain/trades';
+import { isLiveOn } from '@tarazu/domain/trades';
+import { todayOn } from '#platform';
 import { negotiations, offers, tradeDocuments, trades, watchItems } from '#schema/trades';
 import { announceEdit } from './alerts/announce';
 import { isOneOf, lockTrades, updateTrade } from './change';
+import { tradeHasParty } from './conditions';
 import { discardDocuments } from './documents/files';
 import { searchWordsOf } from './market/search';
 import { cancelDeals } from './status';
@@ -46,10 +47,6 @@ const EXPORTED_TRADE_FIELDS = [
   'createdAt',
 ] as const;
 
-function isPartyTo(userId: string): SQL | undefined {
-  return or(eq(trades.ownerId, userId), eq(trades.counterpartyId, userId));
-}
-
 async function eraseTradeText(change: TradeChange, userId: string): Promise<void> {
   const { tx } = change;
   const written = await lockTrades(tx, or(eq(trades.ownerId, userId), arrayContains(trades.formerOwnerIds, [userId])));
@@ -64,7 +61,7 @@ async function eraseTradeText(change: TradeChange, userId: string): Promise<void
   }
 
   // A trade left to an organisation can still be live, with offers that relied on those words.
-  for (const { id, termsVersion } of written.filter(({ status }) => isLive(status))) {
+  for (const { id, termsVersion } of written.filter((trade) => isLiveOn(todayOn(change.platform), trade))) {
     const trade = await updateTrade(tx, id, { termsVersion: termsVersion + 1 });
     await announceEdit(change, trade, { repriced: false, offersVoided: true });
   }
@@ -84,14 +81,14 @@ export async function eraseTradesOf(change: TradeChange, userId: string): Promis
   await tx.update(offers).set({ message: '', idempotencyKey: null }).where(ownEntry);
   await tx.delete(watchItems).where(eq(watchItems.userId, userId));
   await discardDocuments(change, eq(tradeDocuments.uploadedBy, userId));
-  await cancelDeals(change, await lockTrades(tx, and(isPartyTo(userId), eq(trades.status, 'agreed'))));
+  await cancelDeals(change, await lockTrades(tx, and(tradeHasParty(userId), eq(trades.status, 'agreed'))));
 }
 
 export async function exportTradesOf(
   db: Database,
   userId: string,
 ): Promise<Record<'trades' | 'offers' | 'documents' | 'watchlist', object[]>> {
-  const deals = await db.select().from(trades).where(isPartyTo(userId)).orderBy(trades.createdAt);
+  const deals = await db.select().from(trades).where(tradeHasParty(userId)).orderBy(trades.createdAt);
   const entries = await db
     .select({ offer: offers, negotiation: negotiations })
     .from(offers)

@@ -23,10 +23,11 @@ import { lockUser } from '#features/accounts';
 import { getCommodity, requireActiveCommodity } from '#features/catalogue';
 import { todayOn } from '#platform';
 import { onlyRow } from '#platform/db';
-import { tradeIsLive, trades } from '#schema/trades';
+import { trades } from '#schema/trades';
 import { requireOwner } from './access';
 import { announceEdit } from './alerts/announce';
 import { lockTrade, updateTrade } from './change';
+import { tradeIsLiveOn } from './conditions';
 import { searchWordsOf } from './market/search';
 import { moveTrades } from './status';
 import { assertMayActForOthers, assertMayTrade } from './traders';
@@ -83,7 +84,7 @@ export function postTrade(
     assertValidity(terms.validUntil, today);
     if (terms.onBehalfOf) assertMayActForOthers(owner);
     await assertCoherent(tx, terms);
-    if ((await tx.$count(trades, and(owned, tradeIsLive))) >= MAX_LIVE_TRADES) {
+    if ((await tx.$count(trades, and(owned, tradeIsLiveOn(today)))) >= MAX_LIVE_TRADES) {
       throw new Refusal('conflict', 'live_trades_full', { params: { limit: MAX_LIVE_TRADES } });
     }
 

@@ -75,7 +75,7 @@ function endThread(model, { bidder }, verb, status) {
   const thread = model.threadOf(bidder);
   return {
     request: thread && ['POST', `/negotiations/${thread.id}/${verb}`],
-    allowed: thread?.status === 'active',
+    allowed: model.isLive && thread?.status === 'active',
     apply: () => (thread.status = status),
   };
 }

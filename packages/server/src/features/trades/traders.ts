@@ -7,6 +7,7 @@ import { getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { isActive } from '#features/accounts';
 import { users } from '#schema/accounts';
 
 const DELETED_USER: Wording = { en: 'Deleted user', hi: 'हटाया गया उपयोगकर्ता' };
@@ -23,8 +24,8 @@ export const traderColumns = pick(getTableColumns(users), [
 ]);
 export type TraderRow = Pick<UserRow, keyof typeof traderColumns>;
 
-export function hasProfile({ name, hiddenAt, suspendedAt, deletedAt }: TraderRow): boolean {
-  return name !== null && !hiddenAt && !suspendedAt && !deletedAt;
+export function hasProfile(user: TraderRow): boolean {
+  return user.name !== null && isActive(user);
 }
 
 /** Someone who has asked for deletion is still named to those with whom they have a deal to finish. */

@@ -2,15 +2,15 @@ import type { Day } from '@tarazu/domain/days';
 import type { TradeDocumentRow, TradeRow } from '#schema/trades';
 import type { Reader } from '../access';
 
-import { isDeal, isLive, statusOn } from '@tarazu/domain/trades';
+import { isDeal, isLiveOn } from '@tarazu/domain/trades';
 import { isOnEitherSide, partyToTrade } from '../access';
 
 export function seesDocuments(reader: Reader, trade: TradeRow, today: Day): boolean {
-  return isLive(statusOn(today, trade)) || isOnEitherSide(reader, trade);
+  return isLiveOn(today, trade) || isOnEitherSide(reader, trade);
 }
 
 export function mayAddDocuments(reader: Reader, trade: TradeRow, today: Day): boolean {
-  return partyToTrade(trade, reader.id) !== null && (isDeal(trade.status) || isLive(statusOn(today, trade)));
+  return partyToTrade(trade, reader.id) !== null && (isDeal(trade.status) || isLiveOn(today, trade));
 }
 
 /** Each step of a deal freezes the papers that it had then, since the other party relied on them. */

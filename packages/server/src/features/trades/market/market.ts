@@ -12,14 +12,15 @@ import * as z from 'zod';
 import { idField } from '@tarazu/domain/input';
 import { toPaise } from '@tarazu/domain/money';
 import { convertPrice, convertQuantity, standardUnit } from '@tarazu/domain/units';
-import { getUser } from '#features/accounts';
+import { getUser, userIsActive } from '#features/accounts';
 import { readCatalogue } from '#features/catalogue';
 import { todayOn } from '#platform';
 import { readCursor, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
 import { commodities } from '#schema/catalogue';
-import { tradeIsInLitres, tradeIsLive, trades } from '#schema/trades';
-import { noBlockBetween, ownerIsListed } from '../access';
+import { tradeIsInLitres, trades } from '#schema/trades';
+import { noBlockBetween } from '../access';
+import { tradeIsLiveOn } from '../conditions';
 import { findListings, tradePresenter } from '../listings';
 import { waysToMatch } from './search';
 
@@ -58,9 +59,8 @@ async function matchesFilters(platform: Platform, reader: Reader, query: MarketQ
     return wanted === undefined ? undefined : eq(trades[field], wanted);
   });
   return and(
-    tradeIsLive,
-    gte(trades.validUntil, todayOn(platform)),
-    ownerIsListed,
+    tradeIsLiveOn(todayOn(platform)),
+    userIsActive,
     noBlockBetween(reader.id, trades.ownerId),
     ...equalities,
     await withinRanges(platform, query),

@@ -10,12 +10,13 @@ import { compact, keyBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
+import { todayOn } from '#platform';
 import { onlyRow } from '#platform/db';
 import { readCursor, toPage } from '#platform/http';
 import { negotiations, trades } from '#schema/trades';
 import { findListings, tradePresenter } from '../listings';
 import { findBids, toNegotiation } from '../negotiations/bids';
-import { currentStandings, inMilliseconds, isShownTo, standingsOf } from './standings';
+import { currentStandings, inMilliseconds, standingsOf, tradesShownTo } from './standings';
 
 const cursorKey = z.tuple([z.int32(), z.int(), idField]);
 
@@ -24,12 +25,12 @@ function pageOfStandings(platform: Platform, userId: string, { stage, cursor, li
   const current = currentStandings(platform, userId);
   const pastPage = sql`
     select id from (
-      select id, updated_at from trades where owner_id = ${userId}
+      select ${trades.id}, ${trades.updatedAt} from ${trades} where ${trades.ownerId} = ${userId}
       union all
-      select trades.id, updated_at from trades join users on users.id = owner_id
-      where trades.id in (select trade_id from negotiations where counterparty_id = ${userId})
-        and owner_id <> ${userId} and ${isShownTo(userId)}
-    ) seated
+      select ${trades.id}, ${trades.updatedAt} from ${tradesShownTo(userId)}
+      where ${trades.ownerId} <> ${userId} and ${trades.id} in (
+        select ${negotiations.tradeId} from ${negotiations} where ${negotiations.counterpartyId} = ${userId})
+    ) seated (id, updated_at)
     where id not in (select "tradeId" from (${current}) standing)
       ${after && sql`and (0, ${inMilliseconds(sql`updated_at`)}, id) < ${after}`}
     order by updated_at desc, id desc
@@ -58,7 +59,7 @@ export async function listMyDeals(platform: Platform, reader: Reader, query: MyD
   const items = page.items.flatMap(({ tradeId, party, turn, unread, activeNegotiations }) => {
     const [listing, bid] = [listingOf[tradeId], bidOf[tradeId]];
     if (!listing) return [];
-    const negotiation = bid ? toNegotiation(reader, listing.trade, bid) : null;
+    const negotiation = bid ? toNegotiation(reader, listing.trade, bid, todayOn(platform)) : null;
     return { trade: present(listing), myParty: party, turn, unread, activeNegotiations, negotiation };
   });
   return { ...page, items };

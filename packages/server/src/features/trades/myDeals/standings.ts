@@ -1,13 +1,18 @@
 import type { Party, Turn } from '@tarazu/domain/trades';
-import type { SQL } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { Platform } from '#platform';
 
 import { sql } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
+import { moveAfter, PARTIES } from '@tarazu/domain/trades';
+import { userIsActive } from '#features/accounts';
 import { todayOn } from '#platform';
-import { tradeIsLive } from '#schema/trades';
-import { ownerIsListed } from '../access';
+import { users } from '#schema/accounts';
+import { ratings } from '#schema/ratings';
+import { negotiations, offers, trades } from '#schema/trades';
+import { tradeHasParty, tradeIsLiveOn } from '../conditions';
+import { offerIsLatest } from '../negotiations/bids';
 
 /** A completed deal can be rated for ever, but asks for it only this long. */
 const RATING_REMINDER_DAYS = 14;
@@ -25,77 +30,84 @@ export type Standing = {
   activityMs: number;
 };
 
-export const inMilliseconds = (instant: SQL): SQL => sql`round(date_part('epoch', ${instant}) * 1000)`;
+export const inMilliseconds = (instant: SQLWrapper): SQL => sql`round(date_part('epoch', ${instant}) * 1000)`;
 
-export const isShownTo = (userId: string): SQL => sql`(${userId} in (owner_id, counterparty_id) or ${ownerIsListed})`;
+/** Of the trades that the user posted or bid on, those that they may still see. */
+export const tradesShownTo = (userId: string): SQL =>
+  sql`${trades} join ${users} on ${users.id} = ${trades.ownerId} and (${tradeHasParty(userId)} or ${userIsActive})`;
+
+const isAgreed = sql`${trades.status} = 'agreed'`;
 
 function completedLately(platform: Platform): SQL {
-  return sql`completed_at > ${daysAfter(platform.now(), -RATING_REMINDER_DAYS)}`;
+  return sql`${trades.completedAt} > ${daysAfter(platform.now(), -RATING_REMINDER_DAYS)}`;
 }
 
-/** The trades among these that the user has a seat at and may still see, with that seat as `party`. */
-function seatsAt(userId: string, tradeIds: SQL): SQL {
-  return sql`
-    select trades.*, case when owner_id = ${userId} then 'owner' else 'counterparty' end as party
-    from trades
-    join users on users.id = owner_id
-    where trades.id = any(array(${tradeIds})) and ${isShownTo(userId)}`;
-}
+/** The domain's answer for each kind of latest offer, as the branches of a `case`. */
+const MOVES = PARTIES.flatMap((fromParty) =>
+  [false, true].map((lapsed) => {
+    const { by, turn } = moveAfter({ fromParty, lapsed });
+    return sql`when party = ${by} and ${offers.fromParty} = ${fromParty}
+      and (${offers.termsVersion} <> ${trades.termsVersion}) = ${lapsed} then ${turn}`;
+  }),
+);
 
 /** Sums up the user's threads on the trade of the enclosing query. */
-function threadsSummary(userId: string, isOnOffer: SQL): SQL {
+function threadsSummary(userId: string, isLive: SQL): SQL {
+  const isActive = sql`(${negotiations.status} = 'active' and ${isLive})`;
   return sql`
     select min(turn) as offer_turn, coalesce(sum(unread), 0)::int as unread,
       count(*) filter (where is_active)::int as active,
-      max(updated_at) filter (where is_active or unread > 0 or (is_accepted and trades.status = 'agreed')) as written_at,
-      (array_agg(id order by is_accepted desc, turn, unread > 0 desc, is_active desc, updated_at desc))[1] as leading_id
+      max(written_at) filter (where is_active or unread > 0 or (is_accepted and ${isAgreed})) as written_at,
+      (array_agg(id order by is_accepted desc, turn, unread > 0 desc, is_active desc, written_at desc))[1] as leading_id
     from (
-      select n.id, n.updated_at, n.status = 'accepted' as is_accepted, n.status = 'active' and ${isOnOffer} as is_active,
-        case party when 'owner' then owner_unread else counterparty_unread end as unread,
-        case
-          when n.status <> 'active' or not ${isOnOffer} then null
-          when o.terms_version = trades.terms_version and from_party <> party then 'answer_offer'
-          when o.terms_version <> trades.terms_version and from_party = party then 'offer_again'
-        end as turn
-      from negotiations n
-      left join offers o on negotiation_id = n.id and position = latest_offer_position
-      where trade_id = trades.id and (party = 'owner' or n.counterparty_id = ${userId})
+      select ${negotiations.id} as id, ${negotiations.updatedAt} as written_at,
+        ${negotiations.status} = 'accepted' as is_accepted, ${isActive} as is_active,
+        case party when 'owner' then ${negotiations.ownerUnread} else ${negotiations.counterpartyUnread} end as unread,
+        case when not ${isActive} then null ${sql.join(MOVES, sql` `)} end as turn
+      from ${negotiations} left join ${offers} on ${offerIsLatest}
+      where ${negotiations.tradeId} = ${trades.id} and (party = 'owner' or ${negotiations.counterpartyId} = ${userId})
     ) thread`;
 }
 
 export function standingsOf(platform: Platform, userId: string, tradeIds: SQL): SQL {
-  const isOnOffer = sql`(${tradeIsLive} and valid_until >= ${todayOn(platform)})`;
-  const isParty = sql`(party = 'owner' or counterparty_id is not distinct from ${userId})`;
+  const isLive = tradeIsLiveOn(todayOn(platform));
+  const isParty = sql`(${tradeHasParty(userId)} is true)`;
   const turn = sql`
     case
-      when not ${isParty} or ${tradeIsLive} then offer_turn
-      when cancel_requested_by <> party then 'answer_cancellation'
-      when status = 'agreed' and cancel_requested_by is null
-        and (case party when 'owner' then counterparty_delivered_at else owner_delivered_at end) is not null
+      when not ${isParty} or ${isLive} then offer_turn
+      when ${trades.cancelRequestedBy} <> party then 'answer_cancellation'
+      when ${isAgreed} and ${trades.cancelRequestedBy} is null
+        and case party when 'owner' then ${trades.counterpartyDeliveredAt} else ${trades.ownerDeliveredAt} end is not null
         then 'confirm_delivery'
       when ${completedLately(platform)}
-        and (select count(*) from ratings where trade_id = trades.id and from_party = party) = 0
+        and (select count(*) from ${ratings} where ${ratings.tradeId} = ${trades.id} and ${ratings.fromParty} = party) = 0
         then 'rate'
     end`;
   return sql`
     select *, case when turn is not null then 2 else least(unread, 1) end as urgency
     from (
-      select id as "tradeId", party, ${turn} as turn, unread, active as "activeNegotiations", leading_id as "negotiationId",
-        active > 0 or (${isParty} and (status = 'agreed' or ${isOnOffer})) as under_way,
-        ${inMilliseconds(sql`greatest(updated_at, written_at)`)} as "activityMs"
-      from (${seatsAt(userId, tradeIds)}) trades
-      cross join lateral (${threadsSummary(userId, isOnOffer)}) threads
+      select ${trades.id} as "tradeId", party, ${turn} as turn, unread,
+        active as "activeNegotiations", leading_id as "negotiationId",
+        active > 0 or (${isParty} and (${isAgreed} or ${isLive})) as under_way,
+        ${inMilliseconds(sql`greatest(${trades.updatedAt}, written_at)`)} as "activityMs"
+      from ${tradesShownTo(userId)}
+      cross join lateral (select case ${trades.ownerId} when ${userId} then 'owner' else 'counterparty' end as party) seat
+      cross join lateral (${threadsSummary(userId, isLive)}) threads
+      where ${trades.id} = any(array(${tradeIds}))
     ) standing`;
 }
 
 /** Trades that are under way or want the user's attention. Years of finished ones are ruled out before any thread is read. */
 export function currentStandings(platform: Platform, userId: string): SQL {
+  const { tradeId, counterpartyId, status, counterpartyUnread, ownerUnread } = negotiations;
   const candidates = sql`
-    select id from trades
-    where ${userId} in (owner_id, counterparty_id) and (${tradeIsLive} or status = 'agreed' or ${completedLately(platform)})
+    select ${trades.id} from ${trades}
+    where ${tradeHasParty(userId)} and (${tradeIsLiveOn(todayOn(platform))} or ${isAgreed} or ${completedLately(platform)})
     union all
-    select trade_id from negotiations where counterparty_id = ${userId} and (status = 'active' or counterparty_unread > 0)
+    select ${tradeId} from ${negotiations}
+    where ${counterpartyId} = ${userId} and (${status} = 'active' or ${counterpartyUnread} > 0)
     union all
-    select trade_id from negotiations join trades on trades.id = trade_id where owner_id = ${userId} and owner_unread > 0`;
+    select ${tradeId} from ${negotiations} join ${trades} on ${trades.id} = ${tradeId}
+    where ${trades.ownerId} = ${userId} and ${ownerUnread} > 0`;
   return sql`select * from (${standingsOf(platform, userId, candidates)}) standing where under_way or urgency > 0`;
 }

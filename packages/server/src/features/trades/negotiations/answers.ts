@@ -8,7 +8,7 @@ import type { TradeChange } from '../change';
 import { and, eq } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
-import { acceptedTerms, assertActive, assertLive } from '@tarazu/domain/trades';
+import { acceptedTerms, assertActive, assertLive, threadStatusOn } from '@tarazu/domain/trades';
 import { todayOn } from '#platform';
 import { onlyRow } from '#platform/db';
 import { negotiations, offers, trades } from '#schema/trades';
@@ -61,7 +61,7 @@ export function endNegotiation(
 ): Promise<void> {
   return platform.transaction(async (tx) => {
     const { trade, negotiation, party } = await lockOwnThread(tx, userId, id);
-    assertActive(negotiation);
+    assertActive({ status: threadStatusOn(todayOn(platform), trade, negotiation.status) });
     const change = { platform, tx, actorId: userId };
     const ended = await endThreads(change, eq(negotiations.id, id), { status, endedBy: party });
     await announceThreadEnds(change, [trade], ended);

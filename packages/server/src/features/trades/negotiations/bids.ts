@@ -1,3 +1,4 @@
+import type { Day } from '@tarazu/domain/days';
 import type { Negotiation, Offer } from '@tarazu/domain/trades';
 import type { SQL } from 'drizzle-orm';
 import type { Database } from '#platform/db';
@@ -6,9 +7,10 @@ import type { Reader } from '../access';
 import type { TraderRow } from '../traders';
 
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
-import { hasTerms, MAX_ACTIVE_NEGOTIATIONS } from '@tarazu/domain/trades';
+import { hasTerms, MAX_ACTIVE_NEGOTIATIONS, threadStatusOn } from '@tarazu/domain/trades';
 import { users } from '#schema/accounts';
 import { negotiations, offers, trades } from '#schema/trades';
 import { isOnBidderSide, isOnOwnerSide, partyToThread } from '../access';
@@ -23,6 +25,11 @@ export interface Bid {
 
 export const threadStands = inArray(negotiations.status, ['active', 'accepted']);
 
+export const offerIsLatest = and(
+  eq(offers.negotiationId, negotiations.id),
+  eq(offers.position, negotiations.latestOfferPosition),
+);
+
 export function hasActiveThread(db: Database, counterpartyId: string): SQL {
   const active = and(eq(negotiations.counterpartyId, counterpartyId), eq(negotiations.status, 'active'));
   // As an array, so that the planner can use an index on each side of an OR.
@@ -34,10 +41,7 @@ export function findBids(db: Database, where: SQL | undefined, orderBy: SQL[] = 
     .select({ negotiation: negotiations, bidder: traderColumns, latestOffer: offers })
     .from(negotiations)
     .innerJoin(users, eq(users.id, negotiations.counterpartyId))
-    .leftJoin(
-      offers,
-      and(eq(offers.negotiationId, negotiations.id), eq(offers.position, negotiations.latestOfferPosition)),
-    )
+    .leftJoin(offers, offerIsLatest)
     .where(where)
     .orderBy(...orderBy)
     .limit(MAX_ACTIVE_NEGOTIATIONS);
@@ -50,29 +54,27 @@ export function findStandingThreads(db: Database, tradeIds: string[]): Promise<N
     .where(and(inArray(negotiations.tradeId, tradeIds), threadStands));
 }
 
-export function toOffer(trade: TradeRow, { termsVersion, idempotencyKey, ...offer }: OfferRow): Offer {
+export function toOffer(trade: TradeRow, offer: OfferRow): Offer {
   return {
-    ...offer,
+    ...pick(offer, ['id', 'negotiationId', 'position', 'fromUserId', 'fromParty', 'quantity', 'message']),
     price: toRupees(offer.price),
-    lapsed: offer.price !== null && termsVersion !== trade.termsVersion,
+    lapsed: offer.price !== null && offer.termsVersion !== trade.termsVersion,
     createdAt: offer.createdAt.toISOString(),
   };
 }
 
-export function toNegotiation(reader: Reader, trade: TradeRow, { negotiation, bidder, latestOffer }: Bid): Negotiation {
-  const { id, tradeId, counterpartyId, status, endedBy } = negotiation;
+export function toNegotiation(reader: Reader, trade: TradeRow, bid: Bid, today: Day): Negotiation {
+  const { negotiation, bidder, latestOffer } = bid;
+  const status = threadStatusOn(today, trade, negotiation.status);
   const myParty = partyToThread(trade, negotiation, reader.id);
   const isInsider = isOnBidderSide(reader, negotiation) || (status === 'accepted' && isOnOwnerSide(reader, trade));
   const seesClient = isOnBidderSide(reader, negotiation) || (status === 'accepted' && myParty === 'owner');
   const offer = latestOffer && toOffer(trade, latestOffer);
   return {
-    id,
-    tradeId,
-    counterpartyId,
+    ...pick(negotiation, ['id', 'tradeId', 'counterpartyId', 'endedBy']),
     counterparty: toTrader(bidder, reader.language, isInsider),
     onBehalfOf: seesClient ? negotiation.onBehalfOf : null,
     status,
-    endedBy,
     latestOffer: offer && hasTerms(offer) ? offer : null,
     myParty,
     unread: myParty ? negotiation[`${myParty}Unread`] : 0,

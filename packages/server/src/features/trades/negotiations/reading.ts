@@ -9,6 +9,7 @@ import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { takesMessages } from '@tarazu/domain/trades';
 import { recordStaffAction } from '#features/accounts';
+import { todayOn } from '#platform';
 import { negotiations, offers, trades } from '#schema/trades';
 import { isBlocked, isInThread, isOnOwnerSide, partyToThread, reviewCovers, reviewOf } from '../access';
 import { getListing, toTrade } from '../listings';
@@ -50,7 +51,7 @@ export async function listNegotiations(
   ]);
   if (bids.some(({ negotiation }) => !isInThread(reader, trade, negotiation)))
     await logReview(platform, reader, trade.id);
-  return bids.map((bid) => toNegotiation(reader, trade, bid));
+  return bids.map((bid) => toNegotiation(reader, trade, bid, todayOn(platform)));
 }
 
 export async function getThread(platform: Platform, reader: Reader, id: string): Promise<Thread> {
@@ -70,7 +71,7 @@ export async function getThread(platform: Platform, reader: Reader, id: string):
     db.select().from(offers).where(eq(offers.negotiationId, id)).orderBy(offers.position),
     isBlocked(db, listing.trade.ownerId, counterpartyId),
   ]);
-  const negotiation = toNegotiation(reader, listing.trade, bid);
+  const negotiation = toNegotiation(reader, listing.trade, bid, todayOn(platform));
   return {
     ...negotiation,
     trade,

@@ -13,10 +13,13 @@ import { groupBy, keyBy } from 'es-toolkit';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { MAX_WATCHED_TRADES } from '@tarazu/domain/trades';
+import { userIsActive } from '#features/accounts';
+import { todayOn } from '#platform';
 import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
-import { tradeIsLive, trades, watchItems } from '#schema/trades';
-import { noBlockBetween, ownerIsListed } from '../access';
+import { trades, watchItems } from '#schema/trades';
+import { noBlockBetween } from '../access';
+import { tradeIsLiveOn } from '../conditions';
 import { findListings, getListing, tradePresenter } from '../listings';
 
 async function toWatchItems(platform: Platform, reader: Reader, listings: Listing[]): Promise<WatchItem[]> {
@@ -55,7 +58,7 @@ function isWatchedBy(db: Database, userId: string): SQL {
 export async function listWatchlist(platform: Platform, reader: Reader, query: PageQuery): Promise<Page<WatchItem>> {
   const { after, order } = pagedByTime('newest', query.cursor, trades.updatedAt, trades.id);
   const listings = await findListings(platform.db, reader, {
-    where: and(isWatchedBy(platform.db, reader.id), ownerIsListed, noBlockBetween(reader.id, trades.ownerId), after),
+    where: and(isWatchedBy(platform.db, reader.id), userIsActive, noBlockBetween(reader.id, trades.ownerId), after),
     orderBy: order,
     limit: query.limit + 1,
   });
@@ -66,10 +69,8 @@ export async function listWatchlist(platform: Platform, reader: Reader, query: P
 export async function watchTrade(platform: Platform, reader: Reader, tradeId: string): Promise<WatchItem> {
   const { db } = platform;
   const listing = await getListing(db, reader, tradeId);
-  if (
-    !listing.watched &&
-    (await db.$count(trades, and(isWatchedBy(db, reader.id), tradeIsLive))) >= MAX_WATCHED_TRADES
-  ) {
+  const counted = and(isWatchedBy(db, reader.id), tradeIsLiveOn(todayOn(platform)));
+  if (!listing.watched && (await db.$count(trades, counted)) >= MAX_WATCHED_TRADES) {
     throw new Refusal('conflict', 'watchlist_full', { params: { limit: MAX_WATCHED_TRADES } });
   }
   await db
@@ -103,9 +104,7 @@ export async function findWatchers(db: Database, tradeIds: string[]): Promise<(t
     .from(watchItems)
     .innerJoin(trades, eq(trades.id, watchItems.tradeId))
     .innerJoin(users, eq(users.id, trades.ownerId))
-    .where(
-      and(inArray(watchItems.tradeId, tradeIds), ownerIsListed, noBlockBetween(watchItems.userId, trades.ownerId)),
-    );
+    .where(and(inArray(watchItems.tradeId, tradeIds), userIsActive, noBlockBetween(watchItems.userId, trades.ownerId)));
   const watchesOn = groupBy(watches, ({ tradeId }) => tradeId);
   return (tradeId) => watchesOn[tradeId]?.map(({ userId }) => userId) ?? [];
 }

@@ -1,0 +1,15 @@
+import type { Day } from '@tarazu/domain/days';
+import type { SQL } from 'drizzle-orm';
+
+import { eq, gte, sql } from 'drizzle-orm';
+
+import { storedAsLive, trades } from '#schema/trades';
+
+/** As `isLiveOn`. The stored status alone is wrong from midnight until the expiry job has run. */
+export function tradeIsLiveOn(today: Day): SQL {
+  return sql`(${storedAsLive} and ${gte(trades.validUntil, today)})`;
+}
+
+export function tradeHasParty(userId: string): SQL {
+  return sql`(${eq(trades.ownerId, userId)} or ${eq(trades.counterpartyId, userId)})`;
+}
