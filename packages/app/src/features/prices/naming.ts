@@ -7,7 +7,7 @@ import { selectionKey } from '@tarazu/domain/prices';
 import { nameKey, soundKey } from '@tarazu/domain/search';
 
 /** A pin or an alert. */
-export type Followed = Omit<PricePin, 'trend'>;
+type Followed = Omit<PricePin, 'trend'>;
 
 export interface PriceNames {
   commodity: string;

@@ -5,6 +5,7 @@ import type { ChipProps, Choices, RecordOption, SheetProps } from './Picker';
 
 import { sortBy } from 'es-toolkit';
 
+import { LANGUAGES } from '@tarazu/domain/format';
 import { stateName, STATES } from '@tarazu/domain/places';
 import { createSearch } from '@tarazu/domain/search';
 import { useLanguage, useT } from '#i18n';
@@ -22,7 +23,7 @@ function searchPlaces<Place extends string>(
   text: string,
 ): RecordOption<Place>[] {
   const options = places.map((place) => ({ record: place, value: place, label: nameOf(place, language) }));
-  return createSearch(sortBy(options, ['label']), ({ value }) => [value, nameOf(value, 'hi')])(text);
+  return createSearch(sortBy(options, ['label']), ({ value }) => LANGUAGES.map((each) => nameOf(value, each)))(text);
 }
 
 export function useStateChoices(value: string | null | undefined): Choices<State> {

@@ -8,12 +8,12 @@ import { localName } from '@tarazu/domain/catalogue';
 import { priceOn, toIndex } from '@tarazu/domain/compare';
 import { formatNumber, fromDayNumber, NO_VALUE } from '@tarazu/domain/format';
 import { percentChange } from '@tarazu/domain/money';
-import { useFormat, useLanguage, useT } from '#i18n';
+import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
 import { usePriceSummary } from '#queries/prices';
 import { router } from '#state';
 import { IconButton, ListRow, PriceChange, Row, Skeleton, Text } from '#ui';
 import { LineKey } from '../chart/Readout';
-import { scopeName } from '../selection/names';
+import { varietyName } from '../selection/VarietySheet';
 
 export const SCALES = ['index', 'rupees'] as const;
 export type Scale = (typeof SCALES)[number];
@@ -40,7 +40,8 @@ export function PairRow({ pair, line, color, base, absence, day, scale, onRemove
   const language = useLanguage();
   const subject = usePriceSummary(pair).data;
   const name = subject && localName(subject.commodity, language);
-  const scope = subject && scopeName(subject, pair.variety, t, language);
+  const place = subject?.mandi ? localName(subject.mandi, language) : t('commodity.allIndia');
+  const scope = subject && joinFacts(place, pair.variety !== undefined && varietyName(pair.variety, t));
   const point = day === undefined ? null : priceOn(line, day);
 
   let figures = (

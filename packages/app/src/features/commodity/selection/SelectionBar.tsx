@@ -6,9 +6,8 @@ import { useState } from 'react';
 import { localName } from '@tarazu/domain/catalogue';
 import { useLanguage, useT } from '#i18n';
 import { ChipBar, FilterChip } from '#ui';
-import { varietyName } from './names';
 import { PricedMandiSheet } from './PricedMandiSheet';
-import { VarietySheet } from './VarietySheet';
+import { varietyName, VarietySheet } from './VarietySheet';
 
 interface SelectionBarProps {
   selection: PriceSelection;

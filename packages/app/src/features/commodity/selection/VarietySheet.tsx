@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import type { Translate } from '#i18n';
 
 import { useT } from '#i18n';
 import { PickerSheet } from '#ui';
-import { varietyName } from './names';
+
+export function varietyName(variety: string, t: Translate): string {
+  return variety || t('commodity.noVariety');
+}
 
 interface VarietySheetProps {
   varieties: readonly string[];
