@@ -10,7 +10,8 @@ function raise({ platform }: TestServer, user: TestUser, title: string, topic: A
     name: 'test',
     topic,
     link: () => '/alerts/settings',
-    text: { en: () => ({ title, body: '<b>₹5,500</b>' }), hi: () => ({ title: 'सरसों का नया भाव', body: '₹5,500' }) },
+    text: (_, language) =>
+      language === 'hi' ? { title: 'सरसों का नया भाव', body: '₹5,500' } : { title, body: '<b>₹5,500</b>' },
   };
   return platform.transaction((tx) => raiseAlerts(platform, tx, kind, [{ to: [user.id], params: null }]));
 }

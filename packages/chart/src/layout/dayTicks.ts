@@ -1,10 +1,17 @@
 'worklet';
 
-import type { Language } from '@tarazu/domain/format';
 import type { DayRange } from '../types';
 import type { Scene } from './scene';
 
-import { formatDay, formatDayMonth, formatMonth, fromDayNumber, MS_PER_DAY } from '@tarazu/domain/format';
+import {
+  formatDay,
+  formatDayMonth,
+  formatMonth,
+  fromDayNumber,
+  inEveryLanguage,
+  LOCALES,
+  MS_PER_DAY,
+} from '@tarazu/domain/format';
 
 export interface DayTick {
   day: number;
@@ -19,9 +26,11 @@ const WIDEST_MONTH_STEP = 600;
 /** Day 4 was a Monday, so weekly ticks fall on Mondays. */
 const FIRST_MONDAY = 4;
 
-// The room that a label needs, in points. Hindi writes its months out in full.
-const DAY_LABEL_ROOM: Record<Language, number> = { en: 48, hi: 64 };
-const MONTH_LABEL_ROOM: Record<Language, number> = { en: 40, hi: 46 };
+// The room that a label needs, in points. Some languages write their months out in full.
+const LABEL_ROOM = inEveryLanguage((language) => {
+  const letters = Math.max(...LOCALES[language].months.map((month) => month.length));
+  return { day: 36 + 4 * letters, month: 35.5 + 1.5 * letters };
+});
 
 function ticksByDay({ from, to }: DayRange, step: number, { language }: Wording): DayTick[] {
   const ticks = [];
@@ -47,9 +56,9 @@ function ticksByMonth({ from, to }: DayRange, step: number, { dayAxis, language 
 
 /** The finest run of days, months or years whose labels fit. A tick keeps its day as the chart pans. */
 export function dayTicks(range: DayRange, dayWidth: number, wording: Wording): DayTick[] {
-  const dayStep = DAY_STEPS.find((days) => days * dayWidth >= DAY_LABEL_ROOM[wording.language]);
+  const dayStep = DAY_STEPS.find((days) => days * dayWidth >= LABEL_ROOM[wording.language].day);
   if (dayStep) return ticksByDay(range, dayStep, wording);
-  const monthStep = MONTH_STEPS.find((months) => months * 30 * dayWidth >= MONTH_LABEL_ROOM[wording.language]);
+  const monthStep = MONTH_STEPS.find((months) => months * 30 * dayWidth >= LABEL_ROOM[wording.language].month);
   return ticksByMonth(range, monthStep ?? WIDEST_MONTH_STEP, wording);
 }
 

@@ -13,5 +13,5 @@ export interface AlertKind<Params> {
   topic: AlertTopic;
   /** The path of the screen that a tap opens: `/trades/…`. */
   link(params: Params): string;
-  text: Record<Language, (params: Params) => AlertText>;
+  text(params: Params, language: Language): AlertText;
 }

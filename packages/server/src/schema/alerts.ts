@@ -1,5 +1,5 @@
 import type { AlertText } from '@tarazu/domain/alerts';
-import type { Language } from '@tarazu/domain/format';
+import type { BASE_LANGUAGE, Language } from '@tarazu/domain/format';
 
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -17,8 +17,8 @@ export const alerts = pgTable(
     kind: text().notNull(),
     topic: text({ enum: ALERT_TOPICS }).notNull(),
     link: text().notNull(),
-    /** In every language, so that the list follows a reader who switches. */
-    wording: jsonb().$type<Record<Language, AlertText>>().notNull(),
+    /** In every language that there was when it was raised, so that the list follows a reader who switches. */
+    wording: jsonb().$type<Partial<Record<Language, AlertText>> & Record<typeof BASE_LANGUAGE, AlertText>>().notNull(),
     /** Who caused it. It may hold their name or words, so it is erased with them. */
     actorId: uuid(),
     createdAt: instantColumn().notNull(),

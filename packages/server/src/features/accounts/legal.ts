@@ -1,6 +1,5 @@
 import type { Legal, LegalDocument } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
-import type { Wording } from '@tarazu/domain/messages';
 import type { Settings } from '#platform/settings';
 
 import { readFile } from 'node:fs/promises';
@@ -10,11 +9,8 @@ import * as z from 'zod';
 
 import { DELETION_PAGE_PATH, legalSchema } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
-import { fillWording } from '@tarazu/domain/messages';
+import { translator } from '@tarazu/domain/languages';
 import { allow, createRoute, createRouter, jsonReply, languageOf } from '#platform/http';
-import { DEFAULT_PRIVACY_NOTICE, DEFAULT_TERMS } from './legalTexts';
-
-const DEFAULT_TEXTS: Record<LegalDocument, Wording> = { terms: DEFAULT_TERMS, privacy: DEFAULT_PRIVACY_NOTICE };
 
 export function operatorOf({ OPERATOR_NAME }: Settings): string {
   return OPERATOR_NAME ?? 'Tarazu';
@@ -28,7 +24,7 @@ export function grievanceContactOf({ GRIEVANCE_CONTACT, MAIL_FROM }: Settings): 
 async function readDocument(settings: Settings, document: LegalDocument, language: Language): Promise<string> {
   const { LEGAL_DIR, PUBLIC_URL } = settings;
   if (LEGAL_DIR) return new TextDecoder().decode(await readFile(path.join(LEGAL_DIR, `${document}.${language}.md`)));
-  return fillWording(DEFAULT_TEXTS[document], language, {
+  return translator(language)(`legal.${document}`, {
     operator: operatorOf(settings),
     deletionUrl: PUBLIC_URL + DELETION_PAGE_PATH,
   });

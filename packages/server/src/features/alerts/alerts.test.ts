@@ -15,10 +15,8 @@ const priceMoved: AlertKind<number> = {
   name: 'price_moved',
   topic: 'watchlist',
   link: (price) => `/prices/${price}`,
-  text: {
-    en: (price) => ({ title: 'New price', body: `Now ${price}` }),
-    hi: (price) => ({ title: 'नया भाव', body: `अब ${price}` }),
-  },
+  text: (price, language) =>
+    ({ en: { title: 'New price', body: `Now ${price}` }, hi: { title: 'नया भाव', body: `अब ${price}` } })[language],
 };
 
 const bodiesOf = (alerts: { body: string }[]) => alerts.map(({ body }) => body);

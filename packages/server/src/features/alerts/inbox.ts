@@ -9,12 +9,14 @@ import type { AlertRow } from '#schema/alerts';
 import { and, count, eq, inArray, isNull } from 'drizzle-orm';
 
 import { MAX_UNREAD_COUNT } from '@tarazu/domain/alerts';
+import { BASE_LANGUAGE } from '@tarazu/domain/format';
 import { userChannel } from '#platform/events';
 import { pagedByTime, toPage } from '#platform/http';
 import { alerts } from '#schema/alerts';
 
 export function toAlert({ id, kind, topic, link, wording, createdAt, readAt }: AlertRow, language: Language): Alert {
-  return { id, kind, topic, ...wording[language], link, createdAt: createdAt.toISOString(), read: readAt !== null };
+  const text = wording[language] ?? wording[BASE_LANGUAGE];
+  return { id, kind, topic, ...text, link, createdAt: createdAt.toISOString(), read: readAt !== null };
 }
 
 export async function listAlerts(db: Database, reader: Caller, { cursor, limit }: PageQuery): Promise<Page<Alert>> {

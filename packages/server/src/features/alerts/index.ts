@@ -1,3 +1,4 @@
+export { alertText } from './alertText';
 export { eraseAlertsOf, exportAlertsOf } from './personalData';
 export { pruneAlertsJob } from './pruning';
 export { raiseAlerts } from './raise';

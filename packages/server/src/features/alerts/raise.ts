@@ -3,7 +3,9 @@ import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 
 import { sql } from 'drizzle-orm';
-import { mapValues, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
+
+import { inEveryLanguage } from '@tarazu/domain/format';
 
 /** One thing that happened, and who should hear of it. */
 export interface Occasion<Params> {
@@ -27,7 +29,7 @@ export async function raiseAlerts<Params>(
       readers: uniq(to).filter((userId) => userId !== actorId),
       actor: actorId,
       link: kind.link(params),
-      wording: mapValues(kind.text, (write) => write(params)),
+      wording: inEveryLanguage((language) => kind.text(params, language)),
     }))
     .filter(({ readers }) => readers.length > 0);
   if (worded.length === 0) return;

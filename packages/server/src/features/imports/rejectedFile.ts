@@ -5,6 +5,7 @@ import type { Platform } from '#platform';
 
 import { toCsv } from '@tarazu/domain/csv';
 import { columnName, SEVERAL_STATES } from '@tarazu/domain/imports';
+import { translator } from '@tarazu/domain/languages';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { UNITS } from '@tarazu/domain/units';
 import { readCatalogue } from '#features/catalogue';
@@ -18,7 +19,6 @@ import { readRejectedRows } from './review/rejections';
 import { KEY_ROLES } from './table/dataRows';
 import { roleOfHeading } from './table/headings';
 
-const OWN_HEADINGS: Record<Language, string[]> = { en: ['Line', 'Reason'], hi: ['लाइन', 'कारण'] };
 /** Left blank, the cell would mean "as above", and above it now stands another row. */
 const EMPTY_KEY_CELL = '—';
 
@@ -57,9 +57,11 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
   const addedRoles = (['commodity', 'state'] as const).filter(
     (role) => answered[role] && !findings.layout.columns.includes(role),
   );
+  const t = translator(language);
   const table: CsvCell[][] = [
     [
-      ...OWN_HEADINGS[language],
+      t('imports.csvHeadings.line'),
+      t('imports.csvHeadings.reason'),
       ...addedRoles.map((role) => columnName(role, language)),
       ...reading.columns.map(({ role, heading }) => headingOf(role, heading, findings, language)),
     ],

@@ -1,9 +1,12 @@
+import type { Language } from '@tarazu/domain/format';
 import type { Platform } from '#platform';
 import type { Job } from '#platform/jobs';
 
 import { eq, lt } from 'drizzle-orm';
 
 import { isPhoneNumber } from '@tarazu/domain/accounts';
+import { LANGUAGES } from '@tarazu/domain/format';
+import { translator } from '@tarazu/domain/languages';
 import { INVITATION_DAYS } from '@tarazu/domain/organisations';
 import { findUserByContact } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
@@ -13,28 +16,24 @@ import { invitedAlert } from './alertKinds';
 /** Each is a job of its own, so that retrying a failed mail does not repeat the alert. */
 export const INVITATION_CHANNELS = ['alert', 'message'] as const;
 
-// The reader's language is unknown, so messages carry both. They hold nothing that a user typed:
+// The reader's language is unknown, so messages carry several. They hold nothing that a user typed:
 // anyone can found an organisation, and its name must not become a way to send text in the operator's name.
-const MAIL_SUBJECT = 'An invitation on Tarazu · तराज़ू पर न्योता';
-
-function mailText(url: string): string {
-  return [
-    `An organisation has invited you to trade with its team on Tarazu. To see which, sign in with this e-mail address within ${INVITATION_DAYS} days and open Profile.`,
-    `एक संस्था ने आपको तराज़ू पर अपनी टीम में जुड़ने का न्योता भेजा है। देखने के लिए ${INVITATION_DAYS} दिन के अंदर इसी ईमेल से साइन इन करें और प्रोफ़ाइल खोलें।`,
-    url,
-  ].join('\n\n');
+function wordings(part: 'subject' | 'mail' | 'sms', languages: Language[] = LANGUAGES): string[] {
+  return languages.map(translator).map((t) => t(`organisations.invitationMessage.${part}`, { days: INVITATION_DAYS }));
 }
 
-// Operators register this sentence as a DLT template, so changing it stops their SMS.
-function smsText(url: string): string {
-  return `तराज़ू पर आपके लिए न्योता है। You have an invitation on Tarazu: ${url}`;
-}
+// Fixed by the DLT template that operators have registered, so a new language does not join it.
+const SMS_LANGUAGES: Language[] = ['hi', 'en'];
 
 async function sendMessage({ mail, sms, settings }: Platform, to: string): Promise<void> {
-  if (!isPhoneNumber(to)) return mail?.send({ to, subject: MAIL_SUBJECT, text: mailText(settings.PUBLIC_URL) });
+  if (!isPhoneNumber(to)) {
+    const text = [...wordings('mail'), settings.PUBLIC_URL].join('\n\n');
+    return mail?.send({ to, subject: wordings('subject').join(' · '), text });
+  }
+  const text = `${wordings('sms', SMS_LANGUAGES).join(' ')}: ${settings.PUBLIC_URL}`;
   const templateId = settings.SMS_DLT_TEMPLATE_ID_INVITATION;
   const carriersWouldDropIt = settings.SMS_DLT_ENTITY_ID && !templateId;
-  if (!carriersWouldDropIt) await sms?.send({ to, text: smsText(settings.PUBLIC_URL), templateId });
+  if (!carriersWouldDropIt) await sms?.send({ to, text, templateId });
 }
 
 function raiseAlert(platform: Platform, contact: string): Promise<void> {

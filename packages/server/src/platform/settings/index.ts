@@ -1,12 +1,18 @@
+import type { Language } from '@tarazu/domain/format';
+
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { zipObject } from 'es-toolkit';
 import * as z from 'zod';
 
+import { LEGAL_DOCUMENTS } from '@tarazu/domain/accounts';
+import { BASE_LANGUAGE, LANGUAGES } from '@tarazu/domain/format';
 import { OperatorError } from '../operatorError';
 
 const port = z.coerce.number().int().min(0).max(65_535);
 const count = z.coerce.number().int().min(0);
+const dltId = z.string().regex(/^\d+$/).optional();
 
 function address(...schemes: string[]): z.ZodURL {
   return z.url({
@@ -16,10 +22,24 @@ function address(...schemes: string[]): z.ZodURL {
   });
 }
 
-function folderHolding(...files: string[]): z.ZodString {
+function folderHolding(files: string[]): z.ZodString {
   const holdsAll = (folder: string): boolean => files.every((file) => existsSync(path.join(folder, file)));
   return z.string().refine(holdsAll, `Must be a folder that holds ${files.join(', ')}`);
 }
+
+type CodeTemplateSetting = `SMS_DLT_TEMPLATE_ID${'' | `_${Uppercase<Language>}`}`;
+
+/** The sign-in SMS has a DLT template for each language. */
+export function codeTemplateSetting(language: Language): CodeTemplateSetting {
+  const suffix = language === BASE_LANGUAGE ? '' : `_${language.toUpperCase()}`;
+  return `SMS_DLT_TEMPLATE_ID${suffix}` as CodeTemplateSetting;
+}
+
+const codeTemplates = zipObject(
+  LANGUAGES.map(codeTemplateSetting),
+  LANGUAGES.map(() => dltId),
+);
+const LEGAL_FILES = LEGAL_DOCUMENTS.flatMap((document) => LANGUAGES.map((language) => `${document}.${language}.md`));
 
 const settingsSchema = z.object({
   PORT: port.default(3000),
@@ -46,10 +66,9 @@ const settingsSchema = z.object({
   SMS_USERNAME: z.string().optional(),
   SMS_PASSWORD: z.string().optional(),
   SMS_SENDER: z.string().optional(),
-  SMS_DLT_ENTITY_ID: z.string().regex(/^\d+$/).optional(),
-  SMS_DLT_TEMPLATE_ID: z.string().regex(/^\d+$/).optional(),
-  SMS_DLT_TEMPLATE_ID_HI: z.string().regex(/^\d+$/).optional(),
-  SMS_DLT_TEMPLATE_ID_INVITATION: z.string().regex(/^\d+$/).optional(),
+  SMS_DLT_ENTITY_ID: dltId,
+  ...codeTemplates,
+  SMS_DLT_TEMPLATE_ID_INVITATION: dltId,
 
   S3_URL: address('https', 'http').optional(),
   S3_REGION: z.string().default('us-east-1'),
@@ -65,8 +84,8 @@ const settingsSchema = z.object({
 
   OPERATOR_NAME: z.string().optional(),
   GRIEVANCE_CONTACT: z.string().optional(),
-  // All or none, so that readers of one language never agree to other terms than readers of the other.
-  LEGAL_DIR: folderHolding('terms.en.md', 'terms.hi.md', 'privacy.en.md', 'privacy.hi.md').optional(),
+  // All or none, so that readers of one language never agree to other terms than readers of another.
+  LEGAL_DIR: folderHolding(LEGAL_FILES).optional(),
 });
 
 type Environment = z.infer<typeof settingsSchema>;

@@ -1,11 +1,13 @@
 import type { AlertKind } from '@tarazu/domain/alerts';
-import type { Language } from '@tarazu/domain/format';
 import type { Paise } from '@tarazu/domain/money';
 import type { DatedPrice } from '@tarazu/domain/prices';
 import type { PriceAlertRow } from './priceAlerts';
 
+import { compact } from 'es-toolkit';
+
 import { localName } from '@tarazu/domain/catalogue';
 import { formatDayMonth, formatRupees } from '@tarazu/domain/format';
+import { translator } from '@tarazu/domain/languages';
 import { toRupees } from '@tarazu/domain/money';
 
 type Named = Parameters<typeof localName>[0];
@@ -19,15 +21,6 @@ export interface Crossing {
 
 const rupees = (paise: Paise): string => formatRupees(toRupees(paise));
 
-function subject({ alert, commodity, mandi }: Crossing, language: Language): string {
-  const words = [
-    mandi && localName(mandi, language),
-    localName(commodity, language),
-    alert.variety && `(${alert.variety})`,
-  ];
-  return words.filter(Boolean).join(' ');
-}
-
 export const priceCrossed: AlertKind<Crossing> = {
   name: 'price_crossed',
   topic: 'prices',
@@ -35,20 +28,17 @@ export const priceCrossed: AlertKind<Crossing> = {
     const query = new URLSearchParams({ ...(mandiId && { mandiId }), ...(variety !== null && { variety }) });
     return `/commodities/${commodityId}${query.size > 0 ? `?${query}` : ''}`;
   },
-  text: {
-    en: (crossing) => {
-      const { alert, mandi, latest } = crossing;
-      return {
-        title: `${subject(crossing, 'en')} ${alert.direction === 'above' ? 'rose' : 'fell'} to ${rupees(latest.price)}`,
-        body: `The ${mandi ? 'modal price' : 'all-India 7-day level'} on ${formatDayMonth(latest.date, 'en')} reached your alert at ${rupees(alert.threshold)}.`,
-      };
-    },
-    hi: (crossing) => {
-      const { alert, mandi, latest } = crossing;
-      return {
-        title: `${subject(crossing, 'hi')} का भाव ${alert.direction === 'above' ? 'बढ़कर' : 'घटकर'} ${rupees(latest.price)} हुआ`,
-        body: `${formatDayMonth(latest.date, 'hi')} को ${mandi ? 'मॉडल भाव' : 'पूरे भारत का 7 दिन का स्तर'} आपके ${rupees(alert.threshold)} के अलर्ट तक पहुँचा।`,
-      };
-    },
+  text({ alert, commodity, mandi, latest }, language) {
+    const t = translator(language);
+    const names = [
+      mandi && localName(mandi, language),
+      localName(commodity, language),
+      alert.variety && `(${alert.variety})`,
+    ];
+    const day = formatDayMonth(latest.date, language);
+    return {
+      title: t(`prices.crossed.${alert.direction}`, { subject: compact(names).join(' '), price: rupees(latest.price) }),
+      body: t(`prices.crossed.${mandi ? 'atMandi' : 'allIndia'}`, { day, threshold: rupees(alert.threshold) }),
+    };
   },
 };
