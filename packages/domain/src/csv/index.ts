@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
-/** Give figures as numbers: only text is guarded against formulas, so −500 stays a number. */
-export type CsvCell = string | number | null | undefined;
+/** Give figures as numbers: only text is guarded against formulas, so −500 stays a number. Paise do not fit. */
+export type CsvCell = string | (number & { readonly money?: 'rupees' }) | null | undefined;
 
 // Without it Excel reads the file in the system's old code page and garbles Hindi.
 const BYTE_ORDER_MARK = '\ufeff';

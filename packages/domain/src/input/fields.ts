@@ -20,13 +20,12 @@ export function hasAtMostDecimals(value: number, places: number): boolean {
   return Number(value.toFixed(places)) === value;
 }
 
-function positiveDecimal(max: number, places: 2 | 3): z.ZodNumber {
-  return z
-    .number()
-    .positive()
-    .max(max)
-    .refine((value) => hasAtMostDecimals(value, places), rule('too_many_decimals', { places }));
+function withDecimals(figure: z.ZodNumber, places: 2 | 3): z.ZodNumber {
+  return figure.refine((value) => hasAtMostDecimals(value, places), rule('too_many_decimals', { places }));
 }
+
+const positiveDecimal = (max: number, places: 2 | 3): z.ZodNumber =>
+  withDecimals(z.number().positive().max(max), places);
 
 export type RupeesSchema = z.ZodType<Rupees, Rupees>;
 
@@ -40,6 +39,11 @@ export function paiseFrom(rupees: RupeesSchema): z.ZodCodec<RupeesSchema, z.ZodC
   return z.codec(rupees, z.custom<Paise>(), { decode: toPaise, encode: (paise) => toRupees(paise) });
 }
 
+/** For money that may be nothing, or less. The limits are in rupees. */
+export function moneyBetween(min: number, max: number): ReturnType<typeof paiseFrom> {
+  return paiseFrom(inRupees(withDecimals(z.number().min(min).max(max), 2)));
+}
+
 /** Money in a reply. */
 export const rupeesSchema = inRupees(z.number());
 export const priceInRupees = inRupees(positiveDecimal(MAX_PRICE_RUPEES, 2));
@@ -48,6 +52,7 @@ export const amountInRupees = inRupees(positiveDecimal(MAX_AMOUNT_RUPEES, 2));
 export const priceField = paiseFrom(priceInRupees);
 export const amountField = paiseFrom(amountInRupees);
 export const quantityField = positiveDecimal(MAX_QUANTITY, 3);
+export const percentField = withDecimals(z.number().min(0).max(100), 3);
 
 export const idField = z.guid().toLowerCase();
 

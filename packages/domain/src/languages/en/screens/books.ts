@@ -32,6 +32,8 @@ export const books = {
     failed: 'Could not sync just now. Your entries are safe on this device and will be sent later.',
     incomplete:
       'Your books have not fully reached this device yet, so figures may be missing. You can still add entries.',
+    unreadable:
+      'This version of the app cannot read some unsent changes. They are kept on this device. Update the app to send them.',
   },
   parties: {
     title: 'Party',
