@@ -1,9 +1,10 @@
-import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
+import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
 
-import { attempt, isPlainObject, noop } from 'es-toolkit';
+import { isPlainObject, noop } from 'es-toolkit';
+import * as z from 'zod/mini';
 
 import { bulkStorage } from '#platform/storage';
-import { $session } from '#state';
+import { $session, parseJson } from '#state';
 import { isRefused } from './errors';
 import { persisted, queryClient } from './queries';
 
@@ -16,11 +17,8 @@ export const MAX_SAVED_QUERIES = 150;
 const MAX_SAVED_CHARACTERS = 3_000_000;
 const MAX_SAVED_PAGES = 4;
 
-interface SavedQuery {
-  queryKey: QueryKey;
-  data: unknown;
-  updatedAt: number;
-}
+const savedQuerySchema = z.object({ queryKey: z.array(z.unknown()), data: z.unknown(), updatedAt: z.number() });
+type SavedQuery = z.infer<typeof savedQuerySchema>;
 
 function currentFolder(): string | undefined {
   const userId = $session.get()?.user.id;
@@ -55,7 +53,7 @@ async function readNewestFirst(keys: string[]): Promise<(SavedQuery & { key: str
   const records = await Promise.all(
     keys.map(async (key) => {
       const text = (await bulkStorage.get(key)) ?? '';
-      const [, saved] = attempt(() => JSON.parse(text) as SavedQuery);
+      const saved = parseJson(savedQuerySchema, text);
       return saved ? [{ ...saved, key, size: text.length }] : [];
     }),
   );

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import * as z from 'zod/mini';
 
 import { $online } from '#platform/network';
 import { $session, endSession, startSession, userStore } from '#state';
@@ -114,7 +115,7 @@ describe('what the device keeps', () => {
   });
 
   test('the next user sees nothing of the last, whose draft outlasts an expired session but not a sign-out', async () => {
-    const $draft = userStore('draft', { version: 1, initial: '' });
+    const $draft = userStore('draft', { schema: z.string(), initial: '' });
     $draft.set('50 q mustard');
     await load('watchlist');
     await endSession();

@@ -7,13 +7,13 @@ import type { Query } from '#api';
 
 import { api, invalidate, json, useApiQuery, write } from '#api';
 import { passkeys } from '#platform/passkeys';
-import { deviceStore, startSession } from '#state';
+import { deviceStore, startSession, STORED_FLAG } from '#state';
 import { SECURITY_KEY } from './accounts';
 
 const PASSKEYS_KEY = [...SECURITY_KEY, 'passkeys'];
 
 /** Whether a passkey has worked on this device, in which case Sign-in leads with it. */
-export const $hasUsedPasskey = deviceStore('hasUsedPasskey', { version: 1, initial: false });
+export const $hasUsedPasskey = deviceStore('hasUsedPasskey', STORED_FLAG);
 
 export function usePasskeys(): Query<{ items: Passkey[] }> {
   return useApiQuery(PASSKEYS_KEY, api.me.passkeys.$get, {});

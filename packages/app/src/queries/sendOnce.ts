@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import { newId } from '#platform/ids';
 import { userStore } from '#state';
 
@@ -5,8 +7,8 @@ import { userStore } from '#state';
 const RETRY_WINDOW_MS = 6 * 60 * 60_000;
 
 /** Requests that the server may have applied although no reply came. They outlast a restart, as a draft does. */
-const $unanswered = userStore<{ request: string; key: string; sentAt: number }[]>('unansweredTradeRequests', {
-  version: 1,
+const $unanswered = userStore('unansweredTradeRequests', {
+  schema: z.array(z.object({ request: z.string(), key: z.string(), sentAt: z.number() })),
   initial: [],
 });
 

@@ -3,7 +3,10 @@ import type { Me } from '@tarazu/domain/accounts';
 import { useStore } from '@nanostores/react';
 import { isEqual, once } from 'es-toolkit';
 import { atom, readonlyType } from 'nanostores';
+import * as z from 'zod/mini';
 
+import { ORG_ROLES, ROLE_TYPES, STAFF_ROLES } from '@tarazu/domain/accounts';
+import { LANGUAGES } from '@tarazu/domain/format';
 import { tokenStore } from '#platform/token';
 import { $language } from './preferences';
 import { deviceStore } from './stored';
@@ -13,8 +16,29 @@ export interface Session {
   user: Me;
 }
 
+const textOrNull = z.catch(z.nullable(z.string()), null);
+
+/** The server soon sends the user afresh, so a field that is new or unreadable has a stand-in and signs nobody out. */
+const lastUserSchema: z.ZodMiniType<Me> = z.object({
+  id: z.string(),
+  authId: z.catch(z.string(), ''),
+  contact: textOrNull,
+  name: textOrNull,
+  roleType: z.catch(z.nullable(z.enum(ROLE_TYPES)), null),
+  staffRole: z.catch(z.enum(STAFF_ROLES), 'none'),
+  orgId: textOrNull,
+  orgRole: z.catch(z.nullable(z.enum(ORG_ROLES)), null),
+  state: textOrNull,
+  district: textOrNull,
+  language: z.catch(z.enum(LANGUAGES), $language.get()),
+  ratingAvg: z.catch(z.number(), 0),
+  ratingCount: z.catch(z.number(), 0),
+  hiddenAt: textOrNull,
+  createdAt: z.catch(z.string(), new Date().toISOString()),
+});
+
 /** Lets the app open signed in with no network. The token is kept apart, in the keychain. */
-const $lastUser = deviceStore<Me | null>('user', { version: 1, initial: null });
+const $lastUser = deviceStore('user', { schema: z.nullable(lastUserSchema), initial: null });
 const $current = atom<Session | null>(null);
 
 export const $session = readonlyType($current);

@@ -1,36 +1,70 @@
 import type { WritableAtom } from 'nanostores';
 
+import { attempt, isPlainObject, omit } from 'es-toolkit';
 import { atom } from 'nanostores';
+import * as z from 'zod/mini';
 
 import { storage } from '#platform/storage';
 
 export interface StoredShape<Value> {
-  /** Raise it when the shape changes: a value of another version gives way to the initial one. */
-  version: number;
-  initial: Value;
+  schema: z.core.$ZodType<Value>;
+  initial: NoInfer<Value>;
+  /** Append one when the shape changes: a schema that reads the shape before it and transforms that into the next. */
+  upgrades?: z.core.$ZodType[];
 }
 
-export function readStored<Value>(key: string, { version, initial }: StoredShape<Value>): Value {
-  try {
-    const stored = JSON.parse(storage.get(key) ?? 'null') as { version: number; value: Value } | null;
-    return stored?.version === version ? stored.value : initial;
-  } catch {
-    return initial;
-  }
+const recordSchema = z.object({ version: z.number().check(z.minimum(1)), value: z.unknown() });
+
+/** Undefined unless the text is JSON of that shape. */
+export function parseJson<Value>(schema: z.core.$ZodType<Value>, text: string | null): Value | undefined {
+  const [, value] = attempt(() => JSON.parse(text ?? 'null'));
+  return z.safeParse(schema, value).data;
 }
 
-export function writeStored(key: string, version: number, value: unknown): void {
-  try {
-    storage.set(key, JSON.stringify({ version, value }));
-  } catch {
-    // The device is full. The value still holds until the app closes.
+/** Gives up the smallest part that holds the fault: it goes back to its initial value, or is left out. */
+function withoutFault(value: unknown, [step, ...deeper]: PropertyKey[], initial?: unknown): unknown {
+  if (step === undefined) return initial;
+  if (Array.isArray(value)) {
+    const items = value.map((item, index) => (index === step ? withoutFault(item, deeper) : item));
+    return step in value ? items.filter((item) => item !== undefined) : initial;
   }
+  if (!isPlainObject(value)) return initial;
+  const part = withoutFault(value[step], deeper, isPlainObject(initial) ? initial[step] : undefined);
+  if (part === value[step]) return initial;
+  return part === undefined ? omit(value, [step]) : { ...value, [step]: part };
+}
+
+function salvage<Value>(schema: z.core.$ZodType<Value>, value: unknown, initial: Value): Value {
+  while (value !== initial) {
+    const result = z.safeParse(schema, value);
+    if (result.success) return result.data;
+    value = withoutFault(value, result.error.issues[0]?.path ?? [], initial);
+  }
+  return initial;
+}
+
+export function readStored<Value>(key: string, { schema, initial, upgrades = [] }: StoredShape<Value>): Value {
+  const stored = parseJson(recordSchema, storage.get(key));
+  if (!stored || stored.version > upgrades.length + 1) return initial;
+  const due = upgrades.slice(stored.version - 1);
+  const upgraded = due.reduce((value, upgrade) => salvage(upgrade, value, undefined), stored.value);
+  return salvage(schema, upgraded, initial);
+}
+
+/** On a full device, or where a later release has left its own value, this one holds only until the app closes. */
+export function writeStored<Value>(key: string, { upgrades = [] }: StoredShape<Value>, value: Value): void {
+  const version = upgrades.length + 1;
+  if ((parseJson(recordSchema, storage.get(key))?.version ?? 0) > version) return;
+  attempt(() => storage.set(key, JSON.stringify({ version, value })));
 }
 
 /** A small JSON value that outlasts the app and is the same for everyone who uses the device. */
 export function deviceStore<Value>(name: string, shape: StoredShape<Value>): WritableAtom<Value> {
   const key = `device/${name}`;
   const $store = atom(readStored(key, shape));
-  $store.listen((value) => writeStored(key, shape.version, value));
+  $store.listen((value) => writeStored(key, shape, value));
   return $store;
 }
+
+export const STORED_FLAG: StoredShape<boolean> = { schema: z.boolean(), initial: false };
+export const STORED_IDS: StoredShape<string[]> = { schema: z.array(z.string()), initial: [] };

@@ -14,15 +14,19 @@ function folderOf(userId: string): string {
 /** Like `deviceStore`, but it always holds the signed-in user's own value. Signing out erases it. */
 export function userStore<Value>(name: string, shape: StoredShape<Value>): WritableAtom<Value> {
   const $store = atom(shape.initial);
-  let userId: string | undefined;
+  let key: string | undefined;
+  let onDevice = shape.initial;
 
   $session.subscribe((session) => {
-    if (session?.user.id === userId) return;
-    userId = session?.user.id;
-    $store.set(userId ? readStored(folderOf(userId) + name, shape) : shape.initial);
+    const usersKey = session ? folderOf(session.user.id) + name : undefined;
+    if (usersKey === key) return;
+    key = usersKey;
+    onDevice = key ? readStored(key, shape) : shape.initial;
+    $store.set(onDevice);
   });
   $store.listen((value) => {
-    if (userId) writeStored(folderOf(userId) + name, shape.version, value);
+    // Writing back what was just read would erase the parts that only another release understands.
+    if (key && value !== onDevice) writeStored(key, shape, (onDevice = value));
   });
   return $store;
 }

@@ -5,12 +5,12 @@ import { atom, onMount } from 'nanostores';
 import { crashReports } from '#platform/crashes';
 import { onForegroundChange } from '#platform/foreground';
 import { notifications } from '#platform/notifications';
-import { deviceStore } from '#state';
+import { deviceStore, STORED_FLAG } from '#state';
 
 /** Null until the device has answered. */
 export const $permission = atom<NotificationPermission | null>(null);
 
-const $hasOffered = deviceStore('hasOfferedNotifications', { version: 1, initial: false });
+const $hasOffered = deviceStore('hasOfferedNotifications', STORED_FLAG);
 
 function readPermission(): void {
   notifications.permission().then($permission.set, crashReports.report);

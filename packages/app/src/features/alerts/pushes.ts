@@ -9,7 +9,7 @@ import { whenOnline } from '#platform/network';
 import { notifications } from '#platform/notifications';
 import { bulkStorage } from '#platform/storage';
 import { fetchHeldPushes, sendReceipts } from '#queries/alerts';
-import { $session, restoreSession } from '#state';
+import { $session, parseJson, restoreSession, STORED_IDS } from '#state';
 
 const HANDLED_KEY = 'alerts/1/handled';
 const HANDLED_IDS_KEPT = 2 * MAX_PAGE_SIZE;
@@ -24,7 +24,7 @@ function toNotice({ id, title, body, link, topic, createdAt }: Alert): Notice {
 /** A push comes again when its receipt was lost, and comes to every browser tab, so the device remembers what it has had. */
 function showOnce(newestFirst: Alert[]): Promise<void> {
   return bulkStorage.withLock(HANDLED_KEY, async () => {
-    const handled = JSON.parse((await bulkStorage.get(HANDLED_KEY)) ?? '[]') as string[];
+    const handled = parseJson(STORED_IDS.schema, await bulkStorage.get(HANDLED_KEY)) ?? [];
     const fresh = newestFirst.filter(({ id }) => !handled.includes(id));
     if ((await notifications.permission()) === 'granted') {
       for (const alert of fresh.slice(0, MAX_NOTICES_AT_ONCE).reverse()) await notifications.show(toNotice(alert));

@@ -5,6 +5,7 @@ import type { PartyAccount } from './usePartySearch';
 import { memo, useMemo, useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { isEqual } from 'es-toolkit';
+import * as z from 'zod/mini';
 
 import { joinFacts, useT, useWords } from '#i18n';
 import { router, today, userStore } from '#state';
@@ -15,15 +16,17 @@ import { standingFigure } from '../shared/words';
 import { isOverdue } from '../store/reading';
 import { compareNames, usePartySearch } from './usePartySearch';
 
-const ORDERS = {
+const orderSchema = z.enum(['recent', 'name', 'toGet', 'toGive']);
+type Order = z.infer<typeof orderSchema>;
+
+const ORDERS: Record<Order, (a: PartyAccount, b: PartyAccount) => number> = {
   recent: () => 0,
   name: compareNames,
   toGet: (a, b) => b.account.balance - a.account.balance,
   toGive: (a, b) => a.account.balance - b.account.balance,
-} satisfies Record<string, (a: PartyAccount, b: PartyAccount) => number>;
-type Order = keyof typeof ORDERS;
+};
 
-const $order = userStore<Order>('books.partyOrder', { version: 1, initial: 'recent' });
+const $order = userStore('books.partyOrder', { schema: orderSchema, initial: 'recent' });
 
 const PartyLine = memo(function PartyLine({ party, account, day }: PartyAccount & { day: Day }) {
   const words = useWords();

@@ -1,16 +1,17 @@
-import type { Language } from '@tarazu/domain/format';
 import type { ReactElement } from 'react';
 import type { Words } from '#i18n';
 
 import { useStore } from '@nanostores/react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import * as z from 'zod/mini';
 
+import { LANGUAGES } from '@tarazu/domain/format';
 import { createWords, LANGUAGE_OPTIONS, translatorFor, useLanguage, useT } from '#i18n';
 import { userStore, useUser } from '#state';
 import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '#ui';
 
 /** Many who read the app in English write to their parties in Hindi. */
-const $messageLanguage = userStore<Language | null>('books.messageLanguage', { version: 1, initial: null });
+const $messageLanguage = userStore('books.messageLanguage', { schema: z.nullable(z.enum(LANGUAGES)), initial: null });
 
 interface ShareTextSheetProps {
   title: string;

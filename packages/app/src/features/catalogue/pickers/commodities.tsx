@@ -10,7 +10,7 @@ import { allNames, localName } from '@tarazu/domain/catalogue';
 import { createSearch } from '@tarazu/domain/search';
 import { useLanguage, useT } from '#i18n';
 import { commodityOptions, useCommodities, useCommodity } from '#queries/catalogue';
-import { userStore } from '#state';
+import { STORED_IDS, userStore } from '#state';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 
 const MAX_RECENT = 6;
@@ -18,7 +18,7 @@ const MAX_RECENT = 6;
 const MAIN_CROPS = ['Wheat', 'Paddy', 'Soybean', 'Chana', 'Mustard', 'Cotton', 'Maize', 'Tur', 'Onion', 'Potato'];
 const CATEGORY_ORDER: CommodityCategory[] = ['grain', 'pulses', 'vegoil_oilseed', 'spices', 'oil_meal', 'other'];
 
-const $recentIds = userStore<string[]>('recentCommodities', { version: 1, initial: [] });
+const $recentIds = userStore('recentCommodities', STORED_IDS);
 
 export function useCommodityChoices(value: string | null | undefined): Choices<Commodity> {
   const t = useT();

@@ -6,7 +6,7 @@ import { useStore } from '@nanostores/react';
 
 import { SETUP_STEPS } from '@tarazu/domain/moderation';
 import { useT } from '#i18n';
-import { deviceStore, router } from '#state';
+import { deviceStore, router, STORED_FLAG } from '#state';
 import { Button, ListRow, ProgressBar, Section, space, Stack } from '#ui';
 
 /** The other steps are done in the server's settings. */
@@ -17,7 +17,7 @@ const STEP_SCREENS: Partial<Record<SetupStep, Destination>> = {
   second_admin: ['Users'],
 };
 
-const $isHidden = deviceStore('isSetupHidden', { version: 1, initial: false });
+const $isHidden = deviceStore('isSetupHidden', STORED_FLAG);
 
 export function SetupChecklist({ stepsLeft }: { stepsLeft: SetupStep[] }): ReactElement | null {
   const t = useT();

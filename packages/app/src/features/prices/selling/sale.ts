@@ -1,23 +1,27 @@
 import type { Rupees } from '@tarazu/domain/money';
-import type { State } from '@tarazu/domain/places';
 import type { PricedMandi } from '@tarazu/domain/prices';
-import type { TypedValue } from '#ui';
 
-import { quantityField } from '@tarazu/domain/input';
+import * as z from 'zod/mini';
+
+import { quantityField, rupeesSchema } from '@tarazu/domain/input';
 import { subtractPaise, toPaise, toRupees } from '@tarazu/domain/money';
+import { STATES } from '@tarazu/domain/places';
 import { freightField, rankByMoneyInHand } from '@tarazu/domain/prices';
 import { userStore } from '#state';
 
+const typedValue = z.optional(z.union([z.number(), z.string()]));
+
 /** What the seller has typed. Freight is in rupees a quintal, or litre. */
-export interface Sale {
-  commodityId?: string;
+const saleSchema = z.object({
+  commodityId: z.optional(z.string()),
   /** The seller's own, unless chosen. */
-  state?: State;
-  quantity: TypedValue;
-  nearFreight?: TypedValue;
-  farFreight?: TypedValue;
-  freightByMandi: Record<string, Rupees | undefined>;
-}
+  state: z.optional(z.enum(STATES)),
+  quantity: typedValue,
+  nearFreight: typedValue,
+  farFreight: typedValue,
+  freightByMandi: z.record(z.string(), z.optional(rupeesSchema)),
+});
+export type Sale = z.infer<typeof saleSchema>;
 
 export interface RankedMandi {
   mandi: PricedMandi;
@@ -27,7 +31,7 @@ export interface RankedMandi {
   less: Rupees;
 }
 
-export const $sale = userStore<Sale>('sale', { version: 1, initial: { quantity: 10, freightByMandi: {} } });
+export const $sale = userStore('sale', { schema: saleSchema, initial: { quantity: 10, freightByMandi: {} } });
 
 export function changeSale(changes: Partial<Sale>): void {
   $sale.set({ ...$sale.get(), ...changes });

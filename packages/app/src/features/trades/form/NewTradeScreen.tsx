@@ -12,18 +12,17 @@ import { askToNotify } from '#features/alerts';
 import { useCommodity } from '#features/catalogue';
 import { useLanguage, useT } from '#i18n';
 import { postTrade, useTrade } from '#queries/trades';
-import { router, today, userStore, useUser } from '#state';
+import { router, today, useUser } from '#state';
 import { Notice, Screen, ScreenFor, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { dropHeldUploads, releaseHeldUploads } from '../documents/uploads';
 import { markRelisted } from '../shared/relisted';
+import { $draft } from './draft';
 import { EssentialFields } from './EssentialFields';
 import { FurtherFields } from './FurtherFields';
 import { valuesOf } from './values';
 
 type Params = ScreenProps<'NewTrade'>['params'];
-
-const $draft = userStore<Partial<TradeValues> | null>('tradeDraft', { version: 1, initial: null });
 
 /** The date that was chosen, unless it has passed. */
 function validityFrom(chosen = ''): string {
