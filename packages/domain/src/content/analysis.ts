@@ -1,6 +1,8 @@
+import type { Paise } from '../money';
+
 import * as z from 'zod';
 
-import { idField, pageQuerySchema, priceInRupees } from '../input';
+import { idField, pageQuerySchema, priceField, rupeesSchema } from '../input';
 import { rule } from '../messages';
 import { UNITS } from '../units';
 import { FORECAST_DIRECTIONS, MAX_HORIZON_DAYS } from './forecastRules';
@@ -15,27 +17,30 @@ export const horizonField = z.number().int().min(1).max(MAX_HORIZON_DAYS);
 /** Without a language it is taken to be in its author's. */
 const analysisFields = writingSchema.partial({ language: true }).extend({ commodityId: idField });
 
-/** The range is in rupees a quintal (or litre), for the all-India 7-day level. */
-const callShape = {
+/** What a forecast is scored on. The range is for a quintal (or litre), of the all-India 7-day level. */
+const callSchema = z.object({
   forecastDirection: direction,
-  forecastLow: priceInRupees,
-  forecastHigh: priceInRupees,
+  forecastLow: priceField,
+  forecastHigh: priceField,
   horizonDays: horizonField,
-};
+});
+export const CALL_FIELDS = callSchema.keyof().options;
+export type CallField = (typeof CALL_FIELDS)[number];
+
+export function isRangeInOrder(call: { forecastLow: Paise; forecastHigh: Paise }): boolean {
+  return call.forecastLow <= call.forecastHigh;
+}
 
 export const newNoteSchema = analysisFields.extend({ ...senderIdShape, kind: z.literal('fundamental') });
 
 export const newForecastSchema = analysisFields
-  .extend({ ...senderIdShape, ...callShape, kind: z.literal('forecast') })
-  .refine(({ forecastLow, forecastHigh }) => forecastLow <= forecastHigh, {
-    ...rule('forecast_range_reversed'),
-    path: ['forecastHigh'],
-  });
+  .extend({ ...senderIdShape, ...callSchema.shape, kind: z.literal('forecast') })
+  .refine(isRangeInOrder, { ...rule('forecast_range_reversed'), path: ['forecastHigh'] });
 
 export const newAnalysisSchema = z.discriminatedUnion('kind', [newNoteSchema, newForecastSchema]);
 export type NewAnalysis = z.infer<typeof newAnalysisSchema>;
 
-export const analysisChangeSchema = analysisFields.extend(callShape).partial().extend(publishedShape);
+export const analysisChangeSchema = analysisFields.extend(callSchema.shape).partial().extend(publishedShape);
 export type AnalysisChange = z.infer<typeof analysisChangeSchema>;
 
 export const analysesQuerySchema = pageQuerySchema.extend({
@@ -49,8 +54,8 @@ const noteTeaserSchema = teaserSchema.extend({ kind: z.literal('fundamental'), c
 export const forecastTeaserSchema = noteTeaserSchema.extend({
   kind: z.literal('forecast'),
   forecastDirection: direction,
-  forecastLow: z.number(),
-  forecastHigh: z.number(),
+  forecastLow: rupeesSchema,
+  forecastHigh: rupeesSchema,
   unit: z.enum(UNITS),
   horizonDays: z.number(),
   dueOn: z.iso.date(),
@@ -58,8 +63,8 @@ export const forecastTeaserSchema = noteTeaserSchema.extend({
   /** Whether the commodity, direction, range and horizon can no longer be corrected. */
   callLocked: z.boolean(),
   /** The level when it was published. */
-  startLevel: z.number().nullable(),
-  score: z.object({ endLevel: z.number(), inRange: z.boolean(), actualDirection: direction.nullable() }).nullable(),
+  startLevel: rupeesSchema.nullable(),
+  score: z.object({ endLevel: rupeesSchema, inRange: z.boolean(), actualDirection: direction.nullable() }).nullable(),
 });
 export type ForecastTeaser = z.infer<typeof forecastTeaserSchema>;
 

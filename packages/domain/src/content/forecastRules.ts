@@ -46,6 +46,6 @@ export function scoreForecast(
 
 /** Whether any level could make both the direction and the range come true. */
 export function canBothComeTrue(direction: ForecastDirection, { low, high }: PriceRange, start: Paise): boolean {
-  const likeliest = { up: high, down: low, flat: Math.min(Math.max(start, low), high) }[direction];
-  return directionOfMove(start, likeliest) === direction;
+  const [least, most] = [directionOfMove(start, low), directionOfMove(start, high)];
+  return { up: most === 'up', down: least === 'down', flat: least !== 'up' && most !== 'down' }[direction];
 }

@@ -101,6 +101,7 @@ export const heldDecisionSchema = z.object({
   decision: z.enum(['confirm', 'discard']),
   ids: z.array(idField).min(1).max(MAX_CHOICES),
 });
+export type HeldDecision = z.infer<typeof heldDecisionSchema>;
 
 export const missingMandisQuerySchema = pageQuerySchema.extend({
   date: dayField.optional(),

@@ -1,5 +1,6 @@
 import type { TextParams } from '../languages';
 import type { MessageCode } from '../messages';
+import type { Paise } from '../money';
 import type { ColumnRole, DateOrder, Question } from './answers';
 import type { FileName, FilePrice, ListedOutcome } from './records';
 
@@ -7,6 +8,7 @@ import type { FileName, FilePrice, ListedOutcome } from './records';
 export interface Reason {
   code: MessageCode;
   params?: TextParams;
+  prices?: Record<string, Paise>;
   columns?: ColumnRole[];
 }
 
@@ -28,9 +30,12 @@ export interface TableLayout {
   groupedColumns: number[];
 }
 
+type Figure = 'minPrice' | 'modalPrice' | 'maxPrice';
+export type PriceFinding = Omit<FilePrice, Figure> & Record<Figure, Paise>;
+
 export interface RowFinding {
   line: number;
-  price?: FilePrice;
+  price?: PriceFinding;
   text?: string;
   reason?: Reason;
 }

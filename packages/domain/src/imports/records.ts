@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { mandiSchema } from '../catalogue';
+import { pageOf, rupeesSchema } from '../input';
 import { COLUMN_ROLES, importAnswersSchema, QUESTIONS } from './answers';
 
 export const IMPORT_STATUSES = ['draft', 'queued', 'saving', 'saved', 'interrupted', 'undoing', 'undone'] as const;
@@ -37,7 +38,7 @@ export const importReportSchema = z.object({
 });
 export type ImportReport = z.infer<typeof importReportSchema>;
 
-const figuresSchema = z.object({ minPrice: z.number(), modalPrice: z.number(), maxPrice: z.number() });
+const figuresSchema = z.object({ minPrice: rupeesSchema, modalPrice: rupeesSchema, maxPrice: rupeesSchema });
 const namedSchema = z.object({ name: z.string(), nameHi: z.string().nullable() });
 
 export const filePriceSchema = figuresSchema.extend({
@@ -142,9 +143,13 @@ export const heldPriceSchema = z.object({
   line: z.number(),
   price: filePriceSchema,
   /** The price that it was judged against. */
-  usualPrice: z.number(),
+  usualPrice: rupeesSchema,
 });
 export type HeldPrice = z.infer<typeof heldPriceSchema>;
 
-export const missingMandiSchema = z.object({ mandi: mandiSchema, daysReported: z.number(), lastDate: z.string() });
+const missingMandiSchema = z.object({ mandi: mandiSchema, daysReported: z.number(), lastDate: z.string() });
 export type MissingMandi = z.infer<typeof missingMandiSchema>;
+
+const countsShape = { usualCount: z.number(), missingCount: z.number() };
+export const missingMandisPageSchema = pageOf(missingMandiSchema).extend(countsShape);
+export type MissingMandisPage = z.infer<typeof missingMandisPageSchema>;

@@ -1,18 +1,29 @@
+import type { Paise } from '../money';
+
 import * as z from 'zod';
 
 import { FORECAST_DIRECTIONS } from '../content';
+import { rupeesSchema } from '../input';
 
 export const OUTLOOK_HORIZONS = [7, 30] as const;
 
 /** A series needs this many reports before the one that an outlook starts from. */
 export const OUTLOOK_MIN_REPORTS = 60;
 
-/** Misses are in rupees. `lastPriceMiss` is what "the price stays the same" missed by on the same days. */
+/** Totals, so that scores add up. */
+export interface OutlookScore {
+  forecasts: number;
+  inRange: number;
+  miss: Paise;
+  lastPriceMiss: Paise;
+}
+
+/** `lastPriceMiss` is what "the price stays the same" missed by on the same days. */
 export const outlookRecordSchema = z.object({
   forecasts: z.number(),
   inRange: z.number(),
-  averageMiss: z.number(),
-  lastPriceMiss: z.number(),
+  averageMiss: rupeesSchema,
+  lastPriceMiss: rupeesSchema,
 });
 export type OutlookRecord = z.infer<typeof outlookRecordSchema>;
 
@@ -21,11 +32,11 @@ export const outlookSchema = z.object({
   /** Null for the all-India level, and for a series that has no variety. */
   variety: z.string().nullable(),
   baseDate: z.iso.date(),
-  basePrice: z.number(),
+  basePrice: rupeesSchema,
   targetDate: z.iso.date(),
-  low: z.number(),
-  middle: z.number(),
-  high: z.number(),
+  low: rupeesSchema,
+  middle: rupeesSchema,
+  high: rupeesSchema,
   direction: z.enum(FORECAST_DIRECTIONS),
   /** False where the model has not beaten the last price on this commodity's past, so the middle is the last price. */
   modelled: z.boolean(),

@@ -1,4 +1,4 @@
-import type { OutlookRecord } from '@tarazu/domain/outlooks';
+import type { OutlookScore } from '@tarazu/domain/outlooks';
 
 import { bigint, boolean, date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -33,7 +33,7 @@ export const outlooks = pgTable(
     ...forecastColumns,
     direction: text({ enum: FORECAST_DIRECTIONS }).notNull(),
     modelled: boolean().notNull(),
-    trial: jsonb().$type<OutlookRecord>().notNull(),
+    trial: jsonb().$type<OutlookScore>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.commodityId, table.seriesId, table.horizonDays] })],
 );

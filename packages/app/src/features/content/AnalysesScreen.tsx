@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { CommodityChip, useCommodityName } from '#features/catalogue';
 import { useT } from '#i18n';
+import { refreshContent, useAnalyses } from '#queries/content';
 import { router } from '#state';
 import { ChipBar, EmptyState, PagedList, Screen, space } from '#ui';
 import { ForecastCard } from './forecasts/ForecastCard';
 import { TrackRecordCard } from './forecasts/TrackRecordCard';
 import { KindSegments } from './KindSegments';
-import { refreshContent, useAnalyses } from './queries';
 import { TeaserRow } from './TeaserRow';
 
 export function AnalysesScreen({ params, setParams }: ScreenProps<'Analyses'>): ReactElement {

@@ -3,12 +3,12 @@ import type { ScreenProps } from '#features';
 
 import { useCommodityName } from '#features/catalogue';
 import { useT } from '#i18n';
+import { useAnalysis } from '#queries/content';
 import { router } from '#state';
 import { Button, Divider, Notice, QueryView, Screen } from '#ui';
 import { Article, ArticleActions } from './Article';
 import { ForecastCard } from './forecasts/ForecastCard';
 import { TrackRecordCard } from './forecasts/TrackRecordCard';
-import { useAnalysis } from './queries';
 import { EDITORS, isEditable } from './staff/editors';
 
 export function AnalysisScreen({ params: { analysisId } }: ScreenProps<'AnalysisDetail'>): ReactElement {

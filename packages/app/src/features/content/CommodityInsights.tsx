@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { isStaff } from '#features';
 import { useT } from '#i18n';
+import { useAnalyses, useLatestForecast, useTrackRecord } from '#queries/content';
 import { router, useUser } from '#state';
 import { Button, IconButton, QueryView, Row, Section, Skeleton, SkeletonRows, space } from '#ui';
 import { ForecastCard } from './forecasts/ForecastCard';
 import { TrackRecordCard } from './forecasts/TrackRecordCard';
-import { useAnalyses, useLatestForecast, useTrackRecord } from './queries';
 import { EDITORS } from './staff/editors';
 import { TeaserRow } from './TeaserRow';
 

@@ -9,6 +9,7 @@ import { NEWS_CATEGORIES } from '@tarazu/domain/content';
 import { languageName } from '@tarazu/domain/languages';
 import { isStaff } from '#features';
 import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
+import { useNews } from '#queries/content';
 import { router, useUser } from '#state';
 import {
   AsOf,
@@ -22,7 +23,6 @@ import {
   Section,
   Segmented,
 } from '#ui';
-import { useNews } from './queries';
 import { TeaserRow } from './TeaserRow';
 
 export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactElement {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
 import { useT } from '#i18n';
+import { usePost } from '#queries/content';
 import { router } from '#state';
 import { Divider, Notice, QueryView, Screen } from '#ui';
 import { Article, ArticleActions } from './Article';
-import { usePost } from './queries';
 
 export function PostScreen({ params: { postId } }: ScreenProps<'PostDetail'>): ReactElement {
   const t = useT();

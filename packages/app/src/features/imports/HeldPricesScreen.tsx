@@ -1,30 +1,29 @@
+import type { HeldDecision } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { ALL_QUERIES, api, json, usePagedQuery } from '#api';
 import { useT } from '#i18n';
+import { decideHeld, useHeldPrices } from '#queries/imports';
 import { Button, confirm, EmptyState, MenuButton, Notice, PagedView, Row, Screen, toast, useAction } from '#ui';
 import { PriceLines } from './PriceLines';
-import { IMPORTS_KEY } from './queries';
 import { counted } from './wording';
 
-type Decision = 'confirm' | 'discard';
+const DECISIONS = [
+  { decision: 'confirm', icon: 'check', menuIcon: 'check-check' },
+  { decision: 'discard', icon: 'x', menuIcon: 'trash-2' },
+] as const;
 
 export function HeldPricesScreen(): ReactElement {
   const t = useT();
-  const query = usePagedQuery({
-    queryKey: [...IMPORTS_KEY, 'held'],
-    fetchPage: (cursor, signal) => json(api['held-prices'].$get({ query: { cursor } }, { init: { signal } })),
-  });
+  const query = useHeldPrices();
   const { mutate: decide, isPending } = useAction({
-    run: (decided: { decision: Decision; ids: string[] }) => api['held-prices'].decisions.$post({ json: decided }),
-    invalidates: [ALL_QUERIES],
+    ...decideHeld,
     onSuccess: (_, { decision, ids }) => toast.success(t(`imports.held.${decision}Done`, counted(ids.length))),
   });
 
   const shownIds = query.data?.slice(0, MAX_PAGE_SIZE).map(({ id }) => id) ?? [];
-  async function decideShown(decision: Decision): Promise<void> {
+  async function decideShown(decision: HeldDecision['decision']): Promise<void> {
     const isAgreed = await confirm({
       title: t(`imports.held.${decision}Shown`, counted(shownIds.length)),
       message: t(`imports.held.${decision}Message`),
@@ -36,44 +35,28 @@ export function HeldPricesScreen(): ReactElement {
 
   const buttons = ({ id }: { id: string }): ReactElement => (
     <Row>
-      <Button
-        compact
-        variant="secondary"
-        icon="check"
-        label={t('imports.held.confirm')}
-        disabled={isPending}
-        onPress={() => decide({ decision: 'confirm', ids: [id] })}
-      />
-      <Button
-        compact
-        variant="secondary"
-        icon="x"
-        label={t('imports.held.discard')}
-        disabled={isPending}
-        onPress={() => decide({ decision: 'discard', ids: [id] })}
-      />
+      {DECISIONS.map(({ decision, icon }) => (
+        <Button
+          key={decision}
+          compact
+          variant="secondary"
+          icon={icon}
+          label={t(`imports.held.${decision}`)}
+          disabled={isPending}
+          onPress={() => decide({ decision, ids: [id] })}
+        />
+      ))}
     </Row>
   );
-  const menu = (
-    <MenuButton
-      items={[
-        {
-          icon: 'check-check',
-          label: t('imports.held.confirmShown', counted(shownIds.length)),
-          onPress: () => decideShown('confirm'),
-        },
-        {
-          icon: 'trash-2',
-          danger: true,
-          label: t('imports.held.discardShown', counted(shownIds.length)),
-          onPress: () => decideShown('discard'),
-        },
-      ]}
-    />
-  );
+  const menuItems = DECISIONS.map(({ decision, menuIcon }) => ({
+    icon: menuIcon,
+    danger: decision === 'discard',
+    label: t(`imports.held.${decision}Shown`, counted(shownIds.length)),
+    onPress: () => decideShown(decision),
+  }));
 
   return (
-    <Screen width="wide" onRefresh={query.refetch} actions={shownIds.length > 1 && menu}>
+    <Screen width="wide" onRefresh={query.refetch} actions={shownIds.length > 1 && <MenuButton items={menuItems} />}>
       <PagedView
         query={query}
         empty={

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
 import { QUESTIONS } from '@tarazu/domain/imports';
+import { useImport } from '#queries/imports';
 import { router } from '#state';
 import { ScreenFor } from '#ui';
-import { useImport } from './queries';
 import { AnswersForm } from './review/AnswersForm';
 import { Review } from './review/Review';
 

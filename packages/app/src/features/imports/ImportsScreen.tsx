@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import type { Column, Hue } from '#ui';
 
 import { formatNumber, NO_VALUE } from '@tarazu/domain/format';
-import { api, json, usePagedQuery } from '#api';
 import { joinFacts, useFormat, useT } from '#i18n';
+import { useImports } from '#queries/imports';
 import { router } from '#state';
 import { Badge, EmptyState, ListRow, PagedView, Screen, Section, Table, Text } from '#ui';
-import { IMPORTS_KEY, isBusy, POLL_MS } from './queries';
 import { UploadCard } from './UploadCard';
 import { counted, describeDays } from './wording';
 
@@ -72,12 +71,7 @@ function ImportTable({ imports }: { imports: PriceImport[] }): ReactElement {
 
 export function ImportsScreen(): ReactElement {
   const t = useT();
-  const query = usePagedQuery({
-    queryKey: [...IMPORTS_KEY, 'past'],
-    fetchPage: (cursor, signal) => json(api.imports.$get({ query: { cursor } }, { init: { signal } })),
-    pollEvery: (imports) => imports.some(isBusy) && 2 * POLL_MS,
-  });
-
+  const query = useImports();
   return (
     <Screen width="wide" onRefresh={query.refetch}>
       <UploadCard />

@@ -3,16 +3,14 @@ import type { State } from '@tarazu/domain/places';
 import type { ReactElement } from 'react';
 
 import { useState } from 'react';
-import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber } from '@tarazu/domain/format';
-import { api, json } from '#api';
 import { StateChip, usePlaceName } from '#features/catalogue';
 import { useFormat, useLanguage, useT } from '#i18n';
+import { useMissingMandis } from '#queries/imports';
 import { today } from '#state';
 import { ChipBar, DayChip, EmptyState, ListRow, PagedView, ProgressBar, Screen, Stack, Table, Text } from '#ui';
-import { IMPORTS_KEY } from './queries';
 
 function MissingTable({ missing }: { missing: MissingMandi[] }): ReactElement {
   const t = useT();
@@ -56,13 +54,7 @@ export function MissingMandisScreen(): ReactElement {
   const t = useT();
   const [date, setDate] = useState(today());
   const [state, setState] = useState<State>();
-  const query = useInfiniteQuery({
-    queryKey: [...IMPORTS_KEY, 'missing', date, state],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      json(api['missing-mandis'].$get({ query: { date, state, cursor } }, { init: { signal } })),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  const query = useMissingMandis({ date, state });
   const { usualCount = 0, missingCount = 0 } = query.data?.pages[0] ?? {};
   const summary = t('imports.missing.summary', {
     reported: formatNumber(usualCount - missingCount),

@@ -1,4 +1,3 @@
-import type { PriceImportDetail } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
 
 import { useEffect, useRef, useState } from 'react';
@@ -6,12 +5,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
-import { errorMessage, upload } from '#api';
+import { errorMessage } from '#api';
 import { useT } from '#i18n';
 import { pickDataFile } from '#platform/files';
+import { uploadImport } from '#queries/imports';
 import { router } from '#state';
 import { Button, Notice, ProgressBar, Row, Stack, Text, useIsWide } from '#ui';
-import { showImport } from './queries';
 
 export function UploadCard(): ReactElement {
   const t = useT();
@@ -29,14 +28,7 @@ export function UploadCard(): ReactElement {
       onProgress(0);
       if (file.size > MAX_IMPORT_BYTES) throw new Refusal('too_large', 'import_too_large');
       sending.current = new AbortController();
-      const record = await upload<PriceImportDetail>({
-        path: '/imports',
-        file,
-        onProgress,
-        signal: sending.current.signal,
-      });
-      void showImport(record);
-      router.open('Import', { importId: record.id });
+      router.open('Import', { importId: await uploadImport({ file, onProgress, signal: sending.current.signal }) });
     },
   });
 

@@ -19,7 +19,7 @@ import { onlyRow } from '#platform/db';
 import { pagedByTime } from '#platform/http';
 import { newsPosts } from '#schema/content';
 import { summarise } from './summary';
-import { alterations, deedOf, revision, toTeaser, toTeaserPage } from './writing';
+import { alterations, audienceOf, deedOf, revision, toTeaser, toTeaserPage } from './writing';
 
 const teaserColumns = omit(getTableColumns(newsPosts), ['body']);
 
@@ -72,7 +72,7 @@ export async function listNewsForStaff(db: Database, query: PageQuery): Promise<
 }
 
 export async function getPost(db: Database, id: string, reader: Caller): Promise<Post> {
-  const isVisible = reader.staffRole === 'none' ? eq(newsPosts.published, true) : undefined;
+  const isVisible = audienceOf(reader) === 'readers' ? eq(newsPosts.published, true) : undefined;
   const [row] = await db
     .select()
     .from(newsPosts)

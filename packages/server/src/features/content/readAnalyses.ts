@@ -1,9 +1,11 @@
-import type { AnalysesQuery, Analysis, AnalysisTeaser, ForecastTeaser } from '@tarazu/domain/content';
+import type { AnalysesQuery, Analysis, AnalysisTeaser, CallField, ForecastTeaser } from '@tarazu/domain/content';
 import type { Page } from '@tarazu/domain/input';
+import type { SQL } from 'drizzle-orm';
 import type { Platform } from '#platform';
 import type { AnalysisRow } from '#schema/content';
+import type { Audience, Words } from './writing';
 
-import { and, desc, eq, getTableColumns, gte, or } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { hasHorizonPassed, isCallLocked } from '@tarazu/domain/content';
@@ -14,17 +16,15 @@ import { pagedByTime } from '#platform/http';
 import { analyses } from '#schema/content';
 import { toTeaser, toTeaserPage } from './writing';
 
-export type Audience = 'readers' | 'staff';
-
 type TeaserRow = Omit<AnalysisRow, 'body'>;
-type CallColumn = 'forecastDirection' | 'forecastLow' | 'forecastHigh' | 'unit' | 'horizonDays' | 'dueOn';
+type CallColumn = CallField | 'unit' | 'dueOn';
 export type ForecastRow = TeaserRow & { [Column in CallColumn]: NonNullable<AnalysisRow[Column]> };
 
 const teaserColumns = omit(getTableColumns(analyses), ['body']);
 
 // An unpublished forecast loses its words and keeps its figures, so that withdrawing one cannot hide a miss.
 const VISIBLE = { readers: or(eq(analyses.published, true), eq(analyses.kind, 'forecast')), staff: undefined };
-const NO_WORDS = { title: '', summary: '', body: '' };
+const NO_WORDS: Record<Words | 'summary', ''> = { title: '', summary: '', body: '' };
 
 function asSeenBy<Row extends TeaserRow>(audience: Audience, row: Row): Row {
   return row.published || audience === 'staff' ? row : { ...row, ...NO_WORDS };
@@ -33,6 +33,11 @@ function asSeenBy<Row extends TeaserRow>(audience: Audience, row: Row): Row {
 /** The table's check makes sure that a forecast has the whole of its call. */
 export function isForecast<Row extends TeaserRow>(row: Row): row is Row & ForecastRow {
   return row.kind === 'forecast';
+}
+
+/** As `hasHorizonPassed`. */
+export function isPastHorizon(now: Date): SQL {
+  return lt(analyses.dueOn, dayInIndia(now));
 }
 
 function toForecastTeaser(row: ForecastRow, now: Date): ForecastTeaser {
@@ -105,7 +110,7 @@ export async function latestForecast(platform: Platform, commodityId: string): P
     .select(teaserColumns)
     .from(analyses)
     .where(and(eq(analyses.commodityId, commodityId), eq(analyses.kind, 'forecast'), eq(analyses.published, true)))
-    .orderBy(desc(gte(analyses.dueOn, dayInIndia(now))), desc(analyses.publishedAt))
+    .orderBy(isPastHorizon(now), desc(analyses.publishedAt))
     .limit(1);
   return row && isForecast(row) ? toForecastTeaser(row, now) : null;
 }

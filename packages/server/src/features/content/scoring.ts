@@ -4,15 +4,14 @@ import type { Platform } from '#platform';
 import type { Job } from '#platform/jobs';
 import type { ForecastRow } from './readAnalyses';
 
-import { and, count, eq, isNull, lt, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
 import { scoreForecast } from '@tarazu/domain/content';
 import { addDays, dayInIndia } from '@tarazu/domain/days';
 import { levelHistory, levelsOn } from '#features/prices';
-import { todayOn } from '#platform';
-import { onlyRow } from '#platform/db';
+import { onlyRow, roundHalfUp } from '#platform/db';
 import { analyses } from '#schema/content';
-import { isForecast } from './readAnalyses';
+import { isForecast, isPastHorizon } from './readAnalyses';
 
 /** A day's prices are often loaded late, and on a holiday there are none. */
 const DAYS_TO_WAIT_FOR_PRICES = 3;
@@ -48,7 +47,7 @@ export const scoreForecastsJob: Job = {
     const due = await platform.db
       .select()
       .from(analyses)
-      .where(and(lt(analyses.dueOn, todayOn(platform)), isNull(analyses.endLevel)));
+      .where(and(isPastHorizon(platform.now()), isNull(analyses.endLevel)));
     for (const forecast of due.filter(isForecast)) await scoreIfPriced(platform, forecast);
   },
 };
@@ -60,18 +59,17 @@ function countWhere(condition: SQL): SQL<number> {
 /** Over every forecast whose horizon has passed, unpublished ones too. */
 export async function trackRecord(platform: Platform, commodityId?: string): Promise<TrackRecord> {
   const { forecastLow: low, forecastHigh: high, endLevel } = analyses;
+  const reach = sql`avg(100.0 * (${high} - ${low}) / (${high} + ${low})) filter (where ${endLevel} is not null)`;
   const rows = await platform.db
     .select({
       scored: count(endLevel),
       inRange: countWhere(eq(analyses.inRange, true)),
       directionsScored: count(analyses.actualDirection),
       directionsRight: countWhere(eq(analyses.actualDirection, analyses.forecastDirection)),
-      rangePercent: sql<
-        number | null
-      >`round(avg(100.0 * (${high} - ${low}) / (${high} + ${low})) filter (where ${endLevel} is not null), 1)::float`,
+      rangePercent: sql<number | null>`${roundHalfUp(reach, 1)}::float`,
       awaitingPrices: countWhere(isNull(endLevel)),
     })
     .from(analyses)
-    .where(and(lt(analyses.dueOn, todayOn(platform)), commodityId ? eq(analyses.commodityId, commodityId) : undefined));
+    .where(and(isPastHorizon(platform.now()), commodityId ? eq(analyses.commodityId, commodityId) : undefined));
   return onlyRow(rows);
 }

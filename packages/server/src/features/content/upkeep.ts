@@ -1,4 +1,5 @@
 import type { Database } from '#platform/db';
+import type { Words } from './writing';
 
 import { eq } from 'drizzle-orm';
 
@@ -13,8 +14,8 @@ export async function eraseContentOf(tx: Database, userId: string): Promise<void
 export async function exportContentOf(
   db: Database,
   userId: string,
-): Promise<{ newsPosts: object[]; analyses: object[] }> {
-  const writtenIn = (table: typeof newsPosts | typeof analyses): Promise<object[]> =>
+): Promise<Record<'newsPosts' | 'analyses', object[]>> {
+  const writtenIn = (table: typeof newsPosts | typeof analyses): Promise<Record<Words, string>[]> =>
     db
       .select({ id: table.id, title: table.title, body: table.body, publishedAt: table.publishedAt })
       .from(table)

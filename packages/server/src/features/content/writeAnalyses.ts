@@ -8,10 +8,16 @@ import { randomUUID } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
-import { CALL_CORRECTION_MINUTES, dueDayOf, hasHorizonPassed, isCallLocked } from '@tarazu/domain/content';
+import {
+  CALL_CORRECTION_MINUTES,
+  CALL_FIELDS,
+  dueDayOf,
+  hasHorizonPassed,
+  isCallLocked,
+  isRangeInOrder,
+} from '@tarazu/domain/content';
 import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { toPaise } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
 import { recordStaffAction } from '#features/accounts';
 import { requireActiveCommodity } from '#features/catalogue';
@@ -22,18 +28,7 @@ import { isForecast, toAnalysis } from './readAnalyses';
 import { summarise } from './summary';
 import { alterations, deedOf, revision } from './writing';
 
-const FIGURES = ['forecastDirection', 'forecastLow', 'forecastHigh', 'horizonDays'];
-
 type Subject = Pick<AnalysisRow, 'commodityId' | 'publishedAt'> & { horizonDays?: number | null };
-
-function withRangeInPaise<Fields extends AnalysisChange>(fields: Fields): Fields {
-  const { forecastLow, forecastHigh } = fields;
-  return {
-    ...fields,
-    forecastLow: forecastLow && toPaise(forecastLow),
-    forecastHigh: forecastHigh && toPaise(forecastHigh),
-  };
-}
 
 /** Checks the commodity and, for a forecast, works out what it will be judged by. */
 async function groundsOf(
@@ -47,17 +42,17 @@ async function groundsOf(
 }
 
 function checkAlterations(stored: AnalysisRow, altered: AnalysisChange, now: Date): void {
-  const altersFigures = FIGURES.some((name) => name in altered);
+  const altersCall = CALL_FIELDS.some((name) => name in altered);
   if (!isForecast(stored)) {
-    if (altersFigures) throw new Refusal('invalid', 'note_takes_no_call');
+    if (altersCall) throw new Refusal('invalid', 'note_takes_no_call');
     return;
   }
   if (hasHorizonPassed(stored.dueOn, now)) throw new Refusal('conflict', 'forecast_ended');
-  if ((altersFigures || altered.commodityId) && isCallLocked(stored.publishedAt, now)) {
+  if ((altersCall || altered.commodityId) && isCallLocked(stored.publishedAt, now)) {
     throw new Refusal('conflict', 'forecast_call_locked', { params: { minutes: CALL_CORRECTION_MINUTES } });
   }
-  const { forecastLow, forecastHigh } = { ...stored, ...altered };
-  if (forecastLow > forecastHigh) throw new Refusal('invalid', 'forecast_range_reversed', { field: 'forecastHigh' });
+  if (!isRangeInOrder({ ...stored, ...altered }))
+    throw new Refusal('invalid', 'forecast_range_reversed', { field: 'forecastHigh' });
 }
 
 export function changeAnalysis(
@@ -70,7 +65,7 @@ export function changeAnalysis(
   return platform.transaction(async (tx) => {
     const [found] = await tx.select().from(analyses).where(eq(analyses.id, id)).for('update');
     const stored = orNotFound(found);
-    const altered = alterations(stored, withRangeInPaise(change));
+    const altered = alterations(stored, change);
     if (Object.keys(altered).length === 0) return toAnalysis(stored, now);
     checkAlterations(stored, altered, now);
 
@@ -82,12 +77,8 @@ export function changeAnalysis(
         .where(eq(analyses.id, id))
         .returning(),
     );
-    await recordStaffAction(tx, {
-      action: `analysis_${deedOf(altered)}`,
-      actorId: editor.id,
-      at: now,
-      commodityId: row.commodityId,
-    });
+    const { commodityId } = row;
+    await recordStaffAction(tx, { action: `analysis_${deedOf(altered)}`, actorId: editor.id, at: now, commodityId });
     return toAnalysis(row, now);
   });
 }
@@ -100,28 +91,14 @@ export async function publishAnalysis(
 ): Promise<Analysis> {
   const now = platform.now();
   const created = await platform.transaction(async (tx) => {
-    const values = {
-      ...withRangeInPaise(fields),
-      id,
-      kind,
-      language: fields.language ?? author.language,
-      summary: summarise(fields.body),
-      authorId: author.id,
-      publishedAt: now,
-    };
-    const grounds = await groundsOf(tx, values);
+    const values = { ...fields, id, kind, authorId: author.id, publishedAt: now };
+    const { commodityId, language = author.language, body } = fields;
     const [row] = await tx
       .insert(analyses)
-      .values({ ...values, ...grounds })
+      .values({ ...values, language, summary: summarise(body), ...(await groundsOf(tx, values)) })
       .onConflictDoNothing()
       .returning();
-    if (row)
-      await recordStaffAction(tx, {
-        action: 'analysis_published',
-        actorId: author.id,
-        at: now,
-        commodityId: row.commodityId,
-      });
+    if (row) await recordStaffAction(tx, { action: 'analysis_published', actorId: author.id, at: now, commodityId });
     return row;
   });
   return created ? toAnalysis(created, now) : changeAnalysis(platform, author, id, fields);

@@ -1,5 +1,6 @@
-import type { Teaser } from '@tarazu/domain/content';
+import type { AnalysisChange, CallField, PostChange, Teaser } from '@tarazu/domain/content';
 import type { Page } from '@tarazu/domain/input';
+import type { Caller } from '#platform/http';
 import type { AnalysisRow, PostRow } from '#schema/content';
 
 import { pickBy } from 'es-toolkit';
@@ -8,6 +9,13 @@ import { toPage } from '#platform/http';
 import { summarise } from './summary';
 
 type WritingRow = Omit<PostRow | AnalysisRow, 'body'>;
+
+/** What staff put in their own words. A new field counts as such until it is named here. */
+export type Words = Exclude<keyof (PostChange & AnalysisChange), CallField | Filing>;
+type Filing = 'language' | 'category' | 'commodityId' | 'published';
+
+export type Audience = 'readers' | 'staff';
+export const audienceOf = (user: Caller): Audience => (user.staffRole === 'none' ? 'readers' : 'staff');
 
 export function toTeaser({ id, language, title, summary, published, publishedAt, editedAt }: WritingRow): Teaser {
   return {

@@ -13,7 +13,7 @@ import { examineFile } from './examine';
 import { keepFile, removeKeptFile, withKeptFile } from './keptFiles';
 import { rememberChoices } from './names/choices';
 import { excerpt, isReason } from './reasons';
-import { changeImport, getFindings, getImport } from './records';
+import { changeOpenImport, getFindings, getImport } from './records';
 
 export interface SourceFile {
   path: string;
@@ -52,9 +52,7 @@ export async function requireOpen({ db }: Platform, id: string): Promise<{ answe
 export async function answerDraft(platform: Platform, id: string, change: ImportAnswers): Promise<void> {
   const answers = { ...(await requireOpen(platform, id)).answers, ...change };
   const examination = await withKeptFile(platform, id, (path) => examineFile(platform, path, answers));
-  if (!(await changeImport(platform.db, id, OPEN_STATUSES, examinedColumns(examination)))) {
-    throw new Refusal('conflict', 'import_not_open');
-  }
+  await changeOpenImport(platform.db, id, OPEN_STATUSES, examinedColumns(examination));
 }
 
 export async function chooseNames(platform: Platform, id: string, choices: NameChoice[]): Promise<void> {

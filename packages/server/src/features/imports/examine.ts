@@ -5,8 +5,8 @@ import type { Worksheet } from './formats/sheets';
 import type { Review } from './review/review';
 import type { Survey } from './table/survey';
 
-import { eq, sql } from 'drizzle-orm';
-import { compact, intersection, pick, uniq } from 'es-toolkit';
+import { eq } from 'drizzle-orm';
+import { compact, intersection, pick, pickBy, uniq } from 'es-toolkit';
 
 import { requireActiveCommodity } from '#features/catalogue';
 import { sha256 } from '#platform/hash';
@@ -26,7 +26,20 @@ export interface Examination {
 }
 
 const EXAMPLES_IN_COLUMN = 3;
-const REMEMBERED_ANSWERS = ['columns', 'priceUnit', 'arrivalsUnit', 'commodityId', 'state'] as const;
+/** Whether an answer is remembered for the next file of the same layout, or holds for this one alone. */
+const REACH: Record<keyof ImportAnswers, 'layout' | 'file'> = {
+  columns: 'layout',
+  priceUnit: 'layout',
+  arrivalsUnit: 'layout',
+  commodityId: 'layout',
+  state: 'layout',
+  sheet: 'file',
+  dateOrder: 'file',
+  modalForZero: 'file',
+  createMissing: 'file',
+  releaseAll: 'file',
+  releasedLines: 'file',
+};
 
 /** A workbook's cover and notes are passed over. */
 async function surveyPriceSheets(path: string): Promise<{ sheet: Worksheet; survey: Survey }[]> {
@@ -100,8 +113,6 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
 }
 
 export async function rememberLayout(db: Database, { layoutSignature, answers }: Examination): Promise<void> {
-  await db
-    .insert(importLayouts)
-    .values({ signature: layoutSignature, answers: pick(answers, REMEMBERED_ANSWERS) })
-    .onConflictDoUpdate({ target: importLayouts.signature, set: { answers: sql`excluded.answers` } });
+  const layout = { signature: layoutSignature, answers: pickBy(answers, (_, name) => REACH[name] === 'layout') };
+  await db.insert(importLayouts).values(layout).onConflictDoUpdate({ target: importLayouts.signature, set: layout });
 }

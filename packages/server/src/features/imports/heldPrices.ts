@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import * as z from 'zod';
 
@@ -14,7 +14,8 @@ import { finishPriceBatch, savePrices } from '#features/prices';
 import { readCursor, toPage } from '#platform/http';
 import { commodities, mandis } from '#schema/catalogue';
 import { heldPrices, priceImports } from '#schema/imports';
-import { toFilePrice } from './review/tally';
+import { toFilePrice } from './records';
+import { toPriceFinding } from './review/tally';
 import { inImportTurn } from './saving/turn';
 
 const ofSavedImport = and(eq(priceImports.id, heldPrices.importId), eq(priceImports.status, 'saved'));
@@ -40,7 +41,7 @@ export async function listHeldPrices(db: Database, { limit, cursor }: PageQuery)
       id: held.id,
       fileName,
       line: held.line,
-      price: toFilePrice({ ...held, commodity, mandi }),
+      price: toFilePrice(toPriceFinding({ ...held, commodity, mandi })),
       usualPrice: toRupees(held.usualPrice),
     })),
   };
@@ -62,16 +63,12 @@ function removeHeldPrices(
 export function confirmHeldPrices(platform: Platform, ids: string[], actorId: string): Promise<void> {
   return inImportTurn(platform, async () => {
     const rows = await platform.db
-      .select({ held: heldPrices, batchId: priceImports.priceBatchId })
+      .select({ ...getTableColumns(heldPrices), batchId: priceImports.priceBatchId })
       .from(heldPrices)
       .innerJoin(priceImports, ofSavedImport)
       .where(inArray(heldPrices.id, ids));
     for (const [batchId, ofBatch] of Object.entries(groupBy(rows, (row) => Number(row.batchId)))) {
-      await savePrices(
-        platform,
-        Number(batchId),
-        ofBatch.map(({ held }) => held),
-      );
+      await savePrices(platform, Number(batchId), ofBatch);
       await finishPriceBatch(platform, Number(batchId));
     }
     await removeHeldPrices(platform, ids, 'held_price_confirmed', actorId);

@@ -4,8 +4,9 @@ import type { Platform } from '#platform';
 import { sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
-import { addDays, dayInIndia } from '@tarazu/domain/days';
+import { addDays } from '@tarazu/domain/days';
 import { readCatalogue } from '#features/catalogue';
+import { todayOn } from '#platform';
 import { pricePoints, priceSeries } from '#schema/prices';
 
 const DAYS_LOOKED_BACK = 7;
@@ -15,15 +16,15 @@ export async function findMissingMandis(
   platform: Platform,
   query: MissingMandisQuery,
 ): Promise<{ usualCount: number; missing: MissingMandi[] }> {
-  const { date = dayInIndia(platform.now()), state } = query;
+  const { date = todayOn(platform), state } = query;
   const from = addDays(date, -DAYS_LOOKED_BACK);
   // Lateral, so that each live series' week is read through the primary key and the whole table never is.
   const { rows } = await platform.db.execute<{ mandiId: string; days: string[] }>(sql`
-    select mandi_id as "mandiId", array_agg(distinct week.date order by week.date)::text[] as days
-    from ${priceSeries} series,
-      lateral (select date from ${pricePoints} where series_id = series.id and date between ${from} and ${date} offset 0) week
-    where latest_date >= ${from}
-    group by mandi_id`);
+    select ${priceSeries.mandiId} as "mandiId", array_agg(distinct week.day order by week.day)::text[] as days
+    from ${priceSeries}, lateral (select ${pricePoints.date} as day from ${pricePoints}
+      where ${pricePoints.seriesId} = ${priceSeries.id} and ${pricePoints.date} between ${from} and ${date} offset 0) week
+    where ${priceSeries.latestDate} >= ${from}
+    group by ${priceSeries.mandiId}`);
   const daysByMandi = new Map(rows.map(({ mandiId, days }) => [mandiId, days]));
   const pricedDays = new Set(rows.flatMap(({ days }) => days).filter((day) => day < date)).size;
 

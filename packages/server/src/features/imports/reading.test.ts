@@ -151,6 +151,10 @@ test('dates that are plainly month-first are read so, and a mixture is asked abo
   expect(reasons(await preview(mixed, { dateOrder: 'day-first' }))).toEqual(['3 row_date_unreadable']);
 });
 
+test('half a paisa is rounded up, also where binary falls just short of it', async () => {
+  expect(await pricesOf(priceFile([{ modal: 2048.055 }]))).toEqual(['Indore 2025-04-25 2048.06 2048.06 2048.06']);
+});
+
 test('a unit column converts each row, and refuses what is not a weight', async () => {
   const file = [
     'State,District,Market,Commodity,Date,Min,Modal,Max,Arrivals,Unit',

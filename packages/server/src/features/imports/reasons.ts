@@ -2,8 +2,12 @@ import type { Language } from '@tarazu/domain/format';
 import type { ColumnRole, Doubt, Reason } from '@tarazu/domain/imports';
 import type { MessageCode } from '@tarazu/domain/messages';
 
+import { mapValues } from 'es-toolkit';
+
+import { formatRupees } from '@tarazu/domain/format';
 import { columnName } from '@tarazu/domain/imports';
 import { messageText, Refusal } from '@tarazu/domain/messages';
+import { toRupees } from '@tarazu/domain/money';
 
 export function fault(code: MessageCode, role: ColumnRole): Reason {
   return { code, columns: [role] };
@@ -13,9 +17,10 @@ export function isReason(outcome: unknown): outcome is Reason {
   return typeof outcome === 'object' && outcome !== null && 'code' in outcome;
 }
 
-export function wordReason({ code, params, columns = [] }: Reason, language: Language): string {
+export function wordReason({ code, params, prices = {}, columns = [] }: Reason, language: Language): string {
   const names = columns.map((role) => columnName(role, language)).join(', ');
-  return messageText(code, language, { ...params, column: names, columns: names });
+  const figures = mapValues(prices, (paise) => formatRupees(toRupees(paise)));
+  return messageText(code, language, { ...params, ...figures, column: names, columns: names });
 }
 
 /** For a doubt, `field` names the answer that would settle it. */

@@ -1,8 +1,10 @@
 import type { Language } from '@tarazu/domain/format';
 import type {
+  FilePrice,
   Findings,
   ImportStatus,
   ListedRow,
+  PriceFinding,
   PriceImport,
   PriceImportDetail,
   RowFinding,
@@ -12,7 +14,8 @@ import type { Database } from '#platform/db';
 
 import { and, eq, inArray } from 'drizzle-orm';
 
-import { orNotFound } from '@tarazu/domain/messages';
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { toRupees } from '@tarazu/domain/money';
 import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
 import { priceImports } from '#schema/imports';
@@ -68,12 +71,20 @@ export async function changeImport(
   return rowCount === 1;
 }
 
+export async function changeOpenImport(...change: Parameters<typeof changeImport>): Promise<void> {
+  if (!(await changeImport(...change))) throw new Refusal('conflict', 'import_not_open');
+}
+
+export function toFilePrice({ minPrice, modalPrice, maxPrice, ...price }: PriceFinding): FilePrice {
+  return { ...price, minPrice: toRupees(minPrice), modalPrice: toRupees(modalPrice), maxPrice: toRupees(maxPrice) };
+}
+
 export function toListedRow({ line, price, text, reason }: RowFinding, language: Language): ListedRow {
   return {
     line,
     code: reason?.code ?? null,
     message: reason ? wordReason(reason, language) : null,
-    price: price ?? null,
+    price: price ? toFilePrice(price) : null,
     text: text ?? null,
   };
 }

@@ -1,18 +1,18 @@
 import type { Day } from '@tarazu/domain/days';
+import type { Rupees } from '@tarazu/domain/money';
 import type { Database } from '#platform/db';
 
 import { toDayNumber } from '@tarazu/domain/days';
 import { commodities } from '#schema/catalogue';
 import { readSeriesHistories } from './histories';
 import { backtestCommodity } from './model/backtest';
-import { scoreOf } from './model/score';
-import { toRecord } from './records';
+import { scoreOf, toRecord } from './model/score';
 
 export interface BacktestResult {
   commodity: string;
   forecasts: number;
-  mae: number;
-  naiveMae: number;
+  mae: Rupees;
+  naiveMae: Rupees;
   coverage: number;
 }
 
@@ -31,13 +31,8 @@ export async function backtest(
     onProgress?.((index + 1) / all.length);
     if (judged.length === 0) continue;
     const { forecasts, inRange, averageMiss, lastPriceMiss } = toRecord(scoreOf(judged));
-    results.push({
-      commodity: name,
-      forecasts,
-      mae: averageMiss,
-      naiveMae: lastPriceMiss,
-      coverage: Number((inRange / forecasts).toFixed(4)),
-    });
+    const coverage = Number((inRange / forecasts).toFixed(4));
+    results.push({ commodity: name, forecasts, mae: averageMiss, naiveMae: lastPriceMiss, coverage });
   }
   return results;
 }

@@ -17,13 +17,14 @@ export async function readSeriesHistories(db: Database, commodityId: string): Pr
     .from(priceSeries)
     .where(eq(priceSeries.commodityId, commodityId))
     .orderBy(priceSeries.id);
+  const { seriesId, date, minPrice, modalPrice, maxPrice } = pricePoints;
   const histories = [];
   for (const some of chunk(series, SERIES_PER_QUERY)) {
     const { rows } = await db.execute<Pick<History, keyof History> & { id: number }>(sql`
       select id, history.* from unnest(${sql.param(some.map(({ id }) => id))}::int[]) id, lateral (
-        select to_json(array_agg(date - date '1970-01-01')) as days, to_json(array_agg(min_price)) as min,
-          to_json(array_agg(modal_price)) as modal, to_json(array_agg(max_price)) as max
-        from (select * from ${pricePoints} where series_id = id order by date) points) history
+        select to_json(array_agg(${date} - date '1970-01-01')) as days, to_json(array_agg(${minPrice})) as min,
+          to_json(array_agg(${modalPrice})) as modal, to_json(array_agg(${maxPrice})) as max
+        from (select * from ${pricePoints} where ${seriesId} = id order by ${date}) as ${pricePoints}) history
       where days is not null`);
     histories.push(...rows);
   }

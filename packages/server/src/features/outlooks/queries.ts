@@ -9,7 +9,7 @@ import { toRupees } from '@tarazu/domain/money';
 import { labelKey } from '@tarazu/domain/prices';
 import { LEVEL_SERIES, outlookRecords, outlooks } from '#schema/outlooks';
 import { priceSeries } from '#schema/prices';
-import { toRecord } from './records';
+import { toRecord } from './model/score';
 
 /** With a mandi but no variety, the most recently priced variety that has an outlook speaks for the mandi. */
 async function chooseSeries(
@@ -58,6 +58,7 @@ export async function listOutlooks(db: Database, selection: PriceSelection): Pro
     low: toRupees(outlook.low),
     middle: toRupees(outlook.middle),
     high: toRupees(outlook.high),
+    trial: toRecord(outlook.trial),
     record: record && toRecord(record),
   }));
 }

@@ -6,7 +6,8 @@ import type { LatestForecasts } from './model/latest';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
 
 import { addDays, dayInIndia, fromDayNumber } from '@tarazu/domain/days';
 import { insertAll, lockName, upsertAll } from '#platform/db';
@@ -14,7 +15,6 @@ import { commodities } from '#schema/catalogue';
 import { LEVEL_SERIES, outlookCalls, outlookRefreshes, outlooks } from '#schema/outlooks';
 import { priceVersions } from '#schema/prices';
 import { readLevelHistory, readSeriesHistories } from './histories';
-import { toRecord } from './records';
 
 type OutlookRow = typeof outlooks.$inferSelect;
 type Refresh = typeof outlookRefreshes.$inferSelect;
@@ -22,8 +22,9 @@ type Refresh = typeof outlookRefreshes.$inferSelect;
 // With no ceiling V8 lets garbage grow to four times the live heap. Decades of the largest commodity fit under this one.
 const WORKER_MEMORY = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 1024 };
 
-const KEY = ['commodityId', 'seriesId', 'horizonDays', 'baseDate'] as const;
-const FIGURES = ['basePrice', 'low', 'middle', 'high'] as const;
+const OUTLOOK_FIELDS = Object.keys(getTableColumns(outlooks)) as (keyof OutlookRow)[];
+const CALL_FIELDS = Object.keys(getTableColumns(outlookCalls)) as (keyof typeof outlookCalls.$inferSelect)[];
+const CALL_KEY = ['commodityId', 'seriesId', 'horizonDays', 'baseDate'] as const;
 
 async function forecastIn(
   worker: Worker,
@@ -33,7 +34,7 @@ async function forecastIn(
   worker.postMessage(histories);
   const [byHorizon] = (await once(worker, 'message')) as [LatestForecasts[]];
   return byHorizon.flatMap(({ horizon, modelled, trial, forecasts }) => {
-    const method = { commodityId, horizonDays: horizon, modelled, trial: toRecord(trial) };
+    const method = { commodityId, horizonDays: horizon, modelled, trial };
     return histories.flatMap(({ id }, index) => {
       const forecast = forecasts[index];
       return forecast
@@ -56,8 +57,8 @@ async function refreshCommodity({ db, now, transaction }: Platform, worker: Work
   await transaction(async (tx) => {
     await lockName(tx, `outlooks ${commodityId}`);
     await tx.delete(outlooks).where(eq(outlooks.commodityId, commodityId));
-    await tx.execute(insertAll(outlooks, [...KEY, ...FIGURES, 'direction', 'modelled', 'trial'], rows));
-    await tx.execute(upsertAll(outlookCalls, KEY, FIGURES, calls));
+    await tx.execute(insertAll(outlooks, OUTLOOK_FIELDS, rows));
+    await tx.execute(upsertAll(outlookCalls, CALL_KEY, difference(CALL_FIELDS, CALL_KEY), calls));
     await tx.execute(upsertAll(outlookRefreshes, ['commodityId'], ['version'], [refresh]));
   });
 }

@@ -2,8 +2,8 @@ import type { ForecastTeaser } from '@tarazu/domain/content';
 import type { ReactElement } from 'react';
 
 import { useFormat, useT } from '#i18n';
+import { hasEnded } from '#queries/content';
 import { Card, Divider, Icon, Row, Stack, Text } from '#ui';
-import { hasEnded } from '../queries';
 import { DirectionLabel } from './DirectionLabel';
 import { ForecastStatus } from './ForecastStatus';
 import { formatRange } from './formatRange';

@@ -2,8 +2,8 @@ import type { ForecastTeaser } from '@tarazu/domain/content';
 import type { ReactElement } from 'react';
 
 import { useT } from '#i18n';
+import { hasEnded } from '#queries/content';
 import { Badge, Row } from '#ui';
-import { hasEnded } from '../queries';
 
 function Verdict({ isRight, label }: { isRight: boolean; label: string }): ReactElement {
   return <Badge label={label} hue={isRight ? 'up' : 'down'} icon={isRight ? 'check' : 'x'} />;

@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 
 import { compact } from 'es-toolkit';
@@ -10,10 +11,10 @@ import { makeStyles, Row, space, Stack, Text, tint } from '#ui';
 const DOT = 10;
 
 interface RangeLineProps {
-  low: number;
-  high: number;
-  start: number | null;
-  end: number | undefined;
+  low: Rupees;
+  high: Rupees;
+  start: Rupees | null;
+  end: Rupees | undefined;
 }
 
 /** A forecast's range on a line of prices, with where the level started and where it ended. */
@@ -25,7 +26,7 @@ export function RangeLine({ low, high, start, end }: RangeLineProps): ReactEleme
   const prices = compact([low, high, start, end]);
   const [least, most] = [Math.min(...prices), Math.max(...prices)];
   const margin = (most - least) / 10 || 1;
-  const percentAlong = (price: number): number => ((price - least + margin) / (most - least + 2 * margin)) * 100;
+  const percentAlong = (price: Rupees): number => ((price - least + margin) / (most - least + 2 * margin)) * 100;
   const marks = compact([
     start && {
       price: start,

@@ -5,8 +5,8 @@ import { compact } from 'es-toolkit';
 
 import { CALL_CORRECTION_MINUTES, FLAT_PERCENT } from '@tarazu/domain/content';
 import { useT } from '#i18n';
+import { useTrackRecord } from '#queries/content';
 import { Card, IconButton, ProgressBar, Row, Sheet, space, Stack, Stat, Text } from '#ui';
-import { useTrackRecord } from '../queries';
 
 /** Under this many, a good record may well be luck. */
 const ENOUGH_TO_JUDGE = 10;

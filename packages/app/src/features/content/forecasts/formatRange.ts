@@ -1,5 +1,7 @@
+import type { Rupees } from '@tarazu/domain/money';
+
 import { formatRupees } from '@tarazu/domain/format';
 
-export function formatRange(low: number, high: number): string {
+export function formatRange(low: Rupees, high: Rupees): string {
   return `${formatRupees(low)} – ${formatRupees(high)}`;
 }

@@ -7,12 +7,13 @@ import { StyleSheet } from 'react-native';
 
 import { hasHorizonPassed } from '@tarazu/domain/content';
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
+import { wholeRupees } from '@tarazu/domain/money';
 import { OUTLOOK_MIN_REPORTS } from '@tarazu/domain/outlooks';
 import { useFormat, useT } from '#i18n';
+import { useOutlooks } from '#queries/content';
 import { Badge, Card, Divider, QueryView, Row, Section, Segmented, Skeleton, Stack, Stat, Text, useTheme } from '#ui';
 import { DirectionLabel } from '../forecasts/DirectionLabel';
 import { formatRange } from '../forecasts/formatRange';
-import { useOutlooks } from './useOutlooks';
 
 /** What users really saw counts for more than a trial on the past, so it takes over once there is any. */
 function Faring({ outlook: { record, trial } }: { outlook: Outlook }): ReactElement {
@@ -23,7 +24,7 @@ function Faring({ outlook: { record, trial } }: { outlook: Outlook }): ReactElem
     total: formatNumber(forecasts),
     percent: Math.round((100 * inRange) / forecasts),
   };
-  const misses = { miss: formatRupees(Math.round(averageMiss)), baseline: formatRupees(Math.round(lastPriceMiss)) };
+  const misses = { miss: formatRupees(wholeRupees(averageMiss)), baseline: formatRupees(wholeRupees(lastPriceMiss)) };
   return (
     <Stack gap="none">
       <Text variant="label" bold>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { hasHorizonPassed } from '@tarazu/domain/content';
 import { useT } from '#i18n';
+import { useOutlooks } from '#queries/content';
 import { Chip, Field, Row, space } from '#ui';
 import { formatRange } from '../forecasts/formatRange';
-import { useOutlooks } from './useOutlooks';
 
 /** Offers an analyst the all-India outlooks as a first draft of a forecast. */
 export function OutlookStarters({

@@ -1,4 +1,5 @@
 import type { newForecastSchema } from '@tarazu/domain/content';
+import type { Rupees } from '@tarazu/domain/money';
 import type { Outlook } from '@tarazu/domain/outlooks';
 import type { ReactElement } from 'react';
 import type { FormOf } from '#ui';
@@ -44,7 +45,7 @@ export function CallFields({ form }: { form: FormOf<typeof newForecastSchema> })
   const levelHint = level
     ? t('content.editor.level', { price: format.price(level, unit) })
     : t('content.editor.noLevel');
-  const priceProps = (price: number | undefined): { prefix: string; suffix: string; hint?: string } => ({
+  const priceProps = (price: Rupees | undefined): { prefix: string; suffix: string; hint?: string } => ({
     prefix: '₹',
     suffix: `/${t(`unitsShort.${unit}`)}`,
     hint:

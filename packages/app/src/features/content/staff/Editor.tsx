@@ -1,16 +1,16 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { Analysis, Post } from '@tarazu/domain/content';
+import type { Analysis, NewAnalysis, NewPost, Post } from '@tarazu/domain/content';
 import type { ReactElement, ReactNode } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 import type * as z from 'zod';
+import type { Query } from '#api';
 import type { Form } from '#ui';
 import type { WritingValues } from './WritingFields';
 
 import { useState } from 'react';
 
-import { api } from '#api';
 import { useLanguage, useT } from '#i18n';
 import { newId } from '#platform/ids';
+import { saveWriting, togglePublished } from '#queries/content';
 import { router } from '#state';
 import {
   Button,
@@ -29,7 +29,6 @@ import {
   useIsWide,
   useLeaveGuard,
 } from '#ui';
-import { CONTENT_KEY, refreshContent } from '../queries';
 import { Preview, WritingFields } from './WritingFields';
 
 type Saved = Post | Analysis;
@@ -39,7 +38,7 @@ export function WithSaved<Item>({
   query,
   children,
 }: {
-  query: UseQueryResult<Item>;
+  query: Query<Item>;
   children: (saved: Item | undefined) => ReactElement;
 }): ReactElement {
   const [openedAt] = useState(Date.now);
@@ -51,19 +50,11 @@ export function WithSaved<Item>({
   );
 }
 
-interface EditorFormOptions<Values, Output> {
-  schema: z.ZodType<Output, Values>;
-  /** What is saved already, or what a new one starts with. */
-  initial: NoInfer<Partial<Values>>;
-  /** The values hold an id, and posting an id that exists edits it. */
-  post: (values: NoInfer<Output>) => Promise<unknown>;
-}
-
-export function useEditorForm<Values extends WritingValues & { id?: string }, Output>({
-  schema,
-  initial,
-  post,
-}: EditorFormOptions<Values, Output>): Form<Values, Output> {
+/** `initial` is what is saved already, or what a new one starts with. */
+export function useEditorForm<Values extends WritingValues & { id?: string }, Output extends NewPost | NewAnalysis>(
+  schema: z.ZodType<Output, Values>,
+  initial: NoInfer<Partial<Values>>,
+): Form<Values, Output> {
   const t = useT();
   const language = useLanguage();
   const [id] = useState(newId);
@@ -71,10 +62,9 @@ export function useEditorForm<Values extends WritingValues & { id?: string }, Ou
     schema,
     defaultValues: { id, language, title: '', body: '', ...initial } as DefaultValues<Values>,
     async onSubmit(values) {
-      await post(values);
+      await saveWriting(values);
       toast.success(t(initial.id ? 'common.saved' : 'content.staff.published'));
       router.back();
-      void refreshContent();
     },
   });
   useLeaveGuard(form);
@@ -83,17 +73,15 @@ export function useEditorForm<Values extends WritingValues & { id?: string }, Ou
 
 function PublishingButton({ saved }: { saved: Saved }): ReactElement {
   const t = useT();
-  const change = { param: { id: saved.id }, json: { published: !saved.published } };
   const question = {
     title: t('content.editor.unpublishTitle'),
     message: t('dueOn' in saved ? 'content.editor.withdrawMessage' : 'content.editor.unpublishMessage'),
     confirmLabel: t('content.editor.unpublish'),
     danger: true,
   };
-  const toggle = useAction<unknown>({
+  const toggle = useAction({
+    ...togglePublished,
     ask: saved.published ? () => question : undefined,
-    run: () => ('kind' in saved ? api.analyses[':id'].$patch(change) : api.news[':id'].$patch(change)),
-    invalidates: [CONTENT_KEY],
     success: t(saved.published ? 'content.staff.unpublished' : 'content.staff.published'),
   });
 
@@ -103,7 +91,7 @@ function PublishingButton({ saved }: { saved: Saved }): ReactElement {
       compact
       label={t(saved.published ? 'content.editor.unpublish' : 'content.editor.publishAgain')}
       busy={toggle.isPending}
-      onPress={toggle.mutate}
+      onPress={() => toggle.mutate(saved)}
     />
   );
 }

@@ -5,29 +5,18 @@ import type { ScreenProps } from '#features';
 import { useState } from 'react';
 
 import { newForecastSchema } from '@tarazu/domain/content';
-import { api } from '#api';
 import { useCommodityName } from '#features/catalogue';
 import { useT } from '#i18n';
+import { useAnalysis } from '#queries/content';
 import { Notice } from '#ui';
 import { ForecastCard } from '../forecasts/ForecastCard';
-import { useAnalysis } from '../queries';
 import { CallFields } from './CallFields';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
-function ForecastEditor({
-  saved,
-  commodityId,
-}: {
-  saved: Forecast | undefined;
-  commodityId: string | undefined;
-}): ReactElement {
+function ForecastEditor({ saved, commodityId }: { saved?: Forecast; commodityId?: string }): ReactElement {
   const t = useT();
   const commodityName = useCommodityName();
-  const form = useEditorForm({
-    schema: newForecastSchema,
-    initial: saved ?? { kind: 'forecast', commodityId, horizonDays: 7 },
-    post: (json) => api.analyses.$post({ json }),
-  });
+  const form = useEditorForm(newForecastSchema, saved ?? { kind: 'forecast', commodityId, horizonDays: 7 });
   // If the figures lock while they are being changed, the fields stay, so that they can be put back.
   const [wasLocked] = useState(saved?.callLocked);
   return (

@@ -7,15 +7,14 @@ import { useState } from 'react';
 import { compact } from 'es-toolkit';
 
 import { languageName } from '@tarazu/domain/languages';
-import { api, json, usePagedQuery } from '#api';
 import { useCommodityName } from '#features/catalogue';
 import { useFormat, useT } from '#i18n';
+import { useStaffAnalyses, useStaffNews } from '#queries/content';
 import { router } from '#state';
 import { Badge, EmptyState, FloatingAction, PagedView, Screen, Table } from '#ui';
 import { ForecastStatus } from '../forecasts/ForecastStatus';
 import { formatRange } from '../forecasts/formatRange';
 import { KindSegments } from '../KindSegments';
-import { CONTENT_KEY } from '../queries';
 import { EDITORS, isEditable } from './editors';
 
 function Status({ writing }: { writing: PostTeaser | AnalysisTeaser }): ReactElement {
@@ -87,13 +86,9 @@ function WritingTable<Item extends PostTeaser | AnalysisTeaser>({
 
 export function ManageNewsScreen(): ReactElement {
   const t = useT();
-  const posts = usePagedQuery<PostTeaser>({
-    queryKey: [...CONTENT_KEY, 'staffNews'],
-    fetchPage: (cursor) => json(api.staff.news.$get({ query: { cursor } })),
-  });
   return (
     <WritingTable
-      query={posts}
+      query={useStaffNews()}
       columns={[
         { title: t('content.category'), render: (post) => t(`content.categories.${post.category}`) },
         { title: t('content.editor.language'), render: (post) => languageName(post.language) },
@@ -109,13 +104,9 @@ export function ManageAnalysesScreen(): ReactElement {
   const t = useT();
   const commodityName = useCommodityName();
   const [kind, setKind] = useState<AnalysisKind>('forecast');
-  const analyses = usePagedQuery<AnalysisTeaser>({
-    queryKey: [...CONTENT_KEY, 'staffAnalyses', kind],
-    fetchPage: (cursor) => json(api.staff.analyses.$get({ query: { kind, cursor } })),
-  });
   return (
     <WritingTable
-      query={analyses}
+      query={useStaffAnalyses(kind)}
       header={<KindSegments value={kind} onChange={setKind} />}
       columns={compact<Column<AnalysisTeaser> | false>([
         { title: t('content.staff.commodity'), render: (analysis) => commodityName(analysis.commodityId) },

@@ -3,23 +3,12 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
 import { newNoteSchema } from '@tarazu/domain/content';
-import { api } from '#api';
 import { CommodityField } from '#features/catalogue';
-import { useAnalysis } from '../queries';
+import { useAnalysis } from '#queries/content';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
-function NoteEditor({
-  saved,
-  commodityId,
-}: {
-  saved: Analysis | undefined;
-  commodityId: string | undefined;
-}): ReactElement {
-  const form = useEditorForm({
-    schema: newNoteSchema,
-    initial: { commodityId, ...saved, kind: 'fundamental' },
-    post: (json) => api.analyses.$post({ json }),
-  });
+function NoteEditor({ saved, commodityId }: { saved?: Analysis; commodityId?: string }): ReactElement {
+  const form = useEditorForm(newNoteSchema, { commodityId, ...saved, kind: 'fundamental' });
   return (
     <Editor form={form} saved={saved}>
       <CommodityField form={form} name="commodityId" />

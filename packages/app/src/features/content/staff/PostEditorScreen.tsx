@@ -3,19 +3,14 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
 import { newPostSchema, NEWS_CATEGORIES } from '@tarazu/domain/content';
-import { api } from '#api';
 import { useT } from '#i18n';
+import { usePost } from '#queries/content';
 import { ChoiceField } from '#ui';
-import { usePost } from '../queries';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
 function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
   const t = useT();
-  const form = useEditorForm({
-    schema: newPostSchema,
-    initial: saved ?? { category: 'updates' },
-    post: (json) => api.news.$post({ json }),
-  });
+  const form = useEditorForm(newPostSchema, saved ?? { category: 'updates' });
   return (
     <Editor form={form} saved={saved}>
       <ChoiceField

@@ -7,11 +7,10 @@ import { useCallback, useRef, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { nameChoicesSchema } from '@tarazu/domain/imports';
-import { json, usePagedQuery } from '#api';
 import { useT } from '#i18n';
+import { answerImport, chooseNames, useImportNames } from '#queries/imports';
 import { router } from '#state';
 import { EmptyState, Notice, PagedList, Screen, SubmitButton, useAction, useForm, useLeaveGuard } from '#ui';
-import { answerImport, chooseNames, importApi, IMPORTS_KEY } from '../queries';
 import { counted } from '../wording';
 import { NameCard } from './NameCard';
 
@@ -42,11 +41,7 @@ export function ImportNamesScreen({ params: { importId, group } }: ScreenProps<'
   const t = useT();
   const [picks, setPicks] = useState<Record<string, NamePick>>({});
   const backToPreview = (): void => router.backTo('Import', { importId });
-  const query = usePagedQuery({
-    queryKey: [...IMPORTS_KEY, importId, 'names', group],
-    fetchPage: (cursor, signal) =>
-      json(importApi.names.$get({ param: { id: importId }, query: { group, cursor } }, { init: { signal } })),
-  });
+  const query = useImportNames(importId, group);
   const form = useForm({
     schema: nameChoicesSchema,
     defaultValues: { choices: [] },

@@ -18,8 +18,8 @@ import { stateName, STATES } from '@tarazu/domain/places';
 import { UNITS } from '@tarazu/domain/units';
 import { CommodityField } from '#features/catalogue';
 import { useLanguage, useT } from '#i18n';
+import { answerImport } from '#queries/imports';
 import { ChoiceField, Notice, PickerField, Screen, Stack, SubmitButton, Text, useForm, useLeaveGuard } from '#ui';
-import { answerImport } from '../queries';
 import { ColumnFields } from './ColumnFields';
 import { DiscardButton } from './DiscardButton';
 

@@ -1,6 +1,6 @@
 import type { ImportReport, PriceImportDetail } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { DraftAnswers } from './useDraftAnswers';
+import type { DraftAnswers } from '#queries/imports';
 
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
 import { isAdmin } from '#features';

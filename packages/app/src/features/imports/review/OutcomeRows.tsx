@@ -1,18 +1,17 @@
 import type { ImportReport, ListedOutcome, ListedRow, PriceImportDetail } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
-import type { DraftAnswers } from './useDraftAnswers';
+import type { DraftAnswers } from '#queries/imports';
 
 import { xor } from 'es-toolkit';
 
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { MAX_LISTED_ROWS } from '@tarazu/domain/imports';
-import { json, usePagedQuery } from '#api';
 import { useT } from '#i18n';
 import { shareDownload } from '#platform/share';
+import { useImportRows } from '#queries/imports';
 import { $session, router } from '#state';
 import { Checkbox, EmptyState, ListRow, Notice, PagedView, SwitchRow, Table, Text, useShareFile } from '#ui';
 import { PriceLines } from '../PriceLines';
-import { importApi, IMPORTS_KEY } from '../queries';
 import { counted } from '../wording';
 
 interface OutcomeRowsProps {
@@ -90,11 +89,7 @@ function HeldHeader({ record, draft }: Pick<OutcomeRowsProps, 'record' | 'draft'
 
 export function OutcomeRows({ record, report, outcome, draft }: OutcomeRowsProps): ReactElement {
   const t = useT();
-  const query = usePagedQuery({
-    queryKey: [...IMPORTS_KEY, record.id, 'rows', outcome],
-    fetchPage: (cursor, signal) =>
-      json(importApi.rows.$get({ param: { id: record.id }, query: { outcome, cursor } }, { init: { signal } })),
-  });
+  const query = useImportRows(record.id, outcome);
   if (!record.hasFile) return <Notice inset message={t('imports.rowsGone')} />;
 
   const { releaseAll = false, releasedLines = [] } = draft?.answers ?? {};

@@ -5,14 +5,14 @@ import { useState } from 'react';
 
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { joinFacts, useFormat, useT } from '#i18n';
-import { ListRow, Notice, Screen, Text } from '#ui';
+import { useDraftAnswers } from '#queries/imports';
+import { ListRow, Notice, Screen, Text, toast } from '#ui';
 import { counted, describeDays } from '../wording';
 import { Decisions } from './Decisions';
 import { DiscardButton } from './DiscardButton';
 import { OutcomeRows } from './OutcomeRows';
 import { OutcomeTabs } from './OutcomeTabs';
 import { ReviewFooter } from './ReviewFooter';
-import { useDraftAnswers } from './useDraftAnswers';
 
 interface ReviewProps {
   record: PriceImportDetail;
@@ -36,7 +36,7 @@ function StatusNotice({ record: { status }, report }: ReviewProps): ReactElement
 export function Review({ record, report }: ReviewProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const answers = useDraftAnswers(record);
+  const answers = useDraftAnswers(record, toast.error);
   const draft = OPEN_STATUSES.includes(record.status) ? answers : undefined;
   const [outcome, setOutcome] = useState(() => OUTCOMES_BY_URGENCY.find((each) => report[each] > 0) ?? 'added');
 

@@ -2,9 +2,9 @@ import type { ImportReport, PriceImportDetail } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
 
 import { useT } from '#i18n';
+import { startStep } from '#queries/imports';
 import { router } from '#state';
 import { Button, ProgressBar, Row, Text, useAction } from '#ui';
-import { startStep } from '../queries';
 import { counted } from '../wording';
 
 interface ReviewFooterProps {

@@ -1,3 +1,4 @@
+import type { Paise } from '@tarazu/domain/money';
 import type { PriceFigures } from '@tarazu/domain/prices';
 import type { WrittenPrice } from '../table/writtenPrice';
 
@@ -74,9 +75,9 @@ export class PackedPrices {
       commodity: number(2),
       mandi: number(3),
       labels: number(4),
-      minPrice: number(5),
-      modalPrice: number(6),
-      maxPrice: number(7),
+      minPrice: number(5) as Paise,
+      modalPrice: number(6) as Paise,
+      maxPrice: number(7) as Paise,
       arrivalsTonnes: number(8) === NO_ARRIVALS ? null : number(8) / 1000,
     };
   }

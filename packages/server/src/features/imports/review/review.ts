@@ -16,9 +16,9 @@ import type { FileSlices } from './fileRows';
 
 import { orderBy } from 'es-toolkit';
 
-import { dayInIndia } from '@tarazu/domain/days';
 import { isRemembered, NAME_KINDS } from '@tarazu/domain/imports';
 import { readCatalogue } from '#features/catalogue';
+import { todayOn } from '#platform';
 import { nameChoices } from '#schema/imports';
 import { findDateOrder, looksSwappedByExcel, readDay } from '../cells/days';
 import { NameResolver } from '../names/nameResolver';
@@ -101,7 +101,7 @@ export async function reviewSheet(
   const checkNote = createNoteCheck(layout, answers, catalogue);
   const { packed, rejections, zeroBounds } = await packSheet(sheet, layout, checkNote, answers.modalForZero);
   const rows = packed.size + rejections.count;
-  const dated = readDays(sheet, packed, dayInIndia(platform.now()), answers.dateOrder);
+  const dated = readDays(sheet, packed, todayOn(platform), answers.dateOrder);
   if (isReason(dated)) return dated;
 
   const choices = new Map((await db.select().from(nameChoices)).map((choice) => [choice.key, choice]));

@@ -1,33 +1,22 @@
 import type { Day } from '@tarazu/domain/days';
-import type { FilePrice, Reason, RowFinding } from '@tarazu/domain/imports';
-import type { Paise } from '@tarazu/domain/money';
-import type { PriceRow } from '@tarazu/domain/prices';
+import type { PriceFinding, Reason, RowFinding } from '@tarazu/domain/imports';
 import type { FileRow } from './fileRows';
 import type { Verdict } from './verdicts';
 
-import { sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 
-import { formatRupees } from '@tarazu/domain/format';
 import { MAX_LISTED_ROWS } from '@tarazu/domain/imports';
-import { toRupees } from '@tarazu/domain/money';
 import { haveSameFigures } from '@tarazu/domain/prices';
 
 type List = 'added' | 'replaced' | 'overruled' | 'repeated' | 'held';
 
 const COUNT_OF_EFFECT = { new: 'added', replaces: 'replaced', same: 'unchanged' } as const;
 
-const rupees = (paise: Paise): string => formatRupees(toRupees(paise));
-
-export function toFilePrice(row: PriceRow & Pick<FilePrice, 'commodity' | 'mandi'>): FilePrice {
+export function toPriceFinding(row: PriceFinding): PriceFinding {
   return {
-    commodity: { name: row.commodity.name, nameHi: row.commodity.nameHi },
-    mandi: { name: row.mandi.name, nameHi: row.mandi.nameHi },
-    variety: row.variety,
-    grade: row.grade,
-    date: row.date,
-    minPrice: toRupees(row.minPrice),
-    modalPrice: toRupees(row.modalPrice),
-    maxPrice: toRupees(row.maxPrice),
+    commodity: pick(row.commodity, ['name', 'nameHi']),
+    mandi: pick(row.mandi, ['name', 'nameHi']),
+    ...pick(row, ['variety', 'grade', 'date', 'minPrice', 'modalPrice', 'maxPrice']),
   };
 }
 
@@ -62,8 +51,7 @@ export class Tally {
     if (verdict.outcome === 'repeated') return this.listRepeat(row, verdict.winner);
 
     // Released rows stay in the list, so that the analyst can change their mind.
-    if (verdict.isDoubted)
-      this.list('held', row, { code: 'row_implausible', params: { usual: rupees(verdict.usualPrice) } });
+    if (verdict.isDoubted) this.list('held', row, { code: 'row_implausible', prices: { usual: verdict.usualPrice } });
     if (verdict.outcome === 'held' && verdict.isWaiting) return;
     if (verdict.waiting) this.supersededIds.push(verdict.waiting.id);
     if (verdict.outcome === 'held') {
@@ -85,19 +73,14 @@ export class Tally {
   }
 
   private listRepeat(row: FileRow, winner: FileRow): void {
-    const line = String(winner.line);
-    if (haveSameFigures(row, winner)) return this.list('repeated', row, { code: 'row_repeated', params: { line } });
-    const params = {
-      line,
-      min: rupees(winner.minPrice),
-      modal: rupees(winner.modalPrice),
-      max: rupees(winner.maxPrice),
-    };
-    this.list('overruled', row, { code: 'row_overruled', params });
+    const params = { line: String(winner.line) };
+    if (haveSameFigures(row, winner)) return this.list('repeated', row, { code: 'row_repeated', params });
+    const prices = { min: winner.minPrice, modal: winner.modalPrice, max: winner.maxPrice };
+    this.list('overruled', row, { code: 'row_overruled', params, prices });
   }
 
   private list(list: List, row: FileRow, reason?: Reason): void {
     if (this.lists[list].length < MAX_LISTED_ROWS)
-      this.lists[list].push({ line: row.line, price: toFilePrice(row), reason });
+      this.lists[list].push({ line: row.line, price: toPriceFinding(row), reason });
   }
 }

@@ -5,7 +5,7 @@ import {
   isRemembered,
   LISTED_OUTCOMES,
   listedRowSchema,
-  missingMandiSchema,
+  missingMandisPageSchema,
   missingMandisQuerySchema,
   priceImportDetailSchema,
   priceImportSchema,
@@ -102,7 +102,7 @@ export const readRoutes = createRouter()
       summary: 'Mandis that usually report and have no price on a day',
       ...allow('analyst'),
       request: { query: missingMandisQuerySchema },
-      responses: jsonReply(pageOf(missingMandiSchema).extend({ usualCount: z.number(), missingCount: z.number() })),
+      responses: jsonReply(missingMandisPageSchema),
     }),
     async (c) => {
       const query = c.req.valid('query');

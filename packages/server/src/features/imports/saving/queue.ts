@@ -13,7 +13,7 @@ import { examinedColumns, requireOpen } from '../drafts';
 import { examineFile } from '../examine';
 import { withKeptFile } from '../keptFiles';
 import { isReason } from '../reasons';
-import { changeImport, getImport } from '../records';
+import { changeImport, changeOpenImport, getImport } from '../records';
 import { inImportTurn, isImportTurnFree } from './turn';
 import { unwriteImport, writeImport } from './writeImport';
 
@@ -80,8 +80,7 @@ export async function requestSave(platform: Platform, id: string, authorId: stri
   await withKeptFile(platform, id, asyncNoop);
   return platform.transaction(async (tx) => {
     if (!(await getImport(tx, id, 'en')).report) throw new Refusal('conflict', 'import_questions_open');
-    if (!(await changeImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId })))
-      throw new Refusal('conflict', 'import_not_open');
+    await changeOpenImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId });
     await platform.jobs.enqueue(tx, workOffImportsJob, { requested: true });
   });
 }

@@ -1,3 +1,4 @@
+import type { Paise } from '@tarazu/domain/money';
 import type { Platform } from '#platform';
 import type { Job } from '#platform/jobs';
 import type { Examination } from '../examine';
@@ -6,13 +7,12 @@ import type { Review } from '../review/review';
 import { eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
-import { Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
 import { addToCatalogue } from '#features/catalogue';
 import { finishPriceBatch, openPriceBatch, savePrices, undoPriceBatch } from '#features/prices';
 import { heldPrices, priceImports } from '#schema/imports';
 import { rememberLayout } from '../examine';
-import { changeImport } from '../records';
+import { changeImport, changeOpenImport } from '../records';
 
 export type OnProgress = (share: number) => void;
 
@@ -54,7 +54,7 @@ async function writeRows(platform: Platform, { id, review, onProgress }: Writing
 
     const held = slice
       .filter(({ index }) => toHold[index])
-      .map((row) => ({ ...row, importId: id, usualPrice: toHold[row.index] ?? 0 }));
+      .map((row) => ({ ...row, importId: id, usualPrice: toHold[row.index] as Paise }));
     await platform.transaction(async (tx) => {
       for (const part of chunk(held, HELD_ROWS_PER_INSERT)) await tx.insert(heldPrices).values(part);
       await changeImport(tx, id, ['saving'], { progress: written / (review.report.saved || 1) });
@@ -71,8 +71,7 @@ export async function writeImport(platform: Platform, writing: Writing): Promise
   const priceBatchId = await openPriceBatch(platform, authorId);
   await platform.transaction(async (tx) => {
     await addToCatalogue(tx, review.additions);
-    if (!(await changeImport(tx, id, ['draft', 'queued'], { status: 'saving', priceBatchId })))
-      throw new Refusal('conflict', 'import_not_open');
+    await changeOpenImport(tx, id, ['draft', 'queued'], { status: 'saving', priceBatchId });
   });
 
   try {

@@ -4,7 +4,8 @@ import type { PriceFigures } from '@tarazu/domain/prices';
 
 import { memoize } from 'es-toolkit';
 
-import { MAX_NAME_LENGTH, MAX_PRICE_RUPEES, MAX_QUANTITY } from '@tarazu/domain/input';
+import { MAX_NAME_LENGTH, MAX_PRICE_RUPEES, MAX_QUANTITY, rupeesSchema } from '@tarazu/domain/input';
+import { toPaise } from '@tarazu/domain/money';
 import { isModalInRange, MAX_VARIETY_LENGTH } from '@tarazu/domain/prices';
 import { KG_PER_UNIT } from '@tarazu/domain/units';
 import { withoutTime } from '../cells/days';
@@ -14,22 +15,7 @@ import { readMeasure } from '../cells/measures';
 import { fault, isReason } from '../reasons';
 import { filledWidth } from './survey';
 
-/** A row whose figures are sound. Its names and date are still as written: their meaning depends on the whole file. */
-export interface WrittenPrice extends PriceFigures {
-  date: string;
-  state: string;
-  district: string;
-  mandi: string;
-  commodity: string;
-  variety: string;
-  grade: string;
-  /** Unset where the file names no unit. */
-  per: 'quintal' | 'litre' | undefined;
-  /** The modal stands in for a min or max that was zero. */
-  hadZeroBound: boolean;
-}
-
-const TEXT_LIMITS: [ColumnRole, number][] = [
+const TEXT_LIMITS = [
   ['date', MAX_NAME_LENGTH],
   ['state', MAX_NAME_LENGTH],
   ['district', MAX_NAME_LENGTH],
@@ -37,7 +23,16 @@ const TEXT_LIMITS: [ColumnRole, number][] = [
   ['commodity', MAX_NAME_LENGTH],
   ['variety', MAX_VARIETY_LENGTH],
   ['grade', MAX_VARIETY_LENGTH],
-];
+] as const;
+
+/** A row whose figures are sound. Its names and date are still as written: their meaning depends on the whole file. */
+export interface WrittenPrice extends PriceFigures, Record<(typeof TEXT_LIMITS)[number][0], string> {
+  /** Unset where the file names no unit. */
+  per: 'quintal' | 'litre' | undefined;
+  /** The modal stands in for a min or max that was zero. */
+  hadZeroBound: boolean;
+}
+
 const NEEDED_TEXTS: ColumnRole[] = ['date', 'state', 'mandi', 'commodity'];
 const GARBLED = /[\p{Cc}\ufffd]/u;
 const HAS_LETTER = /[\p{L}\p{N}]/u;
@@ -88,7 +83,7 @@ export function createPriceReader(layout: TableLayout): (cells: string[]) => Wri
     const measure = figure.measure ?? rowMeasure;
     const rupees = typeof measure === 'number' ? (figure.value * KG_PER_UNIT.quintal) / measure : figure.value;
     if (rupees < 0 || rupees > MAX_PRICE_RUPEES) return fault('row_number_out_of_range', role);
-    return { paise: Math.round(rupees * 100), measure };
+    return { paise: toPaise(rupeesSchema.parse(rupees)), measure };
   }
 
   /** Arrivals counted in bags or bundles have no weight, and the price is kept without them. */

@@ -1,11 +1,12 @@
 import type { ForecastDirection } from '@tarazu/domain/content';
 import type { Paise } from '@tarazu/domain/money';
+import type { OutlookScore } from '@tarazu/domain/outlooks';
 import type { Case, Casebook, Situation } from './cases';
-import type { Score } from './score';
 
 import { clamp, groupBy, meanBy, sumBy } from 'es-toolkit';
 import { quantileSorted, tTest } from 'simple-statistics';
 
+import { nearestPaise } from '@tarazu/domain/money';
 import { MARKET_SIGNAL_COUNT } from './marketSignals';
 import { fitMedianRegression, predictMove } from './regression';
 import { scoreOf } from './score';
@@ -35,7 +36,7 @@ export interface Forecast {
 
 export interface Forecaster {
   modelled: boolean;
-  trial: Score;
+  trial: OutlookScore;
   forecast(situation: Situation): Forecast;
 }
 
@@ -77,7 +78,7 @@ function rangeMaker(guess: MoveGuess, trial: Case[]): (situation: Situation, mov
   return (situation, move) => {
     const moveAt = (share: number): number => move + quantileSorted(errors, share) * spreadOf(situation);
     const priceAfter = (change: number): Paise =>
-      Math.max(1, Math.round(situation.price * Math.exp(Math.min(change, MAX_MOVE))));
+      nearestPaise(Math.max(1, situation.price * Math.exp(Math.min(change, MAX_MOVE))));
     let direction: ForecastDirection = 'flat';
     if (move > 0 && moveAt(1 / 3) > CLEAR_MOVE) direction = 'up';
     if (move < 0 && moveAt(2 / 3) < -CLEAR_MOVE) direction = 'down';

@@ -14,8 +14,8 @@ export interface History {
 export const OUTCOME_GRACE_DAYS = 3;
 
 /** For an index that the surrounding loop keeps in range. */
-export function at(values: ArrayLike<number>, index: number): number {
-  return values[index] as number;
+export function at<Value>(values: ArrayLike<Value>, index: number): Value {
+  return values[index] as Value;
 }
 
 /** The `count` values that end at `index`, or as many as there are. Nothing later can be reached through it. */

@@ -1,7 +1,7 @@
 import type { Paise } from '@tarazu/domain/money';
+import type { OutlookScore } from '@tarazu/domain/outlooks';
 import type { Forecast } from './forecaster';
 import type { History } from './history';
-import type { Score } from './score';
 
 import { sumBy } from 'es-toolkit';
 
@@ -12,7 +12,7 @@ import { trainForecaster } from './forecaster';
 export interface LatestForecasts {
   horizon: number;
   modelled: boolean;
-  trial: Score;
+  trial: OutlookScore;
   /** One for each history, in their order; null where it is too short. */
   forecasts: ((Forecast & { day: number; price: Paise }) | null)[];
 }

@@ -1,6 +1,9 @@
-import type { Paise } from '@tarazu/domain/money';
+import type { Paise, Rupees } from '@tarazu/domain/money';
+import type { OutlookRecord, OutlookScore } from '@tarazu/domain/outlooks';
 
 import { sumBy } from 'es-toolkit';
+
+import { nearestPaise, toRupees } from '@tarazu/domain/money';
 
 export interface Judged {
   /** The last price when the forecast was made. */
@@ -11,19 +14,18 @@ export interface Judged {
   outcome: Paise;
 }
 
-/** Totals, so that scores add up. */
-export interface Score {
-  forecasts: number;
-  inRange: number;
-  miss: Paise;
-  lastPriceMiss: Paise;
-}
-
-export function scoreOf(judged: Judged[]): Score {
+export function scoreOf(judged: Judged[]): OutlookScore {
+  const missOf = (guess: 'middle' | 'price'): Paise =>
+    nearestPaise(sumBy(judged, (each) => Math.abs(each.outcome - each[guess])));
   return {
     forecasts: judged.length,
     inRange: judged.filter(({ low, high, outcome }) => low <= outcome && outcome <= high).length,
-    miss: sumBy(judged, ({ middle, outcome }) => Math.abs(outcome - middle)),
-    lastPriceMiss: sumBy(judged, ({ price, outcome }) => Math.abs(outcome - price)),
+    miss: missOf('middle'),
+    lastPriceMiss: missOf('price'),
   };
+}
+
+export function toRecord({ forecasts, inRange, miss, lastPriceMiss }: OutlookScore): OutlookRecord {
+  const average = (total: Paise): Rupees => toRupees(nearestPaise(total / forecasts));
+  return { forecasts, inRange, averageMiss: average(miss), lastPriceMiss: average(lastPriceMiss) };
 }
