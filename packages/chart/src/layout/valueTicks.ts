@@ -3,8 +3,8 @@
 import type { Rupees } from '@tarazu/domain/format';
 import type { ChartContent } from '../types';
 import type { Extent } from '../viewport/points';
+import type { Frame } from './frame';
 import type { Projection } from './projection';
-import type { Scene } from './scene';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { FONT_SIZE } from './frame';
@@ -32,7 +32,7 @@ export function roundValues({ low, high }: Extent, leastStep: number): number[] 
 }
 
 /** The values that get a rule and a label. */
-export function valueTicks({ lines, frame }: Scene, projection: Projection): number[] {
+export function valueTicks({ lines, frame }: { lines: unknown[]; frame: Frame }, projection: Projection): number[] {
   if (lines.length === 0) return [];
   const low = valueAtY(projection, frame.plotBottom - frame.barsHeight - FONT_SIZE / 2);
   return roundValues({ low, high: valueAtY(projection, FONT_SIZE / 2) }, MIN_ROW_HEIGHT / projection.unitHeight);

@@ -1,7 +1,7 @@
 'worklet';
 
-import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
-import type { Stage } from './stage';
+import type { SkCanvas } from '@shopify/react-native-skia';
+import type { Label, Stage } from './stage';
 
 import { Skia } from '@shopify/react-native-skia';
 
@@ -10,29 +10,10 @@ import { snap } from '../layout/projection';
 import { FONT_FAMILY } from './fonts';
 import { fillPaint } from './paints';
 
-/** Shaped text. It is a paragraph because Skia's plain text does not join Devanagari. */
-export interface Label {
-  paragraph: SkParagraph;
-  width: number;
-  /** From the paragraph's top to the middle of its digits. */
-  middle: number;
-}
-
-const MAX_KEPT_LABELS = 200;
 const UNWRAPPED_WIDTH = 1000;
 /** The font leaves more room under its digits than over them, for vowel signs. */
 const DIGITS_MIDDLE = 0.44;
 const TAG_RADIUS = 3;
-
-export function forgetLabels({ labels }: Stage): void {
-  labels.forEach((label) => label.paragraph.dispose());
-  labels.clear();
-}
-
-/** Call it between drawings, when no label is in use. */
-export function pruneLabels(stage: Stage): void {
-  if (stage.labels.size > MAX_KEPT_LABELS) forgetLabels(stage);
-}
 
 export function labelOf(stage: Stage, text: string, color: string): Label {
   const key = color + text;

@@ -1,14 +1,21 @@
 'worklet';
 
-import type { SkParagraphBuilder, SkTypefaceFontProvider } from '@shopify/react-native-skia';
+import type { SkParagraph, SkParagraphBuilder, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import type { Panorama } from '../layout/panorama';
 import type { Scene } from '../layout/scene';
-import type { Label } from './labels';
 import type { Paints } from './paints';
 
 import { Skia } from '@shopify/react-native-skia';
 
-import { forgetLabels } from './labels';
+const MAX_KEPT_LABELS = 200;
+
+/** Shaped text. It is a paragraph because Skia's plain text does not join Devanagari. */
+export interface Label {
+  paragraph: SkParagraph;
+  width: number;
+  /** From the paragraph's top to the middle of its digits. */
+  middle: number;
+}
 
 /** A scene with all that is kept from one frame of it to the next. It is made and used on the UI thread only. */
 export interface Stage {
@@ -22,6 +29,16 @@ export interface Stage {
 export function openStage(scene: Scene, fonts: SkTypefaceFontProvider): Stage {
   const typesetter = Skia.ParagraphBuilder.Make({}, fonts);
   return { scene, typesetter, labels: new Map(), paints: new Map(), panorama: null };
+}
+
+function forgetLabels({ labels }: Stage): void {
+  labels.forEach((label) => label.paragraph.dispose());
+  labels.clear();
+}
+
+/** Call it between drawings, when no label is in use. */
+export function pruneLabels(stage: Stage): void {
+  if (stage.labels.size > MAX_KEPT_LABELS) forgetLabels(stage);
 }
 
 /** Frees what Skia holds for the stage. In a browser the garbage collector never does. */

@@ -12,10 +12,9 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { panoramaFor, placePanorama } from '../layout/panorama';
 import { readViewport } from '../viewport/sharedView';
-import { pruneLabels } from './labels';
 import { drawOverlay, overlayFollowsDays } from './overlayLayer';
 import { drawPanorama } from './panoramaLayer';
-import { closeStage, openStage } from './stage';
+import { closeStage, openStage, pruneLabels } from './stage';
 
 export interface Layers {
   panoramaPicture: DerivedValue<SkPicture>;

@@ -1,8 +1,8 @@
 import type { Day } from '@tarazu/domain/days';
-import type { Database, Engine, RunTransaction } from './db';
+import type PgBoss from 'pg-boss';
+import type { Database, Engine, RunTransaction, Transaction } from './db';
 import type { EventBus } from './events';
 import type { FileStore } from './files';
-import type { JobQueue } from './jobs';
 import type { Layout } from './layout';
 import type { Limits } from './limits';
 import type { Log } from './log';
@@ -12,6 +12,27 @@ import type { Settings } from './settings';
 import type { SmsSender } from './sms';
 
 import { dayInIndia } from '@tarazu/domain/days';
+
+/** A job can run again after a crash, so running it twice must do no harm. Its data holds ids, never people's text. */
+export interface Job<Data extends object = object> {
+  name: string;
+  /** A cron line, in India's time. */
+  schedule?: string;
+  run(platform: Platform, data: Data): Promise<unknown>;
+}
+
+export interface JobQueue {
+  /** The job exists only if the transaction commits. */
+  enqueue<Data extends object>(
+    tx: Transaction,
+    job: Job<Data>,
+    data: Data,
+    options?: PgBoss.SendOptions,
+  ): Promise<void>;
+  startWorkers(platform: Platform): Promise<void>;
+  startSchedules(): Promise<void>;
+  close(): Promise<void>;
+}
 
 /** Everything outside the process that a feature may use. */
 export interface Platform {

@@ -1,4 +1,4 @@
-import type { BackgroundWork } from '.';
+import type { BackgroundWork } from './types';
 
 import { noop } from 'es-toolkit';
 import BackgroundFetch from 'react-native-background-fetch';

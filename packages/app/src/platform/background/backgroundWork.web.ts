@@ -1,4 +1,4 @@
-import type { BackgroundWork } from '.';
+import type { BackgroundWork } from './types';
 
 /** Nothing wakes a closed page. */
 export const backgroundWork: BackgroundWork = { register() {} };

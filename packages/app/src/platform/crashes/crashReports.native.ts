@@ -1,5 +1,5 @@
 import type { Event } from '@bugsnag/react-native';
-import type { CrashReports } from '.';
+import type { CrashReports } from './types';
 
 import Bugsnag from '@bugsnag/react-native';
 import Config from 'react-native-config';

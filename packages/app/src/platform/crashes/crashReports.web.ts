@@ -1,4 +1,4 @@
-import type { CrashReports } from '.';
+import type { CrashReports } from './types';
 
 /** Nothing leaves a browser: a fault goes to its console, as an uncaught one would. */
 export const crashReports: CrashReports = {

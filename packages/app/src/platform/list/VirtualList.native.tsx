@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { VirtualListProps } from '.';
+import type { VirtualListProps } from './types';
 
 import { FlashList } from '@shopify/flash-list';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { VirtualListProps } from '.';
+import type { VirtualListProps } from './types';
 
 import { FlatList, InteractionManager } from 'react-native';
 

@@ -1,5 +1,5 @@
 import type { Event, Notification } from '@notifee/react-native';
-import type { NoticeTap, Notifications } from '.';
+import type { NoticeTap, Notifications } from './types';
 
 import notifee, { AndroidImportance, AndroidStyle, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { escape } from 'es-toolkit';

@@ -1,4 +1,4 @@
-import type { NoticeTap, Notifications } from '.';
+import type { NoticeTap, Notifications } from './types';
 
 import workerUrl from './notificationWorker.js?url&no-inline';
 

@@ -1,5 +1,6 @@
 import type { PasskeyError } from 'react-native-passkey';
-import type { PasskeyFailureReason, Passkeys } from '.';
+import type { PasskeyFailureReason } from './failure';
+import type { Passkeys } from './types';
 
 import { Passkey } from 'react-native-passkey';
 

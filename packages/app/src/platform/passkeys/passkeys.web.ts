@@ -1,4 +1,5 @@
-import type { PasskeyFailureReason, Passkeys } from '.';
+import type { PasskeyFailureReason } from './failure';
+import type { Passkeys } from './types';
 
 import { browserSupportsWebAuthn, startAuthentication, startRegistration } from '@simplewebauthn/browser';
 

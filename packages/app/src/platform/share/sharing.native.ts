@@ -1,5 +1,5 @@
 import type { ShareOptions } from 'react-native-share';
-import type { FileLabel, ShareOutcome, Sharing } from '.';
+import type { FileLabel, ShareOutcome, Sharing } from './types';
 
 import { CachesDirectoryPath, downloadFile, exists, mkdir, unlink, writeFile } from 'react-native-fs';
 import Share from 'react-native-share';

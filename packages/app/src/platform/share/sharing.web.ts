@@ -1,4 +1,4 @@
-import type { FileLabel, ShareOutcome, Sharing } from '.';
+import type { FileLabel, ShareOutcome, Sharing } from './types';
 
 import { fetchFile } from '../browser/fetchFile';
 import { isHandheld } from '../browser/isHandheld';

@@ -1,4 +1,4 @@
-import type { BulkStorage, KeyValueStorage } from '.';
+import type { BulkStorage, KeyValueStorage } from './types';
 
 import { MMKVLoader } from 'react-native-mmkv-storage';
 

@@ -1,5 +1,5 @@
 import type { UseStore } from 'idb-keyval';
-import type { BulkStorage, KeyValueStorage } from '.';
+import type { BulkStorage, KeyValueStorage } from './types';
 
 import { once } from 'es-toolkit';
 import { del, get, keys, promisifyRequest, setMany } from 'idb-keyval';

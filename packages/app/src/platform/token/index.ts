@@ -1,8 +1,1 @@
-/** Where the session token is kept between starts. */
-export interface TokenStore {
-  read(): Promise<string | null>;
-  save(token: string): Promise<void>;
-  clear(): Promise<void>;
-}
-
 export { tokenStore } from './tokenStore';

@@ -1,4 +1,4 @@
-import type { TokenStore } from '.';
+import type { TokenStore } from './types';
 
 import { storage } from '../storage';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { DocumentViewerProps } from '.';
 import type { ViewerMessage } from './page/webViewEntry';
+import type { DocumentViewerProps } from './types';
 
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Image } from 'react-native';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { DocumentViewerProps } from '.';
+import type { DocumentViewerProps } from './types';
 
 import { useEffect, useEffectEvent, useRef } from 'react';
 

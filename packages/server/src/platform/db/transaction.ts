@@ -1,6 +1,6 @@
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
-import type { Envelope, EventBus, ServerEvent } from '../events';
+import type { Envelope, ServerEvent } from '../events/envelope';
 
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
@@ -20,6 +20,10 @@ export interface Transaction extends Database {
   afterCommit(callback: () => void): void;
 }
 
+export interface EventSender {
+  sendOnCommit(tx: Transaction, envelopes: Envelope[]): Promise<void>;
+}
+
 /** The work may be run again, so it must change nothing outside the transaction. */
 export type RunTransaction = <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
 
@@ -27,7 +31,7 @@ export function createDatabase(client: pg.Pool | pg.PoolClient): NodePgDatabase 
   return drizzle({ client, casing: 'snake_case' });
 }
 
-export function createTransactionRunner(pool: pg.Pool, events: EventBus): RunTransaction {
+export function createTransactionRunner(pool: pg.Pool, events: EventSender): RunTransaction {
   const databases = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
   const runOnce: RunTransaction = async (work) => {

@@ -1,13 +1,5 @@
-import type { LiveEvent } from '@tarazu/domain/live';
-import type { Transaction } from '../db';
-
-/** `session.ended` closes the sockets that it reaches; the others are passed on to them. */
-export type ServerEvent = LiveEvent | { type: 'session.ended' };
-
-export interface Envelope {
-  channels: string[];
-  event: ServerEvent;
-}
+import type { EventSender } from '../db';
+import type { Envelope } from './envelope';
 
 export interface EventReceiver {
   receive(envelopes: Envelope[]): void;
@@ -15,8 +7,7 @@ export interface EventReceiver {
   missed(): void;
 }
 
-export interface EventBus {
-  sendOnCommit(tx: Transaction, envelopes: Envelope[]): Promise<void>;
+export interface EventBus extends EventSender {
   /** Returns the function that stops listening. */
   listen(receiver: EventReceiver): Promise<() => Promise<void>>;
 }

@@ -1,2 +1,3 @@
+export type * from './envelope';
 export * from './bus';
 export { isAnyoneListening } from './postgres';

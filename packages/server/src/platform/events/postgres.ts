@@ -1,5 +1,6 @@
 import type { Log } from '../log';
-import type { Envelope, EventBus, EventReceiver } from './bus';
+import type { EventBus, EventReceiver } from './bus';
+import type { Envelope } from './envelope';
 
 import pg from 'pg';
 

@@ -1,4 +1,4 @@
-import type { FileStore } from '.';
+import type { FileStore } from './types';
 
 import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';

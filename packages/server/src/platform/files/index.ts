@@ -1,5 +1,6 @@
 import type { Log } from '../log';
 import type { Settings } from '../settings';
+import type { FileStore } from './types';
 
 import path from 'node:path';
 
@@ -7,12 +8,7 @@ import { Refusal } from '@tarazu/domain/messages';
 import { createDiskStore } from './disk';
 import { createS3Store } from './s3';
 
-export interface FileStore {
-  /** Resolves once the file is durable. */
-  put(key: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  get(key: string): Promise<ReadableStream<Uint8Array> | null>;
-  remove(key: string): Promise<void>;
-}
+export type { FileStore };
 
 const SAFE_KEY = /^[\w-][\w.-]*$/;
 

@@ -1,5 +1,5 @@
-import type { FileStore } from '.';
 import type { Settings } from '../settings';
+import type { FileStore } from './types';
 
 import { AwsClient } from 'aws4fetch';
 

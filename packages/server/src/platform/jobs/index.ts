@@ -1,32 +1,12 @@
 import type pg from 'pg';
-import type { Platform } from '..';
-import type { Transaction } from '../db';
+import type { Job, JobQueue, Platform } from '..';
 import type { Log } from '../log';
 
 import PgBoss from 'pg-boss';
 
 import { INDIA_TIME_ZONE } from '@tarazu/domain/days';
 
-/** A job can run again after a crash, so running it twice must do no harm. Its data holds ids, never people's text. */
-export interface Job<Data extends object = object> {
-  name: string;
-  /** A cron line, in India's time. */
-  schedule?: string;
-  run(platform: Platform, data: Data): Promise<unknown>;
-}
-
-export interface JobQueue {
-  /** The job exists only if the transaction commits. */
-  enqueue<Data extends object>(
-    tx: Transaction,
-    job: Job<Data>,
-    data: Data,
-    options?: PgBoss.SendOptions,
-  ): Promise<void>;
-  startWorkers(platform: Platform): Promise<void>;
-  startSchedules(): Promise<void>;
-  close(): Promise<void>;
-}
+export type { Job } from '..';
 
 const QUEUE_OPTIONS = { retryDelay: 10, retryBackoff: true, expireInSeconds: 3600 };
 // Each wait doubles. A scheduled job comes round again anyway; any other must outlast days without mail or files.

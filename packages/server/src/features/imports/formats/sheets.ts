@@ -1,4 +1,5 @@
-import type { DelimitedReader, TableRow } from '@tarazu/domain/delimited';
+import type { DelimitedReader } from '@tarazu/domain/delimited';
+import type { Worksheet } from './worksheet';
 
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
@@ -11,12 +12,7 @@ import { createHtmlReader } from './html';
 import { tooManyRows } from './limits';
 import { readWorkbook } from './workbook';
 
-/** One table of a file, whatever its format. It can be read again and again, some rows at a time. */
-export interface Worksheet {
-  /** Empty unless it is a workbook's. */
-  name: string;
-  read(): AsyncIterable<TableRow[]>;
-}
+export type { Worksheet };
 
 const OPENING_BYTES = 16 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';

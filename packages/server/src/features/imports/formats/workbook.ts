@@ -1,5 +1,5 @@
 import type { TableRow } from '@tarazu/domain/delimited';
-import type { Worksheet } from './sheets';
+import type { Worksheet } from './worksheet';
 
 import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
