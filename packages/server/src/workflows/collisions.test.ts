@@ -2,6 +2,7 @@
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 
+import { queueBehind, tradeLock } from '#test/locks';
 import { addUsers, agreeDeal, outcomeOf, postTrade } from '#test/trades';
 import { useServer } from '#test/useServer';
 
@@ -14,27 +15,13 @@ beforeEach(async () => {
   trade = await postTrade(owner);
 });
 
-async function waitingForLocks() {
-  const { rows } = await server.platform.db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+function collide(lock, ...requests) {
+  const acts = requests.map(
+    ([user, ...request]) =>
+      () =>
+        outcomeOf(user.request(...request)),
   );
-  return rows.length;
-}
-
-const tradeLock = () => sql`select from trades where id = ${trade.id} for no key update`;
-
-/** Holds a lock until each request in turn has gone as far as it can. */
-async function collide(lock, ...requests) {
-  const outcomes = [];
-  let answered = 0;
-  await server.platform.transaction(async (tx) => {
-    await tx.execute(lock);
-    for (const [user, ...request] of requests) {
-      outcomes.push(outcomeOf(user.request(...request)).finally(() => answered++));
-      await expect.poll(async () => (await waitingForLocks()) + answered).toBe(outcomes.length);
-    }
-  });
-  return Promise.all(outcomes);
+  return queueBehind(server.platform, lock, acts);
 }
 
 test('a deletion completes while the other party marks the deal delivered', async () => {
@@ -42,7 +29,7 @@ test('a deletion completes while the other party marks the deal delivered', asyn
   const { id } = await owner.post('/deletion-requests');
   expect(
     await collide(
-      tradeLock(),
+      tradeLock(trade.id),
       [bidder, 'POST', `/trades/${trade.id}/delivered`],
       [admin, 'POST', `/deletion-requests/${id}/complete`],
     ),
@@ -54,7 +41,7 @@ test('a report is upheld while its subject edits the trade', async () => {
   const { id } = await bidder.post('/reports', { userId: owner.id, tradeId: trade.id, reason: 'spam' });
   expect(
     await collide(
-      tradeLock(),
+      tradeLock(trade.id),
       [admin, 'POST', `/reports/${id}/decision`, { status: 'upheld', remedies: ['close_trade', 'suspend_user'] }],
       [owner, 'PATCH', `/trades/${trade.id}`, { pricePerUnit: 1 }],
     ),
