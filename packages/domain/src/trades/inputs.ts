@@ -12,6 +12,7 @@ import {
   MAX_QUANTITY,
   noteField,
   pageQuerySchema,
+  paiseFrom,
   priceField,
   quantityField,
   textField,
@@ -108,7 +109,7 @@ export const quantityRangeSchema = rangeUpTo(MAX_QUANTITY);
 export const priceRangeSchema = rangeUpTo(MAX_PRICE_RUPEES);
 
 const rangeEnd = z.coerce.number<number | string>().min(0);
-const priceRangeEnd = inRupees(rangeEnd.max(MAX_PRICE_RUPEES) as z.ZodNumber);
+const priceRangeEnd = paiseFrom(inRupees(rangeEnd.max(MAX_PRICE_RUPEES) as z.ZodNumber));
 
 export const marketQuerySchema = pageQuerySchema.extend({
   side: z.enum(TRADE_SIDES).optional(),

@@ -1,4 +1,5 @@
 import type { Page } from '@tarazu/domain/input';
+import type { Paise } from '@tarazu/domain/money';
 import type { MarketQuery, Trade } from '@tarazu/domain/trades';
 import type { Unit } from '@tarazu/domain/units';
 import type { SQL } from 'drizzle-orm';
@@ -10,7 +11,6 @@ import { and, asc, desc, eq, gte, lte, ne, not, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
-import { toPaise } from '@tarazu/domain/money';
 import { convertPrice, convertQuantity, standardUnit } from '@tarazu/domain/units';
 import { getUser, userIsActive } from '#features/accounts';
 import { readCatalogue } from '#features/catalogue';
@@ -43,7 +43,7 @@ async function withinRanges(platform: Platform, query: MarketQuery): Promise<SQL
 
   const unit = await rangeUnit(platform, query);
   const quantity = (value: number): number => convertQuantity(value, unit, standardUnit(unit));
-  const price = (rupees: number): number => convertPrice(toPaise(rupees), unit, standardUnit(unit));
+  const price = (bound: Paise): Paise => convertPrice(bound, unit, standardUnit(unit));
   return and(
     unit === 'litre' ? tradeIsInLitres : not(tradeIsInLitres),
     minQuantity === undefined ? undefined : gte(trades.standardQuantity, quantity(minQuantity)),
