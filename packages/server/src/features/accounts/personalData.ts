@@ -1,7 +1,7 @@
-import type { DeviceSession, Me, Passkey } from '@tarazu/domain/accounts';
 import type { Database, Transaction } from '#platform/db';
 import type { Caller } from '#platform/http';
-import type { UserRow } from '#schema/accounts';
+import type { sessions, UserRow } from '#schema/accounts';
+import type { Blanks, Exported } from '#schema/personalData';
 
 import { eq } from 'drizzle-orm';
 
@@ -10,8 +10,7 @@ import { listPasskeys, listSessions } from './devices';
 import { endSessions } from './sessions';
 import { getUser, toMe } from './users';
 
-// Typed as the whole row, so that a column added later does not compile until someone decides what deletion does to it.
-const BLANK_USER: Omit<UserRow, 'id' | 'createdAt' | 'hiddenAt' | 'deletedAt'> = {
+const BLANK_USER: Blanks<typeof users, 'id' | 'createdAt' | 'hiddenAt' | 'deletedAt'> = {
   contact: null,
   name: null,
   roleType: null,
@@ -38,10 +37,9 @@ export async function eraseAccount(tx: Transaction, { id, contact }: UserRow, no
     .where(eq(users.id, id));
 }
 
-interface AccountExport extends Me {
-  termsAcceptedAt: Date | null;
-  passkeys: Passkey[];
-  sessions: DeviceSession[];
+interface AccountExport extends Exported<typeof users, 'suspendedAt' | 'deletedAt'> {
+  passkeys: Exported<typeof passkeys, 'userId' | 'credentialId' | 'publicKey' | 'counter'>[];
+  sessions: Exported<typeof sessions, 'userId' | 'tokenHash'>[];
 }
 
 export async function exportAccount(db: Database, { id, sessionId }: Caller): Promise<AccountExport> {

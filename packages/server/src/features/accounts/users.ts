@@ -5,16 +5,20 @@ import type { Database, Transaction } from '#platform/db';
 import type { UserRow } from '#schema/accounts';
 
 import { and, eq, isNull } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
-import { newUserSchema } from '@tarazu/domain/accounts';
+import { meSchema, newUserSchema } from '@tarazu/domain/accounts';
 import { requireKnownPlace } from '@tarazu/domain/districts';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
 import { onlyRow } from '#platform/db';
 import { users } from '#schema/accounts';
 
-export function toMe({ termsAcceptedAt, suspendedAt, deletedAt, hiddenAt, createdAt, ...user }: UserRow): Me {
-  return { ...user, authId: user.id, hiddenAt: hiddenAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
+const ME_FIELDS = meSchema.keyof().options;
+
+export function toMe({ hiddenAt, createdAt, ...user }: UserRow): Me {
+  const times = { hiddenAt: hiddenAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
+  return pick({ ...user, ...times, authId: user.id }, ME_FIELDS);
 }
 
 export async function getUser(db: Database, id: string): Promise<UserRow> {

@@ -2,6 +2,7 @@ import type { Organisation, OrganisationInput } from '@tarazu/domain/organisatio
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Caller } from '#platform/http';
+import type { Blanks } from '#schema/personalData';
 import type { Reader } from './roster';
 
 import { and, eq, isNull } from 'drizzle-orm';
@@ -80,10 +81,12 @@ export async function dissolveOrganisation(
   actorId: string | null,
 ): Promise<void> {
   const memberIds = (await lockRoster(tx, orgId)).map(({ id }) => id);
-  await tx
-    .update(organisations)
-    .set({ name: null, gstNumber: null, dissolvedAt: platform.now() })
-    .where(eq(organisations.id, orgId));
+  const blanks: Blanks<typeof organisations, 'id' | 'createdBy' | 'createdAt'> = {
+    name: null,
+    gstNumber: null,
+    dissolvedAt: platform.now(),
+  };
+  await tx.update(organisations).set(blanks).where(eq(organisations.id, orgId));
   await tx.delete(invitations).where(eq(invitations.orgId, orgId));
   await storeStanding(tx, memberIds, { orgId: null, orgRole: null });
   await raiseAlerts(platform, tx, membershipEndedAlert, [{ to: memberIds, params: null, actorId }]);

@@ -1,8 +1,8 @@
-import type { ReceivedInvitation } from '@tarazu/domain/organisations';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Caller } from '#platform/http';
 import type { UserRow } from '#schema/accounts';
+import type { Exported } from '#schema/personalData';
 
 import { eq } from 'drizzle-orm';
 
@@ -23,7 +23,7 @@ export async function eraseMembershipOf(platform: Platform, tx: Transaction, use
 export async function exportMembershipOf(
   platform: Platform,
   user: Caller,
-): Promise<{ name: string | null; invitations: ReceivedInvitation[] }> {
+): Promise<{ name: string | null; invitations: Exported<typeof invitations, 'orgId' | 'contact' | 'declinedAt'>[] }> {
   return {
     name: user.orgId ? (await readOrganisation(platform, user)).name : null,
     invitations: await listReceivedInvitations(platform.db, user.id, platform.now()),

@@ -1,8 +1,10 @@
 import type { Rating, RatingInput } from '@tarazu/domain/trades';
 import type { Platform } from '#platform';
 import type { Database, Transaction } from '#platform/db';
+import type { Blanks, Exported } from '#schema/personalData';
 
 import { avg, count, eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { storeRating } from '#features/accounts';
@@ -45,19 +47,23 @@ export function rateDeal(
       .where(eq(ratings.toUserId, toUserId))
       .then(onlyRow);
     await storeRating(tx, toUserId, received);
-
-    const { fromParty, createdAt, ...rating } = given;
-    return rating;
+    return pick(given, ['id', 'tradeId', 'fromUserId', 'toUserId', 'stars', 'comment']);
   });
 }
 
+type Link = 'id' | 'fromParty' | 'fromUserId' | 'toUserId';
+const NO_WORDS: Blanks<typeof ratings, Link | 'tradeId' | 'stars' | 'createdAt'> = { comment: null };
+
 /** Stars stay, so that nobody's average moves. Comments about the user go too, since they may name them. */
 export async function eraseRatingsOf(tx: Transaction, userId: string): Promise<void> {
-  await tx.update(ratings).set({ fromUserId: null, comment: null }).where(eq(ratings.fromUserId, userId));
-  await tx.update(ratings).set({ comment: null }).where(eq(ratings.toUserId, userId));
+  await tx
+    .update(ratings)
+    .set({ ...NO_WORDS, fromUserId: null })
+    .where(eq(ratings.fromUserId, userId));
+  await tx.update(ratings).set(NO_WORDS).where(eq(ratings.toUserId, userId));
 }
 
-export function exportRatingsOf(db: Database, userId: string): Promise<object[]> {
+export function exportRatingsOf(db: Database, userId: string): Promise<Exported<typeof ratings, Link>[]> {
   const { tradeId, stars, comment, createdAt } = ratings;
   return db
     .select({ tradeId, stars, comment, createdAt })

@@ -1,4 +1,5 @@
 import type { Database } from '#platform/db';
+import type { Blanks, Exported } from '#schema/personalData';
 import type { TradeChange } from './change';
 
 import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
@@ -15,37 +16,40 @@ import { discardDocuments } from './documents/files';
 import { searchWordsOf } from './market/search';
 import { cancelDeals } from './status';
 
-const NO_TEXT = {
-  variety: null,
-  grade: null,
-  specsNote: null,
-  paymentTerms: '',
-  onBehalfOf: null,
+// A trade's columns. What its owner wrote is exported and erased, figures are only exported, and the rest are neither.
+const NO_TEXT = { variety: null, grade: null, specsNote: null, paymentTerms: '', onBehalfOf: null };
+const TEXT = Object.keys(NO_TEXT) as (keyof typeof NO_TEXT)[];
+const GOODS = ['side', 'commodityId', 'quantity', 'unit', 'moisturePct', 'foreignMatterPct'] as const;
+const DELIVERY = ['deliveryTerms', 'state', 'district'] as const;
+const COURSE = ['id', 'createdAt', 'validUntil', 'status', 'agreedQuantity', 'agreedAt'] as const;
+const FIGURES = [...GOODS, ...DELIVERY, ...COURSE];
+type Figure = (typeof FIGURES)[number] | 'pricePerUnit' | 'agreedPrice';
+
+type Seat = 'ownerId' | 'orgId' | 'counterpartyId' | 'counterpartyOrgId';
+type Revision = 'termsVersion' | 'previousPrice' | 'priceChangedAt' | 'statusChangedAt' | 'updatedAt';
+type DealStep = 'ownerDeliveredAt' | 'counterpartyDeliveredAt' | 'completedAt' | 'cancelRequestedBy' | 'cancelledAt';
+type InStandardUnits = 'standardQuantity' | 'standardPrice' | 'agreedStandardQuantity' | 'agreedStandardPrice';
+type Internal = Seat | Revision | DealStep | InStandardUnits | 'searchVector' | 'expiryWarnedFor' | 'struckAt';
+/** Erased, but of no use to the user. */
+type Trace = 'idempotencyKey' | 'formerOwnerIds' | 'searchWords';
+
+type EntryPlace = 'id' | 'position' | 'fromUserId' | 'fromParty' | 'termsVersion';
+const BLANK_ENTRY: Blanks<typeof offers, EntryPlace | 'negotiationId' | 'price' | 'quantity' | 'createdAt'> = {
+  message: '',
   idempotencyKey: null,
 };
 
-const EXPORTED_TRADE_FIELDS = [
-  'id',
-  'side',
-  'commodityId',
-  'variety',
-  'moisturePct',
-  'foreignMatterPct',
-  'grade',
-  'specsNote',
-  'quantity',
-  'unit',
-  'deliveryTerms',
-  'state',
-  'district',
-  'paymentTerms',
-  'validUntil',
-  'onBehalfOf',
-  'status',
-  'agreedQuantity',
-  'agreedAt',
-  'createdAt',
-] as const;
+type ThreadCourse = 'id' | 'counterpartyId' | 'orgId' | 'status' | 'endedBy' | 'createdAt' | 'updatedAt';
+type ThreadTally = 'entryCount' | 'latestOfferPosition' | 'ownerUnread' | 'counterpartyUnread';
+const BLANK_THREAD: Blanks<typeof negotiations, ThreadCourse | ThreadTally | 'tradeId'> = { onBehalfOf: null };
+
+interface ExportedTrades {
+  trades: Exported<typeof trades, Internal | Trace>[];
+  offers: (Exported<typeof offers, EntryPlace | 'idempotencyKey'> &
+    Exported<typeof negotiations, ThreadCourse | ThreadTally>)[];
+  documents: Exported<typeof tradeDocuments, 'id' | 'uploadedBy' | 'mimeType' | 'idempotencyKey'>[];
+  watchlist: Exported<typeof watchItems, 'id' | 'userId' | 'lastSeenPrice' | 'expiryWarnedFor'>[];
+}
 
 async function eraseTradeText(change: TradeChange, userId: string): Promise<void> {
   const { tx } = change;
@@ -54,9 +58,11 @@ async function eraseTradeText(change: TradeChange, userId: string): Promise<void
 
   for (const { state, district } of uniqBy(written, (trade) => trade.state + trade.district)) {
     const here = written.filter((trade) => trade.state === state && trade.district === district);
+    const traces = { idempotencyKey: null, searchWords: searchWordsOf({ state, district }) };
+    const blanks: Blanks<typeof trades, Figure | Internal | 'formerOwnerIds'> = { ...NO_TEXT, ...traces };
     await tx
       .update(trades)
-      .set({ ...NO_TEXT, formerOwnerIds, searchWords: searchWordsOf({ state, district }) })
+      .set({ ...blanks, formerOwnerIds })
       .where(isOneOf(here));
   }
 
@@ -77,17 +83,14 @@ export async function eraseTradesOf(change: TradeChange, userId: string): Promis
     .select({ id: offers.negotiationId })
     .from(offers)
     .where(and(ownEntry, eq(offers.position, 1)));
-  await tx.update(negotiations).set({ onBehalfOf: null }).where(inArray(negotiations.id, begun));
-  await tx.update(offers).set({ message: '', idempotencyKey: null }).where(ownEntry);
+  await tx.update(negotiations).set(BLANK_THREAD).where(inArray(negotiations.id, begun));
+  await tx.update(offers).set(BLANK_ENTRY).where(ownEntry);
   await tx.delete(watchItems).where(eq(watchItems.userId, userId));
   await discardDocuments(change, eq(tradeDocuments.uploadedBy, userId));
   await cancelDeals(change, await lockTrades(tx, and(tradeHasParty(userId), eq(trades.status, 'agreed'))));
 }
 
-export async function exportTradesOf(
-  db: Database,
-  userId: string,
-): Promise<Record<'trades' | 'offers' | 'documents' | 'watchlist', object[]>> {
+export async function exportTradesOf(db: Database, userId: string): Promise<ExportedTrades> {
   const deals = await db.select().from(trades).where(tradeHasParty(userId)).orderBy(trades.createdAt);
   const entries = await db
     .select({ offer: offers, negotiation: negotiations })
@@ -100,7 +103,7 @@ export async function exportTradesOf(
 
   return {
     trades: deals.map((trade) => ({
-      ...pick(trade, EXPORTED_TRADE_FIELDS),
+      ...pick(trade, [...FIGURES, ...TEXT]),
       postedByMe: trade.ownerId === userId,
       pricePerUnit: toRupees(trade.pricePerUnit),
       agreedPrice: toRupees(trade.agreedPrice),
