@@ -1,2 +1,1 @@
 export { PriceActions } from './PriceActions';
-export { usePriceSummary } from '#queries/prices';

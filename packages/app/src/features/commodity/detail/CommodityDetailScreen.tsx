@@ -6,9 +6,10 @@ import { View } from 'react-native';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { usePlaceName } from '#features/catalogue';
-import { AnalysisNotesSection, ForecastSection, OutlookSection, refreshContent } from '#features/content';
+import { AnalysisNotesSection, ForecastSection, OutlookSection } from '#features/content';
 import { PriceActions } from '#features/prices';
 import { joinFacts, useLanguage, useT } from '#i18n';
+import { refreshContent } from '#queries/content';
 import { refreshPrices, usePriceSummary } from '#queries/prices';
 import { router, useIsOnline } from '#state';
 import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '#ui';

@@ -6,8 +6,8 @@ import { useMemo } from 'react';
 import { compact } from 'es-toolkit';
 
 import { formatRupees, toDayNumber } from '@tarazu/domain/format';
-import { useCurrentForecast } from '#features/content';
 import { useT } from '#i18n';
+import { useCurrentForecast } from '#queries/content';
 import { useSupportPricesOf } from '#queries/supportPrices';
 import { useTheme } from '#ui';
 import { lineColor } from '../chart/Readout';
