@@ -21,6 +21,8 @@ export type Names = Record<string, string>;
 export interface Locale {
   englishName: string;
   months: string[];
+  /** Trades store these as words, so changing one stops it being translated on those already posted. */
+  paymentTerms: Record<'delivery' | 'advance' | 'week' | 'fortnight', string>;
   texts: { [Part in keyof Texts]: () => Promise<Texts[Part]> };
   names?: Record<'languages', Names>;
 }

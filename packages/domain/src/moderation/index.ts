@@ -1,5 +1,4 @@
 export * from './deletion';
-export * from './deletionEffects';
 export * from './records';
 export * from './reports';
 export * from './staffActions';

@@ -1,14 +1,12 @@
 import type { Language } from '../format';
-import type { Wording } from '../messages';
 
-export const DEFAULT_PAYMENT_TERMS: Wording = { en: 'On delivery', hi: 'डिलीवरी पर' };
+import { inEveryLanguage, LOCALES } from '../format';
 
-export const USUAL_PAYMENT_TERMS: Wording[] = [
-  DEFAULT_PAYMENT_TERMS,
-  { en: 'In advance', hi: 'एडवांस' },
-  { en: 'Within 7 days', hi: '7 दिन में' },
-  { en: 'Within 15 days', hi: '15 दिन में' },
-];
+export const DEFAULT_PAYMENT_TERMS = inEveryLanguage((language) => LOCALES[language].paymentTerms.delivery);
+
+export const USUAL_PAYMENT_TERMS = (['delivery', 'advance', 'week', 'fortnight'] as const).map((terms) =>
+  inEveryLanguage((language) => LOCALES[language].paymentTerms[terms]),
+);
 
 /** Payment terms are free text, but the usual ones reach each reader in their own language. */
 export function paymentTermsIn(terms: string, language: Language): string {

@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { DELETION_EFFECTS } from '@tarazu/domain/moderation';
+import { DELETION_DAYS, DELETION_EFFECTS } from '@tarazu/domain/moderation';
 import { errorMessage } from '#api';
-import { useLanguage, useT } from '#i18n';
+import { useT } from '#i18n';
 import { requestDeletion } from '#queries/moderation';
 import { router, useUser } from '#state';
 import { Button, Icon, Notice, Row, Screen, Stack, Text, useAction } from '#ui';
 import { DeletionPendingNotice } from './DeletionPendingNotice';
 import { useDataDownload } from './useDataDownload';
 
-const STAGES = [
-  { ...DELETION_EFFECTS.atOnce, icon: 'eye-off', tone: 'warning' },
-  { ...DELETION_EFFECTS.erased, icon: 'trash-2', tone: 'down' },
-  { ...DELETION_EFFECTS.kept, icon: 'history', tone: 'muted' },
-] as const;
+const STAGE_ICONS = {
+  atOnce: { name: 'eye-off', tone: 'warning' },
+  erased: { name: 'trash-2', tone: 'down' },
+  kept: { name: 'history', tone: 'muted' },
+} as const;
 
 function BeforeAsking(): ReactElement {
   const t = useT();
-  const language = useLanguage();
   const download = useDataDownload();
   // A refusal says what to do first, which takes longer to read than a toast stays, so it shows in the footer.
   const request = useAction({
@@ -53,19 +52,19 @@ function BeforeAsking(): ReactElement {
         message={t('profile.deletion.keepACopy')}
         action={{ label: t('profile.download'), busy: download.isPending, onPress: download.mutate }}
       />
-      {STAGES.map(({ heading, points, icon, tone }) => (
-        <Stack key={icon} gap="xs">
+      {DELETION_EFFECTS.map(({ stage, effects }) => (
+        <Stack key={stage} gap="xs">
           <Row>
-            <Icon name={icon} tone={tone} />
+            <Icon {...STAGE_ICONS[stage]} />
             <Text bold role="heading" aria-level={2}>
-              {heading[language]}
+              {t(`deletion.stages.${stage}`, { days: DELETION_DAYS })}
             </Text>
           </Row>
-          {points.map((point) => (
-            <Row key={point.en} align="flex-start">
+          {effects.map((effect) => (
+            <Row key={effect} align="flex-start">
               <Text tone="muted">•</Text>
               <Text tone="muted" grow>
-                {point[language]}
+                {t(`deletion.effects.${effect}`)}
               </Text>
             </Row>
           ))}

@@ -3,6 +3,7 @@ import type { Locale } from '../locale';
 export const hi: Locale = {
   englishName: 'Hindi',
   months: ['जनवरी', 'फ़रवरी', 'मार्च', 'अप्रैल', 'मई', 'जून', 'जुलाई', 'अगस्त', 'सितंबर', 'अक्टूबर', 'नवंबर', 'दिसंबर'],
+  paymentTerms: { delivery: 'डिलीवरी पर', advance: 'एडवांस', week: '7 दिन में', fortnight: '15 दिन में' },
   texts: {
     shared: () => import('./shared'),
     screens: () => import('./screens'),

@@ -4,6 +4,8 @@ import type { Language } from '@tarazu/domain/format';
 import type { Context } from 'hono';
 import type { Platform } from '..';
 
+import { BASE_LANGUAGE, languageOfTag } from '@tarazu/domain/format';
+
 /** Who is asking. It is read afresh for each request, so a change of role takes effect on the next one. */
 export interface Caller {
   id: string;
@@ -37,8 +39,7 @@ export function languageOf(c: HttpContext): Language {
   const user: Caller | undefined = c.get('user');
   // Until the new-user form is saved, the language on their screen is the only choice they have made.
   if (user?.roleType) return user.language;
-  const asked = c.req.header('accept-language')?.slice(0, 2).toLowerCase();
-  return asked === 'hi' || asked === 'en' ? asked : (user?.language ?? 'en');
+  return languageOfTag(c.req.header('accept-language')) ?? user?.language ?? BASE_LANGUAGE;
 }
 
 /** Each trusted proxy appends the address that it saw; anything further left is the client's own claim. */

@@ -1,40 +1,16 @@
 import type { Day, Language } from '@tarazu/domain/format';
-import type { MessageParams, Refusal, Wording, Wordings } from '@tarazu/domain/messages';
+import type { Refusal } from '@tarazu/domain/messages';
 
+import { without } from 'es-toolkit';
 import { html, raw } from 'hono/html';
 
-import { formatDay } from '@tarazu/domain/format';
-import { fillWording } from '@tarazu/domain/messages';
-import { DELETION_EFFECTS } from '@tarazu/domain/moderation';
+import { formatDay, LANGUAGES } from '@tarazu/domain/format';
+import { languageName, translator } from '@tarazu/domain/languages';
+import { DELETION_DAYS, DELETION_EFFECTS } from '@tarazu/domain/moderation';
 
 export type PageStep = { name: 'contact' | 'code' | 'no_account'; contact: string } | { name: 'requested'; dueOn: Day };
 
 type Html = ReturnType<typeof html>;
-
-const WORDS = {
-  product: { en: 'Tarazu', hi: 'तराज़ू' },
-  otherLanguage: { en: 'हिन्दी', hi: 'English' },
-  title: { en: 'Delete your account and data', hi: 'अपना अकाउंट और डेटा मिटाएँ' },
-  contact: { en: 'Mobile number or e-mail', hi: 'मोबाइल नंबर या ईमेल' },
-  contactHint: {
-    en: 'We will send a code, to be sure that the account is yours.',
-    hi: 'अकाउंट आपका ही है, यह पक्का करने के लिए हम एक कोड भेजेंगे।',
-  },
-  sendCode: { en: 'Send code', hi: 'कोड भेजें' },
-  code: { en: '6-digit code', hi: '6 अंकों का कोड' },
-  codeHint: { en: 'Enter the code that we sent to {contact}.', hi: '{contact} पर भेजा गया कोड लिखें।' },
-  confirm: { en: 'Delete my data', hi: 'मेरा डेटा मिटाएँ' },
-  startAgain: { en: 'Start again', hi: 'फिर से शुरू करें' },
-  noAccount: {
-    en: 'There is no account for {contact}, so there is nothing to delete.',
-    hi: '{contact} का कोई अकाउंट नहीं है, इसलिए मिटाने को कुछ नहीं है।',
-  },
-  requested: {
-    en: 'Your profile is now hidden, and your data will be deleted by {day}. Until it is, you can sign in to export your books or withdraw this request.',
-    hi: 'आपकी प्रोफ़ाइल छिपा दी गई है और डेटा {day} तक मिटा दिया जाएगा। मिटने से पहले आप साइन इन करके अपना बही-खाता निकाल सकते हैं या अनुरोध वापस ले सकते हैं।',
-  },
-  openApp: { en: 'Open Tarazu in this browser', hi: 'इसी ब्राउज़र में तराज़ू खोलें' },
-} satisfies Wordings;
 
 const STYLE = `
 :root { color-scheme: light dark; --ground: #fff; --strong: #18181b; --text: #52525b; --line: #18181b22; --accent: #1f7a3f; --danger: #c8233f }
@@ -55,16 +31,16 @@ button.danger { background: var(--danger) }
 [role=alert] { margin: 0 0 .5rem; color: var(--danger) }`;
 
 function renderStep(language: Language, step: PageStep, refusal: Refusal | undefined): Html {
-  const say = (wording: Wording, params?: MessageParams): string => fillWording(wording, language, params);
+  const t = translator(language);
   const error = refusal && html`<p role="alert">${refusal.messageIn(language)}</p>`;
-  const startAgain = html`<a href="?language=${language}">${say(WORDS.startAgain)}</a>`;
+  const startAgain = html`<a href="?language=${language}">${t('deletion.page.startAgain')}</a>`;
 
   switch (step.name) {
     case 'contact':
       return html`<form method="post">
-        <p>${say(WORDS.contactHint)}</p>
+        <p>${t('deletion.page.contactHint')}</p>
         <label
-          >${say(WORDS.contact)}<input
+          >${t('deletion.page.contact')}<input
             name="contact"
             value="${step.contact}"
             inputmode="email"
@@ -73,14 +49,14 @@ function renderStep(language: Language, step: PageStep, refusal: Refusal | undef
             required
         /></label>
         ${error}
-        <button>${say(WORDS.sendCode)}</button>
+        <button>${t('deletion.page.sendCode')}</button>
       </form>`;
     case 'code':
       return html`<form method="post">
-        <p>${say(WORDS.codeHint, { contact: step.contact })}</p>
+        <p>${t('deletion.page.codeHint', { contact: step.contact })}</p>
         <input type="hidden" name="contact" value="${step.contact}" />
         <label
-          >${say(WORDS.code)}<input
+          >${t('deletion.page.code')}<input
             name="code"
             inputmode="numeric"
             autocomplete="one-time-code"
@@ -89,24 +65,27 @@ function renderStep(language: Language, step: PageStep, refusal: Refusal | undef
             autofocus
         /></label>
         ${error}
-        <button class="danger">${say(WORDS.confirm)}</button>
+        <button class="danger">${t('deletion.page.confirm')}</button>
         ${startAgain}
       </form>`;
     case 'no_account':
-      return html`<p role="status">${say(WORDS.noAccount, { contact: step.contact })}</p>
+      return html`<p role="status">${t('deletion.page.noAccount', { contact: step.contact })}</p>
         ${startAgain}`;
     case 'requested':
-      return html`<p role="status">${say(WORDS.requested, { day: formatDay(step.dueOn, language) })}</p>`;
+      return html`<p role="status">${t('deletion.page.requested', { day: formatDay(step.dueOn, language) })}</p>`;
   }
 }
 
 export function renderPage(language: Language, step: PageStep, refusal?: Refusal): Html {
-  const otherLanguage = language === 'en' ? 'hi' : 'en';
-  const effects = Object.values(DELETION_EFFECTS).map(
-    ({ heading, points }) =>
-      html`<h2>${heading[language]}</h2>
+  const t = translator(language);
+  const otherLanguages = without(LANGUAGES, language).map(
+    (other) => html`<a href="?language=${other}" lang="${other}">${languageName(other)}</a>`,
+  );
+  const stages = DELETION_EFFECTS.map(
+    ({ stage, effects }) =>
+      html`<h2>${t(`deletion.stages.${stage}`, { days: DELETION_DAYS })}</h2>
         <ul>
-          ${points.map((point) => html`<li>${point[language]}</li>`)}
+          ${effects.map((effect) => html`<li>${t(`deletion.effects.${effect}`)}</li>`)}
         </ul>`,
   );
   return html`<!doctype html>
@@ -114,7 +93,7 @@ export function renderPage(language: Language, step: PageStep, refusal?: Refusal
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${WORDS.title[language]} · ${WORDS.product[language]}</title>
+        <title>${t('deletion.page.title')} · ${t('app.name')}</title>
         <link rel="icon" href="data:," />
         <style>
           ${raw(STYLE)}
@@ -122,13 +101,13 @@ export function renderPage(language: Language, step: PageStep, refusal?: Refusal
       </head>
       <body>
         <header>
-          <b>${WORDS.product[language]}</b>
-          <a href="?language=${otherLanguage}" lang="${otherLanguage}">${WORDS.otherLanguage[language]}</a>
+          <b>${t('app.name')}</b>
+          ${otherLanguages}
         </header>
         <main>
-          <h1>${WORDS.title[language]}</h1>
-          ${renderStep(language, step, refusal)} ${step.name !== 'no_account' && effects}
-          <p><a href="/app/profile">${WORDS.openApp[language]}</a></p>
+          <h1>${t('deletion.page.title')}</h1>
+          ${renderStep(language, step, refusal)} ${step.name !== 'no_account' && stages}
+          <p><a href="/app/profile">${t('deletion.page.openApp')}</a></p>
         </main>
       </body>
     </html>`;

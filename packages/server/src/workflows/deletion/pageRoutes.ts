@@ -6,7 +6,7 @@ import type { PageStep } from './page';
 import * as z from 'zod';
 
 import { codeProofSchema, contactInputSchema, DELETION_PAGE_PATH } from '@tarazu/domain/accounts';
-import { LANGUAGES } from '@tarazu/domain/format';
+import { languageOfTag } from '@tarazu/domain/format';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { findUserByContact, proveContact, sendCode } from '#features/accounts';
@@ -28,7 +28,7 @@ const pageRoute = {
 };
 
 function pageLanguage(c: HttpContext): Language {
-  return LANGUAGES.find((language) => language === c.req.query('language')) ?? languageOf(c);
+  return languageOfTag(c.req.query('language')) ?? languageOf(c);
 }
 
 async function showStep(c: HttpContext, step: PageStep, refusal?: Refusal): Promise<Response> {

@@ -8,7 +8,7 @@ import { compact } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber } from '@tarazu/domain/format';
-import { STAFF_ACTION_WORDINGS, STAFF_ACTIONS } from '@tarazu/domain/moderation';
+import { STAFF_ACTIONS } from '@tarazu/domain/moderation';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
 import { useStaffAccounts, useStaffLog } from '#queries/moderation';
 import { ChipBar, EmptyState, ListRow, PagedView, PickerChip, Screen, Table } from '#ui';
@@ -20,7 +20,7 @@ function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
   const nameOf = (person: StaffLogEntry['user']): string | null => person && (person.name ?? t('common.deletedUser'));
 
   const deed = ({ action, count }: StaffLogEntry): string =>
-    STAFF_ACTION_WORDINGS[action][language] + (count === null ? '' : ` (${formatNumber(count)})`);
+    t(`moderation.staffActions.${action}`) + (count === null ? '' : ` (${formatNumber(count)})`);
   const subject = ({ user, commodity, mandi, newsTitle }: StaffLogEntry): string =>
     joinFacts(
       nameOf(user),
@@ -55,7 +55,6 @@ function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
 
 export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'StaffLog'>): ReactElement {
   const t = useT();
-  const language = useLanguage();
   const [action, setAction] = useState<StaffAction>();
   const staff = useStaffAccounts();
   const query = useStaffLog({ actorId, action });
@@ -73,7 +72,7 @@ export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'
       />
       <PickerChip
         label={t('moderation.console.log.action')}
-        options={STAFF_ACTIONS.map((value) => ({ value, label: STAFF_ACTION_WORDINGS[value][language] }))}
+        options={STAFF_ACTIONS.map((value) => ({ value, label: t(`moderation.staffActions.${value}`) }))}
         value={action}
         onChange={setAction}
       />
