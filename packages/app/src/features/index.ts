@@ -30,9 +30,7 @@ export interface Feature {
   whileSignedIn?: () => Promise<ComponentType>;
 }
 
-export function isStaff(user: Me): boolean {
-  return user.staffRole !== 'none';
-}
+export { isStaff } from '@tarazu/domain/accounts';
 
 export function isAdmin(user: Me): boolean {
   return user.staffRole === 'admin';

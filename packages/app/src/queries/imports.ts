@@ -16,8 +16,10 @@ import type { PagedQuery, Query } from '#api';
 
 import { useInfiniteQuery, useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 
+import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { BUSY_STATUSES } from '@tarazu/domain/imports';
 import { ALL_QUERIES, api, fetchWithin, invalidate, json, queryClient, upload, useApiPages, write } from '#api';
+import { $session } from '#state';
 
 const importApi = api.imports[':id'];
 
@@ -55,6 +57,14 @@ export function useImport(id: string): Query<PriceImportDetail> {
 
 export function useImportRows(id: string, outcome: ListedOutcome): PagedQuery<ListedRow> {
   return useApiPages([LISTS, id, 'rows', outcome], importApi.rows.$get, { param: { id }, query: { outcome } });
+}
+
+export function rejectedRowsFile({
+  id,
+  fileName,
+}: PriceImport): Record<'name' | 'mimeType' | 'path' | 'token', string> {
+  const name = `${fileName.replace(/\.\w+$/, '')}-rejected.csv`;
+  return { name, mimeType: CSV_MIME_TYPE, path: `/imports/${id}/rejected.csv`, token: $session.get()?.token ?? '' };
 }
 
 export function useImportNames(id: string, group?: 'unknown' | 'remembered'): PagedQuery<FileName> {

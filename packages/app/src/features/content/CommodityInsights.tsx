@@ -13,15 +13,15 @@ import { TeaserRow } from './TeaserRow';
 
 const NOTES_SHOWN = 3;
 
-function SectionActions({
-  kind,
-  commodityId,
-  hasMore,
-}: {
+const open = (analysisId: string): void => router.open('AnalysisDetail', { analysisId });
+
+interface SectionActionsProps {
   kind: AnalysisKind;
   commodityId: string;
   hasMore: boolean;
-}): ReactElement {
+}
+
+function SectionActions({ kind, commodityId, hasMore }: SectionActionsProps): ReactElement {
   const t = useT();
   const user = useUser();
   return (
@@ -61,14 +61,7 @@ export function ForecastSection({ commodityId }: { commodityId: string }): React
       action={<SectionActions kind="forecast" commodityId={commodityId} hasMore={hasAny} />}
     >
       <QueryView query={latest} skeleton={<Skeleton height={140} />}>
-        {(forecast) =>
-          forecast && (
-            <ForecastCard
-              forecast={forecast}
-              onPress={() => router.open('AnalysisDetail', { analysisId: forecast.id })}
-            />
-          )
-        }
+        {(forecast) => forecast && <ForecastCard forecast={forecast} onPress={() => open(forecast.id)} />}
       </QueryView>
       {hasAny && <TrackRecordCard commodityId={commodityId} />}
     </Section>
@@ -86,15 +79,7 @@ export function AnalysisNotesSection({ commodityId }: { commodityId: string }): 
       action={<SectionActions kind="fundamental" commodityId={commodityId} hasMore={notes.hasNextPage} />}
     >
       <QueryView query={notes} skeleton={<SkeletonRows count={1} />}>
-        {(teasers) =>
-          teasers.map((note) => (
-            <TeaserRow
-              key={note.id}
-              teaser={note}
-              onPress={() => router.open('AnalysisDetail', { analysisId: note.id })}
-            />
-          ))
-        }
+        {(teasers) => teasers.map((note) => <TeaserRow key={note.id} teaser={note} onPress={() => open(note.id)} />)}
       </QueryView>
     </Section>
   );

@@ -14,7 +14,6 @@ import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from 
 import { getAnalysis, latestForecast, listAnalyses } from './readAnalyses';
 import { trackRecord } from './scoring';
 import { changeAnalysis, publishAnalysis } from './writeAnalyses';
-import { audienceOf } from './writing';
 
 export const analysisRoutes = createRouter()
   .openapi(
@@ -37,7 +36,7 @@ export const analysisRoutes = createRouter()
       request: { params: idParams },
       responses: jsonReply(analysisSchema),
     }),
-    async (c) => c.json(await getAnalysis(c.var.platform, c.req.valid('param').id, audienceOf(c.var.user)), 200),
+    async (c) => c.json(await getAnalysis(c.var.platform, c.req.valid('param').id, c.var.user), 200),
   )
   .openapi(
     createRoute({

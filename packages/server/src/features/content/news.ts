@@ -12,6 +12,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit, uniq } from 'es-toolkit';
 
+import { isStaff } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
@@ -19,7 +20,7 @@ import { onlyRow } from '#platform/db';
 import { pagedByTime } from '#platform/http';
 import { newsPosts } from '#schema/content';
 import { summarise } from './summary';
-import { alterations, audienceOf, deedOf, revision, toTeaser, toTeaserPage } from './writing';
+import { alterations, deedOf, revision, toTeaser, toTeaserPage } from './writing';
 
 const teaserColumns = omit(getTableColumns(newsPosts), ['body']);
 
@@ -72,7 +73,7 @@ export async function listNewsForStaff(db: Database, query: PageQuery): Promise<
 }
 
 export async function getPost(db: Database, id: string, reader: Caller): Promise<Post> {
-  const isVisible = audienceOf(reader) === 'readers' ? eq(newsPosts.published, true) : undefined;
+  const isVisible = isStaff(reader) ? undefined : eq(newsPosts.published, true);
   const [row] = await db
     .select()
     .from(newsPosts)

@@ -2,12 +2,14 @@ import type { AnalysesQuery, Analysis, AnalysisTeaser, CallField, ForecastTeaser
 import type { Page } from '@tarazu/domain/input';
 import type { SQL } from 'drizzle-orm';
 import type { Platform } from '#platform';
+import type { Caller } from '#platform/http';
 import type { AnalysisRow } from '#schema/content';
-import type { Audience, Words } from './writing';
+import type { Words } from './writing';
 
 import { and, desc, eq, getTableColumns, lt, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
+import { isStaff } from '@tarazu/domain/accounts';
 import { hasHorizonPassed, isCallLocked } from '@tarazu/domain/content';
 import { dayInIndia } from '@tarazu/domain/days';
 import { orNotFound } from '@tarazu/domain/messages';
@@ -15,6 +17,8 @@ import { toRupees } from '@tarazu/domain/money';
 import { pagedByTime } from '#platform/http';
 import { analyses } from '#schema/content';
 import { toTeaser, toTeaserPage } from './writing';
+
+type Audience = 'readers' | 'staff';
 
 type TeaserRow = Omit<AnalysisRow, 'body'>;
 type CallColumn = CallField | 'unit' | 'dueOn';
@@ -95,7 +99,8 @@ export async function listAnalyses(
   );
 }
 
-export async function getAnalysis(platform: Platform, id: string, audience: Audience): Promise<Analysis> {
+export async function getAnalysis(platform: Platform, id: string, reader: Caller): Promise<Analysis> {
+  const audience = isStaff(reader) ? 'staff' : 'readers';
   const [row] = await platform.db
     .select()
     .from(analyses)

@@ -1,6 +1,5 @@
 import type { AnalysisChange, CallField, PostChange, Teaser } from '@tarazu/domain/content';
 import type { Page } from '@tarazu/domain/input';
-import type { Caller } from '#platform/http';
 import type { AnalysisRow, PostRow } from '#schema/content';
 
 import { pickBy } from 'es-toolkit';
@@ -13,9 +12,6 @@ type WritingRow = Omit<PostRow | AnalysisRow, 'body'>;
 /** What staff put in their own words. A new field counts as such until it is named here. */
 export type Words = Exclude<keyof (PostChange & AnalysisChange), CallField | Filing>;
 type Filing = 'language' | 'category' | 'commodityId' | 'published';
-
-export type Audience = 'readers' | 'staff';
-export const audienceOf = (user: Caller): Audience => (user.staffRole === 'none' ? 'readers' : 'staff');
 
 export function toTeaser({ id, language, title, summary, published, publishedAt, editedAt }: WritingRow): Teaser {
   return {

@@ -1,7 +1,7 @@
 import type { ColumnRole, Doubt, FileReading, ImportAnswers } from '@tarazu/domain/imports';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
-import type { Worksheet } from './formats/sheets';
+import type { Worksheet } from './formats/worksheet';
 import type { Review } from './review/review';
 import type { Survey } from './table/survey';
 

@@ -4,11 +4,12 @@ import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { Database } from '#platform/db';
 import type { Job } from '#platform/jobs';
 
-import { and, count, eq, getTableColumns, gt, isNotNull, lt, or, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
 
 import { addDays } from '@tarazu/domain/days';
+import { isPricedDay } from '#features/prices';
 import { todayOn } from '#platform';
 import { outlookCalls as calls, LEVEL_SERIES, outlookRefreshes, outlookRecords as records } from '#schema/outlooks';
 import { priceDays, pricePoints } from '#schema/prices';
@@ -26,7 +27,7 @@ function firstSinceDue(price: SQLWrapper, table: typeof priceDays | typeof price
 }
 
 const outcome = sql`case when ${calls.seriesId} = ${LEVEL_SERIES}
-  then ${firstSinceDue(priceDays.level, priceDays, and(eq(priceDays.commodityId, calls.commodityId), gt(priceDays.mandiCount, 0)))}
+  then ${firstSinceDue(priceDays.level, priceDays, and(eq(priceDays.commodityId, calls.commodityId), isPricedDay))}
   else ${firstSinceDue(pricePoints.modalPrice, pricePoints, eq(pricePoints.seriesId, calls.seriesId))} end`;
 
 /** One statement takes a call away and adds it to the record, so none is counted twice or scored again. */

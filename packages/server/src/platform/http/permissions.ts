@@ -4,6 +4,7 @@ import type { Caller, HttpEnv } from './context';
 
 import { bodyLimit } from 'hono/body-limit';
 
+import { isStaff } from '@tarazu/domain/accounts';
 import { Refusal } from '@tarazu/domain/messages';
 import { bearerToken, clientAddress } from './context';
 
@@ -15,7 +16,7 @@ const PERMISSIONS = {
   with_profile: (user) => user.roleType !== null,
   org_member: (user) => user.orgId !== null,
   org_admin: (user) => user.orgRole === 'org_admin',
-  analyst: (user) => user.staffRole !== 'none',
+  analyst: isStaff,
   admin: (user) => user.staffRole === 'admin',
 } satisfies Record<string, (user: Caller) => boolean>;
 

@@ -4,12 +4,11 @@ import type { DraftAnswers } from '#queries/imports';
 
 import { xor } from 'es-toolkit';
 
-import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { MAX_LISTED_ROWS } from '@tarazu/domain/imports';
 import { useT } from '#i18n';
 import { shareDownload } from '#platform/share';
-import { useImportRows } from '#queries/imports';
-import { $session, router } from '#state';
+import { rejectedRowsFile, useImportRows } from '#queries/imports';
+import { router } from '#state';
 import { Checkbox, EmptyState, ListRow, Notice, PagedView, SwitchRow, Table, Text, useShareFile } from '#ui';
 import { PriceLines } from '../PriceLines';
 import { counted } from '../wording';
@@ -26,15 +25,7 @@ const keyOf = ({ line }: { line: number }): string => String(line);
 
 function RejectedRows({ record, rows }: { record: PriceImportDetail; rows: ListedRow[] }): ReactElement {
   const t = useT();
-  const name = `${record.fileName.replace(/\.\w+$/, '')}-rejected.csv`;
-  const download = useShareFile(() =>
-    shareDownload({
-      name,
-      mimeType: CSV_MIME_TYPE,
-      path: `/imports/${record.id}/rejected.csv`,
-      token: $session.get()?.token ?? '',
-    }),
-  );
+  const download = useShareFile(() => shareDownload(rejectedRowsFile(record)));
   const cells = ({ text }: ListedRow): ReactElement => <Text variant="caption">{text}</Text>;
   return (
     <>

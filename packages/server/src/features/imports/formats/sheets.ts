@@ -12,8 +12,6 @@ import { createHtmlReader } from './html';
 import { tooManyRows } from './limits';
 import { readWorkbook } from './workbook';
 
-export type { Worksheet };
-
 const OPENING_BYTES = 16 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const HTML_TAG = /<(html|table)[\s>]/i;

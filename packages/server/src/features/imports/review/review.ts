@@ -10,7 +10,7 @@ import type {
 } from '@tarazu/domain/imports';
 import type { Additions } from '#features/catalogue';
 import type { Platform } from '#platform';
-import type { Worksheet } from '../formats/sheets';
+import type { Worksheet } from '../formats/worksheet';
 import type { OnNote } from '../table/dataRows';
 import type { FileSlices } from './fileRows';
 

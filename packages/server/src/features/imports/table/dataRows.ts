@@ -1,6 +1,6 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { ColumnRole, TableLayout } from '@tarazu/domain/imports';
-import type { Worksheet } from '../formats/sheets';
+import type { Worksheet } from '../formats/worksheet';
 
 import { MAX_IMPORT_ROWS, missingRoles } from '@tarazu/domain/imports';
 import { nameKey } from '@tarazu/domain/search';

@@ -1,6 +1,6 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { ColumnRole } from '@tarazu/domain/imports';
-import type { Worksheet } from '../formats/sheets';
+import type { Worksheet } from '../formats/worksheet';
 
 import { maxBy, median, range } from 'es-toolkit';
 
