@@ -6,6 +6,9 @@ import { sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
 import { inEveryLanguage } from '@tarazu/domain/format';
+import { insertInto } from '#platform/db';
+import { sessions, users } from '#schema/accounts';
+import { alerts, heldPushes, mutedAlertTopics as muted, pushDevices } from '#schema/alerts';
 
 /** One thing that happened, and who should hear of it. */
 export interface Occasion<Params> {
@@ -38,24 +41,24 @@ export async function raiseAlerts<Params>(
   // Without the key lock, a reader who signs out at this moment would fail the caller's whole transaction.
   const { rows } = await tx.execute<PushRow>(sql`
     with stored as (
-      insert into alerts (user_id, kind, topic, link, wording, actor_id, created_at)
-      select users.id, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.actor, ${createdAt}
+      ${insertInto(alerts, ['userId', 'kind', 'topic', 'link', 'wording', 'actorId', 'createdAt'])}
+      select reader, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.actor, ${createdAt}
       from jsonb_to_recordset(${JSON.stringify(worded)}) as occasion(readers uuid[], actor uuid, link text, wording jsonb)
       cross join unnest(occasion.readers) as reader
-      join users on users.id = reader and users.deleted_at is null
-      where not exists (select from muted_alert_topics where user_id = users.id and topic = ${kind.topic})
-      returning id, user_id, link, wording
+      join ${users} on ${users.id} = reader and ${users.deletedAt} is null
+      where not exists (select from ${muted} where ${muted.userId} = reader and ${muted.topic} = ${kind.topic})
+      returning ${alerts.id} as id, ${alerts.userId} as reader, ${alerts.link} as link, ${alerts.wording} as wording
     ), pushes as (
-      select stored.*, push_token, session_id
+      select stored.*, ${pushDevices.pushToken} as "pushToken", ${sessions.id} as "sessionId"
       from stored
-      join sessions using (user_id)
-      join push_devices on session_id = sessions.id
-      for key share of push_devices
+      join ${sessions} on ${sessions.userId} = reader
+      join ${pushDevices} on ${pushDevices.sessionId} = ${sessions.id}
+      for key share of ${pushDevices}
     ), held as (
-      insert into held_pushes (push_token, alert_id) select push_token, id from pushes
+      ${insertInto(heldPushes, ['pushToken', 'alertId'])} select "pushToken", id from pushes
     )
-    select pushes.id, link, wording -> language as text, push_token as "pushToken", session_id as "sessionId"
-    from pushes join users on users.id = pushes.user_id`);
+    select pushes.id, link, wording -> ${users.language} as text, "pushToken", "sessionId"
+    from pushes join ${users} on ${users.id} = reader`);
 
   await platform.push.send(
     tx,

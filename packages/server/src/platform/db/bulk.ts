@@ -37,12 +37,16 @@ export function given<Table extends PgTable, Name extends Field<Table>>(
   return sql`unnest(${sql.join(arrays, sql`, `)}) as given(${each(fields, String)})`;
 }
 
+export function insertInto<Table extends PgTable>(table: Table, fields: readonly Field<Table>[]): SQL {
+  return sql`insert into ${table} (${each(fields, String)})`;
+}
+
 export function insertAll<Table extends PgTable, Name extends Field<Table>>(
   table: Table,
   fields: readonly Name[],
   rows: Rows<Table, Name>,
 ): SQL {
-  return sql`insert into ${table} (${each(fields, String)}) select * from ${given(table, fields, rows)}`;
+  return sql`${insertInto(table, fields)} select * from ${given(table, fields, rows)}`;
 }
 
 export function upsertAll<Table extends PgTable, Name extends Field<Table>>(
