@@ -1,14 +1,20 @@
 import type { Database } from '#platform/db';
+import type { Blanks } from '#schema/personalData';
 import type { Words } from './writing';
 
 import { eq } from 'drizzle-orm';
 
 import { analyses, newsPosts } from '#schema/content';
 
+type Piece = Words | 'id' | 'language' | 'summary' | 'published' | 'publishedAt' | 'editedAt';
+type Call = 'kind' | 'commodityId' | `forecast${'Direction' | 'Low' | 'High'}` | 'unit' | 'horizonDays' | 'dueOn';
+type Score = 'startLevel' | 'endLevel' | 'inRange' | 'actualDirection';
+type Unsigned = Blanks<typeof newsPosts, Piece | 'category'> & Blanks<typeof analyses, Piece | Call | Score>;
+
 /** What staff publish is the operator's and bears no name, so it stays and loses only the link to its author. */
 export async function eraseContentOf(tx: Database, userId: string): Promise<void> {
-  for (const table of [newsPosts, analyses])
-    await tx.update(table).set({ authorId: null }).where(eq(table.authorId, userId));
+  const unsigned: Unsigned = { authorId: null };
+  for (const table of [newsPosts, analyses]) await tx.update(table).set(unsigned).where(eq(table.authorId, userId));
 }
 
 export async function exportContentOf(

@@ -1,6 +1,7 @@
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Job } from '#platform/jobs';
+import type { Blanks } from '#schema/personalData';
 
 import { and, eq, lt, notInArray, sql } from 'drizzle-orm';
 
@@ -55,7 +56,11 @@ export async function moveImportData(
   }
 }
 
+type Course = 'id' | 'authorId' | 'createdAt' | 'hasFile' | 'status' | 'progress' | 'priceBatchId';
+type AboutPrices = 'answers' | 'reading' | 'doubt' | 'report' | 'findings';
+
 /** A file's name is the only thing in an import that its author wrote. */
 export async function eraseImportsOf(tx: Transaction, userId: string): Promise<void> {
-  await tx.update(priceImports).set({ fileName: '' }).where(eq(priceImports.authorId, userId));
+  const blanks: Blanks<typeof priceImports, Course | AboutPrices> = { fileName: '' };
+  await tx.update(priceImports).set(blanks).where(eq(priceImports.authorId, userId));
 }

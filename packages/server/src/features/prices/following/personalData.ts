@@ -1,5 +1,5 @@
-import type { PriceAlert, PricePin } from '@tarazu/domain/prices';
 import type { Database, Transaction } from '#platform/db';
+import type { Exported } from '#schema/personalData';
 
 import { eq } from 'drizzle-orm';
 
@@ -7,13 +7,15 @@ import { toRupees } from '@tarazu/domain/money';
 import { commodities, mandis } from '#schema/catalogue';
 import { priceAlerts, pricePins } from '#schema/prices';
 
-type ExportedPin = Pick<PricePin, 'variety'> & { commodity: string; mandi: string | null; createdAt: Date };
-type ExportedAlert = ExportedPin & Pick<PriceAlert, 'direction' | 'threshold'>;
+type Link = 'id' | 'userId' | 'commodityId' | 'mandiId';
 
 export async function exportPricesOf(
   db: Database,
   userId: string,
-): Promise<{ pins: ExportedPin[]; priceAlerts: ExportedAlert[] }> {
+): Promise<{
+  pins: Exported<typeof pricePins, Link>[];
+  priceAlerts: Exported<typeof priceAlerts, Link | 'reached'>[];
+}> {
   const names = { commodity: commodities.name, mandi: mandis.name };
   const pins = await db
     .select({ ...names, variety: pricePins.variety, createdAt: pricePins.createdAt })
