@@ -1,10 +1,21 @@
+import { escapeRegExp } from 'es-toolkit';
+
 import { loadSample } from '@tarazu/dev/sample/index';
+import { LOCALES } from '@tarazu/domain/format';
 import { expect, expectAccessible, SIZES, test } from './support';
 import { everyScreen, visit } from './support/everyScreen';
 
 /** An unfilled placeholder, a missing value, an id or an enum's value. */
 const RAW_TEXT = /{{|undefined|NaN|\bnull\b|\[object|[\da-f]{8}-[\da-f]{4}-|\b[a-z]+_[a-z]+\b/;
-const FAILED_TO_LOAD = /उपलब्ध नहीं है|खुल नहीं पाया|गड़बड़ हो गई/;
+const { states } = await LOCALES.hi.texts.screens();
+const FAILURES = [states.unavailableTitle, states.errorTitle, states.crashTitle, states.offlineTitle];
+const FAILED_TO_LOAD = new RegExp(FAILURES.map(escapeRegExp).join('|'));
+
+test('a screen that fails to load is told from one that opens', async ({ open, server }) => {
+  const page = await open({ user: await server.addUser(), language: 'hi' });
+  await visit(page, `trades/${crypto.randomUUID()}`);
+  await expect(page.getByRole('main')).toContainText(FAILED_TO_LOAD);
+});
 
 test('every screen opens in Hindi and is accessible, dark on the smallest phone and light on a laptop', async ({
   open,

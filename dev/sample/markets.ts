@@ -1,3 +1,5 @@
+import { orNotFound } from '@tarazu/domain/messages';
+
 /** Real mandis, each with its state, district and Hindi name. All prices below are invented. */
 export const MANDIS = {
   Indore: ['Madhya Pradesh', 'Indore', 'इंदौर'],
@@ -114,3 +116,8 @@ export const CROPS: Record<string, Crop> = {
     varieties: { '': { mandis: ['Bikaner', 'Jodhpur'] } },
   },
 };
+
+/** Stands in for a level that real price files do not reach. */
+export function usualPriceOf(crop: string): number {
+  return orNotFound(CROPS[crop]).usualPrice;
+}

@@ -5,6 +5,7 @@ import { toRupees } from '@tarazu/domain/money';
 import { levelsOn } from '@tarazu/server/features/prices';
 import { joinOrganisation } from '@tarazu/server/test/people';
 import { agreeDeal, commodityId, completeDeal, postTrade } from '@tarazu/server/test/trades';
+import { usualPriceOf } from './markets';
 
 const FEED_GRAINS = ['Maize', 'Soybean', 'Wheat', 'Mustard'];
 const TRADE_COUNT = 30;
@@ -38,7 +39,7 @@ export const sampleOrganisation: SampleStep = async ({ server, users, today }) =
     const member = inTurn([orgMember, depot, orgAdmin], age);
     const commodity = inTurn(FEED_GRAINS, age);
     const [level] = await levelsOn(server.platform.db, [{ commodityId: await commodityId(member, commodity), date }]);
-    const price = Math.round(toRupees(Number(level)) * (1 + inTurn(PREMIUMS, age)));
+    const price = Math.round((level ? toRupees(level) : usualPriceOf(commodity)) * (1 + inTurn(PREMIUMS, age)));
     const terms = {
       commodity,
       quantity: inTurn([300, 120, 250, 180, 400], age),

@@ -13,7 +13,7 @@ import {
   samplePdf,
   uploadDocument,
 } from '@tarazu/server/test/trades';
-import { CROPS, MANDIS } from './markets';
+import { CROPS, MANDIS, usualPriceOf } from './markets';
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -38,7 +38,7 @@ async function post(owner: TestUser, commodity: string, percent: number, fields?
   const { level } = await owner.get(`/commodities/${await commodityId(owner, commodity)}/summary`);
   return postTrade(owner, {
     commodity,
-    pricePerUnit: near(level?.price ?? CROPS[commodity]?.usualPrice, percent),
+    pricePerUnit: near(level?.price ?? usualPriceOf(commodity), percent),
     specsNote: 'Sample trade',
     ...fields,
   });
