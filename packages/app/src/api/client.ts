@@ -10,7 +10,7 @@ import { exchange, fetchWithin, json, requireConnection } from './request';
 export const api = hc<AppRoutes>(serverUrl, { fetch: fetchWithin() });
 
 /** Posts a picked file with progress, and fails as any other request does. It has no time limit: pass a signal. */
-export async function upload<Reply>(request: Omit<Upload, 'token'>): Promise<Reply> {
+export async function upload<Reply>(request: Upload): Promise<Reply> {
   requireConnection();
-  return json<Reply>(exchange((token = '') => uploadFile({ ...request, token })));
+  return json<Reply>(exchange((ours) => uploadFile({ ...request, headers: { ...request.headers, ...ours } })));
 }

@@ -35,9 +35,12 @@ export class NetworkError extends Error {
   }
 }
 
+/** A time-out, an outdated app and too many requests say nothing against the request itself. */
+const PASSING_STATUSES = [408, 426, 429];
+
 /** The server said no, and would say so again. */
 export function isRefused(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && error.status !== 408 && error.status !== 429;
+  return error instanceof ApiError && error.status < 500 && !PASSING_STATUSES.includes(error.status);
 }
 
 /** Words for the user, whatever was thrown. */

@@ -2,8 +2,10 @@ import type { ErrorReply } from './errors';
 
 import { withTimeout } from 'es-toolkit';
 
+import { APP_VERSION_HEADER } from '@tarazu/domain/live';
+import { version } from '#package';
 import { $online, recheckConnection } from '#platform/network';
-import { $language, $session, endSession } from '#state';
+import { $isOutdated, $language, $session, endSession } from '#state';
 import { ApiError, NetworkError } from './errors';
 
 /** Long enough for a 2G link, and short enough that nobody takes the app for frozen. */
@@ -17,18 +19,28 @@ async function failureOf(response: Response): Promise<ApiError | NetworkError> {
 }
 
 /** Every request passes through here. It resolves only to a success, and rejects with an `ApiError` or `NetworkError`. */
-export async function exchange(transmit: (token: string | undefined) => Promise<Response>): Promise<Response> {
+export async function exchange(transmit: (headers: Record<string, string>) => Promise<Response>): Promise<Response> {
   const token = $session.get()?.token;
-  const response = await transmit(token).catch((cause: unknown) => {
+  const headers = {
+    [APP_VERSION_HEADER]: version,
+    'accept-language': $language.get(),
+    ...(token && { authorization: `Bearer ${token}` }),
+  };
+  const response = await transmit(headers).catch((cause: unknown) => {
     throw new NetworkError(cause);
   });
   // A late reply must not reach the next user's screens or cache.
   if (token && token !== $session.get()?.token) throw new NetworkError('The session ended meanwhile');
-  if (response.ok) return response;
+  if (response.ok) {
+    $isOutdated.set(false);
+    return response;
+  }
 
   const failure = await failureOf(response);
+  const code = failure instanceof ApiError && failure.code;
+  if (code === 'app_outdated') $isOutdated.set(true);
   // A wrong code or passkey is a 401 too, and ends no session.
-  if (failure instanceof ApiError && failure.code === 'sign_in_needed' && token) await endSession();
+  if (code === 'sign_in_needed' && token) await endSession();
   throw failure;
 }
 
@@ -43,10 +55,9 @@ export function requireConnection(): void {
 export function fetchWithin(timeoutMs = TIMEOUT_MS): typeof fetch {
   return async (url: RequestInfo | URL, init: RequestInit = {}) => {
     if (init.method !== 'GET') requireConnection();
-    return exchange(async (token) => {
+    return exchange(async (ours) => {
       const headers = new Headers(init.headers);
-      headers.set('Accept-Language', $language.get());
-      if (token) headers.set('Authorization', `Bearer ${token}`);
+      for (const [name, value] of Object.entries(ours)) headers.set(name, value);
 
       const limit = new AbortController();
       const timer = setTimeout(() => limit.abort(), timeoutMs);

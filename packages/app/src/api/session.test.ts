@@ -44,12 +44,13 @@ afterEach(async () => {
 });
 
 describe('a request', () => {
-  test('carries the token and the language', async () => {
+  test('carries the token, the language and the version', async () => {
     const fetch = answerWith(async () => Response.json({ id: 'first' }));
     expect(await json(api.me.$get())).toEqual({ id: 'first' });
     expect(Object.fromEntries(fetch.mock.calls[0][1].headers)).toEqual({
       authorization: 'Bearer token-first',
       'accept-language': 'hi',
+      'tarazu-app-version': expect.stringMatching(/^\d+\.\d+\.\d+$/),
     });
   });
 

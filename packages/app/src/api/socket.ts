@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import ReconnectingSocket from 'partysocket/ws';
 
 import { SESSION_ENDED_CLOSE_CODE, SOCKET_PROTOCOL } from '@tarazu/domain/live';
+import { version } from '#package';
 import { onForegroundChange } from '#platform/foreground';
 import { $online, recheckConnection } from '#platform/network';
 import { serverUrl } from '#platform/settings';
@@ -20,14 +21,18 @@ function subscribe(negotiationId: string): void {
 
 /** Keeps the session's socket open until the returned function is called. `onReconnect` makes up for missed events. */
 export function openSocket(token: string, onReconnect: () => void): () => void {
-  const socket = new ReconnectingSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`, [SOCKET_PROTOCOL, token], {
-    // Spread out, so that phones do not all come back in the same second after a restart of the server.
-    minReconnectionDelay: 1000 + Math.random() * 2000,
-    maxReconnectionDelay: 30_000,
-    reconnectionDelayGrowFactor: 1.6,
-    connectionTimeout: 20_000,
-    maxEnqueuedMessages: 0,
-  });
+  const socket = new ReconnectingSocket(
+    `${serverUrl.replace(/^http/, 'ws')}/socket`,
+    [SOCKET_PROTOCOL, token, version],
+    {
+      // Spread out, so that phones do not all come back in the same second after a restart of the server.
+      minReconnectionDelay: 1000 + Math.random() * 2000,
+      maxReconnectionDelay: 30_000,
+      reconnectionDelayGrowFactor: 1.6,
+      connectionTimeout: 20_000,
+      maxEnqueuedMessages: 0,
+    },
+  );
   current = socket;
 
   let wasDropped = false;

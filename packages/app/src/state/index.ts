@@ -1,6 +1,6 @@
 export type { Destination, ScreenName, ScreenParams } from './router';
 
-export { useIsOnline } from './network';
+export { $isOutdated, useIsOnline } from './network';
 export { $language, $themeChoice, THEME_CHOICES } from './preferences';
 export { router, useTabBadge } from './router';
 export { $endedBy, $session, endSession, hasProfile, restoreSession, setUser, startSession, useUser } from './session';

@@ -18,4 +18,5 @@ interface EventsBySubject {
 export type LiveEvent = EventsBySubject[keyof EventsBySubject];
 
 export const SOCKET_PROTOCOL = 'tarazu';
+export const APP_VERSION_HEADER = 'tarazu-app-version';
 export const SESSION_ENDED_CLOSE_CODE = 4401;

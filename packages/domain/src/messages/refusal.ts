@@ -13,6 +13,7 @@ export type RefusalKind =
   | 'conflict'
   | 'too_large'
   | 'unsupported'
+  | 'outdated'
   | 'too_many'
   | 'unavailable';
 

@@ -4,7 +4,6 @@ import { serverUrl } from '../settings';
 
 export interface Upload {
   path: string;
-  token: string;
   file: PickedFile;
   fields?: Record<string, string>;
   headers?: Record<string, string>;
@@ -14,7 +13,7 @@ export interface Upload {
 }
 
 /** Posts a file as the multipart field `file`. It answers and fails as `fetch` does, which cannot report progress. */
-export function uploadFile({ path, token, file, fields, headers, onProgress, signal }: Upload): Promise<Response> {
+export function uploadFile({ path, file, fields, headers = {}, onProgress, signal }: Upload): Promise<Response> {
   const form = new FormData();
   // React Native percent-encodes the part's own file name, so the true one travels in a field.
   for (const [name, value] of Object.entries({ ...fields, fileName: file.name })) form.append(name, value);
@@ -26,9 +25,7 @@ export function uploadFile({ path, token, file, fields, headers, onProgress, sig
 
     const request = new XMLHttpRequest();
     request.open('POST', serverUrl + path);
-    for (const [name, value] of Object.entries({ ...headers, Authorization: `Bearer ${token}` })) {
-      request.setRequestHeader(name, value);
-    }
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.upload.onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total);
     request.onload = () => resolve(new Response(request.responseText || null, { status: request.status }));
     request.onerror = request.ontimeout = () => reject(new TypeError('Network request failed'));

@@ -15,6 +15,7 @@ const STATUSES: Record<RefusalKind, ContentfulStatusCode> = {
   conflict: 409,
   too_large: 413,
   unsupported: 415,
+  outdated: 426,
   too_many: 429,
   unavailable: 503,
 };

@@ -5,7 +5,9 @@ import type { Caller, HttpEnv } from './context';
 import { bodyLimit } from 'hono/body-limit';
 
 import { isStaff } from '@tarazu/domain/accounts';
+import { APP_VERSION_HEADER } from '@tarazu/domain/live';
 import { Refusal } from '@tarazu/domain/messages';
+import { isOutdated } from './appVersion';
 import { bearerToken, clientAddress } from './context';
 
 export const MAX_BODY_BYTES = 256 * 1024;
@@ -53,6 +55,7 @@ export function allow(
       if (user) c.set('user', user);
       await platform.limits.spendRequest(user?.id ?? clientAddress(c));
 
+      if (isOutdated(platform, c.req.header(APP_VERSION_HEADER))) throw new Refusal('outdated', 'app_outdated');
       if (permission !== 'public') {
         if (!user) throw new Refusal('unauthenticated', 'sign_in_needed');
         if (!PERMISSIONS[permission](user)) {

@@ -49,6 +49,10 @@ const settingsSchema = z.object({
     .optional(),
   TRUSTED_PROXIES: count.default(0),
   REQUESTS_PER_MINUTE: count.min(1).default(3000),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'Must be a version, as in 1.2.0')
+    .default('0.1.0'),
   METRICS_PORT: port.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -11,16 +11,12 @@ import { WebSocketServer } from 'ws';
 
 import { SOCKET_PROTOCOL } from '@tarazu/domain/live';
 import { bearerToken } from '../http';
+import { isOutdated } from '../http/appVersion';
 import { SocketHub } from './hub';
 
 const MAX_MESSAGE_BYTES = 1024;
 const PING_EVERY_MS = 30_000;
 const SERVICE_RESTART = 1012;
-
-/** A browser cannot set headers on a socket, so there the token travels as the second subprotocol. */
-function tokenOf({ headers }: IncomingMessage): string | undefined {
-  return bearerToken(headers.authorization) ?? headers['sec-websocket-protocol']?.split(',')[1]?.trim();
-}
 
 function refuse(stream: Duplex, status: number): void {
   stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () => stream.destroy());
@@ -43,7 +39,10 @@ export async function serveSockets(
 
   async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
     if (request.url !== '/socket') return refuse(stream, 404);
-    const token = tokenOf(request);
+    // A browser cannot set headers on a socket, so the app's token and version travel as further subprotocols.
+    const [, offeredToken, appVersion] = request.headers['sec-websocket-protocol']?.split(/[ ,]+/) ?? [];
+    if (isOutdated(platform, appVersion)) return refuse(stream, 426);
+    const token = bearerToken(request.headers.authorization) ?? offeredToken;
     const user = token && (await rules.authenticate(platform, token));
     if (!user) return refuse(stream, 401);
 
