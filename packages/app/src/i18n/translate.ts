@@ -1,10 +1,11 @@
+import { LANGUAGES, LOCALES } from '@tarazu/domain/format';
+import { i18next, languageName, loadNames, loadTexts, translator } from '@tarazu/domain/languages';
+
 import '../platform/pluralRules/polyfill';
 
 import type { Language } from '@tarazu/domain/format';
 import type { Translate } from '@tarazu/domain/languages';
 
-import { LANGUAGES } from '@tarazu/domain/format';
-import { i18next, languageName, loadTexts, translator } from '@tarazu/domain/languages';
 import { $language } from '#state';
 
 declare module '@tarazu/domain/languages' {
@@ -18,7 +19,8 @@ export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: langua
 
 /** For text that leaves the app in a language of the user's choosing, such as a shared statement. */
 export async function translatorFor(language: Language): Promise<Translate> {
-  await loadTexts(language, ['shared', 'screens']);
+  const needsNames = !LOCALES[language].nameField;
+  await Promise.all([loadTexts(language, ['shared', 'screens']), needsNames && loadNames('commodities', [language])]);
   return translator(language);
 }
 

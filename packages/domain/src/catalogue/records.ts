@@ -2,6 +2,8 @@ import type { Language } from '../format';
 
 import * as z from 'zod';
 
+import { LOCALES } from '../format';
+import { nameIn } from '../languages';
 import { UNITS } from '../units';
 
 export const COMMODITY_CATEGORIES = ['pulses', 'spices', 'grain', 'vegoil_oilseed', 'oil_meal', 'other'] as const;
@@ -32,7 +34,8 @@ export type Mandi = z.infer<typeof mandiSchema>;
 
 /** A commodity's or mandi's name for a reader of that language. */
 export function localName(named: { name: string; nameHi: string | null }, language: Language): string {
-  return (language === 'hi' && named.nameHi) || named.name;
+  const { nameField } = LOCALES[language];
+  return nameField ? named[nameField] || named.name : nameIn('commodities', named.name, language);
 }
 
 /** Every name that a commodity or mandi is searched and imported by. */

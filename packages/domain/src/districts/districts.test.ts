@@ -1,14 +1,19 @@
+import { without } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { BASE_LANGUAGE, LANGUAGES } from '../format';
+import { loadNames, nameIn } from '../languages';
 import { stateName, STATES } from '../places';
-import { districtName, districtsOf, isKnownPlace, requireKnownPlace } from '.';
+import { districtsOf, isKnownPlace, requireKnownPlace } from '.';
 
-test('every state and district has a Hindi name', () => {
+await loadNames('districts');
+
+test.each(without(LANGUAGES, BASE_LANGUAGE))('every state and district has a name in %s', (language) => {
   expect(STATES).toHaveLength(36);
   for (const state of STATES) {
-    expect(stateName(state, 'hi')).not.toMatch(/[a-z]/i);
+    expect(stateName(state, language)).not.toMatch(/[a-z]/i);
     expect(districtsOf(state).length).toBeGreaterThan(0);
-    for (const district of districtsOf(state)) expect(districtName(district, 'hi')).not.toMatch(/[a-z]/i);
+    for (const district of districtsOf(state)) expect(nameIn('districts', district, language)).not.toMatch(/[a-z]/i);
   }
 });
 
@@ -19,5 +24,5 @@ test('a district belongs to its own state only', () => {
 });
 
 test('a district too new for the list shows as it was written', () => {
-  expect(districtName('Navnagar', 'hi')).toBe('Navnagar');
+  for (const name of ['Navnagar', 'constructor']) expect(nameIn('districts', name, 'hi')).toBe(name);
 });

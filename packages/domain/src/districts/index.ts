@@ -1,26 +1,19 @@
 // Apart from ../places because the list is long: the app loads it only when a screen needs it.
-import type { Language } from '../format';
 
 import { Refusal } from '../messages';
 import { isState } from '../places';
 import { DISTRICTS } from './data/districts';
 
-const hindiNames = new Map(Object.values(DISTRICTS).flatMap((districts) => Object.entries(districts)));
-
 /** English names, in alphabetical order. */
 export function districtsOf(state: string): string[] {
-  return isState(state) ? Object.keys(DISTRICTS[state]) : [];
+  return isState(state) ? DISTRICTS[state] : [];
 }
 
 export function isKnownPlace(state: string, district: string): boolean {
-  return isState(state) && Object.hasOwn(DISTRICTS[state], district);
+  return districtsOf(state).includes(district);
 }
 
 export function requireKnownPlace(state: string, district: string): void {
   if (!isState(state)) throw new Refusal('invalid', 'choice_invalid', { field: 'state' });
   if (!isKnownPlace(state, district)) throw new Refusal('invalid', 'district_not_in_state', { field: 'district' });
-}
-
-export function districtName(district: string, language: Language): string {
-  return (language === 'hi' && hindiNames.get(district)) || district;
 }

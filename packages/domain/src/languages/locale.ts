@@ -14,8 +14,10 @@ export interface Texts {
   shared: SharedTexts;
 }
 
-/** By the English name, which also stands in for one that is left out. */
+/** By the English name. */
 export type Names = Record<string, string>;
+export type ShortList = 'languages' | 'states';
+export type LongList = 'districts' | 'commodities';
 
 /** One language. What is not behind a function reaches every device, whichever language it shows. */
 export interface Locale {
@@ -24,5 +26,8 @@ export interface Locale {
   /** Trades store these as words, so changing one stops it being translated on those already posted. */
   paymentTerms: Record<'delivery' | 'advance' | 'week' | 'fortnight', string>;
   texts: { [Part in keyof Texts]: () => Promise<Texts[Part]> };
-  names?: Record<'languages', Names>;
+  names?: Record<ShortList, Names>;
+  longLists?: Record<LongList, () => Promise<{ names: Names }>>;
+  /** Where staff keep this language's names of commodities and mandis. Its list then only fills a new install. */
+  nameField?: 'nameHi';
 }

@@ -1,29 +1,21 @@
-import type * as Districts from '@tarazu/domain/districts';
-
 import { useCallback } from 'react';
-import { compact, uniq } from 'es-toolkit';
+import { compact, identity, uniq } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
+import { LOCALES } from '@tarazu/domain/format';
+import { loadNames, nameIn } from '@tarazu/domain/languages';
 import { stateName } from '@tarazu/domain/places';
 import { joinFacts, useLanguage } from '#i18n';
 import { useLazyCode } from '#queries/lazyCode';
 
-type DistrictList = Pick<typeof Districts, 'districtName' | 'districtsOf'>;
-
-async function loadDistricts(): Promise<DistrictList> {
-  const { districtName, districtsOf } = await import('@tarazu/domain/districts');
-  return { districtName, districtsOf };
-}
-
-/** The list is long, so it is fetched only once something needs it. */
-export function useDistricts(isNeeded: boolean): DistrictList | undefined {
-  return useLazyCode('districts', loadDistricts, isNeeded).data;
-}
-
+/** The names are many, so they are fetched only once a screen shows one. */
 export function useDistrictName(): (district: string) => string {
   const language = useLanguage();
-  const districts = useDistricts(language !== 'en');
-  return useCallback((district) => districts?.districtName(district, language) ?? district, [districts, language]);
+  const load = async (): Promise<(district: string) => string> => {
+    await loadNames('districts', [language]);
+    return (district) => nameIn('districts', district, language);
+  };
+  return useLazyCode(`districts.${language}`, load, !!LOCALES[language].longLists).data ?? identity;
 }
 
 /** "Indore, Madhya Pradesh", in the reader's language. */

@@ -1,5 +1,7 @@
 import type { Locale } from '../locale';
 
+import { states } from './names/states';
+
 export const hi: Locale = {
   englishName: 'Hindi',
   months: ['जनवरी', 'फ़रवरी', 'मार्च', 'अप्रैल', 'मई', 'जून', 'जुलाई', 'अगस्त', 'सितंबर', 'अक्टूबर', 'नवंबर', 'दिसंबर'],
@@ -9,5 +11,7 @@ export const hi: Locale = {
     screens: () => import('./screens'),
     server: () => import('#serverTexts/hi'),
   },
-  names: { languages: { English: 'अंग्रेज़ी', Hindi: 'हिन्दी' } },
+  names: { languages: { English: 'अंग्रेज़ी', Hindi: 'हिन्दी' }, states },
+  longLists: { districts: () => import('./names/districts'), commodities: () => import('./names/commodities') },
+  nameField: 'nameHi',
 };

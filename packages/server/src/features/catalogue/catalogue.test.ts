@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { isKnownPlace } from '@tarazu/domain/districts';
+import { nameIn } from '@tarazu/domain/languages';
 import { nameKey } from '@tarazu/domain/search';
 import { useServer } from '#test/useServer';
 import { installStartingCatalogue, readCatalogue } from '.';
@@ -16,7 +17,9 @@ const namesOf = async (list, query) => (await find(list, query)).map(({ name }) 
 const refusalOf = async (method, path, body) => (await admin.request(method, path, body)).body;
 
 test('no name of the starting list belongs to two commodities, and each has a Hindi one', () => {
-  const commodities = Object.values(STARTING_COMMODITIES).flat();
+  const commodities = Object.values(STARTING_COMMODITIES)
+    .flat()
+    .map(([name, ...others]) => [name, nameIn('commodities', name, 'hi'), ...others]);
   const keys = commodities.flatMap((names) => [...new Set(names.map(nameKey))]);
   expect(commodities.length).toBeGreaterThan(200);
   expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);

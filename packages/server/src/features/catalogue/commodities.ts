@@ -5,6 +5,7 @@ import type { Database, Transaction } from '#platform/db';
 import { eq } from 'drizzle-orm';
 
 import { allNames, COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
+import { nameIn } from '@tarazu/domain/languages';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { nameKey } from '@tarazu/domain/search';
 import { recordStaffAction } from '#features/accounts';
@@ -99,9 +100,9 @@ export async function installStartingCatalogue({ db }: Platform): Promise<void> 
   if ((await db.$count(commodities)) > 0) return;
   await db.insert(commodities).values(
     COMMODITY_CATEGORIES.flatMap((category) =>
-      STARTING_COMMODITIES[category].map(([name, nameHi, ...otherNames]) => ({
+      STARTING_COMMODITIES[category].map(([name, ...otherNames]) => ({
         name,
-        nameHi,
+        nameHi: nameIn('commodities', name, 'hi'),
         otherNames,
         category,
         unit: STARTING_UNITS[name] ?? 'quintal',

@@ -7,7 +7,7 @@ import { sql } from 'drizzle-orm';
 import { once } from 'es-toolkit';
 
 import { allNames } from '@tarazu/domain/catalogue';
-import { districtName } from '@tarazu/domain/districts';
+import { namesInEveryLanguage } from '@tarazu/domain/languages';
 import { createSearch, nameKey } from '@tarazu/domain/search';
 import { perPlatform } from '#platform';
 import { lockName, onlyRow } from '#platform/db';
@@ -55,7 +55,7 @@ function indexByName<Item extends Commodity | Mandi>(
 }
 
 function searchNamesOf(mandi: Mandi): string[] {
-  return [...allNames(mandi), `${mandi.name} ${mandi.district} ${districtName(mandi.district, 'hi')}`];
+  return [...allNames(mandi), [mandi.name, ...namesInEveryLanguage('districts', mandi.district)].join(' ')];
 }
 
 export async function loadCatalogue(db: Database): Promise<Catalogue> {

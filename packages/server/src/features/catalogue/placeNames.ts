@@ -1,7 +1,10 @@
 import type { State } from '@tarazu/domain/places';
 
-import { districtName, districtsOf } from '@tarazu/domain/districts';
-import { stateName, STATES } from '@tarazu/domain/places';
+import { memoize } from 'es-toolkit';
+
+import { districtsOf } from '@tarazu/domain/districts';
+import { nameIn, namesInEveryLanguage } from '@tarazu/domain/languages';
+import { STATES } from '@tarazu/domain/places';
 import { nameKey, nameWords } from '@tarazu/domain/search';
 import { DISTRICT_SPELLINGS, RENAMED_TOWNS, STATE_SPELLINGS } from './data/placeSpellings';
 
@@ -23,18 +26,17 @@ const DOTTED_APMC = /\ba\.p\.m\.c\b/gi;
 
 const renamedTowns = new Map(Object.entries(RENAMED_TOWNS));
 
-function bySpelling<Name extends string>(names: Name[], spellingsOf: (name: Name) => string[]): Map<string, Name> {
-  return new Map(names.flatMap((name) => [name, ...spellingsOf(name)].map((spelling) => [nameKey(spelling), name])));
+function bySpelling<Name extends string>(
+  list: 'states' | 'districts',
+  names: readonly Name[],
+  others: Partial<Record<Name, string[]>> = {},
+): Map<string, Name> {
+  const spellingsOf = (name: Name): string[] => [...namesInEveryLanguage(list, name), ...(others[name] ?? [])];
+  return new Map(names.flatMap((name) => spellingsOf(name).map((spelling) => [nameKey(spelling), name])));
 }
 
-const states = bySpelling(STATES, (state) => [stateName(state, 'hi'), ...(STATE_SPELLINGS[state] ?? [])]);
-
-const districts = new Map(
-  STATES.map((state) => [
-    state,
-    bySpelling(districtsOf(state), (name) => [districtName(name, 'hi'), ...(DISTRICT_SPELLINGS[state]?.[name] ?? [])]),
-  ]),
-);
+const states = bySpelling('states', STATES, STATE_SPELLINGS);
+const districtsIn = memoize((state: State) => bySpelling('districts', districtsOf(state), DISTRICT_SPELLINGS[state]));
 
 export function recogniseState(written: string): State | undefined {
   return states.get(nameKey(written));
@@ -43,7 +45,7 @@ export function recogniseState(written: string): State | undefined {
 /** Also reads two names given together, as in "Vadodara(Baroda)", unless they are of two districts. */
 export function recogniseDistrict(state: State, written: string): string | undefined {
   const find = (name: string): string | undefined =>
-    districts.get(state)?.get(
+    districtsIn(state).get(
       nameWords(name)
         .filter((word) => !DISTRICT_WORDS.has(word))
         .join(''),
@@ -73,7 +75,7 @@ export function addressKey({ name, state, district }: MandiAddress): string {
 
 /** A mandi named after its district, perhaps with the kind of yard, has the district's Hindi name. */
 export function knownHindiName({ name, district }: MandiAddress): string | null {
-  const hindiName = districtName(district, 'hi');
+  const hindiName = nameIn('districts', district, 'hi');
   const yard = YARD_KINDS.find(([english]) => mandiKey(name) === mandiKey(`${district} ${english}`));
   return yard && hindiName !== district ? hindiName + yard[1] : null;
 }

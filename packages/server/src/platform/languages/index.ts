@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { loadTexts } from '@tarazu/domain/languages';
+import { loadNames, loadTexts } from '@tarazu/domain/languages';
 
 declare module '@tarazu/domain/languages' {
   interface LoadedParts {
@@ -9,6 +9,7 @@ declare module '@tarazu/domain/languages' {
   }
 }
 
-export const loadLanguages = once(() =>
-  Promise.all(LANGUAGES.map((language) => loadTexts(language, ['shared', 'server']))),
-);
+export const loadLanguages = once(async () => {
+  for (const language of LANGUAGES) await loadTexts(language, ['shared', 'server']);
+  await Promise.all([loadNames('districts'), loadNames('commodities')]);
+});

@@ -5,11 +5,11 @@ import type { ChipProps, Choices, RecordOption, SheetProps } from './Picker';
 
 import { sortBy } from 'es-toolkit';
 
-import { LANGUAGES } from '@tarazu/domain/format';
+import { loadNames, nameIn, namesInEveryLanguage } from '@tarazu/domain/languages';
 import { stateName, STATES } from '@tarazu/domain/places';
 import { createSearch } from '@tarazu/domain/search';
 import { useLanguage, useT } from '#i18n';
-import { useDistricts } from '../places';
+import { useLazyCode } from '#queries/lazyCode';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 
 export interface InState {
@@ -17,13 +17,13 @@ export interface InState {
 }
 
 function searchPlaces<Place extends string>(
-  places: Place[],
-  nameOf: typeof stateName,
+  list: 'states' | 'districts',
+  places: readonly Place[],
   language: Language,
   text: string,
 ): RecordOption<Place>[] {
-  const options = places.map((place) => ({ record: place, value: place, label: nameOf(place, language) }));
-  return createSearch(sortBy(options, ['label']), ({ value }) => LANGUAGES.map((each) => nameOf(value, each)))(text);
+  const options = places.map((place) => ({ record: place, value: place, label: nameIn(list, place, language) }));
+  return createSearch(sortBy(options, ['label']), ({ value }) => namesInEveryLanguage(list, value))(text);
 }
 
 export function useStateChoices(value: string | null | undefined): Choices<State> {
@@ -33,22 +33,26 @@ export function useStateChoices(value: string | null | undefined): Choices<State
     label: t('catalogue.state'),
     allLabel: t('catalogue.allStates'),
     searchLabel: t('catalogue.searchStates'),
-    options: (text) => searchPlaces(STATES, stateName, language, text),
+    options: (text) => searchPlaces('states', STATES, language, text),
     valueLabel: value ? stateName(value, language) : undefined,
   };
+}
+
+async function loadDistricts(): Promise<(state: string) => string[]> {
+  const [{ districtsOf }] = await Promise.all([import('@tarazu/domain/districts'), loadNames('districts')]);
+  return districtsOf;
 }
 
 export function useDistrictChoices(value: string | null | undefined, state: InState['state']): Choices<string> {
   const t = useT();
   const language = useLanguage();
-  const districts = useDistricts(!!state);
+  const districtsOf = useLazyCode('districts', loadDistricts, !!state).data;
   return {
     label: t('catalogue.district'),
     allLabel: t('catalogue.allDistricts'),
     searchLabel: t('catalogue.searchDistricts'),
-    options: (text) =>
-      districts && state ? searchPlaces(districts.districtsOf(state), districts.districtName, language, text) : [],
-    valueLabel: value ? (districts?.districtName(value, language) ?? value) : undefined,
+    options: (text) => (districtsOf && state ? searchPlaces('districts', districtsOf(state), language, text) : []),
+    valueLabel: value ? nameIn('districts', value, language) : undefined,
   };
 }
 

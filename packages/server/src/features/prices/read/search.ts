@@ -4,8 +4,7 @@ import type { ListedSeries } from './board';
 import { groupBy, memoize } from 'es-toolkit';
 
 import { allNames } from '@tarazu/domain/catalogue';
-import { districtName } from '@tarazu/domain/districts';
-import { stateName } from '@tarazu/domain/places';
+import { namesInEveryLanguage } from '@tarazu/domain/languages';
 import { labelKey } from '@tarazu/domain/prices';
 import { createSearch, nameWords } from '@tarazu/domain/search';
 
@@ -36,12 +35,13 @@ function prepareSearch({ commodities, mandis }: Catalogue, scope: 'all' | 'place
     findables.push({ field: 'commodityId', ids: [commodity.id], names: allNames(commodity) });
   }
   for (const mandi of mandis) findables.push({ field: 'mandiId', ids: [mandi.id], names: allNames(mandi) });
-  for (const [area, nameOf] of [
-    ['state', stateName],
-    ['district', districtName],
-  ] as const) {
+  for (const area of ['state', 'district'] as const) {
     for (const [name, inside] of Object.entries(groupBy(mandis, (mandi) => mandi[area]))) {
-      findables.push({ field: 'mandiId', ids: inside.map(({ id }) => id), names: [name, nameOf(name, 'hi')] });
+      findables.push({
+        field: 'mandiId',
+        ids: inside.map(({ id }) => id),
+        names: namesInEveryLanguage(`${area}s`, name),
+      });
     }
   }
   return createSearch(findables, ({ names }) => names);

@@ -4,8 +4,7 @@ import type { SQL } from 'drizzle-orm';
 import { and, eq, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
-import { districtName } from '@tarazu/domain/districts';
-import { stateName } from '@tarazu/domain/places';
+import { namesInEveryLanguage } from '@tarazu/domain/languages';
 import { nameKey, nameWords, soundKey } from '@tarazu/domain/search';
 import { trades } from '#schema/trades';
 
@@ -25,7 +24,8 @@ function soundsOf(word: string): string[] {
 
 /** Only what every signed-in user may read, so that a search cannot reveal a broker's client. */
 export function searchWordsOf({ state, district, variety, grade, specsNote }: Searchable): string[] {
-  const names = [state, stateName(state, 'hi'), district, districtName(district, 'hi'), variety ?? '', grade ?? ''];
+  const places = [...namesInEveryLanguage('states', state), ...namesInEveryLanguage('districts', district)];
+  const names = [...places, variety ?? '', grade ?? ''];
   const words = [
     ...names.flatMap((name) => [...nameWords(name), nameKey(name)]),
     ...nameWords(`${district} ${variety ?? ''}`).flatMap(soundsOf),
