@@ -1,10 +1,9 @@
-import type { Charge, EntryFields } from '@tarazu/domain/books';
 import type { TestUser } from '@tarazu/server/test/harness';
 import type { SampleStep } from './context';
 
 import { randomUUID } from 'node:crypto';
 
-import { brokerageEntryId, lotTotal, SAUDA_SIDES } from '@tarazu/domain/books';
+import { brokerageEntryId, lotSchema, lotTotal, SAUDA_SIDES } from '@tarazu/domain/books';
 import { addDays } from '@tarazu/domain/days';
 import { toRupees } from '@tarazu/domain/money';
 import { commodityId } from '@tarazu/server/test/trades';
@@ -24,7 +23,7 @@ const GOODS = [
   { name: 'Wheat', price: 2550 },
 ];
 
-const CHARGES: Record<'sale' | 'purchase', Charge[]> = {
+const CHARGES = {
   sale: [
     { name: 'Commission', basis: 'percent', rate: 2, effect: 'add' },
     { name: 'Mandi fee', basis: 'percent', rate: 1, effect: 'add' },
@@ -36,7 +35,7 @@ const inTurn = <Item>(items: Item[], turn: number): Item => items[turn % items.l
 
 /** A lot is bought from a farmer and sold on every few days. The latest ones are not yet paid for. */
 async function keepLedger(user: TestUser, today: string, lots: number): Promise<void> {
-  const add = (fields: EntryFields) => user.post('/ledger', { id: randomUUID(), ...fields });
+  const add = (fields: object) => user.post('/ledger', { id: randomUUID(), ...fields });
   await user.put('/ledger/charges', { ...(await user.get('/ledger/charges')), ...CHARGES });
   await user.post('/ledger/parties', {
     id: randomUUID(),
@@ -56,7 +55,7 @@ async function keepLedger(user: TestUser, today: string, lots: number): Promise<
       ['sale', 'payment_in', BUYERS, 6],
     ] as const) {
       const lot = { ...goods, charges: CHARGES[type] };
-      const bill = { partyName: inTurn(names, turn), amount: toRupees(lotTotal(lot)) };
+      const bill = { partyName: inTurn(names, turn), amount: toRupees(lotTotal(lotSchema.parse(lot))) };
       await add({ ...bill, type, date, lot, note, billNumber: String(200 - turn), dueDate: addDays(date, 10) });
       if (turn >= paidAfterLots)
         await add({

@@ -1,6 +1,7 @@
 import type { BulkStorage } from '#platform/storage';
 
 import { Books } from '../src/features/books/store/books';
+import { listParties } from '../src/features/books/store/reading';
 import { booksServer } from '../src/features/books/store/server';
 import { withLocalLock } from '../src/platform/storage/localLock';
 
@@ -33,4 +34,12 @@ export class TestStorage implements BulkStorage {
 
 export function openBooks(user: { id: string; url: string }, storage = new TestStorage()) {
   return new Books(user.id, storage, booksServer(user.url, user.id));
+}
+
+export const refusals = (books: Books) => books.$state.get().queue.map(({ refusal }) => refusal?.code);
+
+/** In rupees, by name. */
+export function balances(books: Books) {
+  const { parties, accounts } = books.$state.get().overview;
+  return Object.fromEntries(listParties(parties).map(({ id, name }) => [name, accounts[id]!.balance / 100]));
 }

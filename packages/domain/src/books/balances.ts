@@ -2,8 +2,10 @@ import type { Day, DayRange } from '../days';
 import type { Paise } from '../money';
 import type { Entry, EntryType } from './entries';
 
+import { partition } from 'es-toolkit';
+
 import { daysBetween } from '../days';
-import { toPaise } from '../money';
+import { absPaise, addPaise, signedPaise, subtractPaise, sumPaise, ZERO_PAISE } from '../money';
 
 /** How each type moves a party's balance, which is positive when the party owes the user. */
 export const BALANCE_SIGN: Record<EntryType, 1 | 0 | -1> = {
@@ -16,17 +18,20 @@ export const BALANCE_SIGN: Record<EntryType, 1 | 0 | -1> = {
 };
 
 export function balanceEffect({ type, amount, voided }: Entry): Paise {
-  return voided ? 0 : BALANCE_SIGN[type] * toPaise(amount);
+  return signedPaise(voided ? 0 : BALANCE_SIGN[type], amount);
 }
 
 export function balanceAfter(opening: Paise, entries: readonly Entry[]): Paise {
-  return entries.reduce((balance, entry) => balance + balanceEffect(entry), opening);
+  return entries.map(balanceEffect).reduce(addPaise, opening);
 }
 
-export function balanceTotals(balances: Iterable<Paise>): { toGet: Paise; toGive: Paise } {
-  const totals = { toGet: 0, toGive: 0 };
-  for (const balance of balances) totals[balance > 0 ? 'toGet' : 'toGive'] += Math.abs(balance);
-  return totals;
+export function balanceTotals(balances: readonly Paise[]): { toGet: Paise; toGive: Paise } {
+  const [toGet, toGive] = partition(balances, (balance) => balance > 0);
+  return { toGet: sumPaise(toGet), toGive: absPaise(sumPaise(toGive)) };
+}
+
+export function totalOf(wanted: EntryType, entries: readonly Entry[]): Paise {
+  return sumPaise(entries.filter(({ type, voided }) => type === wanted && !voided).map(({ amount }) => amount));
 }
 
 export function isBrokerageDue({ type, voided, receivedOn }: Entry): boolean {
@@ -34,11 +39,8 @@ export function isBrokerageDue({ type, voided, receivedOn }: Entry): boolean {
 }
 
 export function brokerageTotals(entries: readonly Entry[]): { due: Paise; received: Paise } {
-  const totals = { due: 0, received: 0 };
-  for (const { type, voided, receivedOn, amount } of entries) {
-    if (type === 'brokerage' && !voided) totals[receivedOn ? 'received' : 'due'] += toPaise(amount);
-  }
-  return totals;
+  const [due, received] = partition(entries, ({ receivedOn }) => !receivedOn);
+  return { due: totalOf('brokerage', due), received: totalOf('brokerage', received) };
 }
 
 export function isInRange(day: Day, { from, to }: DayRange): boolean {
@@ -65,7 +67,7 @@ export function statementOf<Line extends Entry>(
   let balance = broughtForward;
   const lines = ledger
     .filter(({ date }) => isInRange(date, range))
-    .map((entry) => ({ entry, balance: (balance += balanceEffect(entry)) }));
+    .map((entry) => ({ entry, balance: (balance = addPaise(balance, balanceEffect(entry))) }));
   return { broughtForward, lines, closing: balance };
 }
 
@@ -81,17 +83,15 @@ export interface Due<Line extends Entry = Entry> {
  * so what a party still owes, or is owed, is made up of the newest ones.
  */
 export function unsettledDues<Line extends Entry>(balance: Paise, ledger: readonly Line[]): Due<Line>[] {
-  const direction = Math.sign(balance);
   const dues: Due<Line>[] = [];
-  let uncovered = Math.abs(balance);
+  let uncovered = balance;
 
   for (const entry of [...ledger].reverse()) {
-    let unpaid = 0;
-    if (isBrokerageDue(entry)) {
-      unpaid = toPaise(entry.amount);
-    } else if (uncovered > 0 && !entry.voided && BALANCE_SIGN[entry.type] === direction) {
-      unpaid = direction * Math.min(uncovered, toPaise(entry.amount));
-      uncovered -= Math.abs(unpaid);
+    const effect = balanceEffect(entry);
+    let unpaid = isBrokerageDue(entry) ? entry.amount : ZERO_PAISE;
+    if (effect * uncovered > 0) {
+      unpaid = Math.abs(effect) < Math.abs(uncovered) ? effect : uncovered;
+      uncovered = subtractPaise(uncovered, unpaid);
     }
     if (unpaid !== 0 && entry.dueDate) dues.push({ entry, dueDate: entry.dueDate, unpaid });
   }

@@ -5,11 +5,12 @@ import { describe, expect, test } from 'vitest';
 
 import { financialYearMonths, financialYearOf, monthRange } from '../days';
 import { refusalFromError } from '../input';
+import { toPaise } from '../money';
 import {
   balanceAfter,
   balanceTotals,
+  brokerageAmount,
   brokerageEntry,
-  brokerageRupees,
   brokerageTotals,
   compareByDate,
   ENTRY_TYPES,
@@ -24,11 +25,11 @@ import {
 } from '.';
 
 let count = 0;
-const entry = (type, amount, more = {}) => ({
+const entry = (type, rupees, more = {}) => ({
   id: `e${++count}`,
   number: count,
   type,
-  amount,
+  amount: toPaise(rupees),
   date: '2026-05-01',
   voided: false,
   ...more,
@@ -170,12 +171,19 @@ describe('a lot', () => {
 
   test('is weight times rate, plus and minus its charges', () => {
     expect(weightOfBags(20, 50.05, 'quintal')).toBe(10.01);
-    expect(lotTotal(lot)).toBe(55_060_01 - 1_101_20 - 150_00 + 400_00);
-    expect(newEntrySchema.parse(purchase).lot).toEqual(lot);
+    expect(lotTotal(lotSchema.parse(lot))).toBe(55_060_01 - 1_101_20 - 150_00 + 400_00);
+  });
+
+  test('is read to paise, all but a percent, and written back as it came', () => {
+    const read = newEntrySchema.parse(purchase);
+    expect([read.amount, read.lot.pricePerUnit]).toEqual([54_208_81, 5500_50]);
+    expect(read.lot.charges.map(({ rate }) => rate)).toEqual([2, 7_50, 400_00]);
+    expect(newEntrySchema.encode(read)).toEqual(purchase);
   });
 
   test.each([
     [{ bags: null }, 'bags: bags_needed'],
+    [{ charges: [{ ...lot.charges[0], basis: 'per_truck' }] }, 'charges.0.basis: choice_invalid'],
     [{ quantity: 'many' }, 'quantity: number_unreadable'],
     [{ charges: [{ ...lot.charges[0], rate: 101 }] }, 'charges.0.rate: number_too_large'],
     [{ charges: [{ ...lot.charges[1], rate: 0.125 }] }, 'charges.0.rate: too_many_decimals'],
@@ -210,23 +218,23 @@ describe('a sauda', () => {
     commodityId: randomUUID(),
     quantity: 250,
     unit: 'quintal',
-    pricePerUnit: 5800,
-    sellerBrokerage: { basis: 'per_quintal', rate: 5 },
+    pricePerUnit: 5800_00,
+    sellerBrokerage: { basis: 'per_quintal', rate: 5_00 },
     buyerBrokerage: { basis: 'percent', rate: 0.25 },
   };
   const received = { ...brokerageEntry(sauda, 'seller'), receivedOn: '2026-05-09' };
 
-  test.each([sauda, { ...sauda, quantity: 25, unit: 'tonne', pricePerUnit: 58000 }])(
+  test.each([sauda, { ...sauda, quantity: 25, unit: 'tonne', pricePerUnit: 58_000_00 }])(
     'in $unit books 1,250 and 3,625',
     (deal) => {
-      expect([brokerageRupees(deal, 'seller'), brokerageRupees(deal, 'buyer')]).toEqual([1250, 3625]);
+      expect([brokerageAmount(deal, 'seller'), brokerageAmount(deal, 'buyer')]).toEqual([1250_00, 3625_00]);
     },
   );
 
   test('books nothing for a side that pays nothing, and voids what it used to pay', () => {
     const free = { ...sauda, sellerBrokerage: null };
     expect(brokerageEntry(free, 'seller')).toBeUndefined();
-    expect(brokerageEntry(free, 'seller', received)).toMatchObject({ amount: 1250, voided: true });
+    expect(brokerageEntry(free, 'seller', received)).toMatchObject({ amount: 1250_00, voided: true });
   });
 
   test('keeps brokerage received through an edit, unless another party is now to pay it', () => {

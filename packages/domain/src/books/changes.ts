@@ -5,12 +5,15 @@ import { entrySchema } from './entries';
 import { partySchema } from './parties';
 import { saudaSchema } from './saudas';
 
-/** The records that changed after a cursor, each as it stands now. */
-export const bookChangesSchema = z.object({
+export const bookRecordsSchema = z.object({
   parties: z.array(partySchema),
   entries: z.array(entrySchema),
   saudas: z.array(saudaSchema),
   charges: savedChargesSchema.optional(),
+});
+
+/** The records that changed after a cursor, each as it stands now. */
+export const bookChangesSchema = bookRecordsSchema.extend({
   cursor: z.string(),
   hasMore: z.boolean(),
   /** The cursor was not from these books as they are now, as after a restore, so this is their first page. */

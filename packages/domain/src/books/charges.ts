@@ -5,17 +5,18 @@ import { NIL } from 'uuid';
 import * as z from 'zod';
 
 import {
-  hasAtMostDecimals,
   idField,
   MAX_AMOUNT_RUPEES,
   MAX_PRICE_RUPEES,
   MAX_QUANTITY,
-  priceInRupees,
+  moneyBetween,
+  percentField,
+  priceField,
   quantityField,
   textField,
 } from '../input';
 import { rule } from '../messages';
-import { multiplyPaise, roundToPaise, toPaise } from '../money';
+import { multiplyPaise, roundToPaise, signedPaise, sumPaise } from '../money';
 import { convertQuantity, UNITS } from '../units';
 import { versionedSchema } from './versions';
 
@@ -24,42 +25,35 @@ type ChargeBasis = (typeof CHARGE_BASES)[number];
 
 export const MAX_CHARGES = 12;
 
-/** How a brokerage, a commission or a mandi charge is worked out. `rate` is rupees, or percent of the goods' value. */
-export const chargeRateSchema = z
-  .object({ basis: z.enum(CHARGE_BASES), rate: z.number().min(0).max(MAX_PRICE_RUPEES) })
-  .superRefine(({ basis, rate }, context) => {
-    const places = basis === 'percent' ? 3 : 2;
-    if (!hasAtMostDecimals(rate, places)) {
-      context.addIssue({ code: 'custom', path: ['rate'], message: 'too_many_decimals', params: { places } });
-    }
-  })
-  .refine(({ basis, rate }) => basis !== 'percent' || rate <= 100, {
-    ...rule('number_too_large', { limit: 100 }),
-    path: ['rate'],
-  });
+/** How a brokerage, a commission or a mandi charge is worked out. A percent is of the goods' value. */
+export const chargeRateSchema = z.discriminatedUnion(
+  'basis',
+  [
+    z.object({ basis: z.enum(CHARGE_BASES).exclude(['percent']), rate: moneyBetween(0, MAX_PRICE_RUPEES) }),
+    z.object({ basis: z.literal('percent'), rate: percentField }),
+  ],
+  rule('choice_invalid'),
+);
 export type ChargeRate = z.infer<typeof chargeRateSchema>;
 
-const chargeSchema = chargeRateSchema.safeExtend({
-  name: textField(40).min(1),
-  effect: z.enum(['add', 'deduct']),
-});
+const chargeSchema = chargeRateSchema.and(z.object({ name: textField(40).min(1), effect: z.enum(['add', 'deduct']) }));
 export type Charge = z.infer<typeof chargeSchema>;
 
-const chargeListField = z.array(chargeSchema).max(MAX_CHARGES);
+export const chargeListField = z.array(chargeSchema).max(MAX_CHARGES);
 
 export const goodsSchema = z.object({
   bags: z.int().positive().max(MAX_QUANTITY).nullish(),
   quantity: quantityField,
   unit: z.enum(UNITS),
-  pricePerUnit: priceInRupees,
+  pricePerUnit: priceField,
 });
 export type Goods = z.infer<typeof goodsSchema>;
 
 export function goodsValue({ quantity, pricePerUnit }: Goods): Paise {
-  return multiplyPaise(toPaise(pricePerUnit), quantity);
+  return multiplyPaise(pricePerUnit, quantity);
 }
 
-function exactChargeRupees({ basis, rate }: ChargeRate, goods: Goods): Big {
+function exactPaise({ basis, rate }: ChargeRate, goods: Goods): Big {
   if (rate === 0) return Big(0);
   switch (basis) {
     case 'per_quintal':
@@ -74,7 +68,7 @@ function exactChargeRupees({ basis, rate }: ChargeRate, goods: Goods): Big {
 }
 
 export function chargeAmount(charge: ChargeRate, goods: Goods): Paise {
-  return roundToPaise(exactChargeRupees(charge, goods).times(100));
+  return roundToPaise(exactPaise(charge, goods));
 }
 
 /** Complains of charges that cannot be worked out for these goods. */
@@ -86,7 +80,7 @@ export function checkChargesFit(charges: ChargeRate[], goods: Goods, context: z.
     context.addIssue({ code: 'custom', path: ['bags'], message: 'bags_needed' });
   } else if (uses('per_quintal') && goods.unit === 'litre') {
     context.addIssue({ code: 'custom', path: ['unit'], message: 'litres_not_per_quintal' });
-  } else if (charges.some((charge) => exactChargeRupees(charge, goods).gt(MAX_AMOUNT_RUPEES))) {
+  } else if (charges.some((charge) => exactPaise(charge, goods).div(100).gt(MAX_AMOUNT_RUPEES))) {
     context.addIssue({ code: 'custom', path: ['quantity'], message: 'amount_too_large' });
   }
 }
@@ -103,12 +97,12 @@ export type Lot = z.infer<typeof lotSchema>;
 
 /** Negative for a deduction. */
 export function signedCharge(charge: Charge, goods: Goods): Paise {
-  return charge.effect === 'add' ? chargeAmount(charge, goods) : 0 - chargeAmount(charge, goods);
+  return signedPaise(charge.effect === 'add' ? 1 : -1, chargeAmount(charge, goods));
 }
 
 /** Each line is rounded by itself, so that the lines of a bill add up to its total. */
 export function lotTotal(lot: Lot): Paise {
-  return lot.charges.reduce((total, charge) => total + signedCharge(charge, lot), goodsValue(lot));
+  return sumPaise([goodsValue(lot), ...lot.charges.map((charge) => signedCharge(charge, lot))]);
 }
 
 /** What so many bags weigh, to the three decimals that a quantity has. */

@@ -1,8 +1,8 @@
+import { pick } from 'es-toolkit';
 import * as z from 'zod';
 
-import { amountInRupees, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
+import { amountField, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
 import { rule } from '../messages';
-import { toPaise } from '../money';
 import { lotSchema, lotTotal } from './charges';
 import { PARTY_NEEDED, partyFieldsSchema } from './parties';
 import { repeatableSchema, versionedSchema } from './versions';
@@ -16,7 +16,7 @@ export const MAX_RECEIPT_ENTRIES = 500;
 
 const entryDetailsSchema = z.object({
   type: z.enum(ENTRY_TYPES),
-  amount: amountInRupees,
+  amount: amountField,
   date: dayField,
   note: noteField.nullish(),
   tradeId: idField.nullish(),
@@ -26,6 +26,7 @@ const entryDetailsSchema = z.object({
   lot: lotSchema.nullish(),
   partyId: idField.nullish(),
 });
+const ENTRY_DETAILS = entryDetailsSchema.keyof().options;
 
 /** A party is named by id, by name, or by both when the id is new. Only an expense can do without one. */
 export const entryFieldsSchema = entryDetailsSchema
@@ -35,7 +36,7 @@ export const entryFieldsSchema = entryDetailsSchema
     path: ['partyName'],
   })
   .refine(({ date, dueDate }) => !dueDate || dueDate >= date, { ...rule('due_before_entry'), path: ['dueDate'] })
-  .refine(({ amount, lot }) => !lot || lotTotal(lot) === toPaise(amount), {
+  .refine(({ amount, lot }) => !lot || lotTotal(lot) === amount, {
     ...rule('amount_not_lot_total'),
     path: ['amount'],
     when: ({ issues }) => issues.length === 0,
@@ -89,20 +90,6 @@ export function writtenEntry(
   identity: Pick<Entry, 'id' | 'version' | 'partyId'>,
   earlier?: Entry,
 ): Omit<Entry, 'number'> {
-  const { type, amount, date, note, tradeId, billNumber, paymentMode, dueDate, lot } = fields;
-  const receivedOn = type === 'brokerage' ? earlier?.receivedOn : null;
-  return {
-    ...identity,
-    type,
-    amount,
-    date,
-    note,
-    tradeId,
-    billNumber,
-    paymentMode,
-    dueDate,
-    lot,
-    receivedOn,
-    voided: false,
-  };
+  const receivedOn = fields.type === 'brokerage' ? earlier?.receivedOn : null;
+  return { ...pick(fields, ENTRY_DETAILS), ...identity, receivedOn, voided: false };
 }

@@ -1,9 +1,18 @@
 import { isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
 
-import { hasAtMostDecimals, idField, MAX_AMOUNT_RUPEES, nameField, textField, toLatinDigits } from '../input';
+import {
+  idField,
+  MAX_AMOUNT_RUPEES,
+  moneyBetween,
+  nameField,
+  paiseFrom,
+  rupeesSchema,
+  textField,
+  toLatinDigits,
+} from '../input';
 import { Refusal, rule } from '../messages';
-import { toPaise, toRupees } from '../money';
+import { addPaise, ZERO_PAISE } from '../money';
 import { repeatableSchema, versionedSchema } from './versions';
 
 const MAX_PARTIES = 10_000;
@@ -33,17 +42,14 @@ export const partyFieldsSchema = z.object({
   name: nameField.refine((name) => partyNameKey(name) !== '', rule('value_required')),
   phone: textField(24).overwrite(toLatinDigits).regex(PHONE_NUMBER, rule('party_phone_invalid')).nullish(),
   /** Positive when the party owed the user before the first entry. */
-  openingBalance: z
-    .number()
-    .min(-MAX_AMOUNT_RUPEES)
-    .max(MAX_AMOUNT_RUPEES)
-    .refine((rupees) => hasAtMostDecimals(rupees, 2), rule('too_many_decimals', { places: 2 })),
+  openingBalance: moneyBetween(-MAX_AMOUNT_RUPEES, MAX_AMOUNT_RUPEES),
 });
 export type PartyFields = z.infer<typeof partyFieldsSchema>;
+export const PARTY_FIELDS = partyFieldsSchema.keyof().options;
 
 export const newPartySchema = partyFieldsSchema.extend({
   id: idField,
-  openingBalance: partyFieldsSchema.shape.openingBalance.default(0),
+  openingBalance: partyFieldsSchema.shape.openingBalance.default(ZERO_PAISE),
   /** Says that a second party of this name is meant. */
   namesake: z.boolean().optional(),
 });
@@ -64,7 +70,7 @@ export const partySchema = partyFieldsSchema.extend({
 });
 export type Party = z.infer<typeof partySchema>;
 
-export const partyWithBalanceSchema = partySchema.extend({ balance: z.number() });
+export const partyWithBalanceSchema = partySchema.extend({ balance: paiseFrom(rupeesSchema) });
 export type PartyWithBalance = z.infer<typeof partyWithBalanceSchema>;
 
 /** Whether adding `wanted` would only repeat what is known of the party that already has its name. */
@@ -76,11 +82,11 @@ export function addsNothingTo(known: PartyFields, wanted: PartyFields): boolean 
 /** Both parties as they stand once `source` has joined `target`. */
 export function mergedParties(source: Party, target: Party, version: string): [source: Party, target: Party] {
   return [
-    { ...source, version, openingBalance: 0, accountId: null, mergedIntoId: target.id },
+    { ...source, version, openingBalance: ZERO_PAISE, accountId: null, mergedIntoId: target.id },
     {
       ...target,
       version,
-      openingBalance: toRupees(toPaise(target.openingBalance) + toPaise(source.openingBalance)),
+      openingBalance: addPaise(target.openingBalance, source.openingBalance),
       phone: target.phone || source.phone,
       accountId: target.accountId ?? source.accountId,
     },

@@ -1,11 +1,12 @@
+import type { Paise } from '../money';
 import type { Entry } from './entries';
 
 import { v5 as nameBasedId } from 'uuid';
 import * as z from 'zod';
 
-import { dayField, idField, noteField } from '../input';
+import { dayField, idField, noteField, paiseFrom, rupeesSchema } from '../input';
 import { rule } from '../messages';
-import { toRupees } from '../money';
+import { ZERO_PAISE } from '../money';
 import { chargeAmount, chargeRateSchema, checkChargesFit, goodsSchema } from './charges';
 import { PARTY_NEEDED, partyFieldsSchema } from './parties';
 import { versionedSchema } from './versions';
@@ -67,14 +68,14 @@ export type Sauda = z.infer<typeof saudaSchema>;
 export const namedSaudaSchema = saudaSchema.extend({
   sellerName: z.string(),
   buyerName: z.string(),
-  sellerBrokerageAmount: z.number(),
-  buyerBrokerageAmount: z.number(),
+  sellerBrokerageAmount: paiseFrom(rupeesSchema),
+  buyerBrokerageAmount: paiseFrom(rupeesSchema),
 });
 export type NamedSauda = z.infer<typeof namedSaudaSchema>;
 
-export function brokerageRupees(sauda: Omit<SaudaDetails, 'date' | 'commodityId'>, side: SaudaSide): number {
+export function brokerageAmount(sauda: Omit<SaudaDetails, 'date' | 'commodityId'>, side: SaudaSide): Paise {
   const rate = sauda[`${side}Brokerage`];
-  return rate ? toRupees(chargeAmount(rate, sauda)) : 0;
+  return rate ? chargeAmount(rate, sauda) : ZERO_PAISE;
 }
 
 /** Follows from the sauda's id, so a phone can mark brokerage received before the server has heard of the sauda. */
@@ -91,7 +92,7 @@ export function brokerageEntry(
   side: SaudaSide,
   booked: Entry | undefined,
 ): Omit<Entry, 'number'> | undefined {
-  const amount = brokerageRupees(sauda, side);
+  const amount = brokerageAmount(sauda, side);
   const partyId = sauda[`${side}Id`];
   const receivedOn = booked?.partyId === partyId ? booked.receivedOn : null;
   if (sauda.voided) return booked && { ...booked, version: sauda.version, voided: true };

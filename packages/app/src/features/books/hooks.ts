@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { Query } from '#api';
 import type { OpenBooks } from './session';
 import type { BooksState } from './store/books';
 import type { Act, QueuedChange } from './store/changes';
@@ -6,11 +6,11 @@ import type { Pages } from './store/pages';
 
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { crashReports } from '#platform/crashes';
 import { newId } from '#platform/ids';
+import { useEditionQuery } from '#queries/books';
 import { useUser } from '#state';
 import { booksOf } from './session';
 
@@ -38,21 +38,14 @@ export function useBooks(): BooksState {
 
 /** Changes that the server does not have, refused ones included. */
 export function useUnsentCount(): number {
-  return useBooks().queue.length;
+  const { queue, unreadable } = useBooks();
+  return queue.length + unreadable;
 }
 
 /** Reads from the device, and again whenever the books change. */
-export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Promise<Data>): UseQueryResult<Data> {
+export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Promise<Data>): Query<Data> {
   const { books } = useOpenBooks();
-  return useQuery({
-    queryKey: ['books', useBooks().edition, ...key],
-    queryFn: () => books.glance(query),
-    placeholderData: keepPreviousData,
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: 0,
-    structuralSharing: false,
-  });
+  return useEditionQuery(useBooks().edition, key, () => books.glance(query));
 }
 
 /** Resolves to the change's id once it is on disk. A correction keeps the id of the refused change that it replaces. */

@@ -19,6 +19,9 @@ import { editEntry, markReceived, voidEntry, writeEntry } from './entries';
 import { getEntry, listEntries, listHistory } from './queries';
 import { changesAfter } from './sync';
 
+const entryPage = pageOf(namedEntrySchema);
+const historyPage = pageOf(earlierVersionSchema);
+
 export const entryRoutes = createRouter()
   .openapi(
     createRoute({
@@ -27,9 +30,10 @@ export const entryRoutes = createRouter()
       summary: 'My entries, newest first',
       ...allow('signed_in'),
       request: { query: bookQuerySchema },
-      responses: jsonReply(pageOf(namedEntrySchema)),
+      responses: jsonReply(entryPage),
     }),
-    async (c) => c.json(await listEntries(c.var.platform.db, c.var.user.id, c.req.valid('query')), 200),
+    async (c) =>
+      c.json(entryPage.encode(await listEntries(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
   )
   .openapi(
     createRoute({
@@ -44,7 +48,7 @@ export const entryRoutes = createRouter()
       const { platform, user } = c.var;
       const entry = c.req.valid('json');
       await writeBook(platform, user.id, entry.id, (book) => writeEntry(book, entry));
-      return c.json(orIdTaken(await getEntry(platform.db, user.id, entry.id)), 200);
+      return c.json(namedEntrySchema.encode(orIdTaken(await getEntry(platform.db, user.id, entry.id))), 200);
     },
   )
   .openapi(
@@ -56,7 +60,11 @@ export const entryRoutes = createRouter()
       request: { query: pageQuerySchema.pick({ cursor: true }) },
       responses: jsonReply(bookChangesSchema),
     }),
-    async (c) => c.json(await changesAfter(c.var.platform.db, c.var.user.id, c.req.valid('query').cursor), 200),
+    async (c) =>
+      c.json(
+        bookChangesSchema.encode(await changesAfter(c.var.platform.db, c.var.user.id, c.req.valid('query').cursor)),
+        200,
+      ),
   )
   .openapi(
     createRoute({
@@ -81,7 +89,7 @@ export const entryRoutes = createRouter()
       ...allow('signed_in'),
       responses: jsonReply(savedChargesSchema),
     }),
-    async (c) => c.json(await getCharges(c.var.platform.db, c.var.user.id), 200),
+    async (c) => c.json(savedChargesSchema.encode(await getCharges(c.var.platform.db, c.var.user.id)), 200),
   )
   .openapi(
     createRoute({
@@ -96,7 +104,7 @@ export const entryRoutes = createRouter()
       const { platform, user } = c.var;
       const edit = c.req.valid('json');
       await writeBook(platform, user.id, edit.changeId, (book) => saveCharges(book, edit));
-      return c.json(await getCharges(platform.db, user.id), 200);
+      return c.json(savedChargesSchema.encode(await getCharges(platform.db, user.id)), 200);
     },
   )
   .openapi(
@@ -113,7 +121,7 @@ export const entryRoutes = createRouter()
       const { id } = c.req.valid('param');
       const edit = c.req.valid('json');
       await writeBook(platform, user.id, edit.changeId, (book) => editEntry(book, id, edit));
-      return c.json(orNotFound(await getEntry(platform.db, user.id, id)), 200);
+      return c.json(namedEntrySchema.encode(orNotFound(await getEntry(platform.db, user.id, id))), 200);
     },
   )
   .openapi(
@@ -130,7 +138,7 @@ export const entryRoutes = createRouter()
       const { id } = c.req.valid('param');
       const { changeId, version } = c.req.valid('json');
       await writeBook(platform, user.id, changeId, (book) => voidEntry(book, id, version));
-      return c.json(orNotFound(await getEntry(platform.db, user.id, id)), 200);
+      return c.json(namedEntrySchema.encode(orNotFound(await getEntry(platform.db, user.id, id))), 200);
     },
   )
   .openapi(
@@ -140,10 +148,13 @@ export const entryRoutes = createRouter()
       summary: 'The earlier versions of an entry or a sauda, newest first',
       ...allow('signed_in'),
       request: { params: idParams, query: pageQuerySchema },
-      responses: jsonReply(pageOf(earlierVersionSchema)),
+      responses: jsonReply(historyPage),
     }),
     async (c) => {
       const { platform, user } = c.var;
-      return c.json(await listHistory(platform.db, user.id, c.req.valid('param').id, c.req.valid('query')), 200);
+      return c.json(
+        historyPage.encode(await listHistory(platform.db, user.id, c.req.valid('param').id, c.req.valid('query'))),
+        200,
+      );
     },
   );

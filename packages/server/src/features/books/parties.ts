@@ -6,16 +6,19 @@ import type { Book } from './book';
 import { randomUUID } from 'node:crypto';
 
 import { and, eq, isNull } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import {
   addsNothingTo,
   mergedParties,
+  PARTY_FIELDS,
   partyFieldsSchema,
   partyNameKey,
   refuseTooManyParties,
 } from '@tarazu/domain/books';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import { atVersion, ownRecord } from './book';
 import { toParty, toPartyRow } from './records';
@@ -71,7 +74,12 @@ export async function placeParty(
   const [match, namesake] = await partiesNamed(book, name);
   if (namesake) throw new Refusal('conflict', 'party_name_shared', { field });
   if (match && !id) return match;
-  const added = await insertParty(book, { id: id ?? randomUUID(), name, openingBalance: 0, mergedIntoId: match?.id });
+  const added = await insertParty(book, {
+    id: id ?? randomUUID(),
+    name,
+    openingBalance: ZERO_PAISE,
+    mergedIntoId: match?.id,
+  });
   return match ?? added;
 }
 
@@ -81,16 +89,12 @@ export async function addParty(book: Book, { namesake, ...party }: NewParty): Pr
   const [match, another] = namesake ? [] : await partiesNamed(book, party.name);
   if (another || (match && !addsNothingTo(match, party)))
     throw new Refusal('conflict', 'party_name_taken', { field: 'name' });
-  await insertParty(book, match ? { ...party, openingBalance: 0, mergedIntoId: match.id } : party);
+  await insertParty(book, match ? { ...party, openingBalance: ZERO_PAISE, mergedIntoId: match.id } : party);
 }
 
-export async function editParty(
-  book: Book,
-  id: string,
-  { version, name, phone, openingBalance }: PartyEdit,
-): Promise<void> {
+export async function editParty(book: Book, id: string, { version, changeId, ...fields }: PartyEdit): Promise<void> {
   const party = atVersion(await findParty(book.tx, book.userId, id), version);
-  await updateParty(book, { ...party, name, phone, openingBalance, version: book.changeId });
+  await updateParty(book, { ...omit(party, PARTY_FIELDS), ...fields, version: book.changeId });
 }
 
 export async function mergeParty(book: Book, id: string, intoId: string): Promise<void> {
@@ -103,7 +107,7 @@ export async function mergeParty(book: Book, id: string, intoId: string): Promis
   if (source.id !== id) throw new Refusal('conflict', 'books_changed_elsewhere');
 
   for (const party of mergedParties(source, target, book.changeId)) {
-    parseOrRefuse(partyFieldsSchema, party);
+    parseOrRefuse(partyFieldsSchema, { ...party, openingBalance: toRupees(party.openingBalance) });
     await updateParty(book, party);
   }
   // The entries keep their versions, so an edit of one that is queued on another phone still applies.

@@ -6,7 +6,7 @@ import { formatRupees } from '@tarazu/domain/format';
 import { readPartyList } from './partyList';
 
 const read = (text) =>
-  readPartyList(text).map(({ name, party, refusal }) => [name, party?.openingBalance ?? refusal.code]);
+  readPartyList(text).map(({ name, party, refusal }) => [name, party ? party.openingBalance / 100 : refusal.code]);
 
 test.each([
   ['signed balances', 'Name,Phone,Balance\nरमेश,98765 43210,125000.5\n-----\nGupta,-,800-'],

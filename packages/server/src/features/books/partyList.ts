@@ -1,10 +1,11 @@
 import type { PartyFields } from '@tarazu/domain/books';
+import type { Paise } from '@tarazu/domain/money';
 
 import { partyFieldsSchema, refuseTooManyParties } from '@tarazu/domain/books';
 import { readDelimited } from '@tarazu/domain/delimited';
 import { parseOrRefuse, readTypedNumber } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { absPaise, signedPaise, subtractPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { nameKey } from '@tarazu/domain/search';
 
 const keysOf = (names: string): Set<string> => new Set(names.split(',').map(nameKey));
@@ -58,8 +59,8 @@ function readHeadings(cells: string[]): Columns {
   return columns;
 }
 
-function readRupees(text: string): number {
-  if (BLANK.test(text)) return 0;
+function readMoney(text: string): Paise {
+  if (BLANK.test(text)) return ZERO_PAISE;
   const reading = readTypedNumber(text.replace(NEGATIVE, '-$1$2$3'));
   if ('fault' in reading) throw new Refusal('invalid', reading.fault);
   // 8.400 may be eight thousand four hundred.
@@ -72,20 +73,20 @@ function isSplitFigure(cells: string[], column = cells.length): boolean {
   return SPLIT_FIGURE.test(cells.slice(column).join('\n'));
 }
 
-function readBalance(cell: (column: Column) => string): number {
+function readBalance(cell: (column: Column) => string): Paise {
   if (cell('toGet') || cell('toGive')) {
-    const [toGet, toGive] = [readRupees(cell('toGet')), readRupees(cell('toGive'))];
+    const [toGet, toGive] = [readMoney(cell('toGet')), readMoney(cell('toGive'))];
     // Some lists write what is to be given with a minus, and others would mean the opposite by it.
     if (toGive < 0) throw new Refusal('invalid', 'party_row_direction', { params: { text: cell('toGive') } });
-    return toRupees(toPaise(toGet) - toPaise(toGive));
+    return subtractPaise(toGet, toGive);
   }
 
   const [, figure = cell('balance'), direction = cell('direction')] =
     DIRECTION_AFTER_FIGURE.exec(cell('balance').slice(0, 100)) ?? [];
-  const rupees = readRupees(figure);
-  if (!direction || rupees === 0) return rupees;
-  if (GET.has(nameKey(direction)) && rupees > 0) return rupees;
-  if (GIVE.has(nameKey(direction))) return -Math.abs(rupees);
+  const amount = readMoney(figure);
+  if (!direction || amount === 0) return amount;
+  if (GET.has(nameKey(direction)) && amount > 0) return amount;
+  if (GIVE.has(nameKey(direction))) return signedPaise(-1, absPaise(amount));
   throw new Refusal('invalid', 'party_row_direction', { params: { text: `${figure} ${direction}` } });
 }
 
@@ -112,7 +113,7 @@ export function readPartyList(text: string): PartyLine[] {
       const party = parseOrRefuse(partyFieldsSchema, {
         name,
         phone: BLANK.test(cell('phone')) ? null : cell('phone').replace(/\.0+$/, ''),
-        openingBalance: readBalance(cell),
+        openingBalance: toRupees(readBalance(cell)),
       });
       return [{ line, name, party }];
     } catch (error) {

@@ -31,6 +31,8 @@ const partyFileSchema = z.object({
   dryRun: z.stringbool().default(false),
 });
 
+const partyPage = pageOf(partyWithBalanceSchema);
+
 export const partyRoutes = createRouter()
   .openapi(
     createRoute({
@@ -39,9 +41,10 @@ export const partyRoutes = createRouter()
       summary: 'My parties by name. A positive balance is owed to me',
       ...allow('signed_in'),
       request: { query: pageQuerySchema },
-      responses: jsonReply(pageOf(partyWithBalanceSchema)),
+      responses: jsonReply(partyPage),
     }),
-    async (c) => c.json(await listParties(c.var.platform.db, c.var.user.id, c.req.valid('query')), 200),
+    async (c) =>
+      c.json(partyPage.encode(await listParties(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
   )
   .openapi(
     createRoute({
@@ -56,7 +59,7 @@ export const partyRoutes = createRouter()
       const { platform, user } = c.var;
       const party = c.req.valid('json');
       await writeBook(platform, user.id, party.id, (book) => addParty(book, party));
-      return c.json(orIdTaken(await getParty(platform.db, user.id, party.id)), 200);
+      return c.json(partyWithBalanceSchema.encode(orIdTaken(await getParty(platform.db, user.id, party.id))), 200);
     },
   )
   .openapi(
@@ -71,7 +74,10 @@ export const partyRoutes = createRouter()
     async (c) => {
       const { platform, user } = c.var;
       const { file, dryRun } = c.req.valid('form');
-      return c.json(await importParties(platform, user.id, file, { dryRun, language: languageOf(c) }), 200);
+      return c.json(
+        partyImportSchema.encode(await importParties(platform, user.id, file, { dryRun, language: languageOf(c) })),
+        200,
+      );
     },
   )
   .openapi(
@@ -88,7 +94,7 @@ export const partyRoutes = createRouter()
       const { id } = c.req.valid('param');
       const edit = c.req.valid('json');
       await writeBook(platform, user.id, edit.changeId, (book) => editParty(book, id, edit));
-      return c.json(orNotFound(await getParty(platform.db, user.id, id)), 200);
+      return c.json(partyWithBalanceSchema.encode(orNotFound(await getParty(platform.db, user.id, id))), 200);
     },
   )
   .openapi(
@@ -105,6 +111,6 @@ export const partyRoutes = createRouter()
       const { id } = c.req.valid('param');
       const { changeId, intoId } = c.req.valid('json');
       await writeBook(platform, user.id, changeId, (book) => mergeParty(book, id, intoId));
-      return c.json(orNotFound(await getParty(platform.db, user.id, id)), 200);
+      return c.json(partyWithBalanceSchema.encode(orNotFound(await getParty(platform.db, user.id, id))), 200);
     },
   );

@@ -1,20 +1,18 @@
-import type { EarlierVersion, Entry, Party, Sauda, SavedCharges } from '@tarazu/domain/books';
 import type { Database, Transaction } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
+import * as z from 'zod';
 
+import { bookRecordsSchema, earlierVersionSchema, savedChargesSchema } from '@tarazu/domain/books';
 import { bookHistory, books, ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import { readSaudas } from './queries';
-import { toEarlierVersion, toEntry, toParty } from './records';
+import { toEarlierVersion } from './records';
 import { reviseInAllBooks } from './revise';
 
-interface ExportedBooks {
-  parties: Party[];
-  entries: Entry[];
-  saudas: Sauda[];
-  charges: SavedCharges | null;
-  earlierVersions: EarlierVersion[];
-}
+const exportedSchema = bookRecordsSchema.extend({
+  charges: savedChargesSchema.nullable(),
+  earlierVersions: z.array(earlierVersionSchema),
+});
 
 /** Other people's books are theirs: they keep their entries and names, and lose only the link to this account. */
 export async function eraseBooksOf(tx: Transaction, userId: string): Promise<void> {
@@ -22,7 +20,7 @@ export async function eraseBooksOf(tx: Transaction, userId: string): Promise<voi
   await reviseInAllBooks(tx, ledgerParties, eq(ledgerParties.accountId, userId), { accountId: null });
 }
 
-export async function exportBooksOf(db: Database, userId: string): Promise<ExportedBooks> {
+export async function exportBooksOf(db: Database, userId: string): Promise<z.input<typeof exportedSchema>> {
   const [book] = await db.select().from(books).where(eq(books.userId, userId));
   const parties = await db
     .select()
@@ -39,11 +37,11 @@ export async function exportBooksOf(db: Database, userId: string): Promise<Expor
     .from(bookHistory)
     .where(eq(bookHistory.userId, userId))
     .orderBy(bookHistory.revision);
-  return {
-    parties: parties.map(toParty),
-    entries: entries.map(toEntry),
+  return exportedSchema.encode({
+    parties,
+    entries,
     saudas: await readSaudas(db, eq(saudas.userId, userId)),
     charges: book?.charges ?? null,
     earlierVersions: history.map(toEarlierVersion),
-  };
+  });
 }

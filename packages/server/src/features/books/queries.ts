@@ -6,22 +6,21 @@ import type { Database } from '#platform/db';
 import { and, desc, eq, gte, inArray, lt, lte, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { BALANCE_SIGN, brokerageRupees, ENTRY_TYPES, partyNameKey } from '@tarazu/domain/books';
+import { BALANCE_SIGN, brokerageAmount, ENTRY_TYPES, partyNameKey } from '@tarazu/domain/books';
 import { dayField, idField, textField } from '@tarazu/domain/input';
-import { toRupees } from '@tarazu/domain/money';
+import { addPaise } from '@tarazu/domain/money';
 import { readCursor, toPage } from '#platform/http';
 import { bookHistory, ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import { commodities } from '#schema/catalogue';
 import { ownRecord } from './book';
 import { findParty, unmergedPartiesOf } from './parties';
-import { toEarlierVersion, toEntry, toParty, toSauda } from './records';
+import { toEarlierVersion } from './records';
 
 const datedKey = z.tuple([dayField, z.int32()]);
 const namedKey = z.tuple([textField(1000), idField]);
 
-const signOfType = sql.raw(
-  `case type ${ENTRY_TYPES.map((type) => `when '${type}' then ${BALANCE_SIGN[type]}`).join(' ')} end`,
-);
+const signs = ENTRY_TYPES.map((type) => `when '${type}' then ${BALANCE_SIGN[type]}`);
+const signOfType = sql`case ${ledgerEntries.type} ${sql.raw(signs.join(' '))} end`;
 
 /** What the lists of entries and of saudas both filter by. */
 function bookFilter(table: typeof ledgerEntries | typeof saudas, userId: string, query: BookQuery): SQL | undefined {
@@ -50,7 +49,7 @@ async function readEntries(db: Database, where: SQL | undefined, limit: number):
     .where(where)
     .orderBy(desc(ledgerEntries.date), desc(ledgerEntries.number))
     .limit(limit);
-  return rows.map(({ entry, partyName }) => ({ ...toEntry(entry), userId: entry.userId, partyName }));
+  return rows.map(({ entry, partyName }) => ({ ...entry, partyName }));
 }
 
 export async function getEntry(db: Database, userId: string, id: string): Promise<NamedEntry | undefined> {
@@ -71,7 +70,7 @@ export async function readSaudas(db: Database, where: SQL | undefined, limit?: n
     .where(where)
     .orderBy(desc(saudas.date), desc(saudas.number));
   const rows = await (limit ? query.limit(limit) : query);
-  return rows.map(({ sauda, commodity }) => toSauda(sauda, commodity));
+  return rows.map(({ sauda: { userId, revision, ...sauda }, commodity }) => ({ ...sauda, commodity }));
 }
 
 async function withNames(db: Database, userId: string, list: Sauda[]): Promise<NamedSauda[]> {
@@ -85,8 +84,8 @@ async function withNames(db: Database, userId: string, list: Sauda[]): Promise<N
     ...sauda,
     sellerName: names.get(sauda.sellerId) ?? '',
     buyerName: names.get(sauda.buyerId) ?? '',
-    sellerBrokerageAmount: brokerageRupees(sauda, 'seller'),
-    buyerBrokerageAmount: brokerageRupees(sauda, 'buyer'),
+    sellerBrokerageAmount: brokerageAmount(sauda, 'seller'),
+    buyerBrokerageAmount: brokerageAmount(sauda, 'buyer'),
   }));
 }
 
@@ -103,7 +102,9 @@ export async function listSaudas(db: Database, userId: string, query: BookQuery)
 
 async function readParties(db: Database, where: SQL | undefined, limit: number): Promise<PartyWithBalance[]> {
   const moved = db
-    .select({ paise: sql`coalesce(sum(${signOfType} * ${ledgerEntries.amount}), 0)`.mapWith(Number).as('paise') })
+    .select({
+      paise: sql`coalesce(sum(${signOfType} * ${ledgerEntries.amount}), 0)`.mapWith(ledgerEntries.amount).as('paise'),
+    })
     .from(ledgerEntries)
     .where(
       and(
@@ -120,7 +121,7 @@ async function readParties(db: Database, where: SQL | undefined, limit: number):
     .where(where)
     .orderBy(ledgerParties.nameKey, ledgerParties.id)
     .limit(limit);
-  return rows.map((row) => ({ ...toParty(row.party), balance: toRupees(row.party.openingBalance + row.moved) }));
+  return rows.map((row) => ({ ...row.party, balance: addPaise(row.party.openingBalance, row.moved) }));
 }
 
 export async function getParty(db: Database, userId: string, id: string): Promise<PartyWithBalance | undefined> {

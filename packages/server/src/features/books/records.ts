@@ -3,19 +3,9 @@ import type { bookHistory, EntryRow, PartyRow, SaudaRow } from '#schema/books';
 import type { Book } from './book';
 
 import { partyNameKey } from '@tarazu/domain/books';
-import { toPaise, toRupees } from '@tarazu/domain/money';
 
-export function toParty({ userId, revision, nameKey, ...row }: PartyRow): Party {
-  return { ...row, openingBalance: toRupees(row.openingBalance) };
-}
-
-export function toEntry({ userId, revision, ...row }: EntryRow): Entry {
-  return { ...row, amount: toRupees(row.amount) };
-}
-
-export function toSauda({ userId, revision, ...row }: SaudaRow, commodity: Sauda['commodity']): Sauda {
-  return { ...row, pricePerUnit: toRupees(row.pricePerUnit), commodity };
-}
+export const toParty = ({ userId, revision, nameKey, ...party }: PartyRow): Party => party;
+export const toEntry = ({ userId, revision, ...entry }: EntryRow): Entry => entry;
 
 export function toEarlierVersion({ replacedAt, record }: typeof bookHistory.$inferSelect): EarlierVersion {
   return { replacedAt: replacedAt.toISOString(), record };
@@ -29,7 +19,6 @@ export function toPartyRow(book: Book, party: Party): PartyRow {
     userId: book.userId,
     revision: book.nextRevision(),
     nameKey: partyNameKey(party.name),
-    openingBalance: toPaise(party.openingBalance),
     phone: party.phone || null,
     mergedIntoId: party.mergedIntoId ?? null,
     accountId: party.accountId ?? null,
@@ -41,7 +30,6 @@ export function toEntryRow(book: Book, entry: Entry): EntryRow {
     ...entry,
     userId: book.userId,
     revision: book.nextRevision(),
-    amount: toPaise(entry.amount),
     partyId: entry.partyId ?? null,
     note: entry.note || null,
     tradeId: entry.tradeId ?? null,
@@ -60,7 +48,6 @@ export function toSaudaRow(book: Book, { commodity, ...sauda }: Sauda): SaudaRow
     ...sauda,
     userId: book.userId,
     revision: book.nextRevision(),
-    pricePerUnit: toPaise(sauda.pricePerUnit),
     bags: sauda.bags ?? null,
     terms: sauda.terms || null,
     sellerBrokerage: sauda.sellerBrokerage ?? null,

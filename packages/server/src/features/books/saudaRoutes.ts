@@ -12,6 +12,8 @@ import { orIdTaken, writeBook } from './book';
 import { getSauda, listSaudas } from './queries';
 import { addSauda, editSauda, voidSauda } from './saudas';
 
+const saudaPage = pageOf(namedSaudaSchema);
+
 export const saudaRoutes = createRouter()
   .openapi(
     createRoute({
@@ -20,9 +22,10 @@ export const saudaRoutes = createRouter()
       summary: 'My sauda register, newest first',
       ...allow('signed_in'),
       request: { query: bookQuerySchema },
-      responses: jsonReply(pageOf(namedSaudaSchema)),
+      responses: jsonReply(saudaPage),
     }),
-    async (c) => c.json(await listSaudas(c.var.platform.db, c.var.user.id, c.req.valid('query')), 200),
+    async (c) =>
+      c.json(saudaPage.encode(await listSaudas(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
   )
   .openapi(
     createRoute({
@@ -37,7 +40,7 @@ export const saudaRoutes = createRouter()
       const { platform, user } = c.var;
       const sauda = c.req.valid('json');
       await writeBook(platform, user.id, sauda.id, (book) => addSauda(book, sauda));
-      return c.json(orIdTaken(await getSauda(platform.db, user.id, sauda.id)), 200);
+      return c.json(namedSaudaSchema.encode(orIdTaken(await getSauda(platform.db, user.id, sauda.id))), 200);
     },
   )
   .openapi(
@@ -54,7 +57,7 @@ export const saudaRoutes = createRouter()
       const { id } = c.req.valid('param');
       const edit = c.req.valid('json');
       await writeBook(platform, user.id, edit.changeId, (book) => editSauda(book, id, edit));
-      return c.json(orNotFound(await getSauda(platform.db, user.id, id)), 200);
+      return c.json(namedSaudaSchema.encode(orNotFound(await getSauda(platform.db, user.id, id))), 200);
     },
   )
   .openapi(
@@ -71,6 +74,6 @@ export const saudaRoutes = createRouter()
       const { id } = c.req.valid('param');
       const { changeId, version } = c.req.valid('json');
       await writeBook(platform, user.id, changeId, (book) => voidSauda(book, id, version));
-      return c.json(orNotFound(await getSauda(platform.db, user.id, id)), 200);
+      return c.json(namedSaudaSchema.encode(orNotFound(await getSauda(platform.db, user.id, id))), 200);
     },
   );

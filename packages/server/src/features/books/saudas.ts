@@ -4,7 +4,7 @@ import type { Book } from './book';
 
 import { and, eq, max } from 'drizzle-orm';
 
-import { brokerageEntry, brokerageEntryId, SAUDA_SIDES, saudaSchema } from '@tarazu/domain/books';
+import { brokerageEntry, brokerageEntryId, SAUDA_SIDES } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { unitsConvert } from '@tarazu/domain/units';
 import { saudas } from '#schema/books';
@@ -41,7 +41,7 @@ async function writtenSauda(book: Book, fields: SaudaFields, id: string, number:
   if (seller.id === buyer.id) throw new Refusal('invalid', 'sauda_same_party', { field: 'buyerName' });
 
   const parties = { sellerId: seller.id, buyerId: buyer.id };
-  return saudaSchema.parse({ ...fields, ...parties, id, number, commodity, version: book.changeId, voided: false });
+  return { ...fields, ...parties, id, number, commodity, version: book.changeId, voided: false };
 }
 
 async function freeNumber({ tx, userId }: Book, proposed: number | undefined): Promise<number> {

@@ -12,7 +12,6 @@ import { readCursor, writeCursor } from '#platform/http';
 import { bookChanges, books, ledgerEntries, ledgerParties, saudas } from '#schema/books';
 import { ownRecord } from './book';
 import { readSaudas } from './queries';
-import { toEntry, toParty } from './records';
 
 /** About 50 kB once compressed, which a 2G connection can finish. */
 const RECORDS_PER_REPLY = 1000;
@@ -54,9 +53,9 @@ export async function changesAfter(db: Database, userId: string, cursor: string 
     readSaudas(db, changedIn(saudas)),
   ]);
   return {
-    parties: parties.map(toParty),
+    parties,
     // Blank fields would be two fifths of what the phone fetches and stores.
-    entries: entries.map((row) => omitBy(toEntry(row), isNull) as Entry),
+    entries: entries.map((row) => omitBy(row, isNull) as Entry),
     saudas: changedSaudas,
     charges: (book.chargesRevision > after && book.charges) || undefined,
     hasMore: (await standingOf(db, userId)).revision > upTo,

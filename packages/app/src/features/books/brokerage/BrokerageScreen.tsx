@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useState } from 'react';
-import { sumBy } from 'es-toolkit';
 
+import { sumPaise } from '@tarazu/domain/money';
 import { useT } from '#i18n';
 import { router } from '#state';
 import { List, Screen, SearchBox } from '#ui';
@@ -32,8 +32,8 @@ export function BrokerageScreen(): ReactElement {
         header={
           payers.length > 0 && (
             <BrokerageTotals
-              due={sumBy(payers, ({ due }) => due)}
-              received={sumBy(payers, ({ received }) => received)}
+              due={sumPaise(payers.map(({ due }) => due))}
+              received={sumPaise(payers.map(({ received }) => received))}
             />
           )
         }

@@ -8,7 +8,6 @@ import type { BrokerageLine } from '../store/reading';
 import { useState } from 'react';
 
 import { brokerageTotals, isBrokerageDue } from '@tarazu/domain/books';
-import { formatRupees } from '@tarazu/domain/format';
 import { joinFacts, useWords } from '#i18n';
 import { Button, confirm, IconButton, List, PeriodChip, Screen, useShareFile } from '#ui';
 import { useBooks, useBooksQuery } from '../hooks';
@@ -79,7 +78,7 @@ function Statement({ party, lines, ...dates }: PeriodProps & { party: Party; lin
         renderItem={(line) => {
           const { saudaNumber: number, date } = line.entry;
           const label = joinFacts(
-            formatRupees(line.entry.amount),
+            formatPaise(line.entry.amount),
             number && t('books.saudas.numbered', { number }),
             format.recentDay(date),
           );

@@ -2,6 +2,7 @@ import type { entryFieldsSchema } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { FormOf } from '#ui';
 
+import { toPaise } from '@tarazu/domain/money';
 import { isDeal } from '@tarazu/domain/trades';
 import { useCommodityName } from '#features/catalogue';
 import { joinFacts, useWords } from '#i18n';
@@ -25,7 +26,7 @@ export function TradeField({ form }: { form: FormOf<typeof entryFieldsSchema> })
     const goods = {
       unit: trade.unit,
       quantity: trade.agreedQuantity ?? trade.quantity,
-      pricePerUnit: trade.agreedPrice ?? trade.pricePerUnit,
+      pricePerUnit: toPaise(trade.agreedPrice ?? trade.pricePerUnit),
     };
     const other = myParty === 'owner' ? negotiation?.counterparty : trade.owner;
     return {

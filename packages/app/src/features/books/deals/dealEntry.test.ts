@@ -24,7 +24,7 @@ test.each([
   ['buy', 'owner', 'purchase', 'Bidder'],
   ['buy', 'counterparty', 'sale', 'Poster'],
 ])('a deal on a %s trade is for its %s a %s with %s', (side, myParty, type, partyName) => {
-  expect(suggested({ side, myParty })).toMatchObject({ type, partyName, amount: 165000, date: '2026-04-01' });
+  expect(suggested({ side, myParty })).toMatchObject({ type, partyName, amount: 165_000_00, date: '2026-04-01' });
 });
 
 test('a broker acting for a client books brokerage only, and the other side its goods', () => {
@@ -39,7 +39,7 @@ test('a broker acting for a client books brokerage only, and the other side its 
 test('a party is found again under its new name, and the usual charges apply', () => {
   const parties = { p: { id: 'p', name: 'Renamed', accountId: 'bidder' } };
   const charges = { sale: [{ name: 'Commission', basis: 'percent', rate: 2, effect: 'add' }] };
-  expect(suggested({}, { parties, charges })).toMatchObject({ partyId: 'p', amount: 168300 });
+  expect(suggested({}, { parties, charges })).toMatchObject({ partyId: 'p', amount: 168_300_00 });
 });
 
 test('an onlooker and a cancelled deal get no entry', () => {

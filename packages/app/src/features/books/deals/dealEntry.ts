@@ -5,7 +5,7 @@ import type { Overview } from '../store/pages';
 
 import { goodsValue, lotSchema, lotTotal } from '@tarazu/domain/books';
 import { dayInIndia } from '@tarazu/domain/days';
-import { toRupees } from '@tarazu/domain/money';
+import { toPaise } from '@tarazu/domain/money';
 import { isDeal, sideOf } from '@tarazu/domain/trades';
 import { listParties } from '../store/reading';
 
@@ -17,7 +17,7 @@ export function entryForDeal(
   const { myParty, deal, agreedPrice, agreedQuantity, agreedAt } = trade;
   if (!myParty || !deal || !agreedPrice || !agreedQuantity || !agreedAt || !isDeal(trade.status)) return undefined;
 
-  const goods = { quantity: agreedQuantity, unit: trade.unit, pricePerUnit: agreedPrice };
+  const goods = { quantity: agreedQuantity, unit: trade.unit, pricePerUnit: toPaise(agreedPrice) };
   const linked = { tradeId: trade.id, date: dayInIndia(new Date(agreedAt)) };
   const client =
     myParty === 'owner' ? trade.onBehalfOf : trade.negotiations.find(({ id }) => id === deal.negotiationId)?.onBehalfOf;
@@ -27,8 +27,9 @@ export function entryForDeal(
   const type = sideOf(myParty, trade.side) === 'sell' ? 'sale' : 'purchase';
   const other = myParty === 'owner' ? deal.counterparty : trade.owner;
   const party = listParties(parties).find(({ accountId }) => accountId === other.id);
-  const lot = lotSchema.safeParse({ ...goods, charges: charges[type] }).data;
-  const amount = toRupees(lot ? lotTotal(lot) : goodsValue(goods));
+  const charged = { ...goods, charges: charges[type] };
+  const lot = lotSchema.safeEncode(charged).success ? charged : undefined;
+  const amount = lot ? lotTotal(lot) : goodsValue(goods);
   return {
     goods,
     fields: { ...linked, type, partyId: party?.id, partyName: party?.name ?? other.name, amount, lot },

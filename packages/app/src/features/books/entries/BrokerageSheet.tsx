@@ -1,8 +1,8 @@
 import type { Goods } from '@tarazu/domain/books';
+import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 
-import { chargeAmount, chargedGoodsSchema } from '@tarazu/domain/books';
-import { toRupees } from '@tarazu/domain/money';
+import { chargeAmount, chargedGoodsSchema, goodsSchema } from '@tarazu/domain/books';
 import { UNITS } from '@tarazu/domain/units';
 import { useT } from '#i18n';
 import { FormSheet, NumberField, useForm } from '#ui';
@@ -10,7 +10,7 @@ import { GoodsFields, RateFields } from '../shared/GoodsFields';
 
 interface BrokerageSheetProps {
   start: Goods | undefined;
-  onDone: (rupees: number) => void;
+  onDone: (amount: Paise) => void;
   onClose: () => void;
 }
 
@@ -19,9 +19,9 @@ export function BrokerageSheet({ start, onDone, onClose }: BrokerageSheetProps):
   const t = useT();
   const form = useForm({
     schema: chargedGoodsSchema,
-    defaultValues: { unit: 'quintal', charge: { basis: 'per_quintal' }, ...start },
+    defaultValues: { unit: 'quintal', charge: { basis: 'per_quintal' }, ...(start && goodsSchema.encode(start)) },
     onSubmit(values) {
-      onDone(toRupees(chargeAmount(values.charge, values)));
+      onDone(chargeAmount(values.charge, values));
       onClose();
     },
   });

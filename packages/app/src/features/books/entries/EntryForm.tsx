@@ -1,4 +1,5 @@
 import type { Entry, EntryFields, Goods, Lot } from '@tarazu/domain/books';
+import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement, ReactNode } from 'react';
 import type { FormOf } from '#ui';
 import type { QueuedChange } from '../store/changes';
@@ -6,9 +7,8 @@ import type { QueuedChange } from '../store/changes';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { BALANCE_SIGN, ENTRY_TYPES, entryFieldsSchema, lotTotal, PAYMENT_MODES } from '@tarazu/domain/books';
-import { formatRupees } from '@tarazu/domain/format';
-import { toRupees } from '@tarazu/domain/money';
+import { BALANCE_SIGN, ENTRY_TYPES, entryFieldsSchema, lotSchema, lotTotal, PAYMENT_MODES } from '@tarazu/domain/books';
+import { toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
 import { router, today } from '#state';
 import {
@@ -32,7 +32,7 @@ import { useBooks, useOpenBooks, useRecord } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { lotFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
-import { balanceInWords, bookedInWords } from '../shared/words';
+import { balanceInWords, bookedInWords, formatPaise } from '../shared/words';
 import { partyOf, readTradeEntries } from '../store/reading';
 import { BrokerageSheet } from './BrokerageSheet';
 import { LotSheet } from './LotSheet';
@@ -81,6 +81,8 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
     defaultValues: {
       date: today(),
       ...given,
+      amount: given.amount && toRupees(given.amount),
+      lot: given.lot && lotSchema.encode(given.lot),
       type: given.type ?? 'sale',
       partyName: givenParty?.name ?? given.partyName,
     },
@@ -95,20 +97,21 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
       router.back();
       if (!fixedParty && !entry)
         toast.success(
-          t('books.entries.saved', { type: t(`books.types.${fields.type}`), amount: formatRupees(fields.amount) }),
+          t('books.entries.saved', { type: t(`books.types.${fields.type}`), amount: formatPaise(fields.amount) }),
         );
     },
   });
   useLeaveGuard(form);
 
-  const [type, date, lot] = useWatch({ control: form.control, name: ['type', 'date', 'lot'] });
+  const [type, date, lotInRupees] = useWatch({ control: form.control, name: ['type', 'date', 'lot'] });
+  const lot = lotInRupees && lotSchema.decode(lotInRupees);
   const lotType = type === 'sale' || type === 'purchase' ? type : undefined;
   const focusAmount = (): void => form.setFocus('amount');
-  const setAmount = (rupees: number): void =>
-    form.setValue('amount', rupees, { shouldDirty: true, shouldValidate: true });
+  const setAmount = (amount: Paise): void =>
+    form.setValue('amount', toRupees(amount), { shouldDirty: true, shouldValidate: true });
   const setLot = (worked: Lot | null): void => {
-    form.setValue('lot', worked, { shouldDirty: true });
-    if (worked) setAmount(toRupees(lotTotal(worked)));
+    form.setValue('lot', worked && lotSchema.encode(worked), { shouldDirty: true });
+    if (worked) setAmount(lotTotal(worked));
   };
 
   return (
@@ -116,7 +119,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
       padded
       width="narrow"
       title={entry ? t('books.entries.edit') : fixedParty?.name}
-      subtitle={fixedParty && balanceInWords(words, accounts[fixedParty.id]?.balance ?? 0)}
+      subtitle={fixedParty && balanceInWords(words, accounts[fixedParty.id]?.balance ?? ZERO_PAISE)}
       footer={<SubmitButton form={form} label={t('books.entries.save')} />}
     >
       {notice}

@@ -7,7 +7,8 @@ import { memo } from 'react';
 import { isEqual } from 'es-toolkit';
 
 import { BALANCE_SIGN } from '@tarazu/domain/books';
-import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
+import { formatRupeeChange } from '@tarazu/domain/format';
+import { absPaise, signedPaise, toRupees } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
 import { router } from '#state';
 import { BookLine, DueBadge } from '../shared/Lines';
@@ -38,12 +39,12 @@ export const LedgerLine = memo(function LedgerLine({ entry, balance, dueDate }: 
       aside={format.recentDay(entry.date)}
       detail={entryDetails(words, entry)}
       badge={dueDate && <DueBadge dueDate={dueDate} />}
-      amount={sign === 0 ? formatRupees(entry.amount) : formatRupeeChange(sign * entry.amount)}
+      amount={sign === 0 ? formatPaise(entry.amount) : formatRupeeChange(toRupees(signedPaise(sign, entry.amount)))}
       amountTone={sign === 0 ? 'muted' : undefined}
       footnote={
         sign === 0
           ? undefined
-          : t(`books.balance.${standingOf(balance)}After`, { amount: formatPaise(Math.abs(balance)) })
+          : t(`books.balance.${standingOf(balance)}After`, { amount: formatPaise(absPaise(balance)) })
       }
       pending={entry.pending}
       voided={entry.voided}
@@ -68,7 +69,7 @@ export const JournalLine = memo(function JournalLine({
     <BookLine
       title={partyName ?? type}
       detail={entryDetails(words, entry)}
-      amount={formatRupees(entry.amount)}
+      amount={formatPaise(entry.amount)}
       amountTone={INCOMING.includes(entry.type) ? 'up' : 'down'}
       footnote={type}
       pending={entry.pending}

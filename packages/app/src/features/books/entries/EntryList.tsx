@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import type { PeriodProps } from '#ui';
 
 import { useMemo } from 'react';
-import { sumBy } from 'es-toolkit';
 
-import { ENTRY_TYPES } from '@tarazu/domain/books';
-import { toPaise } from '@tarazu/domain/money';
+import { ENTRY_TYPES, totalOf } from '@tarazu/domain/books';
+import { toRupees } from '@tarazu/domain/money';
 import { joinFacts, useT } from '#i18n';
 import { EmptyState } from '#ui';
 import { useBooks } from '../hooks';
@@ -22,14 +21,14 @@ export function EntryList(props: PeriodProps): ReactElement {
   const searchedText = useMemo(() => {
     const typeNames = new Map(ENTRY_TYPES.map((type) => [type, t(`books.types.${type}`)]));
     return ({ partyId, type, amount, billNumber, note }: Entry) =>
-      [partyOf(parties, partyId)?.name, typeNames.get(type), amount, billNumber, note].join(' ');
+      [partyOf(parties, partyId)?.name, typeNames.get(type), toRupees(amount), billNumber, note].join(' ');
   }, [parties, t]);
 
   // What came in and went out is what a trader checks against the cash box at night.
   const dayTotal = (entries: Entry[]): string =>
     joinFacts(
       ...(['payment_in', 'payment_out'] as const).map((wanted) => {
-        const total = sumBy(entries, ({ type, voided, amount }) => (type === wanted && !voided ? toPaise(amount) : 0));
+        const total = totalOf(wanted, entries);
         return total > 0 && t(`books.entries.dayTotals.${wanted}`, { amount: formatPaise(total) });
       }),
     );

@@ -5,7 +5,6 @@ import type { Shown } from '../store/pages';
 
 import { useState } from 'react';
 
-import { formatRupees } from '@tarazu/domain/format';
 import { useWords } from '#i18n';
 import { router } from '#state';
 import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '#ui';
@@ -16,6 +15,7 @@ import { Found } from '../shared/Found';
 import { History } from '../shared/History';
 import { FactRows, PendingBadge } from '../shared/Lines';
 import { RecordActions } from '../shared/RecordActions';
+import { formatPaise } from '../shared/words';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { entryText } from '../sharing/texts';
 import { findEntry, partyOf } from '../store/reading';
@@ -58,7 +58,7 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
           grow
           size="large"
           label={partyOf(parties, partyId)?.name ?? type}
-          value={formatRupees(entry.amount)}
+          value={formatPaise(entry.amount)}
           tone={voided ? 'muted' : undefined}
         />
         {entry.pending && <PendingBadge />}

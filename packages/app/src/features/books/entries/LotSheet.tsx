@@ -7,7 +7,7 @@ import { isEqual } from 'es-toolkit';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { lotSchema, lotTotal, MAX_CHARGES, weightOfBags } from '@tarazu/domain/books';
+import { chargeListField, goodsSchema, lotSchema, lotTotal, MAX_CHARGES, weightOfBags } from '@tarazu/domain/books';
 import { NO_VALUE } from '@tarazu/domain/format';
 import { quantityField } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
@@ -68,7 +68,7 @@ function ChargeFields({ form, index, onRemove }: { form: LotForm; index: number;
 
 interface LotSheetProps {
   type: 'sale' | 'purchase';
-  start: Lot | Goods | undefined;
+  start: (Goods & Partial<Lot>) | undefined;
   onDone: (lot: Lot) => void;
   onClose: () => void;
 }
@@ -83,7 +83,11 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
 
   const form: LotForm = useForm({
     schema: formSchema,
-    defaultValues: { unit: 'quintal', charges: saved[type], remember: saved[type].length === 0, ...start },
+    defaultValues: {
+      ...(start ? goodsSchema.encode(start) : { unit: 'quintal' }),
+      charges: chargeListField.encode(start?.charges ?? saved[type]),
+      remember: saved[type].length === 0,
+    },
     async onSubmit({ kgPerBag, remember, ...lot }) {
       if (lotTotal(lot) <= 0) throw new Refusal('invalid', 'lot_total_not_positive');
       if (isEditingCharges && remember && !isEqual(lot.charges, saved[type])) {
@@ -116,7 +120,9 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
 
   function addCharge(): void {
     setEditingCharges(true);
-    charges.append({ name: '', basis: 'percent', effect: type === 'sale' ? 'add' : 'deduct' } as Charge);
+    charges.append({ name: '', basis: 'percent', effect: type === 'sale' ? 'add' : 'deduct' } as Charge & {
+      basis: 'percent';
+    });
   }
 
   const total = lot ? formatPaise(lotTotal(lot)) : undefined;
@@ -139,7 +145,11 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
       ) : (
         <FactRows
           bare
-          facts={lot ? lotFacts(words, lot) : charges.fields.map((charge) => [chargeInWords(words, charge), NO_VALUE])}
+          facts={
+            lot
+              ? lotFacts(words, lot)
+              : (start?.charges ?? saved[type]).map((charge) => [chargeInWords(words, charge), NO_VALUE])
+          }
         />
       )}
       <Row justify="space-between" wrap>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PartyAccount } from './usePartySearch';
 
+import { addPaise } from '@tarazu/domain/money';
 import { joinFacts, useWords } from '#i18n';
 import { confirm, KeyValueRow, PickerSheet, toast } from '#ui';
 import { useRecord } from '../hooks';
@@ -23,7 +24,7 @@ export function MergeSheet({ party, account, onClose }: PartyAccount & { onClose
           bare
           bold
           label={t('books.parties.mergeBalance')}
-          value={balanceInWords(words, account.balance + target.account.balance)}
+          value={balanceInWords(words, addPaise(account.balance, target.account.balance))}
         />
       ),
       confirmLabel: t('books.parties.mergeConfirm'),

@@ -8,7 +8,9 @@ import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import { partyFieldsSchema, partyNameKey } from '@tarazu/domain/books';
+import { MAX_AMOUNT_RUPEES, moneyBetween } from '@tarazu/domain/input';
 import { rule } from '@tarazu/domain/messages';
+import { absPaise, signedPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { useT } from '#i18n';
 import { router } from '#state';
 import { ChoiceField, confirm, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '#ui';
@@ -22,12 +24,12 @@ const WAYS = ['toGet', 'toGive'] as const;
 
 /** People say which way a balance goes; nobody types a minus. */
 const formSchema = partyFieldsSchema
-  .extend({ openingBalance: partyFieldsSchema.shape.openingBalance.min(0).optional(), way: z.enum(WAYS).optional() })
+  .extend({ openingBalance: moneyBetween(0, MAX_AMOUNT_RUPEES).optional(), way: z.enum(WAYS).optional() })
   .refine(({ openingBalance, way }) => !openingBalance || way, { ...rule('choice_invalid'), path: ['way'] })
-  .transform(({ name, phone, openingBalance = 0, way }): PartyFields => ({
+  .transform(({ name, phone, openingBalance = ZERO_PAISE, way }): PartyFields => ({
     name,
     phone: phone || null,
-    openingBalance: way === 'toGive' ? 0 - openingBalance : openingBalance,
+    openingBalance: signedPaise(way === 'toGive' ? -1 : 1, openingBalance),
   }));
 
 interface Start {
@@ -41,20 +43,18 @@ function PartyForm(props: Start): ReactElement {
   const record = useRecord();
   const { parties } = useBooks().overview;
   // An edit names the version that the form was filled from, whatever arrives while it is open.
-  const [
-    {
-      party,
-      fields: { name, phone, openingBalance },
-      refused,
-    },
-  ] = useState(props);
+  const [{ party, fields: given, refused }] = useState(props);
+  const { name, phone, openingBalance } = given;
 
   const form = useForm({
     schema: formSchema,
     defaultValues: {
       name,
       phone,
-      ...(openingBalance && { openingBalance: Math.abs(openingBalance), way: openingBalance > 0 ? 'toGet' : 'toGive' }),
+      ...(openingBalance && {
+        openingBalance: toRupees(absPaise(openingBalance)),
+        way: openingBalance > 0 ? 'toGet' : 'toGive',
+      }),
     },
     async onSubmit(fields) {
       const keepsName = party && partyNameKey(party.name) === partyNameKey(fields.name);

@@ -4,22 +4,14 @@ import type { PickedFile } from '#platform/files';
 
 import { useState } from 'react';
 
-import { MAX_PARTY_FILE_BYTES } from '@tarazu/domain/books';
-import { Refusal } from '@tarazu/domain/messages';
-import { toPaise } from '@tarazu/domain/money';
-import { upload } from '#api';
 import { joinFacts, useT, useWords } from '#i18n';
 import { pickDataFile } from '#platform/files';
+import { importParties } from '#queries/books';
 import { router } from '#state';
 import { Button, List, ListRow, Screen, Stack, Table, Text, toast, useAction } from '#ui';
 import { useOpenBooks } from '../hooks';
 import { BalanceTotals, BookLine, LinesHeading } from '../shared/Lines';
 import { standingFigure } from '../shared/words';
-
-function sendList(file: PickedFile, dryRun: boolean): Promise<PartyImport> {
-  if (file.size > MAX_PARTY_FILE_BYTES) throw new Refusal('too_large', 'party_file_too_large');
-  return upload({ path: '/ledger/parties/import', file, fields: { dryRun: String(dryRun) } });
-}
 
 function Instructions(): ReactElement {
   const t = useT();
@@ -62,7 +54,7 @@ function Preview({ added, skipped }: PartyImport): ReactElement {
     <List
       items={rows}
       keyOf={(_, index) => String(index)}
-      header={<BalanceTotals balances={added.map(({ openingBalance }) => toPaise(openingBalance))} />}
+      header={<BalanceTotals balances={added.map(({ openingBalance }) => openingBalance)} />}
       renderItem={(row) => {
         if (typeof row === 'string') return <LinesHeading title={row} />;
         if ('line' in row) {
@@ -75,11 +67,7 @@ function Preview({ added, skipped }: PartyImport): ReactElement {
           );
         }
         return (
-          <BookLine
-            title={row.name}
-            detail={row.phone ?? undefined}
-            {...standingFigure(words, toPaise(row.openingBalance))}
-          />
+          <BookLine title={row.name} detail={row.phone ?? undefined} {...standingFigure(words, row.openingBalance)} />
         );
       }}
     />
@@ -94,12 +82,12 @@ export function PartyImportScreen(): ReactElement {
   const check = useAction({
     async run() {
       const file = await pickDataFile();
-      if (file) setChecked({ ...(await sendList(file, true)), file });
+      if (file) setChecked({ ...(await importParties(file, true)), file });
     },
   });
   const save = useAction({
     async run(file: PickedFile) {
-      const { added } = await sendList(file, false);
+      const { added } = await importParties(file, false);
       await syncing.soon();
       toast.success(t('books.import.done', { count: added.length }));
       router.open('Books', { view: 'parties' });

@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { partyNameKey } from '@tarazu/domain/books';
 import { MAX_NAME_LENGTH } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
+import { ZERO_PAISE } from '@tarazu/domain/money';
 import { joinFacts, useWords } from '#i18n';
 import { newId } from '#platform/ids';
 import { Chip, Field, Input, space, useField } from '#ui';
@@ -61,7 +62,7 @@ export function PartyNameField<Values extends FieldValues, Output>({
   const suggestions = partyOf(parties, picked.value) ? [] : search(text).slice(0, MAX_SUGGESTIONS);
   const isNew = text.trim() !== '' && named.length === 0;
   const hint = party
-    ? balanceInWords(words, accounts[party.id]?.balance ?? 0)
+    ? balanceInWords(words, accounts[party.id]?.balance ?? ZERO_PAISE)
     : isNew && words.t('books.parties.isNew');
 
   const labelOf = ({ party: { id, name: own, phone }, account }: PartyAccount): string => {

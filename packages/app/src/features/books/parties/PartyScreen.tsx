@@ -7,7 +7,6 @@ import type { Account, Shown } from '../store/pages';
 import { useMemo, useState } from 'react';
 
 import { statementOf, unsettledDues } from '@tarazu/domain/books';
-import { toPaise } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
 import { callPhone } from '#platform/contact';
 import { router, today } from '#state';
@@ -58,7 +57,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
   const { id: partyId, phone, openingBalance } = party;
   const { balance, brokerage, dueSince } = account;
   const { broughtForward, lines } = useMemo(() => {
-    const statement = statementOf(toPaise(openingBalance), ledger, range);
+    const statement = statementOf(openingBalance, ledger, range);
     return { ...statement, lines: statement.lines.reverse() };
   }, [openingBalance, ledger, range]);
   const dueDates = useMemo(

@@ -7,9 +7,11 @@ import type { QueuedChange } from '../store/changes';
 import { useState } from 'react';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
 
-import { partyNameKey, SAUDA_SIDES, saudaFieldsSchema } from '@tarazu/domain/books';
+import { chargeRateSchema, partyNameKey, SAUDA_SIDES, saudaFieldsSchema } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
+import { ZERO_RUPEES } from '@tarazu/domain/money';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useWords } from '#i18n';
@@ -22,6 +24,8 @@ import { GoodsFields, RateFields } from '../shared/GoodsFields';
 import { findSauda, partyOf, readSaudaEntries, readSaudas } from '../store/reading';
 
 const SAUDAS_TO_LEARN_FROM = 200;
+
+const startSchema = z.object(saudaFieldsSchema.shape).partial();
 
 interface SaudaStart {
   /** The sauda to edit. */
@@ -38,7 +42,8 @@ function SaudaForm(props: SaudaStart): ReactElement {
   const record = useRecord();
   const { parties, lastSaudaNumber } = useBooks().overview;
   // An edit names the version that the form was filled from, whatever arrives while it is open.
-  const [{ sauda, fields: given, refused, hasReceivedBrokerage, recent = [] }] = useState(props);
+  const [{ sauda, fields, refused, hasReceivedBrokerage, recent = [] }] = useState(props);
+  const given = startSchema.encode(fields);
 
   const form: FormOf<typeof saudaFieldsSchema> = useForm({
     schema: saudaFieldsSchema,
@@ -48,8 +53,8 @@ function SaudaForm(props: SaudaStart): ReactElement {
       ...given,
       sellerName: partyOf(parties, given.sellerId)?.name ?? given.sellerName,
       buyerName: partyOf(parties, given.buyerId)?.name ?? given.buyerName,
-      sellerBrokerage: given.sellerBrokerage ?? { basis: 'per_quintal', rate: sauda && 0 },
-      buyerBrokerage: given.buyerBrokerage ?? { basis: 'per_quintal', rate: sauda && 0 },
+      sellerBrokerage: given.sellerBrokerage ?? { basis: 'per_quintal', rate: sauda && ZERO_RUPEES },
+      buyerBrokerage: given.buyerBrokerage ?? { basis: 'per_quintal', rate: sauda && ZERO_RUPEES },
     },
     async onSubmit(values) {
       const idOf = (side: SaudaSide): string =>
@@ -78,7 +83,8 @@ function SaudaForm(props: SaudaStart): ReactElement {
 
   function suggestBrokerage(side: SaudaSide, party: Party): void {
     const usual = recent.find((earlier) => earlier[`${side}Id`] === party.id)?.[`${side}Brokerage`];
-    if (usual && !form.getFieldState(`${side}Brokerage`).isDirty) form.setValue(`${side}Brokerage`, usual);
+    if (usual && !form.getFieldState(`${side}Brokerage`).isDirty)
+      form.setValue(`${side}Brokerage`, chargeRateSchema.encode(usual));
   }
 
   return (

@@ -5,11 +5,11 @@ import type { PeriodProps } from '#ui';
 import type { Shown } from '../store/pages';
 
 import { memo, useCallback } from 'react';
-import { isEqual, sumBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
-import { brokerageRupees, SAUDA_SIDES } from '@tarazu/domain/books';
+import { brokerageAmount, SAUDA_SIDES } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
-import { toPaise } from '@tarazu/domain/money';
+import { sumPaise } from '@tarazu/domain/money';
 import { useT, useWords } from '#i18n';
 import { router } from '#state';
 import { EmptyState, ListRow, Text } from '#ui';
@@ -20,7 +20,7 @@ import { formatPaise, goodsInWords } from '../shared/words';
 import { partyOf, readSaudas } from '../store/reading';
 
 function bothBrokerages(sauda: Sauda): Paise {
-  return sumBy(SAUDA_SIDES, (side) => toPaise(brokerageRupees(sauda, side)));
+  return sumPaise(SAUDA_SIDES.map((side) => brokerageAmount(sauda, side)));
 }
 
 const SaudaLine = memo(function SaudaLine({ sauda, ...names }: { sauda: Shown<Sauda>; seller: string; buyer: string }) {
@@ -48,7 +48,7 @@ export function SaudaList(props: PeriodProps): ReactElement {
       [number, nameOf(sellerId), nameOf(buyerId), commodity.name, commodity.nameHi, terms].join(' '),
     [nameOf],
   );
-  const due = sumBy(Object.values(accounts), ({ brokerage }) => brokerage.due);
+  const due = sumPaise(Object.values(accounts).map(({ brokerage }) => brokerage.due));
 
   return (
     <DayBook
@@ -57,12 +57,7 @@ export function SaudaList(props: PeriodProps): ReactElement {
       read={readSaudas}
       searchedText={searchedText}
       dayTotal={(saudas) =>
-        `${t('books.brokerage.title')} ${formatPaise(
-          sumBy(
-            saudas.filter(({ voided }) => !voided),
-            bothBrokerages,
-          ),
-        )}`
+        `${t('books.brokerage.title')} ${formatPaise(sumPaise(saudas.filter(({ voided }) => !voided).map(bothBrokerages)))}`
       }
       renderLine={(sauda) => <SaudaLine sauda={sauda} seller={nameOf(sauda.sellerId)} buyer={nameOf(sauda.buyerId)} />}
       header={

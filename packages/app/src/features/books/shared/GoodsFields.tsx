@@ -1,7 +1,8 @@
-import type { Goods } from '@tarazu/domain/books';
+import type { Goods, goodsSchema } from '@tarazu/domain/books';
 import type { Unit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
+import type * as z from 'zod';
 import type { Form } from '#ui';
 
 import { get, useWatch } from 'react-hook-form';
@@ -18,7 +19,7 @@ interface GoodsFieldsProps<Values extends FieldValues, Output> {
 }
 
 /** How much, in which unit, at what rate. */
-export function GoodsFields<Values extends Goods, Output>({
+export function GoodsFields<Values extends z.input<typeof goodsSchema>, Output>({
   form,
   units,
 }: GoodsFieldsProps<Values, Output>): ReactElement {

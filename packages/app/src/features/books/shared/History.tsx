@@ -5,8 +5,9 @@ import type { Fact } from './facts';
 
 import { compact } from 'es-toolkit';
 
-import { api, json, usePagedQuery } from '#api';
+import { earlierVersionSchema } from '@tarazu/domain/books';
 import { useWords } from '#i18n';
+import { useEarlierVersions } from '#queries/books';
 import { ListRow, PagedView, Section, SkeletonRows } from '#ui';
 import { useBooks } from '../hooks';
 import { differingFacts, entryFacts, saudaFacts } from './facts';
@@ -16,15 +17,8 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
   const words = useWords();
   const { t, format } = words;
   const { parties } = useBooks().overview;
-  const { id, version, pending } = record;
-  const wasChanged = version !== id;
-  const query = usePagedQuery({
-    queryKey: ['bookHistory', id, version, !!pending],
-    fetchPage: (cursor, signal) =>
-      json(api.ledger.history[':id'].$get({ param: { id }, query: { cursor } }, { init: { signal } })),
-    enabled: wasChanged,
-  });
-  if (!wasChanged) return null;
+  const query = useEarlierVersions(record);
+  if (!query.isEnabled) return null;
 
   const factsOf = (shown: Entry | Sauda): Fact[] =>
     'type' in shown ? entryFacts(words, parties, shown) : saudaFacts(words, parties, shown);
@@ -42,14 +36,17 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
   return (
     <Section title={t('books.entries.history')}>
       <PagedView query={query} skeleton={<SkeletonRows count={1} />}>
-        {(versions) =>
-          versions.map((earlier, index) => (
-            <ListRow
-              key={earlier.record.version}
-              title={describe(earlier.record, versions[index - 1]?.record ?? record)}
-              subtitle={format.moment(earlier.replacedAt)}
-            />
-          ))
+        {(items) =>
+          earlierVersionSchema
+            .array()
+            .decode(items)
+            .map((earlier, index, versions) => (
+              <ListRow
+                key={earlier.record.version}
+                title={describe(earlier.record, versions[index - 1]?.record ?? record)}
+                subtitle={format.moment(earlier.replacedAt)}
+              />
+            ))
         }
       </PagedView>
     </Section>

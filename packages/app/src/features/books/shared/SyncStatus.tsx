@@ -40,7 +40,7 @@ export function OnceFetched({ children }: { children: ReactElement }): ReactElem
 
 export function SyncNotices(): ReactElement {
   const t = useT();
-  const { queue, asOf, overview, edition } = useBooks();
+  const { queue, unreadable, asOf, overview, edition } = useBooks();
   const refused = queue.filter(({ refusal }) => refusal).length;
   const showsSkeleton = useIsFetchingFirstCopy() && overview.lastEntryNumber === 0;
   return (
@@ -48,6 +48,7 @@ export function SyncNotices(): ReactElement {
       {edition > 0 && asOf === undefined && !showsSkeleton && (
         <Notice inset kind="warning" message={t('books.sync.incomplete')} />
       )}
+      {unreadable > 0 && <Notice inset kind="warning" message={t('books.sync.unreadable')} />}
       {refused > 0 && (
         <ListRow
           icon="triangle-alert"

@@ -4,10 +4,10 @@ import type { Overview } from '../store/pages';
 
 import { union } from 'es-toolkit';
 
-import { brokerageRupees, goodsValue, SAUDA_SIDES, signedCharge } from '@tarazu/domain/books';
+import { brokerageAmount, goodsValue, SAUDA_SIDES, signedCharge } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
-import { formatNumber, formatRupeeChange, formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { formatNumber, formatRupeeChange, NO_VALUE } from '@tarazu/domain/format';
+import { toRupees } from '@tarazu/domain/money';
 import { partyOf } from '../store/reading';
 import { balanceInWords, chargeInWords, formatPaise, goodsInWords, rateInWords } from './words';
 
@@ -39,7 +39,7 @@ export function entryFacts(words: Words, parties: Parties, entry: EntryFields & 
     [t('common.date'), format.day(entry.date)],
     [t('books.entries.billNumber'), entry.billNumber],
     ...(entry.lot ? lotFacts(words, entry.lot) : []),
-    [t('books.entries.amount'), formatRupees(entry.amount)],
+    [t('books.entries.amount'), formatPaise(entry.amount)],
     [t('books.entries.paymentMode'), entry.paymentMode && t(`books.modes.${entry.paymentMode}`)],
     [t('books.entries.dueDate'), entry.dueDate && format.day(entry.dueDate)],
     [t('books.entries.note'), entry.note],
@@ -51,7 +51,7 @@ type DescribedSauda = SaudaFields & Pick<Sauda, 'commodity'> & { voided?: boolea
 
 export function brokerageInWords(words: Words, sauda: SaudaFields, side: SaudaSide): string | undefined {
   const rate = sauda[`${side}Brokerage`];
-  return rate?.rate ? `${formatRupees(brokerageRupees(sauda, side))} (${rateInWords(words, rate)})` : undefined;
+  return rate?.rate ? `${formatPaise(brokerageAmount(sauda, side))} (${rateInWords(words, rate)})` : undefined;
 }
 
 /** `sides` are those whose brokerage is told. */
@@ -70,7 +70,7 @@ export function saudaFacts(
     [t('books.saudas.commodity'), localName(sauda.commodity, language)],
     [t('books.lot.quantity'), format.quantity(sauda.quantity, sauda.unit)],
     [t('books.lot.bags'), !!sauda.bags && formatNumber(sauda.bags)],
-    [t('books.lot.rate'), format.price(sauda.pricePerUnit, sauda.unit)],
+    [t('books.lot.rate'), format.price(toRupees(sauda.pricePerUnit), sauda.unit)],
     [t('books.lot.value'), formatPaise(goodsValue(sauda))],
     [t('books.saudas.terms'), sauda.terms],
     ...sides.map((side): Fact => [t(`books.saudas.${side}Brokerage`), brokerageInWords(words, sauda, side) ?? '']),
@@ -82,7 +82,7 @@ export function partyFacts(words: Words, party: PartyFields): Fact[] {
   return stated([
     [t('books.parties.name'), party.name],
     [t('books.parties.phone'), party.phone],
-    [t('books.balance.opening'), balanceInWords(words, toPaise(party.openingBalance))],
+    [t('books.balance.opening'), balanceInWords(words, party.openingBalance)],
   ]);
 }
 
@@ -90,7 +90,7 @@ export function chargesFacts({ t }: Words, charges: UsualCharges): Fact[] {
   return (['sale', 'purchase'] as const).flatMap((type) =>
     charges[type].map(({ name, effect, rate, basis }): Fact => [
       `${t(`books.types.${type}`)}: ${name}`,
-      `${t(`books.lot.effects.${effect}`)} ${formatNumber(rate)} (${t(`books.bases.${basis}`)})`,
+      `${t(`books.lot.effects.${effect}`)} ${formatNumber(basis === 'percent' ? rate : toRupees(rate))} (${t(`books.bases.${basis}`)})`,
     ]),
   );
 }

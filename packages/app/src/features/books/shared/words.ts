@@ -6,7 +6,7 @@ import type { Tone } from '#ui';
 import { compact } from 'es-toolkit';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
-import { toRupees } from '@tarazu/domain/money';
+import { absPaise, toRupees } from '@tarazu/domain/money';
 import { joinFacts } from '#i18n';
 
 export function formatPaise(paise: Paise): string {
@@ -22,14 +22,14 @@ export function standingOf(balance: Paise): keyof typeof STANDING_TONES {
 
 /** "You will get ₹35,000" */
 export function balanceInWords({ t }: Words, balance: Paise): string {
-  return t(`books.balance.${standingOf(balance)}Amount`, { amount: formatPaise(Math.abs(balance)) });
+  return t(`books.balance.${standingOf(balance)}Amount`, { amount: formatPaise(absPaise(balance)) });
 }
 
 /** A balance as the figure of a `BookLine`: never with a minus, but with its colour and its words. */
 export function standingFigure({ t }: Words, balance: Paise): { amount: string; amountTone: Tone; footnote: string } {
   const standing = standingOf(balance);
   return {
-    amount: formatPaise(Math.abs(balance)),
+    amount: formatPaise(absPaise(balance)),
     amountTone: STANDING_TONES[standing],
     footnote: t(`books.balance.${standing}`),
   };
@@ -37,7 +37,7 @@ export function standingFigure({ t }: Words, balance: Paise): { amount: string; 
 
 /** "₹5/qtl" or "0.25%" */
 export function rateInWords({ t }: Words, { basis, rate }: ChargeRate): string {
-  return t(`books.rates.${basis}`, { rate: basis === 'percent' ? formatNumber(rate) : formatRupees(rate) });
+  return t(`books.rates.${basis}`, { rate: basis === 'percent' ? formatNumber(rate) : formatPaise(rate) });
 }
 
 /** "Commission (2%)" */
@@ -47,7 +47,7 @@ export function chargeInWords(words: Words, charge: Charge): string {
 
 /** "500 bags, 250 qtl × ₹5,800" */
 export function goodsInWords({ t, format }: Words, { bags, quantity, unit, pricePerUnit }: Goods): string {
-  const priced = `${format.quantity(quantity, unit)} × ${formatRupees(pricePerUnit)}`;
+  const priced = `${format.quantity(quantity, unit)} × ${formatPaise(pricePerUnit)}`;
   return compact([bags && t('books.lot.bagCount', { count: bags }), priced]).join(', ');
 }
 
@@ -67,7 +67,7 @@ export function entryDetails(words: Words, { saudaNumber, billNumber, paymentMod
 export function bookedInWords({ t, format }: Words, { type, amount, date }: Entry): string {
   return t('books.deal.duplicate', {
     type: t(`books.types.${type}`),
-    amount: formatRupees(amount),
+    amount: formatPaise(amount),
     date: format.day(date),
   });
 }

@@ -11,9 +11,9 @@ async function wordsIn(language) {
 }
 
 const TODAY = '2026-06-01';
-const party = { id: 'p', name: 'Mill', openingBalance: -500 };
+const party = { id: 'p', name: 'Mill', openingBalance: -500_00 };
 const overview = { ...OVERVIEW.blank, parties: { p: party } };
-const entry = (type, amount, more) => ({ partyId: 'p', type, amount, date: '2026-05-01', ...more });
+const entry = (type, rupees, more) => ({ partyId: 'p', type, amount: rupees * 100, date: '2026-05-01', ...more });
 const ledger = [
   entry('sale', 2000, { billNumber: '7', dueDate: '2026-05-10' }),
   entry('expense', 40, { note: 'Tea' }),

@@ -1,15 +1,16 @@
 import type { Entry, EntryFields, Party, Sauda } from '@tarazu/domain/books';
 import type { CsvCell } from '@tarazu/domain/csv';
 import type { DayRange } from '@tarazu/domain/days';
+import type { Paise } from '@tarazu/domain/money';
 import type { TextKey, Words } from '#i18n';
 import type { QueuedChange } from '../store/changes';
 import type { Overview, Shown } from '../store/pages';
 
 import { compact } from 'es-toolkit';
 
-import { brokerageRupees, ENTRY_TYPES, goodsValue, isInRange, netOf, statementOf } from '@tarazu/domain/books';
+import { brokerageAmount, ENTRY_TYPES, goodsValue, isInRange, netOf, statementOf } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { signedPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { goodsInWords } from '../shared/words';
 import { listParties, partyOf } from '../store/reading';
 
@@ -36,7 +37,7 @@ export function entriesTable(words: Words, { parties }: Overview, entries: Entry
     ['common.date', ({ date }) => date],
     ['books.parties.title', ({ partyId, partyName }) => partyOf(parties, partyId)?.name ?? partyName],
     ['books.entries.type', ({ type }) => t(`books.types.${type}`)],
-    ['books.entries.amount', ({ amount, voided, refused }) => (voided || refused ? null : amount)],
+    ['books.entries.amount', ({ amount, voided, refused }) => (voided || refused ? null : toRupees(amount))],
     ['books.status.label', (entry) => statusOf(words, entry)],
     ['books.entries.note', ({ note }) => note],
     ['books.entries.billNumber', ({ billNumber }) => billNumber],
@@ -45,7 +46,7 @@ export function entriesTable(words: Words, { parties }: Overview, entries: Entry
     ['books.lot.goods', ({ lot }) => lot && goodsInWords(words, lot)],
     ['books.saudas.number', ({ saudaNumber }) => saudaNumber],
     ['books.entries.receivedOn', ({ receivedOn }) => receivedOn],
-    ['books.share.notCounted', ({ amount, voided, refused }) => (voided || refused ? amount : null)],
+    ['books.share.notCounted', ({ amount, voided, refused }) => (voided || refused ? toRupees(amount) : null)],
   ]);
 }
 
@@ -64,7 +65,7 @@ export function ledgerTable(
   ledger: Shown<Entry>[],
   range: DayRange,
 ): CsvCell[][] {
-  const { broughtForward, lines } = statementOf(toPaise(party.openingBalance), ledger, range);
+  const { broughtForward, lines } = statementOf(party.openingBalance, ledger, range);
   const [headings = [], ...rows] = entriesTable(
     words,
     overview,
@@ -80,17 +81,21 @@ export function ledgerTable(
 
 /** In the form that the import of parties reads. */
 export function balancesTable(words: Words, { parties, accounts }: Overview): CsvCell[][] {
-  const balanceOf = ({ id }: Party): number => toRupees(accounts[id]?.balance ?? 0);
+  const balanceOf = ({ id }: Party, sign: 1 | -1): CsvCell => {
+    const owed = signedPaise(sign, accounts[id]?.balance ?? ZERO_PAISE);
+    return owed > 0 ? toRupees(owed) : null;
+  };
   return table(words, listParties(parties), [
     ['books.parties.name', ({ name }) => name],
     ['books.parties.phone', ({ phone }) => phone],
-    ['books.balance.toGet', (party) => (balanceOf(party) > 0 ? balanceOf(party) : null)],
-    ['books.balance.toGive', (party) => (balanceOf(party) < 0 ? -balanceOf(party) : null)],
+    ['books.balance.toGet', (party) => balanceOf(party, 1)],
+    ['books.balance.toGive', (party) => balanceOf(party, -1)],
   ]);
 }
 
 export function saudasTable(words: Words, { parties }: Overview, saudas: Shown<Sauda>[]): CsvCell[][] {
-  const unlessVoid = (figure: (sauda: Sauda) => number) => (sauda: Sauda) => (sauda.voided ? null : figure(sauda));
+  const unlessVoid = (figure: (sauda: Sauda) => Paise) => (sauda: Sauda) =>
+    toRupees(sauda.voided ? null : figure(sauda));
   return table(words, saudas, [
     ['books.saudas.number', ({ number }) => number],
     ['common.date', ({ date }) => date],
@@ -100,10 +105,10 @@ export function saudasTable(words: Words, { parties }: Overview, saudas: Shown<S
     ['books.lot.quantity', ({ quantity }) => quantity],
     ['books.lot.unit', ({ unit }) => words.t(`units.${unit}`)],
     ['books.lot.bags', ({ bags }) => bags],
-    ['books.lot.rate', ({ pricePerUnit }) => pricePerUnit],
-    ['books.lot.value', unlessVoid((sauda) => toRupees(goodsValue(sauda)))],
-    ['books.saudas.sellerBrokerage', unlessVoid((sauda) => brokerageRupees(sauda, 'seller'))],
-    ['books.saudas.buyerBrokerage', unlessVoid((sauda) => brokerageRupees(sauda, 'buyer'))],
+    ['books.lot.rate', ({ pricePerUnit }) => toRupees(pricePerUnit)],
+    ['books.lot.value', unlessVoid(goodsValue)],
+    ['books.saudas.sellerBrokerage', unlessVoid((sauda) => brokerageAmount(sauda, 'seller'))],
+    ['books.saudas.buyerBrokerage', unlessVoid((sauda) => brokerageAmount(sauda, 'buyer'))],
     ['books.saudas.terms', ({ terms }) => terms],
     ['books.status.label', (sauda) => statusOf(words, sauda)],
   ]);

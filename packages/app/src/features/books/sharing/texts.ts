@@ -5,12 +5,12 @@ import type { Words } from '#i18n';
 import type { Overview } from '../store/pages';
 import type { BrokerageLine } from '../store/reading';
 
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { balanceAfter, balanceEffect, brokerageTotals, statementOf, unsettledDues } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
-import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
-import { toPaise, toRupees } from '@tarazu/domain/money';
+import { formatRupeeChange } from '@tarazu/domain/format';
+import { absPaise, sumPaise, toRupees } from '@tarazu/domain/money';
 import { joinFacts } from '#i18n';
 import { entryFacts, factsAsText, saudaFacts } from '../shared/facts';
 import { entryDetails, formatPaise, goodsInWords } from '../shared/words';
@@ -39,10 +39,10 @@ export function statementText(
   const owed = (balance: Paise): string =>
     balance === 0
       ? t('books.share.nothingPayable')
-      : t('books.share.payable', { amount: formatPaise(Math.abs(balance)), name: balance > 0 ? party.name : user });
+      : t('books.share.payable', { amount: formatPaise(absPaise(balance)), name: balance > 0 ? party.name : user });
 
   const counted = ledger.filter((entry) => balanceEffect(entry) !== 0);
-  const { broughtForward, lines, closing } = statementOf(toPaise(party.openingBalance), counted, range);
+  const { broughtForward, lines, closing } = statementOf(party.openingBalance, counted, range);
   const before = lines.at(-MAX_LINES - 1)?.balance ?? broughtForward;
   const shown = lines.slice(-MAX_LINES).map(({ entry }) => {
     const figure = formatRupeeChange(toRupees(balanceEffect(entry)));
@@ -58,7 +58,7 @@ export function statementText(
 }
 
 export function reminderText({ t, format }: Words, user: string, { party, ledger }: PartyLedger, today: Day): string {
-  const balance = balanceAfter(toPaise(party.openingBalance), ledger);
+  const balance = balanceAfter(party.openingBalance, ledger);
   const late = unsettledDues(balance, ledger).filter(
     ({ entry, dueDate }) => entry.type !== 'brokerage' && isOverdue(dueDate, today),
   );
@@ -66,7 +66,7 @@ export function reminderText({ t, format }: Words, user: string, { party, ledger
     t('books.share.reminderText', { party: party.name, date: format.day(today), amount: formatPaise(balance) }),
     late[0] &&
       t('books.share.reminderOverdue', {
-        amount: formatPaise(sumBy(late, ({ unpaid }) => unpaid)),
+        amount: formatPaise(sumPaise(late.map(({ unpaid }) => unpaid))),
         date: format.day(late[0].dueDate),
       }),
     t('books.share.reminderClose'),
@@ -118,7 +118,7 @@ export function brokerageText(
   };
   const shown = lines.slice(-MAX_LINES).map((line) => {
     const { date, saudaNumber, amount, receivedOn } = line.entry;
-    const figure = `${formatRupees(amount)} (${t(receivedOn ? 'books.status.received' : 'books.status.due')})`;
+    const figure = `${formatPaise(amount)} (${t(receivedOn ? 'books.status.received' : 'books.status.due')})`;
     const sauda = saudaNumber && t('books.saudas.numbered', { number: saudaNumber });
     return listed(`${format.day(date)}: ${figure}`, joinFacts(sauda, brokerageDetails(words, line)));
   });

@@ -6,15 +6,17 @@ import { brokerageEntryId } from '@tarazu/domain/books';
 import * as tables from '@tarazu/server/schema/books';
 import { useServer as serverForThisFile } from '@tarazu/server/test/useServer';
 import { $endedBy, endSession, startSession as signIn } from '#state';
-import { openBooks, TestStorage } from '#test/booksPhone';
+import { balances, openBooks, refusals, TestStorage } from '#test/booksPhone';
 import { booksOf } from '../session';
-import { findEntry, findSauda, listParties, readEntries, readOverdue, readSaudas } from './reading';
+import * as layout from './pages';
+import { findEntry, findSauda, readEntries, readOverdue, readSaudas } from './reading';
 
 const server = serverForThisFile();
 const ramesh = { partyId: randomUUID(), partyName: 'Ramesh' };
 let user, storage, phone;
 
 beforeEach(async () => {
+  vi.restoreAllMocks();
   user = await server.addUser();
   await signIn(user);
   storage = new TestStorage();
@@ -26,17 +28,11 @@ async function act(books, change) {
   await books.record({ id, ...change });
   return id;
 }
-const sale = (amount, more) => ({ ...ramesh, type: 'sale', amount, date: '2026-05-01', ...more });
+const sale = (rupees, more) => ({ ...ramesh, type: 'sale', amount: rupees * 100, date: '2026-05-01', ...more });
 const add = (books, ...details) => act(books, { kind: 'addEntry', fields: sale(...details) });
 const entryOn = (books, id) => books.read((pages) => findEntry(pages, id));
 const edit = async (books, id, ...details) =>
   act(books, { kind: 'editEntry', base: await entryOn(books, id), fields: sale(...details) });
-const refusals = (books) => books.$state.get().queue.map(({ refusal }) => refusal?.code);
-
-function balances(books) {
-  const { parties, accounts } = books.$state.get().overview;
-  return Object.fromEntries(listParties(parties).map(({ id, name }) => [name, accounts[id].balance / 100]));
-}
 
 /** All that a user could see, less the pending marks. */
 async function everything(books) {
@@ -61,7 +57,7 @@ test('every kind of change shows offline just as the server later records it', a
 
   const gupta = await act(phone, {
     kind: 'addParty',
-    fields: { name: 'Gupta', openingBalance: -40.5 },
+    fields: { name: 'Gupta', openingBalance: -40_50 },
     namesake: false,
   });
   await edit(phone, await add(phone, 100), 150, { date: '2026-06-02', dueDate: '2026-06-10' });
@@ -77,8 +73,8 @@ test('every kind of change shows offline just as the server later records it', a
     commodityId,
     quantity: 250,
     unit: 'quintal',
-    pricePerUnit: 5800,
-    sellerBrokerage: { basis: 'per_quintal', rate: 5 },
+    pricePerUnit: 5800_00,
+    sellerBrokerage: { basis: 'per_quintal', rate: 5_00 },
   };
   const sauda = await act(phone, { kind: 'addSauda', fields, number: 1, commodity });
   await act(phone, {
@@ -101,7 +97,7 @@ test('every kind of change shows offline just as the server later records it', a
   await act(phone, {
     kind: 'editParty',
     base: partyOn(ramesh.partyId),
-    fields: { name: 'Ramesh Gupta', openingBalance: -40.5 },
+    fields: { name: 'Ramesh Gupta', openingBalance: -40_50 },
   });
   const commission = { name: 'Commission', basis: 'percent', rate: 2, effect: 'deduct' };
   await act(phone, {
@@ -201,6 +197,66 @@ test('signing out leaves only the unsent entries, which the next user neither se
   expect(balances(back)).toEqual({ Ramesh: 120 });
 });
 
+test('a new version of the copy drops the copy and keeps the queue', async () => {
+  await add(phone, 100, { note: 'already sent' });
+  await add(phone, 3, { tradeId: randomUUID() });
+  await phone.sync();
+  await add(phone, 20);
+
+  const raised = layout.COPY_VERSION + 1;
+  vi.spyOn(layout, 'COPY_VERSION', 'get').mockReturnValue(raised);
+  const updated = openBooks(user, storage);
+  await updated.load();
+  expect([refusals(updated), balances(updated)]).toEqual([['linked_trade_unknown', undefined], { Ramesh: 20 }]);
+  expect([...storage.values.values()].join()).not.toContain('already sent');
+  await updated.sync();
+  expect([refusals(updated), balances(updated)]).toEqual([['linked_trade_unknown'], { Ramesh: 120 }]);
+});
+
+test.each([
+  ['is cut short', (text) => text.slice(0, -9)],
+  ['is of an unknown kind', (text) => text.replace('addEntry', 'addLoan')],
+  ['is in a later format', (text) => JSON.stringify({ ...JSON.parse(text), format: 99 })],
+  ['has no amount', (text) => text.replace('"amount"', '"sum"')],
+])('a stored change that %s is kept, through a restore and a sign-out, and blocks nothing', async (_, spoil) => {
+  const restore = await backUp();
+  await add(phone, 100);
+  const [key] = await storage.keys(`books:v1:${user.id}:queue/`);
+  const text = storage.values.get(key);
+  storage.values.set(key, spoil(text));
+
+  const restarted = openBooks(user, storage);
+  await add(restarted, 20);
+  await restarted.sync();
+  await restore();
+  await restarted.sync();
+  expect([balances(restarted), restarted.$state.get().unreadable]).toEqual([{ Ramesh: 20 }, 1]);
+  await restarted.forgetCopy();
+  expect(storage.values.get(key)).toBe(spoil(text));
+
+  storage.values.set(key, text);
+  const updated = openBooks(user, storage);
+  await updated.sync();
+  expect([balances(updated), updated.$state.get().unreadable]).toEqual([{ Ramesh: 120 }, 0]);
+});
+
+test('a change that breaks a rule between its fields is refused with the reason', async () => {
+  await add(phone, 100, { dueDate: '2026-04-30' });
+  await phone.sync();
+  expect(refusals(phone)).toEqual(['due_before_entry']);
+});
+
+test('a server that asks for a newer app leaves the queue waiting', async () => {
+  await add(phone, 100);
+  const outdated = Response.json({ code: 'app_outdated', message: 'Update the app' }, { status: 426 });
+  vi.spyOn(globalThis, 'fetch').mockResolvedValueOnce(outdated);
+  await expect(phone.sync()).rejects.toMatchObject({ status: 426 });
+  expect([refusals(phone), balances(phone)]).toEqual([[undefined], { Ramesh: 100 }]);
+
+  await openBooks(user, storage).sync();
+  expect((await user.get('/ledger')).items).toMatchObject([{ amount: 100 }]);
+});
+
 test('an entry that cannot be written to disk is not shown as saved', async () => {
   await add(phone, 100);
   storage.beforeWrite = () => {
@@ -230,12 +286,12 @@ test('a server restored from a backup gets back all that the phone had synced si
   const addParty = (name, openingBalance) => act(phone, { kind: 'addParty', fields: { name, openingBalance } });
   const [commodity] = (await user.get('/commodities?q=chana')).items;
 
-  const [edited, voided, shop] = [await add(phone, 1), await add(phone, 2), await addParty('Ramesh shop', 4000)];
+  const [edited, voided, shop] = [await add(phone, 1), await add(phone, 2), await addParty('Ramesh shop', 4000_00)];
   await edit(phone, edited, 10);
   await phone.sync();
   const restore = await backUp();
 
-  const mill = await addParty('Mill', -500);
+  const mill = await addParty('Mill', -500_00);
   const fields = {
     date: '2026-04-01',
     sellerId: ramesh.partyId,
@@ -243,8 +299,8 @@ test('a server restored from a backup gets back all that the phone had synced si
     commodityId: commodity.id,
     quantity: 250,
     unit: 'quintal',
-    pricePerUnit: 5800,
-    sellerBrokerage: { basis: 'per_quintal', rate: 5 },
+    pricePerUnit: 5800_00,
+    sellerBrokerage: { basis: 'per_quintal', rate: 5_00 },
   };
   const sauda = await act(phone, { kind: 'addSauda', fields, number: 7, commodity });
   await act(phone, { kind: 'editSauda', base: await saudaOn(sauda), fields: { ...fields, quantity: 200 }, commodity });
@@ -255,7 +311,7 @@ test('a server restored from a backup gets back all that the phone had synced si
   await act(phone, { kind: 'voidEntry', base: await entryOn(phone, await add(phone, 7)) });
   const later = await add(phone, 20);
   await act(phone, { kind: 'mergeParty', base: partyOn(shop), intoId: ramesh.partyId });
-  const charges = { sale: [{ name: 'Labour', basis: 'fixed', rate: 50, effect: 'add' }], purchase: [] };
+  const charges = { sale: [{ name: 'Labour', basis: 'fixed', rate: 50_00, effect: 'add' }], purchase: [] };
   await act(phone, { kind: 'saveCharges', base: phone.$state.get().overview.charges, fields: charges });
   await phone.sync();
 
@@ -279,7 +335,7 @@ test('after a restore, phones resend each entry once and overwrite nothing that 
   await phone.sync();
   const restore = await backUp();
   await edit(phone, id, 200);
-  const gupta = await act(phone, { kind: 'addParty', fields: { name: 'Gupta', openingBalance: 50 } });
+  const gupta = await act(phone, { kind: 'addParty', fields: { name: 'Gupta', openingBalance: 50_00 } });
   await add(phone, 1);
   await phone.sync();
   await otherPhone.sync();
@@ -293,7 +349,7 @@ test('after a restore, phones resend each entry once and overwrite nothing that 
     await books.sync();
     expect(balances(books)).toEqual({ Ramesh: 301, Gupta: 55 });
     expect(books.$state.get().queue).toMatchObject([
-      { change: { fields: { amount: 200 } }, refusal: { code: 'books_changed_elsewhere' } },
+      { change: { fields: { amount: 200_00 } }, refusal: { code: 'books_changed_elsewhere' } },
     ]);
   }
 });

@@ -1,6 +1,6 @@
 import type { BookChanges } from '@tarazu/domain/books';
 import type { BulkStorage } from '#platform/storage';
-import type { BookChange, BooksServer, QueuedChange } from './changes';
+import type { BookChange, BooksServer, QueuedChange, Unsent } from './changes';
 import type { Writes } from './disk';
 import type { Overview, Pages } from './pages';
 
@@ -17,22 +17,19 @@ const CHANGES_PER_BATCH = 25;
 /** A first download rewrites most ledgers with every reply, so it gathers several replies for each write. */
 const REPLIES_PER_WRITE = 10;
 
-const NO_PAGES: Pages = { read: async ({ blank }) => blank };
-
 const isRestored = (replies: BookChanges[]): boolean => replies.some(({ restarted }) => restarted);
 
-export interface BooksState {
+export interface BooksState extends Unsent {
   /** Goes up whenever a page has changed. It is 0 until the disk has first been read. */
   edition: number;
   /** With every waiting change already counted. */
   overview: Overview;
-  queue: QueuedChange[];
-  asOf: number | undefined;
+  asOf?: number;
 }
 
 /** One user's books on this device: a copy of the server's, and over it the changes still on their way there. */
 export class Books {
-  readonly $state = atom<BooksState>({ edition: 0, overview: OVERVIEW.blank, queue: [], asOf: undefined });
+  readonly $state = atom<BooksState>({ edition: 0, overview: OVERVIEW.blank, queue: [], unreadable: 0 });
 
   private readonly disk: Disk;
   private shown: Draft;
@@ -71,7 +68,8 @@ export class Books {
       const shown = new Draft(this.shown);
       await predict(shown, change);
       await this.disk.commit({ enqueue: [item], dequeue: replacing && [replacing] });
-      await this.show(shown, [...this.queue.filter((queued) => queued.change.id !== replacing?.change.id), item]);
+      const others = this.queue.filter((queued) => queued.change.id !== replacing?.change.id);
+      await this.show(shown, { queue: [...others, item] });
     });
   }
 
@@ -111,29 +109,31 @@ export class Books {
 
   private upToDate<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.disk.exclusively('storage', async () => {
-      await this.disk.catchUp(async () => this.showAfresh(await this.disk.readQueue()));
+      await this.disk.catchUp(() => this.showAfresh());
       return task();
     });
   }
 
   private async rewrite(writes: Writes): Promise<void> {
     await this.disk.commit(writes);
-    await this.showAfresh(await this.disk.readQueue());
+    await this.showAfresh();
   }
 
-  private async showAfresh(queue: QueuedChange[]): Promise<void> {
+  private async showAfresh(): Promise<void> {
+    const unsent = await this.disk.readQueue();
     const shown = new Draft(this.disk);
     const [overview, progress] = await Promise.all([this.disk.read(OVERVIEW), this.disk.read(PROGRESS)]);
     shown.write(OVERVIEW, overview);
     shown.write(PROGRESS, progress);
-    for (const { change, refusal } of queue) if (!refusal) await predict(shown, change);
-    await this.show(shown, queue);
+    for (const { change, refusal } of unsent.queue) if (!refusal) await predict(shown, change);
+    await this.show(shown, unsent);
   }
 
-  private async show(shown: Draft, queue: QueuedChange[]): Promise<void> {
+  private async show(shown: Draft, unsent?: Partial<Unsent>): Promise<void> {
     const edition = this.$state.get().edition + (shown === this.shown ? 0 : 1);
     this.shown = shown;
-    this.$state.set({ edition, overview: await shown.read(OVERVIEW), queue, asOf: (await shown.read(PROGRESS)).asOf });
+    const [overview, { asOf }] = [await shown.read(OVERVIEW), await shown.read(PROGRESS)];
+    this.$state.set({ ...this.$state.get(), ...unsent, edition, overview, asOf });
   }
 
   private async send(item: QueuedChange): Promise<void> {
@@ -177,7 +177,7 @@ export class Books {
       // Nothing changed, so the screens need not read their pages again.
       await this.disk.commit({ pages: draft.written });
       this.shown.write(PROGRESS, progress);
-      return this.show(this.shown, this.queue);
+      return this.show(this.shown);
     }
     await this.rewrite({ pages: draft.written, dequeue });
     for (const { change } of dequeue) this.accepted.delete(change.id);
@@ -188,7 +188,7 @@ export class Books {
     const before = new Draft(this.disk);
     let draft = before;
     for (const reply of replies) {
-      if (reply.restarted) draft = new Draft(NO_PAGES);
+      if (reply.restarted) draft = new Draft();
       await fileRecords(draft, reply);
     }
     draft.write(PROGRESS, { cursor, asOf: Date.now() });

@@ -1,8 +1,13 @@
 import type { BulkStorage } from '#platform/storage';
-import type { QueuedChange } from './changes';
+import type { QueuedChange, Unsent } from './changes';
 import type { Page, Pages } from './pages';
 
-const FORMAT_VERSION = 1;
+import { attemptAsync, difference, sortBy } from 'es-toolkit';
+
+import { parseJson } from '#state';
+import { queuedChangeSchema } from './changes';
+import { convertFirstCopy } from './firstCopy';
+import { COPY_VERSION, PROGRESS } from './pages';
 
 export interface Writes {
   pages?: Map<string, unknown>;
@@ -28,7 +33,8 @@ export class Disk implements Pages {
     private readonly storage: BulkStorage,
     userId: string,
   ) {
-    this.prefix = `books:v${FORMAT_VERSION}:${userId}:`;
+    // This never changes, or unsent changes would be left behind. Only the copy's keys hold a version that moves.
+    this.prefix = `books:v1:${userId}:`;
     this.stampKey = `${this.prefix}stamp`;
     this.batchKey = `${this.prefix}batch`;
   }
@@ -49,25 +55,26 @@ export class Disk implements Pages {
 
     const unfinished = await this.parse<Batch>(this.batchKey);
     if (unfinished) await this.finish(unfinished);
+    await this.replaceOutdatedCopy();
     await reload();
     this.seenStamp = stamp;
   }
 
-  async read<Content>({ name, blank }: Page<Content>): Promise<Content> {
-    return (await this.parse<Content>(this.pageKey(name))) ?? blank;
+  async read<Content>({ name, blank }: Page<Content>, key = this.pageKey(name)): Promise<Content> {
+    return (await this.parse<Content>(key)) ?? blank;
   }
 
-  async readQueue(): Promise<QueuedChange[]> {
+  async readQueue(): Promise<Unsent> {
     const keys = await this.storage.keys(`${this.prefix}queue/`);
-    const items = await Promise.all(keys.map((key) => this.parse<QueuedChange>(key)));
-    return items.flatMap((item) => item ?? []).sort((a, b) => a.position - b.position);
+    const texts = await Promise.all(keys.map((key) => this.storage.get(key)));
+    const queue = texts.flatMap((text) => parseJson(queuedChangeSchema, text) ?? []);
+    return { queue: sortBy(queue, ['position']), unreadable: keys.length - queue.length };
   }
 
   /** All or nothing, although MMKV has no transactions: several writes are first saved as one, to be redone after a crash. */
   async commit({ pages = new Map(), enqueue = [], dequeue = [], dropCopy }: Writes): Promise<void> {
-    const set: Batch['set'] = [];
-    for (const [name, content] of pages) set.push([this.pageKey(name), JSON.stringify(content)]);
-    for (const item of enqueue) set.push([this.queueKey(item), JSON.stringify(item)]);
+    const set = this.pageTexts(pages);
+    for (const item of enqueue) set.push([this.queueKey(item), JSON.stringify(queuedChangeSchema.encode(item))]);
     const remove = dequeue.map((item) => this.queueKey(item));
     if (dropCopy) remove.push(...(await this.storage.keys(this.pageKey(''))));
 
@@ -83,6 +90,22 @@ export class Disk implements Pages {
     this.seenStamp = stamp;
   }
 
+  /** Removes copies of other versions, after converting that of 0.1.0. It can be cut short and run again. */
+  private async replaceOutdatedCopy(): Promise<void> {
+    const anyCopy = `${this.prefix}copy`;
+    const firstCopy: Pages = { read: (page) => this.read(page, `${anyCopy}/${page.name}`) };
+    const firstProgressKey = `${anyCopy}/${PROGRESS.name}`;
+    const hasCopy = async (): Promise<boolean> => !!(await this.read(PROGRESS)).cursor;
+    if ((await this.storage.get(firstProgressKey)) && !(await hasCopy())) {
+      // It may be damaged, or there may be no room for both. The server has it, and the queue must not wait.
+      await attemptAsync(async () => this.storage.setMany(this.pageTexts((await convertFirstCopy(firstCopy)).written)));
+      await this.storage.remove(firstProgressKey);
+    }
+    const current = (await hasCopy()) ? await this.storage.keys(this.pageKey('')) : [];
+    const outdated = difference(await this.storage.keys(anyCopy), current);
+    await Promise.all(outdated.map((key) => this.storage.remove(key)));
+  }
+
   private async finish({ set, remove }: Batch): Promise<void> {
     await Promise.all(remove.map((key) => this.storage.remove(key)));
     await this.storage.setMany(set);
@@ -94,8 +117,12 @@ export class Disk implements Pages {
     return text === null ? undefined : (JSON.parse(text) as Value);
   }
 
+  private pageTexts(pages: Map<string, unknown>): Batch['set'] {
+    return Array.from(pages, ([name, content]) => [this.pageKey(name), JSON.stringify(content)]);
+  }
+
   private pageKey(name: string): string {
-    return `${this.prefix}copy/${name}`;
+    return `${this.prefix}copy${COPY_VERSION}/${name}`;
   }
 
   private queueKey({ position, change }: QueuedChange): string {

@@ -75,7 +75,7 @@ test(`${ENTRIES} entries through every kind of fault reach the server once each,
 
   while (written.length < ENTRIES) {
     const [party, type, paise] = [parties[below(40)], Object.keys(SIGNS)[below(6)], 1 + below(50_000_000)];
-    const fields = { ...party, type, amount: paise / 100, date: `2026-0${4 + below(6)}-1${below(10)}` };
+    const fields = { ...party, type, amount: paise, date: `2026-0${4 + below(6)}-1${below(10)}` };
     const change = { kind: 'addEntry', id: randomUUID(), fields };
     // A save that fails says so, and the user saves again.
     while (

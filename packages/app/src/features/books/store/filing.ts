@@ -5,7 +5,7 @@ import { cloneDeep, groupBy, keyBy, union } from 'es-toolkit';
 
 import { balanceAfter, brokerageTotals, compareByDate, NO_TOTALS, unsettledDues } from '@tarazu/domain/books';
 import { monthOf } from '@tarazu/domain/days';
-import { toPaise } from '@tarazu/domain/money';
+import { addPaise, signedPaise, ZERO_PAISE } from '@tarazu/domain/money';
 import {
   journalPage,
   ledgerPage,
@@ -54,8 +54,9 @@ function indexMonths(
   const changed: Overview['months'] = {};
   const indexOf = ({ date }: Entry | Sauda): MonthIndex =>
     (changed[monthOf(date)] ??= cloneDeep(held[monthOf(date)] ?? { totals: NO_TOTALS, journal: [], register: [] }));
-  const count = (entry: Entry, sign: number): void => {
-    if (!entry.voided) indexOf(entry).totals[entry.type] += sign * toPaise(entry.amount);
+  const count = (entry: Entry, sign: 1 | -1): void => {
+    const { totals } = indexOf(entry);
+    if (!entry.voided) totals[entry.type] = addPaise(totals[entry.type], signedPaise(sign, entry.amount));
   };
   const list = (indexes: number[], { number }: Entry | Sauda): void => {
     if (!indexes.includes(pageIndexOf(number))) indexes.push(pageIndexOf(number));
@@ -71,7 +72,7 @@ function indexMonths(
 }
 
 function accountOf(party: Party | undefined, ledger: Shown<Entry>[]): Account {
-  const balance = balanceAfter(toPaise(party?.openingBalance ?? 0), ledger);
+  const balance = balanceAfter(party?.openingBalance ?? ZERO_PAISE, ledger);
   const latest = ledger.filter(({ voided }) => !voided).at(-1);
   return {
     balance,

@@ -3,9 +3,13 @@ import type { Day, Month } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 
 import { NO_SAVED_CHARGES } from '@tarazu/domain/books';
+import { ZERO_PAISE } from '@tarazu/domain/money';
 
 // The phone keeps its copy as a trader keeps paper books: a journal in the order written, a ledger for each party,
 // and an overview in front. Opening Books reads only the overview, however many entries stand behind it.
+
+/** Raise it when a page's shape changes: the copy is then fetched again. The unsent queue does not depend on it. */
+export const COPY_VERSION = 2;
 
 /** A record as the phone shows it. It is pending while a change to it has not reached the server. */
 export type Shown<Record> = Record & { pending?: boolean };
@@ -20,7 +24,7 @@ export interface Account {
   pending?: boolean;
 }
 
-export const NEW_ACCOUNT: Account = { balance: 0, brokerage: { due: 0, received: 0 } };
+export const NEW_ACCOUNT: Account = { balance: ZERO_PAISE, brokerage: { due: ZERO_PAISE, received: ZERO_PAISE } };
 
 export interface MonthIndex {
   totals: Totals;
@@ -82,7 +86,7 @@ export class Draft implements Pages {
   readonly written: Map<string, unknown>;
   private readonly base: Pages;
 
-  constructor(base: Pages) {
+  constructor(base: Pages = { read: async ({ blank }) => blank }) {
     this.base = base instanceof Draft ? base.base : base;
     this.written = new Map(base instanceof Draft ? base.written : []);
   }

@@ -5,13 +5,14 @@ import type { Draft } from './pages';
 import { omit } from 'es-toolkit';
 
 import { brokerageEntry, brokerageEntryId, mergedParties, SAUDA_SIDES, writtenEntry } from '@tarazu/domain/books';
+import { ZERO_PAISE } from '@tarazu/domain/money';
 import { fileRecords } from './filing';
 import { ledgerPage, OVERVIEW } from './pages';
 import { entryInLedger, findSauda, partiesNamed, partyOf } from './reading';
 
 const asPending = <Record>(record: Record): Record & { pending: true } => ({ ...record, pending: true });
 
-async function addParty(draft: Draft, party: Party, namesake: boolean): Promise<string> {
+async function addParty(draft: Draft, party: Party, namesake?: boolean): Promise<string> {
   const { parties } = await draft.read(OVERVIEW);
   if (parties[party.id]) return partyOf(parties, party.id)?.id ?? party.id;
 
@@ -21,7 +22,7 @@ async function addParty(draft: Draft, party: Party, namesake: boolean): Promise<
 }
 
 async function placeParty(draft: Draft, id: string, name: string | null | undefined): Promise<string> {
-  if (name) return addParty(draft, { id, version: id, name, openingBalance: 0 }, false);
+  if (name) return addParty(draft, { id, version: id, name, openingBalance: ZERO_PAISE });
   return partyOf((await draft.read(OVERVIEW)).parties, id)?.id ?? id;
 }
 

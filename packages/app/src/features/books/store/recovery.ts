@@ -2,9 +2,9 @@ import type { Entry, Party, Sauda } from '@tarazu/domain/books';
 import type { Act, BookChange } from './changes';
 import type { Overview, Pages } from './pages';
 
-import { chunk, groupBy, isEqual, keyBy, omit, pick, sortBy } from 'es-toolkit';
+import { chunk, groupBy, isEqual, keyBy, pick, sortBy } from 'es-toolkit';
 
-import { MAX_RECEIPT_ENTRIES, NO_SAVED_CHARGES } from '@tarazu/domain/books';
+import { MAX_RECEIPT_ENTRIES, NO_SAVED_CHARGES, PARTY_FIELDS } from '@tarazu/domain/books';
 import { newId } from '#platform/ids';
 import { OVERVIEW, REPLACED_VERSIONS } from './pages';
 import { partiesNamed, partyOf, readEntries, readSaudas } from './reading';
@@ -54,10 +54,7 @@ function lostWrites<Written extends Entry | Sauda>(
 function lostEntries(mine: Copy, theirs: Copy): BookChange[] {
   return Object.values(mine.entries).flatMap((entry) => {
     if (entry.saudaId) return [];
-    const fields = {
-      ...omit(entry, ['id', 'version', 'number', 'voided', 'receivedOn']),
-      partyName: partyOf(mine.parties, entry.partyId)?.name,
-    };
+    const fields = { ...entry, partyName: partyOf(mine.parties, entry.partyId)?.name };
     return lostWrites(mine, entry, theirs.entries[entry.id], {
       add: { kind: 'addEntry', fields },
       edit: (base) => ({ kind: 'editEntry', base, fields }),
@@ -70,7 +67,7 @@ function lostSaudas(mine: Copy, theirs: Copy): BookChange[] {
   return Object.values(mine.saudas).flatMap((sauda) => {
     const { number, commodity } = sauda;
     const fields = {
-      ...omit(sauda, ['id', 'version', 'number', 'voided', 'commodity']),
+      ...sauda,
       sellerName: partyOf(mine.parties, sauda.sellerId)?.name,
       buyerName: partyOf(mine.parties, sauda.buyerId)?.name,
     };
@@ -92,8 +89,6 @@ function lostReceipts(mine: Copy, theirs: Copy): BookChange[] {
       group[0] ? [{ ...group[0], kind: 'markReceived', id: newId(), entryIds: group.map(({ id }) => id) }] : [],
     );
 }
-
-const PARTY_FIELDS = ['name', 'phone', 'openingBalance'] as const;
 
 function lostParties(mine: Copy, theirs: Copy): BookChange[] {
   // An id that was only ever another name for a party holds nothing.

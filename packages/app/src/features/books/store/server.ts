@@ -4,14 +4,18 @@ import type { BookChange, BooksServer } from './changes';
 
 import { hc } from 'hono/client';
 
+import { bookChangesSchema } from '@tarazu/domain/books';
 import { fetchWithin, isRefused, json, NetworkError } from '#api';
 import { $session } from '#state';
+import { changeSchema } from './changes';
 
 type BooksApi = ReturnType<typeof hc<AppRoutes>>;
 
-const UNAUTHENTICATED = 401;
+/** "Sign in" and "update the app" find no fault in the change. */
+const WAITING_STATUSES = [401, 426];
 
-function request({ ledger, saudas }: BooksApi, change: BookChange): Promise<{ json(): Promise<unknown> }> {
+function request({ ledger, saudas }: BooksApi, queued: BookChange): Promise<{ json(): Promise<unknown> }> {
+  const change = changeSchema.encode(queued);
   const { id } = change;
   const editing = <Fields>(
     base: { id: string; version: string },
@@ -65,10 +69,11 @@ export function booksServer(address: string, userId: string): BooksServer {
         await json(request(api, change));
         return undefined;
       } catch (error) {
-        if (!isRefused(error) || error.status === UNAUTHENTICATED) throw error;
+        if (!isRefused(error) || WAITING_STATUSES.includes(error.status)) throw error;
         return { code: error.code, message: error.message };
       }
     },
-    changesAfter: (cursor) => json(api.ledger.changes.$get({ query: { cursor } })),
+    changesAfter: async (cursor) =>
+      bookChangesSchema.decode(await json(api.ledger.changes.$get({ query: { cursor } }))),
   };
 }

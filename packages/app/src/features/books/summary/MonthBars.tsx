@@ -1,11 +1,13 @@
 import type { Totals } from '@tarazu/domain/books';
 import type { Month } from '@tarazu/domain/days';
+import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 
 import { View } from 'react-native';
 
 import { earnedOf, spentOf } from '@tarazu/domain/books';
 import { formatMonth } from '@tarazu/domain/format';
+import { extentOf } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
 import { makeStyles, radius, Row, space, Stack, Text, useTheme } from '#ui';
 import { formatPaise } from '../shared/words';
@@ -29,8 +31,8 @@ export function MonthBars({
   const styles = useStyles();
   const { colors } = useTheme();
   const { t, language } = useWords();
-  const tallest = Math.max(...months.flatMap(({ totals }) => SERIES.map(({ figure }) => figure(totals))));
-  const heightOf = (paise: number): number => (paise > 0 ? Math.max(1, (paise / tallest) * PLOT_HEIGHT) : 0);
+  const tallest = extentOf(months.flatMap(({ totals }) => SERIES.map(({ figure }) => figure(totals)))).high;
+  const heightOf = (paise: Paise): number => (paise > 0 ? Math.max(1, (paise / tallest) * PLOT_HEIGHT) : 0);
 
   return (
     <Stack aria-hidden gap="xs" style={styles.chart}>

@@ -1,0 +1,41 @@
+import type { earlierVersionSchema, PartyImport } from '@tarazu/domain/books';
+import type * as z from 'zod';
+import type { PagedQuery, Query } from '#api';
+import type { PickedFile } from '#platform/files';
+
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { MAX_PARTY_FILE_BYTES, partyImportSchema } from '@tarazu/domain/books';
+import { Refusal } from '@tarazu/domain/messages';
+import { api, upload, useApiPages } from '#api';
+
+/** Reads the device's own books, once for each edition of them. */
+export function useEditionQuery<Data>(edition: number, key: unknown[], read: () => Promise<Data>): Query<Data> {
+  return useQuery({
+    queryKey: ['books', edition, ...key],
+    queryFn: read,
+    placeholderData: keepPreviousData,
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
+
+type Written = { id: string; version: string; pending?: boolean };
+
+/** Disabled for a record that was never changed. */
+export function useEarlierVersions({
+  id,
+  version,
+  pending,
+}: Written): PagedQuery<z.input<typeof earlierVersionSchema>> {
+  const key = ['bookHistory', id, version, !!pending];
+  return useApiPages(key, api.ledger.history[':id'].$get, { param: { id }, query: {} }, { enabled: version !== id });
+}
+
+export async function importParties(file: PickedFile, dryRun: boolean): Promise<PartyImport> {
+  if (file.size > MAX_PARTY_FILE_BYTES) throw new Refusal('too_large', 'party_file_too_large');
+  const fields = { dryRun: String(dryRun) };
+  return partyImportSchema.parse(await upload({ path: '/ledger/parties/import', file, fields }));
+}
