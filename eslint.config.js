@@ -6,6 +6,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 import { importRules } from './lint/imports.js';
+import { languageRules } from './lint/languages.js';
 import { phoneRuntimeRules } from './lint/phoneRuntime.js';
 import { workletRules } from './lint/worklets.js';
 
@@ -68,6 +69,7 @@ export default defineConfig(
   },
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   importRules(TESTS),
+  languageRules(TESTS),
   phoneRuntimeRules(TESTS),
   workletRules,
 );

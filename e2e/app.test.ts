@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
+import { LOCALES } from '@tarazu/domain/format';
 import { expect, test } from './support';
 
 const FIRST_LOAD_BUDGET_BYTES = 400_000;
@@ -23,6 +24,17 @@ test('the first load stays within its budget, and holds one language', async ({ 
     expect(files.filter((url) => /\/(en|hi)-/.test(url))).toEqual([expect.stringContaining('/hi-')]);
     expect(bytes).toBeLessThanOrEqual(FIRST_LOAD_BUDGET_BYTES);
   }
+});
+
+test("no file of the app holds the server's own texts", async () => {
+  const folder = new URL('../packages/app/dist/assets/', import.meta.url);
+  const scripts = readdirSync(folder).filter((file) => file.endsWith('.js'));
+  const holding = (text: string) =>
+    scripts.filter((file) => readFileSync(new URL(file, folder), 'utf8').includes(text));
+  const { shared, server } = LOCALES.hi.texts;
+
+  expect(holding((await shared()).common.refusals.number_two_points)).toEqual([expect.stringMatching(/^hi-/)]);
+  expect(holding((await server()).common.refusals.server_fault)).toEqual([]);
 });
 
 test('with no network the app reloads signed in, with what it had and with screens it had not yet opened', async ({

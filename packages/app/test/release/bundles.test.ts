@@ -13,7 +13,7 @@ const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 const testWithCompiler = HAS_COMPILER ? test : test.skip;
 
 const OWN_SOURCE = /^packages\/(app\/index\.js$|app\/build\/viewer\.webscript$|(app|chart|domain)\/src\/)/;
-const NOT_FOR_PHONES = /\.(web|test)\.tsx?$/;
+const NOT_FOR_PHONES = /\.(web|test)\.tsx?$|languages\/\w+\/server\//;
 const WEB_LIBRARY = /node_modules\/(react-native-web|react-dom|canvaskit-wasm|pdfjs-dist|idb-keyval|@simplewebauthn)\//;
 
 const bundleOf = (platform: string) => path.join(OUTPUT, platform, 'index.bundle');

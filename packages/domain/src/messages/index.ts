@@ -1,3 +1,2 @@
 export * from './codes';
 export * from './refusal';
-export * from './wording';

@@ -1,16 +1,14 @@
 import type { Language } from '@tarazu/domain/format';
-import type { Wording } from '@tarazu/domain/messages';
 import type { Trader } from '@tarazu/domain/trades';
 import type { UserRow } from '#schema/accounts';
 
 import { getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
+import { translator } from '@tarazu/domain/languages';
 import { Refusal } from '@tarazu/domain/messages';
 import { isActive } from '#features/accounts';
 import { users } from '#schema/accounts';
-
-const DELETED_USER: Wording = { en: 'Deleted user', hi: 'हटाया गया उपयोगकर्ता' };
 
 export const traderColumns = pick(getTableColumns(users), [
   'id',
@@ -32,7 +30,14 @@ export function hasProfile(user: TraderRow): boolean {
 export function toTrader(user: TraderRow, language: Language, sharesDeal: boolean): Trader {
   const { id, name, roleType, ratingAvg, ratingCount } = user;
   if (name === null || (user.hiddenAt && !sharesDeal)) {
-    return { id, name: DELETED_USER[language], roleType: null, ratingAvg: 0, ratingCount: 0, hasProfile: false };
+    return {
+      id,
+      name: translator(language)('common.deletedUser'),
+      roleType: null,
+      ratingAvg: 0,
+      ratingCount: 0,
+      hasProfile: false,
+    };
   }
   return { id, name, roleType, ratingAvg, ratingCount, hasProfile: hasProfile(user) };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatDay, formatRupees, fromDayNumber } from '@tarazu/domain/format';
+import { formatDay, formatRupees, fromDayNumber, LANGUAGES } from '@tarazu/domain/format';
 import { findDateOrder, readDay } from './days';
 import { readFigure } from './figures';
 import { findMeasure } from './measures';
@@ -79,7 +79,7 @@ test.each([
 test('whatever the app prints reads back', () => {
   const day = fc.integer({ min: 0, max: 30_000 }).map(fromDayNumber);
   fc.assert(
-    fc.property(day, fc.constantFrom('en', 'hi'), fc.nat(), (date, language, paise) => {
+    fc.property(day, fc.constantFrom(...LANGUAGES), fc.nat(), (date, language, paise) => {
       expect(readDay(formatDay(date, language))).toEqual({ 'day-first': date, 'month-first': date });
       expect(readFigure(formatRupees(paise / 100))).toEqual({ value: paise / 100 });
     }),
