@@ -95,18 +95,18 @@ export const ratingInputSchema = z.object({
 });
 export type RatingInput = z.infer<typeof ratingInputSchema>;
 
-export type Range = { min?: number; max?: number };
-export type RangeSchema = z.ZodType<Range, Range>;
+export type Range<Figure> = { min?: Figure; max?: Figure };
+export type RangeSchema<Figure> = z.ZodType<Range<Figure>, Range<Figure>>;
 
-function rangeUpTo(limit: number): RangeSchema {
-  const end = z.number().min(0).max(limit).optional();
+function rangeOf<Figure extends number>(figure: z.ZodType<Figure, Figure>): RangeSchema<Figure> {
+  const end = figure.optional();
   return z
     .object({ min: end, max: end })
     .refine(({ min = 0, max = Infinity }) => min <= max, { ...rule('range_reversed'), path: ['max'] });
 }
 
-export const quantityRangeSchema = rangeUpTo(MAX_QUANTITY);
-export const priceRangeSchema = rangeUpTo(MAX_PRICE_RUPEES);
+export const quantityRangeSchema = rangeOf(z.number().min(0).max(MAX_QUANTITY));
+export const priceRangeSchema = rangeOf(inRupees(z.number().min(0).max(MAX_PRICE_RUPEES)));
 
 const rangeEnd = z.coerce.number<number | string>().min(0);
 const priceRangeEnd = paiseFrom(inRupees(rangeEnd.max(MAX_PRICE_RUPEES) as z.ZodNumber));

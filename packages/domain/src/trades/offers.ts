@@ -57,6 +57,14 @@ export function awaitedParty({ status, latestOffer }: Pick<Negotiation, 'status'
   return status === 'active' && latestOffer ? moveAfter(latestOffer).by : null;
 }
 
+/** The offer on the table, which the awaited party may accept. */
+export function standingOffer({
+  status,
+  latestOffer,
+}: Pick<Negotiation, 'status' | 'latestOffer'>): PricedOffer | null {
+  return status === 'active' && !latestOffer?.lapsed ? latestOffer : null;
+}
+
 export function takesMessages(negotiation: NegotiationStatus, trade: TradeStatus): boolean {
   return (negotiation === 'active' && isLive(trade)) || (negotiation === 'accepted' && isDeal(trade));
 }

@@ -1,3 +1,5 @@
+import type { PricedOffer } from '.';
+
 import { describe, expect, test } from 'vitest';
 
 import { dayInIndia } from '../days';
@@ -12,6 +14,7 @@ import {
   offerInputSchema,
   paymentTermsIn,
   remainingQuantity,
+  standingOffer,
   statusOn,
   tradeInputSchema,
   voidsOffers,
@@ -64,6 +67,13 @@ describe('editing', () => {
 });
 
 describe('offers', () => {
+  test('stand until they lapse or their negotiation ends', () => {
+    const latestOffer = { lapsed: false } as PricedOffer;
+    expect(standingOffer({ status: 'active', latestOffer })).toBe(latestOffer);
+    expect(standingOffer({ status: 'active', latestOffer: { ...latestOffer, lapsed: true } })).toBeNull();
+    expect(standingOffer({ status: 'withdrawn', latestOffer })).toBeNull();
+  });
+
   const previous = { price: 550_000, quantity: 30 };
 
   test('what an offer leaves out comes from the previous one, else from the trade', () => {

@@ -7,6 +7,7 @@ import { sumBy } from 'es-toolkit';
 
 import { periodNamed } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
+import { sumPaise, toPaise, toRupees, wholeRupees } from '@tarazu/domain/money';
 import { TURNOVER_GROUPINGS } from '@tarazu/domain/organisations';
 import { useT } from '#i18n';
 import { useTurnover } from '#queries/organisations';
@@ -54,7 +55,7 @@ export function ReportTab({ filter, onFilter }: FilteredTabProps): ReactElement 
                 const ofSide = rows.filter((row) => row.side === side);
                 return {
                   label: t(`organisations.report.${side}`),
-                  value: formatRupees(Math.round(sumBy(ofSide, ({ value }) => value))),
+                  value: formatRupees(wholeRupees(toRupees(sumPaise(ofSide.map(({ value }) => toPaise(value)))))),
                   hint: t('organisations.report.count', { count: sumBy(ofSide, ({ deals }) => deals) }),
                 };
               }}

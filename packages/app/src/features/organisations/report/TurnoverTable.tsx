@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Column, Tone } from '#ui';
 
 import { formatPercentChange, formatRupees, NO_VALUE } from '@tarazu/domain/format';
+import { wholeRupees } from '@tarazu/domain/money';
 import { useFormat, useT } from '#i18n';
 import { Badge, Row, Stack, Table, Text } from '#ui';
 import { useSubjectName } from './useSubjectName';
@@ -62,7 +63,7 @@ export function TurnoverTable({ by, rows, onPressRow }: TurnoverTableProps): Rea
     },
     figure(t('organisations.report.agreed'), (row) => format.quantity(row.agreedQuantity, row.unit)),
     figure(t('organisations.report.delivered'), (row) => format.quantity(row.deliveredQuantity, row.unit)),
-    figure(t('organisations.report.value'), (row) => formatRupees(Math.round(row.value))),
+    figure(t('organisations.report.value'), (row) => formatRupees(wholeRupees(row.value))),
     // An average across commodities would mean nothing.
     ...(rows.some(({ averagePrice }) => averagePrice !== null) ? prices : []),
     figure(t('organisations.report.againstLevel'), (row) => <AgainstLevel row={row} />),

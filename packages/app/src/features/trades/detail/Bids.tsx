@@ -2,7 +2,7 @@ import type { Negotiation, TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { awaitedParty, endedWithoutDeal, isLive, totalValue } from '@tarazu/domain/trades';
+import { awaitedParty, endedWithoutDeal, isLive, standingOffer, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '#i18n';
 import { router } from '#state';
 import { Badge, CountBadge, ListRow, Rating, Row, Section, space, Stack, Text } from '#ui';
@@ -69,7 +69,7 @@ export function Bids({ trade }: { trade: TradeDetail }): ReactElement | null {
     return isWaiting ? <Section title={t('trades.detail.offers')} hint={t('trades.detail.noOffers')} /> : null;
   }
 
-  const acceptable = negotiations.filter((bid) => awaitedParty(bid) === 'owner' && !bid.latestOffer?.lapsed);
+  const acceptable = negotiations.filter((bid) => awaitedParty(bid) === 'owner' && standingOffer(bid));
   const areMine = negotiations.every(({ myParty }) => myParty === 'counterparty');
   return (
     <Section title={t(areMine ? 'trades.detail.yourNegotiation' : 'trades.detail.offers')}>

@@ -4,7 +4,7 @@ import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 
-import { tradeFormSchema, voidsOffers } from '@tarazu/domain/trades';
+import { standingOffer, tradeFormSchema, voidsOffers } from '@tarazu/domain/trades';
 import { useT } from '#i18n';
 import { editTrade, useTrade } from '#queries/trades';
 import { router } from '#state';
@@ -18,9 +18,7 @@ function EditTrade({ trade }: { trade: TradeDetail }): ReactElement {
   const t = useT();
   const [original] = useState(() => valuesOf(trade));
   const hasOffers = trade.status === 'negotiating';
-  const standing = trade.negotiations.filter(
-    ({ status, latestOffer }) => status === 'active' && latestOffer?.lapsed === false,
-  );
+  const standing = trade.negotiations.filter(standingOffer);
 
   const form = useForm({
     schema: tradeFormSchema,

@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 import type { TradeForm } from './values';
 
@@ -13,7 +14,7 @@ import { today } from '#state';
 import { ChoiceField, NumberField, Row, Stack } from '#ui';
 import { PriceCheck } from '../shared/PriceCheck';
 
-function useMandiLevel(commodityId: string | undefined): number | null {
+function useMandiLevel(commodityId: string | undefined): Rupees | null {
   const { data } = usePriceSummary({ commodityId });
   return data?.level && data.spot && isLevelFresh(data.spot.date, today()) ? data.level.price : null;
 }

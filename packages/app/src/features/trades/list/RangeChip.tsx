@@ -6,26 +6,20 @@ import { useState } from 'react';
 import { useT } from '#i18n';
 import { FilterChip, NumberField, Row, Sheet, SubmitButton, useForm } from '#ui';
 
-interface RangeChipProps {
+interface RangeChipProps<Figure> {
   label: string;
   /** The unit. */
   suffix: string;
-  write: (figure: number) => string;
-  schema: RangeSchema;
-  range: Range;
-  onChange: (range: Range) => void;
+  write: (figure: Figure) => string;
+  schema: RangeSchema<Figure>;
+  range: Range<Figure>;
+  onChange: (range: Range<Figure>) => void;
 }
 
-function RangeSheet({
-  label,
-  suffix,
-  schema,
-  range,
-  onChange,
-  onClose,
-}: RangeChipProps & { onClose: () => void }): ReactElement {
+function RangeSheet<Figure extends number>(props: RangeChipProps<Figure> & { onClose: () => void }): ReactElement {
+  const { label, suffix, schema, range, onChange, onClose } = props;
   const t = useT();
-  const form = useForm({
+  const form = useForm<Range<number>, Range<Figure>>({
     schema,
     defaultValues: range,
     onSubmit(chosen) {
@@ -50,12 +44,12 @@ function RangeSheet({
   );
 }
 
-export function RangeChip(props: RangeChipProps): ReactElement {
+export function RangeChip<Figure extends number>(props: RangeChipProps<Figure>): ReactElement {
   const t = useT();
   const [isOpen, setOpen] = useState(false);
   const { label, suffix, write, range, onChange } = props;
 
-  function describe({ min, max }: Range): string | undefined {
+  function describe({ min, max }: Range<Figure>): string | undefined {
     if (max === undefined) {
       return min === undefined ? undefined : t('trades.list.from', { figure: `${write(min)} ${suffix}` });
     }

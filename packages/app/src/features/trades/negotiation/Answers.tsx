@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { remainingQuantity, sideOf, totalValue } from '@tarazu/domain/trades';
+import { awaitedParty, remainingQuantity, sideOf, standingOffer, totalValue } from '@tarazu/domain/trades';
 import { useFormat, useT } from '#i18n';
 import { acceptOffer, endThread } from '#queries/negotiations';
 import { router } from '#state';
@@ -94,8 +94,8 @@ export function Answers({ thread }: { thread: Thread }): ReactElement {
   const accept = useAccept(thread);
   const { latestOffer, myParty } = thread;
   const isTheirs = (latestOffer?.fromParty ?? 'counterparty') !== myParty;
-  const standing = latestOffer?.lapsed ? null : latestOffer;
-  const answerable = isTheirs ? standing : null;
+  const standing = standingOffer(thread);
+  const answerable = awaitedParty(thread) === myParty ? standing : null;
   const changeLabel = isTheirs ? 'trades.answers.counter' : 'trades.answers.revise';
 
   return (

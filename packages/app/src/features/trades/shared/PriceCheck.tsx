@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { Unit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
 
@@ -14,7 +15,7 @@ interface PriceCheckProps {
   quantity: unknown;
   unit: Unit;
   /** For a quintal or a litre. */
-  mandiLevel: number | null;
+  mandiLevel: Rupees | null;
 }
 
 /** What a price comes to, and how it stands against the mandis, while it is being typed. */

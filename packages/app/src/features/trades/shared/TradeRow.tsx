@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { Trade, TradeSide } from '@tarazu/domain/trades';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -13,7 +14,7 @@ interface TradeRowProps {
   trade: Trade;
   /** The rail's colour, where the reader's side matters more than the poster's. */
   side?: TradeSide;
-  price?: number;
+  price?: Rupees;
   /** Under the name. */
   facts: string;
   /** Under the price. */

@@ -1,3 +1,4 @@
+import type { Rupees } from '@tarazu/domain/money';
 import type { Trade } from '@tarazu/domain/trades';
 import type { Translate } from '#i18n';
 
@@ -12,7 +13,7 @@ export function useTradeName({ commodityId, variety }: Pick<Trade, 'commodityId'
 }
 
 /** "3% above mandi". Both prices are for the same unit. */
-export function againstMandi(t: Translate, price: number, mandiLevel: number): string {
+export function againstMandi(t: Translate, price: Rupees, mandiLevel: Rupees): string {
   const gap = percentChange(mandiLevel, price);
   const percent = Math.round(Math.abs(gap));
   if (percent === 0) return t('trades.mandi.level');

@@ -5,6 +5,7 @@ import { memo } from 'react';
 
 import { addDays } from '@tarazu/domain/days';
 import { formatRupees } from '@tarazu/domain/format';
+import { subtractRupees } from '@tarazu/domain/money';
 import { isLive } from '@tarazu/domain/trades';
 import { AlertsButton, NotificationsHint } from '#features/alerts';
 import { useDistrictName } from '#features/catalogue';
@@ -31,7 +32,7 @@ const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { it
   const lastChange = useLastChange(trade);
   const isOnOffer = isLive(trade.status);
   const endsSoon = isOnOffer && trade.validUntil <= addDays(today(), 1);
-  const unseenChange = trade.pricePerUnit - lastSeenPrice;
+  const unseenChange = subtractRupees(trade.pricePerUnit, lastSeenPrice);
   return (
     <TradeRow
       trade={trade}
