@@ -1,4 +1,4 @@
-import type { Locale } from '../languages';
+import type { Locale } from '../languages/locale';
 
 import * as registry from '../languages/registry';
 

@@ -1,4 +1,4 @@
-import type { State } from '#places';
+import type { State } from '#places/states';
 
 export const states: Record<State, string> = {
   'Andaman and Nicobar Islands': 'अंडमान और निकोबार द्वीपसमूह',

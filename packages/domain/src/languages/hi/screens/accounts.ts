@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const accounts: ScreenTexts['accounts'] = {
   tagline: 'मंडी भाव, सौदे और आपका खाता, सब एक जगह।',

@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const books: ScreenTexts['books'] = {
   views: { label: 'दिखाएँ', parties: 'पार्टियाँ', entries: 'एंट्री', saudas: 'सौदा बही', summary: 'सारांश' },

@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const catalogue: ScreenTexts['catalogue'] = {
   commodity: 'जिंस',

@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const tabs: ScreenTexts['tabs'] = {
   all: 'मुख्य हिस्से',

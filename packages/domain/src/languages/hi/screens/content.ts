@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const content: ScreenTexts['content'] = {
   category: 'श्रेणी',

@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const moderation: ScreenTexts['moderation'] = {
   reportOrBlock: 'शिकायत या ब्लॉक करें',

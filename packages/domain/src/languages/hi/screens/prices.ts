@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const prices: ScreenTexts['prices'] = {
   search: 'जिंस या मंडी खोजें',

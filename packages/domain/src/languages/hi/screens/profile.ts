@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const profile: ScreenTexts['profile'] = {
   edit: 'प्रोफ़ाइल बदलें',

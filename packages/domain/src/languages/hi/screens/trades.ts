@@ -1,4 +1,4 @@
-import type { ScreenTexts } from '#languages';
+import type { ScreenTexts } from '#languages/locale';
 
 export const trades: ScreenTexts['trades'] = {
   you: 'आपका सौदा',

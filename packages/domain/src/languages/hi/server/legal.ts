@@ -1,4 +1,4 @@
-import type { ServerTexts } from '#languages';
+import type { ServerTexts } from '#languages/locale';
 
 export const legal: ServerTexts['legal'] = {
   terms: `यह सेवा {{operator}} चलाता है। अकाउंट बनाकर आप इन शर्तों को मानते हैं। आपकी उम्र कम से कम 18 साल होनी चाहिए।

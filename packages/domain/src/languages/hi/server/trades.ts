@@ -1,4 +1,4 @@
-import type { ServerTexts } from '#languages';
+import type { ServerTexts } from '#languages/locale';
 
 export const trades: ServerTexts['trades'] = {
   refusals: {

@@ -1,4 +1,4 @@
-import type { SharedTexts } from '#languages';
+import type { SharedTexts } from '#languages/locale';
 
 export const books: SharedTexts['books'] = {
   refusals: {
