@@ -1,7 +1,9 @@
 import type { CsvCell } from '@tarazu/domain/csv';
 import type { Language } from '@tarazu/domain/format';
-import type { ColumnRole, Findings, Measure } from '@tarazu/domain/imports';
+import type { ColumnRole, Findings, Measure, Reason } from '@tarazu/domain/imports';
 import type { Platform } from '#platform';
+
+import { memoize } from 'es-toolkit';
 
 import { toCsv } from '@tarazu/domain/csv';
 import { columnName, SEVERAL_STATES } from '@tarazu/domain/imports';
@@ -58,6 +60,8 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
     (role) => answered[role] && !findings.layout.columns.includes(role),
   );
   const t = translator(language);
+  // Thousands of rows may share one reason.
+  const word = memoize((reason: Reason) => wordReason(reason, language), { getCacheKey: JSON.stringify });
   const table: CsvCell[][] = [
     [
       t('imports.csvHeadings.line'),
@@ -70,12 +74,7 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
     const sheet = orNotFound((await openSheets(path)).find(({ name }) => name === findings.sheet));
     for await (const rows of readRejectedRows(sheet, findings.layout, findings.rejections)) {
       for (const { line, cells, reason } of rows) {
-        table.push([
-          line,
-          wordReason(reason, language),
-          ...addedRoles.map((role) => answered[role]),
-          ...standAlone(cells, findings),
-        ]);
+        table.push([line, word(reason), ...addedRoles.map((role) => answered[role]), ...standAlone(cells, findings)]);
       }
     }
   });

@@ -115,6 +115,8 @@ export const units = {
   litre: 'Litre',
 };
 
+export const unitsShort = { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L' };
+
 export const perUnit = {
   quintal: 'per quintal',
   kg: 'per kg',

@@ -15,6 +15,7 @@ export const trades = {
       'You can upload {{megabytes}} MB in {{days}} days. Remove some documents, or try again later',
     document_frozen: 'This document is part of an agreed deal, so it cannot be removed',
   },
+  unitsInAlerts: { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L' },
   alerts: {
     offer_received: {
       title: '{{commodity}}: offer of {{price}}',

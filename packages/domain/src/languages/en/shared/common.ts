@@ -1,7 +1,5 @@
 export const app = { name: 'Tarazu' };
 
-export const unitsShort = { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L' };
-
 export const common = {
   refusals: {
     value_required: 'Fill this in',

@@ -117,6 +117,8 @@ export const units: ScreenTexts['units'] = {
   litre: 'लीटर',
 };
 
+export const unitsShort: ScreenTexts['unitsShort'] = { quintal: 'क्विं.', kg: 'किलो', tonne: 'टन', litre: 'ली.' };
+
 export const perUnit: ScreenTexts['perUnit'] = {
   quintal: 'प्रति क्विंटल',
   kg: 'प्रति किलो',

@@ -16,6 +16,7 @@ export const trades: ServerTexts['trades'] = {
     upload_allowance_spent: '{{days}} दिनों में {{megabytes}} MB तक अपलोड कर सकते हैं। कुछ दस्तावेज़ हटाएँ या बाद में कोशिश करें',
     document_frozen: 'यह दस्तावेज़ पक्के सौदे का हिस्सा है, इसलिए हटाया नहीं जा सकता',
   },
+  unitsInAlerts: { quintal: 'क्विंटल', kg: 'किलो', tonne: 'टन', litre: 'लीटर' },
   alerts: {
     offer_received: {
       title: '{{commodity}}: {{price}} का ऑफ़र',

@@ -2,8 +2,6 @@ import type { SharedTexts } from '#languages/locale';
 
 export const app: SharedTexts['app'] = { name: 'तराज़ू' };
 
-export const unitsShort: SharedTexts['unitsShort'] = { quintal: 'क्विं.', kg: 'किलो', tonne: 'टन', litre: 'ली.' };
-
 export const common: SharedTexts['common'] = {
   refusals: {
     value_required: 'यह भरना ज़रूरी है',

@@ -26,7 +26,7 @@ export type TradeAlert = AlertKind<TradeFacts>;
 
 /** The values that the text of any trade alert may use. */
 function valuesOf({ trade, commodity, entry }: TradeFacts, language: Language): TextParams {
-  const unit = translator(language)(`unitsShort.${trade.unit}`);
+  const unit = translator(language)(`trades.unitsInAlerts.${trade.unit}`);
   const rate = (rupees: Rupees): string => `${formatRupees(rupees)}/${unit}`;
   const letters = [...(entry?.message ?? '')];
   return {
