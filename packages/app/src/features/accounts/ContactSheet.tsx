@@ -1,25 +1,34 @@
 import type { ReactElement } from 'react';
+import type { Write } from '#api';
 
 import { contactInputSchema } from '@tarazu/domain/accounts';
+import { perform } from '#api';
 import { useT } from '#i18n';
-import { FormSheet, TextField, useForm } from '#ui';
+import { FormSheet, TextField, toast, useForm } from '#ui';
 
 interface ContactSheetProps {
   title: string;
   hint: string;
   submitLabel: string;
-  /** The sheet closes when this resolves, and shows what it throws. */
-  onSubmit: (contact: string) => Promise<void>;
+  send: Write<string>;
+  /** The words of a toast. */
+  success: string;
+  onSent?: () => void;
   onClose: () => void;
 }
 
 /** Asks for someone else's mobile number or e-mail address. */
-export function ContactSheet({ hint, onSubmit, ...sheet }: ContactSheetProps): ReactElement {
+export function ContactSheet({ hint, send, success, onSent, ...sheet }: ContactSheetProps): ReactElement {
   const t = useT();
   const form = useForm({
     schema: contactInputSchema,
     defaultValues: { contact: '' },
-    onSubmit: ({ contact }) => onSubmit(contact).then(sheet.onClose),
+    async onSubmit({ contact }) {
+      await perform(send, contact);
+      toast.success(success);
+      onSent?.();
+      sheet.onClose();
+    },
   });
   return (
     <FormSheet form={form} {...sheet}>

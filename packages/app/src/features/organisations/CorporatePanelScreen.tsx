@@ -4,10 +4,11 @@ import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 
+import { INVITATION_DAYS } from '@tarazu/domain/organisations';
+import { ContactSheet } from '#features/accounts';
 import { useT } from '#i18n';
-import { refreshOrganisation, useIsOrgAdmin, useOrganisation } from '#queries/organisations';
+import { inviteMember, refreshOrganisation, useIsOrgAdmin, useOrganisation } from '#queries/organisations';
 import { FloatingAction, QueryView, Screen, Segmented } from '#ui';
-import { InviteSheet } from './members/InviteSheet';
 import { MembersTab } from './members/MembersTab';
 import { OrganisationMenu } from './OrganisationMenu';
 import { ReportTab } from './report/ReportTab';
@@ -65,7 +66,16 @@ export function CorporatePanelScreen({ params, setParams }: ScreenProps<'Corpora
           {(organisation) => <MembersTab organisation={organisation} onShowTrades={showTrades} />}
         </QueryView>
       )}
-      {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {isInviting && (
+        <ContactSheet
+          title={t('organisations.invitations.inviteTitle')}
+          hint={t('organisations.invitations.contactHint', { days: INVITATION_DAYS })}
+          submitLabel={t('organisations.invitations.send')}
+          send={inviteMember}
+          success={t('organisations.invitations.sent')}
+          onClose={() => setInviting(false)}
+        />
+      )}
     </Screen>
   );
 }

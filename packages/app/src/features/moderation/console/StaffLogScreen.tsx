@@ -63,10 +63,7 @@ export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'
     <ChipBar>
       <PickerChip
         label={t('moderation.console.log.actor')}
-        options={staff.map(({ id, name, contact }) => ({
-          value: id,
-          label: name ?? contact ?? '',
-        }))}
+        options={staff.map(({ id, name, contact }) => ({ value: id, label: name ?? contact ?? '' }))}
         value={actorId}
         onChange={(id) => setParams({ actorId: id })}
       />

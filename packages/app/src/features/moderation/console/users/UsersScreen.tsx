@@ -6,9 +6,10 @@ import { useState } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
 import { USER_GROUPS } from '@tarazu/domain/moderation';
+import { ContactSheet } from '#features/accounts';
 import { usePlaceName } from '#features/catalogue';
 import { useFormat, useT } from '#i18n';
-import { useAccounts } from '#queries/moderation';
+import { appointAnalyst, useAccounts } from '#queries/moderation';
 import { router } from '#state';
 import {
   EmptyState,
@@ -23,7 +24,6 @@ import {
   Text,
   useDebounced,
 } from '#ui';
-import { AppointAnalystSheet } from './AppointAnalystSheet';
 import { StandingBadges } from './StandingBadges';
 
 function openAccount({ id }: Account): void {
@@ -129,7 +129,17 @@ export function UsersScreen(): ReactElement {
       >
         {(accounts) => <AccountTable accounts={accounts} />}
       </PagedView>
-      {isAppointing && <AppointAnalystSheet onAppointed={showStaff} onClose={() => setAppointing(false)} />}
+      {isAppointing && (
+        <ContactSheet
+          title={t('moderation.console.users.appoint')}
+          hint={t('moderation.console.users.appointHint')}
+          submitLabel={t('moderation.console.users.appoint')}
+          send={appointAnalyst}
+          success={t('moderation.console.users.appointed')}
+          onSent={showStaff}
+          onClose={() => setAppointing(false)}
+        />
+      )}
     </Screen>
   );
 }
