@@ -64,7 +64,7 @@ const zones = [
   { target: 'packages', from: ['dev', 'e2e', 'bench'], message: 'The product never imports its tooling.' },
   ...layerZones(SERVER, [['schema', 'platform'], 'features', 'workflows', 'cli']),
   ...featureZones(SERVER, SERVER_FEATURES, ['cli', 'workflows']),
-  ...layerZones(APP, ['platform', ['ui', 'api', 'state', 'i18n'], 'features', 'navigation']),
+  ...layerZones(APP, ['platform', ['ui', 'api', 'state', 'i18n'], 'queries', 'features', 'navigation']),
   ...featureZones(APP, APP_FEATURES),
 ];
 
@@ -76,35 +76,71 @@ const ALLOWED_SIBLINGS = {
   app: 'domain/|chart|server/routes$',
 };
 
+const ONLY_IN_QUERIES = 'Requests, keys and the cache belong in src/queries: see docs/app.md.';
+
+/** What an app feature may not take from the layers below it. */
+const KEPT_FROM_FEATURES = [
+  {
+    regex: '^#api',
+    allowImportNames: [
+      ...['ApiError', 'NetworkError', 'errorMessage', 'isRefused', 'reportIfFault'],
+      ...['perform', 'signOut', 'useFollowNegotiation', 'useLiveEvent', 'useOnConnect'],
+    ],
+  },
+  { regex: '^hono/' },
+  { regex: '^#queries/', importNamePattern: '(_KEY|Key|Api)$' },
+  { regex: '^@tanstack/react-query$', allowImportNames: ['useMutation'] },
+].map((pattern) => ({ ...pattern, allowTypeImports: true, message: ONLY_IN_QUERIES }));
+
+function restrictedImports(name, further = []) {
+  return {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: [{ name: 'lucide-react-native', allowTypeImports: true, message: 'Its root adds 1.9 MB.' }],
+        patterns: [
+          {
+            regex: `^@tarazu/(?!${ALLOWED_SIBLINGS[name]})`,
+            message: 'Imports run one way: see docs/architecture.md.',
+          },
+          { regex: '^\\.\\./\\.\\.', message: 'Start from the # alias.' },
+          ...further,
+        ],
+      },
+    ],
+  };
+}
+
+function resolvingFor(platform) {
+  const extensions = ['.ts', '.tsx', `.${platform}.ts`, `.${platform}.tsx`];
+  // Without the first setting the plugin follows no import into a TypeScript file, and so finds no circle.
+  return { 'import-x/extensions': ['.ts', '.tsx'], 'import-x/resolver-next': [createNodeResolver({ extensions })] };
+}
+
 export function importRules(tests) {
   return [
     {
       files: ['packages/**/*.{ts,tsx}'],
       ignores: tests,
       plugins: { 'import-x': importX },
-      settings: {
-        'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.native.ts', '.native.tsx'] })],
-      },
+      settings: resolvingFor('native'),
       rules: {
+        'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }],
         'import-x/no-duplicates': 'error',
         'import-x/no-restricted-paths': ['error', { basePath: path.dirname(import.meta.dirname), zones }],
       },
     },
-    ...Object.entries(ALLOWED_SIBLINGS).map(([name, allowed]) => ({
+    { files: ['packages/**/*.web.{ts,tsx}'], settings: resolvingFor('web') },
+    ...Object.keys(ALLOWED_SIBLINGS).map((name) => ({
       files: [`packages/${name}/src/**/*.{ts,tsx}`],
       ignores: tests,
-      rules: {
-        'no-restricted-imports': [
-          'error',
-          {
-            paths: [{ name: 'lucide-react-native', allowTypeImports: true, message: 'Its root adds 1.9 MB.' }],
-            patterns: [
-              { regex: `^@tarazu/(?!${allowed})`, message: 'Imports run one way: see docs/architecture.md.' },
-              { regex: '^\\.\\./\\.\\.', message: 'Start from the # alias.' },
-            ],
-          },
-        ],
-      },
+      rules: restrictedImports(name),
     })),
+    {
+      files: [`${APP}/features/**/*.{ts,tsx}`],
+      // The books are a database on the device, which syncs by itself and not through queries.
+      ignores: [...tests, `${APP}/features/books/store/server.ts`],
+      rules: restrictedImports('app', KEPT_FROM_FEATURES),
+    },
   ];
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import type { Words } from '#i18n';
 
 import { useStore } from '@nanostores/react';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as z from 'zod/mini';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { createWords, LANGUAGE_OPTIONS, translatorFor, useLanguage, useT } from '#i18n';
+import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
+import { useWordsIn } from '#queries/words';
 import { userStore, useUser } from '#state';
 import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '#ui';
 
@@ -25,13 +25,7 @@ export function ShareTextSheet({ title, compose, onClose }: ShareTextSheetProps)
   const user = useUser();
   const screenLanguage = useLanguage();
   const language = useStore($messageLanguage) ?? screenLanguage;
-  const wording = useQuery({
-    queryKey: ['messageWords', language],
-    queryFn: async () => createWords(await translatorFor(language), language),
-    placeholderData: keepPreviousData,
-    networkMode: 'always',
-    staleTime: 'static',
-  });
+  const wording = useWordsIn(language);
   const text = wording.data ? compose(wording.data, user.name) : '';
   const share = useShareText(onClose);
 
