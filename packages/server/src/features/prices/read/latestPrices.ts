@@ -1,5 +1,5 @@
 import type { Page } from '@tarazu/domain/input';
-import type { LatestPrice, LatestPricesQuery, PricedMandi, PricedMandisQuery } from '@tarazu/domain/prices';
+import type { LatestPricesQuery, PricedMandi, PricedMandisQuery } from '@tarazu/domain/prices';
 import type { Board, ListedSeries } from './board';
 import type { ListPosition } from './listing';
 
@@ -37,9 +37,23 @@ function pageOfSeries(board: Board, lists: (readonly ListedSeries[])[], query: L
   return toPage(taken, query.limit, (series) => cursorKey(series, series.latestDate));
 }
 
-export function listLatestPrices(board: Board, query: LatestPricesQuery): Page<LatestPrice> {
+/** One write makes many lists stale, but few of their rows, and encoding those again would be a fifth of the work. */
+const encodedRows = new WeakMap<ListedSeries, Buffer>();
+
+function commaAndRow(series: ListedSeries): Buffer {
+  let bytes = encodedRows.get(series);
+  if (!bytes) {
+    bytes = Buffer.from(`,${JSON.stringify(toListedPrice(series, series.latestDate, series))}`);
+    encodedRows.set(series, bytes);
+  }
+  return bytes;
+}
+
+export function latestPricesJson(board: Board, query: LatestPricesQuery): Buffer {
   const { items, nextCursor } = pageOfSeries(board, filterSeries(board, query), query);
-  return { items: items.map((series) => toListedPrice(series, series.latestDate, series)), nextCursor };
+  const rows = items.map(commaAndRow).map((bytes, index) => (index === 0 ? bytes.subarray(1) : bytes));
+  const closing = `],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return Buffer.concat([Buffer.from('{"items":['), ...rows, Buffer.from(closing)]);
 }
 
 /** The mandis that have priced a commodity, each with the median of its varieties on its own latest day. */

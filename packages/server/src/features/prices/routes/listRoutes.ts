@@ -1,9 +1,9 @@
 import { pageOf } from '@tarazu/domain/input';
 import { latestPriceSchema, latestPricesQuerySchema, pricePointSchema, pricesQuerySchema } from '@tarazu/domain/prices';
 import { allow, createRoute, createRouter, jsonReply } from '#platform/http';
-import { listLatestPrices } from '../read/latestPrices';
+import { latestPricesJson } from '../read/latestPrices';
 import { listPricePoints } from '../read/pricePoints';
-import { storedReply } from './storedReply';
+import { storedJson, storedReply } from './storedReply';
 
 export const listRoutes = createRouter()
   .openapi(
@@ -17,7 +17,7 @@ export const listRoutes = createRouter()
     }),
     (c) => {
       const query = c.req.valid('query');
-      return storedReply(c, query, (board) => listLatestPrices(board, query));
+      return storedJson(c, query, (board) => latestPricesJson(board, query));
     },
   )
   .openapi(

@@ -31,11 +31,13 @@ interface Dependence {
   variant?: string;
 }
 
+type Content = string | Buffer;
+type JsonReply<Body> = Promise<Response & TypedResponse<Body, 200, 'json'>>;
 type Compute<Body> = (board: Board, db: Database) => Body | Promise<Body>;
 
 const repliesOf = perPlatform(
   () =>
-    new LRUCache<string, Stored, () => string | Promise<string>>({
+    new LRUCache<string, Stored, () => Content | Promise<Content>>({
       maxSize: MAX_STORED_BYTES,
       sizeCalculation: ({ gzipped }, key) => gzipped.length + key.length + BOOKKEEPING_BYTES,
       ignoreFetchAbort: true,
@@ -52,7 +54,7 @@ export async function storedText(
   c: HttpContext,
   { commodityId, variant = '' }: Dependence,
   contentType: string,
-  compute: Compute<string>,
+  compute: Compute<Content>,
 ): Promise<Response> {
   const platform = c.get('platform');
   const board = await currentBoard(platform);
@@ -71,13 +73,11 @@ export async function storedText(
   return new Response(gzipped, { headers });
 }
 
-export function storedReply<Body>(
-  c: HttpContext,
-  dependence: Dependence,
-  compute: Compute<Body>,
-): Promise<Response & TypedResponse<Body, 200, 'json'>> {
-  const reply = storedText(c, dependence, 'application/json', async (...from) =>
-    JSON.stringify(await compute(...from)),
-  );
-  return reply as Promise<Response & TypedResponse<Body, 200, 'json'>>;
+/** For a body that is JSON already. */
+export function storedJson(c: HttpContext, dependence: Dependence, compute: Compute<Content>): JsonReply<never> {
+  return storedText(c, dependence, 'application/json', compute) as JsonReply<never>;
+}
+
+export function storedReply<Body>(c: HttpContext, dependence: Dependence, compute: Compute<Body>): JsonReply<Body> {
+  return storedJson(c, dependence, async (board, db) => JSON.stringify(await compute(board, db)));
 }
