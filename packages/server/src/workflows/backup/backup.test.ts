@@ -120,7 +120,14 @@ test('a later version migrates what it restores, and an earlier one refuses its 
   await writeFile(`${migrations}/meta/_journal.json`, JSON.stringify(journal));
   await writeFile(
     `${migrations}/later.sql`,
-    'alter table trades add lots numeric; update trades set lots = quantity * 2',
+    `alter table trades add lots numeric;
+     update trades set lots = quantity * 2;
+     CREATE TYPE "public"."tallied" AS ENUM('trades');
+     create table tallies (name tallied primary key, total int);
+     insert into tallies select 'trades', count(*) from trades;
+     create view newest_version as select 2 as version;
+     create function tally() returns trigger language plpgsql as 'begin update tallies set total = total + 1; return null; end';
+     create trigger tally after insert or update on trades for each row execute function tally()`,
   );
 
   const { platform: later } = await emptyInstall({ layout: { ...SOURCE_LAYOUT, migrations } });
@@ -128,6 +135,12 @@ test('a later version migrates what it restores, and an earlier one refuses its 
   expect((await later.engine.pool.query('select lots from trades')).rows).toEqual([{ lots: '20.002' }]);
   await writeBackup(later, `${archive}.later`);
   await expect(restoreBackup(source.platform, `${archive}.later`)).rejects.toThrow('newer version');
+
+  const tallies = async () => (await later.engine.pool.query('select total from tallies')).rows;
+  await restoreBackup(later, `${archive}.later`, { overwrite: true });
+  expect(await tallies()).toEqual([{ total: 1 }]);
+  await later.engine.pool.query('update trades set lots = 0');
+  expect(await tallies()).toEqual([{ total: 2 }]);
 });
 
 test('nightly backups keep the last seven, and none for 30 days', async () => {

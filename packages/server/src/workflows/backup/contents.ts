@@ -15,16 +15,21 @@ export interface Table {
   storedColumns: string;
 }
 
-const TABLE_NAMED = /\b(?:create table(?: if not exists)?|rename to) "?(\w+)/gi;
+const OBJECT_NAMED =
+  /\b(?:create (?:or replace |unlogged )?(table|(?:materialized )?view|function|type|domain|sequence)(?: if not exists)?|rename to)\s+(?:"?public"?\.)?"?(\w+)/gi;
 
 export function readMigrations({ layout }: Platform): MigrationMeta[] {
   return readMigrationFiles({ migrationsFolder: layout.migrations });
 }
 
-/** The tables that our migrations made, so that none can be forgotten and an operator's own are left alone. */
-export async function listTables(platform: Platform, client: pg.PoolClient): Promise<Table[]> {
+/** All that our migrations have ever made, so that nothing can be forgotten and an operator's own is left alone. */
+export function listObjects(platform: Platform): { kind: string; name: string }[] {
   const statements = readMigrations(platform).flatMap(({ sql }) => sql);
-  const ours = Array.from(statements.join().matchAll(TABLE_NAMED), ([, name]) => name);
+  return Array.from(statements.join().matchAll(OBJECT_NAMED), ([, kind = 'table', name = '']) => ({ kind: kind.toLowerCase(), name }));
+}
+
+export async function listTables(platform: Platform, client: pg.PoolClient): Promise<Table[]> {
+  const ours = listObjects(platform).map(({ name }) => name);
   const { rows } = await client.query<Table>(`
     select relname as name, quote_ident(relname) as identifier, string_agg(quote_ident(attname), ', ') as "storedColumns"
     from pg_class join pg_attribute on attrelid = pg_class.oid

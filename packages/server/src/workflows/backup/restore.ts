@@ -2,6 +2,7 @@ import type { MigrationMeta } from 'drizzle-orm/migrator';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Entry } from './archiveReader';
+import type { Table } from './contents';
 import type { Manifest, OnProgress } from './format';
 
 import { difference } from 'es-toolkit';
@@ -12,7 +13,7 @@ import { OperatorError } from '#platform/operatorError';
 import { users } from '#schema/accounts';
 import { mandis } from '#schema/catalogue';
 import { openArchive } from './archiveReader';
-import { listFileKeys, listTables, readMigrations } from './contents';
+import { listFileKeys, listObjects, listTables, readMigrations } from './contents';
 import { DOCUMENTS } from './format';
 import { continueSequences, insertRows, withBareTables } from './tables';
 
@@ -29,6 +30,13 @@ async function refuseIfUnsafe(tx: Transaction, overwrite: boolean): Promise<void
     throw new OperatorError('A server is using this database. Stop it before restoring.');
 }
 
+async function dropOurObjects(platform: Platform, { client }: Transaction): Promise<void> {
+  for (const { identifier } of await listTables(platform, client)) await client.query(`drop table ${identifier} cascade`);
+  for (const { kind, name } of listObjects(platform)) {
+    if (kind !== 'table') await client.query(`drop ${kind} if exists public.${name} cascade`);
+  }
+}
+
 async function applyMigrations({ client }: Transaction, migrations: MigrationMeta[]): Promise<void> {
   for (const statement of migrations.flatMap(({ sql }) => sql)) await client.query(statement);
 }
@@ -36,10 +44,10 @@ async function applyMigrations({ client }: Transaction, migrations: MigrationMet
 async function loadEntries(
   platform: Platform,
   { client }: Transaction,
+  tables: Table[],
   entries: AsyncIterable<Entry>,
   advance: (count: number) => void,
 ): Promise<void> {
-  const tables = await listTables(platform, client);
   for await (const { name, content } of entries) {
     const [folder, key = ''] = name.split('/');
     if (folder === DOCUMENTS) {
@@ -71,10 +79,10 @@ async function replaceTables(
 
   let done = 0;
   const advance = (count: number): void => onProgress?.((done += count) / (manifest.rows + manifest.documents));
-  for (const { identifier } of await listTables(platform, client))
-    await client.query(`drop table ${identifier} cascade`);
+  await dropOurObjects(platform, tx);
   await applyMigrations(tx, migrations.slice(0, manifest.migrations));
-  await withBareTables(client, () => loadEntries(platform, tx, entries, advance));
+  const tables = await listTables(platform, client);
+  await withBareTables(client, tables, () => loadEntries(platform, tx, tables, entries, advance));
   await continueSequences(client);
   await applyMigrations(tx, migrations.slice(manifest.migrations));
   return manifest;

@@ -7,25 +7,21 @@ async function statementsFrom(client: pg.PoolClient, query: string): Promise<str
 }
 
 /**
- * Without foreign keys, tables load in any order and each reference is checked once at the end. Without triggers, they
- * get the backup's rows and no others.
+ * Without foreign keys, tables load in any order and each reference is checked once at the end. Without triggers or
+ * the rows that a migration starts them with, they get the backup's rows and no others.
  */
-export async function withBareTables(client: pg.PoolClient, load: () => Promise<void>): Promise<void> {
+export async function withBareTables(client: pg.PoolClient, tables: Table[], load: () => Promise<void>): Promise<void> {
   const keys = `from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
-  const tables = `from pg_tables where schemaname = 'public'`;
-  const strip = await statementsFrom(
+  const dropKeys = `select format('alter table %s drop constraint %I', conrelid::regclass, conname) ${keys}`;
+  const addKeys = await statementsFrom(
     client,
-    `select format('alter table %s drop constraint %I', conrelid::regclass, conname) ${keys}
-     union all select format('alter table %I disable trigger user', tablename) ${tables}`,
+    `select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) ${keys}`,
   );
-  const putBack = await statementsFrom(
-    client,
-    `select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) ${keys}
-     union all select format('alter table %I enable trigger user', tablename) ${tables}`,
-  );
-  await client.query(strip);
+  await client.query(await statementsFrom(client, dropKeys));
+  for (const { identifier } of tables) await client.query(`alter table ${identifier} disable trigger user; delete from ${identifier}`);
   await load();
-  await client.query(putBack);
+  for (const { identifier } of tables) await client.query(`alter table ${identifier} enable trigger user`);
+  await client.query(addKeys);
 }
 
 export async function insertRows(
