@@ -1,0 +1,61 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { beforeAll, expect, test, vi } from 'vitest';
+
+import { offerFormSchema, tradeFormSchema } from '@tarazu/domain/trades';
+import released from '../test/released/0.1.0/preferences.json';
+
+// Most stores are private to their screens, so they are collected as they are declared.
+const stores = vi.hoisted(() => new Map());
+vi.mock('#state', async (original) => {
+  const state = await original();
+  const collecting = (declare) => (name, shape) => stores.set(name, declare(name, shape)).get(name);
+  stores.set('theme', state.$themeChoice).set('language', state.$language);
+  stores.set('user', { get: () => state.$session.get()?.user });
+  return { ...state, deviceStore: collecting(state.deviceStore), userStore: collecting(state.userStore) };
+});
+vi.mock('#platform/network', async () => ({ $online: (await import('nanostores')).atom(true), recheckConnection() {} }));
+
+const { sessionToken, ...records } = released;
+const values = Object.fromEntries(
+  Object.entries(records).map(([key, text]) => [key.split('/').at(-1), JSON.parse(text).value]),
+);
+
+beforeAll(async () => {
+  Object.assign(localStorage, released);
+  await (await import('#state')).restoreSession();
+  const sources = import.meta.glob(['./{features,queries}/**/*.{ts,tsx}', '!**/*.test.*']);
+  for (const [file, load] of Object.entries(sources)) {
+    if (/= (device|user)Store\b/.test(readFileSync(path.join(import.meta.dirname, file), 'utf8'))) await load();
+  }
+}, 120_000);
+
+test.each(Object.entries(values))('the %s that 0.1.0 left on a device is still there', (name, value) => {
+  expect({ value: stores.get(name).get() }).toMatchObject({ value });
+});
+
+test("0.1.0's unanswered offer and trade are sent again under their old keys", async () => {
+  const [offer, trade] = values.unansweredTradeRequests;
+  vi.spyOn(Date, 'now').mockReturnValue(trade.sentAt + 60_000);
+  const fetch = vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Failed to fetch'));
+  const { postEntry } = await import('#queries/negotiations');
+  const { postTrade } = await import('#queries/trades');
+
+  const { param, json } = JSON.parse(offer.request);
+  await expect(postEntry(param.id, offerFormSchema.parse(json))).rejects.toThrow('could not be reached');
+  const drafted = tradeFormSchema.encode(tradeFormSchema.parse(stores.get('tradeDraft').get()));
+  await expect(postTrade(drafted)).rejects.toThrow('could not be reached');
+  expect(fetch.mock.calls.map(([, { headers }]) => Object.fromEntries(headers))).toMatchObject(
+    [offer, trade].map(({ key }) => ({ 'idempotency-key': key, authorization: `Bearer ${sessionToken}` })),
+  );
+});
+
+test('a user with a field that is missing or unreadable is still signed in', async () => {
+  const damaged = { ...values.user, ratingCount: undefined, staffRole: 'owner' };
+  localStorage.setItem('device/user', JSON.stringify({ version: 1, value: damaged }));
+  vi.resetModules();
+  const { $session, restoreSession } = await import('./state/session');
+  await restoreSession();
+  expect($session.get()).toMatchObject({ token: sessionToken, user: values.user });
+});
