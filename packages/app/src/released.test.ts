@@ -15,7 +15,10 @@ vi.mock('#state', async (original) => {
   stores.set('user', { get: () => state.$session.get()?.user });
   return { ...state, deviceStore: collecting(state.deviceStore), userStore: collecting(state.userStore) };
 });
-vi.mock('#platform/network', async () => ({ $online: (await import('nanostores')).atom(true), recheckConnection() {} }));
+vi.mock('#platform/network', async () => ({
+  $online: (await import('nanostores')).atom(true),
+  recheckConnection() {},
+}));
 
 const { sessionToken, ...records } = released;
 const values = Object.fromEntries(

@@ -25,7 +25,10 @@ export function readMigrations({ layout }: Platform): MigrationMeta[] {
 /** All that our migrations have ever made, so that nothing can be forgotten and an operator's own is left alone. */
 export function listObjects(platform: Platform): { kind: string; name: string }[] {
   const statements = readMigrations(platform).flatMap(({ sql }) => sql);
-  return Array.from(statements.join().matchAll(OBJECT_NAMED), ([, kind = 'table', name = '']) => ({ kind: kind.toLowerCase(), name }));
+  return Array.from(statements.join().matchAll(OBJECT_NAMED), ([, kind = 'table', name = '']) => ({
+    kind: kind.toLowerCase(),
+    name,
+  }));
 }
 
 export async function listTables(platform: Platform, client: pg.PoolClient): Promise<Table[]> {

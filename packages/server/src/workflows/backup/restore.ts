@@ -31,7 +31,8 @@ async function refuseIfUnsafe(tx: Transaction, overwrite: boolean): Promise<void
 }
 
 async function dropOurObjects(platform: Platform, { client }: Transaction): Promise<void> {
-  for (const { identifier } of await listTables(platform, client)) await client.query(`drop table ${identifier} cascade`);
+  for (const { identifier } of await listTables(platform, client))
+    await client.query(`drop table ${identifier} cascade`);
   for (const { kind, name } of listObjects(platform)) {
     if (kind !== 'table') await client.query(`drop ${kind} if exists public.${name} cascade`);
   }

@@ -18,7 +18,8 @@ export async function withBareTables(client: pg.PoolClient, tables: Table[], loa
     `select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) ${keys}`,
   );
   await client.query(await statementsFrom(client, dropKeys));
-  for (const { identifier } of tables) await client.query(`alter table ${identifier} disable trigger user; delete from ${identifier}`);
+  for (const { identifier } of tables)
+    await client.query(`alter table ${identifier} disable trigger user; delete from ${identifier}`);
   await load();
   for (const { identifier } of tables) await client.query(`alter table ${identifier} enable trigger user`);
   await client.query(addKeys);
