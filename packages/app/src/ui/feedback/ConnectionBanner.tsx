@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { useStore } from '@nanostores/react';
 import { View } from 'react-native';
@@ -28,11 +29,16 @@ function UpdateNotice(): ReactElement {
   );
 }
 
-export function ConnectionBanner(): ReactElement | null {
+export function ConnectionBanner({ column }: { column: ViewProps['style'] }): ReactElement | null {
   const styles = useStyles();
   const t = useT();
   const isOutdated = useStore($isOutdated);
-  if (useIsOnline()) return isOutdated ? <UpdateNotice /> : null;
+  if (useIsOnline())
+    return isOutdated ? (
+      <View style={column}>
+        <UpdateNotice />
+      </View>
+    ) : null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="wifi-off" size={14} tone="warning" />

@@ -68,7 +68,7 @@ export function Screen({
             {header}
           </View>
         </View>
-        <ConnectionBanner />
+        <ConnectionBanner column={column} />
         <View style={styles.fill}>
           {scroll ? (
             <Scroller
