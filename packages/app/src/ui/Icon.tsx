@@ -1,11 +1,12 @@
-import type { IconName } from './icons';
 import type { Tone } from './theme';
 
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { ICONS } from './icons';
+import * as ICONS from './icons';
 import { useTheme } from './theme';
+
+export type IconName = keyof typeof ICONS;
 
 interface IconProps {
   name: IconName;

@@ -3,7 +3,7 @@ export type { Column } from './data/Table';
 export type { FieldProps } from './form/Field';
 export type { TypedValue } from './form/TypedFields';
 export type { Form, FormOf } from './form/useForm';
-export type { IconName } from './icons';
+export type { IconName } from './Icon';
 export type { Question } from './sheets/confirm';
 export type { MenuItem } from './sheets/MenuSheet';
 export type { PeriodProps } from './sheets/PeriodChip';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { IconName } from '../icons';
+import type { IconName } from '../Icon';
 import type { TouchableProps } from './Touchable';
 
 import { ScrollView, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '../icons';
+import type { IconName } from '../Icon';
 import type { Tone } from '../theme';
 import type { TouchableProps } from './Touchable';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
-import type { IconName } from '../icons';
+import type { IconName } from '../Icon';
 
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { IconName } from '../icons';
+import type { IconName } from '../Icon';
 import type { Hue } from '../theme';
 
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ButtonProps } from '../controls/Button';
-import type { IconName } from '../icons';
+import type { IconName } from '../Icon';
 
 import { StyleSheet, View } from 'react-native';
 

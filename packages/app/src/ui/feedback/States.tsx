@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { DimensionValue } from 'react-native';
 import type { ButtonProps } from '../controls/Button';
-import type { IconName } from '../icons';
+import type { IconName } from '../Icon';
 
 import { range } from 'es-toolkit';
 import { View } from 'react-native';
