@@ -2,7 +2,7 @@ import type { RateLimit } from '#platform/limits';
 
 import * as z from 'zod';
 
-import { allow, createRoute, createRouter, jsonReply } from '#platform/http';
+import { allow, createRouter, jsonReply, route } from '#platform/http';
 import { commodities } from '#schema/catalogue';
 import { exportPersonalData } from './personalData';
 
@@ -12,11 +12,8 @@ const DOWNLOADS: RateLimit = { name: 'data-downloads', times: 10, perMinutes: 60
 const downloadSchema = z.looseObject({ version: z.number(), exportedAt: z.iso.datetime() });
 
 export const dataDownloadRoutes = createRouter().openapi(
-  createRoute({
-    method: 'get',
-    path: '/me/data',
+  route('get', '/me/data', allow('signed_in'), {
     summary: 'Everything kept about me',
-    ...allow('signed_in'),
     responses: jsonReply(downloadSchema),
   }),
   async (c) => {

@@ -6,7 +6,7 @@ import { Refusal } from '@tarazu/domain/messages';
 import { leavingSchema } from '@tarazu/domain/organisations';
 import { endMembership, orgIdOf, setOrgRole } from '#features/organisations';
 import { handOverLiveDeals } from '#features/trades';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route } from '#platform/http';
 
 /** The member's history stays with the organisation, and their unfinished deals pass to one of its admins. */
 async function releaseMember(
@@ -31,11 +31,8 @@ function leave(platform: Platform, leaver: Caller, successorId: string | undefin
 
 export const leavingRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/organisation/leave',
+    route('post', '/organisation/leave', allow('org_member'), {
       summary: 'Leave my organisation, handing it over if I am its last admin',
-      ...allow('org_member'),
       request: { body: jsonBody(leavingSchema) },
       responses: jsonReply(doneSchema),
     }),
@@ -45,11 +42,8 @@ export const leavingRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/organisation/members/{id}',
+    route('delete', '/organisation/members/{id}', allow('org_admin'), {
       summary: 'Remove a member and take over their unfinished deals',
-      ...allow('org_admin'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),

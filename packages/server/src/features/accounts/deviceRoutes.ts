@@ -1,16 +1,13 @@
 import { deviceSessionSchema, passkeySchema } from '@tarazu/domain/accounts';
 import { pageOf } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply, wholeList } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonReply, route, wholeList } from '#platform/http';
 import { endOtherSessions, listPasskeys, listSessions, removePasskey } from './devices';
 import { endSessions } from './sessions';
 
 export const deviceRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/me/passkeys',
+    route('get', '/me/passkeys', allow('signed_in'), {
       summary: 'My passkeys',
-      ...allow('signed_in'),
       responses: jsonReply(pageOf(passkeySchema)),
     }),
     async (c) => {
@@ -19,11 +16,8 @@ export const deviceRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/me/passkeys/{id}',
+    route('delete', '/me/passkeys/{id}', allow('signed_in'), {
       summary: 'Remove a passkey',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),
@@ -34,11 +28,8 @@ export const deviceRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/me/sessions',
+    route('get', '/me/sessions', allow('signed_in'), {
       summary: 'The devices on which I am signed in',
-      ...allow('signed_in'),
       responses: jsonReply(pageOf(deviceSessionSchema)),
     }),
     async (c) => {
@@ -47,11 +38,8 @@ export const deviceRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/me/sessions',
+    route('delete', '/me/sessions', allow('signed_in'), {
       summary: 'Sign out every other device',
-      ...allow('signed_in'),
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
@@ -61,11 +49,8 @@ export const deviceRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/me/sessions/{id}',
+    route('delete', '/me/sessions/{id}', allow('signed_in'), {
       summary: 'Sign out one device',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),

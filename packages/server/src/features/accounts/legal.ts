@@ -10,7 +10,7 @@ import * as z from 'zod';
 import { DELETION_PAGE_PATH, legalSchema } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
 import { translator } from '@tarazu/domain/languages';
-import { allow, createRoute, createRouter, jsonReply, languageOf } from '#platform/http';
+import { allow, createRouter, jsonReply, languageOf, route } from '#platform/http';
 
 export function operatorOf({ OPERATOR_NAME }: Settings): string {
   return OPERATOR_NAME ?? 'Tarazu';
@@ -39,11 +39,8 @@ export async function readLegal(settings: Settings, language: Language): Promise
 }
 
 export const legalRoutes = createRouter().openapi(
-  createRoute({
-    method: 'get',
-    path: '/legal',
+  route('get', '/legal', allow('public'), {
     summary: 'The terms, the privacy notice and the grievance contact',
-    ...allow('public'),
     request: { query: z.object({ language: z.enum(LANGUAGES).optional() }) },
     responses: jsonReply(legalSchema),
   }),

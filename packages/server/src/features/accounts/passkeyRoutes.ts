@@ -10,7 +10,7 @@ import * as z from 'zod';
 
 import { signedInSchema } from '@tarazu/domain/accounts';
 import { textField } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, jsonBody, jsonReply, route } from '#platform/http';
 import { deviceNameOf } from './deviceName';
 import { addPasskey, beginAddingPasskey, beginPasskeySignIn, signInWithPasskey } from './passkeys';
 
@@ -30,32 +30,23 @@ const assertion = webAuthn<AuthenticationResponseJSON>('AuthenticationResponseJS
 
 export const passkeyRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/auth/passkey/options',
+    route('post', '/auth/passkey/options', allow('public'), {
       summary: 'Start signing in with a passkey',
-      ...allow('public'),
       responses: jsonReply(requestOptions),
     }),
     async (c) => c.json(await beginPasskeySignIn(c.var.platform), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/auth/passkey/verify',
+    route('post', '/auth/passkey/verify', allow('public'), {
       summary: 'Sign in with a passkey',
-      ...allow('public'),
       request: { body: jsonBody(assertion) },
       responses: jsonReply(signedInSchema),
     }),
     async (c) => c.json(await signInWithPasskey(c.var.platform, c.req.valid('json'), deviceNameOf(c)), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/me/passkeys/options',
+    route('post', '/me/passkeys/options', allow('signed_in'), {
       summary: 'Start adding a passkey',
-      ...allow('signed_in'),
       responses: jsonReply(creationOptions),
     }),
     async (c) => {
@@ -65,11 +56,8 @@ export const passkeyRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/me/passkeys',
+    route('post', '/me/passkeys', allow('signed_in'), {
       summary: 'Add a passkey',
-      ...allow('signed_in'),
       request: { body: jsonBody(registration) },
       responses: jsonReply(doneSchema),
     }),

@@ -4,13 +4,13 @@ import { codeProofSchema, contactInputSchema, signedInSchema } from '@tarazu/dom
 import {
   allow,
   clientAddress,
-  createRoute,
   createRouter,
   DONE,
   doneSchema,
   jsonBody,
   jsonReply,
   languageOf,
+  route,
 } from '#platform/http';
 import { sendCode } from './codeDelivery';
 import { proveContact } from './codes';
@@ -20,11 +20,8 @@ import { findOrCreateUser } from './users';
 
 export const signInRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/config',
+    route('get', '/config', allow('public'), {
       summary: 'How this server can send sign-in codes',
-      ...allow('public'),
       responses: jsonReply(z.object({ mail: z.boolean(), sms: z.boolean() })),
     }),
     (c) => {
@@ -33,11 +30,8 @@ export const signInRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/auth/code',
+    route('post', '/auth/code', allow('public'), {
       summary: 'Send a one-time code to a mobile number or e-mail address',
-      ...allow('public'),
       request: { body: jsonBody(contactInputSchema) },
       responses: jsonReply(doneSchema),
     }),
@@ -47,11 +41,8 @@ export const signInRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/auth/code/verify',
+    route('post', '/auth/code/verify', allow('public'), {
       summary: 'Sign in with a code; a new contact gets an account',
-      ...allow('public'),
       request: { body: jsonBody(codeProofSchema) },
       responses: jsonReply(signedInSchema),
     }),
@@ -68,11 +59,8 @@ export const signInRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/auth/sign-out',
+    route('post', '/auth/sign-out', allow('signed_in'), {
       summary: 'End this session',
-      ...allow('signed_in'),
       responses: jsonReply(doneSchema),
     }),
     async (c) => {

@@ -1,17 +1,14 @@
 import * as z from 'zod';
 
 import { contactInputSchema, meSchema, profileChangeSchema, STAFF_ROLES } from '@tarazu/domain/accounts';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { appointAnalyst, setStaffRole } from './staffRoles';
 import { changeProfile, getUser, toMe } from './users';
 
 export const userRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/me',
+    route('get', '/me', allow('signed_in'), {
       summary: 'My account',
-      ...allow('signed_in'),
       responses: jsonReply(meSchema),
     }),
     async (c) => {
@@ -20,11 +17,8 @@ export const userRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/me',
+    route('patch', '/me', allow('signed_in'), {
       summary: 'Complete or change my profile',
-      ...allow('signed_in'),
       request: { body: jsonBody(profileChangeSchema) },
       responses: jsonReply(meSchema),
     }),
@@ -34,11 +28,8 @@ export const userRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/users/{id}/staff-role',
+    route('put', '/users/{id}/staff-role', allow('admin'), {
       summary: 'Make a user an analyst or an admin, or neither',
-      ...allow('admin'),
       request: { params: idParams, body: jsonBody(z.object({ staffRole: z.enum(STAFF_ROLES) })) },
       responses: jsonReply(meSchema),
     }),
@@ -51,11 +42,8 @@ export const userRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/analysts',
+    route('post', '/analysts', allow('admin'), {
       summary: 'Make a contact an analyst, whether or not they have signed up',
-      ...allow('admin'),
       request: { body: jsonBody(contactInputSchema) },
       responses: jsonReply(meSchema),
     }),

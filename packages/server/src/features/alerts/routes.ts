@@ -7,60 +7,45 @@ import {
   unreadAlertsSchema,
 } from '@tarazu/domain/alerts';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, jsonBody, jsonReply, route } from '#platform/http';
 import { collectPushes, releasePushes } from './devices';
 import { countUnread, listAlerts, markRead } from './inbox';
 import { changePreferences, getPreferences } from './preferences';
 
 export const alertsRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/alerts',
+    route('get', '/alerts', allow('signed_in'), {
       summary: 'My alerts, newest first, in my language',
-      ...allow('signed_in'),
       request: { query: pageQuerySchema },
       responses: jsonReply(pageOf(alertSchema)),
     }),
     async (c) => c.json(await listAlerts(c.var.platform.db, c.var.user, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/alerts/unread',
+    route('get', '/alerts/unread', allow('signed_in'), {
       summary: 'How many of my alerts are unread, counted up to 100',
-      ...allow('signed_in'),
       responses: jsonReply(unreadAlertsSchema),
     }),
     async (c) => c.json(await countUnread(c.var.platform.db, c.var.user.id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/alerts/read',
+    route('post', '/alerts/read', allow('signed_in'), {
       summary: 'Mark these alerts as read or, with no ids, all of mine',
-      ...allow('signed_in'),
       request: { body: jsonBody(alertIdsSchema.partial()) },
       responses: jsonReply(unreadAlertsSchema),
     }),
     async (c) => c.json(await markRead(c.var.platform, c.var.user.id, c.req.valid('json').alertIds), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/alerts/preferences',
+    route('get', '/alerts/preferences', allow('signed_in'), {
       summary: 'Which topics I get alerts on',
-      ...allow('signed_in'),
       responses: jsonReply(alertPreferencesSchema),
     }),
     async (c) => c.json(await getPreferences(c.var.platform.db, c.var.user.id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/alerts/preferences',
+    route('patch', '/alerts/preferences', allow('signed_in'), {
       summary: 'Switch topics on or off',
-      ...allow('signed_in'),
       request: { body: jsonBody(alertPreferencesChangeSchema) },
       responses: jsonReply(alertPreferencesSchema),
     }),
@@ -70,21 +55,15 @@ export const alertsRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/pushes/collect',
+    route('post', '/pushes/collect', allow('signed_in'), {
       summary: "This device's push token, issued on the first call, and the pushes held for it",
-      ...allow('signed_in'),
       responses: jsonReply(pushDeviceSchema),
     }),
     async (c) => c.json(await collectPushes(c.var.platform, c.var.user), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/pushes/received',
+    route('post', '/pushes/received', allow('signed_in'), {
       summary: 'Say that this device has these pushes, so that they are no longer held',
-      ...allow('signed_in'),
       request: { body: jsonBody(alertIdsSchema) },
       responses: jsonReply(doneSchema),
     }),

@@ -2,17 +2,14 @@ import * as z from 'zod';
 
 import { commodityInputSchema, commodityQuerySchema, commoditySchema } from '@tarazu/domain/catalogue';
 import { pageOf } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, pageOfList } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, pageOfList, route } from '#platform/http';
 import { changeCommodity, createCommodity, getCommodity, isUnitLocked } from './commodities';
 import { searchCommodities } from './search';
 
 export const commodityRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/commodities',
+    route('get', '/commodities', allow('signed_in'), {
       summary: 'Commodities by name, or best match first',
-      ...allow('signed_in'),
       request: { query: commodityQuerySchema },
       responses: jsonReply(pageOf(commoditySchema)),
     }),
@@ -22,11 +19,8 @@ export const commodityRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/commodities/{id}',
+    route('get', '/commodities/{id}', allow('signed_in'), {
       summary: 'A commodity',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(commoditySchema.extend({ unitLocked: z.boolean() })),
     }),
@@ -37,22 +31,16 @@ export const commodityRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/commodities',
+    route('post', '/commodities', allow('admin'), {
       summary: 'Add a commodity',
-      ...allow('admin'),
       request: { body: jsonBody(commodityInputSchema) },
       responses: jsonReply(commoditySchema),
     }),
     async (c) => c.json(await createCommodity(c.var.platform, c.req.valid('json'), c.var.user.id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/commodities/{id}',
+    route('patch', '/commodities/{id}', allow('admin'), {
       summary: 'Change or deactivate a commodity',
-      ...allow('admin'),
       request: { params: idParams, body: jsonBody(commodityInputSchema.partial()) },
       responses: jsonReply(commoditySchema),
     }),

@@ -2,18 +2,15 @@ import * as z from 'zod';
 
 import { mandiInputSchema, mandiQuerySchema, mandiSchema } from '@tarazu/domain/catalogue';
 import { pageOf } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply, pageOfList } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, pageOfList, route } from '#platform/http';
 import { findLikelyDuplicates } from './duplicates';
 import { changeMandi, createMandi, getMandi } from './mandis';
 import { searchMandis } from './search';
 
 export const mandiRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/mandis',
+    route('get', '/mandis', allow('signed_in'), {
       summary: 'Mandis by name, or best match first',
-      ...allow('signed_in'),
       request: { query: mandiQuerySchema },
       responses: jsonReply(pageOf(mandiSchema)),
     }),
@@ -23,11 +20,8 @@ export const mandiRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/mandi-duplicates',
+    route('get', '/mandi-duplicates', allow('admin'), {
       summary: 'Pairs of mandis that may be one',
-      ...allow('admin'),
       request: { query: mandiQuerySchema },
       responses: jsonReply(pageOf(z.object({ first: mandiSchema, second: mandiSchema }))),
     }),
@@ -37,33 +31,24 @@ export const mandiRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/mandis/{id}',
+    route('get', '/mandis/{id}', allow('signed_in'), {
       summary: 'A mandi',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(mandiSchema),
     }),
     async (c) => c.json(await getMandi(c.var.platform.db, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/mandis',
+    route('post', '/mandis', allow('admin'), {
       summary: 'Add a mandi',
-      ...allow('admin'),
       request: { body: jsonBody(mandiInputSchema) },
       responses: jsonReply(mandiSchema),
     }),
     async (c) => c.json(await createMandi(c.var.platform, c.req.valid('json'), c.var.user.id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/mandis/{id}',
+    route('patch', '/mandis/{id}', allow('admin'), {
       summary: 'Change or deactivate a mandi',
-      ...allow('admin'),
       request: { params: idParams, body: jsonBody(mandiInputSchema.partial()) },
       responses: jsonReply(mandiSchema),
     }),

@@ -1,59 +1,44 @@
 import { newPostSchema, newsQuerySchema, postChangeSchema, postSchema, postTeaserSchema } from '@tarazu/domain/content';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { changePost, getPost, listNews, listNewsForStaff, publishPost } from './news';
 
 export const newsRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/news',
+    route('get', '/news', allow('signed_in'), {
       summary: "Published news, the reader's language first and then the newest",
-      ...allow('signed_in'),
       request: { query: newsQuerySchema },
       responses: jsonReply(pageOf(postTeaserSchema)),
     }),
     async (c) => c.json(await listNews(c.var.platform.db, c.req.valid('query'), c.var.user.language), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/news/{id}',
+    route('get', '/news/{id}', allow('signed_in'), {
       summary: 'A news post',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(postSchema),
     }),
     async (c) => c.json(await getPost(c.var.platform.db, c.req.valid('param').id, c.var.user), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/staff/news',
+    route('get', '/staff/news', allow('analyst'), {
       summary: 'All news, unpublished posts too, newest first',
-      ...allow('analyst'),
       request: { query: pageQuerySchema },
       responses: jsonReply(pageOf(postTeaserSchema)),
     }),
     async (c) => c.json(await listNewsForStaff(c.var.platform.db, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/news',
+    route('post', '/news', allow('analyst'), {
       summary: 'Publish a news post',
-      ...allow('analyst'),
       request: { body: jsonBody(newPostSchema) },
       responses: jsonReply(postSchema),
     }),
     async (c) => c.json(await publishPost(c.var.platform, c.var.user, c.req.valid('json')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/news/{id}',
+    route('patch', '/news/{id}', allow('analyst'), {
       summary: 'Edit, unpublish or publish again a news post',
-      ...allow('analyst'),
       request: { params: idParams, body: jsonBody(postChangeSchema) },
       responses: jsonReply(postSchema),
     }),

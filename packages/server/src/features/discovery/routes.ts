@@ -1,13 +1,10 @@
 import { discoverySchema } from '@tarazu/domain/discovery';
-import { allow, createRoute, createRouter, idParams, jsonReply } from '#platform/http';
+import { allow, createRouter, idParams, jsonReply, route } from '#platform/http';
 import { discoverPrice } from './discovery';
 
 export const discoveryRoutes = createRouter().openapi(
-  createRoute({
-    method: 'get',
-    path: '/commodities/{id}/discovery',
+  route('get', '/commodities/{id}/discovery', allow('signed_in'), {
     summary: "The last seven days' mandi prices beside the deals agreed in them",
-    ...allow('signed_in'),
     request: { params: idParams },
     responses: jsonReply(discoverySchema),
   }),

@@ -1,25 +1,19 @@
 import { pageOf } from '@tarazu/domain/input';
 import { blockedUserSchema } from '@tarazu/domain/moderation';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply, wholeList } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonReply, route, wholeList } from '#platform/http';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 
 export const blockRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/blocks',
+    route('get', '/blocks', allow('signed_in'), {
       summary: 'The users I have blocked',
-      ...allow('signed_in'),
       responses: jsonReply(pageOf(blockedUserSchema)),
     }),
     async (c) => c.json(wholeList(await listBlockedUsers(c.var.platform.db, c.var.user.id)), 200),
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/blocks/{id}',
+    route('put', '/blocks/{id}', allow('signed_in'), {
       summary: 'Block a user',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),
@@ -29,11 +23,8 @@ export const blockRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/blocks/{id}',
+    route('delete', '/blocks/{id}', allow('signed_in'), {
       summary: 'Unblock a user',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),

@@ -9,7 +9,7 @@ import {
   staffOverviewSchema,
   usersQuerySchema,
 } from '@tarazu/domain/moderation';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { findAccounts, getAccountDetail } from './accounts';
 import { readStaffOverview } from './overview';
 import { readStaffLog } from './staffLog';
@@ -17,54 +17,39 @@ import { reinstateUser, suspendUser } from './suspension';
 
 export const consoleRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/staff/overview',
+    route('get', '/staff/overview', allow('admin'), {
       summary: 'What waits for an admin',
-      ...allow('admin'),
       responses: jsonReply(staffOverviewSchema),
     }),
     async (c) => c.json(await readStaffOverview(c.var.platform), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/staff/log',
+    route('get', '/staff/log', allow('admin'), {
       summary: 'What staff have done, newest first',
-      ...allow('admin'),
       request: { query: staffLogQuerySchema },
       responses: jsonReply(pageOf(staffLogEntrySchema)),
     }),
     async (c) => c.json(await readStaffLog(c.var.platform.db, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/users',
+    route('get', '/users', allow('admin'), {
       summary: 'Find users, newest first',
-      ...allow('admin'),
       request: { query: usersQuerySchema },
       responses: jsonReply(pageOf(accountSchema)),
     }),
     async (c) => c.json(await findAccounts(c.var.platform.db, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/users/{id}/account',
+    route('get', '/users/{id}/account', allow('admin'), {
       summary: 'A user’s contact, roles and record',
-      ...allow('admin'),
       request: { params: idParams },
       responses: jsonReply(accountDetailSchema),
     }),
     async (c) => c.json(await getAccountDetail(c.var.platform, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/users/{id}/suspension',
+    route('put', '/users/{id}/suspension', allow('admin'), {
       summary: 'Suspend a user, or lift the suspension',
-      ...allow('admin'),
       request: { params: idParams, body: jsonBody(z.object({ suspended: z.boolean() })) },
       responses: jsonReply(accountDetailSchema),
     }),

@@ -1,37 +1,21 @@
 import { contactInputSchema } from '@tarazu/domain/accounts';
 import { pageOf } from '@tarazu/domain/input';
 import { receivedInvitationSchema, sentInvitationSchema } from '@tarazu/domain/organisations';
-import {
-  allow,
-  createRoute,
-  createRouter,
-  DONE,
-  doneSchema,
-  idParams,
-  jsonBody,
-  jsonReply,
-  wholeList,
-} from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route, wholeList } from '#platform/http';
 import { acceptInvitation, declineInvitation, invite, listReceivedInvitations, revokeInvitation } from './invitations';
 
 export const invitationRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/organisation/invitations',
+    route('post', '/organisation/invitations', allow('org_admin'), {
       summary: 'Invite a mobile number or e-mail address, or renew its invitation',
-      ...allow('org_admin'),
       request: { body: jsonBody(contactInputSchema) },
       responses: jsonReply(sentInvitationSchema),
     }),
     async (c) => c.json(await invite(c.var.platform, c.var.user, c.req.valid('json').contact), 200),
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/organisation/invitations/{id}',
+    route('delete', '/organisation/invitations/{id}', allow('org_admin'), {
       summary: 'Revoke an invitation',
-      ...allow('org_admin'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),
@@ -41,11 +25,8 @@ export const invitationRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/invitations',
+    route('get', '/invitations', allow('signed_in'), {
       summary: 'Invitations that wait for my answer',
-      ...allow('signed_in'),
       responses: jsonReply(pageOf(receivedInvitationSchema)),
     }),
     async (c) => {
@@ -54,11 +35,8 @@ export const invitationRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/invitations/{id}/accept',
+    route('post', '/invitations/{id}/accept', allow('with_profile'), {
       summary: 'Join the organisation',
-      ...allow('with_profile'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),
@@ -68,11 +46,8 @@ export const invitationRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/invitations/{id}/decline',
+    route('post', '/invitations/{id}/decline', allow('signed_in'), {
       summary: 'Decline; the organisation is not told',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),

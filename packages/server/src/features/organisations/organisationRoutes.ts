@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { ORG_ROLES } from '@tarazu/domain/accounts';
 import { organisationInputSchema, organisationSchema } from '@tarazu/domain/organisations';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { setOrgRole } from './members';
 import { createOrganisation, dissolveOrganisation, editOrganisation, readOrganisation } from './organisations';
 import { orgIdOf } from './roster';
@@ -10,43 +10,31 @@ import { orgIdOf } from './roster';
 // No route takes an organisation's id: each works on the caller's own.
 export const organisationRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/organisation',
+    route('post', '/organisation', allow('with_profile'), {
       summary: 'Found an organisation, and become its admin',
-      ...allow('with_profile'),
       request: { body: jsonBody(organisationInputSchema) },
       responses: jsonReply(organisationSchema),
     }),
     async (c) => c.json(await createOrganisation(c.var.platform, c.var.user.id, c.req.valid('json')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/organisation',
+    route('get', '/organisation', allow('org_member'), {
       summary: 'My organisation and its members',
-      ...allow('org_member'),
       responses: jsonReply(organisationSchema),
     }),
     async (c) => c.json(await readOrganisation(c.var.platform, c.var.user), 200),
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/organisation',
+    route('put', '/organisation', allow('org_admin'), {
       summary: 'Change its name and GST number',
-      ...allow('org_admin'),
       request: { body: jsonBody(organisationInputSchema) },
       responses: jsonReply(organisationSchema),
     }),
     async (c) => c.json(await editOrganisation(c.var.platform, c.var.user, c.req.valid('json')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/organisation',
+    route('delete', '/organisation', allow('org_admin'), {
       summary: 'Dissolve it',
-      ...allow('org_admin'),
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
@@ -56,11 +44,8 @@ export const organisationRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/organisation/members/{id}/role',
+    route('put', '/organisation/members/{id}/role', allow('org_admin'), {
       summary: 'Make a member an org admin, or an ordinary member again',
-      ...allow('org_admin'),
       request: { params: idParams, body: jsonBody(z.object({ orgRole: z.enum(ORG_ROLES) })) },
       responses: jsonReply(doneSchema),
     }),

@@ -7,17 +7,14 @@ import {
   turnoverRowSchema,
 } from '@tarazu/domain/organisations';
 import { todayOn } from '#platform';
-import { allow, createRoute, createRouter, jsonReply, wholeList } from '#platform/http';
+import { allow, createRouter, jsonReply, route, wholeList } from '#platform/http';
 import { listMemberDeals, readOpenVolume } from './panel';
 import { readTurnover } from './turnover';
 
 export const panelRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/organisation/open-volume',
+    route('get', '/organisation/open-volume', allow('org_member'), {
       summary: 'Open volume for each commodity: all of it for org admins, else my own',
-      ...allow('org_member'),
       responses: jsonReply(pageOf(openVolumeSchema)),
     }),
     async (c) => {
@@ -26,22 +23,16 @@ export const panelRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/organisation/deals',
+    route('get', '/organisation/deals', allow('org_member'), {
       summary: 'Trades that members posted or offered on: all for org admins, else my own',
-      ...allow('org_member'),
       request: { query: memberDealsQuerySchema },
       responses: jsonReply(pageOf(memberDealSchema)),
     }),
     async (c) => c.json(await listMemberDeals(c.var.platform, c.var.user, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/organisation/turnover',
+    route('get', '/organisation/turnover', allow('org_admin'), {
       summary: 'Agreed and delivered volume, and average price against the mandi level',
-      ...allow('org_admin'),
       request: { query: turnoverQuerySchema },
       responses: jsonReply(pageOf(turnoverRowSchema)),
     }),

@@ -13,7 +13,7 @@ import {
   tradeInputSchema,
   tradeSchema,
 } from '@tarazu/domain/trades';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { consentToCancel, keepDeal, markDelivered } from './deals';
 import { getTradeDetail } from './detail';
 import { idempotencyHeaders } from './idempotency';
@@ -21,7 +21,7 @@ import { listMarket } from './market/market';
 import { countDealsNeedingAttention, listMyDeals } from './myDeals/myDeals';
 import { closeTrade, editTrade, postTrade } from './posting';
 
-const onOneTrade = { ...allow('signed_in'), request: { params: idParams }, responses: jsonReply(tradeDetailSchema) };
+const onOneTrade = { request: { params: idParams }, responses: jsonReply(tradeDetailSchema) };
 
 async function detailAfter(act: DealAct, { platform, user }: HttpEnv['Variables'], id: string): Promise<TradeDetail> {
   await act(platform, user.id, id);
@@ -30,22 +30,16 @@ async function detailAfter(act: DealAct, { platform, user }: HttpEnv['Variables'
 
 export const tradeRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/trades',
+    route('get', '/trades', allow('signed_in'), {
       summary: 'Search the open and negotiating trades',
-      ...allow('signed_in'),
       request: { query: marketQuerySchema },
       responses: jsonReply(pageOf(tradeSchema)),
     }),
     async (c) => c.json(await listMarket(c.var.platform, c.var.user, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/trades',
+    route('post', '/trades', allow('with_profile'), {
       summary: 'Post a trade',
-      ...allow('with_profile'),
       request: { headers: idempotencyHeaders, body: jsonBody(tradeInputSchema) },
       responses: jsonReply(tradeDetailSchema),
     }),
@@ -56,16 +50,13 @@ export const tradeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({ method: 'get', path: '/trades/{id}', summary: 'A trade, as far as I may see it', ...onOneTrade }),
+    route('get', '/trades/{id}', allow('signed_in'), { summary: 'A trade, as far as I may see it', ...onOneTrade }),
     async (c) => c.json(await getTradeDetail(c.var.platform, c.var.user, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/trades/{id}',
+    route('patch', '/trades/{id}', allow('with_profile'), {
       summary: 'Edit my trade',
       ...onOneTrade,
-      ...allow('with_profile'),
       request: { params: idParams, body: jsonBody(tradeEditSchema) },
     }),
     async (c) => {
@@ -74,53 +65,41 @@ export const tradeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({ method: 'post', path: '/trades/{id}/close', summary: 'Close my trade', ...onOneTrade }),
+    route('post', '/trades/{id}/close', allow('signed_in'), { summary: 'Close my trade', ...onOneTrade }),
     async (c) => c.json(await detailAfter(closeTrade, c.var, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/trades/{id}/delivered',
+    route('post', '/trades/{id}/delivered', allow('signed_in'), {
       summary: 'Mark my deal delivered. It is completed once both parties have',
       ...onOneTrade,
     }),
     async (c) => c.json(await detailAfter(markDelivered, c.var, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/trades/{id}/cancellation',
+    route('post', '/trades/{id}/cancellation', allow('signed_in'), {
       summary: "Ask to cancel my deal, or agree to the other party's request",
       ...onOneTrade,
     }),
     async (c) => c.json(await detailAfter(consentToCancel, c.var, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/trades/{id}/cancellation',
+    route('delete', '/trades/{id}/cancellation', allow('signed_in'), {
       summary: 'Take back or decline a request to cancel my deal',
       ...onOneTrade,
     }),
     async (c) => c.json(await detailAfter(keepDeal, c.var, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/my-deals',
+    route('get', '/my-deals', allow('signed_in'), {
       summary: 'The trades that I posted or bid on, those that wait for me first',
-      ...allow('signed_in'),
       request: { query: myDealsQuerySchema },
       responses: jsonReply(pageOf(myDealSchema)),
     }),
     async (c) => c.json(await listMyDeals(c.var.platform, c.var.user, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/my-deals/attention',
+    route('get', '/my-deals/attention', allow('signed_in'), {
       summary: 'How many of my deals wait for me',
-      ...allow('signed_in'),
       responses: jsonReply(attentionSchema),
     }),
     async (c) => c.json(await countDealsNeedingAttention(c.var.platform, c.var.user.id), 200),

@@ -1,28 +1,22 @@
 import * as z from 'zod';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { allow, createRoute, createRouter, jsonReply } from '.';
+import { allow, createRouter, jsonReply, route } from '.';
 
 const OK = { status: 'ok' } as const;
 const okReply = jsonReply(z.object({ status: z.literal('ok') }));
 
 export const healthRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/health',
+    route('get', '/health', allow('public'), {
       summary: 'The process is up',
-      ...allow('public'),
       responses: okReply,
     }),
     (c) => c.json(OK, 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/ready',
+    route('get', '/ready', allow('public'), {
       summary: 'The database answers',
-      ...allow('public'),
       responses: okReply,
     }),
     async (c) => {

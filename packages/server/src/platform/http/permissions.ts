@@ -24,11 +24,11 @@ const PERMISSIONS = {
 
 export type Permission = 'public' | keyof typeof PERMISSIONS;
 
-export interface RouteAccess {
+export type RouteAccess = {
   'x-permission': Permission;
   security: Record<string, string[]>[];
   middleware: MiddlewareHandler<HttpEnv>;
-}
+};
 
 interface BodyLimit {
   maxBodyBytes?: number;

@@ -1,4 +1,6 @@
+import type { RouteConfig } from '@hono/zod-openapi';
 import type { HttpEnv } from './context';
+import type { RouteAccess } from './permissions';
 
 import { OpenAPIHono } from '@hono/zod-openapi';
 import * as z from 'zod';
@@ -21,6 +23,20 @@ export function createRouter(): OpenAPIHono<HttpEnv> {
       if (!result.success) throw refusalFromError(result.error);
     },
   });
+}
+
+/** A route cannot be declared without saying who may use it. */
+export function route<
+  Method extends RouteConfig['method'],
+  Path extends string,
+  Details extends Pick<RouteConfig, 'summary' | 'description' | 'request' | 'responses'>,
+>(
+  method: Method,
+  path: Path,
+  access: RouteAccess,
+  details: Details,
+): { method: Method; path: Path } & RouteAccess & Details {
+  return { method, path, ...access, ...details };
 }
 
 /** Without `required`, a request that has no body would skip validation. */

@@ -10,7 +10,7 @@ import { languageOfTag } from '@tarazu/domain/format';
 import { parseOrRefuse } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { findUserByContact, proveContact, sendCode } from '#features/accounts';
-import { allow, clientAddress, createRoute, createRouter, languageOf, statusOf } from '#platform/http';
+import { allow, clientAddress, createRouter, languageOf, route, statusOf } from '#platform/http';
 import { requestDeletion } from './deletion';
 import { renderPage } from './page';
 
@@ -21,11 +21,8 @@ const CONTENT_SECURITY_POLICY =
 const formSchema = z.object({ contact: z.string().default(''), code: z.string().optional() });
 type PageForm = z.infer<typeof formSchema>;
 
-const pageRoute = {
-  path: DELETION_PAGE_PATH,
-  ...allow('public', { maxBodyBytes: 4096 }),
-  responses: { 200: { description: 'A web page' } },
-};
+const allowForm = allow('public', { maxBodyBytes: 4096 });
+const webPage = { responses: { 200: { description: 'A web page' } } };
 
 function pageLanguage(c: HttpContext): Language {
   return languageOfTag(c.req.query('language')) ?? languageOf(c);
@@ -52,13 +49,16 @@ async function takeStep(c: HttpContext, form: PageForm): Promise<PageStep> {
 }
 
 export const deletionPageRoutes = createRouter()
-  .openapi(createRoute({ ...pageRoute, method: 'get', summary: 'The page for asking deletion without the app' }), (c) =>
-    showStep(c, { name: 'contact', contact: '' }),
+  .openapi(
+    route('get', DELETION_PAGE_PATH, allowForm, {
+      ...webPage,
+      summary: 'The page for asking deletion without the app',
+    }),
+    (c) => showStep(c, { name: 'contact', contact: '' }),
   )
   .openapi(
-    createRoute({
-      ...pageRoute,
-      method: 'post',
+    route('post', DELETION_PAGE_PATH, allowForm, {
+      ...webPage,
       summary: 'That page’s form: first the contact, then the contact and its code',
       request: { body: { required: true, content: { 'application/x-www-form-urlencoded': { schema: formSchema } } } },
     }),

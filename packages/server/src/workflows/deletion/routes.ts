@@ -1,26 +1,20 @@
 import { pageOf } from '@tarazu/domain/input';
 import { deletionRequestSchema, deletionRequestsQuerySchema } from '@tarazu/domain/moderation';
 import { listDeletionRequests, withdrawDeletionRequest } from '#features/moderation';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonReply, route } from '#platform/http';
 import { completeDeletion, requestDeletion } from './deletion';
 
 export const deletionRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/deletion-requests',
+    route('post', '/deletion-requests', allow('signed_in'), {
       summary: 'Ask for my data to be deleted',
-      ...allow('signed_in'),
       responses: jsonReply(deletionRequestSchema),
     }),
     async (c) => c.json(await requestDeletion(c.var.platform, c.var.user.id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/me/deletion-request',
+    route('delete', '/me/deletion-request', allow('signed_in'), {
       summary: 'Withdraw my request while it is pending',
-      ...allow('signed_in'),
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
@@ -29,22 +23,16 @@ export const deletionRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/deletion-requests',
+    route('get', '/deletion-requests', allow('admin'), {
       summary: 'Deletion requests',
-      ...allow('admin'),
       request: { query: deletionRequestsQuerySchema },
       responses: jsonReply(pageOf(deletionRequestSchema)),
     }),
     async (c) => c.json(await listDeletionRequests(c.var.platform.db, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/deletion-requests/{id}/complete',
+    route('post', '/deletion-requests/{id}/complete', allow('admin'), {
       summary: 'Erase the user’s data, for good',
-      ...allow('admin'),
       request: { params: idParams },
       responses: jsonReply(deletionRequestSchema),
     }),

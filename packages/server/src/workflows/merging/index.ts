@@ -1,16 +1,13 @@
 import { commoditySchema, mandiSchema, mergeInputSchema } from '@tarazu/domain/catalogue';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { mergeCommodities, mergeMandis } from './merge';
 
 const request = { params: idParams, body: jsonBody(mergeInputSchema) };
 
 export const mergingRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/mandis/{id}/merge',
+    route('post', '/mandis/{id}/merge', allow('admin'), {
       summary: 'Merge a duplicate mandi into the one to keep',
-      ...allow('admin'),
       request,
       responses: jsonReply(mandiSchema),
     }),
@@ -20,11 +17,8 @@ export const mergingRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/commodities/{id}/merge',
+    route('post', '/commodities/{id}/merge', allow('admin'), {
       summary: 'Merge a duplicate commodity into the one to keep',
-      ...allow('admin'),
       request,
       responses: jsonReply(commoditySchema),
     }),

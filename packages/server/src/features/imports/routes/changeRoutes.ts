@@ -10,7 +10,6 @@ import {
 import { parseOrRefuse } from '@tarazu/domain/input';
 import {
   allow,
-  createRoute,
   createRouter,
   DONE,
   doneSchema,
@@ -18,6 +17,7 @@ import {
   jsonBody,
   jsonReply,
   languageOf,
+  route,
 } from '#platform/http';
 import { answerDraft, chooseNames, createDraft, discardDraft } from '../drafts';
 import { examineFile } from '../examine';
@@ -34,11 +34,8 @@ function current(c: HttpContext, id: string): Promise<PriceImportDetail> {
 
 export const changeRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/prices/bulk',
+    route('post', '/prices/bulk', allowUpload, {
       summary: 'Import a price file in one step',
-      ...allowUpload,
       request: { body: uploadBody(Object.keys(typedAnswersSchema.shape)) },
       responses: jsonReply(bulkReportSchema),
     }),
@@ -52,11 +49,8 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/imports',
+    route('post', '/imports', allowUpload, {
       summary: 'Upload a price file as a draft, to answer for and preview',
-      ...allowUpload,
       request: { body: uploadBody() },
       responses: importReply,
     }),
@@ -69,11 +63,8 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/imports/{id}',
+    route('patch', '/imports/{id}', allow('analyst'), {
       summary: 'Add to the answers of a draft and preview it again',
-      ...allow('analyst'),
       request: { params: idParams, body: jsonBody(importAnswersSchema) },
       responses: importReply,
     }),
@@ -86,11 +77,8 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/imports/{id}/names',
+    route('post', '/imports/{id}/names', allow('analyst'), {
       summary: 'Map or skip unknown names, for this file and later ones',
-      ...allow('analyst'),
       request: { params: idParams, body: jsonBody(nameChoicesSchema) },
       responses: importReply,
     }),
@@ -101,11 +89,8 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/imports/{id}/save',
+    route('post', '/imports/{id}/save', allow('analyst'), {
       summary: 'Start saving a draft',
-      ...allow('analyst'),
       request: { params: idParams },
       responses: importReply,
     }),
@@ -116,11 +101,8 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/imports/{id}/undo',
+    route('post', '/imports/{id}/undo', allow('analyst'), {
       summary: 'Start undoing a saved import',
-      ...allow('analyst'),
       request: { params: idParams },
       responses: importReply,
     }),
@@ -131,11 +113,8 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/imports/{id}',
+    route('delete', '/imports/{id}', allow('analyst'), {
       summary: 'Discard a draft',
-      ...allow('analyst'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),

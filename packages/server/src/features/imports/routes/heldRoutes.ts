@@ -1,26 +1,20 @@
 import { heldDecisionSchema, heldPriceSchema } from '@tarazu/domain/imports';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { allow, createRoute, createRouter, DONE, doneSchema, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, jsonBody, jsonReply, route } from '#platform/http';
 import { confirmHeldPrices, discardHeldPrices, listHeldPrices } from '../heldPrices';
 
 export const heldRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/held-prices',
+    route('get', '/held-prices', allow('analyst'), {
       summary: 'Implausible prices that wait for staff',
-      ...allow('analyst'),
       request: { query: pageQuerySchema },
       responses: jsonReply(pageOf(heldPriceSchema)),
     }),
     async (c) => c.json(await listHeldPrices(c.var.platform.db, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/held-prices/decisions',
+    route('post', '/held-prices/decisions', allow('analyst'), {
       summary: 'Confirm or discard held prices',
-      ...allow('analyst'),
       request: { body: jsonBody(heldDecisionSchema) },
       responses: jsonReply(doneSchema),
     }),

@@ -12,7 +12,7 @@ import {
 } from '@tarazu/domain/imports';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { readCatalogue } from '#features/catalogue';
-import { allow, createRoute, createRouter, idParams, jsonReply, languageOf, pageOfList } from '#platform/http';
+import { allow, createRouter, idParams, jsonReply, languageOf, pageOfList, route } from '#platform/http';
 import { findMissingMandis } from '../missingMandis';
 import { withSuggestions } from '../names/suggestions';
 import { getFindings, getImport, listImports, toListedRow } from '../records';
@@ -20,33 +20,24 @@ import { rejectedRowsCsv } from '../rejectedFile';
 
 export const readRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/imports',
+    route('get', '/imports', allow('analyst'), {
       summary: 'Imports and drafts, newest first',
-      ...allow('analyst'),
       request: { query: pageQuerySchema },
       responses: jsonReply(pageOf(priceImportSchema)),
     }),
     async (c) => c.json(await listImports(c.var.platform.db, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/imports/{id}',
+    route('get', '/imports/{id}', allow('analyst'), {
       summary: 'An import with its questions, counts and progress',
-      ...allow('analyst'),
       request: { params: idParams },
       responses: jsonReply(priceImportDetailSchema),
     }),
     async (c) => c.json(await getImport(c.var.platform.db, c.req.valid('param').id, languageOf(c)), 200),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/imports/{id}/rows',
+    route('get', '/imports/{id}/rows', allow('analyst'), {
       summary: 'The listed rows of one outcome, with their lines and reasons',
-      ...allow('analyst'),
       request: { params: idParams, query: pageQuerySchema.extend({ outcome: z.enum(LISTED_OUTCOMES) }) },
       responses: jsonReply(pageOf(listedRowSchema)),
     }),
@@ -58,11 +49,8 @@ export const readRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/imports/{id}/names',
+    route('get', '/imports/{id}/names', allow('analyst'), {
       summary: 'Names that the catalogue does not know, with their likely matches',
-      ...allow('analyst'),
       request: {
         params: idParams,
         query: pageQuerySchema.extend({ group: z.enum(['unknown', 'remembered']).default('unknown') }),
@@ -81,11 +69,8 @@ export const readRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/imports/{id}/rejected.csv',
+    route('get', '/imports/{id}/rejected.csv', allow('analyst'), {
       summary: 'The rejected rows, to mend and import again',
-      ...allow('analyst'),
       request: { params: idParams },
       responses: { 200: { description: 'A CSV file', content: { 'text/csv': { schema: z.string() } } } },
     }),
@@ -96,11 +81,8 @@ export const readRoutes = createRouter()
       }),
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/missing-mandis',
+    route('get', '/missing-mandis', allow('analyst'), {
       summary: 'Mandis that usually report and have no price on a day',
-      ...allow('analyst'),
       request: { query: missingMandisQuerySchema },
       responses: jsonReply(missingMandisPageSchema),
     }),

@@ -13,7 +13,7 @@ import {
   priceSummarySchema,
 } from '@tarazu/domain/prices';
 import { todayOn } from '#platform';
-import { allow, createRoute, createRouter, idParams, jsonReply, languageOf } from '#platform/http';
+import { allow, createRouter, idParams, jsonReply, languageOf, route } from '#platform/http';
 import { listHistory, readChart } from '../read/history';
 import { writeHistoryCsv } from '../read/historyCsv';
 import { listPricedMandis } from '../read/latestPrices';
@@ -22,11 +22,8 @@ import { storedReply, storedText } from './storedReply';
 
 export const commodityRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/commodities/{id}/summary',
+    route('get', '/commodities/{id}/summary', allow('signed_in'), {
       summary: 'Spot price, 7-day level and performance',
-      ...allow('signed_in'),
       request: { params: idParams, query: priceSelectionQuerySchema },
       responses: jsonReply(priceSummarySchema),
     }),
@@ -39,11 +36,8 @@ export const commodityRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/commodities/{id}/chart',
+    route('get', '/commodities/{id}/chart', allow('signed_in'), {
       summary: 'Daily prices in columns, for a chart',
-      ...allow('signed_in'),
       request: { params: idParams, query: priceChartQuerySchema },
       responses: jsonReply(priceChartSchema),
     }),
@@ -53,11 +47,8 @@ export const commodityRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/commodities/{id}/history',
+    route('get', '/commodities/{id}/history', allow('signed_in'), {
       summary: 'The history table, newest first',
-      ...allow('signed_in'),
       request: { params: idParams, query: priceHistoryQuerySchema },
       responses: jsonReply(pageOf(historyRowSchema)),
     }),
@@ -67,11 +58,8 @@ export const commodityRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/commodities/{id}/history.csv',
+    route('get', '/commodities/{id}/history.csv', allow('signed_in'), {
       summary: 'The whole history table as a file',
-      ...allow('signed_in'),
       request: { params: idParams, query: priceSelectionQuerySchema },
       responses: { 200: { description: 'Success', content: { [CSV_MIME_TYPE]: { schema: z.string() } } } },
     }),
@@ -84,11 +72,8 @@ export const commodityRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/commodities/{id}/mandis',
+    route('get', '/commodities/{id}/mandis', allow('signed_in'), {
       summary: 'The mandis that price a commodity, latest report first',
-      ...allow('signed_in'),
       request: { params: idParams, query: pricedMandisQuerySchema },
       responses: jsonReply(pageOf(pricedMandiSchema)),
     }),

@@ -1,37 +1,28 @@
 import { pageOf } from '@tarazu/domain/input';
 import { priceAlertInputSchema, priceAlertSchema, pricePinSchema, priceSelectionSchema } from '@tarazu/domain/prices';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { addPin, listPins, removePin } from '../following/pins';
 import { addPriceAlert, listPriceAlerts, removePriceAlert } from '../following/priceAlerts';
 
 export const followingRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/price-pins',
+    route('get', '/price-pins', allow('signed_in'), {
       summary: "My pinned prices, each with a month's trend",
-      ...allow('signed_in'),
       responses: jsonReply(pageOf(pricePinSchema)),
     }),
     async (c) => c.json({ items: await listPins(c.var.platform, c.var.user.id), nextCursor: null }, 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/price-pins',
+    route('post', '/price-pins', allow('signed_in'), {
       summary: 'Pin a price',
-      ...allow('signed_in'),
       request: { body: jsonBody(priceSelectionSchema) },
       responses: jsonReply(pricePinSchema),
     }),
     async (c) => c.json(await addPin(c.var.platform, c.var.user.id, c.req.valid('json')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/price-pins/{id}',
+    route('delete', '/price-pins/{id}', allow('signed_in'), {
       summary: 'Unpin a price',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),
@@ -42,32 +33,23 @@ export const followingRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/price-alerts',
+    route('get', '/price-alerts', allow('signed_in'), {
       summary: 'My price alerts',
-      ...allow('signed_in'),
       responses: jsonReply(pageOf(priceAlertSchema)),
     }),
     async (c) => c.json({ items: await listPriceAlerts(c.var.platform, c.var.user.id), nextCursor: null }, 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/price-alerts',
+    route('post', '/price-alerts', allow('signed_in'), {
       summary: 'Ask to be told whenever a price crosses a threshold',
-      ...allow('signed_in'),
       request: { body: jsonBody(priceAlertInputSchema) },
       responses: jsonReply(priceAlertSchema),
     }),
     async (c) => c.json(await addPriceAlert(c.var.platform, c.var.user.id, c.req.valid('json')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/price-alerts/{id}',
+    route('delete', '/price-alerts/{id}', allow('signed_in'), {
       summary: 'Remove a price alert',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),

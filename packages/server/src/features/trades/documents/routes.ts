@@ -6,7 +6,6 @@ import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES, tradeDocumentSchema } from '@tarazu
 import {
   allow,
   BINARY,
-  createRoute,
   createRouter,
   DONE,
   doneSchema,
@@ -14,6 +13,7 @@ import {
   idParams,
   jsonReply,
   multipartBody,
+  route,
 } from '#platform/http';
 import { idempotencyHeaders } from '../idempotency';
 import { openDocument } from './reading';
@@ -28,16 +28,15 @@ const uploadSchema = z.object({
   fileName: textField(1000).min(1).optional().describe("Replaces the part's own name, which some clients mangle."),
 });
 
+const allowUpload = allow('signed_in', {
+  maxBodyBytes: MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES,
+  tooLarge: 'document_too_large',
+});
+
 export const documentRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/trades/{id}/documents',
+    route('post', '/trades/{id}/documents', allowUpload, {
       summary: 'Attach a PDF, JPG or PNG of up to 10 MB',
-      ...allow('signed_in', {
-        maxBodyBytes: MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES,
-        tooLarge: 'document_too_large',
-      }),
       request: {
         params: idParams,
         headers: idempotencyHeaders,
@@ -55,11 +54,8 @@ export const documentRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/documents/{fileKey}',
+    route('get', '/documents/{fileKey}', allow('signed_in'), {
       summary: "A document's file",
-      ...allow('signed_in'),
       request: { params: fileKeyParams },
       responses: {
         200: {
@@ -79,11 +75,8 @@ export const documentRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/documents/{fileKey}',
+    route('delete', '/documents/{fileKey}', allow('signed_in'), {
       summary: 'Remove my document',
-      ...allow('signed_in'),
       request: { params: fileKeyParams },
       responses: jsonReply(doneSchema),
     }),

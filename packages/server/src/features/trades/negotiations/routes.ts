@@ -10,14 +10,14 @@ import {
   threadSchema,
   tradeDetailSchema,
 } from '@tarazu/domain/trades';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { getTradeDetail } from '../detail';
 import { idempotencyHeaders } from '../idempotency';
 import { acceptOffer, endNegotiation } from './answers';
 import { makeOffer } from './offering';
 import { getThread, markRead } from './reading';
 
-const onOneThread = { ...allow('signed_in'), request: { params: idParams }, responses: jsonReply(threadSchema) };
+const onOneThread = { request: { params: idParams }, responses: jsonReply(threadSchema) };
 
 async function threadAfter(
   status: 'rejected' | 'withdrawn',
@@ -30,11 +30,8 @@ async function threadAfter(
 
 export const negotiationRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/trades/{id}/offers',
+    route('post', '/trades/{id}/offers', allow('with_profile'), {
       summary: 'Make an offer, counter one, or send a message',
-      ...allow('with_profile'),
       request: { params: idParams, headers: idempotencyHeaders, body: jsonBody(offerInputSchema) },
       responses: jsonReply(offerSchema),
     }),
@@ -45,11 +42,8 @@ export const negotiationRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/offers/{id}/accept',
+    route('post', '/offers/{id}/accept', allow('signed_in'), {
       summary: "Accept the other side's newest offer",
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(tradeDetailSchema),
     }),
@@ -60,38 +54,29 @@ export const negotiationRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/negotiations/{id}',
+    route('get', '/negotiations/{id}', allow('signed_in'), {
       summary: 'A thread of offers and messages',
       ...onOneThread,
     }),
     async (c) => c.json(await getThread(c.var.platform, c.var.user, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/negotiations/{id}/reject',
+    route('post', '/negotiations/{id}/reject', allow('signed_in'), {
       summary: 'Turn the other side down, which ends the thread',
       ...onOneThread,
     }),
     async (c) => c.json(await threadAfter('rejected', c.var, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/negotiations/{id}/withdraw',
+    route('post', '/negotiations/{id}/withdraw', allow('signed_in'), {
       summary: 'Take my offer back, which ends the thread',
       ...onOneThread,
     }),
     async (c) => c.json(await threadAfter('withdrawn', c.var, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/negotiations/{id}/read',
+    route('post', '/negotiations/{id}/read', allow('signed_in'), {
       summary: 'Mark a thread read up to an entry',
-      ...allow('signed_in'),
       request: {
         params: idParams,
         body: jsonBody(z.object({ position: z.int().min(0).max(MAX_ENTRIES_PER_NEGOTIATION) })),

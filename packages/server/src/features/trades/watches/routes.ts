@@ -2,38 +2,29 @@ import * as z from 'zod';
 
 import { pageOf, pageQuerySchema, priceField } from '@tarazu/domain/input';
 import { watchItemSchema } from '@tarazu/domain/trades';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { listWatchlist, markPriceSeen, unwatchTrade, watchTrade } from './watches';
 
 export const watchRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/watchlist',
+    route('get', '/watchlist', allow('signed_in'), {
       summary: 'The trades that I watch, last changed first',
-      ...allow('signed_in'),
       request: { query: pageQuerySchema },
       responses: jsonReply(pageOf(watchItemSchema)),
     }),
     async (c) => c.json(await listWatchlist(c.var.platform, c.var.user, c.req.valid('query')), 200),
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/trades/{id}/watch',
+    route('put', '/trades/{id}/watch', allow('signed_in'), {
       summary: 'Watch a trade',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(watchItemSchema),
     }),
     async (c) => c.json(await watchTrade(c.var.platform, c.var.user, c.req.valid('param').id), 200),
   )
   .openapi(
-    createRoute({
-      method: 'patch',
-      path: '/trades/{id}/watch',
+    route('patch', '/trades/{id}/watch', allow('signed_in'), {
       summary: 'Record the price at which I last saw a watched trade',
-      ...allow('signed_in'),
       request: { params: idParams, body: jsonBody(z.object({ lastSeenPrice: priceField })) },
       responses: jsonReply(doneSchema),
     }),
@@ -43,11 +34,8 @@ export const watchRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'delete',
-      path: '/trades/{id}/watch',
+    route('delete', '/trades/{id}/watch', allow('signed_in'), {
       summary: 'Stop watching a trade',
-      ...allow('signed_in'),
       request: { params: idParams },
       responses: jsonReply(doneSchema),
     }),
