@@ -14,11 +14,13 @@ export interface ScreenProps<Name extends ScreenName> {
   setParams: (changes: Partial<ParamsOf<Name>>) => void;
 }
 
+export type Loader<Part> = () => Promise<{ default: Part }>;
+
 export interface ScreenEntry<Name extends ScreenName> {
   /** Under /app, such as `trades/:tradeId`. Other params go in the query string, so every param is a string. */
   path: string;
   title: TextKey;
-  load: () => Promise<ComponentType<ScreenProps<Name>>>;
+  load: Loader<ComponentType<ScreenProps<Name>>>;
   /** Anyone else who follows a link here is told that they have no access. The server has the last word. */
   allows?: (user: Me) => boolean;
 }
@@ -27,7 +29,7 @@ export interface ScreenEntry<Name extends ScreenName> {
 export interface Feature {
   screens: { [Name in ScreenName]?: ScreenEntry<Name> };
   /** Mounted for as long as a user is signed in, for syncing, live events and tab badges. It usually draws nothing. */
-  whileSignedIn?: () => Promise<ComponentType>;
+  whileSignedIn?: Loader<ComponentType>;
 }
 
 export { isStaff } from '@tarazu/domain/accounts';

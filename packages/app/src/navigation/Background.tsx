@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import type { Loader } from '#features';
 
 import { useEffect } from 'react';
 import { useStore } from '@nanostores/react';
@@ -10,7 +11,7 @@ import { ErrorBoundary } from '#ui';
 import { FEATURES } from './registry';
 import { useLoaded } from './useLoaded';
 
-function Worker({ load }: { load: () => Promise<ComponentType> }): ReactElement {
+function Worker({ load }: { load: Loader<ComponentType> }): ReactElement {
   const { part: Loaded } = useLoaded(load);
   return <ErrorBoundary fallback={() => null}>{Loaded && <Loaded />}</ErrorBoundary>;
 }

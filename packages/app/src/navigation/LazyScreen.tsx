@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import type { Loader } from '#features';
 
 import { Platform } from 'react-native';
 
@@ -25,7 +26,7 @@ export function CrashScreen({ onRetry }: { onRetry?: () => void }): ReactElement
 }
 
 interface LazyScreenProps<Props> {
-  load: () => Promise<ComponentType<Props>>;
+  load: Loader<ComponentType<Props>>;
   props: Props;
 }
 

@@ -9,7 +9,7 @@ import { Button, CheckboxField, ChoiceField, Screen, Stack, SubmitButton, useFor
 import { LegalLinks } from './LegalLinks';
 import { ProfileFields } from './ProfileFields';
 
-export function NewUserScreen(): ReactElement {
+export default function NewUserScreen(): ReactElement {
   const t = useT();
   const language = useLanguage();
   const form = useForm({

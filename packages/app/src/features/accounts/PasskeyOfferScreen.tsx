@@ -6,7 +6,7 @@ import { Button, EmptyState, Screen, Text, toast } from '#ui';
 import { PasskeyButton } from './PasskeyButton';
 import { $isPasskeyOffered } from './passkeyOffer';
 
-export function PasskeyOfferScreen(): ReactElement {
+export default function PasskeyOfferScreen(): ReactElement {
   const t = useT();
   const add = async (): Promise<void> => {
     await addPasskey();

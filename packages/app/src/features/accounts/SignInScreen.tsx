@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { CodeStep } from './CodeStep';
 import { ContactStep } from './ContactStep';
 
-export function SignInScreen(): ReactElement {
+export default function SignInScreen(): ReactElement {
   const [{ contact, isCodeSent }, setStep] = useState({ contact: '', isCodeSent: false });
   return isCodeSent ? (
     <CodeStep contact={contact} onBack={() => setStep({ contact, isCodeSent: false })} />

@@ -24,7 +24,7 @@ function isBeingRead({ topic, link }: Alert): boolean {
   return topic === 'deals' && isInForeground() && router.isShowing(link);
 }
 
-export function AlertListener(): null {
+export default function AlertListener(): null {
   useLiveEvent('alert.pushed', ({ alert }) => {
     if (isBeingRead(alert)) return markRead([alert.id]).catch(reportIfFault);
     refresh();

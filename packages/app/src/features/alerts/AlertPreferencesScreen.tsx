@@ -24,7 +24,7 @@ function TopicSwitch({ topic, isOn }: { topic: OptionalAlertTopic; isOn: boolean
   );
 }
 
-export function AlertPreferencesScreen(): ReactElement {
+export default function AlertPreferencesScreen(): ReactElement {
   const t = useT();
   const user = useUser();
   const topics = OPTIONAL_ALERT_TOPICS.filter((topic) => topic !== 'staff' || isStaff(user));

@@ -32,7 +32,7 @@ function UnreadBar(): ReactElement | null {
   );
 }
 
-export function AlertsScreen(): ReactElement {
+export default function AlertsScreen(): ReactElement {
   const t = useT();
   const alerts = useAlerts();
   const isOnline = useIsOnline();

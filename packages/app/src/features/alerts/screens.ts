@@ -9,12 +9,12 @@ declare module '#state/router' {
 
 export const alerts: Feature = {
   screens: {
-    Alerts: { path: 'alerts', title: 'alerts.title', load: async () => (await import('./AlertsScreen')).AlertsScreen },
+    Alerts: { path: 'alerts', title: 'alerts.title', load: () => import('./AlertsScreen') },
     AlertPreferences: {
       path: 'alerts/settings',
       title: 'alerts.preferencesTitle',
-      load: async () => (await import('./AlertPreferencesScreen')).AlertPreferencesScreen,
+      load: () => import('./AlertPreferencesScreen'),
     },
   },
-  whileSignedIn: async () => (await import('./AlertListener')).AlertListener,
+  whileSignedIn: () => import('./AlertListener'),
 };

@@ -23,7 +23,7 @@ function Opening(): ReactElement {
   return <QueryView query={useBooksQuery(['opening'], async () => true)}>{() => null}</QueryView>;
 }
 
-export function BooksScreen({ params, setParams }: ScreenProps<'Books'>): ReactElement {
+export default function BooksScreen({ params, setParams }: ScreenProps<'Books'>): ReactElement {
   const t = useT();
   const { edition } = useBooks();
   const syncNow = useSyncNow();

@@ -9,7 +9,7 @@ import { toast } from '#ui';
 import { useBooks, useOpenBooks } from './hooks';
 
 /** Syncs at every hint that it may work or be needed, whichever screen is showing. */
-export function BooksSync(): null {
+export default function BooksSync(): null {
   const { syncing } = useOpenBooks();
   const { queue } = useBooks();
   const isOnline = useIsOnline();

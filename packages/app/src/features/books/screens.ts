@@ -21,67 +21,43 @@ declare module '#state/router' {
 
 export const books: Feature = {
   screens: {
-    Books: { path: 'books', title: 'tabs.Books', load: async () => (await import('./BooksScreen')).BooksScreen },
+    Books: { path: 'books', title: 'tabs.Books', load: () => import('./BooksScreen') },
     Party: {
       path: 'books/parties/:partyId',
       title: 'books.parties.title',
-      load: async () => (await import('./parties/PartyScreen')).PartyScreen,
+      load: () => import('./parties/PartyScreen'),
     },
-    PartyForm: {
-      path: 'books/party',
-      title: 'books.parties.add',
-      load: async () => (await import('./parties/PartyFormScreen')).PartyFormScreen,
-    },
+    PartyForm: { path: 'books/party', title: 'books.parties.add', load: () => import('./parties/PartyFormScreen') },
     PartyImport: {
       path: 'books/import',
       title: 'books.import.title',
-      load: async () => (await import('./parties/PartyImportScreen')).PartyImportScreen,
+      load: () => import('./parties/PartyImportScreen'),
     },
     Entry: {
       path: 'books/entries/:entryId',
       title: 'books.entries.title',
-      load: async () => (await import('./entries/EntryScreen')).EntryScreen,
+      load: () => import('./entries/EntryScreen'),
     },
-    EntryForm: {
-      path: 'books/entry',
-      title: 'books.entries.add',
-      load: async () => (await import('./entries/EntryFormScreen')).EntryFormScreen,
-    },
-    DealEntry: {
-      path: 'books/deals/:tradeId',
-      title: 'books.deal.add',
-      load: async () => (await import('./deals/DealEntryScreen')).DealEntryScreen,
-    },
-    Overdue: {
-      path: 'books/overdue',
-      title: 'books.overdue.title',
-      load: async () => (await import('./entries/OverdueScreen')).OverdueScreen,
-    },
-    Sauda: {
-      path: 'books/saudas/:saudaId',
-      title: 'books.saudas.title',
-      load: async () => (await import('./saudas/SaudaScreen')).SaudaScreen,
-    },
-    SaudaForm: {
-      path: 'books/sauda',
-      title: 'books.saudas.add',
-      load: async () => (await import('./saudas/SaudaFormScreen')).SaudaFormScreen,
-    },
+    EntryForm: { path: 'books/entry', title: 'books.entries.add', load: () => import('./entries/EntryFormScreen') },
+    DealEntry: { path: 'books/deals/:tradeId', title: 'books.deal.add', load: () => import('./deals/DealEntryScreen') },
+    Overdue: { path: 'books/overdue', title: 'books.overdue.title', load: () => import('./entries/OverdueScreen') },
+    Sauda: { path: 'books/saudas/:saudaId', title: 'books.saudas.title', load: () => import('./saudas/SaudaScreen') },
+    SaudaForm: { path: 'books/sauda', title: 'books.saudas.add', load: () => import('./saudas/SaudaFormScreen') },
     Brokerage: {
       path: 'books/brokerage',
       title: 'books.brokerage.title',
-      load: async () => (await import('./brokerage/BrokerageScreen')).BrokerageScreen,
+      load: () => import('./brokerage/BrokerageScreen'),
     },
     BrokerageStatement: {
       path: 'books/brokerage/:partyId',
       title: 'books.brokerage.statement',
-      load: async () => (await import('./brokerage/StatementScreen')).StatementScreen,
+      load: () => import('./brokerage/StatementScreen'),
     },
     BooksAttention: {
       path: 'books/attention',
       title: 'books.attention.title',
-      load: async () => (await import('./attention/AttentionScreen')).AttentionScreen,
+      load: () => import('./attention/AttentionScreen'),
     },
   },
-  whileSignedIn: async () => (await import('./BooksSync')).BooksSync,
+  whileSignedIn: () => import('./BooksSync'),
 };

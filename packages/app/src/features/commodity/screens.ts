@@ -16,22 +16,18 @@ export const commodity: Feature = {
     CommodityDetail: {
       path: 'commodities/:commodityId',
       title: 'commodity.title',
-      load: async () => (await import('./detail/CommodityDetailScreen')).CommodityDetailScreen,
+      load: () => import('./detail/CommodityDetailScreen'),
     },
     Seasonal: {
       path: 'commodities/:commodityId/seasons',
       title: 'commodity.seasonal.title',
-      load: async () => (await import('./seasonal/SeasonalScreen')).SeasonalScreen,
+      load: () => import('./seasonal/SeasonalScreen'),
     },
     PriceDiscovery: {
       path: 'commodities/:commodityId/discovery',
       title: 'commodity.discovery.title',
-      load: async () => (await import('./discovery/PriceDiscoveryScreen')).PriceDiscoveryScreen,
+      load: () => import('./discovery/PriceDiscoveryScreen'),
     },
-    Compare: {
-      path: 'compare',
-      title: 'commodity.compare.title',
-      load: async () => (await import('./compare/CompareScreen')).CompareScreen,
-    },
+    Compare: { path: 'compare', title: 'commodity.compare.title', load: () => import('./compare/CompareScreen') },
   },
 };

@@ -14,7 +14,7 @@ import { TrackRecordCard } from './forecasts/TrackRecordCard';
 import { KindSegments } from './KindSegments';
 import { TeaserRow } from './TeaserRow';
 
-export function AnalysesScreen({ params, setParams }: ScreenProps<'Analyses'>): ReactElement {
+export default function AnalysesScreen({ params, setParams }: ScreenProps<'Analyses'>): ReactElement {
   const t = useT();
   const commodityName = useCommodityName();
   const { commodityId } = params;

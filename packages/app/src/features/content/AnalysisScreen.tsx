@@ -11,7 +11,7 @@ import { ForecastCard } from './forecasts/ForecastCard';
 import { TrackRecordCard } from './forecasts/TrackRecordCard';
 import { EDITORS, isEditable } from './staff/editors';
 
-export function AnalysisScreen({ params: { analysisId } }: ScreenProps<'AnalysisDetail'>): ReactElement {
+export default function AnalysisScreen({ params: { analysisId } }: ScreenProps<'AnalysisDetail'>): ReactElement {
   const t = useT();
   const commodityName = useCommodityName();
   const query = useAnalysis(analysisId);

@@ -25,7 +25,7 @@ import {
 } from '#ui';
 import { TeaserRow } from './TeaserRow';
 
-export function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactElement {
+export default function NewsScreen({ params, setParams }: ScreenProps<'News'>): ReactElement {
   const t = useT();
   const user = useUser();
   const ownLanguage = useLanguage();

@@ -7,7 +7,7 @@ import { router } from '#state';
 import { Divider, Notice, QueryView, Screen } from '#ui';
 import { Article, ArticleActions } from './Article';
 
-export function PostScreen({ params: { postId } }: ScreenProps<'PostDetail'>): ReactElement {
+export default function PostScreen({ params: { postId } }: ScreenProps<'PostDetail'>): ReactElement {
   const t = useT();
   const query = usePost(postId);
   return (

@@ -18,51 +18,43 @@ declare module '#state/router' {
 
 export const content: Feature = {
   screens: {
-    News: { path: 'news', title: 'tabs.News', load: async () => (await import('./NewsScreen')).NewsScreen },
-    PostDetail: {
-      path: 'news/:postId',
-      title: 'tabs.News',
-      load: async () => (await import('./PostScreen')).PostScreen,
-    },
-    Analyses: {
-      path: 'analyses',
-      title: 'content.analyses.title',
-      load: async () => (await import('./AnalysesScreen')).AnalysesScreen,
-    },
+    News: { path: 'news', title: 'tabs.News', load: () => import('./NewsScreen') },
+    PostDetail: { path: 'news/:postId', title: 'tabs.News', load: () => import('./PostScreen') },
+    Analyses: { path: 'analyses', title: 'content.analyses.title', load: () => import('./AnalysesScreen') },
     AnalysisDetail: {
       path: 'analyses/:analysisId',
       title: 'content.kinds.fundamental',
-      load: async () => (await import('./AnalysisScreen')).AnalysisScreen,
+      load: () => import('./AnalysisScreen'),
     },
     ManageNews: {
       path: 'staff/news',
       title: 'content.staff.news',
       allows: isStaff,
-      load: async () => (await import('./staff/ManageScreens')).ManageNewsScreen,
+      load: async () => ({ default: (await import('./staff/ManageScreens')).ManageNewsScreen }),
     },
     ManageAnalyses: {
       path: 'staff/analyses',
       title: 'content.analyses.title',
       allows: isStaff,
-      load: async () => (await import('./staff/ManageScreens')).ManageAnalysesScreen,
+      load: async () => ({ default: (await import('./staff/ManageScreens')).ManageAnalysesScreen }),
     },
     PostEditor: {
       path: 'staff/news/write',
       title: 'content.staff.newPost',
       allows: isStaff,
-      load: async () => (await import('./staff/PostEditorScreen')).PostEditorScreen,
+      load: () => import('./staff/PostEditorScreen'),
     },
     NoteEditor: {
       path: 'staff/analyses/note',
       title: 'content.staff.new.fundamental',
       allows: isStaff,
-      load: async () => (await import('./staff/NoteEditorScreen')).NoteEditorScreen,
+      load: () => import('./staff/NoteEditorScreen'),
     },
     ForecastEditor: {
       path: 'staff/analyses/forecast',
       title: 'content.staff.new.forecast',
       allows: isStaff,
-      load: async () => (await import('./staff/ForecastEditorScreen')).ForecastEditorScreen,
+      load: () => import('./staff/ForecastEditorScreen'),
     },
   },
 };

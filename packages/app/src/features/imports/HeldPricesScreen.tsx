@@ -14,7 +14,7 @@ const DECISIONS = [
   { decision: 'discard', icon: 'x', menuIcon: 'trash-2' },
 ] as const;
 
-export function HeldPricesScreen(): ReactElement {
+export default function HeldPricesScreen(): ReactElement {
   const t = useT();
   const query = useHeldPrices();
   const { mutate: decide, isPending } = useAction({

@@ -12,7 +12,7 @@ import { Review } from './review/Review';
 const ALWAYS_CHANGEABLE: Question[] = ['columns', 'priceUnit', 'dateOrder'];
 
 /** A file's open questions, and once there are none its preview, progress and result. */
-export function ImportScreen({ params }: ScreenProps<'Import'>): ReactElement {
+export default function ImportScreen({ params }: ScreenProps<'Import'>): ReactElement {
   return (
     <ScreenFor query={useImport(params.importId)}>
       {(record) =>

@@ -69,7 +69,7 @@ function ImportTable({ imports }: { imports: PriceImport[] }): ReactElement {
   );
 }
 
-export function ImportsScreen(): ReactElement {
+export default function ImportsScreen(): ReactElement {
   const t = useT();
   const query = useImports();
   return (

@@ -50,7 +50,7 @@ function MissingTable({ missing }: { missing: MissingMandi[] }): ReactElement {
   );
 }
 
-export function MissingMandisScreen(): ReactElement {
+export default function MissingMandisScreen(): ReactElement {
   const t = useT();
   const [date, setDate] = useState(today());
   const [state, setState] = useState<State>();

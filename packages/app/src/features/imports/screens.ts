@@ -15,41 +15,36 @@ declare module '#state/router' {
 
 export const imports: Feature = {
   screens: {
-    Imports: {
-      path: 'staff/imports',
-      title: 'imports.title',
-      allows: isStaff,
-      load: async () => (await import('./ImportsScreen')).ImportsScreen,
-    },
+    Imports: { path: 'staff/imports', title: 'imports.title', allows: isStaff, load: () => import('./ImportsScreen') },
     Import: {
       path: 'staff/imports/:importId',
       title: 'imports.one',
       allows: isStaff,
-      load: async () => (await import('./ImportScreen')).ImportScreen,
+      load: () => import('./ImportScreen'),
     },
     ImportReading: {
       path: 'staff/imports/:importId/reading',
       title: 'imports.reading.title',
       allows: isStaff,
-      load: async () => (await import('./ImportScreen')).ImportReadingScreen,
+      load: async () => ({ default: (await import('./ImportScreen')).ImportReadingScreen }),
     },
     ImportNames: {
       path: 'staff/imports/:importId/names',
       title: 'imports.names.title',
       allows: isStaff,
-      load: async () => (await import('./names/ImportNamesScreen')).ImportNamesScreen,
+      load: () => import('./names/ImportNamesScreen'),
     },
     HeldPrices: {
       path: 'staff/held-prices',
       title: 'imports.held.title',
       allows: isStaff,
-      load: async () => (await import('./HeldPricesScreen')).HeldPricesScreen,
+      load: () => import('./HeldPricesScreen'),
     },
     MissingMandis: {
       path: 'staff/missing-mandis',
       title: 'imports.missing.title',
       allows: isStaff,
-      load: async () => (await import('./MissingMandisScreen')).MissingMandisScreen,
+      load: () => import('./MissingMandisScreen'),
     },
   },
 };

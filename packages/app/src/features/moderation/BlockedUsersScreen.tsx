@@ -6,7 +6,7 @@ import { useFormat, useT } from '#i18n';
 import { unblockUser, useBlockedUsers } from '#queries/moderation';
 import { Button, EmptyState, List, ListRow, QueryView, Screen, useAction } from '#ui';
 
-export function BlockedUsersScreen(): ReactElement {
+export default function BlockedUsersScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
   const query = useBlockedUsers();

@@ -11,7 +11,7 @@ export const moderation: Feature = {
     BlockedUsers: {
       path: 'profile/blocked',
       title: 'moderation.blockedUsers',
-      load: async () => (await import('./BlockedUsersScreen')).BlockedUsersScreen,
+      load: () => import('./BlockedUsersScreen'),
     },
   },
 };

@@ -17,7 +17,7 @@ import { VolumeTab } from './VolumeTab';
 
 const TABS = ['volume', 'trades', 'report', 'members'] as const;
 
-export function CorporatePanelScreen({ params, setParams }: ScreenProps<'CorporatePanel'>): ReactElement {
+export default function CorporatePanelScreen({ params, setParams }: ScreenProps<'CorporatePanel'>): ReactElement {
   const t = useT();
   const isAdmin = useIsOrgAdmin();
   const query = useOrganisation();

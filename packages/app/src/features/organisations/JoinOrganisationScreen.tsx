@@ -53,7 +53,7 @@ function JoinOrCreate(): ReactElement {
   );
 }
 
-export function JoinOrganisationScreen(): ReactElement {
+export default function JoinOrganisationScreen(): ReactElement {
   const t = useT();
   if (!useUser().orgId) return <JoinOrCreate />;
   return (

@@ -12,13 +12,13 @@ export const organisations: Feature = {
     JoinOrganisation: {
       path: 'profile/organisation',
       title: 'organisations.title',
-      load: async () => (await import('./JoinOrganisationScreen')).JoinOrganisationScreen,
+      load: () => import('./JoinOrganisationScreen'),
     },
     CorporatePanel: {
       path: 'corporate',
       title: 'organisations.panel',
       allows: ({ orgId }) => orgId !== null,
-      load: async () => (await import('./CorporatePanelScreen')).CorporatePanelScreen,
+      load: () => import('./CorporatePanelScreen'),
     },
   },
 };

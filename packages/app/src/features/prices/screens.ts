@@ -14,32 +14,28 @@ declare module '#state/router' {
 
 export const prices: Feature = {
   screens: {
-    Prices: {
-      path: 'prices',
-      title: 'tabs.Prices',
-      load: async () => (await import('./list/PricesScreen')).PricesScreen,
-    },
+    Prices: { path: 'prices', title: 'tabs.Prices', load: () => import('./list/PricesScreen') },
     PriceAlerts: {
       path: 'price-alerts',
       title: 'prices.alerts.title',
-      load: async () => (await import('./alerts/PriceAlertsScreen')).PriceAlertsScreen,
+      load: () => import('./alerts/PriceAlertsScreen'),
     },
     WhereToSell: {
       path: 'where-to-sell',
       title: 'prices.sell.title',
-      load: async () => (await import('./selling/WhereToSellScreen')).WhereToSellScreen,
+      load: () => import('./selling/WhereToSellScreen'),
     },
     PriceEntry: {
       path: 'staff/prices',
       title: 'prices.entry.title',
       allows: isStaff,
-      load: async () => (await import('./staff/PriceEntryScreen')).PriceEntryScreen,
+      load: () => import('./staff/PriceEntryScreen'),
     },
     SupportPrices: {
       path: 'staff/support-prices',
       title: 'prices.msp.title',
       allows: isStaff,
-      load: async () => (await import('./staff/SupportPricesScreen')).SupportPricesScreen,
+      load: () => import('./staff/SupportPricesScreen'),
     },
   },
 };

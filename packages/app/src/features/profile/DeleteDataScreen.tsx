@@ -93,7 +93,7 @@ function AfterAsking({ requestedAt }: { requestedAt: string }): ReactElement {
   );
 }
 
-export function DeleteDataScreen(): ReactElement {
+export default function DeleteDataScreen(): ReactElement {
   const { hiddenAt } = useUser();
   return hiddenAt ? <AfterAsking requestedAt={hiddenAt} /> : <BeforeAsking />;
 }

@@ -9,7 +9,7 @@ import { saveProfile } from '#queries/accounts';
 import { router, useUser } from '#state';
 import { Screen, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
 
-export function EditProfileScreen(): ReactElement {
+export default function EditProfileScreen(): ReactElement {
   const t = useT();
   const user = useUser();
   const form = useForm({

@@ -4,7 +4,7 @@ import { refreshMembership, refreshOrganisation, useInvitations } from '#queries
 import { useTabBadge } from '#state';
 
 /** Counts what waits behind the Profile tab, and follows the changes that others make to this user's standing. */
-export function ProfileBadge(): null {
+export default function ProfileBadge(): null {
   useTabBadge('Profile', useInvitations().length + useWaitingForAdmin());
   useLiveEvent('alert.pushed', ({ alert }) => {
     if (alert.topic === 'account') void Promise.all([refreshMembership(), refreshOrganisation()]);

@@ -20,7 +20,7 @@ function refreshOnFocus(): void {
   void refreshMembership();
 }
 
-export function ProfileScreen(): ReactElement {
+export default function ProfileScreen(): ReactElement {
   const t = useT();
   const user = useUser();
   const invitation = useInvitations()[0];

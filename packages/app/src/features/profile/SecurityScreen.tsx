@@ -114,7 +114,7 @@ function Devices(): ReactElement {
   );
 }
 
-export function SecurityScreen(): ReactElement {
+export default function SecurityScreen(): ReactElement {
   return (
     <Screen onRefresh={refreshSecurity}>
       <Passkeys />

@@ -11,26 +11,10 @@ declare module '#state/router' {
 
 export const profile: Feature = {
   screens: {
-    Profile: {
-      path: 'profile',
-      title: 'tabs.Profile',
-      load: async () => (await import('./ProfileScreen')).ProfileScreen,
-    },
-    EditProfile: {
-      path: 'profile/edit',
-      title: 'profile.edit',
-      load: async () => (await import('./EditProfileScreen')).EditProfileScreen,
-    },
-    Security: {
-      path: 'profile/devices',
-      title: 'profile.security.title',
-      load: async () => (await import('./SecurityScreen')).SecurityScreen,
-    },
-    DeleteData: {
-      path: 'profile/delete',
-      title: 'profile.deletion.title',
-      load: async () => (await import('./DeleteDataScreen')).DeleteDataScreen,
-    },
+    Profile: { path: 'profile', title: 'tabs.Profile', load: () => import('./ProfileScreen') },
+    EditProfile: { path: 'profile/edit', title: 'profile.edit', load: () => import('./EditProfileScreen') },
+    Security: { path: 'profile/devices', title: 'profile.security.title', load: () => import('./SecurityScreen') },
+    DeleteData: { path: 'profile/delete', title: 'profile.deletion.title', load: () => import('./DeleteDataScreen') },
   },
-  whileSignedIn: async () => (await import('./ProfileBadge')).ProfileBadge,
+  whileSignedIn: () => import('./ProfileBadge'),
 };

@@ -4,7 +4,7 @@ import { useAttentionCount } from '#queries/trades';
 import { refreshWatched } from '#queries/watchlist';
 import { useTabBadge } from '#state';
 
-export function LiveTrades(): null {
+export default function LiveTrades(): null {
   useTabBadge('Market', useAttentionCount());
   useLiveEvent('offer.created', ({ tradeId, offer }) => showEntry(tradeId, offer));
   useLiveEvent('trade.updated', ({ tradeId }) => refreshTradeAndThreads(tradeId));

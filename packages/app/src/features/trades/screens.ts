@@ -19,52 +19,40 @@ declare module '#state/router' {
 }
 
 export const trades: Feature = {
-  whileSignedIn: async () => (await import('./LiveTrades')).LiveTrades,
+  whileSignedIn: () => import('./LiveTrades'),
   screens: {
-    Market: {
-      path: 'market',
-      title: 'tabs.Market',
-      load: async () => (await import('./list/MarketScreen')).MarketScreen,
-    },
-    NewTrade: {
-      path: 'new-trade',
-      title: 'trades.form.newTitle',
-      load: async () => (await import('./form/NewTradeScreen')).NewTradeScreen,
-    },
+    Market: { path: 'market', title: 'tabs.Market', load: () => import('./list/MarketScreen') },
+    NewTrade: { path: 'new-trade', title: 'trades.form.newTitle', load: () => import('./form/NewTradeScreen') },
     EditTrade: {
       path: 'trades/:tradeId/edit',
       title: 'trades.form.editTitle',
-      load: async () => (await import('./form/EditTradeScreen')).EditTradeScreen,
+      load: () => import('./form/EditTradeScreen'),
     },
     TradeDetail: {
       path: 'trades/:tradeId',
       title: 'trades.detail.title',
-      load: async () => (await import('./detail/TradeDetailScreen')).TradeDetailScreen,
+      load: () => import('./detail/TradeDetailScreen'),
     },
     TradeDocument: {
       path: 'trades/:tradeId/documents/:fileKey',
       title: 'trades.documents.one',
-      load: async () => (await import('./documents/DocumentScreen')).DocumentScreen,
+      load: () => import('./documents/DocumentScreen'),
     },
     Negotiation: {
       path: 'negotiations/:negotiationId',
       title: 'trades.thread.title',
-      load: async () => (await import('./negotiation/NegotiationScreen')).NegotiationScreen,
+      load: () => import('./negotiation/NegotiationScreen'),
     },
-    Rate: {
-      path: 'trades/:tradeId/rate',
-      title: 'trades.rate.title',
-      load: async () => (await import('./ratings/RateScreen')).RateScreen,
-    },
+    Rate: { path: 'trades/:tradeId/rate', title: 'trades.rate.title', load: () => import('./ratings/RateScreen') },
     Watchlist: {
       path: 'watchlist',
       title: 'trades.watchlist.title',
-      load: async () => (await import('./watchlist/WatchlistScreen')).WatchlistScreen,
+      load: () => import('./watchlist/WatchlistScreen'),
     },
     PublicProfile: {
       path: 'users/:userId',
       title: 'trades.profile.title',
-      load: async () => (await import('./ratings/PublicProfileScreen')).PublicProfileScreen,
+      load: () => import('./ratings/PublicProfileScreen'),
     },
   },
 };

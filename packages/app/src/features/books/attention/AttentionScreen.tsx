@@ -88,7 +88,7 @@ function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedCh
   );
 }
 
-export function AttentionScreen(): ReactElement {
+export default function AttentionScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const refused = useBooks().queue.filter(({ refusal }) => refusal);

@@ -12,7 +12,7 @@ import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';
 import { formatPaise } from '../shared/words';
 import { BrokerageTotals, NoBrokerage } from './BrokerageTotals';
 
-export function BrokerageScreen(): ReactElement {
+export default function BrokerageScreen(): ReactElement {
   const t = useT();
   const [text, setText] = useState('');
   const payers = usePartySearch()(text)

@@ -96,7 +96,7 @@ function Statement({ party, lines, ...dates }: PeriodProps & { party: Party; lin
   );
 }
 
-export function StatementScreen({ params: { partyId } }: ScreenProps<'BrokerageStatement'>): ReactElement {
+export default function StatementScreen({ params: { partyId } }: ScreenProps<'BrokerageStatement'>): ReactElement {
   const [range, setRange] = useState<DayRange>({});
   const query = useBooksQuery(['brokerage', partyId, range], async (pages) => {
     const party = partyOf((await pages.read(OVERVIEW)).parties, partyId);

@@ -22,7 +22,7 @@ function DealEntry({ trade }: { trade: TradeDetail }): ReactElement {
   return <Found query={query}>{({ fields, goods }) => <EntryForm fields={{ ...fields, note }} goods={goods} />}</Found>;
 }
 
-export function DealEntryScreen({ params }: ScreenProps<'DealEntry'>): ReactElement {
+export default function DealEntryScreen({ params }: ScreenProps<'DealEntry'>): ReactElement {
   const trade = useTrade(params.tradeId);
   const { isLoading: isNamePending } = useCommodities();
   if (trade.data && !isNamePending) return <DealEntry trade={trade.data} />;

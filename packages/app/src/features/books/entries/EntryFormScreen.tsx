@@ -8,7 +8,7 @@ import { Found } from '../shared/Found';
 import { findEntry } from '../store/reading';
 import { EntryForm } from './EntryForm';
 
-export function EntryFormScreen({ params }: ScreenProps<'EntryForm'>): ReactElement {
+export default function EntryFormScreen({ params }: ScreenProps<'EntryForm'>): ReactElement {
   const { entryId, changeId, partyId } = params;
   const refused = useRefusedChange(changeId);
   const query = useBooksQuery(['entryForm', params], async (pages): Promise<EntryStart | null> => {

@@ -85,7 +85,7 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   );
 }
 
-export function EntryScreen({ params: { entryId, partyId } }: ScreenProps<'Entry'>): ReactElement {
+export default function EntryScreen({ params: { entryId, partyId } }: ScreenProps<'Entry'>): ReactElement {
   const query = useBooksQuery(['entry', entryId], async (pages) => (await findEntry(pages, entryId, partyId)) ?? null);
   return <Found query={query}>{(entry) => <EntryDetail entry={entry} />}</Found>;
 }

@@ -18,7 +18,7 @@ function ageOf(days: number): 'week' | 'month' | 'quarter' | 'older' {
   return days <= 90 ? 'quarter' : 'older';
 }
 
-export function OverdueScreen(): ReactElement {
+export default function OverdueScreen(): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const { parties } = useBooks().overview;

@@ -123,7 +123,9 @@ function PartyForm(props: Start): ReactElement {
   );
 }
 
-export function PartyFormScreen({ params: { partyId, changeId, name } }: ScreenProps<'PartyForm'>): ReactElement {
+export default function PartyFormScreen({
+  params: { partyId, changeId, name },
+}: ScreenProps<'PartyForm'>): ReactElement {
   const refused = useRefusedChange(changeId);
   const query = useBooksQuery(['partyForm', partyId, changeId, name], async (pages): Promise<Start | null> => {
     const change = refused?.change;

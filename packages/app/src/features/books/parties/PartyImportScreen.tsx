@@ -74,7 +74,7 @@ function Preview({ added, skipped }: PartyImport): ReactElement {
   );
 }
 
-export function PartyImportScreen(): ReactElement {
+export default function PartyImportScreen(): ReactElement {
   const t = useT();
   const { syncing } = useOpenBooks();
   const [checked, setChecked] = useState<PartyImport & { file: PickedFile }>();

@@ -189,7 +189,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
   );
 }
 
-export function PartyScreen({ params: { partyId } }: ScreenProps<'Party'>): ReactElement {
+export default function PartyScreen({ params: { partyId } }: ScreenProps<'Party'>): ReactElement {
   const query = useBooksQuery(['party', partyId], async (pages): Promise<LedgerProps | null> => {
     const { parties, accounts } = await pages.read(OVERVIEW);
     const party = partyOf(parties, partyId);

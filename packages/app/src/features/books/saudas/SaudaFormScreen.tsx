@@ -136,7 +136,7 @@ function SaudaForm(props: SaudaStart): ReactElement {
   );
 }
 
-export function SaudaFormScreen({ params: { saudaId, changeId } }: ScreenProps<'SaudaForm'>): ReactElement {
+export default function SaudaFormScreen({ params: { saudaId, changeId } }: ScreenProps<'SaudaForm'>): ReactElement {
   const refused = useRefusedChange(changeId);
   const query = useBooksQuery(['saudaForm', saudaId, changeId], async (pages): Promise<SaudaStart | null> => {
     const change = refused?.change;

@@ -99,7 +99,7 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
   );
 }
 
-export function SaudaScreen({ params: { saudaId } }: ScreenProps<'Sauda'>): ReactElement {
+export default function SaudaScreen({ params: { saudaId } }: ScreenProps<'Sauda'>): ReactElement {
   const query = useBooksQuery(['sauda', saudaId], async (pages): Promise<SaudaDetailProps | null> => {
     const sauda = await findSauda(pages, saudaId);
     return sauda ? { sauda, brokerages: await readSaudaEntries(pages, sauda) } : null;

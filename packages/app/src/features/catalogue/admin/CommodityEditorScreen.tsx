@@ -41,7 +41,7 @@ function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?:
   );
 }
 
-export function CommodityEditorScreen({
+export default function CommodityEditorScreen({
   params: { commodityId: id, name },
 }: ScreenProps<'CommodityEditor'>): ReactElement {
   const query = useCommodityToEdit(id);

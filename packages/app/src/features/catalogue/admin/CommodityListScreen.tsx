@@ -11,7 +11,7 @@ import { router } from '#state';
 import { useDebounced } from '#ui';
 import { ListScreen } from './ListScreen';
 
-export function CommodityListScreen(): ReactElement {
+export default function CommodityListScreen(): ReactElement {
   const t = useT();
   const [search, setSearch] = useState<CatalogueSearch>({ q: '', status: 'all' });
   const hindiName = (commodity: Commodity): string | null => (commodity.needsHindiName ? null : commodity.nameHi);

@@ -11,7 +11,7 @@ import { StateChip } from '../pickers/places';
 import { useFullName, usePlaceName } from '../places';
 import { useMerge } from './useMerge';
 
-export function MandiDuplicatesScreen(): ReactElement {
+export default function MandiDuplicatesScreen(): ReactElement {
   const t = useT();
   const placeName = usePlaceName();
   const fullName = useFullName();

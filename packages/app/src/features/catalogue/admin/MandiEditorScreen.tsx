@@ -33,7 +33,9 @@ function MandiForm({ stored, start }: { stored?: Mandi; start: Partial<Mandi> })
   );
 }
 
-export function MandiEditorScreen({ params: { mandiId: id, ...start } }: ScreenProps<'MandiEditor'>): ReactElement {
+export default function MandiEditorScreen({
+  params: { mandiId: id, ...start },
+}: ScreenProps<'MandiEditor'>): ReactElement {
   const query = useMandiToEdit(id);
   if (!id) return <MandiForm start={start} />;
   return <ScreenFor query={query}>{(stored) => <MandiForm stored={stored} start={stored} />}</ScreenFor>;

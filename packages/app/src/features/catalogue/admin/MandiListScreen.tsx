@@ -16,7 +16,7 @@ import { StateChip } from '../pickers/places';
 import { usePlaceName } from '../places';
 import { ListScreen } from './ListScreen';
 
-export function MandiListScreen(): ReactElement {
+export default function MandiListScreen(): ReactElement {
   const t = useT();
   const language = useLanguage();
   const placeName = usePlaceName();

@@ -34,7 +34,7 @@ function contentOf(compared: readonly ComparedPair[], scale: Scale, baseColor: s
   };
 }
 
-export function CompareScreen({ params, setParams }: ScreenProps<'Compare'>): ReactElement {
+export default function CompareScreen({ params, setParams }: ScreenProps<'Compare'>): ReactElement {
   const t = useT();
   const format = useFormat();
   const theme = useTheme();

@@ -84,7 +84,7 @@ function DetailBody({
   );
 }
 
-export function CommodityDetailScreen({ params, setParams }: DetailProps): ReactElement {
+export default function CommodityDetailScreen({ params, setParams }: DetailProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const language = useLanguage();

@@ -81,7 +81,7 @@ function States({ states }: Pick<Discovery, 'states'>): ReactElement {
   );
 }
 
-export function PriceDiscoveryScreen({
+export default function PriceDiscoveryScreen({
   params: { commodityId },
   setParams,
 }: ScreenProps<'PriceDiscovery'>): ReactElement {

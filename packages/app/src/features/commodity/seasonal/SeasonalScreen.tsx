@@ -15,7 +15,7 @@ import { NoPrices } from '../selection/NoPrices';
 import { SelectionBar } from '../selection/SelectionBar';
 import { Seasons } from './Seasons';
 
-export function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): ReactElement {
+export default function SeasonalScreen({ params, setParams }: ScreenProps<'Seasonal'>): ReactElement {
   const t = useT();
   const language = useLanguage();
   const query = usePriceSummary(params, { keepPrevious: true });

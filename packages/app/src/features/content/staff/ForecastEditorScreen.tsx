@@ -33,7 +33,7 @@ function ForecastEditor({ saved, commodityId }: { saved?: Forecast; commodityId?
   );
 }
 
-export function ForecastEditorScreen({ params }: ScreenProps<'ForecastEditor'>): ReactElement {
+export default function ForecastEditorScreen({ params }: ScreenProps<'ForecastEditor'>): ReactElement {
   return (
     <WithSaved query={useAnalysis(params.analysisId)}>
       {(saved) => (

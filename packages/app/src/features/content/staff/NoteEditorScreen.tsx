@@ -16,7 +16,7 @@ function NoteEditor({ saved, commodityId }: { saved?: Analysis; commodityId?: st
   );
 }
 
-export function NoteEditorScreen({ params }: ScreenProps<'NoteEditor'>): ReactElement {
+export default function NoteEditorScreen({ params }: ScreenProps<'NoteEditor'>): ReactElement {
   return (
     <WithSaved query={useAnalysis(params.analysisId)}>
       {(saved) => <NoteEditor saved={saved} commodityId={params.commodityId} />}

@@ -23,6 +23,6 @@ function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
   );
 }
 
-export function PostEditorScreen({ params }: ScreenProps<'PostEditor'>): ReactElement {
+export default function PostEditorScreen({ params }: ScreenProps<'PostEditor'>): ReactElement {
   return <WithSaved query={usePost(params.postId)}>{(saved) => <PostEditor saved={saved} />}</WithSaved>;
 }

@@ -37,7 +37,7 @@ function useRereadOnReturn(importId: string): void {
 }
 
 /** Choices are gathered here and sent together, since each sending has the file read again. */
-export function ImportNamesScreen({ params: { importId, group } }: ScreenProps<'ImportNames'>): ReactElement {
+export default function ImportNamesScreen({ params: { importId, group } }: ScreenProps<'ImportNames'>): ReactElement {
   const t = useT();
   const [picks, setPicks] = useState<Record<string, NamePick>>({});
   const backToPreview = (): void => router.backTo('Import', { importId });

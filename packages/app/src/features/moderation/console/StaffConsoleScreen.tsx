@@ -57,7 +57,7 @@ function Queues({ openReports = 0, pendingDeletions = 0, nextDeletionDueOn }: Pa
   );
 }
 
-export function StaffConsoleScreen(): ReactElement {
+export default function StaffConsoleScreen(): ReactElement {
   const t = useT();
   const user = useUser();
   const overview = useStaffOverview();

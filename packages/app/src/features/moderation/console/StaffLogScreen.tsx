@@ -53,7 +53,7 @@ function LogTable({ entries }: { entries: StaffLogEntry[] }): ReactElement {
   );
 }
 
-export function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'StaffLog'>): ReactElement {
+export default function StaffLogScreen({ params: { actorId }, setParams }: ScreenProps<'StaffLog'>): ReactElement {
   const t = useT();
   const [action, setAction] = useState<StaffAction>();
   const staff = useStaffAccounts();

@@ -46,7 +46,7 @@ function AlertRow({ alert }: { alert: PriceAlert }): ReactElement {
   );
 }
 
-export function PriceAlertsScreen(): ReactElement {
+export default function PriceAlertsScreen(): ReactElement {
   const t = useT();
   const alerts = usePriceAlerts();
   const [isAdding, setAdding] = useState(false);

@@ -75,7 +75,7 @@ function MyStateButton(): ReactElement | null {
   );
 }
 
-export function PricesScreen(): ReactElement {
+export default function PricesScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
   const isWide = useIsWide();

@@ -17,7 +17,7 @@ import { Ranking } from './Ranking';
 import { $sale, changeSale } from './sale';
 import { SaleInputs } from './SaleInputs';
 
-export function WhereToSellScreen({ params, setParams }: ScreenProps<'WhereToSell'>): ReactElement {
+export default function WhereToSellScreen({ params, setParams }: ScreenProps<'WhereToSell'>): ReactElement {
   const t = useT();
   const user = useUser();
   const commodityName = useCommodityName();

@@ -15,7 +15,7 @@ import { useEntryForm } from './useEntryForm';
 
 const PRICE_FIELDS = ['minPrice', 'modalPrice', 'maxPrice'] as const;
 
-export function PriceEntryScreen(): ReactElement {
+export default function PriceEntryScreen(): ReactElement {
   const t = useT();
   const language = useLanguage();
   const form = useEntryForm();

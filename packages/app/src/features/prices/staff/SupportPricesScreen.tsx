@@ -11,7 +11,7 @@ import { today } from '#state';
 import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, Text, useAction } from '#ui';
 import { SupportPriceSheet } from './SupportPriceSheet';
 
-export function SupportPricesScreen(): ReactElement {
+export default function SupportPricesScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
   const commodityName = useCommodityName();

@@ -45,7 +45,7 @@ function TradeView({ trade, query }: { trade: TradeDetail; query: UseQueryResult
   );
 }
 
-export function TradeDetailScreen({ params }: ScreenProps<'TradeDetail'>): ReactElement {
+export default function TradeDetailScreen({ params }: ScreenProps<'TradeDetail'>): ReactElement {
   const query = useTrade(params.tradeId);
   return <ScreenFor query={query}>{(trade) => <TradeView trade={trade} query={query} />}</ScreenFor>;
 }

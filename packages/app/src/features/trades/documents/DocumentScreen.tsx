@@ -62,7 +62,7 @@ function OpenDocument({ document: { fileKey, fileName, mimeType } }: { document:
   );
 }
 
-export function DocumentScreen({ params }: ScreenProps<'TradeDocument'>): ReactElement {
+export default function DocumentScreen({ params }: ScreenProps<'TradeDocument'>): ReactElement {
   const t = useT();
   return (
     <ScreenFor query={useTrade(params.tradeId)}>

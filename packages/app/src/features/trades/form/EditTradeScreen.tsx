@@ -52,7 +52,7 @@ function EditTrade({ trade }: { trade: TradeDetail }): ReactElement {
   );
 }
 
-export function EditTradeScreen({ params }: ScreenProps<'EditTrade'>): ReactElement {
+export default function EditTradeScreen({ params }: ScreenProps<'EditTrade'>): ReactElement {
   const t = useT();
   return (
     <ScreenFor query={useTrade(params.tradeId)}>

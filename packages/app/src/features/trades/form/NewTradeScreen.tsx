@@ -117,7 +117,7 @@ function CopyOf({ tradeId, quantity }: { tradeId: string; quantity?: string }): 
   );
 }
 
-export function NewTradeScreen({ params }: ScreenProps<'NewTrade'>): ReactElement {
+export default function NewTradeScreen({ params }: ScreenProps<'NewTrade'>): ReactElement {
   const [discarded, setDiscarded] = useState(0);
   if (params.copyOf) return <CopyOf tradeId={params.copyOf} quantity={params.quantity} />;
 

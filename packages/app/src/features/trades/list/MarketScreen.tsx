@@ -12,7 +12,7 @@ import { FloatingAction, IconButton, Screen, Segmented, useAction } from '#ui';
 import { MyDeals } from '../deals/MyDeals';
 import { MarketList } from './MarketList';
 
-export function MarketScreen({ params, setParams }: ScreenProps<'Market'>): ReactElement {
+export default function MarketScreen({ params, setParams }: ScreenProps<'Market'>): ReactElement {
   const t = useT();
   const attention = useAttentionCount();
   const refresh = useAction({ run: refreshTrades });

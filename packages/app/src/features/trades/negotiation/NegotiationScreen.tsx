@@ -77,6 +77,6 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
   );
 }
 
-export function NegotiationScreen({ params }: ScreenProps<'Negotiation'>): ReactElement {
+export default function NegotiationScreen({ params }: ScreenProps<'Negotiation'>): ReactElement {
   return <ScreenFor query={useThread(params.negotiationId)}>{(thread) => <ThreadView thread={thread} />}</ScreenFor>;
 }

@@ -117,7 +117,7 @@ function ProfileView({ profile }: { profile: PublicProfile }): ReactElement {
   );
 }
 
-export function PublicProfileScreen({ params: { userId: id } }: ScreenProps<'PublicProfile'>): ReactElement {
+export default function PublicProfileScreen({ params: { userId: id } }: ScreenProps<'PublicProfile'>): ReactElement {
   return <ScreenFor query={usePublicProfile(id)}>{(profile) => <ProfileView profile={profile} />}</ScreenFor>;
 }
 

@@ -87,7 +87,7 @@ function RatingForm({ trade, name }: { trade: TradeDetail; name: string }): Reac
           {joinFacts(
             tradeName,
             format.quantity(trade.agreedQuantity ?? 0, trade.unit),
-            format.price(trade.agreedPrice ?? 0, trade.unit),
+            format.price(trade.agreedPrice ?? trade.pricePerUnit, trade.unit),
           )}
         </Text>
       </Stack>
@@ -104,7 +104,7 @@ function RatingForm({ trade, name }: { trade: TradeDetail; name: string }): Reac
   );
 }
 
-export function RateScreen({ params }: ScreenProps<'Rate'>): ReactElement {
+export default function RateScreen({ params }: ScreenProps<'Rate'>): ReactElement {
   const language = useLanguage();
   return (
     <ScreenFor query={useTrade(params.tradeId)}>

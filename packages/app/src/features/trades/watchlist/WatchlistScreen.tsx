@@ -57,7 +57,7 @@ const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { it
   );
 });
 
-export function WatchlistScreen(): ReactElement {
+export default function WatchlistScreen(): ReactElement {
   const t = useT();
   const watchlist = useWatchlist();
   return (

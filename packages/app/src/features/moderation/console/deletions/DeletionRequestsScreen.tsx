@@ -62,7 +62,7 @@ function useColumns(status: DeletionStatus): Column<DeletionRequest>[] {
   ];
 }
 
-export function DeletionRequestsScreen(): ReactElement {
+export default function DeletionRequestsScreen(): ReactElement {
   const t = useT();
   const [status, setStatus] = useState<DeletionStatus>('pending');
   const [completing, setCompleting] = useState<DeletionRequest>();

@@ -6,7 +6,7 @@ import { QueryView, Screen } from '#ui';
 import { DecisionButtons } from './DecisionButtons';
 import { ReportFacts } from './ReportFacts';
 
-export function ReportScreen({ params: { reportId: id } }: ScreenProps<'Report'>): ReactElement {
+export default function ReportScreen({ params: { reportId: id } }: ScreenProps<'Report'>): ReactElement {
   const query = useReport(id);
   return (
     <Screen footer={query.data?.status === 'open' && <DecisionButtons report={query.data} />} onRefresh={query.refetch}>

@@ -59,7 +59,7 @@ function ReportTable({ reports }: { reports: Report[] }): ReactElement {
 }
 
 /** With `userId`, the reports about one user. */
-export function ReportsScreen({ params: { userId } }: ScreenProps<'Reports'>): ReactElement {
+export default function ReportsScreen({ params: { userId } }: ScreenProps<'Reports'>): ReactElement {
   const t = useT();
   const [status, setStatus] = useState<ReportStatus | undefined>(userId ? undefined : 'open');
   const query = useReports({ status, userId });

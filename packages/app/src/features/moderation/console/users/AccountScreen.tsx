@@ -46,7 +46,7 @@ function AccountFacts({ account }: { account: AccountDetail }): ReactElement {
   );
 }
 
-export function AccountScreen({ params: { userId } }: ScreenProps<'Account'>): ReactElement {
+export default function AccountScreen({ params: { userId } }: ScreenProps<'Account'>): ReactElement {
   const t = useT();
   const query = useAccount(userId);
   return (

@@ -81,7 +81,7 @@ function AccountTable({ accounts }: { accounts: Account[] }): ReactElement {
   );
 }
 
-export function UsersScreen(): ReactElement {
+export default function UsersScreen(): ReactElement {
   const t = useT();
   const [typed, setTyped] = useState('');
   const [group, setGroup] = useState<UserGroup>('all');
