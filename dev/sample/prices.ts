@@ -6,6 +6,7 @@ import type { Crop } from './markets';
 import { randomLcg, randomNormal } from 'd3-random';
 
 import { addDays, toDayNumber } from '@tarazu/domain/days';
+import { nearestPaise } from '@tarazu/domain/money';
 import { finishPriceBatch, openPriceBatch, savePrices } from '@tarazu/server/features/prices';
 import { CROPS, MANDIS } from './markets';
 import { importRealPrices } from './realPrices';
@@ -29,7 +30,7 @@ function wander(step: number, pull: number): () => number {
 }
 
 function quoteAround(rupees: number, season: number): PriceFigures {
-  const toFiveRupees = (price: number): number => Math.round(price / 5) * 500;
+  const toFiveRupees = (price: number) => nearestPaise(Math.round(price / 5) * 500);
   return {
     minPrice: toFiveRupees(rupees * (0.97 - 0.04 * random())),
     modalPrice: toFiveRupees(rupees),

@@ -1,5 +1,5 @@
 import type { DayRange } from '@tarazu/domain/days';
-import type { Day, Language } from '@tarazu/domain/format';
+import type { Day, Language, Rupees } from '@tarazu/domain/format';
 import type { Translate } from '@tarazu/domain/languages';
 import type { Unit } from '@tarazu/domain/units';
 
@@ -33,7 +33,7 @@ export interface Format {
   /** "50 qtl" */
   quantity(quantity: number, unit: Unit): string;
   /** "₹5,600/qtl" */
-  price(rupees: number, unit: Unit): string;
+  price(rupees: Rupees, unit: Unit): string;
 }
 
 /** Hindi names the part of the day where English says am or pm. */

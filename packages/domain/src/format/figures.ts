@@ -1,5 +1,5 @@
 /** Money as the API and the screens have it, with at most two decimals. The brand exists only for the compiler. */
-export type Rupees = number & { readonly money?: 'rupees' };
+export type Rupees = number & { readonly money: 'rupees' };
 
 /** Stands in for a figure that does not exist, which is never the same as zero. */
 export const NO_VALUE = '—';

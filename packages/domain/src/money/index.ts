@@ -5,7 +5,7 @@ import Big from 'big.js';
 import { Refusal } from '../messages';
 
 /** Money as it is stored and added up: a whole number of paise. Only the API and the screens speak rupees. */
-export type Paise = number & { readonly money?: 'paise' };
+export type Paise = number & { readonly money: 'paise' };
 export type { Rupees };
 
 export const ZERO_PAISE = 0 as Paise;
