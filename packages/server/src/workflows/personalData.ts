@@ -6,7 +6,7 @@ import type { passkeyChallenges, signInCodes } from '#schema/accounts';
 import type { heldPushes, pushDevices } from '#schema/alerts';
 import type { bookChanges } from '#schema/books';
 import type { deletionRequests, staffActions } from '#schema/moderation';
-import type { Blanks, Exported } from '#schema/personalData';
+import type { NoneLeft, Unlisted } from '#schema/personalData';
 import type { priceBatches } from '#schema/prices';
 
 import { eraseAccount, exportAccount, getUser } from '#features/accounts';
@@ -20,18 +20,16 @@ import { erasePricesOf, exportPricesOf } from '#features/prices';
 import { eraseRatingsOf, exportRatingsOf } from '#features/ratings';
 import { eraseTradesOf, exportTradesOf } from '#features/trades';
 
-type NoColumnLeft<Unlisted extends never> = Unlisted;
-
 /** These rows are deleted whole or hold only ids, and none is in the download. A new column may change that. */
-export type NothingToExportOrBlank = NoColumnLeft<
-  | keyof Exported<typeof signInCodes, 'contact' | 'codeHash' | 'expiresAt' | 'wrongTries' | 'triesLapseAt'>
-  | keyof Exported<typeof passkeyChallenges, 'challengeHash' | 'userId' | 'expiresAt'>
-  | keyof Exported<typeof pushDevices, 'pushToken' | 'sessionId'>
-  | keyof Exported<typeof heldPushes, 'pushToken' | 'alertId'>
-  | keyof Exported<typeof bookChanges, 'userId' | 'id' | 'stamp'>
-  | keyof Blanks<typeof priceBatches, 'id' | 'source' | 'enteredBy' | 'createdAt'>
-  | keyof Blanks<typeof deletionRequests, 'id' | 'userId' | 'status' | 'requestedAt' | 'completedAt'>
-  | keyof Blanks<typeof staffActions, 'id' | 'action' | 'at' | 'count' | `${LoggedSubject}Id`>
+export type NothingToExportOrBlank = NoneLeft<
+  | Unlisted<typeof signInCodes, 'contact' | 'codeHash' | 'expiresAt' | 'wrongTries' | 'triesLapseAt'>
+  | Unlisted<typeof passkeyChallenges, 'challengeHash' | 'userId' | 'expiresAt'>
+  | Unlisted<typeof pushDevices, 'pushToken' | 'sessionId'>
+  | Unlisted<typeof heldPushes, 'pushToken' | 'alertId'>
+  | Unlisted<typeof bookChanges, 'userId' | 'id' | 'stamp'>
+  | Unlisted<typeof priceBatches, 'id' | 'source' | 'enteredBy' | 'createdAt'>
+  | Unlisted<typeof deletionRequests, 'id' | 'userId' | 'status' | 'requestedAt' | 'completedAt'>
+  | Unlisted<typeof staffActions, 'id' | 'action' | 'at' | 'count' | `${LoggedSubject}Id`>
 >;
 type LoggedSubject = 'actor' | 'user' | 'commodity' | 'mandi' | 'trade' | 'newsPost';
 

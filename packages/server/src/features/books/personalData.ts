@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '#platform/db';
+import type { NoneLeft, Unlisted } from '#schema/personalData';
 
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
@@ -13,6 +14,16 @@ const exportedSchema = bookRecordsSchema.extend({
   charges: savedChargesSchema.nullable(),
   earlierVersions: z.array(earlierVersionSchema),
 });
+type ExportedBooks = z.input<typeof exportedSchema>;
+
+type Internal = 'userId' | 'revision' | 'chargesRevision' | 'lastChangeId' | 'lastChangeStamp' | 'lastEntryNumber';
+export type EveryColumnExported = NoneLeft<
+  | Unlisted<typeof books, Internal | keyof ExportedBooks>
+  | Unlisted<typeof ledgerParties, Internal | 'nameKey' | keyof ExportedBooks['parties'][number]>
+  | Unlisted<typeof ledgerEntries, Internal | keyof ExportedBooks['entries'][number]>
+  | Unlisted<typeof saudas, Internal | keyof ExportedBooks['saudas'][number]>
+  | Unlisted<typeof bookHistory, Internal | 'id' | keyof ExportedBooks['earlierVersions'][number]>
+>;
 
 /** Other people's books are theirs: they keep their entries and names, and lose only the link to this account. */
 export async function eraseBooksOf(tx: Transaction, userId: string): Promise<void> {
@@ -20,7 +31,7 @@ export async function eraseBooksOf(tx: Transaction, userId: string): Promise<voi
   await reviseInAllBooks(tx, ledgerParties, eq(ledgerParties.accountId, userId), { accountId: null });
 }
 
-export async function exportBooksOf(db: Database, userId: string): Promise<z.input<typeof exportedSchema>> {
+export async function exportBooksOf(db: Database, userId: string): Promise<ExportedBooks> {
   const [book] = await db.select().from(books).where(eq(books.userId, userId));
   const parties = await db
     .select()
