@@ -12,7 +12,7 @@ import {
 } from '@tarazu/domain/books';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { allow, createRoute, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { orIdTaken, writeBook } from './book';
 import { getCharges, saveCharges } from './charges';
 import { editEntry, markReceived, voidEntry, writeEntry } from './entries';
@@ -24,11 +24,8 @@ const historyPage = pageOf(earlierVersionSchema);
 
 export const entryRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/ledger',
+    route('get', '/ledger', allow('signed_in'), {
       summary: 'My entries, newest first',
-      ...allow('signed_in'),
       request: { query: bookQuerySchema },
       responses: jsonReply(entryPage),
     }),
@@ -36,11 +33,8 @@ export const entryRoutes = createRouter()
       c.json(entryPage.encode(await listEntries(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/ledger',
+    route('post', '/ledger', allow('signed_in'), {
       summary: 'Add an entry. Sending its id again adds nothing',
-      ...allow('signed_in'),
       request: { body: jsonBody(newEntrySchema) },
       responses: jsonReply(namedEntrySchema),
     }),
@@ -52,11 +46,8 @@ export const entryRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/ledger/changes',
+    route('get', '/ledger/changes', allow('signed_in'), {
       summary: 'What changed in my books after a cursor',
-      ...allow('signed_in'),
       request: { query: pageQuerySchema.pick({ cursor: true }) },
       responses: jsonReply(bookChangesSchema),
     }),
@@ -67,11 +58,8 @@ export const entryRoutes = createRouter()
       ),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/ledger/receipts',
+    route('post', '/ledger/receipts', allow('signed_in'), {
       summary: 'Mark brokerage received, or due again',
-      ...allow('signed_in'),
       request: { body: jsonBody(receiptSchema) },
       responses: jsonReply(doneSchema),
     }),
@@ -82,21 +70,15 @@ export const entryRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/ledger/charges',
+    route('get', '/ledger/charges', allow('signed_in'), {
       summary: 'My usual commission and charges',
-      ...allow('signed_in'),
       responses: jsonReply(savedChargesSchema),
     }),
     async (c) => c.json(savedChargesSchema.encode(await getCharges(c.var.platform.db, c.var.user.id)), 200),
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/ledger/charges',
+    route('put', '/ledger/charges', allow('signed_in'), {
       summary: 'Save my usual commission and charges',
-      ...allow('signed_in'),
       request: { body: jsonBody(chargesEditSchema) },
       responses: jsonReply(savedChargesSchema),
     }),
@@ -108,11 +90,8 @@ export const entryRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/ledger/{id}',
+    route('put', '/ledger/{id}', allow('signed_in'), {
       summary: 'Rewrite an entry, or bring a void one back',
-      ...allow('signed_in'),
       request: { params: idParams, body: jsonBody(entryEditSchema) },
       responses: jsonReply(namedEntrySchema),
     }),
@@ -125,11 +104,8 @@ export const entryRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/ledger/{id}/void',
+    route('post', '/ledger/{id}/void', allow('signed_in'), {
       summary: 'Void an entry',
-      ...allow('signed_in'),
       request: { params: idParams, body: jsonBody(versionedSchema) },
       responses: jsonReply(namedEntrySchema),
     }),
@@ -142,11 +118,8 @@ export const entryRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/ledger/history/{id}',
+    route('get', '/ledger/history/{id}', allow('signed_in'), {
       summary: 'The earlier versions of an entry or a sauda, newest first',
-      ...allow('signed_in'),
       request: { params: idParams, query: pageQuerySchema },
       responses: jsonReply(historyPage),
     }),

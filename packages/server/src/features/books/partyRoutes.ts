@@ -12,7 +12,6 @@ import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
 import {
   allow,
-  createRoute,
   createRouter,
   fileField,
   idParams,
@@ -20,6 +19,7 @@ import {
   jsonReply,
   languageOf,
   multipartBody,
+  route,
 } from '#platform/http';
 import { orIdTaken, writeBook } from './book';
 import { addParty, editParty, mergeParty } from './parties';
@@ -35,11 +35,8 @@ const partyPage = pageOf(partyWithBalanceSchema);
 
 export const partyRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/ledger/parties',
+    route('get', '/ledger/parties', allow('signed_in'), {
       summary: 'My parties by name. A positive balance is owed to me',
-      ...allow('signed_in'),
       request: { query: pageQuerySchema },
       responses: jsonReply(partyPage),
     }),
@@ -47,11 +44,8 @@ export const partyRoutes = createRouter()
       c.json(partyPage.encode(await listParties(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/ledger/parties',
+    route('post', '/ledger/parties', allow('signed_in'), {
       summary: 'Add a party',
-      ...allow('signed_in'),
       request: { body: jsonBody(newPartySchema) },
       responses: jsonReply(partyWithBalanceSchema),
     }),
@@ -63,14 +57,16 @@ export const partyRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/ledger/parties/import',
-      summary: 'Add the parties of a CSV file, with their opening balances',
-      ...allow('signed_in', { maxBodyBytes: MAX_PARTY_FILE_BYTES, tooLarge: 'party_file_too_large' }),
-      request: { body: multipartBody(partyFileSchema) },
-      responses: jsonReply(partyImportSchema),
-    }),
+    route(
+      'post',
+      '/ledger/parties/import',
+      allow('signed_in', { maxBodyBytes: MAX_PARTY_FILE_BYTES, tooLarge: 'party_file_too_large' }),
+      {
+        summary: 'Add the parties of a CSV file, with their opening balances',
+        request: { body: multipartBody(partyFileSchema) },
+        responses: jsonReply(partyImportSchema),
+      },
+    ),
     async (c) => {
       const { platform, user } = c.var;
       const { file, dryRun } = c.req.valid('form');
@@ -81,11 +77,8 @@ export const partyRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/ledger/parties/{id}',
+    route('put', '/ledger/parties/{id}', allow('signed_in'), {
       summary: 'Change a party’s name, phone or opening balance',
-      ...allow('signed_in'),
       request: { params: idParams, body: jsonBody(partyEditSchema) },
       responses: jsonReply(partyWithBalanceSchema),
     }),
@@ -98,11 +91,8 @@ export const partyRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/ledger/parties/{id}/merge',
+    route('post', '/ledger/parties/{id}/merge', allow('signed_in'), {
       summary: 'Merge a party into another, which is returned',
-      ...allow('signed_in'),
       request: { params: idParams, body: jsonBody(partyMergeSchema) },
       responses: jsonReply(partyWithBalanceSchema),
     }),

@@ -7,7 +7,7 @@ import {
 } from '@tarazu/domain/books';
 import { pageOf } from '@tarazu/domain/input';
 import { orNotFound } from '@tarazu/domain/messages';
-import { allow, createRoute, createRouter, idParams, jsonBody, jsonReply } from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { orIdTaken, writeBook } from './book';
 import { getSauda, listSaudas } from './queries';
 import { addSauda, editSauda, voidSauda } from './saudas';
@@ -16,11 +16,8 @@ const saudaPage = pageOf(namedSaudaSchema);
 
 export const saudaRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/saudas',
+    route('get', '/saudas', allow('signed_in'), {
       summary: 'My sauda register, newest first',
-      ...allow('signed_in'),
       request: { query: bookQuerySchema },
       responses: jsonReply(saudaPage),
     }),
@@ -28,11 +25,8 @@ export const saudaRoutes = createRouter()
       c.json(saudaPage.encode(await listSaudas(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/saudas',
+    route('post', '/saudas', allow('signed_in'), {
       summary: 'Add a sauda with its brokerage entries. Sending its id again adds nothing',
-      ...allow('signed_in'),
       request: { body: jsonBody(newSaudaSchema) },
       responses: jsonReply(namedSaudaSchema),
     }),
@@ -44,11 +38,8 @@ export const saudaRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'put',
-      path: '/saudas/{id}',
+    route('put', '/saudas/{id}', allow('signed_in'), {
       summary: 'Rewrite a sauda and its brokerage entries, or bring a void one back',
-      ...allow('signed_in'),
       request: { params: idParams, body: jsonBody(saudaEditSchema) },
       responses: jsonReply(namedSaudaSchema),
     }),
@@ -61,11 +52,8 @@ export const saudaRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'post',
-      path: '/saudas/{id}/void',
+    route('post', '/saudas/{id}/void', allow('signed_in'), {
       summary: 'Void a sauda and its brokerage entries',
-      ...allow('signed_in'),
       request: { params: idParams, body: jsonBody(versionedSchema) },
       responses: jsonReply(namedSaudaSchema),
     }),

@@ -1,5 +1,3 @@
-export { createRoute } from '@hono/zod-openapi';
-
 export * from './context';
 export * from './cursor';
 export { statusOf } from './errors';

@@ -1,17 +1,14 @@
 import { pageOf } from '@tarazu/domain/input';
 import { latestPriceSchema, latestPricesQuerySchema, pricePointSchema, pricesQuerySchema } from '@tarazu/domain/prices';
-import { allow, createRoute, createRouter, jsonReply } from '#platform/http';
+import { allow, createRouter, jsonReply, route } from '#platform/http';
 import { latestPricesJson } from '../read/latestPrices';
 import { listPricePoints } from '../read/pricePoints';
 import { storedJson, storedReply } from './storedReply';
 
 export const listRoutes = createRouter()
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/prices/latest',
+    route('get', '/prices/latest', allow('signed_in'), {
       summary: "Each series' latest price, newest first",
-      ...allow('signed_in'),
       request: { query: latestPricesQuerySchema },
       responses: jsonReply(pageOf(latestPriceSchema)),
     }),
@@ -21,11 +18,8 @@ export const listRoutes = createRouter()
     },
   )
   .openapi(
-    createRoute({
-      method: 'get',
-      path: '/prices',
+    route('get', '/prices', allow('signed_in'), {
       summary: 'Price points, newest first',
-      ...allow('signed_in'),
       request: { query: pricesQuerySchema },
       responses: jsonReply(pageOf(pricePointSchema)),
     }),
