@@ -41,6 +41,7 @@ export { default as 'file-text' } from 'lucide-react-native/icons/file-text';
 export { default as flag } from 'lucide-react-native/icons/flag';
 export { default as 'git-compare-arrows' } from 'lucide-react-native/icons/git-compare-arrows';
 export { default as handshake } from 'lucide-react-native/icons/handshake';
+export { default as 'hard-drive' } from 'lucide-react-native/icons/hard-drive';
 export { default as history } from 'lucide-react-native/icons/history';
 export { default as image } from 'lucide-react-native/icons/image';
 export { default as inbox } from 'lucide-react-native/icons/inbox';

@@ -3,3 +3,4 @@
 export * from './days';
 export * from './figures';
 export * from './language';
+export * from './sizes';

@@ -8,4 +8,5 @@ export * from './imports';
 export * from './moderation';
 export * from './organisations';
 export * from './prices';
+export * from './storage';
 export * from './trades';

@@ -10,4 +10,5 @@ export * from './moderation';
 export * from './organisations';
 export * from './prices';
 export * from './profile';
+export * from './storage';
 export * from './trades';

@@ -9,4 +9,5 @@ export * from './legal';
 export * from './moderation';
 export * from './organisations';
 export * from './prices';
+export * from './storage';
 export * from './trades';

@@ -1,0 +1,52 @@
+export const storage = {
+  title: 'Backups and disk',
+  hint: 'The last good backup, and the space left',
+  open: 'See why',
+  lastGood: 'Last good backup',
+  noneYet: 'None yet',
+  schedule: 'Made',
+  nightly: 'Every night at 2:30',
+  kept: 'Kept',
+  newest: 'The last {{number}}',
+  place: 'Stored',
+  places: {
+    off: 'Nowhere',
+    same_disk: 'On the same disk as the data',
+    other_disk: 'On another disk',
+    bucket: 'On the server and in the bucket',
+  },
+  unsafe: {
+    off: {
+      title: 'Backups are switched off',
+      advice: 'Unless you make your own, set BACKUPS_KEPT above 0 in the server’s settings.',
+    },
+    same_disk: {
+      title: 'If this disk fails, the backups go with it',
+      advice: 'In the server’s settings, point BACKUP_DIR to another disk or set S3_URL.',
+    },
+  },
+  faultTitle: 'The latest backup needs attention',
+  backUpNow: 'Back up now',
+  started: 'Backup started',
+  recent: 'Recent backups',
+  outcomes: {
+    running: 'Under way',
+    whole: 'Good',
+    not_copied: 'Not copied',
+    incomplete: 'Incomplete',
+    no_room: 'No room',
+    interrupted: 'Interrupted',
+    failed: 'Failed',
+  },
+  space: 'Disk space',
+  disks: { data: 'Server’s disk', backups: 'Backup disk' },
+  free: '{{free}} free of {{total}}',
+  shortages: {
+    low: { title: 'The disk is filling up', advice: 'Make room, or move to a larger disk.' },
+    scarce: {
+      title: 'The disk is nearly full',
+      advice: 'No file, import or backup can be saved on it. Make room now.',
+    },
+    full: { title: 'The disk is full', advice: 'People can read, but nothing can be saved. Make room now.' },
+  },
+};
