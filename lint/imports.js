@@ -31,6 +31,7 @@ const APP_FEATURES = [
   'commodity',
   'imports',
   'moderation',
+  'deliveries',
   'books',
   'trades',
   'organisations',

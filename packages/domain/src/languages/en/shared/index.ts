@@ -4,6 +4,7 @@ export * from './catalogue';
 export * from './common';
 export * from './content';
 export * from './deletion';
+export * from './deliveries';
 export * from './imports';
 export * from './moderation';
 export * from './organisations';

@@ -5,6 +5,7 @@ export * from './catalogue';
 export * from './commodity';
 export * from './common';
 export * from './content';
+export * from './deliveries';
 export * from './imports';
 export * from './moderation';
 export * from './organisations';

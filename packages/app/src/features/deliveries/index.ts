@@ -1,0 +1,5 @@
+export { RunningAccount } from './RunningAccount';
+export { SettlementRow, SettlementSheet, useSettlementWords } from './Settlement';
+export { FulfilmentTermsFields, FulfilmentTermsRows, QualityBasisFields } from './Terms';
+export { TruckFacts, TruckRow, TruckSum } from './Truck';
+export { TruckForm } from './TruckForm';
