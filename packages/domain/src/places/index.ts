@@ -6,6 +6,7 @@ import { nameField } from '../input';
 import { nameIn } from '../languages';
 import { STATES } from './states';
 
+export * from './distance';
 export * from './states';
 
 export function stateName(state: string, language: Language): string {

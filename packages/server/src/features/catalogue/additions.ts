@@ -7,8 +7,9 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@tarazu/domain/messages';
 import { insertAll } from '#platform/db';
 import { commodities, mandis } from '#schema/catalogue';
+import { writeInHindi } from './hindi/writeInHindi';
+import { tidyCase, tidyMandiName } from './identity/mandiNames';
 import { loadCatalogue, lockCatalogue, toCommodity } from './lists';
-import { knownHindiName, tidyCase, tidyMandiName } from './placeNames';
 
 /** Entries that an import will add. They have their ids beforehand, so that its preview can treat them as any other. */
 export interface Additions {
@@ -31,7 +32,7 @@ export function draftCommodity(written: string): Commodity {
 
 export function draftMandi(address: MandiAddress): Mandi {
   const name = tidyMandiName(address.name);
-  return { ...address, id: randomUUID(), name, nameHi: knownHindiName(address), otherNames: [], active: true };
+  return { ...address, id: randomUUID(), name, nameHi: writeInHindi(name), otherNames: [], active: true };
 }
 
 export async function addToCatalogue(tx: Transaction, additions: Additions): Promise<void> {

@@ -3,7 +3,7 @@ import type { Mandi } from '@tarazu/domain/catalogue';
 import { groupBy } from 'es-toolkit';
 
 import { soundKey } from '@tarazu/domain/search';
-import { mandiKey } from './placeNames';
+import { mandiKey } from './identity/mandiNames';
 
 function mayBeOne(a: Mandi, b: Mandi): boolean {
   return a.district === b.district || mandiKey(a.name) === mandiKey(b.name);

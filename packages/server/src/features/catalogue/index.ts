@@ -15,6 +15,8 @@ export {
 } from './commodities';
 export { catalogueVersion, lockCatalogue, readCatalogue } from './lists';
 export { absorbMandi, createMandi, getMandi, requireActiveMandi } from './mandis';
-export { addressKey, mandiKey, recogniseDistrict, recogniseState, tidyCase } from './placeNames';
+export { mandiKey, tidyCase } from './identity/mandiNames';
+export { addressKey, recogniseDistrict, recogniseState } from './placeNames';
+export { districtCentre, mandiPosition } from './positions';
 
 export const catalogueRoutes = createRouter().route('/', commodityRoutes).route('/', mandiRoutes);

@@ -2,9 +2,10 @@ import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { Platform } from '#platform';
 import type { Database, Transaction } from '#platform/db';
 import type { MandiAddress } from './placeNames';
+import type { MandiPosition } from './positions';
 
 import { sql } from 'drizzle-orm';
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import { allNames } from '@tarazu/domain/catalogue';
 import { namesInEveryLanguage } from '@tarazu/domain/languages';
@@ -13,7 +14,11 @@ import { perPlatform } from '#platform';
 import { lockName, onlyRow } from '#platform/db';
 import { commodities, formerMandis, mandis } from '#schema/catalogue';
 import { dataVersions } from '#schema/platform';
-import { addressKey, mandiKey, placeWords } from './placeNames';
+import { writeInHindi } from './hindi/writeInHindi';
+import { mandiKey, placeWords } from './identity/mandiNames';
+import { indexByName } from './names';
+import { addressKey } from './placeNames';
+import { mandiPosition } from './positions';
 
 /** Both lists, by name, with the indexes that searches and imports use. Inactive entries are included. */
 export interface Catalogue {
@@ -27,6 +32,10 @@ export interface Catalogue {
   mandisNamed(name: string): Mandi[];
   /** Exactly there, now or before a move or a merge. */
   mandiAt(address: MandiAddress): Mandi | undefined;
+  /** Its town, else its district's centre. */
+  positionOf(mandiId: string): MandiPosition | undefined;
+  /** Null for no variety. */
+  varietyHi(variety: string | null): string | null;
   searchCommodities(query: string): Commodity[];
   searchMandis(query: string): Mandi[];
 }
@@ -41,17 +50,6 @@ async function readVersion(db: Database): Promise<number> {
 
 export function toCommodity(row: typeof commodities.$inferSelect): Commodity {
   return { ...row, needsHindiName: row.nameHi === row.name };
-}
-
-function indexByName<Item extends Commodity | Mandi>(
-  items: Item[],
-  keyOf: (name: string) => string,
-): Map<string, Item[]> {
-  const index = new Map<string, Item[]>();
-  for (const item of items) {
-    for (const key of new Set(allNames(item).map(keyOf))) index.set(key, [...(index.get(key) ?? []), item]);
-  }
-  return index;
 }
 
 function searchNamesOf(mandi: Mandi): string[] {
@@ -78,13 +76,18 @@ export async function loadCatalogue(db: Database): Promise<Catalogue> {
   const commoditySearch = once(() => createSearch(commodityList, allNames));
   const mandiSearch = once(() => createSearch(mandiList, searchNamesOf));
   const mandisNamed = (name: string): Mandi[] => mandisByName().get(mandiKey(name)) ?? [];
+  const commodityNamed = (name: string): Commodity | undefined => commoditiesByName().get(nameKey(name))?.[0];
+  const positions = once(() => new Map(mandiList.map((mandi) => [mandi.id, mandiPosition(mandi)])));
+  const varietyHi = memoize((variety: string) => writeInHindi(variety, (text) => commodityNamed(text)?.nameHi));
   return {
     version,
     commodities: commodityList,
     mandis: mandiList,
     commoditiesById: new Map(commodityList.map((commodity) => [commodity.id, commodity])),
     mandisById,
-    commodityNamed: (name) => commoditiesByName().get(nameKey(name))?.[0],
+    commodityNamed,
+    positionOf: (mandiId) => positions().get(mandiId),
+    varietyHi: (variety) => (variety ? varietyHi(variety) : null),
     mandisNamed,
     mandiAt: (address) =>
       mandisNamed(address.name).find(

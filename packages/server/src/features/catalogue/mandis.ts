@@ -11,9 +11,10 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
 import { onlyRow } from '#platform/db';
 import { formerMandis, mandis } from '#schema/catalogue';
+import { writeInHindi } from './hindi/writeInHindi';
+import { mandiKey } from './identity/mandiNames';
 import { lockCatalogue } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';
-import { knownHindiName, mandiKey } from './placeNames';
 
 async function findMandi(db: Database, id: string): Promise<Mandi | undefined> {
   return (await db.select().from(mandis).where(eq(mandis.id, id)))[0];
@@ -52,7 +53,7 @@ export function createMandi(platform: Platform, input: MandiInput, actorId: stri
     requireKnownPlace(input.state, input.district);
     await lockCatalogue(tx);
     const values = withOtherNames(
-      { ...input, nameHi: input.nameHi || knownHindiName(input) },
+      { ...input, nameHi: input.nameHi || writeInHindi(input.name) },
       input.otherNames ?? [],
       mandiKey,
     );

@@ -28,3 +28,12 @@ export function refuseTakenNames(names: Names, others: Names[], keyOf: KeyOf, co
     }
   }
 }
+
+export function indexByName<Item extends Names>(items: Item[], keyOf: KeyOf): Map<string, Item[]> {
+  const index = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const key of new Set(allNames(item).map((name) => keyOf(name))))
+      index.set(key, [...(index.get(key) ?? []), item]);
+  }
+  return index;
+}
