@@ -87,7 +87,9 @@ export function useApiQuery<Args, Body, Data = Body>(
 /** A `select` for a list that comes whole. */
 export const itemsOf = <Item>({ items }: { items: Item[] }): Item[] => items;
 
-/** Its `data` is the items of all the pages loaded so far. */
+type FetchedPage<Item> = Page<Item> & { fetchedAt?: number };
+
+/** Its `data` is the items of all the pages loaded so far, and `dataUpdatedAt` the time of the oldest of them. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagedQueryOptions<Item> {
@@ -113,16 +115,21 @@ export function usePagedQuery<Item>({
   pollEvery,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...options,
     ...(persist && persisted),
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    queryFn: async ({ pageParam, signal }): Promise<FetchedPage<Item>> => ({
+      ...(await fetchPage(pageParam ?? undefined, signal)),
+      fetchedAt: Date.now(),
+    }),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Page<Item>) => page.nextCursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     refetchInterval: pollEvery && (({ state }) => state.data && pollEvery(allItems(state.data))),
     select: allItems<Item>,
   });
+  const firstPage = queryClient.getQueryData<{ pages: FetchedPage<Item>[] }>(options.queryKey)?.pages[0];
+  return { ...query, dataUpdatedAt: firstPage?.fetchedAt ?? query.dataUpdatedAt };
 }
 
 export function useApiPages<Args extends { query: object }, Item>(

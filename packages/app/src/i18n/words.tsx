@@ -7,7 +7,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { i18next } from '@tarazu/domain/languages';
-import { $language } from '#state';
+import { $language, useToday } from '#state';
 import { createFormat } from './format';
 import { translate } from './translate';
 
@@ -27,7 +27,12 @@ const WordsContext = createContext(createWords(translate, $language.get()));
 /** Follows the language once for the whole app, since `useTranslation` costs too much to call in every row. */
 export function WordsProvider({ children }: { children: ReactNode }): ReactElement {
   const { t, i18n } = useTranslation(undefined, { i18n: i18next, useSuspense: false });
-  const words = useMemo(() => createWords(t as Translate, i18n.language as Language), [t, i18n.language]);
+  // New words each day draw every screen again, which turns its "Today" into "Yesterday".
+  const today = useToday();
+  const words = useMemo(
+    () => ({ ...createWords(t as Translate, i18n.language as Language), today }),
+    [t, i18n.language, today],
+  );
   return <WordsContext value={words}>{children}</WordsContext>;
 }
 

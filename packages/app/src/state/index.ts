@@ -5,5 +5,5 @@ export { $language, $themeChoice, THEME_CHOICES } from './preferences';
 export { router, useTabBadge } from './router';
 export { $endedBy, $session, endSession, hasProfile, restoreSession, setUser, startSession, useUser } from './session';
 export { deviceStore, parseJson, STORED_FLAG, STORED_IDS } from './stored';
-export { today } from './today';
+export { today, useToday } from './today';
 export { eraseUserStores, userStore } from './userStore';

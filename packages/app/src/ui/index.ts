@@ -29,6 +29,7 @@ export { Table } from './data/Table';
 export { SideBadge, ThreadStatusBadge, TradeStatusBadge } from './data/TradeBadges';
 export { AsOf } from './feedback/AsOf';
 export { ErrorBoundary } from './feedback/ErrorBoundary';
+export { FetchTrouble, useIsSlow } from './feedback/FetchTrouble';
 export { Notice } from './feedback/Notice';
 export { ProgressBar } from './feedback/ProgressBar';
 export { QueryView } from './feedback/QueryView';

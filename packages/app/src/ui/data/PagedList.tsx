@@ -10,6 +10,7 @@ import { useT } from '#i18n';
 import { VirtualList } from '#platform/list';
 import { Button } from '../controls/Button';
 import { FLOATING_CLEARANCE } from '../controls/FloatingAction';
+import { FetchTrouble } from '../feedback/FetchTrouble';
 import { QueryView } from '../feedback/QueryView';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
 import { space } from '../theme';
@@ -102,6 +103,7 @@ interface PagedListProps<Item> extends Omit<ListProps<Item>, 'items' | 'onEndRea
 /** A `List` of a `usePagedQuery`, with all of its states, that loads more as its end comes near. */
 export function PagedList<Item>({
   query,
+  header,
   empty,
   onRefresh = query.refetch,
   ...rest
@@ -112,6 +114,12 @@ export function PagedList<Item>({
       {...rest}
       // Rows of the previous filter may stand in while loading, but not for as long as the phone is offline.
       items={query.isPlaceholderData && query.isPaused ? [] : (query.data ?? [])}
+      header={
+        <>
+          <FetchTrouble query={query} onRetry={onRefresh} />
+          {header}
+        </>
+      }
       empty={<QueryView query={query}>{() => empty}</QueryView>}
       footer={<LoadMore query={query} />}
       onRefresh={onRefresh}

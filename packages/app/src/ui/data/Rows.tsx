@@ -15,6 +15,8 @@ interface ListRowProps {
   title: ReactNode;
   subtitle?: ReactNode;
   icon?: IconName;
+  /** A picture in the icon's place. */
+  leading?: ReactNode;
   /** Colours the title and icon, such as `down` for a row that deletes. */
   tone?: Tone;
   /** Words, a figure or a badge at the end, inside the tapped area. */
@@ -33,6 +35,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  leading,
   tone,
   value,
   action,
@@ -45,6 +48,7 @@ export function ListRow({
   const bodyStyle = [styles.body, (!!action || chevron) && styles.bodyBeforeIcon];
   const content = (
     <>
+      {leading}
       {icon && <Icon name={icon} tone={tone} />}
       <View style={styles.titles}>
         <TextOrNode tone={tone}>{title}</TextOrNode>

@@ -1,16 +1,16 @@
 import type { QueryKey } from '@tanstack/react-query';
+import type { Page } from '@tarazu/domain/input';
 import type { ReactElement, ReactNode } from 'react';
 import type { SheetHandle } from './useExit';
 
 import { Fragment, useDeferredValue, useRef, useState } from 'react';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { createSearch } from '@tarazu/domain/search';
+import { usePagedQuery } from '#api';
 import { useT } from '#i18n';
 import { SearchBox } from '../controls/Input';
-import { List } from '../data/PagedList';
+import { List, PagedList } from '../data/PagedList';
 import { ListRow } from '../data/Rows';
-import { QueryView } from '../feedback/QueryView';
 import { EmptyState } from '../feedback/States';
 import { Icon } from '../Icon';
 import { useIsWide } from '../theme';
@@ -24,12 +24,14 @@ export interface Option<Value = string> {
   label: string;
   /** A second line, such as a mandi's district. */
   hint?: string;
+  picture?: ReactNode;
 }
 
 interface RemoteOptions<Item> {
   /** The typed text is added to it. */
   queryKey: QueryKey;
-  load: (text: string, signal: AbortSignal) => Promise<readonly Item[]>;
+  /** All that match, or a page of them. */
+  load: (text: string, signal: AbortSignal, cursor?: string) => Promise<readonly Item[] | Page<Item>>;
 }
 
 /** A fixed list, a search of the caller's own, or a search on the server. */
@@ -54,11 +56,10 @@ export interface PickerSheetProps<Item extends Option<unknown>> {
 function OptionRow({
   label,
   hint,
+  picture,
   isChosen,
   onPress,
-}: {
-  label: string;
-  hint?: string;
+}: Omit<Option, 'value'> & {
   isChosen: boolean;
   onPress: () => void;
 }): ReactElement {
@@ -66,6 +67,7 @@ function OptionRow({
     <ListRow
       title={label}
       subtitle={hint}
+      leading={picture}
       tone={isChosen ? 'accent' : undefined}
       value={isChosen ? <Icon name="check" tone="accent" /> : undefined}
       chevron={false}
@@ -74,22 +76,28 @@ function OptionRow({
   );
 }
 
+interface ResultsProps<Item> {
+  keyOf: (option: Item) => string;
+  renderItem: (option: Item) => ReactElement;
+  header: ReactNode;
+  empty: ReactElement;
+}
+
 function RemoteResults<Item>({
   source,
   text,
-  children,
-}: {
-  source: RemoteOptions<Item>;
-  text: string;
-  children: (items: readonly Item[]) => ReactNode;
-}): ReactElement {
+  ...list
+}: ResultsProps<Item> & { source: RemoteOptions<Item>; text: string }): ReactElement {
   const settledText = useDebounced(text);
-  const query = useQuery({
+  const query = usePagedQuery<Item>({
     queryKey: [...source.queryKey, settledText],
-    queryFn: ({ signal }) => source.load(settledText, signal),
-    placeholderData: keepPreviousData,
+    async fetchPage(cursor, signal) {
+      const loaded = await source.load(settledText, signal, cursor);
+      return 'items' in loaded ? loaded : { items: [...loaded], nextCursor: null };
+    },
+    keepPrevious: true,
   });
-  return <QueryView query={query}>{children}</QueryView>;
+  return <PagedList {...list} query={query} />;
 }
 
 function OpenPicker<Item extends Option<unknown>>({
@@ -122,29 +130,24 @@ function OpenPicker<Item extends Option<unknown>>({
     <OptionRow
       label={option.label}
       hint={option.hint}
+      picture={option.picture}
       isChosen={option.value === value}
       onPress={pickAndClose(() => onPick(option))}
     />
   );
-  const renderList = (items: readonly Item[]): ReactElement => (
-    <List
-      items={items}
-      keyOf={(option) => String(option.value)}
-      renderItem={renderOption}
-      header={noneRow}
-      empty={<EmptyState icon="search" title={t('states.noMatches')} message={text && t('states.noMatchesHint')} />}
-    />
-  );
+  const list: ResultsProps<Item> = {
+    keyOf: (option) => String(option.value),
+    renderItem: renderOption,
+    header: noneRow,
+    empty: <EmptyState icon="search" title={t('states.noMatches')} message={text && t('states.noMatchesHint')} />,
+  };
+  const renderList = (items: readonly Item[]): ReactElement => <List {...list} items={items} />;
 
   let results: ReactElement;
   if (typeof options === 'function') {
     results = renderList(options(text));
   } else if ('load' in options) {
-    results = (
-      <RemoteResults source={options} text={text}>
-        {renderList}
-      </RemoteResults>
-    );
+    results = <RemoteResults {...list} source={options} text={text} />;
   } else if (options.length > MAX_OPTIONS_WITHOUT_SEARCH || renderHeader) {
     results = renderList(createSearch(options, ({ label, hint }) => [label, hint])(text));
   } else {

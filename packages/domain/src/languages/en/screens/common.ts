@@ -39,6 +39,8 @@ export const common = {
 
 export const states = {
   loading: 'Loading',
+  slow: 'This is taking longer than usual. Still trying.',
+  notRefreshed: 'Could not refresh, so this may be out of date.',
   asOf: 'As of {{time}}',
   noConnection: 'No connection',
   needsConnection: 'This needs a connection. Check your network and try again.',

@@ -41,6 +41,8 @@ export const common: ScreenTexts['common'] = {
 
 export const states: ScreenTexts['states'] = {
   loading: 'लोड हो रहा है',
+  slow: 'जवाब आने में देर हो रही है। कोशिश जारी है।',
+  notRefreshed: 'नई जानकारी नहीं आ सकी। जो दिख रहा है, वह पुराना हो सकता है।',
   asOf: '{{time}} तक की जानकारी',
   noConnection: 'कनेक्शन नहीं है',
   needsConnection: 'इसके लिए इंटरनेट चाहिए। नेटवर्क देखकर फिर कोशिश करें।',
