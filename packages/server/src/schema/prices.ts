@@ -171,6 +171,17 @@ export const priceAlerts = pgTable(
     direction: text({ enum: CROSSING_DIRECTIONS }).notNull(),
     threshold: paiseColumn().notNull(),
     reached: boolean().notNull(),
+    /** At a mandi, the keys of the varieties that are past the threshold. Null until they have been judged. */
+    reachedVarieties: jsonb().$type<string[]>(),
   },
   (table) => [index('price_alerts_user').on(table.userId), index('price_alerts_commodity').on(table.commodityId)],
 );
+
+/** What a user's Prices tab opens on. */
+export const priceHomes = pgTable('price_homes', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  mandiId: uuid().references(() => mandis.id, { onDelete: 'set null' }),
+  commodityIds: uuid().array().notNull(),
+});

@@ -7,6 +7,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 
 import { priceAlerts, pricePins, supportPrices } from '#schema/prices';
+import { moveHomes } from './following/moveHomes';
 import { movePoints } from './write/movePoints';
 
 async function moveSupportPrices(tx: Transaction, fromId: string, intoId: string): Promise<void> {
@@ -23,12 +24,13 @@ async function moveSupportPrices(tx: Transaction, fromId: string, intoId: string
 }
 
 function whatIsFollowed(table: PgTable): PgColumn[] {
-  return Object.values(omit(getTableColumns(table), ['id', 'createdAt', 'reached']));
+  return Object.values(omit(getTableColumns(table), ['id', 'createdAt', 'reached', 'reachedVarieties']));
 }
 
 /** For a merge: moves prices, pins, alerts and support prices from one mandi or commodity to another. */
 export async function movePrices(tx: Transaction, field: MergedField, fromId: string, intoId: string): Promise<void> {
   await movePoints(tx, field, fromId, intoId);
+  await moveHomes(tx, field, fromId, intoId);
   if (field === 'commodityId') await moveSupportPrices(tx, fromId, intoId);
 
   for (const table of [pricePins, priceAlerts]) {

@@ -6,6 +6,13 @@ import type { Platform } from '..';
 
 import { BASE_LANGUAGE, languageOfTag } from '@tarazu/domain/format';
 
+/** Where distances start: at a user's own mandi, or else their district's centre. */
+export interface Place {
+  state: string | null;
+  district: string | null;
+  mandiId: string | null;
+}
+
 /** Who is asking. It is read afresh for each request, so a change of role takes effect on the next one. */
 export interface Caller {
   id: string;
@@ -18,6 +25,7 @@ export interface Caller {
   orgRole: OrgRole | null;
   /** They have asked for their data to be deleted. */
   hidden: boolean;
+  place: Place;
 }
 
 export type Authenticate = (platform: Platform, token: string) => Promise<Caller | undefined>;

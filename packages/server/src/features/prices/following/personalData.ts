@@ -1,11 +1,11 @@
 import type { Database, Transaction } from '#platform/db';
 import type { Exported } from '#schema/personalData';
 
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { toRupees } from '@tarazu/domain/money';
 import { commodities, mandis } from '#schema/catalogue';
-import { priceAlerts, pricePins } from '#schema/prices';
+import { priceAlerts, priceHomes, pricePins } from '#schema/prices';
 
 type Link = 'id' | 'userId' | 'commodityId' | 'mandiId';
 
@@ -14,7 +14,8 @@ export async function exportPricesOf(
   userId: string,
 ): Promise<{
   pins: Exported<typeof pricePins, Link>[];
-  priceAlerts: Exported<typeof priceAlerts, Link | 'reached'>[];
+  priceAlerts: Exported<typeof priceAlerts, Link | 'reached' | 'reachedVarieties'>[];
+  cropsAndMandi: (Exported<typeof priceHomes, 'userId' | 'mandiId' | 'commodityIds'> & { crops: string[] })[];
 }> {
   const names = { commodity: commodities.name, mandi: mandis.name };
   const pins = await db
@@ -30,9 +31,21 @@ export async function exportPricesOf(
     .innerJoin(commodities, eq(commodities.id, priceAlerts.commodityId))
     .leftJoin(mandis, eq(mandis.id, priceAlerts.mandiId))
     .where(eq(priceAlerts.userId, userId));
-  return { pins, priceAlerts: alerts.map((alert) => ({ ...alert, threshold: toRupees(alert.threshold) })) };
+  const crops = sql<
+    string[]
+  >`array(select ${commodities.name} from ${commodities} where ${commodities.id} = any(${priceHomes.commodityIds}))`;
+  const cropsAndMandi = await db
+    .select({ mandi: mandis.name, crops })
+    .from(priceHomes)
+    .leftJoin(mandis, eq(mandis.id, priceHomes.mandiId))
+    .where(eq(priceHomes.userId, userId));
+  return {
+    cropsAndMandi,
+    pins,
+    priceAlerts: alerts.map((alert) => ({ ...alert, threshold: toRupees(alert.threshold) })),
+  };
 }
 
 export async function erasePricesOf(tx: Transaction, userId: string): Promise<void> {
-  for (const table of [pricePins, priceAlerts]) await tx.delete(table).where(eq(table.userId, userId));
+  for (const table of [pricePins, priceAlerts, priceHomes]) await tx.delete(table).where(eq(table.userId, userId));
 }
