@@ -5,7 +5,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 import { reactNativeWeb } from './web/reactNativeWeb.mts';
 
-const LARGE_PACKAGES = /node_modules\/(@shopify\/react-native-skia|pdfjs-dist)\//;
+const LARGE_PACKAGES = /node_modules\/pdfjs-dist\//;
 
 // On a weak network each further request costs more than its bytes, so what the first screen needs comes in few files.
 const FIRST_FILES = [
@@ -33,7 +33,7 @@ const offlineCopy = VitePWA({
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
-    // Every screen is fetched ahead. CanvasKit and pdf.js run to megabytes, so they are kept only once used.
+    // Every screen is fetched ahead. pdf.js runs to megabytes, so it is kept only once used.
     globPatterns: ['**/*.{html,js}'],
     globIgnores: ['assets/large/*', 'assets/*pdf*'],
     runtimeCaching: [

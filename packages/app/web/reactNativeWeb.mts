@@ -23,29 +23,7 @@ const jsxInJsFiles: Plugin = {
   },
 };
 
-/** Without this a chart freezes silently. Babel is slow, so it sees only our own files that hold worklets. */
-const worklets: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
-      code: /['"](worklet|react-native-(reanimated|gesture-handler|worklets))['"]/,
-    },
-    async handler(code, filename) {
-      const { transformAsync } = await import('@babel/core');
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return { code: result?.code ?? code, map: result?.map };
-    },
-  },
-};
-
 /** Everything that Vite needs to run React Native code in a browser. */
 export function reactNativeWeb(): PluginOption[] {
-  return [resolveForBrowser, jsxInJsFiles, react(), worklets];
+  return [resolveForBrowser, jsxInJsFiles, react()];
 }

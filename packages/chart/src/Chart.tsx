@@ -1,23 +1,24 @@
-import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { ChartProps } from './types';
+import type { Scene } from './layout/scene';
+import type { ChartProps } from './props';
+import type { SharedView } from './viewport/sharedView';
 
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useImperativeHandle, useMemo, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { GestureArea } from './interaction/GestureArea';
 import { useControls } from './interaction/useControls';
-import { useGestures } from './interaction/useGestures';
-import { useMouse } from './interaction/useMouse';
 import { composeScene } from './layout/scene';
-import { LayerStack } from './render/LayerStack';
-import { useLayers } from './render/useLayers';
 
-/** Fills its parent. The viewport and crosshair live in shared values, so a gesture never renders this. */
-export function Chart(props: ChartProps & { fonts: SkTypefaceFontProvider }): ReactElement {
-  const { content, theme, language, summary, fonts, ref } = props;
-  const surface = useRef<View>(null);
+export interface LayersProps {
+  scene: Scene;
+  view: SharedView;
+}
+
+/** Fills its parent. The viewport and crosshair live outside React, so a gesture never renders this. */
+export function Chart(props: ChartProps & { Layers: ComponentType<LayersProps> }): ReactElement {
+  const { content, theme, language, summary, Layers, ref } = props;
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
   const scene = useMemo(
@@ -25,10 +26,8 @@ export function Chart(props: ChartProps & { fonts: SkTypefaceFontProvider }): Re
     [content, width, height, theme, language],
   );
   const { controls, reset } = useControls(scene, props);
-  const gestures = useGestures(controls);
-  const layers = useLayers(scene, fonts, controls);
-  useMouse(surface, controls);
   useImperativeHandle(ref, () => ({ reset }), [reset]);
+  const hasRoom = scene.frame.daysWidth > 0 && scene.frame.linesBottom > scene.frame.linesTop;
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // In a browser, a screen that another one covers measures zero.
@@ -36,13 +35,11 @@ export function Chart(props: ChartProps & { fonts: SkTypefaceFontProvider }): Re
   }
 
   return (
-    <GestureHandlerRootView>
-      <GestureDetector gesture={gestures} touchAction="pan-y">
-        <View ref={surface} accessible role="img" aria-label={summary} onLayout={measure} style={styles.fill}>
-          {width > 0 && <LayerStack frame={scene.frame} {...layers} />}
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureArea controls={controls}>
+      <View accessible role="img" aria-label={summary} onLayout={measure} style={styles.fill}>
+        {hasRoom && <Layers scene={scene} view={controls} />}
+      </View>
+    </GestureArea>
   );
 }
 

@@ -1,2 +1,3 @@
 export { loadChart } from './loadChart';
+export type * from './props';
 export type * from './types';

@@ -2,45 +2,59 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import pixelmatch from 'pixelmatch';
 import { PNG } from 'pngjs';
 import { expect } from 'vitest';
 
-import { panoramaFor, placePanorama } from '../src/layout/panorama';
-import { composeScene } from '../src/layout/scene';
-import { fontsFrom } from '../src/render/fonts';
-import { drawOverlay } from '../src/render/overlayLayer';
-import { drawPanorama } from '../src/render/panoramaLayer';
-import { openStage } from '../src/render/stage';
-import { SETTING } from './series';
-import { ClipOp, Skia } from './skia';
+import { canvasPen } from '../src/canvas/canvasPen';
+import { drawStill } from '../src/drawing';
+import { fontsFrom } from '../src/skia/fonts';
+import { closeSupplies, openSupplies, skiaPen } from '../src/skia/skiaPen';
+import { Skia } from './skia';
 
-/** CanvasKit draws the same on every machine. The faintest thing in a chart, one bridge, is hundreds of pixels. */
+/** Each engine draws the same on every machine. The faintest thing in a chart, one bridge, is hundreds of pixels. */
 export const TOLERATED_PIXELS = 20;
 
 const FONT = '@expo-google-fonts/noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf';
-const fonts = fontsFrom(Skia.Data.fromBytes(readFileSync(createRequire(import.meta.url).resolve(FONT))));
+const fontFile = readFileSync(createRequire(import.meta.url).resolve(FONT));
+const fonts = fontsFrom(Skia.Data.fromBytes(fontFile));
+GlobalFonts.register(fontFile, 'Chart');
 
-export function stageOf(content, setting = {}) {
-  return openStage(composeScene(content, { ...SETTING, ...setting }), fonts);
+function drawOnBackground(pen, { scene, viewport, crosshair }) {
+  pen.box({ x: 0, y: 0, ...scene.frame }, { color: scene.theme.background });
+  drawStill({ scene, pen }, viewport, crosshair);
 }
 
-/** A chart at rest, with its layers put together as `LayerStack` does. */
-export function draw(stage, viewport, crosshair = null): Buffer {
-  const { width, height, pixelRatio, plotRight } = stage.scene.frame;
-  const surface = Skia.Surface.Make(width * pixelRatio, height * pixelRatio);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(stage.scene.theme.background));
-  canvas.scale(pixelRatio, pixelRatio);
+const pixelsOf = ({ width, height, pixelRatio }) => [width * pixelRatio, height * pixelRatio] as const;
 
-  const panorama = panoramaFor(stage.scene, viewport, 0, null);
-  canvas.save();
-  canvas.clipRect({ x: 0, y: 0, width: plotRight, height }, ClipOp.Intersect, false);
-  canvas.translate(placePanorama(stage.scene.frame, panorama, viewport).left, 0);
-  drawPanorama(canvas, stage, panorama);
-  canvas.restore();
-  drawOverlay(canvas, stage, panorama, crosshair);
-  return Buffer.from(surface.makeImageSnapshot().encodeToBytes());
+/** Each gives a PNG of a chart at rest: as a phone draws it, and as a browser does. */
+export const ENGINES = {
+  skia(still): Buffer {
+    const surface = Skia.Surface.Make(...pixelsOf(still.scene.frame));
+    surface.getCanvas().scale(still.scene.frame.pixelRatio, still.scene.frame.pixelRatio);
+    const supplies = openSupplies(fonts);
+    drawOnBackground(skiaPen(surface.getCanvas(), still.scene.frame, supplies), still);
+    closeSupplies(supplies);
+    return Buffer.from(surface.makeImageSnapshot().encodeToBytes());
+  },
+  canvas(still): Buffer {
+    const canvas = createCanvas(...pixelsOf(still.scene.frame));
+    drawOnBackground(canvasPen(canvas.getContext('2d'), still.scene.frame, 'Chart'), still);
+    return canvas.toBuffer('image/png');
+  },
+};
+
+/** The largest difference in any colour's mean over a patch, which overlooks how each engine smooths its edges. */
+export function greatestPatchDifference(first: Buffer, second: Buffer, side = 24): number {
+  const [a, b] = [PNG.sync.read(first), PNG.sync.read(second)];
+  const across = Math.ceil(a.width / side);
+  const sums = new Float64Array(across * Math.ceil(a.height / side) * 4);
+  a.data.forEach((value, index) => {
+    const [x, y] = [(index >> 2) % a.width, (index >> 2) / a.width];
+    sums[(Math.floor(y / side) * across + Math.floor(x / side)) * 4 + (index & 3)] += value - b.data[index];
+  });
+  return Math.max(...sums.map(Math.abs)) / side ** 2;
 }
 
 export function differingPixels(first: Buffer, second: Buffer, threshold = 0.02): number {

@@ -1,19 +1,19 @@
 'worklet';
 
-import type { ChartProps } from '../types';
+import type { ChartProps } from '../props';
 import type { Points } from '../viewport/points';
-import type { SharedView } from '../viewport/sharedView';
+import type { Cell, SharedView } from '../viewport/sharedView';
 import type { Viewport } from '../viewport/viewport';
-
-import { withDecay, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { nearestDay } from '../viewport/points';
 import { readViewport, writeViewport } from '../viewport/sharedView';
 import { daysInView, endLimits, panViewport, zoomViewport } from '../viewport/viewport';
+import { coast, easeTo, tellReact } from './cells';
 
 /** What a finger, a mouse or a wheel acts on. Distances are in points from the chart's left. */
 export interface Controls extends SharedView, Pick<ChartProps, 'onCrosshair' | 'onRest'> {
+  /** The finger that is down moves the crosshair, and not the days. */
+  dragsCrosshair: Cell<boolean>;
   lines: readonly Points[];
   daysWidth: number;
   /** The widest view there is. */
@@ -39,19 +39,14 @@ export function zoom(controls: Controls, factor: number, x: number): void {
 
 export function rest(controls: Controls): void {
   if (controls.motion.get() < 1) return;
-  controls.motion.set(withTiming(0, { duration: SETTLING_MS }));
-  if (controls.onRest) scheduleOnRN(controls.onRest, daysInView(readViewport(controls)));
+  easeTo(controls.motion, 0, SETTLING_MS);
+  if (controls.onRest) tellReact(controls.onRest, daysInView(readViewport(controls)));
 }
 
 /** Carries a pan on at the speed it was let go, in points a second, and then rests. */
 export function glide(controls: Controls, speed: number): void {
   const span = controls.span.get();
-  const decay = { velocity: (-speed * span) / controls.daysWidth, clamp: endLimits(span, controls.bounds) };
-  controls.end.set(
-    withDecay(decay, (finished) => {
-      if (finished) rest(controls);
-    }),
-  );
+  coast(controls.end, (-speed * span) / controls.daysWidth, endLimits(span, controls.bounds), () => rest(controls));
 }
 
 function dayAt(controls: Controls, x: number): number {
@@ -72,5 +67,5 @@ export function gripsCrosshair(controls: Controls, x: number): boolean {
 export function setCrosshair(controls: Pick<Controls, 'crosshair' | 'onCrosshair'>, day: number | null): void {
   if (controls.crosshair.get() === day) return;
   controls.crosshair.set(day);
-  if (controls.onCrosshair) scheduleOnRN(controls.onCrosshair, day);
+  if (controls.onCrosshair) tellReact(controls.onCrosshair, day);
 }

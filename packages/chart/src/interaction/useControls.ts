@@ -1,15 +1,15 @@
 import type { Scene } from '../layout/scene';
-import type { ChartProps, DayRange } from '../types';
+import type { ChartProps } from '../props';
+import type { DayRange } from '../types';
 import type { Viewport } from '../viewport/viewport';
 import type { Controls } from './moves';
 
 import { useCallback, useEffect, useMemo } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
 
 import { at, valueOn } from '../viewport/points';
 import { writeViewport } from '../viewport/sharedView';
 import { viewportOf } from '../viewport/viewport';
+import { scheduleOnUI, useCell } from './cells';
 import { setCrosshair } from './moves';
 
 function widestViewport({ lines, forecast }: Scene, range: DayRange): Viewport {
@@ -26,13 +26,15 @@ export function useControls(
 ): { controls: Controls; reset: () => void } {
   const aheadTo = scene.forecast?.to;
   const home = useMemo(() => viewportOf({ from, to }, aheadTo), [from, to, aheadTo]);
-  const end = useSharedValue(home.end);
-  const span = useSharedValue(home.span);
-  const crosshair = useSharedValue<number | null>(null);
-  const motion = useSharedValue(0);
+  const end = useCell(home.end);
+  const span = useCell(home.span);
+  const crosshair = useCell<number | null>(null);
+  const motion = useCell(0);
+  const dragsCrosshair = useCell(false);
 
   const reset = useCallback(() => {
     scheduleOnUI(() => {
+      'worklet';
       motion.set(0);
       writeViewport({ end, span }, home);
       setCrosshair({ crosshair, onCrosshair }, null);
@@ -43,6 +45,7 @@ export function useControls(
   const { lines } = scene;
   useEffect(() => {
     scheduleOnUI(() => {
+      'worklet';
       const day = crosshair.get();
       const hasLostItsPoint = day !== null && lines.every((line) => valueOn(line, day) === null);
       if (hasLostItsPoint) setCrosshair({ crosshair, onCrosshair }, null);
@@ -56,13 +59,14 @@ export function useControls(
       span,
       crosshair,
       motion,
+      dragsCrosshair,
       lines: scene.lines,
       daysWidth: scene.frame.daysWidth,
       bounds,
       onCrosshair,
       onRest,
     };
-  }, [end, span, crosshair, motion, scene, from, to, onCrosshair, onRest]);
+  }, [end, span, crosshair, motion, dragsCrosshair, scene, from, to, onCrosshair, onRest]);
 
   return { controls, reset };
 }

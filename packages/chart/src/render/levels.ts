@@ -1,14 +1,13 @@
 'worklet';
 
-import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Projection } from '../layout/projection';
 import type { DayRange } from '../types';
-import type { Stage } from './stage';
+import type { Stage } from './pen';
 
 import { TAG_HEIGHT, TAG_PADDING } from '../layout/frame';
 import { snap, xOf, yOf } from '../layout/projection';
-import { drawLabel, drawTagBox, labelOf } from './labels';
-import { fillPaint, rulePaint } from './paints';
+import { drawLabel, drawTagBox } from './labels';
+import { DASHED } from './pen';
 
 type Edges = [left: number, right: number];
 
@@ -24,22 +23,21 @@ function edgesOf(projection: Projection, { from, to }: DayRange, width: number):
 
 /** Writes a level's label between its edges, if there is room. */
 function drawCaption(
-  canvas: SkCanvas,
   stage: Stage,
   level: { label?: string; color: string },
   [left, right]: Edges,
   middle: number,
 ): void {
   if (!level.label) return;
-  const label = labelOf(stage, level.label, level.color);
-  const spare = right - left - label.width;
+  const width = stage.pen.widthOf(level.label);
+  const spare = right - left - width;
   if (spare < 0) return;
-  const place = { left: left + Math.min(spare / 2, TAG_PADDING), middle, width: label.width };
-  drawTagBox(canvas, stage, place, stage.scene.theme.background, CAPTION_BACKING_OPACITY);
-  drawLabel(canvas, stage, label, place.left, middle);
+  const place = { left: left + Math.min(spare / 2, TAG_PADDING), middle, width };
+  drawTagBox(stage, place, { color: stage.scene.theme.background, opacity: CAPTION_BACKING_OPACITY });
+  drawLabel(stage, level.label, level.color, place.left, middle);
 }
 
-export function drawForecast(canvas: SkCanvas, stage: Stage, projection: Projection): void {
+export function drawForecast(stage: Stage, projection: Projection): void {
   const { forecast, frame } = stage.scene;
   if (!forecast) return;
   const [left, right] = edgesOf(projection, forecast, frame.panoramaWidth);
@@ -48,24 +46,24 @@ export function drawForecast(canvas: SkCanvas, stage: Stage, projection: Project
   const top = snap(frame, yOf(projection, forecast.high));
   const bottom = snap(frame, yOf(projection, forecast.low));
   const area = { x: left, y: top, width: right - left, height: bottom - top };
-  canvas.drawRect(area, fillPaint(stage.paints, forecast.color, FORECAST_OPACITY));
-  for (const y of [top, bottom]) canvas.drawLine(left, y, right, y, rulePaint(stage.paints, forecast.color, 'dashed'));
+  stage.pen.box(area, { color: forecast.color, opacity: FORECAST_OPACITY });
+  for (const y of [top, bottom]) stage.pen.rule({ x: left, y }, { x: right, y }, forecast.color, DASHED);
 
   // A short forecast on a long range is narrower than its caption, which then reaches back over the lines.
-  const captionLeft = Math.min(left, right - labelOf(stage, forecast.label, forecast.color).width - 1);
-  drawCaption(canvas, stage, forecast, [captionLeft, right], top - CAPTION_OFFSET);
+  const captionLeft = Math.min(left, right - stage.pen.widthOf(forecast.label) - 1);
+  drawCaption(stage, forecast, [captionLeft, right], top - CAPTION_OFFSET);
 }
 
-export function drawReferences(canvas: SkCanvas, stage: Stage, projection: Projection): void {
+export function drawReferences(stage: Stage, projection: Projection): void {
   const { references, frame } = stage.scene;
   for (const reference of references) {
     const [left, right] = edgesOf(projection, reference, frame.plotRight);
     const y = snap(frame, yOf(projection, reference.value));
     if (left >= right || y > frame.plotBottom - frame.barsHeight) continue;
 
-    canvas.drawLine(left, y, right, y, rulePaint(stage.paints, reference.color, 'dashed'));
+    stage.pen.rule({ x: left, y }, { x: right, y }, reference.color, DASHED);
     // The label goes on the side nearer the plot's edge, where the lines are least likely to be.
     const side = y < (frame.linesTop + frame.linesBottom) / 2 ? -1 : 1;
-    drawCaption(canvas, stage, reference, [left, right], y + side * CAPTION_OFFSET);
+    drawCaption(stage, reference, [left, right], y + side * CAPTION_OFFSET);
   }
 }

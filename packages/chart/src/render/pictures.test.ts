@@ -1,10 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
 import { toDayNumber } from '@tarazu/domain/format';
-import { differingPixels, draw, expectPicture, stageOf, TOLERATED_PIXELS } from '#test/pictures';
-import { LAST_DAY, lastDays, LIGHT, wander } from '#test/series';
-import { viewportOf } from '../viewport/viewport';
-import { closeStage } from './stage';
+import { differingPixels, ENGINES, expectPicture, greatestPatchDifference, TOLERATED_PIXELS } from '#test/pictures';
+import { LAST_DAY, lastDays, LIGHT, SETTING, wander } from '#test/series';
+import { composeScene, viewportOf } from '../drawing';
 
 const COLORS = ['#3ba55d', '#0ba7da', '#f97316', '#c084fc'];
 const [GREEN, BLUE, ORANGE] = COLORS;
@@ -46,6 +45,14 @@ const seasonal = {
   }),
 };
 
+/** Of 255. */
+const TOLERATED_BETWEEN_ENGINES = 16;
+
+function stillOf({ content, range, crosshair, setting }) {
+  const scene = composeScene(content, { ...SETTING, ...setting });
+  return { scene, viewport: viewportOf(range, content.forecast?.to), crosshair };
+}
+
 describe('pictures', { timeout: 30_000 }, () => {
   test.each([
     { name: 'no-points', content: { lines: [{ days: [], values: [], color: GREEN }] }, range: lastDays(30) },
@@ -67,15 +74,17 @@ describe('pictures', { timeout: 30_000 }, () => {
       crosshair: toDayNumber('2025-10-24'),
       setting: { theme: LIGHT, language: 'hi' },
     },
-  ])('$name', ({ name, content, range, crosshair, setting }) => {
-    const stage = stageOf(content, setting);
-    expectPicture(name, draw(stage, viewportOf(range, content.forecast?.to), crosshair));
-    closeStage(stage);
+  ])('$name', (sample) => {
+    const [skia, canvas] = [ENGINES.skia(stillOf(sample)), ENGINES.canvas(stillOf(sample))];
+    expectPicture(`skia/${sample.name}`, skia);
+    expectPicture(`canvas/${sample.name}`, canvas);
+    expect(greatestPatchDifference(skia, canvas)).toBeLessThan(TOLERATED_BETWEEN_ENGINES);
   });
 
-  test('the tolerance notices one missing line, with the axes and tags unchanged', () => {
+  test.each(Object.entries(ENGINES))('in %s, the tolerances notice one missing line', (_, draw) => {
     const without = { ...seasonal, lines: seasonal.lines.with(2, { ...seasonal.lines[2], color: 'transparent' }) };
-    const [whole, lacking] = [seasonal, without].map((content) => draw(stageOf(content), viewportOf(year)));
+    const [whole, lacking] = [seasonal, without].map((content) => draw(stillOf({ content, range: year })));
     expect(differingPixels(whole, lacking)).toBeGreaterThan(50 * TOLERATED_PIXELS);
+    expect(greatestPatchDifference(whole, lacking)).toBeGreaterThan(TOLERATED_BETWEEN_ENGINES);
   });
 });

@@ -1,19 +1,27 @@
 'worklet';
 
-import type { SharedValue } from 'react-native-reanimated';
 import type { Viewport } from './viewport';
+
+/** A value that changes without a React render. On a phone it is one of reanimated's shared values. */
+export interface Cell<Value> {
+  get(): Value;
+  /** Also stops any animation of it. */
+  set(value: Value): void;
+  addListener(id: number, listener: (value: Value) => void): void;
+  removeListener(id: number): void;
+}
 
 /** Two numbers and not one object, so that momentum can animate `end` by itself. */
 interface SharedViewport {
-  end: SharedValue<number>;
-  span: SharedValue<number>;
+  end: Cell<number>;
+  span: Cell<number>;
 }
 
-/** What gestures write and the drawing reads, both on the UI thread. */
+/** What gestures write and the drawing reads. */
 export interface SharedView extends SharedViewport {
-  crosshair: SharedValue<number | null>;
+  crosshair: Cell<number | null>;
   /** 1 while a pan or zoom lasts. It then eases to 0. */
-  motion: SharedValue<number>;
+  motion: Cell<number>;
 }
 
 export function readViewport({ end, span }: SharedViewport): Viewport {

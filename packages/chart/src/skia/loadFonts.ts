@@ -7,7 +7,7 @@ import { loadData } from '@shopify/react-native-skia';
 
 import { fontsFrom } from './fonts';
 
-/** CanvasKit has no system fonts, so the chart brings one that has Latin, Devanagari and ₹. */
+/** Phones differ in their fonts, so the chart brings one that has Latin, Devanagari and ₹. */
 export async function loadFonts(): Promise<SkTypefaceFontProvider> {
   const fonts = await loadData(fontFile, fontsFrom);
   if (!fonts) throw new Error("The chart's font could not be loaded.");
