@@ -73,7 +73,7 @@ const zones = [
 const ALLOWED_SIBLINGS = {
   domain: '$',
   chart: 'domain/format$',
-  server: 'domain/',
+  server: 'domain/|chart/drawing$',
   app: 'domain/|chart|server/routes$',
 };
 

@@ -6,8 +6,7 @@ import { findProgram } from '@tarazu/server/test/programs';
 
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findProgram('chromium', 'chromium-browser', 'google-chrome'),
-  // Skia needs WebGL, which a machine with no graphics card draws in software. Pages are far quicker composed without it.
-  args: ['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-quic'],
+  args: ['--disable-quic'],
 };
 
 export const SIZES = {

@@ -75,7 +75,7 @@ export async function fingersOn(chart: Locator) {
   };
 }
 
-/** Reloads the page with a counter where React's developer tools would be. Skia's own renderer is counted too. */
+/** Reloads the page with a counter where React's developer tools would be. */
 export async function countRenders(page: Page): Promise<() => Promise<number>> {
   await page.addInitScript(`
     window.renders = 0;

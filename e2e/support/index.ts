@@ -28,7 +28,7 @@ interface Fixtures {
 }
 
 // Chromium itself logs each refused or failed request, and tests bring those about on purpose.
-const BROWSER_NOISE = /^Failed to load resource|^WebSocket connection to|blocked by Playwright|GL Driver Message/;
+const BROWSER_NOISE = /^Failed to load resource|^WebSocket connection to|blocked by Playwright/;
 
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

@@ -10,6 +10,8 @@ const resolveForBrowser: Plugin = {
   config: (_config, { command }) => ({
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
     define: { global: 'globalThis', __DEV__: JSON.stringify(command === 'serve') },
+    // The chart's 'worklet' directives mean something only to a phone.
+    build: { rolldownOptions: { checks: { moduleLevelDirective: false } } },
     optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: { '.js': 'jsx' } } },
   }),
 };

@@ -3,7 +3,7 @@ import type { HttpEnv } from './context';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
-// CanvasKit is WebAssembly, and react-native-web writes its styles inline.
+// pdf.js decodes scans in WebAssembly, and react-native-web writes its styles inline.
 const CONTENT_SECURITY_POLICY = [
   "default-src 'self'",
   "script-src 'self' 'wasm-unsafe-eval'",

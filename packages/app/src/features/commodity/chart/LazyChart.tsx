@@ -22,7 +22,7 @@ function InPlaceOfChart({ message, onRetry }: { message: string; onRetry?: () =>
   );
 }
 
-/** In a browser the chart is a download of megabytes and needs WebGL, so nothing else on a screen depends on it. */
+/** A phone has to load Skia and a font first, so nothing else on a screen waits for the chart. */
 export function LazyChart(props: Omit<ChartProps, 'theme' | 'language'>): ReactElement {
   const t = useT();
   const language = useLanguage();
