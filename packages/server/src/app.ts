@@ -12,12 +12,13 @@ import { compressReplies } from './platform/http/compression';
 import { errorReply, refusalReply } from './platform/http/errors';
 import { observeRequests } from './platform/http/observe';
 import { describeApi } from './platform/http/openApi';
+import { watchTransfers } from './platform/http/transfers';
 import { webAppRoutes } from './platform/http/webApp';
 import { ROUTERS } from './routes';
 
 export function createApp(platform: Platform, metrics: Metrics): OpenAPIHono<HttpEnv> {
   const app = createRouter();
-  app.use(observeRequests(platform, authenticate, metrics), compressReplies);
+  app.use(observeRequests(platform, authenticate, metrics), watchTransfers, compressReplies);
   for (const router of ROUTERS) app.route('/', router);
 
   const apiDocument = once(() => describeApi(app));

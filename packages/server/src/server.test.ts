@@ -47,12 +47,23 @@ test('a database fault puts nothing personal in the reply or the log', async () 
 test.each([
   ['0', '429 too_many_requests'],
   ['1', '200'],
-])('with %s trusted proxies, a new forwarded address after the limit gets %s', async (TRUSTED_PROXIES, outcome) => {
+  ['', '200'],
+])('with "%s" trusted proxies, a new forwarded address after the limit gets %s', async (TRUSTED_PROXIES, outcome) => {
   const { visitor } = await start({ TRUSTED_PROXIES, REQUESTS_PER_MINUTE: '1' });
   const from = (forwarded) => outcomeOf(visitor.request('GET', '/config', undefined, { 'x-forwarded-for': forwarded }));
   expect(await from('127.0.0.2')).toBe('200');
   expect(await from('127.0.0.9, 127.0.0.2')).toBe('429 too_many_requests');
   expect(await from('127.0.0.3')).toBe(outcome);
+});
+
+test('the limits for a shared address can be set apart from those for a user', async () => {
+  const { visitor } = await start({ REQUESTS_PER_MINUTE: '1', REQUESTS_PER_ADDRESS: '4', CODES_PER_ADDRESS: '2' });
+  const outcomes = [];
+  for (const name of ['a', 'b', 'c']) {
+    outcomes.push((await visitor.request('POST', '/auth/code', { contact: `${name}@example.com` })).status);
+  }
+  for (let read = 0; read < 2; read++) outcomes.push((await visitor.request('GET', '/config')).status);
+  expect(outcomes).toEqual([200, 200, 429, 200, 429]);
 });
 
 test('a socket that sends nonsense, or too much, is closed', async () => {

@@ -16,6 +16,7 @@ import { serveSockets } from './platform/sockets';
 const DRAIN_MS = 10_000;
 // Longer than a proxy's usual 60 seconds, so that it never reuses a connection just as we close it.
 const KEEP_ALIVE_MS = 65_000;
+const HEADERS_WITHIN_MS = 60_000;
 
 async function listen(server: Server, port: number, host: string): Promise<void> {
   await once(server.listen({ port, host, backlog: 4096 }), 'listening').catch((error: NodeJS.ErrnoException) => {
@@ -37,7 +38,8 @@ export async function serve(platform: Platform): Promise<() => Promise<void>> {
   const { PORT, HOST, METRICS_PORT, METRICS_HOST } = platform.settings;
   const metrics = createMetrics(platform.engine.pool);
   const http = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS },
+    // Node would end every request after five minutes, however steadily it was arriving.
+    { keepAliveTimeout: KEEP_ALIVE_MS, headersTimeout: HEADERS_WITHIN_MS, requestTimeout: 0 },
     getRequestListener(createApp(platform, metrics).fetch),
   );
   const closeSockets = await serveSockets(

@@ -9,9 +9,10 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { createDatabase, createTransactionRunner } from './db';
 import { openEmbeddedEngine } from './db/embedded';
 import { openPostgresEngine } from './db/postgres';
+import { sweepScratch } from './disk';
 import { createInProcessBus } from './events/inProcess';
 import { createPostgresBus } from './events/postgres';
-import { createFileStore } from './files';
+import { openFileStore } from './files';
 import { openJobQueue } from './jobs';
 import { loadLanguages } from './languages';
 import { createLimits } from './limits';
@@ -32,6 +33,8 @@ export async function openPlatform(options: PlatformOptions, knownJobs: Job[]): 
   await loadLanguages();
   const { settings, layout, log = createLog(settings.LOG_LEVEL), now = () => new Date() } = options;
   const { DATABASE_URL } = settings;
+  await sweepScratch(settings);
+  const files = await openFileStore(settings, log);
   const engine = DATABASE_URL
     ? await openPostgresEngine(DATABASE_URL, settings.DATABASE_POOL_SIZE, log)
     : await openEmbeddedEngine(settings.DATA_DIR, layout, log);
@@ -58,8 +61,8 @@ export async function openPlatform(options: PlatformOptions, knownJobs: Job[]): 
     transaction: createTransactionRunner(engine.pool, events),
     events,
     jobs,
-    files: createFileStore(settings, log),
-    limits: createLimits(engine.pool, settings.REQUESTS_PER_MINUTE),
+    files,
+    limits: createLimits(engine.pool, settings),
     mail: createMailer(settings),
     sms: createKannelSender(settings),
     push: socketPushSender,

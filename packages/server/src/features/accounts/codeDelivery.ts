@@ -9,8 +9,6 @@ import { Refusal } from '@tarazu/domain/messages';
 import { codeTemplateSetting } from '#platform/settings';
 import { issueCode } from './codes';
 
-// Mobile carriers put many phones behind one address, so that limit is far looser.
-const PER_ADDRESS: RateLimit = { name: 'codes-address', times: 300, perMinutes: 10 };
 const PER_CONTACT: RateLimit = { name: 'codes-contact', times: 5, perMinutes: 10 };
 const PER_CONTACT_DAILY: RateLimit = { name: 'codes-contact-day', times: 20, perMinutes: 24 * 60 };
 
@@ -41,7 +39,9 @@ export async function sendCode(
   address: string,
 ): Promise<void> {
   const send = senderFor(platform, contact, language);
-  await platform.limits.spend(PER_ADDRESS, address);
+  // Mobile carriers put many phones behind one address, so that limit is far looser.
+  const perAddress: RateLimit = { name: 'codes-address', times: platform.settings.CODES_PER_ADDRESS, perMinutes: 10 };
+  await platform.limits.spend(perAddress, address);
   await platform.limits.spend(PER_CONTACT, contact);
   await platform.limits.spend(PER_CONTACT_DAILY, contact);
 

@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { OrgRole, RoleType, StaffRole } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
+import type { MessageCode } from '@tarazu/domain/messages';
 import type { Context } from 'hono';
 import type { Platform } from '..';
 
@@ -30,6 +31,11 @@ export interface Caller {
 
 export type Authenticate = (platform: Platform, token: string) => Promise<Caller | undefined>;
 
+export interface BodyLimit {
+  maxBodyBytes: number;
+  tooLarge: MessageCode;
+}
+
 export interface HttpEnv {
   Bindings: HttpBindings;
   Variables: {
@@ -38,6 +44,8 @@ export interface HttpEnv {
     requestId: string;
     /** Set on every route that is not public. */
     user: Caller;
+    /** Set on a route whose body is streamed. */
+    bodyLimit: BodyLimit;
   };
 }
 
@@ -50,11 +58,17 @@ export function languageOf(c: HttpContext): Language {
   return languageOfTag(c.req.header('accept-language')) ?? user?.language ?? BASE_LANGUAGE;
 }
 
-/** Each trusted proxy appends the address that it saw; anything further left is the client's own claim. */
+const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
+
+/**
+ * Each trusted proxy appends the address that it saw; anything further left is the client's own claim. Unless the
+ * settings count the proxies, only a caller on this machine is taken for one.
+ */
 export function clientAddress(c: HttpContext): string {
-  const forwarded = c.req.header('x-forwarded-for')?.split(',') ?? [];
-  const hops = [...forwarded, c.env.incoming.socket.remoteAddress ?? ''];
-  return hops[Math.max(0, hops.length - 1 - c.get('platform').settings.TRUSTED_PROXIES)]?.trim() ?? '';
+  const peer = c.env.incoming.socket.remoteAddress ?? '';
+  const proxies = c.get('platform').settings.TRUSTED_PROXIES ?? (LOOPBACK.test(peer) ? 1 : 0);
+  const hops = [...(c.req.header('x-forwarded-for')?.split(',') ?? []), peer];
+  return hops[Math.max(0, hops.length - 1 - proxies)]?.trim() ?? '';
 }
 
 export function bearerToken(authorization: string | undefined): string | undefined {

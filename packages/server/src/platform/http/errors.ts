@@ -5,6 +5,7 @@ import type { HttpContext } from './context';
 import { HTTPException } from 'hono/http-exception';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { diskFullRefusal, isDiskFull } from '../disk';
 import { languageOf } from './context';
 
 const STATUSES: Record<RefusalKind, ContentfulStatusCode> = {
@@ -36,6 +37,8 @@ export function errorReply(err: Error, c: HttpContext): Response {
   if (err instanceof HTTPException && err.status < 500) {
     return refusalReply(c, new Refusal('invalid', 'request_unreadable'), err.status);
   }
-  c.get('platform').log.error({ err, requestId: c.get('requestId') }, 'request failed');
+  const { platform, requestId } = c.var;
+  if (isDiskFull(err)) return refusalReply(c, diskFullRefusal(platform.log, { err, requestId }));
+  platform.log.error({ err, requestId }, 'request failed');
   return refusalReply(c, new Refusal('unavailable', 'server_fault'), 500);
 }

@@ -1,12 +1,12 @@
-import type { MessageCode } from '@tarazu/domain/messages';
 import type { MiddlewareHandler } from 'hono';
-import type { Caller, HttpEnv } from './context';
+import type { BodyLimit, Caller, HttpEnv } from './context';
 
 import { bodyLimit } from 'hono/body-limit';
 
 import { isStaff } from '@tarazu/domain/accounts';
 import { APP_VERSION_HEADER } from '@tarazu/domain/live';
 import { Refusal } from '@tarazu/domain/messages';
+import { requireRoomForAnyWrite } from '../disk';
 import { isOutdated } from './appVersion';
 import { bearerToken, clientAddress } from './context';
 
@@ -30,15 +30,15 @@ export type RouteAccess = {
   middleware: MiddlewareHandler<HttpEnv>;
 };
 
-interface BodyLimit {
-  maxBodyBytes?: number;
-  tooLarge?: MessageCode;
+interface BodyOptions extends Partial<BodyLimit> {
+  /** The route reads its body with `withUploadedFile`, so none of it may be gathered in memory first. */
+  streamed?: boolean;
 }
 
 /** Spread into a route: states its permission in the OpenAPI document and enforces it before the body is read. */
 export function allow(
   permission: Permission,
-  { maxBodyBytes = MAX_BODY_BYTES, tooLarge = 'request_too_large' }: BodyLimit = {},
+  { maxBodyBytes = MAX_BODY_BYTES, tooLarge = 'request_too_large', streamed }: BodyOptions = {},
 ): RouteAccess {
   const refuseBody = (): never => {
     throw new Refusal('too_large', tooLarge);
@@ -53,7 +53,7 @@ export function allow(
       const token = permission === 'public' ? undefined : bearerToken(c.req.header('authorization'));
       const user = token ? await c.get('authenticate')(platform, token) : undefined;
       if (user) c.set('user', user);
-      await platform.limits.spendRequest(user?.id ?? clientAddress(c));
+      await (user ? platform.limits.spendRequest(user.id) : platform.limits.spendVisit(clientAddress(c)));
 
       if (isOutdated(platform, c.req.header(APP_VERSION_HEADER))) throw new Refusal('outdated', 'app_outdated');
       if (permission !== 'public') {
@@ -64,7 +64,9 @@ export function allow(
       }
       // Hono's limit opens the body as a stream, which is slow, and stops a refused body from being drained.
       if (Number(c.req.header('content-length')) > maxBodyBytes) refuseBody();
-      return c.req.header('transfer-encoding') ? limitChunkedBody(c, next) : next();
+      if (!['GET', 'HEAD'].includes(c.req.method)) requireRoomForAnyWrite(platform);
+      if (streamed) c.set('bodyLimit', { maxBodyBytes, tooLarge });
+      return !streamed && c.req.header('transfer-encoding') ? limitChunkedBody(c, next) : next();
     },
   };
 }

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { Settings } from '../settings';
 
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -15,7 +16,9 @@ export interface Limits {
   /** Counts one use across all processes and refuses past the limit. Call it outside a transaction. */
   spend(limit: RateLimit, who: string): Promise<void>;
   /** The overall ceiling. Each process counts for itself, so that a read never costs a database write. */
-  spendRequest(who: string): Promise<unknown>;
+  spendRequest(userId: string): Promise<unknown>;
+  /** The same for those who are not signed in. */
+  spendVisit(address: string): Promise<unknown>;
 }
 
 function refuseIfSpent(rejection: unknown): never {
@@ -24,8 +27,12 @@ function refuseIfSpent(rejection: unknown): never {
   throw new Refusal('too_many', 'too_many_requests', { params: { minutes } });
 }
 
-export function createLimits(pool: pg.Pool, requestsPerMinute: number): Limits {
-  const requests = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
+export function createLimits(pool: pg.Pool, settings: Settings): Limits {
+  const requests = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE, duration: 60 });
+  const visits = new RateLimiterMemory({
+    points: settings.REQUESTS_PER_ADDRESS ?? settings.REQUESTS_PER_MINUTE,
+    duration: 60,
+  });
   return {
     async spend({ name, times, perMinutes }, who) {
       const limiter = new RateLimiterPostgres({
@@ -41,6 +48,7 @@ export function createLimits(pool: pg.Pool, requestsPerMinute: number): Limits {
       // Hashed, so that the table holds no contact or address.
       await limiter.consume(sha256(who)).catch(refuseIfSpent);
     },
-    spendRequest: (who) => requests.consume(who).catch(refuseIfSpent),
+    spendRequest: (userId) => requests.consume(userId).catch(refuseIfSpent),
+    spendVisit: (address) => visits.consume(address).catch(refuseIfSpent),
   };
 }

@@ -47,8 +47,11 @@ const settingsSchema = z.object({
   PUBLIC_URL: address('https', 'http')
     .refine((url) => new URL(url).pathname === '/', 'Must have no path')
     .optional(),
-  TRUSTED_PROXIES: count.default(0),
+  TRUSTED_PROXIES: count.optional(),
   REQUESTS_PER_MINUTE: count.min(1).default(3000),
+  REQUESTS_PER_ADDRESS: count.min(1).optional(),
+  CODES_PER_ADDRESS: count.min(1).default(300),
+  STALL_SECONDS: count.min(1).default(60),
   MIN_APP_VERSION: z
     .string()
     .regex(/^\d+\.\d+\.\d+$/, 'Must be a version, as in 1.2.0')
@@ -93,7 +96,7 @@ const settingsSchema = z.object({
 });
 
 type Environment = z.infer<typeof settingsSchema>;
-export type Settings = Environment & { PUBLIC_URL: string };
+export type Settings = Environment & { PUBLIC_URL: string; BACKUP_DIR: string };
 
 const COMPANIONS: [keyof Environment, (keyof Environment)[]][] = [
   ['SMTP_URL', ['MAIL_FROM']],
@@ -116,6 +119,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
   return {
     ...data,
     DATA_DIR: path.resolve(data.DATA_DIR),
+    BACKUP_DIR: path.resolve(data.BACKUP_DIR ?? path.join(data.DATA_DIR, 'backups')),
     PUBLIC_URL: new URL(data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).origin,
   };
 }

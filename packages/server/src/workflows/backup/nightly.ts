@@ -26,7 +26,7 @@ export const nightlyBackupJob: Job = {
   name: 'nightly-backup',
   schedule: '30 2 * * *',
   async run(platform) {
-    const { BACKUPS_KEPT, DATA_DIR, BACKUP_DIR = path.join(DATA_DIR, 'backups') } = platform.settings;
+    const { BACKUPS_KEPT, BACKUP_DIR } = platform.settings;
     if (BACKUPS_KEPT === 0) return;
     const today = todayOn(platform);
     await mkdir(BACKUP_DIR, { recursive: true, mode: 0o700 });

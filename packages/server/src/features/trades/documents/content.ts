@@ -1,21 +1,19 @@
 import type { DocumentType } from '@tarazu/domain/trades';
+import type { UploadedFile } from '#platform/http';
 
-import { fileTypeFromBuffer } from 'file-type';
+import { stat } from 'node:fs/promises';
 
-import { Refusal } from '@tarazu/domain/messages';
+import { fileTypeFromFile } from 'file-type';
+
 import { assertDocumentSize, assertDocumentType, MAX_FILE_NAME_LENGTH } from '@tarazu/domain/trades';
-
-type Bytes = Uint8Array<ArrayBuffer>;
+import { cleanPicture } from './pictures';
 
 export interface Content {
-  bytes: Bytes;
+  sizeBytes: number;
   fileName: string;
   mimeType: DocumentType;
 }
 
-// A few kilobytes of PNG can claim gigabytes of pixels. This admits a 64-megapixel camera.
-const MAX_MEGAPIXELS = 65;
-const JPEG_QUALITY = 90;
 /** Folders, control characters, and the marks that make text run backwards to disguise an ending. */
 const UNSAFE_IN_NAME = /^.*[/\\]|[\p{Cc}\p{Bidi_Control}]/gsu;
 
@@ -26,34 +24,11 @@ function safeName(given: string, extension: string): string {
   return ending.endsWith(`.${extension}`) ? name : `${name}.${extension}`;
 }
 
-/** A location can sit in any kind of metadata, so a picture that has some is drawn afresh, upright, with none. */
-async function withoutMetadata(bytes: Bytes, mimeType: DocumentType): Promise<Bytes> {
-  // Loaded on first use, to keep it out of every command's start.
-  const { default: sharp } = await import('sharp');
-  try {
-    const picture = sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, failOn: 'error' });
-    const { exif, xmp, iptc, comments } = await picture.metadata();
-    if (!exif && !xmp && !iptc && !comments && !hasLateMetadata(bytes, mimeType)) return bytes;
-    const upright = picture.autoOrient();
-    return new Uint8Array(
-      await (mimeType === 'image/png' ? upright.png() : upright.jpeg({ quality: JPEG_QUALITY })).toBuffer(),
-    );
-  } catch {
-    throw new Refusal('invalid', 'document_damaged', { params: { limit: MAX_MEGAPIXELS } });
-  }
-}
-
-/** A PNG may keep metadata after its pixels, where reading the header does not find it. */
-function hasLateMetadata(bytes: Bytes, mimeType: DocumentType): boolean {
-  const file = Buffer.from(bytes.buffer);
-  return mimeType === 'image/png' && ['eXIf', 'iTXt', 'tEXt', 'zTXt'].some((chunk) => file.includes(chunk));
-}
-
-export async function readContent(file: File, givenName = file.name): Promise<Content> {
-  assertDocumentSize(file.size);
-  const received = new Uint8Array(await file.arrayBuffer());
-  const { mime: mimeType, ext = '' } = (await fileTypeFromBuffer(received).catch(() => undefined)) ?? {};
+/** Judges the file by its content, and leaves it fit to be stored. */
+export async function prepareContent({ path, name, size }: UploadedFile, userId: string): Promise<Content> {
+  assertDocumentSize(size);
+  const { mime: mimeType, ext = '' } = (await fileTypeFromFile(path).catch(() => undefined)) ?? {};
   assertDocumentType(mimeType);
-  const bytes = mimeType === 'application/pdf' ? received : await withoutMetadata(received, mimeType);
-  return { bytes, mimeType, fileName: safeName(givenName, ext) };
+  if (mimeType !== 'application/pdf') await cleanPicture(path, userId);
+  return { sizeBytes: (await stat(path)).size, mimeType, fileName: safeName(name, ext) };
 }

@@ -129,6 +129,20 @@ describe('photos', () => {
     expect(stored.includes('MY-GODOWN')).toBe(false);
   });
 
+  const large = () =>
+    sharp({ create: { width: 8000, height: 4500, channels: 3, background: 'gold' } }).withMetadata({ orientation: 6 });
+
+  test('a very large one is shrunk to 13 megapixels, in its own shape', async () => {
+    const { width, height } = await sharp(await roundTrip(await large().jpeg().toBuffer(), 'lot.jpg')).metadata();
+    expect((width * height) / 1e6).toBeCloseTo(13, 1);
+    expect(height / width).toBeCloseTo(16 / 9);
+  });
+
+  test('one that would have to be decoded all at once has a lower limit, which is named', async () => {
+    const photo = await large().jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer();
+    expect((await upload(photo, 'lot.jpg')).message).toContain('over 33 megapixels');
+  });
+
   test('one with no metadata is not compressed again', async () => {
     const photo = await picture().jpeg().toBuffer();
     expect(await roundTrip(photo, 'lot.jpg')).toEqual(photo);

@@ -1,36 +1,36 @@
+import type { RateLimit } from '#platform/limits';
+
 import contentDisposition from 'content-disposition';
 import * as z from 'zod';
 
-import { idField, textField } from '@tarazu/domain/input';
-import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES, tradeDocumentSchema } from '@tarazu/domain/trades';
+import { idField } from '@tarazu/domain/input';
+import { Refusal } from '@tarazu/domain/messages';
+import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES, MAX_UPLOADS_PER_DAY, tradeDocumentSchema } from '@tarazu/domain/trades';
 import {
   allow,
   BINARY,
   createRouter,
   DONE,
   doneSchema,
-  fileField,
   idParams,
   jsonReply,
-  multipartBody,
   route,
+  uploadBody,
+  withUploadedFile,
 } from '#platform/http';
 import { idempotencyHeaders } from '../idempotency';
 import { openDocument } from './reading';
 import { addDocument, removeDocument } from './uploading';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+const UPLOADS: RateLimit = { name: 'uploads', times: MAX_UPLOADS_PER_DAY, perMinutes: 24 * 60 };
 
 const fileKeyParams = z.object({ fileKey: idField });
-
-const uploadSchema = z.object({
-  file: fileField,
-  fileName: textField(1000).min(1).optional().describe("Replaces the part's own name, which some clients mangle."),
-});
 
 const allowUpload = allow('signed_in', {
   maxBodyBytes: MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES,
   tooLarge: 'document_too_large',
+  streamed: true,
 });
 
 export const documentRoutes = createRouter()
@@ -40,17 +40,20 @@ export const documentRoutes = createRouter()
       request: {
         params: idParams,
         headers: idempotencyHeaders,
-        body: multipartBody(uploadSchema),
+        body: uploadBody(),
       },
       responses: jsonReply(tradeDocumentSchema),
     }),
     async (c) => {
-      const upload = {
-        ...c.req.valid('form'),
-        tradeId: c.req.valid('param').id,
-        idempotencyKey: c.req.valid('header')['idempotency-key'],
-      };
-      return c.json(await addDocument(c.var.platform, c.var.user, upload), 200);
+      const { platform, user } = c.var;
+      const tradeId = c.req.valid('param').id;
+      const idempotencyKey = c.req.valid('header')['idempotency-key'];
+      await platform.limits.spend(UPLOADS, user.id);
+      const document = await withUploadedFile(c, (file) => {
+        if (!file) throw new Refusal('invalid', 'upload_file_missing', { field: 'file' });
+        return addDocument(platform, user, { tradeId, file, idempotencyKey });
+      });
+      return c.json(document, 200);
     },
   )
   .openapi(

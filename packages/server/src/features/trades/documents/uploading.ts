@@ -1,6 +1,6 @@
 import type { TradeDocument } from '@tarazu/domain/trades';
 import type { Platform } from '#platform';
-import type { RateLimit } from '#platform/limits';
+import type { UploadedFile } from '#platform/http';
 import type { TradeDocumentRow, TradeRow } from '#schema/trades';
 import type { Reader } from '../access';
 import type { TradeChange } from '../change';
@@ -11,34 +11,26 @@ import { and, eq, gt, sum } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import {
-  assertLive,
-  assertRoomForDocument,
-  BYTES_PER_MB,
-  isDeal,
-  MAX_UPLOADS_PER_DAY,
-  UPLOAD_ALLOWANCE,
-} from '@tarazu/domain/trades';
+import { assertLive, assertRoomForDocument, BYTES_PER_MB, isDeal, UPLOAD_ALLOWANCE } from '@tarazu/domain/trades';
 import { lockUser } from '#features/accounts';
 import { todayOn } from '#platform';
 import { onlyRow } from '#platform/db';
+import { contentOf } from '#platform/files';
 import { tradeDocuments } from '#schema/trades';
 import { partyToTrade, requireParty } from '../access';
 import { refreshParties, tellOtherParty } from '../alerts/announce';
 import { documentAdded } from '../alerts/dealKinds';
 import { lockTrade } from '../change';
 import { mayRemoveDocument } from './access';
-import { readContent } from './content';
+import { prepareContent } from './content';
 import { discardDocuments, removeUnusedFilesJob } from './files';
 import { getDocument, toDocument } from './reading';
 
-const UPLOADS: RateLimit = { name: 'uploads', times: MAX_UPLOADS_PER_DAY, perMinutes: 24 * 60 };
 const ABANDONED_AFTER_SECONDS = 3600;
 
 export interface Upload {
   tradeId: string;
-  file: File;
-  fileName?: string;
+  file: UploadedFile;
   idempotencyKey?: string;
 }
 
@@ -75,7 +67,6 @@ async function admit(
 
 /** The trade is not locked while the file is examined and stored, so it is checked both before and after. */
 export async function addDocument(platform: Platform, user: Reader, upload: Upload): Promise<TradeDocument> {
-  await platform.limits.spend(UPLOADS, user.id);
   const fileKey = randomUUID();
   const before = await platform.transaction(async (tx) => {
     // Clears the file away should its row never be written, by a refusal or a crash.
@@ -89,8 +80,8 @@ export async function addDocument(platform: Platform, user: Reader, upload: Uplo
   });
   if (before.stored) return toDocument(user, before.trade, before.stored);
 
-  const { bytes, ...content } = await readContent(upload.file, upload.fileName);
-  await platform.files.put(fileKey, bytes);
+  const content = await prepareContent(upload.file, user.id);
+  await platform.files.put(fileKey, contentOf(upload.file.path));
 
   return platform.transaction(async (tx) => {
     const change = { platform, tx, actorId: user.id };
@@ -104,7 +95,6 @@ export async function addDocument(platform: Platform, user: Reader, upload: Uplo
         tradeId: trade.id,
         uploadedBy: user.id,
         fileKey,
-        sizeBytes: bytes.length,
         idempotencyKey: upload.idempotencyKey,
         uploadedAt: platform.now(),
       })

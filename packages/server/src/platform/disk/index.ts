@@ -1,0 +1,5 @@
+export * from './missing';
+export * from './processes';
+export * from './scratch';
+export * from './space';
+export * from './sync';
