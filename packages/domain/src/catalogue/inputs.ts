@@ -55,5 +55,6 @@ export const mandiQuerySchema = listQuerySchema.extend({
   /** With no `q`, mandis of this district come first, then those of this state. */
   nearState: stateField.optional(),
   nearDistrict: districtField.optional(),
+  sort: z.enum(['nearest']).optional().describe('Adds distances from the caller, and with no `q` sorts by them.'),
 });
 export type MandiQuery = z.infer<typeof mandiQuerySchema>;

@@ -1,5 +1,6 @@
 import type { AlertEvent } from '../alerts';
 import type { BooksEvent } from '../books';
+import type { PricesEvent } from '../prices';
 import type { TradeEvent } from '../trades';
 
 export interface SubscriptionEvent {
@@ -11,6 +12,7 @@ interface EventsBySubject {
   books: BooksEvent;
   alerts: AlertEvent;
   subscription: SubscriptionEvent;
+  prices: PricesEvent;
   trades: TradeEvent;
 }
 

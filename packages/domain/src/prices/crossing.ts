@@ -29,3 +29,28 @@ export function judgeCrossing(
   const announce = !alert.reached && daysBetween(latest.date, today) <= NEWS_WITHIN_DAYS;
   return { reached: alert.reached || announce, announce };
 }
+
+export interface VarietyPrice extends DatedPrice {
+  varietyKey: string;
+  previous: Paise | null;
+}
+
+/**
+ * At a mandi with several varieties, each is judged against its own previous price. A dearer variety that turns up is
+ * no rise, and their median is a price that nobody got.
+ */
+export function judgeVarieties<Price extends VarietyPrice>(
+  alert: Threshold & { reached: boolean; reachedVarieties: string[] | null },
+  prices: readonly Price[],
+  today: Day,
+): { reachedVarieties: string[]; crossed: Price[] } {
+  const verdicts = prices.map((latest) => {
+    const wasShort = latest.previous !== null && !hasReached(alert, latest.previous);
+    const reached = !wasShort || (alert.reachedVarieties?.includes(latest.varietyKey) ?? alert.reached);
+    return { latest, ...judgeCrossing({ ...alert, reached }, latest, today) };
+  });
+  return {
+    reachedVarieties: verdicts.flatMap(({ reached, latest }) => (reached ? latest.varietyKey : [])).sort(),
+    crossed: verdicts.flatMap(({ announce, latest }) => (announce ? [latest] : [])),
+  };
+}

@@ -64,6 +64,10 @@ export const latestPricesQuerySchema = pageQuerySchema.extend({
   ...priceSelectionSchema.partial().shape,
   state: stateField.optional(),
   q: searchField.optional().describe('Words from the names of a commodity, variety, mandi, district or state.'),
+  sort: z
+    .enum(['newest', 'nearest', 'nearest_fresh'])
+    .optional()
+    .describe('`nearest_fresh` is `nearest` with prices that are a week behind the newest put last.'),
 });
 export type LatestPricesQuery = z.infer<typeof latestPricesQuerySchema>;
 

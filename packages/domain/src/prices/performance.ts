@@ -28,28 +28,29 @@ function forEachPeriod<Figure>(figure: (days: number) => Figure): Record<Period,
   return { week: figure(PERIOD_DAYS.week), month: figure(PERIOD_DAYS.month), year: figure(PERIOD_DAYS.year) };
 }
 
-/** The percent change since exactly a week, a month and a year before the latest price; null without that day. */
-export function performanceOf(
-  latest: DatedPrice | null,
-  prices: ReadonlyMap<Day, Paise>,
-): Record<Period, number | null> {
-  return forEachPeriod((days) => {
-    const earlier = latest && prices.get(addDays(latest.date, -days));
-    return earlier ? percentChange(earlier, latest.price) : null;
-  });
+/** The percent change from a day's price to the latest. Null if that day has nothing to compare it with. */
+export type ChangeSince = (day: Day) => number | null;
+
+export function changesOf(latest: Paise, prices: ReadonlyMap<Day, Paise>): ChangeSince {
+  return (day) => {
+    const earlier = prices.get(day);
+    return earlier ? percentChange(earlier, latest) : null;
+  };
 }
 
-/** For each period whose own day has no price, the change since the nearest earlier one. */
-export function nearestPerformanceOf(
-  latest: DatedPrice | null,
-  prices: ReadonlyMap<Day, Paise>,
-): Record<Period, NearestChange | null> {
+/** The change since exactly a week, a month and a year before the latest price. */
+export function performanceOf(latest: Day, changeSince: ChangeSince): Record<Period, number | null> {
+  return forEachPeriod((days) => changeSince(addDays(latest, -days)));
+}
+
+/** For each period whose own day gives no change, the change since the nearest earlier one that does. */
+export function nearestPerformanceOf(latest: Day, changeSince: ChangeSince): Record<Period, NearestChange | null> {
   return forEachPeriod((days) => {
-    if (!latest || prices.has(addDays(latest.date, -days))) return null;
+    if (changeSince(addDays(latest, -days)) !== null) return null;
     for (let extra = 1; extra <= NEAREST_WITHIN_DAYS; extra++) {
-      const date = addDays(latest.date, -days - extra);
-      const earlier = prices.get(date);
-      if (earlier) return { percent: percentChange(earlier, latest.price), date };
+      const date = addDays(latest, -days - extra);
+      const percent = changeSince(date);
+      if (percent !== null) return { percent, date };
     }
     return null;
   });

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { parseOrRefuse } from '../input';
 import {
+  changesOf,
   combineFigures,
   effectOfQuote,
   isImplausible,
@@ -96,8 +97,8 @@ test('performance needs the very day, and otherwise falls back by at most seven 
     ['2026-06-17', 7000],
     ['2025-07-16', 4000],
   ]);
-  expect(performanceOf(latest, prices)).toEqual({ week: -2.99, month: null, year: null });
-  expect(nearestPerformanceOf(latest, prices)).toEqual({
+  expect(performanceOf(latest.date, changesOf(latest.price, prices))).toEqual({ week: -2.99, month: null, year: null });
+  expect(nearestPerformanceOf(latest.date, changesOf(latest.price, prices))).toEqual({
     week: null,
     month: { percent: 2.07, date: '2026-06-17' },
     year: null,

@@ -2,6 +2,8 @@ import type { Day } from '../days';
 import type { Paise } from '../money';
 import type { PriceFigures } from './quotes';
 
+import { groupBy } from 'es-toolkit';
+
 import { addDays, fromDayNumber, toDayNumber } from '../days';
 import { medianPaise } from '../money';
 import { combineFigures, sumArrivals } from './quotes';
@@ -13,6 +15,10 @@ export const LEVEL_DAYS = 7;
 export interface Observation extends PriceFigures {
   mandiId: string;
   date: Day;
+}
+
+export interface VarietyObservation extends Observation {
+  varietyKey: string;
 }
 
 export interface Level {
@@ -30,6 +36,8 @@ export interface MarketDay {
   /** Null on a day with no report, which still has a level. */
   spot: Spot | null;
   level: Level;
+  /** At one mandi, the modal of each variety priced that day, by its key. */
+  varieties?: ReadonlyMap<string, Paise>;
 }
 
 export interface PricedDay extends MarketDay {
@@ -101,5 +109,13 @@ export function summariseDays(observations: Iterable<Observation>, span: DaySpan
     const date = pricedDate ?? fromDayNumber(dayNumber);
     days.push({ date, spot: spotAcross(reported), level: { price, mandiCount: prices.length } });
   }
+  return days;
+}
+
+/** `summariseDays` for one mandi, keeping what each variety fetched, so that like can be compared with like. */
+export function summariseMandiDays(observations: readonly VarietyObservation[], span: DaySpan): MarketDay[] {
+  const byDate = groupBy(observations, ({ date }) => date);
+  const days = summariseDays(observations, span);
+  for (const day of days) day.varieties = new Map(byDate[day.date]?.map((one) => [one.varietyKey, one.modalPrice]));
   return days;
 }

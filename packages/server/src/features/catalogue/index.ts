@@ -13,10 +13,12 @@ export {
   installStartingCatalogue,
   requireActiveCommodity,
 } from './commodities';
-export { catalogueVersion, lockCatalogue, readCatalogue } from './lists';
+export { catalogueVersion, catalogueWithin, lockCatalogue, readCatalogue } from './lists';
 export { absorbMandi, createMandi, getMandi, requireActiveMandi } from './mandis';
 export { mandiKey, tidyCase } from './identity/mandiNames';
 export { addressKey, recogniseDistrict, recogniseState } from './placeNames';
+export type { Nearness } from './nearness';
+export { nearnessOf, placeKey } from './nearness';
 export { districtCentre, mandiPosition } from './positions';
 
 export const catalogueRoutes = createRouter().route('/', commodityRoutes).route('/', mandiRoutes);

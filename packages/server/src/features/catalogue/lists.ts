@@ -110,6 +110,12 @@ export async function readCatalogue(platform: Platform): Promise<Catalogue> {
   return loaded.catalogue;
 }
 
+/** `readCatalogue` for inside a transaction, whose view may yet be rolled back and so is not kept. */
+export async function catalogueWithin(platform: Platform, tx: Transaction): Promise<Catalogue> {
+  const { catalogue } = lastLoaded(platform);
+  return catalogue?.version === (await readVersion(tx)) ? catalogue : loadCatalogue(tx);
+}
+
 /** Makes changes queue, so that a name found free stays free. */
 export function lockCatalogue(tx: Transaction): Promise<void> {
   return lockName(tx, 'catalogue');

@@ -2,9 +2,12 @@ import * as z from 'zod';
 
 import { mandiInputSchema, mandiQuerySchema, mandiSchema } from '@tarazu/domain/catalogue';
 import { pageOf } from '@tarazu/domain/input';
+import { distanceFields } from '@tarazu/domain/prices';
 import { allow, createRouter, idParams, jsonBody, jsonReply, pageOfList, route } from '#platform/http';
 import { findLikelyDuplicates } from './duplicates';
+import { readCatalogue } from './lists';
 import { changeMandi, createMandi, getMandi } from './mandis';
+import { nearnessOf, withDistances } from './nearness';
 import { searchMandis } from './search';
 
 export const mandiRoutes = createRouter()
@@ -12,11 +15,14 @@ export const mandiRoutes = createRouter()
     route('get', '/mandis', allow('signed_in'), {
       summary: 'Mandis by name, or best match first',
       request: { query: mandiQuerySchema },
-      responses: jsonReply(pageOf(mandiSchema)),
+      responses: jsonReply(pageOf(mandiSchema.extend(z.object(distanceFields).partial().shape))),
     }),
     async (c) => {
       const query = c.req.valid('query');
-      return c.json(pageOfList(await searchMandis(c.var.platform, query), query), 200);
+      const { platform, user } = c.var;
+      const found = await searchMandis(platform, query);
+      const nearness = query.sort && nearnessOf(await readCatalogue(platform), user.place);
+      return c.json(pageOfList(nearness ? withDistances(found, nearness, !!query.q) : found, query), 200);
     },
   )
   .openapi(

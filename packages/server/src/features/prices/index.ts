@@ -1,6 +1,7 @@
 import { createRouter } from '#platform/http';
 import { commodityRoutes } from './routes/commodityRoutes';
 import { followingRoutes } from './routes/followingRoutes';
+import { homeRoutes } from './routes/homeRoutes';
 import { listRoutes } from './routes/listRoutes';
 import { staffRoutes } from './routes/staffRoutes';
 
@@ -8,10 +9,13 @@ export { finishPriceBatch, openPriceBatch, savePrices, undoPriceBatch } from './
 export { erasePricesOf, exportPricesOf } from './following/personalData';
 export { movePrices } from './movePrices';
 export { currentLevels, isPricedDay, levelHistory, levelsOn } from './read/levels';
+export { localLevels } from './read/localLevels';
+export { watchPrices } from './watchPrices';
 export { compareWithStored } from './write/writePrices';
 
 export const pricesRoutes = createRouter()
   .route('/', listRoutes)
   .route('/', commodityRoutes)
+  .route('/', homeRoutes)
   .route('/', staffRoutes)
   .route('/', followingRoutes);

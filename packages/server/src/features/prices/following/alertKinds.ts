@@ -1,7 +1,6 @@
 import type { AlertKind } from '@tarazu/domain/alerts';
 import type { Paise } from '@tarazu/domain/money';
-import type { DatedPrice } from '@tarazu/domain/prices';
-import type { PriceAlertRow } from './priceAlerts';
+import type { CrossedPrice, PriceAlertRow } from './standing';
 
 import { compact } from 'es-toolkit';
 
@@ -9,14 +8,15 @@ import { localName } from '@tarazu/domain/catalogue';
 import { formatDayMonth, formatRupees } from '@tarazu/domain/format';
 import { translator } from '@tarazu/domain/languages';
 import { toRupees } from '@tarazu/domain/money';
+import { isPlainVariety } from '@tarazu/domain/prices';
 
 type Named = Parameters<typeof localName>[0];
 
 export interface Crossing {
   alert: PriceAlertRow;
-  commodity: Named;
+  commodity: { name: string; nameHi: string };
   mandi: Named | null;
-  latest: DatedPrice;
+  latest: CrossedPrice & { varietyHi: string | null };
 }
 
 const rupees = (paise: Paise): string => formatRupees(toRupees(paise));
@@ -24,7 +24,7 @@ const rupees = (paise: Paise): string => formatRupees(toRupees(paise));
 export const priceCrossed: AlertKind<Crossing> = {
   name: 'price_crossed',
   topic: 'prices',
-  link({ alert: { commodityId, mandiId, variety } }) {
+  link({ alert: { commodityId, mandiId }, latest: { variety } }) {
     const query = new URLSearchParams({ ...(mandiId && { mandiId }), ...(variety !== null && { variety }) });
     return `/commodities/${commodityId}${query.size > 0 ? `?${query}` : ''}`;
   },
@@ -33,7 +33,8 @@ export const priceCrossed: AlertKind<Crossing> = {
     const names = [
       mandi && localName(mandi, language),
       localName(commodity, language),
-      alert.variety && `(${alert.variety})`,
+      !isPlainVariety(latest, commodity) &&
+        `(${localName({ name: latest.variety ?? '', nameHi: latest.varietyHi }, language)})`,
     ];
     const day = formatDayMonth(latest.date, language);
     return {

@@ -1,14 +1,16 @@
 import type { DatedPrice } from '@tarazu/domain/prices';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
+import type { Series } from '../read/series';
 import type { Crossing } from './alertKinds';
-import type { PriceAlertRow } from './priceAlerts';
+import type { PriceAlertRow, Standing } from './standing';
 
 import { eq, inArray } from 'drizzle-orm';
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, isEqual, uniq } from 'es-toolkit';
 
-import { hasReached, judgeCrossing, selectionKey } from '@tarazu/domain/prices';
+import { selectionKey } from '@tarazu/domain/prices';
 import { raiseAlerts } from '#features/alerts';
+import { catalogueWithin } from '#features/catalogue';
 import { todayOn } from '#platform';
 import { onlyRow, updateAll } from '#platform/db';
 import { commodities, mandis } from '#schema/catalogue';
@@ -17,10 +19,11 @@ import { readSeries, selectSeries } from '../read/series';
 import { currentPriceOf } from '../read/timeline';
 import { priceCrossed } from './alertKinds';
 import { selectionOf } from './followed';
+import { judgeAlert, standingOf } from './standing';
 
 // Callers hold the commodities' locks, so no crossing is announced twice.
 
-type Watched = Omit<Crossing, 'latest'> & { latest: DatedPrice | null };
+type Watched = Omit<Crossing, 'latest'> & { series: readonly Series[]; latest: DatedPrice | null };
 
 async function readWatched(tx: Transaction, commodityIds: string[]): Promise<Watched[]> {
   const rows = await tx
@@ -38,29 +41,38 @@ async function readWatched(tx: Transaction, commodityIds: string[]): Promise<Wat
   const series = await readSeries(tx, uniq(rows.map(({ alert }) => alert.commodityId)));
   return Object.values(groupBy(rows, ({ alert }) => selectionKey(selectionOf(alert)))).flatMap((alike) => {
     const selection = selectionOf(onlyRow(alike).alert);
-    const latest = currentPriceOf(selectSeries(series.get(selection.commodityId) ?? [], selection));
-    return alike.map((row) => ({ ...row, latest }));
+    const selected = selectSeries(series.get(selection.commodityId) ?? [], selection);
+    const latest = currentPriceOf(selected);
+    return alike.map((row) => ({ ...row, series: selected, latest }));
   });
 }
 
-async function storeReached(tx: Transaction, verdicts: { alert: PriceAlertRow; reached: boolean }[]): Promise<void> {
-  const changes = verdicts.flatMap(({ alert, reached }) =>
-    reached === alert.reached ? [] : [{ id: alert.id, reached }],
+async function storeReached(tx: Transaction, verdicts: (Standing & { alert: PriceAlertRow })[]): Promise<void> {
+  const changes = verdicts.flatMap(({ alert, reached, reachedVarieties }) =>
+    reached === alert.reached && isEqual(reachedVarieties, alert.reachedVarieties)
+      ? []
+      : [{ id: alert.id, reached, reachedVarieties }],
   );
-  if (changes.length > 0) await tx.execute(updateAll(priceAlerts, ['id'], ['reached'], changes));
+  if (changes.length > 0) await tx.execute(updateAll(priceAlerts, ['id'], ['reached', 'reachedVarieties'], changes));
 }
 
 export async function announceCrossings(platform: Platform, tx: Transaction, commodityId: string): Promise<void> {
   const today = todayOn(platform);
   const verdicts = (await readWatched(tx, [commodityId])).map((watched) => ({
     ...watched,
-    ...judgeCrossing(watched.alert, watched.latest, today),
+    ...judgeAlert(watched.alert, watched.series, watched.latest, today),
   }));
   await storeReached(tx, verdicts);
-  const notices = verdicts.flatMap(({ announce, latest, ...crossing }) =>
-    announce && latest ? [{ to: [crossing.alert.userId], params: { ...crossing, latest } }] : [],
+  if (verdicts.every(({ crossed }) => crossed.length === 0)) return;
+
+  const { varietyHi } = await catalogueWithin(platform, tx);
+  const notices = verdicts.flatMap(({ alert, commodity, mandi, crossed }) =>
+    crossed.map((price) => ({
+      to: [alert.userId],
+      params: { alert, commodity, mandi, latest: { ...price, varietyHi: varietyHi(price.variety) } },
+    })),
   );
-  if (notices.length > 0) await raiseAlerts(platform, tx, priceCrossed, notices);
+  await raiseAlerts(platform, tx, priceCrossed, notices);
 }
 
 /** After an undo the market has not moved, so alerts follow the restored price in silence. */
@@ -68,6 +80,6 @@ export async function resetCrossings(tx: Transaction, commodityIds: string[]): P
   const watched = await readWatched(tx, commodityIds);
   await storeReached(
     tx,
-    watched.map(({ alert, latest }) => ({ alert, reached: latest !== null && hasReached(alert, latest.price) })),
+    watched.map(({ alert, series, latest }) => ({ alert, ...standingOf(alert, series, latest) })),
   );
 }

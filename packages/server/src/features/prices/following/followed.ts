@@ -22,6 +22,7 @@ export function describeFollowed(board: Board, row: FollowedRow): Omit<PricePin,
     id: row.id,
     ...subjectOf(board, selection),
     variety: row.variety,
+    varietyHi: board.catalogue.varietyHi(row.variety),
     latest: current && { date: current.date, price: toRupees(current.price), change },
   };
 }

@@ -102,5 +102,5 @@ test('pins and alerts follow a merge without doubling, are exported, and are era
   });
 
   await transaction((tx) => erasePricesOf(tx, user.id));
-  expect(await exportPricesOf(db, user.id)).toEqual({ pins: [], priceAlerts: [] });
+  expect(await exportPricesOf(db, user.id)).toEqual({ cropsAndMandi: [], pins: [], priceAlerts: [] });
 });

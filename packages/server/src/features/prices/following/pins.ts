@@ -9,7 +9,7 @@ import { and, eq } from 'drizzle-orm';
 import { toDayNumber } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { isPriced, MAX_PINS, PERIOD_DAYS, selectionKey, spanEndingOn } from '@tarazu/domain/prices';
+import { isPriced, MAX_PINS, PERIOD_DAYS, pricesLikeLast, selectionKey, spanEndingOn } from '@tarazu/domain/prices';
 import { lockName, onlyRow } from '#platform/db';
 import { pricePins } from '#schema/prices';
 import { currentBoard } from '../read/board';
@@ -25,8 +25,9 @@ async function toPin(db: Database, board: Board, row: FollowedRow): Promise<Pric
   const followed = describeFollowed(board, row);
   const month = followed.latest && spanEndingOn(followed.latest.date, PERIOD_DAYS.month);
   const days = month ? (await timelineOf(db, board, selectionOf(row)).read(month)).filter(isPriced) : [];
-  const prices = days.map(({ level }) => toRupees(level.price));
-  return { ...followed, trend: { days: days.map(({ date }) => toDayNumber(date)), prices } };
+  const alike = [...pricesLikeLast(days, ({ level }) => level.price)];
+  const trend = { days: alike.map(([date]) => toDayNumber(date)), prices: alike.map(([, price]) => toRupees(price)) };
+  return { ...followed, trend };
 }
 
 export async function listPins(platform: Platform, userId: string): Promise<PricePin[]> {

@@ -2,20 +2,21 @@ import type { PriceAlert, PriceAlertInput } from '@tarazu/domain/prices';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 import type { Board } from '../read/board';
+import type { PriceAlertRow } from './standing';
 
 import { and, desc, eq } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { hasReached, MAX_PRICE_ALERTS, selectionKey } from '@tarazu/domain/prices';
+import { MAX_PRICE_ALERTS, selectionKey } from '@tarazu/domain/prices';
 import { lockName, onlyRow } from '#platform/db';
 import { priceAlerts } from '#schema/prices';
 import { currentBoard } from '../read/board';
+import { changeInRupees } from '../read/listing';
 import { subjectOf } from '../read/subject';
-import { currentPriceOf, seriesOf } from '../read/timeline';
+import { seriesOf } from '../read/timeline';
 import { describeFollowed, selectionOf } from './followed';
-
-export type PriceAlertRow = typeof priceAlerts.$inferSelect;
+import { closestVariety, standingOf } from './standing';
 
 function alertsOf(db: Database, userId: string): Promise<PriceAlertRow[]> {
   return db.select().from(priceAlerts).where(eq(priceAlerts.userId, userId)).orderBy(desc(priceAlerts.createdAt));
@@ -23,7 +24,14 @@ function alertsOf(db: Database, userId: string): Promise<PriceAlertRow[]> {
 
 function toPriceAlert(board: Board, row: PriceAlertRow): PriceAlert {
   const { direction, threshold, reached } = row;
-  return { ...describeFollowed(board, row), direction, threshold: toRupees(threshold), reached };
+  const alert = { ...describeFollowed(board, row), direction, threshold: toRupees(threshold), reached };
+  const closest = closestVariety(row, seriesOf(board, selectionOf(row)));
+  if (!closest) return alert;
+  const { latestDate: date, modalPrice, variety, varietyHi } = closest;
+  return {
+    ...alert,
+    latest: { date, price: toRupees(modalPrice), change: changeInRupees(closest), variety, varietyHi },
+  };
 }
 
 export async function listPriceAlerts(platform: Platform, userId: string): Promise<PriceAlert[]> {
@@ -36,7 +44,6 @@ export async function addPriceAlert(platform: Platform, userId: string, input: P
   const board = await currentBoard(platform);
   subjectOf(board, input);
   const wanted = { ...input, userId, createdAt: platform.now() };
-  const current = currentPriceOf(seriesOf(board, input));
   const isSame = (alert: PriceAlertRow): boolean =>
     selectionKey(selectionOf(alert)) === selectionKey(wanted) &&
     alert.direction === wanted.direction &&
@@ -50,7 +57,7 @@ export async function addPriceAlert(platform: Platform, userId: string, input: P
     if (alerts.length >= MAX_PRICE_ALERTS) {
       throw new Refusal('conflict', 'too_many_price_alerts', { params: { limit: MAX_PRICE_ALERTS } });
     }
-    const alert = { ...wanted, reached: current !== null && hasReached(wanted, current.price) };
+    const alert = { ...wanted, ...standingOf(wanted, seriesOf(board, input)) };
     return onlyRow(await tx.insert(priceAlerts).values(alert).returning());
   });
   return toPriceAlert(board, row);

@@ -18,6 +18,7 @@ import { readSeries } from './series';
 export interface ListedSeries extends Series {
   commodity: Commodity;
   mandi: Mandi;
+  varietyHi: string | null;
 }
 
 /** One commodity's series. Each list is newest first, and then in `compareNames` order. */
@@ -42,7 +43,7 @@ export interface Board {
   priced: Map<string, PricedCommodity>;
 }
 
-function compareText(a: string, b: string): number {
+export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
@@ -66,7 +67,8 @@ function arrange(commodity: Commodity, version: number, stored: Series[], catalo
     .flatMap((one) => {
       // Missing only if it was added since the catalogue was read, in which case a newer version follows.
       const mandi = catalogue.mandisById.get(one.mandiId);
-      return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi })] : [];
+      const varietyHi = catalogue.varietyHi(one.variety);
+      return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi, varietyHi })] : [];
     })
     .sort((a, b) => compareText(b.latestDate, a.latestDate) || compareNames(a, b));
   const inUse = series.filter(({ mandi }) => mandi.active);
@@ -83,9 +85,13 @@ const versionQuery = perPlatform(({ db }) =>
     .prepare('board_version'),
 );
 
+export async function readPricesVersion(platform: Platform): Promise<number> {
+  return onlyRow(await versionQuery(platform).execute()).version;
+}
+
 /** Reloads only the commodities that have changed. Versions are read first, so nothing is older than its own says. */
 async function refreshBoard(platform: Platform, previous: Board | undefined): Promise<Board> {
-  const { version } = onlyRow(await versionQuery(platform).execute());
+  const version = await readPricesVersion(platform);
   if (previous?.version === version) return previous;
 
   const versions = await platform.db.select().from(priceVersions);

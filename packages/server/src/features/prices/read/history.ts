@@ -6,16 +6,16 @@ import type { Timeline } from './timeline';
 
 import { pick } from 'es-toolkit';
 
-import { addDays, toDayNumber } from '@tarazu/domain/days';
+import { addDays } from '@tarazu/domain/days';
 import { dayField } from '@tarazu/domain/input';
 import { toRupees } from '@tarazu/domain/money';
-import { isPriced, spanEndingOn } from '@tarazu/domain/prices';
+import { chartColumns, isPriced, spanEndingOn } from '@tarazu/domain/prices';
 import { readCursor, toPage } from '#platform/http';
 import { FIGURES } from '../write/points';
 import { figuresInRupees } from './listing';
 import { listPricePoints } from './pricePoints';
 import { subjectOf } from './subject';
-import { timelineOf } from './timeline';
+import { seriesOf, timelineOf } from './timeline';
 
 export async function readChart(
   db: Database,
@@ -29,17 +29,7 @@ export async function readChart(
   const [all, earlier] = span
     ? await Promise.all([timeline.read(span), timeline.lastPricedDay(addDays(span.from, -1))])
     : [[], null];
-  const days = all.filter(isPriced);
-  return {
-    days: days.map(({ date }) => toDayNumber(date)),
-    min: days.map(({ spot }) => toRupees(spot.minPrice)),
-    modal: days.map(({ spot }) => toRupees(spot.modalPrice)),
-    max: days.map(({ spot }) => toRupees(spot.maxPrice)),
-    arrivals: days.map(({ spot }) => spot.arrivalsTonnes),
-    level: days.map(({ level }) => toRupees(level.price)),
-    mandiCount: days.map(({ spot }) => spot.mandiCount),
-    earlier,
-  };
+  return { ...chartColumns(all, query.mandiId ? seriesOf(board, query) : []), earlier };
 }
 
 async function listDays(timeline: Timeline, { limit, cursor }: PageQuery): Promise<Page<PricedDay>> {
@@ -64,7 +54,7 @@ export async function listHistory(
   subjectOf(board, query);
   if (query.mandiId) {
     const { items, nextCursor } = await listPricePoints(db, board, query);
-    const fields = ['date', 'variety', ...FIGURES, 'change', 'grades'] as const;
+    const fields = ['date', 'variety', 'varietyHi', ...FIGURES, 'change', 'grades'] as const;
     return { items: items.map((point) => ({ ...pick(point, fields), mandiCount: 1, level: null })), nextCursor };
   }
   const { items, nextCursor } = await listDays(timelineOf(db, board, query), query);
@@ -72,6 +62,7 @@ export async function listHistory(
     items: items.map(({ date, spot, level }) => ({
       date,
       variety: query.variety || null,
+      varietyHi: board.catalogue.varietyHi(query.variety ?? ''),
       ...figuresInRupees(spot),
       change: null,
       grades: [],

@@ -1,19 +1,27 @@
-import type { Page } from '@tarazu/domain/input';
-import type { LatestPricesQuery, PricedMandi, PricedMandisQuery } from '@tarazu/domain/prices';
+import type { Page, PageQuery } from '@tarazu/domain/input';
+import type { PricedMandi } from '@tarazu/domain/prices';
 import type { Board, ListedSeries } from './board';
-import type { ListPosition } from './listing';
+import type { ListPosition, PriceSearch, SeriesFilter } from './listing';
+import type { Order } from './ordering';
 
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, memoize, uniqBy } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
 import { combineFigures } from '@tarazu/domain/prices';
 import { toPage } from '#platform/http';
-import { cursorKey, filterSeries, readPosition, toListedPrice } from './listing';
+import { compareNames } from './board';
+import { cursorKey, filterSeries, readPosition, searchOf, seriesAt, toListedPrice } from './listing';
+import { newestFirst, orderOf, staleTest } from './ordering';
+import { nameMandi } from './subject';
+
+type ListQuery = SeriesFilter & PageQuery;
 
 /** Merges lists that are each newest first, and stops at `count`. Within a day they keep their order. */
 function takeNewest(lists: (readonly ListedSeries[])[], count: number, after?: ListPosition): ListedSeries[] {
   const isToCome = (series: ListedSeries): boolean =>
-    !after || series.latestDate < after.date || (series.latestDate === after.date && !after.hasPassed(series));
+    !after ||
+    series.latestDate < after.date ||
+    (series.latestDate === after.date && compareNames(series, after.series) > 0);
   const queues = lists.map((list) => ({ list, next: list.findIndex(isToCome) })).filter(({ next }) => next >= 0);
   const taken: ListedSeries[] = [];
 
@@ -32,40 +40,99 @@ function takeNewest(lists: (readonly ListedSeries[])[], count: number, after?: L
   }
 }
 
-function pageOfSeries(board: Board, lists: (readonly ListedSeries[])[], query: LatestPricesQuery): Page<ListedSeries> {
-  const taken = takeNewest(lists, query.limit + 1, readPosition(board, query.cursor));
-  return toPage(taken, query.limit, (series) => cursorKey(series, series.latestDate));
+interface Paging {
+  order: Order;
+  isStale(series: ListedSeries): boolean;
+  isToCome(series: ListedSeries): boolean;
+}
+
+function pagingOf(board: Board, query: ListQuery, search?: PriceSearch): Paging {
+  const isStale = staleTest(board, query);
+  const order = orderOf(
+    query,
+    search,
+    query.nearness ? (a, b) => Number(isStale(a)) - Number(isStale(b)) : newestFirst,
+  );
+  const after = readPosition(board, query.cursor);
+  // As it stood when its page was read, in case it has had a new price since.
+  const last = after && { ...after.series, latestDate: after.date };
+  return { order, isStale, isToCome: (series) => !last || order(last, series) < 0 };
+}
+
+function takeNearest(nearestFirst: Iterable<ListedSeries>, count: number, paging: Paging): ListedSeries[] {
+  const fresh: ListedSeries[] = [];
+  const stale: ListedSeries[] = [];
+  for (const series of nearestFirst) {
+    if (paging.isToCome(series)) (paging.isStale(series) ? stale : fresh).push(series);
+    if (fresh.length === count) break;
+  }
+  return fresh.concat(stale);
+}
+
+function stillToCome(series: readonly ListedSeries[], { isToCome, order }: Paging): ListedSeries[] {
+  return series.filter(isToCome).sort(order);
+}
+
+/** One more than the page holds, if there are that many. */
+function takeSeries(board: Board, query: ListQuery, search: PriceSearch | undefined): ListedSeries[] {
+  const count = query.limit + 1;
+  if (search) return stillToCome(filterSeries(board, query, search).flat(), pagingOf(board, query, search));
+  if (query.nearness) return takeNearest(seriesAt(query.nearness.mandis, board, query), count, pagingOf(board, query));
+  return takeNewest(filterSeries(board, query), count, readPosition(board, query.cursor));
+}
+
+function pageOfSeries(series: ListedSeries[], { limit }: ListQuery): Page<ListedSeries> {
+  return toPage(series, limit, (last) => cursorKey(last, last.latestDate));
 }
 
 /** One write makes many lists stale, but few of their rows, and encoding those again would be a fifth of the work. */
 const encodedRows = new WeakMap<ListedSeries, Buffer>();
+const ROW_END = Buffer.from('}');
 
-function commaAndRow(series: ListedSeries): Buffer {
+/** Left open, for the reader's distance to follow. */
+function commaAndOpenRow(series: ListedSeries): Buffer {
   let bytes = encodedRows.get(series);
   if (!bytes) {
-    bytes = Buffer.from(`,${JSON.stringify(toListedPrice(series, series.latestDate, series))}`);
+    bytes = Buffer.from(`,${JSON.stringify(toListedPrice(series, series.latestDate, series)).slice(0, -1)}`);
     encodedRows.set(series, bytes);
   }
   return bytes;
 }
 
-export function latestPricesJson(board: Board, query: LatestPricesQuery): Buffer {
-  const { items, nextCursor } = pageOfSeries(board, filterSeries(board, query), query);
-  const rows = items.map(commaAndRow).map((bytes, index) => (index === 0 ? bytes.subarray(1) : bytes));
-  const closing = `],"nextCursor":${JSON.stringify(nextCursor)}}`;
-  return Buffer.concat([Buffer.from('{"items":['), ...rows, Buffer.from(closing)]);
+export function latestPricesJson(board: Board, query: ListQuery): Buffer {
+  const { nearness } = query;
+  const search = searchOf(board, query);
+  const { items, nextCursor } = pageOfSeries(takeSeries(board, query, search), query);
+  const rowEnd = memoize((mandi: ListedSeries['mandi']) =>
+    nearness ? Buffer.from(`,${JSON.stringify(nearness.distanceOf(mandi)).slice(1)}`) : ROW_END,
+  );
+  const parts: Buffer[] = [Buffer.from('{"items":[')];
+  for (const series of items) {
+    const row = commaAndOpenRow(series);
+    parts.push(series === items[0] ? row.subarray(1) : row, rowEnd(series.mandi));
+  }
+  parts.push(Buffer.from(`],${JSON.stringify({ nextCursor, match: search?.match }).slice(1)}`));
+  return Buffer.concat(parts);
 }
 
 /** The mandis that have priced a commodity, each with the median of its varieties on its own latest day. */
-export function listPricedMandis(board: Board, commodityId: string, query: PricedMandisQuery): Page<PricedMandi> {
-  const series = filterSeries(board, { ...query, commodityId }).flat();
+export function listPricedMandis(board: Board, query: ListQuery): Page<PricedMandi> {
+  const search = searchOf(board, query);
+  const series = filterSeries(board, query, search).flat();
   const byMandi = groupBy(series, ({ mandiId }) => mandiId);
-  const { items, nextCursor } = pageOfSeries(board, [uniqBy(series, ({ mandiId }) => mandiId)], query);
+  const newestOfEach = uniqBy(series, ({ mandiId }) => mandiId);
+  const { items, nextCursor } = pageOfSeries(stillToCome(newestOfEach, pagingOf(board, query, search)), query);
   return {
-    items: items.map(({ mandi: { id, name, nameHi, state, district }, latestDate: date }) => {
-      const latest = byMandi[id]?.filter(({ latestDate }) => latestDate === date) ?? [];
-      const price = toRupees(combineFigures(latest).modalPrice);
-      return { id, name, nameHi, state, district, date, price, varieties: latest.map(({ variety }) => variety) };
+    items: items.map(({ mandi, latestDate: date }) => {
+      const latest = byMandi[mandi.id]?.filter(({ latestDate }) => latestDate === date) ?? [];
+      return {
+        ...nameMandi(mandi),
+        ...query.nearness?.distanceOf(mandi),
+        date,
+        price: toRupees(combineFigures(latest).modalPrice),
+        varieties: latest.map(({ variety }) => variety),
+        varietiesHi: latest.map(({ varietyHi }) => varietyHi),
+      };
     }),
     nextCursor,
   };

@@ -1,6 +1,8 @@
+import type { Mandi } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
 import type { Rupees } from '@tarazu/domain/money';
-import type { LatestPrice, LatestPricesQuery, PriceFigures } from '@tarazu/domain/prices';
+import type { LatestPrice, LatestPricesQuery, PriceFigures, SearchMatch } from '@tarazu/domain/prices';
+import type { Nearness } from '#features/catalogue';
 import type { Board, ListedSeries, PricedCommodity } from './board';
 import type { Series } from './series';
 
@@ -15,12 +17,19 @@ import { compareNames } from './board';
 import { searchTest } from './search';
 import { selectSeries } from './series';
 
-export type SeriesFilter = Omit<LatestPricesQuery, 'limit' | 'cursor'>;
+/** With `nearness`, the list is sorted by it and its rows carry their distances. */
+export type SeriesFilter = Omit<LatestPricesQuery, 'limit' | 'cursor'> & { nearness?: Nearness };
+
+export interface PriceSearch {
+  match: SearchMatch;
+  /** Lowest first. Undefined for a series that does not fit. */
+  rank(series: ListedSeries): number | undefined;
+}
 
 export interface ListPosition {
   date: Day;
-  /** Whether this series' price on that day was on an earlier page. */
-  hasPassed(series: ListedSeries): boolean;
+  /** The last of the previous page. */
+  series: ListedSeries;
 }
 
 const cursorSchema = z.tuple([dayField, idField, z.int()]);
@@ -35,7 +44,7 @@ export function readPosition(board: Board, cursor: string | undefined): ListPosi
   const [date, commodityId, seriesId] = key;
   const last = board.priced.get(commodityId)?.series.find(({ id }) => id === seriesId);
   if (!last) throw new Refusal('invalid', 'cursor_invalid', { field: 'cursor' });
-  return { date, hasPassed: (series) => compareNames(series, last) <= 0 };
+  return { date, series: last };
 }
 
 function seriesInPlace(priced: PricedCommodity, { mandiId, state }: SeriesFilter): readonly ListedSeries[] {
@@ -43,17 +52,42 @@ function seriesInPlace(priced: PricedCommodity, { mandiId, state }: SeriesFilter
   return (state ? priced.byState.get(state) : priced.inUse) ?? [];
 }
 
-/** A list for each commodity, newest first. A retired commodity or mandi shows only when asked for by its id. */
-export function filterSeries(board: Board, filter: SeriesFilter): (readonly ListedSeries[])[] {
-  const { commodityId, variety, q } = filter;
-  const commodities = commodityId
+export function searchOf(board: Board, { q, commodityId }: SeriesFilter): PriceSearch | undefined {
+  if (!q) return undefined;
+  const fits = searchTest(board.catalogue, q, commodityId ? 'places' : 'all');
+  return { match: 'exact', rank: (series) => (fits(series) ? 0 : undefined) };
+}
+
+/** A retired commodity or mandi shows only when asked for by its id. */
+export function commoditiesOf(board: Board, { commodityId }: SeriesFilter): PricedCommodity[] {
+  return commodityId
     ? [board.priced.get(commodityId) ?? []].flat()
     : [...board.priced.values()].filter(({ commodity }) => commodity.active);
-  const fitsSearch = q && searchTest(board.catalogue, q, commodityId ? 'places' : 'all');
-  return commodities
-    .map((priced) => selectSeries(seriesInPlace(priced, filter), { variety }))
-    .map((series) => (fitsSearch ? series.filter(fitsSearch) : series))
+}
+
+/** A list for each commodity, newest first. */
+export function filterSeries(
+  board: Board,
+  filter: SeriesFilter,
+  search = searchOf(board, filter),
+): (readonly ListedSeries[])[] {
+  return commoditiesOf(board, filter)
+    .map((priced) => selectSeries(seriesInPlace(priced, filter), { variety: filter.variety }))
+    .map((series) => (search ? series.filter((one) => search.rank(one) !== undefined) : series))
     .filter((series) => series.length > 0);
+}
+
+/** The same series, less any search, a mandi at a time: a first page is full after a few mandis of thousands. */
+export function* seriesAt(mandis: readonly Mandi[], board: Board, filter: SeriesFilter): Generator<ListedSeries> {
+  const { mandiId, state, variety } = filter;
+  const commodities = commoditiesOf(board, filter);
+  for (const mandi of mandis) {
+    if ((mandiId ? mandi.id !== mandiId : !mandi.active) || (state && mandi.state !== state)) continue;
+    for (const { byMandi } of commodities) {
+      const series = byMandi.get(mandi.id);
+      if (series) yield* selectSeries(series, { variety }).toSorted(compareNames);
+    }
+  }
 }
 
 type Priced = PriceFigures & Pick<Series, 'previousModalPrice'>;
@@ -71,13 +105,15 @@ export function figuresInRupees(figures: PriceFigures): PriceFigures<Rupees> {
   };
 }
 
-export function toListedPrice({ id, commodity, mandi, variety }: ListedSeries, date: Day, point: Priced): LatestPrice {
+export function toListedPrice(series: ListedSeries, date: Day, point: Priced): LatestPrice {
+  const { id, commodity, mandi, variety, varietyHi } = series;
   const { minPrice, modalPrice, maxPrice, arrivalsTonnes } = figuresInRupees(point);
   return {
     id: `${id}-${date}`,
     commodityId: commodity.id,
     commodityName: commodity.name,
     commodityNameHi: commodity.nameHi,
+    category: commodity.category,
     unit: standardUnit(commodity.unit),
     date,
     mandiId: mandi.id,
@@ -86,6 +122,7 @@ export function toListedPrice({ id, commodity, mandi, variety }: ListedSeries, d
     state: mandi.state,
     district: mandi.district,
     variety: variety || null,
+    varietyHi,
     change: changeInRupees(point),
     minPrice,
     modalPrice,

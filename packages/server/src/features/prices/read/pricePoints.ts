@@ -1,11 +1,11 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Page } from '@tarazu/domain/input';
 import type { Paise } from '@tarazu/domain/money';
-import type { DaySpan, PricePoint, PricesQuery } from '@tarazu/domain/prices';
+import type { DaySpan, PricePoint, PricesQuery, SearchMatch } from '@tarazu/domain/prices';
 import type { Database } from '#platform/db';
 import type { Point } from '../write/points';
 import type { Board, ListedSeries } from './board';
-import type { ListPosition } from './listing';
+import type { SeriesFilter } from './listing';
 
 import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -15,8 +15,8 @@ import { spanEndingOn } from '@tarazu/domain/prices';
 import { toPage } from '#platform/http';
 import { priceBatches, pricePoints } from '#schema/prices';
 import { FIGURES, quotesOf } from '../write/points';
-import { compareNames } from './board';
-import { cursorKey, figuresInRupees, filterSeries, readPosition, toListedPrice } from './listing';
+import { cursorKey, figuresInRupees, filterSeries, readPosition, searchOf, toListedPrice } from './listing';
+import { orderOf } from './ordering';
 import { lastPricedDay, latestDateOf } from './series';
 
 /** Few series report daily, so the first look back is this much longer than daily reports would need. */
@@ -35,12 +35,18 @@ interface Listed {
   point: FoundPoint;
 }
 
+interface Passed {
+  date: Day;
+  /** Whether this series' price on that day was on an earlier page. */
+  hasPassed(series: ListedSeries): boolean;
+}
+
 async function readSpan(
   db: Database,
   inOrder: ListedSeries[],
   span: DaySpan,
   count: number,
-  after?: ListPosition,
+  after?: Passed,
 ): Promise<Listed[]> {
   const reporting = inOrder.filter(({ latestDate }) => latestDate >= span.from);
   const passed = after?.date === span.to ? reporting.filter(after.hasPassed).length : 0;
@@ -71,9 +77,9 @@ async function readSpan(
   });
 }
 
-function toPricePoint({ series, point }: Listed): PricePoint {
+function toPricePoint({ series, point }: Listed, { nearness }: SeriesFilter): PricePoint {
   const graded = point.quotes || point.grade ? quotesOf(point) : [];
-  return Object.assign(toListedPrice(series, point.date, point), {
+  return Object.assign(toListedPrice(series, point.date, point), nearness?.distanceOf(series.mandi), {
     grades: graded.map((quote) => ({ grade: quote.grade, ...figuresInRupees(quote) })),
     enteredBy: point.enteredBy,
     entryId: point.entryId,
@@ -85,12 +91,19 @@ function earliest(...days: (Day | undefined)[]): Day | undefined {
 }
 
 /** Newest first. Looks back over ever longer spans until the page is full, so its cost follows the page, not the table. */
-export async function listPricePoints(db: Database, board: Board, query: PricesQuery): Promise<Page<PricePoint>> {
+export async function listPricePoints(
+  db: Database,
+  board: Board,
+  query: PricesQuery & SeriesFilter,
+): Promise<Page<PricePoint> & { match?: SearchMatch }> {
   const { from = '', limit } = query;
-  const after = readPosition(board, query.cursor);
-  const series = filterSeries(board, query).flatMap((list) =>
-    list.filter(({ latestDate }) => latestDate >= from).sort(compareNames),
-  );
+  const search = searchOf(board, query);
+  const order = orderOf(query, search);
+  const last = readPosition(board, query.cursor);
+  const after = last && { date: last.date, hasPassed: (one: ListedSeries) => order(one, last.series) <= 0 };
+  const series = filterSeries(board, query, search)
+    .flatMap((list) => list.filter(({ latestDate }) => latestDate >= from))
+    .sort(order);
   const latest = latestDateOf(series);
   const found: Listed[] = [];
 
@@ -104,5 +117,5 @@ export async function listPricePoints(db: Database, board: Board, query: PricesQ
   }
 
   const { items, nextCursor } = toPage(found, limit, (last) => cursorKey(last.series, last.point.date));
-  return { items: items.map(toPricePoint), nextCursor };
+  return { items: items.map((listed) => toPricePoint(listed, query)), nextCursor, match: search?.match };
 }

@@ -1,5 +1,5 @@
 import type { Day } from '@tarazu/domain/days';
-import type { DaySpan, Observation, PriceSelection } from '@tarazu/domain/prices';
+import type { DaySpan, Observation, PriceSelection, VarietyObservation } from '@tarazu/domain/prices';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '#platform/db';
@@ -11,7 +11,7 @@ import { pricePoints, priceSeries } from '#schema/prices';
 
 export type Series = typeof priceSeries.$inferSelect;
 
-export type SeriesObservation = Observation & Pick<Series, 'varietyKey'>;
+export type SeriesObservation = VarietyObservation;
 
 type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
 

@@ -2,12 +2,12 @@ import type { Day } from '@tarazu/domain/days';
 import type { Rupees } from '@tarazu/domain/money';
 import type { DatedPrice, DaySpan, MarketDay, PriceSelection } from '@tarazu/domain/prices';
 import type { Database } from '#platform/db';
-import type { Board } from './board';
+import type { Board, ListedSeries } from './board';
 import type { Series } from './series';
 
 import { and, between, eq, lte, max } from 'drizzle-orm';
 
-import { labelKey, summariseDays } from '@tarazu/domain/prices';
+import { labelKey, summariseDays, summariseMandiDays } from '@tarazu/domain/prices';
 import { onlyRow } from '#platform/db';
 import { priceDays, varietyDays } from '#schema/prices';
 import { hasSpot } from './levels';
@@ -58,7 +58,7 @@ function storedTimeline(db: Database, series: readonly Series[], { commodityId, 
   };
 }
 
-export function seriesOf(board: Board, selection: PriceSelection): readonly Series[] {
+export function seriesOf(board: Board, selection: PriceSelection): readonly ListedSeries[] {
   const priced = board.priced.get(selection.commodityId);
   return selectSeries((selection.mandiId ? priced?.byMandi.get(selection.mandiId) : priced?.series) ?? [], selection);
 }
@@ -68,7 +68,7 @@ export function timelineOf(db: Database, board: Board, selection: PriceSelection
   if (!selection.mandiId) return storedTimeline(db, series, selection);
   return {
     lastPricedDay: (upTo) => lastPricedDay(db, series, upTo),
-    read: async (span) => summariseDays(await readObservations(db, series, span), span),
+    read: async (span) => summariseMandiDays(await readObservations(db, series, span), span),
   };
 }
 

@@ -18,6 +18,7 @@ import { listHistory, readChart } from '../read/history';
 import { writeHistoryCsv } from '../read/historyCsv';
 import { listPricedMandis } from '../read/latestPrices';
 import { readSummary } from '../read/summary';
+import { sortedFor } from './sorting';
 import { storedReply, storedText } from './storedReply';
 
 export const commodityRoutes = createRouter()
@@ -73,12 +74,12 @@ export const commodityRoutes = createRouter()
   )
   .openapi(
     route('get', '/commodities/{id}/mandis', allow('signed_in'), {
-      summary: 'The mandis that price a commodity, latest report first',
+      summary: 'The mandis that price a commodity, latest report or nearest first',
       request: { params: idParams, query: pricedMandisQuerySchema },
       responses: jsonReply(pageOf(pricedMandiSchema)),
     }),
     (c) => {
-      const commodityId = c.req.valid('param').id;
-      return storedReply(c, { commodityId }, (board) => listPricedMandis(board, commodityId, c.req.valid('query')));
+      const sorted = sortedFor(c, { ...c.req.valid('query'), commodityId: c.req.valid('param').id });
+      return storedReply(c, sorted, (board) => listPricedMandis(board, sorted.on(board)));
     },
   );
