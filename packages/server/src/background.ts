@@ -9,7 +9,7 @@ import { pruneImportsJob, recoverImports, tidyAfterImportJob, workOffImportsJob 
 import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
 import { refreshOutlooksJob, scoreOutlooksJob } from './features/outlooks';
-import { expireTradesJob, removeUnusedFilesJob, warnOfExpiryJob } from './features/trades';
+import { expireTradesJob, removeUnusedFilesJob, upholdUnansweredFailuresJob, warnOfExpiryJob } from './features/trades';
 import { nightlyBackupJob } from './workflows/backup';
 import { eraseAgainJob } from './workflows/deletion/deletion';
 
@@ -25,6 +25,7 @@ export const JOBS: Job[] = [
   pruneImportsJob,
   expireTradesJob,
   warnOfExpiryJob,
+  upholdUnansweredFailuresJob,
   removeUnusedFilesJob,
   deliverInvitationJob,
   pruneInvitationsJob,

@@ -1,8 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { addDays, daysAfter } from '@tarazu/domain/days';
+import { answerRecord, deliverTruck, enterPhoneDeal, proposeSettlement, recordTruck } from '#test/deals';
 import {
   addOrganisation,
+  agreeDeal,
   commodityId,
   completeDeal,
   makeOffer,
@@ -80,6 +83,33 @@ const ROWS = [
     negotiating: SIGNED_IN,
     agreed: BOTH_SIDES,
     reported: [...BOTH_SIDES, 'admin'],
+  },
+  ...Object.entries({
+    'a truck': 'Mark-vehicle',
+    'a slip': 'Mark-slip',
+    'an objection': 'Mark-objection',
+    'a settlement': '5987.65',
+    'a charge of failure': 'Mark-failure',
+    'the running account': '"goodsValue":38585.75',
+  }).map(([data, mark]) => ({ data, mark, negotiating: [], agreed: BOTH_SIDES, reported: [...BOTH_SIDES, 'admin'] })),
+  { data: 'a position', mark: '"averagePrice":2100,', negotiating: OWNER_SIDE },
+  {
+    data: 'a deal closed by phone',
+    mark: 'Mark-phoned',
+    negotiating: OWNER_SIDE,
+    plant: ({ owner }) => enterPhoneDeal(owner, { date: '2026-01-01', partyName: 'Mark-phoned' }),
+  },
+  {
+    data: 'who took a part of a trade',
+    mark: 'Mark-taker',
+    negotiating: OWNER_SIDE,
+    allowed: ['admin'],
+    async plant({ owner, loser }, ids) {
+      const listing = await postTrade(owner, { inParts: true });
+      const takers = [await server.addUser({ name: 'Mark-taker' }), loser];
+      for (const taker of takers) await agreeDeal(owner, taker, listing, { quantity: 10 });
+      ids['/trades'] = [listing.id];
+    },
   },
   {
     data: 'a comment on an earlier deal',
@@ -191,7 +221,7 @@ async function subscribeToAll(socket) {
 }
 
 async function gather(stage, sockets) {
-  const paths = await readablePaths();
+  const paths = [...(await readablePaths()), '/position?scope=organisation', '/position/deals?scope=organisation'];
   gathered[stage] = {};
   for (const [name, person] of Object.entries(cast)) {
     const replies = await Promise.all(paths.map((path) => person.request('GET', path)));
@@ -201,19 +231,35 @@ async function gather(stage, sockets) {
   }
 }
 
+async function fallOutOverDelivery(deal, { owner, winner }) {
+  await deliverTruck(owner, winner, deal, { loadedQuantity: 7 });
+  const truck = await recordTruck(owner, deal, { vehicle: 'Mark-vehicle', loadedQuantity: 10 });
+  const slip = new FormData();
+  slip.append('file', new Blob([samplePdf(['Mark-slip'])]), 'slip.pdf');
+  ids['/documents'].push((await owner.post(`/trades/${deal.id}/documents?truckId=${truck.id}`, slip)).fileKey);
+  await answerRecord(winner, 'dispute', truck, 'Mark-objection');
+  await proposeSettlement(owner, deal, 5987.65);
+  server.setTime(daysAfter(server.platform.now(), 2));
+  await winner.post(`/trades/${deal.id}/failure`, { note: 'Mark-failure' });
+}
+
 beforeAll(async () => {
   cast = await assembleCast();
   const { owner, winner, loser, stranger } = cast;
   for (const { plant } of ROWS) await plant?.(cast, ids);
 
-  const trade = await postTrade(owner, { specsNote: 'Mark-specs', onBehalfOf: 'Mark-seller' });
+  const trade = await postTrade(owner, {
+    specsNote: 'Mark-specs',
+    onBehalfOf: 'Mark-seller',
+    deliverBy: addDays(server.today(), 1),
+  });
   const { body: document } = await uploadDocument(owner, trade, samplePdf(['Mark-content']), 'Mark-file.pdf');
   const openings = [
     await makeOffer(winner, trade, { message: 'Hello', onBehalfOf: 'Mark-buyer' }),
     await makeOffer(loser, trade, { message: 'Hello' }),
   ];
   Object.assign(ids, {
-    '/trades': [trade.id],
+    '/trades': [...ids['/trades'], trade.id],
     '/commodities': [trade.commodityId],
     '/users': [owner.id],
     '/documents': [document.fileKey],
@@ -232,7 +278,7 @@ beforeAll(async () => {
   const offer = await makeOffer(winner, trade, { price: 5512.25, message: 'Mark-winning' });
   await gather('negotiating', sockets);
 
-  await owner.post(`/offers/${offer.id}/accept`);
+  await fallOutOverDelivery(await owner.post(`/offers/${offer.id}/accept`), cast);
   await gather('agreed', sockets);
 
   const report = { reporterId: stranger.id, reportedUserId: owner.id, tradeId: trade.id, reason: 'other' };

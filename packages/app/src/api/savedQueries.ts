@@ -9,7 +9,7 @@ import { isRefused } from './errors';
 import { persisted, queryClient } from './queries';
 
 /** Raise it when a persisted reply changes shape. Copies of another version are dropped. */
-const VERSION = 1;
+const VERSION = 2;
 const ROOT = 'queries/';
 
 // All of it is read before the first screen, so it has to stay small.

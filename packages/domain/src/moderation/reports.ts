@@ -9,7 +9,7 @@ export const REPORT_STATUSES = ['open', 'dismissed', 'upheld'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 /** What an admin can do about a report that is right. */
-export const REPORT_REMEDIES = ['close_trade', 'strike_deal', 'suspend_user'] as const;
+export const REPORT_REMEDIES = ['uphold_failure', 'close_trade', 'strike_deal', 'suspend_user'] as const;
 export type ReportRemedy = (typeof REPORT_REMEDIES)[number];
 
 export const MAX_BLOCKED_USERS = 1000;

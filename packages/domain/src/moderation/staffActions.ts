@@ -31,6 +31,7 @@ export const STAFF_ACTIONS = [
   'report_dismissed',
   'trade_closed',
   'deal_struck',
+  'failure_upheld',
   'deletion_completed',
 ] as const;
 export type StaffAction = (typeof STAFF_ACTIONS)[number];

@@ -3,6 +3,7 @@ import { Refusal } from '../messages';
 export const BYTES_PER_MB = 1024 * 1024;
 export const MAX_DOCUMENT_BYTES = 10 * BYTES_PER_MB;
 export const MAX_DOCUMENTS_PER_TRADE = 10;
+export const MAX_SLIPS_PER_TRUCK = 6;
 export const MAX_FILE_NAME_LENGTH = 200;
 /** What one user may add, over all their trades. */
 export const UPLOAD_ALLOWANCE = { megabytes: 1024, days: 30 };
@@ -20,7 +21,11 @@ export function assertDocumentType(mimeType: string | undefined): asserts mimeTy
   if (!DOCUMENT_TYPES.some((type) => type === mimeType)) throw new Refusal('unsupported', 'document_type_refused');
 }
 
-export function assertRoomForDocument(documentCount: number): void {
+/** A truck's slips are counted apart from the trade's own documents. */
+export function assertRoomForDocument(documentCount: number, truckId?: string | null): void {
+  if (truckId && documentCount >= MAX_SLIPS_PER_TRUCK) {
+    throw new Refusal('conflict', 'slips_full', { params: { limit: MAX_SLIPS_PER_TRUCK } });
+  }
   if (documentCount >= MAX_DOCUMENTS_PER_TRADE) {
     throw new Refusal('conflict', 'documents_full', { params: { limit: MAX_DOCUMENTS_PER_TRADE } });
   }

@@ -11,4 +11,5 @@ interface TradeNews {
 export type TradeEvent =
   | { type: 'offer.created'; tradeId: string; negotiationId: string; offer: Offer }
   | ({ type: 'trade.updated' } & TradeNews)
-  | ({ type: 'watch.changed' } & TradeNews);
+  | ({ type: 'watch.changed' } & TradeNews)
+  | { type: 'position.changed' };

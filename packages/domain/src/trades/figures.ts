@@ -18,9 +18,9 @@ export function totalValue(price: Rupees, quantity: number): Rupees {
   return toRupees(multiplyPaise(toPaise(price), quantity));
 }
 
-/** What a deal for part of a trade leaves over to list again. */
-export function remainingQuantity(quantity: number, agreedQuantity: number): number {
-  return Big(quantity).minus(agreedQuantity).toNumber();
+/** Exact, since 0.3 − 0.1 is not 0.2 in binary. */
+export function remainingQuantity(quantity: number, less: number): number {
+  return Big(quantity).minus(less).toNumber();
 }
 
 /** An old mandi level says nothing about today's asking price. */

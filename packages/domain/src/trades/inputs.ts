@@ -2,9 +2,9 @@ import type { Rupees } from '../money';
 
 import * as z from 'zod';
 
+import { FINAL_WEIGHTS, fulfilmentTermsSchema } from '../deliveries';
 import {
   dayField,
-  hasAtMostDecimals,
   idField,
   inRupees,
   MAX_NAME_LENGTH,
@@ -24,12 +24,7 @@ import { DELIVERY_TERMS, MARKET_SORTS, TRADE_SIDES } from './vocabulary';
 
 export const MAX_STARS = 5;
 
-const percentField = z
-  .number()
-  .min(0, rule('percent_out_of_range'))
-  .max(100, rule('percent_out_of_range'))
-  .refine((value) => hasAtMostDecimals(value, 2), rule('too_many_decimals', { places: 2 }));
-
+const { moisturePct, foreignMatterPct, ...furtherTerms } = fulfilmentTermsSchema.shape;
 const shortTextField = textField(MAX_NAME_LENGTH);
 
 /** Only side, commodity, quantity and price are needed. In an edit, null or empty text clears a field. */
@@ -40,8 +35,8 @@ export const tradeInputSchema = z.object({
   pricePerUnit: priceField,
   unit: z.enum(UNITS).optional(),
   variety: shortTextField.nullish(),
-  moisturePct: percentField.nullish(),
-  foreignMatterPct: percentField.nullish(),
+  moisturePct,
+  foreignMatterPct,
   grade: shortTextField.nullish(),
   specsNote: noteField.nullish(),
   deliveryTerms: z.enum(DELIVERY_TERMS).optional(),
@@ -50,6 +45,10 @@ export const tradeInputSchema = z.object({
   paymentTerms: shortTextField.nullish(),
   validUntil: dayField.optional(),
   onBehalfOf: shortTextField.nullish(),
+  ...furtherTerms,
+  finalWeight: z.enum(FINAL_WEIGHTS).optional(),
+  inParts: z.boolean().optional().describe('Each acceptance splits off a deal, and the rest stays listed.'),
+  minQuantity: quantityField.nullish().describe('The least that an offer on a trade in parts may be for.'),
 });
 export type TradeInput = z.infer<typeof tradeInputSchema>;
 /** As a form holds it and a request sends it, in rupees. */

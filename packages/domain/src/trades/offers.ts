@@ -1,8 +1,10 @@
 import type { Paise } from '../money';
+import type { Division } from './parts';
 import type { Negotiation, Offer, PricedOffer } from './records';
 import type { NegotiationStatus, Party, TradeStatus, Turn } from './vocabulary';
 
 import { Refusal } from '../messages';
+import { untakenQuantity } from './parts';
 import { isDeal, isLive, otherParty } from './vocabulary';
 
 export const MAX_ENTRIES_PER_NEGOTIATION = 500;
@@ -17,14 +19,21 @@ export interface OfferTerms {
 export function completeOfferTerms(
   given: { price: Paise | null; quantity: number | null },
   previous: { price: Paise | null; quantity: number | null } | null,
-  trade: { pricePerUnit: Paise; quantity: number },
+  trade: { pricePerUnit: Paise; quantity: number } & Partial<Division>,
 ): OfferTerms | null {
   if (given.price === null && given.quantity === null) return null;
 
-  const quantity = given.quantity ?? previous?.quantity ?? trade.quantity;
-  if (quantity > trade.quantity) {
-    throw new Refusal('invalid', 'offer_exceeds_trade', { field: 'quantity', params: { limit: trade.quantity } });
+  const most = untakenQuantity(trade);
+  const quantity = given.quantity ?? previous?.quantity ?? most;
+  if (quantity > most) {
+    const details = { field: 'quantity', params: { limit: most } };
+    throw trade.takenQuantity
+      ? new Refusal('conflict', 'offer_exceeds_remainder', details)
+      : new Refusal('invalid', 'offer_exceeds_trade', details);
   }
+  const least = Math.min(trade.minQuantity ?? 0, most, previous?.quantity ?? most);
+  if (quantity < least)
+    throw new Refusal('invalid', 'offer_below_least', { field: 'quantity', params: { limit: least } });
   return { price: given.price ?? previous?.price ?? trade.pricePerUnit, quantity };
 }
 

@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
 import { ROLE_TYPES } from '../accounts';
+import { FINAL_WEIGHTS, fulfilmentSchema } from '../deliveries';
 import { rupeesSchema } from '../input';
 import { UNITS } from '../units';
+import { dealSettlementSchema, dealTruckSchema, failureSchema } from './dealRecords';
 import { DELIVERY_TERMS, NEGOTIATION_STATUSES, PARTIES, TRADE_SIDES, TRADE_STATUSES, TURNS } from './vocabulary';
 
 const instant = z.iso.datetime();
@@ -15,6 +17,8 @@ export const traderSchema = z.object({
   roleType: z.enum(ROLE_TYPES).nullable(),
   ratingAvg: z.number(),
   ratingCount: z.number(),
+  dealsFulfilled: z.number(),
+  dealsFailed: z.number().describe('Deals in which this trader was found to have failed.'),
   hasProfile: z.boolean().describe('False once the account is hidden, suspended or deleted.'),
 });
 export type Trader = z.infer<typeof traderSchema>;
@@ -44,6 +48,15 @@ export const tradeSchema = z.object({
   state: z.string(),
   district: z.string(),
   paymentTerms: z.string(),
+  deliverBy: z.iso.date().nullable(),
+  tolerancePct: z.number().nullable(),
+  finalWeight: z.enum(FINAL_WEIGHTS),
+  creditDays: z.number().nullable(),
+  cashDiscountPct: z.number().nullable(),
+  inParts: z.boolean(),
+  minQuantity: z.number().nullable(),
+  remainingQuantity: z.number().nullable().describe('What is still listed of a trade in parts.'),
+  partOfId: z.string().nullable().describe('The trade in parts from which this deal was split off.'),
   validUntil: z.iso.date(),
   status: z.enum(TRADE_STATUSES),
   termsVersion: z.number(),
@@ -52,6 +65,7 @@ export const tradeSchema = z.object({
   agreedQuantity: z.number().nullable(),
   agreedAt: instant.nullable(),
   cancelledAt: instant.nullable(),
+  failedParty: party.nullable().describe('For the two sides only.'),
   counterpartyId: z.string().nullable(),
   documentCount: z.number(),
   watched: z.boolean(),
@@ -63,6 +77,7 @@ export type Trade = z.infer<typeof tradeSchema>;
 export const tradeDocumentSchema = z.object({
   id: z.string(),
   tradeId: z.string(),
+  truckId: z.string().nullable().describe('The truck whose slip this is.'),
   fileKey: z.string(),
   fileName: z.string(),
   mimeType: z.string(),
@@ -81,7 +96,9 @@ export const offerSchema = z.object({
   price: rupeesSchema.nullable(),
   quantity: z.number().nullable(),
   message: z.string(),
-  lapsed: z.boolean().describe("The trade's terms were edited after this offer, so it cannot be accepted."),
+  lapsed: z
+    .boolean()
+    .describe("The trade's terms have changed since, or too little of it remains, so it cannot be accepted."),
   createdAt: instant,
 });
 export type Offer = z.infer<typeof offerSchema>;
@@ -118,8 +135,20 @@ const dealSchema = z.object({
   deliveredBy: z.array(party),
   cancelRequestedBy: party.nullable(),
   myStars: z.number().nullable(),
+  lastDeliveryDay: z.iso.date(),
+  trucks: z.array(dealTruckSchema),
+  settlement: dealSettlementSchema.nullable(),
+  failures: z.array(failureSchema).describe('At most one by each party.'),
 });
-export type Deal = z.infer<typeof dealSchema>;
+export type Deal = z.input<typeof dealSchema>;
+
+const partSchema = tradeSchema
+  .pick({ id: true, status: true, cancelledAt: true, failedParty: true, quantity: true })
+  .extend({
+    counterparty: traderSchema,
+    agreedPrice: rupeesSchema,
+  });
+export type Part = z.infer<typeof partSchema>;
 
 export const tradeDetailSchema = tradeSchema.extend({
   myParty: party.nullable().describe('A bidder becomes the counterparty when the trade is agreed.'),
@@ -128,8 +157,11 @@ export const tradeDetailSchema = tradeSchema.extend({
   documents: z.array(tradeDocumentSchema),
   negotiations: z.array(negotiationSchema).describe('Those that the reader may see, best standing offer first.'),
   deal: dealSchema.nullable(),
+  fulfilment: fulfilmentSchema.nullable().describe("The deal's running account, of what both sides have confirmed."),
+  parts: z.array(partSchema).describe('The deals split off a trade in parts, in which the reader has a side.'),
+  averagePrice: rupeesSchema.nullable().describe('Of what stands of those parts, weighted by quantity.'),
 });
-export type TradeDetail = z.infer<typeof tradeDetailSchema>;
+export type TradeDetail = z.input<typeof tradeDetailSchema>;
 
 export const watchItemSchema = z.object({
   id: z.string(),

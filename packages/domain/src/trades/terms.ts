@@ -1,11 +1,15 @@
 import type { Day } from '../days';
 import type { Paise } from '../money';
+import type { Unit } from '../units';
 import type { TradeInput } from './inputs';
 import type { Trade } from './records';
 import type { NegotiationStatus, TradeStatus } from './vocabulary';
 
+import Big from 'big.js';
+
 import { addDays } from '../days';
 import { Refusal } from '../messages';
+import { convertQuantity } from '../units';
 import { TRADE_FIELDS } from './inputs';
 import { paymentTermsIn } from './paymentTerms';
 import { isLive } from './vocabulary';
@@ -35,10 +39,17 @@ const WITH_OFFERS: Record<keyof TradeTerms, 'is_refused' | 'voids_them' | 'keeps
   state: 'voids_them',
   district: 'voids_them',
   paymentTerms: 'voids_them',
+  deliverBy: 'voids_them',
+  tolerancePct: 'voids_them',
+  finalWeight: 'voids_them',
+  creditDays: 'voids_them',
+  cashDiscountPct: 'voids_them',
   // An offer names its own price, and bidders never see a broker's client.
   pricePerUnit: 'keeps_them',
   onBehalfOf: 'keeps_them',
   validUntil: 'keeps_them',
+  inParts: 'keeps_them',
+  minQuantity: 'keeps_them',
 };
 
 /** A trade ends at midnight, whether or not the expiry job has reached it yet. */
@@ -70,6 +81,17 @@ export function assertValidity(validUntil: Day, today: Day): void {
   if (validUntil < today || validUntil > addDays(today, MAX_VALIDITY_DAYS)) {
     throw new Refusal('invalid', 'validity_out_of_range', { field: 'validUntil', params: { days: MAX_VALIDITY_DAYS } });
   }
+}
+
+export function assertDeliveryDay(deliverBy: Day | null | undefined, today: Day): void {
+  if (deliverBy && deliverBy < today) throw new Refusal('invalid', 'delivery_day_passed', { field: 'deliverBy' });
+}
+
+/** The same goods in another unit, to the three decimals that a quantity has. */
+export function restateQuantity(quantity: number, from: Unit, to: Unit): number {
+  return Big(convertQuantity(quantity, from, to))
+    .round(3, Big.roundHalfUp)
+    .toNumber();
 }
 
 export function assertUnlocked(trade: TradeTerms & TradeLife, edited: TradeTerms): void {

@@ -17,7 +17,17 @@ export type Party = (typeof PARTIES)[number];
 export const MARKET_SORTS = ['newest', 'price_low', 'price_high', 'nearest'] as const;
 
 /** What a trade is waiting for one of its parties to do. */
-export const TURNS = ['answer_cancellation', 'answer_offer', 'offer_again', 'confirm_delivery', 'rate'] as const;
+export const TURNS = [
+  'answer_offer',
+  'offer_again',
+  'answer_cancellation',
+  'answer_failure',
+  'answer_truck',
+  'answer_settlement',
+  'answer_dispute',
+  'confirm_delivery',
+  'rate',
+] as const;
 export type Turn = (typeof TURNS)[number];
 
 export function otherParty(party: Party): Party {

@@ -1,7 +1,9 @@
 import type { SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import { isNotNull, sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   customType,
   date,
@@ -14,6 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { FINAL_WEIGHTS } from '@tarazu/domain/deliveries';
 import {
   DEAL_STATUSES,
   DELIVERY_TERMS,
@@ -71,6 +74,11 @@ export const trades = pgTable(
     state: text().notNull(),
     district: text().notNull(),
     paymentTerms: text().notNull(),
+    deliverBy: date(),
+    tolerancePct: numeric({ precision: 5, scale: 2, mode: 'number' }),
+    finalWeight: text({ enum: FINAL_WEIGHTS }).notNull().default('received'),
+    creditDays: integer(),
+    cashDiscountPct: numeric({ precision: 5, scale: 2, mode: 'number' }),
     validUntil: date().notNull(),
     status: text({ enum: TRADE_STATUSES }).notNull().default('open'),
 
@@ -81,6 +89,13 @@ export const trades = pgTable(
     statusChangedAt: instantColumn(),
     /** The last day of validity of which the owner was warned, so that an extended trade warns again. */
     expiryWarnedFor: date(),
+
+    inParts: boolean().notNull().default(false),
+    minQuantity: quantityColumn(),
+    /** By its parts, less what they have returned. */
+    takenQuantity: quantityColumn().notNull().default(0),
+    lastPartAt: instantColumn(),
+    partOfId: uuid().references((): AnyPgColumn => trades.id),
 
     agreedPrice: paiseColumn(),
     agreedQuantity: quantityColumn(),
@@ -96,11 +111,19 @@ export const trades = pgTable(
     cancelledAt: instantColumn(),
     /** When an admin took the deal out of Price Discovery. */
     struckAt: instantColumn(),
+    failedParty: text({ enum: PARTIES }),
+
+    /** Settled, cancelled or failed. */
+    settledQuantity: quantityColumn().notNull().default(0),
+    // The running account, kept here for totals over many deals. Null until a truck or a settlement is confirmed.
+    deliveredQuantity: quantityColumn(),
+    pendingQuantity: quantityColumn(),
+    payable: paiseColumn(),
 
     // In quintals and paise a quintal, or in litres, for every filter, sort, median and total.
     standardQuantity: numeric({ precision: 18, scale: 5, mode: 'number' })
       .notNull()
-      .generatedAlwaysAs(inStandardUnits('quantity')),
+      .generatedAlwaysAs(inStandardUnits('(quantity - taken_quantity)')),
     standardPrice: paiseColumn().notNull().generatedAlwaysAs(perStandardUnit('price_per_unit')),
     agreedStandardQuantity: numeric({ precision: 18, scale: 5, mode: 'number' }).generatedAlwaysAs(
       inStandardUnits('agreed_quantity'),
@@ -137,6 +160,8 @@ export const trades = pgTable(
     index('trades_counterparty_org_deals')
       .on(table.counterpartyOrgId, table.agreedAt)
       .where(isNotNull(table.counterpartyOrgId)),
+    index('trades_parts').on(table.partOfId).where(isNotNull(table.partOfId)),
+    check('trades_never_overfilled', sql`taken_quantity between 0 and quantity`),
     uniqueIndex('trades_idempotency').on(table.ownerId, table.idempotencyKey),
     check('trades_positive', sql`quantity > 0 and price_per_unit > 0`),
     check(
@@ -223,6 +248,8 @@ export const tradeDocuments = pgTable(
     tradeId: uuid()
       .notNull()
       .references(() => trades.id),
+    /** The deal's record of a truck, if this is one of its slips. */
+    truckId: uuid(),
     uploadedBy: uuid()
       .notNull()
       .references(() => users.id),

@@ -7,7 +7,9 @@ import { sql } from 'drizzle-orm';
 import { difference, pick } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { daysAfter } from '@tarazu/domain/days';
 import { addPasskey } from '#test/authenticator';
+import { answerRecord, deliverTruck, enterPhoneDeal, recordTruck } from '#test/deals';
 import { foundOrganisation, itemsAt } from '#test/people';
 import { agreeDeal, commodityId, completeDeal, makeOffer, postTrade, samplePdf, uploadDocument } from '#test/trades';
 import { useServer } from '#test/useServer';
@@ -66,7 +68,7 @@ async function filesHolding(pattern) {
   return found;
 }
 
-let admin, leaver, partner, sale, purchase, request;
+let admin, leaver, partner, sale, purchase, halfDelivered, request;
 
 async function fillPrices() {
   const wheat = await commodityId(leaver, 'Wheat');
@@ -93,15 +95,29 @@ async function fillContent() {
   await leaver.post('/analyses', { ...post, kind: 'fundamental', commodityId: await commodityId(leaver, 'Wheat') });
 }
 
+async function fillDeliveries() {
+  const now = server.platform.now();
+  server.setTime(daysAfter(now, -31));
+  const deal = await agreeDeal(leaver, partner, await postTrade(leaver));
+  server.setTime(now);
+
+  const deductions = [{ name: marked('deduction'), amount: 100 }];
+  await deliverTruck(leaver, partner, deal, { loadedQuantity: 10, vehicle: marked('vehicle'), deductions });
+  const loaded = await recordTruck(leaver, deal, { loadedQuantity: 10, vehicle: marked('lorry') });
+  const weighed = await partner.put(`/deliveries/${loaded.id}`, { ...loaded, receivedQuantity: 9 });
+  await answerRecord(leaver, 'dispute', weighed, marked('objection'));
+  await leaver.post(`/trades/${deal.id}/failure`, { note: marked('charge') });
+  await partner.post(`/trades/${deal.id}/failure`, { note: 'The rest never came' });
+  await enterPhoneDeal(leaver, { date: server.today(), partyName: marked('supplier') });
+  halfDelivered = deal;
+}
+
+/** A deal's variety, grade and payment terms are the deal's and stay, so they are marked only on a trade that is none. */
 async function fillMarket() {
-  const text = () => ({
-    variety: marked('variety'),
-    grade: marked('grade'),
-    specsNote: marked('specs'),
-    paymentTerms: marked('terms'),
-    onBehalfOf: marked('client'),
-  });
-  const listed = await postTrade(leaver, text());
+  const text = () => ({ specsNote: marked('specs'), onBehalfOf: marked('client') });
+  const terms = { variety: marked('variety'), grade: marked('grade'), paymentTerms: marked('terms') };
+  await fillDeliveries();
+  const listed = await postTrade(leaver, { ...text(), ...terms });
   await partner.put(`/trades/${listed.id}/watch`);
   await leaver.patch(`/trades/${listed.id}`, { pricePerUnit: 5650 });
   const { negotiationId } = await makeOffer(partner, listed);
@@ -233,6 +249,13 @@ describe('once the deletion is complete', () => {
     expect(await tablesHolding(MARK)).toEqual(['ledger_parties']);
     expect(await column('select distinct user_id from ledger_parties')).toEqual([partner.id]);
     await expect.poll(() => filesHolding(MARK)).toEqual([]);
+  });
+
+  test('a deal keeps the figures of its confirmed trucks, and its remainder is closed', async () => {
+    expect(await partner.get(`/trades/${halfDelivered.id}`)).toMatchObject({
+      status: 'completed',
+      fulfilment: { deliveredQuantity: 10, pendingQuantity: 0, payable: 54_900 },
+    });
   });
 
   test('only records of figures and staff work still point to them', async () => {

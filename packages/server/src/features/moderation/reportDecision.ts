@@ -8,7 +8,7 @@ import { intersection, isSubset } from 'es-toolkit';
 import { Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
-import { closeTradeAsAdmin, strikeDeal } from '#features/trades';
+import { closeTradeAsAdmin, strikeDeal, upholdFailureAsAdmin } from '#features/trades';
 import { todayOn } from '#platform';
 import { lockName } from '#platform/db';
 import { reports } from '#schema/moderation';
@@ -28,6 +28,10 @@ async function applyRemedies(
   if (trade && remedies.includes('strike_deal')) {
     await strikeDeal({ platform, tx }, trade.id);
     await recordStaffAction(tx, { action: 'deal_struck', ...entry });
+  }
+  if (trade && remedies.includes('uphold_failure')) {
+    await upholdFailureAsAdmin({ platform, tx }, trade.id, reportedUser.id);
+    await recordStaffAction(tx, { action: 'failure_upheld', ...entry });
   }
   if (trade && remedies.includes('close_trade')) {
     await closeTradeAsAdmin({ platform, tx }, trade.id);

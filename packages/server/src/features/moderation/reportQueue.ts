@@ -15,6 +15,7 @@ import { orNotFound } from '@tarazu/domain/messages';
 import { REPORT_REMEDIES } from '@tarazu/domain/moderation';
 import { toRupees } from '@tarazu/domain/money';
 import { isDeal, isLiveOn, statusOn } from '@tarazu/domain/trades';
+import { isSaidToHaveFailed } from '#features/trades';
 import { todayOn } from '#platform';
 import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
@@ -25,8 +26,9 @@ import { toFiledReport } from './reportFiling';
 const NEGOTIATIONS_SHOWN = 20;
 const reporters = alias(users, 'reporters');
 
-function possibleRemedies(user: UserRow, trade: TradeRow | null, today: Day): ReportRemedy[] {
+function possibleRemedies(user: UserRow, trade: TradeRow | null, saidToFail: boolean, today: Day): ReportRemedy[] {
   const possible: Record<ReportRemedy, boolean> = {
+    uphold_failure: saidToFail,
     close_trade: !!trade && (isLiveOn(today, trade) || trade.status === 'agreed'),
     strike_deal: !!trade && isDeal(trade.status) && !trade.struckAt,
     suspend_user: !user.suspendedAt && !user.deletedAt,
@@ -36,7 +38,13 @@ function possibleRemedies(user: UserRow, trade: TradeRow | null, today: Day): Re
 
 async function readReports(db: Database, today: Day, where?: SQL, order: SQL[] = [], limit = 1): Promise<Report[]> {
   const rows = await db
-    .select({ report: reports, reporter: { id: reporters.id, name: reporters.name }, user: users, trade: trades })
+    .select({
+      report: reports,
+      reporter: { id: reporters.id, name: reporters.name },
+      user: users,
+      trade: trades,
+      saidToFail: isSaidToHaveFailed(users.id),
+    })
     .from(reports)
     .innerJoin(reporters, eq(reporters.id, reports.reporterId))
     .innerJoin(users, eq(users.id, reports.reportedUserId))
@@ -45,7 +53,7 @@ async function readReports(db: Database, today: Day, where?: SQL, order: SQL[] =
     .orderBy(...order)
     .limit(limit);
 
-  return rows.map(({ report, reporter, user, trade }) => ({
+  return rows.map(({ report, reporter, user, trade, saidToFail }) => ({
     ...toFiledReport(report),
     reporter,
     reportedUser: pick(user, ['id', 'name']),
@@ -56,7 +64,7 @@ async function readReports(db: Database, today: Day, where?: SQL, order: SQL[] =
       pricePerUnit: toRupees(trade.agreedPrice ?? trade.pricePerUnit),
     },
     remedies: report.remedies,
-    possibleRemedies: report.status === 'open' ? possibleRemedies(user, trade, today) : [],
+    possibleRemedies: report.status === 'open' ? possibleRemedies(user, trade, saidToFail, today) : [],
   }));
 }
 

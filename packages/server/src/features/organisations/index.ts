@@ -4,7 +4,7 @@ import { organisationRoutes } from './organisationRoutes';
 import { panelRoutes } from './panelRoutes';
 
 export { deliverInvitationJob, pruneInvitationsJob } from './invitationDelivery';
-export { endMembership, refuseIfLastOrgAdmin, setOrgRole } from './members';
+export { endMembership, leaveDealsToOrganisation, refuseIfLastOrgAdmin, setOrgRole } from './members';
 export { eraseMembershipOf, exportMembershipOf } from './personalData';
 export { orgIdOf } from './roster';
 

@@ -7,6 +7,7 @@ import type { UserRow } from '#schema/accounts';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { isActive, lockUser, storeStanding } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
+import { handOverLiveDeals, refreshPanels } from '#features/trades';
 import { madeOrgAdminAlert, membershipEndedAlert } from './alertKinds';
 import { activeAdminIds, lockRoster, orgIdOf, refuseIfOnlyAdmin } from './roster';
 
@@ -15,6 +16,7 @@ export async function admitMember(tx: Transaction, orgId: string, userId: string
   if (user.hiddenAt) throw new Refusal('conflict', 'deletion_pending');
   if (user.orgId) throw new Refusal('conflict', 'already_in_organisation');
   await storeStanding(tx, [userId], { orgId, orgRole });
+  await refreshPanels(tx, [{ orgId }]);
 }
 
 export async function setOrgRole(
@@ -53,6 +55,17 @@ export async function endMembership(
   await raiseAlerts(platform, tx, membershipEndedAlert, [{ to: [memberId], params: null, actorId: actor.id }]);
   const heirIds = activeAdminIds(roster).filter((id) => id !== memberId);
   return heirIds.find((id) => id === preferredHeirId) ?? heirIds[0];
+}
+
+/** For a member whose data is to be deleted: the organisation keeps its unfinished trades, as if they had left it. */
+export async function leaveDealsToOrganisation(
+  platform: Platform,
+  tx: Transaction,
+  { id, orgId }: UserRow,
+): Promise<void> {
+  if (!orgId) return;
+  const heirId = activeAdminIds(await lockRoster(tx, orgId)).find((adminId) => adminId !== id);
+  if (heirId) await handOverLiveDeals({ platform, tx, actorId: id }, { orgId, fromUserId: id, toUserId: heirId });
 }
 
 export async function refuseIfLastOrgAdmin(tx: Transaction, { id, orgId }: UserRow): Promise<void> {

@@ -12,6 +12,7 @@ import { orNotFound } from '@tarazu/domain/messages';
 import { memberSchema } from '@tarazu/domain/organisations';
 import { storeStanding } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
+import { releasePhoneDeals } from '#features/trades';
 import { onlyRow } from '#platform/db';
 import { invitations, organisations } from '#schema/organisations';
 import { membershipEndedAlert } from './alertKinds';
@@ -88,6 +89,7 @@ export async function dissolveOrganisation(
   };
   await tx.update(organisations).set(blanks).where(eq(organisations.id, orgId));
   await tx.delete(invitations).where(eq(invitations.orgId, orgId));
+  await releasePhoneDeals(tx, orgId);
   await storeStanding(tx, memberIds, { orgId: null, orgRole: null });
   await raiseAlerts(platform, tx, membershipEndedAlert, [{ to: memberIds, params: null, actorId }]);
 }

@@ -10,13 +10,13 @@ import type { Database } from '#platform/db';
 import type { TradeRow } from '#schema/trades';
 import type { Reader } from './roster';
 
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, not, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
 import { endedWithoutDeal, statusOn, threadStatusOn } from '@tarazu/domain/trades';
 import { nameUnlessHidden } from '#features/accounts';
-import { offerIsLatest, tradeIsLiveOn } from '#features/trades';
+import { offerIsLatest, sideOfBidder, tradeIsFilled, tradeIsLiveOn } from '#features/trades';
 import { todayOn } from '#platform';
 import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
@@ -26,7 +26,6 @@ import { orgIdOf } from './roster';
 export const standardUnitOfTrade = sql<
   OpenVolume['unit']
 >`case ${trades.unit} when 'litre' then 'litre' else 'quintal' end`;
-export const sideOfBidder = sql<MemberDeal['side']>`case ${trades.side} when 'sell' then 'buy' else 'sell' end`;
 
 /** Org admins see the whole organisation's rows, and members their own. */
 export function visibleTo(reader: Reader, filter: PanelFilter, orgId: PgColumn, memberId: PgColumn): SQL | undefined {
@@ -83,6 +82,7 @@ const sharedDealColumns = {
   unit: trades.unit,
 };
 
+/** The parts of a trade are rows of their own, so the trade itself shows only what is left of it. */
 function postedTrades(db: Database, reader: Reader, query: MemberDealsQuery): Promise<DealRow[]> {
   const { after, order } = pagedByTime('newest', query.cursor, trades.createdAt, trades.id);
   return db
@@ -90,13 +90,13 @@ function postedTrades(db: Database, reader: Reader, query: MemberDealsQuery): Pr
       ...sharedDealColumns,
       negotiationId: sql<null>`null`,
       side: trades.side,
-      quantity: sql`coalesce(${trades.agreedQuantity}, ${trades.quantity})`.mapWith(Number),
+      quantity: sql`coalesce(${trades.agreedQuantity}, ${trades.quantity} - ${trades.takenQuantity})`.mapWith(Number),
       pricePerUnit: sql`coalesce(${trades.agreedPrice}, ${trades.pricePerUnit})`.mapWith(trades.pricePerUnit),
       createdAt: trades.createdAt,
     })
     .from(trades)
     .innerJoin(users, eq(users.id, trades.ownerId))
-    .where(and(visibleTo(reader, query, trades.orgId, trades.ownerId), after))
+    .where(and(visibleTo(reader, query, trades.orgId, trades.ownerId), not(tradeIsFilled), after))
     .orderBy(...order)
     .limit(query.limit + 1);
 }

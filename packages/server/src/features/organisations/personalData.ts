@@ -8,6 +8,7 @@ import { eq } from 'drizzle-orm';
 
 import { invitations } from '#schema/organisations';
 import { listReceivedInvitations } from './invitations';
+import { leaveDealsToOrganisation } from './members';
 import { dissolveOrganisation, readOrganisation } from './organisations';
 import { lockRoster } from './roster';
 
@@ -17,7 +18,9 @@ export async function eraseMembershipOf(platform: Platform, tx: Transaction, use
   // Only a suspended admin, who cannot sign in to hand over, gets this far as the last one.
   const roster = await lockRoster(tx, user.orgId);
   const keepsAnAdmin = roster.some(({ id, orgRole }) => id !== user.id && orgRole === 'org_admin');
-  if (!keepsAnAdmin) await dissolveOrganisation(platform, tx, user.orgId, null);
+  // The request has already passed their deals on, unless every admin was suspended at the time.
+  if (keepsAnAdmin) await leaveDealsToOrganisation(platform, tx, user);
+  else await dissolveOrganisation(platform, tx, user.orgId, null);
 }
 
 export async function exportMembershipOf(

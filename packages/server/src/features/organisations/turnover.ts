@@ -10,11 +10,12 @@ import { and, between, gte, lt, sql } from 'drizzle-orm';
 import { addDays, startOfDay } from '@tarazu/domain/days';
 import { toRupees } from '@tarazu/domain/money';
 import { nameUnlessHidden } from '#features/accounts';
+import { deliveredOfDeal, sideOfBidder, standingOfDeal } from '#features/trades';
 import { indiaDayOf, roundHalfUp } from '#platform/db';
 import { users } from '#schema/accounts';
 import { priceDays } from '#schema/prices';
 import { tradeIsDeal, trades } from '#schema/trades';
-import { sideOfBidder, standardUnitOfTrade, visibleTo } from './panel';
+import { standardUnitOfTrade, visibleTo } from './panel';
 
 type TotalsRow = Omit<TurnoverRow, 'value' | 'averagePrice' | 'mandiLevel'> & {
   value: Paise;
@@ -29,13 +30,17 @@ type TotalsRow = Omit<TurnoverRow, 'value' | 'averagePrice' | 'mandiLevel'> & {
 export async function readTurnover(db: Database, admin: Caller, query: TurnoverQuery): Promise<TurnoverRow[]> {
   const agreedInPeriod = and(
     tradeIsDeal,
+    sql`${standingOfDeal} > 0`,
     gte(trades.agreedAt, startOfDay(query.from)),
     lt(trades.agreedAt, startOfDay(addDays(query.to, 1))),
   );
+  const inStandardUnits = (quantity: SQL): SQL =>
+    sql`${quantity} * ${trades.agreedStandardQuantity} / ${trades.agreedQuantity}`;
   const dealsAs = (orgId: PgColumn, memberId: PgColumn, side: SQLWrapper): SQL => sql`
-    select ${memberId} as member_id, ${side} as side, ${trades.commodityId} as commodity_id, ${trades.status} as status,
-      ${standardUnitOfTrade} as unit, ${trades.agreedStandardQuantity} as quantity, ${indiaDayOf(trades.agreedAt)} as date,
-      ${roundHalfUp(sql`${trades.agreedPrice} * ${trades.agreedQuantity}`)} as paise
+    select ${memberId} as member_id, ${side} as side, ${trades.commodityId} as commodity_id,
+      ${inStandardUnits(deliveredOfDeal)} as delivered,
+      ${standardUnitOfTrade} as unit, ${inStandardUnits(standingOfDeal)} as quantity, ${indiaDayOf(trades.agreedAt)} as date,
+      ${roundHalfUp(sql`${trades.agreedPrice} * ${standingOfDeal}`)} as paise
     from ${trades}
     where ${and(visibleTo(admin, query, orgId, memberId), agreedInPeriod)}`;
   const priceOfOneCommodity = (exact: SQL): SQL =>
@@ -55,7 +60,7 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
       select ${byMember ? sql`member_id` : sql`null::uuid`} as member_id,
         ${byMember && !query.commodityId ? sql`null::uuid` : sql`commodity_id`} as commodity_id,
         side, unit, count(*) as deals, sum(quantity) as quantity, sum(paise) as paise,
-        sum(quantity) filter (where status = 'completed') as delivered,
+        sum(delivered) as delivered,
         count(level) as compared_deals,
         sum(quantity) filter (where level is not null) as compared_quantity,
         sum(paise) filter (where level is not null) as compared_paise,

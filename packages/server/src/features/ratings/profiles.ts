@@ -8,7 +8,7 @@ import { dayInIndia, monthOf } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { MAX_STARS } from '@tarazu/domain/trades';
 import { getUser } from '#features/accounts';
-import { hasProfile, tradeHasParty } from '#features/trades';
+import { hasProfile, readTrackRecord, tradeHasParty } from '#features/trades';
 import { ratings } from '#schema/ratings';
 import { trades } from '#schema/trades';
 
@@ -19,7 +19,8 @@ export async function getPublicProfile(db: Database, id: string): Promise<Public
   if (!hasProfile(user)) throw new Refusal('missing', 'not_found');
 
   const received = eq(ratings.toUserId, id);
-  const [completedDeals, tallies, comments] = await Promise.all([
+  const [trackRecord, completedDeals, tallies, comments] = await Promise.all([
+    readTrackRecord(db, id),
     db.$count(trades, and(eq(trades.status, 'completed'), tradeHasParty(id))),
     db.select({ stars: ratings.stars, count: count() }).from(ratings).where(received).groupBy(ratings.stars),
     db
@@ -32,6 +33,7 @@ export async function getPublicProfile(db: Database, id: string): Promise<Public
 
   return {
     ...pick(user, ['id', 'roleType', 'state', 'district', 'ratingAvg', 'ratingCount']),
+    ...trackRecord,
     name: user.name ?? '',
     memberSince: monthOf(dayInIndia(user.createdAt)),
     completedDeals,

@@ -8,6 +8,8 @@ import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { blocks, reports } from '#schema/moderation';
+import { trades } from '#schema/trades';
+import { tradeHasParty } from './conditions';
 
 export type Reader = Pick<Caller, 'id' | 'language' | 'staffRole' | 'orgId' | 'orgRole'>;
 
@@ -67,6 +69,15 @@ export function isOnBidderSide(reader: Reader, negotiation: NegotiationRow): boo
 /** Until a trade is agreed it has only its owner's side. */
 export function isOnEitherSide(reader: Reader, trade: TradeRow): boolean {
   return isOnOwnerSide(reader, trade) || isOnSide(reader, trade.counterpartyId, trade.counterpartyOrgId);
+}
+
+/** As `isOnEitherSide`. */
+export function readerHasSide({ id, orgId, orgRole }: Reader): SQL | undefined {
+  const administers = orgId !== null && orgRole === 'org_admin';
+  return or(
+    tradeHasParty(id),
+    administers ? or(eq(trades.orgId, orgId), eq(trades.counterpartyOrgId, orgId)) : undefined,
+  );
 }
 
 export function isInThread(reader: Reader, trade: TradeRow, negotiation: NegotiationRow): boolean {

@@ -3,7 +3,7 @@ import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { TradeRow } from '#schema/trades';
 
-import { eq, sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { onlyRow } from '#platform/db';
@@ -19,10 +19,11 @@ export interface TradeChange {
 
 /**
  * Every change to a trade, its threads or its documents holds this lock. To rule out a deadlock, trades are locked in
- * order, and after the acting user, whose lock stops a post or an offer from slipping past their suspension.
+ * order, parts before their listing, and after the acting user, whose lock stops a post or an offer from slipping past
+ * their suspension.
  */
 export function lockTrades(tx: Transaction, which: SQL | undefined): Promise<TradeRow[]> {
-  return tx.select().from(trades).where(which).orderBy(trades.id).for('no key update');
+  return tx.select().from(trades).where(which).orderBy(isNull(trades.partOfId), trades.id).for('no key update');
 }
 
 export function isOneOf(some: TradeRow[], tradeId: Column = trades.id): SQL {

@@ -1,28 +1,30 @@
-import type { Party } from '@tarazu/domain/trades';
 import type { Platform } from '#platform';
-import type { TradeRow } from '#schema/trades';
-import type { TradeChange } from './change';
+import type { DealChange } from './fulfilment/records';
 
+import { Refusal } from '@tarazu/domain/messages';
 import { assertAgreed, otherParty } from '@tarazu/domain/trades';
-import { requireParty } from './access';
 import { tellOtherParty } from './alerts/announce';
 import { cancellationAsked, cancellationDropped, deliveryMarked } from './alerts/dealKinds';
-import { lockTrade, updateTrade } from './change';
+import { updateTrade } from './change';
+import { actOnDeal, contestFailure } from './fulfilment/records';
 import { cancelDeals, moveTrades } from './status';
 
 export type DealAct = (platform: Platform, userId: string, tradeId: string) => Promise<void>;
 
-function dealAct(work: (change: TradeChange, trade: TradeRow, party: Party) => Promise<void>): DealAct {
-  return (platform, userId, tradeId) =>
-    platform.transaction(async (tx) => {
-      const trade = await lockTrade(tx, tradeId);
-      await work({ platform, tx, actorId: userId }, trade, requireParty(trade, userId));
-    });
+function dealAct(work: (change: DealChange) => Promise<void>): DealAct {
+  return (platform, userId, tradeId) => actOnDeal(platform, userId, tradeId, work);
 }
 
-export const markDelivered = dealAct(async (change, trade, party) => {
-  if (trade[`${party}DeliveredAt`] && !trade.cancelledAt) return;
+function assertAgreedWithoutTrucks({ trade, records }: DealChange): void {
   assertAgreed(trade);
+  if (records.some(({ truck }) => truck)) throw new Refusal('conflict', 'deal_has_trucks');
+}
+
+export const markDelivered = dealAct(async (change) => {
+  const { trade, party } = change;
+  if (trade[`${party}DeliveredAt`] && !trade.cancelledAt) return;
+  assertAgreedWithoutTrucks(change);
+  await contestFailure(change);
 
   const now = change.platform.now();
   // Saying that the goods have arrived also answers a request to cancel, from either side.
@@ -34,15 +36,17 @@ export const markDelivered = dealAct(async (change, trade, party) => {
 });
 
 /** The first party's call asks, and the second's cancels. */
-export const consentToCancel = dealAct(async (change, trade, party) => {
-  assertAgreed(trade);
+export const consentToCancel = dealAct(async (change) => {
+  const { trade, party } = change;
+  assertAgreedWithoutTrucks(change);
   if (trade.cancelRequestedBy === party) return;
   if (trade.cancelRequestedBy) return cancelDeals(change, [trade]);
   await tellOtherParty(change, await updateTrade(change.tx, trade.id, { cancelRequestedBy: party }), cancellationAsked);
 });
 
 /** Takes back one's own request to cancel, or declines the other party's. */
-export const keepDeal = dealAct(async (change, trade) => {
+export const keepDeal = dealAct(async (change) => {
+  const { trade } = change;
   assertAgreed(trade);
   if (!trade.cancelRequestedBy) return;
   await tellOtherParty(

@@ -1,17 +1,19 @@
 import type { Column, SQL } from 'drizzle-orm';
 import type { TradeChange } from './change';
 
-import { and, eq, ne, not, or, sql } from 'drizzle-orm';
+import { and, eq, gte, ne, not, or, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
 import { todayOn } from '#platform';
 import { negotiations, trades } from '#schema/trades';
 import { noBlockBetween } from './access';
 import { announceHandOver } from './alerts/announce';
+import { refreshPanels } from './alerts/panels';
 import { isOneOf, lockTrades } from './change';
-import { tradeIsLiveOn } from './conditions';
+import { tradeIsFilled, tradeIsLiveOn } from './conditions';
 import { withdrawThreads } from './negotiations/answers';
 import { hasActiveThread, threadStands } from './negotiations/bids';
+import { handOverPhoneDeals } from './position/phoneDeals';
 
 /**
  * Passes a leaving member's live and agreed deals to an admin of the organisation. Nobody can sit on both sides, so a
@@ -25,7 +27,9 @@ export async function handOverLiveDeals(
   const { platform, tx } = change;
   const posted = and(eq(trades.ownerId, fromUserId), eq(trades.orgId, orgId));
   const won = and(eq(trades.counterpartyId, fromUserId), eq(trades.counterpartyOrgId, orgId));
-  const unfinished = or(tradeIsLiveOn(todayOn(platform)), eq(trades.status, 'agreed'));
+  const today = todayOn(platform);
+  const mayReopen = and(tradeIsFilled, gte(trades.validUntil, today));
+  const unfinished = or(tradeIsLiveOn(today), eq(trades.status, 'agreed'), mayReopen);
   const locked = await lockTrades(tx, and(unfinished, or(posted, won, hasActiveThread(tx, fromUserId))));
   const [owned, bidOn] = partition(locked, ({ ownerId }) => ownerId === fromUserId);
   const isLocked = isOneOf(locked);
@@ -59,11 +63,14 @@ export async function handOverLiveDeals(
     .update(trades)
     .set({ counterpartyId: toUserId })
     .where(and(isLocked, won, ne(trades.ownerId, toUserId)));
+  await handOverPhoneDeals(tx, orgId, fromUserId, toUserId);
+  await refreshPanels(tx, [{ orgId }]);
 
   const passed = new Set([...passedTrades, ...passedBids].map(({ tradeId }) => tradeId));
   await announceHandOver(
     change,
     locked.filter(({ id }) => passed.has(id)),
+    fromUserId,
     toUserId,
   );
 }

@@ -71,7 +71,7 @@ test('someone who asks for deletion leaves the market, but can finish their deal
   expect(await view(user, live)).toMatchObject({ status: 'closed' });
   await expect(view(other, live)).rejects.toThrow('not_found');
   await expect(view(third, deal)).rejects.toThrow('not_found');
-  expect([(await third.get('/watchlist')).items, await alertKinds(third)]).toEqual([[], []]);
+  expect([(await third.get('/watchlist')).items, await alertKinds(third)]).toEqual([[], ['watch_vanished']]);
   expect((await view(other, bidOn)).negotiations).toMatchObject([
     { status: 'withdrawn', counterparty: { name: 'Deleted user' } },
   ]);
@@ -83,8 +83,9 @@ test('someone who asks for deletion leaves the market, but can finish their deal
   expect(await view(other, deal)).toMatchObject({ owner: { name: 'Test Trader', hasProfile: false } });
 });
 
-test('erasing takes words and files, cancels what is undelivered, and keeps the figures', async () => {
-  const posted = await postTrade(user, { variety: 'Mine', specsNote: 'Mine', paymentTerms: 'Mine' });
+test('erasing takes words and files, cancels what is undelivered, and keeps the figures and terms', async () => {
+  const terms = { variety: 'Black', paymentTerms: 'Half in advance' };
+  const posted = await postTrade(user, { ...terms, specsNote: 'Mine' });
   await uploadDocument(user, posted);
   await completeDeal(user, other, posted, { price: 5500, message: 'Theirs' });
   const bought = await agreeDeal(other, user, await postTrade(other, { variety: 'Theirs' }), {
@@ -92,7 +93,7 @@ test('erasing takes words and files, cancels what is undelivered, and keeps the 
     message: 'Mine',
   });
   expect(await exportTradesOf(server.platform.db, user.id)).toMatchObject({
-    trades: [{ variety: 'Mine', agreedPrice: 5500 }, { postedByMe: false }],
+    trades: [{ specsNote: 'Mine', agreedPrice: 5500 }, { postedByMe: false }],
     offers: [{ message: 'Mine', price: 1 }],
     documents: [{ fileName: 'report.pdf' }],
   });
@@ -101,7 +102,13 @@ test('erasing takes words and files, cancels what is undelivered, and keeps the 
   const seen = [await view(other, posted), await view(other, bought)];
   expect(JSON.stringify(seen)).not.toContain('Mine');
   expect(seen).toMatchObject([
-    { status: 'completed', agreedPrice: 5500, documents: [], negotiations: [{ latestOffer: { message: 'Theirs' } }] },
+    {
+      ...terms,
+      status: 'completed',
+      agreedPrice: 5500,
+      documents: [],
+      negotiations: [{ latestOffer: { message: 'Theirs' } }],
+    },
     { status: 'closed', variety: 'Theirs' },
   ]);
   expect(await alertKinds(other)).toContain('deal_cancelled');
@@ -165,17 +172,17 @@ describe('when a member leaves', () => {
     }
   });
 
-  test('and is then deleted, offers lapse with the terms that they wrote, and what the admin writes stays', async () => {
-    const posted = await postTrade(member, { grade: 'Bold', paymentTerms: 'Within 60 days' });
+  test('and is then deleted, offers lapse with the details that they wrote, and what the admin writes stays', async () => {
+    const posted = await postTrade(member, { specsNote: 'In new bags' });
     const offer = await makeOffer(other, posted);
     await handOver();
     await run(eraseTradesOf, member.id);
 
     await expect(admin.post(`/offers/${offer.id}/accept`)).rejects.toThrow('offer_lapsed');
     expect(await alertKinds(other)).toContain('offer_lapsed');
-    await admin.patch(`/trades/${posted.id}`, { grade: 'FAQ' });
+    await admin.patch(`/trades/${posted.id}`, { specsNote: 'In old bags' });
     await run(eraseTradesOf, member.id);
-    expect(await view(other, posted)).toMatchObject({ grade: 'FAQ' });
+    expect(await view(other, posted)).toMatchObject({ specsNote: 'In old bags' });
   });
 
   test('the admin never ends up on both sides, or in two threads of one trade', async () => {

@@ -7,19 +7,22 @@ import { partition } from 'es-toolkit';
 
 import { isLiveOn } from '@tarazu/domain/trades';
 import { todayOn } from '#platform';
+import { phoneDeals } from '#schema/deals';
 import { negotiations, trades } from '#schema/trades';
+import { announceVanishing } from './alerts/announce';
 import { lockTrade, lockTrades } from './change';
 import { tradeIsLiveOn } from './conditions';
 import { withdrawThreads } from './negotiations/answers';
 import { hasActiveThread } from './negotiations/bids';
 import { cancelDeals, moveTrades } from './status';
 
-/** Closes a user's live trades and withdraws their offers. Agreed deals go on. */
+/** For a user who has just left public view: closes their live trades and withdraws their offers. Agreed deals go on. */
 export async function closeLiveDealsOf(change: TradeChange, userId: string): Promise<void> {
   const involved = or(eq(trades.ownerId, userId), hasActiveThread(change.tx, userId));
   const locked = await lockTrades(change.tx, and(tradeIsLiveOn(todayOn(change.platform)), involved));
   const [owned, bidOn] = partition(locked, ({ ownerId }) => ownerId === userId);
   await moveTrades(change, owned, { status: 'closed' });
+  await announceVanishing(change, owned);
   await withdrawThreads(change, bidOn, eq(negotiations.counterpartyId, userId));
 }
 
@@ -48,4 +51,5 @@ export async function strikeDeal({ platform, tx }: TradeChange, tradeId: string)
 
 export async function moveTradesToCommodity(tx: Transaction, fromId: string, toId: string): Promise<void> {
   await tx.update(trades).set({ commodityId: toId }).where(eq(trades.commodityId, fromId));
+  await tx.update(phoneDeals).set({ commodityId: toId }).where(eq(phoneDeals.commodityId, fromId));
 }

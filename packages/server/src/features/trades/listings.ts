@@ -9,9 +9,10 @@ import type { TraderRow } from './traders';
 import { and, eq, exists } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
+import { FULFILMENT_TERMS } from '@tarazu/domain/deliveries';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { isLevelFresh, statusOn } from '@tarazu/domain/trades';
+import { isLevelFresh, statusOn, untakenQuantity } from '@tarazu/domain/trades';
 import { currentLevels } from '#features/prices';
 import { todayOn } from '#platform';
 import { users } from '#schema/accounts';
@@ -82,7 +83,7 @@ export async function tradePresenter(
     const level = levels.get(trade.commodityId);
     return {
       ...pick(trade, ['id', 'ownerId', 'side', 'commodityId', 'quantity', 'unit', 'agreedQuantity', 'termsVersion']),
-      ...pick(trade, ['variety', 'moisturePct', 'foreignMatterPct', 'grade', 'specsNote']),
+      ...pick(trade, ['variety', 'grade', 'specsNote', ...FULFILMENT_TERMS, 'inParts', 'minQuantity', 'partOfId']),
       ...pick(trade, ['deliveryTerms', 'state', 'district', 'paymentTerms', 'validUntil']),
       owner: toTrader(owner, reader.language, isInsider),
       orgId: isOnOwnerSide(reader, trade) ? trade.orgId : null,
@@ -98,6 +99,8 @@ export async function tradePresenter(
       agreedPrice: toRupees(trade.agreedPrice),
       agreedAt: trade.agreedAt?.toISOString() ?? null,
       cancelledAt: trade.cancelledAt?.toISOString() ?? null,
+      remainingQuantity: trade.inParts ? untakenQuantity(trade) : null,
+      failedParty: isInsider ? trade.failedParty : null,
       counterpartyId: isInsider ? trade.counterpartyId : null,
       documentCount: seesDocuments(reader, trade, today) ? documentCount : 0,
       watched,

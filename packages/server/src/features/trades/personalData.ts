@@ -1,26 +1,34 @@
 import type { Database } from '#platform/db';
 import type { Blanks, Exported } from '#schema/personalData';
 import type { TradeChange } from './change';
+import type { ExportedRecord } from './fulfilment/personalData';
+import type { ExportedPhoneDeal } from './position/phoneDeals';
 
 import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
-import { pick, uniqBy } from 'es-toolkit';
+import { partition, pick } from 'es-toolkit';
 
+import { FULFILMENT_TERMS } from '@tarazu/domain/deliveries';
 import { toRupees } from '@tarazu/domain/money';
 import { isLiveOn } from '@tarazu/domain/trades';
 import { todayOn } from '#platform';
+import { trackRecords } from '#schema/deals';
 import { negotiations, offers, tradeDocuments, trades, watchItems } from '#schema/trades';
 import { announceEdit } from './alerts/announce';
 import { isOneOf, lockTrades, updateTrade } from './change';
 import { tradeHasParty } from './conditions';
 import { discardDocuments } from './documents/files';
+import { eraseRecordsOf, exportRecordsOf } from './fulfilment/personalData';
 import { searchWordsOf } from './market/search';
+import { erasePhoneDealsOf, exportPhoneDealsOf } from './position/phoneDeals';
 import { cancelDeals } from './status';
+import { readTrackRecord } from './trackRecords';
 
 // A trade's columns. What its owner wrote is exported and erased, figures are only exported, and the rest are neither.
-const NO_TEXT = { variety: null, grade: null, specsNote: null, paymentTerms: '', onBehalfOf: null };
+const NO_REMARKS = { specsNote: null, onBehalfOf: null };
+const NO_TEXT = { ...NO_REMARKS, variety: null, grade: null, paymentTerms: '' };
 const TEXT = Object.keys(NO_TEXT) as (keyof typeof NO_TEXT)[];
-const GOODS = ['side', 'commodityId', 'quantity', 'unit', 'moisturePct', 'foreignMatterPct'] as const;
-const DELIVERY = ['deliveryTerms', 'state', 'district'] as const;
+const GOODS = ['side', 'commodityId', 'quantity', 'unit', 'inParts', 'minQuantity', 'partOfId'] as const;
+const DELIVERY = ['deliveryTerms', 'state', 'district', 'failedParty', ...FULFILMENT_TERMS] as const;
 const COURSE = ['id', 'createdAt', 'validUntil', 'status', 'agreedQuantity', 'agreedAt'] as const;
 const FIGURES = [...GOODS, ...DELIVERY, ...COURSE];
 type Figure = (typeof FIGURES)[number] | 'pricePerUnit' | 'agreedPrice';
@@ -29,7 +37,8 @@ type Seat = 'ownerId' | 'orgId' | 'counterpartyId' | 'counterpartyOrgId';
 type Revision = 'termsVersion' | 'previousPrice' | 'priceChangedAt' | 'statusChangedAt' | 'updatedAt';
 type DealStep = 'ownerDeliveredAt' | 'counterpartyDeliveredAt' | 'completedAt' | 'cancelRequestedBy' | 'cancelledAt';
 type InStandardUnits = 'standardQuantity' | 'standardPrice' | 'agreedStandardQuantity' | 'agreedStandardPrice';
-type Internal = Seat | Revision | DealStep | InStandardUnits | 'searchVector' | 'expiryWarnedFor' | 'struckAt';
+type Total = 'takenQuantity' | 'lastPartAt' | 'settledQuantity' | 'deliveredQuantity' | 'pendingQuantity' | 'payable';
+type Internal = Seat | Total | Revision | DealStep | InStandardUnits | 'searchVector' | 'expiryWarnedFor' | 'struckAt';
 /** Erased, but of no use to the user. */
 type Trace = 'idempotencyKey' | 'formerOwnerIds' | 'searchWords';
 
@@ -49,27 +58,38 @@ interface ExportedTrades {
     Exported<typeof negotiations, ThreadCourse | ThreadTally>)[];
   documents: Exported<typeof tradeDocuments, 'id' | 'uploadedBy' | 'mimeType' | 'idempotencyKey'>[];
   watchlist: Exported<typeof watchItems, 'id' | 'userId' | 'lastSeenPrice' | 'expiryWarnedFor'>[];
+  dealRecords: ExportedRecord[];
+  phoneDeals: ExportedPhoneDeal[];
+  trackRecord: Exported<typeof trackRecords, 'userId'>;
 }
+
+/** Variety, grade and payment terms belong to a deal, or to the organisation that took the trade over, and there they stay. */
 
 async function eraseTradeText(change: TradeChange, userId: string): Promise<void> {
   const { tx } = change;
   const written = await lockTrades(tx, or(eq(trades.ownerId, userId), arrayContains(trades.formerOwnerIds, [userId])));
   const formerOwnerIds = sql`array_remove(${trades.formerOwnerIds}, ${userId})`;
 
-  for (const { state, district } of uniqBy(written, (trade) => trade.state + trade.district)) {
-    const here = written.filter((trade) => trade.state === state && trade.district === district);
-    const traces = { idempotencyKey: null, searchWords: searchWordsOf({ state, district }) };
-    const blanks: Blanks<typeof trades, Figure | Internal | 'formerOwnerIds'> = { ...NO_TEXT, ...traces };
-    await tx
-      .update(trades)
-      .set({ ...blanks, formerOwnerIds })
-      .where(isOneOf(here));
-  }
+  const [shared, own] = partition(written, ({ agreedAt, ownerId }) => agreedAt !== null || ownerId !== userId);
+  const traces = { idempotencyKey: null, searchWords: [] };
+  const blanks: Blanks<typeof trades, Figure | Internal | 'formerOwnerIds'> = { ...NO_TEXT, ...traces };
+  await tx
+    .update(trades)
+    .set({ ...blanks, formerOwnerIds })
+    .where(isOneOf(own));
+  await tx
+    .update(trades)
+    .set({ ...NO_REMARKS, ...traces, formerOwnerIds })
+    .where(isOneOf(shared));
 
-  // A trade left to an organisation can still be live, with offers that relied on those words.
-  for (const { id, termsVersion } of written.filter((trade) => isLiveOn(todayOn(change.platform), trade))) {
-    const trade = await updateTrade(tx, id, { termsVersion: termsVersion + 1 });
-    await announceEdit(change, trade, { repriced: false, offersVoided: true });
+  // A trade left to an organisation must still be found, and may have offers that relied on the erased details.
+  for (const left of shared.filter(({ agreedAt }) => !agreedAt)) {
+    const offersVoided = left.specsNote !== null && isLiveOn(todayOn(change.platform), left);
+    const trade = await updateTrade(tx, left.id, {
+      searchWords: searchWordsOf({ ...left, ...NO_REMARKS }),
+      termsVersion: left.termsVersion + Number(offersVoided),
+    });
+    if (offersVoided) await announceEdit(change, trade, { offersVoided });
   }
 }
 
@@ -88,6 +108,9 @@ export async function eraseTradesOf(change: TradeChange, userId: string): Promis
   await tx.delete(watchItems).where(eq(watchItems.userId, userId));
   await discardDocuments(change, eq(tradeDocuments.uploadedBy, userId));
   await cancelDeals(change, await lockTrades(tx, and(tradeHasParty(userId), eq(trades.status, 'agreed'))));
+  await eraseRecordsOf(tx, userId);
+  await erasePhoneDealsOf(tx, userId);
+  await tx.delete(trackRecords).where(eq(trackRecords.userId, userId));
 }
 
 export async function exportTradesOf(db: Database, userId: string): Promise<ExportedTrades> {
@@ -115,8 +138,11 @@ export async function exportTradesOf(db: Database, userId: string): Promise<Expo
       onBehalfOf: offer.fromParty === 'counterparty' ? negotiation.onBehalfOf : null,
     })),
     documents: documents.map((document) =>
-      pick(document, ['tradeId', 'fileKey', 'fileName', 'sizeBytes', 'uploadedAt']),
+      pick(document, ['tradeId', 'truckId', 'fileKey', 'fileName', 'sizeBytes', 'uploadedAt']),
     ),
     watchlist: watches.map((watch) => pick(watch, ['tradeId', 'createdAt'])),
+    dealRecords: await exportRecordsOf(db, userId),
+    phoneDeals: await exportPhoneDealsOf(db, userId),
+    trackRecord: await readTrackRecord(db, userId),
   };
 }

@@ -2,20 +2,27 @@ import type { TradeEdit, TradeInput, TradeTerms } from '@tarazu/domain/trades';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 import type { UserRow } from '#schema/accounts';
+import type { TradeRow } from '#schema/trades';
 
 import { and, eq } from 'drizzle-orm';
 import { isEqual, isUndefined, mapValues, omitBy } from 'es-toolkit';
 
 import { addDays } from '@tarazu/domain/days';
 import { requireKnownPlace } from '@tarazu/domain/districts';
+import { parseOrRefuse } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
+import { toRupees } from '@tarazu/domain/money';
 import {
+  assertDeliveryDay,
+  assertDivisible,
   assertLive,
   assertUnlocked,
   assertValidity,
   DEFAULT_PAYMENT_TERMS,
   DEFAULT_VALIDITY_DAYS,
   MAX_LIVE_TRADES,
+  restateQuantity,
+  tradeEditSchema,
   voidsOffers,
 } from '@tarazu/domain/trades';
 import { convertPrice, unitsConvert } from '@tarazu/domain/units';
@@ -26,6 +33,7 @@ import { onlyRow } from '#platform/db';
 import { trades } from '#schema/trades';
 import { requireOwner } from './access';
 import { announceEdit } from './alerts/announce';
+import { refreshPanels } from './alerts/panels';
 import { lockTrade, updateTrade } from './change';
 import { tradeIsLiveOn } from './conditions';
 import { searchWordsOf } from './market/search';
@@ -40,7 +48,22 @@ function statedTerms({ paymentTerms, ...rest }: TradeEdit, owner: UserRow): Part
   const stated = omitBy(rest, isUndefined);
   const terms = mapValues(stated, (value) => (value === '' ? null : value)) as Partial<TradeTerms>;
   if (paymentTerms !== undefined) terms.paymentTerms = paymentTerms || DEFAULT_PAYMENT_TERMS[owner.language];
+  if (terms.inParts === false) terms.minQuantity = null;
   return terms;
+}
+
+/** A new unit restates the figures that the edit leaves out, so that they stay the same goods at the same price. */
+function figuresInNewUnit({ quantity, minQuantity, pricePerUnit, unit }: TradeRow, edit: TradeEdit): TradeEdit {
+  if (!edit.unit || !unitsConvert(unit, edit.unit)) return {};
+  const restated = {
+    quantity: restateQuantity(quantity, unit, edit.unit),
+    minQuantity: minQuantity && restateQuantity(minQuantity, unit, edit.unit),
+    pricePerUnit: toRupees(convertPrice(pricePerUnit, unit, edit.unit)),
+  };
+  return parseOrRefuse(
+    tradeEditSchema,
+    omitBy(restated, (_, field) => edit[field] !== undefined),
+  );
 }
 
 async function assertCoherent(db: Database, { commodityId, unit, state, district }: Checked): Promise<void> {
@@ -79,8 +102,10 @@ export function postTrade(
       district: owner.district ?? '',
       paymentTerms: DEFAULT_PAYMENT_TERMS[owner.language],
       validUntil: addDays(today, DEFAULT_VALIDITY_DAYS),
-      ...statedTerms(input, owner),
+      ...statedTerms({ inParts: false, ...input }, owner),
     };
+    assertDivisible(terms);
+    assertDeliveryDay(terms.deliverBy, today);
     assertValidity(terms.validUntil, today);
     if (terms.onBehalfOf) assertMayActForOthers(owner);
     await assertCoherent(tx, terms);
@@ -95,6 +120,7 @@ export function postTrade(
       .values({ ...terms, ...record, searchWords: searchWordsOf(terms) })
       .returning({ id: trades.id })
       .then(onlyRow);
+    await refreshPanels(tx, [record]);
     return id;
   });
 }
@@ -108,10 +134,13 @@ export function editTrade(platform: Platform, ownerId: string, id: string, edit:
     requireOwner(before, ownerId);
     assertLive(before, today);
 
-    const stated = statedTerms(edit, owner);
+    const stated = statedTerms({ inParts: before.inParts, ...edit, ...figuresInNewUnit(before, edit) }, owner);
     const terms = { ...before, ...stated };
     if (isEqual(terms, before)) return;
     assertUnlocked(before, terms);
+    if (before.lastPartAt && !terms.inParts) throw new Refusal('conflict', 'trade_has_parts', { field: 'inParts' });
+    assertDivisible(terms);
+    if (terms.deliverBy !== before.deliverBy) assertDeliveryDay(terms.deliverBy, today);
     assertValidity(terms.validUntil, today);
     if (terms.onBehalfOf && terms.onBehalfOf !== before.onBehalfOf) assertMayActForOthers(owner);
     const sameCommodity = terms.commodityId === before.commodityId;
@@ -134,6 +163,7 @@ export function editTrade(platform: Platform, ownerId: string, id: string, edit:
     if (restated) await resetSeenPrices(tx, id, oldPrice);
     await announceEdit({ platform, tx, actorId: ownerId }, after, {
       repriced,
+      transformed: !sameCommodity || terms.side !== before.side,
       offersVoided: after.termsVersion !== before.termsVersion,
     });
   });

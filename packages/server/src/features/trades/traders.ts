@@ -1,6 +1,7 @@
 import type { Language } from '@tarazu/domain/format';
 import type { Trader } from '@tarazu/domain/trades';
 import type { UserRow } from '#schema/accounts';
+import type { TrackRecord } from './trackRecords';
 
 import { getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
@@ -9,8 +10,9 @@ import { translator } from '@tarazu/domain/languages';
 import { Refusal } from '@tarazu/domain/messages';
 import { isActive } from '#features/accounts';
 import { users } from '#schema/accounts';
+import { trackRecordColumns } from './trackRecords';
 
-export const traderColumns = pick(getTableColumns(users), [
+const accountColumns = pick(getTableColumns(users), [
   'id',
   'name',
   'roleType',
@@ -20,15 +22,18 @@ export const traderColumns = pick(getTableColumns(users), [
   'suspendedAt',
   'deletedAt',
 ]);
-export type TraderRow = Pick<UserRow, keyof typeof traderColumns>;
+type AccountRow = Pick<UserRow, keyof typeof accountColumns>;
 
-export function hasProfile(user: TraderRow): boolean {
+export const traderColumns = { ...accountColumns, ...trackRecordColumns };
+export type TraderRow = AccountRow & TrackRecord;
+
+export function hasProfile(user: AccountRow): boolean {
   return user.name !== null && isActive(user);
 }
 
 /** Someone who has asked for deletion is still named to those with whom they have a deal to finish. */
 export function toTrader(user: TraderRow, language: Language, sharesDeal: boolean): Trader {
-  const { id, name, roleType, ratingAvg, ratingCount } = user;
+  const { id, name, roleType, ratingAvg, ratingCount, dealsFulfilled, dealsFailed } = user;
   if (name === null || (user.hiddenAt && !sharesDeal)) {
     return {
       id,
@@ -36,16 +41,18 @@ export function toTrader(user: TraderRow, language: Language, sharesDeal: boolea
       roleType: null,
       ratingAvg: 0,
       ratingCount: 0,
+      dealsFulfilled: 0,
+      dealsFailed: 0,
       hasProfile: false,
     };
   }
-  return { id, name, roleType, ratingAvg, ratingCount, hasProfile: hasProfile(user) };
+  return { id, name, roleType, ratingAvg, ratingCount, dealsFulfilled, dealsFailed, hasProfile: hasProfile(user) };
 }
 
-export function assertMayTrade(user: TraderRow): void {
+export function assertMayTrade(user: AccountRow): void {
   if (!hasProfile(user)) throw new Refusal('forbidden', user.hiddenAt ? 'trading_stopped' : 'not_allowed');
 }
 
-export function assertMayActForOthers(user: TraderRow): void {
+export function assertMayActForOthers(user: AccountRow): void {
   if (user.roleType !== 'broker') throw new Refusal('invalid', 'brokers_only', { field: 'onBehalfOf' });
 }

@@ -4,7 +4,7 @@ import type { Job } from '#platform/jobs';
 
 import { getUser, lockUser, recordStaffAction, refuseIfLastAdmin } from '#features/accounts';
 import { closeDeletionRequest, openDeletionRequest } from '#features/moderation';
-import { refuseIfLastOrgAdmin } from '#features/organisations';
+import { leaveDealsToOrganisation, refuseIfLastOrgAdmin } from '#features/organisations';
 import { closeLiveDealsOf } from '#features/trades';
 import { erasePersonalData } from '../personalData';
 
@@ -20,7 +20,9 @@ export function requestDeletion(platform: Platform, userId: string): Promise<Del
   return platform.transaction(async (tx) => {
     await refuseIfLastAdmin(tx, userId);
     await refuseIfLastOrgAdmin(tx, await getUser(tx, userId));
-    const request = await openDeletionRequest(platform, tx, await lockUser(tx, userId));
+    const user = await lockUser(tx, userId);
+    await leaveDealsToOrganisation(platform, tx, user);
+    const request = await openDeletionRequest(platform, tx, user);
     await closeLiveDealsOf({ platform, tx, actorId: userId }, userId);
     return request;
   });

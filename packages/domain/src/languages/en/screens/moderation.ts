@@ -133,6 +133,11 @@ export const moderation = {
           hint: 'Its offers end, and an agreed deal is cancelled.',
           done: 'Trade closed',
         },
+        uphold_failure: {
+          label: 'Find that they failed the deal',
+          hint: 'What is undelivered closes, and it counts in their share of deals fulfilled.',
+          done: 'Failure upheld',
+        },
         strike_deal: {
           label: 'Strike it from Price Discovery',
           hint: 'Its price stops counting in the deal median.',
@@ -220,6 +225,7 @@ export const moderation = {
     report_upheld: 'Upheld a report',
     report_dismissed: 'Dismissed a report',
     trade_closed: 'Closed a reported trade',
+    failure_upheld: 'Found that a party failed a deal',
     deal_struck: 'Struck a deal from Price Discovery',
     deletion_completed: 'Completed a deletion',
   },

@@ -13,6 +13,14 @@ export const trades = {
     document_damaged: 'This picture is damaged or over {{limit}} megapixels. Take or save it again',
     upload_allowance_spent:
       'You can upload {{megabytes}} MB in {{days}} days. Remove some documents, or try again later',
+    trade_has_parts: 'Part of this trade is already agreed, so it stays in parts',
+    deal_has_trucks: 'This deal has trucks. Finish it by confirming them and settling the rest',
+    deal_records_full: 'A deal can have at most {{limit}} trucks and proposals, counting those taken back',
+    record_id_taken: 'This id is already used for something else',
+    record_is_own: 'Only the other side can answer this',
+    trucks_undecided: 'Some trucks are not confirmed yet. Deal with those first',
+    failure_too_early: 'The last day for delivery has not passed yet',
+    failure_disputed: 'The other side has disputed this. It stays until the deal ends or an admin decides',
     document_frozen: 'This document is part of an agreed deal, so it cannot be removed',
   },
   unitsInAlerts: { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L' },
@@ -62,7 +70,75 @@ export const trades = {
     },
     deal_handed_over: {
       title: '{{commodity}}: passed to you',
-      body: 'A member has left your organisation, so you now handle this trade',
+      body: 'The member who handled this trade is no longer there, so you now do',
+    },
+    party_replaced: {
+      title: '{{commodity}}: a new contact',
+      body: 'Someone else at the same firm now handles this trade',
+    },
+    trade_transformed: {
+      title: '{{commodity}}: the trade has changed',
+      body: 'A trade that you asked about now has another side or commodity',
+    },
+    trade_filled: {
+      title: '{{commodity}}: all agreed',
+      body: 'All {{quantity}} of your trade is agreed, so it has left the market',
+    },
+    part_returned: {
+      title: '{{commodity}}: a part is back in the market',
+      body: 'A deal fell through, so {{quantity}} of your trade is now listed',
+    },
+    offer_too_large: {
+      title: '{{commodity}}: only {{quantity}} remains',
+      body: 'That is less than you offered for. Make your offer again',
+    },
+    truck_recorded: {
+      title: '{{commodity}}: a truck of {{quantity}}',
+      body: 'Check it, then confirm, correct or dispute it',
+    },
+    truck_corrected: {
+      title: '{{commodity}}: a truck has new figures',
+      body: 'Check the truck of {{quantity}}, then confirm or dispute it',
+    },
+    truck_confirmed: {
+      title: '{{commodity}}: truck confirmed',
+      body: 'The truck of {{quantity}} is ready to add to your books',
+    },
+    truck_disputed: {
+      title: '{{commodity}}: truck disputed',
+      body: 'The other party disputes the truck of {{quantity}}. See why',
+    },
+    settlement_proposed: {
+      title: '{{commodity}}: settle the rest?',
+      body: 'The other party proposes to close the pending {{quantity}}',
+    },
+    settlement_disputed: {
+      title: '{{commodity}}: settlement turned down',
+      body: '{{quantity}} is still pending. See why',
+    },
+    failure_claimed: {
+      title: '{{commodity}}: answer within 7 days',
+      body: 'The other party says that you have failed the deal for {{quantity}}. Unanswered, it counts against you',
+    },
+    failure_disputed: {
+      title: '{{commodity}}: failure disputed',
+      body: 'The other party denies failing the deal. You can ask an admin to decide',
+    },
+    deal_failed: {
+      title: '{{commodity}}: the deal has failed',
+      body: 'What was undelivered of {{quantity}} at {{price}} is closed',
+    },
+    watch_transformed: {
+      title: '{{commodity}}: the trade has changed',
+      body: 'A trade that you watch now has another side or commodity, at {{price}}',
+    },
+    watch_relisted: {
+      title: '{{commodity}}: back in the market',
+      body: 'Part of a trade that you watch takes offers again',
+    },
+    watch_vanished: {
+      title: '{{commodity}}: no longer available',
+      body: 'A trade that you watched has left the market',
     },
     watch_price_changed: { title: '{{commodity}}: price changed', body: 'Now {{price}}, was {{oldPrice}}' },
     watch_negotiating: {

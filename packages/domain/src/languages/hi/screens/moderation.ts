@@ -119,6 +119,11 @@ export const moderation: ScreenTexts['moderation'] = {
       decision: 'क्या कार्रवाई हो?',
       remedies: {
         close_trade: { label: 'सौदा बंद करें', hint: 'उसके ऑफ़र ख़त्म होंगे और पक्का सौदा रद्द हो जाएगा।', done: 'सौदा बंद किया' },
+        uphold_failure: {
+          label: 'मानें कि इन्होंने सौदा नहीं निभाया',
+          hint: 'बाकी माल का सौदा बंद होगा, और यह इनके निभाए सौदों के प्रतिशत में गिना जाएगा।',
+          done: 'सौदा न निभाना साबित',
+        },
         strike_deal: {
           label: '“भाव की परख” से हटाएँ',
           hint: 'इसका भाव सौदों के बीच के भाव में नहीं गिना जाएगा।',
@@ -206,6 +211,7 @@ export const moderation: ScreenTexts['moderation'] = {
     report_upheld: 'शिकायत सही मानी',
     report_dismissed: 'शिकायत ख़ारिज की',
     trade_closed: 'शिकायत वाला सौदा बंद किया',
+    failure_upheld: 'सौदा न निभाने की शिकायत सही मानी',
     deal_struck: 'सौदे को “भाव की परख” से हटाया',
     deletion_completed: 'डेटा मिटाने का अनुरोध पूरा किया',
   },

@@ -14,6 +14,14 @@ export const trades: ServerTexts['trades'] = {
     negotiations_full: 'इस सौदे पर पहले से {{limit}} लोग मोलभाव कर रहे हैं। बाद में कोशिश करें',
     document_damaged: 'यह फ़ोटो ख़राब है या {{limit}} मेगापिक्सल से बड़ी है। इसे दोबारा खींचें या सहेजें',
     upload_allowance_spent: '{{days}} दिनों में {{megabytes}} MB तक अपलोड कर सकते हैं। कुछ दस्तावेज़ हटाएँ या बाद में कोशिश करें',
+    trade_has_parts: 'इस सौदे का एक हिस्सा पक्का हो चुका है, इसलिए यह हिस्सों में ही रहेगा',
+    deal_has_trucks: 'इस सौदे में गाड़ियाँ दर्ज हैं। उन्हें मंज़ूर करके और बाकी का निपटारा करके इसे पूरा करें',
+    deal_records_full: 'एक सौदे में, वापस लिए गए मिलाकर, ज़्यादा से ज़्यादा {{limit}} गाड़ियाँ और प्रस्ताव हो सकते हैं',
+    record_id_taken: 'यह id किसी और चीज़ में इस्तेमाल हो चुकी है',
+    record_is_own: 'इसका जवाब सामने वाले ही दे सकते हैं',
+    trucks_undecided: 'कुछ गाड़ियाँ अभी मंज़ूर नहीं हुई हैं। पहले उन्हें निपटाएँ',
+    failure_too_early: 'डिलीवरी की आख़िरी तारीख़ अभी नहीं निकली है',
+    failure_disputed: 'सामने वाले ने इस पर आपत्ति की है। सौदा ख़त्म होने या एडमिन के फ़ैसले तक यह बनी रहेगी',
     document_frozen: 'यह दस्तावेज़ पक्के सौदे का हिस्सा है, इसलिए हटाया नहीं जा सकता',
   },
   unitsInAlerts: { quintal: 'क्विंटल', kg: 'किलो', tonne: 'टन', litre: 'लीटर' },
@@ -54,8 +62,58 @@ export const trades: ServerTexts['trades'] = {
     deal_cancelled: { title: '{{commodity}}: सौदा रद्द', body: '{{price}} पर {{quantity}} का सौदा बंद हो गया है' },
     deal_handed_over: {
       title: '{{commodity}}: अब आपके ज़िम्मे',
-      body: 'एक सदस्य ने संस्था छोड़ दी है, इसलिए यह सौदा अब आप सँभालेंगे',
+      body: 'यह सौदा सँभालने वाले सदस्य अब संस्था में नहीं हैं, इसलिए इसे आप सँभालेंगे',
     },
+    party_replaced: { title: '{{commodity}}: नया संपर्क', body: 'यह सौदा अब उसी फ़र्म के दूसरे सदस्य सँभालेंगे' },
+    trade_transformed: {
+      title: '{{commodity}}: सौदा बदल गया',
+      body: 'जिस सौदे के बारे में आपने पूछा था, उसकी फ़सल या ख़रीद-बिक्री बदल गई है',
+    },
+    trade_filled: {
+      title: '{{commodity}}: पूरा माल पक्का',
+      body: 'आपके सौदे का पूरा {{quantity}} पक्का हो गया, इसलिए वह बाज़ार से हट गया है',
+    },
+    part_returned: {
+      title: '{{commodity}}: एक हिस्सा फिर बाज़ार में',
+      body: 'एक सौदा टूट गया, इसलिए अब आपका {{quantity}} बाज़ार में है',
+    },
+    offer_too_large: {
+      title: '{{commodity}}: सिर्फ़ {{quantity}} बाकी',
+      body: 'यह आपके ऑफ़र की मात्रा से कम है। ऑफ़र दोबारा दें',
+    },
+    truck_recorded: { title: '{{commodity}}: {{quantity}} की गाड़ी', body: 'देखकर मंज़ूर करें, सुधारें या आपत्ति करें' },
+    truck_corrected: { title: '{{commodity}}: गाड़ी के आँकड़े बदले', body: '{{quantity}} की गाड़ी देखकर मंज़ूर करें या आपत्ति करें' },
+    truck_confirmed: { title: '{{commodity}}: गाड़ी मंज़ूर', body: '{{quantity}} की गाड़ी अब खाते में लिख सकते हैं' },
+    truck_disputed: {
+      title: '{{commodity}}: गाड़ी पर आपत्ति',
+      body: 'सामने वाले को {{quantity}} की गाड़ी पर आपत्ति है। वजह देखें',
+    },
+    settlement_proposed: {
+      title: '{{commodity}}: बाकी का निपटारा करें?',
+      body: 'सामने वाले बाकी {{quantity}} का निपटारा चाहते हैं',
+    },
+    settlement_disputed: { title: '{{commodity}}: निपटारा नामंज़ूर', body: '{{quantity}} अब भी बाकी है। वजह देखें' },
+    failure_claimed: {
+      title: '{{commodity}}: 7 दिन में जवाब दें',
+      body: 'सामने वाले का कहना है कि आपने {{quantity}} का सौदा नहीं निभाया। जवाब न देने पर यह आपके ख़िलाफ़ गिना जाएगा',
+    },
+    failure_disputed: {
+      title: '{{commodity}}: शिकायत पर आपत्ति',
+      body: 'सामने वाले नहीं मानते कि उन्होंने सौदा तोड़ा। आप एडमिन से फ़ैसला माँग सकते हैं',
+    },
+    deal_failed: {
+      title: '{{commodity}}: सौदा टूट गया',
+      body: '{{price}} पर {{quantity}} में से जो माल नहीं पहुँचा, उसका सौदा बंद हो गया',
+    },
+    watch_transformed: {
+      title: '{{commodity}}: सौदा बदल गया',
+      body: 'जिस सौदे पर आपकी नज़र है, उसकी फ़सल या ख़रीद-बिक्री बदल गई है। भाव {{price}}',
+    },
+    watch_relisted: {
+      title: '{{commodity}}: फिर बाज़ार में',
+      body: 'जिस सौदे पर आपकी नज़र है, उसके एक हिस्से पर फिर ऑफ़र दे सकते हैं',
+    },
+    watch_vanished: { title: '{{commodity}}: सौदा अब उपलब्ध नहीं', body: 'जिस सौदे पर आपकी नज़र थी, वह बाज़ार से हट गया है' },
     watch_price_changed: { title: '{{commodity}}: भाव बदला', body: 'अब {{price}}, पहले {{oldPrice}}' },
     watch_negotiating: {
       title: '{{commodity}}: पहला ऑफ़र आया',

@@ -1,21 +1,26 @@
 import type { Offer, TradeStatus } from '@tarazu/domain/trades';
 import type { Transaction } from '#platform/db';
+import type { DealRecordRow } from '#schema/deals';
 import type { NegotiationRow, TradeRow } from '#schema/trades';
 import type { TradeChange } from '../change';
 import type { TradeAlert, TradeFacts } from './tradeAlert';
 
-import { inArray } from 'drizzle-orm';
-import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
+import { and, eq, inArray } from 'drizzle-orm';
+import { compact, difference, groupBy, keyBy, uniq } from 'es-toolkit';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { hasTerms } from '@tarazu/domain/trades';
+import { hasTerms, untakenQuantity } from '@tarazu/domain/trades';
 import { raiseAlerts } from '#features/alerts';
 import { negotiationChannel, userChannel } from '#platform/events';
 import { commodities } from '#schema/catalogue';
-import { findStandingThreads } from '../negotiations/bids';
+import { negotiations, trades, watchItems } from '#schema/trades';
+import { noBlockBetween } from '../access';
+import { isOneOf } from '../change';
+import { findBids, findStandingThreads, threadStands } from '../negotiations/bids';
 import { findWatchers } from '../watches/watches';
 import * as deal from './dealKinds';
+import { refreshPanels } from './panels';
 import * as watch from './watchKinds';
 
 interface Notice extends Omit<TradeFacts, 'commodity'> {
@@ -38,6 +43,16 @@ const PARTY_ALERTS: Partial<Record<TradeStatus, TradeAlert>> = {
   expired: deal.tradeExpired,
 };
 
+function partyAlertFor(trade: TradeRow): TradeAlert | undefined {
+  if (trade.failedParty) return deal.dealFailed;
+  if (trade.cancelledAt) return deal.dealCancelled;
+  return untakenQuantity(trade) === 0 ? deal.tradeFilled : PARTY_ALERTS[trade.status];
+}
+
+function watcherAlertFor({ status, lastPartAt }: TradeRow): TradeAlert | undefined {
+  return status === 'negotiating' && lastPartAt ? watch.watchRelisted : WATCHER_ALERTS[status];
+}
+
 const partiesTo = ({ ownerId, counterpartyId }: TradeRow): string[] => compact([ownerId, counterpartyId]);
 const biddersIn = (threads: NegotiationRow[]): string[] => threads.map(({ counterpartyId }) => counterpartyId);
 const threadLink = ({ id }: NegotiationRow): string => `/negotiations/${id}`;
@@ -54,8 +69,9 @@ async function send({ platform, tx, actorId }: TradeChange, notices: Notice[]): 
   for (const kind of compact(uniq(due.map((notice) => notice.kind)))) {
     const occasions = due
       .filter((notice) => notice.kind === kind)
-      .map(({ to, trade, link, entry }) => {
-        return { to, actorId, params: { trade, link, entry, commodity: orNotFound(commodityOf[trade.commodityId]) } };
+      .map(({ to, trade, link, entry, quantity }) => {
+        const commodity = orNotFound(commodityOf[trade.commodityId]);
+        return { to, actorId, params: { trade, link, entry, quantity, commodity } };
       });
     await raiseAlerts(platform, tx, kind, occasions);
   }
@@ -75,9 +91,17 @@ export function refreshParties(tx: Transaction, trade: TradeRow, threads: Negoti
   publish(tx, 'trade.updated', trade, [...partiesTo(trade).map(userChannel), ...threads.flatMap(threadChannels)]);
 }
 
-export function tellOtherParty(change: TradeChange, trade: TradeRow, kind: TradeAlert): Promise<void> {
+export async function tellOtherParty(
+  change: TradeChange,
+  trade: TradeRow,
+  kind: TradeAlert,
+  about?: DealRecordRow,
+): Promise<void> {
   refreshParties(change.tx, trade);
-  return send(change, [{ kind, trade, to: partiesTo(trade) }]);
+  await refreshPanels(change.tx, [trade]);
+  const quantity = about?.truck?.loadedQuantity ?? about?.settlement?.quantity;
+  const link = about?.truck ? `/trades/${trade.id}/trucks/${about.id}` : undefined;
+  await send(change, [{ kind, trade, quantity, link, to: partiesTo(trade) }]);
 }
 
 /** `outbid` are the threads that this change of status ended. Each person gets one alert, the one closest to them. */
@@ -96,18 +120,68 @@ export async function announceStatus(change: TradeChange, moved: TradeRow[], out
 
     const involved = new Set([...partiesTo(trade), ...biddersIn(ended)]);
     return [
-      { trade, kind: trade.cancelledAt ? deal.dealCancelled : PARTY_ALERTS[trade.status], to: partiesTo(trade) },
+      { trade, kind: partyAlertFor(trade), to: partiesTo(trade) },
       { trade, kind: deal.tradeGone, to: biddersIn(ended) },
-      { trade, kind: WATCHER_ALERTS[trade.status], to: watchers.filter((userId) => !involved.has(userId)) },
+      { trade, kind: watcherAlertFor(trade), to: watchers.filter((userId) => !involved.has(userId)) },
     ];
   });
+  await refreshPanels(tx, [...moved, ...outbid]);
   await send(change, notices);
+}
+
+/** A part was taken from a listing or has come back to it. `before` is what remained until then. */
+export async function announceRemainder(change: TradeChange, trade: TradeRow, before: number): Promise<void> {
+  const { tx } = change;
+  const bids = await findBids(tx, and(eq(negotiations.tradeId, trade.id), threadStands));
+  refreshParties(
+    tx,
+    trade,
+    bids.map(({ negotiation }) => negotiation),
+  );
+  publish(tx, 'watch.changed', trade, (await findWatchers(tx, [trade.id]))(trade.id).map(userChannel));
+
+  const quantity = untakenQuantity(trade);
+  const crowdedOut = bids.filter(({ latestOffer }) => {
+    const offered = latestOffer?.quantity ?? 0;
+    return offered > quantity && offered <= before;
+  });
+  await send(change, [
+    { trade, quantity, kind: deal.partReturned, to: quantity > before ? [trade.ownerId] : [] },
+    ...crowdedOut.map(({ negotiation, bidder }) => ({
+      trade,
+      quantity,
+      kind: deal.offerTooLarge,
+      to: [bidder.id],
+      link: threadLink(negotiation),
+    })),
+  ]);
+}
+
+/** These trades have left every watchlist along with their owner, so a tap cannot open them. */
+export async function announceVanishing(change: TradeChange, vanished: TradeRow[]): Promise<void> {
+  const watches = await change.tx
+    .select({ userId: watchItems.userId, trade: trades })
+    .from(watchItems)
+    .innerJoin(trades, eq(trades.id, watchItems.tradeId))
+    .where(and(isOneOf(vanished), noBlockBetween(watchItems.userId, trades.ownerId)));
+  for (const { userId, trade } of watches) publish(change.tx, 'watch.changed', trade, [userChannel(userId)]);
+  await send(
+    change,
+    watches.map(({ userId, trade }) => ({ trade, kind: watch.watchVanished, to: [userId], link: '/watchlist' })),
+  );
+}
+
+interface Edit {
+  repriced?: boolean;
+  offersVoided: boolean;
+  /** Its side or commodity has changed. */
+  transformed?: boolean;
 }
 
 export async function announceEdit(
   change: TradeChange,
   trade: TradeRow,
-  { repriced, offersVoided }: { repriced: boolean; offersVoided: boolean },
+  { repriced, offersVoided, transformed }: Edit,
 ): Promise<void> {
   const { tx } = change;
   const threads = await findStandingThreads(tx, [trade.id]);
@@ -116,13 +190,19 @@ export async function announceEdit(
   publish(tx, 'watch.changed', trade, watchers.map(userChannel));
 
   const withOffers = threads.filter(({ latestOfferPosition }) => latestOfferPosition !== null);
+  await refreshPanels(tx, [trade, ...threads]);
   await send(change, [
-    { trade, kind: watch.watchPriceChanged, to: repriced ? watchers : [] },
+    {
+      trade,
+      kind: transformed ? watch.watchTransformed : watch.watchPriceChanged,
+      to: transformed || repriced ? watchers : [],
+    },
+    { trade, kind: deal.tradeTransformed, to: transformed ? difference(biddersIn(threads), watchers) : [] },
     { trade, kind: deal.offerLapsed, to: offersVoided ? biddersIn(withOffers) : [] },
   ]);
 }
 
-export function announceEntry(
+export async function announceEntry(
   change: TradeChange,
   trade: TradeRow,
   thread: NegotiationRow,
@@ -131,6 +211,7 @@ export function announceEntry(
 ): Promise<void> {
   const event = { type: 'offer.created', tradeId: trade.id, negotiationId: thread.id, offer } as const;
   change.tx.publish([userChannel(trade.ownerId), ...threadChannels(thread)], event);
+  await refreshPanels(change.tx, [thread]);
   return send(change, [
     {
       trade,
@@ -142,7 +223,12 @@ export function announceEntry(
   ]);
 }
 
-export function announceThreadEnds(change: TradeChange, locked: TradeRow[], ended: NegotiationRow[]): Promise<void> {
+export async function announceThreadEnds(
+  change: TradeChange,
+  locked: TradeRow[],
+  ended: NegotiationRow[],
+): Promise<void> {
+  await refreshPanels(change.tx, ended);
   const tradeOf = keyBy(locked, ({ id }) => id);
   const notices = ended.map((thread): Notice => {
     const trade = orNotFound(tradeOf[thread.tradeId]);
@@ -153,14 +239,27 @@ export function announceThreadEnds(change: TradeChange, locked: TradeRow[], ende
   return send(change, notices);
 }
 
-export function announceHandOver(change: TradeChange, passed: TradeRow[], heirId: string): Promise<void> {
-  for (const trade of passed) {
-    publish(change.tx, 'trade.updated', trade, [...partiesTo(trade), heirId].map(userChannel));
-  }
-  return send(
-    change,
-    passed.map((trade) => ({ trade, kind: deal.dealHandedOver, to: [heirId] })),
+/** `passed` are as they were before. The heir is told, and so is everyone who now deals with them. */
+export async function announceHandOver(
+  change: TradeChange,
+  passed: TradeRow[],
+  leaverId: string,
+  heirId: string,
+): Promise<void> {
+  const threads = await findStandingThreads(
+    change.tx,
+    passed.map(({ id }) => id),
   );
+  const threadsOn = groupBy(threads, ({ tradeId }) => tradeId);
+  const notices = passed.flatMap((trade): Notice[] => {
+    const opposite = trade.ownerId === leaverId ? biddersIn(threadsOn[trade.id] ?? []) : [trade.ownerId];
+    publish(change.tx, 'trade.updated', trade, [leaverId, heirId, ...opposite].map(userChannel));
+    return [
+      { trade, kind: deal.dealHandedOver, to: [heirId] },
+      { trade, kind: deal.partyReplaced, to: opposite },
+    ];
+  });
+  await send(change, notices);
 }
 
 export function announceComingExpiry(

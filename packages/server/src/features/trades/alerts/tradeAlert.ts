@@ -20,18 +20,23 @@ export interface TradeFacts {
   /** A tap opens the trade, unless this says otherwise. */
   link?: string;
   entry?: Offer & { senderName: string };
+  /** Where the alert is about less than the whole trade, such as a truck. */
+  quantity?: number;
 }
 
 export type TradeAlert = AlertKind<TradeFacts>;
 
 /** The values that the text of any trade alert may use. */
-function valuesOf({ trade, commodity, entry }: TradeFacts, language: Language): TextParams {
+function valuesOf(
+  { trade, commodity, entry, quantity = entry?.quantity ?? undefined }: TradeFacts,
+  language: Language,
+): TextParams {
   const unit = translator(language)(`trades.unitsInAlerts.${trade.unit}`);
   const rate = (rupees: Rupees): string => `${formatRupees(rupees)}/${unit}`;
   const letters = [...(entry?.message ?? '')];
   return {
     commodity: localName(commodity, language),
-    quantity: `${formatNumber(entry?.quantity ?? trade.agreedQuantity ?? trade.quantity)} ${unit}`,
+    quantity: `${formatNumber(quantity ?? trade.agreedQuantity ?? trade.quantity)} ${unit}`,
     price: rate(entry?.price ?? toRupees(trade.agreedPrice ?? trade.pricePerUnit)),
     oldPrice: rate(toRupees(trade.previousPrice ?? trade.pricePerUnit)),
     lastDay: formatDayMonth(trade.validUntil, language),

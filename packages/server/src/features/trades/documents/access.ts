@@ -15,6 +15,7 @@ export function mayAddDocuments(reader: Reader, trade: TradeRow, today: Day): bo
 
 /** Each step of a deal freezes the papers that it had then, since the other party relied on them. */
 export function mayRemoveDocument(reader: Reader, trade: TradeRow, document: TradeDocumentRow): boolean {
-  if (!trade.agreedAt) return reader.id === trade.ownerId;
+  if (!trade.agreedAt)
+    return reader.id === trade.ownerId && (!trade.lastPartAt || document.uploadedAt > trade.lastPartAt);
   return reader.id === document.uploadedBy && document.uploadedAt > (trade.statusChangedAt ?? trade.agreedAt);
 }

@@ -39,6 +39,7 @@ export const documentRoutes = createRouter()
       summary: 'Attach a PDF, JPG or PNG of up to 10 MB',
       request: {
         params: idParams,
+        query: z.object({ truckId: idField.optional().describe('Makes it a slip of that truck.') }),
         headers: idempotencyHeaders,
         body: uploadBody(),
       },
@@ -51,7 +52,7 @@ export const documentRoutes = createRouter()
       await platform.limits.spend(UPLOADS, user.id);
       const document = await withUploadedFile(c, (file) => {
         if (!file) throw new Refusal('invalid', 'upload_file_missing', { field: 'file' });
-        return addDocument(platform, user, { tradeId, file, idempotencyKey });
+        return addDocument(platform, user, { ...c.req.valid('query'), tradeId, file, idempotencyKey });
       });
       return c.json(document, 200);
     },

@@ -7,7 +7,7 @@ import type { TradeChange } from '../change';
 
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, gt, sum } from 'drizzle-orm';
+import { and, eq, gt, isNull, sum } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
@@ -21,6 +21,7 @@ import { partyToTrade, requireParty } from '../access';
 import { refreshParties, tellOtherParty } from '../alerts/announce';
 import { documentAdded } from '../alerts/dealKinds';
 import { lockTrade } from '../change';
+import { findRecord } from '../fulfilment/records';
 import { mayRemoveDocument } from './access';
 import { prepareContent } from './content';
 import { discardDocuments, removeUnusedFilesJob } from './files';
@@ -30,6 +31,7 @@ const ABANDONED_AFTER_SECONDS = 3600;
 
 export interface Upload {
   tradeId: string;
+  truckId?: string;
   file: UploadedFile;
   idempotencyKey?: string;
 }
@@ -38,7 +40,7 @@ export interface Upload {
 async function admit(
   { platform, tx }: TradeChange,
   userId: string,
-  { tradeId, file, idempotencyKey }: Upload,
+  { tradeId, truckId, file, idempotencyKey }: Upload,
 ): Promise<{ trade: TradeRow; stored?: TradeDocumentRow }> {
   await lockUser(tx, userId);
   const trade = await lockTrade(tx, tradeId);
@@ -53,7 +55,15 @@ async function admit(
   }
 
   if (!isDeal(trade.status)) assertLive(trade, todayOn(platform));
-  assertRoomForDocument(await tx.$count(tradeDocuments, eq(tradeDocuments.tradeId, tradeId)));
+  if (truckId) {
+    const record = await findRecord(tx, truckId);
+    orNotFound(record?.tradeId === tradeId ? record.truck : null);
+  }
+  const isAlongside = truckId ? eq(tradeDocuments.truckId, truckId) : isNull(tradeDocuments.truckId);
+  assertRoomForDocument(
+    await tx.$count(tradeDocuments, and(eq(tradeDocuments.tradeId, tradeId), isAlongside)),
+    truckId,
+  );
   const { bytes } = await tx
     .select({ bytes: sum(tradeDocuments.sizeBytes) })
     .from(tradeDocuments)
@@ -93,6 +103,7 @@ export async function addDocument(platform: Platform, user: Reader, upload: Uplo
       .values({
         ...content,
         tradeId: trade.id,
+        truckId: upload.truckId,
         uploadedBy: user.id,
         fileKey,
         idempotencyKey: upload.idempotencyKey,

@@ -9,10 +9,11 @@ import { moveAfter, PARTIES } from '@tarazu/domain/trades';
 import { userIsActive } from '#features/accounts';
 import { todayOn } from '#platform';
 import { users } from '#schema/accounts';
+import { dealRecords } from '#schema/deals';
 import { ratings } from '#schema/ratings';
 import { negotiations, offers, trades } from '#schema/trades';
 import { tradeHasParty, tradeIsLiveOn } from '../conditions';
-import { offerIsLatest } from '../negotiations/bids';
+import { offerHasLapsed, offerIsLatest } from '../negotiations/bids';
 
 /** A completed deal can be rated for ever, but asks for it only this long. */
 const RATING_REMINDER_DAYS = 14;
@@ -47,22 +48,34 @@ const MOVES = PARTIES.flatMap((fromParty) =>
   [false, true].map((lapsed) => {
     const { by, turn } = moveAfter({ fromParty, lapsed });
     return sql`when party = ${by} and ${offers.fromParty} = ${fromParty}
-      and (${offers.termsVersion} <> ${trades.termsVersion}) = ${lapsed} then ${turn}`;
+      and ${offerHasLapsed} = ${lapsed} then ${turn}`;
   }),
 );
 
-/** Sums up the user's threads on the trade of the enclosing query. */
+/** The move that a deal's records ask of `party`. A failure comes first, since its time runs out, then the trucks. */
+const RECORD_TURN = sql`
+  select case ${dealRecords.status} when 'waiting' then 'answer_' || ${dealRecords.kind} else 'answer_dispute' end as record_turn
+  from ${dealRecords}
+  where ${isAgreed} and ${dealRecords.tradeId} = ${trades.id} and ${dealRecords.status} in ('waiting', 'disputed')
+    and case ${dealRecords.status} when 'waiting' then ${dealRecords.byParty} <> party
+      else ${dealRecords.byParty} = party and ${dealRecords.kind} <> 'failure' end
+  order by array_position(array['failure', 'truck', 'settlement'], ${dealRecords.kind})
+  limit 1`;
+
+/** Sums up the user's threads on the trade of the enclosing query. Of those that ask the same move, the best price leads. */
 function threadsSummary(userId: string, isLive: SQL): SQL {
   const isActive = sql`(${negotiations.status} = 'active' and ${isLive})`;
   return sql`
     select min(turn) as offer_turn, coalesce(sum(unread), 0)::int as unread,
       count(*) filter (where is_active)::int as active,
       max(written_at) filter (where is_active or unread > 0 or (is_accepted and ${isAgreed})) as written_at,
-      (array_agg(id order by is_accepted desc, turn, unread > 0 desc, is_active desc, written_at desc))[1] as leading_id
+      (array_agg(id order by is_accepted desc, turn, merit desc nulls last, unread > 0 desc, is_active desc, written_at desc))[1] as leading_id
     from (
       select ${negotiations.id} as id, ${negotiations.updatedAt} as written_at,
         ${negotiations.status} = 'accepted' as is_accepted, ${isActive} as is_active,
         case party when 'owner' then ${negotiations.ownerUnread} else ${negotiations.counterpartyUnread} end as unread,
+        case when ${isActive} and not ${offerHasLapsed}
+          then case ${trades.side} when 'sell' then ${offers.price} else -${offers.price} end end as merit,
         case when not ${isActive} then null ${sql.join(MOVES, sql` `)} end as turn
       from ${negotiations} left join ${offers} on ${offerIsLatest}
       where ${negotiations.tradeId} = ${trades.id} and (party = 'owner' or ${negotiations.counterpartyId} = ${userId})
@@ -75,6 +88,7 @@ export function standingsOf(platform: Platform, userId: string, tradeIds: SQL): 
   const turn = sql`
     case
       when not ${isParty} or ${isLive} then offer_turn
+      when record_turn is not null then record_turn
       when ${trades.cancelRequestedBy} <> party then 'answer_cancellation'
       when ${isAgreed} and ${trades.cancelRequestedBy} is null
         and case party when 'owner' then ${trades.counterpartyDeliveredAt} else ${trades.ownerDeliveredAt} end is not null
@@ -93,6 +107,7 @@ export function standingsOf(platform: Platform, userId: string, tradeIds: SQL): 
       from ${tradesShownTo(userId)}
       cross join lateral (select case ${trades.ownerId} when ${userId} then 'owner' else 'counterparty' end as party) seat
       cross join lateral (${threadsSummary(userId, isLive)}) threads
+      left join lateral (${RECORD_TURN}) records on true
       where ${trades.id} = any(array(${tradeIds}))
     ) standing`;
 }

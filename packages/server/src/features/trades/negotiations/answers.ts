@@ -15,6 +15,7 @@ import { negotiations, offers, trades } from '#schema/trades';
 import { assertNotBlocked, partyToThread } from '../access';
 import { announceThreadEnds } from '../alerts/announce';
 import { isOneOf, lockTrades } from '../change';
+import { splitOffPart } from '../parts';
 import { endThreads, moveTrades } from '../status';
 
 /** The thread is read only once its trade is locked, so it is as the last change left it. */
@@ -30,7 +31,7 @@ async function lockOwnThread(
   return { trade, negotiation, party: orNotFound(partyToThread(trade, negotiation, userId)) };
 }
 
-/** Returns the id of the trade, now agreed. */
+/** Returns the id of the deal: the trade itself, or the part that was split off it. */
 export function acceptOffer(platform: Platform, userId: string, offerId: string): Promise<string> {
   return platform.transaction(async (tx) => {
     const offer = orNotFound((await tx.select().from(offers).where(eq(offers.id, offerId)))[0]);
@@ -41,7 +42,8 @@ export function acceptOffer(platform: Platform, userId: string, offerId: string)
 
     const change = { platform, tx, actorId: userId };
     await endThreads(change, eq(negotiations.id, negotiation.id), { status: 'accepted', endedBy: party });
-    await moveTrades(change, [trade], {
+    const deal = trade.inParts ? await splitOffPart(change, trade, negotiation, quantity) : trade;
+    await moveTrades(change, [deal], {
       status: 'agreed',
       agreedPrice: price,
       agreedQuantity: quantity,
@@ -49,7 +51,7 @@ export function acceptOffer(platform: Platform, userId: string, offerId: string)
       counterpartyId: negotiation.counterpartyId,
       counterpartyOrgId: negotiation.orgId,
     });
-    return trade.id;
+    return deal.id;
   });
 }
 

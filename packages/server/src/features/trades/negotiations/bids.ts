@@ -10,7 +10,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { toRupees } from '@tarazu/domain/money';
-import { hasTerms, MAX_ACTIVE_NEGOTIATIONS, threadStatusOn } from '@tarazu/domain/trades';
+import { exceedsWhatRemains, hasTerms, MAX_ACTIVE_NEGOTIATIONS, threadStatusOn } from '@tarazu/domain/trades';
 import { users } from '#schema/accounts';
 import { negotiations, offers, trades } from '#schema/trades';
 import { isOnBidderSide, isOnOwnerSide, partyToThread } from '../access';
@@ -29,6 +29,10 @@ export const offerIsLatest = and(
   eq(offers.negotiationId, negotiations.id),
   eq(offers.position, negotiations.latestOfferPosition),
 );
+
+/** As an offer's `lapsed`. */
+export const offerHasLapsed = sql`(${offers.termsVersion} <> ${trades.termsVersion}
+  or ${offers.quantity} > ${trades.quantity} - ${trades.takenQuantity})`;
 
 export function hasActiveThread(db: Database, counterpartyId: string): SQL {
   const active = and(eq(negotiations.counterpartyId, counterpartyId), eq(negotiations.status, 'active'));
@@ -58,7 +62,9 @@ export function toOffer(trade: TradeRow, offer: OfferRow): Offer {
   return {
     ...pick(offer, ['id', 'negotiationId', 'position', 'fromUserId', 'fromParty', 'quantity', 'message']),
     price: toRupees(offer.price),
-    lapsed: offer.price !== null && offer.termsVersion !== trade.termsVersion,
+    lapsed:
+      offer.quantity !== null &&
+      (offer.termsVersion !== trade.termsVersion || exceedsWhatRemains(trade, offer.quantity)),
     createdAt: offer.createdAt.toISOString(),
   };
 }

@@ -21,7 +21,7 @@ import {
 import { lockUser } from '#features/accounts';
 import { todayOn } from '#platform';
 import { onlyRow } from '#platform/db';
-import { negotiations, offers } from '#schema/trades';
+import { negotiations, offers, trades } from '#schema/trades';
 import { assertNotBlocked } from '../access';
 import { announceEntry } from '../alerts/announce';
 import { lockTrade } from '../change';
@@ -36,11 +36,14 @@ async function findFirstAttempt(
   key: string,
 ): Promise<OfferRow | undefined> {
   const [first] = await tx
-    .select({ offer: offers, tradeId: negotiations.tradeId })
+    .select({ offer: offers, tradeId: trades.id, listingId: trades.partOfId })
     .from(offers)
     .innerJoin(negotiations, eq(negotiations.id, offers.negotiationId))
+    .innerJoin(trades, eq(trades.id, negotiations.tradeId))
     .where(and(eq(offers.fromUserId, userId), eq(offers.idempotencyKey, key)));
-  if (first && first.tradeId !== trade.id) throw new Refusal('conflict', 'idempotency_key_reused');
+  if (first && ![first.tradeId, first.listingId].includes(trade.id)) {
+    throw new Refusal('conflict', 'idempotency_key_reused');
+  }
   return first?.offer;
 }
 
