@@ -8,6 +8,7 @@ import { getRequestListener } from '@hono/node-server';
 
 import { createApp } from './app';
 import { authenticate } from './features/accounts';
+import { watchPrices } from './features/prices';
 import { mayFollowNegotiation } from './features/trades';
 import { createMetrics } from './platform/metrics';
 import { OperatorError } from './platform/operatorError';
@@ -45,7 +46,7 @@ export async function serve(platform: Platform): Promise<() => Promise<void>> {
   const closeSockets = await serveSockets(
     http,
     platform,
-    { authenticate, maySubscribe: mayFollowNegotiation },
+    { authenticate, maySubscribe: mayFollowNegotiation, announce: watchPrices },
     metrics,
   );
   await listen(http, PORT, HOST);

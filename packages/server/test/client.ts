@@ -13,6 +13,7 @@ export interface Reply {
 }
 
 export interface TestSocket {
+  /** Less the news of prices, which goes to everyone at a time of its own. `next` does wait for it. */
   events: Json[];
   send(message: unknown): void;
   /** The oldest event of that type which no earlier call has taken, waiting for one if need be. */
@@ -61,13 +62,18 @@ export class ApiClient {
   async socket(): Promise<TestSocket> {
     const socket = new WebSocket(`${this.url.replace('http', 'ws')}/socket`, ['tarazu', this.token]);
     const events: Json[] = [];
+    const all: Json[] = [];
     const taken = new Set<Json>();
-    socket.on('message', (data) => events.push(JSON.parse(data.toString())));
+    socket.on('message', (data) => {
+      const event = JSON.parse(data.toString());
+      all.push(event);
+      if (event.type !== 'prices.changed') events.push(event);
+    });
     const closed = new Promise<number>((resolve) => socket.once('close', resolve));
     await once(socket, 'open');
 
     async function next(type: string): Promise<Json> {
-      const event = events.find((candidate) => candidate.type === type && !taken.has(candidate));
+      const event = all.find((candidate) => candidate.type === type && !taken.has(candidate));
       if (!event) return once(socket, 'message').then(() => next(type));
       taken.add(event);
       return event;

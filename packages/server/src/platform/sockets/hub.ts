@@ -1,3 +1,4 @@
+import type { LiveEvent } from '@tarazu/domain/live';
 import type { RawData, WebSocket } from 'ws';
 import type { Platform } from '..';
 import type { Envelope } from '../events';
@@ -17,6 +18,8 @@ const MAX_SUBSCRIPTIONS = 500;
 export interface SocketRules {
   authenticate: Authenticate;
   maySubscribe(platform: Platform, user: Caller, negotiationId: string): Promise<boolean>;
+  /** Runs for as long as sockets are served, to send news that is for all of them. */
+  announce(platform: Platform, tellEveryone: (event: LiveEvent) => void, signal: AbortSignal): Promise<void>;
 }
 
 interface Client {

@@ -73,10 +73,18 @@ export async function serveSockets(
     missed: () => server.clients.forEach((socket) => socket.close(SERVICE_RESTART)),
   });
 
+  const closing = new AbortController();
+  const announcing = rules.announce(
+    platform,
+    (event) => server.clients.forEach((socket) => socket.send(JSON.stringify(event))),
+    closing.signal,
+  );
+
   return async () => {
+    closing.abort();
     clearInterval(heartbeat);
     server.close();
     server.clients.forEach((socket) => socket.terminate());
-    await stopListening();
+    await Promise.all([announcing, stopListening()]);
   };
 }
