@@ -1,10 +1,13 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Day } from '@tarazu/domain/days';
 import type { Discovery } from '@tarazu/domain/discovery';
+import type { Rupees } from '@tarazu/domain/money';
 import type { State } from '@tarazu/domain/places';
 import type {
   HistoryRow,
   LatestPrice,
+  LevelSource,
+  LocalLevelQuery,
   PriceChart,
   PricedMandi,
   PriceSelection,
@@ -158,4 +161,15 @@ export function useDiscovery(id: string): Query<Discovery> {
   // A deal that the user has just agreed should be in it.
   const options = { ...persisted, staleTime: 0 };
   return useApiQuery([...PRICES_KEY, 'discovery', id], commodityApi.discovery.$get, { param: { id } }, options);
+}
+
+/** What a trade in these goods would be judged against. Null until that is known, and where there is nothing. */
+export function useLocalLevel(
+  id = '',
+  { state, district = '', variety }: Partial<LocalLevelQuery>,
+): (LevelSource & { price: Rupees }) | null {
+  const queryKey = [...PRICES_KEY, 'local-level', id, state, district, variety];
+  const query = id && state && district && { state, district, variety };
+  const read = query && (() => json(commodityApi['local-level'].$get({ param: { id }, query })));
+  return useQuery({ queryKey, queryFn: read || skipToken }).data?.level ?? null;
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { ROLE_TYPES } from '../accounts';
 import { FINAL_WEIGHTS, fulfilmentSchema } from '../deliveries';
 import { rupeesSchema } from '../input';
+import { levelSourceSchema } from '../prices';
 import { UNITS } from '../units';
 import { dealSettlementSchema, dealTruckSchema, failureSchema } from './dealRecords';
 import { DELIVERY_TERMS, NEGOTIATION_STATUSES, PARTIES, TRADE_SIDES, TRADE_STATUSES, TURNS } from './vocabulary';
@@ -41,7 +42,10 @@ export const tradeSchema = z.object({
   unit: z.enum(UNITS),
   pricePerUnit: rupeesSchema,
   standardPrice: rupeesSchema.describe('The asking price for a quintal, or for a litre.'),
-  mandiLevel: rupeesSchema.nullable().describe("The commodity's 7-day level across mandis, for a quintal or a litre."),
+  mandiLevel: rupeesSchema
+    .nullable()
+    .describe("The same variety's price this week at the nearest mandi, for a quintal or a litre."),
+  levelSource: levelSourceSchema.nullable(),
   previousPrice: rupeesSchema.nullable(),
   priceChangedAt: instant.nullable(),
   deliveryTerms: z.enum(DELIVERY_TERMS),

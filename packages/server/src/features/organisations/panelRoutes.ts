@@ -36,5 +36,5 @@ export const panelRoutes = createRouter()
       request: { query: turnoverQuerySchema },
       responses: jsonReply(pageOf(turnoverRowSchema)),
     }),
-    async (c) => c.json(wholeList(await readTurnover(c.var.platform.db, c.var.user, c.req.valid('query'))), 200),
+    async (c) => c.json(wholeList(await readTurnover(c.var.platform, c.var.user, c.req.valid('query'))), 200),
   );

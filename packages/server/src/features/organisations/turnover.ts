@@ -2,18 +2,18 @@ import type { Paise } from '@tarazu/domain/money';
 import type { TurnoverQuery, TurnoverRow } from '@tarazu/domain/organisations';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from '#platform/db';
+import type { Platform } from '#platform';
 import type { Caller } from '#platform/http';
 
-import { and, between, gte, lt, sql } from 'drizzle-orm';
+import { and, gte, lt, sql } from 'drizzle-orm';
 
 import { addDays, startOfDay } from '@tarazu/domain/days';
 import { toRupees } from '@tarazu/domain/money';
 import { nameUnlessHidden } from '#features/accounts';
+import { localLevels } from '#features/prices';
 import { deliveredOfDeal, sideOfBidder, standingOfDeal } from '#features/trades';
 import { indiaDayOf, roundHalfUp } from '#platform/db';
 import { users } from '#schema/accounts';
-import { priceDays } from '#schema/prices';
 import { tradeIsDeal, trades } from '#schema/trades';
 import { standardUnitOfTrade, visibleTo } from './panel';
 
@@ -23,11 +23,23 @@ type TotalsRow = Omit<TurnoverRow, 'value' | 'averagePrice' | 'mandiLevel'> & {
   mandiLevel: Paise | null;
 };
 
+/** A table of the local level for each of the deals' goods, places and days. */
+async function levelsOf(platform: Platform, deals: SQL): Promise<SQL> {
+  const { rows } = await platform.db.execute<Record<'commodityId' | 'variety' | 'state' | 'district' | 'date', string>>(
+    sql`select distinct commodity_id as "commodityId", variety, state, district, date from (${deals}) as deals`,
+  );
+  const prices = (await localLevels(platform, rows)).map((level) => level?.price ?? null);
+  const column = (field: keyof (typeof rows)[number]): SQLWrapper => sql.param(rows.map((row) => row[field]));
+  return sql`
+    select * from unnest(${column('commodityId')}::uuid[], ${column('variety')}::text[], ${column('state')}::text[],
+      ${column('district')}::text[], ${column('date')}::date[], ${sql.param(prices)}::bigint[])`;
+}
+
 /**
- * Deals count on the day of agreement, and each is set against the mandi level of that same day, so a move of the
+ * Deals count on the day of agreement, and each is set against its local level of that same day, so a move of the
  * market within the period is not taken for good or bad buying. The sums are exact until the last step rounds them.
  */
-export async function readTurnover(db: Database, admin: Caller, query: TurnoverQuery): Promise<TurnoverRow[]> {
+export async function readTurnover(platform: Platform, admin: Caller, query: TurnoverQuery): Promise<TurnoverRow[]> {
   const agreedInPeriod = and(
     tradeIsDeal,
     sql`${standingOfDeal} > 0`,
@@ -38,6 +50,7 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
     sql`${quantity} * ${trades.agreedStandardQuantity} / ${trades.agreedQuantity}`;
   const dealsAs = (orgId: PgColumn, memberId: PgColumn, side: SQLWrapper): SQL => sql`
     select ${memberId} as member_id, ${side} as side, ${trades.commodityId} as commodity_id,
+      coalesce(${trades.variety}, '') as variety, ${trades.state} as state, ${trades.district} as district,
       ${inStandardUnits(deliveredOfDeal)} as delivered,
       ${standardUnitOfTrade} as unit, ${inStandardUnits(standingOfDeal)} as quantity, ${indiaDayOf(trades.agreedAt)} as date,
       ${roundHalfUp(sql`${trades.agreedPrice} * ${standingOfDeal}`)} as paise
@@ -47,15 +60,14 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
     sql`case when commodity_id is not null then ${roundHalfUp(exact)} end::float8`;
   const byMember = query.by === 'member';
 
-  const { rows } = await db.execute<TotalsRow>(sql`
-    with deals as (
-      ${dealsAs(trades.orgId, trades.ownerId, trades.side)}
-      union all
-      ${dealsAs(trades.counterpartyOrgId, trades.counterpartyId, sideOfBidder)}
-    ), levels (commodity_id, date, level) as (
-      select ${priceDays.commodityId}, ${priceDays.date}, ${priceDays.level} from ${priceDays}
-      where ${priceDays.commodityId} = any(array(select distinct commodity_id from deals))
-        and ${between(priceDays.date, query.from, query.to)}
+  const deals = sql`
+    ${dealsAs(trades.orgId, trades.ownerId, trades.side)}
+    union all
+    ${dealsAs(trades.counterpartyOrgId, trades.counterpartyId, sideOfBidder)}`;
+
+  const { rows } = await platform.db.execute<TotalsRow>(sql`
+    with deals as (${deals}), levels (commodity_id, variety, state, district, date, level) as (
+      ${await levelsOf(platform, deals)}
     ), totals as (
       select ${byMember ? sql`member_id` : sql`null::uuid`} as member_id,
         ${byMember && !query.commodityId ? sql`null::uuid` : sql`commodity_id`} as commodity_id,
@@ -65,7 +77,7 @@ export async function readTurnover(db: Database, admin: Caller, query: TurnoverQ
         sum(quantity) filter (where level is not null) as compared_quantity,
         sum(paise) filter (where level is not null) as compared_paise,
         sum(quantity * level) as paise_at_level
-      from deals left join levels using (commodity_id, date)
+      from deals left join levels using (commodity_id, variety, state, district, date)
       group by 1, 2, side, unit
     )
     select commodity_id as "commodityId", member_id as "memberId", ${nameUnlessHidden} as "memberName", side, unit,

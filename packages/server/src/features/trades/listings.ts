@@ -7,13 +7,13 @@ import type { Reader } from './access';
 import type { TraderRow } from './traders';
 
 import { and, eq, exists } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 
 import { FULFILMENT_TERMS } from '@tarazu/domain/deliveries';
 import { orNotFound } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { isLevelFresh, statusOn, untakenQuantity } from '@tarazu/domain/trades';
-import { currentLevels } from '#features/prices';
+import { statusOn, untakenQuantity } from '@tarazu/domain/trades';
+import { localLevels } from '#features/prices';
 import { todayOn } from '#platform';
 import { users } from '#schema/accounts';
 import { tradeDocuments, trades, watchItems } from '#schema/trades';
@@ -73,14 +73,15 @@ export async function tradePresenter(
   listings: Listing[],
 ): Promise<(listing: Listing) => Trade> {
   const today = todayOn(platform);
-  const levels = await currentLevels(
-    platform.db,
-    listings.map(({ trade }) => trade.commodityId),
+  const found = await localLevels(
+    platform,
+    listings.map(({ trade }) => ({ ...trade, date: today })),
   );
+  const levels = new Map(listings.map(({ trade }, index) => [trade.id, found[index]]));
 
   return ({ trade, owner, documentCount, watched }) => {
     const isInsider = isOnEitherSide(reader, trade);
-    const level = levels.get(trade.commodityId);
+    const level = levels.get(trade.id);
     return {
       ...pick(trade, ['id', 'ownerId', 'side', 'commodityId', 'quantity', 'unit', 'agreedQuantity', 'termsVersion']),
       ...pick(trade, ['variety', 'grade', 'specsNote', ...FULFILMENT_TERMS, 'inParts', 'minQuantity', 'partOfId']),
@@ -91,7 +92,8 @@ export async function tradePresenter(
       byBroker: trade.onBehalfOf !== null,
       pricePerUnit: toRupees(trade.pricePerUnit),
       standardPrice: toRupees(trade.standardPrice),
-      mandiLevel: level && isLevelFresh(level.date, today) ? toRupees(level.price) : null,
+      mandiLevel: level ? toRupees(level.price) : null,
+      levelSource: level ? omit(level, ['price']) : null,
       previousPrice: toRupees(trade.previousPrice),
       priceChangedAt: trade.priceChangedAt?.toISOString() ?? null,
       status: statusOn(today, trade),

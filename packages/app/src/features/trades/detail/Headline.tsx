@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
 import { isLive, levelPerUnit, sideOf, totalValue } from '@tarazu/domain/trades';
-import { joinFacts, useFormat, useT } from '#i18n';
+import { joinFacts, useWords } from '#i18n';
 import { router } from '#state';
 import { Badge, Divider, ListRow, Row, SideBadge, space, Stack, Stat, TradeStatusBadge } from '#ui';
-import { againstMandi } from '../shared/words';
+import { againstMandi, levelName } from '../shared/words';
 
 export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const { unit, previousPrice, priceChangedAt, mandiLevel } = trade;
+  const words = useWords();
+  const { t, format } = words;
+  const { unit, previousPrice, priceChangedAt, mandiLevel, levelSource } = trade;
   const mySide = trade.myParty && sideOf(trade.myParty, trade.side);
   const isAgreed = trade.agreedPrice !== null;
   const price = trade.agreedPrice ?? trade.pricePerUnit;
@@ -47,12 +47,18 @@ export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
         </Row>
       </Stack>
       <Divider />
-      {mandiLevel !== null && isLive(trade.status) && (
+      {mandiLevel !== null && levelSource && isLive(trade.status) && (
         <ListRow
           icon="chart-line"
-          title={againstMandi(t, trade.standardPrice, mandiLevel)}
-          subtitle={t('trades.mandi.explained', { price: format.price(levelPerUnit(mandiLevel, unit), unit) })}
-          onPress={() => router.open('CommodityDetail', { commodityId: trade.commodityId })}
+          title={againstMandi(words, trade.standardPrice, mandiLevel, levelSource)}
+          subtitle={`${levelName(words, levelSource)}: ${format.price(levelPerUnit(mandiLevel, unit), unit)}`}
+          onPress={() =>
+            router.open('CommodityDetail', {
+              commodityId: trade.commodityId,
+              mandiId: levelSource.mandi.id,
+              ...(levelSource.variety && { variety: levelSource.variety }),
+            })
+          }
         />
       )}
     </>

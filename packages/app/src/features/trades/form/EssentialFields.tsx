@@ -9,23 +9,24 @@ import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useT } from '#i18n';
-import { usePriceSummary } from '#queries/prices';
+import { useLocalLevel, usePriceSummary } from '#queries/prices';
 import { today } from '#state';
-import { ChoiceField, NumberField, Row, Stack } from '#ui';
+import { ChoiceField, NumberField, Row, Stack, useDebounced } from '#ui';
 import { PriceCheck } from '../shared/PriceCheck';
 
-function useMandiLevel(commodityId: string | undefined): Rupees | null {
+function useAllIndiaLevel(commodityId: string | undefined): Rupees | null {
   const { data } = usePriceSummary({ commodityId });
   return data?.level && data.spot && isLevelFresh(data.spot.date, today()) ? data.level.price : null;
 }
 
 export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?: boolean }): ReactElement {
   const t = useT();
-  const [commodityId, unit = 'quintal', quantity, price] = useWatch({
+  const [commodityId, unit = 'quintal', quantity, price, variety, state, district] = useWatch({
     control: form.control,
-    name: ['commodityId', 'unit', 'quantity', 'pricePerUnit'],
+    name: ['commodityId', 'unit', 'quantity', 'pricePerUnit', 'variety', 'state', 'district'],
   });
-  const mandiLevel = useMandiLevel(commodityId);
+  const level = useLocalLevel(commodityId, { state, district, variety: useDebounced(variety) ?? undefined });
+  const allIndiaLevel = useAllIndiaLevel(commodityId);
   const units = UNITS.filter((choice) => unitsConvert(choice, unit));
   const shortUnit = t(`unitsShort.${unit}`);
 
@@ -72,7 +73,14 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
           options={units.map((choice) => ({ value: choice, label: t(`units.${choice}`) }))}
         />
       )}
-      <PriceCheck price={price} quantity={quantity} unit={unit} mandiLevel={mandiLevel} />
+      <PriceCheck
+        price={price}
+        quantity={quantity}
+        unit={unit}
+        mandiLevel={level?.price ?? null}
+        levelSource={level}
+        allIndiaLevel={allIndiaLevel}
+      />
     </Stack>
   );
 }

@@ -3,7 +3,7 @@ import type { Trade } from '@tarazu/domain/trades';
 import { memo } from 'react';
 
 import { useDistrictName, usePlaceName } from '#features/catalogue';
-import { joinFacts, useFormat, useT } from '#i18n';
+import { joinFacts, useWords } from '#i18n';
 import { useUser } from '#state';
 import { Icon, Rating, Row, Text, TradeStatusBadge } from '#ui';
 import { TradeRow } from '../shared/TradeRow';
@@ -11,8 +11,8 @@ import { againstMandi } from '../shared/words';
 import { WatchStar } from '../watchlist/WatchStar';
 
 export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {
-  const t = useT();
-  const format = useFormat();
+  const words = useWords();
+  const { t, format } = words;
   const user = useUser();
   const placeName = usePlaceName();
   const districtName = useDistrictName();
@@ -23,8 +23,11 @@ export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {
       trade={trade}
       facts={joinFacts(format.quantity(trade.quantity, trade.unit), place)}
       priceNote={
-        trade.mandiLevel !== null && (
-          <Text variant="caption">{againstMandi(t, trade.standardPrice, trade.mandiLevel)}</Text>
+        trade.mandiLevel !== null &&
+        trade.levelSource && (
+          <Text variant="caption" align="right">
+            {againstMandi(words, trade.standardPrice, trade.mandiLevel, trade.levelSource)}
+          </Text>
         )
       }
       action={!isMine && <WatchStar trade={trade} />}

@@ -71,7 +71,13 @@ export function OfferSheet({ trade, thread, onClose }: OfferSheetProps): ReactEl
           </Row>
         )}
       </Stack>
-      <PriceCheck price={price} quantity={quantity} unit={unit} mandiLevel={trade.mandiLevel} />
+      <PriceCheck
+        price={price}
+        quantity={quantity}
+        unit={unit}
+        mandiLevel={trade.mandiLevel}
+        levelSource={trade.levelSource}
+      />
       <TextField form={form} name="message" label={t('trades.offer.note')} optional />
       {!thread && <ClientField form={form} name="onBehalfOf" />}
     </FormSheet>

@@ -59,7 +59,7 @@ export const organisations = {
     comparedDeals: 'Deals with a mandi level',
     partlyCompared: '{{compared}} of {{deals}} deals',
     method:
-      'Each deal is set against the all-India 7-day mandi level on the day it was agreed, weighted by quantity. Green is in your favour. Quality and freight are not allowed for.',
+      'Each deal is set against the same variety’s price at the nearest mandi in the week it was agreed, weighted by quantity. Green is in your favour. Quality and freight are not allowed for.',
     export: 'Export CSV',
     empty: 'No deals in this period',
     emptyHint: 'Deals count on the day they are agreed. Try a longer period.',

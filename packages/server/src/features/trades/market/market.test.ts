@@ -68,13 +68,16 @@ test("a litre commodity's ranges are in litres", async () => {
   expect(await list({ commodityId: await commodityId(reader, 'Milk'), maxPrice: 60 })).toEqual(['milk']);
 });
 
-test('a card carries the mandi level in the same unit as its own price, unless the level is old', async () => {
+test("a card carries its variety's level at the nearest mandi, by name, unless that is old", async () => {
   const mandi = await addMandi(server);
   await loadPrices(server, [
-    priceRow(await commodityId(reader, 'Mustard'), mandi, server.today(), 5650),
-    priceRow(await commodityId(reader, 'Wheat'), mandi, addDays(server.today(), -31), 2400),
+    priceRow(await commodityId(reader, 'Mustard'), mandi, server.today(), 5650, { variety: 'Pusa bold' }),
+    priceRow(await commodityId(reader, 'Mustard'), mandi, server.today(), 7000, { variety: 'Yellow' }),
+    priceRow(await commodityId(reader, 'Wheat'), mandi, addDays(server.today(), -7), 2400, { variety: 'Sharbati' }),
   ]);
-  expect((await reader.get('/trades?q=pusa')).items).toMatchObject([{ standardPrice: 5700, mandiLevel: 5650 }]);
+  expect((await reader.get('/trades?q=pusa')).items).toMatchObject([
+    { standardPrice: 5700, mandiLevel: 5650, levelSource: { mandi: { id: mandi } } },
+  ]);
   expect((await reader.get('/trades?q=sharbati')).items).toMatchObject([{ mandiLevel: null }]);
 });
 
