@@ -46,3 +46,9 @@ export async function newDevice(browser: Browser, origin: string, device: Device
   });
   return context.newPage();
 }
+
+/** Resolves once the service worker has every screen. */
+export async function waitForOfflineCopy(page: Page): Promise<void> {
+  const isIncomplete = "navigator.serviceWorker.controller?.state !== 'activated' || caches.has('incomplete')";
+  while (await page.evaluate(isIncomplete)) await page.waitForTimeout(200);
+}

@@ -7,7 +7,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { startTestServer } from '@tarazu/server/test/harness';
 import { MIDNIGHT_MARGIN_MS, waitOutMidnight } from '@tarazu/server/test/midnight';
-import { newDevice, SIZES } from './browser';
+import { newDevice, SIZES, waitForOfflineCopy } from './browser';
 
 export { expect, SIZES };
 
@@ -55,9 +55,7 @@ export const test = base.extend<Fixtures>({
           complaints.push(message.text());
       });
       await page.goto(path.replace(/^\//, ''));
-      if (device.serviceWorker) {
-        await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
-      }
+      if (device.serviceWorker) await waitForOfflineCopy(page);
       return page;
     });
 

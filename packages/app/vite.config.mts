@@ -10,9 +10,17 @@ const LARGE_PACKAGES = /node_modules\/pdfjs-dist\//;
 // On a weak network each further request costs more than its bytes, so what the first screen needs comes in few files.
 const FIRST_FILES = [
   { name: 'start', tags: ['$initial' as const] },
-  { name: 'shared', test: /domain\/src\/input\/|src\/ui\/(controls|data|feedback|layout|sheets)\// },
-  { name: (id: string) => id.match(/languages\/(\w+)\/(screens|shared)\//)?.[1] },
-  { name: 'prices', test: /\/PricesScreen\.tsx$/ },
+  { debugName: 'opening texts', name: (id: string) => id.match(/languages\/(\w+)\/(screens\/opening|shared)/)?.[1] },
+  { debugName: 'other texts', name: (id: string) => id.match(/languages\/(\w+)\/screens\//)?.[1]?.concat('-rest') },
+  {
+    name: 'common',
+    test: /ui\/(controls\/|layout\/|Logo)|queries\/accounts|domain\/src\/(money|places\/(states|names)|input\/pageSizes)/,
+  },
+  { name: 'schemas', test: /domain\/src\/input\// },
+  { name: 'home', test: /\/(Navigator|PricesScreen)\.tsx$/ },
+  { name: 'forms', test: /src\/ui\/form\/(useForm|TypedFields|SubmitButton)\./ },
+  { name: 'signIn', test: /\/SignInScreen\.tsx$/ },
+  { name: 'commodity', test: /\/CommodityDetailScreen\.tsx$/ },
 ];
 
 const offlineCopy = VitePWA({
@@ -28,21 +36,13 @@ const offlineCopy = VitePWA({
       { src: 'icon-maskable.png', sizes: '512x512', purpose: 'maskable' },
     ],
   },
-  workbox: {
-    // A new release is served from the next start on. An open page is never reloaded under its user.
-    skipWaiting: true,
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    // Every screen is fetched ahead. pdf.js runs to megabytes, so it is kept only once used.
-    globPatterns: ['**/*.{html,js}'],
-    globIgnores: ['assets/large/*', 'assets/*pdf*'],
-    runtimeCaching: [
-      {
-        urlPattern: /\/app\/assets\//,
-        handler: 'CacheFirst',
-        options: { cacheName: 'used-assets', expiration: { maxEntries: 20 } },
-      },
-    ],
+  strategies: 'injectManifest',
+  srcDir: 'offline',
+  filename: 'sw.ts',
+  injectManifest: {
+    globPatterns: ['index.html', 'assets/**'],
+    maximumFileSizeToCacheInBytes: 1e8,
+    rollupFormat: 'iife',
   },
 });
 
@@ -57,6 +57,11 @@ export default defineConfig({
     chunkSizeWarningLimit: 1500,
     assetsInlineLimit: 0,
     rolldownOptions: {
+      treeshake: {
+        // Most schemas describe replies, and only the server reads them.
+        manualPureFunctions: ['z'],
+        moduleSideEffects: [{ test: /@react-navigation\/(core|routers)\//, sideEffects: false }],
+      },
       output: {
         codeSplitting: { groups: FIRST_FILES },
         chunkFileNames: ({ moduleIds }) =>

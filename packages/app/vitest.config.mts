@@ -3,15 +3,12 @@ import { defineConfig } from 'vitest/config';
 import { reactNativeWeb } from './web/reactNativeWeb.mts';
 
 // Node would load these packages' CommonJS builds, which ask for the phone's React Native.
-const moduleBuilds = [
-  'react-native-safe-area-context',
-  'react-native-screens',
-  'react-native-svg',
-  '@react-native-community/netinfo',
-].map((name) => ({
-  find: new RegExp(`^${name}$`),
-  replacement: `${name}/lib/module`,
-}));
+const moduleBuilds = ['react-native-safe-area-context', 'react-native-screens', '@react-native-community/netinfo'].map(
+  (name) => ({
+    find: new RegExp(`^${name}$`),
+    replacement: `${name}/lib/module`,
+  }),
+);
 
 /** These run the app's logic in Node against the real server. */
 const SERVER_TESTS = 'src/**/*.server.test.ts';

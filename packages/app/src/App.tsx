@@ -8,20 +8,21 @@ import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient, restoreQueries } from './api';
-import { loadLanguage, WordsProvider } from './i18n';
-import { Gate } from './navigation/Gate';
+import { loadOpeningTexts, WordsProvider } from './i18n';
+import { Gate, loadBehindGate } from './navigation/Gate';
 import { CrashScreen, reloadPage } from './navigation/LazyScreen';
 import { crashReports } from './platform/crashes';
 import { hideLaunchScreen } from './platform/launch';
+import { overLink } from './platform/traffic';
 import { $themeChoice, restoreSession } from './state';
 import { ErrorBoundary, ThemeContext, THEMES, ToastHost } from './ui';
 
 const RESTART_WAIT_MS = 5000;
 
-/** Reads only the device, so the app opens as quickly with no network as with one. */
+/** Asks the API for nothing, so the app opens as quickly with no network as with one. */
 const prepare = once(async () => {
   await restoreSession();
-  await Promise.all([loadLanguage(), restoreQueries().catch(crashReports.report)]);
+  await overLink(Promise.all([loadOpeningTexts(), loadBehindGate(), restoreQueries().catch(crashReports.report)]));
 });
 
 /** A browser can lose the network before it has the texts, and then has no words to say so with. */

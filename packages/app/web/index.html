@@ -27,8 +27,16 @@
       #root {
         display: flex;
       }
-      #root:empty {
-        background: url('/icon.svg') center / 72px no-repeat;
+      #launch {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 16px;
+        font:
+          600 22px system-ui,
+          sans-serif;
       }
       /* A list keeps its rows in the screen's column, but the wheel scrolls it from the margins too. */
       main {
@@ -48,6 +56,10 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="launch">
+      <img src="/icon.svg" width="72" height="72" alt="" />
+      <span>Tarazu · <span lang="hi">तराज़ू</span></span>
+    </div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -17,4 +17,4 @@ export {
 } from './queries';
 export { fetchWithin, json } from './request';
 export { restoreQueries } from './savedQueries';
-export { openSocket, useFollowNegotiation, useLiveEvent, useOnConnect } from './socket';
+export { holdEvents, openSocket, useFollowNegotiation, useLiveEvent, useOnConnect } from './socket';

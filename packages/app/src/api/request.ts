@@ -5,6 +5,7 @@ import { withTimeout } from 'es-toolkit';
 import { APP_VERSION_HEADER } from '@tarazu/domain/live';
 import { version } from '#package';
 import { $online, recheckConnection } from '#platform/network';
+import { overLink } from '#platform/traffic';
 import { $isOutdated, $language, $session, endSession } from '#state';
 import { ApiError, NetworkError } from './errors';
 
@@ -26,7 +27,7 @@ export async function exchange(transmit: (headers: Record<string, string>) => Pr
     'accept-language': $language.get(),
     ...(token && { authorization: `Bearer ${token}` }),
   };
-  const response = await transmit(headers).catch((cause: unknown) => {
+  const response = await overLink(transmit(headers)).catch((cause: unknown) => {
     throw new NetworkError(cause);
   });
   // A late reply must not reach the next user's screens or cache.
@@ -82,7 +83,7 @@ export interface JsonReply<Body> {
 export async function json<Body>(call: JsonReply<Body> | Promise<JsonReply<Body>>): Promise<Body> {
   const response = await call;
   try {
-    return await withTimeout(() => response.json(), TIMEOUT_MS);
+    return await overLink(withTimeout(() => response.json(), TIMEOUT_MS));
   } catch (cause) {
     throw new NetworkError(cause);
   }

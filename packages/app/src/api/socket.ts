@@ -13,7 +13,20 @@ import { $session, endSession } from '#state';
 const eventListeners = new Set<(event: LiveEvent) => void>();
 const connectListeners = new Set<() => void>();
 const followed = new Set<{ negotiationId: string }>();
+const undelivered: LiveEvent[] = [];
+let isHolding = false;
 let current: ReconnectingSocket | undefined;
+
+function deliver(): void {
+  if (isHolding) return;
+  for (const event of undelivered.splice(0)) eventListeners.forEach((listener) => listener(event));
+}
+
+/** Keeps events back while those who listen for them are still loading. */
+export function holdEvents(shouldHold: boolean): void {
+  isHolding = shouldHold;
+  deliver();
+}
 
 function subscribe(negotiationId: string): void {
   current?.send(JSON.stringify({ type: 'subscribe', negotiationId }));
@@ -43,8 +56,8 @@ export function openSocket(token: string, onReconnect: () => void): () => void {
     connectListeners.forEach((listener) => listener());
   });
   socket.addEventListener('message', ({ data }) => {
-    const event = JSON.parse(data) as LiveEvent;
-    eventListeners.forEach((listener) => listener(event));
+    undelivered.push(JSON.parse(data) as LiveEvent);
+    deliver();
   });
   socket.addEventListener('close', ({ code }) => {
     wasDropped = true;
@@ -62,6 +75,7 @@ export function openSocket(token: string, onReconnect: () => void): () => void {
     stopWatchingNetwork();
     stopWatchingApp();
     socket.close();
+    undelivered.length = 0;
   };
 }
 

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { i18next } from '@tarazu/domain/languages';
 import { $language, useToday } from '#state';
 import { createFormat } from './format';
-import { translate } from './translate';
+import { blankUntilLoaded, translate } from './translate';
 
 /** One language's wording. What is shared with a party may be in another language than the screen. */
 export interface Words {
@@ -30,7 +30,7 @@ export function WordsProvider({ children }: { children: ReactNode }): ReactEleme
   // New words each day draw every screen again, which turns its "Today" into "Yesterday".
   const today = useToday();
   const words = useMemo(
-    () => ({ ...createWords(t as Translate, i18n.language as Language), today }),
+    () => ({ ...createWords(blankUntilLoaded(t as Translate), i18n.language as Language), today }),
     [t, i18n.language, today],
   );
   return <WordsContext value={words}>{children}</WordsContext>;

@@ -1,15 +1,37 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { Loader } from '#features';
 
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from '@nanostores/react';
+import { compact, delay, noop } from 'es-toolkit';
 
-import { openSocket, queryClient } from '#api';
+import { holdEvents, openSocket, queryClient } from '#api';
+import { isOnDevice } from '#platform/launch';
+import { whenOnline } from '#platform/network';
+import { whenLinkIsSpare } from '#platform/traffic';
 import { useFreshUser } from '#queries/accounts';
 import { $session } from '#state';
 import { ErrorBoundary } from '#ui';
 import { FEATURES } from './registry';
-import { useLoaded } from './useLoaded';
+import { loadPart, useLoaded } from './useLoaded';
+
+const WORKERS = compact(FEATURES.map(({ whileSignedIn }) => whileSignedIn));
+/** A request that hangs must not keep the books from syncing. */
+const PATIENCE_MS = 10_000;
+
+/** One at a time, between the user's own requests. */
+async function loadWorkers(): Promise<void> {
+  const patience = new AbortController();
+  const outOfPatience = delay(PATIENCE_MS, patience).catch(noop);
+  for (const load of WORKERS) {
+    await Promise.race([whenLinkIsSpare(), outOfPatience]);
+    // A browser would remember the failed download until the page is loaded again.
+    if (!isOnDevice()) await whenOnline();
+    // Its `Worker` tries again.
+    await loadPart(load).catch(noop);
+  }
+  patience.abort();
+}
 
 function Worker({ load }: { load: Loader<ComponentType> }): ReactElement {
   const { part: Loaded } = useLoaded(load);
@@ -22,7 +44,9 @@ export function Background(): ReactElement {
   useEffect(() => (token ? openSocket(token, () => void queryClient.invalidateQueries()) : undefined), [token]);
   useFreshUser();
 
-  return (
-    <>{FEATURES.map(({ whileSignedIn }, index) => whileSignedIn && <Worker key={index} load={whileSignedIn} />)}</>
-  );
+  const [hasWorkers, setHasWorkers] = useState(false);
+  useEffect(() => void loadWorkers().then(() => setHasWorkers(true)), []);
+  useEffect(() => holdEvents(!hasWorkers), [hasWorkers]);
+
+  return <>{hasWorkers && WORKERS.map((load, index) => <Worker key={index} load={load} />)}</>;
 }

@@ -2,13 +2,20 @@ import type { ReactElement } from 'react';
 
 import { useEffect } from 'react';
 import { useStore } from '@nanostores/react';
+import { noop } from 'es-toolkit';
 
 import { $endedBy, $session, hasProfile } from '#state';
-import { ConfirmHost } from '#ui';
 import { $isPasskeyOffered, signInScreens } from '../features/accounts/screens';
+import { forgetAddress, useWaitingLink } from './address';
 import { LazyScreen } from './LazyScreen';
-import { forgetAddress, useWaitingLink } from './linking';
-import { Navigator } from './Navigator';
+import { loadPart } from './useLoaded';
+
+const signedIn = { navigator: () => import('./Navigator') };
+
+/** Fetches what the gate is about to show while the launch screen is still up. If that fails, the gate says so. */
+export function loadBehindGate(): Promise<void> {
+  return loadPart($session.get() ? signedIn.navigator : signInScreens.signIn, true).catch(noop);
+}
 
 /** Sign-in stands outside the navigator, so a link that was followed while signed out still opens afterwards. */
 export function Gate(): ReactElement {
@@ -20,13 +27,8 @@ export function Gate(): ReactElement {
   }, [hasSignedOut]);
   useWaitingLink();
 
-  if (!user) return <LazyScreen key="signIn" load={signInScreens.signIn} props={{}} />;
+  if (!user) return <LazyScreen key="signIn" isOpening load={signInScreens.signIn} props={{}} />;
   if (!hasProfile(user)) return <LazyScreen key="newUser" load={signInScreens.newUser} props={{}} />;
   if (isPasskeyOffered) return <LazyScreen key="passkeyOffer" load={signInScreens.passkeyOffer} props={{}} />;
-  return (
-    <>
-      <Navigator />
-      <ConfirmHost />
-    </>
-  );
+  return <LazyScreen key="navigator" isOpening load={signedIn.navigator} props={{}} />;
 }

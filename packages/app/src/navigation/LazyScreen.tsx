@@ -27,11 +27,12 @@ export function CrashScreen({ onRetry }: { onRetry?: () => void }): ReactElement
 
 interface LazyScreenProps<Props> {
   load: Loader<ComponentType<Props>>;
+  isOpening?: boolean;
   props: Props;
 }
 
-export function LazyScreen<Props extends object>({ load, props }: LazyScreenProps<Props>): ReactElement {
-  const { part: Loaded, hasFailed } = useLoaded(load);
+export function LazyScreen<Props extends object>({ load, isOpening, props }: LazyScreenProps<Props>): ReactElement {
+  const { part: Loaded, hasFailed } = useLoaded(load, isOpening);
   const isOnline = useIsOnline();
   if (Loaded) {
     return (

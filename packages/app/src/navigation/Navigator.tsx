@@ -4,21 +4,17 @@ import type { ScreenName } from '#state';
 import type { Theme } from '#ui';
 
 import { useMemo } from 'react';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useT } from '#i18n';
+import { RootStack, Tabs } from '#platform/navigators';
 import { connectRouter, HOME, navigationRef, TABS } from '#state/router';
-import { Row, Stack, useIsWide, useTheme } from '#ui';
+import { ConfirmHost, Row, Stack, useIsWide, useTheme } from '#ui';
 import { Background } from './Background';
 import { linking, routeOf } from './linking';
 import { SCREENS, STACK_SCREEN_NAMES } from './registry';
-import { RoutedScreen, TabScene } from './RoutedScreen';
+import { RoutedScreen } from './RoutedScreen';
 import { BottomBar, SideRail } from './TabBar';
-
-const RootStack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 function Home(): ReactElement {
   const isWide = useIsWide();
@@ -26,7 +22,6 @@ function Home(): ReactElement {
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={({ state }) => !isWide && <BottomBar current={state.routes[state.index]?.name} />}
     >
       {TABS.map((name) => (
@@ -59,30 +54,33 @@ function navigationTheme({ name, colors }: Theme): NavigationTheme {
   };
 }
 
-export function Navigator(): ReactElement {
+export default function Navigator(): ReactElement {
   const t = useT();
   const theme = useTheme();
   const pageTitle = (name = ''): string =>
     (name in SCREENS ? `${t(SCREENS[name as ScreenName].title)} · ` : '') + t('app.name');
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      linking={linking}
-      theme={useMemo(() => navigationTheme(theme), [theme])}
-      documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
-      onReady={() => connectRouter(routeOf)}
-    >
-      <RootStack.Navigator
-        screenOptions={{ headerShown: false }}
-        layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}
+    <>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={linking}
+        theme={useMemo(() => navigationTheme(theme), [theme])}
+        documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
+        onReady={() => connectRouter(routeOf)}
       >
-        <RootStack.Screen name={HOME} component={Home} />
-        {STACK_SCREEN_NAMES.map((name) => (
-          <RootStack.Screen key={name} name={name} component={RoutedScreen} />
-        ))}
-      </RootStack.Navigator>
-      <Background />
-    </NavigationContainer>
+        <RootStack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}
+        >
+          <RootStack.Screen name={HOME} component={Home} />
+          {STACK_SCREEN_NAMES.map((name) => (
+            <RootStack.Screen key={name} name={name} component={RoutedScreen} />
+          ))}
+        </RootStack.Navigator>
+        <Background />
+      </NavigationContainer>
+      <ConfirmHost />
+    </>
   );
 }

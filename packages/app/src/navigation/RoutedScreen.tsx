@@ -3,15 +3,14 @@ import type { ReactElement } from 'react';
 import type { ScreenName } from '#state';
 
 import { useMemo } from 'react';
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { useT } from '#i18n';
 import { useUser } from '#state';
 import { isTab } from '#state/router';
 import { EmptyState, Screen, ScreenPlaceContext } from '#ui';
 import { LazyScreen } from './LazyScreen';
-import { SCREENS } from './registry';
+import { OPENING_SCREENS, SCREENS } from './registry';
 
 const NO_PARAMS = {};
 
@@ -30,7 +29,11 @@ export function RoutedScreen(): ReactElement {
   return (
     <ScreenPlaceContext value={place}>
       {!allows || allows(user) ? (
-        <LazyScreen load={load} props={{ params, setParams }} />
+        <LazyScreen
+          load={load}
+          isOpening={OPENING_SCREENS.includes(name as ScreenName)}
+          props={{ params, setParams }}
+        />
       ) : (
         <Screen>
           <EmptyState icon="lock" title={t('states.unavailableTitle')} message={t('states.notAllowed')} />
@@ -39,11 +42,3 @@ export function RoutedScreen(): ReactElement {
     </ScreenPlaceContext>
   );
 }
-
-/** A browser only stacks the other tabs behind the current one, where the keyboard would still reach them. */
-export function TabScene({ children }: { children: ReactElement }): ReactElement {
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={isHidden ? styles.hidden : styles.shown}>{children}</View>;
-}
-
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -31,6 +31,9 @@ export const SCREENS = Object.assign({}, ...FEATURES.map((feature) => feature.sc
   ScreenEntry<ScreenName>
 >;
 
+/** These need only the texts that the app starts with. */
+export const OPENING_SCREENS: ScreenName[] = ['Prices', 'CommodityDetail'];
+
 export const STACK_SCREEN_NAMES = (Object.keys(SCREENS) as ScreenName[]).filter((name) => !isTab(name));
 
 /** The tab from which a screen is usually reached. Every feature's staff tools are in Profile's Staff Console. */

@@ -1,2 +1,4 @@
+export * from './categories';
 export * from './inputs';
+export * from './names';
 export * from './records';

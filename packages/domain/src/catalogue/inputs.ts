@@ -4,7 +4,7 @@ import { idField, MAX_NAME_LENGTH, nameField, pageQuerySchema, textField } from 
 import { rule } from '../messages';
 import { districtField, stateField } from '../places';
 import { UNITS } from '../units';
-import { COMMODITY_CATEGORIES } from './records';
+import { COMMODITY_CATEGORIES } from './categories';
 
 const MAX_OTHER_NAMES = 40;
 

@@ -1,4 +1,5 @@
 export * from './fields';
 export * from './issues';
+export * from './pageSizes';
 export * from './paging';
 export * from './typedNumber';

@@ -1,9 +1,7 @@
 import * as z from 'zod';
 
 import { textField } from './fields';
-
-const DEFAULT_PAGE_SIZE = 30;
-export const MAX_PAGE_SIZE = 200;
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './pageSizes';
 
 export interface Page<Item> {
   items: Item[];

@@ -1,11 +1,11 @@
-import { flattenObject } from 'es-toolkit';
+import { flattenObject, omit } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
 import { BASE_LANGUAGE, LANGUAGES, LOCALES } from '../format';
 import { Refusal } from '../messages';
 
 async function textsOf(language) {
-  const parts = await Promise.all(Object.values(LOCALES[language].texts).map((load) => load()));
+  const parts = await Promise.all(Object.values(omit(LOCALES[language].texts, ['opening'])).map((load) => load()));
   return parts.flatMap((part) => Object.entries(flattenObject({ ...part })));
 }
 

@@ -1,4 +1,5 @@
 import type * as screens from './en/screens';
+import type * as opening from './en/screens/opening';
 import type * as server from './en/server';
 import type * as shared from './en/shared';
 
@@ -9,6 +10,8 @@ export type SharedTexts = typeof shared;
 
 export interface Texts {
   screens: ScreenTexts;
+  /** The part of `screens` that the app starts with. */
+  opening: typeof opening;
   server: ServerTexts;
   /** What both the app and the server say. */
   shared: SharedTexts;

@@ -13,3 +13,7 @@ export type State = (typeof STATES)[number];
 export function isState(name: string): name is State {
   return STATES.includes(name as State);
 }
+
+export function knownState(name: string | null | undefined): State | undefined {
+  return STATES.find((state) => state === name);
+}

@@ -6,12 +6,8 @@ import { ZERO_RUPEES } from '../money';
 import { stateField } from '../places';
 import { UNITS } from '../units';
 import { CROSSING_DIRECTIONS } from './crossing';
-import { isModalInRange, labelKey } from './quotes';
-
-export const MAX_VARIETY_LENGTH = 80;
-export const MAX_PINS = 20;
-export const MAX_PRICE_ALERTS = 50;
-export const MAX_CHART_DAYS = 20_000;
+import { MAX_CHART_DAYS, MAX_VARIETY_LENGTH } from './limits';
+import { isModalInRange } from './quotes';
 
 const MAX_SEARCH_LENGTH = 100;
 const MAX_SEASON_LENGTH = 40;
@@ -54,11 +50,6 @@ export const priceSelectionQuerySchema = z.object({
 
 export const priceSelectionSchema = priceSelectionQuerySchema.extend({ commodityId: idField });
 export type PriceSelection = z.infer<typeof priceSelectionSchema>;
-
-/** Equal for selections that mean the same prices. */
-export function selectionKey({ commodityId, mandiId, variety }: PriceSelection): string {
-  return JSON.stringify([commodityId, mandiId, variety && labelKey(variety)]);
-}
 
 export const latestPricesQuerySchema = pageQuerySchema.extend({
   ...priceSelectionSchema.partial().shape,

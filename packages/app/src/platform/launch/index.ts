@@ -1,2 +1,3 @@
 /** Takes the phone's launch screen away. Call it once the first screen is ready. */
 export { hideLaunchScreen } from './launchScreen';
+export { isOnDevice } from './isOnDevice';

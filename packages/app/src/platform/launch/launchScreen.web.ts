@@ -1,2 +1,4 @@
-/** In a browser, React's first render replaces whatever the page showed before it. */
-export function hideLaunchScreen(): void {}
+/** It is part of web/index.html, so that it shows before any script has arrived. */
+export function hideLaunchScreen(): void {
+  document.getElementById('launch')?.remove();
+}

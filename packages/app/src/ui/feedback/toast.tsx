@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
 import type { NoticeKind } from './Notice';
 
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 
 import { errorMessage } from '#api';
+import { showToast, ToastOutlet } from '#platform/toasts';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, radius, space } from '../theme';
@@ -21,12 +20,7 @@ let latest: { kind: NoticeKind; message: string; until: number } | undefined;
 
 function showLatest(): void {
   if (!latest || latest.until <= Date.now()) return;
-  Toast.show({
-    type: 'notice',
-    text1: latest.message,
-    props: { kind: latest.kind },
-    visibilityTime: latest.until - Date.now(),
-  });
+  showToast(<ToastCard kind={latest.kind} message={latest.message} />, latest.until - Date.now());
 }
 
 function show(kind: NoticeKind, message: string): void {
@@ -42,29 +36,22 @@ export const toast = {
   error: (error: unknown): void => show('error', typeof error === 'string' ? error : errorMessage(error)),
 };
 
-function ToastCard({
-  text1,
-  props: { kind },
-  isVisible,
-}: ToastConfigParams<{ kind?: NoticeKind }>): ReactElement | null {
+function ToastCard({ kind, message }: { kind: NoticeKind; message: string }): ReactElement {
   const styles = useStyles();
-  if (!isVisible || !kind) return null;
   return (
     <View role={kind === 'error' ? 'alert' : 'status'} style={styles.toast}>
       <Icon name={NOTICE_KINDS[kind].icon} tone={NOTICE_KINDS[kind].tone} />
-      <Text variant="label">{text1}</Text>
+      <Text variant="label">{message}</Text>
     </View>
   );
 }
-
-const config: ToastConfig = { notice: (params) => <ToastCard {...params} /> };
 
 /** The app has one, and so has each open sheet, since a sheet covers all that is outside it. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   // A toast raised as its sheet closes moves to the host underneath.
   useEffect(() => showLatest, []);
-  return <Toast config={config} type="notice" swipeable={false} topOffset={insets.top + BELOW_TITLE_BAR} />;
+  return <ToastOutlet top={insets.top + BELOW_TITLE_BAR} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import type { SheetHandle } from './useExit';
 
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 import {
-  Animated,
-  Easing,
   Keyboard,
   KeyboardAvoidingView,
   Modal,
@@ -16,15 +14,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '#i18n';
+import { RisingView } from '#platform/motion';
 import { IconButton } from '../controls/IconButton';
 import { ToastHost } from '../feedback/toast';
 import { Scroller } from '../layout/Scroller';
 import { Text } from '../Text';
 import { makeStyles, radius, space, useIsWide } from '../theme';
 import { useExit } from './useExit';
-
-const RISE_DISTANCE = 32;
-const RISE_MS = 140;
 
 export interface SheetFrameProps {
   title: string;
@@ -61,18 +57,6 @@ export function SheetFrame({
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
 
-  const [translateY] = useState(() => new Animated.Value(RISE_DISTANCE));
-  useEffect(() => {
-    const rise = Animated.timing(translateY, {
-      toValue: 0,
-      duration: RISE_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    rise.start();
-    return () => rise.stop();
-  }, [translateY]);
-
   return (
     <Modal
       {...exit}
@@ -88,13 +72,8 @@ export function SheetFrame({
           <View style={StyleSheet.absoluteFill} />
         </TouchableWithoutFeedback>
         <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}>
-          <Animated.View
-            style={[
-              styles.sheet,
-              isWide ? styles.wideSheet : { paddingBottom: insets.bottom },
-              !scroll && styles.tall,
-              { transform: [{ translateY }] },
-            ]}
+          <RisingView
+            style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }, !scroll && styles.tall]}
           >
             <View style={styles.head}>
               <Text variant="heading" role="heading" aria-level={2} grow style={styles.title}>
@@ -110,7 +89,7 @@ export function SheetFrame({
               <View style={[styles.fill, padded && styles.padded]}>{children}</View>
             )}
             {!!footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
+          </RisingView>
         </View>
       </KeyboardAvoidingView>
       <ToastHost />

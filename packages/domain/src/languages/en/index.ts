@@ -6,6 +6,7 @@ export const en: Locale = {
   paymentTerms: { delivery: 'On delivery', advance: 'In advance', week: 'Within 7 days', fortnight: 'Within 15 days' },
   texts: {
     shared: () => import('./shared'),
+    opening: () => import('./screens/opening'),
     screens: () => import('./screens'),
     server: () => import('#serverTexts/en'),
   },

@@ -8,6 +8,7 @@ export const hi: Locale = {
   paymentTerms: { delivery: 'डिलीवरी पर', advance: 'एडवांस', week: '7 दिन में', fortnight: '15 दिन में' },
   texts: {
     shared: () => import('./shared'),
+    opening: () => import('./screens/opening'),
     screens: () => import('./screens'),
     server: () => import('#serverTexts/hi'),
   },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ChipProps, Choices, SheetProps } from './Picker';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { stateField } from '@tarazu/domain/places';
+import { knownState } from '@tarazu/domain/places';
 import { useLanguage, useT } from '#i18n';
 import { mandiOptions, rememberMandi, useMandi } from '#queries/catalogue';
 import { useUser } from '#state';
@@ -23,9 +23,9 @@ export function useMandiChoices(value: string | null | undefined, { state, commo
   const placeName = usePlaceName();
   const chosen = useMandi(value ?? undefined);
   const scope = {
-    state: stateField.safeParse(state).data,
+    state: knownState(state),
     commodityId: commodityId ?? undefined,
-    nearState: stateField.safeParse(user.state).data,
+    nearState: knownState(user.state),
     nearDistrict: user.district ?? undefined,
   };
 

@@ -1,0 +1,3 @@
+export function isOnDevice(): boolean {
+  return !!navigator.serviceWorker?.controller;
+}

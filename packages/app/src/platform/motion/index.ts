@@ -1,0 +1,1 @@
+export { RisingView } from './RisingView';

@@ -1,0 +1,1 @@
+export { RootStack, Tabs } from './navigators';

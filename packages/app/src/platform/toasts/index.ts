@@ -1,0 +1,1 @@
+export { showToast, ToastOutlet } from './toasts';
