@@ -83,7 +83,7 @@ test('unsent entries show in a second tab, are hidden from the next user, and wa
   const otherTab = await page.context().newPage();
   await otherTab.goto('books');
   await button(page, /^Test Mill/).click();
-  await page.context().route('**/ledger', (route) => route.abort());
+  await page.context().route('**/ledger/sync*', (route) => route.abort());
   await button(page, 'Gave ₹').click();
   await field(page, 'Amount').fill('10000');
   await button(page, 'Save entry').click();
@@ -120,7 +120,7 @@ test('books that are still on their way to a new phone are not called empty', as
   const user = await server.addUser();
   await addSale(user, { date: server.today() });
   const page = await open({ user, path: 'icon.svg' });
-  const firstFetch = new Promise<Route>((hold) => void page.route('**/ledger/changes*', hold, { times: 1 }));
+  const firstFetch = new Promise<Route>((hold) => void page.route('**/ledger/sync*', hold, { times: 1 }));
   await page.goto('books?view=summary');
   await expect(page.getByText('April to March')).toBeVisible();
   await expect(page.getByText(/^Nothing/)).toBeHidden();
@@ -232,7 +232,7 @@ test('with no signal a broker writes a sauda, shares its note, corrects it and c
 }) => {
   const user = await server.addUser({ name: 'Test Broker', roleType: 'broker' });
   const page = await open({ user, path: 'books' });
-  await page.route('**/saudas', (route) => route.abort());
+  await page.route('**/ledger/sync*', (route) => route.abort());
   await button(page, 'New sauda').click();
   await button(page, 'Save sauda').click();
   await expect(page.getByText('Choose a party')).toHaveCount(2);
@@ -258,7 +258,7 @@ test('with no signal a broker writes a sauda, shares its note, corrects it and c
   await expect(page.getByRole('switch')).toHaveText([/Seller: ₹1,250/, /Buyer: ₹3,625/]);
   await button(page, 'Buyer’s note').click();
   await expect(page.getByTestId('message')).toContainText(
-    /Sauda confirmation no. 1[^]*250 qtl[^]*₹5,800\/qtl[^]*₹3,625/,
+    /Sauda confirmation no. [A-Z]*1\/[^]*250 qtl[^]*₹5,800\/qtl[^]*₹3,625/,
   );
   await expect(page.getByTestId('message')).not.toContainText('₹1,250');
   await confirmWith(page, 'Close');

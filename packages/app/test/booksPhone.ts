@@ -1,6 +1,13 @@
+import type { Step } from '@tarazu/domain/books';
+import type { TestServer } from '@tarazu/server/test/harness';
 import type { BulkStorage } from '#platform/storage';
+import type { QueuedChange } from '../src/features/books/store/queue';
 
+import { randomUUID } from 'node:crypto';
+
+import * as tables from '@tarazu/server/schema/books';
 import { Books } from '../src/features/books/store/books';
+import { findConflict } from '../src/features/books/store/conflicts';
 import { listParties } from '../src/features/books/store/reading';
 import { booksServer } from '../src/features/books/store/server';
 import { withLocalLock } from '../src/platform/storage/localLock';
@@ -32,8 +39,30 @@ export class TestStorage implements BulkStorage {
   }
 }
 
-export function openBooks(user: { id: string; url: string }, storage = new TestStorage()) {
-  return new Books(user.id, storage, booksServer(user.url, user.id));
+export function openBooks(user: { id: string; url: string }, storage = new TestStorage(), bookId = user.id) {
+  const holding = { userId: user.id, bookId };
+  return new Books(holding, storage, booksServer(user.url, holding));
+}
+
+export const record = (books: Books, steps: Step | Step[], replacing?: QueuedChange) =>
+  books.record({ id: randomUUID(), steps: [steps].flat() }, replacing);
+
+export async function keepMine(books: Books, refused: QueuedChange) {
+  await record(books, (await books.read((pages) => findConflict(pages, refused)))!.override, refused);
+}
+
+/** Returns a function that puts the server's books back as they are now. */
+export async function backUp({ platform: { db } }: TestServer) {
+  const { books, refersTo, ...others } = tables;
+  const saved = await Promise.all(
+    [books, ...Object.values(others)].map(
+      async (table) => [table, (await db.select().from(table)) as never[]] as const,
+    ),
+  );
+  return async () => {
+    await db.delete(books);
+    for (const [table, rows] of saved) if (rows.length > 0) await db.insert(table).values(rows);
+  };
 }
 
 export const refusals = (books: Books) => books.$state.get().queue.map(({ refusal }) => refusal?.code);

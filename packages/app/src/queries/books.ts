@@ -1,5 +1,4 @@
-import type { earlierVersionSchema, PartyImport } from '@tarazu/domain/books';
-import type * as z from 'zod';
+import type { BookRecord, EarlierVersion, PartyImport } from '@tarazu/domain/books';
 import type { PagedQuery, Query } from '#api';
 import type { PickedFile } from '#platform/files';
 
@@ -22,20 +21,17 @@ export function useEditionQuery<Data>(edition: number, key: unknown[], read: () 
   });
 }
 
-type Written = { id: string; version: string; pending?: boolean };
-
 /** Disabled for a record that was never changed. */
-export function useEarlierVersions({
-  id,
-  version,
-  pending,
-}: Written): PagedQuery<z.input<typeof earlierVersionSchema>> {
-  const key = ['bookHistory', id, version, !!pending];
-  return useApiPages(key, api.ledger.history[':id'].$get, { param: { id }, query: {} }, { enabled: version !== id });
+export function useEarlierVersions(
+  bookId: string,
+  { id, version, revised, pending }: BookRecord & { pending?: boolean },
+): PagedQuery<EarlierVersion> {
+  const key = ['bookHistory', bookId, id, version, !!pending];
+  return useApiPages(key, api.ledger.history[':id'].$get, { param: { id }, query: { bookId } }, { enabled: !!revised });
 }
 
-export async function importParties(file: PickedFile, dryRun: boolean): Promise<PartyImport> {
+export async function importParties(bookId: string, file: PickedFile, dryRun: boolean): Promise<PartyImport> {
   if (file.size > MAX_PARTY_FILE_BYTES) throw new Refusal('too_large', 'party_file_too_large');
   const fields = { dryRun: String(dryRun) };
-  return partyImportSchema.parse(await upload({ path: '/ledger/parties/import', file, fields }));
+  return partyImportSchema.parse(await upload({ path: `/ledger/parties/import?bookId=${bookId}`, file, fields }));
 }

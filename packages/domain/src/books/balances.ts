@@ -1,28 +1,72 @@
 import type { Day, DayRange } from '../days';
 import type { Paise } from '../money';
+import type { BookRecord } from './engine/records';
 import type { Entry, EntryType } from './entries';
 
 import { partition } from 'es-toolkit';
 
 import { daysBetween } from '../days';
-import { absPaise, addPaise, signedPaise, subtractPaise, sumPaise, ZERO_PAISE } from '../money';
+import { absPaise, addPaise, subtractPaise, sumPaise, ZERO_PAISE } from '../money';
+import { isInRange } from './engine/postings';
+import { compareByDate } from './engine/records';
+import { postingsIfCounted, postingsOf } from './engine/rulebook';
 
-/** How each type moves a party's balance, which is positive when the party owes the user. */
-export const BALANCE_SIGN: Record<EntryType, 1 | 0 | -1> = {
-  sale: 1,
-  payment_out: 1,
-  purchase: -1,
-  payment_in: -1,
-  brokerage: 0,
-  expense: 0,
-};
-
-export function balanceEffect({ type, amount, voided }: Entry): Paise {
-  return signedPaise(voided ? 0 : BALANCE_SIGN[type], amount);
+/** One line of a party's ledger. */
+export interface Line<Source extends BookRecord = BookRecord> {
+  /** Unique within the ledger. A record may make several lines. */
+  key: string;
+  record: Source;
+  date: Day;
+  number: number;
+  type: string;
+  /** What it would do to the balance if it were not void: 0 for brokerage and expenses. */
+  sign: 1 | 0 | -1;
+  /** Never negative. */
+  amount: Paise;
+  /** What it does to the balance, which is positive when the party owes the user. */
+  effect: Paise;
+  /** What the record leaves due beside the balance. */
+  dueBeside: Paise;
+  dueDate?: Day | null;
 }
 
-export function balanceAfter(opening: Paise, entries: readonly Entry[]): Paise {
-  return entries.map(balanceEffect).reduce(addPaise, opening);
+const sumOf = (postings: readonly { amount: Paise }[]): Paise => sumPaise(postings.map(({ amount }) => amount));
+
+function linesOf<Source extends BookRecord>(partyId: string, record: Source): Line<Source>[] {
+  const { id, number, voided } = record;
+  const postings = postingsIfCounted(record);
+  const moving = postings.filter(({ account }) => account === `party:${partyId}`);
+  const beside = postings.filter(({ account }) => account === `due:${partyId}`);
+  const moves = moving.length > 0;
+  return (moves ? moving : [...beside, ...postings].slice(0, 1)).map(({ amount, date, type, dueDate }, index) => ({
+    key: `${id}/${index}`,
+    record,
+    date,
+    number,
+    type,
+    sign: moves ? (Math.sign(amount) as 1 | -1) : 0,
+    amount: absPaise(amount),
+    effect: moves && !voided ? amount : ZERO_PAISE,
+    dueBeside: moves || voided ? ZERO_PAISE : sumOf(beside),
+    dueDate,
+  }));
+}
+
+// A ledger is put together again at each new entry, from records that never change in place.
+const knownLines = new WeakMap<BookRecord, Record<string, Line[]>>();
+
+/** A party's ledger in order: a line for each posting to it, and for each record that only posts beside it. */
+export function ledgerLines<Source extends BookRecord>(partyId: string, records: readonly Source[]): Line<Source>[] {
+  const lines = records.flatMap((record) => {
+    const byParty = knownLines.get(record) ?? {};
+    knownLines.set(record, byParty);
+    return (byParty[partyId] ??= linesOf(partyId, record)) as Line<Source>[];
+  });
+  return lines.sort((a, b) => compareByDate(a, b) || a.record.kind.localeCompare(b.record.kind));
+}
+
+export function balanceAfter(opening: Paise, lines: readonly Line[]): Paise {
+  return lines.map(({ effect }) => effect).reduce(addPaise, opening);
 }
 
 export function balanceTotals(balances: readonly Paise[]): { toGet: Paise; toGive: Paise } {
@@ -30,35 +74,31 @@ export function balanceTotals(balances: readonly Paise[]): { toGet: Paise; toGiv
   return { toGet: sumPaise(toGet), toGive: absPaise(sumPaise(toGive)) };
 }
 
-export function totalOf(wanted: EntryType, entries: readonly Entry[]): Paise {
-  return sumPaise(entries.filter(({ type, voided }) => type === wanted && !voided).map(({ amount }) => amount));
+export function totalOf(wanted: EntryType, records: readonly BookRecord[]): Paise {
+  return sumOf(records.flatMap(postingsOf).filter(({ type, amount }) => type === wanted && amount > 0));
 }
 
 export function isBrokerageDue({ type, voided, receivedOn }: Entry): boolean {
   return type === 'brokerage' && !voided && !receivedOn;
 }
 
-export function brokerageTotals(entries: readonly Entry[]): { due: Paise; received: Paise } {
-  const [due, received] = partition(entries, ({ receivedOn }) => !receivedOn);
-  return { due: totalOf('brokerage', due), received: totalOf('brokerage', received) };
+export function brokerageTotals(partyId: string, records: readonly BookRecord[]): { due: Paise; received: Paise } {
+  const postings = records.flatMap(postingsOf).filter(({ account }) => account === `due:${partyId}`);
+  return { due: sumOf(postings), received: absPaise(sumOf(postings.filter(({ amount }) => amount < 0))) };
 }
 
-export function isInRange(day: Day, { from, to }: DayRange): boolean {
-  return (!from || day >= from) && (!to || day <= to);
-}
-
-export interface Statement<Line extends Entry = Entry> {
+export interface Statement<Source extends BookRecord = BookRecord> {
   broughtForward: Paise;
-  lines: { entry: Line; balance: Paise }[];
+  lines: (Line<Source> & { balance: Paise })[];
   closing: Paise;
 }
 
-/** The entries of a range with the balance after each. Takes a party's whole ledger, in order. */
-export function statementOf<Line extends Entry>(
+/** The lines of a range with the balance after each. Takes a party's whole ledger. */
+export function statementOf<Source extends BookRecord>(
   opening: Paise,
-  ledger: readonly Line[],
+  ledger: readonly Line<Source>[],
   range: DayRange = {},
-): Statement<Line> {
+): Statement<Source> {
   const { from = '' } = range;
   const broughtForward = balanceAfter(
     opening,
@@ -67,37 +107,40 @@ export function statementOf<Line extends Entry>(
   let balance = broughtForward;
   const lines = ledger
     .filter(({ date }) => isInRange(date, range))
-    .map((entry) => ({ entry, balance: (balance = addPaise(balance, balanceEffect(entry))) }));
+    .map((line) => ({ ...line, balance: (balance = addPaise(balance, line.effect)) }));
   return { broughtForward, lines, closing: balance };
 }
 
-export interface Due<Line extends Entry = Entry> {
-  entry: Line;
+export interface Due<Source extends BookRecord = BookRecord> {
+  line: Line<Source>;
   dueDate: Day;
   /** Positive when the user is to get it. */
   unpaid: Paise;
 }
 
 /**
- * The entries with a due date that are not yet settled, earliest due first. Payments settle the oldest bill first,
+ * The lines with a due date that are not yet settled, earliest due first. Payments settle the oldest bill first,
  * so what a party still owes, or is owed, is made up of the newest ones.
  */
-export function unsettledDues<Line extends Entry>(balance: Paise, ledger: readonly Line[]): Due<Line>[] {
-  const dues: Due<Line>[] = [];
+export function unsettledDues<Source extends BookRecord>(
+  balance: Paise,
+  ledger: readonly Line<Source>[],
+): Due<Source>[] {
+  const dues: Due<Source>[] = [];
   let uncovered = balance;
 
-  for (const entry of [...ledger].reverse()) {
-    const effect = balanceEffect(entry);
-    let unpaid = isBrokerageDue(entry) ? entry.amount : ZERO_PAISE;
+  for (const line of [...ledger].reverse()) {
+    const { effect, dueDate } = line;
+    let unpaid = line.dueBeside;
     if (effect * uncovered > 0) {
       unpaid = Math.abs(effect) < Math.abs(uncovered) ? effect : uncovered;
       uncovered = subtractPaise(uncovered, unpaid);
     }
-    if (unpaid !== 0 && entry.dueDate) dues.push({ entry, dueDate: entry.dueDate, unpaid });
+    if (unpaid !== 0 && dueDate) dues.push({ line, dueDate, unpaid });
   }
   return dues.sort(compareDues);
 }
 
 export function compareDues(a: Due, b: Due): number {
-  return daysBetween(b.dueDate, a.dueDate) || a.entry.number - b.entry.number;
+  return daysBetween(b.dueDate, a.dueDate) || a.line.number - b.line.number;
 }

@@ -12,8 +12,8 @@ import {
   brokerageAmount,
   brokerageEntry,
   brokerageTotals,
-  compareByDate,
   ENTRY_TYPES,
+  ledgerLines,
   lotSchema,
   lotTotal,
   newEntrySchema,
@@ -26,6 +26,8 @@ import {
 
 let count = 0;
 const entry = (type, rupees, more = {}) => ({
+  kind: 'entry',
+  partyId: 'p',
   id: `e${++count}`,
   number: count,
   type,
@@ -34,6 +36,8 @@ const entry = (type, rupees, more = {}) => ({
   voided: false,
   ...more,
 });
+
+const linesOf = (records) => ledgerLines('p', records);
 
 function complaint(schema, input) {
   const { code, field } = refusalFromError(schema.safeParse(input).error);
@@ -48,7 +52,7 @@ describe('a balance', () => {
       entry('purchase', 50000),
       entry('payment_in', 200000),
     ];
-    expect(balanceAfter(0, ledger)).toBe(35_000_00);
+    expect(balanceAfter(0, linesOf(ledger))).toBe(35_000_00);
   });
 
   test('leaves out brokerage, expenses and void entries', () => {
@@ -58,15 +62,15 @@ describe('a balance', () => {
       entry('expense', 300),
       entry('sale', 9, { voided: true }),
     ];
-    expect(balanceAfter(-700, ledger)).toBe(-700);
-    expect(brokerageTotals(ledger)).toEqual({ due: 1250_00, received: 50_00 });
+    expect(balanceAfter(-700, linesOf(ledger))).toBe(-700);
+    expect(brokerageTotals('p', ledger)).toEqual({ due: 1250_00, received: 50_00 });
   });
 
   test('is exact to the paisa for any amounts', () => {
     fc.assert(
       fc.property(fc.array(fc.integer({ min: 1, max: 1e13 })), (amounts) => {
         const ledger = amounts.map((paise) => entry('sale', paise / 100));
-        expect(BigInt(balanceAfter(0, ledger))).toBe(amounts.reduce((sum, paise) => sum + BigInt(paise), 0n));
+        expect(BigInt(balanceAfter(0, linesOf(ledger)))).toBe(amounts.reduce((sum, paise) => sum + BigInt(paise), 0n));
       }),
       { seed: 6 },
     );
@@ -83,14 +87,17 @@ describe('a balance', () => {
       entry('payment_in', 5, { date: '2026-04-30' }),
       entry('sale', 7),
     ];
-    const { broughtForward, lines, closing } = statementOf(1000, ledger, monthRange('2026-04'));
+    const { broughtForward, lines, closing } = statementOf(1000, linesOf(ledger), monthRange('2026-04'));
     expect([broughtForward, ...lines.map(({ balance }) => balance), closing]).toEqual([1010, 1030, 530, 530]);
   });
 });
 
 describe('dues', () => {
   const duesOf = (opening, ledger) =>
-    unsettledDues(balanceAfter(opening, ledger), ledger).map(({ dueDate, unpaid }) => [dueDate, unpaid]);
+    unsettledDues(balanceAfter(opening, linesOf(ledger)), linesOf(ledger)).map(({ dueDate, unpaid }) => [
+      dueDate,
+      unpaid,
+    ]);
 
   test('a payment settles the opening balance, then the oldest bill', () => {
     const ledger = [
@@ -124,12 +131,10 @@ describe('dues', () => {
     );
     fc.assert(
       fc.property(fc.array(anyEntry), (rows) => {
-        const ledger = rows
-          .map(([type, paise, day, voided]) =>
-            entry(type, paise / 100, { date: `2026-05-${day}`, dueDate: '2026-06-01', voided }),
-          )
-          .sort(compareByDate);
-        expect(duesOf(0, ledger).reduce((sum, [, unpaid]) => sum + unpaid, 0)).toBe(balanceAfter(0, ledger));
+        const ledger = rows.map(([type, paise, day, voided]) =>
+          entry(type, paise / 100, { date: `2026-05-${day}`, dueDate: '2026-06-01', voided }),
+        );
+        expect(duesOf(0, ledger).reduce((sum, [, unpaid]) => sum + unpaid, 0)).toBe(balanceAfter(0, linesOf(ledger)));
       }),
       { seed: 6 },
     );

@@ -1,4 +1,5 @@
 import type { Paise } from '../money';
+import type { Kind } from './engine/kind';
 
 import Big from 'big.js';
 import { NIL } from 'uuid';
@@ -121,6 +122,12 @@ export const savedChargesSchema = usualChargesSchema.extend({ version: idField }
 export type SavedCharges = z.infer<typeof savedChargesSchema>;
 
 export const chargesEditSchema = usualChargesSchema.extend(versionedSchema.shape);
-export type ChargesEdit = z.infer<typeof chargesEditSchema>;
 
 export const NO_SAVED_CHARGES: SavedCharges = { sale: [], purchase: [], version: NIL };
+
+export const chargesKind: Kind<UsualCharges> = {
+  name: 'charges',
+  fields: usualChargesSchema,
+  content: usualChargesSchema,
+  resident: true,
+};

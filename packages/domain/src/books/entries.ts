@@ -1,10 +1,15 @@
-import { pick } from 'es-toolkit';
+import type { Act, Book, Kind } from './engine/kind';
+import type { AccountKey, Posting } from './engine/postings';
+import type { Party } from './parties';
+
 import * as z from 'zod';
 
 import { amountField, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
-import { rule } from '../messages';
+import { Refusal, rule } from '../messages';
 import { lotSchema, lotTotal } from './charges';
-import { PARTY_NEEDED, partyFieldsSchema } from './parties';
+import { doubleEntry } from './engine/postings';
+import { headSchema } from './engine/records';
+import { PARTY_NEEDED, partyFieldsSchema, placeParty } from './parties';
 import { repeatableSchema, versionedSchema } from './versions';
 
 export const ENTRY_TYPES = ['sale', 'purchase', 'payment_in', 'payment_out', 'brokerage', 'expense'] as const;
@@ -26,7 +31,6 @@ const entryDetailsSchema = z.object({
   lot: lotSchema.nullish(),
   partyId: idField.nullish(),
 });
-const ENTRY_DETAILS = entryDetailsSchema.keyof().options;
 
 /** A party is named by id, by name, or by both when the id is new. Only an expense can do without one. */
 export const entryFieldsSchema = entryDetailsSchema
@@ -46,31 +50,29 @@ export type EntryFields = z.infer<typeof entryFieldsSchema>;
 export const newEntrySchema = entryFieldsSchema.safeExtend({ id: idField });
 
 export const entryEditSchema = entryFieldsSchema.safeExtend(versionedSchema.shape);
-export type EntryEdit = z.infer<typeof entryEditSchema>;
 
 /** Marks brokerage as received on a day, or with null as due again. */
 export const receiptSchema = repeatableSchema.extend({
   entryIds: z.array(idField).min(1).max(MAX_RECEIPT_ENTRIES),
   receivedOn: dayField.nullable(),
 });
-export type Receipt = z.infer<typeof receiptSchema>;
 
-export const entrySchema = entryDetailsSchema.extend({
-  id: idField,
-  version: idField,
-  /** Counts a user's entries from 1 in the order they arrived, and never changes. */
-  number: z.int(),
-  voided: z.boolean(),
+const entryContentSchema = entryDetailsSchema.extend({
   receivedOn: dayField.nullish(),
   saudaId: idField.nullish(),
   saudaNumber: z.int().nullish(),
+  saudaPaper: headSchema.shape.paper,
 });
+export type EntryContent = z.infer<typeof entryContentSchema>;
+
+export const entrySchema = entryContentSchema.extend(headSchema.shape);
 export type Entry = z.infer<typeof entrySchema>;
 
 export const namedEntrySchema = entrySchema.extend({ userId: idField, partyName: z.string().nullable() });
 export type NamedEntry = z.infer<typeof namedEntrySchema>;
 
 export const bookQuerySchema = pageQuerySchema.extend({
+  bookId: idField.optional(),
   partyId: idField.optional(),
   from: dayField.optional(),
   to: dayField.optional(),
@@ -78,18 +80,66 @@ export const bookQuerySchema = pageQuerySchema.extend({
 });
 export type BookQuery = z.infer<typeof bookQuerySchema>;
 
-/** The order of a ledger: by date, and within a day as written. */
-export function compareByDate(a: Pick<Entry, 'date' | 'number'>, b: Pick<Entry, 'date' | 'number'>): number {
-  if (a.date === b.date) return a.number - b.number;
-  return a.date < b.date ? -1 : 1;
+/** A payment that names no mode is never taken for cash. */
+function moneyAccount({ paymentMode }: Entry): AccountKey {
+  if (!paymentMode) return 'money:unstated';
+  return paymentMode === 'cash' ? 'money:cash' : 'money:bank';
 }
 
-/** What an added or edited entry holds. An edit also brings a void entry back. */
-export function writtenEntry(
-  fields: EntryFields,
-  identity: Pick<Entry, 'id' | 'version' | 'partyId'>,
-  earlier?: Entry,
-): Omit<Entry, 'number'> {
-  const receivedOn = fields.type === 'brokerage' ? earlier?.receivedOn : null;
-  return { ...pick(fields, ENTRY_DETAILS), ...identity, receivedOn, voided: false };
+function entryPostings(entry: Entry): Posting[] {
+  const { type, amount, date, dueDate, partyId, receivedOn } = entry;
+  const [party, due, money] = [`party:${partyId}`, `due:${partyId}`, moneyAccount(entry)] as const;
+  const accounts: Record<EntryType, [debit: AccountKey, credit: AccountKey]> = {
+    sale: [party, 'income:sales'],
+    purchase: ['expense:purchases', party],
+    payment_in: [money, party],
+    payment_out: [party, money],
+    brokerage: [due, 'income:brokerage'],
+    expense: ['expense:expenses', money],
+  };
+  return [
+    ...doubleEntry(...accounts[type], { type, amount, date, dueDate }),
+    ...(receivedOn ? doubleEntry(money, due, { type: 'brokerage_received', amount, date: receivedOn }) : []),
+  ];
 }
+
+/** Booking one's own deal ties the party to the other side's account, so the next deal finds it under any name. */
+async function linkTrade(book: Book, tradeId: string, party: Party | undefined): Promise<void> {
+  if (!book.outside) return;
+  const trade = await book.outside.trade(tradeId);
+  if (!trade) throw new Refusal('invalid', 'linked_trade_unknown', { field: 'tradeId' });
+  if (party && !party.accountId && trade.otherAccountId)
+    await book.amend({ ...party, accountId: trade.otherAccountId });
+}
+
+export const entryKind: Kind<EntryFields, EntryContent> = {
+  name: 'entry',
+  fields: entryFieldsSchema,
+  content: entryContentSchema,
+  together: [['type', 'amount', 'lot']],
+
+  postings: entryPostings,
+  parties: ({ partyId }) => [partyId],
+  links: ({ tradeId }) => [tradeId],
+  madeBy: ({ saudaId }) => (saudaId ? { kind: 'sauda', id: saudaId } : undefined),
+
+  async write(book, fields, earlier) {
+    const { partyId, partyName, tradeId, type } = fields;
+    const party = partyId || partyName ? await placeParty(book, 'partyName', partyId, partyName) : undefined;
+    if (tradeId) await linkTrade(book, tradeId, type === 'sale' || type === 'purchase' ? party : undefined);
+    return { ...fields, partyId: party?.id, receivedOn: type === 'brokerage' ? earlier?.receivedOn : null };
+  },
+};
+
+export const markReceived: Act<Omit<z.infer<typeof receiptSchema>, 'changeId'>> = {
+  name: 'markReceived',
+  input: receiptSchema.omit({ changeId: true }),
+  async run(book, { entryIds, receivedOn }) {
+    for (const id of entryIds) {
+      const entry = await book.get(entryKind, id);
+      if (entry?.type !== 'brokerage') throw new Refusal('invalid', 'receipt_not_brokerage', { field: 'entryIds' });
+      // A day that another phone has already set stands.
+      if (!receivedOn !== !entry.receivedOn) await book.amend({ ...entry, receivedOn });
+    }
+  },
+};

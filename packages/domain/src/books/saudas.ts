@@ -1,20 +1,21 @@
 import type { Paise } from '../money';
-import type { Entry } from './entries';
+import type { Kind } from './engine/kind';
+import type { Entry, EntryContent } from './entries';
 
-import { v5 as nameBasedId } from 'uuid';
 import * as z from 'zod';
 
 import { dayField, idField, noteField, paiseFrom, rupeesSchema } from '../input';
-import { rule } from '../messages';
+import { Refusal, rule } from '../messages';
 import { ZERO_PAISE } from '../money';
 import { chargeAmount, chargeRateSchema, checkChargesFit, goodsSchema } from './charges';
-import { PARTY_NEEDED, partyFieldsSchema } from './parties';
+import { commodityNamesSchema, placeCommodity } from './commodities';
+import { derivedId, headSchema } from './engine/records';
+import { entryKind } from './entries';
+import { PARTY_NEEDED, partyFieldsSchema, placeParty } from './parties';
 import { versionedSchema } from './versions';
 
 export const SAUDA_SIDES = ['seller', 'buyer'] as const;
 export type SaudaSide = (typeof SAUDA_SIDES)[number];
-
-const BROKERAGE_ID_NAMESPACE = '5d1c7f0e-8a43-4c5b-9b52-6f0d3a7e21c4';
 
 const saudaDetailsSchema = goodsSchema.extend({
   date: dayField,
@@ -31,6 +32,7 @@ export const saudaFieldsSchema = saudaDetailsSchema
     sellerName: partyFieldsSchema.shape.name.nullish(),
     buyerId: idField.nullish(),
     buyerName: partyFieldsSchema.shape.name.nullish(),
+    commodity: commodityNamesSchema.nullish(),
   })
   .refine((sauda) => Boolean(sauda.sellerId ?? sauda.sellerName), { ...PARTY_NEEDED, path: ['sellerName'] })
   .refine((sauda) => Boolean(sauda.buyerId ?? sauda.buyerName), { ...PARTY_NEEDED, path: ['buyerName'] })
@@ -46,23 +48,19 @@ export type SaudaFields = z.infer<typeof saudaFieldsSchema>;
 
 export const newSaudaSchema = saudaFieldsSchema.safeExtend({
   id: idField,
-  /** The number on a note that was written offline. It is kept unless another sauda has taken it. */
+  /** The number on a note that is already written. It is kept unless the register has reached it. */
   number: z.int().positive().max(1_000_000_000).optional(),
 });
-export type NewSauda = z.infer<typeof newSaudaSchema>;
 
 export const saudaEditSchema = saudaFieldsSchema.safeExtend(versionedSchema.shape);
-export type SaudaEdit = z.infer<typeof saudaEditSchema>;
 
-export const saudaSchema = saudaDetailsSchema.extend({
-  id: idField,
-  version: idField,
-  number: z.int(),
-  voided: z.boolean(),
+const saudaContentSchema = saudaDetailsSchema.extend({
   sellerId: idField,
   buyerId: idField,
-  commodity: z.object({ name: z.string(), nameHi: z.string() }),
+  commodity: commodityNamesSchema,
 });
+
+export const saudaSchema = saudaContentSchema.extend(headSchema.shape);
 export type Sauda = z.infer<typeof saudaSchema>;
 
 export const namedSaudaSchema = saudaSchema.extend({
@@ -80,7 +78,7 @@ export function brokerageAmount(sauda: Omit<SaudaDetails, 'date' | 'commodityId'
 
 /** Follows from the sauda's id, so a phone can mark brokerage received before the server has heard of the sauda. */
 export function brokerageEntryId(saudaId: string, side: SaudaSide): string {
-  return nameBasedId(`${saudaId}/${side}`, BROKERAGE_ID_NAMESPACE);
+  return derivedId(saudaId, side);
 }
 
 /**
@@ -91,16 +89,14 @@ export function brokerageEntry(
   sauda: Omit<Sauda, 'commodity'>,
   side: SaudaSide,
   booked: Entry | undefined,
-): Omit<Entry, 'number'> | undefined {
+): (EntryContent & { voided: boolean }) | undefined {
   const amount = brokerageAmount(sauda, side);
   const partyId = sauda[`${side}Id`];
   const receivedOn = booked?.partyId === partyId ? booked.receivedOn : null;
-  if (sauda.voided) return booked && { ...booked, version: sauda.version, voided: true };
-  if (amount === 0) return booked && { ...booked, version: sauda.version, voided: true, partyId, receivedOn };
+  if (sauda.voided) return booked && { ...booked, voided: true };
+  if (amount === 0) return booked && { ...booked, voided: true, partyId, receivedOn };
 
   return {
-    id: brokerageEntryId(sauda.id, side),
-    version: sauda.version,
     voided: false,
     type: 'brokerage',
     amount,
@@ -109,5 +105,37 @@ export function brokerageEntry(
     receivedOn,
     saudaId: sauda.id,
     saudaNumber: sauda.number,
+    saudaPaper: sauda.paper,
   };
 }
+
+export const saudaKind: Kind<SaudaFields, z.infer<typeof saudaContentSchema>> = {
+  name: 'sauda',
+  fields: saudaFieldsSchema,
+  content: saudaContentSchema,
+  numbered: true,
+  together: [
+    ['sellerId', 'buyerId'],
+    ['commodityId', 'commodity', 'unit', 'quantity', 'bags', 'pricePerUnit'],
+  ],
+
+  parties: ({ sellerId, buyerId }) => [sellerId, buyerId],
+
+  async write(book, fields) {
+    const commodity = await placeCommodity(book, fields);
+    const seller = await placeParty(book, 'sellerName', fields.sellerId, fields.sellerName);
+    const buyer = await placeParty(book, 'buyerName', fields.buyerId, fields.buyerName);
+    if (seller.id === buyer.id) throw new Refusal('invalid', 'sauda_same_party', { field: 'buyerName' });
+    return { ...fields, commodity, sellerId: seller.id, buyerId: buyer.id };
+  },
+
+  async afterWrite(book, sauda) {
+    const { version } = sauda;
+    for (const side of SAUDA_SIDES) {
+      const id = brokerageEntryId(sauda.id, side);
+      const booked = await book.get(entryKind, id);
+      const entry = booked?.version === version ? undefined : brokerageEntry(sauda, side, booked);
+      if (entry) await book.put(entryKind, id, entry, { version, voided: entry.voided });
+    }
+  },
+};

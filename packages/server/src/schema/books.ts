@@ -1,54 +1,50 @@
-import type { ChargeRate, Entry, Lot, Sauda, SavedCharges } from '@tarazu/domain/books';
+import type { AccountKey, BookRecord, Serials } from '@tarazu/domain/books';
+import type { SQL } from 'drizzle-orm';
 
 import { isNotNull, sql } from 'drizzle-orm';
-import {
-  bigint,
-  boolean,
-  check,
-  date,
-  foreignKey,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  unique,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { bigint, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { ENTRY_TYPES, PAYMENT_MODES } from '@tarazu/domain/books';
-import { UNITS } from '@tarazu/domain/units';
 import { users } from './accounts';
-import { commodities } from './catalogue';
-import { instantColumn, paiseColumn, quantityColumn } from './columns';
-import { trades } from './trades';
+import { instantColumn, paiseColumn } from './columns';
 
-/** One row for each user. Every write to their books locks it, so revisions commit in the order they were drawn. */
-export const books = pgTable('books', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  revision: bigint({ mode: 'number' }).notNull().default(0),
-  lastChangeId: uuid(),
-  lastChangeStamp: uuid(),
-  lastEntryNumber: integer().notNull().default(0),
-  charges: jsonb().$type<SavedCharges>(),
-  chargesRevision: bigint({ mode: 'number' }).notNull().default(0),
-});
+/** Every write to a book locks its row, so revisions commit in the order they were drawn. */
+export const books = pgTable(
+  'books',
+  {
+    /** A user's first book has their id, so that a phone can write in it before it has heard from the server. */
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The user for whom a route without `bookId` means this book. One that was handed over is nobody's. */
+    homeOf: uuid()
+      .unique()
+      .references(() => users.id),
+    /** Without one, it goes by its owner's name. */
+    name: text(),
+    revision: bigint({ mode: 'number' }).notNull().default(0),
+    lastChangeId: uuid(),
+    lastChangeStamp: uuid(),
+    /** By kind of record. */
+    lastNumbers: jsonb().$type<Record<string, number>>().notNull().default({}),
+    /** Of the series of paper numbers that devices have been given. */
+    lastSeries: integer().notNull().default(0),
+    /** Of the server's own series. */
+    serials: jsonb().$type<Serials>().notNull().default({}),
+    /** How far `book_postings` has been worked out, and by which rules. */
+    postedRevision: bigint({ mode: 'number' }).notNull().default(0),
+    postedRulebook: text().notNull().default(''),
+  },
+  (table) => [index('books_owner').on(table.ownerId)],
+);
+export type BookRow = typeof books.$inferSelect;
 
-// Clients make the ids, so an id is unique only within one user's books and says nothing about anyone else's.
+// Clients make the ids, so an id is unique only within one book and says nothing about any other.
 const ownedColumns = {
-  userId: uuid()
+  bookId: uuid()
     .notNull()
-    .references(() => books.userId, { onDelete: 'cascade' }),
+    .references(() => books.id, { onDelete: 'cascade' }),
   id: uuid().notNull(),
-};
-
-const syncedColumns = {
-  ...ownedColumns,
-  version: uuid().notNull(),
-  revision: bigint({ mode: 'number' }).notNull(),
 };
 
 /** The id of every change ever made, so that none is made twice. */
@@ -59,103 +55,68 @@ export const bookChanges = pgTable(
     /** Differs when a phone makes the change again after a restore, so that other phones still notice the restore. */
     stamp: uuid().notNull().defaultRandom(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+  (table) => [primaryKey({ columns: [table.bookId, table.id] })],
 );
 
-export const ledgerParties = pgTable(
-  'ledger_parties',
+/** Records of every kind. The other columns only serve to find `record`. */
+export const bookRecords = pgTable(
+  'book_records',
   {
-    ...syncedColumns,
-    name: text().notNull(),
-    nameKey: text().notNull(),
-    phone: text(),
-    openingBalance: paiseColumn().notNull(),
-    mergedIntoId: uuid(),
-    accountId: uuid().references(() => users.id),
-  },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
-    index('ledger_parties_revision').on(table.userId, table.revision),
-    index('ledger_parties_name').on(table.userId, table.nameKey, table.id),
-    index('ledger_parties_account').on(table.accountId).where(isNotNull(table.accountId)),
-  ],
-);
-export type PartyRow = typeof ledgerParties.$inferSelect;
-
-export const saudas = pgTable(
-  'saudas',
-  {
-    ...syncedColumns,
+    ...ownedColumns,
+    kind: text().notNull(),
+    /** Every written record takes one of its own, so that a span of revisions bounds the size of a sync reply. */
+    revision: bigint({ mode: 'number' }).notNull(),
     number: integer().notNull(),
-    voided: boolean().notNull(),
-    date: date().notNull(),
-    sellerId: uuid().notNull(),
-    buyerId: uuid().notNull(),
-    commodityId: uuid()
-      .notNull()
-      .references(() => commodities.id),
-    quantity: quantityColumn().notNull(),
-    unit: text({ enum: UNITS }).notNull(),
-    bags: integer(),
-    pricePerUnit: paiseColumn().notNull(),
-    terms: text(),
-    sellerBrokerage: jsonb().$type<ChargeRate>(),
-    buyerBrokerage: jsonb().$type<ChargeRate>(),
+    date: date(),
+    nameKey: text(),
+    /** Every id that it refers to. */
+    refs: jsonb().$type<string[]>().notNull(),
+    record: jsonb().$type<BookRecord>().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
-    unique('saudas_number').on(table.userId, table.number),
-    index('saudas_revision').on(table.userId, table.revision),
-    index('saudas_newest').on(table.userId, table.date, table.number),
-    index('saudas_commodity').on(table.commodityId),
+    primaryKey({ columns: [table.bookId, table.id, table.kind] }),
+    index('book_records_revision').on(table.bookId, table.revision),
+    index('book_records_newest').on(table.bookId, table.kind, table.date, table.number),
+    index('book_records_name').on(table.bookId, table.kind, table.nameKey, table.id).where(isNotNull(table.nameKey)),
+    index('book_records_refs').using('gin', table.refs.op('jsonb_path_ops')),
+    index('book_records_author').on(sql`(${table.record} ->> 'authorId')`),
   ],
 );
-export type SaudaRow = typeof saudas.$inferSelect;
 
-export const ledgerEntries = pgTable(
-  'ledger_entries',
-  {
-    ...syncedColumns,
-    number: integer().notNull(),
-    voided: boolean().notNull(),
-    partyId: uuid(),
-    type: text({ enum: ENTRY_TYPES }).notNull(),
-    amount: paiseColumn().notNull(),
-    date: date().notNull(),
-    note: text(),
-    tradeId: uuid().references(() => trades.id),
-    billNumber: text(),
-    paymentMode: text({ enum: PAYMENT_MODES }),
-    dueDate: date(),
-    lot: jsonb().$type<Lot>(),
-    receivedOn: date(),
-    saudaId: uuid(),
-    saudaNumber: integer(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
-    foreignKey({
-      name: 'ledger_entries_party',
-      columns: [table.userId, table.partyId],
-      foreignColumns: [ledgerParties.userId, ledgerParties.id],
-    }).onDelete('cascade'),
-    index('ledger_entries_revision').on(table.userId, table.revision),
-    index('ledger_entries_newest').on(table.userId, table.date, table.number),
-    index('ledger_entries_of_party').on(table.userId, table.partyId, table.date, table.number),
-    index('ledger_entries_trade').on(table.tradeId).where(isNotNull(table.tradeId)),
-    check('ledger_entries_amount', sql`${table.amount} > 0`),
-  ],
-);
-export type EntryRow = typeof ledgerEntries.$inferSelect;
+export function refersTo(id: string): SQL {
+  return sql`${bookRecords.refs} @> ${JSON.stringify([id])}::jsonb`;
+}
 
-/** What an entry or a sauda said before each edit or void. `id` is that record's. */
+/** What a record said before each edit or void. `id` is that record's. */
 export const bookHistory = pgTable(
   'book_history',
   {
     ...ownedColumns,
     revision: bigint({ mode: 'number' }).notNull(),
     replacedAt: instantColumn().notNull(),
-    record: jsonb().$type<Entry | Sauda>().notNull(),
+    record: jsonb().$type<BookRecord>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id, table.revision] })],
+  (table) => [
+    primaryKey({ columns: [table.bookId, table.id, table.revision] }),
+    index('book_history_author').on(sql`(${table.record} ->> 'authorId')`),
+  ],
+);
+
+/** Worked out from the records when a figure is asked for. `id` and `kind` are the record's. */
+export const bookPostings = pgTable(
+  'book_postings',
+  {
+    ...ownedColumns,
+    kind: text().notNull(),
+    line: integer().notNull(),
+    account: text().$type<AccountKey>().notNull(),
+    /** An opening balance has none. */
+    date: date(),
+    amount: paiseColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.bookId, table.id, table.kind, table.line] }),
+    index('book_postings_account').on(table.bookId, table.account),
+    index('book_postings_date').on(table.bookId, table.date),
+  ],
 );

@@ -246,8 +246,8 @@ describe('once the deletion is complete', () => {
   });
 
   test("no table, job or file holds their name, contact or words, outside other people's own books", async () => {
-    expect(await tablesHolding(MARK)).toEqual(['ledger_parties']);
-    expect(await column('select distinct user_id from ledger_parties')).toEqual([partner.id]);
+    expect(await tablesHolding(MARK)).toEqual(['book_records']);
+    expect(await column('select distinct book_id from book_records')).toEqual([partner.id]);
     await expect.poll(() => filesHolding(MARK)).toEqual([]);
   });
 

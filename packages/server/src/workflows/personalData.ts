@@ -26,7 +26,7 @@ export type NothingToExportOrBlank = NoneLeft<
   | Unlisted<typeof passkeyChallenges, 'challengeHash' | 'userId' | 'expiresAt'>
   | Unlisted<typeof pushDevices, 'pushToken' | 'sessionId'>
   | Unlisted<typeof heldPushes, 'pushToken' | 'alertId'>
-  | Unlisted<typeof bookChanges, 'userId' | 'id' | 'stamp'>
+  | Unlisted<typeof bookChanges, 'bookId' | 'id' | 'stamp'>
   | Unlisted<typeof priceBatches, 'id' | 'source' | 'enteredBy' | 'createdAt'>
   | Unlisted<typeof deletionRequests, 'id' | 'userId' | 'status' | 'requestedAt' | 'completedAt'>
   | Unlisted<typeof staffActions, 'id' | 'action' | 'at' | 'count' | `${LoggedSubject}Id`>

@@ -6,12 +6,12 @@ import { translate } from '#i18n';
 import { onForegroundChange } from '#platform/foreground';
 import { useIsOnline, useTabBadge } from '#state';
 import { toast } from '#ui';
-import { useBooks, useOpenBooks } from './hooks';
+import { useBooks, useOpenBooks, useWaiting } from './hooks';
 
 /** Syncs at every hint that it may work or be needed, whichever screen is showing. */
 export default function BooksSync(): null {
   const { syncing } = useOpenBooks();
-  const { queue } = useBooks();
+  const { queue, role } = useBooks();
   const isOnline = useIsOnline();
 
   useEffect(() => void syncing.soon(), [syncing, isOnline]);
@@ -23,12 +23,13 @@ export default function BooksSync(): null {
   // A sauda written offline needs the list of commodities to be on the device already.
   useCommodities();
 
-  const refused = queue.filter(({ refusal }) => refusal).length;
+  const waiting = useWaiting().length;
+  const undecided = queue.filter(({ refusal }) => refusal).length + (role === 'owner' ? waiting : 0);
   const announced = useRef(0);
-  useTabBadge('Books', refused);
+  useTabBadge('Books', undecided);
   useEffect(() => {
-    if (refused > announced.current) toast.info(translate('books.attention.toast'));
-    announced.current = refused;
-  }, [refused]);
+    if (undecided > announced.current) toast.info(translate('attention.toast'));
+    announced.current = undecided;
+  }, [undecided]);
   return null;
 }

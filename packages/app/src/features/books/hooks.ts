@@ -1,18 +1,23 @@
+import type { Kind, Step, Waiting } from '@tarazu/domain/books';
 import type { Query } from '#api';
 import type { OpenBooks } from './session';
 import type { BooksState } from './store/books';
-import type { Act, QueuedChange } from './store/changes';
 import type { Pages } from './store/pages';
+import type { FormStart, QueuedChange } from './store/queue';
 
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { NavigationContext } from '@react-navigation/native';
 
+import { waitingKind } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
+import { translate } from '#i18n';
 import { crashReports } from '#platform/crashes';
 import { newId } from '#platform/ids';
 import { useEditionQuery } from '#queries/books';
 import { useUser } from '#state';
+import { toast } from '#ui';
 import { booksOf } from './session';
+import { findRecord, residentsOf } from './store/reading';
 
 export function useOpenBooks(): OpenBooks {
   return booksOf(useUser().id);
@@ -45,24 +50,50 @@ export function useUnsentCount(): number {
 /** Reads from the device, and again whenever the books change. */
 export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Promise<Data>): Query<Data> {
   const { books } = useOpenBooks();
-  return useEditionQuery(useBooks().edition, key, () => books.glance(query));
+  return useEditionQuery(useBooks().edition, [books.holding.bookId, ...key], () => books.glance(query));
 }
 
-/** Resolves to the change's id once it is on disk. A correction keeps the id of the refused change that it replaces. */
-export function useRecord(): (act: Act, replacing?: QueuedChange) => Promise<string> {
+/**
+ * Resolves once the steps are on disk and showing, or throws the rule that they break.
+ * It gives false where they wait for the owner, and so have made no record yet.
+ */
+export function useRecord(): (steps: Step | Step[], replacing?: QueuedChange) => Promise<boolean> {
   const { books, syncing } = useOpenBooks();
-  return async (act, replacing) => {
-    // A refused party's id may by now stand for its namesake.
-    const id = replacing && act.kind !== 'addParty' ? replacing.change.id : newId();
-    await books.record({ ...act, id }, replacing).catch((error: unknown) => {
+  return async (steps, replacing) => {
+    const waiting = await books.record({ id: newId(), steps: [steps].flat() }, replacing).catch((error: unknown) => {
+      if (error instanceof Refusal) throw error;
       crashReports.report(error);
       throw new Refusal('unavailable', 'books_not_stored');
     });
     void syncing.soon();
-    return id;
+    if (waiting) toast.info(translate('attention.waits'));
+    return !waiting;
   };
 }
 
-export function useRefusedChange(changeId: string | undefined): QueuedChange | undefined {
-  return useBooks().queue.find(({ change, refusal }) => refusal && change.id === changeId);
+/** The changes that wait for the owner's decision. */
+export function useWaiting(): Waiting[] {
+  return residentsOf(useBooks().overview, waitingKind).filter(({ voided }) => !voided);
+}
+
+/**
+ * What a form starts from: the refused change `changeId`, else the record `id`, else the fields of `fresh`.
+ * Its data is null where the change or the record is gone.
+ */
+export function useFormStart<Fields extends object, Content extends Partial<Fields>>(
+  kind: Kind<Fields, Content>,
+  { id, changeId, ...params }: { id?: string; changeId?: string } & Record<string, string | undefined>,
+  fresh: (pages: Pages) => Promise<Partial<NoInfer<Fields>>> = async () => ({}),
+): Query<FormStart<Fields, Content> | null> {
+  const refused = useBooks().queue.find(({ change, refusal }) => refusal && change.id === changeId);
+  return useBooksQuery(['formStart', kind.name, id, changeId, params], async (pages) => {
+    const [step] = refused?.change.steps ?? [];
+    if (step && 'fields' in step) {
+      const record = step.action === 'edit' ? await findRecord(pages, kind, step.id) : undefined;
+      return { fields: step.fields, record, refused };
+    }
+    if (!id) return changeId ? null : { fields: await fresh(pages) };
+    const record = await findRecord(pages, kind, id);
+    return record ? { fields: record, record } : null;
+  });
 }

@@ -7,7 +7,7 @@ declare module '#state/router' {
     /** In the three forms, `changeId` names a refused change to correct. */
     PartyForm: { partyId?: string; changeId?: string; name?: string } | undefined;
     PartyImport: undefined;
-    Entry: { entryId: string; partyId?: string };
+    Entry: { entryId: string };
     EntryForm: { partyId?: string; type?: string; entryId?: string; changeId?: string } | undefined;
     DealEntry: { tradeId: string };
     Overdue: undefined;
@@ -55,7 +55,7 @@ export const books: Feature = {
     },
     BooksAttention: {
       path: 'books/attention',
-      title: 'books.attention.title',
+      title: 'attention.title',
       load: () => import('./attention/AttentionScreen'),
     },
   },

@@ -19,7 +19,8 @@ let open: OpenBooks | undefined;
 
 export function booksOf(userId: string): OpenBooks {
   if (open?.userId !== userId) {
-    const books = new Books(userId, bulkStorage, booksServer(serverUrl, userId));
+    const holding = { userId, bookId: userId };
+    const books = new Books(holding, bulkStorage, booksServer(serverUrl, holding));
     open = { userId, books, syncing: keepInSync(() => books.sync()) };
   }
   return open;

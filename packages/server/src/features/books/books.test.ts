@@ -58,6 +58,28 @@ describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
     expect(await me.post('/ledger', { ...first, amount: 7 })).toMatchObject({ amount: 7, number: 1 });
   });
 
+  test('the trial balance names every account, sums to zero and stops at a day', async () => {
+    await addParty({ name: 'Ramesh', openingBalance: 5 });
+    const sale = await add({ amount: 90 });
+    await add({ type: 'brokerage', amount: 7 });
+    await add({ type: 'payment_in', amount: 40, date: '2026-05-02' });
+    const rows = async (query = '') =>
+      (await me.get(`/ledger/trial-balance${query}`)).items.map(
+        ({ name, kind, balance }) => `${kind} ${name} ${balance}`,
+      );
+    expect(await rows('?to=2026-04-30')).toEqual(['party Ramesh 5', 'capital Opening balances -5']);
+
+    await me.put(`/ledger/${sale.id}`, { ...sale, amount: 100 });
+    expect(await rows()).toEqual([
+      'party Ramesh 65',
+      'money Not stated 40',
+      'income Brokerage -7',
+      'income Sales -100',
+      'due Brokerage due from Ramesh 7',
+      'capital Opening balances -5',
+    ]);
+  });
+
   test('lists are paged and filtered', async () => {
     const { partyId } = await add({ date: '2026-05-03', amount: 3 });
     await add({ amount: 1 });
@@ -135,7 +157,7 @@ describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
       '5 party_row_repeated',
     ]);
     expect(await balances()).toHaveLength(1);
-    expect(await upload(false)).toEqual(preview);
+    expect(await upload(false)).toEqual({ ...preview, importId: expect.any(String) });
     expect((await upload(false)).added).toEqual([]);
     expect(await balances()).toEqual([
       ['Gupta', -800],
@@ -290,7 +312,7 @@ describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
     test('starts again when the books are not the ones that the cursor came from', async () => {
       await add();
       const { cursor } = await changes();
-      await server.platform.db.delete(books).where(eq(books.userId, me.id));
+      await server.platform.db.delete(books).where(eq(books.id, me.id));
       await Promise.all([add(), add()]);
       expect(await changes(cursor)).toMatchObject({ restarted: true, entries: [{}, {}] });
     });

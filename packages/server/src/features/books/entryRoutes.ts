@@ -1,133 +1,138 @@
+import type { Entry, Step } from '@tarazu/domain/books';
+import type * as z from 'zod';
+import type { OpenBook } from './access';
+
 import {
-  bookChangesSchema,
+  acting,
+  adding,
+  bookChoiceSchema,
   bookQuerySchema,
   chargesEditSchema,
-  earlierVersionSchema,
+  chargesKind,
   entryEditSchema,
+  entryKind,
+  markReceived,
   namedEntrySchema,
   newEntrySchema,
+  NO_SAVED_CHARGES,
   receiptSchema,
   savedChargesSchema,
+  SETTING_ID,
   versionedSchema,
 } from '@tarazu/domain/books';
-import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { orNotFound } from '@tarazu/domain/messages';
+import { pageOf } from '@tarazu/domain/input';
+import { onlyRow } from '#platform/db';
 import { allow, createRouter, DONE, doneSchema, idParams, jsonBody, jsonReply, route } from '#platform/http';
-import { orIdTaken, writeBook } from './book';
-import { getCharges, saveCharges } from './charges';
-import { editEntry, markReceived, voidEntry, writeEntry } from './entries';
-import { getEntry, listEntries, listHistory } from './queries';
-import { changesAfter } from './sync';
+import { openBook } from './access';
+import { listRecords, partyNamesIn, toReply, writtenRecord } from './queries';
+import { readerOf } from './shelf';
+import { writeBook } from './writing';
 
-const entryPage = pageOf(namedEntrySchema);
-const historyPage = pageOf(earlierVersionSchema);
+type EntryReply = z.input<typeof namedEntrySchema>;
+
+async function withNames(book: OpenBook, entries: Entry[]): Promise<EntryReply[]> {
+  const nameOf = await partyNamesIn(book, entries);
+  return entries.map((entry) =>
+    toReply(namedEntrySchema, {
+      ...entry,
+      userId: book.ownerId,
+      partyName: entry.partyId ? nameOf(entry.partyId) : null,
+    }),
+  );
+}
+
+async function writeEntry(book: OpenBook, step: Step & { id: string }, changeId?: string): Promise<EntryReply> {
+  await writeBook(book, [step], changeId);
+  return onlyRow(await withNames(book, [await writtenRecord(book, entryKind, step.id)]));
+}
+
+async function readCharges(book: OpenBook): Promise<z.input<typeof savedChargesSchema>> {
+  return savedChargesSchema.encode((await readerOf(book).get(chargesKind, SETTING_ID)) ?? NO_SAVED_CHARGES);
+}
 
 export const entryRoutes = createRouter()
   .openapi(
     route('get', '/ledger', allow('signed_in'), {
-      summary: 'My entries, newest first',
+      summary: 'A book’s entries, newest first',
       request: { query: bookQuerySchema },
-      responses: jsonReply(entryPage),
+      responses: jsonReply(pageOf(namedEntrySchema)),
     }),
-    async (c) =>
-      c.json(entryPage.encode(await listEntries(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
+    async (c) => {
+      const book = await openBook(c);
+      const { items, nextCursor } = await listRecords(book, entryKind, c.req.valid('query'));
+      return c.json({ items: await withNames(book, items), nextCursor }, 200);
+    },
   )
   .openapi(
     route('post', '/ledger', allow('signed_in'), {
       summary: 'Add an entry. Sending its id again adds nothing',
-      request: { body: jsonBody(newEntrySchema) },
+      request: { query: bookChoiceSchema, body: jsonBody(newEntrySchema) },
       responses: jsonReply(namedEntrySchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const entry = c.req.valid('json');
-      await writeBook(platform, user.id, entry.id, (book) => writeEntry(book, entry));
-      return c.json(namedEntrySchema.encode(orIdTaken(await getEntry(platform.db, user.id, entry.id))), 200);
+      const { id, ...fields } = c.req.valid('json');
+      return c.json(await writeEntry(await openBook(c), adding(entryKind, id, fields), id), 200);
     },
-  )
-  .openapi(
-    route('get', '/ledger/changes', allow('signed_in'), {
-      summary: 'What changed in my books after a cursor',
-      request: { query: pageQuerySchema.pick({ cursor: true }) },
-      responses: jsonReply(bookChangesSchema),
-    }),
-    async (c) =>
-      c.json(
-        bookChangesSchema.encode(await changesAfter(c.var.platform.db, c.var.user.id, c.req.valid('query').cursor)),
-        200,
-      ),
   )
   .openapi(
     route('post', '/ledger/receipts', allow('signed_in'), {
       summary: 'Mark brokerage received, or due again',
-      request: { body: jsonBody(receiptSchema) },
+      request: { query: bookChoiceSchema, body: jsonBody(receiptSchema) },
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
-      const receipt = c.req.valid('json');
-      await writeBook(c.var.platform, c.var.user.id, receipt.changeId, (book) => markReceived(book, receipt));
+      const { changeId, ...receipt } = c.req.valid('json');
+      await writeBook(await openBook(c), [acting(markReceived, receipt)], changeId);
       return c.json(DONE, 200);
     },
   )
   .openapi(
     route('get', '/ledger/charges', allow('signed_in'), {
-      summary: 'My usual commission and charges',
+      summary: 'The usual commission and charges',
+      request: { query: bookChoiceSchema },
       responses: jsonReply(savedChargesSchema),
     }),
-    async (c) => c.json(savedChargesSchema.encode(await getCharges(c.var.platform.db, c.var.user.id)), 200),
+    async (c) => c.json(await readCharges(await openBook(c)), 200),
   )
   .openapi(
     route('put', '/ledger/charges', allow('signed_in'), {
-      summary: 'Save my usual commission and charges',
-      request: { body: jsonBody(chargesEditSchema) },
+      summary: 'Save the usual commission and charges',
+      request: { query: bookChoiceSchema, body: jsonBody(chargesEditSchema) },
       responses: jsonReply(savedChargesSchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const edit = c.req.valid('json');
-      await writeBook(platform, user.id, edit.changeId, (book) => saveCharges(book, edit));
-      return c.json(savedChargesSchema.encode(await getCharges(platform.db, user.id)), 200);
+      const book = await openBook(c);
+      const { changeId, version, ...fields } = c.req.valid('json');
+      const step = adding(chargesKind, SETTING_ID, fields);
+      await writeBook(
+        book,
+        [version === NO_SAVED_CHARGES.version ? step : { ...step, action: 'edit', version }],
+        changeId,
+      );
+      return c.json(await readCharges(book), 200);
     },
   )
   .openapi(
     route('put', '/ledger/{id}', allow('signed_in'), {
       summary: 'Rewrite an entry, or bring a void one back',
-      request: { params: idParams, body: jsonBody(entryEditSchema) },
+      request: { params: idParams, query: bookChoiceSchema, body: jsonBody(entryEditSchema) },
       responses: jsonReply(namedEntrySchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const { id } = c.req.valid('param');
-      const edit = c.req.valid('json');
-      await writeBook(platform, user.id, edit.changeId, (book) => editEntry(book, id, edit));
-      return c.json(namedEntrySchema.encode(orNotFound(await getEntry(platform.db, user.id, id))), 200);
+      const { changeId, version, ...fields } = c.req.valid('json');
+      const step = { action: 'edit', kind: entryKind.name, ...c.req.valid('param'), version, fields } as const;
+      return c.json(await writeEntry(await openBook(c), step, changeId), 200);
     },
   )
   .openapi(
     route('post', '/ledger/{id}/void', allow('signed_in'), {
       summary: 'Void an entry',
-      request: { params: idParams, body: jsonBody(versionedSchema) },
+      request: { params: idParams, query: bookChoiceSchema, body: jsonBody(versionedSchema) },
       responses: jsonReply(namedEntrySchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const { id } = c.req.valid('param');
       const { changeId, version } = c.req.valid('json');
-      await writeBook(platform, user.id, changeId, (book) => voidEntry(book, id, version));
-      return c.json(namedEntrySchema.encode(orNotFound(await getEntry(platform.db, user.id, id))), 200);
-    },
-  )
-  .openapi(
-    route('get', '/ledger/history/{id}', allow('signed_in'), {
-      summary: 'The earlier versions of an entry or a sauda, newest first',
-      request: { params: idParams, query: pageQuerySchema },
-      responses: jsonReply(historyPage),
-    }),
-    async (c) => {
-      const { platform, user } = c.var;
-      return c.json(
-        historyPage.encode(await listHistory(platform.db, user.id, c.req.valid('param').id, c.req.valid('query'))),
-        200,
-      );
+      const step = { action: 'void', kind: entryKind.name, ...c.req.valid('param'), version } as const;
+      return c.json(await writeEntry(await openBook(c), step, changeId), 200);
     },
   );

@@ -1,9 +1,14 @@
 import { createRouter } from '#platform/http';
 import { entryRoutes } from './entryRoutes';
+import { ledgerRoutes } from './ledgerRoutes';
 import { partyRoutes } from './partyRoutes';
 import { saudaRoutes } from './saudaRoutes';
 
-export { eraseBooksOf, exportBooksOf } from './personalData';
-export { moveSaudasToCommodity } from './saudas';
+export { moveSaudasToCommodity } from './commodities';
+export { eraseBooksOf, exportBooksOf, thinOutBooksOf } from './personalData';
 
-export const booksRoutes = createRouter().route('/', partyRoutes).route('/', entryRoutes).route('/', saudaRoutes);
+export const booksRoutes = createRouter()
+  .route('/', ledgerRoutes)
+  .route('/', partyRoutes)
+  .route('/', entryRoutes)
+  .route('/', saudaRoutes);

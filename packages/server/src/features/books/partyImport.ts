@@ -1,27 +1,27 @@
 import type { PartyImport } from '@tarazu/domain/books';
 import type { Language } from '@tarazu/domain/format';
-import type { Platform } from '#platform';
-import type { Database } from '#platform/db';
+import type { OpenBook } from './access';
 import type { PartyLine } from './partyList';
 
 import { randomUUID } from 'node:crypto';
 
-import { chunk } from 'es-toolkit';
-
-import { partyNameKey, refuseTooManyParties } from '@tarazu/domain/books';
+import {
+  acting,
+  importParties,
+  isListedParty,
+  partyKind,
+  partyNameKey,
+  refuseTooManyParties,
+} from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
-import { ledgerParties } from '#schema/books';
-import { writeBook } from './book';
-import { unmergedPartiesOf } from './parties';
 import { readPartyList } from './partyList';
-import { toPartyRow } from './records';
-
-const ROWS_PER_INSERT = 1000;
+import { readerOf } from './shelf';
+import { writeBook } from './writing';
 
 /** A party that is in the books already is left as it is, so importing a file twice doubles no balance. */
-async function planImport(db: Database, userId: string, lines: PartyLine[], language: Language): Promise<PartyImport> {
-  const held = await db.select({ key: ledgerParties.nameKey }).from(ledgerParties).where(unmergedPartiesOf(userId));
-  const heldKeys = new Set(held.map(({ key }) => key));
+async function planImport(book: OpenBook, lines: PartyLine[], language: Language): Promise<PartyImport> {
+  const held = (await readerOf(book).all(partyKind)).filter(isListedParty);
+  const heldKeys = new Set(held.map(({ name }) => partyNameKey(name)));
   const keyed = lines.map(({ name, line }) => [partyNameKey(name), line] as const);
   const [lastLines, firstLines] = [new Map(keyed), new Map([...keyed].reverse())];
   const plan: PartyImport = { added: [], skipped: [] };
@@ -41,23 +41,17 @@ async function planImport(db: Database, userId: string, lines: PartyLine[], lang
   return plan;
 }
 
-export async function importParties(
-  platform: Platform,
-  userId: string,
+export async function importPartyFile(
+  book: OpenBook,
   file: File,
   { dryRun, language }: { dryRun: boolean; language: Language },
 ): Promise<PartyImport> {
   const text = await file.text();
   if (text.includes('\ufffd')) throw new Refusal('invalid', 'party_file_not_text');
-  const lines = readPartyList(text);
+  const plan = await planImport(book, readPartyList(text), language);
+  if (dryRun) return plan;
 
-  if (dryRun) return planImport(platform.db, userId, lines, language);
-
-  let plan: PartyImport = { added: [], skipped: [] };
-  await writeBook(platform, userId, undefined, async (book) => {
-    plan = await planImport(book.tx, userId, lines, language);
-    const rows = plan.added.map((party) => toPartyRow(book, { ...party, id: randomUUID(), version: randomUUID() }));
-    for (const batch of chunk(rows, ROWS_PER_INSERT)) await book.tx.insert(ledgerParties).values(batch);
-  });
-  return plan;
+  const importId = randomUUID();
+  await writeBook(book, [acting(importParties, { parties: plan.added })], importId);
+  return { ...plan, importId };
 }

@@ -1,15 +1,25 @@
+import type { Party, Step } from '@tarazu/domain/books';
+import type { OpenBook } from './access';
+
 import * as z from 'zod';
 
 import {
+  acting,
+  adding,
+  bookChoiceSchema,
+  findParty,
   MAX_PARTY_FILE_BYTES,
+  mergeParty,
   newPartySchema,
   partyEditSchema,
   partyImportSchema,
+  partyKind,
   partyMergeSchema,
   partyWithBalanceSchema,
 } from '@tarazu/domain/books';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
-import { orNotFound } from '@tarazu/domain/messages';
+import { ZERO_PAISE } from '@tarazu/domain/money';
+import { onlyRow } from '#platform/db';
 import {
   allow,
   createRouter,
@@ -21,39 +31,55 @@ import {
   multipartBody,
   route,
 } from '#platform/http';
-import { orIdTaken, writeBook } from './book';
-import { addParty, editParty, mergeParty } from './parties';
-import { importParties } from './partyImport';
-import { getParty, listParties } from './queries';
+import { openBook } from './access';
+import { importPartyFile } from './partyImport';
+import { readBalances } from './postings';
+import { listParties, toReply, writtenRecord } from './queries';
+import { readerOf } from './shelf';
+import { writeBook } from './writing';
+
+type PartyReply = z.input<typeof partyWithBalanceSchema>;
 
 const partyFileSchema = z.object({
   file: fileField,
   dryRun: z.stringbool().default(false),
 });
 
-const partyPage = pageOf(partyWithBalanceSchema);
+async function withBalances(book: OpenBook, parties: Party[]): Promise<PartyReply[]> {
+  const balances = await readBalances(book, { accounts: parties.map(({ id }) => `party:${id}` as const) });
+  return parties.map((party) =>
+    toReply(partyWithBalanceSchema, { ...party, balance: balances[`party:${party.id}`] ?? ZERO_PAISE }),
+  );
+}
+
+async function writeParty(book: OpenBook, id: string, step: Step, changeId?: string): Promise<PartyReply> {
+  await writeBook(book, [step], changeId);
+  const party = (await findParty(readerOf(book), id)) ?? (await writtenRecord(book, partyKind, id));
+  return onlyRow(await withBalances(book, [party]));
+}
 
 export const partyRoutes = createRouter()
   .openapi(
     route('get', '/ledger/parties', allow('signed_in'), {
-      summary: 'My parties by name. A positive balance is owed to me',
-      request: { query: pageQuerySchema },
-      responses: jsonReply(partyPage),
+      summary: 'A book’s parties by name. A positive balance is owed to the firm',
+      request: { query: pageQuerySchema.extend(bookChoiceSchema.shape) },
+      responses: jsonReply(pageOf(partyWithBalanceSchema)),
     }),
-    async (c) =>
-      c.json(partyPage.encode(await listParties(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
+    async (c) => {
+      const book = await openBook(c);
+      const { items, nextCursor } = await listParties(book, c.req.valid('query'));
+      return c.json({ items: await withBalances(book, items), nextCursor }, 200);
+    },
   )
   .openapi(
     route('post', '/ledger/parties', allow('signed_in'), {
       summary: 'Add a party',
-      request: { body: jsonBody(newPartySchema) },
+      request: { query: bookChoiceSchema, body: jsonBody(newPartySchema) },
       responses: jsonReply(partyWithBalanceSchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const party = c.req.valid('json');
-      await writeBook(platform, user.id, party.id, (book) => addParty(book, party));
-      return c.json(partyWithBalanceSchema.encode(orIdTaken(await getParty(platform.db, user.id, party.id))), 200);
+      const { id, ...fields } = c.req.valid('json');
+      return c.json(await writeParty(await openBook(c), id, adding(partyKind, id, fields), id), 200);
     },
   )
   .openapi(
@@ -63,44 +89,38 @@ export const partyRoutes = createRouter()
       allow('signed_in', { maxBodyBytes: MAX_PARTY_FILE_BYTES, tooLarge: 'party_file_too_large' }),
       {
         summary: 'Add the parties of a CSV file, with their opening balances',
-        request: { body: multipartBody(partyFileSchema) },
+        request: { query: bookChoiceSchema, body: multipartBody(partyFileSchema) },
         responses: jsonReply(partyImportSchema),
       },
     ),
     async (c) => {
-      const { platform, user } = c.var;
       const { file, dryRun } = c.req.valid('form');
-      return c.json(
-        partyImportSchema.encode(await importParties(platform, user.id, file, { dryRun, language: languageOf(c) })),
-        200,
-      );
+      const report = await importPartyFile(await openBook(c), file, { dryRun, language: languageOf(c) });
+      return c.json(partyImportSchema.encode(report), 200);
     },
   )
   .openapi(
     route('put', '/ledger/parties/{id}', allow('signed_in'), {
-      summary: 'Change a party’s name, phone or opening balance',
-      request: { params: idParams, body: jsonBody(partyEditSchema) },
+      summary: 'Change a party’s particulars or opening balance',
+      request: { params: idParams, query: bookChoiceSchema, body: jsonBody(partyEditSchema) },
       responses: jsonReply(partyWithBalanceSchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
       const { id } = c.req.valid('param');
-      const edit = c.req.valid('json');
-      await writeBook(platform, user.id, edit.changeId, (book) => editParty(book, id, edit));
-      return c.json(partyWithBalanceSchema.encode(orNotFound(await getParty(platform.db, user.id, id))), 200);
+      const { changeId, version, ...fields } = c.req.valid('json');
+      const step = { action: 'edit', kind: partyKind.name, id, version, fields } as const;
+      return c.json(await writeParty(await openBook(c), id, step, changeId), 200);
     },
   )
   .openapi(
     route('post', '/ledger/parties/{id}/merge', allow('signed_in'), {
-      summary: 'Merge a party into another, which is returned',
-      request: { params: idParams, body: jsonBody(partyMergeSchema) },
+      summary: 'Merge a party into another, which is returned. Only the book’s owner may',
+      request: { params: idParams, query: bookChoiceSchema, body: jsonBody(partyMergeSchema) },
       responses: jsonReply(partyWithBalanceSchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
       const { id } = c.req.valid('param');
       const { changeId, intoId } = c.req.valid('json');
-      await writeBook(platform, user.id, changeId, (book) => mergeParty(book, id, intoId));
-      return c.json(partyWithBalanceSchema.encode(orNotFound(await getParty(platform.db, user.id, id))), 200);
+      return c.json(await writeParty(await openBook(c), id, acting(mergeParty, { id, intoId }), changeId), 200);
     },
   );

@@ -1,157 +1,130 @@
-import type { BookQuery, EarlierVersion, NamedEntry, NamedSauda, PartyWithBalance, Sauda } from '@tarazu/domain/books';
+import type { BookQuery, BookRecord, EarlierVersion, KindOf, Party, Stored } from '@tarazu/domain/books';
 import type { Page, PageQuery } from '@tarazu/domain/input';
-import type { SQL } from 'drizzle-orm';
-import type { Database } from '#platform/db';
+import type { OpenBook } from './access';
 
-import { and, desc, eq, gte, inArray, lt, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { mapValues, memoize, omit, pickBy } from 'es-toolkit';
 import * as z from 'zod';
 
-import { BALANCE_SIGN, brokerageAmount, ENTRY_TYPES, partyNameKey } from '@tarazu/domain/books';
+import { findParty, headSchema, kindNamed, partiesOf, partyKind, partyNameKey } from '@tarazu/domain/books';
 import { dayField, idField, textField } from '@tarazu/domain/input';
-import { addPaise } from '@tarazu/domain/money';
+import { Refusal } from '@tarazu/domain/messages';
 import { readCursor, toPage } from '#platform/http';
-import { bookHistory, ledgerEntries, ledgerParties, saudas } from '#schema/books';
-import { commodities } from '#schema/catalogue';
-import { ownRecord } from './book';
-import { findParty, unmergedPartiesOf } from './parties';
-import { toEarlierVersion } from './records';
+import { bookHistory, bookRecords, refersTo } from '#schema/books';
+import { within } from './postings';
+import { readerOf } from './shelf';
 
 const datedKey = z.tuple([dayField, z.int32()]);
 const namedKey = z.tuple([textField(1000), idField]);
 
-const signs = ENTRY_TYPES.map((type) => `when '${type}' then ${BALANCE_SIGN[type]}`);
-const signOfType = sql`case ${ledgerEntries.type} ${sql.raw(signs.join(' '))} end`;
+const isNotVoid = sql`not (${bookRecords.record} ->> 'voided')::boolean`;
 
-/** What the lists of entries and of saudas both filter by. */
-function bookFilter(table: typeof ledgerEntries | typeof saudas, userId: string, query: BookQuery): SQL | undefined {
+const nullsOf = memoize(({ shape }: { shape: Record<string, z.ZodType> }) =>
+  mapValues(
+    pickBy(shape, (field) => field.safeParse(null).success),
+    () => null,
+  ),
+);
+
+/** A record as a reply gives it: in rupees, and with null for each field that it leaves blank. */
+export function toReply<Schema extends z.ZodObject>(schema: Schema, record: z.output<Schema>): z.input<Schema> {
+  return schema.encode({ ...nullsOf(schema), ...record, trail: undefined });
+}
+
+/** The same for a record of any kind. */
+export function inRupees(record: BookRecord): BookRecord {
+  const content = kindNamed(record.kind)?.content;
+  return Object.assign(headSchema.parse(omit(record, ['trail'])), content?.encode({ ...nullsOf(content), ...record }));
+}
+
+/** The record that a route has just written. An addition that left none was taken for a repeat of some other change. */
+export async function writtenRecord<Content extends object>(
+  book: OpenBook,
+  kind: KindOf<Content>,
+  id: string,
+): Promise<Stored<Content>> {
+  const record = await readerOf(book).get(kind, id);
+  if (!record) throw new Refusal('conflict', 'books_id_taken', { field: 'id' });
+  return record;
+}
+
+/** Newest first, for a kind that has a date. */
+export async function listRecords<Content extends object>(
+  book: OpenBook,
+  kind: KindOf<Content>,
+  query: BookQuery,
+): Promise<Page<Stored<Content>>> {
+  const { date, number, record } = bookRecords;
   const after = readCursor(query.cursor, datedKey);
-  return and(
-    eq(table.userId, userId),
-    query.includeVoided ? undefined : eq(table.voided, false),
-    query.from ? gte(table.date, query.from) : undefined,
-    query.to ? lte(table.date, query.to) : undefined,
-    after && sql`(${table.date}, ${table.number}) < (${after[0]}, ${after[1]})`,
-  );
-}
-
-async function filteredPartyId(db: Database, userId: string, { partyId }: BookQuery): Promise<string | undefined> {
-  return partyId && ((await findParty(db, userId, partyId))?.id ?? partyId);
-}
-
-async function readEntries(db: Database, where: SQL | undefined, limit: number): Promise<NamedEntry[]> {
-  const rows = await db
-    .select({ entry: ledgerEntries, partyName: ledgerParties.name })
-    .from(ledgerEntries)
-    .leftJoin(
-      ledgerParties,
-      and(eq(ledgerParties.userId, ledgerEntries.userId), eq(ledgerParties.id, ledgerEntries.partyId)),
-    )
-    .where(where)
-    .orderBy(desc(ledgerEntries.date), desc(ledgerEntries.number))
-    .limit(limit);
-  return rows.map(({ entry, partyName }) => ({ ...entry, partyName }));
-}
-
-export async function getEntry(db: Database, userId: string, id: string): Promise<NamedEntry | undefined> {
-  return (await readEntries(db, ownRecord(ledgerEntries, userId, id), 1))[0];
-}
-
-export async function listEntries(db: Database, userId: string, query: BookQuery): Promise<Page<NamedEntry>> {
-  const partyId = await filteredPartyId(db, userId, query);
-  const where = and(bookFilter(ledgerEntries, userId, query), partyId ? eq(ledgerEntries.partyId, partyId) : undefined);
-  return toPage(await readEntries(db, where, query.limit + 1), query.limit, ({ date, number }) => [date, number]);
-}
-
-export async function readSaudas(db: Database, where: SQL | undefined, limit?: number): Promise<Sauda[]> {
-  const query = db
-    .select({ sauda: saudas, commodity: { name: commodities.name, nameHi: commodities.nameHi } })
-    .from(saudas)
-    .innerJoin(commodities, eq(commodities.id, saudas.commodityId))
-    .where(where)
-    .orderBy(desc(saudas.date), desc(saudas.number));
-  const rows = await (limit ? query.limit(limit) : query);
-  return rows.map(({ sauda: { userId, revision, ...sauda }, commodity }) => ({ ...sauda, commodity }));
-}
-
-async function withNames(db: Database, userId: string, list: Sauda[]): Promise<NamedSauda[]> {
-  const ids = list.flatMap(({ sellerId, buyerId }) => [sellerId, buyerId]);
-  const parties = await db
-    .select()
-    .from(ledgerParties)
-    .where(and(eq(ledgerParties.userId, userId), inArray(ledgerParties.id, ids)));
-  const names = new Map(parties.map(({ id, name }) => [id, name]));
-  return list.map((sauda) => ({
-    ...sauda,
-    sellerName: names.get(sauda.sellerId) ?? '',
-    buyerName: names.get(sauda.buyerId) ?? '',
-    sellerBrokerageAmount: brokerageAmount(sauda, 'seller'),
-    buyerBrokerageAmount: brokerageAmount(sauda, 'buyer'),
-  }));
-}
-
-export async function getSauda(db: Database, userId: string, id: string): Promise<NamedSauda | undefined> {
-  return (await withNames(db, userId, await readSaudas(db, ownRecord(saudas, userId, id))))[0];
-}
-
-export async function listSaudas(db: Database, userId: string, query: BookQuery): Promise<Page<NamedSauda>> {
-  const partyId = await filteredPartyId(db, userId, query);
-  const ofParty = partyId ? or(eq(saudas.sellerId, partyId), eq(saudas.buyerId, partyId)) : undefined;
-  const list = await readSaudas(db, and(bookFilter(saudas, userId, query), ofParty), query.limit + 1);
-  return toPage(await withNames(db, userId, list), query.limit, ({ date, number }) => [date, number]);
-}
-
-async function readParties(db: Database, where: SQL | undefined, limit: number): Promise<PartyWithBalance[]> {
-  const moved = db
-    .select({
-      paise: sql`coalesce(sum(${signOfType} * ${ledgerEntries.amount}), 0)`.mapWith(ledgerEntries.amount).as('paise'),
-    })
-    .from(ledgerEntries)
+  const partyId = query.partyId && ((await findParty(readerOf(book), query.partyId))?.id ?? query.partyId);
+  const rows = await book.platform.db
+    .select({ date, number, record })
+    .from(bookRecords)
     .where(
       and(
-        eq(ledgerEntries.userId, ledgerParties.userId),
-        eq(ledgerEntries.partyId, ledgerParties.id),
-        eq(ledgerEntries.voided, false),
+        eq(bookRecords.bookId, book.bookId),
+        eq(bookRecords.kind, kind.name),
+        within(date, query),
+        query.includeVoided ? undefined : isNotVoid,
+        partyId ? refersTo(partyId) : undefined,
+        after && sql`(${date}, ${number}) < (${after[0]}, ${after[1]})`,
       ),
     )
-    .as('moved');
-  const rows = await db
-    .select({ party: ledgerParties, moved: moved.paise })
-    .from(ledgerParties)
-    .crossJoinLateral(moved)
-    .where(where)
-    .orderBy(ledgerParties.nameKey, ledgerParties.id)
-    .limit(limit);
-  return rows.map((row) => ({ ...row.party, balance: addPaise(row.party.openingBalance, row.moved) }));
+    .orderBy(desc(date), desc(number))
+    .limit(query.limit + 1);
+  const { items, nextCursor } = toPage(rows, query.limit, (row) => [row.date, row.number]);
+  return { items: items.map((row) => row.record as Stored<Content>), nextCursor };
 }
 
-export async function getParty(db: Database, userId: string, id: string): Promise<PartyWithBalance | undefined> {
-  const party = await findParty(db, userId, id);
-  return party && (await readParties(db, ownRecord(ledgerParties, userId, party.id), 1))[0];
+/** Looks up the names of the parties of these records. */
+export async function partyNamesIn(book: OpenBook, records: BookRecord[]): Promise<(partyId: string) => string> {
+  const parties = await readerOf(book).preload(records.flatMap(partiesOf));
+  const names = new Map(parties.map(({ id, name }) => [id, name]));
+  return (partyId) => names.get(partyId) ?? '';
 }
 
-export async function listParties(
-  db: Database,
-  userId: string,
-  { limit, cursor }: PageQuery,
-): Promise<Page<PartyWithBalance>> {
+export async function listParties({ platform, bookId }: OpenBook, { limit, cursor }: PageQuery): Promise<Page<Party>> {
+  const { id, nameKey, record } = bookRecords;
   const after = readCursor(cursor, namedKey);
-  const later = after && sql`(${ledgerParties.nameKey}, ${ledgerParties.id}) > (${after[0]}, ${after[1]})`;
-  const parties = await readParties(db, and(unmergedPartiesOf(userId), later), limit + 1);
-  return toPage(parties, limit, ({ name, id }) => [partyNameKey(name), id]);
+  const rows = await platform.db
+    .select({ record })
+    .from(bookRecords)
+    .where(
+      and(
+        eq(bookRecords.bookId, bookId),
+        eq(bookRecords.kind, partyKind.name),
+        isNotVoid,
+        sql`${nameKey} is not null and ${record} ->> 'mergedIntoId' is null`,
+        after && sql`(${nameKey}, ${id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(nameKey, id)
+    .limit(limit + 1);
+  const parties = rows.map((row) => row.record as Party);
+  return toPage(parties, limit, (party) => [partyNameKey(party.name), party.id]);
+}
+
+export function toEarlierVersion({ replacedAt, record }: typeof bookHistory.$inferSelect): EarlierVersion {
+  return { replacedAt: replacedAt.toISOString(), record: inRupees(record) };
 }
 
 /** Newest first. */
 export async function listHistory(
-  db: Database,
-  userId: string,
+  { platform, bookId }: OpenBook,
   id: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<EarlierVersion>> {
   const before = readCursor(cursor, z.int());
-  const rows = await db
+  const rows = await platform.db
     .select()
     .from(bookHistory)
-    .where(and(ownRecord(bookHistory, userId, id), before ? lt(bookHistory.revision, before) : undefined))
+    .where(
+      and(
+        eq(bookHistory.bookId, bookId),
+        eq(bookHistory.id, id),
+        before ? lt(bookHistory.revision, before) : undefined,
+      ),
+    )
     .orderBy(desc(bookHistory.revision))
     .limit(limit + 1);
   const { items, nextCursor } = toPage(rows, limit, ({ revision }) => revision);

@@ -1,67 +1,90 @@
+import type { Sauda, Step } from '@tarazu/domain/books';
+import type * as z from 'zod';
+import type { OpenBook } from './access';
+
 import {
+  adding,
+  bookChoiceSchema,
   bookQuerySchema,
+  brokerageAmount,
   namedSaudaSchema,
   newSaudaSchema,
   saudaEditSchema,
+  saudaKind,
   versionedSchema,
 } from '@tarazu/domain/books';
 import { pageOf } from '@tarazu/domain/input';
-import { orNotFound } from '@tarazu/domain/messages';
+import { onlyRow } from '#platform/db';
 import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
-import { orIdTaken, writeBook } from './book';
-import { getSauda, listSaudas } from './queries';
-import { addSauda, editSauda, voidSauda } from './saudas';
+import { openBook } from './access';
+import { listRecords, partyNamesIn, toReply, writtenRecord } from './queries';
+import { writeBook } from './writing';
 
-const saudaPage = pageOf(namedSaudaSchema);
+type SaudaReply = z.input<typeof namedSaudaSchema>;
+
+async function withNames(book: OpenBook, saudas: Sauda[]): Promise<SaudaReply[]> {
+  const nameOf = await partyNamesIn(book, saudas);
+  return saudas.map((sauda) =>
+    toReply(namedSaudaSchema, {
+      ...sauda,
+      sellerName: nameOf(sauda.sellerId),
+      buyerName: nameOf(sauda.buyerId),
+      sellerBrokerageAmount: brokerageAmount(sauda, 'seller'),
+      buyerBrokerageAmount: brokerageAmount(sauda, 'buyer'),
+    }),
+  );
+}
+
+async function writeSauda(book: OpenBook, step: Step & { id: string }, changeId?: string): Promise<SaudaReply> {
+  await writeBook(book, [step], changeId);
+  return onlyRow(await withNames(book, [await writtenRecord(book, saudaKind, step.id)]));
+}
 
 export const saudaRoutes = createRouter()
   .openapi(
     route('get', '/saudas', allow('signed_in'), {
-      summary: 'My sauda register, newest first',
+      summary: 'A book’s sauda register, newest first',
       request: { query: bookQuerySchema },
-      responses: jsonReply(saudaPage),
+      responses: jsonReply(pageOf(namedSaudaSchema)),
     }),
-    async (c) =>
-      c.json(saudaPage.encode(await listSaudas(c.var.platform.db, c.var.user.id, c.req.valid('query'))), 200),
+    async (c) => {
+      const book = await openBook(c);
+      const { items, nextCursor } = await listRecords(book, saudaKind, c.req.valid('query'));
+      return c.json({ items: await withNames(book, items), nextCursor }, 200);
+    },
   )
   .openapi(
     route('post', '/saudas', allow('signed_in'), {
       summary: 'Add a sauda with its brokerage entries. Sending its id again adds nothing',
-      request: { body: jsonBody(newSaudaSchema) },
+      request: { query: bookChoiceSchema, body: jsonBody(newSaudaSchema) },
       responses: jsonReply(namedSaudaSchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const sauda = c.req.valid('json');
-      await writeBook(platform, user.id, sauda.id, (book) => addSauda(book, sauda));
-      return c.json(namedSaudaSchema.encode(orIdTaken(await getSauda(platform.db, user.id, sauda.id))), 200);
+      const { id, number, ...fields } = c.req.valid('json');
+      return c.json(await writeSauda(await openBook(c), { ...adding(saudaKind, id, fields), number }, id), 200);
     },
   )
   .openapi(
     route('put', '/saudas/{id}', allow('signed_in'), {
       summary: 'Rewrite a sauda and its brokerage entries, or bring a void one back',
-      request: { params: idParams, body: jsonBody(saudaEditSchema) },
+      request: { params: idParams, query: bookChoiceSchema, body: jsonBody(saudaEditSchema) },
       responses: jsonReply(namedSaudaSchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const { id } = c.req.valid('param');
-      const edit = c.req.valid('json');
-      await writeBook(platform, user.id, edit.changeId, (book) => editSauda(book, id, edit));
-      return c.json(namedSaudaSchema.encode(orNotFound(await getSauda(platform.db, user.id, id))), 200);
+      const { changeId, version, ...fields } = c.req.valid('json');
+      const step = { action: 'edit', kind: saudaKind.name, ...c.req.valid('param'), version, fields } as const;
+      return c.json(await writeSauda(await openBook(c), step, changeId), 200);
     },
   )
   .openapi(
     route('post', '/saudas/{id}/void', allow('signed_in'), {
       summary: 'Void a sauda and its brokerage entries',
-      request: { params: idParams, body: jsonBody(versionedSchema) },
+      request: { params: idParams, query: bookChoiceSchema, body: jsonBody(versionedSchema) },
       responses: jsonReply(namedSaudaSchema),
     }),
     async (c) => {
-      const { platform, user } = c.var;
-      const { id } = c.req.valid('param');
       const { changeId, version } = c.req.valid('json');
-      await writeBook(platform, user.id, changeId, (book) => voidSauda(book, id, version));
-      return c.json(namedSaudaSchema.encode(orNotFound(await getSauda(platform.db, user.id, id))), 200);
+      const step = { action: 'void', kind: saudaKind.name, ...c.req.valid('param'), version } as const;
+      return c.json(await writeSauda(await openBook(c), step, changeId), 200);
     },
   );

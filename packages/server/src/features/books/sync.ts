@@ -1,64 +1,98 @@
-import type { BookChanges, Entry } from '@tarazu/domain/books';
-import type { SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { SyncReply, SyncRequest } from '@tarazu/domain/books';
+import type { Language } from '@tarazu/domain/format';
 import type { Database } from '#platform/db';
+import type { BookRow } from '#schema/books';
+import type { OpenBook } from './access';
 
 import { and, between, eq } from 'drizzle-orm';
-import { isNull, omitBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
 import { readCursor, writeCursor } from '#platform/http';
-import { bookChanges, books, ledgerEntries, ledgerParties, saudas } from '#schema/books';
-import { ownRecord } from './book';
-import { readSaudas } from './queries';
+import { bookChanges, bookRecords, books } from '#schema/books';
+import { lockBook, makeChanges } from './writing';
 
-/** About 50 kB once compressed, which a 2G connection can finish. */
+/** About 70 kB once compressed, which a 2G connection can finish. */
 const RECORDS_PER_REPLY = 1000;
 
 /** The revision reached, and the id and stamp of the last change then. A restored backup may hold neither. */
 const syncKey = z.tuple([z.int().min(0), idField.nullable(), idField.nullable()]);
 
-type Standing = Omit<typeof books.$inferSelect, 'userId' | 'lastEntryNumber'>;
+type Standing = Pick<BookRow, 'revision' | 'lastChangeId' | 'lastChangeStamp' | 'lastSeries'>;
+type Fetched = Pick<SyncReply, 'records' | 'cursor' | 'hasMore' | 'restarted'>;
 
-async function standingOf(db: Database, userId: string): Promise<Standing> {
-  const [book] = await db.select().from(books).where(eq(books.userId, userId));
-  return book ?? { revision: 0, lastChangeId: null, lastChangeStamp: null, charges: null, chargesRevision: 0 };
+async function standingOf(db: Database, bookId: string): Promise<Standing> {
+  const [book] = await db.select().from(books).where(eq(books.id, bookId));
+  return book ?? { revision: 0, lastChangeId: null, lastChangeStamp: null, lastSeries: 0 };
+}
+
+/** The revision that a cursor has reached, unless it comes from a state of the book that a restore has undone. */
+async function revisionAt(
+  { platform, bookId }: OpenBook,
+  book: Standing,
+  cursor: string | undefined,
+): Promise<number | undefined> {
+  const [reached, changeId, stamp] = readCursor(cursor, syncKey) ?? [0, null, null];
+  if (reached > book.revision) return undefined;
+  if (!changeId || !stamp || stamp === book.lastChangeStamp) return reached;
+  const logged = and(eq(bookChanges.bookId, bookId), eq(bookChanges.id, changeId), eq(bookChanges.stamp, stamp));
+  return (await platform.db.$count(bookChanges, logged)) > 0 ? reached : undefined;
 }
 
 /**
  * Needs neither lock nor snapshot. Every revision up to the one read first is committed, and a row that is rewritten
  * between the queries moves to a later revision, which `hasMore` then reports.
  */
-export async function changesAfter(db: Database, userId: string, cursor: string | undefined): Promise<BookChanges> {
-  const [reached, changeId, stamp] = readCursor(cursor, syncKey) ?? [0, null, null];
-  const book = await standingOf(db, userId);
-  const holdsKnownChange =
-    !changeId ||
-    !stamp ||
-    stamp === book.lastChangeStamp ||
-    (await db.$count(bookChanges, and(ownRecord(bookChanges, userId, changeId), eq(bookChanges.stamp, stamp)))) > 0;
-  const restarted = !holdsKnownChange || reached > book.revision;
-
-  const after = restarted ? 0 : reached;
+export async function recordsAfter(open: OpenBook, cursor: string | undefined): Promise<Fetched> {
+  const {
+    platform: { db },
+    bookId,
+  } = open;
+  const book = await standingOf(db, bookId);
+  const reached = await revisionAt(open, book, cursor);
+  const after = reached ?? 0;
   const upTo = Math.min(book.revision, after + RECORDS_PER_REPLY);
-  const position = { cursor: writeCursor([upTo, book.lastChangeId, book.lastChangeStamp]), restarted };
-  if (after === upTo) return { parties: [], entries: [], saudas: [], hasMore: false, ...position };
-
-  const changedIn = (table: { userId: PgColumn; revision: PgColumn }): SQL | undefined =>
-    and(eq(table.userId, userId), between(table.revision, after + 1, upTo));
-  const [parties, entries, changedSaudas] = await Promise.all([
-    db.select().from(ledgerParties).where(changedIn(ledgerParties)),
-    db.select().from(ledgerEntries).where(changedIn(ledgerEntries)),
-    readSaudas(db, changedIn(saudas)),
-  ]);
-  return {
-    parties,
-    // Blank fields would be two fifths of what the phone fetches and stores.
-    entries: entries.map((row) => omitBy(row, isNull) as Entry),
-    saudas: changedSaudas,
-    charges: (book.chargesRevision > after && book.charges) || undefined,
-    hasMore: (await standingOf(db, userId)).revision > upTo,
-    ...position,
+  const position = {
+    cursor: writeCursor([upTo, book.lastChangeId, book.lastChangeStamp]),
+    restarted: reached === undefined,
   };
+  if (after === upTo) return { records: [], hasMore: false, ...position };
+
+  const rows = await db
+    .select({ record: bookRecords.record })
+    .from(bookRecords)
+    .where(and(eq(bookRecords.bookId, bookId), between(bookRecords.revision, after + 1, upTo)));
+  const hasMore = (await standingOf(db, bookId)).revision > upTo;
+  return { records: rows.map(({ record }) => record), hasMore, ...position };
+}
+
+/** Gives out the next series of paper numbers, or notes one that a restore has made the server forget. */
+function claimSeries(book: OpenBook, held: number | null): Promise<number> {
+  return book.platform.transaction(async (tx) => {
+    const { lastSeries } = await lockBook(tx, book);
+    const series = held ?? lastSeries + 1;
+    await tx
+      .update(books)
+      .set({ lastSeries: Math.max(lastSeries, series) })
+      .where(eq(books.id, book.bookId));
+    return series;
+  });
+}
+
+export async function syncBook(book: OpenBook, request: SyncRequest, language: Language): Promise<SyncReply> {
+  const { platform, bookId, role } = book;
+  const { cursor, changes } = request;
+  const standing = await standingOf(platform.db, bookId);
+
+  let { series } = request;
+  if (role !== 'reader' && series !== undefined && (series ?? Infinity) > standing.lastSeries)
+    series = await claimSeries(book, series);
+
+  // After a restore the device first gives back what was lost, on which these changes may build.
+  const mayWrite = changes.length > 0 && (await revisionAt(book, standing, cursor)) !== undefined;
+  const refused = mayWrite ? await platform.transaction((tx) => makeChanges(tx, book, changes)) : [];
+  const refusals = Object.fromEntries(
+    Array.from(refused, ([id, refusal]) => [id, { code: refusal.code, message: refusal.messageIn(language) }]),
+  );
+  return { ...(await recordsAfter(book, cursor)), refusals, role, series };
 }

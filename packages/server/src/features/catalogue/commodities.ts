@@ -10,7 +10,7 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { nameKey } from '@tarazu/domain/search';
 import { recordStaffAction } from '#features/accounts';
 import { onlyRow } from '#platform/db';
-import { saudas } from '#schema/books';
+import { bookRecords, refersTo } from '#schema/books';
 import { commodities } from '#schema/catalogue';
 import { priceSeries } from '#schema/prices';
 import { trades } from '#schema/trades';
@@ -18,7 +18,7 @@ import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
 import { loadCatalogue, lockCatalogue, toCommodity } from './lists';
 import { refuseTakenNames, withOtherNames } from './names';
 
-const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades, saudas];
+const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades];
 
 async function findCommodity(db: Database, id: string): Promise<Commodity | undefined> {
   return (await db.select().from(commodities).where(eq(commodities.id, id))).map(toCommodity)[0];
@@ -45,7 +45,7 @@ export async function isUnitLocked(db: Database, id: string): Promise<boolean> {
     const uses = await db.select({ id: table.commodityId }).from(table).where(eq(table.commodityId, id)).limit(1);
     if (uses.length > 0) return true;
   }
-  return false;
+  return (await db.select({ id: bookRecords.id }).from(bookRecords).where(refersTo(id)).limit(1)).length > 0;
 }
 
 export function createCommodity(platform: Platform, input: CommodityInput, actorId: string): Promise<Commodity> {

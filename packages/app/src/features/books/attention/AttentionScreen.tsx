@@ -1,5 +1,6 @@
+import type { Step } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { Act, QueuedChange } from '../store/changes';
+import type { QueuedChange } from '../store/queue';
 import type { Review } from './review';
 
 import { View } from 'react-native';
@@ -7,21 +8,22 @@ import { View } from 'react-native';
 import { joinFacts, useT, useWords } from '#i18n';
 import { router } from '#state';
 import { Button, Card, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '#ui';
-import { useBooks, useBooksQuery, useOpenBooks, useRecord } from '../hooks';
+import { useBooks, useBooksQuery, useOpenBooks, useRecord, useWaiting } from '../hooks';
 import { differingFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
 import { reviewChange } from './review';
+import { WaitingChange } from './WaitingChange';
 
-function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedChange }): ReactElement {
+function RefusedChange({ item, title, facts: mine, conflict, form }: Review & { item: QueuedChange }): ReactElement {
   const t = useT();
   const record = useRecord();
   const { books } = useOpenBooks();
-  const resend = useAction({ run: (act: Act) => record(act, item) });
+  const resend = useAction({ run: (steps: Step[]) => record(steps, item) });
   const discard = useAction({
     ask: () => ({
-      title: t('books.attention.discardTitle'),
-      message: t('books.attention.discardMessage'),
-      confirmLabel: t('books.attention.discard'),
+      title: t('attention.discardTitle'),
+      message: t('attention.discardMessage'),
+      confirmLabel: t('attention.discard'),
       danger: true,
     }),
     run: () => books.discard(item),
@@ -30,19 +32,14 @@ function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedCh
   const differences = conflict ? differingFacts(mine, conflict.theirs) : [];
   const shared = mine.filter(([label]) => !differences.some(([differing]) => differing === label));
   const correct = form && (
-    <Button
-      variant="secondary"
-      icon="pencil"
-      label={t('books.attention.correct')}
-      onPress={() => router.open(...form)}
-    />
+    <Button variant="secondary" icon="pencil" label={t('attention.correct')} onPress={() => router.open(...form)} />
   );
 
   return (
     <Card rail="warning">
       <Stack>
         <View>
-          <Text variant="heading">{t(`books.attention.kinds.${item.change.kind}`)}</Text>
+          <Text variant="heading">{title}</Text>
           <Text variant="label" tone="warning">
             {item.refusal?.message}
           </Text>
@@ -50,12 +47,12 @@ function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedCh
         {conflict ? (
           <>
             <Text tone="muted">{joinFacts(...shared.map(([, value]) => value))}</Text>
-            {differences.length === 0 && <Text>{t('books.attention.same')}</Text>}
+            {differences.length === 0 && <Text>{t('attention.same')}</Text>}
             <Row align="stretch" gap="md">
               {(['mine', 'theirs'] as const).map((whose, side) => (
-                <Stack key={whose} grow gap="sm" role="group" aria-label={t(`books.attention.${whose}`)}>
+                <Stack key={whose} grow gap="sm" role="group" aria-label={t(`attention.${whose}`)}>
                   <Text variant="label" bold>
-                    {t(`books.attention.${whose}`)}
+                    {t(`attention.${whose}`)}
                   </Text>
                   <Stack gap="xs" style={{ flexGrow: 1 }}>
                     {differences.map(([label, ...values]) => (
@@ -65,7 +62,7 @@ function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedCh
                   <Button
                     compact
                     variant="secondary"
-                    label={t('books.attention.keep')}
+                    label={t('attention.keep')}
                     onPress={whose === 'mine' ? () => resend.mutate(conflict.override) : discard.mutate}
                   />
                 </Stack>
@@ -78,8 +75,13 @@ function RefusedChange({ item, mine, conflict, form }: Review & { item: QueuedCh
             <FactRows bare facts={mine} />
             {correct}
             <Row justify="space-between" wrap>
-              <Button compact variant="plain" label={t('common.retry')} onPress={() => resend.mutate(item.change)} />
-              <Button compact variant="plain" label={t('books.attention.discard')} onPress={discard.mutate} />
+              <Button
+                compact
+                variant="plain"
+                label={t('common.retry')}
+                onPress={() => resend.mutate(item.change.steps)}
+              />
+              <Button compact variant="plain" label={t('attention.discard')} onPress={discard.mutate} />
             </Row>
           </>
         )}
@@ -92,9 +94,11 @@ export default function AttentionScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const refused = useBooks().queue.filter(({ refusal }) => refusal);
-  const query = useBooksQuery(['attention', words.language], (pages) =>
-    Promise.all(refused.map(async (item) => ({ item, ...(await reviewChange(words, pages, item.change)) }))),
-  );
+  const waiting = useWaiting();
+  const query = useBooksQuery(['attention', words.language], async (pages) => [
+    ...(await Promise.all(refused.map(async (item) => ({ item, ...(await reviewChange(words, pages, item)) })))),
+    ...waiting,
+  ]);
 
   return (
     <Screen padded>
@@ -103,17 +107,21 @@ export default function AttentionScreen(): ReactElement {
         empty={
           <EmptyState
             icon="circle-check"
-            title={t('books.attention.emptyTitle')}
+            title={t('attention.emptyTitle')}
             action={{ label: t('common.done'), onPress: router.back }}
           />
         }
       >
         {(reviews) => (
           <>
-            <Text tone="muted">{t('books.attention.intro')}</Text>
-            {reviews.map((review) => (
-              <RefusedChange key={review.item.position} {...review} />
-            ))}
+            <Text tone="muted">{t('attention.intro')}</Text>
+            {reviews.map((review) =>
+              'item' in review ? (
+                <RefusedChange key={review.item.change.id} {...review} />
+              ) : (
+                <WaitingChange key={review.id} waiting={review} />
+              ),
+            )}
           </>
         )}
       </QueryView>

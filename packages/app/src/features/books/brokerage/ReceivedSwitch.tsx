@@ -4,7 +4,7 @@ import type { Shown } from '../store/pages';
 
 import { chunk, compact } from 'es-toolkit';
 
-import { MAX_RECEIPT_ENTRIES } from '@tarazu/domain/books';
+import { acting, markReceived, MAX_RECEIPT_ENTRIES } from '@tarazu/domain/books';
 import { joinFacts, useWords } from '#i18n';
 import { today } from '#state';
 import { SwitchRow, toast } from '#ui';
@@ -14,15 +14,11 @@ import { useRecord } from '../hooks';
 export function useMarkReceived(): (entries: Entry[], isReceived: boolean) => Promise<void> {
   const record = useRecord();
   return async (entries, isReceived) => {
-    const partyId = entries[0]?.partyId;
-    if (!partyId) return;
     for (const entryIds of chunk(
       entries.map(({ id }) => id),
       MAX_RECEIPT_ENTRIES,
     )) {
-      await record({ kind: 'markReceived', partyId, entryIds, receivedOn: isReceived ? today() : null }).catch(
-        toast.error,
-      );
+      await record(acting(markReceived, { entryIds, receivedOn: isReceived ? today() : null })).catch(toast.error);
     }
   };
 }
@@ -37,7 +33,7 @@ export function ReceivedSwitch({
   detail?: string;
 }): ReactElement {
   const { t, format } = useWords();
-  const markReceived = useMarkReceived();
+  const mark = useMarkReceived();
   const { receivedOn, pending } = entry;
   const status = receivedOn
     ? t('books.brokerage.receivedOn', { date: format.day(receivedOn) })
@@ -47,7 +43,7 @@ export function ReceivedSwitch({
       label={label}
       hint={compact([detail, joinFacts(status, pending && t('books.status.pending'))]).join('\n')}
       value={!!receivedOn}
-      onChange={(isReceived) => markReceived([entry], isReceived)}
+      onChange={(isReceived) => mark([entry], isReceived)}
     />
   );
 }

@@ -30,7 +30,7 @@ function Statement({ party, lines, ...dates }: PeriodProps & { party: Party; lin
   const markReceived = useMarkReceived();
   const [isSharing, setSharing] = useState(false);
   const entries = lines.map(({ entry }) => entry);
-  const totals = brokerageTotals(entries);
+  const totals = brokerageTotals(party.id, entries);
   const amount = formatPaise(totals.due);
 
   async function markAll(): Promise<void> {
@@ -76,7 +76,8 @@ function Statement({ party, lines, ...dates }: PeriodProps & { party: Party; lin
         }
         empty={<NoBrokerage />}
         renderItem={(line) => {
-          const { saudaNumber: number, date } = line.entry;
+          const { saudaNumber, saudaPaper, date } = line.entry;
+          const number = saudaPaper ?? saudaNumber;
           const label = joinFacts(
             formatPaise(line.entry.amount),
             number && t('books.saudas.numbered', { number }),

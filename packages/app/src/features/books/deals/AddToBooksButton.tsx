@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useWords } from '#i18n';
 import { router } from '#state';
 import { Button, Notice } from '#ui';
-import { openEntry } from '../entries/EntryLines';
 import { useBooks, useBooksQuery } from '../hooks';
 import { bookedInWords } from '../shared/words';
 import { readTradeEntries } from '../store/reading';
+import { openRecord } from '../views';
 import { entryForDeal } from './dealEntry';
 
 /** Offers a deal to its party's books, or shows the entry that it already has there. */
@@ -24,7 +24,7 @@ export function AddToBooksButton({ trade }: { trade: TradeDetail }): ReactElemen
       kind="success"
       title={t('books.deal.added')}
       message={bookedInWords(words, booked)}
-      action={{ label: t('books.deal.seeEntry'), onPress: () => openEntry(booked) }}
+      action={{ label: t('books.deal.seeEntry'), onPress: () => openRecord(booked) }}
     />
   ) : (
     <Button

@@ -39,7 +39,10 @@ test('a broker acting for a client books brokerage only, and the other side its 
 test('a party is found again under its new name, and the usual charges apply', () => {
   const parties = { p: { id: 'p', name: 'Renamed', accountId: 'bidder' } };
   const charges = { sale: [{ name: 'Commission', basis: 'percent', rate: 2, effect: 'add' }] };
-  expect(suggested({}, { parties, charges })).toMatchObject({ partyId: 'p', amount: 168_300_00 });
+  expect(suggested({}, { parties, residents: { charges: { only: { kind: 'charges', ...charges } } } })).toMatchObject({
+    partyId: 'p',
+    amount: 168_300_00,
+  });
 });
 
 test('an onlooker and a cancelled deal get no entry', () => {

@@ -3,17 +3,14 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import type { EntryStart } from '../entries/EntryForm';
 import type { Overview } from '../store/pages';
 
-import { goodsValue, lotSchema, lotTotal } from '@tarazu/domain/books';
+import { chargesKind, goodsValue, lotSchema, lotTotal } from '@tarazu/domain/books';
 import { dayInIndia } from '@tarazu/domain/days';
 import { toPaise } from '@tarazu/domain/money';
 import { isDeal, sideOf } from '@tarazu/domain/trades';
-import { listParties } from '../store/reading';
+import { listParties, settingOf } from '../store/reading';
 
 /** The entry that a deal suggests to one of its parties. Anyone else gets none. */
-export function entryForDeal(
-  trade: TradeDetail,
-  { parties, charges }: Overview,
-): (EntryStart & { goods: Goods }) | undefined {
+export function entryForDeal(trade: TradeDetail, overview: Overview): (EntryStart & { goods: Goods }) | undefined {
   const { myParty, deal, agreedPrice, agreedQuantity, agreedAt } = trade;
   if (!myParty || !deal || !agreedPrice || !agreedQuantity || !agreedAt || !isDeal(trade.status)) return undefined;
 
@@ -26,8 +23,8 @@ export function entryForDeal(
 
   const type = sideOf(myParty, trade.side) === 'sell' ? 'sale' : 'purchase';
   const other = myParty === 'owner' ? deal.counterparty : trade.owner;
-  const party = listParties(parties).find(({ accountId }) => accountId === other.id);
-  const charged = { ...goods, charges: charges[type] };
+  const party = listParties(overview.parties).find(({ accountId }) => accountId === other.id);
+  const charged = { ...goods, charges: settingOf(overview, chargesKind)?.[type] ?? [] };
   const lot = lotSchema.safeEncode(charged).success ? charged : undefined;
   const amount = lot ? lotTotal(lot) : goodsValue(goods);
   return {

@@ -1,13 +1,21 @@
-import type { Entry, EntryFields, Goods, Lot } from '@tarazu/domain/books';
+import type { Entry, EntryContent, EntryFields, Goods, Lot } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement, ReactNode } from 'react';
 import type { FormOf } from '#ui';
-import type { QueuedChange } from '../store/changes';
+import type { FormStart } from '../store/queue';
 
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { BALANCE_SIGN, ENTRY_TYPES, entryFieldsSchema, lotSchema, lotTotal, PAYMENT_MODES } from '@tarazu/domain/books';
+import {
+  derivedId,
+  ENTRY_TYPES,
+  entryFieldsSchema,
+  entryKind,
+  lotSchema,
+  lotTotal,
+  PAYMENT_MODES,
+} from '@tarazu/domain/books';
 import { toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
 import { router, today } from '#state';
@@ -33,15 +41,12 @@ import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { lotFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
 import { balanceInWords, bookedInWords, formatPaise } from '../shared/words';
-import { partyOf, readTradeEntries } from '../store/reading';
+import { saving } from '../store/queue';
+import { findRecord, partyOf, readTradeEntries } from '../store/reading';
 import { BrokerageSheet } from './BrokerageSheet';
 import { LotSheet } from './LotSheet';
 
-export interface EntryStart {
-  /** The entry to edit. */
-  entry?: Entry;
-  fields: Partial<EntryFields>;
-  refused?: QueuedChange;
+export interface EntryStart extends FormStart<EntryFields, EntryContent> {
   /** A deal's goods. If they did not yield a lot, more figures are needed, and the calculator opens at once. */
   goods?: Goods;
 }
@@ -56,7 +61,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
   const { books } = useOpenBooks();
   const { parties, accounts } = useBooks().overview;
   // An edit names the version that the form was filled from, whatever arrives while it is open.
-  const [{ entry, fields: given, refused, goods }] = useState(props);
+  const [{ record: entry, fields: given, refused, goods }] = useState(props);
   const [isCalculating, setCalculating] = useState(!!goods && !given.lot);
   const [showsMore, setShowsMore] = useState(!!(given.billNumber ?? given.dueDate ?? given.tradeId));
   const givenParty = partyOf(parties, given.partyId);
@@ -76,6 +81,13 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
     );
   }
 
+  /** A deal's first entry has the same id on every device, so two that book it offline make one entry. */
+  async function idForDeal({ tradeId, type }: EntryFields): Promise<string | undefined> {
+    if (!tradeId || isCashFlow(type)) return undefined;
+    const id = derivedId(tradeId, type);
+    return (await books.read((pages) => findRecord(pages, entryKind, id)))?.voided === false ? undefined : id;
+  }
+
   const form: FormOf<typeof entryFieldsSchema> = useForm({
     schema: entryFieldsSchema,
     defaultValues: {
@@ -93,7 +105,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
         partyId: partyName ? partyIdFor(parties, 'partyName', partyId, partyName) : partyId,
       };
       if (!(await isMeantTwice(fields))) return;
-      await record(entry ? { kind: 'editEntry', base: entry, fields } : { kind: 'addEntry', fields }, refused);
+      await record(saving(entryKind, { record: entry, refused }, fields, await idForDeal(fields)), refused);
       router.back();
       if (!fixedParty && !entry)
         toast.success(
@@ -127,7 +139,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
         form={form}
         name="type"
         label={t('books.entries.type')}
-        hint={BALANCE_SIGN[type] === 0 ? t('books.entries.outsideBalance') : undefined}
+        hint={type === 'brokerage' || type === 'expense' ? t('books.entries.outsideBalance') : undefined}
         options={ENTRY_TYPES.map((value) => ({ value, label: t(`books.types.${value}`) }))}
         onPick={(picked) => {
           if (lot && picked !== 'sale' && picked !== 'purchase') setLot(null);

@@ -2,53 +2,48 @@ import type { Entry } from '@tarazu/domain/books';
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { Shown } from '../store/pages';
+import type { ShownLine } from '../store/reading';
 
 import { memo } from 'react';
 import { isEqual } from 'es-toolkit';
 
-import { BALANCE_SIGN } from '@tarazu/domain/books';
 import { formatRupeeChange } from '@tarazu/domain/format';
 import { absPaise, signedPaise, toRupees } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
-import { router } from '#state';
 import { BookLine, DueBadge } from '../shared/Lines';
 import { entryDetails, formatPaise, standingOf } from '../shared/words';
+import { lineInWords, openRecord } from '../views';
 
-export function openEntry({ id, partyId, saudaId }: Entry): void {
-  if (saudaId) router.open('Sauda', { saudaId });
-  else router.open('Entry', { entryId: id, partyId: partyId ?? undefined });
-}
-
-// Pages are parsed afresh after each change, so lines are compared by value.
+// Lines are worked out afresh after each change, so they are compared by value.
 
 interface LedgerLineProps {
-  entry: Shown<Entry>;
-  balance: Paise;
+  line: ShownLine & { balance: Paise };
   /** Only while the entry is not settled. */
   dueDate: Day | undefined;
 }
 
-/** An entry in its party's ledger, signed by what it does to the balance, with the balance after it. */
-export const LedgerLine = memo(function LedgerLine({ entry, balance, dueDate }: LedgerLineProps) {
+/** A line of a party's ledger, signed by what it does to the balance, with the balance after it. */
+export const LedgerLine = memo(function LedgerLine({ line, dueDate }: LedgerLineProps) {
   const words = useWords();
   const { t, format } = words;
-  const sign = BALANCE_SIGN[entry.type];
+  const { record, sign, amount, balance } = line;
+  const { title, details } = lineInWords(words, line);
   return (
     <BookLine
-      title={t(`books.types.${entry.type}`)}
-      aside={format.recentDay(entry.date)}
-      detail={entryDetails(words, entry)}
+      title={title}
+      aside={format.recentDay(line.date)}
+      detail={details}
       badge={dueDate && <DueBadge dueDate={dueDate} />}
-      amount={sign === 0 ? formatPaise(entry.amount) : formatRupeeChange(toRupees(signedPaise(sign, entry.amount)))}
+      amount={sign === 0 ? formatPaise(amount) : formatRupeeChange(toRupees(signedPaise(sign, amount)))}
       amountTone={sign === 0 ? 'muted' : undefined}
       footnote={
         sign === 0
           ? undefined
           : t(`books.balance.${standingOf(balance)}After`, { amount: formatPaise(absPaise(balance)) })
       }
-      pending={entry.pending}
-      voided={entry.voided}
-      onPress={() => openEntry(entry)}
+      pending={record.pending}
+      voided={record.voided}
+      onPress={() => openRecord(record)}
     />
   );
 }, isEqual);
@@ -74,7 +69,7 @@ export const JournalLine = memo(function JournalLine({
       footnote={type}
       pending={entry.pending}
       voided={entry.voided}
-      onPress={() => openEntry(entry)}
+      onPress={() => openRecord(entry)}
     />
   );
 }, isEqual);

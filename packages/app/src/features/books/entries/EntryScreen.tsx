@@ -5,6 +5,7 @@ import type { Shown } from '../store/pages';
 
 import { useState } from 'react';
 
+import { entryKind } from '@tarazu/domain/books';
 import { useWords } from '#i18n';
 import { router } from '#state';
 import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '#ui';
@@ -18,7 +19,7 @@ import { RecordActions } from '../shared/RecordActions';
 import { formatPaise } from '../shared/words';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { entryText } from '../sharing/texts';
-import { findEntry, partyOf } from '../store/reading';
+import { findRecord, partyOf } from '../store/reading';
 
 function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   const words = useWords();
@@ -39,11 +40,10 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
       title={type}
       actions={
         <RecordActions
-          book="entries"
-          voided={voided}
-          voiding={{ kind: 'voidEntry', base: entry }}
-          restoring={{ kind: 'editEntry', base: entry, fields: entry }}
-          onEdit={() => router.open('EntryForm', { entryId: id, partyId: partyId ?? undefined })}
+          texts="books.entries"
+          kind={entryKind}
+          record={entry}
+          onEdit={() => router.open('EntryForm', { entryId: id })}
         />
       }
       footer={
@@ -85,7 +85,10 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   );
 }
 
-export default function EntryScreen({ params: { entryId, partyId } }: ScreenProps<'Entry'>): ReactElement {
-  const query = useBooksQuery(['entry', entryId], async (pages) => (await findEntry(pages, entryId, partyId)) ?? null);
+export default function EntryScreen({ params: { entryId } }: ScreenProps<'Entry'>): ReactElement {
+  const query = useBooksQuery(
+    ['entry', entryId],
+    async (pages) => (await findRecord(pages, entryKind, entryId)) ?? null,
+  );
   return <Found query={query}>{(entry) => <EntryDetail entry={entry} />}</Found>;
 }

@@ -7,7 +7,17 @@ import { isEqual } from 'es-toolkit';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { chargeListField, goodsSchema, lotSchema, lotTotal, MAX_CHARGES, weightOfBags } from '@tarazu/domain/books';
+import {
+  chargeListField,
+  chargesKind,
+  goodsSchema,
+  lotSchema,
+  lotTotal,
+  MAX_CHARGES,
+  NO_SAVED_CHARGES,
+  setting,
+  weightOfBags,
+} from '@tarazu/domain/books';
 import { NO_VALUE } from '@tarazu/domain/format';
 import { quantityField } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
@@ -31,6 +41,7 @@ import { lotFacts } from '../shared/facts';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
 import { FactRows } from '../shared/Lines';
 import { chargeInWords, formatPaise } from '../shared/words';
+import { settingOf } from '../store/reading';
 
 const formSchema = lotSchema.safeExtend({ kgPerBag: quantityField.optional(), remember: z.boolean() });
 const baggedSchema = z.object({ bags: z.number(), kgPerBag: z.number(), unit: z.enum(UNITS).exclude(['litre']) });
@@ -78,7 +89,8 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
   const words = useWords();
   const { t } = words;
   const record = useRecord();
-  const saved = useBooks().overview.charges;
+  const held = settingOf(useBooks().overview, chargesKind);
+  const saved = held ?? NO_SAVED_CHARGES;
   const [isEditingCharges, setEditingCharges] = useState(false);
 
   const form: LotForm = useForm({
@@ -91,7 +103,7 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
     async onSubmit({ kgPerBag, remember, ...lot }) {
       if (lotTotal(lot) <= 0) throw new Refusal('invalid', 'lot_total_not_positive');
       if (isEditingCharges && remember && !isEqual(lot.charges, saved[type])) {
-        await record({ kind: 'saveCharges', base: saved, fields: { ...saved, [type]: lot.charges } });
+        await record(setting(chargesKind, held, { ...saved, [type]: lot.charges }));
       }
       onDone(lot);
       onClose();

@@ -9,8 +9,9 @@ import { EmptyState, List, QueryView, Screen, Stack, Text } from '#ui';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, LinesHeading } from '../shared/Lines';
 import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';
-import { entryDetails, standingFigure } from '../shared/words';
+import { standingFigure } from '../shared/words';
 import { partyOf, readOverdue } from '../store/reading';
+import { lineInWords } from '../views';
 
 function ageOf(days: number): 'week' | 'month' | 'quarter' | 'older' {
   if (days <= 7) return 'week';
@@ -46,7 +47,7 @@ export default function OverdueScreen(): ReactElement {
         {() => (
           <List
             items={rows}
-            keyOf={(row) => (typeof row === 'string' ? row : row.entry.id)}
+            keyOf={(row) => (typeof row === 'string' ? row : row.partyId + row.line.key)}
             header={<BalanceTotals balances={dues.map(({ unpaid }) => unpaid)} />}
             footer={
               <Stack padded>
@@ -55,16 +56,13 @@ export default function OverdueScreen(): ReactElement {
             }
             renderItem={(row) => {
               if (typeof row === 'string') return <LinesHeading title={row} />;
-              const { entry, dueDate, unpaid } = row;
-              const party = partyOf(parties, entry.partyId);
+              const { line, partyId, dueDate, unpaid } = row;
+              const { title, details } = lineInWords(words, line);
+              const party = partyOf(parties, partyId);
               return (
                 <BookLine
                   title={party?.name}
-                  detail={joinFacts(
-                    t(`books.types.${entry.type}`),
-                    format.recentDay(entry.date),
-                    entryDetails(words, entry),
-                  )}
+                  detail={joinFacts(title, format.recentDay(line.date), details)}
                   {...standingFigure(words, unpaid)}
                   badge={<DueBadge dueDate={dueDate} />}
                   onPress={party && (() => router.open('Party', { partyId: party.id }))}

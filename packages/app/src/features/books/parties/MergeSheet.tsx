@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PartyAccount } from './usePartySearch';
 
+import { acting, mergeParty } from '@tarazu/domain/books';
 import { addPaise } from '@tarazu/domain/money';
 import { joinFacts, useWords } from '#i18n';
 import { confirm, KeyValueRow, PickerSheet, toast } from '#ui';
@@ -30,7 +31,7 @@ export function MergeSheet({ party, account, onClose }: PartyAccount & { onClose
       confirmLabel: t('books.parties.mergeConfirm'),
       danger: true,
     });
-    if (isConfirmed) await record({ kind: 'mergeParty', base: party, intoId: target.party.id }).catch(toast.error);
+    if (isConfirmed) await record(acting(mergeParty, { id: party.id, intoId: target.party.id })).catch(toast.error);
   }
 
   return (

@@ -1,24 +1,25 @@
 import type { Party, PartyFields } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
-import type { QueuedChange } from '../store/changes';
+import type { FormStart } from '../store/queue';
 
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { partyFieldsSchema, partyNameKey } from '@tarazu/domain/books';
+import { adding, partyFieldsSchema, partyKind, partyNameKey } from '@tarazu/domain/books';
 import { MAX_AMOUNT_RUPEES, moneyBetween } from '@tarazu/domain/input';
 import { rule } from '@tarazu/domain/messages';
 import { absPaise, signedPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { useT } from '#i18n';
+import { newId } from '#platform/ids';
 import { router } from '#state';
 import { ChoiceField, confirm, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '#ui';
-import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
+import { useBooks, useFormStart, useRecord } from '../hooks';
 import { Found } from '../shared/Found';
 import { STANDING_TONES } from '../shared/words';
-import { OVERVIEW } from '../store/pages';
-import { partiesNamed, partyOf } from '../store/reading';
+import { saving } from '../store/queue';
+import { partiesNamed } from '../store/reading';
 
 const WAYS = ['toGet', 'toGive'] as const;
 
@@ -32,18 +33,12 @@ const formSchema = partyFieldsSchema
     openingBalance: signedPaise(way === 'toGive' ? -1 : 1, openingBalance),
   }));
 
-interface Start {
-  party?: Party;
-  fields: Partial<PartyFields>;
-  refused?: QueuedChange;
-}
-
-function PartyForm(props: Start): ReactElement {
+function PartyForm(props: FormStart<PartyFields, Party>): ReactElement {
   const t = useT();
   const record = useRecord();
   const { parties } = useBooks().overview;
   // An edit names the version that the form was filled from, whatever arrives while it is open.
-  const [{ party, fields: given, refused }] = useState(props);
+  const [{ record: party, fields: given, refused }] = useState(props);
   const { name, phone, openingBalance } = given;
 
   const form = useForm({
@@ -70,10 +65,13 @@ function PartyForm(props: Start): ReactElement {
         return;
 
       if (party) {
-        await record({ kind: 'editParty', base: party, fields }, refused);
+        await record(saving(partyKind, { record: party, refused }, fields), refused);
         router.back();
       } else {
-        router.replace('Party', { partyId: await record({ kind: 'addParty', fields, namesake: !!namesake }, refused) });
+        // A refused party's id may by now stand for its namesake.
+        const partyId = newId();
+        await record(adding(partyKind, partyId, { ...fields, namesake: !!namesake }), refused);
+        router.replace('Party', { partyId });
       }
     },
   });
@@ -126,14 +124,6 @@ function PartyForm(props: Start): ReactElement {
 export default function PartyFormScreen({
   params: { partyId, changeId, name },
 }: ScreenProps<'PartyForm'>): ReactElement {
-  const refused = useRefusedChange(changeId);
-  const query = useBooksQuery(['partyForm', partyId, changeId, name], async (pages): Promise<Start | null> => {
-    const change = refused?.change;
-    if (change?.kind === 'addParty') return { fields: change.fields, refused };
-    if (change?.kind === 'editParty') return { party: change.base, fields: change.fields, refused };
-    if (!partyId) return changeId ? null : { fields: { name } };
-    const party = partyOf((await pages.read(OVERVIEW)).parties, partyId);
-    return party ? { party, fields: party } : null;
-  });
+  const query = useFormStart(partyKind, { id: partyId, changeId, name }, async () => ({ name }));
   return <Found query={query}>{(start) => <PartyForm {...start} />}</Found>;
 }

@@ -76,18 +76,18 @@ function Preview({ added, skipped }: PartyImport): ReactElement {
 
 export default function PartyImportScreen(): ReactElement {
   const t = useT();
-  const { syncing } = useOpenBooks();
+  const { books, syncing } = useOpenBooks();
   const [checked, setChecked] = useState<PartyImport & { file: PickedFile }>();
 
   const check = useAction({
     async run() {
       const file = await pickDataFile();
-      if (file) setChecked({ ...(await importParties(file, true)), file });
+      if (file) setChecked({ ...(await importParties(books.holding.bookId, file, true)), file });
     },
   });
   const save = useAction({
     async run(file: PickedFile) {
-      const { added } = await importParties(file, false);
+      const { added } = await importParties(books.holding.bookId, file, false);
       await syncing.soon();
       toast.success(t('books.import.done', { count: added.length }));
       router.open('Books', { view: 'parties' });

@@ -1,8 +1,9 @@
-import type { Entry, EntryType, Party } from '@tarazu/domain/books';
+import type { EntryType, Party } from '@tarazu/domain/books';
 import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
-import type { Account, Shown } from '../store/pages';
+import type { Account } from '../store/pages';
+import type { ShownLine } from '../store/reading';
 
 import { useMemo, useState } from 'react';
 
@@ -36,20 +37,20 @@ import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { ledgerTable } from '../sharing/tables';
 import { reminderText, statementText } from '../sharing/texts';
-import { ledgerPage, NEW_ACCOUNT, OVERVIEW } from '../store/pages';
-import { isOverdue, partyOf } from '../store/reading';
+import { NEW_ACCOUNT, OVERVIEW } from '../store/pages';
+import { isOverdue, partyOf, readLedger } from '../store/reading';
 import { MergeSheet } from './MergeSheet';
 
 interface LedgerProps {
   party: Party;
   account: Account;
-  ledger: Shown<Entry>[];
+  ledger: ShownLine[];
 }
 
 function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { overview } = useBooks();
+  const { overview, role } = useBooks();
   const [range, setRange] = useState<DayRange>({});
   const [sheet, setSheet] = useState<'statement' | 'reminder' | 'merge'>();
   const close = (): void => setSheet(undefined);
@@ -61,7 +62,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
     return { ...statement, lines: statement.lines.reverse() };
   }, [openingBalance, ledger, range]);
   const dueDates = useMemo(
-    () => new Map(unsettledDues(balance, ledger).map(({ entry, dueDate }) => [entry.id, dueDate])),
+    () => new Map(unsettledDues(balance, ledger).map(({ line, dueDate }) => [line.key, dueDate])),
     [balance, ledger],
   );
   const exporting = useShareFile(() => shareTable('ledger', ledgerTable(words, overview, party, ledger, range)));
@@ -84,7 +85,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
             label: t('books.share.exportCsv'),
             onPress: exporting.mutate,
           },
-          { icon: 'merge', label: t('books.parties.merge'), onPress: () => setSheet('merge') },
+          role === 'owner' && { icon: 'merge', label: t('books.parties.merge'), onPress: () => setSheet('merge') },
         ]}
       />
     </>
@@ -150,8 +151,8 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
       <SyncNotices />
       <List
         items={lines}
-        keyOf={({ entry }) => entry.id}
-        renderItem={(line) => <LedgerLine {...line} dueDate={dueDates.get(line.entry.id)} />}
+        keyOf={({ key }) => key}
+        renderItem={(line) => <LedgerLine line={line} dueDate={dueDates.get(line.key)} />}
         header={header}
         empty={
           <EmptyState
@@ -194,7 +195,7 @@ export default function PartyScreen({ params: { partyId } }: ScreenProps<'Party'
     const { parties, accounts } = await pages.read(OVERVIEW);
     const party = partyOf(parties, partyId);
     return party
-      ? { party, account: accounts[party.id] ?? NEW_ACCOUNT, ledger: await pages.read(ledgerPage(party.id)) }
+      ? { party, account: accounts[party.id] ?? NEW_ACCOUNT, ledger: await readLedger(pages, party.id) }
       : null;
   });
   return <Found query={query}>{(found) => <Ledger {...found} />}</Found>;

@@ -2,47 +2,50 @@ import type { Party, Sauda, SaudaFields, SaudaSide } from '@tarazu/domain/books'
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 import type { FormOf } from '#ui';
-import type { QueuedChange } from '../store/changes';
+import type { Pages } from '../store/pages';
+import type { FormStart } from '../store/queue';
 
 import { useState } from 'react';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { chargeRateSchema, partyNameKey, SAUDA_SIDES, saudaFieldsSchema } from '@tarazu/domain/books';
-import { Refusal } from '@tarazu/domain/messages';
+import { chargeRateSchema, paperNumber, SAUDA_SIDES, saudaFieldsSchema, saudaKind } from '@tarazu/domain/books';
 import { ZERO_RUPEES } from '@tarazu/domain/money';
 import { UNITS, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useWords } from '#i18n';
 import { router, today } from '#state';
 import { DateField, Notice, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '#ui';
-import { useBooks, useBooksQuery, useRecord, useRefusedChange } from '../hooks';
+import { useBooks, useBooksQuery, useFormStart, useRecord } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { Found } from '../shared/Found';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
-import { findSauda, partyOf, readSaudaEntries, readSaudas } from '../store/reading';
+import { saving } from '../store/queue';
+import { partyOf, readSaudaEntries, readSaudas } from '../store/reading';
 
 const SAUDAS_TO_LEARN_FROM = 200;
 
 const startSchema = z.object(saudaFieldsSchema.shape).partial();
 
-interface SaudaStart {
-  /** The sauda to edit. */
-  sauda?: Sauda;
-  fields: Partial<SaudaFields>;
-  refused?: QueuedChange;
-  hasReceivedBrokerage?: boolean;
-  /** Newest first. They tell what each party usually pays. */
-  recent?: Sauda[];
+/** Newest first. They tell what each party usually pays. */
+async function readRecent(pages: Pages): Promise<Sauda[]> {
+  return (await readSaudas(pages, {}, SAUDAS_TO_LEARN_FROM)).filter(({ voided }) => !voided);
 }
 
-function SaudaForm(props: SaudaStart): ReactElement {
+function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
   const { t } = useWords();
   const record = useRecord();
-  const { parties, lastSaudaNumber } = useBooks().overview;
+  const { parties } = useBooks().overview;
   // An edit names the version that the form was filled from, whatever arrives while it is open.
-  const [{ sauda, fields, refused, hasReceivedBrokerage, recent = [] }] = useState(props);
+  const [{ record: sauda, fields, refused }] = useState(props);
+  const { data: recent = [] } = useBooksQuery(['recentSaudas', !sauda], async (pages) =>
+    sauda ? [] : readRecent(pages),
+  );
+  const { data: hasReceivedBrokerage } = useBooksQuery(
+    ['hasReceived', sauda?.id],
+    async (pages) => !!sauda && (await readSaudaEntries(pages, sauda)).some(({ entry }) => entry.receivedOn),
+  );
   const given = startSchema.encode(fields);
 
   const form: FormOf<typeof saudaFieldsSchema> = useForm({
@@ -59,23 +62,19 @@ function SaudaForm(props: SaudaStart): ReactElement {
     async onSubmit(values) {
       const idOf = (side: SaudaSide): string =>
         partyIdFor(parties, `${side}Name`, values[`${side}Id`], values[`${side}Name`] ?? '');
-      const [sellerId, buyerId] = [idOf('seller'), idOf('buyer')];
-      const isOneNewName =
-        !parties[buyerId] && partyNameKey(values.sellerName ?? '') === partyNameKey(values.buyerName ?? '');
-      if (sellerId === buyerId || isOneNewName)
-        throw new Refusal('invalid', 'sauda_same_party', { field: 'buyerName' });
-
-      const names = listed ?? (values.commodityId === sauda?.commodityId && sauda.commodity);
-      if (!names) throw new Refusal('invalid', 'sauda_commodity_unknown', { field: 'commodityId' });
-      const written = { fields: { ...values, sellerId, buyerId }, commodity: pick(names, ['name', 'nameHi']) };
-      if (sauda) {
-        await record({ kind: 'editSauda', base: sauda, ...written }, refused);
-        router.back();
-      } else {
-        router.replace('Sauda', {
-          saudaId: await record({ kind: 'addSauda', number: lastSaudaNumber + 1, ...written }, refused),
-        });
-      }
+      const names = listed ?? (values.commodityId === sauda?.commodityId ? sauda.commodity : undefined);
+      const step = saving(
+        saudaKind,
+        { record: sauda, refused },
+        {
+          ...values,
+          sellerId: idOf('seller'),
+          buyerId: idOf('buyer'),
+          commodity: names && pick(names, ['name', 'nameHi']),
+        },
+      );
+      if ((await record(step, refused)) && !sauda) router.replace('Sauda', { saudaId: step.id });
+      else router.back();
     },
   });
   useLeaveGuard(form);
@@ -92,7 +91,7 @@ function SaudaForm(props: SaudaStart): ReactElement {
       padded
       width="narrow"
       title={sauda && t('books.saudas.edit')}
-      subtitle={t('books.saudas.numbered', { number: sauda?.number ?? lastSaudaNumber + 1 })}
+      subtitle={sauda && t('books.saudas.numbered', { number: paperNumber(sauda) })}
       footer={<SubmitButton form={form} label={t('books.saudas.save')} />}
     >
       {hasReceivedBrokerage && <Notice kind="warning" message={t('books.saudas.alreadyReceived')} />}
@@ -137,27 +136,10 @@ function SaudaForm(props: SaudaStart): ReactElement {
 }
 
 export default function SaudaFormScreen({ params: { saudaId, changeId } }: ScreenProps<'SaudaForm'>): ReactElement {
-  const refused = useRefusedChange(changeId);
-  const query = useBooksQuery(['saudaForm', saudaId, changeId], async (pages): Promise<SaudaStart | null> => {
-    const change = refused?.change;
-    if (change?.kind === 'addSauda') return { fields: change.fields, refused };
-    if (change?.kind === 'editSauda') return { sauda: change.base, fields: change.fields, refused };
-    if (changeId) return null;
-    if (saudaId) {
-      const sauda = await findSauda(pages, saudaId);
-      if (!sauda) return null;
-      return {
-        sauda,
-        fields: sauda,
-        hasReceivedBrokerage: (await readSaudaEntries(pages, sauda)).some(({ entry }) => entry.receivedOn),
-      };
-    }
+  const query = useFormStart(saudaKind, { id: saudaId, changeId }, async (pages) => {
     // A broker's next deal is mostly like the last, but for its parties and figures.
-    const recent = (await readSaudas(pages, {}, SAUDAS_TO_LEARN_FROM)).filter(({ voided }) => !voided);
-    return {
-      recent,
-      fields: recent[0] ? pick(recent[0], ['commodityId', 'unit', 'sellerBrokerage', 'buyerBrokerage', 'terms']) : {},
-    };
+    const [last] = await readRecent(pages);
+    return last ? pick(last, ['commodityId', 'unit', 'sellerBrokerage', 'buyerBrokerage', 'terms']) : {};
   });
   return <Found query={query}>{(start) => <SaudaForm {...start} />}</Found>;
 }

@@ -7,7 +7,7 @@ import type { Shown } from '../store/pages';
 import { memo, useCallback } from 'react';
 import { isEqual } from 'es-toolkit';
 
-import { brokerageAmount, SAUDA_SIDES } from '@tarazu/domain/books';
+import { brokerageAmount, paperNumber, SAUDA_SIDES } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { sumPaise } from '@tarazu/domain/money';
 import { useT, useWords } from '#i18n';
@@ -31,7 +31,7 @@ const SaudaLine = memo(function SaudaLine({ sauda, ...names }: { sauda: Shown<Sa
       title={t('books.saudas.between', names)}
       detail={`${localName(sauda.commodity, language)} · ${goodsInWords(words, { ...sauda, bags: null })}`}
       amount={formatPaise(bothBrokerages(sauda))}
-      footnote={t('books.saudas.numbered', { number: sauda.number })}
+      footnote={t('books.saudas.numbered', { number: paperNumber(sauda) })}
       pending={sauda.pending}
       voided={sauda.voided}
       onPress={() => router.open('Sauda', { saudaId: sauda.id })}
@@ -41,11 +41,11 @@ const SaudaLine = memo(function SaudaLine({ sauda, ...names }: { sauda: Shown<Sa
 
 export function SaudaList(props: PeriodProps): ReactElement {
   const t = useT();
-  const { parties, accounts, lastSaudaNumber } = useBooks().overview;
+  const { parties, accounts, lastNumbers } = useBooks().overview;
   const nameOf = useCallback((id: string) => partyOf(parties, id)?.name ?? '', [parties]);
   const searchedText = useCallback(
-    ({ number, sellerId, buyerId, commodity, terms }: Sauda) =>
-      [number, nameOf(sellerId), nameOf(buyerId), commodity.name, commodity.nameHi, terms].join(' '),
+    ({ paper, sellerId, buyerId, commodity, terms }: Sauda) =>
+      [paper, nameOf(sellerId), nameOf(buyerId), commodity.name, commodity.nameHi, terms].join(' '),
     [nameOf],
   );
   const due = sumPaise(Object.values(accounts).map(({ brokerage }) => brokerage.due));
@@ -61,7 +61,7 @@ export function SaudaList(props: PeriodProps): ReactElement {
       }
       renderLine={(sauda) => <SaudaLine sauda={sauda} seller={nameOf(sauda.sellerId)} buyer={nameOf(sauda.buyerId)} />}
       header={
-        lastSaudaNumber > 0 && (
+        !!lastNumbers.sauda && (
           <ListRow
             title={t('books.brokerage.due')}
             value={

@@ -4,14 +4,13 @@ import type { ScreenProps } from '#features';
 import type { Shown } from '../store/pages';
 
 import { useState } from 'react';
-import { useStore } from '@nanostores/react';
 
-import { SAUDA_SIDES } from '@tarazu/domain/books';
+import { paperNumber, SAUDA_SIDES, saudaKind } from '@tarazu/domain/books';
 import { useWords } from '#i18n';
 import { router } from '#state';
 import { Button, IconButton, Notice, Row, Screen, Section } from '#ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
-import { useBooks, useBooksQuery, useOpenBooks } from '../hooks';
+import { useBooks, useBooksQuery } from '../hooks';
 import { brokerageInWords, saudaFacts } from '../shared/facts';
 import { Found } from '../shared/Found';
 import { History } from '../shared/History';
@@ -19,7 +18,7 @@ import { FactRows } from '../shared/Lines';
 import { RecordActions } from '../shared/RecordActions';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { saudaNote } from '../sharing/texts';
-import { findSauda, readSaudaEntries } from '../store/reading';
+import { findRecord, readSaudaEntries } from '../store/reading';
 
 interface SaudaDetailProps {
   sauda: Shown<Sauda>;
@@ -29,21 +28,16 @@ interface SaudaDetailProps {
 function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const {
-    overview: { parties },
-    queue,
-  } = useBooks();
-  const isSyncFailing = useStore(useOpenBooks().syncing.$failing);
+  const { parties } = useBooks().overview;
   const [sharedWith, setSharedWith] = useState<SaudaSide>();
-  const { id, number, voided, commodity } = sauda;
+  const { id, voided } = sauda;
 
   const actions = (
     <>
       <RecordActions
-        book="saudas"
-        voided={voided}
-        voiding={{ kind: 'voidSauda', base: sauda }}
-        restoring={{ kind: 'editSauda', base: sauda, fields: sauda, commodity }}
+        texts="books.saudas"
+        kind={saudaKind}
+        record={sauda}
         onEdit={() => router.open('SaudaForm', { saudaId: id })}
       />
       <IconButton icon="plus" label={t('books.saudas.add')} onPress={() => router.replace('SaudaForm')} />
@@ -66,14 +60,11 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
 
   return (
     <Screen
-      title={t('books.saudas.numbered', { number })}
+      title={t('books.saudas.numbered', { number: paperNumber(sauda) })}
       subtitle={sauda.pending ? t('books.status.pending') : undefined}
       actions={actions}
       footer={footer}
     >
-      {isSyncFailing && queue.some(({ change }) => change.id === id) && (
-        <Notice inset message={t('books.saudas.numberMayChange')} />
-      )}
       {voided && <Notice inset kind="warning" icon="ban" message={t('books.entries.isVoid')} />}
       <FactRows facts={saudaFacts(words, parties, { ...sauda, voided: false }, [])} />
       {brokerages.length > 0 && (
@@ -101,7 +92,7 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
 
 export default function SaudaScreen({ params: { saudaId } }: ScreenProps<'Sauda'>): ReactElement {
   const query = useBooksQuery(['sauda', saudaId], async (pages): Promise<SaudaDetailProps | null> => {
-    const sauda = await findSauda(pages, saudaId);
+    const sauda = await findRecord(pages, saudaKind, saudaId);
     return sauda ? { sauda, brokerages: await readSaudaEntries(pages, sauda) } : null;
   });
   return <Found query={query}>{(found) => <SaudaDetail {...found} />}</Found>;

@@ -1,28 +1,32 @@
-import type { Entry, Sauda } from '@tarazu/domain/books';
+import type { BookRecord, EarlierVersion } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { Shown } from '../store/pages';
 import type { Fact } from './facts';
 
 import { compact } from 'es-toolkit';
 
-import { earlierVersionSchema } from '@tarazu/domain/books';
 import { useWords } from '#i18n';
 import { useEarlierVersions } from '#queries/books';
 import { ListRow, PagedView, Section, SkeletonRows } from '#ui';
-import { useBooks } from '../hooks';
-import { differingFacts, entryFacts, saudaFacts } from './facts';
+import { useBooks, useOpenBooks } from '../hooks';
+import { viewOfKind } from '../views';
+import { differingFacts } from './facts';
 
-/** What an entry or a sauda said before each change. Nothing shows for one that was never changed. */
-export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElement | null {
+/** What a record said before each change. Nothing shows for one that was never changed. */
+export function History({ record }: { record: Shown<BookRecord> }): ReactElement | null {
   const words = useWords();
   const { t, format } = words;
-  const { parties } = useBooks().overview;
-  const query = useEarlierVersions(record);
-  if (!query.isEnabled) return null;
+  const { overview } = useBooks();
+  const query = useEarlierVersions(useOpenBooks().books.holding.bookId, record);
+  const view = viewOfKind(record.kind);
+  if (!query.isEnabled || !view) return null;
 
-  const factsOf = (shown: Entry | Sauda): Fact[] =>
-    'type' in shown ? entryFacts(words, parties, shown) : saudaFacts(words, parties, shown);
-  function describe(before: Entry | Sauda, after: Entry | Sauda): string {
+  const factsOf = (shown: BookRecord): Fact[] => view.facts(words, overview, shown);
+  const inPaise = (earlier: EarlierVersion): EarlierVersion => ({
+    ...earlier,
+    record: { ...earlier.record, ...view.kind.content.parse(earlier.record) },
+  });
+  function describe(before: BookRecord, after: BookRecord): string {
     const edits = differingFacts(factsOf({ ...before, voided: after.voided }), factsOf(after));
     const lines = [
       before.voided !== after.voided && t(after.voided ? 'books.entries.wasVoided' : 'books.entries.wasRestored'),
@@ -37,9 +41,9 @@ export function History({ record }: { record: Shown<Entry | Sauda> }): ReactElem
     <Section title={t('books.entries.history')}>
       <PagedView query={query} skeleton={<SkeletonRows count={1} />}>
         {(items) =>
-          earlierVersionSchema
-            .array()
-            .decode(items)
+          items
+            .filter((earlier) => earlier.record.kind === record.kind)
+            .map(inPaise)
             .map((earlier, index, versions) => (
               <ListRow
                 key={earlier.record.version}

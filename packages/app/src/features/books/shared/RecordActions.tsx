@@ -1,34 +1,40 @@
+import type { BookRecord, Kind } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
-import type { Act } from '../store/changes';
+import type { TextKey } from '#i18n';
 
+import { restoring, voiding } from '@tarazu/domain/books';
 import { useT } from '#i18n';
 import { Button, IconButton, useAction } from '#ui';
-import { useRecord } from '../hooks';
+import { useBooks, useRecord } from '../hooks';
+
+type GroupWith<Name extends string, Key = TextKey> = Key extends `${infer Group}.${Name}` ? Group : never;
 
 interface RecordActionsProps {
-  book: 'entries' | 'saudas';
-  voided: boolean;
-  voiding: Act;
-  restoring: Act;
+  /** The group of texts that words these actions for the kind. */
+  texts: GroupWith<'edit'> & GroupWith<'void'> & GroupWith<'voidTitle'> & GroupWith<'voidMessage'>;
+  kind: Kind;
+  record: BookRecord;
   onEdit: () => void;
 }
 
 /** Edit and void, or for a void record restore, in the title bar. */
-export function RecordActions({ book, voided, voiding, restoring, onEdit }: RecordActionsProps): ReactElement {
+export function RecordActions({ texts, kind, record: shown, onEdit }: RecordActionsProps): ReactElement | null {
   const t = useT();
   const record = useRecord();
-  const restore = useAction({ run: () => record(restoring) });
+  const { role } = useBooks();
+  const restore = useAction({ run: () => record(restoring(kind, shown)) });
   const makeVoid = useAction({
     ask: () => ({
-      title: t(`books.${book}.voidTitle`),
-      message: t(`books.${book}.voidMessage`),
-      confirmLabel: t(`books.${book}.void`),
+      title: t(`${texts}.voidTitle`),
+      message: t(`${texts}.voidMessage`),
+      confirmLabel: t(`${texts}.void`),
       danger: true,
     }),
-    run: () => record(voiding),
+    run: () => record(voiding(kind, shown)),
   });
 
-  if (voided)
+  if (role === 'reader') return null;
+  if (shown.voided)
     return (
       <Button
         compact
@@ -41,8 +47,8 @@ export function RecordActions({ book, voided, voiding, restoring, onEdit }: Reco
     );
   return (
     <>
-      <IconButton icon="pencil" label={t(`books.${book}.edit`)} onPress={onEdit} />
-      <IconButton icon="trash-2" label={t(`books.${book}.void`)} onPress={makeVoid.mutate} />
+      <IconButton icon="pencil" label={t(`${texts}.edit`)} onPress={onEdit} />
+      <IconButton icon="trash-2" label={t(`${texts}.void`)} onPress={makeVoid.mutate} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useStore } from '@nanostores/react';
 import { joinFacts, useT, useWords } from '#i18n';
 import { router, useIsOnline } from '#state';
 import { CountBadge, ListRow, Notice, SkeletonRows, toast } from '#ui';
-import { useBooks, useOpenBooks } from '../hooks';
+import { useBooks, useOpenBooks, useWaiting } from '../hooks';
 
 /** "2 pending · As of 4:05 pm today" */
 export function useSyncStatus(): string {
@@ -41,20 +41,20 @@ export function OnceFetched({ children }: { children: ReactElement }): ReactElem
 export function SyncNotices(): ReactElement {
   const t = useT();
   const { queue, unreadable, asOf, overview, edition } = useBooks();
-  const refused = queue.filter(({ refusal }) => refusal).length;
-  const showsSkeleton = useIsFetchingFirstCopy() && overview.lastEntryNumber === 0;
+  const undecided = queue.filter(({ refusal }) => refusal).length + useWaiting().length;
+  const showsSkeleton = useIsFetchingFirstCopy() && overview.journals.length === 0;
   return (
     <>
       {edition > 0 && asOf === undefined && !showsSkeleton && (
         <Notice inset kind="warning" message={t('books.sync.incomplete')} />
       )}
       {unreadable > 0 && <Notice inset kind="warning" message={t('books.sync.unreadable')} />}
-      {refused > 0 && (
+      {undecided > 0 && (
         <ListRow
           icon="triangle-alert"
           tone="warning"
-          title={t('books.attention.title')}
-          value={<CountBadge count={refused} />}
+          title={t('attention.title')}
+          value={<CountBadge count={undecided} />}
           onPress={() => router.open('BooksAttention')}
         />
       )}

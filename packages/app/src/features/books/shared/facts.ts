@@ -1,4 +1,4 @@
-import type { EntryFields, Lot, PartyFields, Sauda, SaudaFields, SaudaSide, UsualCharges } from '@tarazu/domain/books';
+import type { EntryFields, Lot, PartyFields, SaudaFields, SaudaSide, UsualCharges } from '@tarazu/domain/books';
 import type { Words } from '#i18n';
 import type { Overview } from '../store/pages';
 
@@ -47,7 +47,7 @@ export function entryFacts(words: Words, parties: Parties, entry: EntryFields & 
   ]);
 }
 
-type DescribedSauda = SaudaFields & Pick<Sauda, 'commodity'> & { voided?: boolean };
+type DescribedSauda = SaudaFields & { voided?: boolean };
 
 export function brokerageInWords(words: Words, sauda: SaudaFields, side: SaudaSide): string | undefined {
   const rate = sauda[`${side}Brokerage`];
@@ -67,7 +67,7 @@ export function saudaFacts(
     [t('common.date'), format.day(sauda.date)],
     [t('books.saudas.seller'), partyOf(parties, sauda.sellerId)?.name ?? sauda.sellerName],
     [t('books.saudas.buyer'), partyOf(parties, sauda.buyerId)?.name ?? sauda.buyerName],
-    [t('books.saudas.commodity'), localName(sauda.commodity, language)],
+    [t('books.saudas.commodity'), sauda.commodity && localName(sauda.commodity, language)],
     [t('books.lot.quantity'), format.quantity(sauda.quantity, sauda.unit)],
     [t('books.lot.bags'), !!sauda.bags && formatNumber(sauda.bags)],
     [t('books.lot.rate'), format.price(toRupees(sauda.pricePerUnit), sauda.unit)],

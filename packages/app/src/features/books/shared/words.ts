@@ -52,10 +52,13 @@ export function goodsInWords({ t, format }: Words, { bags, quantity, unit, price
 }
 
 /** What tells an entry from the others of its type. */
-export function entryDetails(words: Words, { saudaNumber, billNumber, paymentMode, lot, note }: Entry): string {
+export function entryDetails(
+  words: Words,
+  { saudaNumber, saudaPaper, billNumber, paymentMode, lot, note }: Entry,
+): string {
   const { t } = words;
   return joinFacts(
-    saudaNumber && t('books.saudas.numbered', { number: saudaNumber }),
+    saudaNumber && t('books.saudas.numbered', { number: saudaPaper ?? saudaNumber }),
     billNumber && t('books.entries.bill', { number: billNumber }),
     paymentMode && t(`books.modes.${paymentMode}`),
     note,

@@ -45,7 +45,7 @@ export function ExportButton({ range }: { range: DayRange }): ReactElement {
     ),
     item('balances', async () => balancesTable(words, overview)),
     item('summary', async () => summaryTable(words, overview)),
-    overview.lastSaudaNumber > 0 &&
+    !!overview.lastNumbers.sauda &&
       item('saudas', async (pages) => saudasTable(words, overview, (await readSaudas(pages, range)).reverse()), days),
   ];
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { adding, entryKind, ledgerLines } from '@tarazu/domain/books';
 import { createFormat, translatorFor } from '#i18n';
 import { OVERVIEW } from '../store/pages';
 import { entriesTable, ledgerTable, refusedEntries } from './tables';
@@ -13,13 +14,23 @@ async function wordsIn(language) {
 const TODAY = '2026-06-01';
 const party = { id: 'p', name: 'Mill', openingBalance: -500_00 };
 const overview = { ...OVERVIEW.blank, parties: { p: party } };
-const entry = (type, rupees, more) => ({ partyId: 'p', type, amount: rupees * 100, date: '2026-05-01', ...more });
-const ledger = [
+let count = 0;
+const entry = (type, rupees, more) => ({
+  kind: 'entry',
+  number: ++count,
+  partyId: 'p',
+  type,
+  amount: rupees * 100,
+  date: '2026-05-01',
+  ...more,
+});
+const entries = [
   entry('sale', 2000, { billNumber: '7', dueDate: '2026-05-10' }),
   entry('expense', 40, { note: 'Tea' }),
   entry('sale', 999, { voided: true }),
   entry('sale', 300, { date: '2026-05-20', pending: true }),
 ];
+const ledger = ledgerLines('p', entries);
 
 test('a statement says who owes whom, and leaves out what is no part of the balance', async () => {
   expect(statementText(await wordsIn('en'), 'Agent', { party, ledger }, {}, TODAY).split('\n\n')).toEqual([
@@ -37,7 +48,7 @@ test('a long statement brings its earlier lines forward, and still adds up', asy
   const text = statementText(
     await wordsIn('en'),
     'Agent',
-    { party, ledger: Array(130).fill(entry('sale', 100)) },
+    { party, ledger: ledgerLines('p', Array(130).fill(entry('sale', 100))) },
     {},
     TODAY,
   );
@@ -53,8 +64,8 @@ test('a reminder names the balance and the part of it that is overdue', async ()
 
 test('an export holds every row, and its amounts add up to what the books count', async () => {
   const words = await wordsIn('en');
-  const queue = [{ change: { kind: 'addEntry', fields: entry('sale', 5) }, refusal: {} }];
-  const [, ...rows] = entriesTable(words, overview, [...ledger, ...refusedEntries(queue, {})]);
+  const queue = [{ change: { steps: [adding(entryKind, 'e', entry('sale', 5))] }, refusal: {} }];
+  const [, ...rows] = entriesTable(words, overview, [...entries, ...refusedEntries(queue, {})]);
   expect(rows.map((row) => [row[3], row[4], row.at(-1)])).toEqual([
     [2000, '', null],
     [40, '', null],

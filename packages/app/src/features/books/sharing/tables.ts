@@ -3,20 +3,34 @@ import type { CsvCell } from '@tarazu/domain/csv';
 import type { DayRange } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { TextKey, Words } from '#i18n';
-import type { QueuedChange } from '../store/changes';
 import type { Overview, Shown } from '../store/pages';
+import type { QueuedChange } from '../store/queue';
+import type { ShownLine } from '../store/reading';
 
 import { compact } from 'es-toolkit';
 
-import { brokerageAmount, ENTRY_TYPES, goodsValue, isInRange, netOf, statementOf } from '@tarazu/domain/books';
+import {
+  brokerageAmount,
+  ENTRY_TYPES,
+  entryKind,
+  goodsValue,
+  isInRange,
+  isKind,
+  netOf,
+  paperNumber,
+  statementOf,
+  totalsOf,
+} from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { signedPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { goodsInWords } from '../shared/words';
 import { listParties, partyOf } from '../store/reading';
+import { lineInWords } from '../views';
 
 type Columns<Row> = [heading: TextKey, cell: (row: Row) => CsvCell][];
 type Marks = { pending?: boolean; voided?: boolean; refused?: boolean };
-type EntryRow = EntryFields & Pick<Entry, 'receivedOn' | 'saudaNumber'> & Marks;
+/** A line that another kind of record has made in a ledger has a `title` in place of a type. */
+type EntryRow = Partial<EntryFields & Entry> & Pick<Entry, 'date' | 'amount'> & Marks & { title?: string };
 
 function table<Row>({ t }: Words, rows: Row[], columns: Columns<Row>): CsvCell[][] {
   return [columns.map(([heading]) => t(heading)), ...rows.map((row) => columns.map(([, cell]) => cell(row)))];
@@ -26,7 +40,7 @@ function statusOf({ t }: Words, { pending, voided, refused }: Marks): string {
   return compact([
     voided && t('books.status.voided'),
     pending && t('books.status.pending'),
-    refused && t('books.attention.title'),
+    refused && t('attention.title'),
   ]).join(', ');
 }
 
@@ -36,7 +50,7 @@ export function entriesTable(words: Words, { parties }: Overview, entries: Entry
   return table(words, entries, [
     ['common.date', ({ date }) => date],
     ['books.parties.title', ({ partyId, partyName }) => partyOf(parties, partyId)?.name ?? partyName],
-    ['books.entries.type', ({ type }) => t(`books.types.${type}`)],
+    ['books.entries.type', ({ type, title }) => (type ? t(`books.types.${type}`) : title)],
     ['books.entries.amount', ({ amount, voided, refused }) => (voided || refused ? null : toRupees(amount))],
     ['books.status.label', (entry) => statusOf(words, entry)],
     ['books.entries.note', ({ note }) => note],
@@ -44,32 +58,36 @@ export function entriesTable(words: Words, { parties }: Overview, entries: Entry
     ['books.entries.paymentMode', ({ paymentMode }) => paymentMode && t(`books.modes.${paymentMode}`)],
     ['books.entries.dueDate', ({ dueDate }) => dueDate],
     ['books.lot.goods', ({ lot }) => lot && goodsInWords(words, lot)],
-    ['books.saudas.number', ({ saudaNumber }) => saudaNumber],
+    ['books.saudas.number', ({ saudaNumber, saudaPaper }) => saudaPaper ?? saudaNumber],
     ['books.entries.receivedOn', ({ receivedOn }) => receivedOn],
     ['books.share.notCounted', ({ amount, voided, refused }) => (voided || refused ? toRupees(amount) : null)],
   ]);
 }
 
 export function refusedEntries(queue: QueuedChange[], range: DayRange): EntryRow[] {
-  return queue.flatMap(({ change, refusal }) =>
-    refusal && change.kind === 'addEntry' && isInRange(change.fields.date, range)
-      ? { ...change.fields, refused: true }
-      : [],
-  );
+  return queue
+    .flatMap(({ change, refusal }) => (refusal ? change.steps : []))
+    .flatMap((step) => (step.action === 'add' && step.kind === entryKind.name ? (step.fields as EntryFields) : []))
+    .flatMap((fields) => (isInRange(fields.date, range) ? { ...fields, refused: true } : []));
 }
 
 export function ledgerTable(
   words: Words,
   overview: Overview,
   party: Party,
-  ledger: Shown<Entry>[],
+  ledger: ShownLine[],
   range: DayRange,
 ): CsvCell[][] {
   const { broughtForward, lines } = statementOf(party.openingBalance, ledger, range);
   const [headings = [], ...rows] = entriesTable(
     words,
     overview,
-    lines.map(({ entry }) => entry),
+    lines.map((line): EntryRow => {
+      const { record, date, amount } = line;
+      if (isKind(entryKind, record)) return record;
+      const { title, details: note } = lineInWords(words, line);
+      return { title, note, date, amount, partyId: party.id, voided: record.voided, pending: record.pending };
+    }),
   );
   const opening = [range.from, party.name, words.t('books.balance.broughtForward')];
   return [
@@ -97,7 +115,7 @@ export function saudasTable(words: Words, { parties }: Overview, saudas: Shown<S
   const unlessVoid = (figure: (sauda: Sauda) => Paise) => (sauda: Sauda) =>
     toRupees(sauda.voided ? null : figure(sauda));
   return table(words, saudas, [
-    ['books.saudas.number', ({ number }) => number],
+    ['books.saudas.number', paperNumber],
     ['common.date', ({ date }) => date],
     ['books.saudas.seller', ({ sellerId }) => partyOf(parties, sellerId)?.name],
     ['books.saudas.buyer', ({ buyerId }) => partyOf(parties, buyerId)?.name],
@@ -117,11 +135,8 @@ export function saudasTable(words: Words, { parties }: Overview, saudas: Shown<S
 export function summaryTable({ t }: Words, { months }: Overview): CsvCell[][] {
   const rows = Object.entries(months)
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([month, { totals }]) => [
-      month,
-      ...ENTRY_TYPES.map((type) => toRupees(totals[type])),
-      toRupees(netOf(totals)),
-    ]);
+    .map(([month, movements]) => [month, totalsOf(movements)] as const)
+    .map(([month, totals]) => [month, ...ENTRY_TYPES.map((type) => toRupees(totals[type])), toRupees(netOf(totals))]);
   return [
     [t('books.summary.month'), ...ENTRY_TYPES.map((type) => t(`books.types.${type}`)), t('books.summary.net')],
     ...rows,

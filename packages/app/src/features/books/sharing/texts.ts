@@ -3,11 +3,11 @@ import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { Words } from '#i18n';
 import type { Overview } from '../store/pages';
-import type { BrokerageLine } from '../store/reading';
+import type { BrokerageLine, ShownLine } from '../store/reading';
 
 import { compact } from 'es-toolkit';
 
-import { balanceAfter, balanceEffect, brokerageTotals, statementOf, unsettledDues } from '@tarazu/domain/books';
+import { balanceAfter, brokerageTotals, paperNumber, statementOf, unsettledDues } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupeeChange } from '@tarazu/domain/format';
 import { absPaise, sumPaise, toRupees } from '@tarazu/domain/money';
@@ -15,13 +15,14 @@ import { joinFacts } from '#i18n';
 import { entryFacts, factsAsText, saudaFacts } from '../shared/facts';
 import { entryDetails, formatPaise, goodsInWords } from '../shared/words';
 import { isOverdue } from '../store/reading';
+import { lineInWords } from '../views';
 
 /** Nobody reads a longer message. Earlier lines are summed up, and the CSV file has them all. */
 const MAX_LINES = 100;
 
 interface PartyLedger {
   party: Party;
-  ledger: Entry[];
+  ledger: ShownLine[];
 }
 
 const paragraphs = (...parts: (string | false)[]): string => compact(parts).join('\n\n');
@@ -41,12 +42,12 @@ export function statementText(
       ? t('books.share.nothingPayable')
       : t('books.share.payable', { amount: formatPaise(absPaise(balance)), name: balance > 0 ? party.name : user });
 
-  const counted = ledger.filter((entry) => balanceEffect(entry) !== 0);
+  const counted = ledger.filter(({ effect }) => effect !== 0);
   const { broughtForward, lines, closing } = statementOf(party.openingBalance, counted, range);
   const before = lines.at(-MAX_LINES - 1)?.balance ?? broughtForward;
-  const shown = lines.slice(-MAX_LINES).map(({ entry }) => {
-    const figure = formatRupeeChange(toRupees(balanceEffect(entry)));
-    return listed(`${format.day(entry.date)}: ${t(`books.types.${entry.type}`)} ${figure}`, entryDetails(words, entry));
+  const shown = lines.slice(-MAX_LINES).map((line) => {
+    const { title, details } = lineInWords(words, line);
+    return listed(`${format.day(line.date)}: ${title} ${formatRupeeChange(toRupees(line.effect))}`, details);
   });
   // The balance comes first, since a chat folds away the rest of a long message.
   return paragraphs(
@@ -60,7 +61,7 @@ export function statementText(
 export function reminderText({ t, format }: Words, user: string, { party, ledger }: PartyLedger, today: Day): string {
   const balance = balanceAfter(party.openingBalance, ledger);
   const late = unsettledDues(balance, ledger).filter(
-    ({ entry, dueDate }) => entry.type !== 'brokerage' && isOverdue(dueDate, today),
+    ({ line, dueDate }) => line.effect !== 0 && isOverdue(dueDate, today),
   );
   const sentences = [
     t('books.share.reminderText', { party: party.name, date: format.day(today), amount: formatPaise(balance) }),
@@ -88,7 +89,10 @@ export function saudaNote(
 ): string {
   const { t } = words;
   return paragraphs(
-    joinFacts(t('books.share.confirmation', { number: sauda.number }), sauda.voided && t('books.share.cancelled')),
+    joinFacts(
+      t('books.share.confirmation', { number: paperNumber(sauda) }),
+      sauda.voided && t('books.share.cancelled'),
+    ),
     factsAsText(saudaFacts(words, parties, sauda, [side])),
     `${t('books.share.broker')}: ${user}`,
   );
@@ -110,16 +114,19 @@ export function brokerageText(
 ): string {
   const { t, format } = words;
   const totalsOf = (some: BrokerageLine[]): string => {
-    const { due, received } = brokerageTotals(some.map(({ entry }) => entry));
+    const { due, received } = brokerageTotals(
+      party.id,
+      some.map(({ entry }) => entry),
+    );
     return factsAsText([
       [t('books.brokerage.received'), formatPaise(received)],
       [t('books.brokerage.due'), formatPaise(due)],
     ]);
   };
   const shown = lines.slice(-MAX_LINES).map((line) => {
-    const { date, saudaNumber, amount, receivedOn } = line.entry;
+    const { date, saudaNumber, saudaPaper, amount, receivedOn } = line.entry;
     const figure = `${formatPaise(amount)} (${t(receivedOn ? 'books.status.received' : 'books.status.due')})`;
-    const sauda = saudaNumber && t('books.saudas.numbered', { number: saudaNumber });
+    const sauda = saudaNumber && t('books.saudas.numbered', { number: saudaPaper ?? saudaNumber });
     return listed(`${format.day(date)}: ${figure}`, joinFacts(sauda, brokerageDetails(words, line)));
   });
   return paragraphs(

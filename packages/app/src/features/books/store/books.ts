@@ -1,49 +1,54 @@
-import type { BookChanges } from '@tarazu/domain/books';
+import type { Author, BookChange, BookRole, SyncReply, Waiting } from '@tarazu/domain/books';
+import type { Refusal } from '@tarazu/domain/messages';
 import type { BulkStorage } from '#platform/storage';
-import type { BookChange, BooksServer, QueuedChange, Unsent } from './changes';
-import type { Writes } from './disk';
+import type { Holding, Writes } from './disk';
 import type { Overview, Pages } from './pages';
+import type { QueuedChange, SyncWithServer, Unsent } from './queue';
 
+import { difference, isEqual } from 'es-toolkit';
 import { atom } from 'nanostores';
 
+import { applyChanges, BookDraft, numberPapers, waitingId, waitingKind } from '@tarazu/domain/books';
+import { today } from '#state';
 import { Disk } from './disk';
 import { fileRecords } from './filing';
 import { Draft, OVERVIEW, PROGRESS } from './pages';
-import { predict } from './predict';
-import { lostChanges } from './recovery';
+import { nextBatch, queueAfter, waitingToBeSent } from './queue';
+import { findRecord } from './reading';
+import { lostChanges, unbundled } from './recovery';
+import { readAll, shelfOf } from './shelf';
 
-/** A long queue is confirmed in batches, so that a weak connection still shows progress. */
-const CHANGES_PER_BATCH = 25;
 /** A first download rewrites most ledgers with every reply, so it gathers several replies for each write. */
 const REPLIES_PER_WRITE = 10;
 
-const isRestored = (replies: BookChanges[]): boolean => replies.some(({ restarted }) => restarted);
+const isRestored = (replies: SyncReply[]): boolean => replies.some(({ restarted }) => restarted);
+const inOrder = (changes: BookChange[]): QueuedChange[] =>
+  changes.map((change, index) => ({ position: index + 1, change }));
 
 export interface BooksState extends Unsent {
   /** Goes up whenever a page has changed. It is 0 until the disk has first been read. */
   edition: number;
-  /** With every waiting change already counted. */
+  /** With every unsent change already counted. */
   overview: Overview;
+  role: BookRole;
   asOf?: number;
 }
 
-/** One user's books on this device: a copy of the server's, and over it the changes still on their way there. */
+/** One book on this device: a copy of the server's, and over it the changes still on their way there. */
 export class Books {
-  readonly $state = atom<BooksState>({ edition: 0, overview: OVERVIEW.blank, queue: [], unreadable: 0 });
+  readonly $state = atom<BooksState>({ edition: 0, overview: OVERVIEW.blank, role: 'owner', queue: [], unreadable: 0 });
 
   private readonly disk: Disk;
   private shown: Draft;
-  /** Ids that the server has taken. They stay in the queue until the copy holds their result. */
-  private readonly accepted = new Set<string>();
   private readonly stopListening: () => void;
   private closed = false;
 
   constructor(
-    userId: string,
+    readonly holding: Holding,
     storage: BulkStorage,
-    private readonly server: BooksServer,
+    private readonly server: SyncWithServer,
   ) {
-    this.disk = new Disk(storage, userId);
+    this.disk = new Disk(storage, holding);
     this.shown = new Draft(this.disk);
     this.stopListening = this.disk.onWriteElsewhere(() => void this.load());
   }
@@ -61,34 +66,39 @@ export class Books {
     return this.$state.get().edition === 0 ? this.read(query) : query(this.shown);
   }
 
-  /** Resolves once the change is on disk and showing. `replacing` is a refused change that this one corrects. */
-  record(change: BookChange, replacing?: QueuedChange): Promise<void> {
+  /**
+   * Resolves once the change is on disk and showing, to its place among those that wait for the owner if it has one.
+   * A change that the book's rules refuse is not kept. `replacing` is a refused change that this one corrects.
+   */
+  record(given: BookChange, replacing?: QueuedChange): Promise<Waiting | undefined> {
     return this.upToDate(async () => {
-      const item = { position: (this.queue.at(-1)?.position ?? 0) + 1, change };
+      const { device } = this.disk;
+      const { change, serials } = numberPapers(given, device.series ?? device.makeshiftSeries, device.serials, today());
       const shown = new Draft(this.shown);
-      await predict(shown, change);
-      await this.disk.commit({ enqueue: [item], dequeue: replacing && [replacing] });
-      const others = this.queue.filter((queued) => queued.change.id !== replacing?.change.id);
-      await this.show(shown, { queue: [...others, item] });
+      const [refusal] = await this.predict(shown, [change]);
+      // A clash with what arrived while the form was open is no fault of the form's. It ends as a choice, like any other.
+      if (refusal && refusal.code !== 'books_changed_elsewhere') throw refusal;
+
+      const item = { position: (this.queue.at(-1)?.position ?? 0) + 1, change };
+      const dequeue = this.queue.filter((queued) => queued.change.id === replacing?.change.id);
+      await this.disk.commit({
+        enqueue: [item],
+        dequeue,
+        device: isEqual(serials, device.serials) ? undefined : { serials },
+      });
+      await this.show(shown, { queue: [...difference(this.queue, dequeue), item] });
+      return findRecord(shown, waitingKind, waitingId(change.id));
     });
   }
 
   discard(refused: QueuedChange): Promise<void> {
-    return this.upToDate(() => this.rewrite({ dequeue: [refused] }));
+    return this.upToDate(() => this.rewrite(this.queue.filter(({ change }) => change.id !== refused.change.id)));
   }
 
   /** Sends the queue in order and fetches what changed. Rejects at the first failure; the next call carries on. */
   sync(): Promise<void> {
-    const waiting = (): Promise<QueuedChange[]> =>
-      this.upToDate(async () => this.queue.filter(({ refusal }) => !refusal));
-
     return this.disk.exclusively('sync', async () => {
-      let unsent = await waiting();
-      do {
-        for (const item of unsent.slice(0, CHANGES_PER_BATCH)) await this.send(item);
-        while (await this.fetchMore());
-        unsent = await waiting();
-      } while (unsent.length > 0 && !this.closed);
+      while ((await this.exchange()) && !this.closed);
     });
   }
 
@@ -100,7 +110,7 @@ export class Books {
   /** For signing out. Unsent changes stay, to be sent when this user is back. */
   forgetCopy(): Promise<void> {
     this.close();
-    return this.upToDate(() => this.disk.commit({ dropCopy: true }));
+    return this.upToDate(() => this.rewrite(this.queue, { copy: new Map() }));
   }
 
   private get queue(): QueuedChange[] {
@@ -109,98 +119,114 @@ export class Books {
 
   private upToDate<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.disk.exclusively('storage', async () => {
-      await this.disk.catchUp(() => this.showAfresh());
+      await this.disk.catchUp((unsent) => this.showAfresh(unsent));
       return task();
     });
   }
 
-  private async rewrite(writes: Writes): Promise<void> {
-    await this.disk.commit(writes);
-    await this.showAfresh();
+  private async authorIn(pages: Pages): Promise<Author> {
+    const { userId, bookId } = this.holding;
+    return { id: userId, role: (await pages.read(PROGRESS)).role ?? (bookId === userId ? 'owner' : 'munim') };
   }
 
-  private async showAfresh(): Promise<void> {
-    const unsent = await this.disk.readQueue();
+  /** Writes what the server is expected to make of the changes, by the server's own rules. */
+  private async predict(draft: Draft, changes: BookChange[]): Promise<Refusal[]> {
+    const book = new BookDraft(shelfOf(draft));
+    const refusals = await applyChanges(book, changes, await this.authorIn(draft));
+    await fileRecords(
+      draft,
+      book.written.map((record) => ({ ...record, pending: true })),
+    );
+    return [...refusals.values()];
+  }
+
+  private async rewrite(queue: QueuedChange[], writes: Writes = {}): Promise<void> {
+    await this.disk.commit({
+      ...writes,
+      dequeue: difference(this.queue, queue),
+      enqueue: difference(queue, this.queue),
+    });
+    await this.showAfresh({ queue });
+  }
+
+  private async showAfresh(unsent: Partial<Unsent> & Pick<Unsent, 'queue'>): Promise<void> {
     const shown = new Draft(this.disk);
-    const [overview, progress] = await Promise.all([this.disk.read(OVERVIEW), this.disk.read(PROGRESS)]);
-    shown.write(OVERVIEW, overview);
-    shown.write(PROGRESS, progress);
-    for (const { change, refusal } of unsent.queue) if (!refusal) await predict(shown, change);
+    shown.write(OVERVIEW, await this.disk.read(OVERVIEW));
+    shown.write(PROGRESS, await this.disk.read(PROGRESS));
+    await this.predict(shown, waitingToBeSent(unsent.queue));
     await this.show(shown, unsent);
   }
 
   private async show(shown: Draft, unsent?: Partial<Unsent>): Promise<void> {
     const edition = this.$state.get().edition + (shown === this.shown ? 0 : 1);
     this.shown = shown;
-    const [overview, { asOf }] = [await shown.read(OVERVIEW), await shown.read(PROGRESS)];
-    this.$state.set({ ...this.$state.get(), ...unsent, edition, overview, asOf });
+    const [overview, { asOf }, { role }] = await Promise.all([
+      shown.read(OVERVIEW),
+      shown.read(PROGRESS),
+      this.authorIn(shown),
+    ]);
+    this.$state.set({ ...this.$state.get(), ...unsent, edition, overview, asOf, role });
   }
 
-  private async send(item: QueuedChange): Promise<void> {
-    if (this.accepted.has(item.change.id)) return;
-    const refusal = await this.server.send(item.change);
-    if (refusal) await this.upToDate(() => this.rewrite({ enqueue: [{ ...item, refusal }] }));
-    else this.accepted.add(item.change.id);
-  }
-
-  /** Returns whether the server has more. What arrived before a failure is kept. */
-  private async fetchMore(): Promise<boolean> {
+  /** Sends one batch. Returns whether either side has more. What arrived before a failure is kept. */
+  private async exchange(): Promise<boolean> {
     const { cursor } = await this.read((pages) => pages.read(PROGRESS));
-    let last = await this.server.changesAfter(cursor);
-    const replies = [last];
+    const sent = nextBatch(this.queue);
+    let last = await this.server({ cursor, changes: sent, series: this.disk.device.series ?? null });
+    const replies: [SyncReply, ...SyncReply[]] = [last];
     try {
       while (last.hasMore && (replies.length < REPLIES_PER_WRITE || isRestored(replies))) {
-        last = await this.server.changesAfter(last.cursor);
+        last = await this.server({ cursor: last.cursor, changes: [] });
         replies.push(last);
       }
     } finally {
-      await this.upToDate(() => this.keep(cursor, replies, last));
+      await this.upToDate(() => this.keep(cursor, sent, replies));
     }
-    return last.hasMore && !this.closed;
+    return last.hasMore || waitingToBeSent(this.queue).length > 0;
   }
 
-  private async keep(askedAfter: string | undefined, replies: BookChanges[], last: BookChanges): Promise<void> {
+  private async keep(
+    askedAfter: string | undefined,
+    sent: BookChange[],
+    replies: [SyncReply, ...SyncReply[]],
+  ): Promise<void> {
     const held = await this.shown.read(PROGRESS);
     // The user signed out meanwhile, here or in another tab.
     if (this.closed || held.cursor !== askedAfter) return;
 
-    // Only the whole of the restored books shows what they lack. Until then the copy stays as it is.
-    if (isRestored(replies)) return last.hasMore ? undefined : this.adoptRestored(replies, last.cursor);
+    const [{ refusals, series }] = replies;
+    const { cursor, hasMore, role } = replies.at(-1) ?? replies[0];
+    const device = series && series !== this.disk.device.series ? { series } : undefined;
+    const progress = { cursor, role, asOf: hasMore ? held.asOf : Date.now() };
+    const records = replies.reduce<SyncReply['records']>(
+      (all, reply) => (reply.restarted ? [] : all).concat(reply.records),
+      [],
+    );
+    // Only the whole of a restored book shows what it lacks. Until then the copy stays as it is.
+    if (isRestored(replies) && hasMore) return;
 
-    const draft = new Draft(this.disk);
-    for (const reply of replies) if (reply.cursor !== askedAfter) await fileRecords(draft, reply);
-    const progress = { cursor: last.cursor, asOf: last.hasMore ? held.asOf : Date.now() };
+    const draft = isRestored(replies) ? new Draft() : new Draft(this.disk);
+    await fileRecords(draft, records);
     draft.write(PROGRESS, progress);
-    const dequeue = last.hasMore ? [] : this.queue.filter(({ change }) => this.accepted.has(change.id));
 
-    if (last.cursor === askedAfter && dequeue.length === 0) {
+    if (isRestored(replies)) {
+      // Earlier answers no longer stand: a change may have been refused for a version that is now lost.
+      const changes = [...lostChanges(await readAll(this.disk), records), ...this.queue.map(({ change }) => change)];
+      return this.rewrite(inOrder(changes), { copy: draft.written, device });
+    }
+    if (records.length === 0 && sent.length === 0 && role === this.$state.get().role) {
       // Nothing changed, so the screens need not read their pages again.
-      await this.disk.commit({ pages: draft.written });
+      await this.disk.commit({ pages: draft.written, device });
       this.shown.write(PROGRESS, progress);
       return this.show(this.shown);
     }
-    await this.rewrite({ pages: draft.written, dequeue });
-    for (const { change } of dequeue) this.accepted.delete(change.id);
+    // A change stays in the queue until the copy holds its result.
+    await this.rewrite(hasMore ? this.queue : this.answered(sent, refusals), { pages: draft.written, device });
   }
 
-  /** Takes the server's books as the new copy and, in the same write, queues whatever they have lost. */
-  private async adoptRestored(replies: BookChanges[], cursor: string): Promise<void> {
-    const before = new Draft(this.disk);
-    let draft = before;
-    for (const reply of replies) {
-      if (reply.restarted) draft = new Draft();
-      await fileRecords(draft, reply);
-    }
-    draft.write(PROGRESS, { cursor, asOf: Date.now() });
-
-    // Earlier answers no longer stand: a change may have been taken and then lost, or refused for a lost record.
-    const changes = [...(await lostChanges(before, draft)), ...this.queue.map(({ change }) => change)];
-    this.accepted.clear();
-    await this.rewrite({
-      pages: draft.written,
-      dropCopy: true,
-      dequeue: this.queue,
-      enqueue: changes.map((change, index) => ({ position: index + 1, change })),
-    });
+  private answered(sent: BookChange[], refusals: SyncReply['refusals']): QueuedChange[] {
+    const queue = queueAfter(this.queue, sent, refusals);
+    if (!queue.some(({ change, refusal }) => refusal && unbundled(change))) return queue;
+    return inOrder(queue.flatMap(({ change, refusal }) => (refusal && unbundled(change)) ?? change));
   }
 }

@@ -1,147 +1,155 @@
-import type { Entry, Party, Sauda, SavedCharges } from '@tarazu/domain/books';
-import type { Account, Draft, MonthIndex, Overview, Page, Shown } from './pages';
+import type { BookRecord } from '@tarazu/domain/books';
+import type { Draft, IndexPage, Overview, Shown } from './pages';
 
-import { cloneDeep, groupBy, keyBy, union } from 'es-toolkit';
+import { chunk, cloneDeep, compact, groupBy, keyBy, mapValues, partition, range, union } from 'es-toolkit';
 
-import { balanceAfter, brokerageTotals, compareByDate, NO_TOTALS, unsettledDues } from '@tarazu/domain/books';
+import {
+  daysOf,
+  kindNamed,
+  linksOf,
+  movementAccount,
+  ofKind,
+  partiesOf,
+  partyKind,
+  postingsOf,
+  RULEBOOK,
+} from '@tarazu/domain/books';
 import { monthOf } from '@tarazu/domain/days';
 import { addPaise, signedPaise, ZERO_PAISE } from '@tarazu/domain/money';
+import { accountOf } from './accounts';
 import {
+  calendarPage,
+  journalName,
   journalPage,
   ledgerPage,
-  NO_PARTY,
   OVERVIEW,
-  pageIndexOf,
-  registerPage,
-  REPLACED_VERSIONS,
-  TRADE_LINKS,
+  placeInIndex,
+  RECORDS_PER_PAGE,
+  residentsById,
 } from './pages';
 
-const REPLACED_VERSIONS_KEPT = 5000;
+type Records = Shown<BookRecord>[];
 
-interface Records {
-  parties?: Shown<Party>[];
-  entries?: Shown<Entry>[];
-  saudas?: Shown<Sauda>[];
-  charges?: SavedCharges;
-}
+const keyOf = ({ kind, id }: BookRecord): string => kind + id;
 
 /** Returns the earlier versions that the records replaced. */
-async function fileByNumber<Numbered extends { id: string; number: number }>(
-  draft: Draft,
-  records: Numbered[],
-  pageAt: (index: number) => Page<Numbered[]>,
-): Promise<Numbered[]> {
-  const ids = new Set(records.map(({ id }) => id));
-  const groups = Object.entries(groupBy(records, ({ number }) => pageIndexOf(number)));
+async function fileInJournals(draft: Draft, records: Records): Promise<Records> {
   const replaced = await Promise.all(
-    groups.map(async ([index, group]) => {
-      const page = pageAt(Number(index));
-      const held = await draft.read(page);
-      draft.write(page, [...held.filter(({ id }) => !ids.has(id)), ...group]);
-      return held.filter(({ id }) => ids.has(id));
+    Object.entries(groupBy(records, journalName)).map(async ([name, group]) => {
+      const ids = new Set(group.map(({ id }) => id));
+      const [earlier, others] = partition(await draft.read(journalPage(name)), ({ id }) => ids.has(id));
+      draft.write(journalPage(name), [...others, ...group]);
+      return earlier;
     }),
   );
   return replaced.flat();
 }
 
-function indexMonths(
-  held: Overview['months'],
-  replaced: Entry[],
-  entries: Entry[],
-  saudas: Sauda[],
-): Overview['months'] {
-  const changed: Overview['months'] = {};
-  const indexOf = ({ date }: Entry | Sauda): MonthIndex =>
-    (changed[monthOf(date)] ??= cloneDeep(held[monthOf(date)] ?? { totals: NO_TOTALS, journal: [], register: [] }));
-  const count = (entry: Entry, sign: 1 | -1): void => {
-    const { totals } = indexOf(entry);
-    if (!entry.voided) totals[entry.type] = addPaise(totals[entry.type], signedPaise(sign, entry.amount));
-  };
-  const list = (indexes: number[], { number }: Entry | Sauda): void => {
-    if (!indexes.includes(pageIndexOf(number))) indexes.push(pageIndexOf(number));
-  };
-
-  for (const entry of replaced) count(entry, -1);
-  for (const entry of entries) {
-    count(entry, 1);
-    list(indexOf(entry).journal, entry);
-  }
-  for (const sauda of saudas) list(indexOf(sauda).register, sauda);
-  return { ...held, ...changed };
-}
-
-function accountOf(party: Party | undefined, ledger: Shown<Entry>[]): Account {
-  const balance = balanceAfter(party?.openingBalance ?? ZERO_PAISE, ledger);
-  const latest = ledger.filter(({ voided }) => !voided).at(-1);
-  return {
-    balance,
-    brokerage: brokerageTotals(ledger),
-    latest: latest && { date: latest.date, number: latest.number },
-    dueSince: unsettledDues(balance, ledger)[0]?.dueDate,
-    pending: ledger.find(({ pending }) => pending)?.pending,
-  };
-}
-
-async function linkTrades(draft: Draft, entries: Entry[]): Promise<void> {
-  if (!entries.some(({ tradeId }) => tradeId)) return;
-  const links = { ...(await draft.read(TRADE_LINKS)) };
-  for (const { tradeId, number } of entries) if (tradeId) links[tradeId] = union(links[tradeId] ?? [], [number]);
-  draft.write(TRADE_LINKS, links);
-}
-
-async function noteReplaced(draft: Draft, records: { id?: string; version: string }[]): Promise<void> {
-  // A first version is the record's id, and needs no note.
-  const versions = records.filter(({ id, version }) => version !== id).map(({ version }) => version);
-  if (versions.length === 0) return;
-  draft.write(REPLACED_VERSIONS, union(await draft.read(REPLACED_VERSIONS), versions).slice(-REPLACED_VERSIONS_KEPT));
-}
-
-const highestNumber = (records: { number: number }[], floor: number): number =>
-  records.reduce((highest, { number }) => Math.max(highest, number), floor);
-
-/** Puts new and changed records on every page that shows them. The server's records and predicted ones both come here. */
-export async function fileRecords(
-  draft: Draft,
-  { parties = [], entries = [], saudas = [], charges }: Records,
-): Promise<void> {
-  const [held, replaced, replacedSaudas] = await Promise.all([
-    draft.read(OVERVIEW),
-    fileByNumber(draft, entries, journalPage),
-    fileByNumber(draft, saudas, registerPage),
-    linkTrades(draft, entries),
-  ]);
-  await noteReplaced(draft, [
-    ...replaced,
-    ...replacedSaudas,
-    ...parties.flatMap(({ id }) => held.parties[id] ?? []),
-    ...(charges ? [held.charges] : []),
-  ]);
-  const overview: Overview = {
-    parties: parties.length > 0 ? { ...held.parties, ...keyBy(parties, ({ id }) => id) } : held.parties,
-    accounts: { ...held.accounts },
-    months: indexMonths(held.months, replaced, entries, saudas),
-    charges: charges ?? held.charges,
-    lastEntryNumber: highestNumber(entries, held.lastEntryNumber),
-    lastSaudaNumber: highestNumber(saudas, held.lastSaudaNumber),
-  };
-
-  const entryIds = new Set(entries.map(({ id }) => id));
-  const entriesByParty = groupBy(entries, ({ partyId }) => partyId ?? NO_PARTY);
-  const touched = union(
-    parties.map(({ id }) => id),
-    [...replaced, ...entries].map(({ partyId }) => partyId ?? NO_PARTY),
+async function index(draft: Draft, records: Records): Promise<void> {
+  const mentions = records.flatMap((record) =>
+    [
+      ...[record.id, ...linksOf(record)].map(placeInIndex),
+      ...daysOf(record).map((day) => ({ page: calendarPage(monthOf(day)), key: day })),
+    ].map((place) => ({ ...place, journal: journalName(record) })),
   );
   await Promise.all(
-    touched.map(async (partyId) => {
-      const page = ledgerPage(partyId);
-      const before = await draft.read(page);
-      const ledger = [...before.filter(({ id }) => !entryIds.has(id)), ...(entriesByParty[partyId] ?? [])].sort(
-        compareByDate,
-      );
-      if (before.length + ledger.length > 0) draft.write(page, ledger);
-      overview.accounts[partyId] = accountOf(overview.parties[partyId], ledger);
+    Object.entries(groupBy(mentions, ({ page }) => page.name)).map(async ([name, group]) => {
+      const page: IndexPage = { name, blank: {} };
+      const held = await draft.read(page);
+      const unlisted = group.filter(({ key, journal }) => !held[key]?.includes(journal));
+      if (unlisted.length === 0) return;
+      const listed = { ...held };
+      for (const { key, journal } of unlisted) listed[key] = union(listed[key] ?? [], [journal]);
+      draft.write(page, listed);
     }),
   );
-  draft.write(OVERVIEW, overview);
+}
+
+function post(held: Overview, replaced: Records, records: Records): Pick<Overview, 'balances' | 'months'> {
+  const balances = { ...held.balances };
+  const changed: Overview['months'] = {};
+  const movementsOn = (day: string): Overview['months'][string] =>
+    (changed[monthOf(day)] ??= cloneDeep(held.months[monthOf(day)] ?? {}));
+
+  for (const [sign, counted] of [
+    [-1, replaced],
+    [1, records],
+  ] as const) {
+    for (const { account, amount, date, type } of counted.flatMap(postingsOf)) {
+      balances[account] = addPaise(balances[account] ?? ZERO_PAISE, signedPaise(sign, amount));
+      if (!date) continue;
+      const [moved, key] = [(movementsOn(date)[type] ??= {}), movementAccount(account)];
+      moved[key] = addPaise(moved[key] ?? ZERO_PAISE, signedPaise(sign, amount));
+    }
+  }
+  records.flatMap(daysOf).forEach(movementsOn);
+  return { balances, months: { ...held.months, ...changed } };
+}
+
+/** Returns each changed ledger, page by page. New records go on its last page, so the others are not written again. */
+async function fileInLedgers(
+  draft: Draft,
+  held: Overview,
+  replaced: Records,
+  records: Records,
+): Promise<Record<string, Records[]>> {
+  const outdated = new Set(replaced.map(keyOf));
+  const filed = records.flatMap((record) => partiesOf(record).map((partyId) => ({ partyId, record })));
+  const byParty = groupBy(filed, ({ partyId }) => partyId);
+  const ownIds = ofKind(partyKind, records).map(({ id }) => id);
+
+  const ledgers = union([...Object.keys(byParty), ...ownIds], replaced.flatMap(partiesOf)).map(async (partyId) => {
+    const before = await Promise.all(
+      range(held.ledgers[partyId] ?? 0).map((at) => draft.read(ledgerPage(partyId, at))),
+    );
+    const isOutdated = (record: BookRecord): boolean => outdated.size > 0 && outdated.has(keyOf(record));
+    const pages = before.map((page) => (page.some(isOutdated) ? page.filter((record) => !isOutdated(record)) : page));
+    const added = byParty[partyId]?.map(({ record }) => record);
+    if (added) pages.push(...chunk([...(pages.pop() ?? []), ...added], RECORDS_PER_PAGE));
+
+    for (const [at, page] of pages.entries()) if (page !== before[at]) draft.write(ledgerPage(partyId, at), page);
+    return [partyId, pages] as const;
+  });
+  return Object.fromEntries(await Promise.all(ledgers));
+}
+
+function withResidents(held: Overview, records: Records): Pick<Overview, 'parties' | 'residents'> {
+  const { [partyKind.name]: parties = held.parties, ...others } = mapValues(
+    groupBy(records, ({ kind }) => kind),
+    (group, kind) => ({ ...residentsById(held, kind), ...keyBy(group, ({ id }) => id) }),
+  );
+  return { parties: parties as Overview['parties'], residents: { ...held.residents, ...others } };
+}
+
+/** Puts new and changed records on every page that shows them. The server's records and predicted ones both come here. */
+export async function fileRecords(draft: Draft, given: Records): Promise<void> {
+  const records = [...new Map(given.map((record) => [keyOf(record), record])).values()];
+  if (records.length === 0) return;
+
+  const [resident, paged] = partition(records, ({ kind }) => !!kindNamed(kind)?.resident);
+  const [held, replacedPaged] = await Promise.all([
+    draft.read(OVERVIEW),
+    fileInJournals(draft, paged),
+    index(draft, paged),
+  ]);
+  const replaced = [...compact(resident.map(({ kind, id }) => residentsById(held, kind)[id])), ...replacedPaged];
+  const ledgers = await fileInLedgers(draft, held, replaced, records);
+
+  const { parties, residents } = withResidents(held, resident);
+  const accounts = mapValues(ledgers, (pages, id) =>
+    accountOf(parties[id] ?? { id, openingBalance: ZERO_PAISE }, pages.flat()),
+  );
+  const lastNumbers = { ...held.lastNumbers };
+  for (const { kind, number } of records) lastNumbers[kind] = Math.max(lastNumbers[kind] ?? 0, number);
+  draft.write(OVERVIEW, {
+    // A tab of another release may have filed the rest.
+    rulebook: held.rulebook === RULEBOOK ? RULEBOOK : 'mixed',
+    ...post(held, replaced, records),
+    parties,
+    residents,
+    lastNumbers,
+    accounts: { ...held.accounts, ...accounts },
+    ledgers: { ...held.ledgers, ...mapValues(ledgers, (pages) => pages.length) },
+    journals: union(held.journals, paged.map(journalName)),
+  });
 }

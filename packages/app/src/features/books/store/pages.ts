@@ -1,15 +1,17 @@
-import type { Entry, Party, Sauda, SavedCharges, Totals } from '@tarazu/domain/books';
+import type { Balances, BookRecord, BookRole, Movements, Party } from '@tarazu/domain/books';
 import type { Day, Month } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 
-import { NO_SAVED_CHARGES } from '@tarazu/domain/books';
+import { partyKind, RULEBOOK } from '@tarazu/domain/books';
 import { ZERO_PAISE } from '@tarazu/domain/money';
 
-// The phone keeps its copy as a trader keeps paper books: a journal in the order written, a ledger for each party,
+// The phone keeps its copy as a trader keeps paper books: journals in the order written, a ledger for each party,
 // and an overview in front. Opening Books reads only the overview, however many entries stand behind it.
 
 /** Raise it when a page's shape changes: the copy is then fetched again. The unsent queue does not depend on it. */
 export const COPY_VERSION = 2;
+
+export const RECORDS_PER_PAGE = 200;
 
 /** A record as the phone shows it. It is pending while a change to it has not reached the server. */
 export type Shown<Record> = Record & { pending?: boolean };
@@ -26,25 +28,36 @@ export interface Account {
 
 export const NEW_ACCOUNT: Account = { balance: ZERO_PAISE, brokerage: { due: ZERO_PAISE, received: ZERO_PAISE } };
 
-export interface MonthIndex {
-  totals: Totals;
-  journal: number[];
-  register: number[];
-}
+type ById<Held> = Record<string, Shown<Held>>;
 
 export interface Overview {
-  parties: Record<string, Shown<Party>>;
+  /** The rules by which the copy was filed. Under others it is filed again, with no need of a network. */
+  rulebook: string;
+  parties: ById<Party>;
+  /** The records of the other resident kinds, by kind. */
+  residents: Record<string, ById<BookRecord>>;
   accounts: Record<string, Account>;
-  months: Record<Month, MonthIndex>;
-  charges: SavedCharges;
-  lastEntryNumber: number;
-  lastSaudaNumber: number;
+  /** With every posting counted, whatever its date. */
+  balances: Balances;
+  /** Every month that has a record. */
+  months: Record<Month, Movements>;
+  /** By kind. */
+  lastNumbers: Record<string, number>;
+  /** The names of all journal pages. */
+  journals: string[];
+  /** How many pages each party's ledger has. */
+  ledgers: Record<string, number>;
+}
+
+export function residentsById(overview: Overview, kind: string): ById<BookRecord> {
+  return kind === partyKind.name ? overview.parties : (overview.residents[kind] ?? {});
 }
 
 export interface Progress {
   cursor?: string;
   /** When the copy last caught up with the server. Missing until it has once. */
   asOf?: number;
+  role?: BookRole;
 }
 
 export interface Page<Content> {
@@ -54,30 +67,42 @@ export interface Page<Content> {
 
 export const OVERVIEW: Page<Overview> = {
   name: 'overview',
-  blank: { parties: {}, accounts: {}, months: {}, charges: NO_SAVED_CHARGES, lastEntryNumber: 0, lastSaudaNumber: 0 },
+  blank: {
+    rulebook: RULEBOOK,
+    parties: {},
+    residents: {},
+    accounts: {},
+    balances: {},
+    months: {},
+    lastNumbers: {},
+    journals: [],
+    ledgers: {},
+  },
 };
 export const PROGRESS: Page<Progress> = { name: 'progress', blank: {} };
-/** The numbers of the entries that were ever linked to each trade. */
-export const TRADE_LINKS: Page<Record<string, number[]>> = { name: 'trades', blank: {} };
 
-/** Versions that this device saw give way to later ones. A restored server that holds one of them is behind. */
-export const REPLACED_VERSIONS: Page<string[]> = { name: 'replaced', blank: [] };
+export type RecordPage = Page<Shown<BookRecord>[]>;
 
-/** Expenses that name no party share one ledger, under this id. */
-export const NO_PARTY = 'none';
+/** A record's number never changes, so neither does its page. Kinds that this release does not know have pages too. */
+export const journalName = ({ kind, number }: BookRecord): string => `${kind}/${Math.floor(number / RECORDS_PER_PAGE)}`;
+export const journalPage = (name: string): RecordPage => ({ name: `journal/${name}`, blank: [] });
+export const ledgerPage = (partyId: string, index: number): RecordPage => ({
+  name: `ledger/${partyId}/${index}`,
+  blank: [],
+});
 
-export const ledgerPage = (partyId: string): Page<Shown<Entry>[]> => ({ name: `ledger/${partyId}`, blank: [] });
-export const journalPage = (index: number): Page<Shown<Entry>[]> => ({ name: `journal/${index}`, blank: [] });
-export const registerPage = (index: number): Page<Shown<Sauda>[]> => ({ name: `register/${index}`, blank: [] });
+/** Lists the journal pages on which something has ever stood. A reader checks what it finds there. */
+export type IndexPage = Page<Record<string, string[]>>;
 
-const RECORDS_PER_PAGE = 200;
+export const calendarPage = (month: Month): IndexPage => ({ name: `calendar/${month}`, blank: {} });
 
-/** A record's number never changes, so neither does its page in the journal or the register. */
-export function pageIndexOf(number: number): number {
-  return Math.floor(number / RECORDS_PER_PAGE);
+/** Ids are spread over 256 pages by their last digits, which are random in every version of UUID. */
+export function placeInIndex(id: string): { page: IndexPage; key: string } {
+  return { page: { name: `index/${id.slice(-2)}`, blank: {} }, key: `_${id.slice(-8, -2)}` };
 }
 
 export interface Pages {
+  /** What it gives is shared with other readers, so it is never changed in place. */
   read<Content>(page: Page<Content>): Promise<Content>;
 }
 

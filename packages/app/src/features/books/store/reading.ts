@@ -1,22 +1,29 @@
-import type { Due, Entry, Party, Sauda, SaudaSide } from '@tarazu/domain/books';
+import type { BookRecord, Due, Entry, KindOf, Line, Party, Sauda, SaudaSide, Stored } from '@tarazu/domain/books';
 import type { Day, DayRange } from '@tarazu/domain/days';
-import type { Overview, Page, Pages, Shown } from './pages';
+import type { Overview, Pages, Shown } from './pages';
 
-import { uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import {
   brokerageEntryId,
   compareByDate,
   compareDues,
+  entryKind,
   isInRange,
-  partyNameKey,
+  isListedParty,
+  ledgerLines,
+  ofKind,
   SAUDA_SIDES,
+  saudaKind,
   unsettledDues,
+  withName,
 } from '@tarazu/domain/books';
-import { monthOf } from '@tarazu/domain/days';
-import { journalPage, ledgerPage, NO_PARTY, OVERVIEW, pageIndexOf, registerPage, TRADE_LINKS } from './pages';
+import { monthOf, monthRange } from '@tarazu/domain/days';
+import { OVERVIEW, residentsById } from './pages';
+import { monthsIn, readAround, readerOf, readOfParty } from './shelf';
 
 type Parties = Overview['parties'];
+export type ShownLine = Line<Shown<BookRecord>>;
 
 /** The party that an id stands for today, through any merges. */
 export function partyOf(parties: Parties, id: string | null | undefined): Shown<Party> | undefined {
@@ -25,95 +32,79 @@ export function partyOf(parties: Parties, id: string | null | undefined): Shown<
 }
 
 export function listParties(parties: Parties): Shown<Party>[] {
-  return Object.values(parties).filter(({ mergedIntoId }) => !mergedIntoId);
+  return Object.values(parties).filter(isListedParty);
 }
-
-// Names are looked up at every key press, and normalising hundreds of them each time would make typing lag.
-const nameKeys = new WeakMap<Party, string>();
 
 export function partiesNamed(parties: Parties, name: string): Shown<Party>[] {
-  const key = partyNameKey(name);
-  if (!key) return [];
-  return listParties(parties).filter((party) => {
-    if (!nameKeys.has(party)) nameKeys.set(party, partyNameKey(party.name));
-    return nameKeys.get(party) === key;
-  });
+  return withName(listParties(parties), name);
 }
 
-export async function entryInLedger(
+/** The records of a resident kind in the order added, void ones included. */
+export function residentsOf<Content extends object>(
+  overview: Overview,
+  kind: KindOf<Content>,
+): Shown<Stored<Content>>[] {
+  return ofKind(kind, sortBy(Object.values(residentsById(overview, kind.name)), ['number']));
+}
+
+export function settingOf<Content extends object>(
+  overview: Overview,
+  kind: KindOf<Content>,
+): Stored<Content> | undefined {
+  return residentsOf(overview, kind)[0];
+}
+
+export function findRecord<Content extends object>(
   pages: Pages,
+  kind: KindOf<Content>,
   id: string,
-  partyId?: string | null,
-): Promise<Shown<Entry> | undefined> {
-  const { parties } = await pages.read(OVERVIEW);
-  const ledger = await pages.read(ledgerPage(partyOf(parties, partyId)?.id ?? partyId ?? NO_PARTY));
-  return ledger.find((entry) => entry.id === id);
+): Promise<Shown<Stored<Content>> | undefined> {
+  return readerOf(pages).get(kind, id);
 }
 
-async function searchFromNewest<Found extends { id: string }>(
+export function readLinked<Content extends object>(
   pages: Pages,
-  list: Page<Found[]>[],
+  kind: KindOf<Content>,
   id: string,
-): Promise<Found | undefined> {
-  for (const page of list) {
-    const found = (await pages.read(page)).find((record) => record.id === id);
-    if (found) return found;
-  }
-  return undefined;
+): Promise<Shown<Stored<Content>>[]> {
+  return readerOf(pages).linked(kind, id);
 }
 
-async function pageIndexes(pages: Pages, book: 'journal' | 'register'): Promise<number[]> {
-  const { months } = await pages.read(OVERVIEW);
-  return uniq(Object.values(months).flatMap((month) => month[book])).sort((a, b) => b - a);
-}
-
-/** `partyId` says where to look first: the entry may have moved since. */
-export async function findEntry(pages: Pages, id: string, partyId?: string | null): Promise<Shown<Entry> | undefined> {
-  const found = await entryInLedger(pages, id, partyId);
-  return found ?? searchFromNewest(pages, (await pageIndexes(pages, 'journal')).map(journalPage), id);
-}
-
-/** The server keeps the number that a phone proposed or gives a higher one, so earlier pages can be skipped. */
-export async function findSauda(pages: Pages, id: string, lowestNumber = 0): Promise<Shown<Sauda> | undefined> {
-  const indexes = (await pageIndexes(pages, 'register')).filter((index) => index >= pageIndexOf(lowestNumber));
-  return searchFromNewest(pages, indexes.map(registerPage), id);
-}
-
-async function readByMonth<Dated extends Entry | Sauda>(
+/** Newest first, a whole month at a time until there are `enough`. */
+export async function readByDate<Content extends { date: Day }>(
   pages: Pages,
-  pagesOf: (month: Overview['months'][string]) => Page<Dated[]>[],
-  range: DayRange,
-  enough: number,
-): Promise<Dated[]> {
-  const { months } = await pages.read(OVERVIEW);
-  const monthsWanted = { from: range.from && monthOf(range.from), to: range.to };
-  const found: Dated[][] = [];
+  kind: KindOf<Content>,
+  range: DayRange = {},
+  enough = Infinity,
+): Promise<Shown<Stored<Content>>[]> {
+  const found: Shown<Stored<Content>>[][] = [];
   let count = 0;
-
-  for (const [month, index] of Object.entries(months).sort(([a], [b]) => (a < b ? 1 : -1))) {
+  for (const month of await monthsIn(pages, range)) {
     if (count >= enough) break;
-    if (!isInRange(month, monthsWanted)) continue;
-    const held = await Promise.all(pagesOf(index).map((page) => pages.read(page)));
-    const records = held.flat().filter(({ date }) => monthOf(date) === month && isInRange(date, range));
+    const days = monthRange(month);
+    for (const end of ['from', 'to'] as const) if (range[end] && monthOf(range[end]) === month) days[end] = range[end];
+    const records = ofKind(kind, await readAround(pages, days, kind.name)).filter(({ date }) => isInRange(date, days));
     found.push(records.sort((a, b) => compareByDate(b, a)));
     count += records.length;
   }
   return found.flat();
 }
 
-/** Newest first, a whole month at a time until there are `enough`. */
-export function readEntries(pages: Pages, range: DayRange = {}, enough = Infinity): Promise<Shown<Entry>[]> {
-  return readByMonth(pages, ({ journal }) => journal.map(journalPage), range, enough);
+export function readEntries(pages: Pages, range?: DayRange, enough?: number): Promise<Shown<Entry>[]> {
+  return readByDate(pages, entryKind, range, enough);
 }
 
-export function readSaudas(pages: Pages, range: DayRange = {}, enough = Infinity): Promise<Shown<Sauda>[]> {
-  return readByMonth(pages, ({ register }) => register.map(registerPage), range, enough);
+export function readSaudas(pages: Pages, range?: DayRange, enough?: number): Promise<Shown<Sauda>[]> {
+  return readByDate(pages, saudaKind, range, enough);
+}
+
+/** Oldest first, from records of every kind. */
+export async function readLedger(pages: Pages, partyId: string): Promise<ShownLine[]> {
+  return ledgerLines(partyId, await readOfParty(pages, partyId));
 }
 
 export async function readTradeEntries(pages: Pages, tradeId: string): Promise<Shown<Entry>[]> {
-  const numbers = (await pages.read(TRADE_LINKS))[tradeId] ?? [];
-  const held = await Promise.all(uniq(numbers.map(pageIndexOf)).map((index) => pages.read(journalPage(index))));
-  return held.flat().filter((entry) => entry.tradeId === tradeId && !entry.voided);
+  return (await readLinked(pages, entryKind, tradeId)).filter(({ voided }) => !voided);
 }
 
 export function isOverdue(dueDate: Day | undefined, today: Day): boolean {
@@ -121,11 +112,13 @@ export function isOverdue(dueDate: Day | undefined, today: Day): boolean {
 }
 
 /** Longest overdue first. */
-export async function readOverdue(pages: Pages, today: Day): Promise<Due<Shown<Entry>>[]> {
+export async function readOverdue(pages: Pages, today: Day): Promise<(Due & { partyId: string })[]> {
   const { accounts } = await pages.read(OVERVIEW);
   const late = Object.entries(accounts).filter(([, { dueSince }]) => isOverdue(dueSince, today));
   const dues = await Promise.all(
-    late.map(async ([id, { balance }]) => unsettledDues(balance, await pages.read(ledgerPage(id)))),
+    late.map(async ([partyId, { balance }]) =>
+      unsettledDues(balance, await readLedger(pages, partyId)).map((due) => ({ ...due, partyId })),
+    ),
   );
   return dues
     .flat()
@@ -139,7 +132,7 @@ export async function readSaudaEntries(
 ): Promise<{ side: SaudaSide; entry: Shown<Entry> }[]> {
   const booked = [];
   for (const side of SAUDA_SIDES) {
-    const entry = await entryInLedger(pages, brokerageEntryId(sauda.id, side), sauda[`${side}Id`]);
+    const entry = await findRecord(pages, entryKind, brokerageEntryId(sauda.id, side));
     if (entry && !entry.voided) booked.push({ side, entry });
   }
   return booked;
@@ -154,17 +147,17 @@ export interface BrokerageLine {
 
 /** A party's brokerage, oldest first, each entry with the sauda that it came from. */
 export async function readBrokerage(pages: Pages, partyId: string, range: DayRange): Promise<BrokerageLine[]> {
-  const [{ parties }, ledger] = await Promise.all([pages.read(OVERVIEW), pages.read(ledgerPage(partyId))]);
-  const entries = ledger.filter(({ type, voided, date }) => type === 'brokerage' && !voided && isInRange(date, range));
-  const indexes = uniq(entries.flatMap(({ saudaNumber }) => (saudaNumber ? pageIndexOf(saudaNumber) : [])));
-  const held = await Promise.all(indexes.map((index) => pages.read(registerPage(index))));
-  const saudas = new Map(held.flat().map((sauda) => [sauda.id, sauda]));
-  return entries.map((entry) => {
-    const sauda = saudas.get(entry.saudaId ?? '');
-    return {
-      entry,
-      sauda,
-      otherParty: partyOf(parties, sauda?.sellerId === partyId ? sauda.buyerId : sauda?.sellerId),
-    };
-  });
+  const [{ parties }, records] = await Promise.all([pages.read(OVERVIEW), readOfParty(pages, partyId)]);
+  const saudas = new Map(ofKind(saudaKind, records).map((sauda) => [sauda.id, sauda]));
+  return ofKind(entryKind, records)
+    .filter(({ type, voided, date }) => type === 'brokerage' && !voided && isInRange(date, range))
+    .sort(compareByDate)
+    .map((entry) => {
+      const sauda = saudas.get(entry.saudaId ?? '');
+      return {
+        entry,
+        sauda,
+        otherParty: partyOf(parties, sauda?.sellerId === partyId ? sauda.buyerId : sauda?.sellerId),
+      };
+    });
 }

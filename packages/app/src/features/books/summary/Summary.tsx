@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ENTRY_TYPES, netOf, NO_TOTALS, sumTotals } from '@tarazu/domain/books';
+import { ENTRY_TYPES, netOf, sumTotals, totalsOf } from '@tarazu/domain/books';
 import {
   financialYearMonths,
   financialYearOf,
@@ -95,7 +95,7 @@ export function Summary({ onShowEntries }: { onShowEntries: (range: DayRange) =>
   const years = [thisMonth, ...Object.keys(overview.months)].map(financialYearOf);
   const months = financialYearMonths(year).map((month) => ({
     month,
-    totals: overview.months[month]?.totals ?? NO_TOTALS,
+    totals: totalsOf(overview.months[month]),
   }));
   const ofYear = sumTotals(months.map(({ totals }) => totals));
   const periods = [

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './alerts';
+export * from './attention';
 export * from './books';
 export * from './catalogue';
 export * from './commodity';

@@ -2,13 +2,7 @@ import type { ServerTexts } from '#languages/locale';
 
 export const books: ServerTexts['books'] = {
   refusals: {
-    party_unknown: 'यह पार्टी आपके खाते में नहीं है',
-    party_name_taken: 'इस नाम की पार्टी आपके खाते में पहले से है',
-    party_merge_itself: 'मिलाने के लिए कोई दूसरी पार्टी चुनें',
-    linked_trade_unknown: 'जोड़ा गया सौदा नहीं मिला',
-    entry_from_sauda: 'यह एंट्री सौदे से बनी है। इसके लिए सौदा बदलें',
-    receipt_not_brokerage: 'सिर्फ़ खाते में दर्ज दलाली को ही “मिल गई” कर सकते हैं',
-    books_changed_elsewhere: 'इसे पहले किसी दूसरे डिवाइस पर बदला जा चुका है',
+    book_unknown: 'यह खाता आपके लिए खुला नहीं है',
     books_id_taken: 'यह आईडी पहले किसी और काम में इस्तेमाल हो चुकी है',
     party_file_not_text: 'यह फ़ाइल पढ़ी नहीं जा सकी। इसे “CSV UTF-8” के रूप में सेव करके फिर कोशिश करें',
     party_file_no_names: 'शीर्षक नहीं मिले। सूची के ऊपर शीर्षक लिखें, जैसे नाम, फ़ोन, बाकी',

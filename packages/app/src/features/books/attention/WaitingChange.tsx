@@ -1,0 +1,53 @@
+import type { Waiting } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+
+import { View } from 'react-native';
+
+import { isMessageCode, messageText } from '@tarazu/domain/messages';
+import { useWords } from '#i18n';
+import { Button, Card, Row, Stack, Text, useAction } from '#ui';
+import { useBooks, useRecord } from '../hooks';
+import { FactRows } from '../shared/Lines';
+import { describeChange } from './review';
+
+/** A change that a rule of the book has set aside. Everyone sees it, and the owner decides. */
+export function WaitingChange({ waiting }: { waiting: Waiting }): ReactElement {
+  const words = useWords();
+  const { t, language } = words;
+  const { overview, role } = useBooks();
+  const record = useRecord();
+  const { id, change, reason } = waiting;
+  const { title, facts } = describeChange(words, overview, change);
+  const approve = useAction({ run: () => record({ action: 'decide', id, approved: true }) });
+  const decline = useAction({
+    ask: () => ({
+      title: t('attention.declineTitle'),
+      message: t('attention.declineMessage'),
+      confirmLabel: t('attention.decline'),
+      danger: true,
+    }),
+    run: () => record({ action: 'decide', id, approved: false }),
+  });
+
+  return (
+    <Card rail="warning">
+      <Stack>
+        <View>
+          <Text variant="heading">{title}</Text>
+          <Text variant="label" tone="warning">
+            {isMessageCode(reason) ? messageText(reason, language) : t('attention.waits')}
+          </Text>
+        </View>
+        <FactRows bare facts={facts} />
+        {role === 'owner' ? (
+          <Row align="stretch">
+            <Button grow compact variant="secondary" label={t('attention.decline')} onPress={decline.mutate} />
+            <Button grow compact label={t('attention.approve')} busy={approve.isPending} onPress={approve.mutate} />
+          </Row>
+        ) : (
+          <Text variant="caption">{t('attention.waits')}</Text>
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { BookRecord, Line } from '@tarazu/domain/books';
+import type { Words } from '#i18n';
+import type { ActView, KindView } from './shared/views';
+
+import { router } from '#state';
+import { chargesView, entryView, markReceivedView } from './entries/views';
+import { mergePartyView, partyView, undoPartyImportView } from './parties/views';
+import { saudaView } from './saudas/views';
+
+const KIND_VIEWS: KindView[] = [partyView, chargesView, entryView, saudaView];
+
+const ACT_VIEWS: ActView[] = [mergePartyView, undoPartyImportView, markReceivedView];
+
+export function viewOfKind(name: string): KindView | undefined {
+  return KIND_VIEWS.find(({ kind }) => kind.name === name);
+}
+
+export function viewOfAct(name: string): ActView | undefined {
+  return ACT_VIEWS.find(({ act }) => act.name === name);
+}
+
+export function lineInWords(words: Words, line: Line): { title: string; details: string } {
+  const view = viewOfKind(line.record.kind);
+  return view?.line?.(words, line) ?? { title: words.t(view?.title ?? 'books.entries.title'), details: '' };
+}
+
+export function openRecord(record: BookRecord): void {
+  const destination = viewOfKind(record.kind)?.screen?.(record);
+  if (destination) router.open(...destination);
+}

@@ -1,0 +1,19 @@
+import type { Act, Kind } from './engine/kind';
+
+import { chargesKind } from './charges';
+import { waitingKind } from './engine/waiting';
+import { entryKind, markReceived } from './entries';
+import { importParties, mergeParty, partyKind, undoPartyImport } from './parties';
+import { saudaKind } from './saudas';
+
+/** Each kind comes after those that it refers to, since a device gives them back in this order after a restore. */
+export const KINDS: Kind[] = [
+  partyKind,
+  chargesKind,
+  saudaKind,
+  entryKind,
+  // A change that waits may refer to any of the others.
+  waitingKind,
+];
+
+export const ACTS: Act[] = [mergeParty, importParties, undoPartyImport, markReceived];

@@ -1,0 +1,6 @@
+import type { BookRule } from './engine/kind';
+
+import { limitParties } from './parties';
+
+/** Rules that judge a change by all that it wrote, whatever the kinds. */
+export const BOOK_RULES: BookRule[] = [limitParties];
