@@ -1,7 +1,7 @@
 import type { DayRange } from '@tarazu/domain/days';
 import type { Day, Language, Rupees } from '@tarazu/domain/format';
 import type { Translate } from '@tarazu/domain/languages';
-import type { Unit } from '@tarazu/domain/units';
+import type { PriceUnit } from '@tarazu/domain/units';
 
 import { compact, isEqual, uniq } from 'es-toolkit';
 
@@ -31,9 +31,9 @@ export interface Format {
   /** "5 min ago", and after a week the date. */
   ago(instant: Instant): string;
   /** "50 qtl" */
-  quantity(quantity: number, unit: Unit): string;
+  quantity(quantity: number, unit: PriceUnit): string;
   /** "₹5,600/qtl" */
-  price(rupees: Rupees, unit: Unit): string;
+  price(rupees: Rupees, unit: PriceUnit): string;
 }
 
 /** Hindi names the part of the day where English says am or pm. */

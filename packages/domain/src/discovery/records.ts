@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { rupeesSchema } from '../input';
+import { STANDARD_UNITS } from '../units';
 
 /** Today and the six days before. */
 export const DISCOVERY_DAYS = 7;
@@ -13,7 +14,7 @@ const spreadSchema = z
 export const discoverySchema = z.object({
   from: z.string(),
   to: z.string(),
-  unit: z.enum(['quintal', 'litre']),
+  unit: z.enum(STANDARD_UNITS),
   mandiMedian: rupeesSchema.nullable().describe('Of all modal prices in these days.'),
   mandiPriceCount: z.number(),
   mandiCount: z.number(),

@@ -2,12 +2,13 @@ import * as z from 'zod';
 
 import { commoditySchema, mandiSchema } from '../catalogue';
 import { rupeesSchema } from '../input';
+import { STANDARD_UNITS } from '../units';
 import { CROSSING_DIRECTIONS } from './crossing';
 import { DISTANCE_ENDS } from './nearness';
 
 // What the API answers. Every price here is for one `unit`.
 
-const unit = z.enum(['quintal', 'litre']);
+const unit = z.enum(STANDARD_UNITS);
 const commodity = commoditySchema.pick({ id: true, name: true, nameHi: true });
 export const namedMandiSchema = mandiSchema.pick({ id: true, name: true, nameHi: true, state: true, district: true });
 export type NamedMandi = z.infer<typeof namedMandiSchema>;

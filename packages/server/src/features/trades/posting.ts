@@ -25,7 +25,7 @@ import {
   tradeEditSchema,
   voidsOffers,
 } from '@tarazu/domain/trades';
-import { convertPrice, unitsConvert } from '@tarazu/domain/units';
+import { convertPrice, tradeUnit, unitsConvert } from '@tarazu/domain/units';
 import { lockUser } from '#features/accounts';
 import { getCommodity, requireActiveCommodity } from '#features/catalogue';
 import { todayOn } from '#platform';
@@ -96,7 +96,7 @@ export function postTrade(
       commodityId: commodity.id,
       quantity: input.quantity,
       pricePerUnit: input.pricePerUnit,
-      unit: commodity.unit,
+      unit: tradeUnit(commodity.unit),
       deliveryTerms: 'ex_warehouse' as const,
       state: owner.state ?? '',
       district: owner.district ?? '',

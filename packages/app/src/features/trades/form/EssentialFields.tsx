@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
-import { UNITS, unitsConvert } from '@tarazu/domain/units';
+import { tradeUnit, UNITS, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useT } from '#i18n';
 import { useLocalLevel, usePriceSummary } from '#queries/prices';
@@ -30,7 +30,7 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
   const units = UNITS.filter((choice) => unitsConvert(choice, unit));
   const shortUnit = t(`unitsShort.${unit}`);
 
-  const commodityUnit = useCommodity(commodityId)?.unit ?? unit;
+  const commodityUnit = tradeUnit(useCommodity(commodityId)?.unit ?? unit);
   useEffect(() => {
     if (!unitsConvert(unit, commodityUnit)) form.setValue('unit', commodityUnit);
   }, [form, unit, commodityUnit]);
@@ -50,7 +50,7 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
         disabled={isLocked}
         onPick={(commodity) => {
           // Figures that are already typed keep the unit that they were meant in.
-          if ((quantity ?? price) === undefined) form.setValue('unit', commodity?.unit);
+          if ((quantity ?? price) === undefined) form.setValue('unit', tradeUnit(commodity?.unit ?? unit));
         }}
       />
       <Row align="flex-start" gap="md">

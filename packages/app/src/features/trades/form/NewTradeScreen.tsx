@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { addDays } from '@tarazu/domain/days';
 import { isState } from '@tarazu/domain/places';
 import { DEFAULT_PAYMENT_TERMS, DEFAULT_VALIDITY_DAYS, tradeFormSchema } from '@tarazu/domain/trades';
+import { tradeUnit } from '@tarazu/domain/units';
 import { askToNotify } from '#features/alerts';
 import { useCommodity } from '#features/catalogue';
 import { useLanguage, useT } from '#i18n';
@@ -66,7 +67,7 @@ function DraftedTrade({ params, onDiscard }: { params: Params; onDiscard: () => 
   const blank: Partial<TradeValues> = {
     side: params.side === 'buy' ? 'buy' : 'sell',
     commodityId: params.commodityId,
-    unit: useCommodity(params.commodityId)?.unit ?? 'quintal',
+    unit: tradeUnit(useCommodity(params.commodityId)?.unit ?? 'quintal'),
     deliveryTerms: 'ex_warehouse',
     state: state && isState(state) ? state : undefined,
     district: district ?? undefined,

@@ -115,15 +115,17 @@ export const units = {
   kg: 'Kg',
   tonne: 'Tonne',
   litre: 'Litre',
+  piece: 'Piece',
 };
 
-export const unitsShort = { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L' };
+export const unitsShort = { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L', piece: 'pc' };
 
 export const perUnit = {
   quintal: 'per quintal',
   kg: 'per kg',
   tonne: 'per tonne',
   litre: 'per litre',
+  piece: 'each',
 };
 
 export const roles = {

@@ -25,5 +25,5 @@ export const prices = {
     mandiCount: 'Mandis Reporting',
     level: '7-day Level ({{unit}})',
   },
-  csvUnits: { quintal: 'Rs./Quintal', litre: 'Rs./Litre' },
+  csvUnits: { quintal: 'Rs./Quintal', litre: 'Rs./Litre', piece: 'Rs./Piece' },
 };

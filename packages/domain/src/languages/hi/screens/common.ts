@@ -117,15 +117,23 @@ export const units: ScreenTexts['units'] = {
   kg: 'किलो',
   tonne: 'टन',
   litre: 'लीटर',
+  piece: 'नग',
 };
 
-export const unitsShort: ScreenTexts['unitsShort'] = { quintal: 'क्विं.', kg: 'किलो', tonne: 'टन', litre: 'ली.' };
+export const unitsShort: ScreenTexts['unitsShort'] = {
+  quintal: 'क्विं.',
+  kg: 'किलो',
+  tonne: 'टन',
+  litre: 'ली.',
+  piece: 'नग',
+};
 
 export const perUnit: ScreenTexts['perUnit'] = {
   quintal: 'प्रति क्विंटल',
   kg: 'प्रति किलो',
   tonne: 'प्रति टन',
   litre: 'प्रति लीटर',
+  piece: 'प्रति नग',
 };
 
 export const roles: ScreenTexts['roles'] = {

@@ -27,5 +27,5 @@ export const prices: ServerTexts['prices'] = {
     mandiCount: 'मंडियों की संख्या',
     level: '7 दिन का स्तर ({{unit}})',
   },
-  csvUnits: { quintal: 'रु./क्विंटल', litre: 'रु./लीटर' },
+  csvUnits: { quintal: 'रु./क्विंटल', litre: 'रु./लीटर', piece: 'रु./नग' },
 };

@@ -11,7 +11,7 @@ import { and, asc, desc, eq, gte, lte, ne, not, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
-import { convertPrice, convertQuantity, standardUnit } from '@tarazu/domain/units';
+import { convertPrice, convertQuantity, standardUnit, tradeUnit } from '@tarazu/domain/units';
 import { getUser, userIsActive } from '#features/accounts';
 import { readCatalogue } from '#features/catalogue';
 import { todayOn } from '#platform';
@@ -34,7 +34,7 @@ async function rangeUnit({ db }: Platform, { unit, commodityId }: MarketQuery): 
     .select({ unit: commodities.unit })
     .from(commodities)
     .where(eq(commodities.id, commodityId));
-  return standardUnit(commodity?.unit ?? 'quintal');
+  return standardUnit(tradeUnit(commodity?.unit ?? 'quintal'));
 }
 
 async function withinRanges(platform: Platform, query: MarketQuery): Promise<SQL | undefined> {
