@@ -11,5 +11,6 @@ export async function withInstall<Result>(
 ): Promise<Result> {
   if (existsSync('.env')) process.loadEnvFile();
   const platform = await openInstall({ settings: readSettings(process.env), layout });
-  return work(platform).finally(() => platform.close());
+  const death = platform.engine.died.then((cause) => Promise.reject(cause));
+  return Promise.race([death, work(platform).finally(() => platform.close())]);
 }

@@ -7,6 +7,9 @@ import { Command } from 'commander';
 import { serve } from '..';
 import { withInstall } from './install';
 
+// Requests and jobs get ten seconds each. Past this, something is stuck.
+const STOP_WITHIN_MS = 25_000;
+
 export function serveCommand(layout: Layout): Command {
   return new Command('serve')
     .description('migrate, then serve the API, the sockets, the jobs and the browser app')
@@ -22,6 +25,10 @@ export function serveCommand(layout: Layout): Command {
 
         await stopAsked;
         log.info('stopping');
+        setTimeout(() => {
+          log.error('could not stop in good order');
+          process.exit(1);
+        }, STOP_WITHIN_MS).unref();
         await stop();
       }),
     );

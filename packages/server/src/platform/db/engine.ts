@@ -2,16 +2,29 @@ import type { Log } from '../log';
 
 import pg from 'pg';
 
+/** Throws unless the disk can spare that much for the database's own working. */
+type RequireRoom = (bytes: number) => void;
+
+export interface Scrubbing {
+  /** Large tables that hold nothing of anyone's. */
+  spared: string[];
+  requireRoom: RequireRoom;
+}
+
 /** All that differs between the embedded database and a PostgreSQL server. */
 export interface Engine {
   kind: 'embedded' | 'postgres';
   pool: pg.Pool;
+  /** Gives the cause if the database stops for good, after which the process can only end. */
+  died: Promise<Error>;
   /** Reclaims space and refreshes the planner's statistics. Call it after a bulk write. */
   tidy(): Promise<void>;
+  /** Rewrites the files that we keep, so that no byte of a deleted row is left in them. */
+  scrub(scrubbing: Scrubbing): Promise<void>;
   /** Runs start-up work while no other process runs its own. */
   alone<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Reads the whole database as it was at one moment, in a transaction, while writes go on. */
-  readSnapshot<Result>(read: (client: pg.PoolClient) => Promise<Result>): Promise<Result>;
+  readSnapshot<Result>(read: (client: pg.PoolClient) => Promise<Result>, requireRoom: RequireRoom): Promise<Result>;
   close(): Promise<void>;
 }
 

@@ -1,21 +1,36 @@
 import type { Log } from '../log';
 import type { Engine } from './engine';
 
+import { asyncNoop, noop } from 'es-toolkit';
+
 import { OperatorError } from '../operatorError';
 import { createPool, inReadTransaction } from './engine';
+import { PATIENCE_MS, startWatchdog } from './watchdog';
 
-export async function openPostgresEngine(url: string, poolSize: number, log: Log): Promise<Engine> {
-  const pool = createPool({ connectionString: url, max: poolSize, keepAlive: true, idleTimeoutMillis: 300_000 }, log);
+export async function openPostgresEngine(
+  url: string,
+  poolSize: number,
+  log: Log,
+  patienceMs = PATIENCE_MS,
+): Promise<Engine> {
+  const watchdog = startWatchdog(url, log, patienceMs);
+  const pool = createPool(
+    { connectionString: url, max: poolSize, keepAlive: true, idleTimeoutMillis: 300_000, onConnect: watchdog.watch },
+    log,
+  );
+  const close = (): Promise<void> => pool.end().finally(watchdog.stop);
   await pool.query('select 1').catch(async (error: NodeJS.ErrnoException) => {
-    await pool.end();
+    await close();
     throw new OperatorError(`DATABASE_URL: Cannot connect (${error.message || error.code})`);
   });
 
   return {
     kind: 'postgres',
     pool,
-    // The server's own autovacuum does this.
-    tidy: () => Promise.resolve(),
+    // A server that is away is waited for, and looks after its own files.
+    died: new Promise(noop),
+    tidy: asyncNoop,
+    scrub: asyncNoop,
     async alone(work) {
       const client = await pool.connect();
       try {
@@ -26,6 +41,6 @@ export async function openPostgresEngine(url: string, poolSize: number, log: Log
       }
     },
     readSnapshot: (read) => inReadTransaction(pool, read),
-    close: () => pool.end(),
+    close,
   };
 }

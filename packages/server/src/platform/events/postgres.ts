@@ -4,6 +4,8 @@ import type { Envelope } from './envelope';
 
 import pg from 'pg';
 
+import { PATIENCE_MS } from '../db/watchdog';
+
 const CHANNEL = 'tarazu_events';
 const RECONNECT_AFTER_MS = 500;
 // A notification holds under 8,000 bytes. Those of one transaction arrive together and in order.
@@ -27,7 +29,16 @@ function partJoiner(receiver: EventReceiver): (notification: pg.Notification) =>
   };
 }
 
-export function createPostgresBus(url: string, log: Log): EventBus {
+/** A dead connection is as silent as a quiet one, so the request is repeated, and one that gets no answer is closed. */
+async function keepListening(client: pg.Client, everyMs: number): Promise<void> {
+  const listen = (): Promise<unknown> =>
+    client.query(`listen ${CHANNEL}`).catch((error: Error) => client.connection.stream.destroy(error));
+  const heartbeat = setInterval(listen, everyMs);
+  client.once('end', () => clearInterval(heartbeat));
+  await listen();
+}
+
+export function createPostgresBus(url: string, log: Log, patienceMs = PATIENCE_MS): EventBus {
   return {
     async sendOnCommit(tx, envelopes) {
       await tx.client.query(`select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`, [toParts(envelopes)]);
@@ -45,11 +56,12 @@ export function createPostgresBus(url: string, log: Log): EventBus {
       }
 
       async function connect(): Promise<void> {
-        client = new pg.Client({ connectionString: url, keepAlive: true });
+        const limits = { connectionTimeoutMillis: patienceMs, query_timeout: patienceMs };
+        client = new pg.Client({ connectionString: url, keepAlive: true, ...limits });
         client.on('error', (err) => log.warn({ err }, 'event connection lost'));
         client.on('notification', partJoiner(receiver)).on('end', reconnectSoon);
         await client.connect();
-        await client.query(`listen ${CHANNEL}`);
+        await keepListening(client, patienceMs);
       }
 
       await connect();

@@ -1,8 +1,10 @@
+import { withTimeout } from 'es-toolkit';
 import * as z from 'zod';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { allow, createRouter, jsonReply, route } from '.';
 
+const READY_WITHIN_MS = 5000;
 const OK = { status: 'ok' } as const;
 const okReply = jsonReply(z.object({ status: z.literal('ok') }));
 
@@ -20,12 +22,9 @@ export const healthRoutes = createRouter()
       responses: okReply,
     }),
     async (c) => {
-      await c
-        .get('platform')
-        .engine.pool.query('select 1')
-        .catch(() => {
-          throw new Refusal('unavailable', 'server_fault');
-        });
+      await withTimeout(() => c.var.platform.engine.pool.query('select 1'), READY_WITHIN_MS).catch(() => {
+        throw new Refusal('unavailable', 'server_fault');
+      });
       return c.json(OK, 200);
     },
   );

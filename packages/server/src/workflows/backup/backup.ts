@@ -13,6 +13,7 @@ import { constants, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
 
 import { onlyRow } from '#platform/db';
+import { requireRoom } from '#platform/disk';
 import { listFileKeys, listTables } from './contents';
 import { DOCUMENTS, MANIFEST, TABLES } from './format';
 
@@ -89,15 +90,17 @@ export async function writeBackup(
   const draft = `${file}.partial`;
   const archive = tar.pack();
   try {
-    const [written] = await platform.engine.readSnapshot((client) =>
-      Promise.all([
-        fillArchive(platform, client, archive, onProgress),
-        pipeline(
-          archive,
-          createGzip({ level: constants.Z_BEST_SPEED }),
-          createWriteStream(draft, { mode: 0o600, flush: true }),
-        ),
-      ]),
+    const [written] = await platform.engine.readSnapshot(
+      (client) =>
+        Promise.all([
+          fillArchive(platform, client, archive, onProgress),
+          pipeline(
+            archive,
+            createGzip({ level: constants.Z_BEST_SPEED }),
+            createWriteStream(draft, { mode: 0o600, flush: true }),
+          ),
+        ]),
+      (bytes) => requireRoom(platform, bytes),
     );
     await rename(draft, file);
     return written;

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -38,6 +38,56 @@ test('tidying stops a table that is rewritten from growing', async () => {
     await tidy();
   }
   expect(await size()).toBeLessThan(3 * fresh);
+});
+
+test('a snapshot shows one moment, though writes go on while the folder is copied', async () => {
+  const { pool, readSnapshot, close } = await open(folder);
+  onTestFinished(close);
+  // Larger than the buffers, so that changed pages reach the files during the copy.
+  await pool.query(
+    `create table purses as select id, 100 as coins, repeat('x', 1000) as lining from generate_series(0, 29999) id`,
+  );
+  await pool.query('create index on purses (id)');
+  const tally = (client) => client.query('select sum(coins)::int as coins, count(*)::int as purses from purses');
+
+  let [moves, movesBeforeCopy, snapshot] = [0, 0, undefined];
+  const reading = readSnapshot(tally, () => (movesBeforeCopy = moves)).finally(() => (snapshot = 'read'));
+  while (!snapshot) {
+    await pool.query(
+      `update purses set coins = coins + case when id < 15000 then 1 else -1 end
+       where id = any(array(select generate_series($1::int, 29999, 300)))`,
+      [(moves++ * 7) % 300],
+    );
+  }
+  expect((await reading).rows).toEqual([{ coins: 3_000_000, purses: 30_000 }]);
+  expect(moves).toBeGreaterThan(movesBeforeCopy + 1);
+  await pool.query('drop table purses');
+});
+
+test('scrubbing leaves no byte of a deleted row in any file, and the database opens afterwards', async () => {
+  const { pool, tidy, scrub, close } = await open(folder);
+  async function filesHolding(text) {
+    const entries = await readdir(path.join(folder, 'database'), { recursive: true, withFileTypes: true });
+    const files = entries.filter((entry) => entry.isFile()).map((entry) => path.join(entry.parentPath, entry.name));
+    const holding = [];
+    for (const file of files) if ((await readFile(file)).includes(text)) holding.push(file);
+    return holding;
+  }
+  await pool.query(`
+    create table people (name text primary key); create table notes (note text);
+    insert into people select 'Zqxleaver ' || n from generate_series(1, 500) n union select 'Stayer';
+    insert into notes select name from people`);
+  await tidy();
+  await pool.query(`delete from people where name <> 'Stayer'; delete from notes`);
+  await tidy();
+  expect(await filesHolding('Zqxleaver')).not.toEqual([]);
+
+  await scrub({ spared: [], requireRoom() {} });
+  expect.soft(await filesHolding('Zqxleaver')).toEqual([]);
+  await close();
+  const again = await open(folder);
+  onTestFinished(again.close);
+  expect((await again.pool.query('select name from people')).rows).toEqual([{ name: 'Stayer' }]);
 });
 
 test.runIf(findProgram('strace'))(

@@ -6,6 +6,7 @@ import { Duplex } from 'node:stream';
 import { joinChunks } from './messages';
 
 const TERMINATE = 'X'.charCodeAt(0);
+const EXITED = -1;
 
 let connectionsMade = 0;
 
@@ -15,15 +16,17 @@ export class WorkerSocket extends Duplex {
 
   constructor(private readonly worker: Worker) {
     super();
-    worker.on('message', this.receive);
+    worker.on('message', this.receive).on('exit', this.fail);
   }
+
+  private readonly fail = (): void => void this.destroy(new Error('The embedded database has stopped'));
 
   private readonly receive = (message: FromWorker): void => {
     if (message !== 'ready' && message.connection === this.connection) this.push(message.bytes);
   };
 
   connect(): void {
-    process.nextTick(() => this.emit('connect'));
+    process.nextTick(() => (this.worker.threadId === EXITED ? this.fail() : this.emit('connect')));
   }
 
   setNoDelay(): void {}
@@ -46,7 +49,7 @@ export class WorkerSocket extends Duplex {
   }
 
   override _destroy(error: Error | null, done: (error: Error | null) => void): void {
-    this.worker.off('message', this.receive);
+    this.worker.off('message', this.receive).off('exit', this.fail);
     done(error);
   }
 }
