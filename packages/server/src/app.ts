@@ -15,10 +15,12 @@ import { describeApi } from './platform/http/openApi';
 import { watchTransfers } from './platform/http/transfers';
 import { webAppRoutes } from './platform/http/webApp';
 import { ROUTERS } from './routes';
+import { followMerges } from './workflows/merging/following';
 
 export function createApp(platform: Platform, metrics: Metrics): OpenAPIHono<HttpEnv> {
   const app = createRouter();
   app.use(observeRequests(platform, authenticate, metrics), watchTransfers, compressReplies);
+  app.use(followMerges);
   for (const router of ROUTERS) app.route('/', router);
 
   const apiDocument = once(() => describeApi(app));

@@ -9,9 +9,11 @@ import { pruneImportsJob, recoverImports, tidyAfterImportJob, workOffImportsJob 
 import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
 import { refreshOutlooksJob, scoreOutlooksJob } from './features/outlooks';
+import { rekeySeries } from './features/prices';
 import { expireTradesJob, removeUnusedFilesJob, upholdUnansweredFailuresJob, warnOfExpiryJob } from './features/trades';
 import { nightlyBackupJob } from './workflows/backup';
 import { eraseAgainJob } from './workflows/deletion/deletion';
+import { finishMergesJob } from './workflows/merging/merge';
 
 // prettier-ignore
 export const JOBS: Job[] = [
@@ -23,6 +25,7 @@ export const JOBS: Job[] = [
   workOffImportsJob,
   tidyAfterImportJob,
   pruneImportsJob,
+  finishMergesJob,
   expireTradesJob,
   warnOfExpiryJob,
   upholdUnansweredFailuresJob,
@@ -38,5 +41,6 @@ export const JOBS: Job[] = [
 // prettier-ignore
 export const START_TASKS: ((platform: Platform) => Promise<unknown>)[] = [
   installStartingCatalogue,
+  rekeySeries,
   recoverImports,
 ];

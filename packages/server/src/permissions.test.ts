@@ -10,13 +10,14 @@ import { ROUTERS } from './routes';
 const server = useServer();
 
 const ORG_ADMINS = ['orgAdmin', 'otherOrgAdmin'];
-const WITH_PROFILE = ['trader', 'member', ...ORG_ADMINS, 'analyst', 'admin'];
+const WITH_PROFILE = ['trader', 'member', ...ORG_ADMINS, 'localAgent', 'analyst', 'admin'];
 const LET_IN = {
   public: ['visitor', 'newcomer', ...WITH_PROFILE],
   signed_in: ['newcomer', ...WITH_PROFILE],
   with_profile: WITH_PROFILE,
   org_member: ['member', ...ORG_ADMINS],
   org_admin: ORG_ADMINS,
+  reporter: ['localAgent', 'analyst', 'admin'],
   analyst: ['analyst', 'admin'],
   admin: ['admin'],
 };
@@ -27,14 +28,13 @@ const POLICY = [
   [/^GET \/(health|ready|config|legal)$|^POST \/auth\/(code|passkey)| \/delete-account$/, 'public'],
   [/^POST \/(reports|deletion-requests)$/, 'signed_in'],
   [
-    / \/(reports|deletion-requests|analysts|mandi-duplicates|staff\/(overview|log))|^GET \/users$| \/users\/\{id\}\/(account|staff-role|suspension)/,
+    / \/(reports|deletion-requests|analysts|mandi-duplicates|staff\/(overview|log))|^GET \/users$| \/users\/\{id\}\/(account|staff-role|mandi-limit|suspension)/,
     'admin',
   ],
+  [/^POST \/imports\/\{id\}\/(?!save|undo)/, 'analyst'],
+  [/^POST \/prices| \/(imports|held-prices|quoted-units|price-entries|price-desk|missing-mandis|closures)/, 'reporter'],
   [/^(?!GET)\w+ \/(commodities|mandis)/, 'admin'],
-  [
-    /^(?!GET)\w+ \/(prices|support-prices|news|analyses)| \/(imports|held-prices|price-entries|missing-mandis|staff)/,
-    'analyst',
-  ],
+  [/^(?!GET)\w+ \/(support-prices|news|analyses)| \/(staff)/, 'analyst'],
   [/^POST \/organisation$/, 'with_profile'],
   [/^GET \/organisation(\/open-volume|\/deals)?$|^POST \/organisation\/leave$/, 'org_member'],
   [/ \/organisation/, 'org_admin'],
@@ -54,16 +54,17 @@ beforeAll(async () => {
 
 async function assembleCast() {
   const [orgAdmin, otherOrgAdmin] = await Promise.all([addOrganisation(server), addOrganisation(server)]);
-  const [newcomer, trader, member, analyst, admin] = await Promise.all(
+  const [newcomer, trader, member, localAgent, analyst, admin] = await Promise.all(
     [
       { name: null, roleType: null, state: null, district: null },
       {},
       { orgId: orgAdmin.orgId, orgRole: 'member' },
+      { staffRole: 'analyst', mandiLimit: [randomUUID()] },
       { staffRole: 'analyst' },
       { staffRole: 'admin' },
     ].map(server.addUser),
   );
-  return { visitor: server.visitor, newcomer, trader, member, orgAdmin, otherOrgAdmin, analyst, admin };
+  return { visitor: server.visitor, newcomer, trader, member, orgAdmin, otherOrgAdmin, localAgent, analyst, admin };
 }
 
 test('every route is in the OpenAPI document, but for the two files that phones fetch', () => {

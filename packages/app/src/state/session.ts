@@ -26,6 +26,7 @@ const lastUserSchema: z.ZodMiniType<Me> = z.object({
   name: textOrNull,
   roleType: z.catch(z.nullable(z.enum(ROLE_TYPES)), null),
   staffRole: z.catch(z.enum(STAFF_ROLES), 'none'),
+  mandiLimit: z.catch(z.nullable(z.array(z.string())), null),
   orgId: textOrNull,
   orgRole: z.catch(z.nullable(z.enum(ORG_ROLES)), null),
   state: textOrNull,

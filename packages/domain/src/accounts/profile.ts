@@ -28,6 +28,7 @@ export const meSchema = z.object({
   name: z.string().nullable(),
   roleType: z.enum(ROLE_TYPES).nullable(),
   staffRole: z.enum(STAFF_ROLES),
+  mandiLimit: z.array(z.string()).nullable().describe('The only mandis whose prices they may write as an analyst'),
   orgId: z.string().nullable(),
   orgRole: z.enum(ORG_ROLES).nullable(),
   state: z.string().nullable(),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { QUOTED_UNITS } from '../desk';
 import { dayField, idField, nameField, pageQuerySchema, textField } from '../input';
 import { stateField } from '../places';
 import { MAX_VARIETY_LENGTH } from '../prices';
@@ -44,6 +45,9 @@ export function doubledRoles(columns: readonly ColumnRole[]): ColumnRole[] {
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** What a row does to the price stored for its day under another grade. */
+export const OTHER_GRADES = ['replace', 'add'] as const;
+
 export const ARRIVALS_UNITS = ['tonne', 'quintal', 'kg'] as const;
 
 /** The answer for a file that has no state column and mandis all over the country. */
@@ -61,6 +65,8 @@ export const importAnswersSchema = z
     dateOrder: z.enum(DATE_ORDERS),
     modalForZero: z.boolean(),
     createMissing: z.boolean(),
+    otherGrades: z.enum(OTHER_GRADES),
+    replaceTyped: z.boolean(),
     releaseAll: z.boolean(),
     releasedLines: z.array(z.int().min(1)).max(MAX_LISTED_ROWS),
   })
@@ -76,6 +82,7 @@ export const QUESTIONS = [
   'commodityId',
   'state',
   'dateOrder',
+  'otherGrades',
 ] as const;
 export type Question = (typeof QUESTIONS)[number];
 
@@ -97,10 +104,16 @@ export type NameChoice = z.infer<typeof nameChoiceSchema>;
 
 export const nameChoicesSchema = z.object({ choices: z.array(nameChoiceSchema).min(1).max(MAX_CHOICES) });
 
-export const heldDecisionSchema = z.object({
-  decision: z.enum(['confirm', 'discard']),
+const heldShape = {
   ids: z.array(idField).min(1).max(MAX_CHOICES),
-});
+  replaceTyped: z.boolean().optional().describe('Otherwise a price that staff typed for the same day stands.'),
+};
+
+export const heldDecisionSchema = z.discriminatedUnion('decision', [
+  z.object({ ...heldShape, decision: z.literal('confirm') }),
+  z.object({ ...heldShape, decision: z.literal('discard') }),
+  z.object({ ...heldShape, decision: z.literal('unit'), unit: z.enum(QUOTED_UNITS) }),
+]);
 export type HeldDecision = z.infer<typeof heldDecisionSchema>;
 
 export const missingMandisQuerySchema = pageQuerySchema.extend({

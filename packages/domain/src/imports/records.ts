@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { mandiSchema } from '../catalogue';
+import { QUOTED_UNITS } from '../desk';
 import { pageOf, rupeesSchema } from '../input';
 import { COLUMN_ROLES, importAnswersSchema, QUESTIONS } from './answers';
 
@@ -11,7 +12,7 @@ export type ImportStatus = (typeof IMPORT_STATUSES)[number];
 export const OPEN_STATUSES: ImportStatus[] = ['draft', 'interrupted'];
 export const BUSY_STATUSES: ImportStatus[] = ['queued', 'saving', 'undoing'];
 
-export const LISTED_OUTCOMES = ['added', 'replaced', 'repeated', 'held', 'rejected'] as const;
+export const LISTED_OUTCOMES = ['added', 'replaced', 'typed', 'repeated', 'held', 'rejected'] as const;
 export type ListedOutcome = (typeof LISTED_OUTCOMES)[number];
 
 export const importReportSchema = z.object({
@@ -27,6 +28,12 @@ export const importReportSchema = z.object({
   unchanged: z.number(),
   /** Implausible rows that are saved because staff released them. */
   released: z.number(),
+  /** Rows that differ from a typed price. They count as unchanged, unless `replaceTyped` is chosen. */
+  typed: z.number(),
+  /** Rows with another grade than the price stored for their day. */
+  regraded: z.number(),
+  /** Rows converted from the unit that their mandi is known to quote in. */
+  converted: z.number(),
   /** Rows with a good modal beside a zero min or max, whether accepted or rejected. */
   zeroBounds: z.number(),
   unknownNames: z.number(),
@@ -130,6 +137,7 @@ export const bulkReportSchema = importReportSchema.extend({
   /** Null for a dry run. */
   importId: z.string().nullable(),
   rejectedRows: z.array(listedRowSchema),
+  typedRows: z.array(listedRowSchema),
   heldRows: z.array(listedRowSchema),
   repeatedRows: z.array(listedRowSchema),
   ignoredColumns: z.array(z.string()),
@@ -144,12 +152,33 @@ export const heldPriceSchema = z.object({
   price: filePriceSchema,
   /** The price that it was judged against. */
   usualPrice: rupeesSchema,
+  /** The units that would explain it. */
+  likelyUnits: z.array(z.enum(QUOTED_UNITS)),
+  /** What readers see for that series and day meanwhile. */
+  standing: z.object({ modalPrice: rupeesSchema, isTyped: z.boolean() }).nullable(),
 });
 export type HeldPrice = z.infer<typeof heldPriceSchema>;
+
+export const heldOutcomeSchema = z.object({
+  done: z.literal(true),
+  saved: z.number(),
+  discarded: z.number(),
+  /** Confirmed rows that gave way to a typed price. */
+  typedStanding: z.number(),
+});
+export type HeldOutcome = z.infer<typeof heldOutcomeSchema>;
+
+export const deskCountsSchema = z.object({
+  heldPrices: z.number(),
+  unsavedImports: z.number(),
+  missingMandis: z.number(),
+});
+export type DeskCounts = z.infer<typeof deskCountsSchema>;
 
 const missingMandiSchema = z.object({ mandi: mandiSchema, daysReported: z.number(), lastDate: z.string() });
 export type MissingMandi = z.infer<typeof missingMandiSchema>;
 
-const countsShape = { usualCount: z.number(), missingCount: z.number() };
+/** The usual reporters that are closed on the day count only as closed. */
+const countsShape = { usualCount: z.number(), closedCount: z.number(), missingCount: z.number() };
 export const missingMandisPageSchema = pageOf(missingMandiSchema).extend(countsShape);
 export type MissingMandisPage = z.infer<typeof missingMandisPageSchema>;

@@ -14,6 +14,7 @@ const MAX_SEASON_LENGTH = 40;
 const DEFAULT_CHART_DAYS = 365;
 
 const varietyField = textField(MAX_VARIETY_LENGTH);
+const confirmedField = z.boolean().optional().describe('Saves a price that was refused as price_implausible.');
 const searchField = textField(MAX_SEARCH_LENGTH);
 
 /** The modal is judged against a limit as soon as both are sound, however much else is blank. */
@@ -35,8 +36,11 @@ export const priceEntrySchema = z
     modalPrice: priceField,
     maxPrice: priceField,
     unit: z.enum(UNITS).optional().describe("What the prices are for. The commodity's own unit, if left out."),
-    arrivalsTonnes: quantityField.or(z.literal(0)).nullish(),
-    confirmed: z.boolean().optional().describe('Saves a price that was refused as price_implausible.'),
+    arrivalsTonnes: quantityField
+      .or(z.literal(0))
+      .nullish()
+      .describe('If left out, a correction keeps the stored arrivals.'),
+    confirmed: confirmedField,
   })
   .refine((entry) => isModalInRange({ ...entry, maxPrice: entry.modalPrice }), onceKnown('minPrice'))
   .refine((entry) => isModalInRange({ ...entry, minPrice: entry.modalPrice }), onceKnown('maxPrice'));
@@ -87,6 +91,7 @@ export const supportPriceInputSchema = z.object({
   season: textField(MAX_SEASON_LENGTH).min(1),
   effectiveFrom: dayField,
   price: priceField,
+  confirmed: confirmedField,
 });
 export type SupportPriceInput = z.infer<typeof supportPriceInputSchema>;
 

@@ -22,22 +22,8 @@ export interface PriceRow extends Quote {
   mandiId: string;
   variety: string;
   date: Day;
-}
-
-/** What one batch said about one series on one day. */
-export interface Revision {
-  batchId: number;
-  quotes: Quote[];
-}
-
-const IMPLAUSIBLE_FACTOR = 20;
-
-/** With fewer rows for a commodity and day, a file is judged against the stored level instead of itself. */
-export const MIN_ROWS_FOR_OWN_MEDIAN = 10;
-
-export function isImplausible(modalPrice: Paise, reference: Paise | null): boolean {
-  if (reference === null) return false;
-  return modalPrice * IMPLAUSIBLE_FACTOR < reference || modalPrice > reference * IMPLAUSIBLE_FACTOR;
+  /** The join by which a file's name came to mean this mandi, so that it can be taken back. */
+  origin?: string | null;
 }
 
 export function isModalInRange({ minPrice, modalPrice, maxPrice }: Omit<PriceFigures, 'arrivalsTonnes'>): boolean {
@@ -83,33 +69,4 @@ export function haveSameFigures(a: PriceFigures, b: PriceFigures): boolean {
 
 export function isSameQuote(a: Quote, b: Quote): boolean {
   return haveSameFigures(a, b) && labelKey(a.grade) === labelKey(b.grade);
-}
-
-/**
- * The quotes that stand after these revisions, oldest first. A grade replaces only itself, so a mended row sent later
- * cannot wipe out its neighbours. A quote with no grade speaks for the whole point: it replaces all that other batches
- * said, and any later batch replaces it.
- */
-export function standingQuotes(revisions: readonly Revision[]): Quote[] {
-  const standing = new Map<string, { quote: Quote; batchId: number }>();
-  for (const { batchId, quotes } of revisions) {
-    for (const quote of quotes) {
-      const grade = labelKey(quote.grade);
-      for (const [otherGrade, other] of standing) {
-        if (other.batchId !== batchId && (grade === '' || otherGrade === '')) standing.delete(otherGrade);
-      }
-      standing.set(grade, { quote, batchId });
-    }
-  }
-  return [...standing].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, { quote }]) => quote);
-}
-
-export type QuoteEffect = 'new' | 'replaces' | 'same';
-
-/** What a quote from a new batch does to the quotes that stand. */
-export function effectOfQuote(quote: Quote, standing: readonly Quote[]): QuoteEffect {
-  if (standing.some((other) => isSameQuote(quote, other))) return 'same';
-  const grade = labelKey(quote.grade);
-  const isReplaced = (other: Quote): boolean => grade === '' || ['', grade].includes(labelKey(other.grade));
-  return standing.some(isReplaced) ? 'replaces' : 'new';
 }

@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import { Command, Option } from 'commander';
 
-import { ARRIVALS_UNITS, COLUMN_ROLES, DATE_ORDERS, SEVERAL_STATES } from '@tarazu/domain/imports';
+import { ARRIVALS_UNITS, COLUMN_ROLES, DATE_ORDERS, OTHER_GRADES, SEVERAL_STATES } from '@tarazu/domain/imports';
 import { refusalFromError } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { UNITS } from '@tarazu/domain/units';
@@ -27,6 +27,7 @@ const HOW_TO_ANSWER: Record<string, string> = {
   commodityId: '--commodity <name>',
   state: `--state <name of a state>, or --state ${SEVERAL_STATES}`,
   dateOrder: `--date-order ${DATE_ORDERS.join('|')}`,
+  otherGrades: `--other-grades ${OTHER_GRADES.join('|')}`,
 } satisfies Record<Question, string>;
 
 function explain(refusal: Refusal): string {
@@ -71,6 +72,12 @@ export function importCommand(layout: Layout): Command {
     .addOption(new Option('--arrivals-unit <unit>', 'what the arrivals are counted in').choices(ARRIVALS_UNITS))
     .addOption(new Option('--date-order <order>', 'for dates such as 03/04/2026').choices(DATE_ORDERS))
     .option('--modal-for-zero', 'use the modal price where the min or max is zero')
+    .addOption(
+      new Option('--other-grades <way>', 'for rows with another grade than their day’s stored price').choices(
+        OTHER_GRADES,
+      ),
+    )
+    .option('--replace-typed', 'replace prices that staff typed for the same days')
     .option('--release-all', 'save implausible prices instead of holding them')
     .option('--dry-run', 'report what would happen and save nothing')
     .option('--json', 'print one line of JSON for each file')

@@ -39,6 +39,8 @@ export function describeImport(file: string, report: BulkReport): string {
     report.ignoredColumns.length > 0 && `Columns not used: ${report.ignoredColumns.join(', ')}`,
     ...describeRows('Rejected:', report.rejectedRows, rejected),
     ...describeRows('Held until confirmed in the Staff Console:', report.heldRows, held),
+    ...describeRows('Differ from a typed price, which stands without --replace-typed:', report.typedRows, report.typed),
+    report.converted > 0 && `Converted from their mandi’s own unit: ${formatNumber(report.converted)}`,
     ...describeRows('Gave way to a later row with other prices:', overruled, overruled.length),
     unknownNames > 0 && `Names not in the lists (${formatNumber(unknownNames)}): ${names.join('; ')}`,
     unknownNames > 0 && 'Map them in the Staff Console, or add them with --create-missing.',

@@ -14,6 +14,8 @@ export const users = pgTable(
     name: text(),
     roleType: text({ enum: ROLE_TYPES }),
     staffRole: text({ enum: STAFF_ROLES }).notNull().default('none'),
+    /** Null for all mandis. */
+    mandiLimit: uuid().array(),
     orgId: uuid(),
     orgRole: text({ enum: ORG_ROLES }),
     state: text(),

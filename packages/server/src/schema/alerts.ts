@@ -21,6 +21,8 @@ export const alerts = pgTable(
     wording: jsonb().$type<Partial<Record<Language, AlertText>> & Record<typeof BASE_LANGUAGE, AlertText>>().notNull(),
     /** Who caused it. It may hold their name or words, so it is erased with them. */
     actorId: uuid(),
+    /** Lets the feature that raised it find it again. */
+    cause: text(),
     createdAt: instantColumn().notNull(),
     readAt: instantColumn(),
   },

@@ -1,6 +1,6 @@
 import type { Doubt, FileReading, Findings, ImportAnswers, ImportReport } from '@tarazu/domain/imports';
 
-import { boolean, date, index, integer, jsonb, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, real, text, uuid } from 'drizzle-orm/pg-core';
 
 import { IMPORT_STATUSES } from '@tarazu/domain/imports';
 import { users } from './accounts';
@@ -68,6 +68,21 @@ export const heldPrices = pgTable(
     maxPrice: paiseColumn().notNull(),
     arrivalsTonnes: quantityColumn(),
     usualPrice: paiseColumn().notNull(),
+    origin: uuid(),
   },
   (table) => [index('held_prices_import').on(table.importId), index('held_prices_date').on(table.date, table.id)],
+);
+
+/** A later import's newer word on a held row, which waits again if that import is undone. */
+export const heldAnswers = pgTable(
+  'held_answers',
+  {
+    heldId: uuid()
+      .notNull()
+      .references(() => heldPrices.id, { onDelete: 'cascade' }),
+    importId: uuid()
+      .notNull()
+      .references(() => priceImports.id),
+  },
+  (table) => [primaryKey({ columns: [table.heldId, table.importId] })],
 );

@@ -81,6 +81,8 @@ export const pricePoints = pgTable(
     grade: text().notNull(),
     /** Only where several grades made the point. */
     quotes: jsonb().$type<Quote[]>(),
+    /** Of a point that has no revisions. */
+    origin: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.seriesId, table.date] }),
@@ -98,6 +100,12 @@ export const priceRevisions = pgTable(
     position: integer().notNull(),
     batchId: integer().notNull(),
     quotes: jsonb().$type<Quote[]>().notNull(),
+    origin: uuid(),
+    hides: integer().notNull().default(0),
+    isTyped: boolean().notNull().default(false),
+    // The defaults are how revisions from before these columns were applied.
+    replacesTyped: boolean().notNull().default(true),
+    addsGrades: boolean().notNull().default(true),
   },
   (table) => [
     primaryKey({ columns: [table.seriesId, table.date, table.position] }),

@@ -1,4 +1,3 @@
-import type { HeldDecision } from '@tarazu/domain/imports';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
@@ -19,11 +18,12 @@ export default function HeldPricesScreen(): ReactElement {
   const query = useHeldPrices();
   const { mutate: decide, isPending } = useAction({
     ...decideHeld,
-    onSuccess: (_, { decision, ids }) => toast.success(t(`imports.held.${decision}Done`, counted(ids.length))),
+    onSuccess: (_, { decision, ids }) =>
+      toast.success(t(`imports.held.${decision === 'discard' ? 'discard' : 'confirm'}Done`, counted(ids.length))),
   });
 
   const shownIds = query.data?.slice(0, MAX_PAGE_SIZE).map(({ id }) => id) ?? [];
-  async function decideShown(decision: HeldDecision['decision']): Promise<void> {
+  async function decideShown(decision: 'confirm' | 'discard'): Promise<void> {
     const isAgreed = await confirm({
       title: t(`imports.held.${decision}Shown`, counted(shownIds.length)),
       message: t(`imports.held.${decision}Message`),

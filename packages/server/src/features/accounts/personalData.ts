@@ -15,6 +15,7 @@ const BLANK_USER: Blanks<typeof users, 'id' | 'createdAt' | 'hiddenAt' | 'delete
   name: null,
   roleType: null,
   staffRole: 'none',
+  mandiLimit: null,
   orgId: null,
   orgRole: null,
   state: null,

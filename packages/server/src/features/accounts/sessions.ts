@@ -31,6 +31,7 @@ const callersOf = perPlatform(({ db }) => {
       language: users.language,
       roleType: users.roleType,
       staffRole: users.staffRole,
+      mandiLimit: users.mandiLimit,
       orgId: users.orgId,
       orgRole: users.orgRole,
       hidden: sql<boolean>`${users.hiddenAt} is not null`,

@@ -52,9 +52,10 @@ export async function setStaffRole(
   if (user.staffRole === staffRole) return user;
   if (user.hiddenAt && staffRole !== 'none') throw new Refusal('conflict', 'deletion_pending');
 
-  await tx.update(users).set({ staffRole }).where(eq(users.id, userId));
+  const mandiLimit = staffRole === 'admin' ? null : user.mandiLimit;
+  await tx.update(users).set({ staffRole, mandiLimit }).where(eq(users.id, userId));
   await recordStaffAction(tx, { action: ROLE_ACTIONS[staffRole], userId, ...by });
-  return { ...user, staffRole };
+  return { ...user, staffRole, mandiLimit };
 }
 
 /** Works before the person has signed up, so that their first sign-in already shows the Staff Console. */
@@ -68,7 +69,7 @@ export async function appointAnalyst(tx: Transaction, contact: string, by: Staff
 export function appointAdmin({ transaction, now }: Platform, contact: string): Promise<string> {
   return transaction(async (tx) => {
     const { id } = await findOrCreateUser(tx, contact, 'en', now());
-    await tx.update(users).set({ staffRole: 'admin', suspendedAt: null }).where(eq(users.id, id));
+    await tx.update(users).set({ staffRole: 'admin', mandiLimit: null, suspendedAt: null }).where(eq(users.id, id));
     await recordStaffAction(tx, { action: 'admin_appointed', userId: id, actorId: null, at: now() });
     await tx.delete(signInCodes).where(eq(signInCodes.contact, contact));
     return issueCode(tx, contact, now());

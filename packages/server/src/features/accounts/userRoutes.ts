@@ -1,7 +1,15 @@
 import * as z from 'zod';
 
-import { contactInputSchema, meSchema, profileChangeSchema, STAFF_ROLES } from '@tarazu/domain/accounts';
+import {
+  contactInputSchema,
+  MAX_OWN_MANDIS,
+  meSchema,
+  profileChangeSchema,
+  STAFF_ROLES,
+} from '@tarazu/domain/accounts';
+import { idField } from '@tarazu/domain/input';
 import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
+import { setMandiLimit } from './mandiLimits';
 import { appointAnalyst, setStaffRole } from './staffRoles';
 import { changeProfile, getUser, toMe } from './users';
 
@@ -38,6 +46,23 @@ export const userRoutes = createRouter()
       const { staffRole } = c.req.valid('json');
       const by = { actorId: user.id, at: platform.now() };
       const changed = await platform.transaction((tx) => setStaffRole(tx, c.req.valid('param').id, staffRole, by));
+      return c.json(toMe(changed), 200);
+    },
+  )
+  .openapi(
+    route('put', '/users/{id}/mandi-limit', allow('admin'), {
+      summary: 'Limit an analyst to some mandis, or with null lift the limit',
+      request: {
+        params: idParams,
+        body: jsonBody(z.object({ mandiIds: z.array(idField).min(1).max(MAX_OWN_MANDIS).nullable() })),
+      },
+      responses: jsonReply(meSchema),
+    }),
+    async (c) => {
+      const { platform, user } = c.var;
+      const { mandiIds } = c.req.valid('json');
+      const by = { actorId: user.id, at: platform.now() };
+      const changed = await platform.transaction((tx) => setMandiLimit(tx, c.req.valid('param').id, mandiIds, by));
       return c.json(toMe(changed), 200);
     },
   )

@@ -10,7 +10,7 @@ import { toAlert } from './inbox';
 import { getPreferences } from './preferences';
 
 interface ExportedAlerts {
-  alerts: Exported<typeof alerts, 'userId' | 'actorId' | 'wording' | 'readAt'>[];
+  alerts: Exported<typeof alerts, 'userId' | 'actorId' | 'cause' | 'wording' | 'readAt'>[];
   alertPreferences: AlertPreferences & Exported<typeof mutedAlertTopics, 'userId' | 'topic'>;
 }
 

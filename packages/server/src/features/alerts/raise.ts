@@ -16,6 +16,7 @@ export interface Occasion<Params> {
   params: Params;
   /** Who did it. They are not alerted, and the alert is erased with their data. */
   actorId?: string | null;
+  cause?: string;
 }
 
 type PushRow = { id: string; link: string; text: AlertText; pushToken: string; sessionId: string };
@@ -28,9 +29,10 @@ export async function raiseAlerts<Params>(
   occasions: readonly Occasion<Params>[],
 ): Promise<void> {
   const worded = occasions
-    .map(({ to, params, actorId }) => ({
+    .map(({ to, params, actorId, cause }) => ({
       readers: uniq(to).filter((userId) => userId !== actorId),
       actor: actorId,
+      cause,
       link: kind.link(params),
       wording: inEveryLanguage((language) => kind.text(params, language)),
     }))
@@ -41,9 +43,9 @@ export async function raiseAlerts<Params>(
   // Without the key lock, a reader who signs out at this moment would fail the caller's whole transaction.
   const { rows } = await tx.execute<PushRow>(sql`
     with stored as (
-      ${insertInto(alerts, ['userId', 'kind', 'topic', 'link', 'wording', 'actorId', 'createdAt'])}
-      select reader, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.actor, ${createdAt}
-      from jsonb_to_recordset(${JSON.stringify(worded)}) as occasion(readers uuid[], actor uuid, link text, wording jsonb)
+      ${insertInto(alerts, ['userId', 'kind', 'topic', 'link', 'wording', 'actorId', 'cause', 'createdAt'])}
+      select reader, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.actor, occasion.cause, ${createdAt}
+      from jsonb_to_recordset(${JSON.stringify(worded)}) as occasion(readers uuid[], actor uuid, cause text, link text, wording jsonb)
       cross join unnest(occasion.readers) as reader
       join ${users} on ${users.id} = reader and ${users.deletedAt} is null
       where not exists (select from ${muted} where ${muted.userId} = reader and ${muted.topic} = ${kind.topic})

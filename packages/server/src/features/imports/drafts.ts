@@ -9,6 +9,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
 import { priceImports } from '#schema/imports';
+import { limitOfAuthor } from './authors';
 import { examineFile } from './examine';
 import { keepFile, removeKeptFile, withKeptFile } from './keptFiles';
 import { rememberChoices } from './names/choices';
@@ -51,7 +52,8 @@ export async function requireOpen({ db }: Platform, id: string): Promise<{ answe
 /** Reads the file again with these answers on top of the earlier ones. */
 export async function answerDraft(platform: Platform, id: string, change: ImportAnswers): Promise<void> {
   const answers = { ...(await requireOpen(platform, id)).answers, ...change };
-  const examination = await withKeptFile(platform, id, (path) => examineFile(platform, path, answers));
+  const mandiLimit = await limitOfAuthor(platform.db, id);
+  const examination = await withKeptFile(platform, id, (path) => examineFile(platform, path, answers, mandiLimit));
   await changeOpenImport(platform.db, id, OPEN_STATUSES, examinedColumns(examination));
 }
 

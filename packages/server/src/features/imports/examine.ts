@@ -1,3 +1,4 @@
+import type { MandiLimit } from '@tarazu/domain/accounts';
 import type { ColumnRole, Doubt, FileReading, ImportAnswers } from '@tarazu/domain/imports';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
@@ -14,6 +15,7 @@ import { importLayouts } from '#schema/imports';
 import { openSheets } from './formats/sheets';
 import { stateOfDistricts } from './names/addresses';
 import { excerpt, FileRefusal, isReason } from './reasons';
+import { isOfRejectedRows } from './review/rejections';
 import { reviewSheet } from './review/review';
 import { settleLayout } from './table/layout';
 import { surveySheet } from './table/survey';
@@ -37,6 +39,8 @@ const REACH: Record<keyof ImportAnswers, 'layout' | 'file'> = {
   dateOrder: 'file',
   modalForZero: 'file',
   createMissing: 'file',
+  otherGrades: 'file',
+  replaceTyped: 'file',
   releaseAll: 'file',
   releasedLines: 'file',
 };
@@ -73,7 +77,12 @@ function describeColumns(survey: Survey, roles: ColumnRole[]): FileReading['colu
 }
 
 /** The one reader behind the console, the API and the command. It stops at the first questions, and writes nothing. */
-export async function examineFile(platform: Platform, path: string, answers: ImportAnswers): Promise<Examination> {
+export async function examineFile(
+  platform: Platform,
+  path: string,
+  answers: ImportAnswers,
+  mandiLimit: MandiLimit = null,
+): Promise<Examination> {
   if (answers.commodityId) await requireActiveCommodity(platform.db, answers.commodityId);
   const sheets = await surveyPriceSheets(path);
   const named = sheets.find(({ sheet }) => sheet.name === answers.sheet);
@@ -85,6 +94,7 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
   const [known] = await platform.db.select().from(importLayouts).where(eq(importLayouts.signature, layoutSignature));
   const remembered = known?.answers ?? {};
   const applied = withRemembered(survey, answers, remembered);
+  if (isOfRejectedRows(survey.headings)) applied.otherGrades ??= 'add';
   const { layout, doubts } = settleLayout(survey, applied, remembered.priceUnit);
   const sheetNames = sheets.map((each) => each.sheet.name);
   if (sheets.length > 1 && !named) {
@@ -95,7 +105,7 @@ export async function examineFile(platform: Platform, path: string, answers: Imp
     });
   }
 
-  const outcome = doubts[0] ?? (await reviewSheet(platform, sheet, layout, applied));
+  const outcome = doubts[0] ?? (await reviewSheet(platform, sheet, layout, applied, mandiLimit));
   const stateByDistricts = stateOfDistricts(uniq(cellsOfColumn(survey, layout.columns.indexOf('district'))));
   const unalignedHeader = survey.headings.length < survey.roles.length ? survey.headings.join(', ') : '';
   return {

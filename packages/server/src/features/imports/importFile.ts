@@ -1,3 +1,4 @@
+import type { MandiLimit } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
 import type { BulkReport, ImportAnswers, ListedOutcome, ListedRow } from '@tarazu/domain/imports';
 import type { Platform } from '#platform';
@@ -19,6 +20,7 @@ import { writeImport } from './saving/writeImport';
 interface ImportOptions extends ImportAnswers {
   dryRun?: boolean;
   language: Language;
+  mandiLimit?: MandiLimit;
   onProgress?: OnProgress;
 }
 
@@ -39,16 +41,17 @@ export const typedAnswersSchema = importAnswersSchema.omit({ releasedLines: true
     .optional(),
   modalForZero: flagField,
   createMissing: flagField,
+  replaceTyped: flagField,
   releaseAll: flagField,
   dryRun: flagField,
 });
 
 /** An import in one step, for programs. A question that the options leave open refuses the file. */
 export function importFile(platform: Platform, file: SourceFile, options: ImportOptions): Promise<BulkReport> {
-  const { dryRun, language, onProgress, ...answers } = options;
+  const { dryRun, language, mandiLimit, onProgress, ...answers } = options;
 
   async function run(): Promise<BulkReport> {
-    const examination = await examineFile(platform, file.path, answers);
+    const examination = await examineFile(platform, file.path, answers, mandiLimit);
     const review = examination.outcome;
     if (isReason(review)) throw new FileRefusal(review);
     const id = dryRun ? null : await createDraft(platform, file, examination);
@@ -65,6 +68,7 @@ export function importFile(platform: Platform, file: SourceFile, options: Import
         .flatMap(({ decision, written }) => (decision === 'none' ? written : []))
         .slice(0, MAX_LISTED_ROWS),
       rejectedRows: rowsThatAre('rejected'),
+      typedRows: rowsThatAre('typed'),
       heldRows: rowsThatAre('held'),
       repeatedRows: rowsThatAre('repeated'),
     };

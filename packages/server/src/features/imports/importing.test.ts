@@ -108,7 +108,7 @@ describe('an implausible price', () => {
       { mandi: 'Sanwer', modal: 200 },
       { mandi: 'Hatod', modal: 100 },
       { mandi: 'Rau', modal: 9000 },
-      { modal: 200 },
+      { mandi: 'Depalpur', modal: 200 },
     ];
     expect(await bulk('Tomato', rows)).toMatchObject({ added: 4, held: 1 });
     const before = [await pointsOf('Tomato'), await heldOf('Tomato')];

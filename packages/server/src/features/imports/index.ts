@@ -1,6 +1,6 @@
 import { createRouter } from '#platform/http';
 import { changeRoutes } from './routes/changeRoutes';
-import { heldRoutes } from './routes/heldRoutes';
+import { deskRoutes } from './routes/deskRoutes';
 import { readRoutes } from './routes/readRoutes';
 
 export { readDay } from './cells/days';
@@ -10,6 +10,6 @@ export { importFile, typedAnswersSchema } from './importFile';
 export { recoverImports, workOffImportsJob } from './saving/queue';
 export { inImportTurn } from './saving/turn';
 export { tidyAfterImportJob } from './saving/writeImport';
-export { eraseImportsOf, forgetUploads, moveImportData, pruneImportsJob } from './upkeep';
+export { eraseImportsOf, forgetUploads, moveImportData, pruneImportsJob, separatePrices } from './upkeep';
 
-export const importsRoutes = createRouter().route('/', changeRoutes).route('/', readRoutes).route('/', heldRoutes);
+export const importsRoutes = createRouter().route('/', changeRoutes).route('/', readRoutes).route('/', deskRoutes);

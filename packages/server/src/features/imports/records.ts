@@ -10,10 +10,14 @@ import type {
   RowFinding,
 } from '@tarazu/domain/imports';
 import type { Page, PageQuery } from '@tarazu/domain/input';
+import type { SQL } from 'drizzle-orm';
+import type { Reporter } from '#features/prices';
 import type { Database } from '#platform/db';
 
 import { and, eq, inArray } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
+import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { pagedByTime, toPage } from '#platform/http';
@@ -25,13 +29,25 @@ const { id, fileName, status, createdAt, progress, report, answers, reading, dou
 const SUMMARY_COLUMNS = { id, fileName, status, createdAt, progress, report, authorName: users.name };
 const byAuthor = eq(users.id, priceImports.authorId);
 
-export async function listImports(db: Database, { limit, cursor }: PageQuery): Promise<Page<PriceImport>> {
+export function isOwnImport(reporter: Reporter): SQL | undefined {
+  return reporter.mandiLimit ? eq(priceImports.authorId, reporter.id) : undefined;
+}
+
+export function countOpenImports(db: Database, reporter: Reporter): Promise<number> {
+  return db.$count(priceImports, and(inArray(status, OPEN_STATUSES), isOwnImport(reporter)));
+}
+
+export async function listImports(
+  db: Database,
+  reporter: Reporter,
+  { limit, cursor }: PageQuery,
+): Promise<Page<PriceImport>> {
   const { after, order } = pagedByTime('newest', cursor, createdAt, id);
   const rows = await db
     .select(SUMMARY_COLUMNS)
     .from(priceImports)
     .leftJoin(users, byAuthor)
-    .where(after)
+    .where(and(after, isOwnImport(reporter)))
     .orderBy(...order)
     .limit(limit + 1);
   return toPage(
@@ -57,6 +73,11 @@ export async function getFindings(db: Database, importId: string): Promise<Findi
   return orNotFound(row).findings;
 }
 
+export async function batchOfImport(db: Database, importId: string): Promise<number | null> {
+  const [row] = await db.select({ batchId: priceImports.priceBatchId }).from(priceImports).where(eq(id, importId));
+  return row?.batchId ?? null;
+}
+
 /** Changes the import only if it still has one of these statuses, and says whether it did. */
 export async function changeImport(
   db: Database,
@@ -73,6 +94,14 @@ export async function changeImport(
 
 export async function changeOpenImport(...change: Parameters<typeof changeImport>): Promise<void> {
   if (!(await changeImport(...change))) throw new Refusal('conflict', 'import_not_open');
+}
+
+export function toPriceFinding(row: PriceFinding): PriceFinding {
+  return {
+    commodity: pick(row.commodity, ['name', 'nameHi']),
+    mandi: pick(row.mandi, ['name', 'nameHi']),
+    ...pick(row, ['variety', 'grade', 'date', 'minPrice', 'modalPrice', 'maxPrice']),
+  };
 }
 
 export function toFilePrice({ minPrice, modalPrice, maxPrice, ...price }: PriceFinding): FilePrice {

@@ -1,3 +1,4 @@
+import type { Separation } from '#features/prices';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Job } from '#platform/jobs';
@@ -7,9 +8,12 @@ import { and, eq, lt, notInArray, sql } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { BUSY_STATUSES, OPEN_STATUSES } from '@tarazu/domain/imports';
+import { separatePoints } from '#features/prices';
 import { heldPrices, importLayouts, nameChoices, priceImports } from '#schema/imports';
 import { discardDraft } from './drafts';
+import { moveUnits } from './held/quotedUnits';
 import { removeKeptFile } from './keptFiles';
+import { inImportTurn } from './saving/turn';
 
 const DAYS_FILES_ARE_KEPT = 30;
 
@@ -47,6 +51,7 @@ export async function moveImportData(
     .update(heldPrices)
     .set({ [field]: intoId })
     .where(eq(heldPrices[field], fromId));
+  await moveUnits(tx, field, fromId, intoId);
   await tx.update(nameChoices).set({ target: intoId }).where(eq(nameChoices.target, fromId));
   for (const table of [priceImports, importLayouts]) {
     await tx
@@ -54,6 +59,18 @@ export async function moveImportData(
       .set({ answers: sql`${table.answers} || ${JSON.stringify({ [field]: intoId })}` })
       .where(sql`${table.answers} ->> ${field} = ${fromId}`);
   }
+}
+
+/** Takes a join back: the prices that came by it, held ones too, go to the mandi that they were really of. */
+export function separatePrices(platform: Platform, separation: Separation): Promise<void> {
+  const { origin, fromId, intoId } = separation;
+  return inImportTurn(platform, async () => {
+    await separatePoints(platform, separation);
+    await platform.db
+      .update(heldPrices)
+      .set({ mandiId: intoId })
+      .where(and(eq(heldPrices.mandiId, fromId), eq(heldPrices.origin, origin)));
+  });
 }
 
 type Course = 'id' | 'authorId' | 'createdAt' | 'hasFile' | 'status' | 'progress' | 'priceBatchId';

@@ -25,7 +25,7 @@ const entry = (commodityId, rest = {}) => ({
 });
 const pricesOf = async (commodityId) => (await analyst.get(`/prices?commodityId=${commodityId}`)).items;
 
-test('a re-entry replaces the point, and undoing it brings the first back', async () => {
+test('a re-entry replaces the point but for its arrivals, and undoing it brings the first back', async () => {
   const id = await addCommodity(server);
   const first = await analyst.post('/prices', entry(id, { arrivalsTonnes: 12.5 }));
   expect(first).toMatchObject({
@@ -37,7 +37,7 @@ test('a re-entry replaces the point, and undoing it brings the first back', asyn
   });
 
   const second = await analyst.post('/prices', entry(id, { variety: ' ', modalPrice: 2350.5 }));
-  expect(await pricesOf(id)).toEqual([{ ...first, modalPrice: 2350.5, arrivalsTonnes: null, entryId: second.entryId }]);
+  expect(await pricesOf(id)).toEqual([{ ...first, modalPrice: 2350.5, entryId: second.entryId }]);
   expect((await analyst.get('/price-entries')).items[0]).toEqual(second);
 
   await analyst.delete(`/price-entries/${second.entryId}`);
@@ -79,6 +79,32 @@ test('a price far from the level needs confirming, even as the first of its day'
   expect(await analyst.post('/prices', { ...perKg, confirmed: true })).toMatchObject({ modalPrice: 23, change: -2277 });
 });
 
+test.each([
+  [{ minPrice: 230, modalPrice: 235, maxPrice: 240 }, 'modalPrice', '₹235 is very far from the usual ₹22.80'],
+  [{ minPrice: 2.2, modalPrice: 23, maxPrice: 24 }, 'minPrice', '₹2.20 is very far from the usual ₹23'],
+  [{ minPrice: 22, modalPrice: 23, maxPrice: 240 }, 'maxPrice', '₹240 is very far from the usual ₹23'],
+])('a slipped zero in %o is asked about, in the unit that it was typed in', async (figures, field, question) => {
+  const id = await addCommodity(server, { unit: 'kg' });
+  await loadPrices(server, [priceRow(id, mandiId, '2026-05-01', 2280)]);
+  for (const date of [DAY, '2026-05-01', '2026-04-30']) {
+    expect(await analyst.request('POST', '/prices', entry(id, { ...figures, date }))).toMatchObject({
+      status: 409,
+      body: { code: 'price_implausible', field, message: expect.stringContaining(question) },
+    });
+  }
+  expect(await pricesOf(id)).toMatchObject([{ modalPrice: 2280 }]);
+});
+
+test('a support price far from the market and from the last one is asked about', async () => {
+  const commodityId = await addCommodity(server);
+  await loadPrices(server, [priceRow(commodityId, mandiId, DAY, 2280)]);
+  const set = (price, confirmed) =>
+    analyst.request('POST', '/support-prices', { commodityId, season: 'Rabi', effectiveFrom: DAY, price, confirmed });
+  expect((await set(24_250)).body).toMatchObject({ code: 'price_implausible', field: 'price' });
+  expect((await set(24_250, true)).status).toBe(200);
+  expect((await set(2425)).status, 'mending it needs no second answer').toBe(200);
+});
+
 test("a price is entered in the commodity's unit, or the one named, and shown for a quintal", async () => {
   const id = await addCommodity(server, { unit: 'kg' });
   const saved = await analyst.post('/prices', entry(id, { minPrice: 55, modalPrice: 56, maxPrice: 57 }));
@@ -100,12 +126,14 @@ test("each grade's quote is kept, and saving the same rows again changes nothing
 
   const { platform } = server;
   expect(
-    await compareWithStored(platform.db, [
-      rows[0],
-      graded('non-faq', 1000),
-      graded('Local', 1000),
-      { ...rows[0], variety: 'Red' },
-    ]),
+    (
+      await compareWithStored(platform.db, [
+        rows[0],
+        graded('non-faq', 1000),
+        graded('Local', 1000),
+        { ...rows[0], variety: 'Red' },
+      ])
+    ).map(({ effect }) => effect),
   ).toEqual(['same', 'replaces', 'new', 'new']);
   await savePrices(platform, await openPriceBatch(platform, analyst.id), rows);
   expect(await pricesOf(id)).toEqual(before);

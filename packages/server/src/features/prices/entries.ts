@@ -1,33 +1,38 @@
+import type { Commodity } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { PriceEntry, PricePoint, PriceRow, PriceSelection } from '@tarazu/domain/prices';
+import type { Unit } from '@tarazu/domain/units';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
+import type { Reporter } from './reporters';
 
 import { and, desc, eq } from 'drizzle-orm';
 
 import { dayInIndia } from '@tarazu/domain/days';
+import { AS_FILE, looksLikeSlip } from '@tarazu/domain/desk';
 import { formatRupees } from '@tarazu/domain/format';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
-import { isImplausible } from '@tarazu/domain/prices';
 import { convertPrice, standardUnit } from '@tarazu/domain/units';
 import { recordStaffAction } from '#features/accounts';
 import { requireActiveCommodity, requireActiveMandi } from '#features/catalogue';
 import { onlyRow } from '#platform/db';
 import { priceBatches, pricePoints, priceSeries } from '#schema/prices';
+import { assessRows } from './assessment';
 import { announceCrossings, resetCrossings } from './following/crossings';
+import { withdrawCrossings } from './following/withdrawals';
 import { currentBoard } from './read/board';
-import { levelsOn } from './read/levels';
 import { isEntry, listPricePoints } from './read/pricePoints';
+import { requireOwnBatch, requireOwnMandis } from './reporters';
+import { priceTransaction } from './write/locks';
 import { undoPoints } from './write/undo';
 import { writePrices } from './write/writePrices';
 
 const RECENT_ENTRIES = 20;
+const BOUNDS = ['minPrice', 'maxPrice'] as const;
 
-async function toPriceRow(tx: Transaction, entry: PriceEntry): Promise<PriceRow> {
-  const commodity = await requireActiveCommodity(tx, entry.commodityId);
-  await requireActiveMandi(tx, entry.mandiId);
+function toPriceRow(commodity: Commodity, entry: PriceEntry): PriceRow {
   const perStandardUnit = (price: Paise): Paise =>
     convertPrice(price, entry.unit ?? commodity.unit, standardUnit(commodity.unit));
   const minPrice = perStandardUnit(entry.minPrice);
@@ -45,11 +50,19 @@ async function toPriceRow(tx: Transaction, entry: PriceEntry): Promise<PriceRow>
   };
 }
 
-async function refuseIfImplausible(tx: Transaction, row: PriceRow): Promise<void> {
-  const [level] = await levelsOn(tx, [row]);
-  if (!level || !isImplausible(row.modalPrice, level)) return;
-  const params = { price: formatRupees(toRupees(row.modalPrice)), level: formatRupees(toRupees(level)) };
-  throw new Refusal('conflict', 'price_implausible', { field: 'modalPrice', params });
+/** The question gives its figures in the unit that they were typed in. */
+async function askIfImplausible(tx: Transaction, row: PriceRow, unit: Unit): Promise<void> {
+  const asTyped = (price: Paise): string => formatRupees(toRupees(convertPrice(price, standardUnit(unit), unit)));
+  const { usualPrice } = onlyRow(await assessRows(tx, [row]));
+  if (usualPrice) {
+    const params = { price: asTyped(row.modalPrice), usual: asTyped(usualPrice) };
+    throw new Refusal('conflict', 'price_implausible', { field: 'modalPrice', params });
+  }
+  const field = BOUNDS.find((bound) => looksLikeSlip(row[bound], row.modalPrice));
+  if (field) {
+    const params = { price: asTyped(row[field]), usual: asTyped(row.modalPrice) };
+    throw new Refusal('conflict', 'price_implausible', { field, params });
+  }
 }
 
 async function readPoint(platform: Platform, key: PriceSelection & { date: Day }): Promise<PricePoint[]> {
@@ -57,19 +70,24 @@ async function readPoint(platform: Platform, key: PriceSelection & { date: Day }
   return (await listPricePoints(platform.db, board, { ...key, from: key.date, to: key.date, limit: 1 })).items;
 }
 
-export async function enterPrice(platform: Platform, actorId: string, entry: PriceEntry): Promise<PricePoint> {
+export async function enterPrice(platform: Platform, actor: Reporter, entry: PriceEntry): Promise<PricePoint> {
   const at = platform.now();
   if (entry.date > dayInIndia(at)) throw new Refusal('invalid', 'price_in_future', { field: 'date' });
 
-  const saved = await platform.transaction(async (tx) => {
-    const row = await toPriceRow(tx, entry);
-    const { commodityId, mandiId } = row;
-    if (!entry.confirmed) await refuseIfImplausible(tx, row);
+  requireOwnMandis(actor, [entry.mandiId]);
+
+  const saved = await priceTransaction(platform, async (tx) => {
+    const { commodityId, mandiId } = entry;
+    const commodity = await requireActiveCommodity(tx, commodityId);
+    await requireActiveMandi(tx, mandiId);
+    const row = toPriceRow(commodity, entry);
+    if (!entry.confirmed) await askIfImplausible(tx, row, entry.unit ?? commodity.unit);
     const batch = onlyRow(
-      await tx.insert(priceBatches).values({ source: 'entry', enteredBy: actorId, createdAt: at }).returning(),
+      await tx.insert(priceBatches).values({ source: 'entry', enteredBy: actor.id, createdAt: at }).returning(),
     );
-    await recordStaffAction(tx, { action: 'price_entered', actorId, at, commodityId, mandiId });
-    await writePrices(tx, batch.id, [row]);
+    await recordStaffAction(tx, { action: 'price_entered', actorId: actor.id, at, commodityId, mandiId });
+    await writePrices(tx, { ...AS_FILE, isTyped: true, batchId: batch.id }, [row]);
+    await withdrawCrossings(tx, [row]);
     await announceCrossings(platform, tx, commodityId);
     return row;
   });
@@ -92,13 +110,14 @@ export async function listRecentEntries(platform: Platform, userId: string): Pro
 }
 
 /** Takes back a price that was typed in, and restores any that it replaced. */
-export function undoEntry(platform: Platform, actorId: string, entryId: number): Promise<void> {
-  return platform.transaction(async (tx) => {
+export function undoEntry(platform: Platform, actor: Reporter, entryId: number): Promise<void> {
+  return priceTransaction(platform, async (tx) => {
     const isThisEntry = and(eq(priceBatches.id, entryId), isEntry);
     orNotFound((await tx.select().from(priceBatches).where(isThisEntry))[0]);
+    await requireOwnBatch(tx, actor, entryId);
     const [commodityId] = await undoPoints(tx, entryId, 1);
     if (!commodityId) return;
     await resetCrossings(tx, [commodityId]);
-    await recordStaffAction(tx, { action: 'price_removed', actorId, at: platform.now(), commodityId });
+    await recordStaffAction(tx, { action: 'price_removed', actorId: actor.id, at: platform.now(), commodityId });
   });
 }

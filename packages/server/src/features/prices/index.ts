@@ -1,4 +1,5 @@
 import { createRouter } from '#platform/http';
+import { calendarRoutes } from './calendar/routes';
 import { commodityRoutes } from './routes/commodityRoutes';
 import { followingRoutes } from './routes/followingRoutes';
 import { homeRoutes } from './routes/homeRoutes';
@@ -11,11 +12,23 @@ export { movePrices } from './movePrices';
 export { currentLevels, isPricedDay, levelHistory, levelsOn } from './read/levels';
 export { localLevels } from './read/localLevels';
 export { watchPrices } from './watchPrices';
-export { compareWithStored } from './write/writePrices';
+export type { Assessment } from './assessment';
+export type { MergedField } from './moving/moveSeries';
+export type { Separation } from './moving/separatePoints';
+export type { Reporter } from './reporters';
+export { assessRows, compareWithStored } from './assessment';
+export { readCalendars } from './calendar/calendars';
+export { rekeySeries } from './moving/rekeySeries';
+export { separatePoints } from './moving/separatePoints';
+export { rebuildStaleDays } from './moving/staleDays';
+export { currentBoard } from './read/board';
+export { isOwnMandi, requireOwnBatch, requireOwnMandis } from './reporters';
+export { inOneStep } from './write/oneStep';
 
 export const pricesRoutes = createRouter()
   .route('/', listRoutes)
   .route('/', commodityRoutes)
   .route('/', homeRoutes)
   .route('/', staffRoutes)
+  .route('/', calendarRoutes)
   .route('/', followingRoutes);

@@ -1,14 +1,26 @@
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
-import type { MergedField } from './write/movePoints';
+import type { MergedField } from './moving/moveSeries';
 
 import { and, eq, getTableColumns, notInArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 
+import { lockCatalogue } from '#features/catalogue';
 import { priceAlerts, pricePins, supportPrices } from '#schema/prices';
+import { moveClosures } from './calendar/closures';
+import { resetCrossings } from './following/crossings';
 import { moveHomes } from './following/moveHomes';
-import { movePoints } from './write/movePoints';
+import { moveSeries } from './moving/moveSeries';
+import { removeDays } from './write/days';
+import { lockCommodities, priceTransaction } from './write/locks';
+
+interface Move {
+  field: MergedField;
+  fromId: string;
+  intoId: string;
+}
 
 async function moveSupportPrices(tx: Transaction, fromId: string, intoId: string): Promise<void> {
   const isMoved = eq(supportPrices.commodityId, fromId);
@@ -27,12 +39,8 @@ function whatIsFollowed(table: PgTable): PgColumn[] {
   return Object.values(omit(getTableColumns(table), ['id', 'createdAt', 'reached', 'reachedVarieties']));
 }
 
-/** For a merge: moves prices, pins, alerts and support prices from one mandi or commodity to another. */
-export async function movePrices(tx: Transaction, field: MergedField, fromId: string, intoId: string): Promise<void> {
-  await movePoints(tx, field, fromId, intoId);
+async function moveFollowers(tx: Transaction, { field, fromId, intoId }: Move): Promise<void> {
   await moveHomes(tx, field, fromId, intoId);
-  if (field === 'commodityId') await moveSupportPrices(tx, fromId, intoId);
-
   for (const table of [pricePins, priceAlerts]) {
     const moved = await tx
       .update(table)
@@ -46,4 +54,40 @@ export async function movePrices(tx: Transaction, field: MergedField, fromId: st
       where ${table.id} = any(${sql.param(moved.map(({ id }) => id))}) and ${kept.id} <> ${table.id}
         and ${kept.userId} = ${table.userId} and ${whatIsFollowed(kept)} is not distinct from ${whatIsFollowed(table)}`);
   }
+}
+
+/**
+ * For a merge: moves prices from one mandi or commodity to another in short steps. All else about them moves in the last
+ * step, together with whatever `conclude` does. Safe to run again. Call `rebuildStaleDays` afterwards.
+ */
+export async function movePrices(
+  platform: Platform,
+  move: Move,
+  conclude: (tx: Transaction) => Promise<void>,
+): Promise<void> {
+  const { field, fromId, intoId } = move;
+  await moveSeries((work) => priceTransaction(platform, work), field, fromId, intoId);
+  await priceTransaction(platform, async (tx) => {
+    await lockCatalogue(tx);
+    // For any price that was typed in meanwhile.
+    await moveSeries((work) => work(tx), field, fromId, intoId);
+    if (field === 'mandiId') {
+      await moveClosures(tx, fromId, intoId);
+    } else {
+      await lockCommodities(tx, [fromId, intoId]);
+      await moveSupportPrices(tx, fromId, intoId);
+      await removeDays(tx, fromId);
+    }
+    await moveFollowers(tx, move);
+
+    // The market has not moved, so alerts follow the joined prices in silence.
+    const watched = await tx
+      .selectDistinct({ id: priceAlerts.commodityId })
+      .from(priceAlerts)
+      .where(eq(priceAlerts[field], intoId));
+    const watchedIds = watched.map(({ id }) => id);
+    await lockCommodities(tx, watchedIds);
+    await resetCrossings(tx, watchedIds);
+    await conclude(tx);
+  });
 }

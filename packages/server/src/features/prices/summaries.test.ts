@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { addDays } from '@tarazu/domain/days';
 import { addCommodity, addMandi, loadPrices } from '#test/prices';
 import { useServer } from '#test/useServer';
-import { levelsOn, movePrices, undoPriceBatch } from '.';
+import { levelsOn, movePrices, rebuildStaleDays, undoPriceBatch } from '.';
 
 const server = useServer();
 
@@ -37,9 +37,23 @@ function merged(parts) {
 function replay(batches) {
   const quotes = new Map();
   for (const batch of batches) {
-    for (const row of batch) {
-      const survives = (old) => old.grade !== row.grade && (batch.includes(old) || (old.grade && row.grade));
-      quotes.set(keyOf(row), [...(quotes.get(keyOf(row)) ?? []).filter(survives), row]);
+    for (const key of distinct(batch.map(keyOf))) {
+      const identity = (row) => row.grade || JSON.stringify(merged([row]));
+      const said = [...new Map(batch.filter((row) => keyOf(row) === key).map((row) => [identity(row), row])).values()];
+      const before = quotes.get(key) ?? [];
+      const isMend = said.every((row) => row.grade && before.some((old) => old.grade === row.grade));
+      const kept = before.filter((old) => isMend && old.grade && said.every((row) => row.grade !== old.grade));
+      const withArrivals = said.map((row) => {
+        const replaced = before.filter(
+          (old) => !kept.includes(old) && (said.length === 1 || old.identity === identity(row)),
+        );
+        return {
+          ...row,
+          identity: identity(row),
+          arrivalsTonnes: row.arrivalsTonnes ?? merged(replaced).arrivalsTonnes,
+        };
+      });
+      quotes.set(key, [...kept, ...withArrivals]);
     }
   }
   return [...quotes.values()].map((parts) => ({ ...parts[0], ...merged(parts) }));
@@ -205,7 +219,8 @@ test('merging mandis and then commodities keeps every price but the loser of a c
       ['mandiId', mandiIds],
       ['commodityId', commodityIds],
     ]) {
-      await server.platform.transaction((tx) => movePrices(tx, field, from, into));
+      await movePrices(server.platform, { field, fromId: from, intoId: into }, async () => {});
+      await rebuildStaleDays(server.platform);
       const moved = expected.filter((point) => point[field] === from).map((point) => ({ ...point, [field]: into }));
       const stayed = expected.filter((point) => point[field] !== from);
       expected = [...new Map([...moved, ...stayed].map((point) => [point.commodityId + keyOf(point), point])).values()];

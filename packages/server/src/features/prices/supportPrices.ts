@@ -5,17 +5,21 @@ import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import * as z from 'zod';
 
+import { looksLikeSlip } from '@tarazu/domain/desk';
+import { formatRupees } from '@tarazu/domain/format';
 import { dayField, idField } from '@tarazu/domain/input';
-import { orNotFound } from '@tarazu/domain/messages';
-import { toRupees } from '@tarazu/domain/money';
+import { orNotFound, Refusal } from '@tarazu/domain/messages';
+import { toPaise, toRupees } from '@tarazu/domain/money';
 import { recordStaffAction } from '#features/accounts';
 import { requireActiveCommodity } from '#features/catalogue';
 import { onlyRow } from '#platform/db';
 import { readCursor, toPage } from '#platform/http';
 import { supportPrices } from '#schema/prices';
-import { lockCommodities } from './write/locks';
+import { currentLevels } from './read/levels';
+import { lockCommodities, priceTransaction } from './write/locks';
 
 function toSupportPrice(row: typeof supportPrices.$inferSelect): SupportPrice {
   return { ...row, price: toRupees(row.price) };
@@ -51,12 +55,29 @@ export async function listSupportPrices(
   return toPage(rows.map(toSupportPrice), limit, ({ effectiveFrom, id }) => [effectiveFrom, id]);
 }
 
+async function askIfImplausible(db: Database, { commodityId, effectiveFrom, price }: SupportPriceInput): Promise<void> {
+  const yardsticks = [
+    await supportPriceOn(db, commodityId, effectiveFrom).then((last) => last && toPaise(last.price)),
+    (await currentLevels(db, [commodityId])).get(commodityId)?.price,
+  ];
+  // Either may itself be a slip, so being near one of them is enough.
+  const [usual, other = usual] = compact(yardsticks);
+  if (!usual || !other || !looksLikeSlip(price, usual) || !looksLikeSlip(price, other)) return;
+  const params = { price: formatRupees(toRupees(price)), usual: formatRupees(toRupees(usual)) };
+  throw new Refusal('conflict', 'price_implausible', { field: 'price', params });
+}
+
 /** Replaces any price of that commodity that starts on the same day. */
-export function setSupportPrice(platform: Platform, actorId: string, input: SupportPriceInput): Promise<SupportPrice> {
+export function setSupportPrice(
+  platform: Platform,
+  actorId: string,
+  { confirmed, ...input }: SupportPriceInput,
+): Promise<SupportPrice> {
   const { commodityId } = input;
-  return platform.transaction(async (tx) => {
+  return priceTransaction(platform, async (tx) => {
     await lockCommodities(tx, [commodityId]);
     await requireActiveCommodity(tx, commodityId);
+    if (!confirmed) await askIfImplausible(tx, input);
     const rows = await tx
       .insert(supportPrices)
       .values(input)
@@ -68,7 +89,7 @@ export function setSupportPrice(platform: Platform, actorId: string, input: Supp
 }
 
 export function removeSupportPrice(platform: Platform, actorId: string, id: string): Promise<void> {
-  return platform.transaction(async (tx) => {
+  return priceTransaction(platform, async (tx) => {
     const { commodityId } = orNotFound((await tx.select().from(supportPrices).where(eq(supportPrices.id, id)))[0]);
     await lockCommodities(tx, [commodityId]);
     orNotFound((await tx.delete(supportPrices).where(eq(supportPrices.id, id)).returning())[0]);

@@ -1,5 +1,5 @@
 import type { HttpBindings } from '@hono/node-server';
-import type { OrgRole, RoleType, StaffRole } from '@tarazu/domain/accounts';
+import type { MandiLimit, OrgRole, RoleType, StaffRole } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
 import type { MessageCode } from '@tarazu/domain/messages';
 import type { Context } from 'hono';
@@ -22,6 +22,7 @@ export interface Caller {
   /** Null until the new-user form is saved. */
   roleType: RoleType | null;
   staffRole: StaffRole;
+  mandiLimit: MandiLimit;
   orgId: string | null;
   orgRole: OrgRole | null;
   /** They have asked for their data to be deleted. */
@@ -42,6 +43,8 @@ export interface HttpEnv {
     platform: Platform;
     authenticate: Authenticate;
     requestId: string;
+    /** May change a request's validated input in place, before its route sees it. */
+    amendInput?: (c: Context<HttpEnv>, input: unknown) => Promise<void>;
     /** Set on every route that is not public. */
     user: Caller;
     /** Set on a route whose body is streamed. */

@@ -3,7 +3,7 @@ import type { BodyLimit, Caller, HttpEnv } from './context';
 
 import { bodyLimit } from 'hono/body-limit';
 
-import { isStaff } from '@tarazu/domain/accounts';
+import { isReporter, isStaff } from '@tarazu/domain/accounts';
 import { APP_VERSION_HEADER } from '@tarazu/domain/live';
 import { Refusal } from '@tarazu/domain/messages';
 import { requireRoomForAnyWrite } from '../disk';
@@ -18,6 +18,8 @@ const PERMISSIONS = {
   with_profile: (user) => user.roleType !== null,
   org_member: (user) => user.orgId !== null,
   org_admin: (user) => user.orgRole === 'org_admin',
+  /** Also an analyst who is limited to some mandis, so the route has to check which. */
+  reporter: isReporter,
   analyst: isStaff,
   admin: (user) => user.staffRole === 'admin',
 } satisfies Record<string, (user: Caller) => boolean>;

@@ -19,8 +19,10 @@ export const DONE = { done: true } as const;
 
 export function createRouter(): OpenAPIHono<HttpEnv> {
   return new OpenAPIHono<HttpEnv>({
-    defaultHook(result) {
+    async defaultHook(result, c) {
       if (!result.success) throw refusalFromError(result.error);
+      // A write acts on the very record that its path names, or on none.
+      if (result.target !== 'param' || c.req.method === 'GET') await c.get('amendInput')?.(c, result.data);
     },
   });
 }

@@ -1,60 +1,99 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
-import type { Platform } from '#platform';
+import type { MergedField } from '#features/prices';
+import type { Job, Platform } from '#platform';
 import type { Transaction } from '#platform/db';
+
+import { eq, not } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { unitsConvert } from '@tarazu/domain/units';
-import { recordStaffAction } from '#features/accounts';
+import { moveMandiLimits, recordStaffAction } from '#features/accounts';
 import { moveSaudasToCommodity } from '#features/books';
 import { absorbCommodity, absorbMandi, getCommodity, getMandi, lockCatalogue } from '#features/catalogue';
 import { moveAnalysesToCommodity } from '#features/content';
 import { inImportTurn, moveImportData } from '#features/imports';
-import { movePrices } from '#features/prices';
+import { movePrices, rebuildStaleDays } from '#features/prices';
 import { moveTradesToCommodity } from '#features/trades';
+import { merges, staleDays } from '#schema/desk';
+import { forgetSuccessors } from './following';
 
-export interface Merge {
-  fromId: string;
-  intoId: string;
-  actorId: string;
-}
+type MergeRow = typeof merges.$inferSelect;
+export type Merge = Pick<MergeRow, 'fromId' | 'intoId' | 'actorId'>;
 
-/** Waits for any import under way, whose rows may name the duplicate. */
-async function merging<Kept>(
-  platform: Platform,
-  { fromId, intoId }: Merge,
-  work: (tx: Transaction) => Promise<Kept>,
-): Promise<Kept> {
-  if (fromId === intoId) throw new Refusal('invalid', 'merge_into_itself', { field: 'intoId' });
-  return inImportTurn(platform, () =>
-    platform.transaction(async (tx) => {
-      await lockCatalogue(tx);
-      return work(tx);
-    }),
-  );
-}
-
-export function mergeMandis(platform: Platform, merge: Merge): Promise<Mandi> {
-  const { fromId, intoId, actorId } = merge;
-  return merging(platform, merge, async (tx) => {
-    const [duplicate, kept] = [await getMandi(tx, fromId), await getMandi(tx, intoId)];
-    await movePrices(tx, 'mandiId', fromId, intoId);
-    await moveImportData(tx, 'mandiId', fromId, intoId);
-    await recordStaffAction(tx, { action: 'mandis_merged', actorId, at: platform.now(), mandiId: intoId });
-    return absorbMandi(tx, duplicate, kept);
-  });
-}
-
-export function mergeCommodities(platform: Platform, merge: Merge): Promise<Commodity> {
-  const { fromId, intoId, actorId } = merge;
-  return merging(platform, merge, async (tx) => {
-    const [duplicate, kept] = [await getCommodity(tx, fromId), await getCommodity(tx, intoId)];
-    if (!unitsConvert(duplicate.unit, kept.unit)) throw new Refusal('invalid', 'unit_mismatch', { field: 'intoId' });
-    await movePrices(tx, 'commodityId', fromId, intoId);
-    await moveImportData(tx, 'commodityId', fromId, intoId);
+/** All that refers to the duplicate besides prices, which is little enough for one transaction. */
+const LAST_STEPS: Record<MergedField, (tx: Transaction, merge: Merge, at: Date) => Promise<void>> = {
+  async mandiId(tx, { fromId, intoId, actorId }, at) {
+    await moveMandiLimits(tx, fromId, intoId);
+    await recordStaffAction(tx, { action: 'mandis_merged', actorId, at, mandiId: intoId });
+    await absorbMandi(tx, await getMandi(tx, fromId), await getMandi(tx, intoId));
+  },
+  async commodityId(tx, { fromId, intoId, actorId }, at) {
     await moveAnalysesToCommodity(tx, fromId, intoId);
     await moveTradesToCommodity(tx, fromId, intoId);
     await moveSaudasToCommodity(tx, fromId, intoId);
-    await recordStaffAction(tx, { action: 'commodities_merged', actorId, at: platform.now(), commodityId: intoId });
-    return absorbCommodity(tx, duplicate, kept);
+    await recordStaffAction(tx, { action: 'commodities_merged', actorId, at, commodityId: intoId });
+    await absorbCommodity(tx, await getCommodity(tx, fromId), await getCommodity(tx, intoId));
+  },
+};
+
+/** Call it in the import turn. */
+async function finishMerges(platform: Platform): Promise<void> {
+  for (const merge of await platform.db.select().from(merges).where(not(merges.isDone))) {
+    const { field, fromId, intoId } = merge;
+    await movePrices(platform, merge, async (tx) => {
+      await moveImportData(tx, field, fromId, intoId);
+      await LAST_STEPS[field](tx, merge, platform.now());
+      await tx.update(merges).set({ isDone: true }).where(eq(merges.fromId, fromId));
+    });
+  }
+  await rebuildStaleDays(platform);
+}
+
+/** A merge goes in many short steps, so one that a fault or a kill cut short is taken up again. */
+export const finishMergesJob: Job = {
+  name: 'finish-merges',
+  schedule: '*/2 * * * *',
+  async run(platform) {
+    const { db } = platform;
+    const left = (await db.$count(merges, not(merges.isDone))) + (await db.$count(staleDays));
+    if (left > 0) await inImportTurn(platform, () => finishMerges(platform));
+  },
+};
+
+/** Waits for any import under way, whose rows may name the duplicate. */
+async function merging(
+  platform: Platform,
+  field: MergedField,
+  merge: Merge,
+  check: (tx: Transaction) => Promise<unknown>,
+): Promise<void> {
+  const { fromId, intoId } = merge;
+  if (fromId === intoId) throw new Refusal('invalid', 'merge_into_itself', { field: 'intoId' });
+  await inImportTurn(platform, async () => {
+    await finishMerges(platform);
+    await platform.transaction(async (tx) => {
+      await lockCatalogue(tx);
+      await check(tx);
+      await tx.update(merges).set({ intoId }).where(eq(merges.intoId, fromId));
+      await tx.insert(merges).values({ ...merge, field });
+    });
+    forgetSuccessors(platform);
+    await finishMerges(platform);
   });
+}
+
+export async function mergeMandis(platform: Platform, merge: Merge): Promise<Mandi> {
+  await merging(platform, 'mandiId', merge, async (tx) => [
+    await getMandi(tx, merge.fromId),
+    await getMandi(tx, merge.intoId),
+  ]);
+  return getMandi(platform.db, merge.intoId);
+}
+
+export async function mergeCommodities(platform: Platform, merge: Merge): Promise<Commodity> {
+  await merging(platform, 'commodityId', merge, async (tx) => {
+    const [duplicate, kept] = [await getCommodity(tx, merge.fromId), await getCommodity(tx, merge.intoId)];
+    if (!unitsConvert(duplicate.unit, kept.unit)) throw new Refusal('invalid', 'unit_mismatch', { field: 'intoId' });
+  });
+  return getCommodity(platform.db, merge.intoId);
 }

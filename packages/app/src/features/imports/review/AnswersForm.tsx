@@ -11,6 +11,7 @@ import {
   doubledRoles,
   importAnswersSchema,
   missingRoles,
+  OTHER_GRADES,
   SEVERAL_STATES,
 } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
@@ -50,12 +51,16 @@ function QuestionField({ form, question, reading }: QuestionFieldProps): ReactEl
         />
       );
     }
+    case 'otherGrades':
     case 'dateOrder':
       return (
         <ChoiceField
           {...field}
           hint={hint}
-          options={DATE_ORDERS.map((value) => ({ value, label: t(`imports.questions.${value}`) }))}
+          options={(question === 'dateOrder' ? DATE_ORDERS : OTHER_GRADES).map((value) => ({
+            value,
+            label: t(`imports.questions.${value}`),
+          }))}
         />
       );
     default: {

@@ -12,6 +12,7 @@ import { makeStyles, space, Text, Touchable } from '#ui';
 const TONES: Record<ListedOutcome, Tone> = {
   added: 'up',
   replaced: 'strong',
+  typed: 'warning',
   repeated: 'strong',
   held: 'warning',
   rejected: 'down',
@@ -29,7 +30,7 @@ export function OutcomeTabs({ report, value, onChange }: OutcomeTabsProps): Reac
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={t('imports.counts.rows')} style={styles.tabs}>
-      {LISTED_OUTCOMES.map((outcome) => (
+      {LISTED_OUTCOMES.filter((outcome) => outcome !== 'typed' || report.typed > 0).map((outcome) => (
         <Touchable
           key={outcome}
           role="tab"

@@ -39,6 +39,7 @@ export const imports = {
     undone: 'Undone',
   },
   counts: {
+    typed: 'Typed',
     rows: 'Rows',
     added: 'New',
     replaced: 'Replace',
@@ -47,6 +48,7 @@ export const imports = {
     rejected: 'Rejected',
   },
   none: {
+    typed: 'No row differs from a typed price',
     added: 'No new prices',
     replaced: 'No row replaces a stored price',
     repeated: 'No row repeats another',
@@ -83,6 +85,9 @@ export const imports = {
     commodityId: 'Commodity',
     state: 'State',
     severalStates: 'Several states',
+    otherGrades: 'A row with a new grade',
+    replace: 'Replaces the stored price',
+    add: 'Stands beside the stored grades',
     dateOrder: 'The date 03/04 means',
     'day-first': '3 April',
     'month-first': '4 March',

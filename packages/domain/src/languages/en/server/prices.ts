@@ -1,7 +1,6 @@
 export const prices = {
   refusals: {
     price_in_future: 'A price cannot be dated in the future',
-    price_implausible: '{{price}} is very far from the 7-day level of {{level}}. Check the figure and its unit',
     too_many_pins: 'You can pin up to {{limit}} prices. Remove one first',
     too_many_price_alerts: 'You can have up to {{limit}} price alerts. Remove one first',
   },

@@ -5,6 +5,7 @@ export * from './common';
 export * from './content';
 export * from './deletion';
 export * from './deliveries';
+export * from './desk';
 export * from './imports';
 export * from './moderation';
 export * from './organisations';

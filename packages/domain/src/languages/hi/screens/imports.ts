@@ -40,6 +40,7 @@ export const imports: ScreenTexts['imports'] = {
     undone: 'वापस लिया',
   },
   counts: {
+    typed: 'स्टाफ़ का भाव',
     rows: 'पंक्तियाँ',
     added: 'नई',
     replaced: 'बदली',
@@ -48,6 +49,7 @@ export const imports: ScreenTexts['imports'] = {
     rejected: 'ख़ारिज',
   },
   none: {
+    typed: 'कोई पंक्ति स्टाफ़ के लिखे भाव से अलग नहीं',
     added: 'कोई नया भाव नहीं',
     replaced: 'कोई पंक्ति दर्ज भाव को नहीं बदलती',
     repeated: 'कोई पंक्ति दोहराई नहीं गई',
@@ -83,6 +85,9 @@ export const imports: ScreenTexts['imports'] = {
     commodityId: 'जिंस',
     state: 'राज्य',
     severalStates: 'कई राज्य',
+    otherGrades: 'नए ग्रेड वाली पंक्ति',
+    replace: 'दर्ज भाव की जगह ले',
+    add: 'दर्ज ग्रेडों के साथ जुड़े',
     dateOrder: 'तारीख़ 03/04 का मतलब',
     'day-first': '3 अप्रैल',
     'month-first': '4 मार्च',

@@ -4,6 +4,7 @@ export * from './catalogue';
 export * from './common';
 export * from './content';
 export * from './deletion';
+export * from './desk';
 export * from './imports';
 export * from './legal';
 export * from './moderation';

@@ -3,7 +3,6 @@ import type { ServerTexts } from '#languages/locale';
 export const prices: ServerTexts['prices'] = {
   refusals: {
     price_in_future: 'आने वाली तारीख़ का भाव दर्ज नहीं हो सकता',
-    price_implausible: '{{price}} का भाव 7 दिन के स्तर {{level}} से बहुत दूर है। अंक और इकाई जाँच लें',
     too_many_pins: 'ज़्यादा से ज़्यादा {{limit}} भाव पिन हो सकते हैं। पहले कोई एक हटाएँ',
     too_many_price_alerts: 'ज़्यादा से ज़्यादा {{limit}} भाव अलर्ट रख सकते हैं। पहले कोई एक हटाएँ',
   },

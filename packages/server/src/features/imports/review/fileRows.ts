@@ -1,6 +1,8 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
+import type { QuotedUnit } from '@tarazu/domain/desk';
 import type { Reason } from '@tarazu/domain/imports';
+import type { Paise } from '@tarazu/domain/money';
 import type { PriceRow } from '@tarazu/domain/prices';
 import type { NameResolver } from '../names/nameResolver';
 import type { PackedPrices } from './packedPrices';
@@ -8,6 +10,11 @@ import type { Rejections } from './rejections';
 
 import { setImmediate } from 'node:timers/promises';
 
+import { memoize } from 'es-toolkit';
+
+import { MIN_ROWS_FOR_DAY_MEDIAN } from '@tarazu/domain/desk';
+import { medianPaise } from '@tarazu/domain/money';
+import { labelKey } from '@tarazu/domain/prices';
 import { isReason } from '../reasons';
 
 export interface FileRow extends PriceRow {
@@ -16,9 +23,18 @@ export interface FileRow extends PriceRow {
   line: number;
   commodity: Commodity;
   mandi: Mandi;
+  /** The median of the file's rows for its commodity and day, where there are enough. */
+  dayMedian: Paise | null;
+  /** The remembered unit from which its prices were converted. */
+  quotedIn: QuotedUnit | undefined;
 }
 
-/** The rows, a few thousand at a time, by commodity and day and then in the file's order. No such day is split. */
+export type Vet = (row: FileRow) => FileRow | Reason;
+
+/**
+ * The rows, a few thousand at a time, by commodity and day and then last line first. Only a day too large for one slice
+ * is split, and then each point's rows follow one another.
+ */
 export type FileSlices = () => Iterable<FileRow[]>;
 
 const ROWS_IN_SLICE = 5000;
@@ -29,12 +45,30 @@ function itemAt<Item>(items: ArrayLike<Item>, position: number): Item {
   return item;
 }
 
+/** Sorts by numbers, since a key of text for each of a million rows would outweigh the rows. */
+function sortByPoint(indexes: number[], rowAt: (index: number) => FileRow | Reason): number[] {
+  let ranked = 0;
+  const rankOf = memoize((_name: string) => ranked++);
+  const keyOf = memoize(labelKey);
+  const [mandis, varieties] = [new Int32Array(indexes.length), new Int32Array(indexes.length)];
+  indexes.forEach((index, at) => {
+    const row = rowAt(index);
+    if (isReason(row)) return;
+    mandis[at] = rankOf(row.mandiId);
+    varieties[at] = rankOf(keyOf(row.variety));
+  });
+  return [...indexes.keys()]
+    .sort((a, b) => itemAt(mandis, a) - itemAt(mandis, b) || itemAt(varieties, a) - itemAt(varieties, b))
+    .map((at) => itemAt(indexes, at));
+}
+
 /** Gives the packed rows their commodity, mandi and day, and rejects those that turn out to have none. */
 export async function resolveRows(
   packed: PackedPrices,
   days: (Day | Reason)[],
   names: NameResolver,
   rejections: Rejections,
+  vet: Vet,
 ): Promise<FileSlices> {
   const commodities = packed.commodities.entries.map(({ first, rows }) => names.commodity(first, rows));
   const mandis = packed.mandis.entries.map(({ first, rows }) => names.mandi(first, rows));
@@ -48,7 +82,7 @@ export async function resolveRows(
     const mandi = itemAt(mandis, price.mandi);
     if (isReason(mandi)) return mandi;
     const { variety, grade } = itemAt(packed.labels.entries, price.labels).first;
-    return {
+    return vet({
       index,
       line: price.line,
       commodity: commodity.target,
@@ -62,7 +96,9 @@ export async function resolveRows(
       modalPrice: price.modalPrice,
       maxPrice: price.maxPrice,
       arrivalsTonnes: price.arrivalsTonnes,
-    };
+      dayMedian: null,
+      quotedIn: undefined,
+    });
   }
 
   const commodityDays = new Map<string, number[]>();
@@ -78,16 +114,25 @@ export async function resolveRows(
     if (indexes) indexes.push(index);
     else commodityDays.set(key, [index]);
   }
-  const ordered = [...commodityDays].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, indexes]) => indexes);
+  const ordered = [...commodityDays]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, indexes]) => ({
+      dayMedian:
+        indexes.length < MIN_ROWS_FOR_DAY_MEDIAN
+          ? null
+          : medianPaise(indexes.map((index) => packed.at(index).modalPrice)),
+      indexes: indexes.length > ROWS_IN_SLICE ? sortByPoint(indexes.reverse(), rowAt) : indexes.reverse(),
+    }));
 
   return function* () {
-    let slice: FileRow[] = [];
-    for (const indexes of ordered) {
-      if (slice.length > 0 && slice.length + indexes.length > ROWS_IN_SLICE) {
-        yield slice;
-        slice = [];
+    const slice: FileRow[] = [];
+    for (const { indexes, dayMedian } of ordered) {
+      if (slice.length > 0 && slice.length + indexes.length > ROWS_IN_SLICE) yield slice.splice(0);
+      for (const index of indexes) {
+        if (slice.length === ROWS_IN_SLICE) yield slice.splice(0);
+        const row = rowAt(index);
+        if (!isReason(row)) slice.push(Object.assign(row, { dayMedian }));
       }
-      for (const row of indexes.map(rowAt)) if (!isReason(row)) slice.push(row);
     }
     if (slice.length > 0) yield slice;
   };

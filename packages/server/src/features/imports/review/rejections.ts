@@ -4,7 +4,9 @@ import type { Worksheet } from '../formats/worksheet';
 
 import { sortBy } from 'es-toolkit';
 
+import { LANGUAGES } from '@tarazu/domain/format';
 import { MAX_LISTED_ROWS } from '@tarazu/domain/imports';
+import { translator } from '@tarazu/domain/languages';
 import { excerpt } from '../reasons';
 import { readDataRows } from '../table/dataRows';
 
@@ -28,6 +30,13 @@ export class Rejections {
   list(): Rejection[] {
     return [...this.byReason.values()];
   }
+}
+
+/** Whether a file began as another's rejected rows, which it therefore completes. */
+export function isOfRejectedRows([first, second]: string[]): boolean {
+  return LANGUAGES.map(translator).some(
+    (t) => first === t('imports.csvHeadings.line') && second === t('imports.csvHeadings.reason'),
+  );
 }
 
 /** In the file's order, with each reason now quoting the cell at fault. */

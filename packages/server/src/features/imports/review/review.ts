@@ -1,3 +1,4 @@
+import type { MandiLimit } from '@tarazu/domain/accounts';
 import type { Day } from '@tarazu/domain/days';
 import type {
   DateOrder,
@@ -30,7 +31,8 @@ import { createNoteCheck } from './notes';
 import { PackedPrices } from './packedPrices';
 import { listRejectedRows, Rejections } from './rejections';
 import { Tally } from './tally';
-import { judgeRows } from './verdicts';
+import { RowJudge } from './verdicts';
+import { createVet } from './vetting';
 
 /** What saving a sheet would do, and all that is needed to do it. */
 export interface Review {
@@ -89,12 +91,13 @@ function readDays(
   return { dateOrder, days };
 }
 
-/** Writes nothing. The order of the dates is the one question that only reading every row can raise. */
+/** Writes nothing. Raises the questions that only reading every row can: the order of the dates, and new grades. */
 export async function reviewSheet(
   platform: Platform,
   sheet: Worksheet,
   layout: TableLayout,
   answers: ImportAnswers,
+  mandiLimit: MandiLimit,
 ): Promise<Review | Doubt> {
   const { db } = platform;
   const catalogue = await readCatalogue(platform);
@@ -106,14 +109,19 @@ export async function reviewSheet(
 
   const choices = new Map((await db.select().from(nameChoices)).map((choice) => [choice.key, choice]));
   const resolver = new NameResolver(catalogue, choices, answers);
-  const slices = await resolveRows(packed, dated.days, resolver, rejections);
+  const slices = await resolveRows(packed, dated.days, resolver, rejections, await createVet(db, mandiLimit));
 
   const releasedLines = new Set(answers.releasedLines);
   const isReleased = (line: number): boolean => answers.releaseAll || releasedLines.has(line);
-  const tally = new Tally(packed.size);
+  const tally = new Tally(packed.size, answers);
+  const judge = new RowJudge(db, layout.columns.includes('grade'), isReleased);
   for (const slice of slices()) {
-    for (const verdict of await judgeRows(db, slice, isReleased)) tally.add(verdict);
+    for (const verdict of await judge.judge(slice)) {
+      if (verdict.outcome === 'rejected') rejections.add(verdict.row.line, { code: 'row_too_many_quotes' });
+      else tally.add(verdict);
+    }
   }
+  if (tally.leavesGradesOpen) return { question: 'otherGrades', code: 'import_ask_other_grades' };
 
   const { additions } = resolver;
   const names = orderBy(resolver.findings, [({ kind }) => NAME_KINDS.indexOf(kind), 'rows'], ['asc', 'desc']);
@@ -121,7 +129,7 @@ export async function reviewSheet(
   return {
     report: {
       rows,
-      ...tally.counts,
+      ...tally.counts(),
       rejected: rejections.count,
       zeroBounds,
       unknownNames: names.filter(({ decision }) => decision === 'none').length,

@@ -1,93 +1,121 @@
+import type { QuoteEffect } from '@tarazu/domain/desk';
 import type { Paise } from '@tarazu/domain/money';
-import type { PriceRow, QuoteEffect } from '@tarazu/domain/prices';
+import type { PriceRow } from '@tarazu/domain/prices';
+import type { Assessment } from '#features/prices';
 import type { Database } from '#platform/db';
+import type { HeldRow } from '../held/waiting';
 import type { FileRow } from './fileRows';
 
-import { and, inArray } from 'drizzle-orm';
-import { groupBy, partition, uniq } from 'es-toolkit';
+import { and, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { groupBy, memoize, uniq } from 'es-toolkit';
 
-import { medianPaise } from '@tarazu/domain/money';
-import { haveSameFigures, isImplausible, labelKey, MIN_ROWS_FOR_OWN_MEDIAN } from '@tarazu/domain/prices';
-import { compareWithStored, levelsOn } from '#features/prices';
+import { speakOfOneGrade } from '@tarazu/domain/desk';
+import { combineFigures, haveSameFigures, isSameQuote, labelKey } from '@tarazu/domain/prices';
+import { assessRows } from '#features/prices';
 import { heldPrices } from '#schema/imports';
+import { isWaiting } from '../held/waiting';
 
-type HeldRow = typeof heldPrices.$inferSelect;
+/** Far more than any mandi has grades, and few enough to keep in one point. */
+export const MAX_QUOTES_IN_POINT = 100;
 
 export type Verdict =
+  | { outcome: 'rejected'; row: FileRow }
   | { outcome: 'repeated'; row: FileRow; winner: FileRow }
   | {
       outcome: 'saved' | 'held';
       row: FileRow;
       effect: QuoteEffect;
-      usualPrice: Paise;
-      /** Implausible, and so held unless released. */
-      isDoubted: boolean;
-      /** An earlier import's held row for the same quote, and whether it has these very figures. */
-      waiting: HeldRow | undefined;
-      isWaiting: boolean;
+      storedPrice: Paise | null;
+      /** Set if it is implausible, and so held unless released. */
+      usualPrice: Paise | null;
+      /** The held rows of earlier imports on which it has a newer word. */
+      answers: HeldRow[];
     };
 
-const commodityDay = (row: PriceRow): string => row.commodityId + row.date;
-
-function quoteKey(row: PriceRow): string {
-  return `${row.commodityId}${row.mandiId}${row.date}${labelKey(row.variety)}\n${labelKey(row.grade)}`;
+interface Winner {
+  row: FileRow;
+  isHeld: boolean;
 }
 
-/** What each commodity's rows for a day are judged against: their own median, or if they are few the stored level. */
-async function usualPrices(db: Database, rows: FileRow[]): Promise<Map<string, Paise | null>> {
-  const [many, few] = partition(
-    Object.entries(groupBy(rows, commodityDay)),
-    ([, day]) => day.length >= MIN_ROWS_FOR_OWN_MEDIAN,
-  );
-  const levels = await levelsOn(
-    db,
-    few.flatMap(([, day]) => day.slice(0, 1)),
-  );
-  return new Map([
-    ...many.map(([key, day]) => [key, medianPaise(day.map((row) => row.modalPrice))] as const),
-    ...few.map(([key], position) => [key, levels[position] ?? null] as const),
-  ]);
-}
+type Held = HeldRow & { isWaiting: boolean };
 
-async function waitingRows(db: Database, rows: FileRow[]): Promise<Map<string, HeldRow>> {
+/** Those already answered are answered again, in case the first answer is undone. */
+async function heldByMandi(db: Database, rows: FileRow[]): Promise<Map<string, Held[]>> {
   const ofDays = inArray(heldPrices.date, uniq(rows.map((row) => row.date)));
   const ofCommodities = inArray(heldPrices.commodityId, uniq(rows.map((row) => row.commodityId)));
-  return new Map(
-    (await db.select().from(heldPrices).where(and(ofDays, ofCommodities))).map((held) => [quoteKey(held), held]),
-  );
+  const held = await db
+    .select({ ...getTableColumns(heldPrices), isWaiting: sql<boolean>`${isWaiting}` })
+    .from(heldPrices)
+    .where(and(ofDays, ofCommodities));
+  return new Map(Object.entries(groupBy(held, ({ mandiId }) => mandiId)));
 }
 
 /**
- * Takes whole commodity-days in the file's order. The last row for a quote wins, unless it is held. A price that is
- * already stored, or already waiting, stays so, whatever it would be judged now: importing a file twice changes nothing.
+ * Takes a file's slices in turn. The last row for a quote wins, unless it is held. A price that is already stored, or
+ * already waiting, stays so, whatever it would be judged now: importing a file twice changes nothing.
  */
-export async function judgeRows(
-  db: Database,
-  rows: FileRow[],
-  isReleased: (line: number) => boolean,
-): Promise<Verdict[]> {
-  const usual = await usualPrices(db, rows);
-  const waitingByKey = await waitingRows(db, rows);
-  const effects = await compareWithStored(db, rows);
-  const saved = new Map<string, FileRow>();
-  const held = new Map<string, FileRow>();
+export class RowJudge {
+  private readonly keyOf = memoize(labelKey);
+  /** Of the point at which the last slice ended, since the next may go on with it. */
+  private carried: Winner[] = [];
 
-  function judge(row: FileRow, effect: QuoteEffect = 'new'): Verdict {
-    const key = quoteKey(row);
-    const waiting = waitingByKey.get(key);
-    const isWaiting = waiting !== undefined && haveSameFigures(waiting, row);
-    const usualPrice = isWaiting ? waiting.usualPrice : (usual.get(commodityDay(row)) ?? row.modalPrice);
-    const isDoubted = effect !== 'same' && isImplausible(row.modalPrice, usualPrice);
-    const isHeld = isDoubted && !isReleased(row.line);
+  constructor(
+    private readonly db: Database,
+    private readonly hasGrades: boolean,
+    private readonly isReleased: (line: number) => boolean,
+  ) {}
 
-    const winner = saved.get(key) ?? (isHeld ? held.get(key) : undefined);
-    if (winner) return { row, outcome: 'repeated', winner };
-    (isHeld ? held : saved).set(key, row);
-    return { outcome: isHeld ? 'held' : 'saved', row, effect, usualPrice, isDoubted, waiting, isWaiting };
+  async judge(rows: FileRow[]): Promise<Verdict[]> {
+    const earlier = await heldByMandi(this.db, rows);
+    const { carried } = this;
+    const last = rows.at(-1);
+    let winners: Winner[] = [];
+    return (await assessRows(this.db, rows)).map((assessment) => {
+      const { row } = assessment;
+      if (!this.isSamePoint(row, winners[0]?.row)) winners = this.isSamePoint(row, carried[0]?.row) ? carried : [];
+      if (row === last) this.carried = winners;
+      return this.judgeRow(
+        assessment,
+        winners,
+        earlier.get(row.mandiId)?.filter((held) => this.isSamePoint(row, held)),
+      );
+    });
   }
 
-  return [...rows.entries()]
-    .reverse()
-    .map(([position, row]) => judge(row, effects[position]))
-    .reverse();
+  private judgeRow(
+    { row, effect, standing, ...judged }: Assessment<FileRow>,
+    winners: Winner[],
+    earlier: Held[] = [],
+  ): Verdict {
+    const twin = effect === 'same' ? undefined : earlier.find((held) => held.isWaiting && isSameQuote(held, row));
+    const usualPrice = twin?.usualPrice ?? judged.usualPrice;
+    const isHeld = usualPrice !== null && !this.isReleased(row.line);
+
+    const winner = winners.find((later) => (isHeld || !later.isHeld) && this.givesWay(row, later.row));
+    if (winner) return { outcome: 'repeated', row, winner: winner.row };
+    if (winners.length >= MAX_QUOTES_IN_POINT) return { outcome: 'rejected', row };
+    winners.push({ row, isHeld });
+    return {
+      outcome: isHeld ? 'held' : 'saved',
+      row,
+      effect,
+      usualPrice,
+      storedPrice: standing && combineFigures(standing.quotes).modalPrice,
+      answers: earlier.filter((held) => speakOfOneGrade(held, row) && !(isHeld && isSameQuote(held, row))),
+    };
+  }
+
+  private isSamePoint(row: PriceRow, other: PriceRow | undefined): boolean {
+    return (
+      row.mandiId === other?.mandiId &&
+      row.date === other.date &&
+      row.commodityId === other.commodityId &&
+      this.keyOf(row.variety) === this.keyOf(other.variety)
+    );
+  }
+
+  /** With no grade column, different figures are different grades. */
+  private givesWay(row: FileRow, later: FileRow): boolean {
+    return this.hasGrades ? this.keyOf(row.grade) === this.keyOf(later.grade) : haveSameFigures(row, later);
+  }
 }

@@ -19,6 +19,7 @@ import {
   languageOf,
   route,
 } from '#platform/http';
+import { allowAuthor } from '../authors';
 import { answerDraft, chooseNames, createDraft, discardDraft } from '../drafts';
 import { examineFile } from '../examine';
 import { importFile, typedAnswersSchema } from '../importFile';
@@ -43,7 +44,11 @@ export const changeRoutes = createRouter()
       const report = await withUpload(c, (file, fields) => {
         const options = parseOrRefuse(typedAnswersSchema, fields);
         requireRightToCreate(c.var.user, options);
-        return importFile(c.var.platform, file, { ...options, language: languageOf(c) });
+        return importFile(c.var.platform, file, {
+          ...options,
+          language: languageOf(c),
+          mandiLimit: c.var.user.mandiLimit,
+        });
       });
       return c.json(report, 200);
     },
@@ -57,13 +62,13 @@ export const changeRoutes = createRouter()
     async (c) => {
       const { platform } = c.var;
       const id = await withUpload(c, async (file) =>
-        createDraft(platform, file, await examineFile(platform, file.path, {})),
+        createDraft(platform, file, await examineFile(platform, file.path, {}, c.var.user.mandiLimit)),
       );
       return c.json(await current(c, id), 200);
     },
   )
   .openapi(
-    route('patch', '/imports/{id}', allow('analyst'), {
+    route('patch', '/imports/{id}', allowAuthor, {
       summary: 'Add to the answers of a draft and preview it again',
       request: { params: idParams, body: jsonBody(importAnswersSchema) },
       responses: importReply,
@@ -89,7 +94,7 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    route('post', '/imports/{id}/save', allow('analyst'), {
+    route('post', '/imports/{id}/save', allowAuthor, {
       summary: 'Start saving a draft',
       request: { params: idParams },
       responses: importReply,
@@ -101,19 +106,19 @@ export const changeRoutes = createRouter()
     },
   )
   .openapi(
-    route('post', '/imports/{id}/undo', allow('analyst'), {
+    route('post', '/imports/{id}/undo', allowAuthor, {
       summary: 'Start undoing a saved import',
       request: { params: idParams },
       responses: importReply,
     }),
     async (c) => {
       const { id } = c.req.valid('param');
-      await requestUndo(c.var.platform, id, c.var.user.id);
+      await requestUndo(c.var.platform, id, c.var.user);
       return c.json(await current(c, id), 200);
     },
   )
   .openapi(
-    route('delete', '/imports/{id}', allow('analyst'), {
+    route('delete', '/imports/{id}', allowAuthor, {
       summary: 'Discard a draft',
       request: { params: idParams },
       responses: jsonReply(doneSchema),

@@ -5,30 +5,28 @@ import {
   isRemembered,
   LISTED_OUTCOMES,
   listedRowSchema,
-  missingMandisPageSchema,
-  missingMandisQuerySchema,
   priceImportDetailSchema,
   priceImportSchema,
 } from '@tarazu/domain/imports';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { readCatalogue } from '#features/catalogue';
 import { allow, createRouter, idParams, jsonReply, languageOf, pageOfList, route } from '#platform/http';
-import { findMissingMandis } from '../missingMandis';
+import { allowAuthor } from '../authors';
 import { withSuggestions } from '../names/suggestions';
 import { getFindings, getImport, listImports, toListedRow } from '../records';
 import { rejectedRowsCsv } from '../rejectedFile';
 
 export const readRoutes = createRouter()
   .openapi(
-    route('get', '/imports', allow('analyst'), {
+    route('get', '/imports', allow('reporter'), {
       summary: 'Imports and drafts, newest first',
       request: { query: pageQuerySchema },
       responses: jsonReply(pageOf(priceImportSchema)),
     }),
-    async (c) => c.json(await listImports(c.var.platform.db, c.req.valid('query')), 200),
+    async (c) => c.json(await listImports(c.var.platform.db, c.var.user, c.req.valid('query')), 200),
   )
   .openapi(
-    route('get', '/imports/{id}', allow('analyst'), {
+    route('get', '/imports/{id}', allowAuthor, {
       summary: 'An import with its questions, counts and progress',
       request: { params: idParams },
       responses: jsonReply(priceImportDetailSchema),
@@ -36,7 +34,7 @@ export const readRoutes = createRouter()
     async (c) => c.json(await getImport(c.var.platform.db, c.req.valid('param').id, languageOf(c)), 200),
   )
   .openapi(
-    route('get', '/imports/{id}/rows', allow('analyst'), {
+    route('get', '/imports/{id}/rows', allowAuthor, {
       summary: 'The listed rows of one outcome, with their lines and reasons',
       request: { params: idParams, query: pageQuerySchema.extend({ outcome: z.enum(LISTED_OUTCOMES) }) },
       responses: jsonReply(pageOf(listedRowSchema)),
@@ -49,7 +47,7 @@ export const readRoutes = createRouter()
     },
   )
   .openapi(
-    route('get', '/imports/{id}/names', allow('analyst'), {
+    route('get', '/imports/{id}/names', allowAuthor, {
       summary: 'Names that the catalogue does not know, with their likely matches',
       request: {
         params: idParams,
@@ -69,7 +67,7 @@ export const readRoutes = createRouter()
     },
   )
   .openapi(
-    route('get', '/imports/{id}/rejected.csv', allow('analyst'), {
+    route('get', '/imports/{id}/rejected.csv', allowAuthor, {
       summary: 'The rejected rows, to mend and import again',
       request: { params: idParams },
       responses: { 200: { description: 'A CSV file', content: { 'text/csv': { schema: z.string() } } } },
@@ -79,16 +77,4 @@ export const readRoutes = createRouter()
         'Content-Type': 'text/csv; charset=utf-8',
         'Content-Disposition': 'attachment; filename="rejected-rows.csv"',
       }),
-  )
-  .openapi(
-    route('get', '/missing-mandis', allow('analyst'), {
-      summary: 'Mandis that usually report and have no price on a day',
-      request: { query: missingMandisQuerySchema },
-      responses: jsonReply(missingMandisPageSchema),
-    }),
-    async (c) => {
-      const query = c.req.valid('query');
-      const { usualCount, missing } = await findMissingMandis(c.var.platform, query);
-      return c.json({ ...pageOfList(missing, query), usualCount, missingCount: missing.length }, 200);
-    },
   );

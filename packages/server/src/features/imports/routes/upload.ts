@@ -8,7 +8,7 @@ import { allow, MAX_BODY_BYTES, withUploadedFile } from '#platform/http';
 
 export { uploadBody } from '#platform/http';
 
-export const allowUpload = allow('analyst', {
+export const allowUpload = allow('reporter', {
   maxBodyBytes: MAX_IMPORT_BYTES + MAX_BODY_BYTES,
   tooLarge: 'import_too_large',
   streamed: true,

@@ -1,4 +1,5 @@
 import type { ImportStatus } from '@tarazu/domain/imports';
+import type { Reporter } from '#features/prices';
 import type { Platform } from '#platform';
 import type { Job } from '#platform/jobs';
 
@@ -8,12 +9,14 @@ import { asyncNoop } from 'es-toolkit';
 import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
+import { requireOwnBatch } from '#features/prices';
 import { priceImports } from '#schema/imports';
+import { limitOfAuthor } from '../authors';
 import { examinedColumns, requireOpen } from '../drafts';
 import { examineFile } from '../examine';
 import { withKeptFile } from '../keptFiles';
 import { isReason } from '../reasons';
-import { changeImport, changeOpenImport, getImport } from '../records';
+import { batchOfImport, changeImport, changeOpenImport, getImport } from '../records';
 import { inImportTurn, isImportTurnFree } from './turn';
 import { unwriteImport, writeImport } from './writeImport';
 
@@ -48,7 +51,8 @@ export async function recoverImports(platform: Platform): Promise<void> {
 /** The file is judged afresh, since prices and names may have changed since its preview. */
 async function saveQueued(platform: Platform, { id, authorId, answers }: Pending): Promise<void> {
   try {
-    const examination = await withKeptFile(platform, id, (path) => examineFile(platform, path, answers));
+    const mandiLimit = await limitOfAuthor(platform.db, id);
+    const examination = await withKeptFile(platform, id, (path) => examineFile(platform, path, answers, mandiLimit));
     const { outcome } = examination;
     await changeImport(platform.db, id, ['queued'], {
       ...examinedColumns(examination),
@@ -80,17 +84,25 @@ export async function requestSave(platform: Platform, id: string, authorId: stri
   await withKeptFile(platform, id, asyncNoop);
   return platform.transaction(async (tx) => {
     if (!(await getImport(tx, id, 'en')).report) throw new Refusal('conflict', 'import_questions_open');
-    await changeOpenImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId });
+    const keepsAuthor = (await limitOfAuthor(tx, id)) !== null;
+    await changeOpenImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId: keepsAuthor ? undefined : authorId });
     await platform.jobs.enqueue(tx, workOffImportsJob, { requested: true });
   });
 }
 
-export function requestUndo(platform: Platform, id: string, actorId: string): Promise<void> {
+export function requestUndo(platform: Platform, id: string, actor: Reporter): Promise<void> {
   return platform.transaction(async (tx) => {
     const { report } = await getImport(tx, id, 'en');
+    const batchId = await batchOfImport(tx, id);
+    if (batchId) await requireOwnBatch(tx, actor, batchId);
     if (!(await changeImport(tx, id, ['saved'], { status: 'undoing' })))
       throw new Refusal('conflict', 'import_not_saved');
-    await recordStaffAction(tx, { action: 'import_undone', actorId, at: platform.now(), count: report?.saved });
+    await recordStaffAction(tx, {
+      action: 'import_undone',
+      actorId: actor.id,
+      at: platform.now(),
+      count: report?.saved,
+    });
     await platform.jobs.enqueue(tx, workOffImportsJob, { requested: true });
   });
 }

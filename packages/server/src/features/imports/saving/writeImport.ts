@@ -1,18 +1,22 @@
 import type { Paise } from '@tarazu/domain/money';
 import type { Platform } from '#platform';
+import type { Transaction } from '#platform/db';
 import type { Job } from '#platform/jobs';
 import type { Examination } from '../examine';
+import type { FileRow } from '../review/fileRows';
 import type { Review } from '../review/review';
 
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { recordStaffAction } from '#features/accounts';
 import { addToCatalogue } from '#features/catalogue';
-import { finishPriceBatch, openPriceBatch, savePrices, undoPriceBatch } from '#features/prices';
-import { heldPrices, priceImports } from '#schema/imports';
+import { finishPriceBatch, inOneStep, openPriceBatch, undoPriceBatch } from '#features/prices';
+import { insertAll } from '#platform/db';
+import { heldAnswers, heldPrices } from '#schema/imports';
+import { limitOfAuthor } from '../authors';
 import { rememberLayout } from '../examine';
-import { changeImport, changeOpenImport } from '../records';
+import { batchOfImport, changeImport, changeOpenImport } from '../records';
 
 export type OnProgress = (share: number) => void;
 
@@ -32,42 +36,60 @@ export const tidyAfterImportJob: Job = { name: 'tidy-after-import', run: ({ engi
 
 /** Takes back whatever of the import is stored. Safe to run again. */
 export async function unwriteImport(platform: Platform, id: string, status: 'interrupted' | 'undone'): Promise<void> {
-  const [{ batchId } = {}] = await platform.db
-    .select({ batchId: priceImports.priceBatchId })
-    .from(priceImports)
-    .where(eq(priceImports.id, id));
+  const batchId = await batchOfImport(platform.db, id);
   await platform.db.delete(heldPrices).where(eq(heldPrices.importId, id));
   if (batchId) await undoPriceBatch(platform, batchId);
   await platform.transaction(async (tx) => {
+    await tx.delete(heldAnswers).where(eq(heldAnswers.importId, id));
     await changeImport(tx, id, ['saving', 'undoing'], { status, progress: 0 });
     await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
   });
 }
 
-async function writeRows(platform: Platform, { id, review, onProgress }: Writing, batchId: number): Promise<void> {
+/** Stores each slice's held rows as it goes. They are not shown until the import is saved. */
+async function* rowsToSave(platform: Platform, { id, review, onProgress }: Writing): AsyncGenerator<FileRow[]> {
   const { toSave, toHold } = review.tally;
   let written = 0;
   for (const slice of review.slices()) {
-    const rows = slice.filter(({ index }) => toSave[index]);
-    await savePrices(platform, batchId, rows, (count) => onProgress?.((written + count) / review.report.saved));
+    const rows = slice.filter(({ index }) => toSave[index]).reverse();
+    yield rows;
     written += rows.length;
+    const progress = written / (review.report.saved || 1);
+    onProgress?.(progress);
 
     const held = slice
       .filter(({ index }) => toHold[index])
       .map((row) => ({ ...row, importId: id, usualPrice: toHold[row.index] as Paise }));
     await platform.transaction(async (tx) => {
       for (const part of chunk(held, HELD_ROWS_PER_INSERT)) await tx.insert(heldPrices).values(part);
-      await changeImport(tx, id, ['saving'], { progress: written / (review.report.saved || 1) });
+      await changeImport(tx, id, ['saving'], { progress });
     });
   }
 }
 
-/**
- * Call it in the import turn. The rows go in many short transactions, so that other requests are answered meanwhile.
- * The import counts only once the last of them marks it saved: until then any failure, or the next start, takes it back.
- */
+async function markSaved(
+  platform: Platform,
+  tx: Transaction,
+  { id, authorId, examination, review }: Writing,
+): Promise<void> {
+  if (!(await changeImport(tx, id, ['saving'], { status: 'saved', progress: 1 })))
+    throw new Error('The import lost its turn');
+  const answers = [...review.tally.answeredIds].map((heldId) => ({ heldId, importId: id }));
+  await tx.execute(insertAll(heldAnswers, ['heldId', 'importId'], answers));
+  // A layout is everybody's, so how one yard's agent reads it is not remembered.
+  if (!(await limitOfAuthor(tx, id))) await rememberLayout(tx, examination);
+  await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
+  await recordStaffAction(tx, {
+    action: 'prices_imported',
+    actorId: authorId,
+    at: platform.now(),
+    count: review.report.saved,
+  });
+}
+
+/** Call it in the import turn. Until the import is marked saved, any failure, or the next start, takes it back. */
 export async function writeImport(platform: Platform, writing: Writing): Promise<void> {
-  const { id, authorId, examination, review } = writing;
+  const { id, authorId, review } = writing;
   const priceBatchId = await openPriceBatch(platform, authorId);
   await platform.transaction(async (tx) => {
     await addToCatalogue(tx, review.additions);
@@ -75,19 +97,11 @@ export async function writeImport(platform: Platform, writing: Writing): Promise
   });
 
   try {
-    await writeRows(platform, writing, priceBatchId);
-    await platform.transaction(async (tx) => {
-      if (!(await changeImport(tx, id, ['saving'], { status: 'saved', progress: 1 })))
-        throw new Error('The import lost its turn');
-      await tx.delete(heldPrices).where(sql`${heldPrices.id} = any(${sql.param(review.tally.supersededIds)})`);
-      await rememberLayout(tx, examination);
-      await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
-      await recordStaffAction(tx, {
-        action: 'prices_imported',
-        actorId: authorId,
-        at: platform.now(),
-        count: review.report.saved,
-      });
+    await inOneStep(platform, {
+      batch: { ...review.tally.manner, batchId: priceBatchId },
+      rowCount: review.report.saved,
+      slices: rowsToSave(platform, writing),
+      conclude: (tx) => markSaved(platform, tx, writing),
     });
   } catch (error) {
     await unwriteImport(platform, id, 'interrupted');

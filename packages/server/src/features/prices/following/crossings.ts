@@ -20,6 +20,7 @@ import { currentPriceOf } from '../read/timeline';
 import { priceCrossed } from './alertKinds';
 import { selectionOf } from './followed';
 import { judgeAlert, standingOf } from './standing';
+import { crossingCause } from './withdrawals';
 
 // Callers hold the commodities' locks, so no crossing is announced twice.
 
@@ -69,6 +70,7 @@ export async function announceCrossings(platform: Platform, tx: Transaction, com
   const notices = verdicts.flatMap(({ alert, commodity, mandi, crossed }) =>
     crossed.map((price) => ({
       to: [alert.userId],
+      cause: crossingCause(alert, price),
       params: { alert, commodity, mandi, latest: { ...price, varietyHi: varietyHi(price.variety) } },
     })),
   );

@@ -95,7 +95,7 @@ test('pins and alerts follow a merge without doubling, are exported, and are era
   await user.post('/price-pins', { ...selection, mandiId: kept });
   await watch('above', 8000);
   const { db, transaction } = server.platform;
-  await transaction((tx) => movePrices(tx, 'mandiId', selection.mandiId, kept));
+  await movePrices(server.platform, { field: 'mandiId', fromId: selection.mandiId, intoId: kept }, async () => {});
   expect(await exportPricesOf(db, user.id)).toMatchObject({
     pins: [{ commodity: 'Lal Tur', mandi: 'Hubballi' }],
     priceAlerts: [{ mandi: 'Hubballi', threshold: 8000 }],

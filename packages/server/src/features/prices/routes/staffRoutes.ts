@@ -8,28 +8,28 @@ import { listSupportPrices, removeSupportPrice, setSupportPrice } from '../suppo
 
 export const staffRoutes = createRouter()
   .openapi(
-    route('post', '/prices', allow('analyst'), {
+    route('post', '/prices', allow('reporter'), {
       summary: 'Enter a price, replacing any for that series and day',
       request: { body: jsonBody(priceEntrySchema) },
       responses: jsonReply(pricePointSchema),
     }),
-    async (c) => c.json(await enterPrice(c.get('platform'), c.get('user').id, c.req.valid('json')), 200),
+    async (c) => c.json(await enterPrice(c.var.platform, c.var.user, c.req.valid('json')), 200),
   )
   .openapi(
-    route('get', '/price-entries', allow('analyst'), {
+    route('get', '/price-entries', allow('reporter'), {
       summary: 'The prices that I entered last',
       responses: jsonReply(pageOf(pricePointSchema)),
     }),
     async (c) => c.json({ items: await listRecentEntries(c.var.platform, c.var.user.id), nextCursor: null }, 200),
   )
   .openapi(
-    route('delete', '/price-entries/{id}', allow('analyst'), {
+    route('delete', '/price-entries/{id}', allow('reporter'), {
       summary: 'Undo an entry, restoring any price that it replaced',
       request: { params: z.object({ id: z.coerce.number<string>().pipe(z.int32()) }) },
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
-      await undoEntry(c.get('platform'), c.get('user').id, c.req.valid('param').id);
+      await undoEntry(c.var.platform, c.var.user, c.req.valid('param').id);
       return c.json(DONE, 200);
     },
   )

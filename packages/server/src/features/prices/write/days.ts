@@ -28,13 +28,13 @@ export interface WrittenObservation extends SeriesObservation {
 }
 
 /** The runs of days whose spot or level can depend on a price on one of these days. */
-function affectedSpans(dates: Iterable<Day>): DaySpan[] {
+export function affectedSpans(dates: Iterable<Day>, maxDays = MAX_SPAN_DAYS): DaySpan[] {
   const spans: DaySpan[] = [];
   for (const date of [...new Set(dates)].sort()) {
     const last = spans.at(-1);
     const to = addDays(date, LEVEL_DAYS - 1);
     if (!last || date > last.to) spans.push({ from: date, to });
-    else if (daysBetween(last.from, to) < MAX_SPAN_DAYS) last.to = to;
+    else if (daysBetween(last.from, to) < maxDays) last.to = to;
     else spans.push({ from: addDays(last.to, 1), to });
   }
   return spans;

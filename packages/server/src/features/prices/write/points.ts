@@ -1,12 +1,14 @@
 import type { Day } from '@tarazu/domain/days';
-import type { Quote, Revision } from '@tarazu/domain/prices';
+import type { Revision, Standing } from '@tarazu/domain/desk';
+import type { Quote } from '@tarazu/domain/prices';
 import type { Database, Transaction } from '#platform/db';
 
 import { getTableColumns, sql } from 'drizzle-orm';
 
+import { AS_FILE, replay } from '@tarazu/domain/desk';
 import { combineFigures } from '@tarazu/domain/prices';
 import { deleteAll, given, insertAll, upsertAll } from '#platform/db';
-import { pricePoints, priceRevisions } from '#schema/prices';
+import { priceBatches, pricePoints, priceRevisions } from '#schema/prices';
 
 export type Point = typeof pricePoints.$inferSelect;
 export type RevisionRow = typeof priceRevisions.$inferSelect;
@@ -17,7 +19,6 @@ export interface PointKey {
 }
 
 export interface StoredPoint extends PointKey {
-  quotes: Quote[];
   /** Oldest first. */
   revisions: Revision[];
   /** How many of them have a row. A point that was written once is its own only revision. */
@@ -26,7 +27,8 @@ export interface StoredPoint extends PointKey {
 
 export const FIGURES = ['minPrice', 'modalPrice', 'maxPrice', 'arrivalsTonnes'] as const;
 const KEY = ['seriesId', 'date'] as const;
-const CONTENT = [...FIGURES, 'batchId', 'grade', 'quotes'] as const;
+const CONTENT = [...FIGURES, 'batchId', 'grade', 'quotes', 'origin'] as const;
+const REVISION = ['batchId', 'quotes', 'origin', 'hides', 'isTyped', 'replacesTyped', 'addsGrades'] as const;
 
 export function pointId({ seriesId, date }: PointKey): string {
   return `${seriesId}-${date}`;
@@ -40,7 +42,7 @@ export function quotesOf(point: Quote & Pick<Point, 'quotes'>): Quote[] {
   return point.quotes ?? [bareQuote(point)];
 }
 
-export function toPoint({ seriesId, date }: PointKey, batchId: number, quotes: Quote[]): Point {
+export function toPoint({ seriesId, date }: PointKey, { batchId, quotes }: Standing, origin: string | null): Point {
   const { minPrice, modalPrice, maxPrice, arrivalsTonnes } = combineFigures(quotes);
   const only = quotes.length === 1 ? quotes[0] : undefined;
   return {
@@ -53,38 +55,43 @@ export function toPoint({ seriesId, date }: PointKey, batchId: number, quotes: Q
     batchId,
     grade: only?.grade ?? '',
     quotes: only ? null : quotes.map(bareQuote),
+    origin,
   };
 }
 
 export function toRevisionRows({ seriesId, date }: PointKey, revisions: Revision[]): RevisionRow[] {
-  return revisions.map(({ batchId, quotes }, position) => ({
+  return revisions.map((revision, position) => ({
+    ...revision,
     seriesId,
     date,
     position,
-    batchId,
-    quotes: quotes.map(bareQuote),
+    quotes: revision.quotes.map(bareQuote),
   }));
 }
 
 /** By `pointId`. */
 export async function readStoredPoints(db: Database, keys: PointKey[]): Promise<Map<string, StoredPoint>> {
   if (keys.length === 0) return new Map();
-  const { seriesId, date, position, batchId, quotes: said } = priceRevisions;
+  const { seriesId, date, position } = priceRevisions;
+  const fields = REVISION.map((field) => sql`${sql.raw(`'${field}'`)}, ${priceRevisions[field]}`);
   const rows = await db
     .select({
       ...getTableColumns(pricePoints),
+      source: sql<string>`(select ${priceBatches.source} from ${priceBatches} where ${priceBatches.id} = ${pricePoints.batchId})`,
       revisions: sql<Revision[] | null>`(
-        select json_agg(json_build_object('batchId', ${batchId}, 'quotes', ${said}) order by ${position})
+        select json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${position})
         from ${priceRevisions} where (${seriesId}, ${date}) = row(given.*))`,
     })
     .from(pricePoints)
     .innerJoin(given(pricePoints, KEY, keys), sql`(${pricePoints.seriesId}, ${pricePoints.date}) = row(given.*)`);
   return new Map(
     rows.map((row) => {
-      const quotes = quotesOf(row);
-      const revisions = row.revisions ?? [{ batchId: row.batchId, quotes }];
+      const { batchId, origin } = row;
+      const revisions = row.revisions ?? [
+        { ...AS_FILE, isTyped: row.source === 'entry', batchId, origin, hides: 0, quotes: quotesOf(row) },
+      ];
       const recorded = row.revisions?.length ?? 0;
-      return [pointId(row), { seriesId: row.seriesId, date: row.date, quotes, revisions, recorded }];
+      return [pointId(row), { seriesId: row.seriesId, date: row.date, revisions, recorded }];
     }),
   );
 }
@@ -97,14 +104,33 @@ export async function replacePoints(tx: Transaction, points: Point[]): Promise<v
   if (points.length > 0) await tx.execute(upsertAll(pricePoints, KEY, CONTENT, points));
 }
 
-export async function removePoints(tx: Transaction, keys: PointKey[]): Promise<void> {
+async function removePoints(tx: Transaction, keys: PointKey[]): Promise<void> {
   if (keys.length > 0) await tx.execute(deleteAll(pricePoints, KEY, keys));
 }
 
 export async function addRevisions(tx: Transaction, rows: RevisionRow[]): Promise<void> {
-  if (rows.length > 0) await tx.execute(insertAll(priceRevisions, [...KEY, 'position', 'batchId', 'quotes'], rows));
+  if (rows.length > 0) await tx.execute(insertAll(priceRevisions, [...KEY, 'position', ...REVISION], rows));
 }
 
-export async function removeRevisions(tx: Transaction, keys: PointKey[]): Promise<void> {
+async function removeRevisions(tx: Transaction, keys: PointKey[]): Promise<void> {
   if (keys.length > 0) await tx.execute(deleteAll(priceRevisions, KEY, keys));
+}
+
+/** Gives each point just these revisions, and what they add up to. A point with none is removed. */
+export async function rewritePoints(tx: Transaction, points: Omit<StoredPoint, 'recorded'>[]): Promise<void> {
+  await removePoints(
+    tx,
+    points.filter(({ revisions }) => revisions.length === 0),
+  );
+  await replacePoints(
+    tx,
+    points.flatMap(({ revisions, ...key }) =>
+      revisions[0] ? toPoint(key, replay(revisions), revisions[0].origin) : [],
+    ),
+  );
+  await removeRevisions(tx, points);
+  await addRevisions(
+    tx,
+    points.flatMap(({ revisions, ...key }) => (revisions.length > 1 ? toRevisionRows(key, revisions) : [])),
+  );
 }

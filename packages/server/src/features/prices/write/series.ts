@@ -14,26 +14,26 @@ import { readSeries } from '../read/series';
 import { FIGURES } from './points';
 
 /** The rows of one series, in the order given. */
-export interface SeriesRows {
+export interface SeriesRows<Row extends PriceRow = PriceRow> {
   varietyKey: string;
-  rows: SomeRows;
+  rows: SomeRows<Row>;
   /** As it stood before these rows. */
   stored: Series | undefined;
 }
 
-type SomeRows = [PriceRow, ...PriceRow[]];
+type SomeRows<Row> = [Row, ...Row[]];
 
 const LATEST = ['latestDate', ...FIGURES, 'previousModalPrice'] as const;
 type Latest = Pick<Series, 'id' | (typeof LATEST)[number]>;
 
 /** Groups rows by series. Also gives every stored series of their commodities. */
-export async function matchSeries(
+export async function matchSeries<Row extends PriceRow>(
   db: Database,
-  rows: readonly PriceRow[],
-): Promise<{ groups: SeriesRows[]; stored: Map<string, Series[]> }> {
+  rows: readonly Row[],
+): Promise<{ groups: SeriesRows<Row>[]; stored: Map<string, Series[]> }> {
   const varietyKeyOf = memoize(labelKey);
-  const byCommodity = new Map<string, Map<string, SeriesRows[]>>();
-  const groups: SeriesRows[] = [];
+  const byCommodity = new Map<string, Map<string, SeriesRows<Row>[]>>();
+  const groups: SeriesRows<Row>[] = [];
   for (const row of rows) {
     let byMandi = byCommodity.get(row.commodityId);
     if (!byMandi) byCommodity.set(row.commodityId, (byMandi = new Map()));
@@ -43,7 +43,7 @@ export async function matchSeries(
     if (known) {
       known.rows.push(row);
     } else {
-      const group: SeriesRows = { varietyKey, rows: [row], stored: undefined };
+      const group: SeriesRows<Row> = { varietyKey, rows: [row], stored: undefined };
       byMandi.set(row.mandiId, varieties.concat(group));
       groups.push(group);
     }
@@ -60,8 +60,8 @@ export async function matchSeries(
 }
 
 /** The rows of each of a series' points. */
-export function byDay({ rows }: SeriesRows): SomeRows[] {
-  return rows.length === 1 ? [rows] : (Object.values(groupBy(rows, ({ date }) => date)) as SomeRows[]);
+export function byDay<Row extends PriceRow>({ rows }: SeriesRows<Row>): SomeRows<Row>[] {
+  return rows.length === 1 ? [rows] : (Object.values(groupBy(rows, ({ date }) => date)) as SomeRows<Row>[]);
 }
 
 /** Returns each group with its series' id. A new series starts from its first row; with more, call `recopyLatest`. */

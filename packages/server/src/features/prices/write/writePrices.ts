@@ -1,14 +1,19 @@
-import type { PriceRow, QuoteEffect } from '@tarazu/domain/prices';
-import type { Database, Transaction } from '#platform/db';
+import type { Manner } from '@tarazu/domain/desk';
+import type { PriceRow } from '@tarazu/domain/prices';
+import type { Transaction } from '#platform/db';
 import type { WrittenObservation } from './days';
 import type { Point, PointKey, RevisionRow, StoredPoint } from './points';
 import type { SeriesRows } from './series';
 
-import { effectOfQuote, isSameQuote, standingQuotes } from '@tarazu/domain/prices';
+import { replay } from '@tarazu/domain/desk';
 import { updateDays } from './days';
 import { lockCommodities } from './locks';
 import { addPoints, addRevisions, pointId, readStoredPoints, replacePoints, toPoint, toRevisionRows } from './points';
 import { advanceLatest, byDay, createSeries, matchSeries, recopyLatest, setLatest } from './series';
+
+export interface Batch extends Manner {
+  batchId: number;
+}
 
 interface Plan {
   added: Point[];
@@ -17,7 +22,7 @@ interface Plan {
 }
 
 /** A day after a series' latest cannot have a point, so it is not looked up. */
-function possibleClashes(groups: SeriesRows[]): PointKey[] {
+export function possibleClashes(groups: SeriesRows[]): PointKey[] {
   const keys: PointKey[] = [];
   for (const group of groups) {
     const { stored } = group;
@@ -28,29 +33,33 @@ function possibleClashes(groups: SeriesRows[]): PointKey[] {
 }
 
 /** Adds one point's rows to the plan, and returns the point if they change it. */
-function planPoint(plan: Plan, key: PointKey, batchId: number, rows: PriceRow[], stored?: StoredPoint): Point | null {
-  const revision = { batchId, quotes: rows };
+function planPoint(plan: Plan, key: PointKey, batch: Batch, quotes: PriceRow[], stored?: StoredPoint): Point | null {
+  const { batchId, isTyped, replacesTyped, addsGrades } = batch;
+  const origin = quotes[0]?.origin ?? null;
+  const revision = { batchId, isTyped, replacesTyped, addsGrades, quotes, origin, hides: 0 };
   if (!stored) {
-    const point = toPoint(key, batchId, rows.length === 1 ? rows : standingQuotes([revision]));
+    const point = toPoint(key, quotes.length === 1 ? revision : replay([revision]), origin);
     plan.added.push(point);
     return point;
   }
 
-  // Even a repeat is recorded, so that the price outlives an undo of the batch that said it first.
+  // Even what changes nothing now is recorded, since an undo of what came before may uncover it.
   const revisions = [...stored.revisions, revision];
   plan.revisions.push(...toRevisionRows(key, revisions).slice(stored.recorded));
-  const quotes = standingQuotes(revisions);
-  const isUnchanged =
-    quotes.length === stored.quotes.length &&
-    quotes.every((quote) => stored.quotes.some((other) => isSameQuote(quote, other)));
-  if (isUnchanged) return null;
-  const point = toPoint(key, batchId, quotes);
+  const standing = replay(revisions);
+  if (standing.batchId !== batchId) return null;
+  const point = toPoint(key, standing, origin);
   plan.replaced.push(point);
   return point;
 }
 
 /** The one way in which prices are saved, from a file or the form. Keeps every summary right. */
-export async function writePrices(tx: Transaction, batchId: number, rows: readonly PriceRow[]): Promise<void> {
+export async function writePrices(
+  tx: Transaction,
+  batch: Batch,
+  rows: readonly PriceRow[],
+  beforeReplacing?: (tx: Transaction, keys: PointKey[]) => Promise<void>,
+): Promise<void> {
   await lockCommodities(
     tx,
     rows.map((row) => row.commodityId),
@@ -73,7 +82,7 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
     const points: Point[] = [];
     for (const quotes of byDay(group)) {
       const key = { seriesId, date: quotes[0].date };
-      const point = planPoint(plan, key, batchId, quotes, clashes.size > 0 ? clashes.get(pointId(key)) : undefined);
+      const point = planPoint(plan, key, batch, quotes, clashes.size > 0 ? clashes.get(pointId(key)) : undefined);
       if (point) points.push(point);
     }
     if (points.length === 0) continue;
@@ -93,22 +102,9 @@ export async function writePrices(tx: Transaction, batchId: number, rows: readon
 
   await setLatest(tx, advanced);
   await addPoints(tx, plan.added);
+  if (plan.replaced.length > 0) await beforeReplacing?.(tx, plan.replaced);
   await replacePoints(tx, plan.replaced);
   await addRevisions(tx, plan.revisions);
   await recopyLatest(tx, reshaped);
   await updateDays(tx, seriesBefore, written);
-}
-
-/** What saving each row in a new batch would do. Writes nothing. */
-export async function compareWithStored(db: Database, rows: readonly PriceRow[]): Promise<QuoteEffect[]> {
-  const { groups } = await matchSeries(db, rows);
-  const clashes = await readStoredPoints(db, possibleClashes(groups));
-  const effects = new Map<PriceRow, QuoteEffect>();
-  for (const { stored, rows: ofSeries } of groups) {
-    for (const row of ofSeries) {
-      const clash = stored && clashes.get(pointId({ seriesId: stored.id, date: row.date }));
-      if (clash) effects.set(row, effectOfQuote(row, clash.quotes));
-    }
-  }
-  return rows.map((row) => effects.get(row) ?? 'new');
 }

@@ -1,0 +1,4 @@
+export * from './closures';
+export * from './plausibility';
+export * from './quotedUnits';
+export * from './revisions';
