@@ -67,7 +67,7 @@ async function serveAsset(event: FetchEvent): Promise<Response> {
   if (kept) return kept;
 
   const download = fetch(event.request);
-  event.waitUntil(holdLink(download.then((reply) => reply.ok && cache.put(event.request.url, reply.clone()))));
+  event.waitUntil(holdLink(download.then(async (reply) => reply.ok && cache.put(event.request.url, reply.clone()))));
   return download;
 }
 
