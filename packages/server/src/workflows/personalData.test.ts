@@ -72,6 +72,7 @@ let admin, leaver, partner, sale, purchase, halfDelivered, request;
 
 async function fillPrices() {
   const wheat = await commodityId(leaver, 'Wheat');
+  await leaver.put('/price-home', { mandiId: null, commodityIds: [wheat] });
   await leaver.post('/price-pins', { commodityId: wheat, variety: marked('pin') });
   await leaver.post('/price-alerts', {
     commodityId: wheat,
