@@ -117,7 +117,7 @@ test("the computed outlook says how it has fared, and starts an analyst's foreca
   const { id: commodityId } = (await findCommodityByName(server.platform.db, 'Wheat'))!;
   const [mandiId, newMandiId] = [await addMandi(server), await addMandi(server)];
   await loadPrices(server, [
-    ...range(120).map((back) => priceRow(commodityId, mandiId, addDays(server.today(), -back), 2500 + (back % 4) * 40)),
+    ...range(300).map((back) => priceRow(commodityId, mandiId, addDays(server.today(), -back), 2500 + (back % 4) * 40)),
     priceRow(commodityId, newMandiId, server.today(), 2500),
   ]);
   await refreshOutlooksJob.run(server.platform, {});

@@ -8,7 +8,7 @@ import { scoreForecastsJob } from './features/content';
 import { pruneImportsJob, recoverImports, tidyAfterImportJob, workOffImportsJob } from './features/imports';
 import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
-import { refreshOutlooksJob, scoreOutlooksJob } from './features/outlooks';
+import { refreshOutlooksJob } from './features/outlooks';
 import { rekeySeries } from './features/prices';
 import { expireTradesJob, removeUnusedFilesJob, upholdUnansweredFailuresJob, warnOfExpiryJob } from './features/trades';
 import { nightlyBackupJob } from './workflows/backup';
@@ -20,7 +20,6 @@ export const JOBS: Job[] = [
   pruneSignInsJob,
   pruneAlertsJob,
   refreshOutlooksJob,
-  scoreOutlooksJob,
   nightlyBackupJob,
   workOffImportsJob,
   tidyAfterImportJob,

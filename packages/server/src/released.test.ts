@@ -19,7 +19,10 @@ import { restoreBackup } from '#workflows/backup';
 import { openInstall, readSettings } from '.';
 import { openPostgresEngine } from './platform/db/postgres';
 
-const CHANGED_SINCE: { route: RegExp; fields: string[] }[] = [];
+const CHANGED_SINCE: { route: RegExp; fields: string[] }[] = [
+  // Both are made again by the next refresh, on unseen outcomes.
+  { route: /\/outlooks/, fields: ['trial', 'direction'] },
+];
 
 const fixture = (name) => path.join(import.meta.dirname, '../test/released/0.1.0', name);
 const { askedAt, tokens, calls } = JSON.parse(await readFile(fixture('answers.json'), 'utf8'));

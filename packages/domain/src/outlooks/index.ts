@@ -37,12 +37,13 @@ export const outlookSchema = z.object({
   low: rupeesSchema,
   middle: rupeesSchema,
   high: rupeesSchema,
+  /** `flat` also where no direction has earned a mention. */
   direction: z.enum(FORECAST_DIRECTIONS),
   /** False where the model has not beaten the last price on this commodity's past, so the middle is the last price. */
   modelled: z.boolean(),
-  /** How the method did on past prices that it was not fitted to. */
-  trial: outlookRecordSchema,
-  /** How the outlooks that users really saw have done. Null until the first is scored. */
+  /** How the method did on past prices that neither its middle nor its range had seen. Null with too short a past. */
+  trial: outlookRecordSchema.nullable(),
+  /** How the outlooks that users really saw have done, at all of the commodity's mandis or for its level. Null until the first is scored. */
   record: outlookRecordSchema.nullable(),
 });
 export type Outlook = z.infer<typeof outlookSchema>;

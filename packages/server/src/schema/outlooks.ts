@@ -33,12 +33,13 @@ export const outlooks = pgTable(
     ...forecastColumns,
     direction: text({ enum: FORECAST_DIRECTIONS }).notNull(),
     modelled: boolean().notNull(),
-    trial: jsonb().$type<OutlookScore>().notNull(),
+    trial: jsonb().$type<OutlookScore>(),
+    record: jsonb().$type<OutlookScore>(),
   },
   (table) => [primaryKey({ columns: [table.commodityId, table.seriesId, table.horizonDays] })],
 );
 
-/** Every outlook that was shown, until it has been scored into the record. */
+/** The outlooks that the record is scored on. */
 export const outlookCalls = pgTable('outlook_calls', forecastColumns, (table) => [
   primaryKey({
     name: 'outlook_calls_key',
@@ -46,8 +47,8 @@ export const outlookCalls = pgTable('outlook_calls', forecastColumns, (table) =>
   }),
 ]);
 
-/** Running totals, which are only ever added to. */
-export const outlookRecords = pgTable(
+/** The totals of calls that release 0.1.0 scored and did not keep. They stay part of the record. */
+export const closedScores = pgTable(
   'outlook_records',
   {
     ...ofCommodity,

@@ -9,7 +9,7 @@ import { levelHistory } from '#features/prices';
 import { pricePoints, priceSeries } from '#schema/prices';
 
 // Small enough that requests get the embedded database's one connection in between.
-const SERIES_PER_QUERY = 40;
+export const SERIES_PER_QUERY = 40;
 
 export async function readSeriesHistories(db: Database, commodityId: string): Promise<(History & { id: number })[]> {
   const series = await db

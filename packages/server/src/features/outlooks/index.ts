@@ -3,4 +3,3 @@ export type { BacktestResult } from './backtest';
 export { MAX_HORIZON_DAYS } from './model/marketSignals';
 export { refreshOutlooksJob } from './refresh';
 export { outlooksRoutes } from './routes';
-export { scoreOutlooksJob } from './scoring';

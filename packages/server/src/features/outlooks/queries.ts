@@ -7,7 +7,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { addDays } from '@tarazu/domain/days';
 import { toRupees } from '@tarazu/domain/money';
 import { labelKey } from '@tarazu/domain/prices';
-import { LEVEL_SERIES, outlookRecords, outlooks } from '#schema/outlooks';
+import { LEVEL_SERIES, outlooks } from '#schema/outlooks';
 import { priceSeries } from '#schema/prices';
 import { toRecord } from './model/score';
 
@@ -37,20 +37,12 @@ export async function listOutlooks(db: Database, selection: PriceSelection): Pro
   const series = await chooseSeries(db, selection);
   if (!series) return [];
   const rows = await db
-    .select({ outlook: outlooks, record: outlookRecords })
+    .select()
     .from(outlooks)
-    .leftJoin(
-      outlookRecords,
-      and(
-        eq(outlookRecords.commodityId, outlooks.commodityId),
-        eq(outlookRecords.ofLevel, series.id === LEVEL_SERIES),
-        eq(outlookRecords.horizonDays, outlooks.horizonDays),
-      ),
-    )
     .where(and(eq(outlooks.commodityId, selection.commodityId), eq(outlooks.seriesId, series.id)))
     .orderBy(outlooks.horizonDays);
 
-  return rows.map(({ outlook: { commodityId, seriesId, ...outlook }, record }) => ({
+  return rows.map(({ commodityId, seriesId, trial, record, ...outlook }) => ({
     ...outlook,
     variety: series.variety || null,
     targetDate: addDays(outlook.baseDate, outlook.horizonDays),
@@ -58,7 +50,7 @@ export async function listOutlooks(db: Database, selection: PriceSelection): Pro
     low: toRupees(outlook.low),
     middle: toRupees(outlook.middle),
     high: toRupees(outlook.high),
-    trial: toRecord(outlook.trial),
+    trial: trial && toRecord(trial),
     record: record && toRecord(record),
   }));
 }

@@ -6,15 +6,17 @@ import type { LatestForecasts } from './model/latest';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
-import { addDays, dayInIndia, fromDayNumber } from '@tarazu/domain/days';
+import { dayInIndia, fromDayNumber, toDayNumber } from '@tarazu/domain/days';
 import { insertAll, lockName, upsertAll } from '#platform/db';
 import { commodities } from '#schema/catalogue';
-import { LEVEL_SERIES, outlookCalls, outlookRefreshes, outlooks } from '#schema/outlooks';
+import { closedScores, LEVEL_SERIES, outlookCalls, outlookRefreshes, outlooks } from '#schema/outlooks';
 import { priceVersions } from '#schema/prices';
+import { overlapsAnother, readCalls, scoreCalls } from './calls';
 import { readLevelHistory, readSeriesHistories } from './histories';
+import { addScores } from './model/score';
 
 type OutlookRow = typeof outlooks.$inferSelect;
 type Refresh = typeof outlookRefreshes.$inferSelect;
@@ -26,33 +28,55 @@ const OUTLOOK_FIELDS = Object.keys(getTableColumns(outlooks)) as (keyof OutlookR
 const CALL_FIELDS = Object.keys(getTableColumns(outlookCalls)) as (keyof typeof outlookCalls.$inferSelect)[];
 const CALL_KEY = ['commodityId', 'seriesId', 'horizonDays', 'baseDate'] as const;
 
+/** `histories` are all of a commodity's series, or its level alone. `calls` are the outlooks that go on the record. */
 async function forecastIn(
+  { db, now }: Platform,
   worker: Worker,
   commodityId: string,
   histories: (History & { id: number })[],
-): Promise<OutlookRow[]> {
+): Promise<{ rows: OutlookRow[]; calls: OutlookRow[] }[]> {
   worker.postMessage(histories);
   const [byHorizon] = (await once(worker, 'message')) as [LatestForecasts[]];
-  return byHorizon.flatMap(({ horizon, modelled, trial, forecasts }) => {
-    const method = { commodityId, horizonDays: horizon, modelled, trial };
-    return histories.flatMap(({ id }, index) => {
+  const ids = histories.map(({ id }) => id);
+  const today = toDayNumber(dayInIndia(now()));
+  const isOfThese = and(
+    eq(closedScores.commodityId, commodityId),
+    eq(closedScores.ofLevel, ids.includes(LEVEL_SERIES)),
+  );
+
+  const results = byHorizon.map(async ({ horizon, modelled, trial, forecasts }) => {
+    const made = await readCalls(db, commodityId, ids, horizon);
+    const closed = await db
+      .select()
+      .from(closedScores)
+      .where(and(isOfThese, eq(closedScores.horizonDays, horizon)));
+    const score = closed.reduce(addScores, scoreCalls(made, histories, horizon));
+    const method = { commodityId, horizonDays: horizon, modelled, trial, record: score.forecasts > 0 ? score : null };
+    const rows = ids.flatMap((seriesId, index) => {
       const forecast = forecasts[index];
       return forecast
-        ? { ...method, ...forecast, seriesId: id, baseDate: fromDayNumber(forecast.day), basePrice: forecast.price }
+        ? { ...method, ...forecast, seriesId, baseDate: fromDayNumber(forecast.day), basePrice: forecast.price }
         : [];
     });
+    // Once its horizon has come a call can be neither made nor changed, so loading old prices cannot flatter the record.
+    const calls = rows.filter(
+      ({ seriesId, day }) => day + horizon > today && !overlapsAnother(made, seriesId, day, horizon),
+    );
+    return { rows, calls };
   });
+  return Promise.all(results);
 }
 
-async function refreshCommodity({ db, now, transaction }: Platform, worker: Worker, refresh: Refresh): Promise<void> {
+async function refreshCommodity(platform: Platform, worker: Worker, refresh: Refresh): Promise<void> {
+  const { db, transaction } = platform;
   const { commodityId } = refresh;
-  const rows = [
-    ...(await forecastIn(worker, commodityId, await readSeriesHistories(db, commodityId))),
-    ...(await forecastIn(worker, commodityId, [{ id: LEVEL_SERIES, ...(await readLevelHistory(db, commodityId)) }])),
+  const level = { id: LEVEL_SERIES, ...(await readLevelHistory(db, commodityId)) };
+  const results = [
+    ...(await forecastIn(platform, worker, commodityId, await readSeriesHistories(db, commodityId))),
+    ...(await forecastIn(platform, worker, commodityId, [level])),
   ];
-  // Once its horizon has come a call can be neither made nor changed, so loading old prices cannot flatter the record.
-  const today = dayInIndia(now());
-  const calls = rows.filter(({ baseDate, horizonDays }) => addDays(baseDate, horizonDays) > today);
+  const rows = results.flatMap((result) => result.rows);
+  const calls = results.flatMap((result) => result.calls);
 
   await transaction(async (tx) => {
     await lockName(tx, `outlooks ${commodityId}`);

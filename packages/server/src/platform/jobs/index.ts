@@ -51,6 +51,10 @@ export async function openJobQueue(pool: pg.Pool, jobs: Job[], log: Log): Promis
       }
     },
     async startSchedules() {
+      // An earlier release may have scheduled a job that is gone.
+      for (const { name } of await boss.getSchedules()) {
+        if (!jobs.some((job) => job.name === name)) await boss.unschedule(name);
+      }
       for (const { name, schedule } of jobs) {
         if (schedule) await boss.schedule(name, schedule, {}, { tz: INDIA_TIME_ZONE });
       }

@@ -16,9 +16,11 @@ import { DirectionLabel } from '../forecasts/DirectionLabel';
 import { formatRange } from '../forecasts/formatRange';
 
 /** What users really saw counts for more than a trial on the past, so it takes over once there is any. */
-function Faring({ outlook: { record, trial } }: { outlook: Outlook }): ReactElement {
+function Faring({ outlook: { record, trial }, isLevel }: { outlook: Outlook; isLevel: boolean }): ReactElement {
   const t = useT();
-  const { forecasts, inRange, averageMiss, lastPriceMiss } = record ?? trial;
+  const score = record ?? trial;
+  if (!score) return <Text variant="caption">{t('content.outlook.unscored')}</Text>;
+  const { forecasts, inRange, averageMiss, lastPriceMiss } = score;
   const counts = {
     hits: formatNumber(inRange),
     total: formatNumber(forecasts),
@@ -32,7 +34,8 @@ function Faring({ outlook: { record, trial } }: { outlook: Outlook }): ReactElem
       </Text>
       <Text variant="caption">
         {t('content.outlook.inRange', counts)}{' '}
-        {t(misses.miss === misses.baseline ? 'content.outlook.miss' : 'content.outlook.missAgainst', misses)}
+        {t(misses.miss === misses.baseline ? 'content.outlook.miss' : 'content.outlook.missAgainst', misses)}{' '}
+        {t(isLevel ? 'content.outlook.ofLevel' : 'content.outlook.ofMandis')}
       </Text>
     </Stack>
   );
@@ -50,7 +53,13 @@ function OutlookCard({ outlook, isLevel }: { outlook: Outlook; isLevel: boolean 
   return (
     <Card style={[styles.computed, { borderColor: colors.outline }]}>
       <Row wrap justify="space-between">
-        <DirectionLabel direction={outlook.direction} />
+        {outlook.direction === 'flat' ? (
+          <Text variant="label" bold>
+            {t('content.outlook.noDirection')}
+          </Text>
+        ) : (
+          <DirectionLabel direction={outlook.direction} />
+        )}
         <Text variant="micro">{t('content.outlook.for', { day: format.day(outlook.targetDate) })}</Text>
       </Row>
       {hasHorizonPassed(outlook.targetDate, new Date()) && (
@@ -69,7 +78,7 @@ function OutlookCard({ outlook, isLevel }: { outlook: Outlook; isLevel: boolean 
         {t('content.outlook.base', base)} {!outlook.modelled && t('content.outlook.unmodelled')}
       </Text>
       <Divider />
-      <Faring outlook={outlook} />
+      <Faring outlook={outlook} isLevel={isLevel} />
     </Card>
   );
 }

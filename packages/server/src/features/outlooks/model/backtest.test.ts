@@ -9,11 +9,11 @@ import { scoreOf } from './score';
 const FIRST_DAY = 18_000;
 
 /** Mandis that follow one wandering market, each with its own scatter and its days off. */
-function market({ seed, days = 500, scatter = 0, wander = 0.01, drift = 0 }) {
+function market({ seed, days = 500, scatter = 0, wander = 0.01, drift = 0, stormFrom = Infinity }) {
   const random = randomLcg(seed);
   const noise = randomNormal.source(random)();
   let level = Math.log(500_000);
-  const levels = range(days).map(() => (level += drift + wander * noise()));
+  const levels = range(days).map((day) => (level += drift + wander * noise() * (day < stormFrom ? 1 : 3)));
   return range(4).map((mandi) => {
     const reported = range(days).filter(() => random() < 0.7);
     const modal = reported.map((day) => Math.round(Math.exp(levels[day] + mandi / 20 + scatter * noise())));
@@ -40,7 +40,7 @@ test.each([
   const earlier = (all) =>
     backtestCommodity(all, horizon, cut - 50)
       .filter(({ day }) => day <= cut)
-      .map(({ outcome, ...forecast }) => forecast);
+      .map(({ nextPrice, outcome, ...forecast }) => forecast);
 
   const forecasts = earlier(histories);
   expect(forecasts.filter(({ middle, price }) => middle !== price).length).toBeGreaterThan(100);
@@ -73,10 +73,10 @@ test('where nothing can be foreseen, the outlook is the last price', () => {
 });
 
 test.each([
-  ['up', 0.003],
-  ['down', -0.003],
+  ['up', 0.002],
+  ['down', -0.002],
 ])('a steady trend is called %s', (direction, drift) => {
-  const [, month] = forecastLatest(market({ seed: 4, drift, wander: 0.002, scatter: 0.005 }));
+  const [, month] = forecastLatest(market({ seed: 4, days: 1800, drift, wander: 0.002, scatter: 0.005 }));
   expect(month.forecasts.map((forecast) => forecast.direction)).toEqual(Array(4).fill(direction));
 });
 
@@ -84,4 +84,18 @@ test('a price that never moves is forecast not to, and a short history has no ou
   const [{ forecasts }] = forecastLatest(market({ seed: 5, wander: 0 }));
   expect(forecasts[0]).toMatchObject({ low: 500_000, middle: 500_000, high: 500_000 });
   expect(forecastLatest(market({ seed: 5, days: 60 }))).toEqual([]);
+});
+
+test('a quote that will only snap back is given no direction', () => {
+  const forecasts = backtestCommodity(market({ seed: 2, scatter: 0.08, wander: 0.002 }), 7, FIRST_DAY + 300);
+  expect(forecasts.filter(({ middle, price }) => middle > price * 1.05).length).toBeGreaterThan(50);
+  expect(forecasts.filter(({ direction }) => direction !== 'flat')).toEqual([]);
+});
+
+test('the trial owns up to the misses of a sudden storm, and the range then widens to hold it', () => {
+  const [, month] = forecastLatest(market({ seed: 6, days: 800, stormFrom: 680 }));
+  expect(month.trial.inRange / month.trial.forecasts).toBeLessThan(0.75);
+
+  const year = scoreOf(backtestCommodity(market({ seed: 6, days: 1800, stormFrom: 1400 }), 30, FIRST_DAY + 1400));
+  expect(year.inRange / year.forecasts).toBeGreaterThan(0.7);
 });

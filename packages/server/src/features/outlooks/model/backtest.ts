@@ -1,5 +1,6 @@
+import type { Case } from './cases';
+import type { Forecast } from './forecaster';
 import type { History } from './history';
-import type { Judged } from './score';
 
 import { memoize } from 'es-toolkit';
 
@@ -16,16 +17,17 @@ export function backtestCommodity(
   histories: History[],
   horizon: number,
   fromDay: number,
-): (Judged & { day: number })[] {
+): (Forecast & Pick<Case, 'day' | 'price' | 'nextPrice' | 'outcome'>)[] {
   const casebook = openCasebook(prepareCommodity(histories), horizon);
-  const trainedOn = memoize((day: number) => trainForecaster(casebook, day));
+  const trainedOn = memoize((day: number) => trainForecaster(casebook, day, REFIT_EVERY_DAYS));
 
   return casebook.entries
     .filter(({ series, report }) => report >= OUTLOOK_MIN_REPORTS && at(series.days, report) >= fromDay)
     .map(casebook.open)
     .map((known) => {
-      const { day, price, outcome } = known;
+      const { day, price, nextPrice, outcome } = known;
       const forecaster = trainedOn(day - (day % REFIT_EVERY_DAYS)) ?? trainedOn(day);
-      return { day, price, outcome, ...(forecaster?.forecast(known) ?? { low: price, middle: price, high: price }) };
+      const forecast = forecaster?.forecast(known) ?? { low: price, middle: price, high: price, direction: 'flat' };
+      return { day, price, nextPrice, outcome, ...forecast };
     });
 }

@@ -3,7 +3,7 @@ import type { History } from './history';
 import type { MarketIndex } from './marketIndex';
 import type { SeriesReading } from './seriesSignals';
 
-import { memoize } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 
 import { at, OUTCOME_GRACE_DAYS } from './history';
 import { buildMarketIndex } from './marketIndex';
@@ -29,6 +29,8 @@ export interface Situation {
 
 /** A situation and how it turned out. */
 export interface Case extends Situation {
+  /** The report after this one. */
+  nextPrice: Paise;
   outcomeDay: number;
   outcome: Paise;
   move: number;
@@ -91,7 +93,8 @@ export function openCasebook(commodity: Commodity, horizon: number, stride = 1):
   function readCase({ series, report, outcomeReport, outcomeDay }: CaseEntry): Case {
     const { day, price, signals, restlessness } = situation(series, report);
     const outcome = at(series.modal, outcomeReport);
-    return { day, price, signals, restlessness, outcomeDay, outcome, move: Math.log(outcome / price) };
+    const nextPrice = at(series.modal, report + 1);
+    return { day, price, signals, restlessness, nextPrice, outcomeDay, outcome, move: Math.log(outcome / price) };
   }
 
   return {
@@ -100,4 +103,9 @@ export function openCasebook(commodity: Commodity, horizon: number, stride = 1):
     situation,
     open: (entry) => (entry.opened ??= readCase(entry)),
   };
+}
+
+/** Cases of one period overlap in time and move together, so it is periods that count as evidence. */
+export function periodsOf(cases: Case[], horizon: number): Case[][] {
+  return Object.values(groupBy(cases, ({ day }) => Math.floor(day / horizon)));
 }

@@ -12,7 +12,7 @@ import { trainForecaster } from './forecaster';
 export interface LatestForecasts {
   horizon: number;
   modelled: boolean;
-  trial: OutlookScore;
+  trial: OutlookScore | null;
   /** One for each history, in their order; null where it is too short. */
   forecasts: ((Forecast & { day: number; price: Paise }) | null)[];
 }
@@ -37,6 +37,6 @@ export function forecastLatest(histories: History[]): LatestForecasts[] {
       const latest = casebook.situation(series, series.days.length - 1);
       return { day: latest.day, price: latest.price, ...forecaster.forecast(latest) };
     });
-    return { horizon, modelled: forecaster.modelled, trial: forecaster.trial, forecasts };
+    return { horizon, modelled: forecaster.modelled, trial: forecaster.scoreTrial(), forecasts };
   });
 }

@@ -3,7 +3,7 @@ import type { OutlookRecord, OutlookScore } from '@tarazu/domain/outlooks';
 
 import { sumBy } from 'es-toolkit';
 
-import { nearestPaise, toRupees } from '@tarazu/domain/money';
+import { addPaise, nearestPaise, toRupees } from '@tarazu/domain/money';
 
 export interface Judged {
   /** The last price when the forecast was made. */
@@ -22,6 +22,15 @@ export function scoreOf(judged: Judged[]): OutlookScore {
     inRange: judged.filter(({ low, high, outcome }) => low <= outcome && outcome <= high).length,
     miss: missOf('middle'),
     lastPriceMiss: missOf('price'),
+  };
+}
+
+export function addScores(one: OutlookScore, other: OutlookScore): OutlookScore {
+  return {
+    forecasts: one.forecasts + other.forecasts,
+    inRange: one.inRange + other.inRange,
+    miss: addPaise(one.miss, other.miss),
+    lastPriceMiss: addPaise(one.lastPriceMiss, other.lastPriceMiss),
   };
 }
 

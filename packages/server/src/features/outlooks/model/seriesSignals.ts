@@ -7,6 +7,7 @@ import { at, medianOf, upTo } from './history';
 
 const RECENT_STEPS = 20;
 const HABIT_STEPS = 60;
+const ORDINARY_GAP = 0.1;
 /** A min or max further off than this is more likely a typing slip than news. */
 const MAX_BAND_SHIFT = 0.5;
 
@@ -74,6 +75,8 @@ export function seriesReader(
         // Where several of the gaps agree.
         medianOf([0, own5, market20]),
         medianOf([own(3), own(10), market5, market20, market60]),
+        // A large gap closes faster than in proportion.
+        ...[market20, market60].map((gap) => gap - clamp(gap, -ORDINARY_GAP, ORDINARY_GAP)),
         bandShift(min),
         bandShift(max),
       ],
