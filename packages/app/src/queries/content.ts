@@ -30,9 +30,12 @@ export function refreshContent(): Promise<void> {
 
 /** It holds an id, and posting an id that exists edits it. */
 export async function saveWriting(writing: NewPost | NewAnalysis): Promise<void> {
-  if ('kind' in writing) await api.analyses.$post({ json: newAnalysisSchema.encode(writing) });
-  else await api.news.$post({ json: writing });
-  void refreshContent();
+  const saving =
+    'kind' in writing
+      ? api.analyses.$post({ json: newAnalysisSchema.encode(writing) })
+      : api.news.$post({ json: writing });
+  // After a refusal too, since the editor then shows what a colleague has saved.
+  await saving.finally(() => void refreshContent());
 }
 
 export const togglePublished = write([[CONTENT]], (saved: Post | Analysis): Promise<unknown> =>

@@ -6,7 +6,7 @@ import { idField, pageQuerySchema, priceField, rupeesSchema } from '../input';
 import { rule } from '../messages';
 import { UNITS } from '../units';
 import { FORECAST_DIRECTIONS, MAX_HORIZON_DAYS } from './forecastRules';
-import { publishedShape, senderIdShape, teaserSchema, writingSchema } from './writing';
+import { publishedShape, sendingShape, teaserSchema, writingSchema } from './writing';
 
 export const ANALYSIS_KINDS = ['fundamental', 'forecast'] as const;
 export type AnalysisKind = (typeof ANALYSIS_KINDS)[number];
@@ -31,10 +31,10 @@ export function isRangeInOrder(call: { forecastLow: Paise; forecastHigh: Paise }
   return call.forecastLow <= call.forecastHigh;
 }
 
-export const newNoteSchema = analysisFields.extend({ ...senderIdShape, kind: z.literal('fundamental') });
+export const newNoteSchema = analysisFields.extend({ ...sendingShape, kind: z.literal('fundamental') });
 
 export const newForecastSchema = analysisFields
-  .extend({ ...senderIdShape, ...callSchema.shape, kind: z.literal('forecast') })
+  .extend({ ...sendingShape, ...callSchema.shape, kind: z.literal('forecast') })
   .refine(isRangeInOrder, { ...rule('forecast_range_reversed'), path: ['forecastHigh'] });
 
 export const newAnalysisSchema = z.discriminatedUnion('kind', [newNoteSchema, newForecastSchema]);

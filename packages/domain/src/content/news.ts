@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { LANGUAGES } from '../format';
 import { pageQuerySchema } from '../input';
-import { publishedShape, senderIdShape, teaserSchema, writingSchema } from './writing';
+import { publishedShape, sendingShape, teaserSchema, writingSchema } from './writing';
 
 export const NEWS_CATEGORIES = ['updates', 'policy', 'sentiment'] as const;
 export type NewsCategory = (typeof NEWS_CATEGORIES)[number];
@@ -10,7 +10,7 @@ export type NewsCategory = (typeof NEWS_CATEGORIES)[number];
 const category = z.enum(NEWS_CATEGORIES);
 const postFields = writingSchema.extend({ category });
 
-export const newPostSchema = postFields.extend(senderIdShape);
+export const newPostSchema = postFields.extend(sendingShape);
 export type NewPost = z.infer<typeof newPostSchema>;
 
 export const postChangeSchema = postFields.partial().extend(publishedShape);

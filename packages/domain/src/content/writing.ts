@@ -13,8 +13,12 @@ export const writingSchema = z.object({
   body: textField(MAX_BODY_LENGTH).min(1),
 });
 
-/** Chosen by the sender, so that sending again after a lost reply publishes nothing twice. */
-export const senderIdShape = { id: idField.optional() };
+export const sendingShape = {
+  /** Chosen by the sender, so that sending again after a lost reply publishes nothing twice. */
+  id: idField.optional(),
+  /** The `editedAt` that the sender last saw. If there is a later edit, this one is refused. */
+  seenEditedAt: z.iso.datetime().nullish(),
+};
 
 export const publishedShape = { published: z.boolean().optional() };
 

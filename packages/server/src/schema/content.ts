@@ -45,7 +45,6 @@ export const analyses = pgTable(
     horizonDays: integer(),
     dueOn: date(),
     startLevel: paiseColumn(),
-    // A forecast's score is written once, so a later correction of prices does not rewrite the record.
     endLevel: paiseColumn(),
     inRange: boolean(),
     actualDirection: text({ enum: FORECAST_DIRECTIONS }),

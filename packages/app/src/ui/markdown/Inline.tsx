@@ -1,9 +1,10 @@
-import type { MarkedToken, Token } from 'marked';
+import type { MarkedToken, Token } from '@tarazu/domain/markdown';
 import type { ReactNode } from 'react';
 
-import { noop, unescape } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { Linking, Text } from 'react-native';
 
+import { decodeEntities } from '@tarazu/domain/markdown';
 import { makeStyles } from '../theme';
 
 const OPENABLE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
@@ -26,7 +27,7 @@ function Span({ token }: { token: MarkedToken }): ReactNode {
     case 'link':
       if (!OPENABLE_LINK.test(token.href)) return token.raw;
       return (
-        <Text role="link" onPress={() => Linking.openURL(token.href).catch(noop)} style={styles.link}>
+        <Text role="link" onPress={() => Linking.openURL(decodeEntities(token.href)).catch(noop)} style={styles.link}>
           {token.text ? <Inline tokens={token.tokens} /> : token.href}
         </Text>
       );
@@ -35,7 +36,7 @@ function Span({ token }: { token: MarkedToken }): ReactNode {
     case 'escape':
       return token.text;
     case 'text':
-      return unescape(token.text);
+      return decodeEntities(token.text);
     default:
       return token.raw;
   }

@@ -1,11 +1,11 @@
-import type { MarkedToken, Token, Tokens } from 'marked';
+import type { MarkedToken, Token, Tokens } from '@tarazu/domain/markdown';
 import type { ReactElement, ReactNode } from 'react';
 
 import { memo } from 'react';
 import { attempt } from 'es-toolkit';
-import { Lexer } from 'marked';
 import { ScrollView, View } from 'react-native';
 
+import { readMarkdown } from '@tarazu/domain/markdown';
 import { Divider, Row, Stack } from '../layout/Stack';
 import { Text } from '../Text';
 import { makeStyles, radius, space } from '../theme';
@@ -105,7 +105,7 @@ function Blocks({ tokens, depth }: { tokens: Token[]; depth: number }): ReactEle
  */
 export const Markdown = memo(function Markdown({ text }: { text: string }) {
   // The lexer overflows the stack on thousands of nested marks.
-  const [, tokens] = attempt(() => Lexer.lex(text, { gfm: true, breaks: true }));
+  const [, tokens] = attempt(() => readMarkdown(text));
   return tokens ? <Blocks tokens={tokens} depth={0} /> : <Text>{text}</Text>;
 });
 

@@ -33,3 +33,11 @@ test.each([
 test.each([50, 10_000])('%d nested quotes still show their words', (depth) => {
   expect(render(<Markdown text={`${'>'.repeat(depth)} chana`} />).container.textContent).toContain('chana');
 });
+
+test.each([
+  ['Between ₹5,000~5,200 and ₹6,000~6,100', 'Between ₹5,000~5,200 and ₹6,000~6,100'],
+  ['~~₹5,000~~ ₹5,100', '₹5,000 ₹5,100'],
+  ['&#8377;5,600 &ndash; 12&deg; &amp;amp; M&M', '₹5,600 – 12° &amp; M&M'],
+])('%s reads as %s', (text, shown) => {
+  expect(render(<Markdown text={text} />).container.textContent).toBe(shown);
+});

@@ -66,3 +66,18 @@ test.each([
   const user = await server.addUser({ staffRole });
   expect((await user.request('POST', '/news', { ...post, ...fields })).body).toMatchObject(refusal);
 });
+
+test('the second of two staff who edit one post is warned, and wipes out nothing unseen', async () => {
+  const [first, second] = [
+    await server.addUser({ staffRole: 'analyst' }),
+    await server.addUser({ staffRole: 'admin' }),
+  ];
+  const { id } = await first.post('/news', post);
+  const edit = (title, seenEditedAt) => ({ ...post, id, title, seenEditedAt });
+  const { editedAt } = await first.post('/news', edit('First', null));
+  await first.post('/news', edit('First', null));
+
+  expect((await second.request('POST', '/news', edit('Second', null))).body.code).toBe('edited_meanwhile');
+  expect((await second.get(`/news/${id}`)).title).toBe('First');
+  expect((await second.post('/news', edit('Second', editedAt))).title).toBe('Second');
+});

@@ -20,7 +20,7 @@ import { onlyRow } from '#platform/db';
 import { pagedByTime } from '#platform/http';
 import { newsPosts } from '#schema/content';
 import { summarise } from './summary';
-import { alterations, deedOf, revision, toTeaser, toTeaserPage } from './writing';
+import { alterations, deedOf, refuseIfEditedSince, revision, toTeaser, toTeaserPage } from './writing';
 
 const teaserColumns = omit(getTableColumns(newsPosts), ['body']);
 
@@ -81,13 +81,20 @@ export async function getPost(db: Database, id: string, reader: Caller): Promise
   return toPost(orNotFound(row));
 }
 
-export function changePost(platform: Platform, editor: Caller, id: string, change: PostChange): Promise<Post> {
+export function changePost(
+  platform: Platform,
+  editor: Caller,
+  id: string,
+  change: PostChange,
+  seenEditedAt?: string | null,
+): Promise<Post> {
   const now = platform.now();
   return platform.transaction(async (tx) => {
     const [found] = await tx.select().from(newsPosts).where(eq(newsPosts.id, id)).for('update');
     const stored = orNotFound(found);
     const altered = alterations(stored, change);
     if (Object.keys(altered).length === 0) return toPost(stored);
+    refuseIfEditedSince(stored, seenEditedAt);
 
     await recordStaffAction(tx, { action: `news_${deedOf(altered)}`, actorId: editor.id, at: now, newsPostId: id });
     return toPost(
@@ -100,7 +107,7 @@ export function changePost(platform: Platform, editor: Caller, id: string, chang
 export async function publishPost(
   platform: Platform,
   author: Caller,
-  { id = randomUUID(), ...post }: NewPost,
+  { id = randomUUID(), seenEditedAt, ...post }: NewPost,
 ): Promise<Post> {
   const now = platform.now();
   const created = await platform.transaction(async (tx) => {
@@ -112,5 +119,5 @@ export async function publishPost(
     if (row) await recordStaffAction(tx, { action: 'news_published', actorId: author.id, at: now, newsPostId: id });
     return row;
   });
-  return created ? toPost(created) : changePost(platform, author, id, post);
+  return created ? toPost(created) : changePost(platform, author, id, post, seenEditedAt);
 }

@@ -24,7 +24,7 @@ type TeaserRow = Omit<AnalysisRow, 'body'>;
 type CallColumn = CallField | 'unit' | 'dueOn';
 export type ForecastRow = TeaserRow & { [Column in CallColumn]: NonNullable<AnalysisRow[Column]> };
 
-const teaserColumns = omit(getTableColumns(analyses), ['body']);
+export const teaserColumns = omit(getTableColumns(analyses), ['body']);
 
 // An unpublished forecast loses its words and keeps its figures, so that withdrawing one cannot hide a miss.
 const VISIBLE = { readers: or(eq(analyses.published, true), eq(analyses.kind, 'forecast')), staff: undefined };

@@ -1,54 +1,65 @@
 import type { TrackRecord } from '@tarazu/domain/content';
+import type { Day } from '@tarazu/domain/days';
+import type { Paise } from '@tarazu/domain/money';
 import type { SQL } from 'drizzle-orm';
 import type { Platform } from '#platform';
 import type { Job } from '#platform/jobs';
 import type { ForecastRow } from './readAnalyses';
 
 import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { isEqual, zip } from 'es-toolkit';
 
 import { scoreForecast } from '@tarazu/domain/content';
 import { addDays, dayInIndia } from '@tarazu/domain/days';
 import { levelHistory, levelsOn } from '#features/prices';
 import { onlyRow, roundHalfUp } from '#platform/db';
 import { analyses } from '#schema/content';
-import { isForecast, isPastHorizon } from './readAnalyses';
+import { isForecast, isPastHorizon, teaserColumns } from './readAnalyses';
 
 /** A day's prices are often loaded late, and on a holiday there are none. */
 const DAYS_TO_WAIT_FOR_PRICES = 3;
 
-async function scoreIfPriced({ db, now }: Platform, forecast: ForecastRow): Promise<void> {
-  const { commodityId, dueOn } = forecast;
-  const publishedOn = dayInIndia(forecast.publishedAt);
+type Score = Pick<ForecastRow, 'startLevel' | 'endLevel' | 'inRange' | 'actualDirection'>;
+
+function isScorable({ publishedAt, dueOn }: ForecastRow, pricedDays: Day[], today: Day): boolean {
   const lastDayToWait = addDays(dueOn, DAYS_TO_WAIT_FOR_PRICES);
-
+  const publishedOn = dayInIndia(publishedAt);
   // A level lingers for six days, so without a price after publication a short forecast would be judged by its own start.
-  const priced = await levelHistory(db, commodityId, { from: addDays(publishedOn, 1), to: lastDayToWait });
-  const hasNewPrices = priced.some(({ date }) => date <= dueOn);
-  const isDueDayLoaded = priced.some(({ date }) => date >= dueOn) || dayInIndia(now()) > lastDayToWait;
-  if (!hasNewPrices || !isDueDayLoaded) return;
-
-  const [levelThen = null, endLevel] = await levelsOn(
-    db,
-    [publishedOn, dueOn].map((date) => ({ commodityId, date })),
-  );
-  if (!endLevel) return;
-  const startLevel = forecast.startLevel ?? levelThen;
-  const score = scoreForecast({ low: forecast.forecastLow, high: forecast.forecastHigh }, startLevel, endLevel);
-  await db
-    .update(analyses)
-    .set({ startLevel, endLevel, ...score })
-    .where(and(eq(analyses.id, forecast.id), isNull(analyses.endLevel)));
+  const priced = pricedDays.filter((day) => day > publishedOn && day <= lastDayToWait);
+  const isDueDayLoaded = priced.some((day) => day >= dueOn) || today > lastDayToWait;
+  return dueOn < today && isDueDayLoaded && priced.some((day) => day <= dueOn);
 }
 
+async function rescore({ db, now }: Platform, commodityId: string): Promise<void> {
+  const forecasts = await db.select(teaserColumns).from(analyses).where(eq(analyses.commodityId, commodityId));
+  const pricedDays = (await levelHistory(db, commodityId)).map(({ date }) => date);
+  const calls = forecasts.filter(isForecast);
+  const levelsAt = (dayOf: (forecast: ForecastRow) => Day): Promise<(Paise | null)[]> =>
+    levelsOn(
+      db,
+      calls.map((forecast) => ({ commodityId, date: dayOf(forecast) })),
+    );
+  const starts = await levelsAt(({ publishedAt }) => dayInIndia(publishedAt));
+  const ends = await levelsAt(({ dueOn }) => dueOn);
+
+  for (const [forecast, startLevel, endLevel] of zip(calls, starts, ends)) {
+    const range = { low: forecast.forecastLow, high: forecast.forecastHigh };
+    const score: Score =
+      endLevel && isScorable(forecast, pricedDays, dayInIndia(now()))
+        ? { startLevel, endLevel, ...scoreForecast(range, startLevel, endLevel) }
+        : { startLevel, endLevel: null, inRange: null, actualDirection: null };
+    if (!isEqual({ ...forecast, ...score }, forecast))
+      await db.update(analyses).set(score).where(eq(analyses.id, forecast.id));
+  }
+}
+
+/** Scores every forecast afresh, so that a price that is loaded late, corrected or undone moves its score too. */
 export const scoreForecastsJob: Job = {
   name: 'score-forecasts',
-  schedule: '5 * * * *',
+  schedule: '*/5 * * * *',
   async run(platform) {
-    const due = await platform.db
-      .select()
-      .from(analyses)
-      .where(and(isPastHorizon(platform.now()), isNull(analyses.endLevel)));
-    for (const forecast of due.filter(isForecast)) await scoreIfPriced(platform, forecast);
+    const subjects = platform.db.selectDistinct({ id: analyses.commodityId }).from(analyses);
+    for (const { id } of await subjects.where(eq(analyses.kind, 'forecast'))) await rescore(platform, id);
   },
 };
 

@@ -1,7 +1,6 @@
-import type { MarkedToken, Token } from 'marked';
+import type { MarkedToken, Token } from '@tarazu/domain/markdown';
 
-import { unescape } from 'es-toolkit';
-import { Lexer } from 'marked';
+import { decodeEntities, readMarkdown } from '@tarazu/domain/markdown';
 
 const SUMMARY_LENGTH = 180;
 
@@ -15,7 +14,7 @@ function wordsOf(tokens: Token[] = []): string {
       if (['heading', 'table', 'hr', 'def', 'br', 'space'].includes(token.type)) return ' ';
       if (token.type === 'paragraph') return `${wordsOf(token.tokens)} `;
       if ('tokens' in token && token.tokens) return wordsOf(token.tokens);
-      return 'text' in token ? unescape(token.text) : '';
+      return 'text' in token ? decodeEntities(token.text) : '';
     })
     .join('');
 }
@@ -27,7 +26,7 @@ function cut(text: string, length: number): string {
 
 /** A Markdown body's opening words as plain text. */
 export function summarise(body: string): string {
-  const words = wordsOf(Lexer.lex(cut(body, OPENING_LENGTH)))
+  const words = wordsOf(readMarkdown(cut(body, OPENING_LENGTH)))
     .replace(/\s+/g, ' ')
     .trim();
   const opening = cut(words, SUMMARY_LENGTH);

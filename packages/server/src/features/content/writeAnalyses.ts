@@ -26,7 +26,7 @@ import { onlyRow } from '#platform/db';
 import { analyses } from '#schema/content';
 import { isForecast, toAnalysis } from './readAnalyses';
 import { summarise } from './summary';
-import { alterations, deedOf, revision } from './writing';
+import { alterations, deedOf, refuseIfEditedSince, revision } from './writing';
 
 type Subject = Pick<AnalysisRow, 'commodityId' | 'publishedAt'> & { horizonDays?: number | null };
 
@@ -60,6 +60,7 @@ export function changeAnalysis(
   editor: Caller,
   id: string,
   change: AnalysisChange,
+  seenEditedAt?: string | null,
 ): Promise<Analysis> {
   const now = platform.now();
   return platform.transaction(async (tx) => {
@@ -67,6 +68,7 @@ export function changeAnalysis(
     const stored = orNotFound(found);
     const altered = alterations(stored, change);
     if (Object.keys(altered).length === 0) return toAnalysis(stored, now);
+    refuseIfEditedSince(stored, seenEditedAt);
     checkAlterations(stored, altered, now);
 
     const grounds = altered.commodityId || altered.horizonDays ? await groundsOf(tx, { ...stored, ...altered }) : {};
@@ -87,7 +89,7 @@ export function changeAnalysis(
 export async function publishAnalysis(
   platform: Platform,
   author: Caller,
-  { id = randomUUID(), kind, ...fields }: NewAnalysis,
+  { id = randomUUID(), kind, seenEditedAt, ...fields }: NewAnalysis,
 ): Promise<Analysis> {
   const now = platform.now();
   const created = await platform.transaction(async (tx) => {
@@ -101,5 +103,5 @@ export async function publishAnalysis(
     if (row) await recordStaffAction(tx, { action: 'analysis_published', actorId: author.id, at: now, commodityId });
     return row;
   });
-  return created ? toAnalysis(created, now) : changeAnalysis(platform, author, id, fields);
+  return created ? toAnalysis(created, now) : changeAnalysis(platform, author, id, fields, seenEditedAt);
 }

@@ -4,6 +4,7 @@ import type { AnalysisRow, PostRow } from '#schema/content';
 
 import { pickBy } from 'es-toolkit';
 
+import { Refusal } from '@tarazu/domain/messages';
 import { toPage } from '#platform/http';
 import { summarise } from './summary';
 
@@ -28,6 +29,11 @@ export function toTeaser({ id, language, title, summary, published, publishedAt,
 /** The fields that a change really alters. An editor sends them all, altered or not. */
 export function alterations<Edit extends object>(stored: Record<keyof Edit, unknown>, change: Edit): Partial<Edit> {
   return pickBy(change, (value, name) => value !== undefined && value !== stored[name as keyof Edit]);
+}
+
+export function refuseIfEditedSince({ editedAt }: WritingRow, seen: string | null | undefined): void {
+  if (seen === undefined || !editedAt) return;
+  if (!seen || editedAt > new Date(seen)) throw new Refusal('conflict', 'edited_meanwhile');
 }
 
 /** What to store for those alterations. Readers are told of an edit, and not of a spell out of view. */

@@ -6,8 +6,9 @@ import type { Query } from '#api';
 import type { Form } from '#ui';
 import type { WritingValues } from './WritingFields';
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import { perform } from '#api';
 import { useLanguage, useT } from '#i18n';
 import { newId } from '#platform/ids';
 import { saveWriting, togglePublished } from '#queries/content';
@@ -15,6 +16,7 @@ import { router } from '#state';
 import {
   Button,
   Card,
+  confirm,
   Notice,
   QueryView,
   Row,
@@ -29,6 +31,7 @@ import {
   useIsWide,
   useLeaveGuard,
 } from '#ui';
+import { Markdown } from '#ui/markdown';
 import { Preview, WritingFields } from './WritingFields';
 
 type Saved = Post | Analysis;
@@ -50,28 +53,52 @@ export function WithSaved<Item>({
   );
 }
 
-/** `initial` is what is saved already, or what a new one starts with. */
+type EditorForm<Values extends WritingValues, Output> = Form<Values, Output> & {
+  /** Saves what is typed, and then shows it to readers again. */
+  republish(): Promise<void>;
+  isOvertaken: boolean;
+};
+
+/** `initial` is what a new one starts with. */
 export function useEditorForm<Values extends WritingValues & { id?: string }, Output extends NewPost | NewAnalysis>(
   schema: z.ZodType<Output, Values>,
+  saved: Saved | undefined,
   initial: NoInfer<Partial<Values>>,
-): Form<Values, Output> {
+): EditorForm<Values, Output> {
   const t = useT();
   const language = useLanguage();
   const [id] = useState(newId);
+  const [opened] = useState(saved);
+  const isRepublishing = useRef(false);
+  const isOvertaken = saved?.editedAt !== opened?.editedAt;
+  const replacing = {
+    title: t('content.editor.replaceTitle'),
+    message: t('content.editor.replaceMessage'),
+    confirmLabel: t('content.editor.replace'),
+    danger: true,
+  };
   const form = useForm({
     schema,
-    defaultValues: { id, language, title: '', body: '', ...initial } as DefaultValues<Values>,
+    defaultValues: { id, language, title: '', body: '', ...initial, ...saved } as DefaultValues<Values>,
     async onSubmit(values) {
-      await saveWriting(values);
-      toast.success(t(initial.id ? 'common.saved' : 'content.staff.published'));
+      if (isOvertaken && !(await confirm(replacing))) return;
+      await saveWriting({ ...values, seenEditedAt: saved?.editedAt });
+      if (saved && isRepublishing.current) await perform(togglePublished, saved);
+      toast.success(t(saved && !isRepublishing.current ? 'common.saved' : 'content.staff.published'));
       router.back();
     },
   });
   useLeaveGuard(form);
-  return form;
+
+  async function republish(): Promise<void> {
+    isRepublishing.current = true;
+    await form.submit();
+    isRepublishing.current = false;
+  }
+  return Object.assign(form, { republish, isOvertaken: isOvertaken && !form.formState.isSubmitting });
 }
 
-function PublishingButton({ saved }: { saved: Saved }): ReactElement {
+function PublishingButton({ saved, onRepublish }: { saved: Saved; onRepublish: () => unknown }): ReactElement {
   const t = useT();
   const question = {
     title: t('content.editor.unpublishTitle'),
@@ -79,25 +106,21 @@ function PublishingButton({ saved }: { saved: Saved }): ReactElement {
     confirmLabel: t('content.editor.unpublish'),
     danger: true,
   };
-  const toggle = useAction({
-    ...togglePublished,
-    ask: saved.published ? () => question : undefined,
-    success: t(saved.published ? 'content.staff.unpublished' : 'content.staff.published'),
-  });
+  const unpublish = useAction({ ...togglePublished, ask: () => question, success: t('content.staff.unpublished') });
 
   return (
     <Button
       variant="plain"
       compact
       label={t(saved.published ? 'content.editor.unpublish' : 'content.editor.publishAgain')}
-      busy={toggle.isPending}
-      onPress={() => toggle.mutate(saved)}
+      busy={unpublish.isPending}
+      onPress={saved.published ? () => unpublish.mutate(saved) : onRepublish}
     />
   );
 }
 
 interface EditorProps<Values extends WritingValues, Output> {
-  form: Form<Values, Output>;
+  form: EditorForm<Values, Output>;
   saved: Saved | undefined;
   /** The fields above the language, title and text. */
   children: ReactNode;
@@ -115,7 +138,7 @@ export function Editor<Values extends WritingValues, Output>({
       padded
       width="wide"
       title={saved && t('common.edit')}
-      actions={saved && <PublishingButton saved={saved} />}
+      actions={saved && <PublishingButton saved={saved} onRepublish={form.republish} />}
       footer={
         <SubmitButton
           form={form}
@@ -130,6 +153,13 @@ export function Editor<Values extends WritingValues, Output>({
           icon="eye-off"
           message={t('dueOn' in saved ? 'content.forecast.withdrawnNotice' : 'content.onlyStaffSee')}
         />
+      )}
+      {saved && form.isOvertaken && (
+        <Card>
+          <Notice kind="warning" message={t('content.editor.overtaken')} />
+          <Text variant="heading">{saved.title}</Text>
+          <Markdown text={saved.body} />
+        </Card>
       )}
       <Row gap="xl" align="stretch">
         <Stack gap="lg" grow>

@@ -16,7 +16,7 @@ import { Editor, useEditorForm, WithSaved } from './Editor';
 function ForecastEditor({ saved, commodityId }: { saved?: Forecast; commodityId?: string }): ReactElement {
   const t = useT();
   const commodityName = useCommodityName();
-  const form = useEditorForm(newForecastSchema, saved ?? { kind: 'forecast', commodityId, horizonDays: 7 });
+  const form = useEditorForm(newForecastSchema, saved, { kind: 'forecast', commodityId, horizonDays: 7 });
   // If the figures lock while they are being changed, the fields stay, so that they can be put back.
   const [wasLocked] = useState(saved?.callLocked);
   return (

@@ -8,7 +8,7 @@ import { useAnalysis } from '#queries/content';
 import { Editor, useEditorForm, WithSaved } from './Editor';
 
 function NoteEditor({ saved, commodityId }: { saved?: Analysis; commodityId?: string }): ReactElement {
-  const form = useEditorForm(newNoteSchema, { commodityId, ...saved, kind: 'fundamental' });
+  const form = useEditorForm(newNoteSchema, saved, { commodityId, kind: 'fundamental' });
   return (
     <Editor form={form} saved={saved}>
       <CommodityField form={form} name="commodityId" />

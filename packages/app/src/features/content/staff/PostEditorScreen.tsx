@@ -10,7 +10,7 @@ import { Editor, useEditorForm, WithSaved } from './Editor';
 
 function PostEditor({ saved }: { saved: Post | undefined }): ReactElement {
   const t = useT();
-  const form = useEditorForm(newPostSchema, saved ?? { category: 'updates' });
+  const form = useEditorForm(newPostSchema, saved, { category: 'updates' });
   return (
     <Editor form={form} saved={saved}>
       <ChoiceField
