@@ -4,7 +4,7 @@ import { brotliCompressSync } from 'node:zlib';
 import { memoize, noop, sumBy } from 'es-toolkit';
 
 import { LOCALES } from '@tarazu/domain/format';
-import { expect, test } from './support';
+import { expect, expectAccessible, test } from './support';
 
 const post = { category: 'policy', language: 'en', title: 'Stock limit eased', body: 'Mills may hold more.' };
 
@@ -35,11 +35,13 @@ for (const [screen, names, kilobytes] of [
 test('Sign-in and the price list open in Hindi with no other files than their own', async ({ open, server }) => {
   for (const user of [undefined, await server.addUser()]) {
     const page = await open({ user, language: 'hi', path: 'icon.svg' });
-    const own = `index|rolldown-runtime|common|hi|${user ? 'home' : 'signIn|forms|schemas'}`;
+    const own = `firstVisit|index|rolldown-runtime|common|hi|${user ? 'home' : 'signIn|forms|schemas'}`;
     await page.route(new RegExp(`/assets/(?!(${own})-.{8}\\.js)`), noop);
     await page.goto('');
     const { accounts, prices } = await LOCALES.hi.texts.opening();
     await expect(user ? page.getByLabel(prices.search) : page.getByText(accounts.tagline)).toBeVisible();
+    // A text that is not among the opening ones would leave a control with no name.
+    await expectAccessible(page);
   }
 });
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
+import { preloadFirstVisit } from './web/firstVisit.mts';
 import { reactNativeWeb } from './web/reactNativeWeb.mts';
 
 const LARGE_PACKAGES = /node_modules\/pdfjs-dist\//;
@@ -49,7 +50,7 @@ const offlineCopy = VitePWA({
 export default defineConfig({
   root: path.join(import.meta.dirname, 'web'),
   base: '/app/',
-  plugins: [reactNativeWeb(), offlineCopy],
+  plugins: [reactNativeWeb(), preloadFirstVisit(), offlineCopy],
   build: {
     outDir: '../dist',
     emptyOutDir: true,
