@@ -163,7 +163,7 @@ test('check 8: a watcher gets a push and sees the new price, also offline', asyn
   await expect(page.getByRole('switch', { name: 'Watch' })).toBeChecked();
 });
 
-test('a bargain over part of a trade: a changed offer is not accepted unseen, and the rest is listed again', async ({
+test('a bargain over part of a trade: a changed offer is not accepted unseen, and the rest stays listed', async ({
   open,
   server,
 }) => {
@@ -194,17 +194,18 @@ test('a bargain over part of a trade: a changed offer is not accepted unseen, an
   expect(await buyer.get(`/negotiations/${negotiationId}`)).toMatchObject({ status: 'active' });
 
   await expect(button(page, 'Accept')).not.toHaveAttribute('aria-busy', 'true');
-  await confirmed(page, 'Accept', 'Agree deal');
-  await button(page, 'List the remaining 70 qtl').click();
-  await button(page, 'Post trade').click();
-  await expect(screen(page)).toContainText(/Open.*₹5,600.*70 qtl.*Moisture8%/);
+  await confirmed(page, 'Accept', 'Keep the other 70 qtl listed');
+  await expect(sheet(page)).toContainText('The other 70 qtl stays in the market');
+  await button(page, 'Agree deal').click();
+  await button(page, 'Part of a larger trade').click();
+  await expect(screen(page)).toContainText(/₹5,600.*Still open70 qtl.*Moisture8%/);
   await confirmed(page, 'Close trade');
   await expect(button(page, 'List again')).toBeVisible();
 
-  await button(page, 'Back').click();
+  await button(page, /30 qtl × ₹5,300/).click();
   await expect(button(page, 'Add to books')).toBeVisible();
-  await expect(button(page, 'List the remaining 70 qtl')).toBeHidden();
-  await buyer.post(`/trades/${trade.id}/cancellation`);
+  const { tradeId: partId } = await buyer.get(`/negotiations/${negotiationId}`);
+  await buyer.post(`/trades/${partId}/cancellation`);
   await confirmed(page, 'Cancel deal');
   await expect(screen(page)).toContainText('This deal was cancelled');
 });

@@ -34,7 +34,7 @@ test('check 11: Profile has a Corporate Panel entry only while the user is in an
   await tap(buyer, 'Accept');
   await tapInSheet(buyer, 'Join');
   await expect(buyer.getByRole('heading', { name: '2 members' })).toBeVisible();
-  await expect(buyer.getByRole('radio')).toHaveText(['Volume', 'Trades', 'Members']);
+  await expect(buyer.getByRole('radio')).toHaveText(['Volume', 'Position', 'Trades', 'Members']);
 
   await expect(head.getByRole('heading', { name: '2 members' })).toBeVisible();
   await tap(head, 'More options');

@@ -3,6 +3,7 @@ import type { SampleContext, SampleStep } from './context';
 
 import { sampleBooks } from './books';
 import { sampleContent } from './content';
+import { sampleDeliveries } from './deliveries';
 import { sampleImports } from './imports';
 import { sampleModeration } from './moderation';
 import { sampleOrganisation } from './organisations';
@@ -18,6 +19,7 @@ const STEPS: SampleStep[] = [
   sampleImports,
   sampleContent,
   sampleOrganisation,
+  sampleDeliveries,
   sampleTrades,
   sampleBooks,
   sampleOutlooks,

@@ -29,6 +29,7 @@ export async function everyScreen({
   );
   const documented = trades.find(({ documents }) => documents.length > 0);
   const deals = (await Promise.all(DEAL_STAGES.map((stage) => list(trader, `/my-deals?stage=${stage}`)))).flat();
+  const withTrucks = await trader.get(`/trades/${deals.find(({ turn }) => turn === 'answer_truck').trade.id}`);
 
   const samples: Record<string, (user: TestUser, screen: string) => unknown> = {
     userId: () => broker.id,
@@ -42,7 +43,9 @@ export async function everyScreen({
     saudaId: (user) => firstId(user, '/saudas'),
     fileKey: () => documented.documents[0].fileKey,
     negotiationId: () => deals.find(({ negotiation }) => negotiation).negotiation.id,
+    truckId: () => withTrucks.deal.trucks.at(-1).id,
     tradeId(_user, screen) {
+      if (screen.includes('truck')) return withTrucks.id;
       if (screen.endsWith('/edit')) return trades.find(({ ownerId }) => ownerId === trader.id).id;
       return /rate$|^books/.test(screen)
         ? deals.find(({ trade }) => trade.status === 'completed').trade.id

@@ -34,7 +34,10 @@ beforeAll(async () => {
   }
 }, 120_000);
 
-test.each(Object.entries(values))('the %s that 0.1.0 left on a device is still there', (name, value) => {
+// Which remainders a device had listed again means nothing now that the server keeps a trade's remainder.
+const { relistedTrades: _, ...inUse } = values;
+
+test.each(Object.entries(inUse))('the %s that 0.1.0 left on a device is still there', (name, value) => {
   expect({ value: stores.get(name).get() }).toMatchObject({ value });
 });
 

@@ -96,8 +96,12 @@ export function takeTradeStep(id: string, step: TradeStep): Write {
   return write([tradeKey(id)], () => json(STEPS[step]({ param: { id } })).then(showTrade));
 }
 
-export async function attachDocument(tradeId: string, request: Omit<Upload, 'path' | 'token'>): Promise<void> {
-  const document = await upload<TradeDocument>({ ...request, path: `/trades/${tradeId}/documents` });
+export async function attachDocument(
+  tradeId: string,
+  { truckId, ...request }: Omit<Upload, 'path' | 'token'> & { truckId?: string },
+): Promise<void> {
+  const path = `/trades/${tradeId}/documents${truckId ? `?truckId=${truckId}` : ''}`;
+  const document = await upload<TradeDocument>({ ...request, path });
   queryClient.setQueryData<TradeDetail>(
     tradeKey(tradeId),
     (trade) => trade && { ...trade, documents: uniqBy([...trade.documents, document], ({ id }) => id) },

@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 import type { Rupees } from '../money';
 import type { Unit } from '../units';
-import type { Offer } from './records';
+import type { Offer, Trader } from './records';
 import type { Party } from './vocabulary';
 
 import Big from 'big.js';
@@ -46,6 +46,15 @@ export function halfwayPrice(thread: { offers: Offer[]; trade: { pricePerUnit: R
   const decimals = Math.abs(asked - bid) >= 10 ? 0 : 2;
   const halfway = toRupees(roundToPaise(Big(asked).plus(bid).div(2).round(decimals, Big.roundHalfUp).times(100)));
   return halfway === asked || halfway === bid ? null : halfway;
+}
+
+/** In whole percent, rounded down so that one failure never reads as 100. Null before the first finished deal. */
+export function shareFulfilled({
+  dealsFulfilled,
+  dealsFailed,
+}: Pick<Trader, 'dealsFulfilled' | 'dealsFailed'>): number | null {
+  const finished = dealsFulfilled + dealsFailed;
+  return finished > 0 ? Math.floor((100 * dealsFulfilled) / finished) : null;
 }
 
 /** "4.0" */

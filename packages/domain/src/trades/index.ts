@@ -1,3 +1,4 @@
+export * from './dealAccount';
 export * from './dealRecords';
 export * from './documents';
 export * from './events';

@@ -4,8 +4,20 @@ import type { Unit } from '../units';
 import Big from 'big.js';
 import * as z from 'zod';
 
-import { dayField, idField, nameField, pageQuerySchema, priceField, quantityField, rupeesSchema } from '../input';
+import {
+  dayField,
+  hasAtMostDecimals,
+  idField,
+  MAX_QUANTITY,
+  nameField,
+  pageQuerySchema,
+  priceField,
+  quantityField,
+  rupeesSchema,
+} from '../input';
+import { rule } from '../messages';
 import { roundToPaise, sumPaise, toRupees } from '../money';
+import { localLevelSchema } from '../prices';
 import { convertQuantity, UNITS } from '../units';
 import { TRADE_SIDES } from './vocabulary';
 
@@ -18,7 +30,12 @@ export const phoneDealSchema = z.object({
   quantity: quantityField,
   unit: z.enum(UNITS),
   pricePerUnit: priceField,
-  deliveredQuantity: quantityField.or(z.literal(0)).nullish(),
+  deliveredQuantity: z
+    .number()
+    .min(0)
+    .max(MAX_QUANTITY)
+    .refine((value) => hasAtMostDecimals(value, 3), rule('too_many_decimals', { places: 3 }))
+    .nullish(),
   closed: z.boolean().optional().describe('Nothing more will be delivered.'),
 });
 export type PhoneDeal = z.infer<typeof phoneDealSchema>;
@@ -40,7 +57,10 @@ const positionFilterSchema = z.object({
 export type PositionFilter = z.infer<typeof positionFilterSchema>;
 
 export const positionQuerySchema = positionFilterSchema.extend({
-  unit: z.enum(UNITS).exclude(['litre']).default('quintal').describe('For all that is not in litres.'),
+  unit: z
+    .enum(UNITS)
+    .optional()
+    .describe('For all that converts to it. By default, the one that most trades of a commodity have.'),
 });
 export type PositionQuery = z.infer<typeof positionQuerySchema>;
 
@@ -64,6 +84,7 @@ const totalsSchema = z.object({
 export const positionSchema = totalsSchema.extend({
   commodityId: z.string(),
   side: z.enum(TRADE_SIDES),
+  nearby: localLevelSchema.shape.level.describe("The latest price near the reader, in the position's unit."),
 });
 export type Position = z.infer<typeof positionSchema>;
 

@@ -5,9 +5,12 @@ import type { ScreenProps } from '#features';
 import { useState } from 'react';
 
 import { INVITATION_DAYS } from '@tarazu/domain/organisations';
+import { useLiveEvent } from '#api';
 import { ContactSheet } from '#features/accounts';
+import { AddPhoneDeal, PositionView } from '#features/trades';
 import { useT } from '#i18n';
 import { inviteMember, refreshOrganisation, useIsOrgAdmin, useOrganisation } from '#queries/organisations';
+import { refreshPosition } from '#queries/position';
 import { FloatingAction, QueryView, Screen, Segmented } from '#ui';
 import { MembersTab } from './members/MembersTab';
 import { OrganisationMenu } from './OrganisationMenu';
@@ -15,7 +18,7 @@ import { ReportTab } from './report/ReportTab';
 import { TradesTab } from './TradesTab';
 import { VolumeTab } from './VolumeTab';
 
-const TABS = ['volume', 'trades', 'report', 'members'] as const;
+const TABS = ['volume', 'position', 'trades', 'report', 'members'] as const;
 
 export default function CorporatePanelScreen({ params, setParams }: ScreenProps<'CorporatePanel'>): ReactElement {
   const t = useT();
@@ -23,6 +26,8 @@ export default function CorporatePanelScreen({ params, setParams }: ScreenProps<
   const query = useOrganisation();
   const [filter, setFilter] = useState<PanelFilter>({});
   const [isInviting, setInviting] = useState(false);
+  // A member hears of their own trades, and an admin of everyone's.
+  useLiveEvent(isAdmin ? 'position.changed' : 'trade.updated', refreshOrganisation);
 
   const tabs = TABS.filter((name) => isAdmin || name !== 'report');
   const tab = tabs.find((name) => name === params.tab) ?? 'volume';
@@ -41,24 +46,32 @@ export default function CorporatePanelScreen({ params, setParams }: ScreenProps<
         <Segmented
           inset
           label={t('organisations.panel')}
-          options={tabs.map((value) => ({ value, label: t(`organisations.tabs.${value}`) }))}
+          options={tabs.map((value) => ({
+            value,
+            label: t(value === 'position' ? 'position.title' : `organisations.tabs.${value}`),
+          }))}
           value={tab}
           onChange={(chosen) => setParams({ tab: chosen })}
         />
       }
       floating={
-        isAdmin &&
-        tab === 'members' && (
-          <FloatingAction
-            icon="user-plus"
-            label={t('organisations.invitations.invite')}
-            onPress={() => setInviting(true)}
-          />
+        tab === 'position' ? (
+          <AddPhoneDeal />
+        ) : (
+          isAdmin &&
+          tab === 'members' && (
+            <FloatingAction
+              icon="user-plus"
+              label={t('organisations.invitations.invite')}
+              onPress={() => setInviting(true)}
+            />
+          )
         )
       }
-      onRefresh={refreshOrganisation}
+      onRefresh={tab === 'position' ? refreshPosition : refreshOrganisation}
     >
       {tab === 'volume' && <VolumeTab onShowTrades={showTrades} />}
+      {tab === 'position' && <PositionView scope="organisation" />}
       {tab === 'trades' && <TradesTab filter={filter} onFilter={setFilter} />}
       {tab === 'report' && <ReportTab filter={filter} onFilter={setFilter} />}
       {tab === 'members' && (

@@ -1,5 +1,6 @@
 import { useLiveEvent } from '#api';
 import { refreshTradeAndThreads, showEntry } from '#queries/negotiations';
+import { refreshPosition } from '#queries/position';
 import { useAttentionCount } from '#queries/trades';
 import { refreshWatched } from '#queries/watchlist';
 import { useTabBadge } from '#state';
@@ -9,5 +10,7 @@ export default function LiveTrades(): null {
   useLiveEvent('offer.created', ({ tradeId, offer }) => showEntry(tradeId, offer));
   useLiveEvent('trade.updated', ({ tradeId }) => refreshTradeAndThreads(tradeId));
   useLiveEvent('watch.changed', ({ tradeId }) => refreshWatched(tradeId));
+  useLiveEvent('trade.updated', refreshPosition);
+  useLiveEvent('position.changed', refreshPosition);
   return null;
 }

@@ -1,4 +1,4 @@
-import type { TradeSide } from '@tarazu/domain/trades';
+import type { PositionScope, TradeSide } from '@tarazu/domain/trades';
 import type { Feature } from '#features';
 
 export type MarketView = TradeSide | 'mine';
@@ -6,11 +6,16 @@ export type MarketView = TradeSide | 'mine';
 declare module '#state/router' {
   interface ScreenParams {
     Market: { commodityId?: string; view?: MarketView } | undefined;
-    /** `copyOf` starts from another trade's terms, with `quantity` for listing what a deal left over. */
-    NewTrade: { side?: TradeSide; commodityId?: string; copyOf?: string; quantity?: string } | undefined;
+    /** `copyOf` starts from another trade's terms. */
+    NewTrade: { side?: TradeSide; commodityId?: string; copyOf?: string } | undefined;
     EditTrade: { tradeId: string };
     TradeDetail: { tradeId: string };
     TradeDocument: { tradeId: string; fileKey: string };
+    NewTruck: { tradeId: string };
+    Truck: { tradeId: string; truckId: string };
+    CorrectTruck: { tradeId: string; truckId: string };
+    Position: undefined;
+    PositionDeals: { commodityId: string; side?: TradeSide; scope?: PositionScope };
     Negotiation: { negotiationId: string };
     Rate: { tradeId: string };
     Watchlist: undefined;
@@ -37,6 +42,27 @@ export const trades: Feature = {
       path: 'trades/:tradeId/documents/:fileKey',
       title: 'trades.documents.one',
       load: () => import('./documents/DocumentScreen'),
+    },
+    NewTruck: {
+      path: 'trades/:tradeId/new-truck',
+      title: 'deliveries.truck.add',
+      load: () => import('./fulfilment/NewTruckScreen'),
+    },
+    Truck: {
+      path: 'trades/:tradeId/trucks/:truckId',
+      title: 'deliveries.truck.one',
+      load: () => import('./fulfilment/TruckScreen'),
+    },
+    CorrectTruck: {
+      path: 'trades/:tradeId/trucks/:truckId/correct',
+      title: 'deals.trucks.correctTitle',
+      load: () => import('./fulfilment/CorrectTruckScreen'),
+    },
+    Position: { path: 'position', title: 'position.title', load: () => import('./position/PositionScreen') },
+    PositionDeals: {
+      path: 'position/:commodityId',
+      title: 'position.title',
+      load: () => import('./position/PositionDealsScreen'),
     },
     Negotiation: {
       path: 'negotiations/:negotiationId',

@@ -3,19 +3,20 @@ import type { ReactElement } from 'react';
 
 import { range } from 'es-toolkit';
 
-import { formatRating, MAX_STARS } from '@tarazu/domain/trades';
-import { useT } from '#i18n';
+import { formatRating, MAX_STARS, shareFulfilled } from '@tarazu/domain/trades';
+import { joinFacts, useT } from '#i18n';
 import { Icon } from '../Icon';
 import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 
-/** "4.0 (12)" beside a star, or "New". */
-export function Rating({
-  of: { ratingAvg, ratingCount },
-}: {
-  of: Pick<Trader, 'ratingAvg' | 'ratingCount'>;
-}): ReactElement {
+const DOUBTFUL_BELOW_PERCENT = 90;
+
+/** "4.0 (12)" beside a star, or "New". Then the share of deals fulfilled, beside a handshake. */
+export function Rating({ of: trader }: { of: Trader | Pick<Trader, 'ratingAvg' | 'ratingCount'> }): ReactElement {
   const t = useT();
+  const { ratingAvg, ratingCount } = trader;
+  const percent = 'dealsFailed' in trader ? shareFulfilled(trader) : null;
+  const shareTone = (percent ?? 100) < DOUBTFUL_BELOW_PERCENT ? 'warning' : 'muted';
   const average = formatRating(ratingAvg);
   const isNew = ratingCount === 0;
   return (
@@ -23,13 +24,24 @@ export function Rating({
       gap="xs"
       accessible
       role="img"
-      aria-label={isNew ? t('trades.rating.none') : t('trades.rating.spoken', { average, count: ratingCount })}
+      aria-label={joinFacts(
+        isNew ? t('trades.rating.none') : t('trades.rating.spoken', { average, count: ratingCount }),
+        percent !== null && t('deals.trackRecord.spoken', { percent }),
+      )}
     >
       {!isNew && <Icon name="star" size={12} tone="strong" filled />}
       <Text variant="caption" tone={isNew ? 'accent' : 'strong'} bold>
         {isNew ? t('trades.rating.new') : average}
       </Text>
       {!isNew && <Text variant="caption">({ratingCount})</Text>}
+      {percent !== null && (
+        <>
+          <Icon name="handshake" size={14} tone={shareTone} />
+          <Text variant="caption" tone={shareTone}>
+            {percent}%
+          </Text>
+        </>
+      )}
     </Row>
   );
 }

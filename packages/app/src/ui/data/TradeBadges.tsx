@@ -16,10 +16,12 @@ const STATUS_HUES: Partial<Record<TradeStatus, Hue>> = {
 export function TradeStatusBadge({
   trade,
 }: {
-  trade: Pick<Trade, 'status'> & Partial<Pick<Trade, 'cancelledAt'>>;
+  trade: Pick<Trade, 'status'> & Partial<Pick<Trade, 'cancelledAt' | 'failedParty' | 'remainingQuantity'>>;
 }): ReactElement {
   const t = useT();
   const { status, cancelledAt } = trade;
+  if (trade.failedParty) return <Badge label={t('deals.failure.badge')} hue="down" />;
+  if (trade.remainingQuantity === 0) return <Badge label={t('deals.parts.filled')} hue="up" />;
   return (
     <Badge
       label={t(`trades.status.${cancelledAt ? 'cancelled' : status}`)}

@@ -2,7 +2,7 @@ import type { MyDeal } from '@tarazu/domain/trades';
 
 import { memo } from 'react';
 
-import { sideOf } from '@tarazu/domain/trades';
+import { quantityOnOffer, sideOf } from '@tarazu/domain/trades';
 import { joinFacts, useFormat, useT } from '#i18n';
 import { router } from '#state';
 import { Badge, CountBadge, Text, ThreadStatusBadge } from '#ui';
@@ -27,14 +27,18 @@ export const MyDealRow = memo(function MyDealRow({ deal }: { deal: MyDeal }) {
   const negotiation = myParty === 'counterparty' || isAccepted || activeNegotiations > 0 ? deal.negotiation : null;
   const offer = negotiation?.latestOffer;
   const otherName = myParty === 'owner' ? negotiation?.counterparty.name : trade.owner.name;
-  const offerKind = offer?.fromParty === myParty ? 'yourOffer' : 'theirOffer';
+  const theirOffer = activeNegotiations > 1 ? 'bestOffer' : 'theirOffer';
+  const offerKind = offer?.fromParty === myParty ? 'yourOffer' : theirOffer;
+  const client = (myParty === 'owner' ? trade : negotiation)?.onBehalfOf;
 
   return (
     <TradeRow
       trade={trade}
       side={side}
       price={offer?.price}
-      facts={t(`trades.deals.${side}`, { quantity: format.quantity(offer?.quantity ?? trade.quantity, trade.unit) })}
+      facts={t(`trades.deals.${side}`, {
+        quantity: format.quantity(offer?.quantity ?? (quantityOnOffer(trade) || trade.quantity), trade.unit),
+      })}
       priceNote={offer && !isAccepted && <Text variant="caption">{t(`trades.thread.${offerKind}`)}</Text>}
       onPress={() => openDeal(deal)}
     >
@@ -47,6 +51,7 @@ export const MyDealRow = memo(function MyDealRow({ deal }: { deal: MyDeal }) {
         {joinFacts(
           turn && t(`trades.turns.${turn}`),
           activeNegotiations > 1 ? t('trades.deals.bidders', { count: activeNegotiations }) : otherName,
+          client && t('trades.detail.forClient', { name: client }),
           !turn && format.ago(negotiation?.updatedAt ?? trade.updatedAt),
         )}
       </Text>

@@ -6,13 +6,14 @@ import { useState } from 'react';
 import { DEAL_STAGES } from '@tarazu/domain/trades';
 import { useT } from '#i18n';
 import { useMyDeals } from '#queries/trades';
-import { useIsOnline } from '#state';
+import { router, useIsOnline, useUser } from '#state';
 import { AsOf, Chip, ChipBar, Divider, EmptyState, PagedList } from '#ui';
 import { MyDealRow } from './MyDealRow';
 
 export function MyDeals(): ReactElement {
   const t = useT();
   const isOnline = useIsOnline();
+  const { roleType } = useUser();
   const [stage, setStage] = useState<DealStage>('current');
   const deals = useMyDeals(stage);
   return (
@@ -32,6 +33,9 @@ export function MyDeals(): ReactElement {
                 onPress={() => setStage(choice)}
               />
             ))}
+            {roleType !== 'farmer' && (
+              <Chip icon="package" label={t('position.title')} onPress={() => router.open('Position')} />
+            )}
           </ChipBar>
           {!isOnline && <AsOf time={deals.dataUpdatedAt} />}
           <Divider />

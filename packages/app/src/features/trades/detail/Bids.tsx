@@ -54,16 +54,18 @@ function BidRow({ trade, bid, isBest }: { trade: TradeDetail; bid: Negotiation; 
           <BidBadge bid={bid} />
           {isBest && <Badge label={t('trades.detail.bestPrice')} hue="up" />}
           <CountBadge count={bid.unread} />
+          {!!bid.onBehalfOf && <Text variant="caption">{t('trades.detail.forClient', { name: bid.onBehalfOf })}</Text>}
         </Row>
       }
     />
   );
 }
 
-/** The owner sees every bid, aligned for comparing and best first. A bidder sees their own. */
+/** The owner sees every bid, aligned for comparing and best first. A bidder sees their own. A part has only its own thread. */
 export function Bids({ trade }: { trade: TradeDetail }): ReactElement | null {
   const t = useT();
   const { negotiations } = trade;
+  if (trade.partOfId && trade.myParty) return null;
   if (negotiations.length === 0) {
     const isWaiting = trade.myParty === 'owner' && isLive(trade.status);
     return isWaiting ? <Section title={t('trades.detail.offers')} hint={t('trades.detail.noOffers')} /> : null;

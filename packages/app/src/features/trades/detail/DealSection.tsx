@@ -1,16 +1,18 @@
 import type { Deal, TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
-import { useStore } from '@nanostores/react';
+import { useMemo } from 'react';
 
 import { formatContact } from '@tarazu/domain/accounts';
-import { isDeal, otherParty, PARTIES, remainingQuantity, sideOf } from '@tarazu/domain/trades';
+import { dealAccountOf, otherParty, PARTIES, sideOf } from '@tarazu/domain/trades';
 import { AddToBooksButton } from '#features/books';
 import { useFormat, useT } from '#i18n';
 import { callPhone, writeEmail } from '#platform/contact';
 import { router } from '#state';
 import { Button, Icon, Notice, Row, Section, Stack, Stars, Text, toast } from '#ui';
-import { $relisted } from '../shared/relisted';
+import { isUnderWayForReader } from '../fulfilment/Answers';
+import { Deliveries } from '../fulfilment/Deliveries';
+import { Failures } from '../fulfilment/Failures';
 import { TraderRow } from '../shared/TraderRow';
 import { useTradeAction } from './actions';
 
@@ -73,6 +75,8 @@ function Step({ isDone, label }: { isDone: boolean; label: string }): ReactEleme
   );
 }
 
+const hasRecords = ({ trucks, settlement }: Deal): boolean => trucks.length > 0 || settlement !== null;
+
 function Progress({ trade, deal }: DealProps): ReactElement {
   const t = useT();
   const format = useFormat();
@@ -82,7 +86,7 @@ function Progress({ trade, deal }: DealProps): ReactElement {
   return (
     <Stack gap="sm">
       <Step isDone label={t('trades.deal.agreedAt', { time: format.moment(trade.agreedAt ?? trade.updatedAt) })} />
-      {PARTIES.map((party) => {
+      {(hasRecords(deal) && deal.deliveredBy.length === 0 ? [] : PARTIES).map((party) => {
         const isDone = deal.deliveredBy.includes(party);
         const who = t(`trades.deal.${sideOf(party, trade.side)}`);
         return (
@@ -103,26 +107,11 @@ function Progress({ trade, deal }: DealProps): ReactElement {
   );
 }
 
-function Remainder({ trade }: { trade: TradeDetail }): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
-  const left = remainingQuantity(trade.quantity, trade.agreedQuantity ?? trade.quantity);
-  const isRelisted = useStore($relisted).includes(trade.id);
-  if (left === 0 || isRelisted || trade.myParty !== 'owner' || !isDeal(trade.status)) return null;
-  return (
-    <Button
-      variant="secondary"
-      icon="repeat"
-      label={t('trades.deal.relistRest', { quantity: format.quantity(left, trade.unit) })}
-      onPress={() => router.open('NewTrade', { copyOf: trade.id, quantity: String(left) })}
-    />
-  );
-}
-
 /** An agreed trade as its two sides see it. */
 export function DealSection({ trade, deal }: DealProps): ReactElement {
   const t = useT();
   const { myParty } = trade;
+  const account = useMemo(() => (hasRecords(deal) ? dealAccountOf(trade) : null), [trade, deal]);
   const seats = {
     owner: { trader: trade.owner, onBehalfOf: trade.onBehalfOf },
     counterparty: {
@@ -133,6 +122,8 @@ export function DealSection({ trade, deal }: DealProps): ReactElement {
   return (
     <>
       {myParty && deal.cancelRequestedBy && <CancellationRequest trade={trade} deal={deal} />}
+      <Failures trade={trade} deal={deal} />
+      {account && <Deliveries trade={trade} account={account} />}
       {(myParty ? [otherParty(myParty)] : PARTIES).map((party) => (
         <Section key={party} title={t(`trades.deal.${sideOf(party, trade.side)}`)}>
           <TraderRow {...seats[party]} />
@@ -141,8 +132,15 @@ export function DealSection({ trade, deal }: DealProps): ReactElement {
       ))}
       <Section title={t('trades.deal.progress')} padded>
         <Progress trade={trade} deal={deal} />
-        <AddToBooksButton trade={trade} />
-        <Remainder trade={trade} />
+        {!account && isUnderWayForReader(trade) && (
+          <Button
+            variant="secondary"
+            icon="truck"
+            label={t('deals.trucks.start')}
+            onPress={() => router.open('NewTruck', { tradeId: trade.id })}
+          />
+        )}
+        {!account && <AddToBooksButton trade={trade} />}
       </Section>
     </>
   );

@@ -2,7 +2,7 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { isLive, levelPerUnit, sideOf, totalValue } from '@tarazu/domain/trades';
+import { isLive, levelPerUnit, ownClientIn, quantityOnOffer, sideOf, totalValue } from '@tarazu/domain/trades';
 import { joinFacts, useWords } from '#i18n';
 import { router } from '#state';
 import { Badge, Divider, ListRow, Row, SideBadge, space, Stack, Stat, TradeStatusBadge } from '#ui';
@@ -15,7 +15,9 @@ export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
   const mySide = trade.myParty && sideOf(trade.myParty, trade.side);
   const isAgreed = trade.agreedPrice !== null;
   const price = trade.agreedPrice ?? trade.pricePerUnit;
-  const quantity = trade.agreedQuantity ?? trade.quantity;
+  const isPartlyTaken = isLive(trade.status) && quantityOnOffer(trade) < trade.quantity;
+  const quantity = isPartlyTaken ? quantityOnOffer(trade) : (trade.agreedQuantity ?? trade.quantity);
+  const client = ownClientIn(trade);
   const priceHistory = isAgreed
     ? t('trades.detail.asked', { price: formatRupees(trade.pricePerUnit) })
     : joinFacts(
@@ -33,7 +35,9 @@ export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
             <SideBadge side={trade.side} />
           )}
           <TradeStatusBadge trade={trade} />
-          {trade.byBroker && <Badge label={t('trades.detail.byBroker')} />}
+          {trade.inParts && <Badge label={t('deals.parts.inParts')} />}
+          {!!client && <Badge icon="user" label={t('trades.detail.forClient', { name: client })} />}
+          {trade.byBroker && trade.myParty !== 'owner' && <Badge label={t('trades.detail.byBroker')} />}
         </Row>
         <Stat
           size="large"
@@ -42,7 +46,10 @@ export function Headline({ trade }: { trade: TradeDetail }): ReactElement {
           hint={priceHistory || undefined}
         />
         <Row wrap style={{ columnGap: space.xxl }}>
-          <Stat label={t('trades.terms.quantity')} value={format.quantity(quantity, unit)} />
+          <Stat
+            label={t(isPartlyTaken ? 'deals.parts.remaining' : 'trades.terms.quantity')}
+            value={format.quantity(quantity, unit)}
+          />
           <Stat label={t('trades.terms.total')} value={formatRupees(totalValue(price, quantity))} />
         </Row>
       </Stack>

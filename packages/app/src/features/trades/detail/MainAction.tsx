@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { isLive } from '@tarazu/domain/trades';
+import { awaitsAnswerFrom, isLive } from '@tarazu/domain/trades';
 import { translate, useT } from '#i18n';
 import { router } from '#state';
 import { Button, Row } from '#ui';
@@ -66,13 +66,25 @@ export function mainActionFor(trade: TradeDetail): ReactElement | undefined {
   if (trade.canOffer) return <BidderActions trade={trade} />;
   if (!myParty) return undefined;
   if (isLive(status)) return <OwnerActions trade={trade} />;
+  if (status === 'agreed' && deal?.trucks.length) {
+    const truck = deal.trucks.find((each) => awaitsAnswerFrom(myParty, each));
+    return (
+      truck && (
+        <Button
+          icon="truck"
+          label={translate('deals.trucks.check')}
+          onPress={() => router.open('Truck', { tradeId, truckId: truck.id })}
+        />
+      )
+    );
+  }
   if (status === 'agreed') return deal?.deliveredBy.includes(myParty) ? undefined : <DeliverButton trade={trade} />;
   if (status === 'completed' && !deal?.myStars) {
     return (
       <Button icon="star" label={translate('trades.rate.title')} onPress={() => router.open('Rate', { tradeId })} />
     );
   }
-  if (status !== 'completed' && myParty === 'owner') {
+  if (status !== 'completed' && myParty === 'owner' && !trade.partOfId) {
     return (
       <Button
         icon="repeat"

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { formatNumber } from '@tarazu/domain/format';
 import { paymentTermsIn } from '@tarazu/domain/trades';
 import { usePlaceName } from '#features/catalogue';
+import { FulfilmentTermsRows } from '#features/deliveries';
 import { useFormat, useLanguage, useT } from '#i18n';
+import { router } from '#state';
 import { KeyValueRow, ListRow, Section } from '#ui';
 
 const percent = (value: number | null): string | null => (value === null ? null : `${formatNumber(value)}%`);
@@ -23,6 +25,7 @@ export function DeliveryRows({ trade, bare }: { trade: Trade; bare?: boolean }):
         label={t('trades.terms.payment')}
         value={paymentTermsIn(trade.paymentTerms, language) || null}
       />
+      <FulfilmentTermsRows bare={bare} terms={trade} />
     </>
   );
 }
@@ -30,6 +33,7 @@ export function DeliveryRows({ trade, bare }: { trade: Trade; bare?: boolean }):
 export function Specs({ trade }: { trade: Trade }): ReactElement {
   const t = useT();
   const format = useFormat();
+  const { minQuantity, partOfId } = trade;
   const quality = [
     { label: t('trades.terms.variety'), value: trade.variety },
     { label: t('trades.terms.grade'), value: trade.grade },
@@ -40,7 +44,10 @@ export function Specs({ trade }: { trade: Trade }): ReactElement {
   return (
     <>
       {(quality.length > 0 || !!trade.specsNote) && (
-        <Section title={t('trades.terms.quality')}>
+        <Section
+          title={t('trades.terms.quality')}
+          hint={(trade.moisturePct ?? trade.foreignMatterPct) === null ? undefined : t('deliveries.terms.basisHint')}
+        >
           {quality.map((row) => (
             <KeyValueRow key={row.label} {...row} />
           ))}
@@ -48,9 +55,19 @@ export function Specs({ trade }: { trade: Trade }): ReactElement {
         </Section>
       )}
       <Section title={t('trades.terms.title')}>
+        {!!minQuantity && (
+          <KeyValueRow label={t('deals.parts.least')} value={format.quantity(minQuantity, trade.unit)} />
+        )}
         <DeliveryRows trade={trade} />
         {!trade.agreedAt && <KeyValueRow label={t('trades.terms.validUntil')} value={format.day(trade.validUntil)} />}
         <KeyValueRow label={t('trades.terms.posted')} value={format.moment(trade.createdAt)} />
+        {!!partOfId && (
+          <ListRow
+            icon="package"
+            title={t('deals.parts.partOf')}
+            onPress={() => router.open('TradeDetail', { tradeId: partOfId })}
+          />
+        )}
       </Section>
     </>
   );

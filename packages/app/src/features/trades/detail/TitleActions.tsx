@@ -1,11 +1,14 @@
 import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
-import { isLive } from '@tarazu/domain/trades';
+import { useState } from 'react';
+
+import { dealAccountOf, isLive } from '@tarazu/domain/trades';
 import { ReportOrBlock } from '#features/moderation';
 import { useT } from '#i18n';
 import { router } from '#state';
 import { IconButton, MenuButton } from '#ui';
+import { ProposalSheet } from '../fulfilment/Deliveries';
 import { WatchStar } from '../watchlist/WatchStar';
 import { useTradeAction } from './actions';
 import { useShareTrade } from './useShareTrade';
@@ -14,7 +17,10 @@ export function TitleActions({ trade }: { trade: TradeDetail }): ReactElement {
   const t = useT();
   const share = useShareTrade(trade);
   const askToCancel = useTradeAction('askToCancel', trade);
+  const [isSettling, setSettling] = useState(false);
   const { myParty, deal } = trade;
+  // Once there are trucks, their own section offers to settle or cancel the rest.
+  const untouched = trade.status === 'agreed' && deal?.trucks.length === 0 ? dealAccountOf(trade) : null;
   const other = myParty === 'owner' ? deal?.counterparty : trade.owner;
 
   return (
@@ -30,11 +36,15 @@ export function TitleActions({ trade }: { trade: TradeDetail }): ReactElement {
               label: t('trades.detail.duplicate'),
               onPress: () => router.open('NewTrade', { copyOf: trade.id }),
             },
-            trade.status === 'agreed' && !deal?.cancelRequestedBy && { ...askToCancel, icon: 'ban', danger: true },
+            untouched && { icon: 'scale', label: t('deliveries.settlement.atRate'), onPress: () => setSettling(true) },
+            untouched && !deal?.cancelRequestedBy && { ...askToCancel, icon: 'ban', danger: true },
           ]}
         />
       ) : (
         <IconButton icon="share-2" label={t('common.share')} onPress={share} />
+      )}
+      {isSettling && untouched && (
+        <ProposalSheet trade={trade} account={untouched} onClose={() => setSettling(false)} />
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { Bids } from './Bids';
 import { DealSection } from './DealSection';
 import { Headline } from './Headline';
 import { mainActionFor } from './MainAction';
+import { Parts } from './Parts';
 import { Specs } from './Specs';
 import { TitleActions } from './TitleActions';
 
@@ -33,6 +34,7 @@ function TradeView({ trade, query }: { trade: TradeDetail; query: UseQueryResult
       {!isOnline && <AsOf time={query.dataUpdatedAt} />}
       <Headline trade={trade} />
       {deal ? <DealSection trade={trade} deal={deal} /> : <Bids trade={trade} />}
+      <Parts trade={trade} />
       {!deal && (trade.myParty !== 'owner' || trade.byBroker) && (
         <Section title={t('trades.detail.postedBy')}>
           <TraderRow trader={trade.owner} onBehalfOf={trade.onBehalfOf} />

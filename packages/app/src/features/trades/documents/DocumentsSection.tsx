@@ -4,32 +4,34 @@ import type { DocumentSource } from '#platform/files';
 
 import { useStore } from '@nanostores/react';
 
-import { BYTES_PER_MB, MAX_DOCUMENT_BYTES, MAX_DOCUMENTS_PER_TRADE } from '@tarazu/domain/trades';
+import { BYTES_PER_MB, MAX_DOCUMENT_BYTES, MAX_DOCUMENTS_PER_TRADE, MAX_SLIPS_PER_TRUCK } from '@tarazu/domain/trades';
 import { useT } from '#i18n';
 import { DOCUMENT_SOURCES, pickDocuments, PickFailure } from '#platform/files';
 import { Button, Row, Section, Stack, Text, toast } from '#ui';
 import { DocumentRow, UploadRow } from './DocumentRows';
-import { $uploads, addUploads } from './uploads';
+import { $uploads, addUploads, documentsOf } from './uploads';
 
 const SOURCE_ICONS = { camera: 'camera', gallery: 'image', files: 'paperclip' } as const;
 
-/** With no trade, it holds the files for the one that is being posted. */
-export function DocumentsSection({ trade }: { trade?: TradeDetail }): ReactElement | null {
+/** With no trade, it holds the files for the one that is being posted. With a truck, it holds that truck's slips. */
+export function DocumentsSection({ trade, truckId }: { trade?: TradeDetail; truckId?: string }): ReactElement | null {
   const t = useT();
-  const uploads = useStore($uploads).filter(({ tradeId }) => tradeId === trade?.id);
-  const { documents = [], canAddDocuments = true } = trade ?? {};
+  const uploads = useStore($uploads).filter((upload) => upload.tradeId === trade?.id && upload.truckId === truckId);
+  const documents = documentsOf(trade, truckId);
+  const canAddDocuments = trade?.canAddDocuments ?? true;
+  const limit = truckId ? MAX_SLIPS_PER_TRUCK : MAX_DOCUMENTS_PER_TRADE;
   if (!canAddDocuments && documents.length + uploads.length === 0) return null;
 
   async function pick(source: DocumentSource): Promise<void> {
     try {
-      addUploads(await pickDocuments(source, MAX_DOCUMENTS_PER_TRADE), trade);
+      addUploads(await pickDocuments(source, limit), trade, truckId);
     } catch (error) {
       toast.error(t(`trades.documents.pickFailed.${error instanceof PickFailure ? error.reason : 'failed'}`));
     }
   }
 
   return (
-    <Section title={t('trades.documents.title')}>
+    <Section title={t(truckId ? 'deals.trucks.slips' : 'trades.documents.title')}>
       {documents.map((document) => (
         <DocumentRow key={document.id} document={document} />
       ))}
@@ -52,7 +54,7 @@ export function DocumentsSection({ trade }: { trade?: TradeDetail }): ReactEleme
           </Row>
           <Text variant="caption">
             {t('trades.documents.limits', {
-              files: MAX_DOCUMENTS_PER_TRADE,
+              files: limit,
               megabytes: MAX_DOCUMENT_BYTES / BYTES_PER_MB,
             })}{' '}
             {t(trade?.deal ? 'trades.documents.seenByParties' : 'trades.documents.seenByAll')}

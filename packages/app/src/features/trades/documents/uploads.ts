@@ -1,4 +1,4 @@
-import type { TradeDetail } from '@tarazu/domain/trades';
+import type { TradeDetail, TradeDocument } from '@tarazu/domain/trades';
 import type { PickedFile } from '#platform/files';
 
 import { attempt } from 'es-toolkit';
@@ -16,6 +16,8 @@ export interface Upload {
   id: string;
   /** Undefined while it is held for a trade that has not been posted yet. */
   tradeId: string | undefined;
+  /** Makes it a slip of that truck. */
+  truckId?: string;
   file: PickedFile;
   /** The share sent so far, once sending has begun. */
   progress?: number;
@@ -41,12 +43,13 @@ async function sendNext(): Promise<void> {
   const next = $uploads.get().find(({ tradeId, error }) => tradeId && !error);
   if (sending || !next?.tradeId) return;
 
-  const { id, tradeId, file } = next;
+  const { id, tradeId, truckId, file } = next;
   const stop = new AbortController();
   sending = { id, stop };
   update(id, { progress: 0 });
   try {
     await attachDocument(tradeId, {
+      truckId,
       file,
       headers: { 'Idempotency-Key': id },
       onProgress: (progress) => update(id, { progress }),
@@ -61,15 +64,24 @@ async function sendNext(): Promise<void> {
   await sendNext();
 }
 
+/** One truck's slips, or else the trade's own papers, among which the slips of a withdrawn truck are still found. */
+export function documentsOf(trade?: TradeDetail, truckId?: string): TradeDocument[] {
+  const shownUnder = (document: TradeDocument): string | undefined =>
+    trade?.deal?.trucks.find(({ id }) => id === document.truckId)?.id;
+  return trade?.documents.filter((document) => shownUnder(document) === truckId) ?? [];
+}
+
 /** A file that cannot be attached is listed too, with the reason. */
-export function addUploads(files: PickedFile[], trade?: TradeDetail): void {
+export function addUploads(files: PickedFile[], trade?: TradeDetail, truckId?: string): void {
   for (const file of files) {
-    const pending = $uploads.get().filter(({ tradeId, error }) => tradeId === trade?.id && !error);
+    const pending = $uploads
+      .get()
+      .filter((entry) => entry.tradeId === trade?.id && entry.truckId === truckId && !entry.error);
     const [error] = attempt(() => {
       assertDocumentSize(file.size);
-      assertRoomForDocument((trade?.documents.length ?? 0) + pending.length);
+      assertRoomForDocument(documentsOf(trade, truckId).length + pending.length, truckId);
     });
-    $uploads.set([...$uploads.get(), { id: newId(), tradeId: trade?.id, file, error }]);
+    $uploads.set([...$uploads.get(), { id: newId(), tradeId: trade?.id, truckId, file, error }]);
   }
   void sendNext();
 }

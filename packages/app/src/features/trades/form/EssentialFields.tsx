@@ -6,13 +6,14 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { isLevelFresh, TRADE_SIDES } from '@tarazu/domain/trades';
-import { tradeUnit, UNITS, unitsConvert } from '@tarazu/domain/units';
+import { tradeUnit, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useT } from '#i18n';
 import { useLocalLevel, usePriceSummary } from '#queries/prices';
 import { today } from '#state';
 import { ChoiceField, NumberField, Row, Stack, useDebounced } from '#ui';
 import { PriceCheck } from '../shared/PriceCheck';
+import { UnitField } from '../shared/UnitField';
 
 function useAllIndiaLevel(commodityId: string | undefined): Rupees | null {
   const { data } = usePriceSummary({ commodityId });
@@ -27,7 +28,6 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
   });
   const level = useLocalLevel(commodityId, { state, district, variety: useDebounced(variety) ?? undefined });
   const allIndiaLevel = useAllIndiaLevel(commodityId);
-  const units = UNITS.filter((choice) => unitsConvert(choice, unit));
   const shortUnit = t(`unitsShort.${unit}`);
 
   const commodityUnit = tradeUnit(useCommodity(commodityId)?.unit ?? unit);
@@ -53,6 +53,14 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
           if ((quantity ?? price) === undefined) form.setValue('unit', tradeUnit(commodity?.unit ?? unit));
         }}
       />
+      <UnitField
+        form={form}
+        name="unit"
+        unit={unit}
+        quantities={['quantity', 'minQuantity']}
+        price="pricePerUnit"
+        disabled={isLocked}
+      />
       <Row align="flex-start" gap="md">
         <NumberField form={form} name="quantity" label={t('trades.terms.quantity')} suffix={shortUnit} grow />
         <NumberField
@@ -64,15 +72,6 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
           grow
         />
       </Row>
-      {units.length > 1 && (
-        <ChoiceField
-          form={form}
-          name="unit"
-          label={t('trades.terms.unit')}
-          disabled={isLocked}
-          options={units.map((choice) => ({ value: choice, label: t(`units.${choice}`) }))}
-        />
-      )}
       <PriceCheck
         price={price}
         quantity={quantity}

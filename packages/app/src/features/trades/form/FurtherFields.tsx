@@ -6,9 +6,10 @@ import { useWatch } from 'react-hook-form';
 import { addDays } from '@tarazu/domain/days';
 import { DELIVERY_TERMS, MAX_VALIDITY_DAYS, USUAL_PAYMENT_TERMS } from '@tarazu/domain/trades';
 import { DistrictField, StateField } from '#features/catalogue';
+import { FulfilmentTermsFields, QualityBasisFields } from '#features/deliveries';
 import { useLanguage, useT } from '#i18n';
 import { today } from '#state';
-import { Chip, ChoiceField, DateField, NumberField, Row, Section, Stack, TextField } from '#ui';
+import { Chip, ChoiceField, DateField, NumberField, Row, Section, space, Stack, SwitchField, TextField } from '#ui';
 import { ClientField } from '../shared/ClientField';
 
 function PaymentTermsField({ form }: { form: TradeForm }): ReactElement {
@@ -26,6 +27,25 @@ function PaymentTermsField({ form }: { form: TradeForm }): ReactElement {
   );
 }
 
+function PartsFields({ form }: { form: TradeForm }): ReactElement {
+  const t = useT();
+  const [side, inParts, unit = 'quintal'] = useWatch({ control: form.control, name: ['side', 'inParts', 'unit'] });
+  return (
+    <Stack style={{ paddingHorizontal: space.lg }}>
+      <SwitchField form={form} name="inParts" label={t(`deals.parts.${side}`)} hint={t('deals.parts.hint')} />
+      {inParts && (
+        <NumberField
+          form={form}
+          name="minQuantity"
+          label={t('deals.parts.least')}
+          suffix={t(`unitsShort.${unit}`)}
+          optional
+        />
+      )}
+    </Stack>
+  );
+}
+
 /** Quality and terms, all of which are optional or have a default. */
 export function FurtherFields({ form }: { form: TradeForm }): ReactElement {
   const t = useT();
@@ -33,15 +53,13 @@ export function FurtherFields({ form }: { form: TradeForm }): ReactElement {
 
   return (
     <>
+      <PartsFields form={form} />
       <Section title={t('trades.terms.quality')} hint={t('trades.form.qualityHint')} padded>
         <Row align="flex-start" gap="md">
           <TextField form={form} name="variety" label={t('trades.terms.variety')} grow />
           <TextField form={form} name="grade" label={t('trades.terms.grade')} grow />
         </Row>
-        <Row align="flex-start" gap="md">
-          <NumberField form={form} name="moisturePct" label={t('trades.terms.moisture')} suffix="%" grow />
-          <NumberField form={form} name="foreignMatterPct" label={t('trades.terms.foreignMatter')} suffix="%" grow />
-        </Row>
+        <QualityBasisFields form={form} />
         <TextField
           form={form}
           name="specsNote"
@@ -68,6 +86,7 @@ export function FurtherFields({ form }: { form: TradeForm }): ReactElement {
           min={today()}
           max={addDays(today(), MAX_VALIDITY_DAYS)}
         />
+        <FulfilmentTermsFields form={form} earliest={today()} />
         <ClientField form={form} name="onBehalfOf" />
       </Section>
     </>

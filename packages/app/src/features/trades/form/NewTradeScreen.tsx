@@ -17,7 +17,6 @@ import { router, today, useUser } from '#state';
 import { Notice, Screen, ScreenFor, SubmitButton, toast, useForm, useLeaveGuard } from '#ui';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { dropHeldUploads, releaseHeldUploads } from '../documents/uploads';
-import { markRelisted } from '../shared/relisted';
 import { $draft } from './draft';
 import { EssentialFields } from './EssentialFields';
 import { FurtherFields } from './FurtherFields';
@@ -73,8 +72,9 @@ function DraftedTrade({ params, onDiscard }: { params: Params; onDiscard: () => 
     district: district ?? undefined,
     paymentTerms: DEFAULT_PAYMENT_TERMS[useLanguage()],
   };
-  const form = usePostingForm({ ...(draft ?? blank), validUntil: validityFrom(draft?.validUntil) }, () =>
-    $draft.set(null),
+  const form = usePostingForm(
+    { finalWeight: 'received', ...(draft ?? blank), validUntil: validityFrom(draft?.validUntil) },
+    () => $draft.set(null),
   );
   useEffect(
     () =>
@@ -99,28 +99,20 @@ function DraftedTrade({ params, onDiscard }: { params: Params; onDiscard: () => 
   );
 }
 
-function CopiedTrade({ values, onPosted }: { values: TradeValues; onPosted?: () => void }): ReactElement {
-  const form = usePostingForm({ ...values, validUntil: validityFrom() }, onPosted);
+function CopiedTrade({ values }: { values: TradeValues }): ReactElement {
+  const deliverBy = (values.deliverBy ?? '') >= today() ? values.deliverBy : null;
+  const form = usePostingForm({ ...values, deliverBy, validUntil: validityFrom() });
   useLeaveGuard(form);
   return <PostingScreen form={form} />;
 }
 
-function CopyOf({ tradeId, quantity }: { tradeId: string; quantity?: string }): ReactElement {
-  return (
-    <ScreenFor query={useTrade(tradeId)}>
-      {(trade) => (
-        <CopiedTrade
-          values={{ ...valuesOf(trade), quantity: Number(quantity) || trade.quantity }}
-          onPosted={quantity ? () => markRelisted(tradeId) : undefined}
-        />
-      )}
-    </ScreenFor>
-  );
+function CopyOf({ tradeId }: { tradeId: string }): ReactElement {
+  return <ScreenFor query={useTrade(tradeId)}>{(trade) => <CopiedTrade values={valuesOf(trade)} />}</ScreenFor>;
 }
 
 export default function NewTradeScreen({ params }: ScreenProps<'NewTrade'>): ReactElement {
   const [discarded, setDiscarded] = useState(0);
-  if (params.copyOf) return <CopyOf tradeId={params.copyOf} quantity={params.quantity} />;
+  if (params.copyOf) return <CopyOf tradeId={params.copyOf} />;
 
   const discard = (): void => {
     $draft.set(null);

@@ -2,6 +2,7 @@ import type { Trade } from '@tarazu/domain/trades';
 
 import { memo } from 'react';
 
+import { quantityOnOffer } from '@tarazu/domain/trades';
 import { useDistrictName, usePlaceName } from '#features/catalogue';
 import { joinFacts, useWords } from '#i18n';
 import { useUser } from '#state';
@@ -21,7 +22,11 @@ export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {
   return (
     <TradeRow
       trade={trade}
-      facts={joinFacts(format.quantity(trade.quantity, trade.unit), place)}
+      facts={joinFacts(
+        format.quantity(quantityOnOffer(trade), trade.unit),
+        trade.inParts && t('deals.parts.inParts'),
+        place,
+      )}
       priceNote={
         trade.mandiLevel !== null &&
         trade.levelSource && (

@@ -5,28 +5,45 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { awaitedParty, remainingQuantity, sideOf, standingOffer, totalValue } from '@tarazu/domain/trades';
+import {
+  awaitedParty,
+  quantityOnOffer,
+  remainingQuantity,
+  sideOf,
+  standingOffer,
+  totalValue,
+} from '@tarazu/domain/trades';
 import { useFormat, useT } from '#i18n';
 import { acceptOffer, endThread } from '#queries/negotiations';
+import { editTrade } from '#queries/trades';
 import { router } from '#state';
 import { Button, Card, KeyValueRow, Notice, Row, Stack, useAction } from '#ui';
 import { DeliveryRows } from '../detail/Specs';
 import { OfferSheet } from './OfferSheet';
 
-function TermsToAccept({ thread: { trade, myParty }, offer }: { thread: Thread; offer: PricedOffer }): ReactElement {
+/** What becomes of the quantity that an offer leaves over. The owner can still choose to keep it listed. */
+function LeftOver({ thread: { trade, myParty }, left }: { thread: Thread; left: string }): ReactElement {
+  const t = useT();
+  const keep = useAction({ run: () => editTrade(trade.id, { inParts: true }) });
+  if (trade.inParts || keep.isSuccess) return <Notice message={t('deals.parts.staysListed', { left })} />;
+  if (myParty !== 'owner') return <Notice kind="warning" message={t('trades.answers.partOfTheirs', { left })} />;
+  return (
+    <Notice
+      kind="warning"
+      message={t('trades.answers.partOfMine', { left })}
+      action={{ label: t('deals.parts.keepListed', { left }), busy: keep.isPending, onPress: () => keep.mutate() }}
+    />
+  );
+}
+
+function TermsToAccept({ thread, offer }: { thread: Thread; offer: PricedOffer }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const left = remainingQuantity(trade.quantity, offer.quantity);
+  const { trade } = thread;
+  const left = remainingQuantity(quantityOnOffer(trade), offer.quantity);
   return (
     <>
-      {left > 0 && (
-        <Notice
-          kind="warning"
-          message={t(myParty === 'owner' ? 'trades.answers.partOfMine' : 'trades.answers.partOfTheirs', {
-            left: format.quantity(left, trade.unit),
-          })}
-        />
-      )}
+      {left > 0 && <LeftOver thread={thread} left={format.quantity(left, trade.unit)} />}
       <Card>
         <Stack gap="none">
           <KeyValueRow bare bold label={t('trades.terms.price')} value={format.price(offer.price, trade.unit)} />

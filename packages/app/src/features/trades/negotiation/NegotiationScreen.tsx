@@ -5,7 +5,7 @@ import type { ScreenProps } from '#features';
 import { useEffect } from 'react';
 import { noop } from 'es-toolkit';
 
-import { sideOf } from '@tarazu/domain/trades';
+import { quantityOnOffer, sideOf } from '@tarazu/domain/trades';
 import { useFollowNegotiation } from '#api';
 import { useDistrictName } from '#features/catalogue';
 import { ReportOrBlock } from '#features/moderation';
@@ -35,7 +35,8 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
   const other = myParty === 'counterparty' ? trade.owner : thread.counterparty;
   const side = sideOf(myParty ?? 'owner', trade.side);
   const agreed = thread.status === 'accepted' ? thread.latestOffer : null;
-  const quantity = format.quantity(agreed?.quantity ?? trade.quantity, trade.unit);
+  const quantity = format.quantity(agreed?.quantity ?? (quantityOnOffer(trade) || trade.quantity), trade.unit);
+  const client = (myParty === 'owner' ? trade : thread).onBehalfOf;
   useMarkRead(thread);
   useFollowNegotiation(thread.id);
 
@@ -69,7 +70,11 @@ function ThreadView({ thread }: { thread: Thread }): ReactElement {
         trade={trade}
         side={side}
         price={agreed?.price ?? trade.pricePerUnit}
-        facts={joinFacts(t(`trades.deals.${side}`, { quantity }), districtName(trade.district))}
+        facts={joinFacts(
+          t(`trades.deals.${side}`, { quantity }),
+          client && t('trades.detail.forClient', { name: client }),
+          districtName(trade.district),
+        )}
         priceNote={<ThreadStatusBadge trade={trade} thread={thread} />}
       />
       <Entries thread={thread} />

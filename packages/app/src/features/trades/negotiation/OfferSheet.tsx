@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useWatch } from 'react-hook-form';
 
-import { formatRupees } from '@tarazu/domain/format';
-import { halfwayPrice, offerFormSchema } from '@tarazu/domain/trades';
+import { formatNumber, formatRupees } from '@tarazu/domain/format';
+import { halfwayPrice, offerFormSchema, quantityOnOffer } from '@tarazu/domain/trades';
 import { useFormat, useT } from '#i18n';
 import { Chip, FormSheet, NumberField, Row, Stack, TextField, useForm } from '#ui';
 import { ClientField } from '../shared/ClientField';
@@ -22,12 +22,14 @@ export function OfferSheet({ trade, thread, onClose }: OfferSheetProps): ReactEl
   const t = useT();
   const format = useFormat();
   const { unit } = trade;
+  const most = quantityOnOffer(trade);
+  const least = trade.minQuantity ?? most;
   const latest = thread?.latestOffer;
   const form = useForm({
     schema: offerFormSchema,
     defaultValues: {
       price: latest?.price ?? trade.pricePerUnit,
-      quantity: Math.min(latest?.quantity ?? Infinity, trade.quantity),
+      quantity: Math.min(latest?.quantity ?? Infinity, most),
       negotiationId: thread?.id,
       termsVersion: trade.termsVersion,
     },
@@ -55,7 +57,11 @@ export function OfferSheet({ trade, thread, onClose }: OfferSheetProps): ReactEl
             form={form}
             name="quantity"
             label={t('trades.terms.quantity')}
-            hint={t('trades.list.upTo', { figure: format.quantity(trade.quantity, unit) })}
+            hint={
+              least < most
+                ? t('deals.parts.between', { least: formatNumber(least), most: format.quantity(most, unit) })
+                : t('trades.list.upTo', { figure: format.quantity(most, unit) })
+            }
             suffix={shortUnit}
             selectTextOnFocus
             grow

@@ -5,7 +5,7 @@ import type { ScreenProps } from '#features';
 import { StyleSheet } from 'react-native';
 
 import { formatNumber } from '@tarazu/domain/format';
-import { formatRating, TRADE_SIDES } from '@tarazu/domain/trades';
+import { formatRating, shareFulfilled, TRADE_SIDES } from '@tarazu/domain/trades';
 import { usePlaceName } from '#features/catalogue';
 import { ReportOrBlock } from '#features/moderation';
 import { joinFacts, useFormat, useT } from '#i18n';
@@ -69,7 +69,8 @@ function ProfileView({ profile }: { profile: PublicProfile }): ReactElement {
   const t = useT();
   const format = useFormat();
   const placeName = usePlaceName();
-  const { id, name, roleType, ratingCount, comments } = profile;
+  const { id, name, roleType, ratingCount, comments, dealsFulfilled, dealsFailed } = profile;
+  const share = shareFulfilled(profile);
   return (
     <Screen actions={<ReportOrBlock userId={id} userName={name} />}>
       <Stack padded gap="lg">
@@ -89,6 +90,15 @@ function ProfileView({ profile }: { profile: PublicProfile }): ReactElement {
             hint={ratingCount > 0 ? t('trades.profile.ratings', { count: ratingCount }) : t('trades.rating.none')}
           />
           <Stat grow size="large" label={t('trades.profile.deals')} value={formatNumber(profile.completedDeals)} />
+          {share !== null && (
+            <Stat
+              grow
+              size="large"
+              label={t('deals.trackRecord.title')}
+              value={`${share}%`}
+              hint={t('deals.trackRecord.tally', { fulfilled: dealsFulfilled, deals: dealsFulfilled + dealsFailed })}
+            />
+          )}
         </Row>
         {ratingCount > 0 && <StarBars profile={profile} />}
       </Stack>

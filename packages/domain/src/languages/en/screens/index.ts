@@ -6,6 +6,7 @@ export * from './catalogue';
 export * from './commodity';
 export * from './common';
 export * from './content';
+export * from './deals';
 export * from './deliveries';
 export * from './imports';
 export * from './moderation';

@@ -36,7 +36,7 @@ export const trades = {
   },
   delivery: {
     ex_warehouse: 'Ex-warehouse',
-    delivered: 'Delivered',
+    delivered: 'Seller delivers',
   },
   deliveryHints: {
     ex_warehouse: 'The buyer collects from the place below and pays the freight.',
@@ -163,7 +163,6 @@ export const trades = {
     cancelled: 'This deal was cancelled, {{time}}.',
     youAskedToCancel: 'You have asked to cancel. The deal stands until the other side agrees.',
     theyAskedToCancel: 'The other side asks to cancel this deal.',
-    relistRest: 'List the remaining {{quantity}}',
   },
   deals: {
     title: 'My deals',
@@ -203,6 +202,7 @@ export const trades = {
     title: 'Negotiation',
     yourOffer: 'Your offer',
     theirOffer: 'Their offer',
+    bestOffer: 'Best offer',
     awaitingReply: 'Awaiting reply',
     lapsed: 'Terms changed',
     erased: 'This message was erased',
@@ -220,7 +220,7 @@ export const trades = {
     sellQuestion: 'Sell to {{name}}?',
     buyQuestion: 'Buy from {{name}}?',
     binding: 'Once agreed, it takes both of you to cancel.',
-    partOfMine: 'This takes the whole trade off the market. You can list the other {{left}} again afterwards.',
+    partOfMine: 'This takes the whole trade off the market, with the other {{left}}.',
     partOfTheirs: 'This is for part of the trade. The other {{left}} is not included.',
     agree: 'Agree deal',
     endQuestion: 'End this negotiation?',
@@ -229,7 +229,7 @@ export const trades = {
   outcome: {
     agreed: 'Deal agreed',
     agreedHint: 'Contact details and delivery are on the deal’s page.',
-    completedHint: 'Both sides have marked it delivered.',
+    completedHint: 'The deal is completed.',
     openDeal: 'Open deal',
     cancelled: 'The deal was cancelled.',
     tradeGone: 'The trade is off the market, so this negotiation has ended.',
@@ -297,7 +297,7 @@ export const trades = {
     rating: 'Rating',
     ratings_one: '{{count}} rating',
     ratings_other: '{{count}} ratings',
-    deals: 'Completed deals',
+    deals: 'Deals done',
     sell: 'Selling now',
     buy: 'Buying now',
     comments: 'Comments',

@@ -38,7 +38,7 @@ export const trades: ScreenTexts['trades'] = {
   },
   delivery: {
     ex_warehouse: 'गोदाम से',
-    delivered: 'पहुँच',
+    delivered: 'विक्रेता पहुँचाएगा',
   },
   deliveryHints: {
     ex_warehouse: 'ख़रीदार नीचे दी गई जगह से माल उठाएगा और भाड़ा देगा।',
@@ -165,7 +165,6 @@ export const trades: ScreenTexts['trades'] = {
     cancelled: 'यह सौदा रद्द हो गया, {{time}}।',
     youAskedToCancel: 'आपने रद्द करने को कहा है। सामने वाले के मानने तक सौदा कायम है।',
     theyAskedToCancel: 'सामने वाले यह सौदा रद्द करना चाहते हैं।',
-    relistRest: 'बाकी {{quantity}} दोबारा डालें',
   },
   deals: {
     title: 'मेरे सौदे',
@@ -205,6 +204,7 @@ export const trades: ScreenTexts['trades'] = {
     title: 'मोलभाव',
     yourOffer: 'आपका ऑफ़र',
     theirOffer: 'उनका ऑफ़र',
+    bestOffer: 'सबसे अच्छा ऑफ़र',
     awaitingReply: 'जवाब का इंतज़ार',
     lapsed: 'शर्तें बदल गईं',
     erased: 'यह संदेश मिटा दिया गया',
@@ -222,7 +222,7 @@ export const trades: ScreenTexts['trades'] = {
     sellQuestion: '{{name}} को बेचें?',
     buyQuestion: '{{name}} से ख़रीदें?',
     binding: 'पक्का होने के बाद सौदा दोनों की सहमति से ही रद्द होगा।',
-    partOfMine: 'इससे पूरा सौदा बाज़ार से हट जाएगा। बाकी {{left}} आप बाद में दोबारा डाल सकते हैं।',
+    partOfMine: 'इससे बाकी {{left}} समेत पूरा सौदा बाज़ार से हट जाएगा।',
     partOfTheirs: 'यह सौदे के एक हिस्से के लिए है। बाकी {{left}} इसमें शामिल नहीं है।',
     agree: 'सौदा पक्का करें',
     endQuestion: 'यह मोलभाव ख़त्म करें?',
@@ -231,7 +231,7 @@ export const trades: ScreenTexts['trades'] = {
   outcome: {
     agreed: 'सौदा पक्का हुआ',
     agreedHint: 'संपर्क और डिलीवरी की जानकारी सौदे के पन्ने पर है।',
-    completedHint: 'दोनों पक्ष डिलीवरी दर्ज कर चुके हैं।',
+    completedHint: 'सौदा पूरा हो चुका है।',
     openDeal: 'सौदा खोलें',
     cancelled: 'सौदा रद्द हो गया।',
     tradeGone: 'सौदा बाज़ार से हट गया है, इसलिए यह मोलभाव ख़त्म हो गया।',

@@ -42,10 +42,11 @@ export function phoneDealIsEditableBy(reader: Reader): SQL | undefined {
   );
 }
 
-/** What is still listed, as `commodity_id`, `side`, `unit` and `listed`. */
+/** What is still listed, as `commodity_id`, `variety`, `side`, `unit` and `listed`. */
 export function listedLines(reader: Reader, filter: PositionFilter, today: Day): SQL {
   return sql`
-    select ${trades.commodityId}, ${trades.side}, ${trades.unit}, ${trades.quantity} - ${trades.takenQuantity} as listed
+    select ${trades.commodityId}, ${trades.variety}, ${trades.side}, ${trades.unit},
+      ${trades.quantity} - ${trades.takenQuantity} as listed
     from ${trades}
     where ${and(isInScope(reader, filter, trades.ownerId, trades.orgId), tradeIsLiveOn(today), postedForSelf)}`;
 }
@@ -62,7 +63,7 @@ export function dealLines(reader: Reader, filter: PositionFilter): SQL {
     select ${trades.id}, false as by_phone, false as editable, ${trades.commodityId}, ${side} as side, ${trades.unit},
       ${otherId} as party_id, null as party_name, ${indiaDayOf(trades.agreedAt)} as date, ${trades.deliverBy},
       ${trades.agreedPrice} as price, ${trades.agreedQuantity} as quantity, ${standingOfDeal} as standing,
-      ${deliveredOfDeal} as delivered, ${pendingOfDeal} as pending, ${payableOfDeal} as payable
+      ${deliveredOfDeal} as delivered, ${pendingOfDeal} as pending, ${payableOfDeal} as payable, ${trades.variety}
     from ${trades}
     where ${and(...conditions, or(eq(trades.status, 'agreed'), agreedInPeriod))}`;
 
@@ -77,7 +78,7 @@ export function dealLines(reader: Reader, filter: PositionFilter): SQL {
       ${phoneDeals.unit}, null, ${phoneDeals.partyName}, ${date}, null, ${pricePerUnit}, ${quantity},
       case when ${closed} then ${deliveredQuantity} else ${quantity} end, ${deliveredQuantity},
       case when ${phoneDealIsUnfinished} then ${quantity} - ${deliveredQuantity} else 0 end,
-      ${roundHalfUp(sql`${pricePerUnit} * ${deliveredQuantity}`)}
+      ${roundHalfUp(sql`${pricePerUnit} * ${deliveredQuantity}`)}, null
     from ${phoneDeals}
     where ${and(isInScope(reader, filter, phoneDeals.userId, phoneDeals.orgId), or(phoneDealIsUnfinished, datedInPeriod))}`;
 }

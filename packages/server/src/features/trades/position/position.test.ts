@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { answerRecord, deliverTruck, enterPhoneDeal, proposeSettlement } from '#test/deals';
 import { allPages, itemsAt } from '#test/people';
+import { addMandi, loadPrices, priceRow } from '#test/prices';
 import { addOrganisation, addUsers, agreeDeal, completeDeal, outcomeOf, postTrade } from '#test/trades';
 import { useServer } from '#test/useServer';
 
@@ -57,6 +58,17 @@ test('listings, parts, bids and deals by phone add up in one unit, with buying a
 
   const deals = await allPages(admin, `/position/deals?${FIRMS}&limit=1`);
   expect(deals.map(({ pendingQuantity }) => pendingQuantity > 0)).toEqual([true, true, false, false]);
+});
+
+test("a position is in the unit of its trades, beside the nearest mandi's price", async () => {
+  const { commodityId } = await postTrade(member, MAIZE);
+  await loadPrices(server, [priceRow(commodityId, await addMandi(server), date, 2150)]);
+  expect(await itemsAt(member, '/position')).toMatchObject([
+    { unit: 'tonne', wantedQuantity: 500, nearby: { price: 21_500, date } },
+  ]);
+  expect(await itemsAt(member, '/position?unit=kg')).toMatchObject([
+    { wantedQuantity: 500_000, nearby: { price: 21.5 } },
+  ]);
 });
 
 test('a period leaves out finished deals, and never what is pending', async () => {

@@ -11,36 +11,57 @@ import { dayField, idField } from '@tarazu/domain/input';
 import { translator } from '@tarazu/domain/languages';
 import { toRupees } from '@tarazu/domain/money';
 import { totalPosition } from '@tarazu/domain/trades';
+import { convertPrice, standardUnit, unitsConvert } from '@tarazu/domain/units';
+import { getUser } from '#features/accounts';
+import { localLevels } from '#features/prices';
 import { todayOn } from '#platform';
 import { readCursor, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
 import { dealLines, listedLines } from './lines';
 
-type SumsRow = Pick<Position, 'commodityId' | 'side'> & { inLitres: boolean; sums: PositionSums[] };
+type SumsRow = Pick<Position, 'commodityId' | 'side'> & {
+  variety: string | null;
+  sums: [PositionSums, ...PositionSums[]];
+};
 
-/** Buying before selling, and then the largest value first. The two sides are never netted. */
+/**
+ * Buying before selling, and then the largest value first. The two sides are never netted. The nearby price is that of
+ * the variety that all the trades name, and else of the plain kind.
+ */
 export async function readPosition(platform: Platform, reader: Reader, query: PositionQuery): Promise<Position[]> {
   const { rows } = await platform.db.execute<SumsRow>(sql`
     with lines as (
-      select commodity_id, side, unit, 0 as listed, standing, delivered, pending, price * standing as value, payable
+      select commodity_id, side, unit, coalesce(variety, '') as variety, 0 as listed, standing, delivered, pending,
+        price * standing as value, payable
       from (${dealLines(reader, query)}) deals
       union all
-      select commodity_id, side, unit, listed, 0, 0, 0, 0, 0 from (${listedLines(reader, query, todayOn(platform))}) listings
+      select commodity_id, side, unit, coalesce(variety, ''), listed, 0, 0, 0, 0, 0
+      from (${listedLines(reader, query, todayOn(platform))}) listings
     ), in_each_unit as (
-      select commodity_id, side, unit, sum(value) as value, json_build_object(
+      select commodity_id, side, unit, count(*) as uses, min(variety), max(variety), sum(value) as value, json_build_object(
         'unit', unit, 'listed', sum(listed)::text, 'agreed', sum(standing)::text, 'delivered', sum(delivered)::text,
         'pending', sum(pending)::text, 'value', sum(value)::text, 'payable', sum(payable)) as sums
       from lines group by commodity_id, side, unit
     )
-    select commodity_id as "commodityId", side, unit = 'litre' as "inLitres", json_agg(sums) as sums
-    from in_each_unit group by 1, 2, 3
+    select commodity_id as "commodityId", side, json_agg(sums order by uses desc, value desc, unit) as sums,
+      case when min(min) = max(max) then nullif(min(min), '') end as variety
+    from in_each_unit group by commodity_id, side
     order by side, sum(value) desc, commodity_id`);
 
-  return rows.map(({ commodityId, side, inLitres, sums }) => ({
-    commodityId,
-    side,
-    ...totalPosition(sums, inLitres ? 'litre' : query.unit),
-  }));
+  const { state, district } = await getUser(platform.db, reader.id);
+  const here = { state: state ?? '', district: district ?? '', date: todayOn(platform) };
+  const levels = await localLevels(
+    platform,
+    rows.map(({ commodityId, variety }) => ({ commodityId, variety, ...here })),
+  );
+
+  return rows.map(({ commodityId, side, sums }, index) => {
+    const [{ unit: usualUnit }] = sums;
+    const unit = query.unit && unitsConvert(query.unit, usualUnit) ? query.unit : usualUnit;
+    const level = levels[index];
+    const nearby = level ? { ...level, price: toRupees(convertPrice(level.price, standardUnit(unit), unit)) } : null;
+    return { commodityId, side, nearby, ...totalPosition(sums, unit) };
+  });
 }
 
 const cursorKey = z.tuple([z.boolean(), dayField, idField]);

@@ -1,0 +1,2 @@
+export { AddPhoneDeal } from './position/PhoneDealSheet';
+export { PositionView } from './position/PositionView';
