@@ -9,7 +9,7 @@ test('on day one the console leads an admin to appoint staff, and will not let t
   const admin = await server.addUser({ name: 'Test Admin', staffRole: 'admin' });
   await server.addUser({ name: 'Test Deputy', contact: '+919876500055' });
   const page = await open({ user: admin, path: 'staff', size: 'small' });
-  await expect(page.getByText('1 of 6 done')).toBeVisible();
+  await expect(page.getByText('1 of 7 done')).toBeVisible();
   await expectAccessible(page);
 
   await tap(page, 'Appoint an analyst');
@@ -35,7 +35,7 @@ test('on day one the console leads an admin to appoint staff, and will not let t
   await tap(page, 'Back');
   await page.getByRole('searchbox').waitFor();
   await tap(page, 'Back');
-  await expect(page.getByText('3 of 6 done')).toBeVisible();
+  await expect(page.getByText('3 of 7 done')).toBeVisible();
 });
 
 test('a user reports and blocks a seller, and an admin reads the thread, acts, and is logged', async ({

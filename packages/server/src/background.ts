@@ -13,7 +13,10 @@ import { rekeySeries } from './features/prices';
 import { expireTradesJob, removeUnusedFilesJob, upholdUnansweredFailuresJob, warnOfExpiryJob } from './features/trades';
 import { nightlyBackupJob } from './workflows/backup';
 import { eraseAgainJob } from './workflows/deletion/deletion';
+import { spreadDeletionJob } from './workflows/deletion/list';
+import { scrubDatabaseJob } from './workflows/deletion/scrubbing';
 import { finishMergesJob } from './workflows/merging/merge';
+import { watchStorageJob } from './workflows/storage';
 
 // prettier-ignore
 export const JOBS: Job[] = [
@@ -34,6 +37,9 @@ export const JOBS: Job[] = [
   remindOfDeletionsJob,
   scoreForecastsJob,
   eraseAgainJob,
+  spreadDeletionJob,
+  scrubDatabaseJob,
+  watchStorageJob,
 ];
 
 /** Run in order after the migrations, by the server and by every command, one process at a time. */

@@ -28,7 +28,7 @@ const POLICY = [
   [/^GET \/(health|ready|config|legal)$|^POST \/auth\/(code|passkey)| \/delete-account$/, 'public'],
   [/^POST \/(reports|deletion-requests)$/, 'signed_in'],
   [
-    / \/(reports|deletion-requests|analysts|mandi-duplicates|staff\/(overview|log))|^GET \/users$| \/users\/\{id\}\/(account|staff-role|mandi-limit|suspension)/,
+    / \/(reports|deletion-requests|analysts|mandi-duplicates|staff\/(overview|storage|backups|log))|^GET \/users$| \/users\/\{id\}\/(account|staff-role|mandi-limit|suspension)/,
     'admin',
   ],
   [/^POST \/imports\/\{id\}\/(?!save|undo)/, 'analyst'],

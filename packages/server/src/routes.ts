@@ -21,6 +21,7 @@ import { deletionPageRoutes } from './workflows/deletion/pageRoutes';
 import { deletionRoutes } from './workflows/deletion/routes';
 import { leavingRoutes } from './workflows/leaveOrganisation';
 import { mergingRoutes } from './workflows/merging';
+import { storageRoutes } from './workflows/storage';
 
 // prettier-ignore
 export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
@@ -42,6 +43,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   deletionRoutes,
   deletionPageRoutes,
   dataDownloadRoutes,
+  storageRoutes,
   discoveryRoutes,
   contentRoutes,
 ];
@@ -62,6 +64,7 @@ export type AppRoutes =
   | typeof leavingRoutes
   | typeof deletionRoutes
   | typeof dataDownloadRoutes
+  | typeof storageRoutes
   | typeof discoveryRoutes
   | typeof outlooksRoutes
   | typeof contentRoutes;

@@ -37,7 +37,7 @@ async function drain(server: Server): Promise<void> {
 /** Serves the API, the sockets and the browser app. Returns the function that stops serving. */
 export async function serve(platform: Platform): Promise<() => Promise<void>> {
   const { PORT, HOST, METRICS_PORT, METRICS_HOST } = platform.settings;
-  const metrics = createMetrics(platform.engine.pool);
+  const metrics = createMetrics(platform);
   const http = createServer(
     // Node would end every request after five minutes, however steadily it was arriving.
     { keepAliveTimeout: KEEP_ALIVE_MS, headersTimeout: HEADERS_WITHIN_MS, requestTimeout: 0 },

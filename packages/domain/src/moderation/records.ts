@@ -117,7 +117,15 @@ export const staffLogEntrySchema = z.object({
 export type StaffLogEntry = z.infer<typeof staffLogEntrySchema>;
 
 /** What a new install still lacks, in the order in which to see to it. */
-export const SETUP_STEPS = ['prices', 'codes', 'analyst', 'news', 'second_admin', 'grievance_contact'] as const;
+export const SETUP_STEPS = [
+  'prices',
+  'codes',
+  'backups',
+  'analyst',
+  'news',
+  'second_admin',
+  'grievance_contact',
+] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
 export const staffOverviewSchema = z.object({

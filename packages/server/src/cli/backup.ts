@@ -1,12 +1,14 @@
 import type { Layout } from '#platform/layout';
 
 import { statSync } from 'node:fs';
+import path from 'node:path';
 
 import { Command } from 'commander';
 
 import { formatNumber } from '@tarazu/domain/format';
 import { OperatorError } from '#platform/operatorError';
 import { writeBackup } from '#workflows/backup';
+import { keepDeletionListIn } from '../workflows/deletion/list';
 import { withInstall } from './install';
 import { withProgress } from './progress';
 
@@ -20,11 +22,16 @@ export function backupCommand(layout: Layout): Command {
       if (!overwrite && statSync(file, { throwIfNoEntry: false })?.size) {
         throw new OperatorError(`${file} already exists. Choose another name, or add --overwrite.`);
       }
-      const { rows, documents, missingDocuments } = await withInstall(layout, (platform) =>
-        withProgress('backup', (onProgress) => writeBackup(platform, file, onProgress)),
-      );
+      const written = await withInstall(layout, async (platform) => {
+        const backup = await withProgress('backup', (onProgress) => writeBackup(platform, file, onProgress));
+        await keepDeletionListIn(platform, path.dirname(path.resolve(file)));
+        return backup;
+      });
+      const { rows, documents, missingDocuments } = written;
       const saved = documents - missingDocuments;
-      process.stdout.write(`Saved ${formatNumber(rows)} rows and ${formatNumber(saved)} documents to ${file}\n`);
+      process.stdout.write(
+        `Saved ${formatNumber(rows)} rows and ${formatNumber(saved)} documents to ${written.file}\n`,
+      );
       if (missingDocuments > 0) {
         throw new OperatorError(
           `It lacks ${formatNumber(missingDocuments)} more that are not in the file store. Check DATA_DIR and S3_URL.`,

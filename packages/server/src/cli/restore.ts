@@ -1,9 +1,13 @@
 import type { Layout } from '#platform/layout';
 
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { Command } from 'commander';
 
 import { formatNumber } from '@tarazu/domain/format';
 import { restoreBackup } from '#workflows/backup';
+import { DELETION_LIST } from '../workflows/deletion/list';
 import { withInstall } from './install';
 import { withProgress } from './progress';
 
@@ -13,11 +17,18 @@ export function restoreCommand(layout: Layout): Command {
     .argument('<file>')
     .option('--overwrite', 'replace the data that this install already has')
     .action(async (file: string, { overwrite }: { overwrite?: boolean }) => {
-      const { rows, documents, createdAt } = await withInstall(layout, (platform) =>
+      const { rows, documents, createdAt, erasedAgain } = await withInstall(layout, (platform) =>
         withProgress('restore', (onProgress) => restoreBackup(platform, file, { overwrite, onProgress })),
       );
       process.stdout.write(
         `Restored ${formatNumber(rows)} rows and ${formatNumber(documents)} documents as of ${createdAt}\n`,
       );
+      if (erasedAgain > 0) {
+        process.stdout.write(`Accounts deleted since then, and erased again: ${formatNumber(erasedAgain)}\n`);
+      } else if (!existsSync(path.join(path.dirname(file), DELETION_LIST))) {
+        process.stdout.write(
+          `If it comes from another install, put that install's ${DELETION_LIST} beside it and restore again.\n`,
+        );
+      }
     });
 }

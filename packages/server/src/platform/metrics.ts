@@ -1,9 +1,11 @@
 import type { Server } from 'node:http';
-import type pg from 'pg';
+import type { Platform } from '.';
 
 import { createServer } from 'node:http';
 
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+
+import { diskOf } from './disk';
 
 export interface Metrics {
   requestSeconds: Histogram<'method' | 'route' | 'status'>;
@@ -12,7 +14,7 @@ export interface Metrics {
   createServer(): Server;
 }
 
-export function createMetrics(pool: pg.Pool): Metrics {
+export function createMetrics({ engine, settings }: Platform): Metrics {
   const registry = new Registry();
   const registers = [registry];
   new Gauge({
@@ -20,7 +22,15 @@ export function createMetrics(pool: pg.Pool): Metrics {
     help: 'Queries waiting for a database connection',
     registers,
     collect() {
-      this.set(pool.waitingCount);
+      this.set(engine.pool.waitingCount);
+    },
+  });
+  new Gauge({
+    name: 'tarazu_disk_free_bytes',
+    help: 'Space left on the disk of DATA_DIR',
+    registers,
+    collect() {
+      this.set(diskOf(settings).freeBytes);
     },
   });
 

@@ -51,9 +51,11 @@ export async function openDeletionRequest(
   return toDeletionRequest(request, user);
 }
 
-export async function withdrawDeletionRequest(tx: Transaction, userId: string): Promise<void> {
+/** Returns whether there was one. */
+export async function withdrawDeletionRequest(tx: Transaction, userId: string): Promise<boolean> {
   const { rowCount } = await tx.delete(deletionRequests).where(and(eq(deletionRequests.userId, userId), isPending));
   if (rowCount) await storeStanding(tx, [userId], { hiddenAt: null });
+  return Boolean(rowCount);
 }
 
 /** Runs `erase` once, however often the request is completed, and never for one withdrawn meanwhile. */

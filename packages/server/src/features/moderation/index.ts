@@ -3,6 +3,7 @@ import { blockRoutes } from './blockRoutes';
 import { consoleRoutes } from './consoleRoutes';
 import { reportRoutes } from './reportRoutes';
 
+export { alertAdmins } from './admins';
 export {
   closeDeletionRequest,
   listDeletionRequests,

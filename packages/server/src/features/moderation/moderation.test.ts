@@ -23,7 +23,7 @@ const loggedAbout = async ({ id }) =>
 
 test('the overview lists what a new install lacks', async () => {
   const stepsLeft = async () => (await admin.get('/staff/overview')).stepsLeft;
-  expect(await stepsLeft()).toEqual(['prices', 'analyst', 'news', 'second_admin', 'grievance_contact']);
+  expect(await stepsLeft()).toEqual(['prices', 'backups', 'analyst', 'news', 'second_admin', 'grievance_contact']);
   await admin.post('/analysts', { contact: 'analyst@example.com' });
   expect(await stepsLeft()).not.toContain('analyst');
   expect(await itemsAt(admin, '/staff/log?action=analyst_appointed')).toMatchObject([

@@ -7,7 +7,9 @@ import type { Database } from '#platform/db';
 import { eq } from 'drizzle-orm';
 
 import { SETUP_STEPS } from '@tarazu/domain/moderation';
+import { outlivesTheDisk } from '@tarazu/domain/storage';
 import { listAdminIds } from '#features/accounts';
+import { backupPlaceOf } from '#platform/disk';
 import { users } from '#schema/accounts';
 import { newsPosts } from '#schema/content';
 import { reports } from '#schema/moderation';
@@ -23,6 +25,7 @@ export async function readStaffOverview({ db, mail, sms, settings }: Platform): 
   const done: Record<SetupStep, boolean> = {
     prices: await hasRow(db, priceSeries),
     codes: mail !== null || sms !== null,
+    backups: outlivesTheDisk(backupPlaceOf(settings)),
     analyst: await hasRow(db, users, eq(users.staffRole, 'analyst')),
     news: await hasRow(db, newsPosts),
     second_admin: (await listAdminIds(db)).length > 1,

@@ -1,4 +1,4 @@
-import type { Disk, DiskState } from '@tarazu/domain/storage';
+import type { BackupPlace, Disk, DiskState } from '@tarazu/domain/storage';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 
@@ -30,6 +30,12 @@ function nearestExisting(folder: string): string {
 
 export function onOneDisk(first: string, second: string): boolean {
   return statSync(nearestExisting(first)).dev === statSync(nearestExisting(second)).dev;
+}
+
+export function backupPlaceOf({ BACKUPS_KEPT, S3_URL, BACKUP_DIR, DATA_DIR }: Settings): BackupPlace {
+  if (BACKUPS_KEPT === 0) return 'off';
+  if (S3_URL) return 'bucket';
+  return onOneDisk(BACKUP_DIR, DATA_DIR) ? 'same_disk' : 'other_disk';
 }
 
 function stateOf({ DATA_DIR, DATABASE_URL }: Settings, folder: string, free: number, total: number): DiskState {

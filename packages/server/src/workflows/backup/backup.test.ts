@@ -1,9 +1,8 @@
-import { cp, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
-import { addDays } from '@tarazu/domain/days';
 import { openInstall, readSettings } from '@tarazu/server';
 import { ApiClient } from '#test/client';
 import { startTestServer, temporaryFolder } from '#test/harness';
@@ -13,7 +12,7 @@ import { createDatabase } from '#test/postgres';
 import { addMandi, loadPrices, priceRow } from '#test/prices';
 import { agreeDeal, postTrade, samplePdf, uploadDocument } from '#test/trades';
 import { useServer } from '#test/useServer';
-import { nightlyBackupJob, restoreBackup, writeBackup } from '.';
+import { restoreBackup, writeBackup } from '.';
 
 const source = useServer({ database: 'embedded' });
 let folder, archive, owner, document, price, original;
@@ -76,7 +75,17 @@ test('data is replaced only when asked, and never by a damaged archive', async (
   await writeFile(`${archive}.cut`, (await readFile(archive)).subarray(0, -5));
 
   await expect(restoreBackup(platform, archive)).rejects.toThrow('--overwrite');
-  await expect(restoreBackup(platform, `${archive}.cut`, { overwrite: true })).rejects.toThrow('cannot be read');
+  await expect(restoreBackup(platform, `${archive}.cut`, { overwrite: true })).rejects.toThrow(
+    'This backup is damaged',
+  );
+  for (const share of [0.01, 0.3, 0.6, 0.99]) {
+    const bytes = await readFile(archive);
+    bytes[Math.floor(share * bytes.length)] ^= 4;
+    await writeFile(`${archive}.flipped`, bytes);
+    await expect(restoreBackup(platform, `${archive}.flipped`, { overwrite: true })).rejects.toThrow(
+      'This backup is damaged',
+    );
+  }
   await expect(restoreBackup(platform, `${archive}.absent`, { overwrite: true })).rejects.toThrow('ENOENT');
   await expect(writeBackup(platform, path.join(folder, 'absent', 'backup'))).rejects.toThrow('ENOENT');
   expect(await everyRow(platform)).toEqual(before);
@@ -98,7 +107,11 @@ test('a backup says how many documents the file store no longer had', async () =
   const { platform } = await emptyInstall();
   await restoreBackup(platform, archive);
   await platform.files.remove(document.fileKey);
-  expect(await writeBackup(platform, `${archive}.short`)).toMatchObject({ documents: 1, missingDocuments: 1 });
+  expect(await writeBackup(platform, `${archive}.short`)).toMatchObject({
+    documents: 1,
+    missingDocuments: 1,
+    file: `${archive}.short.incomplete`,
+  });
 });
 
 test('restored imports do not offer the uploads that a backup leaves out', async () => {
@@ -141,18 +154,4 @@ test('a later version migrates what it restores, and an earlier one refuses its 
   expect(await tallies()).toEqual([{ total: 1 }]);
   await later.engine.pool.query('update trades set lots = 0');
   expect(await tallies()).toEqual([{ total: 2 }]);
-});
-
-test('nightly backups keep the last seven, and none for 30 days', async () => {
-  const { platform, environment } = await emptyInstall();
-  const backups = path.join(environment.DATA_DIR, 'backups');
-  const named = (age) => `nightly-${addDays(source.today(), -age)}.tar.gz`;
-  async function keptOf(ages) {
-    await mkdir(backups, { recursive: true });
-    for (const name of [...ages.map(named), 'mine.tar.gz']) await writeFile(path.join(backups, name), '');
-    await nightlyBackupJob.run(platform, {});
-    return (await readdir(backups)).sort();
-  }
-  expect(await keptOf([30, 29])).toEqual(['mine.tar.gz', named(29), named(0)]);
-  expect(await keptOf([1, 2, 3, 4, 5, 6, 7])).toEqual(['mine.tar.gz', ...[6, 5, 4, 3, 2, 1, 0].map(named)]);
 });

@@ -6,6 +6,7 @@ import type { Manifest, OnProgress } from './format';
 
 import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGzip } from 'node:zlib';
@@ -13,7 +14,7 @@ import { constants, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
 
 import { onlyRow } from '#platform/db';
-import { requireRoom } from '#platform/disk';
+import { requireRoom, syncToDisk } from '#platform/disk';
 import { listFileKeys, listTables } from './contents';
 import { DOCUMENTS, MANIFEST, TABLES } from './format';
 
@@ -81,12 +82,25 @@ async function fillArchive(
   return { ...manifest, missingDocuments: missing.length };
 }
 
-/** The file gets its name only once it is whole and on disk. */
+/** A backup gives up before it can fill the disk that the server needs. */
+function whileThereIsRoom(
+  platform: Platform,
+  folder: string,
+): (chunks: AsyncIterable<Buffer>) => AsyncIterable<Buffer> {
+  return async function* (chunks) {
+    for await (const chunk of chunks) {
+      requireRoom(platform, chunk.length, folder);
+      yield chunk;
+    }
+  };
+}
+
+/** Only a whole backup, once it is on disk, gets the name asked for. One that lacks documents is named apart. */
 export async function writeBackup(
   platform: Platform,
   file: string,
   onProgress: OnProgress = () => {},
-): Promise<Written> {
+): Promise<Written & { file: string }> {
   const draft = `${file}.partial`;
   const archive = tar.pack();
   try {
@@ -97,13 +111,16 @@ export async function writeBackup(
           pipeline(
             archive,
             createGzip({ level: constants.Z_BEST_SPEED }),
+            whileThereIsRoom(platform, path.dirname(file)),
             createWriteStream(draft, { mode: 0o600, flush: true }),
           ),
         ]),
       (bytes) => requireRoom(platform, bytes),
     );
-    await rename(draft, file);
-    return written;
+    const saved = written.missingDocuments > 0 ? `${file}.incomplete` : file;
+    await rename(draft, saved);
+    await syncToDisk(path.dirname(file));
+    return { ...written, file: saved };
   } finally {
     archive.destroy();
     await rm(draft, { force: true });

@@ -1,3 +1,4 @@
 export { writeBackup } from './backup';
-export { nightlyBackupJob } from './nightly';
+export { nightlyBackupJob, reportInterruptedBackup, requestBackup } from './nightly';
 export { restoreBackup } from './restore';
+export { readRuns } from './runs';

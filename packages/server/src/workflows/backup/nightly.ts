@@ -1,37 +1,69 @@
-import type { Day } from '@tarazu/domain/days';
+import type { Platform } from '#platform';
 import type { Job } from '#platform/jobs';
+import type { Ending } from './runs';
 
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { daysBetween } from '@tarazu/domain/days';
-import { DELETION_DAYS } from '@tarazu/domain/moderation';
+import { lt } from 'drizzle-orm';
+
+import { addMinutes } from '@tarazu/domain/days';
+import { Refusal } from '@tarazu/domain/messages';
 import { todayOn } from '#platform';
+import { isDiskFull } from '#platform/disk';
+import { contentOf, createDiskStore } from '#platform/files';
+import { createTurn } from '#platform/turns';
+import { backupRuns } from '#schema/backups';
+import { spreadDeletions } from '../deletion/list';
 import { writeBackup } from './backup';
+import { closeRun, openRun } from './runs';
+import { nightlyName, pruneBackups } from './shelves';
 
-const NIGHTLY_NAME = /^nightly-(\d{4}-\d\d-\d\d)\.tar\.gz(\.partial)?$/;
+const backupTurn = createTurn('backups');
 
-/** A backup still holds people who were deleted after it, so none may outlive the time promised for deletion. */
-async function prune(folder: string, keep: number, today: Day): Promise<void> {
-  let kept = 0;
-  for (const name of (await readdir(folder)).sort().reverse()) {
-    const [, day, partial] = NIGHTLY_NAME.exec(name) ?? [];
-    if (!day) continue;
-    if (!partial && kept < keep && daysBetween(day, today) < DELETION_DAYS) kept++;
-    else await rm(path.join(folder, name));
+async function backUp(platform: Platform): Promise<void> {
+  const { BACKUPS_KEPT, BACKUP_DIR, S3_URL } = platform.settings;
+  const today = todayOn(platform);
+  let ending: Ending | undefined;
+  await platform.transaction((tx) => openRun(tx, platform.now()));
+  try {
+    await mkdir(BACKUP_DIR, { recursive: true, mode: 0o700 });
+    const { file, missingDocuments } = await writeBackup(platform, path.join(BACKUP_DIR, nightlyName(today))).finally(
+      () => pruneBackups(createDiskStore(BACKUP_DIR), BACKUPS_KEPT, today),
+    );
+    ending = { outcome: missingDocuments > 0 ? 'incomplete' : 'whole', sizeBytes: (await stat(file)).size };
+    if (S3_URL) {
+      await platform.files.put(path.basename(file), contentOf(file));
+      await pruneBackups(platform.files, BACKUPS_KEPT, today);
+    }
+  } catch (error) {
+    if (ending?.outcome === 'whole') ending.outcome = 'not_copied';
+    await closeRun(platform, ending ?? { outcome: isDiskFull(error) ? 'no_room' : 'failed' });
+    throw error;
   }
+  await closeRun(platform, ending);
 }
 
 export const nightlyBackupJob: Job = {
   name: 'nightly-backup',
   schedule: '30 2 * * *',
   async run(platform) {
-    const { BACKUPS_KEPT, BACKUP_DIR } = platform.settings;
-    if (BACKUPS_KEPT === 0) return;
-    const today = todayOn(platform);
-    await mkdir(BACKUP_DIR, { recursive: true, mode: 0o700 });
-    await writeBackup(platform, path.join(BACKUP_DIR, `nightly-${today}.tar.gz`)).finally(() =>
-      prune(BACKUP_DIR, BACKUPS_KEPT, today),
-    );
+    if (platform.settings.BACKUPS_KEPT === 0) return;
+    // The folder or the bucket may be new since the last deletion.
+    await spreadDeletions(platform).catch((err: unknown) => platform.log.error({ err }, 'deletion list not updated'));
+    await backupTurn.take(platform, () => backUp(platform));
   },
 };
+
+export function requestBackup(platform: Platform): Promise<void> {
+  if (platform.settings.BACKUPS_KEPT === 0) throw new Refusal('conflict', 'backups_off');
+  return platform.transaction(async (tx) => {
+    if (await openRun(tx, platform.now())) await platform.jobs.enqueue(tx, nightlyBackupJob, {}, { retryLimit: 0 });
+  });
+}
+
+/** An open run that nobody is working on, a minute after it was asked for, belongs to a process that died. */
+export async function reportInterruptedBackup(platform: Platform): Promise<void> {
+  if (!(await backupTurn.isFree(platform))) return;
+  await closeRun(platform, { outcome: 'interrupted' }, lt(backupRuns.startedAt, addMinutes(platform.now(), -1)));
+}

@@ -5,16 +5,22 @@ import type { Entry } from './archiveReader';
 import type { Table } from './contents';
 import type { Manifest, OnProgress } from './format';
 
-import { difference } from 'es-toolkit';
+import path from 'node:path';
+
+import { difference, union } from 'es-toolkit';
 
 import { forgetUploads } from '#features/imports';
 import { isAnyoneListening } from '#platform/events';
 import { OperatorError } from '#platform/operatorError';
 import { users } from '#schema/accounts';
+import { backupRuns } from '#schema/backups';
 import { mandis } from '#schema/catalogue';
+import { readDeletions, spreadDeletions } from '../deletion/list';
+import { replayDeletions } from '../deletion/replay';
 import { openArchive } from './archiveReader';
 import { listFileKeys, listObjects, listTables, readMigrations } from './contents';
 import { DOCUMENTS } from './format';
+import { runIsOpen } from './runs';
 import { continueSequences, insertRows, withBareTables } from './tables';
 
 export interface RestoreOptions {
@@ -89,17 +95,30 @@ async function replaceTables(
   return manifest;
 }
 
-/** All or nothing. */
-export async function restoreBackup(platform: Platform, file: string, options: RestoreOptions = {}): Promise<Manifest> {
-  const { manifest, replacedFiles } = await platform.transaction(async (tx) => {
+/** All or nothing, and nobody who has been erased since the backup comes back with it. */
+export async function restoreBackup(
+  platform: Platform,
+  file: string,
+  options: RestoreOptions = {},
+): Promise<Manifest & { erasedAgain: number }> {
+  const deletions = await readDeletions(platform, [path.dirname(file)]);
+  const { restored, unusedFiles } = await platform.transaction(async (tx) => {
     const earlierFiles = await listFileKeys(tx.client);
     const manifest = await replaceTables(platform, tx, file, options);
-    return { manifest, replacedFiles: difference(earlierFiles, await listFileKeys(tx.client)) };
+    const storedFiles = union(earlierFiles, await listFileKeys(tx.client));
+    const erasedAgain = await replayDeletions(platform, tx, deletions);
+    // A nightly backup holds the record of its own making.
+    await tx.delete(backupRuns).where(runIsOpen);
+    return {
+      restored: { ...manifest, erasedAgain },
+      unusedFiles: difference(storedFiles, await listFileKeys(tx.client)),
+    };
   });
 
-  for (const key of replacedFiles) await platform.files.remove(key);
+  for (const key of unusedFiles) await platform.files.remove(key);
   // A backup leaves them out.
   await forgetUploads(platform);
+  await spreadDeletions(platform, deletions);
   await platform.engine.tidy();
-  return manifest;
+  return restored;
 }

@@ -1,8 +1,8 @@
 import { pageOf } from '@tarazu/domain/input';
 import { deletionRequestSchema, deletionRequestsQuerySchema } from '@tarazu/domain/moderation';
-import { listDeletionRequests, withdrawDeletionRequest } from '#features/moderation';
+import { listDeletionRequests } from '#features/moderation';
 import { allow, createRouter, DONE, doneSchema, idParams, jsonReply, route } from '#platform/http';
-import { completeDeletion, requestDeletion } from './deletion';
+import { completeDeletion, requestDeletion, withdrawDeletion } from './deletion';
 
 export const deletionRoutes = createRouter()
   .openapi(
@@ -18,7 +18,7 @@ export const deletionRoutes = createRouter()
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
-      await c.var.platform.transaction((tx) => withdrawDeletionRequest(tx, c.var.user.id));
+      await withdrawDeletion(c.var.platform, c.var.user.id);
       return c.json(DONE, 200);
     },
   )

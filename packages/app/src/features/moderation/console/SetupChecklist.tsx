@@ -12,6 +12,7 @@ import { Button, ListRow, ProgressBar, Section, space, Stack } from '#ui';
 /** The other steps are done in the server's settings. */
 const STEP_SCREENS: Partial<Record<SetupStep, Destination>> = {
   prices: ['Imports'],
+  backups: ['Storage'],
   analyst: ['Users'],
   news: ['ManageNews'],
   second_admin: ['Users'],

@@ -12,6 +12,7 @@ import { router, useUser } from '#state';
 import { CountBadge, ListRow, Screen, Section } from '#ui';
 import { SetupChecklist } from './SetupChecklist';
 import { ADMIN_TOOLS, PRICE_TOOLS, WRITING_TOOLS } from './staffTools';
+import { StorageTroubles } from './storage/StorageTroubles';
 
 function Tools({ title, tools }: { title: string; tools: StaffTool[] }): ReactElement {
   const t = useT();
@@ -65,6 +66,7 @@ export default function StaffConsoleScreen(): ReactElement {
 
   return (
     <Screen subtitle={t(`staffRoles.${user.staffRole}`)} onRefresh={refreshOverview}>
+      {isAdmin(user) && <StorageTroubles linked />}
       {overview && <SetupChecklist stepsLeft={overview.stepsLeft} />}
       {isAdmin(user) && <Queues {...overview} />}
       <Tools title={t('moderation.console.groups.prices')} tools={PRICE_TOOLS} />

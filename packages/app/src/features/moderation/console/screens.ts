@@ -10,6 +10,7 @@ declare module '#state/router' {
     Reports: { userId?: string } | undefined;
     Report: { reportId: string };
     DeletionRequests: undefined;
+    Storage: undefined;
     StaffLog: { actorId?: string } | undefined;
   }
 }
@@ -51,6 +52,12 @@ export const staffConsole: Feature = {
       title: 'moderation.console.deletions.title',
       allows: isAdmin,
       load: () => import('./deletions/DeletionRequestsScreen'),
+    },
+    Storage: {
+      path: 'staff/storage',
+      title: 'storage.title',
+      allows: isAdmin,
+      load: () => import('./storage/StorageScreen'),
     },
     StaffLog: {
       path: 'staff/log',

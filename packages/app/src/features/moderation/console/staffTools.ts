@@ -30,5 +30,6 @@ export const ADMIN_TOOLS: StaffTool[] = [
   { to: ['CommodityList'], icon: 'wheat', title: 'catalogue.commodities.title', hint: 'catalogue.commodities.hint' },
   { to: ['MandiList'], icon: 'store', title: 'catalogue.mandis.title', hint: 'catalogue.mandis.hint' },
   { to: ['Users'], icon: 'users', title: 'moderation.console.users.title', hint: 'moderation.console.users.hint' },
+  { to: ['Storage'], icon: 'hard-drive', title: 'storage.title', hint: 'storage.hint' },
   { to: ['StaffLog'], icon: 'scroll-text', title: 'moderation.console.log.title', hint: 'moderation.console.log.hint' },
 ];

@@ -51,6 +51,10 @@ export const moderation = {
           title: 'Let people sign in',
           hint: 'No codes can be sent yet. Set SMTP_URL or SMS_URL in the server’s settings, and restart it.',
         },
+        backups: {
+          title: 'Keep backups on another disk',
+          hint: 'So that one failed disk cannot take everything with it.',
+        },
         analyst: { title: 'Appoint an analyst', hint: 'Analysts enter prices and write news and forecasts.' },
         news: { title: 'Publish the first news post', hint: 'So that the News tab has something to show.' },
         second_admin: {

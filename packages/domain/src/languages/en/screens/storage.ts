@@ -1,7 +1,7 @@
 export const storage = {
   title: 'Backups and disk',
   hint: 'The last good backup, and the space left',
-  open: 'See why',
+  open: 'Open',
   lastGood: 'Last good backup',
   noneYet: 'None yet',
   schedule: 'Made',
@@ -10,7 +10,6 @@ export const storage = {
   newest: 'The last {{number}}',
   place: 'Stored',
   places: {
-    off: 'Nowhere',
     same_disk: 'On the same disk as the data',
     other_disk: 'On another disk',
     bucket: 'On the server and in the bucket',

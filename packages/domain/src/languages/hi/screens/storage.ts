@@ -3,7 +3,7 @@ import type { ScreenTexts } from '#languages/locale';
 export const storage: ScreenTexts['storage'] = {
   title: 'बैकअप और डिस्क',
   hint: 'पिछला सही बैकअप और बची हुई जगह',
-  open: 'वजह देखें',
+  open: 'देखें',
   lastGood: 'पिछला सही बैकअप',
   noneYet: 'अभी कोई नहीं',
   schedule: 'कब बनता है',
@@ -12,7 +12,6 @@ export const storage: ScreenTexts['storage'] = {
   newest: 'पिछले {{number}}',
   place: 'कहाँ रखे हैं',
   places: {
-    off: 'कहीं नहीं',
     same_disk: 'डेटा वाली डिस्क पर ही',
     other_disk: 'दूसरी डिस्क पर',
     bucket: 'सर्वर पर और बकेट में',

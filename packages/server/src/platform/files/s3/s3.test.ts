@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -40,6 +41,23 @@ describe.runIf(findProgram('weed'))('on SeaweedFS', () => {
     await files.put('large', Readable.from(megabytes));
     expect((await buffer(await files.get('large'))).equals(Buffer.concat(megabytes))).toBe(true);
     expect(await files.list('lar')).toEqual(['large']);
+  });
+
+  test('nightly backups and the list of deletions are copied to the bucket, and old backups leave it', async () => {
+    const { files, settings } = server.platform;
+    const [admin, leaver] = await Promise.all([server.addUser({ staffRole: 'admin' }), server.addUser()]);
+    await leaver.post('/deletion-requests');
+    await files.put('nightly-2020-01-01.tar.gz', Buffer.from('old'));
+    await admin.post('/staff/backups');
+    await expect
+      .poll(() => admin.get('/staff/storage'))
+      .toMatchObject({ place: 'bucket', recent: [{ outcome: 'whole' }] });
+
+    const name = `nightly-${server.today()}.tar.gz`;
+    expect(await files.list('nightly-')).toEqual([name]);
+    expect((await buffer(await files.get(name))).equals(await readFile(`${settings.BACKUP_DIR}/${name}`))).toBe(true);
+    expect(String(await buffer(await files.get('tarazu-deletions.txt')))).toContain(`requested ${leaver.id}`);
+    expect((await admin.get('/staff/overview')).stepsLeft).not.toContain('backups');
   });
 
   test('a wrong bucket or key stops the start, and is named', async () => {

@@ -1,0 +1,2 @@
+export { watchStorageJob } from './disks';
+export { storageRoutes } from './routes';
