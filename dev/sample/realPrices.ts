@@ -9,7 +9,7 @@ import path from 'node:path';
 import { toCsv } from '@tarazu/domain/csv';
 import { addDays, daysBetween } from '@tarazu/domain/days';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
-import { examineFile, importFile, openSheets, readDay } from '@tarazu/server/features/imports';
+import { examineFile, importFile, openPriceSheets, readDay } from '@tarazu/server/features/imports';
 import { temporaryFolder } from '@tarazu/server/test/harness';
 
 const ANSWERS = { createMissing: true };
@@ -31,10 +31,15 @@ async function survey(platform: Platform, file: string): Promise<RealFile> {
 }
 
 /** The file as CSV with only its dates changed, so that its faults are met as they are. */
-async function movedOn({ file, findings: { sheet, layout, dateOrder } }: RealFile, days: number): Promise<string> {
+async function movedOn(
+  platform: Platform,
+  { file, findings: { sheet, layout, dateOrder } }: RealFile,
+  days: number,
+): Promise<string> {
   const column = layout.columns.indexOf('date');
   const moved: string[][] = [];
-  for await (const rows of orNotFound((await openSheets(file)).find(({ name }) => name === sheet)).read()) {
+  const opened = orNotFound((await openPriceSheets(platform, file)).find((each) => each.sheet.name === sheet));
+  for await (const rows of opened.sheet.read()) {
     for (const { cells } of rows) {
       const day = readDay(cells[column] ?? '')[dateOrder];
       moved.push(day ? cells.with(column, addDays(day, days)) : cells);
@@ -53,7 +58,7 @@ export async function importRealPrices({ server, users, today }: SampleContext, 
   const folder = await temporaryFolder();
   for (const each of files) {
     const copy = { path: path.join(folder, 'moved.csv'), name: path.basename(each.file), authorId: users.admin.id };
-    await writeFile(copy.path, await movedOn(each, days));
+    await writeFile(copy.path, await movedOn(server.platform, each, days));
     const { saved, held, rejected } = await importFile(server.platform, copy, { ...ANSWERS, language: 'en' });
     console.log(`${copy.name}: ${saved} saved, ${held} held, ${rejected} rejected`);
   }

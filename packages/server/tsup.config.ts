@@ -5,6 +5,7 @@ export default defineConfig({
     cli: 'src/cli/main.ts',
     'database-worker': 'src/platform/db/embedded/worker.ts',
     'outlook-worker': 'src/features/outlooks/worker.ts',
+    'workbook-worker': 'src/platform/sheets/workbooks/worker.ts',
   },
   format: 'esm',
   target: 'node20',

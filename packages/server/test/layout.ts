@@ -12,6 +12,7 @@ export const SOURCE_LAYOUT: Layout = {
   // Once the server has been built, this saves seconds on each new embedded database.
   emptyDatabase: [fromHere('../dist/empty-database.tar.gz')].find(existsSync),
   outlookWorker: fromHere('outlookWorker.js'),
+  workbookWorker: fromHere('workbookWorker.js'),
 };
 
 /** Real price files, which are not ours to commit. Tests that read them are skipped where they are absent. */

@@ -11,6 +11,7 @@ import type {
   NameChoice,
   PriceImport,
   PriceImportDetail,
+  RateMessage,
 } from '@tarazu/domain/imports';
 import type { PagedQuery, Query } from '#api';
 
@@ -98,6 +99,12 @@ function showImport(record: PriceImportDetail): Promise<void> {
 /** Gives the new draft's id. */
 export async function uploadImport(sending: Omit<Parameters<typeof upload>[0], 'path'>): Promise<string> {
   const record = await upload<PriceImportDetail>({ ...sending, path: '/imports' });
+  void showImport(record);
+  return record.id;
+}
+
+export async function pasteRateMessage(message: RateMessage): Promise<string> {
+  const record = await json(api.imports.messages.$post({ json: message }));
   void showImport(record);
   return record.id;
 }

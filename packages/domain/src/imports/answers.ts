@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { QUOTED_UNITS } from '../desk';
 import { dayField, idField, nameField, pageQuerySchema, textField } from '../input';
+import { rule } from '../messages';
 import { stateField } from '../places';
 import { MAX_VARIETY_LENGTH } from '../prices';
 import { UNITS } from '../units';
@@ -10,6 +11,7 @@ export const MAX_IMPORT_MEGABYTES = 100;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 1_000_000;
 export const MAX_IMPORT_COLUMNS = 100;
+export const MAX_RATE_MESSAGE_LENGTH = 20_000;
 /** How many rows of each outcome a review lists. The counts and the file of rejected rows are always complete. */
 export const MAX_LISTED_ROWS = 500;
 
@@ -32,10 +34,11 @@ export const COLUMN_ROLES = [
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
-const REQUIRED_ROLES: ColumnRole[] = ['date', 'mandi', 'min', 'modal', 'max'];
+const USUAL_ROLES: ColumnRole[] = ['date', 'mandi', 'min', 'modal', 'max'];
 
+/** A modal is enough, since the day and the mandi can be asked for. Of a table without one, all that it lacks is named. */
 export function missingRoles(columns: readonly ColumnRole[]): ColumnRole[] {
-  return REQUIRED_ROLES.filter((role) => !columns.includes(role));
+  return columns.includes('modal') ? [] : USUAL_ROLES.filter((role) => !columns.includes(role));
 }
 
 export function doubledRoles(columns: readonly ColumnRole[]): ColumnRole[] {
@@ -47,6 +50,9 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** What a row does to the price stored for its day under another grade. */
 export const OTHER_GRADES = ['replace', 'add'] as const;
+
+/** What a row's figures cover. Monthly ones are refused, since they are no day's price. */
+export const PRICE_PERIODS = ['monthly', 'daily'] as const;
 
 export const ARRIVALS_UNITS = ['tonne', 'quintal', 'kg'] as const;
 
@@ -61,8 +67,11 @@ export const importAnswersSchema = z
     priceUnit: z.enum(UNITS),
     arrivalsUnit: z.enum(ARRIVALS_UNITS),
     commodityId: idField,
+    mandiId: idField,
+    date: dayField,
     state: z.enum([...stateField.options, SEVERAL_STATES]),
     dateOrder: z.enum(DATE_ORDERS),
+    period: z.enum(PRICE_PERIODS),
     modalForZero: z.boolean(),
     createMissing: z.boolean(),
     otherGrades: z.enum(OTHER_GRADES),
@@ -80,11 +89,19 @@ export const QUESTIONS = [
   'priceUnit',
   'arrivalsUnit',
   'commodityId',
+  'mandiId',
   'state',
+  'date',
   'dateOrder',
+  'period',
   'otherGrades',
 ] as const;
 export type Question = (typeof QUESTIONS)[number];
+
+export const rateMessageSchema = z.object({
+  text: z.string().max(MAX_RATE_MESSAGE_LENGTH).regex(/\S/, rule('value_required')),
+});
+export type RateMessage = z.infer<typeof rateMessageSchema>;
 
 const MAX_CHOICES = 500;
 const nameKeyField = textField(1000);

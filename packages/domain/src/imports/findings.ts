@@ -26,6 +26,8 @@ export interface TableLayout {
   /** Unset where the file names none: mandi prices are then for a quintal, as on every portal. */
   priceMeasure?: Measure;
   arrivalsMeasure?: Measure;
+  /** What staff answered for every row, in place of a column. */
+  given?: Partial<Record<ColumnRole, string>>;
   /** Columns that are blank so often that a blank plainly means "as above". */
   groupedColumns: number[];
 }

@@ -36,6 +36,10 @@ export const importReportSchema = z.object({
   converted: z.number(),
   /** Rows with a good modal beside a zero min or max, whether accepted or rejected. */
   zeroBounds: z.number(),
+  /** Rows whose modal stands in for a min or max that the file does not give. Older reports lack these two. */
+  modalOnly: z.number().optional(),
+  /** Rows kept without their arrivals, which were a spreadsheet's error. */
+  lostArrivals: z.number().optional(),
   unknownNames: z.number(),
   rememberedNames: z.number(),
   createdCommodities: z.number(),

@@ -36,6 +36,9 @@ export function describeImport(file: string, report: BulkReport): string {
     report.importId === null && 'This was a dry run: nothing has been saved.',
     saved > 0 && `${days.join(' to ')}: ${describeCounts({ new: report.added, replaced, unchanged })}`,
     created.mandis + created.commodities > 0 && `New in the lists: ${describeCounts(created)}`,
+    report.modalOnly && `Rows whose modal stands in for a missing min or max: ${formatNumber(report.modalOnly)}`,
+    report.lostArrivals &&
+      `Rows whose arrivals are a spreadsheet’s error, and are left out: ${formatNumber(report.lostArrivals)}`,
     report.ignoredColumns.length > 0 && `Columns not used: ${report.ignoredColumns.join(', ')}`,
     ...describeRows('Rejected:', report.rejectedRows, rejected),
     ...describeRows('Held until confirmed in the Staff Console:', report.heldRows, held),

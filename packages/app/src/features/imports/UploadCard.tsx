@@ -58,6 +58,12 @@ export function UploadCard(): ReactElement {
       {error && <Notice kind="error" title={sent?.name} message={errorMessage(error)} />}
       <Row>
         <Button icon="upload" label={t('imports.upload.choose')} grow={!isWide} onPress={() => mutate()} />
+        <Button
+          variant="secondary"
+          label={t('imports.paste.title')}
+          grow={!isWide}
+          onPress={() => router.open('PasteRates')}
+        />
       </Row>
     </Stack>
   );

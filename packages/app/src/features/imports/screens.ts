@@ -5,6 +5,7 @@ import { isStaff } from '#features';
 declare module '#state/router' {
   interface ScreenParams {
     Imports: undefined;
+    PasteRates: undefined;
     Import: { importId: string };
     ImportReading: { importId: string };
     ImportNames: { importId: string; group?: 'remembered' };
@@ -16,6 +17,12 @@ declare module '#state/router' {
 export const imports: Feature = {
   screens: {
     Imports: { path: 'staff/imports', title: 'imports.title', allows: isStaff, load: () => import('./ImportsScreen') },
+    PasteRates: {
+      path: 'staff/paste-rates',
+      title: 'imports.paste.title',
+      allows: isStaff,
+      load: () => import('./PasteRatesScreen'),
+    },
     Import: {
       path: 'staff/imports/:importId',
       title: 'imports.one',

@@ -2,23 +2,23 @@ import type { MandiLimit } from '@tarazu/domain/accounts';
 import type { ColumnRole, Doubt, FileReading, ImportAnswers } from '@tarazu/domain/imports';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
-import type { Worksheet } from './formats/worksheet';
 import type { Review } from './review/review';
 import type { Survey } from './table/survey';
 
 import { eq } from 'drizzle-orm';
 import { compact, intersection, pick, pickBy, uniq } from 'es-toolkit';
 
-import { requireActiveCommodity } from '#features/catalogue';
+import { readCatalogue, requireActiveCommodity, requireActiveMandi } from '#features/catalogue';
 import { sha256 } from '#platform/hash';
 import { importLayouts } from '#schema/imports';
-import { openSheets } from './formats/sheets';
+import { findDayText, readDay } from './cells/days';
+import { mandisInTitle } from './messages/titles';
 import { stateOfDistricts } from './names/addresses';
+import { openPriceSheets } from './priceSheets';
 import { excerpt, FileRefusal, isReason } from './reasons';
 import { isOfRejectedRows } from './review/rejections';
 import { reviewSheet } from './review/review';
 import { settleLayout } from './table/layout';
-import { surveySheet } from './table/survey';
 
 export interface Examination {
   answers: ImportAnswers;
@@ -34,9 +34,12 @@ const REACH: Record<keyof ImportAnswers, 'layout' | 'file'> = {
   priceUnit: 'layout',
   arrivalsUnit: 'layout',
   commodityId: 'layout',
+  mandiId: 'layout',
   state: 'layout',
   sheet: 'file',
+  date: 'file',
   dateOrder: 'file',
+  period: 'file',
   modalForZero: 'file',
   createMissing: 'file',
   otherGrades: 'file',
@@ -44,14 +47,6 @@ const REACH: Record<keyof ImportAnswers, 'layout' | 'file'> = {
   releaseAll: 'file',
   releasedLines: 'file',
 };
-
-/** A workbook's cover and notes are passed over. */
-async function surveyPriceSheets(path: string): Promise<{ sheet: Worksheet; survey: Survey }[]> {
-  const sheets = [];
-  for (const sheet of await openSheets(path)) sheets.push({ sheet, survey: await surveySheet(sheet) });
-  const priced = sheets.filter(({ survey }) => survey.hasPriceRows);
-  return priced.length > 0 ? priced : sheets.slice(0, 1);
-}
 
 /**
  * Columns are applied unasked, and units where the file's own are unclear. A commodity or state is only ever proposed,
@@ -76,6 +71,13 @@ function describeColumns(survey: Survey, roles: ColumnRole[]): FileReading['colu
   }));
 }
 
+/** The one that the title names, or the only one that this analyst reports. */
+async function likelyMandiId(platform: Platform, { titles }: Survey, limit: MandiLimit): Promise<string | undefined> {
+  const catalogue = await readCatalogue(platform);
+  const named = uniq(titles.flatMap((title) => mandisInTitle(excerpt(title), catalogue).map(({ id }) => id)));
+  return [named, limit].find((ids) => ids?.length === 1)?.[0];
+}
+
 /** The one reader behind the console, the API and the command. It stops at the first questions, and writes nothing. */
 export async function examineFile(
   platform: Platform,
@@ -84,7 +86,8 @@ export async function examineFile(
   mandiLimit: MandiLimit = null,
 ): Promise<Examination> {
   if (answers.commodityId) await requireActiveCommodity(platform.db, answers.commodityId);
-  const sheets = await surveyPriceSheets(path);
+  const mandi = answers.mandiId ? await requireActiveMandi(platform.db, answers.mandiId) : undefined;
+  const sheets = await openPriceSheets(platform, path);
   const named = sheets.find(({ sheet }) => sheet.name === answers.sheet);
   const chosen = named ?? sheets[0];
   if (!chosen) throw new FileRefusal({ code: 'import_no_rows' });
@@ -96,6 +99,10 @@ export async function examineFile(
   const applied = withRemembered(survey, answers, remembered);
   if (isOfRejectedRows(survey.headings)) applied.otherGrades ??= 'add';
   const { layout, doubts } = settleLayout(survey, applied, remembered.priceUnit);
+  layout.given = { date: answers.date };
+  if (mandi && !layout.columns.includes('mandi')) {
+    Object.assign(layout.given, { mandi: mandi.name, district: mandi.district, state: mandi.state });
+  }
   const sheetNames = sheets.map((each) => each.sheet.name);
   if (sheets.length > 1 && !named) {
     doubts.splice(0, Infinity, {
@@ -114,7 +121,13 @@ export async function examineFile(
     outcome,
     reading: {
       questions: isReason(outcome) ? uniq([outcome, ...doubts].map(({ question }) => question)) : [],
-      proposed: { ...pick(remembered, ['commodityId', 'priceUnit']), state: stateByDistricts ?? remembered.state },
+      proposed: {
+        ...pick(remembered, ['commodityId', 'priceUnit']),
+        period: 'monthly',
+        mandiId: (await likelyMandiId(platform, survey, mandiLimit)) ?? remembered.mandiId,
+        date: readDay(findDayText(survey.titles.map(excerpt).join('\n')) ?? '')['day-first'],
+        state: stateByDistricts ?? remembered.state,
+      },
       sheets: sheetNames,
       titles: compact([...survey.titles, unalignedHeader]).map(excerpt),
       columns: describeColumns(survey, layout.columns),

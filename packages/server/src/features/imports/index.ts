@@ -5,8 +5,8 @@ import { readRoutes } from './routes/readRoutes';
 
 export { readDay } from './cells/days';
 export { examineFile } from './examine';
-export { openSheets } from './formats/sheets';
 export { importFile, typedAnswersSchema } from './importFile';
+export { openPriceSheets } from './priceSheets';
 export { recoverImports, workOffImportsJob } from './saving/queue';
 export { inImportTurn } from './saving/turn';
 export { tidyAfterImportJob } from './saving/writeImport';

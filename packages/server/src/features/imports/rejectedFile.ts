@@ -13,8 +13,8 @@ import { UNITS } from '@tarazu/domain/units';
 import { readCatalogue } from '#features/catalogue';
 import { readDay } from './cells/days';
 import { measureOf } from './cells/measures';
-import { openSheets } from './formats/sheets';
 import { withKeptFile } from './keptFiles';
+import { openPriceSheets } from './priceSheets';
 import { wordReason } from './reasons';
 import { getFindings, getImport } from './records';
 import { readRejectedRows } from './review/rejections';
@@ -55,8 +55,9 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
   const answered = {
     commodity: commodities.find((commodity) => commodity.id === answers.commodityId)?.name,
     state: answers.state === SEVERAL_STATES ? undefined : answers.state,
+    ...findings.layout.given,
   };
-  const addedRoles = (['commodity', 'state'] as const).filter(
+  const addedRoles = (['commodity', 'state', 'district', 'mandi', 'date'] as const).filter(
     (role) => answered[role] && !findings.layout.columns.includes(role),
   );
   const t = translator(language);
@@ -71,7 +72,9 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
     ],
   ];
   await withKeptFile(platform, id, async (path) => {
-    const sheet = orNotFound((await openSheets(path)).find(({ name }) => name === findings.sheet));
+    const { sheet } = orNotFound(
+      (await openPriceSheets(platform, path)).find((each) => each.sheet.name === findings.sheet),
+    );
     for await (const rows of readRejectedRows(sheet, findings.layout, findings.rejections)) {
       for (const { line, cells, reason } of rows) {
         table.push([line, word(reason), ...addedRoles.map((role) => answered[role]), ...standAlone(cells, findings)]);

@@ -8,6 +8,7 @@ export interface Layout {
   /** A new embedded database, which only the build packs. Without it, one is made afresh. */
   emptyDatabase?: string;
   outlookWorker: string;
+  workbookWorker: string;
 }
 
 export function builtLayout(folder: string): Required<Layout> {
@@ -17,5 +18,6 @@ export function builtLayout(folder: string): Required<Layout> {
     databaseWorker: path.join(folder, 'database-worker.js'),
     emptyDatabase: path.join(folder, 'empty-database.tar.gz'),
     outlookWorker: path.join(folder, 'outlook-worker.js'),
+    workbookWorker: path.join(folder, 'workbook-worker.js'),
   };
 }

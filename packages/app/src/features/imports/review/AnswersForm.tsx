@@ -12,15 +12,27 @@ import {
   importAnswersSchema,
   missingRoles,
   OTHER_GRADES,
+  PRICE_PERIODS,
   SEVERAL_STATES,
 } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
 import { stateName, STATES } from '@tarazu/domain/places';
 import { UNITS } from '@tarazu/domain/units';
-import { CommodityField } from '#features/catalogue';
+import { CommodityField, MandiField } from '#features/catalogue';
 import { useLanguage, useT } from '#i18n';
 import { answerImport } from '#queries/imports';
-import { ChoiceField, Notice, PickerField, Screen, Stack, SubmitButton, Text, useForm, useLeaveGuard } from '#ui';
+import {
+  ChoiceField,
+  DateField,
+  Notice,
+  PickerField,
+  Screen,
+  Stack,
+  SubmitButton,
+  Text,
+  useForm,
+  useLeaveGuard,
+} from '#ui';
 import { ColumnFields } from './ColumnFields';
 import { DiscardButton } from './DiscardButton';
 
@@ -29,6 +41,8 @@ interface QuestionFieldProps {
   question: Question;
   reading: FileReading;
 }
+
+const CHOICES = { dateOrder: DATE_ORDERS, period: PRICE_PERIODS, otherGrades: OTHER_GRADES };
 
 function QuestionField({ form, question, reading }: QuestionFieldProps): ReactElement {
   const t = useT();
@@ -42,6 +56,10 @@ function QuestionField({ form, question, reading }: QuestionFieldProps): ReactEl
       return <PickerField {...field} options={reading.sheets.map((value) => ({ value, label: value }))} />;
     case 'commodityId':
       return <CommodityField {...field} />;
+    case 'mandiId':
+      return <MandiField {...field} />;
+    case 'date':
+      return <DateField {...field} />;
     case 'state': {
       const states = STATES.map((value) => ({ value, label: stateName(value, language) }));
       return (
@@ -51,13 +69,14 @@ function QuestionField({ form, question, reading }: QuestionFieldProps): ReactEl
         />
       );
     }
+    case 'period':
     case 'otherGrades':
     case 'dateOrder':
       return (
         <ChoiceField
           {...field}
           hint={hint}
-          options={(question === 'dateOrder' ? DATE_ORDERS : OTHER_GRADES).map((value) => ({
+          options={CHOICES[question].map((value) => ({
             value,
             label: t(`imports.questions.${value}`),
           }))}

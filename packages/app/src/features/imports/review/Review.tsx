@@ -21,6 +21,7 @@ interface ReviewProps {
 
 /** The rows that most need a look open first. */
 const OUTCOMES_BY_URGENCY: ListedOutcome[] = ['held', 'rejected', 'replaced', 'repeated'];
+const GAPS = ['modalOnly', 'lostArrivals'] as const;
 
 function StatusNotice({ record: { status }, report }: ReviewProps): ReactElement | null {
   const t = useT();
@@ -53,6 +54,9 @@ export function Review({ record, report }: ReviewProps): ReactElement {
         title={<Text bold>{joinFacts(t('imports.rowCount', counted(report.rows)), describeDays(report, format))}</Text>}
         subtitle={report.unchanged > 0 && t('imports.unchanged', counted(report.unchanged))}
       />
+      {GAPS.map(
+        (gap) => !!report[gap] && <Notice key={gap} inset message={t(`imports.gaps.${gap}`, counted(report[gap]))} />,
+      )}
       {draft && <Decisions record={record} report={report} draft={draft} />}
       <OutcomeTabs report={report} value={outcome} onChange={setOutcome} />
       <OutcomeRows record={record} report={report} outcome={outcome} draft={draft} />

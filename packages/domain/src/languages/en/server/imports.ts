@@ -1,12 +1,13 @@
 export const imports = {
   refusals: {
     import_file_missing: 'Choose a file to import',
-    import_unpacks_too_large: 'This workbook unpacks to over 100 MB. Save it as CSV, or split it',
+    import_unpacks_too_large: 'This workbook unpacks to over {{limit}} MB. Save it as CSV, or split it',
     import_too_many_rows: 'The file has over {{limit}} rows. Split it and import the parts',
     import_too_many_columns: 'The file has over {{limit}} columns',
     import_too_many_names: 'A column has over {{limit}} different names. Check that the columns are the right ones',
     import_format_unknown: 'This kind of file cannot be read. Save it as “CSV UTF-8” or as .xlsx',
-    import_workbook_unreadable: 'This is not an .xlsx workbook, or it is damaged. Download or save it again',
+    import_workbook_unreadable:
+      'This workbook is damaged, locked or older than Excel 97. Download it again, or save it as .xlsx',
     import_no_rows: 'The file has no rows of prices',
     import_columns_missing: 'These are not mandi price rows. Missing columns: {{columns}}',
     import_columns_miscounted: 'The file has {{count}} columns, but {{named}} were named',

@@ -3,12 +3,12 @@ import type { ServerTexts } from '#languages/locale';
 export const imports: ServerTexts['imports'] = {
   refusals: {
     import_file_missing: 'इंपोर्ट करने के लिए फ़ाइल चुनें',
-    import_unpacks_too_large: 'यह वर्कबुक खुलने पर 100 MB से बड़ी है। इसे CSV में सहेजें या हिस्सों में बाँटें',
+    import_unpacks_too_large: 'यह वर्कबुक खुलने पर {{limit}} MB से बड़ी है। इसे CSV में सहेजें या हिस्सों में बाँटें',
     import_too_many_rows: 'फ़ाइल में {{limit}} से ज़्यादा पंक्तियाँ हैं। इसे हिस्सों में बाँटकर इंपोर्ट करें',
     import_too_many_columns: 'फ़ाइल में {{limit}} से ज़्यादा कॉलम हैं',
     import_too_many_names: 'एक कॉलम में {{limit}} से ज़्यादा अलग-अलग नाम हैं। जाँच लें कि कॉलम सही हैं',
     import_format_unknown: 'इस तरह की फ़ाइल पढ़ी नहीं जा सकती। इसे “CSV UTF-8” या .xlsx में सहेजें',
-    import_workbook_unreadable: 'यह .xlsx वर्कबुक नहीं है या ख़राब है। इसे फिर से डाउनलोड करें या सहेजें',
+    import_workbook_unreadable: 'यह वर्कबुक ख़राब है, लॉक है या Excel 97 से पुरानी है। इसे फिर से डाउनलोड करें या .xlsx में सहेजें',
     import_no_rows: 'फ़ाइल में भाव की कोई पंक्ति नहीं है',
     import_columns_missing: 'ये मंडी भाव की पंक्तियाँ नहीं हैं। ये कॉलम नहीं मिले: {{columns}}',
     import_columns_miscounted: 'फ़ाइल में {{count}} कॉलम हैं, पर {{named}} के नाम दिए गए',

@@ -5,6 +5,7 @@ export * from './common';
 export * from './content';
 export * from './deletion';
 export * from './desk';
+export * from './fileShapes';
 export * from './imports';
 export * from './legal';
 export * from './moderation';

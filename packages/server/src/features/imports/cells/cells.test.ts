@@ -39,7 +39,9 @@ test.each([
   [{ '04/25/2025': 6, '04/03/2025': 4 }, 'month-first'],
   [{ '01/03/2025': 9, '02/03/2025': 9, '03/03/2025': 9 }, 'day-first'],
   [{ '03/01/2025': 9, '03/02/2025': 9, '03/03/2025': 9 }, undefined],
-  [{ '04/13/2025': 1, '04/03/2025': 900 }, undefined],
+  [{ '04/13/2025': 1, '04/03/2025': 900 }, 'day-first'],
+  [{ '04/13/2025': 1, '04/12/2025': 3 }, undefined],
+  [{ '04/13/2025': 2, '04/03/2025': 900 }, undefined],
   [{ '25/04/2025': 5, '04/26/2025': 5, '04/03/2025': 5 }, undefined],
 ])('dates %j are %s', (rowsByDate, order) => {
   expect(findDateOrder(Object.entries(rowsByDate).map(([date, rows]) => ({ readings: readDay(date), rows })))).toBe(

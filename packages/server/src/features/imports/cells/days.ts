@@ -3,7 +3,7 @@ import type { DateOrder } from '@tarazu/domain/imports';
 
 import { partition, uniq } from 'es-toolkit';
 
-import { dayInIndia, fromDayNumber } from '@tarazu/domain/days';
+import { addDays, dayInIndia, daysBetween, fromDayNumber } from '@tarazu/domain/days';
 import { dayField, toLatinDigits } from '@tarazu/domain/input';
 import { nameWords } from '@tarazu/domain/search';
 import { wordsOf } from './measures';
@@ -12,18 +12,18 @@ import { wordsOf } from './measures';
 export type DayReadings = Partial<Record<DateOrder, Day>>;
 
 const MONTH_SPELLINGS = [
-  'jan january जनवरी',
-  'feb february फ़रवरी',
+  'jan january जनवरी जानेवारी',
+  'feb february फ़रवरी फेब्रुवारी',
   'mar march मार्च',
-  'apr april अप्रैल अप्रेल',
-  'may मई',
+  'apr april अप्रैल अप्रेल एप्रिल',
+  'may मई मे',
   'jun june जून',
-  'jul july जुलाई',
-  'aug august अगस्त',
-  'sep sept september सितंबर',
-  'oct october अक्टूबर अक्तूबर',
-  'nov november नवंबर',
-  'dec december दिसंबर',
+  'jul july जुलाई जुलै',
+  'aug august अगस्त ऑगस्ट',
+  'sep sept september सितंबर सप्टेंबर',
+  'oct october अक्टूबर अक्तूबर ऑक्टोबर',
+  'nov november नवंबर नोव्हेंबर',
+  'dec december दिसंबर डिसेंबर',
 ];
 const months = new Map(
   MONTH_SPELLINGS.flatMap((names, index) => nameWords(names).map((name) => [name, String(index + 1)])),
@@ -72,6 +72,17 @@ export function looksLikeDay(cell: string): boolean {
   return !SERIAL.test(cell) && Object.values(readDay(cell)).some(Boolean);
 }
 
+const DAYS_IN_TEXT = [
+  /\d{1,4} ?[-/.] ?(\d\d?|[\p{L}\p{M}]+) ?[-/.] ?\d{1,4}/u,
+  /\d\d?(st|nd|rd|th)? ?[\p{L}\p{M}]+[ ,.]*(\d{4}|\d\d)/u,
+  /[a-z]+\.? \d\d?(st|nd|rd|th)?[ ,]+\d{4}/u,
+].map(({ source }) => new RegExp(`(?<!\\d)${source}(?!\\d)`, 'giu'));
+
+/** The part of a title that is a date, as it is written. */
+export function findDayText(text: string): string | undefined {
+  return DAYS_IN_TEXT.flatMap((pattern) => toLatinDigits(text).match(pattern) ?? []).find(looksLikeDay);
+}
+
 /** A few month-first dates among this many day-first ones are slips, and are rejected by themselves. */
 const ROWS_PER_SLIP = 20;
 /** In a month-first file about three dates in five prove it, so one in five is no accident. */
@@ -86,6 +97,15 @@ function isRunIfMonthFirst(readings: DayReadings[]): boolean {
   return days.length >= MIN_DAYS_IN_RUN && uniq(days.map((day) => day.slice(0, 7))).length === 1;
 }
 
+const MIN_ROWS_AROUND_SLIP = 3;
+const DAYS_IN_WEEK = 7;
+
+/** Read month first, they would be one day's rows and a stray one that is not even of that week. */
+function isOneDayAndStray(readings: DayReadings[]): boolean {
+  const [first, second, third] = uniq(readings.flatMap((reading) => reading['month-first'] ?? []));
+  return !!first && !!second && !third && Math.abs(daysBetween(first, second)) > DAYS_IN_WEEK;
+}
+
 /** India writes the day first, so that is assumed unless the file shows otherwise. Nothing where it leaves a doubt. */
 export function findDateOrder(dates: { readings: DayReadings; rows: number }[]): DateOrder | undefined {
   let [dayFirst, monthFirst, open] = [0, 0, 0];
@@ -98,6 +118,11 @@ export function findDateOrder(dates: { readings: DayReadings; rows: number }[]):
   if (dayFirst + monthFirst === 0 && open > 0 && isRunIfMonthFirst(dates.map(({ readings }) => readings)))
     return undefined;
   if (dayFirst >= monthFirst * (open > 0 ? ROWS_PER_SLIP : 1)) return 'day-first';
+  // One row may be mistyped, and must not turn all the others into another day.
+  if (monthFirst === 1 && open > 1) {
+    const isSlip = open >= MIN_ROWS_AROUND_SLIP && isOneDayAndStray(dates.map(({ readings }) => readings));
+    return isSlip ? 'day-first' : undefined;
+  }
   const isProven = monthFirst >= dayFirst * ROWS_PER_SLIP && monthFirst * OPEN_ROWS_PER_PROOF >= open;
   return isProven ? 'month-first' : undefined;
 }
@@ -112,4 +137,10 @@ export function looksSwappedByExcel(dates: { written: string; readings: DayReadi
     cells.every(({ written }) => Number(written.slice(-2)) <= MONTHS_IN_YEAR) &&
     texts.every(({ readings }) => !readings['month-first'])
   );
+}
+
+/** Monthly figures are dated on the first of each month, or on its last day. */
+export function looksMonthly(days: Day[]): boolean {
+  const beginsMonth = (day: Day): boolean => day.endsWith('-01');
+  return uniq(days).length > 1 && (days.every(beginsMonth) || days.every((day) => beginsMonth(addDays(day, 1))));
 }

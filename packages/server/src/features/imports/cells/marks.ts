@@ -1,7 +1,7 @@
-export const DITTO = '〃';
-
 const DITTO_MARKS = /^(〃|"|''|,,|-+ ?do ?-+|ditto)$/i;
 const NO_VALUE_MARKS = /^'?(n[./]?[ra]\.?|#n\/a|nil|null|nan|not reported|[-–—]+)$/i;
+/** As Excel, Google Sheets and LibreOffice write them, and the hashes of a column that was too narrow. */
+const SPREADSHEET_ERRORS = /^(#[a-z][a-z0-9/_]*[!?]|#{2,}|err:\d{3})$/i;
 const TOTAL_LABELS = /(^|\s)(totals?|sub-?total|कुल|योग)(\s|:|$)/i;
 const AVERAGE_LABELS = /^(average|avg|औसत)(\s|[.:]|$)/i;
 
@@ -20,4 +20,14 @@ export function isAverageLabel(cell: string): boolean {
 
 export function isTotalLabel(cell: string): boolean {
   return TOTAL_LABELS.test(cell);
+}
+
+export function isSpreadsheetError(cell: string): boolean {
+  return SPREADSHEET_ERRORS.test(cell);
+}
+
+/** The row has one text, in one cell or spread over several. */
+export function isNote(cells: string[]): boolean {
+  const text = cells.find(Boolean);
+  return cells.every((cell) => !cell || cell === text);
 }

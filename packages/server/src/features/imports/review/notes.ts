@@ -4,7 +4,9 @@ import type { OnNote } from '../table/dataRows';
 
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
 import { recogniseState } from '#features/catalogue';
+import { findDayText } from '../cells/days';
 import { findMeasure, findPriceUnitText, QUINTAL } from '../cells/measures';
+import { mandisInTitle } from '../messages/titles';
 import { FileRefusal } from '../reasons';
 
 const LABEL = /^[^:]*:/;
@@ -25,6 +27,8 @@ export function createNoteCheck(layout: TableLayout, answers: ImportAnswers, cat
   return (line, text) => {
     const name = text.replace(LABEL, '');
     requireOne('commodity', catalogue.commodityNamed(name), line);
+    if (!has('mandi')) requireOne('mandi', mandisInTitle(name, catalogue)[0], line);
+    if (line > layout.headerLine) requireOne('date', findDayText(text), line);
     if (answers.state !== SEVERAL_STATES) requireOne('state', recogniseState(name), line);
 
     if (line <= layout.headerLine || has('unit') || has('priceUnit')) return;

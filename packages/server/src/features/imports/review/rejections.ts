@@ -1,6 +1,6 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { Reason, Rejection, RowFinding, TableLayout } from '@tarazu/domain/imports';
-import type { Worksheet } from '../formats/worksheet';
+import type { Worksheet } from '#platform/sheets';
 
 import { sortBy } from 'es-toolkit';
 

@@ -11,7 +11,7 @@ import type {
 } from '@tarazu/domain/imports';
 import type { Additions } from '#features/catalogue';
 import type { Platform } from '#platform';
-import type { Worksheet } from '../formats/worksheet';
+import type { Worksheet } from '#platform/sheets';
 import type { OnNote } from '../table/dataRows';
 import type { FileSlices } from './fileRows';
 
@@ -21,7 +21,7 @@ import { isRemembered, NAME_KINDS } from '@tarazu/domain/imports';
 import { readCatalogue } from '#features/catalogue';
 import { todayOn } from '#platform';
 import { nameChoices } from '#schema/imports';
-import { findDateOrder, looksSwappedByExcel, readDay } from '../cells/days';
+import { findDateOrder, looksMonthly, looksSwappedByExcel, readDay } from '../cells/days';
 import { NameResolver } from '../names/nameResolver';
 import { fault, FileRefusal, isReason } from '../reasons';
 import { readDataRows } from '../table/dataRows';
@@ -43,45 +43,56 @@ export interface Review {
   tally: Tally;
 }
 
+type Gaps = Required<Pick<ImportReport, 'zeroBounds' | 'modalOnly' | 'lostArrivals'>>;
+
 async function packSheet(
   sheet: Worksheet,
   layout: TableLayout,
   onNote: OnNote,
   modalForZero = false,
-): Promise<{ packed: PackedPrices; rejections: Rejections; zeroBounds: number }> {
+): Promise<{ packed: PackedPrices; rejections: Rejections; gaps: Gaps }> {
   const readPrice = createPriceReader(layout);
   const packed = new PackedPrices();
   const rejections = new Rejections();
-  let zeroBounds = 0;
+  const gaps: Gaps = { zeroBounds: 0, modalOnly: 0, lostArrivals: 0 };
   for await (const rows of readDataRows(sheet, layout, onNote)) {
     for (const { line, cells } of rows) {
       const price = readPrice(cells);
-      if (!isReason(price) && price.hadZeroBound) zeroBounds++;
-      if (isReason(price)) rejections.add(line, price);
-      else if (price.hadZeroBound && !modalForZero) rejections.add(line, { code: 'row_bound_zero' });
+      if (isReason(price)) {
+        rejections.add(line, price);
+        continue;
+      }
+      if (price.hadZeroBound) gaps.zeroBounds++;
+      if (price.isModalOnly) gaps.modalOnly++;
+      if (price.hasLostArrivals) gaps.lostArrivals++;
+      if (price.hadZeroBound && !modalForZero) rejections.add(line, { code: 'row_bound_zero' });
       else packed.add(line, price);
     }
   }
   if (packed.size + rejections.count === 0) throw new FileRefusal({ code: 'import_no_rows' });
-  return { packed, rejections, zeroBounds };
+  return { packed, rejections, gaps };
 }
 
 function readDays(
   sheet: Worksheet,
   packed: PackedPrices,
   today: Day,
-  answer?: DateOrder,
+  answers: ImportAnswers,
 ): { dateOrder: DateOrder; days: (Day | Reason)[] } | Doubt {
   const dates = packed.dates.entries.map(({ first, rows }) => ({
     written: first.date,
     readings: readDay(first.date),
     rows,
   }));
-  if (sheet.name && looksSwappedByExcel(dates)) throw new FileRefusal({ code: 'import_dates_swapped' });
-  const dateOrder = answer ?? findDateOrder(dates);
+  if (sheet.kind === 'workbook' && looksSwappedByExcel(dates)) throw new FileRefusal({ code: 'import_dates_swapped' });
+  const dateOrder = answers.dateOrder ?? findDateOrder(dates);
   if (!dateOrder) {
     const proof = dates.find(({ readings }) => readings['month-first'] && !readings['day-first']) ?? dates[0];
     return { question: 'dateOrder', code: 'import_ask_date_order', params: { value: proof?.written ?? '' } };
+  }
+  if (answers.period === 'monthly') throw new FileRefusal({ code: 'import_monthly' });
+  if (!answers.period && looksMonthly(dates.flatMap(({ readings }) => readings[dateOrder] ?? []))) {
+    return { question: 'period', code: 'import_ask_period' };
   }
   const days = dates.map(({ readings }): Day | Reason => {
     const day = readings[dateOrder];
@@ -91,7 +102,7 @@ function readDays(
   return { dateOrder, days };
 }
 
-/** Writes nothing. Raises the questions that only reading every row can: the order of the dates, and new grades. */
+/** Writes nothing. Raises the questions that only reading every row can: what the dates mean, and new grades. */
 export async function reviewSheet(
   platform: Platform,
   sheet: Worksheet,
@@ -102,9 +113,9 @@ export async function reviewSheet(
   const { db } = platform;
   const catalogue = await readCatalogue(platform);
   const checkNote = createNoteCheck(layout, answers, catalogue);
-  const { packed, rejections, zeroBounds } = await packSheet(sheet, layout, checkNote, answers.modalForZero);
+  const { packed, rejections, gaps } = await packSheet(sheet, layout, checkNote, answers.modalForZero);
   const rows = packed.size + rejections.count;
-  const dated = readDays(sheet, packed, todayOn(platform), answers.dateOrder);
+  const dated = readDays(sheet, packed, todayOn(platform), answers);
   if (isReason(dated)) return dated;
 
   const choices = new Map((await db.select().from(nameChoices)).map((choice) => [choice.key, choice]));
@@ -131,7 +142,7 @@ export async function reviewSheet(
       rows,
       ...tally.counts(),
       rejected: rejections.count,
-      zeroBounds,
+      ...gaps,
       unknownNames: names.filter(({ decision }) => decision === 'none').length,
       rememberedNames: names.filter(isRemembered).length,
       createdCommodities: additions.commodities.length,

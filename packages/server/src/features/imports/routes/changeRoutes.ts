@@ -1,13 +1,19 @@
 import type { PriceImportDetail } from '@tarazu/domain/imports';
 import type { HttpContext } from '#platform/http';
+import type { SourceFile } from '../drafts';
+
+import { writeFile } from 'node:fs/promises';
 
 import {
   bulkReportSchema,
   importAnswersSchema,
   nameChoicesSchema,
   priceImportDetailSchema,
+  rateMessageSchema,
 } from '@tarazu/domain/imports';
 import { parseOrRefuse } from '@tarazu/domain/input';
+import { translator } from '@tarazu/domain/languages';
+import { withScratchFile } from '#platform/disk';
 import {
   allow,
   createRouter,
@@ -31,6 +37,11 @@ const importReply = jsonReply(priceImportDetailSchema);
 
 function current(c: HttpContext, id: string): Promise<PriceImportDetail> {
   return getImport(c.var.platform.db, id, languageOf(c));
+}
+
+async function startDraft(c: HttpContext, file: SourceFile): Promise<PriceImportDetail> {
+  const { platform, user } = c.var;
+  return current(c, await createDraft(platform, file, await examineFile(platform, file.path, {}, user.mandiLimit)));
 }
 
 export const changeRoutes = createRouter()
@@ -59,12 +70,20 @@ export const changeRoutes = createRouter()
       request: { body: uploadBody() },
       responses: importReply,
     }),
+    async (c) => c.json(await withUpload(c, (file) => startDraft(c, file)), 200),
+  )
+  .openapi(
+    route('post', '/imports/messages', allow('reporter'), {
+      summary: 'Paste a rate message as a draft, to answer for and preview',
+      request: { body: jsonBody(rateMessageSchema) },
+      responses: importReply,
+    }),
     async (c) => {
-      const { platform } = c.var;
-      const id = await withUpload(c, async (file) =>
-        createDraft(platform, file, await examineFile(platform, file.path, {}, c.var.user.mandiLimit)),
-      );
-      return c.json(await current(c, id), 200);
+      const draft = await withScratchFile(c.var.platform.settings, async (path) => {
+        await writeFile(path, c.req.valid('json').text);
+        return startDraft(c, { path, name: translator(languageOf(c))('fileShapes.pasted'), authorId: c.var.user.id });
+      });
+      return c.json(draft, 200);
     },
   )
   .openapi(

@@ -1,15 +1,15 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { ColumnRole, TableLayout } from '@tarazu/domain/imports';
-import type { Worksheet } from '../formats/worksheet';
+import type { Worksheet } from '#platform/sheets';
 
 import { MAX_IMPORT_ROWS, missingRoles } from '@tarazu/domain/imports';
 import { nameKey } from '@tarazu/domain/search';
+import { filledWidth, tooManyRows } from '#platform/sheets';
 import { isFigure } from '../cells/figures';
-import { isAverageLabel, isDitto, isTotalLabel } from '../cells/marks';
-import { tooManyRows } from '../formats/limits';
+import { isAverageLabel, isDitto, isNote, isTotalLabel } from '../cells/marks';
 import { excerpt, FileRefusal } from '../reasons';
 import { roleOfHeading } from './headings';
-import { filledWidth, looksLikePriceRow } from './survey';
+import { looksLikePriceRow } from './survey';
 
 /** The columns that say whose price a row is. Reports write them once for a group of rows. */
 export const KEY_ROLES: ColumnRole[] = ['date', 'state', 'district', 'mandi', 'commodity'];
@@ -18,9 +18,9 @@ const PLACES_AROUND: Partial<Record<ColumnRole, ColumnRole[]>> = { district: ['s
 
 export type OnNote = (line: number, text: string) => void;
 
-function isNote(cells: string[]): boolean {
-  const text = cells.find(Boolean);
-  return cells.every((cell) => !cell || cell === text);
+/** A row that was typed or pasted into one cell is a fault to report, and no note to pass over. */
+function isRowInOneCell(cells: string[]): boolean {
+  return looksLikePriceRow(excerpt(cells.find(Boolean) ?? '').split(/[ ,;|]+/));
 }
 
 /** A sheet's rows with "as above" filled in, and without titles, headers, notes and totals. */
@@ -54,9 +54,13 @@ export async function* readDataRows(
     const filled = cells.map((cell, column) => (isDitto(cell) ? dittoFor(column) : cell));
     const firstWritten = keyColumns.find((column) => filled[column]) ?? Infinity;
     for (const column of keyColumns) {
-      // A lone gap among filled cells is an omission, and must not borrow another mandi's name.
-      if (filled[column] || (column > firstWritten && !groupedColumns.includes(column))) continue;
+      if (filled[column]) continue;
       const around = columnsOf(PLACES_AROUND[columns[column] ?? 'ignore']);
+      // A lone gap among filled cells is an omission, and must not borrow another mandi's name. So is one that begins a
+      // row which writes out what it shares with the row above.
+      const isOmission =
+        column > firstWritten || (firstWritten < Infinity && filled[firstWritten] === above[firstWritten]);
+      if (isOmission && !groupedColumns.includes(column)) continue;
       if (around.every((place) => !filled[place] || filled[place] === above[place]))
         filled[column] = above[column] ?? '';
     }
@@ -84,14 +88,14 @@ export async function* readDataRows(
     }
     if (isTotal(cells)) return [];
     // After a section's title or a row whose cells have slipped, what is "above" is no longer known.
-    if (isNote(cells)) {
+    if (isNote(cells) && sheet.kind !== 'records') {
       above = [];
-      return [];
+      if (!isRowInOneCell(cells)) return [];
     }
     if (isRepeatedHeader(row)) return [];
     if (++count > MAX_IMPORT_ROWS) throw tooManyRows();
-    const filled = fillFromAbove(cells);
-    above = filledWidth(cells) > columns.length ? [] : filled;
+    const filled = sheet.kind === 'records' ? cells : fillFromAbove(cells);
+    above = isNote(cells) || filledWidth(cells) > columns.length ? [] : filled;
     return { line, cells: filled };
   }
 

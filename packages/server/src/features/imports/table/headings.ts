@@ -4,6 +4,7 @@ import { COLUMN_ROLES } from '@tarazu/domain/imports';
 import { nameKey, nameWords } from '@tarazu/domain/search';
 import { isUnitWord, wordsOf } from '../cells/measures';
 
+/** In English, Hindi and Marathi. */
 const HEADINGS: Record<ColumnRole, string[]> = {
   date: [
     'date',
@@ -26,7 +27,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     'आगमन तिथि',
   ],
   state: ['state', 'state ut', 'राज्य', 'प्रदेश'],
-  district: ['district', 'dist', 'distt', 'ज़िला', 'ज़िले', 'जनपद'],
+  district: ['district', 'dist', 'distt', 'ज़िला', 'ज़िले', 'जनपद', 'जिल्हा'],
   mandi: [
     'mandi',
     'market',
@@ -41,16 +42,35 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     'बाज़ार',
     'मंडी समिति',
     'कृषि उपज मंडी',
+    'बाजार समिती',
+    'बाजार समिति',
+    'कृषी उत्पन्न बाजार समिती',
+    'बाजारपेठ',
   ],
-  commodity: ['commodity', 'cmdt', 'crop', 'produce', 'product', 'item', 'जिंस', 'फ़सल', 'उपज', 'वस्तु', 'कमोडिटी'],
-  variety: ['variety', 'किस्म', 'प्रजाति'],
-  grade: ['grade', 'quality', 'ग्रेड', 'गुणवत्ता'],
-  min: ['min', 'minimum', 'low', 'lowest', 'न्यूनतम'],
+  commodity: [
+    'commodity',
+    'cmdt',
+    'crop',
+    'produce',
+    'product',
+    'item',
+    'जिंस',
+    'फ़सल',
+    'उपज',
+    'वस्तु',
+    'कमोडिटी',
+    'शेतमाल',
+    'शेतीमाल',
+    'पीक',
+  ],
+  variety: ['variety', 'किस्म', 'प्रजाति', 'जात', 'जात/प्रत', 'वाण'],
+  grade: ['grade', 'quality', 'ग्रेड', 'गुणवत्ता', 'प्रत'],
+  min: ['min', 'minimum', 'low', 'lowest', 'न्यूनतम', 'कमीत कमी', 'किमान'],
   // "Model price" is a slip so common that some portals print it.
-  modal: ['modal', 'model', 'मॉडल', 'मोडल', 'माडल', 'प्रचलित'],
-  max: ['max', 'maximum', 'high', 'highest', 'अधिकतम', 'उच्चतम'],
+  modal: ['modal', 'model', 'मॉडल', 'मोडल', 'माडल', 'प्रचलित', 'सर्वसाधारण', 'सरासरी'],
+  max: ['max', 'maximum', 'high', 'highest', 'अधिकतम', 'उच्चतम', 'जास्तीत जास्त', 'कमाल'],
   arrivals: ['arrivals', 'arrival', 'arrival quantity', 'arrival qty', 'commodity arrivals', 'आवक', 'आवक मात्रा'],
-  unit: ['unit', 'units', 'uom', 'unit measure', 'इकाई'],
+  unit: ['unit', 'units', 'uom', 'unit measure', 'इकाई', 'परिमाण', 'एकक'],
   priceUnit: ['price unit', 'unit price', 'rate unit', 'भाव इकाई', 'मूल्य इकाई'],
   arrivalsUnit: ['arrivals unit', 'arrival unit', 'unit arrival', 'unit arrivals', 'आवक इकाई'],
   ignore: [],
@@ -58,7 +78,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
 
 const rolesByKey = new Map(COLUMN_ROLES.flatMap((role) => HEADINGS[role].map((heading) => [nameKey(heading), role])));
 
-const JOINING_WORDS = new Set(nameWords('name of the नाम का की'));
+const JOINING_WORDS = new Set(nameWords('name of the नाम का की नाव'));
 const PRICE_WORDS = new Set(nameWords('price prices rate भाव मूल्य दर क़ीमत'));
 /** data.gov.in writes a space as XML escapes it. */
 const ESCAPED_SPACE = /[_ ]x0020[_ ]/gi;

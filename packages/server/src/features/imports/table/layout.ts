@@ -5,15 +5,19 @@ import type { Survey } from './survey';
 import { compact, uniq } from 'es-toolkit';
 
 import { doubledRoles, missingRoles } from '@tarazu/domain/imports';
+import { readFigure } from '../cells/figures';
 import { findMeasure, findPriceUnitText, measureOf, QUINTAL, readMeasure } from '../cells/measures';
 import { fault, FileRefusal } from '../reasons';
+import { overlookedRoles, refuseSummaries } from './absentColumns';
 import { hasUnknownQualifier } from './headings';
 
 const GROUPED_BLANK_SHARE = 0.3;
 const UNWEIGHED_UNIT = /bag|bundle|crate|bori|बोरी/i;
 const ARRIVALS_UNIT_IN_TITLE = /arrivals?\s*(?:in\s|\()\s*((?:metric )?\p{L}+)/iu;
 
-function columnsDoubt({ headings, roles, hasPriceRows }: Survey, named: ColumnRole[] | undefined): Reason | undefined {
+function columnsDoubt(survey: Survey, answers: ImportAnswers): Reason | undefined {
+  const { headings, roles, hasPriceRows } = survey;
+  const named = answers.columns;
   const columns = named ?? roles;
   const [missing, doubled] = [missingRoles(columns), doubledRoles(columns)];
   if (missing.length > 0 && !hasPriceRows) throw new FileRefusal({ code: 'import_columns_missing', columns: missing });
@@ -25,7 +29,8 @@ function columnsDoubt({ headings, roles, hasPriceRows }: Survey, named: ColumnRo
   if (!named && headings.length < roles.length) {
     return { code: 'import_header_short', params: { headings: headings.length, cells: roles.length } };
   }
-  if (missing.length > 0) return { code: 'import_columns_unclear', columns: missing };
+  const unclear = missing.length > 0 || named ? missing : overlookedRoles(survey, answers);
+  if (unclear.length > 0) return { code: 'import_columns_unclear', columns: unclear };
   return doubled.length > 0 ? { code: 'import_columns_doubled', columns: doubled } : undefined;
 }
 
@@ -78,10 +83,11 @@ export function settleLayout(
 
   const isUnitAssumed = !answers.columns && !layout.priceMeasure && !has('unit', 'priceUnit');
   const unclear =
-    columnsDoubt(survey, answers.columns) ??
+    columnsDoubt(survey, answers) ??
     (isUnitAssumed && ignoresUnits(survey) && fault('import_columns_unclear', 'priceUnit'));
   if (unclear) return { layout, doubts: [{ ...unclear, question: 'columns' }] };
 
+  refuseSummaries(survey, columns);
   const doubts: Doubt[] = [];
   const isUnitUnclear =
     priceMeasures.length > 1 ||
@@ -91,11 +97,15 @@ export function settleLayout(
     doubts.push({ question: 'priceUnit', code: 'import_ask_price_unit' });
   }
   if (has('arrivals') && !layout.arrivalsMeasure && !has('unit', 'arrivalsUnit')) {
-    const isInCells = survey.rows.some((cells) => findMeasure(cells[columns.indexOf('arrivals')] ?? ''));
+    const isInCells = survey.rows
+      .map((cells) => readFigure(cells[columns.indexOf('arrivals')] ?? ''))
+      .some((figure) => 'value' in figure && figure.measure);
     const isUnweighed = arrivalsTexts.some((text) => UNWEIGHED_UNIT.test(text));
     if (!isInCells && !isUnweighed) doubts.push({ question: 'arrivalsUnit', code: 'import_ask_arrivals_unit' });
   }
   if (!has('commodity') && !answers.commodityId) doubts.push({ question: 'commodityId', code: 'import_ask_commodity' });
-  if (!has('state') && !answers.state) doubts.push({ question: 'state', code: 'import_ask_state' });
+  if (!has('mandi') && !answers.mandiId) doubts.push({ question: 'mandiId', code: 'import_ask_mandi' });
+  if (has('mandi') && !has('state') && !answers.state) doubts.push({ question: 'state', code: 'import_ask_state' });
+  if (!has('date') && !answers.date) doubts.push({ question: 'date', code: 'import_ask_date' });
   return { layout, doubts };
 }

@@ -1,16 +1,16 @@
 import type { TableRow } from '@tarazu/domain/delimited';
 import type { ColumnRole } from '@tarazu/domain/imports';
-import type { Worksheet } from '../formats/worksheet';
+import type { Worksheet } from '#platform/sheets';
 
 import { maxBy, median, range } from 'es-toolkit';
 
 import { MAX_IMPORT_COLUMNS } from '@tarazu/domain/imports';
 import { nameKey } from '@tarazu/domain/search';
+import { filledWidth, tooManyColumns } from '#platform/sheets';
 import { looksLikeDay } from '../cells/days';
 import { isFigure } from '../cells/figures';
 import { isDitto } from '../cells/marks';
 import { readMeasure } from '../cells/measures';
-import { tooManyColumns } from '../formats/limits';
 import { countRoles, roleOfHeading } from './headings';
 
 /** What the top of a sheet shows, before anyone has answered for it. */
@@ -24,6 +24,8 @@ export interface Survey {
   roles: ColumnRole[];
   rows: string[][];
   hasPriceRows: boolean;
+  /** Not prose that its commas have cut up. */
+  isTable: boolean;
   /** The same for every file that is laid out this way. */
   signature: string;
 }
@@ -39,15 +41,11 @@ const SURVEYED_ROWS = 200;
 const HEADER_WITHIN_ROWS = 40;
 const MIN_HEADER_ROLES = 2;
 const PRICES_IN_ROW = 3;
+/** "Max 2900" is a piece of a message, and "Max_x0020_Price" or "Max (20 kg)" a heading. */
+const PRICE_IN_HEADING = /[\d०-९][ ./-]*(rs|रु\S*)?\.?$|(?<![x\d])\d{3,}(?!\d| ?k)/i;
 
 export function looksLikePriceRow(cells: string[]): boolean {
   return cells.filter(isFigure).length >= PRICES_IN_ROW && cells.some(looksLikeDay);
-}
-
-export function filledWidth(cells: string[]): number {
-  let width = cells.length;
-  while (width > 0 && !cells[width - 1]) width--;
-  return width;
 }
 
 /** A header may go on in a second row, with units, or with Min, Modal and Max under one "Price". */
@@ -98,7 +96,7 @@ function surveyRows(top: TableRow[]): Survey {
     roles: [],
   };
   const rows = top.filter(({ line }) => line > lastLine).map(({ cells }) => cells);
-  const priceRows = rows.filter(looksLikePriceRow);
+  const priceRows = rows.filter((cells) => isFigure(cells[roles.indexOf('modal')] ?? '') || looksLikePriceRow(cells));
   // The usual row decides, since a name with an unquoted comma makes its own row wider.
   const width = Math.max(headings.length, Math.floor(median(priceRows.map(filledWidth))) || 0);
   const usualRow = priceRows.find((cells) => filledWidth(cells) === width) ?? [];
@@ -110,6 +108,9 @@ function surveyRows(top: TableRow[]): Survey {
     roles: width === headings.length ? roles : Array<ColumnRole>(width).fill('ignore'),
     rows,
     hasPriceRows: priceRows.length > 0,
+    isTable:
+      countRoles(roles.filter((_, column) => !PRICE_IN_HEADING.test(headings[column] ?? ''))) >= MIN_HEADER_ROLES ||
+      top.some(({ cells }) => looksLikePriceRow(cells)),
     signature: [
       width,
       ...(headings.length > 0 ? headings.map(nameKey) : usualRow.slice(0, width).map(kindOfCell)),

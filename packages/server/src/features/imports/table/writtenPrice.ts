@@ -8,12 +8,12 @@ import { MAX_NAME_LENGTH, MAX_PRICE_RUPEES, MAX_QUANTITY, rupeesSchema } from '@
 import { toPaise } from '@tarazu/domain/money';
 import { isModalInRange, MAX_VARIETY_LENGTH } from '@tarazu/domain/prices';
 import { KG_PER_UNIT } from '@tarazu/domain/units';
+import { filledWidth } from '#platform/sheets';
 import { withoutTime } from '../cells/days';
 import { readFigure } from '../cells/figures';
-import { isNotReported } from '../cells/marks';
+import { isNote, isNotReported, isSpreadsheetError } from '../cells/marks';
 import { readMeasure } from '../cells/measures';
 import { fault, isReason } from '../reasons';
-import { filledWidth } from './survey';
 
 const TEXT_LIMITS = [
   ['date', MAX_NAME_LENGTH],
@@ -31,6 +31,9 @@ export interface WrittenPrice extends PriceFigures, Record<(typeof TEXT_LIMITS)[
   per: 'quintal' | 'litre' | undefined;
   /** The modal stands in for a min or max that was zero. */
   hadZeroBound: boolean;
+  /** Or for one that the file does not give. */
+  isModalOnly: boolean;
+  hasLostArrivals: boolean;
 }
 
 const NEEDED_TEXTS: ColumnRole[] = ['date', 'state', 'mandi', 'commodity'];
@@ -49,7 +52,7 @@ export function createPriceReader(layout: TableLayout): (cells: string[]) => Wri
 
   function cellOf(cells: string[], role: ColumnRole): string {
     const column = columnOf.get(role);
-    return column === undefined ? '' : (cells[column] ?? '');
+    return column === undefined ? (layout.given?.[role] ?? '') : (cells[column] ?? '');
   }
 
   function textFault(cells: string[]): Reason | undefined {
@@ -89,7 +92,7 @@ export function createPriceReader(layout: TableLayout): (cells: string[]) => Wri
   /** Arrivals counted in bags or bundles have no weight, and the price is kept without them. */
   function readTonnes(cells: string[]): number | null | Reason {
     const cell = cellOf(cells, 'arrivals');
-    if (!cell || isNotReported(cell)) return null;
+    if (!cell || isNotReported(cell) || isSpreadsheetError(cell)) return null;
     const figure = readFigure(cell);
     if ('fault' in figure) return fault(figure.fault, 'arrivals');
     const unit = arrivalsUnitRole === 'unit' && layout.arrivalsMeasure ? '' : cellOf(cells, arrivalsUnitRole);
@@ -106,13 +109,15 @@ export function createPriceReader(layout: TableLayout): (cells: string[]) => Wri
 
   return (cells) => {
     if (filledWidth(cells) > layout.columns.length) return { code: 'row_too_many_cells' };
+    if (isNote(cells) && !cellOf(cells, 'modal')) return { code: 'row_in_one_cell' };
     const measure = priceMeasureOf(cells);
     if (typeof measure === 'object') return measure;
     const modal = readPrice(cells, 'modal', measure);
     if (isReason(modal)) return modal;
-    const min = readPrice(cells, 'min', measure);
+    const hasRange = cellOf(cells, 'min') !== '' || cellOf(cells, 'max') !== '';
+    const min = hasRange && columnOf.has('min') ? readPrice(cells, 'min', measure) : modal;
     if (isReason(min)) return min;
-    const max = readPrice(cells, 'max', measure);
+    const max = hasRange && columnOf.has('max') ? readPrice(cells, 'max', measure) : modal;
     if (isReason(max)) return max;
     const arrivalsTonnes = readTonnes(cells);
     if (isReason(arrivalsTonnes)) return arrivalsTonnes;
@@ -132,6 +137,8 @@ export function createPriceReader(layout: TableLayout): (cells: string[]) => Wri
       arrivalsTonnes,
       per: typeof modal.measure === 'number' ? 'quintal' : modal.measure,
       hadZeroBound: min.paise === 0 || max.paise === 0,
+      isModalOnly: min === modal || max === modal,
+      hasLostArrivals: arrivalsTonnes === null && isSpreadsheetError(cellOf(cells, 'arrivals')),
     };
     return textFault(cells) ?? (isModalInRange(price) ? price : { code: 'modal_out_of_range' });
   };

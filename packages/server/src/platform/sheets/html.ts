@@ -5,7 +5,7 @@ import { Parser } from 'htmlparser2';
 import { tidyCell } from '@tarazu/domain/delimited';
 import { MAX_IMPORT_COLUMNS } from '@tarazu/domain/imports';
 import { Refusal } from '@tarazu/domain/messages';
-import { DITTO } from '../cells/marks';
+import { DITTO } from './worksheet';
 
 /** A raised footnote number would otherwise become a figure's last digit. */
 const UNSEEN_TAGS = new Set(['script', 'style', 'title', 'sup']);

@@ -1,0 +1,5 @@
+// A worker thread does not inherit the TypeScript loader.
+import { register } from 'tsx/esm/api';
+
+register();
+await import('../src/platform/sheets/workbooks/worker.ts');
