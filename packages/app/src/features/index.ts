@@ -32,7 +32,7 @@ export interface Feature {
   whileSignedIn?: Loader<ComponentType>;
 }
 
-export { isStaff } from '@tarazu/domain/accounts';
+export { isReporter, isStaff } from '@tarazu/domain/accounts';
 
 export function isAdmin(user: Me): boolean {
   return user.staffRole === 'admin';

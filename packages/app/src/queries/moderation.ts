@@ -89,6 +89,9 @@ export const appointAnalyst = write([STAFF_KEY], (contact: string) => api.analys
 export const setStaffRole = write([STAFF_KEY, ME_KEY], ({ id, staffRole }: Pick<Account, 'id' | 'staffRole'>) =>
   userApi['staff-role'].$put({ param: { id }, json: { staffRole } }),
 );
+export const setMandiLimit = write([STAFF_KEY], ({ id, mandiLimit }: Pick<Account, 'id' | 'mandiLimit'>) =>
+  userApi['mandi-limit'].$put({ param: { id }, json: { mandiIds: mandiLimit } }),
+);
 export const setSuspension = write([STAFF_KEY], ({ id, suspended }: Pick<Account, 'id' | 'suspended'>) =>
   userApi.suspension.$put({ param: { id }, json: { suspended } }),
 );

@@ -1,3 +1,4 @@
+export * from './calendar';
 export * from './closures';
 export * from './plausibility';
 export * from './quotedUnits';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useFocusEffect } from '@react-navigation/native';
 
-import { isStaff } from '#features';
+import { isReporter } from '#features';
 import { AlertsButton } from '#features/alerts';
 import { useT } from '#i18n';
 import { useWaitingForAdmin } from '#queries/moderation';
@@ -49,7 +49,7 @@ export default function ProfileScreen(): ReactElement {
           onPress={() => router.open('PublicProfile', { userId: user.id })}
         />
       )}
-      {isStaff(user) && (
+      {isReporter(user) && (
         <ListRow
           icon="shield-check"
           title={t('moderation.console.title')}

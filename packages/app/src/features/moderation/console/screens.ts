@@ -1,6 +1,6 @@
 import type { Feature } from '#features';
 
-import { isAdmin, isStaff } from '#features';
+import { isAdmin, isReporter } from '#features';
 
 declare module '#state/router' {
   interface ScreenParams {
@@ -20,7 +20,7 @@ export const staffConsole: Feature = {
     StaffConsole: {
       path: 'staff',
       title: 'moderation.console.title',
-      allows: isStaff,
+      allows: isReporter,
       load: () => import('./StaffConsoleScreen'),
     },
     Users: {

@@ -8,6 +8,7 @@ export * from './common';
 export * from './content';
 export * from './deals';
 export * from './deliveries';
+export * from './desk';
 export * from './imports';
 export * from './moderation';
 export * from './organisations';

@@ -18,7 +18,7 @@ type Change = Pick<PriceRow, 'commodityId' | 'mandiId' | 'date'>;
 
 /** Kept with the alert that a crossing sends, so that it can be found if that day's price turns out wrong. */
 export function crossingCause({ id }: PriceAlertRow, { date, variety }: { date: Day; variety: string | null }): string {
-  return `${id} ${date} ${labelKey(variety ?? '')}`;
+  return variety === null ? `${id} ${date}` : `${id} ${date} ${labelKey(variety)}`;
 }
 
 /** After these prices were corrected or undone, takes back the alerts that told of a crossing which never was. */
@@ -26,7 +26,12 @@ export async function withdrawCrossings(tx: Transaction, changes: Change[]): Pro
   if (changes.length === 0) return;
   const day = sql<Day>`split_part(${alerts.cause}, ' ', 2)`;
   const sent = await tx
-    .select({ id: alerts.id, date: day, variety: sql<string>`split_part(${alerts.cause}, ' ', 3)`, alert: priceAlerts })
+    .select({
+      id: alerts.id,
+      date: day,
+      variety: sql<string | null>`(string_to_array(${alerts.cause}, ' '))[3]`,
+      alert: priceAlerts,
+    })
     .from(priceAlerts)
     .innerJoin(
       alerts,
@@ -52,7 +57,7 @@ export async function withdrawCrossings(tx: Transaction, changes: Change[]): Pro
     const { alert, date, variety } = onlyRow(alike);
     const span = { from: date, to: date };
     // At a mandi each variety crosses by itself.
-    const selection = alert.mandiId ? { mandiId: alert.mandiId, variety } : selectionOf(alert);
+    const selection = selectionOf({ ...alert, variety });
     const watched = selectSeries(series.get(alert.commodityId) ?? [], selection);
     const price = summariseDays(await readObservations(tx, watched, span), span).find(isPriced)?.level.price;
     for (const one of alike) if (!price || !hasReached(one.alert, price)) wrongIds.push(one.id);
