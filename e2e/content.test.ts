@@ -145,3 +145,26 @@ test("the computed outlook says how it has fared, and starts an analyst's foreca
     'Computed outlook',
   ]);
 });
+
+test('Publish again takes the mended text, and a colleague’s edit is shown before it is replaced', async ({
+  open,
+  server,
+}) => {
+  const [analyst, colleague] = [
+    await server.addUser({ staffRole: 'analyst' }),
+    await server.addUser({ staffRole: 'analyst' }),
+  ];
+  const { id } = await analyst.post('/news', { category: 'policy', language: 'en', title: 'Duty', body: 'Duty is 5%' });
+  await analyst.patch(`/news/${id}`, { published: false });
+  const page = await open({ user: analyst, path: `news/${id}` });
+  await button(page, 'Edit').click();
+  await box(page, 'Text').fill('Duty is 50%');
+  await colleague.patch(`/news/${id}`, { body: 'Duty is 15%' });
+
+  await button(page, 'Publish again').click();
+  await expect(page.getByText('A colleague saved this version')).toBeVisible();
+  expect(await analyst.get(`/news/${id}`)).toMatchObject({ body: 'Duty is 15%', published: false });
+  await button(page, 'Publish again').click();
+  await button(page.getByRole('dialog'), 'Replace').click();
+  await expect.poll(() => analyst.get(`/news/${id}`)).toMatchObject({ body: 'Duty is 50%', published: true });
+});
