@@ -1,4 +1,11 @@
-import type { Commodity, CommodityInput, Mandi, MandiInput, MandiQuery } from '@tarazu/domain/catalogue';
+import type {
+  Commodity,
+  CommodityInput,
+  CommodityQuery,
+  Mandi,
+  MandiInput,
+  MandiQuery,
+} from '@tarazu/domain/catalogue';
 import type { State } from '@tarazu/domain/places';
 import type { PagedQuery, Query, Write } from '#api';
 import type { OptionSource } from '#ui';
@@ -22,7 +29,7 @@ const MERGE_TIMEOUT_MS = 5 * 60_000;
 const MANDIS_OFFERED = 100;
 
 export type CatalogueList = 'commodities' | 'mandis';
-export type CatalogueSearch = Required<Pick<MandiQuery, 'q' | 'status'>>;
+export type CatalogueSearch = Required<Pick<CommodityQuery, 'q' | 'status'>>;
 export type StoredCommodity = Commodity & { unitLocked: boolean };
 
 async function fetchAllCommodities(cursor?: string): Promise<Commodity[]> {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { idField, MAX_NAME_LENGTH, nameField, pageQuerySchema, textField } from '../input';
 import { rule } from '../messages';
 import { districtField, stateField } from '../places';
-import { UNITS } from '../units';
+import { PRICE_UNITS } from '../units';
 import { COMMODITY_CATEGORIES } from './categories';
 
 const MAX_OTHER_NAMES = 40;
@@ -21,7 +21,7 @@ export const commodityInputSchema = z.object({
   nameHi: hindiNameField,
   otherNames: otherNamesField,
   category: z.enum(COMMODITY_CATEGORIES),
-  unit: z.enum(UNITS),
+  unit: z.enum(PRICE_UNITS),
   active: z.boolean().optional(),
 });
 export type CommodityInput = z.infer<typeof commodityInputSchema>;
@@ -38,16 +38,22 @@ export type MandiInput = z.infer<typeof mandiInputSchema>;
 
 export const mergeInputSchema = z.object({ intoId: idField });
 
+/** Incomplete: a commodity that needs a Hindi name, or a mandi that needs a district from the list. */
+const STATUSES = ['active', 'incomplete', 'inactive', 'all'] as const;
+
 const listQuerySchema = pageQuerySchema.extend({
   q: textField(MAX_NAME_LENGTH).optional(),
-  /** Incomplete: a commodity that needs a Hindi name, or a mandi that needs a district from the list. */
-  status: z.enum(['active', 'incomplete', 'inactive', 'all']).default('active'),
+  status: z.enum(STATUSES).default('active'),
 });
 
 export const commodityQuerySchema = listQuerySchema.extend({ category: z.enum(COMMODITY_CATEGORIES).optional() });
 export type CommodityQuery = z.infer<typeof commodityQuerySchema>;
 
 export const mandiQuerySchema = listQuerySchema.extend({
+  status: z
+    .enum([...STATUSES, 'known'])
+    .default('active')
+    .describe('Known adds those that await their first price.'),
   state: stateField.optional(),
   district: districtField.optional(),
   /** Only mandis that have a price for it. */

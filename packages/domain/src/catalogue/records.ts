@@ -1,16 +1,18 @@
 import * as z from 'zod';
 
-import { UNITS } from '../units';
+import { PRICE_UNITS } from '../units';
 import { COMMODITY_CATEGORIES } from './categories';
+
+const needsHindiName = z.boolean().describe('The Hindi name was only guessed from the sound of the English one.');
 
 export const commoditySchema = z.object({
   id: z.string(),
   name: z.string(),
   nameHi: z.string(),
-  needsHindiName: z.boolean(),
+  needsHindiName,
   otherNames: z.array(z.string()),
   category: z.enum(COMMODITY_CATEGORIES),
-  unit: z.enum(UNITS),
+  unit: z.enum(PRICE_UNITS),
   active: z.boolean(),
 });
 export type Commodity = z.infer<typeof commoditySchema>;
@@ -19,6 +21,7 @@ export const mandiSchema = z.object({
   id: z.string(),
   name: z.string(),
   nameHi: z.string().nullable(),
+  needsHindiName,
   otherNames: z.array(z.string()),
   state: z.string(),
   district: z.string(),

@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { idField, pageQuerySchema, priceField, rupeesSchema } from '../input';
 import { rule } from '../messages';
-import { UNITS } from '../units';
+import { PRICE_UNITS } from '../units';
 import { FORECAST_DIRECTIONS, MAX_HORIZON_DAYS } from './forecastRules';
 import { publishedShape, sendingShape, teaserSchema, writingSchema } from './writing';
 
@@ -56,7 +56,7 @@ export const forecastTeaserSchema = noteTeaserSchema.extend({
   forecastDirection: direction,
   forecastLow: rupeesSchema,
   forecastHigh: rupeesSchema,
-  unit: z.enum(UNITS),
+  unit: z.enum(PRICE_UNITS),
   horizonDays: z.number(),
   dueOn: z.iso.date(),
   horizonPassed: z.boolean(),

@@ -4,7 +4,7 @@ import { dayField, idField, pageQuerySchema, priceField, priceInRupees, quantity
 import { rule } from '../messages';
 import { ZERO_RUPEES } from '../money';
 import { stateField } from '../places';
-import { UNITS } from '../units';
+import { PRICE_UNITS } from '../units';
 import { CROSSING_DIRECTIONS } from './crossing';
 import { MAX_CHART_DAYS, MAX_VARIETY_LENGTH } from './limits';
 import { isModalInRange } from './quotes';
@@ -35,7 +35,7 @@ export const priceEntrySchema = z
     minPrice: priceField,
     modalPrice: priceField,
     maxPrice: priceField,
-    unit: z.enum(UNITS).optional().describe("What the prices are for. The commodity's own unit, if left out."),
+    unit: z.enum(PRICE_UNITS).optional().describe("What the prices are for. The commodity's own unit, if left out."),
     arrivalsTonnes: quantityField
       .or(z.literal(0))
       .nullish()

@@ -34,9 +34,12 @@ export function tidyLabel(label: string): string {
   return label.normalize().trim().replace(/\s+/g, ' ');
 }
 
-/** Varieties, and grades, that differ only in letter case, spacing or full stops are the same. */
+/** Varieties, and grades, that differ only in letter case, spacing or punctuation are the same. */
 export function labelKey(label: string): string {
-  return label.normalize('NFKC').replace(/[\s.]/g, '').toLowerCase();
+  return label
+    .normalize('NFKC')
+    .replace(/[\s\p{P}]/gu, '')
+    .toLowerCase();
 }
 
 export function sumArrivals(parts: readonly PriceFigures[]): number | null {

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
-import { UNITS } from '@tarazu/domain/units';
+import { PRICE_UNITS } from '@tarazu/domain/units';
 import { idColumn } from './columns';
 
 export const commodities = pgTable(
@@ -10,11 +10,12 @@ export const commodities = pgTable(
   {
     id: idColumn(),
     name: text().notNull(),
-    /** The English name again until someone gives a Hindi one. */
     nameHi: text().notNull(),
+    /** Its Hindi name is only a transliteration. */
+    needsHindiName: boolean().notNull().default(false),
     otherNames: text().array().notNull().default([]),
     category: text({ enum: COMMODITY_CATEGORIES }).notNull(),
-    unit: text({ enum: UNITS }).notNull(),
+    unit: text({ enum: PRICE_UNITS }).notNull(),
     active: boolean().notNull().default(true),
   },
   (table) => [uniqueIndex('commodities_name').on(sql`lower(${table.name})`)],
@@ -26,6 +27,7 @@ export const mandis = pgTable(
     id: idColumn(),
     name: text().notNull(),
     nameHi: text(),
+    needsHindiName: boolean().notNull().default(false),
     otherNames: text().array().notNull().default([]),
     state: text().notNull(),
     /** Empty where the mandi came from a file that names no districts. */
@@ -48,3 +50,22 @@ export const formerMandis = pgTable(
   },
   (table) => [primaryKey({ columns: [table.state, table.district, table.name] })],
 );
+
+/** An address in a file that was taken to be a mandi listed otherwise. Its prices carry its id, so it can be taken back. */
+export const mandiJoins = pgTable('mandi_joins', {
+  id: idColumn(),
+  name: text().notNull(),
+  state: text().notNull(),
+  district: text().notNull(),
+  mandiId: uuid()
+    .notNull()
+    .references(() => mandis.id),
+  /** By an admin, or by the shipped list. */
+  isConfirmed: boolean().notNull(),
+});
+
+/** Staff's corrections. Any other variety's Hindi is worked out as it is read. */
+export const varietyNames = pgTable('variety_names', {
+  varietyKey: text().primaryKey(),
+  nameHi: text().notNull(),
+});

@@ -3,7 +3,7 @@ import { boolean, check, date, index, integer, pgTable, text, uuid } from 'drizz
 
 import { ANALYSIS_KINDS, FORECAST_DIRECTIONS, NEWS_CATEGORIES } from '@tarazu/domain/content';
 import { LANGUAGES } from '@tarazu/domain/format';
-import { UNITS } from '@tarazu/domain/units';
+import { PRICE_UNITS } from '@tarazu/domain/units';
 import { users } from './accounts';
 import { commodities } from './catalogue';
 import { idColumn, instantColumn, paiseColumn } from './columns';
@@ -41,7 +41,7 @@ export const analyses = pgTable(
     forecastDirection: text({ enum: FORECAST_DIRECTIONS }),
     forecastLow: paiseColumn(),
     forecastHigh: paiseColumn(),
-    unit: text({ enum: UNITS }),
+    unit: text({ enum: PRICE_UNITS }),
     horizonDays: integer(),
     dueOn: date(),
     startLevel: paiseColumn(),

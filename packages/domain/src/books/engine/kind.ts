@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import type { Day, DayRange } from '#days';
 import type { MessageCode } from '#messages';
 import type { Paise } from '#money';
-import type { Unit } from '#units';
+import type { PriceUnit } from '#units';
 import type { AccountKey, Posting } from './postings';
 import type { BookRecord, BookRole, Head, Stored } from './records';
 
@@ -79,7 +79,7 @@ export type BookRule = (book: Book, writes: Write[], approved: boolean) => Promi
 
 /** What lies outside the book. Only the server can tell. */
 export interface Outside {
-  commodity(id: string): Promise<{ name: string; nameHi: string; unit: Unit } | undefined>;
+  commodity(id: string): Promise<{ name: string; nameHi: string; unit: PriceUnit } | undefined>;
   /** `otherAccountId` is set for a deal of the author's or the owner's own. */
   trade(id: string): Promise<{ otherAccountId?: string } | undefined>;
 }

@@ -2,7 +2,7 @@ import type { Commodity, CommodityInput } from '@tarazu/domain/catalogue';
 import type { Platform } from '#platform';
 import type { Database, Transaction } from '#platform/db';
 
-import { eq } from 'drizzle-orm';
+import { eq, ne } from 'drizzle-orm';
 
 import { allNames, COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
 import { nameIn } from '@tarazu/domain/languages';
@@ -15,13 +15,14 @@ import { commodities } from '#schema/catalogue';
 import { priceSeries } from '#schema/prices';
 import { trades } from '#schema/trades';
 import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
-import { loadCatalogue, lockCatalogue, toCommodity } from './lists';
-import { refuseTakenNames, withOtherNames } from './names';
+import { typedOr, writeInHindi } from './hindi/writeInHindi';
+import { loadCatalogue, lockCatalogue } from './lists';
+import { refuseTakenNames, renamed, withOtherNames } from './names';
 
 const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades];
 
 async function findCommodity(db: Database, id: string): Promise<Commodity | undefined> {
-  return (await db.select().from(commodities).where(eq(commodities.id, id))).map(toCommodity)[0];
+  return (await db.select().from(commodities).where(eq(commodities.id, id)))[0];
 }
 
 export async function getCommodity(db: Database, id: string): Promise<Commodity> {
@@ -51,15 +52,35 @@ export async function isUnitLocked(db: Database, id: string): Promise<boolean> {
 export function createCommodity(platform: Platform, input: CommodityInput, actorId: string): Promise<Commodity> {
   return platform.transaction(async (tx) => {
     await lockCatalogue(tx);
-    const values = withOtherNames({ ...input, nameHi: input.nameHi || input.name }, input.otherNames ?? [], nameKey);
+    const values = withOtherNames(
+      { ...input, ...typedOr(input.nameHi, writeInHindi(input.name)) },
+      input.otherNames ?? [],
+      nameKey,
+    );
     refuseTakenNames(values, await tx.select().from(commodities), nameKey, 'commodity_name_taken');
     const row = onlyRow(await tx.insert(commodities).values(values).returning());
     await recordStaffAction(tx, { action: 'commodity_added', actorId, at: platform.now(), commodityId: row.id });
-    return toCommodity(row);
+    return row;
   });
 }
 
-/** A former name is kept among the other names, so that files which still use it go on matching. */
+/** Call it with the catalogue locked. */
+export async function updateCommodity(
+  tx: Transaction,
+  id: string,
+  change: Partial<CommodityInput>,
+): Promise<Commodity> {
+  const before = await getCommodity(tx, id);
+  const commodity = renamed(before, change, ({ name }) => writeInHindi(name), nameKey);
+  if (commodity.unit !== before.unit && (await isUnitLocked(tx, id))) {
+    throw new Refusal('conflict', 'commodity_unit_locked', { field: 'unit' });
+  }
+  const others = await tx.select().from(commodities).where(ne(commodities.id, id));
+  refuseTakenNames(commodity, others, nameKey, 'commodity_name_taken');
+  await tx.update(commodities).set(commodity).where(eq(commodities.id, id));
+  return commodity;
+}
+
 export function changeCommodity(
   platform: Platform,
   id: string,
@@ -68,22 +89,8 @@ export function changeCommodity(
 ): Promise<Commodity> {
   return platform.transaction(async (tx) => {
     await lockCatalogue(tx);
-    const { needsHindiName, ...before } = await getCommodity(tx, id);
-    const after = { ...before, nameHi: needsHindiName ? null : before.nameHi, ...change };
-    if (after.unit !== before.unit && (await isUnitLocked(tx, id))) {
-      throw new Refusal('conflict', 'commodity_unit_locked', { field: 'unit' });
-    }
-    const values = withOtherNames(
-      { ...after, nameHi: after.nameHi || after.name },
-      [...after.otherNames, before.name],
-      nameKey,
-    );
-    const others = (await tx.select().from(commodities)).filter((other) => other.id !== id);
-    refuseTakenNames(values, others, nameKey, 'commodity_name_taken');
-
-    const row = onlyRow(await tx.update(commodities).set(values).where(eq(commodities.id, id)).returning());
     await recordStaffAction(tx, { action: 'commodity_edited', actorId, at: platform.now(), commodityId: id });
-    return toCommodity(row);
+    return updateCommodity(tx, id, change);
   });
 }
 

@@ -1,11 +1,17 @@
 import { createRouter } from '#platform/http';
 import { commodityRoutes } from './commodityRoutes';
 import { mandiRoutes } from './mandiRoutes';
+import { nameRoutes } from './nameRoutes';
 
 export type { Additions } from './additions';
 export type { Catalogue } from './lists';
 export type { MandiAddress } from './placeNames';
-export { addToCatalogue, draftCommodity, draftMandi } from './additions';
+export { addToCatalogue } from './additions';
+export { draftCommodity, draftMandi } from './drafts';
+export { MandiFinder } from './identity/mandiFinder';
+export type { OtherMeaning } from './identity/meanings';
+export { otherMeaningOf } from './identity/meanings';
+export { searchWithUnused } from './identity/unusedMandis';
 export {
   absorbCommodity,
   findCommodityByName,
@@ -13,12 +19,15 @@ export {
   installStartingCatalogue,
   requireActiveCommodity,
 } from './commodities';
-export { catalogueVersion, catalogueWithin, lockCatalogue, readCatalogue } from './lists';
-export { absorbMandi, createMandi, getMandi, requireActiveMandi } from './mandis';
-export { mandiKey, tidyCase } from './identity/mandiNames';
-export { addressKey, recogniseDistrict, recogniseState } from './placeNames';
+export { catalogueVersion, catalogueWithin, lockCatalogue, mandiSearchNames, readCatalogue } from './lists';
+export { absorbMandi, createMandi, getMandi, requireActiveMandi, takeMandiIntoUse } from './mandis';
+export { mandiKey, tidyCase, wordsKey } from './identity/mandiNames';
+export { addressKey, districtNames, recogniseDistrict, recogniseState } from './placeNames';
 export type { Nearness } from './nearness';
 export { nearnessOf, placeKey } from './nearness';
 export { districtCentre, mandiPosition } from './positions';
 
-export const catalogueRoutes = createRouter().route('/', commodityRoutes).route('/', mandiRoutes);
+export const catalogueRoutes = createRouter()
+  .route('/', commodityRoutes)
+  .route('/', mandiRoutes)
+  .route('/', nameRoutes);

@@ -10,11 +10,13 @@ import { requireKnownPlace } from '@tarazu/domain/districts';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { recordStaffAction } from '#features/accounts';
 import { onlyRow } from '#platform/db';
-import { formerMandis, mandis } from '#schema/catalogue';
-import { writeInHindi } from './hindi/writeInHindi';
+import { formerMandis, mandiJoins, mandis } from '#schema/catalogue';
+import { mandiInHindi } from './drafts';
+import { typedOr } from './hindi/writeInHindi';
 import { mandiKey } from './identity/mandiNames';
-import { lockCatalogue } from './lists';
-import { refuseTakenNames, withOtherNames } from './names';
+import { unusedMandis } from './identity/unusedMandis';
+import { loadCatalogue, lockCatalogue } from './lists';
+import { refuseTakenNames, renamed, withOtherNames } from './names';
 
 async function findMandi(db: Database, id: string): Promise<Mandi | undefined> {
   return (await db.select().from(mandis).where(eq(mandis.id, id)))[0];
@@ -29,6 +31,16 @@ export async function requireActiveMandi(db: Database, id: string): Promise<Mand
   const mandi = await findMandi(db, id);
   if (mandi?.active) return mandi;
   throw new Refusal('invalid', mandi ? 'mandi_inactive' : 'mandi_unknown', { field: 'mandiId' });
+}
+
+/** `requireActiveMandi` for a price, which may be a known mandi's first. */
+export async function takeMandiIntoUse(tx: Transaction, id: string): Promise<Mandi> {
+  if (!(await findMandi(tx, id))) {
+    await lockCatalogue(tx);
+    const known = unusedMandis(await loadCatalogue(tx)).find((mandi) => mandi.id === id);
+    if (known) await tx.insert(mandis).values(known);
+  }
+  return requireActiveMandi(tx, id);
 }
 
 async function refuseNamesTakenInDistrict(
@@ -53,7 +65,7 @@ export function createMandi(platform: Platform, input: MandiInput, actorId: stri
     requireKnownPlace(input.state, input.district);
     await lockCatalogue(tx);
     const values = withOtherNames(
-      { ...input, nameHi: input.nameHi || writeInHindi(input.name) },
+      { ...input, ...typedOr(input.nameHi, mandiInHindi(input)) },
       input.otherNames ?? [],
       mandiKey,
     );
@@ -64,7 +76,19 @@ export function createMandi(platform: Platform, input: MandiInput, actorId: stri
   });
 }
 
-/** A former name is kept among the other names, so that files which still use it go on matching. */
+/** Call it with the catalogue locked. */
+export async function updateMandi(tx: Transaction, id: string, change: Partial<MandiInput>): Promise<Mandi> {
+  const before = await getMandi(tx, id);
+  const mandi = renamed(before, change, mandiInHindi, mandiKey);
+  await refuseNamesTakenInDistrict(tx, mandi, id);
+  if (!isSamePlace(mandi, before)) {
+    requireKnownPlace(mandi.state, mandi.district);
+    await keepFormerPlace(tx, before, id);
+  }
+  await tx.update(mandis).set(mandi).where(eq(mandis.id, id));
+  return mandi;
+}
+
 export function changeMandi(
   platform: Platform,
   id: string,
@@ -73,20 +97,8 @@ export function changeMandi(
 ): Promise<Mandi> {
   return platform.transaction(async (tx) => {
     await lockCatalogue(tx);
-    const before = await getMandi(tx, id);
-    const mandi = withOtherNames(
-      { ...before, ...change },
-      [...(change.otherNames ?? before.otherNames), before.name],
-      mandiKey,
-    );
-    await refuseNamesTakenInDistrict(tx, mandi, id);
-    if (!isSamePlace(mandi, before)) {
-      requireKnownPlace(mandi.state, mandi.district);
-      await keepFormerPlace(tx, before, id);
-    }
-    await tx.update(mandis).set(mandi).where(eq(mandis.id, id));
     await recordStaffAction(tx, { action: 'mandi_edited', actorId, at: platform.now(), mandiId: id });
-    return mandi;
+    return updateMandi(tx, id, change);
   });
 }
 
@@ -110,7 +122,8 @@ export async function absorbMandi(tx: Transaction, duplicate: Mandi, kept: Mandi
     mandiKey,
   );
   if (!isSamePlace(duplicate, kept)) await keepFormerPlace(tx, duplicate, kept.id);
-  await tx.update(formerMandis).set({ mandiId: kept.id }).where(eq(formerMandis.mandiId, duplicate.id));
+  for (const table of [formerMandis, mandiJoins])
+    await tx.update(table).set({ mandiId: kept.id }).where(eq(table.mandiId, duplicate.id));
   await tx.delete(mandis).where(eq(mandis.id, duplicate.id));
   await tx.update(mandis).set(merged).where(eq(mandis.id, kept.id));
   return merged;

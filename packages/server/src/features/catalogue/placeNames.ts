@@ -4,10 +4,10 @@ import { memoize } from 'es-toolkit';
 
 import { districtsOf } from '@tarazu/domain/districts';
 import { namesInEveryLanguage } from '@tarazu/domain/languages';
-import { STATES } from '@tarazu/domain/places';
+import { isState, STATES } from '@tarazu/domain/places';
 import { nameKey, nameWords } from '@tarazu/domain/search';
 import { DISTRICT_SPELLINGS, STATE_SPELLINGS } from './data/placeSpellings';
-import { mandiKey } from './identity/mandiNames';
+import { foldSpelling, mandiKey } from './identity/mandiNames';
 
 export interface MandiAddress {
   name: string;
@@ -29,18 +29,22 @@ function bySpelling<Name extends string>(
 const states = bySpelling('states', STATES, STATE_SPELLINGS);
 const districtsIn = memoize((state: State) => bySpelling('districts', districtsOf(state), DISTRICT_SPELLINGS[state]));
 
+const foldedDistrictsIn = memoize(
+  (state: State) => new Map([...districtsIn(state)].map(([key, district]) => [foldSpelling(key), district])),
+);
+
 export function recogniseState(written: string): State | undefined {
   return states.get(nameKey(written));
 }
 
 /** Also reads two names given together, as in "Vadodara(Baroda)", unless they are of two districts. */
 export function recogniseDistrict(state: State, written: string): string | undefined {
-  const find = (name: string): string | undefined =>
-    districtsIn(state).get(
-      nameWords(name)
-        .filter((word) => !DISTRICT_WORDS.has(word))
-        .join(''),
-    );
+  function find(name: string): string | undefined {
+    const key = nameWords(name)
+      .filter((word) => !DISTRICT_WORDS.has(word))
+      .join('');
+    return districtsIn(state).get(key) ?? foldedDistrictsIn(state).get(foldSpelling(key));
+  }
   const whole = find(written);
   if (whole) return whole;
   const named = new Set(written.split(/[()/]/).flatMap((part) => find(part) ?? []));
@@ -49,4 +53,12 @@ export function recogniseDistrict(state: State, written: string): string | undef
 
 export function addressKey({ name, state, district }: MandiAddress): string {
   return [state, nameKey(district), mandiKey(name)].join('/');
+}
+
+/** In every language, with its former names. */
+export function districtNames({ state, district }: Omit<MandiAddress, 'name'>): string[] {
+  return [
+    ...namesInEveryLanguage('districts', district),
+    ...((isState(state) && DISTRICT_SPELLINGS[state]?.[district]) || []),
+  ];
 }

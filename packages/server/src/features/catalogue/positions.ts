@@ -4,7 +4,7 @@ import type { Position } from '@tarazu/domain/places';
 import { isKnownPlace } from '@tarazu/domain/districts';
 import { isState } from '@tarazu/domain/places';
 import { DISTRICT_CENTRES } from './data/districtCentres';
-import { knownMandiAt } from './identity/knownMandis';
+import { knownAs } from './identity/knownMandis';
 
 export interface MandiPosition extends Position {
   /** Else it is only the district's centre. */
@@ -16,13 +16,10 @@ export function districtCentre(state: string, district: string): Position | unde
   return centre ? { lat: centre[0], lon: centre[1] } : undefined;
 }
 
-export function mandiPosition({
-  name,
-  otherNames,
-  state,
-  district,
-}: Pick<Mandi, 'name' | 'otherNames' | 'state' | 'district'>): MandiPosition | undefined {
-  const town = [name, ...otherNames].map((each) => knownMandiAt({ name: each, state, district })?.town).find(Boolean);
-  const position = town ?? districtCentre(state, district);
+export function mandiPosition(
+  mandi: Pick<Mandi, 'name' | 'otherNames' | 'state' | 'district'>,
+): MandiPosition | undefined {
+  const town = knownAs(mandi)?.town;
+  const position = town ?? districtCentre(mandi.state, mandi.district);
   return position && { ...position, isTown: position === town };
 }

@@ -6,10 +6,11 @@ import { eq } from 'drizzle-orm';
 
 import { isKnownPlace } from '@tarazu/domain/districts';
 import { priceSeries } from '#schema/prices';
+import { searchWithUnused } from './identity/unusedMandis';
 import { readCatalogue } from './lists';
 
-function hasStatus(status: CommodityQuery['status'], active: boolean, incomplete: boolean): boolean {
-  return { all: true, active, inactive: !active, incomplete: active && incomplete }[status];
+function hasStatus(status: MandiQuery['status'], active: boolean, incomplete: boolean): boolean {
+  return { all: true, active, known: active, inactive: !active, incomplete: active && incomplete }[status];
 }
 
 export async function searchCommodities(
@@ -33,8 +34,8 @@ async function mandisPricing(db: Database, commodityId: string): Promise<Set<str
 export async function searchMandis(platform: Platform, query: MandiQuery): Promise<Mandi[]> {
   const { q = '', status, state, district, commodityId, nearState, nearDistrict } = query;
   const pricing = commodityId ? await mandisPricing(platform.db, commodityId) : undefined;
-  const found = (await readCatalogue(platform))
-    .searchMandis(q)
+  const catalogue = await readCatalogue(platform);
+  const found = (status === 'known' ? searchWithUnused(catalogue, q) : catalogue.searchMandis(q))
     .filter((mandi) => (!state || mandi.state === state) && (!district || mandi.district === district))
     .filter((mandi) => hasStatus(status, mandi.active, !isKnownPlace(mandi.state, mandi.district)))
     .filter((mandi) => !pricing || pricing.has(mandi.id));

@@ -139,14 +139,14 @@ describe('names', () => {
     const file = fileOf('Garlic', [
       { mandi: 'Indor' },
       { commodity: 'GARLIC - OOTY', variety: '' },
-      { commodity: 'Goat' },
+      { commodity: 'Camel' },
       { state: 'Madya Pradesh', variety: 'Desi' },
     ]);
     const draft = await analyst.post('/imports', fileForm(file));
     expect(draft.report).toMatchObject({ saved: 0, rejected: 4, unknownNames: 4 });
     const { items: names } = await analyst.get(`/imports/${draft.id}/names`);
     const choices = names.map(({ key, written, suggestions }) =>
-      written === 'Goat'
+      written === 'Camel'
         ? { key, action: 'skip' }
         : { key, action: 'map', target: suggestions[0].id, variety: written.split(' - ')[1] },
     );
@@ -166,14 +166,14 @@ describe('names', () => {
 
   test('are created by an admin only, as "other" in quintals and in need of a Hindi name', async () => {
     expect(
-      (await analyst.request('POST', '/prices/bulk', fileForm(fileOf('ASALIA', [{}]), { createMissing: true }))).status,
+      (await analyst.request('POST', '/prices/bulk', fileForm(fileOf('KOKUM', [{}]), { createMissing: true }))).status,
     ).toBe(403);
-    await bulk('ASALIA', [{}]);
+    await bulk('KOKUM', [{}]);
     expect((await admin.get('/commodities?status=incomplete')).items).toMatchObject([
-      { name: 'Asalia', category: 'other', unit: 'quintal', needsHindiName: true },
+      { name: 'Kokum', category: 'other', unit: 'quintal', needsHindiName: true },
     ]);
-    await admin.patch(`/commodities/${await idOf('Asalia')}`, { active: false });
-    expect((await bulk('Asalia', [{}])).rejectedRows).toMatchObject([{ code: 'commodity_inactive' }]);
+    await admin.patch(`/commodities/${await idOf('Kokum')}`, { active: false });
+    expect((await bulk('Kokum', [{}])).rejectedRows).toMatchObject([{ code: 'commodity_inactive' }]);
   });
 });
 

@@ -2,7 +2,7 @@ import type { Commodity } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { PriceEntry, PricePoint, PriceRow, PriceSelection } from '@tarazu/domain/prices';
-import type { Unit } from '@tarazu/domain/units';
+import type { PriceUnit } from '@tarazu/domain/units';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Reporter } from './reporters';
@@ -16,7 +16,7 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { toRupees } from '@tarazu/domain/money';
 import { convertPrice, standardUnit } from '@tarazu/domain/units';
 import { recordStaffAction } from '#features/accounts';
-import { requireActiveCommodity, requireActiveMandi } from '#features/catalogue';
+import { requireActiveCommodity, takeMandiIntoUse } from '#features/catalogue';
 import { onlyRow } from '#platform/db';
 import { priceBatches, pricePoints, priceSeries } from '#schema/prices';
 import { assessRows } from './assessment';
@@ -51,7 +51,7 @@ function toPriceRow(commodity: Commodity, entry: PriceEntry): PriceRow {
 }
 
 /** The question gives its figures in the unit that they were typed in. */
-async function askIfImplausible(tx: Transaction, row: PriceRow, unit: Unit): Promise<void> {
+async function askIfImplausible(tx: Transaction, row: PriceRow, unit: PriceUnit): Promise<void> {
   const asTyped = (price: Paise): string => formatRupees(toRupees(convertPrice(price, standardUnit(unit), unit)));
   const { usualPrice } = onlyRow(await assessRows(tx, [row]));
   if (usualPrice) {
@@ -79,7 +79,7 @@ export async function enterPrice(platform: Platform, actor: Reporter, entry: Pri
   const saved = await priceTransaction(platform, async (tx) => {
     const { commodityId, mandiId } = entry;
     const commodity = await requireActiveCommodity(tx, commodityId);
-    await requireActiveMandi(tx, mandiId);
+    await takeMandiIntoUse(tx, mandiId);
     const row = toPriceRow(commodity, entry);
     if (!entry.confirmed) await askIfImplausible(tx, row, entry.unit ?? commodity.unit);
     const batch = onlyRow(

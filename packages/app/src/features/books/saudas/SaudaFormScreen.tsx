@@ -12,7 +12,7 @@ import * as z from 'zod';
 
 import { chargeRateSchema, paperNumber, SAUDA_SIDES, saudaFieldsSchema, saudaKind } from '@tarazu/domain/books';
 import { ZERO_RUPEES } from '@tarazu/domain/money';
-import { UNITS, unitsConvert } from '@tarazu/domain/units';
+import { tradeUnit, UNITS, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
 import { useWords } from '#i18n';
 import { router, today } from '#state';
@@ -108,9 +108,9 @@ function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
       <CommodityField
         form={form}
         name="commodityId"
-        onPick={(commodity) => commodity && form.setValue('unit', commodity.unit)}
+        onPick={(commodity) => commodity && form.setValue('unit', tradeUnit(commodity.unit))}
       />
-      <GoodsFields form={form} units={UNITS.filter((unit) => !listed || unitsConvert(unit, listed.unit))} />
+      <GoodsFields form={form} units={UNITS.filter((unit) => !listed || unitsConvert(unit, tradeUnit(listed.unit)))} />
       <NumberField form={form} name="bags" label={t('books.lot.bags')} optional inputMode="numeric" />
       {SAUDA_SIDES.map((side) => (
         <RateFields

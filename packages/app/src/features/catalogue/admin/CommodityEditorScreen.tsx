@@ -3,7 +3,7 @@ import type { ScreenProps } from '#features';
 import type { StoredCommodity } from '#queries/catalogue';
 
 import { COMMODITY_CATEGORIES, commodityInputSchema } from '@tarazu/domain/catalogue';
-import { UNITS } from '@tarazu/domain/units';
+import { PRICE_UNITS } from '@tarazu/domain/units';
 import { perform } from '#api';
 import { useT } from '#i18n';
 import { saveCommodity, useCommodityToEdit } from '#queries/catalogue';
@@ -35,7 +35,7 @@ function CommodityForm({ stored, name = '' }: { stored?: StoredCommodity; name?:
         label={t('catalogue.form.unit')}
         hint={t(stored?.unitLocked ? 'catalogue.form.unitLocked' : 'catalogue.form.unitHint')}
         disabled={stored?.unitLocked}
-        options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+        options={PRICE_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
       />
     </EditorScreen>
   );

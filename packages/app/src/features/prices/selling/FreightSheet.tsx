@@ -1,5 +1,5 @@
 import type { PricedMandi } from '@tarazu/domain/prices';
-import type { Unit } from '@tarazu/domain/units';
+import type { PriceUnit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
 
 import * as z from 'zod';
@@ -16,7 +16,7 @@ const schema = z.object({ freight: freightField.optional() });
 interface FreightSheetProps {
   commodityId: string;
   mandi: PricedMandi;
-  unit: Unit;
+  unit: PriceUnit;
   onClose: () => void;
 }
 

@@ -1,5 +1,5 @@
 import type { PricedMandi } from '@tarazu/domain/prices';
-import type { Unit } from '@tarazu/domain/units';
+import type { PriceUnit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
 
 import { useState } from 'react';
@@ -20,7 +20,7 @@ const AREAS = ['state', 'district'] as const;
 
 interface RankingProps {
   commodityId: string;
-  unit: Unit;
+  unit: PriceUnit;
   /** Newest first. */
   mandis: PricedMandi[];
 }

@@ -1,4 +1,4 @@
-import type { Unit } from '@tarazu/domain/units';
+import type { PriceUnit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
@@ -12,7 +12,7 @@ import { $sale, changeSale } from './sale';
 const FIELDS = { quantity: quantityField, nearFreight: freightField.optional(), farFreight: freightField.optional() };
 
 /** The ranking follows each keystroke, so these belong to no form. */
-export function SaleInputs({ unit }: { unit: Unit }): ReactElement {
+export function SaleInputs({ unit }: { unit: PriceUnit }): ReactElement {
   const t = useT();
   const language = useLanguage();
   const sale = useStore($sale);

@@ -4,7 +4,7 @@ import type { MandiAddress } from '../placeNames';
 import { once } from 'es-toolkit';
 
 import { MANDIS } from '../data/mandis';
-import { indexByName } from '../names';
+import { indexByName } from '../nameIndex';
 import { mandiKey } from './mandiNames';
 
 /** A mandi that the product ships. It has no row until its first price. */
@@ -42,4 +42,14 @@ export function knownMandiAt({ name, state, district }: MandiAddress): KnownMand
   return knownMandisNamed(name).find(
     (known) => known.state === state && (known.district === district || known.otherDistricts.includes(district)),
   );
+}
+
+/** By any of its names, since an admin may have renamed it. */
+export function knownAs({
+  name,
+  otherNames,
+  state,
+  district,
+}: MandiAddress & { otherNames: string[] }): KnownMandi | undefined {
+  return [name, ...otherNames].map((each) => knownMandiAt({ name: each, state, district })).find(Boolean);
 }

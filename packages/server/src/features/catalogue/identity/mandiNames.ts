@@ -101,3 +101,11 @@ export function mandiKey(name: string): string {
 export function foldSpelling(key: string): string {
   return SPELLING_FOLDS.reduce((text, [pattern, letters]) => text.replace(pattern, letters), key);
 }
+
+/** The name with its town's former and present names in turn: Hubli for Hubballi, and Hubballi for Hubli. */
+export function withTownRenamed(name: string): string[] {
+  const [town = '', ...rest] = nameWords(name);
+  const present = renamedTowns.get(town) ?? town;
+  const former = [...renamedTowns].flatMap(([old, renamed]) => (renamed === present ? old : []));
+  return [present, ...former].filter((other) => other !== town).map((other) => [other, ...rest].join(' '));
+}

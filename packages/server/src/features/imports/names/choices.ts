@@ -1,17 +1,17 @@
 import type { NameChoice, NameFinding, NameKind } from '@tarazu/domain/imports';
-import type { Database, Transaction } from '#platform/db';
+import type { Transaction } from '#platform/db';
 
 import { eq } from 'drizzle-orm';
 
 import { idField, parseOrRefuse } from '@tarazu/domain/input';
 import { stateField } from '@tarazu/domain/places';
-import { requireActiveCommodity, requireActiveMandi } from '#features/catalogue';
+import { requireActiveCommodity, takeMandiIntoUse } from '#features/catalogue';
 import { nameChoices } from '#schema/imports';
 
-async function requireTarget(db: Database, kind: NameKind, target: string): Promise<string> {
+async function requireTarget(tx: Transaction, kind: NameKind, target: string): Promise<string> {
   if (kind === 'state') return parseOrRefuse(stateField, target);
-  const requireActive = kind === 'mandi' ? requireActiveMandi : requireActiveCommodity;
-  return (await requireActive(db, parseOrRefuse(idField, target))).id;
+  const requireActive = kind === 'mandi' ? takeMandiIntoUse : requireActiveCommodity;
+  return (await requireActive(tx, parseOrRefuse(idField, target))).id;
 }
 
 /** The choices hold for every later file too. */

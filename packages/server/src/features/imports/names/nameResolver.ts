@@ -1,15 +1,27 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { ImportAnswers, NameFinding, NameKind, NameTarget, Reason } from '@tarazu/domain/imports';
+import type { Paise } from '@tarazu/domain/money';
 import type { State } from '@tarazu/domain/places';
-import type { Additions, Catalogue, MandiAddress } from '#features/catalogue';
+import type { Additions, Catalogue, MandiAddress, OtherMeaning } from '#features/catalogue';
 import type { nameChoices } from '#schema/imports';
 import type { WrittenPrice } from '../table/writtenPrice';
 
+import { partition } from 'es-toolkit';
+
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
+import { toRupees } from '@tarazu/domain/money';
 import { isState, stateName, STATES } from '@tarazu/domain/places';
 import { nameKey } from '@tarazu/domain/search';
 import { standardUnit } from '@tarazu/domain/units';
-import { addressKey, draftCommodity, draftMandi, recogniseDistrict, recogniseState } from '#features/catalogue';
+import {
+  addressKey,
+  draftCommodity,
+  MandiFinder,
+  otherMeaningOf,
+  recogniseDistrict,
+  recogniseState,
+  wordsKey,
+} from '#features/catalogue';
 import { fault, isReason } from '../reasons';
 import { readAddress, soleItem } from './addresses';
 
@@ -19,6 +31,16 @@ export interface Resolved<Target> {
   target: Target;
   /** The variety that the name itself stands for, if staff said so. */
   variety: string;
+  /** The join through which the name reached its mandi. */
+  origin?: string;
+  otherMeaning?: OtherMeaning;
+}
+
+/** One address in the file. */
+interface Reporter {
+  address: MandiAddress;
+  rows: number;
+  days: () => ReadonlySet<unknown>;
 }
 
 interface UnknownName<Target> {
@@ -39,24 +61,31 @@ export function toNameTarget({ id, name, nameHi, state, district }: NameTarget):
 const known = <Target>(target: Target): Resolved<Target> => ({ target, variety: '' });
 const nowhere = (name: string): MandiAddress => ({ name, state: '', district: '' });
 
-/** Turns one file's names into catalogue entries. Only a sure match or a choice that staff made is ever applied. */
+/** Turns one file's names into catalogue entries. What staff chose for a name comes before any likeness. */
 export class NameResolver {
   private readonly found = new Map<string, NameFinding>();
   private readonly newCommodities = new Map<string, Commodity>();
-  private readonly newMandis = new Map<string, Mandi>();
+  private readonly reporters = new Map<Mandi, Reporter[]>();
+  private readonly finder: MandiFinder;
 
   constructor(
     private readonly catalogue: Catalogue,
     private readonly choices: Map<string, Choice>,
     private readonly answers: ImportAnswers,
-  ) {}
+  ) {
+    this.finder = new MandiFinder(catalogue);
+  }
 
   get findings(): NameFinding[] {
     return [...this.found.values()];
   }
 
   get additions(): Additions {
-    return { commodities: [...this.newCommodities.values()], mandis: [...this.newMandis.values()] };
+    return {
+      commodities: [...this.newCommodities.values()],
+      mandis: this.finder.newMandis,
+      joins: this.finder.newJoins,
+    };
   }
 
   commodity(price: WrittenPrice, rows: number): Resolved<Commodity> | Reason {
@@ -66,7 +95,7 @@ export class NameResolver {
     const match = name ? commodityNamed(name) : commodities.find(({ id }) => id === this.answers.commodityId);
     const create = (): Commodity => keepFirst(this.newCommodities, key, draftCommodity(name));
     const resolved = match
-      ? known(match)
+      ? { ...known(match), otherMeaning: otherMeaningOf(name) }
       : this.decide({ kind: 'commodity', key, address: nowhere(name), rows, candidates: commodities, create });
 
     if (isReason(resolved)) return resolved;
@@ -74,11 +103,33 @@ export class NameResolver {
     return price.per && price.per !== standardUnit(resolved.target.unit) ? { code: 'unit_mismatch' } : resolved;
   }
 
-  mandi(price: WrittenPrice, rows: number): Resolved<Mandi> | Reason {
-    const state = this.state(price.state, rows);
-    if (isReason(state)) return state;
-    const resolved = this.mandiAt(readAddress(price.mandi, price.district, state), rows);
-    return isReason(resolved) || resolved.target.active ? resolved : { code: 'mandi_inactive' };
+  /** A word with two meanings, such as Guar, is settled row by row. */
+  meaningOf({ target, otherMeaning }: Resolved<Commodity>, mandi: Mandi, modalPrice: Paise): Commodity {
+    const name = otherMeaning?.(mandi, toRupees(modalPrice));
+    const other = name ? this.catalogue.commodityNamed(name) : undefined;
+    return other?.active ? other : target;
+  }
+
+  /** The sure addresses go first, so that a mere likeness cannot take a mandi that reports beside it. */
+  mandis(
+    entries: { first: WrittenPrice; rows: number }[],
+    daysOf: (position: number) => ReadonlySet<unknown>,
+  ): (Resolved<Mandi> | Reason)[] {
+    const results: (Resolved<Mandi> | Reason)[] = [];
+    const reporters = entries.flatMap(({ first, rows }, position) => {
+      const state = this.state(first.state, rows);
+      if (isReason(state)) {
+        results[position] = state;
+        return [];
+      }
+      const address = readAddress(this.finder, first.mandi, first.district, state);
+      return { position, address, rows, days: () => daysOf(position) };
+    });
+    for (const reporter of partition(reporters, ({ address }) => this.finder.candidatesFor(address).isSure).flat()) {
+      const resolved = this.mandiOf(reporter);
+      results[reporter.position] = isReason(resolved) || resolved.target.active ? resolved : { code: 'mandi_inactive' };
+    }
+    return results;
   }
 
   private state(name: string, rows: number): State | undefined | Reason {
@@ -95,51 +146,70 @@ export class NameResolver {
     return isReason(resolved) ? resolved : resolved.target.id;
   }
 
-  private mandiAt(address: MandiAddress, rows: number): Resolved<Mandi> | Reason {
+  private mandiOf(reporter: Reporter): Resolved<Mandi> | Reason {
+    const { address, rows } = reporter;
     const { name, state, district } = address;
     const exact = this.catalogue.mandiAt(address);
-    if (exact) return known(exact);
+    if (exact) return this.take(reporter, exact, true);
 
-    const key = addressKey(address);
-    const namesakes = district
-      ? []
-      : this.catalogue.mandisNamed(name).filter((mandi) => !state || mandi.state === state);
-    const onlyInState = state && !this.choices.has(`mandi:${key}`) && soleItem(namesakes);
-    if (onlyInState) return known(onlyInState);
-
+    const key = [state, nameKey(district), wordsKey(name)].join('/');
     const unknown: UnknownName<Mandi> = { kind: 'mandi', key, address, rows, candidates: this.catalogue.mandis };
-    if (isState(state) && namesakes.length === 0) {
+    if (this.choices.has(`mandi:${key}`)) return this.decide(unknown);
+
+    const { mandis, isSure } = this.finder.candidatesFor(address);
+    const sole = soleItem(mandis);
+    const meant = sole && (isSure || !this.reportsBeside(reporter, sole)) ? sole : this.finder.knownAt(address);
+    if (meant) {
+      if (!this.catalogue.mandisById.has(meant.id)) this.note(unknown, 'create');
+      return this.take(reporter, meant, isSure || meant !== sole);
+    }
+
+    const isAmbiguous = !district && mandis.length > 1;
+    if (isState(state) && !isAmbiguous) {
       const placed = { name, state, district: district || (recogniseDistrict(state, name) ?? '') };
-      unknown.create = () =>
-        this.catalogue.mandiAt(placed) ?? keepFirst(this.newMandis, addressKey(placed), draftMandi(placed));
+      unknown.create = () => this.take(reporter, this.finder.unknownAt(placed), true).target;
     }
     const resolved = this.decide(unknown);
-    const isAmbiguous = isReason(resolved) && resolved.code === 'row_name_unknown' && namesakes.length > 0;
     return isAmbiguous ? fault('row_name_ambiguous', 'mandi') : resolved;
   }
 
-  private decide<Target extends NameTarget>(unknown: UnknownName<Target>): Resolved<Target> | Reason {
-    const { kind, address, candidates, create } = unknown;
+  /** True namesakes are told from one mandi under two addresses by their both reporting on one day. */
+  private reportsBeside({ address, days }: Reporter, mandi: Mandi): boolean {
+    return (this.reporters.get(mandi) ?? []).some(
+      (other) => addressKey(other.address) !== addressKey(address) && [...days()].some((day) => other.days().has(day)),
+    );
+  }
+
+  private take(reporter: Reporter, mandi: Mandi, isSure: boolean): Resolved<Mandi> {
+    this.reporters.set(mandi, [...(this.reporters.get(mandi) ?? []), reporter]);
+    return { ...known(mandi), origin: this.finder.take(reporter.address, mandi, isSure)?.id };
+  }
+
+  private note(
+    { kind, address, rows, ...unknown }: UnknownName<NameTarget>,
+    decision: NameFinding['decision'],
+    { target, variety }: Pick<NameFinding, 'target' | 'variety'> = { target: null, variety: '' },
+  ): void {
     const { name: written, state, district } = address;
     const key = `${kind}:${unknown.key}`;
-    const choice = this.choices.get(key);
-    const chosen = choice && candidates.find(({ id }) => id === choice.target);
-    const variety = choice?.variety ?? '';
-    const note = (decision: NameFinding['decision']): void => {
-      const target = chosen ? toNameTarget(chosen) : null;
-      keepFirst(this.found, key, { key, kind, written, state, district, rows: 0, decision, target, variety }).rows +=
-        unknown.rows;
-    };
+    keepFirst(this.found, key, { key, kind, written, state, district, rows: 0, decision, target, variety }).rows +=
+      rows;
+  }
 
+  private decide<Target extends NameTarget>(unknown: UnknownName<Target>): Resolved<Target> | Reason {
+    const { kind, key, candidates, create } = unknown;
+    const choice = this.choices.get(`${kind}:${key}`);
     if (choice) {
-      note(chosen ? 'map' : 'skip');
-      return chosen ? { target: chosen, variety } : fault('row_name_skipped', kind);
+      const { variety } = choice;
+      const target = candidates.find(({ id }) => id === choice.target);
+      this.note(unknown, target ? 'map' : 'skip', { target: target ? toNameTarget(target) : null, variety });
+      return target ? { target, variety } : fault('row_name_skipped', kind);
     }
     if (create && this.answers.createMissing) {
-      note('create');
+      this.note(unknown, 'create');
       return known(create());
     }
-    note('none');
+    this.note(unknown, 'none');
     return fault('row_name_unknown', kind);
   }
 }

@@ -5,7 +5,7 @@ import { memoize, sortBy, uniq } from 'es-toolkit';
 
 import { allNames } from '@tarazu/domain/catalogue';
 import { createSearch, nameKey, nameWords } from '@tarazu/domain/search';
-import { mandiKey } from '#features/catalogue';
+import { mandiKey, searchWithUnused } from '#features/catalogue';
 import { STATE_TARGETS, toNameTarget } from './nameResolver';
 
 const MAX_SUGGESTIONS = 4;
@@ -22,7 +22,7 @@ function queriesFor(written: string): string[] {
 export function withSuggestions(names: NameFinding[], catalogue: Catalogue): FileName[] {
   const mandiSearchIn = memoize((state: string) =>
     createSearch(
-      catalogue.mandis.filter((mandi) => mandi.active && (!state || mandi.state === state)),
+      searchWithUnused(catalogue, '').filter((mandi) => mandi.active && (!state || mandi.state === state)),
       (mandi) => allNames(mandi).map(mandiKey),
     ),
   );

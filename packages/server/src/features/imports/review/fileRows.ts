@@ -10,7 +10,7 @@ import type { Rejections } from './rejections';
 
 import { setImmediate } from 'node:timers/promises';
 
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import { MIN_ROWS_FOR_DAY_MEDIAN } from '@tarazu/domain/desk';
 import { medianPaise } from '@tarazu/domain/money';
@@ -62,6 +62,15 @@ function sortByPoint(indexes: number[], rowAt: (index: number) => FileRow | Reas
     .map((at) => itemAt(indexes, at));
 }
 
+function daysOfMandis(packed: PackedPrices, days: (Day | Reason)[]): Set<Day | Reason>[] {
+  const sets = packed.mandis.entries.map(() => new Set<Day | Reason>());
+  for (let index = 0; index < packed.size; index++) {
+    const { mandi, date } = packed.at(index);
+    itemAt(sets, mandi).add(itemAt(days, date));
+  }
+  return sets;
+}
+
 /** Gives the packed rows their commodity, mandi and day, and rejects those that turn out to have none. */
 export async function resolveRows(
   packed: PackedPrices,
@@ -71,7 +80,8 @@ export async function resolveRows(
   vet: Vet,
 ): Promise<FileSlices> {
   const commodities = packed.commodities.entries.map(({ first, rows }) => names.commodity(first, rows));
-  const mandis = packed.mandis.entries.map(({ first, rows }) => names.mandi(first, rows));
+  const reportedOn = once(() => daysOfMandis(packed, days));
+  const mandis = names.mandis(packed.mandis.entries, (position) => itemAt(reportedOn(), position));
 
   function rowAt(index: number): FileRow | Reason {
     const price = packed.at(index);
@@ -82,13 +92,15 @@ export async function resolveRows(
     const mandi = itemAt(mandis, price.mandi);
     if (isReason(mandi)) return mandi;
     const { variety, grade } = itemAt(packed.labels.entries, price.labels).first;
+    const meant = names.meaningOf(commodity, mandi.target, price.modalPrice);
     return vet({
       index,
       line: price.line,
-      commodity: commodity.target,
-      commodityId: commodity.target.id,
+      commodity: meant,
+      commodityId: meant.id,
       mandi: mandi.target,
       mandiId: mandi.target.id,
+      origin: mandi.origin,
       variety: variety || commodity.variety || mandi.variety,
       grade,
       date,

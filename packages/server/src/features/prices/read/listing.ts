@@ -14,7 +14,7 @@ import { subtractPaise, toRupees } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
 import { readCursor } from '#platform/http';
 import { compareNames } from './board';
-import { searchTest } from './search';
+import { searchPrices } from './search';
 import { selectSeries } from './series';
 
 /** With `nearness`, the list is sorted by it and its rows carry their distances. */
@@ -54,8 +54,8 @@ function seriesInPlace(priced: PricedCommodity, { mandiId, state }: SeriesFilter
 
 export function searchOf(board: Board, { q, commodityId }: SeriesFilter): PriceSearch | undefined {
   if (!q) return undefined;
-  const fits = searchTest(board.catalogue, q, commodityId ? 'places' : 'all');
-  return { match: 'exact', rank: (series) => (fits(series) ? 0 : undefined) };
+  const { match, ranks } = searchPrices(board, q, commodityId);
+  return { match, rank: (series) => ranks.get(series) };
 }
 
 /** A retired commodity or mandi shows only when asked for by its id. */
