@@ -55,7 +55,8 @@ function seriesInPlace(priced: PricedCommodity, { mandiId, state }: SeriesFilter
 export function searchOf(board: Board, { q, commodityId }: SeriesFilter): PriceSearch | undefined {
   if (!q) return undefined;
   const { match, ranks } = searchPrices(board, q, commodityId);
-  return { match, rank: (series) => ranks.get(series) };
+  const byId = new Map([...ranks].map(([{ id }, rank]) => [id, rank]));
+  return { match, rank: ({ id }) => byId.get(id) };
 }
 
 /** A retired commodity or mandi shows only when asked for by its id. */
