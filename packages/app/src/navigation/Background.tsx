@@ -6,6 +6,7 @@ import { useStore } from '@nanostores/react';
 import { compact, delay, noop } from 'es-toolkit';
 
 import { holdEvents, openSocket, queryClient } from '#api';
+import { loadAllTexts } from '#i18n';
 import { isOnDevice } from '#platform/launch';
 import { whenOnline } from '#platform/network';
 import { whenLinkIsSpare } from '#platform/traffic';
@@ -23,12 +24,12 @@ const PATIENCE_MS = 10_000;
 async function loadWorkers(): Promise<void> {
   const patience = new AbortController();
   const outOfPatience = delay(PATIENCE_MS, patience).catch(noop);
-  for (const load of WORKERS) {
+  for (const load of [loadAllTexts, ...WORKERS.map((worker) => () => loadPart(worker))]) {
     await Promise.race([whenLinkIsSpare(), outOfPatience]);
     // A browser would remember the failed download until the page is loaded again.
     if (!isOnDevice()) await whenOnline();
-    // Its `Worker` tries again.
-    await loadPart(load).catch(noop);
+    // Each `Worker` tries again.
+    await load().catch(noop);
   }
   patience.abort();
 }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-export const CSV_MIME_TYPE = 'text/csv';
+export * from './mimeType';
 
 /** Give figures as numbers: only text is guarded against formulas, so −500 stays a number. Paise do not fit. */
 export type CsvCell = string | (number & { readonly money?: 'rupees' }) | null | undefined;

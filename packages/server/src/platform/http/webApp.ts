@@ -16,6 +16,13 @@ const CONTENT_SECURITY_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+function cachingOf(path: string): string {
+  // Assets are named by their content, so they never change.
+  if (path.startsWith('/app/assets/')) return 'public, max-age=31536000, immutable';
+  // A browser looks the icon up again at each change of address.
+  return path === '/app/icon.svg' ? 'public, max-age=86400' : 'no-cache';
+}
+
 export function webAppRoutes(root: string): Hono<HttpEnv> {
   return (
     new Hono<HttpEnv>()
@@ -23,9 +30,7 @@ export function webAppRoutes(root: string): Hono<HttpEnv> {
       .get('/app', (c) => c.redirect('/app/'))
       .use('/app/*', async (c, next) => {
         await next();
-        // Assets are named by their content, so they never change.
-        const immutable = c.res.ok && c.req.path.startsWith('/app/assets/');
-        c.env.outgoing.setHeader('Cache-Control', immutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+        c.env.outgoing.setHeader('Cache-Control', c.res.ok ? cachingOf(c.req.path) : 'no-cache');
         c.env.outgoing.setHeader('Content-Security-Policy', CONTENT_SECURITY_POLICY);
       })
       .get(
