@@ -135,7 +135,7 @@ test('an agent imports parties, merges two, chases a late bill and exports the b
   const page = await open({ user, path: 'books/import', size: 'small', theme: 'dark' });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a CSV file').click()]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
   const list = 'Party;Balance\nTest Mills;25,000 Dr\nनमूना किसान;8,400 Cr\nTest Feeds;1.2.3';
   await chooser.setFiles({ name: 'parties.csv', mimeType: 'text/csv', buffer: Buffer.from(list) });
   await expect(page.getByRole('main')).toContainText('Line 4 · Test FeedsA number can have only one decimal point');

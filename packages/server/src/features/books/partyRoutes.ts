@@ -1,18 +1,16 @@
 import type { Party, Step } from '@tarazu/domain/books';
 import type { OpenBook } from './access';
 
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import {
   acting,
   adding,
   bookChoiceSchema,
   findParty,
-  MAX_PARTY_FILE_BYTES,
   mergeParty,
   newPartySchema,
   partyEditSchema,
-  partyImportSchema,
   partyKind,
   partyMergeSchema,
   partyWithBalanceSchema,
@@ -20,30 +18,15 @@ import {
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { ZERO_PAISE } from '@tarazu/domain/money';
 import { onlyRow } from '#platform/db';
-import {
-  allow,
-  createRouter,
-  fileField,
-  idParams,
-  jsonBody,
-  jsonReply,
-  languageOf,
-  multipartBody,
-  route,
-} from '#platform/http';
+import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { openBook } from './access';
-import { importPartyFile } from './partyImport';
+import { partyListRoutes } from './partyLists/routes';
 import { readBalances } from './postings';
 import { listParties, toReply, writtenRecord } from './queries';
 import { readerOf } from './shelf';
 import { writeBook } from './writing';
 
 type PartyReply = z.input<typeof partyWithBalanceSchema>;
-
-const partyFileSchema = z.object({
-  file: fileField,
-  dryRun: z.stringbool().default(false),
-});
 
 async function withBalances(book: OpenBook, parties: Party[]): Promise<PartyReply[]> {
   const balances = await readBalances(book, { accounts: parties.map(({ id }) => `party:${id}` as const) });
@@ -59,6 +42,7 @@ async function writeParty(book: OpenBook, id: string, step: Step, changeId?: str
 }
 
 export const partyRoutes = createRouter()
+  .route('/', partyListRoutes)
   .openapi(
     route('get', '/ledger/parties', allow('signed_in'), {
       summary: 'A book’s parties by name. A positive balance is owed to the firm',
@@ -80,23 +64,6 @@ export const partyRoutes = createRouter()
     async (c) => {
       const { id, ...fields } = c.req.valid('json');
       return c.json(await writeParty(await openBook(c), id, adding(partyKind, id, fields), id), 200);
-    },
-  )
-  .openapi(
-    route(
-      'post',
-      '/ledger/parties/import',
-      allow('signed_in', { maxBodyBytes: MAX_PARTY_FILE_BYTES, tooLarge: 'party_file_too_large' }),
-      {
-        summary: 'Add the parties of a CSV file, with their opening balances',
-        request: { query: bookChoiceSchema, body: multipartBody(partyFileSchema) },
-        responses: jsonReply(partyImportSchema),
-      },
-    ),
-    async (c) => {
-      const { file, dryRun } = c.req.valid('form');
-      const report = await importPartyFile(await openBook(c), file, { dryRun, language: languageOf(c) });
-      return c.json(partyImportSchema.encode(report), 200);
     },
   )
   .openapi(

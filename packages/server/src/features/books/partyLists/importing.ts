@@ -1,12 +1,13 @@
-import type { PartyImport } from '@tarazu/domain/books';
 import type { Language } from '@tarazu/domain/format';
-import type { OpenBook } from './access';
-import type { PartyLine } from './partyList';
+import type { PartyListReport } from '@tarazu/domain/partyLists';
+import type { OpenBook } from '../access';
+import type { PartyLine } from './read';
 
 import { randomUUID } from 'node:crypto';
 
 import {
   acting,
+  balanceTotals,
   importParties,
   isListedParty,
   partyKind,
@@ -14,17 +15,18 @@ import {
   refuseTooManyParties,
 } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
-import { readPartyList } from './partyList';
-import { readerOf } from './shelf';
-import { writeBook } from './writing';
+import { readerOf } from '../shelf';
+import { writeBook } from '../writing';
+
+type Plan = Pick<PartyListReport, 'added' | 'skipped'>;
 
 /** A party that is in the books already is left as it is, so importing a file twice doubles no balance. */
-async function planImport(book: OpenBook, lines: PartyLine[], language: Language): Promise<PartyImport> {
+async function planImport(book: OpenBook, lines: PartyLine[], language: Language): Promise<Plan> {
   const held = (await readerOf(book).all(partyKind)).filter(isListedParty);
   const heldKeys = new Set(held.map(({ name }) => partyNameKey(name)));
   const keyed = lines.map(({ name, line }) => [partyNameKey(name), line] as const);
   const [lastLines, firstLines] = [new Map(keyed), new Map([...keyed].reverse())];
-  const plan: PartyImport = { added: [], skipped: [] };
+  const plan: Plan = { added: [], skipped: [] };
   const skip = ({ line, name }: PartyLine, refusal: Refusal): number =>
     plan.skipped.push({ line, name, code: refusal.code, message: refusal.messageIn(language) });
 
@@ -41,17 +43,16 @@ async function planImport(book: OpenBook, lines: PartyLine[], language: Language
   return plan;
 }
 
-export async function importPartyFile(
+export async function importPartyLines(
   book: OpenBook,
-  file: File,
+  lines: PartyLine[],
   { dryRun, language }: { dryRun: boolean; language: Language },
-): Promise<PartyImport> {
-  const text = await file.text();
-  if (text.includes('\ufffd')) throw new Refusal('invalid', 'party_file_not_text');
-  const plan = await planImport(book, readPartyList(text), language);
-  if (dryRun) return plan;
+): Promise<Omit<PartyListReport, 'reading'>> {
+  const plan = await planImport(book, lines, language);
+  const totals = balanceTotals(plan.added.map(({ openingBalance }) => openingBalance));
+  if (dryRun) return { ...plan, totals };
 
   const importId = randomUUID();
   await writeBook(book, [acting(importParties, { parties: plan.added })], importId);
-  return { ...plan, importId };
+  return { ...plan, totals, importId };
 }

@@ -1,0 +1,1 @@
+export { ColumnRoles } from './ColumnRoles';
