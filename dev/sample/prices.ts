@@ -73,30 +73,41 @@ async function addMandis({ users }: SampleContext): Promise<Map<string, string>>
   return ids;
 }
 
-export const samplePrices: SampleStep = async (context) => {
-  const { server, users, today, priceFiles } = context;
-  if (priceFiles) return importRealPrices(context, priceFiles);
+async function makeUpPrices(context: SampleContext, commodityIds: Map<string, string>): Promise<void> {
+  const { server, users, today } = context;
   const mandiIds = await addMandis(context);
-  const commodityIds = new Map<string, string>();
-
   const batchId = await openPriceBatch(server.platform, users.analyst.id);
+  for (const [name, crop] of Object.entries(CROPS)) {
+    await savePrices(server.platform, batchId, rowsOf(commodityIds.get(name) ?? '', crop, mandiIds, today));
+  }
+  await finishPriceBatch(server.platform, batchId);
+}
+
+export const samplePrices: SampleStep = async (context) => {
+  const { users, today, priceFiles } = context;
+  const commodityIds = new Map<string, string>();
   for (const [name, crop] of Object.entries(CROPS)) {
     const commodityId: string = (await users.admin.get(`/commodities?q=${name}`)).items[0].id;
     commodityIds.set(name, commodityId);
-    await savePrices(server.platform, batchId, rowsOf(commodityId, crop, mandiIds, today));
     if (crop.supportPrice) {
       const season = { season: 'Sample season', effectiveFrom: addDays(today, -90), price: crop.supportPrice };
       await users.analyst.post('/support-prices', { commodityId, ...season });
     }
   }
-  await finishPriceBatch(server.platform, batchId);
+  await (priceFiles ? importRealPrices(context, priceFiles) : makeUpPrices(context, commodityIds));
 
-  for (const [user, mandi] of [
-    [users.trader, 'Indore'],
-    [users.farmer, 'Dewas'],
-  ] as const) {
-    const at = (commodity: string) => ({ commodityId: commodityIds.get(commodity), mandiId: mandiIds.get(mandi) });
-    for (const commodity of ['Soybean', 'Chana']) await user.post('/price-pins', at(commodity));
-    await user.post('/price-alerts', { ...at('Soybean'), direction: 'above', threshold: 4800 });
+  // Real files need not have these two mandis.
+  const mandiId = async (name: string): Promise<string | undefined> =>
+    (await users.admin.get(`/mandis?q=${name}&district=${name}`)).items[0]?.id;
+  const [indore, dewas] = [await mandiId('Indore'), await mandiId('Dewas')];
+  await users.farmer.put('/price-home', {
+    mandiId: dewas ?? null,
+    commodityIds: ['Soybean', 'Wheat', 'Chana'].map((name) => commodityIds.get(name)),
+  });
+  for (const name of ['Soybean', 'Chana']) {
+    await users.trader.post('/price-pins', { commodityId: commodityIds.get(name), mandiId: indore });
   }
+  const alert = { commodityId: commodityIds.get('Soybean'), direction: 'above', threshold: 4800 };
+  await users.trader.post('/price-alerts', { ...alert, mandiId: indore });
+  await users.farmer.post('/price-alerts', { ...alert, mandiId: dewas });
 };

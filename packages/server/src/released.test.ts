@@ -22,6 +22,8 @@ import { openPostgresEngine } from './platform/db/postgres';
 const CHANGED_SINCE: { route: RegExp; fields: string[] }[] = [
   // Both are made again by the next refresh, on unseen outcomes.
   { route: /\/outlooks/, fields: ['trial', 'direction'] },
+  // A trade is judged at the nearest mandi, and no longer against all India.
+  { route: /./, fields: ['mandiLevel', 'percentFromLevel', 'comparedDeals'] },
 ];
 
 const fixture = (name) => path.join(import.meta.dirname, '../test/released/0.1.0', name);

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { noop } from 'es-toolkit';
 
 import { $endedBy, $session, hasProfile } from '#state';
 import { $isPasskeyOffered, signInScreens } from '../features/accounts/screens';
+import { loadFirstCrops } from '../features/prices/screens';
 import { forgetAddress, useWaitingLink } from './address';
 import { LazyScreen } from './LazyScreen';
 import { loadPart } from './useLoaded';
@@ -26,9 +27,13 @@ export function Gate(): ReactElement {
     if (hasSignedOut) forgetAddress();
   }, [hasSignedOut]);
   useWaitingLink();
+  const [newUserId, setNewUserId] = useState<string>();
+  if (user && !hasProfile(user) && user.id !== newUserId) setNewUserId(user.id);
 
   if (!user) return <LazyScreen key="signIn" isOpening load={signInScreens.signIn} props={{}} />;
   if (!hasProfile(user)) return <LazyScreen key="newUser" load={signInScreens.newUser} props={{}} />;
   if (isPasskeyOffered) return <LazyScreen key="passkeyOffer" load={signInScreens.passkeyOffer} props={{}} />;
+  if (user.id === newUserId)
+    return <LazyScreen key="firstCrops" load={loadFirstCrops} props={{ onDone: () => setNewUserId(undefined) }} />;
   return <LazyScreen key="navigator" isOpening load={signedIn.navigator} props={{}} />;
 }

@@ -2,7 +2,6 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Day } from '@tarazu/domain/days';
 import type { Discovery } from '@tarazu/domain/discovery';
 import type { Rupees } from '@tarazu/domain/money';
-import type { State } from '@tarazu/domain/places';
 import type {
   HistoryRow,
   LatestPrice,
@@ -13,23 +12,23 @@ import type {
   PriceSelection,
   PricesQuery,
   PriceSummary,
+  SearchMatch,
 } from '@tarazu/domain/prices';
 import type { PagedQuery, Query } from '#api';
 import type { OptionSource } from '#ui';
 
 import { keepPreviousData, skipToken, useQueries, useQuery } from '@tanstack/react-query';
-import { minBy, uniqBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
-import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { isState } from '@tarazu/domain/places';
-import { LEVEL_DAYS, MAX_CHART_DAYS, spanEndingOn } from '@tarazu/domain/prices';
-import { api, invalidate, json, persisted, useApiQuery, usePagedQuery } from '#api';
+import { MAX_CHART_DAYS } from '@tarazu/domain/prices';
+import { api, invalidate, json, persisted, queryClient, useApiQuery, usePagedQuery } from '#api';
 import { $language } from '#state';
+import { orKept, useKeptDetails } from './priceHome';
+import { PRICES_KEY } from './pricesKey';
 
 const commodityApi = api.commodities[':id'];
 
-/** Starts the key of every query that a new price can change. */
-export const PRICES_KEY = ['prices'];
+export { PRICES_KEY };
 
 /** Twice the longest fixed range, so that a first pan has somewhere to go while earlier prices load. */
 const RECENT_DAYS = 730;
@@ -42,15 +41,25 @@ export function refreshPrices(): Promise<void> {
   return invalidate(PRICES_KEY);
 }
 
+/** For when nobody is looking: they are fetched again as the app comes back into view. */
+export function outdatePrices(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: PRICES_KEY, refetchType: 'none' });
+}
+
+export type ListedPrice = LatestPrice & { match?: SearchMatch };
+
 /** One day's prices, or with no day each series' latest. */
-export function usePriceList(filters: PriceFilters, search: string, day: Day | undefined): PagedQuery<LatestPrice> {
-  const query = { ...filters, q: search || undefined };
-  return usePagedQuery<LatestPrice>({
-    queryKey: [...PRICES_KEY, 'list', { ...query, day }],
-    fetchPage: (cursor, signal) =>
-      day
-        ? json(api.prices.$get({ query: { ...query, from: day, to: day, cursor } }, { init: { signal } }))
-        : json(api.prices.latest.$get({ query: { ...query, cursor } }, { init: { signal } })),
+export function usePriceList(filters: PriceFilters, search: string, day: Day | undefined): PagedQuery<ListedPrice> {
+  const wanted = { ...filters, q: search || undefined };
+  return usePagedQuery<ListedPrice>({
+    queryKey: [...PRICES_KEY, 'list', { ...wanted, day }],
+    async fetchPage(cursor, signal) {
+      const query = { ...wanted, cursor, sort: filters.mandiId ? 'newest' : 'nearest_fresh' } as const;
+      const { items, nextCursor, match } = await (day
+        ? json(api.prices.$get({ query: { ...query, from: day, to: day } }, { init: { signal } }))
+        : json(api.prices.latest.$get({ query }, { init: { signal } })));
+      return { items: items.map((price) => ({ ...price, match })), nextCursor };
+    },
     // Every pause in typing is a query, and those would crowd the lists worth keeping off the device.
     persist: !search,
     keepPrevious: true,
@@ -62,9 +71,12 @@ export function usePriceSummary(
   { commodityId: id = '', mandiId, variety }: Partial<PriceSelection>,
   { keepPrevious = false } = {},
 ): Query<PriceSummary> {
-  const key = [...PRICES_KEY, 'summary', { commodityId: id, mandiId, variety }];
+  const selection = { commodityId: id, mandiId, variety };
   const options = { ...persisted, enabled: !!id, placeholderData: keepPrevious ? keepPreviousData : undefined };
-  return useApiQuery(key, commodityApi.summary.$get, { param: { id }, query: { mandiId, variety } }, options);
+  const args = { param: { id }, query: { mandiId, variety } };
+  const query = useApiQuery([...PRICES_KEY, 'summary', selection], commodityApi.summary.$get, args, options);
+  const kept = useKeptDetails();
+  return orKept(query, { ...kept, data: kept.data?.(selection)?.summary }, ({ spot }) => spot);
 }
 
 export interface PriceCharts {
@@ -75,6 +87,8 @@ export interface PriceCharts {
   /** When the oldest of them was fetched. */
   updatedAt: number | undefined;
 }
+
+const lastPointOf = ({ days, modal }: PriceChart): unknown => [days.at(-1), modal.at(-1)];
 
 function combine(queries: Query<PriceChart>[]): PriceCharts {
   const loaded = queries.filter((query) => query.data);
@@ -100,11 +114,18 @@ export function usePriceCharts(
       enabled: isWanted?.[index],
     };
   });
-  return useQueries({ combine, queries });
+  const kept = useKeptDetails();
+  const keptCharts = selections.map((selection) => (depth === 'recent' ? kept.data?.(selection)?.chart : undefined));
+  return useQueries({
+    queries,
+    combine: (results) =>
+      combine(results.map((one, at) => orKept(one, { ...kept, data: keptCharts[at] }, lastPointOf))),
+  });
 }
 
-export function usePriceHistory({ commodityId: id, mandiId, variety }: PriceSelection): PagedQuery<HistoryRow> {
-  return usePagedQuery({
+export function usePriceHistory(selection: PriceSelection): PagedQuery<HistoryRow> {
+  const { commodityId: id, mandiId, variety } = selection;
+  const history = usePagedQuery({
     queryKey: [...PRICES_KEY, 'history', id, mandiId, variety],
     persist: true,
     fetchPage(cursor, signal) {
@@ -112,6 +133,10 @@ export function usePriceHistory({ commodityId: id, mandiId, variety }: PriceSele
       return json(commodityApi.history.$get({ param: { id }, query }, { init: { signal } }));
     },
   });
+  const kept = useKeptDetails();
+  const lastDayOf = (rows: HistoryRow[]): unknown =>
+    rows.flatMap(({ date, modalPrice }) => (date === rows[0]?.date ? date + modalPrice : [])).sort();
+  return orKept(history, { ...kept, data: kept.data?.(selection)?.history }, lastDayOf);
 }
 
 export async function fetchHistoryCsv({ commodityId: id, mandiId, variety }: PriceSelection): Promise<string> {
@@ -120,41 +145,18 @@ export async function fetchHistoryCsv({ commodityId: id, mandiId, variety }: Pri
   return (await reply.text()).replace(/^\uFEFF?/, '\uFEFF');
 }
 
-/** Until something is typed, the mandis of the user's own state come first. */
-export function pricedMandiOptions<Item>(
-  id: string,
-  ownState: string | null,
-  toOption: (mandi: PricedMandi) => Item,
-): OptionSource<Item> {
+/** Nearest first. */
+export function pricedMandiOptions<Item>(id: string, toOption: (mandi: PricedMandi) => Item): OptionSource<Item> {
   return {
-    queryKey: [...PRICES_KEY, 'mandiOptions', id, ownState, $language.get()],
-    async load(q, signal) {
-      const queries = q === '' && ownState && isState(ownState) ? [{ state: ownState }, {}] : [{ q }];
-      const pages = queries.map((query) =>
-        json(commodityApi.mandis.$get({ param: { id }, query }, { init: { signal } })),
+    queryKey: [...PRICES_KEY, 'mandiOptions', id, $language.get()],
+    async load(q, signal, cursor) {
+      const query = { q, cursor, sort: 'nearest_fresh' } as const;
+      const { items, nextCursor } = await json(
+        commodityApi.mandis.$get({ param: { id }, query }, { init: { signal } }),
       );
-      const mandis = (await Promise.all(pages)).flatMap((page) => page.items);
-      return uniqBy(mandis, (mandi) => mandi.id).map(toOption);
+      return { items: items.map(toOption), nextCursor };
     },
   };
-}
-
-/** A state's mandis that priced the commodity within a week of the last one to do so, newest first. */
-export function useRecentMandis(commodityId?: string, state?: State, variety?: string): Query<PricedMandi[]> {
-  async function fetchFrom(id: string, signal: AbortSignal, cursor?: string, newest?: string): Promise<PricedMandi[]> {
-    const query = { state, variety, cursor, limit: MAX_PAGE_SIZE };
-    const { items, nextCursor } = await json(commodityApi.mandis.$get({ param: { id }, query }, { init: { signal } }));
-    if (!items[0]) return [];
-    const week = spanEndingOn(newest ?? items[0].date, LEVEL_DAYS);
-    const recent = items.filter(({ date }) => date >= week.from);
-    const mayHaveMore = nextCursor && recent.length === items.length;
-    return mayHaveMore ? [...recent, ...(await fetchFrom(id, signal, nextCursor, week.to))] : recent;
-  }
-  return useQuery({
-    queryKey: [...PRICES_KEY, 'recent-mandis', { commodityId, state, variety }],
-    queryFn: commodityId ? ({ signal }) => fetchFrom(commodityId, signal) : skipToken,
-    ...persisted,
-  });
 }
 
 export function useDiscovery(id: string): Query<Discovery> {

@@ -4,10 +4,10 @@ import { commoditySchema } from '../catalogue';
 import { dayField, idField, nameField, rupeesSchema } from '../input';
 import { stateField } from '../places';
 import { priceSelectionQuerySchema } from './inputs';
+import { MAX_HOME_CROPS } from './limits';
 import { NEAR_KM } from './nearness';
 import { distanceFields, latestPriceSchema, namedMandiSchema, priceChartSchema, supportPriceSchema } from './records';
 
-export const MAX_HOME_CROPS = 12;
 const MAX_NEARBY_KM = 500;
 
 export const homeInputSchema = z.object({

@@ -3,6 +3,7 @@ export * from './dayFigures';
 export * from './home';
 export * from './inputs';
 export * from './limits';
+export * from './nearby';
 export * from './nearness';
 export * from './performance';
 export * from './quotes';

@@ -1,12 +1,17 @@
+import type { Distance } from '@tarazu/domain/prices';
+
 import { useCallback } from 'react';
 import { compact, identity, uniq } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { LOCALES } from '@tarazu/domain/format';
+import { formatNumber, LOCALES } from '@tarazu/domain/format';
 import { loadNames, nameIn } from '@tarazu/domain/languages';
 import { stateName } from '@tarazu/domain/places';
-import { joinFacts, useLanguage } from '#i18n';
+import { likelyKm } from '@tarazu/domain/prices';
+import { joinFacts, useLanguage, useT } from '#i18n';
 import { useLazyCode } from '#queries/lazyCode';
+
+const SAME_TOWN_KM = 3;
 
 /** The names are many, so they are fetched only once a screen shows one. */
 export function useDistrictName(): (district: string) => string {
@@ -41,4 +46,30 @@ export function useFullName(): (named: Named) => string {
   const language = useLanguage();
   const placeName = usePlaceName();
   return (named) => joinFacts(localName(named, language), placeName(named.state, named.district));
+}
+
+type Located = { state: string; district: string } & Partial<Distance>;
+
+/** "~36 km", or the district's name where that is all that is known of a mandi close by. Empty with no distance. */
+export function useDistance(): (mandi: Located) => string {
+  const t = useT();
+  const districtName = useDistrictName();
+  return useCallback(
+    ({ district, distanceKm, distanceTo }) => {
+      if (distanceTo === 'own') return t('home.ownMandi');
+      if (distanceKm == null) return '';
+      if (likelyKm({ distanceKm, distanceTo }) > distanceKm)
+        return t('home.inDistrict', { district: districtName(district) });
+      return distanceKm < SAME_TOWN_KM ? t('home.closeBy') : t('home.km', { km: formatNumber(distanceKm) });
+    },
+    [districtName, t],
+  );
+}
+
+/** "~36 km · Indore, Madhya Pradesh" */
+export function useWhereabouts(): (mandi: Located) => string {
+  const distance = useDistance();
+  const placeName = usePlaceName();
+  return (mandi) =>
+    joinFacts(likelyKm(mandi) === mandi.distanceKm && distance(mandi), placeName(mandi.state, mandi.district));
 }

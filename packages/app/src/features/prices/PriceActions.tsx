@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '#ui';
 
 import { useState } from 'react';
+import { omit } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { useT } from '#i18n';
@@ -61,7 +62,7 @@ export function PriceActions(selection: PriceSelection): ReactElement {
       <Action
         icon="truck"
         label={t('prices.sell.title')}
-        onPress={() => router.open('WhereToSell', { commodityId: selection.commodityId })}
+        onPress={() => router.open('WhereToSell', omit(selection, ['mandiId']))}
       />
       {isAlertOpen && <PriceAlertSheet selection={selection} onClose={() => setAlertOpen(false)} />}
     </View>

@@ -1,1 +1,2 @@
+export { namesOf, varietiesIn, varietyIn, varietyName } from './naming';
 export { PriceActions } from './PriceActions';

@@ -1,29 +1,53 @@
 import type { Language } from '@tarazu/domain/format';
-import type { LatestPrice, PricePin, PriceSelection, PriceSubject } from '@tarazu/domain/prices';
+import type {
+  LatestPrice,
+  NamedVariety,
+  PricePin,
+  PriceSelection,
+  PriceSubject,
+  PriceSummary,
+} from '@tarazu/domain/prices';
 import type { Translate } from '#i18n';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { selectionKey } from '@tarazu/domain/prices';
-import { nameKey, soundKey } from '@tarazu/domain/search';
+import { isPlainVariety, labelKey, selectionKey } from '@tarazu/domain/prices';
 
 /** A pin or an alert. */
 type Followed = Omit<PricePin, 'trend'>;
 
 export interface PriceNames {
   commodity: string;
-  /** Null where it would only repeat the commodity, as the portals' "Soyabeen" does. */
+  /** Null where it would say nothing, as the portals' "Other" and "Soyabeen" do. */
   variety: string | null;
   mandi: string;
 }
 
+export function varietyName({ variety, varietyHi = null }: NamedVariety, t: Translate, language: Language): string {
+  return variety ? localName({ name: variety, nameHi: varietyHi }, language) : t('commodity.noVariety');
+}
+
+export function varietiesIn({
+  varieties,
+  varietiesHi,
+}: Pick<PriceSummary, 'varieties' | 'varietiesHi'>): (NamedVariety & { variety: string })[] {
+  return varieties.map((variety, index) => ({ variety, varietyHi: varietiesHi?.[index] }));
+}
+
+/** A selection's variety, with the Hindi name that its summary gives it. */
+export function varietyIn(summary: PriceSummary | undefined, variety: string | undefined): NamedVariety {
+  const isIt = (one: { variety: string }): boolean =>
+    variety !== undefined && labelKey(one.variety) === labelKey(variety);
+  return (summary && varietiesIn(summary).find(isIt)) ?? { variety };
+}
+
 export function namesOf(
-  { commodity, mandi, variety }: Omit<PriceSubject, 'unit'> & { variety?: string | null },
+  { commodity, mandi, ...named }: Omit<PriceSubject, 'unit'> & NamedVariety,
   t: Translate,
   language: Language,
 ): PriceNames {
   return {
     commodity: localName(commodity, language),
-    variety: variety && soundKey(nameKey(variety)) !== soundKey(nameKey(commodity.name)) ? variety : null,
+    variety: isPlainVariety(named, commodity) ? null : varietyName(named, t, language),
     mandi: mandi ? localName(mandi, language) : t('prices.allIndia'),
   };
 }
@@ -31,7 +55,7 @@ export function namesOf(
 export function namesOfPrice(price: LatestPrice, t: Translate, language: Language): PriceNames {
   const commodity = { id: price.commodityId, name: price.commodityName, nameHi: price.commodityNameHi };
   const mandi = { ...price, id: price.mandiId, name: price.mandiName, nameHi: price.mandiNameHi };
-  return namesOf({ commodity, mandi, variety: price.variety }, t, language);
+  return namesOf({ commodity, mandi, variety: price.variety, varietyHi: price.varietyHi }, t, language);
 }
 
 export function selectionOf({ commodity, mandi, variety }: Followed): PriceSelection {

@@ -1,4 +1,5 @@
-import type { Feature } from '#features';
+import type { ComponentType } from 'react';
+import type { Feature, Loader } from '#features';
 
 import { isStaff } from '#features';
 
@@ -6,15 +7,30 @@ declare module '#state/router' {
   interface ScreenParams {
     Prices: undefined;
     PriceAlerts: undefined;
-    WhereToSell: { commodityId?: string } | undefined;
+    WhereToSell: { commodityId?: string; variety?: string } | undefined;
+    MyCrops: undefined;
+    Mandi: { mandiId: string };
     PriceEntry: undefined;
     SupportPrices: undefined;
   }
 }
 
+export const loadFirstCrops: Loader<ComponentType<{ onDone: () => void }>> = () => import('./home/FirstCropsScreen');
+
 export const prices: Feature = {
+  whileSignedIn: () => import('./LivePrices'),
   screens: {
     Prices: { path: 'prices', title: 'tabs.Prices', load: () => import('./list/PricesScreen') },
+    MyCrops: {
+      path: 'my-crops',
+      title: 'home.title',
+      load: () => import('./home/MyCropsScreen'),
+    },
+    Mandi: {
+      path: 'mandis/:mandiId',
+      title: 'catalogue.mandi',
+      load: () => import('./mandi/MandiScreen'),
+    },
     PriceAlerts: {
       path: 'price-alerts',
       title: 'prices.alerts.title',

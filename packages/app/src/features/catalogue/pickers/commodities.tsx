@@ -10,12 +10,25 @@ import { allNames, localName } from '@tarazu/domain/catalogue';
 import { createSearch } from '@tarazu/domain/search';
 import { useLanguage, useT } from '#i18n';
 import { commodityOptions, useCommodities, useCommodity } from '#queries/catalogue';
+import { useHome } from '#queries/priceHome';
 import { STORED_IDS, userStore } from '#state';
+import { CropTile } from '#ui/crops';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 
 const MAX_RECENT = 6;
-/** After the user's recent picks come these, for those who would rather tap than type. */
-const MAIN_CROPS = ['Wheat', 'Paddy', 'Soybean', 'Chana', 'Mustard', 'Cotton', 'Maize', 'Tur', 'Onion', 'Potato'];
+/** After the user's recent picks and own crops come these, for those who would rather tap than type. */
+export const MAIN_CROPS = [
+  'Wheat',
+  'Paddy',
+  'Soybean',
+  'Chana',
+  'Mustard',
+  'Cotton',
+  'Maize',
+  'Tur',
+  'Onion',
+  'Potato',
+];
 const CATEGORY_ORDER: CommodityCategory[] = ['grain', 'pulses', 'vegoil_oilseed', 'spices', 'oil_meal', 'other'];
 
 const $recentIds = userStore('recentCommodities', STORED_IDS);
@@ -26,6 +39,7 @@ export function useCommodityChoices(value: string | null | undefined): Choices<C
   const recentIds = useStore($recentIds);
   const { data: commodities } = useCommodities();
   const chosen = useCommodity(value);
+  const ownCrops = useHome({ enabled: false }).data?.crops;
 
   const options = useMemo((): Choices<Commodity>['options'] => {
     function searchOver(all: Commodity[]): (text: string) => RecordOption<Commodity>[] {
@@ -35,10 +49,12 @@ export function useCommodityChoices(value: string | null | undefined): Choices<C
           record,
           value: record.id,
           label: localName(record, language),
+          picture: <CropTile name={record.name} category={record.category} />,
           hint: t(`categories.${record.category}`),
         }));
       const ordered = sortBy(offered, [
         ({ record }) => -recentIds.indexOf(record.id),
+        ({ record }) => Number(!ownCrops?.some(({ commodity }) => commodity.id === record.id)),
         ({ record }) => (MAIN_CROPS.includes(record.name) ? MAIN_CROPS.indexOf(record.name) : MAIN_CROPS.length),
         ({ record }) => CATEGORY_ORDER.indexOf(record.category),
         'label',
@@ -48,7 +64,7 @@ export function useCommodityChoices(value: string | null | undefined): Choices<C
     if (!commodities) return commodityOptions((all, text) => searchOver(all)(text));
     const search = once(() => searchOver(commodities));
     return (text) => search()(text);
-  }, [commodities, language, recentIds, t]);
+  }, [commodities, language, ownCrops, recentIds, t]);
 
   return {
     label: t('catalogue.commodity'),

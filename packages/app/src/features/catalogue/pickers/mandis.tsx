@@ -6,8 +6,7 @@ import { localName } from '@tarazu/domain/catalogue';
 import { knownState } from '@tarazu/domain/places';
 import { useLanguage, useT } from '#i18n';
 import { mandiOptions, rememberMandi, useMandi } from '#queries/catalogue';
-import { useUser } from '#state';
-import { usePlaceName } from '../places';
+import { useWhereabouts } from '../places';
 import { ChoicesChip, ChoicesSheet } from './Picker';
 
 export interface MandiScope {
@@ -19,15 +18,13 @@ export interface MandiScope {
 export function useMandiChoices(value: string | null | undefined, { state, commodityId }: MandiScope): Choices<Mandi> {
   const t = useT();
   const language = useLanguage();
-  const user = useUser();
-  const placeName = usePlaceName();
+  const whereabouts = useWhereabouts();
   const chosen = useMandi(value ?? undefined);
   const scope = {
     state: knownState(state),
     commodityId: commodityId ?? undefined,
-    nearState: knownState(user.state),
-    nearDistrict: user.district ?? undefined,
-  };
+    sort: 'nearest',
+  } as const;
 
   return {
     label: t('catalogue.mandi'),
@@ -37,7 +34,7 @@ export function useMandiChoices(value: string | null | undefined, { state, commo
       record,
       value: record.id,
       label: localName(record, language),
-      hint: placeName(record.state, record.district),
+      hint: whereabouts(record),
     })),
     valueLabel: chosen && localName(chosen, language),
     remember: rememberMandi,

@@ -9,7 +9,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { StyleSheet, View } from 'react-native';
 
-import { compareLines, daysOfRange, INDEX_BASE, MAX_COMPARED, toIndex } from '@tarazu/domain/compare';
+import { compareLines, daysOfRange, INDEX_BASE, MAX_COMPARED, steadyLine, toIndex } from '@tarazu/domain/compare';
 import { fromDayNumber } from '@tarazu/domain/format';
 import { selectionKey } from '@tarazu/domain/prices';
 import { useFormat, useT } from '#i18n';
@@ -44,11 +44,10 @@ export default function CompareScreen({ params, setParams }: ScreenProps<'Compar
   const { charts, unreachable, updatedAt, earlier, onRest } = useChartPrices(pairs, range === 'all');
 
   const { days, commonDay, compared } = useMemo(() => {
-    const lines = pairs.map((pair, index) => ({
-      pair,
-      days: charts[index]?.days ?? [],
-      values: charts[index]?.modal ?? [],
-    }));
+    const lines = pairs.map((pair, index) => {
+      const chart = charts[index];
+      return { pair, ...(chart ? steadyLine(chart, pair) : { days: [], values: [] }) };
+    });
     const inRange = daysOfRange(range, lines);
     const comparison = inRange && compareLines(lines, inRange);
     return {

@@ -41,7 +41,7 @@ export function PairPicker({ onPick }: { onPick: (pair: PriceSelection) => void 
       )}
       {step?.asks === 'variety' && (
         <VarietySheet
-          varieties={step.mandi.varieties}
+          of={step.mandi}
           onPick={(variety) => onPick({ commodityId: step.commodityId, mandiId: step.mandi.id, variety })}
           onClose={close}
         />

@@ -1,26 +1,25 @@
 import type { PriceLine } from '@tarazu/domain/compare';
 import type { Rupees } from '@tarazu/domain/money';
-import type { PriceSelection } from '@tarazu/domain/prices';
+import type { NamedVariety, PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 import type { TextKey } from '#i18n';
 
-import { localName } from '@tarazu/domain/catalogue';
 import { priceOn, toIndex } from '@tarazu/domain/compare';
 import { formatNumber, fromDayNumber, NO_VALUE } from '@tarazu/domain/format';
 import { percentChange } from '@tarazu/domain/money';
+import { namesOf, varietyIn } from '#features/prices';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
 import { usePriceSummary } from '#queries/prices';
 import { router } from '#state';
 import { IconButton, ListRow, PriceChange, Row, Skeleton, Text } from '#ui';
 import { LineKey } from '../chart/Readout';
-import { varietyName } from '../selection/VarietySheet';
 
 export const SCALES = ['index', 'rupees'] as const;
 export type Scale = (typeof SCALES)[number];
 
 export interface ComparedPair {
   pair: PriceSelection;
-  line: PriceLine;
+  line: PriceLine & NamedVariety;
   color: string;
   /** The price that counts as 100. Without one the pair has no line, and `absence` says why. */
   base: Rupees | null;
@@ -39,9 +38,9 @@ export function PairRow({ pair, line, color, base, absence, day, scale, onRemove
   const format = useFormat();
   const language = useLanguage();
   const subject = usePriceSummary(pair).data;
-  const name = subject && localName(subject.commodity, language);
-  const place = subject?.mandi ? localName(subject.mandi, language) : t('commodity.allIndia');
-  const scope = subject && joinFacts(place, pair.variety !== undefined && varietyName(pair.variety, t));
+  const names = subject && namesOf({ ...subject, ...varietyIn(subject, line.variety ?? pair.variety) }, t, language);
+  const name = names?.commodity;
+  const scope = names && joinFacts(names.mandi, names.variety, !pair.mandiId && t('commodity.level'));
   const point = day === undefined ? null : priceOn(line, day);
 
   let figures = (

@@ -12,7 +12,7 @@ import { joinFacts, useLanguage, useT } from '#i18n';
 import { refreshContent } from '#queries/content';
 import { refreshPrices, usePriceSummary } from '#queries/prices';
 import { router, useIsOnline } from '#state';
-import { AsOf, Button, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '#ui';
+import { AsOf, Button, FetchTrouble, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '#ui';
 import { writePairs } from '../compare/pairs';
 import { SeeTradesButton } from '../SeeTradesButton';
 import { NoPrices } from '../selection/NoPrices';
@@ -36,7 +36,8 @@ function DetailBody({
   const styles = useStyles();
   const isWide = useIsWide();
   const { commodityId } = params;
-  const { spot } = summary;
+  const language = useLanguage();
+  const { spot, mandi } = summary;
   const history = spot && <HistorySection selection={params} subject={summary} />;
 
   return (
@@ -61,6 +62,13 @@ function DetailBody({
         <View style={isOutdated && styles.outdated}>
           {spot && <PerformanceSection summary={summary} spot={spot} />}
         </View>
+        {mandi && (
+          <ListRow
+            icon="store"
+            title={t('home.allAt', { mandi: localName(mandi, language) })}
+            onPress={() => router.open('Mandi', { mandiId: mandi.id })}
+          />
+        )}
         <ListRow
           icon="scale"
           title={t('commodity.discovery.title')}
@@ -118,6 +126,7 @@ export default function CommodityDetailScreen({ params, setParams }: DetailProps
       footer={!isWide && buttons}
       onRefresh={refresh}
     >
+      <FetchTrouble query={query} onRetry={refresh} />
       <QueryView query={query}>
         {(data) => (
           <View aria-busy={query.isPlaceholderData}>

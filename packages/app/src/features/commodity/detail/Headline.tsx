@@ -15,12 +15,15 @@ export interface Priced {
 }
 
 /** Across mandis the spot moves with who happened to report, so there the 7-day level has equal place. */
-export function Headline({ summary: { mandi, level }, spot }: Priced): ReactElement {
+export function Headline({ summary: { mandi, level, spotVarietyCount = 1 }, spot }: Priced): ReactElement {
   const t = useT();
   const format = useFormat();
   const mandis = (count: number): string => t('commodity.mandiCount', { count });
   const label = t('commodity.spot');
-  const hint = joinFacts(format.recentDay(spot.date), mandis(spot.mandiCount));
+  const hint = joinFacts(
+    format.recentDay(spot.date),
+    mandi ? spotVarietyCount > 1 && t('commodity.medianOf', { count: spotVarietyCount }) : mandis(spot.mandiCount),
+  );
 
   return (
     <Row wrap align="flex-end" justify="space-between" style={styles.headline}>

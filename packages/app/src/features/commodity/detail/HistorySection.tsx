@@ -41,7 +41,9 @@ export function HistorySection({
         />
       }
     >
-      <PagedView query={history}>{(rows) => <HistoryTable rows={rows} selection={selection} />}</PagedView>
+      <PagedView query={history}>
+        {(rows) => <HistoryTable rows={rows} selection={selection} subject={subject} />}
+      </PagedView>
     </Section>
   );
 }

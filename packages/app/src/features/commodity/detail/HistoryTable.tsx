@@ -1,5 +1,5 @@
 import type { Rupees } from '@tarazu/domain/money';
-import type { HistoryRow, PriceSelection } from '@tarazu/domain/prices';
+import type { HistoryRow, PriceSelection, PriceSubject } from '@tarazu/domain/prices';
 import type { ReactElement, ReactNode } from 'react';
 import type { Column } from '#ui';
 
@@ -8,8 +8,26 @@ import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useT } from '#i18n';
+import { isFiller } from '@tarazu/domain/prices';
+import { nameKey } from '@tarazu/domain/search';
+import { namesOf } from '#features/prices';
+import { joinFacts, useWords } from '#i18n';
 import { PriceChange, space, Stack, Table, Text, useIsWide } from '#ui';
+
+const PORTAL_GRADES = [
+  'faq',
+  'nonfaq',
+  'local',
+  'small',
+  'medium',
+  'large',
+  'gradea',
+  'gradeb',
+  'gradec',
+  'graderange1',
+  'graderange2',
+  'graderange3',
+] as const;
 
 /** A price point, or one grade's quote under it. */
 type Line = HistoryRow & { grade?: string };
@@ -43,29 +61,36 @@ function Price({
 export const HistoryTable = memo(function HistoryTable({
   rows,
   selection,
+  subject,
 }: {
   rows: HistoryRow[];
   selection: PriceSelection;
+  subject: PriceSubject;
 }) {
-  const t = useT();
-  const format = useFormat();
+  const { t, format, language } = useWords();
   const isWide = useIsWide();
   const isAllIndia = !selection.mandiId;
 
   const arrivals = ({ arrivalsTonnes }: Line): string | null =>
     arrivalsTonnes === null ? null : format.quantity(arrivalsTonnes, 'tonne');
 
+  function gradeName(grade: string): string {
+    const known = PORTAL_GRADES.find((key) => key === nameKey(grade));
+    return known ? t(`commodity.history.grades.${known}`) : grade || t('commodity.history.noGrade');
+  }
+
   function renderName(line: Line): ReactElement {
     if (line.grade !== undefined)
       return (
         <Text variant="micro" style={styles.grade}>
-          {line.grade || t('commodity.history.noGrade')}
+          {gradeName(line.grade)}
         </Text>
       );
+    const grade = line.grades[0]?.grade ?? '';
     const note = joinFacts(
       isAllIndia && t('commodity.mandiCount', { count: line.mandiCount }),
-      selection.variety === undefined && line.variety,
-      line.grades.length === 1 && line.grades[0]?.grade,
+      selection.variety === undefined && namesOf({ ...subject, ...line }, t, language).variety,
+      line.grades.length === 1 && !isFiller(grade) && gradeName(grade),
       !isAllIndia && !isWide && arrivals(line),
     );
     return (

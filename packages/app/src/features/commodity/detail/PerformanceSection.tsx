@@ -83,7 +83,9 @@ export function PerformanceSection({ summary, spot }: Priced): ReactElement {
           {t('commodity.performance.why')}
         </Text>
       )}
-      {summary.yearRange && <YearRange {...summary.yearRange} price={spot.price} />}
+      {summary.yearRange && (
+        <YearRange {...summary.yearRange} price={spot.price} from={summary.firstDate} to={spot.date} />
+      )}
       <SupportPriceRow summary={summary} spot={spot} />
     </Section>
   );

@@ -8,10 +8,11 @@ import { useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { compact } from 'es-toolkit';
 
-import { daysOfRange } from '@tarazu/domain/compare';
+import { daysOfRange, MAX_COMPARED } from '@tarazu/domain/compare';
 import { formatRupees, fromDayNumber } from '@tarazu/domain/format';
 import { extentOf } from '@tarazu/domain/money';
-import { joinFacts, useFormat, useT } from '#i18n';
+import { varietyName } from '#features/prices';
+import { joinFacts, useFormat, useT, useWords } from '#i18n';
 import { useTheme } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
@@ -20,7 +21,12 @@ import { lineColor, Readout } from '../chart/Readout';
 import { useChartPrices } from '../chart/useChartPrices';
 import { usePriceContent } from './usePriceContent';
 
-function describePrices({ days, modal }: PriceChart, shown: DayRange, t: Translate, format: Format): string {
+function describePrices(
+  { days, modal }: Pick<PriceChart, 'days' | 'modal'>,
+  shown: DayRange,
+  t: Translate,
+  format: Format,
+): string {
   const points = modal
     .map((price, index) => ({ price, day: days[index] ?? NaN }))
     .filter(({ day }) => day >= shown.from && day <= shown.to);
@@ -40,14 +46,15 @@ function describePrices({ days, modal }: PriceChart, shown: DayRange, t: Transla
 }
 
 function DayReadout({ chart, day, isAllIndia }: { chart: PriceChart; day: number; isAllIndia: boolean }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format, language } = useWords();
   const theme = useTheme();
   const index = chart.days.lastIndexOf(day);
   const [arrivals, mandiCount] = [chart.arrivals[index], chart.mandiCount[index]];
+  const varietyCount = chart.varieties?.length ?? 0;
 
   const note = joinFacts(
     isAllIndia && !!mandiCount && t('commodity.mandiCount', { count: mandiCount }),
+    varietyCount > MAX_COMPARED && t('commodity.chart.someVarieties', { shown: MAX_COMPARED, count: varietyCount }),
     arrivals != null && t('commodity.arrivalsOf', { quantity: format.quantity(arrivals, 'tonne') }),
   );
   const figures: ReadoutFigure[] = compact([
@@ -60,7 +67,12 @@ function DayReadout({ chart, day, isAllIndia }: { chart: PriceChart; day: number
     { label: t('commodity.max'), rupees: chart.max[index] },
     isAllIndia && { label: t('commodity.level'), rupees: chart.level[index], color: lineColor(theme, 1) },
   ]);
-  return <Readout day={format.day(fromDayNumber(day))} note={note} figures={figures} />;
+  const ofVarieties = chart.varieties?.slice(0, MAX_COMPARED).map((line, order) => ({
+    label: varietyName(line, t, language),
+    rupees: line.modal[line.days.indexOf(day)],
+    color: lineColor(theme, order),
+  }));
+  return <Readout day={format.day(fromDayNumber(day))} note={note} figures={ofVarieties ?? figures} />;
 }
 
 export function PriceChartSection({ selection }: { selection: PriceSelection }): ReactElement {
@@ -91,7 +103,7 @@ export function PriceChartSection({ selection }: { selection: PriceSelection }):
           earlier={earlier}
           isOutdated={!loaded}
           onRest={onRest}
-          describe={(shown) => describePrices(chart, shown, t, format)}
+          describe={(shown) => describePrices(chart.varieties?.[0] ?? chart, shown, t, format)}
           renderAbove={(day) => <DayReadout chart={chart} day={day ?? days.to} isAllIndia={!selection.mandiId} />}
         />
       ) : (

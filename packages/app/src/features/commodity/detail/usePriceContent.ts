@@ -5,6 +5,7 @@ import type { PriceChart, PriceSelection } from '@tarazu/domain/prices';
 import { useMemo } from 'react';
 import { compact } from 'es-toolkit';
 
+import { MAX_COMPARED } from '@tarazu/domain/compare';
 import { formatRupees, toDayNumber } from '@tarazu/domain/format';
 import { useT } from '#i18n';
 import { useCurrentForecast } from '#queries/content';
@@ -56,6 +57,14 @@ export function usePriceContent(chart: PriceChart | undefined, selection: PriceS
   return useMemo(() => {
     if (!chart) return { lines: [] };
     const { days } = chart;
+    const bars = { days, values: chart.arrivals };
+    // One line through several varieties would leap whenever another of them happened to be priced.
+    if (chart.varieties) {
+      const lines = chart.varieties
+        .slice(0, MAX_COMPARED)
+        .map((line, index) => ({ days: line.days, values: line.modal, color: lineColor(theme, index) }));
+      return { lines, bars, references };
+    }
     const color = lineColor(theme, 0);
     return {
       lines: compact([
@@ -63,7 +72,7 @@ export function usePriceContent(chart: PriceChart | undefined, selection: PriceS
         isAllIndia && { days, values: chart.level, color: lineColor(theme, 1) },
       ]),
       band: { days, lows: chart.min, highs: chart.max, color },
-      bars: { days, values: chart.arrivals },
+      bars,
       references,
       forecast,
     };

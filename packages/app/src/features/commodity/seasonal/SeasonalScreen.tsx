@@ -4,11 +4,12 @@ import type { ScreenProps } from '#features';
 import { useMemo } from 'react';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { splitIntoSeasons } from '@tarazu/domain/compare';
+import { splitIntoSeasons, steadyLine } from '@tarazu/domain/compare';
 import { selectionKey } from '@tarazu/domain/prices';
+import { varietyName } from '#features/prices';
 import { joinFacts, useLanguage, useT } from '#i18n';
 import { refreshPrices, usePriceSummary } from '#queries/prices';
-import { AsOf, QueryView, Screen } from '#ui';
+import { AsOf, FetchTrouble, QueryView, Screen } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { useChartPrices } from '../chart/useChartPrices';
 import { NoPrices } from '../selection/NoPrices';
@@ -27,22 +28,18 @@ export default function SeasonalScreen({ params, setParams }: ScreenProps<'Seaso
     earlier,
   } = useChartPrices([params], true);
 
-  // Across mandis the level shows a season's shape, where the spot would show which mandis reported.
-  const measure = params.mandiId ? 'modal' : 'level';
-  const seasons = useMemo(
-    () => chart && splitIntoSeasons({ days: chart.days, values: chart[measure] }),
-    [chart, measure],
-  );
+  const { mandiId } = params;
+  const line = useMemo(() => chart && steadyLine(chart, { mandiId }), [chart, mandiId]);
+  const seasons = useMemo(() => line && splitIntoSeasons(line), [line]);
+  const measure = line?.variety ? varietyName(line, t, language) : t(mandiId ? 'commodity.modal' : 'commodity.level');
 
   return (
     <Screen
-      subtitle={
-        summary &&
-        joinFacts(localName(summary.commodity, language), t(`commodity.${measure}`), t(`perUnit.${summary.unit}`))
-      }
+      subtitle={summary && joinFacts(localName(summary.commodity, language), measure, t(`perUnit.${summary.unit}`))}
       header={<SelectionBar selection={params} summary={summary} onChange={setParams} />}
       onRefresh={refreshPrices}
     >
+      <FetchTrouble query={query} onRetry={refreshPrices} />
       <QueryView query={query}>
         {() => {
           if (!seasons) return <AwaitingPrices unreachable={unreachable} />;

@@ -4,10 +4,9 @@ import type { Option } from '#ui';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatRupees } from '@tarazu/domain/format';
-import { usePlaceName } from '#features/catalogue';
+import { useWhereabouts } from '#features/catalogue';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
 import { pricedMandiOptions } from '#queries/prices';
-import { useUser } from '#state';
 import { PickerSheet } from '#ui';
 
 interface PricedMandiSheetProps {
@@ -23,21 +22,20 @@ export function PricedMandiSheet({ commodityId, mandiId, onPick, onClose }: Pric
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
-  const placeName = usePlaceName();
-  const { state } = useUser();
+  const whereabouts = useWhereabouts();
 
   const toOption = (mandi: PricedMandi): Option & { mandi: PricedMandi } => ({
     mandi,
     value: mandi.id,
     label: localName(mandi, language),
-    hint: joinFacts(formatRupees(mandi.price), format.recentDay(mandi.date), placeName(mandi.state, mandi.district)),
+    hint: joinFacts(formatRupees(mandi.price), format.recentDay(mandi.date), whereabouts(mandi)),
   });
 
   return (
     <PickerSheet
       title={t('commodity.mandi')}
       value={mandiId}
-      options={pricedMandiOptions(commodityId, state, toOption)}
+      options={pricedMandiOptions(commodityId, toOption)}
       none={{ label: t('commodity.allIndia'), onPick }}
       onPick={({ mandi }) => onPick(mandi)}
       onClose={onClose}

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import { localName } from '@tarazu/domain/catalogue';
+import { namesOf, varietyIn, varietyName } from '#features/prices';
 import { useLanguage, useT } from '#i18n';
 import { ChipBar, FilterChip } from '#ui';
 import { PricedMandiSheet } from './PricedMandiSheet';
-import { varietyName, VarietySheet } from './VarietySheet';
+import { VarietySheet } from './VarietySheet';
 
 interface SelectionBarProps {
   selection: PriceSelection;
@@ -23,7 +24,10 @@ export function SelectionBar({ selection, summary, onChange }: SelectionBarProps
   const close = (): void => setPicking(undefined);
 
   const { commodityId, mandiId, variety } = selection;
-  const varieties = summary?.varieties ?? [];
+  const named = varietyIn(summary, variety);
+  // A mandi's only variety is worth a chip if it has a name of its own.
+  const showsVariety =
+    summary && (summary.varieties.length > 1 || !!namesOf({ ...summary, ...named }, t, language).variety);
   const mandiName =
     summary?.mandi && summary.mandi.id === mandiId ? localName(summary.mandi, language) : t('commodity.mandi');
 
@@ -35,12 +39,12 @@ export function SelectionBar({ selection, summary, onChange }: SelectionBarProps
           label={t(mandiId ? 'commodity.mandi' : 'commodity.allIndia')}
           value={mandiId && mandiName}
           onPress={() => setPicking('mandi')}
-          onClear={() => onChange({ mandiId: undefined })}
+          onClear={() => onChange({ mandiId: undefined, variety: showsVariety ? variety : undefined })}
         />
-        {(variety !== undefined || varieties.length > 1) && (
+        {showsVariety && (
           <FilterChip
             label={t(variety === undefined ? 'commodity.allVarieties' : 'commodity.variety')}
-            value={variety === undefined ? null : varietyName(variety, t)}
+            value={variety === undefined ? null : varietyName(named, t, language)}
             onPress={() => setPicking('variety')}
             onClear={() => onChange({ variety: undefined })}
           />
@@ -57,9 +61,9 @@ export function SelectionBar({ selection, summary, onChange }: SelectionBarProps
           onClose={close}
         />
       )}
-      {picking === 'variety' && (
+      {picking === 'variety' && summary && (
         <VarietySheet
-          varieties={varieties}
+          of={summary}
           variety={variety}
           onPick={(picked) => onChange({ variety: picked })}
           onClose={close}

@@ -10,7 +10,7 @@ import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
 import { addPriceAlert, usePriceAlerts } from '#queries/priceAlerts';
 import { usePriceSummary } from '#queries/prices';
 import { ChoiceField, FormSheet, Icon, NumberField, Row, Stack, Text, toast, useForm } from '#ui';
-import { follows, namesOf } from '../naming';
+import { follows, namesOf, varietyIn } from '../naming';
 import { RemoveAlertButton } from './RemoveAlertButton';
 
 interface PriceAlertSheetProps {
@@ -53,9 +53,11 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
   });
   const [commodityId, mandiId] = form.watch(['commodityId', 'mandiId']);
   const summary = usePriceSummary({ ...selection, commodityId, mandiId }).data;
-  const names = summary && namesOf({ ...summary, variety: selection?.variety }, t, language);
+  const names = summary && namesOf({ ...summary, ...varietyIn(summary, selection?.variety) }, t, language);
+  const hasVarieties = !!mandiId && selection?.variety === undefined && (summary?.varieties.length ?? 0) > 1;
   const now = summary?.spot &&
     summary.level && { price: formatRupees(summary.level.price), day: format.recentDay(summary.spot.date) };
+  const latest = now ? t('prices.alerts.now', now) : undefined;
 
   return (
     <FormSheet form={form} title={t('prices.alerts.one')} onClose={onClose} submitLabel={t('prices.alerts.add')}>
@@ -86,7 +88,7 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
         label={t('prices.alerts.threshold')}
         prefix="₹"
         suffix={t(`perUnit.${summary?.unit ?? 'quintal'}`)}
-        hint={now ? t('prices.alerts.now', now) : undefined}
+        hint={hasVarieties ? t('prices.alerts.eachVariety') : latest}
         onSubmitEditing={form.submit}
       />
       {selection && <ExistingAlerts selection={selection} />}

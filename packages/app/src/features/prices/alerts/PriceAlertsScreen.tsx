@@ -16,8 +16,10 @@ import { RemoveAlertButton } from './RemoveAlertButton';
 function AlertRow({ alert }: { alert: PriceAlert }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const names = namesOf(alert, t, useLanguage());
+  const language = useLanguage();
+  const names = namesOf(alert, t, language);
   const { direction, threshold, latest } = alert;
+  const closest = latest?.variety && namesOf({ ...alert, ...latest }, t, language).variety;
   return (
     <ListRow
       icon={direction === 'above' ? 'trending-up' : 'trending-down'}
@@ -29,7 +31,7 @@ function AlertRow({ alert }: { alert: PriceAlert }): ReactElement {
             {latest
               ? t('prices.alerts.now', {
                   price: format.price(latest.price, alert.unit),
-                  day: format.recentDay(latest.date),
+                  day: joinFacts(closest, format.recentDay(latest.date)),
                 })
               : t('prices.alerts.noPrice')}
           </Text>

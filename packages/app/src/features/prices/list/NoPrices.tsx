@@ -6,12 +6,13 @@ import { router, useUser } from '#state';
 import { Button, EmptyState } from '#ui';
 
 interface NoPricesProps {
+  isSearch: boolean;
   /** Each is given only while there is something for it to clear. */
   onClearDay?: () => void;
   onClearFilters?: () => void;
 }
 
-export function NoPrices({ onClearDay, onClearFilters }: NoPricesProps): ReactElement {
+export function NoPrices({ isSearch, onClearDay, onClearFilters }: NoPricesProps): ReactElement {
   const t = useT();
   const user = useUser();
   const title = t('prices.empty.title');
@@ -22,7 +23,14 @@ export function NoPrices({ onClearDay, onClearFilters }: NoPricesProps): ReactEl
   }
   if (onClearFilters) {
     const action = { label: t('prices.empty.showAll'), onPress: onClearFilters };
-    return <EmptyState icon="search" title={title} message={t('prices.empty.filtered')} action={action} />;
+    return (
+      <EmptyState
+        icon="search"
+        title={isSearch ? t('states.noMatches') : title}
+        message={t('prices.empty.filtered')}
+        action={action}
+      />
+    );
   }
   if (!isStaff(user)) return <EmptyState icon="wheat" title={title} message={t('prices.empty.notYet')} />;
   return (

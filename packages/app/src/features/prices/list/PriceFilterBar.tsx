@@ -3,20 +3,24 @@ import type { ReactElement } from 'react';
 import type { PriceFilters } from '#queries/prices';
 
 import { memo } from 'react';
-import { useStore } from '@nanostores/react';
 
 import { CommodityChip, MandiChip, StateChip } from '#features/catalogue';
 import { ChipBar, DayChip } from '#ui';
-import { $priceFilters } from './filters';
 
 interface PriceFilterBarProps {
+  filters: PriceFilters;
+  onFilters: (filters: PriceFilters) => void;
   day: Day | undefined;
   onDay: (day: Day | undefined) => void;
 }
 
-export const PriceFilterBar = memo(function PriceFilterBar({ day, onDay }: PriceFilterBarProps): ReactElement {
-  const filters = useStore($priceFilters);
-  const change = (changes: PriceFilters): void => $priceFilters.set({ ...filters, ...changes });
+export const PriceFilterBar = memo(function PriceFilterBar({
+  filters,
+  onFilters,
+  day,
+  onDay,
+}: PriceFilterBarProps): ReactElement {
+  const change = (changes: PriceFilters): void => onFilters({ ...filters, ...changes });
 
   return (
     <ChipBar>

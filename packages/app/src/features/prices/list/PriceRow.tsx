@@ -5,9 +5,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatRupees } from '@tarazu/domain/format';
-import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
+import { likelyKm, NEAR_KM } from '@tarazu/domain/prices';
+import { useDistance, usePlaceName } from '#features/catalogue';
+import { joinFacts, useT, useWords } from '#i18n';
 import { router } from '#state';
-import { makeStyles, PriceChange, space, Text, Touchable } from '#ui';
+import { makeStyles, PriceChange, space, Text, TOUCH_TARGET, Touchable, useIsWide } from '#ui';
+import { CropTile } from '#ui/crops';
 import { namesOfPrice } from '../naming';
 
 const COLUMNS = [
@@ -20,14 +23,10 @@ const COLUMNS = [
 
 interface PriceRowProps {
   price: LatestPrice;
-  /** The district and state, in the reader's language. */
-  place: string;
-  /** In a list of one commodity it is the mandi that tells rows apart. */
-  leadsWithMandi: boolean;
+  /** What the rows around it share, and so need not say. */
+  within?: 'commodity' | 'mandi';
   /** A row of the previous filter, standing in while the new ones load. */
-  isStale: boolean;
-  /** Under `PriceColumnHeads`, where the screen has room. */
-  inColumns: boolean;
+  isStale?: boolean;
 }
 
 export function PriceColumnHeads(): ReactElement {
@@ -45,57 +44,50 @@ export function PriceColumnHeads(): ReactElement {
   );
 }
 
-export const PriceRow = memo(function PriceRow({
-  price,
-  place,
-  leadsWithMandi,
-  isStale,
-  inColumns,
-}: PriceRowProps): ReactElement {
+export const PriceRow = memo(function PriceRow({ price, within, isStale }: PriceRowProps): ReactElement {
   const styles = useStyles();
-  const t = useT();
-  const format = useFormat();
+  const { t, format, language } = useWords();
+  const inColumns = useIsWide();
+  const distance = useDistance();
+  const placeName = usePlaceName();
   const { commodityId, mandiId, variety, unit } = price;
-  const names = namesOfPrice(price, t, useLanguage());
-  const produce = joinFacts(names.commodity, names.variety);
+  const names = namesOfPrice(price, t, language);
   const [min, max] = [formatRupees(price.minPrice), formatRupees(price.maxPrice)];
+  const day = format.recentDay(price.date);
+
+  // A mandi further off may be unknown to the reader, or have a namesake.
+  const isFar = within !== 'mandi' && likelyKm(price) > NEAR_KM;
+  const place = isFar && placeName(price.state, price.mandiName.startsWith(price.district) ? null : price.district);
+  const where = within !== 'mandi' && joinFacts(distance(price), place);
+  const hasPlaceLine = isFar || inColumns;
+  const after = joinFacts(names.variety, !within && names.mandi);
 
   const title = (
-    <Text bold numberOfLines={2}>
-      {leadsWithMandi ? names.mandi : produce}
+    <Text numberOfLines={2} grow={!inColumns}>
+      <Text bold>{within === 'commodity' ? names.mandi : names.commodity}</Text>
+      {!!after && ` · ${after}`}
     </Text>
   );
-  const subtitle = (
-    <Text variant="caption" numberOfLines={2}>
-      <Text variant="caption" tone="strong">
-        {leadsWithMandi ? produce : names.mandi}
-      </Text>
-      {` · ${place}`}
-    </Text>
-  );
+  const placeLine = hasPlaceLine && !!where && <Text variant="micro">{where}</Text>;
   const modal = (
-    <Text variant="heading" style={styles.whole}>
+    <Text variant="heading" style={styles.modal}>
       {unit === 'quintal' ? formatRupees(price.modalPrice) : format.price(price.modalPrice, unit)}
     </Text>
   );
-  const change = <PriceChange rupees={price.change} variant="caption" />;
-  const day = (
-    <Text variant="caption" style={styles.whole}>
-      {format.recentDay(price.date)}
-    </Text>
-  );
+  const change = <PriceChange rupees={price.change} variant={inColumns ? 'caption' : 'micro'} />;
 
   return (
     <Touchable
       testID="price-row"
-      style={[styles.row, isStale && styles.stale]}
+      style={[styles.row, styles.line, isStale && styles.stale]}
       onPress={() => router.open('CommodityDetail', { commodityId, mandiId, variety: variety ?? '' })}
     >
+      {within !== 'commodity' && <CropTile name={price.commodityName} category={price.category} />}
       {inColumns ? (
-        <View style={styles.line}>
+        <>
           <View style={styles.names}>
             {title}
-            {subtitle}
+            {placeLine}
           </View>
           <Text tone="muted" align="right" style={styles.cell}>
             {min}
@@ -105,33 +97,40 @@ export const PriceRow = memo(function PriceRow({
           </Text>
           <View style={styles.cell}>{modal}</View>
           <View style={styles.cell}>{change}</View>
-          <View style={styles.cell}>{day}</View>
-        </View>
+          <Text variant="caption" align="right" style={styles.cell}>
+            {day}
+          </Text>
+        </>
       ) : (
-        <>
+        <View style={styles.names}>
           <View style={styles.line}>
             {title}
             {modal}
           </View>
           <View style={styles.line}>
-            {subtitle}
+            <Text variant="micro" grow>
+              {joinFacts(!hasPlaceLine && where, day, t('prices.range', { min, max }))}
+            </Text>
             {change}
           </View>
-          <View style={styles.line}>
-            <Text variant="caption">{t('prices.range', { min, max })}</Text>
-            {day}
-          </View>
-        </>
+          {placeLine}
+        </View>
       )}
     </Touchable>
   );
 });
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  whole: { flexShrink: 0 },
+  row: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: 5,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  modal: { flexShrink: 0, lineHeight: 23 },
   names: { flex: 1 },
-  cell: { width: 88, alignItems: 'flex-end' },
+  cell: { width: 80, alignItems: 'flex-end' },
   stale: { opacity: 0.5 },
 }));

@@ -1,164 +1,117 @@
-import type { Day } from '@tarazu/domain/days';
+import type { LatestPrice } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { useDeferredValue, useState } from 'react';
-import { useStore } from '@nanostores/react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
-import { isState, stateName } from '@tarazu/domain/places';
-import { isStaff } from '#features';
 import { AlertsButton } from '#features/alerts';
-import { usePlaceName } from '#features/catalogue';
-import { useFormat, useLanguage, useT } from '#i18n';
+import { useWords } from '#i18n';
+import { useHome } from '#queries/priceHome';
 import { usePins } from '#queries/pricePins';
 import { refreshPrices, usePriceList } from '#queries/prices';
-import { router, useUser } from '#state';
-import { AsOf, Button, IconButton, MenuButton, PagedList, Screen, SearchBox, useDebounced, useIsWide } from '#ui';
+import { List, Notice, PagedList, Screen, SearchBox, useIsSlow, useIsWide } from '#ui';
+import { cropBoards, HomeBoard } from '../home/HomeBoard';
 import { ListHead } from '../ListHead';
-import { MyMandis } from '../pins/MyMandis';
+import { PinnedPrices } from '../pins/PinnedPrices';
 import { ShareRatesSheet } from '../sharing/ShareRatesSheet';
-import { $priceFilters } from './filters';
+import { searchKeptPrices } from './keptPrices';
 import { NoPrices } from './NoPrices';
 import { PriceFilterBar } from './PriceFilterBar';
 import { PriceColumnHeads, PriceRow } from './PriceRow';
-
-function PricesMenu(): ReactElement {
-  const t = useT();
-  const user = useUser();
-  return (
-    <MenuButton
-      items={[
-        {
-          icon: 'truck',
-          label: t('prices.sell.title'),
-          hint: t('prices.sell.hint'),
-          onPress: () => router.open('WhereToSell'),
-        },
-        {
-          icon: 'bell-ring',
-          label: t('prices.alerts.title'),
-          hint: t('prices.alerts.hint'),
-          onPress: () => router.open('PriceAlerts'),
-        },
-        {
-          icon: 'git-compare-arrows',
-          label: t('commodity.compare.title'),
-          hint: t('prices.compareHint'),
-          onPress: () => router.open('Compare'),
-        },
-        isStaff(user) && {
-          icon: 'pencil',
-          label: t('prices.entry.title'),
-          hint: t('prices.entry.hint'),
-          onPress: () => router.open('PriceEntry'),
-        },
-      ]}
-    />
-  );
-}
-
-/** All India's list is long, and one tap narrows it to home. */
-function MyStateButton(): ReactElement | null {
-  const t = useT();
-  const language = useLanguage();
-  const { state } = useUser();
-  const filters = useStore($priceFilters);
-  if (!state || !isState(state) || filters.state || filters.mandiId) return null;
-  return (
-    <Button
-      compact
-      variant="plain"
-      icon="map-pin"
-      label={t('prices.myState')}
-      aria-label={`${t('prices.myState')}: ${stateName(state, language)}`}
-      onPress={() => $priceFilters.set({ ...filters, state })}
-    />
-  );
-}
+import { PricesAsOf } from './PricesAsOf';
+import { PricesMenu } from './PricesMenu';
+import { useListChoices } from './useListChoices';
 
 export default function PricesScreen(): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useWords();
   const isWide = useIsWide();
-  const placeName = usePlaceName();
+  const { typed, onType, search, isNarrowed, clear, ...bar } = useListChoices();
+  const { day } = bar;
   // Deferred, so that a tapped chip shows its new state before the list is drawn again.
-  const filters = useDeferredValue(useStore($priceFilters));
-  const [typed, setTyped] = useState('');
-  const [day, setDay] = useState<Day>();
+  const filters = useDeferredValue(bar.filters);
+  const text = useDeferredValue(search);
   const [isSharing, setSharing] = useState(false);
-  const search = useDebounced(typed.trim());
-  const list = usePriceList(filters, search, day);
-  const pins = usePins();
+  const list = usePriceList(filters, text, day);
+  const home = useHome();
+  const pins = usePins() ?? [];
 
-  const prices = list.isPlaceholderData ? [] : (list.data ?? []);
-  const isNarrowed = !!search || Object.values(filters).some(Boolean);
-  const clearFilters = (): void => {
-    setTyped('');
-    $priceFilters.set({});
+  const isHome = !text && !day && !Object.values(filters).some(Boolean);
+  const crops = home.data?.crops;
+  const boards = useMemo(() => (isHome && crops ? cropBoards(crops) : []), [isHome, crops]);
+  const onBoards: LatestPrice[] = boards.flatMap(({ rows }) => rows);
+  const listed = (!list.isPlaceholderData && list.data) || undefined;
+
+  const isUnanswered = (useIsSlow(list) || list.isPaused || list.isError) && !listed;
+  const kept = useMemo(
+    () => (isUnanswered && crops && !day ? searchKeptPrices(crops, filters, text) : []),
+    [isUnanswered, crops, day, filters, text],
+  );
+  const shared = onBoards.length > 0 ? onBoards : (listed ?? kept);
+
+  const within = (['mandi', 'commodity'] as const).find((name) => filters[`${name}Id`]);
+  const rows = {
+    keyOf: (price: LatestPrice) => price.id,
+    renderItem: (price: LatestPrice) =>
+      onBoards.some(({ id }) => id === price.id) ? null : (
+        <PriceRow price={price} within={within} isStale={list.isPlaceholderData && kept.length === 0} />
+      ),
+    onRefresh: refreshPrices,
   };
+  const hasRows = kept.length > 0 || !!list.data?.length;
+  const header = (
+    <>
+      <PricesAsOf
+        times={[!!listed && list.dataUpdatedAt, (kept.length > 0 || boards.length > 0) && home.dataUpdatedAt]}
+      />
+      {kept.length > 0 && <Notice inset icon="cloud-off" message={t('home.onlyKept')} />}
+      {listed?.[0]?.match === 'near' && <Notice inset icon="search" message={t('prices.nearMatch', { text })} />}
+      {hasRows && isWide && <PriceColumnHeads />}
+      {pins.length > 0 && !text && !day && <PinnedPrices pins={pins} />}
+      {hasRows && isHome && home.data && <HomeBoard mandi={home.data.mandi} boards={boards} />}
+      {hasRows && !!day && <ListHead title={t('prices.onDay', { day: format.day(day) })} />}
+      {hasRows && !text && !day && (boards.length > 0 || pins.length > 0) && (
+        <ListHead title={t(boards.length > 0 ? 'home.otherPrices' : 'prices.latest')} />
+      )}
+    </>
+  );
+
+  let body = (
+    <PagedList
+      // A new filter starts at the top of its own list.
+      key={JSON.stringify([filters, text, day])}
+      {...rows}
+      query={list}
+      header={header}
+      empty={
+        <NoPrices
+          isSearch={!!text}
+          onClearDay={day ? () => bar.onDay(undefined) : undefined}
+          onClearFilters={isNarrowed ? clear : undefined}
+        />
+      }
+    />
+  );
+  if (kept.length > 0) body = <List {...rows} items={kept} header={header} />;
 
   return (
     <Screen
       scroll={false}
+      search={
+        <SearchBox label={t('prices.search')} placeholder={t('prices.searchHint')} value={typed} onChange={onType} />
+      }
       actions={
         <>
-          <IconButton
-            icon="share-2"
-            label={t('prices.share.title')}
-            disabled={prices.length === 0 && !pins?.length}
-            onPress={() => setSharing(true)}
-          />
           <AlertsButton />
-          <PricesMenu />
+          <PricesMenu onShare={shared.length + pins.length > 0 ? () => setSharing(true) : undefined} />
         </>
       }
-      header={
-        <>
-          <SearchBox inset label={t('prices.search')} value={typed} onChange={setTyped} />
-          <PriceFilterBar day={day} onDay={setDay} />
-        </>
-      }
+      header={<PriceFilterBar {...bar} />}
     >
-      <PagedList
-        // A new filter starts at the top of its own list.
-        key={JSON.stringify([filters, search, day])}
-        query={list}
-        keyOf={(price) => price.id}
-        renderItem={(price) => (
-          <PriceRow
-            price={price}
-            place={placeName(price.state, price.mandiName.startsWith(price.district) ? null : price.district)}
-            leadsWithMandi={!!filters.commodityId && !filters.mandiId}
-            isStale={list.isPlaceholderData}
-            inColumns={isWide}
-          />
-        )}
-        header={
-          <>
-            <AsOf time={list.dataUpdatedAt} onRefresh={refreshPrices} refreshing={list.isRefetching} />
-            {!!pins?.length && !search && !day && <MyMandis pins={pins} />}
-            {!!list.data?.length && (
-              <ListHead
-                title={day ? t('prices.onDay', { day: format.day(day) }) : t('prices.latest')}
-                hint={t(pins?.length === 0 ? 'prices.unitAndPinHint' : 'prices.unitHint')}
-                action={<MyStateButton />}
-              />
-            )}
-            {!!list.data?.length && isWide && <PriceColumnHeads />}
-          </>
-        }
-        empty={
-          <NoPrices
-            onClearDay={day ? () => setDay(undefined) : undefined}
-            onClearFilters={isNarrowed ? clearFilters : undefined}
-          />
-        }
-        onRefresh={refreshPrices}
-      />
+      {body}
       {isSharing && (
         <ShareRatesSheet
-          pins={pins ?? []}
-          prices={prices}
-          startsWithList={isNarrowed || !!day}
+          pins={pins}
+          prices={shared}
+          startsWithList={!isHome || boards.length > 0}
           onClose={() => setSharing(false)}
         />
       )}

@@ -7,15 +7,24 @@ import { quantityField, refusalFromError } from '@tarazu/domain/input';
 import { freightField } from '@tarazu/domain/prices';
 import { useLanguage, useT } from '#i18n';
 import { Field, NumberInput, Row, Stack, Text } from '#ui';
-import { $sale, changeSale } from './sale';
+import { $sale, basisOf, changeSale, tripsField } from './sale';
 
-const FIELDS = { quantity: quantityField, nearFreight: freightField.optional(), farFreight: freightField.optional() };
+const freight = freightField.optional();
+const FIELDS = {
+  quantity: quantityField,
+  kmFreight: freight,
+  trips: tripsField,
+  nearFreight: freight,
+  farFreight: freight,
+};
 
 /** The ranking follows each keystroke, so these belong to no form. */
 export function SaleInputs({ unit }: { unit: PriceUnit }): ReactElement {
   const t = useT();
   const language = useLanguage();
   const sale = useStore($sale);
+
+  const isByKm = basisOf(sale) === 'km';
 
   const input = (
     name: keyof typeof FIELDS,
@@ -24,7 +33,7 @@ export function SaleInputs({ unit }: { unit: PriceUnit }): ReactElement {
     const label = t(`prices.sell.${name}`);
     const { error } = FIELDS[name].safeParse(sale[name]);
     return (
-      <Field grow label={label} error={error && refusalFromError(error).messageIn(language)}>
+      <Field key={name} grow label={label} error={error && refusalFromError(error).messageIn(language)}>
         <NumberInput
           {...affixes}
           label={label}
@@ -41,10 +50,10 @@ export function SaleInputs({ unit }: { unit: PriceUnit }): ReactElement {
     <Stack padded gap="xs">
       <Row align="flex-start">
         {input('quantity', { suffix: t(`unitsShort.${unit}`) })}
-        {input('nearFreight', { prefix: '₹', placeholder: '0' })}
-        {input('farFreight', { prefix: '₹', placeholder: '0' })}
+        {input(isByKm ? 'kmFreight' : 'nearFreight', { prefix: '₹' })}
+        {isByKm ? input('trips', { placeholder: '1' }) : input('farFreight', { prefix: '₹' })}
       </Row>
-      <Text variant="caption">{t('prices.sell.freightHint', { perUnit: t(`perUnit.${unit}`) })}</Text>
+      {!isByKm && <Text variant="caption">{t('prices.sell.freightHint', { perUnit: t(`perUnit.${unit}`) })}</Text>}
     </Stack>
   );
 }

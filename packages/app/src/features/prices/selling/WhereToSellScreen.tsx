@@ -1,84 +1,111 @@
-import type { State } from '@tarazu/domain/places';
+import type { NearbyCrop } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
+import type { Words } from '#i18n';
+import type { Option } from '#ui';
 
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from '@nanostores/react';
-import { compact, uniq } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
-import { stateField } from '@tarazu/domain/places';
-import { standardUnit } from '@tarazu/domain/units';
-import { CommoditySheet, StateSheet, useCommodity, useCommodityName, usePlaceName } from '#features/catalogue';
-import { useT } from '#i18n';
-import { useRecentMandis } from '#queries/prices';
-import { useUser } from '#state';
-import { AsOf, ChipBar, EmptyState, FilterChip, PickerChip, QueryView, Screen } from '#ui';
+import { localName } from '@tarazu/domain/catalogue';
+import { byNearestMandi, kindOf, NEAR_KM, outletsOf, seriesWithin } from '@tarazu/domain/prices';
+import { CommoditySheet } from '#features/catalogue';
+import { useWords } from '#i18n';
+import { useHome, useNearbyCrop } from '#queries/priceHome';
+import { AsOf, ChipBar, EmptyState, FetchTrouble, FilterChip, PickerButton, PickerSheet, QueryView, Screen } from '#ui';
+import { varietyName } from '../naming';
 import { Ranking } from './Ranking';
-import { $sale, changeSale } from './sale';
+import { $sale, basisOf, changeSale, FREIGHT_BASES } from './sale';
 import { SaleInputs } from './SaleInputs';
 
+const REACHES_KM = [50, NEAR_KM, 200, 400];
+
+type Kind = Option & { variety: string };
+
+/** The varieties to choose from. The one asked for is first, or else the main one at the nearest mandi. */
+function kindsOf(crop: NearbyCrop, withinKm: number, asked: string | undefined, { t, language }: Words): Kind[] {
+  const inReach = byNearestMandi(seriesWithin(crop, withinKm)).flat();
+  const named = asked === undefined ? [] : [crop.series.find(({ variety }) => variety === asked) ?? { variety: asked }];
+  return uniqBy([...named, ...inReach], (one) => kindOf(one, crop)).map((one) => {
+    const value = kindOf(one, crop);
+    return { value, variety: one.variety ?? '', label: value ? varietyName(one, t, language) : t('prices.sell.plain') };
+  });
+}
+
 export default function WhereToSellScreen({ params, setParams }: ScreenProps<'WhereToSell'>): ReactElement {
-  const t = useT();
-  const user = useUser();
-  const commodityName = useCommodityName();
-  const placeName = usePlaceName();
+  const words = useWords();
+  const { t, language } = words;
   const sale = useStore($sale);
-  const commodityId = params.commodityId ?? sale.commodityId;
-  const state = sale.state ?? stateField.safeParse(user.state).data;
-  const unit = standardUnit(useCommodity(commodityId)?.unit ?? 'quintal');
-  const [variety, setVariety] = useState<string>();
-  const [picking, setPicking] = useState<'commodity' | 'state'>();
+  const home = useHome().data;
+  const commodityId = params.commodityId ?? sale.commodityId ?? home?.crops[0]?.commodity.id;
+  const [withinKm, setWithinKm] = useState(NEAR_KM);
+  const [picking, setPicking] = useState<'commodity' | 'variety' | 'reach'>();
+  const query = useNearbyCrop(commodityId, Math.max(withinKm, NEAR_KM));
+  const crop = query.data;
+  const unit = crop?.unit ?? 'quintal';
 
-  const mandis = useRecentMandis(commodityId, state, variety);
-  const ofAllVarieties = useRecentMandis(commodityId, state).data ?? [];
-  const varieties = compact(uniq(ofAllVarieties.flatMap((mandi) => mandi.varieties))).sort();
-
-  const close = (): void => setPicking(undefined);
-  const choose = (choice: { commodityId: string } | { state: State }): void => {
-    if ('commodityId' in choice) setParams(choice);
-    changeSale(choice);
-    setVariety(undefined);
-  };
+  const { kinds, outlets } = useMemo(() => {
+    const all = crop ? kindsOf(crop, withinKm, params.variety, words) : [];
+    return { kinds: all, outlets: crop && all[0] ? outletsOf(crop, all[0].value, withinKm) : [] };
+  }, [crop, withinKm, params.variety, words]);
+  const [kind] = kinds;
+  const further = REACHES_KM.find((km) => km > withinKm);
+  const reachName = (km: number): string => t('prices.sell.within', { km });
+  const sheet = (name: typeof picking): { visible: boolean; onClose: () => void } => ({
+    visible: picking === name,
+    onClose: () => setPicking(undefined),
+  });
 
   return (
     <Screen
-      onRefresh={commodityId ? mandis.refetch : undefined}
+      onRefresh={commodityId ? query.refetch : undefined}
+      actions={
+        <PickerButton
+          icon="sliders-horizontal"
+          title={t('prices.sell.basis')}
+          options={FREIGHT_BASES.map((value) => ({ value, label: t(`prices.sell.bases.${value}`) }))}
+          value={basisOf(sale)}
+          onChange={(basis) => changeSale({ basis })}
+        />
+      }
       header={
         <ChipBar>
           <FilterChip
             label={t('catalogue.commodity')}
-            value={commodityId && commodityName(commodityId)}
+            value={crop && localName(crop.commodity, language)}
             onPress={() => setPicking('commodity')}
           />
-          <FilterChip label={t('catalogue.state')} value={placeName(state)} onPress={() => setPicking('state')} />
-          {varieties.length > 1 && (
-            <PickerChip
-              label={t('prices.variety')}
-              options={varieties.map((value) => ({ value, label: value }))}
-              value={variety}
-              onChange={setVariety}
-            />
+          {kind && (kinds.length > 1 || !!kind.value) && (
+            <FilterChip label={t('prices.variety')} value={kind.label} onPress={() => setPicking('variety')} />
           )}
+          <FilterChip label={t('prices.sell.reach')} value={reachName(withinKm)} onPress={() => setPicking('reach')} />
         </ChipBar>
       }
     >
       {commodityId ? (
         <>
           <SaleInputs unit={unit} />
-          <QueryView
-            query={mandis}
-            empty={
-              <EmptyState
-                icon="map-pin"
-                title={t('prices.sell.emptyTitle')}
-                message={t('prices.sell.emptyMessage')}
-                action={{ label: t('prices.sell.otherState'), onPress: () => setPicking('state') }}
-              />
+          <FetchTrouble query={query} />
+          <QueryView query={query}>
+            {() =>
+              outlets.length > 0 ? (
+                <Ranking outlets={outlets} />
+              ) : (
+                <EmptyState
+                  icon="map-pin"
+                  title={t('prices.sell.emptyTitle', { km: withinKm })}
+                  message={t('prices.sell.emptyMessage')}
+                  action={
+                    further
+                      ? { label: t('prices.sell.further', { km: further }), onPress: () => setWithinKm(further) }
+                      : undefined
+                  }
+                />
+              )
             }
-          >
-            {(items) => <Ranking commodityId={commodityId} unit={unit} mandis={items} />}
           </QueryView>
-          <AsOf time={mandis.dataUpdatedAt} />
+          <AsOf time={query.dataUpdatedAt} />
         </>
       ) : (
         <EmptyState
@@ -89,16 +116,26 @@ export default function WhereToSellScreen({ params, setParams }: ScreenProps<'Wh
         />
       )}
       <CommoditySheet
-        visible={picking === 'commodity'}
+        {...sheet('commodity')}
         value={commodityId}
-        onPick={({ id }) => choose({ commodityId: id })}
-        onClose={close}
+        onPick={({ id }) => {
+          setParams({ commodityId: id, variety: undefined });
+          changeSale({ commodityId: id });
+        }}
       />
-      <StateSheet
-        visible={picking === 'state'}
-        value={state}
-        onPick={(picked) => choose({ state: picked })}
-        onClose={close}
+      <PickerSheet
+        {...sheet('variety')}
+        title={t('prices.variety')}
+        options={kinds}
+        value={kind?.value}
+        onPick={({ variety }) => setParams({ variety })}
+      />
+      <PickerSheet
+        {...sheet('reach')}
+        title={t('prices.sell.reach')}
+        options={REACHES_KM.map((value) => ({ value, label: reachName(value) }))}
+        value={withinKm}
+        onPick={({ value }) => setWithinKm(value)}
       />
     </Screen>
   );

@@ -17,6 +17,7 @@ export const commodity = {
   mandis: 'Mandis',
   mandiCount_one: '{{count}} mandi',
   mandiCount_other: '{{count}} mandis',
+  medianOf: 'median of {{count}} varieties',
   seeTrades: 'See trades',
   empty: {
     title: 'No prices yet',
@@ -30,6 +31,7 @@ export const commodity = {
     summary_other:
       'Price chart with {{count}} days of prices, from {{first}} on {{from}} to {{last}} on {{to}}. Lowest {{low}}, highest {{high}}.',
     summaryEmpty: 'Price chart. There are no prices on the days shown.',
+    someVarieties: '{{shown}} of {{count}} varieties',
     reset: 'Reset the chart',
     loading: 'Loading the chart',
     loadingEarlier: 'Loading earlier prices',
@@ -46,6 +48,7 @@ export const commodity = {
     year: '1 year',
     since: 'since {{day}}',
     why: 'The spot price moves with which mandis reported that day. The 7-day level counts every mandi of the past week, so it is steadier.',
+    rangeSince: 'Range since {{day}}',
     yearRange: '52-week range',
     msp: 'Support price (MSP)',
     aboveMsp: 'Market is {{amount}} above',
@@ -55,6 +58,20 @@ export const commodity = {
   history: {
     title: 'Price history',
     export: 'Export CSV',
+    grades: {
+      faq: 'Fair average',
+      nonfaq: 'Below average',
+      local: 'Local',
+      small: 'Small',
+      medium: 'Medium',
+      large: 'Large',
+      gradea: 'Grade A',
+      gradeb: 'Grade B',
+      gradec: 'Grade C',
+      graderange1: 'Grade 1',
+      graderange2: 'Grade 2',
+      graderange3: 'Grade 3',
+    },
     noGrade: 'No grade',
   },
   compare: {

@@ -1,7 +1,7 @@
 import type { ScreenTexts } from '#languages/locale';
 
 export const commodity: ScreenTexts['commodity'] = {
-  title: 'जिंस',
+  title: 'फ़सल',
   mandi: 'मंडी',
   allIndia: 'पूरा भारत',
   variety: 'किस्म',
@@ -19,6 +19,7 @@ export const commodity: ScreenTexts['commodity'] = {
   mandis: 'मंडियाँ',
   mandiCount_one: '{{count}} मंडी',
   mandiCount_other: '{{count}} मंडियाँ',
+  medianOf: '{{count}} किस्मों के बीच का भाव',
   seeTrades: 'सौदे देखें',
   empty: {
     title: 'अभी कोई भाव नहीं',
@@ -32,6 +33,7 @@ export const commodity: ScreenTexts['commodity'] = {
     summary_other:
       '{{count}} दिनों के भाव का चार्ट, {{from}} को {{first}} से {{to}} को {{last}} तक। सबसे कम {{low}}, सबसे ज़्यादा {{high}}।',
     summaryEmpty: 'भाव का चार्ट। दिख रहे दिनों में कोई भाव नहीं है।',
+    someVarieties: '{{count}} में से {{shown}} किस्में',
     reset: 'चार्ट पहले जैसा करें',
     loading: 'चार्ट आ रहा है',
     loadingEarlier: 'पुराने भाव आ रहे हैं',
@@ -48,6 +50,7 @@ export const commodity: ScreenTexts['commodity'] = {
     year: '1 साल',
     since: '{{day}} से',
     why: 'हाज़िर भाव इस पर निर्भर है कि उस दिन किन मंडियों से भाव आए। 7 दिन के स्तर में पिछले हफ़्ते की हर मंडी गिनी जाती है, इसलिए वह ज़्यादा स्थिर रहता है।',
+    rangeSince: '{{day}} से अब तक का दायरा',
     yearRange: '52 हफ़्ते का दायरा',
     msp: 'समर्थन मूल्य (एमएसपी)',
     aboveMsp: 'बाज़ार {{amount}} ऊपर',
@@ -57,6 +60,20 @@ export const commodity: ScreenTexts['commodity'] = {
   history: {
     title: 'पिछले भाव',
     export: 'CSV निकालें',
+    grades: {
+      faq: 'औसत माल',
+      nonfaq: 'हल्का माल',
+      local: 'लोकल',
+      small: 'छोटा',
+      medium: 'मीडियम',
+      large: 'बड़ा',
+      gradea: 'ग्रेड ए',
+      gradeb: 'ग्रेड बी',
+      gradec: 'ग्रेड सी',
+      graderange1: 'ग्रेड 1',
+      graderange2: 'ग्रेड 2',
+      graderange3: 'ग्रेड 3',
+    },
     noGrade: 'बिना ग्रेड',
   },
   compare: {
@@ -64,7 +81,7 @@ export const commodity: ScreenTexts['commodity'] = {
     scale: 'पैमाना',
     index: '100 के आधार पर',
     rupees: 'रुपये में',
-    add: 'जिंस जोड़ें',
+    add: 'फ़सल जोड़ें',
     full: 'एक साथ {{count}} की तुलना हो सकती है। नई जोड़ने के लिए एक हटाएँ।',
     already: 'यह पहले से चार्ट में है',
     remove: '{{name}} हटाएँ',
@@ -73,7 +90,7 @@ export const commodity: ScreenTexts['commodity'] = {
     noPrices: 'इस अवधि में कोई भाव नहीं',
     summary: '{{from}} से {{to}} तक की तुलना का चार्ट। हर रेखा का आँकड़ा नीचे दिया है।',
     emptyTitle: 'तुलना के लिए अभी कुछ नहीं',
-    emptyMessage: 'ज़्यादा से ज़्यादा चार जिंस या मंडियाँ चुनें और देखें कि उनके भाव कैसे बदले।',
+    emptyMessage: 'ज़्यादा से ज़्यादा चार फ़सलें या मंडियाँ चुनें और देखें कि उनके भाव कैसे बदले।',
   },
   seasonal: {
     title: 'सीज़न दर सीज़न',
@@ -107,7 +124,7 @@ export const commodity: ScreenTexts['commodity'] = {
     method: 'मंडियाँ: पिछले 7 दिनों का हर मॉडल भाव। सौदे: जो इन्हीं दिनों में तराज़ू पर पक्के हुए, एक ही संस्था के आपसी सौदे छोड़कर।',
     states: 'राज्यवार मंडी भाव',
     emptyTitle: 'पिछले 7 दिनों में कुछ नहीं',
-    emptyMessage: 'इस जिंस का न किसी मंडी से भाव आया, न कोई सौदा पक्का हुआ। दूसरी जिंस चुनें या इसके पिछले भाव देखें।',
+    emptyMessage: 'इस फ़सल का न किसी मंडी से भाव आया, न कोई सौदा पक्का हुआ। दूसरी फ़सल चुनें या इसके पिछले भाव देखें।',
     seePrices: 'पिछले भाव देखें',
   },
 };

@@ -11,10 +11,10 @@ import { router } from '#state';
 import { Button, IconButton, ListRow, PriceChange, Row, Text, useAction } from '#ui';
 import { ListHead } from '../ListHead';
 import { namesOf, selectionOf } from '../naming';
-import { TrendLine } from './TrendLine';
+import { TrendLine } from '../TrendLine';
 
 /** More than these would push the list itself off a small screen. */
-const SHOWN_AT_FIRST = 4;
+const SHOWN_AT_FIRST = 3;
 
 function PinRow({ pin, isEditing }: { pin: PricePin; isEditing: boolean }): ReactElement {
   const t = useT();
@@ -60,7 +60,7 @@ function PinRow({ pin, isEditing }: { pin: PricePin; isEditing: boolean }): Reac
   );
 }
 
-export const MyMandis = memo(function MyMandis({ pins }: { pins: PricePin[] }): ReactElement {
+export const PinnedPrices = memo(function PinnedPrices({ pins }: { pins: PricePin[] }): ReactElement {
   const t = useT();
   const [isEditing, setEditing] = useState(false);
   const [showsAll, setShowsAll] = useState(false);

@@ -7,19 +7,20 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { PERIOD_DAYS } from '@tarazu/domain/prices';
 import { useTheme } from '#ui';
 
-const WIDTH = 64;
+const WIDTH = 52;
 const HEIGHT = 28;
 const DOT_RADIUS = 2.5;
 
-/** A month of prices. It is grey, so that it never contradicts the colour of the day's change beside it. */
+/** Up to a month of prices. It is grey, so that it never contradicts the colour of the day's change beside it. */
 export function TrendLine({ days, prices }: PricePin['trend']): ReactElement {
   const { tones } = useTheme();
   const high = Math.max(...prices);
   const range = high - Math.min(...prices);
   const lastDay = days.at(-1) ?? 0;
+  const length = Math.max(lastDay - (days[0] ?? 0), PERIOD_DAYS.week);
   const inside = (share: number, length: number): number => DOT_RADIUS + share * (length - 2 * DOT_RADIUS);
   const points = prices.map((price, index) => ({
-    cx: inside(1 - (lastDay - (days[index] ?? lastDay)) / (PERIOD_DAYS.month - 1), WIDTH),
+    cx: inside(1 - (lastDay - (days[index] ?? lastDay)) / length, WIDTH),
     cy: inside(range === 0 ? 0.5 : (high - price) / range, HEIGHT),
   }));
 

@@ -1,0 +1,1 @@
+export { CropTile } from './CropTile';

@@ -1,0 +1,33 @@
+import type { ScreenTexts } from '#languages/locale';
+
+export const home: ScreenTexts['home'] = {
+  title: 'मेरी फ़सलें और मंडी',
+  hint: 'चुनें कि सबसे पहले कौन-से भाव दिखें',
+  mandi: 'आपकी मंडी कौन-सी है?',
+  crops: 'अपनी फ़सलें चुनें',
+  otherMandi: 'दूसरी मंडी',
+  otherCrop: 'दूसरी फ़सल',
+  tooMany: '{{count}} फ़सलें तक चुन सकते हैं। पहले एक हटाएँ।',
+  save: 'मेरे भाव दिखाएँ',
+  skip: 'बाद में',
+  invite: 'अपनी फ़सलें चुनें, उनके भाव पहले दिखेंगे',
+  change: 'फ़सलें या मंडी बदलें',
+  otherPrices: 'आस-पास के बाकी भाव',
+  noPrices: 'हाल में किसी मंडी से भाव नहीं आया।',
+  onlyKept: 'अभी सिर्फ़ आपकी फ़सलों के सहेजे हुए भाव दिख रहे हैं।',
+  sentence: '{{mandi}} में {{standing}}।',
+  varietySentence: '{{mandi}} में {{variety}} {{standing}}।',
+  against: {
+    both: '{{first}}, {{second}}',
+    week: { above: 'पिछले हफ़्ते से {{amount}} ज़्यादा', below: 'पिछले हफ़्ते से {{amount}} कम', same: 'पिछले हफ़्ते जितना' },
+    msp: { above: 'एमएसपी से {{amount}} ऊपर', below: 'एमएसपी से {{amount}} नीचे', same: 'एमएसपी के बराबर' },
+  },
+  ownMandi: 'आपकी मंडी',
+  closeBy: 'पास में',
+  km: '~{{km}}\u00a0किमी',
+  inDistrict: '{{district}} ज़िला',
+  allAt: '{{mandi}} के सभी भाव',
+  boardOf: '{{day}} के भाव',
+  adopt: 'इसे मेरी मंडी बनाएँ',
+  adopted: 'अब दूरी इसी मंडी से गिनी जाएगी',
+};
