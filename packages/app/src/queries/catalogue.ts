@@ -1,3 +1,4 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
 import type {
   Commodity,
   CommodityInput,
@@ -11,7 +12,7 @@ import type { PagedQuery, Query, Write } from '#api';
 import type { OptionSource } from '#ui';
 
 import { useMemo } from 'react';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
@@ -55,8 +56,19 @@ export function useCommodity(id: string | null | undefined): Commodity | undefin
   const isListed = (commodities?: Commodity[]): boolean =>
     !id || !!commodities?.some((commodity) => commodity.id === id);
   // An id that the kept list lacks belongs to a commodity added since.
-  const { data } = useQuery({ ...commoditiesQuery, staleTime: ({ state }) => (isListed(state.data) ? FRESH_MS : 0) });
-  return data?.find((commodity) => commodity.id === id);
+  const { data, isFetching } = useQuery({
+    ...commoditiesQuery,
+    staleTime: ({ state }) => (isListed(state.data) ? FRESH_MS : 0),
+  });
+  // If even a fresh list lacks it, it was merged, and the server answers with the one that was kept.
+  const options = { enabled: !!data && !isFetching && !isListed(data), staleTime: FRESH_MS };
+  const kept = useApiQuery(
+    [...CATALOGUE_KEY, 'kept', id],
+    api.commodities[':id'].$get,
+    { param: { id: id ?? '' } },
+    options,
+  );
+  return data?.find((commodity) => commodity.id === (kept.data?.id ?? id));
 }
 
 /** Names commodities in the reader's language. The name is empty until the list has loaded. */
@@ -87,9 +99,17 @@ export function mandiOptions<Item>(scope: Partial<MandiQuery>, toOption: (mandi:
   };
 }
 
+function mandiQuery(id: string): UseQueryOptions<Mandi> {
+  const queryFn = (): Promise<Mandi> => json(api.mandis[':id'].$get({ param: { id } }));
+  return { ...persisted, queryKey: mandiKey(id), queryFn, enabled: !!id, staleTime: FRESH_MS };
+}
+
 export function useMandi(id = ''): Mandi | undefined {
-  const options = { ...persisted, enabled: !!id, staleTime: FRESH_MS };
-  return useApiQuery(mandiKey(id), api.mandis[':id'].$get, { param: { id } }, options).data;
+  return useQuery(mandiQuery(id)).data;
+}
+
+export function useMandis(ids: string[]): Mandi[] {
+  return useQueries({ queries: ids.map(mandiQuery) }).flatMap(({ data }) => data ?? []);
 }
 
 /** Spares `useMandi` a fetch. */

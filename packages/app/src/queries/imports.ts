@@ -1,8 +1,6 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type {
   FileName,
-  HeldDecision,
-  HeldPrice,
   ImportAnswers,
   ListedOutcome,
   ListedRow,
@@ -19,8 +17,9 @@ import { useInfiniteQuery, useMutation, useMutationState, useQuery } from '@tans
 
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { BUSY_STATUSES } from '@tarazu/domain/imports';
-import { ALL_QUERIES, api, fetchWithin, invalidate, json, queryClient, upload, useApiPages, write } from '#api';
+import { api, fetchWithin, invalidate, json, queryClient, upload, useApiPages, write } from '#api';
 import { $session } from '#state';
+import { DESK_KEY } from './desk';
 
 const importApi = api.imports[':id'];
 
@@ -72,15 +71,11 @@ export function useImportNames(id: string, group?: 'unknown' | 'remembered'): Pa
   return useApiPages([LISTS, id, 'names', group], importApi.names.$get, { param: { id }, query: { group } });
 }
 
-export function useHeldPrices(): PagedQuery<HeldPrice> {
-  return useApiPages([LISTS, 'held'], api['held-prices'].$get, { query: {} });
-}
-
 export function useMissingMandis(
   filter: Partial<MissingMandisQuery>,
 ): UseInfiniteQueryResult<InfiniteData<MissingMandisPage>> {
   return useInfiniteQuery({
-    queryKey: [LISTS, 'missing', filter],
+    queryKey: [...DESK_KEY, 'missing', filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       json(api['missing-mandis'].$get({ query: { ...filter, cursor } }, { init: { signal } })),
     initialPageParam: '',
@@ -88,7 +83,6 @@ export function useMissingMandis(
   });
 }
 
-export const decideHeld = write([ALL_QUERIES], (json: HeldDecision) => api['held-prices'].decisions.$post({ json }));
 export const discardImport = write([[LISTS]], (id: string) => importApi.$delete({ param: { id } }));
 
 function showImport(record: PriceImportDetail): Promise<void> {

@@ -16,7 +16,12 @@ export function useMandiSeries(mandiId: string | undefined): LatestPrice[] {
 /** The last price up to this day. Null if there is none. */
 export function usePreviousPrice(series: PriceSelection, to: Day): PricePoint | null | undefined {
   const query = { ...series, to, limit: 1 };
-  const { data } = useApiQuery([...PRICES_KEY, 'previous', query], api.prices.$get, { query });
+  const { data } = useApiQuery(
+    [...PRICES_KEY, 'previous', query],
+    api.prices.$get,
+    { query },
+    { enabled: !!series.commodityId && !!series.mandiId },
+  );
   return data && (data.items[0] ?? null);
 }
 

@@ -1,6 +1,6 @@
 import type { Feature } from '#features';
 
-import { isStaff } from '#features';
+import { isReporter, isStaff } from '#features';
 
 declare module '#state/router' {
   interface ScreenParams {
@@ -10,6 +10,8 @@ declare module '#state/router' {
     ImportReading: { importId: string };
     ImportNames: { importId: string; group?: 'remembered' };
     HeldPrices: undefined;
+    QuotedUnits: undefined;
+    ClosingDays: undefined;
     MissingMandis: undefined;
   }
 }
@@ -26,13 +28,13 @@ export const imports: Feature = {
     Import: {
       path: 'staff/imports/:importId',
       title: 'imports.one',
-      allows: isStaff,
+      allows: isReporter,
       load: () => import('./ImportScreen'),
     },
     ImportReading: {
       path: 'staff/imports/:importId/reading',
       title: 'imports.reading.title',
-      allows: isStaff,
+      allows: isReporter,
       load: async () => ({ default: (await import('./ImportScreen')).ImportReadingScreen }),
     },
     ImportNames: {
@@ -44,13 +46,25 @@ export const imports: Feature = {
     HeldPrices: {
       path: 'staff/held-prices',
       title: 'imports.held.title',
-      allows: isStaff,
-      load: () => import('./HeldPricesScreen'),
+      allows: isReporter,
+      load: () => import('./held/HeldPricesScreen'),
+    },
+    QuotedUnits: {
+      path: 'staff/quoted-units',
+      title: 'desk.units.title',
+      allows: isReporter,
+      load: () => import('./held/QuotedUnitsScreen'),
+    },
+    ClosingDays: {
+      path: 'staff/closing-days',
+      title: 'desk.closing.title',
+      allows: isReporter,
+      load: () => import('./closing/ClosingDaysScreen'),
     },
     MissingMandis: {
       path: 'staff/missing-mandis',
       title: 'imports.missing.title',
-      allows: isStaff,
+      allows: isReporter,
       load: () => import('./MissingMandisScreen'),
     },
   },

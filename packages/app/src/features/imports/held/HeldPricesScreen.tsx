@@ -35,19 +35,35 @@ export default function HeldPricesScreen(): ReactElement {
   const menuItems = DECISIONS.map(({ decision, icon }) => {
     const label = t(`imports.held.${decision}Shown`, counted(shownIds.length));
     const danger = decision === 'discard';
-    const question = { title: label, message: t(`imports.held.${decision}Message`), confirmLabel: t(`imports.held.${decision}`), danger };
-    return { icon, danger, label, onPress: async () => (await confirm(question)) && decide({ decision, ids: shownIds }) };
+    const question = {
+      title: label,
+      message: t(`imports.held.${decision}Message`),
+      confirmLabel: t(`imports.held.${decision}`),
+      danger,
+    };
+    return {
+      icon,
+      danger,
+      label,
+      onPress: async () => (await confirm(question)) && decide({ decision, ids: shownIds }),
+    };
   });
 
   const reasonOf = ({ usualPrice, fileName, standing }: HeldPrice): string =>
     joinFacts(
-      standing && t(standing.isTyped ? 'desk.held.typed' : 'desk.held.stored', { price: formatRupees(standing.modalPrice) }),
+      standing &&
+        t(standing.isTyped ? 'desk.held.typed' : 'desk.held.stored', { price: formatRupees(standing.modalPrice) }),
       t('imports.held.usual', { price: formatRupees(usualPrice), file: fileName }),
     );
 
   return (
     <Screen width="wide" onRefresh={query.refetch} actions={shownIds.length > 1 && <MenuButton items={menuItems} />}>
-      <PagedView query={query} empty={<EmptyState icon="circle-check" title={t('imports.held.emptyTitle')} message={t('imports.held.empty')} />}>
+      <PagedView
+        query={query}
+        empty={
+          <EmptyState icon="circle-check" title={t('imports.held.emptyTitle')} message={t('imports.held.empty')} />
+        }
+      >
         {(prices) => (
           <>
             <Notice inset message={t('imports.held.intro')} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DraftAnswers } from '#queries/imports';
 
 import { SEVERAL_STATES } from '@tarazu/domain/imports';
-import { isAdmin } from '#features';
+import { isAdmin, isStaff } from '#features';
 import { useCommodityName, usePlaceName } from '#features/catalogue';
 import { joinFacts, useT } from '#i18n';
 import { router, useUser } from '#state';
@@ -19,7 +19,9 @@ interface DecisionsProps {
 /** What the analyst can still decide about a draft. Each row shows only if the file calls for it. */
 export function Decisions({ record, report, draft: { answers, answer } }: DecisionsProps): ReactElement {
   const t = useT();
-  const mayCreate = isAdmin(useUser());
+  const user = useUser();
+  const mayCreate = isAdmin(user);
+  const mayMatch = isStaff(user);
   const commodityName = useCommodityName();
   const placeName = usePlaceName();
   const importId = record.id;
@@ -43,8 +45,8 @@ export function Decisions({ record, report, draft: { answers, answer } }: Decisi
           icon="triangle-alert"
           tone="warning"
           title={t('imports.names.unknown', counted(report.unknownNames))}
-          subtitle={t('imports.names.unknownHint')}
-          onPress={() => router.open('ImportNames', { importId })}
+          subtitle={t(mayMatch ? 'imports.names.unknownHint' : 'desk.preview.namesNeedStaff')}
+          onPress={mayMatch ? () => router.open('ImportNames', { importId }) : undefined}
         />
       )}
       {(answers.createMissing || (mayCreate && report.unknownNames > 0)) && (
@@ -62,6 +64,29 @@ export function Decisions({ record, report, draft: { answers, answer } }: Decisi
           onPress={() => router.open('ImportNames', { importId })}
         />
       )}
+      {report.typed > 0 && (
+        <SwitchRow
+          label={t('desk.preview.replaceTyped')}
+          hint={t('desk.preview.typed', counted(report.typed))}
+          value={!!answers.replaceTyped}
+          onChange={(replaceTyped) => answer({ replaceTyped })}
+        />
+      )}
+      {report.regraded > 0 && (
+        <SwitchRow
+          label={t('desk.preview.addGrades')}
+          hint={t('desk.preview.regraded', counted(report.regraded))}
+          value={answers.otherGrades === 'add'}
+          onChange={(adds) => answer({ otherGrades: adds ? 'add' : 'replace' })}
+        />
+      )}
+      {report.converted > 0 && (
+        <ListRow
+          icon="scale"
+          title={t('desk.preview.converted', counted(report.converted))}
+          onPress={() => router.open('QuotedUnits')}
+        />
+      )}
       {report.zeroBounds > 0 && (
         <SwitchRow
           label={t('imports.zero.label')}
@@ -70,7 +95,7 @@ export function Decisions({ record, report, draft: { answers, answer } }: Decisi
           onChange={(modalForZero) => answer({ modalForZero })}
         />
       )}
-      {report.rememberedNames > 0 && (
+      {mayMatch && report.rememberedNames > 0 && (
         <ListRow
           icon="link"
           title={t('imports.names.remembered', counted(report.rememberedNames))}

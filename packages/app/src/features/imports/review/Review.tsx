@@ -20,7 +20,7 @@ interface ReviewProps {
 }
 
 /** The rows that most need a look open first. */
-const OUTCOMES_BY_URGENCY: ListedOutcome[] = ['held', 'rejected', 'replaced', 'repeated'];
+const OUTCOMES_BY_URGENCY: ListedOutcome[] = ['held', 'typed', 'rejected', 'replaced', 'repeated'];
 const GAPS = ['modalOnly', 'lostArrivals'] as const;
 
 function StatusNotice({ record: { status }, report }: ReviewProps): ReactElement | null {

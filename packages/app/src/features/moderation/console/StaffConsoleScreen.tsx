@@ -5,17 +5,19 @@ import type { StaffTool } from './staffTools';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { DELETION_DAYS } from '@tarazu/domain/moderation';
-import { isAdmin } from '#features';
+import { isAdmin, isStaff } from '#features';
 import { useFormat, useT } from '#i18n';
+import { refreshDeskCounts, useDeskCounts } from '#queries/desk';
 import { refreshOverview, useStaffOverview } from '#queries/moderation';
 import { router, useUser } from '#state';
 import { CountBadge, ListRow, Screen, Section } from '#ui';
 import { SetupChecklist } from './SetupChecklist';
-import { ADMIN_TOOLS, PRICE_TOOLS, WRITING_TOOLS } from './staffTools';
+import { ADMIN_TOOLS, NATIONAL_PRICE_TOOLS, PRICE_TOOLS, WRITING_TOOLS } from './staffTools';
 import { StorageTroubles } from './storage/StorageTroubles';
 
 function Tools({ title, tools }: { title: string; tools: StaffTool[] }): ReactElement {
   const t = useT();
+  const counts = useDeskCounts();
   return (
     <Section title={title}>
       {tools.map((tool) => (
@@ -24,6 +26,7 @@ function Tools({ title, tools }: { title: string; tools: StaffTool[] }): ReactEl
           icon={tool.icon}
           title={t(tool.title)}
           subtitle={t(tool.hint)}
+          value={tool.waiting && counts && <CountBadge count={counts[tool.waiting]} />}
           onPress={() => router.open(...tool.to)}
         />
       ))}
@@ -58,19 +61,27 @@ function Queues({ openReports = 0, pendingDeletions = 0, nextDeletionDueOn }: Pa
   );
 }
 
+function refresh(): void {
+  refreshOverview();
+  refreshDeskCounts();
+}
+
 export default function StaffConsoleScreen(): ReactElement {
   const t = useT();
   const user = useUser();
   const overview = useStaffOverview();
-  useFocusEffect(refreshOverview);
+  useFocusEffect(refresh);
 
   return (
-    <Screen subtitle={t(`staffRoles.${user.staffRole}`)} onRefresh={refreshOverview}>
+    <Screen subtitle={t(`staffRoles.${user.staffRole}`)} onRefresh={refresh}>
       {isAdmin(user) && <StorageTroubles linked />}
       {overview && <SetupChecklist stepsLeft={overview.stepsLeft} />}
       {isAdmin(user) && <Queues {...overview} />}
-      <Tools title={t('moderation.console.groups.prices')} tools={PRICE_TOOLS} />
-      <Tools title={t('moderation.console.groups.writing')} tools={WRITING_TOOLS} />
+      <Tools
+        title={t('moderation.console.groups.prices')}
+        tools={isStaff(user) ? [...PRICE_TOOLS, ...NATIONAL_PRICE_TOOLS] : PRICE_TOOLS}
+      />
+      {isStaff(user) && <Tools title={t('moderation.console.groups.writing')} tools={WRITING_TOOLS} />}
       {isAdmin(user) && <Tools title={t('moderation.console.groups.administration')} tools={ADMIN_TOOLS} />}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { DeskCounts } from '@tarazu/domain/imports';
 import type { TextKey } from '#i18n';
 import type { Destination } from '#state';
 import type { IconName } from '#ui';
@@ -8,15 +9,35 @@ export interface StaffTool {
   title: TextKey;
   /** One line on what it is for. */
   hint: TextKey;
+  /** The count of what waits in it. */
+  waiting?: keyof DeskCounts;
 }
 
-/** For analysts and admins. */
+/** Also for analysts who are limited to some mandis. */
 export const PRICE_TOOLS: StaffTool[] = [
   { to: ['PriceEntry'], icon: 'pencil', title: 'prices.entry.title', hint: 'prices.entry.hint' },
+  { to: ['Imports'], icon: 'upload', title: 'imports.title', hint: 'imports.hint', waiting: 'unsavedImports' },
+  {
+    to: ['HeldPrices'],
+    icon: 'triangle-alert',
+    title: 'imports.held.title',
+    hint: 'imports.held.hint',
+    waiting: 'heldPrices',
+  },
+  {
+    to: ['MissingMandis'],
+    icon: 'clock',
+    title: 'imports.missing.title',
+    hint: 'imports.missing.hint',
+    waiting: 'missingMandis',
+  },
+  { to: ['ClosingDays'], icon: 'calendar', title: 'desk.closing.title', hint: 'desk.closing.hint' },
+  { to: ['QuotedUnits'], icon: 'scale', title: 'desk.units.title', hint: 'desk.units.hint' },
+];
+
+/** For analysts and admins. */
+export const NATIONAL_PRICE_TOOLS: StaffTool[] = [
   { to: ['SupportPrices'], icon: 'shield-check', title: 'prices.msp.title', hint: 'prices.msp.hint' },
-  { to: ['Imports'], icon: 'upload', title: 'imports.title', hint: 'imports.hint' },
-  { to: ['HeldPrices'], icon: 'triangle-alert', title: 'imports.held.title', hint: 'imports.held.hint' },
-  { to: ['MissingMandis'], icon: 'clock', title: 'imports.missing.title', hint: 'imports.missing.hint' },
 ];
 
 /** For analysts and admins. */

@@ -19,7 +19,13 @@ const PRICE_FIELDS = ['minPrice', 'modalPrice', 'maxPrice'] as const;
 export function FigureFields({ form }: { form: EntryForm }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const [mandiId, commodityId, variety, date, chosenUnit] = form.watch(['mandiId', 'commodityId', 'variety', 'date', 'unit']);
+  const [mandiId, commodityId, variety, date, chosenUnit] = form.watch([
+    'mandiId',
+    'commodityId',
+    'variety',
+    'date',
+    'unit',
+  ]);
   const previous = usePreviousPrice({ commodityId, mandiId, variety: useDebounced(variety ?? '') }, date);
   const replaced = previous?.date === date ? previous : undefined;
 
@@ -33,7 +39,10 @@ export function FigureFields({ form }: { form: EntryForm }): ReactElement {
   function describe(point: PricePoint): string {
     const shownUnit = unitsConvert(point.unit, unit) ? unit : point.unit;
     const price = format.price(toRupees(convertPrice(toPaise(point.modalPrice), point.unit, shownUnit)), shownUnit);
-    return t(replaced ? 'prices.entry.replaces' : 'prices.entry.previous', { price, day: format.recentDay(point.date) });
+    return t(replaced ? 'prices.entry.replaces' : 'prices.entry.previous', {
+      price,
+      day: format.recentDay(point.date),
+    });
   }
 
   return (
@@ -78,7 +87,11 @@ export function FigureFields({ form }: { form: EntryForm }): ReactElement {
         form={form}
         name="arrivalsTonnes"
         label={t('prices.entry.arrivals')}
-        hint={replaced?.arrivalsTonnes ? t('desk.entry.arrivalsKept', { tonnes: formatNumber(replaced.arrivalsTonnes) }) : undefined}
+        hint={
+          replaced?.arrivalsTonnes
+            ? t('desk.entry.arrivalsKept', { tonnes: formatNumber(replaced.arrivalsTonnes) })
+            : undefined
+        }
         suffix={t('prices.entry.tonnes')}
         onSubmitEditing={form.submit}
       />

@@ -2,27 +2,26 @@ import type { LatestPrice } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
 import { labelKey, MAX_VARIETY_LENGTH, PERIOD_DAYS, spanEndingOn } from '@tarazu/domain/prices';
-import { CommodityField, MandiField, useCommodity } from '#features/catalogue';
+import { CommodityField } from '#features/catalogue';
 import { joinFacts, useLanguage, useT } from '#i18n';
 import { useMandiSeries } from '#queries/priceEntries';
-import { today } from '#state';
-import { DateField, NumberField, Row, Screen, Stack, SubmitButton, Text, TextField, useLeaveGuard } from '#ui';
+import { useToday } from '#state';
+import { DateField, Row, Screen, Stack, SubmitButton, TextField, useLeaveGuard } from '#ui';
 import { namesOfPrice } from '../naming';
-import { PreviousPrice } from './PreviousPrice';
+import { FigureFields } from './FigureFields';
+import { OwnMandiField } from './OwnMandiField';
 import { RecentEntries } from './RecentEntries';
 import { SeriesChips } from './SeriesChips';
 import { useEntryForm } from './useEntryForm';
 
-const PRICE_FIELDS = ['minPrice', 'modalPrice', 'maxPrice'] as const;
-
 export default function PriceEntryScreen(): ReactElement {
   const t = useT();
   const language = useLanguage();
+  const today = useToday();
   const form = useEntryForm();
   useLeaveGuard(form);
   const [mandiId, commodityId, typedVariety, date] = form.watch(['mandiId', 'commodityId', 'variety', 'date']);
   const variety = typedVariety ?? '';
-  const unit = useCommodity(commodityId)?.unit ?? 'quintal';
 
   const known = useMandiSeries(mandiId);
   const awaited = known.filter(
@@ -43,8 +42,8 @@ export default function PriceEntryScreen(): ReactElement {
     <Screen footer={<SubmitButton form={form} label={t('prices.entry.save')} />}>
       <Stack padded>
         <Row align="flex-start">
-          <MandiField grow form={form} name="mandiId" />
-          <DateField grow short form={form} name="date" label={t('common.date')} max={today()} />
+          <OwnMandiField grow form={form} name="mandiId" />
+          <DateField grow short form={form} name="date" label={t('common.date')} max={today} />
         </Row>
         <SeriesChips
           title={t('prices.entry.awaited', { count: awaited.length })}
@@ -74,40 +73,7 @@ export default function PriceEntryScreen(): ReactElement {
             onPick={pick}
           />
         )}
-        <Stack gap="xs">
-          <Row align="flex-start">
-            {PRICE_FIELDS.map((name, index) => {
-              const next = PRICE_FIELDS[index + 1];
-              return (
-                <NumberField
-                  key={name}
-                  grow
-                  form={form}
-                  name={name}
-                  label={t(`prices.entry.${name}`)}
-                  prefix="₹"
-                  enterKeyHint={next ? 'next' : 'done'}
-                  submitBehavior="submit"
-                  onSubmitEditing={() => (next ? form.setFocus(next) : form.submit())}
-                />
-              );
-            })}
-          </Row>
-          <Text variant="caption">
-            {t('prices.entry.unit', { perUnit: t(`perUnit.${unit}`) })}{' '}
-            {!!mandiId && !!commodityId && (
-              <PreviousPrice commodityId={commodityId} mandiId={mandiId} variety={variety} date={date} />
-            )}
-          </Text>
-        </Stack>
-        <NumberField
-          optional
-          form={form}
-          name="arrivalsTonnes"
-          label={t('prices.entry.arrivals')}
-          suffix={t('prices.entry.tonnes')}
-          onSubmitEditing={form.submit}
-        />
+        <FigureFields form={form} />
       </Stack>
       <RecentEntries />
     </Screen>

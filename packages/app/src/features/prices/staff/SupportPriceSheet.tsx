@@ -8,6 +8,7 @@ import { CommodityField, useCommodity } from '#features/catalogue';
 import { useT } from '#i18n';
 import { saveSupportPrice } from '#queries/supportPrices';
 import { DateField, FormSheet, NumberField, TextField, toast, useForm } from '#ui';
+import { saveAsking } from './saveAsking';
 
 interface SupportPriceSheetProps {
   /** With an id it is being corrected, and its commodity and start, which name it, are fixed. */
@@ -22,7 +23,7 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
     schema: supportPriceInputSchema,
     defaultValues: draft,
     async onSubmit(input) {
-      await perform(saveSupportPrice, input);
+      if (!(await saveAsking(t, (confirmed) => perform(saveSupportPrice, { ...input, confirmed })))) return;
       toast.success(t('common.saved'));
       onSaved(input);
       onClose();

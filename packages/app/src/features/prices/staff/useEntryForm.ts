@@ -1,47 +1,32 @@
-import type { PriceEntry, PricePoint } from '@tarazu/domain/prices';
-import type { Translate } from '#i18n';
+import type { PriceEntry } from '@tarazu/domain/prices';
 import type { FormOf } from '#ui';
 
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { pick } from 'es-toolkit';
 
 import { priceEntrySchema } from '@tarazu/domain/prices';
-import { ApiError } from '#api';
 import { joinFacts, useFormat, useLanguage, useT } from '#i18n';
 import { enterPrice } from '#queries/priceEntries';
-import { today } from '#state';
-import { confirm, toast, useForm } from '#ui';
+import { useToday, useUser } from '#state';
+import { toast, useForm } from '#ui';
 import { namesOfPrice } from '../naming';
+import { saveAsking } from './saveAsking';
 
 export type EntryForm = FormOf<typeof priceEntrySchema>;
-
-/** Null if the price looked implausible and the analyst chose to look at it again. */
-async function saveEntry(entry: PriceEntry, t: Translate): Promise<PricePoint | null> {
-  try {
-    return await enterPrice(entry);
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== 'price_implausible') throw error;
-    const confirmed = await confirm({
-      title: t('prices.entry.implausible'),
-      message: error.message,
-      confirmLabel: t('prices.entry.saveAnyway'),
-      cancelLabel: t('prices.entry.correct'),
-    });
-    return confirmed ? saveEntry({ ...entry, confirmed }, t) : null;
-  }
-}
 
 /** After each save the figures empty and the rest stays, ready for the next price. */
 export function useEntryForm(): EntryForm {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
+  const today = useToday();
+  const { mandiLimit } = useUser();
   const [saved, setSaved] = useState<PriceEntry>();
   const form = useForm({
     schema: priceEntrySchema,
-    defaultValues: { date: today() },
+    defaultValues: { date: today, mandiId: mandiLimit?.length === 1 ? mandiLimit[0] : undefined },
     async onSubmit(entry) {
-      const point = await saveEntry(entry, t);
+      const point = await saveAsking(t, (confirmed) => enterPrice({ ...entry, confirmed }));
       if (!point) return;
       const { commodity, mandi } = namesOfPrice(point, t, language);
       toast.success(
@@ -56,7 +41,14 @@ export function useEntryForm(): EntryForm {
 
   // Reset inside `onSubmit`, the form would count as submitted, and find fault with the next price as it is typed.
   useEffect(() => {
-    if (saved) form.reset(pick(saved, ['mandiId', 'date', 'commodityId', 'variety']));
+    if (saved) form.reset(pick(saved, ['mandiId', 'date', 'commodityId', 'variety', 'unit']));
   }, [form, saved]);
+
+  // A form left open overnight moves on to the new day, unless the analyst had picked another.
+  const lastToday = useRef(today);
+  useEffect(() => {
+    if (form.getValues('date') === lastToday.current) form.resetField('date', { defaultValue: today });
+    lastToday.current = today;
+  }, [form, today]);
   return form;
 }

@@ -9,6 +9,7 @@ import { useAccount } from '#queries/moderation';
 import { router } from '#state';
 import { Divider, KeyValueRow, ListRow, QueryView, Rating, Screen, Section, Stack, Text } from '#ui';
 import { AccountControls } from './AccountControls';
+import { MandiLimit } from './MandiLimit';
 import { StandingBadges } from './StandingBadges';
 
 function AccountFacts({ account }: { account: AccountDetail }): ReactElement {
@@ -64,6 +65,7 @@ export default function AccountScreen({ params: { userId } }: ScreenProps<'Accou
             <Divider />
             <AccountControls account={account} />
             <Divider />
+            {account.staffRole !== 'admin' && <MandiLimit account={account} />}
             <AccountFacts account={account} />
           </>
         )}
