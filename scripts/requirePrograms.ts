@@ -5,6 +5,7 @@ import { findProgram } from '../packages/server/test/programs';
 
 const isPresent = {
   chromium: findProgram('chromium', 'chromium-browser', 'google-chrome'),
+  hledger: findProgram('hledger'),
   postgresql: findProgram('pg_ctl'),
   'fonts-noto-core': process.platform !== 'linux' || spawnSync('fc-list', [':lang=hi']).stdout?.length,
   strace: process.platform !== 'linux' || findProgram('strace'),

@@ -8,6 +8,7 @@ import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient, restoreQueries } from './api';
+import { watchHolders } from './features/books/holders';
 import { loadOpeningTexts, WordsProvider } from './i18n';
 import { Gate, loadBehindGate } from './navigation/Gate';
 import { CrashScreen, reloadPage } from './navigation/LazyScreen';
@@ -22,6 +23,7 @@ const RESTART_WAIT_MS = 5000;
 /** Asks the API for nothing, so the app opens as quickly with no network as with one. */
 const prepare = once(async () => {
   await restoreSession();
+  watchHolders(async () => (await import('./features/books/leftCopies')).reviewLeftCopies());
   await overLink(Promise.all([loadOpeningTexts(), loadBehindGate(), restoreQueries().catch(crashReports.report)]));
 });
 

@@ -5,6 +5,7 @@ import type { QueuedChange } from '../src/features/books/store/queue';
 
 import { randomUUID } from 'node:crypto';
 
+import { bookMembers } from '@tarazu/server/schema/bookMembers';
 import * as tables from '@tarazu/server/schema/books';
 import { Books } from '../src/features/books/store/books';
 import { findConflict } from '../src/features/books/store/conflicts';
@@ -55,7 +56,7 @@ export async function keepMine(books: Books, refused: QueuedChange) {
 export async function backUp({ platform: { db } }: TestServer) {
   const { books, refersTo, ...others } = tables;
   const saved = await Promise.all(
-    [books, ...Object.values(others)].map(
+    [books, ...Object.values(others), bookMembers].map(
       async (table) => [table, (await db.select().from(table)) as never[]] as const,
     ),
   );

@@ -3,6 +3,7 @@ import type { Job } from './platform/jobs';
 
 import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob } from './features/alerts';
+import { deliverBookInvitationJob, pruneBookInvitationsJob } from './features/books';
 import { installStartingCatalogue } from './features/catalogue';
 import { scoreForecastsJob } from './features/content';
 import { pruneImportsJob, recoverImports, tidyAfterImportJob, workOffImportsJob } from './features/imports';
@@ -34,6 +35,8 @@ export const JOBS: Job[] = [
   removeUnusedFilesJob,
   deliverInvitationJob,
   pruneInvitationsJob,
+  deliverBookInvitationJob,
+  pruneBookInvitationsJob,
   remindOfDeletionsJob,
   scoreForecastsJob,
   eraseAgainJob,

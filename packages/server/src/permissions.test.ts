@@ -25,7 +25,10 @@ const TURNED_AWAY = ['sign_in_needed', 'profile_needed', 'not_allowed'];
 
 /** What each part of the API must ask for, written apart from the routes. The first match counts. */
 const POLICY = [
-  [/^GET \/(health|ready|config|legal)$|^POST \/auth\/(code|passkey)| \/delete-account$/, 'public'],
+  [
+    /^GET \/(health|ready|config|legal)$|^POST \/book-copies\/check$|^POST \/auth\/(code|passkey)| \/delete-account$/,
+    'public',
+  ],
   [/^POST \/(reports|deletion-requests)$/, 'signed_in'],
   [
     / \/(reports|deletion-requests|analysts|mandi-duplicates|staff\/(overview|storage|backups|log))|^GET \/users$| \/users\/\{id\}\/(account|staff-role|mandi-limit|suspension)/,

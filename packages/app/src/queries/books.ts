@@ -2,18 +2,23 @@ import type { BookRecord, EarlierVersion, PartyImport } from '@tarazu/domain/boo
 import type { PagedQuery, Query } from '#api';
 import type { PickedFile } from '#platform/files';
 
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { MAX_PARTY_FILE_BYTES, partyImportSchema } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
 import { api, upload, useApiPages } from '#api';
 
 /** Reads the device's own books, once for each edition of them. */
-export function useEditionQuery<Data>(edition: number, key: unknown[], read: () => Promise<Data>): Query<Data> {
+export function useEditionQuery<Data>(
+  bookId: string,
+  edition: number,
+  key: unknown[],
+  read: () => Promise<Data>,
+): Query<Data> {
   return useQuery({
-    queryKey: ['books', edition, ...key],
+    queryKey: ['books', bookId, edition, ...key],
     queryFn: read,
-    placeholderData: keepPreviousData,
+    placeholderData: (previous, query) => (query?.queryKey[1] === bookId ? previous : undefined),
     networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,

@@ -59,12 +59,8 @@ export function sortedIntoLists(records: BookRecord[]): z.infer<typeof bookRecor
 /** The records that changed after a cursor, each as it stands now. */
 export const bookChangesSchema = bookRecordsSchema.extend(positionSchema.shape);
 
-/** Tells the other devices that hold a book to fetch. */
-export interface BooksEvent {
-  type: 'books.changed';
-  bookId: string;
-  changeId: string;
-}
+/** Tells the devices that hold a book to fetch its records, or else their list of books and invitations. */
+export type BooksEvent = { type: 'books.changed'; bookId: string; changeId: string } | { type: 'books.listChanged' };
 
 /** Without it, a route means the caller's own book. */
 export const bookChoiceSchema = z.object({ bookId: idField.optional() });

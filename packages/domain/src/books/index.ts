@@ -13,6 +13,7 @@ export * from './engine/steps';
 export * from './engine/waiting';
 export * from './entries';
 export * from './kinds';
+export * from './members';
 export * from './months';
 export * from './parties';
 export * from './saudas';

@@ -9,6 +9,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { addPasskey } from '#test/authenticator';
+import { addBookMember } from '#test/books';
 import { answerRecord, deliverTruck, enterPhoneDeal, recordTruck } from '#test/deals';
 import { foundOrganisation, itemsAt } from '#test/people';
 import { agreeDeal, commodityId, completeDeal, makeOffer, postTrade, samplePdf, uploadDocument } from '#test/trades';
@@ -174,6 +175,12 @@ async function fillBooks() {
     buyerName: marked('purchaser'),
     terms: marked('sauda terms'),
   });
+  await leaver.patch(`/books/${leaver.id}`, { name: marked('firm') });
+  await addBookMember(leaver, partner, 'reader');
+  await addBookMember(partner, leaver);
+  const expense = await leaver.post(`/ledger?bookId=${partner.id}`, { ...entry, type: 'expense', partyName: null });
+  await leaver.post(`/ledger/${expense.id}/void?bookId=${partner.id}`, expense);
+  await admin.post(`/books/${admin.id}/members`, { contact: CONTACT, role: 'reader' });
   await partner.post('/ledger', {
     id: randomUUID(),
     type: 'purchase',

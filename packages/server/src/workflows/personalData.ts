@@ -11,7 +11,7 @@ import type { priceBatches } from '#schema/prices';
 
 import { eraseAccount, exportAccount, getUser } from '#features/accounts';
 import { eraseAlertsOf, exportAlertsOf } from '#features/alerts';
-import { eraseBooksOf, exportBooksOf } from '#features/books';
+import { eraseBookMembershipsOf, eraseBooksOf, exportBookMembershipsOf, exportBooksOf } from '#features/books';
 import { eraseContentOf, exportContentOf } from '#features/content';
 import { eraseImportsOf } from '#features/imports';
 import { eraseModerationOf, exportModerationOf } from '#features/moderation';
@@ -37,6 +37,7 @@ export async function erasePersonalData(platform: Platform, tx: Transaction, use
   const user = await getUser(tx, userId);
   // An organisation is always locked before its members.
   await eraseMembershipOf(platform, tx, user);
+  await eraseBookMembershipsOf(tx, user);
   // The name and the old alerts go first, so that the alerts which the later steps raise survive and cannot hold it.
   await eraseAccount(tx, user, user.deletedAt ?? platform.now());
   await eraseAlertsOf(tx, userId);
@@ -60,6 +61,7 @@ export async function exportPersonalData(platform: Platform, user: Caller): Prom
     market: await exportTradesOf(db, user.id),
     ratings: await exportRatingsOf(db, user.id),
     books: await exportBooksOf(db, user.id),
+    bookMemberships: await exportBookMembershipsOf(platform, user.id),
     moderation: await exportModerationOf(db, user.id),
   };
 }

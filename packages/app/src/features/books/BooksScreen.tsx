@@ -6,10 +6,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '#i18n';
-import { router, useUser } from '#state';
+import { router } from '#state';
 import { FloatingAction, MenuButton, QueryView, Screen, Segmented, space } from '#ui';
 import { EntryList } from './entries/EntryList';
 import { useBooks, useBooksQuery } from './hooks';
+import { BookNotices, BookSwitch, useBookTitle } from './members/BookNotices';
+import { useCurrentBook } from './members/choice';
+import { InChosenBook } from './members/ShutOut';
 import { PartyList } from './parties/PartyList';
 import { SaudaList } from './saudas/SaudaList';
 import { SyncNotices, useSyncNow, useSyncStatus } from './shared/SyncStatus';
@@ -23,11 +26,12 @@ function Opening(): ReactElement {
   return <QueryView query={useBooksQuery(['opening'], async () => true)}>{() => null}</QueryView>;
 }
 
-export default function BooksScreen({ params, setParams }: ScreenProps<'Books'>): ReactElement {
+function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
   const t = useT();
-  const { edition } = useBooks();
+  const { edition, role } = useBooks();
+  const mayWrite = role !== 'reader';
   const syncNow = useSyncNow();
-  const usualView = useUser().roleType === 'broker' ? 'saudas' : 'parties';
+  const usualView = useCurrentBook().ownerRoleType === 'broker' ? 'saudas' : 'parties';
   const view = VIEWS.find((name) => name === params.view) ?? usualView;
   const [range, setRange] = useState<DayRange>({});
 
@@ -44,17 +48,20 @@ export default function BooksScreen({ params, setParams }: ScreenProps<'Books'>)
 
   return (
     <Screen
+      title={useBookTitle()}
       subtitle={useSyncStatus()}
       scroll={view === 'summary'}
       actions={
         <>
+          <BookSwitch />
           <ExportButton range={view === 'entries' || view === 'saudas' ? range : {}} />
           <MenuButton
             items={[
-              { icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') },
-              { icon: 'upload', label: t('books.import.title'), onPress: () => router.open('PartyImport') },
+              mayWrite && { icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') },
+              mayWrite && { icon: 'upload', label: t('books.import.title'), onPress: () => router.open('PartyImport') },
               { icon: 'clock', label: t('books.overdue.title'), onPress: () => router.open('Overdue') },
               { icon: 'percent', label: t('books.brokerage.title'), onPress: () => router.open('Brokerage') },
+              { icon: 'users', label: t('members.title'), onPress: () => router.open('BookMembers') },
               { icon: 'refresh-cw', label: t('books.sync.now'), onPress: syncNow },
             ]}
           />
@@ -72,6 +79,7 @@ export default function BooksScreen({ params, setParams }: ScreenProps<'Books'>)
         </View>
       }
       floating={
+        mayWrite &&
         view !== 'summary' && (
           <FloatingAction
             label={t(view === 'saudas' ? 'books.saudas.add' : 'books.entries.add')}
@@ -80,8 +88,17 @@ export default function BooksScreen({ params, setParams }: ScreenProps<'Books'>)
         )
       }
     >
+      <BookNotices />
       <SyncNotices />
       {edition === 0 ? <Opening /> : views[view]}
     </Screen>
+  );
+}
+
+export default function BooksScreen(props: ScreenProps<'Books'>): ReactElement {
+  return (
+    <InChosenBook>
+      <Book {...props} />
+    </InChosenBook>
   );
 }

@@ -4,9 +4,12 @@ import { useLiveEvent, useOnConnect } from '#api';
 import { useCommodities } from '#features/catalogue';
 import { translate } from '#i18n';
 import { onForegroundChange } from '#platform/foreground';
+import { refreshBookList, useBookList } from '#queries/bookMembers';
 import { useIsOnline, useTabBadge } from '#state';
 import { toast } from '#ui';
 import { useBooks, useOpenBooks, useWaiting } from './hooks';
+import { rememberBooks } from './members/choice';
+import { openHeldBooks, syncAfterChange, syncOpenBooks } from './session';
 
 /** Syncs at every hint that it may work or be needed, whichever screen is showing. */
 export default function BooksSync(): null {
@@ -14,12 +17,14 @@ export default function BooksSync(): null {
   const { queue, role } = useBooks();
   const isOnline = useIsOnline();
 
-  useEffect(() => void syncing.soon(), [syncing, isOnline]);
-  useEffect(() => onForegroundChange((inForeground) => inForeground && syncing.soon()), [syncing]);
-  useOnConnect(syncing.soon);
-  useLiveEvent('books.changed', ({ changeId }) => {
-    if (!queue.some(({ change }) => change.id === changeId)) void syncing.soon();
-  });
+  const { data: listed } = useBookList();
+
+  useEffect(() => listed && rememberBooks(listed), [listed]);
+  useEffect(() => void openHeldBooks().then(syncOpenBooks), [syncing, isOnline, listed]);
+  useEffect(() => onForegroundChange((inForeground) => inForeground && syncOpenBooks()), []);
+  useOnConnect(syncOpenBooks);
+  useLiveEvent('books.changed', syncAfterChange);
+  useLiveEvent('books.listChanged', refreshBookList);
   // A sauda written offline needs the list of commodities to be on the device already.
   useCommodities();
 

@@ -6,7 +6,9 @@ import type { Pages } from './store/pages';
 import type { FormStart, QueuedChange } from './store/queue';
 
 import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useStore } from '@nanostores/react';
 import { NavigationContext } from '@react-navigation/native';
+import { sum } from 'es-toolkit';
 
 import { waitingKind } from '@tarazu/domain/books';
 import { Refusal } from '@tarazu/domain/messages';
@@ -16,11 +18,12 @@ import { newId } from '#platform/ids';
 import { useEditionQuery } from '#queries/books';
 import { useUser } from '#state';
 import { toast } from '#ui';
-import { booksOf } from './session';
+import { useBookId } from './members/choice';
+import { $unsentCounts, booksOf } from './session';
 import { findRecord, residentsOf } from './store/reading';
 
 export function useOpenBooks(): OpenBooks {
-  return booksOf(useUser().id);
+  return booksOf({ userId: useUser().id, bookId: useBookId() });
 }
 
 /** A screen under another is not drawn again for each change. It catches up when it is back on top. */
@@ -41,16 +44,15 @@ export function useBooks(): BooksState {
   return useSyncExternalStore(subscribe, $state.get);
 }
 
-/** Changes that the server does not have, refused ones included. */
+/** Changes to any book that the server does not have, refused ones included. */
 export function useUnsentCount(): number {
-  const { queue, unreadable } = useBooks();
-  return queue.length + unreadable;
+  return sum(Object.values(useStore($unsentCounts)));
 }
 
 /** Reads from the device, and again whenever the books change. */
 export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Promise<Data>): Query<Data> {
   const { books } = useOpenBooks();
-  return useEditionQuery(useBooks().edition, [books.holding.bookId, ...key], () => books.glance(query));
+  return useEditionQuery(books.holding.bookId, useBooks().edition, key, () => books.glance(query));
 }
 
 /**

@@ -16,6 +16,8 @@ declare module '#state/router' {
     Brokerage: undefined;
     BrokerageStatement: { partyId: string };
     BooksAttention: undefined;
+    BookList: undefined;
+    BookMembers: undefined;
   }
 }
 
@@ -53,6 +55,8 @@ export const books: Feature = {
       title: 'books.brokerage.statement',
       load: () => import('./brokerage/StatementScreen'),
     },
+    BookList: { path: 'books/all', title: 'members.books.title', load: () => import('./members/BookListScreen') },
+    BookMembers: { path: 'books/members', title: 'members.title', load: () => import('./members/MembersScreen') },
     BooksAttention: {
       path: 'books/attention',
       title: 'attention.title',

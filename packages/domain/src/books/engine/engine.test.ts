@@ -15,8 +15,8 @@ import {
   partyKind,
   restoring,
   saudaKind,
+  serialsAfter,
   SERVER_SERIES,
-  serverSerialsAfter,
   undoPartyImport,
   voiding,
   waitingKind,
@@ -199,5 +199,9 @@ test('papers are numbered by financial year, in a series for each device', () =>
   expect(papersIn(makeshiftSeries())[0]).toMatch(/^[A-Z]{4}1\/26-27$/);
 
   const givenBack = ['A7/26-27', 'AA9/26-27', '12/26-27'].map((paper) => ({ kind: 'sauda', paper }));
-  expect(papersIn(SERVER_SERIES, serverSerialsAfter({}, givenBack))).toEqual(['A8/26-27', 'A1/27-28', 'A9/26-27']);
+  expect(papersIn(SERVER_SERIES, serialsAfter(givenBack, SERVER_SERIES, {}))).toEqual([
+    'A8/26-27',
+    'A1/27-28',
+    'A9/26-27',
+  ]);
 });

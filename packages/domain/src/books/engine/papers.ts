@@ -20,6 +20,8 @@ function lettersOf(index: number): string {
   return index < LETTERS ? last : lettersOf(Math.floor(index / LETTERS) - 1) + last;
 }
 
+const prefixOf = (series: number): string => ['A', ''][series] ?? lettersOf(series - 1);
+
 /** Four letters, for a device that must number a paper before the server has given it a series. */
 export function makeshiftSeries(): number {
   return 2 * LETTERS ** 3 + Math.floor(Math.random() * 24 * LETTERS ** 3);
@@ -38,23 +40,23 @@ export function numberPapers(
   today: Day,
 ): { change: BookChange; serials: Serials } {
   const serials = { ...used };
-  const letters = ['A', ''][series] ?? lettersOf(series - 1);
   const steps = change.steps.map((step) => {
     if (step.action !== 'add' || step.paper || step.number || !kindNamed(step.kind)?.numbered) return step;
     const year = yearLabel('date' in step.fields && typeof step.fields.date === 'string' ? step.fields.date : today);
     const key = `${step.kind}/${year}`;
     serials[key] = (serials[key] ?? 0) + 1;
-    return { ...step, paper: `${letters}${serials[key]}/${year}` };
+    return { ...step, paper: `${prefixOf(series)}${serials[key]}/${year}` };
   });
   return { change: { ...change, steps }, serials };
 }
 
-/** A restored server must not use again the numbers of the papers that devices give back to it. */
-export function serverSerialsAfter(used: Serials, records: Head[]): Serials {
+/** After a restore, papers come back that the series' own counter has forgotten. */
+export function serialsAfter(records: Head[], series: number, used: Serials): Serials {
   const serials = { ...used };
   for (const { kind, paper } of records) {
-    const [, serial, year] = /^A(\d{1,9})\/(\d\d-\d\d)$/.exec(paper ?? '') ?? [];
-    if (serial) serials[`${kind}/${year}`] = Math.max(serials[`${kind}/${year}`] ?? 0, Number(serial));
+    const [, prefix, serial, year] = /^([A-Z]*)(\d{1,9})\/(\d\d-\d\d)$/.exec(paper ?? '') ?? [];
+    if (prefix === prefixOf(series))
+      serials[`${kind}/${year}`] = Math.max(serials[`${kind}/${year}`] ?? 0, Number(serial));
   }
   return serials;
 }

@@ -1,13 +1,17 @@
 import { createRouter } from '#platform/http';
 import { entryRoutes } from './entryRoutes';
 import { ledgerRoutes } from './ledgerRoutes';
+import { memberRoutes } from './members/routes';
 import { partyRoutes } from './partyRoutes';
 import { saudaRoutes } from './saudaRoutes';
 
 export { moveSaudasToCommodity } from './commodities';
+export { deliverBookInvitationJob, pruneBookInvitationsJob } from './members/invitations';
+export { eraseBookMembershipsOf, exportBookMembershipsOf, warnBookMembersOfDeletion } from './members/personalData';
 export { eraseBooksOf, exportBooksOf, thinOutBooksOf } from './personalData';
 
 export const booksRoutes = createRouter()
+  .route('/', memberRoutes)
   .route('/', ledgerRoutes)
   .route('/', partyRoutes)
   .route('/', entryRoutes)

@@ -4,6 +4,8 @@ import {
   bookChangesSchema,
   bookChoiceSchema,
   bookQuerySchema,
+  copyQuerySchema,
+  copyStandingSchema,
   earlierVersionSchema,
   MAX_SYNC_BYTES,
   readAccount,
@@ -19,7 +21,7 @@ import { openBook } from './access';
 import { readBalances } from './postings';
 import { listHistory } from './queries';
 import { readerOf } from './shelf';
-import { recordsAfter, syncBook } from './sync';
+import { recordsAfter, standingOfCopy, syncBook } from './sync';
 
 const trialBalanceSchema = pageOf(trialBalanceRowSchema);
 
@@ -33,6 +35,14 @@ export const ledgerRoutes = createRouter()
       responses: jsonReply(syncReplySchema),
     }),
     async (c) => c.json(await syncBook(await openBook(c), c.req.valid('json'), languageOf(c)), 200),
+  )
+  .openapi(
+    route('post', '/book-copies/check', allow('public'), {
+      summary: 'Whether a device whose session has ended may erase its copy of a book',
+      request: { body: jsonBody(copyQuerySchema) },
+      responses: jsonReply(copyStandingSchema),
+    }),
+    async (c) => c.json({ standing: await standingOfCopy(c.var.platform, c.req.valid('json')) }, 200),
   )
   .openapi(
     route('get', '/ledger/changes', allow('signed_in'), {

@@ -1,14 +1,16 @@
-import type { SyncReply, SyncRequest } from '@tarazu/domain/books';
+import type { CopyQuery, CopyStanding, SyncReply, SyncRequest } from '@tarazu/domain/books';
 import type { Language } from '@tarazu/domain/format';
+import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 import type { BookRow } from '#schema/books';
 import type { OpenBook } from './access';
 
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, inArray } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
 import { readCursor, writeCursor } from '#platform/http';
+import { users } from '#schema/accounts';
 import { bookChanges, bookRecords, books } from '#schema/books';
 import { lockBook, makeChanges } from './writing';
 
@@ -28,7 +30,7 @@ async function standingOf(db: Database, bookId: string): Promise<Standing> {
 
 /** The revision that a cursor has reached, unless it comes from a state of the book that a restore has undone. */
 async function revisionAt(
-  { platform, bookId }: OpenBook,
+  { platform, bookId }: Pick<OpenBook, 'platform' | 'bookId'>,
   book: Standing,
   cursor: string | undefined,
 ): Promise<number | undefined> {
@@ -64,6 +66,21 @@ export async function recordsAfter(open: OpenBook, cursor: string | undefined): 
     .where(and(eq(bookRecords.bookId, bookId), between(bookRecords.revision, after + 1, upTo)));
   const hasMore = (await standingOf(db, bookId)).revision > upTo;
   return { records: rows.map(({ record }) => record), hasMore, ...position };
+}
+
+/** Only the stamp in a cursor, which nobody can guess, is compared. So the answer tells a stranger nothing of the book. */
+export async function standingOfCopy(platform: Platform, { userId, bookId, cursor }: CopyQuery): Promise<CopyStanding> {
+  const [, changeId, stamp] = readCursor(cursor, syncKey) ?? [0, null, null];
+  const found = await platform.db
+    .select()
+    .from(users)
+    .where(inArray(users.id, [userId, bookId]));
+  const [user, founder] = [userId, bookId].map((wanted) => found.find(({ id }) => id === wanted));
+  if (!user) return 'orphaned';
+  if (user.deletedAt) return 'erased';
+  const book = await standingOf(platform.db, bookId);
+  if (founder?.deletedAt && book.revision === 0) return 'gone';
+  return (await revisionAt({ platform, bookId }, book, writeCursor([0, changeId, stamp]))) === 0 ? 'held' : 'lost';
 }
 
 /** Gives out the next series of paper numbers, or notes one that a restore has made the server forget. */

@@ -16,8 +16,8 @@ import {
   idsIn,
   numberPapers,
   partyNameKey,
+  serialsAfter,
   SERVER_SERIES,
-  serverSerialsAfter,
   waitingId,
   waitingKind,
 } from '@tarazu/domain/books';
@@ -29,6 +29,7 @@ import { userChannel } from '#platform/events';
 import { bookChanges, bookHistory, bookRecords, books } from '#schema/books';
 import { commodities } from '#schema/catalogue';
 import { trades } from '#schema/trades';
+import { findAccess, listMemberIds } from './access';
 import { postSomeRecords } from './postings';
 import { readerOf, shelfOf } from './shelf';
 
@@ -37,7 +38,10 @@ const ROWS_PER_STATEMENT = 2000;
 const selectLocked = (tx: Transaction, bookId: string): Promise<BookRow[]> =>
   tx.select().from(books).where(eq(books.id, bookId)).for('no key update');
 
-export async function lockBook(tx: Transaction, { bookId, userId }: OpenBook): Promise<BookRow> {
+export async function lockBook(
+  tx: Transaction,
+  { bookId, userId }: Pick<OpenBook, 'bookId' | 'userId'>,
+): Promise<BookRow> {
   const [row] = await selectLocked(tx, bookId);
   if (row) return row;
   if (bookId !== userId) throw new Refusal('missing', 'book_unknown');
@@ -105,17 +109,23 @@ async function saveOutcome(
 
   const logged = changeIds.map((id) => ({ bookId, id, stamp }));
   await tx.execute(insertAll(bookChanges, ['bookId', 'id', 'stamp'], logged));
-  const serials = serverSerialsAfter(row.serials, records);
+  const serials = serialsAfter(records, SERVER_SERIES, row.serials);
   await tx
     .update(books)
     .set({ revision, lastNumbers, serials, lastChangeId: changeId, lastChangeStamp: stamp })
     .where(eq(books.id, bookId));
-  tx.publish([userChannel(row.ownerId)], { type: 'books.changed', bookId, changeId });
+  tx.publish([row.ownerId, ...(await listMemberIds(tx, bookId))].map(userChannel), {
+    type: 'books.changed',
+    bookId,
+    changeId,
+  });
 }
 
 /** Makes, in order, those of the changes that have not been made before. Returns the refusals by change. */
 export async function makeChanges(tx: Transaction, book: OpenBook, sent: BookChange[]): Promise<Map<string, Refusal>> {
   const row = await lockBook(tx, book);
+  // The user may have been removed, or given another role, while this waited for the lock.
+  const role = row.ownerId === book.userId ? 'owner' : (await findAccess(tx, book.userId, row.id)).role;
   const now = book.platform.now();
   const sentIds = sent.map(({ id }) => id);
   const made = await tx
@@ -132,7 +142,7 @@ export async function makeChanges(tx: Transaction, book: OpenBook, sent: BookCha
   await shelf.preload([...idsIn(changes), ...[...sentIds, ...changes.flatMap(changesBehind)].map(waitingId)]);
   const lastNumber = async (kind: string): Promise<number> => row.lastNumbers[kind] ?? 0;
   const draft = new BookDraft({ ...shelf, lastNumber }, outsideOf(tx, [book.userId, row.ownerId]));
-  const refusals = await applyChanges(draft, changes, { id: book.userId, role: book.role });
+  const refusals = await applyChanges(draft, changes, { id: book.userId, role });
 
   await saveOutcome(
     tx,

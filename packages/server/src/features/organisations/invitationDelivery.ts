@@ -16,21 +16,27 @@ import { invitedAlert } from './alertKinds';
 /** Each is a job of its own, so that retrying a failed mail does not repeat the alert. */
 export const INVITATION_CHANNELS = ['alert', 'message'] as const;
 
+type TextKey = Parameters<ReturnType<typeof translator>>[0];
+
 // The reader's language is unknown, so messages carry several. They hold nothing that a user typed:
 // anyone can found an organisation, and its name must not become a way to send text in the operator's name.
-function wordings(part: 'subject' | 'mail' | 'sms', languages: Language[] = LANGUAGES): string[] {
-  return languages.map(translator).map((t) => t(`organisations.invitationMessage.${part}`, { days: INVITATION_DAYS }));
+function wordings(key: TextKey, languages: Language[] = LANGUAGES): string[] {
+  return languages.map(translator).map((t) => t(key, { days: INVITATION_DAYS }));
 }
 
 // Fixed by the DLT template that operators have registered, so a new language does not join it.
 const SMS_LANGUAGES: Language[] = ['hi', 'en'];
 
-async function sendMessage({ mail, sms, settings }: Platform, to: string): Promise<void> {
+export async function sendInvitation(
+  { mail, sms, settings }: Platform,
+  to: string,
+  mailText: TextKey = 'organisations.invitationMessage.mail',
+): Promise<void> {
   if (!isPhoneNumber(to)) {
-    const text = [...wordings('mail'), settings.PUBLIC_URL].join('\n\n');
-    return mail?.send({ to, subject: wordings('subject').join(' · '), text });
+    const text = [...wordings(mailText), settings.PUBLIC_URL].join('\n\n');
+    return mail?.send({ to, subject: wordings('organisations.invitationMessage.subject').join(' · '), text });
   }
-  const text = `${wordings('sms', SMS_LANGUAGES).join(' ')}: ${settings.PUBLIC_URL}`;
+  const text = `${wordings('organisations.invitationMessage.sms', SMS_LANGUAGES).join(' ')}: ${settings.PUBLIC_URL}`;
   const templateId = settings.SMS_DLT_TEMPLATE_ID_INVITATION;
   const carriersWouldDropIt = settings.SMS_DLT_ENTITY_ID && !templateId;
   if (!carriersWouldDropIt) await sms?.send({ to, text, templateId });
@@ -47,7 +53,7 @@ export const deliverInvitationJob: Job<{ invitationId: string; channel: (typeof 
   name: 'deliver-invitation',
   async run(platform, { invitationId, channel }) {
     const [invitation] = await platform.db.select().from(invitations).where(eq(invitations.id, invitationId));
-    const deliver = channel === 'alert' ? raiseAlert : sendMessage;
+    const deliver = channel === 'alert' ? raiseAlert : sendInvitation;
     if (invitation) await deliver(platform, invitation.contact);
   },
 };

@@ -19,8 +19,14 @@ import { deliverInvitationJob, INVITATION_CHANNELS } from './invitationDelivery'
 import { admitMember } from './members';
 import { activeAdminIds, lockRoster, orgIdOf } from './roster';
 
-const PER_ADMIN: RateLimit = { name: 'invitations', times: 100, perMinutes: 24 * 60 };
-const PER_ADMIN_AND_CONTACT: RateLimit = { name: 'invitations-contact', times: 3, perMinutes: 24 * 60 };
+const PER_SENDER: RateLimit = { name: 'invitations', times: 100, perMinutes: 24 * 60 };
+const PER_SENDER_AND_CONTACT: RateLimit = { name: 'invitations-contact', times: 3, perMinutes: 24 * 60 };
+
+/** Invitations of every sort share these limits. */
+export async function spendInvitation({ limits }: Platform, senderId: string, contact: string): Promise<void> {
+  await limits.spend(PER_SENDER_AND_CONTACT, `${senderId} ${contact}`);
+  await limits.spend(PER_SENDER, senderId);
+}
 
 function toSentInvitation({ id, contact, expiresAt }: typeof invitations.$inferSelect): SentInvitation {
   return { id, contact, expiresAt: expiresAt.toISOString() };
@@ -46,8 +52,7 @@ export async function listSentInvitations(db: Database, orgId: string, now: Date
 
 /** Never looks at whether the contact has an account, so neither the answer nor its timing can show it. */
 export async function invite(platform: Platform, admin: Caller, contact: string): Promise<SentInvitation> {
-  await platform.limits.spend(PER_ADMIN_AND_CONTACT, `${admin.id} ${contact}`);
-  await platform.limits.spend(PER_ADMIN, admin.id);
+  await spendInvitation(platform, admin.id, contact);
   const orgId = orgIdOf(admin);
 
   return platform.transaction(async (tx) => {

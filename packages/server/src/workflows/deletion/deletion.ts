@@ -6,6 +6,7 @@ import type { RateLimit } from '#platform/limits';
 import type { DeletionStep } from './list';
 
 import { getUser, lockUser, recordStaffAction, refuseIfLastAdmin } from '#features/accounts';
+import { warnBookMembersOfDeletion } from '#features/books';
 import { closeDeletionRequest, openDeletionRequest, withdrawDeletionRequest } from '#features/moderation';
 import { leaveDealsToOrganisation, refuseIfLastOrgAdmin } from '#features/organisations';
 import { closeLiveDealsOf } from '#features/trades';
@@ -32,6 +33,7 @@ export async function hideUser(platform: Platform, tx: Transaction, userId: stri
   await leaveDealsToOrganisation(platform, tx, user);
   const request = await openDeletionRequest(platform, tx, user);
   await closeLiveDealsOf({ platform, tx, actorId: userId }, userId);
+  if (!user.hiddenAt) await warnBookMembersOfDeletion(platform, tx, userId);
   return request;
 }
 

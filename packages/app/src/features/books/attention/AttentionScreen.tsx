@@ -6,9 +6,10 @@ import type { Review } from './review';
 import { View } from 'react-native';
 
 import { joinFacts, useT, useWords } from '#i18n';
-import { router } from '#state';
+import { router, useUser } from '#state';
 import { Button, Card, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '#ui';
 import { useBooks, useBooksQuery, useOpenBooks, useRecord, useWaiting } from '../hooks';
+import { useAuthorName } from '../members/choice';
 import { differingFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
 import { reviewChange } from './review';
@@ -29,6 +30,9 @@ function RefusedChange({ item, title, facts: mine, conflict, form }: Review & { 
     run: () => books.discard(item),
   });
 
+  const otherAuthor = useAuthorName()(conflict?.authorId);
+  const isOwn = useUser().id === conflict?.authorId;
+  const sides = { mine: t('attention.mine'), theirs: (!isOwn && otherAuthor) || t('attention.theirs') };
   const differences = conflict ? differingFacts(mine, conflict.theirs) : [];
   const shared = mine.filter(([label]) => !differences.some(([differing]) => differing === label));
   const correct = form && (
@@ -50,9 +54,9 @@ function RefusedChange({ item, title, facts: mine, conflict, form }: Review & { 
             {differences.length === 0 && <Text>{t('attention.same')}</Text>}
             <Row align="stretch" gap="md">
               {(['mine', 'theirs'] as const).map((whose, side) => (
-                <Stack key={whose} grow gap="sm" role="group" aria-label={t(`attention.${whose}`)}>
+                <Stack key={whose} grow gap="sm" role="group" aria-label={sides[whose]}>
                   <Text variant="label" bold>
-                    {t(`attention.${whose}`)}
+                    {sides[whose]}
                   </Text>
                   <Stack gap="xs" style={{ flexGrow: 1 }}>
                     {differences.map(([label, ...values]) => (

@@ -7,6 +7,7 @@ import { isMessageCode, messageText } from '@tarazu/domain/messages';
 import { useWords } from '#i18n';
 import { Button, Card, Row, Stack, Text, useAction } from '#ui';
 import { useBooks, useRecord } from '../hooks';
+import { useAuthorName } from '../members/choice';
 import { FactRows } from '../shared/Lines';
 import { describeChange } from './review';
 
@@ -17,6 +18,7 @@ export function WaitingChange({ waiting }: { waiting: Waiting }): ReactElement {
   const { overview, role } = useBooks();
   const record = useRecord();
   const { id, change, reason } = waiting;
+  const author = useAuthorName()(waiting.authorId);
   const { title, facts } = describeChange(words, overview, change);
   const approve = useAction({ run: () => record({ action: 'decide', id, approved: true }) });
   const decline = useAction({
@@ -38,7 +40,7 @@ export function WaitingChange({ waiting }: { waiting: Waiting }): ReactElement {
             {isMessageCode(reason) ? messageText(reason, language) : t('attention.waits')}
           </Text>
         </View>
-        <FactRows bare facts={facts} />
+        <FactRows bare facts={author ? [...facts, [t('members.writtenBy'), author]] : facts} />
         {role === 'owner' ? (
           <Row align="stretch">
             <Button grow compact variant="secondary" label={t('attention.decline')} onPress={decline.mutate} />

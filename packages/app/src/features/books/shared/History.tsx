@@ -5,18 +5,19 @@ import type { Fact } from './facts';
 
 import { compact } from 'es-toolkit';
 
-import { useWords } from '#i18n';
+import { joinFacts, useT, useWords } from '#i18n';
 import { useEarlierVersions } from '#queries/books';
-import { ListRow, PagedView, Section, SkeletonRows } from '#ui';
+import { KeyValueRow, ListRow, PagedView, Section, SkeletonRows } from '#ui';
 import { useBooks, useOpenBooks } from '../hooks';
+import { useAuthorName } from '../members/choice';
 import { viewOfKind } from '../views';
 import { differingFacts } from './facts';
 
-/** What a record said before each change. Nothing shows for one that was never changed. */
-export function History({ record }: { record: Shown<BookRecord> }): ReactElement | null {
+function EarlierVersions({ record }: { record: Shown<BookRecord> }): ReactElement | null {
   const words = useWords();
   const { t, format } = words;
   const { overview } = useBooks();
+  const nameOf = useAuthorName();
   const query = useEarlierVersions(useOpenBooks().books.holding.bookId, record);
   const view = viewOfKind(record.kind);
   if (!query.isEnabled || !view) return null;
@@ -35,6 +36,9 @@ export function History({ record }: { record: Shown<BookRecord> }): ReactElement
     return compact(lines).join('\n') || t('books.entries.unchanged');
   }
 
+  const first = query.data?.at(-1)?.record;
+  const firstAuthor = first && !first.revised && nameOf(first.authorId);
+
   if (query.isPaused && !query.data)
     return <Section title={t('books.entries.history')} hint={t('books.entries.historyOffline')} />;
   return (
@@ -48,11 +52,27 @@ export function History({ record }: { record: Shown<BookRecord> }): ReactElement
               <ListRow
                 key={earlier.record.version}
                 title={describe(earlier.record, versions[index - 1]?.record ?? record)}
-                subtitle={format.moment(earlier.replacedAt)}
+                subtitle={joinFacts(
+                  format.moment(earlier.replacedAt),
+                  nameOf((versions[index - 1]?.record ?? record).authorId),
+                )}
               />
             ))
         }
       </PagedView>
+      {!!firstAuthor && <KeyValueRow label={t('members.writtenBy')} value={firstAuthor} />}
     </Section>
+  );
+}
+
+/** Who wrote a record, in a book that is shared, and what it said before each change. */
+export function History({ record }: { record: Shown<BookRecord> }): ReactElement {
+  const t = useT();
+  const author = useAuthorName()(record.authorId);
+  return (
+    <>
+      {!!author && <KeyValueRow label={t(record.revised ? 'members.changedBy' : 'members.writtenBy')} value={author} />}
+      <EarlierVersions record={record} />
+    </>
   );
 }

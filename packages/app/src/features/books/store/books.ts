@@ -3,12 +3,22 @@ import type { Refusal } from '@tarazu/domain/messages';
 import type { BulkStorage } from '#platform/storage';
 import type { Holding, Writes } from './disk';
 import type { Overview, Pages } from './pages';
-import type { QueuedChange, SyncWithServer, Unsent } from './queue';
+import type { BooksServer, QueuedChange, Unsent } from './queue';
 
-import { difference, isEqual } from 'es-toolkit';
+import { difference, isEqual, pick, uniqBy } from 'es-toolkit';
 import { atom } from 'nanostores';
 
-import { applyChanges, BookDraft, numberPapers, waitingId, waitingKind } from '@tarazu/domain/books';
+import {
+  applyChanges,
+  BookDraft,
+  idsIn,
+  numberPapers,
+  serialsAfter,
+  waitingId,
+  waitingKind,
+  withIdReplaced,
+} from '@tarazu/domain/books';
+import { ZERO_PAISE } from '@tarazu/domain/money';
 import { today } from '#state';
 import { Disk } from './disk';
 import { fileRecords } from './filing';
@@ -31,6 +41,7 @@ export interface BooksState extends Unsent {
   /** With every unsent change already counted. */
   overview: Overview;
   role: BookRole;
+  shutOut?: boolean;
   asOf?: number;
 }
 
@@ -46,7 +57,7 @@ export class Books {
   constructor(
     readonly holding: Holding,
     storage: BulkStorage,
-    private readonly server: SyncWithServer,
+    private readonly server: BooksServer,
   ) {
     this.disk = new Disk(storage, holding);
     this.shown = new Draft(this.disk);
@@ -113,6 +124,27 @@ export class Books {
     return this.upToDate(() => this.rewrite(this.queue, { copy: new Map() }));
   }
 
+  /** The unsent changes too. */
+  erase(): Promise<void> {
+    return this.upToDate(() => this.rewrite([], { copy: new Map() }));
+  }
+
+  /** Takes over what an account that a restore has lost held on this device, to be sent as this user's. */
+  async inherit(lost: Books): Promise<void> {
+    const held = await lost.read(() => readAll(lost.disk));
+    const { userId, bookId } = this.holding;
+    const asOwn = <Value extends object>(value: Value): Value => withIdReplaced(value, lost.holding.userId, userId);
+    await this.upToDate(async () => {
+      // Another firm's records are for its owner's devices to give back.
+      const records = bookId === userId || lost.$state.get().role === 'owner' ? held.map(asOwn) : [];
+      const unsent = [...lost.queue, ...this.queue].map(({ change }) => asOwn(change));
+      const changes = uniqBy([...lostChanges(records, await readAll(this.disk)), ...unsent], ({ id }) => id);
+      await this.rewrite(inOrder(changes), {
+        device: lost.disk.device.series ? pick(lost.disk.device, ['series', 'serials']) : undefined,
+      });
+    });
+  }
+
   private get queue(): QueuedChange[] {
     return this.$state.get().queue;
   }
@@ -126,6 +158,7 @@ export class Books {
 
   private async authorIn(pages: Pages): Promise<Author> {
     const { userId, bookId } = this.holding;
+    if (this.disk.device.shutOut) return { id: userId, role: 'reader' };
     return { id: userId, role: (await pages.read(PROGRESS)).role ?? (bookId === userId ? 'owner' : 'munim') };
   }
 
@@ -165,24 +198,65 @@ export class Books {
       shown.read(PROGRESS),
       this.authorIn(shown),
     ]);
-    this.$state.set({ ...this.$state.get(), ...unsent, edition, overview, asOf, role });
+    this.$state.set({
+      ...this.$state.get(),
+      ...unsent,
+      edition,
+      overview,
+      asOf,
+      role,
+      shutOut: this.disk.device.shutOut,
+    });
   }
 
   /** Sends one batch. Returns whether either side has more. What arrived before a failure is kept. */
   private async exchange(): Promise<boolean> {
     const { cursor } = await this.read((pages) => pages.read(PROGRESS));
-    const sent = nextBatch(this.queue);
-    let last = await this.server({ cursor, changes: sent, series: this.disk.device.series ?? null });
-    const replies: [SyncReply, ...SyncReply[]] = [last];
+    const { shutOut: wasShutOut = false } = this.disk.device;
+    const sent = wasShutOut ? [] : nextBatch(this.queue);
+    const first = await this.server.sync({ cursor, changes: sent, series: this.disk.device.series ?? null });
+    if (!first) return this.shutOut(cursor).then(() => false);
+
+    const replies: [SyncReply, ...SyncReply[]] = [first];
+    let last = first;
     try {
-      while (last.hasMore && (replies.length < REPLIES_PER_WRITE || isRestored(replies))) {
-        last = await this.server({ cursor: last.cursor, changes: [] });
-        replies.push(last);
+      while (!wasShutOut && last.hasMore && (replies.length < REPLIES_PER_WRITE || isRestored(replies))) {
+        const next = await this.server.sync({ cursor: last.cursor, changes: [] });
+        if (!next) break;
+        replies.push((last = next));
       }
     } finally {
       await this.upToDate(() => this.keep(cursor, sent, replies));
     }
-    return last.hasMore || waitingToBeSent(this.queue).length > 0;
+    return wasShutOut || last.hasMore || waitingToBeSent(this.queue).length > 0;
+  }
+
+  /** Erases the copy, but for the names of the parties in the unsent changes, so that those can be saved as a file. */
+  private async shutOut(cursor: string | undefined): Promise<void> {
+    if (this.disk.device.shutOut) return;
+    // Nobody can remove an owner. If their book is gone, a restore has taken it, and this may be its only copy.
+    const isLost =
+      !!cursor && this.$state.get().role === 'owner' && (await this.server.standingOfCopy(cursor)) !== 'held';
+    await this.upToDate(async () => {
+      const changes = [
+        ...(isLost ? lostChanges(await readAll(this.disk), []) : []),
+        ...this.queue.map(({ change }) => change),
+      ];
+      const named = Object.values(pick(this.$state.get().overview.parties, idsIn(changes)));
+      const draft = new Draft();
+      await fileRecords(
+        draft,
+        named.map((party) => ({
+          ...pick(party, ['kind', 'id', 'version', 'number', 'name']),
+          voided: true,
+          openingBalance: ZERO_PAISE,
+        })),
+      );
+      await this.rewrite(inOrder(changes), {
+        copy: named.length > 0 ? draft.written : new Map(),
+        device: { shutOut: true },
+      });
+    });
   }
 
   private async keep(
@@ -194,14 +268,20 @@ export class Books {
     // The user signed out meanwhile, here or in another tab.
     if (this.closed || held.cursor !== askedAfter) return;
 
-    const [{ refusals, series }] = replies;
+    // The user is back in the book. The next exchange starts it afresh.
+    if (this.disk.device.shutOut) return this.rewrite(this.queue, { copy: new Map(), device: { shutOut: false } });
+
+    const [{ refusals, series: given }] = replies;
     const { cursor, hasMore, role } = replies.at(-1) ?? replies[0];
-    const device = series && series !== this.disk.device.series ? { series } : undefined;
     const progress = { cursor, role, asOf: hasMore ? held.asOf : Date.now() };
     const records = replies.reduce<SyncReply['records']>(
       (all, reply) => (reply.restarted ? [] : all).concat(reply.records),
       [],
     );
+    const series = this.disk.device.series ?? given;
+    const numbering = series && { series, serials: serialsAfter(records, series, this.disk.device.serials) };
+    const device =
+      numbering && !isEqual(numbering, pick(this.disk.device, ['series', 'serials'])) ? numbering : undefined;
     // Only the whole of a restored book shows what it lacks. Until then the copy stays as it is.
     if (isRestored(replies) && hasMore) return;
 

@@ -3,7 +3,7 @@ import type { BulkStorage } from '#platform/storage';
 import type { Page, Pages } from './pages';
 import type { QueuedChange, Unsent } from './queue';
 
-import { attempt, attemptAsync, chunk, sortBy } from 'es-toolkit';
+import { attempt, attemptAsync, chunk, sortBy, uniq } from 'es-toolkit';
 
 import { isKnownChange, makeshiftSeries, RULEBOOK } from '@tarazu/domain/books';
 import { fileRecords } from './filing';
@@ -29,6 +29,8 @@ export interface Device {
   series?: number;
   makeshiftSeries: number;
   serials: Serials;
+  /** The server has said that the book is not open to this user. */
+  shutOut?: boolean;
 }
 
 export interface Writes {
@@ -46,7 +48,18 @@ interface Batch {
 }
 
 /** This never changes, or unsent changes would be left behind. */
-export const KEY_PREFIX = 'books:v1:';
+const KEY_PREFIX = 'books:v1:';
+
+/** Every book of which the device has a copy or an unsent change. */
+export async function listHoldings(storage: BulkStorage): Promise<Holding[]> {
+  const folders = (await storage.keys(KEY_PREFIX)).flatMap(
+    (key) => /^books:v1:(.+?):(?:copy|queue|batch)/.exec(key)?.[1] ?? [],
+  );
+  return uniq(folders).map((folder) => {
+    const [userId = '', bookId = userId] = folder.split(':');
+    return { userId, bookId };
+  });
+}
 
 function readQueued(text: string | null): QueuedChange | undefined {
   const [, item] = attempt(() => {

@@ -1,4 +1,4 @@
-import type { BookChange, Kind, Step, Stored, SyncReply, SyncRequest } from '@tarazu/domain/books';
+import type { BookChange, CopyStanding, Kind, Step, Stored, SyncReply, SyncRequest } from '@tarazu/domain/books';
 
 import * as z from 'zod';
 
@@ -33,8 +33,13 @@ export interface Unsent {
   unreadable: number;
 }
 
-/** It rejects when the answer is unknown or may yet change, which only means "try again". */
-export type SyncWithServer = (request: SyncRequest) => Promise<SyncReply>;
+/** Both calls reject when the answer is unknown or may yet change, which only means "try again". */
+export interface BooksServer {
+  /** It gives nothing where the book is not open to this user. */
+  sync(request: SyncRequest): Promise<SyncReply | undefined>;
+  /** Needs no session. */
+  standingOfCopy(cursor: string | undefined): Promise<CopyStanding>;
+}
 
 export function waitingToBeSent(queue: QueuedChange[]): BookChange[] {
   return queue.flatMap(({ change, refusal }) => (refusal ? [] : change));

@@ -10,6 +10,7 @@ export * from './deals';
 export * from './deliveries';
 export * from './desk';
 export * from './imports';
+export * from './members';
 export * from './moderation';
 export * from './organisations';
 export * from './prices';

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './bookMembers';
 export * from './books';
 export * from './catalogue';
 export * from './common';

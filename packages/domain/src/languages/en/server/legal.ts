@@ -34,7 +34,7 @@ We do not read your contacts or your location, and photos lose their location da
 - Signed-in users see your name, place, rating and trades, and a trade’s documents while it is open.
 - Offers and messages are seen by the two parties and by their organisation’s admin. Our admins read them only when there is a report, and each reading is logged.
 - Your phone number or e-mail address is seen by our admins, and by the other party once a deal is agreed.
-- Your books are shown to you alone.
+- Your books are shown to you and to the people whom you invite into them, who also see your name.
 
 ## Your rights
 In Profile you can correct your details, download your data and ask us to delete it. Without the app, ask at {{deletionUrl}}

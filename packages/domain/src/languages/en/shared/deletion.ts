@@ -9,7 +9,7 @@ export const deletion = {
     closed: 'Your open trades close and your offers are withdrawn.',
     stillPossible: 'You can still export your books and finish agreed deals.',
     identity: 'Your name, mobile number or e-mail, and passkeys.',
-    records: 'Your books, documents, watchlist and alerts.',
+    records: 'Your documents, watchlist and alerts, and your books unless you hand them to a member.',
     writings: 'Every message, note and comment that you wrote.',
     undelivered: 'Agreed deals not delivered by then are cancelled.',
     figures: 'The figures of past trades and the stars you gave, without your name.',

@@ -1,0 +1,29 @@
+import { noop } from 'es-toolkit';
+import * as z from 'zod/mini';
+
+import { $online } from '#platform/network';
+import { $endedBy, $session, deviceStore } from '#state';
+
+// This is in the first download, since a device can learn that its session has ended before any screen has loaded.
+
+const holderSchema = z.object({ contact: z.nullable(z.string()), signedOut: z.optional(z.boolean()) });
+export type Holder = z.infer<typeof holderSchema>;
+
+/** The users of whose books this device may hold a copy, by id. */
+export const $holders = deviceStore('books.holders', { schema: z.record(z.string(), holderSchema), initial: {} });
+
+/** Calls `review` whenever someone who is not signed in may have left a copy. If it fails, it is called again later. */
+export function watchHolders(review: () => Promise<void>): void {
+  function reviewIfNeeded(): void {
+    if (Object.keys($holders.get()).some((id) => id !== $session.get()?.user.id)) review().catch(noop);
+  }
+  const note = (id: string, holder: Holder): void => $holders.set({ ...$holders.get(), [id]: holder });
+
+  $session.subscribe((session, previous) => {
+    if (previous && !session)
+      note(previous.user.id, { contact: previous.user.contact, signedOut: $endedBy.get() === 'user' });
+    if (session) note(session.user.id, { contact: session.user.contact });
+    reviewIfNeeded();
+  });
+  $online.listen(reviewIfNeeded);
+}
