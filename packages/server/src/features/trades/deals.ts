@@ -6,7 +6,7 @@ import { assertAgreed, otherParty } from '@tarazu/domain/trades';
 import { tellOtherParty } from './alerts/announce';
 import { cancellationAsked, cancellationDropped, deliveryMarked } from './alerts/dealKinds';
 import { updateTrade } from './change';
-import { actOnDeal, contestFailure } from './fulfilment/records';
+import { actOnDeal, contestFailure, withdrawSettlement } from './fulfilment/records';
 import { cancelDeals, moveTrades } from './status';
 
 export type DealAct = (platform: Platform, userId: string, tradeId: string) => Promise<void>;
@@ -25,9 +25,10 @@ export const markDelivered = dealAct(async (change) => {
   if (trade[`${party}DeliveredAt`] && !trade.cancelledAt) return;
   assertAgreedWithoutTrucks(change);
   await contestFailure(change);
+  await withdrawSettlement(change);
 
   const now = change.platform.now();
-  // Saying that the goods have arrived also answers a request to cancel, from either side.
+  // Saying that the goods have arrived also answers a request to cancel or settle, from either side.
   const mark = { [`${party}DeliveredAt`]: now, cancelRequestedBy: null };
   if (trade[`${otherParty(party)}DeliveredAt`]) {
     return moveTrades(change, [trade], { ...mark, status: 'completed', completedAt: now });

@@ -1,6 +1,7 @@
 import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
+import { dealAccountOf } from '@tarazu/domain/trades';
 import { useWords } from '#i18n';
 import { router } from '#state';
 import { Button, Notice } from '#ui';
@@ -8,17 +9,26 @@ import { useBooks, useBooksQuery } from '../hooks';
 import { bookedInWords } from '../shared/words';
 import { readTradeEntries } from '../store/reading';
 import { openRecord } from '../views';
+import { AddDeliveriesButton } from './AddDeliveriesButton';
 import { entryForDeal } from './dealEntry';
 
-/** Offers a deal to its party's books, or shows the entry that it already has there. */
+/** Offers a deal to its party's books, whole or truck by truck, or shows that it is already there. */
 export function AddToBooksButton({ trade }: { trade: TradeDetail }): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const suggested = entryForDeal(trade, useBooks().overview);
   const linked = useBooksQuery(['tradeEntries', trade.id], (pages) => readTradeEntries(pages, trade.id));
-  if (!suggested) return null;
+  if (!suggested || !linked.data) return null;
 
-  const booked = linked.data?.find(({ type }) => type === suggested.fields.type);
+  const { type } = suggested.fields;
+  const account = trade.deal?.trucks.length || trade.deal?.settlement ? dealAccountOf(trade) : null;
+  if (account && (type === 'sale' || type === 'purchase')) {
+    return (
+      <AddDeliveriesButton trade={trade} account={account} type={type} party={suggested.fields} booked={linked.data} />
+    );
+  }
+
+  const booked = linked.data.find((entry) => entry.type === type);
   return booked ? (
     <Notice
       kind="success"

@@ -6,7 +6,7 @@ import type { Overview } from '../store/pages';
 import { chargesKind, goodsValue, lotSchema, lotTotal } from '@tarazu/domain/books';
 import { dayInIndia } from '@tarazu/domain/days';
 import { toPaise } from '@tarazu/domain/money';
-import { isDeal, sideOf } from '@tarazu/domain/trades';
+import { isDeal, ownClientIn, sideOf } from '@tarazu/domain/trades';
 import { listParties, settingOf } from '../store/reading';
 
 /** The entry that a deal suggests to one of its parties. Anyone else gets none. */
@@ -16,8 +16,7 @@ export function entryForDeal(trade: TradeDetail, overview: Overview): (EntryStar
 
   const goods = { quantity: agreedQuantity, unit: trade.unit, pricePerUnit: toPaise(agreedPrice) };
   const linked = { tradeId: trade.id, date: dayInIndia(new Date(agreedAt)) };
-  const client =
-    myParty === 'owner' ? trade.onBehalfOf : trade.negotiations.find(({ id }) => id === deal.negotiationId)?.onBehalfOf;
+  const client = ownClientIn(trade);
   // The goods and their price are the client's business. A broker's books take only the brokerage.
   if (client) return { goods, fields: { ...linked, type: 'brokerage', partyName: client } };
 

@@ -86,7 +86,7 @@ function Progress({ trade, deal }: DealProps): ReactElement {
   return (
     <Stack gap="sm">
       <Step isDone label={t('trades.deal.agreedAt', { time: format.moment(trade.agreedAt ?? trade.updatedAt) })} />
-      {(hasRecords(deal) && deal.deliveredBy.length === 0 ? [] : PARTIES).map((party) => {
+      {(hasRecords(deal) ? [] : PARTIES).map((party) => {
         const isDone = deal.deliveredBy.includes(party);
         const who = t(`trades.deal.${sideOf(party, trade.side)}`);
         return (

@@ -1,11 +1,12 @@
 import type { DealAccount, DealSettlement, TradeDetail } from '@tarazu/domain/trades';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 import { partition } from 'es-toolkit';
 
 import { pendingQuantity } from '@tarazu/domain/deliveries';
 import { isUndecided } from '@tarazu/domain/trades';
+import { AddToBooksButton } from '#features/books';
 import { RunningAccount, SettlementRow, SettlementSheet, TruckRow, useSettlementWords } from '#features/deliveries';
 import { useT } from '#i18n';
 import { newId } from '#platform/ids';
@@ -90,8 +91,8 @@ function Trucks({ trade, account: { contract, trucks } }: AccountProps): ReactEl
   );
 }
 
-/** A deal's running account, trucks and settlement. `children` go under the account. */
-export function Deliveries({ trade, account, children }: AccountProps & { children?: ReactNode }): ReactElement {
+/** A deal's running account, trucks and settlement. */
+export function Deliveries({ trade, account }: AccountProps): ReactElement {
   const t = useT();
   const [isProposing, setProposing] = useState(false);
   const { contract, trucks, settlement, fulfilment } = account;
@@ -115,7 +116,7 @@ export function Deliveries({ trade, account, children }: AccountProps & { childr
     >
       <Stack padded>
         <RunningAccount contract={contract} account={fulfilment} />
-        {children}
+        <AddToBooksButton trade={trade} />
       </Stack>
       <Divider />
       <Trucks trade={trade} account={account} />

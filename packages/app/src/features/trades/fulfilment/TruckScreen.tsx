@@ -3,7 +3,8 @@ import type { DealTruck, TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
-import { awaitsAnswerFrom, isUndecided, sideOf } from '@tarazu/domain/trades';
+import { awaitsAnswerFrom, isConfirmed, isUndecided, sideOf } from '@tarazu/domain/trades';
+import { AddToBooksButton } from '#features/books';
 import { TruckFacts, TruckSum } from '#features/deliveries';
 import { useFormat, useT } from '#i18n';
 import { router } from '#state';
@@ -95,6 +96,7 @@ function TruckView(props: TruckProps): ReactElement {
         </Row>
         <WhatIsNext {...props} />
         <TruckSum contract={contract} truck={truck} />
+        {isConfirmed(truck) && <AddToBooksButton trade={trade} />}
       </Stack>
       <Divider />
       <TruckFacts contract={contract} truck={truck} />

@@ -76,6 +76,14 @@ export const deals = {
     stands: { sell: 'The seller failed this deal', buy: 'The buyer failed this deal' },
     closed: 'What was undelivered is closed.',
   },
+  books: {
+    add_one: 'Add to books',
+    add_other: 'Add {{count}} entries to books',
+    question: 'Add to the ledger of {{name}}?',
+    replaces: 'This takes the place of your entry of {{amount}} for the whole deal, which is voided.',
+    less: 'less {{amount}}',
+    due: 'due {{day}}',
+  },
   trackRecord: {
     title: 'Fulfilled',
     spoken: '{{percent}}% of deals fulfilled',

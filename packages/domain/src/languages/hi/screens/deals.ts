@@ -78,6 +78,14 @@ export const deals: ScreenTexts['deals'] = {
     stands: { sell: 'विक्रेता ने यह सौदा नहीं निभाया', buy: 'ख़रीदार ने यह सौदा नहीं निभाया' },
     closed: 'जो माल नहीं पहुँचा, उसका सौदा बंद हो गया।',
   },
+  books: {
+    add_one: 'खाते में लिखें',
+    add_other: '{{count}} एंट्री खाते में लिखें',
+    question: '{{name}} के खाते में लिखें?',
+    replaces: 'पूरे सौदे की आपकी {{amount}} की एंट्री रद्द होगी, और उसकी जगह यह लिखा जाएगा।',
+    less: 'कटौती {{amount}}',
+    due: 'भुगतान {{day}} तक',
+  },
   trackRecord: {
     title: 'सौदे निभाए',
     spoken: '{{percent}}% सौदे निभाए',

@@ -90,7 +90,11 @@ describe('trucks', () => {
       expect(await attempt(seller, `/trades/${deal.id}/${act}`)).toBe('409 deal_has_trucks');
 
     await answerRecord(seller, 'withdraw', truck);
-    expect(await seller.post(`/trades/${deal.id}/delivered`)).toMatchObject({ status: 'agreed' });
+    await proposeSettlement(buyer, deal);
+    expect(await seller.post(`/trades/${deal.id}/delivered`)).toMatchObject({
+      status: 'agreed',
+      deal: { settlement: null },
+    });
     expect(await buyer.post(`/trades/${deal.id}/delivered`)).toMatchObject({
       status: 'completed',
       fulfilment: { deliveredQuantity: 750, pendingQuantity: 0, payable: 4_425_000 },

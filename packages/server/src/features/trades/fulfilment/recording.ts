@@ -22,7 +22,7 @@ import { refreshParties, tellOtherParty } from '../alerts/announce';
 import { RECORD_ALERTS, truckCorrected } from '../alerts/dealKinds';
 import { updateTrade } from '../change';
 import { contractOf, lastDeliveryDayOf, trucksIn } from './reading';
-import { contestFailure, findRecord, updateRecord } from './records';
+import { contestFailure, findRecord, updateRecord, withdrawSettlement } from './records';
 
 type Statement = Pick<typeof dealRecords.$inferInsert, 'id' | 'kind' | 'truck' | 'settlement' | 'note'>;
 
@@ -125,15 +125,14 @@ export async function proposeSettlement(
   id: string,
   fields: SettlementFields,
 ): Promise<DealRecordRow> {
-  const { platform, tx, trade, records } = change;
+  const { platform, trade, records } = change;
   const first = await findFirstAttempt(change, id, 'settlement');
   if (first) return first;
 
   assertAgreed(trade);
   assertHasHappened(fields, todayOn(platform));
   const settlement = settleRemainder(contractOf(trade), fields, trucksIn(records));
-  const earlier = records.find(({ kind }) => kind === 'settlement');
-  if (earlier) await updateRecord(tx, earlier, { status: 'withdrawn' });
+  await withdrawSettlement(change);
   return addRecord(change, { id, kind: 'settlement', settlement });
 }
 

@@ -59,6 +59,11 @@ export function updateRecord(
   return tx.update(dealRecords).set(values).where(eq(dealRecords.id, id)).returning().then(onlyRow);
 }
 
+export async function withdrawSettlement({ tx, records }: DealChange): Promise<void> {
+  const proposal = records.find(({ kind }) => kind === 'settlement');
+  if (proposal) await updateRecord(tx, proposal, { status: 'withdrawn' });
+}
+
 /** Delivering answers a charge of having failed, which must then not stand for want of an answer. */
 export async function contestFailure({ tx, trade, party }: DealChange): Promise<void> {
   const { tradeId, kind, status, byParty } = dealRecords;
