@@ -24,6 +24,8 @@ const CHANGED_SINCE: { route: RegExp; fields: string[] }[] = [
   { route: /\/outlooks/, fields: ['trial', 'direction'] },
   // A trade is judged at the nearest mandi, and no longer against all India.
   { route: /./, fields: ['mandiLevel', 'percentFromLevel', 'comparedDeals'] },
+  // They now include the known mandis that are not yet in use.
+  { route: /\/names/, fields: ['suggestions'] },
 ];
 
 const fixture = (name) => path.join(import.meta.dirname, '../test/released/0.1.0', name);

@@ -36,7 +36,7 @@ export { QueryView } from './feedback/QueryView';
 export { EmptyState, NoMatches, OfflineState, Skeleton, SkeletonRows } from './feedback/States';
 export { toast, ToastHost } from './feedback/toast';
 export { CheckboxField, ChoiceField, SwitchField } from './form/ChoiceFields';
-export { Field, useField } from './form/Field';
+export { Field, FieldError, useField } from './form/Field';
 export { FormSheet } from './form/FormSheet';
 export { DateField, PickerField } from './form/SheetFields';
 export { SubmitButton } from './form/SubmitButton';

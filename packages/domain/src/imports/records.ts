@@ -176,6 +176,7 @@ export const deskCountsSchema = z.object({
   heldPrices: z.number(),
   unsavedImports: z.number(),
   missingMandis: z.number(),
+  openJoins: z.number(),
 });
 export type DeskCounts = z.infer<typeof deskCountsSchema>;
 

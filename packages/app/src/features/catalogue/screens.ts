@@ -1,6 +1,6 @@
 import type { Feature } from '#features';
 
-import { isAdmin } from '#features';
+import { isAdmin, isStaff } from '#features';
 
 declare module '#state/router' {
   interface ScreenParams {
@@ -10,6 +10,8 @@ declare module '#state/router' {
     MandiList: undefined;
     MandiEditor: { mandiId?: string; name?: string; state?: string; district?: string } | undefined;
     MandiDuplicates: undefined;
+    MandiJoins: undefined;
+    HindiNames: undefined;
   }
 }
 
@@ -38,6 +40,18 @@ export const catalogue: Feature = {
       title: 'catalogue.mandi',
       allows: isAdmin,
       load: () => import('./admin/MandiEditorScreen'),
+    },
+    MandiJoins: {
+      path: 'staff/mandis/joins',
+      title: 'catalogue.joins.title',
+      allows: isAdmin,
+      load: () => import('./admin/MandiJoinsScreen'),
+    },
+    HindiNames: {
+      path: 'staff/hindi-names',
+      title: 'catalogue.hindi.title',
+      allows: isStaff,
+      load: () => import('./admin/HindiNamesScreen'),
     },
     MandiDuplicates: {
       path: 'staff/mandis/duplicates',

@@ -102,18 +102,21 @@ export async function absorbCommodity(tx: Transaction, duplicate: Commodity, kep
   return merged;
 }
 
+export type StartingCommodity = Omit<Commodity, 'id' | 'active' | 'needsHindiName'>;
+
+export function startingCommodities(): StartingCommodity[] {
+  return COMMODITY_CATEGORIES.flatMap((category) =>
+    STARTING_COMMODITIES[category].map(([name, ...otherNames]) => ({
+      name,
+      nameHi: nameIn('commodities', name, 'hi'),
+      otherNames,
+      category,
+      unit: STARTING_UNITS[name] ?? 'quintal',
+    })),
+  );
+}
+
 /** Only into an empty list: after that the list is the admin's. */
 export async function installStartingCatalogue({ db }: Platform): Promise<void> {
-  if ((await db.$count(commodities)) > 0) return;
-  await db.insert(commodities).values(
-    COMMODITY_CATEGORIES.flatMap((category) =>
-      STARTING_COMMODITIES[category].map(([name, ...otherNames]) => ({
-        name,
-        nameHi: nameIn('commodities', name, 'hi'),
-        otherNames,
-        category,
-        unit: STARTING_UNITS[name] ?? 'quintal',
-      })),
-    ),
-  );
+  if ((await db.$count(commodities)) === 0) await db.insert(commodities).values(startingCommodities());
 }

@@ -8,6 +8,9 @@ export type { Catalogue } from './lists';
 export type { MandiAddress } from './placeNames';
 export { addToCatalogue } from './additions';
 export { draftCommodity, draftMandi } from './drafts';
+export { forgetJoin, giveJoinItsOwnMandi, recordJoin } from './identity/joins';
+export { findSplitCommodities, updateCommodities } from './upgrade/commodities';
+export { findSplitMandis, updateMandis } from './upgrade/mandis';
 export { MandiFinder } from './identity/mandiFinder';
 export type { OtherMeaning } from './identity/meanings';
 export { otherMeaningOf } from './identity/meanings';
@@ -20,7 +23,7 @@ export {
   requireActiveCommodity,
 } from './commodities';
 export { catalogueVersion, catalogueWithin, lockCatalogue, mandiSearchNames, readCatalogue } from './lists';
-export { absorbMandi, createMandi, getMandi, requireActiveMandi, takeMandiIntoUse } from './mandis';
+export { absorbMandi, createMandi, getMandi, requireActiveMandi, requireUsableMandi, takeMandiIntoUse } from './mandis';
 export { mandiKey, tidyCase, wordsKey } from './identity/mandiNames';
 export { addressKey, districtNames, recogniseDistrict, recogniseState } from './placeNames';
 export type { Nearness } from './nearness';

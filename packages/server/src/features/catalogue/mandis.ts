@@ -15,7 +15,7 @@ import { mandiInHindi } from './drafts';
 import { typedOr } from './hindi/writeInHindi';
 import { mandiKey } from './identity/mandiNames';
 import { unusedMandis } from './identity/unusedMandis';
-import { loadCatalogue, lockCatalogue } from './lists';
+import { loadCatalogue, lockCatalogue, readCatalogue } from './lists';
 import { refuseTakenNames, renamed, withOtherNames } from './names';
 
 async function findMandi(db: Database, id: string): Promise<Mandi | undefined> {
@@ -31,6 +31,13 @@ export async function requireActiveMandi(db: Database, id: string): Promise<Mand
   const mandi = await findMandi(db, id);
   if (mandi?.active) return mandi;
   throw new Refusal('invalid', mandi ? 'mandi_inactive' : 'mandi_unknown', { field: 'mandiId' });
+}
+
+/** `requireActiveMandi` for a preview, which may name a known mandi that has no row yet. */
+export async function requireUsableMandi(platform: Platform, id: string): Promise<Mandi> {
+  const catalogue = await readCatalogue(platform);
+  const unused = catalogue.mandisById.has(id) ? [] : unusedMandis(catalogue);
+  return unused.find((mandi) => mandi.id === id) ?? requireActiveMandi(platform.db, id);
 }
 
 /** `requireActiveMandi` for a price, which may be a known mandi's first. */

@@ -6,14 +6,14 @@ import type { Review } from './review/review';
 import type { Survey } from './table/survey';
 
 import { eq } from 'drizzle-orm';
-import { compact, intersection, pick, pickBy, uniq } from 'es-toolkit';
+import { compact, intersection, pick, pickBy, remove, uniq } from 'es-toolkit';
 
-import { readCatalogue, requireActiveCommodity, requireActiveMandi } from '#features/catalogue';
+import { readCatalogue, requireActiveCommodity, requireUsableMandi } from '#features/catalogue';
 import { sha256 } from '#platform/hash';
 import { importLayouts } from '#schema/imports';
 import { findDayText, readDay } from './cells/days';
 import { mandisInTitle } from './messages/titles';
-import { stateOfDistricts } from './names/addresses';
+import { stateOfDistricts, statesFollow } from './names/addresses';
 import { openPriceSheets } from './priceSheets';
 import { excerpt, FileRefusal, isReason } from './reasons';
 import { isOfRejectedRows } from './review/rejections';
@@ -58,6 +58,8 @@ function withRemembered(survey: Survey, answers: ImportAnswers, remembered: Impo
   return { ...pick(remembered, intersection(open, ['priceUnit', 'arrivalsUnit'])), ...withColumns };
 }
 
+const isAboutState = ({ question }: Doubt): boolean => question === 'state';
+
 function cellsOfColumn({ rows }: Survey, column: number): string[] {
   return compact(rows.map((cells) => cells[column]));
 }
@@ -86,7 +88,7 @@ export async function examineFile(
   mandiLimit: MandiLimit = null,
 ): Promise<Examination> {
   if (answers.commodityId) await requireActiveCommodity(platform.db, answers.commodityId);
-  const mandi = answers.mandiId ? await requireActiveMandi(platform.db, answers.mandiId) : undefined;
+  const mandi = answers.mandiId ? await requireUsableMandi(platform, answers.mandiId) : undefined;
   const sheets = await openPriceSheets(platform, path);
   const named = sheets.find(({ sheet }) => sheet.name === answers.sheet);
   const chosen = named ?? sheets[0];
@@ -99,6 +101,8 @@ export async function examineFile(
   const applied = withRemembered(survey, answers, remembered);
   if (isOfRejectedRows(survey.headings)) applied.otherGrades ??= 'add';
   const { layout, doubts } = settleLayout(survey, applied, remembered.priceUnit);
+  if (doubts.some(isAboutState) && statesFollow(await readCatalogue(platform), survey.rows, layout.columns))
+    remove(doubts, isAboutState);
   layout.given = { date: answers.date };
   if (mandi && !layout.columns.includes('mandi')) {
     Object.assign(layout.given, { mandi: mandi.name, district: mandi.district, state: mandi.state });

@@ -2,6 +2,7 @@ import { createRouter } from '#platform/http';
 import { changeRoutes } from './routes/changeRoutes';
 import { deskRoutes } from './routes/deskRoutes';
 import { readRoutes } from './routes/readRoutes';
+import { referralRoutes } from './routes/referralRoutes';
 
 export { readDay } from './cells/days';
 export { examineFile } from './examine';
@@ -12,4 +13,8 @@ export { inImportTurn } from './saving/turn';
 export { tidyAfterImportJob } from './saving/writeImport';
 export { eraseImportsOf, forgetUploads, moveImportData, pruneImportsJob, separatePrices } from './upkeep';
 
-export const importsRoutes = createRouter().route('/', changeRoutes).route('/', readRoutes).route('/', deskRoutes);
+export const importsRoutes = createRouter()
+  .route('/', changeRoutes)
+  .route('/', readRoutes)
+  .route('/', deskRoutes)
+  .route('/', referralRoutes);

@@ -45,7 +45,12 @@ function standAlone(cells: string[], { layout, dateOrder }: Findings): string[] 
 }
 
 /** The rejected rows with their reasons. The file states all that was answered, so once mended it imports as it is. */
-export async function rejectedRowsCsv(platform: Platform, id: string, language: Language): Promise<string> {
+export async function rejectedRowsCsv(
+  platform: Platform,
+  id: string,
+  language: Language,
+  onlyFor?: Reason['code'],
+): Promise<string> {
   const { answers, reading } = await getImport(platform.db, id, language);
   const findings = await getFindings(platform.db, id);
   if (!findings)
@@ -71,11 +76,12 @@ export async function rejectedRowsCsv(platform: Platform, id: string, language: 
       ...reading.columns.map(({ role, heading }) => headingOf(role, heading, findings, language)),
     ],
   ];
+  const rejections = findings.rejections.filter(({ reason }) => reason.code === (onlyFor ?? reason.code));
   await withKeptFile(platform, id, async (path) => {
     const { sheet } = orNotFound(
       (await openPriceSheets(platform, path)).find((each) => each.sheet.name === findings.sheet),
     );
-    for await (const rows of readRejectedRows(sheet, findings.layout, findings.rejections)) {
+    for await (const rows of readRejectedRows(sheet, findings.layout, rejections)) {
       for (const { line, cells, reason } of rows) {
         table.push([line, word(reason), ...addedRoles.map((role) => answered[role]), ...standAlone(cells, findings)]);
       }

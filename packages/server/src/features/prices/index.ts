@@ -18,10 +18,12 @@ export type { Separation } from './moving/separatePoints';
 export type { Reporter } from './reporters';
 export { assessRows, compareWithStored } from './assessment';
 export { readCalendars } from './calendar/calendars';
+export { bothPricedADay, markOrigin, refileSeries } from './moving/refiling';
 export { rekeySeries } from './moving/rekeySeries';
 export { separatePoints } from './moving/separatePoints';
 export { rebuildStaleDays } from './moving/staleDays';
 export { currentBoard } from './read/board';
+export { searchPrices } from './read/search';
 export { isOwnMandi, requireOwnBatch, requireOwnMandis } from './reporters';
 export { inOneStep } from './write/oneStep';
 

@@ -16,7 +16,7 @@ function MandiForm({ stored, start }: { stored?: Mandi; start: Partial<Mandi> })
     schema: mandiInputSchema,
     defaultValues: {
       name,
-      nameHi: nameHi ?? '',
+      nameHi: stored?.needsHindiName ? '' : (nameHi ?? ''),
       otherNames,
       state: stateField.safeParse(state).data,
       district: district || undefined,

@@ -51,10 +51,11 @@ export function CommodityField<Values extends FieldValues, Output>(
 export function MandiField<Values extends FieldValues, Output>({
   state,
   commodityId,
+  withUnused,
   ...field
 }: FormFieldProps<Values, Output, Mandi> & MandiScope): ReactElement {
   const { value } = useField(field.form, field.name);
-  return <ChoicesField {...field} choices={useMandiChoices(value, { state, commodityId })} />;
+  return <ChoicesField {...field} choices={useMandiChoices(value, { state, commodityId, withUnused })} />;
 }
 
 /** `districtName` is the form's district field, which is emptied when the state changes. */

@@ -13,9 +13,14 @@ export interface MandiScope {
   state?: string | null;
   /** Offers only the mandis that have a price for it. */
   commodityId?: string | null;
+  /** For staff: also the known mandis that await their first price. */
+  withUnused?: boolean;
 }
 
-export function useMandiChoices(value: string | null | undefined, { state, commodityId }: MandiScope): Choices<Mandi> {
+export function useMandiChoices(
+  value: string | null | undefined,
+  { state, commodityId, withUnused }: MandiScope,
+): Choices<Mandi> {
   const t = useT();
   const language = useLanguage();
   const whereabouts = useWhereabouts();
@@ -23,8 +28,8 @@ export function useMandiChoices(value: string | null | undefined, { state, commo
   const scope = {
     state: knownState(state),
     commodityId: commodityId ?? undefined,
-    sort: 'nearest',
-  } as const;
+    ...(withUnused ? { status: 'known' as const } : { sort: 'nearest' as const }),
+  };
 
   return {
     label: t('catalogue.mandi'),

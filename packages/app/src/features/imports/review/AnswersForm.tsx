@@ -57,7 +57,7 @@ function QuestionField({ form, question, reading }: QuestionFieldProps): ReactEl
     case 'commodityId':
       return <CommodityField {...field} />;
     case 'mandiId':
-      return <MandiField {...field} />;
+      return <MandiField withUnused {...field} />;
     case 'date':
       return <DateField {...field} />;
     case 'state': {

@@ -7,6 +7,7 @@ import { OPEN_STATUSES } from '@tarazu/domain/imports';
 import { joinFacts, useFormat, useT } from '#i18n';
 import { useDraftAnswers } from '#queries/imports';
 import { ListRow, Notice, Screen, Text, toast } from '#ui';
+import { Referral } from '../names/Referral';
 import { counted, describeDays } from '../wording';
 import { Decisions } from './Decisions';
 import { DiscardButton } from './DiscardButton';
@@ -58,6 +59,7 @@ export function Review({ record, report }: ReviewProps): ReactElement {
         (gap) => !!report[gap] && <Notice key={gap} inset message={t(`imports.gaps.${gap}`, counted(report[gap]))} />,
       )}
       {draft && <Decisions record={record} report={report} draft={draft} />}
+      <Referral record={record} />
       <OutcomeTabs report={report} value={outcome} onChange={setOutcome} />
       <OutcomeRows record={record} report={report} outcome={outcome} draft={draft} />
     </Screen>

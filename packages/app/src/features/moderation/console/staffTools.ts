@@ -38,6 +38,7 @@ export const PRICE_TOOLS: StaffTool[] = [
 /** For analysts and admins. */
 export const NATIONAL_PRICE_TOOLS: StaffTool[] = [
   { to: ['SupportPrices'], icon: 'shield-check', title: 'prices.msp.title', hint: 'prices.msp.hint' },
+  { to: ['HindiNames'], icon: 'languages', title: 'catalogue.hindi.title', hint: 'catalogue.hindi.hint' },
 ];
 
 /** For analysts and admins. */
@@ -50,6 +51,13 @@ export const WRITING_TOOLS: StaffTool[] = [
 export const ADMIN_TOOLS: StaffTool[] = [
   { to: ['CommodityList'], icon: 'wheat', title: 'catalogue.commodities.title', hint: 'catalogue.commodities.hint' },
   { to: ['MandiList'], icon: 'store', title: 'catalogue.mandis.title', hint: 'catalogue.mandis.hint' },
+  {
+    to: ['MandiJoins'],
+    icon: 'link',
+    title: 'catalogue.joins.title',
+    hint: 'catalogue.joins.hint',
+    waiting: 'openJoins',
+  },
   { to: ['Users'], icon: 'users', title: 'moderation.console.users.title', hint: 'moderation.console.users.hint' },
   { to: ['Storage'], icon: 'hard-drive', title: 'storage.title', hint: 'storage.hint' },
   { to: ['StaffLog'], icon: 'scroll-text', title: 'moderation.console.log.title', hint: 'moderation.console.log.hint' },

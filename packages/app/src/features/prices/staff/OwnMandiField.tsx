@@ -20,6 +20,6 @@ export function OwnMandiField<Values extends FieldValues, Output>(
   return mandiLimit ? (
     <PickerField {...field} label={t('catalogue.mandi')} options={options} />
   ) : (
-    <MandiField {...field} />
+    <MandiField withUnused {...field} />
   );
 }

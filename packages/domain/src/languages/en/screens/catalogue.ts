@@ -57,6 +57,13 @@ export const catalogue = {
     confirm: 'Merge',
     done: 'Merged',
   },
+  referral: {
+    send: 'Send the unknown names to an admin',
+    sendHint: 'Only an admin can add a name. You can save the other rows meanwhile.',
+    sent: 'Sent to the admins',
+    load: 'Add the unknown names and load their rows',
+    loadHint: 'You see them before anything is saved',
+  },
   joins: {
     title: 'Joined mandi names',
     hint: 'Confirm a join, or take it back',

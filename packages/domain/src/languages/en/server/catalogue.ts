@@ -8,6 +8,7 @@ export const catalogue = {
     mandi_inactive: 'This mandi is no longer in use',
     mandi_name_taken: '“{{name}}” is already a name of the mandi {{owner}} in this district',
     catalogue_changed: 'Someone has just added one of these names. Try again',
+    no_unknown_names: 'No unknown name of this file is waiting',
     merge_into_itself: 'Choose a different one to merge into',
   },
 };

@@ -1,4 +1,10 @@
 export const imports = {
+  alerts: {
+    unknown_names: {
+      title: 'Unknown names in a price file: {{count}}',
+      body: 'Their rows wait for an admin: {{names}}',
+    },
+  },
   refusals: {
     import_file_missing: 'Choose a file to import',
     import_unpacks_too_large: 'This workbook unpacks to over {{limit}} MB. Save it as CSV, or split it',

@@ -10,6 +10,7 @@ export const catalogue: ServerTexts['catalogue'] = {
     mandi_inactive: 'यह मंडी अब चालू नहीं है',
     mandi_name_taken: 'इस ज़िले में “{{name}}” पहले से {{owner}} मंडी का नाम है',
     catalogue_changed: 'इनमें से एक नाम अभी-अभी किसी ने जोड़ा है। फिर कोशिश करें',
+    no_unknown_names: 'इस फ़ाइल का कोई अनजान नाम रुका नहीं है',
     merge_into_itself: 'मिलाने के लिए कोई दूसरा नाम चुनें',
   },
 };

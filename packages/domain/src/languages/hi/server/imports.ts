@@ -1,6 +1,9 @@
 import type { ServerTexts } from '#languages/locale';
 
 export const imports: ServerTexts['imports'] = {
+  alerts: {
+    unknown_names: { title: 'भाव की फ़ाइल में अनजान नाम: {{count}}', body: 'इनकी लाइनें एडमिन के लिए रुकी हैं: {{names}}' },
+  },
   refusals: {
     import_file_missing: 'इंपोर्ट करने के लिए फ़ाइल चुनें',
     import_unpacks_too_large: 'यह वर्कबुक खुलने पर {{limit}} MB से बड़ी है। इसे CSV में सहेजें या हिस्सों में बाँटें',

@@ -71,6 +71,6 @@ export function correctHindiNames(platform: Platform, names: HindiCorrection[], 
   return platform.transaction(async (tx) => {
     await lockCatalogue(tx);
     for (const { kind, key, nameHi } of names) await CORRECT[kind](tx, key, { nameHi });
-    await recordStaffAction(tx, { action: 'mandi_edited', actorId, at: platform.now(), count: names.length });
+    await recordStaffAction(tx, { action: 'hindi_names_corrected', actorId, at: platform.now(), count: names.length });
   });
 }

@@ -3,11 +3,12 @@ import type { Platform } from '#platform';
 import type { Database, Transaction } from '#platform/db';
 import type { Catalogue, Join } from '../lists';
 
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { distanceKm } from '@tarazu/domain/places';
 import { recordStaffAction } from '#features/accounts';
+import { onlyRow } from '#platform/db';
 import { formerMandis, mandiJoins, mandis } from '#schema/catalogue';
 import { draftMandi } from '../drafts';
 import { loadCatalogue, lockCatalogue } from '../lists';
@@ -28,7 +29,7 @@ export function confirmJoin(platform: Platform, id: string, actorId: string): Pr
   return platform.transaction(async (tx) => {
     const [join] = await tx.update(mandiJoins).set({ isConfirmed: true }).where(eq(mandiJoins.id, id)).returning();
     const { mandiId } = orNotFound(join);
-    await recordStaffAction(tx, { action: 'mandi_edited', actorId, at: platform.now(), mandiId });
+    await recordStaffAction(tx, { action: 'join_confirmed', actorId, at: platform.now(), mandiId });
   });
 }
 
@@ -58,4 +59,14 @@ export async function giveJoinItsOwnMandi(tx: Transaction, id: string): Promise<
 
 export async function forgetJoin(db: Database, id: string): Promise<void> {
   await db.delete(mandiJoins).where(eq(mandiJoins.id, id));
+}
+
+/** Returns its id. */
+export async function recordJoin(db: Database, join: Omit<Join, 'id'>): Promise<string> {
+  const { name, district, mandiId } = mandiJoins;
+  const [recorded] = await db
+    .select()
+    .from(mandiJoins)
+    .where(and(eq(name, join.name), eq(district, join.district), eq(mandiId, join.mandiId)));
+  return (recorded ?? onlyRow(await db.insert(mandiJoins).values(join).returning())).id;
 }

@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 
 import { once, uniq } from 'es-toolkit';
 
-import { allNames } from '@tarazu/domain/catalogue';
+import { allNames, knownMandiId } from '@tarazu/domain/catalogue';
 import { draftMandi } from '../drafts';
 import { indexByName } from '../nameIndex';
 import { addressKey } from '../placeNames';
@@ -48,13 +48,19 @@ export class MandiFinder {
 
     const known = knownMandiAt(address);
     if (known) return this.standingFor(known);
-    const namesakes = address.district ? [] : this.namesakes(address);
+    const namesakes = address.district ? [] : this.named(address.name, address.state);
     if (namesakes.length > 0) return { mandis: namesakes, isSure: true };
 
     const key = likenessKey(address.name);
     const isAlike = (other: MandiAddress): boolean => mayBeOne(address, other);
     const shipped = (knownByLikeness().get(key) ?? []).filter(isAlike).flatMap((one) => this.standingFor(one).mandis);
     return { mandis: uniq([...(this.inUseByLikeness().get(key) ?? []).filter(isAlike), ...shipped]), isSure: false };
+  }
+
+  /** In use or not, in one state or in all. */
+  named(name: string, state = ''): Mandi[] {
+    const shipped = knownMandisNamed(name).flatMap((known) => this.standingFor(known).mandis);
+    return uniq([...this.catalogue.mandisNamed(name), ...shipped]).filter((mandi) => !state || mandi.state === state);
   }
 
   /** The known mandi at this address as a mandi of its own, whatever it resembles. */
@@ -92,9 +98,15 @@ export class MandiFinder {
     this.newMandis.push(mandi);
   }
 
+  /** Staff may have picked a known mandi by this id. */
+  private lastingId(address: MandiAddress | KnownMandi): string | undefined {
+    const id = 'town' in address ? knownMandiId(address) : undefined;
+    return id && this.catalogue.mandisById.has(id) ? undefined : id;
+  }
+
   private draft(address: MandiAddress): Mandi {
     const key = addressKey(address);
-    const mandi = this.drafts.get(key) ?? draftMandi(address);
+    const mandi = this.drafts.get(key) ?? draftMandi(address, this.lastingId(address));
     this.drafts.set(key, mandi);
     return mandi;
   }
@@ -107,10 +119,5 @@ export class MandiFinder {
       (mandi) => mayBeOne(known, mandi) && !knownAs(mandi),
     );
     return alike.length === 1 ? { mandis: alike, isSure: false } : { mandis: [this.draft(known)], isSure: true };
-  }
-
-  private namesakes({ name, state }: MandiAddress): Mandi[] {
-    const shipped = knownMandisNamed(name).flatMap((known) => this.standingFor(known).mandis);
-    return uniq([...this.catalogue.mandisNamed(name), ...shipped]).filter((mandi) => !state || mandi.state === state);
   }
 }

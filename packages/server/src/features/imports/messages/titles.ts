@@ -4,6 +4,7 @@ import type { Catalogue } from '#features/catalogue';
 import { compact } from 'es-toolkit';
 
 import { tidyCell } from '@tarazu/domain/delimited';
+import { MandiFinder } from '#features/catalogue';
 import { wholeWords } from './words';
 
 const MAX_WORDS_IN_NAME = 3;
@@ -19,10 +20,14 @@ export function mandiNameIn(title: string, catalogue: Catalogue): string | undef
   const names = compact(
     parts.map((part) => tidyCell(part.replace(TITLE_WORD, ' ').replace(/[^\p{L}\p{M}]/gu, ' '))),
   ).filter((name) => name.split(' ').length <= MAX_WORDS_IN_NAME && !catalogue.commodityNamed(name));
-  return names.find((name) => catalogue.mandisNamed(name).length > 0) ?? (parts.length > 1 ? names[0] : undefined);
+  return (
+    names.find((name) => new MandiFinder(catalogue).named(name).length > 0) ?? (parts.length > 1 ? names[0] : undefined)
+  );
 }
 
 export function mandisInTitle(title: string, catalogue: Catalogue): Mandi[] {
   const name = mandiNameIn(title, catalogue);
-  return name ? catalogue.mandisNamed(name) : [];
+  if (!name) return [];
+  const inUse = catalogue.mandisNamed(name);
+  return inUse.length > 0 ? inUse : new MandiFinder(catalogue).named(name);
 }

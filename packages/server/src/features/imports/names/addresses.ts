@@ -1,8 +1,9 @@
+import type { ColumnRole } from '@tarazu/domain/imports';
 import type { State } from '@tarazu/domain/places';
-import type { MandiAddress, MandiFinder } from '#features/catalogue';
+import type { Catalogue, MandiAddress } from '#features/catalogue';
 
 import { STATES } from '@tarazu/domain/places';
-import { recogniseDistrict, recogniseState, tidyCase } from '#features/catalogue';
+import { MandiFinder, recogniseDistrict, recogniseState, tidyCase } from '#features/catalogue';
 
 const BRACKETS = /\(([^()]*)\)/g;
 
@@ -33,4 +34,15 @@ export function readAddress(finder: MandiFinder, name: string, district: string,
       district,
     }
   );
+}
+
+/** Whether the district and mandi of each row allow only one state, so that it need not be asked. */
+export function statesFollow(catalogue: Catalogue, rows: string[][], columns: ColumnRole[]): boolean {
+  const finder = new MandiFinder(catalogue);
+  return rows.every((cells) => {
+    const name = cells[columns.indexOf('mandi')];
+    if (!name) return true;
+    const address = readAddress(finder, name, cells[columns.indexOf('district')] ?? '');
+    return address.state !== '' || finder.candidatesFor(address).mandis.length === 1;
+  });
 }

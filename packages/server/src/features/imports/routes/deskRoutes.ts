@@ -8,6 +8,7 @@ import {
   missingMandisQuerySchema,
 } from '@tarazu/domain/imports';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
+import { readCatalogue } from '#features/catalogue';
 import {
   allow,
   createRouter,
@@ -37,6 +38,7 @@ export const deskRoutes = createRouter()
         heldPrices: await countHeldPrices(platform.db, user),
         unsavedImports: await countOpenImports(platform.db, user),
         missingMandis: (await findMissingMandis(platform, user)).missing.length,
+        openJoins: (await readCatalogue(platform)).joins.filter(({ isConfirmed }) => !isConfirmed).length,
       };
       return c.json(counts, 200);
     },
