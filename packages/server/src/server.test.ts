@@ -9,6 +9,7 @@ import { startTestServer } from '#test/harness';
 import { startInbox } from '#test/inbox';
 import { freePort } from '#test/ports';
 import { outcomeOf, postTrade, uploadDocument } from '#test/trades';
+import { pruneSignInsJob } from './features/accounts';
 import { createLog } from './platform/log';
 
 async function start(environment = {}) {
@@ -101,6 +102,13 @@ test('a file store that refuses writes gives a clear error, keeps no half docume
   await rm(obstacle);
   expect(await outcomeOf(uploadDocument(owner, trade))).toBe('200');
   expect((await owner.get(`/trades/${trade.id}`)).documents).toHaveLength(1);
+});
+
+test('a job whose end cannot be recorded does not end the process', async () => {
+  const { platform, logged } = await start();
+  await platform.db.execute(sql`alter table pgboss.job add check (state <> 'completed') not valid`);
+  await platform.transaction((tx) => platform.jobs.enqueue(tx, pruneSignInsJob, {}));
+  await expect.poll(logged).toContain('job queue fault');
 });
 
 test('stopping lets a request that is under way finish', async () => {

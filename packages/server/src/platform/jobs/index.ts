@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { Job, JobQueue, Platform } from '..';
 import type { Log } from '../log';
 
+import { throttle } from 'es-toolkit';
 import PgBoss from 'pg-boss';
 
 import { INDIA_TIME_ZONE } from '@tarazu/domain/days';
@@ -12,18 +13,28 @@ const QUEUE_OPTIONS = { retryDelay: 10, retryBackoff: true, expireInSeconds: 360
 // Each wait doubles. A scheduled job comes round again anyway; any other must outlast days without mail or files.
 const RETRIES = { scheduled: 5, queued: 15 };
 
-function executorOn(client: pg.Pool | pg.PoolClient): PgBoss.Db {
+function executorOn(client: pg.PoolClient): PgBoss.Db {
   return { executeSql: (text, values) => client.query(text, values) };
 }
 
 export async function openJobQueue(pool: pg.Pool, jobs: Job[], log: Log): Promise<JobQueue> {
-  const boss = new PgBoss({ db: executorOn(pool) });
-  boss.on('error', (err) => log.warn({ err }, 'job queue fault'));
+  const workerIds = new Map<string, string>();
+  const reportFault = throttle((err: unknown) => log.warn({ err }, 'job queue fault'), 10_000, { edges: ['leading'] });
+  // A worker does not await the record of a job's end, so a rejection would end the process. It takes null for "no job
+  // changed", and that job runs again once it has expired.
+  const executeSql: PgBoss.Db['executeSql'] = (text, values) =>
+    pool.query(text, values).catch((error: unknown) => {
+      if (workerIds.size === 0) throw error;
+      reportFault(error);
+      return null as never;
+    });
+
+  const boss = new PgBoss({ db: { executeSql } });
+  boss.on('error', reportFault);
   await boss.start();
   for (const { name, schedule } of jobs) {
     await boss.createQueue(name, { name, ...QUEUE_OPTIONS, retryLimit: schedule ? RETRIES.scheduled : RETRIES.queued });
   }
-  const workerIds = new Map<string, string>();
 
   async function runLogged(job: Job, platform: Platform, { id, data }: PgBoss.Job): Promise<void> {
     try {

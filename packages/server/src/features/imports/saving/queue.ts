@@ -18,7 +18,7 @@ import { withKeptFile } from '../keptFiles';
 import { isReason } from '../reasons';
 import { batchOfImport, changeImport, changeOpenImport, getImport } from '../records';
 import { inImportTurn, isImportTurnFree } from './turn';
-import { unwriteImport, writeImport } from './writeImport';
+import { requireRoomForPrices, unwriteImport, writeImport } from './writeImport';
 
 type Pending = Pick<typeof priceImports.$inferSelect, 'id' | 'fileName' | 'authorId' | 'answers'>;
 
@@ -83,7 +83,9 @@ export async function requestSave(platform: Platform, id: string, authorId: stri
   // If its file has gone, the job could only fail, without saying why.
   await withKeptFile(platform, id, asyncNoop);
   return platform.transaction(async (tx) => {
-    if (!(await getImport(tx, id, 'en')).report) throw new Refusal('conflict', 'import_questions_open');
+    const { report } = await getImport(tx, id, 'en');
+    if (!report) throw new Refusal('conflict', 'import_questions_open');
+    requireRoomForPrices(platform, report.saved);
     const keepsAuthor = (await limitOfAuthor(tx, id)) !== null;
     await changeOpenImport(tx, id, OPEN_STATUSES, { status: 'queued', authorId: keepsAuthor ? undefined : authorId });
     await platform.jobs.enqueue(tx, workOffImportsJob, { requested: true });

@@ -13,6 +13,7 @@ import { recordStaffAction } from '#features/accounts';
 import { addToCatalogue } from '#features/catalogue';
 import { finishPriceBatch, inOneStep, openPriceBatch, undoPriceBatch } from '#features/prices';
 import { insertAll } from '#platform/db';
+import { requireDatabaseRoom } from '#platform/disk';
 import { heldAnswers, heldPrices } from '#schema/imports';
 import { limitOfAuthor } from '../authors';
 import { rememberLayout } from '../examine';
@@ -29,10 +30,16 @@ interface Writing {
 }
 
 const HELD_ROWS_PER_INSERT = 1000;
+/** With its indexes, its share of the summaries, and the log of it. */
+const BYTES_PER_PRICE = 600;
 const ONCE_A_MINUTE = { singletonSeconds: 60 };
 
 /** Apart from the import, so that nobody waits for it. */
 export const tidyAfterImportJob: Job = { name: 'tidy-after-import', run: ({ engine }) => engine.tidy() };
+
+export function requireRoomForPrices(platform: Platform, count: number): void {
+  requireDatabaseRoom(platform, count * BYTES_PER_PRICE);
+}
 
 /** Takes back whatever of the import is stored. Safe to run again. */
 export async function unwriteImport(platform: Platform, id: string, status: 'interrupted' | 'undone'): Promise<void> {
@@ -52,6 +59,7 @@ async function* rowsToSave(platform: Platform, { id, review, onProgress }: Writi
   let written = 0;
   for (const slice of review.slices()) {
     const rows = slice.filter(({ index }) => toSave[index]).reverse();
+    requireRoomForPrices(platform, rows.length);
     yield rows;
     written += rows.length;
     const progress = written / (review.report.saved || 1);
@@ -90,6 +98,7 @@ async function markSaved(
 /** Call it in the import turn. Until the import is marked saved, any failure, or the next start, takes it back. */
 export async function writeImport(platform: Platform, writing: Writing): Promise<void> {
   const { id, authorId, review } = writing;
+  requireRoomForPrices(platform, review.report.saved);
   const priceBatchId = await openPriceBatch(platform, authorId);
   await platform.transaction(async (tx) => {
     await addToCatalogue(tx, review.additions);
