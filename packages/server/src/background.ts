@@ -17,6 +17,7 @@ import { eraseAgainJob } from './workflows/deletion/deletion';
 import { spreadDeletionJob } from './workflows/deletion/list';
 import { scrubDatabaseJob } from './workflows/deletion/scrubbing';
 import { finishMergesJob } from './workflows/merging/merge';
+import { upgradeCatalogue } from './workflows/merging/upgradeCatalogue';
 import { watchStorageJob } from './workflows/storage';
 
 // prettier-ignore
@@ -51,4 +52,5 @@ export const START_TASKS: ((platform: Platform) => Promise<unknown>)[] = [
   installStartingCatalogue,
   rekeySeries,
   recoverImports,
+  upgradeCatalogue,
 ];

@@ -47,9 +47,8 @@ export const merges = pgTable('merges', {
   fromId: uuid().primaryKey(),
   intoId: uuid().notNull(),
   field: text({ enum: ['mandiId', 'commodityId'] }).notNull(),
-  actorId: uuid()
-    .notNull()
-    .references(() => users.id),
+  /** Null for an upgrade. */
+  actorId: uuid().references(() => users.id),
   isDone: boolean().notNull().default(false),
 });
 

@@ -1,0 +1,1 @@
+ALTER TABLE "merges" ALTER COLUMN "actor_id" DROP NOT NULL;
