@@ -45,6 +45,10 @@ test('checks 4 and 5: a trade is posted with a PDF that opens, and without the f
   await pick(page, 'Commodity', 'Mustard');
   await field(page, 'Quantity').fill('50');
   await field(page, 'Price').fill('5,600');
+  await page.getByRole('radio', { name: 'Kg' }).click();
+  await expect(field(page, 'Quantity')).toHaveValue('5000');
+  await expect(field(page, 'Price')).toHaveValue('56');
+  await page.getByRole('radio', { name: 'Quintal' }).click();
   await page.reload();
   await expect(screen(page)).toContainText('This is the draft that you left');
   await expect(screen(page)).toContainText('₹2,80,000');
@@ -214,18 +218,20 @@ test('a question becomes an offer, which lapses with the terms, is rejected, and
   open,
   server,
 }) => {
-  const [seller, buyer] = [await server.addUser(), await server.addUser({ name: 'Test Buyer' })];
-  const trade = await postTrade(seller);
+  const [seller, buyer] = [await server.addUser(), await server.addUser({ name: 'Test Buyer', roleType: 'broker' })];
+  const trade = await postTrade(seller, { deliveryTerms: 'delivered' });
   await uploadDocument(seller, trade);
   const path = `trades/${trade.id}`;
   const [owner, bidder] = [await open({ user: seller, path }), await open({ user: buyer, path, serviceWorker: true })];
 
   await button(bidder, 'Ask').click();
   await field(bidder, 'Message').fill('How dry is it?');
+  await bidder.getByLabel('On behalf of').fill('Test Client');
   await button(bidder, 'Send').click();
   await expect(bidder.getByRole('log')).toContainText('How dry is it?');
   await confirmed(bidder, 'Make offer', 'Send offer');
-  await expect(screen(owner)).toContainText('Your turn');
+  await expect(screen(owner)).toContainText(/Your turn.*Seller delivers/);
+  await expect(screen(bidder)).toContainText('for Test Client');
 
   await button(owner, 'Edit').click();
   await expect(owner.getByRole('radio', { name: 'Tonne' })).toBeDisabled();
@@ -245,10 +251,11 @@ test('a question becomes an offer, which lapses with the terms, is rejected, and
   await expect(bidder.getByRole('log')).toContainText('The offer was withdrawn');
 
   await test.step("the deal, once agreed, opens offline with the other party's contact", async () => {
-    await agreeDeal(seller, buyer, trade);
+    await agreeDeal(seller, buyer, trade, { price: 5500, onBehalfOf: 'Second Client' });
     await bidder.goto('market?view=mine');
     await button(bidder, /^Mustard/).click();
     await expect(screen(bidder)).toContainText(seller.user.contact!);
+    await expect(screen(bidder)).toContainText(/Agreedfor Second Client.*for Test Client/);
     await bidder.context().setOffline(true);
     await bidder.reload();
     await expect(screen(bidder)).toContainText(seller.user.contact!);

@@ -27,7 +27,7 @@ export function RunningAccount({ contract, account }: { contract: Contract; acco
           })}
           value={loadedQuantity / contract.quantity}
         />
-        <Stack gap="none">
+        <Stack gap="xs">
           <KeyValueRow bare label={t('deliveries.account.goods')} value={asMoney(goodsValue)} />
           {deductions > 0 && (
             <KeyValueRow bare label={t('deliveries.account.deductions')} value={asTakenOff(deductions)} />

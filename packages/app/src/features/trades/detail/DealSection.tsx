@@ -80,13 +80,13 @@ const hasRecords = ({ trucks, settlement }: Deal): boolean => trucks.length > 0 
 function Progress({ trade, deal }: DealProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  if (trade.cancelledAt) {
+  if (trade.cancelledAt && !trade.failedParty) {
     return <Notice icon="ban" message={t('trades.deal.cancelled', { time: format.moment(trade.cancelledAt) })} />;
   }
   return (
     <Stack gap="sm">
       <Step isDone label={t('trades.deal.agreedAt', { time: format.moment(trade.agreedAt ?? trade.updatedAt) })} />
-      {(hasRecords(deal) ? [] : PARTIES).map((party) => {
+      {(hasRecords(deal) || trade.failedParty ? [] : PARTIES).map((party) => {
         const isDone = deal.deliveredBy.includes(party);
         const who = t(`trades.deal.${sideOf(party, trade.side)}`);
         return (

@@ -78,6 +78,7 @@ export function mainActionFor(trade: TradeDetail): ReactElement | undefined {
       )
     );
   }
+  if (status === 'agreed' && deal?.settlement?.status === 'waiting') return undefined;
   if (status === 'agreed') return deal?.deliveredBy.includes(myParty) ? undefined : <DeliverButton trade={trade} />;
   if (status === 'completed' && !deal?.myStars) {
     return (

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { partition } from 'es-toolkit';
 
-import { pendingQuantity } from '@tarazu/domain/deliveries';
+import { fulfilmentOf, pendingQuantity } from '@tarazu/domain/deliveries';
 import { isUndecided } from '@tarazu/domain/trades';
 import { AddToBooksButton } from '#features/books';
 import { RunningAccount, SettlementRow, SettlementSheet, TruckRow, useSettlementWords } from '#features/deliveries';
-import { useT } from '#i18n';
+import { useFormat, useT } from '#i18n';
 import { newId } from '#platform/ids';
 import { proposeSettlement } from '#queries/dealRecords';
 import { router } from '#state';
@@ -94,14 +94,20 @@ function Trucks({ trade, account: { contract, trucks } }: AccountProps): ReactEl
 /** A deal's running account, trucks and settlement. */
 export function Deliveries({ trade, account }: AccountProps): ReactElement {
   const t = useT();
+  const format = useFormat();
   const [isProposing, setProposing] = useState(false);
   const { contract, trucks, settlement, fulfilment } = account;
   const mayAct = isUnderWayForReader(trade) && pendingQuantity(contract, trucks) > 0;
+  const uncounted = fulfilmentOf(contract, trucks.filter(isUndecided)).loadedQuantity;
   const propose = (): void => setProposing(true);
   return (
     <Section
       title={t('deliveries.title')}
-      hint={trucks.some(isUndecided) ? t('deals.trucks.onlyConfirmed') : undefined}
+      hint={
+        uncounted > 0
+          ? t('deals.trucks.onlyConfirmed', { quantity: format.quantity(uncounted, contract.unit) })
+          : undefined
+      }
       action={
         mayAct && (
           <Button

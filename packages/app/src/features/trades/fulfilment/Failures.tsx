@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { compact } from 'es-toolkit';
 
-import { DAYS_TO_ANSWER_FAILURE, failureInputSchema, sideOf } from '@tarazu/domain/trades';
+import { awaitsAnswerFrom, DAYS_TO_ANSWER_FAILURE, failureInputSchema, sideOf } from '@tarazu/domain/trades';
 import { useFormat, useT } from '#i18n';
 import { claimFailure } from '#queries/dealRecords';
 import { fileReport } from '#queries/moderation';
@@ -132,8 +132,12 @@ export function Failures({ trade, deal }: DealProps): ReactElement | null {
   }
   if (trade.status !== 'agreed') return null;
 
+  const owesAnswer = [...deal.trucks, ...deal.failures].some((record) => awaitsAnswerFrom(trade.myParty, record));
   const mayClaim =
-    isOverdue && isUnderWayForReader(trade) && deal.failures.every(({ byParty }) => byParty !== trade.myParty);
+    !owesAnswer &&
+    isOverdue &&
+    isUnderWayForReader(trade) &&
+    deal.failures.every(({ byParty }) => byParty !== trade.myParty);
   return (
     <>
       {deal.failures.map((failure) => (

@@ -49,8 +49,8 @@ export const deliveries: ScreenTexts['deliveries'] = {
     agreedRate: 'तय भाव {{price}}',
     settled: '{{quantity}} का निपटारा {{price}} पर',
     cancelled: '{{quantity}} रद्द',
-    sellerOwes: 'विक्रेता को {{amount}} देने हैं',
-    buyerOwes: 'ख़रीदार को {{amount}} देने हैं',
+    sellerOwes: 'विक्रेता {{amount}} देगा',
+    buyerOwes: 'ख़रीदार {{amount}} देगा',
     nobodyOwes: 'इसका किसी को कुछ नहीं देना',
   },
   account: {
