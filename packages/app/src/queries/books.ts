@@ -1,12 +1,9 @@
-import type { BookRecord, EarlierVersion, PartyImport } from '@tarazu/domain/books';
+import type { BookRecord, EarlierVersion } from '@tarazu/domain/books';
 import type { PagedQuery, Query } from '#api';
-import type { PickedFile } from '#platform/files';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { MAX_PARTY_FILE_BYTES, partyImportSchema } from '@tarazu/domain/books';
-import { Refusal } from '@tarazu/domain/messages';
-import { api, upload, useApiPages } from '#api';
+import { api, useApiPages } from '#api';
 
 /** Reads the device's own books, once for each edition of them. */
 export function useEditionQuery<Data>(
@@ -33,10 +30,4 @@ export function useEarlierVersions(
 ): PagedQuery<EarlierVersion> {
   const key = ['bookHistory', bookId, id, version, !!pending];
   return useApiPages(key, api.ledger.history[':id'].$get, { param: { id }, query: { bookId } }, { enabled: !!revised });
-}
-
-export async function importParties(bookId: string, file: PickedFile, dryRun: boolean): Promise<PartyImport> {
-  if (file.size > MAX_PARTY_FILE_BYTES) throw new Refusal('too_large', 'party_file_too_large');
-  const fields = { dryRun: String(dryRun) };
-  return partyImportSchema.parse(await upload({ path: `/ledger/parties/import?bookId=${bookId}`, file, fields }));
 }

@@ -22,7 +22,6 @@ import { derivedId, headSchema, partyNameKey, saysTheSame } from './engine/recor
 import { repeatableSchema, versionedSchema } from './versions';
 
 const MAX_PARTIES = 10_000;
-export const MAX_PARTY_FILE_BYTES = 1_048_576;
 
 /** Checked even while other fields are wrong, so that a form marks all that is missing at once. */
 export const PARTY_NEEDED = { ...rule('party_needed'), when: ({ value }: { value: unknown }) => isPlainObject(value) };
@@ -74,14 +73,6 @@ export type Party = z.infer<typeof partySchema>;
 
 export const partyWithBalanceSchema = partySchema.extend({ balance: paiseFrom(rupeesSchema) });
 export type PartyWithBalance = z.infer<typeof partyWithBalanceSchema>;
-
-export const partyImportSchema = z.object({
-  /** For undoing it. A preview has none. */
-  importId: idField.optional(),
-  added: z.array(partyFieldsSchema),
-  skipped: z.array(z.object({ line: z.int(), name: z.string(), code: z.string(), message: z.string() })),
-});
-export type PartyImport = z.infer<typeof partyImportSchema>;
 
 /** Neither merged nor deleted. */
 export function isListedParty({ mergedIntoId, voided }: Party): boolean {

@@ -127,6 +127,10 @@ describe('a file for one mandi', () => {
   });
 });
 
+test.each(['marathi.csv', 'rate-message.txt'])('%s needs no answer', async (name) => {
+  expect(await preview(sample(name))).toMatchObject({ rejectedRows: [], createdMandis: 0 });
+});
+
 test('a modal alone is also the min and the max, and the report says so', async () => {
   const options = { createMissing: true };
   expect(await preview(sample('modal-only.csv'), options)).toMatchObject({ saved: 1, modalOnly: 1 });

@@ -64,9 +64,14 @@ function chooseMoney(columns: Column[], unknown: Column[]): Choice {
   const [toGet, toGive, plain] = (['get', 'give', undefined] as const).map((side) =>
     candidates.findLast(({ money }) => money?.side === side),
   );
+  // One side alone would give a balance of nothing to every party on the other.
+  const lone = plain || (toGet && toGive) ? undefined : (toGet ?? toGive);
+  const partner = lone && movement.findLast(({ money }) => money?.side !== lone.money?.side);
+  if (lone && partner) return { chosen: byHeading([lone, partner]), isSure: false };
+
   const chosen = toGet && toGive ? [toGet, toGive] : compact([plain ?? toGet ?? toGive]);
   // A net balance beside both of its sides says the same as they do.
-  const rivals = isBalance ? candidates : [...standingAs(...STANDINGS), ...unknown];
+  const rivals = isBalance && !lone ? candidates : [...standingAs(...STANDINGS), ...unknown];
   const isSure = rivals.every((rival) => chosen.includes(rival) || (isBalance && rival === plain));
   return { chosen: byHeading(chosen), isSure };
 }

@@ -122,6 +122,7 @@ test.each([
   ['a balance under an unknown heading', 'Name,Udhaar\nA,1000\nB,-2000', ['columns?']],
   ['an unknown figure after the amount', 'Name,Amount,Paid\nA,1000,5\nB,-2000,5', ['columns?']],
   ['types beside signed balances', 'Name,Type,Balance\nA,Customer,1000\nB,Supplier,-2000', ['side?']],
+  ['a credit before its debit', ',Closing Balance,Particulars\nCredit,Debit,\n,1000,A\n2000,,B', ['columns?']],
   ['only the debits marked', 'Name,Balance\nA,1000 Dr\nB,2000', ['side?']],
 ])('%s', async (_, content, more) => {
   expect(await outcomes(content)).toEqual([1000, -2000, ...more]);
