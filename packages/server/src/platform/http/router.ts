@@ -47,13 +47,6 @@ export function jsonBody<Schema extends z.ZodType>(schema: Schema): JsonContent<
 }
 
 export const BINARY = { type: 'string', format: 'binary' } as const;
-export const fileField = z.instanceof(File).meta(BINARY);
-
-export function multipartBody<Schema extends z.ZodType>(
-  schema: Schema,
-): { required: true; content: { 'multipart/form-data': { schema: Schema } } } {
-  return { required: true, content: { 'multipart/form-data': { schema } } };
-}
 
 /**
  * A reply is typed as what its schema reads, so a record in paise must be encoded first. The error reply is in the
