@@ -40,7 +40,7 @@ test('an admin previews a file, releases a held row, mends a rejected one, saves
     { mandi: 'Depalpur', min: 2200, modal: 2500, max: 2400 },
   ];
   await upload(page, 'wheat.csv', priceFile([...usual, ...odd]));
-  await expect(page.getByRole('tab', { name: '13 Rejected' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: '12 Rejected' })).toBeVisible();
   await page.getByRole('switch', { name: 'Add the unknown names' }).click();
   await page.getByRole('switch', { name: 'Use the modal' }).click();
   await expect(button(page, 'Save 11 rows')).toBeVisible();
@@ -120,7 +120,7 @@ test('staff see the missing mandis, confirm a held price, mend the lists and mer
     ...Array.from({ length: 10 }, (_, index) => ({ variety: `Kind ${index}` })),
     { mandi: 'Indor', modal: 23 },
     { mandi: 'Sanwer' },
-    { mandi: 'Sanver', commodity: 'Asalia' },
+    { mandi: 'Sanver', commodity: 'Kokum' },
   ];
   await admin.post('/prices/bulk', fileForm(priceFile(rows.map((row) => ({ ...row, date }))), { createMissing: true }));
   const page = await open({ user: admin, path: 'staff/missing-mandis' });
@@ -132,24 +132,24 @@ test('staff see the missing mandis, confirm a held price, mend the lists and mer
   expect(await modals(admin)).toContain(23);
 
   await page.goto('staff/commodities');
-  await page.getByRole('checkbox', { name: 'No Hindi name' }).click();
-  await button(page, 'Asalia').click();
+  await page.getByRole('checkbox', { name: 'Check its Hindi' }).click();
+  await button(page, 'Kokum').click();
   await expect(page.getByRole('radio', { name: 'Kg' })).toBeDisabled();
-  await page.getByRole('textbox', { name: 'Hindi name' }).fill('असालिया');
-  await page.getByRole('textbox', { name: 'Other names' }).fill('Halim\nGehun');
+  await page.getByRole('textbox', { name: 'Hindi name' }).fill('कोकम');
+  await page.getByRole('textbox', { name: 'Other names' }).fill('Amsul\nGehun');
   await button(page, 'Save').click();
   await expect(page.getByText('“Gehun” is already a name of the commodity Wheat')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Other names' }).fill('Halim');
+  await page.getByRole('textbox', { name: 'Other names' }).fill('Amsul');
   await button(page, 'Save').click();
   await expect(page.getByText('Nothing found')).toBeVisible();
-  expect((await admin.get('/commodities?q=halim')).items).toMatchObject([{ name: 'Asalia', nameHi: 'असालिया' }]);
+  expect((await admin.get('/commodities?q=amsul')).items).toMatchObject([{ name: 'Kokum', nameHi: 'कोकम' }]);
 
-  await page.getByRole('checkbox', { name: 'No Hindi name' }).click();
-  await button(page, 'Asalia').click();
+  await page.getByRole('checkbox', { name: 'Check its Hindi' }).click();
+  await button(page, 'Kokum').click();
   await pick(page, 'Merge into another commodity', 'Kalonji');
   await button(page.getByRole('dialog'), 'Merge').click();
   await expect(button(page, 'Add commodity')).toBeVisible();
-  await expect(button(page, 'Asalia')).toBeHidden();
+  await expect(button(page, 'Kokum')).toBeHidden();
 
   await page.goto('staff/mandis');
   await button(page, 'Add mandi').click();

@@ -5,7 +5,7 @@ import { fileForm, priceFile } from '@tarazu/server/test/imports';
 
 const DISTRICTS = { Chomu: 'Jaipur', Bagru: 'Jaipur', Sikar: 'Sikar', Alwar: 'Alwar', Dausa: 'Dausa', Tonk: 'Tonk' };
 
-/** A saved import with a held and a rejected row, mandis that are missing today, a duplicate, and a draft with questions. */
+/** A saved import with a held and a rejected row, mandis that are missing today, a duplicate, a join and a draft. */
 export const sampleImports: SampleStep = async ({ users, today, priceFiles }) => {
   if (priceFiles) return;
   const yesterday = addDays(today, -1);
@@ -31,7 +31,8 @@ export const sampleImports: SampleStep = async ({ users, today, priceFiles }) =>
     { ...barley, district: 'Sikar', mandi: 'Sikar', variety: 'Other', modal: 21.5 },
     { ...barley, district: 'Tonk', mandi: 'Tonk', variety: 'Other', min: 2100, modal: 2400, max: 2300 },
     { ...barley, district: 'Jaipur', mandi: 'Chomoo', variety: 'Other', modal: 2160 },
-    { ...barley, district: 'Alwar', mandi: 'Alwar', commodity: 'Asalia', modal: 7800 },
+    { ...barley, district: 'Jaipur', mandi: 'Dausa', variety: 'Dara', date: addDays(today, -7), modal: 2140 },
+    { ...barley, district: 'Alwar', mandi: 'Alwar', commodity: 'Senna Leaves', modal: 7800 },
   ];
   await users.admin.post(
     '/prices/bulk',

@@ -1025,7 +1025,7 @@ export const MANDIS: Partial<Record<State, Record<string, Listing[]>>> = {
       ['Gundlupet', 'गुंडलुपेट', [11.81, 76.69]],
     ],
     Chikkaballapur: [
-      ['Bagepalli', 'बागेपल्ली', [13.78, 77.8]],
+      ['Bagepalli', 'बागेपल्ली', [13.78, 77.8], { districts: ['Chikkamagaluru'] }],
       ['Chickkaballapura', 'चिक्कबल्लापुर', [13.44, 77.73]],
       ['Chintamani', 'चिंतामणि', [13.4, 78.05], { districts: ['Kolar'] }],
       ['Gauribidanur', 'गौरीबिदनूर', [13.61, 77.52], { names: ['Gowribidanoor'] }],

@@ -1,6 +1,7 @@
 import type { MandiAddress } from '../placeNames';
 
-import { distanceKm } from '@tarazu/domain/places';
+import { distanceKm, isState } from '@tarazu/domain/places';
+import { recogniseDistrict } from '../placeNames';
 import { districtCentre } from '../positions';
 import { foldSpelling, mandiKey } from './mandiNames';
 
@@ -8,6 +9,16 @@ import { foldSpelling, mandiKey } from './mandiNames';
 const NEIGHBOURS_KM = 125;
 /** Two things have then changed at once, so the districts must be closer. */
 const RESPELLED_KM = 60;
+
+/** Portals add and drop the district after a name: "Sujangarh (Churu)". */
+export function withoutOwnDistrict({ name, state, district }: MandiAddress): MandiAddress {
+  const isOwn = (inside: string): boolean => isState(state) && recogniseDistrict(state, inside) === district;
+  return {
+    name: name.replace(/(?<=\S) *\(([^()]*)\)/g, (bracket, inside) => (isOwn(inside) ? '' : bracket)),
+    state,
+    district,
+  };
+}
 
 export function likenessKey(name: string): string {
   return foldSpelling(mandiKey(name));

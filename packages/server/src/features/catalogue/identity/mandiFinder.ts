@@ -12,7 +12,7 @@ import { draftMandi } from '../drafts';
 import { indexByName } from '../nameIndex';
 import { addressKey } from '../placeNames';
 import { knownAs, knownMandiAt, knownMandis, knownMandisNamed } from './knownMandis';
-import { likenessKey, mayBeOne } from './likeness';
+import { likenessKey, mayBeOne, withoutOwnDistrict } from './likeness';
 import { mandiKey, tidyMandiName } from './mandiNames';
 import { storedAs } from './unusedMandis';
 
@@ -51,8 +51,9 @@ export class MandiFinder {
     const namesakes = address.district ? [] : this.named(address.name, address.state);
     if (namesakes.length > 0) return { mandis: namesakes, isSure: true };
 
-    const key = likenessKey(address.name);
-    const isAlike = (other: MandiAddress): boolean => mayBeOne(address, other);
+    const bare = withoutOwnDistrict(address);
+    const key = likenessKey(bare.name);
+    const isAlike = (other: MandiAddress): boolean => mayBeOne(bare, other);
     const shipped = (knownByLikeness().get(key) ?? []).filter(isAlike).flatMap((one) => this.standingFor(one).mandis);
     return { mandis: uniq([...(this.inUseByLikeness().get(key) ?? []).filter(isAlike), ...shipped]), isSure: false };
   }
