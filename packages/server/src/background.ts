@@ -10,7 +10,7 @@ import { pruneImportsJob, recoverImports, tidyAfterImportJob, workOffImportsJob 
 import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
 import { refreshOutlooksJob } from './features/outlooks';
-import { rekeySeries } from './features/prices';
+import { announceCrossingsJob, rekeySeries } from './features/prices';
 import { expireTradesJob, removeUnusedFilesJob, upholdUnansweredFailuresJob, warnOfExpiryJob } from './features/trades';
 import { nightlyBackupJob } from './workflows/backup';
 import { eraseAgainJob } from './workflows/deletion/deletion';
@@ -24,6 +24,7 @@ import { watchStorageJob } from './workflows/storage';
 export const JOBS: Job[] = [
   pruneSignInsJob,
   pruneAlertsJob,
+  announceCrossingsJob,
   refreshOutlooksJob,
   nightlyBackupJob,
   workOffImportsJob,

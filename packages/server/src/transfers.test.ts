@@ -6,7 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 import { beforeEach, expect, test } from 'vitest';
 
 import { beginUpload } from '#test/rawUpload';
-import { postTrade, samplePdf } from '#test/trades';
+import { completeDeal, postTrade, samplePdf } from '#test/trades';
 import { useServer } from '#test/useServer';
 
 const MB = 2 ** 20;
@@ -40,6 +40,23 @@ test('an upload goes to disk as it arrives, and is removed when its sender hangs
   await expect.poll(scratchFiles).toHaveLength(1);
   upload.socket.destroy();
   await expect.poll(scratchFiles).toEqual([]);
+});
+
+test('an upload that outlasts the erasure of its sender is not kept', async () => {
+  const [admin, buyer] = await Promise.all([server.addUser({ staffRole: 'admin' }), server.addUser()]);
+  const deal = await completeDeal(owner, buyer, await postTrade(owner));
+  const upload = beginUpload(buyer, `/trades/${deal.id}/documents`, samplePdf([], MB));
+  await upload.send(upload.body.subarray(0, MB / 2));
+  await expect.poll(scratchFiles).toHaveLength(1);
+
+  let [sent, erased] = [MB / 2, undefined];
+  void buyer
+    .post('/deletion-requests')
+    .then(({ id }) => admin.post(`/deletion-requests/${id}/complete`))
+    .finally(() => (erased = true));
+  while (!erased) await upload.send(upload.body.subarray(sent, (sent += 1024))).then(() => setTimeout(100));
+  await upload.send(upload.body.subarray(sent));
+  expect(await upload.reply).toMatchObject({ status: 404 });
 });
 
 test('106 MB are refused at once, and a client that sends them all the same meets no broken pipe', async () => {

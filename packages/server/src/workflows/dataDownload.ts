@@ -2,7 +2,7 @@ import type { RateLimit } from '#platform/limits';
 
 import * as z from 'zod';
 
-import { allow, createRouter, jsonReply, route } from '#platform/http';
+import { allow, createRouter, jsonReply, route, streamJson } from '#platform/http';
 import { commodities } from '#schema/catalogue';
 import { exportPersonalData } from './personalData';
 
@@ -20,15 +20,12 @@ export const dataDownloadRoutes = createRouter().openapi(
     const { platform, user } = c.var;
     await platform.limits.spend(DOWNLOADS, user.id);
     const names = await platform.db.select({ id: commodities.id, name: commodities.name }).from(commodities);
-    return c.json(
-      {
-        version: FORMAT_VERSION,
-        exportedAt: platform.now().toISOString(),
-        ...(await exportPersonalData(platform, user)),
-        // So that the file still makes sense once the account is gone.
-        commodityNames: Object.fromEntries(names.map(({ id, name }) => [id, name])),
-      },
-      200,
-    );
+    return streamJson(c, {
+      version: FORMAT_VERSION,
+      exportedAt: platform.now().toISOString(),
+      ...(await exportPersonalData(platform, user)),
+      // So that the file still makes sense once the account is gone.
+      commodityNames: Object.fromEntries(names.map(({ id, name }) => [id, name])),
+    });
   },
 );

@@ -11,7 +11,7 @@ import type { priceBatches } from '#schema/prices';
 
 import { eraseAccount, exportAccount, getUser } from '#features/accounts';
 import { eraseAlertsOf, exportAlertsOf } from '#features/alerts';
-import { eraseBookMembershipsOf, eraseBooksOf, exportBookMembershipsOf, exportBooksOf } from '#features/books';
+import { eraseBookMembershipsOf, exportBookMembershipsOf, exportBooksOf } from '#features/books';
 import { eraseContentOf, exportContentOf } from '#features/content';
 import { eraseImportsOf } from '#features/imports';
 import { eraseModerationOf, exportModerationOf } from '#features/moderation';
@@ -33,6 +33,7 @@ export type NothingToExportOrBlank = NoneLeft<
 >;
 type LoggedSubject = 'actor' | 'user' | 'commodity' | 'mandi' | 'trade' | 'newsPost';
 
+/** All but the books, which can be too long for one transaction: `thinOutBooksOf` erases them afterwards. */
 export async function erasePersonalData(platform: Platform, tx: Transaction, userId: string): Promise<void> {
   const user = await getUser(tx, userId);
   // An organisation is always locked before its members.
@@ -46,7 +47,6 @@ export async function erasePersonalData(platform: Platform, tx: Transaction, use
   await eraseContentOf(tx, userId);
   await eraseTradesOf({ platform, tx }, userId);
   await eraseRatingsOf(tx, userId);
-  await eraseBooksOf(tx, userId);
   await eraseModerationOf(tx, userId);
 }
 

@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { books } from '#schema/books';
 import { addUsers, agreeDeal, commodityId, postTrade } from '#test/trades';
 import { useServer } from '#test/useServer';
-import { eraseBooksOf, exportBooksOf, moveSaudasToCommodity } from '.';
+import { moveSaudasToCommodity, thinOutBooksOf } from '.';
 
 describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
   const server = useServer({ database });
@@ -174,9 +174,9 @@ describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
     expect(parties).toMatchObject([{ accountId: buyer.id }]);
     expect((await stranger.get('/ledger/parties')).items).toMatchObject([{ accountId: null }]);
 
-    expect((await exportBooksOf(server.platform.db, buyer.id)).entries).toMatchObject([{ amount: 100, tradeId }]);
-    await server.platform.transaction((tx) => eraseBooksOf(tx, buyer.id));
-    expect(await exportBooksOf(server.platform.db, buyer.id)).toMatchObject({ parties: [], entries: [] });
+    expect((await buyer.get('/me/data')).books.entries).toMatchObject([{ amount: 100, tradeId }]);
+    while (await server.platform.transaction((tx) => thinOutBooksOf(tx, buyer.id)));
+    expect((await buyer.get('/me/data')).books).toMatchObject({ parties: [], entries: [] });
     expect((await me.get(`/ledger/changes?cursor=${cursor}`)).parties).toMatchObject([{ accountId: null }]);
     expect(await balances()).toEqual([['Ramesh', 100]]);
   });

@@ -8,7 +8,7 @@ import { saudaRoutes } from './saudaRoutes';
 export { moveSaudasToCommodity } from './commodities';
 export { deliverBookInvitationJob, pruneBookInvitationsJob } from './members/invitations';
 export { eraseBookMembershipsOf, exportBookMembershipsOf, warnBookMembersOfDeletion } from './members/personalData';
-export { eraseBooksOf, exportBooksOf, thinOutBooksOf } from './personalData';
+export { exportBooksOf, thinOutBooksOf } from './personalData';
 
 export const booksRoutes = createRouter()
   .route('/', memberRoutes)

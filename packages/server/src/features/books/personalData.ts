@@ -1,17 +1,20 @@
 import type { BookRecord, EarlierVersion } from '@tarazu/domain/books';
 import type { SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database, Transaction } from '#platform/db';
+import type { Pages } from '#platform/http';
 import type { BookRow } from '#schema/books';
 import type { NoneLeft, Unlisted } from '#schema/personalData';
 
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { groupBy, partition, sortBy } from 'es-toolkit';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { chunk, groupBy, mapValues, partition, sortBy, uniq } from 'es-toolkit';
 
 import { bookChanges, bookHistory, bookPostings, bookRecords, books, refersTo } from '#schema/books';
 import { inRupees, toEarlierVersion } from './queries';
 import { reviseInAllBooks } from './writing';
 
 const ROWS_PER_STEP = 1000;
+const REVISIONS_PER_STEP = 200;
 
 type Progress =
   'revision' | `last${'ChangeId' | 'ChangeStamp' | 'Numbers' | 'Series'}` | `posted${'Revision' | 'Rulebook'}`;
@@ -23,64 +26,116 @@ export type EveryColumnExported = NoneLeft<
   | Unlisted<typeof bookHistory, TakenFromRecord | 'replacedAt'>
 >;
 
+type Listed<Item> = Pages<Item> | never[];
+type Heading = Pick<typeof bookRecords.$inferSelect, 'id' | 'kind' | 'number'>;
+
 interface ExportedBook {
   name: string | null;
-  parties: BookRecord[];
-  entries: BookRecord[];
-  saudas: BookRecord[];
+  parties: Listed<BookRecord>;
+  entries: Listed<BookRecord>;
+  saudas: Listed<BookRecord>;
   charges: BookRecord | null;
   /** By kind. */
-  otherRecords: Record<string, BookRecord[]>;
-  earlierVersions: EarlierVersion[];
+  otherRecords: Record<string, Listed<BookRecord>>;
+  earlierVersions: Listed<EarlierVersion>;
 }
 
 const writtenBy = ({ record }: typeof bookRecords | typeof bookHistory, userId: string): SQL =>
   sql`${record} ->> 'authorId' = ${userId}`;
 
-/** Deletes a part of the user's books, so that a long one holds up nobody. Returns whether it found any. */
+const someRowsOf = (table: PgTable, where: SQL): SQL =>
+  sql`ctid = any(array(select ctid from ${table} where ${where} limit ${ROWS_PER_STEP}))`;
+
+/** Other people's books are theirs: they keep their records, and lose only the author and the link to this account. */
+async function forgetSomeMentions(tx: Transaction, userId: string): Promise<boolean> {
+  const isLinked = sql`${refersTo(userId)} and ${bookRecords.record} ->> 'accountId' = ${userId}`;
+  const mentions = sql`(${isLinked} or ${writtenBy(bookRecords, userId)})`;
+  const some = await tx.select({ id: bookRecords.id }).from(bookRecords).where(mentions).limit(REVISIONS_PER_STEP);
+  if (some.length > 0) {
+    await reviseInAllBooks(
+      tx,
+      sql`${mentions} and ${inArray(
+        bookRecords.id,
+        some.map(({ id }) => id),
+      )}`,
+      (record) => ({
+        ...record,
+        ...(record.authorId === userId && { authorId: null }),
+        ...('accountId' in record && record.accountId === userId && { accountId: null }),
+      }),
+    );
+    return true;
+  }
+  const { rowCount } = await tx
+    .update(bookHistory)
+    .set({ record: sql`${bookHistory.record} - 'authorId'` })
+    .where(someRowsOf(bookHistory, writtenBy(bookHistory, userId)));
+  return Boolean(rowCount);
+}
+
+/** Erases a part of what the books hold of the user, so that long ones hold up nobody. Call it until it finds none. */
 export async function thinOutBooksOf(tx: Transaction, userId: string): Promise<boolean> {
   for (const { id } of await tx.select().from(books).where(eq(books.ownerId, userId))) {
     for (const table of [bookPostings, bookHistory, bookRecords, bookChanges]) {
-      const some = sql`select ctid from ${table} where ${table.bookId} = ${id} limit ${ROWS_PER_STEP}`;
-      const { rowCount } = await tx.delete(table).where(sql`ctid = any(array(${some}))`);
+      const { rowCount } = await tx.delete(table).where(someRowsOf(table, eq(table.bookId, id)));
       if (rowCount) return true;
     }
+    await tx.delete(books).where(eq(books.id, id));
   }
-  return false;
+  return forgetSomeMentions(tx, userId);
 }
 
-/** Other people's books are theirs: they keep their records, and lose only the author and the link to this account. */
-export async function eraseBooksOf(tx: Transaction, userId: string): Promise<void> {
-  await tx.delete(books).where(eq(books.ownerId, userId));
-  const mentions = sql`(${refersTo(userId)} or ${writtenBy(bookRecords, userId)})`;
-  await reviseInAllBooks(tx, mentions, (record) => ({
-    ...record,
-    ...(record.authorId === userId && { authorId: null }),
-    ...('accountId' in record && record.accountId === userId && { accountId: null }),
-  }));
-  await tx
-    .update(bookHistory)
-    .set({ record: sql`${bookHistory.record} - 'authorId'` })
-    .where(writtenBy(bookHistory, userId));
-}
-
-async function readRecords(db: Database, bookId: string, after = 0): Promise<BookRecord[]> {
+async function listRecords(db: Database, bookId: string, after = 0): Promise<Heading[]> {
+  const { id, kind, number, revision } = bookRecords;
   const rows = await db
-    .select()
+    .select({ id, kind, number, revision })
     .from(bookRecords)
-    .where(and(eq(bookRecords.bookId, bookId), gt(bookRecords.revision, after)))
-    .orderBy(bookRecords.revision)
+    .where(and(eq(bookRecords.bookId, bookId), gt(revision, after)))
+    .orderBy(revision)
     .limit(ROWS_PER_STEP);
-  const [records, last] = [rows.map(({ record }) => inRupees(record)), rows[ROWS_PER_STEP - 1]];
-  return last ? records.concat(await readRecords(db, bookId, last.revision)) : records;
+  const last = rows[ROWS_PER_STEP - 1];
+  return last ? [...rows, ...(await listRecords(db, bookId, last.revision))] : rows;
 }
 
+async function* readRecords(
+  db: Database,
+  bookId: string,
+  kind: string,
+  listed: Heading[],
+): AsyncGenerator<BookRecord[], undefined> {
+  for (const ids of chunk(uniq(sortBy(listed, ['number']).map(({ id }) => id)), ROWS_PER_STEP)) {
+    const rows = await db
+      .select({ record: bookRecords.record })
+      .from(bookRecords)
+      .where(and(eq(bookRecords.bookId, bookId), sql`${bookRecords.id} = any(${sql.param(ids)})`))
+      .orderBy(bookRecords.number, bookRecords.revision);
+    yield rows.flatMap(({ record }) => (record.kind === kind ? inRupees(record) : []));
+  }
+}
+
+async function* readHistory(db: Database, bookId: string): Pages<EarlierVersion> {
+  const { id, revision } = bookHistory;
+  for (let after: SQL | undefined; ;) {
+    const rows = await db
+      .select()
+      .from(bookHistory)
+      .where(and(eq(bookHistory.bookId, bookId), after))
+      .orderBy(id, revision)
+      .limit(ROWS_PER_STEP);
+    yield rows.map(toEarlierVersion);
+    const last = rows[ROWS_PER_STEP - 1];
+    if (!last) return;
+    after = sql`(${id}, ${revision}) > (${last.id}, ${last.revision})`;
+  }
+}
+
+/** The records themselves are read while the download is being sent. */
 async function exportBook(db: Database, { id, name }: Pick<BookRow, 'id' | 'name'>): Promise<ExportedBook> {
-  const records = groupBy(sortBy(await readRecords(db, id), ['number']), ({ kind }) => kind);
-  const { party: parties = [], entry: entries = [], sauda: saudas = [], charges = [], ...otherRecords } = records;
-  const history = await db.select().from(bookHistory).where(eq(bookHistory.bookId, id)).orderBy(bookHistory.revision);
-  const earlierVersions = history.map(toEarlierVersion);
-  return { name, parties, entries, saudas, charges: charges[0] ?? null, otherRecords, earlierVersions };
+  const listed = groupBy(await listRecords(db, id), ({ kind }): string => kind);
+  const records = mapValues(listed, (ofKind, kind) => readRecords(db, id, kind, ofKind));
+  const { party: parties = [], entry: entries = [], sauda: saudas = [], charges, ...otherRecords } = records;
+  const savedCharges = (await charges?.next())?.value?.[0] ?? null;
+  return { name, parties, entries, saudas, charges: savedCharges, otherRecords, earlierVersions: readHistory(db, id) };
 }
 
 /** The books that the user owns. What they wrote in another's is that firm's. */

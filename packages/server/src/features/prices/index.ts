@@ -7,6 +7,7 @@ import { listRoutes } from './routes/listRoutes';
 import { staffRoutes } from './routes/staffRoutes';
 
 export { finishPriceBatch, openPriceBatch, savePrices, undoPriceBatch } from './batches';
+export { announceCrossingsJob } from './following/crossings';
 export { erasePricesOf, exportPricesOf } from './following/personalData';
 export { movePrices } from './movePrices';
 export { currentLevels, isPricedDay, levelHistory, levelsOn } from './read/levels';

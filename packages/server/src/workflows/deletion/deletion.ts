@@ -6,7 +6,7 @@ import type { RateLimit } from '#platform/limits';
 import type { DeletionStep } from './list';
 
 import { getUser, lockUser, recordStaffAction, refuseIfLastAdmin } from '#features/accounts';
-import { warnBookMembersOfDeletion } from '#features/books';
+import { thinOutBooksOf, warnBookMembersOfDeletion } from '#features/books';
 import { closeDeletionRequest, openDeletionRequest, withdrawDeletionRequest } from '#features/moderation';
 import { leaveDealsToOrganisation, refuseIfLastOrgAdmin } from '#features/organisations';
 import { closeLiveDealsOf } from '#features/trades';
@@ -18,14 +18,23 @@ const SECOND_ERASURE_AFTER_SECONDS = 600;
 // Each adds lines to the list for good.
 const WITHDRAWALS: RateLimit = { name: 'deletion-withdrawals', times: 10, perMinutes: 24 * 60 };
 
-/** A write that was let in just before the user's sessions ended, such as a slow upload, can land after the erasure. */
+async function eraseBooks(platform: Platform, userId: string): Promise<void> {
+  while (await platform.transaction((tx) => thinOutBooksOf(tx, userId)));
+}
+
+/**
+ * A write that was let in just before the user's sessions ended can land after the erasure, and a kill can leave a
+ * part of the books.
+ */
 export const eraseAgainJob: Job<{ userId: string }> = {
   name: 'erase-again',
-  run: (platform, { userId }) =>
-    platform.transaction(async (tx) => {
+  async run(platform, { userId }) {
+    await eraseBooks(platform, userId);
+    await platform.transaction(async (tx) => {
       await erasePersonalData(platform, tx, userId);
       await scrubTonight(platform, tx);
-    }),
+    });
+  },
 };
 
 export async function hideUser(platform: Platform, tx: Transaction, userId: string): Promise<DeletionRequest> {
@@ -81,13 +90,19 @@ export async function withdrawDeletion(platform: Platform, userId: string): Prom
   });
 }
 
-export function completeDeletion(platform: Platform, adminId: string, requestId: string): Promise<DeletionRequest> {
+export async function completeDeletion(
+  platform: Platform,
+  adminId: string,
+  requestId: string,
+): Promise<DeletionRequest> {
   const at = platform.now();
-  return withListing(platform, (tx, note) =>
+  const request = await withListing(platform, (tx, note) =>
     closeDeletionRequest(tx, requestId, at, async (userId) => {
       await eraseUser(platform, tx, userId);
       await note({ at: at.toISOString(), step: 'erased', userId });
       await recordStaffAction(tx, { action: 'deletion_completed', actorId: adminId, at });
     }),
   );
+  await eraseBooks(platform, request.userId);
+  return request;
 }

@@ -5,6 +5,7 @@ import type { DeletionStep } from './list';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { groupBy, sortBy } from 'es-toolkit';
 
+import { thinOutBooksOf } from '#features/books';
 import { closeDeletionRequest, withdrawDeletionRequest } from '#features/moderation';
 import { users } from '#schema/accounts';
 import { deletionRequests } from '#schema/moderation';
@@ -31,6 +32,7 @@ export async function replayDeletions(platform: Platform, tx: Transaction, steps
     const request = await hideUser(asOf(requested), tx, userId);
     if (!erased) continue;
     await closeDeletionRequest(tx, request.id, new Date(erased), () => eraseUser(asOf(erased), tx, userId));
+    while (await thinOutBooksOf(tx, userId));
     erasedAgain++;
   }
   return erasedAgain;

@@ -1,11 +1,13 @@
 import type { DatedPrice } from '@tarazu/domain/prices';
+import type { SQL } from 'drizzle-orm';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
+import type { Job } from '#platform/jobs';
 import type { Series } from '../read/series';
 import type { Crossing } from './alertKinds';
 import type { PriceAlertRow, Standing } from './standing';
 
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { groupBy, isEqual, uniq } from 'es-toolkit';
 
 import { selectionKey } from '@tarazu/domain/prices';
@@ -17,6 +19,7 @@ import { commodities, mandis } from '#schema/catalogue';
 import { priceAlerts } from '#schema/prices';
 import { readSeries, selectSeries } from '../read/series';
 import { currentPriceOf } from '../read/timeline';
+import { lockCommodities } from '../write/locks';
 import { priceCrossed } from './alertKinds';
 import { selectionOf } from './followed';
 import { judgeAlert, standingOf } from './standing';
@@ -24,9 +27,12 @@ import { crossingCause } from './withdrawals';
 
 // Callers hold the commodities' locks, so no crossing is announced twice.
 
+/** Few enough that nobody is held up, however many watch a commodity. */
+const ALERTS_PER_STEP = 250;
+
 type Watched = Omit<Crossing, 'latest'> & { series: readonly Series[]; latest: DatedPrice | null };
 
-async function readWatched(tx: Transaction, commodityIds: string[]): Promise<Watched[]> {
+async function readWatched(tx: Transaction, which: SQL): Promise<Watched[]> {
   const rows = await tx
     .select({
       alert: priceAlerts,
@@ -36,7 +42,7 @@ async function readWatched(tx: Transaction, commodityIds: string[]): Promise<Wat
     .from(priceAlerts)
     .innerJoin(commodities, eq(commodities.id, priceAlerts.commodityId))
     .leftJoin(mandis, eq(mandis.id, priceAlerts.mandiId))
-    .where(inArray(priceAlerts.commodityId, commodityIds));
+    .where(which);
   if (rows.length === 0) return [];
 
   const series = await readSeries(tx, uniq(rows.map(({ alert }) => alert.commodityId)));
@@ -57,9 +63,9 @@ async function storeReached(tx: Transaction, verdicts: (Standing & { alert: Pric
   if (changes.length > 0) await tx.execute(updateAll(priceAlerts, ['id'], ['reached', 'reachedVarieties'], changes));
 }
 
-export async function announceCrossings(platform: Platform, tx: Transaction, commodityId: string): Promise<void> {
+async function announce(platform: Platform, tx: Transaction, alertIds: string[]): Promise<void> {
   const today = todayOn(platform);
-  const verdicts = (await readWatched(tx, [commodityId])).map((watched) => ({
+  const verdicts = (await readWatched(tx, inArray(priceAlerts.id, alertIds))).map((watched) => ({
     ...watched,
     ...judgeAlert(watched.alert, watched.series, watched.latest, today),
   }));
@@ -77,9 +83,48 @@ export async function announceCrossings(platform: Platform, tx: Transaction, com
   await raiseAlerts(platform, tx, priceCrossed, notices);
 }
 
+interface Step {
+  commodityId: string;
+  afterId?: string;
+}
+
+/** Returns the next step, if there is one. */
+async function takeStep(
+  platform: Platform,
+  tx: Transaction,
+  { commodityId, afterId }: Step,
+): Promise<Step | undefined> {
+  const rows = await tx
+    .select({ id: priceAlerts.id })
+    .from(priceAlerts)
+    .where(and(eq(priceAlerts.commodityId, commodityId), afterId ? gt(priceAlerts.id, afterId) : undefined))
+    .orderBy(priceAlerts.id)
+    .limit(ALERTS_PER_STEP);
+  const ids = rows.map(({ id }) => id);
+  if (ids.length > 0) await announce(platform, tx, ids);
+  return ids.length === ALERTS_PER_STEP ? { commodityId, afterId: ids.at(-1) } : undefined;
+}
+
+export const announceCrossingsJob: Job<Step> = {
+  name: 'announce-crossings',
+  async run(platform, step) {
+    const next = await platform.transaction(async (tx) => {
+      await lockCommodities(tx, [step.commodityId]);
+      return takeStep(platform, tx, step);
+    });
+    if (next) await announceCrossingsJob.run(platform, next);
+  },
+};
+
+/** Takes the first step at once, and queues any others. */
+export async function announceCrossings(platform: Platform, tx: Transaction, commodityId: string): Promise<void> {
+  const next = await takeStep(platform, tx, { commodityId });
+  if (next) await platform.jobs.enqueue(tx, announceCrossingsJob, next);
+}
+
 /** After an undo the market has not moved, so alerts follow the restored price in silence. */
 export async function resetCrossings(tx: Transaction, commodityIds: string[]): Promise<void> {
-  const watched = await readWatched(tx, commodityIds);
+  const watched = await readWatched(tx, inArray(priceAlerts.commodityId, commodityIds));
   await storeReached(
     tx,
     watched.map(({ alert, series, latest }) => ({ alert, ...standingOf(alert, series, latest) })),
