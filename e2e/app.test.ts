@@ -22,7 +22,7 @@ function withImports(file: string): string[] {
 for (const [screen, names, kilobytes] of [
   ['Sign-in', ['signIn', 'hi', 'forms', 'schemas'], 235],
   ['the price list', ['home', 'hi'], 240],
-  ['Commodity Detail', ['commodity', 'home', 'hi', 'forms', 'schemas'], 320],
+  ['Commodity Detail', ['commodity', 'home', 'hi', 'schemas'], 295],
 ] as [string, string[], number][]) {
   test(`${screen} loads in a few files, within ${kilobytes} kB`, () => {
     const own = readdirSync(new URL('assets', DIST)).filter((file) => names.includes(nameOf(file)));

@@ -48,8 +48,8 @@ const commoditiesQuery = queryOptions({
 });
 
 /** The whole list, kept on the device. It includes inactive commodities, which old records still name. */
-export function useCommodities(): Query<Commodity[]> {
-  return useQuery(commoditiesQuery);
+export function useCommodities(mayFetch = true): Query<Commodity[]> {
+  return useQuery({ ...commoditiesQuery, enabled: mayFetch });
 }
 
 export function useCommodity(id: string | null | undefined): Commodity | undefined {
@@ -58,6 +58,7 @@ export function useCommodity(id: string | null | undefined): Commodity | undefin
   // An id that the kept list lacks belongs to a commodity added since.
   const { data, isFetching } = useQuery({
     ...commoditiesQuery,
+    enabled: !!id,
     staleTime: ({ state }) => (isListed(state.data) ? FRESH_MS : 0),
   });
   // If even a fresh list lacks it, it was merged, and the server answers with the one that was kept.

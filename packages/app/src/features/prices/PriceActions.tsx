@@ -2,7 +2,6 @@ import type { PriceSelection } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 import type { IconName } from '#ui';
 
-import { useState } from 'react';
 import { omit } from 'es-toolkit';
 import { View } from 'react-native';
 
@@ -11,7 +10,6 @@ import { usePriceAlerts } from '#queries/priceAlerts';
 import { addPin, removePin, usePins } from '#queries/pricePins';
 import { router } from '#state';
 import { Icon, makeStyles, radius, space, Text, Touchable, useAction } from '#ui';
-import { PriceAlertSheet } from './alerts/PriceAlertSheet';
 import { follows } from './naming';
 
 interface ActionProps {
@@ -38,7 +36,8 @@ function Action({ icon, label, isOn, ...touchable }: ActionProps): ReactElement 
 export function PriceActions(selection: PriceSelection): ReactElement {
   const styles = useStyles();
   const t = useT();
-  const [isAlertOpen, setAlertOpen] = useState(false);
+  // Its form is a larger download than the chart, and few visits open it.
+  const alertSheet = useAction({ run: () => import('./alerts/PriceAlertSheet') });
   const pinned = usePins()?.find((one) => follows(one, selection));
   const alertCount = usePriceAlerts().data?.filter((one) => follows(one, selection)).length ?? 0;
   const pin = useAction({ ...addPin, success: t('prices.pins.pinned') });
@@ -57,14 +56,15 @@ export function PriceActions(selection: PriceSelection): ReactElement {
         icon={alertCount > 0 ? 'bell' : 'bell-plus'}
         label={alertCount > 0 ? t('prices.alerts.count', { count: alertCount }) : t('prices.alerts.add')}
         isOn={alertCount > 0}
-        onPress={() => setAlertOpen(true)}
+        disabled={alertSheet.isPending}
+        onPress={() => alertSheet.mutate()}
       />
       <Action
         icon="truck"
         label={t('prices.sell.title')}
         onPress={() => router.open('WhereToSell', omit(selection, ['mandiId']))}
       />
-      {isAlertOpen && <PriceAlertSheet selection={selection} onClose={() => setAlertOpen(false)} />}
+      {alertSheet.data && <alertSheet.data.PriceAlertSheet selection={selection} onClose={alertSheet.reset} />}
     </View>
   );
 }

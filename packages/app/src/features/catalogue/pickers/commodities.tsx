@@ -33,11 +33,11 @@ const CATEGORY_ORDER: CommodityCategory[] = ['grain', 'pulses', 'vegoil_oilseed'
 
 const $recentIds = userStore('recentCommodities', STORED_IDS);
 
-export function useCommodityChoices(value: string | null | undefined): Choices<Commodity> {
+export function useCommodityChoices(value: string | null | undefined, fetchesAhead = true): Choices<Commodity> {
   const t = useT();
   const language = useLanguage();
   const recentIds = useStore($recentIds);
-  const { data: commodities } = useCommodities();
+  const { data: commodities } = useCommodities(fetchesAhead);
   const chosen = useCommodity(value);
   const ownCrops = useHome({ enabled: false }).data?.crops;
 
@@ -80,8 +80,13 @@ export function CommoditySheet(props: SheetProps<Commodity>): ReactElement {
   return <ChoicesSheet {...props} choices={useCommodityChoices(props.value)} />;
 }
 
+/** The list is several times the size of a page of prices, so a filter that is not set leaves it until it is opened. */
 export function CommodityChip({ onChange, ...chip }: ChipProps<string>): ReactElement {
   return (
-    <ChoicesChip {...chip} choices={useCommodityChoices(chip.value)} onChange={(picked) => onChange(picked?.id)} />
+    <ChoicesChip
+      {...chip}
+      choices={useCommodityChoices(chip.value, false)}
+      onChange={(picked) => onChange(picked?.id)}
+    />
   );
 }

@@ -10,7 +10,7 @@ import { AnalysisNotesSection, ForecastSection, OutlookSection } from '#features
 import { PriceActions } from '#features/prices';
 import { joinFacts, useLanguage, useT } from '#i18n';
 import { refreshContent } from '#queries/content';
-import { refreshPrices, usePriceSummary } from '#queries/prices';
+import { refreshPrices, usePriceCharts, usePriceSummary } from '#queries/prices';
 import { router, useIsOnline } from '#state';
 import { AsOf, Button, FetchTrouble, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '#ui';
 import { writePairs } from '../compare/pairs';
@@ -100,6 +100,8 @@ export default function CommodityDetailScreen({ params, setParams }: DetailProps
   const isWide = useIsWide();
   const isOnline = useIsOnline();
   const query = usePriceSummary(params, { keepPrevious: true });
+  // Asked for beside the summary, so that the chart does not wait out a second round trip.
+  usePriceCharts([params], 'recent');
   const summary = query.data;
   const place = summary?.mandi && placeName(summary.mandi.state, summary.mandi.district);
 
