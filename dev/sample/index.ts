@@ -4,6 +4,7 @@ import type { SampleContext, SampleStep } from './context';
 import { sampleBooks } from './books';
 import { sampleContent } from './content';
 import { sampleDeliveries } from './deliveries';
+import { sampleDesk } from './desk';
 import { sampleImports } from './imports';
 import { sampleModeration } from './moderation';
 import { sampleOrganisation } from './organisations';
@@ -17,6 +18,7 @@ import { signUpLogins } from './users';
 const STEPS: SampleStep[] = [
   samplePrices,
   sampleImports,
+  sampleDesk,
   sampleContent,
   sampleOrganisation,
   sampleDeliveries,

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Feature, Loader } from '#features';
 
-import { isStaff } from '#features';
+import { isReporter, isStaff } from '#features';
 
 declare module '#state/router' {
   interface ScreenParams {
@@ -44,7 +44,7 @@ export const prices: Feature = {
     PriceEntry: {
       path: 'staff/prices',
       title: 'prices.entry.title',
-      allows: isStaff,
+      allows: isReporter,
       load: () => import('./staff/PriceEntryScreen'),
     },
     SupportPrices: {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { localName } from '@tarazu/domain/catalogue';
 import { usePlaceName } from '#features/catalogue';
 import { AnalysisNotesSection, ForecastSection, OutlookSection } from '#features/content';
-import { PriceActions } from '#features/prices';
+import { ClosedNotice, PriceActions } from '#features/prices';
 import { joinFacts, useLanguage, useT } from '#i18n';
 import { refreshContent } from '#queries/content';
 import { refreshPrices, usePriceCharts, usePriceSummary } from '#queries/prices';
@@ -48,6 +48,7 @@ function DetailBody({
             <View style={isOutdated && styles.outdated}>
               <Headline summary={summary} spot={spot} />
             </View>
+            {summary.mandi && <ClosedNotice mandiId={summary.mandi.id} pricedOn={spot.date} />}
             <PriceChartSection selection={params} />
           </>
         ) : (

@@ -6,7 +6,8 @@ import type { Form } from '#ui';
 import { useState } from 'react';
 
 import { Refusal } from '@tarazu/domain/messages';
-import { MandiField, StateField } from '#features/catalogue';
+import { StateField } from '#features/catalogue';
+import { OwnMandiField } from '#features/prices';
 import { useT } from '#i18n';
 import { useUser } from '#state';
 import { Segmented } from '#ui';
@@ -56,7 +57,7 @@ export function PlaceChoice<Values extends FieldValues, Output>({
           onChange={setReach}
         />
       )}
-      {reach === 'mandi' && <MandiField form={form} name={'mandiId' as Path<Values>} />}
+      {reach === 'mandi' && <OwnMandiField form={form} name={'mandiId' as Path<Values>} />}
       {reach === 'state' && <StateField form={form} name={'state' as Path<Values>} />}
     </>
   );

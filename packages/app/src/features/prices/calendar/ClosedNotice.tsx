@@ -12,12 +12,14 @@ import { Notice } from '#ui';
 
 interface ClosedNoticeProps {
   mandiId: string;
+  /** Its name, on a screen that shows other mandis too. */
+  title?: string;
   /** Its latest priced day. A mandi with a price today is open, whatever its calendar says. */
   pricedOn?: Day | null;
 }
 
 /** Says that a mandi is closed today or, since a trolley is loaded the evening before, tomorrow. */
-export function ClosedNotice({ mandiId, pricedOn }: ClosedNoticeProps): ReactElement | null {
+export function ClosedNotice({ mandiId, title, pricedOn }: ClosedNoticeProps): ReactElement | null {
   const t = useT();
   const language = useLanguage();
   const today = useToday();
@@ -35,5 +37,5 @@ export function ClosedNotice({ mandiId, pricedOn }: ClosedNoticeProps): ReactEle
       : t(`${when}.weekly`, { weekday: nameOf(day) }),
     t('closed.reopens', { weekday: nameOf(reopening), day: formatDayMonth(reopening, language) }),
   ];
-  return <Notice inset icon="calendar" message={sentences.join(' ')} />;
+  return <Notice inset icon="calendar" title={title} message={sentences.join(' ')} />;
 }

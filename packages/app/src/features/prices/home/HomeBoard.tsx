@@ -10,6 +10,7 @@ import { useWords } from '#i18n';
 import { router } from '#state';
 import { Icon, ListRow, makeStyles, space, Text, Touchable } from '#ui';
 import { CropTile } from '#ui/crops';
+import { ClosedNotice } from '../calendar/ClosedNotice';
 import { $priceFilters } from '../list/filters';
 import { PriceRow } from '../list/PriceRow';
 import { TrendLine } from '../TrendLine';
@@ -63,8 +64,14 @@ interface HomeBoardProps {
 /** The user's crops at their own and the nearest mandis. */
 export const HomeBoard = memo(function HomeBoard({ mandi, boards }: HomeBoardProps): ReactElement {
   const { t, language } = useWords();
+  const ownDates = boards
+    .flatMap(({ rows }) => rows)
+    .flatMap(({ mandiId, date }) => (mandiId === mandi?.id ? date : []));
   return (
     <>
+      {mandi && (
+        <ClosedNotice mandiId={mandi.id} title={localName(mandi, language)} pricedOn={ownDates.sort().at(-1)} />
+      )}
       {boards.map((board) => (
         <Fragment key={board.crop.commodity.id}>
           <CropHead {...board} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isStaff } from '#features';
+import { isReporter } from '#features';
 import { useT } from '#i18n';
 import { refreshPrices } from '#queries/prices';
 import { router, useUser } from '#state';
@@ -33,7 +33,7 @@ export function PricesMenu({ onShare }: { onShare?: () => void }): ReactElement 
         },
         !!onShare && { icon: 'share-2', label: t('prices.share.title'), onPress: onShare },
         { icon: 'refresh-cw', label: t('common.refresh'), onPress: refreshPrices },
-        isStaff(user) && {
+        isReporter(user) && {
           icon: 'pencil',
           label: t('prices.entry.title'),
           hint: t('prices.entry.hint'),

@@ -10,6 +10,7 @@ import { useMandi } from '#queries/catalogue';
 import { saveHome, useHome } from '#queries/priceHome';
 import { refreshPrices, usePriceList } from '#queries/prices';
 import { Button, EmptyState, IconButton, PagedList, Screen, useAction, useIsWide } from '#ui';
+import { ClosedNotice } from '../calendar/ClosedNotice';
 import { PriceColumnHeads, PriceRow } from '../list/PriceRow';
 import { PricesAsOf } from '../list/PricesAsOf';
 import { ListHead } from '../ListHead';
@@ -72,6 +73,7 @@ export default function MandiScreen({ params: { mandiId } }: ScreenProps<'Mandi'
         header={
           <>
             <PricesAsOf times={[list.dataUpdatedAt]} />
+            <ClosedNotice mandiId={mandiId} pricedOn={prices[0]?.date} />
             {isWide && board.length > 0 && <PriceColumnHeads />}
           </>
         }

@@ -13,11 +13,19 @@ import { useDistance } from '#features/catalogue';
 import { joinFacts, useWords } from '#i18n';
 import { useToday, useUser } from '#state';
 import { InBatches, ListRow, Notice, Stack, Text } from '#ui';
+import { useClosedToday } from '../calendar/useClosedToday';
 import { namesOfPrice } from '../naming';
 import { FreightSheet } from './FreightSheet';
 import { $sale, rankOutlets } from './sale';
 
-function OutletRow({ series, price, priceCount, sums, onPress }: RankedOutlet & { onPress: () => void }): ReactElement {
+function OutletRow({
+  series,
+  price,
+  priceCount,
+  sums,
+  isClosed,
+  onPress,
+}: RankedOutlet & { isClosed: boolean; onPress: () => void }): ReactElement {
   const { t, format, language } = useWords();
   const distance = useDistance();
   const rate = formatRupees(toRupees(price));
@@ -36,6 +44,11 @@ function OutletRow({ series, price, priceCount, sums, onPress }: RankedOutlet & 
         <>
           {sums && (
             <Text variant="caption">{t('prices.sell.sum', { price: rate, freight: formatRupees(sums.freight) })}</Text>
+          )}
+          {isClosed && (
+            <Text variant="micro" tone="warning">
+              {t('closed.badge')}
+            </Text>
           )}
           {priceCount === 1 && (
             <Text variant="micro" tone="warning">
@@ -63,6 +76,7 @@ export function Ranking({ outlets }: { outlets: Outlet[] }): ReactElement {
   const { t, format } = useWords();
   const today = useToday();
   const ranked = rankOutlets(outlets, useStore($sale), useUser().district);
+  const closed = useClosedToday(ranked.map(({ series }) => series));
   const [opened, setOpened] = useState<NearbySeries>();
   const newest = outlets.reduce((day, { series }) => (series.date > day ? series.date : day), '');
 
@@ -74,7 +88,14 @@ export function Ranking({ outlets }: { outlets: Outlet[] }): ReactElement {
       {ranked.some(({ sums }) => !sums) && <Notice inset icon="truck" message={t('prices.sell.needsFreight')} />}
       <InBatches items={ranked}>
         {(shown) =>
-          shown.map((one) => <OutletRow key={one.series.mandiId} {...one} onPress={() => setOpened(one.series)} />)
+          shown.map((one) => (
+            <OutletRow
+              key={one.series.mandiId}
+              {...one}
+              isClosed={closed.has(one.series.mandiId)}
+              onPress={() => setOpened(one.series)}
+            />
+          ))
         }
       </InBatches>
       <Stack padded>
