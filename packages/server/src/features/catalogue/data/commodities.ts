@@ -237,7 +237,7 @@ export const STARTING_COMMODITIES: Record<CommodityCategory, Names[]> = {
     ['Okra', 'Bhindi', 'Ladies Finger', 'Bhindi (Ladies Finger)'],
     ['Bitter Gourd', 'Karela'],
     ['Bottle Gourd', 'Lauki', 'Ghiya'],
-    ['Ridge Gourd', 'Tori', 'Turai', 'Ridgeguard (Tori)'],
+    ['Ridge Gourd', 'Tori', 'Turai', 'Ridgeguard (Tori)', 'Ridge Gourd (Permal/Hybrid Gourd)'],
     ['Sponge Gourd', 'Gilki', 'Nenua'],
     ['Snake Gourd', 'Snakeguard'],
     ['Ash Gourd', 'Petha'],

@@ -4,8 +4,10 @@ import { LRUCache } from 'lru-cache';
 import { nameKey, nameWords } from '@tarazu/domain/search';
 import { RENAMED_TOWNS } from '../data/placeSpellings';
 
+const LETTER = '[a-z\u00c0-\u024f\u0900-\u097f]';
+
 function anyOf(...phrases: string[]): RegExp {
-  return new RegExp(`(?<![\\p{L}\\p{M}])(?:${phrases.join('|')})(?![\\p{L}\\p{M}])`, 'giu');
+  return new RegExp(`(?<!${LETTER})(?:${phrases.join('|')})(?!${LETTER})`, 'gi');
 }
 
 /** These say who runs a market, or where it lies, and not which one it is. */

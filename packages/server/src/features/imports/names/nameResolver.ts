@@ -39,6 +39,7 @@ export interface Resolved<Target> {
 /** One address in the file. */
 interface Reporter {
   address: MandiAddress;
+  candidates: ReturnType<MandiFinder['candidatesFor']>;
   rows: number;
   days: () => ReadonlySet<unknown>;
 }
@@ -123,9 +124,9 @@ export class NameResolver {
         return [];
       }
       const address = readAddress(this.finder, first.mandi, first.district, state);
-      return { position, address, rows, days: () => daysOf(position) };
+      return { position, address, candidates: this.finder.candidatesFor(address), rows, days: () => daysOf(position) };
     });
-    for (const reporter of partition(reporters, ({ address }) => this.finder.candidatesFor(address).isSure).flat()) {
+    for (const reporter of partition(reporters, ({ candidates }) => candidates.isSure).flat()) {
       const resolved = this.mandiOf(reporter);
       results[reporter.position] = isReason(resolved) || resolved.target.active ? resolved : { code: 'mandi_inactive' };
     }
@@ -147,7 +148,7 @@ export class NameResolver {
   }
 
   private mandiOf(reporter: Reporter): Resolved<Mandi> | Reason {
-    const { address, rows } = reporter;
+    const { address, candidates, rows } = reporter;
     const { name, state, district } = address;
     const exact = this.catalogue.mandiAt(address);
     if (exact) return this.take(reporter, exact, true);
@@ -156,7 +157,8 @@ export class NameResolver {
     const unknown: UnknownName<Mandi> = { kind: 'mandi', key, address, rows, candidates: this.catalogue.mandis };
     if (this.choices.has(`mandi:${key}`)) return this.decide(unknown);
 
-    const { mandis, isSure } = this.finder.candidatesFor(address);
+    // It may resemble a mandi that the file has added since.
+    const { mandis, isSure } = candidates.isSure ? candidates : this.finder.candidatesFor(address);
     const sole = soleItem(mandis);
     const meant = sole && (isSure || !this.reportsBeside(reporter, sole)) ? sole : this.finder.knownAt(address);
     if (meant) {

@@ -34,6 +34,7 @@ describe('one mandi', () => {
     ['Carrot', 'Rajasthan/Kota/Kota (FV)', 'Rajasthan/Kota/Kota (F&V) APMC'],
     ['Cumin', 'Gujarat/Banaskanth/Tharad', 'Gujarat/A District Yet To Come/Tharad'],
     ['Ragi', 'Karnataka/Kolar/Hosapalya', 'Karnataka/Chikkaballapur/Market Committee Hosapalya'],
+    ['Moth', 'Rajasthan/Churu/Sujangarh(Churu)', 'Rajasthan/Churu/Sujangarh APMC'],
     ['Oats', 'Haryana/Sirsa/Thehri', 'Haryana/Sirsa/Tehree'],
   ];
 
