@@ -177,6 +177,8 @@ step("a trader can open a negotiation, a party's ledger and an entry", () => {
   return openScreens(sample.tradersIds, /:/);
 });
 
+step("a trader can open a deal's trucks", () => openScreens(sample.truckIds, /truck|trades\/:tradeId$/));
+
 step('signing out empties the keychain and the tray', async () => {
   await (await import('../../packages/app/src/api')).signOut();
   expect(keychain.size).toBe(0);

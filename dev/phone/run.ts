@@ -1,4 +1,5 @@
 // Jest dresses its tests up as a phone, so the real server runs out here.
+import type { MyDeal } from '@tarazu/domain/trades';
 import type { TestServer } from '@tarazu/server/test/harness';
 
 import { spawn } from 'node:child_process';
@@ -32,7 +33,9 @@ try {
     importId: (await first(users.admin, '/imports')).id,
     reportId: (await first(users.admin, '/reports')).id,
   };
-  const deals: { negotiation?: { id: string } }[] = (await users.trader.get('/my-deals')).items;
+  const deals: MyDeal[] = (await users.trader.get('/my-deals')).items;
+  const withTrucks = await users.trader.get(`/trades/${deals.find(({ turn }) => turn === 'answer_truck')?.trade.id}`);
+  const truckIds = { tradeId: withTrucks.id, truckId: withTrucks.deal.trucks.at(-1).id };
   const tradersIds = {
     negotiationId: deals.find((deal) => deal.negotiation)?.negotiation?.id,
     partyId: (await first(users.trader, '/ledger/parties')).id,
@@ -45,7 +48,7 @@ try {
   const sessions = { ios: await phoneSessions(), android: await phoneSessions() };
   const jest = spawn(process.execPath, [JEST, ...process.argv.slice(2)], {
     cwd: import.meta.dirname,
-    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, sessions, ids, tradersIds }) },
+    env: { ...process.env, SAMPLE_INSTALL: JSON.stringify({ url: server.url, sessions, ids, tradersIds, truckIds }) },
     stdio: 'inherit',
   });
   const [code] = await once(jest, 'exit');

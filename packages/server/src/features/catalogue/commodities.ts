@@ -12,6 +12,7 @@ import { recordStaffAction } from '#features/accounts';
 import { onlyRow } from '#platform/db';
 import { bookRecords, refersTo } from '#schema/books';
 import { commodities } from '#schema/catalogue';
+import { phoneDeals } from '#schema/deals';
 import { priceSeries } from '#schema/prices';
 import { trades } from '#schema/trades';
 import { STARTING_COMMODITIES, STARTING_UNITS } from './data/commodities';
@@ -19,7 +20,7 @@ import { typedOr, writeInHindi } from './hindi/writeInHindi';
 import { loadCatalogue, lockCatalogue } from './lists';
 import { refuseTakenNames, renamed, withOtherNames } from './names';
 
-const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades];
+const TABLES_THAT_LOCK_THE_UNIT = [priceSeries, trades, phoneDeals];
 
 async function findCommodity(db: Database, id: string): Promise<Commodity | undefined> {
   return (await db.select().from(commodities).where(eq(commodities.id, id)))[0];

@@ -6,7 +6,7 @@ export const deletion = {
   },
   effects: {
     hidden: 'Your profile and trades are hidden from the market.',
-    closed: 'Your open trades close and your offers are withdrawn.',
+    closed: 'Your open trades close and your offers are withdrawn. Those of your organisation pass to its admin.',
     stillPossible: 'You can still export your books and finish agreed deals.',
     identity: 'Your name, mobile number or e-mail, and passkeys.',
     records: 'Your documents, watchlist and alerts, and your books unless you hand them to a member.',
