@@ -314,6 +314,13 @@ test('a change that breaks a rule between its fields is refused with the reason'
   expect([refusals(phone), balances(phone)]).toEqual([[], {}]);
 });
 
+test('a change that no request could carry is refused at once, and so blocks nothing', async () => {
+  const steps = Array.from({ length: 300 }, () => adding(entryKind, randomUUID(), sale(1, { note: 'क'.repeat(1000) })));
+  await expect(record(phone, steps)).rejects.toMatchObject({ code: 'books_change_too_large' });
+  await expect(record(phone, adding(entryKind, 'no id', sale(1)))).rejects.toMatchObject({ code: 'value_invalid' });
+  expect(refusals(phone)).toEqual([]);
+});
+
 test('a server that asks for a newer app leaves the queue waiting', async () => {
   await add(phone, 100);
   const outdated = Response.json({ code: 'app_outdated', message: 'Update the app' }, { status: 426 });

@@ -1,5 +1,4 @@
 import type { Author, BookChange, BookRole, SyncReply, Waiting } from '@tarazu/domain/books';
-import type { Refusal } from '@tarazu/domain/messages';
 import type { BulkStorage } from '#platform/storage';
 import type { Holding, Writes } from './disk';
 import type { Overview, Pages } from './pages';
@@ -11,13 +10,17 @@ import { atom } from 'nanostores';
 import {
   applyChanges,
   BookDraft,
+  changeSchema,
   idsIn,
+  MAX_SYNC_BYTES,
   numberPapers,
   serialsAfter,
   waitingId,
   waitingKind,
   withIdReplaced,
 } from '@tarazu/domain/books';
+import { parseOrRefuse } from '@tarazu/domain/input';
+import { Refusal } from '@tarazu/domain/messages';
 import { ZERO_PAISE } from '@tarazu/domain/money';
 import { today } from '#state';
 import { Disk } from './disk';
@@ -85,6 +88,9 @@ export class Books {
     return this.upToDate(async () => {
       const { device } = this.disk;
       const { change, serials } = numberPapers(given, device.series ?? device.makeshiftSeries, device.serials, today());
+      // A change that no request can carry would hold up the queue for good. A character takes three bytes at most.
+      if (JSON.stringify(parseOrRefuse(changeSchema, change)).length > MAX_SYNC_BYTES / 4)
+        throw new Refusal('too_large', 'books_change_too_large');
       const shown = new Draft(this.shown);
       const [refusal] = await this.predict(shown, [change]);
       // A clash with what arrived while the form was open is no fault of the form's. It ends as a choice, like any other.

@@ -25,6 +25,7 @@ export const books = {
     party_in_use: 'This party has entries, so it cannot be deleted',
     books_unbalanced: 'The two sides of this record do not add up',
     books_change_unknown: 'The server does not know this kind of change',
+    books_change_too_large: 'This is too much to save at once. Do it in parts',
     books_owner_only: 'Only the owner of these books can do this',
     books_read_only: 'You can read these books, but not change them',
   },

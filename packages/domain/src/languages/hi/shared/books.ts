@@ -27,6 +27,7 @@ export const books: SharedTexts['books'] = {
     party_in_use: 'इस पार्टी की एंट्री दर्ज हैं, इसलिए इसे हटा नहीं सकते',
     books_unbalanced: 'इसमें नामे और जमा का जोड़ बराबर नहीं है',
     books_change_unknown: 'सर्वर इस तरह के बदलाव को नहीं पहचानता',
+    books_change_too_large: 'इतना एक साथ सेव नहीं हो सकता। थोड़ा-थोड़ा करके करें',
     books_owner_only: 'यह काम सिर्फ़ खाते का मालिक कर सकता है',
     books_read_only: 'आप यह खाता देख सकते हैं, बदल नहीं सकते',
   },
