@@ -28,6 +28,9 @@ const CHANGED_SINCE: { route: RegExp; fields: string[] }[] = [
   { route: /\/names/, fields: ['suggestions'] },
 ];
 
+/** The upgrade fills these in. */
+const lacksHindi = (field, value) => field.endsWith('ameHi') && !/[\u0900-\u097f]/.test(value);
+
 const fixture = (name) => path.join(import.meta.dirname, '../test/released/0.1.0', name);
 const { askedAt, tokens, calls } = JSON.parse(await readFile(fixture('answers.json'), 'utf8'));
 
@@ -69,7 +72,9 @@ async function expectAnswer(server, call, answer) {
   const sent = call.file ? fileForm(call.file) : call.body;
   const { status, body } = await client.request(call.method, call.path, sent, call.headers);
   const changed = CHANGED_SINCE.flatMap(({ route, fields }) => (route.test(call.path) ? fields : []));
-  const unchanged = JSON.parse(JSON.stringify(answer, (field, value) => (changed.includes(field) ? undefined : value)));
+  const unchanged = JSON.parse(
+    JSON.stringify(answer, (field, value) => (changed.includes(field) || lacksHindi(field, value) ? undefined : value)),
+  );
   const reply = { status, body: Buffer.isBuffer(body) ? { sha256: hash('sha256', body) } : body };
   expect.soft(reply, `${call.method} ${call.path} as ${call.user}`).toMatchObject(unchanged);
 }

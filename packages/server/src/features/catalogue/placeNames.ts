@@ -34,7 +34,7 @@ const foldedDistrictsIn = memoize(
 );
 
 export function recogniseState(written: string): State | undefined {
-  return states.get(nameKey(written));
+  return isState(written) ? written : states.get(nameKey(written));
 }
 
 /** Also reads two names given together, as in "Vadodara(Baroda)", unless they are of two districts. */
@@ -45,7 +45,7 @@ export function recogniseDistrict(state: State, written: string): string | undef
       .join('');
     return districtsIn(state).get(key) ?? foldedDistrictsIn(state).get(foldSpelling(key));
   }
-  const whole = find(written);
+  const whole = districtsOf(state).includes(written) ? written : find(written);
   if (whole) return whole;
   const named = new Set(written.split(/[()/]/).flatMap((part) => find(part) ?? []));
   return named.size === 1 ? [...named][0] : undefined;
