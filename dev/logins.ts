@@ -31,6 +31,10 @@ export const LOGINS = {
     contact: '+919000000004',
     profile: { name: 'Sample Commission Agent', roleType: 'commission_agent', ...INDORE, district: 'Ujjain' },
   },
+  munim: {
+    contact: '+919000000005',
+    profile: { name: 'Sample Munim', roleType: 'trader', ...INDORE, district: 'Ujjain' },
+  },
   mill: {
     contact: 'mill@tarazu.example',
     profile: { name: 'Sample Dal Mill', roleType: 'dal_mill', ...PUNE, district: 'Latur' },

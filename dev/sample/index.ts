@@ -1,6 +1,7 @@
 import type { TestServer } from '@tarazu/server/test/harness';
 import type { SampleContext, SampleStep } from './context';
 
+import { sampleBookMembers } from './bookMembers';
 import { sampleBooks } from './books';
 import { sampleContent } from './content';
 import { sampleDeliveries } from './deliveries';
@@ -24,6 +25,7 @@ const STEPS: SampleStep[] = [
   sampleDeliveries,
   sampleTrades,
   sampleBooks,
+  sampleBookMembers,
   sampleOutlooks,
   sampleModeration,
 ];
