@@ -9,13 +9,12 @@ import { Refusal, rule } from '../messages';
 import { lotSchema, lotTotal } from './charges';
 import { doubleEntry } from './engine/postings';
 import { headSchema } from './engine/records';
+import { moneyAccountOf, paidBySchema, placeMoneyAccount } from './moneyAccounts';
 import { PARTY_NEEDED, partyFieldsSchema, placeParty } from './parties';
 import { repeatableSchema, versionedSchema } from './versions';
 
 export const ENTRY_TYPES = ['sale', 'purchase', 'payment_in', 'payment_out', 'brokerage', 'expense'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
-
-export const PAYMENT_MODES = ['cash', 'upi', 'bank', 'cheque'] as const;
 
 export const MAX_RECEIPT_ENTRIES = 500;
 
@@ -26,7 +25,7 @@ const entryDetailsSchema = z.object({
   note: noteField.nullish(),
   tradeId: idField.nullish(),
   billNumber: textField(40).nullish(),
-  paymentMode: z.enum(PAYMENT_MODES).nullish(),
+  ...paidBySchema.shape,
   dueDate: dayField.nullish(),
   lot: lotSchema.nullish(),
   partyId: idField.nullish(),
@@ -80,15 +79,9 @@ export const bookQuerySchema = pageQuerySchema.extend({
 });
 export type BookQuery = z.infer<typeof bookQuerySchema>;
 
-/** A payment that names no mode is never taken for cash. */
-function moneyAccount({ paymentMode }: Entry): AccountKey {
-  if (!paymentMode) return 'money:unstated';
-  return paymentMode === 'cash' ? 'money:cash' : 'money:bank';
-}
-
 function entryPostings(entry: Entry): Posting[] {
   const { type, amount, date, dueDate, partyId, receivedOn } = entry;
-  const [party, due, money] = [`party:${partyId}`, `due:${partyId}`, moneyAccount(entry)] as const;
+  const [party, due, money] = [`party:${partyId}`, `due:${partyId}`, moneyAccountOf(entry)] as const;
   const accounts: Record<EntryType, [debit: AccountKey, credit: AccountKey]> = {
     sale: [party, 'income:sales'],
     purchase: ['expense:purchases', party],
@@ -126,6 +119,7 @@ export const entryKind: Kind<EntryFields, EntryContent> = {
   async write(book, fields, earlier) {
     const { partyId, partyName, tradeId, type } = fields;
     const party = partyId || partyName ? await placeParty(book, 'partyName', partyId, partyName) : undefined;
+    await placeMoneyAccount(book, 'bankId', fields.bankId);
     if (tradeId) await linkTrade(book, tradeId, type === 'sale' || type === 'purchase' ? party : undefined);
     return { ...fields, partyId: party?.id, receivedOn: type === 'brokerage' ? earlier?.receivedOn : null };
   },

@@ -1,3 +1,4 @@
+export * from './advances';
 export * from './balances';
 export * from './changes';
 export * from './charges';
@@ -12,8 +13,10 @@ export * from './engine/rulebook';
 export * from './engine/steps';
 export * from './engine/waiting';
 export * from './entries';
+export * from './interest';
 export * from './kinds';
 export * from './members';
+export * from './moneyAccounts';
 export * from './months';
 export * from './parties';
 export * from './saudas';

@@ -3,6 +3,8 @@ import type { Act, Kind } from './engine/kind';
 import { chargesKind } from './charges';
 import { waitingKind } from './engine/waiting';
 import { entryKind, markReceived } from './entries';
+import { interestKind, interestTermsKind } from './interest';
+import { moneyAccountKind, transferKind } from './moneyAccounts';
 import { importParties, mergeParty, partyKind, undoPartyImport } from './parties';
 import { saudaKind } from './saudas';
 
@@ -10,6 +12,10 @@ import { saudaKind } from './saudas';
 export const KINDS: Kind[] = [
   partyKind,
   chargesKind,
+  moneyAccountKind,
+  transferKind,
+  interestTermsKind,
+  interestKind,
   saudaKind,
   entryKind,
   // A change that waits may refer to any of the others.

@@ -8,18 +8,17 @@ import { View } from 'react-native';
 import { useT } from '#i18n';
 import { router } from '#state';
 import { FloatingAction, MenuButton, QueryView, Screen, Segmented, space } from '#ui';
-import { EntryList } from './entries/EntryList';
+import { entriesTool } from './entries/tool';
 import { useBooks, useBooksQuery } from './hooks';
 import { BookNotices, BookSwitch, useBookTitle } from './members/BookNotices';
 import { useCurrentBook } from './members/choice';
 import { InChosenBook } from './members/ShutOut';
 import { PartyList } from './parties/PartyList';
-import { SaudaList } from './saudas/SaudaList';
 import { SyncNotices, useSyncNow, useSyncStatus } from './shared/SyncStatus';
 import { ExportButton } from './sharing/ExportButton';
-import { Summary } from './summary/Summary';
-
-const VIEWS = ['parties', 'entries', 'saudas', 'summary'] as const;
+import { TOOLS } from './tools/registry';
+import { useIsToolOn } from './tools/tool';
+import { ToolLinks } from './tools/ToolLinks';
 
 /** The skeleton, or the reason why the device's storage could not be read. */
 function Opening(): ReactElement {
@@ -32,19 +31,18 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
   const mayWrite = role !== 'reader';
   const syncNow = useSyncNow();
   const usualView = useCurrentBook().ownerRoleType === 'broker' ? 'saudas' : 'parties';
-  const view = VIEWS.find((name) => name === params.view) ?? usualView;
+  const tools = TOOLS.filter(useIsToolOn());
+  // A link may lead to the tab of a tool that is off.
+  const tabs = TOOLS.filter((tool) => tool.tab && (tools.includes(tool) || tool.name === params.view));
+  const { name: view = 'parties', tab } = tabs.find(({ name }) => name === (params.view ?? usualView)) ?? {};
+  const add = (tab ?? entriesTool.tab)?.add;
   const [range, setRange] = useState<DayRange>({});
 
   const showEntries = (days: DayRange): void => {
     setRange(days);
     setParams({ view: 'entries' });
   };
-  const views = {
-    parties: <PartyList />,
-    entries: <EntryList range={range} onRangeChange={setRange} />,
-    saudas: <SaudaList range={range} onRangeChange={setRange} />,
-    summary: <Summary onShowEntries={showEntries} />,
-  };
+  const list = tab ? <tab.List range={range} onRangeChange={setRange} onShowEntries={showEntries} /> : <PartyList />;
 
   return (
     <Screen
@@ -54,13 +52,12 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
       actions={
         <>
           <BookSwitch />
-          <ExportButton range={view === 'entries' || view === 'saudas' ? range : {}} />
+          <ExportButton range={tab && view !== 'summary' ? range : {}} />
           <MenuButton
             items={[
               mayWrite && { icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') },
               mayWrite && { icon: 'upload', label: t('books.import.title'), onPress: () => router.open('PartyImport') },
-              { icon: 'clock', label: t('books.overdue.title'), onPress: () => router.open('Overdue') },
-              { icon: 'percent', label: t('books.brokerage.title'), onPress: () => router.open('Brokerage') },
+              { icon: 'sliders-horizontal', label: t('tools.title'), onPress: () => router.open('BookTools') },
               { icon: 'users', label: t('members.title'), onPress: () => router.open('BookMembers') },
               { icon: 'refresh-cw', label: t('books.sync.now'), onPress: syncNow },
             ]}
@@ -68,29 +65,27 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
         </>
       }
       header={
-        <View style={{ paddingTop: space.xs }}>
-          <Segmented
-            inset
-            label={t('books.views.label')}
-            options={VIEWS.map((value) => ({ value, label: t(`books.views.${value}`) }))}
-            value={view}
-            onChange={(chosen) => setParams({ view: chosen })}
-          />
-        </View>
-      }
-      floating={
-        mayWrite &&
-        view !== 'summary' && (
-          <FloatingAction
-            label={t(view === 'saudas' ? 'books.saudas.add' : 'books.entries.add')}
-            onPress={() => (view === 'saudas' ? router.open('SaudaForm') : router.open('EntryForm'))}
-          />
+        tabs.length > 0 && (
+          <View style={{ paddingTop: space.xs }}>
+            <Segmented
+              inset
+              label={t('books.views.label')}
+              options={[
+                { value: 'parties', label: t('books.views.parties') },
+                ...tabs.map(({ name, title }) => ({ value: name, label: t(title) })),
+              ]}
+              value={view}
+              onChange={(chosen) => setParams({ view: chosen })}
+            />
+          </View>
         )
       }
+      floating={mayWrite && add && <FloatingAction label={t(add.title)} onPress={() => router.open(...add.to)} />}
     >
       <BookNotices />
       <SyncNotices />
-      {edition === 0 ? <Opening /> : views[view]}
+      {!tab && <ToolLinks tools={tools} />}
+      {edition === 0 ? <Opening /> : list}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ declare module '#state/router' {
     Brokerage: undefined;
     BrokerageStatement: { partyId: string };
     BooksAttention: undefined;
+    BookTools: undefined;
     BookList: undefined;
     BookMembers: undefined;
   }
@@ -55,6 +56,7 @@ export const books: Feature = {
       title: 'books.brokerage.statement',
       load: () => import('./brokerage/StatementScreen'),
     },
+    BookTools: { path: 'books/tools', title: 'tools.title', load: () => import('./tools/ToolsScreen') },
     BookList: { path: 'books/all', title: 'members.books.title', load: () => import('./members/BookListScreen') },
     BookMembers: { path: 'books/members', title: 'members.title', load: () => import('./members/MembersScreen') },
     BooksAttention: {

@@ -16,4 +16,5 @@ export * from './organisations';
 export * from './prices';
 export * from './profile';
 export * from './storage';
+export * from './tools';
 export * from './trades';

@@ -1,0 +1,12 @@
+import type { Tool } from '../tools/tool';
+
+import { ALL_BUT_FARMERS } from '../tools/tool';
+import { Summary } from './Summary';
+
+export const summaryTool: Tool = {
+  name: 'summary',
+  title: 'books.views.summary',
+  hint: 'tools.hints.summary',
+  startsOnFor: ALL_BUT_FARMERS,
+  tab: { List: Summary },
+};
