@@ -63,7 +63,7 @@ test('check 1 and check 2: an analyst enters a price, a wrong one is refused, an
   await expect(box(analyst, 'Modal')).toHaveValue('');
 
   const reader = await open({ user: await server.addUser() });
-  await expect(reader.getByTestId('price-row')).toHaveText(/Wheat₹2,300Indore.*—Min ₹2,200 · Max ₹2,400Today/);
+  await expect(reader.getByTestId('price-row')).toHaveText(/Wheat · Indore₹2,300.*Today · ₹2,200–₹2,400—/);
 
   await test.step('an implausible price is asked about, and can be undone', async () => {
     await enter(analyst, ['22', '23', '24']);
@@ -108,11 +108,12 @@ test('prices are searched, filtered, shared, and there offline with the filters 
   await user.post('/price-pins', { commodityId: soybean, mandiId: indore });
   const page = await open({ user, serviceWorker: true });
   const rows = page.getByTestId('price-row');
-  await expect(rows).toHaveText([/Chana · Desi/, /Dewas/, /Indore.*\+₹50/, /Kota.*Yesterday/]);
+  await expect(rows).toHaveText([/Chana · Desi/, /Indore.*\+₹50/, /Dewas.*~36\skm/, /Kota.*Yesterday/]);
   await expectAccessible(page);
 
-  await page.getByRole('searchbox').fill('चना');
-  await expect(rows).toHaveText([/Chana/]);
+  await page.getByRole('searchbox').fill('kotaa');
+  await expect(rows).toHaveText([/Kota/]);
+  await expect(page.getByText('No exact match for “kotaa”')).toBeVisible();
   await button(page, 'Clear').click();
 
   await button(page, 'Date').click();
@@ -124,6 +125,7 @@ test('prices are searched, filtered, shared, and there offline with the filters 
   await choose(page, 'Commodity', 'Soybean');
   await expect(rows).toHaveCount(3);
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, /^More/).click();
   await button(page, 'Share rates').click();
   await button(page, 'Share').click();
   await expect
@@ -133,18 +135,25 @@ test('prices are searched, filtered, shared, and there offline with the filters 
       'Modal price per quintal',
       '',
       '*Soybean*',
-      'Dewas: ₹4,650',
       'Indore: ₹4,580 (+₹50)',
+      'Dewas: ₹4,650',
       `Kota: ₹4,400 · ${formatDay(yesterday, 'en')}`,
       '',
       'Sent from Tarazu',
     ]);
 
-  await button(page, 'My state: Madhya Pradesh').click();
+  await test.step('the remembered filter does not hide what is typed, and returns afterwards', async () => {
+    await page.getByRole('searchbox').fill('चना');
+    await expect(rows).toHaveText([/Chana/]);
+    await button(page, 'Clear').click();
+    await expect(rows).toHaveCount(3);
+  });
+
+  await choose(page, 'State', 'Madhya Pradesh');
   await expect(rows).toHaveCount(2);
   await page.context().setOffline(true);
   await page.reload();
-  await expect(rows).toHaveText([/^Dewas/, /^Indore/]);
+  await expect(rows).toHaveText([/^Indore/, /^Dewas/]);
   await expect(page.getByTestId('pin')).toContainText('₹4,580');
   await expect(page.getByText(/^As of .* today/)).toBeVisible();
   await expect(page.getByText('No connection')).toBeVisible();
@@ -163,12 +172,13 @@ test('a farmer pins a price, sets an alert on it, and finds where to sell', asyn
 
   await button(page, 'Where to sell').click();
   await box(page, 'Quantity').fill('30');
-  await box(page, 'Freight near').fill('10');
-  await box(page, 'Freight far').fill('90');
   const ranked = page.getByTestId('ranked-mandi');
-  await expect(ranked).toHaveText([/^Indore.*₹1,37,100Most in hand/, /^Dewas.*₹1,36,800₹300 less/]);
+  await expect(ranked).toHaveText([/^Indore.*₹4,555/, /^Dewas.*₹4,650/]);
+  await expect(page.getByText('Most in hand')).toBeHidden();
+  await box(page, 'Freight per km').fill('100');
+  await expect(ranked).toHaveText([/^Indore.*₹1,36,650Most in hand/, /^Dewas.*₹1,35,900₹750 less/]);
   await ranked.last().click();
-  await box(page, 'Freight to this mandi').fill('50');
+  await box(page, 'Freight to this mandi').fill('1500');
   await button(page, 'Save').click();
   await expect(ranked.first()).toHaveText(/^Dewas.*₹1,38,000/);
 
