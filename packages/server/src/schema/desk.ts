@@ -3,7 +3,6 @@ import type { Weekday } from '@tarazu/domain/desk';
 import { boolean, date, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { QUOTED_UNITS } from '@tarazu/domain/desk';
-import { users } from './accounts';
 import { commodities, mandis } from './catalogue';
 import { idColumn, instantColumn, paiseColumn } from './columns';
 
@@ -47,8 +46,6 @@ export const merges = pgTable('merges', {
   fromId: uuid().primaryKey(),
   intoId: uuid().notNull(),
   field: text({ enum: ['mandiId', 'commodityId'] }).notNull(),
-  /** Null for an upgrade. */
-  actorId: uuid().references(() => users.id),
   isDone: boolean().notNull().default(false),
 });
 

@@ -17,21 +17,25 @@ import { moveTradesToCommodity } from '#features/trades';
 import { merges, staleDays } from '#schema/desk';
 import { forgetSuccessors } from './following';
 
-type MergeRow = typeof merges.$inferSelect;
-export type Merge = Pick<MergeRow, 'fromId' | 'intoId' | 'actorId'>;
+export interface Merge {
+  fromId: string;
+  intoId: string;
+  /** Null where an upgrade merges by itself. */
+  actorId: string | null;
+}
+
+const ACTIONS = { mandiId: 'mandis_merged', commodityId: 'commodities_merged' } as const;
 
 /** All that refers to the duplicate besides prices, which is little enough for one transaction. */
-const LAST_STEPS: Record<MergedField, (tx: Transaction, merge: Merge, at: Date) => Promise<void>> = {
-  async mandiId(tx, { fromId, intoId, actorId }, at) {
+const LAST_STEPS: Record<MergedField, (tx: Transaction, merge: typeof merges.$inferSelect) => Promise<void>> = {
+  async mandiId(tx, { fromId, intoId }) {
     await moveMandiLimits(tx, fromId, intoId);
-    await recordStaffAction(tx, { action: 'mandis_merged', actorId, at, mandiId: intoId });
     await absorbMandi(tx, await getMandi(tx, fromId), await getMandi(tx, intoId));
   },
-  async commodityId(tx, { fromId, intoId, actorId }, at) {
+  async commodityId(tx, { fromId, intoId }) {
     await moveAnalysesToCommodity(tx, fromId, intoId);
     await moveTradesToCommodity(tx, fromId, intoId);
     await moveSaudasToCommodity(tx, fromId, intoId);
-    await recordStaffAction(tx, { action: 'commodities_merged', actorId, at, commodityId: intoId });
     await absorbCommodity(tx, await getCommodity(tx, fromId), await getCommodity(tx, intoId));
   },
 };
@@ -42,7 +46,7 @@ async function finishMerges(platform: Platform): Promise<void> {
     const { field, fromId, intoId } = merge;
     await movePrices(platform, merge, async (tx) => {
       await moveImportData(tx, field, fromId, intoId);
-      await LAST_STEPS[field](tx, merge, platform.now());
+      await LAST_STEPS[field](tx, merge);
       await tx.update(merges).set({ isDone: true }).where(eq(merges.fromId, fromId));
     });
   }
@@ -67,7 +71,7 @@ async function merging(
   merge: Merge,
   check: (tx: Transaction) => Promise<unknown>,
 ): Promise<void> {
-  const { fromId, intoId } = merge;
+  const { fromId, intoId, actorId } = merge;
   if (fromId === intoId) throw new Refusal('invalid', 'merge_into_itself', { field: 'intoId' });
   await inImportTurn(platform, async () => {
     await finishMerges(platform);
@@ -75,7 +79,8 @@ async function merging(
       await lockCatalogue(tx);
       await check(tx);
       await tx.update(merges).set({ intoId }).where(eq(merges.intoId, fromId));
-      await tx.insert(merges).values({ ...merge, field });
+      await tx.insert(merges).values({ fromId, intoId, field });
+      await recordStaffAction(tx, { action: ACTIONS[field], actorId, at: platform.now(), [field]: intoId });
     });
     forgetSuccessors(platform);
     await finishMerges(platform);

@@ -121,7 +121,7 @@ test('a merge that was cut short is finished', async () => {
     server,
     [fromId, intoId].map((id) => priceRow(commodityId, id, '2025-04-24', 2100)),
   );
-  await server.platform.db.insert(merges).values({ field: 'mandiId', fromId, intoId, actorId: admin.id });
+  await server.platform.db.insert(merges).values({ field: 'mandiId', fromId, intoId });
   await finishMergesJob.run(server.platform, {});
   expect((await admin.get(`/commodities/${commodityId}/summary`)).spot.mandiCount).toBe(1);
 });
