@@ -193,7 +193,7 @@ test('Compare indexes up to four pairs to 100, and names one that has no prices'
   await expect(readout(page)).toContainText(`${formatDay(daysAgo(20), 'en')} = 100`);
   await expect(pairs).toHaveText([
     /Indore120₹6,000/,
-    /All India90₹1,800/,
+    /All India · 7-day level90₹1,800/,
     /Kabuli105₹10,500/,
     /^Mustard.*No prices in this range/,
   ]);

@@ -67,7 +67,7 @@ test('check 1 and check 2: an analyst enters a price, a wrong one is refused, an
 
   await test.step('an implausible price is asked about, and can be undone', async () => {
     await enter(analyst, ['22', '23', '24']);
-    await expect(analyst.getByText('₹23 is very far from the 7-day level of ₹2,300')).toBeVisible();
+    await expect(analyst.getByText('₹23 is very far from the usual ₹2,300')).toBeVisible();
     await button(analyst, 'Save anyway').click();
     await button(analyst, 'Undo Wheat · Indore, ₹23/qtl').click();
     await button(analyst, 'Undo entry').click();

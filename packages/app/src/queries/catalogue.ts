@@ -27,7 +27,6 @@ const mandiKey = (id: string): unknown[] => [...CATALOGUE_KEY, 'mandi', id];
 const FRESH_MS = 60 * 60_000;
 /** Years of prices move in one step. */
 const MERGE_TIMEOUT_MS = 5 * 60_000;
-const MANDIS_OFFERED = 100;
 
 export type CatalogueList = 'commodities' | 'mandis';
 export type CatalogueSearch = Required<Pick<CommodityQuery, 'q' | 'status'>>;
@@ -93,9 +92,10 @@ export function commodityOptions<Item>(search: (all: Commodity[], text: string) 
 export function mandiOptions<Item>(scope: Partial<MandiQuery>, toOption: (mandi: Mandi) => Item): OptionSource<Item> {
   return {
     queryKey: [...CATALOGUE_KEY, 'mandi-options', scope, $language.get()],
-    async load(q, signal) {
-      const query = { ...scope, q, limit: MANDIS_OFFERED };
-      return (await json(api.mandis.$get({ query }, { init: { signal } }))).items.map(toOption);
+    async load(q, signal, cursor) {
+      const query = { ...scope, q, cursor };
+      const { items, nextCursor } = await json(api.mandis.$get({ query }, { init: { signal } }));
+      return { items: items.map(toOption), nextCursor };
     },
   };
 }

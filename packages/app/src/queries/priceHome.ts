@@ -65,7 +65,13 @@ export function orKept<Data, Result extends Answer<Data>>(
   if (!kept.data || isRefused(query.error)) return query;
   const own = query.isPlaceholderData ? undefined : query.data;
   if (own && (query.dataUpdatedAt >= kept.updatedAt || isEqual(latestOf(own), latestOf(kept.data)))) return query;
-  return { ...query, data: kept.data, dataUpdatedAt: kept.updatedAt, isPlaceholderData: false };
+  return {
+    ...query,
+    data: kept.data,
+    dataUpdatedAt: kept.updatedAt,
+    isPlaceholderData: false,
+    isRefetchError: query.error !== null,
+  };
 }
 
 /** One of the user's own crops needs no request of its own, and so is there offline. */

@@ -86,6 +86,8 @@ export interface PriceCharts {
   unreachable: boolean[];
   /** When the oldest of them was fetched. */
   updatedAt: number | undefined;
+  /** For `FetchTrouble`. */
+  fetching: Pick<Query<PriceChart>, 'error' | 'isFetching' | 'isRefetchError'> & { refetch: () => unknown };
 }
 
 const lastPointOf = ({ days, modal }: PriceChart): unknown => [days.at(-1), modal.at(-1)];
@@ -96,6 +98,12 @@ function combine(queries: Query<PriceChart>[]): PriceCharts {
     charts: queries.map((query) => query.data),
     unreachable: queries.map((query) => !query.data && (query.isPaused || query.isError)),
     updatedAt: minBy(loaded, (query) => query.dataUpdatedAt)?.dataUpdatedAt,
+    fetching: {
+      error: queries.find((query) => query.error)?.error ?? null,
+      isFetching: queries.some((query) => query.isFetching),
+      isRefetchError: queries.some((query) => query.isRefetchError),
+      refetch: refreshPrices,
+    },
   };
 }
 

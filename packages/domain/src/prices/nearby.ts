@@ -44,7 +44,7 @@ export function leadingSeries(crop: NearbyCrop, mandiCount: number): NearbySerie
   );
   const kind = nearest[0] && kindOf(nearest[0], crop);
   return [
-    ...nearest.slice(0, MAX_VARIETIES_AT_HOME),
+    ...nearest.filter(({ date }) => date >= (nearest[0]?.date ?? date)).slice(0, MAX_VARIETIES_AT_HOME),
     ...others.flatMap((series) => series.find((one) => kindOf(one, crop) === kind) ?? series.slice(0, 1)),
   ];
 }

@@ -47,12 +47,14 @@ function SectionActions({ kind, commodityId, hasMore }: SectionActionsProps): Re
 }
 
 /** For Commodity Detail: the analysts' latest forecast, and how their earlier ones fared. */
-export function ForecastSection({ commodityId }: { commodityId: string }): ReactElement {
+export function ForecastSection({ commodityId }: { commodityId: string }): ReactElement | null {
+  const canWrite = isStaff(useUser());
   const t = useT();
   const latest = useLatestForecast(commodityId);
   const record = useTrackRecord(commodityId);
   // The record shows even when every forecast has been withdrawn.
   const hasAny = !!latest.data || !!record.data?.scored;
+  if (!hasAny && !canWrite) return null;
   return (
     <Section
       padded
@@ -69,9 +71,11 @@ export function ForecastSection({ commodityId }: { commodityId: string }): React
 }
 
 /** For Commodity Detail: the newest notes on its fundamentals. */
-export function AnalysisNotesSection({ commodityId }: { commodityId: string }): ReactElement {
+export function AnalysisNotesSection({ commodityId }: { commodityId: string }): ReactElement | null {
+  const canWrite = isStaff(useUser());
   const t = useT();
   const notes = useAnalyses({ kind: 'fundamental', commodityId, limit: NOTES_SHOWN });
+  if (!notes.data?.length && !canWrite) return null;
   return (
     <Section
       title={t('content.kindLists.fundamental')}

@@ -8,12 +8,12 @@ import { PERIOD_DAYS } from '@tarazu/domain/prices';
 import { useTheme } from '#ui';
 
 const WIDTH = 52;
-const HEIGHT = 28;
+const HEIGHT = 20;
 const DOT_RADIUS = 2.5;
 
 /** Up to a month of prices. It is grey, so that it never contradicts the colour of the day's change beside it. */
 export function TrendLine({ days, prices }: PricePin['trend']): ReactElement {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const high = Math.max(...prices);
   const range = high - Math.min(...prices);
   const lastDay = days.at(-1) ?? 0;
@@ -30,7 +30,7 @@ export function TrendLine({ days, prices }: PricePin['trend']): ReactElement {
         <Polyline
           points={points.map(({ cx, cy }) => `${cx},${cy}`).join(' ')}
           fill="none"
-          stroke={tones.muted}
+          stroke={colors.outline}
           strokeWidth={1.5}
           strokeLinejoin="round"
         />

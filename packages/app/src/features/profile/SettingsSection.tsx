@@ -35,6 +35,7 @@ export function SettingsSection(): ReactElement {
         </Field>
       </Stack>
       <Divider />
+      <ListRow icon="wheat" title={t('home.title')} subtitle={t('home.hint')} onPress={() => router.open('MyCrops')} />
       <ListRow
         icon="bell"
         title={t('profile.alerts')}

@@ -14,7 +14,7 @@ import { fromDayNumber } from '@tarazu/domain/format';
 import { selectionKey } from '@tarazu/domain/prices';
 import { useFormat, useT } from '#i18n';
 import { refreshPrices } from '#queries/prices';
-import { AsOf, EmptyState, Notice, Screen, Segmented, space, toast, useTheme } from '#ui';
+import { AsOf, EmptyState, FetchTrouble, Notice, Screen, Segmented, space, toast, useTheme } from '#ui';
 import { AwaitingPrices } from '../chart/AwaitingPrices';
 import { ChartPanel } from '../chart/ChartPanel';
 import { $range, RangeBar } from '../chart/RangeBar';
@@ -41,7 +41,7 @@ export default function CompareScreen({ params, setParams }: ScreenProps<'Compar
   const range = useStore($range);
   const [scale, setScale] = useState<Scale>('index');
   const pairs = useMemo(() => readPairs(params.pairs), [params.pairs]);
-  const { charts, unreachable, updatedAt, earlier, onRest } = useChartPrices(pairs, range === 'all');
+  const { charts, unreachable, updatedAt, fetching, earlier, onRest } = useChartPrices(pairs, range === 'all');
 
   const { days, commonDay, compared } = useMemo(() => {
     const lines = pairs.map((pair, index) => {
@@ -101,6 +101,7 @@ export default function CompareScreen({ params, setParams }: ScreenProps<'Compar
 
   return (
     <Screen footer={footer} onRefresh={refreshPrices}>
+      <FetchTrouble query={fetching} />
       <View style={styles.controls}>
         <Segmented inset label={t('commodity.compare.scale')} options={scales} value={scale} onChange={setScale} />
         <RangeBar />

@@ -15,6 +15,7 @@ import {
   ChipBar,
   Divider,
   EmptyState,
+  FetchTrouble,
   FilterChip,
   KeyValueRow,
   ListRow,
@@ -120,6 +121,7 @@ export default function PriceDiscoveryScreen({
         onPick={({ id }) => setParams({ commodityId: id })}
         onClose={() => setPicking(false)}
       />
+      <FetchTrouble query={query} />
       <QueryView query={query}>
         {(discovery) => (
           <>

@@ -9,8 +9,10 @@ import { hasHorizonPassed } from '@tarazu/domain/content';
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { wholeRupees } from '@tarazu/domain/money';
 import { OUTLOOK_MIN_REPORTS } from '@tarazu/domain/outlooks';
+import { isStaff } from '#features';
 import { useFormat, useT } from '#i18n';
 import { useOutlooks } from '#queries/content';
+import { useUser } from '#state';
 import { Badge, Card, Divider, QueryView, Row, Section, Segmented, Skeleton, Stack, Stat, Text, useTheme } from '#ui';
 import { DirectionLabel } from '../forecasts/DirectionLabel';
 import { formatRange } from '../forecasts/formatRange';
@@ -84,11 +86,15 @@ function OutlookCard({ outlook, isLevel }: { outlook: Outlook; isLevel: boolean 
 }
 
 /** For Commodity Detail, after the analysts' forecast. */
-export function OutlookSection({ selection }: { selection: PriceSelection }): ReactElement {
+export function OutlookSection({ selection }: { selection: PriceSelection }): ReactElement | null {
+  const user = useUser();
   const t = useT();
   const query = useOutlooks(selection);
   const [horizon, setHorizon] = useState<number>();
   const shown = query.data?.find(({ horizonDays }) => horizonDays === horizon) ?? query.data?.[0];
+  // Only staff, who can load more history, are told why there is none.
+  if (!shown && !isStaff(user)) return null;
+
   const isVarietyAcrossMandis = !selection.mandiId && selection.variety !== undefined;
   const whyNone = isVarietyAcrossMandis
     ? t('content.outlook.noneForVariety')

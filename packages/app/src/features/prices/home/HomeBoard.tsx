@@ -47,7 +47,7 @@ function CropHead({ crop, rows: [lead] }: CropBoard): ReactElement {
           <Icon name="chevron-right" size={18} />
         </View>
         {!!sentence && (
-          <Text variant="caption" tone="strong">
+          <Text variant="caption" tone="strong" style={styles.sentence}>
             {sentence}
           </Text>
         )}
@@ -107,5 +107,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   words: { flex: 1 },
+  sentence: { lineHeight: 19 },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

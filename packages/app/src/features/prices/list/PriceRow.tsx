@@ -124,7 +124,7 @@ const useStyles = makeStyles(({ colors }) => ({
   row: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
-    paddingVertical: 5,
+    paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },

@@ -22,6 +22,6 @@ export function PricesAsOf({ times }: { times: (number | false)[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
+  line: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg, marginVertical: -3 },
   time: { flex: 1 },
 });

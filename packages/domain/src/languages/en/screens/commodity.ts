@@ -59,8 +59,8 @@ export const commodity = {
     title: 'Price history',
     export: 'Export CSV',
     grades: {
-      faq: 'Fair average',
-      nonfaq: 'Below average',
+      faq: 'FAQ',
+      nonfaq: 'Non-FAQ',
       local: 'Local',
       small: 'Small',
       medium: 'Medium',

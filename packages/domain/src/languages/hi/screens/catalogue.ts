@@ -1,15 +1,15 @@
 import type { ScreenTexts } from '#languages/locale';
 
 export const catalogue: ScreenTexts['catalogue'] = {
-  commodity: 'जिंस',
+  commodity: 'फ़सल',
   mandi: 'मंडी',
   state: 'राज्य',
   district: 'ज़िला',
-  allCommodities: 'सभी जिंस',
+  allCommodities: 'सभी फ़सलें',
   allMandis: 'सभी मंडियाँ',
   allStates: 'सभी राज्य',
   allDistricts: 'सभी ज़िले',
-  searchCommodities: 'जिंस खोजें',
+  searchCommodities: 'फ़सल खोजें',
   searchMandis: 'मंडी या ज़िला खोजें',
   searchStates: 'राज्य खोजें',
   searchDistricts: 'ज़िला खोजें',
@@ -18,14 +18,14 @@ export const catalogue: ScreenTexts['catalogue'] = {
   note: 'टिप्पणी',
   inactive: 'बंद',
   commodities: {
-    title: 'जिंस सूची',
+    title: 'फ़सल सूची',
     hint: 'जोड़ें, नाम बदलें, बंद करें या मिलाएँ',
-    add: 'जिंस जोड़ें',
-    edit: 'जिंस में बदलाव',
+    add: 'फ़सल जोड़ें',
+    edit: 'फ़सल में बदलाव',
     needsHindi: 'हिन्दी नाम जाँचें',
-    empty: 'इस खोज और फ़िल्टर से कोई जिंस नहीं मिली। इन्हें बदलें या जिंस जोड़ें।',
+    empty: 'इस खोज और फ़िल्टर से कोई फ़सल नहीं मिली। इन्हें बदलें या फ़सल जोड़ें।',
     activeHint: 'बंद करने पर इसके नए भाव और सौदे दर्ज नहीं होंगे। कुछ मिटेगा नहीं।',
-    merge: 'दूसरी जिंस में मिलाएँ',
+    merge: 'दूसरी फ़सल में मिलाएँ',
   },
   mandis: {
     title: 'मंडी सूची',
@@ -53,7 +53,7 @@ export const catalogue: ScreenTexts['catalogue'] = {
     pick: 'किसे रखना है?',
     title: 'इन दोनों को मिलाएँ?',
     commodities:
-      '“{{duplicate}}” हट जाएगी। उसके भाव, सौदे और नाम “{{kept}}” में चले जाएँगे। जहाँ दोनों का भाव है, वहाँ रखी गई जिंस का भाव रहेगा। इसे वापस नहीं लिया जा सकता।',
+      '“{{duplicate}}” हट जाएगी। उसके भाव, सौदे और नाम “{{kept}}” में चले जाएँगे। जहाँ दोनों का भाव है, वहाँ रखी गई फ़सल का भाव रहेगा। इसे वापस नहीं लिया जा सकता।',
     mandis:
       '“{{duplicate}}” हट जाएगी। उसके भाव और नाम “{{kept}}” में चले जाएँगे। जहाँ दोनों का भाव है, वहाँ रखी गई मंडी का भाव रहेगा। इसे वापस नहीं लिया जा सकता।',
     confirm: 'मिलाएँ',
@@ -85,8 +85,8 @@ export const catalogue: ScreenTexts['catalogue'] = {
   },
   hindi: {
     title: 'हिन्दी नाम',
-    hint: 'मंडी, किस्म और जिंस के नाम सुधारें',
-    kinds: { mandi: 'मंडी', variety: 'किस्म', commodity: 'जिंस' },
+    hint: 'मंडी, किस्म और फ़सल के नाम सुधारें',
+    kinds: { mandi: 'मंडी', variety: 'किस्म', commodity: 'फ़सल' },
     sources: { sound: 'अंदाज़े से', model: 'मॉडल ने लिखा', staff: 'स्टाफ़ ने लिखा' },
     search: 'हिन्दी या अंग्रेज़ी में खोजें',
     approve: '{{name}} ऐसे ही ठीक है',

@@ -32,8 +32,8 @@ export const content: ScreenTexts['content'] = {
       forecast: 'अभी कोई अनुमान नहीं',
       fundamental: 'अभी कोई विश्लेषण नहीं',
     },
-    noneMessage: 'प्रकाशित होते ही ये यहाँ और हर जिंस के पन्ने पर दिखेंगे।',
-    allCommodities: 'सभी जिंस देखें',
+    noneMessage: 'प्रकाशित होते ही ये यहाँ और हर फ़सल के पन्ने पर दिखेंगे।',
+    allCommodities: 'सभी फ़सलें देखें',
   },
   forecast: {
     sectionTitle: 'विश्लेषकों का अनुमान',
@@ -100,14 +100,14 @@ export const content: ScreenTexts['content'] = {
   staff: {
     news: 'समाचार',
     newsHint: 'लिखें, बदलें या हटाएँ',
-    analysesHint: 'किसी जिंस पर अनुमान या विश्लेषण लिखें',
+    analysesHint: 'किसी फ़सल पर अनुमान या विश्लेषण लिखें',
     newPost: 'नया समाचार',
     new: {
       forecast: 'नया अनुमान',
       fundamental: 'नया विश्लेषण',
     },
     table: 'सबसे नया पहले',
-    commodity: 'जिंस',
+    commodity: 'फ़सल',
     range: 'दायरा',
     status: 'स्थिति',
     published: 'प्रकाशित',

@@ -5,7 +5,7 @@ export const trades: SharedTexts['trades'] = {
     percent_out_of_range: '0 और 100 के बीच होना चाहिए',
     range_reversed: 'यह निचली सीमा से कम है',
     validity_out_of_range: 'आज की या अगले {{days}} दिनों की तारीख़ चुनें',
-    term_locked: 'ऑफ़र आने के बाद ख़रीद-बिक्री, जिंस और इकाई नहीं बदल सकते। इसे बंद करके नया सौदा डालें',
+    term_locked: 'ऑफ़र आने के बाद ख़रीद-बिक्री, फ़सल और इकाई नहीं बदल सकते। इसे बंद करके नया सौदा डालें',
     trade_expired: 'इस सौदे की मियाद ख़त्म हो चुकी है',
     trade_closed: 'यह सौदा बंद हो चुका है',
     trade_already_agreed: 'यह सौदा पहले ही पक्का हो चुका है',
