@@ -63,7 +63,7 @@ export function PriceLines<Line extends PriceLine>({
         { title: t('imports.line'), flex: 0.7, render: ({ line }) => <Text variant="caption">{line}</Text> },
         { title: columnName('commodity', language), flex: 2, render: commodity },
         { title: columnName('mandi', language), flex: 2, render: ({ price }) => localName(price.mandi, language) },
-        { title: columnName('date', language), flex: 1.4, render: ({ price }) => format.day(price.date) },
+        { title: columnName('date', language), flex: 1.4, render: ({ price }) => format.recentDay(price.date) },
         { title: columnName('modal', language), flex: 1.6, align: 'right', render: figures },
         lines.some(({ message }) => message) && { title: t('imports.reason'), flex: 3, render: reason },
         action && { ...action, align: 'right' },

@@ -66,7 +66,7 @@ export default function HeldPricesScreen(): ReactElement {
       >
         {(prices) => (
           <>
-            <Notice inset message={t('imports.held.intro')} />
+            <Notice inset message={t('desk.held.intro')} />
             <PriceLines
               label={t('imports.held.title')}
               lines={prices.map((held) => ({ ...held, message: reasonOf(held) }))}

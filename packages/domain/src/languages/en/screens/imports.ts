@@ -149,7 +149,6 @@ export const imports = {
   held: {
     title: 'Held prices',
     hint: 'Confirm or discard prices that look wrong',
-    intro: 'These are over 20 times, or under a twentieth of, the usual price. Nobody sees them until you confirm.',
     usual: 'Usually {{price}} · {{file}}',
     release: 'Release',
     isRight: 'Save it anyway',

@@ -52,8 +52,9 @@ export const changeRoutes = createRouter()
       responses: jsonReply(bulkReportSchema),
     }),
     async (c) => {
-      const report = await withUpload(c, (file, fields) => {
+      const report = await withUpload(c, async (file, fields) => {
         const options = parseOrRefuse(typedAnswersSchema, fields);
+        await c.var.amendInput?.(c, options);
         requireRightToCreate(c.var.user, options);
         return importFile(c.var.platform, file, {
           ...options,
