@@ -74,6 +74,7 @@ export { default as phone } from 'lucide-react-native/icons/phone';
 export { default as pin } from 'lucide-react-native/icons/pin';
 export { default as 'pin-off' } from 'lucide-react-native/icons/pin-off';
 export { default as plus } from 'lucide-react-native/icons/plus';
+export { default as printer } from 'lucide-react-native/icons/printer';
 export { default as 'refresh-cw' } from 'lucide-react-native/icons/refresh-cw';
 export { default as repeat } from 'lucide-react-native/icons/repeat';
 export { default as 'rotate-ccw' } from 'lucide-react-native/icons/rotate-ccw';

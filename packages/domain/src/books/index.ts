@@ -15,6 +15,7 @@ export * from './engine/waiting';
 export * from './entries';
 export * from './interest';
 export * from './kinds';
+export * from './letterhead';
 export * from './members';
 export * from './moneyAccounts';
 export * from './months';

@@ -4,6 +4,7 @@ import { chargesKind } from './charges';
 import { waitingKind } from './engine/waiting';
 import { entryKind, markReceived } from './entries';
 import { interestKind, interestTermsKind } from './interest';
+import { letterheadKind } from './letterhead';
 import { moneyAccountKind, transferKind } from './moneyAccounts';
 import { importParties, mergeParty, partyKind, undoPartyImport } from './parties';
 import { saudaKind } from './saudas';
@@ -12,6 +13,7 @@ import { saudaKind } from './saudas';
 export const KINDS: Kind[] = [
   partyKind,
   chargesKind,
+  letterheadKind,
   moneyAccountKind,
   transferKind,
   interestTermsKind,

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 import { textField, toLatinDigits } from '../input';
 import { rule } from '../messages';
 
@@ -17,19 +15,13 @@ function hasRightCheckCharacter(gstNumber: string): boolean {
   return total % BASE === 0;
 }
 
-/** Takes a GSTIN as people copy it from an invoice, in any case and with spaces or dashes. Blank means none. */
-export const gstNumberField = textField(40)
-  .nullish()
-  .transform(
-    (typed) =>
-      toLatinDigits(typed ?? '')
-        .replace(/[\s-]/g, '')
-        .toUpperCase() || null,
-  )
-  .pipe(
-    z
-      .string()
-      .refine((gstNumber) => GST_NUMBER.test(gstNumber), { ...rule('gst_number_malformed'), abort: true })
-      .refine(hasRightCheckCharacter, rule('gst_number_mistyped'))
-      .nullable(),
-  );
+/** Takes a GSTIN as people copy it from an invoice, in any case and with spaces or dashes. It may be blank. */
+export const gstNumberText = textField(40)
+  .overwrite((typed) => toLatinDigits(typed).replace(/[\s-]/g, '').toUpperCase())
+  .refine((gstNumber) => gstNumber === '' || GST_NUMBER.test(gstNumber), {
+    ...rule('gst_number_malformed'),
+    abort: true,
+  })
+  .refine(hasRightCheckCharacter, rule('gst_number_mistyped'));
+
+export const gstNumberField = gstNumberText.nullish().transform((gstNumber) => gstNumber || null);

@@ -4,10 +4,11 @@ import type { ActView, KindView } from './shared/views';
 
 import { router } from '#state';
 import { chargesView, entryView, markReceivedView } from './entries/views';
+import { letterheadView } from './papers/views';
 import { mergePartyView, partyView, undoPartyImportView } from './parties/views';
 import { saudaView } from './saudas/views';
 
-const KIND_VIEWS: KindView[] = [partyView, chargesView, entryView, saudaView];
+const KIND_VIEWS: KindView[] = [partyView, chargesView, letterheadView, entryView, saudaView];
 
 const ACT_VIEWS: ActView[] = [mergePartyView, undoPartyImportView, markReceivedView];
 

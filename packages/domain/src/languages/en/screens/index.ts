@@ -13,6 +13,7 @@ export * from './imports';
 export * from './members';
 export * from './moderation';
 export * from './organisations';
+export * from './papers';
 export * from './prices';
 export * from './profile';
 export * from './storage';

@@ -9,6 +9,7 @@ export * from './desk';
 export * from './imports';
 export * from './moderation';
 export * from './organisations';
+export * from './papers';
 export * from './prices';
 export * from './storage';
 export * from './trades';

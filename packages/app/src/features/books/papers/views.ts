@@ -1,0 +1,15 @@
+import type { Letterhead } from '@tarazu/domain/books';
+import type { KindView } from '../shared/views';
+
+import { letterheadKind, letterheadSchema } from '@tarazu/domain/books';
+
+export const letterheadView: KindView<Letterhead> = {
+  kind: letterheadKind,
+  title: 'papers.letterhead.title',
+  facts: ({ t }, _, letterhead) =>
+    letterheadSchema
+      .keyof()
+      .options.flatMap((field) =>
+        letterhead[field] ? [[t(`papers.letterhead.fields.${field}`), letterhead[field]]] : [],
+      ),
+};

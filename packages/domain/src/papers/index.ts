@@ -1,0 +1,3 @@
+export * from './chatText';
+export * from './paper';
+export * from './wording';
