@@ -120,7 +120,7 @@ test('staff see the missing mandis, confirm a held price, mend the lists and mer
     ...Array.from({ length: 10 }, (_, index) => ({ variety: `Kind ${index}` })),
     { mandi: 'Indor', modal: 23 },
     { mandi: 'Sanwer' },
-    { mandi: 'Sanver', commodity: 'Kokum' },
+    { mandi: 'Sanver', commodity: 'Aloe' },
   ];
   await admin.post('/prices/bulk', fileForm(priceFile(rows.map((row) => ({ ...row, date }))), { createMissing: true }));
   const page = await open({ user: admin, path: 'staff/missing-mandis' });
@@ -133,23 +133,23 @@ test('staff see the missing mandis, confirm a held price, mend the lists and mer
 
   await page.goto('staff/commodities');
   await page.getByRole('checkbox', { name: 'Check its Hindi' }).click();
-  await button(page, 'Kokum').click();
+  await button(page, 'Aloe').click();
   await expect(page.getByRole('radio', { name: 'Kg' })).toBeDisabled();
-  await page.getByRole('textbox', { name: 'Hindi name' }).fill('कोकम');
-  await page.getByRole('textbox', { name: 'Other names' }).fill('Amsul\nGehun');
+  await page.getByRole('textbox', { name: 'Hindi name' }).fill('घृतकुमारी');
+  await page.getByRole('textbox', { name: 'Other names' }).fill('Kumari\nGehun');
   await button(page, 'Save').click();
   await expect(page.getByText('“Gehun” is already a name of the commodity Wheat')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Other names' }).fill('Amsul');
+  await page.getByRole('textbox', { name: 'Other names' }).fill('Kumari');
   await button(page, 'Save').click();
   await expect(page.getByText('Nothing found')).toBeVisible();
-  expect((await admin.get('/commodities?q=amsul')).items).toMatchObject([{ name: 'Kokum', nameHi: 'कोकम' }]);
+  expect((await admin.get('/commodities?q=kumari')).items).toMatchObject([{ name: 'Aloe', nameHi: 'घृतकुमारी' }]);
 
   await page.getByRole('checkbox', { name: 'Check its Hindi' }).click();
-  await button(page, 'Kokum').click();
+  await button(page, 'Aloe').click();
   await pick(page, 'Merge into another commodity', 'Kalonji');
   await button(page.getByRole('dialog'), 'Merge').click();
   await expect(button(page, 'Add commodity')).toBeVisible();
-  await expect(button(page, 'Kokum')).toBeHidden();
+  await expect(button(page, 'Aloe')).toBeHidden();
 
   await page.goto('staff/mandis');
   await button(page, 'Add mandi').click();

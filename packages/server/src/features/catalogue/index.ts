@@ -7,7 +7,7 @@ export type { Additions } from './additions';
 export type { Catalogue } from './lists';
 export type { MandiAddress } from './placeNames';
 export { addToCatalogue } from './additions';
-export { draftCommodity, draftMandi } from './drafts';
+export { draftCommodity } from './drafts';
 export { forgetJoin, giveJoinItsOwnMandi, recordJoin } from './identity/joins';
 export { findSplitCommodities, updateCommodities } from './upgrade/commodities';
 export { findSplitMandis, updateMandis } from './upgrade/mandis';
@@ -28,7 +28,7 @@ export { mandiKey, tidyCase, wordsKey } from './identity/mandiNames';
 export { addressKey, districtNames, recogniseDistrict, recogniseState } from './placeNames';
 export type { Nearness } from './nearness';
 export { nearnessOf, placeKey } from './nearness';
-export { districtCentre, mandiPosition } from './positions';
+export { districtCentre } from './positions';
 
 export const catalogueRoutes = createRouter()
   .route('/', commodityRoutes)

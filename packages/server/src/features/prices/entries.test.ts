@@ -51,7 +51,7 @@ test.each([
   [{ modalPrice: 2500, minPrice: undefined }, 400, 'Modal must be between min and max'],
   [{ minPrice: 0 }, 400, 'Must be more than 0'],
   [{ date: '2026-07-25' }, 400, 'A price cannot be dated in the future'],
-  [{ unit: 'litre' }, 400, 'Litres and weights cannot be mixed'],
+  [{ unit: 'litre' }, 400, 'Weights, litres and pieces cannot be mixed'],
 ])('%o is refused and saves nothing', async (change, status, message) => {
   const id = await addCommodity(server);
   expect(await analyst.request('POST', '/prices', entry(id, change))).toMatchObject({ status, body: { message } });

@@ -44,7 +44,7 @@ test('what 0.1.0 split or misfiled is joined, named and filed rightly, and a joi
   expect(await seriesOf('Cotton')).toMatchObject([{ mandiName: 'Katol', mandiNameHi: 'काटोल', change: 100 }]);
   expect(await seriesOf('Kalonji')).toMatchObject([{ mandiName: 'Chandwad', change: 500 }]);
   expect(await seriesOf('Jowar')).toHaveLength(2);
-  expect(await seriesOf('Hundred Eggs')).toMatchObject([{ unit: 'piece' }]);
+  expect(await seriesOf('Crate of 100 Eggs')).toMatchObject([{ unit: 'piece' }]);
   expect(await findCommodityByName(db, 'Egg')).toMatchObject({ unit: 'piece', nameHi: 'अंडा' });
   expect(await seriesOf('Rajgira Leaves')).toHaveLength(1);
   expect(await seriesOf('Onion')).toMatchObject([{ mandiName: 'Shirur', change: 100 }, { mandiName: 'Yeola' }]);

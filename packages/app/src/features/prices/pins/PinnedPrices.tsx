@@ -26,7 +26,7 @@ function PinRow({ pin, isEditing }: { pin: PricePin; isEditing: boolean }): Reac
   const subtitle = joinFacts(
     names.mandi,
     latest && format.recentDay(latest.date),
-    pin.unit === 'litre' && t('perUnit.litre'),
+    pin.unit !== 'quintal' && t(`perUnit.${pin.unit}`),
   );
 
   if (isEditing) {

@@ -34,7 +34,7 @@ export function ratesText(rates: Rate[], t: Translate, language: Language): stri
     compact([
       variety ? `${mandi} (${variety}):` : `${mandi}:`,
       formatRupees(price),
-      unit === 'litre' && t('perUnit.litre'),
+      unit !== 'quintal' && t(`perUnit.${unit}`),
       change && `(${formatRupeeChange(change)})`,
       date !== newest && `· ${formatDay(date, language)}`,
     ]).join(' ');

@@ -19,7 +19,7 @@ export const common = {
     too_many_decimals: 'Use at most {{places}} decimal places',
     amount_too_large: 'This amount is too large',
     day_invalid: 'Choose a real date',
-    unit_mismatch: 'Litres and weights cannot be mixed',
+    unit_mismatch: 'Weights, litres and pieces cannot be mixed',
     not_allowed: 'You do not have permission to do this',
     not_found: 'This could not be found. It may have been removed',
   },

@@ -336,7 +336,7 @@ export const names = {
   'Double Tuberose': 'रजनीगंधा डबल',
   Prawn: 'झींगा',
   Egg: 'अंडा',
-  'Hundred Eggs': 'अंडे सैकड़ा',
+  'Crate of 100 Eggs': '100 अंडों की पेटी',
   Chicken: 'चिकन',
   Cock: 'मुर्गा',
   Hen: 'मुर्गी',

@@ -2,7 +2,7 @@ import type { ServerTexts } from '#languages/locale';
 
 export const imports: ServerTexts['imports'] = {
   alerts: {
-    unknown_names: { title: 'भाव की फ़ाइल में अनजान नाम: {{count}}', body: 'इनकी लाइनें एडमिन के लिए रुकी हैं: {{names}}' },
+    unknown_names: { title: 'भाव की फ़ाइल में अनजान नाम: {{count}}', body: 'इनकी पंक्तियाँ एडमिन के लिए रुकी हैं: {{names}}' },
   },
   refusals: {
     import_file_missing: 'इंपोर्ट करने के लिए फ़ाइल चुनें',

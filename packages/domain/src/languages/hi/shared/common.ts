@@ -21,7 +21,7 @@ export const common: SharedTexts['common'] = {
     too_many_decimals: 'दशमलव के बाद ज़्यादा से ज़्यादा {{places}} अंक लिखें',
     amount_too_large: 'यह रकम बहुत बड़ी है',
     day_invalid: 'सही तारीख़ चुनें',
-    unit_mismatch: 'लीटर और वज़न की इकाइयाँ आपस में नहीं बदली जा सकतीं',
+    unit_mismatch: 'वज़न, लीटर और नग की इकाइयाँ आपस में नहीं बदली जा सकतीं',
     not_allowed: 'आपको इसकी अनुमति नहीं है',
     not_found: 'यह नहीं मिला। हो सकता है इसे हटा दिया गया हो',
   },

@@ -6,7 +6,7 @@ type Names = [name: string, ...otherNames: string[]];
 
 // prettier-ignore
 const COUNTED = [
-  'Egg', 'Hundred Eggs', 'Cock', 'Hen', 'Cow', 'Ox', 'Bull', 'Calf', 'He Buffalo', 'She Buffalo', 'Goat', 'She Goat', 'Sheep',
+  'Egg', 'Crate of 100 Eggs', 'Cock', 'Hen', 'Cow', 'Ox', 'Bull', 'Calf', 'He Buffalo', 'She Buffalo', 'Goat', 'She Goat', 'Sheep',
   'Pig', 'Rajgira Leaves', 'Carnation Bunch', 'Gerbera Bunch', 'Lily Bunch', 'Anthurium', 'Bird of Paradise', 'Calendula',
   'Jaffri', 'Lotus', 'Orchid', 'Single Tuberose', 'Double Tuberose',
 ];
@@ -413,7 +413,7 @@ export const STARTING_COMMODITIES: Record<CommodityCategory, Names[]> = {
     ['Double Tuberose', 'Tube Rose (Double)'],
     ['Prawn'],
     ['Egg', 'Anda'],
-    ['Hundred Eggs'],
+    ['Crate of 100 Eggs'],
     ['Chicken'],
     ['Cock'],
     ['Hen'],

@@ -16,7 +16,7 @@ const MOST_FOR_AN_EGG = 100;
 const guar: OtherMeaning = ({ name, state }, rupees) =>
   GUAR_SEED_BELT.includes(state) && !name.includes('F&V') && rupees >= LEAST_FOR_GUAR_SEED && 'Guar Seed';
 const poultry: OtherMeaning = (_, rupees) => rupees >= LEAST_FOR_A_QUINTAL && 'Chicken';
-const eggs: OtherMeaning = (_, rupees) => rupees > MOST_FOR_AN_EGG && 'Hundred Eggs';
+const eggs: OtherMeaning = (_, rupees) => rupees > MOST_FOR_AN_EGG && 'Crate of 100 Eggs';
 
 function bunchOf(name: string): OtherMeaning {
   return (_, rupees) => rupees < LEAST_FOR_A_QUINTAL && name;
