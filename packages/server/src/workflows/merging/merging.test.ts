@@ -40,8 +40,8 @@ test('merged mandis have one history, and files that name the old one in its old
 });
 
 test('a merged commodity hands over its prices, trades, saudas and names', async () => {
-  await bulk([{ commodity: 'Seetapal' }]);
-  const [fromId, intoId] = [await idOf('commodities', 'Seetapal'), await idOf('commodities', 'Custard Apple')];
+  await bulk([{ commodity: 'Sweetsop' }]);
+  const [fromId, intoId] = [await idOf('commodities', 'Sweetsop'), await idOf('commodities', 'Custard Apple')];
   const terms = { commodityId: fromId, quantity: 5, unit: 'quintal', pricePerUnit: 2400 };
   const trade = await admin.post('/trades', { side: 'sell', ...terms });
   const brokerage = { basis: 'fixed', rate: 50 };
@@ -55,11 +55,11 @@ test('a merged commodity hands over its prices, trades, saudas and names', async
     ...terms,
   });
 
-  expect((await admin.post(`/commodities/${fromId}/merge`, { intoId })).otherNames).toContain('Seetapal');
+  expect((await admin.post(`/commodities/${fromId}/merge`, { intoId })).otherNames).toContain('Sweetsop');
   expect((await admin.get(`/commodities/${intoId}/summary`)).spot.price).toBe(2300);
   expect((await admin.get(`/trades/${trade.id}`)).commodityId).toBe(intoId);
   expect((await admin.get('/saudas')).items).toMatchObject([{ commodityId: intoId }]);
-  expect(await bulk([{ commodity: 'Seetapal' }])).toMatchObject({ unchanged: 1, createdCommodities: 0 });
+  expect(await bulk([{ commodity: 'Sweetsop' }])).toMatchObject({ unchanged: 1, createdCommodities: 0 });
 });
 
 test('nothing merges into itself, nor litres into weights', async () => {

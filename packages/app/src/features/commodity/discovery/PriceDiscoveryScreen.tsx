@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/format';
 import { percentChange, subtractRupees } from '@tarazu/domain/money';
-import { CommoditySheet, useCommodityName, usePlaceName } from '#features/catalogue';
+import { CommoditySheet, useCommodity, useCommodityName, usePlaceName } from '#features/catalogue';
 import { joinFacts, useLanguage, useT } from '#i18n';
 import { useDiscovery } from '#queries/prices';
 import { router } from '#state';
@@ -88,7 +88,7 @@ export default function PriceDiscoveryScreen({
 }: ScreenProps<'PriceDiscovery'>): ReactElement {
   const t = useT();
   const language = useLanguage();
-  const commodityName = useCommodityName();
+  const commodityName = useCommodityName()(useCommodity(commodityId)?.id ?? commodityId);
   const [isPicking, setPicking] = useState(false);
   const query = useDiscovery(commodityId);
 
@@ -105,11 +105,7 @@ export default function PriceDiscoveryScreen({
       subtitle={query.data && subtitleOf(query.data)}
       header={
         <ChipBar>
-          <FilterChip
-            label={t('commodity.title')}
-            value={commodityName(commodityId)}
-            onPress={() => setPicking(true)}
-          />
+          <FilterChip label={t('commodity.title')} value={commodityName} onPress={() => setPicking(true)} />
         </ChipBar>
       }
       footer={<SeeTradesButton commodityId={commodityId} />}

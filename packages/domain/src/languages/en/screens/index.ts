@@ -3,6 +3,7 @@ export * from './alerts';
 export * from './attention';
 export * from './books';
 export * from './catalogue';
+export * from './closed';
 export * from './commodity';
 export * from './common';
 export * from './content';

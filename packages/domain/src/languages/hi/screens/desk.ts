@@ -1,25 +1,5 @@
 import type { ScreenTexts } from '#languages/locale';
 
-export const closed: ScreenTexts['closed'] = {
-  badge: 'आज बंद',
-  weekly: 'हर {{weekday}} की तरह आज मंडी बंद है।',
-  holiday: '{{name}} की वजह से आज मंडी बंद है।',
-  reopens: '{{weekday}}, {{day}} को खुलेगी।',
-  weekdays: {
-    sunday: 'रविवार',
-    monday: 'सोमवार',
-    tuesday: 'मंगलवार',
-    wednesday: 'बुधवार',
-    thursday: 'गुरुवार',
-    friday: 'शुक्रवार',
-    saturday: 'शनिवार',
-  },
-  tomorrow: {
-    weekly: 'हर {{weekday}} की तरह कल मंडी बंद रहेगी।',
-    holiday: '{{name}} की वजह से कल मंडी बंद रहेगी।',
-  },
-};
-
 export const desk: ScreenTexts['desk'] = {
   entry: {
     pricesAre: 'भाव की इकाई',
@@ -82,7 +62,7 @@ export const desk: ScreenTexts['desk'] = {
     weekdaysHint: 'मंडी के अपने दिन राज्य के दिनों की जगह लेते हैं। पूरे हफ़्ते खुली मंडी के लिए कोई दिन न चुनें।',
     openAllWeek: 'पूरे हफ़्ते खुली',
     name: 'नाम',
-    nameExample: 'Diwali',
+    nameExample: 'जैसे Diwali',
     nameHi: 'हिंदी में नाम',
     from: 'पहला दिन',
     to: 'आख़िरी दिन',

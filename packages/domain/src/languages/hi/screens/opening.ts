@@ -7,3 +7,4 @@ export * from './common';
 export * from './content';
 export * from './prices';
 export * from './profile';
+export * from './closed';

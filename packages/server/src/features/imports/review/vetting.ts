@@ -1,4 +1,5 @@
 import type { MandiLimit } from '@tarazu/domain/accounts';
+import type { Additions } from '#features/catalogue';
 import type { Database } from '#platform/db';
 import type { Vet } from './fileRows';
 
@@ -20,4 +21,10 @@ export async function createVet(db: Database, mandiLimit: MandiLimit): Promise<V
     const converted = inQuintals({ ...row, quotedIn: habit.unit }, habit.unit);
     return toRupees(converted.maxPrice) > MAX_PRICE_RUPEES ? fault('row_number_out_of_range', 'max') : converted;
   };
+}
+
+/** A local agent's file changes nothing in the lists that concerns other mandis. */
+export function additionsWithin(mandiLimit: MandiLimit, additions: Additions): Additions {
+  if (!mandiLimit) return additions;
+  return { ...additions, mandis: [], joins: additions.joins?.filter(({ mandiId }) => mandiLimit.includes(mandiId)) };
 }
