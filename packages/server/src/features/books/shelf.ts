@@ -4,7 +4,7 @@ import type { Database } from '#platform/db';
 import type { OpenBook } from './access';
 
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, memoize, uniqBy } from 'es-toolkit';
 
 import { BookDraft, KINDS, partyNameKey } from '@tarazu/domain/books';
 import { ZERO_PAISE } from '@tarazu/domain/money';
@@ -34,19 +34,22 @@ export function shelfOf(db: Database, bookId: string, postSome: () => Promise<bo
     return ids.flatMap((id) => fetched.get(id) ?? []);
   }
 
+  // A rule of the book asks the same thing for each change of a batch.
+  const linkedOfKind = memoize((kind: string) => memoize((id: string) => select(eq(kindColumn, kind), refersTo(id))));
+
   return {
     preload,
     async get(kind, id) {
       const whole = wholeKinds.get(kind);
       return whole ? whole.get(id) : (await preload([id])).find((record) => record.kind === kind);
     },
-    async all(kind) {
+    all: memoize(async (kind: string) => {
       const records = await select(eq(kindColumn, kind));
       wholeKinds.set(kind, new Map(records.map((record) => [record.id, record])));
       return records;
-    },
+    }),
     named: (kind, name) => select(eq(kindColumn, kind), eq(bookRecords.nameKey, partyNameKey(name))),
-    linked: (kind, id) => select(eq(kindColumn, kind), refersTo(id)),
+    linked: (kind, id) => linkedOfKind(kind)(id),
     ofParty: (partyId) => select(refersTo(partyId)),
     async dated(range) {
       while (await postSome());
