@@ -291,10 +291,10 @@ test.describe('real prices', () => {
     const spotChanges = page.getByRole('table', { name: 'Performance' }).getByRole('row').nth(1);
 
     for (const [name, spot, spotMandis, level, levelMandis, week] of [
-      ['Wheat', '2,500.05', 509, '2,500', 757, '+1.30%'],
+      ['Wheat', '2,500.05', 509, '2,500', 756, '+1.30%'],
       ['Mustard', '7,350', 161, '7,300', 309, '+1.34%'],
-      ['Chana', '5,882.50', 222, '5,750', 397, '+3.75%'],
-      ['Potato', '1,200', 598, '1,200', 802, '−0.50%'],
+      ['Chana', '5,882.50', 222, '5,750', 396, '+3.75%'],
+      ['Potato', '1,200', 598, '1,200', 801, '−0.50%'],
     ] as const) {
       await page.goto(`commodities/${await commodityId(user, name)}`);
       await expect(figure(page, 'Spot price')).toHaveText(new RegExp(`₹${spot}24 Jul.* ${spotMandis} mandis`));

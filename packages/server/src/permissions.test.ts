@@ -25,6 +25,9 @@ const TURNED_AWAY = ['sign_in_needed', 'profile_needed', 'not_allowed'];
 
 /** What each part of the API must ask for, written apart from the routes. The first match counts. */
 const POLICY = [
+  [/ \/mandi-joins|\/unknown-rows$/, 'admin'],
+  [/ \/hindi-names/, 'analyst'],
+  [/\/referral$/, 'reporter'],
   [
     /^GET \/(health|ready|config|legal)$|^POST \/book-copies\/check$|^POST \/auth\/(code|passkey)| \/delete-account$/,
     'public',
