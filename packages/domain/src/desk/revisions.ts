@@ -34,6 +34,8 @@ type Said = Quote & { key: string; batchId: number };
 
 const isGraded = ({ grade }: Quote): boolean => labelKey(grade) !== '';
 
+const haveSameGrade = (a: Quote, b: Quote): boolean => a.grade === b.grade || labelKey(a.grade) === labelKey(b.grade);
+
 /** Tells a point's quotes apart: by grade or, where there is none, by all their figures. */
 export function quoteKey({ grade, minPrice, modalPrice, maxPrice, arrivalsTonnes }: Quote): string {
   return labelKey(grade) || ` ${[modalPrice, minPrice, maxPrice, arrivalsTonnes].join()}`;
@@ -41,7 +43,7 @@ export function quoteKey({ grade, minPrice, modalPrice, maxPrice, arrivalsTonnes
 
 /** A quote with no grade speaks for the whole point. */
 export function speakOfOneGrade(a: Quote, b: Quote): boolean {
-  return !isGraded(a) || !isGraded(b) || labelKey(a.grade) === labelKey(b.grade);
+  return !isGraded(a) || !isGraded(b) || haveSameGrade(a, b);
 }
 
 /** Arrivals that are left out contradict nothing. */
@@ -55,7 +57,7 @@ function agreesWith(quote: Quote, stored: Quote): boolean {
 }
 
 function repeatsOneOf(quote: Quote, stored: readonly Quote[]): boolean {
-  return stored.some((other) => agreesWith(quote, other) && labelKey(quote.grade) === labelKey(other.grade));
+  return stored.some((other) => agreesWith(quote, other) && haveSameGrade(quote, other));
 }
 
 /**
@@ -69,15 +71,27 @@ function revise(before: Said[], { batchId, quotes, addsGrades }: Revision): Said
   );
   const kept = before.filter((old) => !given.has(old.key) && (old.batchId === batchId || (!isWhole && isGraded(old))));
   const replaced = before.filter((old) => !kept.includes(old));
-  const added = [...given].map(([key, quote]) => {
+  const added = [...given].map(([key, { grade, minPrice, modalPrice, maxPrice, arrivalsTonnes }]) => {
     const inherited = sumArrivals(replaced.filter((old) => given.size === 1 || old.key === key));
-    return { ...quote, key, batchId, arrivalsTonnes: quote.arrivalsTonnes ?? inherited };
+    return { key, batchId, grade, minPrice, modalPrice, maxPrice, arrivalsTonnes: arrivalsTonnes ?? inherited };
   });
   return [...kept, ...added].sort((a, b) => (a.key < b.key ? -1 : 1));
 }
 
+/** As nearly every revision of a file that is saved twice does. */
+function onlyRepeats({ quotes, hides, isTyped }: Revision, first: Revision): boolean {
+  return (
+    quotes.length === 1 &&
+    hides === 0 &&
+    isTyped === first.isTyped &&
+    quotes.every((one) => repeatsOneOf(one, first.quotes))
+  );
+}
+
 /** What stands after these revisions, oldest first. It depends on nothing else, which is what makes any undo exact. */
 export function replay(revisions: readonly Revision[]): Standing {
+  const [first] = revisions;
+  if (first && revisions.every((revision) => onlyRepeats(revision, first))) return first;
   const standing = { quotes: [] as Said[], batchId: NaN, isTyped: false };
   let said: Said[] = [];
   for (const revision of revisions.slice(Math.max(0, ...revisions.map(({ hides }) => hides)))) {
@@ -106,6 +120,7 @@ export type QuoteEffect = 'new' | 'same' | 'replaces' | 'regrades' | 'typed';
 
 /** What each of a file's quotes for one point would do to it. */
 export function effectsOf(quotes: readonly Quote[], { quotes: stored, isTyped }: Standing): QuoteEffect[] {
+  if (stored.length === 1 && quotes.every((quote) => repeatsOneOf(quote, stored))) return quotes.map(() => 'same');
   const given = new Set(quotes.map(quoteKey));
   const leavesSomeOut = stored.some((old) => !given.has(quoteKey(old)));
   return quotes.map((quote) => {

@@ -246,6 +246,8 @@ describe('an analyst limited to one mandi', () => {
       saved: 1,
       rejectedRows: [{ code: 'row_mandi_not_yours' }],
     });
+    const elsewhere = formOf('Cotton', [{ district: 'Dewas', mandi: 'Dewas' }]);
+    expect(await agent.post('/prices/bulk', elsewhere)).toMatchObject({ rejected: 1, createdMandis: 0 });
     const draft = await agent.post('/imports', file);
     expect((await admin.patch(`/imports/${draft.id}`, { releaseAll: true })).report.saved).toBe(1);
     await finishImport(admin, draft.id, 'save');

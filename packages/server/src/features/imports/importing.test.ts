@@ -192,7 +192,7 @@ describe('a draft', () => {
       reading: { questions: ['columns'] },
     });
     expect((await analyst.request('POST', `/imports/${id}/save`)).body.code).toBe('import_questions_open');
-    expect((await analyst.patch(`/imports/${id}`, { columns })).reading.questions).toEqual(['commodityId', 'state']);
+    expect((await analyst.patch(`/imports/${id}`, { columns })).reading.questions).toEqual(['commodityId']);
     const answered = await analyst.patch(`/imports/${id}`, {
       commodityId: await idOf('Barley'),
       state: 'Madhya Pradesh',
@@ -227,7 +227,7 @@ describe('a draft', () => {
     expect(next).toMatchObject({
       answers: { columns },
       reading: {
-        questions: ['priceUnit', 'commodityId', 'state'],
+        questions: ['priceUnit', 'commodityId'],
         proposed: { commodityId: await idOf('Barley'), priceUnit: 'kg' },
       },
     });

@@ -4,6 +4,7 @@ import type { PriceRow } from '@tarazu/domain/prices';
 import type { SQL } from 'drizzle-orm';
 import type { Database } from '#platform/db';
 import type { PointKey } from './write/points';
+import type { SeriesReader } from './write/seriesMemory';
 
 import { sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
@@ -51,8 +52,9 @@ const commodityDay = (row: Pick<PriceRow, 'commodityId' | 'date'>): string => ro
 export async function compareWithStored<Row extends PriceRow>(
   db: Database,
   rows: readonly Row[],
+  readSeries?: SeriesReader,
 ): Promise<Compared<Row>[]> {
-  const { groups } = await matchSeries(db, rows);
+  const { groups } = await matchSeries(db, rows, readSeries);
   const clashes = await readStoredPoints(db, possibleClashes(groups));
   const compared: Compared<Row>[] = [];
   for (const group of groups) {
@@ -113,8 +115,9 @@ async function readRecentPrices(db: Database, all: PointKey[]): Promise<Map<stri
 export async function assessRows<Row extends AssessedRow>(
   db: Database,
   rows: readonly Row[],
+  readSeries?: SeriesReader,
 ): Promise<Assessment<Row>[]> {
-  const compared = await compareWithStored(db, rows);
+  const compared = await compareWithStored(db, rows, readSeries);
   const open = compared.filter(
     ({ row, effect }) => effect !== 'same' && !isVouchedFor(row.modalPrice, row.dayMedian ?? null),
   );

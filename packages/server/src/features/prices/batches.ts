@@ -27,6 +27,7 @@ export function savePrices(platform: Platform, batchId: number, rows: readonly P
 
 /** Price alerts wait for the whole batch, so that half a file, or one that is then rolled back, sets none off. */
 export async function finishPriceBatch(platform: Platform, batchId: number): Promise<void> {
+  if ((await platform.db.select({}).from(priceAlerts).limit(1)).length === 0) return;
   const inBatch = platform.db
     .select({ commodityId: priceSeries.commodityId })
     .from(pricePoints)

@@ -26,6 +26,8 @@ export { rebuildStaleDays } from './moving/staleDays';
 export { currentBoard } from './read/board';
 export { searchPrices } from './read/search';
 export { isOwnMandi, requireOwnBatch, requireOwnMandis } from './reporters';
+export type { SeriesReader } from './write/seriesMemory';
+export { rememberSeries } from './write/seriesMemory';
 export { inOneStep } from './write/oneStep';
 
 export const pricesRoutes = createRouter()

@@ -114,6 +114,7 @@ export async function resolveRows(
   }
 
   const commodityDays = new Map<string, number[]>();
+  const keyOf = memoize((name: string) => memoize((date: Day) => `${name}\n${date}`));
   for (let index = 0; index < packed.size; index++) {
     if (index % ROWS_IN_SLICE === 0) await setImmediate();
     const row = rowAt(index);
@@ -121,7 +122,7 @@ export async function resolveRows(
       rejections.add(packed.at(index).line, row);
       continue;
     }
-    const key = `${row.commodity.name}\n${row.date}`;
+    const key = keyOf(row.commodity.name)(row.date);
     const indexes = commodityDays.get(key);
     if (indexes) indexes.push(index);
     else commodityDays.set(key, [index]);

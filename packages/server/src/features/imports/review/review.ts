@@ -10,6 +10,7 @@ import type {
   TableLayout,
 } from '@tarazu/domain/imports';
 import type { Additions } from '#features/catalogue';
+import type { SeriesReader } from '#features/prices';
 import type { Platform } from '#platform';
 import type { Worksheet } from '#platform/sheets';
 import type { OnNote } from '../table/dataRows';
@@ -32,7 +33,7 @@ import { PackedPrices } from './packedPrices';
 import { listRejectedRows, Rejections } from './rejections';
 import { Tally } from './tally';
 import { RowJudge } from './verdicts';
-import { createVet } from './vetting';
+import { additionsWithin, createVet } from './vetting';
 
 /** What saving a sheet would do, and all that is needed to do it. */
 export interface Review {
@@ -41,6 +42,7 @@ export interface Review {
   additions: Additions;
   slices: FileSlices;
   tally: Tally;
+  readSeries: SeriesReader;
 }
 
 type Gaps = Required<Pick<ImportReport, 'zeroBounds' | 'modalOnly' | 'lostArrivals'>>;
@@ -134,7 +136,7 @@ export async function reviewSheet(
   }
   if (tally.leavesGradesOpen) return { question: 'otherGrades', code: 'import_ask_other_grades' };
 
-  const { additions } = resolver;
+  const additions = additionsWithin(mandiLimit, resolver.additions);
   const names = orderBy(resolver.findings, [({ kind }) => NAME_KINDS.indexOf(kind), 'rows'], ['asc', 'desc']);
   const listed = { ...tally.listed(), rejected: await listRejectedRows(sheet, layout, rejections.list()) };
   return {
@@ -153,5 +155,6 @@ export async function reviewSheet(
     additions,
     slices,
     tally,
+    readSeries: judge.readSeries,
   };
 }

@@ -11,7 +11,7 @@ import { groupBy, memoize, uniq } from 'es-toolkit';
 
 import { speakOfOneGrade } from '@tarazu/domain/desk';
 import { combineFigures, haveSameFigures, isSameQuote, labelKey } from '@tarazu/domain/prices';
-import { assessRows } from '#features/prices';
+import { assessRows, rememberSeries } from '#features/prices';
 import { heldPrices } from '#schema/imports';
 import { isWaiting } from '../held/waiting';
 
@@ -55,6 +55,7 @@ async function heldByMandi(db: Database, rows: FileRow[]): Promise<Map<string, H
  * already waiting, stays so, whatever it would be judged now: importing a file twice changes nothing.
  */
 export class RowJudge {
+  readonly readSeries = rememberSeries();
   private readonly keyOf = memoize(labelKey);
   /** Of the point at which the last slice ended, since the next may go on with it. */
   private carried: Winner[] = [];
@@ -70,7 +71,7 @@ export class RowJudge {
     const { carried } = this;
     const last = rows.at(-1);
     let winners: Winner[] = [];
-    return (await assessRows(this.db, rows)).map((assessment) => {
+    return (await assessRows(this.db, rows, this.readSeries)).map((assessment) => {
       const { row } = assessment;
       if (!this.isSamePoint(row, winners[0]?.row)) winners = this.isSamePoint(row, carried[0]?.row) ? carried : [];
       if (row === last) this.carried = winners;

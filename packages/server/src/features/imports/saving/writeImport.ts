@@ -3,11 +3,12 @@ import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Job } from '#platform/jobs';
 import type { Examination } from '../examine';
+import type { HeldRow } from '../held/waiting';
 import type { FileRow } from '../review/fileRows';
 import type { Review } from '../review/review';
 
-import { eq } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { without } from 'es-toolkit';
 
 import { recordStaffAction } from '#features/accounts';
 import { addToCatalogue } from '#features/catalogue';
@@ -29,7 +30,7 @@ interface Writing {
   onProgress?: OnProgress;
 }
 
-const HELD_ROWS_PER_INSERT = 1000;
+const HELD_FIELDS = without(Object.keys(getTableColumns(heldPrices)), 'id') as Exclude<keyof HeldRow, 'id'>[];
 /** With its indexes, its share of the summaries, and the log of it. */
 const BYTES_PER_PRICE = 600;
 const ONCE_A_MINUTE = { singletonSeconds: 60 };
@@ -67,9 +68,9 @@ async function* rowsToSave(platform: Platform, { id, review, onProgress }: Writi
 
     const held = slice
       .filter(({ index }) => toHold[index])
-      .map((row) => ({ ...row, importId: id, usualPrice: toHold[row.index] as Paise }));
+      .map((row) => ({ ...row, importId: id, origin: row.origin ?? null, usualPrice: toHold[row.index] as Paise }));
     await platform.transaction(async (tx) => {
-      for (const part of chunk(held, HELD_ROWS_PER_INSERT)) await tx.insert(heldPrices).values(part);
+      if (held.length > 0) await tx.execute(insertAll(heldPrices, HELD_FIELDS, held));
       await changeImport(tx, id, ['saving'], { progress });
     });
   }
@@ -110,6 +111,7 @@ export async function writeImport(platform: Platform, writing: Writing): Promise
       batch: { ...review.tally.manner, batchId: priceBatchId },
       rowCount: review.report.saved,
       slices: rowsToSave(platform, writing),
+      readSeries: review.readSeries,
       conclude: (tx) => markSaved(platform, tx, writing),
     });
   } catch (error) {

@@ -5,7 +5,7 @@ import type { PriceFigures } from '@tarazu/domain/prices';
 import { memoize } from 'es-toolkit';
 
 import { MAX_NAME_LENGTH, MAX_PRICE_RUPEES, MAX_QUANTITY, rupeesSchema } from '@tarazu/domain/input';
-import { toPaise } from '@tarazu/domain/money';
+import { nearestPaise, toPaise } from '@tarazu/domain/money';
 import { isModalInRange, MAX_VARIETY_LENGTH } from '@tarazu/domain/prices';
 import { KG_PER_UNIT } from '@tarazu/domain/units';
 import { filledWidth } from '#platform/sheets';
@@ -41,6 +41,11 @@ const GARBLED = /[\p{Cc}\ufffd]/u;
 const HAS_LETTER = /[\p{L}\p{N}]/u;
 /** Rupees have two decimals, so "2.500" may well be 2,500 as Europe writes it. */
 const POINT_AS_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
+
+/** Whole rupees, which nearly all prices are, need no exact decimals. */
+function paiseOf(rupees: number): Paise {
+  return Number.isInteger(rupees) ? nearestPaise(rupees * 100) : toPaise(rupeesSchema.parse(rupees));
+}
 
 /** Gives the function that reads one row of this layout, or says why it cannot. */
 export function createPriceReader(layout: TableLayout): (cells: string[]) => WrittenPrice | Reason {
@@ -86,7 +91,7 @@ export function createPriceReader(layout: TableLayout): (cells: string[]) => Wri
     const measure = figure.measure ?? rowMeasure;
     const rupees = typeof measure === 'number' ? (figure.value * KG_PER_UNIT.quintal) / measure : figure.value;
     if (rupees < 0 || rupees > MAX_PRICE_RUPEES) return fault('row_number_out_of_range', role);
-    return { paise: toPaise(rupeesSchema.parse(rupees)), measure };
+    return { paise: paiseOf(rupees), measure };
   }
 
   /** Arrivals counted in bags or bundles have no weight, and the price is kept without them. */

@@ -5,6 +5,7 @@ import type { RunTransaction, Transaction } from '#platform/db';
 import type { PointKey } from './points';
 
 import { getTableName, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { given } from '#platform/db';
 import { priceDays, pricePoints, priceSeries, priceVersions, varietyDays } from '#schema/prices';
@@ -23,7 +24,9 @@ const TABLES = [POINTS, ...WHOLE, ...DATED];
 export interface Backstage {
   /** Sees and writes the real tables. */
   transaction: RunTransaction;
-  /** Call it before writing these rows. */
+  /** A transaction for writing these rows, and nothing else. */
+  writing: (rows: readonly PriceRow[], work: (tx: Transaction) => Promise<void>) => Promise<void>;
+  /** Call it before changing anything about these rows' commodities. */
   cover: (tx: Transaction, rows: readonly PriceRow[]) => Promise<void>;
   /** Call it before replacing these points. */
   coverPoints: (tx: Transaction, keys: PointKey[]) => Promise<void>;
@@ -37,7 +40,8 @@ function viewOf(table: string, batchId: number): string {
       ? `batch_id <> ${batchId}`
       : `is_copy or not exists (select from covered where covered.commodity_id = shown.commodity_id ${ofDays})`;
   return `
-    create temp table old_${table} (like public.${table} including indexes);
+    create temp table old_${table} (like public.${table});
+    create index on old_${table} (${table === POINTS ? 'series_id, date' : 'commodity_id'});
     create temp view ${table} as
       select * from (select *, false as is_copy from public.${table} union all select *, true from old_${table}) as shown
       where ${isShown};`;
@@ -45,11 +49,26 @@ function viewOf(table: string, batchId: number): string {
 
 function backstageOf(platform: Platform, batchId: number): Backstage {
   const coveredSince = new Map<string, Day>();
+  const transaction: RunTransaction = (work) =>
+    platform.transaction(async (tx) => {
+      await tx.client.query('set local search_path = public, pg_temp');
+      return work(tx);
+    });
+
   return {
-    transaction: (work) =>
-      platform.transaction(async (tx) => {
-        await tx.client.query('set local search_path = public, pg_temp');
-        return work(tx);
+    transaction,
+
+    // Triggers, and with them the foreign keys, would take a quarter of the time. Behind the curtain nothing can remove
+    // what the rows refer to, so they are off, and one series of each commodity is touched to raise its version.
+    writing: (rows, work) =>
+      transaction(async (tx) => {
+        await tx.client.query('set local session_replication_role = replica');
+        await work(tx);
+        await tx.client.query('set local session_replication_role = origin');
+        const { id, commodityId, latestDate } = priceSeries;
+        const written = sql.param(uniq(rows.map((row) => row.commodityId)));
+        await tx.update(priceSeries).set({ latestDate }).where(sql`${id} = any(array(
+          select (select ${id} from ${priceSeries} where ${commodityId} = wanted order by ${priceSeries.mandiId} limit 1) from unnest(${written}::uuid[]) as wanted))`);
       }),
 
     async cover(tx, rows) {

@@ -1,9 +1,10 @@
 import type { PriceRow } from '@tarazu/domain/prices';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
+import type { SeriesReader } from './seriesMemory';
 import type { Batch } from './writePrices';
 
-import { chunk, groupBy, minBy, once } from 'es-toolkit';
+import { chunk, groupBy, minBy, noop, once } from 'es-toolkit';
 
 import { behindCurtain } from './curtain';
 import { asOnlyWriter } from './locks';
@@ -21,8 +22,17 @@ export interface Saving {
   batch: Batch;
   rowCount: number;
   slices: Iterable<readonly PriceRow[]> | AsyncIterable<readonly PriceRow[]>;
+  readSeries?: SeriesReader;
   /** Whatever else has to happen if and only if the prices are saved. */
   conclude?: (tx: Transaction) => Promise<void>;
+}
+
+interface Lane {
+  tx: Transaction;
+  commodityIds: Set<string>;
+  /** Rows queued and not yet written. */
+  backlog: number;
+  done: Promise<void>;
 }
 
 /** A commodity's rows stay together and in order of day, so that its summaries are worked out as few times as can be. */
@@ -42,44 +52,64 @@ function intoLots(groups: PriceRow[][]): PriceRow[][] {
   return lots;
 }
 
-async function inOneTransaction(platform: Platform, { batch, slices, conclude }: Saving): Promise<void> {
+async function inOneTransaction(platform: Platform, { batch, slices, readSeries, conclude }: Saving): Promise<void> {
   const rows: PriceRow[] = [];
   for await (const slice of slices) rows.push(...slice);
   await platform.transaction(async (tx) => {
-    await writePrices(tx, batch, rows);
+    await writePrices(tx, batch, rows, { readSeries });
     await conclude?.(tx);
   });
 }
 
 /** Each commodity keeps to one of a few transactions, which stay open side by side and commit together at the end. */
-function inLanes(platform: Platform, { batch, slices, conclude }: Saving): Promise<void> {
+function inLanes(platform: Platform, { batch, slices, readSeries, conclude }: Saving): Promise<void> {
   const laneCount = Math.min(MAX_LANES, platform.settings.DATABASE_POOL_SIZE - SPARE_CONNECTIONS);
-  const lanes: { tx: Transaction; commodityIds: Set<string> }[] = [];
+  const lanes: Lane[] = [];
 
-  async function write(rows: readonly PriceRow[]): Promise<void> {
-    const loads = lanes.map((lane) => ({ ...lane, groups: [] as PriceRow[][], size: 0 }));
+  /** Queues the rows behind their lanes' earlier ones. */
+  function share(rows: readonly PriceRow[]): void {
+    const loads = lanes.map((lane) => ({ lane, groups: [] as PriceRow[][] }));
     for (const [id, group] of byCommodity(rows)) {
-      const load = loads.find(({ commodityIds }) => commodityIds.has(id)) ?? minBy(loads, ({ size }) => size);
+      const load = loads.find(({ lane }) => lane.commodityIds.has(id)) ?? minBy(loads, ({ lane }) => lane.backlog);
       if (!load) throw new Error('No transaction is open');
-      load.commodityIds.add(id);
+      load.lane.commodityIds.add(id);
+      load.lane.backlog += group.length;
       load.groups.push(group);
-      load.size += group.length;
     }
-    const writing = loads.map(async ({ tx, groups }) => {
-      for (const lot of intoLots(groups)) await writePrices(tx, batch, lot);
-    });
-    // A failure is thrown only when every lane has stopped, so that none writes after its rollback.
-    await Promise.allSettled(writing);
-    await Promise.all(writing);
+    for (const { lane, groups } of loads) {
+      for (const lot of intoLots(groups)) {
+        lane.done = lane.done.then(async () => {
+          await writePrices(lane.tx, batch, lot, { readSeries });
+          lane.backlog -= lot.length;
+        });
+      }
+      lane.done.catch(noop);
+    }
+  }
+
+  /** Stays one slice ahead of the database. */
+  async function writeAll(): Promise<void> {
+    const queued = (): Promise<void>[] => lanes.map(({ done }) => done);
+    try {
+      for await (const slice of slices) {
+        const earlier = queued();
+        share(slice);
+        await Promise.all(earlier);
+      }
+      await Promise.all(queued());
+    } finally {
+      // A failure is thrown only when every lane has stopped, so that none writes after its rollback.
+      await Promise.allSettled(queued());
+    }
   }
 
   // `once`, since the slices cannot be read a second time for a transaction that is tried again.
   const openLane = (): Promise<void> =>
     platform.transaction(
       once(async (tx: Transaction) => {
-        const isLast = lanes.push({ tx, commodityIds: new Set() }) >= laneCount;
+        const isLast = lanes.push({ tx, commodityIds: new Set(), backlog: 0, done: Promise.resolve() }) >= laneCount;
         if (!isLast) return openLane();
-        for await (const slice of slices) await write(slice);
+        await writeAll();
         // The first lane commits last, so a batch that is concluded is whole.
         await conclude?.(lanes[0]?.tx ?? tx);
       }),
@@ -87,15 +117,13 @@ function inLanes(platform: Platform, { batch, slices, conclude }: Saving): Promi
   return openLane();
 }
 
-function inShortTransactions(platform: Platform, { batch, slices, conclude }: Saving): Promise<void> {
-  return behindCurtain(platform, batch.batchId, async ({ transaction, cover, coverPoints }) => {
+function inShortTransactions(platform: Platform, { batch, slices, readSeries, conclude }: Saving): Promise<void> {
+  return behindCurtain(platform, batch.batchId, async ({ transaction, writing, cover, coverPoints }) => {
     try {
       for await (const slice of slices) {
         for (const lot of intoLots(byCommodity(slice).map(([, rows]) => rows))) {
-          await transaction(async (tx) => {
-            await cover(tx, lot);
-            await writePrices(tx, batch, lot, coverPoints);
-          });
+          const options = { readSeries, beforeChanging: cover, beforeReplacing: coverPoints };
+          await writing(lot, (tx) => writePrices(tx, batch, lot, options));
         }
       }
       if (conclude) await transaction(conclude);

@@ -3,7 +3,7 @@ import type { Revision, Standing } from '@tarazu/domain/desk';
 import type { Quote } from '@tarazu/domain/prices';
 import type { Database, Transaction } from '#platform/db';
 
-import { getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { AS_FILE, replay } from '@tarazu/domain/desk';
 import { combineFigures } from '@tarazu/domain/prices';
@@ -60,12 +60,17 @@ export function toPoint({ seriesId, date }: PointKey, { batchId, quotes }: Stand
 }
 
 export function toRevisionRows({ seriesId, date }: PointKey, revisions: Revision[]): RevisionRow[] {
-  return revisions.map((revision, position) => ({
-    ...revision,
+  return revisions.map(({ batchId, quotes, origin, hides, isTyped, replacesTyped, addsGrades }, position) => ({
     seriesId,
     date,
     position,
-    quotes: revision.quotes.map(bareQuote),
+    batchId,
+    quotes: quotes.map(bareQuote),
+    origin,
+    hides,
+    isTyped,
+    replacesTyped,
+    addsGrades,
   }));
 }
 
@@ -77,13 +82,14 @@ export async function readStoredPoints(db: Database, keys: PointKey[]): Promise<
   const rows = await db
     .select({
       ...getTableColumns(pricePoints),
-      source: sql<string>`(select ${priceBatches.source} from ${priceBatches} where ${priceBatches.id} = ${pricePoints.batchId})`,
+      source: priceBatches.source,
       revisions: sql<Revision[] | null>`(
         select json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${position})
         from ${priceRevisions} where (${seriesId}, ${date}) = row(given.*))`,
     })
     .from(pricePoints)
-    .innerJoin(given(pricePoints, KEY, keys), sql`(${pricePoints.seriesId}, ${pricePoints.date}) = row(given.*)`);
+    .innerJoin(given(pricePoints, KEY, keys), sql`(${pricePoints.seriesId}, ${pricePoints.date}) = row(given.*)`)
+    .innerJoin(priceBatches, eq(priceBatches.id, pricePoints.batchId));
   return new Map(
     rows.map((row) => {
       const { batchId, origin } = row;

@@ -30,6 +30,7 @@ type Latest = Pick<Series, 'id' | (typeof LATEST)[number]>;
 export async function matchSeries<Row extends PriceRow>(
   db: Database,
   rows: readonly Row[],
+  read = readSeries,
 ): Promise<{ groups: SeriesRows<Row>[]; stored: Map<string, Series[]> }> {
   const varietyKeyOf = memoize(labelKey);
   const byCommodity = new Map<string, Map<string, SeriesRows<Row>[]>>();
@@ -49,7 +50,7 @@ export async function matchSeries<Row extends PriceRow>(
     }
   }
 
-  const stored = await readSeries(db, [...byCommodity.keys()]);
+  const stored = await read(db, [...byCommodity.keys()]);
   for (const [commodityId, byMandi] of byCommodity) {
     for (const series of stored.get(commodityId) ?? []) {
       const group = byMandi.get(series.mandiId)?.find(({ varietyKey }) => varietyKey === series.varietyKey);

@@ -4,6 +4,7 @@ import type { Transaction } from '#platform/db';
 import type { WrittenObservation } from './days';
 import type { Point, PointKey, RevisionRow, StoredPoint } from './points';
 import type { SeriesRows } from './series';
+import type { SeriesReader } from './seriesMemory';
 
 import { replay } from '@tarazu/domain/desk';
 import { updateDays } from './days';
@@ -13,6 +14,12 @@ import { advanceLatest, byDay, createSeries, matchSeries, recopyLatest, setLates
 
 export interface Batch extends Manner {
   batchId: number;
+}
+
+interface WriteOptions {
+  readSeries?: SeriesReader;
+  beforeChanging?: (tx: Transaction, rows: readonly PriceRow[]) => Promise<void>;
+  beforeReplacing?: (tx: Transaction, keys: PointKey[]) => Promise<void>;
 }
 
 interface Plan {
@@ -58,14 +65,15 @@ export async function writePrices(
   tx: Transaction,
   batch: Batch,
   rows: readonly PriceRow[],
-  beforeReplacing?: (tx: Transaction, keys: PointKey[]) => Promise<void>,
+  { readSeries, beforeChanging, beforeReplacing }: WriteOptions = {},
 ): Promise<void> {
   await lockCommodities(
     tx,
     rows.map((row) => row.commodityId),
   );
-  const { groups, stored: seriesBefore } = await matchSeries(tx, rows);
+  const { groups, stored: seriesBefore } = await matchSeries(tx, rows, readSeries);
   const clashes = await readStoredPoints(tx, possibleClashes(groups));
+  if (groups.some((group) => !group.stored)) await beforeChanging?.(tx, rows);
   const createdIds = await createSeries(
     tx,
     groups.filter((group) => !group.stored),
@@ -100,6 +108,7 @@ export async function writePrices(
     }
   }
 
+  if (written.size > 0) await beforeChanging?.(tx, rows);
   await setLatest(tx, advanced);
   await addPoints(tx, plan.added);
   if (plan.replaced.length > 0) await beforeReplacing?.(tx, plan.replaced);
