@@ -12,6 +12,10 @@ function isPages(value: unknown): value is Pages<unknown> {
   return typeof value === 'object' && value !== null && Symbol.asyncIterator in value;
 }
 
+function holdsPages(value: unknown): boolean {
+  return isPages(value) || ((isPlainObject(value) || Array.isArray(value)) && Object.values(value).some(holdsPages));
+}
+
 async function* textOf(value: unknown): AsyncGenerator<string> {
   let separator = '';
   if (isPages(value)) {
@@ -20,6 +24,12 @@ async function* textOf(value: unknown): AsyncGenerator<string> {
       if (page.length === 0) continue;
       yield separator + JSON.stringify(page).slice(1, -1);
       separator = ',';
+    }
+    yield ']';
+  } else if (Array.isArray(value) && value.some(holdsPages)) {
+    for (const [index, item] of value.entries()) {
+      yield index === 0 ? '[' : ',';
+      yield* textOf(item);
     }
     yield ']';
   } else if (isPlainObject(value)) {
