@@ -54,16 +54,16 @@ test('check 10: an entry added offline shows as pending, outlives a reload, and 
   await expect(field(page, 'Amount')).toBeFocused();
   await page.keyboard.type('2,40,000');
   await button(page, 'Save entry').click();
-  await expect(button(page, /^Payment in/)).toContainText('Pending');
+  await expect(button(page, /^Got Today/)).toContainText('Pending');
 
   await page.reload();
-  await expect(button(page, /^Payment in/)).toContainText('Pending');
+  await expect(button(page, /^Got Today/)).toContainText('Pending');
   await expect(page.getByRole('main')).toContainText(/1 pending · As of .*No connection.*You will get ₹35,000/);
   await expectAccessible(page);
   expect(await serverBalances(user)).toEqual({ 'Test Mill': 275000 });
 
   await page.context().setOffline(false);
-  await expect(button(page, /^Payment in/)).not.toContainText('Pending');
+  await expect(button(page, /^Got Today/)).not.toContainText('Pending');
   expect(await serverBalances(user)).toEqual({ 'Test Mill': 35000 });
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Books' }).click();
@@ -165,7 +165,7 @@ test('an agent imports parties, merges two, chases a late bill and exports the b
   await button(page, 'All dates').click();
   await confirmWith(page, 'Today');
   await expect(page.getByRole('main')).toContainText('Brought forwardYou will get ₹3,00,000');
-  await button(page, /^Payment in/).click();
+  await button(page, /^Got Today/).click();
   await button(page, 'Void entry').click();
   await confirmWith(page, 'Void entry');
   await expect(button(page, 'Restore')).toBeVisible();

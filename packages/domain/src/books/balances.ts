@@ -5,7 +5,6 @@ import type { Entry, EntryType } from './entries';
 
 import { partition } from 'es-toolkit';
 
-import { daysBetween } from '../days';
 import { absPaise, addPaise, subtractPaise, sumPaise, ZERO_PAISE } from '../money';
 import { isInRange } from './engine/postings';
 import { compareByDate } from './engine/records';
@@ -111,36 +110,12 @@ export function statementOf<Source extends BookRecord>(
   return { broughtForward, lines, closing: balance };
 }
 
-export interface Due<Source extends BookRecord = BookRecord> {
-  line: Line<Source>;
-  dueDate: Day;
-  /** Positive when the user is to get it. */
-  unpaid: Paise;
-}
-
-/**
- * The lines with a due date that are not yet settled, earliest due first. Payments settle the oldest bill first,
- * so what a party still owes, or is owed, is made up of the newest ones.
- */
-export function unsettledDues<Source extends BookRecord>(
+/** A ledger and its balance without what is dated after `today`, such as a post-dated cheque. */
+export function asOf<Source extends BookRecord>(
+  today: Day,
   balance: Paise,
   ledger: readonly Line<Source>[],
-): Due<Source>[] {
-  const dues: Due<Source>[] = [];
-  let uncovered = balance;
-
-  for (const line of [...ledger].reverse()) {
-    const { effect, dueDate } = line;
-    let unpaid = line.dueBeside;
-    if (effect * uncovered > 0) {
-      unpaid = Math.abs(effect) < Math.abs(uncovered) ? effect : uncovered;
-      uncovered = subtractPaise(uncovered, unpaid);
-    }
-    if (unpaid !== 0 && dueDate) dues.push({ line, dueDate, unpaid });
-  }
-  return dues.sort(compareDues);
-}
-
-export function compareDues(a: Due, b: Due): number {
-  return daysBetween(b.dueDate, a.dueDate) || a.line.number - b.line.number;
+): { balance: Paise; ledger: Line<Source>[]; postDated: Line<Source>[] } {
+  const [counted, postDated] = partition(ledger, ({ date }) => date <= today);
+  return { balance: subtractPaise(balance, balanceAfter(ZERO_PAISE, postDated)), ledger: counted, postDated };
 }

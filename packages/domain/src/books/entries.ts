@@ -1,12 +1,13 @@
 import type { Act, Book, Kind } from './engine/kind';
 import type { AccountKey, Posting } from './engine/postings';
-import type { Party } from './parties';
 
 import * as z from 'zod';
 
-import { amountField, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
+import { amountField, dayField, idField, noteField, pageQuerySchema, quantityField, textField } from '../input';
 import { Refusal, rule } from '../messages';
+import { UNITS } from '../units';
 import { lotSchema, lotTotal } from './charges';
+import { commodityNamesSchema, placeCommodity } from './commodities';
 import { doubleEntry } from './engine/postings';
 import { headSchema } from './engine/records';
 import { moneyAccountOf, paidBySchema, placeMoneyAccount } from './moneyAccounts';
@@ -17,6 +18,19 @@ export const ENTRY_TYPES = ['sale', 'purchase', 'payment_in', 'payment_out', 'br
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
 export const MAX_RECEIPT_ENTRIES = 500;
+export const MAX_TIED_BILLS = 100;
+
+export function isGoodsType(type: EntryType): type is 'sale' | 'purchase' {
+  return type === 'sale' || type === 'purchase';
+}
+
+export function isPaymentType(type: string): type is 'payment_in' | 'payment_out' {
+  return type === 'payment_in' || type === 'payment_out';
+}
+
+export function movesMoney(type: EntryType): boolean {
+  return isPaymentType(type) || type === 'expense';
+}
 
 const entryDetailsSchema = z.object({
   type: z.enum(ENTRY_TYPES),
@@ -29,11 +43,26 @@ const entryDetailsSchema = z.object({
   dueDate: dayField.nullish(),
   lot: lotSchema.nullish(),
   partyId: idField.nullish(),
+  /** The goods of a sale or a purchase, for the stock. A lot gives its own quantity. */
+  commodityId: idField.nullish(),
+  commodity: commodityNamesSchema.nullish(),
+  quantity: quantityField.nullish(),
+  unit: z.enum(UNITS).nullish(),
+  /** The records that a payment settles first, in this order. Those outside the party's ledger are passed over. */
+  billIds: z.array(idField).max(MAX_TIED_BILLS).nullish(),
 });
 
 /** A party is named by id, by name, or by both when the id is new. Only an expense can do without one. */
 export const entryFieldsSchema = entryDetailsSchema
-  .extend({ partyName: partyFieldsSchema.shape.name.nullish() })
+  .extend({
+    partyName: partyFieldsSchema.shape.name.nullish(),
+    /** The other side of the linked deal, for a device that is offline. The server looks it up. */
+    partyAccountId: idField.nullish(),
+  })
+  .refine(({ commodityId, lot, quantity, unit }) => !commodityId || Boolean(lot ?? (quantity && unit)), {
+    ...rule('goods_quantity_needed'),
+    path: ['quantity'],
+  })
   .refine(({ type, partyId, partyName }) => type === 'expense' || Boolean(partyId ?? partyName), {
     ...PARTY_NEEDED,
     path: ['partyName'],
@@ -96,20 +125,34 @@ function entryPostings(entry: Entry): Posting[] {
   ];
 }
 
-/** Booking one's own deal ties the party to the other side's account, so the next deal finds it under any name. */
-async function linkTrade(book: Book, tradeId: string, party: Party | undefined): Promise<void> {
-  if (!book.outside) return;
-  const trade = await book.outside.trade(tradeId);
+/** The user on the other side, where the entry books the goods of the author's own deal. */
+async function otherSideOf({ outside }: Book, fields: EntryFields): Promise<string | null | undefined> {
+  const { tradeId, type, partyAccountId } = fields;
+  if (!tradeId) return undefined;
+  const trade = outside ? await outside.trade(tradeId) : { otherAccountId: partyAccountId };
   if (!trade) throw new Refusal('invalid', 'linked_trade_unknown', { field: 'tradeId' });
-  if (party && !party.accountId && trade.otherAccountId)
-    await book.amend({ ...party, accountId: trade.otherAccountId });
+  return isGoodsType(type) ? trade.otherAccountId : undefined;
+}
+
+type EntryGoods = Pick<EntryContent, 'commodityId' | 'commodity' | 'quantity' | 'unit'>;
+
+async function goodsOf(book: Book, { type, commodityId, commodity, ...fields }: EntryFields): Promise<EntryGoods> {
+  const { quantity, unit } = fields.lot ?? fields;
+  if (!isGoodsType(type) || !commodityId || !unit)
+    return { commodityId: null, commodity: null, quantity: null, unit: null };
+  return { commodityId, quantity, unit, commodity: await placeCommodity(book, { commodityId, commodity, unit }) };
 }
 
 export const entryKind: Kind<EntryFields, EntryContent> = {
   name: 'entry',
   fields: entryFieldsSchema,
   content: entryContentSchema,
-  together: [['type', 'amount', 'lot']],
+  numbered: true,
+  together: [
+    ['type', 'amount', 'lot'],
+    ['commodityId', 'commodity', 'quantity', 'unit'],
+    ['paymentMode', 'bankId'],
+  ],
 
   postings: entryPostings,
   parties: ({ partyId }) => [partyId],
@@ -117,11 +160,19 @@ export const entryKind: Kind<EntryFields, EntryContent> = {
   madeBy: ({ saudaId }) => (saudaId ? { kind: 'sauda', id: saudaId } : undefined),
 
   async write(book, fields, earlier) {
-    const { partyId, partyName, tradeId, type } = fields;
-    const party = partyId || partyName ? await placeParty(book, 'partyName', partyId, partyName) : undefined;
+    const { partyId, partyName, type, billIds } = fields;
+    const accountId = await otherSideOf(book, fields);
+    const party = partyId || partyName ? await placeParty(book, 'partyName', partyId, partyName, accountId) : undefined;
+    // The next deal with that user then finds the party under any name.
+    if (party && accountId && !party.accountId) await book.amend({ ...party, accountId });
     await placeMoneyAccount(book, 'bankId', fields.bankId);
-    if (tradeId) await linkTrade(book, tradeId, type === 'sale' || type === 'purchase' ? party : undefined);
-    return { ...fields, partyId: party?.id, receivedOn: type === 'brokerage' ? earlier?.receivedOn : null };
+    return {
+      ...fields,
+      ...(await goodsOf(book, fields)),
+      partyId: party?.id,
+      billIds: isPaymentType(type) ? billIds : null,
+      receivedOn: type === 'brokerage' ? earlier?.receivedOn : null,
+    };
   },
 };
 

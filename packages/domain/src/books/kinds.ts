@@ -1,6 +1,7 @@
 import type { Act, Kind } from './engine/kind';
 
 import { chargesKind } from './charges';
+import { dayCloseKind } from './dayCloses';
 import { waitingKind } from './engine/waiting';
 import { entryKind, markReceived } from './entries';
 import { interestKind, interestTermsKind } from './interest';
@@ -20,6 +21,7 @@ export const KINDS: Kind[] = [
   interestKind,
   saudaKind,
   entryKind,
+  dayCloseKind,
   // A change that waits may refer to any of the others.
   waitingKind,
 ];

@@ -27,13 +27,15 @@ export function moneyAccountKey(id: string): AccountKey {
   return `money:${STANDING_LABELS[id] ?? id}`;
 }
 
+export const CASH = moneyAccountKey(CASH_ID);
+
 /** How money changed hands, for every kind of record that moves some. */
 export const paidBySchema = z.object({ paymentMode: z.enum(PAYMENT_MODES).nullish(), bankId: idField.nullish() });
 export type PaidBy = z.infer<typeof paidBySchema>;
 
 /** A payment that names no mode is never taken for cash. */
 export function moneyAccountOf({ paymentMode, bankId }: PaidBy): AccountKey {
-  if (paymentMode === 'cash') return moneyAccountKey(CASH_ID);
+  if (paymentMode === 'cash') return CASH;
   return moneyAccountKey(bankId ?? (paymentMode ? BANK_ID : UNSTATED_ID));
 }
 

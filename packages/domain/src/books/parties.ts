@@ -7,6 +7,7 @@ import * as z from 'zod';
 import {
   idField,
   MAX_AMOUNT_RUPEES,
+  MAX_NAME_LENGTH,
   moneyBetween,
   nameField,
   paiseFrom,
@@ -16,6 +17,7 @@ import {
 } from '../input';
 import { orNotFound, Refusal, rule } from '../messages';
 import { addPaise, subtractPaise, ZERO_PAISE } from '../money';
+import { gstNumberText } from '../organisations';
 import { checked } from './engine/kind';
 import { BEFORE_ALL, doubleEntry } from './engine/postings';
 import { derivedId, headSchema, partyNameKey, saysTheSame } from './engine/records';
@@ -35,6 +37,9 @@ export function refuseTooManyParties(count: number): void {
 export const partyFieldsSchema = z.object({
   name: nameField.refine((name) => partyNameKey(name) !== '', rule('value_required')),
   phone: textField(24).overwrite(toLatinDigits).regex(PHONE_NUMBER, rule('party_phone_invalid')).nullish(),
+  village: textField(MAX_NAME_LENGTH).nullish(),
+  address: textField(300).nullish(),
+  gstin: gstNumberText.nullish(),
   /** Positive when the party owed the user before the first entry. */
   openingBalance: moneyBetween(-MAX_AMOUNT_RUPEES, MAX_AMOUNT_RUPEES),
 });
@@ -147,15 +152,24 @@ export const partyKind: Kind<z.infer<typeof typedPartySchema>, PartyContent> = {
 /**
  * Finds the party that a record names by id, by name or by both, adding it if it is new. When two phones have each
  * made an id for one new name, the later id becomes another name for the earlier. `field` is blamed in a refusal.
+ * With the `accountId` of a deal's other side, a namesake that stands for another user is passed over.
  */
-export async function placeParty(book: Book, field: string, id?: string | null, name?: string | null): Promise<Party> {
+export async function placeParty(
+  book: Book,
+  field: string,
+  id?: string | null,
+  name?: string | null,
+  accountId?: string | null,
+): Promise<Party> {
   const known = id && (await findParty(book, id));
   // It was deleted as unused while this record was on its way.
   if (known && known.voided) return book.put(partyKind, known.id, { ...known, openingBalance: ZERO_PAISE });
   if (known) return known;
   if (!name) throw new Refusal('invalid', 'party_unknown', { field });
 
-  const [match, namesake] = await partiesNamed(book, name);
+  const named = await partiesNamed(book, name);
+  const own = named.find((party) => accountId && party.accountId === accountId);
+  const [match, namesake] = own ? [own] : named.filter((party) => !accountId || !party.accountId);
   if (namesake) throw new Refusal('conflict', 'party_name_shared', { field });
   if (match && !id) return match;
   const newId = id ?? derivedId(book.changeId, partyKind.name, partyNameKey(name));

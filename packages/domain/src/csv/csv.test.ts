@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
-import { toCsv } from '.';
+import { toCsv, verbatim } from '.';
 
 test('a file starts with a byte-order mark and quotes only what needs it', () => {
   const rows = [
@@ -32,4 +32,13 @@ test('any text reads back in its own cell, and none as a formula', () => {
     }),
     { seed: 6 },
   );
+});
+
+test('bill numbers stay as written, and can still carry no formula', () => {
+  const numbers = ['12/3', '007', 'Mar-12', '42', 'INV-7', '1"&A1&"', '="1"&A1'];
+  expect(
+    toCsv(numbers.map((number) => [verbatim(number)]))
+      .trim()
+      .split('\r\n'),
+  ).toEqual(['"=""12/3"""', '"=""007"""', '"=""Mar-12"""', '42', 'INV-7', '"1""&A1&"""', `"'=""1""&A1"`]);
 });

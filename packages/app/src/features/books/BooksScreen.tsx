@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useT } from '#i18n';
 import { router } from '#state';
 import { FloatingAction, MenuButton, QueryView, Screen, Segmented, space } from '#ui';
+import { GaveGot } from './entries/GaveGot';
 import { entriesTool } from './entries/tool';
 import { useBooks, useBooksQuery } from './hooks';
 import { BookNotices, BookSwitch, useBookTitle } from './members/BookNotices';
@@ -19,6 +20,8 @@ import { ExportButton } from './sharing/ExportButton';
 import { TOOLS } from './tools/registry';
 import { useIsToolOn } from './tools/tool';
 import { ToolLinks } from './tools/ToolLinks';
+
+const ALL_DAYS: DayRange = {};
 
 /** The skeleton, or the reason why the device's storage could not be read. */
 function Opening(): ReactElement {
@@ -35,12 +38,15 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
   // A link may lead to the tab of a tool that is off.
   const tabs = TOOLS.filter((tool) => tool.tab && (tools.includes(tool) || tool.name === params.view));
   const { name: view = 'parties', tab } = tabs.find(({ name }) => name === (params.view ?? usualView)) ?? {};
-  const add = (tab ?? entriesTool.tab)?.add;
-  const [range, setRange] = useState<DayRange>({});
+  const keepsEntries = tools.includes(entriesTool);
+  const add = (tab ?? (keepsEntries ? entriesTool.tab : undefined))?.add;
+  const [ranges, setRanges] = useState<Record<string, DayRange>>({});
+  const range = ranges[view] ?? tab?.usualRange?.() ?? ALL_DAYS;
+  const setRange = (days: DayRange, of = view): void => setRanges({ ...ranges, [of]: days });
 
   const showEntries = (days: DayRange): void => {
-    setRange(days);
-    setParams({ view: 'entries' });
+    setRange(days, entriesTool.name);
+    setParams({ view: entriesTool.name });
   };
   const list = tab ? <tab.List range={range} onRangeChange={setRange} onShowEntries={showEntries} /> : <PartyList />;
 
@@ -52,7 +58,7 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
       actions={
         <>
           <BookSwitch />
-          <ExportButton range={tab && view !== 'summary' ? range : {}} />
+          <ExportButton range={range} />
           <MenuButton
             items={[
               mayWrite && { icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') },
@@ -80,6 +86,7 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
           </View>
         )
       }
+      footer={mayWrite && !tab && !keepsEntries && <GaveGot />}
       floating={mayWrite && add && <FloatingAction label={t(add.title)} onPress={() => router.open(...add.to)} />}
     >
       <BookNotices />

@@ -1,2 +1,3 @@
 export { AddToBooksButton } from './deals/AddToBooksButton';
+export { CancelledDealNotice } from './deals/CancelledDealNotice';
 export { useUnsentCount } from './hooks';

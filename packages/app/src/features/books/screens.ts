@@ -4,13 +4,26 @@ declare module '#state/router' {
   interface ScreenParams {
     Books: { view?: string } | undefined;
     Party: { partyId: string };
-    /** In the three forms, `changeId` names a refused change to correct. */
+    /** In the forms, `changeId` names a refused change to correct. */
     PartyForm: { partyId?: string; changeId?: string; name?: string } | undefined;
     PartyImport: undefined;
     Entry: { entryId: string };
-    EntryForm: { partyId?: string; type?: string; entryId?: string; changeId?: string } | undefined;
+    EntryForm:
+      | { partyId?: string; type?: string; amount?: string; billId?: string; entryId?: string; changeId?: string }
+      | undefined;
     DealEntry: { tradeId: string };
-    Overdue: undefined;
+    Dues: { view?: string } | undefined;
+    EntryGrid: undefined;
+    BookRecord: { kind?: string; id?: string } | undefined;
+    DayBook: { day?: string } | undefined;
+    MoneyAccounts: undefined;
+    MoneyAccount: { id?: string } | undefined;
+    MoneyAccountForm: { id?: string; changeId?: string } | undefined;
+    TransferForm: { id?: string; changeId?: string } | undefined;
+    Advances: undefined;
+    InterestForm: { partyId?: string; id?: string; changeId?: string } | undefined;
+    Stock: { commodityId?: string } | undefined;
+    TrialBalance: undefined;
     Sauda: { saudaId: string };
     SaudaForm: { saudaId?: string; changeId?: string } | undefined;
     Brokerage: undefined;
@@ -43,7 +56,34 @@ export const books: Feature = {
     },
     EntryForm: { path: 'books/entry', title: 'books.entries.add', load: () => import('./entries/EntryFormScreen') },
     DealEntry: { path: 'books/deals/:tradeId', title: 'books.deal.add', load: () => import('./deals/DealEntryScreen') },
-    Overdue: { path: 'books/overdue', title: 'books.overdue.title', load: () => import('./entries/OverdueScreen') },
+    Dues: { path: 'books/overdue', title: 'dues.title', load: () => import('./dues/DuesScreen') },
+    EntryGrid: { path: 'books/grid', title: 'grid.title', load: () => import('./grid/GridScreen') },
+    BookRecord: { path: 'books/record', title: 'books.entries.title', load: () => import('./shared/RecordScreen') },
+    DayBook: { path: 'books/day', title: 'cash.day.title', load: () => import('./cash/DayBookScreen') },
+    MoneyAccounts: { path: 'books/money', title: 'cash.title', load: () => import('./cash/AccountsScreen') },
+    MoneyAccount: { path: 'books/money/book', title: 'cash.title', load: () => import('./cash/AccountScreen') },
+    MoneyAccountForm: {
+      path: 'books/money/account',
+      title: 'cash.account.add',
+      load: () => import('./cash/AccountFormScreen'),
+    },
+    TransferForm: {
+      path: 'books/money/transfer',
+      title: 'cash.transfer.add',
+      load: () => import('./cash/TransferFormScreen'),
+    },
+    Advances: { path: 'books/advances', title: 'interest.advances', load: () => import('./interest/AdvancesScreen') },
+    InterestForm: {
+      path: 'books/interest',
+      title: 'interest.title',
+      load: () => import('./interest/InterestFormScreen'),
+    },
+    Stock: { path: 'books/stock', title: 'stock.title', load: () => import('./stock/StockScreen') },
+    TrialBalance: {
+      path: 'books/trial-balance',
+      title: 'trialBalance.title',
+      load: () => import('./summary/TrialBalanceScreen'),
+    },
     Sauda: { path: 'books/saudas/:saudaId', title: 'books.saudas.title', load: () => import('./saudas/SaudaScreen') },
     SaudaForm: { path: 'books/sauda', title: 'books.saudas.add', load: () => import('./saudas/SaudaFormScreen') },
     Brokerage: {

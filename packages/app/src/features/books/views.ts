@@ -3,12 +3,25 @@ import type { Words } from '#i18n';
 import type { ActView, KindView } from './shared/views';
 
 import { router } from '#state';
+import { dayCloseView, moneyAccountView, transferView } from './cash/views';
 import { chargesView, entryView, markReceivedView } from './entries/views';
+import { interestTermsView, interestView } from './interest/views';
 import { letterheadView } from './papers/views';
 import { mergePartyView, partyView, undoPartyImportView } from './parties/views';
 import { saudaView } from './saudas/views';
 
-const KIND_VIEWS: KindView[] = [partyView, chargesView, letterheadView, entryView, saudaView];
+const KIND_VIEWS: KindView[] = [
+  moneyAccountView,
+  transferView,
+  dayCloseView,
+  interestTermsView,
+  interestView,
+  partyView,
+  chargesView,
+  letterheadView,
+  entryView,
+  saudaView,
+];
 
 const ACT_VIEWS: ActView[] = [mergePartyView, undoPartyImportView, markReceivedView];
 

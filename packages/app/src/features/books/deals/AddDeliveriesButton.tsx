@@ -6,13 +6,12 @@ import type { DeliveryEntry, GoodsType } from './deliveryEntries';
 import { differenceBy } from 'es-toolkit';
 
 import { adding, entryKind, voiding } from '@tarazu/domain/books';
-import { useCommodityName } from '#features/catalogue';
 import { joinFacts, useWords } from '#i18n';
 import { router } from '#state';
 import { Button, Card, Notice, Row, Stack, Text, useAction } from '#ui';
 import { useBooks, useRecord } from '../hooks';
-import { partyIdFor } from '../parties/PartyNameField';
 import { formatPaise } from '../shared/words';
+import { useStockNames } from '../stock/useStockNames';
 import { entriesForDeliveries, wholeDealAmong } from './deliveryEntries';
 
 function EntriesToAdd({ entries, replaced }: { entries: DeliveryEntry[]; replaced?: Entry }): ReactElement {
@@ -45,7 +44,7 @@ interface AddDeliveriesProps {
   trade: TradeDetail;
   account: DealAccount;
   type: GoodsType;
-  party: Pick<EntryFields, 'partyId' | 'partyName'>;
+  party: Pick<EntryFields, 'partyId' | 'partyName' | 'partyAccountId'>;
   /** The entries that are already linked to the deal. */
   booked: Entry[];
 }
@@ -55,8 +54,8 @@ export function AddDeliveriesButton({ trade, account, type, party, booked }: Add
   const words = useWords();
   const { t } = words;
   const record = useRecord();
-  const { overview, role } = useBooks();
-  const commodity = useCommodityName()(trade.commodityId);
+  const { role } = useBooks();
+  const named = useStockNames(trade.commodityId);
   const partyName = party.partyName ?? '';
   const entries = entriesForDeliveries(words, account, type);
   const missing = differenceBy(entries, booked, ({ id }) => id);
@@ -76,10 +75,11 @@ export function AddDeliveriesButton({ trade, account, type, party, booked }: Add
       const shared = {
         tradeId: trade.id,
         partyName,
-        partyId: partyIdFor(overview.parties, 'partyName', party.partyId, partyName),
+        partyId: party.partyId,
+        partyAccountId: party.partyAccountId,
       };
       const additions = shown.map(({ id, fields }) =>
-        adding(entryKind, id, { ...shared, ...fields, note: joinFacts(commodity, fields.note) }),
+        adding(entryKind, id, { ...shared, ...fields, ...(!!fields.quantity && named) }),
       );
       return record(whole ? [voiding(entryKind, whole), ...additions] : additions);
     },

@@ -2,24 +2,32 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
-import { compact } from 'es-toolkit';
-
-import { useCommodities, useCommodityName } from '#features/catalogue';
+import { useCommodities } from '#features/catalogue';
 import { useTrade } from '#queries/trades';
 import { QueryView, Screen, SkeletonRows } from '#ui';
 import { EntryForm } from '../entries/EntryForm';
 import { useBooksQuery } from '../hooks';
 import { Found } from '../shared/Found';
+import { useStockNames } from '../stock/useStockNames';
 import { OVERVIEW } from '../store/pages';
 import { entryForDeal } from './dealEntry';
 
 function DealEntry({ trade }: { trade: TradeDetail }): ReactElement {
-  const note = compact([useCommodityName()(trade.commodityId), trade.variety]).join(', ');
+  const named = useStockNames(trade.commodityId);
   const query = useBooksQuery(
     ['dealEntry', trade.id, trade.updatedAt],
     async (pages) => entryForDeal(trade, await pages.read(OVERVIEW)) ?? null,
   );
-  return <Found query={query}>{({ fields, goods }) => <EntryForm fields={{ ...fields, note }} goods={goods} />}</Found>;
+  return (
+    <Found query={query}>
+      {({ fields, goods }) => (
+        <EntryForm
+          fields={{ ...fields, ...named, quantity: goods.quantity, unit: goods.unit, note: trade.variety }}
+          goods={goods}
+        />
+      )}
+    </Found>
+  );
 }
 
 export default function DealEntryScreen({ params }: ScreenProps<'DealEntry'>): ReactElement {

@@ -48,3 +48,7 @@ test('a party is found again under its new name, and the usual charges apply', (
 test('an onlooker and a cancelled deal get no entry', () => {
   expect([suggested({ myParty: null }), suggested({ status: 'closed' })]).toEqual([undefined, undefined]);
 });
+
+test('a deal with 7 days of credit falls due a week after it was agreed', () => {
+  expect([suggested({ creditDays: 7 }).dueDate, suggested({}).dueDate]).toEqual(['2026-04-08', undefined]);
+});

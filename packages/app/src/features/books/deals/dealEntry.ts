@@ -3,10 +3,11 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import type { EntryStart } from '../entries/EntryForm';
 import type { Overview } from '../store/pages';
 
-import { chargesKind, goodsValue, lotSchema, lotTotal } from '@tarazu/domain/books';
-import { dayInIndia } from '@tarazu/domain/days';
+import { chargesKind, goodsValue, lotTotal } from '@tarazu/domain/books';
+import { addDays, dayInIndia } from '@tarazu/domain/days';
 import { toPaise } from '@tarazu/domain/money';
 import { isDeal, ownClientIn, sideOf } from '@tarazu/domain/trades';
+import { lotFor } from '../entries/retyping';
 import { listParties, settingOf } from '../store/reading';
 
 /** The entry that a deal suggests to one of its parties. Anyone else gets none. */
@@ -23,11 +24,20 @@ export function entryForDeal(trade: TradeDetail, overview: Overview): (EntryStar
   const type = sideOf(myParty, trade.side) === 'sell' ? 'sale' : 'purchase';
   const other = myParty === 'owner' ? deal.counterparty : trade.owner;
   const party = listParties(overview.parties).find(({ accountId }) => accountId === other.id);
-  const charged = { ...goods, charges: settingOf(overview, chargesKind)?.[type] ?? [] };
-  const lot = lotSchema.safeEncode(charged).success ? charged : undefined;
+  const lot = lotFor(type, goods, settingOf(overview, chargesKind));
   const amount = lot ? lotTotal(lot) : goodsValue(goods);
+  const dueDate = trade.creditDays == null ? undefined : addDays(linked.date, trade.creditDays);
   return {
     goods,
-    fields: { ...linked, type, partyId: party?.id, partyName: party?.name ?? other.name, amount, lot },
+    fields: {
+      ...linked,
+      type,
+      partyId: party?.id,
+      partyName: party?.name ?? other.name,
+      partyAccountId: other.id,
+      amount,
+      lot,
+      dueDate,
+    },
   };
 }

@@ -14,7 +14,7 @@ export type GoodsType = 'sale' | 'purchase';
 export interface DeliveryEntry {
   /** Follows from the truck's own, so two devices that book it make one entry. */
   id: string;
-  fields: Pick<EntryFields, 'type' | 'amount' | 'date' | 'dueDate'> & { note: string };
+  fields: Pick<EntryFields, 'type' | 'amount' | 'date' | 'dueDate' | 'quantity' | 'unit'> & { note: string };
 }
 
 /**
@@ -33,7 +33,18 @@ export function entriesForDeliveries(
       `${format.quantity(finalQuantity, contract.unit)} × ${formatPaise(contract.pricePerUnit)}`,
       deductions > 0 && t('deals.books.less', { amount: formatPaise(deductions) }),
     );
-    return { id: derivedId(truck.id, type), fields: { type, amount: payable, date: truck.date, dueDate: dueOn, note } };
+    return {
+      id: derivedId(truck.id, type),
+      fields: {
+        type,
+        amount: payable,
+        date: truck.date,
+        dueDate: dueOn,
+        quantity: finalQuantity,
+        unit: contract.unit,
+        note,
+      },
+    };
   });
 
   if (settlement?.pricePerUnit && isConfirmed(settlement)) {

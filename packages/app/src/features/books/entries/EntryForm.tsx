@@ -1,4 +1,4 @@
-import type { Entry, EntryContent, EntryFields, Goods, Lot } from '@tarazu/domain/books';
+import type { EntryContent, EntryFields, EntryType, Goods, Lot } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement, ReactNode } from 'react';
 import type { FormOf } from '#ui';
@@ -8,13 +8,17 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
+  chargesKind,
   derivedId,
   ENTRY_TYPES,
   entryFieldsSchema,
   entryKind,
+  goodsValue,
+  isGoodsType,
+  isPaymentType,
   lotSchema,
   lotTotal,
-  PAYMENT_MODES,
+  movesMoney,
 } from '@tarazu/domain/books';
 import { toRupees, ZERO_PAISE } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
@@ -35,31 +39,37 @@ import {
   useForm,
   useLeaveGuard,
 } from '#ui';
+import { PaidByFields } from '../cash/PaidByFields';
 import { TradeField } from '../deals/TradeField';
+import { BillsField } from '../dues/BillsField';
 import { useBooks, useOpenBooks, useRecord } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { lotFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
 import { balanceInWords, bookedInWords, formatPaise } from '../shared/words';
+import { StockFields } from '../stock/StockFields';
+import { stockTool } from '../stock/tool';
 import { saving } from '../store/queue';
-import { findRecord, partyOf, readTradeEntries } from '../store/reading';
+import { findRecord, partiesNamed, partyOf, readTradeEntries, settingOf } from '../store/reading';
+import { useIsToolOn } from '../tools/tool';
 import { BrokerageSheet } from './BrokerageSheet';
 import { LotSheet } from './LotSheet';
+import { fieldsForeignTo, lotFor } from './retyping';
+import { entriesTool } from './tool';
 
 export interface EntryStart extends FormStart<EntryFields, EntryContent> {
   /** A deal's goods. If they did not yield a lot, more figures are needed, and the calculator opens at once. */
   goods?: Goods;
 }
 
-const isCashFlow = (type: Entry['type']): boolean =>
-  type === 'payment_in' || type === 'payment_out' || type === 'expense';
-
 export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNode }): ReactElement {
   const words = useWords();
   const { t } = words;
   const record = useRecord();
   const { books } = useOpenBooks();
-  const { parties, accounts } = useBooks().overview;
+  const { overview } = useBooks();
+  const { parties, accounts } = overview;
+  const isOn = useIsToolOn();
   // An edit names the version that the form was filled from, whatever arrives while it is open.
   const [{ record: entry, fields: given, refused, goods }] = useState(props);
   const [isCalculating, setCalculating] = useState(!!goods && !given.lot);
@@ -70,7 +80,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
   async function isMeantTwice({ tradeId, type }: EntryFields): Promise<boolean> {
     const booked =
       tradeId && tradeId !== entry?.tradeId ? await books.read((pages) => readTradeEntries(pages, tradeId)) : [];
-    const twin = booked.find((other) => other.type === type && !isCashFlow(type));
+    const twin = booked.find((other) => other.type === type && !movesMoney(type));
     return (
       !twin ||
       confirm({
@@ -83,7 +93,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
 
   /** A deal's first entry has the same id on every device, so two that book it offline make one entry. */
   async function idForDeal({ tradeId, type }: EntryFields): Promise<string | undefined> {
-    if (!tradeId || isCashFlow(type)) return undefined;
+    if (!tradeId || movesMoney(type)) return undefined;
     const id = derivedId(tradeId, type);
     return (await books.read((pages) => findRecord(pages, entryKind, id)))?.voided === false ? undefined : id;
   }
@@ -99,15 +109,20 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
       partyName: givenParty?.name ?? given.partyName,
     },
     async onSubmit({ partyId, partyName, ...details }) {
+      // A deal's party is found by its account, unless the user has named another.
+      const isOtherSide = !!details.partyAccountId && partyName === given.partyName;
       const fields = {
         ...details,
         partyName,
-        partyId: partyName ? partyIdFor(parties, 'partyName', partyId, partyName) : partyId,
+        partyId: partyName && !isOtherSide ? partyIdFor(parties, 'partyName', partyId, partyName) : partyId,
       };
       if (!(await isMeantTwice(fields))) return;
-      await record(saving(entryKind, { record: entry, refused }, fields, await idForDeal(fields)), refused);
+      const isMade = await record(
+        saving(entryKind, { record: entry, refused }, fields, await idForDeal(fields)),
+        refused,
+      );
       router.back();
-      if (!fixedParty && !entry)
+      if (isMade && !fixedParty && !entry)
         toast.success(
           t('books.entries.saved', { type: t(`books.types.${fields.type}`), amount: formatPaise(fields.amount) }),
         );
@@ -115,9 +130,12 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
   });
   useLeaveGuard(form);
 
-  const [type, date, lotInRupees] = useWatch({ control: form.control, name: ['type', 'date', 'lot'] });
+  const [type, date, lotInRupees, paymentMode, typedName, pickedId] = useWatch({
+    control: form.control,
+    name: ['type', 'date', 'lot', 'paymentMode', 'partyName', 'partyId'],
+  });
   const lot = lotInRupees && lotSchema.decode(lotInRupees);
-  const lotType = type === 'sale' || type === 'purchase' ? type : undefined;
+  const lotType = isGoodsType(type) ? type : undefined;
   const focusAmount = (): void => form.setFocus('amount');
   const setAmount = (amount: Paise): void =>
     form.setValue('amount', toRupees(amount), { shouldDirty: true, shouldValidate: true });
@@ -125,6 +143,22 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
     form.setValue('lot', worked && lotSchema.encode(worked), { shouldDirty: true });
     if (worked) setAmount(lotTotal(worked));
   };
+
+  function retype(picked: EntryType): void {
+    for (const name of fieldsForeignTo(picked)) form.setValue(name, null);
+    if (!lot) return;
+    const recharged =
+      isGoodsType(picked) && (lotFor(picked, lot, settingOf(overview, chargesKind)) ?? { ...lot, charges: [] });
+    setLot(recharged || null);
+    if (!recharged) setAmount(goodsValue(lot));
+  }
+
+  const types = ENTRY_TYPES.filter(
+    (each) => isOn(entriesTool) || isPaymentType(each) || each === (given.type ?? 'sale'),
+  );
+  const namesakes =
+    given.partyAccountId && !pickedId && typedName === given.partyName ? partiesNamed(parties, typedName ?? '') : [];
+  const isNamesake = namesakes.length > 0 && namesakes.every(({ accountId }) => accountId);
 
   return (
     <Screen
@@ -140,9 +174,9 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
         name="type"
         label={t('books.entries.type')}
         hint={type === 'brokerage' || type === 'expense' ? t('books.entries.outsideBalance') : undefined}
-        options={ENTRY_TYPES.map((value) => ({ value, label: t(`books.types.${value}`) }))}
+        options={types.map((value) => ({ value, label: t(`books.types.${value}`) }))}
         onPick={(picked) => {
-          if (lot && picked !== 'sale' && picked !== 'purchase') setLot(null);
+          if (picked !== type) retype(picked);
           if (fixedParty) focusAmount();
         }}
       />
@@ -152,10 +186,12 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
           name="partyName"
           idName="partyId"
           label={t('books.parties.title')}
+          hint={isNamesake ? t('books.deal.namesake') : undefined}
           optional={type === 'expense'}
           onPick={focusAmount}
         />
       )}
+      {lotType && (isOn(stockTool) || !!entry?.commodityId) && <StockFields form={form} />}
       <NumberField
         form={form}
         name="amount"
@@ -185,15 +221,8 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
           </Row>
         </Card>
       )}
-      {(isCashFlow(type) || showsMore || !!given.paymentMode) && (
-        <ChoiceField
-          form={form}
-          name="paymentMode"
-          label={t('books.entries.paymentMode')}
-          optional
-          options={PAYMENT_MODES.map((value) => ({ value, label: t(`books.modes.${value}`) }))}
-        />
-      )}
+      {(movesMoney(type) || !!paymentMode) && <PaidByFields form={form} />}
+      {isPaymentType(type) && <BillsField form={form} entryId={entry?.id} />}
       <DateField form={form} name="date" label={t('common.date')} />
       <TextField form={form} name="note" label={t('books.entries.note')} hint={t('books.entries.noteHint')} optional />
       {showsMore ? (

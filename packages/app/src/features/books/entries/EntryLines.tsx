@@ -7,14 +7,19 @@ import type { ShownLine } from '../store/reading';
 import { memo } from 'react';
 import { isEqual } from 'es-toolkit';
 
-import { formatRupeeChange } from '@tarazu/domain/format';
-import { absPaise, signedPaise, toRupees } from '@tarazu/domain/money';
+import { isPaymentType } from '@tarazu/domain/books';
+import { absPaise } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
+import { today } from '#state';
+import { Badge } from '#ui';
 import { BookLine, DueBadge } from '../shared/Lines';
 import { entryDetails, formatPaise, standingOf } from '../shared/words';
 import { lineInWords, openRecord } from '../views';
 
 // Lines are worked out afresh after each change, so they are compared by value.
+
+/** As on the Gave and Got buttons: what went to the party, and what came from it. */
+const SIGN_TONES = { [1]: 'down', [0]: 'muted', [-1]: 'up' } as const;
 
 interface LedgerLineProps {
   line: ShownLine & { balance: Paise };
@@ -22,7 +27,7 @@ interface LedgerLineProps {
   dueDate: Day | undefined;
 }
 
-/** A line of a party's ledger, signed by what it does to the balance, with the balance after it. */
+/** A line of a party's ledger, coloured by what it does to the balance, with the balance after it. */
 export const LedgerLine = memo(function LedgerLine({ line, dueDate }: LedgerLineProps) {
   const words = useWords();
   const { t, format } = words;
@@ -30,12 +35,18 @@ export const LedgerLine = memo(function LedgerLine({ line, dueDate }: LedgerLine
   const { title, details } = lineInWords(words, line);
   return (
     <BookLine
-      title={title}
+      title={isPaymentType(line.type) ? t(`books.parties.ways.${line.type}`) : title}
       aside={format.recentDay(line.date)}
       detail={details}
-      badge={dueDate && <DueBadge dueDate={dueDate} />}
-      amount={sign === 0 ? formatPaise(amount) : formatRupeeChange(toRupees(signedPaise(sign, amount)))}
-      amountTone={sign === 0 ? 'muted' : undefined}
+      badge={
+        line.date > today() ? (
+          <Badge hue="warning" label={t('dues.postDated')} />
+        ) : (
+          dueDate && <DueBadge dueDate={dueDate} />
+        )
+      }
+      amount={formatPaise(amount)}
+      amountTone={SIGN_TONES[sign]}
       footnote={
         sign === 0
           ? undefined

@@ -20,8 +20,16 @@ export function EntryList(props: PeriodProps): ReactElement {
 
   const searchedText = useMemo(() => {
     const typeNames = new Map(ENTRY_TYPES.map((type) => [type, t(`books.types.${type}`)]));
-    return ({ partyId, type, amount, billNumber, note }: Entry) =>
-      [partyOf(parties, partyId)?.name, typeNames.get(type), toRupees(amount), billNumber, note].join(' ');
+    return ({ partyId, type, amount, billNumber, note, commodity }: Entry) =>
+      [
+        partyOf(parties, partyId)?.name,
+        typeNames.get(type),
+        toRupees(amount).toFixed(2),
+        billNumber,
+        note,
+        commodity?.name,
+        commodity?.nameHi,
+      ].join(' ');
   }, [parties, t]);
 
   // What came in and went out is what a trader checks against the cash box at night.

@@ -7,11 +7,13 @@ import { useState } from 'react';
 
 import { entryKind } from '@tarazu/domain/books';
 import { useWords } from '#i18n';
+import { useTrade } from '#queries/trades';
 import { router } from '#state';
 import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '#ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
+import { CancelledDealNotice } from '../deals/CancelledDealNotice';
+import { Settlement } from '../dues/Settlement';
 import { useBooks, useBooksQuery } from '../hooks';
-import { entryFacts } from '../shared/facts';
 import { Found } from '../shared/Found';
 import { History } from '../shared/History';
 import { FactRows, PendingBadge } from '../shared/Lines';
@@ -20,13 +22,21 @@ import { formatPaise } from '../shared/words';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { entryText } from '../sharing/texts';
 import { findRecord, partyOf } from '../store/reading';
+import { entryView } from './views';
+
+function IfDealCancelled({ tradeId }: { tradeId: string }): ReactElement | undefined {
+  const { data: trade } = useTrade(tradeId);
+  return trade && <CancelledDealNotice trade={trade} />;
+}
 
 function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { parties } = useBooks().overview;
+  const { overview } = useBooks();
+  const { parties } = overview;
   const [isSharing, setSharing] = useState(false);
   const { id, partyId, tradeId, voided } = entry;
+  const party = partyOf(parties, partyId);
   const type = t(`books.types.${entry.type}`);
   const inHeading = [
     t('books.status.label'),
@@ -53,18 +63,19 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
       }
     >
       {voided && <Notice inset kind="warning" icon="ban" message={t('books.entries.isVoid')} />}
+      {!!tradeId && !voided && <IfDealCancelled tradeId={tradeId} />}
       <Row padded align="flex-start">
         <Stat
           grow
           size="large"
-          label={partyOf(parties, partyId)?.name ?? type}
+          label={party?.name ?? type}
           value={formatPaise(entry.amount)}
           tone={voided ? 'muted' : undefined}
         />
         {entry.pending && <PendingBadge />}
       </Row>
       <Divider />
-      <FactRows facts={entryFacts(words, parties, entry).filter(([label]) => !inHeading.includes(label))} />
+      <FactRows facts={entryView.facts(words, overview, entry).filter(([label]) => !inHeading.includes(label))} />
       {entry.type === 'brokerage' && !voided && <ReceivedSwitch entry={entry} label={t('books.brokerage.received')} />}
       {!!tradeId && (
         <ListRow
@@ -73,6 +84,7 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
           onPress={() => router.open('TradeDetail', { tradeId })}
         />
       )}
+      {party && !voided && <Settlement entry={entry} party={party} />}
       <History record={entry} />
       {isSharing && (
         <ShareTextSheet

@@ -8,6 +8,11 @@ export const entriesTool: Tool = {
   title: 'books.views.entries',
   hint: 'tools.hints.entries',
   startsOnFor: ALL_BUT_FARMERS,
+  // An expense has no party, so nothing else would show it.
+  isUsed: ({ balances }) => balances['expense:expenses'],
   tab: { List: EntryList, add: { title: 'books.entries.add', to: ['EntryForm'] } },
-  links: [{ icon: 'clock', title: 'books.overdue.title', to: ['Overdue'] }],
+  links: [
+    { icon: 'table-2', title: 'grid.title', to: ['EntryGrid'], writes: true, wideOnly: true },
+    { icon: 'clock', title: 'dues.title', to: ['Dues'] },
+  ],
 };

@@ -14,7 +14,17 @@ import { absPaise, signedPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/mone
 import { useT } from '#i18n';
 import { newId } from '#platform/ids';
 import { router } from '#state';
-import { ChoiceField, confirm, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '#ui';
+import {
+  Button,
+  ChoiceField,
+  confirm,
+  NumberField,
+  Screen,
+  SubmitButton,
+  TextField,
+  useForm,
+  useLeaveGuard,
+} from '#ui';
 import { useBooks, useFormStart, useRecord } from '../hooks';
 import { Found } from '../shared/Found';
 import { STANDING_TONES } from '../shared/words';
@@ -27,9 +37,8 @@ const WAYS = ['toGet', 'toGive'] as const;
 const formSchema = partyFieldsSchema
   .extend({ openingBalance: moneyBetween(0, MAX_AMOUNT_RUPEES).optional(), way: z.enum(WAYS).optional() })
   .refine(({ openingBalance, way }) => !openingBalance || way, { ...rule('choice_invalid'), path: ['way'] })
-  .transform(({ name, phone, openingBalance = ZERO_PAISE, way }): PartyFields => ({
-    name,
-    phone: phone || null,
+  .transform(({ openingBalance = ZERO_PAISE, way, ...particulars }): PartyFields => ({
+    ...particulars,
     openingBalance: signedPaise(way === 'toGive' ? -1 : 1, openingBalance),
   }));
 
@@ -39,13 +48,17 @@ function PartyForm(props: FormStart<PartyFields, Party>): ReactElement {
   const { parties } = useBooks().overview;
   // An edit names the version that the form was filled from, whatever arrives while it is open.
   const [{ record: party, fields: given, refused }] = useState(props);
-  const { name, phone, openingBalance } = given;
+  const { name, phone, village, address, gstin, openingBalance } = given;
+  const [showsMore, setShowsMore] = useState(!!(address || gstin));
 
   const form = useForm({
     schema: formSchema,
     defaultValues: {
       name,
       phone,
+      village,
+      address,
+      gstin,
       ...(openingBalance && {
         openingBalance: toRupees(absPaise(openingBalance)),
         way: openingBalance > 0 ? 'toGet' : 'toGive',
@@ -101,6 +114,14 @@ function PartyForm(props: FormStart<PartyFields, Party>): ReactElement {
         inputMode="tel"
         autoComplete="off"
       />
+      <TextField
+        form={form}
+        name="village"
+        label={t('books.parties.village')}
+        optional
+        autoCapitalize="words"
+        autoComplete="off"
+      />
       <NumberField
         form={form}
         name="openingBalance"
@@ -115,6 +136,34 @@ function PartyForm(props: FormStart<PartyFields, Party>): ReactElement {
           name="way"
           label={t('books.parties.direction')}
           options={WAYS.map((value) => ({ value, label: t(`books.balance.${value}`), hue: STANDING_TONES[value] }))}
+        />
+      )}
+      {showsMore ? (
+        <>
+          <TextField
+            form={form}
+            name="address"
+            label={t('books.parties.address')}
+            optional
+            multiline
+            autoComplete="off"
+          />
+          <TextField
+            form={form}
+            name="gstin"
+            label={t('books.parties.gstin')}
+            optional
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+          />
+        </>
+      ) : (
+        <Button
+          variant="plain"
+          icon="chevron-down"
+          label={t('books.parties.more')}
+          onPress={() => setShowsMore(true)}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import type { Day } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
+import type { PostDated } from '../dues/reading';
 import type { PartyAccount } from './usePartySearch';
 
 import { memo, useMemo, useState } from 'react';
@@ -7,13 +8,17 @@ import { useStore } from '@nanostores/react';
 import { isEqual } from 'es-toolkit';
 import * as z from 'zod/mini';
 
+import { absPaise } from '@tarazu/domain/money';
 import { joinFacts, useT, useWords } from '#i18n';
 import { router, today, userStore } from '#state';
 import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerButton, SearchBox, Stack } from '#ui';
+import { readPostDated } from '../dues/reading';
+import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
-import { standingFigure } from '../shared/words';
+import { formatPaise, standingFigure } from '../shared/words';
 import { isOverdue } from '../store/reading';
+import { Initial } from './Initial';
 import { compareNames, usePartySearch } from './usePartySearch';
 
 const orderSchema = z.enum(['recent', 'name', 'toGet', 'toGive']);
@@ -28,15 +33,25 @@ const ORDERS: Record<Order, (a: PartyAccount, b: PartyAccount) => number> = {
 
 const $order = userStore('books.partyOrder', { schema: orderSchema, initial: 'recent' });
 
-const PartyLine = memo(function PartyLine({ party, account, day }: PartyAccount & { day: Day }) {
+interface PartyLineProps extends PartyAccount {
+  postDated: PostDated | undefined;
+  day: Day;
+}
+
+const PartyLine = memo(function PartyLine({ party, account, postDated, day }: PartyLineProps) {
   const words = useWords();
-  const { latest, dueSince } = account;
+  const { latest } = account;
+  const { dueSince } = postDated ?? account;
+  const ahead =
+    !!postDated?.amount && words.t('dues.postDatedAmount', { amount: formatPaise(absPaise(postDated.amount)) });
   return (
     <BookLine
+      leading={<Initial name={party.name} />}
       title={party.name}
       detail={joinFacts(
-        latest ? words.format.recentDay(latest.date) : words.t('books.parties.noEntries'),
-        !isOverdue(dueSince, day) && party.phone,
+        party.village,
+        ahead || (latest ? words.format.recentDay(latest.date) : words.t('books.parties.noEntries')),
+        !isOverdue(dueSince, day) && !party.village && party.phone,
       )}
       {...standingFigure(words, account.balance)}
       badge={dueSince && isOverdue(dueSince, day) && <DueBadge dueDate={dueSince} />}
@@ -72,18 +87,16 @@ export function PartyList(): ReactElement {
 
   const day = today();
   const all = search('');
-  const late = all.filter(({ account }) => isOverdue(account.dueSince, day)).length;
+  const { data: postDated } = useBooksQuery(['postDated', day], (pages) => readPostDated(pages, day));
+  const late = all.filter(({ party, account }) => isOverdue((postDated?.[party.id] ?? account).dueSince, day)).length;
+  const mayWrite = useBooks().role !== 'reader';
   const addParty = (): void => router.open('PartyForm', { name: text.trim() || undefined });
 
   const header = (
     <>
       <BalanceTotals balances={all.map(({ account }) => account.balance)} />
       {late > 0 && (
-        <ListRow
-          icon="clock"
-          title={t('books.overdue.parties', { count: late })}
-          onPress={() => router.open('Overdue')}
-        />
+        <ListRow icon="clock" title={t('books.overdue.parties', { count: late })} onPress={() => router.open('Dues')} />
       )}
       <ListTools>
         <Stack grow>
@@ -99,7 +112,7 @@ export function PartyList(): ReactElement {
           value={order}
           onChange={(chosen) => $order.set(chosen)}
         />
-        <IconButton icon="user-plus" label={t('books.parties.add')} onPress={addParty} />
+        {mayWrite && <IconButton icon="user-plus" label={t('books.parties.add')} onPress={addParty} />}
       </ListTools>
     </>
   );
@@ -108,7 +121,7 @@ export function PartyList(): ReactElement {
     <List
       items={found}
       keyOf={({ party }) => party.id}
-      renderItem={(item) => <PartyLine {...item} day={day} />}
+      renderItem={(item) => <PartyLine {...item} postDated={postDated?.[item.party.id]} day={day} />}
       header={all.length > 0 && header}
       empty={all.length > 0 ? <NoMatches /> : <NoParties />}
       onRefresh={syncNow}

@@ -65,11 +65,11 @@ export function PartyNameField<Values extends FieldValues, Output>({
     ? balanceInWords(words, accounts[party.id]?.balance ?? ZERO_PAISE)
     : isNew && words.t('books.parties.isNew');
 
-  const labelOf = ({ party: { id, name: own, phone }, account }: PartyAccount): string => {
+  const labelOf = ({ party: { id, name: own, phone, village }, account }: PartyAccount): string => {
     const hasNamesake = suggestions.some(
       (other) => other.party.id !== id && partyNameKey(other.party.name) === partyNameKey(own),
     );
-    return joinFacts(own, hasNamesake && (phone ?? balanceInWords(words, account.balance)));
+    return joinFacts(own, hasNamesake && (joinFacts(village, phone) || balanceInWords(words, account.balance)));
   };
   const enter = (typed: string, chosen?: Party): void => {
     picked.onChange(chosen?.id ?? null);
@@ -78,7 +78,7 @@ export function PartyNameField<Values extends FieldValues, Output>({
   };
 
   return (
-    <Field {...frame} error={error} hint={hint || undefined}>
+    <Field {...frame} error={error} hint={frame.hint ?? (hint || undefined)}>
       <Input
         {...binding}
         label={frame.label}

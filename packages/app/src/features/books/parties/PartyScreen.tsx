@@ -1,4 +1,4 @@
-import type { EntryType, Party } from '@tarazu/domain/books';
+import type { Party } from '@tarazu/domain/books';
 import type { DayRange } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
@@ -7,8 +7,8 @@ import type { ShownLine } from '../store/reading';
 
 import { useMemo, useState } from 'react';
 
-import { statementOf, unsettledDues } from '@tarazu/domain/books';
-import { useWords } from '#i18n';
+import { asOf, partyKind, statementOf, unsettledDues, voiding } from '@tarazu/domain/books';
+import { joinFacts, useWords } from '#i18n';
 import { callPhone } from '#platform/contact';
 import { router, today } from '#state';
 import {
@@ -25,10 +25,14 @@ import {
   Stack,
   Text,
   toast,
+  useAction,
   useShareFile,
 } from '#ui';
 import { LedgerLine } from '../entries/EntryLines';
-import { useBooks, useBooksQuery } from '../hooks';
+import { GaveGot } from '../entries/GaveGot';
+import { entriesTool } from '../entries/tool';
+import { useBooks, useBooksQuery, useRecord } from '../hooks';
+import { interestTool } from '../interest/tool';
 import { Found } from '../shared/Found';
 import { DueBadge, ListTools } from '../shared/Lines';
 import { SyncNotices, useSyncNow, useSyncStatus } from '../shared/SyncStatus';
@@ -39,6 +43,8 @@ import { ledgerTable } from '../sharing/tables';
 import { reminderText, statementText } from '../sharing/texts';
 import { NEW_ACCOUNT, OVERVIEW } from '../store/pages';
 import { isOverdue, partyOf, readLedger } from '../store/reading';
+import { useIsToolOn } from '../tools/tool';
+import { Initial } from './Initial';
 import { MergeSheet } from './MergeSheet';
 
 interface LedgerProps {
@@ -51,22 +57,40 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const { overview, role } = useBooks();
+  const mayWrite = role !== 'reader';
+  const isOn = useIsToolOn();
+  const record = useRecord();
+  const day = today();
   const [range, setRange] = useState<DayRange>({});
   const [sheet, setSheet] = useState<'statement' | 'reminder' | 'merge'>();
   const close = (): void => setSheet(undefined);
 
   const { id: partyId, phone, openingBalance } = party;
-  const { balance, brokerage, dueSince } = account;
+  const { balance, brokerage } = account;
   const { broughtForward, lines } = useMemo(() => {
     const statement = statementOf(openingBalance, ledger, range);
     return { ...statement, lines: statement.lines.reverse() };
   }, [openingBalance, ledger, range]);
-  const dueDates = useMemo(
-    () => new Map(unsettledDues(balance, ledger).map(({ line, dueDate }) => [line.key, dueDate])),
-    [balance, ledger],
-  );
+  const { dues, dueDates, balanceToday } = useMemo(() => {
+    const unsettled = unsettledDues(balance, ledger, day);
+    return {
+      dues: unsettled,
+      dueDates: new Map(unsettled.map(({ line, dueDate }) => [line.key, dueDate])),
+      balanceToday: asOf(day, balance, ledger).balance,
+    };
+  }, [balance, ledger, day]);
+  const dueSince = dues[0]?.dueDate;
   const exporting = useShareFile(() => shareTable('ledger', ledgerTable(words, overview, party, ledger, range)));
-  const addEntry = (type?: EntryType) => () => router.open('EntryForm', { partyId, type });
+  const remove = useAction({
+    ask: () => ({
+      title: t('books.parties.deleteTitle', { name: party.name }),
+      message: t('books.parties.deleteMessage'),
+      confirmLabel: t('books.parties.delete'),
+      danger: true,
+    }),
+    run: () => record(voiding(partyKind, party)),
+    onSuccess: () => router.back(),
+  });
 
   const actions = (
     <>
@@ -79,25 +103,45 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
       )}
       <MenuButton
         items={[
-          { icon: 'pencil', label: t('books.parties.edit'), onPress: () => router.open('PartyForm', { partyId }) },
+          mayWrite &&
+            isOn(interestTool) && {
+              icon: 'percent',
+              label: t('interest.workOut'),
+              onPress: () => router.open('InterestForm', { partyId }),
+            },
+          mayWrite && {
+            icon: 'pencil',
+            label: t('books.parties.edit'),
+            onPress: () => router.open('PartyForm', { partyId }),
+          },
           {
             icon: 'file-spreadsheet',
             label: t('books.share.exportCsv'),
             onPress: exporting.mutate,
           },
           role === 'owner' && { icon: 'merge', label: t('books.parties.merge'), onPress: () => setSheet('merge') },
+          mayWrite &&
+            ledger.length === 0 && { icon: 'trash-2', label: t('books.parties.delete'), onPress: remove.mutate },
         ]}
       />
     </>
   );
+  const particulars = joinFacts(party.village, party.address, party.gstin);
   const header = (
     <>
       <Stack padded gap="sm" style={{ paddingBottom: 0 }}>
-        <Row wrap>
-          <Text variant="title" tone={STANDING_TONES[standingOf(balance)]} testID="balance">
-            {balanceInWords(words, balance)}
-          </Text>
-          {dueSince && isOverdue(dueSince, today()) && <DueBadge dueDate={dueSince} />}
+        <Row gap="md">
+          <Initial name={party.name} />
+          <Stack grow gap="none" align="flex-start">
+            <Text variant="title" tone={STANDING_TONES[standingOf(balance)]} testID="balance">
+              {balanceInWords(words, balance)}
+            </Text>
+            {balanceToday !== balance && (
+              <Text variant="label">{t('dues.today', { balance: balanceInWords(words, balanceToday) })}</Text>
+            )}
+            {!!particulars && <Text variant="caption">{particulars}</Text>}
+            {dueSince && isOverdue(dueSince, day) && <DueBadge dueDate={dueSince} />}
+          </Stack>
         </Row>
         <Row align="stretch">
           <Button
@@ -108,7 +152,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
             label={t('books.parties.statement')}
             onPress={() => setSheet('statement')}
           />
-          {balance > 0 && (
+          {balanceToday > 0 && (
             <Button
               grow
               compact
@@ -121,7 +165,18 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
         </Row>
       </Stack>
       <ListTools>
-        <PeriodChip range={range} onRangeChange={setRange} />
+        <Row grow>
+          <PeriodChip range={range} onRangeChange={setRange} />
+        </Row>
+        {mayWrite && isOn(entriesTool) && (
+          <Button
+            compact
+            variant="secondary"
+            icon="plus"
+            label={t('books.entries.add')}
+            onPress={() => router.open('EntryForm', { partyId })}
+          />
+        )}
       </ListTools>
       {brokerage.due + brokerage.received > 0 && (
         <ListRow
@@ -140,13 +195,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
       subtitle={useSyncStatus()}
       actions={actions}
       scroll={false}
-      footer={
-        <Row align="stretch">
-          <Button compact variant="secondary" label={t('books.parties.gave')} onPress={addEntry('payment_out')} />
-          <Button compact variant="secondary" label={t('books.parties.got')} onPress={addEntry('payment_in')} />
-          <Button grow icon="plus" label={t('books.entries.add')} onPress={addEntry()} />
-        </Row>
-      }
+      footer={mayWrite && <GaveGot party={party} />}
     >
       <SyncNotices />
       <List
@@ -194,7 +243,7 @@ export default function PartyScreen({ params: { partyId } }: ScreenProps<'Party'
   const query = useBooksQuery(['party', partyId], async (pages): Promise<LedgerProps | null> => {
     const { parties, accounts } = await pages.read(OVERVIEW);
     const party = partyOf(parties, partyId);
-    return party
+    return party && !party.voided
       ? { party, account: accounts[party.id] ?? NEW_ACCOUNT, ledger: await readLedger(pages, party.id) }
       : null;
   });

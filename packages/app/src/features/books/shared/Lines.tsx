@@ -14,6 +14,8 @@ import { Badge, KeyValueRow, makeStyles, Row, space, Stat, Text, TOUCH_TARGET, T
 import { formatPaise, STANDING_TONES } from './words';
 
 interface BookLineProps {
+  /** A picture before the words. */
+  leading?: ReactNode;
   title: string | undefined;
   /** Quieter words after the title. */
   aside?: string;
@@ -41,6 +43,7 @@ export function DueBadge({ dueDate }: { dueDate: Day }): ReactElement {
 
 /** A line of any of the books: words on the left, and a figure that is never cut or wrapped on the right. */
 export function BookLine({
+  leading,
   title,
   aside,
   detail,
@@ -56,6 +59,7 @@ export function BookLine({
   const t = useT();
   const content = (
     <>
+      {!!leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.words}>
         <Text numberOfLines={2} tone={voided ? 'muted' : undefined}>
           {title}
@@ -157,6 +161,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  leading: { paddingTop: space.xs },
   words: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   detail: { flexShrink: 1 },

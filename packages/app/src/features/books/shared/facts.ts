@@ -9,14 +9,14 @@ import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber, formatRupeeChange, NO_VALUE } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
 import { partyOf } from '../store/reading';
-import { balanceInWords, chargeInWords, formatPaise, goodsInWords, rateInWords } from './words';
+import { balanceInWords, chargeInWords, entryGoods, formatPaise, goodsInWords, rateInWords } from './words';
 
 /** A record in words, line by line: for its screen, a shared note, its history and a conflict alike. */
 export type Fact = [label: string, value: string];
 
 type Parties = Overview['parties'];
 
-function stated(facts: [label: string, value: string | false | null | undefined][]): Fact[] {
+export function stated(facts: [label: string, value: string | false | null | undefined][]): Fact[] {
   return facts.filter((fact): fact is Fact => Boolean(fact[1]));
 }
 
@@ -30,7 +30,12 @@ export function lotFacts(words: Words, lot: Lot): Fact[] {
   ];
 }
 
-export function entryFacts(words: Words, parties: Parties, entry: EntryFields & { voided?: boolean }): Fact[] {
+export function entryFacts(
+  words: Words,
+  parties: Parties,
+  entry: EntryFields & { voided?: boolean },
+  paidBy = entry.paymentMode && words.t(`books.modes.${entry.paymentMode}`),
+): Fact[] {
   const { t, format } = words;
   return stated([
     [t('books.status.label'), entry.voided && t('books.status.voided')],
@@ -38,9 +43,13 @@ export function entryFacts(words: Words, parties: Parties, entry: EntryFields & 
     [t('books.entries.type'), t(`books.types.${entry.type}`)],
     [t('common.date'), format.day(entry.date)],
     [t('books.entries.billNumber'), entry.billNumber],
+    [
+      t('books.lot.goods'),
+      entry.lot ? entry.commodity && localName(entry.commodity, words.language) : entryGoods(words, entry),
+    ],
     ...(entry.lot ? lotFacts(words, entry.lot) : []),
     [t('books.entries.amount'), formatPaise(entry.amount)],
-    [t('books.entries.paymentMode'), entry.paymentMode && t(`books.modes.${entry.paymentMode}`)],
+    [t('books.entries.paymentMode'), paidBy],
     [t('books.entries.dueDate'), entry.dueDate && format.day(entry.dueDate)],
     [t('books.entries.note'), entry.note],
     [t('books.entries.trade'), entry.tradeId && t('books.entries.tradeLinked')],
@@ -82,6 +91,9 @@ export function partyFacts(words: Words, party: PartyFields): Fact[] {
   return stated([
     [t('books.parties.name'), party.name],
     [t('books.parties.phone'), party.phone],
+    [t('books.parties.village'), party.village],
+    [t('books.parties.address'), party.address],
+    [t('books.parties.gstin'), party.gstin],
     [t('books.balance.opening'), balanceInWords(words, party.openingBalance)],
   ]);
 }

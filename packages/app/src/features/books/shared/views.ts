@@ -12,6 +12,8 @@ export interface KindView<Fields extends object = object, Content extends object
   facts(words: Words, overview: Overview, value: Fields & { voided?: boolean }): Fact[];
   line?(words: Words, line: Line<Stored<Content>>): { title: string; details: string };
   screen?(record: Stored<Content>): Destination;
+  /** Its form, for a kind that is shown on the plain `BookRecord` screen. */
+  edit?(record: Stored<Content>): Destination;
   /** Where a refused change is corrected. */
   form?(changeId: string): Destination;
 }

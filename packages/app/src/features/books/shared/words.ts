@@ -1,10 +1,11 @@
-import type { Charge, ChargeRate, Entry, Goods } from '@tarazu/domain/books';
+import type { Charge, ChargeRate, Entry, EntryFields, Goods } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
 import type { Words } from '#i18n';
 import type { Tone } from '#ui';
 
 import { compact } from 'es-toolkit';
 
+import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { absPaise, toRupees } from '@tarazu/domain/money';
 import { joinFacts } from '#i18n';
@@ -51,18 +52,22 @@ export function goodsInWords({ t, format }: Words, { bags, quantity, unit, price
   return compact([bags && t('books.lot.bagCount', { count: bags }), priced]).join(', ');
 }
 
+/** "Chana 40 qtl", or with a lot its working. */
+export function entryGoods(words: Words, { commodity, quantity, unit, lot }: Partial<EntryFields>): string {
+  const amount = lot ? goodsInWords(words, lot) : quantity && unit && words.format.quantity(quantity, unit);
+  return compact([commodity && localName(commodity, words.language), amount]).join(' ');
+}
+
 /** What tells an entry from the others of its type. */
-export function entryDetails(
-  words: Words,
-  { saudaNumber, saudaPaper, billNumber, paymentMode, lot, note }: Entry,
-): string {
+export function entryDetails(words: Words, entry: Entry): string {
+  const { saudaNumber, saudaPaper, billNumber, paymentMode, note } = entry;
   const { t } = words;
   return joinFacts(
     saudaNumber && t('books.saudas.numbered', { number: saudaPaper ?? saudaNumber }),
     billNumber && t('books.entries.bill', { number: billNumber }),
     paymentMode && t(`books.modes.${paymentMode}`),
     note,
-    lot && goodsInWords(words, lot),
+    entryGoods(words, entry),
   );
 }
 

@@ -44,7 +44,7 @@ export function ExportButton({ range }: { range: DayRange }): ReactElement {
       days,
     ),
     item('balances', async () => balancesTable(words, overview)),
-    item('summary', async () => summaryTable(words, overview)),
+    item('summary', async () => summaryTable(words, overview, range), days),
     !!overview.lastNumbers.sauda &&
       item('saudas', async (pages) => saudasTable(words, overview, (await readSaudas(pages, range)).reverse()), days),
   ];

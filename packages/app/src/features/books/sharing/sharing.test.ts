@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { adding, entryKind, ledgerLines } from '@tarazu/domain/books';
 import { createFormat, translatorFor } from '#i18n';
 import { OVERVIEW } from '../store/pages';
-import { entriesTable, ledgerTable, refusedEntries } from './tables';
+import { entriesTable, ledgerTable, refusedEntries, summaryTable } from './tables';
 import { reminderText, statementText } from './texts';
 
 async function wordsIn(language) {
@@ -81,4 +81,18 @@ test('an export holds every row, and its amounts add up to what the books count'
     1500,
     1800,
   ]);
+});
+
+test('a cheque dated next month leaves today’s reminder as it was', async () => {
+  const words = await wordsIn('en');
+  const cheque = entry('payment_in', 1800, { date: '2026-07-05', paymentMode: 'cheque' });
+  expect(reminderText(words, 'Agent', { party, ledger: ledgerLines('p', [...entries, cheque]) }, TODAY)).toBe(
+    reminderText(words, 'Agent', { party, ledger }, TODAY),
+  );
+});
+
+test('the summary’s export holds only the chosen year', async () => {
+  const months = { '2026-03': {}, '2026-04': {}, '2027-03': {}, '2027-04': {} };
+  const rows = summaryTable(await wordsIn('en'), { ...overview, months }, { from: '2026-04-01', to: '2027-03-31' });
+  expect(rows.map(([month]) => month)).toEqual(['Month', '2026-04', '2027-03']);
 });

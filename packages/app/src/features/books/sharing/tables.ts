@@ -7,23 +7,26 @@ import type { Overview, Shown } from '../store/pages';
 import type { QueuedChange } from '../store/queue';
 import type { ShownLine } from '../store/reading';
 
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
 import {
+  accountName,
   brokerageAmount,
   ENTRY_TYPES,
   entryKind,
   goodsValue,
   isInRange,
   isKind,
-  netOf,
   paperNumber,
   statementOf,
-  totalsOf,
+  summaryOf,
 } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
+import { verbatim } from '@tarazu/domain/csv';
+import { monthOf } from '@tarazu/domain/days';
 import { signedPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
-import { goodsInWords } from '../shared/words';
+import { paidByInWords, recordNamesIn } from '../cash/accounts';
+import { entryGoods } from '../shared/words';
 import { listParties, partyOf } from '../store/reading';
 import { lineInWords } from '../views';
 
@@ -45,7 +48,8 @@ function statusOf({ t }: Words, { pending, voided, refused }: Marks): string {
 }
 
 /** A void or refused amount has a column of its own, so that adding up the amounts gives the books' figure. */
-export function entriesTable(words: Words, { parties }: Overview, entries: EntryRow[]): CsvCell[][] {
+export function entriesTable(words: Words, overview: Overview, entries: EntryRow[]): CsvCell[][] {
+  const { parties } = overview;
   const { t } = words;
   return table(words, entries, [
     ['common.date', ({ date }) => date],
@@ -54,11 +58,11 @@ export function entriesTable(words: Words, { parties }: Overview, entries: Entry
     ['books.entries.amount', ({ amount, voided, refused }) => (voided || refused ? null : toRupees(amount))],
     ['books.status.label', (entry) => statusOf(words, entry)],
     ['books.entries.note', ({ note }) => note],
-    ['books.entries.billNumber', ({ billNumber }) => billNumber],
-    ['books.entries.paymentMode', ({ paymentMode }) => paymentMode && t(`books.modes.${paymentMode}`)],
+    ['books.entries.billNumber', ({ billNumber }) => verbatim(billNumber)],
+    ['books.entries.paymentMode', (entry) => paidByInWords(words, overview, entry)],
     ['books.entries.dueDate', ({ dueDate }) => dueDate],
-    ['books.lot.goods', ({ lot }) => lot && goodsInWords(words, lot)],
-    ['books.saudas.number', ({ saudaNumber, saudaPaper }) => saudaPaper ?? saudaNumber],
+    ['books.lot.goods', (entry) => entryGoods(words, entry)],
+    ['books.saudas.number', ({ saudaNumber, saudaPaper }) => verbatim(saudaPaper) ?? saudaNumber],
     ['books.entries.receivedOn', ({ receivedOn }) => receivedOn],
     ['books.share.notCounted', ({ amount, voided, refused }) => (voided || refused ? toRupees(amount) : null)],
   ]);
@@ -115,7 +119,7 @@ export function saudasTable(words: Words, { parties }: Overview, saudas: Shown<S
   const unlessVoid = (figure: (sauda: Sauda) => Paise) => (sauda: Sauda) =>
     toRupees(sauda.voided ? null : figure(sauda));
   return table(words, saudas, [
-    ['books.saudas.number', paperNumber],
+    ['books.saudas.number', (sauda) => verbatim(paperNumber(sauda))],
     ['common.date', ({ date }) => date],
     ['books.saudas.seller', ({ sellerId }) => partyOf(parties, sellerId)?.name],
     ['books.saudas.buyer', ({ buyerId }) => partyOf(parties, buyerId)?.name],
@@ -132,13 +136,24 @@ export function saudasTable(words: Words, { parties }: Overview, saudas: Shown<S
   ]);
 }
 
-export function summaryTable({ t }: Words, { months }: Overview): CsvCell[][] {
-  const rows = Object.entries(months)
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([month, movements]) => [month, totalsOf(movements)] as const)
-    .map(([month, totals]) => [month, ...ENTRY_TYPES.map((type) => toRupees(totals[type])), toRupees(netOf(totals))]);
+export function summaryTable({ t, language }: Words, overview: Overview, range: DayRange): CsvCell[][] {
+  const months = Object.keys(overview.months)
+    .filter((month) => isInRange(month, { from: range.from && monthOf(range.from), to: range.to }))
+    .sort();
+  const summaries = months.map((month) => ({ month, ...summaryOf([overview.months[month]]) }));
+  const accounts = uniq(summaries.flatMap(({ others }) => others.map(([account]) => account)));
   return [
-    [t('books.summary.month'), ...ENTRY_TYPES.map((type) => t(`books.types.${type}`)), t('books.summary.net')],
-    ...rows,
+    [
+      t('books.summary.month'),
+      ...ENTRY_TYPES.map((type) => t(`books.types.${type}`)),
+      ...accounts.map((account) => accountName(account, language, recordNamesIn(overview))),
+      t('books.summary.net'),
+    ],
+    ...summaries.map(({ month, totals, others, net }) => [
+      month,
+      ...ENTRY_TYPES.map((type) => toRupees(totals[type])),
+      ...accounts.map((account) => toRupees(new Map(others).get(account) ?? ZERO_PAISE)),
+      toRupees(net),
+    ]),
   ];
 }

@@ -42,7 +42,7 @@ export function statementText(
       ? t('books.share.nothingPayable')
       : t('books.share.payable', { amount: formatPaise(absPaise(balance)), name: balance > 0 ? party.name : user });
 
-  const counted = ledger.filter(({ effect }) => effect !== 0);
+  const counted = ledger.filter(({ effect, date }) => effect !== 0 && date <= today);
   const { broughtForward, lines, closing } = statementOf(party.openingBalance, counted, range);
   const before = lines.at(-MAX_LINES - 1)?.balance ?? broughtForward;
   const shown = lines.slice(-MAX_LINES).map((line) => {
@@ -59,8 +59,9 @@ export function statementText(
 }
 
 export function reminderText({ t, format }: Words, user: string, { party, ledger }: PartyLedger, today: Day): string {
-  const balance = balanceAfter(party.openingBalance, ledger);
-  const late = unsettledDues(balance, ledger).filter(
+  const counted = ledger.filter(({ date }) => date <= today);
+  const balance = balanceAfter(party.openingBalance, counted);
+  const late = unsettledDues(balance, counted).filter(
     ({ line, dueDate }) => line.effect !== 0 && isOverdue(dueDate, today),
   );
   const sentences = [

@@ -18,16 +18,17 @@ import {
   partyKind,
   saudaKind,
   setting,
-  totalsOf,
+  summaryOf,
   voiding,
 } from '@tarazu/domain/books';
 import { amountField, dayField, idField } from '@tarazu/domain/input';
 import { useServer as serverForThisFile } from '@tarazu/server/test/useServer';
 import { startSession as signIn } from '#state';
 import { backUp, balances, keepMine, openBooks, record, refusals, TestStorage } from '#test/booksPhone';
+import { readOverdue } from '../dues/reading';
 import * as layout from './pages';
 import { saving } from './queue';
-import { findRecord, readEntries, readOverdue, readSaudas } from './reading';
+import { findRecord, readEntries, readSaudas } from './reading';
 import { readBalances } from './shelf';
 
 const server = serverForThisFile();
@@ -70,7 +71,7 @@ async function everything(books) {
   );
   const { parties, accounts, months, residents } = books.$state.get().overview;
   const totals = Object.entries(months)
-    .map(([month, movements]) => [month, totalsOf(movements)])
+    .map(([month, movements]) => [month, summaryOf([movements]).totals])
     .filter(([, sums]) => Object.values(sums).some(Boolean));
   const seen = { read, parties, accounts, totals: Object.fromEntries(totals), residents };
   return JSON.parse(JSON.stringify(seen, (key, value) => (key === 'pending' ? undefined : (value ?? undefined))));

@@ -1,4 +1,4 @@
-import type { BookRecord, Due, Entry, KindOf, Line, Party, Sauda, SaudaSide, Stored } from '@tarazu/domain/books';
+import type { BookRecord, Entry, KindOf, Line, Party, Sauda, SaudaSide, Stored } from '@tarazu/domain/books';
 import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Overview, Pages, Shown } from './pages';
 
@@ -7,7 +7,6 @@ import { sortBy } from 'es-toolkit';
 import {
   brokerageEntryId,
   compareByDate,
-  compareDues,
   entryKind,
   isInRange,
   isListedParty,
@@ -15,7 +14,6 @@ import {
   ofKind,
   SAUDA_SIDES,
   saudaKind,
-  unsettledDues,
   withName,
 } from '@tarazu/domain/books';
 import { monthOf, monthRange } from '@tarazu/domain/days';
@@ -109,21 +107,6 @@ export async function readTradeEntries(pages: Pages, tradeId: string): Promise<S
 
 export function isOverdue(dueDate: Day | undefined, today: Day): boolean {
   return dueDate !== undefined && dueDate < today;
-}
-
-/** Longest overdue first. */
-export async function readOverdue(pages: Pages, today: Day): Promise<(Due & { partyId: string })[]> {
-  const { accounts } = await pages.read(OVERVIEW);
-  const late = Object.entries(accounts).filter(([, { dueSince }]) => isOverdue(dueSince, today));
-  const dues = await Promise.all(
-    late.map(async ([partyId, { balance }]) =>
-      unsettledDues(balance, await readLedger(pages, partyId)).map((due) => ({ ...due, partyId })),
-    ),
-  );
-  return dues
-    .flat()
-    .filter(({ dueDate }) => isOverdue(dueDate, today))
-    .sort(compareDues);
 }
 
 export async function readSaudaEntries(

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { sortBy } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { bookRecordsSchema, sortedIntoLists, totalsOf } from '@tarazu/domain/books';
+import { bookRecordsSchema, sortedIntoLists, summaryOf } from '@tarazu/domain/books';
 import { getUser, startSession } from '@tarazu/server/features/accounts';
 import { ApiClient } from '@tarazu/server/test/client';
 import { runCommand } from '@tarazu/server/test/command';
@@ -13,8 +13,9 @@ import { startTestServer, temporaryFolder } from '@tarazu/server/test/harness';
 import { createDatabase } from '@tarazu/server/test/postgres';
 import { startSession as signIn } from '#state';
 import { balances, keepMine, openBooks, record, refusals, TestStorage } from '#test/booksPhone';
+import { readOverdue } from '../dues/reading';
 import { findConflict } from './conflicts';
-import { readOverdue, readTradeEntries } from './reading';
+import { readTradeEntries } from './reading';
 import { readAll } from './shelf';
 
 // Release 0.1.0 wrote these files, so they are never edited: the storage of a device that three made-up users share,
@@ -67,7 +68,7 @@ describe('with no network', () => {
 
     expect(balances(books)).toEqual(OFFLINE_BALANCES);
     expect(await recordsInRupees(books)).toEqual(unmarked(shownOffline));
-    expect(totalsOf(overview.months['2026-04'])).toMatchObject({
+    expect(summaryOf([overview.months['2026-04']]).totals).toMatchObject({
       sale: 68_412_36,
       brokerage: 5100_00,
       expense: 2400_00,

@@ -1,11 +1,10 @@
-import type { Totals } from '@tarazu/domain/books';
+import type { PeriodSummary } from '@tarazu/domain/books';
 import type { Month } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement } from 'react';
 
 import { View } from 'react-native';
 
-import { earnedOf, spentOf } from '@tarazu/domain/books';
 import { formatMonth } from '@tarazu/domain/format';
 import { extentOf } from '@tarazu/domain/money';
 import { useWords } from '#i18n';
@@ -16,8 +15,8 @@ const PLOT_HEIGHT = 96;
 const MONTHS_IN_QUARTER = 3;
 
 const SERIES = [
-  { name: 'earned', hue: 'up', figure: earnedOf },
-  { name: 'spent', hue: 'down', figure: spentOf },
+  { name: 'earned', hue: 'up' },
+  { name: 'spent', hue: 'down' },
 ] as const;
 
 /** The shape of the year. The table under it has the figures, so screen readers skip the bars. */
@@ -25,13 +24,13 @@ export function MonthBars({
   months,
   chosen,
 }: {
-  months: { month: Month; totals: Totals }[];
+  months: { month: Month; summary: PeriodSummary }[];
   chosen?: Month;
 }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t, language } = useWords();
-  const tallest = extentOf(months.flatMap(({ totals }) => SERIES.map(({ figure }) => figure(totals)))).high;
+  const tallest = extentOf(months.flatMap(({ summary }) => SERIES.map(({ name }) => summary[name]))).high;
   const heightOf = (paise: Paise): number => (paise > 0 ? Math.max(1, (paise / tallest) * PLOT_HEIGHT) : 0);
 
   return (
@@ -40,12 +39,12 @@ export function MonthBars({
         {formatPaise(tallest)}
       </Text>
       <View style={styles.plot}>
-        {months.map(({ month, totals }) => (
+        {months.map(({ month, summary }) => (
           <View key={month} style={[styles.month, month === chosen && styles.chosen]}>
-            {SERIES.map(({ name, hue, figure }) => (
+            {SERIES.map(({ name, hue }) => (
               <View
                 key={name}
-                style={[styles.bar, { height: heightOf(figure(totals)), backgroundColor: colors[hue] }]}
+                style={[styles.bar, { height: heightOf(summary[name]), backgroundColor: colors[hue] }]}
               />
             ))}
           </View>

@@ -1,11 +1,11 @@
-import type { Totals } from '@tarazu/domain/books';
-import type { DayRange } from '@tarazu/domain/days';
+import type { PeriodSummary } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
+import type { TabProps } from '../tools/tool';
 
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ENTRY_TYPES, netOf, sumTotals, totalsOf } from '@tarazu/domain/books';
+import { accountName, ENTRY_TYPES, summaryOf } from '@tarazu/domain/books';
 import {
   financialYearMonths,
   financialYearOf,
@@ -16,7 +16,7 @@ import {
 } from '@tarazu/domain/days';
 import { formatRupeeChange } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
-import { useT, useWords } from '#i18n';
+import { useWords } from '#i18n';
 import { today } from '#state';
 import {
   Button,
@@ -32,6 +32,7 @@ import {
   TOUCH_TARGET,
   Touchable,
 } from '#ui';
+import { recordNamesIn } from '../cash/accounts';
 import { useBooks } from '../hooks';
 import { LinesHeading } from '../shared/Lines';
 import { OnceFetched } from '../shared/SyncStatus';
@@ -40,16 +41,26 @@ import { MonthBars } from './MonthBars';
 
 interface PeriodProps {
   name: string;
-  totals: Totals;
+  summary: PeriodSummary;
   isOpen: boolean;
   onToggle: () => void;
   onShowEntries: () => void;
 }
 
-function Period({ name, totals, isOpen, onToggle, onShowEntries }: PeriodProps): ReactElement {
+function Period({
+  name,
+  summary: { totals, others, net },
+  isOpen,
+  onToggle,
+  onShowEntries,
+}: PeriodProps): ReactElement {
   const styles = useStyles();
-  const t = useT();
-  const net = netOf(totals);
+  const { t, language } = useWords();
+  const nameOf = recordNamesIn(useBooks().overview);
+  const figures = [
+    ...ENTRY_TYPES.map((type) => [t(`books.types.${type}`), totals[type]] as const),
+    ...others.map(([account, amount]) => [accountName(account, language, nameOf), amount] as const),
+  ];
   return (
     <View style={styles.period}>
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.head}>
@@ -64,14 +75,9 @@ function Period({ name, totals, isOpen, onToggle, onShowEntries }: PeriodProps):
       {isOpen && (
         <>
           <View style={styles.totals}>
-            {ENTRY_TYPES.map((type, index) => (
-              <View key={type} style={styles.total}>
-                <Stat
-                  size="small"
-                  align={index % 2 ? 'right' : 'left'}
-                  label={t(`books.types.${type}`)}
-                  value={formatPaise(totals[type])}
-                />
+            {figures.map(([label, amount], index) => (
+              <View key={index} style={styles.total}>
+                <Stat size="small" align={index % 2 ? 'right' : 'left'} label={label} value={formatPaise(amount)} />
               </View>
             ))}
           </View>
@@ -82,27 +88,29 @@ function Period({ name, totals, isOpen, onToggle, onShowEntries }: PeriodProps):
   );
 }
 
-const hasFigures = (totals: Totals): boolean => Object.values(totals).some(Boolean);
+const hasFigures = ({ totals, others }: PeriodSummary): boolean =>
+  others.length > 0 || Object.values(totals).some(Boolean);
 
-export function Summary({ onShowEntries }: { onShowEntries: (range: DayRange) => void }): ReactElement {
+export function Summary({ range, onRangeChange, onShowEntries }: TabProps): ReactElement {
   const styles = useStyles();
   const { t, format } = useWords();
   const { overview } = useBooks();
   const thisMonth = monthOf(today());
-  const [year, setYear] = useState(financialYearOf(thisMonth));
+  const year = financialYearOf(range.from ?? thisMonth);
+  const setYear = (chosen: number): void => onRangeChange(financialYearRange(chosen));
   const [opened, setOpened] = useState<string | undefined>(thisMonth);
 
   const years = [thisMonth, ...Object.keys(overview.months)].map(financialYearOf);
   const months = financialYearMonths(year).map((month) => ({
     month,
-    totals: totalsOf(overview.months[month]),
+    summary: summaryOf([overview.months[month]]),
   }));
-  const ofYear = sumTotals(months.map(({ totals }) => totals));
+  const ofYear = summaryOf(months.map(({ month }) => overview.months[month]));
   const periods = [
-    { key: 'year', name: t('books.summary.wholeYear'), totals: ofYear, days: financialYearRange(year) },
+    { key: 'year', name: t('books.summary.wholeYear'), summary: ofYear, days: financialYearRange(year) },
     ...months
-      .filter(({ totals }) => hasFigures(totals))
-      .map(({ month, totals }) => ({ key: month, name: format.month(month), totals, days: monthRange(month) }))
+      .filter(({ summary }) => hasFigures(summary))
+      .map(({ month, summary }) => ({ key: month, name: format.month(month), summary, days: monthRange(month) }))
       .reverse(),
   ];
 

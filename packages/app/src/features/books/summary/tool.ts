@@ -1,5 +1,7 @@
 import type { Tool } from '../tools/tool';
 
+import { periodNamed } from '@tarazu/domain/days';
+import { today } from '#state';
 import { ALL_BUT_FARMERS } from '../tools/tool';
 import { Summary } from './Summary';
 
@@ -8,5 +10,6 @@ export const summaryTool: Tool = {
   title: 'books.views.summary',
   hint: 'tools.hints.summary',
   startsOnFor: ALL_BUT_FARMERS,
-  tab: { List: Summary },
+  tab: { List: Summary, usualRange: () => periodNamed('this_financial_year', today()) },
+  links: [{ icon: 'scale', title: 'trialBalance.title', to: ['TrialBalance'] }],
 };

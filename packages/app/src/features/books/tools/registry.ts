@@ -1,13 +1,19 @@
 import type { Tool } from './tool';
 
+import { cashTool } from '../cash/tool';
 import { entriesTool } from '../entries/tool';
+import { interestTool } from '../interest/tool';
 import { saudasTool } from '../saudas/tool';
+import { stockTool } from '../stock/tool';
 import { summaryTool } from '../summary/tool';
 
 /** In the order of their tabs and links. */
 export const TOOLS: Tool[] = [
   entriesTool,
   saudasTool,
+  cashTool,
+  interestTool,
+  stockTool,
   // The summary's tab stays last.
   summaryTool,
 ];

@@ -37,7 +37,7 @@ export interface Tool {
   startsOnFor: readonly RoleType[];
   /** A book that has its records starts with it on, on every member's device. */
   isUsed?(overview: Overview): unknown;
-  tab?: { List: ComponentType<TabProps>; add?: Pick<ToolLink, 'title' | 'to'> };
+  tab?: { List: ComponentType<TabProps>; add?: Pick<ToolLink, 'title' | 'to'>; usualRange?(): DayRange };
   /** Its screens, offered above the parties. */
   links?: ToolLink[];
 }

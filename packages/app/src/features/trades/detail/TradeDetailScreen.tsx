@@ -3,6 +3,7 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
+import { CancelledDealNotice } from '#features/books';
 import { useT } from '#i18n';
 import { useTrade } from '#queries/trades';
 import { useIsOnline } from '#state';
@@ -33,6 +34,7 @@ function TradeView({ trade, query }: { trade: TradeDetail; query: UseQueryResult
     >
       {!isOnline && <AsOf time={query.dataUpdatedAt} />}
       <Headline trade={trade} />
+      {!!trade.cancelledAt && <CancelledDealNotice trade={trade} />}
       {deal ? <DealSection trade={trade} deal={deal} /> : <Bids trade={trade} />}
       <Parts trade={trade} />
       {!deal && (trade.myParty !== 'owner' || trade.byBroker) && (

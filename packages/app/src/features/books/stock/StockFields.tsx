@@ -1,0 +1,49 @@
+import type { entryFieldsSchema } from '@tarazu/domain/books';
+import type { ReactElement } from 'react';
+import type { FormOf } from '#ui';
+
+import { pick } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+
+import { tradeUnit, UNITS, unitsConvert } from '@tarazu/domain/units';
+import { CommodityField } from '#features/catalogue';
+import { useT } from '#i18n';
+import { NumberField, PickerField, Row, useField } from '#ui';
+
+/** The goods of a sale or a purchase. A worked-out lot already has its quantity. */
+export function StockFields({ form }: { form: FormOf<typeof entryFieldsSchema> }): ReactElement {
+  const t = useT();
+  const commodityId = useField(form, 'commodityId').value;
+  const unit = useField(form, 'unit').value ?? 'quintal';
+  const lot = useWatch({ control: form.control, name: 'lot' });
+  return (
+    <>
+      <CommodityField
+        form={form}
+        name="commodityId"
+        optional
+        onPick={(commodity) => {
+          form.setValue('commodity', commodity ? pick(commodity, ['name', 'nameHi']) : null);
+          if (!commodity) return form.setValue('quantity', null);
+          const usual = tradeUnit(commodity.unit);
+          form.setValue('unit', unitsConvert(unit, usual) ? unit : usual);
+        }}
+      />
+      {!!commodityId && !lot && (
+        <Row align="flex-start">
+          <NumberField grow form={form} name="quantity" label={t('books.lot.quantity')} />
+          <PickerField
+            grow
+            form={form}
+            name="unit"
+            label={t('books.lot.unit')}
+            options={UNITS.filter((other) => unitsConvert(other, unit)).map((value) => ({
+              value,
+              label: t(`units.${value}`),
+            }))}
+          />
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { editing, entryKind, ofKind, partyKind, stockOf, summaryOf, voiding } from '.';
+import { TestBook } from './test/testBook';
+
+const CHANA = { commodityId: randomUUID(), commodity: { name: 'Chana', nameHi: 'चना' } };
+const goods = (type, day, quantity, unit, rupees) => ({
+  ...CHANA,
+  partyName: 'Mill',
+  type,
+  date: `2026-05-0${day}`,
+  quantity,
+  unit,
+  amount: rupees * 100,
+});
+const stockIn = (book) => stockOf(ofKind(entryKind, book.written));
+
+test('stock is what was bought less what was sold, in any unit, at weighted average cost', async () => {
+  const book = new TestBook();
+  await book.add(entryKind, goods('purchase', 1, 100, 'quintal', 5_00_000));
+  await book.add(entryKind, goods('sale', 2, 12_000, 'kg', 7_20_000));
+  await book.add(entryKind, goods('purchase', 2, 5, 'tonne', 2_80_000));
+  expect(stockIn(book)).toMatchObject([{ quantity: 30, unit: 'quintal', averageCost: 5200_00, value: 1_56_000_00 }]);
+
+  const dearer = await book.add(entryKind, goods('purchase', 3, 10, 'quintal', 60_000));
+  expect(stockIn(book)).toMatchObject([{ quantity: 40, averageCost: 5400_00 }]);
+  await book.change(voiding(entryKind, dearer));
+  await book.add(entryKind, goods('sale', 4, 35, 'quintal', 1));
+  expect(stockIn(book)).toMatchObject([{ quantity: -5, value: 0 }]);
+});
+
+test('a commodity needs a quantity, and leaves an entry that becomes a payment', async () => {
+  const book = new TestBook();
+  await expect(book.add(entryKind, goods('sale', 1, null, 'kg', 1))).rejects.toThrow('goods_quantity_needed');
+  const sale = await book.add(entryKind, goods('sale', 1, 5, 'kg', 1));
+  await book.change(editing(entryKind, sale, { ...sale, type: 'payment_in' }));
+  expect(stockIn(book)).toEqual([]);
+});
+
+test('deals with two accounts of one name make two parties, and each is found again', async () => {
+  const book = new TestBook();
+  const typed = await book.add(partyKind, { name: 'Ramesh', openingBalance: 0 });
+  const [first, second] = [randomUUID(), randomUUID()];
+  const ids = [];
+  for (const partyAccountId of [first, second, first, second]) {
+    const deal = { type: 'sale', amount: 100, date: '2026-05-01', partyName: 'Ramesh', tradeId: randomUUID() };
+    ids.push((await book.add(entryKind, { ...deal, partyAccountId })).partyId);
+  }
+  expect(ids).toEqual([typed.id, ids[1], typed.id, ids[1]]);
+  expect(ids[1]).not.toBe(typed.id);
+});
+
+test('an agent’s summary counts the commission, and neither the farmer’s goods nor what is held for others', () => {
+  const sale = { 'party:': 8800_00, 'income:commission': -5600_00, 'held:Mandi fee': -3200_00 };
+  expect(summaryOf([{ sale }])).toMatchObject({
+    totals: { sale: 0 },
+    others: [['income:commission', 5600_00]],
+    net: 5600_00,
+  });
+});
