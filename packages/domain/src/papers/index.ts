@@ -1,3 +1,4 @@
 export * from './chatText';
 export * from './paper';
+export * from './qrOutline';
 export * from './wording';

@@ -1,0 +1,76 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- an ambient module cannot be imported
+/// <reference path="./pdfkit.d.ts" />
+import type { PageSize, WordedPaper } from '#papers';
+import type { Pen } from './blocks';
+import type { Layout } from './layout';
+
+import { delay, memoize, sumBy } from 'es-toolkit';
+import { PDFDocument } from 'pdfkit';
+import { toBytes } from 'pdfkit/output';
+
+import { qrOutline } from '#papers';
+import { INKS } from './blocks';
+import { rollLayout } from './roll';
+import { layOutSheet } from './sheet';
+import { createTypesetter } from './typesetter';
+
+const LAYOUTS: Record<PageSize, Layout> = {
+  a4: layOutSheet,
+  roll80: rollLayout(80, 72, 9.5),
+  roll58: rollLayout(58, 48, 8.5),
+};
+
+/** pdfkit shapes each word as one script, which would garble the Hindi in "Qty/क्विंटल". */
+const SCRIPT_RUN = /[\u0900-\u097f](?:[\u0900-\u097f ]|\u200c|\u200d)*|[^\u0900-\u097f]+/g;
+/** Bold is the one font with its outline stroked: a second font would double the download and the wait. */
+const BOLD_STROKE = 0.028;
+
+function createPen(document: PDFDocument): Pen {
+  const runsOf = memoize((text: string) =>
+    Array.from(text.match(SCRIPT_RUN) ?? [], (run) => ({ run, ems: document.fontSize(1).widthOfString(run) })),
+  );
+  const outlineOf = memoize(qrOutline);
+  return {
+    widthOf: (text, size) => size * sumBy(runsOf(text), ({ ems }) => ems),
+    write(text, left, baseline, { size, bold, ink = 'black' }) {
+      const runs = runsOf(text);
+      document.fontSize(size).fillColor(INKS[ink]);
+      if (bold) document.strokeColor(INKS[ink]).lineWidth(size * BOLD_STROKE);
+      let x = left;
+      for (const { run, ems } of runs) {
+        document.text(run, x, baseline, { baseline: 'alphabetic', lineBreak: false, fill: true, stroke: bold });
+        x += size * ems;
+      }
+    },
+    box: (x, y, width, height, ink) => void document.rect(x, y, width, height).fill(INKS[ink]),
+    qrCode(text, x, y, side) {
+      const outline = outlineOf(text);
+      document.save().translate(x, y);
+      document.scale(side / outline.side).path(outline.path);
+      document.fill(INKS.black).restore();
+    },
+  };
+}
+
+/** One PDF, in which each paper starts a page. The font must have Latin, Devanagari and ₹. */
+export async function drawPdf(
+  title: string,
+  papers: WordedPaper[],
+  size: PageSize,
+  font: Uint8Array,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const document = new PDFDocument({ font, autoFirstPage: false, info: { Title: title, Creator: 'Tarazu' } });
+  const bytes = toBytes(document);
+  const pen = createPen(document);
+  const typesetter = createTypesetter(pen);
+  for (const paper of papers) {
+    for (const { width, height, content } of LAYOUTS[size](paper, typesetter)) {
+      document.addPage({ size: [width, height], margin: 0 });
+      content.draw(pen, 0, 0);
+      // The screen shares this thread.
+      await delay(0);
+    }
+  }
+  document.end();
+  return bytes;
+}
