@@ -6,6 +6,8 @@ import { CONDA_PREFIX, findProgram } from '../packages/server/test/programs';
 const isPresent = {
   chromium: findProgram('chromium', 'chromium-browser', 'google-chrome'),
   hledger: findProgram('hledger'),
+  'poppler-utils': findProgram('pdftoppm'),
+  'zbar-tools': findProgram('zbarimg'),
   postgresql: findProgram('pg_ctl'),
   'fonts-noto-core': process.platform !== 'linux' || spawnSync('fc-list', [':lang=hi']).stdout?.length,
   strace: process.platform !== 'linux' || findProgram('strace'),

@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '@shopify',
   '@bugsnag/react-native',
   '@?nanostores',
+  '@exodus',
   '@expo-google-fonts',
   'marked',
   'uuid',

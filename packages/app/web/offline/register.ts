@@ -1,5 +1,6 @@
 import { noop, once } from 'es-toolkit';
 
+import { $mayMakePdfs } from '#platform/pdf';
 import { $isLinkInUse, whenLinkIsSpare } from '#platform/traffic';
 import { holdLink } from './link';
 
@@ -7,11 +8,14 @@ const register = once(() => navigator.serviceWorker.register(`${import.meta.env.
 
 async function fetchAhead(): Promise<void> {
   await register();
-  (await navigator.serviceWorker.ready).active?.postMessage('fetch-ahead');
+  const { active } = await navigator.serviceWorker.ready;
+  active?.postMessage('fetch-ahead');
+  if ($mayMakePdfs.get()) active?.postMessage('keep-papers');
 }
 
 /** Keeps the app's files on the device. Over plain HTTP and in some private windows the app works online only. */
 export function keepOfflineCopy(): void {
   if (!navigator.serviceWorker) return;
   $isLinkInUse.listen((isInUse) => void (isInUse ? holdLink(whenLinkIsSpare()) : fetchAhead()).catch(noop));
+  $mayMakePdfs.listen(() => void whenLinkIsSpare().then(fetchAhead).catch(noop));
 }

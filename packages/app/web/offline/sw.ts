@@ -13,7 +13,10 @@ const ICON = 'icon.svg';
 const ASSETS = RELEASE.map(({ url }) => inScope(url)).filter((url) => url.startsWith(inScope('assets/')));
 /** These run to megabytes, so they are kept only once used. */
 const LARGE = /\/assets\/(large\/|.*pdf)/;
-const AHEAD = ASSETS.filter((url) => url.endsWith('.js') && !LARGE.test(url));
+/** pdfkit and its font are fetched ahead only for those who print. */
+const isForPapers = (url: string): boolean => /\/assets\/(paperPdf|NotoSans)/.test(url);
+const AHEAD = ASSETS.filter((url) => url.endsWith('.js') && !LARGE.test(url) && !isForPapers(url));
+const FOR_PAPERS = ASSETS.filter(isForPapers);
 /** Of a browser's six connections. */
 const FILES_AT_ONCE = 4;
 
@@ -27,17 +30,22 @@ async function keptAssets(cache: Cache): Promise<string[]> {
   return (await cache.keys()).map(({ url }) => url);
 }
 
-async function fetchAhead(): Promise<void> {
+async function fetchAhead(wanted: string[]): Promise<void> {
   const cache = await caches.open(ASSET_CACHE);
-  for (const urls of chunk(difference(AHEAD, await keptAssets(cache)), FILES_AT_ONCE)) {
+  for (const urls of chunk(difference(wanted, await keptAssets(cache)), FILES_AT_ONCE)) {
     await onSpareLink((signal) => cache.addAll(urls.map((url) => new Request(url, { signal, priority: 'low' }))));
   }
+}
+
+async function fetchWhatTheLastCopyHad(): Promise<void> {
+  const hadPapers = (await keptAssets(await caches.open(ASSET_CACHE))).some(isForPapers);
+  await fetchAhead(hadPapers ? [...AHEAD, ...FOR_PAPERS] : AHEAD);
 }
 
 async function install(): Promise<void> {
   await (await caches.open(PAGE_CACHE)).addAll([PAGE, ICON]);
   // A whole copy gives way only to another whole one. A first copy is of use at once.
-  if (self.registration.active && !(await caches.has(INCOMPLETE))) await fetchAhead();
+  if (self.registration.active && !(await caches.has(INCOMPLETE))) await fetchWhatTheLastCopyHad();
   else await caches.open(INCOMPLETE);
   // The release is served from the next start on. An open page is never reloaded under its user.
   await self.skipWaiting();
@@ -56,9 +64,13 @@ async function takeOver(): Promise<void> {
 async function completeCopy(): Promise<void> {
   await navigator.locks.request(PAGE_CACHE, { ifAvailable: true }, async (lock) => {
     if (!lock || !(await caches.has(INCOMPLETE))) return;
-    await fetchAhead();
+    await fetchAhead(AHEAD);
     await caches.delete(INCOMPLETE);
   });
+}
+
+async function keepPapers(): Promise<void> {
+  await navigator.locks.request('papers', { ifAvailable: true }, (lock) => lock && fetchAhead(FOR_PAPERS));
 }
 
 async function serveAsset(event: FetchEvent): Promise<Response> {
@@ -77,7 +89,9 @@ async function serveFromPageCache(path: string, request: Request): Promise<Respo
 
 self.addEventListener('install', (event) => event.waitUntil(install()));
 self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
-self.addEventListener('message', (event) => event.waitUntil(completeCopy()));
+self.addEventListener('message', (event) =>
+  event.waitUntil(event.data === 'keep-papers' ? keepPapers() : completeCopy()),
+);
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   if (request.url.startsWith(inScope('assets/'))) event.respondWith(serveAsset(event));

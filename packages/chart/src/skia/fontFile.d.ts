@@ -1,5 +1,5 @@
-/** Metro gives an asset's number, and Vite its address. */
+/** Metro gives an asset's number. */
 declare module '*.ttf' {
-  const asset: number | string;
+  const asset: number;
   export default asset;
 }

@@ -10,8 +10,3 @@ export interface Page {
 }
 
 export type Layout = (paper: WordedPaper, type: Typesetter) => Page[];
-
-/** A user's own line breaks are kept in an address or a note. */
-export function typedLines(texts: string[]): string[] {
-  return texts.flatMap((text) => text.split('\n'));
-}

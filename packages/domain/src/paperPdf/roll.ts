@@ -5,7 +5,6 @@ import type { Typesetter } from './typesetter';
 
 import { dotted, factLine, foldRow } from '#papers';
 import { gap, MM, padded, paginate, qrCode, rule, sideBySide, stack } from './blocks';
-import { typedLines } from './layout';
 
 // A thermal printer has no grey, so all of this is black.
 
@@ -42,10 +41,11 @@ function rollBlocks(paper: WordedPaper, type: Typesetter, width: number, size: n
 
   return [
     text(paper.firmName, { size: size + 3, bold: true, align: 'center' }),
-    ...typedLines(paper.firmLines).map(centred),
+    ...[...paper.address, ...paper.firmFacts].map(centred),
     divider,
     text(dotted([paper.title, paper.stamp]), { size: size + 2, bold: true, align: 'center' }),
-    ...paper.references.map((fact) => pair(fact)),
+    text(dotted(paper.references), { align: 'center' }),
+    gap(3),
     text(party && factLine([party.label, party.name]), { bold: true }),
     text(party?.details),
     ...paper.facts.map((fact) => text(factLine(fact))),
@@ -54,7 +54,7 @@ function rollBlocks(paper: WordedPaper, type: Typesetter, width: number, size: n
     stack(divider, pair(paper.total, { size: size + 1.5, bold: true }), text(paper.totalInWords)),
     ...paper.afterTotal.map((sum) => pair(sum)),
     divider,
-    ...typedLines(paper.notes).map((note) => text(note)),
+    ...paper.notes.map((note) => text(note)),
     ...(upiLink ? [sideBySide([(width - CODE_SIDE) / 2, qrCode(upiLink, CODE_SIDE)])] : []),
     ...paper.payment.map(factLine).map(centred),
     ...paper.signatures.map((caption) => stack(gap(26), rule(width, 0.5), centred(caption))),

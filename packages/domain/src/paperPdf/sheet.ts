@@ -5,7 +5,6 @@ import type { Typesetter } from './typesetter';
 
 import { dotted, factLine } from '#papers';
 import { gap, MM, padded, paginate, qrCode, rule, shaded, sideBySide, stack } from './blocks';
-import { typedLines } from './layout';
 import { tableBlocks } from './sheetTable';
 
 const PAGE = { width: 210 * MM, height: 297 * MM };
@@ -31,11 +30,11 @@ function opening(paper: WordedPaper, type: Typesetter): Block[] {
       sideBySide([0, type.text(label, LABEL_WIDTH - INSET, { ...BODY, ink: 'grey' })], [LABEL_WIDTH, stack(...value)]),
       1,
     );
-  const references = type.text(dotted(paper.references.map(factLine)), WIDTH / 2, { ...BODY, align: 'right' });
+  const references = type.text(dotted(paper.references), WIDTH / 2, { ...BODY, align: 'right' });
 
   return [
     type.text(paper.firmName, WIDTH, { size: 18, bold: true, align: 'center' }),
-    ...typedLines(paper.firmLines).map((line) => type.text(line, WIDTH, { size: 9, align: 'center' })),
+    ...[...paper.address, dotted(paper.firmFacts)].map((line) => type.text(line, WIDTH, { size: 9, align: 'center' })),
     padded(rule(WIDTH, 1.2), 8),
     sideBySide(
       [0, type.text(dotted([paper.title, paper.stamp]), WIDTH / 2, { size: 14, bold: true })],
@@ -89,7 +88,7 @@ export const layOutSheet: Layout = (paper, type) => {
       ...(table ? tableBlocks(table, WIDTH, type) : []),
       ...reckoning(paper, type),
       gap(8),
-      ...typedLines(paper.notes).map((note) => type.text(note, WIDTH, { size: 9 })),
+      ...paper.notes.map((note) => type.text(note, WIDTH, { size: 9 })),
       stack(padded(rule(WIDTH, 0.5, 'hairline'), 6), closing(paper, type)),
     ],
     ROOM,

@@ -27,10 +27,10 @@ function tableLines({ table, rowsLeftOut }: WordedPaper): string[] {
 export function chatText(paper: WordedPaper): string {
   const { party, table, total } = paper;
   const paragraphs = [
-    [paper.firmName, ...paper.firmLines],
+    [paper.firmName, ...paper.address, dotted(paper.firmFacts)],
     [
       dotted([paper.title, paper.stamp]),
-      dotted(paper.references.map(factLine)),
+      dotted(paper.references),
       party && factLine([party.label, party.name]),
       ...paper.facts.map(factLine),
       table && table.rows.length > ROWS_IN_VIEW && factLine(total),

@@ -14,12 +14,14 @@ export type Firm = Letterhead & { firmName: string };
 /** A paper on its letterhead, with every word and figure settled, so that all its drawings say the same. */
 export interface WordedPaper {
   firmName: string;
-  firmLines: string[];
+  address: string[];
+  /** Its phone, licence and GSTIN. */
+  firmFacts: string[];
   title: string;
   /** "CANCELLED" or "Revised". */
   stamp?: string;
   /** Its number and date. */
-  references: PaperFact[];
+  references: string[];
   party?: Paper['party'];
   facts: readonly PaperFact[];
   table?: PaperTable;
@@ -40,7 +42,7 @@ export interface WordedPaper {
 const MAX_PAYEE_LENGTH = 30;
 
 /** It names no amount, since UPI limits what can be sent at once and parties pay in parts. */
-function upiLink(upiId: string, firmName: string): string {
+export function upiLink(upiId: string, firmName: string): string {
   // A Hindi letter takes nine characters here, and would make the code too fine for a thermal printer.
   const payee = /^[ -~]+$/.test(firmName) ? firmName : upiId.replace(/@.*/, '');
   return `upi://pay?pa=${upiId}&pn=${encodeURIComponent(payee.slice(0, MAX_PAYEE_LENGTH).trim())}&cu=INR`;
@@ -86,10 +88,11 @@ export function wordPaper(paper: Paper, firm: Firm, language: Language): WordedP
 
   return {
     firmName,
-    firmLines: compact([address, dotted(stated('phone', 'licenceNumber', 'gstNumber').map(factLine))]),
+    address: address?.split('\n') ?? [],
+    firmFacts: stated('phone', 'licenceNumber', 'gstNumber').map(factLine),
     title,
     stamp: stamp && t(stamp),
-    references: compact([number && [t('number'), number], [t('date'), formatDay(paper.date, language)]]),
+    references: compact([number && t('number', { number }), formatDay(paper.date, language)]),
     party,
     facts,
     table: table?.rows.length ? withoutEmptyColumns(table) : undefined,
@@ -97,7 +100,7 @@ export function wordPaper(paper: Paper, firm: Firm, language: Language): WordedP
     total: sumFact(total),
     totalInWords: amountInWords(total.amount, language),
     afterTotal: afterTotal.map(sumFact),
-    notes: compact([...notes, footnote]),
+    notes: compact([...notes, footnote]).flatMap((note) => note.split('\n')),
     payment: stated('bankName', 'bankAccount', 'ifsc', 'upiId'),
     upiLink: upiId ? upiLink(upiId, firmName) : undefined,
     signatures: compact([paper.partySigns && t('partySigns'), t('firmSigns', { name: firmName })]),

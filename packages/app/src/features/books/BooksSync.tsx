@@ -9,6 +9,7 @@ import { useIsOnline, useTabBadge } from '#state';
 import { toast } from '#ui';
 import { useBooks, useOpenBooks, useWaiting } from './hooks';
 import { rememberBooks } from './members/choice';
+import { usePdfsAhead } from './papers/usePdfsAhead';
 import { openHeldBooks, syncAfterChange, syncOpenBooks } from './session';
 
 /** Syncs at every hint that it may work or be needed, whichever screen is showing. */
@@ -27,6 +28,7 @@ export default function BooksSync(): null {
   useLiveEvent('books.listChanged', refreshBookList);
   // A sauda written offline needs the list of commodities to be on the device already.
   useCommodities();
+  usePdfsAhead();
 
   const waiting = useWaiting().length;
   const undecided = queue.filter(({ refusal }) => refusal).length + (role === 'owner' ? waiting : 0);

@@ -30,6 +30,7 @@ declare module '#state/router' {
     BrokerageStatement: { partyId: string };
     BooksAttention: undefined;
     BookTools: undefined;
+    Letterhead: { changeId?: string } | undefined;
     BookList: undefined;
     BookMembers: undefined;
   }
@@ -97,6 +98,11 @@ export const books: Feature = {
       load: () => import('./brokerage/StatementScreen'),
     },
     BookTools: { path: 'books/tools', title: 'tools.title', load: () => import('./tools/ToolsScreen') },
+    Letterhead: {
+      path: 'books/letterhead',
+      title: 'papers.letterhead.title',
+      load: () => import('./papers/LetterheadScreen'),
+    },
     BookList: { path: 'books/all', title: 'members.books.title', load: () => import('./members/BookListScreen') },
     BookMembers: { path: 'books/members', title: 'members.title', load: () => import('./members/MembersScreen') },
     BooksAttention: {

@@ -13,6 +13,11 @@ test("a file is written whole inside the cache, whatever a party's name does to 
   expect(JSON.stringify(sheet.open.mock.lastCall)).toContain(`file://${path}`);
 });
 
+test('bytes that are no text are written as they are', async () => {
+  await shareFile({ name: 'slip.pdf', mimeType: 'application/pdf', bytes: Uint8Array.of(0, 200, 255) });
+  expect([...Buffer.from(files.writeFile.mock.lastCall[1], 'base64')]).toEqual([0, 200, 255]);
+});
+
 test('a download carries the token in a header, and a refused one is not shared', async () => {
   files.downloadFile.mockResolvedValueOnce({ statusCode: 404 });
   await expect(shareDownload(bill)).rejects.toThrow('404');

@@ -1,6 +1,7 @@
 import type { ShareOptions } from 'react-native-share';
 import type { FileLabel, ShareOutcome, Sharing } from './types';
 
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { CachesDirectoryPath, downloadFile, exists, mkdir, unlink, writeFile } from 'react-native-fs';
 import Share from 'react-native-share';
 
@@ -31,7 +32,10 @@ async function shareFromCache(
 
 export const sharing: Sharing = {
   shareText: (message) => openSheet({ message }),
-  shareFile: ({ text, ...label }) => shareFromCache(label, (path) => writeFile(path, text, 'utf8')),
+  shareFile: (file) =>
+    shareFromCache(file, (path) =>
+      'text' in file ? writeFile(path, file.text, 'utf8') : writeFile(path, toBase64(file.bytes), 'base64'),
+    ),
   shareDownload: ({ path, token, ...label }) =>
     shareFromCache(label, async (toFile) => {
       const headers = { Authorization: `Bearer ${token}` };

@@ -34,6 +34,6 @@ async function shareContent(content: BlobPart, { name, mimeType }: FileLabel): P
 
 export const sharing: Sharing = {
   shareText: async (text) => (await openSheet({ text })) ?? copy(text),
-  shareFile: ({ text, ...label }) => shareContent(text, label),
+  shareFile: (file) => shareContent('text' in file ? file.text : file.bytes, file),
   shareDownload: async ({ path, token, ...label }) => shareContent(await fetchFile(serverUrl + path, token), label),
 };

@@ -8,7 +8,7 @@ export interface FileLabel {
 
 export interface Sharing {
   shareText(text: string): Promise<ShareOutcome>;
-  shareFile(file: FileLabel & { text: string }): Promise<ShareOutcome>;
+  shareFile(file: FileLabel & ({ text: string } | { bytes: Uint8Array<ArrayBuffer> })): Promise<ShareOutcome>;
   /** Fetches `path` from the server as the signed-in user, then shares it. Rejects if the server refuses. */
   shareDownload(file: FileLabel & { path: string; token: string }): Promise<ShareOutcome>;
 }

@@ -4,23 +4,18 @@ import type { DocumentViewerProps } from './types';
 
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Image } from 'react-native';
-import { readFile, readFileRes } from 'react-native-fs';
 import { WebView } from 'react-native-webview';
 
 import viewerScript from '#build/viewer.webscript';
+import { isServed, readShippedAsset } from '../readAsset';
 import { serverUrl } from '../settings';
 import { webViewPage } from './webViewPage';
 
 const LOADED: ViewerMessage = 'loaded';
 
-/** Metro serves an asset while debugging. In a release it is a file on iOS and a raw resource on Android. */
 async function loadScriptUrl(): Promise<string> {
   const { uri } = Image.resolveAssetSource(viewerScript);
-  if (uri.startsWith('http')) return uri;
-  const script = uri.startsWith('file:')
-    ? readFile(decodeURIComponent(uri), 'base64')
-    : readFileRes(`${uri}.webscript`, 'base64');
-  return `data:text/javascript;charset=utf-8;base64,${await script}`;
+  return isServed(uri) ? uri : `data:text/javascript;charset=utf-8;base64,${await readShippedAsset(uri, 'webscript')}`;
 }
 
 export function DocumentViewer({

@@ -4,6 +4,7 @@ import { useStore } from '@nanostores/react';
 import * as z from 'zod/mini';
 
 import { LANGUAGES } from '@tarazu/domain/format';
+import { PAGE_SIZES } from '@tarazu/domain/papers';
 import { useLanguage } from '#i18n';
 import { userStore } from '#state';
 
@@ -17,3 +18,8 @@ export function useMessageLanguage(): Language {
   const screenLanguage = useLanguage();
   return useStore($messageLanguage) ?? screenLanguage;
 }
+
+export const PAPER_FORMS = ['chat', ...PAGE_SIZES] as const;
+
+/** It goes with the device's printer, so it is no setting of the book. */
+export const $paperForm = userStore('books.paperForm', { schema: z.nullable(z.enum(PAPER_FORMS)), initial: null });

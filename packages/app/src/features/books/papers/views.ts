@@ -12,4 +12,6 @@ export const letterheadView: KindView<Letterhead> = {
       .options.flatMap((field) =>
         letterhead[field] ? [[t(`papers.letterhead.fields.${field}`), letterhead[field]]] : [],
       ),
+  screen: () => ['Letterhead', {}],
+  form: (changeId) => ['Letterhead', { changeId }],
 };

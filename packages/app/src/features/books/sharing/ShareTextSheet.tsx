@@ -1,18 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Words } from '#i18n';
 
-import { useStore } from '@nanostores/react';
-import * as z from 'zod/mini';
-
-import { LANGUAGES } from '@tarazu/domain/format';
-import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
+import { LANGUAGE_OPTIONS, useT } from '#i18n';
 import { useWordsIn } from '#queries/words';
-import { userStore } from '#state';
 import { Button, Card, QueryView, Segmented, Sheet, Text, useShareText } from '#ui';
-import { useCurrentBook } from '../members/choice';
-
-/** Many who read the app in English write to their parties in Hindi. */
-const $messageLanguage = userStore('books.messageLanguage', { schema: z.nullable(z.enum(LANGUAGES)), initial: null });
+import { $messageLanguage, useMessageLanguage } from '../papers/choices';
+import { useFirm } from '../papers/useFirm';
 
 interface ShareTextSheetProps {
   title: string;
@@ -23,11 +16,10 @@ interface ShareTextSheetProps {
 /** Shows a message in the language chosen, then hands it to the share sheet. */
 export function ShareTextSheet({ title, compose, onClose }: ShareTextSheetProps): ReactElement {
   const t = useT();
-  const book = useCurrentBook();
-  const screenLanguage = useLanguage();
-  const language = useStore($messageLanguage) ?? screenLanguage;
+  const { firmName } = useFirm();
+  const language = useMessageLanguage();
   const wording = useWordsIn(language);
-  const text = wording.data ? compose(wording.data, book.name) : '';
+  const text = wording.data ? compose(wording.data, firmName) : '';
   const share = useShareText(onClose);
 
   return (

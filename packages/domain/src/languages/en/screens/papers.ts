@@ -1,6 +1,5 @@
 export const papers = {
-  number: 'No.',
-  date: 'Date',
+  number: 'No. {{number}}',
   voided: 'CANCELLED',
   revised: 'Revised',
   page: 'Page {{page}} of {{pages}}',
@@ -15,7 +14,6 @@ export const papers = {
     pdf_one: 'Print or share PDF',
     pdf_other: 'Print all {{count}} as one PDF',
     shareOne: 'Share with {{name}}',
-    oneByOne: 'Send each party its own.',
     none: 'Nothing to print yet',
     addLetterhead: 'Add your address and UPI code',
   },

@@ -1,8 +1,7 @@
 import type { ScreenTexts } from '#languages/locale';
 
 export const papers: ScreenTexts['papers'] = {
-  number: 'नं.',
-  date: 'तारीख़',
+  number: 'नं. {{number}}',
   voided: 'रद्द',
   revised: 'संशोधित',
   page: 'पन्ना {{page}} / {{pages}}',
@@ -17,7 +16,6 @@ export const papers: ScreenTexts['papers'] = {
     pdf_one: 'PDF छापें या भेजें',
     pdf_other: 'सभी {{count}} एक PDF में छापें',
     shareOne: '{{name}} को भेजें',
-    oneByOne: 'हर पार्टी को उसका अपना पर्चा भेजें।',
     none: 'अभी छापने को कुछ नहीं है',
     addLetterhead: 'अपना पता और UPI कोड जोड़ें',
   },
