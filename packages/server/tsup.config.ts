@@ -4,6 +4,7 @@ export default defineConfig({
   entry: {
     cli: 'src/cli/main.ts',
     'database-worker': 'src/platform/db/embedded/worker.ts',
+    'picture-worker': 'src/features/trades/documents/pictureWorker.ts',
     'outlook-worker': 'src/features/outlooks/worker.ts',
     'workbook-worker': 'src/platform/sheets/workbooks/worker.ts',
   },

@@ -11,6 +11,7 @@ export const SOURCE_LAYOUT: Layout = {
   databaseWorker: fromHere('databaseWorker.js'),
   // Once the server has been built, this saves seconds on each new embedded database.
   emptyDatabase: [fromHere('../dist/empty-database.tar.gz')].find(existsSync),
+  pictureWorker: fromHere('pictureWorker.js'),
   outlookWorker: fromHere('outlookWorker.js'),
   workbookWorker: fromHere('workbookWorker.js'),
 };

@@ -7,6 +7,7 @@ export interface Layout {
   databaseWorker: string;
   /** A new embedded database, which only the build packs. Without it, one is made afresh. */
   emptyDatabase?: string;
+  pictureWorker: string;
   outlookWorker: string;
   workbookWorker: string;
 }
@@ -17,6 +18,7 @@ export function builtLayout(folder: string): Required<Layout> {
     webApp: path.join(folder, 'app'),
     databaseWorker: path.join(folder, 'database-worker.js'),
     emptyDatabase: path.join(folder, 'empty-database.tar.gz'),
+    pictureWorker: path.join(folder, 'picture-worker.js'),
     outlookWorker: path.join(folder, 'outlook-worker.js'),
     workbookWorker: path.join(folder, 'workbook-worker.js'),
   };

@@ -1,5 +1,6 @@
 import type { DocumentType } from '@tarazu/domain/trades';
 import type { UploadedFile } from '#platform/http';
+import type { Layout } from '#platform/layout';
 
 import { stat } from 'node:fs/promises';
 
@@ -25,10 +26,10 @@ function safeName(given: string, extension: string): string {
 }
 
 /** Judges the file by its content, and leaves it fit to be stored. */
-export async function prepareContent({ path, name, size }: UploadedFile, userId: string): Promise<Content> {
+export async function prepareContent(layout: Layout, { path, name, size }: UploadedFile): Promise<Content> {
   assertDocumentSize(size);
   const { mime: mimeType, ext = '' } = (await fileTypeFromFile(path).catch(() => undefined)) ?? {};
   assertDocumentType(mimeType);
-  if (mimeType !== 'application/pdf') await cleanPicture(path, userId);
+  if (mimeType !== 'application/pdf') await cleanPicture(layout, path);
   return { sizeBytes: (await stat(path)).size, mimeType, fileName: safeName(name, ext) };
 }

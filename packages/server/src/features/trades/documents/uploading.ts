@@ -1,4 +1,5 @@
 import type { TradeDocument } from '@tarazu/domain/trades';
+import type { LimitFunction } from 'p-limit';
 import type { Platform } from '#platform';
 import type { UploadedFile } from '#platform/http';
 import type { TradeDocumentRow, TradeRow } from '#schema/trades';
@@ -8,6 +9,8 @@ import type { TradeChange } from '../change';
 import { randomUUID } from 'node:crypto';
 
 import { and, eq, gt, isNull, sum } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
@@ -76,7 +79,7 @@ async function admit(
 }
 
 /** The trade is not locked while the file is examined and stored, so it is checked both before and after. */
-export async function addDocument(platform: Platform, user: Reader, upload: Upload): Promise<TradeDocument> {
+async function storeDocument(platform: Platform, user: Reader, upload: Upload): Promise<TradeDocument> {
   const fileKey = randomUUID();
   const before = await platform.transaction(async (tx) => {
     // Clears the file away should its row never be written, by a refusal or a crash.
@@ -90,7 +93,7 @@ export async function addDocument(platform: Platform, user: Reader, upload: Uplo
   });
   if (before.stored) return toDocument(user, before.trade, before.stored);
 
-  const content = await prepareContent(upload.file, user.id);
+  const content = await prepareContent(platform.layout, upload.file);
   await platform.files.put(fileKey, contentOf(upload.file.path));
 
   return platform.transaction(async (tx) => {
@@ -114,6 +117,13 @@ export async function addDocument(platform: Platform, user: Reader, upload: Uplo
     await tellOtherParty(change, trade, documentAdded);
     return toDocument(user, trade, document);
   });
+}
+
+const usersTurns = new LRUCache<string, LimitFunction>({ max: 1000, memoMethod: () => pLimit(1) });
+
+/** A user's files are stored one at a time, so a pile of theirs puts only one ahead of anyone else's work. */
+export function addDocument(platform: Platform, user: Reader, upload: Upload): Promise<TradeDocument> {
+  return usersTurns.memo(user.id)(storeDocument, platform, user, upload);
 }
 
 export function removeDocument(platform: Platform, user: Reader, fileKey: string): Promise<void> {

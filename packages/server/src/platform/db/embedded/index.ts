@@ -12,7 +12,7 @@ import { rewriteTables, startFreshLog } from './scrub';
 import { startThread } from './thread';
 import { createUpkeep } from './upkeep';
 
-const TIDY_EVERY_MS = 5 * 60_000;
+const TIDY_EVERY_MS = 60_000;
 const MEASURE_LOG_EVERY_MS = 3000;
 
 export async function openEmbeddedEngine(dataDir: string, layout: Layout, log: Log): Promise<Engine> {

@@ -33,6 +33,7 @@ describe.runIf(findProgram('weed'))('on SeaweedFS', () => {
     expect(await owner.get(`/documents/${fileKey}`)).toEqual(samplePdf());
     await server.platform.files.remove(fileKey);
     expect(await server.platform.files.get(fileKey)).toBeNull();
+    await owner.delete(`/documents/${fileKey}`);
   });
 
   test('a large file goes in parts and comes back whole', async () => {
