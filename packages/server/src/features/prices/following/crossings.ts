@@ -28,7 +28,7 @@ import { crossingCause } from './withdrawals';
 // Callers hold the commodities' locks, so no crossing is announced twice.
 
 /** Few enough that nobody is held up, however many watch a commodity. */
-const ALERTS_PER_STEP = 250;
+const ALERTS_PER_STEP = 150;
 
 type Watched = Omit<Crossing, 'latest'> & { series: readonly Series[]; latest: DatedPrice | null };
 
