@@ -3,7 +3,8 @@ import type { Revision, Standing } from '@tarazu/domain/desk';
 import type { Quote } from '@tarazu/domain/prices';
 import type { Database, Transaction } from '#platform/db';
 
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { AS_FILE, replay } from '@tarazu/domain/desk';
 import { combineFigures } from '@tarazu/domain/prices';
@@ -82,19 +83,23 @@ export async function readStoredPoints(db: Database, keys: PointKey[]): Promise<
   const rows = await db
     .select({
       ...getTableColumns(pricePoints),
-      source: priceBatches.source,
       revisions: sql<Revision[] | null>`(
         select json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${position})
         from ${priceRevisions} where (${seriesId}, ${date}) = row(given.*))`,
     })
     .from(pricePoints)
-    .innerJoin(given(pricePoints, KEY, keys), sql`(${pricePoints.seriesId}, ${pricePoints.date}) = row(given.*)`)
-    .innerJoin(priceBatches, eq(priceBatches.id, pricePoints.batchId));
+    .innerJoin(given(pricePoints, KEY, keys), sql`(${pricePoints.seriesId}, ${pricePoints.date}) = row(given.*)`);
+  const batchIds = uniq(rows.map(({ batchId }) => batchId));
+  const entries = await db
+    .select({ id: priceBatches.id })
+    .from(priceBatches)
+    .where(and(inArray(priceBatches.id, batchIds), eq(priceBatches.source, 'entry')));
+  const typedIds = new Set(entries.map(({ id }) => id));
   return new Map(
     rows.map((row) => {
       const { batchId, origin } = row;
       const revisions = row.revisions ?? [
-        { ...AS_FILE, isTyped: row.source === 'entry', batchId, origin, hides: 0, quotes: quotesOf(row) },
+        { ...AS_FILE, isTyped: typedIds.has(batchId), batchId, origin, hides: 0, quotes: quotesOf(row) },
       ];
       const recorded = row.revisions?.length ?? 0;
       return [pointId(row), { seriesId: row.seriesId, date: row.date, revisions, recorded }];

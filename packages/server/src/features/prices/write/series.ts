@@ -96,7 +96,10 @@ export function advanceLatest(series: Latest, point: Point): Latest {
 }
 
 export async function setLatest(tx: Transaction, series: Latest[]): Promise<void> {
-  if (series.length > 0) await tx.execute(updateAll(priceSeries, ['id'], LATEST, series));
+  if (series.length === 0) return;
+  // Without the list, the planner would hash every series in the country for each statement.
+  const ids = `{${series.map(({ id }) => id).join()}}`;
+  await tx.execute(sql`${updateAll(priceSeries, ['id'], LATEST, series)} and stored.id = any(${ids}::int[])`);
 }
 
 /** Copies the latest figures afresh from the points, and removes any series that has none left. */
