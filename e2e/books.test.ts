@@ -103,7 +103,6 @@ test('unsent entries show in a second tab, are hidden from the next user, and wa
     await button(page, 'Send code').click();
     await expect(page.getByLabel('6-digit code')).toBeFocused();
     await page.keyboard.type(server.inbox.codeFor(contact!));
-    await button(page, 'Not now').click();
     await page.getByRole('tab', { name: 'Books' }).click();
   }
 

@@ -80,7 +80,6 @@ test('a wrong, expired or reused code shows the reason and keeps the user on Sig
   await button(page, 'Send a new code').click();
   await expect(code).toHaveValue('');
   await code.fill(server.inbox.codeFor(contact));
-  await button(page, 'Not now').click();
   await expect(page.getByRole('tab', { name: 'Prices', selected: true })).toBeVisible();
 });
 
@@ -94,8 +93,9 @@ test('a passkey made after an e-mail sign-in signs the user in once the session 
   await addAuthenticator(page);
   await askForCode(page, contact);
   await page.getByLabel('6-digit code').fill(server.inbox.codeFor(contact));
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await button(page, 'Make a passkey').click();
-  await expect(page.getByRole('tab', { name: 'Prices' })).toBeVisible();
+  await expect(button(page, 'Not now')).toBeHidden();
 
   const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
   await server.visitor.post('/auth/sign-out', undefined, { authorization: `Bearer ${token}` });

@@ -7,13 +7,14 @@ import { once } from 'es-toolkit';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { queryClient, restoreQueries } from './api';
+import { finishSignOuts, queryClient, restoreQueries } from './api';
 import { watchHolders } from './features/books/holders';
 import { loadOpeningTexts, WordsProvider } from './i18n';
 import { Gate, loadBehindGate } from './navigation/Gate';
 import { CrashScreen, reloadPage } from './navigation/LazyScreen';
 import { crashReports } from './platform/crashes';
 import { hideLaunchScreen } from './platform/launch';
+import { $online } from './platform/network';
 import { overLink } from './platform/traffic';
 import { $themeChoice, restoreSession } from './state';
 import { ErrorBoundary, ThemeContext, THEMES, ToastHost } from './ui';
@@ -23,6 +24,7 @@ const RESTART_WAIT_MS = 5000;
 /** Asks the API for nothing, so the app opens as quickly with no network as with one. */
 const prepare = once(async () => {
   await restoreSession();
+  $online.subscribe((isOnline) => isOnline && finishSignOuts().catch(crashReports.report));
   watchHolders(async () => (await import('./features/books/leftCopies')).reviewLeftCopies());
   await overLink(Promise.all([loadOpeningTexts(), loadBehindGate(), restoreQueries().catch(crashReports.report)]));
 });

@@ -1,6 +1,6 @@
 export type { PagedQuery, Query, Write } from './queries';
 
-export { signOut } from './account';
+export { finishSignOuts, signOut } from './account';
 export { api, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
 export {

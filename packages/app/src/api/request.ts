@@ -4,6 +4,7 @@ import { withTimeout } from 'es-toolkit';
 
 import { APP_VERSION_HEADER } from '@tarazu/domain/live';
 import { version } from '#package';
+import { deviceHeaders } from '#platform/device';
 import { $online, recheckConnection } from '#platform/network';
 import { overLink } from '#platform/traffic';
 import { $isOutdated, $language, $session, endSession } from '#state';
@@ -23,6 +24,7 @@ async function failureOf(response: Response): Promise<ApiError | NetworkError> {
 export async function exchange(transmit: (headers: Record<string, string>) => Promise<Response>): Promise<Response> {
   const token = $session.get()?.token;
   const headers = {
+    ...deviceHeaders,
     [APP_VERSION_HEADER]: version,
     'accept-language': $language.get(),
     ...(token && { authorization: `Bearer ${token}` }),
@@ -42,6 +44,7 @@ export async function exchange(transmit: (headers: Record<string, string>) => Pr
   if (code === 'app_outdated') $isOutdated.set(true);
   // A wrong code or passkey is a 401 too, and ends no session.
   if (code === 'sign_in_needed' && token) await endSession();
+  if (code === 'account_suspended' && token) await endSession(failure.message);
   throw failure;
 }
 

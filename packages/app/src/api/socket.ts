@@ -1,6 +1,7 @@
 import type { LiveEvent } from '@tarazu/domain/live';
 
 import { useEffect, useEffectEvent } from 'react';
+import { noop } from 'es-toolkit';
 import ReconnectingSocket from 'partysocket/ws';
 
 import { SESSION_ENDED_CLOSE_CODE, SOCKET_PROTOCOL } from '@tarazu/domain/live';
@@ -9,6 +10,7 @@ import { onForegroundChange } from '#platform/foreground';
 import { $online, recheckConnection } from '#platform/network';
 import { serverUrl } from '#platform/settings';
 import { $session, endSession } from '#state';
+import { api } from './client';
 
 const eventListeners = new Set<(event: LiveEvent) => void>();
 const connectListeners = new Set<() => void>();
@@ -30,6 +32,12 @@ export function holdEvents(shouldHold: boolean): void {
 
 function subscribe(negotiationId: string): void {
   current?.send(JSON.stringify({ type: 'subscribe', negotiationId }));
+}
+
+/** A close code carries no reason, which the refusal of any request does. */
+async function leaveEndedSession(token: string): Promise<void> {
+  await api.me.$get().catch(noop);
+  if ($session.get()?.token === token) await endSession();
 }
 
 /** Keeps the session's socket open until the returned function is called. `onReconnect` makes up for missed events. */
@@ -62,7 +70,7 @@ export function openSocket(token: string, onReconnect: () => void): () => void {
   socket.addEventListener('close', ({ code }) => {
     wasDropped = true;
     if ($session.get()?.token !== token) return;
-    if (code === SESSION_ENDED_CLOSE_CODE) void endSession();
+    if (code === SESSION_ENDED_CLOSE_CODE) void leaveEndedSession(token);
     else if ($online.get()) recheckConnection();
   });
 

@@ -5,7 +5,7 @@ import { useStore } from '@nanostores/react';
 import { noop } from 'es-toolkit';
 
 import { $endedBy, $session, hasProfile } from '#state';
-import { $isPasskeyOffered, signInScreens } from '../features/accounts/screens';
+import { signInScreens } from '../features/accounts/screens';
 import { loadFirstCrops } from '../features/prices/screens';
 import { forgetAddress, useWaitingLink } from './address';
 import { LazyScreen } from './LazyScreen';
@@ -21,7 +21,6 @@ export function loadBehindGate(): Promise<void> {
 /** Sign-in stands outside the navigator, so a link that was followed while signed out still opens afterwards. */
 export function Gate(): ReactElement {
   const user = useStore($session)?.user;
-  const isPasskeyOffered = useStore($isPasskeyOffered);
   const hasSignedOut = useStore($endedBy) === 'user' && !user;
   useEffect(() => {
     if (hasSignedOut) forgetAddress();
@@ -32,7 +31,6 @@ export function Gate(): ReactElement {
 
   if (!user) return <LazyScreen key="signIn" isOpening load={signInScreens.signIn} props={{}} />;
   if (!hasProfile(user)) return <LazyScreen key="newUser" load={signInScreens.newUser} props={{}} />;
-  if (isPasskeyOffered) return <LazyScreen key="passkeyOffer" load={signInScreens.passkeyOffer} props={{}} />;
   if (user.id === newUserId)
     return <LazyScreen key="firstCrops" load={loadFirstCrops} props={{ onDone: () => setNewUserId(undefined) }} />;
   return <LazyScreen key="navigator" isOpening load={signedIn.navigator} props={{}} />;

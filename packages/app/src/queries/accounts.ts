@@ -1,11 +1,15 @@
-import type { CodeProof, DeviceSession, Legal, ProfileChange, SignedIn } from '@tarazu/domain/accounts';
+import type { CodeProof, DeviceSession, Legal, Me, ProfileChange, SignedIn } from '@tarazu/domain/accounts';
+import type { Language } from '@tarazu/domain/format';
 import type { Query } from '#api';
 
 import { useQuery } from '@tanstack/react-query';
+import { isEqual, pick } from 'es-toolkit';
+import * as z from 'zod/mini';
 
-import { api, fetchWithin, invalidate, json, persisted, queryClient, useApiQuery, write } from '#api';
+import { LANGUAGES } from '@tarazu/domain/format';
+import { api, fetchWithin, invalidate, json, persisted, queryClient, useApiQuery, useLiveEvent, write } from '#api';
 import { useLanguage } from '#i18n';
-import { setUser } from '#state';
+import { $session, setUser, userStore } from '#state';
 
 const LEGAL_FRESH_MS = 3_600_000;
 const DOWNLOAD_WAIT_MS = 300_000;
@@ -25,19 +29,49 @@ export function useCodeChannels(): Query<{ mail: boolean; sms: boolean }> {
 export const requestCode = (contact: string): Promise<unknown> => api.auth.code.$post({ json: { contact } });
 export const verifyCode = (proof: CodeProof): Promise<SignedIn> => json(api.auth.code.verify.$post({ json: proof }));
 
-/** Keeps `useUser` in step with the server: at the start, on return to the app and after a drop. */
+const $unsentLanguage = userStore('unsentLanguage', { schema: z.nullable(z.enum(LANGUAGES)), initial: null });
+
+function rightsOf(user: Me | undefined): unknown {
+  return user && pick(user, ['staffRole', 'mandiLimit', 'orgId', 'orgRole']);
+}
+
+/** What was loaded under the old rights may no longer be theirs to see. */
+function reloadUnderNewRights(): void {
+  queryClient.removeQueries({ type: 'inactive', predicate: ({ meta }) => !meta?.persisted });
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => !isEqual(queryKey, ME_KEY) });
+}
+
+/** Keeps `useUser` in step with the server: at the start, on return to the app, after a drop and on a change of role. */
 export function useFreshUser(): void {
+  useLiveEvent('standing.changed', () => invalidate(ME_KEY));
   useQuery({
     queryKey: ME_KEY,
     async queryFn({ signal }) {
-      const user = await json(api.me.$get(undefined, { init: { signal } }));
-      if (!signal.aborted) setUser(user);
+      const language = $unsentLanguage.get();
+      const options = { init: { signal } };
+      const user = await json(
+        language ? api.me.$patch({ json: { language } }, options) : api.me.$get(undefined, options),
+      );
+      if (signal.aborted) return user;
+      const hasNewRights = !isEqual(rightsOf(user), rightsOf($session.get()?.user));
+      if (language) $unsentLanguage.set(null);
+      setUser(user);
+      if (hasNewRights) reloadUnderNewRights();
       return user;
     },
   });
 }
 
-/** Saves details or the language. The screens follow. */
+/** The screens follow at once, and the server as soon as it can be reached. */
+export async function chooseLanguage(language: Language): Promise<void> {
+  const user = $session.get()?.user;
+  if (user) setUser({ ...user, language });
+  $unsentLanguage.set(language);
+  await queryClient.cancelQueries({ queryKey: ME_KEY, exact: true });
+  await invalidate(ME_KEY);
+}
+
+/** The screens follow. */
 export async function saveProfile(change: ProfileChange): Promise<void> {
   const user = await json(api.me.$patch({ json: change }));
   await queryClient.cancelQueries({ queryKey: ME_KEY, exact: true });

@@ -47,6 +47,9 @@ export const $session = readonlyType($current);
 /** Who ended the last session, so that Sign-in can say why it is showing. */
 export const $endedBy = atom<'user' | 'server' | null>(null);
 
+/** The server's own words, where signing in again would not help. */
+export const $endedBecause = atom<string | undefined>();
+
 function keep(session: Session): void {
   $lastUser.set(session.user);
   if (hasProfile(session.user)) $language.set(session.user.language);
@@ -72,10 +75,11 @@ export function setUser(user: Me): void {
   if (session?.user.id === user.id && !isEqual(session.user, user)) keep({ ...session, user });
 }
 
-export async function endSession(): Promise<void> {
+export async function endSession(reason?: string): Promise<void> {
   const session = $current.get();
   if (!session) return;
   $endedBy.set($endedBy.get() ?? 'server');
+  $endedBecause.set(reason);
   $current.set(null);
   // Another browser tab may have signed in since.
   if ((await tokenStore.read()) !== session.token) return;

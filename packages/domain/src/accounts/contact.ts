@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { textField, toLatinDigits } from '../input';
+import { textField, toLatinDigits, withoutInvisible } from '../input';
 import { rule } from '../messages';
 
 const INDIAN_MOBILE = /^(?:\+91|0091|91)?0?([6-9]\d{9})$/;
@@ -8,10 +8,9 @@ const MAX_EMAIL_LENGTH = 254;
 
 /** The one spelling of a contact: a lower-case e-mail address, or `+91` and ten digits. Null if it is neither. */
 export function normaliseContact(typed: string): string | null {
-  const text = typed.trim().toLowerCase();
+  const text = withoutInvisible(typed).trim().toLowerCase();
   if (text.includes('@')) return z.regexes.email.test(text) ? text : null;
-  // A number copied from a phone's contacts carries invisible direction marks.
-  const digits = INDIAN_MOBILE.exec(toLatinDigits(text).replace(/[\s().\u202a-\u202e-]/g, ''))?.[1];
+  const digits = INDIAN_MOBILE.exec(toLatinDigits(text).replace(/[\s().-]/g, ''))?.[1];
   return digits ? `+91${digits}` : null;
 }
 

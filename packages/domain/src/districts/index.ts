@@ -17,3 +17,5 @@ export function requireKnownPlace(state: string, district: string): void {
   if (!isState(state)) throw new Refusal('invalid', 'choice_invalid', { field: 'state' });
   if (!isKnownPlace(state, district)) throw new Refusal('invalid', 'district_not_in_state', { field: 'district' });
 }
+
+export { DISTRICT_SPELLINGS } from './data/spellings';

@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { rule } from '../messages';
 import { toPaise, toRupees } from '../money';
+import { withoutInvisible } from './invisible';
 
 // The largest price times the largest quantity is 10^15 paise, which a JavaScript number still holds exactly.
 export const MAX_PRICE_RUPEES = 10_000_000;
@@ -62,11 +63,15 @@ export const dayField = z.iso
 
 /** Every string that comes from outside passes through this. It may be empty. */
 export function textField(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, { abort: true })
-    .refine((text) => STORABLE_TEXT.test(text), rule('text_unstorable'));
+  return (
+    z
+      .string()
+      .trim()
+      // Hindi needs its joiners, so they go only where there is nothing else.
+      .overwrite((text) => withoutInvisible(text).trim() && text)
+      .max(maxLength, { abort: true })
+      .refine((text) => STORABLE_TEXT.test(text), rule('text_unstorable'))
+  );
 }
 
 export const nameField = textField(MAX_NAME_LENGTH).min(1);

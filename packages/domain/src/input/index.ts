@@ -3,3 +3,5 @@ export * from './issues';
 export * from './pageSizes';
 export * from './paging';
 export * from './typedNumber';
+
+export * from './invisible';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { formatRupees } from '../format';
-import { dayField, nameField, parseOrRefuse, priceInRupees, quantityField, readTypedNumber } from '.';
+import { dayField, nameField, nameField, parseOrRefuse, priceInRupees, quantityField, readTypedNumber } from '.';
 
 test.each([
   ['25,000', { value: 25000 }],
@@ -46,4 +46,13 @@ test.each([
 
 test('names keep any script, and emoji', () => {
   expect(parseOrRefuse(nameField, ' दाल मिल 🌾 ')).toBe('दाल मिल 🌾');
+});
+
+test('invisible characters are no name, and spoil no pasted number', () => {
+  expect(['\u200b', '\u3164 \u200d', 'र्\u200dया'].map((name) => nameField.safeParse(name).data)).toEqual([
+    undefined,
+    undefined,
+    'र्\u200dया',
+  ]);
+  expect(readTypedNumber('\u202a5,600\u200b\u202c')).toEqual({ value: 5600 });
 });

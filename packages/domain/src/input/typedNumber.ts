@@ -1,3 +1,5 @@
+import { withoutInvisible } from './invisible';
+
 export type TypedNumberFault = 'number_comma_misplaced' | 'number_two_points' | 'number_unreadable';
 export type TypedNumber = { value: number } | { fault: TypedNumberFault };
 
@@ -14,7 +16,7 @@ export function toLatinDigits(text: string): string {
 export function readTypedNumber(typed: string): TypedNumber {
   if (PLAIN.test(typed)) return { value: Number(typed) };
 
-  const text = toLatinDigits(typed).trim().replace(RUPEE_MARKS, '').trim().replace('−', '-');
+  const text = toLatinDigits(withoutInvisible(typed)).trim().replace(RUPEE_MARKS, '').trim().replace('−', '-');
   if (PLAIN.test(text) || GROUPED.test(text)) return { value: Number(text.replaceAll(',', '')) };
   if (!/^-?[\d.,]+$/.test(text) || !/\d/.test(text)) return { fault: 'number_unreadable' };
   return { fault: text.indexOf('.') === text.lastIndexOf('.') ? 'number_comma_misplaced' : 'number_two_points' };

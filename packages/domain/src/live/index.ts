@@ -9,6 +9,7 @@ export interface SubscriptionEvent {
 }
 
 interface EventsBySubject {
+  accounts: { type: 'standing.changed' };
   books: BooksEvent;
   alerts: AlertEvent;
   subscription: SubscriptionEvent;

@@ -51,6 +51,8 @@ export const sessions = pgTable(
       .references(() => users.id),
     tokenHash: text('token_hash').notNull().unique(),
     deviceName: text(),
+    /** The passkey that was made on this device, or signed it in. */
+    passkeyId: uuid(),
     createdAt: instantColumn().notNull(),
     /** Moves at most once a day. A session expires some months after it. */
     lastSeenAt: instantColumn().notNull(),

@@ -17,7 +17,7 @@ import { eraseImportsOf } from '#features/imports';
 import { eraseModerationOf, exportModerationOf } from '#features/moderation';
 import { eraseMembershipOf, exportMembershipOf } from '#features/organisations';
 import { erasePricesOf, exportPricesOf } from '#features/prices';
-import { eraseRatingsOf, exportRatingsOf } from '#features/ratings';
+import { eraseRatingsOf, exportRatingsAbout, exportRatingsOf } from '#features/ratings';
 import { eraseTradesOf, exportTradesOf } from '#features/trades';
 
 /** These rows are deleted whole or hold only ids, and none is in the download. A new column may change that. */
@@ -60,6 +60,7 @@ export async function exportPersonalData(platform: Platform, user: Caller): Prom
     writing: await exportContentOf(db, user.id),
     market: await exportTradesOf(db, user.id),
     ratings: await exportRatingsOf(db, user.id),
+    ratingsReceived: await exportRatingsAbout(db, user.id),
     books: await exportBooksOf(db, user.id),
     bookMemberships: await exportBookMembershipsOf(platform, user.id),
     moderation: await exportModerationOf(db, user.id),

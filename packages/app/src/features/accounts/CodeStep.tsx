@@ -5,11 +5,9 @@ import { BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { CODE_LENGTH, CODE_MINUTES, codeProofSchema, formatContact } from '@tarazu/domain/accounts';
 import { useT } from '#i18n';
-import { passkeys } from '#platform/passkeys';
 import { requestCode, verifyCode } from '#queries/accounts';
 import { startSession } from '#state';
 import { Button, Field, Input, Screen, SubmitButton, Text, useAction, useField, useForm } from '#ui';
-import { $isPasskeyOffered } from './passkeyOffer';
 
 const RESEND_WAIT_SECONDS = 30;
 
@@ -49,11 +47,7 @@ export function CodeStep({ contact, onBack }: { contact: string; onBack: () => v
   const form = useForm({
     schema: codeProofSchema,
     defaultValues: { contact, code: '' },
-    async onSubmit(proof) {
-      const session = await verifyCode(proof);
-      $isPasskeyOffered.set(passkeys.isSupported());
-      await startSession(session);
-    },
+    onSubmit: (proof) => verifyCode(proof).then(startSession),
   });
   const { error, onChange, ...code } = useField(form, 'code');
 

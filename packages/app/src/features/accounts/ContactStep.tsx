@@ -7,7 +7,7 @@ import { useT } from '#i18n';
 import { passkeys } from '#platform/passkeys';
 import { requestCode, useCodeChannels } from '#queries/accounts';
 import { $hasUsedPasskey, signInWithPasskey } from '#queries/passkeys';
-import { $endedBy } from '#state';
+import { $endedBecause, $endedBy } from '#state';
 import {
   Button,
   Divider,
@@ -44,6 +44,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
   const isWide = useIsWide();
   const channels = useChannels();
   const wasSignedOut = useStore($endedBy) === 'server';
+  const endedBecause = useStore($endedBecause);
   const leadsWithPasskey = useStore($hasUsedPasskey) && passkeys.isSupported();
   const form = useForm({
     schema: contactInputSchema,
@@ -62,7 +63,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps): R
         </Row>
         <Text tone="muted">{t('accounts.tagline')}</Text>
       </Stack>
-      {wasSignedOut && <Notice kind="warning" message={t('accounts.sessionEnded')} />}
+      {wasSignedOut && <Notice kind="warning" message={endedBecause ?? t('accounts.sessionEnded')} />}
       <TextField
         form={form}
         name="contact"

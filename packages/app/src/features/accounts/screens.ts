@@ -1,7 +1,4 @@
-export { $isPasskeyOffered } from './passkeyOffer';
-
 export const signInScreens = {
   signIn: () => import('./SignInScreen'),
   newUser: () => import('./NewUserScreen'),
-  passkeyOffer: () => import('./PasskeyOfferScreen'),
 };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { isReporter } from '#features';
+import { PasskeyOffer } from '#features/accounts';
 import { AlertsButton } from '#features/alerts';
 import { useT } from '#i18n';
 import { useWaitingForAdmin } from '#queries/moderation';
@@ -74,6 +75,7 @@ export default function ProfileScreen(): ReactElement {
           onPress={() => router.open('JoinOrganisation')}
         />
       )}
+      <PasskeyOffer />
       <SettingsSection />
       <AccountSection />
       <AboutSection />

@@ -1,18 +1,16 @@
-import type { Language } from '@tarazu/domain/format';
 import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
 
 import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
-import { saveProfile } from '#queries/accounts';
+import { chooseLanguage } from '#queries/accounts';
 import { $themeChoice, router, THEME_CHOICES } from '#state';
-import { Divider, Field, ListRow, Section, Segmented, space, Stack, useAction } from '#ui';
+import { Divider, Field, ListRow, Section, Segmented, space, Stack } from '#ui';
 
 export function SettingsSection(): ReactElement {
   const t = useT();
   const language = useLanguage();
   const theme = useStore($themeChoice);
-  const changeLanguage = useAction({ run: (chosen: Language) => saveProfile({ language: chosen }) });
 
   return (
     <Section title={t('profile.settings')}>
@@ -21,8 +19,8 @@ export function SettingsSection(): ReactElement {
           <Segmented
             label={t('profile.language')}
             options={LANGUAGE_OPTIONS}
-            value={changeLanguage.isPending ? changeLanguage.variables : language}
-            onChange={(chosen) => changeLanguage.mutate(chosen)}
+            value={language}
+            onChange={chooseLanguage}
           />
         </Field>
         <Field label={t('profile.theme')}>

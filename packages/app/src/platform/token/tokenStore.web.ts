@@ -2,10 +2,10 @@ import type { TokenStore } from './types';
 
 import { storage } from '../storage';
 
-const TOKEN_KEY = 'sessionToken';
-
-export const tokenStore: TokenStore = {
-  read: async () => storage.get(TOKEN_KEY),
-  save: async (token) => storage.set(TOKEN_KEY, token),
-  clear: async () => storage.remove(TOKEN_KEY),
-};
+export function secretAt(key: string): TokenStore {
+  return {
+    read: async () => storage.get(key),
+    save: async (token) => storage.set(key, token),
+    clear: async () => storage.remove(key),
+  };
+}

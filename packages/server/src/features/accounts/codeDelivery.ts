@@ -7,7 +7,7 @@ import { BASE_LANGUAGE } from '@tarazu/domain/format';
 import { translator } from '@tarazu/domain/languages';
 import { Refusal } from '@tarazu/domain/messages';
 import { codeTemplateSetting } from '#platform/settings';
-import { issueCode } from './codes';
+import { issueCode, newCode } from './codes';
 
 const PER_CONTACT: RateLimit = { name: 'codes-contact', times: 5, perMinutes: 10 };
 const PER_CONTACT_DAILY: RateLimit = { name: 'codes-contact-day', times: 20, perMinutes: 24 * 60 };
@@ -45,8 +45,12 @@ export async function sendCode(
   await platform.limits.spend(PER_CONTACT, contact);
   await platform.limits.spend(PER_CONTACT_DAILY, contact);
 
-  await send(await issueCode(platform.db, contact, platform.now())).catch((err: unknown) => {
+  const code = newCode();
+  // A code that never left must neither replace the one that did, nor count against its contact.
+  await send(code).catch(async (err: unknown) => {
     platform.log.error({ err }, 'sign-in code not sent');
+    for (const limit of [PER_CONTACT, PER_CONTACT_DAILY]) await platform.limits.refund(limit, contact);
     throw new Refusal('unavailable', 'code_not_sent');
   });
+  await issueCode(platform.db, contact, platform.now(), code);
 }

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { addMinutes, daysAfter } from '@tarazu/domain/days';
 import { sessions, signInCodes } from '#schema/accounts';
@@ -17,6 +17,16 @@ describe.each(['postgres', 'embedded'])('signing in with a code on %s', (databas
     await server.visitor.post('/auth/code', { contact }, headers);
     return server.inbox.messages[0].text.match(/\d{6}/)[0];
   }
+
+  test('codes that cannot be sent leave the first one working, and cost no try', async () => {
+    const contact = 'patient@example.com';
+    const code = await askCode(contact);
+    const outage = vi.spyOn(server.platform.mail, 'send').mockRejectedValue(new Error('SMTP is down'));
+    for (let asked = 0; asked < 6; asked++)
+      expect((await server.visitor.request('POST', '/auth/code', { contact })).body.code).toBe('code_not_sent');
+    outage.mockRestore();
+    expect((await verify(contact, code)).status).toBe(200);
+  });
 
   test('a mailed code works once, and only hashes are stored', async () => {
     const code = await askCode('Mill@Example.com');

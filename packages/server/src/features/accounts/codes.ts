@@ -17,8 +17,12 @@ function hashCode({ contact, code }: CodeProof): string {
   return sha256(`${contact} ${code}`);
 }
 
-export async function issueCode(db: Database, contact: string, now: Date): Promise<string> {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+export function newCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+/** Makes this the contact's one valid code. */
+export async function issueCode(db: Database, contact: string, now: Date, code = newCode()): Promise<string> {
   const fresh = { codeHash: hashCode({ contact, code }), expiresAt: addMinutes(now, CODE_MINUTES) };
   const wrongTries = sql`case when ${gt(signInCodes.triesLapseAt, now)} then ${signInCodes.wrongTries} else 0 end`;
   await db

@@ -1,8 +1,7 @@
 import { deviceSessionSchema, passkeySchema } from '@tarazu/domain/accounts';
 import { pageOf } from '@tarazu/domain/input';
 import { allow, createRouter, DONE, doneSchema, idParams, jsonReply, route, wholeList } from '#platform/http';
-import { endOtherSessions, listPasskeys, listSessions, removePasskey } from './devices';
-import { endSessions } from './sessions';
+import { endOtherSessions, listPasskeys, listSessions, removePasskey, signOutDevice } from './devices';
 
 export const deviceRoutes = createRouter()
   .openapi(
@@ -56,7 +55,7 @@ export const deviceRoutes = createRouter()
     }),
     async (c) => {
       const { platform, user } = c.var;
-      await platform.transaction((tx) => endSessions(tx, user.id, c.req.valid('param').id));
+      await platform.transaction((tx) => signOutDevice(tx, user.id, c.req.valid('param').id));
       return c.json(DONE, 200);
     },
   );

@@ -10,6 +10,7 @@ import { Refusal } from '@tarazu/domain/messages';
 import { users } from '#schema/accounts';
 import { mandis } from '#schema/catalogue';
 import { recordStaffAction } from './staffLog';
+import { announceStanding } from './standing';
 import { lockUser } from './users';
 
 /** It can be set before the role is given, so that a local agent never has the run of the whole country. */
@@ -26,6 +27,7 @@ export async function setMandiLimit(
     throw new Refusal('invalid', 'mandi_unknown', { field: 'mandiIds' });
   }
   await tx.update(users).set({ mandiLimit }).where(eq(users.id, userId));
+  announceStanding(tx, [userId]);
   await recordStaffAction(tx, { action: mandiLimit ? 'analyst_limited' : 'analyst_unlimited', userId, ...by });
   return { ...user, mandiLimit };
 }

@@ -63,7 +63,7 @@ export const passkeyRoutes = createRouter()
     }),
     async (c) => {
       const { platform, user } = c.var;
-      await addPasskey(platform, user.id, c.req.valid('json'), deviceNameOf(c));
+      await addPasskey(platform, user, c.req.valid('json'), deviceNameOf(c));
       return c.json(DONE, 200);
     },
   );

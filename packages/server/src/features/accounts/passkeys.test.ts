@@ -78,3 +78,15 @@ test('only its owner can remove a passkey, and then it stops working', async () 
   await user.delete(`/me/passkeys/${id}`);
   expect(await signIn(authenticator)).toBe(REFUSED);
 });
+
+test('a phone goes by its model, and signing it out from another takes its passkey too', async () => {
+  const user = await server.addUser();
+  const authenticator = await addPasskey(user);
+  const phone = { 'user-agent': 'okhttp/4.12', 'sec-ch-ua-model': '"Redmi 9A"' };
+  await server.visitor.post('/auth/passkey/verify', authenticator.get(await challenge()), phone);
+  const lost = (await itemsAt(user, '/me/sessions')).find(({ current }) => !current);
+  expect(lost.deviceName).toBe('Redmi 9A · Android');
+
+  await user.request('DELETE', `/me/sessions/${lost.id}`);
+  expect(await signIn(authenticator)).toBe(REFUSED);
+});

@@ -6,6 +6,7 @@ import type {
 } from '@simplewebauthn/server';
 import type { SignedIn } from '@tarazu/domain/accounts';
 import type { Platform } from '#platform';
+import type { Caller } from '#platform/http';
 
 import {
   generateAuthenticationOptions,
@@ -18,7 +19,7 @@ import { eq } from 'drizzle-orm';
 import { addMinutes } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { sha256 } from '#platform/hash';
-import { passkeyChallenges, passkeys } from '#schema/accounts';
+import { passkeyChallenges, passkeys, sessions } from '#schema/accounts';
 import { refuseIfSuspended, startSession } from './sessions';
 import { getUser } from './users';
 
@@ -83,7 +84,7 @@ export async function beginAddingPasskey(
 
 export async function addPasskey(
   platform: Platform,
-  userId: string,
+  { id: userId, sessionId }: Caller,
   response: RegistrationResponseJSON,
   deviceName: string | null,
 ): Promise<void> {
@@ -91,7 +92,7 @@ export async function addPasskey(
   if (!verdict?.verified) throw new Refusal('invalid', 'passkey_not_saved');
 
   const { id: credentialId, publicKey, counter } = verdict.registrationInfo.credential;
-  const { rowCount } = await platform.db
+  const [added] = await platform.db
     .insert(passkeys)
     .values({
       userId,
@@ -101,8 +102,10 @@ export async function addPasskey(
       deviceName,
       createdAt: platform.now(),
     })
-    .onConflictDoNothing();
-  if (!rowCount) throw new Refusal('conflict', 'passkey_not_saved');
+    .onConflictDoNothing()
+    .returning();
+  if (!added) throw new Refusal('conflict', 'passkey_not_saved');
+  await platform.db.update(sessions).set({ passkeyId: added.id }).where(eq(sessions.id, sessionId));
 }
 
 export async function beginPasskeySignIn(platform: Platform): Promise<PublicKeyCredentialRequestOptionsJSON> {
@@ -137,6 +140,6 @@ export async function signInWithPasskey(
       .where(eq(passkeys.id, passkey.id));
     const user = await getUser(tx, passkey.userId);
     refuseIfSuspended(platform.settings, user);
-    return startSession(tx, user, deviceName, now);
+    return startSession(tx, user, deviceName, now, passkey.id);
   });
 }

@@ -40,7 +40,7 @@ export async function eraseAccount(tx: Transaction, { id, contact }: UserRow, no
 
 interface AccountExport extends Exported<typeof users, 'suspendedAt' | 'deletedAt'> {
   passkeys: Exported<typeof passkeys, 'userId' | 'credentialId' | 'publicKey' | 'counter'>[];
-  sessions: Exported<typeof sessions, 'userId' | 'tokenHash'>[];
+  sessions: Exported<typeof sessions, 'passkeyId' | 'userId' | 'tokenHash'>[];
 }
 
 export async function exportAccount(db: Database, { id, sessionId }: Caller): Promise<AccountExport> {

@@ -36,6 +36,7 @@ const callersOf = perPlatform(({ db }) => {
       orgRole: users.orgRole,
       hidden: sql<boolean>`${users.hiddenAt} is not null`,
       place: { state: users.state, district: users.district, mandiId: priceHomes.mandiId },
+      suspendedAt: users.suspendedAt,
       lastSeenAt: sessions.lastSeenAt,
       tokenHash: sessions.tokenHash,
     })
@@ -46,7 +47,6 @@ const callersOf = perPlatform(({ db }) => {
       and(
         // The subquery hides the list's length, for which PostgreSQL would plan the query again each time.
         sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
-        isNull(users.suspendedAt),
         isNull(users.deletedAt),
       ),
     )
@@ -60,9 +60,10 @@ const callersOf = perPlatform(({ db }) => {
   );
 });
 
-export const authenticate: Authenticate = async (platform, token) => {
+export const authenticate: Authenticate = async (platform, token, explains) => {
   const caller = await callersOf(platform).load(sha256(token));
-  if (!caller) return undefined;
+  if (caller && explains) refuseIfSuspended(platform.settings, caller);
+  if (!caller || caller.suspendedAt) return undefined;
 
   const now = platform.now();
   const idleDays = (now.getTime() - caller.lastSeenAt.getTime()) / MS_PER_DAY;
@@ -73,7 +74,7 @@ export const authenticate: Authenticate = async (platform, token) => {
 };
 
 /** A suspended user cannot reach Profile, so the refusal itself says where to appeal. */
-export function refuseIfSuspended(settings: Settings, { suspendedAt }: UserRow): void {
+export function refuseIfSuspended(settings: Settings, { suspendedAt }: Pick<UserRow, 'suspendedAt'>): void {
   if (!suspendedAt) return;
   const contact = grievanceContactOf(settings) ?? operatorOf(settings);
   throw new Refusal('unauthenticated', 'account_suspended', { params: { contact } });
@@ -84,11 +85,12 @@ export async function startSession(
   user: UserRow,
   deviceName: string | null,
   now: Date,
+  passkeyId?: string,
 ): Promise<SignedIn> {
   const token = randomBytes(32).toString('base64url');
   await tx
     .insert(sessions)
-    .values({ userId: user.id, tokenHash: sha256(token), deviceName, createdAt: now, lastSeenAt: now });
+    .values({ userId: user.id, tokenHash: sha256(token), deviceName, passkeyId, createdAt: now, lastSeenAt: now });
   return { token, user: toMe(user) };
 }
 

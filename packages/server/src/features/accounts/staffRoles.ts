@@ -11,8 +11,9 @@ import { Refusal } from '@tarazu/domain/messages';
 import { lockName } from '#platform/db';
 import { signInCodes, users } from '#schema/accounts';
 import { issueCode } from './codes';
+import { endSessions } from './sessions';
 import { recordStaffAction } from './staffLog';
-import { userIsActive } from './standing';
+import { announceStanding, userIsActive } from './standing';
 import { findOrCreateUser, lockUser } from './users';
 
 const ROLE_ACTIONS: Record<StaffRole, StaffAction> = {
@@ -54,6 +55,7 @@ export async function setStaffRole(
 
   const mandiLimit = staffRole === 'admin' ? null : user.mandiLimit;
   await tx.update(users).set({ staffRole, mandiLimit }).where(eq(users.id, userId));
+  announceStanding(tx, [userId]);
   await recordStaffAction(tx, { action: ROLE_ACTIONS[staffRole], userId, ...by });
   return { ...user, staffRole, mandiLimit };
 }
@@ -68,7 +70,9 @@ export async function appointAnalyst(tx: Transaction, contact: string, by: Staff
 /** The operator's way in, which needs no mail server. Returns a sign-in code. */
 export function appointAdmin({ transaction, now }: Platform, contact: string): Promise<string> {
   return transaction(async (tx) => {
-    const { id } = await findOrCreateUser(tx, contact, 'en', now());
+    const { id, suspendedAt } = await findOrCreateUser(tx, contact, 'en', now());
+    if (suspendedAt) await endSessions(tx, id);
+    announceStanding(tx, [id]);
     await tx.update(users).set({ staffRole: 'admin', mandiLimit: null, suspendedAt: null }).where(eq(users.id, id));
     await recordStaffAction(tx, { action: 'admin_appointed', userId: id, actorId: null, at: now() });
     await tx.delete(signInCodes).where(eq(signInCodes.contact, contact));

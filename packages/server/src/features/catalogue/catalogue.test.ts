@@ -1,12 +1,11 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { isKnownPlace } from '@tarazu/domain/districts';
+import { DISTRICT_SPELLINGS, isKnownPlace } from '@tarazu/domain/districts';
 import { nameIn } from '@tarazu/domain/languages';
 import { nameKey } from '@tarazu/domain/search';
 import { useServer } from '#test/useServer';
 import { installStartingCatalogue, readCatalogue } from '.';
 import { STARTING_COMMODITIES } from './data/commodities';
-import { DISTRICT_SPELLINGS } from './data/placeSpellings';
 
 const server = useServer();
 let admin;

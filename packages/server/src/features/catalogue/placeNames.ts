@@ -2,11 +2,10 @@ import type { State } from '@tarazu/domain/places';
 
 import { memoize } from 'es-toolkit';
 
-import { districtsOf } from '@tarazu/domain/districts';
+import { DISTRICT_SPELLINGS, districtsOf } from '@tarazu/domain/districts';
 import { namesInEveryLanguage } from '@tarazu/domain/languages';
-import { isState, STATES } from '@tarazu/domain/places';
+import { isState, STATE_SPELLINGS, STATES } from '@tarazu/domain/places';
 import { nameKey, nameWords } from '@tarazu/domain/search';
-import { DISTRICT_SPELLINGS, STATE_SPELLINGS } from './data/placeSpellings';
 import { foldSpelling, mandiKey } from './identity/mandiNames';
 
 export interface MandiAddress {

@@ -1,2 +1,2 @@
-export { eraseRatingsOf, exportRatingsOf } from './ratings';
+export { eraseRatingsOf, exportRatingsAbout, exportRatingsOf } from './ratings';
 export { ratingsRoutes } from './routes';

@@ -71,3 +71,9 @@ export function exportRatingsOf(db: Database, userId: string): Promise<Exported<
     .where(eq(ratings.fromUserId, userId))
     .orderBy(createdAt);
 }
+
+/** Without author, trade or day, as on the public profile. */
+export function exportRatingsAbout(db: Database, userId: string): Promise<{ stars: number; comment: string | null }[]> {
+  const { stars, comment } = ratings;
+  return db.select({ stars, comment }).from(ratings).where(eq(ratings.toUserId, userId)).orderBy(ratings.createdAt);
+}

@@ -53,6 +53,7 @@ type ThreadTally = 'entryCount' | 'latestOfferPosition' | 'ownerUnread' | 'count
 const BLANK_THREAD: Blanks<typeof negotiations, ThreadCourse | ThreadTally | 'tradeId'> = { onBehalfOf: null };
 
 interface ExportedTrades {
+  tradesHandedOver: object[];
   trades: Exported<typeof trades, Internal | Trace>[];
   offers: (Exported<typeof offers, EntryPlace | 'idempotencyKey'> &
     Exported<typeof negotiations, ThreadCourse | ThreadTally>)[];
@@ -122,6 +123,10 @@ export async function exportTradesOf(db: Database, userId: string): Promise<Expo
     .where(eq(offers.fromUserId, userId))
     .orderBy(offers.createdAt);
   const documents = await db.select().from(tradeDocuments).where(eq(tradeDocuments.uploadedBy, userId));
+  const handedOver = await db
+    .select()
+    .from(trades)
+    .where(arrayContains(trades.formerOwnerIds, [userId]));
   const watches = await db.select().from(watchItems).where(eq(watchItems.userId, userId));
 
   return {
@@ -139,6 +144,10 @@ export async function exportTradesOf(db: Database, userId: string): Promise<Expo
     })),
     documents: documents.map((document) =>
       pick(document, ['tradeId', 'truckId', 'fileKey', 'fileName', 'sizeBytes', 'uploadedAt']),
+    ),
+    // Only what any signed-in user may see, since these are the firm's now.
+    tradesHandedOver: handedOver.map((trade) =>
+      pick(trade, ['id', 'side', 'commodityId', 'variety', 'quantity', 'unit', 'createdAt']),
     ),
     watchlist: watches.map((watch) => pick(watch, ['tradeId', 'createdAt'])),
     dealRecords: await exportRecordsOf(db, userId),

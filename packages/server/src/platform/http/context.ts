@@ -30,7 +30,8 @@ export interface Caller {
   place: Place;
 }
 
-export type Authenticate = (platform: Platform, token: string) => Promise<Caller | undefined>;
+/** With `explains`, a token that is known but barred is refused with the reason. */
+export type Authenticate = (platform: Platform, token: string, explains?: boolean) => Promise<Caller | undefined>;
 
 export interface BodyLimit {
   maxBodyBytes: number;

@@ -16,33 +16,37 @@ function holdsPages(value: unknown): boolean {
   return isPages(value) || ((isPlainObject(value) || Array.isArray(value)) && Object.values(value).some(holdsPages));
 }
 
-async function* textOf(value: unknown): AsyncGenerator<string> {
+const STEP = '  ';
+
+/** Indented, since people read these replies. `lineStart` is a line break and the value's own indentation. */
+async function* textOf(value: unknown, lineStart = '\n'): AsyncGenerator<string> {
+  const written = (part: unknown): string => JSON.stringify(part, null, STEP).replaceAll('\n', lineStart);
   let separator = '';
   if (isPages(value)) {
     yield '[';
     for await (const page of value) {
       if (page.length === 0) continue;
-      yield separator + JSON.stringify(page).slice(1, -1);
+      yield separator + written(page).slice(1, -1).trimEnd();
       separator = ',';
     }
-    yield ']';
+    yield `${separator && lineStart}]`;
   } else if (Array.isArray(value) && value.some(holdsPages)) {
     for (const [index, item] of value.entries()) {
-      yield index === 0 ? '[' : ',';
-      yield* textOf(item);
+      yield `${index === 0 ? '[' : ','}${lineStart}${STEP}`;
+      yield* textOf(item, lineStart + STEP);
     }
-    yield ']';
+    yield `${lineStart}]`;
   } else if (isPlainObject(value)) {
     yield '{';
     for (const [name, member] of Object.entries(value)) {
       if (member === undefined) continue;
-      yield `${separator}${JSON.stringify(name)}:`;
-      yield* textOf(member);
+      yield `${separator}${lineStart}${STEP}${JSON.stringify(name)}: `;
+      yield* textOf(member, lineStart + STEP);
       separator = ',';
     }
-    yield '}';
+    yield `${separator && lineStart}}`;
   } else {
-    yield JSON.stringify(value);
+    yield written(value);
   }
 }
 

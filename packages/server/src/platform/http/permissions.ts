@@ -53,7 +53,7 @@ export function allow(
     async middleware(c, next) {
       const platform = c.get('platform');
       const token = permission === 'public' ? undefined : bearerToken(c.req.header('authorization'));
-      const user = token ? await c.get('authenticate')(platform, token) : undefined;
+      const user = token ? await c.get('authenticate')(platform, token, true) : undefined;
       if (user) c.set('user', user);
       await (user ? platform.limits.spendRequest(user.id) : platform.limits.spendVisit(clientAddress(c)));
 

@@ -15,6 +15,7 @@ export interface RateLimit {
 export interface Limits {
   /** Counts one use across all processes and refuses past the limit. Call it outside a transaction. */
   spend(limit: RateLimit, who: string): Promise<void>;
+  refund(limit: RateLimit, who: string): Promise<unknown>;
   /** The overall ceiling. Each process counts for itself, so that a read never costs a database write. */
   spendRequest(userId: string): Promise<unknown>;
   /** The same for those who are not signed in. */
@@ -33,21 +34,21 @@ export function createLimits(pool: pg.Pool, settings: Settings): Limits {
     points: settings.REQUESTS_PER_ADDRESS ?? settings.REQUESTS_PER_MINUTE,
     duration: 60,
   });
+  const limiterOf = ({ name, times, perMinutes }: RateLimit): RateLimiterPostgres =>
+    new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: times,
+      duration: perMinutes * 60,
+    });
   return {
-    async spend({ name, times, perMinutes }, who) {
-      const limiter = new RateLimiterPostgres({
-        storeClient: pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: name,
-        points: times,
-        duration: perMinutes * 60,
-      });
-      // Hashed, so that the table holds no contact or address.
-      await limiter.consume(sha256(who)).catch(refuseIfSpent);
-    },
+    // Hashed, so that the table holds no contact or address.
+    spend: async (limit, who) => void (await limiterOf(limit).consume(sha256(who)).catch(refuseIfSpent)),
+    refund: (limit, who) => limiterOf(limit).reward(sha256(who)),
     spendRequest: (userId) => requests.consume(userId).catch(refuseIfSpent),
     spendVisit: (address) => visits.consume(address).catch(refuseIfSpent),
   };

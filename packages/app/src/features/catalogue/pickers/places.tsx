@@ -6,7 +6,7 @@ import type { ChipProps, Choices, RecordOption, SheetProps } from './Picker';
 import { sortBy } from 'es-toolkit';
 
 import { loadNames, nameIn, namesInEveryLanguage } from '@tarazu/domain/languages';
-import { stateName, STATES } from '@tarazu/domain/places';
+import { isState, STATE_SPELLINGS, stateName, STATES } from '@tarazu/domain/places';
 import { createSearch } from '@tarazu/domain/search';
 import { useLanguage, useT } from '#i18n';
 import { useLazyCode } from '#queries/lazyCode';
@@ -16,14 +16,23 @@ export interface InState {
   state: string | null | undefined;
 }
 
+interface Places<Place> {
+  places: readonly Place[];
+  /** Former names and abbreviations. */
+  spellings: Record<string, string[]> | undefined;
+}
+
 function searchPlaces<Place extends string>(
   list: 'states' | 'districts',
-  places: readonly Place[],
+  { places, spellings }: Places<Place>,
   language: Language,
   text: string,
 ): RecordOption<Place>[] {
   const options = places.map((place) => ({ record: place, value: place, label: nameIn(list, place, language) }));
-  return createSearch(sortBy(options, ['label']), ({ value }) => namesInEveryLanguage(list, value))(text);
+  return createSearch(sortBy(options, ['label']), ({ value }) => [
+    ...namesInEveryLanguage(list, value),
+    ...(spellings?.[value] ?? []),
+  ])(text);
 }
 
 export function useStateChoices(value: string | null | undefined): Choices<State> {
@@ -33,14 +42,17 @@ export function useStateChoices(value: string | null | undefined): Choices<State
     label: t('catalogue.state'),
     allLabel: t('catalogue.allStates'),
     searchLabel: t('catalogue.searchStates'),
-    options: (text) => searchPlaces('states', STATES, language, text),
+    options: (text) => searchPlaces('states', { places: STATES, spellings: STATE_SPELLINGS }, language, text),
     valueLabel: value ? stateName(value, language) : undefined,
   };
 }
 
-async function loadDistricts(): Promise<(state: string) => string[]> {
-  const [{ districtsOf }] = await Promise.all([import('@tarazu/domain/districts'), loadNames('districts')]);
-  return districtsOf;
+async function loadDistricts(): Promise<(state: string) => Places<string>> {
+  const [{ districtsOf, DISTRICT_SPELLINGS }] = await Promise.all([
+    import('@tarazu/domain/districts'),
+    loadNames('districts'),
+  ]);
+  return (state) => ({ places: districtsOf(state), spellings: isState(state) ? DISTRICT_SPELLINGS[state] : undefined });
 }
 
 export function useDistrictChoices(value: string | null | undefined, state: InState['state']): Choices<string> {

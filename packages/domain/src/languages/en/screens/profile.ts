@@ -44,7 +44,8 @@ export const profile = {
     lastActive: 'Last active: {{when}}',
     signOutDevice: 'Sign out {{device}}?',
     signOutOthers: 'Sign out all other devices',
-    signOutMessage: 'Entries not yet sent from there will wait until you sign in there again.',
+    signOutMessage:
+      'Its passkey is removed too. Entries not yet sent from there will wait until you sign in there again.',
   },
   deletion: {
     title: 'Delete my data',

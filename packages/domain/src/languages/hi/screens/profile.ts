@@ -44,7 +44,7 @@ export const profile: ScreenTexts['profile'] = {
     lastActive: 'पिछली बार चला: {{when}}',
     signOutDevice: '{{device}} से साइन आउट करें?',
     signOutOthers: 'बाकी सभी डिवाइस से साइन आउट करें',
-    signOutMessage: 'वहाँ से जो एंट्री अभी भेजी नहीं गईं, वे आपके दोबारा वहीं साइन इन करने तक रुकी रहेंगी।',
+    signOutMessage: 'उसकी पासकी भी हट जाएगी। वहाँ से जो एंट्री अभी भेजी नहीं गईं, वे आपके दोबारा वहीं साइन इन करने तक रुकी रहेंगी।',
   },
   deletion: {
     title: 'मेरा डेटा मिटाएँ',

@@ -2,7 +2,7 @@ import { compact, uniqBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { nameKey, nameWords } from '@tarazu/domain/search';
-import { RENAMED_TOWNS } from '../data/placeSpellings';
+import { RENAMED_TOWNS } from '../data/renamedTowns';
 
 const LETTER = '[a-z\u00c0-\u024f\u0900-\u097f]';
 

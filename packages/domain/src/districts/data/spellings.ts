@@ -1,37 +1,4 @@
-import type { State } from '@tarazu/domain/places';
-
-/** Former names, portal spellings and the abbreviations that files put after a market's name. */
-export const STATE_SPELLINGS: Partial<Record<State, string[]>> = {
-  'Andaman and Nicobar Islands': ['Andaman and Nicobar'],
-  'Andhra Pradesh': ['AP'],
-  Assam: ['AS'],
-  Bihar: ['BR'],
-  Chhattisgarh: ['Chattisgarh', 'CG', 'CHATT', 'CHGARH'],
-  'Dadra and Nagar Haveli and Daman and Diu': [
-    'The Dadra and Nagar Haveli and Daman and Diu',
-    'Dadra and Nagar Haveli',
-    'Daman and Diu',
-  ],
-  Delhi: ['NCT of Delhi', 'DL'],
-  Gujarat: ['GJ', 'GUJ'],
-  Haryana: ['HR'],
-  'Himachal Pradesh': ['HP'],
-  'Jammu and Kashmir': ['JK', 'J&K'],
-  Jharkhand: ['JH'],
-  Karnataka: ['KA', 'KNT'],
-  Kerala: ['Keralam', 'KL', 'KER'],
-  'Madhya Pradesh': ['MP'],
-  Maharashtra: ['MH', 'MS'],
-  Odisha: ['Orissa', 'OD', 'OR'],
-  Puducherry: ['Pondicherry'],
-  Punjab: ['PB'],
-  Rajasthan: ['RJ', 'RAJ'],
-  'Tamil Nadu': ['TN'],
-  Telangana: ['Telengana', 'TG', 'TS'],
-  'Uttar Pradesh': ['UP'],
-  Uttarakhand: ['Uttrakhand', 'Uttaranchal', 'UK', 'UTT'],
-  'West Bengal': ['WB'],
-};
+import type { State } from '#places';
 
 /** Former names, portal spellings, and short-lived districts that went back into their parent. */
 export const DISTRICT_SPELLINGS: Partial<Record<State, Record<string, string[]>>> = {
@@ -257,40 +224,4 @@ export const DISTRICT_SPELLINGS: Partial<Record<State, Record<string, string[]>>
     'South 24 Parganas': ['24 Paraganas South', 'Sounth 24 Parganas'],
     'Uttar Dinajpur': ['Dinajpur Uttar'],
   },
-};
-
-/** Towns that were officially renamed, as single lower-case words of a mandi's name. */
-export const RENAMED_TOWNS: Record<string, string> = {
-  ahmednagar: 'ahilyanagar',
-  allahabad: 'prayagraj',
-  aurangabad: 'chhatrapatisambhajinagar',
-  bangalore: 'bengaluru',
-  baroda: 'vadodara',
-  belgaum: 'belagavi',
-  bellary: 'ballari',
-  bijapur: 'vijayapura',
-  bombay: 'mumbai',
-  burdwan: 'bardhaman',
-  calcutta: 'kolkata',
-  calicut: 'kozhikode',
-  chattrapati: 'chhatrapati',
-  chikkamagalore: 'chikkamagaluru',
-  chikmagalur: 'chikkamagaluru',
-  cuddapah: 'kadapa',
-  faizabad: 'ayodhya',
-  gulbarga: 'kalaburagi',
-  gurgaon: 'gurugram',
-  hoshangabad: 'narmadapuram',
-  hospet: 'hosapete',
-  hubli: 'hubballi',
-  kalburgi: 'kalaburagi',
-  madras: 'chennai',
-  mangalore: 'mangaluru',
-  mysore: 'mysuru',
-  nasik: 'nashik',
-  osmanabad: 'dharashiv',
-  pondicherry: 'puducherry',
-  shimoga: 'shivamogga',
-  tumkur: 'tumakuru',
-  tuticorin: 'thoothukudi',
 };
