@@ -3,24 +3,22 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 import type { Shown } from '../store/pages';
 
-import { useState } from 'react';
-
 import { entryKind } from '@tarazu/domain/books';
 import { useWords } from '#i18n';
 import { useTrade } from '#queries/trades';
 import { router } from '#state';
-import { Button, Divider, ListRow, Notice, Row, Screen, Stat } from '#ui';
+import { Divider, ListRow, Notice, Row, Screen, Stat } from '#ui';
 import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
 import { CancelledDealNotice } from '../deals/CancelledDealNotice';
 import { Settlement } from '../dues/Settlement';
 import { useBooks, useBooksQuery } from '../hooks';
+import { entryPaper } from '../papers/entryPaper';
+import { PaperButton } from '../papers/PaperButton';
 import { Found } from '../shared/Found';
 import { History } from '../shared/History';
 import { FactRows, PendingBadge } from '../shared/Lines';
 import { RecordActions } from '../shared/RecordActions';
 import { formatPaise } from '../shared/words';
-import { ShareTextSheet } from '../sharing/ShareTextSheet';
-import { entryText } from '../sharing/texts';
 import { findRecord, partyOf } from '../store/reading';
 import { entryView } from './views';
 
@@ -34,7 +32,6 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
   const { t } = words;
   const { overview } = useBooks();
   const { parties } = overview;
-  const [isSharing, setSharing] = useState(false);
   const { id, partyId, tradeId, voided } = entry;
   const party = partyOf(parties, partyId);
   const type = t(`books.types.${entry.type}`);
@@ -57,9 +54,10 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
         />
       }
       footer={
-        !voided && (
-          <Button variant="secondary" icon="share-2" label={t('common.share')} onPress={() => setSharing(true)} />
-        )
+        <PaperButton
+          label={t(entry.type === 'payment_in' ? 'papers.receipt.payment_in.title' : 'papers.sheet.open')}
+          describe={(wording) => entryPaper(wording, overview, entry)}
+        />
       }
     >
       {voided && <Notice inset kind="warning" icon="ban" message={t('books.entries.isVoid')} />}
@@ -86,13 +84,6 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
       )}
       {party && !voided && <Settlement entry={entry} party={party} />}
       <History record={entry} />
-      {isSharing && (
-        <ShareTextSheet
-          title={type}
-          compose={(wording, user) => entryText(wording, user, parties, entry)}
-          onClose={() => setSharing(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -33,6 +33,8 @@ import { GaveGot } from '../entries/GaveGot';
 import { entriesTool } from '../entries/tool';
 import { useBooks, useBooksQuery, useRecord } from '../hooks';
 import { interestTool } from '../interest/tool';
+import { PaperSheet } from '../papers/PaperSheet';
+import { statementPaper } from '../papers/statementPaper';
 import { Found } from '../shared/Found';
 import { DueBadge, ListTools } from '../shared/Lines';
 import { SyncNotices, useSyncNow, useSyncStatus } from '../shared/SyncStatus';
@@ -40,7 +42,7 @@ import { balanceInWords, formatPaise, STANDING_TONES, standingOf } from '../shar
 import { shareTable } from '../sharing/shareTable';
 import { ShareTextSheet } from '../sharing/ShareTextSheet';
 import { ledgerTable } from '../sharing/tables';
-import { reminderText, statementText } from '../sharing/texts';
+import { reminderText } from '../sharing/texts';
 import { NEW_ACCOUNT, OVERVIEW } from '../store/pages';
 import { isOverdue, partyOf, readLedger } from '../store/reading';
 import { useIsToolOn } from '../tools/tool';
@@ -221,9 +223,9 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
         onRefresh={useSyncNow()}
       />
       {sheet === 'statement' && (
-        <ShareTextSheet
+        <PaperSheet
           title={t('books.parties.statement')}
-          compose={(wording, user) => statementText(wording, user, { party, ledger }, range, today())}
+          describe={(wording) => statementPaper(wording, party, ledger, range, day)}
           onClose={close}
         />
       )}

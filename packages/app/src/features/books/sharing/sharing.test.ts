@@ -4,7 +4,7 @@ import { adding, entryKind, ledgerLines } from '@tarazu/domain/books';
 import { createFormat, translatorFor } from '#i18n';
 import { OVERVIEW } from '../store/pages';
 import { entriesTable, ledgerTable, refusedEntries, summaryTable } from './tables';
-import { reminderText, statementText } from './texts';
+import { reminderText } from './texts';
 
 async function wordsIn(language) {
   const t = await translatorFor(language);
@@ -31,30 +31,6 @@ const entries = [
   entry('sale', 300, { date: '2026-05-20', pending: true }),
 ];
 const ledger = ledgerLines('p', entries);
-
-test('a statement says who owes whom, and leaves out what is no part of the balance', async () => {
-  expect(statementText(await wordsIn('en'), 'Agent', { party, ledger }, {}, TODAY).split('\n\n')).toEqual([
-    'Account of Mill with Agent\n1 Jun 2026',
-    'Balance: ₹1,800 payable by Mill',
-    'Brought forward: ₹500 payable by Agent',
-    '1 May 2026: Sale +₹2,000\n   Bill 7\n20 May 2026: Sale +₹300',
-  ]);
-  expect(statementText(await wordsIn('hi'), 'Agent', { party, ledger }, {}, TODAY)).toContain(
-    'Mill की तरफ़ ₹1,800 बकाया',
-  );
-});
-
-test('a long statement brings its earlier lines forward, and still adds up', async () => {
-  const text = statementText(
-    await wordsIn('en'),
-    'Agent',
-    { party, ledger: ledgerLines('p', Array(130).fill(entry('sale', 100))) },
-    {},
-    TODAY,
-  );
-  expect(text.match(/Sale/g)).toHaveLength(100);
-  expect(text).toContain('Balance: ₹12,500 payable by Mill\n\nBrought forward: ₹2,500 payable by Mill');
-});
 
 test('a reminder names the balance and the part of it that is overdue', async () => {
   expect(reminderText(await wordsIn('en'), 'Agent', { party, ledger }, TODAY)).toMatch(

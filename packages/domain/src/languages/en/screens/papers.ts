@@ -8,6 +8,7 @@ export const papers = {
   rowsLeftOut_one: '({{count}} earlier line is only in the PDF)',
   rowsLeftOut_other: '({{count}} earlier lines are only in the PDF)',
   sheet: {
+    open: 'Print or share',
     language: 'Language of the paper',
     form: 'Form of the paper',
     forms: { chat: 'Message', a4: 'A4', roll80: '80 mm', roll58: '58 mm' },

@@ -10,6 +10,7 @@ export const papers: ScreenTexts['papers'] = {
   rowsLeftOut_one: '(इससे पहले की {{count}} लाइन सिर्फ़ PDF में है)',
   rowsLeftOut_other: '(इससे पहले की {{count}} लाइनें सिर्फ़ PDF में हैं)',
   sheet: {
+    open: 'छापें या भेजें',
     language: 'पर्चे की भाषा',
     form: 'पर्चा कैसा बने',
     forms: { chat: 'संदेश', a4: 'A4', roll80: '80 मिमी', roll58: '58 मिमी' },
