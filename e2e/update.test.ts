@@ -13,13 +13,13 @@ test('an app that is too old is asked to update, and sends its unsent entry afte
   await page.getByRole('textbox', { name: 'Amount', exact: true }).fill('700');
   await button('Save entry').click();
   await expect(button('Update the app')).toBeVisible();
-  await expect(button(/^Payment out/)).toContainText('Pending');
+  await expect(button(/^Gave Today/)).toContainText('Pending');
   await expectAccessible(page);
 
   // The reload stands for the new release, which the server serves.
   page.on('framenavigated', () => (server.platform.settings.MIN_APP_VERSION = '0.1.0'));
   await button('Update the app').click();
   await expect.poll(() => user.get('/ledger/parties')).toMatchObject({ items: [{ balance: 5700 }] });
-  await expect(button(/^Payment out/)).not.toContainText('Pending');
+  await expect(button(/^Gave Today/)).not.toContainText('Pending');
   await expect(button('Update the app')).toBeHidden();
 });

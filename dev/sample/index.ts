@@ -6,6 +6,7 @@ import { sampleBooks } from './books';
 import { sampleContent } from './content';
 import { sampleDeliveries } from './deliveries';
 import { sampleDesk } from './desk';
+import { sampleFirm } from './firm';
 import { sampleImports } from './imports';
 import { sampleModeration } from './moderation';
 import { sampleOrganisation } from './organisations';
@@ -26,6 +27,7 @@ const STEPS: SampleStep[] = [
   sampleTrades,
   sampleBooks,
   sampleBookMembers,
+  sampleFirm,
   sampleOutlooks,
   sampleModeration,
 ];

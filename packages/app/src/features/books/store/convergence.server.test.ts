@@ -8,6 +8,10 @@ import { expect, test, vi } from 'vitest';
 import {
   acting,
   adding,
+  BANK_ID,
+  CASH_ID,
+  dayCloseId,
+  dayCloseKind,
   editing,
   ENTRY_TYPES,
   entryKind,
@@ -18,7 +22,9 @@ import {
   postingsOf,
   restoring,
   saudaKind,
+  transferKind,
   voiding,
+  waitingKind,
 } from '@tarazu/domain/books';
 import { addDays } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
@@ -28,6 +34,7 @@ import { NetworkError } from '#api';
 import { startSession as signIn } from '#state';
 import { backUp, openBooks, record, TestStorage } from '#test/booksPhone';
 import { findConflict } from './conflicts';
+import { residentsOf } from './reading';
 import { readAll, readBalances } from './shelf';
 
 const SEED = Number(process.env.SEED ?? 17);
@@ -62,8 +69,9 @@ function anyStep({ below, oneOf }, records, commodity) {
   const addEntry = () =>
     adding(entryKind, randomUUID(), {
       ...{ partyId: oneOf([null, randomUUID(), party?.id]), partyName: oneOf(NAMES) },
-      ...{ type: oneOf(ENTRY_TYPES), amount: money(), date: day() },
+      ...{ type: oneOf(ENTRY_TYPES), amount: money(), date: day(), paymentMode: oneOf([null, 'cash', 'upi']) },
     });
+  const closeDay = (date) => adding(dayCloseKind, dayCloseId(date), { date, counted: money() });
 
   const step = oneOf([
     addEntry,
@@ -96,6 +104,12 @@ function anyStep({ below, oneOf }, records, commodity) {
       oneOf([
         edit(saudaKind, sauda, [{ quantity: 1 + below(500) }, { buyerBrokerage: rate() }]),
         toggle(saudaKind, sauda),
+      ]),
+    () =>
+      oneOf([
+        adding(transferKind, randomUUID(), { date: day(), fromId: BANK_ID, toId: CASH_ID, amount: money() }),
+        closeDay(day()),
+        toggle(dayCloseKind, ofKind(dayCloseKind, records).at(-1)),
       ]),
   ])();
   return step ?? addEntry();
@@ -164,6 +178,13 @@ async function play(seed) {
     await record(books, step);
     if (step.action === 'add') promised.set(step.id, books.$state.get().queue.at(-1).change.steps[0].paper);
   }
+  async function turnDown(books, approval) {
+    const [{ id }] = approval.change.steps;
+    const waiting = residentsOf(books.$state.get().overview, waitingKind).find((held) => held.id === id);
+    for (const step of waiting?.change.steps ?? []) promised.delete(step.id);
+    if (approval.refusal) await books.discard(approval);
+    if (waiting) await record(books, { action: 'decide', id, approved: false });
+  }
   async function decide(books) {
     await books.load();
     for (const refused of books.$state.get().queue.filter(({ refusal }) => refusal)) {
@@ -172,7 +193,13 @@ async function play(seed) {
       if (conflict) note(step.action === 'recover' ? 'conflict after the restore' : 'conflict');
       if (step.action === 'add') promised.delete(step.id);
       if (conflict && below(2) === 0) await record(books, conflict.override, refused);
+      else if (step.action === 'decide' && step.approved) await turnDown(books, refused);
       else await books.discard(refused);
+    }
+    const { overview, role } = books.$state.get();
+    for (const { id, voided } of role === 'owner' ? residentsOf(overview, waitingKind) : []) {
+      const change = { steps: [{ action: 'decide', id, approved: true }] };
+      if (!voided && note('late entry')) await record(books, change.steps).catch(() => turnDown(books, { change }));
     }
   }
   const sync = (books) => books.sync();
@@ -216,6 +243,13 @@ async function play(seed) {
 test('three devices of two members end with equal books that balance, as hledger finds too', async () => {
   await fc.assert(fc.asyncProperty(fc.noBias(fc.integer()), play), { seed: SEED, numRuns: RUNS, endOnFailure: true });
   expect(Object.keys(seen)).toEqual(
-    expect.arrayContaining(['conflict', 'conflict after the restore', 'kill', 'lost reply', 'lost request']),
+    expect.arrayContaining([
+      'conflict',
+      'conflict after the restore',
+      'kill',
+      'late entry',
+      'lost reply',
+      'lost request',
+    ]),
   );
 });
