@@ -19,7 +19,6 @@ import { SyncNotices, useSyncNow, useSyncStatus } from './shared/SyncStatus';
 import { ExportButton } from './sharing/ExportButton';
 import { TOOLS } from './tools/registry';
 import { useIsToolOn } from './tools/tool';
-import { ToolLinks } from './tools/ToolLinks';
 
 const ALL_DAYS: DayRange = {};
 
@@ -48,7 +47,11 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
     setRange(days, entriesTool.name);
     setParams({ view: entriesTool.name });
   };
-  const list = tab ? <tab.List range={range} onRangeChange={setRange} onShowEntries={showEntries} /> : <PartyList />;
+  const list = tab ? (
+    <tab.List range={range} onRangeChange={setRange} onShowEntries={showEntries} />
+  ) : (
+    <PartyList tools={tools} />
+  );
 
   return (
     <Screen
@@ -91,7 +94,6 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
     >
       <BookNotices />
       <SyncNotices />
-      {!tab && <ToolLinks tools={tools} />}
       {edition === 0 ? <Opening /> : list}
     </Screen>
   );

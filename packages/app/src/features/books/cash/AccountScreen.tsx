@@ -7,6 +7,7 @@ import type { Words } from '#i18n';
 import type { Overview } from '../store/pages';
 
 import { useState } from 'react';
+import { groupBy } from 'es-toolkit';
 
 import { CASH_ID, moneyAccountKey, partiesOf, UNSTATED_ID } from '@tarazu/domain/books';
 import { periodNamed } from '@tarazu/domain/days';
@@ -26,7 +27,7 @@ import {
   useShareFile,
 } from '#ui';
 import { useBooks, useBooksQuery } from '../hooks';
-import { ListTools } from '../shared/Lines';
+import { LinesHeading, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';
 import { formatPaise } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
@@ -94,16 +95,16 @@ export default function AccountScreen({ params: { id = CASH_ID } }: ScreenProps<
       <QueryView query={query}>
         {({ broughtForward, lines }) => (
           <List
-            items={[...lines].reverse()}
-            keyOf={({ key }) => key}
+            items={Object.entries(groupBy([...lines].reverse(), ({ date }) => date)).flat(2)}
+            keyOf={(row) => (typeof row === 'string' ? row : row.key)}
             header={isUnstated && <Notice inset message={t('cash.unstatedMessage')} />}
-            renderItem={(line) => (
-              <PostingLine
-                line={line}
-                aside={format.recentDay(line.date)}
-                footnote={t('cash.account.after', { amount: formatPaise(line.balance) })}
-              />
-            )}
+            renderItem={(row) =>
+              typeof row === 'string' ? (
+                <LinesHeading title={format.recentDay(row)} />
+              ) : (
+                <PostingLine line={row} footnote={t('cash.account.after', { amount: formatPaise(row.balance) })} />
+              )
+            }
             empty={
               <OnceFetched>
                 <EmptyState icon="wallet" title={t('books.entries.emptyTitle')} message={t('cash.account.empty')} />

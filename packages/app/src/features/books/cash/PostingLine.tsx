@@ -15,13 +15,12 @@ interface PostingLineProps {
   line: ShownLine;
   /** Where the record has several parties. */
   partyId?: string;
-  aside?: string;
   footnote?: string;
   tone?: Tone;
 }
 
 /** A line of the day book or of an account's own, named for whoever was on the other side. */
-export function PostingLine({ line, partyId, tone, ...notes }: PostingLineProps): ReactElement {
+export function PostingLine({ line, partyId, tone, footnote }: PostingLineProps): ReactElement {
   const words = useWords();
   const { overview } = useBooks();
   const { record, sign, amount } = line;
@@ -31,7 +30,7 @@ export function PostingLine({ line, partyId, tone, ...notes }: PostingLineProps)
     : partyOf(overview.parties, partyId ?? partiesOf(record)[0])?.name;
   return (
     <BookLine
-      {...notes}
+      footnote={footnote}
       title={other ?? title}
       detail={joinFacts(other && title, details)}
       amount={formatPaise(amount)}

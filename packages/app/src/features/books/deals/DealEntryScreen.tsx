@@ -2,7 +2,10 @@ import type { TradeDetail } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
-import { useCommodities } from '#features/catalogue';
+import { compact } from 'es-toolkit';
+
+import { ownClientIn } from '@tarazu/domain/trades';
+import { useCommodities, useCommodityName } from '#features/catalogue';
 import { useTrade } from '#queries/trades';
 import { QueryView, Screen, SkeletonRows } from '#ui';
 import { EntryForm } from '../entries/EntryForm';
@@ -14,6 +17,9 @@ import { entryForDeal } from './dealEntry';
 
 function DealEntry({ trade }: { trade: TradeDetail }): ReactElement {
   const named = useStockNames(trade.commodityId);
+  const name = useCommodityName()(trade.commodityId);
+  // Brokerage moves no stock, so only its note can name the goods.
+  const note = compact([ownClientIn(trade) && name, trade.variety]).join(', ');
   const query = useBooksQuery(
     ['dealEntry', trade.id, trade.updatedAt],
     async (pages) => entryForDeal(trade, await pages.read(OVERVIEW)) ?? null,
@@ -21,10 +27,7 @@ function DealEntry({ trade }: { trade: TradeDetail }): ReactElement {
   return (
     <Found query={query}>
       {({ fields, goods }) => (
-        <EntryForm
-          fields={{ ...fields, ...named, quantity: goods.quantity, unit: goods.unit, note: trade.variety }}
-          goods={goods}
-        />
+        <EntryForm fields={{ ...fields, ...named, quantity: goods.quantity, unit: goods.unit, note }} goods={goods} />
       )}
     </Found>
   );

@@ -1,6 +1,7 @@
 import type { Entry } from '@tarazu/domain/books';
 import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
+import type { Tone } from '#ui';
 import type { Shown } from '../store/pages';
 import type { ShownLine } from '../store/reading';
 
@@ -18,8 +19,8 @@ import { lineInWords, openRecord } from '../views';
 
 // Lines are worked out afresh after each change, so they are compared by value.
 
-/** As on the Gave and Got buttons: what went to the party, and what came from it. */
-const SIGN_TONES = { [1]: 'down', [0]: 'muted', [-1]: 'up' } as const;
+/** As on the Gave and Got buttons. */
+const PAYMENT_TONES: Record<string, Tone> = { payment_out: 'down', payment_in: 'up' };
 
 interface LedgerLineProps {
   line: ShownLine & { balance: Paise };
@@ -46,7 +47,7 @@ export const LedgerLine = memo(function LedgerLine({ line, dueDate }: LedgerLine
         )
       }
       amount={formatPaise(amount)}
-      amountTone={SIGN_TONES[sign]}
+      amountTone={sign === 0 ? 'muted' : PAYMENT_TONES[line.type]}
       footnote={
         sign === 0
           ? undefined

@@ -23,7 +23,7 @@ interface CellProps {
 type Box = Omit<ComponentProps<typeof Input>, 'value' | 'onChange' | 'onChangeText'>;
 type KeyPress = NonNullable<Box['onKeyPress']>;
 
-const LIST_WIDTH = 320;
+const LIST_WIDTH = { party: 460, other: 220 };
 
 /** The row always holds the marked suggestion, so Enter and Tab need only move on. */
 function ChoiceCell({
@@ -76,7 +76,11 @@ function ChoiceCell({
         }}
       />
       {suggestions.length > 0 && (
-        <View role="radiogroup" aria-label={column.title} style={styles.list}>
+        <View
+          role="radiogroup"
+          aria-label={column.title}
+          style={[styles.list, { width: LIST_WIDTH[column.name === 'partyName' ? 'party' : 'other'] }]}
+        >
           {suggestions.map(({ label, hint }, index) => (
             <Touchable
               key={index}
@@ -89,7 +93,9 @@ function ChoiceCell({
                 onDone();
               }}
             >
-              <Text>{label}</Text>
+              <Text grow numberOfLines={1}>
+                {label}
+              </Text>
               <Text variant="caption">{hint}</Text>
             </Touchable>
           ))}
@@ -132,7 +138,6 @@ const useStyles = makeStyles(({ colors }) => ({
   list: {
     position: 'absolute',
     top: '100%',
-    width: LIST_WIDTH,
     marginTop: space.xs,
     overflow: 'hidden',
     borderWidth: 1,
@@ -142,11 +147,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   suggestion: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
+    gap: space.md,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.md,
   },

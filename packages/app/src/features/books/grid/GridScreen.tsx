@@ -12,6 +12,7 @@ import { View } from 'react-native';
 
 import { ENTRY_TYPES, entryFieldsSchema, entryKind, totalOf } from '@tarazu/domain/books';
 import { formatNumber } from '@tarazu/domain/format';
+import { Refusal } from '@tarazu/domain/messages';
 import { joinFacts, useT } from '#i18n';
 import { router, today } from '#state';
 import {
@@ -94,6 +95,8 @@ function OpenRow({ columns, edited, onFinish }: OpenRowProps): ReactElement {
     schema: entryFieldsSchema,
     defaultValues: { date: today(), type: 'sale' },
     async onSubmit(fields) {
+      if (fields.quantity && !fields.commodityId)
+        throw new Refusal('invalid', 'value_required', { field: 'commodityId' });
       const partyId = fields.partyName
         ? partyIdFor(parties, 'partyName', fields.partyId, fields.partyName)
         : fields.partyId;

@@ -123,8 +123,8 @@ export function useColumns(): GridColumn[] {
   };
 
   return compact<GridColumn | false>([
-    { name: 'date', title: t('common.date'), flex: 3, content: day('date') },
-    { name: 'type', title: t('books.entries.type'), flex: 4, content: type },
+    { name: 'date', title: t('common.date'), flex: 4, content: day('date') },
+    { name: 'type', title: t('books.entries.type'), flex: 5, content: type },
     { name: 'partyName', title: t('books.parties.title'), flex: 6, content: party },
     keepsStock && {
       name: 'commodityId',
@@ -138,14 +138,14 @@ export function useColumns(): GridColumn[] {
     { name: 'paymentMode', title: t('books.entries.paymentMode'), flex: 4, content: paidBy, isFor: movesMoney },
     {
       name: 'billNumber',
-      title: t('books.entries.billNumber'),
+      title: t('grid.bill'),
       flex: 3,
       content: 'text',
       isFor: (each) => !movesMoney(each),
     },
     {
       name: 'dueDate',
-      title: t('books.entries.dueDate'),
+      title: t('grid.due'),
       flex: 3,
       content: day('dueDate'),
       isFor: (each) => !movesMoney(each),

@@ -42,7 +42,7 @@ function UsualTermsSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 export default function AdvancesScreen(): ReactElement {
   const words = useWords();
-  const { t, format } = words;
+  const { t } = words;
   const { overview, role } = useBooks();
   const mayWrite = role !== 'reader';
   const [isSettingRate, setSettingRate] = useState(false);
@@ -103,7 +103,7 @@ export default function AdvancesScreen(): ReactElement {
             title={party.name}
             detail={joinFacts(
               party.village,
-              format.recentDay(since),
+
               t('interest.days', { count: daysBetween(since, day) }),
             )}
             amount={formatPaise(balance)}

@@ -104,14 +104,13 @@ function InterestForm({ party, records, ...props }: Start & { party: Party; reco
     lastProposed.current = proposed;
   }, [form, proposed]);
 
-  const isWaived = values.amount === 0;
+  const amount = interestSchema.shape.amount.safeParse(values.amount).data;
+  const isWaived = amount === 0;
+  const action = amount
+    ? t('interest.chargeAmount', { amount: formatPaise(amount) })
+    : t(isWaived ? 'interest.waiveAll' : 'interest.charge');
   return (
-    <Screen
-      padded
-      width="narrow"
-      subtitle={party.name}
-      footer={<SubmitButton form={form} label={t(isWaived ? 'interest.waiveAll' : 'interest.charge')} />}
-    >
+    <Screen padded width="narrow" subtitle={party.name} footer={<SubmitButton form={form} label={action} />}>
       <TermsFields form={form} />
       <Row align="flex-start">
         <DateField grow short form={form} name="from" label={t('interest.from')} optional max={values.date} />

@@ -1,6 +1,7 @@
 import type { Day } from '@tarazu/domain/days';
 import type { ReactElement } from 'react';
 import type { PostDated } from '../dues/reading';
+import type { Tool } from '../tools/tool';
 import type { PartyAccount } from './usePartySearch';
 
 import { memo, useMemo, useState } from 'react';
@@ -11,13 +12,14 @@ import * as z from 'zod/mini';
 import { absPaise } from '@tarazu/domain/money';
 import { joinFacts, useT, useWords } from '#i18n';
 import { router, today, userStore } from '#state';
-import { Button, EmptyState, IconButton, List, ListRow, NoMatches, PickerButton, SearchBox, Stack } from '#ui';
+import { Button, EmptyState, IconButton, List, NoMatches, PickerButton, SearchBox, Stack } from '#ui';
 import { readPostDated } from '../dues/reading';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
 import { formatPaise, standingFigure } from '../shared/words';
 import { isOverdue } from '../store/reading';
+import { ToolLinks } from '../tools/ToolLinks';
 import { Initial } from './Initial';
 import { compareNames, usePartySearch } from './usePartySearch';
 
@@ -77,7 +79,7 @@ function NoParties(): ReactElement {
   );
 }
 
-export function PartyList(): ReactElement {
+export function PartyList({ tools }: { tools: Tool[] }): ReactElement {
   const t = useT();
   const search = usePartySearch();
   const syncNow = useSyncNow();
@@ -92,12 +94,11 @@ export function PartyList(): ReactElement {
   const mayWrite = useBooks().role !== 'reader';
   const addParty = (): void => router.open('PartyForm', { name: text.trim() || undefined });
 
+  const links = <ToolLinks tools={tools} overdue={late} />;
   const header = (
     <>
       <BalanceTotals balances={all.map(({ account }) => account.balance)} />
-      {late > 0 && (
-        <ListRow icon="clock" title={t('books.overdue.parties', { count: late })} onPress={() => router.open('Dues')} />
-      )}
+      {links}
       <ListTools>
         <Stack grow>
           <SearchBox label={t('books.parties.search')} value={text} onChange={setText} />
@@ -122,7 +123,7 @@ export function PartyList(): ReactElement {
       items={found}
       keyOf={({ party }) => party.id}
       renderItem={(item) => <PartyLine {...item} postDated={postDated?.[item.party.id]} day={day} />}
-      header={all.length > 0 && header}
+      header={all.length > 0 ? header : links}
       empty={all.length > 0 ? <NoMatches /> : <NoParties />}
       onRefresh={syncNow}
     />

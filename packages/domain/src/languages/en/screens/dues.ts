@@ -18,5 +18,5 @@ export const dues = {
   payments: 'Payments for this bill',
   postDated: 'Post-dated',
   postDatedAmount: '{{amount}} post-dated',
-  today: 'Today, before what is post-dated: {{balance}}',
+  today: 'Today: {{balance}}',
 };

@@ -27,6 +27,7 @@ export const interest = {
   worksOut: 'Simple interest',
   amount: 'Interest to charge',
   charge: 'Charge interest',
+  chargeAmount: 'Charge {{amount}}',
   waive: 'Waive',
   waiveAll: 'Waive the interest',
   waived: 'Waived',

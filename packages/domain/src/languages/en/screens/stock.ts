@@ -3,7 +3,7 @@ export const stock = {
   hint: 'Commodity and quantity on each sale and purchase, and what is in hand',
   value: 'Value at cost',
   averageCost: 'Average cost',
-  costs: 'Average cost {{price}}',
+  costs: 'Cost {{price}}',
   left: '{{quantity}} in hand',
   oversold: 'More sold than bought',
   rule: 'Bought less sold, from the entries that name a commodity.',

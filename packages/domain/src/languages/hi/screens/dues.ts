@@ -20,5 +20,5 @@ export const dues: ScreenTexts['dues'] = {
   payments: 'इस बिल के भुगतान',
   postDated: 'आगे की तारीख़',
   postDatedAmount: '{{amount}} आगे की तारीख़ का',
-  today: 'आज, आगे की तारीख़ वाली एंट्री के बिना: {{balance}}',
+  today: 'आज तक: {{balance}}',
 };

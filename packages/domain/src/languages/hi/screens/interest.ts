@@ -29,6 +29,7 @@ export const interest: ScreenTexts['interest'] = {
   worksOut: 'साधारण ब्याज',
   amount: 'कितना ब्याज लगाना है',
   charge: 'ब्याज लगाएँ',
+  chargeAmount: '{{amount}} ब्याज लगाएँ',
   waive: 'माफ़',
   waiveAll: 'ब्याज माफ़ करें',
   waived: 'माफ़ किया',

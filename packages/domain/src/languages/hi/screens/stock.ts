@@ -5,7 +5,7 @@ export const stock: ScreenTexts['stock'] = {
   hint: 'हर ख़रीद-बिक्री में फ़सल और मात्रा, और बचा हुआ माल',
   value: 'लागत से कीमत',
   averageCost: 'औसत लागत',
-  costs: 'औसत लागत {{price}}',
+  costs: 'लागत {{price}}',
   left: '{{quantity}} बचा',
   oversold: 'ख़रीद से ज़्यादा बिका',
   rule: 'ख़रीद में से बिक्री घटाकर, उन एंट्री से जिनमें फ़सल लिखी है।',
