@@ -8,16 +8,16 @@ import { addDays } from '@tarazu/domain/days';
 import { toRupees } from '@tarazu/domain/money';
 import { commodityId } from '@tarazu/server/test/trades';
 
-const FARMERS = [
+export const FARMERS = [
   'Sample Farmer, Dewas',
   'नमूना किसान, तराना',
   'Sample Farmer, Badnagar',
   'नमूना किसान, महिदपुर',
   'Sample Farmers’ Company',
 ];
-const BUYERS = ['Sample Dal Mill', 'Sample Oil Mill', 'Sample Flour Mill', 'Sample Feeds'];
+export const BUYERS = ['Sample Dal Mill', 'Sample Oil Mill', 'Sample Flour Mill', 'Sample Feeds'];
 const SELLERS = ['Sample Traders', 'Sample Commission Agent', 'नमूना ट्रेडिंग कंपनी'];
-const GOODS = [
+export const GOODS = [
   { name: 'Soybean', price: 4600 },
   { name: 'Chana', price: 5800 },
   { name: 'Wheat', price: 2550 },
@@ -31,7 +31,7 @@ const CHARGES = {
   purchase: [{ name: 'Labour', basis: 'per_bag', rate: 7.5, effect: 'deduct' }],
 };
 
-const inTurn = <Item>(items: Item[], turn: number): Item => items[turn % items.length] as Item;
+export const inTurn = <Item>(items: Item[], turn: number): Item => items[turn % items.length] as Item;
 
 /** A lot is bought from a farmer and sold on every few days. The latest ones are not yet paid for. */
 async function keepLedger(user: TestUser, today: string, lots: number): Promise<void> {

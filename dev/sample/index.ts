@@ -8,6 +8,7 @@ import { sampleDeliveries } from './deliveries';
 import { sampleDesk } from './desk';
 import { sampleFirm } from './firm';
 import { sampleImports } from './imports';
+import { sampleLots } from './lots';
 import { sampleModeration } from './moderation';
 import { sampleOrganisation } from './organisations';
 import { sampleOutlooks } from './outlooks';
@@ -26,6 +27,7 @@ const STEPS: SampleStep[] = [
   sampleDeliveries,
   sampleTrades,
   sampleBooks,
+  sampleLots,
   sampleBookMembers,
   sampleFirm,
   sampleOutlooks,

@@ -40,6 +40,7 @@ export async function everyScreen({
     reportId: (user) => firstId(user, '/reports'),
     partyId: (user) => firstId(user, '/ledger/parties'),
     entryId: (user) => firstId(user, '/ledger'),
+    lotId: (user) => firstId(user, '/lots'),
     saudaId: (user) => firstId(user, '/saudas'),
     fileKey: () => documented.documents[0].fileKey,
     negotiationId: () => deals.find(({ negotiation }) => negotiation).negotiation.id,

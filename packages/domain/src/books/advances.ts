@@ -6,6 +6,7 @@ import type { Party } from './parties';
 import { ofKind } from './engine/kind';
 import { postingsOf } from './engine/rulebook';
 import { interestKind, interestOn } from './interest';
+import { lotKind } from './lots/kinds';
 
 /**
  * The interest that a party has run up since it was last charged or waived. `records` are all of the party's.
@@ -21,6 +22,7 @@ export function proposeInterest(
   const charged = [
     ...postings.filter(({ type }) => type === 'interest'),
     ...ofKind(interestKind, records).filter(({ voided }) => !voided),
+    ...ofKind(lotKind, records).filter(({ voided, farmerId, interest }) => !voided && farmerId === id && interest),
   ];
   const [firstDay = to] = [from ?? to, ...[...postings, ...charged].map(({ date }) => date)].sort();
   const since = [from ?? '', ...charged.map(({ date }) => date)].sort().at(-1);

@@ -15,6 +15,8 @@ export interface Line<Source extends BookRecord = BookRecord> {
   /** Unique within the ledger. A record may make several lines. */
   key: string;
   record: Source;
+  /** A line of a cash book has none. */
+  partyId?: string;
   date: Day;
   number: number;
   type: string;
@@ -40,6 +42,7 @@ function linesOf<Source extends BookRecord>(partyId: string, record: Source): Li
   return (moves ? moving : [...beside, ...postings].slice(0, 1)).map(({ amount, date, type, dueDate }, index) => ({
     key: `${id}/${index}`,
     record,
+    partyId,
     date,
     number,
     type,

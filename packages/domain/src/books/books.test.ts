@@ -21,7 +21,7 @@ import {
   partyNameKey,
   statementOf,
   unsettledDues,
-  weightOfBags,
+  weighedQuantity,
 } from '.';
 
 let count = 0;
@@ -175,7 +175,7 @@ describe('a lot', () => {
   };
 
   test('is weight times rate, plus and minus its charges', () => {
-    expect(weightOfBags(20, 50.05, 'quintal')).toBe(10.01);
+    expect(weighedQuantity({ bags: 20, kgPerBag: 50.05 }, 'quintal')).toBe(10.01);
     expect(lotTotal(lotSchema.parse(lot))).toBe(55_060_01 - 1_101_20 - 150_00 + 400_00);
   });
 

@@ -4,7 +4,7 @@ import type { AccountKey } from './engine/postings';
 import type { BookRecord } from './engine/records';
 
 import { absPaise, ZERO_PAISE } from '#money';
-import { isInRange } from './engine/postings';
+import { isInRange, readAccount } from './engine/postings';
 import { compareByDate } from './engine/records';
 import { postingsOf } from './engine/rulebook';
 
@@ -23,6 +23,7 @@ export function postedLines<Source extends BookRecord>(
         ...posting,
         key: `${record.id}/${index}`,
         record,
+        partyId: posting.account.startsWith('party:') ? readAccount(posting.account).recordId : undefined,
         number: record.number,
         sign: amount > 0 ? 1 : -1,
         amount: absPaise(amount),

@@ -20,6 +20,7 @@ import { rule } from '../messages';
 import { multiplyPaise, roundToPaise, signedPaise, sumPaise } from '../money';
 import { convertQuantity, UNITS } from '../units';
 import { versionedSchema } from './versions';
+import { checkWeighing, weighingSchema, weightField } from './weighing';
 
 export const CHARGE_BASES = ['per_quintal', 'per_bag', 'percent', 'fixed'] as const;
 type ChargeBasis = (typeof CHARGE_BASES)[number];
@@ -37,7 +38,9 @@ export const chargeRateSchema = z.discriminatedUnion(
 );
 export type ChargeRate = z.infer<typeof chargeRateSchema>;
 
-const chargeSchema = chargeRateSchema.and(z.object({ name: textField(40).min(1), effect: z.enum(['add', 'deduct']) }));
+export const chargeNameField = textField(40).min(1);
+
+const chargeSchema = chargeRateSchema.and(z.object({ name: chargeNameField, effect: z.enum(['add', 'deduct']) }));
 export type Charge = z.infer<typeof chargeSchema>;
 
 export const chargeListField = z.array(chargeSchema).max(MAX_CHARGES);
@@ -49,6 +52,8 @@ export const goodsSchema = z.object({
   pricePerUnit: priceField,
 });
 export type Goods = z.infer<typeof goodsSchema>;
+
+export const weighedGoodsSchema = goodsSchema.extend({ ...weighingSchema.shape, quantity: weightField });
 
 export function goodsValue({ quantity, pricePerUnit }: Goods): Paise {
   return multiplyPaise(pricePerUnit, quantity);
@@ -68,21 +73,28 @@ function exactPaise({ basis, rate }: ChargeRate, goods: Goods): Big {
   }
 }
 
-export function chargeAmount(charge: ChargeRate, goods: Goods): Paise {
-  return roundToPaise(exactPaise(charge, goods));
+/** Over several parts it is still rounded once, and a fixed sum is charged once. */
+export function chargeAmount(charge: ChargeRate, ...parts: Goods[]): Paise {
+  const charged = charge.basis === 'fixed' ? parts.slice(0, 1) : parts;
+  return roundToPaise(charged.reduce((sum, goods) => sum.plus(exactPaise(charge, goods)), Big(0)));
 }
 
 /** Complains of charges that cannot be worked out for these goods. */
-export function checkChargesFit(charges: ChargeRate[], goods: Goods, context: z.RefinementCtx): void {
+export function checkChargesFit(
+  charges: ChargeRate[],
+  goods: Goods,
+  context: z.RefinementCtx,
+  at: PropertyKey[] = [],
+): void {
   if (context.issues.length > 0) return;
   const uses = (wanted: ChargeBasis): boolean => charges.some(({ basis, rate }) => basis === wanted && rate > 0);
 
   if (uses('per_bag') && !goods.bags) {
-    context.addIssue({ code: 'custom', path: ['bags'], message: 'bags_needed' });
+    context.addIssue({ code: 'custom', path: [...at, 'bags'], message: 'bags_needed' });
   } else if (uses('per_quintal') && goods.unit === 'litre') {
     context.addIssue({ code: 'custom', path: ['unit'], message: 'litres_not_per_quintal' });
   } else if (charges.some((charge) => exactPaise(charge, goods).div(100).gt(MAX_AMOUNT_RUPEES))) {
-    context.addIssue({ code: 'custom', path: ['quantity'], message: 'amount_too_large' });
+    context.addIssue({ code: 'custom', path: [...at, 'quantity'], message: 'amount_too_large' });
   }
 }
 
@@ -91,8 +103,9 @@ export const chargedGoodsSchema = goodsSchema
   .superRefine((goods, context) => checkChargesFit([goods.charge], goods, context));
 
 /** The working behind a sale's or a purchase's amount: weight × rate, plus or minus charges. */
-export const lotSchema = goodsSchema
+export const lotSchema = weighedGoodsSchema
   .extend({ charges: chargeListField })
+  .superRefine((lot, context) => checkWeighing(lot, context))
   .superRefine((lot, context) => checkChargesFit(lot.charges, lot, context));
 export type Lot = z.infer<typeof lotSchema>;
 
@@ -104,14 +117,6 @@ export function signedCharge(charge: Charge, goods: Goods): Paise {
 /** Each line is rounded by itself, so that the lines of a bill add up to its total. */
 export function lotTotal(lot: Lot): Paise {
   return sumPaise([goodsValue(lot), ...lot.charges.map((charge) => signedCharge(charge, lot))]);
-}
-
-/** What so many bags weigh, to the three decimals that a quantity has. */
-export function weightOfBags(bags: number, kgPerBag: number, unit: Goods['unit']): number {
-  return Big(convertQuantity(kgPerBag, 'kg', unit))
-    .times(bags)
-    .round(3, Big.roundHalfUp)
-    .toNumber();
 }
 
 /** An agent deducts charges from a farmer and adds others to a buyer's bill, so each direction has its own list. */

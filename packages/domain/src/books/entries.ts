@@ -3,7 +3,7 @@ import type { AccountKey, Posting } from './engine/postings';
 
 import * as z from 'zod';
 
-import { amountField, dayField, idField, noteField, pageQuerySchema, quantityField, textField } from '../input';
+import { amountField, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
 import { Refusal, rule } from '../messages';
 import { UNITS } from '../units';
 import { lotSchema, lotTotal } from './charges';
@@ -13,6 +13,7 @@ import { headSchema } from './engine/records';
 import { moneyAccountOf, paidBySchema, placeMoneyAccount } from './moneyAccounts';
 import { PARTY_NEEDED, partyFieldsSchema, placeParty } from './parties';
 import { repeatableSchema, versionedSchema } from './versions';
+import { weightField } from './weighing';
 
 export const ENTRY_TYPES = ['sale', 'purchase', 'payment_in', 'payment_out', 'brokerage', 'expense'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
@@ -46,7 +47,7 @@ const entryDetailsSchema = z.object({
   /** The goods of a sale or a purchase, for the stock. A lot gives its own quantity. */
   commodityId: idField.nullish(),
   commodity: commodityNamesSchema.nullish(),
-  quantity: quantityField.nullish(),
+  quantity: weightField.nullish(),
   unit: z.enum(UNITS).nullish(),
   /** The records that a payment settles first, in this order. Those outside the party's ledger are passed over. */
   billIds: z.array(idField).max(MAX_TIED_BILLS).nullish(),

@@ -6,6 +6,7 @@ import { waitingKind } from './engine/waiting';
 import { entryKind, markReceived } from './entries';
 import { interestKind, interestTermsKind } from './interest';
 import { letterheadKind } from './letterhead';
+import { buyerBillKind, lotChargesKind, lotKind, remittanceKind } from './lots/kinds';
 import { moneyAccountKind, transferKind } from './moneyAccounts';
 import { importParties, mergeParty, partyKind, undoPartyImport } from './parties';
 import { saudaKind } from './saudas';
@@ -20,6 +21,10 @@ export const KINDS: Kind[] = [
   interestTermsKind,
   interestKind,
   saudaKind,
+  lotChargesKind,
+  lotKind,
+  buyerBillKind,
+  remittanceKind,
   entryKind,
   dayCloseKind,
   // A change that waits may refer to any of the others.

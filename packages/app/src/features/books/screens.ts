@@ -24,6 +24,10 @@ declare module '#state/router' {
     InterestForm: { partyId?: string; id?: string; changeId?: string } | undefined;
     Stock: { commodityId?: string } | undefined;
     TrialBalance: undefined;
+    Lot: { lotId: string };
+    LotForm: { lotId?: string; changeId?: string; to?: 'price' } | undefined;
+    MandiFee: undefined;
+    RemittanceForm: { charge?: string; id?: string; changeId?: string } | undefined;
     Sauda: { saudaId: string };
     SaudaForm: { saudaId?: string; changeId?: string } | undefined;
     Brokerage: undefined;
@@ -84,6 +88,14 @@ export const books: Feature = {
       path: 'books/trial-balance',
       title: 'trialBalance.title',
       load: () => import('./summary/TrialBalanceScreen'),
+    },
+    Lot: { path: 'books/lots/:lotId', title: 'lots.lot', load: () => import('./lots/LotScreen') },
+    LotForm: { path: 'books/lot', title: 'lots.add', load: () => import('./lots/LotFormScreen') },
+    MandiFee: { path: 'books/mandi-fee', title: 'lots.fees.title', load: () => import('./lots/FeeScreen') },
+    RemittanceForm: {
+      path: 'books/mandi-fee/payment',
+      title: 'lots.remit.add',
+      load: () => import('./lots/RemittanceFormScreen'),
     },
     Sauda: { path: 'books/saudas/:saudaId', title: 'books.saudas.title', load: () => import('./saudas/SaudaScreen') },
     SaudaForm: { path: 'books/sauda', title: 'books.saudas.add', load: () => import('./saudas/SaudaFormScreen') },

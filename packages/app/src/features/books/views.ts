@@ -6,6 +6,7 @@ import { router } from '#state';
 import { dayCloseView, moneyAccountView, transferView } from './cash/views';
 import { chargesView, entryView, markReceivedView } from './entries/views';
 import { interestTermsView, interestView } from './interest/views';
+import { LOT_VIEWS } from './lots/views';
 import { letterheadView } from './papers/views';
 import { mergePartyView, partyView, undoPartyImportView } from './parties/views';
 import { saudaView } from './saudas/views';
@@ -21,6 +22,7 @@ const KIND_VIEWS: KindView[] = [
   letterheadView,
   entryView,
   saudaView,
+  ...LOT_VIEWS,
 ];
 
 const ACT_VIEWS: ActView[] = [mergePartyView, undoPartyImportView, markReceivedView];

@@ -1,6 +1,7 @@
 import { createRouter } from '#platform/http';
 import { entryRoutes } from './entryRoutes';
 import { ledgerRoutes } from './ledgerRoutes';
+import { lotRoutes } from './lotRoutes';
 import { memberRoutes } from './members/routes';
 import { partyRoutes } from './partyRoutes';
 import { saudaRoutes } from './saudaRoutes';
@@ -15,4 +16,5 @@ export const booksRoutes = createRouter()
   .route('/', ledgerRoutes)
   .route('/', partyRoutes)
   .route('/', entryRoutes)
+  .route('/', lotRoutes)
   .route('/', saudaRoutes);

@@ -1,10 +1,12 @@
 import type { Party } from '@tarazu/domain/books';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import type { FieldProps } from '#ui';
 import type { Overview } from '../store/pages';
 import type { PartyAccount } from './usePartySearch';
 
+import { useState } from 'react';
+import { clamp, sortBy } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { partyNameKey } from '@tarazu/domain/books';
@@ -38,6 +40,10 @@ interface PartyNameFieldProps<Values extends FieldValues, Output> extends FieldP
   /** The field that holds the id of a picked party. Typing clears it. */
   idName: Path<Values>;
   onPick?: (party: Party) => void;
+  /** With this, Enter takes the marked suggestion, if there is one, and the arrow keys move the mark. */
+  onEnter?: (wasFilledIn: boolean) => unknown;
+  /** Until something is typed, the lowest ranks are suggested first. */
+  rankOf?: (party: Party) => number;
   autoFocus?: boolean;
 }
 
@@ -47,6 +53,8 @@ export function PartyNameField<Values extends FieldValues, Output>({
   name,
   idName,
   onPick,
+  onEnter,
+  rankOf,
   autoFocus,
   ...frame
 }: PartyNameFieldProps<Values, Output>): ReactElement {
@@ -55,15 +63,24 @@ export function PartyNameField<Values extends FieldValues, Output>({
   const search = usePartySearch();
   const { value, error, onChange, ...binding } = useField(form, name);
   const picked = useField(form, idName);
+  const [movedTo, setMovedTo] = useState<number>();
 
   const text: string = value ?? '';
   const named = partiesNamed(parties, text);
   const party = partyOf(parties, picked.value) ?? (named.length === 1 ? named[0] : undefined);
-  const suggestions = partyOf(parties, picked.value) ? [] : search(text).slice(0, MAX_SUGGESTIONS);
+  const found = partyOf(parties, picked.value) ? [] : search(text);
+  const suggestions = (rankOf && !text ? sortBy(found, [(each) => rankOf(each.party)]) : found).slice(
+    0,
+    MAX_SUGGESTIONS,
+  );
   const isNew = text.trim() !== '' && named.length === 0;
+  // A name that only sounds like the typed one may be another person's, so it is never marked unasked.
+  const completes = (each: PartyAccount): boolean => partyNameKey(each.party.name).startsWith(partyNameKey(text));
+  const markedAt = movedTo ?? (onEnter && isNew ? suggestions.findIndex(completes) : -1);
+  const marked = suggestions[markedAt]?.party;
   const hint = party
     ? balanceInWords(words, accounts[party.id]?.balance ?? ZERO_PAISE)
-    : isNew && words.t('books.parties.isNew');
+    : isNew && !marked && words.t('books.parties.isNew');
 
   const labelOf = ({ party: { id, name: own, phone, village }, account }: PartyAccount): string => {
     const hasNamesake = suggestions.some(
@@ -74,13 +91,29 @@ export function PartyNameField<Values extends FieldValues, Output>({
   const enter = (typed: string, chosen?: Party): void => {
     picked.onChange(chosen?.id ?? null);
     onChange(typed || null);
+    setMovedTo(undefined);
     if (chosen) onPick?.(chosen);
+  };
+  const byKeyboard: Partial<ComponentProps<typeof Input>> | undefined = onEnter && {
+    enterKeyHint: 'next',
+    blurOnSubmit: false,
+    onSubmitEditing() {
+      if (marked) enter(marked.name, marked);
+      onEnter(!!marked);
+    },
+    onKeyPress(event) {
+      const step = { ArrowDown: 1, ArrowUp: -1 }[event.nativeEvent.key];
+      if (!step) return;
+      event.preventDefault();
+      setMovedTo(clamp(markedAt + step, -1, suggestions.length - 1));
+    },
   };
 
   return (
     <Field {...frame} error={error} hint={frame.hint ?? (hint || undefined)}>
       <Input
         {...binding}
+        {...byKeyboard}
         label={frame.label}
         value={text}
         placeholder={words.t('books.parties.typeName')}
@@ -99,10 +132,11 @@ export function PartyNameField<Values extends FieldValues, Output>({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.suggestions}
         >
-          {suggestions.map((suggestion) => (
+          {suggestions.slice(Math.max(markedAt, 0)).map((suggestion) => (
             <Chip
               key={suggestion.party.id}
               label={labelOf(suggestion)}
+              selected={suggestion.party === marked || undefined}
               onPress={() => enter(suggestion.party.name, suggestion.party)}
             />
           ))}

@@ -10,6 +10,7 @@ import { get, useWatch } from 'react-hook-form';
 import { CHARGE_BASES, chargeAmount, chargedGoodsSchema } from '@tarazu/domain/books';
 import { useT } from '#i18n';
 import { NumberField, PickerField, Row, useField } from '#ui';
+import { UnitField } from './UnitField';
 import { formatPaise } from './words';
 
 interface GoodsFieldsProps<Values extends FieldValues, Output> {
@@ -30,13 +31,7 @@ export function GoodsFields<Values extends z.input<typeof goodsSchema>, Output>(
     <>
       <Row align="flex-start">
         <NumberField grow form={form} name={field('quantity')} label={t('books.lot.quantity')} />
-        <PickerField
-          grow
-          form={form}
-          name={field('unit')}
-          label={t('books.lot.unit')}
-          options={units.map((value) => ({ value, label: t(`units.${value}`) }))}
-        />
+        <UnitField form={form} units={units} />
       </Row>
       <NumberField
         form={form}

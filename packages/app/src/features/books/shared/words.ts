@@ -1,5 +1,6 @@
-import type { Charge, ChargeRate, Entry, EntryFields, Goods } from '@tarazu/domain/books';
+import type { ChargeRate, Entry, EntryFields, Goods } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
+import type { Unit } from '@tarazu/domain/units';
 import type { Words } from '#i18n';
 import type { Tone } from '#ui';
 
@@ -7,7 +8,9 @@ import { compact } from 'es-toolkit';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
+import { quantityField } from '@tarazu/domain/input';
 import { absPaise, toRupees } from '@tarazu/domain/money';
+import { convertQuantity } from '@tarazu/domain/units';
 import { joinFacts } from '#i18n';
 
 export function formatPaise(paise: Paise): string {
@@ -42,13 +45,26 @@ export function rateInWords({ t }: Words, { basis, rate }: ChargeRate): string {
 }
 
 /** "Commission (2%)" */
-export function chargeInWords(words: Words, charge: Charge): string {
+export function chargeInWords(words: Words, charge: ChargeRate & { name: string }): string {
   return charge.basis === 'fixed' ? charge.name : `${charge.name} (${rateInWords(words, charge)})`;
 }
 
+/** Where three decimals of its unit would hide part of a weight, it is told in kg. */
+function toldUnit(quantity: number, unit: Unit): Unit {
+  return unit === 'litre' || quantityField.safeParse(quantity).success ? unit : 'kg';
+}
+
+export function weightInWords({ format }: Words, quantity: number, unit: Unit): string {
+  const told = toldUnit(quantity, unit);
+  return format.quantity(convertQuantity(quantity, unit, told), told);
+}
+
 /** "500 bags, 250 qtl × ₹5,800" */
-export function goodsInWords({ t, format }: Words, { bags, quantity, unit, pricePerUnit }: Goods): string {
-  const priced = `${format.quantity(quantity, unit)} × ${formatPaise(pricePerUnit)}`;
+export function goodsInWords(words: Words, { bags, quantity, unit, pricePerUnit }: Goods): string {
+  const { t, format } = words;
+  const rate =
+    toldUnit(quantity, unit) === unit ? formatPaise(pricePerUnit) : format.price(toRupees(pricePerUnit), unit);
+  const priced = `${weightInWords(words, quantity, unit)} × ${rate}`;
   return compact([bags && t('books.lot.bagCount', { count: bags }), priced]).join(', ');
 }
 

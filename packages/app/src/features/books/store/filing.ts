@@ -1,7 +1,19 @@
 import type { BookRecord } from '@tarazu/domain/books';
 import type { Draft, IndexPage, Overview, Shown } from './pages';
 
-import { chunk, cloneDeep, compact, groupBy, keyBy, mapValues, partition, range, union } from 'es-toolkit';
+import {
+  chunk,
+  cloneDeep,
+  compact,
+  differenceBy,
+  groupBy,
+  keyBy,
+  mapValues,
+  partition,
+  range,
+  union,
+  without,
+} from 'es-toolkit';
 
 import {
   daysOf,
@@ -45,10 +57,25 @@ async function fileInJournals(draft: Draft, records: Records): Promise<Records> 
   return replaced.flat();
 }
 
+const indexedIds = (record: BookRecord): string[] => [record.id, ...linksOf(record)];
+
+/** A link that records take up and drop again would otherwise lead to more journals with each use. */
+async function unindexDroppedLinks(draft: Draft, replaced: Records): Promise<void> {
+  const linking = replaced.filter((record) => linksOf(record).length > 0);
+  for (const [journal, group] of Object.entries(groupBy(linking, journalName))) {
+    const kept = (await draft.read(journalPage(journal))).flatMap(indexedIds).map(placeInIndex);
+    const dropped = differenceBy(group.flatMap(linksOf).map(placeInIndex), kept, ({ key }) => key);
+    for (const { page, key } of dropped) {
+      const held = await draft.read(page);
+      draft.write(page, { ...held, [key]: without(held[key] ?? [], journal) });
+    }
+  }
+}
+
 async function index(draft: Draft, records: Records): Promise<void> {
   const mentions = records.flatMap((record) =>
     [
-      ...[record.id, ...linksOf(record)].map(placeInIndex),
+      ...indexedIds(record).map(placeInIndex),
       ...daysOf(record).map((day) => ({ page: calendarPage(monthOf(day)), key: day })),
     ].map((place) => ({ ...place, journal: journalName(record) })),
   );
@@ -132,6 +159,7 @@ export async function fileRecords(draft: Draft, given: Records): Promise<void> {
     fileInJournals(draft, paged),
     index(draft, paged),
   ]);
+  await unindexDroppedLinks(draft, replacedPaged);
   const replaced = [...compact(resident.map(({ kind, id }) => residentsById(held, kind)[id])), ...replacedPaged];
   const ledgers = await fileInLedgers(draft, held, replaced, records);
 

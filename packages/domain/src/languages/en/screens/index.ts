@@ -15,6 +15,7 @@ export * from './dues';
 export * from './grid';
 export * from './imports';
 export * from './interest';
+export * from './lots';
 export * from './members';
 export * from './moderation';
 export * from './organisations';

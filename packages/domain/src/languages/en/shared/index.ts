@@ -7,6 +7,7 @@ export * from './deletion';
 export * from './deliveries';
 export * from './desk';
 export * from './imports';
+export * from './lots';
 export * from './moderation';
 export * from './organisations';
 export * from './papers';
