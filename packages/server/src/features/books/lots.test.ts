@@ -22,7 +22,7 @@ const lotOf = async (user) => ({
   ],
 });
 const trialBalanceOf = async (user) =>
-  (await user.get('/ledger/trial-balance')).map(({ kind, name, balance }) => [kind, name, balance]);
+  (await user.get('/ledger/trial-balance')).items.map(({ kind, name, balance }) => [kind, name, balance]);
 
 test('a munim’s lot books every side once, however often it is sent, and a reader’s is refused', async () => {
   const [agent, munim, reader] = await Promise.all([{}, {}, {}].map(server.addUser));
