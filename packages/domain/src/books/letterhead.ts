@@ -39,7 +39,7 @@ export const letterheadKind: Kind<Letterhead> = {
   together: [['bankName', 'bankAccount', 'ifsc']],
 
   // It tells parties where to send their money.
-  async afterWrite({ author }) {
-    if (author.role !== 'owner') throw new Refusal('forbidden', 'books_owner_only');
+  check({ authorRole }) {
+    if (authorRole !== 'owner') throw new Refusal('forbidden', 'books_owner_only');
   },
 };

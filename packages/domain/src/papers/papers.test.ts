@@ -86,5 +86,8 @@ describe('the letterhead', () => {
     const held = await book.get(letterheadKind, SETTING_ID);
     expect(await book.refusalOf(ownUpi(held), MUNIM)).toBe('books_owner_only');
     expect(await book.refusalOf(voiding(letterheadKind, held), MUNIM)).toBe('books_owner_only');
+
+    const restored = { action: 'recover', kind: 'letterhead', id: SETTING_ID, record: { ...held, upiId: 'munim@sbi' } };
+    expect(await new TestBook().refusalOf(restored, MUNIM)).toBe('books_owner_only');
   });
 });

@@ -67,6 +67,11 @@ function Book({ params, setParams }: ScreenProps<'Books'>): ReactElement {
               mayWrite && { icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') },
               mayWrite && { icon: 'upload', label: t('books.import.title'), onPress: () => router.open('PartyImport') },
               { icon: 'sliders-horizontal', label: t('tools.title'), onPress: () => router.open('BookTools') },
+              tools.length > 0 && {
+                icon: 'printer',
+                label: t('papers.letterhead.title'),
+                onPress: () => router.open('Letterhead'),
+              },
               { icon: 'users', label: t('members.title'), onPress: () => router.open('BookMembers') },
               { icon: 'refresh-cw', label: t('books.sync.now'), onPress: syncNow },
             ]}

@@ -35,6 +35,7 @@ declare module '#state/router' {
     BooksAttention: undefined;
     BookTools: undefined;
     Letterhead: { changeId?: string } | undefined;
+    Accountant: undefined;
     BookList: undefined;
     BookMembers: undefined;
   }
@@ -114,6 +115,11 @@ export const books: Feature = {
       path: 'books/letterhead',
       title: 'papers.letterhead.title',
       load: () => import('./papers/LetterheadScreen'),
+    },
+    Accountant: {
+      path: 'books/accountant',
+      title: 'accountant.title',
+      load: () => import('./accountant/AccountantScreen'),
     },
     BookList: { path: 'books/all', title: 'members.books.title', load: () => import('./members/BookListScreen') },
     BookMembers: { path: 'books/members', title: 'members.title', load: () => import('./members/MembersScreen') },

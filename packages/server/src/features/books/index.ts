@@ -1,4 +1,5 @@
 import { createRouter } from '#platform/http';
+import { accountantRoutes } from './accountant/routes';
 import { entryRoutes } from './entryRoutes';
 import { ledgerRoutes } from './ledgerRoutes';
 import { lotRoutes } from './lotRoutes';
@@ -14,6 +15,7 @@ export { exportBooksOf, thinOutBooksOf } from './personalData';
 export const booksRoutes = createRouter()
   .route('/', memberRoutes)
   .route('/', ledgerRoutes)
+  .route('/', accountantRoutes)
   .route('/', partyRoutes)
   .route('/', entryRoutes)
   .route('/', lotRoutes)

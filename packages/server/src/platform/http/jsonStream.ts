@@ -1,9 +1,9 @@
 import type { TypedResponse } from 'hono';
 import type { HttpContext } from './context';
 
-import { CompressionStream, ReadableStream as WebStream } from 'node:stream/web';
-
 import { isPlainObject } from 'es-toolkit';
+
+import { streamReply } from './streamReply';
 
 /** A long list, read a page at a time while the reply is being sent. */
 export type Pages<Item> = AsyncIterable<Item[]>;
@@ -50,27 +50,11 @@ async function* textOf(value: unknown, lineStart = '\n'): AsyncGenerator<string>
   }
 }
 
-async function* bytesOf(c: HttpContext, value: object): AsyncGenerator<Buffer<ArrayBuffer>> {
-  try {
-    for await (const text of textOf(value)) yield Buffer.from(text);
-  } catch (err) {
-    c.var.platform.log.error({ err, requestId: c.var.requestId }, 'reply failed');
-    // The status has gone out, so only a broken connection can say that the reply is not whole.
-    c.env.outgoing.destroy();
-  }
-}
-
 /** As `c.json`, but any `Pages` among an object's members, at any depth, become one list each. */
 export function streamJson<Value extends object>(
   c: HttpContext,
   value: Value,
 ): Response & TypedResponse<Value, 200, 'json'> {
-  const plain = WebStream.from(bytesOf(c, value));
-  const zipped = c.req.header('accept-encoding')?.includes('gzip') && plain.pipeThrough(new CompressionStream('gzip'));
-  const headers = {
-    'Content-Type': 'application/json',
-    Vary: 'Accept-Encoding',
-    ...(zipped && { 'Content-Encoding': 'gzip' }),
-  };
-  return new Response((zipped || plain) as ReadableStream, { headers }) as Response & TypedResponse<Value, 200, 'json'>;
+  const reply = streamReply(c, textOf(value), { 'Content-Type': 'application/json' });
+  return reply as Response & TypedResponse<Value, 200, 'json'>;
 }

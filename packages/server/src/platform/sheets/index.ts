@@ -5,3 +5,5 @@ export { openSheets } from './open';
 export { readXmlTree } from './records/xml';
 export { readOpening } from './text';
 export { DITTO, filledWidth, sheetOf } from './worksheet';
+export * from './writeWorkbook';
+export { xmlText } from './xmlText';

@@ -1,5 +1,6 @@
 import type { Tool } from './tool';
 
+import { accountantTool } from '../accountant/tool';
 import { cashTool } from '../cash/tool';
 import { entriesTool } from '../entries/tool';
 import { interestTool } from '../interest/tool';
@@ -18,4 +19,5 @@ export const TOOLS: Tool[] = [
   stockTool,
   // The summary's tab stays last.
   summaryTool,
+  accountantTool,
 ];

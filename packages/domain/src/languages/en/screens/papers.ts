@@ -20,7 +20,6 @@ export const papers = {
   },
   letterhead: {
     title: 'Letterhead',
-    hint: 'Your address, licence and UPI code on every paper',
     intro: 'What you fill in is printed on every slip, bill, receipt and statement. Leave the rest blank.',
     ownerOnly: 'Only the owner of these books can change the letterhead.',
     payment: 'Where parties pay you',
@@ -84,4 +83,29 @@ export const papers = {
     paise_other: '{{words}} paise',
     only: '{{words}} only',
   },
+};
+
+export const accountant = {
+  title: 'For the accountant',
+  hint: 'A file for Tally, and the books in Excel',
+  tally: {
+    title: 'Tally',
+    about: 'Every ledger with its opening balance, and the period’s vouchers.',
+    get: 'Get the Tally file',
+  },
+  workbook: {
+    title: 'Excel',
+    about: 'The day book, every ledger and the trial balance.',
+    get: 'Get the Excel file',
+  },
+  how: {
+    title: 'Importing in Tally',
+    backUp: 'Back up the company, and try the file on a copy first.',
+    masters: 'Choose Import, then Masters. For masters that exist, choose Ignore Duplicates.',
+    vouchers:
+      'Choose Import, then Transactions, with the same file. Let it overwrite vouchers that exist, so that none is doubled.',
+  },
+  offline: 'These files are made on the server. Connect to get them.',
+  unsent_one: '{{count}} change on this device is not in the files yet.',
+  unsent_other: '{{count}} changes on this device are not in the files yet.',
 };

@@ -22,7 +22,6 @@ export const papers: ScreenTexts['papers'] = {
   },
   letterhead: {
     title: 'लेटरहेड',
-    hint: 'हर पर्चे पर आपका पता, लाइसेंस और UPI कोड',
     intro: 'जो भरेंगे वह हर पर्ची, बिल, रसीद और हिसाब पर छपेगा। बाकी ख़ाली छोड़ दें।',
     ownerOnly: 'लेटरहेड सिर्फ़ इस खाते के मालिक बदल सकते हैं।',
     payment: 'पार्टी भुगतान कहाँ करे',
@@ -86,4 +85,28 @@ export const papers: ScreenTexts['papers'] = {
     paise_other: '{{words}} पैसे',
     only: '{{words}} मात्र',
   },
+};
+
+export const accountant: ScreenTexts['accountant'] = {
+  title: 'अकाउंटेंट के लिए',
+  hint: 'Tally की फ़ाइल, और Excel में पूरा खाता',
+  tally: {
+    title: 'टैली (Tally)',
+    about: 'शुरुआती बाकी के साथ हर खाता, और इस अवधि के वाउचर।',
+    get: 'Tally की फ़ाइल निकालें',
+  },
+  workbook: {
+    title: 'एक्सेल (Excel)',
+    about: 'रोज़नामचा, सारे खाते और तलपट।',
+    get: 'Excel की फ़ाइल निकालें',
+  },
+  how: {
+    title: 'Tally में इंपोर्ट कैसे करें',
+    backUp: 'कंपनी का बैकअप लें, और फ़ाइल पहले उसकी नकल पर आज़माएँ।',
+    masters: 'Import में Masters चुनें। जो खाते पहले से हैं, उनके लिए Ignore Duplicates चुनें।',
+    vouchers: 'फिर Import में Transactions चुनकर वही फ़ाइल दें। पहले से मौजूद वाउचर बदलने (overwrite) दें, ताकि कोई दो बार न चढ़े।',
+  },
+  offline: 'ये फ़ाइलें सर्वर पर बनती हैं। नेटवर्क मिलने पर निकालें।',
+  unsent_one: 'इस डिवाइस का {{count}} बदलाव अभी फ़ाइलों में नहीं आएगा।',
+  unsent_other: 'इस डिवाइस के {{count}} बदलाव अभी फ़ाइलों में नहीं आएँगे।',
 };

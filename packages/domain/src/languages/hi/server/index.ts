@@ -1,3 +1,4 @@
+export * from './accountant';
 export * from './accounts';
 export * from './bookMembers';
 export * from './books';
