@@ -1,6 +1,7 @@
 import type { AlertText } from '@tarazu/domain/alerts';
 import type { BASE_LANGUAGE, Language } from '@tarazu/domain/format';
 
+import { isNotNull } from 'drizzle-orm';
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { ALERT_TOPICS, OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
@@ -25,10 +26,14 @@ export const alerts = pgTable(
     cause: text(),
     createdAt: instantColumn().notNull(),
     readAt: instantColumn(),
+    /** When to try mail or SMS. Null once a device has it, and for most kinds. */
+    fallbackDueAt: instantColumn(),
+    fallbackSentAt: instantColumn(),
   },
   (table) => [
     index('alerts_of_user').on(table.userId, table.createdAt, table.id),
     index('alerts_by_age').on(table.createdAt),
+    index('alerts_fallback_due').on(table.fallbackDueAt).where(isNotNull(table.fallbackDueAt)),
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;

@@ -10,7 +10,10 @@ import { toAlert } from './inbox';
 import { getPreferences } from './preferences';
 
 interface ExportedAlerts {
-  alerts: Exported<typeof alerts, 'userId' | 'actorId' | 'cause' | 'wording' | 'readAt'>[];
+  alerts: Exported<
+    typeof alerts,
+    'userId' | 'actorId' | 'cause' | 'wording' | 'readAt' | `fallback${'Due' | 'Sent'}At`
+  >[];
   alertPreferences: AlertPreferences & Exported<typeof mutedAlertTopics, 'userId' | 'topic'>;
 }
 
