@@ -39,7 +39,6 @@ test('a farmer signs up by phone, in Hindi, and lands on the link that they foll
   await button(page, /^इंदौर/).click();
   await page.getByRole('checkbox').click();
   await button(page, 'आगे बढ़ें').click();
-  await button(page, 'अभी नहीं').click();
   await button(page, 'बाद में').click();
 
   await expect(page.getByRole('tab', { name: 'समाचार', selected: true })).toBeVisible();
