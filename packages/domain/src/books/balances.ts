@@ -1,7 +1,7 @@
 import type { Day, DayRange } from '../days';
 import type { Paise } from '../money';
 import type { BookRecord } from './engine/records';
-import type { Entry, EntryType } from './entries';
+import type { EntryType } from './entries';
 
 import { partition } from 'es-toolkit';
 
@@ -80,13 +80,13 @@ export function totalOf(wanted: EntryType, records: readonly BookRecord[]): Pais
   return sumOf(records.flatMap(postingsOf).filter(({ type, amount }) => type === wanted && amount > 0));
 }
 
-export function isBrokerageDue({ type, voided, receivedOn }: Entry): boolean {
-  return type === 'brokerage' && !voided && !receivedOn;
-}
-
+/** Takes the party's own records. Only money counts as received, and not a discount or tax deducted. */
 export function brokerageTotals(partyId: string, records: readonly BookRecord[]): { due: Paise; received: Paise } {
-  const postings = records.flatMap(postingsOf).filter(({ account }) => account === `due:${partyId}`);
-  return { due: sumOf(postings), received: absPaise(sumOf(postings.filter(({ amount }) => amount < 0))) };
+  const postings = records.flatMap(postingsOf).filter(({ type }) => type.startsWith('brokerage'));
+  return {
+    due: sumOf(postings.filter(({ account }) => account === `due:${partyId}`)),
+    received: sumOf(postings.filter(({ account }) => account.startsWith('money:'))),
+  };
 }
 
 export interface Statement<Source extends BookRecord = BookRecord> {

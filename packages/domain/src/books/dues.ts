@@ -8,8 +8,6 @@ import { groupBy } from 'es-toolkit';
 import { daysBetween } from '#days';
 import { addPaise, signedPaise, subtractPaise, sumPaise, ZERO_PAISE } from '#money';
 import { asOf } from './balances';
-import { isKind } from './engine/kind';
-import { entryKind } from './entries';
 
 export interface OpenBill<Source extends BookRecord = BookRecord> {
   line: Line<Source>;
@@ -27,14 +25,21 @@ function within(room: Paise, amount: Paise): Paise {
   return Math.abs(amount) < Math.abs(room) ? amount : room;
 }
 
+/** A line of an account. A payment's record may name the bills that it settles. */
+interface Move {
+  record: BookRecord & { billIds?: string[] | null };
+}
+
 /** What is left of each line once the payments that name their bills have been set against them. */
-function leftAfterTies(ledger: readonly Line[]): (line: Line) => Paise {
-  const left = new Map<Line, Paise>();
-  const leftOf = (line: Line): Paise => left.get(line) ?? line.effect;
-  let byRecord: Record<string, Line[]> | undefined;
+function leftAfterTies<Held extends Move>(
+  ledger: readonly Held[],
+  effectOf: (line: Held) => Paise,
+): (line: Held) => Paise {
+  const left = new Map<Held, Paise>();
+  const leftOf = (line: Held): Paise => left.get(line) ?? effectOf(line);
+  let byRecord: Record<string, Held[]> | undefined;
 
   for (const payment of ledger) {
-    if (!isKind(entryKind, payment.record)) continue;
     for (const id of payment.record.billIds ?? []) {
       byRecord ??= groupBy(ledger, ({ record }) => record.id);
       for (const bill of byRecord[id] ?? []) {
@@ -50,12 +55,13 @@ function leftAfterTies(ledger: readonly Line[]): (line: Line) => Paise {
  * The lines that make up a balance, oldest first. A payment settles the bills that it is tied to and then the oldest,
  * so the newest are left. What they do not account for is the rest of the opening balance.
  */
-export function openBills<Source extends BookRecord>(
+export function unpaidOf<Held extends Move>(
   balance: Paise,
-  ledger: readonly Line<Source>[],
-): OpenBill<Source>[] {
-  const leftOf = leftAfterTies(ledger);
-  const bills: OpenBill<Source>[] = [];
+  ledger: readonly Held[],
+  effectOf: (line: Held) => Paise,
+): { line: Held; unpaid: Paise }[] {
+  const leftOf = leftAfterTies(ledger, effectOf);
+  const bills = [];
   let uncovered = balance;
   for (const line of [...ledger].reverse()) {
     if (uncovered === 0) break;
@@ -66,6 +72,13 @@ export function openBills<Source extends BookRecord>(
   return bills.reverse();
 }
 
+export function openBills<Source extends BookRecord>(
+  balance: Paise,
+  ledger: readonly Line<Source>[],
+): OpenBill<Source>[] {
+  return unpaidOf(balance, ledger, ({ effect }) => effect);
+}
+
 /** The unsettled lines that have a due date, earliest due first. With `today`, what is dated later has not happened. */
 export function unsettledDues<Source extends BookRecord>(
   balance: Paise,
@@ -74,7 +87,8 @@ export function unsettledDues<Source extends BookRecord>(
 ): Due<Source>[] {
   const counted = today ? asOf(today, balance, ledger) : { balance, ledger };
   const beside = counted.ledger.filter(({ dueBeside }) => dueBeside !== 0);
-  return [...openBills(counted.balance, counted.ledger), ...beside.map((line) => ({ line, unpaid: line.dueBeside }))]
+  const dueOf = ({ dueBeside }: Line<Source>): Paise => dueBeside;
+  return [...openBills(counted.balance, counted.ledger), ...unpaidOf(sumPaise(beside.map(dueOf)), beside, dueOf)]
     .flatMap((bill) => (bill.line.dueDate ? { ...bill, dueDate: bill.line.dueDate } : []))
     .sort(compareDues);
 }

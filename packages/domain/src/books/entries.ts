@@ -1,4 +1,5 @@
-import type { Act, Book, Kind } from './engine/kind';
+import type { Day } from '../days';
+import type { Book, Kind } from './engine/kind';
 import type { AccountKey, Posting } from './engine/postings';
 
 import * as z from 'zod';
@@ -12,13 +13,12 @@ import { doubleEntry } from './engine/postings';
 import { headSchema } from './engine/records';
 import { moneyAccountOf, paidBySchema, placeMoneyAccount } from './moneyAccounts';
 import { PARTY_NEEDED, partyFieldsSchema, placeParty } from './parties';
-import { repeatableSchema, versionedSchema } from './versions';
+import { versionedSchema } from './versions';
 import { weightField } from './weighing';
 
 export const ENTRY_TYPES = ['sale', 'purchase', 'payment_in', 'payment_out', 'brokerage', 'expense'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
-export const MAX_RECEIPT_ENTRIES = 500;
 export const MAX_TIED_BILLS = 100;
 
 export function isGoodsType(type: EntryType): type is 'sale' | 'purchase' {
@@ -80,14 +80,9 @@ export const newEntrySchema = entryFieldsSchema.safeExtend({ id: idField });
 
 export const entryEditSchema = entryFieldsSchema.safeExtend(versionedSchema.shape);
 
-/** Marks brokerage as received on a day, or with null as due again. */
-export const receiptSchema = repeatableSchema.extend({
-  entryIds: z.array(idField).min(1).max(MAX_RECEIPT_ENTRIES),
-  receivedOn: dayField.nullable(),
-});
-
 const entryContentSchema = entryDetailsSchema.extend({
   receivedOn: dayField.nullish(),
+  hasReceipt: z.boolean().nullish(),
   saudaId: idField.nullish(),
   saudaNumber: z.int().nullish(),
   saudaPaper: headSchema.shape.paper,
@@ -109,8 +104,13 @@ export const bookQuerySchema = pageQuerySchema.extend({
 });
 export type BookQuery = z.infer<typeof bookQuerySchema>;
 
+/** 0.1.0 made no receipts, so an entry that it marked received stands for the money too. */
+export function holdsOwnReceipt(entry: Entry): entry is Entry & { receivedOn: Day } {
+  return !!entry.receivedOn && !entry.hasReceipt;
+}
+
 function entryPostings(entry: Entry): Posting[] {
-  const { type, amount, date, dueDate, partyId, receivedOn } = entry;
+  const { type, amount, date, dueDate, partyId } = entry;
   const [party, due, money] = [`party:${partyId}`, `due:${partyId}`, moneyAccountOf(entry)] as const;
   const accounts: Record<EntryType, [debit: AccountKey, credit: AccountKey]> = {
     sale: [party, 'income:sales'],
@@ -122,7 +122,9 @@ function entryPostings(entry: Entry): Posting[] {
   };
   return [
     ...doubleEntry(...accounts[type], { type, amount, date, dueDate }),
-    ...(receivedOn ? doubleEntry(money, due, { type: 'brokerage_received', amount, date: receivedOn }) : []),
+    ...(holdsOwnReceipt(entry)
+      ? doubleEntry(money, due, { type: 'brokerage_received', amount, date: entry.receivedOn })
+      : []),
   ];
 }
 
@@ -174,18 +176,5 @@ export const entryKind: Kind<EntryFields, EntryContent> = {
       billIds: isPaymentType(type) ? billIds : null,
       receivedOn: type === 'brokerage' ? earlier?.receivedOn : null,
     };
-  },
-};
-
-export const markReceived: Act<Omit<z.infer<typeof receiptSchema>, 'changeId'>> = {
-  name: 'markReceived',
-  input: receiptSchema.omit({ changeId: true }),
-  async run(book, { entryIds, receivedOn }) {
-    for (const id of entryIds) {
-      const entry = await book.get(entryKind, id);
-      if (entry?.type !== 'brokerage') throw new Refusal('invalid', 'receipt_not_brokerage', { field: 'entryIds' });
-      // A day that another phone has already set stands.
-      if (!receivedOn !== !entry.receivedOn) await book.amend({ ...entry, receivedOn });
-    }
   },
 };

@@ -1,5 +1,6 @@
 export * from './advances';
 export * from './balances';
+export * from './brokerage';
 export * from './cashBook';
 export * from './changes';
 export * from './charges';
@@ -28,6 +29,7 @@ export * from './members';
 export * from './moneyAccounts';
 export * from './months';
 export * from './parties';
+export * from './saudaDeliveries';
 export * from './saudas';
 export * from './stock';
 export * from './trialBalance';

@@ -4,6 +4,7 @@ import type { Entry, EntryContent } from './entries';
 
 import * as z from 'zod';
 
+import { fulfilmentTermsSchema } from '../deliveries';
 import { dayField, idField, noteField, paiseFrom, rupeesSchema } from '../input';
 import { Refusal, rule } from '../messages';
 import { ZERO_PAISE } from '../money';
@@ -21,6 +22,7 @@ const saudaDetailsSchema = goodsSchema.extend({
   date: dayField,
   commodityId: idField,
   terms: noteField.nullish(),
+  ...fulfilmentTermsSchema.shape,
   sellerBrokerage: chargeRateSchema.nullish(),
   buyerBrokerage: chargeRateSchema.nullish(),
 });

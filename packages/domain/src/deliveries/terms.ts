@@ -9,6 +9,8 @@ import { rule } from '../messages';
 export const FINAL_WEIGHTS = ['received', 'loaded'] as const;
 export type FinalWeight = (typeof FINAL_WEIGHTS)[number];
 
+export const DAYS_TO_DELIVER = 30;
+
 const MAX_TOLERANCE_PERCENT = 25;
 const MAX_CREDIT_DAYS = 365;
 

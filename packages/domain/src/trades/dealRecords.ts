@@ -5,7 +5,7 @@ import type { Party } from './vocabulary';
 import * as z from 'zod';
 
 import { addDays } from '../days';
-import { settlementFieldsSchema, settlementSchema, truckFieldsSchema } from '../deliveries';
+import { DAYS_TO_DELIVER, settlementFieldsSchema, settlementSchema, truckFieldsSchema } from '../deliveries';
 import { idField, noteField } from '../input';
 import { Refusal } from '../messages';
 import { PARTIES } from './vocabulary';
@@ -16,7 +16,6 @@ export type RecordKind = (typeof RECORD_KINDS)[number];
 export const RECORD_STATUSES = ['waiting', 'confirmed', 'disputed', 'withdrawn'] as const;
 export type RecordStatus = (typeof RECORD_STATUSES)[number];
 
-export const DAYS_TO_DELIVER = 30;
 export const DAYS_TO_ANSWER_FAILURE = 7;
 /** Withdrawn ones count. */
 export const MAX_RECORDS_PER_DEAL = 500;

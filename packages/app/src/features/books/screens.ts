@@ -30,7 +30,14 @@ declare module '#state/router' {
     RemittanceForm: { charge?: string; id?: string; changeId?: string } | undefined;
     Sauda: { saudaId: string };
     SaudaForm: { saudaId?: string; changeId?: string } | undefined;
-    Brokerage: undefined;
+    SaudaTruck: { id?: string } | undefined;
+    SaudaTruckForm: { saudaId?: string; id?: string; changeId?: string } | undefined;
+    PendingSaudas: undefined;
+    BrokerageBilling: { partyId?: string } | undefined;
+    BrokerageBill: { id?: string } | undefined;
+    BrokerageReceipt: { id?: string } | undefined;
+    BrokerageReceiptForm: { partyId?: string; billId?: string; id?: string; changeId?: string } | undefined;
+    Brokerage: { view?: string } | undefined;
     BrokerageStatement: { partyId: string };
     BooksAttention: undefined;
     BookTools: undefined;
@@ -100,6 +107,41 @@ export const books: Feature = {
     },
     Sauda: { path: 'books/saudas/:saudaId', title: 'books.saudas.title', load: () => import('./saudas/SaudaScreen') },
     SaudaForm: { path: 'books/sauda', title: 'books.saudas.add', load: () => import('./saudas/SaudaFormScreen') },
+    SaudaTruck: {
+      path: 'books/sauda/truck',
+      title: 'deliveries.truck.one',
+      load: () => import('./saudas/TruckScreen'),
+    },
+    SaudaTruckForm: {
+      path: 'books/sauda/truck-form',
+      title: 'deliveries.truck.one',
+      load: () => import('./saudas/TruckFormScreen'),
+    },
+    PendingSaudas: {
+      path: 'books/pending-saudas',
+      title: 'brokerage.pending.title',
+      load: () => import('./saudas/PendingScreen'),
+    },
+    BrokerageBilling: {
+      path: 'books/brokerage-billing',
+      title: 'brokerage.bill.makeAll',
+      load: () => import('./brokerage/BillingScreen'),
+    },
+    BrokerageBill: {
+      path: 'books/brokerage-bill',
+      title: 'brokerage.bill.title',
+      load: () => import('./brokerage/BillScreen'),
+    },
+    BrokerageReceipt: {
+      path: 'books/brokerage-receipt',
+      title: 'brokerage.receipt.title',
+      load: () => import('./brokerage/ReceiptScreen'),
+    },
+    BrokerageReceiptForm: {
+      path: 'books/brokerage-receipt-form',
+      title: 'brokerage.receipt.add',
+      load: () => import('./brokerage/ReceiptFormScreen'),
+    },
     Brokerage: {
       path: 'books/brokerage',
       title: 'books.brokerage.title',

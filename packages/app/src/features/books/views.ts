@@ -3,13 +3,14 @@ import type { Words } from '#i18n';
 import type { ActView, KindView } from './shared/views';
 
 import { router } from '#state';
+import { brokerageBillView, brokerageReceiptView, usualRateView } from './brokerage/views';
 import { dayCloseView, moneyAccountView, transferView } from './cash/views';
 import { chargesView, entryView, markReceivedView } from './entries/views';
 import { interestTermsView, interestView } from './interest/views';
 import { LOT_VIEWS } from './lots/views';
 import { letterheadView } from './papers/views';
 import { mergePartyView, partyView, undoPartyImportView } from './parties/views';
-import { saudaView } from './saudas/views';
+import { saudaView, settlementView, truckView } from './saudas/views';
 
 const KIND_VIEWS: KindView[] = [
   moneyAccountView,
@@ -22,6 +23,11 @@ const KIND_VIEWS: KindView[] = [
   letterheadView,
   entryView,
   saudaView,
+  truckView,
+  settlementView,
+  usualRateView,
+  brokerageBillView,
+  brokerageReceiptView,
   ...LOT_VIEWS,
 ];
 

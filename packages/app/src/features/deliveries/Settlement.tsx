@@ -1,7 +1,5 @@
 import type { Contract, Settlement, SettlementFields } from '@tarazu/domain/deliveries';
-import type { Paise } from '@tarazu/domain/money';
 import type { ReactElement, ReactNode } from 'react';
-import type { Translate } from '#i18n';
 
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,30 +7,11 @@ import { useWatch } from 'react-hook-form';
 import { differenceOn, settlementFieldsSchema } from '@tarazu/domain/deliveries';
 import { priceField } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { absPaise, toRupees } from '@tarazu/domain/money';
-import { joinFacts, useFormat, useT } from '#i18n';
+import { toRupees } from '@tarazu/domain/money';
+import { joinFacts, useFormat, useT, useWords } from '#i18n';
 import { today } from '#state';
 import { DateField, FormSheet, ListRow, Notice, NumberField, Row, Segmented, useForm } from '#ui';
-import { asMoney } from './words';
-
-function whoOwes(t: Translate, difference: Paise): string {
-  if (difference === 0) return t('deliveries.settlement.nobodyOwes');
-  const amount = asMoney(absPaise(difference));
-  return t(difference > 0 ? 'deliveries.settlement.sellerOwes' : 'deliveries.settlement.buyerOwes', { amount });
-}
-
-/** "250 qtl settled at ₹6,100" and "The seller owes ₹50,000" */
-export function useSettlementWords(contract: Contract, settlement: Settlement): { what: string; owed: string } {
-  const t = useT();
-  const { pricePerUnit } = settlement;
-  const quantity = useFormat().quantity(settlement.quantity, contract.unit);
-  return {
-    what: pricePerUnit
-      ? t('deliveries.settlement.settled', { quantity, price: asMoney(pricePerUnit) })
-      : t('deliveries.settlement.cancelled', { quantity }),
-    owed: whoOwes(t, differenceOn(contract, settlement)),
-  };
-}
+import { settlementInWords, whoOwes } from './words';
 
 interface SettlementRowProps {
   contract: Contract;
@@ -43,7 +22,7 @@ interface SettlementRowProps {
 }
 
 export function SettlementRow({ contract, settlement, badge, action }: SettlementRowProps): ReactElement {
-  const { what, owed } = useSettlementWords(contract, settlement);
+  const { what, owed } = settlementInWords(useWords(), contract, settlement);
   const day = useFormat().recentDay(settlement.date);
   return <ListRow icon="scale" title={what} subtitle={joinFacts(day, owed)} value={badge} action={action} />;
 }

@@ -7,9 +7,9 @@ import type { Form } from '#ui';
 import { useState } from 'react';
 
 import { FINAL_WEIGHTS } from '@tarazu/domain/deliveries';
-import { useFormat, useT } from '#i18n';
+import { useT, useWords } from '#i18n';
 import { Button, ChoiceField, DateField, KeyValueRow, NumberField, Row, Stack, Text } from '#ui';
-import { asPercent } from './words';
+import { termFacts } from './words';
 
 interface TermsFormProps<Values extends FulfilmentTerms, Output> {
   /** Any form whose schema includes `fulfilmentTermsSchema`. */
@@ -102,17 +102,11 @@ export function FulfilmentTermsFields<Values extends FulfilmentTerms, Output>({
 
 /** A row for each of the terms of `FulfilmentTermsFields` that was stated. */
 export function FulfilmentTermsRows({ terms, bare }: { terms: FulfilmentTerms; bare?: boolean }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const { deliverBy, tolerancePct, finalWeight, creditDays, cashDiscountPct } = terms;
-  const row = (label: string, value: string): ReactElement => <KeyValueRow bare={bare} label={label} value={value} />;
   return (
     <>
-      {!!deliverBy && row(t('deliveries.terms.deliverBy'), format.day(deliverBy))}
-      {finalWeight === 'loaded' && row(t('deliveries.terms.finalWeight'), t('deliveries.terms.weights.loaded'))}
-      {!!tolerancePct && row(t('deliveries.terms.tolerance'), `±${asPercent(tolerancePct)}`)}
-      {!!creditDays && row(t('deliveries.terms.credit'), t('deliveries.terms.creditDays', { count: creditDays }))}
-      {!!cashDiscountPct && row(t('deliveries.claims.cashDiscount'), asPercent(cashDiscountPct))}
+      {termFacts(useWords(), terms).map(([label, value]) => (
+        <KeyValueRow key={label} bare={bare} label={label} value={value} />
+      ))}
     </>
   );
 }

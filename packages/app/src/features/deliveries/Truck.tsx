@@ -5,14 +5,12 @@ import { valueOfTruck } from '@tarazu/domain/deliveries';
 import { formatNumber } from '@tarazu/domain/format';
 import { joinFacts, useFormat, useT } from '#i18n';
 import { Card, KeyValueRow, ListRow, Row, Stack, Text } from '#ui';
-import { asMoney, asPercent, asTakenOff } from './words';
+import { asMoney, asPercent, asTakenOff, deductionsOf, TESTS } from './words';
 
 interface TruckProps {
   contract: Contract;
   truck: Truck;
 }
-
-export const TESTS = ['moisture', 'foreignMatter'] as const;
 
 export function TruckRow({
   contract,
@@ -55,14 +53,7 @@ export function TruckRow({
 export function TruckSum({ contract, truck }: TruckProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { finalQuantity, goodsValue, claims, payable, dueOn } = valueOfTruck(contract, truck);
-  const deductions = [
-    ...claims.map(({ kind, percent, amount }) => ({
-      name: t('deliveries.truck.claim', { name: t(`deliveries.claims.${kind}`), percent: formatNumber(percent) }),
-      amount,
-    })),
-    ...(truck.deductions ?? []),
-  ];
+  const { finalQuantity, goodsValue, payable, dueOn } = valueOfTruck(contract, truck);
   return (
     <Card>
       <Stack gap="none">
@@ -71,7 +62,7 @@ export function TruckSum({ contract, truck }: TruckProps): ReactElement {
           label={`${format.quantity(finalQuantity, contract.unit)} × ${asMoney(contract.pricePerUnit)}`}
           value={asMoney(goodsValue)}
         />
-        {deductions.map(({ name, amount }, index) => (
+        {deductionsOf(t, contract, truck).map(({ name, amount }, index) => (
           <KeyValueRow key={index} bare label={name} value={asTakenOff(amount)} />
         ))}
         <KeyValueRow bare bold label={t('deliveries.truck.payable')} value={asMoney(payable)} testID="truck-payable" />

@@ -28,7 +28,8 @@ import {
   useForm,
   useLeaveGuard,
 } from '#ui';
-import { TESTS, TruckSum } from './Truck';
+import { TruckSum } from './Truck';
+import { TESTS } from './words';
 
 interface PartProps {
   form: FormOf<typeof truckFieldsSchema>;

@@ -60,7 +60,3 @@ export function serialsAfter(records: Head[], series: number, used: Serials): Se
   }
   return serials;
 }
-
-export function paperNumber({ paper, number }: Pick<Head, 'paper' | 'number'>): string {
-  return paper ?? String(number);
-}

@@ -43,6 +43,10 @@ export type Stored<Content> = Head & Content;
 /** A record is listed under its `date` and found by its `name`, if it has them. */
 export type BookRecord = Stored<{ date?: Day | null; name?: string | null }>;
 
+export function paperNumber({ paper, number }: Pick<Head, 'paper' | 'number'>): string {
+  return paper ?? String(number);
+}
+
 /** The same id on every device, so that two which record one thing offline make one record. */
 export function derivedId(...parts: string[]): string {
   return nameBasedId(parts.join('/'), ID_NAMESPACE);

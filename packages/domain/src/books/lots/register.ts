@@ -12,7 +12,7 @@ import { sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import { sumPaise } from '#money';
 import { convertQuantity, standardUnit } from '#units';
-import { paperNumber } from '../engine/papers';
+import { paperNumber } from '../engine/records';
 import { sumOfCharges, workLot } from './working';
 
 export interface Load {

@@ -1,10 +1,12 @@
 import { createRouter } from '#platform/http';
 import { accountantRoutes } from './accountant/routes';
+import { brokerageRoutes } from './brokerageRoutes';
 import { entryRoutes } from './entryRoutes';
 import { ledgerRoutes } from './ledgerRoutes';
 import { lotRoutes } from './lotRoutes';
 import { memberRoutes } from './members/routes';
 import { partyRoutes } from './partyRoutes';
+import { saudaDeliveryRoutes } from './saudaDeliveryRoutes';
 import { saudaRoutes } from './saudaRoutes';
 
 export { moveSaudasToCommodity } from './commodities';
@@ -19,4 +21,6 @@ export const booksRoutes = createRouter()
   .route('/', partyRoutes)
   .route('/', entryRoutes)
   .route('/', lotRoutes)
-  .route('/', saudaRoutes);
+  .route('/', saudaRoutes)
+  .route('/', saudaDeliveryRoutes)
+  .route('/', brokerageRoutes);

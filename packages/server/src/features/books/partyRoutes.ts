@@ -1,7 +1,6 @@
 import type { Party, Step } from '@tarazu/domain/books';
-import type { OpenBook } from './access';
-
 import type * as z from 'zod';
+import type { OpenBook } from './access';
 
 import {
   acting,
@@ -15,7 +14,7 @@ import {
   partyMergeSchema,
   partyWithBalanceSchema,
 } from '@tarazu/domain/books';
-import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
+import { pageOf, pageQuerySchema, paiseFrom, rupeesSchema } from '@tarazu/domain/input';
 import { ZERO_PAISE } from '@tarazu/domain/money';
 import { onlyRow } from '#platform/db';
 import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
@@ -26,12 +25,21 @@ import { listParties, toReply, writtenRecord } from './queries';
 import { readerOf } from './shelf';
 import { writeBook } from './writing';
 
-type PartyReply = z.input<typeof partyWithBalanceSchema>;
+const partyReplySchema = partyWithBalanceSchema.extend({
+  brokerageDue: paiseFrom(rupeesSchema).describe('It is no part of the balance. Below zero, it was paid in advance.'),
+});
+type PartyReply = z.input<typeof partyReplySchema>;
 
 async function withBalances(book: OpenBook, parties: Party[]): Promise<PartyReply[]> {
-  const balances = await readBalances(book, { accounts: parties.map(({ id }) => `party:${id}` as const) });
+  const balances = await readBalances(book, {
+    accounts: parties.flatMap(({ id }) => [`party:${id}`, `due:${id}`] as const),
+  });
   return parties.map((party) =>
-    toReply(partyWithBalanceSchema, { ...party, balance: balances[`party:${party.id}`] ?? ZERO_PAISE }),
+    toReply(partyReplySchema, {
+      ...party,
+      balance: balances[`party:${party.id}`] ?? ZERO_PAISE,
+      brokerageDue: balances[`due:${party.id}`] ?? ZERO_PAISE,
+    }),
   );
 }
 
@@ -47,7 +55,7 @@ export const partyRoutes = createRouter()
     route('get', '/ledger/parties', allow('signed_in'), {
       summary: 'A book’s parties by name. A positive balance is owed to the firm',
       request: { query: pageQuerySchema.extend(bookChoiceSchema.shape) },
-      responses: jsonReply(pageOf(partyWithBalanceSchema)),
+      responses: jsonReply(pageOf(partyReplySchema)),
     }),
     async (c) => {
       const book = await openBook(c);
@@ -59,7 +67,7 @@ export const partyRoutes = createRouter()
     route('post', '/ledger/parties', allow('signed_in'), {
       summary: 'Add a party',
       request: { query: bookChoiceSchema, body: jsonBody(newPartySchema) },
-      responses: jsonReply(partyWithBalanceSchema),
+      responses: jsonReply(partyReplySchema),
     }),
     async (c) => {
       const { id, ...fields } = c.req.valid('json');
@@ -70,7 +78,7 @@ export const partyRoutes = createRouter()
     route('put', '/ledger/parties/{id}', allow('signed_in'), {
       summary: 'Change a party’s particulars or opening balance',
       request: { params: idParams, query: bookChoiceSchema, body: jsonBody(partyEditSchema) },
-      responses: jsonReply(partyWithBalanceSchema),
+      responses: jsonReply(partyReplySchema),
     }),
     async (c) => {
       const { id } = c.req.valid('param');
@@ -83,7 +91,7 @@ export const partyRoutes = createRouter()
     route('post', '/ledger/parties/{id}/merge', allow('signed_in'), {
       summary: 'Merge a party into another, which is returned. Only the book’s owner may',
       request: { params: idParams, query: bookChoiceSchema, body: jsonBody(partyMergeSchema) },
-      responses: jsonReply(partyWithBalanceSchema),
+      responses: jsonReply(partyReplySchema),
     }),
     async (c) => {
       const { id } = c.req.valid('param');

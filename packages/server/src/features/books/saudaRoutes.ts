@@ -1,26 +1,42 @@
 import type { Sauda, Step } from '@tarazu/domain/books';
-import type * as z from 'zod';
 import type { OpenBook } from './access';
+
+import * as z from 'zod';
 
 import {
   adding,
   bookChoiceSchema,
   bookQuerySchema,
   brokerageAmount,
+  headSchema,
   namedSaudaSchema,
   newSaudaSchema,
+  readDeliveries,
   saudaEditSchema,
   saudaKind,
+  saudaSettlementSchema,
+  saudaTruckSchema,
   versionedSchema,
 } from '@tarazu/domain/books';
+import { fulfilmentOf, fulfilmentSchema } from '@tarazu/domain/deliveries';
 import { pageOf } from '@tarazu/domain/input';
+import { orNotFound } from '@tarazu/domain/messages';
 import { onlyRow } from '#platform/db';
 import { allow, createRouter, idParams, jsonBody, jsonReply, route } from '#platform/http';
 import { openBook } from './access';
 import { listRecords, partyNamesIn, toReply, writtenRecord } from './queries';
+import { readerOf } from './shelf';
 import { writeBook } from './writing';
 
 type SaudaReply = z.input<typeof namedSaudaSchema>;
+
+const truckSchema = saudaTruckSchema.extend(headSchema.shape);
+const settlementSchema = saudaSettlementSchema.extend(headSchema.shape);
+const saudaDetailSchema = namedSaudaSchema.extend({
+  fulfilment: fulfilmentSchema,
+  deliveries: z.array(truckSchema),
+  settlements: z.array(settlementSchema),
+});
 
 async function withNames(book: OpenBook, saudas: Sauda[]): Promise<SaudaReply[]> {
   const nameOf = await partyNamesIn(book, saudas);
@@ -51,6 +67,25 @@ export const saudaRoutes = createRouter()
       const book = await openBook(c);
       const { items, nextCursor } = await listRecords(book, saudaKind, c.req.valid('query'));
       return c.json({ items: await withNames(book, items), nextCursor }, 200);
+    },
+  )
+  .openapi(
+    route('get', '/saudas/{id}', allow('signed_in'), {
+      summary: 'A sauda with its trucks, settlements and running account',
+      request: { params: idParams, query: bookChoiceSchema },
+      responses: jsonReply(saudaDetailSchema),
+    }),
+    async (c) => {
+      const book = await openBook(c);
+      const sauda = orNotFound(await readerOf(book).get(saudaKind, c.req.valid('param').id));
+      const { trucks, settlements } = await readDeliveries(readerOf(book), sauda.id);
+      const detail = {
+        ...onlyRow(await withNames(book, [sauda])),
+        fulfilment: fulfilmentSchema.encode(fulfilmentOf(sauda, trucks, settlements)),
+        deliveries: trucks.map((truck) => toReply(truckSchema, truck)),
+        settlements: settlements.map((settlement) => toReply(settlementSchema, settlement)),
+      };
+      return c.json(detail, 200);
     },
   )
   .openapi(

@@ -1,58 +1,38 @@
 import type { ReactElement } from 'react';
+import type { ScreenProps } from '#features';
 
 import { useState } from 'react';
 
-import { sumPaise } from '@tarazu/domain/money';
 import { useT } from '#i18n';
 import { router } from '#state';
-import { List, Screen, SearchBox } from '#ui';
-import { usePartySearch } from '../parties/usePartySearch';
-import { BookLine } from '../shared/Lines';
-import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';
-import { formatPaise } from '../shared/words';
-import { BrokerageTotals, NoBrokerage } from './BrokerageTotals';
+import { Button, Screen, Segmented } from '#ui';
+import { useBooks } from '../hooks';
+import { useSyncStatus } from '../shared/SyncStatus';
+import { Bills } from './Bills';
+import { Payers } from './Payers';
+import { AddRateButton, UsualRates } from './UsualRates';
 
-export default function BrokerageScreen(): ReactElement {
+const VIEWS = ['parties', 'bills', 'rates'] as const;
+const LISTS = { parties: Payers, bills: Bills, rates: UsualRates };
+
+export default function BrokerageScreen({ params }: ScreenProps<'Brokerage'>): ReactElement {
   const t = useT();
-  const [text, setText] = useState('');
-  const payers = usePartySearch()(text)
-    .map(({ party, account }) => ({ party, ...account.brokerage }))
-    .filter(({ due, received }) => due + received > 0)
-    .sort((a, b) => b.due - a.due);
+  const { role } = useBooks();
+  const [view, setView] = useState(VIEWS.find((name) => name === params.view) ?? 'parties');
+  const Shown = LISTS[view];
+  const options = VIEWS.map((value) => ({ value, label: t(`brokerage.views.${value}`) }));
+  const makeBills = (
+    <Button icon="scroll-text" label={t('brokerage.bill.makeAll')} onPress={() => router.open('BrokerageBilling')} />
+  );
 
   return (
     <Screen
       scroll={false}
       subtitle={useSyncStatus()}
-      header={<SearchBox inset label={t('books.parties.search')} value={text} onChange={setText} />}
+      header={<Segmented inset label={t('books.views.label')} options={options} value={view} onChange={setView} />}
+      footer={role !== 'reader' && (view === 'rates' ? <AddRateButton /> : makeBills)}
     >
-      <List
-        items={payers}
-        keyOf={({ party }) => party.id}
-        header={
-          payers.length > 0 && (
-            <BrokerageTotals
-              due={sumPaise(payers.map(({ due }) => due))}
-              received={sumPaise(payers.map(({ received }) => received))}
-            />
-          )
-        }
-        empty={
-          <OnceFetched>
-            <NoBrokerage />
-          </OnceFetched>
-        }
-        renderItem={({ party, due, received }) => (
-          <BookLine
-            title={party.name}
-            detail={`${t('books.status.received')} ${formatPaise(received)}`}
-            amount={formatPaise(due)}
-            amountTone={due > 0 ? 'up' : 'muted'}
-            footnote={t('books.status.due')}
-            onPress={() => router.open('BrokerageStatement', { partyId: party.id })}
-          />
-        )}
-      />
+      <Shown />
     </Screen>
   );
 }

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import type { Account } from '../store/pages';
 
-import { useT } from '#i18n';
+import { useT, useWords } from '#i18n';
 import { EmptyState } from '#ui';
 import { TotalsBar } from '../shared/Lines';
+import { brokerageDueSum } from './words';
 
 export function BrokerageTotals({ due, received }: Account['brokerage']): ReactElement {
-  const t = useT();
+  const words = useWords();
+  const { label, amount } = brokerageDueSum(words, due);
   return (
     <TotalsBar
       totals={[
-        { label: t('books.brokerage.due'), paise: due, tone: 'up' },
-        { label: t('books.brokerage.received'), paise: received, tone: 'strong' },
+        { label, paise: amount, tone: due < 0 ? 'down' : 'up' },
+        { label: words.t('books.brokerage.received'), paise: received, tone: 'strong' },
       ]}
     />
   );

@@ -39,6 +39,7 @@ import {
   useForm,
   useLeaveGuard,
 } from '#ui';
+import { useBrokerageShare } from '../brokerage/useBrokerageShare';
 import { PaidByFields } from '../cash/PaidByFields';
 import { TradeField } from '../deals/TradeField';
 import { BillsField } from '../dues/BillsField';
@@ -118,7 +119,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
       };
       if (!(await isMeantTwice(fields))) return;
       const isMade = await record(
-        saving(entryKind, { record: entry, refused }, fields, await idForDeal(fields)),
+        brokerage?.stepsFor(fields) ?? saving(entryKind, { record: entry, refused }, fields, await idForDeal(fields)),
         refused,
       );
       router.back();
@@ -129,6 +130,8 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
     },
   });
   useLeaveGuard(form);
+  const share = useBrokerageShare(form);
+  const brokerage = entry || refused || given.billIds ? undefined : share;
 
   const [type, date, lotInRupees, paymentMode, typedName, pickedId] = useWatch({
     control: form.control,
@@ -221,6 +224,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
           </Row>
         </Card>
       )}
+      {brokerage?.choice}
       {(movesMoney(type) || !!paymentMode) && <PaidByFields form={form} />}
       {isPaymentType(type) && <BillsField form={form} entryId={entry?.id} />}
       <DateField form={form} name="date" label={t('common.date')} />

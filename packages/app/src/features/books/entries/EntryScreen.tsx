@@ -8,7 +8,7 @@ import { useWords } from '#i18n';
 import { useTrade } from '#queries/trades';
 import { router } from '#state';
 import { Divider, ListRow, Notice, Row, Screen, Stat } from '#ui';
-import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
+import { EntryStanding } from '../brokerage/EntryStanding';
 import { CancelledDealNotice } from '../deals/CancelledDealNotice';
 import { Settlement } from '../dues/Settlement';
 import { useBooks, useBooksQuery } from '../hooks';
@@ -74,7 +74,7 @@ function EntryDetail({ entry }: { entry: Shown<Entry> }): ReactElement {
       </Row>
       <Divider />
       <FactRows facts={entryView.facts(words, overview, entry).filter(([label]) => !inHeading.includes(label))} />
-      {entry.type === 'brokerage' && !voided && <ReceivedSwitch entry={entry} label={t('books.brokerage.received')} />}
+      {entry.type === 'brokerage' && !voided && <EntryStanding entry={entry} label={t('books.brokerage.title')} />}
       {!!tradeId && (
         <ListRow
           icon="link"

@@ -9,6 +9,7 @@ import { joinFacts, useT } from '#i18n';
 import { newId } from '#platform/ids';
 import { today } from '#state';
 import { Button, DateField, FormSheet, NumberField, Row, TextField, toast, useForm, useTheme } from '#ui';
+import { useBrokerageShare } from '../brokerage/useBrokerageShare';
 import { PaidByFields } from '../cash/PaidByFields';
 import { cashTool } from '../cash/tool';
 import { BillsField } from '../dues/BillsField';
@@ -43,11 +44,12 @@ function PaymentSheet({ type, party, onClose }: PaymentSheetProps): ReactElement
     defaultValues: { type, date: today(), partyId: party?.id },
     async onSubmit(fields) {
       const partyId = partyIdFor(parties, 'partyName', fields.partyId, fields.partyName ?? '');
-      const isMade = await record(adding(entryKind, newId(), { ...fields, partyId }));
+      const isMade = await record(brokerage.stepsFor(fields) ?? adding(entryKind, newId(), { ...fields, partyId }));
       onClose();
       if (isMade && !party) toast.success(t(`books.entries.dayTotals.${type}`, { amount: formatPaise(fields.amount) }));
     },
   });
+  const brokerage = useBrokerageShare(form);
 
   return (
     <FormSheet
@@ -75,6 +77,7 @@ function PaymentSheet({ type, party, onClose }: PaymentSheetProps): ReactElement
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
+      {brokerage.choice}
       {(keepsCash || showsMore) && <PaidByFields form={form} />}
       {showsMore ? (
         <>

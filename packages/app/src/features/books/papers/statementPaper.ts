@@ -6,8 +6,9 @@ import type { Words } from '#i18n';
 
 import { partition } from 'es-toolkit';
 
-import { balanceTotals, isInRange, statementOf } from '@tarazu/domain/books';
+import { balanceTotals, brokerageDueOn, isInRange, statementOf } from '@tarazu/domain/books';
 import { absPaise } from '@tarazu/domain/money';
+import { brokerageDueSum } from '../brokerage/words';
 import { formatPaise, standingOf } from '../shared/words';
 import { lineInWords } from '../views';
 import { paperParty } from './paperParty';
@@ -35,6 +36,12 @@ export function statementPaper(words: Words, party: Party, ledger: Line[], range
     return { cells: [format.day(line.date), title, ...sides, balanceCell(line.balance)], note: details };
   });
   const period = format.period(range);
+  const balance = {
+    label: t(`papers.statement.${CLOSING_LABELS[standingOf(closing)]}`, { name: party.name }),
+    amount: absPaise(closing),
+  };
+  const due = brokerageDueOn(range.to && range.to < today ? range.to : today, ledger);
+  const brokerage = due === 0 ? undefined : brokerageDueSum(words, due);
 
   return {
     title: t('papers.statement.title'),
@@ -53,10 +60,8 @@ export function statementPaper(words: Words, party: Party, ledger: Line[], range
       totals:
         rows.length > 1 ? ['', t('papers.statement.total'), formatPaise(debits), formatPaise(credits), ''] : undefined,
     },
-    total: {
-      label: t(`papers.statement.${CLOSING_LABELS[standingOf(closing)]}`, { name: party.name }),
-      amount: absPaise(closing),
-    },
+    total: closing === 0 && brokerage ? brokerage : balance,
+    afterTotal: closing !== 0 && brokerage ? [brokerage] : [],
     notes: postDated
       .filter(({ date }) => isInRange(date, range))
       .map((line) =>

@@ -13,6 +13,7 @@ import { absPaise } from '@tarazu/domain/money';
 import { joinFacts, useT, useWords } from '#i18n';
 import { router, today, userStore } from '#state';
 import { Button, EmptyState, IconButton, List, NoMatches, PickerButton, SearchBox, Stack } from '#ui';
+import { brokerageDueInWords, brokerageDueSum } from '../brokerage/words';
 import { readPostDated } from '../dues/reading';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
@@ -42,7 +43,8 @@ interface PartyLineProps extends PartyAccount {
 
 const PartyLine = memo(function PartyLine({ party, account, postDated, day }: PartyLineProps) {
   const words = useWords();
-  const { latest } = account;
+  const { latest, balance } = account;
+  const { due } = account.brokerage;
   const { dueSince } = postDated ?? account;
   const ahead =
     !!postDated?.amount && words.t('dues.postDatedAmount', { amount: formatPaise(absPaise(postDated.amount)) });
@@ -51,11 +53,13 @@ const PartyLine = memo(function PartyLine({ party, account, postDated, day }: Pa
       leading={<Initial name={party.name} />}
       title={party.name}
       detail={joinFacts(
+        balance !== 0 && due !== 0 && brokerageDueInWords(words, due),
         party.village,
         ahead || (latest ? words.format.recentDay(latest.date) : words.t('books.parties.noEntries')),
         !isOverdue(dueSince, day) && !party.village && party.phone,
       )}
-      {...standingFigure(words, account.balance)}
+      {...standingFigure(words, balance || due)}
+      {...(balance === 0 && due !== 0 && { footnote: brokerageDueSum(words, due).label })}
       badge={dueSince && isOverdue(dueSince, day) && <DueBadge dueDate={dueSince} />}
       pending={party.pending || account.pending}
       onPress={() => router.open('Party', { partyId: party.id })}

@@ -7,7 +7,7 @@ import type { ShownLine } from '../store/reading';
 
 import { useMemo, useState } from 'react';
 
-import { asOf, partyKind, statementOf, unsettledDues, voiding } from '@tarazu/domain/books';
+import { asOf, brokerageDueOn, partyKind, statementOf, unsettledDues, voiding } from '@tarazu/domain/books';
 import { joinFacts, useWords } from '#i18n';
 import { callPhone } from '#platform/contact';
 import { router, today } from '#state';
@@ -28,6 +28,7 @@ import {
   useAction,
   useShareFile,
 } from '#ui';
+import { brokerageDueInWords, brokerageDueSum } from '../brokerage/words';
 import { LedgerLine } from '../entries/EntryLines';
 import { GaveGot } from '../entries/GaveGot';
 import { entriesTool } from '../entries/tool';
@@ -129,14 +130,17 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
     </>
   );
   const particulars = joinFacts(party.village, party.address, party.gstin);
+  const beside = balance !== 0 && brokerage.due !== 0 ? brokerageDueSum(words, brokerage.due) : undefined;
   const header = (
     <>
       <Stack padded gap="sm" style={{ paddingBottom: 0 }}>
         <Row gap="md">
           <Initial name={party.name} />
           <Stack grow gap="none" align="flex-start">
-            <Text variant="title" tone={STANDING_TONES[standingOf(balance)]} testID="balance">
-              {balanceInWords(words, balance)}
+            <Text variant="title" tone={STANDING_TONES[standingOf(balance || brokerage.due)]} testID="balance">
+              {balance === 0 && brokerage.due !== 0
+                ? brokerageDueInWords(words, brokerage.due)
+                : balanceInWords(words, balance)}
             </Text>
             {balanceToday !== balance && (
               <Text variant="label">{t('dues.today', { balance: balanceInWords(words, balanceToday) })}</Text>
@@ -154,7 +158,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
             label={t('books.parties.statement')}
             onPress={() => setSheet('statement')}
           />
-          {balanceToday > 0 && (
+          {(balanceToday > 0 || brokerageDueOn(day, ledger) > 0) && (
             <Button
               grow
               compact
@@ -180,11 +184,11 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
           />
         )}
       </ListTools>
-      {brokerage.due + brokerage.received > 0 && (
+      {(brokerage.due !== 0 || brokerage.received !== 0) && (
         <ListRow
           icon="percent"
-          title={t('books.brokerage.due')}
-          value={formatPaise(brokerage.due)}
+          title={beside?.label ?? t('books.brokerage.statement')}
+          value={beside && formatPaise(beside.amount)}
           onPress={() => router.open('BrokerageStatement', { partyId })}
         />
       )}

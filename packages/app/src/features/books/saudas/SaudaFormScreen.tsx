@@ -1,51 +1,60 @@
-import type { Party, Sauda, SaudaFields, SaudaSide } from '@tarazu/domain/books';
+import type { Sauda, SaudaFields, SaudaSide } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 import type { FormOf } from '#ui';
-import type { Pages } from '../store/pages';
 import type { FormStart } from '../store/queue';
 
 import { useState } from 'react';
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { chargeRateSchema, paperNumber, SAUDA_SIDES, saudaFieldsSchema, saudaKind } from '@tarazu/domain/books';
+import {
+  paperNumber,
+  SAUDA_SIDES,
+  saudaFieldsSchema,
+  saudaKind,
+  settingUsualRate,
+  usualRateKind,
+} from '@tarazu/domain/books';
 import { ZERO_RUPEES } from '@tarazu/domain/money';
 import { tradeUnit, UNITS, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField, useCommodity } from '#features/catalogue';
+import { FulfilmentTermsFields, QualityBasisFields } from '#features/deliveries';
 import { useWords } from '#i18n';
 import { router, today } from '#state';
-import { DateField, Notice, NumberField, Screen, SubmitButton, TextField, useForm, useLeaveGuard } from '#ui';
-import { useBooks, useBooksQuery, useFormStart, useRecord } from '../hooks';
+import {
+  Checkbox,
+  DateField,
+  NumberField,
+  Screen,
+  SubmitButton,
+  Text,
+  TextField,
+  toast,
+  useForm,
+  useLeaveGuard,
+} from '#ui';
+import { usualRateInWords } from '../brokerage/views';
+import { useBooks, useFormStart, useRecord } from '../hooks';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { Found } from '../shared/Found';
 import { GoodsFields, RateFields } from '../shared/GoodsFields';
 import { saving } from '../store/queue';
-import { partyOf, readSaudaEntries, readSaudas } from '../store/reading';
-
-const SAUDAS_TO_LEARN_FROM = 200;
+import { partyOf, residentsOf } from '../store/reading';
+import { BLANK_RATE, useUsualRate } from './useUsualRate';
 
 const startSchema = z.object(saudaFieldsSchema.shape).partial();
 
-/** Newest first. They tell what each party usually pays. */
-async function readRecent(pages: Pages): Promise<Sauda[]> {
-  return (await readSaudas(pages, {}, SAUDAS_TO_LEARN_FROM)).filter(({ voided }) => !voided);
-}
-
 function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const record = useRecord();
-  const { parties } = useBooks().overview;
+  const { overview } = useBooks();
+  const { parties } = overview;
   // An edit names the version that the form was filled from, whatever arrives while it is open.
   const [{ record: sauda, fields, refused }] = useState(props);
-  const { data: recent = [] } = useBooksQuery(['recentSaudas', !sauda], async (pages) =>
-    sauda ? [] : readRecent(pages),
-  );
-  const { data: hasReceivedBrokerage } = useBooksQuery(
-    ['hasReceived', sauda?.id],
-    async (pages) => !!sauda && (await readSaudaEntries(pages, sauda)).some(({ entry }) => entry.receivedOn),
-  );
+  const [keepsRates, setKeepsRates] = useState(false);
   const given = startSchema.encode(fields);
 
   const form: FormOf<typeof saudaFieldsSchema> = useForm({
@@ -53,38 +62,52 @@ function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
     defaultValues: {
       date: today(),
       unit: 'quintal',
+      finalWeight: 'received',
       ...given,
       sellerName: partyOf(parties, given.sellerId)?.name ?? given.sellerName,
       buyerName: partyOf(parties, given.buyerId)?.name ?? given.buyerName,
-      sellerBrokerage: given.sellerBrokerage ?? { basis: 'per_quintal', rate: sauda && ZERO_RUPEES },
-      buyerBrokerage: given.buyerBrokerage ?? { basis: 'per_quintal', rate: sauda && ZERO_RUPEES },
+      sellerBrokerage: given.sellerBrokerage ?? { ...BLANK_RATE, rate: sauda && ZERO_RUPEES },
+      buyerBrokerage: given.buyerBrokerage ?? { ...BLANK_RATE, rate: sauda && ZERO_RUPEES },
     },
     async onSubmit(values) {
       const idOf = (side: SaudaSide): string =>
         partyIdFor(parties, `${side}Name`, values[`${side}Id`], values[`${side}Name`] ?? '');
       const names = listed ?? (values.commodityId === sauda?.commodityId ? sauda.commodity : undefined);
-      const step = saving(
-        saudaKind,
-        { record: sauda, refused },
-        {
-          ...values,
-          sellerId: idOf('seller'),
-          buyerId: idOf('buyer'),
-          commodity: names && pick(names, ['name', 'nameHi']),
-        },
-      );
-      if ((await record(step, refused)) && !sauda) router.replace('Sauda', { saudaId: step.id });
+      const commodity = names && pick(names, ['name', 'nameHi']);
+      const ids = { sellerId: idOf('seller'), buyerId: idOf('buyer') };
+      const step = saving(saudaKind, { record: sauda, refused }, { ...values, ...ids, commodity });
+      const rateSteps = (keepsRates ? unusualSides : []).map((side) => {
+        const [brokerage, partyId] = [values[`${side}Brokerage`], ids[`${side}Id`]];
+        const scope = { partyId, side, commodityId: values.commodityId, commodity };
+        return brokerage && settingUsualRate(residentsOf(overview, usualRateKind), { ...scope, brokerage });
+      });
+      const isMade = await record(step, refused);
+      // Apart from the sauda, which a clash over a rate must not hold up.
+      if (isMade) for (const rateStep of compact(rateSteps)) await record(rateStep).catch(toast.error);
+      if (isMade && !sauda) router.replace('Sauda', { saudaId: step.id });
       else router.back();
     },
   });
   useLeaveGuard(form);
   const listed = useCommodity(useWatch({ control: form.control, name: 'commodityId' }));
 
-  function suggestBrokerage(side: SaudaSide, party: Party): void {
-    const usual = recent.find((earlier) => earlier[`${side}Id`] === party.id)?.[`${side}Brokerage`];
-    if (usual && !form.getFieldState(`${side}Brokerage`).isDirty)
-      form.setValue(`${side}Brokerage`, chargeRateSchema.encode(usual));
-  }
+  const isNew = !sauda && !refused;
+  const usual = { seller: useUsualRate(form, 'seller', isNew), buyer: useUsualRate(form, 'buyer', isNew) };
+  const unusualSides = SAUDA_SIDES.filter((side) => !usual[side]);
+  const filledIn = compact(
+    SAUDA_SIDES.map(
+      (side) => isNew && usual[side] && `${t(`books.saudas.${side}`)} ${usualRateInWords(words, usual[side])}`,
+    ),
+  );
+  // The rates' own fields are below the fold.
+  const footer = (
+    <>
+      {filledIn.length > 0 && (
+        <Text variant="caption">{t('brokerage.rates.filled', { rates: filledIn.join(', ') })}</Text>
+      )}
+      <SubmitButton form={form} label={t('books.saudas.save')} />
+    </>
+  );
 
   return (
     <Screen
@@ -92,9 +115,8 @@ function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
       width="narrow"
       title={sauda && t('books.saudas.edit')}
       subtitle={sauda && t('books.saudas.numbered', { number: paperNumber(sauda) })}
-      footer={<SubmitButton form={form} label={t('books.saudas.save')} />}
+      footer={footer}
     >
-      {hasReceivedBrokerage && <Notice kind="warning" message={t('books.saudas.alreadyReceived')} />}
       {SAUDA_SIDES.map((side) => (
         <PartyNameField
           key={side}
@@ -102,7 +124,6 @@ function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
           name={`${side}Name`}
           idName={`${side}Id`}
           label={t(`books.saudas.${side}`)}
-          onPick={(party) => suggestBrokerage(side, party)}
         />
       ))}
       <CommodityField
@@ -122,6 +143,11 @@ function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
           placeholder={t('books.saudas.zeroIfNone')}
         />
       ))}
+      {unusualSides.length > 0 && (
+        <Checkbox label={t('brokerage.rates.keep')} value={keepsRates} onChange={setKeepsRates} />
+      )}
+      <QualityBasisFields form={form} />
+      <FulfilmentTermsFields form={form} />
       <TextField
         form={form}
         name="terms"
@@ -136,10 +162,6 @@ function SaudaForm(props: FormStart<SaudaFields, Sauda>): ReactElement {
 }
 
 export default function SaudaFormScreen({ params: { saudaId, changeId } }: ScreenProps<'SaudaForm'>): ReactElement {
-  const query = useFormStart(saudaKind, { id: saudaId, changeId }, async (pages) => {
-    // A broker's next deal is mostly like the last, but for its parties and figures.
-    const [last] = await readRecent(pages);
-    return last ? pick(last, ['commodityId', 'unit', 'sellerBrokerage', 'buyerBrokerage', 'terms']) : {};
-  });
+  const query = useFormStart(saudaKind, { id: saudaId, changeId });
   return <Found query={query}>{(start) => <SaudaForm {...start} />}</Found>;
 }

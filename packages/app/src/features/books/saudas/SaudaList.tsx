@@ -7,17 +7,18 @@ import type { Shown } from '../store/pages';
 import { memo, useCallback } from 'react';
 import { isEqual } from 'es-toolkit';
 
-import { brokerageAmount, paperNumber, SAUDA_SIDES } from '@tarazu/domain/books';
+import { balanceTotals, brokerageAmount, paperNumber, SAUDA_SIDES } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { sumPaise } from '@tarazu/domain/money';
 import { useT, useWords } from '#i18n';
 import { router } from '#state';
-import { EmptyState, ListRow, Text } from '#ui';
+import { Chip, ChipBar, EmptyState } from '#ui';
 import { useBooks } from '../hooks';
 import { DayBook } from '../shared/DayBook';
 import { BookLine } from '../shared/Lines';
 import { formatPaise, goodsInWords } from '../shared/words';
-import { partyOf, readSaudas } from '../store/reading';
+import { readSaudas } from '../store/reading';
+import { searchedTextOf, sideNames } from './facts';
 
 function bothBrokerages(sauda: Sauda): Paise {
   return sumPaise(SAUDA_SIDES.map((side) => brokerageAmount(sauda, side)));
@@ -42,13 +43,8 @@ const SaudaLine = memo(function SaudaLine({ sauda, ...names }: { sauda: Shown<Sa
 export function SaudaList(props: PeriodProps): ReactElement {
   const t = useT();
   const { parties, accounts, lastNumbers } = useBooks().overview;
-  const nameOf = useCallback((id: string) => partyOf(parties, id)?.name ?? '', [parties]);
-  const searchedText = useCallback(
-    ({ paper, sellerId, buyerId, commodity, terms }: Sauda) =>
-      [paper, nameOf(sellerId), nameOf(buyerId), commodity.name, commodity.nameHi, terms].join(' '),
-    [nameOf],
-  );
-  const due = sumPaise(Object.values(accounts).map(({ brokerage }) => brokerage.due));
+  const searchedText = useCallback((sauda: Sauda) => searchedTextOf(parties, sauda), [parties]);
+  const due = balanceTotals(Object.values(accounts).map(({ brokerage }) => brokerage.due)).toGet;
 
   return (
     <DayBook
@@ -59,18 +55,17 @@ export function SaudaList(props: PeriodProps): ReactElement {
       dayTotal={(saudas) =>
         `${t('books.brokerage.title')} ${formatPaise(sumPaise(saudas.filter(({ voided }) => !voided).map(bothBrokerages)))}`
       }
-      renderLine={(sauda) => <SaudaLine sauda={sauda} seller={nameOf(sauda.sellerId)} buyer={nameOf(sauda.buyerId)} />}
+      renderLine={(sauda) => <SaudaLine sauda={sauda} {...sideNames(parties, sauda)} />}
       header={
         !!lastNumbers.sauda && (
-          <ListRow
-            title={t('books.brokerage.due')}
-            value={
-              <Text variant="heading" tone={due > 0 ? 'up' : 'muted'}>
-                {formatPaise(due)}
-              </Text>
-            }
-            onPress={() => router.open('Brokerage')}
-          />
+          <ChipBar>
+            <Chip
+              icon="percent"
+              label={t('brokerage.dueAmount', { amount: formatPaise(due) })}
+              onPress={() => router.open('Brokerage')}
+            />
+            <Chip icon="truck" label={t('brokerage.pending.title')} onPress={() => router.open('PendingSaudas')} />
+          </ChipBar>
         )
       }
       empty={

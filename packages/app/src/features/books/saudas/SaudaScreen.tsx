@@ -2,34 +2,46 @@ import type { Entry, Sauda, SaudaSide } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 import type { Shown } from '../store/pages';
+import type { DeliveriesProps } from './Deliveries';
 
-import { useState } from 'react';
-
-import { paperNumber, SAUDA_SIDES, saudaKind } from '@tarazu/domain/books';
-import { useWords } from '#i18n';
+import {
+  compareByDate,
+  goodsValue,
+  paperNumber,
+  readDeliveries,
+  SAUDA_SIDES,
+  saudaKind,
+  truckKind,
+} from '@tarazu/domain/books';
+import { joinFacts, useWords } from '#i18n';
 import { router } from '#state';
-import { Button, IconButton, Notice, Row, Screen, Section } from '#ui';
-import { ReceivedSwitch } from '../brokerage/ReceivedSwitch';
+import { IconButton, Notice, Row, Screen, Section } from '#ui';
+import { EntryStanding } from '../brokerage/EntryStanding';
 import { useBooks, useBooksQuery } from '../hooks';
-import { brokerageInWords, saudaFacts } from '../shared/facts';
+import { PaperButton } from '../papers/PaperButton';
 import { Found } from '../shared/Found';
 import { History } from '../shared/History';
 import { FactRows } from '../shared/Lines';
 import { RecordActions } from '../shared/RecordActions';
-import { ShareTextSheet } from '../sharing/ShareTextSheet';
-import { saudaNote } from '../sharing/texts';
-import { findRecord, readSaudaEntries } from '../store/reading';
+import { formatPaise } from '../shared/words';
+import { findRecord, readLinked, readSaudaEntries } from '../store/reading';
+import { readerOf } from '../store/shelf';
+import { Deliveries } from './Deliveries';
+import { agreedFacts, brokerageInWords, sideFacts } from './facts';
+import { saudaNote } from './papers';
 
-interface SaudaDetailProps {
+interface SaudaDetailProps extends DeliveriesProps {
   sauda: Shown<Sauda>;
   brokerages: { side: SaudaSide; entry: Shown<Entry> }[];
 }
 
-function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
+function SaudaDetail({ sauda, brokerages, ...deliveries }: SaudaDetailProps): ReactElement {
   const words = useWords();
-  const { t } = words;
-  const { parties } = useBooks().overview;
-  const [sharedWith, setSharedWith] = useState<SaudaSide>();
+  const { t, format } = words;
+  const {
+    overview: { parties },
+    role,
+  } = useBooks();
   const { id, voided } = sauda;
 
   const actions = (
@@ -40,19 +52,22 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
         record={sauda}
         onEdit={() => router.open('SaudaForm', { saudaId: id })}
       />
-      <IconButton icon="plus" label={t('books.saudas.add')} onPress={() => router.replace('SaudaForm')} />
+      {role !== 'reader' && (
+        <IconButton icon="plus" label={t('books.saudas.add')} onPress={() => router.replace('SaudaForm')} />
+      )}
     </>
   );
   const footer = (
     <Row align="stretch">
       {SAUDA_SIDES.map((side) => (
-        <Button
+        <PaperButton
+          variant="primary"
           key={side}
           grow
           compact
           icon="share-2"
           label={t(`books.saudas.${side}Note`)}
-          onPress={() => setSharedWith(side)}
+          describe={(wording) => saudaNote(wording, parties, sauda, side)}
         />
       ))}
     </Row>
@@ -61,16 +76,23 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
   return (
     <Screen
       title={t('books.saudas.numbered', { number: paperNumber(sauda) })}
-      subtitle={sauda.pending ? t('books.status.pending') : undefined}
+      subtitle={joinFacts(format.day(sauda.date), sauda.pending && t('books.status.pending'))}
       actions={actions}
       footer={footer}
     >
       {voided && <Notice inset kind="warning" icon="ban" message={t('books.entries.isVoid')} />}
-      <FactRows facts={saudaFacts(words, parties, { ...sauda, voided: false }, [])} />
+      <FactRows
+        facts={[
+          ...sideFacts(words, parties, sauda),
+          ...agreedFacts(words, sauda),
+          [t('books.lot.value'), formatPaise(goodsValue(sauda))],
+        ]}
+      />
+      <Deliveries sauda={sauda} {...deliveries} />
       {brokerages.length > 0 && (
         <Section title={t('books.brokerage.title')}>
           {brokerages.map(({ side, entry }) => (
-            <ReceivedSwitch
+            <EntryStanding
               key={side}
               entry={entry}
               label={`${t(`books.saudas.${side}`)}: ${brokerageInWords(words, sauda, side)}`}
@@ -79,13 +101,6 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
         </Section>
       )}
       <History record={sauda} />
-      {sharedWith && (
-        <ShareTextSheet
-          title={t(`books.saudas.${sharedWith}Note`)}
-          compose={(wording, user) => saudaNote(wording, user, parties, sauda, sharedWith)}
-          onClose={() => setSharedWith(undefined)}
-        />
-      )}
     </Screen>
   );
 }
@@ -93,7 +108,13 @@ function SaudaDetail({ sauda, brokerages }: SaudaDetailProps): ReactElement {
 export default function SaudaScreen({ params: { saudaId } }: ScreenProps<'Sauda'>): ReactElement {
   const query = useBooksQuery(['sauda', saudaId], async (pages): Promise<SaudaDetailProps | null> => {
     const sauda = await findRecord(pages, saudaKind, saudaId);
-    return sauda ? { sauda, brokerages: await readSaudaEntries(pages, sauda) } : null;
+    if (!sauda) return null;
+    return {
+      sauda,
+      brokerages: await readSaudaEntries(pages, sauda),
+      counted: await readDeliveries(readerOf(pages), saudaId),
+      allTrucks: (await readLinked(pages, truckKind, saudaId)).sort(compareByDate),
+    };
   });
   return <Found query={query}>{(found) => <SaudaDetail {...found} />}</Found>;
 }

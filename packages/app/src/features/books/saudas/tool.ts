@@ -9,5 +9,8 @@ export const saudasTool: Tool = {
   startsOnFor: ['broker'],
   isUsed: ({ lastNumbers, balances }) => lastNumbers.sauda || balances['income:brokerage'],
   tab: { List: SaudaList, add: { title: 'books.saudas.add', to: ['SaudaForm'] } },
-  links: [{ icon: 'percent', title: 'books.brokerage.title', to: ['Brokerage'] }],
+  links: [
+    { icon: 'percent', title: 'books.brokerage.title', to: ['Brokerage'] },
+    { icon: 'truck', title: 'brokerage.pending.title', to: ['PendingSaudas'] },
+  ],
 };

@@ -1,15 +1,15 @@
-import type { EntryFields, Lot, PartyFields, SaudaFields, SaudaSide, UsualCharges } from '@tarazu/domain/books';
+import type { EntryFields, Lot, PartyFields, UsualCharges } from '@tarazu/domain/books';
 import type { Words } from '#i18n';
 import type { Overview } from '../store/pages';
 
 import { union } from 'es-toolkit';
 
-import { brokerageAmount, goodsValue, SAUDA_SIDES, signedCharge } from '@tarazu/domain/books';
+import { goodsValue, signedCharge } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber, formatRupeeChange, NO_VALUE } from '@tarazu/domain/format';
 import { toRupees } from '@tarazu/domain/money';
 import { partyOf } from '../store/reading';
-import { balanceInWords, chargeInWords, entryGoods, formatPaise, goodsInWords, rateInWords } from './words';
+import { balanceInWords, chargeInWords, entryGoods, formatPaise, goodsInWords } from './words';
 
 /** A record in words, line by line: for its screen, a shared note, its history and a conflict alike. */
 export type Fact = [label: string, value: string];
@@ -53,36 +53,6 @@ export function entryFacts(
     [t('books.entries.dueDate'), entry.dueDate && format.day(entry.dueDate)],
     [t('books.entries.note'), entry.note],
     [t('books.entries.trade'), entry.tradeId && t('books.entries.tradeLinked')],
-  ]);
-}
-
-type DescribedSauda = SaudaFields & { voided?: boolean };
-
-export function brokerageInWords(words: Words, sauda: SaudaFields, side: SaudaSide): string | undefined {
-  const rate = sauda[`${side}Brokerage`];
-  return rate?.rate ? `${formatPaise(brokerageAmount(sauda, side))} (${rateInWords(words, rate)})` : undefined;
-}
-
-/** `sides` are those whose brokerage is told. */
-export function saudaFacts(
-  words: Words,
-  parties: Parties,
-  sauda: DescribedSauda,
-  sides: readonly SaudaSide[] = SAUDA_SIDES,
-): Fact[] {
-  const { t, format, language } = words;
-  return stated([
-    [t('books.status.label'), sauda.voided && t('books.status.voided')],
-    [t('common.date'), format.day(sauda.date)],
-    [t('books.saudas.seller'), partyOf(parties, sauda.sellerId)?.name ?? sauda.sellerName],
-    [t('books.saudas.buyer'), partyOf(parties, sauda.buyerId)?.name ?? sauda.buyerName],
-    [t('books.saudas.commodity'), sauda.commodity && localName(sauda.commodity, language)],
-    [t('books.lot.quantity'), format.quantity(sauda.quantity, sauda.unit)],
-    [t('books.lot.bags'), !!sauda.bags && formatNumber(sauda.bags)],
-    [t('books.lot.rate'), format.price(toRupees(sauda.pricePerUnit), sauda.unit)],
-    [t('books.lot.value'), formatPaise(goodsValue(sauda))],
-    [t('books.saudas.terms'), sauda.terms],
-    ...sides.map((side): Fact => [t(`books.saudas.${side}Brokerage`), brokerageInWords(words, sauda, side) ?? '']),
   ]);
 }
 

@@ -17,7 +17,7 @@ import {
   withName,
 } from '@tarazu/domain/books';
 import { monthOf, monthRange } from '@tarazu/domain/days';
-import { OVERVIEW, residentsById } from './pages';
+import { residentsById } from './pages';
 import { monthsIn, readAround, readerOf, readOfParty } from './shelf';
 
 type Parties = Overview['parties'];
@@ -35,6 +35,12 @@ export function listParties(parties: Parties): Shown<Party>[] {
 
 export function partiesNamed(parties: Parties, name: string): Shown<Party>[] {
   return withName(listParties(parties), name);
+}
+
+/** The party that a name field stands for so far: the one picked, or else the only one of that name. */
+export function typedParty(parties: Parties, pickedId?: string | null, name?: string | null): Shown<Party> | undefined {
+  const [match, namesake] = partiesNamed(parties, name ?? '');
+  return partyOf(parties, pickedId) ?? (namesake ? undefined : match);
 }
 
 /** The records of a resident kind in the order added, void ones included. */
@@ -119,28 +125,4 @@ export async function readSaudaEntries(
     if (entry && !entry.voided) booked.push({ side, entry });
   }
   return booked;
-}
-
-export interface BrokerageLine {
-  entry: Shown<Entry>;
-  sauda?: Sauda;
-  /** The other side of the sauda. */
-  otherParty?: Party;
-}
-
-/** A party's brokerage, oldest first, each entry with the sauda that it came from. */
-export async function readBrokerage(pages: Pages, partyId: string, range: DayRange): Promise<BrokerageLine[]> {
-  const [{ parties }, records] = await Promise.all([pages.read(OVERVIEW), readOfParty(pages, partyId)]);
-  const saudas = new Map(ofKind(saudaKind, records).map((sauda) => [sauda.id, sauda]));
-  return ofKind(entryKind, records)
-    .filter(({ type, voided, date }) => type === 'brokerage' && !voided && isInRange(date, range))
-    .sort(compareByDate)
-    .map((entry) => {
-      const sauda = saudas.get(entry.saudaId ?? '');
-      return {
-        entry,
-        sauda,
-        otherParty: partyOf(parties, sauda?.sellerId === partyId ? sauda.buyerId : sauda?.sellerId),
-      };
-    });
 }

@@ -47,7 +47,17 @@ async function openOffline(id, storage = releasedStorage()) {
   return books;
 }
 
-const SINCE_ADDED = ['kind', 'authorId', 'authorRole', 'trail', 'revised', 'paper', 'saudaPaper', 'mergedOpening'];
+const SINCE_ADDED = [
+  'kind',
+  'authorId',
+  'authorRole',
+  'trail',
+  'revised',
+  'paper',
+  'saudaPaper',
+  'mergedOpening',
+  'hasReceipt',
+];
 
 /** What 0.1.0 knew of the records, whatever their order. */
 function unmarked({ parties, entries, saudas, charges }) {

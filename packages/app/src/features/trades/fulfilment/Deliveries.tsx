@@ -7,8 +7,8 @@ import { partition } from 'es-toolkit';
 import { fulfilmentOf, pendingQuantity } from '@tarazu/domain/deliveries';
 import { isUndecided } from '@tarazu/domain/trades';
 import { AddToBooksButton } from '#features/books';
-import { RunningAccount, SettlementRow, SettlementSheet, TruckRow, useSettlementWords } from '#features/deliveries';
-import { useFormat, useT } from '#i18n';
+import { RunningAccount, settlementInWords, SettlementRow, SettlementSheet, TruckRow } from '#features/deliveries';
+import { useFormat, useT, useWords } from '#i18n';
 import { newId } from '#platform/ids';
 import { proposeSettlement } from '#queries/dealRecords';
 import { router } from '#state';
@@ -46,7 +46,7 @@ function SettlementAnswers({
   onCounter,
 }: AccountProps & { settlement: DealSettlement; onCounter: () => void }): ReactElement {
   const t = useT();
-  const { what, owed } = useSettlementWords(account.contract, settlement);
+  const { what, owed } = settlementInWords(useWords(), account.contract, settlement);
   const isMine = settlement.byParty === trade.myParty;
   return (
     <>

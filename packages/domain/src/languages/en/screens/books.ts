@@ -236,8 +236,6 @@ export const books = {
     zeroIfNone: '0 if none',
     sellerNote: 'Seller’s note',
     buyerNote: 'Buyer’s note',
-    alreadyReceived:
-      'Brokerage on this sauda is marked received. If you change the amount, the new amount counts as received.',
     emptyTitle: 'No saudas for these dates',
     emptyMessage:
       'Write down a deal that you closed by phone. You get a numbered note for each side, and both brokerages go into your books.',
@@ -252,10 +250,6 @@ export const books = {
     received: 'Brokerage received',
     receivedOn: 'Received {{date}}',
     notReceived: 'Not yet received',
-    markAll: 'Mark {{amount}} received',
-    markAllTitle: 'Did {{name}} pay {{amount}}?',
-    markAllMessage: 'The brokerage shown is marked received today. Do not also add it as a payment in.',
-    markAllConfirm: 'Mark received',
     emptyTitle: 'No brokerage to show',
     emptyMessage: 'Brokerage from your saudas and entries shows here, for each party.',
   },
@@ -267,13 +261,9 @@ export const books = {
     saudasCsv: 'Export saudas',
     summaryCsv: 'Export monthly summary',
     notCounted: 'Amount not counted',
-    brokerageTitle: 'Brokerage statement for {{party}} from {{user}}',
     reminder: 'Payment reminder',
     reminderText: 'Namaste {{party}}, as of {{date}} your account shows {{amount}} to be paid.',
     reminderOverdue: 'Of this, {{amount}} is overdue, the oldest since {{date}}.',
     reminderClose: 'Please pay at the earliest. Thank you.',
-    confirmation: 'Sauda confirmation no. {{number}}',
-    cancelled: 'CANCELLED',
-    broker: 'Broker',
   },
 };

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './books';
+export * from './brokerage';
 export * from './catalogue';
 export * from './common';
 export * from './content';

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './alerts';
 export * from './attention';
 export * from './books';
+export * from './brokerage';
 export * from './cash';
 export * from './catalogue';
 export * from './closed';
