@@ -8,8 +8,8 @@ import { $session } from '#state';
 import { rationed } from './rationed';
 
 /** While staff type price after price, an app that is left open would otherwise use data for each. */
-const PROMPT_REFRESHES = 3;
-const REFRESH_EVERY_MS = 120_000;
+const PROMPT_REFRESHES = 5;
+const REFRESH_EVERY_MS = 6 * 60_000;
 const ALERT_GAP_MS = 1000;
 
 const takeIn = (): Promise<void> => (isInForeground() ? refreshPrices() : outdatePrices());

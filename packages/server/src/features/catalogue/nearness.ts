@@ -3,6 +3,7 @@ import type { Distance } from '@tarazu/domain/prices';
 import type { Place } from '#platform/http';
 import type { Catalogue } from './lists';
 
+import { groupBy, once } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { distanceKm } from '@tarazu/domain/places';
@@ -18,6 +19,7 @@ const TIE_BREAKS = { own: -1, town: 0, district: 0.5 };
 export interface Nearness {
   /** Nearest first. */
   mandis: readonly Mandi[];
+  mandisIn(state: string): readonly Mandi[];
   distanceOf(mandi: Mandi): Distance;
   /** Sorts mandis into the order of `mandis`. */
   rankOf(mandi: Mandi): number;
@@ -49,7 +51,9 @@ function measureFrom(catalogue: Catalogue, indexes: Map<Mandi, number>, place: P
   }
 
   const ranked = catalogue.mandis.map((mandi) => ({ mandi, rank: rankOf(mandi) })).sort((a, b) => a.rank - b.rank);
-  return { mandis: ranked.map(({ mandi }) => mandi), distanceOf, rankOf };
+  const mandis = ranked.map(({ mandi }) => mandi);
+  const byState = once(() => groupBy(mandis, (mandi) => mandi.state));
+  return { mandis, mandisIn: (name) => byState()[name] ?? [], distanceOf, rankOf };
 }
 
 const keptPlaces = new WeakMap<Catalogue, LRUCache<string, Nearness, Place>>();

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { localName } from '@tarazu/domain/catalogue';
 import { splitIntoSeasons, steadyLine } from '@tarazu/domain/compare';
 import { selectionKey } from '@tarazu/domain/prices';
-import { varietyName } from '#features/prices';
+import { namesOf } from '#features/prices';
 import { joinFacts, useLanguage, useT } from '#i18n';
 import { refreshPrices, usePriceSummary } from '#queries/prices';
 import { AsOf, FetchTrouble, QueryView, Screen } from '#ui';
@@ -31,7 +31,8 @@ export default function SeasonalScreen({ params, setParams }: ScreenProps<'Seaso
   const { mandiId } = params;
   const line = useMemo(() => chart && steadyLine(chart, { mandiId }), [chart, mandiId]);
   const seasons = useMemo(() => line && splitIntoSeasons(line), [line]);
-  const measure = line?.variety ? varietyName(line, t, language) : t(mandiId ? 'commodity.modal' : 'commodity.level');
+  const leadVariety = summary && namesOf({ ...summary, ...line }, t, language).variety;
+  const measure = leadVariety ?? t(mandiId ? 'commodity.modal' : 'commodity.level');
 
   return (
     <Screen

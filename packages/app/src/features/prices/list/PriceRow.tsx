@@ -131,6 +131,6 @@ const useStyles = makeStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   modal: { flexShrink: 0, lineHeight: 23 },
   names: { flex: 1 },
-  cell: { width: 80, alignItems: 'flex-end' },
+  cell: { width: 88, alignItems: 'flex-end' },
   stale: { opacity: 0.5 },
 }));

@@ -10,9 +10,12 @@ import { toRupees } from '@tarazu/domain/money';
 import { combineFigures } from '@tarazu/domain/prices';
 import { toPage } from '#platform/http';
 import { compareNames } from './board';
-import { cursorKey, filterSeries, readPosition, searchOf, seriesAt, toListedPrice } from './listing';
+import { cursorKey, filterSeries, readPosition, searchOf, seriesOutwards, toListedPrice } from './listing';
 import { newestFirst, orderOf, staleTest } from './ordering';
 import { nameMandi } from './subject';
+
+/** So few are sorted sooner than they are found among all the mandis. */
+const FEW_SERIES = 150;
 
 type ListQuery = SeriesFilter & PageQuery;
 
@@ -76,8 +79,10 @@ function stillToCome(series: readonly ListedSeries[], { isToCome, order }: Pagin
 /** One more than the page holds, if there are that many. */
 function takeSeries(board: Board, query: ListQuery, search: PriceSearch | undefined): ListedSeries[] {
   const count = query.limit + 1;
-  if (search) return stillToCome(filterSeries(board, query, search).flat(), pagingOf(board, query, search));
-  if (query.nearness) return takeNearest(seriesAt(query.nearness.mandis, board, query), count, pagingOf(board, query));
+  const isRare = (board.priced.get(query.commodityId ?? '')?.series.length ?? Infinity) <= FEW_SERIES;
+  if (search || (query.nearness && isRare))
+    return stillToCome(filterSeries(board, query, search).flat(), pagingOf(board, query, search));
+  if (query.nearness) return takeNearest(seriesOutwards(query.nearness, board, query), count, pagingOf(board, query));
   return takeNewest(filterSeries(board, query), count, readPosition(board, query.cursor));
 }
 

@@ -1,4 +1,3 @@
-import type { Mandi } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
 import type { Rupees } from '@tarazu/domain/money';
 import type { LatestPrice, LatestPricesQuery, PriceFigures, SearchMatch } from '@tarazu/domain/prices';
@@ -6,6 +5,7 @@ import type { Nearness } from '#features/catalogue';
 import type { Board, ListedSeries, PricedCommodity } from './board';
 import type { Series } from './series';
 
+import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 
 import { dayField, idField } from '@tarazu/domain/input';
@@ -78,16 +78,34 @@ export function filterSeries(
     .filter((series) => series.length > 0);
 }
 
-/** The same series, less any search, a mandi at a time: a first page is full after a few mandis of thousands. */
-export function* seriesAt(mandis: readonly Mandi[], board: Board, filter: SeriesFilter): Generator<ListedSeries> {
-  const { mandiId, state, variety } = filter;
-  const commodities = commoditiesOf(board, filter);
-  for (const mandi of mandis) {
-    if ((mandiId ? mandi.id !== mandiId : !mandi.active) || (state && mandi.state !== state)) continue;
-    for (const { byMandi } of commodities) {
-      const series = byMandi.get(mandi.id);
-      if (series) yield* selectSeries(series, { variety }).toSorted(compareNames);
-    }
+const mandiBoards = new WeakMap<Board, (mandiId: string) => ListedSeries[]>();
+
+/** Gathering a mandi's series from every commodity would be a third of a list's work, so it is done once. */
+function mandiBoardsOf(board: Board): (mandiId: string) => ListedSeries[] {
+  let gather = mandiBoards.get(board);
+  if (!gather) {
+    const commodities = commoditiesOf(board, {});
+    gather = memoize((mandiId: string) =>
+      commodities
+        .filter(({ byMandi }) => byMandi.has(mandiId))
+        .flatMap(({ byMandi }) => byMandi.get(mandiId) ?? [])
+        .sort(compareNames),
+    );
+    mandiBoards.set(board, gather);
+  }
+  return gather;
+}
+
+/** The same series, less any search, from the nearest mandi on: a first page is full after a few of thousands. */
+export function* seriesOutwards(nearness: Nearness, board: Board, filter: SeriesFilter): Generator<ListedSeries> {
+  const { commodityId, mandiId, state, variety } = filter;
+  if (mandiId) return yield* filterSeries(board, filter).flat().sort(compareNames);
+
+  const byMandi = board.priced.get(commodityId ?? '')?.byMandi;
+  const seriesAt = commodityId ? (id: string) => byMandi?.get(id)?.toSorted(compareNames) : mandiBoardsOf(board);
+  for (const mandi of state ? nearness.mandisIn(state) : nearness.mandis) {
+    const series = mandi.active && seriesAt(mandi.id);
+    if (series) yield* selectSeries(series, { variety });
   }
 }
 

@@ -13,7 +13,7 @@ import { toRupees } from '@tarazu/domain/money';
 import { spanEndingOn } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
 import { supportPriceOn } from '../supportPrices';
-import { seriesAt, toListedPrice } from './listing';
+import { seriesOutwards, toListedPrice } from './listing';
 import { readObservations } from './series';
 
 /** So that a crop which nobody nearby trades still has prices to show. */
@@ -30,7 +30,7 @@ export interface Reach {
 function seriesInReach(board: Board, commodityId: string, { nearness, withinKm }: Reach, from: Day): ListedSeries[] {
   const found: ListedSeries[] = [];
   const mandis = new Set<string>();
-  for (const series of seriesAt(nearness.mandis, board, { commodityId })) {
+  for (const series of seriesOutwards(nearness, board, { commodityId })) {
     if (series.latestDate < from) continue;
     const isTooFar = (nearness.distanceOf(series.mandi).distanceKm ?? Infinity) > withinKm;
     if (mandis.add(series.mandiId).size > MIN_MANDIS && isTooFar) break;
