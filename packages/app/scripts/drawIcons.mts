@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { LOGO } from '../src/ui/logoShape';
+import { LOGO } from '@tarazu/domain/look';
 
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Tarazu/Images.xcassets';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { LOGO } from './logoShape';
+import { LOGO } from '@tarazu/domain/look';
 
 export function Logo({ size }: { size: number }): ReactElement {
   const { side, cornerRadius, ground, ink, lines, solids } = LOGO;

@@ -8,7 +8,7 @@ import { delay, memoize, sumBy } from 'es-toolkit';
 import { PDFDocument } from 'pdfkit';
 import { toBytes } from 'pdfkit/output';
 
-import { qrOutline } from '#papers';
+import { qrOutline, SCRIPT_RUN } from '#papers';
 import { INKS } from './blocks';
 import { rollLayout } from './roll';
 import { layOutSheet } from './sheet';
@@ -20,8 +20,6 @@ const LAYOUTS: Record<PageSize, Layout> = {
   roll58: rollLayout(58, 48, 8.5),
 };
 
-/** pdfkit shapes each word as one script, which would garble the Hindi in "Qty/क्विंटल". */
-const SCRIPT_RUN = /[\u0900-\u097f](?:[\u0900-\u097f ]|\u200c|\u200d)*|[^\u0900-\u097f]+/g;
 /** Bold is the one font with its outline stroked: a second font would double the download and the wait. */
 const BOLD_STROKE = 0.028;
 

@@ -1,33 +1,12 @@
 import type { Block, Pen, TextStyle } from './blocks';
 
+import { printable, SYLLABLE } from '#papers';
 import { sideBySide, stack } from './blocks';
 
 /** Tall, to leave room for vowel marks. */
 const LINE_HEIGHT = 1.45;
 const BASELINE = 1.05;
 const SHARE_OF_SLACK = { left: 0, center: 0.5, right: 1 };
-
-const PICTURES = /\p{Emoji_Presentation}|\p{Extended_Pictographic}\ufe0f/gu;
-const BREAKING_SPACE = /[^\S\u00a0]+/g;
-const OTHER_INDIAN_LETTER = /[\u0980-\u0d7f]/g;
-/** A letter with its marks, and with the letters that a halant joins to it. */
-const SYLLABLE = /.(?:\u094d.|\p{M})*/gu;
-
-const DEVANAGARI = 0x900;
-const SCRIPT_BLOCK = 0x80;
-const SHARED_PLACES = 0x70;
-const GURMUKHI_TIPPI = '\u0a70';
-
-/** Unicode lays India's scripts out alike, so a Gujarati or Punjabi name can be spelt in the font's Devanagari. */
-function inDevanagari(letter: string): string {
-  const place = letter.charCodeAt(0) % SCRIPT_BLOCK;
-  if (place < SHARED_PLACES) return String.fromCharCode(DEVANAGARI + place);
-  return letter === GURMUKHI_TIPPI ? '\u0902' : '';
-}
-
-function printable(text: string): string {
-  return text.replace(PICTURES, '').replace(OTHER_INDIAN_LETTER, inDevanagari).replace(BREAKING_SPACE, ' ').trim();
-}
 
 export interface Typesetter {
   widthOf(text: string, size: number): number;

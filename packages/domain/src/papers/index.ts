@@ -1,4 +1,5 @@
 export * from './chatText';
 export * from './paper';
+export * from './printable';
 export * from './qrOutline';
 export * from './wording';

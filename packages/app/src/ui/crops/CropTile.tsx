@@ -4,9 +4,9 @@ import { createElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { cropPicture, GROUP_COLORS } from '@tarazu/domain/look';
 import { radius, tint, useTheme } from '../theme';
-import { GROUP_COLORS } from '../theme/groupColors';
-import { pictureOf } from './pictures';
+import { CROP_ICONS } from './pictures';
 
 const PICTURE_SHARE = 2 / 3;
 const STROKE_WIDTH = 1.6;
@@ -21,7 +21,7 @@ interface CropTileProps {
 /** A commodity's picture on a tile tinted for its group, for people who find their way by sight. */
 export const CropTile = memo(function CropTile({ name, category = 'other', size = 36 }: CropTileProps) {
   const color = GROUP_COLORS[useTheme().name][category];
-  const picture = pictureOf(name, category);
+  const picture = cropPicture(CROP_ICONS, name, category);
   const side = size * PICTURE_SHARE;
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor: tint(color) }]}>

@@ -1,12 +1,13 @@
-import type { Theme } from './tokens';
+import type { Theme } from '@tarazu/domain/look';
 
 import { createContext, useContext } from 'react';
 import { memoize } from 'es-toolkit';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { THEMES } from './tokens';
+import { THEMES } from '@tarazu/domain/look';
 
-export * from './tokens';
+export type { Hue, Space, Theme, Tone } from '@tarazu/domain/look';
+export { DISABLED_OPACITY, radius, space, THEMES, tint, TOUCH_TARGET } from '@tarazu/domain/look';
 
 const WIDE_FROM = 900;
 

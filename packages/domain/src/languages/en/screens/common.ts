@@ -118,16 +118,6 @@ export const units = {
   piece: 'Piece',
 };
 
-export const unitsShort = { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L', piece: 'pc' };
-
-export const perUnit = {
-  quintal: 'per quintal',
-  kg: 'per kg',
-  tonne: 'per tonne',
-  litre: 'per litre',
-  piece: 'each',
-};
-
 export const roles = {
   farmer: 'Farmer',
   supplier: 'Supplier or loader',
@@ -144,15 +134,6 @@ export const staffRoles = {
   none: 'Not staff',
   analyst: 'Analyst',
   admin: 'Admin',
-};
-
-export const categories = {
-  pulses: 'Pulses',
-  spices: 'Spices',
-  grain: 'Grains',
-  vegoil_oilseed: 'Oils and oilseeds',
-  oil_meal: 'Oil meals',
-  other: 'Other',
 };
 
 export const sides = {

@@ -25,3 +25,22 @@ export const common = {
   },
   deletedUser: 'Deleted user',
 };
+
+export const unitsShort = { quintal: 'qtl', kg: 'kg', tonne: 't', litre: 'L', piece: 'pc' };
+
+export const perUnit = {
+  quintal: 'per quintal',
+  kg: 'per kg',
+  tonne: 'per tonne',
+  litre: 'per litre',
+  piece: 'each',
+};
+
+export const categories = {
+  pulses: 'Pulses',
+  spices: 'Spices',
+  grain: 'Grains',
+  vegoil_oilseed: 'Oils and oilseeds',
+  oil_meal: 'Oil meals',
+  other: 'Other',
+};

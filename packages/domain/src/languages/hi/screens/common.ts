@@ -120,22 +120,6 @@ export const units: ScreenTexts['units'] = {
   piece: 'नग',
 };
 
-export const unitsShort: ScreenTexts['unitsShort'] = {
-  quintal: 'क्विं.',
-  kg: 'किलो',
-  tonne: 'टन',
-  litre: 'ली.',
-  piece: 'नग',
-};
-
-export const perUnit: ScreenTexts['perUnit'] = {
-  quintal: 'प्रति क्विंटल',
-  kg: 'प्रति किलो',
-  tonne: 'प्रति टन',
-  litre: 'प्रति लीटर',
-  piece: 'प्रति नग',
-};
-
 export const roles: ScreenTexts['roles'] = {
   farmer: 'किसान',
   supplier: 'सप्लायर या लोडर',
@@ -152,15 +136,6 @@ export const staffRoles: ScreenTexts['staffRoles'] = {
   none: 'स्टाफ़ नहीं',
   analyst: 'विश्लेषक',
   admin: 'एडमिन',
-};
-
-export const categories: ScreenTexts['categories'] = {
-  pulses: 'दलहन',
-  spices: 'मसाले',
-  grain: 'अनाज',
-  vegoil_oilseed: 'तेल और तिलहन',
-  oil_meal: 'खल',
-  other: 'अन्य',
 };
 
 export const sides: ScreenTexts['sides'] = {

@@ -27,3 +27,28 @@ export const common: SharedTexts['common'] = {
   },
   deletedUser: 'हटाया गया उपयोगकर्ता',
 };
+
+export const unitsShort: SharedTexts['unitsShort'] = {
+  quintal: 'क्विं.',
+  kg: 'किलो',
+  tonne: 'टन',
+  litre: 'ली.',
+  piece: 'नग',
+};
+
+export const perUnit: SharedTexts['perUnit'] = {
+  quintal: 'प्रति क्विंटल',
+  kg: 'प्रति किलो',
+  tonne: 'प्रति टन',
+  litre: 'प्रति लीटर',
+  piece: 'प्रति नग',
+};
+
+export const categories: SharedTexts['categories'] = {
+  pulses: 'दलहन',
+  spices: 'मसाले',
+  grain: 'अनाज',
+  vegoil_oilseed: 'तेल और तिलहन',
+  oil_meal: 'खल',
+  other: 'अन्य',
+};

@@ -1,4 +1,4 @@
-import type { CommodityCategory } from '@tarazu/domain/catalogue';
+import type { CommodityCategory } from '#catalogue';
 import type { Theme } from './tokens';
 
 /** For a commodity's picture, drawn on a tint of the same colour. None is the red or green of a price's move. */
