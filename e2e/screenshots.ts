@@ -47,7 +47,7 @@ async function choosePictures(): Promise<Record<string, Shot[]>> {
       ['agent', 'books', dark],
     ],
     prices: [
-      ['trader', 'prices'],
+      ['farmer', 'prices'],
       ['trader', `commodities/${chana}`],
       ['farmer', `where-to-sell?commodityId=${soybean}`, hindi],
     ],

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -22,8 +22,9 @@ test('one commodity’s price does not stand in for another’s that has yet to 
 });
 
 test('a list is as of its oldest page', async () => {
+  vi.spyOn(onlineManager, 'isOnline').mockReturnValue(true);
   const clock = vi.spyOn(Date, 'now').mockReturnValue(1000);
-  onTestFinished(() => clock.mockRestore());
+  onTestFinished(() => void vi.restoreAllMocks());
   const fetchPage = async (cursor) => ({ items: [cursor ?? 'first'], nextCursor: 'second' });
   const { result } = renderHook(() => usePagedQuery({ queryKey: ['pages'], fetchPage }), { wrapper });
   await waitFor(() => expect(result.current.data).toEqual(['first']));

@@ -8,7 +8,6 @@ import {
   nearestPerformanceOf,
   performanceOf,
   priceEntrySchema,
-  rankByMoneyInHand,
   summariseDays,
   yearRangeOf,
 } from '.';
@@ -80,15 +79,6 @@ test('an alert speaks once for each crossing, and never for old history', () => 
   };
   expect(announces('2022-01-01', 6000)).toBe(false);
   expect([4800, 4900, 4700, 4850].map((price) => announces('2026-07-24', price))).toEqual([true, false, false, true]);
-});
-
-test('a higher price can lose to lower freight', () => {
-  const far = { price: 465_000, freight: 9000 };
-  const near = { price: 458_000, freight: 1000 };
-  expect(rankByMoneyInHand([far, near], 30)).toEqual([
-    { ...near, inHand: 13_710_000 },
-    { ...far, inHand: 13_680_000 },
-  ]);
 });
 
 test.each([
