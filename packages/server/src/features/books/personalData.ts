@@ -14,7 +14,7 @@ import { inRupees, toEarlierVersion } from './queries';
 import { reviseInAllBooks } from './writing';
 
 const ROWS_PER_STEP = 1000;
-const REVISIONS_PER_STEP = 200;
+const RECORDS_PER_STEP = 200;
 
 type Progress =
   'revision' | `last${'ChangeId' | 'ChangeStamp' | 'Numbers' | 'Series'}` | `posted${'Revision' | 'Rulebook'}`;
@@ -50,7 +50,7 @@ const someRowsOf = (table: PgTable, where: SQL): SQL =>
 async function forgetSomeMentions(tx: Transaction, userId: string): Promise<boolean> {
   const isLinked = sql`${refersTo(userId)} and ${bookRecords.record} ->> 'accountId' = ${userId}`;
   const mentions = sql`(${isLinked} or ${writtenBy(bookRecords, userId)})`;
-  const some = await tx.select({ id: bookRecords.id }).from(bookRecords).where(mentions).limit(REVISIONS_PER_STEP);
+  const some = await tx.select({ id: bookRecords.id }).from(bookRecords).where(mentions).limit(RECORDS_PER_STEP);
   if (some.length > 0) {
     await reviseInAllBooks(
       tx,
@@ -103,13 +103,13 @@ async function* readRecords(
   kind: string,
   listed: Heading[],
 ): AsyncGenerator<BookRecord[], undefined> {
-  for (const ids of chunk(uniq(sortBy(listed, ['number']).map(({ id }) => id)), ROWS_PER_STEP)) {
-    const rows = await db
-      .select({ record: bookRecords.record })
-      .from(bookRecords)
-      .where(and(eq(bookRecords.bookId, bookId), sql`${bookRecords.id} = any(${sql.param(ids)})`))
-      .orderBy(bookRecords.number, bookRecords.revision);
-    yield rows.flatMap(({ record }) => (record.kind === kind ? inRupees(record) : []));
+  for (const ids of chunk(uniq(sortBy(listed, ['number']).map(({ id }) => id)), RECORDS_PER_STEP)) {
+    // One look-up for each id. With a plain list, a book that has grown since it was analysed is read through each time.
+    const { rows } = await db.execute<{ record: BookRecord }>(sql`
+      select found.record from unnest(${sql.param(ids)}::uuid[]) as wanted, lateral (
+        select ${bookRecords.record} from ${bookRecords}
+        where (${bookRecords.bookId}, ${bookRecords.id}, ${bookRecords.kind}) = (${bookId}, wanted, ${kind}) limit 1) found`);
+    yield rows.map(({ record }) => inRupees(record));
   }
 }
 
