@@ -1,5 +1,5 @@
 import type { Paise } from '#money';
-import type { BookRule, Kind } from '../engine/kind';
+import type { Book, BookRule, Kind } from '../engine/kind';
 import type { AccountKey } from '../engine/postings';
 import type { Stored } from '../engine/records';
 
@@ -67,6 +67,13 @@ export function billsByEntry<Bill extends BrokerageBill>(bills: readonly Bill[])
 const alreadyBilled = (code: 'brokerage_billed_twice' | 'brokerage_is_billed', bill: BrokerageBill): Refusal =>
   new Refusal('conflict', code, { params: { number: paperNumber(bill) } });
 
+async function assertNotBilled(book: Book, { id, partyId, lines, voided }: BrokerageBill): Promise<void> {
+  if (voided) return;
+  const billed = billsByEntry((await book.linked(brokerageBillKind, partyId)).filter((bill) => bill.id !== id));
+  const other = lines.map(({ entryId }) => billed.get(entryId)).find(Boolean);
+  if (other) throw alreadyBilled('brokerage_billed_twice', other);
+}
+
 /** It holds the figures that were printed. Its entries are in the books already, so it posts only what it adds to them. */
 export const brokerageBillKind: Kind<BrokerageBillFields> = {
   name: 'brokerageBill',
@@ -88,18 +95,18 @@ export const brokerageBillKind: Kind<BrokerageBillFields> = {
   parties: ({ partyId }) => [partyId],
   links: ({ partyId }) => [partyId],
 
-  async write(book, fields, _, id) {
+  async write(book, fields) {
     const { id: partyId } = await placeParty(book, 'partyId', fields.partyId);
-    const billed = billsByEntry((await book.linked(brokerageBillKind, partyId)).filter((bill) => bill.id !== id));
     const lines = uniqBy(fields.lines, ({ entryId }) => entryId);
     for (const { entryId, booked } of lines) {
-      const [entry, other] = [await book.get(entryKind, entryId), billed.get(entryId)];
-      if (other) throw alreadyBilled('brokerage_billed_twice', other);
+      const entry = await book.get(entryKind, entryId);
       if (entry?.type !== 'brokerage' || entry.voided || entry.partyId !== partyId || entry.amount !== booked)
         throw new Refusal('conflict', 'brokerage_bill_outdated');
     }
     return { ...fields, partyId, lines };
   },
+  afterWrite: assertNotBilled,
+  checkRecovered: assertNotBilled,
 };
 
 export const guardBilledBrokerage: BookRule = async (book, writes) => {

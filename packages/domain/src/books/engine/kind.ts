@@ -53,6 +53,8 @@ export interface Kind<Fields extends object = object, Content extends object = F
   afterWrite?(book: Book, record: Stored<Content>, earlier: Stored<Content> | undefined): Promise<void>;
   /** Refuses what may never be stored, however it came about. */
   check?(record: Stored<Content>): void;
+  /** Refuses a record that a device gives back after a restore, where one made since has taken its place. */
+  checkRecovered?(book: Book, record: Stored<Content>): Promise<void>;
   /** Restates an edit whose record has since been merged. */
   rebase?(book: Book, edit: Edit<Fields, Content>): Promise<Edit<Fields, Content>>;
 }

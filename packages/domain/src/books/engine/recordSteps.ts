@@ -82,6 +82,7 @@ async function recover(book: BookDraft, kind: Kind, step: StepOf<'recover'>, cur
   } else if (!source) {
     throw clash();
   }
+  await kind.checkRecovered?.(book, orNotFound(await book.get(kind, step.id)));
 
   const sourceKind = source && kindNamed(source.kind);
   if (!sourceKind) return;

@@ -9,6 +9,9 @@ import {
   acting,
   adding,
   BANK_ID,
+  brokerageBillKind,
+  brokerageEntriesIn,
+  brokerageReceiptKind,
   CASH_ID,
   dayCloseId,
   dayCloseKind,
@@ -23,6 +26,7 @@ import {
   restoring,
   saudaKind,
   transferKind,
+  truckKind,
   voiding,
   waitingKind,
 } from '@tarazu/domain/books';
@@ -71,6 +75,15 @@ function anyStep({ below, oneOf }, records, commodity) {
       ...{ partyId: oneOf([null, randomUUID(), party?.id]), partyName: oneOf(NAMES) },
       ...{ type: oneOf(ENTRY_TYPES), amount: money(), date: day(), paymentMode: oneOf([null, 'cash', 'upi']) },
     });
+  const earned = pick(brokerageEntriesIn(records));
+  const bill = ({ id: entryId, partyId, amount }) =>
+    adding(brokerageBillKind, randomUUID(), {
+      partyId,
+      date: day(),
+      weight: 'agreed',
+      taxPct: 18,
+      lines: [{ entryId, booked: amount, amount }],
+    });
   const closeDay = (date) => adding(dayCloseKind, dayCloseId(date), { date, counted: money() });
 
   const step = oneOf([
@@ -110,6 +123,19 @@ function anyStep({ below, oneOf }, records, commodity) {
         adding(transferKind, randomUUID(), { date: day(), fromId: BANK_ID, toId: CASH_ID, amount: money() }),
         closeDay(day()),
         toggle(dayCloseKind, ofKind(dayCloseKind, records).at(-1)),
+      ]),
+    () =>
+      oneOf([
+        earned && bill(earned),
+        toggle(brokerageBillKind, pick(ofKind(brokerageBillKind, records))),
+        party &&
+          adding(brokerageReceiptKind, randomUUID(), {
+            partyId: party.id,
+            date: day(),
+            amount: money(),
+            taxDeducted: money(),
+          }),
+        sauda && adding(truckKind, randomUUID(), { saudaId: sauda.id, date: day(), loadedQuantity: 1 + below(100) }),
       ]),
   ])();
   return step ?? addEntry();
@@ -224,6 +250,8 @@ async function play(seed) {
   expect(new Map(records.filter(({ id }) => promised.has(id)).map(({ id, paper }) => [id, paper]))).toEqual(promised);
   const papers = ofKind(saudaKind, records).map(({ paper }) => paper);
   expect(uniq(papers)).toEqual(papers);
+  const billed = ofKind(brokerageBillKind, records).flatMap(({ voided, lines }) => (voided ? [] : lines[0].entryId));
+  expect(uniq(billed)).toEqual(billed);
 
   for (const { books } of devices) {
     expect(await recordsOn(books)).toEqual(records);
