@@ -8,6 +8,7 @@ import { sampleDeliveries } from './deliveries';
 import { sampleDesk } from './desk';
 import { sampleFirm } from './firm';
 import { sampleImports } from './imports';
+import { sampleLetterheads } from './letterheads';
 import { sampleLots } from './lots';
 import { sampleModeration } from './moderation';
 import { sampleOrganisation } from './organisations';
@@ -28,6 +29,7 @@ const STEPS: SampleStep[] = [
   sampleTrades,
   sampleBooks,
   sampleLots,
+  sampleLetterheads,
   sampleBookMembers,
   sampleFirm,
   sampleOutlooks,

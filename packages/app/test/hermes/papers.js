@@ -27,11 +27,11 @@ async function timePapers() {
   let drawPdf, font;
   const draw = async (papers, size) => toBase64(await drawPdf('Slips', papers, size, font));
   return {
-    loading: await millisecondsOf(async () => {
+    firstSlip: await millisecondsOf(async () => {
       Object.assign(globalThis, { TextDecoder });
       [{ drawPdf }, font] = [await import('@tarazu/domain/paperPdf'), fromBase64(FONT_BASE64)];
+      await draw([sampleSlip('hi')], 'roll58');
     }),
-    firstSlip: await millisecondsOf(() => draw([sampleSlip('hi')], 'roll58')),
     day: await millisecondsOf(() =>
       draw(
         range(25).map((index) => slipOf([index])),

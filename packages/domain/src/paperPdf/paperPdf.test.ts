@@ -98,6 +98,17 @@ test('each A4 page of a long paper has the table’s head and its own number', a
   );
 });
 
+test('on a roll, a statement’s line shows its own amount, and the balance under it', async () => {
+  const columns = [
+    { title: 'What' },
+    { title: 'Debit', figure: true },
+    { title: 'Balance', figure: true, running: true },
+  ];
+  const rows = [{ cells: ['Opening', '', '₹5'] }, { cells: ['Sale', '₹2', '₹7'] }];
+  const [page] = pagesOf(await drawPdf('Account', [sampleSlip('en', { table: { columns, rows } })], 'roll58', font));
+  expect(page).toMatch(/Opening +₹5\s+Sale +₹2\s+Balance\s₹7/);
+});
+
 test('a Gujarati or Punjabi name is spelt in Devanagari, and an emoji is left out', async () => {
   const pictureFor = async (firmName) =>
     pictureOf(await drawPdf('Slip', [sampleSlip('hi', {}, { firmName, upiId: null })], 'roll80', font), '60');

@@ -26,14 +26,15 @@ function rollBlocks(paper: WordedPaper, type: Typesetter, width: number, size: n
     const result = folded.columns.at(-1);
     const row = ({ cells, note }: PaperRow): Block => {
       const { words, figures } = foldRow(folded, cells);
-      const [, last = ''] = (result?.figure && cells.at(-1) && figures.pop()) || [];
+      const hasResult = result?.figure && cells.at(-1);
+      const [[, amount] = ['', '']] = hasResult ? figures.splice(result.running ? -2 : -1, 1) : [];
       const working = dotted(figures.map((figure) => figure.join(' ').replaceAll(' ', '\u00a0')));
       const smallPrint = [note, working].map((line) => text(line, { size: size - 0.5 }));
-      return padded(stack(pair([words, last], { bold: true }), ...smallPrint), 2);
+      return padded(stack(pair([words, amount], { bold: true }), ...smallPrint), 2);
     };
     return [
       divider,
-      text(result?.figure ? result.title : '', { size: size - 0.5, align: 'right' }),
+      text(result?.figure && !result.running ? result.title : '', { size: size - 0.5, align: 'right' }),
       ...folded.rows.map(row),
       ...(folded.totals ? [divider, row({ cells: folded.totals })] : []),
     ];

@@ -22,7 +22,12 @@ export interface PaperRow {
 
 export interface PaperTable {
   /** The last is the row's result. A column that is empty in every row is left out. */
-  columns: { title: string; figure?: boolean }[];
+  columns: {
+    title: string;
+    figure?: boolean;
+    /** A balance carried from row to row, which a narrow paper must not show as the row's own amount. */
+    running?: boolean;
+  }[];
   rows: PaperRow[];
   totals?: string[];
 }

@@ -27,7 +27,7 @@ test('a statement adds up, and counts neither a void entry, an expense nor next 
   const { table, total, notes } = statementPaper(english, party, ledger, {}, TODAY);
   expect([...table.rows.map(({ cells }) => cells), table.totals]).toEqual([
     ['', 'Opening balance', '', '', '₹500 Cr'],
-    ['1 May 2026', 'Sale', '₹2,000', '', '₹1,500 Dr'],
+    ['1 May 2026', 'Sale · Bill 7', '₹2,000', '', '₹1,500 Dr'],
     ['20 May 2026', 'Payment in', '', '₹300', '₹1,200 Dr'],
     ['', 'Total', '₹2,000', '₹300', ''],
   ]);

@@ -8,10 +8,14 @@ import { partition } from 'es-toolkit';
 
 import { balanceTotals, brokerageDueOn, isInRange, statementOf } from '@tarazu/domain/books';
 import { absPaise } from '@tarazu/domain/money';
+import { joinFacts } from '#i18n';
 import { brokerageDueSum } from '../brokerage/words';
 import { formatPaise, standingOf } from '../shared/words';
 import { lineInWords } from '../views';
 import { paperParty } from './paperParty';
+
+/** Details of up to this many characters share their entry's line. */
+const BRIEF = 20;
 
 const CLOSING_LABELS = { toGet: 'payableBy', toGive: 'payableTo', settled: 'settled' } as const;
 
@@ -33,7 +37,8 @@ export function statementPaper(words: Words, party: Party, ledger: Line[], range
   const rows = lines.map((line): PaperRow => {
     const { title, details } = lineInWords(words, line);
     const sides = line.effect > 0 ? [formatPaise(line.amount), ''] : ['', formatPaise(line.amount)];
-    return { cells: [format.day(line.date), title, ...sides, balanceCell(line.balance)], note: details };
+    const [particulars, note] = details.length > BRIEF ? [title, details] : [joinFacts(title, details)];
+    return { cells: [format.day(line.date), particulars, ...sides, balanceCell(line.balance)], note };
   });
   const period = format.period(range);
   const balance = {
@@ -54,7 +59,7 @@ export function statementPaper(words: Words, party: Party, ledger: Line[], range
         { title: t('papers.statement.particulars') },
         { title: t('papers.statement.debit'), figure: true },
         { title: t('papers.statement.credit'), figure: true },
-        { title: t('books.balance.label'), figure: true },
+        { title: t('books.balance.label'), figure: true, running: true },
       ],
       rows: broughtForward === 0 ? rows : [{ cells: ['', opening, '', '', balanceCell(broughtForward)] }, ...rows],
       totals:

@@ -41,7 +41,7 @@ export const papers: ScreenTexts['papers'] = {
     upiCode: '{{id}} का UPI कोड',
     upiCheck: 'इसे दूसरे फ़ोन से स्कैन करके देख लें कि आपका ही नाम आता है।',
     footnoteHint: 'आपकी आम शर्तें, या कोई शुभकामना।',
-    saved: 'लेटरहेड सेव हो गया',
+    saved: 'लेटरहेड सहेज लिया',
   },
   receipt: {
     payment_in: { title: 'रसीद', party: 'किससे मिला', total: 'मिली रकम' },

@@ -17,6 +17,7 @@ import {
 } from '@tarazu/domain/books';
 import { addBookMember } from '#test/books';
 import { readTally } from '#test/tally';
+import { commodityId } from '#test/trades';
 import { useServer } from '#test/useServer';
 
 const server = useServer();
@@ -86,6 +87,43 @@ test('each of the six types of voucher is written as an accountant would', async
     ['20260505', 'Journal', MILL, 15, 'Interest', -15],
   ]);
   expect(vouchers[0].narration).toBe('=1+1 🌾');
+});
+
+test('a lot has each charge in its own ledger, however it is spelt, and its payment apart', async () => {
+  const agent = await server.addUser();
+  const lot = {
+    date: '2026-05-01',
+    farmerName: 'Farmer',
+    commodityId: await commodityId(agent, 'Soybean'),
+    unit: 'quintal',
+    sales: [{ buyerName: 'Buyer', bags: 40, quantity: 40, pricePerUnit: 7000 }],
+    paid: 279_600,
+    paymentMode: 'cash',
+  };
+  for (const fee of ['Mandi fee', 'mandi-fee']) {
+    const charges = [
+      { name: 'Commission', basis: 'percent', rate: 2, borneBy: 'buyer', isIncome: true },
+      { name: fee, basis: 'percent', rate: 1, borneBy: 'buyer', isIncome: false },
+      { name: 'Hammali', basis: 'per_bag', rate: 10, borneBy: 'farmer', isIncome: false },
+    ];
+    await agent.post('/lots', { ...lot, id: randomUUID(), charges });
+  }
+
+  const { ledgers, vouchers } = await tallyOf(YEAR, agent);
+  expect(ledgers.map(({ name, group }) => `${name}: ${group}`)).toEqual([
+    'Buyer: Sundry Debtors',
+    'Farmer: Sundry Creditors',
+    'Cash: Cash-in-Hand',
+    'Commission: Direct Incomes',
+    'Hammali: Current Liabilities',
+    'Mandi fee: Current Liabilities',
+  ]);
+  const ofOneLot = [
+    ['Sales', { Buyer: 288_400, Farmer: -279_600, Commission: -5600, 'Mandi fee': -2800, Hammali: -400 }],
+    ['Payment', { Farmer: 279_600, Cash: -279_600 }],
+  ];
+  expect(vouchers.map(({ type, lines }) => [type, Object.fromEntries(lines)])).toEqual([...ofOneLot, ...ofOneLot]);
+  expect(new Set(vouchers.map(({ id }) => id)).size).toBe(4);
 });
 
 test('the whole book ends at the trial balance', async () => {
