@@ -3,6 +3,7 @@ import type { SampleContext, SampleStep } from './context';
 
 import { sampleBookMembers } from './bookMembers';
 import { sampleBooks } from './books';
+import { sampleBroker } from './broker';
 import { sampleContent } from './content';
 import { sampleDeliveries } from './deliveries';
 import { sampleDesk } from './desk';
@@ -28,6 +29,7 @@ const STEPS: SampleStep[] = [
   sampleDeliveries,
   sampleTrades,
   sampleBooks,
+  sampleBroker,
   sampleLots,
   sampleLetterheads,
   sampleBookMembers,
