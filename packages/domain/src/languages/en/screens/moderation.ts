@@ -124,6 +124,7 @@ export const moderation = {
       about: 'Reported user',
       trade: 'Trade',
       reporter: 'Reported by',
+      withheld: 'Hidden, as it is about you',
       received: 'Received',
       status: 'Status',
       none: 'No reports here',

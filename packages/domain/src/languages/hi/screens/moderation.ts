@@ -111,6 +111,7 @@ export const moderation: ScreenTexts['moderation'] = {
       about: 'जिनकी शिकायत है',
       trade: 'सौदा',
       reporter: 'शिकायतकर्ता',
+      withheld: 'शिकायत आपके बारे में है, इसलिए नाम छिपा है',
       received: 'कब आई',
       status: 'स्थिति',
       none: 'यहाँ कोई शिकायत नहीं',
