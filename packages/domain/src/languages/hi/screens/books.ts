@@ -224,7 +224,7 @@ export const books: ScreenTexts['books'] = {
     between: '{{seller}} से {{buyer}} को',
     seller: 'विक्रेता',
     buyer: 'ख़रीदार',
-    commodity: 'जिंस',
+    commodity: 'फ़सल',
     terms: 'शर्तें',
     termsExample: 'डिलीवरी, भुगतान, क्वालिटी',
     sellerBrokerage: 'विक्रेता से दलाली',

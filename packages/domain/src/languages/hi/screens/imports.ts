@@ -33,7 +33,7 @@ export const imports: ScreenTexts['imports'] = {
   paste: {
     title: 'भाव पेस्ट करें',
     label: 'भाव का मैसेज',
-    hint: 'हर जिंस का मॉडल या औसत भाव चाहिए। कुछ भी सहेजने से पहले आपको नतीजा दिखेगा।',
+    hint: 'हर फ़सल का मॉडल या औसत भाव चाहिए। कुछ भी सहेजने से पहले आपको नतीजा दिखेगा।',
     intro: 'WhatsApp से मंडी का मैसेज या स्प्रेडशीट के खाने यहाँ पेस्ट करें।',
     example: 'नीमच मंडी 24/07/2026\nगेहूं 2450-2900 मॉडल 2650\nचना 5300-6000 मॉडल 5750',
     read: 'नतीजा देखें',
@@ -74,7 +74,7 @@ export const imports: ScreenTexts['imports'] = {
   undo: {
     action: 'वापस लें',
     title: 'यह इंपोर्ट वापस लें?',
-    message: 'इसके भाव हट जाएँगे और इसने जो भाव बदले थे, वे लौट आएँगे। बाद में किए गए सुधार और इससे जुड़ी नई मंडियाँ और जिंस बनी रहेंगी।',
+    message: 'इसके भाव हट जाएँगे और इसने जो भाव बदले थे, वे लौट आएँगे। बाद में किए गए सुधार और इससे जुड़ी नई मंडियाँ और फ़सलें बनी रहेंगी।',
   },
   discard: {
     action: 'फ़ाइल हटाएँ',
@@ -90,7 +90,7 @@ export const imports: ScreenTexts['imports'] = {
     sheet: 'कौन-सी शीट',
     priceUnit: 'भाव किस इकाई के हैं',
     arrivalsUnit: 'आवक किस इकाई में है',
-    commodityId: 'जिंस',
+    commodityId: 'फ़सल',
     state: 'राज्य',
     mandiId: 'मंडी',
     date: 'भाव की तारीख़',
@@ -135,8 +135,8 @@ export const imports: ScreenTexts['imports'] = {
     createAll: 'अनजान नाम सूची में जोड़ दें',
     newMandis_one: '{{figure}} नई मंडी',
     newMandis_other: '{{figure}} नई मंडियाँ',
-    newCommodities_one: '{{figure}} नई जिंस',
-    newCommodities_other: '{{figure}} नई जिंस',
+    newCommodities_one: '{{figure}} नई फ़सल',
+    newCommodities_other: '{{figure}} नई फ़सलें',
     createdHint: 'देख लें कि कोई दूसरी स्पेलिंग से पहले से सूची में तो नहीं',
     willBeAdded: 'जुड़ेगा',
     skip: 'छोड़ें',

@@ -13,7 +13,7 @@ export const prices: ServerTexts['prices'] = {
     allIndia: '{{day}} को पूरे भारत का 7 दिन का स्तर आपके {{threshold}} के अलर्ट तक पहुँचा।',
   },
   csvHeadings: {
-    commodity: 'जिंस',
+    commodity: 'फ़सल',
     mandi: 'मंडी',
     variety: 'किस्म',
     date: 'तारीख़',

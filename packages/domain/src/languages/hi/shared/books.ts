@@ -12,7 +12,7 @@ export const books: SharedTexts['books'] = {
     bags_needed: 'बोरी के हिसाब के लिए बोरियों की संख्या लिखें',
     litres_not_per_quintal: 'लीटर वाले माल पर क्विंटल का हिसाब नहीं लग सकता',
     sauda_same_party: 'ख़रीदार और विक्रेता अलग-अलग पार्टी होने चाहिए',
-    sauda_commodity_unknown: 'यह जिंस अब सूची में नहीं है। दूसरी चुनें',
+    sauda_commodity_unknown: 'यह फ़सल अब सूची में नहीं है। दूसरी चुनें',
     books_not_stored: 'यह आपके डिवाइस में सहेजा नहीं जा सका। थोड़ी जगह खाली करके फिर कोशिश करें',
     party_columns_unnamed: 'नाम वाला कॉलम चुनें',
     party_columns_doubled: 'सिर्फ़ फ़ोन एक से ज़्यादा कॉलम में हो सकता है',

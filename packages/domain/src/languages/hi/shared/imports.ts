@@ -12,7 +12,7 @@ export const imports: SharedTexts['imports'] = {
     state: 'राज्य',
     district: 'ज़िला',
     mandi: 'मंडी',
-    commodity: 'जिंस',
+    commodity: 'फ़सल',
     variety: 'किस्म',
     grade: 'ग्रेड',
     min: 'न्यूनतम भाव',
