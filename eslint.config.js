@@ -41,7 +41,7 @@ export default defineConfig(
   { files: ['**/languages/*/**', '**/data/**'], rules: { 'max-lines': 'off' } },
   {
     // On the server a promise that nobody awaits is a write that may land after its transaction has ended.
-    files: ['packages/server/src/**/*.ts'],
+    files: ['packages/server/src/**/*.{ts,tsx}'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: { '@typescript-eslint/no-floating-promises': ['error', { checkThenables: true }] },

@@ -20,6 +20,7 @@ const SERVER_FEATURES = [
   'discovery',
   'books',
   'moderation',
+  'pages',
 ];
 
 const APP_FEATURES = [

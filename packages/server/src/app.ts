@@ -7,6 +7,7 @@ import { once } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { authenticate } from './features/accounts';
+import { siteRoutes } from './features/pages';
 import { createRouter } from './platform/http';
 import { compressReplies } from './platform/http/compression';
 import { errorReply, refusalReply } from './platform/http/errors';
@@ -26,6 +27,7 @@ export function createApp(platform: Platform, metrics: Metrics): OpenAPIHono<Htt
   const apiDocument = once(() => describeApi(app));
   app.get('/openapi.json', (c) => c.json(apiDocument()));
   app.route('/', webAppRoutes(platform.layout.webApp));
+  app.route('/', siteRoutes);
   app.notFound((c) => refusalReply(c, new Refusal('missing', 'not_found')));
   app.onError(errorReply);
   return app;

@@ -34,7 +34,7 @@ const POLICY = [
   ],
   [/^POST \/(reports|deletion-requests)$/, 'signed_in'],
   [
-    / \/(reports|deletion-requests|analysts|mandi-duplicates|staff\/(overview|storage|backups|log))|^GET \/users$| \/users\/\{id\}\/(account|staff-role|mandi-limit|suspension)/,
+    / \/(reports|deletion-requests|analysts|mandi-duplicates|staff\/(overview|public-pages|storage|backups|log))|^GET \/users$| \/users\/\{id\}\/(account|staff-role|mandi-limit|suspension)/,
     'admin',
   ],
   [/^POST \/imports\/\{id\}\/(?!save|undo)/, 'analyst'],

@@ -11,6 +11,7 @@ import { importsRoutes } from './features/imports';
 import { moderationRoutes } from './features/moderation';
 import { organisationsRoutes } from './features/organisations';
 import { outlooksRoutes } from './features/outlooks';
+import { pagesRoutes } from './features/pages';
 import { pricesRoutes } from './features/prices';
 import { ratingsRoutes } from './features/ratings';
 import { tradesRoutes } from './features/trades';
@@ -46,6 +47,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
   storageRoutes,
   discoveryRoutes,
   contentRoutes,
+  pagesRoutes,
 ];
 
 /** The app's typed client is made from this. A union, since one chained router would slow the compiler. */
@@ -67,4 +69,5 @@ export type AppRoutes =
   | typeof storageRoutes
   | typeof discoveryRoutes
   | typeof outlooksRoutes
+  | typeof pagesRoutes
   | typeof contentRoutes;

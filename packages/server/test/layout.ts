@@ -8,6 +8,7 @@ const fromHere = (relative: string) => fileURLToPath(new URL(relative, import.me
 export const SOURCE_LAYOUT: Layout = {
   migrations: fromHere('../migrations'),
   webApp: fromHere('../../app/dist'),
+  fonts: fromHere('../../../node_modules/@expo-google-fonts/noto-sans-devanagari'),
   databaseWorker: fromHere('databaseWorker.js'),
   // Once the server has been built, this saves seconds on each new embedded database.
   emptyDatabase: [fromHere('../dist/empty-database.tar.gz')].find(existsSync),

@@ -5,6 +5,8 @@ import { Lexer, Tokenizer } from 'marked';
 export type { MarkedToken, Token, Tokens } from 'marked';
 export { decodeHTMLStrict as decodeEntities } from 'entities/decode';
 
+export const OPENABLE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
+
 class MarketTokenizer extends Tokenizer {
   /** In market talk one tilde means "about", as in ~5,000 bags. Only two strike text out. */
   override del(...found: Parameters<Tokenizer['del']>): ReturnType<Tokenizer['del']> {

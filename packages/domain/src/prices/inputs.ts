@@ -9,7 +9,7 @@ import { CROSSING_DIRECTIONS } from './crossing';
 import { MAX_CHART_DAYS, MAX_VARIETY_LENGTH } from './limits';
 import { isModalInRange } from './quotes';
 
-const MAX_SEARCH_LENGTH = 100;
+export const MAX_SEARCH_LENGTH = 100;
 const MAX_SEASON_LENGTH = 40;
 const DEFAULT_CHART_DAYS = 365;
 

@@ -16,6 +16,7 @@ import { eraseContentOf, exportContentOf } from '#features/content';
 import { eraseImportsOf } from '#features/imports';
 import { eraseModerationOf, exportModerationOf } from '#features/moderation';
 import { eraseMembershipOf, exportMembershipOf } from '#features/organisations';
+import { eraseTradeLinksOf, exportTradeLinksOf } from '#features/pages';
 import { erasePricesOf, exportPricesOf } from '#features/prices';
 import { eraseRatingsOf, exportRatingsAbout, exportRatingsOf } from '#features/ratings';
 import { eraseTradesOf, exportTradesOf } from '#features/trades';
@@ -46,6 +47,7 @@ export async function erasePersonalData(platform: Platform, tx: Transaction, use
   await eraseImportsOf(tx, userId);
   await eraseContentOf(tx, userId);
   await eraseTradesOf({ platform, tx }, userId);
+  await eraseTradeLinksOf(tx, userId);
   await eraseRatingsOf(tx, userId);
   await eraseModerationOf(tx, userId);
 }
@@ -59,6 +61,7 @@ export async function exportPersonalData(platform: Platform, user: Caller): Prom
     prices: await exportPricesOf(db, user.id),
     writing: await exportContentOf(db, user.id),
     market: await exportTradesOf(db, user.id),
+    tradeLinks: await exportTradeLinksOf(db, user.id),
     ratings: await exportRatingsOf(db, user.id),
     ratingsReceived: await exportRatingsAbout(db, user.id),
     books: await exportBooksOf(db, user.id),

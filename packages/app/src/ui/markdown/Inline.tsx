@@ -4,10 +4,8 @@ import type { ReactNode } from 'react';
 import { noop } from 'es-toolkit';
 import { Linking, Text } from 'react-native';
 
-import { decodeEntities } from '@tarazu/domain/markdown';
+import { decodeEntities, OPENABLE_LINK } from '@tarazu/domain/markdown';
 import { makeStyles } from '../theme';
-
-const OPENABLE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
 
 function Span({ token }: { token: MarkedToken }): ReactNode {
   const styles = useStyles();

@@ -81,6 +81,14 @@ export async function getPost(db: Database, id: string, reader: Caller): Promise
   return toPost(orNotFound(row));
 }
 
+export async function findPublishedPost(db: Database, id: string): Promise<Post | undefined> {
+  const [row] = await db
+    .select()
+    .from(newsPosts)
+    .where(and(eq(newsPosts.id, id), eq(newsPosts.published, true)));
+  return row && toPost(row);
+}
+
 export function changePost(
   platform: Platform,
   editor: Caller,

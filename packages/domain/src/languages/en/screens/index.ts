@@ -23,6 +23,7 @@ export * from './organisations';
 export * from './papers';
 export * from './prices';
 export * from './profile';
+export * from './sharing';
 export * from './stock';
 export * from './storage';
 export * from './tools';

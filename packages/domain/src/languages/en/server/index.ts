@@ -12,6 +12,7 @@ export * from './imports';
 export * from './legal';
 export * from './moderation';
 export * from './organisations';
+export * from './pages';
 export * from './prices';
 export * from './storage';
 export * from './trades';
