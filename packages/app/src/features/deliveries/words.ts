@@ -32,7 +32,7 @@ export function termFacts({ t, format }: Words, terms: FulfilmentTerms): Fact[] 
   return compact<Fact | false>([
     !!deliverBy && [t('deliveries.terms.deliverBy'), format.day(deliverBy)],
     finalWeight === 'loaded' && [t('deliveries.terms.finalWeight'), t('deliveries.terms.weights.loaded')],
-    !!tolerancePct && [t('deliveries.terms.tolerance'), `±${asPercent(tolerancePct)}`],
+    !!tolerancePct && [t('deliveries.terms.tolerance'), asPercent(tolerancePct)],
     !!creditDays && [t('deliveries.terms.credit'), t('deliveries.terms.creditDays', { count: creditDays })],
     !!cashDiscountPct && [t('deliveries.claims.cashDiscount'), asPercent(cashDiscountPct)],
   ]);

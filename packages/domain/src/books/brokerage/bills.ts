@@ -4,13 +4,14 @@ import type { AccountKey } from '../engine/postings';
 import type { Stored } from '../engine/records';
 
 import Big from 'big.js';
-import { sumBy, uniqBy } from 'es-toolkit';
+import { keyBy, sumBy, uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { sharePercentField } from '#deliveries';
 import { dayField, idField, MAX_AMOUNT_RUPEES, moneyBetween } from '#input';
 import { Refusal, rule } from '#messages';
 import { addPaise, roundToPaise, signedPaise, subtractPaise, sumPaise, toRupees } from '#money';
+import { ofKind } from '../engine/kind';
 import { paperNumber } from '../engine/records';
 import { entryKind } from '../entries';
 import { placeParty } from '../parties';
@@ -97,10 +98,11 @@ export const brokerageBillKind: Kind<BrokerageBillFields> = {
 
   async write(book, fields) {
     const { id: partyId } = await placeParty(book, 'partyId', fields.partyId);
+    const entries = keyBy(ofKind(entryKind, await book.ofParty(partyId)), ({ id }) => id);
     const lines = uniqBy(fields.lines, ({ entryId }) => entryId);
     for (const { entryId, booked } of lines) {
-      const entry = await book.get(entryKind, entryId);
-      if (entry?.type !== 'brokerage' || entry.voided || entry.partyId !== partyId || entry.amount !== booked)
+      const entry = entries[entryId];
+      if (entry?.type !== 'brokerage' || entry.voided || entry.amount !== booked)
         throw new Refusal('conflict', 'brokerage_bill_outdated');
     }
     return { ...fields, partyId, lines };

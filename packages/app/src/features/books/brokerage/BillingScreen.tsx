@@ -185,11 +185,11 @@ export default function BillingScreen({ params: { partyId } }: ScreenProps<'Brok
   const making = useAction({
     async run(bills: BrokerageBillFields[]) {
       const steps = bills.map((bill) => adding(brokerageBillKind, newId(), bill));
+      setProgress(0);
+      const advance = (): void => setProgress((share) => share + 1 / steps.length);
       // A change each, so that one which another device has already billed does not take the others with it.
-      for (const [index, step] of steps.entries()) {
-        setProgress(index / steps.length);
-        await record(step);
-      }
+      // They are asked for together, or a sync would come between every two.
+      await Promise.all(steps.map((step) => record(step).then(advance, toast.error)));
       return steps.map(({ id }) => id);
     },
   });

@@ -84,7 +84,7 @@ function ReceiptForm(props: { start: Start; account: PartyBrokerage }): ReactEle
             <KeyValueRow
               bare
               bold
-              label={t(left < 0 ? 'brokerage.inAdvance' : 'brokerage.receipt.dueAfter')}
+              label={t(left < 0 ? 'brokerage.receipt.excess' : 'brokerage.receipt.dueAfter')}
               value={formatPaise(absPaise(left))}
             />
             {left > 0 && (

@@ -1,7 +1,7 @@
 import type { BrokerageBillFields, Entry } from '@tarazu/domain/books';
 import type { Paise } from '@tarazu/domain/money';
 import type { Words } from '#i18n';
-import type { Overview } from '../store/pages';
+import type { Account, Overview } from '../store/pages';
 import type { PartyBrokerage } from './reading';
 
 import { paperNumber, sideOf } from '@tarazu/domain/books';
@@ -9,12 +9,17 @@ import { localName } from '@tarazu/domain/catalogue';
 import { formatNumber } from '@tarazu/domain/format';
 import { absPaise } from '@tarazu/domain/money';
 import { joinFacts } from '#i18n';
-import { entryDetails, formatPaise } from '../shared/words';
+import { balanceInWords, entryDetails, formatPaise } from '../shared/words';
 import { partyOf } from '../store/reading';
 
 /** "Brokerage due ₹500" */
 export function brokerageDueInWords({ t }: Words, due: Paise): string {
   return t(due < 0 ? 'brokerage.advanceAmount' : 'brokerage.dueAmount', { amount: formatPaise(absPaise(due)) });
+}
+
+/** A party who owes only brokerage is not called settled. */
+export function accountInWords(words: Words, { balance, brokerage: { due } }: Account): string {
+  return balance === 0 && due !== 0 ? brokerageDueInWords(words, due) : balanceInWords(words, balance);
 }
 
 export function brokerageDueSum({ t }: Words, due: Paise): { label: string; amount: Paise } {

@@ -27,11 +27,13 @@ import { compareNames, usePartySearch } from './usePartySearch';
 const orderSchema = z.enum(['recent', 'name', 'toGet', 'toGive']);
 type Order = z.infer<typeof orderSchema>;
 
+const owedBy = ({ account }: PartyAccount): number => account.balance + account.brokerage.due;
+
 const ORDERS: Record<Order, (a: PartyAccount, b: PartyAccount) => number> = {
   recent: () => 0,
   name: compareNames,
-  toGet: (a, b) => b.account.balance - a.account.balance,
-  toGive: (a, b) => a.account.balance - b.account.balance,
+  toGet: (a, b) => owedBy(b) - owedBy(a),
+  toGive: (a, b) => owedBy(a) - owedBy(b),
 };
 
 const $order = userStore('books.partyOrder', { schema: orderSchema, initial: 'recent' });

@@ -12,12 +12,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { partyNameKey } from '@tarazu/domain/books';
 import { MAX_NAME_LENGTH } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
-import { ZERO_PAISE } from '@tarazu/domain/money';
 import { joinFacts, useWords } from '#i18n';
 import { newId } from '#platform/ids';
 import { Chip, Field, Input, space, useField } from '#ui';
+import { accountInWords } from '../brokerage/words';
 import { useBooks } from '../hooks';
 import { balanceInWords } from '../shared/words';
+import { NEW_ACCOUNT } from '../store/pages';
 import { partiesNamed, partyOf } from '../store/reading';
 import { usePartySearch } from './usePartySearch';
 
@@ -79,7 +80,7 @@ export function PartyNameField<Values extends FieldValues, Output>({
   const markedAt = movedTo ?? (onEnter && isNew ? suggestions.findIndex(completes) : -1);
   const marked = suggestions[markedAt]?.party;
   const hint = party
-    ? balanceInWords(words, accounts[party.id]?.balance ?? ZERO_PAISE)
+    ? accountInWords(words, accounts[party.id] ?? NEW_ACCOUNT)
     : isNew && !marked && words.t('books.parties.isNew');
 
   const labelOf = ({ party: { id, name: own, phone, village }, account }: PartyAccount): string => {

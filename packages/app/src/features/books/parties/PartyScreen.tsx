@@ -28,7 +28,7 @@ import {
   useAction,
   useShareFile,
 } from '#ui';
-import { brokerageDueInWords, brokerageDueSum } from '../brokerage/words';
+import { accountInWords, brokerageDueSum } from '../brokerage/words';
 import { LedgerLine } from '../entries/EntryLines';
 import { GaveGot } from '../entries/GaveGot';
 import { entriesTool } from '../entries/tool';
@@ -138,9 +138,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
           <Initial name={party.name} />
           <Stack grow gap="none" align="flex-start">
             <Text variant="title" tone={STANDING_TONES[standingOf(balance || brokerage.due)]} testID="balance">
-              {balance === 0 && brokerage.due !== 0
-                ? brokerageDueInWords(words, brokerage.due)
-                : balanceInWords(words, balance)}
+              {accountInWords(words, account)}
             </Text>
             {balanceToday !== balance && (
               <Text variant="label">{t('dues.today', { balance: balanceInWords(words, balanceToday) })}</Text>

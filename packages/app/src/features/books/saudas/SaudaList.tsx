@@ -60,11 +60,10 @@ export function SaudaList(props: PeriodProps): ReactElement {
         !!lastNumbers.sauda && (
           <ChipBar>
             <Chip
-              icon="percent"
               label={t('brokerage.dueAmount', { amount: formatPaise(due) })}
               onPress={() => router.open('Brokerage')}
             />
-            <Chip icon="truck" label={t('brokerage.pending.title')} onPress={() => router.open('PendingSaudas')} />
+            <Chip label={t('brokerage.pending.title')} onPress={() => router.open('PendingSaudas')} />
           </ChipBar>
         )
       }

@@ -68,6 +68,7 @@ export const brokerage = {
     including: 'includes {{label}} {{amount}}',
     dueBefore: 'Due',
     dueAfter: 'Left after this',
+    excess: 'Extra, to the account',
     letGo: 'Give {{amount}} as discount',
     isBrokerage: '{{amount}} of this is brokerage',
   },

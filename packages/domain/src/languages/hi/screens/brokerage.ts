@@ -70,6 +70,7 @@ export const brokerage: ScreenTexts['brokerage'] = {
     including: '{{label}} {{amount}} समेत',
     dueBefore: 'बाकी',
     dueAfter: 'इसके बाद बाकी',
+    excess: 'ऊपर का, खाते में जमा',
     letGo: '{{amount}} छूट में डालें',
     isBrokerage: 'इसमें {{amount}} दलाली के हैं',
   },
