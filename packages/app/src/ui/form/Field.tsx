@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path, PathValue, RefCallBack } from 'react-hook-form';
 import type { Form } from './useForm';
 
-import { useEffect, useReducer } from 'react';
+import { useCallback, useEffect, useReducer } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useT } from '#i18n';
@@ -40,7 +40,7 @@ export function useField<Values extends FieldValues, Output, Name extends Path<V
   name: Name,
 ): BoundField<PathValue<Values, Name>> {
   const { field, fieldState } = useController({ control: form.control, name });
-  const { shownFields } = form.live;
+  const { shownFields, controls } = form.live;
   useEffect(() => {
     shownFields.add(name);
     return () => void shownFields.delete(name);
@@ -51,12 +51,21 @@ export function useField<Values extends FieldValues, Output, Name extends Path<V
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   useEffect(() => subscribe({ name, formState: { values: true }, callback: () => redraw() }), [subscribe, name]);
 
+  const { ref: register } = field;
+  const ref: RefCallBack = useCallback(
+    (control) => {
+      controls.set(name, control);
+      register(control);
+    },
+    [controls, name, register],
+  );
+
   return {
     value: form.getValues(name),
     error: fieldState.error?.message,
     onChange: field.onChange,
     onBlur: field.onBlur,
-    ref: useRevealingRef(field.ref),
+    ref: useRevealingRef(ref),
   };
 }
 

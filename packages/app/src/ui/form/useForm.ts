@@ -13,10 +13,13 @@ import { toast } from '../feedback/toast';
 export interface Form<Values extends FieldValues, Output = Values> extends UseFormReturn<Values, unknown, Output> {
   /** Checks the input and calls `onSubmit`. It never rejects: a failure shows in the form. */
   submit: () => Promise<void>;
+  /** Unlike `setFocus` it acts at once, so that a fast typist's next key lands in the right field. */
+  focus: (name: Path<Values>) => void;
   /** Read between renders, by the form's own parts. */
   live: {
     /** The fields on the screen, which show their own errors. */
     shownFields: Set<string>;
+    controls: Map<string, { focus(): void } | null>;
     isSubmitting: boolean;
   };
 }
@@ -69,7 +72,11 @@ export function useForm<Values extends FieldValues, Output>({
   onSubmit,
 }: FormOptions<Values, Output>): Form<Values, Output> {
   const form = useHookForm<Values, unknown, Output>({ defaultValues, resolver: resolverFor(schema) });
-  const [live] = useState(() => ({ shownFields: new Set<string>(), isSubmitting: false }));
+  const [live] = useState<Form<Values>['live']>(() => ({
+    shownFields: new Set(),
+    controls: new Map(),
+    isSubmitting: false,
+  }));
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
@@ -105,5 +112,5 @@ export function useForm<Values extends FieldValues, Output>({
   };
 
   // react-hook-form's object is the same on every render, and effects that depend on the form rely on that.
-  return Object.assign(form, { submit, live });
+  return Object.assign(form, { submit, live, focus: (name: string) => live.controls.get(name)?.focus() });
 }

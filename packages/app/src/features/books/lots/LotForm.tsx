@@ -89,7 +89,7 @@ export function LotForm({ subtitle, actions, recentBuyerIds, onNext, children, .
   const parts = useFieldArray({ control: form.control, name: 'sales' });
   const [unit, date] = useWatch({ control: form.control, name: ['unit', 'date'] });
   const goodsAt = parts.fields.map((_, index) => `sales.${index}.`);
-  const focusBags = (index: number): void => form.setFocus(`sales.${index}.bags`);
+  const focusBags = (index: number): void => form.focus(`sales.${index}.bags`);
 
   const unpriced = lot?.sales.findIndex(({ pricePerUnit }) => !pricePerUnit) ?? -1;
   useEffect(() => {

@@ -49,10 +49,10 @@ export function LotTable({ lots }: { lots: Shown<AgentLot>[] }): ReactElement {
   const { t, language } = words;
   const { overview } = useBooks();
   const columns: Column<Shown<AgentLot>>[] = [
-    { title: t('lots.lot'), flex: 0.9, render: (lot) => <Text variant="caption">{paperNumber(lot)}</Text> },
+    { title: t('lots.lot'), flex: 1.3, render: (lot) => <Text variant="caption">{paperNumber(lot)}</Text> },
     {
       title: t('lots.farmer'),
-      flex: 2.2,
+      flex: 2.4,
       render: ({ farmerId, commodity }) => (
         <Stack grow gap="none">
           <Text>{partyOf(overview.parties, farmerId)?.name}</Text>
@@ -72,15 +72,16 @@ export function LotTable({ lots }: { lots: Shown<AgentLot>[] }): ReactElement {
       ),
     },
     { title: t('books.lot.bags'), flex: 0.6, align: 'right', render: (lot) => formatNumber(loadIn(lot).bags) },
-    { title: t('lots.weight'), flex: 1.2, align: 'right', render: (lot) => quantitiesInWords(words, loadIn(lot)) },
+    { title: t('lots.weight'), flex: 1.3, align: 'right', render: (lot) => quantitiesInWords(words, loadIn(lot)) },
     {
       title: t('books.lot.rate'),
+      flex: 1.2,
       align: 'right',
       render: (lot) => uniq(soldParts(lot).map(({ pricePerUnit }) => formatPaise(pricePerUnit))).join('\n') || NO_VALUE,
     },
     {
       title: t('books.lot.value'),
-      flex: 1.6,
+      flex: 1.8,
       align: 'right',
       render: (lot) =>
         lot.voided ? <Badge label={t('books.status.voided')} /> : <Text bold>{orDash(workLot(lot).farmer.value)}</Text>,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { LotFormOf } from './formValues';
 
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { awaitsRate, lotChargeListField, lotFiguresSchema, lotSettlementSchema, soldParts } from '@tarazu/domain/books';
@@ -40,6 +40,15 @@ export function LotOutcome({ form, lotId, children }: LotOutcomeProps): ReactEle
   const lot = goods && { ...goods, ...settlement, id: lotId, date: values.date };
   const isSold = !!lot && soldParts(lot).length > 0;
   const [named, namesake] = partiesNamed(parties, values.farmerName ?? '');
+  const farmer = partyOf(parties, values.farmerId) ?? (namesake ? undefined : named);
+
+  // An advance and its interest are one farmer's, and do not pass to another.
+  const debtorId = useRef(farmer?.id);
+  useEffect(() => {
+    if (farmer?.id === debtorId.current) return;
+    debtorId.current = farmer?.id;
+    for (const name of ['advance', 'interest'] as const) if (form.getValues(name)) form.setValue(name, null);
+  }, [form, farmer?.id]);
 
   return (
     <>
@@ -75,7 +84,7 @@ export function LotOutcome({ form, lotId, children }: LotOutcomeProps): ReactEle
       {sheet === 'settlement' && lot && (
         <SettlementSheet
           lot={lot}
-          farmer={partyOf(parties, values.farmerId) ?? (namesake ? undefined : named)}
+          farmer={farmer}
           onDone={(changed) =>
             Object.entries(lotSettlementSchema.encode(changed)).forEach((field) => fillIn(withAnyPaths(form), ...field))
           }

@@ -49,7 +49,7 @@ export function PartFields({ form, index, byGross, recentBuyerIds, onRemove, onD
           at={`sales.${index}.`}
           byGross={byGross}
           inOneRow={isWide}
-          onDone={() => form.setFocus(`sales.${index}.buyerName`)}
+          onDone={() => form.focus(`sales.${index}.buyerName`)}
         />
       </View>
       <PartyNameField

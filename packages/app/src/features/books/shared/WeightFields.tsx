@@ -81,7 +81,7 @@ export function WeightFields<Values extends { unit: Unit }, Output>({
     name,
     enterKeyHint: 'next',
     blurOnSubmit: false,
-    onSubmitEditing: next ? () => form.setFocus(at + next()) : onDone,
+    onSubmitEditing: next ? () => form.focus(at + next()) : onDone,
   });
   const Rows = inOneRow ? Row : Stack;
 
