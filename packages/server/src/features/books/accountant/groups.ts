@@ -1,8 +1,7 @@
 import type { AccountKey, AccountKind } from '@tarazu/domain/books';
 import type { OpenBook } from '../access';
 
-import { and, eq, like, notExists, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, like, not, or, sql } from 'drizzle-orm';
 
 import { readAccount } from '@tarazu/domain/books';
 import { bookPostings } from '#schema/books';
@@ -35,24 +34,20 @@ const TYPED_TAX = /^held:.*(\b(tax|[csi]?gst|t[cd]s|cess)\b|टैक्स|ज�
 /** The parties that have, payments aside, been credited more than debited: a farmer is one even when paid in full. */
 async function readSuppliers({ platform: { db }, bookId }: OpenBook): Promise<Set<string>> {
   const { account, amount, id } = bookPostings;
-  const other = alias(bookPostings, 'other');
-  const payment = db
-    .select({ id: other.id })
-    .from(other)
-    .where(
-      and(
-        eq(other.bookId, bookId),
-        eq(other.id, id),
-        like(other.account, 'money:%'),
-        eq(other.amount, sql`-${amount}`),
-      ),
-    );
-  const rows = await db
-    .select({ account })
+  const isMoney = like(account, 'money:%');
+  // One pass, and no join: postings that were made a moment ago have no statistics for the planner to choose one by.
+  const sameSum = sql`partition by ${id}, case when ${isMoney} then -${amount} else ${amount} end`;
+  const lines = db
+    .select({ account, amount, isPayment: sql`bool_or(${isMoney}) over (${sameSum})`.as('is_payment') })
     .from(bookPostings)
-    .where(and(eq(bookPostings.bookId, bookId), like(account, 'party:%'), notExists(payment)))
-    .groupBy(account)
-    .having(sql`sum(${amount}) < 0`);
+    .where(and(eq(bookPostings.bookId, bookId), or(isMoney, like(account, 'party:%'))))
+    .as('lines');
+  const rows = await db
+    .select({ account: lines.account })
+    .from(lines)
+    .where(not(lines.isPayment))
+    .groupBy(lines.account)
+    .having(sql`sum(${lines.amount}) < 0`);
   return new Set(rows.map((row) => row.account));
 }
 

@@ -19,9 +19,9 @@ const message = (content: string): string => `<TALLYMESSAGE xmlns:UDF="TallyUDF"
 
 /** An element for each value that is not blank. */
 function elements(values: Record<string, string | null | undefined>): string {
-  return Object.entries(values)
-    .map(([name, value]) => (value ? `<${name}>${xmlText(value)}</${name}>` : ''))
-    .join('');
+  let xml = '';
+  for (const name in values) xml += values[name] ? `<${name}>${xmlText(values[name])}</${name}>` : '';
+  return xml;
 }
 
 /** Tally writes a debit as negative. */
