@@ -81,19 +81,6 @@ describe.skipIf(!HAS_MANDI_DATA)('the national files of three years', { timeout:
     expect(rowsIn(guessed) / rowsIn(july)).toBeLessThan(0.01);
   });
 
-  test.each(['name', 'nameHi'])('find 99%% of crop and mandi pairs first by %s, in either order', (field) => {
-    const shown = ({ commodity, mandi }) => [commodity[field], mandi[field]];
-    const pairs = uniqBy(july.map(shown), String);
-    for (const order of [(pair) => pair, (pair) => pair.toReversed()]) {
-      const missed = pairs.filter((pair) => {
-        const ranks = [...searchPrices(board, order(pair).join(' ')).ranks];
-        const best = minBy(ranks, ([, rank]) => rank);
-        return !best || ranks.some(([series, rank]) => rank === best[1] && String(shown(series)) !== String(pair));
-      });
-      expect(missed.length / pairs.length).toBeLessThan(0.01);
-    }
-  });
-
   test.each([
     ['आलू आगरा', 'exact', { commodityName: 'Potato', mandiName: 'Agra' }],
     ['गेंहू', 'exact', { commodityName: 'Wheat' }],
@@ -105,5 +92,19 @@ describe.skipIf(!HAS_MANDI_DATA)('the national files of three years', { timeout:
     ['मन्दसोर लसुन', 'near', { commodityName: 'Garlic', mandiName: 'Mandsaur' }],
   ])('answer %s as %s', async (q, match, first) => {
     expect(await analyst.get(`/prices/latest?limit=1&q=${q}`)).toMatchObject({ match, items: [first] });
+  });
+
+  // Last, since it holds the thread for longer than an idle connection lives.
+  test.each(['name', 'nameHi'])('find 99%% of crop and mandi pairs first by %s, in either order', (field) => {
+    const shown = ({ commodity, mandi }) => [commodity[field], mandi[field]];
+    const pairs = uniqBy(july.map(shown), String);
+    for (const order of [(pair) => pair, (pair) => pair.toReversed()]) {
+      const missed = pairs.filter((pair) => {
+        const ranks = [...searchPrices(board, order(pair).join(' ')).ranks];
+        const best = minBy(ranks, ([, rank]) => rank);
+        return !best || ranks.some(([series, rank]) => rank === best[1] && String(shown(series)) !== String(pair));
+      });
+      expect(missed.length / pairs.length).toBeLessThan(0.01);
+    }
   });
 });
