@@ -30,7 +30,7 @@ export const filedReportSchema = z.object({
 export type FiledReport = z.infer<typeof filedReportSchema>;
 
 export const reportSchema = filedReportSchema.extend({
-  reporter: personSchema,
+  reporter: personSchema.nullable().describe('Withheld from an admin whom the report is about'),
   reportedUser: personSchema,
   trade: z
     .object({

@@ -41,6 +41,14 @@ export function assertActive({ status }: { status: NegotiationStatus }): void {
   if (status !== 'active') throw new Refusal('conflict', 'negotiation_ended');
 }
 
+/** Nobody answers an offer that they have not seen. */
+export function assertNoOfferAfter(
+  position: number,
+  { latestOfferPosition }: { latestOfferPosition: number | null },
+): void {
+  if ((latestOfferPosition ?? 0) > position) throw new Refusal('conflict', 'offer_replaced');
+}
+
 /** The terms that `party` agrees to by accepting this offer, if they may. */
 export function acceptedTerms(
   party: Party,
@@ -51,7 +59,7 @@ export function acceptedTerms(
   assertActive(negotiation);
   const { price, quantity } = offer;
   if (price === null || quantity === null) throw new Refusal('conflict', 'offer_is_message');
-  if (offer.position !== negotiation.latestOfferPosition) throw new Refusal('conflict', 'offer_replaced');
+  assertNoOfferAfter(offer.position, negotiation);
   if (offer.fromParty === party) throw new Refusal('conflict', 'offer_is_own');
   if (offer.termsVersion !== trade.termsVersion) throw new Refusal('conflict', 'offer_lapsed');
   return { price, quantity };

@@ -2,14 +2,16 @@ import type { Alert, UnreadAlerts } from '@tarazu/domain/alerts';
 import type { Language } from '@tarazu/domain/format';
 import type { Page, PageQuery } from '@tarazu/domain/input';
 import type { Platform } from '#platform';
-import type { Database } from '#platform/db';
+import type { Database, Transaction } from '#platform/db';
 import type { Caller } from '#platform/http';
 import type { AlertRow } from '#schema/alerts';
 
-import { and, count, eq, inArray, isNull } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { MAX_UNREAD_COUNT } from '@tarazu/domain/alerts';
 import { BASE_LANGUAGE } from '@tarazu/domain/format';
+import { given } from '#platform/db';
 import { userChannel } from '#platform/events';
 import { pagedByTime, toPage } from '#platform/http';
 import { alerts } from '#schema/alerts';
@@ -51,4 +53,22 @@ export function markRead(platform: Platform, userId: string, alertIds?: string[]
     if (rowCount) tx.publish([userChannel(userId)], { type: 'alerts.read' });
     return countUnread(tx, userId);
   });
+}
+
+/** For news that its reader has met elsewhere, or that no longer asks anything of them. */
+export async function markOvertaken(
+  platform: Platform,
+  tx: Transaction,
+  kinds: { name: string }[],
+  about: Pick<AlertRow, 'userId' | 'link'>[],
+): Promise<void> {
+  if (about.length === 0) return;
+  const isAbout = sql`(${alerts.userId}, ${alerts.link}) in (select * from ${given(alerts, ['userId', 'link'], about)})`;
+  const names = kinds.map(({ name }) => name);
+  const marked = await tx
+    .update(alerts)
+    .set({ readAt: platform.now() })
+    .where(and(isAbout, inArray(alerts.kind, names), isNull(alerts.readAt)))
+    .returning({ userId: alerts.userId });
+  if (marked.length > 0) tx.publish(uniq(marked.map(({ userId }) => userChannel(userId))), { type: 'alerts.read' });
 }

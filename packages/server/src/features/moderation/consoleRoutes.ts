@@ -21,7 +21,7 @@ export const consoleRoutes = createRouter()
       summary: 'What waits for an admin',
       responses: jsonReply(staffOverviewSchema),
     }),
-    async (c) => c.json(await readStaffOverview(c.var.platform), 200),
+    async (c) => c.json(await readStaffOverview(c.var.platform, c.var.user.id), 200),
   )
   .openapi(
     route('get', '/staff/log', allow('admin'), {

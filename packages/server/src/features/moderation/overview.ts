@@ -4,7 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { SETUP_STEPS } from '@tarazu/domain/moderation';
 import { outlivesTheDisk } from '@tarazu/domain/storage';
@@ -14,6 +14,7 @@ import { users } from '#schema/accounts';
 import { newsPosts } from '#schema/content';
 import { reports } from '#schema/moderation';
 import { priceSeries } from '#schema/prices';
+import { reportsOpenTo } from './admins';
 import { tallyPendingDeletions } from './deletionRequests';
 
 async function hasRow(db: Database, table: PgTable, where?: SQL): Promise<boolean> {
@@ -21,7 +22,10 @@ async function hasRow(db: Database, table: PgTable, where?: SQL): Promise<boolea
   return rows.length > 0;
 }
 
-export async function readStaffOverview({ db, mail, sms, settings }: Platform): Promise<StaffOverview> {
+export async function readStaffOverview(
+  { db, mail, sms, settings }: Platform,
+  adminId: string,
+): Promise<StaffOverview> {
   const done: Record<SetupStep, boolean> = {
     prices: await hasRow(db, priceSeries),
     codes: mail !== null || sms !== null,
@@ -34,7 +38,7 @@ export async function readStaffOverview({ db, mail, sms, settings }: Platform): 
   const deletions = await tallyPendingDeletions(db);
   return {
     stepsLeft: SETUP_STEPS.filter((step) => !done[step]),
-    openReports: await db.$count(reports, eq(reports.status, 'open')),
+    openReports: await db.$count(reports, and(eq(reports.status, 'open'), await reportsOpenTo(db, adminId))),
     pendingDeletions: deletions.count,
     nextDeletionDueOn: deletions.dueOn,
   };

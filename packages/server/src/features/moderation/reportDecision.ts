@@ -10,7 +10,7 @@ import { recordStaffAction } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
 import { closeTradeAsAdmin, strikeDeal, upholdFailureAsAdmin } from '#features/trades';
 import { todayOn } from '#platform';
-import { lockName } from '#platform/db';
+import { lockName, onlyRow } from '#platform/db';
 import { reports } from '#schema/moderation';
 import { reportDecidedAlert } from './alertKinds';
 import { getReport } from './reportQueue';
@@ -51,7 +51,7 @@ export function decideReport(
 
   return platform.transaction(async (tx) => {
     await lockName(tx, `report ${id}`);
-    const report = await getReport(tx, id, todayOn(platform));
+    const report = await getReport(tx, adminId, id, todayOn(platform));
     if (report.status !== 'open') throw new Refusal('conflict', 'report_already_decided');
     if (!isSubset(report.possibleRemedies, chosen)) throw new Refusal('conflict', 'report_remedy_stale');
 
@@ -64,13 +64,13 @@ export function decideReport(
       tradeId: report.trade?.id,
     });
     await applyRemedies(platform, tx, adminId, report, remedies);
-    await tx
+    const { reporterId } = await tx
       .update(reports)
       .set({ status: decision.status, remedies, decidedAt: platform.now() })
-      .where(eq(reports.id, id));
-    await raiseAlerts(platform, tx, reportDecidedAlert, [
-      { to: [report.reporter.id], params: { upheld }, actorId: adminId },
-    ]);
-    return getReport(tx, id, todayOn(platform));
+      .where(eq(reports.id, id))
+      .returning()
+      .then(onlyRow);
+    await raiseAlerts(platform, tx, reportDecidedAlert, [{ to: [reporterId], params: { upheld }, actorId: adminId }]);
+    return getReport(tx, adminId, id, todayOn(platform));
   });
 }

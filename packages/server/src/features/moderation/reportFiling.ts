@@ -7,10 +7,11 @@ import { and, eq, exists, isNull, or } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { lockUser } from '#features/accounts';
+import { raiseAlerts } from '#features/alerts';
 import { onlyRow } from '#platform/db';
 import { reports } from '#schema/moderation';
 import { negotiations, trades } from '#schema/trades';
-import { alertAdmins } from './admins';
+import { judgesOf } from './admins';
 import { reportReceivedAlert } from './alertKinds';
 
 const REPORTS: RateLimit = { name: 'reports', times: 20, perMinutes: 24 * 60 };
@@ -51,7 +52,9 @@ export async function fileReport(platform: Platform, reporterId: string, input: 
       .values({ reporterId, reportedUserId: userId, tradeId, reason, note, createdAt: platform.now() })
       .returning()
       .then(onlyRow);
-    await alertAdmins(platform, tx, reportReceivedAlert, { reportId: report.id }, reporterId);
+    await raiseAlerts(platform, tx, reportReceivedAlert, [
+      { to: await judgesOf(tx, userId), params: { reportId: report.id }, actorId: reporterId },
+    ]);
     return toFiledReport(report);
   });
 }

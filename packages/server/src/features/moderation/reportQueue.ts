@@ -21,6 +21,7 @@ import { pagedByTime, toPage } from '#platform/http';
 import { users } from '#schema/accounts';
 import { reports } from '#schema/moderation';
 import { negotiations, trades } from '#schema/trades';
+import { reportsOpenTo } from './admins';
 import { toFiledReport } from './reportFiling';
 
 const NEGOTIATIONS_SHOWN = 20;
@@ -36,7 +37,20 @@ function possibleRemedies(user: UserRow, trade: TradeRow | null, saidToFail: boo
   return REPORT_REMEDIES.filter((remedy) => possible[remedy]);
 }
 
-async function readReports(db: Database, today: Day, where?: SQL, order: SQL[] = [], limit = 1): Promise<Report[]> {
+/** For its subject's eyes. A trade that he only bid on would name the reporter too, as its poster. */
+function withoutReporter(report: Report, trade: TradeRow | null): Report {
+  const isHis = trade?.ownerId === report.reportedUser.id;
+  return { ...report, reporter: null, ...(!isHis && { trade: null, possibleRemedies: [] }) };
+}
+
+async function readReports(
+  db: Database,
+  adminId: string,
+  today: Day,
+  where?: SQL,
+  order: SQL[] = [],
+  limit = 1,
+): Promise<Report[]> {
   const rows = await db
     .select({
       report: reports,
@@ -49,27 +63,30 @@ async function readReports(db: Database, today: Day, where?: SQL, order: SQL[] =
     .innerJoin(reporters, eq(reporters.id, reports.reporterId))
     .innerJoin(users, eq(users.id, reports.reportedUserId))
     .leftJoin(trades, eq(trades.id, reports.tradeId))
-    .where(where)
+    .where(and(where, await reportsOpenTo(db, adminId)))
     .orderBy(...order)
     .limit(limit);
 
-  return rows.map(({ report, reporter, user, trade, saidToFail }) => ({
-    ...toFiledReport(report),
-    reporter,
-    reportedUser: pick(user, ['id', 'name']),
-    trade: trade && {
-      ...pick(trade, ['id', 'side', 'commodityId', 'unit']),
-      status: statusOn(today, trade),
-      quantity: trade.agreedQuantity ?? trade.quantity,
-      pricePerUnit: toRupees(trade.agreedPrice ?? trade.pricePerUnit),
-    },
-    remedies: report.remedies,
-    possibleRemedies: report.status === 'open' ? possibleRemedies(user, trade, saidToFail, today) : [],
-  }));
+  return rows.map(({ report, reporter, user, trade, saidToFail }) => {
+    const whole: Report = {
+      ...toFiledReport(report),
+      reporter,
+      reportedUser: pick(user, ['id', 'name']),
+      trade: trade && {
+        ...pick(trade, ['id', 'side', 'commodityId', 'unit']),
+        status: statusOn(today, trade),
+        quantity: trade.agreedQuantity ?? trade.quantity,
+        pricePerUnit: toRupees(trade.agreedPrice ?? trade.pricePerUnit),
+      },
+      remedies: report.remedies,
+      possibleRemedies: report.status === 'open' ? possibleRemedies(user, trade, saidToFail, today) : [],
+    };
+    return user.id === adminId ? withoutReporter(whole, trade) : whole;
+  });
 }
 
 /** Open reports are a queue, oldest first. Any other list is a history, newest first. */
-export async function listReports(platform: Platform, query: ReportsQuery): Promise<Page<Report>> {
+export async function listReports(platform: Platform, adminId: string, query: ReportsQuery): Promise<Page<Report>> {
   const { status, userId, cursor, limit } = query;
   const { after, order } = pagedByTime(status === 'open' ? 'oldest' : 'newest', cursor, reports.createdAt, reports.id);
   const where = and(
@@ -77,18 +94,19 @@ export async function listReports(platform: Platform, query: ReportsQuery): Prom
     userId ? eq(reports.reportedUserId, userId) : undefined,
     after,
   );
-  const found = await readReports(platform.db, todayOn(platform), where, order, limit + 1);
+  const found = await readReports(platform.db, adminId, todayOn(platform), where, order, limit + 1);
   return toPage(found, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
-export async function getReport(db: Database, id: string, today: Day): Promise<Report> {
-  const [report] = await readReports(db, today, eq(reports.id, id));
+export async function getReport(db: Database, adminId: string, id: string, today: Day): Promise<Report> {
+  const [report] = await readReports(db, adminId, today, eq(reports.id, id));
   return orNotFound(report);
 }
 
-export async function getReportDetail(platform: Platform, id: string): Promise<ReportDetail> {
-  const report = await getReport(platform.db, id, todayOn(platform));
+export async function getReportDetail(platform: Platform, adminId: string, id: string): Promise<ReportDetail> {
+  const report = await getReport(platform.db, adminId, id, todayOn(platform));
   const { reporter, reportedUser, trade } = report;
+  if (!reporter) return { ...report, negotiations: [] };
   const bidOnTradeOf = (bidderId: string, ownerId: string): SQL | undefined =>
     and(eq(negotiations.counterpartyId, bidderId), eq(trades.ownerId, ownerId));
   const between = or(bidOnTradeOf(reporter.id, reportedUser.id), bidOnTradeOf(reportedUser.id, reporter.id));

@@ -27,7 +27,7 @@ export const reportRoutes = createRouter()
       request: { query: reportsQuerySchema },
       responses: jsonReply(pageOf(reportSchema)),
     }),
-    async (c) => c.json(await listReports(c.var.platform, c.req.valid('query')), 200),
+    async (c) => c.json(await listReports(c.var.platform, c.var.user.id, c.req.valid('query')), 200),
   )
   .openapi(
     route('get', '/reports/{id}', allow('admin'), {
@@ -35,7 +35,7 @@ export const reportRoutes = createRouter()
       request: { params: idParams },
       responses: jsonReply(reportDetailSchema),
     }),
-    async (c) => c.json(await getReportDetail(c.var.platform, c.req.valid('param').id), 200),
+    async (c) => c.json(await getReportDetail(c.var.platform, c.var.user.id, c.req.valid('param').id), 200),
   )
   .openapi(
     route('post', '/reports/{id}/decision', allow('admin'), {

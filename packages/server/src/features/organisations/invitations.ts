@@ -59,6 +59,9 @@ export async function invite(platform: Platform, admin: Caller, contact: string)
     const now = platform.now();
     const roster = await lockRoster(tx, orgId);
     orNotFound(roster.find(({ id }) => id === admin.id));
+    if (roster.some((member) => member.contact === contact)) {
+      throw new Refusal('conflict', 'member_already', { field: 'contact' });
+    }
     const othersInvited = (await listSentInvitations(tx, orgId, now)).filter((sent) => sent.contact !== contact);
     if (roster.length + othersInvited.length >= MAX_ORGANISATION_SIZE) {
       throw new Refusal('conflict', 'organisation_full', { params: { limit: MAX_ORGANISATION_SIZE } });

@@ -4,10 +4,13 @@ import type { Transaction } from '#platform/db';
 import type { Caller } from '#platform/http';
 import type { UserRow } from '#schema/accounts';
 
+import { and, eq } from 'drizzle-orm';
+
 import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { isActive, lockUser, storeStanding } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
 import { handOverLiveDeals, refreshPanels } from '#features/trades';
+import { invitations } from '#schema/organisations';
 import { madeOrgAdminAlert, membershipEndedAlert } from './alertKinds';
 import { activeAdminIds, lockRoster, orgIdOf, refuseIfOnlyAdmin } from './roster';
 
@@ -48,9 +51,12 @@ export async function endMembership(
   preferredHeirId: string | undefined,
 ): Promise<string | undefined> {
   const roster = await lockRoster(tx, orgIdOf(actor));
-  orNotFound(roster.find(({ id }) => id === memberId));
+  const { contact } = orNotFound(roster.find(({ id }) => id === memberId));
   refuseIfOnlyAdmin(roster, memberId);
 
+  await tx
+    .delete(invitations)
+    .where(and(eq(invitations.orgId, orgIdOf(actor)), eq(invitations.contact, contact ?? '')));
   await storeStanding(tx, [memberId], { orgId: null, orgRole: null });
   await raiseAlerts(platform, tx, membershipEndedAlert, [{ to: [memberId], params: null, actorId: actor.id }]);
   const heirIds = activeAdminIds(roster).filter((id) => id !== memberId);

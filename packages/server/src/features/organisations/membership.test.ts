@@ -202,3 +202,16 @@ test("a removed member's unfinished deals pass to the admin, their history stays
     completed.id,
   ]);
 });
+
+test('a member cannot be invited, and no earlier invitation brings back one who was removed', async () => {
+  const [admin, member] = await organisationOf(2);
+  const { orgId, contact } = await member.get('/me');
+  expect(await outcomeOf(admin.request('POST', '/organisation/invitations', { contact }))).toBe('409 member_already');
+
+  const [leftover] = await server.platform.db
+    .insert(invitations)
+    .values({ orgId, contact, expiresAt: daysAfter(new Date(), 1) })
+    .returning();
+  await remove(admin, member);
+  expect(await accept(member, leftover)).toBe('404 invitation_gone');
+});

@@ -45,6 +45,6 @@ test("a deleted author's stars stay, without the comment", async () => {
 });
 
 test.each(['hiddenAt', 'suspendedAt'])('a user with %s has no public profile', async (mark) => {
-  await storeStanding(server.platform.db, [owner.id], { [mark]: new Date() });
+  await server.platform.transaction((tx) => storeStanding(tx, [owner.id], { [mark]: new Date() }));
   await expect(profile()).rejects.toThrow('not_found');
 });

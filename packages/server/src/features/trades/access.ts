@@ -4,7 +4,7 @@ import type { Database } from '#platform/db';
 import type { Caller } from '#platform/http';
 import type { NegotiationRow, TradeRow } from '#schema/trades';
 
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { blocks, reports } from '#schema/moderation';
@@ -28,6 +28,10 @@ export async function isBlocked(db: Database, one: string, other: string): Promi
 
 export async function assertNotBlocked(db: Database, one: string, other: string): Promise<void> {
   if (await isBlocked(db, one, other)) throw new Refusal('forbidden', 'party_unreachable');
+}
+
+export async function dealIsAcrossBlock(db: Database, { ownerId, counterpartyId }: TradeRow): Promise<boolean> {
+  return counterpartyId !== null && isBlocked(db, ownerId, counterpartyId);
 }
 
 export function partyToTrade(trade: TradeRow, userId: string): Party | null {
@@ -90,7 +94,7 @@ export interface Review {
   disputants: string[];
 }
 
-/** What open reports let an admin see of a trade. The caller logs each look. */
+/** What open reports on other people let an admin see of a trade. The caller logs each look. */
 export async function reviewOf(db: Database, reader: Reader, trade: TradeRow): Promise<Review> {
   if (reader.staffRole !== 'admin') return { wholeTrade: false, disputants: [] };
 
@@ -99,7 +103,11 @@ export async function reviewOf(db: Database, reader: Reader, trade: TradeRow): P
     .select()
     .from(reports)
     .where(
-      and(eq(reports.status, 'open'), or(eq(reports.tradeId, trade.id), and(isNull(reports.tradeId), involvesOwner))),
+      and(
+        eq(reports.status, 'open'),
+        ne(reports.reportedUserId, reader.id),
+        or(eq(reports.tradeId, trade.id), and(isNull(reports.tradeId), involvesOwner)),
+      ),
     );
   return {
     wholeTrade: open.some(({ tradeId }) => tradeId !== null),

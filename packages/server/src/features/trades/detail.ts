@@ -12,7 +12,7 @@ import { isDeal, isLive, PARTIES } from '@tarazu/domain/trades';
 import { getUser } from '#features/accounts';
 import { todayOn } from '#platform';
 import { ratings } from '#schema/ratings';
-import { isBlocked, partyToTrade, reviewCovers, reviewOf } from './access';
+import { dealIsAcrossBlock, isBlocked, partyToTrade, reviewCovers, reviewOf } from './access';
 import { mayAddDocuments, seesDocuments } from './documents/access';
 import { listDocuments } from './documents/reading';
 import { accountOf, findRecords, lastDeliveryDayOf, toDealRecords } from './fulfilment/reading';
@@ -65,7 +65,7 @@ export async function getTradeDetail(platform: Platform, reader: Reader, id: str
     ...parts,
     myParty,
     canOffer: !myParty && isLive(shown.status) && !(await isBlocked(db, reader.id, trade.ownerId)),
-    canAddDocuments: mayAddDocuments(reader, trade, today),
+    canAddDocuments: mayAddDocuments(reader, trade, today) && !(await dealIsAcrossBlock(db, trade)),
     documents,
     negotiations,
     deal: accepted ? await toDeal(db, trade, accepted, records) : null,

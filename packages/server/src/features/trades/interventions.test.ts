@@ -65,7 +65,7 @@ test('someone who asks for deletion leaves the market, but can finish their deal
   const deal = await agreeDeal(user, other, await postTrade(user));
   await Promise.all([makeOffer(user, bidOn), makeOffer(other, live)]);
   await third.put(`/trades/${live.id}/watch`);
-  await storeStanding(server.platform.db, [user.id], { hiddenAt: new Date() });
+  await server.platform.transaction((tx) => storeStanding(tx, [user.id], { hiddenAt: new Date() }));
   await run(closeLiveDealsOf, user.id);
 
   expect(await view(user, live)).toMatchObject({ status: 'closed' });

@@ -163,6 +163,7 @@ export function editTrade(platform: Platform, ownerId: string, id: string, edit:
     if (restated) await resetSeenPrices(tx, id, oldPrice);
     await announceEdit({ platform, tx, actorId: ownerId }, after, {
       repriced,
+      redated: terms.validUntil !== before.validUntil,
       transformed: !sameCommodity || terms.side !== before.side,
       offersVoided: after.termsVersion !== before.termsVersion,
     });

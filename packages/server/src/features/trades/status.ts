@@ -10,6 +10,7 @@ import { getUser } from '#features/accounts';
 import { todayOn } from '#platform';
 import { negotiations, trades } from '#schema/trades';
 import { announceRemainder, announceStatus } from './alerts/announce';
+import { markOfferAlertsRead } from './alerts/threads';
 import { isOneOf, lockTrade, updateTrade } from './change';
 import { contractOf } from './fulfilment/reading';
 import { countOutcome } from './trackRecords';
@@ -19,16 +20,18 @@ type NewStatus = Pick<TradeRow, 'status'> & Partial<TradeRow>;
 type ThreadEnd = Pick<NegotiationRow, 'status' | 'endedBy'>;
 
 /** The caller holds the locks of these threads' trades. */
-export function endThreads(
-  { platform, tx }: TradeChange,
+export async function endThreads(
+  change: TradeChange,
   which: SQL | undefined,
   end: ThreadEnd,
 ): Promise<NegotiationRow[]> {
-  return tx
+  const ended = await change.tx
     .update(negotiations)
-    .set({ ...end, ownerUnread: 0, counterpartyUnread: 0, updatedAt: platform.now() })
+    .set({ ...end, ownerUnread: 0, counterpartyUnread: 0, updatedAt: change.platform.now() })
     .where(and(which, eq(negotiations.status, 'active')))
     .returning();
+  await markOfferAlertsRead(change, ended);
+  return ended;
 }
 
 /** The only way a trade's status changes, so its parties, bidders and watchers always hear of it. */

@@ -1,6 +1,7 @@
 export const organisations = {
   refusals: {
     already_in_organisation: 'You are already in an organisation. Leave it first',
+    member_already: 'This person is a member already',
     organisation_full: 'An organisation can have at most {{limit}} members and invitations',
     invitation_gone: 'This invitation has expired or was withdrawn. Ask for a new one',
     last_org_admin:

@@ -31,6 +31,14 @@ export const trades = {
     },
     message_received: { title: '{{commodity}}: message from {{sender}}', body: '{{message}}' },
     offer_lapsed: { title: '{{commodity}}: terms changed', body: 'Read the new terms and make your offer again' },
+    trade_repriced: {
+      title: '{{commodity}}: asking price changed',
+      body: 'Now {{price}}, was {{oldPrice}}. The last offer in your negotiation still stands',
+    },
+    trade_redated: {
+      title: '{{commodity}}: now ends on {{lastDay}}',
+      body: 'The last offer in your negotiation stands until then',
+    },
     negotiation_rejected: {
       title: '{{commodity}}: offer turned down',
       body: 'The other side has ended this negotiation',

@@ -3,6 +3,7 @@ import type { ServerTexts } from '#languages/locale';
 export const organisations: ServerTexts['organisations'] = {
   refusals: {
     already_in_organisation: 'आप पहले से एक संस्था में हैं। पहले उसे छोड़ें',
+    member_already: 'ये पहले से सदस्य हैं',
     organisation_full: 'एक संस्था में सदस्य और न्योते मिलाकर {{limit}} से ज़्यादा नहीं हो सकते',
     invitation_gone: 'इस न्योते का समय निकल गया है या इसे वापस ले लिया गया है। नया न्योता माँगें',
     last_org_admin: 'संस्था में एक एडमिन होना ज़रूरी है। कॉर्पोरेट पैनल में पहले किसी और सदस्य को एडमिन बनाएँ, या संस्था बंद करें',

@@ -32,6 +32,14 @@ export const trades: ServerTexts['trades'] = {
     },
     message_received: { title: '{{commodity}}: {{sender}} का संदेश', body: '{{message}}' },
     offer_lapsed: { title: '{{commodity}}: शर्तें बदलीं', body: 'नई शर्तें पढ़कर अपना ऑफ़र दोबारा दें' },
+    trade_repriced: {
+      title: '{{commodity}}: माँगा हुआ भाव बदला',
+      body: 'अब {{price}}, पहले {{oldPrice}}। आपके मोलभाव का आख़िरी ऑफ़र अब भी लागू है',
+    },
+    trade_redated: {
+      title: '{{commodity}}: मियाद अब {{lastDay}} तक',
+      body: 'आपके मोलभाव का आख़िरी ऑफ़र तब तक लागू रहेगा',
+    },
     negotiation_rejected: { title: '{{commodity}}: ऑफ़र नामंज़ूर', body: 'सामने वाले ने यह मोलभाव ख़त्म कर दिया है' },
     negotiation_withdrawn: { title: '{{commodity}}: ऑफ़र वापस लिया गया', body: 'यह मोलभाव ख़त्म हो गया है' },
     trade_gone: {

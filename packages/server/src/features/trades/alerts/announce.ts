@@ -17,10 +17,12 @@ import { commodities } from '#schema/catalogue';
 import { negotiations, trades, watchItems } from '#schema/trades';
 import { noBlockBetween } from '../access';
 import { isOneOf } from '../change';
-import { findBids, findStandingThreads, threadStands } from '../negotiations/bids';
+import { findBids, findStandingThreads, threadStands, toOffer } from '../negotiations/bids';
 import { findWatchers } from '../watches/watches';
+import { wouldPester } from './acrossBlocks';
 import * as deal from './dealKinds';
 import { refreshPanels } from './panels';
+import { threadLink } from './threads';
 import * as watch from './watchKinds';
 
 interface Notice extends Omit<TradeFacts, 'commodity'> {
@@ -55,7 +57,6 @@ function watcherAlertFor({ status, lastPartAt }: TradeRow): TradeAlert | undefin
 
 const partiesTo = ({ ownerId, counterpartyId }: TradeRow): string[] => compact([ownerId, counterpartyId]);
 const biddersIn = (threads: NegotiationRow[]): string[] => threads.map(({ counterpartyId }) => counterpartyId);
-const threadLink = ({ id }: NegotiationRow): string => `/negotiations/${id}`;
 
 async function send({ platform, tx, actorId }: TradeChange, notices: Notice[]): Promise<void> {
   const due = notices.filter(({ kind, to }) => kind && to.some((userId) => userId !== actorId));
@@ -71,7 +72,7 @@ async function send({ platform, tx, actorId }: TradeChange, notices: Notice[]): 
       .filter((notice) => notice.kind === kind)
       .map(({ to, trade, link, entry, quantity }) => {
         const commodity = orNotFound(commodityOf[trade.commodityId]);
-        return { to, actorId, params: { trade, link, entry, quantity, commodity } };
+        return { to, actorId, cause: trade.id, params: { trade, link, entry, quantity, commodity } };
       });
     await raiseAlerts(platform, tx, kind, occasions);
   }
@@ -99,6 +100,7 @@ export async function tellOtherParty(
 ): Promise<void> {
   refreshParties(change.tx, trade);
   await refreshPanels(change.tx, [trade]);
+  if (await wouldPester(change, trade, kind)) return;
   const quantity = about?.truck?.loadedQuantity ?? about?.settlement?.quantity;
   const link = about?.truck ? `/trades/${trade.id}/trucks/${about.id}` : undefined;
   await send(change, [{ kind, trade, quantity, link, to: partiesTo(trade) }]);
@@ -173,6 +175,8 @@ export async function announceVanishing(change: TradeChange, vanished: TradeRow[
 
 interface Edit {
   repriced?: boolean;
+  /** Its last day has changed. */
+  redated?: boolean;
   offersVoided: boolean;
   /** Its side or commodity has changed. */
   transformed?: boolean;
@@ -181,22 +185,32 @@ interface Edit {
 export async function announceEdit(
   change: TradeChange,
   trade: TradeRow,
-  { repriced, offersVoided, transformed }: Edit,
+  { repriced, redated, offersVoided, transformed }: Edit,
 ): Promise<void> {
   const { tx } = change;
-  const threads = await findStandingThreads(tx, [trade.id]);
+  const bids = await findBids(tx, and(eq(negotiations.tradeId, trade.id), threadStands));
+  const threads = bids.map(({ negotiation }) => negotiation);
   const watchers = (await findWatchers(tx, [trade.id]))(trade.id);
   refreshParties(tx, trade, threads);
   publish(tx, 'watch.changed', trade, watchers.map(userChannel));
 
   const withOffers = threads.filter(({ latestOfferPosition }) => latestOfferPosition !== null);
+  const stillStanding = bids
+    .filter(({ latestOffer }) => (repriced || redated) && latestOffer && !toOffer(trade, latestOffer).lapsed)
+    .map(({ negotiation }) => negotiation);
   await refreshPanels(tx, [trade, ...threads]);
   await send(change, [
     {
       trade,
       kind: transformed ? watch.watchTransformed : watch.watchPriceChanged,
-      to: transformed || repriced ? watchers : [],
+      to: transformed || repriced ? difference(watchers, biddersIn(stillStanding)) : [],
     },
+    ...stillStanding.map((thread) => ({
+      trade,
+      kind: repriced ? deal.tradeRepriced : deal.tradeRedated,
+      to: [thread.counterpartyId],
+      link: threadLink(thread),
+    })),
     { trade, kind: deal.tradeTransformed, to: transformed ? difference(biddersIn(threads), watchers) : [] },
     { trade, kind: deal.offerLapsed, to: offersVoided ? biddersIn(withOffers) : [] },
   ]);

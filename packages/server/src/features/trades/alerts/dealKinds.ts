@@ -3,6 +3,8 @@ import { tradeAlert } from './tradeAlert';
 export const offerReceived = tradeAlert('offer_received', 'deals');
 export const messageReceived = tradeAlert('message_received', 'deals');
 export const offerLapsed = tradeAlert('offer_lapsed', 'deals');
+export const tradeRepriced = tradeAlert('trade_repriced', 'deals');
+export const tradeRedated = tradeAlert('trade_redated', 'deals');
 export const negotiationRejected = tradeAlert('negotiation_rejected', 'deals');
 export const negotiationWithdrawn = tradeAlert('negotiation_withdrawn', 'deals');
 export const tradeGone = tradeAlert('trade_gone', 'deals');

@@ -20,7 +20,7 @@ import { todayOn } from '#platform';
 import { onlyRow } from '#platform/db';
 import { contentOf } from '#platform/files';
 import { tradeDocuments } from '#schema/trades';
-import { partyToTrade, requireParty } from '../access';
+import { assertNotBlocked, partyToTrade, requireParty } from '../access';
 import { refreshParties, tellOtherParty } from '../alerts/announce';
 import { documentAdded } from '../alerts/dealKinds';
 import { lockTrade } from '../change';
@@ -58,6 +58,7 @@ async function admit(
   }
 
   if (!isDeal(trade.status)) assertLive(trade, todayOn(platform));
+  if (trade.counterpartyId) await assertNotBlocked(tx, trade.ownerId, trade.counterpartyId);
   if (truckId) {
     const record = await findRecord(tx, truckId);
     orNotFound(record?.tradeId === tradeId ? record.truck : null);

@@ -5,6 +5,7 @@ import { pick } from 'es-toolkit';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { assertAgreed, assertUndecided, isConfirmed, isUndecided } from '@tarazu/domain/trades';
+import { assertNotBlocked } from '../access';
 import { refreshParties, tellOtherParty } from '../alerts/announce';
 import { RECORD_ALERTS, truckConfirmed } from '../alerts/dealKinds';
 import { updateTrade } from '../change';
@@ -79,6 +80,8 @@ export async function withdrawRecord(change: DealChange, record: DealRecordRow, 
   if (record.byParty !== party) throw new Refusal('forbidden', 'not_allowed');
   // Otherwise it could be made again and again, until the other side happened to stay away for a week.
   if (record.kind === 'failure' && record.status === 'disputed') throw new Refusal('conflict', 'failure_disputed');
+  if (record.kind === 'failure' && trade.counterpartyId)
+    await assertNotBlocked(tx, trade.ownerId, trade.counterpartyId);
 
   await updateRecord(tx, record, { status: 'withdrawn' });
   refreshParties(tx, trade);

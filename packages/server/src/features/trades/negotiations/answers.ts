@@ -8,7 +8,7 @@ import type { TradeChange } from '../change';
 import { and, eq } from 'drizzle-orm';
 
 import { orNotFound } from '@tarazu/domain/messages';
-import { acceptedTerms, assertActive, assertLive, threadStatusOn } from '@tarazu/domain/trades';
+import { acceptedTerms, assertActive, assertLive, assertNoOfferAfter, threadStatusOn } from '@tarazu/domain/trades';
 import { todayOn } from '#platform';
 import { onlyRow } from '#platform/db';
 import { negotiations, offers, trades } from '#schema/trades';
@@ -60,10 +60,12 @@ export function endNegotiation(
   userId: string,
   id: string,
   status: 'rejected' | 'withdrawn',
+  seenPosition = Infinity,
 ): Promise<void> {
   return platform.transaction(async (tx) => {
     const { trade, negotiation, party } = await lockOwnThread(tx, userId, id);
     assertActive({ status: threadStatusOn(todayOn(platform), trade, negotiation.status) });
+    assertNoOfferAfter(seenPosition, negotiation);
     const change = { platform, tx, actorId: userId };
     const ended = await endThreads(change, eq(negotiations.id, id), { status, endedBy: party });
     await announceThreadEnds(change, [trade], ended);

@@ -70,7 +70,7 @@ test('a new price leaves offers standing, and new terms do not', async () => {
 
   await owner.patch(`/trades/${trade.id}`, { moisturePct: 14 });
   expect(await accept(owner, offer)).toBe('409 offer_lapsed');
-  expect(await alertKinds(bidder)).toEqual(['offer_lapsed']);
+  expect(await alertKinds(bidder)).toEqual(['offer_lapsed', 'trade_repriced']);
   await expect(makeOffer(bidder, trade, { price: 1, termsVersion: trade.termsVersion })).rejects.toThrow(
     'terms_changed',
   );

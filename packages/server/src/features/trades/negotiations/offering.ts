@@ -24,6 +24,7 @@ import { onlyRow } from '#platform/db';
 import { negotiations, offers, trades } from '#schema/trades';
 import { assertNotBlocked } from '../access';
 import { announceEntry } from '../alerts/announce';
+import { markThreadAlertsRead } from '../alerts/threads';
 import { lockTrade } from '../change';
 import { moveTrades } from '../status';
 import { assertMayActForOthers, assertMayTrade } from '../traders';
@@ -161,6 +162,8 @@ export function makeOffer(
         updatedAt: now,
       })
       .where(eq(negotiations.id, negotiation.id));
+
+    if (negotiation[`${fromParty}Unread`] > 0) await markThreadAlertsRead(change, userId, negotiation);
 
     const offer = toOffer(trade, entry);
     await announceEntry(change, trade, negotiation, offer, sender.name ?? '');

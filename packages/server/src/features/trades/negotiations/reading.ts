@@ -10,8 +10,10 @@ import { orNotFound, Refusal } from '@tarazu/domain/messages';
 import { takesMessages } from '@tarazu/domain/trades';
 import { recordStaffAction } from '#features/accounts';
 import { todayOn } from '#platform';
+import { onlyRow } from '#platform/db';
 import { negotiations, offers, trades } from '#schema/trades';
 import { isBlocked, isInThread, isOnOwnerSide, partyToThread, reviewCovers, reviewOf } from '../access';
+import { markThreadAlertsRead } from '../alerts/threads';
 import { getListing, toTrade } from '../listings';
 import { findBids, threadStands, toNegotiation, toOffer } from './bids';
 
@@ -87,11 +89,16 @@ export async function mayFollowNegotiation({ db }: Platform, reader: Reader, id:
 }
 
 /** Entries after `position` have not reached the reader's screen, and stay unread. */
-export async function markRead({ db }: Platform, userId: string, id: string, position: number): Promise<void> {
-  const { trade, negotiation } = orNotFound(await findThread(db, id));
-  const unread = `${orNotFound(partyToThread(trade, negotiation, userId))}Unread` as const;
-  await db
-    .update(negotiations)
-    .set({ [unread]: sql`least(${negotiations[unread]}, greatest(${negotiations.entryCount} - ${position}, 0))` })
-    .where(eq(negotiations.id, id));
+export function markRead(platform: Platform, userId: string, id: string, position: number): Promise<void> {
+  return platform.transaction(async (tx) => {
+    const { trade, negotiation } = orNotFound(await findThread(tx, id));
+    const unread = `${orNotFound(partyToThread(trade, negotiation, userId))}Unread` as const;
+    const read = await tx
+      .update(negotiations)
+      .set({ [unread]: sql`least(${negotiations[unread]}, greatest(${negotiations.entryCount} - ${position}, 0))` })
+      .where(eq(negotiations.id, id))
+      .returning()
+      .then(onlyRow);
+    if (read[unread] === 0) await markThreadAlertsRead({ platform, tx }, userId, read);
+  });
 }

@@ -18,13 +18,24 @@ import { makeOffer } from './offering';
 import { getThread, markRead } from './reading';
 
 const onOneThread = { request: { params: idParams }, responses: jsonReply(threadSchema) };
+const seenQuery = z.object({
+  position: z.coerce
+    .number<number | string>()
+    .int()
+    .min(0)
+    .max(MAX_ENTRIES_PER_NEGOTIATION)
+    .optional()
+    .describe('The last entry that I have seen. If an offer has come since, the answer is 409.'),
+});
+const onSeenThread = { ...onOneThread, request: { params: idParams, query: seenQuery } };
 
 async function threadAfter(
   status: 'rejected' | 'withdrawn',
   { platform, user }: HttpEnv['Variables'],
   id: string,
+  seen: z.infer<typeof seenQuery>,
 ): Promise<Thread> {
-  await endNegotiation(platform, user.id, id, status);
+  await endNegotiation(platform, user.id, id, status, seen.position);
   return getThread(platform, user, id);
 }
 
@@ -63,16 +74,16 @@ export const negotiationRoutes = createRouter()
   .openapi(
     route('post', '/negotiations/{id}/reject', allow('signed_in'), {
       summary: 'Turn the other side down, which ends the thread',
-      ...onOneThread,
+      ...onSeenThread,
     }),
-    async (c) => c.json(await threadAfter('rejected', c.var, c.req.valid('param').id), 200),
+    async (c) => c.json(await threadAfter('rejected', c.var, c.req.valid('param').id, c.req.valid('query')), 200),
   )
   .openapi(
     route('post', '/negotiations/{id}/withdraw', allow('signed_in'), {
       summary: 'Take my offer back, which ends the thread',
-      ...onOneThread,
+      ...onSeenThread,
     }),
-    async (c) => c.json(await threadAfter('withdrawn', c.var, c.req.valid('param').id), 200),
+    async (c) => c.json(await threadAfter('withdrawn', c.var, c.req.valid('param').id, c.req.valid('query')), 200),
   )
   .openapi(
     route('post', '/negotiations/{id}/read', allow('signed_in'), {

@@ -7,7 +7,13 @@ import { router } from '#state';
 import { Badge, Divider, ListRow, Row, Section, Stack, Text, TradeStatusBadge } from '#ui';
 import { ReportStatusBadge } from './ReportStatusBadge';
 
-function PersonRow({ role, person: { id, name } }: { role: string; person: ReportDetail['reporter'] }): ReactElement {
+function PersonRow({
+  role,
+  person: { id, name },
+}: {
+  role: string;
+  person: ReportDetail['reportedUser'];
+}): ReactElement {
   const t = useT();
   return (
     <ListRow
@@ -40,7 +46,15 @@ export function ReportFacts({ report }: { report: ReportDetail }): ReactElement 
       </Stack>
       <Divider />
       <PersonRow role={t('moderation.console.reports.about')} person={report.reportedUser} />
-      <PersonRow role={t('moderation.console.reports.reporter')} person={report.reporter} />
+      {report.reporter ? (
+        <PersonRow role={t('moderation.console.reports.reporter')} person={report.reporter} />
+      ) : (
+        <ListRow
+          icon="eye-off"
+          title={t('moderation.console.reports.withheld')}
+          subtitle={t('moderation.console.reports.reporter')}
+        />
+      )}
       {trade && (
         <ListRow
           icon="store"

@@ -33,7 +33,8 @@ function ReportTable({ reports }: { reports: Report[] }): ReactElement {
     {
       title: t('moderation.console.reports.reporter'),
       flex: 2,
-      render: ({ reporter }) => reporter.name ?? t('common.deletedUser'),
+      render: ({ reporter }) =>
+        reporter ? (reporter.name ?? t('common.deletedUser')) : t('moderation.console.reports.withheld'),
     },
     { title: t('moderation.console.reports.received'), render: age },
     { title: t('moderation.console.reports.status'), align: 'right', render: status },
