@@ -275,7 +275,7 @@ test('the market is searched, filtered and sorted across units', async ({ open, 
   await expectAccessible(page);
 
   await confirmed(page, 'Sort: Newest first', 'Highest price first');
-  await expect(cards).toHaveText([/Black/, /Yellow/, /Wheat/]);
+  await expect(cards).toHaveText([/Black.*= ₹5,700\/qtl/, /Yellow[^=]*$/, /Wheat.*= ₹2,500\/qtl/]);
   await page.getByRole('searchbox').fill('सरसों');
   await expect(cards).toHaveText([/Black/, /Yellow/]);
   await button(page, 'Price').click();

@@ -3,7 +3,6 @@ import type { Query } from '#api';
 
 import { hasTerms, offerInputSchema } from '@tarazu/domain/trades';
 import { api, invalidate, json, queryClient, useApiQuery, write } from '#api';
-import { sendOnce } from './sendOnce';
 import { MARKET_KEY, MY_DEALS_KEY, showTrade, tradeKey, TRADES_KEY } from './trades';
 
 const threadApi = api.negotiations[':id'];
@@ -38,9 +37,9 @@ export function showEntry(tradeId: string, entry: Offer): void {
   void invalidate(tradeKey(tradeId), MY_DEALS_KEY);
 }
 
-export async function postEntry(tradeId: string, input: OfferInput): Promise<Offer> {
+export async function postEntry(tradeId: string, input: OfferInput, key: string): Promise<Offer> {
   const request = { param: { id: tradeId }, json: offerInputSchema.encode(input) };
-  const entry = await sendOnce(request, (header) => json(api.trades[':id'].offers.$post({ ...request, header })));
+  const entry = await json(api.trades[':id'].offers.$post({ ...request, header: { 'idempotency-key': key } }));
   showEntry(tradeId, entry);
   return entry;
 }
@@ -54,7 +53,12 @@ export const acceptOffer = write([TRADES_KEY], ({ id }: PricedOffer) =>
   json(api.offers[':id'].accept.$post({ param: { id } })).then(showTrade),
 );
 
+/** Each takes the thread as the user saw it, and is refused if an offer has come since. */
 export const endThread = {
-  reject: write([TRADES_KEY], (id: string) => threadApi.reject.$post({ param: { id } })),
-  withdraw: write([TRADES_KEY], (id: string) => threadApi.withdraw.$post({ param: { id } })),
+  reject: write([TRADES_KEY], ({ id, offers }: Thread) =>
+    threadApi.reject.$post({ param: { id }, query: { position: offers.length } }),
+  ),
+  withdraw: write([TRADES_KEY], ({ id, offers }: Thread) =>
+    threadApi.withdraw.$post({ param: { id }, query: { position: offers.length } }),
+  ),
 };

@@ -16,7 +16,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit';
 
 import { api, invalidate, json, persisted, queryClient, upload, useApiPages, useApiQuery, write } from '#api';
-import { sendOnce } from './sendOnce';
 
 const tradeApi = api.trades[':id'];
 
@@ -75,8 +74,8 @@ export function showTrade(trade: TradeDetail): TradeDetail {
   return trade;
 }
 
-export function postTrade(values: TradeValues): Promise<TradeDetail> {
-  return sendOnce(values, (header) => json(api.trades.$post({ json: values, header }))).then(showTrade);
+export function postTrade(values: TradeValues, key: string): Promise<TradeDetail> {
+  return json(api.trades.$post({ json: values, header: { 'idempotency-key': key } })).then(showTrade);
 }
 
 export function editTrade(id: string, changes: Partial<TradeValues>): Promise<TradeDetail> {

@@ -21,6 +21,15 @@ export function assertDocumentType(mimeType: string | undefined): asserts mimeTy
   if (!DOCUMENT_TYPES.some((type) => type === mimeType)) throw new Refusal('unsupported', 'document_type_refused');
 }
 
+/** Spares the wait for the server's verdict where a file's name and stated type both say that it is something else. */
+export function assertMayBeDocument({ name, type }: { name: string; type: string }): void {
+  const ending = /\.([a-z][a-z\d]{1,4})$/.exec(name.toLowerCase())?.[1];
+  const isLeftToServer = ending
+    ? ['pdf', 'jpg', 'jpeg', 'png'].includes(ending)
+    : ['', 'application/octet-stream'].includes(type);
+  if (!isLeftToServer) assertDocumentType(type);
+}
+
 /** A truck's slips are counted apart from the trade's own documents. */
 export function assertRoomForDocument(documentCount: number, truckId?: string | null): void {
   if (truckId && documentCount >= MAX_SLIPS_PER_TRUCK) {

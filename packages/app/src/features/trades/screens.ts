@@ -5,7 +5,7 @@ export type MarketView = TradeSide | 'mine';
 
 declare module '#state/router' {
   interface ScreenParams {
-    Market: { commodityId?: string; view?: MarketView } | undefined;
+    Market: { commodityId?: string; view?: MarketView; filtered?: 'yes' } | undefined;
     /** `copyOf` starts from another trade's terms. */
     NewTrade: { side?: TradeSide; commodityId?: string; copyOf?: string } | undefined;
     EditTrade: { tradeId: string };

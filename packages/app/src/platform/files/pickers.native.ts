@@ -23,7 +23,7 @@ const PHOTO_FAILURES: Record<ErrorCode, PickFailureReason> = {
   others: 'failed',
 };
 
-function pickedFile(
+export function pickedFile(
   uri: string,
   facts: { name?: string | null; size?: number | null; type?: string | null },
 ): PickedFile {
@@ -33,6 +33,7 @@ function pickedFile(
     name,
     type,
     size: facts.size ?? 0,
+    source: uri,
     // React Native streams a part that is described by its address, which the DOM's types do not know.
     appendTo: (form, field) => form.append(field, { uri, name, type } as unknown as Blob),
   };

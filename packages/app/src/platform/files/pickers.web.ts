@@ -30,11 +30,12 @@ async function redrawPhoto(photo: File): Promise<File> {
   }
 }
 
-function pickedFile(file: File): PickedFile {
+export function pickedFile(file: File): PickedFile {
   return {
     name: file.name,
     size: file.size,
     type: file.type,
+    source: file,
     appendTo: (form, field) => form.append(field, file),
   };
 }

@@ -5,7 +5,18 @@ export interface PickedFile {
   size: number;
   /** What the device says it is. The server judges by content. */
   type: string;
+  /** A browser's handle on it, or its address on a phone. */
+  source: Blob | string;
   appendTo(form: FormData, field: string): void;
+}
+
+export type FileFacts = Pick<PickedFile, 'name' | 'size' | 'type'>;
+
+/** The app's own copies of picked files, since what a picker hands over does not outlast a restart. */
+export interface FileShelf {
+  put(id: string, file: PickedFile): Promise<void>;
+  get(id: string, facts: FileFacts): Promise<PickedFile | undefined>;
+  remove(id: string): Promise<void>;
 }
 
 export type DocumentSource = 'camera' | 'gallery' | 'files';

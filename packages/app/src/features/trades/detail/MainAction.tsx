@@ -50,7 +50,7 @@ function BidderActions({ trade }: { trade: TradeDetail }): ReactElement {
           <Button grow label={t('trades.offer.make')} onPress={() => setSheet('offer')} />
         </Row>
       )}
-      {sheet === 'offer' && <OfferSheet trade={trade} onClose={close} />}
+      {sheet === 'offer' && <OfferSheet trade={trade} offerSince={active?.latestOffer} onClose={close} />}
       {sheet === 'question' && <QuestionSheet trade={trade} onClose={close} />}
     </>
   );

@@ -30,16 +30,21 @@ export function DeliveryRows({ trade, bare }: { trade: Trade; bare?: boolean }):
   );
 }
 
-export function Specs({ trade }: { trade: Trade }): ReactElement {
+export function useQuality(trade: Trade): { label: string; value: string | null }[] {
   const t = useT();
-  const format = useFormat();
-  const { minQuantity, partOfId } = trade;
-  const quality = [
+  return [
     { label: t('trades.terms.variety'), value: trade.variety },
     { label: t('trades.terms.grade'), value: trade.grade },
     { label: t('trades.terms.moisture'), value: percent(trade.moisturePct) },
     { label: t('trades.terms.foreignMatter'), value: percent(trade.foreignMatterPct) },
   ].filter(({ value }) => value !== null);
+}
+
+export function Specs({ trade }: { trade: Trade }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { minQuantity, partOfId } = trade;
+  const quality = useQuality(trade);
 
   return (
     <>

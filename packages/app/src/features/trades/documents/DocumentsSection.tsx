@@ -9,14 +9,22 @@ import { useT } from '#i18n';
 import { DOCUMENT_SOURCES, pickDocuments, PickFailure } from '#platform/files';
 import { Button, Row, Section, Stack, Text, toast } from '#ui';
 import { DocumentRow, UploadRow } from './DocumentRows';
-import { $uploads, addUploads, documentsOf } from './uploads';
+import { $uploads, addUploads, documentsOf, uploadsAt } from './uploads';
 
 const SOURCE_ICONS = { camera: 'camera', gallery: 'image', files: 'paperclip' } as const;
 
-/** With no trade, it holds the files for the one that is being posted. With a truck, it holds that truck's slips. */
-export function DocumentsSection({ trade, truckId }: { trade?: TradeDetail; truckId?: string }): ReactElement | null {
+interface DocumentsSectionProps {
+  trade?: TradeDetail;
+  /** Makes it that truck's slips. */
+  truckId?: string;
+  /** In place of a trade: names the form in which one is being posted. */
+  heldFor?: string;
+}
+
+export function DocumentsSection({ trade, truckId, heldFor }: DocumentsSectionProps): ReactElement | null {
   const t = useT();
-  const uploads = useStore($uploads).filter((upload) => upload.tradeId === trade?.id && upload.truckId === truckId);
+  const place = { tradeId: trade?.id, truckId, heldFor };
+  const uploads = uploadsAt(useStore($uploads), place);
   const documents = documentsOf(trade, truckId);
   const canAddDocuments = trade?.canAddDocuments ?? true;
   const limit = truckId ? MAX_SLIPS_PER_TRUCK : MAX_DOCUMENTS_PER_TRADE;
@@ -24,7 +32,7 @@ export function DocumentsSection({ trade, truckId }: { trade?: TradeDetail; truc
 
   async function pick(source: DocumentSource): Promise<void> {
     try {
-      addUploads(await pickDocuments(source, limit), trade, truckId);
+      addUploads(await pickDocuments(source, limit), place, documents.length);
     } catch (error) {
       toast.error(t(`trades.documents.pickFailed.${error instanceof PickFailure ? error.reason : 'failed'}`));
     }

@@ -32,3 +32,31 @@ const draftSchema = tradeInputSchema
   .partial();
 
 export const $draft = userStore('tradeDraft', { schema: draftSchema.nullable(), initial: null });
+
+/** The draft's `PostKey`. */
+export const $draftKey = userStore('unansweredTradeRequests', {
+  schema: z.string().nullable(),
+  initial: null,
+  upgrades: [
+    z
+      .array(z.object({ request: z.string(), key: z.string() }))
+      .transform((attempts) => attempts.filter(({ request }) => request.startsWith('{"side"')).at(-1)?.key ?? null),
+  ],
+});
+
+const TYPED_FIELDS = [
+  'quantity',
+  'pricePerUnit',
+  'variety',
+  'grade',
+  'moisturePct',
+  'foreignMatterPct',
+  'specsNote',
+  'onBehalfOf',
+] as const;
+
+/** A draft with nothing typed in it is none, and must not override the side or commodity that the form is opened for. */
+export function readDraft(): z.infer<typeof draftSchema> | null {
+  const draft = $draft.get();
+  return TYPED_FIELDS.some((field) => (draft?.[field] ?? '') !== '') ? draft : null;
+}

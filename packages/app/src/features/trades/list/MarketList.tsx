@@ -20,7 +20,7 @@ export function MarketList({ side, filters, onChange }: FilterProps & { side: Tr
     <PagedList
       query={trades}
       keyOf={({ id }) => id}
-      renderItem={(trade) => <TradeCard trade={trade} />}
+      renderItem={(trade) => <TradeCard trade={trade} isCompared={sort === 'price_low' || sort === 'price_high'} />}
       header={
         <>
           <FilterBar filters={filters} onChange={onChange} />

@@ -1,8 +1,7 @@
-import type { MarketFilters } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
-import { useState } from 'react';
+import { useStore } from '@nanostores/react';
 
 import { AlertsButton } from '#features/alerts';
 import { useT } from '#i18n';
@@ -10,6 +9,7 @@ import { refreshTrades, useAttentionCount } from '#queries/trades';
 import { router } from '#state';
 import { FloatingAction, IconButton, Screen, Segmented, useAction } from '#ui';
 import { MyDeals } from '../deals/MyDeals';
+import { $marketFilters } from './filters';
 import { MarketList } from './MarketList';
 
 export default function MarketScreen({ params, setParams }: ScreenProps<'Market'>): ReactElement {
@@ -17,8 +17,8 @@ export default function MarketScreen({ params, setParams }: ScreenProps<'Market'
   const attention = useAttentionCount();
   const refresh = useAction({ run: refreshTrades });
   // The commodity is a param, so that other screens can open the market on it.
-  const { commodityId } = params;
-  const [otherFilters, setOtherFilters] = useState<MarketFilters>({});
+  const { commodityId, filtered } = params;
+  const otherFilters = useStore($marketFilters);
   const side = params.view === 'buy' ? 'buy' : 'sell';
   const view = params.view === 'mine' ? 'mine' : side;
 
@@ -62,10 +62,11 @@ export default function MarketScreen({ params, setParams }: ScreenProps<'Market'
       ) : (
         <MarketList
           side={side}
-          filters={{ ...otherFilters, commodityId }}
+          filters={{ ...(filtered && otherFilters), commodityId }}
           onChange={(filters) => {
-            setOtherFilters(filters);
-            if (filters.commodityId !== commodityId) setParams({ commodityId: filters.commodityId });
+            $marketFilters.set(filters);
+            if (!filtered || filters.commodityId !== commodityId)
+              setParams({ commodityId: filters.commodityId, filtered: 'yes' });
           }}
         />
       )}

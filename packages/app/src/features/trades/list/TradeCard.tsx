@@ -1,8 +1,10 @@
 import type { Trade } from '@tarazu/domain/trades';
 
 import { memo } from 'react';
+import { compact } from 'es-toolkit';
 
 import { quantityOnOffer } from '@tarazu/domain/trades';
+import { standardUnit } from '@tarazu/domain/units';
 import { useDistrictName, usePlaceName } from '#features/catalogue';
 import { joinFacts, useWords } from '#i18n';
 import { useUser } from '#state';
@@ -11,7 +13,13 @@ import { TradeRow } from '../shared/TradeRow';
 import { againstMandi } from '../shared/words';
 import { WatchStar } from '../watchlist/WatchStar';
 
-export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {
+interface TradeCardProps {
+  trade: Trade;
+  /** In a list sorted by price, a trade in kg or tonnes also shows its price for a quintal. */
+  isCompared?: boolean;
+}
+
+export const TradeCard = memo(function TradeCard({ trade, isCompared }: TradeCardProps) {
   const words = useWords();
   const { t, format } = words;
   const user = useUser();
@@ -19,6 +27,11 @@ export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {
   const districtName = useDistrictName();
   const isMine = trade.ownerId === user.id;
   const place = trade.state === user.state ? districtName(trade.district) : placeName(trade.state, trade.district);
+  const { unit, standardPrice, mandiLevel, levelSource } = trade;
+  const priceNotes = compact([
+    isCompared && unit !== standardUnit(unit) && `= ${format.price(standardPrice, standardUnit(unit))}`,
+    mandiLevel !== null && levelSource && againstMandi(words, standardPrice, mandiLevel, levelSource),
+  ]);
   return (
     <TradeRow
       trade={trade}
@@ -28,10 +41,9 @@ export const TradeCard = memo(function TradeCard({ trade }: { trade: Trade }) {
         place,
       )}
       priceNote={
-        trade.mandiLevel !== null &&
-        trade.levelSource && (
+        priceNotes.length > 0 && (
           <Text variant="caption" align="right">
-            {againstMandi(words, trade.standardPrice, trade.mandiLevel, trade.levelSource)}
+            {priceNotes.join('\n')}
           </Text>
         )
       }

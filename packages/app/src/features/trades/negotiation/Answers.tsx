@@ -100,9 +100,7 @@ function EndButton({ thread, verb }: { thread: Thread; verb: 'reject' | 'withdra
     ...endThread[verb],
   });
 
-  return (
-    <Button grow compact variant="danger" label={label} busy={end.isPending} onPress={() => end.mutate(thread.id)} />
-  );
+  return <Button grow compact variant="danger" label={label} busy={end.isPending} onPress={() => end.mutate(thread)} />;
 }
 
 export function Answers({ thread }: { thread: Thread }): ReactElement {

@@ -7,15 +7,16 @@ import { MAX_NOTE_LENGTH } from '@tarazu/domain/input';
 import { messageFormSchema } from '@tarazu/domain/trades';
 import { useT } from '#i18n';
 import { IconButton, Input, Notice, useField, useForm, useLeaveGuard } from '#ui';
-import { sendEntry } from './sendEntry';
+import { useSendEntry } from './useSendEntry';
 
 export function Composer({ thread }: { thread: Thread }): ReactElement {
   const t = useT();
+  const sendEntry = useSendEntry(thread.tradeId, thread.offers);
   const form = useForm({
     schema: messageFormSchema,
     defaultValues: { message: '' },
     async onSubmit({ message }): Promise<void> {
-      await sendEntry(thread.tradeId, { negotiationId: thread.id, message });
+      await sendEntry({ negotiationId: thread.id, message });
       // On a slow network the next message is already being typed behind this one.
       form.setValue('message', form.getValues('message').replace(message, '').trimStart(), { shouldDirty: true });
     },

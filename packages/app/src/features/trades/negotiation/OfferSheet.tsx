@@ -1,39 +1,69 @@
-import type { Thread, Trade } from '@tarazu/domain/trades';
+import type { Offer, Thread, Trade } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
+import { useState } from 'react';
+import { compact } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 
 import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { halfwayPrice, offerFormSchema, quantityOnOffer } from '@tarazu/domain/trades';
 import { useFormat, useT } from '#i18n';
-import { Chip, FormSheet, NumberField, Row, Stack, TextField, useForm } from '#ui';
+import { Card, Chip, FormSheet, KeyValueRow, Notice, NumberField, Row, Stack, Text, TextField, useForm } from '#ui';
+import { DeliveryRows, useQuality } from '../detail/Specs';
 import { ClientField } from '../shared/ClientField';
 import { PriceCheck } from '../shared/PriceCheck';
-import { sendEntry } from './sendEntry';
+import { useSendEntry } from './useSendEntry';
 
 interface OfferSheetProps {
   trade: Trade;
   /** Left out for the offer that starts one. */
   thread?: Thread;
+  /** The newest offer of a thread that has begun while this was open, as happens when a reply is lost. */
+  offerSince?: Offer | null;
   onClose: () => void;
 }
 
-export function OfferSheet({ trade, thread, onClose }: OfferSheetProps): ReactElement {
+function NewTerms({ trade }: { trade: Trade }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <>
+      <Notice kind="warning" message={t('trades.offer.termsChanged')} />
+      <Card>
+        <Stack gap="none">
+          <KeyValueRow
+            bare
+            label={t('trades.terms.quantity')}
+            value={format.quantity(quantityOnOffer(trade), trade.unit)}
+          />
+          {useQuality(trade).map((row) => (
+            <KeyValueRow bare key={row.label} {...row} />
+          ))}
+          {!!trade.specsNote && <Text>{trade.specsNote}</Text>}
+          <DeliveryRows bare trade={trade} />
+        </Stack>
+      </Card>
+    </>
+  );
+}
+
+export function OfferSheet({ trade, thread, offerSince, onClose }: OfferSheetProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { unit } = trade;
   const most = quantityOnOffer(trade);
   const least = trade.minQuantity ?? most;
   const latest = thread?.latestOffer;
+  const [termsAtOpening] = useState(trade.termsVersion);
+  const sendEntry = useSendEntry(trade.id, thread?.offers ?? compact([offerSince]));
   const form = useForm({
     schema: offerFormSchema,
     defaultValues: {
       price: latest?.price ?? trade.pricePerUnit,
       quantity: Math.min(latest?.quantity ?? Infinity, most),
       negotiationId: thread?.id,
-      termsVersion: trade.termsVersion,
     },
-    onSubmit: (input) => sendEntry(trade.id, input).then(onClose),
+    onSubmit: (input) => sendEntry({ ...input, termsVersion: trade.termsVersion }).then(onClose),
   });
   const [price, quantity] = useWatch({ control: form.control, name: ['price', 'quantity'] });
   const halfway = thread && halfwayPrice(thread);
@@ -41,6 +71,7 @@ export function OfferSheet({ trade, thread, onClose }: OfferSheetProps): ReactEl
 
   return (
     <FormSheet form={form} title={t('trades.thread.yourOffer')} submitLabel={t('trades.offer.send')} onClose={onClose}>
+      {trade.termsVersion !== termsAtOpening && <NewTerms trade={trade} />}
       <Stack gap="xs" align="stretch">
         <Row align="flex-start" gap="md">
           <NumberField

@@ -5,11 +5,12 @@ import { messageFormSchema } from '@tarazu/domain/trades';
 import { useT } from '#i18n';
 import { FormSheet, TextField, useForm } from '#ui';
 import { ClientField } from '../shared/ClientField';
-import { sendEntry } from './sendEntry';
+import { useSendEntry } from './useSendEntry';
 
 export function QuestionSheet({ trade, onClose }: { trade: Trade; onClose: () => void }): ReactElement {
   const t = useT();
-  const form = useForm({ schema: messageFormSchema, onSubmit: (input) => sendEntry(trade.id, input).then(onClose) });
+  const sendEntry = useSendEntry(trade.id);
+  const form = useForm({ schema: messageFormSchema, onSubmit: (input) => sendEntry(input).then(onClose) });
   return (
     <FormSheet
       form={form}

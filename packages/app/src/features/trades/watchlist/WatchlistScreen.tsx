@@ -1,4 +1,4 @@
-import type { Trade, WatchItem } from '@tarazu/domain/trades';
+import type { WatchItem } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
 
 import { memo } from 'react';
@@ -16,23 +16,28 @@ import { AsOf, EmptyState, PagedList, PriceChange, Screen, Stack, Text, TradeSta
 import { TradeRow } from '../shared/TradeRow';
 import { WatchStar } from './WatchStar';
 
-function useLastChange({ previousPrice, priceChangedAt, statusChangedAt, createdAt }: Trade): string {
+/** While a change is shown, the old price is the one that it is counted from: the last that the watcher saw. */
+function useLastChange({ trade, lastSeenPrice }: WatchItem, showsChange: boolean): string {
   const t = useT();
   const { ago } = useFormat();
-  if (previousPrice !== null && priceChangedAt && priceChangedAt > (statusChangedAt ?? '')) {
-    return joinFacts(t('trades.detail.was', { price: formatRupees(previousPrice) }), ago(priceChangedAt));
+  const { previousPrice, priceChangedAt, statusChangedAt, createdAt } = trade;
+  const oldPrice = showsChange ? lastSeenPrice : previousPrice;
+  if (oldPrice !== null && priceChangedAt && (showsChange || priceChangedAt > (statusChangedAt ?? ''))) {
+    return joinFacts(t('trades.detail.was', { price: formatRupees(oldPrice) }), ago(priceChangedAt));
   }
   return statusChangedAt ? ago(statusChangedAt) : joinFacts(t('trades.terms.posted'), ago(createdAt));
 }
 
-const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { item: WatchItem }) {
+const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
+  const { trade, lastSeenPrice } = item;
   const t = useT();
   const format = useFormat();
   const districtName = useDistrictName();
-  const lastChange = useLastChange(trade);
   const isOnOffer = isLive(trade.status);
   const endsSoon = isOnOffer && trade.validUntil <= addDays(today(), 1);
   const unseenChange = subtractRupees(trade.pricePerUnit, lastSeenPrice);
+  const showsChange = isOnOffer && unseenChange !== 0;
+  const lastChange = useLastChange(item, showsChange);
   return (
     <TradeRow
       trade={trade}
@@ -41,7 +46,7 @@ const WatchRow = memo(function WatchRow({ item: { trade, lastSeenPrice } }: { it
         format.quantity(trade.quantity, trade.unit),
         districtName(trade.district),
       )}
-      priceNote={isOnOffer && unseenChange !== 0 && <PriceChange rupees={unseenChange} />}
+      priceNote={showsChange && <PriceChange rupees={unseenChange} />}
       action={<WatchStar trade={trade} />}
     >
       <TradeStatusBadge trade={trade} />

@@ -93,12 +93,19 @@ export const trades = {
     post: 'Post trade',
     posted: 'Your trade is in the market',
     draftKept: 'This is the draft that you left.',
+    draftMayBePosted:
+      'This draft may be in the market already. Posting it again updates that trade. For another trade, start afresh.',
     startAfresh: 'Start afresh',
     lockedHint: 'Side, commodity and unit are fixed once there is an offer.',
     voidQuestion: 'Change the terms?',
     voidWarning_one: 'The standing offer was made on the old terms, and will have to be made again.',
     voidWarning_other: '{{count}} standing offers were made on the old terms, and will have to be made again.',
     changeTerms: 'Change terms',
+    standQuestion: 'Save, and let offers stand?',
+    standWarning_one: 'The standing offer keeps its own price. The bidder is told of your change.',
+    standWarning_other: 'The {{count}} standing offers keep their own prices. The bidders are told of your change.',
+    ownOffersStand:
+      'What you offered ({{prices}}) can still be accepted. If you no longer mean it, change or withdraw it in the negotiation.',
   },
   detail: {
     title: 'Trade',
@@ -193,6 +200,7 @@ export const trades = {
     make: 'Make offer',
     send: 'Send offer',
     note: 'Note',
+    termsChanged: 'The terms have just changed. Your offer will be on these:',
     halfway: 'Meet halfway: {{price}}',
     ask: 'Ask',
     askTitle: 'Ask {{name}}',
