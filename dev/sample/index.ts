@@ -15,6 +15,7 @@ import { sampleModeration } from './moderation';
 import { sampleOrganisation } from './organisations';
 import { sampleOutlooks } from './outlooks';
 import { samplePrices } from './prices';
+import { sampleSavedSearches } from './savedSearches';
 import { sampleTrades } from './trades';
 import { signUpLogins } from './users';
 
@@ -28,6 +29,7 @@ const STEPS: SampleStep[] = [
   sampleOrganisation,
   sampleDeliveries,
   sampleTrades,
+  sampleSavedSearches,
   sampleBooks,
   sampleBroker,
   sampleLots,

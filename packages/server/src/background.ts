@@ -2,7 +2,7 @@ import type { Platform } from './platform';
 import type { Job } from './platform/jobs';
 
 import { pruneSignInsJob } from './features/accounts';
-import { pruneAlertsJob } from './features/alerts';
+import { pruneAlertsJob, sendFallbacksJob } from './features/alerts';
 import { deliverBookInvitationJob, pruneBookInvitationsJob } from './features/books';
 import { installStartingCatalogue } from './features/catalogue';
 import { scoreForecastsJob } from './features/content';
@@ -11,7 +11,13 @@ import { remindOfDeletionsJob } from './features/moderation';
 import { deliverInvitationJob, pruneInvitationsJob } from './features/organisations';
 import { refreshOutlooksJob } from './features/outlooks';
 import { announceCrossingsJob, rekeySeries } from './features/prices';
-import { expireTradesJob, removeUnusedFilesJob, upholdUnansweredFailuresJob, warnOfExpiryJob } from './features/trades';
+import {
+  expireTradesJob,
+  matchSavedSearchesJob,
+  removeUnusedFilesJob,
+  upholdUnansweredFailuresJob,
+  warnOfExpiryJob,
+} from './features/trades';
 import { nightlyBackupJob } from './workflows/backup';
 import { eraseAgainJob } from './workflows/deletion/deletion';
 import { spreadDeletionJob } from './workflows/deletion/list';
@@ -24,6 +30,7 @@ import { watchStorageJob } from './workflows/storage';
 export const JOBS: Job[] = [
   pruneSignInsJob,
   pruneAlertsJob,
+  sendFallbacksJob,
   announceCrossingsJob,
   refreshOutlooksJob,
   nightlyBackupJob,
@@ -33,6 +40,7 @@ export const JOBS: Job[] = [
   finishMergesJob,
   expireTradesJob,
   warnOfExpiryJob,
+  matchSavedSearchesJob,
   upholdUnansweredFailuresJob,
   removeUnusedFilesJob,
   deliverInvitationJob,

@@ -92,7 +92,13 @@ const ROWS = [
     'a charge of failure': 'Mark-failure',
     'the running account': '"goodsValue":38585.75',
   }).map(([data, mark]) => ({ data, mark, negotiating: [], agreed: BOTH_SIDES, reported: [...BOTH_SIDES, 'admin'] })),
-  { data: 'a position', mark: '"averagePrice":2100,', negotiating: OWNER_SIDE },
+  { data: 'a position', mark: '"averagePrice":21000,', negotiating: OWNER_SIDE },
+  {
+    data: 'a saved search',
+    mark: 'Mark-sought',
+    negotiating: ['owner'],
+    plant: ({ owner }) => owner.post('/saved-searches', { side: 'buy', q: 'Mark-sought' }),
+  },
   {
     data: 'a deal closed by phone',
     mark: 'Mark-phoned',

@@ -1,4 +1,4 @@
-import type { Alert, AlertPreferences } from '@tarazu/domain/alerts';
+import type { Alert, AlertPreferences, AlertSettings } from '@tarazu/domain/alerts';
 import type { PagedQuery, Query } from '#api';
 
 import { api, invalidate, json, persisted, queryClient, reportIfFault, useApiPages, useApiQuery, write } from '#api';
@@ -19,7 +19,7 @@ export function useUnreadCount(): number {
   return useApiQuery([...ALERTS_KEY, 'unread'], api.alerts.unread.$get, {}, persisted).data?.count ?? 0;
 }
 
-export function usePreferences(): Query<AlertPreferences> {
+export function usePreferences(): Query<AlertSettings> {
   return useApiQuery(PREFERENCES_KEY, api.alerts.preferences.$get, {});
 }
 

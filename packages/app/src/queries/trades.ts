@@ -31,6 +31,7 @@ const MARKET_FRESH_MS = 60_000;
 const ONLOOKER_REFRESH_MS = 15_000;
 
 export const refreshTrades = (): Promise<void> => invalidate(TRADES_KEY);
+export const refreshMarket = (): Promise<void> => invalidate(MARKET_KEY);
 
 // Lists under another screen stay mounted. They are disabled there, so that live events cost no data until they show.
 

@@ -11,6 +11,8 @@ export interface AlertKind<Params> {
   /** Stable, for programs that read the list. */
   name: string;
   topic: AlertTopic;
+  /** If no device receives it, it goes by mail or SMS. Its title must hold nothing that a user typed. */
+  fallsBack?: boolean;
   /** The path of the screen that a tap opens: `/trades/…`. */
   link(params: Params): string;
   text(params: Params, language: Language): AlertText;

@@ -9,5 +9,6 @@ export * from './parts';
 export * from './paymentTerms';
 export * from './position';
 export * from './records';
+export * from './savedSearches';
 export * from './terms';
 export * from './vocabulary';

@@ -4,7 +4,7 @@ import type { BASE_LANGUAGE, Language } from '@tarazu/domain/format';
 import { isNotNull } from 'drizzle-orm';
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { ALERT_TOPICS, OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
+import { ALERT_SWITCHES, ALERT_TOPICS } from '@tarazu/domain/alerts';
 import { sessions, users } from './accounts';
 import { idColumn, instantColumn } from './columns';
 
@@ -44,7 +44,7 @@ export const mutedAlertTopics = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    topic: text({ enum: OPTIONAL_ALERT_TOPICS }).notNull(),
+    topic: text({ enum: ALERT_SWITCHES }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.topic] })],
 );

@@ -119,6 +119,7 @@ async function fillMarket() {
   const text = () => ({ specsNote: marked('specs'), onBehalfOf: marked('client') });
   const terms = { variety: marked('variety'), grade: marked('grade'), paymentTerms: marked('terms') };
   await fillDeliveries();
+  await leaver.post('/saved-searches', { side: 'sell', q: marked('search') });
   const listed = await postTrade(leaver, { ...text(), ...terms });
   await partner.put(`/trades/${listed.id}/watch`);
   await leaver.patch(`/trades/${listed.id}`, { pricePerUnit: 5650 });

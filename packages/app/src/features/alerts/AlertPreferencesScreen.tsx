@@ -1,9 +1,9 @@
-import type { OptionalAlertTopic } from '@tarazu/domain/alerts';
+import type { AlertSwitch } from '@tarazu/domain/alerts';
 import type { ReactElement } from 'react';
 
 import { Platform } from 'react-native';
 
-import { OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
+import { FALLBACK_AFTER_MINUTES, OPTIONAL_ALERT_TOPICS } from '@tarazu/domain/alerts';
 import { isStaff } from '#features';
 import { useT } from '#i18n';
 import { changePreferences, usePreferences } from '#queries/alerts';
@@ -11,15 +11,20 @@ import { useUser } from '#state';
 import { QueryView, Screen, SkeletonRows, Stack, SwitchRow, Text, useAction } from '#ui';
 import { NotificationsHint } from './NotificationsHint';
 
-function TopicSwitch({ topic, isOn }: { topic: OptionalAlertTopic; isOn: boolean }): ReactElement {
-  const t = useT();
+interface PreferenceProps {
+  name: AlertSwitch;
+  isOn: boolean;
+  label: string;
+  hint: string;
+}
+
+function Preference({ name, isOn, ...words }: PreferenceProps): ReactElement {
   const change = useAction(changePreferences);
   return (
     <SwitchRow
-      label={t(`alerts.topics.${topic}`)}
-      hint={t(`alerts.topicHints.${topic}`)}
-      value={change.isPending ? !!change.variables[topic] : isOn}
-      onChange={(wanted) => change.mutate({ [topic]: wanted })}
+      {...words}
+      value={change.isPending ? !!change.variables[name] : isOn}
+      onChange={(wanted) => change.mutate({ [name]: wanted })}
     />
   );
 }
@@ -33,7 +38,27 @@ export default function AlertPreferencesScreen(): ReactElement {
     <Screen>
       <NotificationsHint />
       <QueryView query={usePreferences()} skeleton={<SkeletonRows count={topics.length} />}>
-        {(preferences) => topics.map((topic) => <TopicSwitch key={topic} topic={topic} isOn={preferences[topic]} />)}
+        {(preferences) => (
+          <>
+            {topics.map((topic) => (
+              <Preference
+                key={topic}
+                name={topic}
+                isOn={preferences[topic]}
+                label={t(`alerts.topics.${topic}`)}
+                hint={t(`alerts.topicHints.${topic}`)}
+              />
+            ))}
+            {preferences.deals && preferences.fallbackBy && (
+              <Preference
+                name="fallback"
+                isOn={preferences.fallback}
+                label={t(`alerts.fallback.${preferences.fallbackBy}`)}
+                hint={t('alerts.fallback.hint', { minutes: FALLBACK_AFTER_MINUTES })}
+              />
+            )}
+          </>
+        )}
       </QueryView>
       <Stack padded gap="sm">
         <Text variant="caption">{t('alerts.accountAlways')}</Text>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useLiveEvent } from '#api';
 import { refreshTradeAndThreads, showEntry } from '#queries/negotiations';
 import { refreshPosition } from '#queries/position';
-import { useAttentionCount } from '#queries/trades';
+import { refreshMarket, useAttentionCount } from '#queries/trades';
 import { refreshWatched, useKeepWatchlist } from '#queries/watchlist';
 import { useTabBadge } from '#state';
 import { resumeUploads } from './documents/uploads';
@@ -16,6 +16,7 @@ export default function LiveTrades(): null {
   useLiveEvent('trade.updated', ({ tradeId }) => refreshTradeAndThreads(tradeId));
   useLiveEvent('watch.changed', ({ tradeId }) => refreshWatched(tradeId));
   useLiveEvent('trade.updated', refreshPosition);
+  useLiveEvent('alert.pushed', ({ alert }) => alert.kind === 'search_matched' && refreshMarket());
   useLiveEvent('position.changed', refreshPosition);
   return null;
 }

@@ -19,6 +19,7 @@ declare module '#state/router' {
     Negotiation: { negotiationId: string };
     Rate: { tradeId: string };
     Watchlist: undefined;
+    SavedSearches: undefined;
     PublicProfile: { userId: string };
   }
 }
@@ -74,6 +75,11 @@ export const trades: Feature = {
       path: 'watchlist',
       title: 'trades.watchlist.title',
       load: () => import('./watchlist/WatchlistScreen'),
+    },
+    SavedSearches: {
+      path: 'saved-searches',
+      title: 'savedSearches.title',
+      load: () => import('./savedSearches/SavedSearchesScreen'),
     },
     PublicProfile: {
       path: 'users/:userId',

@@ -108,6 +108,8 @@ test('a topic that is switched off sends nothing, and account news cannot be swi
     watchlist: false,
     prices: true,
     staff: true,
+    fallback: true,
+    fallbackBy: 'mail',
   });
   await raise([user], 1);
   await user.patch('/alerts/preferences', { watchlist: true, deals: false });

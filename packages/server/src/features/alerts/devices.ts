@@ -3,7 +3,7 @@ import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 import type { Caller } from '#platform/http';
 
-import { and, desc, eq, gte, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNotNull, isNull } from 'drizzle-orm';
 
 import { daysAfter } from '@tarazu/domain/days';
 import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
@@ -51,10 +51,14 @@ export async function collectPushes({ db, now }: Platform, caller: Caller): Prom
   return { pushToken, held: rows.map(({ alert }) => toAlert(alert, caller.language)) };
 }
 
-export async function releasePushes(db: Database, sessionId: string, alertIds: string[]): Promise<void> {
+export async function releasePushes(db: Database, { id, sessionId }: Caller, alertIds: string[]): Promise<void> {
   const device = db
     .select({ pushToken: pushDevices.pushToken })
     .from(pushDevices)
     .where(eq(pushDevices.sessionId, sessionId));
   await db.delete(heldPushes).where(and(inArray(heldPushes.pushToken, device), inArray(heldPushes.alertId, alertIds)));
+  await db
+    .update(alerts)
+    .set({ fallbackDueAt: null })
+    .where(and(eq(alerts.userId, id), inArray(alerts.id, alertIds), isNotNull(alerts.fallbackDueAt)));
 }

@@ -5,10 +5,12 @@ import type { Transaction } from '#platform/db';
 import { sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
+import { FALLBACK_AFTER_MINUTES } from '@tarazu/domain/alerts';
 import { inEveryLanguage } from '@tarazu/domain/format';
 import { insertInto } from '#platform/db';
 import { sessions, users } from '#schema/accounts';
 import { alerts, heldPushes, mutedAlertTopics as muted, pushDevices } from '#schema/alerts';
+import { minutesAfter } from './timing';
 
 /** One thing that happened, and who should hear of it. */
 export interface Occasion<Params> {
@@ -40,11 +42,13 @@ export async function raiseAlerts<Params>(
   if (worded.length === 0) return;
 
   const createdAt = platform.now().toISOString();
+  const fallbackDueAt = kind.fallsBack ? minutesAfter(platform.now(), FALLBACK_AFTER_MINUTES).toISOString() : null;
   // Without the key lock, a reader who signs out at this moment would fail the caller's whole transaction.
   const { rows } = await tx.execute<PushRow>(sql`
     with stored as (
-      ${insertInto(alerts, ['userId', 'kind', 'topic', 'link', 'wording', 'actorId', 'cause', 'createdAt'])}
-      select reader, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.actor, occasion.cause, ${createdAt}
+      ${insertInto(alerts, ['userId', 'kind', 'topic', 'link', 'wording', 'actorId', 'cause', 'createdAt', 'fallbackDueAt'])}
+      select reader, ${kind.name}, ${kind.topic}, occasion.link, occasion.wording, occasion.actor, occasion.cause,
+        ${createdAt}, ${fallbackDueAt}
       from jsonb_to_recordset(${JSON.stringify(worded)}) as occasion(readers uuid[], actor uuid, cause text, link text, wording jsonb)
       cross join unnest(occasion.readers) as reader
       join ${users} on ${users.id} = reader and ${users.deletedAt} is null

@@ -1,8 +1,8 @@
 import {
   alertIdsSchema,
   alertPreferencesChangeSchema,
-  alertPreferencesSchema,
   alertSchema,
+  alertSettingsSchema,
   pushDeviceSchema,
   unreadAlertsSchema,
 } from '@tarazu/domain/alerts';
@@ -10,7 +10,7 @@ import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { allow, createRouter, DONE, doneSchema, jsonBody, jsonReply, route } from '#platform/http';
 import { collectPushes, releasePushes } from './devices';
 import { countUnread, listAlerts, markRead } from './inbox';
-import { changePreferences, getPreferences } from './preferences';
+import { changePreferences, getSettings } from './preferences';
 
 export const alertsRoutes = createRouter()
   .openapi(
@@ -38,20 +38,21 @@ export const alertsRoutes = createRouter()
   )
   .openapi(
     route('get', '/alerts/preferences', allow('signed_in'), {
-      summary: 'Which topics I get alerts on',
-      responses: jsonReply(alertPreferencesSchema),
+      summary: 'Which topics I get alerts on, and whether missed offers come by mail or SMS',
+      responses: jsonReply(alertSettingsSchema),
     }),
-    async (c) => c.json(await getPreferences(c.var.platform.db, c.var.user.id), 200),
+    async (c) => c.json(await getSettings(c.var.platform, c.var.user.id), 200),
   )
   .openapi(
     route('patch', '/alerts/preferences', allow('signed_in'), {
       summary: 'Switch topics on or off',
       request: { body: jsonBody(alertPreferencesChangeSchema) },
-      responses: jsonReply(alertPreferencesSchema),
+      responses: jsonReply(alertSettingsSchema),
     }),
     async (c) => {
       const { platform, user } = c.var;
-      return c.json(await platform.transaction((tx) => changePreferences(tx, user.id, c.req.valid('json'))), 200);
+      await platform.transaction((tx) => changePreferences(tx, user.id, c.req.valid('json')));
+      return c.json(await getSettings(platform, user.id), 200);
     },
   )
   .openapi(
@@ -68,7 +69,7 @@ export const alertsRoutes = createRouter()
       responses: jsonReply(doneSchema),
     }),
     async (c) => {
-      await releasePushes(c.var.platform.db, c.var.user.sessionId, c.req.valid('json').alertIds);
+      await releasePushes(c.var.platform.db, c.var.user, c.req.valid('json').alertIds);
       return c.json(DONE, 200);
     },
   );

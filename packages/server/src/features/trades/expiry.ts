@@ -3,7 +3,8 @@ import type { TradeChange } from './change';
 
 import { and, eq, inArray, lt, lte, sql } from 'drizzle-orm';
 
-import { addDays, startOfDay, timeInIndia } from '@tarazu/domain/days';
+import { addDays, startOfDay } from '@tarazu/domain/days';
+import { isDaytime } from '#features/alerts';
 import { todayOn } from '#platform';
 import { storedAsLive, trades, watchItems } from '#schema/trades';
 import { noBlockBetween } from './access';
@@ -14,7 +15,6 @@ import { moveTrades } from './status';
 
 // Small enough that the embedded database's one connection is never held for long.
 const BATCH_SIZE = 200;
-const DAYTIME = { from: '09:00', to: '19:00' };
 
 /** Makes a job's `run` from a step that returns how many rows it found. Each step is a transaction. */
 function inBatches(step: (change: TradeChange) => Promise<number>): Job['run'] {
@@ -34,8 +34,7 @@ async function expireSome(change: TradeChange): Promise<number> {
 
 async function warnSome(change: TradeChange): Promise<number> {
   const { platform, tx } = change;
-  const time = timeInIndia(platform.now());
-  if (time < DAYTIME.from || time >= DAYTIME.to) return 0;
+  if (!isDaytime(platform.now())) return 0;
 
   const today = todayOn(platform);
   const endsSoon = and(tradeIsLiveOn(today), lte(trades.validUntil, addDays(today, 1)));

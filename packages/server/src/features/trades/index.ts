@@ -4,6 +4,7 @@ import { fulfilmentRoutes } from './fulfilment/routes';
 import { negotiationRoutes } from './negotiations/routes';
 import { positionRoutes } from './position/routes';
 import { tradeRoutes } from './routes';
+import { savedSearchRoutes } from './savedSearches/routes';
 import { watchRoutes } from './watches/routes';
 
 export { requireParty } from './access';
@@ -14,12 +15,13 @@ export { expireTradesJob, warnOfExpiryJob } from './expiry';
 export { isSaidToHaveFailed, upholdFailureAsAdmin, upholdUnansweredFailuresJob } from './fulfilment/failures';
 export { handOverLiveDeals } from './handOver';
 export * from './interventions';
-export { searchWordsOf } from './market/search';
+export { searchWordsOf, textQueryOf } from './market/search';
 export { offerIsLatest } from './negotiations/bids';
 export { mayFollowNegotiation } from './negotiations/reading';
 export { eraseTradesOf, exportTradesOf } from './personalData';
 export { deliveredOfDeal, sideOfBidder, standingOfDeal } from './position/lines';
 export { releasePhoneDeals } from './position/phoneDeals';
+export { matchSavedSearchesJob } from './savedSearches/matching';
 export { readTrackRecord } from './trackRecords';
 export { hasProfile } from './traders';
 
@@ -29,4 +31,5 @@ export const tradesRoutes = createRouter()
   .route('/', fulfilmentRoutes)
   .route('/', positionRoutes)
   .route('/', documentRoutes)
-  .route('/', watchRoutes);
+  .route('/', watchRoutes)
+  .route('/', savedSearchRoutes);

@@ -14,6 +14,7 @@ import { lockTrade, lockTrades } from './change';
 import { tradeIsLiveOn } from './conditions';
 import { withdrawThreads } from './negotiations/answers';
 import { hasActiveThread } from './negotiations/bids';
+import { moveSearchesToCommodity } from './savedSearches/savedSearches';
 import { cancelDeals, moveTrades } from './status';
 
 /** For a user who has just left public view: closes their live trades and withdraws their offers. Agreed deals go on. */
@@ -52,4 +53,5 @@ export async function strikeDeal({ platform, tx }: TradeChange, tradeId: string)
 export async function moveTradesToCommodity(tx: Transaction, fromId: string, toId: string): Promise<void> {
   await tx.update(trades).set({ commodityId: toId }).where(eq(trades.commodityId, fromId));
   await tx.update(phoneDeals).set({ commodityId: toId }).where(eq(phoneDeals.commodityId, fromId));
+  await moveSearchesToCommodity(tx, fromId, toId);
 }

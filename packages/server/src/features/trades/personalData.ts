@@ -1,3 +1,4 @@
+import type { SavedSearch } from '@tarazu/domain/trades';
 import type { Database } from '#platform/db';
 import type { Blanks, Exported } from '#schema/personalData';
 import type { TradeChange } from './change';
@@ -20,6 +21,7 @@ import { discardDocuments } from './documents/files';
 import { eraseRecordsOf, exportRecordsOf } from './fulfilment/personalData';
 import { searchWordsOf } from './market/search';
 import { erasePhoneDealsOf, exportPhoneDealsOf } from './position/phoneDeals';
+import { listSavedSearches, removeSavedSearches } from './savedSearches/savedSearches';
 import { cancelDeals } from './status';
 import { readTrackRecord } from './trackRecords';
 
@@ -59,6 +61,7 @@ interface ExportedTrades {
     Exported<typeof negotiations, ThreadCourse | ThreadTally>)[];
   documents: Exported<typeof tradeDocuments, 'id' | 'uploadedBy' | 'mimeType' | 'idempotencyKey'>[];
   watchlist: Exported<typeof watchItems, 'id' | 'userId' | 'lastSeenPrice' | 'expiryWarnedFor'>[];
+  savedSearches: SavedSearch[];
   dealRecords: ExportedRecord[];
   phoneDeals: ExportedPhoneDeal[];
   trackRecord: Exported<typeof trackRecords, 'userId'>;
@@ -107,6 +110,7 @@ export async function eraseTradesOf(change: TradeChange, userId: string): Promis
   await tx.update(negotiations).set(BLANK_THREAD).where(inArray(negotiations.id, begun));
   await tx.update(offers).set(BLANK_ENTRY).where(ownEntry);
   await tx.delete(watchItems).where(eq(watchItems.userId, userId));
+  await removeSavedSearches(tx, userId);
   await discardDocuments(change, eq(tradeDocuments.uploadedBy, userId));
   await cancelDeals(change, await lockTrades(tx, and(tradeHasParty(userId), eq(trades.status, 'agreed'))));
   await eraseRecordsOf(tx, userId);
@@ -150,6 +154,7 @@ export async function exportTradesOf(db: Database, userId: string): Promise<Expo
       pick(trade, ['id', 'side', 'commodityId', 'variety', 'quantity', 'unit', 'createdAt']),
     ),
     watchlist: watches.map((watch) => pick(watch, ['tradeId', 'createdAt'])),
+    savedSearches: await listSavedSearches(db, userId),
     dealRecords: await exportRecordsOf(db, userId),
     phoneDeals: await exportPhoneDealsOf(db, userId),
     trackRecord: await readTrackRecord(db, userId),

@@ -37,6 +37,7 @@ import { refreshPanels } from './alerts/panels';
 import { lockTrade, updateTrade } from './change';
 import { tradeIsLiveOn } from './conditions';
 import { searchWordsOf } from './market/search';
+import { queueForMatching } from './savedSearches/matching';
 import { moveTrades } from './status';
 import { assertMayActForOthers, assertMayTrade } from './traders';
 import { resetSeenPrices } from './watches/watches';
@@ -121,6 +122,7 @@ export function postTrade(
       .returning({ id: trades.id })
       .then(onlyRow);
     await refreshPanels(tx, [record]);
+    await queueForMatching({ platform, tx }, id);
     return id;
   });
 }
@@ -160,6 +162,7 @@ export function editTrade(platform: Platform, ownerId: string, id: string, edit:
       searchWords: searchWordsOf(terms),
       updatedAt: now,
     });
+    await queueForMatching({ platform, tx }, id);
     if (restated) await resetSeenPrices(tx, id, oldPrice);
     await announceEdit({ platform, tx, actorId: ownerId }, after, {
       repriced,

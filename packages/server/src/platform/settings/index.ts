@@ -76,6 +76,7 @@ const settingsSchema = z.object({
   SMS_DLT_ENTITY_ID: dltId,
   ...codeTemplates,
   SMS_DLT_TEMPLATE_ID_INVITATION: dltId,
+  SMS_DLT_TEMPLATE_ID_DEAL: dltId,
 
   S3_URL: address('https', 'http').optional(),
   S3_REGION: z.string().default('us-east-1'),

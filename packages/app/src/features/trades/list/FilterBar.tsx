@@ -1,5 +1,5 @@
 import type { MarketFilters } from '@tarazu/domain/trades';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +16,8 @@ export interface FilterProps {
   onChange: (filters: MarketFilters) => void;
 }
 
-export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
+/** `action` stands beside the search box. */
+export function FilterBar({ filters, onChange, action }: FilterProps & { action?: ReactNode }): ReactElement {
   const t = useT();
   const unit = standardUnit(useCommodity(filters.commodityId)?.unit ?? 'quintal');
   const { sort = 'newest' } = filters;
@@ -28,6 +29,7 @@ export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
         <Stack grow>
           <SearchBox label={t('trades.list.search')} value={filters.q ?? ''} onChange={(q) => change({ q })} />
         </Stack>
+        {action}
         <PickerButton
           icon="arrow-up-down"
           tone={sort === 'newest' ? 'strong' : 'accent'}

@@ -5,7 +5,8 @@ import type { FilterProps } from './FilterBar';
 import { useT } from '#i18n';
 import { useMarket } from '#queries/trades';
 import { useIsOnline } from '#state';
-import { AsOf, Divider, EmptyState, PagedList, useDebounced } from '#ui';
+import { AsOf, Button, Divider, EmptyState, PagedList, useDebounced } from '#ui';
+import { SaveSearchBell, SaveSearchButton } from '../savedSearches/SaveSearch';
 import { FilterBar } from './FilterBar';
 import { TradeCard } from './TradeCard';
 
@@ -15,6 +16,7 @@ export function MarketList({ side, filters, onChange }: FilterProps & { side: Tr
   const { sort, ...narrowing } = filters;
   const trades = useMarket({ ...filters, side, q: useDebounced(filters.q?.trim()) || undefined });
   const isNarrowed = Object.values(narrowing).some((value) => value !== undefined && value !== '');
+  const search = { ...narrowing, side };
 
   return (
     <PagedList
@@ -23,21 +25,21 @@ export function MarketList({ side, filters, onChange }: FilterProps & { side: Tr
       renderItem={(trade) => <TradeCard trade={trade} isCompared={sort === 'price_low' || sort === 'price_high'} />}
       header={
         <>
-          <FilterBar filters={filters} onChange={onChange} />
+          <FilterBar filters={filters} onChange={onChange} action={isNarrowed && <SaveSearchBell search={search} />} />
           {!isOnline && <AsOf time={trades.dataUpdatedAt} />}
           <Divider />
         </>
       }
       empty={
         isNarrowed ? (
-          <EmptyState
-            icon="search"
-            title={t('trades.list.noMatches')}
-            message={t('trades.list.noMatchesHint')}
-            action={{ label: t('trades.list.clearFilters'), onPress: () => onChange({ sort }) }}
-          />
+          <EmptyState icon="search" title={t('trades.list.noMatches')} message={t('trades.list.noMatchesHint')}>
+            <SaveSearchButton search={search} />
+            <Button variant="plain" label={t('trades.list.clearFilters')} onPress={() => onChange({ sort })} />
+          </EmptyState>
         ) : (
-          <EmptyState icon="store" title={t(`trades.list.empty.${side}`)} message={t('trades.list.emptyHint')} />
+          <EmptyState icon="store" title={t(`trades.list.empty.${side}`)} message={t('trades.list.emptyHint')}>
+            <SaveSearchButton search={search} />
+          </EmptyState>
         )
       }
     />

@@ -1,5 +1,6 @@
 import type { Range, RangeSchema } from '@tarazu/domain/trades';
 import type { ReactElement } from 'react';
+import type { Words } from '#i18n';
 
 import { useState } from 'react';
 
@@ -44,22 +45,32 @@ function RangeSheet<Figure extends number>(props: RangeChipProps<Figure> & { onC
   );
 }
 
+export function describeRange<Figure>(
+  t: Words['t'],
+  { min, max }: Range<Figure>,
+  write: (figure: Figure) => string,
+  suffix: string,
+): string | undefined {
+  if (max === undefined) {
+    return min === undefined ? undefined : t('trades.list.from', { figure: `${write(min)} ${suffix}` });
+  }
+  const figure = `${write(max)} ${suffix}`;
+  return min === undefined ? t('trades.list.upTo', { figure }) : `${write(min)} – ${figure}`;
+}
+
 export function RangeChip<Figure extends number>(props: RangeChipProps<Figure>): ReactElement {
   const t = useT();
   const [isOpen, setOpen] = useState(false);
   const { label, suffix, write, range, onChange } = props;
 
-  function describe({ min, max }: Range<Figure>): string | undefined {
-    if (max === undefined) {
-      return min === undefined ? undefined : t('trades.list.from', { figure: `${write(min)} ${suffix}` });
-    }
-    const figure = `${write(max)} ${suffix}`;
-    return min === undefined ? t('trades.list.upTo', { figure }) : `${write(min)} – ${figure}`;
-  }
-
   return (
     <>
-      <FilterChip label={label} value={describe(range)} onPress={() => setOpen(true)} onClear={() => onChange({})} />
+      <FilterChip
+        label={label}
+        value={describeRange(t, range, write, suffix)}
+        onPress={() => setOpen(true)}
+        onClear={() => onChange({})}
+      />
       {isOpen && <RangeSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );

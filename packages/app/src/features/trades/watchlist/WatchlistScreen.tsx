@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 import { memo } from 'react';
 
 import { addDays } from '@tarazu/domain/days';
-import { formatRupees } from '@tarazu/domain/format';
+import { formatNumber, formatRupees } from '@tarazu/domain/format';
 import { subtractRupees } from '@tarazu/domain/money';
 import { isLive } from '@tarazu/domain/trades';
 import { AlertsButton, NotificationsHint } from '#features/alerts';
 import { useDistrictName } from '#features/catalogue';
 import { joinFacts, useFormat, useT } from '#i18n';
+import { useSavedSearches } from '#queries/savedSearches';
 import { useWatchlist } from '#queries/watchlist';
 import { router, today } from '#state';
-import { AsOf, EmptyState, PagedList, PriceChange, Screen, Stack, Text, TradeStatusBadge } from '#ui';
+import { AsOf, EmptyState, ListRow, PagedList, PriceChange, Screen, Stack, Text, TradeStatusBadge } from '#ui';
 import { TradeRow } from '../shared/TradeRow';
 import { WatchStar } from './WatchStar';
 
@@ -65,6 +66,7 @@ const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }) {
 export default function WatchlistScreen(): ReactElement {
   const t = useT();
   const watchlist = useWatchlist();
+  const searchCount = useSavedSearches().data?.length;
   return (
     <Screen scroll={false} actions={<AlertsButton />}>
       <PagedList
@@ -74,6 +76,12 @@ export default function WatchlistScreen(): ReactElement {
         header={
           <>
             <NotificationsHint />
+            <ListRow
+              icon="search"
+              title={t('savedSearches.title')}
+              value={searchCount ? formatNumber(searchCount) : undefined}
+              onPress={() => router.open('SavedSearches')}
+            />
             <AsOf time={watchlist.dataUpdatedAt} onRefresh={watchlist.refetch} refreshing={watchlist.isRefetching} />
           </>
         }

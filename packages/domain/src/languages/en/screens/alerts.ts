@@ -16,9 +16,14 @@ export const alerts = {
   },
   topicHints: {
     deals: 'Offers, messages, answers and deliveries',
-    watchlist: 'A starred trade changes its price or status, or is about to expire',
+    watchlist: 'A starred trade changes its price or status, or is about to expire; a trade matches a saved search',
     prices: 'A mandi price reaches the level that you set',
     staff: 'New reports, and deletion requests that are due',
+  },
+  fallback: {
+    mail: 'Missed offers by e-mail',
+    sms: 'Missed offers by SMS',
+    hint: 'When an offer or an acceptance has not reached you in {{minutes}} minutes. At most once an hour for each deal',
   },
   accountAlways: 'News of your account and organisation always reaches you.',
   timingOnPhone:

@@ -313,3 +313,19 @@ export const trades = {
     noComments: 'Nobody has left a comment yet.',
   },
 };
+
+export const savedSearches = {
+  title: 'Saved searches',
+  save: 'Alert me to new trades like these',
+  tellMe: 'Tell me when there is one',
+  isOn: 'You will be told',
+  saved: 'Search saved. You will be told of new trades.',
+  remove: 'Remove the search for {{name}}',
+  removed: 'Search removed',
+  sides: { sell: 'For sale', buy: 'Wanted' },
+  anything: 'Any commodity',
+  anywhere: 'All India',
+  hint: 'You are told once of each new trade that matches, and of {{limit}} a day at most.',
+  empty: 'No saved searches',
+  emptyHint: 'Choose a commodity or a place in the Market, then tap the bell beside the search box.',
+};

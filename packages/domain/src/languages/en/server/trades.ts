@@ -136,6 +136,10 @@ export const trades = {
       title: '{{commodity}}: the deal has failed',
       body: 'What was undelivered of {{quantity}} at {{price}} is closed',
     },
+    search_matched: {
+      title: '{{commodity}} {{side}}: {{price}}',
+      body: '{{quantity}} in {{district}} matches your saved search',
+    },
     watch_transformed: {
       title: '{{commodity}}: the trade has changed',
       body: 'A trade that you watch now has another side or commodity, at {{price}}',
@@ -162,4 +166,18 @@ export const trades = {
       body: 'Last chance to offer on {{quantity}} at {{price}}',
     },
   },
+};
+
+export const fallback = {
+  mailOpening: 'This is waiting for you on Tarazu:',
+  mailClosing: 'It came by e-mail because it had not reached your phone or browser. To stop these mails:',
+  sms: 'Tarazu: you have a new offer or an agreed deal',
+};
+
+export const savedSearches = {
+  refusals: {
+    saved_searches_full: 'You can save at most {{limit}} searches. Remove some in the Watchlist first',
+    search_has_no_words: 'Type a commodity, variety or place to search for',
+  },
+  sides: { sell: 'for sale', buy: 'wanted' },
 };

@@ -314,3 +314,19 @@ export const trades: ScreenTexts['trades'] = {
     noComments: 'अभी किसी ने राय नहीं दी है।',
   },
 };
+
+export const savedSearches: ScreenTexts['savedSearches'] = {
+  title: 'सहेजी हुई खोजें',
+  save: 'ऐसे नए सौदों की सूचना दें',
+  tellMe: 'सौदा आए तो मुझे बताएँ',
+  isOn: 'सौदा आते ही बताएँगे',
+  saved: 'खोज सहेज ली। नया सौदा आने पर आपको बताएँगे।',
+  remove: '{{name}} की खोज हटाएँ',
+  removed: 'खोज हटा दी',
+  sides: { sell: 'बिकाऊ', buy: 'ख़रीद की माँग' },
+  anything: 'कोई भी फ़सल',
+  anywhere: 'पूरा भारत',
+  hint: 'खोज से मिलते हर नए सौदे की सूचना एक बार आती है, दिन में ज़्यादा से ज़्यादा {{limit}}।',
+  empty: 'कोई खोज सहेजी नहीं है',
+  emptyHint: 'बाज़ार में फ़सल या जगह चुनें, फिर खोज के पास वाली घंटी दबाएँ।',
+};

@@ -113,6 +113,10 @@ export const trades: ServerTexts['trades'] = {
       title: '{{commodity}}: सौदा टूट गया',
       body: '{{price}} पर {{quantity}} में से जो माल नहीं पहुँचा, उसका सौदा बंद हो गया',
     },
+    search_matched: {
+      title: '{{commodity}} {{side}}: {{price}}',
+      body: '{{district}} में {{quantity}} का सौदा आपकी सहेजी खोज से मिलता है',
+    },
     watch_transformed: {
       title: '{{commodity}}: सौदा बदल गया',
       body: 'जिस सौदे पर आपकी नज़र है, उसकी फ़सल या ख़रीद-बिक्री बदल गई है। भाव {{price}}',
@@ -136,4 +140,18 @@ export const trades: ServerTexts['trades'] = {
       body: '{{price}} पर {{quantity}} के लिए ऑफ़र देने का आख़िरी मौका',
     },
   },
+};
+
+export const fallback: ServerTexts['fallback'] = {
+  mailOpening: 'तराज़ू पर आपके लिए यह ख़बर है:',
+  mailClosing: 'यह आपके फ़ोन या ब्राउज़र तक नहीं पहुँची थी, इसलिए ई-मेल से भेजी है। ऐसे ई-मेल बंद करने के लिए:',
+  sms: 'तराज़ू: नया ऑफ़र आया है या सौदा पक्का हुआ है।',
+};
+
+export const savedSearches: ServerTexts['savedSearches'] = {
+  refusals: {
+    saved_searches_full: 'ज़्यादा से ज़्यादा {{limit}} खोजें सहेज सकते हैं। पहले वॉचलिस्ट में जाकर कुछ हटाएँ',
+    search_has_no_words: 'खोजने के लिए फ़सल, किस्म या जगह लिखें',
+  },
+  sides: { sell: 'बिकाऊ', buy: 'की माँग' },
 };

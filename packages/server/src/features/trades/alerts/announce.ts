@@ -286,3 +286,7 @@ export function announceComingExpiry(
     ...owned.map((trade) => ({ trade, kind: deal.tradeExpiring, to: [trade.ownerId] })),
   ]);
 }
+
+export function announceMatch(change: TradeChange, trade: TradeRow, searchers: string[]): Promise<void> {
+  return send(change, [{ trade, kind: watch.searchMatched, to: searchers }]);
+}

@@ -1,6 +1,6 @@
 import { tradeAlert } from './tradeAlert';
 
-export const offerReceived = tradeAlert('offer_received', 'deals');
+export const offerReceived = { ...tradeAlert('offer_received', 'deals'), fallsBack: true };
 export const messageReceived = tradeAlert('message_received', 'deals');
 export const offerLapsed = tradeAlert('offer_lapsed', 'deals');
 export const tradeRepriced = tradeAlert('trade_repriced', 'deals');
@@ -11,7 +11,7 @@ export const tradeGone = tradeAlert('trade_gone', 'deals');
 export const tradeExpiring = tradeAlert('trade_expiring', 'deals');
 export const tradeExpired = tradeAlert('trade_expired', 'deals');
 export const tradeClosed = tradeAlert('trade_closed', 'deals');
-export const dealAgreed = tradeAlert('deal_agreed', 'deals');
+export const dealAgreed = { ...tradeAlert('deal_agreed', 'deals'), fallsBack: true };
 export const documentAdded = tradeAlert('document_added', 'deals');
 export const deliveryMarked = tradeAlert('delivery_marked', 'deals');
 export const dealCompleted = tradeAlert('deal_completed', 'deals');

@@ -8,7 +8,7 @@ import type { TradeRow } from '#schema/trades';
 
 import { localName } from '@tarazu/domain/catalogue';
 import { formatDayMonth, formatNumber, formatRupees } from '@tarazu/domain/format';
-import { translator } from '@tarazu/domain/languages';
+import { nameIn, translator } from '@tarazu/domain/languages';
 import { toRupees } from '@tarazu/domain/money';
 import { alertText } from '#features/alerts';
 
@@ -39,6 +39,8 @@ function valuesOf(
     quantity: `${formatNumber(quantity ?? trade.agreedQuantity ?? trade.quantity)} ${unit}`,
     price: rate(entry?.price ?? toRupees(trade.agreedPrice ?? trade.pricePerUnit)),
     oldPrice: rate(toRupees(trade.previousPrice ?? trade.pricePerUnit)),
+    side: translator(language)(`savedSearches.sides.${trade.side}`),
+    district: nameIn('districts', trade.district, language),
     lastDay: formatDayMonth(trade.validUntil, language),
     sender: entry?.senderName ?? '',
     message: letters.slice(0, MESSAGE_PREVIEW_LENGTH).join('') + (letters.length > MESSAGE_PREVIEW_LENGTH ? '…' : ''),

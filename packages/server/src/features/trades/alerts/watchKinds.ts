@@ -10,3 +10,4 @@ export const watchRelisted = tradeAlert('watch_relisted', 'watchlist');
 export const watchVanished = tradeAlert('watch_vanished', 'watchlist');
 export const watchExpired = tradeAlert('watch_expired', 'watchlist');
 export const watchExpiring = tradeAlert('watch_expiring', 'watchlist');
+export const searchMatched = tradeAlert('search_matched', 'watchlist');

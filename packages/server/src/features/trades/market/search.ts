@@ -39,13 +39,30 @@ interface TypedWord {
   commodityIds: string[];
 }
 
-function hasAll(words: TypedWord[]): SQL | undefined {
+type CommodityFinder = (name: string) => { id: string }[];
+
+function typedWordsOf(text: string, findCommodities: CommodityFinder): TypedWord[] {
+  return nameWords(text)
+    .slice(0, MAX_QUERY_WORDS)
+    .map((word) => ({ word, commodityIds: findCommodities(word).map(({ id }) => id) }));
+}
+
+function toTextQuery(words: TypedWord[]): string {
   // Words hold only letters, marks and digits, so none can break out of its quotes.
   const clauses = words.map(({ word, commodityIds }) => {
     const exact = [...soundsOf(word), ...commodityIds].map((token) => `'${token}'`);
     return `(${[`'${word}':*`, ...exact].join(' | ')})`;
   });
-  return clauses.length > 0 ? sql`${trades.searchVector} @@ ${clauses.join(' & ')}::tsquery` : undefined;
+  return clauses.join(' & ');
+}
+
+function hasAll(words: TypedWord[]): SQL | undefined {
+  return words.length > 0 ? sql`${trades.searchVector} @@ ${toTextQuery(words)}::tsquery` : undefined;
+}
+
+/** One `tsquery` that finds what `waysToMatch` does. */
+export function textQueryOf(text: string, findCommodities: CommodityFinder): string {
+  return toTextQuery(typedWordsOf(text, findCommodities));
 }
 
 /**
@@ -53,10 +70,8 @@ function hasAll(words: TypedWord[]): SQL | undefined {
  * as conditions of which any is enough: one for each commodity named, where they are few, because a commodity's own
  * index gives its trades in order while the text index does not.
  */
-export function waysToMatch(text: string, findCommodities: (name: string) => { id: string }[]): (SQL | undefined)[] {
-  const words = nameWords(text)
-    .slice(0, MAX_QUERY_WORDS)
-    .map((word) => ({ word, commodityIds: findCommodities(word).map(({ id }) => id) }));
+export function waysToMatch(text: string, findCommodities: CommodityFinder): (SQL | undefined)[] {
+  const words = typedWordsOf(text, findCommodities);
   if (words.length === 0) return [sql`false`];
   const named = uniq(words.flatMap(({ commodityIds }) => commodityIds));
   if (named.length > MAX_COMMODITIES_APART) return [hasAll(words)];
