@@ -59,3 +59,12 @@ test('every picture in the catalogue exists, and the icon is as the App Store wa
   const icon = await sharp(pictures.find((picture) => picture.includes('AppIcon'))).metadata();
   expect(icon).toMatchObject({ width: 1024, height: 1024, hasAlpha: false });
 });
+
+test('the app has a scene, as Xcode 27 demands, whose delegate is compiled', () => {
+  const { UIApplicationSceneManifest: scenes } = plist.parse(read(IOS, 'Tarazu/Info.plist'));
+  const [scene] = scenes.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const delegate = scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+  expect(read(IOS, `Tarazu/${delegate}.swift`)).toContain(`class ${delegate}: UIResponder, UIWindowSceneDelegate`);
+  expect(read(IOS, 'Tarazu.xcodeproj/project.pbxproj')).toContain(`${delegate}.swift in Sources */,`);
+});
