@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import { runHeadlessTask } from './system';
+
 // Only the Kotlin, Java and Objective-C halves are stood in for. Each library's own JavaScript runs, checks included.
 
 const resolving = (value?: unknown) => jest.fn(async () => value);
@@ -66,4 +68,9 @@ export const native = {
   RNBootSplash: { getConstants: () => ({}), hide: resolving(true) },
   RNCWebViewModule: {},
   RNSModule: {},
+};
+
+export const onlyOnAndroid = {
+  TarazuHeadless: { start: (name: string, taskId: string) => void runHeadlessTask(name, { taskId }) },
+  TarazuPhotos: { shrink: resolving({ uri: 'file:///cache/shrunk.jpeg', size: 300, format: 'jpeg' }) },
 };

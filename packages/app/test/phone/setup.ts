@@ -5,16 +5,21 @@ import { mock as keepMmkvInMemory } from 'react-native-mmkv-storage/jest/dist/je
 import { URL, URLSearchParams } from 'react-native/Libraries/Blob/URL';
 import setUpDOM from 'react-native/src/private/setup/setUpDOM';
 
-import { native } from './nativeModules';
-import { headlessTasks } from './system';
+import { native, onlyOnAndroid } from './nativeModules';
+import { disk, headlessTasks } from './system';
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-Object.assign(NativeModules, native);
+Object.assign(NativeModules, native, Platform.OS === 'android' && onlyOnAndroid);
+
 keepMmkvInMemory();
+// Both native halves answer true whether or not MMKV took the value (rnmmkv-adapter.cpp, MMKVStorage.mm).
+const { setStringMMKV } = globalThis;
+globalThis.setStringMMKV = (...write) => disk.isFull || setStringMMKV(...write);
+
 AppState.currentState = 'active';
 jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'ios' ? '17.0' : 34);
 

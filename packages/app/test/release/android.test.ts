@@ -1,9 +1,10 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { strFromU8, unzipSync } from 'fflate';
 
-import { APP, read } from './tools';
+import { APP, libraries, read } from './tools';
 
 const MAIN = 'android/app/src/main';
 const files = readdirSync(path.join(APP, MAIN), { recursive: true, encoding: 'utf8' });
@@ -41,13 +42,35 @@ test('every resource that the XML, the Kotlin or the notifications name exists',
   expect(used.filter((resource) => !defined.includes(resource))).toEqual([]);
 });
 
-test('of the permissions that a user is asked for, the app wants only notifications', () => {
-  const { manifest } = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' }).parse(
-    read(MAIN, 'AndroidManifest.xml'),
+const libraryFiles = libraries.flatMap(({ folder }) =>
+  readdirSync(`${folder}/android`, { recursive: true, encoding: 'utf8' })
+    .filter((file) => !file.startsWith('build/'))
+    .map((file) => path.join(folder, 'android', file)),
+);
+
+function manifestsIn(file: string): string[] {
+  if (/AndroidManifest\w*\.xml$/.test(file)) return [read(file)];
+  // One of Bugsnag's archives is an error page.
+  const archive = file.endsWith('.aar') && readFileSync(file);
+  return archive && archive.indexOf('PK') === 0 ? [strFromU8(unzipSync(archive)['AndroidManifest.xml']!)] : [];
+}
+
+test("merged with the libraries' manifests, ours wants notifications and five permissions that need no asking", () => {
+  const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
+  const permissions = [read(MAIN, 'AndroidManifest.xml'), ...libraryFiles.flatMap(manifestsIn)]
+    .flatMap((xml) => parser.parse(xml).manifest['uses-permission'] ?? [])
+    .map((entry) => ({ name: entry['android:name'].split('.').at(-1), isRemoved: entry['tools:node'] === 'remove' }));
+  const wanted = new Set(permissions.map(({ name }) => name));
+  for (const { name, isRemoved } of permissions) if (isRemoved) wanted.delete(name);
+
+  expect([...wanted].sort().join(' ')).toBe(
+    'ACCESS_NETWORK_STATE INTERNET POST_NOTIFICATIONS RECEIVE_BOOT_COMPLETED VIBRATE WAKE_LOCK',
   );
-  const wanted = (manifest['uses-permission'] as Record<string, string>[])
-    .filter((permission) => permission['tools:node'] !== 'remove')
-    .map((permission) => permission['android:name']!.replace('android.permission.', ''));
-  const grantedAtInstall = ['INTERNET', 'ACCESS_NETWORK_STATE', 'VIBRATE', 'RECEIVE_BOOT_COMPLETED', 'WAKE_LOCK'];
-  expect(wanted.filter((permission) => !grantedAtInstall.includes(permission))).toEqual(['POST_NOTIFICATIONS']);
+});
+
+test('every library that compiles C++ asks for 16 KB pages, which NDK 27 does not give by itself', () => {
+  const scripts = libraryFiles.filter((file) => /build\.gradle(\.kts)?$/.test(file));
+  const withCpp = scripts.filter((file) => read(file).includes('externalNativeBuild'));
+  expect(withCpp).not.toEqual([]);
+  expect(withCpp.filter((file) => !read(file).includes('ANDROID_SUPPORT_FLEXIBLE_PAGE_SIZES=ON'))).toEqual([]);
 });

@@ -1,13 +1,7 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP, OUTPUT, read, run, runReactNative } from './tools';
-
-const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
-  .map((name) => ({ name, folder: path.join(APP, '../../node_modules', name) }))
-  .filter(
-    ({ folder }) => readdirSync(folder).some((file) => file.endsWith('.podspec')) && existsSync(`${folder}/android`),
-  );
+import { APP, libraries, OUTPUT, read, run, runReactNative } from './tools';
 
 test('autolinking finds both projects, and both halves of every library that has native code', async () => {
   const { project, dependencies } = JSON.parse(await runReactNative('cli.js', 'config'));
@@ -25,7 +19,7 @@ test('autolinking finds both projects, and both halves of every library that has
   expect(linked.sort()).toEqual(libraries.map(({ name }) => name).sort());
 });
 
-test("codegen accepts every library's specs, for both platforms", async () => {
+test("codegen accepts every library's specs and our own, for both platforms", async () => {
   const folder = path.join(OUTPUT, 'codegen');
   rmSync(folder, { recursive: true, force: true });
   await runReactNative(
@@ -40,11 +34,11 @@ test("codegen accepts every library's specs, for both platforms", async () => {
   );
 
   const made = readdirSync(folder, { recursive: true, encoding: 'utf8' });
-  const specs = libraries
+  const specs = [{ folder: APP }, ...libraries]
     .flatMap((library) => JSON.parse(read(library.folder, 'package.json')).codegenConfig ?? [])
     .filter((config) => !config.includesGeneratedCode)
     .map((config) => config.name);
-  expect(specs).toContain('rnscreens');
+  expect(specs).toEqual(expect.arrayContaining(['rnscreens', 'TarazuSpecs']));
   for (const platform of ['android', 'ios']) {
     const missing = specs.filter((spec) => !made.some((file) => file.includes(platform) && file.includes(spec)));
     expect({ platform, missing }).toEqual({ platform, missing: [] });

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -8,6 +8,13 @@ export const OUTPUT = path.join(APP, 'build/release');
 
 export const packageFolder = (name: string) => path.dirname(require.resolve(`${name}/package.json`));
 export const read = (...parts: string[]) => readFileSync(path.resolve(APP, ...parts), 'utf8');
+
+/** The dependencies that have native code. */
+export const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
+  .map((name) => ({ name, folder: path.join(APP, '../../node_modules', name) }))
+  .filter(
+    ({ folder }) => readdirSync(folder).some((file) => file.endsWith('.podspec')) && existsSync(`${folder}/android`),
+  );
 
 export async function run(program: string, ...args: string[]): Promise<string> {
   // Babel and Metro would otherwise build for Jest.

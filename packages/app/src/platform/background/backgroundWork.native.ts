@@ -3,6 +3,11 @@ import type { BackgroundWork } from './types';
 import { noop } from 'es-toolkit';
 import BackgroundFetch from 'react-native-background-fetch';
 
+import Headless from '../specs/NativeHeadless';
+
+/** The name under which the library registers its headless task. */
+const HEADLESS_TASK = 'BackgroundFetch';
+
 const SCHEDULE = {
   minimumFetchInterval: 15,
   requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
@@ -21,7 +26,10 @@ export const backgroundWork: BackgroundWork = {
         .then(() => finish(taskId));
 
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => (timeout ? finish(taskId) : run(taskId)));
+    // After Home, Android fires timers, on which `fetch` waits too, only in a headless task. The library starts one
+    // only when the app has been closed.
+    const wake = (taskId: string): unknown => (Headless ? Headless.start(HEADLESS_TASK, taskId) : run(taskId));
     // This rejects where the user has switched background refresh off, which is theirs to choose.
-    BackgroundFetch.configure(SCHEDULE, run, finish).catch(noop);
+    BackgroundFetch.configure(SCHEDULE, wake, finish).catch(noop);
   },
 };

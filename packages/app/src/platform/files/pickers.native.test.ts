@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 import { native } from '#test/phone/nativeModules';
@@ -6,19 +7,39 @@ import { pickDataFile, pickDocuments } from '.';
 const { launchCamera, launchImageLibrary } = native.ImagePicker;
 const answering = (response: object) => (_options: object, answer: (response: object) => void) => answer(response);
 
-test('a photo is asked for below full quality, which drops its location, and goes in a form by its address', async () => {
-  launchImageLibrary.mockImplementationOnce(
-    answering({ assets: [{ uri: 'file:///cache/1.jpg', fileName: 'slip.jpg', fileSize: 900, type: 'image/jpeg' }] }),
-  );
+const isAndroid = Platform.OS === 'android';
+
+test('a photo is shrunk, on Android without being decoded whole, and goes in a form by its address', async () => {
+  const [asked, picked, sent] = isAndroid
+    ? [
+        // With any other options, the picker's Utils.java decodes every pixel.
+        { quality: 1, maxWidth: 0, assetRepresentationMode: 'current' },
+        { uri: 'file:///cache/1.heic', fileName: 'slip.heic', fileSize: 9000, type: 'image/heic' },
+        { uri: 'file:///cache/shrunk.jpeg', name: 'slip.jpeg', size: 300 },
+      ]
+    : [
+        { quality: 0.8, maxWidth: 2400, assetRepresentationMode: 'compatible' },
+        { uri: 'file:///cache/1.jpg', fileName: 'slip.jpg', fileSize: 900, type: 'image/jpg' },
+        { uri: 'file:///cache/1.jpg', name: 'slip.jpg', size: 900 },
+      ];
+  launchImageLibrary.mockImplementationOnce(answering({ assets: [picked] }));
   const [photo] = await pickDocuments('gallery', 4);
   const form = new PhoneFormData();
   photo!.appendTo(form, 'file');
 
-  expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({ mediaType: 'photo', quality: 0.8, selectionLimit: 4 });
-  expect(photo).toMatchObject({ name: 'slip.jpg', size: 900, type: 'image/jpeg' });
+  expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({ ...asked, mediaType: 'photo', selectionLimit: 4 });
+  expect(photo).toMatchObject({ name: sent.name, size: sent.size, type: 'image/jpeg' });
   expect(form.getParts()).toMatchObject([
-    { fieldName: 'file', uri: 'file:///cache/1.jpg', headers: { 'content-type': 'image/jpeg' } },
+    { fieldName: 'file', uri: sent.uri, headers: { 'content-type': 'image/jpeg' } },
   ]);
+});
+
+test('the file picker, which converts nothing, offers only what the server takes', async () => {
+  native.RNDocumentPicker.pick.mockResolvedValueOnce([]);
+  await pickDocuments('files', 1);
+  expect(native.RNDocumentPicker.pick.mock.lastCall[0].type).toEqual(
+    isAndroid ? ['application/pdf', 'image/jpeg', 'image/png'] : ['com.adobe.pdf', 'public.jpeg', 'public.png'],
+  );
 });
 
 test('backing out picks nothing, and a refusal says why', async () => {

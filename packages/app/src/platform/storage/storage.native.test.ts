@@ -1,3 +1,4 @@
+import { disk } from '#test/phone/system';
 import { bulkStorage, storage } from '.';
 
 test('keeps text, lists keys by prefix, and keeps the two stores apart', async () => {
@@ -14,10 +15,13 @@ test('keeps text, lists keys by prefix, and keeps the two stores apart', async (
   expect(storage.get('books:a')).toBeNull();
 });
 
-test('a write that MMKV refuses is an error, so that no entry is lost in silence', async () => {
-  const write = jest.spyOn(globalThis, 'setStringMMKV').mockReturnValue(false);
-  await expect(bulkStorage.set('books:a', '1')).rejects.toThrow('refused');
-  write.mockRestore();
+test('on a full phone a write is an error, so that no entry is lost in silence', async () => {
+  await bulkStorage.set('books:old', '1');
+  const full = jest.replaceProperty(disk, 'isFull', true);
+  await expect(bulkStorage.set('books:new', '2')).rejects.toThrow('refused');
+  await expect(bulkStorage.setMany([['books:old', '2']])).rejects.toThrow('refused');
+  full.restore();
+  expect(await bulkStorage.get('books:old')).toBe('1');
 });
 
 test('a lock runs its tasks in turn, also after one has failed', async () => {

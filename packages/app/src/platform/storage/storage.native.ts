@@ -5,11 +5,13 @@ import { MMKVLoader } from 'react-native-mmkv-storage';
 import { withLocalLock } from './localLock';
 
 function openFile(name: string): KeyValueStorage {
-  const file = new MMKVLoader().withInstanceID(name).initialize();
+  const file = new MMKVLoader().withInstanceID(name).disableIndexing().initialize();
   return {
     get: (key) => file.getString(key) ?? null,
     set(key, value) {
-      if (!file.setString(key, value)) throw new Error(`The ${name} store refused a write`);
+      file.setString(key, value);
+      // The library reports success even on a full phone, where MMKV keeps the earlier value.
+      if (file.getString(key) !== value) throw new Error(`The ${name} store refused a write`);
     },
     remove: (key) => void file.removeItem(key),
     keys: async (prefix) => ((await file.indexer.getKeys()) ?? []).filter((key) => key.startsWith(prefix)),
