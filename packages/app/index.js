@@ -4,12 +4,12 @@ import './src/platform/notifications/notifications';
 
 import { AppRegistry } from 'react-native';
 
+import { App } from './src/App';
 import { collectInBackground } from './src/features/alerts/pushes';
 import { sendInBackground } from './src/features/books/session';
-import { PhoneApp } from './src/PhoneApp';
 import { backgroundWork } from './src/platform/background';
 import { crashReports } from './src/platform/crashes';
 
 crashReports.start();
 backgroundWork.register(() => Promise.allSettled([collectInBackground(), sendInBackground()]));
-AppRegistry.registerComponent('Tarazu', () => PhoneApp);
+AppRegistry.registerComponent('Tarazu', () => App);

@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { finishSignOuts, queryClient, restoreQueries } from './api';
 import { watchHolders } from './features/books/holders';
 import { loadOpeningTexts, WordsProvider } from './i18n';
+import { useWaitingLink } from './navigation/address';
 import { Gate, loadBehindGate } from './navigation/Gate';
 import { CrashScreen, reloadPage } from './navigation/LazyScreen';
 import { crashReports } from './platform/crashes';
@@ -38,6 +39,7 @@ export function App(): ReactElement | null {
   const choice = useStore($themeChoice);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[choice === 'system' ? systemTheme : choice];
+  useWaitingLink();
 
   const [isReady, setReady] = useState(false);
   useEffect(() => {

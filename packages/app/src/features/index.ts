@@ -21,6 +21,8 @@ export interface ScreenEntry<Name extends ScreenName> {
   path: string;
   title: TextKey;
   load: Loader<ComponentType<ScreenProps<Name>>>;
+  /** Gives the screen the root that a chart's gestures need. */
+  hasChart?: boolean;
   /** Anyone else who follows a link here is told that they have no access. The server has the last word. */
   allows?: (user: Me) => boolean;
 }

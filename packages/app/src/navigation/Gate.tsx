@@ -7,7 +7,7 @@ import { noop } from 'es-toolkit';
 import { $endedBy, $session, hasProfile } from '#state';
 import { signInScreens } from '../features/accounts/screens';
 import { loadFirstCrops } from '../features/prices/screens';
-import { forgetAddress, useWaitingLink } from './address';
+import { forgetAddress } from './address';
 import { LazyScreen } from './LazyScreen';
 import { loadPart } from './useLoaded';
 
@@ -25,7 +25,6 @@ export function Gate(): ReactElement {
   useEffect(() => {
     if (hasSignedOut) forgetAddress();
   }, [hasSignedOut]);
-  useWaitingLink();
   const [newUserId, setNewUserId] = useState<string>();
   if (user && !hasProfile(user) && user.id !== newUserId) setNewUserId(user.id);
 

@@ -2,10 +2,11 @@ import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { ScreenName } from '#state';
 
-import { useMemo } from 'react';
+import { Fragment, useMemo } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { useT } from '#i18n';
+import { GestureRoot } from '#platform/gestures';
 import { useUser } from '#state';
 import { isTab } from '#state/router';
 import { EmptyState, Screen, ScreenPlaceContext } from '#ui';
@@ -20,7 +21,8 @@ export function RoutedScreen(): ReactElement {
   const user = useUser();
   const { goBack, setParams } = useNavigation<NavigationProp<ParamListBase>>();
   const { name, params = NO_PARAMS } = useRoute();
-  const { title, load, allows } = SCREENS[name as ScreenName];
+  const { title, load, allows, hasChart } = SCREENS[name as ScreenName];
+  const Root = hasChart ? GestureRoot : Fragment;
   const place = useMemo(
     () => ({ title: t(title), isTab: isTab(name), goBack: isTab(name) ? undefined : goBack }),
     [t, title, name, goBack],
@@ -29,11 +31,13 @@ export function RoutedScreen(): ReactElement {
   return (
     <ScreenPlaceContext value={place}>
       {!allows || allows(user) ? (
-        <LazyScreen
-          load={load}
-          isOpening={OPENING_SCREENS.includes(name as ScreenName)}
-          props={{ params, setParams }}
-        />
+        <Root>
+          <LazyScreen
+            load={load}
+            isOpening={OPENING_SCREENS.includes(name as ScreenName)}
+            props={{ params, setParams }}
+          />
+        </Root>
       ) : (
         <Screen>
           <EmptyState icon="lock" title={t('states.unavailableTitle')} message={t('states.notAllowed')} />

@@ -16,11 +16,13 @@ export const commodity: Feature = {
     CommodityDetail: {
       path: 'commodities/:commodityId',
       title: 'commodity.title',
+      hasChart: true,
       load: () => import('./detail/CommodityDetailScreen'),
     },
     Seasonal: {
       path: 'commodities/:commodityId/seasons',
       title: 'commodity.seasonal.title',
+      hasChart: true,
       load: () => import('./seasonal/SeasonalScreen'),
     },
     PriceDiscovery: {
@@ -28,6 +30,11 @@ export const commodity: Feature = {
       title: 'commodity.discovery.title',
       load: () => import('./discovery/PriceDiscoveryScreen'),
     },
-    Compare: { path: 'compare', title: 'commodity.compare.title', load: () => import('./compare/CompareScreen') },
+    Compare: {
+      path: 'compare',
+      title: 'commodity.compare.title',
+      hasChart: true,
+      load: () => import('./compare/CompareScreen'),
+    },
   },
 };
