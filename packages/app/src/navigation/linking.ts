@@ -24,7 +24,8 @@ export const linking: LinkingOptions<RootParams> = {
     initialRouteName: HOME,
     screens: { [HOME]: { screens: pathsOf(TABS) }, ...pathsOf(STACK_SCREEN_NAMES) },
   },
-  getStateFromPath(path, config) {
+  getStateFromPath(link, config) {
+    const [path = ''] = link.split('#');
     if (ESCAPE_IN_PATH.test(path)) return undefined;
     const state = getStateFromPath(path.startsWith(BASE) ? path : `${BASE}/${path}`, config);
     const route = state?.routes.at(-1);

@@ -42,5 +42,7 @@ export const STAFF_ACTIONS = [
   'deal_struck',
   'failure_upheld',
   'deletion_completed',
+  'pages_opened',
+  'pages_closed',
 ] as const;
 export type StaffAction = (typeof STAFF_ACTIONS)[number];

@@ -20,14 +20,14 @@ async function openSheet(options: ShareOptions): Promise<ShareOutcome> {
 
 /** The other app reads the file after the sheet has closed, so each file stays until the next is shared. */
 async function shareFromCache(
-  { name, mimeType }: FileLabel,
+  { name, mimeType, caption }: FileLabel,
   write: (path: string) => Promise<void>,
 ): Promise<ShareOutcome> {
   if (await exists(SHARED_FOLDER)) await unlink(SHARED_FOLDER);
   await mkdir(SHARED_FOLDER);
   const path = `${SHARED_FOLDER}/${name.replace(UNFIT_FOR_FILE_NAME, '-').slice(-MAX_FILE_NAME_LENGTH)}`;
   await write(path);
-  return openSheet({ url: `file://${path}`, type: mimeType });
+  return openSheet({ url: `file://${path}`, type: mimeType, ...(caption && { message: caption }) });
 }
 
 export const sharing: Sharing = {

@@ -27,9 +27,9 @@ function download(file: File): ShareOutcome {
   return 'downloaded';
 }
 
-async function shareContent(content: BlobPart, { name, mimeType }: FileLabel): Promise<ShareOutcome> {
+async function shareContent(content: BlobPart, { name, mimeType, caption }: FileLabel): Promise<ShareOutcome> {
   const file = new File([content], name, { type: mimeType });
-  return (await openSheet({ files: [file] })) ?? download(file);
+  return (await openSheet({ files: [file], text: caption })) ?? download(file);
 }
 
 export const sharing: Sharing = {

@@ -4,6 +4,8 @@ export type ShareOutcome = 'shared' | 'copied' | 'downloaded' | 'cancelled';
 export interface FileLabel {
   name: string;
   mimeType: string;
+  /** Sent with the file, to an app that takes both. */
+  caption?: string;
 }
 
 export interface Sharing {

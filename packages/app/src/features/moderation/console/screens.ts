@@ -10,6 +10,7 @@ declare module '#state/router' {
     Reports: { userId?: string } | undefined;
     Report: { reportId: string };
     DeletionRequests: undefined;
+    PublicPages: undefined;
     Storage: undefined;
     StaffLog: { actorId?: string } | undefined;
   }
@@ -52,6 +53,12 @@ export const staffConsole: Feature = {
       title: 'moderation.console.deletions.title',
       allows: isAdmin,
       load: () => import('./deletions/DeletionRequestsScreen'),
+    },
+    PublicPages: {
+      path: 'staff/public-pages',
+      title: 'sharing.pages.title',
+      allows: isAdmin,
+      load: () => import('./PublicPagesScreen'),
     },
     Storage: {
       path: 'staff/storage',

@@ -59,6 +59,7 @@ export const ADMIN_TOOLS: StaffTool[] = [
     waiting: 'openJoins',
   },
   { to: ['Users'], icon: 'users', title: 'moderation.console.users.title', hint: 'moderation.console.users.hint' },
+  { to: ['PublicPages'], icon: 'share-2', title: 'sharing.pages.title', hint: 'sharing.pages.hint' },
   { to: ['Storage'], icon: 'hard-drive', title: 'storage.title', hint: 'storage.hint' },
   { to: ['StaffLog'], icon: 'scroll-text', title: 'moderation.console.log.title', hint: 'moderation.console.log.hint' },
 ];

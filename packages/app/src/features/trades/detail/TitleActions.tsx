@@ -11,11 +11,14 @@ import { IconButton, MenuButton } from '#ui';
 import { ProposalSheet } from '../fulfilment/Deliveries';
 import { WatchStar } from '../watchlist/WatchStar';
 import { useTradeAction } from './actions';
+import { ShareTradeSheet } from './ShareTradeSheet';
 import { useShareTrade } from './useShareTrade';
 
 export function TitleActions({ trade }: { trade: TradeDetail }): ReactElement {
   const t = useT();
-  const share = useShareTrade(trade);
+  const shareAsText = useShareTrade(trade);
+  const [isSharing, setSharing] = useState(false);
+  const share = (): void => (trade.myParty === 'owner' && isLive(trade.status) ? setSharing(true) : shareAsText());
   const askToCancel = useTradeAction('askToCancel', trade);
   const [isSettling, setSettling] = useState(false);
   const { myParty, deal } = trade;
@@ -43,6 +46,7 @@ export function TitleActions({ trade }: { trade: TradeDetail }): ReactElement {
       ) : (
         <IconButton icon="share-2" label={t('common.share')} onPress={share} />
       )}
+      {isSharing && <ShareTradeSheet trade={trade} onClose={() => setSharing(false)} />}
       {isSettling && untouched && (
         <ProposalSheet trade={trade} account={untouched} onClose={() => setSettling(false)} />
       )}

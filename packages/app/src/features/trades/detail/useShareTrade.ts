@@ -11,15 +11,15 @@ import { useShareText } from '#ui';
 import { useTradeName } from '../shared/words';
 
 /** Shares a trade as a message for a chat group. For the sides of a deal it is a confirmation that names them both. */
-export function useShareTrade(trade: TradeDetail): () => void {
+export function useShareTrade(trade: TradeDetail, onShared?: () => void): (publicLink?: string | null) => void {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
   const placeName = usePlaceName();
   const name = useTradeName(trade);
-  const share = useShareText();
+  const share = useShareText(onShared);
 
-  function write(): string {
+  function write(link: string): string {
     const { deal, unit, side, agreedAt } = trade;
     const price = trade.agreedPrice ?? trade.pricePerUnit;
     const quantity = trade.agreedQuantity ?? trade.quantity;
@@ -33,9 +33,9 @@ export function useShareTrade(trade: TradeDetail): () => void {
       trade.paymentTerms && `${t('trades.terms.payment')}: ${paymentTermsIn(trade.paymentTerms, language)}`,
       deal && `${t(`trades.deal.${side}`)}: ${trade.owner.name}`,
       deal && `${t(`trades.deal.${sideOf('counterparty', side)}`)}: ${deal.counterparty.name}`,
-      `${serverUrl}/app/trades/${trade.id}`,
+      link,
     ]).join('\n');
   }
 
-  return () => share.mutate(write());
+  return (publicLink) => share.mutate(write(publicLink ?? `${serverUrl}/app/trades/${trade.id}`));
 }

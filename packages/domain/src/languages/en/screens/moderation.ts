@@ -211,6 +211,8 @@ export const moderation = {
     analyst_limited: 'Limited an analyst to some mandis',
     analyst_unlimited: 'Opened every mandi to an analyst',
     msp_set: 'Set an MSP',
+    pages_opened: 'Opened the public pages',
+    pages_closed: 'Closed the public pages',
     msp_removed: 'Removed an MSP',
     prices_imported: 'Imported prices',
     import_undone: 'Undid an import',

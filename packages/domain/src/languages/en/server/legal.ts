@@ -32,6 +32,7 @@ We do not read your contacts or your location, and photos lose their location da
 
 ## Who sees it
 - Signed-in users see your name, place, rating and trades, and a trade’s documents while it is open.
+- If you share a trade’s public link, anyone who has it sees the goods, price and district while the trade is live, but not your name.
 - Offers and messages are seen by the two parties and by their organisation’s admin. Our admins read them only when there is a report, and each reading is logged.
 - Your phone number or e-mail address is seen by our admins, and by the other party once a deal is agreed.
 - Your books are shown to you and to the people whom you invite into them, who also see your name.

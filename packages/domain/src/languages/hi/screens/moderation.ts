@@ -194,6 +194,8 @@ export const moderation: ScreenTexts['moderation'] = {
     analyst_limited: 'विश्लेषक को कुछ मंडियों तक सीमित किया',
     analyst_unlimited: 'विश्लेषक के लिए सब मंडियाँ खोलीं',
     msp_set: 'समर्थन मूल्य दर्ज किया',
+    pages_opened: 'सार्वजनिक पेज खोले',
+    pages_closed: 'सार्वजनिक पेज बंद किए',
     msp_removed: 'समर्थन मूल्य हटाया',
     prices_imported: 'भाव इंपोर्ट किए',
     import_undone: 'इंपोर्ट वापस लिया',

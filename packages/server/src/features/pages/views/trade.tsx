@@ -32,7 +32,7 @@ function compose(visit: Visit, trade: PublicTrade): Page {
     description: facts(quantity, place, until),
     isUnlisted: true,
     card: { title, subtitle: place, crop, figure: { price, note: facts(unit, quantity, until) } },
-    action: { screen: `trades/${trade.id}?then=offer`, label: t('pages.trade.action') },
+    action: { screen: `trades/${trade.id}?sheet=offer`, label: t('pages.trade.action') },
     body: (
       <>
         <div class={trade.side}>
