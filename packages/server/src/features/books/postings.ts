@@ -5,7 +5,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database, Transaction } from '#platform/db';
 import type { OpenBook } from './access';
 
-import { and, eq, gt, gte, inArray, isNotNull, isNull, lte, min, or, sum } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNotNull, isNull, lte, min, or, sql, sum } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { compareByDate, postingsOf, RULEBOOK } from '@tarazu/domain/books';
@@ -90,7 +90,7 @@ export async function* readPostedRecords(book: OpenBook, range: DayRange): Async
     const rows = await db
       .select({ record: bookRecords.record })
       .from(bookRecords)
-      .where(and(eq(bookRecords.bookId, book.bookId), inArray(bookRecords.id, ids)));
+      .where(and(eq(bookRecords.bookId, book.bookId), sql`${bookRecords.id} = any(${sql.param(ids)}::uuid[])`));
     yield rows.map(({ record }) => record).sort(compareByDate);
   }
 }
