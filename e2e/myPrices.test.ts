@@ -50,7 +50,9 @@ test('a farmer picks his mandi and crop, sees them first, and can search and ope
   await page.reload();
   await page.getByRole('searchbox').fill('शरबती indore');
   await expect(rows).toHaveText([/Sharbati.*₹5,005/]);
-  await page.getByRole('searchbox').fill('dewas gehun');
+  await page.getByRole('searchbox').fill('sarbati');
+  await expect(page.getByText(/“sarbati”/)).toBeVisible();
+  await page.getByRole('searchbox').fill('dewas mandi me gehun ka bhav');
   await expect(rows).toHaveText([/Lokwan/]);
   await rows.click();
   await expect(page.getByText('+5.12%')).toBeVisible();

@@ -63,7 +63,9 @@ export default function PricesScreen(): ReactElement {
         times={[!!listed && list.dataUpdatedAt, (kept.length > 0 || boards.length > 0) && home.dataUpdatedAt]}
       />
       {kept.length > 0 && <Notice inset icon="cloud-off" message={t('home.onlyKept')} />}
-      {listed?.[0]?.match === 'near' && <Notice inset icon="search" message={t('prices.nearMatch', { text })} />}
+      {(listed ?? kept)[0]?.match === 'near' && (
+        <Notice inset icon="search" message={t('prices.nearMatch', { text })} />
+      )}
       {hasRows && isWide && <PriceColumnHeads />}
       {pins.length > 0 && !text && !day && <PinnedPrices pins={pins} />}
       {hasRows && isHome && home.data && <HomeBoard mandi={home.data.mandi} boards={boards} />}
