@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { beforeAll, expect, test } from 'vitest';
 
+import { fileForm } from '#test/imports';
 import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
 import { useServer } from '#test/useServer';
 
@@ -44,6 +47,26 @@ test('Desi at 6,000 and then only Kabuli at 10,500 is no move, no line and no al
   ]);
   expect((await user.post('/price-pins', selection)).trend.prices).toEqual([10_500]);
   expect(await alerts()).toEqual([]);
+});
+
+test('an imported file that goes from Desi to Kabuli is no move and no alert either', async () => {
+  const admin = await server.addUser({ staffRole: 'admin' });
+  const mandiId = (await admin.post('/mandis', { name: 'Dewas', state: 'Madhya Pradesh', district: 'Dewas' })).id;
+  const commodityId = (await admin.get('/commodities?q=Chana')).items[0].id;
+  await admin.post('/price-alerts', { commodityId, mandiId, direction: 'above', threshold: 7000 });
+
+  const file = readFileSync(new URL('../../../test/fixtures/prices/variety-mix.csv', import.meta.url));
+  await admin.post('/prices/bulk', fileForm(file));
+
+  expect((await admin.get(`/prices/latest?mandiId=${mandiId}`)).items).toMatchObject([
+    { variety: 'Kabuli', modalPrice: 10_500, change: null },
+    { variety: 'Desi', modalPrice: 6000, change: null },
+  ]);
+  expect(await admin.get(`/commodities/${commodityId}/summary?mandiId=${mandiId}`)).toMatchObject({
+    spot: { price: 10_500, change: null },
+    performance: { week: null },
+  });
+  expect((await admin.get('/alerts')).items).toEqual([]);
 });
 
 test('performance is that of the varieties priced on both days', async () => {
