@@ -3,7 +3,7 @@ import type { Distance } from '@tarazu/domain/prices';
 import type { Place } from '#platform/http';
 import type { Catalogue } from './lists';
 
-import { groupBy, once } from 'es-toolkit';
+import { at, groupBy, memoize, once } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { distanceKm } from '@tarazu/domain/places';
@@ -20,7 +20,9 @@ export interface Nearness {
   /** Nearest first. */
   mandis: readonly Mandi[];
   mandisIn(state: string): readonly Mandi[];
-  distanceOf(mandi: Mandi): Distance;
+  mandisAmong(ids: readonly string[]): Iterable<Mandi>;
+  /** Equal distances are the same object. */
+  distanceOf(mandi: Mandi): Readonly<Distance>;
   /** Sorts mandis into the order of `mandis`. */
   rankOf(mandi: Mandi): number;
 }
@@ -29,31 +31,51 @@ export function placeKey({ mandiId, state, district }: Place): string {
   return [mandiId, state, district].join('/');
 }
 
-function measureFrom(catalogue: Catalogue, indexes: Map<Mandi, number>, place: Place): Nearness {
+const UNKNOWN_DISTANCE: Distance = { distanceKm: null, distanceTo: 'district' };
+
+/** India has only a few thousand different distances, so all places share one object for each. */
+const distancesTo = memoize((distanceTo: Distance['distanceTo']) =>
+  memoize((km: number | null): Distance => ({ distanceKm: km, distanceTo })),
+);
+
+function measureFrom(catalogue: Catalogue, indexes: Map<string, number>, place: Place): Nearness {
   const { mandiId, state, district } = place;
   const origin = catalogue.positionOf(mandiId ?? '') ?? districtCentre(state ?? '', district ?? '');
 
-  function distanceOf(mandi: Mandi): Distance {
-    if (mandi.id === mandiId) return { distanceKm: 0, distanceTo: 'own' };
+  const distances = catalogue.mandis.map((mandi) => {
+    if (mandi.id === mandiId) return distancesTo('own')(0);
     const position = catalogue.positionOf(mandi.id);
     // A district's centre is at the town that it is named after.
     const isInTown = position?.isTown || mandi.name.startsWith(mandi.district);
-    return {
-      distanceKm: origin && position ? Math.round(distanceKm(origin, position)) : null,
-      distanceTo: isInTown ? 'town' : 'district',
-    };
-  }
+    const km = origin && position ? Math.round(distanceKm(origin, position)) : null;
+    return distancesTo(isInTown ? 'town' : 'district')(km);
+  });
 
-  function rankOf(mandi: Mandi): number {
-    const distance = distanceOf(mandi);
-    const byName = (indexes.get(mandi) ?? 0) / indexes.size / 2;
+  function rankAt(index: number): number {
+    const distance = distances[index] ?? UNKNOWN_DISTANCE;
+    const byName = index / indexes.size / 2;
     return (distance.distanceKm ?? UNKNOWN_KM) + TIE_BREAKS[distance.distanceTo] + byName;
   }
 
-  const ranked = catalogue.mandis.map((mandi) => ({ mandi, rank: rankOf(mandi) })).sort((a, b) => a.rank - b.rank);
-  const mandis = ranked.map(({ mandi }) => mandi);
+  const indexOf = (id: string): number => indexes.get(id) ?? -1;
+  const outwards = [...distances.keys()].sort((a, b) => rankAt(a) - rankAt(b));
+  const mandis = at(catalogue.mandis, outwards);
+  const turns = new Uint32Array(outwards.length);
+  outwards.forEach((index, turn) => (turns[index] = turn));
   const byState = once(() => groupBy(mandis, (mandi) => mandi.state));
-  return { mandis, mandisIn: (name) => byState()[name] ?? [], distanceOf, rankOf };
+
+  return {
+    mandis,
+    mandisIn: (name) => byState()[name] ?? [],
+    *mandisAmong(ids) {
+      for (const turn of new Uint32Array(ids.map((id) => turns[indexOf(id)] ?? mandis.length)).sort()) {
+        const mandi = mandis[turn];
+        if (mandi) yield mandi;
+      }
+    },
+    distanceOf: ({ id }) => distances[indexOf(id)] ?? UNKNOWN_DISTANCE,
+    rankOf: ({ id }) => rankAt(indexOf(id)),
+  };
 }
 
 const keptPlaces = new WeakMap<Catalogue, LRUCache<string, Nearness, Place>>();
@@ -61,7 +83,7 @@ const keptPlaces = new WeakMap<Catalogue, LRUCache<string, Nearness, Place>>();
 export function nearnessOf(catalogue: Catalogue, place: Place): Nearness {
   let kept = keptPlaces.get(catalogue);
   if (!kept) {
-    const indexes = new Map(catalogue.mandis.map((mandi, index) => [mandi, index]));
+    const indexes = new Map(catalogue.mandis.map((mandi, index) => [mandi.id, index]));
     kept = new LRUCache({
       max: MAX_KEPT_PLACES,
       memoMethod: (_key, _stale, { context }) => measureFrom(catalogue, indexes, context),

@@ -6,7 +6,7 @@ import type { Series } from './series';
 import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, xor } from 'es-toolkit';
 
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
 import { catalogueVersion, readCatalogue } from '#features/catalogue';
@@ -41,6 +41,8 @@ export interface Board {
   catalogue: Catalogue;
   /** In `compareNames` order. */
   priced: Map<string, PricedCommodity>;
+  /** What `seriesAtMandi` has gathered so far. */
+  gathered: Map<string, ListedSeries[]>;
 }
 
 export function compareText(a: string, b: string): number {
@@ -77,6 +79,19 @@ function arrange(commodity: Commodity, version: number, stored: Series[], catalo
   return { commodity, version, series, byMandi, inUse, byState };
 }
 
+/** Of every commodity in use. Gathering them would be a third of a list's work, so it is done once until they change. */
+export function seriesAtMandi({ priced, gathered }: Board, mandiId: string): ListedSeries[] {
+  let series = gathered.get(mandiId);
+  if (!series) {
+    series = [...priced.values()]
+      .filter(({ commodity, byMandi }) => commodity.active && byMandi.has(mandiId))
+      .flatMap(({ byMandi }) => byMandi.get(mandiId) ?? [])
+      .sort(compareNames);
+    gathered.set(mandiId, series);
+  }
+  return series;
+}
+
 /** Versions only grow, so their sum moves whenever one does, and writers of different commodities share no lock. */
 const versionQuery = perPlatform(({ db }) =>
   db
@@ -111,7 +126,11 @@ async function refreshBoard(platform: Platform, previous: Board | undefined): Pr
         : (kept?.get(row.commodityId) ?? []);
     })
     .sort((a, b) => compareCommodities(a.commodity, b.commodity));
-  return { version, catalogue, priced: new Map(priced.map((one) => [one.commodity.id, one])) };
+  const gathered = new Map(kept && previous?.gathered);
+  for (const changed of kept ? xor([...kept.values()], priced) : []) {
+    for (const mandiId of changed.byMandi.keys()) gathered.delete(mandiId);
+  }
+  return { version, catalogue, gathered, priced: new Map(priced.map((one) => [one.commodity.id, one])) };
 }
 
 const refreshesOf = perPlatform((): { last?: Promise<Board | undefined>; next?: Promise<Board> } => ({}));

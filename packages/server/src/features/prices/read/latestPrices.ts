@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@tarazu/domain/input';
-import type { PricedMandi } from '@tarazu/domain/prices';
+import type { Distance, PricedMandi } from '@tarazu/domain/prices';
 import type { Board, ListedSeries } from './board';
 import type { ListPosition, PriceSearch, SeriesFilter } from './listing';
 import type { Order } from './ordering';
@@ -13,9 +13,6 @@ import { compareNames } from './board';
 import { cursorKey, filterSeries, readPosition, searchOf, seriesOutwards, toListedPrice } from './listing';
 import { newestFirst, orderOf, staleTest } from './ordering';
 import { nameMandi } from './subject';
-
-/** So few are sorted sooner than they are found among all the mandis. */
-const FEW_SERIES = 150;
 
 type ListQuery = SeriesFilter & PageQuery;
 
@@ -55,6 +52,7 @@ function pagingOf(board: Board, query: ListQuery, search?: PriceSearch): Paging 
     query,
     search,
     query.nearness ? (a, b) => Number(isStale(a)) - Number(isStale(b)) : newestFirst,
+    search && newestFirst,
   );
   const after = readPosition(board, query.cursor);
   // As it stood when its page was read, in case it has had a new price since.
@@ -79,9 +77,7 @@ function stillToCome(series: readonly ListedSeries[], { isToCome, order }: Pagin
 /** One more than the page holds, if there are that many. */
 function takeSeries(board: Board, query: ListQuery, search: PriceSearch | undefined): ListedSeries[] {
   const count = query.limit + 1;
-  const isRare = (board.priced.get(query.commodityId ?? '')?.series.length ?? Infinity) <= FEW_SERIES;
-  if (search || (query.nearness && isRare))
-    return stillToCome(filterSeries(board, query, search).flat(), pagingOf(board, query, search));
+  if (search) return stillToCome(filterSeries(board, query, search).flat(), pagingOf(board, query, search));
   if (query.nearness) return takeNearest(seriesOutwards(query.nearness, board, query), count, pagingOf(board, query));
   return takeNewest(filterSeries(board, query), count, readPosition(board, query.cursor));
 }
@@ -93,6 +89,9 @@ function pageOfSeries(series: ListedSeries[], { limit }: ListQuery): Page<Listed
 /** One write makes many lists stale, but few of their rows, and encoding those again would be a fifth of the work. */
 const encodedRows = new WeakMap<ListedSeries, Buffer>();
 const ROW_END = Buffer.from('}');
+const distanceAndRowEnd = memoize((distance: Distance) =>
+  new TextEncoder().encode(`,${JSON.stringify(distance).slice(1)}`),
+);
 
 /** Left open, for the reader's distance to follow. */
 function commaAndOpenRow(series: ListedSeries): Buffer {
@@ -108,13 +107,11 @@ export function latestPricesJson(board: Board, query: ListQuery): Buffer {
   const { nearness } = query;
   const search = searchOf(board, query);
   const { items, nextCursor } = pageOfSeries(takeSeries(board, query, search), query);
-  const rowEnd = memoize((mandi: ListedSeries['mandi']) =>
-    nearness ? Buffer.from(`,${JSON.stringify(nearness.distanceOf(mandi)).slice(1)}`) : ROW_END,
-  );
-  const parts: Buffer[] = [Buffer.from('{"items":[')];
+  const parts: Uint8Array[] = [Buffer.from('{"items":[')];
   for (const series of items) {
     const row = commaAndOpenRow(series);
-    parts.push(series === items[0] ? row.subarray(1) : row, rowEnd(series.mandi));
+    const end = nearness ? distanceAndRowEnd(nearness.distanceOf(series.mandi)) : ROW_END;
+    parts.push(series === items[0] ? row.subarray(1) : row, end);
   }
   parts.push(Buffer.from(`],${JSON.stringify({ nextCursor, match: search?.match }).slice(1)}`));
   return Buffer.concat(parts);

@@ -1,3 +1,4 @@
+import type { Mandi } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
 import type { Rupees } from '@tarazu/domain/money';
 import type { LatestPrice, LatestPricesQuery, PriceFigures, SearchMatch } from '@tarazu/domain/prices';
@@ -5,7 +6,6 @@ import type { Nearness } from '#features/catalogue';
 import type { Board, ListedSeries, PricedCommodity } from './board';
 import type { Series } from './series';
 
-import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 
 import { dayField, idField } from '@tarazu/domain/input';
@@ -13,9 +13,12 @@ import { Refusal } from '@tarazu/domain/messages';
 import { subtractPaise, toRupees } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
 import { readCursor } from '#platform/http';
-import { compareNames } from './board';
+import { compareNames, seriesAtMandi } from './board';
 import { searchPrices } from './search';
 import { selectSeries } from './series';
+
+/** So few are sorted sooner than they are found among all the mandis. */
+const FEW_MANDIS = 250;
 
 /** With `nearness`, the list is sorted by it and its rows carry their distances. */
 export type SeriesFilter = Omit<LatestPricesQuery, 'limit' | 'cursor'> & { nearness?: Nearness };
@@ -78,32 +81,17 @@ export function filterSeries(
     .filter((series) => series.length > 0);
 }
 
-const mandiBoards = new WeakMap<Board, (mandiId: string) => ListedSeries[]>();
-
-/** Gathering a mandi's series from every commodity would be a third of a list's work, so it is done once. */
-function mandiBoardsOf(board: Board): (mandiId: string) => ListedSeries[] {
-  let gather = mandiBoards.get(board);
-  if (!gather) {
-    const commodities = commoditiesOf(board, {});
-    gather = memoize((mandiId: string) =>
-      commodities
-        .filter(({ byMandi }) => byMandi.has(mandiId))
-        .flatMap(({ byMandi }) => byMandi.get(mandiId) ?? [])
-        .sort(compareNames),
-    );
-    mandiBoards.set(board, gather);
-  }
-  return gather;
-}
-
 /** The same series, less any search, from the nearest mandi on: a first page is full after a few of thousands. */
 export function* seriesOutwards(nearness: Nearness, board: Board, filter: SeriesFilter): Generator<ListedSeries> {
   const { commodityId, mandiId, state, variety } = filter;
   if (mandiId) return yield* filterSeries(board, filter).flat().sort(compareNames);
 
   const byMandi = board.priced.get(commodityId ?? '')?.byMandi;
-  const seriesAt = commodityId ? (id: string) => byMandi?.get(id)?.toSorted(compareNames) : mandiBoardsOf(board);
-  for (const mandi of state ? nearness.mandisIn(state) : nearness.mandis) {
+  const seriesAt = (id: string): ListedSeries[] | undefined =>
+    commodityId ? byMandi?.get(id)?.toSorted(compareNames) : seriesAtMandi(board, id);
+  const isRare = byMandi && byMandi.size <= FEW_MANDIS;
+  const anywhere = (): Iterable<Mandi> => (isRare ? nearness.mandisAmong([...byMandi.keys()]) : nearness.mandis);
+  for (const mandi of state ? nearness.mandisIn(state) : anywhere()) {
     const series = mandi.active && seriesAt(mandi.id);
     if (series) yield* selectSeries(series, { variety });
   }

@@ -136,3 +136,30 @@ describe('the level near a place', () => {
     expect(await level(wheat, { variety: 'Sujata' })).toBeNull();
   });
 });
+
+test("a search shows a mandi's newest price first", async () => {
+  const [commodityId, mandiId] = [
+    await addCommodity(server),
+    await addMandi(server, { name: 'Mandsaur', district: 'Mandsaur' }),
+  ];
+  await loadPrices(server, [
+    priceRow(commodityId, mandiId, '2026-07-18', 8600, { variety: 'Average' }),
+    priceRow(commodityId, mandiId, '2026-07-24', 10_806, { variety: 'Desi' }),
+  ]);
+  const { items } = await farmer.get('/prices/latest?sort=nearest_fresh&q=mandsaur');
+  expect(items.map((row) => row.variety)).toEqual(['Desi', 'Average']);
+});
+
+test('a list that was read before a write has the new price after it', async () => {
+  const [commodityId, mandiId] = [
+    await addCommodity(server),
+    await addMandi(server, { name: 'Rewa', district: 'Rewa' }),
+  ];
+  const listed = async () =>
+    (await farmer.get('/prices/latest?sort=nearest')).items.filter((row) => row.mandiId === mandiId);
+  expect(await listed()).toEqual([]);
+  for (const modalPrice of [5000, 5100]) {
+    await loadPrices(server, [priceRow(commodityId, mandiId, '2026-07-24', modalPrice)]);
+    expect(await listed()).toMatchObject([{ modalPrice }]);
+  }
+});

@@ -11,12 +11,21 @@ export type Order = (a: ListedSeries, b: ListedSeries) => number;
 
 export const newestFirst: Order = (a, b) => compareText(b.latestDate, a.latestDate);
 
-/** The best match first, then by `between`, then the nearest, and last by name. */
-export function orderOf({ nearness }: SeriesFilter, search: PriceSearch | undefined, between?: Order): Order {
+/** The best match first, then by `between`, then the nearest, then by `atOneMandi`, and last by name. */
+export function orderOf(
+  { nearness }: SeriesFilter,
+  search: PriceSearch | undefined,
+  between?: Order,
+  atOneMandi?: Order,
+): Order {
   const fit = search && memoize((series: ListedSeries) => search.rank(series) ?? Infinity);
   const far = nearness && memoize(nearness.rankOf);
   return (a, b) =>
-    (fit && fit(a) - fit(b)) || between?.(a, b) || (far && far(a.mandi) - far(b.mandi)) || compareNames(a, b);
+    (fit && fit(a) - fit(b)) ||
+    between?.(a, b) ||
+    (far && far(a.mandi) - far(b.mandi)) ||
+    atOneMandi?.(a, b) ||
+    compareNames(a, b);
 }
 
 /** Staleness is judged by the newest price and not by the clock, so a pause in imports does not undo the order. */
