@@ -32,7 +32,7 @@ export function MarketList({ side, filters, onChange }: FilterProps & { side: Tr
       }
       empty={
         isNarrowed ? (
-          <EmptyState icon="search" title={t('trades.list.noMatches')} message={t('trades.list.noMatchesHint')}>
+          <EmptyState icon="search" title={t('trades.list.noMatches')}>
             <SaveSearchButton search={search} />
             <Button variant="plain" label={t('trades.list.clearFilters')} onPress={() => onChange({ sort })} />
           </EmptyState>

@@ -51,5 +51,7 @@ export function SaveSearchButton({ search }: { search: Search }): ReactElement {
       />
     );
   }
-  return <Button icon="bell-plus" label={t('savedSearches.tellMe')} busy={isBusy} onPress={toggle} />;
+  return (
+    <Button variant="secondary" icon="bell-plus" label={t('savedSearches.tellMe')} busy={isBusy} onPress={toggle} />
+  );
 }

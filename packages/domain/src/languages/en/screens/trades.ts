@@ -72,7 +72,6 @@ export const trades = {
     },
     emptyHint: 'Tap Create to post the first trade.',
     noMatches: 'No trades match',
-    noMatchesHint: 'Widen your search, or create a trade so that others find you.',
     clearFilters: 'Clear filters',
   },
   sorts: {

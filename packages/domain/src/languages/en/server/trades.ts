@@ -179,5 +179,5 @@ export const savedSearches = {
     saved_searches_full: 'You can save at most {{limit}} searches. Remove some in the Watchlist first',
     search_has_no_words: 'Type a commodity, variety or place to search for',
   },
-  sides: { sell: 'for sale', buy: 'wanted' },
+  sidesInAlerts: { sell: 'for sale', buy: 'wanted' },
 };

@@ -74,7 +74,6 @@ export const trades: ScreenTexts['trades'] = {
     },
     emptyHint: 'पहला सौदा डालने के लिए “सौदा डालें” दबाएँ।',
     noMatches: 'ऐसा कोई सौदा नहीं मिला',
-    noMatchesHint: 'खोज बदलकर देखें, या अपना सौदा डालें ताकि लोग आप तक पहुँचें।',
     clearFilters: 'फ़िल्टर हटाएँ',
   },
   sorts: {

@@ -153,5 +153,5 @@ export const savedSearches: ServerTexts['savedSearches'] = {
     saved_searches_full: 'ज़्यादा से ज़्यादा {{limit}} खोजें सहेज सकते हैं। पहले वॉचलिस्ट में जाकर कुछ हटाएँ',
     search_has_no_words: 'खोजने के लिए फ़सल, किस्म या जगह लिखें',
   },
-  sides: { sell: 'बिकाऊ', buy: 'की माँग' },
+  sidesInAlerts: { sell: 'बिकाऊ', buy: 'की माँग' },
 };

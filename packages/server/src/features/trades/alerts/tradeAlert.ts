@@ -39,7 +39,7 @@ function valuesOf(
     quantity: `${formatNumber(quantity ?? trade.agreedQuantity ?? trade.quantity)} ${unit}`,
     price: rate(entry?.price ?? toRupees(trade.agreedPrice ?? trade.pricePerUnit)),
     oldPrice: rate(toRupees(trade.previousPrice ?? trade.pricePerUnit)),
-    side: translator(language)(`savedSearches.sides.${trade.side}`),
+    side: translator(language)(`savedSearches.sidesInAlerts.${trade.side}`),
     district: nameIn('districts', trade.district, language),
     lastDay: formatDayMonth(trade.validUntil, language),
     sender: entry?.senderName ?? '',
