@@ -9,7 +9,7 @@ declare module '#state/router' {
     /** `copyOf` starts from another trade's terms. */
     NewTrade: { side?: TradeSide; commodityId?: string; copyOf?: string } | undefined;
     EditTrade: { tradeId: string };
-    TradeDetail: { tradeId: string };
+    TradeDetail: { tradeId: string; sheet?: 'offer' };
     TradeDocument: { tradeId: string; fileKey: string };
     NewTruck: { tradeId: string };
     Truck: { tradeId: string; truckId: string };

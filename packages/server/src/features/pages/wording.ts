@@ -23,7 +23,7 @@ export function facts(...all: (string | false | null | undefined)[]): string {
 
 /** Never "today": a page is forwarded, and read days later. */
 export function shortDay({ today, language }: Visit, day: Day): string {
-  return (day.slice(0, 4) === today.slice(0, 4) ? formatDayMonth : formatDay)(day, language);
+  return (day.slice(0, 4) === today.slice(0, 4) ? formatDayMonth : formatDay)(day, language).replaceAll(' ', '\u00a0');
 }
 
 export function placeName({ language }: Visit, { state, district }: { state: string; district: string }): string {

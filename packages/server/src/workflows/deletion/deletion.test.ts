@@ -60,10 +60,15 @@ test('a request hides the user at once, but lets them finish agreed deals and ke
   const [partner, watcher] = await addUsers(server, 2);
   const listed = await postTrade(user);
   await watcher.put(`/trades/${listed.id}/watch`);
+  const link = new URL((await user.put(`/trades/${listed.id}/link`)).url).pathname;
+  const publicly = () =>
+    Promise.all([link, `${link}/card.png`].map(async (path) => (await server.visitor.request('GET', path)).status));
+  expect(await publicly()).toEqual([200, 200]);
   const bid = await makeOffer(user, await postTrade(watcher));
   const agreed = await agreeDeal(user, partner, await postTrade(user));
 
   await user.post('/deletion-requests');
+  expect(await publicly()).toEqual([404, 404]);
   for (const path of [`/users/${user.id}`, `/trades/${listed.id}`, `/trades/${agreed.id}`]) {
     expect(await outcomeOf(watcher.request('GET', path))).toBe('404 not_found');
   }

@@ -27,11 +27,11 @@ function OwnerActions({ trade }: { trade: TradeDetail }): ReactElement {
   );
 }
 
-function BidderActions({ trade }: { trade: TradeDetail }): ReactElement {
+function BidderActions({ trade, opensWith }: { trade: TradeDetail; opensWith?: 'offer' }): ReactElement {
   const t = useT();
-  const [sheet, setSheet] = useState<'offer' | 'question'>();
-  const close = (): void => setSheet(undefined);
   const active = trade.negotiations.find(({ status, myParty }) => status === 'active' && myParty);
+  const [sheet, setSheet] = useState<'offer' | 'question' | undefined>(active ? undefined : opensWith);
+  const close = (): void => setSheet(undefined);
   return (
     <>
       {active ? (
@@ -61,9 +61,9 @@ function DeliverButton({ trade }: { trade: TradeDetail }): ReactElement {
 }
 
 /** The reader's next step, if they have one. */
-export function mainActionFor(trade: TradeDetail): ReactElement | undefined {
+export function mainActionFor(trade: TradeDetail, opensWith?: 'offer'): ReactElement | undefined {
   const { id: tradeId, status, myParty, deal } = trade;
-  if (trade.canOffer) return <BidderActions trade={trade} />;
+  if (trade.canOffer) return <BidderActions trade={trade} opensWith={opensWith} />;
   if (!myParty) return undefined;
   if (isLive(status)) return <OwnerActions trade={trade} />;
   if (status === 'agreed' && deal?.trucks.length) {

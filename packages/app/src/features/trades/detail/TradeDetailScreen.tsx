@@ -20,7 +20,15 @@ import { Parts } from './Parts';
 import { Specs } from './Specs';
 import { TitleActions } from './TitleActions';
 
-function TradeView({ trade, query }: { trade: TradeDetail; query: UseQueryResult }): ReactElement {
+function TradeView({
+  trade,
+  query,
+  opensWith,
+}: {
+  trade: TradeDetail;
+  query: UseQueryResult;
+  opensWith?: 'offer';
+}): ReactElement {
   const t = useT();
   const isOnline = useIsOnline();
   const { deal } = trade;
@@ -29,7 +37,7 @@ function TradeView({ trade, query }: { trade: TradeDetail; query: UseQueryResult
     <Screen
       title={useTradeName(trade)}
       actions={<TitleActions trade={trade} />}
-      footer={mainActionFor(trade)}
+      footer={mainActionFor(trade, opensWith)}
       onRefresh={query.refetch}
     >
       {!isOnline && <AsOf time={query.dataUpdatedAt} />}
@@ -51,5 +59,7 @@ function TradeView({ trade, query }: { trade: TradeDetail; query: UseQueryResult
 
 export default function TradeDetailScreen({ params }: ScreenProps<'TradeDetail'>): ReactElement {
   const query = useTrade(params.tradeId);
-  return <ScreenFor query={query}>{(trade) => <TradeView trade={trade} query={query} />}</ScreenFor>;
+  return (
+    <ScreenFor query={query}>{(trade) => <TradeView trade={trade} query={query} opensWith={params.sheet} />}</ScreenFor>
+  );
 }

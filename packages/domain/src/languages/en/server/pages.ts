@@ -13,6 +13,7 @@ export const pages = {
   msp: 'MSP',
   againstMsp: 'Against MSP',
   over: { week: 'In a week', month: 'In a month' },
+  spot: 'That day alone: {{price}}',
   level: '7-day level',
   allIndiaLevel: 'All India, 7-day level',
   levelHint: 'The middle of the mandis’ latest prices in 7 days',

@@ -15,6 +15,7 @@ export const pages: ServerTexts['pages'] = {
   msp: 'एमएसपी',
   againstMsp: 'एमएसपी से फ़र्क़',
   over: { week: 'हफ़्ते भर में', month: 'महीने भर में' },
+  spot: 'सिर्फ़ उस दिन का भाव: {{price}}',
   level: '7 दिन का स्तर',
   allIndiaLevel: 'पूरा भारत, 7 दिन का स्तर',
   levelHint: '7 दिन में आए मंडियों के ताज़ा भावों में बीच का भाव',

@@ -22,6 +22,8 @@ const ROW_HEIGHT = 84;
 const FOOT_HEIGHT = 96;
 const CHANGE_COLUMN = 200;
 const TREND = { left: 720, top: 250, height: 200, floor: 490 };
+/** A taller card is drawn smaller, to stay under 100 kB. */
+const MAX_HEIGHT = 960;
 /** Enough for smooth edges on flat colours, and a third of the bytes. */
 const PALETTE_SIZE = 128;
 
@@ -146,8 +148,14 @@ function foot({ write }: Lettering, { t, platform }: Visit, { leftOut }: Card, t
 export async function drawCard(visit: Visit, card: Card): Promise<Buffer> {
   const [lettering, { default: sharp }] = await toolsOf(visit.platform);
   const height = CARD_HEIGHT + Math.max(0, (card.rates?.length ?? 0) - ROWS_IN_A_CARD) * ROW_HEIGHT;
+  const scale = Math.min(1, MAX_HEIGHT / height);
   const drawing = (
-    <svg xmlns="http://www.w3.org/2000/svg" width={CARD_WIDTH} height={height}>
+    <svg
+      xmlns="http://www.w3.org/2000/svg"
+      width={CARD_WIDTH * scale}
+      height={height * scale}
+      viewBox={`0 0 ${CARD_WIDTH} ${height}`}
+    >
       <rect width={CARD_WIDTH} height={height} fill={colors.background} />
       {heading(lettering, card)}
       {body(lettering, card)}

@@ -73,6 +73,7 @@ form .button{background:var(--raised);color:var(--strong)}
 .down:before{transform:scaleY(-1)}
 dl{display:flex;flex-wrap:wrap;margin-top:16px;padding:6px 0;border-radius:${radius.control}px;background:var(--surface)}
 dl div{flex:0 0 33.3%;padding:6px 0 6px 12px}
+dl:empty{display:none}
 dd{font-weight:600}
 .sell,.buy{max-width:640px;margin-top:20px;padding:16px;border:1px solid var(--hairline);border-left:3px solid var(--side);border-radius:${radius.control}px}
 .sell{--side:var(--sell)}
@@ -126,8 +127,8 @@ header .button{display:flex;min-height:${TOUCH_TARGET}px;margin-left:12px}
 .hero h1{font-size:2.5rem}
 .hero p{font-size:1.125rem}
 .quote>b{font-size:3.5rem}
-.split{display:grid;grid-template-columns:2fr 1fr;gap:48px}
-.split>:last-child>:first-child{margin-top:6px}
+.split{display:grid;grid-template-columns:2fr 1fr;grid-template-rows:auto 1fr;gap:0 48px}
+.split>:nth-child(2){grid-row:span 2;margin-top:-22px}
 .columns{display:grid;grid-template-columns:repeat(3,minmax(0,1fr));gap:0 40px}
 aside{position:static;padding:28px 0;border:0;background:var(--wash)}
 aside .wrap{display:flex;align-items:center;justify-content:space-between}

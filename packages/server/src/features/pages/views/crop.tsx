@@ -66,22 +66,24 @@ async function composeCrop(visit: Visit, { commodity: crop, byState }: PricedCom
         <div>
           <Title title={title} subtitle={t('pages.allIndiaLevel')} crop={crop} />
           <Quote price={level.price} note={facts(day, note)} />
+          <p class="hint">
+            {facts(t('pages.spot', { price: formatRupees(spot.price) }), mandiCount(visit, spot.mandiCount))}
+          </p>
           <AgeWarning visit={visit} date={spot.date} />
           <Stats
             stats={[
-              [facts(shortDay(visit, spot.date), mandiCount(visit, spot.mandiCount)), formatRupees(spot.price)],
               ...performanceStats(visit, summary.levelPerformance),
               ...supportStats(visit, level.price, summary.msp),
             ]}
           />
           <ChartSection visit={visit} chart={chart} values={chart.level} caption={t('pages.level')} msp={summary.msp} />
-          <HistorySection visit={visit} rows={history.items} />
         </div>
         <div>
           <Section title={t('pages.byState')} hint={t('pages.levelHint')}>
             <Rates visit={visit} items={states} />
           </Section>
         </div>
+        <HistorySection visit={visit} rows={history.items} />
       </div>
     ),
   };

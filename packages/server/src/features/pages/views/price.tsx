@@ -135,7 +135,6 @@ async function compose(visit: Visit, crop: Commodity, mandi: Mandi, series: List
             msp={msp}
             hasBand
           />
-          <HistorySection visit={visit} rows={history.items} />
         </div>
         <div>
           {neighbours.length > 0 && (
@@ -154,6 +153,7 @@ async function compose(visit: Visit, crop: Commodity, mandi: Mandi, series: List
             />
           </Section>
         </div>
+        <HistorySection visit={visit} rows={history.items} />
       </div>
     ),
   };
