@@ -35,6 +35,7 @@ import {
   Stack,
   SubmitButton,
   SwitchRow,
+  toast,
   useAction,
   useForm,
 } from '#ui';
