@@ -36,8 +36,8 @@ test('every screen opens in Hindi and is accessible, dark on the smallest phone 
           await expectAccessible(page);
         }
         const text = await page.getByRole('main').innerText();
-        expect(text).not.toMatch(RAW_TEXT);
-        expect(text).not.toMatch(FAILED_TO_LOAD);
+        expect.soft(text).not.toMatch(RAW_TEXT);
+        expect.soft(text).not.toMatch(FAILED_TO_LOAD);
       });
     }
     await page.close();

@@ -34,6 +34,7 @@ export async function everyScreen({
   const samples: Record<string, (user: TestUser, screen: string) => unknown> = {
     userId: () => broker.id,
     commodityId: (user) => firstId(user, '/commodities?q=Soybean'),
+    mandiId: (user) => firstId(user, '/mandis?q=Indore'),
     postId: (user) => firstId(user, '/news'),
     analysisId: (user) => firstId(user, '/analyses?kind=forecast'),
     importId: (user) => firstId(user, '/imports'),
