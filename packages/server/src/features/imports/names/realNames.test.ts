@@ -95,7 +95,7 @@ describe.skipIf(!HAS_MANDI_DATA)('the national files of three years', { timeout:
   });
 
   // Last, since it holds the thread for longer than an idle connection lives.
-  test.each(['name', 'nameHi'])('find 99%% of crop and mandi pairs first by %s, in either order', (field) => {
+  test.each(['name', 'nameHi'])('find 99 in 100 crop and mandi pairs first by %s, in either order', (field) => {
     const shown = ({ commodity, mandi }) => [commodity[field], mandi[field]];
     const pairs = uniqBy(july.map(shown), String);
     for (const order of [(pair) => pair, (pair) => pair.toReversed()]) {
