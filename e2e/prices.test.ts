@@ -127,7 +127,8 @@ test('prices are searched, filtered, shared, and there offline with the filters 
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, /^More/).click();
   await button(page, 'Share rates').click();
-  await button(page, 'Share').click();
+  await expect(button(page, 'Share picture')).toBeEnabled();
+  await button(page, 'Share text').click();
   await expect
     .poll(async () => (await page.evaluate(() => navigator.clipboard.readText())).split('\n'))
     .toEqual([
@@ -139,7 +140,7 @@ test('prices are searched, filtered, shared, and there offline with the filters 
       'Dewas: ₹4,650',
       `Kota: ₹4,400 · ${formatDay(yesterday, 'en')}`,
       '',
-      'Sent from Tarazu',
+      expect.stringMatching(/^Latest rates on Tarazu: http.*\/en\/mandi\/madhya-pradesh\/indore\/soybean$/),
     ]);
 
   await test.step('the remembered filter does not hide what is typed, and returns afterwards', async () => {

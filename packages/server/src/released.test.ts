@@ -64,6 +64,7 @@ async function serveAfter(load, engine) {
   const server = await startTestServer({ environment });
   onTestFinished(() => server.close());
   server.setTime(askedAt);
+  expect((await server.visitor.request('GET', '/en/')).status, 'its public pages stay closed').toBe(404);
   return server;
 }
 

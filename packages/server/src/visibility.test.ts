@@ -32,6 +32,14 @@ const STAGES = ['negotiating', 'agreed', 'reported'];
  */
 const ROWS = [
   { data: 'a trade', mark: 'Mark-specs', negotiating: SIGNED_IN },
+  { data: 'its goods, once shared', mark: 'Mark-goods', negotiating: [...SIGNED_IN, 'visitor'], agreed: SIGNED_IN },
+  {
+    data: 'the goods of a trade that is not shared',
+    mark: 'Mark-unshared',
+    negotiating: SIGNED_IN,
+    plant: ({ owner }) => postTrade(owner, { variety: 'Mark-unshared' }),
+  },
+  { data: 'its public link', mark: /"url":"[^"]+\/trade\//, negotiating: ['owner'] },
   { data: "its poster's name", mark: 'Mark-owner', negotiating: SIGNED_IN },
   { data: 'its agreed price', mark: '"agreedPrice":5512.25', negotiating: [], agreed: SIGNED_IN },
   { data: 'the winning thread', mark: 'Mark-winning', negotiating: BOTH_SIDES, reported: [...BOTH_SIDES, 'admin'] },
@@ -184,6 +192,7 @@ const ROWS = [
 const ids = {};
 /** All that each person could get, by stage. */
 const gathered = {};
+const publicPaths = ['/en/', '/en/crops', '/en/news', '/en/search?q=mustard', '/sitemap.xml'];
 let cast;
 
 async function assembleCast() {
@@ -227,7 +236,12 @@ async function subscribeToAll(socket) {
 }
 
 async function gather(stage, sockets) {
-  const paths = [...(await readablePaths()), '/position?scope=organisation', '/position/deals?scope=organisation'];
+  const paths = [
+    ...(await readablePaths()),
+    ...publicPaths,
+    '/position?scope=organisation',
+    '/position/deals?scope=organisation',
+  ];
   gathered[stage] = {};
   for (const [name, person] of Object.entries(cast)) {
     const replies = await Promise.all(paths.map((path) => person.request('GET', path)));
@@ -255,10 +269,13 @@ beforeAll(async () => {
   for (const { plant } of ROWS) await plant?.(cast, ids);
 
   const trade = await postTrade(owner, {
+    variety: 'Mark-goods',
     specsNote: 'Mark-specs',
     onBehalfOf: 'Mark-seller',
     deliverBy: addDays(server.today(), 1),
   });
+  const link = new URL((await owner.put(`/trades/${trade.id}/link`)).url).pathname;
+  publicPaths.push(link, `/en/trade/${trade.id}`);
   const { body: document } = await uploadDocument(owner, trade, samplePdf(['Mark-content']), 'Mark-file.pdf');
   const openings = [
     await makeOffer(winner, trade, { message: 'Hello', onBehalfOf: 'Mark-buyer' }),

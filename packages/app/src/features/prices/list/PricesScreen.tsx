@@ -1,18 +1,18 @@
 import type { LatestPrice } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { AlertsButton } from '#features/alerts';
 import { useWords } from '#i18n';
 import { useHome } from '#queries/priceHome';
 import { usePins } from '#queries/pricePins';
 import { refreshPrices, usePriceList } from '#queries/prices';
-import { List, Notice, PagedList, Screen, SearchBox, useIsSlow, useIsWide } from '#ui';
+import { List, Notice, PagedList, Screen, SearchBox, useAction, useIsSlow, useIsWide } from '#ui';
 import { cropBoards, HomeBoard } from '../home/HomeBoard';
 import { ListHead } from '../ListHead';
 import { PinnedPrices } from '../pins/PinnedPrices';
-import { ShareRatesSheet } from '../sharing/ShareRatesSheet';
+import { loadSheet } from '../sharing/loadSheet';
 import { searchKeptPrices } from './keptPrices';
 import { NoPrices } from './NoPrices';
 import { PriceFilterBar } from './PriceFilterBar';
@@ -29,7 +29,7 @@ export default function PricesScreen(): ReactElement {
   // Deferred, so that a tapped chip shows its new state before the list is drawn again.
   const filters = useDeferredValue(bar.filters);
   const text = useDeferredValue(search);
-  const [isSharing, setSharing] = useState(false);
+  const sharing = useAction({ run: loadSheet });
   const list = usePriceList(filters, text, day);
   const home = useHome();
   const pins = usePins() ?? [];
@@ -103,18 +103,18 @@ export default function PricesScreen(): ReactElement {
       actions={
         <>
           <AlertsButton />
-          <PricesMenu onShare={shared.length + pins.length > 0 ? () => setSharing(true) : undefined} />
+          <PricesMenu onShare={shared.length + pins.length > 0 ? () => sharing.mutate() : undefined} />
         </>
       }
       header={<PriceFilterBar {...bar} />}
     >
       {body}
-      {isSharing && (
-        <ShareRatesSheet
+      {sharing.data && (
+        <sharing.data.ShareRatesSheet
           pins={pins}
           prices={shared}
           startsWithList={!isHome || boards.length > 0}
-          onClose={() => setSharing(false)}
+          onClose={sharing.reset}
         />
       )}
     </Screen>

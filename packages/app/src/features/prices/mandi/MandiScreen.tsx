@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 
-import { useState } from 'react';
-
 import { localName } from '@tarazu/domain/catalogue';
 import { usePlaceName } from '#features/catalogue';
 import { joinFacts, useWords } from '#i18n';
@@ -14,7 +12,7 @@ import { ClosedNotice } from '../calendar/ClosedNotice';
 import { PriceColumnHeads, PriceRow } from '../list/PriceRow';
 import { PricesAsOf } from '../list/PricesAsOf';
 import { ListHead } from '../ListHead';
-import { ShareRatesSheet } from '../sharing/ShareRatesSheet';
+import { loadSheet } from '../sharing/loadSheet';
 
 /** A mandi's board: its latest day in full, and then whatever it last priced on earlier days. */
 export default function MandiScreen({ params: { mandiId } }: ScreenProps<'Mandi'>): ReactElement {
@@ -24,7 +22,7 @@ export default function MandiScreen({ params: { mandiId } }: ScreenProps<'Mandi'
   const mandi = useMandi(mandiId);
   const home = useHome().data;
   const list = usePriceList({ mandiId }, '', undefined);
-  const [isSharing, setSharing] = useState(false);
+  const sharing = useAction({ run: loadSheet });
   const adopt = useAction({ ...saveHome, success: t('home.adopted') });
 
   const prices = list.data ?? [];
@@ -42,7 +40,7 @@ export default function MandiScreen({ params: { mandiId } }: ScreenProps<'Mandi'
           icon="share-2"
           label={t('prices.share.title')}
           disabled={board.length === 0}
-          onPress={() => setSharing(true)}
+          onPress={() => sharing.mutate()}
         />
       }
       footer={
@@ -80,7 +78,7 @@ export default function MandiScreen({ params: { mandiId } }: ScreenProps<'Mandi'
         empty={<EmptyState icon="store" title={t('commodity.empty.title')} message={t('prices.empty.notYet')} />}
         onRefresh={refreshPrices}
       />
-      {isSharing && <ShareRatesSheet startsWithList pins={[]} prices={board} onClose={() => setSharing(false)} />}
+      {sharing.data && <sharing.data.ShareRatesSheet startsWithList pins={[]} prices={board} onClose={sharing.reset} />}
     </Screen>
   );
 }

@@ -1,23 +1,24 @@
 import type { Language } from '@tarazu/domain/format';
-import type { LatestPrice, PricePin } from '@tarazu/domain/prices';
+import type { LatestPrice, PricePin, PriceSelection } from '@tarazu/domain/prices';
 import type { Translate } from '#i18n';
 import type { PriceNames } from '../naming';
 
 import { compact, uniq } from 'es-toolkit';
 
 import { formatDay, formatRupeeChange, formatRupees } from '@tarazu/domain/format';
-import { namesOf, namesOfPrice } from '../naming';
+import { MAX_SHARED_RATES } from '@tarazu/domain/pages';
+import { namesOf, namesOfPrice, selectionOf } from '../naming';
 
-/** As many as a chat message can hold and still be read. */
-const MAX_SHARED_RATES = 30;
-
-export type Rate = PriceNames & NonNullable<PricePin['latest']> & Pick<PricePin, 'unit'>;
+export type Rate = PriceNames &
+  NonNullable<PricePin['latest']> &
+  Pick<PricePin, 'unit'> &
+  Omit<PriceSelection, 'variety'>;
 
 export function ratesOfPins(pins: PricePin[], t: Translate, language: Language): Rate[] {
   return pins.flatMap((pin) => {
     const names = namesOf(pin, t, language);
     const mandi = pin.mandi ? names.mandi : `${names.mandi}, ${t('prices.level')}`;
-    return pin.latest ? [{ ...names, ...pin.latest, mandi, unit: pin.unit }] : [];
+    return pin.latest ? [{ ...selectionOf(pin), ...names, ...pin.latest, mandi, unit: pin.unit }] : [];
   });
 }
 
@@ -28,7 +29,7 @@ export function ratesOfList(prices: LatestPrice[], t: Translate, language: Langu
 }
 
 /** Headed by the newest date; an older rate carries its own. Chat apps draw text between asterisks in bold. */
-export function ratesText(rates: Rate[], t: Translate, language: Language): string {
+export function ratesText(rates: Rate[], url: string, t: Translate, language: Language): string {
   const newest = rates.reduce((day, { date }) => (date > day ? date : day), '');
   const line = ({ mandi, variety, price, unit, change, date }: Rate): string =>
     compact([
@@ -41,6 +42,6 @@ export function ratesText(rates: Rate[], t: Translate, language: Language): stri
   const blocks = uniq(rates.map(({ commodity }) => commodity)).map((commodity) =>
     [`*${commodity}*`, ...rates.filter((rate) => rate.commodity === commodity).map(line)].join('\n'),
   );
-  const heading = `*${t('prices.share.heading', { day: formatDay(newest, language) })}*\n${t('prices.unitHint')}`;
-  return [heading, ...blocks, t('prices.share.credit')].join('\n\n');
+  const heading = `*${t('sharing.rates.heading', { day: formatDay(newest, language) })}*\n${t('prices.unitHint')}`;
+  return [heading, ...blocks, t('sharing.rates.credit', { url })].join('\n\n');
 }

@@ -32,14 +32,7 @@ export const prices = {
     pinned: 'Pinned to the top of Prices',
     showAll: 'Show all {{count}}',
   },
-  share: {
-    title: 'Share rates',
-    source: 'Rates to share',
-    pins: 'Pinned',
-    list: 'This list',
-    heading: 'Mandi rates, {{day}}',
-    credit: 'Sent from Tarazu',
-  },
+  share: { title: 'Share rates' },
   alerts: {
     title: 'Price alerts',
     hint: 'Hear when a price reaches your figure',

@@ -34,14 +34,7 @@ export const prices: ScreenTexts['prices'] = {
     pinned: 'अब यह भाव सबसे ऊपर दिखेगा',
     showAll: 'सभी {{count}} दिखाएँ',
   },
-  share: {
-    title: 'भाव भेजें',
-    source: 'कौन-से भाव भेजने हैं',
-    pins: 'पिन किए भाव',
-    list: 'यह सूची',
-    heading: 'मंडी भाव, {{day}}',
-    credit: 'तराज़ू से भेजा गया',
-  },
+  share: { title: 'भाव भेजें' },
   alerts: {
     title: 'भाव अलर्ट',
     hint: 'मनचाहा भाव आते ही सूचना पाएँ',

@@ -82,28 +82,30 @@ export function HistorySection({ visit, rows }: { visit: Visit; rows: HistoryRow
   const { t } = visit;
   return (
     <Section title={t('pages.history')}>
-      <table>
-        <tr>
-          {(['date', 'min', 'max', 'modal'] as const).map((column) => (
-            <th scope="col">{t(`pages.${column}`)}</th>
-          ))}
-        </tr>
-        {rows.map((row) => (
+      <div class="scroll" tabindex={0}>
+        <table>
           <tr>
-            <td>
-              {shortDay(visit, row.date)} {row.level !== null && <small>{mandiCount(visit, row.mandiCount)}</small>}
-            </td>
-            <td>{formatRupees(row.minPrice)}</td>
-            <td>{formatRupees(row.maxPrice)}</td>
-            <td>
-              <b>{formatRupees(row.modalPrice)}</b>
-              <small>
-                <Change change={row.change} />
-              </small>
-            </td>
+            {(['date', 'min', 'max', 'modal'] as const).map((column) => (
+              <th scope="col">{t(`pages.${column}`)}</th>
+            ))}
           </tr>
-        ))}
-      </table>
+          {rows.map((row) => (
+            <tr>
+              <td>
+                {shortDay(visit, row.date)} {row.level !== null && <small>{mandiCount(visit, row.mandiCount)}</small>}
+              </td>
+              <td>{formatRupees(row.minPrice)}</td>
+              <td>{formatRupees(row.maxPrice)}</td>
+              <td>
+                <b>{formatRupees(row.modalPrice)}</b>
+                <small>
+                  <Change change={row.change} />
+                </small>
+              </td>
+            </tr>
+          ))}
+        </table>
+      </div>
     </Section>
   );
 }
