@@ -12,6 +12,8 @@ export interface Worksheet {
   name: string;
   /** Each of `records` stands by itself, so its blanks never mean "as above". */
   kind: 'text' | 'page' | 'workbook' | 'records';
+  /** Some of its numbers may show a Dr or Cr that could not be read. */
+  hasLostSides?: boolean;
   read(): AsyncIterable<TableRow[]>;
 }
 
@@ -19,6 +21,8 @@ export interface SheetOptions {
   layout: Pick<Layout, 'workbookWorker'>;
   /** For a workbook, once unpacked. */
   maxMegabytes: number;
+  /** A lower limit for an Excel 97 workbook. */
+  maxXlsMegabytes?: number;
   /** Tells the records of a JSON or XML file from what is wrapped around them. */
   knowsHeading(heading: string): boolean;
   /** Keeps the Dr or Cr that a cell shows only through its number format. The workbook is then read whole. */

@@ -10,10 +10,11 @@ import { isKnownHeading, nameRank } from './headings';
 import { findTable } from './table';
 import { isTallyXml, readTallyXml } from './tallyXml';
 
-export interface PartySheet extends Pick<Worksheet, 'name' | 'kind'> {
+export interface PartySheet extends Pick<Worksheet, 'name' | 'kind' | 'hasLostSides'> {
   table: PartyTable;
 }
 
+const MAX_XLS_MEGABYTES = 5;
 /** Titles, totals, and the headers of a report's pages. */
 const SPARE_LINES = 5000;
 /** Longer than any name may be, so that one which is too long is still refused. */
@@ -40,14 +41,21 @@ function listsParties({ table: { headings, body } }: PartySheet): boolean {
 
 /** The file's tables that may be lists of parties. A sheet's name counts as a title, since it may say "Suppliers". */
 export async function openPartySheets(path: string, layout: SheetOptions['layout']): Promise<PartySheet[]> {
-  const options = { layout, maxMegabytes: MAX_PARTY_LIST_MEGABYTES, knowsHeading: isKnownHeading, keepsSides: true };
+  const options = {
+    layout,
+    maxMegabytes: MAX_PARTY_LIST_MEGABYTES,
+    maxXlsMegabytes: MAX_XLS_MEGABYTES,
+    knowsHeading: isKnownHeading,
+    keepsSides: true,
+  };
   const opened = isTallyXml(await readOpening(path))
     ? [sheetOf('records', await readTallyXml(path))]
     : await openSheets(path, options);
   const sheets: PartySheet[] = [];
   for (const sheet of opened) {
     const table = findTable(await readAll(sheet));
-    sheets.push({ name: sheet.name, kind: sheet.kind, table: { ...table, titles: [sheet.name, ...table.titles] } });
+    const { name, kind, hasLostSides } = sheet;
+    sheets.push({ name, kind, hasLostSides, table: { ...table, titles: [name, ...table.titles] } });
   }
   return sheets.filter(listsParties);
 }

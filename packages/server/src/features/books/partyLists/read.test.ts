@@ -51,6 +51,13 @@ test.each([
   expect(await outcomes(sample(name))).toEqual(expected);
 });
 
+test.each([
+  ['file_xls_sides_lost', sample('excel-97-sides.xls')],
+  ['file_xls_too_large', Buffer.concat([sample('excel-97.xls')], 6_000_000)],
+])('an Excel 97 list is refused with %s', async (code, content) => {
+  await expect(readFile(content, { side: 'get' })).rejects.toMatchObject({ code });
+});
+
 test('the first phone number that can be read is kept', async () => {
   const { lines } = await readFile(sample('odd-phones.csv'));
   expect(lines.map(({ party }) => party.phone)).toEqual(['0731-2500000', '9000000001', null]);

@@ -72,6 +72,7 @@ export async function readPartyList(
     answers.side,
   );
   const { example, signed, hasGroups } = signs;
+  if (sheet.hasLostSides && example && signed === 'balance') throw new Refusal('invalid', 'file_xls_sides_lost');
   const isSettled = { sheet: !!named || sheets.length === 1, columns: isSure, side: signs.isSure };
   return {
     lines: rows.map((row) => toLine(row, signs)),
