@@ -2,6 +2,7 @@ import type { Day } from '../days';
 import type { Paise, Rupees } from '../money';
 
 import { extentOf, medianPaise, ZERO_PAISE } from '../money';
+import { NATIONAL_NAMES } from './varietyNames';
 
 /** Prices are for a quintal, or a litre, whatever unit they were entered in. */
 export interface PriceFigures<Money extends Paise | Rupees = Paise> {
@@ -31,15 +32,14 @@ export function isModalInRange({ minPrice, modalPrice, maxPrice }: Omit<PriceFig
 }
 
 export function tidyLabel(label: string): string {
-  return label.normalize().trim().replace(/\s+/g, ' ');
+  const tidy = label.normalize().trim().replace(/\s+/g, ' ');
+  return NATIONAL_NAMES.get(tidy) ?? tidy;
 }
 
-/** Varieties, and grades, that differ only in letter case, spacing or punctuation are the same. */
+/** Varieties, and grades, that differ only in letter case, spacing or punctuation are the same, as are लाल and Red. */
 export function labelKey(label: string): string {
-  return label
-    .normalize('NFKC')
-    .replace(/[\s\p{P}]/gu, '')
-    .toLowerCase();
+  const letters = label.normalize('NFKC').replace(/[\s\p{P}]/gu, '');
+  return (NATIONAL_NAMES.get(letters) ?? letters).toLowerCase();
 }
 
 export function sumArrivals(parts: readonly PriceFigures[]): number | null {

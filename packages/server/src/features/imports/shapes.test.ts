@@ -103,6 +103,15 @@ test('Marathi headings are read, with the unit of prices and arrivals', async ()
   ]);
 });
 
+test('a variety in Marathi joins the series that the national files name', async () => {
+  const national = 'State,Market,Commodity,Variety,Date,Modal\nMaharashtra,Lasalgaon,Onion,Red,20/02/2026,1200';
+  const imports = [];
+  for (const file of [sample('marathi.csv'), national]) imports.push(await admin.post('/prices/bulk', fileForm(file)));
+  const { items } = await admin.get('/prices/latest');
+  for (const { importId } of imports) await unwriteImport(server.platform, importId, 'undone');
+  expect(items).toMatchObject([{ variety: 'Red', varietyHi: 'लाल', change: 100 }]);
+});
+
 describe('a file for one mandi', () => {
   test('is asked for its mandi', async () => {
     const file = sample('no-mandi-column.csv');
