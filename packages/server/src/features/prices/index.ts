@@ -35,7 +35,7 @@ export { searchPrices } from './read/search';
 export { isOwnMandi, requireOwnBatch, requireOwnMandis } from './reporters';
 export type { SeriesReader } from './write/seriesMemory';
 export { rememberSeries } from './write/seriesMemory';
-export { inOneStep } from './write/oneStep';
+export { addToBatch, inOneStep } from './write/oneStep';
 
 export const pricesRoutes = createRouter()
   .route('/', listRoutes)

@@ -14,7 +14,7 @@ import { Refusal } from '@tarazu/domain/messages';
 import { standardUnit } from '@tarazu/domain/units';
 import { recordStaffAction } from '#features/accounts';
 import { getCommodity } from '#features/catalogue';
-import { compareWithStored, finishPriceBatch, inOneStep, requireOwnMandis } from '#features/prices';
+import { addToBatch, compareWithStored, finishPriceBatch, requireOwnMandis } from '#features/prices';
 import { heldPrices, priceImports } from '#schema/imports';
 import { inImportTurn } from '../saving/turn';
 import { rememberUnit } from './quotedUnits';
@@ -65,12 +65,7 @@ async function confirm(
   const typedStanding = countOf(compared.flatMap(({ row, effect }) => (effect === 'typed' ? row : [])));
   for (const [key, ofBatch] of Object.entries(groupBy(rows, (row) => Number(row.batchId)))) {
     const batch = { batchId: Number(key), isTyped: false, replacesTyped, addsGrades: true };
-    await inOneStep(platform, {
-      batch,
-      rowCount: ofBatch.length,
-      slices: [ofBatch],
-      conclude: (tx) => remove(tx, ofBatch),
-    });
+    await addToBatch(platform, { batch, slices: [ofBatch], conclude: (tx) => remove(tx, ofBatch) });
     await finishPriceBatch(platform, batch.batchId);
   }
   const count = countOf(rows);

@@ -52,7 +52,10 @@ function intoLots(groups: PriceRow[][]): PriceRow[][] {
   return lots;
 }
 
-async function inOneTransaction(platform: Platform, { batch, slices, readSeries, conclude }: Saving): Promise<void> {
+async function inOneTransaction(
+  platform: Platform,
+  { batch, slices, readSeries, conclude }: Omit<Saving, 'rowCount'>,
+): Promise<void> {
   const rows: PriceRow[] = [];
   for await (const slice of slices) rows.push(...slice);
   await platform.transaction(async (tx) => {
@@ -134,7 +137,12 @@ function inShortTransactions(platform: Platform, { batch, slices, readSeries, co
   });
 }
 
-/** Readers go on being answered while the rows are saved, and see all of them at once or, after a failure, none. */
+/** For a batch that already has prices, which saving in parts would hide and, after a failure, take back. */
+export function addToBatch(platform: Platform, saving: Omit<Saving, 'rowCount'>): Promise<void> {
+  return asOnlyWriter(platform, () => inOneTransaction(platform, saving));
+}
+
+/** Readers go on being answered while a new batch is saved, and see all of it at once or, after a failure, none. */
 export function inOneStep(platform: Platform, saving: Saving): Promise<void> {
   const inParts = platform.engine.kind === 'postgres' ? inLanes : inShortTransactions;
   const save = saving.rowCount <= ROWS_PER_STATEMENT ? inOneTransaction : inParts;
