@@ -60,6 +60,7 @@ for (const [name, makeSource] of Object.entries(SOURCES)) {
       const owner = await signIn('owner@example.com', adminCode);
       const buyer = await signIn('buyer@example.com', inbox.codeFor('buyer@example.com'));
       expect((await buyer.get('/prices/latest')).items).toMatchObject([{ modalPrice: 2300 }]);
+      expect((await visitor.get('/hi/card.png')).toString('latin1', 1, 4)).toBe('PNG');
 
       await page.goto(server.url);
       await expect(page.getByRole('textbox')).toBeVisible();
