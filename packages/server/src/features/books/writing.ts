@@ -7,13 +7,14 @@ import type { OpenBook } from './access';
 import { randomUUID } from 'node:crypto';
 
 import { and, eq, inArray } from 'drizzle-orm';
-import { chunk, memoize, omit, uniqBy } from 'es-toolkit';
+import { chunk, memoize, omit, union, uniqBy } from 'es-toolkit';
 
 import {
   applyChanges,
   BookDraft,
   changesBehind,
   idsIn,
+  linksOf,
   numberPapers,
   partyNameKey,
   serialsAfter,
@@ -87,7 +88,8 @@ async function saveOutcome(
   const rows = records.map((record) => {
     const { id, kind, number, date = null, name } = record;
     lastNumbers[kind] = Math.max(lastNumbers[kind] ?? 0, number);
-    const refs = idsIn(omit(record, ['id', 'version', 'authorId']));
+    // A link may be an id that the record does not hold, such as the one that all closed days share.
+    const refs = union(idsIn(omit(record, ['id', 'version', 'authorId'])), linksOf(record));
     return {
       bookId,
       id,

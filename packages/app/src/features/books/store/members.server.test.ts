@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { adding, entryKind } from '@tarazu/domain/books';
+import { adding, dayCloseId, dayCloseKind, entryKind, waitingKind } from '@tarazu/domain/books';
 import { addBookMember } from '@tarazu/server/test/books';
 import { useServer as serverForThisFile } from '@tarazu/server/test/useServer';
 import { endSession, startSession as signIn } from '#state';
 import { backUp, balances, openBooks, record, refusals, TestStorage } from '#test/booksPhone';
 import { listHoldings } from './disk';
 import { settleLeftCopy } from './leftCopy';
+import { residentsOf } from './reading';
 import { booksServer } from './server';
 
 const server = serverForThisFile();
@@ -47,6 +48,21 @@ describe('a munim’s device', () => {
     for (const books of [own, phone]) await books.sync();
     expect([balances(own), balances(phone)]).toEqual([{ Neighbour: 100 }, { 'Secret party': 10_000, Mill: 107 }]);
     expect(await listHoldings(storage)).toEqual([phone.holding, own.holding]);
+  });
+
+  test('that had not heard of a day’s close has its entry wait for the owner, who lets it in', async () => {
+    const { date } = sale;
+    await add(phone, { partyId: mill.id, type: 'payment_in', paymentMode: 'cash' });
+    const close = adding(dayCloseKind, dayCloseId(date), { date, counted: 100_00 });
+    const send = (step) => owner.post('/ledger/sync', { changes: [{ id: randomUUID(), steps: [step] }] });
+    await send(close);
+    await phone.sync();
+    expect(balances(phone).Mill).toBe(7);
+
+    const [{ id }] = residentsOf(phone.$state.get().overview, waitingKind);
+    await send({ action: 'decide', id, approved: true });
+    await phone.sync();
+    expect([balances(phone).Mill, phone.$state.get().overview.balances['money:cash']]).toEqual([-93, 100_00]);
   });
 
   test('erases its copy once they are removed, and keeps what was unsent until they are back', async () => {
