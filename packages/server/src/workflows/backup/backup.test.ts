@@ -155,3 +155,17 @@ test('a later version migrates what it restores, and an earlier one refuses its 
   await later.engine.pool.query('update trades set lots = 0');
   expect(await tallies()).toEqual([{ total: 2 }]);
 });
+
+test('a new device is not given the series of paper numbers that another took after the backup', async () => {
+  const seriesFrom = async ({ url }) =>
+    (await new ApiClient(url, owner.token).post('/ledger/sync', { changes: [], series: null })).series;
+  await seriesFrom(source);
+  await writeBackup(source.platform, `${archive}.series`);
+  const forgotten = await seriesFrom(source);
+
+  const { platform, environment } = await emptyInstall();
+  await restoreBackup(platform, `${archive}.series`);
+  const restored = await startTestServer({ environment });
+  onTestFinished(() => restored.close());
+  expect(await seriesFrom(restored)).toBeGreaterThan(forgotten);
+});

@@ -9,6 +9,7 @@ import path from 'node:path';
 
 import { difference, union } from 'es-toolkit';
 
+import { skipForgottenSeries } from '#features/books';
 import { forgetUploads } from '#features/imports';
 import { isAnyoneListening } from '#platform/events';
 import { OperatorError } from '#platform/operatorError';
@@ -107,6 +108,7 @@ export async function restoreBackup(
     const manifest = await replaceTables(platform, tx, file, options);
     const storedFiles = union(earlierFiles, await listFileKeys(tx.client));
     const erasedAgain = await replayDeletions(platform, tx, deletions);
+    await skipForgottenSeries(tx);
     // A nightly backup holds the record of its own making.
     await tx.delete(backupRuns).where(runIsOpen);
     return {
