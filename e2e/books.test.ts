@@ -142,6 +142,7 @@ test('an agent imports parties, merges two, chases a late bill and exports the b
   await expect(figure(page, 'You will give')).toContainText('₹8,400');
   await expectAccessible(page);
 
+  await button(page, /^Search/).click();
   await page.getByRole('searchbox').fill('mills');
   await button(page, /^Test Mills/).click();
   await button(page, 'More options').click();

@@ -16,7 +16,8 @@ import { entryForDeal } from './dealEntry';
 export function AddToBooksButton({ trade }: { trade: TradeDetail }): ReactElement | null {
   const words = useWords();
   const { t } = words;
-  const suggested = entryForDeal(trade, useBooks().overview);
+  const { overview, role } = useBooks();
+  const suggested = entryForDeal(trade, overview);
   const linked = useBooksQuery(['tradeEntries', trade.id], (pages) => readTradeEntries(pages, trade.id));
   if (!suggested || !linked.data) return null;
 
@@ -29,6 +30,7 @@ export function AddToBooksButton({ trade }: { trade: TradeDetail }): ReactElemen
   }
 
   const booked = linked.data.find((entry) => entry.type === type);
+  if (!booked && role === 'reader') return null;
   return booked ? (
     <Notice
       kind="success"

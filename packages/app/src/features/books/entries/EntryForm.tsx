@@ -44,6 +44,7 @@ import { PaidByFields } from '../cash/PaidByFields';
 import { TradeField } from '../deals/TradeField';
 import { BillsField } from '../dues/BillsField';
 import { useBooks, useOpenBooks, useRecord } from '../hooks';
+import { useBookTitle } from '../members/BookNotices';
 import { partyIdFor, PartyNameField } from '../parties/PartyNameField';
 import { lotFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
@@ -71,6 +72,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
   const { overview } = useBooks();
   const { parties, accounts } = overview;
   const isOn = useIsToolOn();
+  const bookTitle = useBookTitle();
   // An edit names the version that the form was filled from, whatever arrives while it is open.
   const [{ record: entry, fields: given, refused, goods }] = useState(props);
   const [isCalculating, setCalculating] = useState(!!goods && !given.lot);
@@ -168,7 +170,7 @@ export function EntryForm({ notice, ...props }: EntryStart & { notice?: ReactNod
       padded
       width="narrow"
       title={entry ? t('books.entries.edit') : fixedParty?.name}
-      subtitle={fixedParty && balanceInWords(words, accounts[fixedParty.id]?.balance ?? ZERO_PAISE)}
+      subtitle={fixedParty ? balanceInWords(words, accounts[fixedParty.id]?.balance ?? ZERO_PAISE) : bookTitle}
       footer={<SubmitButton form={form} label={t('books.entries.save')} />}
     >
       {notice}

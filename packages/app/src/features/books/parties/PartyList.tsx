@@ -12,7 +12,20 @@ import * as z from 'zod/mini';
 import { absPaise } from '@tarazu/domain/money';
 import { joinFacts, useT, useWords } from '#i18n';
 import { router, today, userStore } from '#state';
-import { Button, EmptyState, IconButton, List, NoMatches, PickerButton, SearchBox, Stack } from '#ui';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  IconButton,
+  List,
+  NoMatches,
+  PickerButton,
+  Row,
+  SearchBox,
+  space,
+  Stack,
+  useIsWide,
+} from '#ui';
 import { brokerageDueInWords, brokerageDueSum } from '../brokerage/words';
 import { readPostDated } from '../dues/reading';
 import { useBooks, useBooksQuery } from '../hooks';
@@ -20,7 +33,7 @@ import { BalanceTotals, BookLine, DueBadge, ListTools } from '../shared/Lines';
 import { OnceFetched, useSyncNow } from '../shared/SyncStatus';
 import { formatPaise, standingFigure } from '../shared/words';
 import { isOverdue } from '../store/reading';
-import { ToolLinks } from '../tools/ToolLinks';
+import { ToolLinks, useToolLinks } from '../tools/ToolLinks';
 import { Initial } from './Initial';
 import { compareNames, usePartySearch } from './usePartySearch';
 
@@ -71,17 +84,16 @@ const PartyLine = memo(function PartyLine({ party, account, postDated, day }: Pa
 
 function NoParties(): ReactElement {
   const t = useT();
+  if (useBooks().role === 'reader') return <EmptyState icon="book-open" title={t('books.parties.noEntries')} />;
   return (
-    <OnceFetched>
-      <EmptyState
-        icon="book-open"
-        title={t('books.parties.emptyTitle')}
-        message={t('books.parties.emptyMessage')}
-        action={{ icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') }}
-      >
-        <Button variant="plain" label={t('books.import.title')} onPress={() => router.open('PartyImport')} />
-      </EmptyState>
-    </OnceFetched>
+    <EmptyState
+      icon="book-open"
+      title={t('books.parties.emptyTitle')}
+      message={t('books.parties.emptyMessage')}
+      action={{ icon: 'user-plus', label: t('books.parties.add'), onPress: () => router.open('PartyForm') }}
+    >
+      <Button variant="plain" label={t('books.import.title')} onPress={() => router.open('PartyImport')} />
+    </EmptyState>
   );
 }
 
@@ -100,27 +112,49 @@ export function PartyList({ tools }: { tools: Tool[] }): ReactElement {
   const mayWrite = useBooks().role !== 'reader';
   const addParty = (): void => router.open('PartyForm', { name: text.trim() || undefined });
 
-  const links = <ToolLinks tools={tools} overdue={late} />;
+  const links = useToolLinks(tools, late);
+  // A phone has room for one row of controls, so the search box takes the place of the links when it is asked for.
+  const sharesRow = !useIsWide() && links.length > 0;
+  const [isSearching, setSearching] = useState(false);
+  const stopSearching = (): void => {
+    setText('');
+    setSearching(false);
+  };
+
+  const sorter = (
+    <PickerButton
+      icon="arrow-up-down"
+      title={t('books.parties.sort')}
+      options={orderSchema.options.map((value) => ({ value, label: t(`books.parties.orders.${value}`) }))}
+      value={order}
+      onChange={(chosen) => $order.set(chosen)}
+    />
+  );
   const header = (
     <>
       <BalanceTotals balances={all.map(({ account }) => account.balance)} />
-      {links}
-      <ListTools>
-        <Stack grow>
-          <SearchBox label={t('books.parties.search')} value={text} onChange={setText} />
-        </Stack>
-        <PickerButton
-          icon="arrow-up-down"
-          title={t('books.parties.sort')}
-          options={(Object.keys(ORDERS) as Order[]).map((value) => ({
-            value,
-            label: t(`books.parties.orders.${value}`),
-          }))}
-          value={order}
-          onChange={(chosen) => $order.set(chosen)}
-        />
-        {mayWrite && <IconButton icon="user-plus" label={t('books.parties.add')} onPress={addParty} />}
-      </ListTools>
+      {!sharesRow && <ToolLinks links={links} />}
+      {sharesRow && !isSearching && !text ? (
+        <>
+          <Row gap="none" style={{ paddingLeft: space.xs }}>
+            <IconButton icon="search" label={t('books.parties.search')} onPress={() => setSearching(true)} />
+            {sorter}
+            <Stack grow>
+              <ToolLinks links={links} />
+            </Stack>
+          </Row>
+          <Divider />
+        </>
+      ) : (
+        <ListTools>
+          {sharesRow && <IconButton icon="arrow-left" label={t('common.close')} onPress={stopSearching} />}
+          <Stack grow>
+            <SearchBox label={t('books.parties.search')} autoFocus={isSearching} value={text} onChange={setText} />
+          </Stack>
+          {!sharesRow && sorter}
+          {mayWrite && <IconButton icon="user-plus" label={t('books.parties.add')} onPress={addParty} />}
+        </ListTools>
+      )}
     </>
   );
 
@@ -129,8 +163,16 @@ export function PartyList({ tools }: { tools: Tool[] }): ReactElement {
       items={found}
       keyOf={({ party }) => party.id}
       renderItem={(item) => <PartyLine {...item} postDated={postDated?.[item.party.id]} day={day} />}
-      header={all.length > 0 ? header : links}
-      empty={all.length > 0 ? <NoMatches /> : <NoParties />}
+      header={all.length > 0 ? header : <ToolLinks links={links} />}
+      empty={
+        all.length > 0 ? (
+          <NoMatches />
+        ) : (
+          <OnceFetched>
+            <NoParties />
+          </OnceFetched>
+        )
+      }
       onRefresh={syncNow}
     />
   );

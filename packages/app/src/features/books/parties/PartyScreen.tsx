@@ -211,7 +211,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
           <EmptyState
             icon="notebook-pen"
             title={t(ledger.length > 0 ? 'books.entries.emptyTitle' : 'books.parties.noEntries')}
-            message={t('books.parties.ledgerEmpty')}
+            message={mayWrite ? t('books.parties.ledgerEmpty') : undefined}
           />
         }
         footer={

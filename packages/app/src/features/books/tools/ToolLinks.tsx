@@ -1,28 +1,36 @@
 import type { ReactElement } from 'react';
-import type { Tool } from './tool';
+import type { Tool, ToolLink } from './tool';
 
 import { useT } from '#i18n';
 import { router } from '#state';
 import { Chip, ChipBar, useIsWide } from '#ui';
 import { useBooks } from '../hooks';
 
+type WordedLink = Pick<ToolLink, 'icon' | 'to'> & { label: string };
+
 /** `overdue` counts the parties that are late. While there are any, it words the way to the dues and comes first. */
-export function ToolLinks({ tools, overdue }: { tools: Tool[]; overdue: number }): ReactElement | null {
+export function useToolLinks(tools: Tool[], overdue: number): WordedLink[] {
   const t = useT();
   const isWide = useIsWide();
-  const mayWrite = useBooks().role !== 'reader';
+  const { role, overview } = useBooks();
   const links = tools
     .flatMap((tool) => tool.links ?? [])
-    .filter(({ writes, wideOnly }) => (mayWrite || !writes) && (isWide || !wideOnly))
-    .filter(({ to: [screen] }) => screen !== 'Dues' || overdue === 0);
-  if (links.length + overdue === 0) return null;
+    .filter(({ writes, wideOnly }) => (role !== 'reader' || !writes) && (isWide || !wideOnly))
+    .filter((link) => link.isNeeded?.(overview) ?? true)
+    .map(({ icon, title, to }) => ({ icon, to, label: t(title) }));
+  if (overdue === 0) return links;
+  return [
+    { icon: 'clock', to: ['Dues'], label: t('books.overdue.parties', { count: overdue }) },
+    ...links.filter(({ to: [screen] }) => screen !== 'Dues'),
+  ];
+}
+
+export function ToolLinks({ links }: { links: WordedLink[] }): ReactElement | null {
+  if (links.length === 0) return null;
   return (
     <ChipBar>
-      {overdue > 0 && (
-        <Chip icon="clock" label={t('books.overdue.parties', { count: overdue })} onPress={() => router.open('Dues')} />
-      )}
-      {links.map(({ icon, title, to }) => (
-        <Chip key={title} icon={icon} label={t(title)} onPress={() => router.open(...to)} />
+      {links.map(({ to, ...link }) => (
+        <Chip key={link.label} {...link} onPress={() => router.open(...to)} />
       ))}
     </ChipBar>
   );

@@ -25,6 +25,7 @@ export interface ToolLink {
   /** It is not offered to a reader. */
   writes?: boolean;
   wideOnly?: boolean;
+  isNeeded?(overview: Overview): boolean;
 }
 
 /** A part of the books that only some need. Without any, the books are parties, Gave and Got. */
