@@ -217,3 +217,21 @@ test('deals with two users of one name make two parties, and a cancelled one ask
   await button(page, 'Void it in my books').click();
   await expect.poll(() => entries(buyer)).toHaveLength(1);
 });
+
+test('a mandi fee on a sale is left out of the gain, and waits to be paid over', async ({ server, open }) => {
+  const user = await server.addUser({ roleType: 'merchant' });
+  const page = await open({ user, path: 'books' });
+  await button(page, 'Add entry').click();
+  await field(page, 'Party').fill('Test Mill');
+  await button(page, 'Lot calculator').click();
+  await button(page, 'Mandi fee').click();
+  await field(page, 'Charge').fill('1');
+  await field(page, 'Bags').fill('40');
+  await field(page, 'Kg in a bag').fill('100');
+  await page.getByRole('textbox', { name: /^Rate/ }).fill('7000');
+  await button(page, 'Use ₹2,82,800').click();
+  await button(page, 'Save entry').click();
+  await expect.poll(() => balances(user)).toEqual({ 'Test Mill': 282_800, Sales: -280_000, 'Mandi fee': -2800 });
+  await button(page, 'Mandi fee').click();
+  await expect(page.getByRole('main')).toContainText('Collected in this period₹2,800Still to pay, in all₹2,800');
+});

@@ -40,7 +40,9 @@ export type ChargeRate = z.infer<typeof chargeRateSchema>;
 
 export const chargeNameField = textField(40).min(1);
 
-const chargeSchema = chargeRateSchema.and(z.object({ name: chargeNameField, effect: z.enum(['add', 'deduct']) }));
+const chargeSchema = chargeRateSchema.and(
+  z.object({ name: chargeNameField, effect: z.enum(['add', 'deduct']), isIncome: z.boolean().optional() }),
+);
 export type Charge = z.infer<typeof chargeSchema>;
 
 export const chargeListField = z.array(chargeSchema).max(MAX_CHARGES);
@@ -112,6 +114,14 @@ export type Lot = z.infer<typeof lotSchema>;
 /** Negative for a deduction. */
 export function signedCharge(charge: Charge, goods: Goods): Paise {
   return signedPaise(charge.effect === 'add' ? 1 : -1, chargeAmount(charge, goods));
+}
+
+/** A charge with the other effect is one that the user bears, so it is part of the price. */
+export const COLLECTING_EFFECT = { sale: 'add', purchase: 'deduct' } as const;
+
+/** Those that the user collects for the mandi or the labourers. */
+export function heldCharges(type: 'sale' | 'purchase', { charges }: Lot): Charge[] {
+  return charges.filter(({ effect, isIncome }) => effect === COLLECTING_EFFECT[type] && isIncome === false);
 }
 
 /** Each line is rounded by itself, so that the lines of a bill add up to its total. */

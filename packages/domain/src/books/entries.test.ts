@@ -2,7 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { editing, entryKind, ofKind, partyKind, stockOf, summaryOf, voiding } from '.';
+import {
+  editing,
+  entryKind,
+  feeSourcesOf,
+  feeTotals,
+  ofKind,
+  partyKind,
+  postingsOf,
+  stockOf,
+  summaryOf,
+  voiding,
+} from '.';
 import { TestBook } from './test/testBook';
 
 const CHANA = { commodityId: randomUUID(), commodity: { name: 'Chana', nameHi: 'चना' } };
@@ -58,5 +69,37 @@ test('an agent’s summary counts the commission, and neither the farmer’s goo
     totals: { sale: 0 },
     others: [['income:commission', 5600_00]],
     net: 5600_00,
+  });
+});
+
+test('what an entry’s lot collects for others is held, and is neither income nor a saving on the goods', async () => {
+  const book = new TestBook();
+  const weighed = { bags: 40, quantity: 40, unit: 'quintal', pricePerUnit: 7000_00 };
+  const commission = { name: 'Commission', basis: 'percent', rate: 2, effect: 'add', isIncome: true };
+  const fee = { name: 'Fee', basis: 'percent', rate: 1, effect: 'add', isIncome: false };
+  const labour = { name: 'Labour', basis: 'per_bag', rate: 10_00, effect: 'deduct', isIncome: false };
+  async function posted(type, rupees, ...charges) {
+    const entry = await book.add(entryKind, { ...goods(type, 1, 40, 'quintal', rupees), lot: { ...weighed, charges } });
+    return Object.fromEntries(
+      postingsOf(entry).map(({ account, amount }) => [account.replace(entry.partyId, ''), amount / 100]),
+    );
+  }
+
+  expect(await posted('purchase', 2_79_600, labour)).toEqual({
+    'party:': -2_79_600,
+    'expense:purchases': 2_80_000,
+    'held:Labour': -400,
+  });
+  expect(stockIn(book)).toMatchObject([{ averageCost: 7000_00 }]);
+  expect(await posted('sale', 2_88_400, commission, fee)).toEqual({
+    'party:': 2_88_400,
+    'income:sales': -2_85_600,
+    'held:Fee': -2800,
+  });
+  // A buyer who pays the fee holds nothing.
+  expect(await posted('purchase', 2_82_800, fee)).toEqual({ 'party:': -2_82_800, 'expense:purchases': 2_82_800 });
+  expect(feeTotals(ofKind(entryKind, book.written).flatMap(feeSourcesOf), 'Fee')).toMatchObject({
+    bags: 40,
+    fee: 2800_00,
   });
 });

@@ -6,8 +6,9 @@ import * as z from 'zod';
 
 import { amountField, dayField, idField, noteField, pageQuerySchema, textField } from '../input';
 import { Refusal, rule } from '../messages';
+import { addPaise, signedPaise, sumPaise } from '../money';
 import { UNITS } from '../units';
-import { lotSchema, lotTotal } from './charges';
+import { chargeAmount, heldCharges, lotSchema, lotTotal } from './charges';
 import { commodityNamesSchema, placeCommodity } from './commodities';
 import { doubleEntry } from './engine/postings';
 import { headSchema } from './engine/records';
@@ -109,6 +110,24 @@ export function holdsOwnReceipt(entry: Entry): entry is Entry & { receivedOn: Da
   return !!entry.receivedOn && !entry.hasReceipt;
 }
 
+/** What is held for others comes out of a sale's income, and is still owed on top of what a purchase's seller gets. */
+function withHeldApart({ type, lot, date }: Entry, postings: Posting[]): Posting[] {
+  if (!lot || !isGoodsType(type)) return postings;
+  const held = heldCharges(type, lot).map((charge) => ({ name: charge.name, amount: chargeAmount(charge, lot) }));
+  const total = sumPaise(held.map(({ amount }) => amount));
+  return [
+    ...postings.map((posting) =>
+      posting.account.startsWith('party:') ? posting : { ...posting, amount: addPaise(posting.amount, total) },
+    ),
+    ...held.map(({ name, amount }): Posting => ({
+      account: `held:${name}`,
+      amount: signedPaise(-1, amount),
+      date,
+      type,
+    })),
+  ];
+}
+
 function entryPostings(entry: Entry): Posting[] {
   const { type, amount, date, dueDate, partyId } = entry;
   const [party, due, money] = [`party:${partyId}`, `due:${partyId}`, moneyAccountOf(entry)] as const;
@@ -121,7 +140,7 @@ function entryPostings(entry: Entry): Posting[] {
     expense: ['expense:expenses', money],
   };
   return [
-    ...doubleEntry(...accounts[type], { type, amount, date, dueDate }),
+    ...withHeldApart(entry, doubleEntry(...accounts[type], { type, amount, date, dueDate })),
     ...(holdsOwnReceipt(entry)
       ? doubleEntry(money, due, { type: 'brokerage_received', amount, date: entry.receivedOn })
       : []),

@@ -6,8 +6,9 @@ import type { Entry } from './entries';
 import Big from 'big.js';
 import { groupBy, sortBy } from 'es-toolkit';
 
-import { roundToPaise } from '#money';
+import { roundToPaise, ZERO_PAISE } from '#money';
 import { convertQuantity, standardUnit } from '#units';
+import { postingsOf } from './engine/rulebook';
 
 export interface StockMove<Source extends Entry = Entry> {
   entry: Source;
@@ -34,6 +35,10 @@ function movesOf<Source extends Entry>(entry: Source): StockMove<Source>[] {
   return [{ entry, commodityId, commodity, unit, quantity: type === 'sale' ? -moved : moved }];
 }
 
+function costOf(purchase: Entry): Paise {
+  return postingsOf(purchase).find(({ account }) => account === 'expense:purchases')?.amount ?? ZERO_PAISE;
+}
+
 function stockAfter<Source extends Entry>(first: StockMove, all: StockMove<Source>[]): Stock<Source> {
   let inHand = Big(0);
   let cost: Big | undefined;
@@ -43,7 +48,7 @@ function stockAfter<Source extends Entry>(first: StockMove, all: StockMove<Sourc
     if (move.quantity > 0)
       cost = held
         .times(cost ?? 0)
-        .plus(move.entry.amount)
+        .plus(costOf(move.entry))
         .div(held.plus(move.quantity));
     inHand = inHand.plus(move.quantity);
     return { ...move, inHand: inHand.toNumber() };

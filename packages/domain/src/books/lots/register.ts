@@ -3,8 +3,9 @@ import type { Paise } from '#money';
 import type { Unit } from '#units';
 import type { Goods } from '../charges';
 import type { Stored } from '../engine/records';
+import type { Entry } from '../entries';
 import type { IssuedBill } from './kinds';
-import type { AgentLot } from './schema';
+import type { AgentLot, LotCharge, LotFigures } from './schema';
 import type { LotShare } from './working';
 
 import Big from 'big.js';
@@ -12,7 +13,9 @@ import { sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import { sumPaise } from '#money';
 import { convertQuantity, standardUnit } from '#units';
+import { heldCharges } from '../charges';
 import { paperNumber } from '../engine/records';
+import { isGoodsType } from '../entries';
 import { sumOfCharges, workLot } from './working';
 
 export interface Load {
@@ -33,7 +36,17 @@ export function loadOf(parts: readonly Omit<Goods, 'pricePerUnit'>[]): Load {
   };
 }
 
-const counted = (lots: readonly AgentLot[]): AgentLot[] => lots.filter(({ voided }) => !voided);
+/** What a fee is collected on: an agent's lot, or the lot behind a sale or a purchase. */
+export type FeeSource = LotFigures & Pick<Entry, 'date' | 'voided' | 'commodityId' | 'commodity'>;
+
+export function feeSourcesOf({ type, lot, date, voided, commodityId, commodity }: Entry): FeeSource[] {
+  if (!lot || !isGoodsType(type)) return [];
+  const borneBy = type === 'sale' ? 'buyer' : 'farmer';
+  const charges = heldCharges(type, lot).map((charge): LotCharge => ({ ...charge, borneBy, isIncome: false }));
+  return charges.length > 0 ? [{ date, voided, commodityId, commodity, unit: lot.unit, sales: [lot], charges }] : [];
+}
+
+const counted = <Source extends FeeSource>(lots: readonly Source[]): Source[] => lots.filter(({ voided }) => !voided);
 
 export interface RegisterTotals extends Load {
   count: number;
@@ -78,7 +91,7 @@ export function buyerBills(lots: readonly AgentLot[], issued: readonly Stored<Is
 }
 
 /** Those on the value come first, since the mandi's fee is one of them. */
-export function heldChargeNames(lots: readonly AgentLot[]): string[] {
+export function heldChargeNames(lots: readonly FeeSource[]): string[] {
   const held = counted(lots).flatMap(({ charges }) => charges.filter(({ isIncome, rate }) => !isIncome && rate > 0));
   return uniq(sortBy(held, [({ basis }) => basis !== 'percent']).map(({ name }) => name));
 }
@@ -90,7 +103,7 @@ export interface FeeTotals extends Load {
 }
 
 /** What was collected for others under one name. */
-export function feeTotals(lots: readonly AgentLot[], name: string): FeeTotals {
+export function feeTotals(lots: readonly FeeSource[], name: string): FeeTotals {
   const bearing = counted(lots).flatMap((lot) => {
     const { farmer, charges } = workLot(lot);
     const fee = sumOfCharges(charges.filter(({ charge }) => !charge.isIncome && charge.name === name));

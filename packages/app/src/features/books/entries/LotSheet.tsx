@@ -10,6 +10,7 @@ import * as z from 'zod';
 import {
   chargeListField,
   chargesKind,
+  COLLECTING_EFFECT,
   evenBagWeight,
   lotSchema,
   lotTotal,
@@ -24,7 +25,7 @@ import { UNITS } from '@tarazu/domain/units';
 import { useWords } from '#i18n';
 import { CheckboxField, Chip, FormSheet, Row, useForm } from '#ui';
 import { useBooks, useRecord } from '../hooks';
-import { ChargeEditor } from '../shared/ChargeEditor';
+import { ChargeEditor, useWhoseChoice } from '../shared/ChargeEditor';
 import { lotFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
 import { UnitField } from '../shared/UnitField';
@@ -54,7 +55,11 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
   const held = settingOf(useBooks().overview, chargesKind);
   const saved = held ?? NO_SAVED_CHARGES;
   const charges = start?.charges ?? saved[type];
-  const [isEditingCharges, setEditingCharges] = useState(charges.length === 0);
+  const effect = COLLECTING_EFFECT[type];
+  // 0.1.0 did not ask whose money a charge is.
+  const mustAskWhose =
+    !start?.charges && charges.some((charge) => charge.effect === effect && charge.isIncome === undefined);
+  const [isEditingCharges, setEditingCharges] = useState(charges.length === 0 || mustAskWhose);
   const [byGross, setByGross] = useState(!!start?.grossKg);
 
   const form: FormOf<typeof formSchema> = useForm({
@@ -62,7 +67,7 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
     defaultValues: {
       ...(start ? weighedGoodsSchema.encode(withBagWeight(start)) : { unit: 'quintal' }),
       charges: chargeListField.encode(charges),
-      remember: saved[type].length === 0,
+      remember: saved[type].length === 0 || mustAskWhose,
     },
     async onSubmit({ remember, ...lot }) {
       if (lotTotal(lot) <= 0) throw new Refusal('invalid', 'lot_total_not_positive');
@@ -75,6 +80,7 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
   });
   const values = useWatch({ control: form.control });
   const lot = lotSchema.safeParse(values).data;
+  const whose = useWhoseChoice();
   const effects = (['add', 'deduct'] as const).map((value) => ({ value, label: t(`books.lot.effects.${value}`) }));
 
   return (
@@ -93,8 +99,11 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
         <>
           <ChargeEditor
             form={form}
-            choices={[{ name: 'effect', label: t('books.lot.effect'), options: effects }]}
-            startWith={() => ({ effect: type === 'sale' ? ('add' as const) : ('deduct' as const) })}
+            choices={[
+              { name: 'effect', label: t('books.lot.effect'), options: effects },
+              { ...whose, onlyWith: ['effect', effect] },
+            ]}
+            startWith={(common) => ({ effect, isIncome: !common || common === 'commission' })}
           />
           {!!values.charges?.length && (
             <CheckboxField form={form} name="remember" label={t(`books.lot.remember.${type}`)} />

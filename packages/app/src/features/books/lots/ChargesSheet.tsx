@@ -11,7 +11,7 @@ import { localName } from '@tarazu/domain/catalogue';
 import { useWords } from '#i18n';
 import { ChoiceField, FormSheet, useForm } from '#ui';
 import { useBooks, useRecord } from '../hooks';
-import { ChargeEditor } from '../shared/ChargeEditor';
+import { ChargeEditor, useWhoseChoice } from '../shared/ChargeEditor';
 import { saving } from '../store/queue';
 import { savedChargesOf } from './reading';
 
@@ -66,14 +66,7 @@ export function ChargesSheet({
       label: t('lots.charges.borneBy'),
       options: LOT_SIDES.map((value) => ({ value, label: t(`lots.charges.borne.${value}`) })),
     },
-    {
-      name: 'isIncome',
-      label: t('lots.charges.whose'),
-      options: [
-        { value: true, label: t('lots.charges.mine') },
-        { value: false, label: t('lots.charges.others'), hint: t('lots.charges.othersHint') },
-      ],
-    },
+    useWhoseChoice(),
   ];
   const scopes = compact([
     { value: 'lot', label: t('lots.charges.thisLot') },

@@ -5,7 +5,7 @@ import type { FeeReport, FeeRow } from './feeReport';
 import { useState } from 'react';
 import { union, uniqBy } from 'es-toolkit';
 
-import { heldChargeNames, lotKind } from '@tarazu/domain/books';
+import { heldChargeNames } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { monthOf, monthRange } from '@tarazu/domain/days';
 import { absPaise, ZERO_PAISE } from '@tarazu/domain/money';
@@ -31,9 +31,8 @@ import { BookLine, TotalsBar } from '../shared/Lines';
 import { OnceFetched, useSyncStatus } from '../shared/SyncStatus';
 import { formatPaise } from '../shared/words';
 import { shareTable } from '../sharing/shareTable';
-import { readByDate } from '../store/reading';
 import { feeColumns, feePaper, feeRows, feeTable } from './feeReport';
-import { stillHeld } from './reading';
+import { readFeeSources, stillHeld } from './reading';
 import { loadInWords } from './words';
 
 function FeeRows({ report, onPickCrop }: { report: FeeReport; onPickCrop: (id?: string) => void }): ReactElement {
@@ -41,7 +40,7 @@ function FeeRows({ report, onPickCrop }: { report: FeeReport; onPickCrop: (id?: 
   const { t } = words;
   const held = stillHeld(useBooks().overview).get(report.charge) ?? ZERO_PAISE;
   const { rows, total } = feeRows(words, report);
-  const open = report.crop ? undefined : ({ lot }: FeeRow) => onPickCrop(lot?.commodityId);
+  const open = report.crop ? undefined : ({ lot }: FeeRow) => onPickCrop(lot?.commodityId ?? undefined);
   return (
     <>
       <TotalsBar
@@ -70,7 +69,7 @@ function FeeRows({ report, onPickCrop }: { report: FeeReport; onPickCrop: (id?: 
             detail={loadInWords(words, row)}
             amount={formatPaise(row.fee)}
             footnote={t('lots.fees.on', { amount: formatPaise(row.value) })}
-            onPress={open && row.lot && (() => open(row))}
+            onPress={open && row.lot?.commodityId ? () => open(row) : undefined}
           />
         )}
       />
@@ -87,10 +86,12 @@ export default function FeeScreen(): ReactElement {
   const [commodityId, setCommodityId] = useState<string>();
   const [picked, setPicked] = useState<string>();
 
-  const query = useBooksQuery(['lots', range], async (pages) => (await readByDate(pages, lotKind, range)).reverse());
+  const query = useBooksQuery(['feeSources', range], (pages) => readFeeSources(pages, range));
   const all = query.data ?? [];
-  const crops = uniqBy(all, (lot) => lot.commodityId);
-  const crop = crops.find((lot) => lot.commodityId === commodityId)?.commodity;
+  const crops = uniqBy(all, (lot) => lot.commodityId).flatMap(({ commodityId: id, commodity }) =>
+    id && commodity ? { id, commodity } : [],
+  );
+  const crop = crops.find(({ id }) => id === commodityId)?.commodity;
   const names = union(heldChargeNames(all), [...stillHeld(overview).keys()]);
   const charge = names.find((name) => name === picked) ?? names[0];
   const lots = crop ? all.filter((lot) => lot.commodityId === commodityId) : all;
@@ -103,7 +104,7 @@ export default function FeeScreen(): ReactElement {
         <PeriodChip required range={range} onRangeChange={setRange} />
         <PickerChip
           label={t('lots.crop')}
-          options={crops.map((lot) => ({ value: lot.commodityId, label: localName(lot.commodity, language) }))}
+          options={crops.map(({ id, commodity }) => ({ value: id, label: localName(commodity, language) }))}
           value={crop && commodityId}
           onChange={setCommodityId}
         />

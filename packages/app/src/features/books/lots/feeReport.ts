@@ -1,4 +1,4 @@
-import type { AgentLot, FeeTotals } from '@tarazu/domain/books';
+import type { FeeSource, FeeTotals } from '@tarazu/domain/books';
 import type { CsvCell } from '@tarazu/domain/csv';
 import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Paper } from '@tarazu/domain/papers';
@@ -19,26 +19,27 @@ export interface FeeReport {
   charge: string;
   range: DayRange;
   /** With one crop the rows are days, and otherwise crops. */
-  crop?: AgentLot['commodity'];
+  crop?: FeeSource['commodity'];
   /** Oldest first. */
-  lots: AgentLot[];
+  lots: FeeSource[];
 }
 
 export interface FeeRow extends FeeTotals {
   label: string;
   /** The row's first lot. The total has none. */
-  lot?: AgentLot;
+  lot?: FeeSource;
 }
 
 export function feeRows(
   { t, format, language }: Words,
   { charge, crop, lots }: FeeReport,
 ): { rows: FeeRow[]; total: FeeRow } {
-  const groups = Object.values(groupBy(lots, (lot) => (crop ? lot.date : lot.commodityId)));
+  const groups = Object.values(groupBy(lots, (lot) => (crop ? lot.date : (lot.commodityId ?? ''))));
   const rows = groups.flatMap((group) => {
     const [[lot], totals] = [group, feeTotals(group, charge)];
     if (!lot || totals.fee === 0) return [];
-    return { ...totals, lot, label: crop ? format.day(lot.date) : localName(lot.commodity, language) };
+    const name = lot.commodity ? localName(lot.commodity, language) : t('books.views.entries');
+    return { ...totals, lot, label: crop ? format.day(lot.date) : name };
   });
   return { rows, total: { ...feeTotals(lots, charge), label: t('lots.total') } };
 }

@@ -1,9 +1,20 @@
-import type { AccountKey, AgentLot, BuyerBill, SavedLotCharges, Stored } from '@tarazu/domain/books';
-import type { Day } from '@tarazu/domain/days';
+import type { AccountKey, AgentLot, BuyerBill, FeeSource, SavedLotCharges, Stored } from '@tarazu/domain/books';
+import type { Day, DayRange } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { Overview, Pages, Shown } from '../store/pages';
 
-import { AWAITING_RATE, buyerBillKind, buyerBills, lotChargesKind, lotKind, readAccount } from '@tarazu/domain/books';
+import { sortBy } from 'es-toolkit';
+
+import {
+  AWAITING_RATE,
+  buyerBillKind,
+  buyerBills,
+  entryKind,
+  feeSourcesOf,
+  lotChargesKind,
+  lotKind,
+  readAccount,
+} from '@tarazu/domain/books';
 import { addDays } from '@tarazu/domain/days';
 import { signedPaise } from '@tarazu/domain/money';
 import { readByDate, readLinked, residentsOf } from '../store/reading';
@@ -24,6 +35,12 @@ export async function readLotDay(pages: Pages, day: Day): Promise<LotDay> {
 export async function readRecentLots(pages: Pages, to: Day): Promise<Shown<AgentLot>[]> {
   const latest = await readByDate(pages, lotKind, { from: addDays(to, -1), to });
   return (latest.length > 0 ? latest : await readByDate(pages, lotKind, { to }, 1)).filter(({ voided }) => !voided);
+}
+
+/** Oldest first. */
+export async function readFeeSources(pages: Pages, range: DayRange): Promise<FeeSource[]> {
+  const [lots, entries] = [await readByDate(pages, lotKind, range), await readByDate(pages, entryKind, range)];
+  return sortBy([...lots.reverse(), ...entries.reverse().flatMap(feeSourcesOf)], ['date']);
 }
 
 export function readAwaitingRate(pages: Pages): Promise<Shown<AgentLot>[]> {

@@ -34,6 +34,20 @@ interface Choice {
   name: string;
   label: string;
   options: { value: unknown; label: string; hint?: string }[];
+  /** It is asked only of a charge whose other field has this value. */
+  onlyWith?: [field: string, value: unknown];
+}
+
+export function useWhoseChoice(): Choice {
+  const t = useT();
+  return {
+    name: 'isIncome',
+    label: t('lots.charges.whose'),
+    options: [
+      { value: true, label: t('lots.charges.mine') },
+      { value: false, label: t('lots.charges.others'), hint: t('lots.charges.othersHint') },
+    ],
+  };
 }
 
 interface ChargeProps {
@@ -69,6 +83,8 @@ function ChargeRow({
   const t = useT();
   const { error: nameError, onChange: rename, ...name } = useField(form, `${at}name`);
   const { error: rateError, ...rate } = useField(form, `${at}rate`);
+  const charge: FieldValues | undefined = useWatch({ control: form.control, name: at.slice(0, -1) });
+  const asked = choices.filter(({ onlyWith }) => !onlyWith || charge?.[onlyWith[0]] === onlyWith[1]);
   const bases = CHARGE_BASES.map((value) => ({ value, label: t(`books.bases.${value}`) }));
   return (
     <Stack gap="xs" role="group" aria-label={name.value || t('books.lot.chargeRate')}>
@@ -93,7 +109,7 @@ function ChargeRow({
       <FieldError error={nameError ?? rateError} />
       <Row gap="none">
         <Row grow wrap gap="none" style={styles.chips}>
-          {choices.map((choice) => (
+          {asked.map((choice) => (
             <ChoiceChip key={choice.name} form={form} at={at} {...choice} />
           ))}
         </Row>
