@@ -70,3 +70,12 @@ test('each file gets its own line of JSON, and a refused one stops no other', as
     { file: onion, rows: 2, saved: 1, rejected: 1, rejectedRows: [{ line: 3 }] },
   ]);
 }, 120_000);
+
+test('--mandi takes a known mandi that has no price yet', async () => {
+  const file = await save('yard.csv', 'Commodity,Modal\nWheat,2550');
+  const { stdout } = await runCommand(
+    ['import', file, '--mandi', 'Neemuch', '--date', '2025-04-22'],
+    server.environment,
+  );
+  expect(stdout).toContain('22 Apr 2025: 1 new');
+});

@@ -18,7 +18,7 @@ import { refusalFromError } from '@tarazu/domain/input';
 import { Refusal } from '@tarazu/domain/messages';
 import { nameKey } from '@tarazu/domain/search';
 import { UNITS } from '@tarazu/domain/units';
-import { readCatalogue } from '#features/catalogue';
+import { mandiKey, mandiSearchNames, readCatalogue, searchWithUnused } from '#features/catalogue';
 import { importFile, typedAnswersSchema } from '#features/imports';
 import { OperatorError } from '#platform/operatorError';
 import { describeImport } from './importReport';
@@ -57,13 +57,15 @@ async function commodityIdOf(platform: Platform, name: string): Promise<string> 
 }
 
 async function mandiIdOf(platform: Platform, written: string): Promise<string> {
-  const { mandisNamed, searchMandis } = await readCatalogue(platform);
   const [name = '', place = ''] = written.split(',');
-  const named = mandisNamed(name).filter(({ district, state }) =>
-    ['', district, state].map(nameKey).includes(nameKey(place)),
+  const found = searchWithUnused(await readCatalogue(platform), name);
+  const named = found.filter(
+    (mandi) =>
+      mandiSearchNames(mandi).map(mandiKey).includes(mandiKey(name)) &&
+      ['', mandi.district, mandi.state].map(nameKey).includes(nameKey(place)),
   );
   if (named[0] && named.length === 1) return named[0].id;
-  const likely = (named.length > 0 ? named : searchMandis(name).slice(0, 1)).map(
+  const likely = (named.length > 0 ? named : found.slice(0, 1)).map(
     (mandi) => `“${mandi.name}, ${mandi.district || mandi.state}”`,
   );
   const cause = named.length > 0 ? `Several mandis are called “${name}”.` : `There is no mandi “${written}”.`;
