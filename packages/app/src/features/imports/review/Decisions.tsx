@@ -60,7 +60,7 @@ export function Decisions({ record, report, draft: { answers, answer } }: Decisi
         <ListRow
           icon="plus"
           title={created}
-          subtitle={t('imports.names.createdHint')}
+          subtitle={answers.createMissing && t('imports.names.createdHint')}
           onPress={() => router.open('ImportNames', { importId })}
         />
       )}

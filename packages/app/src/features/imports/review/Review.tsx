@@ -41,6 +41,8 @@ export function Review({ record, report }: ReviewProps): ReactElement {
   const answers = useDraftAnswers(record, toast.error);
   const draft = OPEN_STATUSES.includes(record.status) ? answers : undefined;
   const [outcome, setOutcome] = useState(() => OUTCOMES_BY_URGENCY.find((each) => report[each] > 0) ?? 'added');
+  // The report also counts as unchanged the rows that give way to a typed price.
+  const sameAsStored = report.unchanged - (record.answers.replaceTyped ? 0 : report.typed);
 
   return (
     <Screen
@@ -53,7 +55,7 @@ export function Review({ record, report }: ReviewProps): ReactElement {
       <StatusNotice record={record} report={report} />
       <ListRow
         title={<Text bold>{joinFacts(t('imports.rowCount', counted(report.rows)), describeDays(report, format))}</Text>}
-        subtitle={report.unchanged > 0 && t('imports.unchanged', counted(report.unchanged))}
+        subtitle={sameAsStored > 0 && t('imports.unchanged', counted(sameAsStored))}
       />
       {GAPS.map(
         (gap) => !!report[gap] && <Notice key={gap} inset message={t(`imports.gaps.${gap}`, counted(report[gap]))} />,
