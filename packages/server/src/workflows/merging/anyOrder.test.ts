@@ -11,8 +11,11 @@ import { addCommodity, addMandi, loadPrices, priceRow } from '#test/prices';
 import { useServer } from '#test/useServer';
 
 const server = useServer();
-let admin;
-beforeAll(async () => void (admin = await server.addUser({ staffRole: 'admin' })));
+let admin, steadyMandis;
+beforeAll(async () => {
+  admin = await server.addUser({ staffRole: 'admin' });
+  steadyMandis = await Promise.all(range(4).map(() => addMandi(server)));
+});
 
 const HEADER = 'State,District,Market,Commodity,Date,Min,Max,Modal,Arrivals (Tonnes),Grade';
 
@@ -23,7 +26,7 @@ const quote = {
   modal: fc.constantFrom(2000, 2150, 2400),
   arrivals: fc.option(fc.nat(9), { freq: 2 }),
 };
-/** A slip is held whatever else is stored, and no other row ever is. */
+/** A slip is held whatever else is stored, and no other row ever is: steady days and mandis outweigh confirmed slips. */
 const fileRow = fc.record({
   ...quote,
   grade: fc.constantFrom('FAQ', 'Non-FAQ', ''),
@@ -39,6 +42,7 @@ const act = fc.oneof(
     }),
   },
   { weight: 2, arbitrary: fc.record({ typed: fc.record(quote) }) },
+  { weight: 2, arbitrary: fc.record({ confirms: fc.record({ parity: fc.nat(1), replaceTyped: fc.boolean() }) }) },
   { weight: 1, arbitrary: fc.record({ list: fc.constantFrom('mandis', 'mandis', 'commodities'), from: fc.nat(5) }) },
 );
 /** `undoneAfter` is how many later acts happen before its undo. */
@@ -47,20 +51,33 @@ const story = fc.array(fc.record({ act, undoneAfter: fc.option(fc.nat(8), { freq
   maxLength: 12,
 });
 
-async function newWorld() {
+/** `chosen` has the slips that each confirming act took, so that a second world takes the same. */
+async function newWorld(chosen) {
   const names = {
     commodities: await Promise.all(range(2).map(() => addCommodity(server))),
     mandis: await Promise.all(range(3).map(() => addMandi(server))),
   };
+  const everywhere = [...names.mandis, ...steadyMandis];
   await loadPrices(
     server,
-    names.commodities.flatMap((id) => names.mandis.map((mandiId) => priceRow(id, mandiId, '2025-04-23', 2200))),
+    names.commodities.flatMap((id) =>
+      everywhere.flatMap((mandiId) => range(21, 24).map((day) => priceRow(id, mandiId, `2025-04-${day}`, 2200))),
+    ),
   );
   /** What each has been merged into. */
   const ids = structuredClone(names);
 
   /** Gives the act's undo, if it has one. */
-  async function perform({ rows, hasGrades, answers, typed, list, from }) {
+  async function perform({ rows, hasGrades, answers, typed, list, from, confirms }, at) {
+    if (confirms) {
+      const { items } = await admin.get('/held-prices?limit=200');
+      const waiting = new Map(items.map(({ id, price }) => [price.modalPrice, id]));
+      chosen[at] ??= [...waiting.keys()].filter((slip) => slip % 2 === confirms.parity);
+      const ids = chosen[at].flatMap((slip) => waiting.get(slip) ?? []);
+      const { replaceTyped } = confirms;
+      if (ids.length > 0) await admin.post('/held-prices/decisions', { decision: 'confirm', ids, replaceTyped });
+      return undefined;
+    }
     if (list) {
       const [fromId, intoId] = [from, from + 1].map((place) => ids[list][place % ids[list].length]);
       if (fromId !== intoId) await admin.post(`/${list}/${fromId}/merge`, { intoId });
@@ -81,8 +98,8 @@ async function newWorld() {
       } = await server.platform.engine.pool.query('select max(id) as id from price_batches');
       return () => admin.delete(`/price-entries/${id}`);
     }
-    const lines = rows.map(({ commodity, mandi, date, modal, arrivals, grade, isSlip }) => {
-      const figures = Array(3).fill(isSlip ? modal * 100 : modal);
+    const lines = rows.map(({ commodity, mandi, date, modal, arrivals, grade, isSlip }, line) => {
+      const figures = Array(3).fill(isSlip ? 200_000 + at * 100 + line : modal);
       return [
         'Madhya Pradesh',
         'Indore',
@@ -128,23 +145,27 @@ async function newWorld() {
   return { perform, look };
 }
 
-test('any order of imports, corrections, merges and undos equals the same acts without the undone ones', async () => {
+test('any order of imports, corrections, confirms, merges and undos equals the same acts without the undone ones', async () => {
+  let confirmed = 0;
   const property = fc.asyncProperty(story, async (steps) => {
-    const isUndone = ({ act, undoneAfter }) => !act.list && undoneAfter !== null;
-    const lived = await newWorld();
+    const isUndone = ({ act, undoneAfter }) => !act.list && !act.confirms && undoneAfter !== null;
+    const chosen = [];
+    const lived = await newWorld(chosen);
     const undos = [];
     for (const [at, step] of steps.entries()) {
-      const undo = await lived.perform(step.act);
+      const undo = await lived.perform(step.act, at);
       if (isUndone(step)) undos.push({ undo, due: Math.min(at + step.undoneAfter, steps.length - 1) });
       for (const { undo: now } of undos.filter(({ due }) => due === at)) await now();
     }
+    confirmed += chosen.flat().length;
     const afterUndos = await lived.look();
 
-    const plain = await newWorld();
-    for (const step of steps) if (!isUndone(step)) await plain.perform(step.act);
+    const plain = await newWorld(chosen);
+    for (const [at, step] of steps.entries()) if (!isUndone(step)) await plain.perform(step.act, at);
     expect(afterUndos).toEqual(await plain.look());
   });
   await fc.assert(property, { numRuns: 12, seed: 20_250_425, endOnFailure: true });
+  expect(confirmed).toBeGreaterThan(10);
 }, 240_000);
 
 const pointsOf = async (commodityId) => (await admin.get(`/prices?commodityId=${commodityId}`)).items;
