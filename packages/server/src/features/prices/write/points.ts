@@ -95,11 +95,12 @@ export async function readStoredPoints(db: Database, keys: PointKey[]): Promise<
     .from(priceBatches)
     .where(and(inArray(priceBatches.id, batchIds), eq(priceBatches.source, 'entry')));
   const typedIds = new Set(entries.map(({ id }) => id));
+  const { replacesTyped, addsGrades } = AS_FILE;
   return new Map(
     rows.map((row) => {
       const { batchId, origin } = row;
       const revisions = row.revisions ?? [
-        { ...AS_FILE, isTyped: typedIds.has(batchId), batchId, origin, hides: 0, quotes: quotesOf(row) },
+        { isTyped: typedIds.has(batchId), replacesTyped, addsGrades, batchId, origin, hides: 0, quotes: quotesOf(row) },
       ];
       const recorded = row.revisions?.length ?? 0;
       return [pointId(row), { seriesId: row.seriesId, date: row.date, revisions, recorded }];
