@@ -8,6 +8,7 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 
 import { DEAL_STAGES } from '@tarazu/domain/trades';
+import { bookRecords } from '@tarazu/server/schema/books';
 
 const FEATURES = path.join(import.meta.dirname, '../../packages/app/src/features');
 
@@ -20,6 +21,7 @@ function declaredPaths(): string[] {
 
 /** An address for each screen, on a sample record, under the sample user who has something to see there. */
 export async function everyScreen({
+  server,
   users: { admin, trader, broker, agent, orgAdmin },
 }: SampleContext): Promise<Map<TestUser, string[]>> {
   const list = async (user: TestUser, route: string) => (await user.get(route)).items;
@@ -54,6 +56,19 @@ export async function everyScreen({
         : documented.id;
     },
   };
+  const records = await server.platform.db.select().from(bookRecords);
+  const recordId = (user: TestUser, kind: string) =>
+    records.find((row) => row.bookId === user.id && row.kind === kind)!.id;
+  /** For the screens that take their record from the query string. */
+  const queries: Record<string, string> = {
+    'books/record': `?id=${recordId(agent, 'transfer')}`,
+    'books/interest': `?partyId=${recordId(agent, 'party')}`,
+    'books/sauda/truck': `?id=${recordId(broker, 'truck')}`,
+    'books/sauda/truck-form': `?id=${recordId(broker, 'truck')}`,
+    'books/brokerage-bill': `?id=${recordId(broker, 'brokerageBill')}`,
+    'books/brokerage-receipt': `?id=${recordId(broker, 'brokerageReceipt')}`,
+    'books/brokerage-receipt-form': `?id=${recordId(broker, 'brokerageReceipt')}`,
+  };
   const viewers: [RegExp, TestUser][] = [
     [/^staff/, admin],
     [/corporate/, orgAdmin],
@@ -67,7 +82,7 @@ export async function everyScreen({
     const parts = await Promise.all(
       screen.split('/').map((part) => (part.startsWith(':') ? samples[part.slice(1)]!(user, screen) : part)),
     );
-    addresses.set(user, [...(addresses.get(user) ?? []), parts.join('/')]);
+    addresses.set(user, [...(addresses.get(user) ?? []), parts.join('/') + (queries[screen] ?? '')]);
   }
   return addresses;
 }
