@@ -3,7 +3,7 @@ import type { Job } from './platform/jobs';
 
 import { pruneSignInsJob } from './features/accounts';
 import { pruneAlertsJob, sendFallbacksJob } from './features/alerts';
-import { deliverBookInvitationJob, pruneBookInvitationsJob } from './features/books';
+import { deliverBookInvitationJob, postBooksJob, pruneBookInvitationsJob } from './features/books';
 import { installStartingCatalogue } from './features/catalogue';
 import { scoreForecastsJob } from './features/content';
 import { pruneImportsJob, recoverImports, tidyAfterImportJob, workOffImportsJob } from './features/imports';
@@ -47,6 +47,7 @@ export const JOBS: Job[] = [
   pruneInvitationsJob,
   deliverBookInvitationJob,
   pruneBookInvitationsJob,
+  postBooksJob,
   remindOfDeletionsJob,
   scoreForecastsJob,
   eraseAgainJob,

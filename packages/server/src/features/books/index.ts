@@ -13,6 +13,7 @@ export { moveSaudasToCommodity } from './commodities';
 export { deliverBookInvitationJob, pruneBookInvitationsJob } from './members/invitations';
 export { eraseBookMembershipsOf, exportBookMembershipsOf, warnBookMembersOfDeletion } from './members/personalData';
 export { exportBooksOf, thinOutBooksOf } from './personalData';
+export { postBooksJob } from './postings';
 export { skipForgottenSeries } from './sync';
 
 export const booksRoutes = createRouter()

@@ -3,6 +3,7 @@ import type { Day, DayRange } from '@tarazu/domain/days';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database, Transaction } from '#platform/db';
+import type { Job } from '#platform/jobs';
 import type { OpenBook } from './access';
 
 import { and, eq, gt, gte, inArray, isNotNull, isNull, lte, min, or, sql, sum } from 'drizzle-orm';
@@ -45,9 +46,23 @@ export async function postSomeRecords(tx: Transaction, bookId: string): Promise<
   return postedRevision < book.revision;
 }
 
-async function postAllRecords({ platform, bookId }: OpenBook): Promise<void> {
+async function postAllRecords({ platform, bookId }: Pick<OpenBook, 'platform' | 'bookId'>): Promise<void> {
   while (await platform.transaction((tx) => postSomeRecords(tx, bookId)));
 }
+
+/** A book that only devices read would otherwise leave a year's posting to its first export. */
+export const postBooksJob: Job = {
+  name: 'post-books',
+  schedule: '23 * * * *',
+  async run(platform) {
+    const posted = sql`case when ${books.postedRulebook} = ${RULEBOOK} then ${books.postedRevision} else 0 end`;
+    const farBehind = await platform.db
+      .select({ bookId: books.id })
+      .from(books)
+      .where(gt(sql`${books.revision} - ${posted}`, RECORDS_PER_STEP));
+    for (const { bookId } of farBehind) await postAllRecords({ platform, bookId });
+  },
+};
 
 interface BalanceQuery {
   to?: Day;
