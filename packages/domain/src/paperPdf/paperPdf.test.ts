@@ -98,6 +98,15 @@ test('each A4 page of a long paper has the table’s head and its own number', a
   );
 });
 
+test('the A4 page that is signed has the total and the paper’s number, wherever the rows end', async () => {
+  const papers = range(16, 32, 2).map((count) =>
+    sampleSlip('en', { table: { ...SLIP.table, rows: rowsOf(count, 'Lot') } }),
+  );
+  const signed = pagesOf(await drawPdf('Slips', papers, 'a4', font)).filter((page) => page.includes('signature'));
+  expect(signed).toEqual(papers.map(() => expect.stringContaining('2,26,600')));
+  expect(signed).toEqual(papers.map(() => expect.stringContaining('B14/26-27')));
+});
+
 test('on a roll, a statement’s line shows its own amount, and the balance under it', async () => {
   const columns = [
     { title: 'What' },

@@ -53,6 +53,11 @@ function opening(paper: WordedPaper, type: Typesetter): Block[] {
   ];
 }
 
+function onOnePage(blocks: Block[]): Block[] {
+  const whole = stack(...blocks);
+  return whole.height < ROOM / 2 ? [whole] : blocks;
+}
+
 function reckoning(paper: WordedPaper, type: Typesetter): Block[] {
   const line = ([label, figure]: PaperFact, style = BODY): Block =>
     padded(sideBySide([INSET, type.pair(label, figure, SUMS_WIDTH - 2 * INSET, style)]), 1.5);
@@ -64,8 +69,7 @@ function reckoning(paper: WordedPaper, type: Typesetter): Block[] {
     sideBySide([INSET, inWords]),
     ...paper.afterTotal.map((sum) => line(sum)),
   ].map((block) => sideBySide([WIDTH - SUMS_WIDTH, block]));
-  const whole = stack(...lines);
-  return whole.height < ROOM / 2 ? [whole] : lines;
+  return onOnePage(lines);
 }
 
 function closing({ upiLink, payment, signatures }: WordedPaper, type: Typesetter): Block {
@@ -81,20 +85,28 @@ function closing({ upiLink, payment, signatures }: WordedPaper, type: Typesetter
 }
 
 export const layOutSheet: Layout = (paper, type) => {
-  const { table, title, party } = paper;
+  const { table, title, references, party } = paper;
   const bodies = paginate(
     [
       ...opening(paper, type),
       ...(table ? tableBlocks(table, WIDTH, type) : []),
-      ...reckoning(paper, type),
-      gap(8),
-      ...paper.notes.map((note) => type.text(note, WIDTH, { size: 9 })),
-      stack(padded(rule(WIDTH, 0.5, 'hairline'), 6), closing(paper, type)),
+      // Nobody should sign a page that has no total on it.
+      ...onOnePage([
+        ...reckoning(paper, type),
+        gap(8),
+        ...paper.notes.map((note) => type.text(note, WIDTH, { size: 9 })),
+        stack(padded(rule(WIDTH, 0.5, 'hairline'), 6), closing(paper, type)),
+      ]),
     ],
     ROOM,
   );
   return bodies.map((body, index) => {
-    const foot = type.pair(dotted([title, party?.name]), paper.pageLabel(index + 1, bodies.length), WIDTH, SMALL);
+    const foot = type.pair(
+      dotted([title, references[0], party?.name]),
+      paper.pageLabel(index + 1, bodies.length),
+      WIDTH,
+      SMALL,
+    );
     const column = stack(gap(MARGIN), body, gap(ROOM - body.height + FOOT / 2), bodies.length > 1 ? foot : gap(0));
     return { ...PAGE, content: sideBySide([MARGIN, column]) };
   });
