@@ -115,12 +115,13 @@ export class BookDraft implements Book {
     };
     const optional = optionalFields(kind.content);
     const shownAs = earlier?.paper ?? paper;
+    const revised = earlier && earlier.version !== version && !kindNamed(kind.name)?.completes?.(earlier, values);
     const record = {
       // Blank fields would be two fifths of what a phone fetches and stores.
       ...omitBy(values, (value, field) => (value == null || value === '') && optional.includes(String(field))),
       ...{ kind: kind.name, id, version, number, voided, authorId: this.author.id, authorRole: this.author.role },
       ...(shownAs && { paper: shownAs }),
-      ...(earlier && earlier.version !== version && { revised: true }),
+      ...(revised && { revised }),
       ...(earlier && { trail: trailAfter(this.changeId, earlier) }),
     };
     return (await this.store(record)) as Stored<Content>;

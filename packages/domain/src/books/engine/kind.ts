@@ -49,6 +49,8 @@ export interface Kind<Fields extends object = object, Content extends object = F
 
   /** Works out what to store, or refuses. Stored values that are no fields stay as they were, unless it gives them. */
   write?(book: Book, fields: Fields, earlier: Stored<Content> | undefined, id: string): Promise<Content>;
+  /** Whether an edit only fills in what was left open, so that the record does not count as revised. */
+  completes?(earlier: Content, edited: Content): boolean;
   /** Runs after each add, edit and void, to keep other records in step or to refuse. */
   afterWrite?(book: Book, record: Stored<Content>, earlier: Stored<Content> | undefined): Promise<void>;
   /** Refuses what may never be stored, however it came about. */

@@ -4,7 +4,7 @@ import type { AccountKey, Posting } from '../engine/postings';
 import type { LotFields } from './fields';
 import type { AgentLot, LotCharge, LotContent } from './schema';
 
-import { groupBy } from 'es-toolkit';
+import { groupBy, isEqual } from 'es-toolkit';
 import * as z from 'zod';
 
 import { amountField, dayField, idField, noteField, paiseFrom, rupeesSchema } from '#input';
@@ -18,7 +18,7 @@ import { moneyAccountOf, paidBySchema, placeMoneyAccount } from '../moneyAccount
 import { placeParty } from '../parties';
 import { lotFieldsSchema } from './fields';
 import { lotChargeListField, lotContentSchema } from './schema';
-import { awaitsRate, sumOfCharges, workLot } from './working';
+import { awaitsRate, hasSettlement, soldParts, sumOfCharges, workLot } from './working';
 
 /** The link by which a device finds the lots that still have no rate, whatever their day. */
 export const AWAITING_RATE = derivedId('lot', 'awaitingRate');
@@ -43,6 +43,11 @@ function lotPostings(lot: AgentLot): Posting[] {
   ];
 }
 
+function saleOf(lot: LotContent): unknown[] {
+  const { farmer, buyers } = workLot(lot);
+  return [lot.date, lot.commodityId, lot.farmerId, farmer.total, buyers.map(({ buyerId, total }) => [buyerId, total])];
+}
+
 export const lotKind: Kind<LotFields, LotContent> = {
   name: 'lot',
   fields: lotFieldsSchema,
@@ -56,6 +61,11 @@ export const lotKind: Kind<LotFields, LotContent> = {
   postings: lotPostings,
   parties: ({ farmerId, sales }) => [farmerId, ...sales.map(({ buyerId }) => buyerId)],
   links: (lot) => (awaitsRate(lot) && !lot.voided ? [AWAITING_RATE] : []),
+
+  completes(earlier, edited) {
+    if (soldParts(earlier).length === 0) return soldParts(edited).length > 0;
+    return !hasSettlement(earlier) && hasSettlement(edited) && isEqual(saleOf(earlier), saleOf(edited));
+  },
 
   async write(book, fields) {
     const commodity = await placeCommodity(book, fields);

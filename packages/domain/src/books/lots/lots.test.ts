@@ -140,6 +140,18 @@ test('a rate corrected on one device and a payment noted on another both stand',
   expect(balancesOf(book)).toMatchObject({ Farmer: 4000, 'Not stated': -279_600 });
 });
 
+test.each([
+  ['priced and then paid', [{}, { paid: 500 }], undefined],
+  ['paid, and then paid more', [{ paid: 500 }, { paid: 600 }], true],
+  ['paid as its charges change', [{}, { paid: 500, charges: [] }], true],
+  ['corrected and then paid', [{}, { charges: [] }, { paid: 500, charges: [] }], true],
+])('whether a lot that is %s counts as revised', async (_, edits, revised) => {
+  const book = new TestBook();
+  const { id } = await book.add(lotKind, fields({ sales: [UNSOLD] }));
+  for (const edit of edits) await book.change(editing(lotKind, await book.get(lotKind, id), fields(edit)));
+  expect((await book.get(lotKind, id)).revised).toBe(revised);
+});
+
 test('a buyer has one bill a day, which keeps its numbers through a merge and says when it has changed', async () => {
   const book = new TestBook();
   for (const buyerName of ['Mill', 'Mill', 'Mil']) await book.add(lotKind, fields({ sales: [{ ...SALE, buyerName }] }));

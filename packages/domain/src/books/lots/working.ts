@@ -47,6 +47,10 @@ export function awaitsRate({ sales }: LotFigures): boolean {
   return sales.some(({ pricePerUnit }) => !pricePerUnit);
 }
 
+export function hasSettlement({ advance, interest, paid }: LotFigures): boolean {
+  return Boolean(advance || interest || paid);
+}
+
 function shareOf(side: LotCharge['borneBy'], parts: SoldPart[], all: LotCharge[]): LotShare {
   const value = sumPaise(parts.map(goodsValue));
   const charges = all

@@ -10,6 +10,7 @@ import { useWatch } from 'react-hook-form';
 
 import {
   checked,
+  hasSettlement,
   interestTermsKind,
   interestTermsSchema,
   ledgerLines,
@@ -72,7 +73,7 @@ function SettlementForm({
   const { overview } = useBooks();
   const upTo = { to: lot.date };
   const owed = farmer ? statementOf(farmer.openingBalance, ledgerLines(farmer.id, records), upTo).closing : ZERO_PAISE;
-  const isSettled = !!(lot.advance || lot.interest || lot.paid);
+  const isSettled = hasSettlement(lot);
   const terms = lot.interest?.terms ?? termsFor(overview, records) ?? { rate: 0, per: 'month' };
 
   const interestAt = (typed: unknown): Paise => {
