@@ -61,7 +61,7 @@ export function FigureFields({ form }: { form: EntryForm }): ReactElement {
                 prefix="₹"
                 enterKeyHint={next ? 'next' : 'done'}
                 submitBehavior="submit"
-                onSubmitEditing={() => (next ? form.setFocus(next) : form.submit())}
+                onSubmitEditing={() => (next ? form.focus(next) : form.submit())}
               />
             );
           })}

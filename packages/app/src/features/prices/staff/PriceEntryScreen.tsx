@@ -62,7 +62,7 @@ export default function PriceEntryScreen(): ReactElement {
             maxLength={MAX_VARIETY_LENGTH}
             autoCorrect={false}
             enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('minPrice')}
+            onSubmitEditing={() => form.focus('minPrice')}
           />
         </Row>
         {!isKnownVariety && (
