@@ -15,6 +15,6 @@ export {
   usePagedQuery,
   write,
 } from './queries';
-export { fetchWithin, json } from './request';
+export { exchange, fetchWithin, json } from './request';
 export { restoreQueries } from './savedQueries';
 export { holdEvents, openSocket, useFollowNegotiation, useLiveEvent, useOnConnect } from './socket';

@@ -1,9 +1,9 @@
 import type { DayRange } from '@tarazu/domain/days';
+import type { ServerFile } from '#platform/share';
 
 import { compact, pickBy } from 'es-toolkit';
 
 import { XLSX_MIME_TYPE } from '@tarazu/domain/csv';
-import { $session } from '#state';
 
 const FILES = {
   tally: { name: 'tally.xml', mimeType: 'application/xml' },
@@ -15,13 +15,12 @@ export function accountantFile(
   file: AccountantFile,
   book: { id: string; name: string },
   { from, to }: DayRange,
-): Record<'name' | 'mimeType' | 'path' | 'token', string> {
+): ServerFile {
   const { name, mimeType } = FILES[file];
   const query = new URLSearchParams(pickBy({ bookId: book.id, from, to }, Boolean) as Record<string, string>);
   return {
     name: compact([book.name, from, to, name]).join(' '),
     mimeType,
     path: `/ledger/${name}?${query}`,
-    token: $session.get()?.token ?? '',
   };
 }

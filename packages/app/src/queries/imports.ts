@@ -12,13 +12,13 @@ import type {
   RateMessage,
 } from '@tarazu/domain/imports';
 import type { PagedQuery, Query } from '#api';
+import type { ServerFile } from '#platform/share';
 
 import { useInfiniteQuery, useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { BUSY_STATUSES } from '@tarazu/domain/imports';
 import { api, fetchWithin, invalidate, json, queryClient, upload, useApiPages, write } from '#api';
-import { $session } from '#state';
 import { DESK_KEY } from './desk';
 
 const importApi = api.imports[':id'];
@@ -59,12 +59,9 @@ export function useImportRows(id: string, outcome: ListedOutcome): PagedQuery<Li
   return useApiPages([LISTS, id, 'rows', outcome], importApi.rows.$get, { param: { id }, query: { outcome } });
 }
 
-export function rejectedRowsFile({
-  id,
-  fileName,
-}: PriceImport): Record<'name' | 'mimeType' | 'path' | 'token', string> {
+export function rejectedRowsFile({ id, fileName }: PriceImport): ServerFile {
   const name = `${fileName.replace(/\.\w+$/, '')}-rejected.csv`;
-  return { name, mimeType: CSV_MIME_TYPE, path: `/imports/${id}/rejected.csv`, token: $session.get()?.token ?? '' };
+  return { name, mimeType: CSV_MIME_TYPE, path: `/imports/${id}/rejected.csv` };
 }
 
 export function useImportNames(id: string, group?: 'unknown' | 'remembered'): PagedQuery<FileName> {

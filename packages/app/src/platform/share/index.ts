@@ -1,4 +1,4 @@
 import { sharing } from './sharing';
 
-export type { ShareOutcome } from './types';
+export type { ServerFile, ShareOutcome } from './types';
 export const { shareDownload, shareFile, shareText } = sharing;

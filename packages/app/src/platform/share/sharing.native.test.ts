@@ -2,7 +2,13 @@ import { native } from '#test/phone/nativeModules';
 import { shareDownload, shareFile, shareText } from '.';
 
 const { RNFSManager: files, RNShare: sheet } = native;
-const bill = { path: '/documents/key', token: 'secret', name: 'bill.pdf', mimeType: 'application/pdf' };
+const bill = { path: '/documents/key', name: 'bill.pdf', mimeType: 'application/pdf' };
+
+async function exchange(transmit) {
+  const reply = await transmit({ authorization: 'Bearer secret' });
+  if (!reply.ok) throw new Error(await reply.text());
+  return reply;
+}
 
 test("a file is written whole inside the cache, whatever a party's name does to its own", async () => {
   expect(await shareFile({ name: '../M/s खाता #1.csv', mimeType: 'text/csv', text: '\ufeffचना' })).toBe('shared');
@@ -18,15 +24,16 @@ test('bytes that are no text are written as they are', async () => {
   expect([...Buffer.from(files.writeFile.mock.lastCall[1], 'base64')]).toEqual([0, 200, 255]);
 });
 
-test('a download carries the token in a header, and a refused one is not shared', async () => {
+test('a download carries the token in a header, and a refused one gives its reason and is not shared', async () => {
   files.downloadFile.mockResolvedValueOnce({ statusCode: 404 });
-  await expect(shareDownload(bill)).rejects.toThrow('404');
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response('Removed', { status: 404 }));
+  await expect(shareDownload(bill, exchange)).rejects.toThrow('Removed');
   expect(sheet.open).not.toHaveBeenCalled();
 
-  expect(await shareDownload(bill)).toBe('shared');
+  expect(await shareDownload(bill, exchange)).toBe('shared');
   expect(files.downloadFile.mock.lastCall[0]).toMatchObject({
     fromUrl: 'https://tarazu.example/documents/key',
-    headers: { Authorization: 'Bearer secret' },
+    headers: { authorization: 'Bearer secret' },
   });
 });
 

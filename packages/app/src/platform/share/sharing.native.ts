@@ -21,7 +21,7 @@ async function openSheet(options: ShareOptions): Promise<ShareOutcome> {
 /** The other app reads the file after the sheet has closed, so each file stays until the next is shared. */
 async function shareFromCache(
   { name, mimeType, caption }: FileLabel,
-  write: (path: string) => Promise<void>,
+  write: (path: string) => Promise<unknown>,
 ): Promise<ShareOutcome> {
   if (await exists(SHARED_FOLDER)) await unlink(SHARED_FOLDER);
   await mkdir(SHARED_FOLDER);
@@ -30,16 +30,20 @@ async function shareFromCache(
   return openSheet({ url: `file://${path}`, type: mimeType, ...(caption && { message: caption }) });
 }
 
+async function downloadTo(toFile: string, fromUrl: string, headers: Record<string, string>): Promise<Response> {
+  const { statusCode } = await downloadFile({ fromUrl, toFile, headers }).promise;
+  if (statusCode === 200) return new Response();
+  // react-native-fs drops the body of a refusal, so its reason has to be asked for again.
+  const refusal = await fetch(fromUrl, { headers });
+  return refusal.ok ? new Response(null, { status: statusCode }) : refusal;
+}
+
 export const sharing: Sharing = {
   shareText: (message) => openSheet({ message }),
   shareFile: (file) =>
     shareFromCache(file, (path) =>
       'text' in file ? writeFile(path, file.text, 'utf8') : writeFile(path, toBase64(file.bytes), 'base64'),
     ),
-  shareDownload: ({ path, token, ...label }) =>
-    shareFromCache(label, async (toFile) => {
-      const headers = { Authorization: `Bearer ${token}` };
-      const { statusCode } = await downloadFile({ fromUrl: serverUrl + path, toFile, headers }).promise;
-      if (statusCode !== 200) throw new Error(`The download was refused with status ${statusCode}`);
-    }),
+  shareDownload: ({ path, ...label }, exchange) =>
+    shareFromCache(label, (toFile) => exchange((headers) => downloadTo(toFile, serverUrl + path, headers))),
 };

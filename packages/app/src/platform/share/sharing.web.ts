@@ -1,6 +1,5 @@
 import type { FileLabel, ShareOutcome, Sharing } from './types';
 
-import { fetchFile } from '../browser/fetchFile';
 import { isHandheld } from '../browser/isHandheld';
 import { serverUrl } from '../settings';
 
@@ -35,5 +34,12 @@ async function shareContent(content: BlobPart, { name, mimeType, caption }: File
 export const sharing: Sharing = {
   shareText: async (text) => (await openSheet({ text })) ?? copy(text),
   shareFile: (file) => shareContent('text' in file ? file.text : file.bytes, file),
-  shareDownload: async ({ path, token, ...label }) => shareContent(await fetchFile(serverUrl + path, token), label),
+  async shareDownload({ path, ...label }, exchange) {
+    // The body is read inside the exchange, so that a link which drops half-way is told as one.
+    const reply = await exchange(async (headers) => {
+      const response = await fetch(serverUrl + path, { headers });
+      return new Response(await response.blob(), response);
+    });
+    return shareContent(await reply.blob(), label);
+  },
 };

@@ -8,9 +8,16 @@ export interface FileLabel {
   caption?: string;
 }
 
+export interface ServerFile extends FileLabel {
+  path: string;
+}
+
+/** Gives a request the user's headers, and rejects unless its reply is a success. */
+type Exchange = (transmit: (headers: Record<string, string>) => Promise<Response>) => Promise<Response>;
+
 export interface Sharing {
   shareText(text: string): Promise<ShareOutcome>;
   shareFile(file: FileLabel & ({ text: string } | { bytes: Uint8Array<ArrayBuffer> })): Promise<ShareOutcome>;
-  /** Fetches `path` from the server as the signed-in user, then shares it. Rejects if the server refuses. */
-  shareDownload(file: FileLabel & { path: string; token: string }): Promise<ShareOutcome>;
+  /** Fetches the file from the server, then shares it. */
+  shareDownload(file: ServerFile, exchange: Exchange): Promise<ShareOutcome>;
 }

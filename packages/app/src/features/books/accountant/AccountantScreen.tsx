@@ -6,8 +6,8 @@ import { useState } from 'react';
 
 import { periodNamed } from '@tarazu/domain/days';
 import { useT, useWords } from '#i18n';
-import { shareDownload } from '#platform/share';
 import { accountantFile } from '#queries/accountantFiles';
+import { shareServerFile } from '#queries/serverFiles';
 import { today, useIsOnline } from '#state';
 import { Button, Card, Notice, PeriodChip, Row, Screen, Stack, Text, useShareFile } from '#ui';
 import { useBooks, useOpenBooks } from '../hooks';
@@ -21,7 +21,7 @@ function FileCard({ file, range }: { file: AccountantFile; range: DayRange }): R
   const { syncing } = useOpenBooks();
   const download = useShareFile(async () => {
     await syncing.soon();
-    return shareDownload(accountantFile(file, book, range));
+    return shareServerFile(accountantFile(file, book, range));
   });
   return (
     <Card>

@@ -6,8 +6,8 @@ import { xor } from 'es-toolkit';
 
 import { MAX_LISTED_ROWS } from '@tarazu/domain/imports';
 import { useT } from '#i18n';
-import { shareDownload } from '#platform/share';
 import { rejectedRowsFile, useImportRows } from '#queries/imports';
+import { shareServerFile } from '#queries/serverFiles';
 import { router } from '#state';
 import { Checkbox, EmptyState, ListRow, Notice, PagedView, SwitchRow, Table, Text, useShareFile } from '#ui';
 import { PriceLines } from '../PriceLines';
@@ -25,7 +25,7 @@ const keyOf = ({ line }: { line: number }): string => String(line);
 
 function RejectedRows({ record, rows }: { record: PriceImportDetail; rows: ListedRow[] }): ReactElement {
   const t = useT();
-  const download = useShareFile(() => shareDownload(rejectedRowsFile(record)));
+  const download = useShareFile(() => shareServerFile(rejectedRowsFile(record)));
   const cells = ({ text }: ListedRow): ReactElement => <Text variant="caption">{text}</Text>;
   return (
     <>

@@ -7,8 +7,8 @@ import { useStore } from '@nanostores/react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useT } from '#i18n';
-import { shareDownload } from '#platform/share';
 import { DocumentViewer } from '#platform/viewer';
+import { shareServerFile } from '#queries/serverFiles';
 import { useTrade } from '#queries/trades';
 import { $session } from '#state';
 import { EmptyState, IconButton, Screen, ScreenFor, useShareFile, useTheme } from '#ui';
@@ -18,7 +18,7 @@ function OpenDocument({ document: { fileKey, fileName, mimeType } }: { document:
   const { colors } = useTheme();
   const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
   const file = { path: `/documents/${fileKey}`, token: useStore($session)?.token ?? '', mimeType };
-  const share = useShareFile(() => shareDownload({ ...file, name: fileName }));
+  const share = useShareFile(() => shareServerFile({ path: file.path, mimeType, name: fileName }));
 
   return (
     <Screen
