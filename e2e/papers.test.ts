@@ -4,7 +4,7 @@ import { addBookMember } from '@tarazu/server/test/books';
 import { readTally } from '@tarazu/server/test/tally';
 import { expect, expectAccessible, test } from './support';
 import { printPapers, waitForOfflinePapers } from './support/papers';
-import { choose, tap, tapToDownload } from './support/taps';
+import { choose, tap, tapInSheet, tapToDownload } from './support/taps';
 
 const payment = (date: string) => ({
   id: randomUUID(),
@@ -45,6 +45,24 @@ test('a receipt is printed on the letterhead with no network, the first time tha
 
   await choose(page, 'हिन्दी');
   await expect(page.getByTestId('message')).toContainText('एक लाख पच्चीस हज़ार रुपये मात्र');
+});
+
+test('a statement keeps its number until it says something else', async ({ server, open }) => {
+  const user = await server.addUser({ roleType: 'trader' });
+  await user.post('/ledger', payment('2026-05-01'));
+  const page = await open({ user, path: 'books?view=parties' });
+  await tap(page, /^Test Mill/);
+  async function expectStatement(text: RegExp) {
+    await tap(page, /^Statement$/);
+    await expect(page.getByTestId('message')).toContainText(text);
+    await tapInSheet(page, 'Close');
+  }
+
+  await expectStatement(/No\. 1\/\d\d-\d\d ·/);
+  await expectStatement(/No\. 1\/\d\d-\d\d ·/);
+  await user.post('/ledger', payment('2026-05-02'));
+  await expect(page.getByTestId('balance')).toContainText('₹2,50,000');
+  await expectStatement(/No\. 2\/\d\d-\d\d ·/);
 });
 
 test('a farmer’s browser keeps no PDF library', async ({ server, open }) => {

@@ -19,6 +19,7 @@ export * from './engine/waiting';
 export * from './entries';
 export * from './interest';
 export * from './kinds';
+export * from './issuedStatements';
 export * from './letterhead';
 export * from './lots/fields';
 export * from './lots/kinds';

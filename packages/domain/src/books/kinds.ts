@@ -9,6 +9,7 @@ import { dayCloseKind } from './dayCloses';
 import { waitingKind } from './engine/waiting';
 import { entryKind } from './entries';
 import { interestKind, interestTermsKind } from './interest';
+import { issuedStatementKind } from './issuedStatements';
 import { letterheadKind } from './letterhead';
 import { buyerBillKind, lotChargesKind, lotKind, remittanceKind } from './lots/kinds';
 import { moneyAccountKind, transferKind } from './moneyAccounts';
@@ -36,6 +37,7 @@ export const KINDS: Kind[] = [
   entryKind,
   brokerageBillKind,
   brokerageReceiptKind,
+  issuedStatementKind,
   dayCloseKind,
   // A change that waits may refer to any of the others.
   waitingKind,

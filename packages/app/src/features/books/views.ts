@@ -8,7 +8,7 @@ import { dayCloseView, moneyAccountView, transferView } from './cash/views';
 import { chargesView, entryView, markReceivedView } from './entries/views';
 import { interestTermsView, interestView } from './interest/views';
 import { LOT_VIEWS } from './lots/views';
-import { letterheadView } from './papers/views';
+import { issuedStatementView, letterheadView } from './papers/views';
 import { mergePartyView, partyView, undoPartyImportView } from './parties/views';
 import { saudaView, settlementView, truckView } from './saudas/views';
 
@@ -21,6 +21,7 @@ const KIND_VIEWS: KindView[] = [
   partyView,
   chargesView,
   letterheadView,
+  issuedStatementView,
   entryView,
   saudaView,
   truckView,

@@ -11,7 +11,7 @@ import { useWords } from '#i18n';
 import { router, today } from '#state';
 import { Button, IconButton, List, PeriodChip, Row, Screen, useShareFile } from '#ui';
 import { useBooks, useBooksQuery } from '../hooks';
-import { PaperButton } from '../papers/PaperButton';
+import { useStatement } from '../papers/useStatement';
 import { Found } from '../shared/Found';
 import { ListTools } from '../shared/Lines';
 import { shareTable } from '../sharing/shareTable';
@@ -28,6 +28,9 @@ function Statement({ account }: { account: PartyBrokerage }): ReactElement {
   const [range, setRange] = useState<DayRange>({});
   const { party, records, totals } = account;
   const partyId = party.id;
+  const statement = useStatement(`due:${partyId}`, range, (wording) =>
+    brokerageStatementPaper(wording, overview.parties, account, range, today()),
+  );
   const exporting = useShareFile(() => {
     const ledger = brokerageLedger(words, overview.parties, account);
     return shareTable(
@@ -72,10 +75,12 @@ function Statement({ account }: { account: PartyBrokerage }): ReactElement {
               <Row grow>
                 <PeriodChip range={range} onRangeChange={setRange} />
               </Row>
-              <PaperButton
+              <Button
                 compact
+                variant="secondary"
+                icon="printer"
                 label={t('books.parties.statement')}
-                describe={(wording) => brokerageStatementPaper(wording, overview.parties, account, range, today())}
+                onPress={statement.show}
               />
             </ListTools>
           </>
@@ -83,6 +88,7 @@ function Statement({ account }: { account: PartyBrokerage }): ReactElement {
         empty={<NoBrokerage />}
         renderItem={(record) => <AccountLine account={account} record={record} />}
       />
+      {statement.sheet}
     </Screen>
   );
 }

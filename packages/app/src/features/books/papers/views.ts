@@ -1,7 +1,13 @@
-import type { Letterhead } from '@tarazu/domain/books';
+import type { IssuedStatement, Letterhead } from '@tarazu/domain/books';
 import type { KindView } from '../shared/views';
 
-import { letterheadKind, letterheadSchema } from '@tarazu/domain/books';
+import { issuedStatementKind, letterheadKind, letterheadSchema } from '@tarazu/domain/books';
+
+export const issuedStatementView: KindView<IssuedStatement> = {
+  kind: issuedStatementKind,
+  title: 'papers.statement.title',
+  facts: ({ t, format }, _, { date }) => [[t('common.date'), format.day(date)]],
+};
 
 export const letterheadView: KindView<Letterhead> = {
   kind: letterheadKind,

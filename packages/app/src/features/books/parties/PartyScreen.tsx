@@ -34,8 +34,8 @@ import { GaveGot } from '../entries/GaveGot';
 import { entriesTool } from '../entries/tool';
 import { useBooks, useBooksQuery, useRecord } from '../hooks';
 import { interestTool } from '../interest/tool';
-import { PaperSheet } from '../papers/PaperSheet';
 import { statementPaper } from '../papers/statementPaper';
+import { useStatement } from '../papers/useStatement';
 import { Found } from '../shared/Found';
 import { DueBadge, ListTools } from '../shared/Lines';
 import { SyncNotices, useSyncNow, useSyncStatus } from '../shared/SyncStatus';
@@ -65,11 +65,14 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
   const record = useRecord();
   const day = today();
   const [range, setRange] = useState<DayRange>({});
-  const [sheet, setSheet] = useState<'statement' | 'reminder' | 'merge'>();
+  const [sheet, setSheet] = useState<'reminder' | 'merge'>();
   const close = (): void => setSheet(undefined);
 
   const { id: partyId, phone, openingBalance } = party;
   const { balance, brokerage } = account;
+  const statementToSend = useStatement(`party:${partyId}`, range, (wording) =>
+    statementPaper(wording, party, ledger, range, day),
+  );
   const { broughtForward, lines } = useMemo(() => {
     const statement = statementOf(openingBalance, ledger, range);
     return { ...statement, lines: statement.lines.reverse() };
@@ -154,7 +157,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
             variant="secondary"
             icon="share-2"
             label={t('books.parties.statement')}
-            onPress={() => setSheet('statement')}
+            onPress={statementToSend.show}
           />
           {(balanceToday > 0 || brokerageDueOn(day, ledger) > 0) && (
             <Button
@@ -224,13 +227,7 @@ function Ledger({ party, account, ledger }: LedgerProps): ReactElement {
         }
         onRefresh={useSyncNow()}
       />
-      {sheet === 'statement' && (
-        <PaperSheet
-          title={t('books.parties.statement')}
-          describe={(wording) => statementPaper(wording, party, ledger, range, day)}
-          onClose={close}
-        />
-      )}
+      {statementToSend.sheet}
       {sheet === 'reminder' && (
         <ShareTextSheet
           title={t('books.share.reminder')}
