@@ -124,9 +124,11 @@ test("a mill fills 500 t from three sellers, and its position and both sides' bo
     const { trade: lastPart } = await sellerB.get(`/negotiations/${negotiationId}`);
     await deliverTruck(sellerB, buyer, lastPart, { loadedQuantity: 250, receivedQuantity: 249.5 });
     await deliverTruck(sellerB, buyer, partB, { loadedQuantity: 150 });
-    await addToBooks(mill);
-    await mill.goto(`trades/${partB.id}`);
-    await addToBooks(mill);
+    for (const page of [mill, await open({ user: sellerB, path: `trades/${lastPart.id}` })]) {
+      await addToBooks(page);
+      await page.goto(`trades/${partB.id}`);
+      await addToBooks(page);
+    }
   });
 
   const balancesOf = async (user: typeof buyer) =>
@@ -134,8 +136,10 @@ test("a mill fills 500 t from three sellers, and its position and both sides' bo
   await expect(position).toContainText('480 t480 t479.26 t0 t₹1,06,58,599.28₹22,276.33/t');
   await expect.poll(() => balancesOf(buyer)).toEqual({ 'Seller A': -1_739_799.28, 'Seller B': -8_918_800 });
   await expect.poll(() => balancesOf(sellerA)).toEqual({ Mill: 1_739_799.28 });
+  await expect.poll(() => balancesOf(sellerB)).toEqual({ Mill: 8_918_800 });
   expect(await itemsAt(sellerA, '/ledger')).toContainEqual(
     expect.objectContaining({ amount: 539_307.25, dueDate: addDays(today, 7) }),
   );
+  expect(await itemsAt(sellerA, '/position')).toMatchObject([{ side: 'sell', payable: 1_739_799.28 }]);
   expect(await itemsAt(sellerB, '/position')).toMatchObject([{ side: 'sell', payable: 8_918_800 }]);
 });
