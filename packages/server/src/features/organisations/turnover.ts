@@ -1,3 +1,4 @@
+import type { Day } from '@tarazu/domain/days';
 import type { Paise } from '@tarazu/domain/money';
 import type { TurnoverQuery, TurnoverRow } from '@tarazu/domain/organisations';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
@@ -6,11 +7,12 @@ import type { Platform } from '#platform';
 import type { Caller } from '#platform/http';
 
 import { and, gte, lt, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { addDays, startOfDay } from '@tarazu/domain/days';
 import { toRupees } from '@tarazu/domain/money';
 import { nameUnlessHidden } from '#features/accounts';
-import { localLevels } from '#features/prices';
+import { localPricesByDay } from '#features/prices';
 import { deliveredOfDeal, sideOfBidder, standingOfDeal } from '#features/trades';
 import { indiaDayOf, roundHalfUp } from '#platform/db';
 import { users } from '#schema/accounts';
@@ -23,16 +25,24 @@ type TotalsRow = Omit<TurnoverRow, 'value' | 'averagePrice' | 'mandiLevel'> & {
   mandiLevel: Paise | null;
 };
 
-/** A table of the local level for each of the deals' goods, places and days. */
+type GoodsField = 'commodityId' | 'variety' | 'state' | 'district';
+
+/** A row for each of the deals' goods and places, with its local level by day. A row a day would be far slower to join. */
 async function levelsOf(platform: Platform, deals: SQL): Promise<SQL> {
-  const { rows } = await platform.db.execute<Record<'commodityId' | 'variety' | 'state' | 'district' | 'date', string>>(
-    sql`select distinct commodity_id as "commodityId", variety, state, district, date from (${deals}) as deals`,
+  const { rows } = await platform.db.execute<Record<GoodsField, string> & { days: Day[] }>(sql`
+    select commodity_id as "commodityId", variety, state, district, json_agg(date) as days
+    from (${deals}) as deals group by 1, 2, 3, 4`);
+  const prices = await localPricesByDay(
+    platform,
+    rows.map((goods) => ({ ...goods, days: uniq(goods.days) })),
   );
-  const prices = (await localLevels(platform, rows)).map((level) => level?.price ?? null);
-  const column = (field: keyof (typeof rows)[number]): SQLWrapper => sql.param(rows.map((row) => row[field]));
+  const levels = prices.map((byDay) =>
+    JSON.stringify(Object.fromEntries([...byDay].map(([day, { price }]) => [day, price]))),
+  );
+  const column = (field: GoodsField): SQLWrapper => sql.param(rows.map((row) => row[field]));
   return sql`
     select * from unnest(${column('commodityId')}::uuid[], ${column('variety')}::text[], ${column('state')}::text[],
-      ${column('district')}::text[], ${column('date')}::date[], ${sql.param(prices)}::bigint[])`;
+      ${column('district')}::text[], ${sql.param(levels)}::jsonb[])`;
 }
 
 /**
@@ -66,7 +76,7 @@ export async function readTurnover(platform: Platform, admin: Caller, query: Tur
     ${dealsAs(trades.counterpartyOrgId, trades.counterpartyId, sideOfBidder)}`;
 
   const { rows } = await platform.db.execute<TotalsRow>(sql`
-    with deals as (${deals}), levels (commodity_id, variety, state, district, date, level) as (
+    with deals as (${deals}), levels (commodity_id, variety, state, district, by_day) as (
       ${await levelsOf(platform, deals)}
     ), totals as (
       select ${byMember ? sql`member_id` : sql`null::uuid`} as member_id,
@@ -77,7 +87,8 @@ export async function readTurnover(platform: Platform, admin: Caller, query: Tur
         sum(quantity) filter (where level is not null) as compared_quantity,
         sum(paise) filter (where level is not null) as compared_paise,
         sum(quantity * level) as paise_at_level
-      from deals left join levels using (commodity_id, variety, state, district, date)
+      from deals left join levels using (commodity_id, variety, state, district),
+        lateral (select (by_day -> date::text)::numeric as level) as on_its_day
       group by 1, 2, side, unit
     )
     select commodity_id as "commodityId", member_id as "memberId", ${nameUnlessHidden} as "memberName", side, unit,

@@ -11,7 +11,7 @@ export { announceCrossingsJob } from './following/crossings';
 export { erasePricesOf, exportPricesOf } from './following/personalData';
 export { movePrices } from './movePrices';
 export { currentLevels, isPricedDay, levelHistory, levelsOn } from './read/levels';
-export { localLevels } from './read/localLevels';
+export { localLevels, localPricesByDay } from './read/localLevels';
 export { watchPrices } from './watchPrices';
 export type { Assessment } from './assessment';
 export type { MergedField } from './moving/moveSeries';

@@ -5,7 +5,7 @@ import type { Platform } from '#platform';
 import type { Board, ListedSeries } from './board';
 
 import { sql } from 'drizzle-orm';
-import { groupBy, pick, sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 
 import { daysBetween } from '@tarazu/domain/days';
 import { isPlainVariety, LEVEL_DAYS, likelyKm, namesVariety, NEAR_KM, PERIOD_DAYS } from '@tarazu/domain/prices';
@@ -58,33 +58,28 @@ function candidatesFor(board: Board, { commodityId, variety, state, district }: 
   return sortBy(found, ['km']).flatMap(({ series }) => series);
 }
 
-function toLevel(series: ListedSeries, date: Day, price: Paise): LocalLevel {
-  const variety = isPlain(series) ? { variety: null, varietyHi: null } : pick(series, ['variety', 'varietyHi']);
-  return { price, date, mandi: pick(series.mandi, ['id', 'name', 'nameHi']), ...variety };
+interface LocalPrice {
+  series: ListedSeries;
+  date: Day;
+  price: Paise;
 }
 
 /**
- * For each of these, in order, what the same variety fetched at the nearest mandi within 100 km that priced it in the
- * seven days to that date. Null where none did. Call it outside a transaction.
+ * For each of these goods and each of its days, what the same variety fetched at the nearest mandi within 100 km that
+ * priced it in the seven days to then. A day is left out where none did. Call it outside a transaction.
  */
-export async function localLevels(
+export async function localPricesByDay(
   platform: Platform,
-  wanted: readonly (Goods & { date: Day })[],
-): Promise<(LocalLevel | null)[]> {
-  const levels: (LocalLevel | null)[] = wanted.map(() => null);
-  if (wanted.length === 0) return levels;
+  wanted: readonly (Goods & { days: Day[] })[],
+): Promise<Map<Day, LocalPrice>[]> {
+  const prices = wanted.map(() => new Map<Day, LocalPrice>());
+  if (wanted.length === 0) return prices;
   const board = await currentBoard(platform);
-  const byGoods = groupBy(
-    wanted.map((one, index) => ({ ...one, index })),
-    ({ commodityId, variety, state, district }) => JSON.stringify([commodityId, variety, state, district]),
-  );
-  const groups = Object.values(byGoods)
-    .map((alike) => ({ alike, series: alike[0] ? candidatesFor(board, alike[0]) : [] }))
-    .filter(({ series }) => series.length > 0);
-  if (groups.length === 0) return levels;
+  const candidates = wanted.map((goods) => candidatesFor(board, goods));
+  if (candidates.every((series) => series.length === 0)) return prices;
 
-  const idLists = groups.map(({ series }) => `{${series.map(({ id }) => id).join()}}`);
-  const dayLists = groups.map(({ alike }) => `{${alike.map(({ date }) => date).join()}}`);
+  const idLists = candidates.map((series) => `{${series.map(({ id }) => id).join()}}`);
+  const dayLists = wanted.map(({ days }) => `{${days.join()}}`);
   const { seriesId, date, modalPrice } = pricePoints;
   const { rows } = await platform.db.execute<
     Record<'goods' | 'asked' | 'place', number> & { day: Day; price: Paise }
@@ -99,8 +94,25 @@ export async function localLevels(
           order by ${date} desc limit 1) as latest
         order by candidate.place limit 1) as nearest`);
   for (const { goods, asked, place, day, price } of rows) {
-    const [one, series] = [groups[goods]?.alike[asked], groups[goods]?.series[place]];
-    if (one && series) levels[one.index] = toLevel(series, day, price);
+    const [upTo, series] = [wanted[goods]?.days[asked], candidates[goods]?.[place]];
+    if (upTo && series) prices[goods]?.set(upTo, { series, date: day, price });
   }
-  return levels;
+  return prices;
+}
+
+function toLevel({ series, date, price }: LocalPrice): LocalLevel {
+  const variety = isPlain(series) ? { variety: null, varietyHi: null } : pick(series, ['variety', 'varietyHi']);
+  return { price, date, mandi: pick(series.mandi, ['id', 'name', 'nameHi']), ...variety };
+}
+
+/** The same for goods that each have one date, in order, with the mandi named. */
+export async function localLevels(
+  platform: Platform,
+  wanted: readonly (Goods & { date: Day })[],
+): Promise<(LocalLevel | null)[]> {
+  const prices = await localPricesByDay(
+    platform,
+    wanted.map((goods) => ({ ...goods, days: [goods.date] })),
+  );
+  return prices.map((byDay) => [...byDay.values()].map(toLevel)[0] ?? null);
 }
