@@ -172,6 +172,7 @@ test('an agent imports parties, merges two, chases a late bill and exports the b
   await button(page, 'Back').click();
   await button(page, 'Back').click();
 
+  await button(page, 'Close').click();
   await button(page, '1 party overdue').click();
   await expect(button(page, /^Test Mill/)).toContainText('40 days overdue₹2,75,000');
   await button(page, 'Back').click();
