@@ -9,10 +9,18 @@ const emptyImportMeta = ({ types }) => ({
   },
 });
 
+// Without the runtime's version, Babel copies its newer helpers into every file that needs one.
+const preset = (options) => ['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion, ...options }];
+
+/** Metro puts off a named import until its first use, but not a default one. These files have costly default imports. */
+const LOAD_LATE = /ui[\\/]icons\.ts$|crashReports\.native\.ts$|node_modules[\\/](react-native-svg|@notifee)[\\/]/;
+
 module.exports = {
-  // Without the runtime's version, Babel copies its newer helpers into every file that needs one.
-  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
+  presets: [preset()],
   // zod needs the first. The worklets plugin has to come last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
-  overrides: [{ test: (file) => file?.includes('pdfkit'), plugins: [emptyImportMeta] }],
+  overrides: [
+    { test: (file) => file?.includes('pdfkit'), plugins: [emptyImportMeta] },
+    { test: (file = '') => LOAD_LATE.test(file), presets: [preset({ lazyImportExportTransform: () => true })] },
+  ],
 };

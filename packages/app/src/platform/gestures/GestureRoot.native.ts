@@ -1,2 +1,2 @@
-// On Android a chart's gestures need this above the scroll view. It brings Reanimated, so it is not at the app's root.
+// On Android a chart's gestures need this above the scroll view. Only screens with a chart load it.
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
