@@ -180,8 +180,11 @@ step("a trader can open a negotiation, a party's ledger and an entry", () => {
 step("a trader can open a deal's trucks", () => openScreens(sample.truckIds, /truck|trades\/:tradeId$/));
 
 step('signing out empties the keychain and the tray', async () => {
-  await (await import('../../packages/app/src/api')).signOut();
-  expect(keychain.size).toBe(0);
+  const { finishSignOuts, signOut } = await import('../../packages/app/src/api');
+  await signOut();
+  // If the server was slow to answer, the token is kept aside until it has.
+  await finishSignOuts();
+  await waitFor(() => expect(keychain.size).toBe(0));
   expect(native.NotifeeApiModule.cancelDisplayedNotifications).toHaveBeenCalled();
 });
 

@@ -3,7 +3,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const APP = path.join(__dirname, '../..');
+// The benchmarks import this through tsx, which gives it no `__dirname`.
+export const APP = path.dirname(require.resolve('../../package.json'));
 export const OUTPUT = path.join(APP, 'build/release');
 
 export const packageFolder = (name: string) => path.dirname(require.resolve(`${name}/package.json`));
