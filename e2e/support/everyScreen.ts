@@ -61,7 +61,7 @@ export async function everyScreen({
     records.find((row) => row.bookId === user.id && row.kind === kind)!.id;
   /** For the screens that take their record from the query string. */
   const queries: Record<string, string> = {
-    'books/record': `?id=${recordId(agent, 'transfer')}`,
+    'books/record': `?kind=transfer&id=${recordId(agent, 'transfer')}`,
     'books/interest': `?partyId=${recordId(agent, 'party')}`,
     'books/sauda/truck': `?id=${recordId(broker, 'truck')}`,
     'books/sauda/truck-form': `?id=${recordId(broker, 'truck')}`,

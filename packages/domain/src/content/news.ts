@@ -5,7 +5,6 @@ import { pageQuerySchema } from '../input';
 import { publishedShape, sendingShape, teaserSchema, writingSchema } from './writing';
 
 export const NEWS_CATEGORIES = ['updates', 'policy', 'sentiment'] as const;
-export type NewsCategory = (typeof NEWS_CATEGORIES)[number];
 
 const category = z.enum(NEWS_CATEGORIES);
 const postFields = writingSchema.extend({ category });

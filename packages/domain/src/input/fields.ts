@@ -48,7 +48,7 @@ export function moneyBetween(min: number, max: number): ReturnType<typeof paiseF
 /** Money in a reply. */
 export const rupeesSchema = inRupees(z.number());
 export const priceInRupees = inRupees(positiveDecimal(MAX_PRICE_RUPEES, 2));
-export const amountInRupees = inRupees(positiveDecimal(MAX_AMOUNT_RUPEES, 2));
+const amountInRupees = inRupees(positiveDecimal(MAX_AMOUNT_RUPEES, 2));
 /** What one unit of a commodity costs. */
 export const priceField = paiseFrom(priceInRupees);
 export const amountField = paiseFrom(amountInRupees);

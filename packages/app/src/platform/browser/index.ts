@@ -1,2 +1,1 @@
 export { fetchFile } from './fetchFile';
-export { isHandheld } from './isHandheld';

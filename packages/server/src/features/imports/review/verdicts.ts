@@ -16,7 +16,7 @@ import { heldPrices } from '#schema/imports';
 import { isWaiting } from '../held/waiting';
 
 /** Far more than any mandi has grades, and few enough to keep in one point. */
-export const MAX_QUOTES_IN_POINT = 100;
+const MAX_QUOTES_IN_POINT = 100;
 
 export type Verdict =
   | { outcome: 'rejected'; row: FileRow }
