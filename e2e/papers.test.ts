@@ -83,4 +83,9 @@ test('the accountant, who may only read, takes this year to Tally', async ({ ser
   const { balances } = readTally(await tapToDownload(page, 'Get the Tally file'));
   expect(balances).toEqual({ 'Test Mill': -125000, 'Not stated': 125000 });
   expect(await tapToDownload(page, 'Get the Excel file')).toContain('xl/workbook.xml');
+
+  const reversed = `${server.url}/ledger/tally.xml?from=2026-05-02&to=2026-05-01`;
+  await page.route('**/tally.xml*', (route) => route.continue({ url: reversed }));
+  await tap(page, 'Get the Tally file');
+  await expect(page.getByText('The end cannot be before the start')).toBeVisible();
 });
