@@ -1,3 +1,4 @@
+import { foundOrganisation } from '@tarazu/server/test/people';
 import { expect, test } from './support';
 
 test('an open app follows a role that is given and taken, and says why after a suspension', async ({
@@ -49,4 +50,17 @@ test('a place is found by its abbreviation or former name', async ({ open, serve
     await page.getByRole('dialog').getByText(place).click();
     await expect(page.getByRole('button', { name: field })).toContainText(place);
   }
+});
+
+test("a demoted org admin's open panel drops the invited contacts", async ({ open, server }) => {
+  const [head, user] = [await server.addUser(), await server.addUser()];
+  await foundOrganisation(head, [user]);
+  await head.post('/organisation/invitations', { contact: 'invited@example.com' });
+  const setRole = (orgRole: string) => head.put(`/organisation/members/${user.id}/role`, { orgRole });
+  await setRole('org_admin');
+  const page = await open({ user, path: 'corporate?tab=members' });
+  await expect(page.getByText('invited@example.com')).toBeVisible();
+
+  await setRole('member');
+  await expect(page.getByText('invited@example.com')).toHaveCount(0);
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addDays } from '@tarazu/domain/days';
-import { deliverTruck } from '@tarazu/server/test/deals';
+import { answerRecord, deliverTruck, proposeSettlement } from '@tarazu/server/test/deals';
 import { foundOrganisation, itemsAt } from '@tarazu/server/test/people';
 import { agreeDeal, makeOffer, postTrade, samplePdf } from '@tarazu/server/test/trades';
 import { expect, expectAccessible, test } from './support';
@@ -118,7 +118,9 @@ test("a mill fills 500 t from three sellers, and its position and both sides' bo
     const { negotiationId } = await makeOffer(sellerB, listing, { price: 22_400 });
     await tap(mill, 'Part of a larger trade');
     await tap(mill, /^Seller B.*Your turn/);
-    await confirmed(mill, 'Accept', 'Agree deal');
+    await tap(mill, 'Accept');
+    await expect(mill.getByRole('dialog')).toContainText(/Moisture14%.*Credit7 days/);
+    await tapInSheet(mill, 'Agree deal');
     await expect(screen(mill)).toContainText('Agreed price₹22,400');
 
     const { trade: lastPart } = await sellerB.get(`/negotiations/${negotiationId}`);
@@ -142,4 +144,17 @@ test("a mill fills 500 t from three sellers, and its position and both sides' bo
   );
   expect(await itemsAt(sellerA, '/position')).toMatchObject([{ side: 'sell', payable: 1_739_799.28 }]);
   expect(await itemsAt(sellerB, '/position')).toMatchObject([{ side: 'sell', payable: 8_918_800 }]);
+});
+
+test('a booked deal that is wholly settled at its own rate asks to be voided', async ({ open, server }) => {
+  const [seller, buyer] = [await server.addUser(), await server.addUser()];
+  const deal = await agreeDeal(seller, buyer, await postTrade(seller), { price: 5500 });
+  const page = await open({ user: buyer, path: `trades/${deal.id}` });
+  await tap(page, 'Add to books');
+  await tap(page, 'Save entry');
+  await expect(screen(page)).toContainText('In your books');
+
+  await answerRecord(buyer, 'confirm', await proposeSettlement(seller, deal, 5500));
+  await tap(page, 'Void it in my books');
+  await expect.poll(() => itemsAt(buyer, '/ledger/parties')).toMatchObject([{ balance: 0 }]);
 });

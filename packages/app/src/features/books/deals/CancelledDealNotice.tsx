@@ -8,6 +8,11 @@ import { useBooks, useBooksQuery, useRecord } from '../hooks';
 import { bookedInWords } from '../shared/words';
 import { readTradeEntries } from '../store/reading';
 
+/** Settling the whole of a deal at its own rate cancels it in all but name. */
+function cameToNothing({ cancelledAt, status, fulfilment }: TradeDetail): boolean {
+  return !!cancelledAt || (status === 'completed' && fulfilment?.deliveredQuantity === 0 && fulfilment.payable === 0);
+}
+
 /** Asks to void what was booked for a deal that is now cancelled. Money that changed hands stays. */
 export function CancelledDealNotice({ trade }: { trade: TradeDetail }): ReactElement | null {
   const words = useWords();
@@ -19,7 +24,7 @@ export function CancelledDealNotice({ trade }: { trade: TradeDetail }): ReactEle
   const makeVoid = useAction({
     run: () => record(booked.map((entry) => voiding(entryKind, entry))),
   });
-  if (!trade.cancelledAt || booked.length === 0 || role === 'reader') return null;
+  if (!cameToNothing(trade) || booked.length === 0 || role === 'reader') return null;
 
   return (
     <Notice

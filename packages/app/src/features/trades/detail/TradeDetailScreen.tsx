@@ -42,7 +42,7 @@ function TradeView({
     >
       {!isOnline && <AsOf time={query.dataUpdatedAt} />}
       <Headline trade={trade} />
-      {!!trade.cancelledAt && <CancelledDealNotice trade={trade} />}
+      {deal && <CancelledDealNotice trade={trade} />}
       {deal ? <DealSection trade={trade} deal={deal} /> : <Bids trade={trade} />}
       <Parts trade={trade} />
       {!deal && (trade.myParty !== 'owner' || trade.byBroker) && (

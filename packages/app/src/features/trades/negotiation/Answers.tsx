@@ -18,7 +18,7 @@ import { acceptOffer, endThread } from '#queries/negotiations';
 import { editTrade } from '#queries/trades';
 import { router } from '#state';
 import { Button, Card, KeyValueRow, Notice, Row, Stack, useAction } from '#ui';
-import { DeliveryRows } from '../detail/Specs';
+import { DeliveryRows, useQuality } from '../detail/Specs';
 import { OfferSheet } from './OfferSheet';
 
 /** What becomes of the quantity that an offer leaves over. The owner can still choose to keep it listed. */
@@ -40,6 +40,7 @@ function TermsToAccept({ thread, offer }: { thread: Thread; offer: PricedOffer }
   const t = useT();
   const format = useFormat();
   const { trade } = thread;
+  const quality = useQuality(trade);
   const left = remainingQuantity(quantityOnOffer(trade), offer.quantity);
   return (
     <>
@@ -59,6 +60,9 @@ function TermsToAccept({ thread, offer }: { thread: Thread; offer: PricedOffer }
             label={t('trades.terms.total')}
             value={formatRupees(totalValue(offer.price, offer.quantity))}
           />
+          {quality.map((row) => (
+            <KeyValueRow key={row.label} bare {...row} />
+          ))}
           <DeliveryRows bare trade={trade} />
         </Stack>
       </Card>
