@@ -1,6 +1,5 @@
 import type { Tool } from '../tools/tool';
 
-import { stillHeld } from '../lots/reading';
 import { ALL_BUT_FARMERS } from '../tools/tool';
 import { EntryList } from './EntryList';
 
@@ -15,11 +14,5 @@ export const entriesTool: Tool = {
   links: [
     { icon: 'table-2', title: 'grid.title', to: ['EntryGrid'], writes: true, wideOnly: true },
     { icon: 'clock', title: 'dues.title', to: ['Dues'] },
-    {
-      icon: 'landmark',
-      title: 'lots.fees.link',
-      to: ['MandiFee'],
-      isNeeded: (overview) => stillHeld(overview).size > 0,
-    },
   ],
 };

@@ -34,7 +34,7 @@ import { fieldsForeignTo } from '../entries/retyping';
 import { useBooks, useBooksQuery, useRecord } from '../hooks';
 import { partyIdFor } from '../parties/PartyNameField';
 import { LinesHeading } from '../shared/Lines';
-import { SyncNotices, useSyncStatus } from '../shared/SyncStatus';
+import { OnceFetched, SyncNotices, useSyncStatus } from '../shared/SyncStatus';
 import { formatPaise } from '../shared/words';
 import { saving } from '../store/queue';
 import { findRecord } from '../store/reading';
@@ -222,7 +222,9 @@ export default function GridScreen(): ReactElement {
     <Screen width="wide" subtitle={useSyncStatus()}>
       <SyncNotices />
       {useIsWide() ? (
-        <Grid />
+        <OnceFetched>
+          <Grid />
+        </OnceFetched>
       ) : (
         <EmptyState icon="monitor" title={t('grid.narrowTitle')} message={t('grid.narrowMessage')} action={add} />
       )}

@@ -2,6 +2,7 @@ import type { Tool } from '../tools/tool';
 
 import { periodNamed } from '@tarazu/domain/days';
 import { today } from '#state';
+import { stillHeld } from '../lots/reading';
 import { ALL_BUT_FARMERS } from '../tools/tool';
 import { Summary } from './Summary';
 
@@ -11,5 +12,13 @@ export const summaryTool: Tool = {
   hint: 'tools.hints.summary',
   startsOnFor: ALL_BUT_FARMERS,
   tab: { List: Summary, usualRange: () => periodNamed('this_financial_year', today()) },
-  links: [{ icon: 'scale', title: 'trialBalance.title', to: ['TrialBalance'] }],
+  links: [
+    {
+      icon: 'landmark',
+      title: 'lots.fees.link',
+      to: ['MandiFee'],
+      isNeeded: (overview) => stillHeld(overview).size > 0,
+    },
+    { icon: 'scale', title: 'trialBalance.title', to: ['TrialBalance'] },
+  ],
 };

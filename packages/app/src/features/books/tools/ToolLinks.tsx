@@ -3,7 +3,7 @@ import type { Tool, ToolLink } from './tool';
 
 import { useT } from '#i18n';
 import { router } from '#state';
-import { Chip, ChipBar, useIsWide } from '#ui';
+import { Chip, ChipBar, Row, space, useIsWide } from '#ui';
 import { useBooks } from '../hooks';
 
 type WordedLink = Pick<ToolLink, 'icon' | 'to'> & { label: string };
@@ -26,12 +26,15 @@ export function useToolLinks(tools: Tool[], overdue: number): WordedLink[] {
 }
 
 export function ToolLinks({ links }: { links: WordedLink[] }): ReactElement | null {
+  const isWide = useIsWide();
   if (links.length === 0) return null;
-  return (
-    <ChipBar>
-      {links.map(({ to, ...link }) => (
-        <Chip key={link.label} {...link} onPress={() => router.open(...to)} />
-      ))}
-    </ChipBar>
+  const chips = links.map(({ to, ...link }) => <Chip key={link.label} {...link} onPress={() => router.open(...to)} />);
+  // A mouse cannot swipe to those past the edge.
+  return isWide ? (
+    <Row wrap gap="none" style={{ columnGap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs }}>
+      {chips}
+    </Row>
+  ) : (
+    <ChipBar>{chips}</ChipBar>
   );
 }
