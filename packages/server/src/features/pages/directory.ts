@@ -32,20 +32,30 @@ function mandiSlug({ name, state, district }: Pick<Mandi, 'name' | 'state' | 'di
   return `${slugOf(state)}/${slugOf(namesDistrict ? name : `${name} ${district}`)}`;
 }
 
+function withIdDigits(slug: string, id: string): string {
+  return `${slug}-${id.slice(0, ID_DIGITS)}`;
+}
+
 function indexSlugs<Named, Subject extends Named & { id: string }>(
   slugFor: (named: Named) => string,
   subjects: Map<string, Subject>,
-  former: (Named & { id: string })[],
+  former: (Named & { id: string; subjectId: string })[],
 ): Slugs<Subject> {
   const slugs = new Map<string, string>();
   const ids = new Map<string, string>();
+  const formerIds = new Map<string, string>();
+  for (const named of former.filter(({ id }) => subjects.has(id))) {
+    const plain = slugFor(named);
+    formerIds.set(plain, named.id).set(withIdDigits(plain, named.subjectId), named.id);
+  }
   for (const subject of sortBy([...subjects.values()], ['id'])) {
     const plain = slugFor(subject);
-    const slug = ids.has(plain) ? `${plain}-${subject.id.slice(0, ID_DIGITS)}` : plain;
+    const slug = ids.has(plain) ? withIdDigits(plain, subject.id) : plain;
     slugs.set(subject.id, slug);
     ids.set(slug, subject.id);
+    // It may have had a namesake that is now gone.
+    formerIds.set(withIdDigits(plain, subject.id), subject.id);
   }
-  const formerIds = new Map(former.filter(({ id }) => subjects.has(id)).map((named) => [slugFor(named), named.id]));
   return {
     of: ({ id }) => slugs.get(id) ?? id,
     find: (slug) => subjects.get(ids.get(slug) ?? formerIds.get(slug) ?? ''),

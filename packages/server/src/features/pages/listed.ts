@@ -19,11 +19,14 @@ export function cropsOf(board: Board): PricedCommodity[] {
   return [...board.priced.values()].filter(hasPage);
 }
 
-/** Those that are priced most widely, in a state or in all India. */
-export function mainCrops(board: Board, count: number, state?: string): PricedCommodity[] {
+/** By how widely they are priced, in a state or in all India. */
+export function widestFirst(board: Board, state?: string): PricedCommodity[] {
   const spread = ({ byState, inUse }: PricedCommodity): number => (state ? byState.get(state) : inUse)?.length ?? 0;
-  const widest = orderBy(cropsOf(board).filter(spread), [spread], ['desc']);
-  const [others, staples] = partition(widest, ({ commodity }) => commodity.category === 'other');
+  return orderBy(cropsOf(board).filter(spread), [spread], ['desc']);
+}
+
+export function mainCrops(board: Board, count: number, state?: string): PricedCommodity[] {
+  const [others, staples] = partition(widestFirst(board, state), ({ commodity }) => commodity.category === 'other');
   return [...staples.slice(0, Math.max(count * STAPLES_SHARE, count - others.length)), ...others].slice(0, count);
 }
 

@@ -122,6 +122,24 @@ test('an address outlives a rename and any number of merges', async () => {
   expect([status, headers.get('location')]).toEqual([301, `/en${STATE}/dewas/kokum-rind`]);
 });
 
+test('names that differ only in punctuation keep both their addresses when merged', async () => {
+  const twins = [await addMandi(server, { name: 'Twin (Yard)' }), await addMandi(server, { name: 'Twin-Yard' })];
+  const crop = await addCommodity(server);
+  await loadPrices(
+    server,
+    twins.map((twin) => priceRow(crop, twin, server.today(), 900)),
+  );
+  const urls = (await locations('/sitemap.xml')).filter((url) => /\/en\/.*\/twin-yard[^/]*$/.test(url));
+  for (const twin of twins) await admin.post(`/mandis/${twin}/merge`, { intoId: dewas });
+  expect(await statusesOf(...urls)).toEqual([301, 301]);
+});
+
+test('an address typed with capitals or a last slash leads to its page', async () => {
+  for (const typed of [`${PRICE}/`, PRICE.replace('dewas', 'Dewas')])
+    expect((await read(`/hi${typed}`)).headers.get('location')).toBe(`/hi${PRICE}`);
+  expect((await read('/en/search/?q=Dewas')).headers.get('location')).toBe('/en/search?q=Dewas');
+});
+
 test('a post that is unpublished leaves every page at once', async () => {
   const { id } = await admin.post('/news', { category: 'updates', language: 'en', title: 'Rain', body: 'Much.' });
   const mentions = () =>
@@ -133,6 +151,21 @@ test('a post that is unpublished leaves every page at once', async () => {
   expect(await mentions()).not.toContain(false);
   await admin.patch(`/news/${id}`, { published: false });
   expect(await mentions()).not.toContain(true);
+
+  await admin.patch(`/news/${id}`, { published: true });
+  for (const title of ['Sun', 'Wind', 'Hail'])
+    await admin.post('/news', { category: 'updates', language: 'en', title, body: 'Much.' });
+  expect(await mentions()).toEqual([false, true, true, true]);
+  await admin.patch(`/news/${id}`, { published: false });
+  expect(await mentions()).not.toContain(true);
+});
+
+test('the list of crops leads each group with the most widely priced, and previews as rates', async () => {
+  await loadPrices(server, [priceRow(await commodityId(admin, 'Linseed'), dewas, server.today(), 6000)]);
+  const { links, og, all } = await read('/en/crops');
+  expect(links.filter((link) => /soybean|linseed/.test(link))).toEqual(['/en/crop/soybean', '/en/crop/linseed']);
+  expect(og('description')).toMatch(/^Soybean ₹/);
+  for (const { attribs } of all('section')) expect(links).toContain(`/en/crops#${attribs.id}`);
 });
 
 test('the fullest rate card is under 100 kB, and comes with the link to its page', async () => {

@@ -4,6 +4,7 @@ import type { Handler } from 'hono';
 import type { HttpContext, HttpEnv } from '#platform/http';
 import type { FoundPage, PageFinder, Visit } from './page';
 
+import { mapValues } from 'es-toolkit';
 import { Hono } from 'hono';
 
 import { BASE_LANGUAGE, LANGUAGES } from '@tarazu/domain/format';
@@ -14,7 +15,7 @@ import { drawCard } from './cards/drawCard';
 import { startVisit } from './page';
 import { renderDocument } from './parts/Document';
 import { HTML, pictureReply, textReply } from './replies';
-import { robotsText, sitemapXml } from './sitemap';
+import { robotsText, sitemapStamp, sitemapXml } from './sitemap';
 import { findCrop, findCropInState, findCrops } from './views/crop';
 import { findFront } from './views/front';
 import { missingPage } from './views/missing';
@@ -47,7 +48,7 @@ async function admit(c: HttpContext, language: Language): Promise<Visit> {
   return startVisit(c.var.platform, language);
 }
 
-function keyOf({ language, today, board }: Visit, { stamp, path, search }: FoundPage): string {
+function keyOf({ language, today, board }: Visit, { stamp, path, search }: Omit<FoundPage, 'compose'>): string {
   return [language, today, board.catalogue.version, stamp, path, search].join(' ');
 }
 
@@ -63,7 +64,8 @@ function sendPage(c: HttpContext, visit: Visit, found: FoundPage, status?: numbe
 }
 
 function lookUp(c: HttpContext, visit: Visit, find: PageFinder): ReturnType<PageFinder> {
-  return visit.directory.isOpen ? find(visit, { ...c.req.param(), q: c.req.query('q') }) : undefined;
+  const slugs = mapValues(c.req.param(), (slug) => slug.toLowerCase());
+  return visit.directory.isOpen ? find(visit, { ...slugs, q: c.req.query('q') }) : undefined;
 }
 
 function pageHandler(language: Language, find: PageFinder): Handler<HttpEnv> {
@@ -71,7 +73,8 @@ function pageHandler(language: Language, find: PageFinder): Handler<HttpEnv> {
     const visit = await admit(c, language);
     const found = await lookUp(c, visit, find);
     if (!found) return sendPage(c, visit, missingPage(visit, find === findTrade), 404);
-    if (c.req.path !== `/${language}${found.path}`) return c.redirect(hrefOf(visit, found.path), 301);
+    if (c.req.path !== `/${language}${found.path}`)
+      return c.redirect(hrefOf(visit, found.path) + (found.search ?? ''), 301);
     return sendPage(c, visit, found);
   };
 }
@@ -88,9 +91,8 @@ function cardHandler(language: Language, find: PageFinder): Handler<HttpEnv> {
 async function sendSitemap(c: HttpContext, part?: number): Promise<Response> {
   const visit = await admit(c, BASE_LANGUAGE);
   if (!visit.directory.isOpen) return c.notFound();
-  // The front page's stamp follows both the prices and the news.
-  const front = orNotFound(await findFront(visit, {}));
-  return textReply(c, `sitemap ${part} ${keyOf(visit, front)}`, 'application/xml', () => sitemapXml(visit, part));
+  const key = keyOf(visit, { path: `sitemap ${part}`, stamp: await sitemapStamp(visit) });
+  return textReply(c, key, 'application/xml', () => sitemapXml(visit, part));
 }
 
 export const siteRoutes = new Hono<HttpEnv>()
@@ -101,7 +103,8 @@ export const siteRoutes = new Hono<HttpEnv>()
 for (const language of LANGUAGES) {
   const pages = Object.entries(PAGES);
   for (const [path, find] of pages) siteRoutes.get(`/${language}${cardPath(path)}`, cardHandler(language, find));
-  for (const [path, find] of pages) siteRoutes.get(`/${language}${path}`, pageHandler(language, find));
+  for (const [path, find] of pages)
+    siteRoutes.on('GET', [`/${language}${path}`, `/${language}${path}/`], pageHandler(language, find));
   siteRoutes.get(`/${language}`, pageHandler(language, findFront));
   siteRoutes.get(
     `/${language}/*`,

@@ -1,7 +1,7 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Visit } from './page';
 
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { chunk, escape } from 'es-toolkit';
 
 import { dayInIndia } from '@tarazu/domain/days';
@@ -44,6 +44,16 @@ async function listEntries(visit: Visit): Promise<Entry[]> {
     }
   }
   return [...entries];
+}
+
+/** Changes with the prices, and with any post however old. */
+export async function sitemapStamp({ platform, board }: Visit): Promise<string> {
+  const { id, title, editedAt, published } = newsPosts;
+  const [posts] = await platform.db
+    .select({ digest: sql<string | null>`md5(string_agg(concat(${id}, ${title}, ${editedAt}), '' order by ${id}))` })
+    .from(newsPosts)
+    .where(eq(published, true));
+  return `${board.version} ${posts?.digest}`;
 }
 
 function xmlFile(root: string, children: string[]): string {

@@ -29,9 +29,14 @@ export function Title({ title, subtitle, crop }: { title: string; subtitle?: str
   );
 }
 
-export function Section({ title, hint, children }: PropsWithChildren<{ title: string; hint?: string }>): JSX.Element {
+export function Section({
+  id,
+  title,
+  hint,
+  children,
+}: PropsWithChildren<{ id?: string; title: string; hint?: string }>): JSX.Element {
   return (
-    <section>
+    <section id={id}>
       <h2>{title}</h2>
       {hint && <p class="hint">{hint}</p>}
       {children}

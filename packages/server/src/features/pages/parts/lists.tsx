@@ -77,7 +77,9 @@ export function Posts({ visit, items }: ListProps<PostTeaser>): JSX.Element {
         <li>
           <a href={hrefOf(visit, postPath(post))}>
             <span class="name">
-              <b lang={post.language}>{post.title}</b> <small>{publishedOn(visit, post)}</small>
+              <b lang={post.language}>{post.title}</b>{' '}
+              {post.summary && <small lang={post.language}>{post.summary}</small>}{' '}
+              <small>{publishedOn(visit, post)}</small>
             </span>
           </a>
         </li>

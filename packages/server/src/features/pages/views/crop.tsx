@@ -12,11 +12,12 @@ import { orNotFound } from '@tarazu/domain/messages';
 import { stateName } from '@tarazu/domain/places';
 import { listHistory, readChart, readSummary, stampOf } from '#features/prices';
 import { stateOfSlug } from '../addresses';
+import { ROWS_IN_A_CARD } from '../cards/card';
 import { levelOf, nationalRates } from '../levels';
-import { cropOfSlug, cropsOf } from '../listed';
+import { cropOfSlug, mainCrops, widestFirst } from '../listed';
 import { AgeWarning, performanceStats, Quote, SearchForm, Section, Stats, supportStats, Title } from '../parts/blocks';
 import { CHART_DAYS, ChartSection, HISTORY_ROWS, HistorySection } from '../parts/history';
-import { Rates } from '../parts/lists';
+import { Chips, Rates } from '../parts/lists';
 import { commodityScreen, cropPath, pricePath, statePath } from '../paths';
 import { facts, figuresOf, mandiCount, perUnit, ratesInBrief, shortDay, varietyName } from '../wording';
 
@@ -156,22 +157,27 @@ export const findCropInState: PageFinder = (visit, params) => {
 
 async function composeCrops(visit: Visit): Promise<Page> {
   const { t } = visit;
-  const rates = await nationalRates(visit, cropsOf(visit.board));
+  const rates = await nationalRates(visit, widestFirst(visit.board));
   const groups = groupBy(rates, ({ crop }) => crop.category);
+  const categories = COMMODITY_CATEGORIES.filter((category) => category in groups);
+  const shortcuts = categories.map((category) => ({ label: t(`categories.${category}`), path: `/crops#${category}` }));
+  const leading = await nationalRates(visit, mainCrops(visit.board, ROWS_IN_A_CARD));
   const title = t('pages.crops.title');
+  const subtitle = facts(t('pages.allIndiaLevel'), t('perUnit.quintal'));
   return {
     title,
-    description: t('pages.front.description'),
-    card: { title, subtitle: t('pages.allIndiaLevel'), text: t('pages.front.description') },
+    description: ratesInBrief(leading) || t('pages.front.description'),
+    card: { title, subtitle, rates: leading },
     trail: [],
     action: { screen: 'prices', label: t('pages.front.action') },
     body: (
       <>
-        <Title title={title} subtitle={facts(t('pages.allIndiaLevel'), t('perUnit.quintal'))} />
+        <Title title={title} subtitle={subtitle} />
         <SearchForm visit={visit} />
         {rates.length === 0 && <p class="note">{t('pages.front.empty')}</p>}
-        {COMMODITY_CATEGORIES.filter((category) => category in groups).map((category) => (
-          <Section title={t(`categories.${category}`)}>
+        {shortcuts.length > 1 && <Chips visit={visit} items={shortcuts} />}
+        {categories.map((category) => (
+          <Section id={category} title={t(`categories.${category}`)}>
             <Rates visit={visit} items={groups[category]} inColumns />
           </Section>
         ))}
