@@ -13,7 +13,7 @@ const emptyImportMeta = ({ types }) => ({
 const preset = (options) => ['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion, ...options }];
 
 /** Metro puts off a named import until its first use, but not a default one. These files have costly default imports. */
-const LOAD_LATE = /ui[\\/]icons\.ts$|crashReports\.native\.ts$|node_modules[\\/](react-native-svg|@notifee)[\\/]/;
+const LOAD_LATE = /ui[\\/]icons\.ts$|crashReports\.native\.ts$|node_modules[\\/]react-native-svg[\\/]/;
 
 module.exports = {
   presets: [preset()],

@@ -44,6 +44,8 @@ export const native = {
   RNFSManager: {
     ...emitter(),
     RNFSCachesDirectoryPath: '/cache',
+    RNFSDocumentDirectoryPath: '/documents',
+    copyFile: resolving(),
     exists: resolving(false),
     mkdir: resolving(),
     unlink: resolving(),
