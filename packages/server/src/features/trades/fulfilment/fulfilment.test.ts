@@ -69,7 +69,9 @@ describe('trucks', () => {
     const truck = { id: randomUUID(), loadedQuantity: 250 };
     await Promise.all([recordTruck(seller, deal, truck), recordTruck(seller, deal, truck)]);
     const last = await recordTruck(seller, deal, { ...truck, bags: 500 });
+    await expect(recordTruck(seller, deal, { ...truck, bags: 510 })).rejects.toThrow('record_corrected');
     await answerRecord(buyer, 'confirm', last);
+    await recordTruck(seller, deal, { ...truck, bags: 500 });
     expect(await answerRecord(buyer, 'confirm', last)).toMatchObject({
       deal: { trucks: [{ bags: 500 }] },
       fulfilment: { loadedQuantity: 250 },

@@ -106,8 +106,8 @@ export async function correctTruck(
 
 export async function recordTruck(change: DealChange, id: string, truck: Truck): Promise<DealRecordRow> {
   const first = await findFirstAttempt(change, id, 'truck');
-  // The form may have been changed between a lost reply and the next try.
-  if (first) return first.status === 'waiting' && first.revision === 1 ? correctTruck(change, first, truck, 1) : first;
+  // The form may have been changed between a lost reply and the next try. That change is made or refused, never dropped.
+  if (first) return isEqual(first.truck, truck) ? first : correctTruck(change, first, truck, 1);
 
   await admitTruck(change, truck, id);
   // From the first truck on it is trucks that finish the deal, and not marks or a plain cancellation.
@@ -127,7 +127,9 @@ export async function proposeSettlement(
 ): Promise<DealRecordRow> {
   const { platform, trade, records } = change;
   const first = await findFirstAttempt(change, id, 'settlement');
-  if (first) return first;
+  if (first?.settlement?.date === fields.date && first.settlement.pricePerUnit === (fields.pricePerUnit ?? null))
+    return first;
+  if (first) throw new Refusal('conflict', 'record_corrected');
 
   assertAgreed(trade);
   assertHasHappened(fields, todayOn(platform));
