@@ -115,8 +115,12 @@ step("a commodity's chart draws its line, and a tap adds the crosshair", async (
   await waitFor(async () => expect(await drawnColors(chart, leftHalf)).toContain(colors.accent));
   expect(await drawnColors(chart, leftHalf)).not.toContain(colors.strong);
 
-  fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 80 }]);
-  await waitFor(async () => expect(await drawnColors(chart, leftHalf)).toContain(colors.strong));
+  // A tap is lost if it comes before the chart has settled, as a late outlook resets the view.
+  const hasCrosshair = async () => expect(await drawnColors(chart, leftHalf)).toContain(colors.strong);
+  await waitFor(async () => {
+    fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 80 }]);
+    await waitFor(hasCrosshair, { timeout: 5000 });
+  });
   router.back();
 });
 
