@@ -4,7 +4,18 @@ import * as z from 'zod/mini';
 
 import { $online } from '#platform/network';
 import { $session, endSession, startSession, userStore } from '#state';
-import { api, ApiError, fetchWithin, json, NetworkError, persisted, queryClient, restoreQueries, signOut } from '.';
+import {
+  api,
+  ApiError,
+  fetchWithin,
+  finishSignOuts,
+  json,
+  NetworkError,
+  persisted,
+  queryClient,
+  restoreQueries,
+  signOut,
+} from '.';
 import { MAX_SAVED_QUERIES } from './savedQueries';
 
 const disk = vi.hoisted(() => new Map<string, string>());
@@ -128,6 +139,13 @@ describe('what the device keeps', () => {
     expect($draft.get()).toBe('50 q mustard');
     $online.set(false);
     await signOut();
+    const { leftTokens, ...rest } = localStorage;
+    expect(JSON.stringify(rest)).not.toMatch(/mustard|first/);
+
+    // The token alone stays, until the server has been told to end its session.
+    const sent = answerWith(async () => Response.json({ done: true }));
+    await finishSignOuts();
+    expect(sent.mock.lastCall[1].headers.get('authorization')).toBe(`Bearer ${leftTokens}`);
     expect(JSON.stringify({ ...localStorage })).not.toMatch(/mustard|first/);
   });
 });

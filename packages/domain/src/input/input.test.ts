@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { formatRupees } from '../format';
-import { dayField, nameField, nameField, parseOrRefuse, priceInRupees, quantityField, readTypedNumber } from '.';
+import { dayField, nameField, parseOrRefuse, priceInRupees, quantityField, readTypedNumber } from '.';
 
 test.each([
   ['25,000', { value: 25000 }],
