@@ -8,6 +8,7 @@ import { retry } from 'es-toolkit';
 
 import { temporaryFolder } from './harness';
 import { freePort } from './ports';
+import { findProgram } from './programs';
 
 const KEYS = { accessKeyId: 'tarazu', secretAccessKey: 'only-for-this-test' };
 
@@ -35,7 +36,7 @@ export async function startSeaweed(): Promise<Seaweed> {
   flags.push('-s3', '-s3.config=s3.json', `-s3.port=${port}`, '-s3.port.iceberg=0');
   for (const part of ['master', 'volume', 'filer']) flags.push(`-${part}.port=${await freePort()}`);
   for (const part of ['master', 'volume', 'filer', 's3']) flags.push(`-${part}.port.grpc=${await freePort()}`);
-  const weed = spawn('weed', ['server', ...flags], { cwd: folder, stdio: 'ignore' });
+  const weed = spawn(findProgram('weed')!, ['server', ...flags], { cwd: folder, stdio: 'ignore' });
   const client = new AwsClient({ ...KEYS, service: 's3' });
 
   return {
