@@ -9,6 +9,7 @@ import { Refusal } from '@tarazu/domain/messages';
 import { authenticate } from './features/accounts';
 import { siteRoutes } from './features/pages';
 import { createRouter } from './platform/http';
+import { batchRoutes } from './platform/http/batch';
 import { compressReplies } from './platform/http/compression';
 import { errorReply, refusalReply } from './platform/http/errors';
 import { observeRequests } from './platform/http/observe';
@@ -23,6 +24,7 @@ export function createApp(platform: Platform, metrics: Metrics): OpenAPIHono<Htt
   app.use(observeRequests(platform, authenticate, metrics), watchTransfers, compressReplies);
   app.use(followMerges);
   for (const router of ROUTERS) app.route('/', router);
+  app.route('/', batchRoutes(app));
 
   const apiDocument = once(() => describeApi(app));
   app.get('/openapi.json', (c) => c.json(apiDocument()));

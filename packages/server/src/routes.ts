@@ -1,5 +1,6 @@
 import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { HttpEnv } from './platform/http';
+import type { batchRoutes } from './platform/http/batch';
 
 import { accountsRoutes } from './features/accounts';
 import { alertsRoutes } from './features/alerts';
@@ -52,6 +53,7 @@ export const ROUTERS: OpenAPIHono<HttpEnv>[] = [
 
 /** The app's typed client is made from this. A union, since one chained router would slow the compiler. */
 export type AppRoutes =
+  | ReturnType<typeof batchRoutes>
   | typeof accountsRoutes
   | typeof booksRoutes
   | typeof catalogueRoutes

@@ -59,5 +59,6 @@ export const calendarsQuerySchema = z.object({
     .string()
     .transform((list) => list.split(','))
     .pipe(z.array(idField).max(MAX_CALENDARS))
-    .describe('With commas between.'),
+    .optional()
+    .describe("With commas between. The user's own mandi when left out."),
 });

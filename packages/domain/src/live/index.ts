@@ -3,6 +3,8 @@ import type { BooksEvent } from '../books';
 import type { PricesEvent } from '../prices';
 import type { TradeEvent } from '../trades';
 
+export * from './batch';
+
 export interface SubscriptionEvent {
   type: 'subscribed' | 'subscribe.refused';
   negotiationId: string;

@@ -1,10 +1,20 @@
+import type { RouteAccess } from '#platform/http';
+
+import { every } from 'hono/combine';
+import { etag } from 'hono/etag';
 import * as z from 'zod';
 
 import { commodityInputSchema, commodityQuerySchema, commoditySchema } from '@tarazu/domain/catalogue';
 import { pageOf } from '@tarazu/domain/input';
 import { allow, createRouter, idParams, jsonBody, jsonReply, pageOfList, route } from '#platform/http';
 import { changeCommodity, createCommodity, getCommodity, isUnitLocked } from './commodities';
+import { readCatalogue } from './lists';
 import { searchCommodities } from './search';
+
+const tagged = (access: RouteAccess): RouteAccess => ({
+  ...access,
+  middleware: every(access.middleware, etag({ weak: true })),
+});
 
 export const commodityRoutes = createRouter()
   .openapi(
@@ -17,6 +27,13 @@ export const commodityRoutes = createRouter()
       const query = c.req.valid('query');
       return c.json(pageOfList(await searchCommodities(c.var.platform, query), query), 200);
     },
+  )
+  .openapi(
+    route('get', '/commodity-list', tagged(allow('signed_in')), {
+      summary: 'Every commodity, active or not, for a device to keep',
+      responses: jsonReply(pageOf(commoditySchema)),
+    }),
+    async (c) => c.json({ items: (await readCatalogue(c.var.platform)).commodities, nextCursor: null }, 200),
   )
   .openapi(
     route('get', '/commodities/{id}', allow('signed_in'), {

@@ -21,9 +21,10 @@ export const calendarRoutes = createRouter()
       responses: jsonReply(pageOf(calendarSchema)),
     }),
     async (c) => {
-      const { platform } = c.var;
+      const { platform, user } = c.var;
+      const { mandiIds = [user.place.mandiId ?? ''] } = c.req.valid('query');
       const { mandisById } = await readCatalogue(platform);
-      const mandis = c.req.valid('query').mandiIds.flatMap((id) => mandisById.get(id) ?? []);
+      const mandis = mandiIds.flatMap((id) => mandisById.get(id) ?? []);
       const calendars = await readCalendars(platform.db, mandis, todayOn(platform));
       return c.json({ items: [...calendars.values()], nextCursor: null }, 200);
     },

@@ -1,0 +1,20 @@
+/** What a start of the app reads. Each is quick and bounded, since a batch is as slow as its slowest read. */
+export const BATCH_PATHS = [
+  '/me',
+  '/prices/latest',
+  '/price-home',
+  '/price-pins',
+  '/mandi-calendars',
+  '/mandis/{id}',
+  '/commodity-list',
+  '/alerts/unread',
+  '/my-deals/attention',
+  '/watchlist',
+  '/books',
+  '/invitations',
+  '/staff/overview',
+];
+
+export const MAX_BATCH_READS = 12;
+
+export const BATCH_ADDRESS = new RegExp(`^(${BATCH_PATHS.join('|').replace('{id}', '[\\w-]+')})(\\?[!-~]{0,300})?$`);
