@@ -94,6 +94,12 @@ const KEPT_FROM_FEATURES = [
   { regex: '^@tanstack/react-query$', allowImportNames: ['useMutation'] },
 ].map((pattern) => ({ ...pattern, allowTypeImports: true, message: ONLY_IN_QUERIES }));
 
+/** Hono's JSX keeps its context in an AsyncLocalStorage. */
+const PROMISE_HOOKS = {
+  regex: '^(node:async_hooks|hono/(jsx|context-storage))',
+  message: 'On Node 20 this slows every promise in the process.',
+};
+
 function restrictedImports(name, further = []) {
   return {
     'no-restricted-imports': [
@@ -136,7 +142,7 @@ export function importRules(tests) {
     ...Object.keys(ALLOWED_SIBLINGS).map((name) => ({
       files: [`packages/${name}/src/**/*.{ts,tsx}`],
       ignores: tests,
-      rules: restrictedImports(name),
+      rules: restrictedImports(name, [PROMISE_HOOKS]),
     })),
     {
       files: [`${APP}/features/**/*.{ts,tsx}`],

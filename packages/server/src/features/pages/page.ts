@@ -1,7 +1,7 @@
 import type { Day } from '@tarazu/domain/days';
 import type { Language } from '@tarazu/domain/format';
 import type { Translate } from '@tarazu/domain/languages';
-import type { Child } from 'hono/jsx';
+import type { ComponentChildren } from 'preact';
 import type { Board } from '#features/prices';
 import type { Platform } from '#platform';
 import type { Card } from './cards/card';
@@ -37,7 +37,7 @@ export interface Page {
   isUnlisted?: boolean;
   /** The pages above this one, after the front page. */
   trail?: Link[];
-  body: Child;
+  body: ComponentChildren;
   /** The way to the same place in the app. */
   action: { screen: string; label: string };
 }

@@ -1,11 +1,13 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Commodity } from '@tarazu/domain/catalogue';
 import type { Rupees } from '@tarazu/domain/money';
-import type { Child } from 'hono/jsx';
+import type { ComponentChildren } from 'preact';
 import type { Visit } from '../page';
 import type { Card, Rate, Trend } from './card';
 import type { Lettering } from './lettering';
+
+import { renderToString } from 'preact-render-to-string';
 
 import { formatRupeeChange, formatRupees } from '@tarazu/domain/format';
 import { GROUP_COLORS, THEMES } from '@tarazu/domain/look';
@@ -30,11 +32,17 @@ const PALETTE_SIZE = 128;
 /** Loaded at the first picture, so that a server which draws none never pays for them. */
 const toolsOf = perPlatform(({ layout }) => Promise.all([loadLettering(layout.fonts), import('sharp')]));
 
-function tile(crop: Commodity, y: number, size: number): Child {
+function tile(crop: Commodity, y: number, size: number): ComponentChildren {
   return <CropTile crop={crop} size={size} x={LEFT} y={y} color={GROUP_COLORS.dark[crop.category]} />;
 }
 
-function changeMark({ write }: Lettering, change: Rupees, x: number, baseline: number, size: number): Child {
+function changeMark(
+  { write }: Lettering,
+  change: Rupees,
+  x: number,
+  baseline: number,
+  size: number,
+): ComponentChildren {
   const color = change > 0 ? tones.up : tones.down;
   const side = size * 0.56;
   const [base, rise] = change > 0 ? [baseline - size * 0.06, -side] : [baseline - size * 0.06 - side, side];
@@ -46,7 +54,7 @@ function changeMark({ write }: Lettering, change: Rupees, x: number, baseline: n
   );
 }
 
-function heading({ write }: Lettering, { title, subtitle, crop }: Card): Child {
+function heading({ write }: Lettering, { title, subtitle, crop }: Card): ComponentChildren {
   const x = crop ? LEFT + 144 : LEFT;
   const maxWidth = RIGHT - x;
   return (
@@ -58,7 +66,7 @@ function heading({ write }: Lettering, { title, subtitle, crop }: Card): Child {
   );
 }
 
-function trendLine({ days, values }: Trend): Child {
+function trendLine({ days, values }: Trend): ComponentChildren {
   const [first = 0, last = 0] = [days[0], days.at(-1)];
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const points = values.map((value, at) => [
@@ -80,7 +88,7 @@ function largeFigure(
   lettering: Lettering,
   { price, change, note = '' }: NonNullable<Card['figure']>,
   trend?: Trend,
-): Child {
+): ComponentChildren {
   const { write, widthOf } = lettering;
   const hasTrend = trend && trend.days.length > 1;
   const maxWidth = (hasTrend ? TREND.left - 40 : RIGHT) - LEFT;
@@ -102,7 +110,7 @@ function rateRow(
   { label, note = '', crop, price, change }: Rate,
   top: number,
   priceEnd: number,
-): Child {
+): ComponentChildren {
   const { write, widthOf } = lettering;
   const baseline = top + 57;
   const figure = { size: 46, color: tones.strong, bold: true, alignsRight: true };
@@ -122,7 +130,7 @@ function rateRow(
   );
 }
 
-function body(lettering: Lettering, { figure, trend, rates, text = '' }: Card): Child {
+function body(lettering: Lettering, { figure, trend, rates, text = '' }: Card): ComponentChildren {
   if (figure) return largeFigure(lettering, figure, trend);
   if (rates) {
     const priceEnd = rates.some(({ change }) => change) ? RIGHT - CHANGE_COLUMN : RIGHT;
@@ -132,7 +140,7 @@ function body(lettering: Lettering, { figure, trend, rates, text = '' }: Card): 
   return lettering.wrap(text, 3, style).map((line, index) => lettering.write(line, LEFT, 290 + index * 90, style));
 }
 
-function foot({ write }: Lettering, { t, platform }: Visit, { leftOut }: Card, top: number): Child {
+function foot({ write }: Lettering, { t, platform }: Visit, { leftOut }: Card, top: number): ComponentChildren {
   const site = new URL(platform.settings.PUBLIC_URL).host;
   const where = leftOut ? t('pages.moreAt', { number: leftOut, site }) : site;
   return (
@@ -162,5 +170,7 @@ export async function drawCard(visit: Visit, card: Card): Promise<Buffer> {
       {foot(lettering, visit, card, height - FOOT_HEIGHT)}
     </svg>
   );
-  return sharp(Buffer.from(drawing.toString())).png({ colours: PALETTE_SIZE, effort: 1, dither: 0 }).toBuffer();
+  return sharp(Buffer.from(renderToString(drawing)))
+    .png({ colours: PALETTE_SIZE, effort: 1, dither: 0 })
+    .toBuffer();
 }

@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Font } from 'fontkit';
-import type { Child } from 'hono/jsx';
+import type { ComponentChildren } from 'preact';
 
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -25,7 +25,7 @@ export interface TextStyle {
 /** Draws text as outlines, so that a picture needs no font on the machine and no one's words reach the SVG as markup. */
 export interface Lettering {
   widthOf(text: string, style: TextStyle): number;
-  write(text: string, x: number, baseline: number, style: TextStyle): Child;
+  write(text: string, x: number, baseline: number, style: TextStyle): ComponentChildren;
   /** Whatever does not fit is left on the last line, for `write` to cut short. */
   wrap(text: string, maxLines: number, style: TextStyle): string[];
 }
@@ -69,6 +69,8 @@ export async function loadLettering(folder: string): Promise<Lettering> {
           advance += xAdvance;
         }
       }
+      // An empty attribute is written as HTML has it, which an SVG file may not.
+      if (!outline) return null;
       const left = style.alignsRight ? x - advance * scale : x;
       return (
         <path d={outline} fill={style.color} transform={`translate(${left} ${baseline}) scale(${scale} ${-scale})`} />

@@ -1,9 +1,10 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
-import type { JSX } from 'hono/jsx/jsx-runtime';
+/** @jsxImportSource preact */
+import type { JSX } from 'preact';
 import type { FoundPage, Page, Visit } from '../page';
 
 import { without } from 'es-toolkit';
+import { renderToString } from 'preact-render-to-string';
 
 import { BASE_LANGUAGE, LANGUAGES } from '@tarazu/domain/format';
 import { languageName } from '@tarazu/domain/languages';
@@ -14,7 +15,7 @@ import { facts } from '../wording';
 import { Logo } from './pictures';
 import { STYLE } from './style';
 
-const ICON = `data:image/svg+xml,${encodeURIComponent((<Logo size={32} />).toString())}`;
+const ICON = `data:image/svg+xml,${encodeURIComponent(renderToString(<Logo size={32} />))}`;
 const VERSION_LENGTH = 8;
 
 interface Props {
@@ -138,5 +139,5 @@ export function renderDocument(visit: Visit, found: FoundPage, page: Page): stri
       <Body {...props} />
     </html>
   );
-  return `<!doctype html>${document.toString()}`;
+  return `<!doctype html>${renderToString(document)}`;
 }

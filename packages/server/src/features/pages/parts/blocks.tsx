@@ -1,11 +1,10 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Commodity } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
 import type { Rupees } from '@tarazu/domain/money';
 import type { PriceSummary } from '@tarazu/domain/prices';
-import type { Child, PropsWithChildren } from 'hono/jsx';
-import type { JSX } from 'hono/jsx/jsx-runtime';
+import type { ComponentChildren, JSX, RenderableProps } from 'preact';
 import type { Visit } from '../page';
 
 import { compact } from 'es-toolkit';
@@ -34,7 +33,7 @@ export function Section({
   title,
   hint,
   children,
-}: PropsWithChildren<{ id?: string; title: string; hint?: string }>): JSX.Element {
+}: RenderableProps<{ id?: string; title: string; hint?: string }>): JSX.Element {
   return (
     <section id={id}>
       <h2>{title}</h2>
@@ -44,7 +43,7 @@ export function Section({
   );
 }
 
-function Move({ by, children }: PropsWithChildren<{ by: number }>): JSX.Element {
+function Move({ by, children }: RenderableProps<{ by: number }>): JSX.Element {
   return <span class={['down', 'hint', 'up'][Math.sign(by) + 1]}>{children}</span>;
 }
 
@@ -68,7 +67,7 @@ export function AgeWarning({ visit: { t, today }, date }: { visit: Visit; date: 
   return <>{days >= LEVEL_DAYS && <p class="old">{t('pages.old', { days })}</p>}</>;
 }
 
-type Stat = [label: string, value: Child] | false | null;
+type Stat = [label: string, value: ComponentChildren] | false | null;
 
 export function Stats({ stats }: { stats: Stat[] }): JSX.Element {
   return (

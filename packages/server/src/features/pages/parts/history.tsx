@@ -1,9 +1,9 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { ChartContent, ChartTheme } from '@tarazu/chart/drawing';
 import type { Rupees } from '@tarazu/domain/money';
 import type { HistoryRow, PriceChart, SupportPrice } from '@tarazu/domain/prices';
-import type { JSX } from 'hono/jsx/jsx-runtime';
+import type { JSX } from 'preact';
 import type { Visit } from '../page';
 
 import { composeScene, drawStill, viewportOf } from '@tarazu/chart/drawing';

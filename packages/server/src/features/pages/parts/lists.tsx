@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { PostTeaser } from '@tarazu/domain/content';
-import type { JSX } from 'hono/jsx/jsx-runtime';
+import type { JSX } from 'preact';
 import type { Rate } from '../cards/card';
 import type { Link, Visit } from '../page';
 

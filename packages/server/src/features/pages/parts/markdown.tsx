@@ -1,13 +1,13 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { MarkedToken, Token, Tokens } from '@tarazu/domain/markdown';
-import type { Child } from 'hono/jsx';
+import type { ComponentChildren } from 'preact';
 
 import { decodeEntities, OPENABLE_LINK, readMarkdown } from '@tarazu/domain/markdown';
 
 const MAX_DEPTH = 12;
 
-function drawTable({ header, rows }: Tokens.Table, inner: (tokens: Token[]) => Child): Child {
+function drawTable({ header, rows }: Tokens.Table, inner: (tokens: Token[]) => ComponentChildren): ComponentChildren {
   const aligned = ({ align }: Tokens.TableCell): string | undefined => (align ? `text-align:${align}` : undefined);
   return (
     <div class="scroll" tabindex={0}>
@@ -30,9 +30,9 @@ function drawTable({ header, rows }: Tokens.Table, inner: (tokens: Token[]) => C
 }
 
 /** Whatever is not named here, HTML above all, is shown as it was typed. */
-function drawToken(token: MarkedToken, depth: number): Child {
+function drawToken(token: MarkedToken, depth: number): ComponentChildren {
   if (depth > MAX_DEPTH) return token.raw;
-  const inner = (tokens: Token[]): Child => tokens.map((one) => drawToken(one as MarkedToken, depth + 1));
+  const inner = (tokens: Token[]): ComponentChildren => tokens.map((one) => drawToken(one as MarkedToken, depth + 1));
 
   switch (token.type) {
     case 'space':
@@ -78,6 +78,6 @@ function drawToken(token: MarkedToken, depth: number): Child {
   }
 }
 
-export function drawMarkdown(text: string): Child {
+export function drawMarkdown(text: string): ComponentChildren {
   return readMarkdown(text).map((token) => drawToken(token as MarkedToken, 0));
 }

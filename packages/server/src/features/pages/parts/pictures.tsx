@@ -1,9 +1,8 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Commodity } from '@tarazu/domain/catalogue';
-import type { JSX } from 'hono/jsx/jsx-runtime';
+import type { JSX } from 'preact';
 
-import { jsx } from 'hono/jsx';
 import {
   Apple,
   Banana,
@@ -24,6 +23,7 @@ import {
   TreeDeciduous,
   Wheat,
 } from 'lucide';
+import { createElement } from 'preact';
 
 import { cropPicture, LOGO } from '@tarazu/domain/look';
 
@@ -48,7 +48,7 @@ const CROP_ICONS = {
   wheat: Wheat,
 };
 
-const ROUNDED = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
+const ROUNDED = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' } as const;
 
 /** `x` and `y` place a picture inside another drawing. */
 interface Placed {
@@ -90,7 +90,7 @@ export function CropTile({ crop, size, ...rest }: Placed & { crop: Commodity; co
         {typeof picture === 'string' ? (
           <path d={picture} />
         ) : (
-          picture.map(([tag, attributes]) => jsx(tag, { ...attributes }))
+          picture.map(([tag, attributes]) => createElement(tag, { ...attributes }))
         )}
       </g>
     </svg>

@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Box, Path, Pen } from '@tarazu/chart/drawing';
-import type { Child } from 'hono/jsx';
+import type { JSX } from 'preact';
 
 import { round } from 'es-toolkit';
 
@@ -18,14 +18,14 @@ function shortBox({ x, y, width, height }: Box): Box {
 }
 
 /** What `draw` draws, as SVG elements. */
-export function drawAsSvg(draw: (pen: Pen) => void): Child[] {
-  const drawn: Child[] = [];
+export function drawAsSvg(draw: (pen: Pen) => void): JSX.Element[] {
+  const drawn: JSX.Element[] = [];
   draw({
     box: (box, { color, opacity }, radius) =>
       drawn.push(<rect {...shortBox(box)} rx={radius} fill={color} opacity={opacity} />),
     dot: ({ x, y }, radius, color) => drawn.push(<circle cx={short(x)} cy={short(y)} r={radius} fill={color} />),
     rule: (from, to, color, dashes) =>
-      drawn.push(<path d={trace([from, to])} stroke={color} stroke-dasharray={dashes.join(' ')} />),
+      drawn.push(<path d={trace([from, to])} stroke={color} stroke-dasharray={dashes.join(' ') || undefined} />),
     paths(paths, { color, opacity }, width) {
       const d = paths.map(trace).join('');
       if (d)

@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Commodity } from '@tarazu/domain/catalogue';
 import type { ListedSeries, PricedCommodity } from '#features/prices';
 import type { Page, PageFinder, Visit } from '../page';

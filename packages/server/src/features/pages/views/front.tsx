@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { PostTeaser } from '@tarazu/domain/content';
 import type { Page, PageFinder, Visit } from '../page';
 

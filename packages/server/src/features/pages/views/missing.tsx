@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { FoundPage, Visit } from '../page';
 
 import { SearchForm } from '../parts/blocks';

@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Mandi } from '@tarazu/domain/catalogue';
 import type { ListedSeries } from '#features/prices';
 import type { Page, PageFinder, Visit } from '../page';

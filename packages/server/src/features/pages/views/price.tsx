@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { NearbyCrop } from '@tarazu/domain/prices';
 import type { ListedSeries } from '#features/prices';

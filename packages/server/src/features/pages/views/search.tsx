@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-/** @jsxImportSource hono/jsx */
+/** @jsxImportSource preact */
 import type { Page, PageFinder, Visit } from '../page';
 
 import { orderBy, uniqBy } from 'es-toolkit';
