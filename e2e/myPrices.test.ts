@@ -78,7 +78,7 @@ test('an open list takes in a new price, says when it cannot, and knows when the
   await expect(first).toContainText('₹3,050');
   await expect(page.getByTestId('pin')).toContainText('₹3,050');
 
-  await page.route('**/prices/latest?*', (route) =>
+  await page.route('**/{batch,prices/latest}?*', (route) =>
     route.request().url().includes('q=')
       ? undefined
       : route.fulfill({ status: 500, json: { code: 'server_fault', message: 'Fault' } }),

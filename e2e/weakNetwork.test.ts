@@ -127,7 +127,7 @@ test('a Watchlist that is first opened offline has each starred trade as last he
   await owner.patch(`/trades/${trade.id}`, { pricePerUnit: 5700 });
   await Promise.all([
     page.waitForResponse(
-      async (reply) => reply.url().includes('/watchlist') && (await reply.text().catch(String)).includes(':5650'),
+      async (reply) => reply.url().includes('watchlist') && (await reply.text().catch(String)).includes(':5650'),
     ),
     owner.patch(`/trades/${trade.id}`, { pricePerUnit: 5650 }),
   ]);

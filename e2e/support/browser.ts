@@ -1,4 +1,4 @@
-import type { Browser, LaunchOptions, Page } from '@playwright/test';
+import type { Browser, LaunchOptions, Page, Request } from '@playwright/test';
 import type { Me } from '@tarazu/domain/accounts';
 import type { Language } from '@tarazu/domain/format';
 
@@ -51,4 +51,11 @@ export async function newDevice(browser: Browser, origin: string, device: Device
 export async function waitForOfflineCopy(page: Page): Promise<void> {
   const isIncomplete = "navigator.serviceWorker.controller?.state !== 'activated' || caches.has('incomplete')";
   while (await page.evaluate(isIncomplete)) await page.waitForTimeout(200);
+}
+
+/** A list that grows with each request for anything but the app's own files. */
+export function watchApiRequests(page: Page): Request[] {
+  const requests: Request[] = [];
+  page.on('request', (request) => new URL(request.url()).pathname.startsWith('/app/') || requests.push(request));
+  return requests;
 }

@@ -3,7 +3,10 @@ import type { Page } from '@playwright/test';
 /** Needs a page opened with `serviceWorker: true`. It resolves once the server knows the device. */
 export async function allowNotifications(page: Page): Promise<void> {
   await page.context().grantPermissions(['notifications']);
-  await Promise.all([page.waitForResponse('**/pushes/collect'), page.reload()]);
+  const known = page.waitForResponse(
+    async (reply) => reply.url().includes('pushes') && (await reply.text().catch(String)).includes('pushToken'),
+  );
+  await Promise.all([known, page.reload()]);
 }
 
 /** What the browser itself is showing in its tray. */

@@ -17,6 +17,7 @@ vi.mock('#state', async (original) => {
 });
 vi.mock('#platform/network', async () => ({
   $online: (await import('nanostores')).atom(true),
+  noteAnswer() {},
   recheckConnection() {},
 }));
 

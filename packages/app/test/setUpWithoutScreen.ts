@@ -7,6 +7,7 @@ vi.mock('#platform/files', () => ({}));
 vi.mock('#platform/foreground', () => ({ onForegroundChange: vi.fn() }));
 vi.mock('#platform/network', async () => ({
   $online: (await import('nanostores')).atom(true),
+  noteAnswer: vi.fn(),
   recheckConnection: vi.fn(),
 }));
 vi.mock('#platform/settings', () => ({ serverUrl: '' }));

@@ -1,6 +1,7 @@
 export type { PagedQuery, Query, Write } from './queries';
 
 export { finishSignOuts, signOut } from './account';
+export { batched } from './batch';
 export { api, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
 export {

@@ -1,5 +1,12 @@
-import type { QueryKey, UseInfiniteQueryResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryKey,
+  UseInfiniteQueryResult,
+  UseQueryOptions,
+  UseQueryResult,
+} from '@tanstack/react-query';
 import type { Page } from '@tarazu/domain/input';
+import type { ReadOptions } from './batch';
 import type { JsonReply } from './request';
 
 import {
@@ -14,6 +21,7 @@ import { delay } from 'es-toolkit';
 
 import { onForegroundChange } from '#platform/foreground';
 import { $online } from '#platform/network';
+import { batched } from './batch';
 import { isRefused } from './errors';
 import { json } from './request';
 
@@ -77,11 +85,15 @@ export type Query<Data> = UseQueryResult<Data>;
 /** `read` is a `$get` of the typed client. The key has to hold whatever varies in `args`. */
 export function useApiQuery<Args, Body, Data = Body>(
   queryKey: QueryKey,
-  read: (args: Args, options: { init: RequestInit }) => Promise<JsonReply<Body>>,
+  read: (args: Args, options: ReadOptions) => Promise<JsonReply<Body>>,
   args: NoInfer<Args>,
   options?: Omit<UseQueryOptions<Body, Error, Data>, 'queryKey' | 'queryFn'>,
 ): Query<NoInfer<Data>> {
-  return useQuery({ ...options, queryKey, queryFn: ({ signal }) => json(read(args, { init: { signal } })) });
+  return useQuery({
+    ...options,
+    queryKey,
+    queryFn: ({ signal }) => json(read(args, batched(signal, queryClient.getQueryData(queryKey)))),
+  });
 }
 
 /** A `select` for a list that comes whole. */
@@ -94,7 +106,8 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>;
+  /** `held` is this page as it was last fetched. */
+  fetchPage: (cursor: string | undefined, signal: AbortSignal, held?: Page<Item>) => Promise<Page<Item>>;
   persist?: boolean;
   /** Shows the previous key's items, with `isPlaceholderData` set, while the new ones load. */
   keepPrevious?: boolean;
@@ -115,11 +128,15 @@ export function usePagedQuery<Item>({
   pollEvery,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  function heldPage(cursor: string | null): FetchedPage<Item> | undefined {
+    const held = queryClient.getQueryData<InfiniteData<FetchedPage<Item>>>(options.queryKey);
+    return held?.pages[held.pageParams.indexOf(cursor)];
+  }
   const query = useInfiniteQuery({
     ...options,
     ...(persist && persisted),
     queryFn: async ({ pageParam, signal }): Promise<FetchedPage<Item>> => ({
-      ...(await fetchPage(pageParam ?? undefined, signal)),
+      ...(await fetchPage(pageParam ?? undefined, signal, heldPage(pageParam))),
       fetchedAt: Date.now(),
     }),
     initialPageParam: null as string | null,
@@ -128,19 +145,19 @@ export function usePagedQuery<Item>({
     refetchInterval: pollEvery && (({ state }) => state.data && pollEvery(allItems(state.data))),
     select: allItems<Item>,
   });
-  const firstPage = queryClient.getQueryData<{ pages: FetchedPage<Item>[] }>(options.queryKey)?.pages[0];
-  return { ...query, dataUpdatedAt: firstPage?.fetchedAt ?? query.dataUpdatedAt };
+  return { ...query, dataUpdatedAt: heldPage(null)?.fetchedAt ?? query.dataUpdatedAt };
 }
 
 export function useApiPages<Args extends { query: object }, Item>(
   queryKey: QueryKey,
-  read: (args: Args, options: { init: RequestInit }) => Promise<JsonReply<Page<Item>>>,
+  read: (args: Args, options: ReadOptions) => Promise<JsonReply<Page<Item>>>,
   args: NoInfer<Args>,
   options?: Omit<PagedQueryOptions<NoInfer<Item>>, 'queryKey' | 'fetchPage'>,
 ): PagedQuery<Item> {
   return usePagedQuery({
     ...options,
     queryKey,
-    fetchPage: (cursor, signal) => json(read({ ...args, query: { ...args.query, cursor } }, { init: { signal } })),
+    fetchPage: (cursor, signal, held) =>
+      json(read({ ...args, query: { ...args.query, cursor } }, batched(signal, held))),
   });
 }

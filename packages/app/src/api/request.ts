@@ -5,13 +5,15 @@ import { withTimeout } from 'es-toolkit';
 import { APP_VERSION_HEADER } from '@tarazu/domain/live';
 import { version } from '#package';
 import { deviceHeaders } from '#platform/device';
-import { $online, recheckConnection } from '#platform/network';
+import { $online, noteAnswer, recheckConnection } from '#platform/network';
 import { overLink } from '#platform/traffic';
 import { $isOutdated, $language, $session, endSession } from '#state';
 import { ApiError, NetworkError } from './errors';
 
 /** Long enough for a 2G link, and short enough that nobody takes the app for frozen. */
 const TIMEOUT_MS = 30_000;
+
+export const UNCHANGED = 304;
 
 async function failureOf(response: Response): Promise<ApiError | NetworkError> {
   const reply = await json<Partial<ErrorReply> | null>(response).catch(() => null);
@@ -34,7 +36,8 @@ export async function exchange(transmit: (headers: Record<string, string>) => Pr
   });
   // A late reply must not reach the next user's screens or cache.
   if (token && token !== $session.get()?.token) throw new NetworkError('The session ended meanwhile');
-  if (response.ok) {
+  if (response.ok || response.status === UNCHANGED) {
+    noteAnswer();
     $isOutdated.set(false);
     return response;
   }

@@ -22,6 +22,7 @@ const disk = vi.hoisted(() => new Map<string, string>());
 
 vi.mock('#platform/network', async () => ({
   $online: (await import('nanostores')).atom(true),
+  noteAnswer() {},
   recheckConnection() {},
 }));
 vi.mock('#platform/storage', async (original) => ({

@@ -10,7 +10,6 @@ import { loadAllTexts } from '#i18n';
 import { isOnDevice } from '#platform/launch';
 import { whenOnline } from '#platform/network';
 import { whenLinkIsSpare } from '#platform/traffic';
-import { useFreshUser } from '#queries/accounts';
 import { $session } from '#state';
 import { ErrorBoundary } from '#ui';
 import { FEATURES } from './registry';
@@ -43,7 +42,6 @@ function Worker({ load }: { load: Loader<ComponentType> }): ReactElement {
 export function Background(): ReactElement {
   const token = useStore($session)?.token;
   useEffect(() => (token ? openSocket(token, () => void queryClient.invalidateQueries()) : undefined), [token]);
-  useFreshUser();
 
   const [hasWorkers, setHasWorkers] = useState(false);
   useEffect(() => void loadWorkers().then(() => setHasWorkers(true)), []);

@@ -7,7 +7,18 @@ import { isEqual, pick } from 'es-toolkit';
 import * as z from 'zod/mini';
 
 import { LANGUAGES } from '@tarazu/domain/format';
-import { api, fetchWithin, invalidate, json, persisted, queryClient, useApiQuery, useLiveEvent, write } from '#api';
+import {
+  api,
+  batched,
+  fetchWithin,
+  invalidate,
+  json,
+  persisted,
+  queryClient,
+  useApiQuery,
+  useLiveEvent,
+  write,
+} from '#api';
 import { useLanguage } from '#i18n';
 import { $session, setUser, userStore } from '#state';
 
@@ -48,9 +59,10 @@ export function useFreshUser(): void {
     queryKey: ME_KEY,
     async queryFn({ signal }) {
       const language = $unsentLanguage.get();
-      const options = { init: { signal } };
       const user = await json(
-        language ? api.me.$patch({ json: { language } }, options) : api.me.$get(undefined, options),
+        language
+          ? api.me.$patch({ json: { language } }, { init: { signal } })
+          : api.me.$get(undefined, batched(signal)),
       );
       if (signal.aborted) return user;
       const hasNewRights = !isEqual(rightsOf(user), rightsOf($session.get()?.user));

@@ -1,7 +1,18 @@
 import type { Alert, AlertPreferences, AlertSettings } from '@tarazu/domain/alerts';
 import type { PagedQuery, Query } from '#api';
 
-import { api, invalidate, json, persisted, queryClient, reportIfFault, useApiPages, useApiQuery, write } from '#api';
+import {
+  api,
+  batched,
+  invalidate,
+  json,
+  persisted,
+  queryClient,
+  reportIfFault,
+  useApiPages,
+  useApiQuery,
+  write,
+} from '#api';
 import { router, useUser } from '#state';
 
 const ALERTS_KEY = ['alerts'];
@@ -29,7 +40,8 @@ export const changePreferences = write([PREFERENCES_KEY], async (changes: Partia
 
 /** What the server has held, newest first. The first call of a session is also what registers the device. */
 export async function fetchHeldPushes(): Promise<Alert[]> {
-  return (await json(api.pushes.collect.$post())).held;
+  const { device } = await json(api.pushes.device.$get({}, batched()));
+  return (device ?? (await json(api.pushes.collect.$post()))).held;
 }
 
 export async function sendReceipts(pushes: Alert[]): Promise<void> {

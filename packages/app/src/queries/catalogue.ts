@@ -15,8 +15,19 @@ import { useMemo } from 'react';
 import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { MAX_PAGE_SIZE } from '@tarazu/domain/input';
-import { ALL_QUERIES, api, fetchWithin, json, persisted, queryClient, useApiPages, useApiQuery, write } from '#api';
+import {
+  ALL_QUERIES,
+  api,
+  batched,
+  fetchWithin,
+  itemsOf,
+  json,
+  persisted,
+  queryClient,
+  useApiPages,
+  useApiQuery,
+  write,
+} from '#api';
 import { useLanguage } from '#i18n';
 import { $language } from '#state';
 
@@ -32,16 +43,11 @@ export type CatalogueList = 'commodities' | 'mandis';
 export type CatalogueSearch = Required<Pick<CommodityQuery, 'q' | 'status'>>;
 export type StoredCommodity = Commodity & { unitLocked: boolean };
 
-async function fetchAllCommodities(cursor?: string): Promise<Commodity[]> {
-  const { items, nextCursor } = await json(
-    api.commodities.$get({ query: { status: 'all', limit: MAX_PAGE_SIZE, cursor } }),
-  );
-  return nextCursor ? [...items, ...(await fetchAllCommodities(nextCursor))] : items;
-}
-
 const commoditiesQuery = queryOptions({
-  queryKey: [...CATALOGUE_KEY, 'commodities'],
-  queryFn: () => fetchAllCommodities(),
+  queryKey: [...CATALOGUE_KEY, 'all-commodities'],
+  queryFn: ({ queryKey, signal }) =>
+    json(api['commodity-list'].$get({}, batched(signal, queryClient.getQueryData(queryKey)))),
+  select: itemsOf<Commodity>,
   staleTime: FRESH_MS,
   ...persisted,
 });
@@ -58,7 +64,7 @@ export function useCommodity(id: string | null | undefined): Commodity | undefin
   const { data, isFetching } = useQuery({
     ...commoditiesQuery,
     enabled: !!id,
-    staleTime: ({ state }) => (isListed(state.data) ? FRESH_MS : 0),
+    staleTime: ({ state }) => (isListed(state.data?.items) ? FRESH_MS : 0),
   });
   // If even a fresh list lacks it, it was merged, and the server answers with the one that was kept.
   const options = { enabled: !!data && !isFetching && !isListed(data), staleTime: FRESH_MS };
@@ -85,7 +91,7 @@ export function useCommodityName(): (id: string) => string {
 export function commodityOptions<Item>(search: (all: Commodity[], text: string) => Item[]): OptionSource<Item> {
   return {
     queryKey: [...CATALOGUE_KEY, 'commodity-options'],
-    load: async (text) => search(await queryClient.fetchQuery(commoditiesQuery), text),
+    load: async (text) => search(itemsOf(await queryClient.fetchQuery(commoditiesQuery)), text),
   };
 }
 

@@ -2,7 +2,7 @@ import type { PricePin, PriceSelection } from '@tarazu/domain/prices';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { api, json, persisted, write } from '#api';
+import { api, batched, json, persisted, write } from '#api';
 import { PRICES_KEY } from './prices';
 
 const pinsApi = api['price-pins'];
@@ -11,7 +11,7 @@ const PINS_KEY = [...PRICES_KEY, 'pins'];
 export function usePins(): PricePin[] | undefined {
   return useQuery({
     queryKey: PINS_KEY,
-    queryFn: async ({ signal }) => (await json(pinsApi.$get({}, { init: { signal } }))).items,
+    queryFn: async ({ signal }) => (await json(pinsApi.$get({}, batched(signal)))).items,
     ...persisted,
   }).data;
 }

@@ -21,7 +21,7 @@ import { keepPreviousData, skipToken, useQueries, useQuery } from '@tanstack/rea
 import { minBy } from 'es-toolkit';
 
 import { MAX_CHART_DAYS } from '@tarazu/domain/prices';
-import { api, invalidate, json, persisted, queryClient, useApiQuery, usePagedQuery } from '#api';
+import { api, batched, invalidate, json, persisted, queryClient, useApiQuery, usePagedQuery } from '#api';
 import { $language } from '#state';
 import { orKept, useKeptDetails } from './priceHome';
 import { PRICES_KEY } from './pricesKey';
@@ -53,12 +53,12 @@ export function usePriceList(filters: PriceFilters, search: string, day: Day | u
   const wanted = { ...filters, q: search || undefined };
   return usePagedQuery<ListedPrice>({
     queryKey: [...PRICES_KEY, 'list', { ...wanted, day }],
-    async fetchPage(cursor, signal) {
+    async fetchPage(cursor, signal, held) {
       const query = { ...wanted, cursor, sort: filters.mandiId ? 'newest' : 'nearest_fresh' } as const;
-      const { items, nextCursor, match } = await (day
+      const page = await (day
         ? json(api.prices.$get({ query: { ...query, from: day, to: day } }, { init: { signal } }))
-        : json(api.prices.latest.$get({ query }, { init: { signal } })));
-      return { items: items.map((price) => ({ ...price, match })), nextCursor };
+        : json(api.prices.latest.$get({ query }, batched(signal, held))));
+      return { ...page, items: page.items.map((price) => ({ ...price, match: page.match })) };
     },
     // Every pause in typing is a query, and those would crowd the lists worth keeping off the device.
     persist: !search,

@@ -8,6 +8,7 @@ export const BATCH_PATHS = [
   '/mandis/{id}',
   '/commodity-list',
   '/alerts/unread',
+  '/pushes/device',
   '/my-deals/attention',
   '/watchlist',
   '/books',

@@ -16,7 +16,8 @@ const REFRESH_GAP_MS = 500;
 const refresh = throttle(refreshAlerts, REFRESH_GAP_MS);
 
 function collect(): void {
-  collectPushes().then(refresh, reportIfFault);
+  refresh();
+  collectPushes().catch(reportIfFault);
 }
 
 /** A message in the thread that the user is reading needs no notification. */

@@ -19,9 +19,16 @@ export default function BooksSync(): null {
   const isOnline = useIsOnline();
 
   const { data: listed } = useBookList();
+  const wasListed = useRef(false);
 
-  useEffect(() => listed && rememberBooks(listed), [listed]);
-  useEffect(() => void openHeldBooks().then(syncOpenBooks), [syncing, isOnline, listed]);
+  useEffect(() => {
+    if (!listed) return;
+    rememberBooks(listed);
+    // The first list was asked for together with the first sync, and so tells it nothing new.
+    if (wasListed.current) syncOpenBooks();
+    wasListed.current = true;
+  }, [listed]);
+  useEffect(() => void openHeldBooks().then(syncOpenBooks), [syncing, isOnline]);
   useEffect(() => onForegroundChange((inForeground) => inForeground && syncOpenBooks()), []);
   useOnConnect(syncOpenBooks);
   useLiveEvent('books.changed', syncAfterChange);

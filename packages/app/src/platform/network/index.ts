@@ -1,36 +1,61 @@
 import type { ReadableAtom } from 'nanostores';
 
 import NetInfo from '@react-native-community/netinfo';
+import { withTimeout } from 'es-toolkit';
 import { atom, onMount } from 'nanostores';
 import { Platform } from 'react-native';
 
 import { serverUrl } from '../settings';
 
-// Left alone, netinfo asks Google, and on Android trusts the system. What matters is whether our own server answers.
-NetInfo.configure({
-  reachabilityUrl: `${serverUrl}/health`,
-  reachabilityMethod: 'HEAD',
-  reachabilityTest: async (response) => response.ok,
-  useNativeReachability: false,
-  shouldFetchWiFiSSID: false,
-});
+const FIRST_PROBE_MS = 10_000;
+const QUIET_MS = 60_000;
+const RETRY_MS = 5000;
+const PROBE_TIMEOUT_MS = 15_000;
+
+// What matters is whether our own server answers. netinfo's probe runs twice at every start, and on Android its result
+// is overwritten by the system's, so netinfo only says whether there is a link.
+NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false, shouldFetchWiFiSSID: false });
 
 const $serverAnswers = atom(true);
+let probe: AbortController | undefined;
+let nextProbe: ReturnType<typeof setTimeout> | undefined;
 
-onMount($serverAnswers, () =>
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // While a probe is under way the answer is null, and the last known one stands.
-    $serverAnswers.set(isConnected !== false && (isInternetReachable ?? $serverAnswers.value ?? true));
-  }),
-);
+function stopProbing(): void {
+  clearTimeout(nextProbe);
+  probe?.abort();
+  probe = undefined;
+}
 
-/** Whether the server can be reached. True until shown otherwise, so that a start never waits for a probe. */
-export const $online: ReadableAtom<boolean> = $serverAnswers;
+function conclude(answers: boolean): void {
+  stopProbing();
+  nextProbe = setTimeout(recheckConnection, answers ? QUIET_MS : RETRY_MS);
+  $serverAnswers.set(answers);
+}
 
 /** Probes now, not at the next interval. Call it when a request or the socket disagrees with `$online`. */
 export function recheckConnection(): void {
-  void NetInfo.refresh();
+  stopProbing();
+  const { signal } = (probe = new AbortController());
+  void withTimeout(() => fetch(`${serverUrl}/health`, { method: 'HEAD', signal }), PROBE_TIMEOUT_MS)
+    .catch(() => null)
+    .then((response) => signal.aborted || conclude(!!response?.ok));
 }
+
+/** Any answer from the server serves as a probe, unless there is already a doubt. */
+export function noteAnswer(): void {
+  if ($serverAnswers.value && !probe) conclude(true);
+}
+
+onMount($serverAnswers, () => {
+  nextProbe ??= setTimeout(recheckConnection, FIRST_PROBE_MS);
+  return NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) conclude(false);
+    else if (!$serverAnswers.value) recheckConnection();
+  });
+});
+
+/** Whether the server can be reached. True until shown otherwise, so that a start never waits for a probe. */
+export const $online: ReadableAtom<boolean> = $serverAnswers;
 
 /** For work that starts after a long sleep, when `$online` may be out of date. */
 export function whenOnline(): Promise<void> {
@@ -47,5 +72,5 @@ export function whenOnline(): Promise<void> {
 if (Platform.OS === 'web') {
   // In Chromium netinfo listens only to `navigator.connection`, which can miss the link going down or up.
   window.addEventListener('online', recheckConnection);
-  window.addEventListener('offline', recheckConnection);
+  window.addEventListener('offline', () => conclude(false));
 }

@@ -16,9 +16,7 @@ import { toAlert } from './inbox';
 const PUSH_LIFETIME_DAYS = 3;
 const FOREIGN_KEY_VIOLATION = '23503';
 
-async function pushTokenOf(db: Database, sessionId: string): Promise<string> {
-  const [known] = await db.select().from(pushDevices).where(eq(pushDevices.sessionId, sessionId));
-  if (known) return known.pushToken;
+async function issuePushToken(db: Database, sessionId: string): Promise<string> {
   // Two tabs can ask at once. The update changes nothing, and makes the loser return the winner's row.
   const issued = await db
     .insert(pushDevices)
@@ -32,9 +30,11 @@ async function pushTokenOf(db: Database, sessionId: string): Promise<string> {
   return onlyRow(issued).pushToken;
 }
 
-/** Issues the device its token on the first call, and hands over what is held for it and still unread. */
-export async function collectPushes({ db, now }: Platform, caller: Caller): Promise<PushDevice> {
-  const pushToken = await pushTokenOf(db, caller.sessionId);
+/** With what is held for it and still unread. */
+export async function findPushDevice({ db, now }: Platform, caller: Caller): Promise<PushDevice | null> {
+  const [known] = await db.select().from(pushDevices).where(eq(pushDevices.sessionId, caller.sessionId));
+  if (!known) return null;
+  const { pushToken } = known;
   const rows = await db
     .select({ alert: alerts })
     .from(heldPushes)
@@ -49,6 +49,12 @@ export async function collectPushes({ db, now }: Platform, caller: Caller): Prom
     .orderBy(desc(alerts.createdAt))
     .limit(MAX_PAGE_SIZE);
   return { pushToken, held: rows.map(({ alert }) => toAlert(alert, caller.language)) };
+}
+
+/** Issues the device its token on the first call. */
+export async function collectPushes(platform: Platform, caller: Caller): Promise<PushDevice> {
+  const known = await findPushDevice(platform, caller);
+  return known ?? { pushToken: await issuePushToken(platform.db, caller.sessionId), held: [] };
 }
 
 export async function releasePushes(db: Database, { id, sessionId }: Caller, alertIds: string[]): Promise<void> {

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import {
   alertIdsSchema,
   alertPreferencesChangeSchema,
@@ -8,7 +10,7 @@ import {
 } from '@tarazu/domain/alerts';
 import { pageOf, pageQuerySchema } from '@tarazu/domain/input';
 import { allow, createRouter, DONE, doneSchema, jsonBody, jsonReply, route } from '#platform/http';
-import { collectPushes, releasePushes } from './devices';
+import { collectPushes, findPushDevice, releasePushes } from './devices';
 import { countUnread, listAlerts, markRead } from './inbox';
 import { changePreferences, getSettings } from './preferences';
 
@@ -61,6 +63,13 @@ export const alertsRoutes = createRouter()
       responses: jsonReply(pushDeviceSchema),
     }),
     async (c) => c.json(await collectPushes(c.var.platform, c.var.user), 200),
+  )
+  .openapi(
+    route('get', '/pushes/device', allow('signed_in'), {
+      summary: 'The same as collecting, as a read that a batch can carry. Null until the device has collected once',
+      responses: jsonReply(z.object({ device: pushDeviceSchema.nullable() })),
+    }),
+    async (c) => c.json({ device: await findPushDevice(c.var.platform, c.var.user) }, 200),
   )
   .openapi(
     route('post', '/pushes/received', allow('signed_in'), {

@@ -5,6 +5,7 @@ import { useDeferredValue, useMemo } from 'react';
 
 import { AlertsButton } from '#features/alerts';
 import { useWords } from '#i18n';
+import { useOwnCalendar } from '#queries/calendars';
 import { useHome } from '#queries/priceHome';
 import { usePins } from '#queries/pricePins';
 import { refreshPrices, usePriceList } from '#queries/prices';
@@ -33,6 +34,8 @@ export default function PricesScreen(): ReactElement {
   const list = usePriceList(filters, text, day);
   const home = useHome();
   const pins = usePins() ?? [];
+  // With the rest, or the notice of a closed mandi would push the rows down a moment after they showed.
+  useOwnCalendar();
 
   const isHome = !text && !day && !Object.values(filters).some(Boolean);
   const crops = home.data?.crops;
