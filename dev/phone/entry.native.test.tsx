@@ -153,7 +153,7 @@ step(
 step('the background task asks the server for what it holds', async () => {
   const requests = jest.spyOn(globalThis, 'fetch');
   await runHeadlessTask('BackgroundFetch', { taskId: 'wake' });
-  expect(requests).toHaveBeenCalledWith(`${standIns.url}/pushes/collect`, expect.anything());
+  expect(requests).toHaveBeenCalledWith(`${standIns.url}/pushes/device`, expect.anything());
   expect(native.RNBackgroundFetch.finish).toHaveBeenCalledWith('wake');
 });
 
