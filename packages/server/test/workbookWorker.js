@@ -1,4 +1,4 @@
-// A worker thread does not inherit the TypeScript loader.
+// A child process does not inherit the TypeScript loader.
 import { register } from 'tsx/esm/api';
 
 register();

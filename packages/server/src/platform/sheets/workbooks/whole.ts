@@ -1,65 +1,50 @@
-import type { TableRow } from '@tarazu/domain/delimited';
+import type { ExecFileException } from 'node:child_process';
 import type { SheetOptions, Worksheet } from '../worksheet';
+import type { WorkbookTask } from './task';
 
-import { once } from 'node:events';
 import { readFile, stat } from 'node:fs/promises';
-import { Worker } from 'node:worker_threads';
-
-import pLimit from 'p-limit';
+import { setImmediate } from 'node:timers/promises';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { runApart } from '#platform/apart';
 import { MEGABYTE } from '../limits';
-import { sheetOf } from '../worksheet';
-
-export interface WorkbookTask {
-  path: string;
-  format: 'xls' | 'xlsx';
-}
-
-export interface WholeSheet {
-  name: string;
-  rows: TableRow[];
-}
+import { sheetName } from '../worksheet';
+import { EXIT_CODES } from './task';
 
 const MAX_XLS_MEGABYTES = 20;
-const WORKER_MEMORY = { maxOldGenerationSizeMb: 512 };
-const MAX_GROWTH_BYTES = 768 * MEGABYTE;
-const MEMORY_CHECK_MS = 20;
-const MAX_READING_MS = 30_000;
-const PAST_LIMITS = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
+/** A long cell that is used many times counts each time. */
+const LIMITS = { timeout: 30_000, maxBuffer: 20 * MEGABYTE };
+const OPENS_NAME = '"'.charCodeAt(0);
 
 /** `0.00" Dr"` or `0.00\ \D\r`, among a workbook's bytes. */
 const FORMAT_WITH_SIDE = /[0#][\\ ]{0,4}(" ?[DC]r\.?"|\\[DC]\\r)/i;
 
-const oneAtATime = pLimit(1);
-
-/** A thread's limit covers only its heap, and a damaged workbook can fill buffers, which lie outside it. */
-function watchMemory(reading: AbortController): NodeJS.Timeout {
-  const limit = process.memoryUsage.rss() + MAX_GROWTH_BYTES;
-  return setInterval(() => {
-    if (process.memoryUsage.rss() > limit) reading.abort();
-  }, MEMORY_CHECK_MS);
+function refuse(error: ExecFileException): never {
+  if (error.code === EXIT_CODES.unreadable) throw new Refusal('invalid', 'import_workbook_unreadable');
+  const isPastLimits =
+    error.signal || error.code === EXIT_CODES.tooHeavy || error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
+  throw isPastLimits ? new Refusal('too_large', 'file_workbook_too_heavy') : error;
 }
 
-/** A small file can describe a huge sheet, so it is read in a thread whose memory and time are limited. */
-export function openWhole(task: WorkbookTask, { layout }: SheetOptions): Promise<Worksheet[]> {
-  return oneAtATime(async () => {
-    const worker = new Worker(layout.workbookWorker, { workerData: task, resourceLimits: WORKER_MEMORY });
-    const reading = new AbortController();
-    const timers = [watchMemory(reading), setTimeout(() => reading.abort(), MAX_READING_MS)];
-    try {
-      const [reply] = await once(worker, 'message', { signal: reading.signal });
-      const sheets: WholeSheet[] = JSON.parse(reply);
-      return sheets.map(({ name, rows }) => sheetOf('workbook', rows, name));
-    } catch (error) {
-      // The reader's own errors have no code. Node's have one, and are not the file's fault.
-      if (!(error instanceof Error && 'code' in error)) throw new Refusal('invalid', 'import_workbook_unreadable');
-      throw PAST_LIMITS.includes(String(error.code)) ? new Refusal('too_large', 'file_workbook_too_heavy') : error;
-    } finally {
-      for (const timer of timers) clearTimeout(timer);
-      await worker.terminate();
-    }
-  });
+function* linesOf(bytes: Buffer): Generator<Buffer> {
+  for (let start = 0, end; (end = bytes.indexOf('\n', start)) >= 0; start = end + 1) yield bytes.subarray(start, end);
+}
+
+/** A small file can describe a huge sheet, so it is read apart, and its rows stay bytes until they are wanted. */
+export async function openWhole(task: WorkbookTask, { layout }: SheetOptions): Promise<Worksheet[]> {
+  const printed = await runApart([layout.workbookWorker, JSON.stringify(task)], LIMITS).catch(refuse);
+  const sheets: { name: string; pieces: Buffer[] }[] = [];
+  for (const line of linesOf(printed)) {
+    if (line[0] === OPENS_NAME) sheets.push({ name: JSON.parse(line.toString()), pieces: [] });
+    else sheets.at(-1)?.pieces.push(line);
+  }
+  return sheets.map(({ name, pieces }) => ({
+    name: sheetName(name),
+    kind: 'workbook',
+    async *read() {
+      for (const piece of pieces) yield await setImmediate(JSON.parse(piece.toString()));
+    },
+  }));
 }
 
 /** Excel 97 to 2003, which cannot be read a piece at a time. */

@@ -1,37 +1,25 @@
-import type { Sheet } from 'hucre';
-import type { WholeSheet, WorkbookTask } from './whole';
+// Run as a program, with a `WorkbookTask`. It prints each piece of the workbook as a line of JSON. A heap's limit does
+// not cover buffers, which a damaged workbook can fill, so one thread reads while the other watches the whole process.
+import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
 
-import { readFile } from 'node:fs/promises';
-import { parentPort, workerData } from 'node:worker_threads';
+import { EXIT_CODES } from './task';
 
-import { readXls, readXlsx } from 'hucre/xlsx';
+const MAX_BYTES = 280e6;
+const HEAP = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 200 };
+const WATCH_EVERY_MS = 5;
 
-import { cellTexts } from './cells';
-
-const SIDE_IN_FORMAT = /\b[DC]r\b/i;
-
-/** Tally writes a balance as a plain number, in the format `0.00" Dr"`. A format's second part is for negative numbers. */
-function withSide(text: string, format = ''): string {
-  const [positive = '', negative = positive] = format.replaceAll('\\', '').split(';');
-  const side = SIDE_IN_FORMAT.exec(text.startsWith('-') ? negative : positive)?.[0];
-  if (!side || !Number(text)) return text;
-  return `${negative === positive ? text : text.replace('-', '')} ${side}`;
+if (isMainThread) {
+  const [, program = '', task = ''] = process.argv;
+  new Worker(program, { workerData: JSON.parse(task), resourceLimits: HEAP })
+    .on('message', (line: string) => process.stdout.write(`${line}\n`))
+    .on('error', (error: NodeJS.ErrnoException) => {
+      if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') process.exit(EXIT_CODES.tooHeavy);
+      // The reader's own errors have no code. Node's have one, and are not the file's fault.
+      if (!error.code) process.exit(EXIT_CODES.unreadable);
+      throw error;
+    });
+  setInterval(() => process.memoryUsage.rss() > MAX_BYTES && process.exit(EXIT_CODES.tooHeavy), WATCH_EVERY_MS).unref();
+} else {
+  const { readPieces } = await import('./pieces');
+  for await (const piece of readPieces(workerData)) parentPort?.postMessage(JSON.stringify(piece));
 }
-
-function toWholeSheet({ name, rows, cells: details }: Sheet): WholeSheet {
-  return {
-    name,
-    rows: rows.flatMap((values, row) => {
-      const cells = cellTexts(values).map(
-        (text, column) => text && withSide(text, details?.get(`${row},${column}`)?.style?.numFmt),
-      );
-      return cells.some(Boolean) ? { line: row + 1, cells } : [];
-    }),
-  };
-}
-
-const { path, format }: WorkbookTask = workerData;
-const bytes = await readFile(path);
-const { sheets } = await (format === 'xls' ? readXls(bytes) : readXlsx(bytes, { readStyles: true }));
-// As one text, a long cell that is used many times counts each time against this thread's memory, not the server's.
-parentPort?.postMessage(JSON.stringify(sheets.filter((sheet) => !sheet.hidden && !sheet.veryHidden).map(toWholeSheet)));
