@@ -14,7 +14,7 @@ import { resetCrossings } from './following/crossings';
 import { moveHomes } from './following/moveHomes';
 import { moveSeries } from './moving/moveSeries';
 import { removeDays } from './write/days';
-import { lockCommodities, priceTransaction } from './write/locks';
+import { lockCommodities, priceStep, priceTransaction } from './write/locks';
 
 interface Move {
   field: MergedField;
@@ -66,7 +66,7 @@ export async function movePrices(
   conclude: (tx: Transaction) => Promise<void>,
 ): Promise<void> {
   const { field, fromId, intoId } = move;
-  await moveSeries((work) => priceTransaction(platform, work), field, fromId, intoId);
+  await moveSeries((work) => priceStep(platform, work), field, fromId, intoId);
   await priceTransaction(platform, async (tx) => {
     await lockCatalogue(tx);
     // For any price that was typed in meanwhile.

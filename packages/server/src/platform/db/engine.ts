@@ -17,6 +17,8 @@ export interface Engine {
   pool: pg.Pool;
   /** Gives the cause if the database stops for good, after which the process can only end. */
   died: Promise<Error>;
+  /** Lets the requests under way finish with the database. Call it before each step of long work. */
+  giveWay(): Promise<void>;
   /** Reclaims space and refreshes the planner's statistics. Call it after a bulk write. */
   tidy(): Promise<void>;
   /** Rewrites the files that we keep, so that no byte of a deleted row is left in them. */

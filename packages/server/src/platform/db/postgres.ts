@@ -29,6 +29,7 @@ export async function openPostgresEngine(
     pool,
     // A server that is away is waited for, and looks after its own files.
     died: new Promise(noop),
+    giveWay: asyncNoop,
     tidy: asyncNoop,
     scrub: asyncNoop,
     async alone(work) {

@@ -5,13 +5,14 @@ import type { Log } from '../log';
 import { throttle } from 'es-toolkit';
 import PgBoss from 'pg-boss';
 
-import { INDIA_TIME_ZONE } from '@tarazu/domain/days';
-
 export type { Job } from '..';
 
 const QUEUE_OPTIONS = { retryDelay: 10, retryBackoff: true, expireInSeconds: 3600 };
 // Each wait doubles. A scheduled job comes round again anyway; any other must outlast days without mail or files.
 const RETRIES = { scheduled: 5, queued: 15 };
+
+// India's. Under the zone's name, each look at the schedules would stop the process for a tenth of a second.
+const TIME_ZONE = 'UTC+5:30';
 
 function executorOn(client: pg.PoolClient): PgBoss.Db {
   return { executeSql: (text, values) => client.query(text, values) };
@@ -67,7 +68,7 @@ export async function openJobQueue(pool: pg.Pool, jobs: Job[], log: Log): Promis
         if (!jobs.some((job) => job.name === name)) await boss.unschedule(name);
       }
       for (const { name, schedule } of jobs) {
-        if (schedule) await boss.schedule(name, schedule, {}, { tz: INDIA_TIME_ZONE });
+        if (schedule) await boss.schedule(name, schedule, {}, { tz: TIME_ZONE });
       }
     },
     close: () => boss.stop({ graceful: workerIds.size > 0, timeout: 10_000 }),

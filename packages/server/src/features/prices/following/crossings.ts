@@ -108,6 +108,7 @@ async function takeStep(
 export const announceCrossingsJob: Job<Step> = {
   name: 'announce-crossings',
   async run(platform, step) {
+    await platform.engine.giveWay();
     const next = await platform.transaction(async (tx) => {
       await lockCommodities(tx, [step.commodityId]);
       return takeStep(platform, tx, step);

@@ -14,7 +14,7 @@ import { staleDays } from '#schema/desk';
 import { priceSeries, priceVersions } from '#schema/prices';
 import { readObservations, readSeries } from '../read/series';
 import { affectedSpans, removeDays, storeDays, toDayRows } from '../write/days';
-import { lockCommodities, priceTransaction } from '../write/locks';
+import { lockCommodities, priceStep } from '../write/locks';
 
 /** These bound how long the database, and then this process, is kept from everyone else. */
 const POINTS_PER_READ = 8000;
@@ -39,7 +39,7 @@ async function tryToRebuild(platform: Platform, commodityId: string, span: DaySp
   for (const some of chunk(series, Math.ceil(POINTS_PER_READ / days)))
     parts.push(await readObservations(db, some, span));
   const rows = toDayRows(commodityId, parts.flat(), span);
-  return priceTransaction(platform, async (tx) => {
+  return priceStep(platform, async (tx) => {
     await lockCommodities(tx, [commodityId]);
     if ((await versionOf(tx, commodityId)) !== version) return false;
     await removeDays(tx, commodityId, span);

@@ -23,6 +23,15 @@ export function priceTransaction<Result>(
   return asOnlyWriter(platform, () => platform.transaction(work));
 }
 
+/** One of the many `priceTransaction`s of a merge or an undo. */
+export async function priceStep<Result>(
+  platform: Platform,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  await platform.engine.giveWay();
+  return priceTransaction(platform, work);
+}
+
 /** Writers of one commodity take turns, or each would summarise without the other's points. Sorted, so none deadlock. */
 export async function lockCommodities(tx: Transaction, commodityIds: Iterable<string>): Promise<void> {
   const ids = [...new Set(commodityIds)].sort();

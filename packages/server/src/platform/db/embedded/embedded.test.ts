@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, readdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
@@ -13,6 +14,7 @@ import { SOURCE_LAYOUT } from '#test/layout';
 import { freePort } from '#test/ports';
 import { findProgram } from '#test/programs';
 import { openEmbeddedEngine } from '.';
+import { rewriteInSteps } from './rewrite';
 
 const open = (dataDir) => openEmbeddedEngine(dataDir, SOURCE_LAYOUT, createLog('error'));
 let folder;
@@ -75,8 +77,8 @@ test('scrubbing leaves no byte of a deleted row in any file, and the database op
   }
   await pool.query(`
     create table people (name text primary key); create table notes (note text);
-    insert into people select 'Zqxleaver ' || n from generate_series(1, 500) n union select 'Stayer';
-    insert into notes select name from people`);
+    insert into people select 'Zqxleaver ' || n from generate_series(1, 30000) n union select 'Stayer';
+    insert into notes select name from people limit 500`);
   await tidy();
   await pool.query(`delete from people where name <> 'Stayer'; delete from notes`);
   await tidy();
@@ -88,6 +90,50 @@ test('scrubbing leaves no byte of a deleted row in any file, and the database op
   const again = await open(folder);
   onTestFinished(again.close);
   expect((await again.pool.query('select name from people')).rows).toEqual([{ name: 'Stayer' }]);
+});
+
+test('a table that is rewritten in steps keeps every write made meanwhile, and its keys, triggers and sequence', async () => {
+  const { pool, close } = await open(folder);
+  onTestFinished(close);
+  const rowsOf = async (query) => (await pool.query(query)).rows;
+  for (const name of ['lots', 'control']) {
+    await pool.query(`
+      create table ${name} (
+        id int generated always as identity primary key, gone int, place int unique check (place <> 0), note text default '',
+        size int generated always as (length(note)) stored, parent int references ${name} on delete cascade);
+      alter table ${name} drop gone;
+      create index on ${name} (size) where size > 5;
+      create trigger idle before update on ${name} for each row execute function suppress_redundant_updates_trigger();
+      create table ${name}_bids (lot int references ${name});
+      insert into ${name} (place, note, parent) select n, repeat('x', 500), nullif(n - n % 2, 0) from generate_series(1, 6000) n`);
+  }
+  const shape = `
+    select conname || replace(pg_get_constraintdef(oid), ' NOT VALID', '') from pg_constraint where 'lots'::regclass in (conrelid, confrelid)
+    union select indexdef from pg_indexes where tablename = 'lots'
+    union select pg_get_triggerdef(oid) from pg_trigger where not tgisinternal
+    union select pg_get_serial_sequence('lots', 'id') order by 1`;
+  const before = await rowsOf(shape);
+
+  let [rounds, isDone] = [0, false];
+  const rewritten = rewriteInSteps(pool, 'public.lots').finally(() => (isDone = true));
+  while (!isDone) {
+    const [early, late] = [++rounds, 6000 - rounds];
+    for (const name of ['lots', 'control']) {
+      await pool.query(`
+        update ${name} set place = -place, note = 'moved' where id = ${early};
+        update ${name} set place = ${early} where id = ${late};
+        delete from ${name} where id = ${1000 + ((rounds * 614) % 4000)};
+        insert into ${name} (place) values (${10_000 + rounds})`);
+    }
+    await setTimeout(5);
+  }
+  await rewritten;
+  await rewriteInSteps(pool, 'public.lots');
+
+  expect(rounds).toBeGreaterThan(1);
+  expect(await rowsOf('table lots order by id')).toEqual(await rowsOf('table control order by id'));
+  expect(await rowsOf(shape)).toEqual(before);
+  await expect(pool.query('insert into lots_bids values (-1)')).rejects.toThrow('foreign key');
 });
 
 test.runIf(findProgram('strace'))(

@@ -8,6 +8,8 @@ import path from 'node:path';
 import { inReadTransaction } from '../engine';
 import { copyWhileRunning, sizeOf } from './folder';
 import { lockFolder } from './folderLock';
+import { giveWay } from './giveWay';
+import { clearWorkshop } from './rewrite';
 import { rewriteTables, startFreshLog } from './scrub';
 import { startThread } from './thread';
 import { createUpkeep } from './upkeep';
@@ -25,6 +27,7 @@ export async function openEmbeddedEngine(dataDir: string, layout: Layout, log: L
   const unlock = await lockFolder(folder);
   await removeCopy();
   const { pool, stop, died } = await startThread({ folder, durable: true }, layout, log);
+  await clearWorkshop(pool);
   const upkeep = createUpkeep(pool, folder);
   const every = (ms: number, task: () => Promise<void>): NodeJS.Timeout =>
     setInterval(() => task().catch((err: unknown) => pool.ending || log.error({ err }, 'database upkeep failed')), ms);
@@ -34,6 +37,7 @@ export async function openEmbeddedEngine(dataDir: string, layout: Layout, log: L
     kind: 'embedded',
     pool,
     died,
+    giveWay: () => giveWay(pool),
     tidy: upkeep.tidy,
     async scrub(scrubbing) {
       await rewriteTables(pool, scrubbing);

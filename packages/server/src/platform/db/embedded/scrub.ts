@@ -7,22 +7,33 @@ import path from 'node:path';
 
 import { onlyRow } from '../results';
 import { LOG_FOLDER } from './folder';
+import { queryWhenFree } from './giveWay';
+import { rewriteInSteps } from './rewrite';
+
+/** The most that VACUUM FULL gets through in a moment. */
+const SMALL_TABLE_BYTES = 2 * 2 ** 20;
 
 export async function rewriteTables(pool: pg.Pool, { spared, requireRoom }: Scrubbing): Promise<void> {
-  const { rows } = await pool.query<{ oid: number; name: string; bytes: string }>(
-    `select pg_class.oid, format('%I.%I', schemaname, pg_class.relname) as name, pg_total_relation_size(relid) as bytes
+  const { rows } = await pool.query<{ name: string; bytes: string; isPartition: boolean }>(
+    `select format('%I.%I', schemaname, pg_class.relname) as name, pg_total_relation_size(relid) as bytes,
+       relispartition as "isPartition"
      from pg_stat_user_tables join pg_class on pg_class.oid = relid
      where relkind = 'r' and relpersistence <> 't' and pg_class.relname <> all($1)`,
     [spared],
   );
-  for (const { oid, name, bytes } of rows) {
+  for (const { name, bytes, isPartition } of rows) {
     // Once for the new copy, and once for the log of it.
     requireRoom(2 * Number(bytes));
-    await pool.query(`vacuum full ${name}`);
+    // The only partitions are the job queues, which hold half a day's jobs.
+    if (isPartition || Number(bytes) <= SMALL_TABLE_BYTES) await queryWhenFree(pool, `vacuum full ${name}`);
+    else await rewriteInSteps(pool, name);
     // Analysing a table that is now empty would leave its old samples.
-    await pool.query(`
-      delete from pg_statistic where starelid in (select ${oid} union select indexrelid from pg_index where indrelid = ${oid});
-      analyze ${name}`);
+    const oid = `'${name}'::regclass`;
+    await queryWhenFree(
+      pool,
+      `delete from pg_statistic where starelid in (select ${oid} union select indexrelid from pg_index where indrelid = ${oid});
+       analyze ${name}`,
+    );
   }
   await pool.query('vacuum full pg_statistic');
 }

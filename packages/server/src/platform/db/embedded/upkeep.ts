@@ -5,6 +5,8 @@ import pLimit from 'p-limit';
 
 import { onlyRow } from '../results';
 import { syncChangedSince } from './folder';
+import { queryWhenFree } from './giveWay';
+import { WORKSHOP } from './rewrite';
 
 const MAX_LOG_BYTES = 48 * 2 ** 20;
 // Autovacuum's own rule, so that a large table is not read through for the sake of a few rows.
@@ -24,11 +26,11 @@ async function vacuumChangedTables(pool: pg.Pool): Promise<void> {
   const { rows } = await pool.query<{ name: string }>(`
     select format('%I.%I', schemaname, pg_class.relname) as name
     from pg_stat_user_tables join pg_class on pg_class.oid = relid
-    where relpersistence <> 't' and pg_relation_size(relid) > 0
+    where relpersistence <> 't' and schemaname <> '${WORKSHOP}' and pg_relation_size(relid) > 0
       and (last_vacuum is null or n_dead_tup + n_ins_since_vacuum > ${CHANGED_ENOUGH})`);
   for (const { name } of rows) {
-    await pool.query(`vacuum ${name}`);
-    await pool.query(`analyze ${name}`);
+    await queryWhenFree(pool, `vacuum ${name}`);
+    await queryWhenFree(pool, `analyze ${name}`);
   }
 }
 
@@ -42,7 +44,7 @@ export function createUpkeep(pool: pg.Pool, folder: string): Upkeep {
       const since = syncedAt;
       syncedAt = Date.now();
       await syncChangedSince(folder, since);
-      await pool.query('checkpoint');
+      await queryWhenFree(pool, 'checkpoint');
       await work();
     });
   const checkpoint = (): Promise<void> => afterCheckpoint(async () => {});
