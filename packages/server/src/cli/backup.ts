@@ -8,7 +8,7 @@ import { Command } from 'commander';
 import { formatNumber } from '@tarazu/domain/format';
 import { OperatorError } from '#platform/operatorError';
 import { writeBackup } from '#workflows/backup';
-import { keepDeletionListIn } from '../workflows/deletion/list';
+import { keepDeletionListIn, tryToSpreadDeletions } from '../workflows/deletion/list';
 import { withInstall } from './install';
 import { withProgress } from './progress';
 
@@ -25,6 +25,7 @@ export function backupCommand(layout: Layout): Command {
       const written = await withInstall(layout, async (platform) => {
         const backup = await withProgress('backup', (onProgress) => writeBackup(platform, file, onProgress));
         await keepDeletionListIn(platform, path.dirname(path.resolve(file)));
+        await tryToSpreadDeletions(platform);
         return backup;
       });
       const { rows, documents, missingDocuments } = written;

@@ -1,7 +1,7 @@
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { openInstall, readSettings } from '@tarazu/server';
 import { ApiClient } from '#test/client';
@@ -45,6 +45,7 @@ beforeAll(async () => {
   await agreeDeal(owner, await source.addUser(), trade);
   price = priceRow(trade.commodityId, await addMandi(source), source.today(), 5600.5);
   await loadPrices(source, [price, { ...price, grade: 'FAQ' }]);
+  await vi.waitUntil(async () => (await everyRow(source.platform)).trades_to_match.length === 0, 20_000);
   await writeBackup(source.platform, archive);
   original = await everyRow(source.platform);
 });

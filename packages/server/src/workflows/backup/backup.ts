@@ -15,12 +15,13 @@ import tar from 'tar-stream';
 
 import { onlyRow } from '#platform/db';
 import { requireRoom, syncToDisk } from '#platform/disk';
+import { addToFolder } from '../deletion/list';
 import { listFileKeys, listTables } from './contents';
 import { DOCUMENTS, MANIFEST, TABLES } from './format';
 
 const ROWS_PER_ENTRY = 5000;
 
-type Written = Manifest & { missingDocuments: number };
+type Written = Required<Manifest> & { missingDocuments: number };
 
 async function countRows(client: pg.PoolClient, identifiers: string[]): Promise<number> {
   const total = identifiers.map((table) => `(select count(*) from ${table})`).join(' + ');
@@ -50,8 +51,9 @@ async function fillArchive(
 
   const tables = await listTables(platform, client);
   const fileKeys = await listFileKeys(client);
-  const manifest: Manifest = {
+  const manifest: Required<Manifest> = {
     format: 1,
+    id: crypto.randomUUID(),
     createdAt: platform.now().toISOString(),
     migrations: await countRows(client, ['drizzle.__drizzle_migrations']),
     rows: await countRows(
@@ -118,6 +120,7 @@ export async function writeBackup(
       (bytes) => requireRoom(platform, bytes),
     );
     const saved = written.missingDocuments > 0 ? `${file}.incomplete` : file;
+    await addToFolder(path.dirname(file), [{ at: written.createdAt, step: 'backup', id: written.id }]);
     await rename(draft, saved);
     await syncToDisk(path.dirname(file));
     return { ...written, file: saved };

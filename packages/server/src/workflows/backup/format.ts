@@ -8,6 +8,8 @@ export const DOCUMENTS = 'documents';
 
 export const manifestSchema = z.object({
   format: z.literal(1),
+  /** Its name on the list of deletions. Release 0.1.0 kept no list. */
+  id: z.uuid().optional(),
   createdAt: z.iso.datetime(),
   /** How many migrations had run, which fixes the shape of every table. */
   migrations: z.int().positive(),

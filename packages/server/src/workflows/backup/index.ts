@@ -1,4 +1,5 @@
 export { writeBackup } from './backup';
 export { nightlyBackupJob, reportInterruptedBackup, requestBackup } from './nightly';
+export type { RestoreOptions } from './restore';
 export { restoreBackup } from './restore';
 export { readRuns } from './runs';

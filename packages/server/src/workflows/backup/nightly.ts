@@ -14,7 +14,7 @@ import { isDiskFull } from '#platform/disk';
 import { contentOf, createDiskStore } from '#platform/files';
 import { createTurn } from '#platform/turns';
 import { backupRuns } from '#schema/backups';
-import { spreadDeletions } from '../deletion/list';
+import { spreadDeletions, tryToSpreadDeletions } from '../deletion/list';
 import { writeBackup } from './backup';
 import { closeRun, openRun } from './runs';
 import { nightlyName, pruneBackups } from './shelves';
@@ -33,6 +33,7 @@ async function backUp(platform: Platform): Promise<void> {
     );
     ending = { outcome: missingDocuments > 0 ? 'incomplete' : 'whole', sizeBytes: (await stat(file)).size };
     if (S3_URL) {
+      await spreadDeletions(platform);
       await platform.files.put(path.basename(file), contentOf(file));
       await pruneBackups(platform.files, BACKUPS_KEPT, today);
     }
@@ -50,7 +51,7 @@ export const nightlyBackupJob: Job = {
   async run(platform) {
     if (platform.settings.BACKUPS_KEPT === 0) return;
     // The folder or the bucket may be new since the last deletion.
-    await spreadDeletions(platform).catch((err: unknown) => platform.log.error({ err }, 'deletion list not updated'));
+    await tryToSpreadDeletions(platform);
     await backupTurn.take(platform, () => backUp(platform));
   },
 };

@@ -1,6 +1,7 @@
 import type { MigrationMeta } from 'drizzle-orm/migrator';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
+import type { DeletionStep } from '../deletion/list';
 import type { Entry } from './archiveReader';
 import type { Table } from './contents';
 import type { Manifest, OnProgress } from './format';
@@ -16,7 +17,7 @@ import { OperatorError } from '#platform/operatorError';
 import { users } from '#schema/accounts';
 import { backupRuns } from '#schema/backups';
 import { mandis } from '#schema/catalogue';
-import { readDeletions, spreadDeletions } from '../deletion/list';
+import { DELETION_LIST, readDeletions, spreadDeletions } from '../deletion/list';
 import { replayDeletions } from '../deletion/replay';
 import { openArchive } from './archiveReader';
 import { listFileKeys, listObjects, listTables, readMigrations } from './contents';
@@ -26,6 +27,7 @@ import { continueSequences, insertRows, withBareTables } from './tables';
 
 export interface RestoreOptions {
   overwrite?: boolean;
+  withoutDeletions?: boolean;
   onProgress?: OnProgress;
 }
 
@@ -35,6 +37,15 @@ async function refuseIfUnsafe(tx: Transaction, overwrite: boolean): Promise<void
   }
   if (await isAnyoneListening(tx.client))
     throw new OperatorError('A server is using this database. Stop it before restoring.');
+}
+
+function requireItsList(manifest: Manifest, deletions: DeletionStep[]): void {
+  if (!manifest.id || deletions.some(({ id }) => id === manifest.id)) return;
+  throw new OperatorError(
+    `Without its list of deletions, this backup would bring back anyone erased since ${manifest.createdAt}. ` +
+      `Put the newest ${DELETION_LIST} from its folder or bucket beside it. ` +
+      'If that is lost, or nobody has been erased, add --without-deletions. Nothing was changed.',
+  );
 }
 
 async function dropOurObjects(platform: Platform, { client }: Transaction): Promise<void> {
@@ -76,7 +87,8 @@ async function replaceTables(
   platform: Platform,
   tx: Transaction,
   file: string,
-  { overwrite = false, onProgress }: RestoreOptions,
+  deletions: DeletionStep[],
+  { overwrite = false, withoutDeletions, onProgress }: RestoreOptions,
 ): Promise<Manifest> {
   const { client } = tx;
   const { manifest, entries } = await openArchive(file);
@@ -84,6 +96,7 @@ async function replaceTables(
   if (manifest.migrations > migrations.length)
     throw new OperatorError(`${file} was made by a newer version of Tarazu. Upgrade first.`);
   await refuseIfUnsafe(tx, overwrite);
+  if (!withoutDeletions) requireItsList(manifest, deletions);
 
   let done = 0;
   const advance = (count: number): void => onProgress?.((done += count) / (manifest.rows + manifest.documents));
@@ -105,7 +118,7 @@ export async function restoreBackup(
   const deletions = await readDeletions(platform, [path.dirname(file)]);
   const { restored, unusedFiles } = await platform.transaction(async (tx) => {
     const earlierFiles = await listFileKeys(tx.client);
-    const manifest = await replaceTables(platform, tx, file, options);
+    const manifest = await replaceTables(platform, tx, file, deletions, options);
     const storedFiles = union(earlierFiles, await listFileKeys(tx.client));
     const erasedAgain = await replayDeletions(platform, tx, deletions);
     await skipForgottenSeries(tx);

@@ -19,7 +19,7 @@ const SECOND_ERASURE_AFTER_SECONDS = 600;
 const WITHDRAWALS: RateLimit = { name: 'deletion-withdrawals', times: 10, perMinutes: 24 * 60 };
 
 async function eraseBooks(platform: Platform, userId: string): Promise<void> {
-  while (await platform.transaction((tx) => thinOutBooksOf(tx, userId)));
+  while (await platform.transaction((tx) => thinOutBooksOf(tx, userId))) await platform.engine.giveWay();
 }
 
 /**
@@ -77,7 +77,7 @@ export function requestDeletion(platform: Platform, userId: string): Promise<Del
     const user = await getUser(tx, userId);
     await refuseIfLastOrgAdmin(tx, user);
     const request = await hideUser(platform, tx, userId);
-    if (!user.hiddenAt) await note({ at: request.requestedAt, step: 'requested', userId });
+    if (!user.hiddenAt) await note({ at: request.requestedAt, step: 'requested', id: userId });
     return request;
   });
 }
@@ -86,7 +86,7 @@ export async function withdrawDeletion(platform: Platform, userId: string): Prom
   await platform.limits.spend(WITHDRAWALS, userId);
   return withListing(platform, async (tx, note) => {
     const wasPending = await withdrawDeletionRequest(tx, userId);
-    if (wasPending) await note({ at: platform.now().toISOString(), step: 'withdrawn', userId });
+    if (wasPending) await note({ at: platform.now().toISOString(), step: 'withdrawn', id: userId });
   });
 }
 
@@ -99,7 +99,7 @@ export async function completeDeletion(
   const request = await withListing(platform, (tx, note) =>
     closeDeletionRequest(tx, requestId, at, async (userId) => {
       await eraseUser(platform, tx, userId);
-      await note({ at: at.toISOString(), step: 'erased', userId });
+      await note({ at: at.toISOString(), step: 'erased', id: userId });
       await recordStaffAction(tx, { action: 'deletion_completed', actorId: adminId, at });
     }),
   );

@@ -19,14 +19,15 @@ const OTHER_FOLDERS = 'backup-folders.txt';
 
 export interface DeletionStep {
   at: string;
-  step: 'requested' | 'withdrawn' | 'erased';
-  userId: string;
+  step: 'requested' | 'withdrawn' | 'erased' | 'backup';
+  /** The user's. A backup puts its own on the list, so that a restore can tell that it has the right one. */
+  id: string;
 }
 
 // Lines are only ever added, so any two lists join into one. A line that a crash cut short is passed over.
 const LINE =
-  /(?<at>\d{4}-\d\d-\d\dT[\d:.]{12}Z) (?<step>requested|withdrawn|erased) (?<userId>[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})/g;
-const toLine = ({ at, step, userId }: DeletionStep): string => `${at} ${step} ${userId}\n`;
+  /(?<at>\d{4}-\d\d-\d\dT[\d:.]{12}Z) (?<step>requested|withdrawn|erased|backup) (?<id>[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})/g;
+const toLine = ({ at, step, id }: DeletionStep): string => `${at} ${step} ${id}\n`;
 const parse = (list: string): DeletionStep[] =>
   Array.from(list.matchAll(LINE), ({ groups }) => groups as unknown as DeletionStep);
 
@@ -41,8 +42,8 @@ async function readBucket({ settings, files }: Platform): Promise<DeletionStep[]
 async function readDatabase(db: Database): Promise<DeletionStep[]> {
   return (await db.select().from(deletionRequests)).flatMap(({ userId, requestedAt, completedAt }) =>
     compact<DeletionStep | null>([
-      { at: requestedAt.toISOString(), step: 'requested', userId },
-      completedAt && { at: completedAt.toISOString(), step: 'erased', userId },
+      { at: requestedAt.toISOString(), step: 'requested', id: userId },
+      completedAt && { at: completedAt.toISOString(), step: 'erased', id: userId },
     ]),
   );
 }
@@ -57,7 +58,7 @@ async function backupFolders(platform: Platform): Promise<string[]> {
   return union([platform.settings.BACKUP_DIR], others);
 }
 
-async function addToFolder(folder: string, steps: DeletionStep[]): Promise<void> {
+export async function addToFolder(folder: string, steps: DeletionStep[]): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const lacking = difference(uniq(steps.map(toLine)), (await readFolder(folder)).map(toLine));
   await appendFile(path.join(folder, DELETION_LIST), lacking.join(''), { flush: true });
@@ -87,6 +88,11 @@ export function spreadDeletions(platform: Platform, news: DeletionStep[] = []): 
     }
     await listBesideBackups(platform, steps);
   });
+}
+
+/** For a backup, which must be made even while some copy of the list is out of reach. */
+export function tryToSpreadDeletions(platform: Platform): Promise<void> {
+  return spreadDeletions(platform).catch((err: unknown) => platform.log.error({ err }, 'deletion list not updated'));
 }
 
 export const spreadDeletionJob: Job<DeletionStep> = {

@@ -1,4 +1,4 @@
-import { appendFile, copyFile, mkdir, readdir, readFile, rm } from 'node:fs/promises';
+import { appendFile, copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -85,13 +85,16 @@ test("a backup that has strayed from its list meets the install's own, and that 
   const { BACKUP_DIR } = server.platform.settings;
   expect(await restore(await copyElsewhere(), { BACKUP_DIR })).toMatchObject({ erasedAgain: 1 });
   expect(await readFile(path.join(BACKUP_DIR, DELETION_LIST), 'utf8')).toMatch(
-    /^([\dT:.-]+Z [a-z]+ [\da-f-]{36}\n){5}$/,
+    /^([\dT:.-]+Z [a-z]+ [\da-f-]{36}\n){6}$/,
   );
 });
 
-test('with no list at all, as after an upgrade, the database that is being replaced is asked', async () => {
+test('with its list lost a backup is refused, and if it is forced, the database that it replaces is asked', async () => {
   const { platform } = await restore(archive);
   await rm(platform.settings.BACKUP_DIR, { recursive: true });
-  await restoreBackup(platform, await copyElsewhere(), { overwrite: true });
+  const strayed = await copyElsewhere();
+  await writeFile(path.join(strayed, '..', DELETION_LIST), `2026-01-01T00:00:00.000Z backup ${crypto.randomUUID()}\n`);
+  await expect(restoreBackup(platform, strayed, { overwrite: true })).rejects.toThrow('--without-deletions');
+  await restoreBackup(platform, strayed, { overwrite: true, withoutDeletions: true });
   expect(await getUser(platform.db, erased.id)).toMatchObject({ name: null, contact: null });
 });

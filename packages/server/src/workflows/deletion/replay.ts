@@ -13,7 +13,7 @@ import { eraseUser, hideUser } from './deletion';
 
 /** Brings a restored database up to date with the list. Returns how many people it had to erase again. */
 export async function replayDeletions(platform: Platform, tx: Transaction, steps: DeletionStep[]): Promise<number> {
-  const stepsOf = groupBy(sortBy(steps, ['at']), ({ userId }) => userId);
+  const stepsOf = groupBy(sortBy(steps, ['at']), ({ id }) => id);
   const restored = await tx
     .select({ userId: users.id, pendingSince: deletionRequests.requestedAt })
     .from(users)
