@@ -11,8 +11,8 @@ import { onlyRow } from '#platform/db';
 import { priceAlerts, priceBatches, pricePoints, priceRevisions, priceSeries } from '#schema/prices';
 import { announceCrossings, resetCrossings } from './following/crossings';
 import { withdrawCrossings } from './following/withdrawals';
-import { lockCommodities, priceTransaction } from './write/locks';
-import { inOneStep, ROWS_PER_STATEMENT } from './write/oneStep';
+import { lockCommodities, priceStep } from './write/locks';
+import { inOneStep, ROWS_PER_STEP } from './write/oneStep';
 import { undoPoints } from './write/undo';
 
 export async function openPriceBatch(platform: Platform, enteredBy: string | null): Promise<number> {
@@ -68,7 +68,7 @@ export async function finishPriceBatch(platform: Platform, batchId: number): Pro
 export async function undoPriceBatch(platform: Platform, batchId: number): Promise<void> {
   const changed = new Set<string>();
   for (;;) {
-    const commodityIds = await priceTransaction(platform, (tx) => undoPoints(tx, batchId, ROWS_PER_STATEMENT));
+    const commodityIds = await priceStep(platform, (tx) => undoPoints(tx, batchId, ROWS_PER_STEP));
     if (commodityIds.length === 0) break;
     for (const id of commodityIds) changed.add(id);
   }

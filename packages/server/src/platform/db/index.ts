@@ -1,4 +1,5 @@
 export type { Engine } from './engine';
+export { inChainedTransactions } from './chain';
 export * from './bulk';
 export * from './fragments';
 export * from './results';

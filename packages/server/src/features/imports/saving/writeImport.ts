@@ -33,6 +33,8 @@ interface Writing {
 const HELD_FIELDS = without(Object.keys(getTableColumns(heldPrices)), 'id') as Exclude<keyof HeldRow, 'id'>[];
 /** With its indexes, its share of the summaries, and the log of it. */
 const BYTES_PER_PRICE = 600;
+/** One a second, until `workOffImportsJob` comes round. */
+const TAKE_BACK_TRIES = 120;
 const ONCE_A_MINUTE = { singletonSeconds: 60 };
 
 /** Apart from the import, so that nobody waits for it. */
@@ -52,6 +54,17 @@ export async function unwriteImport(platform: Platform, id: string, status: 'int
     await changeImport(tx, id, ['saving', 'undoing'], { status, progress: 0 });
     await platform.jobs.enqueue(tx, tidyAfterImportJob, {}, ONCE_A_MINUTE);
   });
+}
+
+/** A commit may have gone through although its answer was lost. If the database is away, this goes on until it is back. */
+async function takeBackUnlessSaved(platform: Platform, id: string, triesLeft = TAKE_BACK_TRIES): Promise<void> {
+  try {
+    const isUnfinished = await changeImport(platform.db, id, ['saving'], { progress: 0 });
+    if (isUnfinished) await unwriteImport(platform, id, 'interrupted');
+  } catch (err) {
+    if (triesLeft === 0) platform.log.error({ err, importId: id }, 'a failed import is not yet taken back');
+    else setTimeout(takeBackUnlessSaved, 1000, platform, id, triesLeft - 1).unref();
+  }
 }
 
 /** Stores each slice's held rows as it goes. They are not shown until the import is saved. */
@@ -115,7 +128,7 @@ export async function writeImport(platform: Platform, writing: Writing): Promise
       conclude: (tx) => markSaved(platform, tx, writing),
     });
   } catch (error) {
-    await unwriteImport(platform, id, 'interrupted');
+    await takeBackUnlessSaved(platform, id);
     throw error;
   }
   await finishPriceBatch(platform, priceBatchId);

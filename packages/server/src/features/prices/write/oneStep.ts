@@ -4,15 +4,17 @@ import type { Transaction } from '#platform/db';
 import type { SeriesReader } from './seriesMemory';
 import type { Batch } from './writePrices';
 
-import { chunk, groupBy, minBy, noop, once } from 'es-toolkit';
+import { chunk, groupBy, minBy, noop } from 'es-toolkit';
 
+import { inChainedTransactions } from '#platform/db';
 import { behindCurtain } from './curtain';
 import { asOnlyWriter } from './locks';
 import { undoPoints } from './undo';
 import { writePrices } from './writePrices';
 
 /** Few enough that requests waiting for the embedded database's one connection get their turn. */
-export const ROWS_PER_STATEMENT = 2500;
+export const ROWS_PER_STEP = 1200;
+const ROWS_PER_STATEMENT = 2500;
 /** While PostgreSQL stores one lot, this process prepares the next. */
 const MAX_LANES = 3;
 /** For the import's turn, its progress, and everybody else. */
@@ -42,12 +44,12 @@ function byCommodity(rows: readonly PriceRow[]): [string, PriceRow[]][] {
   return groups;
 }
 
-function intoLots(groups: PriceRow[][]): PriceRow[][] {
+function intoLots(groups: PriceRow[][], size: number): PriceRow[][] {
   const lots: PriceRow[][] = [];
   for (const rows of groups) {
     const last = lots.at(-1);
-    if (last && last.length + rows.length <= ROWS_PER_STATEMENT) last.push(...rows);
-    else lots.push(...chunk(rows, ROWS_PER_STATEMENT));
+    if (last && last.length + rows.length <= size) last.push(...rows);
+    else lots.push(...chunk(rows, size));
   }
   return lots;
 }
@@ -80,7 +82,7 @@ function inLanes(platform: Platform, { batch, slices, readSeries, conclude }: Sa
       load.groups.push(group);
     }
     for (const { lane, groups } of loads) {
-      for (const lot of intoLots(groups)) {
+      for (const lot of intoLots(groups, ROWS_PER_STATEMENT)) {
         lane.done = lane.done.then(async () => {
           await writePrices(lane.tx, batch, lot, { readSeries });
           lane.backlog -= lot.length;
@@ -106,32 +108,29 @@ function inLanes(platform: Platform, { batch, slices, readSeries, conclude }: Sa
     }
   }
 
-  // `once`, since the slices cannot be read a second time for a transaction that is tried again.
-  const openLane = (): Promise<void> =>
-    platform.transaction(
-      once(async (tx: Transaction) => {
-        const isLast = lanes.push({ tx, commodityIds: new Set(), backlog: 0, done: Promise.resolve() }) >= laneCount;
-        if (!isLast) return openLane();
-        await writeAll();
-        // The first lane commits last, so a batch that is concluded is whole.
-        await conclude?.(lanes[0]?.tx ?? tx);
-      }),
-    );
-  return openLane();
+  return inChainedTransactions(platform.transaction, laneCount, async (chain) => {
+    for (const tx of chain) lanes.push({ tx, commodityIds: new Set(), backlog: 0, done: Promise.resolve() });
+    await writeAll();
+    await conclude?.(chain[0]);
+  });
 }
 
 function inShortTransactions(platform: Platform, { batch, slices, readSeries, conclude }: Saving): Promise<void> {
   return behindCurtain(platform, batch.batchId, async ({ transaction, writing, cover, coverPoints }) => {
     try {
       for await (const slice of slices) {
-        for (const lot of intoLots(byCommodity(slice).map(([, rows]) => rows))) {
+        for (const lot of intoLots(
+          byCommodity(slice).map(([, rows]) => rows),
+          ROWS_PER_STEP,
+        )) {
           const options = { readSeries, beforeChanging: cover, beforeReplacing: coverPoints };
+          await platform.engine.giveWay();
           await writing(lot, (tx) => writePrices(tx, batch, lot, options));
         }
       }
       if (conclude) await transaction(conclude);
     } catch (error) {
-      while ((await transaction((tx) => undoPoints(tx, batch.batchId, ROWS_PER_STATEMENT))).length > 0);
+      while ((await transaction((tx) => undoPoints(tx, batch.batchId, ROWS_PER_STEP))).length > 0);
       throw error;
     }
   });
@@ -145,6 +144,6 @@ export function addToBatch(platform: Platform, saving: Omit<Saving, 'rowCount'>)
 /** Readers go on being answered while a new batch is saved, and see all of it at once or, after a failure, none. */
 export function inOneStep(platform: Platform, saving: Saving): Promise<void> {
   const inParts = platform.engine.kind === 'postgres' ? inLanes : inShortTransactions;
-  const save = saving.rowCount <= ROWS_PER_STATEMENT ? inOneTransaction : inParts;
+  const save = saving.rowCount <= ROWS_PER_STEP ? inOneTransaction : inParts;
   return asOnlyWriter(platform, () => save(platform, saving));
 }
