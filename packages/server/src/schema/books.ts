@@ -5,7 +5,7 @@ import { isNotNull, sql } from 'drizzle-orm';
 import { bigint, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from './accounts';
-import { instantColumn, paiseColumn } from './columns';
+import { idColumn, instantColumn, paiseColumn } from './columns';
 
 /** Every write to a book locks its row, so revisions commit in the order they were drawn. */
 export const books = pgTable(
@@ -29,6 +29,8 @@ export const books = pgTable(
     lastNumbers: jsonb().$type<Record<string, number>>().notNull().default({}),
     /** Of the series of paper numbers that devices have been given. */
     lastSeries: integer().notNull().default(0),
+    /** For papers made through the API. A restore gives it a new one. */
+    serverSeries: integer().notNull().default(0),
     /** Of the server's own series. */
     serials: jsonb().$type<Serials>().notNull().default({}),
     /** How far `book_postings` has been worked out, and by which rules. */
@@ -38,6 +40,13 @@ export const books = pgTable(
   (table) => [index('books_owner').on(table.ownerId)],
 );
 export type BookRow = typeof books.$inferSelect;
+
+/** How many series of paper numbers each restore skipped. Books that its backup lacked must skip them too. */
+export const skippedSeries = pgTable('skipped_series', {
+  id: idColumn(),
+  count: integer().notNull(),
+  restoredAt: instantColumn().notNull().defaultNow(),
+});
 
 // Clients make the ids, so an id is unique only within one book and says nothing about any other.
 const ownedColumns = {

@@ -7,9 +7,6 @@ import { kindNamed } from './rulebook';
 
 // Each device numbers its papers in a series of its own, so no number has to change when two have been offline.
 
-/** Papers made through the API are series A. A book's first device has no letter, and later ones B, C and so on. */
-export const SERVER_SERIES = 0;
-
 /** The last serial that one series has used, by kind and financial year. */
 export type Serials = Record<string, number>;
 
@@ -20,6 +17,7 @@ function lettersOf(index: number): string {
   return index < LETTERS ? last : lettersOf(Math.floor(index / LETTERS) - 1) + last;
 }
 
+/** The API starts in series A. A book's first device has no letter, and later ones B, C and so on. */
 const prefixOf = (series: number): string => ['A', ''][series] ?? lettersOf(series - 1);
 
 /** Four letters, for a device that must number a paper before the server has given it a series. */

@@ -14,7 +14,7 @@ export { deliverBookInvitationJob, pruneBookInvitationsJob } from './members/inv
 export { eraseBookMembershipsOf, exportBookMembershipsOf, warnBookMembersOfDeletion } from './members/personalData';
 export { exportBooksOf, thinOutBooksOf } from './personalData';
 export { postBooksJob } from './postings';
-export { skipForgottenSeries } from './sync';
+export { skipForgottenSeries } from './series';
 
 export const booksRoutes = createRouter()
   .route('/', memberRoutes)

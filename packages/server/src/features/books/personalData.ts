@@ -20,7 +20,7 @@ type Progress =
   'revision' | `last${'ChangeId' | 'ChangeStamp' | 'Numbers' | 'Series'}` | `posted${'Revision' | 'Rulebook'}`;
 type TakenFromRecord = 'bookId' | 'id' | 'kind' | 'revision' | 'number' | 'date' | 'nameKey' | 'refs' | 'record';
 export type EveryColumnExported = NoneLeft<
-  | Unlisted<typeof books, Progress | 'id' | 'ownerId' | 'homeOf' | 'serials' | 'name'>
+  | Unlisted<typeof books, Progress | 'id' | 'ownerId' | 'homeOf' | 'serverSeries' | 'serials' | 'name'>
   | Unlisted<typeof bookRecords, TakenFromRecord>
   | Unlisted<typeof bookPostings, TakenFromRecord | 'line' | 'account' | 'amount'>
   | Unlisted<typeof bookHistory, TakenFromRecord | 'replacedAt'>

@@ -5,7 +5,7 @@ import type { Database } from '#platform/db';
 import type { BookRow } from '#schema/books';
 import type { OpenBook } from './access';
 
-import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, eq, inArray } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
@@ -94,14 +94,6 @@ function claimSeries(book: OpenBook, held: number | null): Promise<number> {
       .where(eq(books.id, book.bookId));
     return series;
   });
-}
-
-/**
- * A restored book has forgotten the series given out since its backup, so new devices start well past them. The leap
- * varies, since one backup may be restored twice.
- */
-export async function skipForgottenSeries(db: Database): Promise<void> {
-  await db.update(books).set({ lastSeries: sql`${books.lastSeries} + 26 + floor(random() * 100)::int` });
 }
 
 export async function syncBook(book: OpenBook, request: SyncRequest, language: Language): Promise<SyncReply> {

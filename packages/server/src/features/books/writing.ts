@@ -18,7 +18,6 @@ import {
   numberPapers,
   partyNameKey,
   serialsAfter,
-  SERVER_SERIES,
   waitingId,
   waitingKind,
 } from '@tarazu/domain/books';
@@ -32,6 +31,7 @@ import { commodities } from '#schema/catalogue';
 import { trades } from '#schema/trades';
 import { findAccess, listMemberIds } from './access';
 import { postSomeRecords } from './postings';
+import { seriesOfNewBook } from './series';
 import { readerOf, shelfOf } from './shelf';
 
 const ROWS_PER_STATEMENT = 2000;
@@ -48,8 +48,13 @@ export async function lockBook(
   if (bookId !== userId) throw new Refusal('missing', 'book_unknown');
 
   // A request that was waiting for the lock while its user's data was erased must not start a new book.
-  if ((await getUser(tx, userId)).deletedAt) throw new Refusal('unauthenticated', 'sign_in_needed');
-  await tx.insert(books).values({ id: userId, ownerId: userId, homeOf: userId }).onConflictDoNothing();
+  const owner = await getUser(tx, userId);
+  if (owner.deletedAt) throw new Refusal('unauthenticated', 'sign_in_needed');
+  const series = await seriesOfNewBook(tx, owner);
+  await tx
+    .insert(books)
+    .values({ id: userId, ownerId: userId, homeOf: userId, ...series })
+    .onConflictDoNothing();
   return onlyRow(await selectLocked(tx, bookId));
 }
 
@@ -111,7 +116,7 @@ async function saveOutcome(
 
   const logged = changeIds.map((id) => ({ bookId, id, stamp }));
   await tx.execute(insertAll(bookChanges, ['bookId', 'id', 'stamp'], logged));
-  const serials = serialsAfter(records, SERVER_SERIES, row.serials);
+  const serials = serialsAfter(records, row.serverSeries, row.serials);
   await tx
     .update(books)
     .set({ revision, lastNumbers, serials, lastChangeId: changeId, lastChangeStamp: stamp })
@@ -138,7 +143,7 @@ export async function makeChanges(tx: Transaction, book: OpenBook, sent: BookCha
   let { serials } = row;
   const changes = uniqBy(sent, ({ id }) => id)
     .filter((change) => !made.some(({ id }) => id === change.id))
-    .map((change) => ({ serials } = numberPapers(change, SERVER_SERIES, serials, dayInIndia(now))).change);
+    .map((change) => ({ serials } = numberPapers(change, row.serverSeries, serials, dayInIndia(now))).change);
 
   const shelf = shelfOf(tx, row.id, () => postSomeRecords(tx, row.id));
   await shelf.preload([...idsIn(changes), ...[...sentIds, ...changes.flatMap(changesBehind)].map(waitingId)]);
