@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { without } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import {
   acting,
   adding,
+  CASH,
   CASH_ID,
   dayCloseId,
   dayCloseKind,
@@ -16,7 +18,7 @@ import {
   voiding,
   waitingKind,
 } from '.';
-import { MUNIM, TestBook } from './test/testBook';
+import { MUNIM, OWNER, TestBook } from './test/testBook';
 
 const DAY = '2026-05-10';
 const cash = (type, rupees, date = DAY, partyName = 'Mill') => ({
@@ -89,6 +91,46 @@ test('two devices that close a day on one count book one shortage', async () => 
   const { book } = await closedBook();
   await book.change(closing(DAY, 2_50_100), MUNIM);
   expect(book.balances()['expense:cashDifference']).toBe(500_00);
+});
+
+const givingBack = (records) =>
+  records.map((record) => ({ action: 'recover', kind: record.kind, id: record.id, record }));
+
+/** The closed book as a restore leaves it without the payment out and the close. */
+async function restoredBook() {
+  const { book: lost, paid, close } = await closedBook();
+  const book = new TestBook();
+  await book.change(givingBack(without(lost.written, paid, close)));
+  return { book, paid, close };
+}
+
+test('cash that the owner gives back to a day closed since the restore leaves the count true', async () => {
+  const { book, paid } = await restoredBook();
+  await book.change(closing(DAY, 2_50_100));
+  await book.change(givingBack([paid]));
+  expect(book.balances()).toMatchObject({ 'money:cash': 2_50_100_00, 'expense:cashDifference': 500_00 });
+});
+
+test.each([OWNER, MUNIM])(
+  'a close that the $role gives back counts what was written since the restore',
+  async (author) => {
+    const { book, paid, close } = await restoredBook();
+    await book.change(givingBack([paid]));
+    await book.add(entryKind, cash('expense', 200));
+    await book.change(closing('2026-05-11', 2_50_100));
+    await book.change(givingBack([close]), author);
+    expect([await book.balance(CASH, DAY), await book.balance(CASH)]).toEqual([2_50_100_00, 2_50_100_00]);
+  },
+);
+
+test("of what a munim gives back, only a closed day's records wait for the owner", async () => {
+  const { book, paid } = await restoredBook();
+  await book.change(closing(DAY, 2_50_100));
+  const steps = givingBack([paid, { ...paid, id: randomUUID(), date: '2026-05-11' }]);
+  // The device answers this by sending each record by itself.
+  expect(await book.refusalOf(steps, MUNIM)).toBe('day_is_closed');
+  for (const step of steps) await book.change(step, MUNIM);
+  expect(await waiting(book)).toMatchObject([{ change: { steps: [{ id: paid.id }] } }]);
 });
 
 test('money goes to the account that is named, and never to cash by guess', async () => {

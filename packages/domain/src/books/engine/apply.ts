@@ -3,13 +3,14 @@ import type { Author } from './kind';
 import type { BookChange, StepOf } from './steps';
 import type { Waiting } from './waiting';
 
-import { orNotFound, Refusal } from '#messages';
+import { isMessageCode, orNotFound, Refusal } from '#messages';
+import { recountAfterRecovery } from '../closedDayRule';
 import { BOOK_RULES } from '../rules';
 import { checked } from './kind';
 import { wasWrittenBy } from './records';
 import { applyRecordStep } from './recordSteps';
 import { actNamed, kindNamed } from './rulebook';
-import { changesBehind, foldChanges } from './steps';
+import { changesBehind, foldChanges, isBundle } from './steps';
 import { waitingId, waitingKind } from './waiting';
 
 async function decide(book: BookDraft, { id, approved }: StepOf<'decide'>): Promise<void> {
@@ -33,6 +34,7 @@ async function makeChange(
 ): Promise<string | undefined> {
   Object.assign(book, { changeId, author });
   const judged = [];
+  const givenBack = [];
   for (const step of steps) {
     const start = book.writes.length;
     if (step.action === 'decide') {
@@ -46,10 +48,12 @@ async function makeChange(
     }
     const wasJudged = step.action === 'decide' || (step.action === 'recover' && author.role === 'owner');
     if (!wasJudged) judged.push(book.writes.slice(start));
+    if (step.action === 'recover') givenBack.push(book.writes.slice(start));
   }
 
   let reason;
   for (const bookRule of BOOK_RULES) reason = (await bookRule(book, judged.flat(), approved)) ?? reason;
+  if (!reason) await recountAfterRecovery(book, givenBack.flat());
   return reason;
 }
 
@@ -79,6 +83,8 @@ async function makeOrSetAside(book: BookDraft, change: BookChange, author: Autho
   const undo = book.savepoint();
   const reason = ahead?.reason ?? (await makeChange(book, change, author, false));
   if (!reason) return;
+  // The device then sends its records one by one, so that only those at issue wait.
+  if (isBundle(change) && isMessageCode(reason)) throw new Refusal('conflict', reason);
 
   undo();
   Object.assign(book, { changeId: change.id, author });

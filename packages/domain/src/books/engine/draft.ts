@@ -131,7 +131,7 @@ export class BookDraft implements Book {
     await this.store({ ...record, trail: trailAfter(this.changeId, record) });
   }
 
-  /** Takes a record whole. A new one keeps its number only if that is past the last. */
+  /** A new record keeps its number only if that is past the last. */
   async store(given: BookRecord): Promise<BookRecord> {
     let record = given;
     for (const partyId of partiesOf(given)) {

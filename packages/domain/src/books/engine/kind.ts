@@ -117,6 +117,8 @@ export interface Book extends BookReader {
   ): Promise<Stored<Content>>;
   /** Changes a record without making a new version, so that no edit of it clashes with this. */
   amend<Held extends BookRecord>(record: Held): Promise<void>;
+  /** Takes a record whole, and leaves no mark of this change on it. */
+  store(record: BookRecord): Promise<BookRecord>;
 }
 
 export function isKind<Content extends object>(kind: KindOf<Content>, record: Head): record is Stored<Content> {

@@ -86,6 +86,11 @@ export function setting<Fields extends object, Content extends object>(
   return held ? editing(kind, held, fields) : adding<Fields>(kind, SETTING_ID, fields);
 }
 
+/** Several records that a device gives back after a restore. They go together only to save requests. */
+export function isBundle({ steps }: BookChange): boolean {
+  return steps.length > 1 && steps.every(({ action }) => action === 'recover');
+}
+
 /** The ids of the changes whose result this one edits or voids. */
 export function changesBehind({ steps }: BookChange): string[] {
   return steps.flatMap((step) => ('version' in step ? step.version : []));

@@ -5,6 +5,7 @@ import { chunk, sortBy } from 'es-toolkit';
 import {
   addsNothingTo,
   isAbreastOf,
+  isBundle,
   isKind,
   isListedParty,
   KINDS,
@@ -59,6 +60,5 @@ export function lostChanges(mine: BookRecord[], theirs: BookRecord[]): BookChang
 
 /** Each record of a refused bundle by itself, so that the one at fault holds back no other. */
 export function unbundled(change: BookChange): BookChange[] | undefined {
-  const isBundle = change.steps.length > 1 && change.steps.every(({ action }) => action === 'recover');
-  return isBundle ? change.steps.map((step) => ({ id: newId(), steps: [step] })) : undefined;
+  return isBundle(change) ? change.steps.map((step) => ({ id: newId(), steps: [step] })) : undefined;
 }
