@@ -15,7 +15,7 @@ const font = once(() => fromBase64(globalThis.FONT_BASE64));
 async function draw(papers, size) {
   globalThis.TextDecoder ??= TextDecoder;
   const { drawPdf } = await import('@tarazu/domain/paperPdf');
-  return drawPdf('Slips', papers, size, font());
+  return drawPdf('Slips', papers, size, { main: font() });
 }
 
 async function runAll() {

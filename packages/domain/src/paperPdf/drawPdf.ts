@@ -3,14 +3,16 @@
 import type { PageSize, WordedPaper } from '#papers';
 import type { Pen } from './blocks';
 import type { Layout } from './layout';
+import type { Run } from './runs';
 
 import { delay, memoize, sumBy } from 'es-toolkit';
 import { PDFDocument } from 'pdfkit';
 import { toBytes } from 'pdfkit/output';
 
-import { qrOutline, SCRIPT_RUN } from '#papers';
+import { qrOutline } from '#papers';
 import { INKS } from './blocks';
 import { rollLayout } from './roll';
+import { runsOf } from './runs';
 import { layOutSheet } from './sheet';
 import { createTypesetter } from './typesetter';
 
@@ -23,20 +25,36 @@ const LAYOUTS: Record<PageSize, Layout> = {
 /** Bold is the one font with its outline stroked: a second font would double the download and the wait. */
 const BOLD_STROKE = 0.028;
 
+/** `main` must have Latin, Devanagari and ₹. */
+type PaperFonts = Record<Run['font'], Uint8Array>;
+
+/** With a list of features, even an empty one, pdfkit shapes a run whole and so puts its words from right to left. */
+const SHAPING = { main: {}, urdu: { features: [] } };
+
 function createPen(document: PDFDocument): Pen {
-  const runsOf = memoize((text: string) =>
-    Array.from(text.match(SCRIPT_RUN) ?? [], (run) => ({ run, ems: document.fontSize(1).widthOfString(run) })),
+  const measured = memoize((line: string) =>
+    runsOf(line).map(({ text, font }) => ({
+      text,
+      font,
+      ems: document.font(font).fontSize(1).widthOfString(text, SHAPING[font]),
+    })),
   );
   const outlineOf = memoize(qrOutline);
   return {
-    widthOf: (text, size) => size * sumBy(runsOf(text), ({ ems }) => ems),
-    write(text, left, baseline, { size, bold, ink = 'black' }) {
-      const runs = runsOf(text);
+    widthOf: (text, size) => size * sumBy(measured(text), ({ ems }) => ems),
+    write(line, left, baseline, { size, bold, ink = 'black' }) {
+      const runs = measured(line);
       document.fontSize(size).fillColor(INKS[ink]);
       if (bold) document.strokeColor(INKS[ink]).lineWidth(size * BOLD_STROKE);
       let x = left;
-      for (const { run, ems } of runs) {
-        document.text(run, x, baseline, { baseline: 'alphabetic', lineBreak: false, fill: true, stroke: bold });
+      for (const { text, font, ems } of runs) {
+        document.font(font).text(text, x, baseline, {
+          ...SHAPING[font],
+          baseline: 'alphabetic',
+          lineBreak: false,
+          fill: true,
+          stroke: bold,
+        });
         x += size * ems;
       }
     },
@@ -50,14 +68,15 @@ function createPen(document: PDFDocument): Pen {
   };
 }
 
-/** One PDF, in which each paper starts a page. The font must have Latin, Devanagari and ₹. */
+/** One PDF, in which each paper starts a page. */
 export async function drawPdf(
   title: string,
   papers: WordedPaper[],
   size: PageSize,
-  font: Uint8Array,
+  fonts: PaperFonts,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const document = new PDFDocument({ font, autoFirstPage: false, info: { Title: title, Creator: 'Tarazu' } });
+  const document = new PDFDocument({ font: null, autoFirstPage: false, info: { Title: title, Creator: 'Tarazu' } });
+  document.registerFont('main', fonts.main).registerFont('urdu', fonts.urdu);
   const bytes = toBytes(document);
   const pen = createPen(document);
   const typesetter = createTypesetter(pen);

@@ -15,8 +15,11 @@ import { sampleSlip, SLIP } from './test/samples';
 
 await Promise.all(LANGUAGES.map((language) => loadTexts(language, ['screens'])));
 
-const FONT = '@expo-google-fonts/noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf';
-const font = readFileSync(createRequire(import.meta.url).resolve(FONT));
+const readFont = (file) => readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/${file}`));
+const fonts = {
+  main: readFont('noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf'),
+  urdu: readFont('noto-sans-arabic/500Medium/NotoSansArabic_500Medium.ttf'),
+};
 /** One misplaced vowel mark is over a hundred. */
 const TOLERATED_PIXELS = 25;
 
@@ -43,7 +46,7 @@ describe.each([
   ['roll80', 80, 4],
   ['roll58', 58, 5],
 ])('on %s', (size, width, margin) => {
-  const draw = (...papers) => drawPdf('Slips', papers, size, font);
+  const draw = (...papers) => drawPdf('Slips', papers, size, fonts);
 
   test('a slip is drawn as in its picture, which UPDATE_PICTURES=1 stores anew', async () => {
     const picture = pictureOf(await draw(sampleSlip('hi')), '120', '-gray');
@@ -92,7 +95,7 @@ describe.each([
 
 test('each A4 page of a long paper has the table’s head and its own number', async () => {
   const long = sampleSlip('en', { table: { ...SLIP.table, rows: rowsOf(80, 'Lot') } });
-  const pages = pagesOf(await drawPdf('Slip', [long], 'a4', font));
+  const pages = pagesOf(await drawPdf('Slip', [long], 'a4', fonts));
   expect(pages.map((page) => page.match(/Qty|Page \d of \d/g).join())).toEqual(
     [1, 2, 3].map((page) => `Qty,Page ${page} of 3`),
   );
@@ -102,7 +105,7 @@ test('the A4 page that is signed has the total and the paper’s number, whereve
   const papers = range(16, 32, 2).map((count) =>
     sampleSlip('en', { table: { ...SLIP.table, rows: rowsOf(count, 'Lot') } }),
   );
-  const signed = pagesOf(await drawPdf('Slips', papers, 'a4', font)).filter((page) => page.includes('signature'));
+  const signed = pagesOf(await drawPdf('Slips', papers, 'a4', fonts)).filter((page) => page.includes('signature'));
   expect(signed).toEqual(papers.map(() => expect.stringContaining('2,26,600')));
   expect(signed).toEqual(papers.map(() => expect.stringContaining('B14/26-27')));
 });
@@ -114,14 +117,24 @@ test('on a roll, a statement’s line shows its own amount, and the balance unde
     { title: 'Balance', figure: true, running: true },
   ];
   const rows = [{ cells: ['Opening', '', '₹5'] }, { cells: ['Sale', '₹2', '₹7'] }];
-  const [page] = pagesOf(await drawPdf('Account', [sampleSlip('en', { table: { columns, rows } })], 'roll58', font));
+  const [page] = pagesOf(await drawPdf('Account', [sampleSlip('en', { table: { columns, rows } })], 'roll58', fonts));
   expect(page).toMatch(/Opening +₹5\s+Sale +₹2\s+Balance\s₹7/);
 });
 
 test('a Gujarati or Punjabi name is spelt in Devanagari, and an emoji is left out', async () => {
   const pictureFor = async (firmName) =>
-    pictureOf(await drawPdf('Slip', [sampleSlip('hi', {}, { firmName, upiId: null })], 'roll80', font), '60');
+    pictureOf(await drawPdf('Slip', [sampleSlip('hi', {}, { firmName, upiId: null })], 'roll80', fonts), '60');
   expect((await pictureFor('પટેલ 🙏 ਸਿੰਘ')).equals(await pictureFor('पटेल सिंघ'))).toBe(true);
+});
+
+test('an Urdu name is printed in its own letters, from right to left, with its figures the right way round', async () => {
+  const pdf = await drawPdf('Slip', [sampleSlip('en', { notes: ['For محمد عمر ۱۲ سرور only'] })], 'a4', fonts);
+  expect(String(run('pdffonts', ['-'], pdf))).toContain('NotoSansArabic');
+  expect(
+    pagesOf(pdf)
+      .join()
+      .replace(/\p{Cf}/gu, ''),
+  ).toMatch(/For *سرور *12 *محمد عمر *only/);
 });
 
 test('no mistyped run of Hindi letters and marks stops a paper', async () => {
@@ -129,5 +142,5 @@ test('no mistyped run of Hindi letters and marks stops a paper', async () => {
   let seed = 1;
   const next = () => letters[(seed = (seed * 48271) % 2147483647) % letters.length];
   const notes = [String.fromCharCode(...range(2500).map(next)), 'The end'];
-  expect(pagesOf(await drawPdf('Slip', [sampleSlip('hi', { notes })], 'a4', font)).join()).toContain('The end');
+  expect(pagesOf(await drawPdf('Slip', [sampleSlip('hi', { notes })], 'a4', fonts)).join()).toContain('The end');
 });

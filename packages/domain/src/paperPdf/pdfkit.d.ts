@@ -1,15 +1,17 @@
 // The part that we use. @types/pdfkit describes an older release, and would bring Node's globals to the phone's code.
 declare module 'pdfkit' {
   export class PDFDocument {
-    constructor(options: { font: Uint8Array; autoFirstPage: false; info: Record<string, string> });
+    constructor(options: { font: null; autoFirstPage: false; info: Record<string, string> });
     addPage(options: { size: [width: number, height: number]; margin: number }): this;
     fontSize(size: number): this;
-    widthOfString(text: string): number;
+    registerFont(name: string, file: Uint8Array): this;
+    font(name: string): this;
+    widthOfString(text: string, options: { features?: string[] }): number;
     text(
       text: string,
       x: number,
       y: number,
-      options: { baseline: 'alphabetic'; lineBreak: false; fill: boolean; stroke?: boolean },
+      options: { baseline: 'alphabetic'; lineBreak: false; fill: boolean; stroke?: boolean; features?: string[] },
     ): this;
     fillColor(color: string): this;
     strokeColor(color: string): this;

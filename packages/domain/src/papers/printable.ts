@@ -1,4 +1,4 @@
-// Text as the one font that we ship can draw it.
+// Text as the fonts that we ship can draw it.
 
 /** fontkit shapes each word as one script, which would garble the Hindi in "Qty/क्विंटल". */
 export const SCRIPT_RUN = /[\u0900-\u097f](?:[\u0900-\u097f ]|\u200c|\u200d)*|[^\u0900-\u097f]+/g;
@@ -7,6 +7,8 @@ const BREAKING_SPACE = /[^\S\u00a0]+/g;
 const OTHER_INDIAN_LETTER = /[\u0980-\u0d7f]/g;
 /** A letter with its marks, and with the letters that a halant joins to it. */
 export const SYLLABLE = /.(?:\u094d.|\p{M})*/gu;
+
+const URDU_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 const DEVANAGARI = 0x900;
 const SCRIPT_BLOCK = 0x80;
@@ -21,5 +23,10 @@ function inDevanagari(letter: string): string {
 }
 
 export function printable(text: string): string {
-  return text.replace(PICTURES, '').replace(OTHER_INDIAN_LETTER, inDevanagari).replace(BREAKING_SPACE, ' ').trim();
+  return text
+    .replace(PICTURES, '')
+    .replace(OTHER_INDIAN_LETTER, inDevanagari)
+    .replace(URDU_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(BREAKING_SPACE, ' ')
+    .trim();
 }

@@ -9,7 +9,7 @@ const [uri, read, file] = Platform.select({
   default: ['file:///Tarazu.app/%40fonts/noto.ttf', native.RNFSManager.readFile, '/Tarazu.app/@fonts/noto.ttf'],
 });
 
-jest.mock('@tarazu/domain/paperPdf', () => ({ drawPdf: async (_title, _papers, _size, given) => given }));
+jest.mock('@tarazu/domain/paperPdf', () => ({ drawPdf: async (_title, _papers, _size, fonts) => fonts.main }));
 
 test('draws with the font that ships with the app', async () => {
   jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri });
