@@ -1,11 +1,9 @@
 import * as z from 'zod';
 
 import { LANGUAGES } from '#format';
-import { dayField, idField, rupeesSchema, textField } from '#input';
+import { dayField } from '#input';
+import { priceSelectionSchema } from '#prices';
 import { MAX_SHARED_RATES } from './limits';
-
-/** A variety is longer in Hindi than as it was entered. */
-const MAX_VARIETY_NAME_LENGTH = 200;
 
 export const pagesSwitchSchema = z.object({ isOpen: z.boolean() });
 export type PagesSwitch = z.infer<typeof pagesSwitchSchema>;
@@ -16,13 +14,9 @@ export const tradeLinkSchema = z.object({
 });
 export type TradeLink = z.infer<typeof tradeLinkSchema>;
 
-const sharedRateSchema = z.object({
-  commodityId: idField,
-  mandiId: idField.optional().describe("Leave out for all India's 7-day level."),
-  variety: textField(MAX_VARIETY_NAME_LENGTH).nullable(),
-  date: dayField,
-  price: rupeesSchema,
-  change: rupeesSchema.nullable(),
+/** It names a rate, and the server supplies the figures. With no mandi, it is all India's 7-day level. */
+const sharedRateSchema = priceSelectionSchema.extend({
+  date: dayField.optional().describe("Picks one day of a mandi's variety. Leave out for the latest."),
 });
 
 export const rateCardInputSchema = z.object({

@@ -168,16 +168,28 @@ test('the list of crops leads each group with the most widely priced, and previe
   for (const { attribs } of all('section')) expect(links).toContain(`/en/crops#${attribs.id}`);
 });
 
+test("a rate card shows the stored price of the day asked for, and nothing of the caller's own", async () => {
+  const plain = { commodityId: soybean, mandiId: dewas, variety: '', date: server.today() };
+  const ask = (rate) => admin.request('POST', '/rate-cards', { language: 'en', rates: [{ ...plain, ...rate }] });
+  const draw = async (rate) => (await ask(rate)).body.picture;
+  const honest = await draw({ price: 7161, change: 61 });
+  expect(honest).toMatch(/^iVBOR/);
+  expect((await draw({ price: 99_999, change: 5000 })) === honest).toBe(true);
+  expect(await draw({ date: addDays(server.today(), -1) })).toSatisfy((picture) => picture && picture !== honest);
+  for (const unknown of [{ variety: 'Call 9000000000' }, { date: '2020-01-01' }])
+    expect(await outcomeOf(ask(unknown))).toBe('404 not_found');
+});
+
 test('the fullest rate card is under 100 kB, and comes with the link to its page', async () => {
   const { items } = await admin.get('/commodities?limit=30');
-  const rates = items.map(({ id, nameHi }, at) => ({
+  const rates = items.map(({ id, nameHi }) => ({
     commodityId: id,
     mandiId: dewas,
-    variety: nameHi.repeat(20).slice(0, 80),
-    date: server.today(),
-    price: 12345 + at * 871,
-    change: at * 97 - 500,
+    variety: nameHi.repeat(20).slice(0, 60),
   }));
+  const rowsOn = (day, step) =>
+    rates.map(({ commodityId, variety }, at) => priceRow(commodityId, dewas, day, 12345 + at * step, { variety }));
+  await loadPrices(server, [...rowsOn(addDays(server.today(), -1), 774), ...rowsOn(server.today(), 871)]);
   const { picture, url } = await admin.post('/rate-cards', { language: 'hi', rates });
   expect(url).toBe(`${SITE}/hi${STATE}/dewas`);
   expect(Buffer.from(picture, 'base64').length).toBeLessThan(100_000);
@@ -194,7 +206,7 @@ test('closed, nothing is public, and links lead to the app', async () => {
   expect(new Set(await statusesOf(...paths))).toEqual(new Set([404]));
   expect(String((await read('/robots.txt')).bytes)).toBe('User-agent: *\nDisallow: /\n');
   expect(await outcomeOf(admin.request('PUT', `/trades/${trade.id}/link`))).toBe('409 trade_not_shareable');
-  const rates = [{ commodityId: soybean, variety: null, date: server.today(), price: 7000, change: null }];
+  const rates = [{ commodityId: soybean }];
   expect((await admin.post('/rate-cards', { language: 'en', rates })).url).toBe(`${SITE}/app/commodities/${soybean}`);
   await admin.put('/staff/public-pages', { isOpen: true });
   expect((await admin.get('/staff/log?limit=2')).items.map(({ action }) => action)).toEqual([

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { pick } from 'es-toolkit';
 
 import { useLanguage, useT } from '#i18n';
 import { serverUrl } from '#platform/settings';
@@ -15,7 +14,6 @@ import { RatePicture } from './RatePicture';
 import { ratesOfList, ratesOfPins, ratesText } from './ratesText';
 
 const SOURCES = ['pins', 'list'] as const;
-const DRAWN_FIELDS = ['commodityId', 'mandiId', 'variety', 'date', 'price', 'change'] as const;
 const BOLD_LINE = /^\*(.+)\*$/m;
 
 interface ShareRatesSheetProps {
@@ -32,7 +30,7 @@ export function ShareRatesSheet({ pins, prices, startsWithList, onClose }: Share
   const sources = SOURCES.filter((name) => rates[name].length > 0);
   const [source, setSource] = useState(sources.at(startsWithList ? -1 : 0));
   const chosen = source ? rates[source] : [];
-  const card = useRateCard({ language, rates: chosen.map((rate) => pick(rate, DRAWN_FIELDS)) });
+  const card = useRateCard({ language, rates: chosen.map(({ selection }) => selection) });
   // Only the server knows a page's address, so with no network the link is to the front page.
   const url = card.data?.url ?? `${serverUrl}/${language}/`;
   const text = source ? ratesText(chosen, url, t, language) : t('prices.empty.title');
