@@ -119,9 +119,22 @@ export function signedCharge(charge: Charge, goods: Goods): Paise {
 /** A charge with the other effect is one that the user bears, so it is part of the price. */
 export const COLLECTING_EFFECT = { sale: 'add', purchase: 'deduct' } as const;
 
+const NAMES_A_COMMISSION = /comm|kami?sh|broker|dalal|\baa?[dr]h?at|कम[िी]शन|आ[डढ]\u093c?त|दलाल/;
+const NAMES_A_LEVY =
+  /\b(fees?|cess|tax|[csi]?gst|t[cd]s|h?rdf|apmc)\b|mandi|shulk|nirashrit|मंडी|मण्डी|शुल्क|फ\u093c?ीस|टैक्स|जीएसटी|निराश्रित/;
+const NAMES_LABOUR =
+  /labou?r|hamm?ali|ma[jz]d|palled|tulai|weigh(ing|ment)|loading|ह(म्)?माली|मज\u093c?दूर|पल्लेद|तुलाई|लेबर/;
+
+/** 0.1.0 did not ask whose money a charge is, so its name tells: a mandi's fee, a tax and labour are never the user's. */
+export function isOwnIncome({ name, isIncome }: Charge): boolean {
+  if (isIncome !== undefined) return isIncome;
+  const words = name.normalize('NFD').toLowerCase();
+  return NAMES_A_COMMISSION.test(words) || !(NAMES_A_LEVY.test(words) || NAMES_LABOUR.test(words));
+}
+
 /** Those that the user collects for the mandi or the labourers. */
 export function heldCharges(type: 'sale' | 'purchase', { charges }: Lot): Charge[] {
-  return charges.filter(({ effect, isIncome }) => effect === COLLECTING_EFFECT[type] && isIncome === false);
+  return charges.filter((charge) => charge.effect === COLLECTING_EFFECT[type] && !isOwnIncome(charge));
 }
 
 /** Each line is rounded by itself, so that the lines of a bill add up to its total. */

@@ -10,6 +10,7 @@ import {
   ofKind,
   partyKind,
   postingsOf,
+  stockChangeKind,
   stockOf,
   summaryOf,
   voiding,
@@ -26,7 +27,7 @@ const goods = (type, day, quantity, unit, rupees) => ({
   unit,
   amount: rupees * 100,
 });
-const stockIn = (book) => stockOf(ofKind(entryKind, book.written));
+const stockIn = (book) => stockOf([entryKind, stockChangeKind].flatMap((kind) => ofKind(kind, book.written)));
 
 test('stock is what was bought less what was sold, in any unit, at weighted average cost', async () => {
   const book = new TestBook();
@@ -40,6 +41,21 @@ test('stock is what was bought less what was sold, in any unit, at weighted aver
   await book.change(voiding(entryKind, dearer));
   await book.add(entryKind, goods('sale', 4, 35, 'quintal', 1));
   expect(stockIn(book)).toMatchObject([{ quantity: -5, value: 0 }]);
+});
+
+test('opening stock weighs in the average cost, what is milled or lost leaves at it, and no account moves', async () => {
+  const book = new TestBook();
+  const change = (reason, day, quantity, unit, pricePerUnit) =>
+    book.add(stockChangeKind, { ...CHANA, reason, date: `2026-05-0${day}`, quantity, unit, pricePerUnit });
+  await book.add(entryKind, goods('purchase', 2, 50, 'quintal', 2_80_000));
+  const balances = book.balances();
+
+  await expect(change('opening', 1, 10, 'tonne')).rejects.toThrow('value_required');
+  await change('opening', 1, 10, 'tonne', 50_000_00);
+  await change('used', 3, 118, 'quintal');
+  await change('lost', 3, 200, 'kg');
+  expect(stockIn(book)).toMatchObject([{ quantity: 30, averageCost: 5200_00, value: 1_56_000_00 }]);
+  expect(book.balances()).toEqual(balances);
 });
 
 test('a commodity needs a quantity, and leaves an entry that becomes a payment', async () => {
@@ -102,4 +118,18 @@ test('what an entry’s lot collects for others is held, and is neither income n
     bags: 40,
     fee: 2800_00,
   });
+});
+
+test.each([
+  ...['Mandi fee', 'Hammali', 'labor', 'Tulai', 'GST 5%', 'RDF', 'मंडी शुल्क', 'हम्माली', 'मज़दूरी'].map((name) => [
+    name,
+    2800_00,
+  ]),
+  ...['Commission', 'Mandi commission fee', 'आढ़त शुल्क', 'Processing', 'Packing'].map((name) => [name, 0]),
+])('of a charge that 0.1.0 saved as "%s", %i paise are held for others', async (name, held) => {
+  const book = new TestBook();
+  const charges = [{ name, basis: 'percent', rate: 1, effect: 'add' }];
+  const lot = { quantity: 40, unit: 'quintal', pricePerUnit: 7000_00, charges };
+  await book.add(entryKind, { ...goods('sale', 1, 40, 'quintal', 2_82_800), lot });
+  expect(book.balances()['income:sales']).toBe(held - 2_82_800_00);
 });

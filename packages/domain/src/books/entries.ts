@@ -169,6 +169,7 @@ export const entryKind: Kind<EntryFields, EntryContent> = {
   name: 'entry',
   fields: entryFieldsSchema,
   content: entryContentSchema,
+  edition: 2,
   numbered: true,
   together: [
     ['type', 'amount', 'lot'],

@@ -33,6 +33,7 @@ export * from './parties';
 export * from './saudaDeliveries';
 export * from './saudas';
 export * from './stock';
+export * from './stockChanges';
 export * from './trialBalance';
 export * from './versions';
 export * from './weighing';

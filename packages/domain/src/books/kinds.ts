@@ -16,6 +16,7 @@ import { moneyAccountKind, transferKind } from './moneyAccounts';
 import { importParties, mergeParty, partyKind, undoPartyImport } from './parties';
 import { settlementKind, truckKind } from './saudaDeliveries';
 import { saudaKind } from './saudas';
+import { stockChangeKind } from './stockChanges';
 
 /** Each kind comes after those that it refers to, since a device gives them back in this order after a restore. */
 export const KINDS: Kind[] = [
@@ -35,6 +36,7 @@ export const KINDS: Kind[] = [
   buyerBillKind,
   remittanceKind,
   entryKind,
+  stockChangeKind,
   brokerageBillKind,
   brokerageReceiptKind,
   issuedStatementKind,

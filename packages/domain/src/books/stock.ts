@@ -2,16 +2,20 @@ import type { Paise } from '#money';
 import type { Unit } from '#units';
 import type { CommodityNames } from './commodities';
 import type { Entry } from './entries';
+import type { StockChange } from './stockChanges';
 
 import Big from 'big.js';
 import { groupBy, sortBy } from 'es-toolkit';
 
-import { roundToPaise, ZERO_PAISE } from '#money';
+import { multiplyPaise, roundToPaise, ZERO_PAISE } from '#money';
 import { convertQuantity, standardUnit } from '#units';
 import { postingsOf } from './engine/rulebook';
+import { addsToStock } from './stockChanges';
 
-export interface StockMove<Source extends Entry = Entry> {
-  entry: Source;
+export type StockRecord = Entry | StockChange;
+
+export interface StockMove<Source extends StockRecord = StockRecord> {
+  record: Source;
   commodityId: string;
   commodity: CommodityNames;
   unit: Unit;
@@ -19,7 +23,7 @@ export interface StockMove<Source extends Entry = Entry> {
   quantity: number;
 }
 
-export interface Stock<Source extends Entry = Entry> extends Omit<StockMove, 'entry'> {
+export interface Stock<Source extends StockRecord = StockRecord> extends Omit<StockMove, 'record'> {
   /** For each unit. It is null until some has been bought. */
   averageCost: Paise | null;
   value: Paise;
@@ -27,19 +31,24 @@ export interface Stock<Source extends Entry = Entry> extends Omit<StockMove, 'en
   moves: (StockMove<Source> & { inHand: number })[];
 }
 
-function movesOf<Source extends Entry>(entry: Source): StockMove<Source>[] {
-  const { voided, type, commodityId, commodity, quantity, unit: typedUnit } = entry;
+function movesOf<Source extends StockRecord>(record: Source): StockMove<Source>[] {
+  const { voided, commodityId, commodity, quantity, unit: typedUnit } = record;
   if (voided || !commodityId || !commodity || !quantity || !typedUnit) return [];
   const unit = standardUnit(typedUnit);
   const moved = convertQuantity(quantity, typedUnit, unit);
-  return [{ entry, commodityId, commodity, unit, quantity: type === 'sale' ? -moved : moved }];
+  return [{ record, commodityId, commodity, unit, quantity: comesIn(record) ? moved : -moved }];
 }
 
-function costOf(purchase: Entry): Paise {
-  return postingsOf(purchase).find(({ account }) => account === 'expense:purchases')?.amount ?? ZERO_PAISE;
+function comesIn(record: StockRecord): boolean {
+  return 'reason' in record ? addsToStock(record.reason) : record.type === 'purchase';
 }
 
-function stockAfter<Source extends Entry>(first: StockMove, all: StockMove<Source>[]): Stock<Source> {
+function costOf(record: StockRecord): Paise {
+  if ('reason' in record) return multiplyPaise(record.pricePerUnit ?? ZERO_PAISE, record.quantity);
+  return postingsOf(record).find(({ account }) => account === 'expense:purchases')?.amount ?? ZERO_PAISE;
+}
+
+function stockAfter<Source extends StockRecord>(first: StockMove, all: StockMove<Source>[]): Stock<Source> {
   let inHand = Big(0);
   let cost: Big | undefined;
   const moves = all.map((move) => {
@@ -48,7 +57,7 @@ function stockAfter<Source extends Entry>(first: StockMove, all: StockMove<Sourc
     if (move.quantity > 0)
       cost = held
         .times(cost ?? 0)
-        .plus(costOf(move.entry))
+        .plus(costOf(move.record))
         .div(held.plus(move.quantity));
     inHand = inHand.plus(move.quantity);
     return { ...move, inHand: inHand.toNumber() };
@@ -59,12 +68,12 @@ function stockAfter<Source extends Entry>(first: StockMove, all: StockMove<Sourc
   return { commodityId, commodity, unit, quantity: inHand.toNumber(), averageCost, value, moves };
 }
 
-/** Bought less sold for each commodity, at its moving weighted average cost. A day's purchases come before its sales. */
-export function stockOf<Source extends Entry>(entries: readonly Source[]): Stock<Source>[] {
-  const moves = sortBy(entries.flatMap(movesOf), [
-    ({ entry }) => entry.date,
+/** What is in hand of each commodity, at its moving weighted average cost. Within a day, goods come in before any go out. */
+export function stockOf<Source extends StockRecord>(records: readonly Source[]): Stock<Source>[] {
+  const moves = sortBy(records.flatMap(movesOf), [
+    ({ record }) => record.date,
     ({ quantity }) => Number(quantity < 0),
-    ({ entry }) => entry.number,
+    ({ record }) => record.number,
   ]);
   const groups = Object.values(groupBy(moves, ({ commodityId, unit }) => commodityId + unit));
   return groups.flatMap((group) => (group[0] ? stockAfter(group[0], group) : [])).sort((a, b) => b.value - a.value);

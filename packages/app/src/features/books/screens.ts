@@ -23,6 +23,7 @@ declare module '#state/router' {
     Advances: undefined;
     InterestForm: { partyId?: string; id?: string; changeId?: string } | undefined;
     Stock: { commodityId?: string } | undefined;
+    StockChangeForm: { id?: string; changeId?: string } | undefined;
     TrialBalance: undefined;
     Lot: { lotId: string };
     LotForm: { lotId?: string; changeId?: string; to?: 'price' } | undefined;
@@ -92,6 +93,11 @@ export const books: Feature = {
       load: () => import('./interest/InterestFormScreen'),
     },
     Stock: { path: 'books/stock', title: 'stock.title', load: () => import('./stock/StockScreen') },
+    StockChangeForm: {
+      path: 'books/stock/change',
+      title: 'stock.change.title',
+      load: () => import('./stock/StockChangeFormScreen'),
+    },
     TrialBalance: {
       path: 'books/trial-balance',
       title: 'trialBalance.title',

@@ -11,6 +11,7 @@ import { LOT_VIEWS } from './lots/views';
 import { issuedStatementView, letterheadView } from './papers/views';
 import { mergePartyView, partyView, undoPartyImportView } from './parties/views';
 import { saudaView, settlementView, truckView } from './saudas/views';
+import { stockChangeView } from './stock/views';
 
 const KIND_VIEWS: KindView[] = [
   moneyAccountView,
@@ -23,6 +24,7 @@ const KIND_VIEWS: KindView[] = [
   letterheadView,
   issuedStatementView,
   entryView,
+  stockChangeView,
   saudaView,
   truckView,
   settlementView,

@@ -12,6 +12,7 @@ import {
   chargesKind,
   COLLECTING_EFFECT,
   evenBagWeight,
+  isOwnIncome,
   lotSchema,
   lotTotal,
   NO_SAVED_CHARGES,
@@ -66,7 +67,9 @@ export function LotSheet({ type, start, onDone, onClose }: LotSheetProps): React
     schema: formSchema,
     defaultValues: {
       ...(start ? weighedGoodsSchema.encode(withBagWeight(start)) : { unit: 'quintal' }),
-      charges: chargeListField.encode(charges),
+      charges: chargeListField.encode(
+        charges.map((charge) => (charge.effect === effect ? { ...charge, isIncome: isOwnIncome(charge) } : charge)),
+      ),
       remember: saved[type].length === 0 || mustAskWhose,
     },
     async onSubmit({ remember, ...lot }) {

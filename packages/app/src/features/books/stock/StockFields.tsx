@@ -1,6 +1,6 @@
-import type { entryFieldsSchema } from '@tarazu/domain/books';
+import type { Unit } from '@tarazu/domain/units';
 import type { ReactElement } from 'react';
-import type { FormOf } from '#ui';
+import type { Form } from '#ui';
 
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
@@ -9,12 +9,20 @@ import { tradeUnit, UNITS, unitsConvert } from '@tarazu/domain/units';
 import { CommodityField } from '#features/catalogue';
 import { useT } from '#i18n';
 import { NumberField, PickerField, Row, useField } from '#ui';
+import { withAnyPaths } from '../shared/formPaths';
 
-/** The goods of a sale or a purchase. A worked-out lot already has its quantity. */
-export function StockFields({ form }: { form: FormOf<typeof entryFieldsSchema> }): ReactElement {
+interface StockValues {
+  commodityId?: string | null;
+  quantity?: number | null;
+  unit?: Unit | null;
+}
+
+/** The goods that come or go. A worked-out lot already has its quantity. */
+export function StockFields<Values extends StockValues, Output>(props: { form: Form<Values, Output> }): ReactElement {
   const t = useT();
+  const form = withAnyPaths(props.form);
   const commodityId = useField(form, 'commodityId').value;
-  const unit = useField(form, 'unit').value ?? 'quintal';
+  const unit: Unit = useField(form, 'unit').value ?? 'quintal';
   const lot = useWatch({ control: form.control, name: 'lot' });
   return (
     <>

@@ -1,15 +1,27 @@
-import type { Entry, Stock } from '@tarazu/domain/books';
+import type { Stock, StockRecord } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '#features';
 import type { Shown } from '../store/pages';
 
-import { entryKind, ofKind, stockOf } from '@tarazu/domain/books';
+import { entryKind, ofKind, stockChangeKind, stockOf } from '@tarazu/domain/books';
 import { localName } from '@tarazu/domain/catalogue';
 import { sumPaise, toRupees } from '@tarazu/domain/money';
 import { useCommodity } from '#features/catalogue';
 import { joinFacts, useWords } from '#i18n';
 import { router, today } from '#state';
-import { Badge, EmptyState, FloatingAction, IconButton, List, QueryView, Screen, Stack, Text, useShareFile } from '#ui';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  FloatingAction,
+  IconButton,
+  List,
+  QueryView,
+  Screen,
+  Stack,
+  Text,
+  useShareFile,
+} from '#ui';
 import { CropTile } from '#ui/crops';
 import { useBooks, useBooksQuery } from '../hooks';
 import { BookLine, TotalsBar } from '../shared/Lines';
@@ -36,24 +48,30 @@ function StockLine({ stock, onPress }: { stock: Stock; onPress?: () => void }): 
   );
 }
 
-function Moves({ stock }: { stock: Stock<Shown<Entry>> }): ReactElement {
+function Moves({ stock }: { stock: Stock<Shown<StockRecord>> }): ReactElement {
   const { t, format } = useWords();
   const { parties } = useBooks().overview;
+  const inWords = (record: StockRecord): { title: string | undefined; detail: string } =>
+    'reason' in record
+      ? { title: t(`stock.change.reasons.${record.reason}`), detail: record.note ?? '' }
+      : {
+          title: partyOf(parties, record.partyId)?.name,
+          detail: joinFacts(t(`books.types.${record.type}`), formatPaise(record.amount)),
+        };
   return (
     <List
       items={[...stock.moves].reverse()}
-      keyOf={({ entry }) => entry.id}
+      keyOf={({ record }) => record.id}
       header={<StockLine stock={stock} />}
-      renderItem={({ entry, quantity, unit, inHand }) => (
+      renderItem={({ record, quantity, unit, inHand }) => (
         <BookLine
-          title={partyOf(parties, entry.partyId)?.name}
-          aside={format.recentDay(entry.date)}
-          detail={joinFacts(t(`books.types.${entry.type}`), formatPaise(entry.amount))}
+          {...inWords(record)}
+          aside={format.recentDay(record.date)}
           amount={format.quantity(Math.abs(quantity), unit)}
           amountTone={quantity > 0 ? 'buy' : 'sell'}
           footnote={t('stock.left', { quantity: format.quantity(inHand, unit) })}
-          pending={entry.pending}
-          onPress={() => openRecord(entry)}
+          pending={record.pending}
+          onPress={() => openRecord(record)}
         />
       )}
     />
@@ -65,9 +83,13 @@ export default function StockScreen({ params }: ScreenProps<'Stock'>): ReactElem
   const { t, language } = useWords();
   const { role } = useBooks();
   const day = today();
-  const query = useBooksQuery(['stock', day], async (pages) =>
-    stockOf(ofKind(entryKind, await readAll(pages, entryKind.name)).filter(({ date }) => date <= day)),
-  );
+  const query = useBooksQuery(['stock', day], async (pages) => {
+    const entries = ofKind(entryKind, await readAll(pages, entryKind.name));
+    const changes = ofKind(stockChangeKind, await readAll(pages, stockChangeKind.name));
+    return stockOf([...entries, ...changes].filter(({ date }) => date <= day));
+  });
+  const adjusting =
+    role === 'reader' ? undefined : { label: t('stock.change.add'), onPress: () => router.open('StockChangeForm') };
   const stocks = query.data ?? [];
   const chosen = stocks.find(({ commodityId }) => commodityId === params.commodityId);
   const exporting = useShareFile(() =>
@@ -110,7 +132,12 @@ export default function StockScreen({ params }: ScreenProps<'Stock'>): ReactElem
         query={query}
         empty={
           <OnceFetched>
-            <EmptyState icon="package" title={t('stock.emptyTitle')} message={t('stock.emptyMessage')} />
+            <EmptyState
+              icon="package"
+              title={t('stock.emptyTitle')}
+              message={t('stock.emptyMessage')}
+              action={adjusting}
+            />
           </OnceFetched>
         }
       >
@@ -134,6 +161,7 @@ export default function StockScreen({ params }: ScreenProps<'Stock'>): ReactElem
               footer={
                 <Stack padded>
                   <Text variant="caption">{t('stock.rule')}</Text>
+                  {adjusting && <Button variant="secondary" {...adjusting} />}
                 </Stack>
               }
             />
