@@ -3,6 +3,7 @@ import { bigint, doublePrecision, index, integer, pgTable, text, uuid } from 'dr
 
 import { ORG_ROLES, ROLE_TYPES, STAFF_ROLES } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
+import { mandis } from './catalogue';
 import { idColumn, instantColumn } from './columns';
 
 /** A deleted user stays as a blank row, because completed trades point to it. */
@@ -20,6 +21,8 @@ export const users = pgTable(
     orgRole: text({ enum: ORG_ROLES }),
     state: text(),
     district: text(),
+    /** Their own mandi. */
+    mandiId: uuid().references(() => mandis.id, { onDelete: 'set null' }),
     language: text({ enum: LANGUAGES }).notNull().default('en'),
     ratingAvg: doublePrecision().notNull().default(0),
     ratingCount: integer().notNull().default(0),
@@ -32,6 +35,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_newest').on(table.createdAt, table.id),
+    index('users_mandi').on(table.mandiId),
     index('users_staff')
       .on(table.staffRole)
       .where(sql`${table.staffRole} <> 'none'`),

@@ -190,6 +190,5 @@ export const priceHomes = pgTable('price_homes', {
   userId: uuid()
     .primaryKey()
     .references(() => users.id),
-  mandiId: uuid().references(() => mandis.id, { onDelete: 'set null' }),
   commodityIds: uuid().array().notNull(),
 });

@@ -8,6 +8,7 @@ import { userRoutes } from './userRoutes';
 export { sendCode } from './codeDelivery';
 export { proveContact } from './codes';
 export { moveMandiLimits } from './mandiLimits';
+export { moveOwnMandis, setOwnMandi } from './ownMandi';
 export { pruneSignInsJob } from './pruning';
 export { authenticate, endSessions, startSession } from './sessions';
 export { appointAdmin, listAdminIds, refuseIfLastAdmin } from './staffRoles';

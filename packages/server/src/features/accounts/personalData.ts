@@ -20,6 +20,7 @@ const BLANK_USER: Blanks<typeof users, 'id' | 'createdAt' | 'hiddenAt' | 'delete
   orgRole: null,
   state: null,
   district: null,
+  mandiId: null,
   language: 'en',
   ratingAvg: 0,
   ratingCount: 0,
@@ -38,7 +39,8 @@ export async function eraseAccount(tx: Transaction, { id, contact }: UserRow, no
     .where(eq(users.id, id));
 }
 
-interface AccountExport extends Exported<typeof users, 'suspendedAt' | 'deletedAt'> {
+/** Their mandi is given by name, beside their crops. */
+interface AccountExport extends Exported<typeof users, 'mandiId' | 'suspendedAt' | 'deletedAt'> {
   passkeys: Exported<typeof passkeys, 'userId' | 'credentialId' | 'publicKey' | 'counter'>[];
   sessions: Exported<typeof sessions, 'passkeyId' | 'userId' | 'tokenHash'>[];
 }

@@ -15,7 +15,6 @@ import { perPlatform } from '#platform';
 import { sessionChannel, userChannel } from '#platform/events';
 import { sha256 } from '#platform/hash';
 import { sessions, users } from '#schema/accounts';
-import { priceHomes } from '#schema/prices';
 import { grievanceContactOf, operatorOf } from './legal';
 import { toMe } from './users';
 
@@ -35,14 +34,13 @@ const callersOf = perPlatform(({ db }) => {
       orgId: users.orgId,
       orgRole: users.orgRole,
       hidden: sql<boolean>`${users.hiddenAt} is not null`,
-      place: { state: users.state, district: users.district, mandiId: priceHomes.mandiId },
+      place: { state: users.state, district: users.district, mandiId: users.mandiId },
       suspendedAt: users.suspendedAt,
       lastSeenAt: sessions.lastSeenAt,
       tokenHash: sessions.tokenHash,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(priceHomes, eq(priceHomes.userId, users.id))
     .where(
       and(
         // The subquery hides the list's length, for which PostgreSQL would plan the query again each time.

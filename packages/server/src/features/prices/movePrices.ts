@@ -11,7 +11,7 @@ import { lockCatalogue } from '#features/catalogue';
 import { priceAlerts, pricePins, supportPrices } from '#schema/prices';
 import { moveClosures } from './calendar/closures';
 import { resetCrossings } from './following/crossings';
-import { moveHomes } from './following/moveHomes';
+import { moveHomeCrops } from './following/moveHomes';
 import { moveSeries } from './moving/moveSeries';
 import { removeDays } from './write/days';
 import { lockCommodities, priceStep, priceTransaction } from './write/locks';
@@ -40,7 +40,7 @@ function whatIsFollowed(table: PgTable): PgColumn[] {
 }
 
 async function moveFollowers(tx: Transaction, { field, fromId, intoId }: Move): Promise<void> {
-  await moveHomes(tx, field, fromId, intoId);
+  if (field === 'commodityId') await moveHomeCrops(tx, fromId, intoId);
   for (const table of [pricePins, priceAlerts]) {
     const moved = await tx
       .update(table)

@@ -7,7 +7,7 @@ import { eq, not } from 'drizzle-orm';
 
 import { Refusal } from '@tarazu/domain/messages';
 import { unitsConvert } from '@tarazu/domain/units';
-import { moveMandiLimits, recordStaffAction } from '#features/accounts';
+import { moveMandiLimits, moveOwnMandis, recordStaffAction } from '#features/accounts';
 import { moveSaudasToCommodity } from '#features/books';
 import { absorbCommodity, absorbMandi, getCommodity, getMandi, lockCatalogue } from '#features/catalogue';
 import { moveAnalysesToCommodity } from '#features/content';
@@ -30,6 +30,7 @@ const ACTIONS = { mandiId: 'mandis_merged', commodityId: 'commodities_merged' } 
 const LAST_STEPS: Record<MergedField, (tx: Transaction, merge: typeof merges.$inferSelect) => Promise<void>> = {
   async mandiId(tx, { fromId, intoId }) {
     await moveMandiLimits(tx, fromId, intoId);
+    await moveOwnMandis(tx, fromId, intoId);
     await absorbMandi(tx, await getMandi(tx, fromId), await getMandi(tx, intoId));
   },
   async commodityId(tx, { fromId, intoId }) {

@@ -10,6 +10,7 @@ import { sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { orNotFound } from '@tarazu/domain/messages';
 import { likelyKm, NEAR_KM, PERIOD_DAYS } from '@tarazu/domain/prices';
+import { setOwnMandi } from '#features/accounts';
 import { nearnessOf, readCatalogue } from '#features/catalogue';
 import { priceHomes } from '#schema/prices';
 import { commoditiesOf } from '../read/listing';
@@ -26,14 +27,21 @@ export async function homeCropsOf(db: Database, userId: string): Promise<string[
   return uniq(home?.commodityIds ?? []);
 }
 
-export async function saveHome(platform: Platform, userId: string, home: HomeInput): Promise<void> {
+export async function saveHome(
+  platform: Platform,
+  userId: string,
+  { mandiId, commodityIds }: HomeInput,
+): Promise<void> {
   const catalogue = await readCatalogue(platform);
-  if (home.mandiId) orNotFound(catalogue.mandisById.get(home.mandiId));
-  for (const id of home.commodityIds) orNotFound(catalogue.commoditiesById.get(id));
-  await platform.db
-    .insert(priceHomes)
-    .values({ ...home, userId })
-    .onConflictDoUpdate({ target: priceHomes.userId, set: home });
+  if (mandiId) orNotFound(catalogue.mandisById.get(mandiId));
+  for (const id of commodityIds) orNotFound(catalogue.commoditiesById.get(id));
+  await platform.transaction(async (tx) => {
+    await setOwnMandi(tx, userId, mandiId);
+    await tx
+      .insert(priceHomes)
+      .values({ userId, commodityIds })
+      .onConflictDoUpdate({ target: priceHomes.userId, set: { commodityIds } });
+  });
 }
 
 /** All that a device keeps so that these crops can be read, searched and charted offline. */

@@ -4,6 +4,7 @@ import type { Exported } from '#schema/personalData';
 import { eq, sql } from 'drizzle-orm';
 
 import { toRupees } from '@tarazu/domain/money';
+import { users } from '#schema/accounts';
 import { commodities, mandis } from '#schema/catalogue';
 import { priceAlerts, priceHomes, pricePins } from '#schema/prices';
 
@@ -15,7 +16,7 @@ export async function exportPricesOf(
 ): Promise<{
   pins: Exported<typeof pricePins, Link>[];
   priceAlerts: Exported<typeof priceAlerts, Link | 'reached' | 'reachedVarieties'>[];
-  cropsAndMandi: (Exported<typeof priceHomes, 'userId' | 'mandiId' | 'commodityIds'> & { crops: string[] })[];
+  cropsAndMandi: (Exported<typeof priceHomes, 'userId' | 'commodityIds'> & { mandi: string | null; crops: string[] })[];
 }> {
   const names = { commodity: commodities.name, mandi: mandis.name };
   const pins = await db
@@ -37,7 +38,8 @@ export async function exportPricesOf(
   const cropsAndMandi = await db
     .select({ mandi: mandis.name, crops })
     .from(priceHomes)
-    .leftJoin(mandis, eq(mandis.id, priceHomes.mandiId))
+    .innerJoin(users, eq(users.id, priceHomes.userId))
+    .leftJoin(mandis, eq(mandis.id, users.mandiId))
     .where(eq(priceHomes.userId, userId));
   return {
     cropsAndMandi,
