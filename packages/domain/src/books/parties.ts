@@ -201,15 +201,14 @@ export const mergeParty: Act<{ id: string; intoId: string }> = {
   },
 };
 
-/** Passes over names that are in the book, so a second import doubles nothing. The change's id is the `importId`. */
-export const importParties: Act<{ parties: PartyFields[] }> = {
+/** Passes over names that are in the book, so a second import doubles nothing. The parts of a long file share an `importId`. */
+export const importParties: Act<{ parties: PartyFields[]; importId?: string }> = {
   name: 'importParties',
-  input: z.object({ parties: z.array(partyFieldsSchema).max(MAX_PARTIES) }),
-  async run(book, { parties }) {
-    const importId = book.changeId;
+  input: z.object({ parties: z.array(partyFieldsSchema).max(MAX_PARTIES), importId: idField.optional() }),
+  async run(book, { parties, importId = book.changeId }) {
     const held = new Set((await book.all(partyKind)).filter(isListedParty).map(({ name }) => partyNameKey(name)));
     for (const [index, fields] of parties.entries()) {
-      const id = derivedId(importId, String(index));
+      const id = derivedId(book.changeId, String(index));
       if (!held.has(partyNameKey(fields.name))) await book.put(partyKind, id, { ...fields, importId });
     }
   },

@@ -85,16 +85,19 @@ export async function thinOutBooksOf(tx: Transaction, userId: string): Promise<b
   return forgetSomeMentions(tx, userId);
 }
 
-async function listRecords(db: Database, bookId: string, after = 0): Promise<Heading[]> {
+async function listRecords(db: Database, bookId: string): Promise<Heading[]> {
   const { id, kind, number, revision } = bookRecords;
-  const rows = await db
-    .select({ id, kind, number, revision })
-    .from(bookRecords)
-    .where(and(eq(bookRecords.bookId, bookId), gt(revision, after)))
-    .orderBy(revision)
-    .limit(ROWS_PER_STEP);
-  const last = rows[ROWS_PER_STEP - 1];
-  return last ? [...rows, ...(await listRecords(db, bookId, last.revision))] : rows;
+  const listed: (Heading & { revision: number })[] = [];
+  for (;;) {
+    const rows = await db
+      .select({ id, kind, number, revision })
+      .from(bookRecords)
+      .where(and(eq(bookRecords.bookId, bookId), gt(revision, listed.at(-1)?.revision ?? 0)))
+      .orderBy(revision)
+      .limit(ROWS_PER_STEP);
+    listed.push(...rows);
+    if (rows.length < ROWS_PER_STEP) return listed;
+  }
 }
 
 async function* readRecords(

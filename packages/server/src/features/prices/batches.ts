@@ -12,8 +12,8 @@ import { priceAlerts, priceBatches, pricePoints, priceRevisions, priceSeries } f
 import { announceCrossings, resetCrossings } from './following/crossings';
 import { withdrawCrossings } from './following/withdrawals';
 import { lockCommodities, priceStep } from './write/locks';
-import { inOneStep, ROWS_PER_STEP } from './write/oneStep';
-import { undoPoints } from './write/undo';
+import { inOneStep } from './write/oneStep';
+import { POINTS_PER_UNDO, undoPoints } from './write/undo';
 
 export async function openPriceBatch(platform: Platform, enteredBy: string | null): Promise<number> {
   const batch = { source: 'file', enteredBy, createdAt: platform.now() } as const;
@@ -68,7 +68,9 @@ export async function finishPriceBatch(platform: Platform, batchId: number): Pro
 export async function undoPriceBatch(platform: Platform, batchId: number): Promise<void> {
   const changed = new Set<string>();
   for (;;) {
-    const commodityIds = await priceStep(platform, (tx) => undoPoints(tx, batchId, ROWS_PER_STEP));
+    const commodityIds = await priceStep(platform, (tx) =>
+      undoPoints(tx, batchId, POINTS_PER_UNDO[platform.engine.kind]),
+    );
     if (commodityIds.length === 0) break;
     for (const id of commodityIds) changed.add(id);
   }

@@ -15,11 +15,15 @@ import { listBesideBackups, spreadDeletionJob } from './list';
 import { scrubTonight } from './scrubbing';
 
 const SECOND_ERASURE_AFTER_SECONDS = 600;
+// One vacuum of a whole erased book would hold everyone up.
+const STEPS_PER_VACUUM = 15;
 // Each adds lines to the list for good.
 const WITHDRAWALS: RateLimit = { name: 'deletion-withdrawals', times: 10, perMinutes: 24 * 60 };
 
-async function eraseBooks(platform: Platform, userId: string): Promise<void> {
-  while (await platform.transaction((tx) => thinOutBooksOf(tx, userId))) await platform.engine.giveWay();
+async function eraseBooks({ transaction, engine }: Platform, userId: string): Promise<void> {
+  for (let step = 1; await transaction((tx) => thinOutBooksOf(tx, userId)); step++) {
+    await (step % STEPS_PER_VACUUM === 0 ? engine.tidy() : engine.giveWay());
+  }
 }
 
 /**

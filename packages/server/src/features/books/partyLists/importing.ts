@@ -5,6 +5,8 @@ import type { PartyLine } from './read';
 
 import { randomUUID } from 'node:crypto';
 
+import { chunk } from 'es-toolkit';
+
 import {
   acting,
   balanceTotals,
@@ -17,6 +19,9 @@ import {
 import { Refusal } from '@tarazu/domain/messages';
 import { readerOf } from '../shelf';
 import { writeBook } from '../writing';
+
+/** Few enough that nobody is held up. A file that was cut short is completed by sending it again. */
+const PARTIES_PER_STEP = 750;
 
 type Plan = Pick<PartyListReport, 'added' | 'skipped'>;
 
@@ -53,6 +58,9 @@ export async function importPartyLines(
   if (dryRun) return { ...plan, totals };
 
   const importId = randomUUID();
-  await writeBook(book, [acting(importParties, { parties: plan.added })], importId);
+  for (const parties of chunk(plan.added, PARTIES_PER_STEP)) {
+    await book.platform.engine.giveWay();
+    await writeBook(book, [acting(importParties, { parties, importId })]);
+  }
   return { ...plan, totals, importId };
 }

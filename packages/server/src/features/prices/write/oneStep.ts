@@ -9,11 +9,11 @@ import { chunk, groupBy, minBy, noop } from 'es-toolkit';
 import { inChainedTransactions } from '#platform/db';
 import { behindCurtain } from './curtain';
 import { asOnlyWriter } from './locks';
-import { undoPoints } from './undo';
+import { POINTS_PER_UNDO, undoPoints } from './undo';
 import { writePrices } from './writePrices';
 
 /** Few enough that requests waiting for the embedded database's one connection get their turn. */
-export const ROWS_PER_STEP = 1200;
+const ROWS_PER_STEP = 1200;
 const ROWS_PER_STATEMENT = 2500;
 /** While PostgreSQL stores one lot, this process prepares the next. */
 const MAX_LANES = 3;
@@ -130,7 +130,7 @@ function inShortTransactions(platform: Platform, { batch, slices, readSeries, co
       }
       if (conclude) await transaction(conclude);
     } catch (error) {
-      while ((await transaction((tx) => undoPoints(tx, batch.batchId, ROWS_PER_STEP))).length > 0);
+      while ((await transaction((tx) => undoPoints(tx, batch.batchId, POINTS_PER_UNDO.embedded))).length > 0);
       throw error;
     }
   });

@@ -13,6 +13,9 @@ import { lockCommodities } from './locks';
 import { pointId, readStoredPoints, rewritePoints } from './points';
 import { recopyLatest } from './series';
 
+/** Everyone waits for the embedded database meanwhile, and taking a point back costs four times as much as saving it. */
+export const POINTS_PER_UNDO = { embedded: 400, postgres: 2500 };
+
 type Touched = Pick<Point, keyof PointKey> & { commodityId: string; mandiId: string };
 
 async function findTouched(tx: Transaction, batchId: number, limit: number): Promise<Touched[]> {

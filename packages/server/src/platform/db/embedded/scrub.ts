@@ -9,13 +9,14 @@ import { onlyRow } from '../results';
 import { LOG_FOLDER } from './folder';
 import { queryWhenFree } from './giveWay';
 import { rewriteInSteps } from './rewrite';
+import { analysing } from './upkeep';
 
 /** The most that VACUUM FULL gets through in a moment. */
 const SMALL_TABLE_BYTES = 2 * 2 ** 20;
 
 export async function rewriteTables(pool: pg.Pool, { spared, requireRoom }: Scrubbing): Promise<void> {
-  const { rows } = await pool.query<{ name: string; bytes: string; isPartition: boolean }>(
-    `select format('%I.%I', schemaname, pg_class.relname) as name, pg_total_relation_size(relid) as bytes,
+  const { rows } = await pool.query<{ name: string; bytes: number; isPartition: boolean }>(
+    `select format('%I.%I', schemaname, pg_class.relname) as name, pg_total_relation_size(relid)::float8 as bytes,
        relispartition as "isPartition"
      from pg_stat_user_tables join pg_class on pg_class.oid = relid
      where relkind = 'r' and relpersistence <> 't' and pg_class.relname <> all($1)`,
@@ -23,16 +24,16 @@ export async function rewriteTables(pool: pg.Pool, { spared, requireRoom }: Scru
   );
   for (const { name, bytes, isPartition } of rows) {
     // Once for the new copy, and once for the log of it.
-    requireRoom(2 * Number(bytes));
+    requireRoom(2 * bytes);
     // The only partitions are the job queues, which hold half a day's jobs.
-    if (isPartition || Number(bytes) <= SMALL_TABLE_BYTES) await queryWhenFree(pool, `vacuum full ${name}`);
+    if (isPartition || bytes <= SMALL_TABLE_BYTES) await queryWhenFree(pool, `vacuum full ${name}`);
     else await rewriteInSteps(pool, name);
     // Analysing a table that is now empty would leave its old samples.
     const oid = `'${name}'::regclass`;
     await queryWhenFree(
       pool,
       `delete from pg_statistic where starelid in (select ${oid} union select indexrelid from pg_index where indrelid = ${oid});
-       analyze ${name}`,
+       ${analysing(name, bytes)}`,
     );
   }
   await pool.query('vacuum full pg_statistic');
