@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { beforeAll, expect, test, vi } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
-import { tradeFormSchema } from '@tarazu/domain/trades';
+import { offerFormSchema, tradeFormSchema } from '@tarazu/domain/trades';
 import released from '../test/released/0.1.0/preferences.json';
 
 // Most stores are private to their screens, so they are collected as they are declared.
@@ -46,12 +46,25 @@ test("0.1.0's unanswered trade is sent again under its old key", async () => {
   const [, { key }] = unansweredTradeRequests;
   const fetch = vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Failed to fetch'));
   const { postOnce } = await import('./features/trades/form/postOnce');
+  const { $draftKey } = await import('./features/trades/form/draft');
 
   const drafted = tradeFormSchema.encode(tradeFormSchema.parse(stores.get('tradeDraft').get()));
-  await expect(postOnce(stores.get('unansweredTradeRequests'), drafted, true)).rejects.toThrow('could not be reached');
+  await expect(postOnce($draftKey, drafted, true)).rejects.toThrow('could not be reached');
   expect(fetch.mock.calls.map(([, { headers }]) => Object.fromEntries(headers))).toMatchObject([
     { 'idempotency-key': key, authorization: `Bearer ${sessionToken}` },
   ]);
+});
+
+test("0.1.0's unanswered offer keeps its key for a retry, and lends it to no other offer", async () => {
+  const [{ request, key, sentAt }] = unansweredTradeRequests;
+  const { param, json } = JSON.parse(request);
+  const { keyLeftFor } = await import('./features/trades/negotiation/leftEntries');
+  const keyAfter = (hours, changes) => {
+    vi.setSystemTime(sentAt + hours * 3_600_000);
+    return keyLeftFor(param.id, offerFormSchema.parse({ ...json, message: '', ...changes }));
+  };
+  onTestFinished(() => vi.useRealTimers());
+  expect([keyAfter(1), keyAfter(1, { price: 5501 }), keyAfter(7)]).toEqual([key, undefined, undefined]);
 });
 
 test('a user with a field that is missing or unreadable is still signed in', async () => {

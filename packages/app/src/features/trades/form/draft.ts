@@ -1,9 +1,11 @@
 import type { Rupees } from '@tarazu/domain/money';
+import type { PostKey } from './postOnce';
 
 import * as z from 'zod';
 
 import { tradeInputSchema } from '@tarazu/domain/trades';
 import { userStore } from '#state';
+import { $unanswered } from '../shared/unanswered';
 
 const anyText = z.string().nullish();
 
@@ -33,16 +35,10 @@ const draftSchema = tradeInputSchema
 
 export const $draft = userStore('tradeDraft', { schema: draftSchema.nullable(), initial: null });
 
-/** The draft's `PostKey`. */
-export const $draftKey = userStore('unansweredTradeRequests', {
-  schema: z.string().nullable(),
-  initial: null,
-  upgrades: [
-    z
-      .array(z.object({ request: z.string(), key: z.string() }))
-      .transform((attempts) => attempts.filter(({ request }) => request.startsWith('{"side"')).at(-1)?.key ?? null),
-  ],
-});
+export const $draftKey: PostKey = {
+  get: () => $unanswered.get().draftKey,
+  set: (draftKey) => $unanswered.set({ ...$unanswered.get(), draftKey }),
+};
 
 const TYPED_FIELDS = [
   'quantity',

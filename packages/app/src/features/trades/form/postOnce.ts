@@ -8,7 +8,7 @@ import { editTrade, postTrade } from '#queries/trades';
 import { changesTo, valuesOf } from './values';
 
 /** Holds a form's idempotency key for as long as its post may have been stored although no reply came. */
-export type PostKey = WritableAtom<string | null>;
+export type PostKey = Pick<WritableAtom<string | null>, 'get' | 'set'>;
 
 async function postAfresh($key: PostKey, values: TradeValues): Promise<TradeDetail> {
   const key = newId();

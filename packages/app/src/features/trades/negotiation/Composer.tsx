@@ -11,7 +11,7 @@ import { useSendEntry } from './useSendEntry';
 
 export function Composer({ thread }: { thread: Thread }): ReactElement {
   const t = useT();
-  const sendEntry = useSendEntry(thread.tradeId, thread.offers);
+  const sendEntry = useSendEntry({ id: thread.tradeId }, thread.offers);
   const form = useForm({
     schema: messageFormSchema,
     defaultValues: { message: '' },

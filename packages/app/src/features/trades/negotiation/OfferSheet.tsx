@@ -55,7 +55,7 @@ export function OfferSheet({ trade, thread, offerSince, onClose }: OfferSheetPro
   const least = trade.minQuantity ?? most;
   const latest = thread?.latestOffer;
   const [termsAtOpening] = useState(trade.termsVersion);
-  const sendEntry = useSendEntry(trade.id, thread?.offers ?? compact([offerSince]));
+  const sendEntry = useSendEntry(trade, thread?.offers ?? compact([offerSince]));
   const form = useForm({
     schema: offerFormSchema,
     defaultValues: {

@@ -9,7 +9,7 @@ import { useSendEntry } from './useSendEntry';
 
 export function QuestionSheet({ trade, onClose }: { trade: Trade; onClose: () => void }): ReactElement {
   const t = useT();
-  const sendEntry = useSendEntry(trade.id);
+  const sendEntry = useSendEntry(trade);
   const form = useForm({ schema: messageFormSchema, onSubmit: (input) => sendEntry(input).then(onClose) });
   return (
     <FormSheet
