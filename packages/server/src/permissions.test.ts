@@ -29,7 +29,7 @@ const POLICY = [
   [/ \/hindi-names/, 'analyst'],
   [/\/referral$/, 'reporter'],
   [
-    /^GET \/(health|ready|config|legal)$|^POST \/book-copies\/check$|^POST \/auth\/(code|passkey)| \/delete-account$/,
+    /^GET \/(health|ready|config|legal)$|^POST \/book-copies\/check$|^POST \/auth\/(code|passkey|revoke)| \/delete-account$/,
     'public',
   ],
   [/^POST \/(reports|deletion-requests)$/, 'signed_in'],

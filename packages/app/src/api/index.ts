@@ -1,9 +1,10 @@
 export type { PagedQuery, Query, Write } from './queries';
 
-export { finishSignOuts, signOut } from './account';
+export { signOut } from './account';
 export { batched } from './batch';
 export { api, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
+export { finishSignOuts } from './leftSessions';
 export {
   ALL_QUERIES,
   invalidate,

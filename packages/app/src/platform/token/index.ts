@@ -2,5 +2,5 @@ import { secretAt } from './tokenStore';
 
 export const tokenStore = secretAt('sessionToken');
 
-/** Tokens of sessions that were left with no connection, until the server has ended them. */
-export const leftTokenStore = secretAt('leftTokens');
+/** The hashes of tokens that were signed out with no connection. A hash can end its session, and do nothing else. */
+export const leftSessionStore = secretAt('leftSessions');

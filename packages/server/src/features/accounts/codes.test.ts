@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { addMinutes, daysAfter } from '@tarazu/domain/days';
@@ -85,6 +87,15 @@ describe.each(['postgres', 'embedded'])('signing in with a code on %s', (databas
       server.setTime(daysAfter(new Date(), days));
       expect((await user.request('GET', '/me')).status).toBe(status);
     }
+  });
+
+  test("a token's hash ends its session, and opens nothing", async () => {
+    const [user, other] = [await server.addUser(), await server.addUser()];
+    const tokenHash = hash('sha256', user.token);
+    const statusFor = async (token) => (await new ApiClient(server.url, token).request('GET', '/me')).status;
+    expect([await statusFor(user.token), await statusFor(tokenHash)]).toEqual([200, 401]);
+    await server.visitor.post('/auth/revoke', { tokenHash });
+    expect([await statusFor(user.token), await statusFor(other.token)]).toEqual([401, 200]);
   });
 
   test('signing out ends the session and closes its socket', async () => {

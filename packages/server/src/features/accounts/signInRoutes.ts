@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { codeProofSchema, contactInputSchema, signedInSchema } from '@tarazu/domain/accounts';
@@ -12,6 +13,7 @@ import {
   languageOf,
   route,
 } from '#platform/http';
+import { sessions } from '#schema/accounts';
 import { sendCode } from './codeDelivery';
 import { proveContact } from './codes';
 import { deviceNameOf } from './deviceName';
@@ -66,6 +68,21 @@ export const signInRoutes = createRouter()
     async (c) => {
       const { platform, user } = c.var;
       await platform.transaction((tx) => endSessions(tx, user.id, user.sessionId));
+      return c.json(DONE, 200);
+    },
+  )
+  .openapi(
+    route('post', '/auth/revoke', allow('public'), {
+      summary: "End a session by its token's SHA-256, so that a device which signs out offline need not keep the token",
+      request: { body: jsonBody(z.object({ tokenHash: z.hash('sha256') })) },
+      responses: jsonReply(doneSchema),
+    }),
+    async (c) => {
+      const digest = Buffer.from(c.req.valid('json').tokenHash, 'hex').toString('base64url');
+      await c.var.platform.transaction(async (tx) => {
+        const [session] = await tx.select().from(sessions).where(eq(sessions.tokenHash, digest));
+        if (session) await endSessions(tx, session.userId, session.id);
+      });
       return c.json(DONE, 200);
     },
   );
