@@ -4,11 +4,11 @@ import { execFileSync } from 'node:child_process';
 
 import { choose } from './taps';
 
-/** Resolves once the service worker has the PDF library and its font. */
+/** Resolves once the service worker has the PDF library and its fonts. */
 export async function waitForOfflinePapers(page: Page): Promise<void> {
   const kept = `caches.open('assets').then((cache) => cache.keys()).then((keys) => keys.map(({ url }) => url).join())`;
-  const hasBoth = (urls: string): boolean => urls.includes('paperPdf') && urls.includes('.ttf');
-  while (!hasBoth(await page.evaluate(kept))) await page.waitForTimeout(200);
+  const hasAll = (urls: string): boolean => ['paperPdf', 'Devanagari', 'Arabic'].every((name) => urls.includes(name));
+  while (!hasAll(await page.evaluate(kept))) await page.waitForTimeout(200);
 }
 
 /** Downloads the PDF that the open sheet offers. Its figures and English read back exactly, but its Hindi does not. */
