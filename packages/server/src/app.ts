@@ -21,8 +21,11 @@ import { followMerges } from './workflows/merging/following';
 
 export function createApp(platform: Platform, metrics: Metrics): OpenAPIHono<HttpEnv> {
   const app = createRouter();
-  app.use(observeRequests(platform, authenticate, metrics), watchTransfers, compressReplies);
-  app.use(followMerges);
+  app.use(
+    observeRequests(platform, { authenticate, amendInput: followMerges }, metrics),
+    watchTransfers,
+    compressReplies,
+  );
   for (const router of ROUTERS) app.route('/', router);
   app.route('/', batchRoutes(app));
 

@@ -6,14 +6,15 @@ import type { UserRow } from '#schema/accounts';
 
 import { randomBytes } from 'node:crypto';
 
-import DataLoader from 'dataloader';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { MS_PER_DAY } from '@tarazu/domain/days';
 import { Refusal } from '@tarazu/domain/messages';
 import { perPlatform } from '#platform';
+import { inRounds } from '#platform/db';
 import { sessionChannel, userChannel } from '#platform/events';
 import { sha256 } from '#platform/hash';
+import { signInNeeded } from '#platform/http';
 import { sessions, users } from '#schema/accounts';
 import { grievanceContactOf, operatorOf } from './legal';
 import { toMe } from './users';
@@ -21,7 +22,6 @@ import { toMe } from './users';
 /** Long enough for a farmer who opens the app only at each harvest. */
 export const SESSION_IDLE_DAYS = 180;
 
-/** Requests that arrive together share one query. It starts after the last of them, so none gets a stale answer. */
 const callersOf = perPlatform(({ db }) => {
   const query = db
     .select({
@@ -49,33 +49,34 @@ const callersOf = perPlatform(({ db }) => {
       ),
     )
     .prepare('callers_of_tokens');
-  return new DataLoader(
-    async (tokenHashes: readonly string[]) => {
-      const callers = new Map((await query.execute({ tokenHashes })).map((caller) => [caller.tokenHash, caller]));
-      return tokenHashes.map((tokenHash) => callers.get(tokenHash));
-    },
-    { cache: false, batchScheduleFn: setImmediate },
+  return inRounds(
+    async (tokenHashes: string[]) =>
+      new Map((await query.execute({ tokenHashes })).map((caller) => [caller.tokenHash, caller])),
   );
 });
 
-export const authenticate: Authenticate = async (platform, token, explains) => {
-  const caller = await callersOf(platform).load(sha256(token));
-  if (caller && explains) refuseIfSuspended(platform.settings, caller);
-  if (!caller || caller.suspendedAt) return undefined;
+export const authenticate: Authenticate = async (platform, token) => {
+  const tokenHash = sha256(token);
+  const caller = (await callersOf(platform)(tokenHash)).get(tokenHash);
+  if (!caller) return signInNeeded();
+  if (caller.suspendedAt) return suspension(platform.settings);
 
   const now = platform.now();
   const idleDays = (now.getTime() - caller.lastSeenAt.getTime()) / MS_PER_DAY;
-  if (idleDays >= SESSION_IDLE_DAYS) return undefined;
+  if (idleDays >= SESSION_IDLE_DAYS) return signInNeeded();
   if (idleDays >= 1)
     await platform.db.update(sessions).set({ lastSeenAt: now }).where(eq(sessions.id, caller.sessionId));
   return caller;
 };
 
 /** A suspended user cannot reach Profile, so the refusal itself says where to appeal. */
-export function refuseIfSuspended(settings: Settings, { suspendedAt }: Pick<UserRow, 'suspendedAt'>): void {
-  if (!suspendedAt) return;
+function suspension(settings: Settings): Refusal {
   const contact = grievanceContactOf(settings) ?? operatorOf(settings);
-  throw new Refusal('unauthenticated', 'account_suspended', { params: { contact } });
+  return new Refusal('unauthenticated', 'account_suspended', { params: { contact } });
+}
+
+export function refuseIfSuspended(settings: Settings, { suspendedAt }: Pick<UserRow, 'suspendedAt'>): void {
+  if (suspendedAt) throw suspension(settings);
 }
 
 export async function startSession(

@@ -15,12 +15,15 @@ const UNKNOWN_KM = 10_000;
 /** Among mandis that are equally far. */
 const TIE_BREAKS = { own: -1, town: 0, district: 0.5 };
 
+type ById = ReadonlyMap<string, unknown>;
+
 /** The mandis as seen from one place. */
 export interface Nearness {
   /** Nearest first. */
   mandis: readonly Mandi[];
   mandisIn(state: string): readonly Mandi[];
-  mandisAmong(ids: readonly string[]): Iterable<Mandi>;
+  /** The map is read once, so it must not change. */
+  mandisAmong(byId: ById): Iterable<Mandi>;
   /** Equal distances are the same object. */
   distanceOf(mandi: Mandi): Readonly<Distance>;
   /** Sorts mandis into the order of `mandis`. */
@@ -38,7 +41,25 @@ const distancesTo = memoize((distanceTo: Distance['distanceTo']) =>
   memoize((km: number | null): Distance => ({ distanceKm: km, distanceTo })),
 );
 
-function measureFrom(catalogue: Catalogue, indexes: Map<string, number>, place: Place): Nearness {
+/** The catalogue's mandis by their places in its list, which are far quicker to look up than their ids. */
+interface Numbering {
+  indexes: Map<string, number>;
+  flagsOf(byId: ById): Uint8Array;
+}
+
+function numberMandis({ mandis }: Catalogue): Numbering {
+  const flagged = new WeakMap<ById, Uint8Array>();
+  return {
+    indexes: new Map(mandis.map((mandi, index) => [mandi.id, index])),
+    flagsOf(byId) {
+      let flags = flagged.get(byId);
+      if (!flags) flagged.set(byId, (flags = Uint8Array.from(mandis, ({ id }) => Number(byId.has(id)))));
+      return flags;
+    },
+  };
+}
+
+function measureFrom(catalogue: Catalogue, { indexes, flagsOf }: Numbering, place: Place): Nearness {
   const { mandiId, state, district } = place;
   const origin = catalogue.positionOf(mandiId ?? '') ?? districtCentre(state ?? '', district ?? '');
 
@@ -58,18 +79,17 @@ function measureFrom(catalogue: Catalogue, indexes: Map<string, number>, place: 
   }
 
   const indexOf = (id: string): number => indexes.get(id) ?? -1;
-  const outwards = [...distances.keys()].sort((a, b) => rankAt(a) - rankAt(b));
-  const mandis = at(catalogue.mandis, outwards);
-  const turns = new Uint32Array(outwards.length);
-  outwards.forEach((index, turn) => (turns[index] = turn));
+  const outwards = Uint32Array.from(distances.keys()).sort((a, b) => rankAt(a) - rankAt(b));
+  const mandis = at(catalogue.mandis, [...outwards]);
   const byState = once(() => groupBy(mandis, (mandi) => mandi.state));
 
   return {
     mandis,
     mandisIn: (name) => byState()[name] ?? [],
-    *mandisAmong(ids) {
-      for (const turn of new Uint32Array(ids.map((id) => turns[indexOf(id)] ?? mandis.length)).sort()) {
-        const mandi = mandis[turn];
+    *mandisAmong(byId) {
+      const isAmong = flagsOf(byId);
+      for (let turn = 0; turn < outwards.length; turn++) {
+        const mandi = isAmong[outwards[turn] ?? -1] && mandis[turn];
         if (mandi) yield mandi;
       }
     },
@@ -83,10 +103,10 @@ const keptPlaces = new WeakMap<Catalogue, LRUCache<string, Nearness, Place>>();
 export function nearnessOf(catalogue: Catalogue, place: Place): Nearness {
   let kept = keptPlaces.get(catalogue);
   if (!kept) {
-    const indexes = new Map(catalogue.mandis.map((mandi, index) => [mandi.id, index]));
+    const numbering = numberMandis(catalogue);
     kept = new LRUCache({
       max: MAX_KEPT_PLACES,
-      memoMethod: (_key, _stale, { context }) => measureFrom(catalogue, indexes, context),
+      memoMethod: (_key, _stale, { context }) => measureFrom(catalogue, numbering, context),
     });
     keptPlaces.set(catalogue, kept);
   }

@@ -4,3 +4,5 @@ export * from './bulk';
 export * from './fragments';
 export * from './results';
 export * from './transaction';
+
+export * from './rounds';

@@ -6,6 +6,7 @@ import type { Context } from 'hono';
 import type { Platform } from '..';
 
 import { BASE_LANGUAGE, languageOfTag } from '@tarazu/domain/format';
+import { Refusal } from '@tarazu/domain/messages';
 
 /** Where distances start: at a user's own mandi, or else their district's centre. */
 export interface Place {
@@ -30,8 +31,19 @@ export interface Caller {
   place: Place;
 }
 
-/** With `explains`, a token that is known but barred is refused with the reason. */
-export type Authenticate = (platform: Platform, token: string, explains?: boolean) => Promise<Caller | undefined>;
+/** Whose token it is, or why it is no good. */
+export type Authenticate = (platform: Platform, token: string) => Promise<Caller | Refusal>;
+
+export function signInNeeded(): Refusal {
+  return new Refusal('unauthenticated', 'sign_in_needed');
+}
+
+/** What the layers above decide about every request. */
+export interface RequestRules {
+  authenticate: Authenticate;
+  /** May change a request's validated input in place, before its route sees it. */
+  amendInput(c: HttpContext, input: unknown): Promise<void>;
+}
 
 export interface BodyLimit {
   maxBodyBytes: number;
@@ -42,10 +54,8 @@ export interface HttpEnv {
   Bindings: HttpBindings;
   Variables: {
     platform: Platform;
-    authenticate: Authenticate;
+    rules: RequestRules;
     requestId: string;
-    /** May change a request's validated input in place, before its route sees it. */
-    amendInput?: (c: Context<HttpEnv>, input: unknown) => Promise<void>;
     /** Set on every route that is not public. */
     user: Caller;
     /** Set on a route whose body is streamed. */

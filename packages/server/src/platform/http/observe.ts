@@ -1,7 +1,7 @@
 import type { MiddlewareHandler } from 'hono';
 import type { Platform } from '..';
 import type { Metrics } from '../metrics';
-import type { Authenticate, HttpEnv } from './context';
+import type { HttpEnv, RequestRules } from './context';
 
 import { randomUUID } from 'node:crypto';
 
@@ -19,18 +19,14 @@ function defaultHeaders(publicUrl: string): [string, string][] {
 }
 
 /** What every request gets: the platform, an id, security headers, a log line and a timing. */
-export function observeRequests(
-  platform: Platform,
-  authenticate: Authenticate,
-  metrics: Metrics,
-): MiddlewareHandler<HttpEnv> {
+export function observeRequests(platform: Platform, rules: RequestRules, metrics: Metrics): MiddlewareHandler<HttpEnv> {
   const headers = defaultHeaders(platform.settings.PUBLIC_URL);
 
   return async (c, next) => {
     const started = performance.now();
     const requestId = randomUUID();
     c.set('platform', platform);
-    c.set('authenticate', authenticate);
+    c.set('rules', rules);
     c.set('requestId', requestId);
     c.env.outgoing.setHeader('X-Request-Id', requestId);
     for (const [name, value] of headers) c.env.outgoing.setHeader(name, value);

@@ -8,7 +8,7 @@ import { APP_VERSION_HEADER } from '@tarazu/domain/live';
 import { Refusal } from '@tarazu/domain/messages';
 import { requireRoomForAnyWrite } from '../disk';
 import { isOutdated } from './appVersion';
-import { bearerToken, clientAddress } from './context';
+import { bearerToken, clientAddress, signInNeeded } from './context';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 
@@ -53,13 +53,14 @@ export function allow(
     async middleware(c, next) {
       const platform = c.get('platform');
       const token = permission === 'public' ? undefined : bearerToken(c.req.header('authorization'));
-      const user = token ? await c.get('authenticate')(platform, token, true) : undefined;
+      const caller = token ? await c.get('rules').authenticate(platform, token) : undefined;
+      const user = caller instanceof Refusal ? undefined : caller;
       if (user) c.set('user', user);
       await (user ? platform.limits.spendRequest(user.id) : platform.limits.spendVisit(clientAddress(c)));
 
       if (isOutdated(platform, c.req.header(APP_VERSION_HEADER))) throw new Refusal('outdated', 'app_outdated');
       if (permission !== 'public') {
-        if (!user) throw new Refusal('unauthenticated', 'sign_in_needed');
+        if (!user) throw caller ?? signInNeeded();
         if (!PERMISSIONS[permission](user)) {
           throw new Refusal('forbidden', permission === 'with_profile' ? 'profile_needed' : 'not_allowed');
         }

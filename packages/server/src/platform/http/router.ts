@@ -22,7 +22,7 @@ export function createRouter(): OpenAPIHono<HttpEnv> {
     async defaultHook(result, c) {
       if (!result.success) throw refusalFromError(result.error);
       // A write acts on the very record that its path names, or on none.
-      if (result.target !== 'param' || c.req.method === 'GET') await c.get('amendInput')?.(c, result.data);
+      if (result.target !== 'param' || c.req.method === 'GET') await c.get('rules').amendInput(c, result.data);
     },
   });
 }

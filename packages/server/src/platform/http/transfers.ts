@@ -61,7 +61,7 @@ async function holdReplyOpen(c: HttpContext, body: Promise<'stalled' | 'ended'>)
 /** A request or a download may take as long as a weak network needs. Only one that stalls is ended. */
 export const watchTransfers: MiddlewareHandler<HttpEnv> = async (c, next) => {
   const { incoming, outgoing } = c.env;
-  const { STALL_SECONDS } = c.var.platform.settings;
+  const { STALL_SECONDS } = c.get('platform').settings;
 
   if (c.req.header('content-length') || c.req.header('transfer-encoding')) {
     const body = watchBody(incoming, STALL_SECONDS);

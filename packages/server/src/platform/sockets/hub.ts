@@ -8,6 +8,7 @@ import * as z from 'zod';
 
 import { idField } from '@tarazu/domain/input';
 import { SESSION_ENDED_CLOSE_CODE } from '@tarazu/domain/live';
+import { Refusal } from '@tarazu/domain/messages';
 import { isNegotiationChannel, negotiationChannel, sessionChannel, userChannel } from '../events';
 import { Channels } from './channels';
 
@@ -64,7 +65,7 @@ export class SocketHub {
 
     // News that the session ended may have passed before the socket had joined its channels.
     this.rules.authenticate(this.platform, token).then(
-      (caller) => caller ?? socket.close(SESSION_ENDED_CLOSE_CODE),
+      (caller) => caller instanceof Refusal && socket.close(SESSION_ENDED_CLOSE_CODE),
       () => socket.terminate(),
     );
   }
@@ -91,7 +92,7 @@ export class SocketHub {
 
   private async mayFollow({ token }: Client, negotiationId: string): Promise<boolean> {
     const user = await this.rules.authenticate(this.platform, token);
-    return user !== undefined && this.rules.maySubscribe(this.platform, user, negotiationId);
+    return !(user instanceof Refusal) && this.rules.maySubscribe(this.platform, user, negotiationId);
   }
 
   private async subscribe(client: Client, user: Caller, message: RawData): Promise<void> {

@@ -10,6 +10,7 @@ import { STATUS_CODES } from 'node:http';
 import { WebSocketServer } from 'ws';
 
 import { SOCKET_PROTOCOL } from '@tarazu/domain/live';
+import { Refusal } from '@tarazu/domain/messages';
 import { bearerToken } from '../http';
 import { isOutdated } from '../http/appVersion';
 import { SocketHub } from './hub';
@@ -44,7 +45,7 @@ export async function serveSockets(
     if (isOutdated(platform, appVersion)) return refuse(stream, 426);
     const token = bearerToken(request.headers.authorization) ?? offeredToken;
     const user = token && (await rules.authenticate(platform, token));
-    if (!user) return refuse(stream, 401);
+    if (!user || user instanceof Refusal) return refuse(stream, 401);
 
     server.handleUpgrade(request, stream, head, (socket) => {
       metrics.openSockets.inc();

@@ -1,6 +1,5 @@
-import type { MiddlewareHandler } from 'hono';
 import type { Platform } from '#platform';
-import type { HttpContext, HttpEnv } from '#platform/http';
+import type { HttpContext } from '#platform/http';
 
 import { isPlainObject } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
@@ -36,8 +35,9 @@ function replaceIds(input: unknown, follow: (id: unknown) => unknown): void {
   }
 }
 
-async function amendInput(c: HttpContext, input: unknown): Promise<void> {
-  const cache = successorsOf(c.var.platform);
+/** Links, saved filters and unsent forms outlive a merge, so every route is given the kept id for the merged one. */
+export async function followMerges(c: HttpContext, input: unknown): Promise<void> {
+  const cache = successorsOf(c.get('platform'));
   const successors = cache.get(ALL) ?? (await cache.forceFetch(ALL));
   if (successors.size === 0) return;
   replaceIds(input, (id) => {
@@ -48,9 +48,3 @@ async function amendInput(c: HttpContext, input: unknown): Promise<void> {
     return keptId;
   });
 }
-
-/** Links, saved filters and unsent forms outlive a merge, so every route is given the kept id for the merged one. */
-export const followMerges: MiddlewareHandler<HttpEnv> = (c, next) => {
-  c.set('amendInput', amendInput);
-  return next();
-};

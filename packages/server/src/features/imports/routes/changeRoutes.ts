@@ -54,7 +54,7 @@ export const changeRoutes = createRouter()
     async (c) => {
       const report = await withUpload(c, async (file, fields) => {
         const options = parseOrRefuse(typedAnswersSchema, fields);
-        await c.var.amendInput?.(c, options);
+        await c.var.rules.amendInput(c, options);
         requireRightToCreate(c.var.user, options);
         return importFile(c.var.platform, file, {
           ...options,

@@ -42,6 +42,16 @@ describe.each(['postgres', 'embedded'])('on %s, the very next reply shows', (dat
       { items: [{ modalPrice: 2310 }] },
     ],
     [`delete from price_points where series_id in (${SERIES})`, points, { items: [] }],
+    [
+      'update price_series set modal_price = 231000 where commodity_id = $1',
+      `${latest}&q=pradesh`,
+      { items: [{ modalPrice: 2310 }] },
+    ],
+    [
+      `update price_series set variety = 'Lokwan', variety_key = 'lokwan' where commodity_id = $1`,
+      `${latest}&q=lokwan`,
+      { items: [{ variety: 'Lokwan' }], match: 'exact' },
+    ],
     ['truncate price_points', points, { items: [] }],
     ['update price_days set level = 231000 where commodity_id = $1', summary, { level: { price: 2310 } }],
     [

@@ -1,24 +1,28 @@
 import type { Commodity, Mandi } from '@tarazu/domain/catalogue';
 import type { Catalogue } from '#features/catalogue';
 import type { Platform } from '#platform';
+import type { Database } from '#platform/db';
 import type { Series } from './series';
 
-import { setImmediate } from 'node:timers/promises';
-
 import { sql } from 'drizzle-orm';
-import { groupBy, xor } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
 import { catalogueVersion, readCatalogue } from '#features/catalogue';
 import { perPlatform } from '#platform';
-import { onlyRow } from '#platform/db';
+import { inRounds, onlyRow } from '#platform/db';
 import { priceVersions } from '#schema/prices';
 import { readSeries } from './series';
+
+/** All of them at once would hold the embedded database, and then this thread, for a sixth of a second each. */
+const COMMODITIES_AT_ONCE = 20;
 
 export interface ListedSeries extends Series {
   commodity: Commodity;
   mandi: Mandi;
   varietyHi: string | null;
+  /** Its row of the list, once asked for. A write makes many lists stale, but few of their rows. */
+  encoded: string | undefined;
 }
 
 /** One commodity's series. Each list is newest first, and then in `compareNames` order. */
@@ -41,8 +45,8 @@ export interface Board {
   catalogue: Catalogue;
   /** In `compareNames` order. */
   priced: Map<string, PricedCommodity>;
-  /** What `seriesAtMandi` has gathered so far. */
-  gathered: Map<string, ListedSeries[]>;
+  /** Of every commodity in use, in the same order. */
+  byMandi: Map<string, ListedSeries[]>;
 }
 
 export function compareText(a: string, b: string): number {
@@ -64,32 +68,38 @@ export function compareNames(a: ListedSeries, b: ListedSeries): number {
   );
 }
 
+export function compareListed(a: ListedSeries, b: ListedSeries): number {
+  return compareText(b.latestDate, a.latestDate) || compareNames(a, b);
+}
+
 function arrange(commodity: Commodity, version: number, stored: Series[], catalogue: Catalogue): PricedCommodity {
   const series = stored
     .flatMap((one) => {
       // Missing only if it was added since the catalogue was read, in which case a newer version follows.
       const mandi = catalogue.mandisById.get(one.mandiId);
       const varietyHi = catalogue.varietyHi(one.variety);
-      return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi, varietyHi })] : [];
+      return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi, varietyHi, encoded: undefined })] : [];
     })
-    .sort((a, b) => compareText(b.latestDate, a.latestDate) || compareNames(a, b));
+    .sort(compareListed);
   const inUse = series.filter(({ mandi }) => mandi.active);
   const byState = new Map(Object.entries(groupBy(inUse, ({ mandi }) => mandi.state)));
   const byMandi = new Map(Object.entries(groupBy(series, ({ mandiId }) => mandiId)));
   return { commodity, version, series, byMandi, inUse, byState };
 }
 
-/** Of every commodity in use. Gathering them would be a third of a list's work, so it is done once until they change. */
-export function seriesAtMandi({ priced, gathered }: Board, mandiId: string): ListedSeries[] {
-  let series = gathered.get(mandiId);
-  if (!series) {
-    series = [...priced.values()]
-      .filter(({ commodity, byMandi }) => commodity.active && byMandi.has(mandiId))
-      .flatMap(({ byMandi }) => byMandi.get(mandiId) ?? [])
-      .sort(compareNames);
-    gathered.set(mandiId, series);
+export function inNameOrder(series: ListedSeries[]): ListedSeries[] {
+  return series.length > 1 ? series.toSorted(compareNames) : series;
+}
+
+function gatherByMandi(priced: PricedCommodity[]): Board['byMandi'] {
+  const gathered: Board['byMandi'] = new Map();
+  for (const { byMandi } of priced.filter(({ commodity }) => commodity.active)) {
+    for (const [mandiId, series] of byMandi) {
+      if (!gathered.has(mandiId)) gathered.set(mandiId, []);
+      gathered.get(mandiId)?.push(...inNameOrder(series));
+    }
   }
-  return series;
+  return gathered;
 }
 
 /** Versions only grow, so their sum moves whenever one does, and writers of different commodities share no lock. */
@@ -104,6 +114,23 @@ export async function readPricesVersion(platform: Platform): Promise<number> {
   return onlyRow(await versionQuery(platform).execute()).version;
 }
 
+async function loadCommodities(
+  db: Database,
+  wanted: (typeof priceVersions.$inferSelect)[],
+  catalogue: Catalogue,
+): Promise<Map<string, PricedCommodity>> {
+  const loaded = new Map<string, PricedCommodity>();
+  for (const some of chunk(wanted, COMMODITIES_AT_ONCE)) {
+    const ids = some.map(({ commodityId }) => commodityId);
+    const series = await readSeries(db, ids);
+    for (const { commodityId: id, version } of some) {
+      const commodity = catalogue.commoditiesById.get(id);
+      if (commodity) loaded.set(id, arrange(commodity, version, series.get(id) ?? [], catalogue));
+    }
+  }
+  return loaded;
+}
+
 /** Reloads only the commodities that have changed. Versions are read first, so nothing is older than its own says. */
 async function refreshBoard(platform: Platform, previous: Board | undefined): Promise<Board> {
   const version = await readPricesVersion(platform);
@@ -113,37 +140,21 @@ async function refreshBoard(platform: Platform, previous: Board | undefined): Pr
   const catalogue = await readCatalogue(platform);
   const kept = previous?.catalogue.version === catalogue.version ? previous.priced : undefined;
   const stale = versions.filter((row) => kept?.get(row.commodityId)?.version !== row.version);
-  const fresh = await readSeries(
-    platform.db,
-    stale.map((row) => row.commodityId),
-  );
+  const fresh = await loadCommodities(platform.db, stale, catalogue);
   const priced = versions
-    .flatMap((row) => {
-      const commodity = catalogue.commoditiesById.get(row.commodityId);
-      const series = fresh.get(row.commodityId);
-      return commodity && series
-        ? arrange(commodity, row.version, series, catalogue)
-        : (kept?.get(row.commodityId) ?? []);
-    })
+    .flatMap(({ commodityId }) => fresh.get(commodityId) ?? kept?.get(commodityId) ?? [])
     .sort((a, b) => compareCommodities(a.commodity, b.commodity));
-  const gathered = new Map(kept && previous?.gathered);
-  for (const changed of kept ? xor([...kept.values()], priced) : []) {
-    for (const mandiId of changed.byMandi.keys()) gathered.delete(mandiId);
-  }
-  return { version, catalogue, gathered, priced: new Map(priced.map((one) => [one.commodity.id, one])) };
+  const byMandi = gatherByMandi(priced);
+  return { version, catalogue, byMandi, priced: new Map(priced.map((one) => [one.commodity.id, one])) };
 }
 
-const refreshesOf = perPlatform((): { last?: Promise<Board | undefined>; next?: Promise<Board> } => ({}));
+const refresherOf = perPlatform((platform) => {
+  let board: Board | undefined;
+  return inRounds(async () => (board = await refreshBoard(platform, board)));
+});
 
-/** Callers share the next refresh to start, never one under way, so each sees every write made before it asked. */
 export function currentBoard(platform: Platform): Promise<Board> {
-  const refreshes = refreshesOf(platform);
-  return (refreshes.next ??= Promise.all([refreshes.last, setImmediate()]).then(([previous]) => {
-    const board = refreshBoard(platform, previous);
-    refreshes.next = undefined;
-    refreshes.last = board.catch(() => previous);
-    return board;
-  }));
+  return refresherOf(platform)();
 }
 
 /** Changes whenever anything about this commodity may have, or, with none named, anything at all. */

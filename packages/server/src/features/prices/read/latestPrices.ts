@@ -86,35 +86,23 @@ function pageOfSeries(series: ListedSeries[], { limit }: ListQuery): Page<Listed
   return toPage(series, limit, (last) => cursorKey(last, last.latestDate));
 }
 
-/** One write makes many lists stale, but few of their rows, and encoding those again would be a fifth of the work. */
-const encodedRows = new WeakMap<ListedSeries, Buffer>();
-const ROW_END = Buffer.from('}');
-const distanceAndRowEnd = memoize((distance: Distance) =>
-  new TextEncoder().encode(`,${JSON.stringify(distance).slice(1)}`),
-);
+/** UTF-8 with a character for each byte, since strings are joined several times faster than buffers. */
+const toBytes = (text: string): string => Buffer.from(text).toString('latin1');
+
+const distanceAndRowEnd = memoize((distance: Distance) => `,${JSON.stringify(distance).slice(1)}`);
 
 /** Left open, for the reader's distance to follow. */
-function commaAndOpenRow(series: ListedSeries): Buffer {
-  let bytes = encodedRows.get(series);
-  if (!bytes) {
-    bytes = Buffer.from(`,${JSON.stringify(toListedPrice(series, series.latestDate, series)).slice(0, -1)}`);
-    encodedRows.set(series, bytes);
-  }
-  return bytes;
+function openRow(series: ListedSeries): string {
+  return (series.encoded ??= toBytes(JSON.stringify(toListedPrice(series, series.latestDate, series)).slice(0, -1)));
 }
 
 export function latestPricesJson(board: Board, query: ListQuery): Buffer {
   const { nearness } = query;
   const search = searchOf(board, query);
   const { items, nextCursor } = pageOfSeries(takeSeries(board, query, search), query);
-  const parts: Uint8Array[] = [Buffer.from('{"items":[')];
-  for (const series of items) {
-    const row = commaAndOpenRow(series);
-    const end = nearness ? distanceAndRowEnd(nearness.distanceOf(series.mandi)) : ROW_END;
-    parts.push(series === items[0] ? row.subarray(1) : row, end);
-  }
-  parts.push(Buffer.from(`],${JSON.stringify({ nextCursor, match: search?.match }).slice(1)}`));
-  return Buffer.concat(parts);
+  const rows = items.map((one) => openRow(one) + (nearness ? distanceAndRowEnd(nearness.distanceOf(one.mandi)) : '}'));
+  const end = JSON.stringify({ nextCursor, match: search?.match }).slice(1);
+  return Buffer.from(`{"items":[${rows.join()}],${end}`, 'latin1');
 }
 
 /** The mandis that have priced a commodity, each with the median of its varieties on its own latest day. */

@@ -1,4 +1,3 @@
-import type { Mandi } from '@tarazu/domain/catalogue';
 import type { Day } from '@tarazu/domain/days';
 import type { Rupees } from '@tarazu/domain/money';
 import type { LatestPrice, LatestPricesQuery, PriceFigures, SearchMatch } from '@tarazu/domain/prices';
@@ -6,6 +5,7 @@ import type { Nearness } from '#features/catalogue';
 import type { Board, ListedSeries, PricedCommodity } from './board';
 import type { Series } from './series';
 
+import { groupBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { dayField, idField } from '@tarazu/domain/input';
@@ -13,18 +13,16 @@ import { Refusal } from '@tarazu/domain/messages';
 import { subtractPaise, toRupees } from '@tarazu/domain/money';
 import { standardUnit } from '@tarazu/domain/units';
 import { readCursor } from '#platform/http';
-import { compareNames, seriesAtMandi } from './board';
+import { compareListed, compareNames, inNameOrder } from './board';
 import { searchPrices } from './search';
 import { selectSeries } from './series';
-
-/** So few are sorted sooner than they are found among all the mandis. */
-const FEW_MANDIS = 250;
 
 /** With `nearness`, the list is sorted by it and its rows carry their distances. */
 export type SeriesFilter = Omit<LatestPricesQuery, 'limit' | 'cursor'> & { nearness?: Nearness };
 
 export interface PriceSearch {
   match: SearchMatch;
+  byCommodity: Partial<Record<string, ListedSeries[]>>;
   /** Lowest first. Undefined for a series that does not fit. */
   rank(series: ListedSeries): number | undefined;
 }
@@ -50,8 +48,15 @@ export function readPosition(board: Board, cursor: string | undefined): ListPosi
   return { date, series: last };
 }
 
-function seriesInPlace(priced: PricedCommodity, { mandiId, state }: SeriesFilter): readonly ListedSeries[] {
-  if (mandiId) return priced.byMandi.get(mandiId)?.filter(({ mandi }) => mandi.state === (state ?? mandi.state)) ?? [];
+function seriesInPlace(
+  priced: PricedCommodity,
+  { mandiId, state }: SeriesFilter,
+  search: PriceSearch | undefined,
+): readonly ListedSeries[] {
+  const isInPlace = ({ mandi }: ListedSeries): boolean =>
+    (mandiId ? mandi.id === mandiId : mandi.active) && mandi.state === (state ?? mandi.state);
+  if (search) return search.byCommodity[priced.commodity.id]?.filter(isInPlace).sort(compareListed) ?? [];
+  if (mandiId) return priced.byMandi.get(mandiId)?.filter(isInPlace) ?? [];
   return (state ? priced.byState.get(state) : priced.inUse) ?? [];
 }
 
@@ -59,7 +64,8 @@ export function searchOf(board: Board, { q, commodityId }: SeriesFilter): PriceS
   if (!q) return undefined;
   const { match, ranks } = searchPrices(board, q, commodityId);
   const byId = new Map([...ranks].map(([{ id }, rank]) => [id, rank]));
-  return { match, rank: ({ id }) => byId.get(id) };
+  const byCommodity = groupBy([...ranks.keys()], (series) => series.commodityId);
+  return { match, byCommodity, rank: ({ id }) => byId.get(id) };
 }
 
 /** A retired commodity or mandi shows only when asked for by its id. */
@@ -76,8 +82,7 @@ export function filterSeries(
   search = searchOf(board, filter),
 ): (readonly ListedSeries[])[] {
   return commoditiesOf(board, filter)
-    .map((priced) => selectSeries(seriesInPlace(priced, filter), { variety: filter.variety }))
-    .map((series) => (search ? series.filter((one) => search.rank(one) !== undefined) : series))
+    .map((priced) => selectSeries(seriesInPlace(priced, filter, search), { variety: filter.variety }))
     .filter((series) => series.length > 0);
 }
 
@@ -86,14 +91,11 @@ export function* seriesOutwards(nearness: Nearness, board: Board, filter: Series
   const { commodityId, mandiId, state, variety } = filter;
   if (mandiId) return yield* filterSeries(board, filter).flat().sort(compareNames);
 
-  const byMandi = board.priced.get(commodityId ?? '')?.byMandi;
-  const seriesAt = (id: string): ListedSeries[] | undefined =>
-    commodityId ? byMandi?.get(id)?.toSorted(compareNames) : seriesAtMandi(board, id);
-  const isRare = byMandi && byMandi.size <= FEW_MANDIS;
-  const anywhere = (): Iterable<Mandi> => (isRare ? nearness.mandisAmong([...byMandi.keys()]) : nearness.mandis);
-  for (const mandi of state ? nearness.mandisIn(state) : anywhere()) {
-    const series = mandi.active && seriesAt(mandi.id);
-    if (series) yield* selectSeries(series, { variety });
+  const byMandi = commodityId ? board.priced.get(commodityId)?.byMandi : board.byMandi;
+  if (!byMandi) return;
+  for (const mandi of state ? nearness.mandisIn(state) : nearness.mandisAmong(byMandi)) {
+    const series = mandi.active && byMandi.get(mandi.id);
+    if (series) for (const one of selectSeries(commodityId ? inNameOrder(series) : series, { variety })) yield one;
   }
 }
 

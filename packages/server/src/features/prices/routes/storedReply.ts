@@ -35,19 +35,31 @@ type Content = string | Buffer;
 type JsonReply<Body> = Promise<Response & TypedResponse<Body, 200, 'json'>>;
 type Compute<Body> = (board: Board, db: Database) => Body | Promise<Body>;
 
-const repliesOf = perPlatform(
-  () =>
-    new LRUCache<string, Stored, () => Content | Promise<Content>>({
-      maxSize: MAX_STORED_BYTES,
-      sizeCalculation: ({ gzipped }, key) => gzipped.length + key.length + BOOKKEEPING_BYTES,
-      ignoreFetchAbort: true,
-      async fetchMethod(_key, _stale, { context: compute }) {
-        const gzipped = gzipSync(await compute(), { level: GZIP_LEVEL });
-        // Copied, because zlib's result is a view that would keep its whole work buffer alive.
-        return { gzipped: new Uint8Array(gzipped), tag: `W/"${sha256(gzipped).slice(0, TAG_LENGTH)}"` };
-      },
-    }),
-);
+function pack(content: Content): Stored {
+  const gzipped = gzipSync(content, { level: GZIP_LEVEL });
+  // Copied, because zlib's result is a view that would keep its whole work buffer alive.
+  return { gzipped: new Uint8Array(gzipped), tag: `W/"${sha256(gzipped).slice(0, TAG_LENGTH)}"` };
+}
+
+/** A promise stands in for a reply while it is made. The cache's own `fetch` would add a twentieth to a list's time. */
+const storeOf = perPlatform(() => {
+  const replies = new LRUCache<string, Stored | Promise<Stored>>({
+    maxSize: MAX_STORED_BYTES,
+    sizeCalculation: (reply, key) =>
+      (reply instanceof Promise ? 0 : reply.gzipped.length) + key.length + BOOKKEEPING_BYTES,
+  });
+  return (key: string, make: () => Promise<Stored>) => {
+    const kept = replies.get(key);
+    if (kept) return kept;
+    const making = make();
+    replies.set(key, making);
+    making.then(
+      (stored) => replies.set(key, stored),
+      () => replies.delete(key),
+    );
+    return making;
+  };
+});
 
 /** Answers with text that is worked out and compressed once for each address and version of the prices behind it. */
 export async function storedText(
@@ -58,10 +70,8 @@ export async function storedText(
 ): Promise<Response> {
   const platform = c.get('platform');
   const board = await currentBoard(platform);
-  const replies = repliesOf(platform);
   const key = `${stampOf(board, commodityId)} ${variant} ${c.env.incoming.url}`;
-  const { gzipped, tag } =
-    replies.get(key) ?? (await replies.forceFetch(key, { context: () => compute(board, platform.db) }));
+  const { gzipped, tag } = await storeOf(platform)(key, async () => pack(await compute(board, platform.db)));
 
   c.env.outgoing.setHeader('Vary', 'Accept-Encoding');
   const asked = c.env.incoming.headers;
