@@ -3,15 +3,14 @@ import type { ReactElement } from 'react';
 import type { QueuedChange } from '../store/queue';
 import type { Review } from './review';
 
-import { View } from 'react-native';
-
 import { joinFacts, useT, useWords } from '#i18n';
 import { router, useUser } from '#state';
-import { Button, Card, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '#ui';
+import { Button, EmptyState, QueryView, Row, Screen, Stack, Stat, Text, useAction } from '#ui';
 import { useBooks, useBooksQuery, useOpenBooks, useRecord, useWaiting } from '../hooks';
 import { useAuthorName } from '../members/choice';
 import { differingFacts } from '../shared/facts';
 import { FactRows } from '../shared/Lines';
+import { ChangeCard } from './ChangeCard';
 import { reviewChange } from './review';
 import { WaitingChange } from './WaitingChange';
 
@@ -40,57 +39,49 @@ function RefusedChange({ item, title, facts: mine, conflict, form }: Review & { 
   );
 
   return (
-    <Card rail="warning">
-      <Stack>
-        <View>
-          <Text variant="heading">{title}</Text>
-          <Text variant="label" tone="warning">
-            {item.refusal?.message}
-          </Text>
-        </View>
-        {conflict ? (
-          <>
-            <Text tone="muted">{joinFacts(...shared.map(([, value]) => value))}</Text>
-            {differences.length === 0 && <Text>{t('attention.same')}</Text>}
-            <Row align="stretch" gap="md">
-              {(['mine', 'theirs'] as const).map((whose, side) => (
-                <Stack key={whose} grow gap="sm" role="group" aria-label={sides[whose]}>
-                  <Text variant="label" bold>
-                    {sides[whose]}
-                  </Text>
-                  <Stack gap="xs" style={{ flexGrow: 1 }}>
-                    {differences.map(([label, ...values]) => (
-                      <Stat key={label} size="small" label={label} value={values[side]} />
-                    ))}
-                  </Stack>
-                  <Button
-                    compact
-                    variant="secondary"
-                    label={t('attention.keep')}
-                    onPress={whose === 'mine' ? () => resend.mutate(conflict.override) : discard.mutate}
-                  />
+    <ChangeCard title={title} reason={item.refusal?.message}>
+      {conflict ? (
+        <>
+          <Text tone="muted">{joinFacts(...shared.map(([, value]) => value))}</Text>
+          {differences.length === 0 && <Text>{t('attention.same')}</Text>}
+          <Row align="stretch" gap="md">
+            {(['mine', 'theirs'] as const).map((whose, side) => (
+              <Stack key={whose} grow gap="sm" role="group" aria-label={sides[whose]}>
+                <Text variant="label" bold>
+                  {sides[whose]}
+                </Text>
+                <Stack gap="xs" style={{ flexGrow: 1 }}>
+                  {differences.map(([label, ...values]) => (
+                    <Stat key={label} size="small" label={label} value={values[side]} />
+                  ))}
                 </Stack>
-              ))}
-            </Row>
-            {correct}
-          </>
-        ) : (
-          <>
-            <FactRows bare facts={mine} />
-            {correct}
-            <Row justify="space-between" wrap>
-              <Button
-                compact
-                variant="plain"
-                label={t('common.retry')}
-                onPress={() => resend.mutate(item.change.steps)}
-              />
-              <Button compact variant="plain" label={t('attention.discard')} onPress={discard.mutate} />
-            </Row>
-          </>
-        )}
-      </Stack>
-    </Card>
+                <Button
+                  compact
+                  variant="secondary"
+                  label={t('attention.keep')}
+                  onPress={whose === 'mine' ? () => resend.mutate(conflict.override) : discard.mutate}
+                />
+              </Stack>
+            ))}
+          </Row>
+          {correct}
+        </>
+      ) : (
+        <>
+          <FactRows bare facts={mine} />
+          {correct}
+          <Row justify="space-between" wrap>
+            <Button
+              compact
+              variant="plain"
+              label={t('common.retry')}
+              onPress={() => resend.mutate(item.change.steps)}
+            />
+            <Button compact variant="plain" label={t('attention.discard')} onPress={discard.mutate} />
+          </Row>
+        </>
+      )}
+    </ChangeCard>
   );
 }
 

@@ -1,14 +1,13 @@
 import type { Waiting } from '@tarazu/domain/books';
 import type { ReactElement } from 'react';
 
-import { View } from 'react-native';
-
 import { isMessageCode, messageText } from '@tarazu/domain/messages';
 import { useWords } from '#i18n';
-import { Button, Card, Row, Stack, Text, useAction } from '#ui';
+import { Button, Row, Text, useAction } from '#ui';
 import { useBooks, useRecord } from '../hooks';
 import { useAuthorName } from '../members/choice';
 import { FactRows } from '../shared/Lines';
+import { ChangeCard } from './ChangeCard';
 import { describeChange } from './review';
 
 /** A change that a rule of the book has set aside. Everyone sees it, and the owner decides. */
@@ -32,24 +31,16 @@ export function WaitingChange({ waiting }: { waiting: Waiting }): ReactElement {
   });
 
   return (
-    <Card rail="warning">
-      <Stack>
-        <View>
-          <Text variant="heading">{title}</Text>
-          <Text variant="label" tone="warning">
-            {isMessageCode(reason) ? messageText(reason, language) : t('attention.waits')}
-          </Text>
-        </View>
-        <FactRows bare facts={author ? [...facts, [t('members.writtenBy'), author]] : facts} />
-        {role === 'owner' ? (
-          <Row align="stretch">
-            <Button grow compact variant="secondary" label={t('attention.decline')} onPress={decline.mutate} />
-            <Button grow compact label={t('attention.approve')} busy={approve.isPending} onPress={approve.mutate} />
-          </Row>
-        ) : (
-          <Text variant="caption">{t('attention.waits')}</Text>
-        )}
-      </Stack>
-    </Card>
+    <ChangeCard title={title} reason={isMessageCode(reason) ? messageText(reason, language) : t('attention.waits')}>
+      <FactRows bare facts={author ? [...facts, [t('members.writtenBy'), author]] : facts} />
+      {role === 'owner' ? (
+        <Row align="stretch">
+          <Button grow compact variant="secondary" label={t('attention.decline')} onPress={decline.mutate} />
+          <Button grow compact label={t('attention.approve')} busy={approve.isPending} onPress={approve.mutate} />
+        </Row>
+      ) : (
+        <Text variant="caption">{t('attention.waits')}</Text>
+      )}
+    </ChangeCard>
   );
 }

@@ -11,8 +11,9 @@ import { CommodityField, useCommodity } from '#features/catalogue';
 import { useT } from '#i18n';
 import { useLocalLevel, usePriceSummary } from '#queries/prices';
 import { today } from '#state';
-import { ChoiceField, NumberField, Row, Stack, useDebounced } from '#ui';
+import { ChoiceField, Stack, useDebounced } from '#ui';
 import { PriceCheck } from '../shared/PriceCheck';
+import { QuantityAndPrice } from '../shared/QuantityAndPrice';
 import { UnitField } from '../shared/UnitField';
 
 function useAllIndiaLevel(commodityId: string | undefined): Rupees | null {
@@ -28,7 +29,6 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
   });
   const level = useLocalLevel(commodityId, { state, district, variety: useDebounced(variety) ?? undefined });
   const allIndiaLevel = useAllIndiaLevel(commodityId);
-  const shortUnit = t(`unitsShort.${unit}`);
 
   const commodityUnit = tradeUnit(useCommodity(commodityId)?.unit ?? unit);
   useEffect(() => {
@@ -61,17 +61,7 @@ export function EssentialFields({ form, isLocked }: { form: TradeForm; isLocked?
         price="pricePerUnit"
         disabled={isLocked}
       />
-      <Row align="flex-start" gap="md">
-        <NumberField form={form} name="quantity" label={t('trades.terms.quantity')} suffix={shortUnit} grow />
-        <NumberField
-          form={form}
-          name="pricePerUnit"
-          label={t('trades.terms.price')}
-          prefix="₹"
-          suffix={`/${shortUnit}`}
-          grow
-        />
-      </Row>
+      <QuantityAndPrice form={form} quantity="quantity" price="pricePerUnit" unit={unit} />
       <PriceCheck
         price={price}
         quantity={quantity}

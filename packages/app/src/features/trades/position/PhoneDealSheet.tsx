@@ -26,6 +26,7 @@ import {
   useAction,
   useForm,
 } from '#ui';
+import { QuantityAndPrice } from '../shared/QuantityAndPrice';
 import { UnitField } from '../shared/UnitField';
 import { $positionUnit } from './filter';
 
@@ -100,17 +101,7 @@ export function PhoneDealSheet({ deal, start, onClose }: PhoneDealSheetProps): R
         quantities={['quantity', 'deliveredQuantity']}
         price="pricePerUnit"
       />
-      <Row align="flex-start" gap="md">
-        <NumberField form={form} name="quantity" label={t('trades.terms.quantity')} suffix={shortUnit} grow />
-        <NumberField
-          form={form}
-          name="pricePerUnit"
-          label={t('trades.terms.price')}
-          prefix="₹"
-          suffix={`/${shortUnit}`}
-          grow
-        />
-      </Row>
+      <QuantityAndPrice form={form} quantity="quantity" price="pricePerUnit" unit={unit} />
       <Row align="flex-start" gap="md">
         <NumberField
           form={form}
