@@ -94,7 +94,6 @@ export const entrySchema = entryContentSchema.extend(headSchema.shape);
 export type Entry = z.infer<typeof entrySchema>;
 
 export const namedEntrySchema = entrySchema.extend({ userId: idField, partyName: z.string().nullable() });
-export type NamedEntry = z.infer<typeof namedEntrySchema>;
 
 export const bookQuerySchema = pageQuerySchema.extend({
   bookId: idField.optional(),

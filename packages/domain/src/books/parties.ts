@@ -77,7 +77,6 @@ export const partySchema = partyContentSchema.extend(headSchema.shape);
 export type Party = z.infer<typeof partySchema>;
 
 export const partyWithBalanceSchema = partySchema.extend({ balance: paiseFrom(rupeesSchema) });
-export type PartyWithBalance = z.infer<typeof partyWithBalanceSchema>;
 
 /** Neither merged nor deleted. */
 export function isListedParty({ mergedIntoId, voided }: Party): boolean {

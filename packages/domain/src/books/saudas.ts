@@ -71,7 +71,6 @@ export const namedSaudaSchema = saudaSchema.extend({
   sellerBrokerageAmount: paiseFrom(rupeesSchema),
   buyerBrokerageAmount: paiseFrom(rupeesSchema),
 });
-export type NamedSauda = z.infer<typeof namedSaudaSchema>;
 
 export function brokerageAmount(sauda: Omit<SaudaDetails, 'date' | 'commodityId'>, side: SaudaSide): Paise {
   const rate = sauda[`${side}Brokerage`];

@@ -7,7 +7,6 @@ import { dayField, hasAtMostDecimals } from '../input';
 import { rule } from '../messages';
 
 export const FINAL_WEIGHTS = ['received', 'loaded'] as const;
-export type FinalWeight = (typeof FINAL_WEIGHTS)[number];
 
 export const DAYS_TO_DELIVER = 30;
 

@@ -30,8 +30,6 @@ export const truckFieldsSchema = z.object({
   paidAtOnce: z.boolean().optional().describe('Takes the cash discount in place of the days of credit.'),
 });
 export type Truck = z.infer<typeof truckFieldsSchema>;
-/** As a form holds it and a request sends it, in rupees. */
-export type TruckValues = z.input<typeof truckFieldsSchema>;
 
 /** A deduction that follows from the terms. */
 export interface Claim {

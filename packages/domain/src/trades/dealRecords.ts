@@ -14,7 +14,6 @@ export const RECORD_KINDS = ['truck', 'settlement', 'failure'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export const RECORD_STATUSES = ['waiting', 'confirmed', 'disputed', 'withdrawn'] as const;
-export type RecordStatus = (typeof RECORD_STATUSES)[number];
 
 export const DAYS_TO_ANSWER_FAILURE = 7;
 /** Withdrawn ones count. */

@@ -26,7 +26,7 @@ export const savedSearchSchema = savedSearchInputSchema.extend({
 });
 export type SavedSearch = z.infer<typeof savedSearchSchema>;
 
-export const SEARCH_FILTERS = savedSearchInputSchema.keyof().options;
+const SEARCH_FILTERS = savedSearchInputSchema.keyof().options;
 
 export function isSameSearch(one: MarketFilters, other: MarketFilters): boolean {
   const meaning = (value: string | number = ''): string => String(value).trim().toLowerCase();

@@ -5,7 +5,6 @@ export const TRADE_STATUSES = ['open', 'negotiating', 'agreed', 'completed', 'cl
 export type TradeStatus = (typeof TRADE_STATUSES)[number];
 
 export const DELIVERY_TERMS = ['ex_warehouse', 'delivered'] as const;
-export type DeliveryTerms = (typeof DELIVERY_TERMS)[number];
 
 export const NEGOTIATION_STATUSES = ['active', 'accepted', 'rejected', 'withdrawn'] as const;
 export type NegotiationStatus = (typeof NEGOTIATION_STATUSES)[number];

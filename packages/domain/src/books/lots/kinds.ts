@@ -23,7 +23,7 @@ import { awaitsRate, hasSettlement, soldParts, sumOfCharges, workLot } from './w
 /** The link by which a device finds the lots that still have no rate, whatever their day. */
 export const AWAITING_RATE = derivedId('lot', 'awaitingRate');
 
-export function chargeAccount({ name, isIncome }: Pick<LotCharge, 'name' | 'isIncome'>): AccountKey {
+function chargeAccount({ name, isIncome }: Pick<LotCharge, 'name' | 'isIncome'>): AccountKey {
   return `${isIncome ? 'income' : 'held'}:${name}`;
 }
 
