@@ -57,7 +57,8 @@ export async function readTurnover(platform: Platform, admin: Caller, query: Tur
     lt(trades.agreedAt, startOfDay(addDays(query.to, 1))),
   );
   const inStandardUnits = (quantity: SQL): SQL =>
-    sql`${quantity} * ${trades.agreedStandardQuantity} / ${trades.agreedQuantity}`;
+    sql`case when ${trades.agreedStandardQuantity} = ${trades.agreedQuantity} then ${quantity}
+      else ${quantity} * ${trades.agreedStandardQuantity} / ${trades.agreedQuantity} end`;
   const dealsAs = (orgId: PgColumn, memberId: PgColumn, side: SQLWrapper): SQL => sql`
     select ${memberId} as member_id, ${side} as side, ${trades.commodityId} as commodity_id,
       coalesce(${trades.variety}, '') as variety, ${trades.state} as state, ${trades.district} as district,
@@ -75,8 +76,9 @@ export async function readTurnover(platform: Platform, admin: Caller, query: Tur
     union all
     ${dealsAs(trades.counterpartyOrgId, trades.counterpartyId, sideOfBidder)}`;
 
+  // Without `offset 0`, each figure would be worked out again for every sum that uses it.
   const { rows } = await platform.db.execute<TotalsRow>(sql`
-    with deals as (${deals}), levels (commodity_id, variety, state, district, by_day) as (
+    with deals as (${deals} offset 0), levels (commodity_id, variety, state, district, by_day) as (
       ${await levelsOf(platform, deals)}
     ), totals as (
       select ${byMember ? sql`member_id` : sql`null::uuid`} as member_id,
@@ -88,7 +90,7 @@ export async function readTurnover(platform: Platform, admin: Caller, query: Tur
         sum(paise) filter (where level is not null) as compared_paise,
         sum(quantity * level) as paise_at_level
       from deals left join levels using (commodity_id, variety, state, district),
-        lateral (select (by_day -> date::text)::numeric as level) as on_its_day
+        lateral (select (by_day -> date::text)::numeric as level offset 0) as on_its_day
       group by 1, 2, side, unit
     )
     select commodity_id as "commodityId", member_id as "memberId", ${nameUnlessHidden} as "memberName", side, unit,
