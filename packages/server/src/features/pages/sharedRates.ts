@@ -34,8 +34,8 @@ interface NamedRate extends Pick<SharedRates[number], 'commodityId' | 'mandiId'>
   date: Day;
 }
 
-/** Apart from the strangers' lane, so that no crawler keeps a user waiting. */
-const laneOf = perPlatform(() => createLane(PICTURE_LANE));
+/** A user is waiting, so this lane rests less than the strangers', and no crawler is in it. */
+const laneOf = perPlatform(() => createLane({ ...PICTURE_LANE, share: 0.5 }));
 
 function sharedBy(rates: NamedRate[], field: 'commodityId' | 'mandiId'): string | undefined {
   const [only, ...others] = uniq(rates.map((rate) => rate[field]));
