@@ -213,14 +213,17 @@ export const importParties: Act<{ parties: PartyFields[]; importId?: string }> =
   },
 };
 
-/** Deletes the parties that a file brought in. One that has been used or merged since stays, less the file's balance. */
-export const undoPartyImport: Act<{ importId: string }> = {
+/** Each party costs a search of the book, so a long file is undone by many changes. */
+export const PARTIES_PER_UNDO = 100;
+
+/** Deletes parties that a file brought in. One that has been used or merged since stays, less the file's balance. */
+export const undoPartyImport: Act<{ importId: string; partyIds: string[] }> = {
   name: 'undoPartyImport',
-  input: z.object({ importId: idField }),
-  async run(book, { importId }) {
-    const imported = (await book.all(partyKind)).filter((party) => party.importId === importId && !party.voided);
-    for (const { id } of imported) {
-      const party = orNotFound(await book.get(partyKind, id));
+  input: z.object({ importId: idField, partyIds: z.array(idField).max(PARTIES_PER_UNDO) }),
+  async run(book, { importId, partyIds }) {
+    for (const id of partyIds) {
+      const party = await book.get(partyKind, id);
+      if (party?.importId !== importId || party.voided) continue;
       if (party.mergedIntoId) {
         const heir = orNotFound(await findParty(book, id));
         await book.put(partyKind, heir.id, withOpening(heir, subtractPaise(heir.openingBalance, ownOpening(party))));

@@ -146,7 +146,8 @@ test('undoing an import takes back every balance that it brought, and no other',
   expect(await openings()).toEqual({ Old: 101, Unused: 100, Used: 100, Host: 102 });
 
   for (const time of [1, 2]) {
-    await book.change(acting(undoPartyImport, { importId }));
+    const partyIds = (await book.all(partyKind)).map(({ id }) => id);
+    await book.change(acting(undoPartyImport, { importId, partyIds }));
     expect(await openings(), `time ${time}`).toEqual({ Old: 1, Used: 0, Host: 2 });
   }
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { acting, undoPartyImport } from '@tarazu/domain/books';
 import { books } from '#schema/books';
 import { addUsers, agreeDeal, commodityId, postTrade } from '#test/trades';
 import { useServer } from '#test/useServer';
@@ -164,6 +165,24 @@ describe.each(['postgres', 'embedded'])('the books on %s', (database) => {
       ['Ramesh', 100],
     ]);
     await expect(upload(true, `Name,Balance\n${'A,1\n'.repeat(10_001)}`)).rejects.toThrow('parties_too_many');
+  });
+
+  test('a long list of parties is one import, which one batch of changes undoes', async () => {
+    const form = new FormData();
+    const lines = Array.from({ length: 800 }, (_, index) => `Buyer ${index},5 Dr`);
+    form.set('file', new File([['Name,Balance', ...lines].join('\n')], 'parties.csv'));
+    const { importId } = await me.post('/ledger/parties/import', form);
+    const { rows } = await server.platform.engine.pool.query(
+      `select json_agg(id) as "partyIds" from book_records where record ->> 'importId' = $1 group by (number - 1) / 100`,
+      [importId],
+    );
+    expect(rows).toHaveLength(8);
+    const changes = rows.map((part) => ({
+      id: crypto.randomUUID(),
+      steps: [acting(undoPartyImport, { importId, ...part })],
+    }));
+    expect((await me.post('/ledger/sync', { changes })).refusals).toEqual({});
+    expect(await balances()).toEqual([]);
   });
 
   test('booking my own deal ties the party to the account, until that account is erased', async () => {

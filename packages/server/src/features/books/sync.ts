@@ -1,5 +1,6 @@
 import type { CopyQuery, CopyStanding, SyncReply, SyncRequest } from '@tarazu/domain/books';
 import type { Language } from '@tarazu/domain/format';
+import type { Refusal } from '@tarazu/domain/messages';
 import type { Platform } from '#platform';
 import type { Database } from '#platform/db';
 import type { BookRow } from '#schema/books';
@@ -16,6 +17,7 @@ import { lockBook, makeChanges } from './writing';
 
 /** About 70 kB once compressed, which a 2G connection can finish. */
 const RECORDS_PER_REPLY = 1000;
+const LONG_CHANGE_CHARACTERS = 3000;
 
 /** The revision reached, and the id and stamp of the last change then. A restored backup may hold neither. */
 const syncKey = z.tuple([z.int().min(0), idField.nullable(), idField.nullable()]);
@@ -96,6 +98,20 @@ function claimSeries(book: OpenBook, held: number | null): Promise<number> {
   });
 }
 
+/** A transaction ends after each long change, so that a batch of them holds nobody up. */
+async function makeInSteps(book: OpenBook, changes: SyncRequest['changes']): Promise<[string, Refusal][]> {
+  const refused: [string, Refusal][] = [];
+  let start = 0;
+  for (const [index, change] of changes.entries()) {
+    if (index < changes.length - 1 && JSON.stringify(change).length < LONG_CHANGE_CHARACTERS) continue;
+    if (start > 0) await book.platform.engine.giveWay();
+    const step = changes.slice(start, index + 1);
+    refused.push(...(await book.platform.transaction((tx) => makeChanges(tx, book, step))));
+    start = index + 1;
+  }
+  return refused;
+}
+
 export async function syncBook(book: OpenBook, request: SyncRequest, language: Language): Promise<SyncReply> {
   const { platform, bookId, role } = book;
   const { cursor, changes } = request;
@@ -107,7 +123,7 @@ export async function syncBook(book: OpenBook, request: SyncRequest, language: L
 
   // After a restore the device first gives back what was lost, on which these changes may build.
   const mayWrite = changes.length > 0 && (await revisionAt(book, standing, cursor)) !== undefined;
-  const refused = mayWrite ? await platform.transaction((tx) => makeChanges(tx, book, changes)) : [];
+  const refused = mayWrite ? await makeInSteps(book, changes) : [];
   const refusals = Object.fromEntries(
     Array.from(refused, ([id, refusal]) => [id, { code: refusal.code, message: refusal.messageIn(language) }]),
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { groupBy } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 
-import { acting, undoPartyImport } from '@tarazu/domain/books';
+import { acting, PARTIES_PER_UNDO, undoPartyImport } from '@tarazu/domain/books';
 import { useT } from '#i18n';
 import { Button, ListRow, toast, useAction } from '#ui';
 import { useBooks, useRecord } from '../hooks';
@@ -22,7 +22,11 @@ export function EarlierImports(): ReactElement | null {
       danger: true,
     }),
     async run(importId: string) {
-      if (await record(acting(undoPartyImport, { importId }))) toast.success(t('books.import.undone'));
+      const ids = imported.filter((party) => party.importId === importId).map(({ id }) => id);
+      for (const partyIds of chunk(ids, PARTIES_PER_UNDO)) {
+        if (!(await record(acting(undoPartyImport, { importId, partyIds })))) return;
+      }
+      toast.success(t('books.import.undone'));
     },
   });
   if (imported.length === 0) return null;

@@ -26,6 +26,8 @@ const SETTINGS = [
   'shared_buffers=24MB',
   // Everyone waits while a table is sampled, so the sample is 9,000 rows and not 30,000.
   'default_statistics_target=30',
+  // Each search of a GIN index reads through its unsorted entries, which at the default 4 MB takes 8 ms.
+  'gin_pending_list_limit=64kB',
 ].flatMap((setting) => ['-c', setting]);
 
 /** A half-initialised folder never opens again, so it gets its name only once it is whole and on disk. */
