@@ -1,16 +1,30 @@
 import type { Layout } from '#platform/layout';
 
-import { statSync } from 'node:fs';
+import { existsSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { Command } from 'commander';
 
 import { formatNumber } from '@tarazu/domain/format';
+import { databaseFolderIn } from '#platform/db/embedded';
 import { OperatorError } from '#platform/operatorError';
-import { writeBackup } from '#workflows/backup';
+import { draftOf, writeBackup } from '#workflows/backup';
 import { keepDeletionListIn, tryToSpreadDeletions } from '../workflows/deletion/list';
-import { withInstall } from './install';
+import { loadSettings, withInstall } from './install';
 import { withProgress } from './progress';
+
+function refuseMistakes(file: string, overwrite = false): void {
+  // Typing `backup` for `restore` on a new machine must not destroy the only copy.
+  if (!overwrite && statSync(file, { throwIfNoEntry: false })?.size) {
+    throw new OperatorError(`${file} already exists. Choose another name, or add --overwrite.`);
+  }
+  if (!existsSync(path.dirname(file))) throw new OperatorError(`There is no folder ${path.dirname(file)}.`);
+  // In the wrong folder, as under cron, the command would make an empty install and back that up.
+  const { DATABASE_URL, DATA_DIR } = loadSettings();
+  if (!DATABASE_URL && !existsSync(databaseFolderIn(DATA_DIR))) {
+    throw new OperatorError(`There is no database in ${DATA_DIR}. Run this in the install's folder, or set DATA_DIR.`);
+  }
+}
 
 export function backupCommand(layout: Layout): Command {
   return new Command('backup')
@@ -18,9 +32,12 @@ export function backupCommand(layout: Layout): Command {
     .argument('<file>')
     .option('--overwrite', 'replace the file if it exists')
     .action(async (file: string, { overwrite }: { overwrite?: boolean }) => {
-      // Typing `backup` for `restore` on a new machine must not destroy the only copy.
-      if (!overwrite && statSync(file, { throwIfNoEntry: false })?.size) {
-        throw new OperatorError(`${file} already exists. Choose another name, or add --overwrite.`);
+      refuseMistakes(file, overwrite);
+      for (const signal of ['SIGINT', 'SIGTERM']) {
+        process.once(signal, () => {
+          rmSync(draftOf(file), { force: true });
+          process.exit(1);
+        });
       }
       const written = await withInstall(layout, async (platform) => {
         const backup = await withProgress('backup', (onProgress) => writeBackup(platform, file, onProgress));

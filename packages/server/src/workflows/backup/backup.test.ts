@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { openInstall, readSettings } from '@tarazu/server';
 import { ApiClient } from '#test/client';
+import { runCommand } from '#test/command';
 import { startTestServer, temporaryFolder } from '#test/harness';
 import { fileForm, priceFile } from '#test/imports';
 import { SOURCE_LAYOUT } from '#test/layout';
@@ -93,6 +94,11 @@ test('data is replaced only when asked, and never by a damaged archive', async (
 
   await restoreBackup(platform, archive, { overwrite: true });
   expect(await everyRow(platform)).toEqual(original);
+});
+
+test('the command backs up no install that it would first have to make', async () => {
+  const outcome = await runCommand(['backup', '--overwrite', archive], { DATA_DIR: path.join(folder, 'mistyped') });
+  expect(outcome).toMatchObject({ code: 1, stderr: expect.stringContaining('There is no database') });
 });
 
 test("a table of the operator's own neither spoils a backup nor is lost to a restore", async () => {

@@ -97,13 +97,15 @@ function whileThereIsRoom(
   };
 }
 
+export const draftOf = (file: string): string => `${file}.partial`;
+
 /** Only a whole backup, once it is on disk, gets the name asked for. One that lacks documents is named apart. */
 export async function writeBackup(
   platform: Platform,
   file: string,
   onProgress: OnProgress = () => {},
 ): Promise<Written & { file: string }> {
-  const draft = `${file}.partial`;
+  const draft = draftOf(file);
   const archive = tar.pack();
   try {
     const [written] = await platform.engine.readSnapshot(

@@ -1,4 +1,4 @@
-export { writeBackup } from './backup';
+export { draftOf, writeBackup } from './backup';
 export { nightlyBackupJob, reportInterruptedBackup, requestBackup } from './nightly';
 export type { RestoreOptions } from './restore';
 export { restoreBackup } from './restore';

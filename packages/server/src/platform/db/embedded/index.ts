@@ -17,8 +17,10 @@ import { createUpkeep } from './upkeep';
 const TIDY_EVERY_MS = 60_000;
 const MEASURE_LOG_EVERY_MS = 3000;
 
+export const databaseFolderIn = (dataDir: string): string => path.join(dataDir, 'database');
+
 export async function openEmbeddedEngine(dataDir: string, layout: Layout, log: Log): Promise<Engine> {
-  const named = path.join(dataDir, 'database');
+  const named = databaseFolderIn(dataDir);
   await mkdir(named, { recursive: true, mode: 0o700 });
   const folder = await realpath(named);
   const copy = `${folder}.snapshot`;
