@@ -3,6 +3,7 @@ import type { Layout } from '#platform/layout';
 import { Command } from 'commander';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { isDiskFull } from '#platform/disk';
 import { loadLanguages } from '#platform/languages';
 import { createLog } from '#platform/log';
 import { OperatorError } from '#platform/operatorError';
@@ -33,6 +34,7 @@ export async function runCli(layout: Layout): Promise<void> {
   for (const command of COMMANDS) program.addCommand(command(layout));
   await program.parseAsync().catch((err: unknown) => {
     if (isForOperator(err)) program.error(err.message);
+    if (isDiskFull(err)) program.error('The database’s disk is full. Make room, and run this again.');
     createLog('error').error({ err }, 'command failed');
     process.exit(1);
   });

@@ -11,7 +11,10 @@ import { BASE_LANGUAGE, LANGUAGES } from '@tarazu/domain/format';
 import { OperatorError } from '../operatorError';
 
 const port = z.coerce.number().int().min(0).max(65_535);
-const count = z.coerce.number().int().min(0);
+const count = z.coerce
+  .number({ error: ({ code }) => (code === 'invalid_type' ? 'Must be a whole number' : undefined) })
+  .int()
+  .min(0);
 const dltId = z.string().regex(/^\d+$/).optional();
 
 function address(...schemes: string[]): z.ZodURL {

@@ -24,6 +24,8 @@ async function everyRow({ engine: { pool } }) {
     const [, { rows }] = await pool.query(`set timezone = 'UTC'; select to_jsonb(t)::text as row from ${tablename} t`);
     contents[tablename] = rows.map(({ row }) => row).sort();
   }
+  // Each restore adds its own line there.
+  delete contents.skipped_series;
   return contents;
 }
 
