@@ -2,6 +2,7 @@ const preset = require('@react-native/jest-preset');
 
 // These ship JSX, Flow or ES modules, which Node cannot load as they are.
 const UNCOMPILED = [
+  '@noble',
   '(lucide-)?react-native',
   '@react-native',
   '@react-navigation',
