@@ -1,5 +1,15 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
+import {
+  DeviceEventEmitter,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import * as z from 'zod';
 
 import { loadLanguage } from '#i18n';
@@ -13,9 +23,8 @@ import { confirm, ConfirmHost } from './sheets/confirm';
 import { MenuSheet } from './sheets/MenuSheet';
 import { PickerSheet } from './sheets/PickerSheet';
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+// It probes on a timer for good.
+jest.mock('#platform/network', () => ({ $online: jest.requireActual('nanostores').atom(true) }));
 
 const chosen = jest.fn();
 const sheet = { title: 'Choose', onClose() {} };
@@ -50,6 +59,27 @@ test.each([
     expect(chosen).toHaveBeenCalledTimes(1);
   },
 );
+
+test('a sheet rests on the keyboard, and on Android leaves that to its window, so the room is made once', async () => {
+  render(
+    <SafeAreaInsetsContext value={{ top: 24, right: 0, bottom: 34, left: 0 }}>
+      <MenuSheet {...sheet} items={[]} />
+    </SafeAreaInsetsContext>,
+  );
+  const [frame] = screen.UNSAFE_getByType(KeyboardAvoidingView).children;
+  const padding = () => StyleSheet.flatten(frame.props.style).paddingBottom;
+  await act(() => frame.props.onLayout({ persist() {}, nativeEvent: { layout: { y: 0, height: 640 } } }));
+  const tell = (change: string, screenY: number) =>
+    act(async () => {
+      for (const when of ['Will', 'Did'])
+        DeviceEventEmitter.emit(`keyboard${when}${change}`, { endCoordinates: { screenY } });
+    });
+
+  await tell('Show', 340);
+  expect(padding()).toBe(Platform.OS === 'ios' ? 640 - 340 - 34 : 0);
+  await tell('Hide', 640);
+  expect(padding()).toBe(0);
+});
 
 test('a question is answered once its sheet is out of the way, and the next one shows', async () => {
   render(<ConfirmHost />);

@@ -67,7 +67,13 @@ export function SheetFrame({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      {/* On Android, SheetKeyboard.kt makes the room. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'ios'}
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
         <TouchableWithoutFeedback accessible={false} focusable={false} onPress={() => onClose()}>
           <View style={StyleSheet.absoluteFill} />
         </TouchableWithoutFeedback>
