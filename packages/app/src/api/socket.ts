@@ -6,6 +6,7 @@ import ReconnectingSocket from 'partysocket/ws';
 
 import { SESSION_ENDED_CLOSE_CODE, SOCKET_PROTOCOL } from '@tarazu/domain/live';
 import { version } from '#package';
+import { stayAwake } from '#platform/background';
 import { onForegroundChange } from '#platform/foreground';
 import { $online, recheckConnection } from '#platform/network';
 import { serverUrl } from '#platform/settings';
@@ -57,7 +58,9 @@ export function openSocket(token: string, onReconnect: () => void): () => void {
   current = socket;
 
   let wasDropped = false;
+  let wasOpen = false;
   socket.addEventListener('open', () => {
+    wasOpen = true;
     if (!$online.get()) recheckConnection();
     followed.forEach(({ negotiationId }) => subscribe(negotiationId));
     if (wasDropped) onReconnect();
@@ -68,6 +71,9 @@ export function openSocket(token: string, onReconnect: () => void): () => void {
     deliver();
   });
   socket.addEventListener('close', ({ code }) => {
+    // A failed retry earns no more time, or a phone out of range would never sleep.
+    if (wasOpen) stayAwake();
+    wasOpen = false;
     wasDropped = true;
     if ($session.get()?.token !== token) return;
     if (code === SESSION_ENDED_CLOSE_CODE) void leaveEndedSession(token);

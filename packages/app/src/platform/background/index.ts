@@ -1,1 +1,2 @@
 export { backgroundWork } from './backgroundWork';
+export { stayAwake } from './stayAwake';

@@ -5,6 +5,7 @@ import { withTimeout } from 'es-toolkit';
 import { atom, onMount } from 'nanostores';
 import { Platform } from 'react-native';
 
+import { stayAwake } from '../background';
 import { serverUrl } from '../settings';
 
 const FIRST_PROBE_MS = 10_000;
@@ -49,8 +50,10 @@ export function noteAnswer(): void {
 onMount($serverAnswers, () => {
   nextProbe ??= setTimeout(recheckConnection, FIRST_PROBE_MS);
   return NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected === false) conclude(false);
-    else if (!$serverAnswers.value) recheckConnection();
+    if (isConnected === false) return conclude(false);
+    if ($serverAnswers.value) return;
+    stayAwake();
+    recheckConnection();
   });
 });
 

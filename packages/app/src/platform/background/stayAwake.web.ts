@@ -1,0 +1,2 @@
+/** A hidden tab's timers still fire. */
+export function stayAwake(): void {}
