@@ -46,7 +46,15 @@ jobs:
             awk '/^File:/ { file = $2 } $1 == "LOAD" && $NF ~ /^0x[12]000$/ { print file; failed = 1 } END { exit failed }'
 
   ios:
-    runs-on: macos-26
+    strategy:
+      fail-fast: false
+      matrix:
+        include:
+          - { runner: macos-26, xcode: '26.6' }
+          - { runner: xcode-27, xcode: '27.2' }
+    runs-on: ${{ matrix.runner }}
+    env:
+      DEVELOPER_DIR: /Applications/Xcode_${{ matrix.xcode }}.app/Contents/Developer
     timeout-minutes: 90
     steps:
       - uses: actions/checkout@v6
@@ -63,4 +71,7 @@ jobs:
             -destination 'generic/platform=iOS Simulator' ARCHS=arm64 CODE_SIGNING_ALLOWED=NO
           tar -czf Tarazu.app.tar.gz -C DerivedData/Build/Products/Release-iphonesimulator Tarazu.app
       - uses: actions/upload-artifact@v6
-        with: { name: ios-simulator, path: packages/app/ios/Tarazu.app.tar.gz, if-no-files-found: error }
+        with:
+          name: ios-simulator-xcode-${{ matrix.xcode }}
+          path: packages/app/ios/Tarazu.app.tar.gz
+          if-no-files-found: error
