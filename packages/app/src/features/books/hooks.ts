@@ -55,6 +55,12 @@ export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Pro
   return useEditionQuery(books.holding.bookId, useBooks().edition, key, () => books.glance(query));
 }
 
+function refuseUnstored(error: unknown): never {
+  if (error instanceof Refusal) throw error;
+  crashReports.report(error);
+  throw new Refusal('unavailable', 'books_not_stored');
+}
+
 /**
  * Resolves once the steps are on disk and showing, or throws the rule that they break.
  * It gives false where they wait for the owner, and so have made no record yet.
@@ -62,14 +68,22 @@ export function useBooksQuery<Data>(key: unknown[], query: (pages: Pages) => Pro
 export function useRecord(): (steps: Step | Step[], replacing?: QueuedChange) => Promise<boolean> {
   const { books, syncing } = useOpenBooks();
   return async (steps, replacing) => {
-    const waiting = await books.record({ id: newId(), steps: [steps].flat() }, replacing).catch((error: unknown) => {
-      if (error instanceof Refusal) throw error;
-      crashReports.report(error);
-      throw new Refusal('unavailable', 'books_not_stored');
-    });
+    const waiting = await books.record({ id: newId(), steps: [steps].flat() }, replacing).catch(refuseUnstored);
     void syncing.soon();
     if (waiting) toast.info(translate('attention.waits'));
     return !waiting;
+  };
+}
+
+/** Records each step as a change of its own, and resolves to the refusals. */
+export function useRecordEach(): (steps: Step[]) => Promise<Refusal[]> {
+  const { books, syncing } = useOpenBooks();
+  return async (steps) => {
+    const refusals = await books
+      .recordEach(steps.map((step) => ({ id: newId(), steps: [step] })))
+      .catch(refuseUnstored);
+    void syncing.soon();
+    return refusals;
   };
 }
 

@@ -5,7 +5,7 @@ import type { ScreenProps } from '#features';
 import type { FormOf } from '#ui';
 
 import { useState } from 'react';
-import { compact, sortBy } from 'es-toolkit';
+import { chunk, compact, sortBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -39,7 +39,7 @@ import {
   useAction,
   useForm,
 } from '#ui';
-import { useBooks, useBooksQuery, useRecord } from '../hooks';
+import { useBooks, useBooksQuery, useRecordEach } from '../hooks';
 import { Found } from '../shared/Found';
 import { ListTools } from '../shared/Lines';
 import { SyncNotices } from '../shared/SyncStatus';
@@ -50,6 +50,8 @@ import { readerOf } from '../store/shelf';
 import { SendBillsButton } from './Bills';
 import { BillRow } from './Lines';
 import { withAccounts } from './reading';
+
+const BILLS_PER_WRITE = 40;
 
 interface BillingProps {
   unbilled: Unbilled;
@@ -181,16 +183,19 @@ function MadeBills({ ids }: { ids: string[] }): ReactElement {
 
 export default function BillingScreen({ params: { partyId } }: ScreenProps<'BrokerageBilling'>): ReactElement {
   const t = useT();
-  const record = useRecord();
+  const recordEach = useRecordEach();
   const [progress, setProgress] = useState(0);
   const making = useAction({
     async run(bills: BrokerageBillFields[]) {
       const steps = bills.map((bill) => adding(brokerageBillKind, newId(), bill));
       setProgress(0);
-      const advance = (): void => setProgress((share) => share + 1 / steps.length);
+      async function make(some: typeof steps): Promise<void> {
+        for (const refusal of await recordEach(some).catch((error: unknown) => [error])) toast.error(refusal);
+        setProgress((share) => share + some.length / steps.length);
+      }
       // A change each, so that one which another device has already billed does not take the others with it.
       // They are asked for together, or a sync would come between every two.
-      await Promise.all(steps.map((step) => record(step).then(advance, toast.error)));
+      await Promise.all(chunk(steps, BILLS_PER_WRITE).map(make));
       return steps.map(({ id }) => id);
     },
   });

@@ -18,6 +18,7 @@ import {
   Card,
   EmptyState,
   IconButton,
+  InBatches,
   QueryView,
   Row,
   Segmented,
@@ -139,7 +140,7 @@ export function PaperSheet({ title, describe, onClose }: PaperSheetProps): React
       <QueryView query={wording}>
         {() => {
           if (papers.length === 0) return <EmptyState icon="printer" title={t('papers.sheet.none')} />;
-          if (!message) return <PaperList papers={papers} />;
+          if (!message) return <InBatches items={papers}>{(shown) => <PaperList papers={shown} />}</InBatches>;
           return (
             <Card>
               <Text selectable testID="message">

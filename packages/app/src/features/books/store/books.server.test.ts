@@ -187,6 +187,19 @@ test('paper numbers given offline differ between devices, stand, and are not use
   expect((await user.get('/saudas')).items.map(({ paper }) => paper)).toEqual(['2/26-27', ...shown, 'A1/26-27']);
 });
 
+test('of changes recorded together, one that is refused takes neither another nor a paper number with it', async () => {
+  await phone.sync();
+  const changes = [100, -1, 300].map((rupees) => ({
+    id: randomUUID(),
+    steps: [adding(entryKind, randomUUID(), sale(rupees))],
+  }));
+  expect(await phone.recordEach(changes)).toHaveLength(1);
+  expect(balances(phone)).toEqual({ Ramesh: 400 });
+
+  await openBooks(user, storage).sync();
+  expect((await user.get('/ledger')).items.map(({ paper }) => paper)).toEqual(['2/26-27', '1/26-27']);
+});
+
 test('a long queue goes in a few requests, and a ledger of several pages adds up on any day', async () => {
   const first = await add(phone, 1);
   for (let count = 1; count < 450; count++) await add(phone, 1);

@@ -84,28 +84,17 @@ export class Books {
    * Resolves once the change is on disk and showing, to its place among those that wait for the owner if it has one.
    * A change that the book's rules refuse is not kept. `replacing` is a refused change that this one corrects.
    */
-  record(given: BookChange, replacing?: QueuedChange): Promise<Waiting | undefined> {
+  record(change: BookChange, replacing?: QueuedChange): Promise<Waiting | undefined> {
     return this.upToDate(async () => {
-      const { device } = this.disk;
-      const { change, serials } = numberPapers(given, device.series ?? device.makeshiftSeries, device.serials, today());
-      // A change that no request can carry would hold up the queue for good. A character takes three bytes at most.
-      if (JSON.stringify(parseOrRefuse(changeSchema, change)).length > MAX_SYNC_BYTES / 4)
-        throw new Refusal('too_large', 'books_change_too_large');
-      const shown = new Draft(this.shown);
-      const [refusal] = await this.predict(shown, [change]);
-      // A clash with what arrived while the form was open is no fault of the form's. It ends as a choice, like any other.
-      if (refusal && refusal.code !== 'books_changed_elsewhere') throw refusal;
-
-      const item = { position: (this.queue.at(-1)?.position ?? 0) + 1, change };
-      const dequeue = this.queue.filter((queued) => queued.change.id === replacing?.change.id);
-      await this.disk.commit({
-        enqueue: [item],
-        dequeue,
-        device: isEqual(serials, device.serials) ? undefined : { serials },
-      });
-      await this.show(shown, { queue: [...difference(this.queue, dequeue), item] });
-      return findRecord(shown, waitingKind, waitingId(change.id));
+      const [refusal] = await this.enqueue([change], replacing);
+      if (refusal) throw refusal;
+      return findRecord(this.shown, waitingKind, waitingId(change.id));
     });
+  }
+
+  /** Changes that stand or fall each by itself, for one write and one redrawing. Resolves to the refusals. */
+  recordEach(changes: BookChange[]): Promise<Refusal[]> {
+    return this.upToDate(() => this.enqueue(changes));
   }
 
   discard(refused: QueuedChange): Promise<void> {
@@ -160,6 +149,35 @@ export class Books {
       await this.disk.catchUp((unsent) => this.showAfresh(unsent));
       return task();
     });
+  }
+
+  private async enqueue(changes: BookChange[], replacing?: QueuedChange): Promise<Refusal[]> {
+    const { device } = this.disk;
+    const last = this.queue.at(-1)?.position ?? 0;
+    const enqueue: QueuedChange[] = [];
+    const refusals: Refusal[] = [];
+    let [shown, serials] = [this.shown, device.serials];
+    for (const given of changes) {
+      const { change, serials: used } = numberPapers(given, device.series ?? device.makeshiftSeries, serials, today());
+      // A change that no request can carry would hold up the queue for good. A character takes three bytes at most.
+      if (JSON.stringify(parseOrRefuse(changeSchema, change)).length > MAX_SYNC_BYTES / 4)
+        throw new Refusal('too_large', 'books_change_too_large');
+      const draft = new Draft(shown);
+      const [refusal] = await this.predict(draft, [change]);
+      // A clash with what arrived while the form was open is no fault of the form's. It ends as a choice, like any other.
+      if (refusal && refusal.code !== 'books_changed_elsewhere') {
+        refusals.push(refusal);
+      } else {
+        [shown, serials] = [draft, used];
+        enqueue.push({ position: last + enqueue.length + 1, change });
+      }
+    }
+    if (enqueue.length === 0) return refusals;
+
+    const dequeue = this.queue.filter((queued) => queued.change.id === replacing?.change.id);
+    await this.disk.commit({ enqueue, dequeue, device: isEqual(serials, device.serials) ? undefined : { serials } });
+    await this.show(shown, { queue: [...difference(this.queue, dequeue), ...enqueue] });
+    return refusals;
   }
 
   private async authorIn(pages: Pages): Promise<Author> {
