@@ -25,10 +25,14 @@ export interface Posting {
 }
 
 /** Two postings that balance. */
-export function doubleEntry(debit: AccountKey, credit: AccountKey, details: Omit<Posting, 'account'>): Posting[] {
+export function doubleEntry(
+  debit: AccountKey,
+  credit: AccountKey,
+  { amount, date, type, dueDate }: Omit<Posting, 'account'>,
+): Posting[] {
   return [
-    { ...details, account: debit },
-    { ...details, account: credit, amount: signedPaise(-1, details.amount) },
+    { account: debit, amount, date, type, dueDate },
+    { account: credit, amount: signedPaise(-1, amount), date, type, dueDate },
   ];
 }
 

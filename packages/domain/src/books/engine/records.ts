@@ -1,7 +1,7 @@
 import type { Day } from '#days';
 
 import { isEqual } from 'es-toolkit';
-import { v5 as nameBasedId, NIL } from 'uuid';
+import { v5 as nameBasedId, NIL, parse as parseId } from 'uuid';
 import * as z from 'zod';
 
 import { idField, textField } from '#input';
@@ -12,7 +12,7 @@ export type BookRole = (typeof BOOK_ROLES)[number];
 /** The id of the only record of a kind of setting. */
 export const SETTING_ID = NIL;
 
-const ID_NAMESPACE = '5d1c7f0e-8a43-4c5b-9b52-6f0d3a7e21c4';
+const ID_NAMESPACE = parseId('5d1c7f0e-8a43-4c5b-9b52-6f0d3a7e21c4');
 const QUOTED_ID = /"([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})"/g;
 
 const MARK_LENGTH = 8;

@@ -82,9 +82,11 @@ async function runBills(book: OpenBook, { id, partyId, ...run }: z.infer<typeof 
     id,
   );
 
+  const reader = readerOf(book);
+  await reader.preload(bills.map((_, index) => idAt(index)));
   const made: BrokerageBill[] = [];
   for (;;) {
-    const bill = await readerOf(book).get(brokerageBillKind, idAt(made.length));
+    const bill = await reader.get(brokerageBillKind, idAt(made.length));
     if (!bill) return made;
     made.push(bill);
   }

@@ -6,8 +6,10 @@ import type { Database, Transaction } from '#platform/db';
 import type { Job } from '#platform/jobs';
 import type { OpenBook } from './access';
 
-import { and, eq, gt, gte, inArray, isNotNull, isNull, lte, min, or, sql, sum } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { setImmediate } from 'node:timers/promises';
+
+import { and, eq, getTableColumns, gt, gte, inArray, isNotNull, isNull, lte, min, or, sql, sum } from 'drizzle-orm';
+import { chunk, noop, pick } from 'es-toolkit';
 
 import { compareByDate, postingsOf, RULEBOOK } from '@tarazu/domain/books';
 import { deleteAll, insertAll } from '#platform/db';
@@ -28,7 +30,7 @@ export async function postSomeRecords(tx: Transaction, bookId: string): Promise<
   if (!book || after === book.revision) return false;
 
   const rows = await tx
-    .select()
+    .select(pick(getTableColumns(bookRecords), ['bookId', 'id', 'kind', 'revision', 'record']))
     .from(bookRecords)
     .where(and(eq(bookRecords.bookId, bookId), gt(bookRecords.revision, after)))
     .orderBy(bookRecords.revision)
@@ -100,12 +102,25 @@ export async function* readPostedRecords(book: OpenBook, range: DayRange): Async
     .where(and(eq(bookPostings.bookId, book.bookId), within(bookPostings.date, range)))
     .groupBy(bookPostings.id)
     .orderBy(min(bookPostings.date), bookPostings.id);
-  for (const page of chunk(posted, RECORDS_PER_STEP)) {
+  async function read(page: typeof posted): Promise<BookRecord[]> {
     const ids = page.map(({ id }) => id);
     const rows = await db
       .select({ record: bookRecords.record })
       .from(bookRecords)
       .where(and(eq(bookRecords.bookId, book.bookId), sql`${bookRecords.id} = any(${sql.param(ids)}::uuid[])`));
-    yield rows.map(({ record }) => record).sort(compareByDate);
+    return rows.map(({ record }) => record).sort(compareByDate);
+  }
+
+  // The database fetches the next page while this one is written out.
+  const pages = chunk(posted, RECORDS_PER_STEP);
+  let next: Promise<BookRecord[]> | undefined;
+  for (const [index, page] of pages.entries()) {
+    const records = await (next ?? read(page));
+    const following = pages[index + 1];
+    next = following && read(following);
+    // Nobody awaits it if the download is broken off.
+    next?.catch(noop);
+    await setImmediate();
+    yield records;
   }
 }
