@@ -15,6 +15,8 @@ import { recopyLatest } from './series';
 
 /** Everyone waits for the embedded database meanwhile, and taking a point back costs four times as much as saving it. */
 export const POINTS_PER_UNDO = { embedded: 400, postgres: 2500 };
+/** Working out one commodity's days again costs as much as this many points. */
+const POINTS_LIKE_COMMODITY = 50;
 
 type Touched = Pick<Point, keyof PointKey> & { commodityId: string; mandiId: string };
 
@@ -33,9 +35,10 @@ async function findTouched(tx: Transaction, batchId: number, limit: number): Pro
  * Returns their commodities, and so nothing once the batch is gone.
  */
 export async function undoPoints(tx: Transaction, batchId: number, limit: number): Promise<string[]> {
-  const touched = await findTouched(tx, batchId, limit);
-  if (touched.length === 0) return [];
-  const commodityIds = uniq(touched.map(({ commodityId }) => commodityId));
+  const found = await findTouched(tx, batchId, limit);
+  if (found.length === 0) return [];
+  const commodityIds = uniq(found.map(({ commodityId }) => commodityId)).slice(0, Math.ceil(limit / POINTS_LIKE_COMMODITY));
+  const touched = found.filter(({ commodityId }) => commodityIds.includes(commodityId));
   await lockCommodities(tx, commodityIds);
 
   const points = [...(await readStoredPoints(tx, touched)).values()];
