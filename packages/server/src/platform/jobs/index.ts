@@ -11,7 +11,7 @@ const QUEUE_OPTIONS = { retryDelay: 10, retryBackoff: true, expireInSeconds: 360
 // Each wait doubles. A scheduled job comes round again anyway; any other must outlast days without mail or files.
 const RETRIES = { scheduled: 5, queued: 15 };
 
-// India's. Under the zone's name, each look at the schedules would stop the process for a tenth of a second.
+// India's. Under the zone's name, each look at the schedules would stop the process twice as long.
 const TIME_ZONE = 'UTC+5:30';
 
 function executorOn(client: pg.PoolClient): PgBoss.Db {

@@ -37,7 +37,10 @@ async function findTouched(tx: Transaction, batchId: number, limit: number): Pro
 export async function undoPoints(tx: Transaction, batchId: number, limit: number): Promise<string[]> {
   const found = await findTouched(tx, batchId, limit);
   if (found.length === 0) return [];
-  const commodityIds = uniq(found.map(({ commodityId }) => commodityId)).slice(0, Math.ceil(limit / POINTS_LIKE_COMMODITY));
+  const commodityIds = uniq(found.map(({ commodityId }) => commodityId)).slice(
+    0,
+    Math.ceil(limit / POINTS_LIKE_COMMODITY),
+  );
   const touched = found.filter(({ commodityId }) => commodityIds.includes(commodityId));
   await lockCommodities(tx, commodityIds);
 
