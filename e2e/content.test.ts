@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 
 import { range } from 'es-toolkit';
 
@@ -9,6 +9,7 @@ import { scoreForecastsJob } from '@tarazu/server/features/content';
 import { refreshOutlooksJob } from '@tarazu/server/features/outlooks';
 import { addMandi, loadPrices, priceRow } from '@tarazu/server/test/prices';
 import { expect, expectAccessible, test } from './support';
+import { chartOn, expectLine, LINE_COLORS } from './support/chart';
 
 const button = (within: Page | Locator, name: string | RegExp) => within.getByRole('button', { name, exact: true });
 const box = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -128,7 +129,19 @@ test("the computed outlook says how it has fared, and starts an analyst's foreca
   const page = await open({ user: analyst, path: `commodities/${commodityId}?mandiId=${newMandiId}` });
   await expect(page.getByText('It needs more than 60 days of prices')).toBeVisible();
 
+  const lateOutlook = new Promise<Route>((hold) => void page.route('**/commodities/*/outlooks*', hold, { times: 1 }));
   await page.goto(`commodities/${commodityId}`);
+  const chart = chartOn(page);
+  await expectLine(chart, LINE_COLORS[0]);
+  const readout = page.getByTestId('readout');
+  const atRest = await readout.textContent();
+  await chart.hover({ position: { x: 88, y: 100 } });
+  await expect(readout).not.toHaveText(atRest);
+  const pointedAt = await readout.textContent();
+  await (await lateOutlook).continue();
+  await expect(page.getByText('Tried on past prices')).toBeVisible();
+  await expect(readout).toHaveText(pointedAt);
+
   await page.getByRole('radio', { name: '30 days' }).click();
   await expect(page.getByRole('group', { name: 'Range, 8 times in 10' })).toContainText(monthRange);
   await expect(page.getByText('Tried on past prices')).toBeVisible();

@@ -4,7 +4,7 @@ import type { DayRange } from '../types';
 import type { Viewport } from '../viewport/viewport';
 import type { Controls } from './moves';
 
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { at, valueOn } from '../viewport/points';
 import { writeViewport } from '../viewport/sharedView';
@@ -40,7 +40,18 @@ export function useControls(
       setCrosshair({ crosshair, onCrosshair }, null);
     });
   }, [end, span, crosshair, motion, home, onCrosshair]);
-  useEffect(reset, [reset]);
+
+  const last = useRef({ from, to, home });
+  useEffect(() => {
+    const was = last.current;
+    last.current = { from, to, home };
+    if (was.from !== from || was.to !== to) return reset();
+    // A forecast that arrives late is given room only if the view has not been moved.
+    scheduleOnUI(() => {
+      'worklet';
+      if (end.get() === was.home.end && span.get() === was.home.span) writeViewport({ end, span }, home);
+    });
+  }, [from, to, home, end, span, reset]);
 
   const { lines } = scene;
   useEffect(() => {
