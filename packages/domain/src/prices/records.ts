@@ -55,6 +55,10 @@ export const latestPriceSchema = z.object({
   ...distances,
   variety: z.string().nullable(),
   varietyHi,
+  hasPlainTwin: z
+    .boolean()
+    .optional()
+    .describe('The variety says nothing, as "Other" does, but tells this price from another at the mandi.'),
   unit,
   date: z.string(),
   ...figures,

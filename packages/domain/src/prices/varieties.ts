@@ -6,7 +6,10 @@ const FILLERS = ['', 'other', 'others', 'faq', 'nonfaq'];
 export interface NamedVariety {
   variety?: string | null;
   varietyHi?: string | null;
+  hasPlainTwin?: boolean;
 }
+
+type CommodityNames = { name: string; nameHi: string };
 
 function soundOf(name: string): string {
   return soundKey(nameKey(name));
@@ -25,6 +28,15 @@ export function isFiller(label: string | null | undefined): boolean {
 }
 
 /** The commodity as it usually comes: its variety is blank, a filler, or the commodity's name over again. */
-export function isPlainVariety(named: NamedVariety, commodity: { name: string; nameHi: string }): boolean {
+export function isPlainVariety(named: NamedVariety, commodity: CommodityNames): boolean {
   return isFiller(named.variety) || namesVariety(commodity.name, named) || namesVariety(commodity.nameHi, named);
+}
+
+/** Whether one plain variety needs its name beside these others. Of "FAQ" and "Wheat", naming "FAQ" is enough. */
+export function isTwinAmong({ variety }: NamedVariety, others: NamedVariety[]): boolean {
+  return !!variety && others.some((other) => isFiller(variety) || !other.variety || !isFiller(other.variety));
+}
+
+export function isWorthNaming(named: NamedVariety, commodity: CommodityNames): boolean {
+  return !!named.hasPlainTwin || !isPlainVariety(named, commodity);
 }

@@ -10,7 +10,7 @@ import type {
 import type { Translate } from '#i18n';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { isPlainVariety, labelKey, selectionKey } from '@tarazu/domain/prices';
+import { isWorthNaming, labelKey, selectionKey } from '@tarazu/domain/prices';
 
 /** A pin or an alert. */
 type Followed = Omit<PricePin, 'trend'>;
@@ -47,7 +47,7 @@ export function namesOf(
 ): PriceNames {
   return {
     commodity: localName(commodity, language),
-    variety: isPlainVariety(named, commodity) ? null : varietyName(named, t, language),
+    variety: isWorthNaming(named, commodity) ? varietyName(named, t, language) : null,
     mandi: mandi ? localName(mandi, language) : t('prices.allIndia'),
   };
 }
@@ -55,7 +55,8 @@ export function namesOf(
 export function namesOfPrice(price: LatestPrice, t: Translate, language: Language): PriceNames {
   const commodity = { id: price.commodityId, name: price.commodityName, nameHi: price.commodityNameHi };
   const mandi = { ...price, id: price.mandiId, name: price.mandiName, nameHi: price.mandiNameHi };
-  return namesOf({ commodity, mandi, variety: price.variety, varietyHi: price.varietyHi }, t, language);
+  const { variety, varietyHi, hasPlainTwin } = price;
+  return namesOf({ commodity, mandi, variety, varietyHi, hasPlainTwin }, t, language);
 }
 
 export function selectionOf({ commodity, mandi, variety }: Followed): PriceSelection {

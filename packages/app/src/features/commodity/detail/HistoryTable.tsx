@@ -8,7 +8,7 @@ import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 
 import { formatRupees, NO_VALUE } from '@tarazu/domain/format';
-import { isFiller } from '@tarazu/domain/prices';
+import { isFiller, isPlainVariety, isTwinAmong } from '@tarazu/domain/prices';
 import { nameKey } from '@tarazu/domain/search';
 import { namesOf } from '#features/prices';
 import { joinFacts, useWords } from '#i18n';
@@ -79,6 +79,13 @@ export const HistoryTable = memo(function HistoryTable({
     return known ? t(`commodity.history.grades.${known}`) : grade || t('commodity.history.noGrade');
   }
 
+  function varietyOf(line: Line): string | null {
+    const plainOthers = rows.filter(
+      (row) => row.date === line.date && row.variety !== line.variety && isPlainVariety(row, subject.commodity),
+    );
+    return namesOf({ ...subject, ...line, hasPlainTwin: isTwinAmong(line, plainOthers) }, t, language).variety;
+  }
+
   function renderName(line: Line): ReactElement {
     if (line.grade !== undefined)
       return (
@@ -89,7 +96,7 @@ export const HistoryTable = memo(function HistoryTable({
     const grade = line.grades[0]?.grade ?? '';
     const note = joinFacts(
       isAllIndia && t('commodity.mandiCount', { count: line.mandiCount }),
-      selection.variety === undefined && namesOf({ ...subject, ...line }, t, language).variety,
+      selection.variety === undefined && varietyOf(line),
       line.grades.length === 1 && !isFiller(grade) && gradeName(grade),
       !isAllIndia && !isWide && arrivals(line),
     );

@@ -23,7 +23,8 @@ export function standingSentence({ msp }: NearbyCrop, series: NearbySeries, { t,
     clause('msp', msp && subtractRupees(series.modalPrice, msp.price)),
   ]);
   if (!first) return null;
-  const { mandi, variety } = namesOfPrice(series, t, language);
+  // "Other at Dewas is…" is no sentence, and the row just below it has the name.
+  const { mandi, variety } = namesOfPrice({ ...series, hasPlainTwin: false }, t, language);
   const standing = second ? t('home.against.both', { first, second }) : first;
   return variety ? t('home.varietySentence', { mandi, variety, standing }) : t('home.sentence', { mandi, standing });
 }

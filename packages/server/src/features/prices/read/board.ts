@@ -5,9 +5,10 @@ import type { Database } from '#platform/db';
 import type { Series } from './series';
 
 import { sql } from 'drizzle-orm';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, memoize } from 'es-toolkit';
 
 import { COMMODITY_CATEGORIES } from '@tarazu/domain/catalogue';
+import { isPlainVariety, isTwinAmong, LEVEL_DAYS, spanEndingOn } from '@tarazu/domain/prices';
 import { catalogueVersion, readCatalogue } from '#features/catalogue';
 import { perPlatform } from '#platform';
 import { inRounds, onlyRow } from '#platform/db';
@@ -21,6 +22,7 @@ export interface ListedSeries extends Series {
   commodity: Commodity;
   mandi: Mandi;
   varietyHi: string | null;
+  hasPlainTwin: boolean;
   /** Its row of the list, once asked for. A write makes many lists stale, but few of their rows. */
   encoded: string | undefined;
 }
@@ -72,18 +74,35 @@ export function compareListed(a: ListedSeries, b: ListedSeries): number {
   return compareText(b.latestDate, a.latestDate) || compareNames(a, b);
 }
 
+/** A twin that has not been priced for a week does not put "Other" on the price that goes on. */
+function markPlainTwins(commodity: Commodity, byMandi: PricedCommodity['byMandi']): void {
+  const isPlain = memoize((one: ListedSeries) => isPlainVariety(one, commodity), { getCacheKey: (one) => one.variety });
+  for (const atMandi of byMandi.values()) {
+    const plain = atMandi.length > 1 ? atMandi.filter((one) => isPlain(one)) : [];
+    for (const one of plain.length > 1 ? plain : []) {
+      const { from } = spanEndingOn(one.latestDate, LEVEL_DAYS);
+      const others = plain.filter((other) => other !== one && other.latestDate >= from);
+      one.hasPlainTwin = isTwinAmong(one, others);
+    }
+  }
+}
+
 function arrange(commodity: Commodity, version: number, stored: Series[], catalogue: Catalogue): PricedCommodity {
   const series = stored
     .flatMap((one) => {
       // Missing only if it was added since the catalogue was read, in which case a newer version follows.
       const mandi = catalogue.mandisById.get(one.mandiId);
       const varietyHi = catalogue.varietyHi(one.variety);
-      return mandi ? [Object.assign(one, { mandiId: mandi.id, commodity, mandi, varietyHi, encoded: undefined })] : [];
+      if (!mandi) return [];
+      return [
+        Object.assign(one, { mandiId: mandi.id, commodity, mandi, varietyHi, hasPlainTwin: false, encoded: undefined }),
+      ];
     })
     .sort(compareListed);
   const inUse = series.filter(({ mandi }) => mandi.active);
   const byState = new Map(Object.entries(groupBy(inUse, ({ mandi }) => mandi.state)));
   const byMandi = new Map(Object.entries(groupBy(series, ({ mandiId }) => mandiId)));
+  markPlainTwins(commodity, byMandi);
   return { commodity, version, series, byMandi, inUse, byState };
 }
 

@@ -132,6 +132,7 @@ export function toListedPrice(series: ListedSeries, date: Day, point: Priced): L
     district: mandi.district,
     variety: variety || null,
     varietyHi,
+    hasPlainTwin: series.hasPlainTwin || undefined,
     change: changeInRupees(point),
     minPrice,
     modalPrice,

@@ -163,3 +163,21 @@ test('a list that was read before a write has the new price after it', async () 
     expect(await listed()).toMatchObject([{ modalPrice }]);
   }
 });
+
+test.each([
+  [{ Other: 24, FAQ: 24, Lokwan: 24 }, ['FAQ', 'Other']],
+  [{ Other: 24, Lokwan: 24 }, []],
+  [{ '': 24, FAQ: 23 }, ['FAQ']],
+  [{ Other: 24, FAQ: 10 }, ['FAQ']],
+  [{ Maize: 24, FAQ: 24 }, ['FAQ']],
+  [{ Maize: 24, '': 24 }, ['Maize']],
+])('of varieties last priced on the days %j, the plain ones to be named are %j', async (days, named) => {
+  const maize = (await farmer.get('/commodities?q=Maize')).items[0].id;
+  const mandiId = await addMandi(server, { state: 'Kerala', district: '' });
+  await loadPrices(
+    server,
+    Object.entries(days).map(([variety, day]) => priceRow(maize, mandiId, `2026-07-${day}`, 2000, { variety })),
+  );
+  const { items } = await farmer.get(`/prices/latest?mandiId=${mandiId}`);
+  expect(items.filter((row) => row.hasPlainTwin).map((row) => row.variety)).toEqual(named);
+});
