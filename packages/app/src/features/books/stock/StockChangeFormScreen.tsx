@@ -43,8 +43,15 @@ function StockChangeForm(props: FormStart<StockChangeFields, StockChangeFields>)
 
   return (
     <Screen padded width="narrow" footer={<SubmitButton form={form} label={t('common.save')} />}>
-      <ChoiceField form={form} name="reason" label={t('stock.change.reason')} layout="chips" options={reasons} />
-      <StockFields form={form} />
+      <ChoiceField
+        form={form}
+        name="reason"
+        label={t('stock.change.reason')}
+        layout="chips"
+        options={reasons}
+        onPick={(picked) => addsToStock(picked) || form.setValue('pricePerUnit', null)}
+      />
+      <StockFields form={form} required />
       {addsToStock(reason) && (
         <NumberField
           form={form}

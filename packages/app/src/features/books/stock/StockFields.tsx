@@ -18,7 +18,10 @@ interface StockValues {
 }
 
 /** The goods that come or go. A worked-out lot already has its quantity. */
-export function StockFields<Values extends StockValues, Output>(props: { form: Form<Values, Output> }): ReactElement {
+export function StockFields<Values extends StockValues, Output>(props: {
+  form: Form<Values, Output>;
+  required?: boolean;
+}): ReactElement {
   const t = useT();
   const form = withAnyPaths(props.form);
   const commodityId = useField(form, 'commodityId').value;
@@ -29,7 +32,7 @@ export function StockFields<Values extends StockValues, Output>(props: { form: F
       <CommodityField
         form={form}
         name="commodityId"
-        optional
+        optional={!props.required}
         onPick={(commodity) => {
           form.setValue('commodity', commodity ? pick(commodity, ['name', 'nameHi']) : null);
           if (!commodity) return form.setValue('quantity', null);
