@@ -184,7 +184,8 @@ step("a trader can open a negotiation, a party's ledger and an entry", () => {
 step("a trader can open a deal's trucks", () => openScreens(sample.truckIds, /truck|trades\/:tradeId$/));
 
 step('signing out empties the keychain and the tray', async () => {
-  const { finishSignOuts, signOut } = await import('../../packages/app/src/api');
+  const { finishSignOuts } = await import('../../packages/app/src/api');
+  const { signOut } = await import('../../packages/app/src/queries/signOut');
   await signOut();
   // If the server was slow to answer, the token is kept aside until it has.
   await finishSignOuts();

@@ -1,10 +1,9 @@
 export type { PagedQuery, Query, Write } from './queries';
 
-export { signOut } from './account';
 export { batched } from './batch';
 export { api, upload } from './client';
 export { ApiError, errorMessage, isRefused, NetworkError, reportIfFault } from './errors';
-export { finishSignOuts } from './leftSessions';
+export { endLater, endOnServer, finishSignOuts } from './leftSessions';
 export {
   ALL_QUERIES,
   invalidate,

@@ -5,6 +5,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import * as z from 'zod/mini';
 
 import { $online } from '#platform/network';
+import { signOut } from '#queries/signOut';
 import { $session, endSession, startSession, userStore } from '#state';
 import {
   api,
@@ -16,7 +17,6 @@ import {
   persisted,
   queryClient,
   restoreQueries,
-  signOut,
 } from '.';
 import { MAX_SAVED_QUERIES } from './savedQueries';
 

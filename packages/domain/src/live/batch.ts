@@ -1,4 +1,4 @@
-/** What a start of the app reads. Each is quick and bounded, since a batch is as slow as its slowest read. */
+/** What the app reads unasked. Each is quick and bounded, since a batch is as slow as its slowest read. */
 export const BATCH_PATHS = [
   '/me',
   '/prices/latest',
@@ -7,6 +7,8 @@ export const BATCH_PATHS = [
   '/mandi-calendars',
   '/mandis/{id}',
   '/commodity-list',
+  '/commodities/{id}/summary',
+  '/support-prices',
   '/alerts/unread',
   '/pushes/device',
   '/my-deals/attention',
@@ -18,4 +20,4 @@ export const BATCH_PATHS = [
 
 export const MAX_BATCH_READS = 12;
 
-export const BATCH_ADDRESS = new RegExp(`^(${BATCH_PATHS.join('|').replace('{id}', '[\\w-]+')})(\\?[!-~]{0,300})?$`);
+export const BATCH_ADDRESS = new RegExp(`^(${BATCH_PATHS.join('|').replaceAll('{id}', '[\\w-]+')})(\\?[!-~]{0,300})?$`);

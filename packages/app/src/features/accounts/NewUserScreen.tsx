@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { newUserSchema } from '@tarazu/domain/accounts';
-import { signOut } from '#api';
 import { LANGUAGE_OPTIONS, useLanguage, useT } from '#i18n';
 import { saveProfile } from '#queries/accounts';
+import { signOut } from '#queries/signOut';
 import { $language } from '#state';
 import { Button, CheckboxField, ChoiceField, Screen, Stack, SubmitButton, useForm } from '#ui';
 import { LegalLinks } from './LegalLinks';

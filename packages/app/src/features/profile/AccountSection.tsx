@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { signOut } from '#api';
 import { useUnsentCount } from '#features/books';
 import { useT } from '#i18n';
+import { signOut } from '#queries/signOut';
 import { router } from '#state';
 import { ListRow, Notice, Section, useAction } from '#ui';
 import { useDataDownload } from './useDataDownload';

@@ -2,10 +2,11 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { noop } from 'es-toolkit';
 
+import { endLater, endOnServer } from '#api';
 import { $online } from '#platform/network';
 import { $endedBy, $session, endSession, eraseUserStores } from '#state';
-import { endLater, endOnServer } from './leftSessions';
 
+/** Apart from `#api`, so that the hash function is no part of the first download. */
 export async function signOut(): Promise<void> {
   const session = $session.get();
   if (!session) return;
