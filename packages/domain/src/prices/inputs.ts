@@ -78,7 +78,6 @@ export type PriceChartQuery = z.infer<typeof priceChartQuerySchema>;
 export const priceHistoryQuerySchema = pageQuerySchema.extend(priceSelectionQuerySchema.shape);
 
 export const pricedMandisQuerySchema = latestPricesQuerySchema.omit({ commodityId: true, mandiId: true });
-export type PricedMandisQuery = z.infer<typeof pricedMandisQuerySchema>;
 
 export const priceAlertInputSchema = priceSelectionSchema.extend({
   direction: z.enum(CROSSING_DIRECTIONS),
