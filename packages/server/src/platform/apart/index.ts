@@ -8,7 +8,7 @@ const run = promisify(execFile);
 
 /**
  * Runs a decoder in a process of its own, which hands all its memory back and cannot crash or hang the server. Each may
- * take 300 MB, so pictures and workbooks wait in one queue. Returns what it printed.
+ * take some 300 MB, so pictures and workbooks wait in one queue. Returns what it printed.
  */
 export async function runApart(words: string[], limits: { timeout: number; maxBuffer?: number }): Promise<Buffer> {
   return (await oneAtATime(() => run(process.execPath, words, { ...limits, encoding: 'buffer' }))).stdout;

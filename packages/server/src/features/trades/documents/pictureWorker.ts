@@ -11,7 +11,8 @@ const MAX_MEGAPIXELS = 65;
 /** An ordinary phone's photo keeps its size. */
 const KEPT_MEGAPIXELS = 13;
 const MAX_DECODED_MEGABYTES = 200;
-const JPEG_QUALITY = 90;
+/** Optimised coding would keep the whole picture once more, which takes 70 MB. */
+const JPEG = { quality: 90, optimiseCoding: false };
 
 /** An ordinary picture is decoded a strip at a time, but a progressive one all at once. */
 function megapixelLimit({ isProgressive, channels, chromaSubsampling }: Metadata): number {
@@ -37,7 +38,7 @@ async function redraw(bytes: Buffer): Promise<Buffer | undefined> {
       width: Math.ceil(Math.sqrt((KEPT_MEGAPIXELS * 1e6 * width) / height)),
       withoutEnlargement: true,
     });
-    return await (metadata.format === 'png' ? upright.png() : upright.jpeg({ quality: JPEG_QUALITY })).toBuffer();
+    return await (metadata.format === 'png' ? upright.png() : upright.jpeg(JPEG)).toBuffer();
   } catch {
     process.stdout.write(String(limit));
     return undefined;
