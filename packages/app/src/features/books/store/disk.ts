@@ -1,11 +1,12 @@
-import type { Serials } from '@tarazu/domain/books';
 import type { BulkStorage } from '#platform/storage';
 import type { Page, Pages } from './pages';
 import type { QueuedChange, Unsent } from './queue';
 
 import { attempt, attemptAsync, chunk, sortBy, uniq } from 'es-toolkit';
+import * as z from 'zod';
 
 import { isKnownChange, makeshiftSeries, RULEBOOK } from '@tarazu/domain/books';
+import { parseJson } from '#state';
 import { fileRecords } from './filing';
 import { convertFirstCopy } from './firstCopy';
 import { convertFirstChange } from './firstQueue';
@@ -23,15 +24,16 @@ export interface Holding {
 }
 
 /** What outlasts the copy, so that signing out and in again repeats no paper number. */
-export interface Device {
+const deviceSchema = z.object({
   /** A new copy is written beside the one in use, and takes over when this moves on to it. */
-  generation: number;
-  series?: number;
-  makeshiftSeries: number;
-  serials: Serials;
+  generation: z.number(),
+  series: z.number().optional(),
+  makeshiftSeries: z.number(),
+  serials: z.record(z.string(), z.number()),
   /** The server has said that the book is not open to this user. */
-  shutOut?: boolean;
-}
+  shutOut: z.boolean().optional(),
+});
+type Device = z.infer<typeof deviceSchema>;
 
 export interface Writes {
   pages?: Map<string, unknown>;
@@ -42,10 +44,8 @@ export interface Writes {
   device?: Partial<Device>;
 }
 
-interface Batch {
-  set: [key: string, value: string][];
-  remove: string[];
-}
+const batchSchema = z.object({ set: z.array(z.tuple([z.string(), z.string()])), remove: z.array(z.string()) });
+type Batch = z.infer<typeof batchSchema>;
 
 /** This never changes, or unsent changes would be left behind. */
 const KEY_PREFIX = 'books:v1:';
@@ -106,10 +106,10 @@ export class Disk implements Pages {
     this.isUpToDate = false;
     this.stamp = stamp;
 
-    const unfinished = await this.parse<Batch>(`${this.prefix}batch`);
+    const unfinished = parseJson(batchSchema, await this.storage.get(`${this.prefix}batch`));
     if (unfinished) await this.finish(unfinished);
     this.remembered.clear();
-    this.device = (await this.parse<Device>(`${this.prefix}device`)) ?? this.device;
+    this.device = parseJson(deviceSchema, await this.storage.get(`${this.prefix}device`)) ?? this.device;
     // Only once, or two tabs of different releases would take turns at it for ever.
     if (!this.isRenewed) await this.renewOutdatedCopy();
     this.isRenewed = true;
@@ -169,7 +169,9 @@ export class Disk implements Pages {
         (await this.parse<Content>(`${this.prefix}copy/${name}`)) ?? blank,
     };
     const isFirst = this.device.generation === 0 && !!(await this.storage.get(`${this.prefix}copy/${PROGRESS.name}`));
-    if (!isFirst && (await this.read(OVERVIEW)).rulebook === RULEBOOK) return;
+    const [fault, front] = await attemptAsync(() => Promise.all([this.read(OVERVIEW), this.read(PROGRESS)]));
+    if (fault && !(fault instanceof SyntaxError)) throw fault;
+    if (!isFirst && front?.[0].rulebook === RULEBOOK) return;
 
     const [failure] = await attemptAsync(async () =>
       this.commit({

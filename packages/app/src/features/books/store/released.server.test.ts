@@ -15,6 +15,7 @@ import { startSession as signIn } from '#state';
 import { balances, keepMine, openBooks, record, refusals, TestStorage } from '#test/booksPhone';
 import { readOverdue } from '../dues/reading';
 import { findConflict } from './conflicts';
+import { COPY_VERSION, OVERVIEW } from './pages';
 import { readTradeEntries } from './reading';
 import { readAll } from './shelf';
 
@@ -141,6 +142,17 @@ describe('with no network', () => {
     const books = await openOffline(users.broker, storage);
     expect(books.$state.get()).toMatchObject({ asOf: undefined, queue: { length: QUEUED } });
     expect(await storage.keys(`books:v1:${users.broker}:copy`)).toEqual([]);
+  });
+
+  test.each([
+    ['device', '{"gener'],
+    ['batch', '{"set'],
+    [`copy${COPY_VERSION}.1/${OVERVIEW.name}`, '{"part'],
+  ])('once converted, they open with their queue although %s holds %s', async (key, text) => {
+    const storage = releasedStorage();
+    await openOffline(users.broker, storage);
+    storage.values.set(`books:v1:${users.broker}:${key}`, text);
+    expect((await openOffline(users.broker, storage)).$state.get().queue).toHaveLength(QUEUED);
   });
 });
 
