@@ -10,6 +10,7 @@ import { groupBy, orderBy, uniqBy } from 'es-toolkit';
 import { daysAfter } from '@tarazu/domain/days';
 import { translator } from '@tarazu/domain/languages';
 import { getUser, isActive } from '#features/accounts';
+import { SMS_LANGUAGES } from '#platform/sms';
 import { alerts } from '#schema/alerts';
 import { toAlert } from './inbox';
 import { getSettings } from './preferences';
@@ -20,8 +21,6 @@ const MINUTES_BETWEEN_TRIES = 5;
 const DAYS_OF_TRYING = 1;
 // Few enough to be sent before they fall due again, even if each send times out.
 const BATCH_SIZE = 25;
-// Fixed by the DLT template that operators have registered, so a new language does not join it.
-const SMS_LANGUAGES: Language[] = ['hi', 'en'];
 
 type Outcome = 'sent' | 'dropped' | 'postponed';
 

@@ -10,6 +10,7 @@ import { translator } from '@tarazu/domain/languages';
 import { INVITATION_DAYS } from '@tarazu/domain/organisations';
 import { findUserByContact } from '#features/accounts';
 import { raiseAlerts } from '#features/alerts';
+import { SMS_LANGUAGES } from '#platform/sms';
 import { invitations } from '#schema/organisations';
 import { invitedAlert } from './alertKinds';
 
@@ -23,9 +24,6 @@ type TextKey = Parameters<ReturnType<typeof translator>>[0];
 function wordings(key: TextKey, languages: Language[] = LANGUAGES): string[] {
   return languages.map(translator).map((t) => t(key, { days: INVITATION_DAYS }));
 }
-
-// Fixed by the DLT template that operators have registered, so a new language does not join it.
-const SMS_LANGUAGES: Language[] = ['hi', 'en'];
 
 export async function sendInvitation(
   { mail, sms, settings }: Platform,

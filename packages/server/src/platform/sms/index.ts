@@ -1,3 +1,8 @@
+import type { Language } from '@tarazu/domain/format';
+
+/** Fixed by the DLT templates that operators have registered, so a new language does not join them. */
+export const SMS_LANGUAGES: Language[] = ['hi', 'en'];
+
 export interface Sms {
   to: string;
   text: string;
