@@ -7,6 +7,7 @@ import typescript from 'typescript-eslint';
 
 import { importRules } from './lint/imports.js';
 import { languageRules } from './lint/languages.js';
+import { moneyRules } from './lint/money.js';
 import { phoneRuntimeRules } from './lint/phoneRuntime.js';
 import { workletRules } from './lint/worklets.js';
 
@@ -70,6 +71,7 @@ export default defineConfig(
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   importRules(TESTS),
   languageRules(TESTS),
+  moneyRules(TESTS),
   phoneRuntimeRules(TESTS),
   workletRules,
 );

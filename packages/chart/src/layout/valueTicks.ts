@@ -15,8 +15,8 @@ const ROUND_STEPS = [1, 2, 2.5, 5];
 /** Labels have two decimals, so a finer step could not be written. */
 const MIN_STEP = 0.05;
 
-/** The layout works in plain numbers, but `ChartContent` lets only rupees onto an axis of rupees. */
 export function formatValue(value: number, axis: ChartContent['valueAxis']): string {
+  // eslint-disable-next-line money/no-cast -- The layout has plain numbers, but `ChartContent` lets only rupees onto this axis.
   return axis === 'index' ? formatNumber(Math.round(value * 100) / 100) : formatRupees(value as Rupees);
 }
 

@@ -1,8 +1,8 @@
-import type { Paise } from '@tarazu/domain/money';
 import type { PriceFigures } from '@tarazu/domain/prices';
 import type { WrittenPrice } from '../table/writtenPrice';
 
 import { Refusal } from '@tarazu/domain/messages';
+import { nearestPaise } from '@tarazu/domain/money';
 
 const MAX_DISTINCT_VALUES = 50_000;
 
@@ -75,9 +75,9 @@ export class PackedPrices {
       commodity: number(2),
       mandi: number(3),
       labels: number(4),
-      minPrice: number(5) as Paise,
-      modalPrice: number(6) as Paise,
-      maxPrice: number(7) as Paise,
+      minPrice: nearestPaise(number(5)),
+      modalPrice: nearestPaise(number(6)),
+      maxPrice: nearestPaise(number(7)),
       arrivalsTonnes: number(8) === NO_ARRIVALS ? null : number(8) / 1000,
     };
   }

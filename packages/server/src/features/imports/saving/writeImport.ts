@@ -1,4 +1,3 @@
-import type { Paise } from '@tarazu/domain/money';
 import type { Platform } from '#platform';
 import type { Transaction } from '#platform/db';
 import type { Job } from '#platform/jobs';
@@ -10,6 +9,7 @@ import type { Review } from '../review/review';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { without } from 'es-toolkit';
 
+import { nearestPaise } from '@tarazu/domain/money';
 import { recordStaffAction } from '#features/accounts';
 import { addToCatalogue } from '#features/catalogue';
 import { finishPriceBatch, inOneStep, openPriceBatch, undoPriceBatch } from '#features/prices';
@@ -81,7 +81,12 @@ async function* rowsToSave(platform: Platform, { id, review, onProgress }: Writi
 
     const held = slice
       .filter(({ index }) => toHold[index])
-      .map((row) => ({ ...row, importId: id, origin: row.origin ?? null, usualPrice: toHold[row.index] as Paise }));
+      .map((row) => ({
+        ...row,
+        importId: id,
+        origin: row.origin ?? null,
+        usualPrice: nearestPaise(toHold[row.index] ?? 0),
+      }));
     await platform.transaction(async (tx) => {
       if (held.length > 0) await tx.execute(insertAll(heldPrices, HELD_FIELDS, held));
       await changeImport(tx, id, ['saving'], { progress });
