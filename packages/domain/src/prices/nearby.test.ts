@@ -10,6 +10,7 @@ import {
   nearbyDetail,
   outletsOf,
   rankByMoneyInHand,
+  varietyToShow,
 } from '.';
 
 const commodity = { id: 'wheat', name: 'Wheat', nameHi: 'गेहूँ' };
@@ -40,6 +41,15 @@ test.each([
   ['147', '147', false],
 ])('the variety "%s" (%s) is plain: %s', (variety, varietyHi, isPlain) => {
   expect(isPlainVariety({ variety, varietyHi }, commodity)).toBe(isPlain);
+});
+
+test('a plain variety shows only beside its twin, and in words that differ', () => {
+  const other = { variety: 'Other', varietyHi: 'अन्य' };
+  expect(varietyToShow(other, commodity)).toBeNull();
+  expect(varietyToShow({ ...other, hasPlainTwin: true }, commodity)).toMatchObject(other);
+  expect(varietyToShow({ variety: 'Gehun', varietyHi: 'गेहूँ', hasPlainTwin: true }, commodity)).toEqual({
+    variety: 'Gehun',
+  });
 });
 
 const wheat = cropOf(

@@ -37,6 +37,8 @@ export function isTwinAmong({ variety }: NamedVariety, others: NamedVariety[]): 
   return !!variety && others.some((other) => isFiller(variety) || !other.variety || !isFiller(other.variety));
 }
 
-export function isWorthNaming(named: NamedVariety, commodity: CommodityNames): boolean {
-  return !!named.hasPlainTwin || !isPlainVariety(named, commodity);
+/** Null where it would say nothing. Twins such as "Dhan" and "Paddy" share a Hindi name, so they keep their own. */
+export function varietyToShow(named: NamedVariety, commodity: CommodityNames): NamedVariety | null {
+  if (named.hasPlainTwin) return isFiller(named.variety) ? named : { variety: named.variety };
+  return isPlainVariety(named, commodity) ? null : named;
 }

@@ -10,7 +10,7 @@ import type {
 import type { Translate } from '#i18n';
 
 import { localName } from '@tarazu/domain/catalogue';
-import { isWorthNaming, labelKey, selectionKey } from '@tarazu/domain/prices';
+import { labelKey, selectionKey, varietyToShow } from '@tarazu/domain/prices';
 
 /** A pin or an alert. */
 type Followed = Omit<PricePin, 'trend'>;
@@ -45,9 +45,10 @@ export function namesOf(
   t: Translate,
   language: Language,
 ): PriceNames {
+  const shown = varietyToShow(named, commodity);
   return {
     commodity: localName(commodity, language),
-    variety: isWorthNaming(named, commodity) ? varietyName(named, t, language) : null,
+    variety: shown && varietyName(shown, t, language),
     mandi: mandi ? localName(mandi, language) : t('prices.allIndia'),
   };
 }

@@ -13,7 +13,7 @@ import { formatDay, formatDayMonth, formatNumber, formatRupees } from '@tarazu/d
 import { nameIn } from '@tarazu/domain/languages';
 import { toRupees } from '@tarazu/domain/money';
 import { stateName } from '@tarazu/domain/places';
-import { isWorthNaming } from '@tarazu/domain/prices';
+import { varietyToShow } from '@tarazu/domain/prices';
 import { standardUnit } from '@tarazu/domain/units';
 import { changeInRupees } from '#features/prices';
 
@@ -32,8 +32,8 @@ export function placeName({ language }: Visit, { state, district }: { state: str
 
 /** Null for one that says nothing, such as "Other". */
 export function varietyName({ language }: Visit, named: NamedVariety, commodity: Commodity): string | null {
-  if (!named.variety || !isWorthNaming(named, commodity)) return null;
-  return localName({ name: named.variety, nameHi: named.varietyHi ?? null }, language);
+  const shown = varietyToShow(named, commodity);
+  return shown?.variety ? localName({ name: shown.variety, nameHi: shown.varietyHi ?? null }, language) : null;
 }
 
 export function perUnit({ t }: Visit, { unit }: Commodity): string {
