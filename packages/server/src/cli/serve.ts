@@ -11,7 +11,7 @@ import { withInstall } from './install';
 // Requests and jobs get ten seconds each. Past this, something is stuck.
 const STOP_WITHIN_MS = 25_000;
 // Left to itself, V8 lets garbage grow to four times the live heap.
-const HEAP_GROWTH = '--heap-growing-percent=45';
+const HEAP_GROWTH = '--heap-growing-percent=30';
 
 export function serveCommand(layout: Layout): Command {
   return new Command('serve')
