@@ -3,7 +3,8 @@ import type { Database } from '#platform/db';
 import type { HttpContext } from '#platform/http';
 import type { Board } from '../read/board';
 
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
 
@@ -35,8 +36,10 @@ type Content = string | Buffer;
 type JsonReply<Body> = Promise<Response & TypedResponse<Body, 200, 'json'>>;
 type Compute<Body> = (board: Board, db: Database) => Body | Promise<Body>;
 
-function pack(content: Content): Stored {
-  const gzipped = gzipSync(content, { level: GZIP_LEVEL });
+const gzipAsync = promisify(gzip);
+
+async function pack(content: Content): Promise<Stored> {
+  const gzipped = await gzipAsync(content, { level: GZIP_LEVEL });
   // Copied, because zlib's result is a view that would keep its whole work buffer alive.
   return { gzipped: new Uint8Array(gzipped), tag: `W/"${sha256(gzipped).slice(0, TAG_LENGTH)}"` };
 }
