@@ -27,7 +27,20 @@ const goods = (type, day, quantity, unit, rupees) => ({
   unit,
   amount: rupees * 100,
 });
-const stockIn = (book) => stockOf([entryKind, stockChangeKind].flatMap((kind) => ofKind(kind, book.written)));
+const stockIn = (book) =>
+  stockOf(
+    [entryKind, stockChangeKind].flatMap((kind) => ofKind(kind, book.written)),
+    '2026-05-31',
+  );
+
+test('a stock change that is void or still to come is listed, and not counted', async () => {
+  const book = new TestBook();
+  const opening = { ...CHANA, reason: 'opening', quantity: 10, unit: 'quintal', pricePerUnit: 5000_00 };
+  await book.change(voiding(stockChangeKind, await book.add(stockChangeKind, { ...opening, date: '2026-05-01' })));
+  await book.add(stockChangeKind, { ...opening, date: '2026-06-01' });
+  const uncounted = { quantity: 10, isCounted: false };
+  expect(stockIn(book)).toMatchObject([{ quantity: 0, averageCost: null, moves: [uncounted, uncounted] }]);
+});
 
 test('stock is what was bought less what was sold, in any unit, at weighted average cost', async () => {
   const book = new TestBook();

@@ -1,3 +1,4 @@
+import type { Day } from '#days';
 import type { Paise } from '#money';
 import type { Unit } from '#units';
 import type { CommodityNames } from './commodities';
@@ -21,9 +22,11 @@ export interface StockMove<Source extends StockRecord = StockRecord> {
   unit: Unit;
   /** Negative for a sale. */
   quantity: number;
+  /** A stock change is in no ledger, so one that is void or still to come stays here, where it can be put right. */
+  isCounted: boolean;
 }
 
-export interface Stock<Source extends StockRecord = StockRecord> extends Omit<StockMove, 'record'> {
+export interface Stock<Source extends StockRecord = StockRecord> extends Omit<StockMove, 'record' | 'isCounted'> {
   /** For each unit. It is null until some has been bought. */
   averageCost: Paise | null;
   value: Paise;
@@ -31,12 +34,14 @@ export interface Stock<Source extends StockRecord = StockRecord> extends Omit<St
   moves: (StockMove<Source> & { inHand: number })[];
 }
 
-function movesOf<Source extends StockRecord>(record: Source): StockMove<Source>[] {
-  const { voided, commodityId, commodity, quantity, unit: typedUnit } = record;
-  if (voided || !commodityId || !commodity || !quantity || !typedUnit) return [];
+function movesOf<Source extends StockRecord>(record: Source, today: Day): StockMove<Source>[] {
+  const { voided, date, commodityId, commodity, quantity, unit: typedUnit } = record;
+  const isCounted = !voided && date <= today;
+  if (!isCounted && !('reason' in record)) return [];
+  if (!commodityId || !commodity || !quantity || !typedUnit) return [];
   const unit = standardUnit(typedUnit);
   const moved = convertQuantity(quantity, typedUnit, unit);
-  return [{ record, commodityId, commodity, unit, quantity: comesIn(record) ? moved : -moved }];
+  return [{ record, commodityId, commodity, unit, quantity: comesIn(record) ? moved : -moved, isCounted }];
 }
 
 function comesIn(record: StockRecord): boolean {
@@ -52,6 +57,7 @@ function stockAfter<Source extends StockRecord>(first: StockMove, all: StockMove
   let inHand = Big(0);
   let cost: Big | undefined;
   const moves = all.map((move) => {
+    if (!move.isCounted) return { ...move, inHand: inHand.toNumber() };
     // What was sold short was never held, so it has no weight in the average.
     const held = inHand.gt(0) ? inHand : Big(0);
     if (move.quantity > 0)
@@ -69,8 +75,9 @@ function stockAfter<Source extends StockRecord>(first: StockMove, all: StockMove
 }
 
 /** What is in hand of each commodity, at its moving weighted average cost. Within a day, goods come in before any go out. */
-export function stockOf<Source extends StockRecord>(records: readonly Source[]): Stock<Source>[] {
-  const moves = sortBy(records.flatMap(movesOf), [
+export function stockOf<Source extends StockRecord>(records: readonly Source[], today: Day): Stock<Source>[] {
+  const unsorted = records.flatMap((record) => movesOf(record, today));
+  const moves = sortBy(unsorted, [
     ({ record }) => record.date,
     ({ quantity }) => Number(quantity < 0),
     ({ record }) => record.number,

@@ -63,13 +63,14 @@ function Moves({ stock }: { stock: Stock<Shown<StockRecord>> }): ReactElement {
       items={[...stock.moves].reverse()}
       keyOf={({ record }) => record.id}
       header={<StockLine stock={stock} />}
-      renderItem={({ record, quantity, unit, inHand }) => (
+      renderItem={({ record, quantity, unit, inHand, isCounted }) => (
         <BookLine
           {...inWords(record)}
           aside={format.recentDay(record.date)}
           amount={format.quantity(Math.abs(quantity), unit)}
           amountTone={quantity > 0 ? 'buy' : 'sell'}
-          footnote={t('stock.left', { quantity: format.quantity(inHand, unit) })}
+          footnote={isCounted ? t('stock.left', { quantity: format.quantity(inHand, unit) }) : undefined}
+          voided={record.voided}
           pending={record.pending}
           onPress={() => openRecord(record)}
         />
@@ -86,7 +87,7 @@ export default function StockScreen({ params }: ScreenProps<'Stock'>): ReactElem
   const query = useBooksQuery(['stock', day], async (pages) => {
     const entries = ofKind(entryKind, await readAll(pages, entryKind.name));
     const changes = ofKind(stockChangeKind, await readAll(pages, stockChangeKind.name));
-    return stockOf([...entries, ...changes].filter(({ date }) => date <= day));
+    return stockOf([...entries, ...changes], day);
   });
   const adjusting =
     role === 'reader' ? undefined : { label: t('stock.change.add'), onPress: () => router.open('StockChangeForm') };
