@@ -320,6 +320,18 @@ test.each([
   expect([balances(updated), updated.$state.get().unreadable]).toEqual([{ Ramesh: 120 }, 0]);
 });
 
+test('a change stored in format 2 is sent, whatever format is written by then', async () => {
+  await add(phone, 100);
+  const [key] = await storage.keys(`books:v1:${user.id}:queue/`);
+  const fields = { partyId: randomUUID(), partyName: 'Suresh', type: 'sale', amount: 25_050, date: '2026-05-01' };
+  const steps = [{ action: 'add', kind: 'entry', id: randomUUID(), fields, paper: 'YDEG1/26-27' }];
+  storage.values.set(key, JSON.stringify({ format: 2, position: 1, change: { id: randomUUID(), steps } }));
+
+  const updated = openBooks(user, storage);
+  await updated.sync();
+  expect((await user.get('/ledger')).items).toMatchObject([{ partyName: 'Suresh', amount: 250.5 }]);
+});
+
 test('a change that breaks a rule between its fields is refused with the reason', async () => {
   await expect(add(phone, 100, { dueDate: '2026-04-30' })).rejects.toMatchObject({
     code: 'due_before_entry',
