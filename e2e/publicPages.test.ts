@@ -103,7 +103,7 @@ test('a poster shares a trade, its reader lands on the offer form, and the link 
   expect((await server.visitor.request('GET', '/en/')).status).toBe(404);
 });
 
-test("a mandi's rates are shared as a picture, with the link to its page", async ({ open, server }) => {
+test("a mandi's rates are shared as a current picture, with its page's link", async ({ open, server }) => {
   const user = await server.addUser();
   const dewas = await addMandi(server, { name: 'Dewas', district: 'Dewas' });
   const crops = await Promise.all(['Soybean', 'Wheat'].map((name) => commodityId(user, name)));
@@ -118,4 +118,10 @@ test("a mandi's rates are shared as a picture, with the link to its page", async
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share picture').click()]);
   const bytes = Buffer.concat(await (await download.createReadStream()).toArray());
   expect(bytes.toString('latin1', 1, 4)).toBe('PNG');
+
+  const picture = page.locator('img[src^="data:image/png"]');
+  const first = await picture.getAttribute('src');
+  await loadPrices(server, [priceRow(crops[0], dewas, server.today(), 3100)]);
+  await expect(page.getByRole('dialog')).toContainText('₹3,100');
+  await expect.poll(async () => (await picture.getAttribute('src')) === first, 'the old picture').toBe(false);
 });

@@ -3,7 +3,8 @@ import type { Query } from '#api';
 
 import { api, useApiQuery } from '#api';
 
-export function useRateCard(json: RateCardInput): Query<RateCard> {
+/** The server reads the figures for itself, so those that the user sees tell when to draw the card again. */
+export function useRateCard(json: RateCardInput, figures: unknown[]): Query<RateCard> {
   const options = { enabled: json.rates.length > 0, staleTime: Infinity, gcTime: 60_000 };
-  return useApiQuery(['rate-card', json], api['rate-cards'].$post, { json }, options);
+  return useApiQuery(['rate-card', json, figures], api['rate-cards'].$post, { json }, options);
 }

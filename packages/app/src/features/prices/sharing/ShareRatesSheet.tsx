@@ -30,7 +30,8 @@ export function ShareRatesSheet({ pins, prices, startsWithList, onClose }: Share
   const sources = SOURCES.filter((name) => rates[name].length > 0);
   const [source, setSource] = useState(sources.at(startsWithList ? -1 : 0));
   const chosen = source ? rates[source] : [];
-  const card = useRateCard({ language, rates: chosen.map(({ selection }) => selection) });
+  const figures = chosen.map(({ date, price, change }) => [date, price, change]);
+  const card = useRateCard({ language, rates: chosen.map(({ selection }) => selection) }, figures);
   // Only the server knows a page's address, so with no network the link is to the front page.
   const url = card.data?.url ?? `${serverUrl}/${language}/`;
   const text = source ? ratesText(chosen, url, t, language) : t('prices.empty.title');
