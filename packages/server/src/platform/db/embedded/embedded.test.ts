@@ -111,11 +111,13 @@ test('a table that is rewritten in steps keeps every write made meanwhile, and i
     select conname || replace(pg_get_constraintdef(oid), ' NOT VALID', '') from pg_constraint where 'lots'::regclass in (conrelid, confrelid)
     union select indexdef from pg_indexes where tablename = 'lots'
     union select pg_get_triggerdef(oid) from pg_trigger where not tgisinternal
-    union select pg_get_serial_sequence('lots', 'id') order by 1`;
+    union select concat_ws(' ', schemaname, sequencename, data_type, max_value) from pg_sequences order by 1`;
   const before = await rowsOf(shape);
 
   let [rounds, isDone] = [0, false];
   const rewritten = rewriteInSteps(pool, 'public.lots').finally(() => (isDone = true));
+  // As an import does, once the rewrite has begun.
+  await pool.query('create temp view lots_bids as table public.lots_bids');
   while (!isDone) {
     const [early, late] = [++rounds, 6000 - rounds];
     for (const name of ['lots', 'control']) {
@@ -128,6 +130,7 @@ test('a table that is rewritten in steps keeps every write made meanwhile, and i
     await setTimeout(5);
   }
   await rewritten;
+  await pool.query('drop view lots_bids');
   await rewriteInSteps(pool, 'public.lots');
 
   expect(rounds).toBeGreaterThan(1);

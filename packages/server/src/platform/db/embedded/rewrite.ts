@@ -17,6 +17,7 @@ interface Shape {
   key: string[];
   pages: number;
   addIndexes: string[];
+  typeSequences: string[];
   addTriggers: string[];
   dropReferences: string[];
   addReferences: string[];
@@ -45,6 +46,9 @@ const SHAPE = `
       select regexp_replace(pg_get_indexdef(indexrelid), ' ON \\S+', ' ON ' || twin)
       from pg_index where indrelid = ours.oid and indexrelid not in (select conindid from keys)
     ) as "addIndexes",
+    array(
+      select format('alter table %s alter %I type %s', twin, attname, atttypid::regtype) from attributes where attidentity <> ''
+    ) as "typeSequences",
     array(select pg_get_triggerdef(oid) from pg_trigger where tgrelid = ours.oid and not tgisinternal) as "addTriggers",
     array(select format('alter table %s drop constraint %I', owner, conname) from links) as "dropReferences",
     array(select format('alter table %s add constraint %I %s not valid', owner, conname, rule) from links) as "addReferences",
@@ -62,8 +66,9 @@ export async function clearWorkshop(pool: pg.Pool): Promise<void> {
 /** Moves a table that has a primary key into new files, while others go on reading and writing it. */
 export async function rewriteInSteps(pool: pg.Pool, table: string): Promise<void> {
   const { schema, twin, columns, key, pages, ...shape } = onlyRow((await pool.query<Shape>(SHAPE, [table])).rows);
-  // Statements that are sent together make one transaction.
-  const step = (...statements: string[]): Promise<void> => queryWhenFree(pool, statements.join(';'));
+  // Statements that are sent together make one transaction. An import's temporary views may take a table's name meanwhile.
+  const step = (...statements: string[]): Promise<void> =>
+    queryWhenFree(pool, ['set local search_path = public, pg_temp', ...statements].join(';'));
   const keyOf = (row: string): string => key.map((column) => `${row}.${column}`).join();
   const copyRows = `insert into ${twin} (${columns}) overriding system value select ${columns} from ${table}`;
   const hasChanged = `(${key.join()}) in (table ${WORKSHOP}.changed)`;
@@ -72,6 +77,8 @@ export async function rewriteInSteps(pool: pg.Pool, table: string): Promise<void
     await step(
       `create schema ${WORKSHOP}`,
       `create table ${twin} (like ${table} including all excluding indexes)`,
+      // A copied sequence is always a bigint, whose old limit would outlast a migration that widens its column.
+      ...shape.typeSequences,
       ...shape.addIndexes,
       `create table ${WORKSHOP}.changed as select ${key.join()} from ${table} with no data`,
       `create function ${WORKSHOP}.note_change() returns trigger language plpgsql as $$ begin
