@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { NoticeKind } from './Notice';
 
-import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,16 +15,8 @@ const BRIEF_MS = 3000;
 const ERROR_MS = 6000;
 const BELOW_TITLE_BAR = 60;
 
-let latest: { kind: NoticeKind; message: string; until: number } | undefined;
-
-function showLatest(): void {
-  if (!latest || latest.until <= Date.now()) return;
-  showToast(<ToastCard kind={latest.kind} message={latest.message} />, latest.until - Date.now());
-}
-
 function show(kind: NoticeKind, message: string): void {
-  latest = { kind, message, until: Date.now() + (kind === 'error' ? ERROR_MS : BRIEF_MS) };
-  showLatest();
+  showToast(<ToastCard kind={kind} message={message} />, kind === 'error' ? ERROR_MS : BRIEF_MS);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -49,8 +40,6 @@ function ToastCard({ kind, message }: { kind: NoticeKind; message: string }): Re
 /** The app has one, and so has each open sheet, since a sheet covers all that is outside it. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  // A toast raised as its sheet closes moves to the host underneath.
-  useEffect(() => showLatest, []);
   return <ToastOutlet top={insets.top + BELOW_TITLE_BAR} />;
 }
 

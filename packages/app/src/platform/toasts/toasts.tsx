@@ -1,13 +1,11 @@
-// Not the phone's library, which would bring all of Animated into the first load.
 import type { ReactElement } from 'react';
 
 import { useEffect, useId } from 'react';
 import { useStore } from '@nanostores/react';
 import { without } from 'es-toolkit';
 import { atom } from 'nanostores';
-import { StyleSheet } from 'react-native';
 
-import { RisingView } from '../motion';
+import { ToastFrame } from './ToastFrame';
 
 const $card = atom<ReactElement | null>(null);
 const $outlets = atom<string[]>([]);
@@ -19,6 +17,7 @@ export function showToast(card: ReactElement, milliseconds: number): void {
   hiding = setTimeout(() => $card.set(null), milliseconds);
 }
 
+/** A toast shows in whichever of these was mounted last. Until then, a phone does not load its toast library. */
 export function ToastOutlet({ top }: { top: number }): ReactElement | null {
   const id = useId();
   const card = useStore($card);
@@ -27,9 +26,5 @@ export function ToastOutlet({ top }: { top: number }): ReactElement | null {
     $outlets.set([...$outlets.get(), id]);
     return () => $outlets.set(without($outlets.get(), id));
   }, [id]);
-  return card && isLast ? <RisingView style={[styles.outlet, { top }]}>{card}</RisingView> : null;
+  return card && isLast ? <ToastFrame card={card} top={top} /> : null;
 }
-
-const styles = StyleSheet.create({
-  outlet: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
-});
