@@ -25,7 +25,7 @@
   const window = { width: 360, height: 640, scale: 1, fontScale: 1 };
   const insets = { top: 0, right: 0, bottom: 0, left: 0 };
   const CONSTANTS = {
-    AppState: { initialAppState: 'active' },
+    AppState: { initialAppState: FIRST_SCREEN.appState ?? 'active' },
     DeviceInfo: { Dimensions: { window, screen: window } },
     PlatformConstants: { Version: 34, reactNativeVersion: { major: 0, minor: 86, patch: 3 } },
     RNCSafeAreaContext: { initialWindowMetrics: { frame: { x: 0, y: 0, ...window }, insets } },
@@ -38,10 +38,12 @@
     RNEncryptedStorage: { getItem: () => Promise.resolve('token') },
   };
   const ABSENT = ['NativePerformanceCxx', 'UIManager'];
-  const nativeModule = (name) =>
-    ABSENT.includes(name)
-      ? null
-      : withFallback({ getConstants: () => CONSTANTS[name] ?? {}, ...METHODS[name] }, () => never);
+  const asked = new Set();
+  function nativeModule(name) {
+    asked.add(name);
+    if (ABSENT.includes(name)) return null;
+    return withFallback({ getConstants: () => CONSTANTS[name] ?? {}, ...METHODS[name] }, () => never);
+  }
 
   let hasLabel = false;
   let isShowing = false;
@@ -50,7 +52,7 @@
     completeRoot() {
       if (!hasLabel || isShowing) return;
       isShowing = true;
-      print(JSON.stringify({ ran, milliseconds: Date.now() - startedAt }));
+      print(JSON.stringify({ ran, nativeModules: [...asked], milliseconds: Date.now() - startedAt }));
     },
     unstable_getCurrentEventPriority: noop,
   };

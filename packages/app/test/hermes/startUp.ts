@@ -6,21 +6,26 @@ import { parsePrinted } from './engines';
 export interface StartUp {
   /** Metro's ids of the modules that ran before the first screen. */
   ran: number[];
+  /** The native modules that were asked for by then. */
+  nativeModules: string[];
   milliseconds: number;
 }
 
 interface FirstScreen {
   name: string;
   isSignedIn: boolean;
+  appState?: 'active' | 'background';
   /** Words that the screen has and its skeleton lacks. */
   label: string;
   /** The minified size of the modules that release 0.1.0 ran before it. */
   releasedBytes: number;
+  /** Just above what runs today, so that a library which starts to load early is noticed. */
+  maxBytes: number;
 }
 
 export const FIRST_SCREENS: FirstScreen[] = [
-  { name: 'Sign-in', isSignedIn: false, label: 'Send code', releasedBytes: 1_558_751 },
-  { name: 'Prices', isSignedIn: true, label: 'Commodity', releasedBytes: 1_879_919 },
+  { name: 'Sign-in', isSignedIn: false, label: 'Send code', releasedBytes: 1_558_751, maxBytes: 1_145_000 },
+  { name: 'Prices', isSignedIn: true, label: 'Commodity', releasedBytes: 1_879_919, maxBytes: 1_440_000 },
 ];
 
 export function startUpScript(bundle: string, screen: FirstScreen): string {

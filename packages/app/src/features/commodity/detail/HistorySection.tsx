@@ -1,7 +1,9 @@
 import type { PriceSelection, PriceSubject } from '@tarazu/domain/prices';
 import type { ReactElement } from 'react';
 
-import { compact, kebabCase } from 'es-toolkit';
+import { compact } from 'es-toolkit';
+// Not from the root, which phones load at start-up: Babel turns its pattern for words into 30 kB.
+import { kebabCase } from 'es-toolkit/string';
 
 import { CSV_MIME_TYPE } from '@tarazu/domain/csv';
 import { useT } from '#i18n';
