@@ -21,8 +21,8 @@ function withImports(file: string): string[] {
 // A file too many usually means that a screen took a constant from a module that also holds schemas: see docs/app.md.
 for (const [screen, names, kilobytes] of [
   ['Sign-in', ['signIn', 'hi', 'forms', 'schemas'], 235],
-  ['the price list', ['home', 'hi'], 245],
-  ['Commodity Detail', ['commodity', 'home', 'hi', 'schemas'], 295],
+  ['the price list', ['home', 'hi'], 228],
+  ['Commodity Detail', ['commodity', 'home', 'hi', 'hi-rest'], 285],
 ] as [string, string[], number][]) {
   test(`${screen} loads in a few files, within ${kilobytes} kB`, () => {
     const own = readdirSync(new URL('assets', DIST)).filter((file) => names.includes(nameOf(file)));

@@ -1,4 +1,2 @@
-import { config } from 'zod';
-
-// The page's content security policy forbids the eval that zod would otherwise try as each schema is made.
-config({ jitless: true });
+// The page's content security policy forbids the eval that zod would otherwise try. zod reads this once it is loaded.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });

@@ -1,7 +1,7 @@
 import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import { isPlainObject, noop } from 'es-toolkit';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { bulkStorage } from '#platform/storage';
 import { $session, parseJson } from '#state';
@@ -17,8 +17,8 @@ export const MAX_SAVED_QUERIES = 150;
 const MAX_SAVED_CHARACTERS = 3_000_000;
 const MAX_SAVED_PAGES = 4;
 
-const savedQuerySchema = z.object({ queryKey: z.array(z.unknown()), data: z.unknown(), updatedAt: z.number() });
-type SavedQuery = z.infer<typeof savedQuerySchema>;
+const savedQuerySchema = v.object({ queryKey: v.array(v.unknown()), data: v.unknown(), updatedAt: v.number() });
+type SavedQuery = v.InferOutput<typeof savedQuerySchema>;
 
 function currentFolder(): string | undefined {
   const userId = $session.get()?.user.id;

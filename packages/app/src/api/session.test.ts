@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 
 import { range } from 'es-toolkit';
+import * as v from 'valibot';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import * as z from 'zod/mini';
 
 import { $online } from '#platform/network';
 import { signOut } from '#queries/signOut';
@@ -130,7 +130,7 @@ describe('what the device keeps', () => {
   });
 
   test('the next user sees nothing of the last, whose draft outlasts an expired session but not a sign-out', async () => {
-    const $draft = userStore('draft', { schema: z.string(), initial: '' });
+    const $draft = userStore('draft', { schema: v.string(), initial: '' });
     $draft.set('50 q mustard');
     await load('watchlist');
     await endSession();

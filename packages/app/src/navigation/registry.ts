@@ -32,7 +32,7 @@ export const SCREENS = Object.assign({}, ...FEATURES.map((feature) => feature.sc
 >;
 
 /** These need only the texts that the app starts with. */
-export const OPENING_SCREENS: ScreenName[] = ['Prices', 'CommodityDetail'];
+export const OPENING_SCREENS: ScreenName[] = ['Prices'];
 
 export const STACK_SCREEN_NAMES = (Object.keys(SCREENS) as ScreenName[]).filter((name) => !isTab(name));
 

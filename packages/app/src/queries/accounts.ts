@@ -4,7 +4,7 @@ import type { Query } from '#api';
 
 import { useQuery } from '@tanstack/react-query';
 import { isEqual, pick } from 'es-toolkit';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LANGUAGES } from '@tarazu/domain/format';
 import {
@@ -40,7 +40,7 @@ export function useCodeChannels(): Query<{ mail: boolean; sms: boolean }> {
 export const requestCode = (contact: string): Promise<unknown> => api.auth.code.$post({ json: { contact } });
 export const verifyCode = (proof: CodeProof): Promise<SignedIn> => json(api.auth.code.verify.$post({ json: proof }));
 
-const $unsentLanguage = userStore('unsentLanguage', { schema: z.nullable(z.enum(LANGUAGES)), initial: null });
+const $unsentLanguage = userStore('unsentLanguage', { schema: v.nullable(v.picklist(LANGUAGES)), initial: null });
 
 function rightsOf(user: Me | undefined): unknown {
   return user && pick(user, ['staffRole', 'mandiLimit', 'orgId', 'orgRole']);

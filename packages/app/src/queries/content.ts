@@ -4,7 +4,7 @@ import type {
   AnalysisKind,
   AnalysisTeaser,
   ForecastTeaser,
-  NewAnalysis,
+  newAnalysisSchema,
   NewPost,
   NewsQuery,
   Post,
@@ -13,9 +13,10 @@ import type {
 } from '@tarazu/domain/content';
 import type { Outlook } from '@tarazu/domain/outlooks';
 import type { PriceSelection } from '@tarazu/domain/prices';
+import type * as z from 'zod';
 import type { PagedQuery, Query } from '#api';
 
-import { hasHorizonPassed, newAnalysisSchema } from '@tarazu/domain/content';
+import { hasHorizonPassed } from '@tarazu/domain/content';
 import { wholeRupees } from '@tarazu/domain/money';
 import { api, invalidate, persisted, useApiPages, useApiQuery, write } from '#api';
 
@@ -29,11 +30,8 @@ export function refreshContent(): Promise<void> {
 }
 
 /** It holds an id, and posting an id that exists edits it. */
-export async function saveWriting(writing: NewPost | NewAnalysis): Promise<void> {
-  const saving =
-    'kind' in writing
-      ? api.analyses.$post({ json: newAnalysisSchema.encode(writing) })
-      : api.news.$post({ json: writing });
+export async function saveWriting(writing: NewPost | z.input<typeof newAnalysisSchema>): Promise<void> {
+  const saving = 'kind' in writing ? api.analyses.$post({ json: writing }) : api.news.$post({ json: writing });
   // After a refusal too, since the editor then shows what a colleague has saved.
   await saving.finally(() => void refreshContent());
 }

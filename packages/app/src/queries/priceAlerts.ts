@@ -1,9 +1,9 @@
-import type { PriceAlert, PriceAlertInput } from '@tarazu/domain/prices';
+import type { PriceAlert, priceAlertInputSchema } from '@tarazu/domain/prices';
+import type * as z from 'zod';
 import type { Query } from '#api';
 
 import { useQuery } from '@tanstack/react-query';
 
-import { priceAlertInputSchema } from '@tarazu/domain/prices';
 import { api, json, persisted, write } from '#api';
 import { PRICES_KEY } from './prices';
 
@@ -18,8 +18,8 @@ export function usePriceAlerts(): Query<PriceAlert[]> {
   });
 }
 
-export const addPriceAlert = write([ALERTS_KEY], (input: PriceAlertInput) =>
-  json(alertsApi.$post({ json: priceAlertInputSchema.encode(input) })),
+export const addPriceAlert = write([ALERTS_KEY], (input: z.input<typeof priceAlertInputSchema>) =>
+  json(alertsApi.$post({ json: input })),
 );
 
 export const removePriceAlert = write([ALERTS_KEY], (id: string) => alertsApi[':id'].$delete({ param: { id } }));

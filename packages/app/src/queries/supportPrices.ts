@@ -1,7 +1,7 @@
-import type { SupportPrice, SupportPriceInput } from '@tarazu/domain/prices';
+import type { SupportPrice, supportPriceInputSchema } from '@tarazu/domain/prices';
+import type * as z from 'zod';
 import type { PagedQuery } from '#api';
 
-import { supportPriceInputSchema } from '@tarazu/domain/prices';
 import { api, persisted, useApiPages, useApiQuery, write } from '#api';
 import { PRICES_KEY } from './prices';
 
@@ -17,8 +17,8 @@ export function useSupportPrices(): PagedQuery<SupportPrice> {
   return useApiPages([...PRICES_KEY, 'support-prices'], supportApi.$get, { query: {} });
 }
 
-export const saveSupportPrice = write([PRICES_KEY], (input: SupportPriceInput) =>
-  supportApi.$post({ json: supportPriceInputSchema.encode(input) }),
+export const saveSupportPrice = write([PRICES_KEY], (input: z.input<typeof supportPriceInputSchema>) =>
+  supportApi.$post({ json: input }),
 );
 
 export const removeSupportPrice = write([PRICES_KEY], ({ id }: SupportPrice) =>

@@ -3,7 +3,7 @@ import type { Me } from '@tarazu/domain/accounts';
 import { useStore } from '@nanostores/react';
 import { isEqual, once } from 'es-toolkit';
 import { atom, readonlyType } from 'nanostores';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { ORG_ROLES, ROLE_TYPES, STAFF_ROLES } from '@tarazu/domain/accounts';
 import { LANGUAGES } from '@tarazu/domain/format';
@@ -16,30 +16,30 @@ export interface Session {
   user: Me;
 }
 
-const textOrNull = z.catch(z.nullable(z.string()), null);
+const textOrNull = v.fallback(v.nullable(v.string()), null);
 
 /** The server soon sends the user afresh, so a field that is new or unreadable has a stand-in and signs nobody out. */
-const lastUserSchema: z.ZodMiniType<Me> = z.object({
-  id: z.string(),
-  authId: z.catch(z.string(), ''),
+const lastUserSchema: v.GenericSchema<unknown, Me> = v.object({
+  id: v.string(),
+  authId: v.fallback(v.string(), ''),
   contact: textOrNull,
   name: textOrNull,
-  roleType: z.catch(z.nullable(z.enum(ROLE_TYPES)), null),
-  staffRole: z.catch(z.enum(STAFF_ROLES), 'none'),
-  mandiLimit: z.catch(z.nullable(z.array(z.string())), null),
+  roleType: v.fallback(v.nullable(v.picklist(ROLE_TYPES)), null),
+  staffRole: v.fallback(v.picklist(STAFF_ROLES), 'none'),
+  mandiLimit: v.fallback(v.nullable(v.array(v.string())), null),
   orgId: textOrNull,
-  orgRole: z.catch(z.nullable(z.enum(ORG_ROLES)), null),
+  orgRole: v.fallback(v.nullable(v.picklist(ORG_ROLES)), null),
   state: textOrNull,
   district: textOrNull,
-  language: z.catch(z.enum(LANGUAGES), $language.get()),
-  ratingAvg: z.catch(z.number(), 0),
-  ratingCount: z.catch(z.number(), 0),
+  language: v.fallback(v.picklist(LANGUAGES), $language.get()),
+  ratingAvg: v.fallback(v.number(), 0),
+  ratingCount: v.fallback(v.number(), 0),
   hiddenAt: textOrNull,
-  createdAt: z.catch(z.string(), new Date().toISOString()),
+  createdAt: v.fallback(v.string(), new Date().toISOString()),
 });
 
 /** Lets the app open signed in with no network. The token is kept apart, in the keychain. */
-const $lastUser = deviceStore('user', { schema: z.nullable(lastUserSchema), initial: null });
+const $lastUser = deviceStore('user', { schema: v.nullable(lastUserSchema), initial: null });
 const $current = atom<Session | null>(null);
 
 export const $session = readonlyType($current);

@@ -1,5 +1,5 @@
 import { afterEach, expect, test } from 'vitest';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { deviceStore, endSession, startSession, userStore } from '.';
 

@@ -1,24 +1,35 @@
+import type { StandardSchemaV1 } from '@standard-schema/spec';
 import type { WritableAtom } from 'nanostores';
 
 import { attempt, isPlainObject, omit } from 'es-toolkit';
 import { atom } from 'nanostores';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { storage } from '#platform/storage';
 
+/** Valibot's, since zod would add 15 kB to the first download. A draft that follows a form's rules may be zod's. */
+type Schema<Value = unknown> = StandardSchemaV1<unknown, Value>;
+
 export interface StoredShape<Value> {
-  schema: z.core.$ZodType<Value>;
+  schema: Schema<Value>;
   initial: NoInfer<Value>;
   /** Append one when the shape changes: a schema that reads the shape before it and transforms that into the next. */
-  upgrades?: z.core.$ZodType[];
+  upgrades?: Schema[];
 }
 
-const recordSchema = z.object({ version: z.number().check(z.minimum(1)), value: z.unknown() });
+const recordSchema = v.object({ version: v.pipe(v.number(), v.minValue(1)), value: v.unknown() });
+
+function validate<Value>(schema: Schema<Value>, value: unknown): StandardSchemaV1.Result<Value> {
+  const result = schema['~standard'].validate(value);
+  if (result instanceof Promise) throw new TypeError('A stored shape has to be read at once');
+  return result;
+}
 
 /** Undefined unless the text is JSON of that shape. */
-export function parseJson<Value>(schema: z.core.$ZodType<Value>, text: string | null): Value | undefined {
+export function parseJson<Value>(schema: Schema<Value>, text: string | null): Value | undefined {
   const [, value] = attempt(() => JSON.parse(text ?? 'null'));
-  return z.safeParse(schema, value).data;
+  const result = validate(schema, value);
+  return result.issues ? undefined : result.value;
 }
 
 /** Gives up the smallest part that holds the fault: it goes back to its initial value, or is left out. */
@@ -34,11 +45,12 @@ function withoutFault(value: unknown, [step, ...deeper]: PropertyKey[], initial?
   return part === undefined ? omit(value, [step]) : { ...value, [step]: part };
 }
 
-function salvage<Value>(schema: z.core.$ZodType<Value>, value: unknown, initial: Value): Value {
+function salvage<Value>(schema: Schema<Value>, value: unknown, initial: Value): Value {
   while (value !== initial) {
-    const result = z.safeParse(schema, value);
-    if (result.success) return result.data;
-    value = withoutFault(value, result.error.issues[0]?.path ?? [], initial);
+    const result = validate(schema, value);
+    if (!result.issues) return result.value;
+    const path = result.issues[0]?.path?.map((step) => (typeof step === 'object' ? step.key : step));
+    value = withoutFault(value, path ?? [], initial);
   }
   return initial;
 }
@@ -66,5 +78,5 @@ export function deviceStore<Value>(name: string, shape: StoredShape<Value>): Wri
   return $store;
 }
 
-export const STORED_FLAG: StoredShape<boolean> = { schema: z.boolean(), initial: false };
-export const STORED_IDS: StoredShape<string[]> = { schema: z.array(z.string()), initial: [] };
+export const STORED_FLAG: StoredShape<boolean> = { schema: v.boolean(), initial: false };
+export const STORED_IDS: StoredShape<string[]> = { schema: v.array(v.string()), initial: [] };

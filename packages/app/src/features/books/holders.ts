@@ -1,16 +1,16 @@
 import { noop } from 'es-toolkit';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { $online } from '#platform/network';
 import { $endedBy, $session, deviceStore } from '#state';
 
 // This is in the first download, since a device can learn that its session has ended before any screen has loaded.
 
-const holderSchema = z.object({ contact: z.nullable(z.string()), signedOut: z.optional(z.boolean()) });
-export type Holder = z.infer<typeof holderSchema>;
+const holderSchema = v.object({ contact: v.nullable(v.string()), signedOut: v.optional(v.boolean()) });
+export type Holder = v.InferOutput<typeof holderSchema>;
 
 /** The users of whose books this device may hold a copy, by id. */
-export const $holders = deviceStore('books.holders', { schema: z.record(z.string(), holderSchema), initial: {} });
+export const $holders = deviceStore('books.holders', { schema: v.record(v.string(), holderSchema), initial: {} });
 
 /** Calls `review` whenever someone who is not signed in may have left a copy. If it fails, it is called again later. */
 export function watchHolders(review: () => Promise<void>): void {

@@ -32,7 +32,7 @@ export const commodity: Feature = {
     },
     Compare: {
       path: 'compare',
-      title: 'commodity.compare.title',
+      title: 'prices.compare',
       hasChart: true,
       load: () => import('./compare/CompareScreen'),
     },

@@ -23,7 +23,7 @@ export interface PriceNames {
 }
 
 export function varietyName({ variety, varietyHi = null }: NamedVariety, t: Translate, language: Language): string {
-  return variety ? localName({ name: variety, nameHi: varietyHi }, language) : t('commodity.noVariety');
+  return variety ? localName({ name: variety, nameHi: varietyHi }, language) : t('prices.noVariety');
 }
 
 export function varietiesIn({

@@ -1,21 +1,16 @@
 import type { ReadableAtom } from 'nanostores';
 
-import NetInfo from '@react-native-community/netinfo';
 import { withTimeout } from 'es-toolkit';
 import { atom, onMount } from 'nanostores';
-import { Platform } from 'react-native';
 
 import { stayAwake } from '../background';
 import { serverUrl } from '../settings';
+import { watchLink } from './link';
 
 const FIRST_PROBE_MS = 10_000;
 const QUIET_MS = 60_000;
 const RETRY_MS = 5000;
 const PROBE_TIMEOUT_MS = 15_000;
-
-// What matters is whether our own server answers. netinfo's probe runs twice at every start, and on Android its result
-// is overwritten by the system's, so netinfo only says whether there is a link.
-NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false, shouldFetchWiFiSSID: false });
 
 const $serverAnswers = atom(true);
 let probe: AbortController | undefined;
@@ -49,8 +44,8 @@ export function noteAnswer(): void {
 
 onMount($serverAnswers, () => {
   nextProbe ??= setTimeout(recheckConnection, FIRST_PROBE_MS);
-  return NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected === false) return conclude(false);
+  return watchLink((isUp) => {
+    if (!isUp) return conclude(false);
     if ($serverAnswers.value) return;
     stayAwake();
     recheckConnection();
@@ -70,10 +65,4 @@ export function whenOnline(): Promise<void> {
     });
     recheckConnection();
   });
-}
-
-if (Platform.OS === 'web') {
-  // In Chromium netinfo listens only to `navigator.connection`, which can miss the link going down or up.
-  window.addEventListener('online', recheckConnection);
-  window.addEventListener('offline', () => conclude(false));
 }

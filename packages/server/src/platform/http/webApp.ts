@@ -31,6 +31,8 @@ export function webAppRoutes(root: string): Hono<HttpEnv> {
       .use('/app/*', async (c, next) => {
         await next();
         c.env.outgoing.setHeader('Cache-Control', c.res.ok ? cachingOf(c.req.path) : 'no-cache');
+        // A script runs under its page's policy.
+        if (c.req.header('sec-fetch-dest') === 'script') return;
         c.env.outgoing.setHeader('Accept-CH', 'Sec-CH-UA-Model');
         c.env.outgoing.setHeader('Content-Security-Policy', CONTENT_SECURITY_POLICY);
       })

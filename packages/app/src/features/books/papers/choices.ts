@@ -1,7 +1,7 @@
 import type { Language } from '@tarazu/domain/format';
 
 import { useStore } from '@nanostores/react';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LANGUAGES } from '@tarazu/domain/format';
 import { PAGE_SIZES } from '@tarazu/domain/papers';
@@ -10,7 +10,7 @@ import { userStore } from '#state';
 
 /** Many who read the app in English write to their parties in Hindi. */
 export const $messageLanguage = userStore('books.messageLanguage', {
-  schema: z.nullable(z.enum(LANGUAGES)),
+  schema: v.nullable(v.picklist(LANGUAGES)),
   initial: null,
 });
 
@@ -22,4 +22,4 @@ export function useMessageLanguage(): Language {
 export const PAPER_FORMS = ['chat', ...PAGE_SIZES] as const;
 
 /** It goes with the device's printer, so it is no setting of the book. */
-export const $paperForm = userStore('books.paperForm', { schema: z.nullable(z.enum(PAPER_FORMS)), initial: null });
+export const $paperForm = userStore('books.paperForm', { schema: v.nullable(v.picklist(PAPER_FORMS)), initial: null });

@@ -7,7 +7,7 @@ import type { PartyAccount } from './usePartySearch';
 import { memo, useMemo, useState } from 'react';
 import { useStore } from '@nanostores/react';
 import { isEqual } from 'es-toolkit';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { absPaise } from '@tarazu/domain/money';
 import { joinFacts, useT, useWords } from '#i18n';
@@ -37,8 +37,8 @@ import { ToolLinks, useToolLinks } from '../tools/ToolLinks';
 import { Initial } from './Initial';
 import { compareNames, usePartySearch } from './usePartySearch';
 
-const orderSchema = z.enum(['recent', 'name', 'toGet', 'toGive']);
-type Order = z.infer<typeof orderSchema>;
+const orderSchema = v.picklist(['recent', 'name', 'toGet', 'toGive']);
+type Order = v.InferOutput<typeof orderSchema>;
 
 const owedBy = ({ account }: PartyAccount): number => account.balance + account.brokerage.due;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useStore } from '@nanostores/react';
 import { View } from 'react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { RANGES } from '@tarazu/domain/compare';
 import { useT } from '#i18n';
@@ -10,7 +10,7 @@ import { userStore } from '#state';
 import { makeStyles, radius, space, Text, tint, TOUCH_TARGET, Touchable } from '#ui';
 
 /** One choice for every chart: whoever reads by the year does so for each commodity. */
-export const $range = userStore('chartRange', { schema: z.enum(RANGES), initial: 'month' });
+export const $range = userStore('chartRange', { schema: v.picklist(RANGES), initial: 'month' });
 
 /** Quieter than `Segmented`, so that it does not outweigh the price above it. */
 export function RangeBar(): ReactElement {

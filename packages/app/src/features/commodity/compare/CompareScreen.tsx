@@ -22,7 +22,8 @@ import { lineColor, Readout } from '../chart/Readout';
 import { useChartPrices } from '../chart/useChartPrices';
 import { PairPicker } from './PairPicker';
 import { PairRow, SCALES } from './PairRow';
-import { readPairs, writePairs } from './pairs';
+import { readPairs } from './readPairs';
+import { writePairs } from './writePairs';
 
 function contentOf(compared: readonly ComparedPair[], scale: Scale, baseColor: string): ChartContent {
   const lines = compared.flatMap(({ line, base, color }) => (base ? { ...line, base, color } : []));

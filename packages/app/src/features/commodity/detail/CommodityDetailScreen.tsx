@@ -13,7 +13,7 @@ import { refreshContent } from '#queries/content';
 import { refreshPrices, usePriceCharts, usePriceSummary } from '#queries/prices';
 import { router, useIsOnline } from '#state';
 import { AsOf, Button, FetchTrouble, ListRow, makeStyles, QueryView, Row, Screen, space, useIsWide } from '#ui';
-import { writePairs } from '../compare/pairs';
+import { writePairs } from '../compare/writePairs';
 import { SeeTradesButton } from '../SeeTradesButton';
 import { NoPrices } from '../selection/NoPrices';
 import { SelectionBar } from '../selection/SelectionBar';
@@ -112,7 +112,7 @@ export default function CommodityDetailScreen({ params, setParams }: DetailProps
         grow
         variant="secondary"
         icon="git-compare-arrows"
-        label={t('commodity.compare.title')}
+        label={t('prices.compare')}
         onPress={() => router.open('Compare', { pairs: writePairs([params]) })}
       />
       <SeeTradesButton grow commodityId={params.commodityId} />

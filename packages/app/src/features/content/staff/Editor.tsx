@@ -8,6 +8,7 @@ import type { WritingValues } from './WritingFields';
 
 import { useRef, useState } from 'react';
 
+import { newAnalysisSchema } from '@tarazu/domain/content';
 import { perform } from '#api';
 import { useLanguage, useT } from '#i18n';
 import { newId } from '#platform/ids';
@@ -82,7 +83,8 @@ export function useEditorForm<Values extends WritingValues & { id?: string }, Ou
     defaultValues: { id, language, title: '', body: '', ...initial, ...saved } as DefaultValues<Values>,
     async onSubmit(values) {
       if (isOvertaken && !(await confirm(replacing))) return;
-      await saveWriting({ ...values, seenEditedAt: saved?.editedAt });
+      const writing: NewPost | NewAnalysis = { ...values, seenEditedAt: saved?.editedAt };
+      await saveWriting('kind' in writing ? newAnalysisSchema.encode(writing) : writing);
       if (saved && isRepublishing.current) await perform(togglePublished, saved);
       toast.success(t(saved && !isRepublishing.current ? 'common.saved' : 'content.staff.published'));
       router.back();

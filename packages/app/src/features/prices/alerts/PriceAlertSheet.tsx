@@ -45,7 +45,7 @@ export function PriceAlertSheet({ selection, onClose }: PriceAlertSheetProps): R
     schema: priceAlertInputSchema,
     defaultValues: { ...selection, direction: 'above' },
     async onSubmit(input) {
-      const { reached } = await perform(addPriceAlert, input);
+      const { reached } = await perform(addPriceAlert, priceAlertInputSchema.encode(input));
       toast.success(t(reached ? 'prices.alerts.addedButPast' : 'prices.alerts.added'));
       onClose();
       void askToNotify();

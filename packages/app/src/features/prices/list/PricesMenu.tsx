@@ -27,7 +27,7 @@ export function PricesMenu({ onShare }: { onShare?: () => void }): ReactElement 
         },
         {
           icon: 'git-compare-arrows',
-          label: t('commodity.compare.title'),
+          label: t('prices.compare'),
           hint: t('prices.compareHint'),
           onPress: () => router.open('Compare'),
         },

@@ -1,7 +1,7 @@
 import type { Rupees } from '@tarazu/domain/money';
 import type { FreightRate, Outlet } from '@tarazu/domain/prices';
 
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 import { quantityField, rupeesSchema } from '@tarazu/domain/input';
 import { subtractPaise, toPaise, toRupees, ZERO_PAISE } from '@tarazu/domain/money';
@@ -12,7 +12,7 @@ export const FREIGHT_BASES = ['km', 'unit'] as const;
 type FreightBasis = (typeof FREIGHT_BASES)[number];
 
 const MAX_TRIPS = 999;
-export const tripsField = z.optional(z.int().check(z.gte(1), z.lte(MAX_TRIPS)));
+export const tripsField = z.int().min(1).max(MAX_TRIPS).optional();
 
 const typedValue = z.optional(z.union([z.number(), z.string()]));
 const rupeesByMandi = z.record(z.string(), z.optional(rupeesSchema));

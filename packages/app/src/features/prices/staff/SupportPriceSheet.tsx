@@ -23,7 +23,8 @@ export function SupportPriceSheet({ draft, onSaved, onClose }: SupportPriceSheet
     schema: supportPriceInputSchema,
     defaultValues: draft,
     async onSubmit(input) {
-      if (!(await saveAsking(t, (confirmed) => perform(saveSupportPrice, { ...input, confirmed })))) return;
+      const sent = supportPriceInputSchema.encode(input);
+      if (!(await saveAsking(t, (confirmed) => perform(saveSupportPrice, { ...sent, confirmed })))) return;
       toast.success(t('common.saved'));
       onSaved(input);
       onClose();

@@ -2,7 +2,7 @@
 import type { PickedFile } from '#platform/files';
 
 import { compact, noop, pick, sortBy } from 'es-toolkit';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { fileShelf } from '#platform/files';
 import { bulkStorage } from '#platform/storage';
@@ -10,20 +10,20 @@ import { parseJson } from '#state';
 
 const ROOT = 'uploads/1/';
 
-const recordSchema = z.object({
+const recordSchema = v.object({
   /** Also its idempotency key. */
-  id: z.string(),
-  userId: z.string(),
-  addedAt: z.number(),
-  tradeId: z.optional(z.string()),
+  id: v.string(),
+  userId: v.string(),
+  addedAt: v.number(),
+  tradeId: v.optional(v.string()),
   /** Makes it a slip of that truck. */
-  truckId: z.optional(z.string()),
+  truckId: v.optional(v.string()),
   /** In place of a trade: the form whose trade has not been posted yet. */
-  heldFor: z.optional(z.string()),
-  hasFailed: z.optional(z.boolean()),
-  file: z.object({ name: z.string(), size: z.number(), type: z.string() }),
+  heldFor: v.optional(v.string()),
+  hasFailed: v.optional(v.boolean()),
+  file: v.object({ name: v.string(), size: v.number(), type: v.string() }),
 });
-export type KeptUpload = Omit<z.infer<typeof recordSchema>, 'file'> & { file: PickedFile };
+export type KeptUpload = Omit<v.InferOutput<typeof recordSchema>, 'file'> & { file: PickedFile };
 
 /** In order, so that a removal never overtakes its copy. On a full device a file still waits until the app closes. */
 function inTurn(task: () => Promise<void>): void {
@@ -31,7 +31,7 @@ function inTurn(task: () => Promise<void>): void {
 }
 
 function writeRecord(upload: KeptUpload): Promise<void> {
-  const record = recordSchema.parse({ ...upload, file: pick(upload.file, ['name', 'size', 'type']) });
+  const record = v.parse(recordSchema, { ...upload, file: pick(upload.file, ['name', 'size', 'type']) });
   return bulkStorage.set(ROOT + upload.id, JSON.stringify(record));
 }
 

@@ -3,14 +3,14 @@ import type { PositionQuery, PositionScope } from '@tarazu/domain/trades';
 
 import { useStore } from '@nanostores/react';
 import { atom } from 'nanostores';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { periodNamed } from '@tarazu/domain/days';
 import { UNITS } from '@tarazu/domain/units';
 import { userStore, useToday } from '#state';
 
 /** With none chosen, each commodity shows in the unit in which it is mostly traded. */
-export const $positionUnit = userStore('positionUnit', { schema: z.nullable(z.enum(UNITS)), initial: null });
+export const $positionUnit = userStore('positionUnit', { schema: v.nullable(v.picklist(UNITS)), initial: null });
 export const $positionPeriod = atom<DayRange | null>(null);
 
 /** Shared, so that a commodity's deals add up to the row that opened them. */

@@ -4,7 +4,6 @@ export const commodity = {
   allIndia: 'All India',
   variety: 'Variety',
   allVarieties: 'All varieties',
-  noVariety: 'No variety',
   spot: 'Spot price',
   level: '7-day level',
   min: 'Min',
@@ -75,7 +74,6 @@ export const commodity = {
     noGrade: 'No grade',
   },
   compare: {
-    title: 'Compare',
     scale: 'Scale',
     index: 'Indexed to 100',
     rupees: 'Rupees',

@@ -1,6 +1,8 @@
 export { home } from './home';
 
 export const prices = {
+  noVariety: 'No variety',
+  compare: 'Compare',
   search: 'Search commodity or mandi',
   searchHint: 'Crop or mandi',
   nearMatch: 'No exact match for “{{text}}”. Showing the closest.',

@@ -6,7 +6,6 @@ export const commodity: ScreenTexts['commodity'] = {
   allIndia: 'पूरा भारत',
   variety: 'किस्म',
   allVarieties: 'सभी किस्में',
-  noVariety: 'बिना किस्म',
   spot: 'हाज़िर भाव',
   level: '7 दिन का स्तर',
   min: 'न्यूनतम',
@@ -77,7 +76,6 @@ export const commodity: ScreenTexts['commodity'] = {
     noGrade: 'बिना ग्रेड',
   },
   compare: {
-    title: 'तुलना',
     scale: 'पैमाना',
     index: '100 के आधार पर',
     rupees: 'रुपये में',

@@ -3,6 +3,8 @@ import type { ScreenTexts } from '#languages/locale';
 export { home } from './home';
 
 export const prices: ScreenTexts['prices'] = {
+  noVariety: 'बिना किस्म',
+  compare: 'तुलना',
   search: 'फ़सल या मंडी खोजें',
   searchHint: 'फ़सल या मंडी',
   nearMatch: '“{{text}}” नहीं मिला। मिलते-जुलते नाम दिखा रहे हैं।',

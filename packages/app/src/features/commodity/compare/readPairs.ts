@@ -7,11 +7,6 @@ import { priceSelectionSchema, selectionKey } from '@tarazu/domain/prices';
 
 const pairsSchema = priceSelectionSchema.array().max(MAX_COMPARED);
 
-/** A comparison is kept in the screen's address, so that it outlasts a reload and can be sent as a link. */
-export function writePairs(pairs: readonly PriceSelection[]): string {
-  return JSON.stringify(pairs, ['commodityId', 'mandiId', 'variety']);
-}
-
 /** A link that has been mangled gives an empty comparison. */
 export function readPairs(text = '[]'): PriceSelection[] {
   const [, pairs] = attempt(() => pairsSchema.parse(JSON.parse(text)));
