@@ -5,7 +5,7 @@ const { buildSync } = require('esbuild');
 const importedNames = require('./importedNames');
 const replaceFile = require('./replaceFile');
 
-const LIBRARIES = ['es-toolkit', 'zod', 'zod/mini'];
+const LIBRARIES = ['es-toolkit', 'valibot', 'zod'];
 const SOURCES = ['app', 'chart', 'domain'].map((name) => path.join(__dirname, '../..', name, 'src'));
 
 function namesTakenBy(file) {
@@ -24,17 +24,19 @@ module.exports = function trimLibraries(outdir) {
       .map((file) => path.join(folder, file)),
   );
   const taken = files.flatMap(namesTakenBy);
+  const trimmed = (library) => path.join(outdir, `${library}.js`);
 
-  const entryPoints = LIBRARIES.map((library) => {
+  for (const library of LIBRARIES) {
     const names = new Set(taken.filter((use) => use.library === library).map((use) => use.name));
-    const entry = path.join(outdir, 'entries', `${library}.js`);
-    replaceFile({ path: entry, contents: `export { ${[...names].sort().join(', ')} } from '${library}';\n` });
-    return { in: entry, out: library };
-  });
-  // Splitting leaves zod and zod/mini with one core between them.
-  const options = { bundle: true, splitting: true, format: 'esm', minify: true };
-  buildSync({ ...options, entryPoints, outdir, write: false }).outputFiles.forEach(replaceFile);
+    const { outputFiles } = buildSync({
+      stdin: { contents: `export { ${[...names].sort().join(', ')} } from '${library}';`, resolveDir: __dirname },
+      outfile: trimmed(library),
+      write: false,
+      bundle: true,
+      format: 'esm',
+    });
+    outputFiles.forEach(replaceFile);
+  }
 
-  return (name, importer) =>
-    LIBRARIES.includes(name) && files.includes(importer) ? path.join(outdir, `${name}.js`) : undefined;
+  return (name, importer) => (LIBRARIES.includes(name) && files.includes(importer) ? trimmed(name) : undefined);
 };

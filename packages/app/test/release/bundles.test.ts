@@ -14,7 +14,7 @@ const OWN_SOURCE =
   /^packages\/(app\/(index\.js|package\.json)$|app\/build\/(viewer\.webscript$|libraries\/)|(app|chart|domain)\/src\/)/;
 const NOT_FOR_PHONES = /\.(web|test)\.tsx?$|languages\/\w+\/server\//;
 const WEB_LIBRARY = /node_modules\/(react-native-web|react-dom|canvaskit-wasm|pdfjs-dist|idb-keyval|@simplewebauthn)\//;
-const UNTRIMMED = /node_modules\/(zod\/|es-toolkit\/dist\/index)/;
+const UNTRIMMED = /node_modules\/(zod\/|valibot\/|es-toolkit\/dist\/index)/;
 
 const bundleOf = (platform: string) => path.join(OUTPUT, platform, 'index.bundle');
 
