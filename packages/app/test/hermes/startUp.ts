@@ -24,8 +24,8 @@ interface FirstScreen {
 }
 
 export const FIRST_SCREENS: FirstScreen[] = [
-  { name: 'Sign-in', isSignedIn: false, label: 'Send code', releasedBytes: 1_558_751, maxBytes: 1_145_000 },
-  { name: 'Prices', isSignedIn: true, label: 'Commodity', releasedBytes: 1_879_919, maxBytes: 1_440_000 },
+  { name: 'Sign-in', isSignedIn: false, label: 'Send code', releasedBytes: 1_558_751, maxBytes: 1_125_000 },
+  { name: 'Prices', isSignedIn: true, label: 'Commodity', releasedBytes: 1_879_919, maxBytes: 1_290_000 },
 ];
 
 export function startUpScript(bundle: string, screen: FirstScreen): string {
