@@ -35,7 +35,7 @@ for (const [screen, names, kilobytes] of [
 test('Sign-in and the price list open in Hindi with no other files than their own', async ({ open, server }) => {
   for (const user of [undefined, await server.addUser()]) {
     const page = await open({ user, language: 'hi', path: 'icon.svg' });
-    const own = `firstVisit|index|rolldown-runtime|common|hi|${user ? 'home' : 'signIn|forms|schemas'}`;
+    const own = `firstScreen|index|rolldown-runtime|common|hi|${user ? 'home' : 'signIn|forms|schemas'}`;
     await page.route(new RegExp(`/assets/(?!(${own})-.{8}\\.js)`), noop);
     await page.goto('');
     const { accounts, prices } = await LOCALES.hi.texts.opening();

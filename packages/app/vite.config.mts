@@ -3,7 +3,8 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
-import { preloadFirstVisit } from './web/firstVisit.mts';
+import { compileEagerly } from './web/eagerCompiling.mts';
+import { preloadFirstScreen } from './web/firstScreen.mts';
 import { reactNativeWeb } from './web/reactNativeWeb.mts';
 
 const LARGE_PACKAGES = /node_modules\/pdfjs-dist\//;
@@ -50,7 +51,7 @@ const offlineCopy = VitePWA({
 export default defineConfig({
   root: path.join(import.meta.dirname, 'web'),
   base: '/app/',
-  plugins: [reactNativeWeb(), preloadFirstVisit(), offlineCopy],
+  plugins: [reactNativeWeb(), preloadFirstScreen(), compileEagerly(['index', 'common', 'home']), offlineCopy],
   build: {
     outDir: '../dist',
     emptyOutDir: true,

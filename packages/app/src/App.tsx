@@ -23,7 +23,7 @@ import { ErrorBoundary, ThemeContext, THEMES, ToastHost } from './ui';
 const RESTART_WAIT_MS = 5000;
 
 /** Asks the API for nothing, so the app opens as quickly with no network as with one. */
-const prepare = once(async () => {
+export const prepare = once(async () => {
   await restoreSession();
   $online.subscribe((isOnline) => isOnline && finishSignOuts().catch(crashReports.report));
   watchHolders(async () => (await import('./features/books/leftCopies')).reviewLeftCopies());

@@ -26,7 +26,8 @@ export const linking: LinkingOptions<RootParams> = {
   },
   getStateFromPath(link, config) {
     const [path = ''] = link.split('#');
-    if (ESCAPE_IN_PATH.test(path)) return undefined;
+    // The usual start names no screen, and is spared a pattern for each.
+    if (path === `${BASE}/` || ESCAPE_IN_PATH.test(path)) return undefined;
     const state = getStateFromPath(path.startsWith(BASE) ? path : `${BASE}/${path}`, config);
     const route = state?.routes.at(-1);
     const tab = route && route.name !== HOME && tabOf(route.name as ScreenName);

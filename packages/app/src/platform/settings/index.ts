@@ -1,2 +1,3 @@
+export { deviceLocale } from './deviceLocale';
 /** The server's origin, with no slash at the end: `https://tarazu.example.in`. */
 export { serverUrl } from './serverUrl';

@@ -1,0 +1,1 @@
+export const deviceLocale: string = Intl.DateTimeFormat().resolvedOptions().locale;
