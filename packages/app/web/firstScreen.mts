@@ -2,7 +2,7 @@ import type { Plugin, Rolldown } from 'vite';
 
 /**
  * A small script asks for the first screen's files while the app is still on its way, where the link would otherwise
- * stand idle for a second between the two. A browser with nothing stored also needs the texts of its own language.
+ * stand idle for a second between the two.
  */
 export function preloadFirstScreen(): Plugin {
   let script = '';
@@ -21,7 +21,9 @@ export function preloadFirstScreen(): Plugin {
       const { base } = this.environment.config;
       const source = `{
   const files = 'sessionToken' in localStorage ? ${filesOf('home')} : ${filesOf('signIn')};
-  const language = localStorage.length === 0 && (location.hash.slice(1) || navigator.language.split('-')[0]);
+  const language = localStorage.length === 0
+    ? location.hash.slice(1) || navigator.language.split('-')[0]
+    : JSON.parse(localStorage['device/language'] ?? '{}').value;
   for (const file of files.concat(new Map(${JSON.stringify(texts)}).get(language) ?? []))
     document.head.append(Object.assign(document.createElement('link'), { rel: 'modulepreload', href: '${base}' + file }));
 }`;
