@@ -10,7 +10,7 @@ vi.mock('#platform/network', async () => ({
   noteAnswer: vi.fn(),
   recheckConnection: vi.fn(),
 }));
-vi.mock('#platform/settings', () => ({ serverUrl: '' }));
+vi.mock('#platform/settings', () => ({ serverUrl: '', deviceLocale: 'en-IN' }));
 vi.mock('#platform/storage', () => ({
   storage: { get: () => null, set: vi.fn() },
   bulkStorage: {
