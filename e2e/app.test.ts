@@ -45,6 +45,14 @@ test('Sign-in and the price list open in Hindi with no other files than their ow
   }
 });
 
+test('Commodity Detail has its title while the other texts are on their way', async ({ open, server }) => {
+  const page = await open({ user: await server.addUser(), language: 'hi', path: 'icon.svg' });
+  await page.route(/hi-rest/, noop);
+  await page.goto(`commodities/${crypto.randomUUID()}`);
+  const { catalogue } = await LOCALES.hi.texts.opening();
+  await expect(page.getByRole('heading', { name: catalogue.commodity })).toBeVisible();
+});
+
 test("no file of the app holds the server's own texts", async () => {
   const scripts = readdirSync(new URL('assets', DIST)).filter((file) => file.endsWith('.js'));
   const holding = (text: string) => scripts.filter((file) => read(file).includes(text));

@@ -15,7 +15,7 @@ export const commodity: Feature = {
   screens: {
     CommodityDetail: {
       path: 'commodities/:commodityId',
-      title: 'commodity.title',
+      title: 'catalogue.commodity',
       hasChart: true,
       load: () => import('./detail/CommodityDetailScreen'),
     },

@@ -105,7 +105,7 @@ export default function PriceDiscoveryScreen({
       subtitle={query.data && subtitleOf(query.data)}
       header={
         <ChipBar>
-          <FilterChip label={t('commodity.title')} value={commodityName} onPress={() => setPicking(true)} />
+          <FilterChip label={t('catalogue.commodity')} value={commodityName} onPress={() => setPicking(true)} />
         </ChipBar>
       }
       footer={<SeeTradesButton commodityId={commodityId} />}

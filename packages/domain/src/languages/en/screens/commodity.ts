@@ -1,5 +1,4 @@
 export const commodity = {
-  title: 'Commodity',
   mandi: 'Mandi',
   allIndia: 'All India',
   variety: 'Variety',

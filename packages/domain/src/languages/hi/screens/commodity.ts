@@ -1,7 +1,6 @@
 import type { ScreenTexts } from '#languages/locale';
 
 export const commodity: ScreenTexts['commodity'] = {
-  title: 'फ़सल',
   mandi: 'मंडी',
   allIndia: 'पूरा भारत',
   variety: 'किस्म',
