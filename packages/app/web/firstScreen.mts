@@ -21,9 +21,8 @@ export function preloadFirstScreen(): Plugin {
       const { base } = this.environment.config;
       const source = `{
   const files = 'sessionToken' in localStorage ? ${filesOf('home')} : ${filesOf('signIn')};
-  const language = localStorage.length === 0
-    ? location.hash.slice(1) || navigator.language.split('-')[0]
-    : JSON.parse(localStorage['device/language'] ?? '{}').value;
+  const chosen = JSON.parse(localStorage['device/language'] ?? '{}').value;
+  const language = chosen ?? (location.hash.slice(1) || navigator.language.split('-')[0]);
   for (const file of files.concat(new Map(${JSON.stringify(texts)}).get(language) ?? []))
     document.head.append(Object.assign(document.createElement('link'), { rel: 'modulepreload', href: '${base}' + file }));
 }`;

@@ -13,6 +13,8 @@ export function inRounds<Result, Key = void>(read: (keys: Key[]) => Promise<Resu
 
   async function readNext(): Promise<Result> {
     await underWay;
+    // Twice, so that requests which arrived while the last round was being answered are read first and can join.
+    await setImmediate();
     await setImmediate();
     next = undefined;
     const result = read(keys.splice(0));

@@ -42,7 +42,7 @@ export function signInNeeded(): Refusal {
 export interface RequestRules {
   authenticate: Authenticate;
   /** May change a request's validated input in place, before its route sees it. */
-  amendInput(c: HttpContext, input: unknown): Promise<void>;
+  amendInput(c: HttpContext, input: unknown): Promise<void> | undefined;
 }
 
 export interface BodyLimit {

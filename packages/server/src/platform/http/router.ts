@@ -6,6 +6,7 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import * as z from 'zod';
 
 import { idField, refusalFromError } from '@tarazu/domain/input';
+import { RememberingRouter } from './matching';
 
 export interface JsonContent<Schema> {
   content: { 'application/json': { schema: Schema } };
@@ -19,10 +20,11 @@ export const DONE = { done: true } as const;
 
 export function createRouter(): OpenAPIHono<HttpEnv> {
   return new OpenAPIHono<HttpEnv>({
-    async defaultHook(result, c) {
+    router: new RememberingRouter(),
+    defaultHook(result, c) {
       if (!result.success) throw refusalFromError(result.error);
       // A write acts on the very record that its path names, or on none.
-      if (result.target !== 'param' || c.req.method === 'GET') await c.get('rules').amendInput(c, result.data);
+      if (result.target !== 'param' || c.req.method === 'GET') return c.get('rules').amendInput(c, result.data);
     },
   });
 }

@@ -35,10 +35,7 @@ function replaceIds(input: unknown, follow: (id: unknown) => unknown): void {
   }
 }
 
-/** Links, saved filters and unsent forms outlive a merge, so every route is given the kept id for the merged one. */
-export async function followMerges(c: HttpContext, input: unknown): Promise<void> {
-  const cache = successorsOf(c.get('platform'));
-  const successors = cache.get(ALL) ?? (await cache.forceFetch(ALL));
+function putKeptIds(c: HttpContext, input: unknown, successors: Map<string, string>): undefined {
   if (successors.size === 0) return;
   replaceIds(input, (id) => {
     const keptId = typeof id === 'string' && successors.get(id);
@@ -47,4 +44,11 @@ export async function followMerges(c: HttpContext, input: unknown): Promise<void
     c.env.incoming.url = c.env.incoming.url?.replace(id, keptId);
     return keptId;
   });
+}
+
+/** Links, saved filters and unsent forms outlive a merge, so every route is given the kept id for the merged one. */
+export function followMerges(c: HttpContext, input: unknown): Promise<void> | undefined {
+  const cache = successorsOf(c.get('platform'));
+  const known = cache.get(ALL);
+  return known ? putKeptIds(c, input, known) : cache.forceFetch(ALL).then((read) => putKeptIds(c, input, read));
 }

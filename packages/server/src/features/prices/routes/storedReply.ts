@@ -12,7 +12,8 @@ import { perPlatform } from '#platform';
 import { sha256 } from '#platform/hash';
 import { currentBoard, stampOf } from '../read/board';
 
-const MAX_STORED_BYTES = 16 * 1024 * 1024;
+/** The embedded database shares this process's memory. */
+const MAX_STORED_BYTES = { postgres: 16 * 2 ** 20, embedded: 6 * 2 ** 20 };
 const BOOKKEEPING_BYTES = 500;
 const TAG_LENGTH = 22;
 /** A third of the usual level's time, for 7% more bytes. */
@@ -45,9 +46,9 @@ async function pack(content: Content): Promise<Stored> {
 }
 
 /** A promise stands in for a reply while it is made. The cache's own `fetch` would add a twentieth to a list's time. */
-const storeOf = perPlatform(() => {
+const storeOf = perPlatform(({ engine }) => {
   const replies = new LRUCache<string, Stored | Promise<Stored>>({
-    maxSize: MAX_STORED_BYTES,
+    maxSize: MAX_STORED_BYTES[engine.kind],
     sizeCalculation: (reply, key) =>
       (reply instanceof Promise ? 0 : reply.gzipped.length) + key.length + BOOKKEEPING_BYTES,
   });
